@@ -1,0 +1,5 @@
+import type { ActionEntry } from '../catalogItem';
+
+export const AFFECTIONATE_ACTIONS: ActionEntry[] = [
+  { id: 'action_hug', name: 'Hug', price: 0, sentence: 'hugged {receiver}' },
+];

@@ -1,0 +1,3 @@
+import type { ActionEntry } from '../catalogItem';
+
+export const PLAYFUL_ACTIONS: ActionEntry[] = [];

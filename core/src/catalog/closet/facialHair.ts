@@ -1,0 +1,3 @@
+import type { ClosetEntry } from '../catalogItem';
+
+export const FACIAL_HAIR_ITEMS: ClosetEntry[] = [];

@@ -1,0 +1,3 @@
+import type { PackEntry } from './catalogItem';
+
+export const THEME_PACKS: PackEntry[] = [];

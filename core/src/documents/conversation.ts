@@ -1,0 +1,30 @@
+import type { EventDocument } from './event';
+import type { LimitedProfile } from './user';
+
+export type ClosedReason = 'friend_removed' | 'private_mode' | 'match_left' | 'account_deleted';
+
+export type LastEvent<Time = number> = Pick<
+  EventDocument<Time>,
+  'clientId' | 'senderId' | 'type' | 'body' | 'itemId' | 'giftTo' | 'createdAt' | 'deletedAt'
+>;
+
+/** `conversations/{pairId}`. Every record is keyed by user id. */
+export interface ConversationDocument<Time = number> {
+  memberIds: [string, string];
+  memberProfiles: Record<string, LimitedProfile>;
+  status: 'active' | 'read_only';
+  closedReason: ClosedReason | null;
+  isMatch: boolean;
+  placeId: string;
+  night: boolean;
+  lastEvent: LastEvent<Time> | null;
+  /** The creation time of the conversation while `lastEvent` is null. */
+  lastEventAt: Time;
+  unread: Record<string, number>;
+  lastReadAt: Record<string, Time>;
+}
+
+/** `conversations/{pairId}/typingIndicators/{userId}` */
+export interface TypingIndicatorDocument<Time = number> {
+  updatedAt: Time;
+}

@@ -1,0 +1,52 @@
+import type { Avatar } from './avatar';
+
+export type PushPlatform = 'ios' | 'android';
+
+export interface NotificationSettings {
+  messages: boolean;
+  friendRequests: boolean;
+  matches: boolean;
+}
+
+/**
+ * `users/{userId}`. In every document type, `Time` is a Firestore `Timestamp` in storage and
+ * milliseconds since the epoch in the app.
+ */
+export interface UserDocument<Time = number> {
+  email: string;
+  displayName: string;
+  /** Null until Avatar Setup is saved. */
+  avatar: (Avatar & { updatedAt: Time }) | null;
+  mood: string | null;
+  moodUpdatedAt: Time | null;
+  coins: number;
+  privateOnly: boolean;
+  /** Set when the user first turns `privateOnly` off, which confirms an age of 18 or more. */
+  adultConfirmedAt: Time | null;
+  pushToken: string | null;
+  pushPlatform: PushPlatform | null;
+  notificationSettings: NotificationSettings;
+  mutedConversationIds: string[];
+  /** IANA time zone of the device. */
+  timeZone: string;
+  /** `yyyy-MM-dd` of the last daily reward, or of the sign-up. */
+  lastDailyRewardDay: string;
+  rewardedInviteCount: number;
+  deletionStartedAt: Time | null;
+  createdAt: Time;
+  lastActiveAt: Time;
+}
+
+/** The only fields of a user that other users can read. */
+export interface LimitedProfile {
+  displayName: string;
+  /** Null before Avatar Setup and after account deletion. */
+  avatar: Avatar | null;
+  mood: string | null;
+}
+
+export const DELETED_USER_PROFILE: LimitedProfile = {
+  displayName: 'Deleted user',
+  avatar: null,
+  mood: null,
+};

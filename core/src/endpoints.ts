@@ -1,0 +1,87 @@
+import type { Avatar } from './documents/avatar';
+import type { InviteChannel, ReportReason } from './documents/people';
+import type { LimitedProfile, PushPlatform } from './documents/user';
+
+type Empty = Record<string, never>;
+
+interface Endpoint<Request, Response = null> {
+  request: Request;
+  response: Response;
+}
+
+interface UserReference {
+  userId: string;
+}
+
+interface EventReference {
+  conversationId: string;
+  clientId: string;
+}
+
+interface EventReceipt {
+  createdAt: number;
+}
+
+export interface FoundUser extends LimitedProfile {
+  userId: string;
+}
+
+/** The callable functions. A failure carries `{ code: ErrorCode }` in `details`. */
+export interface Endpoints {
+  checkDisplayName: Endpoint<{ displayName: string }, { isAvailable: boolean }>;
+  createProfile: Endpoint<{ displayName: string; timeZone: string; inviterName?: string }>;
+  updateDisplayName: Endpoint<{ displayName: string }>;
+  saveAvatar: Endpoint<{ avatar: Avatar }>;
+  setMood: Endpoint<{ itemId: string | null }>;
+  setPrivateOnly: Endpoint<{ privateOnly: boolean }>;
+  registerPushToken: Endpoint<{ token: string; platform: PushPlatform }>;
+  unregisterPushToken: Endpoint<{ token: string }>;
+  deleteAccount: Endpoint<Empty>;
+
+  searchUsers: Endpoint<{ searchText: string }, { users: FoundUser[] }>;
+  findContacts: Endpoint<{ emails: string[] }, { users: (FoundUser & { email: string })[] }>;
+  getFriendProfile: Endpoint<UserReference, { lastActiveAt: number; friendsSince: number }>;
+  sendFriendRequest: Endpoint<UserReference, { status: 'pending' | 'accepted' }>;
+  cancelFriendRequest: Endpoint<UserReference>;
+  acceptFriendRequest: Endpoint<UserReference>;
+  declineFriendRequest: Endpoint<UserReference>;
+  removeFriend: Endpoint<UserReference>;
+  blockUser: Endpoint<UserReference>;
+  unblockUser: Endpoint<UserReference>;
+  reportUser: Endpoint<UserReference & { reason: ReportReason }>;
+  sendInvite: Endpoint<{ channel: InviteChannel; target: string }>;
+
+  markConversationRead: Endpoint<{ conversationId: string; lastReadEventId: string }>;
+  resolveDeniedEvent: Endpoint<EventReference, EventReceipt>;
+  deleteEvent: Endpoint<EventReference>;
+
+  purchase: Endpoint<{ itemId: string; requestId: string }, { coins: number }>;
+  sendGift: Endpoint<EventReference & { itemId: string; giftTo: string }, EventReceipt>;
+  consumeGift: Endpoint<EventReference & { itemId: string }, EventReceipt>;
+  dailyLogin: Endpoint<
+    { timeZone: string },
+    { awardedCoins: number; day: string; nextRewardAt: number }
+  >;
+
+  joinMatchQueue: Endpoint<{ requestId: string }>;
+  leaveMatchQueue: Endpoint<Empty>;
+  leaveMatch: Endpoint<{ conversationId: string }>;
+}
+
+export type EndpointName = keyof Endpoints;
+export type EndpointRequest<Name extends EndpointName> = Endpoints[Name]['request'];
+export type EndpointResponse<Name extends EndpointName> = Endpoints[Name]['response'];
+
+/**
+ * Names of the HTTPS functions for photos. Writes need `Authorization: Bearer <ID token>`, and a
+ * failure responds with `{ code: ErrorCode }`.
+ *
+ * - `POST /uploadMedia` with the bytes as the body responds with `{ mediaId }`.
+ * - `GET /media/{mediaId}` responds with the bytes.
+ * - `DELETE /media/{mediaId}` removes a photo that the caller uploaded.
+ */
+export const MEDIA_FUNCTION_NAMES = { upload: 'uploadMedia', resource: 'media' } as const;
+
+export const MEDIA_ID_PATTERN = /^[0-9a-f]{32}$/;
+
+export type PhotoMimeType = 'image/jpeg' | 'image/png';

@@ -1,0 +1,78 @@
+export const ERROR_CODES = [
+  // Transport and session
+  'offline',
+  'timeout',
+  'unknown',
+  'invalid_request',
+  'unauthenticated',
+  'recent_sign_in_required',
+  // Accounts
+  'invalid_email',
+  'email_in_use',
+  'invalid_credentials',
+  'weak_password',
+  'too_many_attempts',
+  'account_disabled',
+  'profile_missing',
+  'display_name_too_short',
+  'display_name_too_long',
+  'display_name_invalid_characters',
+  'display_name_taken',
+  'inviter_not_found',
+  // People
+  'user_not_found',
+  'self_target',
+  'user_blocked',
+  'not_friends',
+  'search_too_short',
+  'search_limit_reached',
+  'contact_limit_reached',
+  'friend_request_not_found',
+  'friend_request_cooldown',
+  'friend_request_limit_reached',
+  'report_limit_reached',
+  'invite_cooldown',
+  'invite_limit_reached',
+  'invite_delivery_failed',
+  'private_mode_enabled',
+  // Conversations
+  'conversation_not_found',
+  'conversation_read_only',
+  'event_not_found',
+  'event_not_deletable',
+  'event_refused',
+  'body_too_long',
+  'photo_too_large',
+  'photo_unsupported_format',
+  'photo_unreadable',
+  'photo_limit_reached',
+  'camera_unavailable',
+  // Items and coins
+  'item_not_found',
+  'item_not_owned',
+  'item_wrong_slot',
+  'item_already_owned',
+  'gift_out_of_stock',
+  'insufficient_coins',
+] as const;
+
+export type ErrorCode = (typeof ERROR_CODES)[number];
+
+/** An expected failure. `message` is for logs; the app maps `code` to user text. */
+export class AppError extends Error {
+  override readonly name = 'AppError';
+  readonly code: ErrorCode;
+
+  constructor(code: ErrorCode, message: string) {
+    super(message);
+    this.code = code;
+  }
+}
+
+export function isErrorCode(value: unknown): value is ErrorCode {
+  return ERROR_CODES.some(code => code === value);
+}
+
+export function getErrorCode(error: unknown): ErrorCode {
+  return error instanceof AppError ? error.code : 'unknown';
+}

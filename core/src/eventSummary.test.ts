@@ -1,0 +1,34 @@
+import { describeEvent, summarizeEvent } from './eventSummary';
+
+const viewer = { userId: 'ann', partnerName: 'Theo' };
+
+function createEvent(fields) {
+  return { senderId: 'theo', body: null, itemId: null, giftTo: null, ...fields };
+}
+
+describe('summarizeEvent', () => {
+  it.each([
+    ['hello', { type: 'text', body: 'hello' }],
+    ['You: hello', { type: 'text', body: 'hello', senderId: 'ann' }],
+    ['sent a photo', { type: 'photo' }],
+    ['poked you', { type: 'action', itemId: 'action_poke' }],
+    ['You poked Theo', { type: 'action', itemId: 'action_poke', senderId: 'ann' }],
+    ['sent you a kitten', { type: 'gift', itemId: 'gift_kitten', giftTo: 'ann' }],
+    ['gave themselves candy', { type: 'gift', itemId: 'gift_candy', giftTo: 'theo' }],
+    ['cuddled a kitten', { type: 'gift_use', itemId: 'gift_kitten' }],
+    ['is feeling unhappy', { type: 'mood', itemId: 'mood_unhappy' }],
+    ['moved the chat to Paris', { type: 'place', itemId: 'place_paris' }],
+    ['unsent a message', { type: 'text', deletedAt: 1 }],
+    ['Update Poppet to see this', { type: 'action', itemId: 'action_unreleased' }],
+  ])('returns %j', (expected, fields) => {
+    expect(summarizeEvent(createEvent(fields), viewer)).toBe(expected);
+  });
+});
+
+describe('describeEvent', () => {
+  it('names the partner as the subject of a received event', () => {
+    const event = createEvent({ type: 'action', itemId: 'action_poke' });
+
+    expect(describeEvent(event, viewer)).toBe('Theo poked you');
+  });
+});

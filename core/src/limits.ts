@@ -1,0 +1,28 @@
+export const MIN_DISPLAY_NAME_LENGTH = 3;
+export const MAX_DISPLAY_NAME_LENGTH = 20;
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_EMAIL_LENGTH = 254;
+export const MIN_SEARCH_LENGTH = 3;
+export const MIN_SIGN_UP_AGE = 13;
+export const MIN_MATCHING_AGE = 18;
+
+/** In UTF-16 code units, which both `String.length` and the security rules count. */
+export const MAX_EVENT_BODY_LENGTH = 1000;
+export const MAX_PHOTO_SIDE_PIXELS = 1600;
+export const MAX_PHOTO_BYTES = 5 * 1024 * 1024;
+export const MAX_EMAILS_PER_CONTACT_LOOKUP = 500;
+
+export const DAILY_LIMITS = {
+  photoUploads: 200,
+  inviteEmails: 20,
+  friendRequests: 100,
+  reports: 20,
+  searches: 1000,
+  contactEmails: 10_000,
+} as const;
+
+export const INVITE_COOLDOWN_DAYS = 7;
+export const DECLINED_REQUEST_COOLDOWN_DAYS = 30;
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+export const MATCH_TIMEOUT_MS = 60_000;

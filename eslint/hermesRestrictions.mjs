@@ -1,0 +1,20 @@
+import { TEST_FILES } from './testFiles.mjs';
+
+const message = 'Hermes does not implement this API, although Node and browsers do.';
+
+export const hermesRestrictions = {
+  files: ['{core,mobile}/src/**/*.{ts,tsx}'],
+  ignores: TEST_FILES,
+  rules: {
+    'no-restricted-properties': [
+      'error',
+      { property: 'toSorted', message },
+      { property: 'groupBy', message },
+      { object: 'Intl', property: 'Segmenter', message },
+      { object: 'Intl', property: 'PluralRules', message },
+      { object: 'Intl', property: 'RelativeTimeFormat', message },
+      { object: 'Intl', property: 'ListFormat', message },
+    ],
+    'no-restricted-syntax': ['error', { selector: 'Literal[regex.flags=/v/]', message }],
+  },
+};

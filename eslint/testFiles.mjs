@@ -1,0 +1,1 @@
+export const TEST_FILES = ['**/*.test.{ts,tsx}', '**/testing/**'];

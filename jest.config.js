@@ -1,0 +1,6 @@
+module.exports = {
+  projects: [
+    { displayName: 'core', testMatch: ['<rootDir>/core/src/**/*.test.ts'] },
+    '<rootDir>/mobile',
+  ],
+};

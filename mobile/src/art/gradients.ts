@@ -1,0 +1,17 @@
+import type { Gradient } from './shape';
+
+/** Spreads `colors` evenly from the top of a shape to its bottom. */
+export function createVerticalGradient(...colors: [string, string, ...string[]]): Gradient {
+  const stops = colors.map((color, index) => ({ offset: index / (colors.length - 1), color }));
+  return { type: 'linear', x1: 0, y1: 0, x2: 0, y2: 1, stops };
+}
+
+/** Fades `color` from `centerOpacity` at the center of a shape to transparent at its edge. */
+export function createGlowGradient(color: string, centerOpacity: number): Gradient {
+  const stops = [
+    { offset: 0, color, opacity: centerOpacity },
+    { offset: 0.45, color, opacity: centerOpacity * 0.4 },
+    { offset: 1, color, opacity: 0 },
+  ];
+  return { type: 'radial', cx: 0.5, cy: 0.5, r: 0.5, stops };
+}

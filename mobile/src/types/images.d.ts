@@ -1,0 +1,4 @@
+declare module '*.webp' {
+  const assetId: number;
+  export default assetId;
+}
