@@ -1,0 +1,53 @@
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, type LayoutRectangle } from 'react-native';
+import { spacing } from '../../theme/tokens';
+import { Chip } from './Chip';
+
+interface ChipTabsProps<Id extends string> {
+  tabs: readonly { id: Id; label: string }[];
+  selectedId: Id;
+  onSelect: (id: Id) => void;
+}
+
+/** A horizontal row of chips that keeps the selected chip centered. */
+export function ChipTabs<Id extends string>({ tabs, selectedId, onSelect }: ChipTabsProps<Id>) {
+  const scrollView = useRef<ScrollView>(null);
+  const windowWidth = useWindowDimensions().width;
+  const [centerXById, setCenterXById] = useState<Record<string, number>>({});
+  const selectedCenterX = centerXById[selectedId] ?? 0;
+
+  useEffect(() => {
+    scrollView.current?.scrollTo({ x: Math.max(0, selectedCenterX - windowWidth / 2) });
+  }, [selectedCenterX, windowWidth]);
+
+  function saveCenterX(id: Id, { x, width }: LayoutRectangle) {
+    setCenterXById(previous => ({ ...previous, [id]: x + width / 2 }));
+  }
+
+  return (
+    <ScrollView
+      ref={scrollView}
+      role="tablist"
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.content}
+    >
+      {tabs.map(({ id, label }) => (
+        <Chip
+          key={id}
+          label={label}
+          isSelected={id === selectedId}
+          onPress={() => onSelect(id)}
+          onLayout={event => saveCenterX(id, event.nativeEvent.layout)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 0, flexShrink: 0 },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { createGlowGradient } from '../../art/gradients';
+import { colors } from '../../theme/tokens';
+import { GradientFill } from './GradientFill';
+
+const GLOW_GRADIENT = createGlowGradient(colors.accentColor, 0.55);
+
+/** Centers `children` in a square with a soft accent light behind them. */
+export function Glow({ size, children }: { size: number; children: ReactNode }) {
+  return (
+    <View aria-hidden style={[styles.container, { width: size, height: size }]}>
+      <GradientFill gradient={GLOW_GRADIENT} />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'center', justifyContent: 'center' },
+});

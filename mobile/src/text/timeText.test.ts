@@ -1,0 +1,24 @@
+import { formatElapsedTime } from './timeText';
+
+const currentTime = new Date('2027-03-12T15:00:00').getTime();
+
+describe('formatElapsedTime', () => {
+  it.each([
+    ['2027-03-12T14:59:30', 'now'],
+    ['2027-03-12T14:51:00', '9m'],
+    ['2027-03-11T16:00:00', '23h'],
+    ['2027-03-09T10:00:00', 'Tue'],
+    ['2027-03-05T23:00:00', 'Mar 5'],
+    ['2026-12-31T10:00:00', 'Dec 31, 2026'],
+  ])('formats %s as %j', (time, expected) => {
+    expect(formatElapsedTime(new Date(time).getTime(), currentTime)).toBe(expected);
+  });
+
+  it('formats a server time ahead of the device clock as "now"', () => {
+    expect(formatElapsedTime(currentTime + 600_000, currentTime)).toBe('now');
+  });
+
+  it('appends the suffix to a duration', () => {
+    expect(formatElapsedTime(currentTime - 7_200_000, currentTime, ' ago')).toBe('2h ago');
+  });
+});

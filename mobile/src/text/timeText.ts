@@ -1,0 +1,16 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInHours } from 'date-fns/differenceInHours';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+
+/** Returns the label of a list row: `now`, `9m`, `2h`, `Tue`, `Mar 4`. Durations end in `suffix`. */
+export function formatElapsedTime(time: number, currentTime: number, suffix = ''): string {
+  const minuteCount = differenceInMinutes(currentTime, time);
+  const hourCount = differenceInHours(currentTime, time);
+  if (minuteCount < 1) return 'now';
+  if (hourCount < 1) return `${minuteCount}m${suffix}`;
+  if (hourCount < 24) return `${hourCount}h${suffix}`;
+  if (differenceInCalendarDays(currentTime, time) < 7) return format(time, 'EEE');
+  return format(time, isSameYear(time, currentTime) ? 'MMM d' : 'MMM d, yyyy');
+}
