@@ -1,0 +1,150 @@
+import type { Point, Shape } from '../../../art/shape';
+import { addMirrorImage, transformShapes } from '../../../art/transforms';
+import { definePlace, type AmbientSprite, type PlaceLayers } from '../placeArt';
+import { drawSkyline, drawWindows, traceArch } from '../scenery/buildings';
+import { applyLight, showAtNight } from '../scenery/lighting';
+import { drawGlow, fillPath, LAMPLIGHT, SHADOW, strokePath, WHITE } from '../scenery/primitives';
+import { drawSeries, getVariation, groupShapes, repeatSegment } from '../scenery/repetition';
+import {
+  createCloudSprite,
+  DAY_CLOUD,
+  drawCrescentMoon,
+  drawSky,
+  drawSparkle,
+} from '../scenery/sky';
+import { drawPaving, drawRailing, drawStreetLamp } from '../scenery/street';
+import { BLOSSOM_FOLIAGE, drawFoliage, drawTree, GREEN_FOLIAGE } from '../scenery/trees';
+
+const DAY = {
+  sky: { top: '#66B2F7', middle: '#B7DFFF', bottom: '#FFE6DC' },
+  skyline: '#C5C3E6',
+  tower: { top: '#B48A78', bottom: '#8A6260' },
+  lattice: '#5C3C42',
+  facade: { top: '#FFF1DA', bottom: '#EFD3B8' },
+  roof: { top: '#8591BC', bottom: '#5F6A99' },
+  glass: '#8DB3DE',
+  iron: '#454468',
+  paving: { top: '#EBD8CE', bottom: '#C9AFAC' },
+  light: WHITE,
+};
+
+const NIGHT: typeof DAY = {
+  sky: { top: '#140F3F', middle: '#45308F', bottom: '#E0709A' },
+  skyline: '#5A3C8F',
+  tower: { top: '#FFE39A', bottom: '#FFB550' },
+  lattice: '#A85E2C',
+  facade: { top: '#40336F', bottom: '#59407E' },
+  roof: { top: '#2E2660', bottom: '#211A48' },
+  glass: '#2C2458',
+  iron: '#1E173F',
+  paving: { top: '#5B4684', bottom: '#2F2654' },
+  light: '#8A70B8',
+};
+
+function drawEiffelTower(palette: typeof DAY): Shape {
+  const lattice =
+    'M-3 -168L3 -159L-4 -149L5 -138L-6 -126L8 -114L-10 -101L12 -89M-14 -79L-8 -70L-19 -62L-12 -50M-24 -38L-19 -29L-32 -24L-26 -12L-41 -6';
+  return transformShapes({ x: 195, y: 206 }, [
+    fillPath(
+      'M-1 -198H1L2 -182H5V-172H3.5C5 -110 18 -50 46 0H27C20 -34 -20 -34 -27 0H-46C-18 -50 -5 -110 -3.5 -172H-5V-182H-2ZM-5 -78L-11 -48H11L5 -78Z',
+      palette.tower,
+    ),
+    groupShapes(addMirrorImage([strokePath(lattice, palette.lattice, 0.9)]), 0.55),
+    fillPath('M-31 -49H31L29 -40H-29ZM-18 -88H18L16 -80H-16ZM-7 -177H7L5 -172H-5Z', palette.tower),
+    strokePath(
+      repeatSegment('v3', { x: -26, y: -46, count: 14, stepX: 4 }) +
+        repeatSegment('v2', { x: -14, y: -85, count: 8, stepX: 4 }) +
+        'M-27 -10C-18 -38 18 -38 27 -10',
+      palette.lattice,
+      1,
+      0.55,
+    ),
+  ]);
+}
+
+function drawTownhouse({ x, y }: Point, palette: typeof DAY, isNight: boolean): Shape {
+  const windowGrid = {
+    outline: traceArch(7, 14),
+    x: x + 7,
+    y: y + 21,
+    columnCount: 3,
+    rowCount: 4,
+    stepX: 13,
+    stepY: 22,
+  };
+  return groupShapes([
+    fillPath(`M${x} ${y}h50V216h-50z`, palette.facade),
+    fillPath(`M${x + 45} ${y}h5V216h-5zM${x} ${y}h45v3h-45z`, SHADOW, 0.1),
+    fillPath(`M${x - 2} ${y}l7 -19h6v-8h7v8h27l7 19z`, palette.roof),
+    drawWindows(
+      { ...windowGrid, outline: traceArch(5, 8), x: x + 9, y: y - 4, rowCount: 1 },
+      palette.facade.top,
+      isNight,
+    ),
+    drawWindows(windowGrid, palette.glass, isNight),
+    strokePath(
+      repeatSegment('h39m0 -4h-39', { x: x + 4, y: y + 21, count: 4, stepY: 22 }),
+      palette.iron,
+      0.8,
+      0.6,
+    ),
+  ]);
+}
+
+function createTowerSparkles(seed: number): AmbientSprite {
+  const sparkles = drawSeries(9, index => {
+    const x = 195 + (getVariation(index + seed * 20) - 0.5) * (6 + index * index * 0.8);
+    return drawSparkle({ x, y: 26 + index * 16 + seed * 7, scale: 0.8 });
+  });
+  return {
+    shapes: [sparkles],
+    bounds: { x: 155, y: 15, width: 80, height: 160 },
+    motion: { type: 'twinkle', minOpacity: 0, periodMs: 1800, phase: seed / 2 },
+  };
+}
+
+function drawLayers(palette: typeof DAY, isNight: boolean): PlaceLayers {
+  const townhouses = [
+    { x: 44, y: 126 },
+    { x: -5, y: 102 },
+    { x: 296, y: 122 },
+    { x: 345, y: 98 },
+  ];
+  return {
+    sky: [
+      drawSky(palette.sky, 218, isNight),
+      showAtNight(isNight, [
+        drawCrescentMoon({ x: 326, y: 38 }),
+        drawGlow({ x: 195, y: 124, r: 80, ry: 124 }, LAMPLIGHT, 0.45),
+      ]),
+    ],
+    far: [
+      drawSkyline({ baseY: 216, maxHeight: 44 }, palette.skyline, isNight),
+      drawEiffelTower(palette),
+      ...townhouses.map(corner => drawTownhouse(corner, palette, isNight)),
+      applyLight(palette.light, [
+        drawFoliage(GREEN_FOLIAGE, [
+          { x: 152, y: 211, scale: 0.6 },
+          { x: 238, y: 211, scale: 0.6 },
+        ]),
+        drawTree({ x: 104, y: 218, scale: 0.48 }, BLOSSOM_FOLIAGE),
+        drawTree({ x: 286, y: 218, scale: 0.48 }, BLOSSOM_FOLIAGE),
+      ]),
+    ],
+    ground: [drawPaving(215, palette.paving, palette.light), drawRailing(216, palette.iron)],
+    near: [26, 364].map(x => drawStreetLamp({ x, y: 240 }, palette.iron, isNight)),
+    ambient: isNight
+      ? { inFrontOf: 'near', sprites: [0, 1].map(createTowerSparkles) }
+      : {
+          inFrontOf: 'sky',
+          sprites: [
+            createCloudSprite(DAY_CLOUD, [
+              { x: 112, y: 58, scale: 0.85 },
+              { x: 304, y: 44, scale: 0.7 },
+            ]),
+          ],
+        },
+  };
+}
+
+export const paris = definePlace({ day: DAY, night: NIGHT, drawLayers });
