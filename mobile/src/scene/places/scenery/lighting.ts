@@ -1,3 +1,4 @@
+import { colord } from 'colord';
 import type { Paint, Shape } from '../../../art/shape';
 import { WHITE } from './primitives';
 import { groupShapes } from './repetition';
