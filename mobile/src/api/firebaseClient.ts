@@ -1,0 +1,143 @@
+import type {
+  AppError,
+  CoinLedgerDocument,
+  ConversationDocument,
+  DailyActivityDocument,
+  EndpointName,
+  EndpointRequest,
+  EndpointResponse,
+  EventDocument,
+  FriendshipDocument,
+  MatchQueueDocument,
+  NotificationDocument,
+  NotificationSettings,
+  OwnershipDocument,
+  UserBlockDocument,
+  UserDocument,
+} from '@poppet/core';
+import type { Unsubscribe } from '../services/deviceServices';
+
+export const PAGE_SIZE = 30;
+
+export interface AuthUser {
+  userId: string;
+  email: string;
+  isEmailVerified: boolean;
+}
+
+interface Credentials {
+  email: string;
+  password: string;
+}
+
+export interface AuthApi {
+  /** The first call waits for a network request. `observeSignedInUserId` does not. */
+  observeUser(listener: (user: AuthUser | null) => void): Unsubscribe;
+  /** Also sends the verification e-mail, without waiting for it. */
+  signUp(credentials: Credentials): Promise<AuthUser>;
+  signIn(credentials: Credentials): Promise<AuthUser>;
+  /** Also resolves if no account has the address. */
+  sendPasswordReset(email: string): Promise<void>;
+  /** Must precede `changeEmail`, `changePassword` and the `deleteAccount` endpoint. */
+  reauthenticate(password: string): Promise<void>;
+  /** Sends a link to `newEmail`. The address changes when the user opens that link. */
+  changeEmail(newEmail: string): Promise<void>;
+  changePassword(newPassword: string): Promise<void>;
+  sendVerificationEmail(): Promise<void>;
+  /** Reloads the address and its verification, which `observeUser` then reports. */
+  refreshUser(): Promise<void>;
+  getIdToken(): Promise<string>;
+  signOut(): Promise<void>;
+}
+
+export type WithId<Document> = Document & { id: string };
+
+export interface Observer<Value> {
+  onNext(value: Value): void;
+  /** The listener has stopped when this is called. */
+  onError(error: AppError): void;
+}
+
+export interface CollectionUpdate<Document> {
+  /**
+   * `initial` holds the whole result. The other two hold changes: `catch_up` those made while the
+   * client was disconnected, and `live` those made just now.
+   */
+  kind: 'initial' | 'catch_up' | 'live';
+  documents: WithId<Document>[];
+  removedIds: string[];
+}
+
+/** At most PAGE_SIZE documents, newest first. */
+export interface Page<Document> {
+  documents: Document[];
+  hasOlder: boolean;
+}
+
+/** The oldest document of the previous page. */
+export interface PageCursor {
+  id: string;
+  createdAt: number;
+}
+
+export type NewEvent = Omit<EventDocument, 'createdAt' | 'deletedAt'>;
+
+/** The rules deny a duplicate like any other write. `resolveDeniedEvent` finds the cause. */
+export type EventWriteResult = { status: 'created'; createdAt: number } | { status: 'denied' };
+
+type ObserveUserData<Value> = (userId: string, observer: Observer<Value>) => Unsubscribe;
+
+/** A listener reports nothing until the server has answered, so it never replaces saved data. */
+export interface ListenerApi {
+  observeUser: ObserveUserData<UserDocument | null>;
+  observeMatchQueueEntry: ObserveUserData<MatchQueueDocument | null>;
+  observeOwnership: ObserveUserData<CollectionUpdate<OwnershipDocument>>;
+  observeFriendships: ObserveUserData<CollectionUpdate<FriendshipDocument>>;
+  observeBlocks: ObserveUserData<CollectionUpdate<UserBlockDocument>>;
+  observeConversations: ObserveUserData<CollectionUpdate<ConversationDocument>>;
+  observeNotifications: ObserveUserData<CollectionUpdate<NotificationDocument>>;
+  observeDailyActivity(
+    userId: string,
+    day: string,
+    observer: Observer<DailyActivityDocument | null>,
+  ): Unsubscribe;
+  /** Reports the newest page, without the writes that the server has not committed. */
+  observeLatestEvents(conversationId: string, observer: Observer<Page<EventDocument>>): Unsubscribe;
+  /** Reports the most recently unsent events, which can be older than the newest page. */
+  observeDeletedEvents(conversationId: string, observer: Observer<EventDocument[]>): Unsubscribe;
+  /** Reports each typing write that `userId` makes while this client is connected. */
+  observeTyping(conversationId: string, userId: string, observer: Observer<void>): Unsubscribe;
+}
+
+export interface QueryApi {
+  getOlderEvents(conversationId: string, cursor: PageCursor): Promise<Page<EventDocument>>;
+  getCoinLedgerPage(userId: string, cursor?: PageCursor): Promise<Page<WithId<CoinLedgerDocument>>>;
+}
+
+export interface WriteApi {
+  createEvent(event: NewEvent): Promise<EventWriteResult>;
+  reportTyping(conversationId: string, userId: string): Promise<void>;
+  setNotificationSetting(
+    userId: string,
+    name: keyof NotificationSettings,
+    isEnabled: boolean,
+  ): Promise<void>;
+  setConversationMuted(userId: string, conversationId: string, isMuted: boolean): Promise<void>;
+  markNotificationsRead(userId: string, notificationIds: string[]): Promise<void>;
+}
+
+/** Every promise settles within REQUEST_TIMEOUT_MS and rejects with an `AppError`. */
+export interface FirebaseClient {
+  /** Base URL of the HTTPS functions, without a trailing slash. */
+  functionsUrl: string;
+  auth: AuthApi;
+  listeners: ListenerApi;
+  queries: QueryApi;
+  writes: WriteApi;
+  callEndpoint<Name extends EndpointName>(
+    name: Name,
+    request: EndpointRequest<Name>,
+  ): Promise<EndpointResponse<Name>>;
+  /** Reopens Firestore's streams at once. The SDK's own backoff can exceed a minute. */
+  reconnect(): Promise<void>;
+}

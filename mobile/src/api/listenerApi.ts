@@ -1,0 +1,77 @@
+import type { EventDocument } from '@poppet/core';
+import { collection, doc, limit, orderBy, query, where, type Firestore } from 'firebase/firestore';
+import type { ListenerApi } from './firebaseClient';
+import {
+  observeCollection,
+  observeDocument,
+  observeLiveWrites,
+  observeQueryResult,
+} from './observeSnapshots';
+import { createPageQuery, readPage } from './pages';
+import { readDocument } from './readSnapshot';
+import {
+  getEventsReference,
+  getNotificationsReference,
+  getTypingReference,
+  getUserReference,
+} from './references';
+
+const MAX_NOTIFICATION_COUNT = 50;
+// With one page of events and the typing indicator, opening a chat reads at most 39 documents.
+const MAX_DELETED_EVENT_COUNT = 8;
+
+export function createListenerApi(firestore: Firestore): ListenerApi {
+  const queryByOwner = (path: string, ownerField: string, userId: string) =>
+    query(collection(firestore, path), where(ownerField, '==', userId));
+  const queryByMember = (path: string, userId: string) =>
+    query(collection(firestore, path), where('memberIds', 'array-contains', userId));
+
+  return {
+    observeUser: (userId, observer) =>
+      observeDocument(getUserReference(firestore, userId), observer),
+    observeMatchQueueEntry: (userId, observer) =>
+      observeDocument(doc(firestore, 'matchQueue', userId), observer),
+    observeDailyActivity: (userId, day, observer) =>
+      observeDocument(doc(firestore, 'dailyActivity', `${userId}_${day}`), observer),
+    observeOwnership: (userId, observer) =>
+      observeCollection(queryByOwner('ownership', 'userId', userId), observer),
+    observeBlocks: (userId, observer) =>
+      observeCollection(queryByOwner('userBlocks', 'blockerId', userId), observer),
+    observeFriendships: (userId, observer) =>
+      observeCollection(queryByMember('friendships', userId), observer),
+    observeConversations: (userId, observer) =>
+      observeCollection(queryByMember('conversations', userId), observer),
+
+    observeNotifications: (userId, observer) =>
+      observeCollection(
+        query(
+          getNotificationsReference(firestore, userId),
+          orderBy('createdAt', 'desc'),
+          limit(MAX_NOTIFICATION_COUNT),
+        ),
+        observer,
+      ),
+
+    observeLatestEvents: (conversationId, observer) =>
+      observeQueryResult(
+        createPageQuery(getEventsReference(firestore, conversationId)),
+        snapshot => readPage(snapshot, readDocument<EventDocument>),
+        observer,
+      ),
+
+    observeDeletedEvents: (conversationId, observer) =>
+      observeQueryResult(
+        // `orderBy` leaves out the documents that lack the field.
+        query(
+          getEventsReference(firestore, conversationId),
+          orderBy('deletedAt', 'desc'),
+          limit(MAX_DELETED_EVENT_COUNT),
+        ),
+        snapshot => snapshot.docs.map(readDocument<EventDocument>),
+        observer,
+      ),
+
+    observeTyping: (conversationId, userId, observer) =>
+      observeLiveWrites(getTypingReference(firestore, conversationId, userId), observer),
+  };
+}

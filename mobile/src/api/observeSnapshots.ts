@@ -1,0 +1,96 @@
+import {
+  onSnapshot,
+  type DocumentReference,
+  type DocumentSnapshot,
+  type Query,
+  type QuerySnapshot,
+  type SnapshotMetadata,
+} from 'firebase/firestore';
+import type { CollectionUpdate, Observer } from './firebaseClient';
+import { readDocument, readDocumentWithId } from './readSnapshot';
+import { toAppError } from './toAppError';
+
+// Without this option, the SDK does not report that the server confirmed a cached result.
+const LISTEN_OPTIONS = { includeMetadataChanges: true };
+
+type UpdateKind = CollectionUpdate<unknown>['kind'];
+
+/** Returns an SDK observer that skips cached snapshots until the server has answered. */
+function createSdkObserver<Snapshot extends { metadata: SnapshotMetadata }>(
+  observer: Pick<Observer<unknown>, 'onError'>,
+  onUpdate: (snapshot: Snapshot, kind: UpdateKind) => void,
+) {
+  let nextKind: UpdateKind = 'initial';
+  return {
+    next(snapshot: Snapshot) {
+      const { fromCache } = snapshot.metadata;
+      if (fromCache && nextKind === 'initial') return;
+
+      const kind = fromCache ? 'catch_up' : nextKind;
+      nextKind = fromCache ? 'catch_up' : 'live';
+      onUpdate(snapshot, kind);
+    },
+    error: (error: unknown) => observer.onError(toAppError(error)),
+  };
+}
+
+export function observeDocument<Document>(
+  reference: DocumentReference,
+  observer: Observer<Document | null>,
+) {
+  return onSnapshot(
+    reference,
+    LISTEN_OPTIONS,
+    createSdkObserver<DocumentSnapshot>(observer, snapshot =>
+      observer.onNext(snapshot.exists() ? readDocument<Document>(snapshot) : null),
+    ),
+  );
+}
+
+/** Reports each write to the document that happens while the client is connected. */
+export function observeLiveWrites(reference: DocumentReference, observer: Observer<void>) {
+  return onSnapshot(
+    reference,
+    LISTEN_OPTIONS,
+    createSdkObserver<DocumentSnapshot>(observer, (snapshot, kind) => {
+      if (kind === 'live' && snapshot.exists()) observer.onNext();
+    }),
+  );
+}
+
+export function observeCollection<Document>(
+  source: Query,
+  observer: Observer<CollectionUpdate<Document>>,
+) {
+  function reportUpdate(snapshot: QuerySnapshot, kind: UpdateKind) {
+    const read = readDocumentWithId<Document>;
+    if (kind === 'initial') {
+      observer.onNext({ kind, documents: snapshot.docs.map(read), removedIds: [] });
+      return;
+    }
+
+    const changes = snapshot.docChanges();
+    if (changes.length === 0) return;
+    observer.onNext({
+      kind,
+      documents: changes.filter(({ type }) => type !== 'removed').map(({ doc }) => read(doc)),
+      removedIds: changes.filter(({ type }) => type === 'removed').map(({ doc }) => doc.id),
+    });
+  }
+  return onSnapshot(source, LISTEN_OPTIONS, createSdkObserver(observer, reportUpdate));
+}
+
+/** Reports the whole result, and only while it is current: a cached result can have gaps. */
+export function observeQueryResult<Value>(
+  source: Query,
+  read: (snapshot: QuerySnapshot) => Value,
+  observer: Observer<Value>,
+) {
+  return onSnapshot(
+    source,
+    LISTEN_OPTIONS,
+    createSdkObserver<QuerySnapshot>(observer, snapshot => {
+      if (!snapshot.metadata.fromCache) observer.onNext(read(snapshot));
+    }),
+  );
+}

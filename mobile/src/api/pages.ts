@@ -1,0 +1,34 @@
+import {
+  documentId,
+  limit,
+  orderBy,
+  query,
+  startAfter,
+  Timestamp,
+  type DocumentSnapshot,
+  type Query,
+  type QuerySnapshot,
+} from 'firebase/firestore';
+import { PAGE_SIZE, type Page, type PageCursor } from './firebaseClient';
+
+/** The document id orders documents of equal time, so that no page boundary skips one. */
+export function createPageQuery(source: Query, cursor?: PageCursor): Query {
+  const firstPage = query(
+    source,
+    orderBy('createdAt', 'desc'),
+    orderBy(documentId(), 'desc'),
+    limit(PAGE_SIZE),
+  );
+  if (!cursor) return firstPage;
+  return query(firstPage, startAfter(Timestamp.fromMillis(cursor.createdAt), cursor.id));
+}
+
+export function readPage<Document>(
+  snapshot: QuerySnapshot,
+  read: (document: DocumentSnapshot) => Document,
+): Page<Document> {
+  return {
+    documents: snapshot.docs.filter(document => !document.metadata.hasPendingWrites).map(read),
+    hasOlder: snapshot.size === PAGE_SIZE,
+  };
+}

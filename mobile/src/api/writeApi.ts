@@ -1,0 +1,73 @@
+import type { EventDocument } from '@poppet/core';
+import { FirebaseError } from 'firebase/app';
+import {
+  arrayRemove,
+  arrayUnion,
+  doc,
+  getDocFromCache,
+  getDocFromServer,
+  serverTimestamp,
+  setDoc,
+  updateDoc,
+  writeBatch,
+  type Firestore,
+} from 'firebase/firestore';
+import type { EventWriteResult, NewEvent, WriteApi } from './firebaseClient';
+import { readDocument } from './readSnapshot';
+import {
+  getEventsReference,
+  getNotificationsReference,
+  getTypingReference,
+  getUserReference,
+} from './references';
+import { runRequest } from './runRequest';
+
+async function createEvent(firestore: Firestore, event: NewEvent): Promise<EventWriteResult> {
+  const reference = doc(getEventsReference(firestore, event.conversationId), event.clientId);
+  try {
+    await setDoc(reference, { ...event, createdAt: serverTimestamp() });
+  } catch (error) {
+    const isDenied = error instanceof FirebaseError && error.code === 'permission-denied';
+    if (isDenied) return { status: 'denied' };
+    throw error;
+  }
+
+  // The cache keeps the committed document only while the conversation has a listener.
+  const snapshot = await getDocFromCache(reference).catch(() => getDocFromServer(reference));
+  return { status: 'created', createdAt: readDocument<EventDocument>(snapshot).createdAt };
+}
+
+export function createWriteApi(firestore: Firestore): WriteApi {
+  return {
+    createEvent: event => runRequest(() => createEvent(firestore, event)),
+
+    reportTyping: (conversationId, userId) =>
+      runRequest(() =>
+        setDoc(getTypingReference(firestore, conversationId, userId), {
+          updatedAt: serverTimestamp(),
+        }),
+      ),
+
+    setNotificationSetting: (userId, name, isEnabled) =>
+      runRequest(() =>
+        updateDoc(getUserReference(firestore, userId), `notificationSettings.${name}`, isEnabled),
+      ),
+
+    setConversationMuted: (userId, conversationId, isMuted) =>
+      runRequest(() =>
+        updateDoc(getUserReference(firestore, userId), {
+          mutedConversationIds: isMuted ? arrayUnion(conversationId) : arrayRemove(conversationId),
+        }),
+      ),
+
+    markNotificationsRead: (userId, notificationIds) =>
+      runRequest(() => {
+        const notifications = getNotificationsReference(firestore, userId);
+        const batch = writeBatch(firestore);
+        for (const id of notificationIds) {
+          batch.update(doc(notifications, id), { readAt: serverTimestamp() });
+        }
+        return batch.commit();
+      }),
+  };
+}
