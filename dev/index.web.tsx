@@ -1,0 +1,30 @@
+import { App } from '@poppet/mobile/src/App';
+import type { AppServices } from '@poppet/mobile/src/services/appServices';
+import { HttpMediaStore } from '@poppet/mobile/src/services/httpMediaStore';
+import { registerRootComponent } from 'expo';
+import { browserSessionPersistence } from 'firebase/auth';
+import { createEmulatorClient, DEV_LINKS } from './emulators';
+import { PreviewPhone } from './preview/PreviewPhone';
+import { loadPreviewDeviceServices } from './preview/services/loadPreviewDeviceServices';
+
+async function startPreview(): Promise<void> {
+  const firebaseClient = createEmulatorClient({
+    host: location.hostname,
+    // sessionStorage gives each tab its own account, which survives a reload.
+    authPersistence: browserSessionPersistence,
+  });
+  const services: AppServices = {
+    ...(await loadPreviewDeviceServices(firebaseClient.functionsUrl)),
+    firebaseClient,
+    mediaStore: new HttpMediaStore(firebaseClient),
+    links: DEV_LINKS,
+  };
+
+  registerRootComponent(() => (
+    <PreviewPhone>
+      <App services={services} />
+    </PreviewPhone>
+  ));
+}
+
+void startPreview();

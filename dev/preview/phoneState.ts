@@ -1,0 +1,67 @@
+import type { NotificationMessage } from '@poppet/core';
+import type { HapticType } from '@poppet/mobile/src/services/deviceServices';
+import { useSyncExternalStore } from 'react';
+
+export type PermissionName = 'notifications' | 'contacts' | 'photos' | 'camera';
+
+export type SharedContent = { type: 'image'; uri: string } | { type: 'text'; text: string };
+
+export type DialogRequest =
+  | { type: 'permission'; permissionName: PermissionName; onClose: (isAllowed: boolean) => void }
+  | { type: 'photoPicker'; title: string; onClose: (file: File | null) => void }
+  | { type: 'share'; content: SharedContent; onClose: () => void }
+  | { type: 'settings'; onClose: () => void };
+
+export interface PhoneNotification {
+  message: NotificationMessage;
+  onOpen: () => void;
+}
+
+/** The state of the simulated operating system: services write it and `SystemLayer` renders it. */
+interface PhoneState {
+  isLocked: boolean;
+  dialogQueue: DialogRequest[];
+  banner: PhoneNotification | null;
+  pushes: PhoneNotification[];
+  lastHaptic: { type: HapticType; playedAt: number } | null;
+}
+
+const listeners = new Set<() => void>();
+let phoneState: PhoneState = {
+  isLocked: false,
+  dialogQueue: [],
+  banner: null,
+  pushes: [],
+  lastHaptic: null,
+};
+
+function addListener(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export function getPhoneState(): PhoneState {
+  return phoneState;
+}
+
+export function updatePhoneState(changes: Partial<PhoneState>): void {
+  phoneState = { ...phoneState, ...changes };
+  listeners.forEach(listener => listener());
+}
+
+export function usePhoneState(): PhoneState {
+  return useSyncExternalStore(addListener, getPhoneState);
+}
+
+/** Queues a dialog, and resolves with the value that it passes to `onClose`. */
+export function showDialog<Result = void>(
+  createRequest: (onClose: (result: Result) => void) => DialogRequest,
+): Promise<Result> {
+  return new Promise(resolve => {
+    const request = createRequest(result => {
+      updatePhoneState({ dialogQueue: phoneState.dialogQueue.filter(item => item !== request) });
+      resolve(result);
+    });
+    updatePhoneState({ dialogQueue: [...phoneState.dialogQueue, request] });
+  });
+}

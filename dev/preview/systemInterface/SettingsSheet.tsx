@@ -1,0 +1,51 @@
+import type { PermissionStatus } from '@poppet/mobile/src/services/deviceServices';
+import {
+  getPermission,
+  parsePermissionStatus,
+  PERMISSION_STATUSES,
+  setPermission,
+} from '../permissions';
+import type { PermissionName } from '../phoneState';
+import { SystemSheet } from './SystemSheet';
+
+const PERMISSION_ROWS: { name: PermissionName; label: string }[] = [
+  { name: 'notifications', label: 'Notifications' },
+  { name: 'contacts', label: 'Contacts' },
+  { name: 'photos', label: 'Photos' },
+  { name: 'camera', label: 'Camera' },
+];
+
+const STATUS_LABELS: Record<PermissionStatus, string> = {
+  requestable: 'Ask',
+  granted: 'Allowed',
+  limited: 'Limited',
+  denied: 'Denied',
+};
+
+function getSupportedStatuses(permissionName: PermissionName): PermissionStatus[] {
+  return PERMISSION_STATUSES.filter(
+    status => status !== 'limited' || permissionName === 'contacts',
+  );
+}
+
+export function SettingsSheet({ onClose }: { onClose: () => void }) {
+  return (
+    <SystemSheet title="System Settings" closeLabel="Done" onClose={onClose}>
+      {PERMISSION_ROWS.map(({ name, label }) => (
+        <label key={name} className="system-row">
+          {label}
+          <select
+            defaultValue={getPermission(name)}
+            onChange={event => setPermission(name, parsePermissionStatus(event.target.value))}
+          >
+            {getSupportedStatuses(name).map(status => (
+              <option key={status} value={status}>
+                {STATUS_LABELS[status]}
+              </option>
+            ))}
+          </select>
+        </label>
+      ))}
+    </SystemSheet>
+  );
+}

@@ -1,0 +1,24 @@
+/* Linux has neither phone's system font. Inter, where installed, is the closest match. */
+@font-face {
+  font-family: Roboto;
+  font-weight: 400;
+  src: local('Inter-Regular');
+}
+
+@font-face {
+  font-family: Roboto;
+  font-weight: 500;
+  src: local('Inter-Medium');
+}
+
+@font-face {
+  font-family: Roboto;
+  font-weight: 600;
+  src: local('Inter-SemiBold');
+}
+
+@font-face {
+  font-family: Roboto;
+  font-weight: 700;
+  src: local('Inter-Bold');
+}
