@@ -1,6 +1,7 @@
 module.exports = {
   projects: [
     { displayName: 'core', testMatch: ['<rootDir>/core/src/**/*.test.ts'] },
+    { displayName: 'dev', testMatch: ['<rootDir>/dev/**/*.test.ts'] },
     '<rootDir>/mobile',
   ],
 };
