@@ -1,3 +1,10 @@
 import type { ClosetEntry } from '../catalogItem';
 
-export const GLASSES_ITEMS: ClosetEntry[] = [];
+export const GLASSES_ITEMS: ClosetEntry[] = [
+  { id: 'glasses_round', name: 'Round', price: 0 },
+  { id: 'glasses_square', name: 'Square', price: 0 },
+  { id: 'glasses_browline', name: 'Browline', price: 0 },
+  { id: 'glasses_cat_eye', name: 'Cat eye', price: 30 },
+  { id: 'glasses_aviator', name: 'Aviators', price: 40 },
+  { id: 'glasses_hearts', name: 'Hearts', price: 45 },
+];

@@ -1,3 +1,15 @@
 import type { ClosetEntry } from '../catalogItem';
 
-export const NOSE_ITEMS: ClosetEntry[] = [{ id: 'nose_button', name: 'Button', price: 0 }];
+export const NOSE_ITEMS: ClosetEntry[] = [
+  { id: 'nose_button', name: 'Button', price: 0 },
+  { id: 'nose_curved', name: 'Curved', price: 0 },
+  { id: 'nose_wide', name: 'Wide', price: 0 },
+  { id: 'nose_petite', name: 'Petite', price: 0 },
+  { id: 'nose_round', name: 'Round', price: 0 },
+  { id: 'nose_pointed', name: 'Pointed', price: 0 },
+  { id: 'nose_broad', name: 'Broad', price: 0 },
+  { id: 'nose_straight', name: 'Straight', price: 0 },
+  { id: 'nose_aquiline', name: 'Aquiline', price: 0 },
+  { id: 'nose_upturned', name: 'Upturned', price: 0 },
+  { id: 'nose_freckled', name: 'Freckled', price: 0 },
+];

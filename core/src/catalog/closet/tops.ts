@@ -1,3 +1,31 @@
 import type { ClosetEntry } from '../catalogItem';
 
-export const TOP_ITEMS: ClosetEntry[] = [{ id: 'top_hoodie', name: 'Hoodie', price: 0 }];
+export const TOP_ITEMS: ClosetEntry[] = [
+  { id: 'top_hoodie', name: 'Hoodie', price: 0 },
+  { id: 'top_star_tee', name: 'Star tee', price: 0 },
+  { id: 'top_striped_sweater', name: 'Striped sweater', price: 0 },
+  { id: 'top_pocket_tee', name: 'Pocket tee', price: 0 },
+  { id: 'top_tank', name: 'Tank top', price: 0 },
+  { id: 'top_polo', name: 'Polo', price: 0 },
+  { id: 'top_blouse', name: 'Blouse', price: 0 },
+  { id: 'top_turtleneck', name: 'Turtleneck', price: 0 },
+  { id: 'top_kurta', name: 'Kurta', price: 0 },
+  { id: 'top_suit', name: 'Suit', price: 0 },
+  { id: 'top_heart_sweater', name: 'Heart sweater', price: 25 },
+  { id: 'top_jersey', name: 'Jersey', price: 30 },
+  { id: 'top_flannel', name: 'Flannel', price: 30 },
+  { id: 'top_cardigan', name: 'Cardigan', price: 35 },
+  { id: 'top_overalls', name: 'Overalls', price: 35 },
+  { id: 'top_track_jacket', name: 'Track jacket', price: 35 },
+  { id: 'top_aloha_shirt', name: 'Aloha shirt', price: 40 },
+  { id: 'top_sailor', name: 'Sailor top', price: 40 },
+  { id: 'top_puffer', name: 'Puffer', price: 45 },
+  { id: 'top_chef_jacket', name: 'Chef jacket', price: 45 },
+  { id: 'top_varsity_jacket', name: 'Varsity jacket', price: 50 },
+  { id: 'top_biker_jacket', name: 'Biker jacket', price: 55 },
+  { id: 'top_pirate_coat', name: 'Pirate coat', price: 70 },
+  { id: 'top_wizard_robe', name: 'Wizard robe', price: 80 },
+  { id: 'top_tuxedo', name: 'Tuxedo', price: 90 },
+  { id: 'top_superhero', name: 'Superhero', price: 100 },
+  { id: 'top_spacesuit', name: 'Spacesuit', price: 120 },
+];

@@ -1,0 +1,76 @@
+import type { Avatar } from '@poppet/core';
+import type { Shape } from '../art/shape';
+import { transformShapes } from '../art/transforms';
+import { createAvatarArt, type AvatarArt } from './avatarArt';
+import { drawHand, type ArmName } from './parts/body/hands';
+import { drawHead } from './parts/body/head';
+import { BARE_FOREARM_PATH } from './parts/body/limbs';
+import { drawBlink, drawFace } from './parts/face/drawFace';
+import { combineHairAndHeadwear } from './parts/hair/combineHairAndHeadwear';
+import { fillPath, listShapes } from './parts/namedShapes';
+import type { Expression, HandShape } from './pose';
+import type { BoneName } from './rig';
+
+/** Shapes in the coordinates of `bone`. A layer can have no shapes. */
+export type AvatarLayer = { name: string; bone: BoneName } & (
+  | { kind: 'static'; shapes: Shape[] }
+  | { kind: 'face' | 'blink'; draw: (expression: Expression) => Shape[] }
+  | { kind: 'forearm'; arm: ArmName; draw: (handShape: HandShape) => Shape[] }
+);
+
+const HEAD_CENTER_Y = -60;
+
+function centerOnHead(shapes: Shape[]): Shape[] {
+  return shapes.length > 0 ? [transformShapes({ y: HEAD_CENTER_Y }, shapes)] : [];
+}
+
+function createStaticLayer(bone: BoneName, shapes: Shape[], name: string = bone): AvatarLayer {
+  return { kind: 'static', name, bone, shapes };
+}
+
+function createForearmLayer(
+  { palette, top }: AvatarArt,
+  bone: BoneName,
+  arm: ArmName,
+): AvatarLayer {
+  const forearm = top.forearm ?? { skin: fillPath(BARE_FOREARM_PATH, palette.skin.limb) };
+  const draw = (handShape: HandShape) =>
+    listShapes(drawHand(palette.skin, handShape, arm), forearm);
+  return { kind: 'forearm', name: bone, bone, arm, draw };
+}
+
+/** Returns the layers from back to front, for both the still and the live renderer. */
+export function createAvatarLayers(avatar: Avatar | null): AvatarLayer[] {
+  const art = createAvatarArt(avatar);
+  const { palette, top, bottom } = art;
+  const hair = combineHairAndHeadwear(art.hair, art.headwear);
+  const head = listShapes(drawHead(palette.skin, hair.shadowPath), art.facialHair?.jaw);
+  return [
+    createStaticLayer('head', centerOnHead(hair.back), 'hairBack'),
+    createStaticLayer('leadShin', listShapes(bottom.shin)),
+    createStaticLayer('leadThigh', listShapes(bottom.thigh)),
+    createStaticLayer('rearShin', listShapes(bottom.shin)),
+    createStaticLayer('rearThigh', listShapes(bottom.thigh)),
+    createStaticLayer('root', listShapes(bottom.hips), 'hips'),
+    createStaticLayer('leadUpperArm', listShapes(top.upperArm)),
+    createStaticLayer('torso', listShapes(top.torso)),
+    createStaticLayer('head', centerOnHead(head)),
+    {
+      kind: 'face',
+      name: 'face',
+      bone: 'face',
+      draw: expression => centerOnHead(drawFace(art, expression)),
+    },
+    {
+      kind: 'blink',
+      name: 'blink',
+      bone: 'face',
+      draw: expression => centerOnHead(drawBlink(art, expression)),
+    },
+    createStaticLayer('face', centerOnHead(listShapes(art.glasses)), 'glasses'),
+    createStaticLayer('head', centerOnHead(hair.front), 'hairFront'),
+    createForearmLayer(art, 'leadForearm', 'leadArm'),
+    createStaticLayer('rearUpperArm', listShapes(top.upperArm)),
+    createForearmLayer(art, 'rearForearm', 'rearArm'),
+  ];
+}

@@ -1,0 +1,29 @@
+import type { Avatar } from '@poppet/core';
+import type { Shape } from '../art/shape';
+import { transformShapes } from '../art/transforms';
+import { createAvatarLayers, type AvatarLayer } from './avatarLayers';
+import type { Pose } from './pose';
+import { computeSkeleton } from './rig';
+
+function drawLayer(layer: AvatarLayer, pose: Pose): Shape[] {
+  switch (layer.kind) {
+    case 'static':
+      return layer.shapes;
+    case 'face':
+      return layer.draw(pose.expression);
+    case 'blink':
+      return [];
+    case 'forearm':
+      return layer.draw(pose[layer.arm].handShape);
+  }
+}
+
+/** Draws `avatar` on the rig canvas, without a ground shadow. A null `avatar` is a gray figure. */
+export function drawAvatar(avatar: Avatar | null, pose: Pose): Shape[] {
+  const skeleton = computeSkeleton(pose);
+  return createAvatarLayers(avatar).flatMap(layer => {
+    const { x, y, degrees } = skeleton[layer.bone];
+    const shapes = drawLayer(layer, pose);
+    return shapes.length > 0 ? [transformShapes({ x, y, rotate: degrees }, shapes)] : [];
+  });
+}

@@ -1,0 +1,70 @@
+import type { Material } from '../../palette';
+import type { HandShape } from '../../pose';
+import { PIVOTS } from '../../rig';
+import { fillPath, strokePath, type NamedShapes } from '../namedShapes';
+import { createEllipsePath, repeatPath, transformPath } from '../paths';
+import { createLimbPath } from './limbs';
+
+export type ArmName = 'leadArm' | 'rearArm';
+
+interface HandPaths {
+  outline: string;
+  creases: string;
+}
+
+const PALM = createEllipsePath(0, 0, 11.5);
+const FIST = 'M-11.5 -1C-11.5 -15 11.5 -15 11.5 -1C13 9 8 12.5 0 12.5C-8 12.5 -13 9 -11.5 -1Z';
+const FINGER = createLimbPath(3.7, 3.4, 12);
+const LONG_FINGER = createLimbPath(4, 3.6, 17);
+const THUMB = createLimbPath(4.8, 4.2, 8);
+
+/** The fingers point along +y and the thumb is on the -x side. */
+const HANDS: Record<HandShape, HandPaths> = {
+  fist: {
+    outline: FIST + transformPath(THUMB, { x: -7, y: -4, rotate: 32 }),
+    creases: 'M-7.5 -1Q-6.5 3 -8.5 6M-2.5 7.5V11.5M2.5 7.5V11.5M7 6.5V10',
+  },
+  open: {
+    outline:
+      PALM +
+      transformPath(THUMB, { x: -8, y: -2, rotate: 66 }) +
+      repeatPath(FINGER, [
+        { x: -6, y: 5, rotate: 18 },
+        { x: -1, y: 7, rotate: 1 },
+        { x: 4, y: 6, rotate: -17 },
+        { x: 7, y: 1, rotate: -40 },
+      ]),
+    creases: 'M-6 -3Q-1 -1 -2 4',
+  },
+  point: {
+    outline:
+      FIST +
+      transformPath(LONG_FINGER, { x: -5.5, y: 6 }) +
+      transformPath(THUMB, { x: -7, y: -4, rotate: 40 }),
+    creases: 'M-1.5 6V11.5M3 7V11.5M7.5 6V9.5',
+  },
+  thumbUp: {
+    outline: FIST + transformPath(createLimbPath(5.4, 4.4, 14), { x: -6, y: -2, rotate: 96 }),
+    creases: 'M-5 4V11M0.5 4V12M6 4V10.5',
+  },
+  peace: {
+    outline:
+      FIST +
+      repeatPath(LONG_FINGER, [
+        { x: -5, y: 6, rotate: 17 },
+        { x: 1.5, y: 7, rotate: -13 },
+      ]),
+    creases: 'M-8 0Q-2 -1 2 3Q0 7 -5 5M7 3V9',
+  },
+};
+
+export function drawHand(skin: Material, handShape: HandShape, arm: ArmName): NamedShapes {
+  const { outline, creases } = HANDS[handShape];
+  // These gestures keep the thumb on top when either forearm points forward.
+  const isMirrored = arm === 'rearArm' || handShape === 'thumbUp' || handShape === 'point';
+  const transform = { ...PIVOTS.hand, scaleX: isMirrored ? -1 : 1 };
+  return {
+    hand: fillPath(transformPath(outline, transform), skin.limb),
+    creases: strokePath(transformPath(creases, transform), skin.shade, 1.3),
+  };
+}

@@ -1,0 +1,104 @@
+import { createVerticalGradient } from '../../../art/gradients';
+import type { Palette } from '../../palette';
+import { GOLD_RAMP, INK, WHITE } from '../../ramps';
+import { HEART_PATH, STAR_PATH } from '../motifs';
+import {
+  fillPath,
+  fillRoundedPath,
+  outlinePath,
+  strokePath,
+  type NamedShapes,
+} from '../namedShapes';
+import { createEllipsePath, repeatPath, taperPath, transformPath } from '../paths';
+import { createOpenEyePaths, drawOpenEyes } from './drawOpenEyes';
+import { EYE_CENTER } from './eyeGeometry';
+import type { ClosedEye, EyeArt, EyeState, FaceSide, OpenEye } from './faceFormats';
+
+const CLOSED_HALF_WIDTH = 13;
+const SPIRAL_PATH =
+  'M0 0A2.5 2.5 0 0 1 5 0A5.5 5.5 0 0 1 -6 0A8.5 8.5 0 0 1 11 0A11.5 11.5 0 0 1 -11 4';
+const CLOSED_LIDS = {
+  arched: { path: taperPath('M-12 4Q0 -14 12 4', 2.8), lashRoot: { x: 9, y: 1 } },
+  relaxed: { path: taperPath('M-12 1Q0 13 12 1', 2.2), lashRoot: { x: 9.5, y: 4, rotate: 40 } },
+  weeping: { path: taperPath('M-12 -1Q0 -3 12 5', 2.8), lashRoot: { x: 9, y: 4, rotate: 20 } },
+  squeezed: {
+    path: 'M11 -8Q-2 -5 -10 1Q0 3 11 8Q3 2 -4 0.5Q3 -3 11 -8Z',
+    lashRoot: { x: 8, y: -5 },
+  },
+};
+const SYMBOLS = {
+  heart: {
+    path: transformPath(HEART_PATH, { scale: 1.6 }),
+    light: '#FF7A9C',
+    base: '#FF2D62',
+    shade: '#E01E55',
+  },
+  star: { path: transformPath(STAR_PATH, { scale: 1.6, y: 1 }), ...GOLD_RAMP },
+};
+
+function placeOnEyes(path: string, sides: FaceSide[], widthScale = 1): string {
+  return repeatPath(
+    path,
+    sides.map(side => ({ x: side * EYE_CENTER.x, y: EYE_CENTER.y, scaleX: side * widthScale })),
+  );
+}
+
+function drawClosedEyes(art: EyeArt, curve: ClosedEye['curve'], sides: FaceSide[]): NamedShapes {
+  if (curve === 'spiral') {
+    return {
+      whites: fillPath(placeOnEyes(createEllipsePath(0, 1, 14), sides), WHITE),
+      spirals: strokePath(placeOnEyes(SPIRAL_PATH, sides), INK, 2.6),
+    };
+  }
+  const { path, lashRoot } = CLOSED_LIDS[curve];
+  const lidPath = path + transformPath(art.lashesPath ?? '', lashRoot);
+  return {
+    lids: fillRoundedPath(placeOnEyes(lidPath, sides, art.halfWidth / CLOSED_HALF_WIDTH), INK, 0.9),
+  };
+}
+
+export function drawEyes(
+  art: EyeArt,
+  state: EyeState,
+  sides: FaceSide[],
+  palette: Palette,
+): NamedShapes {
+  switch (state.kind) {
+    case 'open':
+      return drawOpenEyes(art, state, sides, palette.eyes);
+    case 'closed':
+      return drawClosedEyes(art, state.curve, sides);
+    case 'symbol': {
+      const { path, light, base, shade } = SYMBOLS[state.symbol];
+      const glints = sides.map(side =>
+        createEllipsePath(side * EYE_CENTER.x - 6, EYE_CENTER.y - 3, 2.6),
+      );
+      return {
+        symbols: outlinePath(
+          placeOnEyes(path, sides),
+          createVerticalGradient(light, base),
+          shade,
+          1.6,
+        ),
+        glints: fillPath(glints.join(''), WHITE, 0.85),
+      };
+    }
+  }
+}
+
+/** Covers open eyes with skin and draws closed lids over it. */
+export function drawBlinkingEyes(
+  art: EyeArt,
+  state: OpenEye,
+  sides: FaceSide[],
+  palette: Palette,
+): NamedShapes {
+  const coverPath = sides
+    .map(side => createOpenEyePaths(art, state, side))
+    .map(({ openingPath, linerPath, lashesPath }) => openingPath + linerPath + lashesPath)
+    .join('');
+  return {
+    cover: fillRoundedPath(coverPath, palette.skin.surface),
+    ...drawClosedEyes(art, 'relaxed', sides),
+  };
+}

@@ -1,0 +1,162 @@
+import { INK } from '../../ramps';
+import { SPARKLE_PATH } from '../motifs';
+import { fillPath, strokePath, strokeTapered } from '../namedShapes';
+import type { PartsById } from '../partFormats';
+import { mirrorPath } from '../paths';
+import type { EyeArt } from './faceFormats';
+
+const BROWS = {
+  soft: 'M-10 -1Q1 -6 12 1Q1 -2 -10 1.5Z',
+  thin: 'M-10 0Q2 -6 12 1Q2 -4.5 -10 0.5Z',
+  arched: 'M-10 0L5 -5Q10 -3 14 2L5 -2.5L-10 2Z',
+  straight: 'M-10 -2Q2 -3.5 12 0Q2 -0.5 -10 1Z',
+  thick: 'M-11 -3Q4 -7 13 0.5Q2 -1 -11 2.5Z',
+  bushy: 'M-11 2L-12 -3L-8 -2L-6 -5Q6 -7 15 2Q2 -0.5 -11 2Z',
+  short: 'M-7 -2Q0 -5 7 0Q0 0.5 -7 1Z',
+};
+const LASHES = {
+  pair: 'M-2 -3Q2 -3 5 -7Q4 -1 -1 0ZM1 1Q5 2 8 -1Q6 4 1 3.5Z',
+  fan: 'M-7 -5Q-4 -7 -3 -11Q-1 -6 -4 -4ZM-3 -3Q2 -4 4 -9Q4 -2 -1 -0.5ZM0 0Q5 0 9 -4Q7 3 1 3Z',
+  wing: 'M-4 -4Q4 -2 11 -7Q8 1 2 3.5Z',
+  flick: 'M-2 -2.5Q3 0 7 -1Q5 2.5 1 2.5Z',
+};
+
+const ROUND: EyeArt = {
+  halfWidth: 13,
+  upperHeight: 13,
+  lowerHeight: 13,
+  taper: 0.5,
+  cornerLift: 0,
+  irisRadius: 9.8,
+  linerWidth: 2,
+  browPath: BROWS.soft,
+};
+const ALMOND: EyeArt = {
+  ...ROUND,
+  halfWidth: 14.5,
+  upperHeight: 11.5,
+  lowerHeight: 9,
+  taper: 0.72,
+  cornerLift: 1.5,
+  irisRadius: 9,
+};
+
+export const EYES: PartsById<EyeArt> = {
+  eyes_round: () => ROUND,
+  eyes_lashes: () => ({ ...ROUND, linerWidth: 2.6, lashesPath: LASHES.pair }),
+  eyes_almond: ({ skin }) => ({
+    ...ALMOND,
+    surround: { creases: strokeTapered(mirrorPath('M17 -1Q28 -11 41 -2'), skin.shade, 1.6) },
+  }),
+  eyes_monolid: () => ({
+    ...ALMOND,
+    upperHeight: 9,
+    lowerHeight: 8,
+    taper: 0.66,
+    irisRadius: 8.6,
+    linerWidth: 2.6,
+    lashesPath: LASHES.flick,
+    browPath: BROWS.straight,
+  }),
+  eyes_bold: () => ({
+    ...ROUND,
+    halfWidth: 12.5,
+    upperHeight: 9.5,
+    lowerHeight: 10.5,
+    taper: 0.38,
+    irisRadius: 8.4,
+    browPath: BROWS.thick,
+  }),
+  eyes_gentle: () => ({
+    ...ALMOND,
+    halfWidth: 13.5,
+    upperHeight: 12,
+    lowerHeight: 11,
+    taper: 0.58,
+    cornerLift: -3,
+    irisRadius: 9.6,
+    browPath: BROWS.thin,
+  }),
+  eyes_wise: ({ skin }) => ({
+    ...ALMOND,
+    halfWidth: 12.5,
+    upperHeight: 11,
+    lowerHeight: 7,
+    cornerLift: -1,
+    irisRadius: 8,
+    browPath: BROWS.bushy,
+    surround: {
+      wrinkles: strokeTapered(
+        mirrorPath('M44 9Q48 8 51 5M44 13Q48 13 52 15M20 21Q30 26 40 19'),
+        skin.shade,
+        1.8,
+      ),
+    },
+  }),
+  eyes_button: () => ({
+    ...ROUND,
+    halfWidth: 8,
+    upperHeight: 10.5,
+    lowerHeight: 10.5,
+    irisRadius: 10,
+    linerWidth: 0.8,
+    browPath: BROWS.short,
+  }),
+  eyes_dreamy: ({ skin }) => ({
+    ...ROUND,
+    halfWidth: 14,
+    upperHeight: 5,
+    lowerHeight: 12,
+    linerWidth: 2.8,
+    lashesPath: LASHES.flick,
+    browPath: BROWS.thin,
+    surround: { lids: fillPath(mirrorPath('M14 9C14 -9 42 -9 42 9Q28 4 14 9Z'), skin.shade, 0.75) },
+  }),
+  eyes_winged: () => ({
+    ...ALMOND,
+    cornerLift: 3,
+    linerWidth: 3.2,
+    lashesPath: LASHES.wing,
+    browPath: BROWS.arched,
+  }),
+  eyes_sparkle: () => ({
+    ...ROUND,
+    halfWidth: 14.5,
+    upperHeight: 14,
+    lowerHeight: 15,
+    taper: 0.44,
+    irisRadius: 12,
+    linerWidth: 2.8,
+    lashesPath: LASHES.flick,
+    glintPath: SPARKLE_PATH,
+    browPath: BROWS.short,
+  }),
+  eyes_glam: () => ({
+    ...ALMOND,
+    lowerHeight: 10.5,
+    linerWidth: 3,
+    lashesPath: LASHES.fan,
+    browPath: BROWS.arched,
+    surround: {
+      eyeshadow: fillPath(
+        mirrorPath('M13 9C14 -10 36 -11 49 -4Q47 6 42 10Q28 4 13 9Z'),
+        '#B45CE8',
+        0.6,
+      ),
+    },
+  }),
+  eyes_doll: () => ({
+    ...ROUND,
+    halfWidth: 12,
+    upperHeight: 14,
+    lashesPath: LASHES.fan,
+    browPath: BROWS.thin,
+    surround: {
+      lowerLashes: strokePath(
+        mirrorPath('M30 23.5L30.5 26.5M35 21L37 24M38.5 17L41.5 19'),
+        INK,
+        1.3,
+      ),
+    },
+  }),
+};

@@ -1,0 +1,78 @@
+import { createMaterial, type Palette } from '../../palette';
+import { fillPath, fillRoundedPath, strokePath, strokeTapered } from '../namedShapes';
+import type { FacialHairArt, PartsById } from '../partFormats';
+import { mirrorPath } from '../paths';
+
+const BEARD_LIGHTING = { cx: -20, cy: 10, r: 110 };
+const CHEEK_LINE = 'M-71 0L-65 2C-62 30 -48 44 -28 42Q3 30 32 42C50 43 62 30 65 2L71 0';
+const MOUSTACHE = 'M0 34C8 30 20 34 24 44Q12 39 0 38.5Q-12 39 -24 44C-20 34 -8 30 0 34Z';
+
+function createBeard({ hair, skin }: Palette, jawLine: string, strands: string): FacialHairArt {
+  return {
+    jaw: {
+      beard: fillPath(CHEEK_LINE + jawLine, createMaterial(hair, BEARD_LIGHTING).surface),
+      strands: strokeTapered(mirrorPath(strands), hair.light, 2, 0.55),
+    },
+    behindMouth: { skin: fillPath('M-21 40Q0 32 21 40C22 63 -22 63 -21 40Z', skin.base) },
+    overMouth: { moustache: fillRoundedPath(MOUSTACHE, hair.base, 1) },
+  };
+}
+
+export const FACIAL_HAIR: PartsById<FacialHairArt> = {
+  facial_hair_stubble: ({ hair }) => ({
+    jaw: {
+      shadow: fillPath(`${CHEEK_LINE}C73 44 44 66 0 66C-44 66 -73 44 -71 0Z`, hair.base, 0.28),
+      bristles: strokePath(
+        mirrorPath(
+          'M61 32v1M54 42v1M46 47v1M38 47v1M40 54v1M30 52v1M28 59v1M19 58v1M12 62v1M4 61v1',
+        ),
+        hair.shade,
+        1.4,
+        0.5,
+      ),
+    },
+  }),
+  facial_hair_beard: palette =>
+    createBeard(
+      palette,
+      'C78 50 48 77 3 77C-44 77 -78 50 -71 0Z',
+      'M64 32Q61 44 54 52M50 48Q47 57 40 63M34 54Q32 63 26 69M14 64Q13 69 10 73',
+    ),
+  facial_hair_moustache: ({ hair }) => ({
+    overMouth: {
+      moustache: fillRoundedPath(
+        'M0 33C10 29 22 34 24 44Q10 43 0 38.5Q-10 43 -24 44C-22 34 -10 29 0 33Z',
+        hair.base,
+        1,
+      ),
+      strands: strokeTapered(mirrorPath('M4 34Q13 33 19 40'), hair.light, 1.8, 0.8),
+    },
+  }),
+  facial_hair_goatee: ({ hair }) => ({
+    behindMouth: {
+      chin: fillRoundedPath(
+        'M-23 43L-19 43Q-17 57 -5 57L-4 54H4L5 57Q17 57 19 43L23 43C25 62 12 73 0 74C-12 73 -25 62 -23 43Z',
+        hair.base,
+        1,
+      ),
+      strands: strokeTapered(mirrorPath('M15 59Q13 65 9 69M4 61Q4 66 2 71'), hair.light, 1.6, 0.7),
+    },
+    overMouth: { moustache: fillRoundedPath(MOUSTACHE, hair.base, 0.5) },
+  }),
+  facial_hair_handlebar: ({ hair }) => ({
+    overMouth: {
+      moustache: fillRoundedPath(
+        mirrorPath('M0 34C10 27 18 38 28 36Q34 34 32 28C41 32 37 44 24 44Q10 44 0 38Z'),
+        hair.base,
+        0.6,
+      ),
+      strands: strokeTapered(mirrorPath('M5 34Q15 36 26 40'), hair.light, 1.8, 0.8),
+    },
+  }),
+  facial_hair_long_beard: palette =>
+    createBeard(
+      palette,
+      'C80 40 68 66 50 82L47 76Q40 96 24 102L22 96Q14 108 3 113Q-10 108 -18 96L-21 102Q-38 95 -45 76L-49 82C-68 66 -80 40 -71 0Z',
+      'M65 34Q63 52 54 66M46 52Q45 70 36 85M28 62Q28 78 21 90M10 68Q11 84 5 100',
+    ),
+};

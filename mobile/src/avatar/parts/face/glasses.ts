@@ -1,0 +1,79 @@
+import { createVerticalGradient } from '../../../art/gradients';
+import type { Paint } from '../../../art/shape';
+import { WHITE } from '../../ramps';
+import { HEART_PATH } from '../motifs';
+import { fillPath, strokePath, type NamedShapes } from '../namedShapes';
+import type { PartsById } from '../partFormats';
+import { createEllipsePath, mirrorPath, transformPath } from '../paths';
+
+interface GlassesDesign {
+  /** The lead lens; the rear lens is its reflection. */
+  lensPath: string;
+  frameColor: string;
+  frameWidth: number;
+  tint?: { paint: Paint; opacity: number };
+}
+
+const CLEAR_TINT = { paint: WHITE, opacity: 0.12 };
+const BRIDGE_AND_HINGES = `M-7 7Q0 2 7 7${mirrorPath('M50 6L58 4')}`;
+
+function drawGlasses({
+  lensPath,
+  frameColor,
+  frameWidth,
+  tint = CLEAR_TINT,
+}: GlassesDesign): NamedShapes {
+  const lenses = mirrorPath(lensPath);
+  return {
+    lenses: fillPath(lenses, tint.paint, tint.opacity),
+    reflections: strokePath('M-43 7L-37 0M13 7L19 0', WHITE, 2.2, 0.55),
+    frame: strokePath(lenses + BRIDGE_AND_HINGES, frameColor, frameWidth),
+  };
+}
+
+export const GLASSES: PartsById<NamedShapes> = {
+  glasses_round: () =>
+    drawGlasses({
+      lensPath: createEllipsePath(28.5, 11, 21, 20),
+      frameColor: '#F2C455',
+      frameWidth: 3,
+    }),
+  glasses_square: () =>
+    drawGlasses({
+      lensPath: 'M14 -6H44Q51 -6 50 2L49 19Q48 27 40 27H18Q10 27 9 19L7 2Q7 -6 14 -6Z',
+      frameColor: '#2B2740',
+      frameWidth: 4.2,
+    }),
+  glasses_browline: () => ({
+    ...drawGlasses({
+      lensPath: 'M8 0Q28 -8 50 -2C52 36 6 36 8 0Z',
+      frameColor: '#C5CAD9',
+      frameWidth: 1.8,
+    }),
+    browBars: strokePath(mirrorPath('M8 4Q8 -5 22 -5H44Q52 -5 51 5'), '#8A3F22', 5),
+  }),
+  glasses_cat_eye: () => ({
+    ...drawGlasses({
+      lensPath: 'M8 6C12 -8 36 -4 54 -9C53 16 44 27 28 27C14 27 7 18 8 6Z',
+      frameColor: '#E63970',
+      frameWidth: 3.8,
+    }),
+    gems: strokePath(mirrorPath('M52 -7h0.1M46 -6.5h0.1M52 -1h0.1'), WHITE, 2.4),
+  }),
+  glasses_aviator: () => ({
+    ...drawGlasses({
+      lensPath: 'M8 4C8 -8 48 -9 51 4C54 22 44 32 32 30C18 28 8 16 8 4Z',
+      frameColor: '#F2C455',
+      frameWidth: 2.2,
+      tint: { paint: createVerticalGradient('#1E1838', '#7A4A9E'), opacity: 0.8 },
+    }),
+    topBar: strokePath('M-18 -4H18', '#F2C455', 2),
+  }),
+  glasses_hearts: () =>
+    drawGlasses({
+      lensPath: transformPath(HEART_PATH, { x: 29, y: 11, scale: 2.45 }),
+      frameColor: '#FF4D8D',
+      frameWidth: 3.4,
+      tint: { paint: '#FF6FA5', opacity: 0.45 },
+    }),
+};

@@ -1,0 +1,3 @@
+import type { HeadwearArt, PartsById } from '../partFormats';
+
+export const HEADWEAR: PartsById<HeadwearArt> = {};

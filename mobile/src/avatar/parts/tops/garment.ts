@@ -1,0 +1,67 @@
+import type { Material } from '../../palette';
+import { INK, type Ramp } from '../../ramps';
+import { PIVOTS } from '../../rig';
+import { BARE_UPPER_ARM_PATH, createLimbPath } from '../body/limbs';
+import { fillPath, outlinePath, strokePath, strokeTapered, type NamedShapes } from '../namedShapes';
+import type { SleeveArt } from '../partFormats';
+
+export const TORSO_PATH =
+  'M-14 -86H14C30 -83 36 -74 36 -58L38 -8Q38 -3 33 -2Q0 5 -33 -2Q-38 -3 -38 -8L-36 -58C-36 -74 -30 -83 -14 -86Z';
+export const NECKLINES = {
+  crew: 'M-15 -88H17V-80C14 -66 -12 -66 -15 -80Z',
+  scoop: 'M-18 -86H20C22 -56 -20 -56 -18 -86Z',
+  vee: 'M-15 -86H19Q14 -70 2 -60Q-10 -70 -15 -86Z',
+};
+
+const UPPER_SLEEVE_PATH = createLimbPath(13, 12, PIVOTS.forearm.y);
+const LOWER_SLEEVE_PATH = 'M-12 0A12 12 0 0 1 12 0Q13 16 11 27H-11Q-13 16 -12 0Z';
+
+export function drawBodice(cloth: Material, path = TORSO_PATH): NamedShapes {
+  return {
+    bodice: fillPath(path, cloth.surface),
+    folds: strokeTapered(
+      'M-22 -66Q-21 -44 -34 -24M36 -26Q30 -16 18 -12M34 -52Q32 -44 27 -39',
+      INK,
+      3.4,
+      0.11,
+    ),
+  };
+}
+
+export function drawNeckline(path: string, skin: Ramp, trimColor: string): NamedShapes {
+  return { neckline: outlinePath(path, skin.shade, trimColor, 3.4) };
+}
+
+export function drawRibbedHem(color: string): NamedShapes {
+  return { hem: strokePath('M-33.5 -5Q0 2 33.5 -5', color, 8) };
+}
+
+export function drawLongSleeves(
+  cloth: Material,
+  cuffColor = cloth.shade,
+  details: Partial<SleeveArt> = {},
+): SleeveArt {
+  return {
+    upperArm: { sleeve: fillPath(UPPER_SLEEVE_PATH, cloth.limb), ...details.upperArm },
+    forearm: {
+      sleeve: fillPath(LOWER_SLEEVE_PATH, cloth.limb),
+      ...details.forearm,
+      cuff: strokePath('M-8 27Q0 28.5 8 27', cuffColor, 7),
+    },
+  };
+}
+
+export function drawBareArms(skin: Material, details?: NamedShapes): SleeveArt {
+  return { upperArm: { arm: fillPath(BARE_UPPER_ARM_PATH, skin.limb), ...details } };
+}
+
+export function drawShortSleeves(
+  cloth: Material,
+  skin: Material,
+  trimColor = cloth.shade,
+): SleeveArt {
+  return drawBareArms(skin, {
+    sleeve: fillPath('M-13 0A13 13 0 0 1 13 0L14 20Q0 25 -14 20Z', cloth.limb),
+    trim: strokePath('M-12.8 20Q0 24.5 12.8 20', trimColor, 3),
+  });
+}

@@ -1,0 +1,101 @@
+import {
+  DEFAULT_AVATAR,
+  type Avatar,
+  type AvatarColors,
+  type AvatarSlot,
+  type AvatarSlots,
+} from '@poppet/core';
+import { createVerticalGradient } from '../art/gradients';
+import type { Bounds, Gradient, Shape } from '../art/shape';
+import { drawAvatar } from './drawAvatar';
+import { IDLE_POSE, type Expression, type Pose } from './pose';
+import { resolveEntry } from './resolveEntry';
+import { GROUND_Y, PIVOTS } from './rig';
+
+export interface StillDrawing {
+  shapes: Shape[];
+  bounds: Bounds;
+}
+
+/** The rig canvas with room for tall headwear and outstretched arms. */
+export const FIGURE_BOUNDS: Bounds = { x: -33, y: -46, width: 306, height: 408 };
+const PORTRAIT_BOUNDS: Bounds = { x: 18, y: 4, width: 204, height: 204 };
+const FACE_BOUNDS: Bounds = { x: 30, y: 16, width: 180, height: 180 };
+
+const BOUNDS_BY_SLOT: Record<AvatarSlot, Bounds> = {
+  skin: PORTRAIT_BOUNDS,
+  eyes: FACE_BOUNDS,
+  nose: FACE_BOUNDS,
+  mouth: FACE_BOUNDS,
+  facialHair: PORTRAIT_BOUNDS,
+  glasses: PORTRAIT_BOUNDS,
+  hair: { x: -5, y: -18, width: 250, height: 250 },
+  headwear: { x: -5, y: -44, width: 250, height: 250 },
+  top: { x: 50, y: 150, width: 140, height: 140 },
+  bottom: { x: 58, y: 230, width: 128, height: 128 },
+};
+
+/** Removes the items that would hide the item of a slot. */
+const UNCOVERED_SLOTS: Partial<Record<AvatarSlot, Partial<AvatarSlots>>> = {
+  eyes: { glasses: null },
+  nose: { glasses: null },
+  mouth: { facialHair: null },
+  hair: { headwear: null },
+};
+
+const SKY = createVerticalGradient('#A9E0FF', '#7FBDF7');
+const PEACH = createVerticalGradient('#FFDDBA', '#FFB9A0');
+const LILAC = createVerticalGradient('#D6C8FF', '#B3A2FA');
+const LEMON = createVerticalGradient('#FFF0A8', '#FFD479');
+const MINT = createVerticalGradient('#B5F5D8', '#7FDDBE');
+const GRAY = createVerticalGradient('#55556A', '#3A3A4C');
+
+const BACKGROUNDS_BY_TOP_COLOR: Record<AvatarColors['top'], Gradient> = {
+  violet: SKY,
+  denim: LEMON,
+  sky: PEACH,
+  mint: LILAC,
+  olive: LEMON,
+  yellow: PEACH,
+  orange: SKY,
+  coral: MINT,
+  pink: MINT,
+  sand: SKY,
+  white: LILAC,
+  charcoal: LILAC,
+};
+
+export function drawPortrait(avatar: Avatar | null, expression: Expression): StillDrawing {
+  const fill = avatar
+    ? resolveEntry(BACKGROUNDS_BY_TOP_COLOR, avatar.colors.top, DEFAULT_AVATAR.colors.top)
+    : GRAY;
+  const figure = drawAvatar(avatar, { ...IDLE_POSE, faceOffsetX: 0, expression });
+  return {
+    shapes: [{ type: 'rect', ...PORTRAIT_BOUNDS, fill }, ...figure],
+    bounds: PORTRAIT_BOUNDS,
+  };
+}
+
+export function drawFigure(avatar: Avatar | null, pose: Pose): StillDrawing {
+  const cx = PIVOTS.root.x + pose.rootOffsetX;
+  const shadow: Shape = {
+    type: 'ellipse',
+    cx,
+    cy: GROUND_Y,
+    rx: 60,
+    ry: 9,
+    fill: '#1B1035',
+    opacity: 0.2,
+  };
+  return { shapes: [shadow, ...drawAvatar(avatar, pose)], bounds: FIGURE_BOUNDS };
+}
+
+export function drawClosetItem(
+  avatar: Avatar,
+  slot: AvatarSlot,
+  itemId: string | null,
+): StillDrawing {
+  const slots = { ...avatar.slots, ...UNCOVERED_SLOTS[slot], [slot]: itemId };
+  const shapes = drawAvatar({ ...avatar, slots }, { ...IDLE_POSE, faceOffsetX: 0 });
+  return { shapes, bounds: BOUNDS_BY_SLOT[slot] };
+}
