@@ -4,23 +4,25 @@ import { WHITE } from './primitives';
 import { groupShapes } from './repetition';
 
 const MAX_CHANNEL_VALUE = 255;
+// Every surface reflects this share of the light, so that dim colors turn blue instead of gray.
+const MIN_REFLECTANCE = { r: 0.08, g: 0.1, b: 0.27 };
 
-function multiplyColors(surfaceColor: string, lightColor: string): string {
+function reflectLight(surfaceColor: string, lightColor: string): string {
   const surface = colord(surfaceColor).toRgb();
   const light = colord(lightColor).toRgb();
-  return colord({
-    r: (surface.r * light.r) / MAX_CHANNEL_VALUE,
-    g: (surface.g * light.g) / MAX_CHANNEL_VALUE,
-    b: (surface.b * light.b) / MAX_CHANNEL_VALUE,
-  }).toHex();
+  function reflectChannel(channel: keyof typeof MIN_REFLECTANCE): number {
+    const minimum = MIN_REFLECTANCE[channel];
+    return light[channel] * (minimum + ((1 - minimum) * surface[channel]) / MAX_CHANNEL_VALUE);
+  }
+  return colord({ r: reflectChannel('r'), g: reflectChannel('g'), b: reflectChannel('b') }).toHex();
 }
 
 function lightPaint(paint: Paint | undefined, lightColor: string): Paint | undefined {
   if (paint === undefined) return undefined;
-  if (typeof paint === 'string') return multiplyColors(paint, lightColor);
+  if (typeof paint === 'string') return reflectLight(paint, lightColor);
   return {
     ...paint,
-    stops: paint.stops.map(stop => ({ ...stop, color: multiplyColors(stop.color, lightColor) })),
+    stops: paint.stops.map(stop => ({ ...stop, color: reflectLight(stop.color, lightColor) })),
   };
 }
 

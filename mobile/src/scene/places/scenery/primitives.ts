@@ -1,5 +1,5 @@
 import { createGlowGradient, createVerticalGradient } from '../../../art/gradients';
-import type { Gradient, Paint, Point, Shape } from '../../../art/shape';
+import type { Bounds, Gradient, Paint, Point, Shape } from '../../../art/shape';
 import { PLACE_BOUNDS } from '../placeArt';
 
 export const WHITE = '#FFFFFF';
@@ -87,4 +87,8 @@ export function drawGlow(
 
 export function drawGroundShadow({ x, y, r }: Point & { r: number }): Shape {
   return fillEllipse({ x, y, rx: r, ry: r * 0.17 }, SHADOW, 0.16);
+}
+
+export function getCircleBounds({ x, y, r }: Point & { r: number }): Bounds {
+  return { x: x - r, y: y - r, width: 2 * r, height: 2 * r };
 }

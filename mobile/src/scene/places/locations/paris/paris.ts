@@ -1,19 +1,13 @@
-import type { Point, Shape } from '../../../art/shape';
-import { addMirrorImage, transformShapes } from '../../../art/transforms';
-import { definePlace, type AmbientSprite, type PlaceLayers } from '../placeArt';
-import { drawSkyline, drawWindows, traceArch } from '../scenery/buildings';
-import { applyLight, showAtNight } from '../scenery/lighting';
-import { drawGlow, fillPath, LAMPLIGHT, SHADOW, strokePath, WHITE } from '../scenery/primitives';
-import { drawSeries, getVariation, groupShapes, repeatSegment } from '../scenery/repetition';
-import {
-  createCloudSprite,
-  DAY_CLOUD,
-  drawCrescentMoon,
-  drawSky,
-  drawSparkle,
-} from '../scenery/sky';
-import { drawPaving, drawRailing, drawStreetLamp } from '../scenery/street';
-import { BLOSSOM_FOLIAGE, drawFoliage, drawTree, GREEN_FOLIAGE } from '../scenery/trees';
+import type { Point, Shape } from '../../../../art/shape';
+import { definePlace, type PlaceLayers } from '../../placeArt';
+import { drawSkyline, drawWindows, traceArch } from '../../scenery/buildings';
+import { applyLight, showAtNight } from '../../scenery/lighting';
+import { drawGlow, fillPath, LAMPLIGHT, SHADOW, strokePath, WHITE } from '../../scenery/primitives';
+import { groupShapes, repeatSegment } from '../../scenery/repetition';
+import { createCloudSprite, DAY_CLOUD, drawCrescentMoon, drawSky } from '../../scenery/sky';
+import { drawPaving, drawRailing, drawStreetLamp } from '../../scenery/street';
+import { BLOSSOM_FOLIAGE, drawFoliage, drawTree, GREEN_FOLIAGE } from '../../scenery/trees';
+import { createTowerSparkles, drawEiffelTower } from './eiffelTower';
 
 const DAY = {
   sky: { top: '#66B2F7', middle: '#B7DFFF', bottom: '#FFE6DC' },
@@ -40,27 +34,6 @@ const NIGHT: typeof DAY = {
   paving: { top: '#5B4684', bottom: '#2F2654' },
   light: '#8A70B8',
 };
-
-function drawEiffelTower(palette: typeof DAY): Shape {
-  const lattice =
-    'M-3 -168L3 -159L-4 -149L5 -138L-6 -126L8 -114L-10 -101L12 -89M-14 -79L-8 -70L-19 -62L-12 -50M-24 -38L-19 -29L-32 -24L-26 -12L-41 -6';
-  return transformShapes({ x: 195, y: 206 }, [
-    fillPath(
-      'M-1 -198H1L2 -182H5V-172H3.5C5 -110 18 -50 46 0H27C20 -34 -20 -34 -27 0H-46C-18 -50 -5 -110 -3.5 -172H-5V-182H-2ZM-5 -78L-11 -48H11L5 -78Z',
-      palette.tower,
-    ),
-    groupShapes(addMirrorImage([strokePath(lattice, palette.lattice, 0.9)]), 0.55),
-    fillPath('M-31 -49H31L29 -40H-29ZM-18 -88H18L16 -80H-16ZM-7 -177H7L5 -172H-5Z', palette.tower),
-    strokePath(
-      repeatSegment('v3', { x: -26, y: -46, count: 14, stepX: 4 }) +
-        repeatSegment('v2', { x: -14, y: -85, count: 8, stepX: 4 }) +
-        'M-27 -10C-18 -38 18 -38 27 -10',
-      palette.lattice,
-      1,
-      0.55,
-    ),
-  ]);
-}
 
 function drawTownhouse({ x, y }: Point, palette: typeof DAY, isNight: boolean): Shape {
   const windowGrid = {
@@ -91,18 +64,6 @@ function drawTownhouse({ x, y }: Point, palette: typeof DAY, isNight: boolean): 
   ]);
 }
 
-function createTowerSparkles(seed: number): AmbientSprite {
-  const sparkles = drawSeries(9, index => {
-    const x = 195 + (getVariation(index + seed * 20) - 0.5) * (6 + index * index * 0.8);
-    return drawSparkle({ x, y: 26 + index * 16 + seed * 7, scale: 0.8 });
-  });
-  return {
-    shapes: [sparkles],
-    bounds: { x: 155, y: 15, width: 80, height: 160 },
-    motion: { type: 'twinkle', minOpacity: 0, periodMs: 1800, phase: seed / 2 },
-  };
-}
-
 function drawLayers(palette: typeof DAY, isNight: boolean): PlaceLayers {
   const townhouses = [
     { x: 44, y: 126 },
@@ -120,7 +81,7 @@ function drawLayers(palette: typeof DAY, isNight: boolean): PlaceLayers {
     ],
     far: [
       drawSkyline({ baseY: 216, maxHeight: 44 }, palette.skyline, isNight),
-      drawEiffelTower(palette),
+      drawEiffelTower(palette.tower, palette.lattice),
       ...townhouses.map(corner => drawTownhouse(corner, palette, isNight)),
       applyLight(palette.light, [
         drawFoliage(GREEN_FOLIAGE, [
