@@ -7,7 +7,7 @@ const POLL_INTERVAL_MS = 1000;
 
 interface FakePushOptions {
   functionsUrl: string;
-  getToken: () => Promise<string>;
+  token: string;
   /** Displays a push. Calling `openTarget` reports a tap on it. */
   showPush: (message: NotificationMessage, openTarget: () => void) => void;
 }
@@ -15,7 +15,7 @@ interface FakePushOptions {
 /** Shows the pushes that the dev backend records while the app is in the background. */
 export function createFakePushService({
   functionsUrl,
-  getToken,
+  token,
   showPush,
 }: FakePushOptions): PushService {
   const tokens = createEmitter<PushToken>();
@@ -25,7 +25,7 @@ export function createFakePushService({
   /** Returns every push so far, oldest first, or null if the backend is unreachable. */
   async function fetchPushes(): Promise<NotificationMessage[] | null> {
     try {
-      const response = await fetch(`${functionsUrl}/devPushes?token=${await getToken()}`);
+      const response = await fetch(`${functionsUrl}/devPushes?token=${token}`);
       const body: { pushes: NotificationMessage[] } = await response.json();
       return body.pushes;
     } catch {
@@ -57,7 +57,7 @@ export function createFakePushService({
   return {
     async register() {
       const platform = Platform.OS === 'android' ? 'android' : 'ios';
-      tokens.emit({ token: await getToken(), platform });
+      tokens.emit({ token, platform });
     },
     onToken: tokens.subscribe,
     onOpen: opens.subscribe,

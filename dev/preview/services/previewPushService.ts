@@ -8,7 +8,7 @@ import { getPhoneState, updatePhoneState } from '../phoneState';
 const TOKEN_STORAGE_KEY = 'preview.pushToken';
 
 /** sessionStorage gives each tab its own token, which survives a reload. */
-async function getToken(): Promise<string> {
+function getToken(): string {
   const token = sessionStorage.getItem(TOKEN_STORAGE_KEY) ?? crypto.randomUUID();
   sessionStorage.setItem(TOKEN_STORAGE_KEY, token);
   return token;
@@ -24,5 +24,5 @@ function showPush(message: NotificationMessage, openTarget: () => void): void {
 }
 
 export function createPreviewPushService(functionsUrl: string): PushService {
-  return createFakePushService({ functionsUrl, getToken, showPush });
+  return createFakePushService({ functionsUrl, token: getToken(), showPush });
 }

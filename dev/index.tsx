@@ -1,0 +1,30 @@
+import 'react-native-get-random-values';
+import { nativeAuthPersistence } from '@poppet/mobile/src/api/nativeAuthPersistence';
+import { registerApp } from '@poppet/mobile/src/registerApp';
+import { HttpMediaStore } from '@poppet/mobile/src/services/httpMediaStore';
+import { createNativeDeviceServices } from '@poppet/mobile/src/services/native/createNativeDeviceServices';
+import { NativeModules } from 'react-native';
+import { v4 as createUuid } from 'uuid';
+import { createEmulatorClient, DEV_LINKS } from './emulators';
+import { createFakePushService } from './fakes/fakePushService';
+
+// The emulators run on the computer that serves the bundle, so they share Metro's host name.
+const bundleUrl = new URL(NativeModules.SourceCode.getConstants().scriptURL);
+const firebaseClient = createEmulatorClient({
+  host: bundleUrl.hostname,
+  authPersistence: nativeAuthPersistence,
+});
+const deviceServices = createNativeDeviceServices();
+
+registerApp({
+  ...deviceServices,
+  pushService: createFakePushService({
+    functionsUrl: firebaseClient.functionsUrl,
+    token: createUuid(),
+    // The presenter reports the taps on its own notifications.
+    showPush: message => void deviceServices.notificationPresenter.showBanner(message),
+  }),
+  firebaseClient,
+  mediaStore: new HttpMediaStore(firebaseClient),
+  links: DEV_LINKS,
+});

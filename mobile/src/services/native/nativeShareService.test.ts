@@ -1,0 +1,93 @@
+import Share from 'react-native-share';
+import { nativeShareService } from './nativeShareService';
+import { addFile, downloadFile, files } from './testing/fakeFileSystem';
+
+jest.mock('@dr.pogodin/react-native-fs', () => jest.requireActual('./testing/fakeFileSystem'));
+jest.mock('react-native-share', () => ({ open: jest.fn() }));
+jest.useFakeTimers({ now: 100_000_000 });
+
+const MEDIA_URL = 'https://example.com/media/1';
+const LINK = { message: 'Join me', url: 'https://example.com/get' };
+
+function dismissShareSheet() {
+  Share.open.mockImplementation(async ({ failOnCancel = true }) => {
+    if (failOnCancel) throw new Error('User did not share');
+  });
+}
+
+beforeEach(() => {
+  Share.open.mockReset();
+  files.clear();
+  addFile('/capture.png', 'scene');
+});
+
+it.each(['/capture.png', 'file:///capture.png'])('shares a cached copy of %s', async uri => {
+  await nativeShareService.shareImage(uri);
+
+  expect(Share.open.mock.lastCall[0]).toMatchObject({
+    url: 'file:///caches/share/Poppet-100000000.png',
+    type: 'image/png',
+  });
+});
+
+it('keeps the copy after the share sheet closes', async () => {
+  await nativeShareService.shareImage('/capture.png');
+
+  expect(files.get('/caches/share/Poppet-100000000.png').content).toBe('scene');
+});
+
+it('deletes only the copies that are older than a day', async () => {
+  addFile('/caches/share/expired.png', '', new Date(0));
+  addFile('/caches/share/recent.png', '', new Date(99_000_000));
+
+  await nativeShareService.shareImage('/capture.png');
+
+  expect(files.has('/caches/share/expired.png')).toBe(false);
+  expect(files.has('/caches/share/recent.png')).toBe(true);
+});
+
+it('shares a remote photo as a downloaded file', async () => {
+  downloadFile.mockReturnValue({ promise: Promise.resolve({ statusCode: 200 }) });
+
+  await nativeShareService.shareImage(MEDIA_URL);
+
+  expect(downloadFile).toHaveBeenLastCalledWith({
+    fromUrl: MEDIA_URL,
+    toFile: '/caches/share/Poppet-100000000.jpeg',
+  });
+  expect(Share.open.mock.lastCall[0].url).toBe('file:///caches/share/Poppet-100000000.jpeg');
+});
+
+it('rejects when the server no longer has the photo', async () => {
+  downloadFile.mockReturnValue({ promise: Promise.resolve({ statusCode: 404 }) });
+
+  const result = nativeShareService.shareImage(MEDIA_URL);
+
+  await expect(result).rejects.toMatchObject({ code: 'photo_unreadable' });
+});
+
+it('reports a failed connection as offline', async () => {
+  downloadFile.mockImplementation(() => ({ promise: Promise.reject(new Error('ECONNRESET')) }));
+
+  const result = nativeShareService.shareImage(MEDIA_URL);
+
+  await expect(result).rejects.toMatchObject({ code: 'offline' });
+});
+
+it('shares a link with its message', async () => {
+  await nativeShareService.shareLink(LINK);
+
+  expect(Share.open.mock.lastCall[0]).toMatchObject(LINK);
+});
+
+it('resolves when the user dismisses an image share', async () => {
+  dismissShareSheet();
+
+  await expect(nativeShareService.shareImage('/capture.png')).resolves.toBeUndefined();
+});
+
+it('resolves when the user dismisses a link share', async () => {
+  dismissShareSheet();
+
+  await expect(nativeShareService.shareLink(LINK)).resolves.toBeUndefined();
+});
