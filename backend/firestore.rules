@@ -1,0 +1,177 @@
+rules_version = '2';
+
+// Whatever no rule allows is denied. The server uses the Admin SDK, which these rules do not limit.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function isUser(userId) {
+      return request.auth != null && request.auth.uid == userId;
+    }
+
+    function isAmong(userIds) {
+      return request.auth != null && request.auth.uid in userIds;
+    }
+
+    // A pair id names both members, so this check costs no document read.
+    function isMember(pairId) {
+      return isAmong(pairId.split('_'));
+    }
+
+    function hasExactKeys(data, keys) {
+      return data.keys().hasAll(keys) && data.keys().hasOnly(keys);
+    }
+
+    function changesOnly(keys) {
+      return request.resource.data.diff(resource.data).affectedKeys().hasOnly(keys);
+    }
+
+    function isText(value, maxLength) {
+      return value is string && value.size() > 0 && value.size() <= maxLength;
+    }
+
+    function hasBlocked(blockerId, blockedId) {
+      return exists(/databases/$(database)/documents/userBlocks/$(blockerId + '_' + blockedId));
+    }
+
+    function canSend(pairId) {
+      let memberIds = pairId.split('_');
+      return isMember(pairId)
+        && get(/databases/$(database)/documents/conversations/$(pairId)).data.status == 'active'
+        && !hasBlocked(memberIds[0], memberIds[1])
+        && !hasBlocked(memberIds[1], memberIds[0]);
+    }
+
+    match /users/{userId} {
+      function hasValidNotificationSettings(user) {
+        let settings = user.notificationSettings;
+        return hasExactKeys(settings, ['messages', 'friendRequests', 'matches'])
+          && settings.messages is bool
+          && settings.friendRequests is bool
+          && settings.matches is bool;
+      }
+
+      // Rules cannot iterate, so the elements are checked as one joined string.
+      function hasValidMutedConversationIds(user) {
+        let ids = user.mutedConversationIds;
+        return ids is list
+          && ids.size() <= 1000
+          && ids.join(',').size() <= 60000
+          && ids.join(',').matches('([A-Za-z0-9-]+_[A-Za-z0-9-]+(,|$))*');
+      }
+
+      allow get: if isUser(userId);
+      allow update: if isUser(userId)
+        && changesOnly(['notificationSettings', 'mutedConversationIds'])
+        && hasValidNotificationSettings(request.resource.data)
+        && hasValidMutedConversationIds(request.resource.data);
+
+      match /notifications/{notificationId} {
+        allow read: if isUser(userId);
+        allow update: if isUser(userId)
+          && changesOnly(['readAt'])
+          && request.resource.data.readAt == request.time;
+      }
+    }
+
+    match /catalog/{itemId} {
+      allow read: if request.auth != null;
+    }
+
+    // `get` checks the id, so that the owner can listen to a document before it exists.
+    match /ownership/{id} {
+      allow get: if isUser(id.split('_')[0]);
+      allow list: if isUser(resource.data.userId);
+    }
+
+    match /dailyActivity/{id} {
+      allow get: if isUser(id.split('_')[0]);
+      allow list: if isUser(resource.data.userId);
+    }
+
+    match /coinLedger/{id} {
+      allow read: if isUser(resource.data.userId);
+    }
+
+    match /invites/{id} {
+      allow read: if isUser(resource.data.inviterId);
+    }
+
+    match /userBlocks/{id} {
+      allow read: if isUser(resource.data.blockerId);
+    }
+
+    match /matchQueue/{userId} {
+      allow get: if isUser(userId);
+    }
+
+    match /friendships/{pairId} {
+      allow get: if isMember(pairId);
+      allow list: if isAmong(resource.data.memberIds);
+    }
+
+    match /conversations/{pairId} {
+      allow get: if isMember(pairId);
+      allow list: if isAmong(resource.data.memberIds);
+
+      match /events/{clientId} {
+        function ownsItem(itemId, kind) {
+          let item = get(/databases/$(database)/documents/catalog/$(itemId)).data;
+          let ownershipId = request.auth.uid + '_' + itemId;
+          return item.kind == kind
+            && (item.price == 0 || exists(/databases/$(database)/documents/ownership/$(ownershipId)));
+        }
+
+        // Gift events move a quantity, so only the server writes them.
+        function hasValidMetadata(event) {
+          return hasExactKeys(event, [
+              'type', 'body', 'itemId', 'giftTo', 'photoUrl', 'photoAspectRatio',
+              'conversationId', 'senderId', 'clientId', 'night', 'createdAt'
+            ])
+            && event.type in ['text', 'emoji', 'photo', 'action', 'mood', 'place']
+            && event.giftTo == null
+            && event.conversationId == pairId
+            && isUser(event.senderId)
+            && event.clientId == clientId
+            && clientId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,63}')
+            && event.night == (event.type == 'place' ? null : false)
+            && event.createdAt == request.time;
+        }
+
+        // 1000 is MAX_EVENT_BODY_LENGTH in core.
+        function hasValidBody(event) {
+          return event.type in ['text', 'emoji'] ? isText(event.body, 1000) : event.body == null;
+        }
+
+        // 1600 is MAX_PHOTO_SIDE_PIXELS in core, which bounds the ratio of the sides.
+        function hasValidPhoto(event) {
+          return event.type == 'photo'
+            ? isText(event.photoUrl, 500)
+              && event.photoAspectRatio is number
+              && event.photoAspectRatio >= 1.0 / 1600.0
+              && event.photoAspectRatio <= 1600
+            : event.photoUrl == null && event.photoAspectRatio == null;
+        }
+
+        function hasValidItem(event) {
+          return event.type in ['action', 'mood', 'place']
+            ? event.itemId.matches('[a-z0-9_]{1,64}') && ownsItem(event.itemId, event.type)
+            : event.itemId == null;
+        }
+
+        allow read: if isMember(pairId);
+        allow create: if hasValidMetadata(request.resource.data)
+          && hasValidBody(request.resource.data)
+          && hasValidPhoto(request.resource.data)
+          && canSend(pairId)
+          && hasValidItem(request.resource.data);
+      }
+
+      match /typingIndicators/{userId} {
+        allow read: if isMember(pairId);
+        allow create, update: if isUser(userId)
+          && request.resource.data == {'updatedAt': request.time}
+          && canSend(pairId);
+        allow delete: if isUser(userId) && isMember(pairId);
+      }
+    }
+  }
+}

@@ -1,0 +1,15 @@
+import type { App } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore, Timestamp } from 'firebase-admin/firestore';
+import { createDatabase } from './database/database';
+import type { Environment, ServiceContext } from './services/context';
+
+export function createContext(app: App, environment: Environment): ServiceContext {
+  return {
+    ...environment,
+    database: createDatabase(getFirestore(app)),
+    auth: getAuth(app),
+    getTime: () => Timestamp.now(),
+    getRandomNumber: Math.random,
+  };
+}

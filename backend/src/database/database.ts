@@ -1,0 +1,63 @@
+import type {
+  CoinLedgerDocument,
+  InviteDocument,
+  MatchQueueDocument,
+  NotificationDocument,
+  TypingIndicatorDocument,
+  UserBlockDocument,
+} from '@poppet/core';
+import type { CollectionReference, Firestore, Timestamp } from 'firebase-admin/firestore';
+import type {
+  AbuseReportDocument,
+  CatalogDocument,
+  MediaFileDocument,
+  NameDocument,
+  RateLimitDocument,
+  StoredConversation,
+  StoredDailyActivity,
+  StoredEvent,
+  StoredFriendship,
+  StoredOwnership,
+  StoredUser,
+} from './documents';
+
+export type Database = ReturnType<typeof createDatabase>;
+
+/** Returns a typed reference to every collection. */
+export function createDatabase(firestore: Firestore) {
+  const getCollection = <Data>(path: string) =>
+    firestore.collection(path) as CollectionReference<Data>;
+
+  return {
+    firestore,
+    users: getCollection<StoredUser>('users'),
+    names: getCollection<NameDocument>('names'),
+    nameSkeletons: getCollection<NameDocument>('nameSkeletons'),
+    catalog: getCollection<CatalogDocument>('catalog'),
+    ownership: getCollection<StoredOwnership>('ownership'),
+    coinLedger: getCollection<CoinLedgerDocument<Timestamp>>('coinLedger'),
+    dailyActivity: getCollection<StoredDailyActivity>('dailyActivity'),
+    invites: getCollection<InviteDocument<Timestamp>>('invites'),
+    matchQueue: getCollection<MatchQueueDocument<Timestamp>>('matchQueue'),
+    friendships: getCollection<StoredFriendship>('friendships'),
+    conversations: getCollection<StoredConversation>('conversations'),
+    userBlocks: getCollection<UserBlockDocument<Timestamp>>('userBlocks'),
+    mediaFiles: getCollection<MediaFileDocument>('mediaFiles'),
+    abuseReports: getCollection<AbuseReportDocument>('abuseReports'),
+    rateLimits: getCollection<RateLimitDocument>('rateLimits'),
+    allNotifications: firestore.collectionGroup('notifications'),
+
+    getNotifications: (userId: string) =>
+      getCollection<NotificationDocument<Timestamp>>(`users/${userId}/notifications`),
+    getEvents: (conversationId: string) =>
+      getCollection<StoredEvent>(`conversations/${conversationId}/events`),
+    getProcessedEvents: (conversationId: string) =>
+      getCollection<{ expiresAt: Timestamp }>(`conversations/${conversationId}/processedEvents`),
+    getTypingIndicators: (conversationId: string) =>
+      getCollection<TypingIndicatorDocument<Timestamp>>(
+        `conversations/${conversationId}/typingIndicators`,
+      ),
+    getMediaChunks: (mediaId: string) =>
+      getCollection<{ bytes: Buffer }>(`mediaFiles/${mediaId}/chunks`),
+  };
+}

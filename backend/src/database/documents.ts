@@ -1,0 +1,71 @@
+import type {
+  AvatarSlot,
+  ConversationDocument,
+  DailyActivityDocument,
+  EventDocument,
+  FriendshipDocument,
+  ItemKind,
+  LimitedProfile,
+  OwnershipDocument,
+  PhotoMimeType,
+  ReportReason,
+  UserDocument,
+} from '@poppet/core';
+import type { Timestamp } from 'firebase-admin/firestore';
+
+export type StoredUser = UserDocument<Timestamp>;
+export type StoredEvent = EventDocument<Timestamp>;
+export type StoredFriendship = FriendshipDocument<Timestamp>;
+export type StoredOwnership = OwnershipDocument<Timestamp>;
+
+export interface StoredConversation extends ConversationDocument<Timestamp> {
+  /** Unlike `closedReason`, this outlasts a reopening, so the pair is never matched again. */
+  wasMatchLeft?: true;
+}
+
+export interface StoredDailyActivity extends DailyActivityDocument {
+  isRewarded?: true;
+}
+
+export interface CatalogDocument {
+  id: string;
+  kind: ItemKind;
+  slot: AvatarSlot | null;
+  name: string;
+  price: number;
+  packItemIds: string[];
+  animationUrl: string;
+  thumbUrl: string;
+  nightVariantUrl: string | null;
+  nightChance: number;
+}
+
+export interface NameDocument {
+  userId: string;
+  searchName: string;
+}
+
+export interface MediaFileDocument {
+  ownerId: string;
+  mimeType: PhotoMimeType;
+  chunkCount: number;
+  /** Whether an event refers to the file. Account deletion keeps only such files. */
+  isSent: boolean;
+  createdAt: Timestamp;
+}
+
+export interface AbuseReportDocument {
+  reporterId: string;
+  reportedId: string;
+  reportedProfile: LimitedProfile;
+  reason: ReportReason;
+  latestEvents: StoredEvent[];
+  createdAt: Timestamp;
+}
+
+export interface RateLimitDocument {
+  userId: string;
+  /** `yyyy-MM-dd` in UTC. */
+  day: string;
+  usedCount: number;
+}

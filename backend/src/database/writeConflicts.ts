@@ -1,0 +1,39 @@
+import { GrpcStatus, type WriteBatch } from 'firebase-admin/firestore';
+
+const MAX_ATTEMPT_COUNT = 25;
+const CONFLICT_STATUSES = [
+  GrpcStatus.FAILED_PRECONDITION,
+  GrpcStatus.ALREADY_EXISTS,
+  GrpcStatus.NOT_FOUND,
+  GrpcStatus.ABORTED,
+];
+
+function hasGrpcStatus(error: unknown, status: GrpcStatus): boolean {
+  return typeof error === 'object' && error !== null && 'code' in error && error.code === status;
+}
+
+/**
+ * Runs `operation` again whenever a precondition of its write fails. Unlike a transaction it holds
+ * no read locks, so many concurrent callers on one document all make progress.
+ */
+export async function retryOnConflict<Result>(operation: () => Promise<Result>): Promise<Result> {
+  for (let attemptCount = 1; attemptCount < MAX_ATTEMPT_COUNT; attemptCount++) {
+    try {
+      return await operation();
+    } catch (error) {
+      if (!CONFLICT_STATUSES.some(status => hasGrpcStatus(error, status))) throw error;
+    }
+  }
+  return operation();
+}
+
+/** Returns false, and writes nothing, if a document that `batch` creates already exists. */
+export async function commitUnlessDuplicate(batch: WriteBatch): Promise<boolean> {
+  try {
+    await batch.commit();
+    return true;
+  } catch (error) {
+    if (hasGrpcStatus(error, GrpcStatus.ALREADY_EXISTS)) return false;
+    throw error;
+  }
+}

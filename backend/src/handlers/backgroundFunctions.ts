@@ -1,0 +1,31 @@
+import { onDocumentCreated, onDocumentUpdated } from 'firebase-functions/firestore';
+import { onSchedule } from 'firebase-functions/scheduler';
+import type { StoredEvent, StoredUser } from '../database/documents';
+import { resumeAccountDeletions } from '../services/accounts/deleteAccount';
+import { propagateProfileChange } from '../services/accounts/profileCopies';
+import type { ServiceContext } from '../services/context';
+import { processEvent } from '../services/conversations/processEvent';
+import { expireMatchQueue } from '../services/matching/matchQueue';
+
+export function createBackgroundFunctions(getContext: () => ServiceContext) {
+  return {
+    onEventCreate: onDocumentCreated(
+      { document: 'conversations/{conversationId}/events/{clientId}', retry: true },
+      async ({ data: snapshot }) => {
+        if (snapshot) await processEvent(getContext(), snapshot.data() as StoredEvent);
+      },
+    ),
+    onUserUpdate: onDocumentUpdated(
+      { document: 'users/{userId}', retry: true },
+      async ({ data: change, params }) => {
+        if (!change) return;
+        await propagateProfileChange(getContext(), params.userId, {
+          before: change.before.data() as StoredUser,
+          after: change.after.data() as StoredUser,
+        });
+      },
+    ),
+    expireMatchQueue: onSchedule('every 1 minutes', () => expireMatchQueue(getContext())),
+    resumeAccountDeletions: onSchedule('every 1 hours', () => resumeAccountDeletions(getContext())),
+  };
+}

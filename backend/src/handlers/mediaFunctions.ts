@@ -1,0 +1,74 @@
+import { AppError, MEDIA_FUNCTION_NAMES } from '@poppet/core';
+import { onRequest, type HttpsFunction, type Request } from 'firebase-functions/https';
+import type { ServiceContext } from '../services/context';
+import { findMediaId } from '../services/media/mediaIds';
+import { deletePhoto, findPhoto } from '../services/media/photos';
+import { uploadPhoto } from '../services/media/uploadPhoto';
+import { convertToHttpsError } from './httpsErrors';
+
+type Response = Parameters<HttpsFunction>[1];
+type MethodHandler = (
+  context: ServiceContext,
+  request: Request,
+  response: Response,
+) => Promise<void>;
+
+const HTTP_STATUS = { noContent: 204, notFound: 404, methodNotAllowed: 405 };
+const PHOTO_HEADERS = {
+  'Cache-Control': 'private, max-age=31536000, immutable',
+  'X-Content-Type-Options': 'nosniff',
+};
+
+async function authenticateRequest({ auth }: ServiceContext, request: Request): Promise<string> {
+  const idToken = request.get('Authorization')?.replace(/^Bearer /, '') ?? '';
+  try {
+    return (await auth.verifyIdToken(idToken)).uid;
+  } catch {
+    throw new AppError('unauthenticated', 'the Authorization header has no valid ID token');
+  }
+}
+
+const handleUpload: MethodHandler = async (context, request, response) => {
+  const userId = await authenticateRequest(context, request);
+  // `rawBody` is undefined, despite its type, when the request has no body.
+  response.json(await uploadPhoto(context, userId, request.rawBody ?? Buffer.alloc(0)));
+};
+
+const handleDownload: MethodHandler = async ({ database }, request, response) => {
+  const mediaId = findMediaId(request.path);
+  const photo = mediaId && (await findPhoto(database, mediaId));
+  if (photo) response.set(PHOTO_HEADERS).type(photo.mimeType).send(photo.bytes);
+  else response.sendStatus(HTTP_STATUS.notFound);
+};
+
+const handleDelete: MethodHandler = async (context, request, response) => {
+  const userId = await authenticateRequest(context, request);
+  const mediaId = findMediaId(request.path);
+  if (!mediaId) throw new AppError('invalid_request', 'the path has no media id');
+  await deletePhoto(context.database, userId, mediaId);
+  response.sendStatus(HTTP_STATUS.noContent);
+};
+
+export function createMediaFunctions(getContext: () => ServiceContext) {
+  // Any origin is safe, because the credential is a header and never a cookie.
+  const defineFunction = (handlersByMethod: Record<string, MethodHandler>) =>
+    onRequest({ cors: true }, async (request, response) => {
+      const handleMethod = handlersByMethod[request.method];
+      if (!handleMethod) {
+        response.set('Allow', Object.keys(handlersByMethod).join(', '));
+        response.status(HTTP_STATUS.methodNotAllowed).json({ code: 'invalid_request' });
+        return;
+      }
+      try {
+        await handleMethod(getContext(), request, response);
+      } catch (error) {
+        const { httpErrorCode, details } = convertToHttpsError(error);
+        response.status(httpErrorCode.status).json(details);
+      }
+    });
+
+  return {
+    [MEDIA_FUNCTION_NAMES.upload]: defineFunction({ POST: handleUpload }),
+    [MEDIA_FUNCTION_NAMES.resource]: defineFunction({ GET: handleDownload, DELETE: handleDelete }),
+  };
+}

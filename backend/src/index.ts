@@ -1,0 +1,22 @@
+import { setGlobalOptions } from 'firebase-functions/options';
+import { defineSecret, defineString } from 'firebase-functions/params';
+import { GatewayPushSender } from './adapters/gatewayPushSender';
+import { SmtpMailer } from './adapters/smtpMailer';
+import { parseConfig } from './config';
+import { createFunctions } from './createFunctions';
+
+// Deployment asks for each declared parameter, and provides it as an environment variable.
+defineString('APP_DOWNLOAD_URL', { description: 'HTTPS page that invite e-mails link to' });
+defineString('MAIL_FROM', { description: 'Sender address of invite and report e-mails' });
+defineString('SUPPORT_EMAIL', { description: 'Address that receives abuse reports' });
+setGlobalOptions({ secrets: [defineSecret('SMTP_URL'), defineSecret('PUSH_GATEWAY_URL')] });
+
+export = createFunctions(() => {
+  const config = parseConfig(process.env);
+  return {
+    mailer: new SmtpMailer({ smtpUrl: config.SMTP_URL, from: config.MAIL_FROM }),
+    pushSender: new GatewayPushSender(config.PUSH_GATEWAY_URL),
+    appDownloadUrl: config.APP_DOWNLOAD_URL,
+    supportEmail: config.SUPPORT_EMAIL,
+  };
+});

@@ -1,0 +1,79 @@
+import { AppError, normalizeEmail, SIGN_UP_COINS, type EndpointRequest } from '@poppet/core';
+import type { Timestamp } from 'firebase-admin/firestore';
+import type { StoredUser } from '../../database/documents';
+import { getCalendarDay } from '../calendarDays';
+import { addLedgerEntry } from '../coins/ledger';
+import type { ServiceContext } from '../context';
+import { findReferral, redeemReferral } from '../invites/referrals';
+import { notifyUser } from '../notifications/notifyUser';
+import { findAuthUser } from './authUsers';
+import { parseDisplayName, reserveName } from './nameReservations';
+import { findActiveUser } from './users';
+
+type SignUpFields = Pick<StoredUser, 'email' | 'displayName' | 'timeZone'>;
+
+function buildUser(fields: SignUpFields, now: Timestamp): StoredUser {
+  return {
+    ...fields,
+    avatar: null,
+    mood: null,
+    moodUpdatedAt: null,
+    coins: 0,
+    privateOnly: true,
+    adultConfirmedAt: null,
+    pushToken: null,
+    pushPlatform: null,
+    notificationSettings: { messages: true, friendRequests: true, matches: true },
+    mutedConversationIds: [],
+    lastDailyRewardDay: getCalendarDay(now, fields.timeZone),
+    rewardedInviteCount: 0,
+    deletionStartedAt: null,
+    createdAt: now,
+    lastActiveAt: now,
+  };
+}
+
+/** Does nothing if the profile exists. */
+export async function createProfile(
+  context: ServiceContext,
+  userId: string,
+  { displayName: nameInput, timeZone, inviterName = '' }: EndpointRequest<'createProfile'>,
+): Promise<void> {
+  const { database } = context;
+  const displayName = parseDisplayName(nameInput);
+  const authUser = await findAuthUser(context.auth, userId);
+  if (!authUser?.email) {
+    throw new AppError('unauthenticated', `user ${userId} has no e-mail account`);
+  }
+
+  const email = normalizeEmail(authUser.email);
+  const referral = await findReferral(database, { inviterName, email });
+  const storedUser = buildUser({ email, displayName, timeZone }, context.getTime());
+  const invitee = { ...storedUser, id: userId };
+  const userRef = database.users.doc(userId);
+
+  const creditedInviter = await database.firestore.runTransaction(async transaction => {
+    if ((await transaction.get(userRef)).exists) return null;
+    const inviter =
+      referral && findActiveUser(await transaction.get(database.users.doc(referral.inviterId)));
+
+    await reserveName(database, transaction, { userId, displayName });
+    transaction.create(userRef, storedUser);
+    addLedgerEntry(context, transaction, {
+      userId,
+      delta: SIGN_UP_COINS,
+      reason: 'signup_bonus',
+      refId: null,
+    });
+    if (inviter) redeemReferral(context, transaction, { referral, inviter, invitee });
+    return inviter;
+  });
+
+  if (creditedInviter) {
+    await notifyUser(context, {
+      type: 'invite_joined',
+      recipient: creditedInviter,
+      actor: invitee,
+    });
+  }
+}

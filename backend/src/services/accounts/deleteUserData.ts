@@ -1,0 +1,58 @@
+import { DELETED_USER_PROFILE } from '@poppet/core';
+import { deleteQueryResults, writeInBatches } from '../../database/batches';
+import type { Database } from '../../database/database';
+import { getClosedFields } from '../conversations/lifecycle';
+import { deleteUnsentPhotos } from '../media/photos';
+
+export async function anonymizeConversations(database: Database, userId: string): Promise<void> {
+  const query = database.conversations.where('memberIds', 'array-contains', userId);
+  const { docs } = await query.select().get();
+  await writeInBatches(database.firestore, docs, (batch, { id, ref }) => {
+    batch.update(ref, {
+      ...getClosedFields('account_deleted'),
+      [`memberProfiles.${userId}`]: DELETED_USER_PROFILE,
+    });
+    batch.delete(database.getTypingIndicators(id).doc(userId));
+  });
+}
+
+/** The entry stays, because the inviter's balance is the sum of their ledger. */
+async function anonymizeInviteReward(database: Database, userId: string): Promise<void> {
+  const { docs } = await database.coinLedger.where('refId', '==', userId).select().get();
+  await writeInBatches(database.firestore, docs, (batch, { ref }) =>
+    batch.update(ref, { refId: null }),
+  );
+}
+
+/** Removes all that names the user, except their profile, sent events and abuse reports. */
+export async function deleteUserData(
+  database: Database,
+  userId: string,
+  emails: string[],
+): Promise<void> {
+  // Closing the conversations first stops gifts from creating more documents.
+  await anonymizeConversations(database, userId);
+
+  const queries = [
+    database.matchQueue.where('userId', '==', userId),
+    database.names.where('userId', '==', userId),
+    database.nameSkeletons.where('userId', '==', userId),
+    database.ownership.where('userId', '==', userId),
+    database.coinLedger.where('userId', '==', userId),
+    database.dailyActivity.where('userId', '==', userId),
+    database.rateLimits.where('userId', '==', userId),
+    database.friendships.where('memberIds', 'array-contains', userId),
+    database.userBlocks.where('blockerId', '==', userId),
+    database.userBlocks.where('blockedId', '==', userId),
+    database.invites.where('inviterId', '==', userId),
+    database.invites.where('joinedUserId', '==', userId),
+    ...emails.map(email => database.invites.where('target', '==', email)),
+    database.getNotifications(userId),
+    database.allNotifications.where('actorId', '==', userId),
+  ];
+  await Promise.all([
+    ...queries.map(deleteQueryResults),
+    anonymizeInviteReward(database, userId),
+    deleteUnsentPhotos(database, userId),
+  ]);
+}

@@ -1,0 +1,27 @@
+import { AppError, AVATAR_SLOTS, type Avatar, type EndpointRequest } from '@poppet/core';
+import { assertItemsOwned, requireItem } from '../catalog/ownership';
+import type { ServiceContext } from '../context';
+import { requireCaller } from './users';
+
+function requireWornItems({ slots }: Avatar) {
+  return AVATAR_SLOTS.flatMap(slot => {
+    const itemId = slots[slot];
+    if (itemId === null) return [];
+    const item = requireItem(itemId);
+    if (item.kind !== 'closet' || item.slot !== slot) {
+      throw new AppError('item_wrong_slot', `item ${itemId} does not belong to slot ${slot}`);
+    }
+    return [item];
+  });
+}
+
+export async function saveAvatar(
+  { database, getTime }: ServiceContext,
+  userId: string,
+  { avatar }: EndpointRequest<'saveAvatar'>,
+): Promise<void> {
+  const userRef = database.users.doc(userId);
+  requireCaller(await userRef.get());
+  await assertItemsOwned(database, userId, requireWornItems(avatar));
+  await userRef.update({ avatar: { ...avatar, updatedAt: getTime() } });
+}

@@ -1,0 +1,42 @@
+import { AppError, type LimitedProfile } from '@poppet/core';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import type { StoredUser } from '../../database/documents';
+
+export interface User extends StoredUser {
+  id: string;
+}
+
+/** Returns undefined if the profile does not exist or its deletion has started. */
+export function findActiveUser(snapshot: DocumentSnapshot<StoredUser>): User | undefined {
+  const user = snapshot.data();
+  return user && !user.deletionStartedAt ? { ...user, id: snapshot.id } : undefined;
+}
+
+export function requireCaller(snapshot: DocumentSnapshot<StoredUser>): User {
+  const user = findActiveUser(snapshot);
+  if (!user) throw new AppError('profile_missing', `caller ${snapshot.id} has no active profile`);
+  return user;
+}
+
+export function requireTargetUser(snapshot: DocumentSnapshot<StoredUser>, callerId: string): User {
+  if (snapshot.id === callerId) throw new AppError('self_target', 'userId is the caller');
+  const user = findActiveUser(snapshot);
+  if (!user) throw new AppError('user_not_found', `user ${snapshot.id} has no active profile`);
+  return user;
+}
+
+export function getLimitedProfile({ displayName, avatar, mood }: StoredUser): LimitedProfile {
+  return { displayName, avatar: avatar && { slots: avatar.slots, colors: avatar.colors }, mood };
+}
+
+/** Returns the fields that a friendship and a conversation share. */
+export function getMemberFields(first: User, second: User) {
+  const memberIds: [string, string] = [first.id, second.id];
+  return {
+    memberIds: memberIds.sort(),
+    memberProfiles: {
+      [first.id]: getLimitedProfile(first),
+      [second.id]: getLimitedProfile(second),
+    },
+  };
+}

@@ -1,0 +1,70 @@
+import {
+  AppError,
+  findItem,
+  findItemOfKind,
+  type CatalogItem,
+  type ItemKind,
+  type ItemOfKind,
+} from '@poppet/core';
+import type { Transaction } from 'firebase-admin/firestore';
+import type { Database } from '../../database/database';
+import type { StoredOwnership } from '../../database/documents';
+import type { ServiceContext } from '../context';
+
+type OwnershipKey = Pick<StoredOwnership, 'userId' | 'itemId'>;
+
+function getOwnershipRef(database: Database, { userId, itemId }: OwnershipKey) {
+  return database.ownership.doc(`${userId}_${itemId}`);
+}
+
+export function requireItem(itemId: string): CatalogItem {
+  const item = findItem(itemId);
+  if (!item) throw new AppError('item_not_found', `the catalog has no item ${itemId}`);
+  return item;
+}
+
+export function requireItemOfKind<Kind extends ItemKind>(
+  kind: Kind,
+  itemId: string,
+): ItemOfKind<Kind> {
+  const item = findItemOfKind(kind, itemId);
+  if (!item) throw new AppError('item_not_found', `the catalog has no ${kind} ${itemId}`);
+  return item;
+}
+
+export async function assertItemsOwned(
+  database: Database,
+  userId: string,
+  items: CatalogItem[],
+): Promise<void> {
+  const paidItems = items.filter(item => item.price > 0);
+  await Promise.all(
+    paidItems.map(async ({ id: itemId }) => {
+      const { exists } = await getOwnershipRef(database, { userId, itemId }).get();
+      if (!exists) throw new AppError('item_not_owned', `user ${userId} does not own ${itemId}`);
+    }),
+  );
+}
+
+/** Returns a record with zero quantities if the user has never owned the item. */
+export async function readOwnership(
+  { database, getTime }: ServiceContext,
+  transaction: Transaction,
+  key: OwnershipKey,
+): Promise<StoredOwnership> {
+  const stored = (await transaction.get(getOwnershipRef(database, key))).data();
+  if (stored) return stored;
+  return { ...key, quantity: 0, readyQuantity: 0, appliedClientIds: [], acquiredAt: getTime() };
+}
+
+export function writeOwnership(
+  database: Database,
+  transaction: Transaction,
+  ownership: StoredOwnership,
+): void {
+  transaction.set(getOwnershipRef(database, ownership), ownership);
+}
+
+export function incrementQuantity(ownership: StoredOwnership): StoredOwnership {
+  return { ...ownership, quantity: ownership.quantity + 1 };
+}

@@ -1,0 +1,44 @@
+import { STREAK_COINS, STREAK_EVENT_COUNT, type DailyActivityDocument } from '@poppet/core';
+import { FieldValue, type WriteBatch } from 'firebase-admin/firestore';
+import type { Database } from '../../database/database';
+import type { StoredDailyActivity } from '../../database/documents';
+import { commitUnlessDuplicate } from '../../database/writeConflicts';
+import type { ServiceContext } from '../context';
+import { addLedgerEntry } from './ledger';
+
+type StreakKey = Pick<DailyActivityDocument, 'userId' | 'day'>;
+
+function getActivityRef(database: Database, { userId, day }: StreakKey) {
+  return database.dailyActivity.doc(`${userId}_${day}`);
+}
+
+function isRewardDue(activity: StoredDailyActivity | undefined): boolean {
+  return (
+    activity !== undefined && activity.eventCount >= STREAK_EVENT_COUNT && !activity.isRewarded
+  );
+}
+
+export async function isStreakRewarded(database: Database, key: StreakKey): Promise<boolean> {
+  return (await getActivityRef(database, key).get()).data()?.isRewarded ?? false;
+}
+
+export function incrementStreak(database: Database, batch: WriteBatch, key: StreakKey): void {
+  const changes = { ...key, eventCount: FieldValue.increment(1) };
+  batch.set(getActivityRef(database, key), changes, { merge: true });
+}
+
+export async function rewardStreakIfDue(context: ServiceContext, key: StreakKey): Promise<void> {
+  const { database } = context;
+  const activityRef = getActivityRef(database, key);
+  if (!isRewardDue((await activityRef.get()).data())) return;
+
+  const batch = database.firestore.batch();
+  addLedgerEntry(
+    context,
+    batch,
+    { userId: key.userId, delta: STREAK_COINS, reason: 'message_streak', refId: key.day },
+    database.coinLedger.doc(`${key.userId}_streak_${key.day}`),
+  );
+  batch.update(activityRef, { isRewarded: true });
+  await commitUnlessDuplicate(batch);
+}

@@ -1,0 +1,68 @@
+import {
+  AppError,
+  type CatalogItem,
+  type EndpointRequest,
+  type EndpointResponse,
+} from '@poppet/core';
+import type { StoredOwnership } from '../../database/documents';
+import { requireCaller } from '../accounts/users';
+import {
+  incrementQuantity,
+  readOwnership,
+  requireItem,
+  writeOwnership,
+} from '../catalog/ownership';
+import type { ServiceContext } from '../context';
+import { addLedgerEntry } from './ledger';
+
+function getContainedItemIds(item: CatalogItem): string[] {
+  return item.kind === 'pack' ? item.packItemIds : [item.id];
+}
+
+function isGrantable({ itemId, quantity }: StoredOwnership): boolean {
+  const { kind, price } = requireItem(itemId);
+  return kind === 'gift' || (price > 0 && quantity === 0);
+}
+
+export async function purchaseItem(
+  context: ServiceContext,
+  userId: string,
+  { itemId, requestId }: EndpointRequest<'purchase'>,
+): Promise<EndpointResponse<'purchase'>> {
+  const { database } = context;
+  const item = requireItem(itemId);
+  const entryRef = database.coinLedger.doc(`${userId}_purchase_${requestId}`);
+
+  return database.firestore.runTransaction(async transaction => {
+    const [userSnapshot, entrySnapshot, ...ownerships] = await Promise.all([
+      transaction.get(database.users.doc(userId)),
+      transaction.get(entryRef),
+      ...getContainedItemIds(item).map(id =>
+        readOwnership(context, transaction, { userId, itemId: id }),
+      ),
+    ]);
+    const { coins } = requireCaller(userSnapshot);
+    const previousEntry = entrySnapshot.data();
+    if (previousEntry?.refId === itemId) return { coins };
+    if (previousEntry) {
+      throw new AppError('invalid_request', `requestId ${requestId} belongs to another item`);
+    }
+
+    const grants = ownerships.filter(isGrantable).map(incrementQuantity);
+    if (grants.length === 0) {
+      throw new AppError('item_already_owned', `user ${userId} already owns ${itemId}`);
+    }
+    if (item.price > coins) {
+      throw new AppError('insufficient_coins', `price ${item.price} exceeds balance ${coins}`);
+    }
+
+    for (const ownership of grants) writeOwnership(database, transaction, ownership);
+    addLedgerEntry(
+      context,
+      transaction,
+      { userId, delta: -item.price, reason: 'purchase', refId: itemId },
+      entryRef,
+    );
+    return { coins: coins - item.price };
+  });
+}

@@ -1,0 +1,43 @@
+import type { NotificationMessage, PushPlatform } from '@poppet/core';
+import type { Auth } from 'firebase-admin/auth';
+import type { Timestamp } from 'firebase-admin/firestore';
+import type { Database } from '../database/database';
+
+export interface Email {
+  to: string;
+  subject: string;
+  text: string;
+  html?: string;
+}
+
+export interface Mailer {
+  sendEmail(email: Email): Promise<void>;
+}
+
+export interface PushDevice {
+  token: string;
+  platform: PushPlatform;
+}
+
+export type PushResult = 'sent' | 'invalid_token';
+
+export interface PushSender {
+  /** Rejects for every failure other than a token that the platform no longer accepts. */
+  sendPush(device: PushDevice, message: NotificationMessage): Promise<PushResult>;
+}
+
+/** The dependencies that an entry point provides. */
+export interface Environment {
+  mailer: Mailer;
+  pushSender: PushSender;
+  appDownloadUrl: string;
+  supportEmail: string;
+}
+
+export interface ServiceContext extends Environment {
+  database: Database;
+  auth: Auth;
+  getTime: () => Timestamp;
+  /** Returns a number in [0, 1). */
+  getRandomNumber: () => number;
+}

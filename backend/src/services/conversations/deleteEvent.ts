@@ -1,0 +1,34 @@
+import { AppError, type EndpointRequest, type EventType } from '@poppet/core';
+import type { ServiceContext } from '../context';
+import { findMediaId } from '../media/mediaIds';
+import { deletePhoto } from '../media/photos';
+import { assertMissingEventIsExpected, requireMembership } from './membership';
+import { deriveLastEvent, updateSummary } from './summary';
+
+const DELETABLE_TYPES: EventType[] = ['text', 'emoji', 'photo'];
+
+/** Clears the content of an event. The document stays, so that a late resend cannot restore it. */
+export async function deleteEvent(
+  { database, getTime }: ServiceContext,
+  userId: string,
+  { conversationId, clientId }: EndpointRequest<'deleteEvent'>,
+): Promise<void> {
+  const membership = await requireMembership(database, userId, conversationId);
+  const events = database.getEvents(conversationId);
+  const event = (await events.doc(clientId).get()).data();
+  if (!event) return assertMissingEventIsExpected(membership, clientId);
+  if (event.senderId !== userId || !DELETABLE_TYPES.includes(event.type)) {
+    throw new AppError('event_not_deletable', `user ${userId} cannot delete event ${clientId}`);
+  }
+
+  // The bytes go first, because a retry can find them only while the event has its photoUrl.
+  const mediaId = findMediaId(event.photoUrl);
+  if (mediaId) await deletePhoto(database, userId, mediaId);
+  await events.doc(clientId).update({
+    body: null,
+    photoUrl: null,
+    photoAspectRatio: null,
+    deletedAt: event.deletedAt ?? getTime(),
+  });
+  await updateSummary(database, conversationId, () => deriveLastEvent(events));
+}

@@ -1,0 +1,30 @@
+import { findItemOfKind } from '@poppet/core';
+import type { StoredEvent } from '../../database/documents';
+import { retryOnConflict } from '../../database/writeConflicts';
+import { applyMoodIfNewer } from '../accounts/moods';
+import type { ServiceContext } from '../context';
+import { markPhotoSent } from '../media/photos';
+import { findMediaId } from '../media/mediaIds';
+
+function decideNight({ database, getRandomNumber }: ServiceContext, event: StoredEvent) {
+  const nightChance = findItemOfKind('place', event.itemId)?.nightChance ?? 0;
+  return retryOnConflict(async () => {
+    const snapshot = await database.getEvents(event.conversationId).doc(event.clientId).get();
+    if (snapshot.data()?.night !== null) return;
+    const night = getRandomNumber() < nightChance;
+    await snapshot.ref.update({ night }, { lastUpdateTime: snapshot.updateTime });
+  });
+}
+
+/** Applies what is specific to the type of `event`. Each effect is idempotent. */
+export async function applyEventEffect(context: ServiceContext, event: StoredEvent): Promise<void> {
+  const { type, senderId, itemId, photoUrl, createdAt } = event;
+  if (type === 'place') {
+    await decideNight(context, event);
+  } else if (type === 'mood') {
+    await applyMoodIfNewer(context.database, senderId, { mood: itemId, moodUpdatedAt: createdAt });
+  } else if (type === 'photo') {
+    const mediaId = findMediaId(photoUrl);
+    if (mediaId) await markPhotoSent(context.database, senderId, mediaId);
+  }
+}

@@ -1,0 +1,47 @@
+import { AppError, getPartnerId } from '@poppet/core';
+import type { Database } from '../../database/database';
+import type { StoredConversation } from '../../database/documents';
+import { getBlockStatus, type BlockStatus } from '../safety/blockStatus';
+
+export interface Membership {
+  conversation: StoredConversation;
+  partnerId: string;
+  blockStatus: BlockStatus;
+}
+
+export async function requireMembership(
+  database: Database,
+  userId: string,
+  conversationId: string,
+): Promise<Membership> {
+  const conversation = (await database.conversations.doc(conversationId).get()).data();
+  if (!conversation?.memberIds.includes(userId)) {
+    throw new AppError(
+      'conversation_not_found',
+      `user ${userId} has no conversation ${conversationId}`,
+    );
+  }
+  const partnerId = getPartnerId(conversation.memberIds, userId);
+  return {
+    conversation,
+    partnerId,
+    blockStatus: await getBlockStatus(database, userId, partnerId),
+  };
+}
+
+/** Accepts a sender whom the partner blocked, because an error would reveal the block. */
+export function assertCanSend({ conversation, partnerId, blockStatus }: Membership): void {
+  if (conversation.status !== 'active') {
+    throw new AppError('conversation_read_only', `closedReason is ${conversation.closedReason}`);
+  }
+  if (blockStatus === 'blocked_by_caller') {
+    throw new AppError('user_blocked', `the caller blocked user ${partnerId}`);
+  }
+}
+
+/** The app of a blocked sender shows events that were never stored, and can refer to them. */
+export function assertMissingEventIsExpected({ blockStatus }: Membership, clientId: string): void {
+  if (blockStatus !== 'blocked_by_partner') {
+    throw new AppError('event_not_found', `event ${clientId} does not exist`);
+  }
+}

@@ -1,0 +1,59 @@
+import { getPairId } from '@poppet/core';
+import type { Transaction } from 'firebase-admin/firestore';
+import type { Database } from '../../database/database';
+import type { StoredFriendship } from '../../database/documents';
+import { getMemberFields, type User } from '../accounts/users';
+import type { ServiceContext } from '../context';
+import { openConversation } from '../conversations/lifecycle';
+
+interface RequestMembers {
+  requester: User;
+  recipient: User;
+}
+
+export function getFriendshipRef(database: Database, firstUserId: string, secondUserId: string) {
+  return database.friendships.doc(getPairId(firstUserId, secondUserId));
+}
+
+export function isPendingFrom(friendship: StoredFriendship | undefined, userId: string): boolean {
+  return friendship?.status === 'pending' && friendship.requestedBy === userId;
+}
+
+export function writePendingRequest(
+  { database, getTime }: ServiceContext,
+  transaction: Transaction,
+  { requester, recipient }: RequestMembers,
+): void {
+  const memberFields = getMemberFields(requester, recipient);
+  const [userA, userB] = memberFields.memberIds;
+  transaction.set(getFriendshipRef(database, userA, userB), {
+    ...memberFields,
+    userA,
+    userB,
+    status: 'pending',
+    requestedBy: requester.id,
+    createdAt: getTime(),
+    respondedAt: null,
+  });
+}
+
+/** Reads and then writes, so the call goes between the reads and the writes of `transaction`. */
+export async function writeAcceptedRequest(
+  { database, getTime }: ServiceContext,
+  transaction: Transaction,
+  { requester, recipient }: RequestMembers,
+): Promise<void> {
+  const now = getTime();
+  const pairId = getPairId(requester.id, recipient.id);
+  const conversation = await transaction.get(database.conversations.doc(pairId));
+  openConversation(transaction, conversation, {
+    members: [requester, recipient],
+    isMatch: false,
+    now,
+  });
+  transaction.update(database.friendships.doc(pairId), {
+    ...getMemberFields(requester, recipient),
+    status: 'accepted',
+    respondedAt: now,
+  });
+}

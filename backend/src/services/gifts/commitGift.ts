@@ -1,0 +1,48 @@
+import { FieldValue } from 'firebase-admin/firestore';
+import { requireCaller } from '../accounts/users';
+import { incrementQuantity, readOwnership, writeOwnership } from '../catalog/ownership';
+import type { ServiceContext } from '../context';
+import type { Membership } from '../conversations/membership';
+import { buildNotification } from '../notifications/notificationDocuments';
+import { spendGift, type GiftEvent } from './giftQuantities';
+
+/**
+ * Moves the quantity and stores the event in one transaction, once for each `clientId`. The gift
+ * of a blocked sender is spent but not delivered, because an unchanged count would reveal the block.
+ */
+export async function commitGift(
+  context: ServiceContext,
+  event: GiftEvent,
+  { partnerId, blockStatus }: Membership,
+): Promise<void> {
+  const { database } = context;
+  const { senderId, itemId, clientId } = event;
+  const sender = requireCaller(await database.users.doc(senderId).get());
+  const isDelivered = blockStatus === 'none';
+
+  await database.firestore.runTransaction(async transaction => {
+    const senderOwnership = await readOwnership(context, transaction, { userId: senderId, itemId });
+    if (senderOwnership.appliedClientIds.includes(clientId)) return;
+    const remainingOwnership = spendGift(senderOwnership, event);
+
+    if (isDelivered && event.giftTo === partnerId) {
+      const ownership = await readOwnership(context, transaction, { userId: partnerId, itemId });
+      writeOwnership(database, transaction, incrementQuantity(ownership));
+      transaction.create(database.getNotifications(partnerId).doc(), {
+        ...buildNotification(context, { type: 'gift', recipientId: partnerId, actor: sender }),
+        itemId,
+      });
+    }
+    if (isDelivered) {
+      transaction.create(database.getEvents(event.conversationId).doc(clientId), {
+        ...event,
+        body: null,
+        photoUrl: null,
+        photoAspectRatio: null,
+        night: false,
+        createdAt: FieldValue.serverTimestamp(),
+      });
+    }
+    writeOwnership(database, transaction, remainingOwnership);
+  });
+}

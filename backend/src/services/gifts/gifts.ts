@@ -1,0 +1,41 @@
+import { AppError, type EndpointRequest } from '@poppet/core';
+import { requireItemOfKind } from '../catalog/ownership';
+import type { ServiceContext } from '../context';
+import { findEventReceipt, type EventReceipt } from '../conversations/eventReceipts';
+import { assertCanSend, requireMembership } from '../conversations/membership';
+import { commitGift } from './commitGift';
+import type { GiftEvent } from './giftQuantities';
+
+async function submitGiftEvent(context: ServiceContext, event: GiftEvent): Promise<EventReceipt> {
+  const { database } = context;
+  const { senderId, giftTo } = event;
+  requireItemOfKind('gift', event.itemId);
+  const membership = await requireMembership(database, senderId, event.conversationId);
+  if (giftTo !== null && !membership.conversation.memberIds.includes(giftTo)) {
+    throw new AppError('invalid_request', `giftTo ${giftTo} is not a member of the conversation`);
+  }
+
+  const previousReceipt = await findEventReceipt(database, senderId, event);
+  if (previousReceipt) return previousReceipt;
+
+  assertCanSend(membership);
+  await commitGift(context, event, membership);
+  const receipt = await findEventReceipt(database, senderId, event);
+  return receipt ?? { createdAt: context.getTime().toMillis() };
+}
+
+export function sendGift(
+  context: ServiceContext,
+  senderId: string,
+  request: EndpointRequest<'sendGift'>,
+): Promise<EventReceipt> {
+  return submitGiftEvent(context, { ...request, type: 'gift', senderId });
+}
+
+export function consumeGift(
+  context: ServiceContext,
+  senderId: string,
+  request: EndpointRequest<'consumeGift'>,
+): Promise<EventReceipt> {
+  return submitGiftEvent(context, { ...request, type: 'gift_use', senderId, giftTo: null });
+}

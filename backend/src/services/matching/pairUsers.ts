@@ -1,0 +1,57 @@
+import { getPairId } from '@poppet/core';
+import type { Database } from '../../database/database';
+import { retryOnConflict } from '../../database/writeConflicts';
+import { findActiveUser, type User } from '../accounts/users';
+import type { ServiceContext } from '../context';
+import { openConversation } from '../conversations/lifecycle';
+import { getBlockStatus } from '../safety/blockStatus';
+
+type PairingResult =
+  | { status: 'paired'; members: [User, User] }
+  | { status: 'caller_unavailable' }
+  | { status: 'candidate_unavailable' };
+
+async function findEligiblePair(database: Database, callerId: string, candidateId: string) {
+  const pairId = getPairId(callerId, candidateId);
+  const [caller, candidate, friendship, conversation, blockStatus] = await Promise.all([
+    database.users.doc(callerId).get().then(findActiveUser),
+    database.users.doc(candidateId).get().then(findActiveUser),
+    database.friendships.doc(pairId).get(),
+    database.conversations.doc(pairId).get(),
+    getBlockStatus(database, callerId, candidateId),
+  ]);
+  if (!caller || !candidate || caller.privateOnly || candidate.privateOnly) return null;
+  if (blockStatus !== 'none' || friendship.data()?.status === 'accepted') return null;
+  if (conversation.data()?.status === 'active' || conversation.data()?.wasMatchLeft) return null;
+
+  const members: [User, User] = [caller, candidate];
+  return { members, conversation };
+}
+
+/** Takes both queue entries and opens the conversation in one batch, if neither entry changed. */
+export function pairUsers(
+  { database, getTime }: ServiceContext,
+  callerId: string,
+  candidateId: string,
+): Promise<PairingResult> {
+  return retryOnConflict<PairingResult>(async () => {
+    const [callerEntry, candidateEntry] = await Promise.all([
+      database.matchQueue.doc(callerId).get(),
+      database.matchQueue.doc(candidateId).get(),
+    ]);
+    if (callerEntry.data()?.status !== 'waiting') return { status: 'caller_unavailable' };
+    if (candidateEntry.data()?.status !== 'waiting') return { status: 'candidate_unavailable' };
+    const pair = await findEligiblePair(database, callerId, candidateId);
+    if (!pair) return { status: 'candidate_unavailable' };
+
+    const { members, conversation } = pair;
+    const batch = database.firestore.batch();
+    for (const entry of [callerEntry, candidateEntry]) {
+      const changes = { status: 'matched', conversationId: conversation.id };
+      batch.update(entry.ref, changes, { lastUpdateTime: entry.updateTime });
+    }
+    openConversation(batch, conversation, { members, isMatch: true, now: getTime() });
+    await batch.commit();
+    return { status: 'paired', members };
+  });
+}

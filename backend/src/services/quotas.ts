@@ -1,0 +1,57 @@
+import { AppError, DAILY_LIMITS, type ErrorCode } from '@poppet/core';
+import { FieldValue, type Transaction, type WriteBatch } from 'firebase-admin/firestore';
+import type { Database } from '../database/database';
+import { getCalendarDay } from './calendarDays';
+import type { ServiceContext } from './context';
+
+type QuotaName = keyof typeof DAILY_LIMITS;
+
+interface QuotaUsage {
+  userId: string;
+  quotaName: QuotaName;
+  amount?: number;
+}
+
+const LIMIT_ERROR_CODES: Record<QuotaName, ErrorCode> = {
+  photoUploads: 'photo_limit_reached',
+  inviteEmails: 'invite_limit_reached',
+  friendRequests: 'friend_request_limit_reached',
+  reports: 'report_limit_reached',
+  searches: 'search_limit_reached',
+  contactEmails: 'contact_limit_reached',
+};
+
+function getQuotaRef(database: Database, { userId, quotaName }: QuotaUsage) {
+  return database.rateLimits.doc(`${userId}_${quotaName}`);
+}
+
+/** Reads and then writes, so the call goes between the reads and the writes of `transaction`. */
+export async function consumeQuotaInTransaction(
+  { database, getTime }: ServiceContext,
+  transaction: Transaction,
+  usage: QuotaUsage,
+): Promise<void> {
+  const { userId, quotaName, amount = 1 } = usage;
+  const quotaRef = getQuotaRef(database, usage);
+  const quota = (await transaction.get(quotaRef)).data();
+  const day = getCalendarDay(getTime(), 'UTC');
+  const usedCount = (quota?.day === day ? quota.usedCount : 0) + amount;
+  if (usedCount > DAILY_LIMITS[quotaName]) {
+    throw new AppError(
+      LIMIT_ERROR_CODES[quotaName],
+      `${quotaName} count ${usedCount} exceeds the daily limit ${DAILY_LIMITS[quotaName]}`,
+    );
+  }
+  transaction.set(quotaRef, { userId, day, usedCount });
+}
+
+export function consumeQuota(context: ServiceContext, usage: QuotaUsage): Promise<void> {
+  return context.database.firestore.runTransaction(transaction =>
+    consumeQuotaInTransaction(context, transaction, usage),
+  );
+}
+
+export function refundQuota(database: Database, batch: WriteBatch, usage: QuotaUsage): void {
+  const { amount = 1 } = usage;
+  batch.update(getQuotaRef(database, usage), { usedCount: FieldValue.increment(-amount) });
+}

@@ -1,0 +1,36 @@
+import type { EndpointRequest } from '@poppet/core';
+import { deleteQueryResults } from '../../database/batches';
+import { commitUnlessDuplicate } from '../../database/writeConflicts';
+import { copyProfileToPartner } from '../accounts/profileCopies';
+import { getLimitedProfile, requireCaller, requireTargetUser } from '../accounts/users';
+import type { ServiceContext } from '../context';
+import { getBlockRef } from './blockStatus';
+
+/** Changes no document that the blocked user can read. */
+export async function blockUser(
+  { database, getTime }: ServiceContext,
+  blockerId: string,
+  { userId: blockedId }: EndpointRequest<'blockUser'>,
+): Promise<void> {
+  requireCaller(await database.users.doc(blockerId).get());
+  const blockedUser = requireTargetUser(await database.users.doc(blockedId).get(), blockerId);
+
+  await commitUnlessDuplicate(
+    database.firestore.batch().create(getBlockRef(database, blockerId, blockedId), {
+      blockerId,
+      blockedId,
+      blockedProfile: getLimitedProfile(blockedUser),
+      createdAt: getTime(),
+    }),
+  );
+  await deleteQueryResults(database.getNotifications(blockerId).where('actorId', '==', blockedId));
+}
+
+export async function unblockUser(
+  { database }: ServiceContext,
+  blockerId: string,
+  { userId: blockedId }: EndpointRequest<'unblockUser'>,
+): Promise<void> {
+  await getBlockRef(database, blockerId, blockedId).delete();
+  await copyProfileToPartner(database, blockerId, blockedId);
+}

@@ -1,0 +1,14 @@
+import { SmtpMailer } from '@poppet/backend/src/adapters/smtpMailer';
+import type { Environment } from '@poppet/backend/src/services/context';
+import { MAIL_SERVER_HOST, MAIL_SERVER_PORT } from '../mail/mailServerAddress';
+import { FakePushSender } from './fakePushSender';
+
+export const devEnvironment = {
+  mailer: new SmtpMailer({
+    smtpUrl: `smtp://${MAIL_SERVER_HOST}:${MAIL_SERVER_PORT}`,
+    from: 'hello@poppet.test',
+  }),
+  pushSender: new FakePushSender(),
+  appDownloadUrl: 'http://localhost:8081',
+  supportEmail: 'support@poppet.test',
+} satisfies Environment;

@@ -1,0 +1,78 @@
+import type { ServiceContext } from '@poppet/backend/src/services/context';
+import { markConversationRead } from '@poppet/backend/src/services/conversations/markConversationRead';
+import { processEvent } from '@poppet/backend/src/services/conversations/processEvent';
+import { acceptFriendRequest } from '@poppet/backend/src/services/friendships/pendingRequests';
+import { sendFriendRequest } from '@poppet/backend/src/services/friendships/sendFriendRequest';
+import { sendGift } from '@poppet/backend/src/services/gifts/gifts';
+import { getPairId, getPartnerId } from '@poppet/core';
+import { backdateContext } from './backdatedContext';
+import type { DemoChat, DemoEvent } from './demoChats';
+
+const FRIENDSHIP_AGE = { days: 9 };
+
+function getClientId({ memberIds }: DemoChat, eventIndex: number): string {
+  return `${memberIds.join('-')}-${eventIndex}`;
+}
+
+async function seedFriendship(context: ServiceContext, { memberIds }: DemoChat): Promise<void> {
+  const [requesterId, recipientId] = memberIds;
+  await sendFriendRequest(context, requesterId, { userId: recipientId });
+  await acceptFriendRequest(context, recipientId, { userId: requesterId });
+
+  for (const userId of memberIds) {
+    const notifications = context.database.getNotifications(userId);
+    const { docs } = await notifications
+      .where('actorId', '==', getPartnerId(memberIds, userId))
+      .get();
+    await Promise.all(docs.map(({ ref }) => ref.update({ readAt: context.getTime() })));
+  }
+}
+
+async function seedEvent(
+  context: ServiceContext,
+  { memberIds }: DemoChat,
+  demoEvent: DemoEvent & { clientId: string },
+): Promise<void> {
+  const { senderId, clientId } = demoEvent;
+  const conversationId = getPairId(...memberIds);
+  const partnerId = getPartnerId(memberIds, senderId);
+  if (demoEvent.type === 'gift') {
+    const { itemId } = demoEvent;
+    await sendGift(context, senderId, { conversationId, clientId, itemId, giftTo: partnerId });
+  }
+
+  // For a gift, this replaces the event that sendGift stored with the current server time.
+  const event = {
+    conversationId,
+    body: null,
+    itemId: null,
+    giftTo: demoEvent.type === 'gift' ? partnerId : null,
+    photoUrl: null,
+    photoAspectRatio: null,
+    night: false,
+    createdAt: context.getTime(),
+    ...demoEvent,
+  };
+  await context.database.getEvents(conversationId).doc(clientId).set(event);
+  await processEvent(context, event);
+}
+
+export async function seedChat(context: ServiceContext, chat: DemoChat): Promise<void> {
+  const lastEventContext = backdateContext(context, chat.lastEventAge);
+  await seedFriendship(backdateContext(lastEventContext, FRIENDSHIP_AGE), chat);
+
+  const lastIndex = chat.events.length - 1;
+  for (const [index, event] of chat.events.entries()) {
+    const eventContext = backdateContext(lastEventContext, { minutes: lastIndex - index });
+    await seedEvent(eventContext, chat, { ...event, clientId: getClientId(chat, index) });
+  }
+
+  const [firstId, secondId] = chat.memberIds;
+  const markRead = (userId: string, index: number) =>
+    markConversationRead(context, userId, {
+      conversationId: getPairId(firstId, secondId),
+      lastReadEventId: getClientId(chat, index),
+    });
+  await markRead(firstId, lastIndex - chat.unreadCount);
+  await markRead(secondId, lastIndex);
+}
