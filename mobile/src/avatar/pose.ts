@@ -36,6 +36,9 @@ export type HandShape = (typeof HAND_SHAPES)[number];
 export interface ArmPose {
   shoulderDegrees: number;
   elbowDegrees: number;
+  wristDegrees?: number;
+  /** Stretches the arm above 1 and foreshortens it below 1. */
+  lengthScale?: number;
   handShape: HandShape;
 }
 

@@ -22,17 +22,25 @@ export const PIVOTS = {
 /** The position and clockwise rotation of a bone on the rig canvas. */
 export interface BoneTransform extends Point {
   degrees: number;
+  lengthScale: number;
 }
 
-export function attachBone(parent: BoneTransform, pivot: Point, degrees: number): BoneTransform {
+export function attachBone(
+  parent: BoneTransform,
+  pivot: Point,
+  degrees: number,
+  lengthScale = 1,
+): BoneTransform {
   'worklet';
   const radians = (parent.degrees * Math.PI) / 180;
   const cosine = Math.cos(radians);
   const sine = Math.sin(radians);
+  const pivotY = pivot.y * parent.lengthScale;
   return {
-    x: parent.x + pivot.x * cosine - pivot.y * sine,
-    y: parent.y + pivot.x * sine + pivot.y * cosine,
+    x: parent.x + pivot.x * cosine - pivotY * sine,
+    y: parent.y + pivot.x * sine + pivotY * cosine,
     degrees: parent.degrees + degrees,
+    lengthScale,
   };
 }
 
@@ -43,13 +51,34 @@ export function computeSkeleton(pose: Pose) {
     x: PIVOTS.root.x + pose.rootOffsetX,
     y: PIVOTS.root.y + pose.rootOffsetY,
     degrees: pose.rootDegrees,
+    lengthScale: 1,
   };
   const torso = attachBone(root, PIVOTS.torso, pose.torsoDegrees);
   const head = attachBone(torso, PIVOTS.head, pose.headDegrees);
-  const leadUpperArm = attachBone(torso, PIVOTS.leadUpperArm, leadArm.shoulderDegrees);
-  const rearUpperArm = attachBone(torso, PIVOTS.rearUpperArm, rearArm.shoulderDegrees);
-  const leadForearm = attachBone(leadUpperArm, PIVOTS.forearm, leadArm.elbowDegrees);
-  const rearForearm = attachBone(rearUpperArm, PIVOTS.forearm, rearArm.elbowDegrees);
+  const leadUpperArm = attachBone(
+    torso,
+    PIVOTS.leadUpperArm,
+    leadArm.shoulderDegrees,
+    leadArm.lengthScale,
+  );
+  const rearUpperArm = attachBone(
+    torso,
+    PIVOTS.rearUpperArm,
+    rearArm.shoulderDegrees,
+    rearArm.lengthScale,
+  );
+  const leadForearm = attachBone(
+    leadUpperArm,
+    PIVOTS.forearm,
+    leadArm.elbowDegrees,
+    leadArm.lengthScale,
+  );
+  const rearForearm = attachBone(
+    rearUpperArm,
+    PIVOTS.forearm,
+    rearArm.elbowDegrees,
+    rearArm.lengthScale,
+  );
   const leadThigh = attachBone(root, PIVOTS.leadThigh, leadLeg.hipDegrees);
   const rearThigh = attachBone(root, PIVOTS.rearThigh, rearLeg.hipDegrees);
   return {
@@ -59,10 +88,10 @@ export function computeSkeleton(pose: Pose) {
     face: attachBone(head, { x: pose.faceOffsetX, y: pose.faceOffsetY }, 0),
     leadUpperArm,
     leadForearm,
-    leadHand: attachBone(leadForearm, PIVOTS.hand, 0),
+    leadHand: attachBone(leadForearm, PIVOTS.hand, leadArm.wristDegrees ?? 0),
     rearUpperArm,
     rearForearm,
-    rearHand: attachBone(rearForearm, PIVOTS.hand, 0),
+    rearHand: attachBone(rearForearm, PIVOTS.hand, rearArm.wristDegrees ?? 0),
     leadThigh,
     leadShin: attachBone(leadThigh, PIVOTS.shin, leadLeg.kneeDegrees),
     rearThigh,

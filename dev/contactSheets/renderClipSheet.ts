@@ -1,0 +1,91 @@
+import { parseArgs } from 'node:util';
+import { transformShapes } from '../../mobile/src/art/transforms';
+import { createAvatarLayers } from '../../mobile/src/avatar/avatarLayers';
+import type { Clip } from '../../mobile/src/scene/clips/clip';
+import { compileClip } from '../../mobile/src/scene/compiler/compileClip';
+import { drawPlace } from '../../mobile/src/scene/places/drawPlace';
+import { PLACE_BOUNDS } from '../../mobile/src/scene/places/placeArt';
+import { POSES } from '../../mobile/src/scene/poses/poses';
+import { sampleClip } from '../../mobile/src/scene/sampler/sampleClip';
+import { STAGE_BOUNDS } from '../../mobile/src/scene/stage';
+import { composeStill } from '../../mobile/src/scene/stills/composeStill';
+import { composeTile } from '../../mobile/src/scene/stills/composeTile';
+import { ALL_CLIPS } from '../../mobile/src/scene/testing/allClips';
+import { findClipProblems } from '../../mobile/src/scene/testing/findClipProblems';
+import { SAMPLE_AVATARS } from '../sampleAvatars';
+import { renderClipFrame } from './renderClipFrame';
+import { saveContactSheet, type SheetCell } from './saveContactSheet';
+
+const STRIP_LAYOUT = { columnCount: 5, cellWidth: 312, cellHeight: 224 };
+const CLOSE_UP_LAYOUT = { columnCount: 3, cellWidth: 520, cellHeight: 374 };
+const TILE_LAYOUT = { columnCount: 8, cellWidth: 190, cellHeight: 160 };
+
+const { positionals: idFilters, values: options } = parseArgs({
+  allowPositionals: true,
+  options: {
+    name: { type: 'string', default: 'clips' },
+    frames: { type: 'string', default: '10' },
+    times: { type: 'string' },
+    place: { type: 'string', default: 'place_beach' },
+    mirror: { type: 'boolean', default: false },
+    tiles: { type: 'boolean', default: false },
+    poses: { type: 'boolean', default: false },
+  },
+});
+
+const direction = options.mirror ? -1 : 1;
+const cast = {
+  sender: createAvatarLayers(options.mirror ? SAMPLE_AVATARS.mika : SAMPLE_AVATARS.ruby),
+  receiver: createAvatarLayers(options.mirror ? SAMPLE_AVATARS.sam : SAMPLE_AVATARS.theo),
+};
+const backdrop = transformShapes(
+  { x: STAGE_BOUNDS.x, y: STAGE_BOUNDS.y, scale: STAGE_BOUNDS.width / PLACE_BOUNDS.width },
+  drawPlace(options.place, false),
+);
+
+function getFrameTimes({ durationMs }: Clip): number[] {
+  if (options.times) return options.times.split(',').map(Number);
+  const length = Number(options.frames);
+  return Array.from({ length }, (_, index) =>
+    Math.round((durationMs * (index + 1)) / (length + 1)),
+  );
+}
+
+function renderStrip([id, clip]: [string, Clip]): Promise<SheetCell>[] {
+  const { motion, sprites } = compileClip(clip);
+  return getFrameTimes(clip).map(async timeMs => {
+    const layers = composeStill(sampleClip(motion, timeMs, direction), sprites, cast);
+    layers.unshift({ type: 'shapes', shapes: [backdrop] });
+    return { label: `${id} ${timeMs}`, svg: await renderClipFrame(layers, STAGE_BOUNDS) };
+  });
+}
+
+async function renderTile([id, clip]: [string, Clip]): Promise<SheetCell> {
+  const { layers, bounds } = composeTile(clip, cast, direction);
+  return { label: id, svg: await renderClipFrame(layers, bounds) };
+}
+
+function listPoseClips(): [string, Clip][] {
+  return Object.entries(POSES).map(([name, pose]) => [
+    name,
+    { durationMs: 1000, keyMs: 500, sender: [{ atMs: 500, pose }] },
+  ]);
+}
+
+const clips = (options.poses ? listPoseClips() : ALL_CLIPS).filter(
+  ([id]) => idFilters.length === 0 || idFilters.some(text => id.includes(text)),
+);
+for (const [id, clip] of clips) {
+  try {
+    for (const problem of findClipProblems(clip)) console.warn(`${id}: ${problem}`);
+  } catch (error) {
+    console.error(`${id} does not compile: ${String(error)}`);
+    process.exit(1);
+  }
+}
+
+const showsTiles = options.tiles || options.poses;
+const frameLayout = options.times ? CLOSE_UP_LAYOUT : STRIP_LAYOUT;
+void Promise.all(showsTiles ? clips.map(renderTile) : clips.flatMap(renderStrip)).then(cells =>
+  saveContactSheet(options.name, cells, showsTiles ? TILE_LAYOUT : frameLayout),
+);

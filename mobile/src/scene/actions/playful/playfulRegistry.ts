@@ -1,0 +1,3 @@
+import type { ActionArt } from '../actionArt';
+
+export const PLAYFUL_ACTION_ART: Record<string, ActionArt> = {};

@@ -1,0 +1,55 @@
+import type { Clip, HapticCue, Loop } from '../clips/clip';
+import type { Motion } from '../sampler/motion';
+import { compileActor } from './compileActor';
+import { compileEffect, getParticleSprites, type Sprite } from './compileEffect';
+import { compileProp } from './compileProp';
+
+export interface CompiledClip {
+  motion: Motion;
+  /** The props, followed by the particles. */
+  sprites: Sprite[];
+  haptics: HapticCue[];
+}
+
+const compiledClips = new WeakMap<Clip, CompiledClip>();
+
+function buildCompiledClip(clip: Clip, isLoop: boolean): CompiledClip {
+  const {
+    durationMs,
+    keyMs,
+    inFront = [],
+    props = [],
+    effects = [],
+    haptics = [],
+    shakes = [],
+  } = clip;
+  const timeline = { durationMs, isLoop };
+  const actors = {
+    sender: compileActor(clip.sender, 'sender', timeline),
+    receiver: compileActor(clip.receiver ?? [], 'receiver', timeline),
+  };
+  return {
+    motion: {
+      durationMs,
+      keyMs,
+      hasReceiver: clip.receiver !== undefined,
+      actors,
+      inFront,
+      props: props.map(prop => compileProp(prop, actors, timeline)),
+      emitters: effects.map(effect => compileEffect(effect, actors, timeline)),
+      shakes,
+    },
+    sprites: [
+      ...props.map(({ art, size }) => ({ art, size })),
+      ...effects.flatMap(getParticleSprites),
+    ],
+    haptics,
+  };
+}
+
+/** Resolves the defaults and the inherited values of `clip`. The result is memoized. */
+export function compileClip(clip: Clip | Loop): CompiledClip {
+  const compiledClip = compiledClips.get(clip) ?? buildCompiledClip(clip, 'isLoop' in clip);
+  compiledClips.set(clip, compiledClip);
+  return compiledClip;
+}

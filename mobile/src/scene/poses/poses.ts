@@ -1,0 +1,5 @@
+import { EMOTION_POSES } from './emotionPoses';
+import { GESTURE_POSES } from './gesturePoses';
+import { MOVEMENT_POSES } from './movementPoses';
+
+export const POSES = { ...MOVEMENT_POSES, ...GESTURE_POSES, ...EMOTION_POSES };

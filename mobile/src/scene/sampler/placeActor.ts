@@ -1,0 +1,34 @@
+import type { Point } from '../../art/shape';
+import { computeSkeleton, GROUND_Y, PIVOTS } from '../../avatar/rig';
+import { REST_DISTANCE, type Direction } from '../stage';
+import type { ActorFrame, ActorState } from './frame';
+
+const WIDTH_GAIN_PER_SQUASH = 0.7;
+
+/** `direction` is the way that the avatar faces at rest, so 1 places it on the left. */
+export function placeActor(state: ActorState, direction: Direction): ActorFrame {
+  'worklet';
+  return {
+    state,
+    skeleton: computeSkeleton(state.pose),
+    x: direction * (state.advance - REST_DISTANCE),
+    scaleX: direction * state.turn * state.scale * (1 + state.squash * WIDTH_GAIN_PER_SQUASH),
+    scaleY: state.scale * (1 - state.squash),
+  };
+}
+
+export function convertRigToStage(actor: ActorFrame, point: Point): Point {
+  'worklet';
+  return {
+    x: actor.x + (point.x - PIVOTS.root.x) * actor.scaleX,
+    y: (point.y - GROUND_Y) * actor.scaleY,
+  };
+}
+
+export function convertStageToRig(actor: ActorFrame, point: Point): Point {
+  'worklet';
+  return {
+    x: PIVOTS.root.x + (point.x - actor.x) / actor.scaleX,
+    y: GROUND_Y + point.y / actor.scaleY,
+  };
+}

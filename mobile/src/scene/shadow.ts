@@ -1,0 +1,14 @@
+import type { ActorFrame } from './sampler/frame';
+import { clampNumber } from './sampler/interpolation';
+
+export const SHADOW = { radiusX: 60, radiusY: 9, color: '#1B1035', opacity: 0.2 };
+
+const MIN_SHADOW_SCALE = 0.4;
+const SHRINK_PER_RIG_UNIT = 1 / 220;
+
+/** The shadow shrinks as the avatar leaves the ground. */
+export function getShadowScale({ state }: ActorFrame): number {
+  'worklet';
+  const heightScale = 1 + state.pose.rootOffsetY * SHRINK_PER_RIG_UNIT;
+  return state.scale * state.opacity * clampNumber(heightScale, MIN_SHADOW_SCALE, 1);
+}

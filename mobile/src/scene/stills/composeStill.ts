@@ -1,0 +1,86 @@
+import type { Shape } from '../../art/shape';
+import { transformShapes } from '../../art/transforms';
+import type { AvatarLayer } from '../../avatar/avatarLayers';
+import type { Pose } from '../../avatar/pose';
+import type { ImageAsset } from '../clips/clip';
+import type { Sprite } from '../compiler/compileEffect';
+import { getLayerDepth, SHADOW_DEPTH, SPRITE_DEPTHS } from '../depths';
+import type { ActorFrame, ClipFrame, SpriteFrame } from '../sampler/frame';
+import { convertRigToStage } from '../sampler/placeActor';
+import { getShadowScale, SHADOW } from '../shadow';
+import { VECTOR_SPRITE_BOUNDS, type ByRole } from '../stage';
+
+export interface StillSprite {
+  type: 'image';
+  image: ImageAsset;
+  size: number;
+  frame: SpriteFrame;
+}
+
+/** The SVG decoders cannot nest images, so a still alternates between drawings and images. */
+export type StillLayer = { type: 'shapes'; shapes: Shape[] } | StillSprite;
+
+type StackedLayer = StillLayer & { depth: number };
+
+function drawLayer(layer: AvatarLayer, pose: Pose): Shape[] {
+  if (layer.kind === 'static') return layer.shapes;
+  if ('arm' in layer) return layer.draw(pose[layer.arm].handShape);
+  return layer.kind === 'face' ? layer.draw(pose.expression) : [];
+}
+
+function drawActor(actor: ActorFrame, layers: AvatarLayer[], isInFront: boolean): StackedLayer[] {
+  const { state, skeleton, scaleX, scaleY } = actor;
+  const shadow: Shape = {
+    type: 'ellipse',
+    rx: SHADOW.radiusX,
+    ry: SHADOW.radiusY,
+    fill: SHADOW.color,
+    opacity: SHADOW.opacity,
+    transform: { x: actor.x, scale: getShadowScale(actor) },
+  };
+  const bones = layers.map((layer): StackedLayer => {
+    const bone = skeleton[layer.bone];
+    const shapes = drawLayer(layer, state.pose);
+    const rotated = transformShapes({ rotate: bone.degrees, scaleY: bone.lengthScale }, shapes);
+    const placed = transformShapes({ ...convertRigToStage(actor, bone), scaleX, scaleY }, [
+      rotated,
+    ]);
+    const depth = getLayerDepth(layer, { ...state, isInFront });
+    return { type: 'shapes', shapes: [{ ...placed, opacity: state.opacity }], depth };
+  });
+  return [{ type: 'shapes', shapes: [shadow], depth: SHADOW_DEPTH }, ...bones];
+}
+
+function drawSprite({ art, size }: Sprite, frame: SpriteFrame | undefined): StackedLayer[] {
+  if (!frame || frame.opacity === 0 || frame.scaleY === 0) return [];
+  const depth = SPRITE_DEPTHS[frame.layer];
+  if (!Array.isArray(art)) return [{ type: 'image', image: art, size, frame, depth }];
+  const { x, y, degrees, scaleX, scaleY, opacity } = frame;
+  const scale = size / VECTOR_SPRITE_BOUNDS.width;
+  const placed = transformShapes({ x, y, rotate: degrees, scale, scaleX, scaleY }, art);
+  return [{ type: 'shapes', shapes: [{ ...placed, opacity }], depth }];
+}
+
+/** Returns `frame` in stage coordinates, back to front. A role missing from `cast` is left out. */
+export function composeStill(
+  frame: ClipFrame,
+  sprites: Sprite[],
+  cast: Partial<ByRole<AvatarLayer[]>>,
+): StillLayer[] {
+  const actorLayers = (['receiver', 'sender'] as const).flatMap(role =>
+    cast[role] ? drawActor(frame.actors[role], cast[role], frame.frontRole === role) : [],
+  );
+  const spriteLayers = sprites.flatMap((sprite, index) => drawSprite(sprite, frame.sprites[index]));
+  const stack = [...actorLayers, ...spriteLayers].sort(
+    (first, second) => first.depth - second.depth,
+  );
+
+  const merged: StillLayer[] = [];
+  for (const layer of stack) {
+    const previous = merged.at(-1);
+    if (previous?.type === 'shapes' && layer.type === 'shapes')
+      previous.shapes.push(...layer.shapes);
+    else merged.push(layer);
+  }
+  return merged;
+}

@@ -1,0 +1,55 @@
+import type { Point } from '../../art/shape';
+import { attachBone } from '../../avatar/rig';
+import { BONE_ANCHORS } from '../clips/anchors';
+import type { ActorFrame } from '../sampler/frame';
+import { getTipLength } from '../sampler/limbChains';
+import { locateTarget } from '../sampler/locateTarget';
+import type { ArmName, LegName, Motion } from '../sampler/motion';
+import { convertRigToStage } from '../sampler/placeActor';
+import { sampleClip } from '../sampler/sampleClip';
+import { seekTrack } from '../sampler/seekTrack';
+import type { Role } from '../stage';
+
+const MAX_CONTACT_DISTANCE = 12;
+const END_BONES = {
+  leadArm: 'leadHand',
+  rearArm: 'rearHand',
+  leadLeg: 'leadShin',
+  rearLeg: 'rearShin',
+} as const;
+const LIMB_NAMES = ['leadArm', 'rearArm', 'leadLeg', 'rearLeg'] as const;
+
+function locateLimbTip(actor: ActorFrame, limb: ArmName | LegName): Point {
+  const isArm = limb === 'leadArm' || limb === 'rearArm';
+  const y = isArm ? getTipLength(actor.state.pose[limb].handShape) : BONE_ANCHORS.leadFoot.y;
+  return convertRigToStage(actor, attachBone(actor.skeleton[END_BONES[limb]], { x: 0, y }, 0));
+}
+
+function findMissesAt(motion: Motion, role: Role, timeMs: number): string[] {
+  const { actors } = sampleClip(motion, timeMs, 1);
+  const value = seekTrack(motion.actors[role], timeMs).nearest;
+  return LIMB_NAMES.flatMap(limb => {
+    const { goal } = value[limb];
+    if (!goal?.isContact) return [];
+    const tip = locateLimbTip(actors[role], limb);
+    const target = locateTarget(goal.target, actors);
+    const distance = Math.hypot(target.x - tip.x, target.y - tip.y);
+    if (distance <= MAX_CONTACT_DISTANCE) return [];
+
+    const targetName =
+      goal.target.owner === 'stage'
+        ? 'its stage point'
+        : `${goal.target.owner} ${goal.target.anchor}`;
+    const advance = Math.round((target.x - tip.x) * (role === 'sender' ? 1 : -1));
+    const lift = Math.round(tip.y - target.y);
+    return `${role} ${limb} misses ${targetName} by ${Math.round(distance)} at ${timeMs} ms: add ${advance} to advance and ${lift} to lift`;
+  });
+}
+
+/** Checks each `reach` where its keyframe is reached and where the next move starts. */
+export function findMissedContacts(motion: Motion): string[] {
+  return (['sender', 'receiver'] as const).flatMap(role => {
+    const times = motion.actors[role].segments.flatMap(({ startMs, endMs }) => [startMs, endMs]);
+    return [...new Set(times)].flatMap(timeMs => findMissesAt(motion, role, timeMs));
+  });
+}
