@@ -4,6 +4,7 @@ import type { QueryApi } from './firebaseClient';
 import { createPageQuery, readPage } from './pages';
 import { readDocument, readDocumentWithId } from './readSnapshot';
 import { getEventsReference } from './references';
+import { runRequest } from './runRequest';
 
 export function createQueryApi(firestore: Firestore): QueryApi {
   return {

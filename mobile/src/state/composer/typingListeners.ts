@@ -1,0 +1,36 @@
+import { selectCanSendRequests, selectUserId } from '../session/sessionSlice';
+import { eventQueued } from '../outbox/outboxSlice';
+import type { StartListening } from '../store';
+import { ignoreFailure } from '../sync/failures';
+import { partnerTyped, partnerTypingExpired } from '../timeline/openChatSlice';
+import { draftChanged } from './draftsSlice';
+
+const WRITE_INTERVAL_MS = 3000;
+// Counted from the arrival of a write, so that the clocks of the two devices need not agree.
+const EXPIRY_MS = 5000;
+
+export function addTypingListeners(startListening: StartListening): void {
+  startListening({
+    actionCreator: draftChanged,
+    effect: async ({ payload: { conversationId, text } }, api) => {
+      const state = api.getState();
+      if (text.trim() === '' || !selectCanSendRequests(state)) return;
+
+      const { writes } = api.extra.firebaseClient;
+      writes.reportTyping(conversationId, selectUserId(state)).catch(ignoreFailure);
+      api.unsubscribe();
+      // An event clears the partner's indicator, so the next keystroke must write again.
+      await api.take(eventQueued.match, WRITE_INTERVAL_MS);
+      api.subscribe();
+    },
+  });
+
+  startListening({
+    actionCreator: partnerTyped,
+    effect: async (_action, { cancelActiveListeners, delay, dispatch }) => {
+      cancelActiveListeners();
+      await delay(EXPIRY_MS);
+      dispatch(partnerTypingExpired());
+    },
+  });
+}

@@ -1,0 +1,43 @@
+import type { RootState } from '../store';
+import { createListSelector } from '../sync/createListSelector';
+import { isGiftEvent, isRefused } from './outboxEntry';
+
+export function selectOutboxEntries(state: RootState) {
+  return state.outbox.entries;
+}
+
+export function selectOutboxEntry(state: RootState, clientId: string) {
+  return state.outbox.entries.find(({ event }) => event.clientId === clientId);
+}
+
+/** Counts the queued and failed events of every conversation, which a sign-out deletes. */
+export function selectUnsentCount(state: RootState): number {
+  return state.outbox.entries.length;
+}
+
+export const selectQueuedEvents = createListSelector([selectOutboxEntries], entries =>
+  entries.filter(({ delivery }) => delivery.status === 'queued').map(({ event }) => event),
+);
+
+export const selectFailedEventIds = createListSelector(
+  [selectOutboxEntries, (_state: RootState, conversationId: string) => conversationId],
+  (entries, conversationId) =>
+    entries
+      .filter(
+        ({ event, delivery }) =>
+          event.conversationId === conversationId && delivery.status === 'failed',
+      )
+      .map(({ event }) => event.clientId),
+);
+
+/** Returns the gift events that may have to be subtracted from the ownership documents. */
+export const selectUnsettledGifts = createListSelector(
+  [selectOutboxEntries, (state: RootState) => state.outbox.sentGifts],
+  (entries, sentGifts) => [
+    ...sentGifts,
+    ...entries
+      .filter(entry => !isRefused(entry))
+      .map(({ event }) => event)
+      .filter(isGiftEvent),
+  ],
+);

@@ -1,0 +1,97 @@
+import type { ErrorCode, EventDocument } from '@poppet/core';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import type { NewEvent } from '../../api/firebaseClient';
+import { ownershipSlice } from '../ownership/ownershipSlice';
+import { isTransientError } from '../sync/failures';
+import { latestEventsReceived, olderEventsReceived } from '../timeline/timelineActions';
+import { isGiftEvent, type OutboxEntry } from './outboxEntry';
+
+const MAX_FAILURE_COUNT = 3;
+
+interface OutboxState {
+  /** In the order of sending. */
+  entries: OutboxEntry[];
+  /** Sent gift events that the ownership listener may not have reported yet. */
+  sentGifts: NewEvent[];
+  /** The entries that were waiting at the last reconnect. */
+  offlineClientIds: string[];
+}
+
+const initialState: OutboxState = { entries: [], sentGifts: [], offlineClientIds: [] };
+
+function findEntry(state: OutboxState, clientId: string) {
+  return state.entries.find(({ event }) => event.clientId === clientId);
+}
+
+function removeEntry(state: OutboxState, clientId: string) {
+  const index = state.entries.findIndex(({ event }) => event.clientId === clientId);
+  return index === -1 ? undefined : state.entries.splice(index, 1)[0];
+}
+
+/** An event that the server confirms is sent, also if its entry has failed. */
+function confirmEntry(state: OutboxState, clientId: string) {
+  const entry = removeEntry(state, clientId);
+  if (entry && isGiftEvent(entry.event)) state.sentGifts.push(entry.event);
+}
+
+export const outboxSlice = createSlice({
+  name: 'outbox',
+  initialState,
+  reducers: {
+    eventQueued(state, { payload: entry }: PayloadAction<OutboxEntry>) {
+      state.entries.push(entry);
+    },
+    photoUploaded(state, { payload }: PayloadAction<{ clientId: string; photoUrl: string }>) {
+      const entry = findEntry(state, payload.clientId);
+      if (entry) entry.event.photoUrl = payload.photoUrl;
+    },
+    eventSent(state, { payload: event }: PayloadAction<EventDocument>) {
+      confirmEntry(state, event.clientId);
+    },
+    attemptFailed(state, { payload }: PayloadAction<{ clientId: string; errorCode: ErrorCode }>) {
+      const entry = findEntry(state, payload.clientId);
+      if (entry?.delivery.status !== 'queued') return;
+
+      const isRefused = !isTransientError(payload.errorCode);
+      entry.delivery.failureCount += 1;
+      if (isRefused || entry.delivery.failureCount >= MAX_FAILURE_COUNT) {
+        entry.delivery = { status: 'failed', errorCode: payload.errorCode, isRefused };
+      }
+    },
+    eventsRetried(state, { payload: clientIds }: PayloadAction<string[]>) {
+      for (const entry of state.entries) {
+        if (entry.delivery.status === 'failed' && clientIds.includes(entry.event.clientId)) {
+          entry.delivery = { status: 'queued', failureCount: 0 };
+        }
+      }
+    },
+    eventDiscarded(state, { payload: clientId }: PayloadAction<string>) {
+      removeEntry(state, clientId);
+    },
+    sendingResumed(state) {
+      state.offlineClientIds = state.entries.map(({ event }) => event.clientId);
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(ownershipSlice.updateReceived, (state, { payload: { kind, documents } }) => {
+        const appliedIds = documents.flatMap(({ appliedClientIds }) => appliedClientIds);
+        // `appliedClientIds` is bounded, so it can have dropped the id of a stored gift.
+        state.sentGifts = state.sentGifts.filter(
+          ({ clientId }) => kind !== 'initial' && !appliedIds.includes(clientId),
+        );
+      })
+      .addMatcher(isAnyOf(latestEventsReceived, olderEventsReceived), (state, { payload }) => {
+        for (const { clientId } of payload.page.documents) confirmEntry(state, clientId);
+      }),
+});
+
+export const {
+  attemptFailed,
+  eventDiscarded,
+  eventQueued,
+  eventSent,
+  eventsRetried,
+  photoUploaded,
+  sendingResumed,
+} = outboxSlice.actions;

@@ -1,0 +1,31 @@
+import { AppError, findItemOfKind, MAX_EVENT_BODY_LENGTH } from '@poppet/core';
+import type { NewEvent } from '../../api/firebaseClient';
+import { selectGiftCount, selectOwnedItemIds } from '../ownership/ownershipSelectors';
+import type { RootState } from '../store';
+
+function validateItem(state: RootState, { type, itemId }: NewEvent) {
+  if (type === 'text' || type === 'emoji' || type === 'photo') return;
+
+  const item = findItemOfKind(type === 'gift_use' ? 'gift' : type, itemId);
+  if (!item) throw new AppError('item_not_found', `itemId ${itemId} is not valid for type ${type}`);
+
+  if (item.kind === 'gift') {
+    const { quantity, readyQuantity } = selectGiftCount(state, item.id);
+    const availableCount = type === 'gift_use' ? quantity + readyQuantity : quantity;
+    if (availableCount === 0) throw new AppError('gift_out_of_stock', `no ${item.id} is left`);
+  } else if (!selectOwnedItemIds(state).has(item.id)) {
+    throw new AppError('item_not_owned', `the user does not own ${item.id}`);
+  }
+}
+
+/** Throws the error that the server would return, before the event is shown or played. */
+export function validateEvent(state: RootState, event: NewEvent): void {
+  const { conversationId, body } = event;
+  if (state.conversations.entities[conversationId]?.status === 'read_only') {
+    throw new AppError('conversation_read_only', `conversation ${conversationId} is read-only`);
+  }
+  if (body !== null && body.length > MAX_EVENT_BODY_LENGTH) {
+    throw new AppError('body_too_long', `length ${body.length} exceeds ${MAX_EVENT_BODY_LENGTH}`);
+  }
+  validateItem(state, event);
+}

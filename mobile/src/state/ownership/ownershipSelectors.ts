@@ -1,0 +1,49 @@
+import { CATALOG_ITEMS, findItemOfKind, type OwnershipDocument } from '@poppet/core';
+import { createSelector } from '@reduxjs/toolkit';
+import type { NewEvent } from '../../api/firebaseClient';
+import { selectUnsettledGifts } from '../outbox/outboxSelectors';
+import type { RootState } from '../store';
+import { ownershipSlice } from './ownershipSlice';
+
+export type GiftCount = Pick<OwnershipDocument, 'quantity' | 'readyQuantity'>;
+
+const NO_GIFTS: GiftCount = { quantity: 0, readyQuantity: 0 };
+const FREE_ITEM_IDS = CATALOG_ITEMS.filter(({ price }) => price === 0).map(({ id }) => id);
+
+/** Free and purchased items. Gifts are counted instead: see `selectGiftCount`. */
+export const selectOwnedItemIds = createSelector(
+  [ownershipSlice.selectAll],
+  (documents): ReadonlySet<string> => {
+    const itemIds = documents.map(({ itemId }) => itemId);
+    return new Set([...FREE_ITEM_IDS, ...itemIds.filter(id => !findItemOfKind('gift', id))]);
+  },
+);
+
+function applyGiftEvent({ quantity, readyQuantity }: GiftCount, event: NewEvent): GiftCount {
+  if (event.type === 'gift_use' && readyQuantity > 0) {
+    return { quantity, readyQuantity: readyQuantity - 1 };
+  }
+  if (quantity === 0) return { quantity, readyQuantity };
+
+  const isGiftToSelf = event.type === 'gift' && event.giftTo === event.senderId;
+  return { quantity: quantity - 1, readyQuantity: readyQuantity + (isGiftToSelf ? 1 : 0) };
+}
+
+/** Maps each gift's item id to the count that remains after the events in the outbox. */
+export const selectGiftCounts = createSelector(
+  [(state: RootState) => ownershipSlice.selectAll(state), selectUnsettledGifts],
+  (documents, giftEvents) => {
+    const counts: Record<string, GiftCount> = {};
+    for (const { itemId, quantity, readyQuantity, appliedClientIds } of documents) {
+      if (!findItemOfKind('gift', itemId)) continue;
+      counts[itemId] = giftEvents
+        .filter(event => event.itemId === itemId && !appliedClientIds.includes(event.clientId))
+        .reduce(applyGiftEvent, { quantity, readyQuantity });
+    }
+    return counts;
+  },
+);
+
+export function selectGiftCount(state: RootState, itemId: string): GiftCount {
+  return selectGiftCounts(state)[itemId] ?? NO_GIFTS;
+}

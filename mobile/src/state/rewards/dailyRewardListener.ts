@@ -1,0 +1,19 @@
+import { getDeviceTimeZone } from '../session/getDeviceTimeZone';
+import { selectIsActive } from '../session/sessionSlice';
+import type { StartListening } from '../store';
+import { ignoreFailure } from '../sync/failures';
+import { whenBecomesTrue } from '../sync/predicates';
+import { selectHasProfile } from '../user/userSlice';
+import { dailyLoginAnswered } from './rewardsSlice';
+
+/** Claims the reward at the start, on each return to the foreground and after each reconnect. */
+export function addDailyRewardListener(startListening: StartListening): void {
+  startListening({
+    predicate: whenBecomesTrue(state => selectIsActive(state) && selectHasProfile(state)),
+    effect: async (_action, { dispatch, pause, extra: { firebaseClient } }) => {
+      const request = firebaseClient.callEndpoint('dailyLogin', { timeZone: getDeviceTimeZone() });
+      const response = await pause(request.catch(ignoreFailure));
+      if (response) dispatch(dailyLoginAnswered(response));
+    },
+  });
+}

@@ -1,0 +1,53 @@
+import type { DailyActivityDocument, EndpointResponse } from '@poppet/core';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+interface RewardsState {
+  /** Today by the server's clock, or null until `dailyLogin` has answered. */
+  day: string | null;
+  nextRewardAt: number | null;
+  /** Coins of a daily reward that the app has not shown yet. */
+  uncelebratedCoins: number;
+  todayEventCount: number;
+}
+
+const initialState: RewardsState = {
+  day: null,
+  nextRewardAt: null,
+  uncelebratedCoins: 0,
+  todayEventCount: 0,
+};
+
+export const rewardsSlice = createSlice({
+  name: 'rewards',
+  initialState,
+  reducers: {
+    dailyLoginAnswered(state, { payload }: PayloadAction<EndpointResponse<'dailyLogin'>>) {
+      if (payload.day !== state.day) state.todayEventCount = 0;
+      state.day = payload.day;
+      state.nextRewardAt = payload.nextRewardAt;
+      state.uncelebratedCoins += payload.awardedCoins;
+    },
+    dailyRewardCelebrated(state) {
+      state.uncelebratedCoins = 0;
+    },
+    dailyActivityReceived(state, { payload }: PayloadAction<DailyActivityDocument | null>) {
+      state.todayEventCount = payload?.eventCount ?? 0;
+    },
+  },
+  selectors: {
+    selectRewardDay: state => state.day,
+    selectNextRewardAt: state => state.nextRewardAt,
+    selectUncelebratedCoins: state => state.uncelebratedCoins,
+    selectTodayEventCount: state => state.todayEventCount,
+  },
+});
+
+export const { dailyActivityReceived, dailyLoginAnswered, dailyRewardCelebrated } =
+  rewardsSlice.actions;
+
+export const {
+  selectNextRewardAt,
+  selectRewardDay,
+  selectTodayEventCount,
+  selectUncelebratedCoins,
+} = rewardsSlice.selectors;

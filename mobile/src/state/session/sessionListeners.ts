@@ -1,0 +1,35 @@
+import type { StartListening } from '../store';
+import { ignoreFailure } from '../sync/failures';
+import { loadingRetried } from '../sync/listenerErrorsSlice';
+import { whenBecomesTrue } from '../sync/predicates';
+import { selectHasProfile, userReceived } from '../user/userSlice';
+import { selectAuthUser, selectIsActive, selectIsForeground, selectIsOnline } from './sessionSlice';
+
+export function addSessionListeners(startListening: StartListening): void {
+  for (const selectFlag of [selectIsOnline, selectIsForeground]) {
+    startListening({
+      predicate: whenBecomesTrue(selectFlag),
+      effect: (_action, { dispatch, extra }) => {
+        extra.firebaseClient.reconnect().catch(ignoreFailure);
+        dispatch(loadingRetried());
+      },
+    });
+  }
+
+  // The user opens the verification link in another app and then returns.
+  startListening({
+    predicate: whenBecomesTrue(selectIsActive),
+    effect: async (_action, { getState, extra }) => {
+      if (selectAuthUser(getState())?.isEmailVerified) return;
+      await extra.firebaseClient.auth.refreshUser().catch(ignoreFailure);
+    },
+  });
+
+  // The account was deleted, possibly from another device.
+  startListening({
+    actionCreator: userReceived,
+    effect: async ({ payload: user }, { getState, extra }) => {
+      if (user === null && selectHasProfile(getState())) await extra.endSession();
+    },
+  });
+}

@@ -1,0 +1,91 @@
+import {
+  combineSlices,
+  configureStore,
+  createListenerMiddleware,
+  type ListenerEffectAPI,
+  type ThunkAction,
+  type ThunkDispatch,
+  type TypedStartListening,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import type { AppServices } from '../services/appServices';
+import { conversationsSlice } from './chats/conversationsSlice';
+import { readMarksSlice } from './chats/readMarksSlice';
+import { draftsSlice } from './composer/draftsSlice';
+import { recentsSlice } from './composer/recentsSlice';
+import { blocksSlice, friendshipsSlice } from './friends/friendSlices';
+import { matchQueueSlice } from './matching/matchQueueSlice';
+import { notificationsSlice } from './notifications/notificationsSlice';
+import { outboxSlice } from './outbox/outboxSlice';
+import { uploadProgressSlice } from './outbox/uploadProgressSlice';
+import { ownershipSlice } from './ownership/ownershipSlice';
+import { rewardsSlice } from './rewards/rewardsSlice';
+import { sessionSlice } from './session/sessionSlice';
+import { listenerErrorsSlice } from './sync/listenerErrorsSlice';
+import { openChatSlice } from './timeline/openChatSlice';
+import { timelinesSlice } from './timeline/timelinesSlice';
+import { pendingMoodSlice } from './user/pendingMoodSlice';
+import { userSlice } from './user/userSlice';
+
+const rootReducer = combineSlices(
+  blocksSlice,
+  conversationsSlice,
+  draftsSlice,
+  friendshipsSlice,
+  listenerErrorsSlice,
+  matchQueueSlice,
+  notificationsSlice,
+  openChatSlice,
+  outboxSlice,
+  ownershipSlice,
+  pendingMoodSlice,
+  readMarksSlice,
+  recentsSlice,
+  rewardsSlice,
+  sessionSlice,
+  timelinesSlice,
+  uploadProgressSlice,
+  userSlice,
+);
+
+/** The services that the state layer uses. */
+export type SessionServices = Pick<
+  AppServices,
+  'firebaseClient' | 'mediaStore' | 'fileStore' | 'pushService' | 'notificationPresenter'
+>;
+
+/** The extra argument of thunks and listeners. */
+interface StoreDependencies extends SessionServices {
+  /** Resolves when the current outbox is in storage. */
+  saveOutbox(): Promise<void>;
+  /** Stops the session, deletes its data from the device and signs the user out. Runs once. */
+  endSession(): Promise<void>;
+}
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, StoreDependencies, UnknownAction>;
+export type AppThunk<Result = Promise<void>> = ThunkAction<
+  Result,
+  RootState,
+  StoreDependencies,
+  UnknownAction
+>;
+export type StartListening = TypedStartListening<RootState, AppDispatch, StoreDependencies>;
+export type EffectApi = ListenerEffectAPI<RootState, AppDispatch, StoreDependencies>;
+export type AppStore = ReturnType<typeof createAppStore>['store'];
+
+export function createAppStore(preloadedState: Partial<RootState>, extra: StoreDependencies) {
+  const listeners = createListenerMiddleware<RootState, AppDispatch, StoreDependencies>({ extra });
+  const store = configureStore({
+    reducer: rootReducer,
+    preloadedState,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: extra },
+        // Both checks walk the whole state on each keystroke of a debug build.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).prepend(listeners.middleware),
+  });
+  return { store, listeners };
+}

@@ -1,0 +1,19 @@
+import type { ErrorCode } from '@poppet/core';
+
+const TRANSIENT_ERROR_CODES: ErrorCode[] = [
+  'offline',
+  'timeout',
+  'unknown',
+  'unauthenticated',
+  'too_many_attempts',
+];
+
+/** Returns true if the server gave no decision: the request may have succeeded, or may next time. */
+export function isTransientError(errorCode: ErrorCode): boolean {
+  return TRANSIENT_ERROR_CODES.includes(errorCode);
+}
+
+/** The rejection handler of background work that is optional or runs again later. */
+export function ignoreFailure(): undefined {
+  return undefined;
+}

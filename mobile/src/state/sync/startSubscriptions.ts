@@ -1,0 +1,67 @@
+import { getPairId } from '@poppet/core';
+import type { UnknownAction } from '@reduxjs/toolkit';
+import type { ListenerApi, Observer } from '../../api/firebaseClient';
+import type { Unsubscribe } from '../../services/deviceServices';
+import { selectOpenChat } from '../chats/chatSelectors';
+import { conversationsSlice } from '../chats/conversationsSlice';
+import { blocksSlice, friendshipsSlice } from '../friends/friendSlices';
+import { matchQueueEntryReceived } from '../matching/matchQueueSlice';
+import { notificationsSlice } from '../notifications/notificationsSlice';
+import { ownershipSlice } from '../ownership/ownershipSlice';
+import { dailyActivityReceived, selectRewardDay } from '../rewards/rewardsSlice';
+import { selectUserId } from '../session/sessionSlice';
+import type { AppStore } from '../store';
+import { partnerTyped, selectOpenConversationId } from '../timeline/openChatSlice';
+import { deletedEventsReceived, latestEventsReceived } from '../timeline/timelineActions';
+import { userReceived } from '../user/userSlice';
+import { keepSubscribed } from './keepSubscribed';
+import type { ListenerName } from './listenerErrorsSlice';
+
+/** Opens every Firestore listener of the app: eight for the user and three for the open chat. */
+export function startSubscriptions(store: AppStore, listeners: ListenerApi): Unsubscribe[] {
+  const userId = selectUserId(store.getState());
+
+  function subscribe<Value>(
+    name: ListenerName,
+    observe: (userId: string, observer: Observer<Value>) => Unsubscribe,
+    toAction: (value: Value) => UnknownAction,
+  ) {
+    return keepSubscribed(store, { name, selectKey: selectUserId, observe, toAction });
+  }
+
+  return [
+    subscribe('user', listeners.observeUser, userReceived),
+    // Blocks come before the lists that they filter.
+    subscribe('blocks', listeners.observeBlocks, blocksSlice.updateReceived),
+    subscribe('conversations', listeners.observeConversations, conversationsSlice.updateReceived),
+    subscribe('friendships', listeners.observeFriendships, friendshipsSlice.updateReceived),
+    subscribe('notifications', listeners.observeNotifications, notificationsSlice.updateReceived),
+    subscribe('ownership', listeners.observeOwnership, ownershipSlice.updateReceived),
+    subscribe('matchQueue', listeners.observeMatchQueueEntry, matchQueueEntryReceived),
+    keepSubscribed(store, {
+      name: 'dailyActivity',
+      selectKey: selectRewardDay,
+      toAction: dailyActivityReceived,
+      observe: (day, observer) => listeners.observeDailyActivity(userId, day, observer),
+    }),
+    keepSubscribed(store, {
+      name: 'latestEvents',
+      selectKey: selectOpenConversationId,
+      observe: listeners.observeLatestEvents,
+      toAction: (page, conversationId) => latestEventsReceived({ conversationId, page }),
+    }),
+    keepSubscribed(store, {
+      name: 'deletedEvents',
+      selectKey: selectOpenConversationId,
+      observe: listeners.observeDeletedEvents,
+      toAction: (events, conversationId) => deletedEventsReceived({ conversationId, events }),
+    }),
+    keepSubscribed(store, {
+      name: 'typing',
+      selectKey: state => selectOpenChat(state)?.partnerId ?? null,
+      observe: (partnerId, observer) =>
+        listeners.observeTyping(getPairId(userId, partnerId), partnerId, observer),
+      toAction: () => partnerTyped(),
+    }),
+  ];
+}

@@ -1,0 +1,125 @@
+import { AppError } from '@poppet/core';
+import { buildEvent, buildUser, USER_ID } from './documents';
+import { createObservableValue } from './fakeEnvironment';
+import { createFakeListeners, getEvents, getPage } from './fakeListeners';
+
+const FIRST_SERVER_TIME = 10_000;
+
+export const resolveWith = (value?) => jest.fn(async () => value);
+
+function createFakeAuth(userId) {
+  const authUser = { userId: userId ?? USER_ID, email: 'ann@example.com', isEmailVerified: true };
+  const currentUser = createObservableValue(userId && authUser);
+  const signIn = async () => {
+    currentUser.set(authUser);
+    return authUser;
+  };
+  const auth = {
+    observeUser: jest.fn(currentUser.observe),
+    signUp: jest.fn(signIn),
+    signIn: jest.fn(signIn),
+    signOut: jest.fn(async () => currentUser.set(null)),
+    sendPasswordReset: resolveWith(),
+    reauthenticate: resolveWith(),
+    changeEmail: resolveWith(),
+    changePassword: resolveWith(),
+    sendVerificationEmail: resolveWith(),
+    refreshUser: resolveWith(),
+    getIdToken: resolveWith('id-token'),
+  };
+  return { auth, setAuthUser: fields => currentUser.set(fields && { ...authUser, ...fields }) };
+}
+
+/**
+ * An in-memory server with its `FirebaseClient`. It stores events and settings, and runs no
+ * trigger. `userId: null` starts signed out, and `user: null` without a profile.
+ */
+export function createFakeBackend({ userId = USER_ID, user = {}, ...initialData } = {}) {
+  const data = {
+    user: user && buildUser(user),
+    matchQueueEntry: null,
+    dailyActivity: null,
+    ownership: [],
+    friendships: [],
+    blocks: [],
+    conversations: [],
+    notifications: [],
+    events: [],
+    coinLedger: [],
+    ...initialData,
+  };
+  const { listeners, notifyListeners, ...listenerControls } = createFakeListeners(data);
+  const { auth, setAuthUser } = createFakeAuth(userId);
+
+  function update(changes) {
+    Object.assign(data, changes);
+    notifyListeners('live');
+  }
+  const updateUser = fields => update({ user: { ...(data.user ?? buildUser()), ...fields } });
+  const addEvent = event => update({ events: [...data.events, event] });
+  const findEvent = clientId => data.events.find(event => event.clientId === clientId);
+
+  function commitEvent(event) {
+    const createdAt = Math.max(FIRST_SERVER_TIME, ...data.events.map(each => each.createdAt + 1));
+    if (!findEvent(event.clientId)) addEvent(buildEvent({ senderId: userId, ...event, createdAt }));
+    return { createdAt: findEvent(event.clientId).createdAt };
+  }
+
+  const definedEndpoints = {
+    dailyLogin: resolveWith({ awardedCoins: 0, day: '2027-01-09', nextRewardAt: 1799539200000 }),
+    sendGift: jest.fn(async request => commitEvent({ ...request, type: 'gift' })),
+    consumeGift: jest.fn(async request => commitEvent({ ...request, type: 'gift_use' })),
+    resolveDeniedEvent: jest.fn(async ({ clientId }) => {
+      if (!findEvent(clientId)) throw new AppError('event_refused', `${clientId} is not stored`);
+      return { createdAt: findEvent(clientId).createdAt };
+    }),
+  };
+  // Every other endpoint resolves with null until a test mocks it.
+  const endpoints = new Proxy(definedEndpoints, {
+    get: (mocks, name) => (mocks[name] ??= resolveWith(null)),
+  });
+
+  const firebaseClient = {
+    functionsUrl: 'https://functions.example.com',
+    auth,
+    listeners,
+    queries: {
+      getOlderEvents: jest.fn(async (id, cursor) => getPage(getEvents(data, id), cursor)),
+      getCoinLedgerPage: jest.fn(async (_userId, cursor) => getPage(data.coinLedger, cursor)),
+    },
+    writes: {
+      createEvent: jest.fn(async event =>
+        findEvent(event.clientId)
+          ? { status: 'denied' }
+          : { status: 'created', ...commitEvent(event) },
+      ),
+      reportTyping: resolveWith(),
+      setNotificationSetting: jest.fn(async (_userId, name, isEnabled) =>
+        updateUser({
+          notificationSettings: { ...data.user.notificationSettings, [name]: isEnabled },
+        }),
+      ),
+      setConversationMuted: jest.fn(async (_userId, id, isMuted) => {
+        const otherIds = data.user.mutedConversationIds.filter(mutedId => mutedId !== id);
+        updateUser({ mutedConversationIds: isMuted ? [...otherIds, id] : otherIds });
+      }),
+      markNotificationsRead: jest.fn(async (_userId, ids) => {
+        const markRead = entry => (ids.includes(entry.id) ? { ...entry, readAt: 1 } : entry);
+        update({ notifications: data.notifications.map(markRead) });
+      }),
+    },
+    callEndpoint: jest.fn((name, request) => endpoints[name](request)),
+    reconnect: resolveWith(),
+  };
+
+  return {
+    firebaseClient,
+    data,
+    endpoints,
+    update,
+    updateUser,
+    addEvent,
+    setAuthUser,
+    ...listenerControls,
+  };
+}

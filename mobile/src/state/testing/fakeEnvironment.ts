@@ -1,0 +1,35 @@
+/** A value that reports itself to each new listener, and then each change. */
+export function createObservableValue(initialValue) {
+  const listeners = new Set();
+  let value = initialValue;
+  return {
+    observe(listener) {
+      listeners.add(listener);
+      listener(value);
+      return () => listeners.delete(listener);
+    },
+    set(newValue) {
+      value = newValue;
+      for (const listener of [...listeners]) listener(value);
+    },
+  };
+}
+
+export function createFakeEnvironment({ isOnline = true, storedValues = {} } = {}) {
+  const values = new Map(Object.entries(storedValues));
+  const connectivity = createObservableValue(isOnline);
+  const foreground = createObservableValue(true);
+
+  return {
+    storage: {
+      getItem: jest.fn(async key => values.get(key) ?? null),
+      setItem: jest.fn(async (key, value) => void values.set(key, value)),
+      removeItem: jest.fn(async key => void values.delete(key)),
+    },
+    observeConnectivity: connectivity.observe,
+    observeForeground: foreground.observe,
+    setOnline: connectivity.set,
+    setForeground: foreground.set,
+    getStoredValues: () => Object.fromEntries(values),
+  };
+}

@@ -1,0 +1,25 @@
+import type { EventDocument } from '@poppet/core';
+import { createAction } from '@reduxjs/toolkit';
+import type { Page } from '../../api/firebaseClient';
+
+interface ReceivedPage {
+  conversationId: string;
+  page: Page<EventDocument>;
+}
+
+/** Starts the listeners of the conversation with this id, and marks what they report as read. */
+export const chatOpened = createAction<string>('timeline/chatOpened');
+
+/** Has no effect if another conversation is open by now. */
+export const chatClosed = createAction<string>('timeline/chatClosed');
+
+export const latestEventsReceived = createAction<ReceivedPage>('timeline/latestEventsReceived');
+
+export const olderEventsReceived = createAction<ReceivedPage & { cursorId: string }>(
+  'timeline/olderEventsReceived',
+);
+
+export const deletedEventsReceived = createAction<{
+  conversationId: string;
+  events: EventDocument[];
+}>('timeline/deletedEventsReceived');

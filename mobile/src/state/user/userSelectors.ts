@@ -1,0 +1,35 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { selectQueuedEvents } from '../outbox/outboxSelectors';
+import type { RootState } from '../store';
+import { selectLoadStatus, type LoadStatus } from '../sync/loadStatus';
+import { compareNewestFirst } from '../timeline/timeline';
+import { selectUserId } from '../session/sessionSlice';
+import { selectHasProfile } from './userSlice';
+
+/** `missing` means that sign-up was interrupted before `createProfile`. `ready` is final. */
+export function selectUserStatus(state: RootState): LoadStatus | 'missing' {
+  const status = selectLoadStatus(state, 'user');
+  return status === 'ready' && !selectHasProfile(state) ? 'missing' : status;
+}
+
+const selectLastSentMoodEvent = createSelector(
+  [(state: RootState) => state.timelines, selectUserId],
+  (timelines, userId) =>
+    timelines
+      .flatMap(({ events }) =>
+        events.filter(({ type, senderId }) => type === 'mood' && senderId === userId),
+      )
+      .sort(compareNewestFirst)[0],
+);
+
+/** Returns the user's mood, including a change that the user document does not have yet. */
+export function selectOwnMood(state: RootState): string | null {
+  const unsentMood =
+    state.pendingMood ?? selectQueuedEvents(state).findLast(({ type }) => type === 'mood');
+  if (unsentMood) return unsentMood.itemId;
+
+  const user = state.user.document;
+  const sentEvent = selectLastSentMoodEvent(state);
+  if (sentEvent && sentEvent.createdAt > (user?.moodUpdatedAt ?? 0)) return sentEvent.itemId;
+  return user?.mood ?? null;
+}
