@@ -1,13 +1,13 @@
 import type { Avatar } from '@poppet/core';
 import type { Shape } from '../art/shape';
 import { transformShapes } from '../art/transforms';
-import { createAvatarArt, type AvatarArt } from './avatarArt';
+import { createAvatarArt } from './avatarArt';
+import type { Material } from './palette';
 import { drawHand, type ArmName } from './parts/body/hands';
 import { drawHead } from './parts/body/head';
-import { BARE_FOREARM_PATH } from './parts/body/limbs';
 import { drawBlink, drawFace } from './parts/face/drawFace';
 import { combineHairAndHeadwear } from './parts/hair/combineHairAndHeadwear';
-import { fillPath, listShapes } from './parts/namedShapes';
+import { listShapes } from './parts/namedShapes';
 import type { Expression, HandShape } from './pose';
 import type { BoneName } from './rig';
 
@@ -15,7 +15,7 @@ import type { BoneName } from './rig';
 export type AvatarLayer = { name: string; bone: BoneName } & (
   | { kind: 'static'; shapes: Shape[] }
   | { kind: 'face' | 'blink'; draw: (expression: Expression) => Shape[] }
-  | { kind: 'forearm'; arm: ArmName; draw: (handShape: HandShape) => Shape[] }
+  | { kind: 'hand'; arm: ArmName; draw: (handShape: HandShape) => Shape[] }
 );
 
 const HEAD_CENTER_Y = -60;
@@ -28,15 +28,9 @@ function createStaticLayer(bone: BoneName, shapes: Shape[], name: string = bone)
   return { kind: 'static', name, bone, shapes };
 }
 
-function createForearmLayer(
-  { palette, top }: AvatarArt,
-  bone: BoneName,
-  arm: ArmName,
-): AvatarLayer {
-  const forearm = top.forearm ?? { skin: fillPath(BARE_FOREARM_PATH, palette.skin.limb) };
-  const draw = (handShape: HandShape) =>
-    listShapes(drawHand(palette.skin, handShape, arm), forearm);
-  return { kind: 'forearm', name: bone, bone, arm, draw };
+function createHandLayer(bone: BoneName, arm: ArmName, skin: Material): AvatarLayer {
+  const draw = (handShape: HandShape) => listShapes(drawHand(skin, handShape, arm));
+  return { kind: 'hand', name: bone, bone, arm, draw };
 }
 
 /** Returns the layers from back to front, for both the still and the live renderer. */
@@ -69,8 +63,10 @@ export function createAvatarLayers(avatar: Avatar | null): AvatarLayer[] {
     },
     createStaticLayer('face', centerOnHead(listShapes(art.glasses)), 'glasses'),
     createStaticLayer('head', centerOnHead(hair.front), 'hairFront'),
-    createForearmLayer(art, 'leadForearm', 'leadArm'),
+    createHandLayer('leadHand', 'leadArm', palette.skin),
+    createStaticLayer('leadForearm', listShapes(top.forearm)),
     createStaticLayer('rearUpperArm', listShapes(top.upperArm)),
-    createForearmLayer(art, 'rearForearm', 'rearArm'),
+    createHandLayer('rearHand', 'rearArm', palette.skin),
+    createStaticLayer('rearForearm', listShapes(top.forearm)),
   ];
 }

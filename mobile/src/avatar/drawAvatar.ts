@@ -13,7 +13,7 @@ function drawLayer(layer: AvatarLayer, pose: Pose): Shape[] {
       return layer.draw(pose.expression);
     case 'blink':
       return [];
-    case 'forearm':
+    case 'hand':
       return layer.draw(pose[layer.arm].handShape);
   }
 }
@@ -22,8 +22,10 @@ function drawLayer(layer: AvatarLayer, pose: Pose): Shape[] {
 export function drawAvatar(avatar: Avatar | null, pose: Pose): Shape[] {
   const skeleton = computeSkeleton(pose);
   return createAvatarLayers(avatar).flatMap(layer => {
-    const { x, y, degrees } = skeleton[layer.bone];
+    const { x, y, degrees, lengthScale } = skeleton[layer.bone];
     const shapes = drawLayer(layer, pose);
-    return shapes.length > 0 ? [transformShapes({ x, y, rotate: degrees }, shapes)] : [];
+    return shapes.length > 0
+      ? [transformShapes({ x, y, rotate: degrees, scaleY: lengthScale }, shapes)]
+      : [];
   });
 }

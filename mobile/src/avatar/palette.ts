@@ -26,10 +26,13 @@ interface Lighting {
   cx: number;
   cy: number;
   r: number;
+  /** The fraction of `r` at which the base tone lies. */
+  baseOffset?: number;
 }
 
 const HEAD_LIGHTING: Lighting = { cx: -14, cy: -24, r: 122 };
-const HAIR_LIGHTING: Lighting = { cx: -26, cy: -66, r: 150 };
+const HAIR_LIGHTING: Lighting = { cx: -26, cy: -66, r: 215, baseOffset: 0.36 };
+const HAT_LIGHTING: Lighting = { cx: -30, cy: -92, r: 130 };
 const TORSO_LIGHTING: Lighting = { cx: -12, cy: -62, r: 78 };
 const HIP_LIGHTING: Lighting = { cx: -18, cy: -4, r: 82 };
 
@@ -40,20 +43,33 @@ const RAMPS_BY_COLOR_SLOT: Record<ColorSlot, Record<string, Ramp>> = {
   bottom: CLOTHING_RAMPS,
 };
 
-export function createMaterial({ light, base, shade }: Ramp, lighting: Lighting): Material {
-  const stops: GradientStop[] = [
+function createStops({ light, base, shade }: Ramp, baseOffset = 0.55): GradientStop[] {
+  return [
     { offset: 0, color: light },
-    { offset: 0.55, color: base },
+    { offset: baseOffset, color: base },
     { offset: 1, color: shade },
   ];
+}
+
+export function createMaterial(ramp: Ramp, { baseOffset, ...circle }: Lighting): Material {
   return {
-    light,
-    base,
-    shade,
-    sheen: colord(light).lighten(0.11).toHex(),
-    surface: { type: 'radial', ...lighting, stops, isUserSpace: true },
-    limb: { type: 'linear', x1: -20, y1: 0, x2: 20, y2: 0, stops, isUserSpace: true },
+    ...ramp,
+    sheen: colord(ramp.light).lighten(0.11).toHex(),
+    surface: { type: 'radial', ...circle, stops: createStops(ramp, baseOffset), isUserSpace: true },
+    limb: {
+      type: 'linear',
+      x1: -20,
+      y1: 0,
+      x2: 20,
+      y2: 0,
+      stops: createStops(ramp),
+      isUserSpace: true,
+    },
   };
+}
+
+export function createHatMaterial(ramp: Ramp): Material {
+  return createMaterial(ramp, HAT_LIGHTING);
 }
 
 export function createTorsoMaterial(ramp: Ramp): Material {

@@ -1,5 +1,5 @@
 import type { Paint, Primitive, Shape } from '../../art/shape';
-import { taperPath } from './paths';
+import { taperPath } from './curves';
 
 /** Shapes by name, drawn in the order of their keys. */
 export type NamedShapes = Record<string, Shape>;

@@ -36,8 +36,7 @@ export interface FacialHairArt {
 
 export interface SleeveArt {
   upperArm: NamedShapes;
-  /** Drawn over the wrist. Without it the forearm is bare. */
-  forearm?: NamedShapes;
+  forearm: NamedShapes;
 }
 
 export interface TopArt extends SleeveArt {

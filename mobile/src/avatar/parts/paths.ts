@@ -2,7 +2,7 @@ import svgpath from 'svgpath';
 import type { Point, Transform } from '../../art/shape';
 
 /** Rounds a computed coordinate, which keeps path data short and free of exponents. */
-function formatPoint({ x, y }: Point): string {
+export function formatPoint({ x, y }: Point): string {
   return `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
 }
 
@@ -24,24 +24,6 @@ export function repeatPath(path: string, transforms: Transform[]): string {
 /** Appends the reflection across x = 0. It winds the other way, so an overlap is not filled. */
 export function mirrorPath(path: string): string {
   return path + transformPath(path, { scaleX: -1 });
-}
-
-/** Converts each `Q` segment of `curves` to a crescent that is `width` wide at its middle. */
-export function taperPath(curves: string, width: number): string {
-  let path = '';
-  svgpath(curves)
-    .abs()
-    .iterate((segment, _index, startX, startY) => {
-      if (segment[0] !== 'Q') return;
-      const [, controlX, controlY, endX, endY] = segment;
-      const scale = width / Math.hypot(endX - startX, endY - startY);
-      const offset = { x: (startY - endY) * scale, y: (endX - startX) * scale };
-      const start = formatPoint({ x: startX, y: startY });
-      const outer = formatPoint({ x: controlX + offset.x, y: controlY + offset.y });
-      const inner = formatPoint({ x: controlX - offset.x, y: controlY - offset.y });
-      path += `M${start}Q${outer} ${formatPoint({ x: endX, y: endY })}Q${inner} ${start}Z`;
-    });
-  return path;
 }
 
 export function createEllipsePath(x: number, y: number, rx: number, ry = rx): string {

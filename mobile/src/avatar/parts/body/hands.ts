@@ -1,6 +1,5 @@
 import type { Material } from '../../palette';
 import type { HandShape } from '../../pose';
-import { PIVOTS } from '../../rig';
 import { fillPath, strokePath, type NamedShapes } from '../namedShapes';
 import { createEllipsePath, repeatPath, transformPath } from '../paths';
 import { createLimbPath } from './limbs';
@@ -62,7 +61,7 @@ export function drawHand(skin: Material, handShape: HandShape, arm: ArmName): Na
   const { outline, creases } = HANDS[handShape];
   // These gestures keep the thumb on top when either forearm points forward.
   const isMirrored = arm === 'rearArm' || handShape === 'thumbUp' || handShape === 'point';
-  const transform = { ...PIVOTS.hand, scaleX: isMirrored ? -1 : 1 };
+  const transform = { scaleX: isMirrored ? -1 : 1 };
   return {
     hand: fillPath(transformPath(outline, transform), skin.limb),
     creases: strokePath(transformPath(creases, transform), skin.shade, 1.3),

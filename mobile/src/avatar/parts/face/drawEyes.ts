@@ -9,7 +9,8 @@ import {
   strokePath,
   type NamedShapes,
 } from '../namedShapes';
-import { createEllipsePath, repeatPath, taperPath, transformPath } from '../paths';
+import { taperPath } from '../curves';
+import { createEllipsePath, repeatPath, transformPath } from '../paths';
 import { createOpenEyePaths, drawOpenEyes } from './drawOpenEyes';
 import { EYE_CENTER } from './eyeGeometry';
 import type { ClosedEye, EyeArt, EyeState, FaceSide, OpenEye } from './faceFormats';

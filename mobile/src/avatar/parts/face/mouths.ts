@@ -8,7 +8,8 @@ import {
   type NamedShapes,
 } from '../namedShapes';
 import type { PartsById } from '../partFormats';
-import { createEllipsePath, mirrorPath, repeatPath, taperPath, transformPath } from '../paths';
+import { taperPath } from '../curves';
+import { createEllipsePath, mirrorPath, repeatPath, transformPath } from '../paths';
 import type { MouthArt } from './faceFormats';
 import { getMouthLineColor, getNaturalLipColor, MOUTH_INTERIOR } from './mouthColors';
 

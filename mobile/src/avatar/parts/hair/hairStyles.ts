@@ -1,14 +1,16 @@
-import { fillPath } from '../namedShapes';
 import type { HairArt, PartsById } from '../partFormats';
+import { BRAIDED_HAIR } from './braidedHair';
+import { CLIPPED_HAIR } from './clippedHair';
+import { CURLY_HAIR } from './curlyHair';
+import { LONG_HAIR } from './longHair';
+import { SHORT_HAIR } from './shortHair';
+import { TIED_HAIR } from './tiedHair';
 
 export const HAIR_STYLES: PartsById<HairArt> = {
-  hair_bald: () => ({ scalp: {} }),
-  hair_curls: ({ hair }) => ({
-    scalp: {
-      cap: fillPath(
-        'M-72 4C-82 -56 -40 -80 0 -80C40 -80 82 -56 72 4A15 15 0 0 1 60 -22A16 16 0 0 1 33 -34A18 18 0 0 1 1 -37A18 18 0 0 1 -31 -34A16 16 0 0 1 -60 -22A15 15 0 0 1 -72 4Z',
-        hair.surface,
-      ),
-    },
-  }),
+  ...BRAIDED_HAIR,
+  ...CLIPPED_HAIR,
+  ...CURLY_HAIR,
+  ...LONG_HAIR,
+  ...SHORT_HAIR,
+  ...TIED_HAIR,
 };

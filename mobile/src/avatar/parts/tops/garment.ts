@@ -1,15 +1,20 @@
-import type { Material } from '../../palette';
-import { INK, type Ramp } from '../../ramps';
+import type { Primitive } from '../../../art/shape';
+import { createTorsoMaterial, type Material } from '../../palette';
+import { CLOTHING_RAMPS, INK, WHITE, type Ramp } from '../../ramps';
 import { PIVOTS } from '../../rig';
-import { BARE_UPPER_ARM_PATH, createLimbPath } from '../body/limbs';
+import { BARE_FOREARM_PATH, BARE_UPPER_ARM_PATH, createLimbPath } from '../body/limbs';
 import { fillPath, outlinePath, strokePath, strokeTapered, type NamedShapes } from '../namedShapes';
 import type { SleeveArt } from '../partFormats';
+import { createEllipsePath } from '../paths';
 
-export const TORSO_PATH =
+export const WHITE_CLOTH = createTorsoMaterial(CLOTHING_RAMPS.white);
+
+const TORSO_PATH =
   'M-14 -86H14C30 -83 36 -74 36 -58L38 -8Q38 -3 33 -2Q0 5 -33 -2Q-38 -3 -38 -8L-36 -58C-36 -74 -30 -83 -14 -86Z';
+export const TUNIC_PATH =
+  'M-14 -86H14C30 -83 36 -74 36 -58Q37 -20 43 20Q0 30 -43 20Q-37 -20 -36 -58C-36 -74 -30 -83 -14 -86Z';
 export const NECKLINES = {
   crew: 'M-15 -88H17V-80C14 -66 -12 -66 -15 -80Z',
-  scoop: 'M-18 -86H20C22 -56 -20 -56 -18 -86Z',
   vee: 'M-15 -86H19Q14 -70 2 -60Q-10 -70 -15 -86Z',
 };
 
@@ -52,7 +57,10 @@ export function drawLongSleeves(
 }
 
 export function drawBareArms(skin: Material, details?: NamedShapes): SleeveArt {
-  return { upperArm: { arm: fillPath(BARE_UPPER_ARM_PATH, skin.limb), ...details } };
+  return {
+    upperArm: { arm: fillPath(BARE_UPPER_ARM_PATH, skin.limb), ...details },
+    forearm: { arm: fillPath(BARE_FOREARM_PATH, skin.limb) },
+  };
 }
 
 export function drawShortSleeves(
@@ -64,4 +72,22 @@ export function drawShortSleeves(
     sleeve: fillPath('M-13 0A13 13 0 0 1 13 0L14 20Q0 25 -14 20Z', cloth.limb),
     trim: strokePath('M-12.8 20Q0 24.5 12.8 20', trimColor, 3),
   });
+}
+
+/** Returns a color for prints and trim that is visible on `cloth`. */
+export function getContrastColor(cloth: Ramp): string {
+  return cloth.base === CLOTHING_RAMPS.white.base ? CLOTHING_RAMPS.denim.shade : WHITE;
+}
+
+export function drawButtons(rowYs: number[], color: string, x = 2): Primitive {
+  return fillPath(rowYs.map(y => createEllipsePath(x, y, 1.9)).join(''), color);
+}
+
+export function drawShirtCollar(color: string, edgeColor: string): Primitive {
+  return outlinePath(
+    'M-15 -84L2 -68L-8 -60Q-19 -68 -20 -80ZM19 -84L2 -68L12 -60Q23 -68 24 -80Z',
+    color,
+    edgeColor,
+    1.2,
+  );
 }

@@ -1,6 +1,8 @@
 import type { PartsById, TopArt } from '../partFormats';
-import { drawBodice, drawLongSleeves } from './garment';
+import { COSTUMES } from './costumes';
+import { JACKETS } from './jackets';
+import { KNITWEAR } from './knitwear';
+import { SHIRTS } from './shirts';
+import { TEES } from './tees';
 
-export const TOPS: PartsById<TopArt> = {
-  top_hoodie: ({ top }) => ({ torso: drawBodice(top), ...drawLongSleeves(top) }),
-};
+export const TOPS: PartsById<TopArt> = { ...COSTUMES, ...JACKETS, ...KNITWEAR, ...SHIRTS, ...TEES };

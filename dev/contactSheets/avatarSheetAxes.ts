@@ -1,0 +1,59 @@
+import { AVATAR_COLOR_IDS, AVATAR_SLOTS, ITEMS_BY_KIND, type Avatar } from '@poppet/core';
+import { createRandomAvatar } from '@poppet/mobile/src/avatar/createRandomAvatar';
+import { EXPRESSIONS, HAND_SHAPES, IDLE_POSE, type Pose } from '@poppet/mobile/src/avatar/pose';
+import { SAMPLE_AVATARS } from '../sampleAvatars';
+import { EXTREME_POSE, WAVE_POSE } from './avatarSheetPoses';
+
+export interface Subject {
+  avatar: Avatar;
+  pose: Pose;
+}
+
+/** One value of an axis, such as one hair style or one expression. */
+export interface Variant {
+  name: string;
+  apply: (subject: Subject) => Subject;
+}
+
+const RANDOM_AVATAR_COUNT = 24;
+const POSES = { idle: IDLE_POSE, wave: WAVE_POSE, extreme: EXTREME_POSE };
+
+function varyAvatar(name: string, change: (avatar: Avatar) => Avatar): Variant {
+  return { name, apply: ({ avatar, pose }) => ({ avatar: change(avatar), pose }) };
+}
+
+function varyPose(name: string, changes: Partial<Pose>): Variant {
+  return { name, apply: ({ avatar, pose }) => ({ avatar, pose: { ...pose, ...changes } }) };
+}
+
+const SLOT_AXES = AVATAR_SLOTS.map((slot): [string, Variant[]] => [
+  slot,
+  ITEMS_BY_KIND.closet
+    .filter(item => item.slot === slot)
+    .map(({ id }) =>
+      varyAvatar(id, avatar => ({ ...avatar, slots: { ...avatar.slots, [slot]: id } })),
+    ),
+]);
+
+const COLOR_AXES = Object.entries(AVATAR_COLOR_IDS).map(([slot, colorIds]): [string, Variant[]] => [
+  `${slot}Color`,
+  colorIds.map(id =>
+    varyAvatar(id, avatar => ({ ...avatar, colors: { ...avatar.colors, [slot]: id } })),
+  ),
+]);
+
+export const VARIANTS_BY_AXIS: Record<string, Variant[]> = {
+  ...Object.fromEntries([...SLOT_AXES, ...COLOR_AXES]),
+  sample: Object.entries(SAMPLE_AVATARS).map(([name, avatar]) => varyAvatar(name, () => avatar)),
+  random: Array.from({ length: RANDOM_AVATAR_COUNT }, (_, index) =>
+    varyAvatar(`${index + 1}`, () => createRandomAvatar()),
+  ),
+  pose: Object.entries(POSES).map(([name, pose]) => varyPose(name, pose)),
+  expression: EXPRESSIONS.map(expression => varyPose(expression, { expression })),
+  hand: HAND_SHAPES.map(handShape =>
+    varyPose(handShape, {
+      leadArm: { shoulderDegrees: -70, elbowDegrees: -25, handShape },
+      rearArm: { shoulderDegrees: 80, elbowDegrees: 60, handShape },
+    }),
+  ),
+};

@@ -1,0 +1,78 @@
+// Usage: npm run sheet:avatars -- AXIS[=VALUE,...]... [--view VIEW] [--size PIXELS] [--columns COUNT] [--name NAME]
+// Draws every combination of the axes, for example: hair=bob,afro headwear --view headwear
+// VIEW is `figure`, `portrait`, or a slot, which gives the crop of its Closet tiles.
+import { parseArgs } from 'node:util';
+import { AVATAR_SLOTS, DEFAULT_AVATAR } from '@poppet/core';
+import { renderSvg } from '@poppet/mobile/src/art/renderSvg';
+import { IDLE_POSE } from '@poppet/mobile/src/avatar/pose';
+import {
+  drawClosetItem,
+  drawFigure,
+  drawPortrait,
+  type StillDrawing,
+} from '@poppet/mobile/src/avatar/stillDrawings';
+import { VARIANTS_BY_AXIS, type Subject, type Variant } from './avatarSheetAxes';
+import { saveContactSheet, type SheetCell } from './saveContactSheet';
+
+const SHEET_WIDTH = 1540;
+const FIGURE_ASPECT_RATIO = 0.75;
+
+const { values: options, positionals: axes } = parseArgs({
+  allowPositionals: true,
+  options: {
+    view: { type: 'string', default: 'figure' },
+    size: { type: 'string', default: '190' },
+    columns: { type: 'string' },
+    name: { type: 'string', default: 'avatars' },
+  },
+});
+
+function removeSlotPrefix(name: string): string {
+  return name.replace(/^(facial_hair|[a-z]+)_/, '');
+}
+
+function parseAxis(argument: string): Variant[] {
+  const [axis = '', names] = argument.split('=');
+  const variants = VARIANTS_BY_AXIS[axis];
+  if (!variants)
+    throw new Error(`axis ${axis} is not one of ${Object.keys(VARIANTS_BY_AXIS).join(', ')}`);
+  if (!names) return variants;
+  return names.split(',').map(name => {
+    const variant = variants.find(candidate => removeSlotPrefix(candidate.name) === name);
+    if (!variant) throw new Error(`axis ${axis} has no value ${name}`);
+    return variant;
+  });
+}
+
+function drawSubject({ avatar, pose }: Subject): StillDrawing {
+  if (options.view === 'figure') return drawFigure(avatar, pose);
+  if (options.view === 'portrait') return drawPortrait(avatar, pose.expression);
+  const slot = AVATAR_SLOTS.find(candidate => candidate === options.view);
+  if (!slot) throw new Error(`view ${options.view} is not figure, portrait or a slot`);
+  return drawClosetItem(avatar, slot, avatar.slots[slot]);
+}
+
+function renderCell(variants: Variant[]): SheetCell {
+  const initialSubject: Subject = { avatar: DEFAULT_AVATAR, pose: IDLE_POSE };
+  const { shapes, bounds } = drawSubject(
+    variants.reduce((subject, { apply }) => apply(subject), initialSubject),
+  );
+  return {
+    label: removeSlotPrefix(variants.at(-1)?.name ?? 'default'),
+    svg: renderSvg(shapes, bounds),
+  };
+}
+
+const combinations = axes
+  .map(parseAxis)
+  .reduce<Variant[][]>(
+    (rows, variants) => rows.flatMap(row => variants.map(variant => [...row, variant])),
+    [[]],
+  );
+const cellWidth = Number(options.size);
+
+void saveContactSheet(options.name, combinations.map(renderCell), {
+  columnCount: Number(options.columns ?? Math.floor(SHEET_WIDTH / cellWidth)),
+  cellWidth,
+  cellHeight: Math.round(options.view === 'figure' ? cellWidth / FIGURE_ASPECT_RATIO : cellWidth),
+});

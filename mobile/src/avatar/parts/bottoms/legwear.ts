@@ -1,0 +1,33 @@
+import type { Material } from '../../palette';
+import { PIVOTS } from '../../rig';
+import { BARE_SHIN_PATH, BARE_THIGH_PATH, createLimbPath } from '../body/limbs';
+import { fillPath, type NamedShapes } from '../namedShapes';
+
+/** Reaches up behind the torso, so that bending at the waist opens no gap. */
+const SEAT_PATH = 'M-35 -8C-34 -34 34 -34 35 -8L35 3Q20 14 0 17Q-20 14 -35 3Z';
+const TROUSER_THIGH_PATH = createLimbPath(17, 14.5, PIVOTS.shin.y);
+const TROUSER_SHIN_PATH = 'M-14.5 0A14.5 14.5 0 0 1 14.5 0L13.5 32Q0 35 -13.5 32Z';
+
+export function drawSeat(cloth: Material): NamedShapes {
+  return { seat: fillPath(SEAT_PATH, cloth.base) };
+}
+
+export function drawTrouserThigh(cloth: Material): NamedShapes {
+  return { leg: fillPath(TROUSER_THIGH_PATH, cloth.limb) };
+}
+
+export function drawTrouserShin(cloth: Material, path = TROUSER_SHIN_PATH): NamedShapes {
+  return { leg: fillPath(path, cloth.limb) };
+}
+
+export function drawBareThigh(skin: Material): NamedShapes {
+  return { skin: fillPath(BARE_THIGH_PATH, skin.limb) };
+}
+
+export function drawBareShin(skin: Material): NamedShapes {
+  return { skin: fillPath(BARE_SHIN_PATH, skin.limb) };
+}
+
+export function drawSock(color: string, topY: number): NamedShapes {
+  return { sock: fillPath(`M-11.5 ${topY}Q0 ${topY + 3} 11.5 ${topY}L10.5 38H-10.5Z`, color) };
+}

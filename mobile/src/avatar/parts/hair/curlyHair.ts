@@ -1,0 +1,96 @@
+import type { Material } from '../../palette';
+import { sampleCurves } from '../curves';
+import { fillPath, strokePath, strokeTapered } from '../namedShapes';
+import type { HairArt, PartsById } from '../partFormats';
+import { createEllipsePath, mirrorPath } from '../paths';
+import { HAIRLINES } from './hairlines';
+import { drawScalp, SCALPS } from './hairShading';
+import { createCoilCurves, drawCurls, listArcPoints, mirrorPoints } from './hairTextures';
+
+const AFRO_CENTER = { x: 0, y: -30 };
+const PUFF_CENTER = { x: 66, y: -70 };
+
+function drawCurlyScalp(hair: Material): HairArt {
+  const fringe = listArcPoints({
+    center: { x: 0, y: -14 },
+    rx: 62,
+    ry: 34,
+    spreadDegrees: 56,
+    count: 5,
+  });
+  const upperRow = listArcPoints({ rx: 58, ry: 68, spreadDegrees: 38, count: 4 });
+  return {
+    shadowPath: HAIRLINES.curly,
+    scalp: drawCurls(hair, [...upperRow, ...fringe], 15, HAIRLINES.curly),
+  };
+}
+
+export const CURLY_HAIR: PartsById<HairArt> = {
+  hair_curls: ({ hair }) => ({
+    volume: drawCurls(
+      hair,
+      listArcPoints({ center: { x: 0, y: -20 }, rx: 74, ry: 66, spreadDegrees: 94, count: 9 }),
+      22,
+    ),
+    ...drawCurlyScalp(hair),
+    accessoryScale: 1.06,
+  }),
+  hair_afro: ({ hair }) => ({
+    volume: drawCurls(
+      hair,
+      [
+        ...listArcPoints({ center: AFRO_CENTER, rx: 94, ry: 84, spreadDegrees: 124, count: 21 }),
+        ...listArcPoints({ center: AFRO_CENTER, rx: 76, ry: 62, spreadDegrees: 76, count: 9 }),
+      ],
+      13,
+      createEllipsePath(AFRO_CENTER.x, AFRO_CENTER.y, 96, 86),
+    ),
+    hanging: drawCurls(hair, mirrorPoints(sampleCurves('M76 -16Q88 8 70 32', 16)), 13),
+    shadowPath: HAIRLINES.rounded,
+    scalp: {
+      mass: fillPath(HAIRLINES.rounded, hair.surface),
+      coils: strokeTapered(
+        createCoilCurves(listArcPoints({ rx: 66, ry: 57, spreadDegrees: 56, count: 7 }), 11),
+        hair.sheen,
+        2.4,
+        0.5,
+      ),
+    },
+    accessoryScale: 1.08,
+  }),
+  hair_ringlets: ({ hair }) => ({
+    volume: drawCurls(
+      hair,
+      listArcPoints({ center: { x: 0, y: -16 }, rx: 74, ry: 62, spreadDegrees: 76, count: 9 }),
+      17,
+    ),
+    hanging: {
+      neckShadow: fillPath('M-70 0H70V100H-70Z', hair.shade),
+      ...drawCurls(
+        hair,
+        mirrorPoints(sampleCurves('M76 -12Q98 40 88 88M66 44Q70 76 66 106M44 76Q44 90 44 102', 23)),
+        16,
+      ),
+    },
+    ...drawCurlyScalp(hair),
+    accessoryScale: 1.04,
+  }),
+  hair_puffs: ({ hair, top }) => ({
+    volume: {
+      ...drawCurls(
+        hair,
+        mirrorPoints([
+          PUFF_CENTER,
+          ...listArcPoints({ center: PUFF_CENTER, rx: 26, ry: 26, spreadDegrees: 162, count: 10 }),
+        ]),
+        11,
+        mirrorPoints([PUFF_CENTER])
+          .map(({ x, y }) => createEllipsePath(x, y, 26))
+          .join(''),
+      ),
+      ties: strokePath(mirrorPath('M38 -70Q54 -62 63 -47'), top.base, 9),
+    },
+    ...drawScalp(hair, SCALPS.pulledBack),
+    accessoryScale: 0.96,
+  }),
+};
