@@ -5,7 +5,7 @@ import { createAvatarLayers, type AvatarLayer } from './avatarLayers';
 import type { Pose } from './pose';
 import { computeSkeleton } from './rig';
 
-function drawLayer(layer: AvatarLayer, pose: Pose): Shape[] {
+export function drawLayer(layer: AvatarLayer, pose: Pose): Shape[] {
   switch (layer.kind) {
     case 'static':
       return layer.shapes;
