@@ -1,17 +1,57 @@
+// Usage: npm run -s sheet:places -- [--avatars] [--strip] [--columns 3] [part of a place id ...]
 import { parseArgs } from 'node:util';
-import { ITEMS_BY_KIND } from '@poppet/core';
+import { ITEMS_BY_KIND, type Avatar, type PlaceItem } from '@poppet/core';
 import { renderSvg } from '../../mobile/src/art/renderSvg';
+import type { Shape } from '../../mobile/src/art/shape';
+import { transformShapes } from '../../mobile/src/art/transforms';
+import { drawAvatar } from '../../mobile/src/avatar/drawAvatar';
+import { IDLE_POSE } from '../../mobile/src/avatar/pose';
+import { GROUND_Y, RIG_WIDTH } from '../../mobile/src/avatar/rig';
 import { drawPlace } from '../../mobile/src/scene/places/drawPlace';
 import { PLACE_BOUNDS } from '../../mobile/src/scene/places/placeArt';
-import { saveContactSheet } from './saveContactSheet';
+import { REST_DISTANCE, STAGE_BOUNDS, type Direction } from '../../mobile/src/scene/stage';
+import { SAMPLE_AVATARS } from '../sampleAvatars';
+import { saveContactSheet, type SheetCell } from './saveContactSheet';
 
-const { positionals } = parseArgs({ allowPositionals: true });
-const cells = ITEMS_BY_KIND.place
-  .filter(place => positionals.length === 0 || positionals.some(text => place.id.includes(text)))
-  .flatMap(place =>
-    (place.nightChance > 0 ? [false, true] : [false]).map(isNight => ({
-      label: place.name,
-      svg: renderSvg(drawPlace(place.id, isNight), PLACE_BOUNDS),
-    })),
-  );
-void saveContactSheet('places', cells, { columnCount: 2, cellWidth: 780, cellHeight: 560 });
+const SHEET_WIDTH = 1560;
+/** The part of a place that shows while the keyboard is open. */
+const STRIP_BOUNDS = { ...PLACE_BOUNDS, y: 60, height: 115 };
+
+const { values: options, positionals: idParts } = parseArgs({
+  allowPositionals: true,
+  options: {
+    avatars: { type: 'boolean' },
+    strip: { type: 'boolean' },
+    columns: { type: 'string', default: '2' },
+  },
+});
+const bounds = options.strip ? STRIP_BOUNDS : PLACE_BOUNDS;
+
+function drawStandingAvatar(avatar: Avatar, direction: Direction): Shape {
+  const scale = PLACE_BOUNDS.width / STAGE_BOUNDS.width;
+  const x = (-STAGE_BOUNDS.x - direction * (REST_DISTANCE + RIG_WIDTH / 2)) * scale;
+  const y = (-STAGE_BOUNDS.y - GROUND_Y) * scale;
+  return transformShapes({ x, y, scale, scaleX: direction }, drawAvatar(avatar, IDLE_POSE));
+}
+
+function createCells(place: PlaceItem): SheetCell[] {
+  const avatars = options.avatars
+    ? [drawStandingAvatar(SAMPLE_AVATARS.theo, 1), drawStandingAvatar(SAMPLE_AVATARS.ruby, -1)]
+    : [];
+  return (place.nightChance > 0 ? [false, true] : [false]).map(isNight => ({
+    label: isNight ? `${place.name} at night` : place.name,
+    svg: renderSvg([...drawPlace(place.id, isNight), ...avatars], bounds),
+  }));
+}
+
+const places = ITEMS_BY_KIND.place.filter(
+  place => idParts.length === 0 || idParts.some(idPart => place.id.includes(idPart)),
+);
+const columnCount = Number(options.columns);
+const cellWidth = Math.round(SHEET_WIDTH / columnCount);
+const cellHeight = Math.round((cellWidth * bounds.height) / bounds.width);
+void saveContactSheet('places', places.flatMap(createCells), {
+  columnCount,
+  cellWidth,
+  cellHeight,
+});

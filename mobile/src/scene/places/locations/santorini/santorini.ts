@@ -25,7 +25,7 @@ import {
 const DAY = {
   sky: { top: '#1766DB', middle: '#5FB0F7', bottom: '#D6F0FF' },
   island: { top: '#6F94D1', bottom: '#9CC0EB' },
-  sea: { top: '#2A86E0', bottom: '#0F4FB8' },
+  sea: { top: '#2A86E0', middle: '#1A6BD1', bottom: '#0F4FB8' },
   terrace: { top: '#DDE3F0', bottom: '#B0BAD6' },
   light: WHITE,
 };

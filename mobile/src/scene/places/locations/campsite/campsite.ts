@@ -1,0 +1,108 @@
+import { transformShapes } from '../../../../art/transforms';
+import { definePlace, type PlaceLayers } from '../../placeArt';
+import { createFlameSprites, drawFirewood } from '../../scenery/fire';
+import { applyLight, showAtNight } from '../../scenery/lighting';
+import { drawLawn, drawRocks } from '../../scenery/meadow';
+import { drawMountains } from '../../scenery/mountains';
+import { drawGlow, fillCircle, fillEllipse, LAMPLIGHT, WHITE } from '../../scenery/primitives';
+import { groupShapes, scatterShapes } from '../../scenery/repetition';
+import {
+  DAY_CLOUD,
+  drawBirds,
+  drawClouds,
+  drawCrescentMoon,
+  drawSky,
+  drawSun,
+} from '../../scenery/sky';
+import { drawForestLine, drawPines, drawTree } from '../../scenery/trees';
+import { drawWater } from '../../scenery/water';
+import { drawGuitar, drawLogSeat, drawMushrooms, drawTent } from './campProps';
+
+const DAY = {
+  sky: { top: '#6FB5D9', middle: '#CDE6DE', bottom: '#FFE3AD' },
+  mountain: { rock: { top: '#7F8FB8', bottom: '#B8C7C7' }, snow: '#FFF8EE' },
+  forest: { top: '#4F948A', bottom: '#6FA88F' },
+  lake: { top: '#A8DBD6', bottom: '#4FA3B8' },
+  grass: { top: '#CDC466', bottom: '#8F9A45' },
+  clearing: '#E0B67F',
+  light: WHITE,
+};
+
+const NIGHT: typeof DAY = {
+  sky: { top: '#080E30', middle: '#1B2A6B', bottom: '#4A5FA8' },
+  mountain: { rock: { top: '#2F3A7F', bottom: '#2A3F7A' }, snow: '#A3B0E6' },
+  forest: { top: '#12284F', bottom: '#16345A' },
+  lake: { top: '#3A55A0', bottom: '#1A2F6B' },
+  grass: { top: '#2A4A55', bottom: '#172A3D' },
+  clearing: '#5C4552',
+  light: '#7F86B8',
+};
+
+const PINE_NEEDLES = { top: '#4FA874', bottom: '#1F6E58' };
+const AUTUMN_FOLIAGE = { top: '#FFC247', bottom: '#E5652F' };
+const FIRE_BASE = { x: 195, y: 226 };
+
+function drawLayers(palette: typeof DAY, isNight: boolean): PlaceLayers {
+  const fireRing = [-24, -13, 0, 13, 24].map(offset => ({
+    x: FIRE_BASE.x + offset,
+    y: 239 - (offset * offset) / 110,
+    scale: 0.42,
+  }));
+  const milkyWay = transformShapes({ x: 170, y: 50, rotate: -16 }, [
+    drawGlow({ x: 0, y: 0, r: 230, ry: 38 }, '#B08FFF', 0.5),
+  ]);
+  return {
+    sky: [
+      drawSky(palette.sky, 172, isNight),
+      groupShapes(
+        isNight
+          ? [milkyWay, drawCrescentMoon({ x: 292, y: 38, scale: 0.9 })]
+          : [
+              drawSun({ x: 132, y: 52, r: 15 }),
+              drawClouds(DAY_CLOUD, [{ x: 282, y: 52, scale: 0.75 }]),
+              drawBirds({ x: 214, y: 26 }, '#56688A'),
+            ],
+      ),
+    ],
+    far: [
+      drawMountains(palette.mountain, [
+        { x: 84, y: 170, scale: 0.75 },
+        { x: 312, y: 170, scale: 0.8 },
+        { x: 195, y: 170, scale: 1.08 },
+      ]),
+      drawForestLine(172, 26, palette.forest),
+      drawWater(171, 208, palette.lake),
+    ],
+    ground: [
+      drawLawn(204, palette.grass),
+      fillEllipse({ x: 195, y: 250, rx: 146, ry: 30 }, palette.clearing, 0.8),
+      showAtNight(isNight, [drawGlow({ x: 195, y: 238, r: 150, ry: 42 }, '#FF9A3D', 0.7)]),
+    ],
+    near: [
+      applyLight(palette.light, [
+        drawTree({ x: 58, y: 204, scale: 0.72 }, AUTUMN_FOLIAGE),
+        drawTree({ x: 330, y: 204, scale: 0.66 }, AUTUMN_FOLIAGE),
+        drawPines(PINE_NEEDLES, [
+          { x: 14, y: 210, scale: 1.65 },
+          { x: 376, y: 216, scale: 1.85, scaleX: 0.85 },
+        ]),
+        drawLogSeat({ x: 358, y: 232 }),
+        drawGuitar({ x: 352, y: 236, rotate: 14 }),
+        drawMushrooms([
+          { x: 20, y: 270 },
+          { x: 33, y: 273, scale: 0.65 },
+        ]),
+      ]),
+      drawTent({ x: 40, y: 232 }, isNight),
+      drawGlow({ x: 195, y: 208, r: isNight ? 72 : 36 }, '#FFB04D', 0.7),
+      scatterShapes({ x: 182, y: 150, width: 26, height: 32, count: 6 }, ({ x, y }) =>
+        fillCircle({ x, y, r: 0.9 }, LAMPLIGHT),
+      ),
+      drawFirewood({ x: 195, y: 229 }),
+      drawRocks({ top: '#C9AFA3', bottom: '#6F6478' }, fireRing),
+    ],
+    ambient: { inFrontOf: 'near', sprites: createFlameSprites(FIRE_BASE, 1) },
+  };
+}
+
+export const campsite = definePlace({ day: DAY, night: NIGHT, drawLayers });

@@ -1,0 +1,77 @@
+import type { Shape } from '../../../../art/shape';
+import { addMirrorImage } from '../../../../art/transforms';
+import { definePlace, type PlaceLayers } from '../../placeArt';
+import { createFlameSprites, drawFirewood } from '../../scenery/fire';
+import { drawStringLights } from '../../scenery/garlands';
+import { applyLight, showAtNight } from '../../scenery/lighting';
+import { drawGlow, fillBand, fillPath, strokePath, WHITE } from '../../scenery/primitives';
+import { repeatSegment } from '../../scenery/repetition';
+import { drawPaving } from '../../scenery/street';
+import { drawFireplace, drawLandscapePainting, drawSleepingCat } from './fireplace';
+import { drawArmchair, drawBookcase, drawGardenWindow, drawRug } from './furniture';
+
+const DAY = {
+  wall: { top: '#8FBFB0', bottom: '#C4DEC9' },
+  sky: { top: '#6FC0F5', bottom: '#E6F7FF' },
+  floor: { top: '#C98F5F', bottom: '#E3B27F' },
+  light: WHITE,
+};
+
+const NIGHT: typeof DAY = {
+  wall: { top: '#1F2F4A', bottom: '#4A5568' },
+  sky: { top: '#0F1245', bottom: '#3F3A9A' },
+  floor: { top: '#6B4545', bottom: '#4A2F3D' },
+  light: '#BF9EA8',
+};
+
+function drawWainscot(): Shape[] {
+  return [
+    fillBand(164, 210, { top: '#FFF6E8', bottom: '#E6D3BF' }),
+    strokePath(
+      `M0 168H390M0 203H390${repeatSegment('h28v22h-28z', { x: 6, y: 175, count: 11, stepX: 36 })}`,
+      '#C9AD94',
+      1,
+    ),
+  ];
+}
+
+function drawLayers(palette: typeof DAY, isNight: boolean): PlaceLayers {
+  return {
+    sky: [
+      fillBand(0, 166, palette.wall),
+      fillPath(
+        repeatSegment('h10v166h-10z', { x: 0, y: 0, count: 20, stepX: 20 }),
+        palette.light,
+        0.09,
+      ),
+    ],
+    far: [
+      drawGardenWindow(palette.sky, palette.light, isNight),
+      applyLight(palette.light, [...drawWainscot(), drawLandscapePainting({ x: 195, y: 62 })]),
+      ...addMirrorImage(
+        [
+          drawStringLights(
+            { start: { x: 0, y: 6 }, end: { x: 195, y: 6 }, sag: 16, count: 9 },
+            isNight,
+          ),
+        ],
+        195,
+      ),
+    ],
+    ground: [drawPaving(209, palette.floor, '#6B3F2E'), applyLight(palette.light, drawRug())],
+    near: [
+      applyLight(palette.light, [
+        ...drawFireplace(),
+        drawBookcase({ x: 324, y: 218 }),
+        drawArmchair({ x: 38, y: 236 }),
+        drawSleepingCat({ x: 38, y: 209 }),
+      ]),
+      showAtNight(isNight, [drawGlow({ x: 195, y: 196, r: 170, ry: 120 }, '#FF9A3D', 0.5)]),
+      drawGlow({ x: 195, y: 194, r: 38 }, '#FFB04D', 0.8),
+      drawFirewood({ x: 195, y: 206, scale: 0.9 }),
+    ],
+    ambient: { inFrontOf: 'near', sprites: createFlameSprites({ x: 195, y: 204 }, 0.88) },
+  };
+}
+
+export const livingRoom = definePlace({ day: DAY, night: NIGHT, drawLayers });

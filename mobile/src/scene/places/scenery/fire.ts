@@ -1,0 +1,34 @@
+import type { Point, Shape, Transform } from '../../../art/shape';
+import { addMirrorImage, transformShapes } from '../../../art/transforms';
+import type { AmbientSprite } from '../placeArt';
+import { fillCircle, fillPath, getCircleBounds, strokePath } from './primitives';
+
+const FLAME_PATH =
+  'M0 0C-18 0 -20 -16 -12 -27Q-11 -20 -7 -19C-10 -32 -2 -36 0 -46C10 -38 9 -30 8 -24Q12 -25 13 -30C21 -16 17 0 0 0Z';
+
+/** Returns flames that stand on `base` and sway against each other. */
+export function createFlameSprites(base: Point, scale: number): AmbientSprite[] {
+  const flames = [
+    { colors: { top: '#FF4F3D', bottom: '#FF9A2E' }, transform: { scale }, periodMs: 1300 },
+    {
+      colors: { top: '#FFC83D', bottom: '#FFF6C2' },
+      transform: { scale: scale * 0.62, scaleX: -1 },
+      periodMs: 900,
+    },
+  ];
+  return flames.map(({ colors, transform, periodMs }) => ({
+    shapes: [transformShapes({ ...base, ...transform }, [fillPath(FLAME_PATH, colors)])],
+    bounds: getCircleBounds({ x: base.x, y: base.y - 23 * scale, r: 25 * scale }),
+    motion: { type: 'sway', pivot: base, degrees: 6, periodMs },
+  }));
+}
+
+export function drawFirewood(transform: Transform): Shape {
+  return transformShapes(
+    transform,
+    addMirrorImage([
+      strokePath('M-16 3L14 -5', '#6B3F2E', 7),
+      fillCircle({ x: -16, y: 3, r: 2.8 }, '#DDA56E'),
+    ]),
+  );
+}
