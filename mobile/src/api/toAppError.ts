@@ -32,8 +32,8 @@ function getSdkErrorCode(error: FirebaseError): ErrorCode {
   const serverCode = 'details' in error ? findPayloadErrorCode(error.details) : undefined;
   if (serverCode) return serverCode;
 
-  // A crashed function has the same code as a network failure, but its message is "INTERNAL".
-  if (error.code === 'functions/internal' && error.message.startsWith('internal')) return 'offline';
+  // A crashed function has the same code. The message ends with the HTTP status, 0 for no response.
+  if (error.code === 'functions/internal' && error.message.endsWith('[0]')) return 'offline';
   return ERROR_CODES_BY_SDK_CODE[error.code] ?? 'unknown';
 }
 

@@ -16,8 +16,8 @@ import { recentsSlice } from './composer/recentsSlice';
 import { blocksSlice, friendshipsSlice } from './friends/friendSlices';
 import { matchQueueSlice } from './matching/matchQueueSlice';
 import { notificationsSlice } from './notifications/notificationsSlice';
+import { attemptsSlice } from './outbox/attemptsSlice';
 import { outboxSlice } from './outbox/outboxSlice';
-import { uploadProgressSlice } from './outbox/uploadProgressSlice';
 import { ownershipSlice } from './ownership/ownershipSlice';
 import { rewardsSlice } from './rewards/rewardsSlice';
 import { sessionSlice } from './session/sessionSlice';
@@ -28,6 +28,7 @@ import { pendingMoodSlice } from './user/pendingMoodSlice';
 import { userSlice } from './user/userSlice';
 
 const rootReducer = combineSlices(
+  attemptsSlice,
   blocksSlice,
   conversationsSlice,
   draftsSlice,
@@ -44,7 +45,6 @@ const rootReducer = combineSlices(
   rewardsSlice,
   sessionSlice,
   timelinesSlice,
-  uploadProgressSlice,
   userSlice,
 );
 
@@ -56,7 +56,7 @@ export type SessionServices = Pick<
 
 /** The extra argument of thunks and listeners. */
 interface StoreDependencies extends SessionServices {
-  /** Resolves when the current outbox is in storage. */
+  /** Resolves when every queued event is in storage. */
   saveOutbox(): Promise<void>;
   /** Stops the session, deletes its data from the device and signs the user out. Runs once. */
   endSession(): Promise<void>;

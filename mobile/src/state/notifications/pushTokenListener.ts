@@ -1,9 +1,7 @@
-import { pushTokenReceived, selectIsActive, selectPushToken } from '../session/sessionSlice';
+import { pushTokenReceived, selectPushToken } from '../session/sessionSlice';
 import type { RootState, StartListening } from '../store';
 import { ignoreFailure } from '../sync/failures';
-import { selectHasProfile } from '../user/userSlice';
-
-const selectCanRegister = (state: RootState) => selectIsActive(state) && selectHasProfile(state);
+import { selectIsActiveWithProfile } from '../user/userSelectors';
 
 /**
  * Registers the device token when it changes and when the app becomes active. A change of
@@ -14,8 +12,8 @@ export function addPushTokenListener(startListening: StartListening): void {
 
   startListening({
     predicate: (action, state, previousState) =>
-      selectCanRegister(state) &&
-      (pushTokenReceived.match(action) || !selectCanRegister(previousState)),
+      selectIsActiveWithProfile(state) &&
+      (pushTokenReceived.match(action) || !selectIsActiveWithProfile(previousState)),
     effect: async (_action, { getState, extra: { firebaseClient, pushService } }) => {
       const pushToken = selectPushToken(getState());
       if (!pushToken) return pushService.register().catch(ignoreFailure);

@@ -1,10 +1,11 @@
 import type { EventDocument } from '@poppet/core';
-import type { FirebaseClient, NewEvent } from '../../api/firebaseClient';
 import type { ForkedTaskAPI } from '@reduxjs/toolkit';
+import type { FirebaseClient, NewEvent } from '../../api/firebaseClient';
 import type { EffectApi } from '../store';
+import { ignoreFailure } from '../sync/failures';
+import { uploadProgressed } from './attemptsSlice';
 import type { OutboxEntry } from './outboxEntry';
 import { photoUploaded } from './outboxSlice';
-import { uploadEnded, uploadProgressed } from './uploadProgressSlice';
 
 /** Returns the entry's event, with the `photoUrl` of its photo if it has one. */
 async function uploadPhoto(
@@ -17,15 +18,11 @@ async function uploadPhoto(
   const { clientId } = event;
   const onProgress = (fraction: number) => dispatch(uploadProgressed({ clientId, fraction }));
   const localUri = extra.fileStore.getFileUri(photoFile.name);
-  try {
-    onProgress(0);
-    const upload = extra.mediaStore.upload(localUri, photoFile.mime, { signal, onProgress });
-    const { url: photoUrl } = await pause(upload);
-    dispatch(photoUploaded({ clientId, photoUrl }));
-    return { ...event, photoUrl };
-  } finally {
-    dispatch(uploadEnded(clientId));
-  }
+  onProgress(0);
+  const upload = extra.mediaStore.upload(localUri, photoFile.mime, { signal, onProgress });
+  const { url: photoUrl } = await pause(upload);
+  dispatch(photoUploaded({ clientId, photoUrl }));
+  return { ...event, photoUrl };
 }
 
 async function sendEvent(
@@ -46,8 +43,10 @@ async function sendEvent(
   const result = await pause(writes.createEvent(event));
   if (result.status === 'created') return { ...event, createdAt: result.createdAt };
 
-  // The server never decides `night` for a blocked sender. The listener corrects a duplicate.
-  return { ...event, night: false, ...(await callEndpoint('resolveDeniedEvent', reference)) };
+  const receipt = await pause(callEndpoint('resolveDeniedEvent', reference));
+  // No trigger runs for a blocked sender's event, so nothing else sets the mood or decides `night`.
+  if (type === 'mood') await callEndpoint('setMood', { itemId }).catch(ignoreFailure);
+  return { ...event, ...receipt, night: false };
 }
 
 /** Makes one attempt, and returns the event with the server's time. Rejects with an `AppError`. */

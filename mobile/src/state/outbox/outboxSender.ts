@@ -1,20 +1,22 @@
 import { getErrorCode } from '@poppet/core';
-import { selectCanSendRequests, selectIsOnline } from '../session/sessionSlice';
+import { selectCanSendRequests } from '../session/sessionSlice';
 import type { EffectApi, RootState, StartListening } from '../store';
 import { ignoreFailure } from '../sync/failures';
-import { whenBecomesTrue } from '../sync/predicates';
+import { attemptEnded, attemptStarted } from './attemptsSlice';
 import { deliverEntry } from './deliverEntry';
 import type { OutboxEntry } from './outboxEntry';
-import { selectOutboxEntries, selectOutboxEntry, selectQueuedEvents } from './outboxSelectors';
-import { attemptFailed, eventSent, sendingResumed } from './outboxSlice';
+import { selectOutboxEntries, selectOutboxEntry } from './outboxSelectors';
+import { attemptFailed, eventSent } from './outboxSlice';
 
 const RETRY_DELAY_STEP_MS = 1000;
 
-function selectNextEntry(state: RootState, conversationId: string) {
+/** Returns the first queued entry whose conversation has no running attempt. */
+function selectNextEntry(state: RootState) {
   if (!selectCanSendRequests(state)) return undefined;
   return selectOutboxEntries(state).find(
     ({ event, delivery }) =>
-      event.conversationId === conversationId && delivery.status === 'queued',
+      delivery.status === 'queued' &&
+      !state.attempts.some(({ conversationId }) => conversationId === event.conversationId),
   );
 }
 
@@ -42,37 +44,17 @@ async function attemptDelivery(entry: OutboxEntry, api: EffectApi) {
   }
 }
 
-/** Runs one sender for each conversation that has queued events. */
+/** Sends each conversation's events in order. Conversations do not wait for each other. */
 export function addOutboxSender(startListening: StartListening): void {
-  const busyConversationIds = new Set<string>();
-
-  async function drainQueue(conversationId: string, api: EffectApi) {
-    if (busyConversationIds.has(conversationId)) return;
-    busyConversationIds.add(conversationId);
-    try {
-      const getNextEntry = () => selectNextEntry(api.getState(), conversationId);
-      for (let entry = getNextEntry(); entry; entry = getNextEntry()) {
-        await attemptDelivery(entry, api);
-      }
-    } finally {
-      busyConversationIds.delete(conversationId);
-    }
-  }
-
   startListening({
-    predicate: (_action, state) =>
-      selectCanSendRequests(state) &&
-      selectQueuedEvents(state).some(event => !busyConversationIds.has(event.conversationId)),
+    predicate: (_action, state) => selectNextEntry(state) !== undefined,
     effect: async (_action, api) => {
-      const events = selectQueuedEvents(api.getState());
-      await Promise.all(events.map(({ conversationId }) => drainQueue(conversationId, api)));
-    },
-  });
+      const entry = selectNextEntry(api.getState());
+      if (!entry) return;
 
-  startListening({
-    predicate: whenBecomesTrue(selectIsOnline),
-    effect: (_action, { dispatch }) => {
-      dispatch(sendingResumed());
+      api.dispatch(attemptStarted(entry.event));
+      await attemptDelivery(entry, api);
+      api.dispatch(attemptEnded(entry.event));
     },
   });
 }

@@ -2,6 +2,7 @@ import type { ErrorCode, EventDocument } from '@poppet/core';
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { NewEvent } from '../../api/firebaseClient';
 import { ownershipSlice } from '../ownership/ownershipSlice';
+import { connectivityChanged } from '../session/sessionSlice';
 import { isTransientError } from '../sync/failures';
 import { latestEventsReceived, olderEventsReceived } from '../timeline/timelineActions';
 import { isGiftEvent, type OutboxEntry } from './outboxEntry';
@@ -68,12 +69,12 @@ export const outboxSlice = createSlice({
     eventDiscarded(state, { payload: clientId }: PayloadAction<string>) {
       removeEntry(state, clientId);
     },
-    sendingResumed(state) {
-      state.offlineClientIds = state.entries.map(({ event }) => event.clientId);
-    },
   },
   extraReducers: builder =>
     builder
+      .addCase(connectivityChanged, state => {
+        state.offlineClientIds = state.entries.map(({ event }) => event.clientId);
+      })
       .addCase(ownershipSlice.updateReceived, (state, { payload: { kind, documents } }) => {
         const appliedIds = documents.flatMap(({ appliedClientIds }) => appliedClientIds);
         // `appliedClientIds` is bounded, so it can have dropped the id of a stored gift.
@@ -93,5 +94,4 @@ export const {
   eventSent,
   eventsRetried,
   photoUploaded,
-  sendingResumed,
 } = outboxSlice.actions;

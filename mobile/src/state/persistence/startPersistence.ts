@@ -1,5 +1,5 @@
 import { selectIsForeground } from '../session/sessionSlice';
-import type { AppStore } from '../store';
+import type { AppStore, RootState } from '../store';
 import {
   STORED_SLICE_NAMES,
   storeSlice,
@@ -9,53 +9,66 @@ import {
 
 const SAVE_DELAY_MS = 1000;
 
-/** Saves each changed slice within SAVE_DELAY_MS. No returned promise rejects. */
+// A message moves from the drafts to the outbox and then to a timeline. Writing in the reverse
+// order keeps it in storage if the process ends between two writes.
+const MESSAGE_SLICE_NAMES = ['timelines', 'outbox', 'drafts'] as const;
+
+/** Saves a queued event at once, and any other change within SAVE_DELAY_MS. Nothing rejects. */
 export function startPersistence(store: AppStore, userStorage: UserStorage) {
-  const savedSlices: Record<StoredSliceName, unknown> = { ...store.getState() };
-  const lastWrites: Partial<Record<StoredSliceName, Promise<void>>> = {};
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let savedState = store.getState();
+  let lastSave = Promise.resolve();
   let finalSave: Promise<void> | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
 
-  const isChanged = (name: StoredSliceName) => store.getState()[name] !== savedSlices[name];
+  const isChanged = (name: StoredSliceName) => store.getState()[name] !== savedState[name];
 
-  async function writeSlice(name: StoredSliceName, previousWrite?: Promise<void>) {
-    // Overlapping writes of one key could finish out of order.
-    await previousWrite;
-    if (!isChanged(name)) return;
+  function hasUnsavedEvent() {
+    if (!isChanged('outbox')) return false;
+    const savedEvents = new Set(savedState.outbox.entries.map(({ event }) => event));
+    return store.getState().outbox.entries.some(({ event }) => !savedEvents.has(event));
+  }
 
-    const state = store.getState();
+  async function writeSlice(name: StoredSliceName, state: RootState) {
+    if (state[name] === savedState[name]) return;
     try {
       await storeSlice(userStorage, name, state);
-      savedSlices[name] = state[name];
+      savedState = { ...savedState, [name]: state[name] };
     } catch (error) {
       // A full disk must not stop the outbox. The next save tries again.
       console.warn(`Cannot store the slice ${name}`, error);
     }
   }
 
-  async function saveSlices(names: readonly StoredSliceName[]) {
-    for (const name of names) lastWrites[name] = writeSlice(name, lastWrites[name]);
-    await Promise.all(names.map(async name => lastWrites[name]));
+  /** Saves run one at a time, because overlapping writes of a key could finish out of order. */
+  function saveSlices(names: readonly StoredSliceName[]) {
+    lastSave = lastSave.then(async () => {
+      const state = store.getState();
+      for (const name of names) await writeSlice(name, state);
+    });
+    return lastSave;
+  }
+
+  async function saveOutbox() {
+    if (hasUnsavedEvent()) await saveSlices(MESSAGE_SLICE_NAMES);
   }
 
   function saveAll() {
     clearTimeout(timer);
     timer = undefined;
-    return saveSlices(STORED_SLICE_NAMES);
+    return saveSlices([...MESSAGE_SLICE_NAMES, ...STORED_SLICE_NAMES]);
   }
 
   const unsubscribe = store.subscribe(() => {
     if (!STORED_SLICE_NAMES.some(isChanged)) return;
 
-    // The draft goes with the outbox, or a restart could restore the text of a sent message.
-    if (isChanged('outbox')) void saveSlices(['outbox', 'drafts']);
+    void saveOutbox();
     // Timers do not run in the background, where the system can end the process.
     if (selectIsForeground(store.getState())) timer ??= setTimeout(saveAll, SAVE_DELAY_MS);
     else void saveAll();
   });
 
   return {
-    saveOutbox: () => saveSlices(['outbox']),
+    saveOutbox,
     stop() {
       unsubscribe();
       return (finalSave ??= saveAll());

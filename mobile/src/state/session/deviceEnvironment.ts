@@ -16,8 +16,13 @@ function observeForeground(listener: (isForeground: boolean) => void) {
 }
 
 function observeConnectivity(listener: (isOnline: boolean) => void) {
-  // `isConnected` is null while the state is unknown.
-  const unsubscribe = NetInfo.addEventListener(state => listener(state.isConnected !== false));
+  let wasOnline: boolean | undefined;
+  const unsubscribe = NetInfo.addEventListener(({ isConnected }) => {
+    // `isConnected` is null while the state is unknown.
+    const isOnline = isConnected !== false;
+    if (isOnline !== wasOnline) listener(isOnline);
+    wasOnline = isOnline;
+  });
   // iOS reports no network change to a suspended app.
   const subscription = AppState.addEventListener('change', appState => {
     if (appState === 'active') void NetInfo.refresh();

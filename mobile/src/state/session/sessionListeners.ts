@@ -2,7 +2,8 @@ import type { StartListening } from '../store';
 import { ignoreFailure } from '../sync/failures';
 import { loadingRetried } from '../sync/listenerErrorsSlice';
 import { whenBecomesTrue } from '../sync/predicates';
-import { selectHasProfile, userReceived } from '../user/userSlice';
+import { selectIsActiveWithProfile } from '../user/userSelectors';
+import { selectHasProfile, selectUser, userReceived } from '../user/userSlice';
 import { selectAuthUser, selectIsActive, selectIsForeground, selectIsOnline } from './sessionSlice';
 
 export function addSessionListeners(startListening: StartListening): void {
@@ -22,6 +23,15 @@ export function addSessionListeners(startListening: StartListening): void {
     effect: async (_action, { getState, extra }) => {
       if (selectAuthUser(getState())?.isEmailVerified) return;
       await extra.firebaseClient.auth.refreshUser().catch(ignoreFailure);
+    },
+  });
+
+  // An interrupted deletion resumes without the password.
+  startListening({
+    predicate: whenBecomesTrue(selectIsActiveWithProfile),
+    effect: async (_action, { getState, extra }) => {
+      if (!selectUser(getState()).deletionStartedAt) return;
+      await extra.firebaseClient.callEndpoint('deleteAccount', {}).catch(ignoreFailure);
     },
   });
 

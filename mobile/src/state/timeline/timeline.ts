@@ -31,11 +31,14 @@ function mergeEvents(events: EventDocument[], updates: EventDocument[]): EventDo
   return [...eventsById.values()].sort(compareNewestFirst);
 }
 
-function hasEvent(events: EventDocument[], clientId: string | null): boolean {
+export function hasEvent(events: EventDocument[], clientId: string | null): boolean {
   return events.some(event => event.clientId === clientId);
 }
 
 export function applyLatestPage(timeline: Timeline, page: Page<EventDocument>): Timeline {
+  // Uncommitted writes fill the whole page.
+  if (page.hasOlder && page.documents.length === 0) return timeline;
+
   const events = mergeEvents(timeline.events, page.documents);
   const merged = { ...timeline, events, syncedUntilId: page.documents[0]?.clientId ?? null };
   if (!page.hasOlder) return { ...merged, hasOlder: false };

@@ -4,6 +4,7 @@ import type { RootState } from '../store';
 import { createListSelector } from '../sync/createListSelector';
 import { selectLoadError, type LoadStatus } from '../sync/loadStatus';
 import { selectIsTimelineSynced, type OlderPageStatus } from './openChatSlice';
+import { hasEvent } from './timeline';
 import { toSentEvent, toUnsentEvent } from './timelineEvent';
 
 const NO_EVENTS: EventDocument[] = [];
@@ -27,6 +28,8 @@ export const selectTimelineEvents = createListSelector(
   (sentEvents, entries, conversationId) => [
     ...entries
       .filter(({ event }) => event.conversationId === conversationId)
+      // Storage has an event in both places if the process ended between the two writes.
+      .filter(({ event }) => !hasEvent(sentEvents, event.clientId))
       .map(entry => toUnsentEvent(entry))
       .reverse(),
     ...sentEvents.map(event => toSentEvent(event)),

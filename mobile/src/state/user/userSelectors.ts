@@ -1,15 +1,20 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { selectQueuedEvents } from '../outbox/outboxSelectors';
+import { selectIsActive, selectUserId } from '../session/sessionSlice';
 import type { RootState } from '../store';
 import { selectLoadStatus, type LoadStatus } from '../sync/loadStatus';
 import { compareNewestFirst } from '../timeline/timeline';
-import { selectUserId } from '../session/sessionSlice';
 import { selectHasProfile } from './userSlice';
 
 /** `missing` means that sign-up was interrupted before `createProfile`. `ready` is final. */
 export function selectUserStatus(state: RootState): LoadStatus | 'missing' {
   const status = selectLoadStatus(state, 'user');
   return status === 'ready' && !selectHasProfile(state) ? 'missing' : status;
+}
+
+/** True while the app is in the foreground and can call the endpoints that need a profile. */
+export function selectIsActiveWithProfile(state: RootState): boolean {
+  return selectIsActive(state) && selectHasProfile(state);
 }
 
 const selectLastSentMoodEvent = createSelector(

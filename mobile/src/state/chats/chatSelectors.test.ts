@@ -1,0 +1,71 @@
+import { createChatSession, sendText } from '../testing/createChatSession';
+import { createTestSession } from '../testing/createTestSession';
+import {
+  buildBlock,
+  buildConversation,
+  buildEvent,
+  CONVERSATION_ID,
+  USER_ID,
+} from '../testing/documents';
+import { selectChat, selectChats, selectTotalUnreadCount } from './chatSelectors';
+
+const MAYA_CONVERSATION = buildConversation({ partnerId: 'maya', lastEventAt: 50 });
+
+const getPartnerIds = session => session.select(selectChats).map(({ partnerId }) => partnerId);
+
+it('lists the newest chat first', async () => {
+  const session = await createTestSession({
+    conversations: [buildConversation(), MAYA_CONVERSATION],
+  });
+
+  expect(getPartnerIds(session)).toEqual(['maya', 'theo']);
+});
+
+it('moves a chat with a queued event to the top and summarizes that event', async () => {
+  const session = await createTestSession({
+    conversations: [buildConversation(), MAYA_CONVERSATION],
+  });
+  session.environment.setOnline(false);
+
+  await sendText(session, 'later');
+
+  expect(session.select(selectChats)[0]).toMatchObject({
+    partnerId: 'theo',
+    lastEvent: { body: 'later' },
+    lastEventStatus: 'queued',
+  });
+});
+
+it('hides the chat and the unread count of a blocked user', async () => {
+  const session = await createTestSession({
+    conversations: [buildConversation({ unread: { [USER_ID]: 4 } }), MAYA_CONVERSATION],
+    blocks: [buildBlock()],
+  });
+
+  expect(getPartnerIds(session)).toEqual(['maya']);
+  expect(session.select(selectTotalUnreadCount)).toBe(0);
+});
+
+it("keeps the identity of other chats and of the partner's profile when an event arrives", async () => {
+  const session = await createTestSession({
+    conversations: [buildConversation(), MAYA_CONVERSATION],
+  });
+  const [mayaChat, theoChat] = session.select(selectChats);
+
+  session.backend.update({
+    conversations: [buildConversation({ lastEvent: buildEvent() }), MAYA_CONVERSATION],
+  });
+
+  expect(session.select(selectChat, 'ann_maya')).toBe(mayaChat);
+  expect(session.select(selectChat, CONVERSATION_ID).partner).toBe(theoChat.partner);
+});
+
+it.each([1, 500])('opens 11 listeners for %i conversations', async count => {
+  const others = Array.from({ length: count - 1 }, (_, index) =>
+    buildConversation({ partnerId: `user${index}` }),
+  );
+
+  const session = await createChatSession({ conversations: [buildConversation(), ...others] });
+
+  expect(session.backend.getListenerCount()).toBe(11);
+});

@@ -1,0 +1,99 @@
+import { AppError } from '@poppet/core';
+import {
+  createChatSession,
+  getServerBodies,
+  getTimeline,
+  sendText,
+} from '../testing/createChatSession';
+import { CONVERSATION_ID } from '../testing/documents';
+import { flushPromises } from '../testing/flushPromises';
+import { holdNextCall } from '../testing/holdNextCall';
+import { discardEvent } from './retryThunks';
+import { sendPhoto } from './sendThunks';
+import { selectUploadProgress } from './attemptsSlice';
+
+const PHOTO = { uri: 'file:///cache/picked.jpg', mime: 'image/jpeg', width: 1600, height: 800 };
+const PHOTO_URL = 'https://functions.example.com/media/photo';
+
+let session, mediaStore, fileStore;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  session = await createChatSession();
+  ({ mediaStore, fileStore } = session.services);
+});
+
+it('uploads the saved copy and deletes it once the event is sent', async () => {
+  await session.dispatch(sendPhoto(CONVERSATION_ID, PHOTO));
+
+  const [, fileName] = fileStore.saveFile.mock.calls[0];
+  expect(mediaStore.upload.mock.calls[0][0]).toBe(`file:///documents/${fileName}`);
+  expect(session.backend.data.events).toMatchObject([{ photoUrl: PHOTO_URL, photoAspectRatio: 2 }]);
+  expect(fileStore.deleteFile.mock.calls).toEqual([[fileName]]);
+});
+
+it('reports the upload progress', async () => {
+  holdNextCall(mediaStore.upload);
+  await session.dispatch(sendPhoto(CONVERSATION_ID, PHOTO));
+
+  mediaStore.upload.mock.calls[0][2].onProgress(0.4);
+
+  expect(session.select(selectUploadProgress, getTimeline(session)[0].clientId)).toBe(0.4);
+});
+
+it('keeps a later text behind the upload', async () => {
+  const upload = holdNextCall(mediaStore.upload);
+  await session.dispatch(sendPhoto(CONVERSATION_ID, PHOTO));
+  await sendText(session, 'caption');
+
+  await upload.release();
+
+  expect(getServerBodies(session)).toEqual(['photo', 'caption']);
+});
+
+it('aborts the upload when the connection is lost', async () => {
+  holdNextCall(mediaStore.upload);
+  await session.dispatch(sendPhoto(CONVERSATION_ID, PHOTO));
+
+  session.environment.setOnline(false);
+  await flushPromises();
+
+  expect(mediaStore.upload.mock.calls[0][2].signal.aborted).toBe(true);
+});
+
+it('retries a failed upload', async () => {
+  mediaStore.upload.mockRejectedValueOnce(new AppError('offline', 'no response'));
+  await session.dispatch(sendPhoto(CONVERSATION_ID, PHOTO));
+
+  await jest.runAllTimersAsync();
+
+  expect(getServerBodies(session)).toEqual(['photo']);
+});
+
+it('does not upload again after a restart', async () => {
+  holdNextCall(session.writes.createEvent);
+  await session.dispatch(sendPhoto(CONVERSATION_ID, PHOTO));
+
+  const restarted = await session.restart();
+
+  expect(restarted.services.mediaStore.upload).not.toHaveBeenCalled();
+  expect(restarted.backend.data.events).toMatchObject([{ photoUrl: PHOTO_URL }]);
+});
+
+it('removes the uploaded bytes of a discarded photo', async () => {
+  session.writes.createEvent.mockResolvedValue({ status: 'denied' });
+  await session.dispatch(sendPhoto(CONVERSATION_ID, PHOTO));
+
+  await session.dispatch(discardEvent(getTimeline(session)[0].clientId));
+
+  expect(mediaStore.remove).toHaveBeenCalledWith(PHOTO_URL);
+});
+
+it('queues nothing if the photo cannot be copied', async () => {
+  fileStore.saveFile.mockRejectedValue(new Error('disk full'));
+
+  const result = session.dispatch(sendPhoto(CONVERSATION_ID, PHOTO));
+
+  await expect(result).rejects.toMatchObject({ code: 'photo_unreadable' });
+  expect(getTimeline(session)).toEqual([]);
+});

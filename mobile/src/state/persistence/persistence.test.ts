@@ -1,0 +1,89 @@
+import { selectChats } from '../chats/chatSelectors';
+import { draftChanged, selectDraft } from '../composer/draftsSlice';
+import {
+  createChatSession,
+  describeTimeline,
+  getServerBodies,
+  getTimeline,
+  sendText,
+} from '../testing/createChatSession';
+import { createTestSession } from '../testing/createTestSession';
+import { buildEvent, CONVERSATION_ID } from '../testing/documents';
+import { flushPromises } from '../testing/flushPromises';
+import { selectHistoryStatus } from '../timeline/timelineSelectors';
+import { loadOlderEvents } from '../timeline/timelineThunks';
+
+const changeDraft = text => draftChanged({ conversationId: CONVERSATION_ID, text });
+
+beforeEach(() => jest.useFakeTimers());
+
+it('shows saved chats and accepts a message on a cold start without a network', async () => {
+  const session = await createChatSession({ events: [buildEvent({ body: 'saved' })] });
+  await jest.runAllTimersAsync();
+
+  const restarted = await session.restart({ isOnline: false });
+  await sendText(restarted, 'new');
+
+  expect(restarted.select(selectChats)).toMatchObject([{ partnerId: 'theo' }]);
+  expect(describeTimeline(restarted)).toEqual(['saved: sent', 'new: queued']);
+});
+
+it('restores a message as an event and not as a draft if the process ends right after Send', async () => {
+  const session = await createChatSession({ isOnline: false });
+  await session.dispatch(changeDraft('one'));
+  await jest.runAllTimersAsync();
+  await sendText(session, 'one');
+
+  const restarted = await session.restart();
+
+  expect(getServerBodies(restarted)).toEqual(['one']);
+  expect(restarted.select(selectDraft, CONVERSATION_ID)).toBe('');
+});
+
+it('saves at once when the app moves to the background', async () => {
+  const session = await createChatSession();
+  await session.dispatch(changeDraft('half a thought'));
+
+  session.environment.setForeground(false);
+  await flushPromises();
+  const restarted = await session.restart();
+
+  expect(restarted.select(selectDraft, CONVERSATION_ID)).toBe('half a thought');
+});
+
+it('writes only the drafts, once, for a run of keystrokes', async () => {
+  const session = await createChatSession();
+  await jest.runAllTimersAsync();
+  const { setItem } = session.environment.storage;
+  setItem.mockClear();
+
+  for (const text of ['h', 'he', 'hey']) await session.dispatch(changeDraft(text));
+  await jest.runAllTimersAsync();
+
+  expect(setItem.mock.calls).toEqual([
+    ['poppet/ann/drafts', '{"version":1,"data":{"ann_theo":"hey"}}'],
+  ]);
+});
+
+it('saves the newest 50 events of a conversation', async () => {
+  const events = Array.from({ length: 55 }, (_, index) => buildEvent({ createdAt: index + 1 }));
+  const session = await createChatSession({ events });
+  await session.dispatch(loadOlderEvents(CONVERSATION_ID));
+  await jest.runAllTimersAsync();
+
+  const restarted = await session.restart();
+
+  expect(getTimeline(restarted).at(-1).createdAt).toBe(6);
+  expect(restarted.select(selectHistoryStatus, CONVERSATION_ID)).toBe('idle');
+});
+
+it.each([
+  ['is truncated', '{"version":1,"data":{"ann_th'],
+  ['has an unknown version', '{"version":2,"data":{"ann_theo":"hey"}}'],
+])('starts without a value that %s', async (_description, json) => {
+  jest.spyOn(console, 'warn').mockImplementation();
+
+  const session = await createTestSession({ storedValues: { 'poppet/ann/drafts': json } });
+
+  expect(session.select(selectDraft, CONVERSATION_ID)).toBe('');
+});

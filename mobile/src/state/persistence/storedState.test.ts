@@ -1,0 +1,51 @@
+import { selectChats } from '../chats/chatSelectors';
+import { selectDraft } from '../composer/draftsSlice';
+import { selectRecentEmojis } from '../composer/recentsSlice';
+import { selectRelationship } from '../friends/friendSelectors';
+import { selectUnreadNotificationIds } from '../notifications/notificationSelectors';
+import { selectGiftCount } from '../ownership/ownershipSelectors';
+import { describeTimeline, getServerBodies } from '../testing/createChatSession';
+import { createTestSession } from '../testing/createTestSession';
+// Installed apps hold data in this format, so the file never changes.
+import storedStateV1 from '../testing/storedStateV1.json';
+import { selectUser } from '../user/userSlice';
+
+const storedValues = Object.fromEntries(
+  Object.entries(storedStateV1).map(([key, value]) => [key, JSON.stringify(value)]),
+);
+
+it('shows every slice that version 1 stored', async () => {
+  const session = await createTestSession({ storedValues, isOnline: false });
+
+  const { select } = session;
+  expect(select(selectUser).coins).toBe(85);
+  expect(select(selectChats)).toMatchObject([{ partnerId: 'theo', isMuted: true, unreadCount: 0 }]);
+  expect(describeTimeline(session)).toEqual([
+    'sent text: sent',
+    'queued text: queued',
+    'photo: failed',
+  ]);
+  expect(select(selectDraft, 'ann_theo')).toBe('draft text');
+  expect(select(selectRecentEmojis)).toEqual(['🎉']);
+  expect(select(selectGiftCount, 'gift_kitten')).toEqual({ quantity: 2, readyQuantity: 1 });
+  expect(select(selectRelationship, 'theo')).toBe('friend');
+  expect(select(selectRelationship, 'bob')).toBe('blocked');
+  expect(select(selectUnreadNotificationIds)).toEqual(['notification-1']);
+});
+
+it('sends the queued event that version 1 stored', async () => {
+  const session = await createTestSession({ storedValues });
+
+  expect(getServerBodies(session)).toEqual(['queued text']);
+});
+
+it('shows an event once if both the outbox and the timeline stored it', async () => {
+  const timelines = storedValues['poppet/ann/timelines'].replaceAll('sent-1', 'queued-1');
+
+  const session = await createTestSession({
+    storedValues: { ...storedValues, 'poppet/ann/timelines': timelines },
+    isOnline: false,
+  });
+
+  expect(describeTimeline(session)).toEqual(['sent text: sent', 'photo: failed']);
+});

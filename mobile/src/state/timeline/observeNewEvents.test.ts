@@ -1,0 +1,39 @@
+import { sendText } from '../testing/createChatSession';
+import { createTestSession } from '../testing/createTestSession';
+import { buildConversation, buildEvent, CONVERSATION_ID, USER_ID } from '../testing/documents';
+import { observeNewEvents } from './observeNewEvents';
+import { chatClosed, chatOpened } from './timelineActions';
+
+async function openChat(bodies) {
+  const session = await createTestSession({
+    conversations: [buildConversation({ lastReadAt: { [USER_ID]: 10 } })],
+    events: bodies.map((body, index) => buildEvent({ body, createdAt: 10 + index })),
+  });
+  const reportedBodies = [];
+  observeNewEvents(session.store, CONVERSATION_ID, ({ body }) => reportedBodies.push(body));
+  await session.dispatch(chatOpened(CONVERSATION_ID));
+  return { session, reportedBodies };
+}
+
+it('reports the unread events on opening, oldest first', async () => {
+  const { reportedBodies } = await openChat(['read', 'first', 'second']);
+
+  expect(reportedBodies).toEqual(['first', 'second']);
+});
+
+it('does not report an event again when the chat reopens', async () => {
+  const { session, reportedBodies } = await openChat(['read', 'first']);
+
+  await session.dispatch(chatClosed(CONVERSATION_ID));
+  await session.dispatch(chatOpened(CONVERSATION_ID));
+
+  expect(reportedBodies).toEqual(['first']);
+});
+
+it('reports an own event once', async () => {
+  const { session, reportedBodies } = await openChat([]);
+
+  await sendText(session, 'mine');
+
+  expect(reportedBodies).toEqual(['mine']);
+});
