@@ -75,8 +75,8 @@ export const IDLE_POSE: Pose = {
   headDegrees: 0,
   faceOffsetX: 7,
   faceOffsetY: 0,
-  leadArm: { shoulderDegrees: -20, elbowDegrees: 10, handShape: 'fist' },
-  rearArm: { shoulderDegrees: 20, elbowDegrees: -10, handShape: 'fist' },
+  leadArm: { shoulderDegrees: -27, elbowDegrees: 15, handShape: 'fist' },
+  rearArm: { shoulderDegrees: 27, elbowDegrees: -15, handShape: 'fist' },
   leadLeg: { hipDegrees: -3, kneeDegrees: 2 },
   rearLeg: { hipDegrees: 4, kneeDegrees: -3 },
 };

@@ -2,7 +2,7 @@ import type { Clip, HapticCue, Loop } from '../clips/clip';
 import type { Motion } from '../sampler/motion';
 import { compileActor } from './compileActor';
 import { compileEffect, getParticleSprites, type Sprite } from './compileEffect';
-import { compileProp } from './compileProp';
+import { compileProp, getPropSprite } from './compileProp';
 
 export interface CompiledClip {
   motion: Motion;
@@ -39,10 +39,7 @@ function buildCompiledClip(clip: Clip, isLoop: boolean): CompiledClip {
       emitters: effects.map(effect => compileEffect(effect, actors, timeline)),
       shakes,
     },
-    sprites: [
-      ...props.map(({ art, size }) => ({ art, size })),
-      ...effects.flatMap(getParticleSprites),
-    ],
+    sprites: [...props.map(getPropSprite), ...effects.flatMap(getParticleSprites)],
     haptics,
   };
 }

@@ -1,4 +1,4 @@
-import type { Effect, SpriteArt } from '../clips/clip';
+import type { Effect, SpriteArt, SpriteLayer } from '../clips/clip';
 import { targetStage, type Target } from '../clips/targets';
 import { locateTarget } from '../sampler/locateTarget';
 import type { Emitter, Motion } from '../sampler/motion';
@@ -9,7 +9,10 @@ import type { Timeline } from './compileActor';
 export interface Sprite {
   art: SpriteArt;
   size: number;
+  initialLayer: SpriteLayer;
 }
+
+const DEFAULT_LAYER = 'front';
 
 const EFFECT_DEFAULTS = {
   pop: { count: 1, size: 64, distance: 10, spread: 0, lifetimeMs: 600 },
@@ -24,7 +27,9 @@ const EFFECT_DEFAULTS = {
 export function getParticleSprites(effect: Effect): Sprite[] {
   const { count, size, particles } = { ...EFFECT_DEFAULTS[effect.type], ...effect };
   const arts = Array.from({ length: count }).flatMap(() => particles);
-  return arts.slice(0, count).map(art => ({ art, size }));
+  return arts
+    .slice(0, count)
+    .map(art => ({ art, size, initialLayer: effect.layer ?? DEFAULT_LAYER }));
 }
 
 function freezeTarget(target: Target, actors: Motion['actors'], timeMs: number): Target {
@@ -47,7 +52,16 @@ export function compileEffect(
   timeline: Timeline,
 ): Emitter {
   const options = { ...EFFECT_DEFAULTS[effect.type], ...effect };
-  const { type, at, atMs = 0, count, distance, spread, spinDegrees = 0, layer = 'front' } = options;
+  const {
+    type,
+    at,
+    atMs = 0,
+    count,
+    distance,
+    spread,
+    spinDegrees = 0,
+    layer = DEFAULT_LAYER,
+  } = options;
   const remainingMs = timeline.isLoop ? Infinity : timeline.durationMs - atMs;
   const lifetimeMs = Math.min(options.lifetimeMs, remainingMs);
   const origin = type === 'burst' ? freezeTarget(at, actors, atMs) : at;

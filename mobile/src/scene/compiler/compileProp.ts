@@ -4,6 +4,7 @@ import { locateTarget } from '../sampler/locateTarget';
 import type { Motion, PropMotion, PropValue, Segment } from '../sampler/motion';
 import { sampleActors } from '../sampler/sampleActors';
 import type { Timeline } from './compileActor';
+import type { Sprite } from './compileEffect';
 import { createSegment, getHoldEndMs } from './createSegment';
 
 const TRANSITION_MS: Record<PropTransition, number> = { pop: 180, fade: 180, cut: 1 };
@@ -32,6 +33,10 @@ function addReleasePoint(segment: Segment<PropValue>, from: PropValue, actors: M
   if (segment.arc === 0) return segment;
   const releasePoint = locateTarget(from.at, sampleActors(actors, segment.startMs));
   return { ...segment, value: { ...segment.value, releasePoint } };
+}
+
+export function getPropSprite({ art, size, keyframes }: Prop): Sprite {
+  return { art, size, initialLayer: keyframes[0].layer ?? DEFAULT_VALUE.layer };
 }
 
 export function compileProp(prop: Prop, actors: Motion['actors'], timeline: Timeline): PropMotion {

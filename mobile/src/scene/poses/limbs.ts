@@ -1,15 +1,13 @@
+import { IDLE_POSE } from '../../avatar/pose';
 import type { PoseSpec } from '../clips/actorKeyframe';
 import { targetSelf } from '../clips/targets';
 
 /** Spread one of these into a pose or a keyframe to set both arms. */
 export const ARMS = {
-  relaxed: {
-    leadArm: { shoulderDegrees: -20, elbowDegrees: 10, handShape: 'fist' },
-    rearArm: { shoulderDegrees: 20, elbowDegrees: -10, handShape: 'fist' },
-  },
+  relaxed: { leadArm: IDLE_POSE.leadArm, rearArm: IDLE_POSE.rearArm },
   limp: {
-    leadArm: { shoulderDegrees: -8, elbowDegrees: 6, handShape: 'fist' },
-    rearArm: { shoulderDegrees: 4, elbowDegrees: -10, handShape: 'fist' },
+    leadArm: { shoulderDegrees: -19, elbowDegrees: 13, handShape: 'fist' },
+    rearArm: { shoulderDegrees: 12, elbowDegrees: -14, handShape: 'fist' },
   },
   out: {
     leadArm: { shoulderDegrees: -40, elbowDegrees: -22, handShape: 'open' },

@@ -1,13 +1,14 @@
 import type { Shape } from '../../art/shape';
 import { transformShapes } from '../../art/transforms';
 import type { AvatarLayer } from '../../avatar/avatarLayers';
-import type { Pose } from '../../avatar/pose';
+import { drawLayer } from '../../avatar/drawAvatar';
 import type { ImageAsset } from '../clips/clip';
 import type { Sprite } from '../compiler/compileEffect';
 import { getLayerDepth, SHADOW_DEPTH, SPRITE_DEPTHS } from '../depths';
 import type { ActorFrame, ClipFrame, SpriteFrame } from '../sampler/frame';
+import { isSpriteVisible } from '../sampler/isSpriteVisible';
 import { convertRigToStage } from '../sampler/placeActor';
-import { getShadowScale, SHADOW } from '../shadow';
+import { getShadowScale, SHADOW_SHAPES } from '../shadow';
 import { VECTOR_SPRITE_BOUNDS, type ByRole } from '../stage';
 
 export interface StillSprite {
@@ -22,22 +23,9 @@ export type StillLayer = { type: 'shapes'; shapes: Shape[] } | StillSprite;
 
 type StackedLayer = StillLayer & { depth: number };
 
-function drawLayer(layer: AvatarLayer, pose: Pose): Shape[] {
-  if (layer.kind === 'static') return layer.shapes;
-  if ('arm' in layer) return layer.draw(pose[layer.arm].handShape);
-  return layer.kind === 'face' ? layer.draw(pose.expression) : [];
-}
-
 function drawActor(actor: ActorFrame, layers: AvatarLayer[], isInFront: boolean): StackedLayer[] {
   const { state, skeleton, scaleX, scaleY } = actor;
-  const shadow: Shape = {
-    type: 'ellipse',
-    rx: SHADOW.radiusX,
-    ry: SHADOW.radiusY,
-    fill: SHADOW.color,
-    opacity: SHADOW.opacity,
-    transform: { x: actor.x, scale: getShadowScale(actor) },
-  };
+  const shadow = transformShapes({ x: actor.x, scale: getShadowScale(actor) }, SHADOW_SHAPES);
   const bones = layers.map((layer): StackedLayer => {
     const bone = skeleton[layer.bone];
     const shapes = drawLayer(layer, state.pose);
@@ -52,7 +40,7 @@ function drawActor(actor: ActorFrame, layers: AvatarLayer[], isInFront: boolean)
 }
 
 function drawSprite({ art, size }: Sprite, frame: SpriteFrame | undefined): StackedLayer[] {
-  if (!frame || frame.opacity === 0 || frame.scaleY === 0) return [];
+  if (!frame || !isSpriteVisible(frame)) return [];
   const depth = SPRITE_DEPTHS[frame.layer];
   if (!Array.isArray(art)) return [{ type: 'image', image: art, size, frame, depth }];
   const { x, y, degrees, scaleX, scaleY, opacity } = frame;

@@ -2,6 +2,7 @@ import type { Bounds } from '../../art/shape';
 import type { AnchorName } from '../clips/anchors';
 import type { Sprite } from '../compiler/compileEffect';
 import type { ClipFrame } from '../sampler/frame';
+import { isSpriteVisible } from '../sampler/isSpriteVisible';
 import { locateTarget } from '../sampler/locateTarget';
 import { STAGE_BOUNDS, type Role } from '../stage';
 
@@ -34,7 +35,7 @@ export function measureStill(frame: ClipFrame, sprites: Sprite[], roles: Role[])
         ...sprite,
         radius: (sprite.scaleY * (sprites[index]?.size ?? 0)) / 2,
       }))
-      .filter(({ opacity, radius }) => opacity > 0 && radius > 0),
+      .filter(isSpriteVisible),
   ];
   const left = Math.max(STAGE_BOUNDS.x, Math.min(...circles.map(({ x, radius }) => x - radius)));
   const right = Math.min(-STAGE_BOUNDS.x, Math.max(...circles.map(({ x, radius }) => x + radius)));

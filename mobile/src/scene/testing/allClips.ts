@@ -3,6 +3,7 @@ import type { Clip, Loop } from '../clips/clip';
 import { GESTURES } from '../gestures/gestureRegistry';
 import { GIFT_ART } from '../gifts/giftRegistry';
 import { createFriendHandOver, createSelfHandOver } from '../gifts/handOver';
+import { REACTIONS } from '../idle/reactions';
 import { MOOD_ART } from '../moods/moodRegistry';
 
 const gifts = Object.entries(GIFT_ART);
@@ -16,4 +17,5 @@ export const ALL_CLIPS: [string, Clip | Loop][] = [
   ]),
   ...Object.entries(MOOD_ART),
   ...Object.entries(GESTURES),
+  ...Object.entries(REACTIONS).map(([name, clip]): [string, Clip] => [`solo_${name}`, clip]),
 ];

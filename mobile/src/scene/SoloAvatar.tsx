@@ -1,0 +1,82 @@
+import type { Avatar } from '@poppet/core';
+import { memo, useEffect, useImperativeHandle, useMemo, useState, type Ref } from 'react';
+import { View } from 'react-native';
+import { getAvatarLayers } from '../avatar/live/getAvatarLayers';
+import { GROUND_Y, RIG_HEIGHT, RIG_WIDTH } from '../avatar/rig';
+import { FIGURE_BOUNDS } from '../avatar/stillDrawings';
+import type { ImageAsset } from './clips/clip';
+import { compileClip } from './compiler/compileClip';
+import { createHoldingLoop, getMoodLoop } from './idle/idleLoops';
+import { REACTIONS, type ReactionName } from './idle/reactions';
+import { ClipSprites } from './live/ClipSprites';
+import { Performer } from './live/Performer';
+import { StageOrigin } from './live/StageOrigin';
+import { useStage, type StagedClip } from './live/useStage';
+import { REST_DISTANCE } from './stage';
+
+export interface SoloAvatarHandle {
+  playReaction(name: ReactionName): void;
+}
+
+interface SoloAvatarProps {
+  avatar: Avatar | null;
+  height: number;
+  isActive: boolean;
+  moodId?: string | null;
+  /** The avatar shows this image in its hand instead of acting out its mood. */
+  heldImage?: ImageAsset;
+  /** Faces left instead of right. */
+  isMirrored?: boolean;
+  ref?: Ref<SoloAvatarHandle>;
+}
+
+/** One decorative live avatar on a transparent background. Its effects can overflow its box. */
+export const SoloAvatar = memo(function SoloAvatar({
+  avatar,
+  height,
+  isActive,
+  moodId = null,
+  heldImage,
+  isMirrored = false,
+  ref,
+}: SoloAvatarProps) {
+  const direction = isMirrored ? -1 : 1;
+  const width = (height * RIG_WIDTH) / RIG_HEIGHT;
+  const scale = height / FIGURE_BOUNDS.height;
+  const [clip, setClip] = useState<StagedClip | null>(null);
+  const stage = useStage(clip, scale, isActive);
+  const loop = useMemo(
+    () => (heldImage === undefined ? getMoodLoop(moodId) : createHoldingLoop(heldImage)),
+    [heldImage, moodId],
+  );
+
+  useImperativeHandle(
+    ref,
+    () => ({ playReaction: name => setClip({ ...compileClip(REACTIONS[name]), direction }) }),
+    [direction],
+  );
+
+  useEffect(() => {
+    if (clip === null) return;
+    const timeoutId = setTimeout(() => setClip(null), clip.motion.durationMs);
+    return () => clearTimeout(timeoutId);
+  }, [clip]);
+
+  return (
+    <View style={{ width, height }} aria-hidden>
+      <StageOrigin
+        x={width / 2 + direction * REST_DISTANCE * scale}
+        y={(GROUND_Y - FIGURE_BOUNDS.y) * scale}
+      >
+        <Performer
+          stage={stage}
+          clip={clip}
+          layers={getAvatarLayers(avatar)}
+          loop={loop}
+          direction={direction}
+        />
+        {clip && <ClipSprites stage={stage} clip={clip} />}
+      </StageOrigin>
+    </View>
+  );
+});

@@ -1,0 +1,51 @@
+import { memo, type ReactNode } from 'react';
+import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
+import type { Bounds } from '../../art/shape';
+import { getBoundsStyle } from '../../avatar/live/layerLayout';
+import type { BoneName } from '../../avatar/rig';
+import { convertRigToStage } from '../sampler/placeActor';
+import type { PerformerFrame } from '../sampler/samplePerformer';
+import { formatDegrees } from './formatDegrees';
+
+interface BoneViewProps {
+  boneName: BoneName;
+  /** The area that `children` fill, in the coordinates of the bone. */
+  bounds: Bounds;
+  depth: number;
+  frame: DerivedValue<PerformerFrame>;
+  scale: number;
+  children: ReactNode;
+}
+
+/** Bones are siblings instead of a hierarchy, so that the limbs of two avatars can interleave. */
+export const BoneView = memo(function BoneView({
+  boneName,
+  bounds,
+  depth,
+  frame,
+  scale,
+  children,
+}: BoneViewProps) {
+  const boneStyle = useAnimatedStyle(() => {
+    const { actor } = frame.get();
+    const bone = actor.skeleton[boneName];
+    const { x, y } = convertRigToStage(actor, bone);
+    return {
+      opacity: actor.state.opacity,
+      transform: [
+        { translateX: x * scale },
+        { translateY: y * scale },
+        { scaleX: actor.scaleX },
+        { scaleY: actor.scaleY },
+        { rotate: formatDegrees(bone.degrees) },
+        { scaleY: bone.lengthScale },
+      ],
+    };
+  });
+  const layoutStyle = {
+    ...getBoundsStyle(bounds, scale),
+    transformOrigin: [-bounds.x * scale, -bounds.y * scale, 0],
+    zIndex: depth,
+  };
+  return <Animated.View style={[layoutStyle, boneStyle]}>{children}</Animated.View>;
+});

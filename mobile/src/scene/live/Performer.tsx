@@ -1,0 +1,67 @@
+import { memo, useMemo } from 'react';
+import { useDerivedValue } from 'react-native-reanimated';
+import type { AvatarLayer } from '../../avatar/avatarLayers';
+import { listFaceVariants } from '../../avatar/live/faceCells';
+import type { Expression } from '../../avatar/pose';
+import type { Loop } from '../clips/clip';
+import { compileClip } from '../compiler/compileClip';
+import type { ActorValue, Track } from '../sampler/motion';
+import type { Direction } from '../stage';
+import { GroundShadow } from './GroundShadow';
+import { LiveAvatar } from './LiveAvatar';
+import { SpriteView } from './SpriteView';
+import { getRole, usePerformerFrame } from './usePerformerFrame';
+import type { Stage, StagedClip } from './useStage';
+
+interface PerformerProps {
+  stage: Stage;
+  clip: StagedClip | null;
+  layers: AvatarLayer[];
+  /** Plays whenever the avatar has no role in `clip`. */
+  loop: Loop;
+  direction: Direction;
+}
+
+function listExpressions(track: Track<ActorValue>): Expression[] {
+  return track.segments.map(segment => segment.value.expression);
+}
+
+/** One live avatar with its shadow and the sprites of its loop, placed from the stage's origin. */
+export const Performer = memo(function Performer({
+  stage,
+  clip,
+  layers,
+  loop,
+  direction,
+}: PerformerProps) {
+  const { motion, sprites } = compileClip(loop);
+  const frame = usePerformerFrame(stage, clip, motion, direction);
+
+  const spriteFrames = useDerivedValue(() => {
+    const { loopSprites, loopOpacity } = frame.get();
+    if (loopOpacity === 0) return undefined;
+    return loopSprites.map(sprite => ({ ...sprite, opacity: sprite.opacity * loopOpacity }));
+  });
+
+  const faceVariants = useMemo(() => {
+    const role = getRole(clip, direction);
+    const acting = clip && role ? listExpressions(clip.motion.actors[role]) : [];
+    return listFaceVariants(listExpressions(motion.actors.sender), acting);
+  }, [clip, direction, motion]);
+
+  return (
+    <>
+      <GroundShadow frame={frame} scale={stage.scale} />
+      <LiveAvatar layers={layers} faceVariants={faceVariants} frame={frame} scale={stage.scale} />
+      {sprites.map((sprite, index) => (
+        <SpriteView
+          key={index}
+          sprite={sprite}
+          index={index}
+          frames={spriteFrames}
+          scale={stage.scale}
+        />
+      ))}
+    </>
+  );
+});

@@ -1,0 +1,49 @@
+import { memo, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  type DerivedValue,
+} from 'react-native-reanimated';
+import { renderSvgDataUri } from '../../art/renderSvg';
+import { DrawingImage } from '../../avatar/live/DrawingImage';
+import type { Sprite } from '../compiler/compileEffect';
+import { SPRITE_DEPTHS } from '../depths';
+import type { SpriteFrame } from '../sampler/frame';
+import { isSpriteVisible } from '../sampler/isSpriteVisible';
+import { VECTOR_SPRITE_BOUNDS } from '../stage';
+import { getSpriteFrameStyle, getSpriteLayoutStyle } from './spriteStyles';
+import { useMirroredState } from './useMirroredState';
+
+interface SpriteViewProps {
+  sprite: Sprite;
+  /** The index of this sprite in `frames`. */
+  index: number;
+  frames: DerivedValue<SpriteFrame[] | undefined>;
+  scale: number;
+}
+
+export const SpriteView = memo(function SpriteView({
+  sprite,
+  index,
+  frames,
+  scale,
+}: SpriteViewProps) {
+  const { art, size, initialLayer } = sprite;
+  const source = useMemo(
+    () => (Array.isArray(art) ? renderSvgDataUri(art, VECTOR_SPRITE_BOUNDS) : art),
+    [art],
+  );
+  const layer = useDerivedValue(() => frames.get()?.[index]?.layer ?? initialLayer);
+  const zIndex = SPRITE_DEPTHS[useMirroredState(layer, initialLayer)];
+  const frameStyle = useAnimatedStyle(() => {
+    const frame = frames.get()?.[index];
+    return frame && isSpriteVisible(frame) ? getSpriteFrameStyle(frame, scale) : { opacity: 0 };
+  });
+
+  return (
+    <Animated.View style={[getSpriteLayoutStyle(size, scale), { zIndex }, frameStyle]}>
+      <DrawingImage source={source} style={StyleSheet.absoluteFill} />
+    </Animated.View>
+  );
+});

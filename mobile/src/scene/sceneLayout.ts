@@ -1,0 +1,48 @@
+import { PLACE_BOUNDS } from './places/placeArt';
+import { STAGE_BOUNDS } from './stage';
+
+export const COLLAPSED_SCENE_HEIGHT = 104;
+
+const ASPECT_RATIO = PLACE_BOUNDS.width / PLACE_BOUNDS.height;
+const GROUND_FRACTION = -STAGE_BOUNDS.y / STAGE_BOUNDS.height;
+
+/** A tall scene zooms in until this many rig units fill its width. */
+const MIN_VISIBLE_STAGE_WIDTH = 490;
+
+/** Heights above the ground in rig units. */
+const FACE_HEIGHT = 248;
+const HAIR_HEIGHT = 346;
+
+/** All positions are in points from the top left corner of the scene. */
+export interface SceneLayout {
+  width: number;
+  height: number;
+  /** Points per rig unit. */
+  scale: number;
+  place: { left: number; top: number; width: number };
+  groundY: number;
+  hairY: number;
+  /** How far the content moves up to center the faces in the collapsed scene. */
+  collapseOffset: number;
+}
+
+export function getSceneHeight(width: number): number {
+  return Math.round(width / ASPECT_RATIO);
+}
+
+export function computeSceneLayout(width: number, height: number): SceneLayout {
+  const placeWidth = Math.max(width, Math.ceil(height * ASPECT_RATIO));
+  const placeHeight = placeWidth / ASPECT_RATIO;
+  const place = { left: (width - placeWidth) / 2, top: height - placeHeight, width: placeWidth };
+  const scale = Math.min(placeWidth / STAGE_BOUNDS.width, width / MIN_VISIBLE_STAGE_WIDTH);
+  const groundY = place.top + placeHeight * GROUND_FRACTION;
+  return {
+    width,
+    height,
+    scale,
+    place,
+    groundY,
+    hairY: groundY - HAIR_HEIGHT * scale,
+    collapseOffset: groundY - FACE_HEIGHT * scale - COLLAPSED_SCENE_HEIGHT / 2,
+  };
+}

@@ -1,0 +1,39 @@
+import { DrawingImage } from '../../avatar/live/DrawingImage';
+import { getBoundsStyle } from '../../avatar/live/layerLayout';
+import type { Clip } from '../clips/clip';
+import { getSpriteFrameStyle, getSpriteLayoutStyle } from '../live/spriteStyles';
+import { StageOrigin } from '../live/StageOrigin';
+import { getTileImages, type TileRequest } from './tileImages';
+
+interface ClipTileProps extends TileRequest {
+  clip: Clip;
+  width: number;
+  height: number;
+}
+
+/** Centers the key moment of `clip` in a parent of `width` by `height`. */
+export function ClipTile({ clip, width, height, ...request }: ClipTileProps) {
+  const { bounds, layers } = getTileImages(clip, request);
+  const scale = Math.min(width / bounds.width, height / bounds.height);
+  return (
+    <StageOrigin
+      x={width / 2 - (bounds.x + bounds.width / 2) * scale}
+      y={height / 2 - (bounds.y + bounds.height / 2) * scale}
+    >
+      {layers.map((layer, index) =>
+        layer.type === 'drawing' ? (
+          <DrawingImage key={index} source={layer.uri} style={getBoundsStyle(bounds, scale)} />
+        ) : (
+          <DrawingImage
+            key={index}
+            source={layer.image}
+            style={[
+              getSpriteLayoutStyle(layer.size, scale),
+              getSpriteFrameStyle(layer.frame, scale),
+            ]}
+          />
+        ),
+      )}
+    </StageOrigin>
+  );
+}

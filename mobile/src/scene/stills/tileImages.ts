@@ -1,0 +1,44 @@
+import type { Avatar } from '@poppet/core';
+import QuickLRU from 'quick-lru';
+import { renderSvgDataUri } from '../../art/renderSvg';
+import type { Bounds } from '../../art/shape';
+import { getAvatarLayers } from '../../avatar/live/getAvatarLayers';
+import type { Clip } from '../clips/clip';
+import type { ByRole, Direction } from '../stage';
+import type { StillSprite } from './composeStill';
+import { composeTile } from './composeTile';
+
+const MAX_CACHED_TILES = 120;
+
+export interface TileRequest extends ByRole<Avatar | null> {
+  itemId: string;
+  direction: Direction;
+}
+
+interface TileImages {
+  bounds: Bounds;
+  layers: ({ type: 'drawing'; uri: string } | StillSprite)[];
+}
+
+const tilesByRequest = new QuickLRU<string, TileImages>({ maxSize: MAX_CACHED_TILES });
+
+function renderTileImages(clip: Clip, { sender, receiver, direction }: TileRequest): TileImages {
+  const cast = { sender: getAvatarLayers(sender), receiver: getAvatarLayers(receiver) };
+  const { layers, bounds } = composeTile(clip, cast, direction);
+  return {
+    bounds,
+    layers: layers.map(layer =>
+      layer.type === 'image'
+        ? layer
+        : { type: 'drawing', uri: renderSvgDataUri(layer.shapes, bounds) },
+    ),
+  };
+}
+
+/** `clip` is the clip of `request.itemId`. */
+export function getTileImages(clip: Clip, request: TileRequest): TileImages {
+  const cacheKey = JSON.stringify(request);
+  const tile = tilesByRequest.get(cacheKey) ?? renderTileImages(clip, request);
+  tilesByRequest.set(cacheKey, tile);
+  return tile;
+}
