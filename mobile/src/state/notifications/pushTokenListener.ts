@@ -1,5 +1,5 @@
 import { pushTokenReceived, selectPushToken } from '../session/sessionSlice';
-import type { RootState, StartListening } from '../store';
+import type { StartListening } from '../store';
 import { ignoreFailure } from '../sync/failures';
 import { selectIsActiveWithProfile } from '../user/userSelectors';
 
