@@ -13,7 +13,6 @@ const LOGO_AVATAR: Avatar = {
   slots: {
     ...SAMPLE_AVATARS.mika.slots,
     skin: 'skin_honey',
-    eyes: 'eyes_round',
     mouth: 'mouth_smile',
   },
 };
@@ -53,14 +52,15 @@ export const LOGO: Shape[] = [
     transform: { y: 2 },
   },
   { type: 'ellipse', cx: 6, cy: 62, rx: 72, ry: 34, fill: createGlowGradient('#4B3FD6', 0.7) },
-  transformShapes({ x: 9, y: 72, rotate: -8, scale: 0.98 }, drawLogoHead()),
+  transformShapes({ x: 11, y: 69, rotate: -8, scale: 1.04 }, drawLogoHead()),
 ];
 
 const GLYPH_PATHS = {
   bubble: 'M -76 62 A 92 84 0 1 1 -44 89 Q -64 104 -88 104 Q -95 103 -91 97 Q -78 82 -76 62 Z',
-  openEye: 'M -48 6 A 14 17 0 1 0 -20 6 A 14 17 0 1 0 -48 6 Z',
-  winkingEye: 'M 15 9 Q 35 -20 55 9 A 6.5 6.5 0 0 1 45 17 Q 35 3 25 17 A 6.5 6.5 0 0 1 15 9 Z',
-  mouth: 'M -23 41 Q 0 46 23 41 Q 29 40 28 46 C 23 79 -23 79 -28 46 Q -29 40 -23 41 Z',
+  hairline: 'M -82 2 Q -22 -14 0 -54 Q 22 -14 82 2 Q 26 -4 0 -34 Q -26 -4 -82 2 Z',
+  openEye: 'M -47 18 A 13 15 0 1 0 -21 18 A 13 15 0 1 0 -47 18 Z',
+  winkingEye: 'M 15 20 Q 35 -7 55 20 A 6.5 6.5 0 0 1 45 28 Q 35 14 25 28 A 6.5 6.5 0 0 1 15 20 Z',
+  mouth: 'M -21 49 Q 0 54 21 49 Q 27 48 26 54 C 21 84 -21 84 -26 54 Q -27 48 -21 49 Z',
 };
 
 /** The logo in one color, for the icons that Android tints. */
