@@ -4,9 +4,9 @@
 import { parseArgs } from 'node:util';
 import { AVATAR_SLOTS, DEFAULT_AVATAR } from '@poppet/core';
 import { renderSvg } from '@poppet/mobile/src/art/renderSvg';
+import { drawClosetItem } from '@poppet/mobile/src/avatar/drawClosetItem';
 import { IDLE_POSE } from '@poppet/mobile/src/avatar/pose';
 import {
-  drawClosetItem,
   drawFigure,
   drawPortrait,
   type StillDrawing,

@@ -1,5 +1,5 @@
 import type { Avatar, AvatarSlot } from '@poppet/core';
-import { drawClosetItem } from './stillDrawings';
+import { CROPS_BY_SLOT, drawClosetItem } from './drawClosetItem';
 import { StillImage } from './StillImage';
 
 interface ClosetItemImageProps {
@@ -15,7 +15,11 @@ export function ClosetItemImage({ avatar, slot, itemId, size }: ClosetItemImageP
     <StillImage
       cacheKey={JSON.stringify({ avatar, slot, itemId })}
       draw={() => drawClosetItem(avatar, slot, itemId)}
-      style={{ width: size, height: size }}
+      style={{
+        width: size,
+        height: size,
+        borderRadius: CROPS_BY_SLOT[slot].isRound ? size / 2 : 0,
+      }}
     />
   );
 }

@@ -29,6 +29,7 @@ export function StillImage({ cacheKey, draw, style }: StillImageProps) {
     <Image
       source={{ uri: getDataUri(cacheKey, draw) }}
       style={style}
+      contentFit="contain"
       cachePolicy="memory"
       accessible={false}
       accessibilityLabel=""

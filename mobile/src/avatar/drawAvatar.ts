@@ -18,14 +18,18 @@ export function drawLayer(layer: AvatarLayer, pose: Pose): Shape[] {
   }
 }
 
-/** Draws `avatar` on the rig canvas, without a ground shadow. A null `avatar` is a gray figure. */
-export function drawAvatar(avatar: Avatar | null, pose: Pose): Shape[] {
+export function poseLayers(layers: AvatarLayer[], pose: Pose): Shape[] {
   const skeleton = computeSkeleton(pose);
-  return createAvatarLayers(avatar).flatMap(layer => {
+  return layers.flatMap(layer => {
     const { x, y, degrees, lengthScale } = skeleton[layer.bone];
     const shapes = drawLayer(layer, pose);
     return shapes.length > 0
       ? [transformShapes({ x, y, rotate: degrees, scaleY: lengthScale }, shapes)]
       : [];
   });
+}
+
+/** Draws `avatar` on the rig canvas, without a ground shadow. A null `avatar` is a gray figure. */
+export function drawAvatar(avatar: Avatar | null, pose: Pose): Shape[] {
+  return poseLayers(createAvatarLayers(avatar), pose);
 }

@@ -8,6 +8,8 @@ import { resolveEntry } from './resolveEntry';
 export interface Material extends Ramp {
   /** Lighter than `light`, for specular highlights. */
   sheen: string;
+  /** Darker than `shade`, for thin lines. */
+  crease: string;
   surface: Gradient;
   /** Shades a cylinder along the y axis. */
   limb: Gradient;
@@ -55,6 +57,7 @@ export function createMaterial(ramp: Ramp, { baseOffset, ...circle }: Lighting):
   return {
     ...ramp,
     sheen: colord(ramp.light).lighten(0.11).toHex(),
+    crease: colord(ramp.shade).darken(0.06).desaturate(0.06).toHex(),
     surface: { type: 'radial', ...circle, stops: createStops(ramp, baseOffset), isUserSpace: true },
     limb: {
       type: 'linear',

@@ -25,12 +25,12 @@ export const SKIN_RAMPS: Record<string, Ramp> = {
   skin_sienna: { light: '#BB7F58', base: '#A0623D', shade: '#7E4529' },
   skin_chestnut: { light: '#A46C48', base: '#875132', shade: '#673821' },
   skin_mahogany: { light: '#955B43', base: '#78422F', shade: '#582B1F' },
-  skin_umber: { light: '#82563B', base: '#663E29', shade: '#48291A' },
-  skin_ebony: { light: '#6E4A3B', base: '#533428', shade: '#39211A' },
+  skin_umber: { light: '#8B5D3F', base: '#6E442C', shade: '#502E1C' },
+  skin_ebony: { light: '#785040', base: '#5B392B', shade: '#40251C' },
 };
 
 export const HAIR_RAMPS: Record<AvatarColors['hair'], Ramp> = {
-  black: { light: '#5F5679', base: '#38314B', shade: '#231E31' },
+  black: { light: '#5D5673', base: '#3B354D', shade: '#272235' },
   espresso: { light: '#7A5447', base: '#4F332B', shade: '#33201C' },
   brown: { light: '#A9683F', base: '#7C4426', shade: '#582C17' },
   caramel: { light: '#DBA263', base: '#B67A3E', shade: '#8A5426' },

@@ -1,10 +1,4 @@
-import {
-  DEFAULT_AVATAR,
-  type Avatar,
-  type AvatarColors,
-  type AvatarSlot,
-  type AvatarSlots,
-} from '@poppet/core';
+import { DEFAULT_AVATAR, type Avatar, type AvatarColors } from '@poppet/core';
 import { createVerticalGradient } from '../art/gradients';
 import type { Bounds, Gradient, Shape } from '../art/shape';
 import { drawAvatar } from './drawAvatar';
@@ -19,29 +13,7 @@ export interface StillDrawing {
 
 /** The rig canvas with room for tall headwear and outstretched arms. */
 export const FIGURE_BOUNDS: Bounds = { x: -33, y: -46, width: 306, height: 408 };
-const PORTRAIT_BOUNDS: Bounds = { x: 18, y: 4, width: 204, height: 204 };
-const FACE_BOUNDS: Bounds = { x: 30, y: 16, width: 180, height: 180 };
-
-const BOUNDS_BY_SLOT: Record<AvatarSlot, Bounds> = {
-  skin: PORTRAIT_BOUNDS,
-  eyes: FACE_BOUNDS,
-  nose: FACE_BOUNDS,
-  mouth: FACE_BOUNDS,
-  facialHair: PORTRAIT_BOUNDS,
-  glasses: PORTRAIT_BOUNDS,
-  hair: { x: -5, y: -18, width: 250, height: 250 },
-  headwear: { x: -5, y: -44, width: 250, height: 250 },
-  top: { x: 50, y: 150, width: 140, height: 140 },
-  bottom: { x: 58, y: 230, width: 128, height: 128 },
-};
-
-/** Removes the items that would hide the item of a slot. */
-const UNCOVERED_SLOTS: Partial<Record<AvatarSlot, Partial<AvatarSlots>>> = {
-  eyes: { glasses: null },
-  nose: { glasses: null },
-  mouth: { facialHair: null },
-  hair: { headwear: null },
-};
+const PORTRAIT_BOUNDS: Bounds = { x: 14, y: 0, width: 212, height: 212 };
 
 const SKY = createVerticalGradient('#A9E0FF', '#7FBDF7');
 const PEACH = createVerticalGradient('#FFDDBA', '#FFB9A0');
@@ -88,14 +60,4 @@ export function drawFigure(avatar: Avatar | null, pose: Pose): StillDrawing {
     opacity: 0.2,
   };
   return { shapes: [shadow, ...drawAvatar(avatar, pose)], bounds: FIGURE_BOUNDS };
-}
-
-export function drawClosetItem(
-  avatar: Avatar,
-  slot: AvatarSlot,
-  itemId: string | null,
-): StillDrawing {
-  const slots = { ...avatar.slots, ...UNCOVERED_SLOTS[slot], [slot]: itemId };
-  const shapes = drawAvatar({ ...avatar, slots }, { ...IDLE_POSE, faceOffsetX: 0 });
-  return { shapes, bounds: BOUNDS_BY_SLOT[slot] };
 }

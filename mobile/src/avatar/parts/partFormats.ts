@@ -12,20 +12,29 @@ export interface HairArt {
   volume?: NamedShapes;
   /** Behind the body. It shows below a hat. */
   hanging?: NamedShapes;
+  /** Behind the head and only below a hat, where it keeps the style recognizable. */
+  belowHat?: NamedShapes;
   /** The outline that casts a shadow on the forehead. */
   shadowPath?: string;
   /** In front of the head, and small enough to fit under every hat. */
   scalp: NamedShapes;
   /** In front of `scalp`. A hat replaces it. */
   crown?: NamedShapes;
-  /** Fits headwear that rests on the hair to the size of this style. Defaults to 1. */
-  accessoryScale?: number;
+  /** How far the top of this style is above that of flat hair, which is at y = -81. */
+  extraHeight?: number;
 }
 
-/** An accessory rests on the hair, a hat replaces its upper part, and a wrap hides all of it. */
-export type HeadwearArt =
-  | { kind: 'accessory'; front: NamedShapes }
-  | { kind: 'hat' | 'wrap'; front: NamedShapes; back?: NamedShapes };
+export type HeadwearArt = { front: NamedShapes } &
+  /** Stretches around the hair. */
+  (
+    | { kind: 'band' }
+    /** Rests on top of the hair, which raises it by at most `maxLift`. */
+    | { kind: 'topper'; maxLift: number }
+    /** Replaces the upper part of the hair. */
+    | { kind: 'hat'; back?: NamedShapes }
+    /** Hides all hair. */
+    | { kind: 'wrap' }
+  );
 
 export interface FacialHairArt {
   /** Fixed to the head, while the other shapes slide with the face. */

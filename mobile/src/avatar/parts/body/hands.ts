@@ -21,7 +21,7 @@ const THUMB = createLimbPath(4.8, 4.2, 8);
 const HANDS: Record<HandShape, HandPaths> = {
   fist: {
     outline: FIST + transformPath(THUMB, { x: -7, y: -4, rotate: 32 }),
-    creases: 'M-7.5 -1Q-6.5 3 -8.5 6M-2.5 7.5V11.5M2.5 7.5V11.5M7 6.5V10',
+    creases: 'M-7 0Q-6.5 4 -9.5 6.5M-2 9V12M4 8.5V11.5',
   },
   open: {
     outline:
@@ -57,13 +57,19 @@ const HANDS: Record<HandShape, HandPaths> = {
   },
 };
 
+/** Turns the thumb to the body on a resting hand, to the head on a raised one, and otherwise up. */
+const MIRRORED_HAND_SHAPES: Record<ArmName, HandShape[]> = {
+  leadArm: ['open', 'peace', 'point', 'thumbUp'],
+  rearArm: ['fist', 'point', 'thumbUp'],
+};
+
 export function drawHand(skin: Material, handShape: HandShape, arm: ArmName): NamedShapes {
-  const { outline, creases } = HANDS[handShape];
-  // These gestures keep the thumb on top when either forearm points forward.
-  const isMirrored = arm === 'rearArm' || handShape === 'thumbUp' || handShape === 'point';
-  const transform = { scaleX: isMirrored ? -1 : 1 };
+  const transform = { scaleX: MIRRORED_HAND_SHAPES[arm].includes(handShape) ? -1 : 1 };
+  const outline = transformPath(HANDS[handShape].outline, transform);
   return {
-    hand: fillPath(transformPath(outline, transform), skin.limb),
-    creases: strokePath(transformPath(creases, transform), skin.shade, 1.3),
+    // Separates the hand from a face behind it.
+    edge: strokePath(outline, skin.crease, 1.8),
+    hand: fillPath(outline, skin.limb),
+    creases: strokePath(transformPath(HANDS[handShape].creases, transform), skin.shade, 1.2),
   };
 }

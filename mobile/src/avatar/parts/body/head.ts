@@ -15,7 +15,7 @@ export function drawHead(skin: Material, hairShadowPath?: string): NamedShapes {
     rimLight: strokeTapered('M-64 28Q-57 51 -32 59', skin.light, 3, 0.5),
     ...(hairShadowPath && {
       hairShadow: fillPath(
-        transformPath(hairShadowPath, { y: 3, scaleX: 0.9, scaleY: 0.93 }),
+        transformPath(hairShadowPath, { y: 3, scaleX: 0.93, scaleY: 0.93 }),
         skin.shade,
         0.55,
       ),

@@ -4,12 +4,21 @@ import { BARE_SHIN_PATH, BARE_THIGH_PATH, createLimbPath } from '../body/limbs';
 import { fillPath, type NamedShapes } from '../namedShapes';
 
 /** Reaches up behind the torso, so that bending at the waist opens no gap. */
-const SEAT_PATH = 'M-35 -8C-34 -34 34 -34 35 -8L35 3Q20 14 0 17Q-20 14 -35 3Z';
+const SEAT_PATH = 'M-35 -8C-34 -34 34 -34 35 -8L35 4Q30 16 0 16Q-30 16 -35 4Z';
 const TROUSER_THIGH_PATH = createLimbPath(17, 14.5, PIVOTS.shin.y);
 const TROUSER_SHIN_PATH = 'M-14.5 0A14.5 14.5 0 0 1 14.5 0L13.5 32Q0 35 -13.5 32Z';
 
-export function drawSeat(cloth: Material): NamedShapes {
-  return { seat: fillPath(SEAT_PATH, cloth.base) };
+/** The seat fades into the thighs, because a visible edge would look like a second garment. */
+export function drawSeat({ base, shade }: Material): NamedShapes {
+  const stops = [
+    { offset: 0.6, color: shade },
+    { offset: 0.78, color: base, opacity: 0.6 },
+    { offset: 1, color: base, opacity: 0 },
+  ];
+  return {
+    inseam: fillPath('M-3 -4H3L2 16Q0 14 -2 16Z', base),
+    seat: fillPath(SEAT_PATH, { type: 'linear', x1: 0, y1: 0, x2: 0, y2: 1, stops }),
+  };
 }
 
 export function drawTrouserThigh(cloth: Material): NamedShapes {

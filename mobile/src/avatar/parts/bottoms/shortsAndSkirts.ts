@@ -1,6 +1,6 @@
+import type { Primitive } from '../../../art/shape';
 import type { Material } from '../../palette';
 import { CLOTHING_RAMPS, INK, LEATHER_RAMP, WHITE } from '../../ramps';
-import { createLimbPath } from '../body/limbs';
 import { sampleCurves } from '../curves';
 import { FLOWER_PATH, SPARKLE_PATH } from '../motifs';
 import {
@@ -25,6 +25,11 @@ function drawSkirtedThigh(cloth: Material, skin: Material): NamedShapes {
     ...drawBareThigh(skin),
     lining: fillPath('M-16 0A16 16 0 0 1 16 0L16 24Q0 28 -16 24Z', cloth.base),
   };
+}
+
+function drawFlowerPrint(curve: string, cloth: Material): Primitive {
+  const flower = transformPath(FLOWER_PATH, { scale: 0.42 });
+  return fillPath(repeatPath(flower, sampleCurves(curve, 20)), getContrastColor(cloth), 0.55);
 }
 
 export const SHORTS_AND_SKIRTS: PartsById<BottomArt> = {
@@ -65,25 +70,26 @@ export const SHORTS_AND_SKIRTS: PartsById<BottomArt> = {
   }),
   bottom_long_skirt: ({ bottom, skin, top }) => ({
     hips: {
-      skirt: fillRoundedPath(
-        `${SKIRT_WAIST}Q46 30 50 68Q38 76 25 72Q12 78 0 74Q-12 78 -25 72Q-38 76 -50 68Q-46 30 -34 -8Z`,
-        bottom.surface,
+      upperTier: fillPath(
+        `${SKIRT_WAIST}L42 24Q31 32 21 28Q10 34 0 30Q-10 34 -21 28Q-31 32 -42 24Z`,
+        bottom.light,
       ),
-      folds: strokeTapered(`M0 14Q2 44 0 74${mirrorPath('M18 8Q25 40 25 72')}`, INK, 3.4, 0.18),
-      flowers: fillPath(
-        repeatPath(
-          transformPath(FLOWER_PATH, { scale: 0.42 }),
-          sampleCurves('M-38 60Q0 70 38 60M-30 40Q0 48 30 40M-26 20Q0 26 26 20', 26),
-        ),
-        getContrastColor(bottom),
-        0.9,
-      ),
+      flowers: drawFlowerPrint('M-29 15Q0 22 29 15', bottom),
     },
-    thigh: { lining: fillPath(createLimbPath(16, 17, 38), bottom.base) },
+    thigh: {
+      middleTier: fillPath(
+        'M-17 0A17 17 0 0 1 17 0L26 48Q18 55 9 51Q0 56 -9 51Q-18 55 -26 48Z',
+        bottom.base,
+      ),
+      flowers: drawFlowerPrint('M-10 40Q0 42 10 40', bottom),
+    },
     shin: {
-      ...drawBareShin(skin),
       ...drawFlat(skin, top.shade),
-      lining: fillPath('M-17 0A17 17 0 0 1 17 0L19 26Q0 31 -19 26Z', bottom.base),
+      lowerTier: fillPath(
+        'M-22 0C-18 -18 18 -18 22 0L30 32Q20 39 10 35Q0 40 -10 35Q-20 39 -30 32Z',
+        bottom.shade,
+      ),
+      flowers: drawFlowerPrint('M-10 25Q0 27 10 25', bottom),
     },
   }),
   bottom_kilt: ({ bottom, skin }) => ({
@@ -110,7 +116,6 @@ export const SHORTS_AND_SKIRTS: PartsById<BottomArt> = {
       lowerTulle: fillPath(
         `${SKIRT_WAIST}Q58 2 66 20Q60 32 48 28Q42 40 27 34Q16 44 0 37Q-16 44 -27 34Q-42 40 -48 28Q-60 32 -66 20Q-58 2 -34 -8Z`,
         bottom.sheen,
-        0.9,
       ),
       upperTulle: fillPath(
         `${SKIRT_WAIST}Q52 -2 59 11Q52 22 42 17Q36 29 23 23Q12 32 0 25Q-12 32 -23 23Q-36 29 -42 17Q-52 22 -59 11Q-52 -2 -34 -8Z`,

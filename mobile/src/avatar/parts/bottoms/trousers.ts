@@ -1,5 +1,6 @@
 import { CLOTHING_RAMPS, LEATHER_RAMP, WHITE } from '../../ramps';
-import { BARE_SHIN_PATH, BARE_THIGH_PATH } from '../body/limbs';
+import { PIVOTS } from '../../rig';
+import { BARE_SHIN_PATH, createLimbPath } from '../body/limbs';
 import { FLOWER_PATH } from '../motifs';
 import { fillPath, outlinePath, strokePath, strokeTapered } from '../namedShapes';
 import type { BottomArt, PartsById } from '../partFormats';
@@ -7,6 +8,8 @@ import { createEllipsePath, transformPath } from '../paths';
 import { getContrastColor, WHITE_CLOTH } from '../tops/garment';
 import { drawSeat, drawTrouserShin, drawTrouserThigh } from './legwear';
 import { drawBoot, drawDressShoe, drawSneaker } from './shoes';
+
+const SLIM_THIGH_PATH = createLimbPath(17.5, 11.8, PIVOTS.shin.y);
 
 export const TROUSERS: PartsById<BottomArt> = {
   bottom_jeans: ({ bottom, top }) => ({
@@ -16,7 +19,7 @@ export const TROUSERS: PartsById<BottomArt> = {
     },
     thigh: {
       ...drawTrouserThigh(bottom),
-      fade: strokeTapered('M-4 14Q-6 28 -3 44', bottom.light, 7, 0.45),
+      fade: strokeTapered('M-4 14Q-6 28 -3 44', bottom.light, 6, 0.3),
     },
     shin: {
       ...drawSneaker(top.base),
@@ -64,9 +67,9 @@ export const TROUSERS: PartsById<BottomArt> = {
     },
   }),
   bottom_leggings: ({ bottom, top }) => ({
-    hips: { seat: fillPath('M-33 -8C-32 -34 32 -34 33 -8L32 3Q0 24 -32 3Z', bottom.base) },
+    hips: drawSeat(bottom),
     thigh: {
-      leg: fillPath(BARE_THIGH_PATH, bottom.limb),
+      leg: fillPath(SLIM_THIGH_PATH, bottom.limb),
       panel: strokeTapered('M-11 10Q-6 30 10 36', bottom.sheen, 4),
     },
     shin: {
@@ -96,7 +99,7 @@ export const TROUSERS: PartsById<BottomArt> = {
   }),
   bottom_flares: ({ bottom }) => ({
     hips: drawSeat(bottom),
-    thigh: { leg: fillPath('M-17 0A17 17 0 0 1 17 0L12 38A12 12 0 0 1 -12 38Z', bottom.limb) },
+    thigh: { leg: fillPath(SLIM_THIGH_PATH, bottom.limb) },
     shin: {
       ...drawDressShoe(CLOTHING_RAMPS.sand),
       ...drawTrouserShin(bottom, 'M-12 0A12 12 0 0 1 12 0Q13 22 21 39Q0 45 -21 42Q-13 22 -12 0Z'),

@@ -1,6 +1,6 @@
 import { createVerticalGradient } from '../../../art/gradients';
 import type { Palette } from '../../palette';
-import { GOLD_RAMP, INK, WHITE } from '../../ramps';
+import { GOLD_RAMP, WHITE } from '../../ramps';
 import { HEART_PATH, STAR_PATH } from '../motifs';
 import {
   fillPath,
@@ -13,6 +13,7 @@ import { taperPath } from '../curves';
 import { createEllipsePath, repeatPath, transformPath } from '../paths';
 import { createOpenEyePaths, drawOpenEyes } from './drawOpenEyes';
 import { EYE_CENTER } from './eyeGeometry';
+import { EYELINER } from './faceColors';
 import type { ClosedEye, EyeArt, EyeState, FaceSide, OpenEye } from './faceFormats';
 
 const CLOSED_HALF_WIDTH = 13;
@@ -48,13 +49,17 @@ function drawClosedEyes(art: EyeArt, curve: ClosedEye['curve'], sides: FaceSide[
   if (curve === 'spiral') {
     return {
       whites: fillPath(placeOnEyes(createEllipsePath(0, 1, 14), sides), WHITE),
-      spirals: strokePath(placeOnEyes(SPIRAL_PATH, sides), INK, 2.6),
+      spirals: strokePath(placeOnEyes(SPIRAL_PATH, sides), EYELINER, 2.6),
     };
   }
   const { path, lashRoot } = CLOSED_LIDS[curve];
   const lidPath = path + transformPath(art.lashesPath ?? '', lashRoot);
   return {
-    lids: fillRoundedPath(placeOnEyes(lidPath, sides, art.halfWidth / CLOSED_HALF_WIDTH), INK, 0.9),
+    lids: fillRoundedPath(
+      placeOnEyes(lidPath, sides, art.halfWidth / CLOSED_HALF_WIDTH),
+      EYELINER,
+      0.9,
+    ),
   };
 }
 

@@ -8,7 +8,8 @@ import { drawBlinkingEyes, drawEyes } from './drawEyes';
 import { drawMouth } from './drawMouth';
 import { FACE_STATES, type FaceState } from './expressions';
 import { EYE_CENTER } from './eyeGeometry';
-import { CHEEKS, FACE_EFFECTS } from './faceEffects';
+import { getBrowColor } from './faceColors';
+import { CHEEKS, drawCheeks, FACE_EFFECTS } from './faceEffects';
 import type { BrowState, FaceSide } from './faceFormats';
 import { MOUTH_SHAPES } from './mouthShapes';
 
@@ -24,7 +25,7 @@ function drawBrows({ eyes, palette }: AvatarArt, { brows, leadBrow = brows }: Fa
     getBrowTransform(brows, -1),
     getBrowTransform(leadBrow, 1),
   ]);
-  return fillRoundedPath(path, palette.hair.shade, 1);
+  return fillRoundedPath(path, getBrowColor(palette), 1);
 }
 
 function getSidesWithoutWink({ wink }: FaceState): FaceSide[] {
@@ -36,7 +37,10 @@ export function drawFace(art: AvatarArt, expression: Expression): Shape[] {
   const state = FACE_STATES[expression];
   const mouthShapes = drawMouth(mouth, MOUTH_SHAPES[state.mouth], palette.skin);
   return [
-    ...listShapes(CHEEKS[state.cheeks ?? 'rosy'], facialHair?.behindMouth),
+    ...listShapes(
+      drawCheeks(CHEEKS[state.cheeks ?? 'rosy'], palette.skin),
+      facialHair?.behindMouth,
+    ),
     transformShapes({ y: MOUTH_Y }, listShapes(mouth.marks, mouthShapes)),
     ...listShapes(
       facialHair?.overMouth,

@@ -2,7 +2,7 @@ import { WHITE, type Ramp } from '../../ramps';
 import { fillPath, outlinePath, strokePath, type NamedShapes } from '../namedShapes';
 import { transformPath } from '../paths';
 import type { MouthArt } from './faceFormats';
-import { getMouthLineColor, getNaturalLipColor, MOUTH_INTERIOR, TONGUE } from './mouthColors';
+import { getMouthLineColor, getNaturalLipColor, MOUTH_INTERIOR, TONGUE } from './faceColors';
 import type { MouthShape } from './mouthShapes';
 
 /** Draws the mouth of an expression with the width, lips and teeth of the chosen mouth. */

@@ -1,11 +1,14 @@
 import { createVerticalGradient } from '../../../art/gradients';
-import { INK, WHITE, type Ramp } from '../../ramps';
+import { WHITE, type Ramp } from '../../ramps';
 import { fillPath, fillRoundedPath, type NamedShapes } from '../namedShapes';
 import { transformPath } from '../paths';
 import { createEyeGeometry, EYE_CENTER } from './eyeGeometry';
+import { EYELINER } from './faceColors';
 import type { EyeArt, FaceSide, OpenEye } from './faceFormats';
 
-const FORWARD_GAZE = { x: 1.2, y: 0 };
+const FORWARD_GAZE = { x: 0.8, y: -1 };
+/** Irises that are centered exactly appear to stare past the viewer. */
+const CONVERGENCE = 0.8;
 const IRIS_ASPECT_RATIO = 1.15;
 const PUPIL_SCALE = 0.58;
 
@@ -13,7 +16,7 @@ export function createOpenEyePaths(art: EyeArt, state: OpenEye, side: FaceSide) 
   const { gaze = FORWARD_GAZE, irisScale = 1, glintScale = 1, upperLid = 0 } = state;
   const { clipEllipse, lashRoot, ...outlines } = createEyeGeometry(art, state, side);
   const radius = art.irisRadius * irisScale;
-  const x = side * EYE_CENTER.x + gaze.x;
+  const x = side * (EYE_CENTER.x - CONVERGENCE) + gaze.x;
   const y = EYE_CENTER.y + (art.lowerHeight - art.upperHeight) / 2 + gaze.y;
   const glint = { x: x - 0.36 * radius, y: y - (0.42 - 1.3 * upperLid) * radius };
   const glintRadius = 0.34 * radius * glintScale;
@@ -48,9 +51,9 @@ export function drawOpenEyes(
       joinPaths('irisPath'),
       createVerticalGradient(iris.shade, iris.base, iris.light),
     ),
-    pupils: fillPath(joinPaths('pupilPath'), '#1F1426'),
-    lidShadows: fillPath(joinPaths('shadowPath'), INK, 0.16),
+    pupils: fillPath(joinPaths('pupilPath'), EYELINER),
+    lidShadows: fillPath(joinPaths('shadowPath'), EYELINER, 0.16),
     glints: fillPath(joinPaths('glintPath'), WHITE),
-    liner: fillRoundedPath(joinPaths('linerPath') + joinPaths('lashesPath'), INK, 0.5),
+    liner: fillRoundedPath(joinPaths('linerPath') + joinPaths('lashesPath'), EYELINER, 0.5),
   };
 }

@@ -17,10 +17,10 @@ export interface FaceState {
 
 const EYES = {
   open: { kind: 'open' },
-  smiling: { kind: 'open', lowerLid: 0.14, glintScale: 1.1 },
-  wide: { kind: 'open', scale: 1.16, irisScale: 0.72 },
-  terrified: { kind: 'open', scale: 1.16, irisScale: 0.52, upperLid: 0.06, lidSlope: -0.3 },
-  downcast: { kind: 'open', upperLid: 0.22, lidSlope: -0.36, gaze: { x: 0, y: 2 } },
+  smiling: { kind: 'open', lowerLid: 0.08, glintScale: 1.1 },
+  wide: { kind: 'open', scale: 1.13, irisScale: 0.8 },
+  terrified: { kind: 'open', scale: 1.1, irisScale: 0.64, upperLid: 0.06, lidSlope: -0.3 },
+  downcast: { kind: 'open', upperLid: 0.14, lidSlope: -0.4, glintScale: 1.2, gaze: { x: 0, y: 1 } },
   glaring: { kind: 'open', upperLid: 0.28, lidSlope: 0.46, irisScale: 0.84 },
   focused: { kind: 'open', upperLid: 0.2, lidSlope: 0.3, lowerLid: 0.14 },
   heavy: { kind: 'open', upperLid: 0.62, lidSlope: -0.12, gaze: { x: 0, y: 3 } },

@@ -8,7 +8,7 @@ import type { EyeArt } from './faceFormats';
 const BROWS = {
   soft: 'M-10 -1Q1 -6 12 1Q1 -2 -10 1.5Z',
   thin: 'M-10 0Q2 -6 12 1Q2 -4.5 -10 0.5Z',
-  arched: 'M-10 0L5 -5Q10 -3 14 2L5 -2.5L-10 2Z',
+  arched: 'M-10 -2Q-2 -5 6 -6Q11 -4 14 0L6 -4Q-2 -3 -10 0Z',
   straight: 'M-10 -2Q2 -3.5 12 0Q2 -0.5 -10 1Z',
   thick: 'M-11 -3Q4 -7 13 0.5Q2 -1 -11 2.5Z',
   bushy: 'M-11 2L-12 -3L-8 -2L-6 -5Q6 -7 15 2Q2 -0.5 -11 2Z',
@@ -24,10 +24,10 @@ const LASHES = {
 const ROUND: EyeArt = {
   halfWidth: 13,
   upperHeight: 13,
-  lowerHeight: 13,
+  lowerHeight: 12,
   taper: 0.5,
   cornerLift: 0,
-  irisRadius: 9.8,
+  irisRadius: 10.3,
   linerWidth: 2,
   browPath: BROWS.soft,
 };
@@ -46,7 +46,7 @@ export const EYES: PartsById<EyeArt> = {
   eyes_lashes: () => ({ ...ROUND, linerWidth: 2.6, lashesPath: LASHES.pair }),
   eyes_almond: ({ skin }) => ({
     ...ALMOND,
-    surround: { creases: strokeTapered(mirrorPath('M17 -1Q28 -11 41 -2'), skin.shade, 1.6) },
+    surround: { creases: strokeTapered(mirrorPath('M17 -1Q28 -11 41 -2'), skin.crease, 1.6) },
   }),
   eyes_monolid: () => ({
     ...ALMOND,
@@ -64,7 +64,7 @@ export const EYES: PartsById<EyeArt> = {
     upperHeight: 9.5,
     lowerHeight: 10.5,
     taper: 0.38,
-    irisRadius: 8.4,
+    irisRadius: 9,
     browPath: BROWS.thick,
   }),
   eyes_gentle: () => ({
@@ -152,11 +152,7 @@ export const EYES: PartsById<EyeArt> = {
     lashesPath: LASHES.fan,
     browPath: BROWS.thin,
     surround: {
-      lowerLashes: strokePath(
-        mirrorPath('M30 23.5L30.5 26.5M35 21L37 24M38.5 17L41.5 19'),
-        INK,
-        1.3,
-      ),
+      lowerLashes: strokePath(mirrorPath('M33 21L34 23.5M37 18L39.5 20'), INK, 1.3),
     },
   }),
 };

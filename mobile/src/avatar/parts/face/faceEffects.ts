@@ -1,33 +1,35 @@
 import { createGlowGradient } from '../../../art/gradients';
 import type { Palette } from '../../palette';
-import { WHITE } from '../../ramps';
+import { WHITE, type Ramp } from '../../ramps';
 import { DROP_PATH } from '../motifs';
 import { fillPath, outlinePath, strokePath, strokeTapered, type NamedShapes } from '../namedShapes';
 import { mirrorPath, transformPath } from '../paths';
+import { adaptTintOpacity } from './faceColors';
 
 const WATER = '#8FD8FF';
 
-function drawCheeks(color: string, opacity: number, rx: number): NamedShapes {
-  const cheek = {
-    type: 'ellipse',
-    cy: 33,
-    rx,
-    ry: rx * 0.75,
-    fill: createGlowGradient(color, opacity),
-  } as const;
+interface CheekTint {
+  color: string;
+  opacity: number;
+  radius: number;
+}
+
+export const CHEEKS = {
+  rosy: { color: '#FF6678', opacity: 0.48, radius: 19 },
+  flushed: { color: '#FF3D6A', opacity: 0.85, radius: 22 },
+  nauseous: { color: '#6FD04A', opacity: 0.9, radius: 24 },
+  pale: { color: '#8FB4FF', opacity: 0.45, radius: 20 },
+} satisfies Record<string, CheekTint>;
+
+export function drawCheeks({ color, opacity, radius }: CheekTint, skin: Ramp): NamedShapes {
+  const fill = createGlowGradient(color, adaptTintOpacity(opacity, skin));
+  const cheek = { type: 'ellipse', cy: 31, rx: radius, ry: radius * 0.7, fill } as const;
   return { leadCheek: { ...cheek, cx: 39 }, rearCheek: { ...cheek, cx: -42 } };
 }
 
 function drawWater(path: string): NamedShapes {
   return { water: outlinePath(path, WATER, '#DDF4FF', 1) };
 }
-
-export const CHEEKS = {
-  rosy: drawCheeks('#FF5C7A', 0.5, 19),
-  flushed: drawCheeks('#FF3D6A', 0.9, 22),
-  nauseous: drawCheeks('#62C93E', 1, 24),
-  pale: drawCheeks('#7FA8FF', 0.6, 20),
-};
 
 export const FACE_EFFECTS = {
   tearStreams: () => ({
@@ -50,7 +52,7 @@ export const FACE_EFFECTS = {
     ),
   }),
   fullCheeks: ({ skin }) => ({
-    bulges: strokeTapered(mirrorPath('M20 35Q11 45 20 55'), skin.shade, 3),
+    bulges: strokeTapered(mirrorPath('M20 35Q11 45 20 55'), skin.crease, 3),
   }),
-  furrow: ({ skin }) => ({ lines: strokeTapered(mirrorPath('M5 -12Q2 -6 4 1'), skin.shade, 2) }),
+  furrow: ({ skin }) => ({ lines: strokeTapered(mirrorPath('M5 -12Q2 -6 4 1'), skin.crease, 2) }),
 } satisfies Record<string, (palette: Palette) => NamedShapes>;

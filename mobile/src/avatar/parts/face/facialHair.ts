@@ -5,7 +5,7 @@ import { mirrorPath } from '../paths';
 
 const BEARD_LIGHTING = { cx: -20, cy: 10, r: 110 };
 const CHEEK_LINE = 'M-71 0L-65 2C-62 30 -48 44 -28 42Q3 30 32 42C50 43 62 30 65 2L71 0';
-const MOUSTACHE = 'M0 34C8 30 20 34 24 44Q12 39 0 38.5Q-12 39 -24 44C-20 34 -8 30 0 34Z';
+const MOUSTACHE = 'M0 33C10 29 22 32 25 43Q14 37 0 37.5Q-14 37 -25 43C-22 32 -10 29 0 33Z';
 
 function createBeard({ hair, skin }: Palette, jawLine: string, strands: string): FacialHairArt {
   return {
@@ -35,13 +35,13 @@ export const FACIAL_HAIR: PartsById<FacialHairArt> = {
   facial_hair_beard: palette =>
     createBeard(
       palette,
-      'C78 50 48 77 3 77C-44 77 -78 50 -71 0Z',
-      'M64 32Q61 44 54 52M50 48Q47 57 40 63M34 54Q32 63 26 69M14 64Q13 69 10 73',
+      'C77 44 56 62 30 70Q3 82 -24 68C-54 61 -77 44 -71 0Z',
+      'M64 32Q61 44 54 52M50 48Q47 57 40 63M35 51Q32 59 26 64M14 64Q13 69 10 73',
     ),
   facial_hair_moustache: ({ hair }) => ({
     overMouth: {
       moustache: fillRoundedPath(
-        'M0 33C10 29 22 34 24 44Q10 43 0 38.5Q-10 43 -24 44C-22 34 -10 29 0 33Z',
+        'M0 32C10 28 22 31 25 41Q10 40 0 37Q-10 40 -25 41C-22 31 -10 28 0 32Z',
         hair.base,
         1,
       ),
@@ -72,7 +72,7 @@ export const FACIAL_HAIR: PartsById<FacialHairArt> = {
   facial_hair_long_beard: palette =>
     createBeard(
       palette,
-      'C80 40 68 66 50 82L47 76Q40 96 24 102L22 96Q14 108 3 113Q-10 108 -18 96L-21 102Q-38 95 -45 76L-49 82C-68 66 -80 40 -71 0Z',
-      'M65 34Q63 52 54 66M46 52Q45 70 36 85M28 62Q28 78 21 90M10 68Q11 84 5 100',
+      'C78 44 58 62 34 72Q32 92 20 104L18 98Q14 114 3 122Q-8 112 -11 98L-14 102Q-20 86 -21 68C-54 62 -78 44 -71 0Z',
+      'M65 30Q61 46 50 55M44 48Q38 58 28 63M15 62Q16 78 11 92M5 70Q7 90 2 108',
     ),
 };

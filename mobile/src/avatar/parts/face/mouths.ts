@@ -11,11 +11,16 @@ import type { PartsById } from '../partFormats';
 import { taperPath } from '../curves';
 import { createEllipsePath, mirrorPath, repeatPath, transformPath } from '../paths';
 import type { MouthArt } from './faceFormats';
-import { getMouthLineColor, getNaturalLipColor, MOUTH_INTERIOR } from './mouthColors';
+import {
+  adaptLipstickColor,
+  getMouthLineColor,
+  getNaturalLipColor,
+  MOUTH_INTERIOR,
+} from './faceColors';
 
 const FRONT_TEETH = { path: mirrorPath('M0.4 0H6V6Q6 8 4 8H0.4Z'), color: WHITE };
 const FANGS = { path: mirrorPath('M4 0.5L10 -0.5L7.5 9Z'), color: WHITE };
-const TOOTH_GAP = { path: 'M-1 0H1L1.3 5.5H-1.3Z', color: MOUTH_INTERIOR };
+const TOOTH_GAP = { path: 'M-0.8 -1H0.8L1.1 5H-1.1Z', color: MOUTH_INTERIOR };
 const BRACES = {
   path:
     'M-11 2.2H11V3.2H-11Z' +
@@ -25,7 +30,12 @@ const BRACES = {
 
 function drawSmile(curves: string, skin: Ramp): NamedShapes {
   return {
-    lowerLip: strokeTapered('M-6 7Q0 10.5 6 7', getNaturalLipColor(skin), 2.8, 0.7),
+    lowerLip: strokeTapered(
+      transformPath(curves, { y: 3, scaleX: 0.85 }),
+      getNaturalLipColor(skin),
+      3.6,
+      0.6,
+    ),
     line: fillRoundedPath(taperPath(curves, 1.8), getMouthLineColor(skin), 1.1),
   };
 }
@@ -38,7 +48,7 @@ function createLips(outline: string, color: string, skin: Ramp): MouthArt {
       gloss: strokeTapered('M-6 5Q-2 7.5 3 6.5', WHITE, 1.8, 0.5),
     },
     widthScale: 0.95,
-    lips: { color, width: 3 },
+    lips: { color, width: 2.4 },
   };
 }
 
@@ -86,7 +96,7 @@ export const MOUTHS: PartsById<MouthArt> = {
   mouth_grin: ({ skin }) => createGrin(skin),
   mouth_full: ({ skin }) =>
     createLips(
-      'M-14 -1.5Q-6 -7 0 -4Q6 -7 14 -1.5C11 14 -11 14 -14 -1.5Z',
+      'M-14 -1.5Q-6 -7 0 -4Q6 -7 14 -1.5C11 12.5 -11 12.5 -14 -1.5Z',
       getNaturalLipColor(skin),
       skin,
     ),
@@ -108,12 +118,16 @@ export const MOUTHS: PartsById<MouthArt> = {
   mouth_lipstick: ({ skin }) => ({
     ...createLips(
       'M-14 -1.5L-4.5 -6L0 -3L4.5 -6L14 -1.5Q8 10 0 10Q-8 10 -14 -1.5Z',
-      '#E5294D',
+      adaptLipstickColor('#E5294D', skin),
       skin,
     ),
     marks: { beautyMark: fillPath(createEllipsePath(22, -6, 1.5), INK, 0.8) },
   }),
   mouth_gloss: ({ skin }) =>
-    createLips('M-11 0C-8 -8 -2 -6 0 -3C2 -6 8 -8 11 0C9 14 -9 14 -11 0Z', '#F773AE', skin),
+    createLips(
+      'M-11 0C-7 -6 -2 -5 0 -2.5C2 -5 7 -6 11 0C8 12 -8 12 -11 0Z',
+      adaptLipstickColor('#F773AE', skin),
+      skin,
+    ),
   mouth_fangs: ({ skin }) => createOverbite(skin, FANGS),
 };

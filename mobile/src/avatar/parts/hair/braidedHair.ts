@@ -1,11 +1,13 @@
 import { GOLD_RAMP } from '../../ramps';
-import { fillPath, strokePath } from '../namedShapes';
+import { sampleCurves } from '../curves';
+import { fillPath, strokePath, strokeTapered } from '../namedShapes';
 import type { HairArt, PartsById } from '../partFormats';
 import { getEllipsePoint, mirrorPath, repeatPath } from '../paths';
 import { HAIRLINES } from './hairlines';
 import { drawFade, drawHairSection, drawScalp, SCALPS } from './hairShading';
 import { drawBraids, drawRopes } from './hairTextures';
 
+const CORNROWS = `M0 -46Q0 -58 0 -72${mirrorPath('M18 -45Q18 -58 12 -70M36 -39Q36 -56 26 -66M52 -30Q54 -48 42 -59M65 -8Q68 -22 65 -32')}`;
 const BANTU_KNOTS = [-72, -37, 0, 37, 72].map(rotate => ({
   ...getEllipsePoint(rotate, 82, 85),
   rotate,
@@ -13,7 +15,10 @@ const BANTU_KNOTS = [-72, -37, 0, 37, 72].map(rotate => ({
 
 export const BRAIDED_HAIR: PartsById<HairArt> = {
   hair_locs: ({ hair }) => ({
-    volume: drawRopes(hair, mirrorPath('M4 -78Q52 -102 80 -48M40 -72Q90 -62 95 4'), 13),
+    volume: {
+      filler: fillPath('M-88 0C-92 -112 92 -112 88 0Z', hair.shade),
+      ...drawRopes(hair, mirrorPath('M6 -84Q80 -86 88 0'), 13),
+    },
     hanging: drawRopes(
       hair,
       mirrorPath('M74 -20Q96 20 92 66M66 0Q82 40 78 84M58 20Q66 56 63 90M46 40Q50 64 48 84'),
@@ -28,7 +33,7 @@ export const BRAIDED_HAIR: PartsById<HairArt> = {
         12,
       ),
     },
-    accessoryScale: 1.04,
+    extraHeight: 10,
   }),
   hair_box_braids: ({ hair }) => ({
     hanging: {
@@ -51,34 +56,49 @@ export const BRAIDED_HAIR: PartsById<HairArt> = {
       ),
     },
   }),
-  hair_cornrows: ({ hair }) => ({
+  hair_cornrows: ({ hair, skin }) => ({
     hanging: {
-      ...drawRopes(hair, mirrorPath('M60 30Q66 56 63 80M49 44Q53 66 51 88'), 8),
-      beads: strokePath(mirrorPath('M63 80V83M51 88V91'), GOLD_RAMP.base, 9),
+      ...drawRopes(hair, mirrorPath('M60 30Q66 56 65 76M49 44Q54 62 54 74'), 8),
+      beads: strokePath(mirrorPath('M65 76V79M54 74V77'), GOLD_RAMP.base, 8),
     },
+    shadowPath: HAIRLINES.rounded,
     scalp: {
-      ...drawFade(hair, 0.5),
-      ...drawRopes(
-        hair,
-        `M0 -44Q0 -58 0 -71${mirrorPath('M17 -43Q18 -58 13 -70M33 -41Q35 -56 26 -67M49 -35Q51 -50 39 -61M63 -14Q68 -34 53 -52')}`,
-        9,
+      mass: fillPath(HAIRLINES.rounded, hair.surface),
+      partings: strokeTapered(
+        mirrorPath(
+          'M9 -40Q9 -58 5 -76M27 -37Q27 -58 16 -75M44 -30Q46 -56 28 -71M57 -17Q66 -46 42 -63',
+        ),
+        skin.shade,
+        3.2,
+      ),
+      plaits: strokePath(
+        repeatPath('M-2 -3.4L1.5 0L-2 3.4', sampleCurves(CORNROWS, 6.5)),
+        hair.sheen,
+        1.7,
+        0.55,
       ),
     },
-    accessoryScale: 0.94,
+    extraHeight: -5,
   }),
   hair_twists: ({ hair }) => ({
-    volume: drawRopes(
-      hair,
-      `M0 -60Q-3 -84 2 -102${mirrorPath('M12 -60Q16 -86 24 -99M24 -56Q34 -80 46 -90M36 -50Q52 -70 65 -74M46 -42Q64 -56 77 -54M54 -32Q70 -40 81 -33')}`,
-      12,
-    ),
+    volume: {
+      filler: fillPath('M-76 -30C-82 -114 82 -114 76 -30Z', hair.shade),
+      ...drawRopes(
+        hair,
+        mirrorPath(
+          'M4 -78Q6 -98 22 -100M18 -76Q30 -96 48 -89M32 -70Q54 -86 68 -70M46 -60Q72 -68 80 -48M56 -46Q78 -46 80 -24',
+        ),
+        12,
+      ),
+    },
+    belowHat: drawRopes(hair, mirrorPath('M68 -26Q88 -22 90 -2M66 -20Q78 -10 79 4'), 12),
     scalp: drawFade(hair, 1),
     crown: drawRopes(
       hair,
-      'M-34 -66Q-52 -56 -55 -34M-18 -72Q-36 -58 -36 -34M-5 -76Q-18 -58 -16 -36M6 -76Q2 -56 5 -32M17 -72Q26 -56 25 -36M32 -68Q46 -56 46 -34',
-      11,
+      'M-38 -64Q-60 -56 -60 -28M-22 -76Q-44 -62 -43 -34M-8 -82Q-28 -64 -26 -30M-4 -66Q-12 -52 -9 -36M6 -82Q6 -56 8 -30M17 -74Q28 -58 25 -36M30 -72Q46 -58 42 -30M46 -60Q60 -52 59 -32',
+      12,
     ),
-    accessoryScale: 1.02,
+    extraHeight: 18,
   }),
   hair_bantu_knots: ({ hair, skin }) => ({
     volume: drawHairSection(hair, {
@@ -94,7 +114,7 @@ export const BRAIDED_HAIR: PartsById<HairArt> = {
       mass: fillPath(HAIRLINES.rounded, hair.surface),
       partings: strokePath(mirrorPath('M15 -42Q18 -58 24 -71M46 -30L58 -45'), skin.shade, 2),
     },
-    accessoryScale: 0.96,
+    extraHeight: -3,
   }),
   hair_twin_braids: ({ hair, top }) =>
     drawScalp(hair, SCALPS.centerPart, {

@@ -1,25 +1,24 @@
 import type { Material } from '../../palette';
-import { fillPath, strokePath, strokeTapered, type NamedShapes } from '../namedShapes';
+import { sampleCurves } from '../curves';
+import { strokePath, strokeTapered, type NamedShapes } from '../namedShapes';
 import type { HairArt, PartsById } from '../partFormats';
 import { mirrorPath } from '../paths';
 import { HAIRLINES } from './hairlines';
 import { drawFade, drawHairSection, drawScalp } from './hairShading';
-import { createCoilCurves, drawCurls, listArcPoints } from './hairTextures';
-
-const BARE_HEAD_SCALE = 0.9;
+import { drawCurls, listArcPoints } from './hairTextures';
 
 function drawScalpShine(skin: Material): NamedShapes {
   return { shine: strokeTapered('M-46 -36Q-34 -56 -8 -57', skin.sheen, 7, 0.6) };
 }
 
 export const CLIPPED_HAIR: PartsById<HairArt> = {
-  hair_bald: ({ skin }) => ({ scalp: drawScalpShine(skin), accessoryScale: BARE_HEAD_SCALE }),
+  hair_bald: ({ skin }) => ({ scalp: drawScalpShine(skin), extraHeight: -14 }),
   hair_buzz: ({ hair }) => ({
     scalp: {
       ...drawFade(hair, 0.85),
       shine: strokeTapered('M-46 -46Q-30 -63 -4 -63', hair.sheen, 5, 0.45),
     },
-    accessoryScale: BARE_HEAD_SCALE,
+    extraHeight: -13,
   }),
   hair_thinning: ({ hair, skin }) => ({
     scalp: {
@@ -35,7 +34,7 @@ export const CLIPPED_HAIR: PartsById<HairArt> = {
         2.2,
       ),
     },
-    accessoryScale: BARE_HEAD_SCALE,
+    extraHeight: -13,
   }),
   hair_receding: ({ hair }) => ({
     ...drawScalp(hair, {
@@ -43,7 +42,7 @@ export const CLIPPED_HAIR: PartsById<HairArt> = {
       strands: `M0 -42Q4 -58 0 -74${mirrorPath('M14 -47Q20 -60 18 -72M63 -20Q66 -36 56 -52')}`,
       highlights: 'M-8 -48Q-12 -60 -9 -71M-48 -58Q-38 -67 -25 -69M9 -50Q12 -60 10 -69',
     }),
-    accessoryScale: 0.95,
+    extraHeight: -5,
   }),
   hair_fade: ({ hair }) => ({
     scalp: drawFade(hair, 1),
@@ -51,56 +50,35 @@ export const CLIPPED_HAIR: PartsById<HairArt> = {
       hair,
       [
         ...listArcPoints({
-          center: { x: 0, y: -44 },
-          rx: 52,
-          ry: 36,
-          spreadDegrees: 84,
-          count: 11,
+          center: { x: 0, y: -42 },
+          rx: 57,
+          ry: 34,
+          spreadDegrees: 96,
+          count: 13,
         }),
-        ...listArcPoints({ center: { x: 0, y: -48 }, rx: 36, ry: 17, spreadDegrees: 76, count: 6 }),
+        ...listArcPoints({ center: { x: 0, y: -48 }, rx: 41, ry: 16, spreadDegrees: 76, count: 6 }),
         ...listArcPoints({ center: { x: 0, y: -48 }, rx: 20, ry: 3, spreadDegrees: 60, count: 3 }),
       ],
       10,
-      'M-54 -38C-60 -94 60 -94 54 -38Q0 -44 -54 -38Z',
+      'M-54 -38C-68 -90 68 -90 54 -38Q0 -44 -54 -38Z',
     ),
-    accessoryScale: 0.97,
+    extraHeight: 1,
   }),
   hair_flat_top: ({ hair, skin }) => ({
     scalp: {
       ...drawFade(hair, 1),
-      razorLines: strokePath('M-67 -20L-57 -29M-69 -12L-61 -19', skin.base, 1.8),
+      razorLines: strokePath('M-66 -20L-57 -29M-68 -12L-61 -19', skin.base, 1.8),
     },
-    crown: {
-      block: fillPath(
-        'M-62 -34L-64 -94Q-64 -102 -54 -103Q0 -108 54 -103Q64 -102 64 -94L62 -34Q0 -48 -62 -34Z',
-        hair.surface,
+    crown: drawCurls(
+      hair,
+      sampleCurves(
+        'M-54 -88Q0 -96 54 -88M-57 -78Q0 -80 57 -78M-58 -66Q0 -67 58 -66M-58 -54Q0 -54 58 -54',
+        11,
       ),
-      topEdge: strokeTapered('M-58 -96Q0 -90 58 -96', hair.sheen, 4, 0.5),
-      coils: strokeTapered(
-        createCoilCurves(
-          [
-            ...listArcPoints({
-              center: { x: 0, y: -66 },
-              rx: 70,
-              ry: 10,
-              spreadDegrees: 42,
-              count: 6,
-            }),
-            ...listArcPoints({
-              center: { x: 0, y: -46 },
-              rx: 70,
-              ry: 10,
-              spreadDegrees: 35,
-              count: 5,
-            }),
-          ],
-          7,
-        ),
-        hair.sheen,
-        1.8,
-        0.4,
-      ),
-    },
+      6,
+      'M-65 -28L-62 -84L-54 -90Q0 -98 54 -90L62 -84L65 -28L51 -38Q0 -46 -51 -38Z',
+    ),
+    extraHeight: 16,
   }),
   hair_mohawk: ({ hair }) => ({
     scalp: drawFade(hair, 0.35),
@@ -110,6 +88,6 @@ export const CLIPPED_HAIR: PartsById<HairArt> = {
       strands: 'M-20 -88Q-14 -66 -8 -46M-4 -106Q-2 -76 0 -40M16 -102Q14 -72 8 -46',
       highlights: 'M-14 -110Q-13 -84 -7 -62M10 -120Q6 -96 6 -72',
     }),
-    accessoryScale: BARE_HEAD_SCALE,
+    extraHeight: -12,
   }),
 };

@@ -1,6 +1,7 @@
+import type { Point } from '../../../art/shape';
 import type { Material } from '../../palette';
 import { sampleCurves } from '../curves';
-import { fillPath, strokePath, strokeTapered } from '../namedShapes';
+import { fillPath, strokePath, strokeTapered, type NamedShapes } from '../namedShapes';
 import type { HairArt, PartsById } from '../partFormats';
 import { createEllipsePath, mirrorPath } from '../paths';
 import { HAIRLINES } from './hairlines';
@@ -8,7 +9,6 @@ import { drawScalp, SCALPS } from './hairShading';
 import { createCoilCurves, drawCurls, listArcPoints, mirrorPoints } from './hairTextures';
 
 const AFRO_CENTER = { x: 0, y: -30 };
-const PUFF_CENTER = { x: 66, y: -70 };
 
 function drawCurlyScalp(hair: Material): HairArt {
   const fringe = listArcPoints({
@@ -25,6 +25,12 @@ function drawCurlyScalp(hair: Material): HairArt {
   };
 }
 
+function drawPuffs(hair: Material, center: Point, radius: number): NamedShapes {
+  const rim = listArcPoints({ center, rx: radius, ry: radius, spreadDegrees: 162, count: 10 });
+  const filler = mirrorPoints([center]).map(({ x, y }) => createEllipsePath(x, y, radius));
+  return drawCurls(hair, mirrorPoints([center, ...rim]), 11, filler.join(''));
+}
+
 export const CURLY_HAIR: PartsById<HairArt> = {
   hair_curls: ({ hair }) => ({
     volume: drawCurls(
@@ -32,8 +38,9 @@ export const CURLY_HAIR: PartsById<HairArt> = {
       listArcPoints({ center: { x: 0, y: -20 }, rx: 74, ry: 66, spreadDegrees: 94, count: 9 }),
       22,
     ),
+    belowHat: drawCurls(hair, mirrorPoints(sampleCurves('M76 -18Q82 -10 78 0', 20)), 13),
     ...drawCurlyScalp(hair),
-    accessoryScale: 1.06,
+    extraHeight: 24,
   }),
   hair_afro: ({ hair }) => ({
     volume: drawCurls(
@@ -56,7 +63,7 @@ export const CURLY_HAIR: PartsById<HairArt> = {
         0.5,
       ),
     },
-    accessoryScale: 1.08,
+    extraHeight: 44,
   }),
   hair_ringlets: ({ hair }) => ({
     volume: drawCurls(
@@ -73,24 +80,15 @@ export const CURLY_HAIR: PartsById<HairArt> = {
       ),
     },
     ...drawCurlyScalp(hair),
-    accessoryScale: 1.04,
+    extraHeight: 12,
   }),
   hair_puffs: ({ hair, top }) => ({
     volume: {
-      ...drawCurls(
-        hair,
-        mirrorPoints([
-          PUFF_CENTER,
-          ...listArcPoints({ center: PUFF_CENTER, rx: 26, ry: 26, spreadDegrees: 162, count: 10 }),
-        ]),
-        11,
-        mirrorPoints([PUFF_CENTER])
-          .map(({ x, y }) => createEllipsePath(x, y, 26))
-          .join(''),
-      ),
+      ...drawPuffs(hair, { x: 66, y: -70 }, 26),
       ties: strokePath(mirrorPath('M38 -70Q54 -62 63 -47'), top.base, 9),
     },
+    belowHat: drawPuffs(hair, { x: 74, y: 38 }, 18),
     ...drawScalp(hair, SCALPS.pulledBack),
-    accessoryScale: 0.96,
+    extraHeight: -5,
   }),
 };

@@ -42,9 +42,11 @@ export const LONG_HAIR: PartsById<HairArt> = {
     ),
     ...drawScalp(hair, {
       outline: HAIRLINES.bluntBangs,
-      strands: `M17 -35Q16 -54 10 -68M-28 -26Q-28 -44 -22 -60${mirrorPath('M59 -21Q56 -46 42 -62M70 -16Q75 16 66 44')}`,
-      highlights: SCALPS.wispyBangs.highlights,
+      strands: `M17 -35Q16 -54 10 -68M-28 -26Q-28 -44 -22 -60${mirrorPath('M59 -21Q56 -46 42 -62M68 -16Q80 22 66 52')}`,
+      highlights: SCALPS.wispyBangs.highlights + mirrorPath('M76 -6Q84 20 78 40'),
     }),
+    // The side locks reach below the jaw, where their shadow would leave the face.
+    shadowPath: HAIRLINES.wispyBangs,
   }),
   hair_shag: ({ hair }) => ({
     volume: drawHairSection(hair, {
@@ -64,5 +66,6 @@ export const LONG_HAIR: PartsById<HairArt> = {
       88,
     ),
     ...drawScalp(hair, SCALPS.choppyBangs),
+    extraHeight: 5,
   }),
 };

@@ -1,7 +1,17 @@
-import { strokePath } from '../namedShapes';
+import type { Transform } from '../../../art/shape';
+import type { Material } from '../../palette';
+import { strokePath, type NamedShapes } from '../namedShapes';
 import type { HairArt, PartsById } from '../partFormats';
-import { createEllipsePath, mirrorPath } from '../paths';
+import { createEllipsePath, mirrorPath, repeatPath } from '../paths';
 import { drawHairSection, drawScalp, SCALPS } from './hairShading';
+
+function drawLowBuns(hair: Material, transforms: Transform[]): NamedShapes {
+  return drawHairSection(hair, {
+    outline: repeatPath(createEllipsePath(0, 0, 24), transforms),
+    strands: repeatPath('M12 -16Q24 14 -10 18M6 -6Q10 8 -6 9', transforms),
+    highlights: repeatPath('M19 -6Q22 10 8 18', transforms),
+  });
+}
 
 export const TIED_HAIR: PartsById<HairArt> = {
   hair_buns: ({ hair, top }) => ({
@@ -13,6 +23,10 @@ export const TIED_HAIR: PartsById<HairArt> = {
       }),
       ties: strokePath(mirrorPath('M36 -76Q56 -68 67 -50'), top.base, 8),
     },
+    belowHat: drawLowBuns(hair, [
+      { x: 70, y: 44 },
+      { x: -70, y: 44, scaleX: -1 },
+    ]),
     ...drawScalp(hair, SCALPS.wispyBangs),
   }),
   hair_ponytail: ({ hair, top }) => ({
@@ -41,8 +55,9 @@ export const TIED_HAIR: PartsById<HairArt> = {
       }),
       tie: strokePath('M-18 -76Q0 -81 18 -76', top.base, 8),
     },
+    belowHat: drawLowBuns(hair, [{ x: -64, y: 46, scaleX: -1 }]),
     ...drawScalp(hair, SCALPS.pulledBack),
-    accessoryScale: 0.96,
+    extraHeight: -5,
   }),
   hair_pigtails: ({ hair, top }) => ({
     hanging: {
@@ -73,5 +88,6 @@ export const TIED_HAIR: PartsById<HairArt> = {
       highlights: mirrorPath('M74 32Q76 54 92 49'),
     }),
     ...drawScalp(hair, SCALPS.sweptBangs),
+    extraHeight: 54,
   }),
 };

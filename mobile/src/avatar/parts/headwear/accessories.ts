@@ -10,7 +10,7 @@ const GOLD = createVerticalGradient(GOLD_RAMP.light, GOLD_RAMP.base, GOLD_RAMP.s
 
 export const ACCESSORIES: PartsById<HeadwearArt> = {
   headwear_sweatband: ({ top }) => ({
-    kind: 'accessory',
+    kind: 'band',
     front: {
       band: fillRoundedPath(
         'M-70 -38Q0 -62 70 -38L75 -22Q0 -44 -75 -22Z',
@@ -21,7 +21,7 @@ export const ACCESSORIES: PartsById<HeadwearArt> = {
     },
   }),
   headwear_headphones: ({ top }) => ({
-    kind: 'accessory',
+    kind: 'band',
     front: {
       band: strokePath('M-80 4C-92 -108 92 -108 80 4', white.base, 8),
       padding: strokePath('M-44 -68Q0 -92 44 -68', charcoal.base, 13),
@@ -39,9 +39,10 @@ export const ACCESSORIES: PartsById<HeadwearArt> = {
     },
   }),
   headwear_halo: () => ({
-    kind: 'accessory',
+    kind: 'topper',
+    maxLift: 24,
     front: {
-      glow: fillPath(createEllipsePath(0, -108, 78, 34), createGlowGradient(GOLD_RAMP.light, 0.7)),
+      glow: fillPath(createEllipsePath(0, -107, 78, 23), createGlowGradient(GOLD_RAMP.light, 0.7)),
       ring: strokePath(createEllipsePath(0, -108, 46, 11), GOLD, 8),
       sparkles: fillPath(
         repeatPath(SPARKLE_PATH, [
@@ -54,7 +55,8 @@ export const ACCESSORIES: PartsById<HeadwearArt> = {
     },
   }),
   headwear_party_hat: () => ({
-    kind: 'accessory',
+    kind: 'topper',
+    maxLift: 10,
     front: {
       cone: fillPath(
         'M-12 -76L36 -134L50 -60Q16 -56 -12 -76Z',
@@ -75,7 +77,8 @@ export const ACCESSORIES: PartsById<HeadwearArt> = {
     },
   }),
   headwear_crown: () => ({
-    kind: 'accessory',
+    kind: 'topper',
+    maxLift: 22,
     front: {
       velvet: fillPath('M-42 -70C-52 -116 52 -116 42 -70Z', RED_RAMP.shade),
       points: fillRoundedPath(

@@ -39,7 +39,7 @@ function placeOnWreath(angles: number[], scale: number) {
 
 export const HEADBANDS: PartsById<HeadwearArt> = {
   headwear_bow: () => ({
-    kind: 'accessory',
+    kind: 'band',
     front: {
       ...drawBand(yellow),
       loops: fillPath(
@@ -60,7 +60,7 @@ export const HEADBANDS: PartsById<HeadwearArt> = {
     },
   }),
   headwear_cat_ears: () => ({
-    kind: 'accessory',
+    kind: 'band',
     front: {
       ears: fillRoundedPath(
         mirrorPath('M22 -73Q40 -102 64 -108Q74 -80 64 -50Z'),
@@ -73,7 +73,7 @@ export const HEADBANDS: PartsById<HeadwearArt> = {
     },
   }),
   headwear_bunny_ears: () => ({
-    kind: 'accessory',
+    kind: 'band',
     front: {
       ears: fillPath(
         'M-38 -66C-62 -96 -58 -138 -42 -142C-22 -140 -10 -102 -18 -72ZM18 -72C10 -100 20 -134 42 -134C56 -126 56 -92 38 -66Z',
@@ -93,7 +93,7 @@ export const HEADBANDS: PartsById<HeadwearArt> = {
     },
   }),
   headwear_star_boppers: () => ({
-    kind: 'accessory',
+    kind: 'band',
     front: {
       springs: strokePath(
         mirrorPath('M26 -72L33 -78L26 -84L37 -88L31 -95L42 -99L40 -108'),
@@ -112,7 +112,7 @@ export const HEADBANDS: PartsById<HeadwearArt> = {
     const largeFlowers = placeOnWreath([-62, -18, 18, 62], 1.7);
     const smallFlowers = placeOnWreath([-88, -38, 0, 38, 88], 1.25);
     return {
-      kind: 'accessory',
+      kind: 'band',
       front: {
         leaves: outlinePath(
           repeatPath(

@@ -7,7 +7,7 @@ import { repeatPath } from '../paths';
 
 const HIJAB_LIGHTING = { cx: -30, cy: -56, r: 190 };
 const HIJAB_OUTLINE =
-  'M0 -82C54 -82 86 -44 86 10C86 44 70 62 48 72Q52 82 44 90Q20 110 -6 112Q-34 104 -46 88Q-52 80 -48 72C-70 62 -86 44 -86 10C-86 -44 -54 -82 0 -82Z';
+  'M0 -82C54 -82 86 -44 86 10C86 44 70 62 46 70Q50 80 44 88Q30 108 6 114Q-16 100 -20 72L-44 67C-70 58 -86 44 -86 10C-86 -44 -54 -82 0 -82Z';
 /** Winds against the outline, which leaves it unfilled. */
 const HIJAB_FACE_OPENING =
   'M0 -52C-36 -46 -65 -24 -65 12C-65 46 -34 65 0 65C34 65 65 46 65 12C65 -24 36 -46 0 -52Z';
@@ -23,12 +23,12 @@ export const RELIGIOUS_HEADWEAR: PartsById<HeadwearArt> = {
         createMaterial(top, HIJAB_LIGHTING).surface,
       ),
       folds: strokeTapered(
-        'M76 26Q58 82 -30 80M46 78Q20 100 -22 96M-76 22Q-68 58 -34 70M6 -60Q62 -48 75 2M-12 -58Q-56 -44 -72 -8',
+        'M76 26Q58 78 -16 76M44 76Q24 96 -8 94M-76 22Q-70 52 -42 62M6 -60Q62 -48 75 2M-12 -58Q-56 -44 -72 -8',
         top.shade,
         3.6,
         0.85,
       ),
-      highlights: strokeTapered('M-72 -28Q-54 -68 -12 -73M-34 86Q0 94 34 80', top.sheen, 4.5, 0.6),
+      highlights: strokeTapered('M-72 -28Q-54 -68 -12 -73M-12 84Q10 89 32 79', top.sheen, 4.5, 0.6),
       pin: strokePath('M69 -24h0.1', '#FFF4E8', 7),
     },
   }),
@@ -57,7 +57,8 @@ export const RELIGIOUS_HEADWEAR: PartsById<HeadwearArt> = {
     };
   },
   headwear_kippah: () => ({
-    kind: 'accessory',
+    kind: 'topper',
+    maxLift: 54,
     front: {
       cap: fillRoundedPath(
         'M-40 -68C-28 -95 28 -95 40 -68Q0 -60 -40 -68Z',

@@ -1,0 +1,79 @@
+import { renderSvg } from '../art/renderSvg';
+import { createAvatarArt } from './avatarArt';
+import { createAvatarLayers } from './avatarLayers';
+import { EXPRESSIONS } from './pose';
+import { FIGURE_BOUNDS } from './stillDrawings';
+import { createAvatar, listItemIds } from './testing/avatarFixtures';
+
+/** Each of these elements is a native view in a live avatar. */
+const NATIVE_ELEMENT_PATTERN = /<(g|path|circle|ellipse|rect|linearGradient|radialGradient)\b/g;
+
+function countElements({ expression = 'neutral', ...slots }) {
+  const markup = createAvatarLayers(createAvatar(slots)).map(layer => {
+    const shapes = layer.shapes ?? layer.draw(layer.kind === 'hand' ? 'open' : expression);
+    return renderSvg(shapes, FIGURE_BOUNDS);
+  });
+  return markup.join('').match(NATIVE_ELEMENT_PATTERN).length;
+}
+
+function findHeaviest(choices) {
+  const counts = choices.map(countElements);
+  return choices[counts.indexOf(Math.max(...counts))];
+}
+
+function listChoices(slot, otherChoices = {}) {
+  return listItemIds(slot).map(itemId => ({ ...otherChoices, [slot]: itemId }));
+}
+
+function findLayer(name) {
+  return createAvatarLayers(createAvatar()).find(layer => layer.name === name);
+}
+
+const HEAVIEST_FACE_AND_BODY = Object.assign(
+  findHeaviest(EXPRESSIONS.flatMap(expression => listChoices('mouth', { expression }))),
+  ...['eyes', 'nose', 'top', 'bottom', 'facialHair', 'glasses'].map(slot =>
+    findHeaviest(listChoices(slot)),
+  ),
+);
+
+describe('createAvatarLayers', () => {
+  // A hat changes which parts of the hair are drawn, so each kind of headwear has its own maximum.
+  it.each(['band', 'topper', 'hat', 'wrap'])(
+    'draws the heaviest avatar in a %s with at most 130 elements',
+    kind => {
+      const headwear = findHeaviest(
+        listChoices('headwear').filter(
+          slots => createAvatarArt(createAvatar(slots)).headwear.kind === kind,
+        ),
+      );
+
+      const heaviest = {
+        ...HEAVIEST_FACE_AND_BODY,
+        ...findHeaviest(listChoices('hair', headwear)),
+      };
+
+      expect(countElements(heaviest)).toBeLessThanOrEqual(130);
+    },
+  );
+
+  it('draws both hands in front of the face and hair', () => {
+    const names = createAvatarLayers(createAvatar()).map(layer => layer.name);
+
+    expect(names.slice(names.indexOf('hairFront'))).toEqual([
+      'hairFront',
+      'leadHand',
+      'leadForearm',
+      'rearUpperArm',
+      'rearHand',
+      'rearForearm',
+    ]);
+  });
+
+  it('has blink lids for open eyes', () => {
+    expect(findLayer('blink').draw('neutral')).not.toEqual([]);
+  });
+
+  it('has no blink lids for closed eyes', () => {
+    expect(findLayer('blink').draw('asleep')).toEqual([]);
+  });
+});

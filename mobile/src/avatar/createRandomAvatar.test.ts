@@ -1,0 +1,46 @@
+import { findItem } from '@poppet/core';
+import fc from 'fast-check';
+import { createRandomAvatar } from './createRandomAvatar';
+
+const randomAvatars = fc
+  .infiniteStream(fc.noBias(fc.integer({ min: 0, max: 999 })))
+  .map(values => createRandomAvatar(() => values.next().value / 1000));
+
+function listEquippedItems({ slots }) {
+  return Object.entries(slots).filter(([, itemId]) => itemId !== null);
+}
+
+describe('createRandomAvatar', () => {
+  it('fills each slot with a free item of that slot', () => {
+    fc.assert(
+      fc.property(randomAvatars, avatar => {
+        for (const [slot, itemId] of listEquippedItems(avatar)) {
+          expect(findItem(itemId)).toMatchObject({ slot, price: 0 });
+        }
+      }),
+    );
+  });
+
+  it('never picks religious headwear', () => {
+    fc.assert(
+      fc.property(randomAvatars, ({ slots }) => {
+        expect(['headwear_hijab', 'headwear_turban', 'headwear_kippah']).not.toContain(
+          slots.headwear,
+        );
+      }),
+    );
+  });
+
+  it('pairs a suit with matching trousers', () => {
+    const avatarsInSuits = randomAvatars.filter(({ slots }) => slots.top === 'top_suit');
+
+    fc.assert(
+      fc.property(avatarsInSuits, avatar => {
+        expect(avatar).toMatchObject({
+          slots: { bottom: 'bottom_suit_trousers' },
+          colors: { bottom: avatar.colors.top },
+        });
+      }),
+    );
+  });
+});

@@ -1,0 +1,20 @@
+import { drawClosetItem } from './drawClosetItem';
+import { createAvatar } from './testing/avatarFixtures';
+
+describe('drawClosetItem', () => {
+  it('shows a hair style without the headwear that would hide it', () => {
+    const drawing = drawClosetItem(
+      createAvatar({ headwear: 'headwear_hijab' }),
+      'hair',
+      'hair_bob',
+    );
+
+    expect(drawing).toEqual(drawClosetItem(createAvatar(), 'hair', 'hair_bob'));
+  });
+
+  it('removes the equipped item for a null itemId', () => {
+    const drawing = drawClosetItem(createAvatar({ glasses: 'glasses_round' }), 'glasses', null);
+
+    expect(drawing).toEqual(drawClosetItem(createAvatar(), 'glasses', null));
+  });
+});
