@@ -1,8 +1,8 @@
-import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import type { Bounds, Point } from '../../art/shape';
 import { sampleAmbientMotion } from './ambientMotion';
+import { LayerImage } from './LayerImage';
 import { PLACE_BOUNDS } from './placeArt';
 import type { SpriteImage } from './placeImages';
 
@@ -43,12 +43,7 @@ export function AmbientSpriteView({ sprite, scale, clock }: AmbientSpriteViewPro
       <Animated.View
         style={[styles.positioned, getLayout(imageBounds, bounds, scale), pivotStyle, motionStyle]}
       >
-        <Image
-          source={{ uri }}
-          style={StyleSheet.absoluteFill}
-          cachePolicy="memory"
-          accessible={false}
-        />
+        <LayerImage uri={uri} />
       </Animated.View>
     </View>
   );

@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
@@ -8,6 +7,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { AmbientSpriteView } from './AmbientSpriteView';
+import { LayerImage } from './LayerImage';
 import { getBackdropImages } from './placeImages';
 
 export const CROSS_FADE_DURATION_MS = 500;
@@ -20,17 +20,6 @@ interface PlaceLayerStackProps {
   /** Points per canvas unit. */
   scale: number;
   clock: SharedValue<number>;
-}
-
-function StillLayer({ uri }: { uri: string }) {
-  return (
-    <Image
-      source={{ uri }}
-      style={StyleSheet.absoluteFill}
-      cachePolicy="memory"
-      accessible={false}
-    />
-  );
 }
 
 export function PlaceLayerStack({
@@ -51,11 +40,11 @@ export function PlaceLayerStack({
   return (
     // Without offscreen compositing, Android fades each layer separately and hidden parts show.
     <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]} needsOffscreenAlphaCompositing>
-      <StillLayer uri={backgroundUri} />
+      <LayerImage uri={backgroundUri} />
       {sprites.map((sprite, index) => (
         <AmbientSpriteView key={index} sprite={sprite} scale={scale} clock={clock} />
       ))}
-      {foregroundUri !== null && <StillLayer uri={foregroundUri} />}
+      {foregroundUri !== null && <LayerImage uri={foregroundUri} />}
     </Animated.View>
   );
 }

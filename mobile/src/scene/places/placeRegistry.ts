@@ -1,3 +1,5 @@
+import { DEFAULT_PLACE_ID } from '@poppet/core';
+import { resolveEntry } from '../../avatar/resolveEntry';
 import { beach } from './locations/beach/beach';
 import { cafe } from './locations/cafe/cafe';
 import { campsite } from './locations/campsite/campsite';
@@ -53,5 +55,5 @@ export const PLACE_ART: Record<string, PlaceArt> = {
 
 /** Returns the art of the default place for an id that this release does not know. */
 export function getPlaceArt(placeId: string): PlaceArt {
-  return PLACE_ART[placeId] ?? beach;
+  return resolveEntry(PLACE_ART, placeId, DEFAULT_PLACE_ID);
 }

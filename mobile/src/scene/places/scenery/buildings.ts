@@ -1,6 +1,6 @@
 import type { Point, Shape } from '../../../art/shape';
-import { fillPath, LAMPLIGHT, type Fill } from './primitives';
-import { drawSeries, getVariation, groupShapes } from './repetition';
+import { fillPath, LAMPLIGHT, WHITE, type Fill } from './primitives';
+import { getVariation, groupShapes } from './repetition';
 
 const LIT_WINDOW_SHARE = 0.68;
 
@@ -43,21 +43,18 @@ export function drawSkyline(
   fill: Fill,
   isNight: boolean,
 ): Shape {
-  return drawSeries(20, index => {
-    const x = index * 20 - 4;
-    const height = Math.round(maxHeight * (0.45 + getVariation(index + maxHeight) * 0.55));
-    const windowGrid = {
-      outline: 'h2v3h-2z',
-      x: x + 4,
-      y: baseY - height + 5,
-      columnCount: 3,
-      rowCount: Math.ceil(height / 14),
-      stepX: 5,
-      stepY: 8,
-    };
-    return [
-      fillPath(`M${x} ${baseY}v${-height}h5v-3h8v3h8v${height}z`, fill),
-      groupShapes([drawWindows(windowGrid, isNight ? '#4A4290' : '#FFFFFF', isNight)], 0.45),
-    ];
+  const blocks = Array.from({ length: 20 }, (_, index) => ({
+    x: index * 20 - 4,
+    height: Math.round(maxHeight * (0.45 + getVariation(index + maxHeight) * 0.55)),
+  }));
+  const outlines = blocks.map(({ x, height }) => `M${x} ${baseY}v${-height}h5v-3h8v3h8v${height}z`);
+  const windows = blocks.map(({ x, height }) => {
+    const grid = { outline: 'h2v3h-2z', x: x + 4, y: baseY - height + 5, stepX: 5, stepY: 8 };
+    return drawWindows(
+      { ...grid, columnCount: 3, rowCount: Math.ceil(height / 14) },
+      isNight ? '#4A4290' : WHITE,
+      isNight,
+    );
   });
+  return groupShapes([fillPath(outlines.join(''), fill), groupShapes(windows, 0.45)]);
 }

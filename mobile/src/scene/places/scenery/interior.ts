@@ -33,10 +33,10 @@ export function drawBrickJoints(
 export function drawPottedPlant(transform: Transform): Shape {
   return transformShapes(transform, [
     drawTropicalLeaves({ top: '#35A36B', bottom: '#1B6E55' }, [
-      { y: -18, rotate: -32, scale: 0.8 },
-      { y: -18, rotate: 34, scale: 0.75 },
+      { y: -22, rotate: -50, scale: 0.85, scaleX: 0.75 },
+      { y: -22, rotate: 52, scale: 0.8, scaleX: 0.75 },
     ]),
-    drawTropicalLeaves(GREEN_FOLIAGE, [{ y: -20, rotate: 2 }]),
+    drawTropicalLeaves(GREEN_FOLIAGE, [{ y: -22, rotate: 2, scaleX: 0.75 }]),
     fillPath('M-10 0L-13 -20H-15V-25H15V-20H13L10 0Z', createSideLitGradient('#FFF6E8', '#D6BFAD')),
   ]);
 }

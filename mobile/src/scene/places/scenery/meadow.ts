@@ -2,6 +2,7 @@ import type { Shape, Transform } from '../../../art/shape';
 import { transformShapes } from '../../../art/transforms';
 import {
   fillCircle,
+  fillEllipse,
   fillPath,
   SHADOW,
   strokePath,
@@ -61,4 +62,17 @@ export function drawRocks(colors: ColorRamp, transforms: Transform[]): Shape {
     ],
     transforms,
   );
+}
+
+/** Draws a patch of bare earth under the avatars, with a ragged edge and pebbles. */
+export function drawClearing(colors: ColorRamp): Shape {
+  const edge =
+    'M52 280Q38 268 66 262Q50 252 84 246Q88 236 126 235Q140 224 182 226Q226 220 250 231Q296 230 302 242Q338 246 326 258Q356 266 340 280Z';
+  return groupShapes([
+    transformShapes({ y: -1.5 }, [fillPath(edge, SHADOW, 0.12)]),
+    fillPath(edge, colors),
+    scatterShapes({ x: 92, y: 242, width: 210, height: 36, count: 22 }, ({ x, y, variation }) =>
+      fillEllipse({ x, y, rx: 1 + variation * 2.4, ry: 0.6 + variation * 0.6 }, SHADOW, 0.11),
+    ),
+  ]);
 }

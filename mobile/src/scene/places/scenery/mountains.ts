@@ -21,7 +21,7 @@ export function drawMountains(colors: MountainColors, transforms: Transform[]): 
       ),
       fillPath(
         'M0 -120L22 -94L30 -92L54 -56L64 -58L110 0H28L8 -30L16 -50L-2 -80L5 -96Z',
-        createFadeGradient('#2F3A9A', 0.26, 0.06),
+        createFadeGradient('#2F55C9', 0.26, 0.06),
       ),
       fillPath('M-52 -54L-44 -34L-54 -14L-34 -36ZM-16 -56L-12 -38L-20 -22L-6 -38Z', '#2F3A9A', 0.1),
     ],

@@ -24,18 +24,16 @@ export function createParticleSprites(
   const area = { ...PLACE_BOUNDS, y: SEAM_MARGIN, height: PLACE_BOUNDS.height - 2 * SEAM_MARGIN };
   return [0.6, 1].map((nearness, seed) => ({
     shapes: [
-      scatterShapes(
-        { ...area, seed, count: Math.round(count / nearness) },
-        ({ x, y, index, variation }) =>
-          transformShapes(
-            {
-              x,
-              y,
-              scale: nearness * (0.7 + variation * 0.5),
-              rotate: getVariation(index) * maxDegrees,
-            },
-            particle,
-          ),
+      scatterShapes({ ...area, seed, count }, ({ x, y, index, variation }) =>
+        transformShapes(
+          {
+            x,
+            y,
+            scale: nearness * (0.7 + variation * 0.5),
+            rotate: getVariation(index) * maxDegrees,
+          },
+          particle,
+        ),
       ),
     ],
     bounds: PLACE_BOUNDS,

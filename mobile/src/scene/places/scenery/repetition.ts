@@ -79,7 +79,7 @@ export function scatterShapes(
   drawItem: (point: ScatterPoint) => Shape | Shape[],
 ): Shape {
   return drawSeries(area.count, index => {
-    const sequenceIndex = index + 1 + (area.seed ?? 0) * 37;
+    const sequenceIndex = index + 1 + (area.seed ?? 0) * area.count;
     const fractionX =
       sequenceIndex * SCATTER_STEP_X + getVariation(sequenceIndex * 2) * SCATTER_JITTER;
     const fractionY =

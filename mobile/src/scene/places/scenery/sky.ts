@@ -1,11 +1,20 @@
 import type { Point, Shape, Transform } from '../../../art/shape';
 import { transformShapes } from '../../../art/transforms';
 import { PLACE_BOUNDS, type AmbientSprite } from '../placeArt';
-import { drawGlow, fillBand, fillCircle, fillPath, WHITE, type ColorRamp } from './primitives';
+import { showAtNight } from './lighting';
+import {
+  drawGlow,
+  fillBand,
+  fillCircle,
+  fillPath,
+  strokePath,
+  WHITE,
+  type ColorRamp,
+} from './primitives';
 import { copyShapes, groupShapes, scatterShapes } from './repetition';
 
 export const DAY_CLOUD: ColorRamp = { top: WHITE, bottom: '#D9ECFF' };
-export const NIGHT_CLOUD: ColorRamp = { top: '#5B54A6', bottom: '#38337F' };
+export const NIGHT_CLOUD: ColorRamp = { top: '#8479CF', bottom: '#544AA8' };
 
 export function drawSparkle(transform: Transform, color = WHITE): Shape {
   return transformShapes(transform, [
@@ -13,11 +22,15 @@ export function drawSparkle(transform: Transform, color = WHITE): Shape {
   ]);
 }
 
-/** Fills the canvas down to `horizonY`, with stars in the upper part if `hasStars` is set. */
-export function drawSky(colors: ColorRamp, horizonY: number, hasStars: boolean): Shape {
-  const starArea = { ...PLACE_BOUNDS, height: horizonY * 0.75, count: hasStars ? 70 : 0 };
+/**
+ * Fills the canvas down to `horizonY`. A night sky has stars, and a glow behind the avatars'
+ * heads that keeps dark hair and skin visible.
+ */
+export function drawSky(colors: ColorRamp, horizonY: number, isNight: boolean): Shape {
+  const starArea = { ...PLACE_BOUNDS, height: horizonY * 0.75, count: isNight ? 70 : 0 };
   return groupShapes([
     fillBand(0, horizonY, colors),
+    showAtNight(isNight, [drawGlow({ x: 195, y: 130, r: 270, ry: 120 }, colors.bottom, 0.8)]),
     scatterShapes(starArea, ({ x, y, index, variation }) =>
       index % 11 === 0
         ? drawSparkle({ x, y, scale: 0.5 + variation * 0.3 })
@@ -68,7 +81,7 @@ export function drawClouds(colors: ColorRamp, transforms: Transform[]): Shape {
     ),
     fillPath('M-30 0Q-24 -10 -13 -6Q-4 -17 8 -8Q20 -13 27 0Z', colors.top, 0.5),
   ];
-  return copyShapes([groupShapes(cloud, 0.92)], transforms);
+  return copyShapes(cloud, transforms);
 }
 
 /** The clouds must lie inside the canvas and above y = 130, or they are cropped. */
@@ -88,4 +101,22 @@ export function drawBirds(transform: Transform, color: string): Shape {
       [{ rotate: -8 }, { x: 15, y: -8, scale: 0.75, rotate: 6 }, { x: 24, y: 3, scale: 0.6 }],
     ),
   ]);
+}
+
+/** Draws a half circle that stands on (`x`, `y`), with `colors` from the outside in. */
+export function drawRainbow(
+  { x, y, r }: Point & { r: number },
+  colors: string[],
+  opacity: number,
+): Shape {
+  const bandWidth = Math.round(r / 19);
+  const bands = colors.map((color, index) => {
+    const radius = r - index * bandWidth;
+    return strokePath(
+      `M${x - radius} ${y}a${radius} ${radius} 0 0 1 ${2 * radius} 0`,
+      color,
+      bandWidth + 0.4,
+    );
+  });
+  return groupShapes(bands, opacity);
 }

@@ -1,5 +1,7 @@
 import { definePlace, type PlaceLayers } from '../../placeArt';
-import { applyLight } from '../../scenery/lighting';
+import { drawTorch } from '../../scenery/fire';
+import { drawBulb } from '../../scenery/garlands';
+import { applyLight, showAtNight } from '../../scenery/lighting';
 import { fillEllipse, fillPath, strokePath, WHITE } from '../../scenery/primitives';
 import { scatterShapes } from '../../scenery/repetition';
 import {
@@ -13,6 +15,7 @@ import {
 } from '../../scenery/sky';
 import { drawReflection, drawSailboat, drawWater } from '../../scenery/water';
 import { drawBeachProps } from './beachProps';
+import { drawLighthouse } from './lighthouse';
 
 const DAY = {
   sky: { top: '#3FA9F5', middle: '#93DBFF', bottom: '#FFF1D6' },
@@ -25,13 +28,13 @@ const DAY = {
 };
 
 const NIGHT: typeof DAY = {
-  sky: { top: '#120F42', middle: '#35298A', bottom: '#9A5DB4' },
+  sky: { top: '#17145A', middle: '#4A3AA8', bottom: '#C478C9' },
   cloud: NIGHT_CLOUD,
-  island: { top: '#231F63', bottom: '#3A2F80' },
-  sea: { top: '#1B2670', middle: '#22509F', bottom: '#2F9CC4' },
+  island: { top: '#3A3490', bottom: '#5A45A3' },
+  sea: { top: '#33459E', middle: '#2F6BBF', bottom: '#3FB5D6' },
   foam: '#A9F0F5',
-  sand: { top: '#9783B4', bottom: '#5E4F86' },
-  light: '#8A84D8',
+  sand: { top: '#B59BC4', bottom: '#75619E' },
+  light: '#A8A0EB',
 };
 
 function drawLayers(palette: typeof DAY, isNight: boolean): PlaceLayers {
@@ -45,12 +48,11 @@ function drawLayers(palette: typeof DAY, isNight: boolean): PlaceLayers {
         'M286 156Q312 128 334 140Q362 110 390 132V156ZM0 156V138Q30 130 70 156Z',
         palette.island,
       ),
+      drawLighthouse({ x: 364, y: 126, scale: 0.8 }, isNight),
       drawWater(154, 220, palette.sea),
       drawReflection({ x: 338, y: 158, width: 40, height: 40 }, '#FFFBEA'),
-      applyLight(palette.light, [
-        drawSailboat({ x: 195, y: 155 }),
-        drawBirds({ x: 252, y: 44 }, WHITE),
-      ]),
+      applyLight(palette.light, [drawSailboat({ x: 195, y: 155 })]),
+      isNight ? drawBulb({ x: 196, y: 126 }, true) : drawBirds({ x: 252, y: 44 }, WHITE),
     ],
     ground: [
       strokePath('M0 197Q40 189 84 197T180 196T284 198T390 192', palette.foam, 1.2, 0.5),
@@ -65,13 +67,16 @@ function drawLayers(palette: typeof DAY, isNight: boolean): PlaceLayers {
         fillEllipse({ x, y, rx: 1 + variation, ry: 0.7 }, '#7A4A20', 0.16),
       ),
     ],
-    near: [applyLight(palette.light, drawBeachProps())],
+    near: [
+      applyLight(palette.light, drawBeachProps()),
+      showAtNight(isNight, [drawTorch({ x: 62, y: 236, rotate: 3 }, true)]),
+    ],
     ambient: {
       inFrontOf: 'sky',
       sprites: [
         createCloudSprite(palette.cloud, [
           { x: 186, y: 56, scale: 0.9 },
-          { x: 356, y: 106, scale: 0.65 },
+          { x: 334, y: 104, scale: 0.6 },
           { x: 60, y: 124, scale: 0.5 },
         ]),
       ],

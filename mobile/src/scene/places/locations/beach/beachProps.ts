@@ -1,11 +1,14 @@
 import type { Shape, Transform } from '../../../../art/shape';
-import { transformShapes } from '../../../../art/transforms';
+import { addMirrorImage, transformShapes } from '../../../../art/transforms';
 import { traceArch } from '../../scenery/buildings';
 import { drawPalm } from '../../scenery/palm';
 import {
   createSideLitGradient,
   drawGroundShadow,
+  fillCircle,
+  fillEllipse,
   fillPath,
+  SHADOW,
   strokePath,
   WHITE,
 } from '../../scenery/primitives';
@@ -37,20 +40,43 @@ function drawSandcastle(transform: Transform): Shape {
   ]);
 }
 
+function drawSurfboard(transform: Transform): Shape {
+  return transformShapes(transform, [
+    fillPath(
+      'M-7 0C-15 -30 -11 -62 0 -76C11 -62 15 -30 7 0Z',
+      createSideLitGradient('#FFE36B', '#FFB03D'),
+    ),
+    fillPath('M-11.2 -38L10.6 -46L11.3 -36L-11.2 -28Z', '#FF6B6B'),
+    strokePath('M0 -72V-2', WHITE, 1.2, 0.8),
+  ]);
+}
+
+function drawCrab(transform: Transform): Shape {
+  const side = [
+    strokePath('M6 -3l5 1l1 3M4 -1l3 3M6 -6l5 -4M2.6 -8v-4', '#E8503F', 1.4),
+    fillPath('M11 -9Q6 -14 10 -17L11.5 -13L14 -16.5Q17 -11 11 -9Z', '#FF6B52'),
+    fillCircle({ x: 2.6, y: -12, r: 2 }, WHITE),
+    fillCircle({ x: 2.4, y: -12, r: 1 }, SHADOW),
+  ];
+  return transformShapes(transform, [
+    drawGroundShadow({ x: 0, y: 2, r: 14 }),
+    ...addMirrorImage(side),
+    fillEllipse({ x: 0, y: -4.5, rx: 8, ry: 5 }, { top: '#FF8566', bottom: '#E8503F' }),
+    strokePath('M-2 -5q2 2 4 0', SHADOW, 0.8),
+  ]);
+}
+
 export function drawBeachProps(): Shape[] {
   const towel = [
     fillPath('M326 238H384L394 254H316Z', '#4CB8F0'),
     strokePath('M338 239L333 253M355 239V253M372 239L377 253', WHITE, 3, 0.85),
   ];
-  const starfish = strokePath(
-    'M44 264l1 -6M44 264l9 -2M44 264l6 5M44 264l-6 5M44 264l-9 -3',
-    '#FF8A65',
-    3.6,
-  );
+
   return [
     ...towel,
-    starfish,
+    drawCrab({ x: 42, y: 266 }),
     drawPalm({ x: 14, y: 238, scale: 1.05 }),
+    drawSurfboard({ x: 40, y: 241, rotate: -7 }),
     drawParasol({ x: 368, y: 240, rotate: -10 }),
     drawSandcastle({ x: 195, y: 234, scale: 0.8 }),
   ];

@@ -14,7 +14,7 @@ import {
 } from './wallDecor';
 
 const DAY = {
-  wall: { top: '#D98F70', bottom: '#F2C4A0' },
+  wall: { top: '#4FA3A8', bottom: '#B0DED1' },
   sky: { top: '#8FD0F5', bottom: '#FFF3D9' },
   houses: '#F5E0CF',
   floor: { top: '#E6D1B8', bottom: '#FAEEDB' },
@@ -22,11 +22,11 @@ const DAY = {
 };
 
 const NIGHT: typeof DAY = {
-  wall: { top: '#3D2440', bottom: '#8A4F4F' },
+  wall: { top: '#1F3F5C', bottom: '#4F8A94' },
   sky: { top: '#151550', bottom: '#5F45A3' },
   houses: '#2A2460',
-  floor: { top: '#8F6B6B', bottom: '#6B4F63' },
-  light: '#E0B5A8',
+  floor: { top: '#B08F85', bottom: '#85636E' },
+  light: '#F0CDB8',
 };
 
 /** Returns the x of the floor joint `column` at `y`, in one-point perspective. */

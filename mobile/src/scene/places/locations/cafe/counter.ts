@@ -58,10 +58,10 @@ export function drawCakeStand(transform: Transform): Shape {
 export function drawCounter(): Shape[] {
   return [
     fillPath('M104 222H390V232H98Z', createFadeGradient(SHADOW, 0.3, 0)),
-    fillPath('M106 170H390V224H106Z', { top: '#23685F', middle: '#358F7F', bottom: '#2F8073' }),
+    fillPath('M106 170H390V224H106Z', { top: '#A8693F', middle: '#DBA06B', bottom: '#CF915C' }),
     strokePath(repeatSegment('v46', { x: 113, y: 173, count: 35, stepX: 8 }), SHADOW, 1, 0.16),
-    strokePath('M107 221H390', '#E8B04A', 2.6),
-    fillPath('M101 164H390V172H101Z', { top: '#F0C48F', bottom: '#C98F55' }),
+    strokePath('M107 222H390', '#7A4A33', 4),
+    fillPath('M101 164H390V172H101Z', { top: WHITE, bottom: '#E6DAD1' }),
   ];
 }
 

@@ -2,10 +2,10 @@ import { transformShapes } from '../../../../art/transforms';
 import { definePlace, type PlaceLayers } from '../../placeArt';
 import { createFlameSprites, drawFirewood } from '../../scenery/fire';
 import { applyLight, showAtNight } from '../../scenery/lighting';
-import { drawLawn, drawRocks } from '../../scenery/meadow';
+import { drawClearing, drawLawn, drawRocks } from '../../scenery/meadow';
 import { drawMountains } from '../../scenery/mountains';
-import { drawGlow, fillCircle, fillEllipse, LAMPLIGHT, WHITE } from '../../scenery/primitives';
-import { groupShapes, scatterShapes } from '../../scenery/repetition';
+import { drawGlow, fillCircle, fillPath, LAMPLIGHT, WHITE } from '../../scenery/primitives';
+import { cycleColor, groupShapes, scatterShapes } from '../../scenery/repetition';
 import {
   DAY_CLOUD,
   drawBirds,
@@ -24,18 +24,18 @@ const DAY = {
   forest: { top: '#4F948A', bottom: '#6FA88F' },
   lake: { top: '#A8DBD6', bottom: '#4FA3B8' },
   grass: { top: '#CDC466', bottom: '#8F9A45' },
-  clearing: '#E0B67F',
+  clearing: { top: '#EBC994', bottom: '#D1A36E' },
   light: WHITE,
 };
 
 const NIGHT: typeof DAY = {
-  sky: { top: '#080E30', middle: '#1B2A6B', bottom: '#4A5FA8' },
-  mountain: { rock: { top: '#2F3A7F', bottom: '#2A3F7A' }, snow: '#A3B0E6' },
-  forest: { top: '#12284F', bottom: '#16345A' },
-  lake: { top: '#3A55A0', bottom: '#1A2F6B' },
-  grass: { top: '#2A4A55', bottom: '#172A3D' },
-  clearing: '#5C4552',
-  light: '#7F86B8',
+  sky: { top: '#0C1445', middle: '#283D94', bottom: '#7F8FDB' },
+  mountain: { rock: { top: '#4A559F', bottom: '#5068B0' }, snow: '#C4CFF7' },
+  forest: { top: '#24457F', bottom: '#2A528A' },
+  lake: { top: '#5F7FC9', bottom: '#2F4F9A' },
+  grass: { top: '#3A6670', bottom: '#203D52' },
+  clearing: { top: '#A8705C', bottom: '#5F4558' },
+  light: '#9C9FD1',
 };
 
 const PINE_NEEDLES = { top: '#4FA874', bottom: '#1F6E58' };
@@ -75,7 +75,10 @@ function drawLayers(palette: typeof DAY, isNight: boolean): PlaceLayers {
     ],
     ground: [
       drawLawn(204, palette.grass),
-      fillEllipse({ x: 195, y: 250, rx: 146, ry: 30 }, palette.clearing, 0.8),
+      drawClearing(palette.clearing),
+      scatterShapes({ x: 0, y: 212, width: 390, height: 66, count: 30 }, ({ x, y, index }) =>
+        fillPath(`M${x} ${y}q3 -3 7 -1q-3 3 -7 1z`, cycleColor(['#E5652F', '#FFB83D'], index), 0.7),
+      ),
       showAtNight(isNight, [drawGlow({ x: 195, y: 238, r: 150, ry: 42 }, '#FF9A3D', 0.7)]),
     ],
     near: [
@@ -84,9 +87,9 @@ function drawLayers(palette: typeof DAY, isNight: boolean): PlaceLayers {
         drawTree({ x: 330, y: 204, scale: 0.66 }, AUTUMN_FOLIAGE),
         drawPines(PINE_NEEDLES, [
           { x: 14, y: 210, scale: 1.65 },
-          { x: 376, y: 216, scale: 1.85, scaleX: 0.85 },
+          { x: 378, y: 206, scale: 1.75, scaleX: 0.85 },
         ]),
-        drawLogSeat({ x: 358, y: 232 }),
+        drawLogSeat({ x: 360, y: 228 }),
         drawGuitar({ x: 352, y: 236, rotate: 14 }),
         drawMushrooms([
           { x: 20, y: 270 },

@@ -1,8 +1,8 @@
 import type { Shape, Transform } from '../../../../art/shape';
 import { definePlace, type PlaceLayers } from '../../placeArt';
 import { drawGlow, fillPath, strokePath, WHITE, type ColorRamp } from '../../scenery/primitives';
-import { copyShapes, groupShapes } from '../../scenery/repetition';
-import { createCloudSprite, drawSky } from '../../scenery/sky';
+import { copyShapes } from '../../scenery/repetition';
+import { createCloudSprite, drawRainbow, drawSky } from '../../scenery/sky';
 import { drawGingerbreadHouse } from './gingerbreadHouse';
 import {
   drawCandyCane,
@@ -35,14 +35,14 @@ function drawFrostedHills(colors: ColorRamp, transforms: Transform[]): Shape {
 }
 
 function drawLayers(palette: typeof DAY): PlaceLayers {
-  const rainbow = ['#FF9EBD', '#FFD39A', '#FFF5A8', '#A8F0CF', '#B5B0FF'].map((color, index) => {
-    const radius = 150 - index * 8;
-    return strokePath(`M${195 - radius} 180a${radius} ${radius} 0 0 1 ${2 * radius} 0`, color, 8.4);
-  });
   return {
     sky: [
       drawSky(palette.sky, 190, false),
-      groupShapes(rainbow, 0.85),
+      drawRainbow(
+        { x: 195, y: 180, r: 150 },
+        ['#FF9EBD', '#FFD39A', '#FFF5A8', '#A8F0CF', '#B5B0FF'],
+        0.85,
+      ),
       drawGlow({ x: 346, y: 42, r: 56 }, '#FFFBD1', 0.9),
       drawDoughnut({ x: 346, y: 42 }),
     ],
@@ -55,7 +55,7 @@ function drawLayers(palette: typeof DAY): PlaceLayers {
         { x: 4, y: 188, scale: 0.75 },
         { x: 286, y: 188, scale: 0.9 },
       ]),
-      drawIceCreamTower({ x: 195, y: 184 }),
+      drawIceCreamTower({ x: 195, y: 182 }),
       fillPath('M0 180Q60 166 120 180Q195 166 270 180T390 176V210H0Z', {
         top: '#B5F5D9',
         bottom: '#6FD9B8',

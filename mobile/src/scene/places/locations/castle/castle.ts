@@ -1,13 +1,13 @@
 import { addMirrorImage } from '../../../../art/transforms';
 import { definePlace, type PlaceLayers } from '../../placeArt';
-import { applyLight, showAtNight } from '../../scenery/lighting';
+import { drawTorch } from '../../scenery/fire';
+import { applyLight } from '../../scenery/lighting';
 import { drawBlossom, drawLawn } from '../../scenery/meadow';
 import { drawMountains } from '../../scenery/mountains';
 import {
   drawGlow,
   fillEllipse,
   fillPath,
-  LAMPLIGHT,
   SHADOW,
   strokePath,
   WHITE,
@@ -30,13 +30,13 @@ const DAY = {
 };
 
 const NIGHT: typeof DAY = {
-  sky: { top: '#0D0D3D', middle: '#2A2385', bottom: '#6B4FC2' },
+  sky: { top: '#11114D', middle: '#3A30A0', bottom: '#9470DB' },
   cloud: NIGHT_CLOUD,
-  mountain: { rock: { top: '#332C85', bottom: '#4A3A9E' }, snow: '#8F86D9' },
+  mountain: { rock: { top: '#4A40A3', bottom: '#6550B8' }, snow: '#8F86D9' },
   moat: { top: '#1F2473', bottom: '#3A4FB0' },
-  lawn: { top: '#2A5A7F', bottom: '#172F52' },
+  lawn: { top: '#35709A', bottom: '#1F4068' },
   road: { top: '#9A80B0', bottom: '#4F4485' },
-  light: '#A8A0EB',
+  light: '#C2B8F5',
 };
 
 function drawLayers(palette: typeof DAY, isNight: boolean): PlaceLayers {
@@ -88,7 +88,7 @@ function drawLayers(palette: typeof DAY, isNight: boolean): PlaceLayers {
     ],
     near: [
       applyLight(palette.light, [...drawbridge, ...addMirrorImage(roseBush, 195)]),
-      showAtNight(isNight, [drawGlow({ x: 195, y: 192, r: 54, ry: 44 }, LAMPLIGHT, 0.55)]),
+      ...[166, 224].map(x => drawTorch({ x, y: 220, scale: 0.55 }, isNight)),
     ],
     ambient: { inFrontOf: 'near', sprites: [createDragonSprite(palette.light)] },
   };

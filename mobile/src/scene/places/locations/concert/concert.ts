@@ -27,7 +27,7 @@ import {
 import { createSpotlightSprites, drawLightingRig, drawMirrorBall } from './stageLights';
 
 const DAY = {
-  backdrop: { top: '#12082E', middle: '#3A1278', bottom: '#7A1F94' },
+  backdrop: { top: '#160A3A', middle: '#5520A0', bottom: '#9A2FB0' },
   stage: { top: '#4F2F8A', bottom: '#1A1038' },
   curtain: { top: '#6B1040', bottom: '#C22A5C' },
 };

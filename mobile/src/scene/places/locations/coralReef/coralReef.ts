@@ -26,12 +26,12 @@ const DAY = {
 };
 
 const NIGHT: typeof DAY = {
-  water: { top: '#1A3F94', middle: '#111F66', bottom: '#0F1450' },
-  distantReef: '#1B2673',
-  rock: { top: '#2F2F85', bottom: '#1A1A55' },
-  seabed: { top: '#232F7A', middle: '#3A4594', bottom: '#383880' },
+  water: { top: '#16308A', middle: '#3558BF', bottom: '#1F2F85' },
+  distantReef: '#23338F',
+  rock: { top: '#4545A8', bottom: '#282870' },
+  seabed: { top: '#2F3F94', middle: '#5060B0', bottom: '#4A4A9A' },
   rayOpacity: 0.12,
-  light: '#6F8AE0',
+  light: '#A3B5F5',
 };
 
 const JELLYFISH = [
@@ -83,6 +83,11 @@ function drawLayers(palette: typeof DAY, isNight: boolean): PlaceLayers {
         createFadeGradient(WHITE, palette.rayOpacity, 0),
       ),
       fillPath(`M0 0V7q16 8 32.5 0${'t32.5 0'.repeat(11)}V0Z`, WHITE, palette.rayOpacity),
+      showAtNight(isNight, [
+        scatterShapes({ ...PLACE_BOUNDS, height: 190, count: 46 }, ({ x, y, variation }) =>
+          drawGlow({ x, y, r: 1.5 + variation * 3 }, '#9BFFF0', 1),
+        ),
+      ]),
     ],
     far: [
       drawKelp(palette.distantReef, [
@@ -90,10 +95,12 @@ function drawLayers(palette: typeof DAY, isNight: boolean): PlaceLayers {
         { x: 178, y: 214, scale: 0.8 },
         { x: 316, y: 200, scaleX: -1 },
       ]),
-      drawBranchCorals(palette.distantReef, [
-        { x: 210, y: 200, scale: 0.9 },
-        { x: 124, y: 190, scale: 0.7 },
+      drawBranchCorals('#9A8AE8', [
+        { x: 204, y: 200, scale: 0.8 },
+        { x: 110, y: 186, scale: 0.65 },
+        { x: 288, y: 186, scale: 0.6 },
       ]),
+      drawFishSchool({ x: 150, y: 92, width: 90, height: 34, count: 8 }, palette.distantReef),
       fillPath(
         'M0 170Q40 150 84 184Q130 174 160 198Q220 186 260 194Q330 150 390 164V226H0Z',
         palette.distantReef,

@@ -1,7 +1,7 @@
 import { definePlace, type PlaceLayers } from '../../placeArt';
 import { applyLight } from '../../scenery/lighting';
-import { drawLawn } from '../../scenery/meadow';
-import { fillEllipse, fillPath, strokePath, WHITE } from '../../scenery/primitives';
+import { drawClearing, drawLawn } from '../../scenery/meadow';
+import { fillPath, strokePath, WHITE } from '../../scenery/primitives';
 import { drawSeries } from '../../scenery/repetition';
 import {
   DAY_CLOUD,
@@ -13,7 +13,7 @@ import {
 } from '../../scenery/sky';
 import { drawTree, GREEN_FOLIAGE } from '../../scenery/trees';
 import { createWindmillSailsSprite, drawBarn, drawWindmillTower } from './farmBuildings';
-import { drawCow, drawFence, drawHenWithChicks, drawSunflowers } from './farmyard';
+import { drawCow, drawFence, drawHayBales, drawHenWithChicks, drawSunflowers } from './farmyard';
 
 const DAY = {
   sky: { top: '#5CB8F0', middle: '#B5E6FA', bottom: '#FFF6CF' },
@@ -24,11 +24,11 @@ const DAY = {
 };
 
 const NIGHT: typeof DAY = {
-  sky: { top: '#0E1442', middle: '#283585', bottom: '#7A70B8' },
-  hills: { top: '#2F4A80', bottom: '#243D69' },
-  wheat: { top: '#7F7394', bottom: '#574F78' },
-  grass: { top: '#35636B', bottom: '#1C3A4A' },
-  light: '#9494D6',
+  sky: { top: '#121A55', middle: '#35489E', bottom: '#A08FD6' },
+  hills: { top: '#4468A3', bottom: '#35558A' },
+  wheat: { top: '#B59FA8', bottom: '#80709A' },
+  grass: { top: '#3F8080', bottom: '#24505F' },
+  light: '#B0ADEB',
 };
 
 function drawLayers(palette: typeof DAY, isNight: boolean): PlaceLayers {
@@ -65,7 +65,12 @@ function drawLayers(palette: typeof DAY, isNight: boolean): PlaceLayers {
       furrows,
       drawLawn(208, palette.grass),
       applyLight(palette.light, [
-        fillEllipse({ x: 190, y: 256, rx: 140, ry: 22 }, '#E8CB8F', 0.7),
+        drawHayBales([
+          { x: 195, y: 186, scale: 0.7 },
+          { x: 342, y: 180, scale: 0.75 },
+          { x: 374, y: 175, scale: 0.55 },
+        ]),
+        drawClearing({ top: '#F0D69E', bottom: '#DDB57A' }),
         ...drawFence(211),
       ]),
     ],

@@ -85,3 +85,19 @@ export function drawFence(baseY: number): Shape[] {
     ),
   ];
 }
+
+export function drawHayBales(transforms: Transform[]): Shape {
+  return copyShapes(
+    [
+      drawGroundShadow({ x: 3, y: 0, r: 18 }),
+      strokePath('M-4 -10H6', '#D9952F', 20),
+      fillCircle({ x: -4, y: -10, r: 10 }, '#FFE699'),
+      strokePath(
+        'M-4 -10a1.5 1.5 0 0 1 3 0a3.6 3.6 0 0 1 -7.2 0a5.6 5.6 0 0 1 11.2 0',
+        '#D9952F',
+        1,
+      ),
+    ],
+    transforms,
+  );
+}

@@ -33,7 +33,8 @@ export function createFerrisWheelSprite(frameColor: string, isNight: boolean): A
         drawBulb({ x: 0, y: -30 }, true),
       ]),
       fillCircle({ x: 0, y: -RADIUS, r: 9.5 }, color),
-      fillCircle({ x: 0, y: -RADIUS, r: 5.6 }, isNight ? '#FFF6CF' : '#EBFAFF'),
+      fillCircle({ x: 0, y: -RADIUS, r: 6.4 }, isNight ? '#FFF6CF' : '#EBFAFF'),
+      strokePath(`M-7 ${-RADIUS}h14m-7 -7v14`, color, 1.4),
     ]);
   });
   const rims = [RADIUS, 56, 30].map((r): Shape => ({

@@ -12,7 +12,13 @@ import {
   strokePath,
   WHITE,
 } from '../../scenery/primitives';
-import { cycleColor, drawSeries, groupShapes, scatterShapes } from '../../scenery/repetition';
+import {
+  copyShapes,
+  cycleColor,
+  drawSeries,
+  groupShapes,
+  scatterShapes,
+} from '../../scenery/repetition';
 import { DAY_CLOUD, drawClouds, drawSky } from '../../scenery/sky';
 import { drawFoliage } from '../../scenery/trees';
 import { drawBalloonBunch, drawBigTop, drawCarousel } from './attractions';
@@ -28,12 +34,12 @@ const DAY = {
 };
 
 const NIGHT: typeof DAY = {
-  sky: { top: '#140A38', middle: '#3F1670', bottom: '#A82F8A' },
-  trees: { top: '#3A2270', bottom: '#261650' },
+  sky: { top: '#180C45', middle: '#52208F', bottom: '#D14FA8' },
+  trees: { top: '#522F8F', bottom: '#3A226E' },
   coaster: '#5FD0F0',
   wheelFrame: '#FFB8E6',
   ground: { top: '#8F4A85', bottom: '#3A1F55' },
-  light: '#D1A0DB',
+  light: '#E3B8E8',
 };
 
 const FIREWORKS = [
@@ -42,10 +48,22 @@ const FIREWORKS = [
 ];
 
 function drawRollerCoaster(color: string): Shape {
-  const track = 'M-10 120Q20 72 50 104T110 160T200 168T290 140T350 92T400 130';
+  const track = 'M-10 120Q20 72 50 104T110 160Q200 206 290 140Q336 92 356 93T400 130';
   const supports =
-    'M10 100V206M30 94V206M50 104V206M70 126V206M90 146V206M110 160V206M280 148V206M300 130V206M320 108V206M340 94V206M360 92V206M380 104V206M0 150H94M280 150H390M0 176H390';
-  return groupShapes([strokePath(supports, color, 1, 0.6), strokePath(track, color, 3.4)], 0.8);
+    'M10 98V206M30 92V206M50 104V206M70 125V206M90 144V206M110 160V206M350 94V206M370 98V206M330 104V206M310 122V206M290 140V206M0 150H94M280 150H390M0 176H390';
+  const car = [
+    strokePath('M-2 -9v.1M3 -9v.1', '#FFD6A8', 3.6),
+    fillPath('M-6 -8H7L5 -2H-5Z', '#7A70FF'),
+  ];
+  return groupShapes([
+    strokePath(supports, color, 1, 0.6),
+    strokePath(track, color, 3.4),
+    copyShapes(car, [
+      { x: 10, y: 97, rotate: -36 },
+      { x: 24, y: 91, rotate: -6 },
+      { x: 39, y: 95, rotate: 28 },
+    ]),
+  ]);
 }
 
 function drawLayers(palette: typeof DAY, isNight: boolean): PlaceLayers {
@@ -86,8 +104,8 @@ function drawLayers(palette: typeof DAY, isNight: boolean): PlaceLayers {
       ),
     ],
     near: [
-      drawBigTop({ x: 34, y: 158 }, palette.light, isNight),
-      drawCarousel({ x: 358, y: 160 }, palette.light, isNight),
+      drawBigTop({ x: 34, y: 164 }, palette.light, isNight),
+      drawCarousel({ x: 358, y: 164 }, palette.light, isNight),
       applyLight(palette.light, [drawBalloonBunch({ x: 195, y: 232, scale: 0.9 })]),
       ...addMirrorImage(
         [

@@ -51,17 +51,17 @@ export function drawArmchair(transform: Transform): Shape {
   return transformShapes(transform, [
     drawGroundShadow({ x: 0, y: 0, r: 44 }),
     fillPath('M-28 -20V-58Q-28 -74 -12 -74H12Q28 -74 28 -58V-20Z', {
-      top: '#6F86D9',
-      bottom: '#4555A8',
+      top: '#4FB59E',
+      bottom: '#2A8075',
     }),
-    strokePath('M-12 -60v.1M0 -60v.1M12 -60v.1M-6 -50v.1M6 -50v.1', '#3A4794', 2.4),
-    fillPath('M-30 -8V-22H30V-8Z', '#4555A8'),
-    strokePath('M-20 -25H20', '#8499E6', 12),
+    strokePath('M-12 -60v.1M0 -60v.1M12 -60v.1M-6 -50v.1M6 -50v.1', '#226B63', 2.4),
+    fillPath('M-30 -8V-22H30V-8Z', '#2A8075'),
+    strokePath('M-20 -25H20', '#6BC9B0', 12),
     ...addMirrorImage([
       strokePath('M26 -8L29 0', '#6B3F2E', 3.6),
       fillPath('M25 -8V-38Q25 -46 33 -46Q43 -45 40 -34L37 -12Q36 -8 32 -8Z', {
-        top: '#7F94E3',
-        bottom: '#4A5CB0',
+        top: '#62C2AB',
+        bottom: '#2F8A7D',
       }),
     ]),
   ]);

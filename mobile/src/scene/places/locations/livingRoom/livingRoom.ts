@@ -11,17 +11,17 @@ import { drawFireplace, drawLandscapePainting, drawSleepingCat } from './firepla
 import { drawArmchair, drawBookcase, drawGardenWindow, drawRug } from './furniture';
 
 const DAY = {
-  wall: { top: '#8FBFB0', bottom: '#C4DEC9' },
+  wall: { top: '#A3A3DB', bottom: '#DDD3EE' },
   sky: { top: '#6FC0F5', bottom: '#E6F7FF' },
   floor: { top: '#C98F5F', bottom: '#E3B27F' },
   light: WHITE,
 };
 
 const NIGHT: typeof DAY = {
-  wall: { top: '#1F2F4A', bottom: '#4A5568' },
+  wall: { top: '#35285F', bottom: '#9A6490' },
   sky: { top: '#0F1245', bottom: '#3F3A9A' },
-  floor: { top: '#6B4545', bottom: '#4A2F3D' },
-  light: '#BF9EA8',
+  floor: { top: '#94605A', bottom: '#63404F' },
+  light: '#E3B8BF',
 };
 
 function drawWainscot(): Shape[] {
@@ -66,7 +66,10 @@ function drawLayers(palette: typeof DAY, isNight: boolean): PlaceLayers {
         drawArmchair({ x: 38, y: 236 }),
         drawSleepingCat({ x: 38, y: 209 }),
       ]),
-      showAtNight(isNight, [drawGlow({ x: 195, y: 196, r: 170, ry: 120 }, '#FF9A3D', 0.5)]),
+      showAtNight(isNight, [
+        drawGlow({ x: 195, y: 212, r: 130, ry: 64 }, '#FFA53D', 0.55),
+        ...[158, 166, 230].map(x => drawGlow({ x, y: 114, r: 14 }, '#FFE9A8', 0.9)),
+      ]),
       drawGlow({ x: 195, y: 194, r: 38 }, '#FFB04D', 0.8),
       drawFirewood({ x: 195, y: 206, scale: 0.9 }),
     ],

@@ -32,9 +32,9 @@ const DAY = {
 };
 
 const NIGHT: typeof DAY = {
-  sky: { top: '#0C1530', middle: '#20365E', bottom: '#5A6C96' },
+  sky: { top: '#101C42', middle: '#2F4F85', bottom: '#8A9CC9' },
   cloud: { top: '#3A4E7A', bottom: '#1F2F55' },
-  skyline: '#2C3C68',
+  skyline: '#465A8F',
   wheel: '#FF8AD0',
   westminster: {
     stone: createSideLitGradient('#F0BE6E', '#A8704A'),
@@ -42,7 +42,7 @@ const NIGHT: typeof DAY = {
     roof: '#34426E',
     carving: '#5A3D3E',
   },
-  paving: { top: '#3F4C78', bottom: '#1B2344' },
+  paving: { top: '#56659A', bottom: '#28325C' },
   light: '#8FA3D6',
 };
 
@@ -90,7 +90,7 @@ function drawLayers(palette: typeof DAY, isNight: boolean): PlaceLayers {
     ],
     ambient: {
       inFrontOf: 'near',
-      sprites: createParticleSprites({ type: 'fall', periodMs: 1500, count: 22 }, [raindrop]),
+      sprites: createParticleSprites({ type: 'fall', periodMs: 1500, count: 32 }, [raindrop]),
     },
   };
 }

@@ -22,7 +22,7 @@ import {
 } from './spaceProps';
 
 const DAY = {
-  space: { top: '#05061C', middle: '#12124A', bottom: '#2F2278' },
+  space: { top: '#070826', middle: '#1C1C66', bottom: '#5F48B8' },
   ridge: { top: '#7A78AD', bottom: '#504D8A' },
   regolith: { top: '#DAD9EE', bottom: '#8C89B8' },
 };
@@ -77,8 +77,8 @@ function drawLayers(palette: typeof DAY): PlaceLayers {
     ],
     near: [
       drawRocket({ x: 38, y: 222, scale: 1.05 }),
-      drawHeartFlag({ x: 340, y: 206 }),
-      drawRover({ x: 358, y: 232, scale: 0.95 }),
+      drawHeartFlag({ x: 334, y: 204 }),
+      drawRover({ x: 364, y: 234, scale: 0.9 }),
       drawRocks(palette.ridge, [
         { x: 78, y: 238, scale: 0.5 },
         { x: 216, y: 210, scale: 0.4 },

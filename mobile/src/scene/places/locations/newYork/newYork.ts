@@ -36,18 +36,18 @@ const DAY = {
 };
 
 const NIGHT: typeof DAY = {
-  sky: { top: '#080F33', middle: '#1F2F78', bottom: '#8A5CB0' },
-  skyline: { top: '#2C3480', bottom: '#4B4296' },
+  sky: { top: '#0B1342', middle: '#2C409A', bottom: '#B07AD1' },
+  skyline: { top: '#4F52A8', bottom: '#6F5CB5' },
   towers: {
-    stone: createSideLitGradient('#55559E', '#2F2F70'),
-    brick: createSideLitGradient('#45306E', '#2B2054'),
-    steel: createSideLitGradient('#27397F', '#19235A'),
+    stone: createSideLitGradient('#7573BD', '#45458F'),
+    brick: createSideLitGradient('#694A94', '#463475'),
+    steel: createSideLitGradient('#4560B0', '#2F3F8A'),
     glass: '#1E2058',
   },
-  harbor: { top: '#161E5C', bottom: '#2A3C8C' },
-  sidewalk: '#54538A',
-  asphalt: { top: '#35356A', bottom: '#1F1E45' },
-  light: '#B4AEE0',
+  harbor: { top: '#2A3588', bottom: '#4560B5' },
+  sidewalk: '#706EA8',
+  asphalt: { top: '#48488A', bottom: '#2A295A' },
+  light: '#D6CFF0',
 };
 
 function drawLayers(palette: typeof DAY, isNight: boolean): PlaceLayers {

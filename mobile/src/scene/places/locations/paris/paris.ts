@@ -23,16 +23,16 @@ const DAY = {
 };
 
 const NIGHT: typeof DAY = {
-  sky: { top: '#140F3F', middle: '#45308F', bottom: '#E0709A' },
-  skyline: '#5A3C8F',
+  sky: { top: '#17124A', middle: '#523AA3', bottom: '#E87FA8' },
+  skyline: '#70509F',
   tower: { top: '#FFE39A', bottom: '#FFB550' },
   lattice: '#A85E2C',
-  facade: { top: '#40336F', bottom: '#59407E' },
-  roof: { top: '#2E2660', bottom: '#211A48' },
+  facade: { top: '#55468A', bottom: '#6E5294' },
+  roof: { top: '#41387F', bottom: '#322A68' },
   glass: '#2C2458',
   iron: '#1E173F',
   paving: { top: '#5B4684', bottom: '#2F2654' },
-  light: '#8A70B8',
+  light: '#A385CF',
 };
 
 function drawTownhouse({ x, y }: Point, palette: typeof DAY, isNight: boolean): Shape {

@@ -21,13 +21,13 @@ const DAY = {
 };
 
 const NIGHT: typeof DAY = {
-  sky: { top: '#0B1740', middle: '#1B3F7A', bottom: '#3E8C9E' },
-  skyline: '#24487A',
-  distantTrees: { top: '#1F5E6E', bottom: '#153F56' },
-  lawn: { top: '#2C7A6B', bottom: '#15454C' },
+  sky: { top: '#0E1D52', middle: '#24559A', bottom: '#5FB5BF' },
+  skyline: '#3A6BA3',
+  distantTrees: { top: '#2F8088', bottom: '#1F5A70' },
+  lawn: { top: '#3A947F', bottom: '#1C5A5C' },
   pond: { top: '#1D4A8A', bottom: '#3F8FB8' },
-  path: { top: '#8291AE', bottom: '#4C5883' },
-  light: '#6F94CC',
+  path: { top: '#A8ADC4', bottom: '#636E9C' },
+  light: '#86B2E3',
 };
 
 function drawLayers(palette: typeof DAY, isNight: boolean): PlaceLayers {
@@ -49,7 +49,7 @@ function drawLayers(palette: typeof DAY, isNight: boolean): PlaceLayers {
     ground: [
       drawLawn(184, palette.lawn),
       fillPath(
-        'M130 208C130 190 260 190 260 208C262 226 320 240 338 280H52C70 240 128 226 130 208Z',
+        'M112 206C112 186 278 186 278 206C278 216 256 220 264 228C280 242 330 250 340 280H50C60 250 110 242 126 228C134 220 112 216 112 206Z',
         palette.path,
       ),
       fillEllipse({ x: 28, y: 233, rx: 60, ry: 17 }, SHADOW, 0.14),
@@ -79,8 +79,9 @@ function drawLayers(palette: typeof DAY, isNight: boolean): PlaceLayers {
           inFrontOf: 'sky',
           sprites: [
             createCloudSprite(DAY_CLOUD, [
-              { x: 140, y: 56, scale: 0.7 },
-              { x: 268, y: 44, scale: 0.55 },
+              { x: 124, y: 56, scale: 0.9 },
+              { x: 232, y: 78, scale: 0.6 },
+              { x: 296, y: 30, scale: 0.5 },
             ]),
             createKiteSprite(),
           ],

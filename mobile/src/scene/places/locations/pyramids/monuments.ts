@@ -52,13 +52,13 @@ export function drawSphinx(transform: Transform): Shape {
     fillPath('M7 2Q6 -8 11 -12L12 -30H25L26 -12Q32 -8 31 2Z', sandstone),
     strokePath('M15 1v-5M23 1v-5', '#A8683A', 1),
     fillPath('M-.3 -84Q16 -84 20 -72L28 -48L16 -42V-28H7V-42H-.3Z', {
-      top: '#FFD770',
-      bottom: '#EBA945',
+      top: '#2F94C9',
+      bottom: '#1F5FA3',
     }),
     strokePath(
-      'M12 -74l5 -3M13 -67h7.5M13 -60h10M12 -53h13M9 -46.5h12M8 -39h7M8 -33h7M6 -76l2 -6',
-      '#2F8FB0',
-      2.4,
+      'M12 -73l4 -3M13 -67h6.5M13 -60h9M12 -53h12M9 -46.5h11M8.5 -39h6M8.5 -33h6M6 -75l1.5 -6',
+      '#FFD770',
+      2.6,
     ),
     fillEllipse({ x: 12.5, y: -62, rx: 2.4, ry: 4 }, '#E0A560'),
   ];

@@ -25,21 +25,21 @@ const DAY = {
   bay: { top: '#12AFC9', bottom: '#6FEBD6' },
   sand: '#FFE6A8',
   lightStone: { top: '#FFF9EE', bottom: '#EBE0D3' },
-  darkStone: '#8C8CA3',
+  darkStone: '#BDB8C4',
   light: WHITE,
 };
 
 const NIGHT: typeof DAY = {
-  sky: { top: '#0C1240', middle: '#2F2488', bottom: '#B8489E' },
-  ridge: { top: '#38297F', bottom: '#5F3490' },
-  corcovado: { top: '#4A6AA3', middle: '#1C3A6B', bottom: '#1D2C60' },
-  sugarloaf: { top: '#54489A', middle: '#2C3375', bottom: '#1D2C60' },
-  forest: { top: '#1F4F75', bottom: '#162A58' },
+  sky: { top: '#10164F', middle: '#3F30A3', bottom: '#DB66B0' },
+  ridge: { top: '#5F42A3', bottom: '#8A4CA8' },
+  corcovado: { top: '#6A8AC2', middle: '#2F5A8F', bottom: '#2C4580' },
+  sugarloaf: { top: '#7566B8', middle: '#444F99', bottom: '#2C4580' },
+  forest: { top: '#2F6F94', bottom: '#214275' },
   bay: { top: '#2B2580', bottom: '#2A62A8' },
   sand: '#9A80A8',
-  lightStone: { top: '#9488C0', bottom: '#62589A' },
-  darkStone: '#3F3873',
-  light: '#8A84D0',
+  lightStone: { top: '#A398CF', bottom: '#7469AD' },
+  darkStone: '#615899',
+  light: '#A39CE3',
 };
 
 const FIREWORKS = [

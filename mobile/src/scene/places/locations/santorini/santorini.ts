@@ -31,11 +31,11 @@ const DAY = {
 };
 
 const NIGHT: typeof DAY = {
-  sky: { top: '#151550', middle: '#5A3A9A', bottom: '#FF9A7A' },
-  island: { top: '#3F2F7A', bottom: '#69428F' },
+  sky: { top: '#191960', middle: '#6645AD', bottom: '#FFA585' },
+  island: { top: '#5A4299', bottom: '#8555A3' },
   sea: { top: '#7A4F9E', middle: '#2C2F85', bottom: '#171F63' },
   terrace: { top: '#7F73B5', bottom: '#4A4385' },
-  light: '#A99AE0',
+  light: '#BFB0F0',
 };
 
 const CLIFF_HOUSES = [

@@ -3,7 +3,7 @@ import { applyLight } from '../../scenery/lighting';
 import { drawLawn, drawTallGrass } from '../../scenery/meadow';
 import { createFireflySprites } from '../../scenery/particles';
 import { fillBand, fillPath, LAMPLIGHT, WHITE } from '../../scenery/primitives';
-import { groupShapes } from '../../scenery/repetition';
+import { groupShapes, scatterShapes } from '../../scenery/repetition';
 import { createCloudSprite, drawBirds, drawFullMoon, drawSky, drawSun } from '../../scenery/sky';
 import { drawReflection } from '../../scenery/water';
 import { drawAcacias, drawElephants, drawGiraffe } from './wildlife';
@@ -19,13 +19,13 @@ const DAY = {
 };
 
 const NIGHT: typeof DAY = {
-  sky: { top: '#100C35', middle: '#33246F', bottom: '#8A4A8F' },
-  mountain: { top: '#33286B', bottom: '#5F3A80' },
-  distantTree: '#271C52',
-  plain: { top: '#523A75', bottom: '#3D2C60' },
+  sky: { top: '#151045', middle: '#45309A', bottom: '#C46FB0' },
+  mountain: { top: '#4F3F94', bottom: '#8552A0' },
+  distantTree: '#3A2870',
+  plain: { top: '#6B4A8F', bottom: '#4A3578' },
   waterhole: { top: '#B9A8F0', bottom: '#5F55B0' },
-  grass: { top: '#5F456F', bottom: '#2C1F45' },
-  light: '#9683C9',
+  grass: { top: '#6F4F80', bottom: '#382655' },
+  light: '#D6C9F5',
 };
 
 function drawLayers(palette: typeof DAY, isNight: boolean): PlaceLayers {
@@ -50,6 +50,9 @@ function drawLayers(palette: typeof DAY, isNight: boolean): PlaceLayers {
         0.7,
       ),
       fillBand(172, 226, palette.plain),
+      scatterShapes({ x: 0, y: 178, width: 390, height: 36, count: 22 }, ({ x, y }) =>
+        drawTallGrass(palette.grass.bottom, [{ x, y, scale: (y - 166) / 130 }]),
+      ),
       drawAcacias(palette.distantTree, palette.distantTree, [
         { x: 195, y: 176, scale: 0.4 },
         { x: 104, y: 175, scale: 0.2 },
@@ -57,7 +60,10 @@ function drawLayers(palette: typeof DAY, isNight: boolean): PlaceLayers {
       ]),
     ],
     ground: [
-      fillPath('M130 198Q140 187 196 188T266 198Q250 210 196 209T130 198Z', palette.waterhole),
+      fillPath(
+        'M140 196C132 188 176 186 200 188C236 186 262 190 252 196C282 202 236 211 196 208C150 211 112 202 140 196Z',
+        palette.waterhole,
+      ),
       drawReflection({ x: 195, y: 191, width: 44, height: 18 }, WHITE),
       drawLawn(220, palette.grass),
     ],
@@ -67,8 +73,8 @@ function drawLayers(palette: typeof DAY, isNight: boolean): PlaceLayers {
           { x: 16, y: 216, scale: 1.35 },
         ]),
         drawElephants([
-          { x: 36, y: 224 },
-          { x: 192, y: 218, scale: 0.52, scaleX: -1 },
+          { x: 34, y: 234, scale: 1.3 },
+          { x: 198, y: 228, scale: 0.68, scaleX: -1 },
         ]),
         drawGiraffe({ x: 360, y: 232, scale: 1.2, scaleX: 0.85 }),
         drawTallGrass({ top: '#FFDB7A', bottom: '#B8702F' }, [

@@ -76,7 +76,7 @@ export function drawElephants(transforms: Transform[]): Shape {
       fillPath('M-13 0V-18H12V0H5V-12H-6V0Z', '#75627F'),
       fillPath(
         'M-24 0V-22C-28 -46 4 -48 10 -40C22 -48 32 -38 30 -26Q29 -14 35 -15L36 -10Q23 -6 22 -22Q16 -19 11 -21L4 -14V0H-4V-13H-15V0Z',
-        { top: '#B5A0B5', bottom: '#8A7591' },
+        { top: '#C4B3C4', bottom: '#97849E' },
       ),
       fillPath('M13 -40C-4 -48 -4 -22 8 -19Q17 -24 13 -40Z', '#806B8A'),
       strokePath('M-24 -28Q-29 -24 -28 -15', '#806B8A', 1.4),

@@ -19,9 +19,9 @@ const DAY = {
 };
 
 const NIGHT: typeof DAY = {
-  sky: { top: '#060C2B', middle: '#0E2A55', bottom: '#1D6B80' },
-  mountain: { rock: { top: '#1F3570', bottom: '#2A5588' }, snow: '#A8DCE8' },
-  forest: { top: '#143560', bottom: '#25527F' },
+  sky: { top: '#08103A', middle: '#12386B', bottom: '#35949E' },
+  mountain: { rock: { top: '#3A5A9E', bottom: '#5088BD' }, snow: '#C4EDF5' },
+  forest: { top: '#28558A', bottom: '#3A70A3' },
   slope: { top: '#6FA3C9', bottom: '#3F65A3' },
   snow: { top: '#8AB8DB', bottom: '#435C9E' },
   light: '#8FB0E0',
@@ -78,7 +78,7 @@ function drawLayers(palette: typeof DAY, isNight: boolean): PlaceLayers {
       ? { inFrontOf: 'sky', sprites: createAuroraSprites() }
       : {
           inFrontOf: 'near',
-          sprites: createParticleSprites({ type: 'fall', periodMs: 11_000, count: 26 }, [
+          sprites: createParticleSprites({ type: 'fall', periodMs: 11_000, count: 36 }, [
             snowflake,
           ]),
         },

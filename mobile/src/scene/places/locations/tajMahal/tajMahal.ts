@@ -22,13 +22,13 @@ const DAY = {
 };
 
 const NIGHT: typeof DAY = {
-  sky: { top: '#0B1642', middle: '#1D3F8A', bottom: '#4F8CC0' },
+  sky: { top: '#0E1B52', middle: '#2650A3', bottom: '#6FA8D9' },
   marble: { lit: '#E6EEFF', shaded: '#8F9FDB', recess: { top: '#E89A55', bottom: '#FFE09A' } },
   grove: { top: '#265585', bottom: '#183A63' },
   lawn: { top: '#245F70', bottom: '#123A4A' },
   pool: { top: '#6F94D6', bottom: '#1B3A85' },
   sandstone: { top: '#7A6FA3', bottom: '#4A3F73' },
-  light: '#7F9BD9',
+  light: '#9CB5EB',
 };
 
 function drawLayers(palette: typeof DAY, isNight: boolean): PlaceLayers {

@@ -29,12 +29,12 @@ const DAY = {
 };
 
 const NIGHT: typeof DAY = {
-  sky: { top: '#150C3C', middle: '#4B1F85', bottom: '#E04C9E' },
-  mountain: { top: '#2B2670', bottom: '#5E3194' },
+  sky: { top: '#1A0F4A', middle: '#5F28A0', bottom: '#F066AD' },
+  mountain: { top: '#4A3F9E', bottom: '#8A4FB5' },
   snow: { top: '#DCD4FF', bottom: '#A493E6' },
-  skyline: { top: '#231A58', bottom: '#452478' },
+  skyline: { top: '#3A2C80', bottom: '#5F3594' },
   paving: { top: '#64378A', bottom: '#2A1C52' },
-  light: '#C48AE0',
+  light: '#D9A3EB',
 };
 
 function drawPaperLantern(isNight: boolean): Shape[] {
@@ -109,7 +109,7 @@ function drawLayers(palette: typeof DAY, isNight: boolean): PlaceLayers {
     ambient: {
       inFrontOf: 'near',
       sprites: createParticleSprites(
-        { type: 'fall', periodMs: 14_000, count: 12, maxDegrees: 360 },
+        { type: 'fall', periodMs: 14_000, count: 16, maxDegrees: 360 },
         [petal],
       ),
     },

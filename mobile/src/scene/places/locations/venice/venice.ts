@@ -1,7 +1,14 @@
 import { definePlace, type PlaceLayers } from '../../placeArt';
 import { drawSkyline } from '../../scenery/buildings';
 import { applyLight } from '../../scenery/lighting';
-import { fillBand, fillPath, LAMPLIGHT, strokePath, WHITE } from '../../scenery/primitives';
+import {
+  createFadeGradient,
+  fillBand,
+  fillPath,
+  LAMPLIGHT,
+  strokePath,
+  WHITE,
+} from '../../scenery/primitives';
 import { copyShapes, groupShapes, repeatSegment } from '../../scenery/repetition';
 import { drawBirds, drawClouds, drawCrescentMoon, drawSky, drawSun } from '../../scenery/sky';
 import { drawPaving } from '../../scenery/street';
@@ -18,11 +25,11 @@ const DAY = {
 };
 
 const NIGHT: typeof DAY = {
-  sky: { top: '#0F1745', middle: '#2F3585', bottom: '#B86A94' },
-  domes: { top: '#3A3582', bottom: '#62458F' },
-  canal: { top: '#4B4B9A', bottom: '#153A6B' },
-  quay: { top: '#74588A', bottom: '#3A2C5A' },
-  light: '#9683C2',
+  sky: { top: '#131C55', middle: '#42489F', bottom: '#E08AA8' },
+  domes: { top: '#5A4F9E', bottom: '#8A5FA3' },
+  canal: { top: '#9A78BF', bottom: '#4468AD' },
+  quay: { top: '#94739F', bottom: '#503F73' },
+  light: '#BFA3D9',
 };
 
 const PALAZZI = [
@@ -56,7 +63,10 @@ function drawLayers(palette: typeof DAY, isNight: boolean): PlaceLayers {
           { x: 256, y: 186, scale: 0.9 },
         ],
       ),
-      applyLight(isNight ? '#F2C4B0' : WHITE, [drawCampanile({ x: 195, y: 154 })]),
+      applyLight(isNight ? '#FFD9C4' : WHITE, [
+        drawCampanile({ x: 206, y: 184, scale: 1.18, scaleX: 0.88 }),
+      ]),
+      fillBand(70, 186, createFadeGradient(palette.sky.bottom, 0, 0.9)),
       drawSkyline({ baseY: 185, maxHeight: 20 }, palette.domes, isNight),
       drawWater(184, 234, palette.canal),
       drawRialtoBridge(isNight ? '#CBA5C0' : WHITE, isNight),

@@ -9,7 +9,7 @@ import {
   WHITE,
   type ColorRamp,
 } from '../../scenery/primitives';
-import { groupShapes, scatterShapes } from '../../scenery/repetition';
+import { scatterShapes } from '../../scenery/repetition';
 import { drawClouds } from '../../scenery/sky';
 
 const FALL_BOUNDS = { x: 168, y: 46, width: 54, height: 146 };
@@ -65,12 +65,4 @@ export function drawFoam(color: string): Shape[] {
     ]),
     strokePath('M140 203Q195 218 250 203', color, 1.2, 0.6),
   ];
-}
-
-export function drawRainbow(): Shape {
-  const bands = ['#FF6B7A', '#FFD84D', '#6BEB8F', '#7A8CFF'].map((color, index) => {
-    const radius = 62 - index * 3;
-    return strokePath(`M${195 - radius} 194a${radius} ${radius} 0 0 1 ${2 * radius} 0`, color, 3);
-  });
-  return groupShapes(bands, 0.45);
 }

@@ -6,22 +6,23 @@ import { applyLight, showAtNight } from '../../scenery/lighting';
 import { drawBlossom, drawLawn } from '../../scenery/meadow';
 import { createFireflySprites } from '../../scenery/particles';
 import {
+  createFadeGradient,
   createSideLitGradient,
   drawGlow,
   fillPath,
   strokePath,
   WHITE,
 } from '../../scenery/primitives';
-import { drawFullMoon, drawSky, drawSun } from '../../scenery/sky';
+import { drawFullMoon, drawRainbow, drawSky, drawSun } from '../../scenery/sky';
 import { drawFoliage, GREEN_FOLIAGE } from '../../scenery/trees';
 import { drawWater } from '../../scenery/water';
-import { createCurrentSprites, drawCliffs, drawFallingWater, drawFoam, drawRainbow } from './falls';
+import { createCurrentSprites, drawCliffs, drawFallingWater, drawFoam } from './falls';
 import { drawFrog, drawHangingMonkey, drawToucan } from './jungleAnimals';
 
 const DAY = {
   sky: { top: '#8FE3D9', bottom: '#F5FFCF' },
   canopy: { top: '#9BDDA3', bottom: '#5FB894' },
-  cliff: { top: '#7FA394', bottom: '#3F7773' },
+  cliff: { top: '#A3C4AD', bottom: '#5C948A' },
   fall: { top: '#C9F7FF', middle: '#6FD3F0', bottom: '#C9F7FF' },
   lagoon: { top: '#7FEBDB', bottom: '#17A3A8' },
   moss: { top: '#7FCB5C', bottom: '#2F8A52' },
@@ -30,14 +31,14 @@ const DAY = {
 };
 
 const NIGHT: typeof DAY = {
-  sky: { top: '#071A38', bottom: '#16587A' },
-  canopy: { top: '#15506B', bottom: '#0F3A55' },
-  cliff: { top: '#234A6B', bottom: '#10283F' },
+  sky: { top: '#0C2452', bottom: '#2A7FA3' },
+  canopy: { top: '#24708A', bottom: '#185270' },
+  cliff: { top: '#4F86AD', bottom: '#24527A' },
   fall: { top: '#7FC4F0', middle: '#2F94D9', bottom: '#6FF0F0' },
   lagoon: { top: '#35C9D9', bottom: '#0F4F85' },
-  moss: { top: '#1B6660', bottom: '#0C303D' },
+  moss: { top: '#27857A', bottom: '#12454F' },
   foam: '#BFFAFF',
-  light: '#659CCF',
+  light: '#7FB8E6',
 };
 
 const DEEP_FOLIAGE = { top: '#2FA366', bottom: '#11604F' };
@@ -85,11 +86,21 @@ function drawLayers(palette: typeof DAY, isNight: boolean): PlaceLayers {
     far: [
       drawFoliage(palette.canopy, canopy),
       ...drawCliffs(palette.cliff),
+      fillPath(
+        'M96 0h26L76 196H22ZM262 0h18L330 196H290ZM292 0h10L376 180H354Z',
+        createFadeGradient(palette.foam, 0.3, 0),
+      ),
       drawWater(194, 240, palette.lagoon),
       ...drawFallingWater(palette.fall),
     ],
     ground: [
-      isNight ? drawGlow({ x: 195, y: 130, r: 74, ry: 110 }, '#5CE1FF', 0.3) : drawRainbow(),
+      isNight
+        ? drawGlow({ x: 195, y: 130, r: 74, ry: 110 }, '#5CE1FF', 0.3)
+        : drawRainbow(
+            { x: 195, y: 196, r: 52 },
+            ['#FF8A96', '#FFE680', '#8FF5AD', '#A3B0FF'],
+            0.55,
+          ),
       ...drawFoam(palette.foam),
       drawLawn(236, palette.moss),
     ],

@@ -1,0 +1,21 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+
+/**
+ * Fills its parent with an SVG image. Android replays the drawing commands of an SVG whenever
+ * something moves over it, so the result is kept in a texture.
+ */
+export function LayerImage({ uri }: { uri: string }) {
+  return (
+    <View style={StyleSheet.absoluteFill} collapsable={false} renderToHardwareTextureAndroid>
+      <Image
+        source={{ uri }}
+        style={StyleSheet.absoluteFill}
+        contentFit="fill"
+        cachePolicy="memory"
+        accessible={false}
+        accessibilityLabel=""
+      />
+    </View>
+  );
+}
