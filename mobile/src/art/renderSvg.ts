@@ -69,13 +69,16 @@ export function renderSvg(shapes: Shape[], bounds: Bounds, idPrefix = 'gradient'
         shape.children.map(renderShape).join(''),
       );
     }
-    const { type, ...attributes } = shape;
+    const { type, opacity, ...attributes } = shape;
     const strokeEnd = shape.stroke && 'round';
     return renderElement(type, {
       ...attributes,
       transform,
       fill: formatPaint(shape.fill) ?? 'none',
       stroke: formatPaint(shape.stroke),
+      // Android allocates an offscreen layer for each element that has an `opacity` attribute.
+      'fill-opacity': shape.fill && opacity,
+      'stroke-opacity': shape.stroke && opacity,
       'stroke-linecap': strokeEnd,
       'stroke-linejoin': strokeEnd,
     });

@@ -45,6 +45,7 @@ export const typography = {
   body: { fontSize: 15, lineHeight: 21, fontWeight: '400' },
   label: { fontSize: 14, lineHeight: 19, fontWeight: '600' },
   secondary: { fontSize: 14, lineHeight: 19, fontWeight: '400' },
+  tileLabel: { fontSize: 13, lineHeight: 17, fontWeight: '600' },
   captionStrong: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '400' },
   // iOS misaligns the text of a TextInput that has a lineHeight.

@@ -11,6 +11,8 @@ export interface FormFieldProps<Values extends FieldValues> extends TextFieldPro
   name: FieldPathByValue<Values, string>;
   /** Returns the user text for an invalid `value`. */
   validate?: (value: string) => string | undefined;
+  /** Makes the return key a Next key that keeps the keyboard open. */
+  onNext?: () => void;
 }
 
 /** A TextField bound to react-hook-form. */
@@ -18,6 +20,7 @@ export function FormField<Values extends FieldValues>({
   control,
   name,
   validate,
+  onNext,
   errorText,
   ...textFieldProps
 }: FormFieldProps<Values>) {
@@ -26,6 +29,7 @@ export function FormField<Values extends FieldValues>({
   return (
     <TextField
       autoCorrect={false}
+      {...(onNext && { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: onNext })}
       {...textFieldProps}
       ref={field.ref}
       value={field.value}

@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     marginHorizontal: spacing.lg,
+    marginBottom: spacing.sm,
     paddingLeft: 14,
     borderRadius: radii.full,
     backgroundColor: colors.inputBackground,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { ErrorState } from './ErrorState';
-import { Screen } from './Screen';
+import { ErrorState } from '../common/ErrorState';
+import { Screen } from '../common/Screen';
 
 function ErrorFallback({ resetErrorBoundary }: FallbackProps) {
   return (

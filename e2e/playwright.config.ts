@@ -1,0 +1,39 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+const PREVIEW_URL = 'http://localhost:8081';
+
+export default defineConfig({
+  outputDir: '../output/playwright',
+  reporter: 'list',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  projects: [
+    { name: 'flows', testDir: 'flows' },
+    {
+      name: 'screenshots',
+      testDir: 'screenshots',
+      timeout: 240_000,
+      use: { deviceScaleFactor: 2 },
+    },
+  ],
+  use: {
+    baseURL: PREVIEW_URL,
+    viewport: { width: 390, height: 844 },
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      args: ['--disable-gpu'],
+    },
+  },
+  webServer: {
+    command: 'npm run serve:production -w dev',
+    cwd: '..',
+    url: PREVIEW_URL,
+    reuseExistingServer: true,
+    timeout: 300_000,
+  },
+});

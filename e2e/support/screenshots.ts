@@ -1,0 +1,24 @@
+import path from 'node:path';
+
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../output/screenshots');
+const TRANSITION_DELAY_MS = 700;
+const OTHER_VIEWPORTS = [
+  { width: 320, height: 568 },
+  { width: 430, height: 932 },
+];
+
+export async function saveScreenshot(page, name, { delayMs = TRANSITION_DELAY_MS } = {}) {
+  await page.waitForTimeout(delayMs);
+  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`) });
+}
+
+/** Also captures the smallest and the largest supported phone. */
+export async function saveScreenshotInAllSizes(page, name) {
+  const defaultViewport = page.viewportSize();
+  await saveScreenshot(page, name);
+  for (const viewport of OTHER_VIEWPORTS) {
+    await page.setViewportSize(viewport);
+    await saveScreenshot(page, `${name}@${viewport.width}`);
+  }
+  await page.setViewportSize(defaultViewport);
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { ServicesContext } from '../../hooks/useServices';
+import type { AppServices } from '../../services/appServices';
+import { colors } from '../../theme/tokens';
+import { AppErrorBoundary } from './AppErrorBoundary';
+import { ToastProvider } from './ToastProvider';
+
+export function AppProviders({
+  services,
+  children,
+}: {
+  services: AppServices;
+  children: ReactNode;
+}) {
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <StatusBar barStyle="light-content" />
+      <KeyboardProvider>
+        <ServicesContext value={services}>
+          <ToastProvider>
+            <AppErrorBoundary>{children}</AppErrorBoundary>
+          </ToastProvider>
+        </ServicesContext>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: colors.screenBackground },
+});

@@ -1,0 +1,51 @@
+import { findDisplayNameError, normalizeDisplayName } from '@poppet/core';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useWatch, type FieldValues } from 'react-hook-form';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useDebouncedQuery } from '../../hooks/useDebouncedQuery';
+import { useServices } from '../../hooks/useServices';
+import { ERROR_TEXT } from '../../text/errorText';
+import { colors, sizes } from '../../theme/tokens';
+import { FormField, type FormFieldProps } from '../common/FormField';
+
+function validateDisplayName(displayName: string): string | undefined {
+  const errorCode = findDisplayNameError(displayName);
+  return errorCode === null ? undefined : ERROR_TEXT[errorCode];
+}
+
+/** Checks the availability of the name while it is typed. */
+export function DisplayNameField<Values extends FieldValues>(
+  props: Omit<FormFieldProps<Values>, 'label'>,
+) {
+  const { firebaseClient } = useServices();
+  const typedName: string = useWatch({ control: props.control, name: props.name });
+  const validName =
+    findDisplayNameError(typedName) === null ? normalizeDisplayName(typedName) : null;
+  const check = useDebouncedQuery(validName, displayName =>
+    firebaseClient.callEndpoint('checkDisplayName', { displayName }),
+  );
+  const isAvailable = check.status === 'ready' && check.data.isAvailable;
+  const isTaken = check.status === 'ready' && !check.data.isAvailable;
+
+  return (
+    <FormField
+      label="Display name"
+      placeholder="What friends call you"
+      autoComplete="nickname"
+      autoCapitalize="words"
+      hint={isAvailable ? 'That name is available' : 'Friends find you by this name'}
+      errorText={isTaken ? ERROR_TEXT.display_name_taken : undefined}
+      accessory={
+        <View style={styles.accessory}>
+          {check.status === 'loading' && <ActivityIndicator color={colors.textSecondary} />}
+          {isAvailable && <CircleCheck size={sizes.icon} color={colors.successColor} />}
+        </View>
+      }
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  accessory: { width: sizes.touchTarget, alignItems: 'center' },
+});

@@ -1,0 +1,36 @@
+import type { Avatar } from '@poppet/core';
+
+const BEARDED_AVATAR: Avatar = {
+  slots: {
+    skin: 'skin_bronze',
+    eyes: 'eyes_bold',
+    nose: 'nose_wide',
+    mouth: 'mouth_smile',
+    hair: 'hair_quiff',
+    top: 'top_hoodie',
+    bottom: 'bottom_jeans',
+    facialHair: 'facial_hair_beard',
+    headwear: null,
+    glasses: null,
+  },
+  colors: { hair: 'brown', eyes: 'hazel', top: 'coral', bottom: 'denim' },
+};
+
+const PINK_HAIRED_AVATAR: Avatar = {
+  slots: {
+    skin: 'skin_ivory',
+    eyes: 'eyes_lashes',
+    nose: 'nose_petite',
+    mouth: 'mouth_smile',
+    hair: 'hair_buns',
+    top: 'top_striped_sweater',
+    bottom: 'bottom_pleated_skirt',
+    facialHair: null,
+    headwear: null,
+    glasses: null,
+  },
+  colors: { hair: 'pink', eyes: 'blue', top: 'mint', bottom: 'violet' },
+};
+
+export const LEFT_ACTOR = { avatar: BEARDED_AVATAR, moodId: 'mood_happy' };
+export const RIGHT_ACTOR = { avatar: PINK_HAIRED_AVATAR, moodId: 'mood_excited' };

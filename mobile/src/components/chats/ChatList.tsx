@@ -1,0 +1,39 @@
+import { matchesSearchText } from '@poppet/core';
+import { useState } from 'react';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { selectChats } from '../../state/chats/chatSelectors';
+import { useAppSelector } from '../../state/hooks';
+import { NoResults } from '../common/NoResults';
+import { ScreenList } from '../common/ScreenList';
+import { SearchField } from '../common/SearchField';
+import { ChatRow } from './ChatRow';
+import { MoodStrip } from './MoodStrip';
+import { NoChats } from './NoChats';
+
+export function ChatList() {
+  const chats = useAppSelector(selectChats);
+  const currentTime = useCurrentTime();
+  const [searchText, setSearchText] = useState('');
+  if (chats.length === 0) return <NoChats />;
+
+  const isSearching = searchText !== '';
+  return (
+    <>
+      <SearchField
+        accessibilityLabel="Search chats"
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      <ScreenList
+        data={
+          isSearching
+            ? chats.filter(chat => matchesSearchText(chat.partner.displayName, searchText))
+            : chats
+        }
+        renderItem={({ item }) => <ChatRow chat={item} currentTime={currentTime} />}
+        ListHeaderComponent={isSearching ? null : MoodStrip}
+        ListEmptyComponent={<NoResults message="No chats with that name." />}
+      />
+    </>
+  );
+}

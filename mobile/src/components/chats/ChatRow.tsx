@@ -1,0 +1,74 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { MoodHead } from '../../scene/MoodHead';
+import type { Chat } from '../../state/chats/chat';
+import { useAppSelector } from '../../state/hooks';
+import { selectUserId } from '../../state/session/sessionSlice';
+import { formatElapsedTime } from '../../text/timeText';
+import { colors, spacing } from '../../theme/tokens';
+import { AppText } from '../common/AppText';
+import { CountBadge } from '../common/CountBadge';
+import { Tag } from '../common/Tag';
+import { Touchable } from '../common/Touchable';
+import { getChatSummary } from './chatSummary';
+import { ChatSummaryLine } from './ChatSummaryLine';
+
+export const CHAT_HEAD_SIZE = 58;
+
+export const ChatRow = memo(function ChatRow({
+  chat,
+  currentTime,
+}: {
+  chat: Chat;
+  currentTime: number;
+}) {
+  const navigation = useAppNavigation();
+  const summary = getChatSummary(chat, useAppSelector(selectUserId));
+  const { partner, unreadCount } = chat;
+  const elapsedTime = formatElapsedTime(chat.lastEventAt, currentTime);
+  const unreadLabel = unreadCount > 0 ? `, ${unreadCount} unread` : '';
+
+  return (
+    <Touchable
+      accessibilityLabel={`Chat with ${partner.displayName}, ${summary}${unreadLabel}, ${elapsedTime}`}
+      onPress={() => navigation.navigate('Chat', { conversationId: chat.id })}
+      style={styles.row}
+      pressedStyle={styles.pressed}
+    >
+      <MoodHead avatar={partner.avatar} moodId={partner.mood} size={CHAT_HEAD_SIZE} />
+      <View style={styles.text}>
+        <View style={styles.nameLine}>
+          <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
+            {partner.displayName}
+          </AppText>
+          {chat.isMatch && chat.status === 'active' && <Tag label="New match" />}
+          {chat.isMuted && <BellOff size={14} color={colors.textSecondary} />}
+        </View>
+        <ChatSummaryLine chat={chat} summary={summary} />
+      </View>
+      <View style={styles.status}>
+        <AppText variant="caption" color="textSecondary">
+          {elapsedTime}
+        </AppText>
+        <CountBadge count={unreadCount} />
+      </View>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+  pressed: { backgroundColor: colors.cardBackground },
+  text: { flex: 1, gap: 3 },
+  nameLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  name: { flexShrink: 1 },
+  status: { alignItems: 'flex-end', gap: spacing.xs },
+});

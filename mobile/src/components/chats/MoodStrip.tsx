@@ -1,0 +1,37 @@
+import { FlatList, StyleSheet } from 'react-native';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { selectFriends } from '../../state/friends/friendSelectors';
+import { useAppSelector } from '../../state/hooks';
+import { spacing } from '../../theme/tokens';
+import { MoodStripItem } from './MoodStripItem';
+import { OwnMoodItem } from './OwnMoodItem';
+
+export function MoodStrip() {
+  const navigation = useAppNavigation();
+  const friends = useAppSelector(selectFriends);
+
+  return (
+    <FlatList
+      horizontal
+      data={friends}
+      keyExtractor={friend => friend.userId}
+      renderItem={({ item: { profile, conversationId } }) => (
+        <MoodStripItem
+          label={profile.displayName}
+          avatar={profile.avatar}
+          moodId={profile.mood}
+          onPress={() => navigation.navigate('Chat', { conversationId })}
+        />
+      )}
+      ListHeaderComponent={OwnMoodItem}
+      initialNumToRender={5}
+      windowSize={3}
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.sm, paddingBottom: spacing.md },
+});

@@ -1,0 +1,56 @@
+import speechBubbleImage from '@lobehub/fluent-emoji-3d/assets/1f4ac.webp';
+import { matchesSearchText } from '@poppet/core';
+import { useState } from 'react';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { selectFriends } from '../../state/friends/friendSelectors';
+import { useAppSelector } from '../../state/hooks';
+import { Button } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
+import { NoResults } from '../common/NoResults';
+import { PersonRow } from '../common/PersonRow';
+import { ScreenList } from '../common/ScreenList';
+import { SearchField } from '../common/SearchField';
+
+export function NewChatList() {
+  const navigation = useAppNavigation();
+  const friends = useAppSelector(selectFriends);
+  const [searchText, setSearchText] = useState('');
+  const addFriendButton = (
+    <Button label="Add friend" onPress={() => navigation.navigate('AddFriend')} />
+  );
+
+  if (friends.length === 0) {
+    return (
+      <EmptyState
+        heldImage={speechBubbleImage}
+        title="Nobody to chat with yet"
+        message="Add a friend by name or e-mail."
+      >
+        {addFriendButton}
+      </EmptyState>
+    );
+  }
+
+  return (
+    <>
+      <SearchField
+        accessibilityLabel="Search friends"
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      <ScreenList
+        data={friends.filter(({ profile }) => matchesSearchText(profile.displayName, searchText))}
+        keyExtractor={friend => friend.userId}
+        renderItem={({ item: { profile, conversationId } }) => (
+          <PersonRow
+            profile={profile}
+            onPress={() => navigation.replace('Chat', { conversationId })}
+          />
+        )}
+        ListEmptyComponent={
+          <NoResults message="No friends with that name.">{addFriendButton}</NoResults>
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, spacing } from '../../theme/tokens';
+import { AppText } from './AppText';
+
+export function Tag({ label }: { label: string }) {
+  return (
+    <View style={styles.tag}>
+      <AppText variant="captionStrong" color="accentText">
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tag: {
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+    borderRadius: radii.full,
+    backgroundColor: colors.accentBackground,
+  },
+});

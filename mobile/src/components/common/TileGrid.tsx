@@ -1,0 +1,60 @@
+import type { ReactElement, Ref } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View, type FlatListProps } from 'react-native';
+import { spacing } from '../../theme/tokens';
+import { TILE_INSET } from './Tile';
+
+const COLUMN_COUNT = 3;
+const TILE_GAP = 10;
+const ART_ASPECT_RATIO = 1.08;
+
+function useTileWidth(): number {
+  const rowWidth = useWindowDimensions().width - 2 * spacing.lg;
+  return (rowWidth - (COLUMN_COUNT - 1) * TILE_GAP) / COLUMN_COUNT;
+}
+
+/** Returns the size of the art inside a Tile of a TileGrid. */
+export function useTileArtSize(): { width: number; height: number } {
+  const width = Math.floor(useTileWidth() - 2 * TILE_INSET);
+  return { width, height: Math.round(width / ART_ASPECT_RATIO) };
+}
+
+interface TileGridProps<Item> extends Pick<
+  FlatListProps<Item>,
+  'ListHeaderComponent' | 'ListFooterComponent' | 'ListEmptyComponent'
+> {
+  ref?: Ref<FlatList<Item>>;
+  items: readonly Item[];
+  renderTile: (item: Item) => ReactElement;
+  paddingBottom?: number;
+}
+
+/** A full-width grid that mounts one row at a time, because drawing a tile's art is expensive. */
+export function TileGrid<Item extends { id: string }>({
+  items,
+  renderTile,
+  paddingBottom,
+  ...listProps
+}: TileGridProps<Item>) {
+  const width = useTileWidth();
+
+  return (
+    <FlatList
+      data={items}
+      renderItem={({ item }) => <View style={{ width }}>{renderTile(item)}</View>}
+      numColumns={COLUMN_COUNT}
+      initialNumToRender={1}
+      maxToRenderPerBatch={1}
+      updateCellsBatchingPeriod={0}
+      windowSize={3}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      columnWrapperStyle={styles.row}
+      contentContainerStyle={{ paddingBottom }}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: TILE_GAP, paddingBottom: TILE_GAP, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,28 @@
+import { PortalProvider } from '@gorhom/portal';
+import {
+  DarkTheme,
+  NavigationContainer,
+  type InitialState,
+  type Theme,
+} from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { colors } from '../theme/tokens';
+
+const THEME: Theme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colors.screenBackground, primary: colors.accentColor },
+};
+
+interface NavigationRootProps {
+  initialState?: InitialState;
+  children: ReactNode;
+}
+
+/** Sheets render in the portal host, so they can use navigation and every provider above it. */
+export function NavigationRoot({ initialState, children }: NavigationRootProps) {
+  return (
+    <NavigationContainer theme={THEME} initialState={initialState}>
+      <PortalProvider>{children}</PortalProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,60 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet } from 'react-native';
+import Animated, { type CSSTransitionProperties } from 'react-native-reanimated';
+import { AppText } from '../components/common/AppText';
+import { CountBadge } from '../components/common/CountBadge';
+import { Touchable } from '../components/common/Touchable';
+import { colors, radii, spacing } from '../theme/tokens';
+
+const SELECTION_TRANSITION: CSSTransitionProperties = {
+  transitionProperty: 'flexGrow',
+  transitionDuration: 180,
+};
+
+interface TabButtonProps {
+  label: string;
+  icon: LucideIcon;
+  badgeCount: number;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function TabButton({ label, icon: Icon, badgeCount, isSelected, onPress }: TabButtonProps) {
+  return (
+    <Animated.View style={[styles.tab, isSelected && styles.selectedTab, SELECTION_TRANSITION]}>
+      <Touchable
+        role="tab"
+        accessibilityLabel={badgeCount > 0 ? `${label}, ${badgeCount} new` : label}
+        aria-selected={isSelected}
+        onPress={onPress}
+        style={styles.content}
+      >
+        <Icon size={24} color={isSelected ? colors.textOnSelected : colors.textSecondary} />
+        {!isSelected && <CountBadge count={badgeCount} style={styles.badge} />}
+        {isSelected && (
+          <AppText
+            variant="bodyStrong"
+            color="textOnSelected"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.1}
+          >
+            {label}
+          </AppText>
+        )}
+      </Touchable>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: { flexBasis: 0, flexGrow: 1, borderRadius: radii.full },
+  selectedTab: { flexGrow: 2.1, overflow: 'hidden', backgroundColor: colors.selectedBackground },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  badge: { position: 'absolute', top: 1, left: '52%' },
+});

@@ -1,0 +1,47 @@
+import type { ItemKind } from '@poppet/core';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Chats: undefined;
+  Friends: undefined;
+  Store: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Welcome: undefined;
+  SignUp: undefined;
+  SignIn: undefined;
+  ForgotPassword: { email: string };
+  ChooseName: undefined;
+  AvatarSetup: undefined;
+
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Chat: { conversationId: string };
+  NewChat: undefined;
+  Practice: undefined;
+  PhotoViewer: { uri: string };
+
+  AddFriend: undefined;
+  Invite: undefined;
+  Matching: undefined;
+  Notifications: undefined;
+
+  Closet: { tryOnItemId: string } | undefined;
+  /** The Store on top of a chat or the Closet, which keep their state underneath. */
+  StoreOverlay: { kind: ItemKind; itemId?: string };
+  Inventory: { conversationId: string } | undefined;
+  CoinHistory: undefined;
+
+  EditDisplayName: undefined;
+  EditEmail: undefined;
+  EditPassword: undefined;
+  BlockedUsers: undefined;
+  DeleteAccount: undefined;
+  CommunityRules: undefined;
+  Privacy: undefined;
+  Licenses: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

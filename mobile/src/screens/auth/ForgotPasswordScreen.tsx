@@ -1,0 +1,65 @@
+import letterImage from '@lobehub/fluent-emoji-3d/assets/1f48c.webp';
+import { normalizeEmail } from '@poppet/core';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { AuthIntro } from '../../components/auth/AuthIntro';
+import { AvatarIllustration } from '../../components/common/AvatarIllustration';
+import { BackHeader } from '../../components/common/BackHeader';
+import { Button } from '../../components/common/Button';
+import { EmailField } from '../../components/common/EmailField';
+import { FormError } from '../../components/common/FormError';
+import { FormScreen } from '../../components/common/FormScreen';
+import { Screen } from '../../components/common/Screen';
+import { StateMessage } from '../../components/common/StateMessage';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../navigation/routes';
+import { MASCOT_AVATAR } from '../../scene/mascot';
+
+export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotPassword'>) {
+  const { auth } = useServices().firebaseClient;
+  const [recipientEmail, setRecipientEmail] = useState<string | null>(null);
+  const form = useForm({ defaultValues: { email: route.params.email } });
+  const { submit, isSubmitting, errorText } = useFormSubmit(
+    form,
+    async ({ email }) => {
+      await auth.sendPasswordReset(email);
+      setRecipientEmail(normalizeEmail(email));
+    },
+    { invalid_email: 'email' },
+  );
+
+  if (recipientEmail !== null) {
+    return (
+      <Screen>
+        <BackHeader />
+        <StateMessage
+          illustration={<AvatarIllustration avatar={MASCOT_AVATAR} heldImage={letterImage} />}
+          title="Check your inbox"
+          message={`If ${recipientEmail} has an account, a link to choose a new password is on its way.`}
+        >
+          <Button label="Back to sign in" onPress={navigation.goBack} />
+        </StateMessage>
+      </Screen>
+    );
+  }
+
+  return (
+    <FormScreen header={<BackHeader />}>
+      <AuthIntro
+        title="Reset password"
+        message="We'll e-mail you a link to choose a new one."
+        mascotExpression="confused"
+      />
+      <EmailField
+        control={form.control}
+        name="email"
+        label="E-mail"
+        enterKeyHint="send"
+        onSubmitEditing={submit}
+      />
+      <FormError text={errorText} />
+      <Button label="Send link" isBusy={isSubmitting} onPress={submit} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,52 @@
+import { useForm } from 'react-hook-form';
+import { AuthIntro } from '../../components/auth/AuthIntro';
+import { BackHeader } from '../../components/common/BackHeader';
+import { Button } from '../../components/common/Button';
+import { EmailField } from '../../components/common/EmailField';
+import { FormError } from '../../components/common/FormError';
+import { FormScreen } from '../../components/common/FormScreen';
+import { PasswordField } from '../../components/common/PasswordField';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+  const { auth } = useServices().firebaseClient;
+  const form = useForm({ defaultValues: { email: '', password: '' } });
+  const { submit, isSubmitting, errorText } = useFormSubmit(form, auth.signIn, {
+    invalid_email: 'email',
+    invalid_credentials: 'password',
+  });
+
+  return (
+    <FormScreen header={<BackHeader />}>
+      <AuthIntro
+        title="Welcome back"
+        message="Your friends missed you."
+        mascotExpression="laughing"
+      />
+      <EmailField
+        control={form.control}
+        name="email"
+        label="E-mail"
+        onNext={() => form.setFocus('password')}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label="Password"
+        purpose="current"
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+      />
+      <FormError text={errorText} />
+      <Button label="Sign in" isBusy={isSubmitting} onPress={submit} />
+      <Button
+        label="Forgot your password?"
+        variant="text"
+        size="compact"
+        onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+      />
+    </FormScreen>
+  );
+}

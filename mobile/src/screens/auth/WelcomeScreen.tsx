@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { WelcomeScene } from '../../components/auth/WelcomeScene';
+import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
+import { Wordmark } from '../../components/common/Wordmark';
+import { useBottomClearance } from '../../hooks/useBottomClearance';
+import type { ScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme/tokens';
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
+  const paddingBottom = useBottomClearance();
+  const [sceneLayout, setSceneLayout] = useState<LayoutRectangle | null>(null);
+
+  return (
+    <>
+      <View style={styles.scene} onLayout={event => setSceneLayout(event.nativeEvent.layout)}>
+        {sceneLayout && sceneLayout.width > 0 && (
+          <WelcomeScene width={sceneLayout.width} height={sceneLayout.height} />
+        )}
+      </View>
+      <View style={[styles.content, { paddingBottom }]}>
+        <View style={styles.brand}>
+          <Wordmark width={170} />
+          <AppText color="textSecondary" align="center">
+            {"Don't just say it. Act it out.\nFree, with no ads."}
+          </AppText>
+        </View>
+        <Button label="Create account" onPress={() => navigation.navigate('SignUp')} />
+        <Button label="Sign in" variant="secondary" onPress={() => navigation.navigate('SignIn')} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scene: { flex: 1, overflow: 'hidden' },
+  content: { gap: spacing.md, paddingTop: spacing.lg, paddingHorizontal: spacing.xl },
+  brand: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.md },
+});
