@@ -13,6 +13,7 @@ export * from './endpoints';
 export * from './errors';
 export * from './eventSummary';
 export * from './limits';
+export * from './notificationText';
 export * from './rewards';
 export * from './searchText';
 export * from './validation/displayName';

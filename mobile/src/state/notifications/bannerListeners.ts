@@ -1,9 +1,9 @@
 import {
-  summarizeEvent,
+  getEventNotificationBody,
+  NOTIFICATION_TEMPLATES,
   type NotificationDocument,
   type NotificationMessage,
   type NotificationSettings,
-  type NotificationType,
 } from '@poppet/core';
 import { selectChat } from '../chats/chatSelectors';
 import { conversationsSlice } from '../chats/conversationsSlice';
@@ -15,14 +15,6 @@ import { selectOpenConversationId } from '../timeline/openChatSlice';
 import { notificationsSlice } from './notificationsSlice';
 
 type SettingName = keyof NotificationSettings;
-
-// A gift has no entry, because its event has a banner already.
-const BANNERS_BY_TYPE: Partial<Record<NotificationType, { setting: SettingName; body: string }>> = {
-  friend_request: { setting: 'friendRequests', body: 'wants to be your friend' },
-  friend_accepted: { setting: 'friendRequests', body: 'accepted your friend request' },
-  invite_joined: { setting: 'friendRequests', body: 'joined from your invite' },
-  match: { setting: 'matches', body: 'is your new match. Say hi!' },
-};
 
 function showBanner(api: EffectApi, setting: SettingName, message: NotificationMessage) {
   const state = api.getState();
@@ -43,22 +35,20 @@ function showEventBanner(api: EffectApi, conversationId: string) {
   if (event.createdAt <= Math.max(previousEvent?.createdAt ?? 0, readMark?.createdAt ?? 0)) return;
 
   const partnerName = chat.partner.displayName;
-  const isStrangerText = chat.isMatch && event.body !== null;
+  const viewer = { userId: selectUserId(state), partnerName, isMatch: chat.isMatch };
   showBanner(api, 'messages', {
     title: partnerName,
-    body: isStrangerText
-      ? 'sent you a message'
-      : summarizeEvent(event, { userId: selectUserId(state), partnerName }),
+    body: getEventNotificationBody(event, viewer),
     target: { screen: 'chat', conversationId },
   });
 }
 
 function showNotificationBanner(api: EffectApi, notification: NotificationDocument) {
-  const banner = BANNERS_BY_TYPE[notification.type];
-  if (!banner || selectBlockedUserIds(api.getState()).has(notification.actorId)) return;
+  const { type, actorId, actorProfile, target } = notification;
+  if (type === 'gift' || selectBlockedUserIds(api.getState()).has(actorId)) return;
 
-  const { actorProfile, target } = notification;
-  showBanner(api, banner.setting, { title: actorProfile.displayName, body: banner.body, target });
+  const { setting, body } = NOTIFICATION_TEMPLATES[type];
+  showBanner(api, setting, { title: actorProfile.displayName, body, target });
 }
 
 /** Only live updates get a banner: a push has announced whatever arrived in the background. */

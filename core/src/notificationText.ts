@@ -1,0 +1,30 @@
+import type { NotificationType } from './documents/notification';
+import type { NotificationSettings } from './documents/user';
+import { summarizeEvent, type DescribableEvent, type EventViewer } from './eventSummary';
+
+interface NotificationTemplate {
+  /** The toggle that turns the push and the banner off. */
+  setting: keyof NotificationSettings;
+  /** Follows the actor's name, which is the title. */
+  body: string;
+}
+
+/** For pushes and foreground banners. A gift has no template, because its event is announced. */
+export const NOTIFICATION_TEMPLATES: Record<
+  Exclude<NotificationType, 'gift'>,
+  NotificationTemplate
+> = {
+  friend_request: { setting: 'friendRequests', body: 'sent you a friend request' },
+  friend_accepted: { setting: 'friendRequests', body: 'accepted your friend request' },
+  invite_joined: { setting: 'friendRequests', body: 'joined Poppet from your invite' },
+  match: { setting: 'matches', body: 'is your new match. Say hi!' },
+};
+
+/** Leaves out a match's text: the chat masks profanity, but a notification would show it. */
+export function getEventNotificationBody(
+  event: DescribableEvent,
+  viewer: EventViewer & { isMatch: boolean },
+): string {
+  if (viewer.isMatch && event.body !== null) return 'sent you a message';
+  return summarizeEvent(event, viewer);
+}
