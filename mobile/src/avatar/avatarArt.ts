@@ -1,4 +1,5 @@
 import { DEFAULT_AVATAR, type Avatar, type AvatarSlots, type RequiredSlot } from '@poppet/core';
+import QuickLRU from 'quick-lru';
 import { createPalette, getRamp, type Palette } from './palette';
 import { BOTTOMS } from './parts/bottoms/bottoms';
 import { EYES } from './parts/face/eyes';
@@ -8,11 +9,12 @@ import { MOUTHS } from './parts/face/mouths';
 import { NOSES } from './parts/face/noses';
 import { HAIR_STYLES } from './parts/hair/hairStyles';
 import { HEADWEAR } from './parts/headwear/headwear';
-import type { PartsById } from './parts/partFormats';
+import type { HairArt, PartsById } from './parts/partFormats';
 import { TOPS } from './parts/tops/tops';
 import { SKIN_RAMPS } from './ramps';
 import { findEntry, resolveEntry } from './resolveEntry';
 
+const MAX_CACHED_HAIR_STYLES = 8;
 const ANONYMOUS_SLOTS: AvatarSlots = {
   ...DEFAULT_AVATAR.slots,
   eyes: 'eyes_button',
@@ -25,6 +27,9 @@ const ANONYMOUS_PALETTE = createPalette({
   top: { light: '#A5A5B8', base: '#86869B', shade: '#68687D' },
   bottom: { light: '#77778C', base: '#5C5C70', shade: '#454557' },
 });
+
+/** Curls and braids take longer to draw than all other parts, and most Closet tiles share them. */
+const hairCache = new QuickLRU<string, HairArt>({ maxSize: MAX_CACHED_HAIR_STYLES });
 
 function createAvatarPalette({ slots, colors }: Avatar): Palette {
   return createPalette({
@@ -45,12 +50,16 @@ export function createAvatarArt(avatar: Avatar | null) {
     return resolveEntry(parts, slots[slot], DEFAULT_AVATAR.slots[slot])(palette);
   }
 
+  const hairKey = JSON.stringify([slots.hair, slots.skin, avatar?.colors]);
+  const hair = hairCache.get(hairKey) ?? drawRequiredPart(HAIR_STYLES, 'hair');
+  hairCache.set(hairKey, hair);
+
   return {
     palette,
+    hair,
     eyes: drawRequiredPart(EYES, 'eyes'),
     nose: drawRequiredPart(NOSES, 'nose'),
     mouth: drawRequiredPart(MOUTHS, 'mouth'),
-    hair: drawRequiredPart(HAIR_STYLES, 'hair'),
     top: drawRequiredPart(TOPS, 'top'),
     bottom: drawRequiredPart(BOTTOMS, 'bottom'),
     headwear: findEntry(HEADWEAR, slots.headwear)?.(palette),

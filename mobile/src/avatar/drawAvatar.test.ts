@@ -54,6 +54,17 @@ describe('drawAvatar', () => {
     },
   );
 
+  it('redraws a hair style when its color changes', () => {
+    drawAvatar(createAvatar({ hair: 'hair_twin_braids' }, { hair: 'black' }), IDLE_POSE);
+
+    const shapes = drawAvatar(
+      createAvatar({ hair: 'hair_twin_braids' }, { hair: 'pink' }),
+      IDLE_POSE,
+    );
+
+    expect(flattenShapes(shapes).map(shape => shape.fill)).toContain('#F77FBA');
+  });
+
   it('draws gray skin for a null avatar', () => {
     const fills = flattenShapes(drawAvatar(null, IDLE_POSE)).map(shape => shape.fill);
 
@@ -92,7 +103,7 @@ describe('avatar path data', () => {
     expect(paths.filter(path => path === '' || svgpath(path).err)).toEqual([]);
   });
 
-  it('separates arc flags, as the SVG decoder of iOS requires', () => {
+  it('separates arc flags, which not every SVG decoder parses otherwise', () => {
     const arcs = paths.flatMap(path => path.match(/a[^a-z]+/gi) ?? []);
 
     const compactArcs = arcs.filter(

@@ -24,7 +24,7 @@ export const CROPS_BY_SLOT: Record<AvatarSlot, Crop> = {
   eyes: { bounds: { x: 58, y: 54, width: 124, height: 124 }, hiddenSlot: 'glasses', isRound: true },
   nose: { bounds: LOWER_FACE_BOUNDS, hiddenSlot: 'glasses', isRound: true },
   mouth: {
-    bounds: { x: 93, y: 124, width: 54, height: 54 },
+    bounds: LOWER_FACE_BOUNDS,
     hiddenSlot: 'facialHair',
     isRound: true,
   },

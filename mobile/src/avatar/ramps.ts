@@ -18,7 +18,7 @@ export const SKIN_RAMPS: Record<string, Ramp> = {
   skin_peach: { light: '#FFD9B8', base: '#F6BE97', shade: '#E29873' },
   skin_sand: { light: '#F7D6A8', base: '#EABD88', shade: '#CF9863' },
   skin_honey: { light: '#F1BE8B', base: '#DFA06B', shade: '#C27C4E' },
-  skin_olive: { light: '#E2BF90', base: '#CCA26F', shade: '#AA7E4F' },
+  skin_olive: { light: '#E5BD90', base: '#D0A070', shade: '#AF7B50' },
   skin_amber: { light: '#E3A872', base: '#CE8B52', shade: '#AC6A39' },
   skin_terracotta: { light: '#D99C76', base: '#C27E58', shade: '#9F5C3D' },
   skin_bronze: { light: '#CF9463', base: '#B67646', shade: '#945631' },

@@ -1,6 +1,8 @@
 import type { Paint, Primitive, Shape } from '../../art/shape';
 import { taperPath } from './curves';
 
+export type PathShape = Extract<Primitive, { type: 'path' }>;
+
 /** Shapes by name, drawn in the order of their keys. */
 export type NamedShapes = Record<string, Shape>;
 
@@ -8,7 +10,7 @@ export function listShapes(...parts: (NamedShapes | undefined)[]): Shape[] {
   return parts.flatMap(part => Object.values(part ?? {}));
 }
 
-export function fillPath(d: string, fill: Paint, opacity?: number): Primitive {
+export function fillPath(d: string, fill: Paint, opacity?: number): PathShape {
   return { type: 'path', d, fill, opacity };
 }
 
@@ -17,16 +19,16 @@ export function strokePath(
   stroke: Paint,
   strokeWidth: number,
   opacity?: number,
-): Primitive {
+): PathShape {
   return { type: 'path', d, stroke, strokeWidth, opacity };
 }
 
-export function outlinePath(d: string, fill: Paint, stroke: Paint, strokeWidth: number): Primitive {
+export function outlinePath(d: string, fill: Paint, stroke: Paint, strokeWidth: number): PathShape {
   return { type: 'path', d, fill, stroke, strokeWidth };
 }
 
 /** Fills `d` and rounds its corners, which enlarges it by `radius`. */
-export function fillRoundedPath(d: string, fill: Paint, radius = 1.5): Primitive {
+export function fillRoundedPath(d: string, fill: Paint, radius = 1.5): PathShape {
   return outlinePath(d, fill, fill, 2 * radius);
 }
 
@@ -36,6 +38,6 @@ export function strokeTapered(
   fill: Paint,
   width: number,
   opacity?: number,
-): Primitive {
+): PathShape {
   return fillPath(taperPath(curves, width), fill, opacity);
 }

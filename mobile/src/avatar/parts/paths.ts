@@ -1,15 +1,18 @@
 import svgpath from 'svgpath';
 import type { Point, Transform } from '../../art/shape';
 
+type ParsedPath = ReturnType<typeof svgpath>;
+
 /** Rounds a computed coordinate, which keeps path data short and free of exponents. */
 export function formatPoint({ x, y }: Point): string {
   return `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
 }
 
 /** Applies `transform` to the path data itself, so that copies can share one SVG element. */
-export function transformPath(path: string, transform: Transform): string {
+export function transformPath(path: string | ParsedPath, transform: Transform): string {
   const { x = 0, y = 0, rotate = 0, scale = 1, scaleX = 1, scaleY = 1 } = transform;
-  return svgpath(path)
+  return svgpath
+    .from(path)
     .scale(scale * scaleX, scale * scaleY)
     .rotate(rotate)
     .translate(x, y)
@@ -18,7 +21,8 @@ export function transformPath(path: string, transform: Transform): string {
 }
 
 export function repeatPath(path: string, transforms: Transform[]): string {
-  return transforms.map(transform => transformPath(path, transform)).join('');
+  const parsedPath = svgpath(path);
+  return transforms.map(transform => transformPath(parsedPath, transform)).join('');
 }
 
 /** Appends the reflection across x = 0. It winds the other way, so an overlap is not filled. */

@@ -12,7 +12,7 @@ export function drawHead(skin: Material, hairShadowPath?: string): NamedShapes {
     ears: fillPath(EARS_PATH, skin.base),
     innerEars: fillPath(INNER_EARS_PATH, skin.shade),
     skull: fillPath(SKULL_PATH, skin.surface),
-    rimLight: strokeTapered('M-64 28Q-57 51 -32 59', skin.light, 3, 0.5),
+    rimLight: strokeTapered('M-64 28Q-57 51 -32 59', skin.light, 3, 0.4),
     ...(hairShadowPath && {
       hairShadow: fillPath(
         transformPath(hairShadowPath, { y: 3, scaleX: 0.93, scaleY: 0.93 }),

@@ -16,7 +16,7 @@ export function drawSeat({ base, shade }: Material): NamedShapes {
     { offset: 1, color: base, opacity: 0 },
   ];
   return {
-    inseam: fillPath('M-3 -4H3L2 16Q0 14 -2 16Z', base),
+    inseam: fillPath('M-3 -4H3L4 18Q0 13 -4 18Z', base),
     seat: fillPath(SEAT_PATH, { type: 'linear', x1: 0, y1: 0, x2: 0, y2: 1, stops }),
   };
 }

@@ -17,15 +17,16 @@ import { EYELINER } from './faceColors';
 import type { ClosedEye, EyeArt, EyeState, FaceSide, OpenEye } from './faceFormats';
 
 const CLOSED_HALF_WIDTH = 13;
+const CLOSED_LASH_SCALE = 0.6;
 const SPIRAL_PATH =
   'M0 0A2.5 2.5 0 0 1 5 0A5.5 5.5 0 0 1 -6 0A8.5 8.5 0 0 1 11 0A11.5 11.5 0 0 1 -11 4';
 const CLOSED_LIDS = {
-  arched: { path: taperPath('M-12 4Q0 -14 12 4', 2.8), lashRoot: { x: 9, y: 1 } },
-  relaxed: { path: taperPath('M-12 1Q0 13 12 1', 2.2), lashRoot: { x: 9.5, y: 4, rotate: 40 } },
-  weeping: { path: taperPath('M-12 -1Q0 -3 12 5', 2.8), lashRoot: { x: 9, y: 4, rotate: 20 } },
+  arched: { path: taperPath('M-12 4Q0 -14 12 4', 2.8), lashRoot: { x: 11, y: 2 } },
+  relaxed: { path: taperPath('M-12 1Q0 13 12 1', 2.2), lashRoot: { x: 10.5, y: 2.5, rotate: 25 } },
+  weeping: { path: taperPath('M-12 -1Q0 -3 12 5', 2.8), lashRoot: { x: 11, y: 4, rotate: 20 } },
   squeezed: {
     path: 'M11 -8Q-2 -5 -10 1Q0 3 11 8Q3 2 -4 0.5Q3 -3 11 -8Z',
-    lashRoot: { x: 8, y: -5 },
+    lashRoot: { x: 10, y: -7 },
   },
 };
 const SYMBOLS = {
@@ -35,7 +36,7 @@ const SYMBOLS = {
     base: '#FF2D62',
     shade: '#E01E55',
   },
-  star: { path: transformPath(STAR_PATH, { scale: 1.6, y: 1 }), ...GOLD_RAMP },
+  star: { path: transformPath(STAR_PATH, { scale: 1.6, y: 1 }), ...GOLD_RAMP, shade: '#B8650A' },
 };
 
 function placeOnEyes(path: string, sides: FaceSide[], widthScale = 1): string {
@@ -53,7 +54,8 @@ function drawClosedEyes(art: EyeArt, curve: ClosedEye['curve'], sides: FaceSide[
     };
   }
   const { path, lashRoot } = CLOSED_LIDS[curve];
-  const lidPath = path + transformPath(art.lashesPath ?? '', lashRoot);
+  const lidPath =
+    path + transformPath(art.lashesPath ?? '', { ...lashRoot, scale: CLOSED_LASH_SCALE });
   return {
     lids: fillRoundedPath(
       placeOnEyes(lidPath, sides, art.halfWidth / CLOSED_HALF_WIDTH),
@@ -104,6 +106,7 @@ export function drawBlinkingEyes(
     .map(({ openingPath, linerPath, lashesPath }) => openingPath + linerPath + lashesPath)
     .join('');
   return {
+    ...(art.surround && { surroundCover: fillRoundedPath(art.surround.d, palette.skin.surface) }),
     cover: fillRoundedPath(coverPath, palette.skin.surface),
     ...drawClosedEyes(art, 'relaxed', sides),
   };

@@ -45,7 +45,7 @@ export function drawFace(art: AvatarArt, expression: Expression): Shape[] {
     ...listShapes(
       facialHair?.overMouth,
       nose,
-      state.eyes.kind === 'open' ? eyes.surround : undefined,
+      state.eyes.kind === 'open' && eyes.surround ? { surround: eyes.surround } : undefined,
       drawEyes(eyes, state.eyes, getSidesWithoutWink(state), palette),
       state.wink && drawEyes(eyes, state.wink, [1], palette),
       state.effect && FACE_EFFECTS[state.effect](palette),

@@ -46,7 +46,7 @@ export const EYES: PartsById<EyeArt> = {
   eyes_lashes: () => ({ ...ROUND, linerWidth: 2.6, lashesPath: LASHES.pair }),
   eyes_almond: ({ skin }) => ({
     ...ALMOND,
-    surround: { creases: strokeTapered(mirrorPath('M17 -1Q28 -11 41 -2'), skin.crease, 1.6) },
+    surround: strokeTapered(mirrorPath('M17 -1Q28 -11 41 -2'), skin.crease, 1.6),
   }),
   eyes_monolid: () => ({
     ...ALMOND,
@@ -85,13 +85,11 @@ export const EYES: PartsById<EyeArt> = {
     cornerLift: -1,
     irisRadius: 8,
     browPath: BROWS.bushy,
-    surround: {
-      wrinkles: strokeTapered(
-        mirrorPath('M44 9Q48 8 51 5M44 13Q48 13 52 15M20 21Q30 26 40 19'),
-        skin.shade,
-        1.8,
-      ),
-    },
+    surround: strokeTapered(
+      mirrorPath('M44 9Q48 8 51 5M44 13Q48 13 52 15M20 21Q30 26 40 19'),
+      skin.shade,
+      1.8,
+    ),
   }),
   eyes_button: () => ({
     ...ROUND,
@@ -110,7 +108,7 @@ export const EYES: PartsById<EyeArt> = {
     linerWidth: 2.8,
     lashesPath: LASHES.flick,
     browPath: BROWS.thin,
-    surround: { lids: fillPath(mirrorPath('M14 9C14 -9 42 -9 42 9Q28 4 14 9Z'), skin.shade, 0.75) },
+    surround: fillPath(mirrorPath('M14 9C14 -9 42 -9 42 9Q28 4 14 9Z'), skin.shade, 0.75),
   }),
   eyes_winged: () => ({
     ...ALMOND,
@@ -137,13 +135,11 @@ export const EYES: PartsById<EyeArt> = {
     linerWidth: 3,
     lashesPath: LASHES.fan,
     browPath: BROWS.arched,
-    surround: {
-      eyeshadow: fillPath(
-        mirrorPath('M13 9C14 -10 36 -11 49 -4Q47 6 42 10Q28 4 13 9Z'),
-        '#B45CE8',
-        0.6,
-      ),
-    },
+    surround: fillPath(
+      mirrorPath('M13 9C14 -10 36 -11 49 -4Q47 6 42 10Q28 4 13 9Z'),
+      '#B45CE8',
+      0.6,
+    ),
   }),
   eyes_doll: () => ({
     ...ROUND,
@@ -151,8 +147,6 @@ export const EYES: PartsById<EyeArt> = {
     upperHeight: 14,
     lashesPath: LASHES.fan,
     browPath: BROWS.thin,
-    surround: {
-      lowerLashes: strokePath(mirrorPath('M33 21L34 23.5M37 18L39.5 20'), INK, 1.3),
-    },
+    surround: strokePath(mirrorPath('M33 21L34 23.5M37 18L39.5 20'), INK, 1.3),
   }),
 };

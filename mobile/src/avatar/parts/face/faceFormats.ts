@@ -1,5 +1,5 @@
 import type { Point } from '../../../art/shape';
-import type { NamedShapes } from '../namedShapes';
+import type { NamedShapes, PathShape } from '../namedShapes';
 
 /** Describes the right-hand eye around its own center; +x is its outer corner. */
 export interface EyeArt {
@@ -18,8 +18,8 @@ export interface EyeArt {
   glintPath?: string;
   /** Filled path data with its origin at the center of the brow. */
   browPath: string;
-  /** Creases and make-up for both eyes, in face coordinates. */
-  surround?: NamedShapes;
+  /** Creases and makeup for both eyes, in face coordinates. */
+  surround?: PathShape;
 }
 
 export interface OpenEye {

@@ -5,7 +5,7 @@ import { mirrorPath } from '../paths';
 
 const BEARD_LIGHTING = { cx: -20, cy: 10, r: 110 };
 const CHEEK_LINE = 'M-71 0L-65 2C-62 30 -48 44 -28 42Q3 30 32 42C50 43 62 30 65 2L71 0';
-const MOUSTACHE = 'M0 33C10 29 22 32 25 43Q14 37 0 37.5Q-14 37 -25 43C-22 32 -10 29 0 33Z';
+const MUSTACHE = 'M0 33C10 29 22 32 25 43Q14 37 0 37.5Q-14 37 -25 43C-22 32 -10 29 0 33Z';
 
 function createBeard({ hair, skin }: Palette, jawLine: string, strands: string): FacialHairArt {
   return {
@@ -14,7 +14,7 @@ function createBeard({ hair, skin }: Palette, jawLine: string, strands: string):
       strands: strokeTapered(mirrorPath(strands), hair.light, 2, 0.55),
     },
     behindMouth: { skin: fillPath('M-21 40Q0 32 21 40C22 63 -22 63 -21 40Z', skin.base) },
-    overMouth: { moustache: fillRoundedPath(MOUSTACHE, hair.base, 1) },
+    overMouth: { mustache: fillRoundedPath(MUSTACHE, hair.base, 1) },
   };
 }
 
@@ -38,9 +38,9 @@ export const FACIAL_HAIR: PartsById<FacialHairArt> = {
       'C77 44 56 62 30 70Q3 82 -24 68C-54 61 -77 44 -71 0Z',
       'M64 32Q61 44 54 52M50 48Q47 57 40 63M35 51Q32 59 26 64M14 64Q13 69 10 73',
     ),
-  facial_hair_moustache: ({ hair }) => ({
+  facial_hair_mustache: ({ hair }) => ({
     overMouth: {
-      moustache: fillRoundedPath(
+      mustache: fillRoundedPath(
         'M0 32C10 28 22 31 25 41Q10 40 0 37Q-10 40 -25 41C-22 31 -10 28 0 32Z',
         hair.base,
         1,
@@ -57,11 +57,11 @@ export const FACIAL_HAIR: PartsById<FacialHairArt> = {
       ),
       strands: strokeTapered(mirrorPath('M15 59Q13 65 9 69M4 61Q4 66 2 71'), hair.light, 1.6, 0.7),
     },
-    overMouth: { moustache: fillRoundedPath(MOUSTACHE, hair.base, 0.5) },
+    overMouth: { mustache: fillRoundedPath(MUSTACHE, hair.base, 0.5) },
   }),
   facial_hair_handlebar: ({ hair }) => ({
     overMouth: {
-      moustache: fillRoundedPath(
+      mustache: fillRoundedPath(
         mirrorPath('M0 34C10 27 18 38 28 36Q34 34 32 28C41 32 37 44 24 44Q10 44 0 38Z'),
         hair.base,
         0.6,

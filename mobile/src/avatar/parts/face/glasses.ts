@@ -1,6 +1,6 @@
 import { createVerticalGradient } from '../../../art/gradients';
 import type { Paint } from '../../../art/shape';
-import { WHITE } from '../../ramps';
+import { INK, WHITE } from '../../ramps';
 import { HEART_PATH } from '../motifs';
 import { fillPath, strokePath, type NamedShapes } from '../namedShapes';
 import type { PartsById } from '../partFormats';
@@ -14,7 +14,7 @@ interface GlassesDesign {
   tint?: { paint: Paint; opacity: number };
 }
 
-const CLEAR_TINT = { paint: WHITE, opacity: 0.12 };
+const CLEAR_TINT = { paint: WHITE, opacity: 0.08 };
 const BRIDGE_AND_HINGES = `M-7 7Q0 2 7 7${mirrorPath('M50 6L58 4')}`;
 
 function drawGlasses({
@@ -27,6 +27,13 @@ function drawGlasses({
   return {
     lenses: fillPath(lenses, tint.paint, tint.opacity),
     reflections: strokePath('M-43 7L-37 0M13 7L19 0', WHITE, 2.2, 0.55),
+    // Separates a light frame from light skin.
+    frameShadow: strokePath(
+      transformPath(lenses + BRIDGE_AND_HINGES, { y: 0.8 }),
+      INK,
+      frameWidth + 1,
+      0.3,
+    ),
     frame: strokePath(lenses + BRIDGE_AND_HINGES, frameColor, frameWidth),
   };
 }
@@ -35,7 +42,7 @@ export const GLASSES: PartsById<NamedShapes> = {
   glasses_round: () =>
     drawGlasses({
       lensPath: createEllipsePath(28.5, 11, 21, 20),
-      frameColor: '#F2C455',
+      frameColor: '#F5CB5E',
       frameWidth: 3,
     }),
   glasses_square: () =>
@@ -47,10 +54,10 @@ export const GLASSES: PartsById<NamedShapes> = {
   glasses_browline: () => ({
     ...drawGlasses({
       lensPath: 'M8 0Q28 -8 50 -2C52 36 6 36 8 0Z',
-      frameColor: '#C5CAD9',
+      frameColor: '#9CA2B8',
       frameWidth: 1.8,
     }),
-    browBars: strokePath(mirrorPath('M8 4Q8 -5 22 -5H44Q52 -5 51 5'), '#8A3F22', 5),
+    browBars: strokePath(mirrorPath('M8 4Q8 -5 22 -5H44Q52 -5 51 5'), '#38211E', 5),
   }),
   glasses_cat_eye: () => ({
     ...drawGlasses({
@@ -63,11 +70,11 @@ export const GLASSES: PartsById<NamedShapes> = {
   glasses_aviator: () => ({
     ...drawGlasses({
       lensPath: 'M8 4C8 -8 48 -9 51 4C54 22 44 32 32 30C18 28 8 16 8 4Z',
-      frameColor: '#F2C455',
+      frameColor: '#F5CB5E',
       frameWidth: 2.2,
       tint: { paint: createVerticalGradient('#1E1838', '#7A4A9E'), opacity: 0.8 },
     }),
-    topBar: strokePath('M-18 -4H18', '#F2C455', 2),
+    topBar: strokePath('M-18 -4H18', '#F5CB5E', 2),
   }),
   glasses_hearts: () =>
     drawGlasses({

@@ -47,8 +47,8 @@ export const NOSES: PartsById<NamedShapes> = {
     highlight: strokeTapered('M1 15Q6 20 5 27', skin.sheen, 2.6, 0.7),
   }),
   nose_upturned: ({ skin }) => ({
-    tip: strokePath('M-6.5 29Q0 19 6.5 29', skin.crease, 3),
-    highlight: strokeTapered('M-4 21Q0 17 4 21', skin.sheen, 2.2, 0.7),
+    tip: strokePath('M-1 18Q0 24 7 24Q9 30 -1 31', skin.crease, 2.8),
+    highlight: fillPath(createEllipsePath(1, 27, 2.6, 1.4), skin.light),
   }),
   nose_freckled: ({ skin }) => ({
     ...drawSolidNose(createEllipsePath(0, 29, 5.2, 3.8), skin, 27.8),

@@ -4,8 +4,9 @@ import { fillPath, strokePath, strokeTapered } from '../namedShapes';
 import type { HairArt, PartsById } from '../partFormats';
 import { getEllipsePoint, mirrorPath, repeatPath } from '../paths';
 import { HAIRLINES } from './hairlines';
-import { drawFade, drawHairSection, drawScalp, SCALPS } from './hairShading';
+import { drawFade, drawHairSection, drawScalp } from './hairShading';
 import { drawBraids, drawRopes } from './hairTextures';
+import { SCALPS } from './scalps';
 
 const CORNROWS = `M0 -46Q0 -58 0 -72${mirrorPath('M18 -45Q18 -58 12 -70M36 -39Q36 -56 26 -66M52 -30Q54 -48 42 -59M65 -8Q68 -22 65 -32')}`;
 const BANTU_KNOTS = [-72, -37, 0, 37, 72].map(rotate => ({

@@ -5,8 +5,9 @@ import { fillPath, strokePath, strokeTapered, type NamedShapes } from '../namedS
 import type { HairArt, PartsById } from '../partFormats';
 import { createEllipsePath, mirrorPath } from '../paths';
 import { HAIRLINES } from './hairlines';
-import { drawScalp, SCALPS } from './hairShading';
+import { drawScalp } from './hairShading';
 import { createCoilCurves, drawCurls, listArcPoints, mirrorPoints } from './hairTextures';
+import { SCALPS } from './scalps';
 
 const AFRO_CENTER = { x: 0, y: -30 };
 
@@ -18,7 +19,7 @@ function drawCurlyScalp(hair: Material): HairArt {
     spreadDegrees: 56,
     count: 5,
   });
-  const upperRow = listArcPoints({ rx: 58, ry: 68, spreadDegrees: 38, count: 4 });
+  const upperRow = listArcPoints({ rx: 70, ry: 71, spreadDegrees: 13, count: 2 });
   return {
     shadowPath: HAIRLINES.curly,
     scalp: drawCurls(hair, [...upperRow, ...fringe], 15, HAIRLINES.curly),

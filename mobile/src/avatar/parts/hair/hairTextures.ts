@@ -4,7 +4,7 @@ import { fillPath, outlinePath, strokePath, strokeTapered, type NamedShapes } fr
 import { sampleCurves } from '../curves';
 import { createEllipsePath, createRange, getEllipsePoint, repeatPath } from '../paths';
 
-const CURL_ROTATIONS = [0, 50, -35, 20, 75, -15];
+const CURL_ROTATIONS = [0, 25, -20, 12, 30, -10];
 /** Two interlocking lobes of a braid that is 20 units wide and runs along +x. */
 const BRAID_LINK = 'M-11 -6C-4 -15 8 -7 10 2C0 4 -9 1 -11 -6ZM-3 7C0 1 10 0 17 -1C15 8 3 15 -3 7Z';
 

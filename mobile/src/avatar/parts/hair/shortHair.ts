@@ -1,7 +1,8 @@
 import type { HairArt, PartsById } from '../partFormats';
 import { mirrorPath } from '../paths';
 import { HAIRLINES } from './hairlines';
-import { drawFade, drawHairSection, drawScalp, SCALPS, type HairSection } from './hairShading';
+import { drawFade, drawHairSection, drawScalp, type HairSection } from './hairShading';
+import { SCALPS } from './scalps';
 
 const COMBED_SCALP: HairSection = {
   outline: HAIRLINES.combedOver,

@@ -3,7 +3,8 @@ import type { Material } from '../../palette';
 import { strokePath, type NamedShapes } from '../namedShapes';
 import type { HairArt, PartsById } from '../partFormats';
 import { createEllipsePath, mirrorPath, repeatPath } from '../paths';
-import { drawHairSection, drawScalp, SCALPS } from './hairShading';
+import { drawHairSection, drawScalp } from './hairShading';
+import { SCALPS } from './scalps';
 
 function drawLowBuns(hair: Material, transforms: Transform[]): NamedShapes {
   return drawHairSection(hair, {

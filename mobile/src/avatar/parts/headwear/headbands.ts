@@ -19,7 +19,8 @@ import {
   transformPath,
 } from '../paths';
 
-const { charcoal, pink, violet, white, yellow } = CLOTHING_RAMPS;
+const { pink, violet, white, yellow } = CLOTHING_RAMPS;
+const CAT_FUR: Ramp = { light: '#C9C4DE', base: '#9E97BA', shade: '#766F96' };
 const BOW_PLACEMENT = { x: 42, y: -66, rotate: 26 };
 const INNER_EAR = createVerticalGradient(pink.light, pink.base);
 
@@ -64,12 +65,12 @@ export const HEADBANDS: PartsById<HeadwearArt> = {
     front: {
       ears: fillRoundedPath(
         mirrorPath('M22 -73Q40 -102 64 -108Q74 -80 64 -50Z'),
-        createHatMaterial(charcoal).surface,
+        createHatMaterial(CAT_FUR).surface,
         3,
       ),
       innerEars: fillRoundedPath(mirrorPath('M36 -72Q46 -90 59 -96Q64 -78 59 -61Z'), INNER_EAR),
       tufts: fillPath(mirrorPath('M36 -70L44 -79L46 -74L53 -79L52 -71L59 -71L57 -58Z'), WHITE),
-      ...drawBand(charcoal),
+      ...drawBand(CAT_FUR),
     },
   }),
   headwear_bunny_ears: () => ({
