@@ -1,6 +1,7 @@
 import type { App } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore, Timestamp } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 import { createDatabase } from './database/database';
 import type { Environment, ServiceContext } from './services/context';
 
@@ -11,5 +12,6 @@ export function createContext(app: App, environment: Environment): ServiceContex
     auth: getAuth(app),
     getTime: () => Timestamp.now(),
     getRandomNumber: Math.random,
+    logError: logger.error,
   };
 }

@@ -33,17 +33,17 @@ function parseRequest<Name extends EndpointName>(name: Name, data: unknown): End
   return result.data;
 }
 
-function createCallable(handleRequest: (request: CallableRequest<unknown>) => Promise<unknown>) {
-  return onCall<unknown>(async request => {
-    try {
-      return (await handleRequest(request)) ?? null;
-    } catch (error) {
-      throw convertToHttpsError(error);
-    }
-  });
-}
-
 export function createCallableFactory(getContext: () => ServiceContext) {
+  function createCallable(handleRequest: (request: CallableRequest<unknown>) => Promise<unknown>) {
+    return onCall<unknown>(async request => {
+      try {
+        return (await handleRequest(request)) ?? null;
+      } catch (error) {
+        throw convertToHttpsError(getContext(), error);
+      }
+    });
+  }
+
   return {
     definePublicCallable: <Name extends EndpointName>(name: Name, service: PublicService<Name>) =>
       createCallable(({ auth, data }) =>

@@ -1,6 +1,6 @@
 import { AppError, type ErrorCode } from '@poppet/core';
 import { HttpsError, type FunctionsErrorCode } from 'firebase-functions/https';
-import * as logger from 'firebase-functions/logger';
+import type { ServiceContext } from '../services/context';
 
 const STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   unauthenticated: 'unauthenticated',
@@ -8,11 +8,11 @@ const STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
 };
 
 /** Logs an unexpected error and hides its message from the client. */
-export function convertToHttpsError(error: unknown): HttpsError {
+export function convertToHttpsError(context: ServiceContext, error: unknown): HttpsError {
   if (error instanceof AppError) {
     const status = STATUS_BY_ERROR_CODE[error.code] ?? 'failed-precondition';
     return new HttpsError(status, error.message, { code: error.code });
   }
-  logger.error('unexpected error', error);
+  context.logError('unexpected error', error);
   return new HttpsError('internal', 'internal error', { code: 'unknown' });
 }

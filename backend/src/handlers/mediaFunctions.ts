@@ -62,7 +62,7 @@ export function createMediaFunctions(getContext: () => ServiceContext) {
       try {
         await handleMethod(getContext(), request, response);
       } catch (error) {
-        const { httpErrorCode, details } = convertToHttpsError(error);
+        const { httpErrorCode, details } = convertToHttpsError(getContext(), error);
         response.status(httpErrorCode.status).json(details);
       }
     });

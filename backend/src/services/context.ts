@@ -40,4 +40,5 @@ export interface ServiceContext extends Environment {
   getTime: () => Timestamp;
   /** Returns a number in [0, 1). */
   getRandomNumber: () => number;
+  logError: (message: string, error: unknown) => void;
 }

@@ -7,7 +7,6 @@ import {
   type InviteDocument,
 } from '@poppet/core';
 import type { Timestamp } from 'firebase-admin/firestore';
-import * as logger from 'firebase-functions/logger';
 import type { Database } from '../../database/database';
 import { requireCaller } from '../accounts/users';
 import { isWithinDays } from '../calendarDays';
@@ -70,7 +69,7 @@ export async function sendInvite(
   try {
     await context.mailer.sendEmail(buildInviteEmail(context, target, inviter.displayName));
   } catch (error) {
-    logger.error(`invite e-mail of user ${inviterId} failed`, error);
+    context.logError(`invite e-mail of user ${inviterId} failed`, error);
     await rollBackInvite(database, invite, previousInvite);
     throw new AppError('invite_delivery_failed', 'the SMTP server did not accept the e-mail');
   }

@@ -1,5 +1,4 @@
 import type { NotificationMessage } from '@poppet/core';
-import * as logger from 'firebase-functions/logger';
 import type { User } from '../accounts/users';
 import type { ServiceContext } from '../context';
 import { unregisterPushToken } from './pushTokens';
@@ -15,6 +14,6 @@ export async function sendPush(
     const result = await context.pushSender.sendPush({ token, platform }, message);
     if (result === 'invalid_token') await unregisterPushToken(context, userId, { token });
   } catch (error) {
-    logger.error(`push to user ${userId} failed`, error);
+    context.logError(`push to user ${userId} failed`, error);
   }
 }

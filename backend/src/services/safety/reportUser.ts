@@ -1,5 +1,4 @@
 import { getPairId, type EndpointRequest } from '@poppet/core';
-import * as logger from 'firebase-functions/logger';
 import type { AbuseReportDocument } from '../../database/documents';
 import { getLimitedProfile, requireTargetUser } from '../accounts/users';
 import { getCalendarDay } from '../calendarDays';
@@ -21,7 +20,7 @@ async function emailSupport(context: ServiceContext, path: string, report: Abuse
     const subject = `Poppet abuse report: ${report.reason}`;
     await context.mailer.sendEmail({ to: context.supportEmail, subject, text });
   } catch (error) {
-    logger.error(`e-mail for ${path} failed`, error);
+    context.logError(`e-mail for ${path} failed`, error);
   }
 }
 

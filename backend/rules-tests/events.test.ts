@@ -1,0 +1,134 @@
+import { MAX_EVENT_BODY_LENGTH, MAX_PHOTO_SIDE_PIXELS } from '@poppet/core';
+import { doc, serverTimestamp, setDoc, Timestamp } from 'firebase/firestore';
+import { getAllowedClients, isAllowed, seedDocuments } from './testing/rulesEnvironment';
+
+const EVENTS_PATH = 'conversations/owner_partner/events';
+const TEXT = {
+  type: 'text',
+  body: 'hello',
+  itemId: null,
+  giftTo: null,
+  photoUrl: null,
+  photoAspectRatio: null,
+  conversationId: 'owner_partner',
+  senderId: 'owner',
+  clientId: 'event-1',
+  night: false,
+  createdAt: serverTimestamp(),
+};
+const PHOTO = {
+  ...TEXT,
+  type: 'photo',
+  body: null,
+  photoUrl: 'https://poppet.test/media/1',
+  photoAspectRatio: 0.75,
+};
+const ACTION = { ...TEXT, type: 'action', body: null, itemId: 'action_free' };
+const PLACE = { ...ACTION, type: 'place', itemId: 'place_free', night: null };
+const GIFT = { ...ACTION, type: 'gift', itemId: 'gift_owned' };
+
+function canOwnerCreate(event, path = `${EVENTS_PATH}/event-1`) {
+  return isAllowed('owner', client => setDoc(doc(client, path), event));
+}
+
+beforeEach(() =>
+  seedDocuments({
+    'conversations/owner_partner': { status: 'active' },
+    'catalog/action_free': { kind: 'action', price: 0 },
+    'catalog/action_owned': { kind: 'action', price: 50 },
+    'catalog/action_unowned': { kind: 'action', price: 50 },
+    'catalog/mood_free': { kind: 'mood', price: 0 },
+    'catalog/place_free': { kind: 'place', price: 0 },
+    'catalog/gift_owned': { kind: 'gift', price: 30 },
+    'ownership/owner_action_owned': { quantity: 1 },
+    'ownership/owner_gift_owned': { quantity: 1 },
+    'ownership/partner_action_unowned': { quantity: 1 },
+  }),
+);
+
+it('lets only the two members send', async () => {
+  const allowedClients = await getAllowedClients((client, name) =>
+    setDoc(doc(client, EVENTS_PATH, name), { ...TEXT, senderId: name, clientId: name }),
+  );
+
+  expect(allowedClients).toEqual(['owner', 'partner']);
+});
+
+it.each([
+  ['an emoji', { ...TEXT, type: 'emoji', body: '🎉' }],
+  ['a body of the maximum length', { ...TEXT, body: '字'.repeat(MAX_EVENT_BODY_LENGTH) }],
+  ['a photo', PHOTO],
+  ['the widest photo', { ...PHOTO, photoAspectRatio: MAX_PHOTO_SIDE_PIXELS }],
+  ['the tallest photo', { ...PHOTO, photoAspectRatio: 1 / MAX_PHOTO_SIDE_PIXELS }],
+  ['a free action', ACTION],
+  ['a purchased action', { ...ACTION, itemId: 'action_owned' }],
+  ['a mood', { ...ACTION, type: 'mood', itemId: 'mood_free' }],
+  ['a place', PLACE],
+])('allows %s', async (_description, event) => {
+  expect(await canOwnerCreate(event)).toBe(true);
+});
+
+it.each([
+  ['an unknown type', { ...TEXT, type: 'video', body: null }],
+  ['a gift', { ...GIFT, giftTo: 'partner' }],
+  ['a gift use', { ...GIFT, type: 'gift_use' }],
+  ['a gift as an action', { ...GIFT, type: 'action' }],
+  ['giftTo on a text', { ...TEXT, giftTo: 'partner' }],
+  ['an empty body', { ...TEXT, body: '' }],
+  ['a null body', { ...TEXT, body: null }],
+  ['a body that is a list', { ...TEXT, body: ['hello'] }],
+  ['a body above the maximum length', { ...TEXT, body: 'a'.repeat(MAX_EVENT_BODY_LENGTH + 1) }],
+  ['a body on an action', { ...ACTION, body: 'hello' }],
+  ['an item on a text', { ...TEXT, itemId: 'action_free' }],
+  ['an action without an item', { ...ACTION, itemId: null }],
+  ['an item that only the partner owns', { ...ACTION, itemId: 'action_unowned' }],
+  ['an item that is not in the catalog', { ...ACTION, itemId: 'action_unknown' }],
+  ['an item of another kind', { ...ACTION, itemId: 'mood_free' }],
+  ['a photo without a URL', { ...PHOTO, photoUrl: null }],
+  ['a photo URL above 500 characters', { ...PHOTO, photoUrl: 'a'.repeat(501) }],
+  ['a photo URL on a text', { ...TEXT, photoUrl: PHOTO.photoUrl }],
+  ['an aspect ratio on a text', { ...TEXT, photoAspectRatio: 1 }],
+  ['an aspect ratio of 0', { ...PHOTO, photoAspectRatio: 0 }],
+  ['an aspect ratio of NaN', { ...PHOTO, photoAspectRatio: NaN }],
+  ['an infinite aspect ratio', { ...PHOTO, photoAspectRatio: Infinity }],
+  ['an aspect ratio that is a string', { ...PHOTO, photoAspectRatio: '1' }],
+  ["the partner's senderId", { ...TEXT, senderId: 'partner' }],
+  ['another conversationId', { ...TEXT, conversationId: 'owner_stranger' }],
+  ['a clientId that differs from the document id', { ...TEXT, clientId: 'event-2' }],
+  ['night on a text', { ...TEXT, night: true }],
+  ['a place that chooses night', { ...PLACE, night: true }],
+  ['a place that chooses day', { ...PLACE, night: false }],
+  ['a time from the device clock', { ...TEXT, createdAt: Timestamp.fromMillis(1) }],
+  ['an extra field', { ...TEXT, deletedAt: serverTimestamp() }],
+])('denies %s', async (_description, event) => {
+  expect(await canOwnerCreate(event)).toBe(false);
+});
+
+it.each(Object.keys(TEXT))('denies an event without %s', async fieldName => {
+  const { [fieldName]: omittedValue, ...event } = TEXT;
+
+  expect(await canOwnerCreate(event)).toBe(false);
+});
+
+it.each([
+  ['the partner blocked the sender', { 'userBlocks/partner_owner': {} }],
+  ['the sender blocked the partner', { 'userBlocks/owner_partner': {} }],
+  ['the conversation is read-only', { 'conversations/owner_partner': { status: 'read_only' } }],
+  ['its clientId is already stored', { [`${EVENTS_PATH}/event-1`]: TEXT }],
+])('denies an event when %s', async (_description, documents) => {
+  await seedDocuments(documents);
+
+  expect(await canOwnerCreate(TEXT)).toBe(false);
+});
+
+it('denies an event in a conversation that does not exist', async () => {
+  const event = { ...TEXT, conversationId: 'owner_stranger' };
+
+  expect(await canOwnerCreate(event, 'conversations/owner_stranger/events/event-1')).toBe(false);
+});
+
+it('denies a clientId above 64 characters', async () => {
+  const clientId = 'a'.repeat(65);
+
+  expect(await canOwnerCreate({ ...TEXT, clientId }, `${EVENTS_PATH}/${clientId}`)).toBe(false);
+});

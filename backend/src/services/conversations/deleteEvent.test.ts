@@ -1,0 +1,66 @@
+import { createFriends, JPEG_BYTES, sendEvent, storeEvent } from '../../testing/fixtures';
+import { getDocument, getDocuments } from '../../testing/storedData';
+import { context } from '../../testing/testContext';
+import { uploadPhoto } from '../media/uploadPhoto';
+import { deleteEvent } from './deleteEvent';
+import { processEvent } from './processEvent';
+
+function unsendEvent() {
+  return deleteEvent(context, 'ann', { conversationId: 'ann_bob', clientId: 'event-1' });
+}
+
+async function sendPhotoUploadedBy(ownerId) {
+  const { mediaId } = await uploadPhoto(context, ownerId, JPEG_BYTES);
+  await sendEvent({ type: 'photo', photoUrl: `https://poppet.test/media/${mediaId}` });
+  return mediaId;
+}
+
+beforeEach(() => createFriends('ann', 'bob'));
+
+it('clears the text from the event and from the summary', async () => {
+  await sendEvent({ body: 'oops' });
+
+  await unsendEvent();
+
+  const unsentFields = { body: null, deletedAt: context.getTime() };
+  expect(await getDocument('conversations/ann_bob/events/event-1')).toMatchObject(unsentFields);
+  expect(await getDocument('conversations/ann_bob')).toMatchObject({ lastEvent: unsentFields });
+});
+
+it('keeps the text out of the summary when the trigger is redelivered', async () => {
+  const event = await sendEvent({ body: 'oops' });
+  await unsendEvent();
+
+  await processEvent(context, event);
+
+  expect(await getDocument('conversations/ann_bob')).toMatchObject({ lastEvent: { body: null } });
+});
+
+it('deletes the bytes of a photo', async () => {
+  const mediaId = await sendPhotoUploadedBy('ann');
+
+  await unsendEvent();
+
+  expect(await getDocuments(`mediaFiles/${mediaId}/chunks`)).toEqual([]);
+});
+
+it('keeps the bytes of a photo that another user uploaded', async () => {
+  const mediaId = await sendPhotoUploadedBy('bob');
+
+  await unsendEvent();
+
+  expect(await getDocuments(`mediaFiles/${mediaId}/chunks`)).toHaveLength(1);
+});
+
+it.each([
+  ["the partner's text", { senderId: 'bob' }],
+  ['an action', { type: 'action', itemId: 'action_poke' }],
+])('refuses %s', async (_description, event) => {
+  await storeEvent(event);
+
+  await expect(unsendEvent()).rejects.toMatchObject({ code: 'event_not_deletable' });
+});
+
+it('refuses an unknown event', async () => {
+  await expect(unsendEvent()).rejects.toMatchObject({ code: 'event_not_found' });
+});

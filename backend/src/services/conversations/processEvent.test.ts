@@ -1,0 +1,130 @@
+import { createFriends, sendEvent, storeEvent, updateUser } from '../../testing/fixtures';
+import { getCoinBalance, getDocument, getDocuments, getLedgerSum } from '../../testing/storedData';
+import { advanceTime, context, getSentPushes } from '../../testing/testContext';
+import { processEvent } from './processEvent';
+
+const BEACH = { type: 'place', itemId: 'place_beach' };
+const getConversation = () => getDocument('conversations/ann_bob');
+
+function sendEvents(eventCount, idPrefix = 'event') {
+  return Promise.all(
+    Array.from({ length: eventCount }, (_, index) =>
+      sendEvent({ clientId: `${idPrefix}-${index}` }),
+    ),
+  );
+}
+
+beforeEach(() => createFriends('ann', 'bob'));
+
+describe('summary', () => {
+  it('holds the event, unread for the recipient only', async () => {
+    const { createdAt } = await sendEvent({ body: 'wake up' });
+
+    expect(await getConversation()).toMatchObject({
+      lastEvent: { senderId: 'ann', body: 'wake up' },
+      lastEventAt: createdAt,
+      unread: { ann: 0, bob: 1 },
+    });
+  });
+
+  it('is exact after 200 concurrent runs with redeliveries', async () => {
+    const deliveries = Array.from({ length: 200 }, async (_, index) => {
+      const senderId = index % 4 === 0 ? 'bob' : 'ann';
+      const event = await storeEvent({ clientId: `event-${index}`, senderId });
+      const redelivery = index % 5 === 0 && processEvent(context, event);
+      await Promise.all([processEvent(context, event), redelivery]);
+    });
+
+    await Promise.all(deliveries);
+
+    expect(await getConversation()).toMatchObject({
+      lastEvent: { clientId: 'event-199' },
+      unread: { ann: 50, bob: 150 },
+    });
+    expect(getSentPushes()).toHaveLength(200);
+  });
+});
+
+describe('place', () => {
+  it.each([
+    { randomNumber: 0.29, night: true },
+    { randomNumber: 0.3, night: false },
+  ])('has night $night for $randomNumber at a chance of 0.3', async ({ randomNumber, night }) => {
+    context.getRandomNumber.mockReturnValue(randomNumber);
+
+    await sendEvent(BEACH);
+
+    expect(await getDocument('conversations/ann_bob/events/event-1')).toMatchObject({ night });
+    expect(await getConversation()).toMatchObject({ placeId: 'place_beach', night });
+  });
+
+  it('keeps the first decision on redelivery', async () => {
+    context.getRandomNumber.mockReturnValueOnce(0);
+    const event = await sendEvent(BEACH);
+
+    await processEvent(context, event);
+
+    expect(await getConversation()).toMatchObject({ night: true });
+  });
+
+  it('is the newest one when triggers arrive out of order', async () => {
+    const olderEvent = await storeEvent(BEACH);
+    await sendEvent({ clientId: 'event-2', type: 'place', itemId: 'place_paris' });
+
+    await processEvent(context, olderEvent);
+
+    expect(await getConversation()).toMatchObject({ placeId: 'place_paris' });
+  });
+});
+
+describe('mood', () => {
+  it('is the newest one when triggers arrive out of order', async () => {
+    const olderEvent = await storeEvent({ type: 'mood', itemId: 'mood_unhappy' });
+    await sendEvent({ clientId: 'event-2', type: 'mood', itemId: 'mood_happy' });
+
+    await processEvent(context, olderEvent);
+
+    expect(await getDocument('users/ann')).toMatchObject({ mood: 'mood_happy' });
+  });
+});
+
+describe('streak', () => {
+  it('counts a redelivered event once', async () => {
+    const event = await sendEvent();
+
+    await processEvent(context, event);
+
+    expect(await getDocument('dailyActivity/ann_2025-03-10')).toEqual({
+      userId: 'ann',
+      day: '2025-03-10',
+      eventCount: 1,
+    });
+  });
+
+  it("uses the day in the sender's time zone", async () => {
+    await updateUser('ann', { timeZone: 'Pacific/Kiritimati' });
+
+    await sendEvent();
+
+    expect(await getDocuments('dailyActivity')).toMatchObject([{ day: '2025-03-11' }]);
+  });
+
+  it.each([
+    { eventCount: 19, coins: 100 },
+    { eventCount: 20, coins: 105 },
+    { eventCount: 41, coins: 105 },
+  ])('leaves $coins coins after $eventCount events', async ({ eventCount, coins }) => {
+    await sendEvents(eventCount);
+
+    expect([await getCoinBalance('ann'), await getLedgerSum('ann')]).toEqual([coins, coins]);
+  });
+
+  it('pays again on the next day', async () => {
+    await sendEvents(20, 'monday');
+    advanceTime({ days: 1 });
+
+    await sendEvents(20, 'tuesday');
+
+    expect(await getCoinBalance('ann')).toBe(110);
+  });
+});

@@ -1,0 +1,137 @@
+import { createFriends } from '../../testing/fixtures';
+import { getDocument, getDocuments } from '../../testing/storedData';
+import { context } from '../../testing/testContext';
+import { purchaseItem } from '../coins/purchaseItem';
+import { removeFriend } from '../friendships/friends';
+import { consumeGift, sendGift } from './gifts';
+
+const KITTEN = { conversationId: 'ann_bob', clientId: 'gift-1', itemId: 'gift_kitten' };
+
+const sendKitten = overrides =>
+  sendGift(context, 'ann', { ...KITTEN, giftTo: 'bob', ...overrides });
+const consumeKitten = userId => consumeGift(context, userId, { ...KITTEN, clientId: 'use-1' });
+const getKittens = userId => getDocument(`ownership/${userId}_gift_kitten`);
+
+beforeEach(async () => {
+  await createFriends('ann', 'bob', 'cat');
+  await purchaseItem(context, 'ann', { itemId: 'gift_kitten', requestId: 'request-1' });
+});
+
+describe('sendGift', () => {
+  it('moves one gift to the friend', async () => {
+    await sendKitten();
+
+    expect(await getKittens('ann')).toMatchObject({ quantity: 0, appliedClientIds: ['gift-1'] });
+    expect(await getKittens('bob')).toMatchObject({ quantity: 1 });
+  });
+
+  it('stores the event and returns its time', async () => {
+    const receipt = await sendKitten();
+
+    const event = await getDocument('conversations/ann_bob/events/gift-1');
+    expect(event).toMatchObject({ ...KITTEN, type: 'gift', senderId: 'ann', giftTo: 'bob' });
+    expect(receipt).toEqual({ createdAt: event.createdAt.toMillis() });
+  });
+
+  it('notifies the friend', async () => {
+    await sendKitten();
+
+    expect(await getDocuments('users/bob/notifications')).toContainEqual(
+      expect.objectContaining({
+        type: 'gift',
+        itemId: 'gift_kitten',
+        target: { screen: 'chat', conversationId: 'ann_bob' },
+      }),
+    );
+  });
+
+  it('makes a gift to oneself ready to use', async () => {
+    await sendKitten({ giftTo: 'ann' });
+
+    expect(await getKittens('ann')).toMatchObject({ quantity: 0, readyQuantity: 1 });
+  });
+
+  it('refuses to send a gift that is ready to use', async () => {
+    await sendKitten({ giftTo: 'ann' });
+
+    await expect(sendKitten({ clientId: 'gift-2' })).rejects.toMatchObject({
+      code: 'gift_out_of_stock',
+    });
+  });
+
+  it.each([
+    [{ itemId: 'gift_candy' }, 'gift_out_of_stock'],
+    [{ itemId: 'action_poke' }, 'item_not_found'],
+    [{ giftTo: 'cat' }, 'invalid_request'],
+    [{ conversationId: 'bob_cat' }, 'conversation_not_found'],
+  ])('refuses %j with %s', async (overrides, code) => {
+    await expect(sendKitten(overrides)).rejects.toMatchObject({ code });
+  });
+
+  it('keeps the gift when the conversation is read-only', async () => {
+    await removeFriend(context, 'bob', { userId: 'ann' });
+
+    await expect(sendKitten()).rejects.toMatchObject({ code: 'conversation_read_only' });
+    expect(await getKittens('ann')).toMatchObject({ quantity: 1 });
+  });
+
+  it('confirms a delivered gift after the conversation became read-only', async () => {
+    const receipt = await sendKitten();
+    await removeFriend(context, 'bob', { userId: 'ann' });
+
+    expect(await sendKitten()).toEqual(receipt);
+  });
+
+  it('moves one gift for concurrent calls with one clientId', async () => {
+    await purchaseItem(context, 'ann', { itemId: 'gift_kitten', requestId: 'request-2' });
+
+    await Promise.all([sendKitten(), sendKitten()]);
+
+    expect(await getDocuments('ownership')).toMatchObject([{ quantity: 1 }, { quantity: 1 }]);
+  });
+
+  it('delivers the last kitten to one of two friends', async () => {
+    const results = await Promise.allSettled([
+      sendKitten(),
+      sendKitten({ conversationId: 'ann_cat', clientId: 'gift-2', giftTo: 'cat' }),
+    ]);
+
+    expect(results.map(result => result.reason?.code).sort()).toEqual([
+      'gift_out_of_stock',
+      undefined,
+    ]);
+    expect(await getDocuments('ownership')).toMatchObject([{ quantity: 0 }, { quantity: 1 }]);
+  });
+});
+
+describe('consumeGift', () => {
+  it('uses up a received gift once when the call is repeated', async () => {
+    await sendKitten();
+
+    await consumeKitten('bob');
+    await consumeKitten('bob');
+
+    expect(await getKittens('bob')).toMatchObject({ quantity: 0, readyQuantity: 0 });
+  });
+
+  it('stores a gift_use event', async () => {
+    await consumeKitten('ann');
+
+    expect(await getDocuments('conversations/ann_bob/events')).toMatchObject([
+      { type: 'gift_use', itemId: 'gift_kitten', giftTo: null },
+    ]);
+  });
+
+  it('takes a ready gift first', async () => {
+    await purchaseItem(context, 'ann', { itemId: 'gift_kitten', requestId: 'request-2' });
+    await sendKitten({ giftTo: 'ann' });
+
+    await consumeKitten('ann');
+
+    expect(await getKittens('ann')).toMatchObject({ quantity: 1, readyQuantity: 0 });
+  });
+
+  it('refuses a gift that the user does not have', async () => {
+    await expect(consumeKitten('bob')).rejects.toMatchObject({ code: 'gift_out_of_stock' });
+  });
+});

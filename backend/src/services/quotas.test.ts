@@ -1,0 +1,69 @@
+import { createUser, JPEG_BYTES, setQuotaUsage } from '../testing/fixtures';
+import { getDocument } from '../testing/storedData';
+import { advanceTime, context } from '../testing/testContext';
+import { findContacts } from './discovery/findContacts';
+import { searchUsers } from './discovery/searchUsers';
+import { sendFriendRequest } from './friendships/sendFriendRequest';
+import { sendInvite } from './invites/sendInvite';
+import { uploadPhoto } from './media/uploadPhoto';
+import { reportUser } from './safety/reportUser';
+
+const QUOTAS = [
+  {
+    quotaName: 'photoUploads',
+    limit: 200,
+    code: 'photo_limit_reached',
+    callService: () => uploadPhoto(context, 'ann', JPEG_BYTES),
+  },
+  {
+    quotaName: 'inviteEmails',
+    limit: 20,
+    code: 'invite_limit_reached',
+    callService: name =>
+      sendInvite(context, 'ann', { channel: 'email', target: `${name}@example.com` }),
+  },
+  {
+    quotaName: 'friendRequests',
+    limit: 100,
+    code: 'friend_request_limit_reached',
+    callService: userId => sendFriendRequest(context, 'ann', { userId }),
+  },
+  {
+    quotaName: 'reports',
+    limit: 20,
+    code: 'report_limit_reached',
+    callService: userId => reportUser(context, 'ann', { userId, reason: 'spam' }),
+  },
+  {
+    quotaName: 'searches',
+    limit: 1000,
+    code: 'search_limit_reached',
+    callService: searchText => searchUsers(context, 'ann', { searchText }),
+  },
+  {
+    quotaName: 'contactEmails',
+    limit: 10_000,
+    code: 'contact_limit_reached',
+    callService: name => findContacts(context, 'ann', { emails: [`${name}@example.com`] }),
+  },
+];
+
+beforeEach(() => Promise.all([createUser('ann'), createUser('bob'), createUser('cat')]));
+
+describe.each(QUOTAS)('$quotaName', ({ quotaName, limit, code, callService }) => {
+  it(`allows ${limit} a day`, async () => {
+    await setQuotaUsage('ann', quotaName, limit - 1);
+    await callService('bob');
+
+    await expect(callService('cat')).rejects.toMatchObject({ code });
+  });
+
+  it('resets at midnight UTC', async () => {
+    await setQuotaUsage('ann', quotaName, limit);
+    advanceTime({ hours: 12 });
+
+    await callService('bob');
+
+    expect(await getDocument(`rateLimits/ann_${quotaName}`)).toMatchObject({ usedCount: 1 });
+  });
+});

@@ -1,0 +1,107 @@
+import { createFriends, createUser, sendEvent } from '../../testing/fixtures';
+import { getAllDocuments, getDocument, getDocuments } from '../../testing/storedData';
+import { context, getSentPushes } from '../../testing/testContext';
+import { purchaseItem } from '../coins/purchaseItem';
+import { deleteEvent } from '../conversations/deleteEvent';
+import { markConversationRead } from '../conversations/markConversationRead';
+import { searchUsers } from '../discovery/searchUsers';
+import { sendFriendRequest } from '../friendships/sendFriendRequest';
+import { sendGift } from '../gifts/gifts';
+import { blockUser, unblockUser } from './blocks';
+
+const blockBob = () => blockUser(context, 'ann', { userId: 'bob' });
+
+describe('between friends', () => {
+  const UNSTORED_EVENT = { conversationId: 'ann_bob', clientId: 'unstored' };
+
+  beforeEach(async () => {
+    await createFriends('ann', 'bob');
+    await sendEvent({ senderId: 'bob' });
+  });
+
+  it('changes only documents that the blocked user cannot read', async () => {
+    const { 'users/ann/notifications/friend_accepted_bob': removed, ...unchanged } =
+      await getAllDocuments();
+
+    await blockBob();
+    await markConversationRead(context, 'ann', {
+      conversationId: 'ann_bob',
+      lastReadEventId: 'event-1',
+    });
+
+    expect(await getAllDocuments()).toEqual({
+      ...unchanged,
+      'userBlocks/ann_bob': expect.objectContaining({ blockerId: 'ann', blockedId: 'bob' }),
+    });
+  });
+
+  it("spends the blocked user's repeated gift once and delivers nothing", async () => {
+    const gift = { ...UNSTORED_EVENT, itemId: 'gift_candy', giftTo: 'ann' };
+    await purchaseItem(context, 'bob', { itemId: 'gift_candy', requestId: 'request-1' });
+    await blockBob();
+
+    await sendGift(context, 'bob', gift);
+    await sendGift(context, 'bob', gift);
+
+    expect(await getDocuments('ownership')).toMatchObject([{ userId: 'bob', quantity: 0 }]);
+    expect(await getDocument('conversations/ann_bob/events/unstored')).toBeUndefined();
+    expect(await getDocuments('users/ann/notifications')).toEqual([]);
+  });
+
+  it('lets the blocked user unsend an event that was never stored', async () => {
+    await blockBob();
+
+    await expect(deleteEvent(context, 'bob', UNSTORED_EVENT)).resolves.toBeUndefined();
+  });
+
+  it('lets the blocked user read up to an event that was never stored', async () => {
+    await sendEvent({ clientId: 'event-2', senderId: 'ann' });
+    await blockBob();
+
+    await markConversationRead(context, 'bob', {
+      conversationId: 'ann_bob',
+      lastReadEventId: 'unstored',
+    });
+
+    expect(await getDocument('conversations/ann_bob')).toMatchObject({ unread: { bob: 0 } });
+  });
+});
+
+describe('between strangers', () => {
+  beforeEach(async () => {
+    await Promise.all([createUser('ann'), createUser('bob')]);
+    await blockBob();
+  });
+
+  it("accepts the blocked user's friend request and does not announce it", async () => {
+    const response = await sendFriendRequest(context, 'bob', { userId: 'ann' });
+
+    expect(response).toEqual({ status: 'pending' });
+    expect(await getDocuments('users/ann/notifications')).toEqual([]);
+    expect(getSentPushes()).toEqual([]);
+  });
+
+  it("refuses the blocker's friend request", async () => {
+    const result = sendFriendRequest(context, 'ann', { userId: 'bob' });
+
+    await expect(result).rejects.toMatchObject({ code: 'user_blocked' });
+  });
+
+  it("accepts the blocker's friend request after unblocking", async () => {
+    await unblockUser(context, 'ann', { userId: 'bob' });
+
+    expect(await sendFriendRequest(context, 'ann', { userId: 'bob' })).toEqual({
+      status: 'pending',
+    });
+  });
+
+  it("hides the blocked user from the blocker's search", async () => {
+    expect(await searchUsers(context, 'ann', { searchText: 'bob' })).toEqual({ users: [] });
+  });
+
+  it("keeps the blocker in the blocked user's search", async () => {
+    expect(await searchUsers(context, 'bob', { searchText: 'ann' })).toMatchObject({
+      users: [{ userId: 'ann' }],
+    });
+  });
+});

@@ -1,0 +1,80 @@
+import { getPairId } from '@poppet/core';
+import { createProfile } from '../services/accounts/createProfile';
+import { processEvent } from '../services/conversations/processEvent';
+import { acceptFriendRequest } from '../services/friendships/pendingRequests';
+import { sendFriendRequest } from '../services/friendships/sendFriendRequest';
+import { joinMatchQueue } from '../services/matching/matchQueue';
+import { advanceTime, context } from './testContext';
+
+export const JPEG_BYTES = Buffer.from('ffd8ffe000104a464946', 'hex');
+
+export function createAuthUser(userId, overrides = {}) {
+  const email = `${userId}@example.com`;
+  return context.auth.createUser({ uid: userId, email, emailVerified: true, ...overrides });
+}
+
+/** The user `ann` has the name Ann, the address ann@example.com and the push token ann-token. */
+export async function createUser(userId, overrides = {}) {
+  const displayName = userId[0].toUpperCase() + userId.slice(1);
+  await createAuthUser(userId);
+  await createProfile(context, userId, { displayName, timeZone: 'UTC' });
+  await updateUser(userId, { pushToken: `${userId}-token`, pushPlatform: 'ios', ...overrides });
+}
+
+export function updateUser(userId, changes) {
+  return context.database.users.doc(userId).update(changes);
+}
+
+/** Creates the users, and makes the first a friend of each of the others. */
+export async function createFriends(userId, ...friendIds) {
+  await createUser(userId);
+  for (const friendId of friendIds) {
+    await createUser(friendId);
+    await sendFriendRequest(context, userId, { userId: friendId });
+    await acceptFriendRequest(context, friendId, { userId });
+  }
+  context.pushSender.sendPush.mockClear();
+}
+
+export async function createMatch(firstUserId, secondUserId) {
+  for (const userId of [firstUserId, secondUserId]) {
+    await createUser(userId, { privateOnly: false });
+    await joinMatchQueue(context, userId, { requestId: 'first-match' });
+  }
+  await context.database.firestore.recursiveDelete(context.database.matchQueue);
+  context.pushSender.sendPush.mockClear();
+}
+
+/** Stores an event as the app does, one second after the previous one. Runs no trigger. */
+export async function storeEvent(overrides = {}) {
+  advanceTime({ seconds: 1 });
+  const { type = 'text' } = overrides;
+  const event = {
+    type,
+    body: type === 'text' ? 'hello' : null,
+    itemId: null,
+    giftTo: null,
+    photoUrl: null,
+    photoAspectRatio: null,
+    conversationId: getPairId('ann', 'bob'),
+    senderId: 'ann',
+    clientId: 'event-1',
+    night: type === 'place' ? null : false,
+    createdAt: context.getTime(),
+    ...overrides,
+  };
+  await context.database.getEvents(event.conversationId).doc(event.clientId).create(event);
+  return event;
+}
+
+/** Stores an event and runs its trigger. */
+export async function sendEvent(overrides = {}) {
+  const event = await storeEvent(overrides);
+  await processEvent(context, event);
+  return event;
+}
+
+export function setQuotaUsage(userId, quotaName, usedCount) {
+  const quotaRef = context.database.rateLimits.doc(`${userId}_${quotaName}`);
+  return quotaRef.set({ userId, day: '2025-03-10', usedCount });
+}
