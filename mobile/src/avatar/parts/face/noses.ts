@@ -47,8 +47,10 @@ export const NOSES: PartsById<NamedShapes> = {
     highlight: strokeTapered('M1 15Q6 20 5 27', skin.sheen, 2.6, 0.7),
   }),
   nose_upturned: ({ skin }) => ({
-    tip: strokePath('M-1 18Q0 24 7 24Q9 30 -1 31', skin.crease, 2.8),
-    highlight: fillPath(createEllipsePath(1, 27, 2.6, 1.4), skin.light),
+    tip: fillPath(
+      'M-3 16Q0 22 9 19C13 25 7 31 -4 32Q-1 27 4 27Q8 25 7.5 22.5Q-1 24 -3 16Z',
+      skin.crease,
+    ),
   }),
   nose_freckled: ({ skin }) => ({
     ...drawSolidNose(createEllipsePath(0, 29, 5.2, 3.8), skin, 27.8),

@@ -29,7 +29,7 @@ export const CLIPPED_HAIR: PartsById<HairArt> = {
         highlights: mirrorPath('M59 -41Q71 -32 73 -16'),
       }),
       combOver: strokeTapered(
-        'M-36 -56Q-4 -82 36 -58M-28 -52Q2 -70 34 -50M-14 -48Q6 -58 26 -44',
+        'M-36 -55Q-2 -75 36 -55M-28 -50Q2 -67 34 -48M-14 -46Q6 -55 26 -42',
         hair.base,
         2.2,
       ),

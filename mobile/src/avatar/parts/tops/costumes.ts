@@ -1,4 +1,4 @@
-import { CLOTHING_RAMPS, GOLD_RAMP, LEATHER_RAMP, RED_RAMP, WHITE } from '../../ramps';
+import { CLOTHING_RAMPS, GOLD_RAMP, LEATHER_RAMP, RED_RAMP } from '../../ramps';
 import { SPARKLE_PATH } from '../motifs';
 import { fillPath, fillRoundedPath, outlinePath, strokePath } from '../namedShapes';
 import type { PartsById, TopArt } from '../partFormats';

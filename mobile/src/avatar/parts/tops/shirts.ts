@@ -11,7 +11,6 @@ import {
   drawButtons,
   drawLongSleeves,
   drawNeckline,
-  drawShirtCollar,
   drawShortSleeves,
   getContrastColor,
   NECKLINES,
