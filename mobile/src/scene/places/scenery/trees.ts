@@ -35,7 +35,7 @@ export function drawTree(transform: Transform, colors: ColorRamp): Shape {
     drawGroundShadow({ x: 4, y: 0, r: 36 }),
     drawFoliage({ top: colors.bottom, bottom: colors.bottom }, [{ y: -76, scale: 1.1 }]),
     fillPath(
-      'M-11 1Q-4 -8 -5 -46L-22 -72L-18 -74L-1 -56L15 -78L19 -75L6 -46Q5 -8 12 1Z',
+      'M-12 1Q-4 -6 -5 -42Q-20 -58 -27 -82H-23Q-14 -62 -3 -55L-2 -88H2L4 -56Q15 -64 22 -84H26Q20 -58 6 -43Q5 -6 13 1Q0 4 -12 1Z',
       createSideLitGradient('#9A6647', '#67402F'),
     ),
     drawFoliage(colors, [

@@ -76,7 +76,7 @@ function drawLayers(palette: typeof DAY, isNight: boolean): PlaceLayers {
       sprites: [
         createCloudSprite(palette.cloud, [
           { x: 186, y: 56, scale: 0.9 },
-          { x: 334, y: 104, scale: 0.6 },
+          { x: 306, y: 84, scale: 0.55 },
           { x: 60, y: 124, scale: 0.5 },
         ]),
       ],

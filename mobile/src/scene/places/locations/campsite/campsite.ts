@@ -1,6 +1,7 @@
 import { transformShapes } from '../../../../art/transforms';
 import { definePlace, type PlaceLayers } from '../../placeArt';
 import { createFlameSprites, drawFirewood } from '../../scenery/fire';
+import { drawStringLights } from '../../scenery/garlands';
 import { applyLight, showAtNight } from '../../scenery/lighting';
 import { drawClearing, drawLawn, drawRocks } from '../../scenery/meadow';
 import { drawMountains } from '../../scenery/mountains';
@@ -83,7 +84,7 @@ function drawLayers(palette: typeof DAY, isNight: boolean): PlaceLayers {
     ],
     near: [
       applyLight(palette.light, [
-        drawTree({ x: 58, y: 204, scale: 0.72 }, AUTUMN_FOLIAGE),
+        drawTree({ x: 92, y: 204, scale: 0.6 }, AUTUMN_FOLIAGE),
         drawTree({ x: 330, y: 204, scale: 0.66 }, AUTUMN_FOLIAGE),
         drawPines(PINE_NEEDLES, [
           { x: 14, y: 210, scale: 1.65 },
@@ -96,7 +97,11 @@ function drawLayers(palette: typeof DAY, isNight: boolean): PlaceLayers {
           { x: 33, y: 273, scale: 0.65 },
         ]),
       ]),
-      drawTent({ x: 40, y: 232 }, isNight),
+      drawStringLights(
+        { start: { x: 326, y: 134 }, end: { x: 392, y: 116 }, sag: 10, count: 5 },
+        isNight,
+      ),
+      drawTent({ x: 44, y: 230, scale: 1.15, scaleY: 1.15 }, isNight),
       drawGlow({ x: 195, y: 208, r: isNight ? 72 : 36 }, '#FFB04D', 0.7),
       scatterShapes({ x: 182, y: 150, width: 26, height: 32, count: 6 }, ({ x, y }) =>
         fillCircle({ x, y, r: 0.9 }, LAMPLIGHT),

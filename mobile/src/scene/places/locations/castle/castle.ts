@@ -33,7 +33,7 @@ const NIGHT: typeof DAY = {
   sky: { top: '#11114D', middle: '#3A30A0', bottom: '#9470DB' },
   cloud: NIGHT_CLOUD,
   mountain: { rock: { top: '#4A40A3', bottom: '#6550B8' }, snow: '#8F86D9' },
-  moat: { top: '#1F2473', bottom: '#3A4FB0' },
+  moat: { top: '#3A42A0', bottom: '#5570CF' },
   lawn: { top: '#35709A', bottom: '#1F4068' },
   road: { top: '#9A80B0', bottom: '#4F4485' },
   light: '#C2B8F5',

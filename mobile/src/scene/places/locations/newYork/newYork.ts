@@ -77,10 +77,8 @@ function drawLayers(palette: typeof DAY, isNight: boolean): PlaceLayers {
       drawRailing(224, '#2A3252'),
     ],
     near: [
-      applyLight(palette.light, [
-        drawTaxi({ x: 364, y: 240, scale: 0.95 }),
-        drawHydrant({ x: 28, y: 256 }),
-      ]),
+      drawTaxi({ x: 364, y: 240, scale: 0.95 }),
+      applyLight(palette.light, [drawHydrant({ x: 28, y: 256 })]),
       showAtNight(isNight, [drawGlow({ x: 316, y: 222, r: 26, ry: 12 }, '#FFF2BF', 0.9)]),
     ],
     ambient: {

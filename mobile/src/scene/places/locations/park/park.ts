@@ -1,5 +1,6 @@
 import { definePlace, type PlaceLayers } from '../../placeArt';
 import { drawSkyline } from '../../scenery/buildings';
+import { drawStringLights } from '../../scenery/garlands';
 import { applyLight, showAtNight } from '../../scenery/lighting';
 import { drawFlowers, drawLawn, drawTallGrass } from '../../scenery/meadow';
 import { createFireflySprites } from '../../scenery/particles';
@@ -70,6 +71,16 @@ function drawLayers(palette: typeof DAY, isNight: boolean): PlaceLayers {
         drawTallGrass(GREEN_FOLIAGE, [{ x: 4, y: 254, scale: 0.8 }]),
         drawFlowers({ x: 4, y: 254, width: 46, height: 18, count: 7 }, petalColors),
         drawFlowers({ x: 334, y: 240, width: 52, height: 32, count: 9 }, petalColors),
+      ]),
+      showAtNight(isNight, [
+        drawStringLights(
+          { start: { x: -2, y: 66 }, end: { x: 52, y: 62 }, sag: 9, count: 4 },
+          true,
+        ),
+        drawStringLights(
+          { start: { x: -2, y: 94 }, end: { x: 82, y: 90 }, sag: 14, count: 6 },
+          true,
+        ),
       ]),
       drawStreetLamp({ x: 381, y: 232, scale: 0.85 }, '#26354F', isNight),
     ],

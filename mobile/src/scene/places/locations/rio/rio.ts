@@ -35,7 +35,7 @@ const NIGHT: typeof DAY = {
   corcovado: { top: '#6A8AC2', middle: '#2F5A8F', bottom: '#2C4580' },
   sugarloaf: { top: '#7566B8', middle: '#444F99', bottom: '#2C4580' },
   forest: { top: '#2F6F94', bottom: '#214275' },
-  bay: { top: '#2B2580', bottom: '#2A62A8' },
+  bay: { top: '#45389E', bottom: '#3A7FC4' },
   sand: '#9A80A8',
   lightStone: { top: '#A398CF', bottom: '#7469AD' },
   darkStone: '#615899',
