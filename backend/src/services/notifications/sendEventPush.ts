@@ -1,4 +1,4 @@
-import { getPartnerId, summarizeEvent } from '@poppet/core';
+import { getEventNotificationBody, getPartnerId } from '@poppet/core';
 import type { StoredConversation, StoredEvent } from '../../database/documents';
 import { findActiveUser, type User } from '../accounts/users';
 import type { ServiceContext } from '../context';
@@ -10,8 +10,6 @@ interface EventPush {
   sender: User;
 }
 
-/** The app masks profanity in a match chat, but the lock screen would show it. */
-const MATCH_MESSAGE_TEXT = 'sent you a message';
 /** Keeps the payload below the 4 KB limit of APNs and FCM in any script. */
 const MAX_BODY_CODE_POINTS = 200;
 
@@ -31,13 +29,14 @@ export async function sendEventPush(
   if (!recipient?.notificationSettings.messages) return;
   if (recipient.mutedConversationIds.includes(conversationId)) return;
 
-  const summary =
-    conversation.isMatch && event.body !== null
-      ? MATCH_MESSAGE_TEXT
-      : summarizeEvent(event, { userId: recipientId, partnerName: sender.displayName });
+  const body = getEventNotificationBody(event, {
+    userId: recipientId,
+    partnerName: sender.displayName,
+    isMatch: conversation.isMatch,
+  });
   await sendPush(context, recipient, {
     title: sender.displayName,
-    body: truncateBody(summary),
+    body: truncateBody(body),
     target: { screen: 'chat', conversationId },
   });
 }
