@@ -22,6 +22,9 @@ const SIDES = ['partner', 'user'] as const;
 const DIRECTIONS = { partner: 1, user: -1 } as const;
 const IDLE_PLAYER = createScenePlayer();
 
+/** Keeps the scene within 400 native views, whatever the avatars wear. */
+const MAX_SVG_VIEWS_PER_AVATAR = 105;
+
 interface SceneMember {
   avatar: Avatar | null;
   moodId: string | null;
@@ -83,7 +86,7 @@ export const Scene = memo(function Scene({
       style={[styles.scene, { width }]}
       accessible
       role="img"
-      aria-label={playback?.cue.sentence ?? accessibilityLabel}
+      aria-label={playback?.cue.sentence || accessibilityLabel}
     >
       <SceneViewport stage={stage} layout={layout} collapseProgress={collapseProgress}>
         <View style={[styles.place, layout.place]}>
@@ -103,6 +106,7 @@ export const Scene = memo(function Scene({
               layers={getAvatarLayers(members[side].avatar)}
               loop={members[side].isTyping ? TYPING_LOOP : getMoodLoop(members[side].moodId)}
               direction={DIRECTIONS[side]}
+              maxSvgViews={MAX_SVG_VIEWS_PER_AVATAR}
             />
           ))}
           {clip && <ClipSprites key={playback?.cueNumber} stage={stage} clip={clip} />}

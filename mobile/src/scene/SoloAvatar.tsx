@@ -63,7 +63,7 @@ export const SoloAvatar = memo(function SoloAvatar({
   }, [clip]);
 
   return (
-    <View style={{ width, height }} aria-hidden>
+    <View style={{ width, height }} aria-hidden testID="live-art">
       <StageOrigin
         x={width / 2 + direction * REST_DISTANCE * scale}
         y={(GROUND_Y - FIGURE_BOUNDS.y) * scale}
@@ -74,6 +74,7 @@ export const SoloAvatar = memo(function SoloAvatar({
           layers={getAvatarLayers(avatar)}
           loop={loop}
           direction={direction}
+          maxSvgViews={Infinity}
         />
         {clip && <ClipSprites stage={stage} clip={clip} />}
       </StageOrigin>

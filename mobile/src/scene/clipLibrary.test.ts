@@ -1,19 +1,13 @@
 import { ITEMS_BY_KIND } from '@poppet/core';
 import { ACTION_ART } from './actions/actionRegistry';
 import { findActionArt } from './clipLibrary';
-import { compileClip } from './compiler/compileClip';
 import { GIFT_ART } from './gifts/giftRegistry';
 import { MOOD_ART } from './moods/moodRegistry';
-import { sampleClip } from './sampler/sampleClip';
 import { ALL_CLIPS } from './testing/allClips';
 import { findClipProblems } from './testing/findClipProblems';
+import { sampleTestClip } from './testing/sampleTestClip';
 
-const EMPTY_CLIP = { durationMs: 1000, keyMs: 0, sender: [] };
 const ONE_SHOT_CLIPS = ALL_CLIPS.filter(([, clip]) => !clip.isLoop);
-
-function sampleAt(clip, timeMs) {
-  return sampleClip(compileClip(clip).motion, timeMs, 1);
-}
 
 function findDuplicateIds(registry) {
   const idsByKeyframes = new Map();
@@ -62,8 +56,8 @@ it.each(ALL_CLIPS)('%s meets its contacts, the scene bounds and the sprite budge
 });
 
 it.each(ONE_SHOT_CLIPS)('%s starts and ends at rest', (_id, clip) => {
-  const restingActors = sampleAt(EMPTY_CLIP, 0).actors;
+  const restingActors = sampleTestClip({}, 0).actors;
 
-  expect(sampleAt(clip, 0).actors).toEqual(restingActors);
-  expect(sampleAt(clip, clip.durationMs).actors).toEqual(restingActors);
+  expect(sampleTestClip(clip, 0).actors).toEqual(restingActors);
+  expect(sampleTestClip(clip, clip.durationMs).actors).toEqual(restingActors);
 });

@@ -23,7 +23,7 @@ export const GroundShadow = memo(function GroundShadow({ frame, scale }: GroundS
     <Animated.View
       style={[getBoundsStyle(SHADOW_BOUNDS, scale), { zIndex: SHADOW_DEPTH }, shadowStyle]}
     >
-      <StaticDrawing shapes={SHADOW_SHAPES} bounds={SHADOW_BOUNDS} />
+      <StaticDrawing shapes={SHADOW_SHAPES} bounds={SHADOW_BOUNDS} isImage />
     </Animated.View>
   );
 });

@@ -5,7 +5,7 @@ import type { FaceVariant } from '../../avatar/live/faceCells';
 import { getLayerBounds } from '../../avatar/live/layerBounds';
 import { LiveFace } from '../../avatar/live/LiveFace';
 import { LiveHand } from '../../avatar/live/LiveHand';
-import type { LivePose } from '../../avatar/live/livePose';
+import { selectImageLayers } from '../../avatar/live/selectImageLayers';
 import { StaticDrawing } from '../../avatar/live/StaticDrawing';
 import { getLayerDepth } from '../depths';
 import type { PerformerFrame } from '../sampler/samplePerformer';
@@ -17,6 +17,7 @@ interface LiveAvatarProps {
   faceVariants: FaceVariant[];
   frame: DerivedValue<PerformerFrame>;
   scale: number;
+  maxSvgViews: number;
 }
 
 /** The face draws the blink layer too. */
@@ -24,29 +25,30 @@ function hasOwnView(layer: AvatarLayer): boolean {
   return layer.kind === 'static' ? layer.shapes.length > 0 : layer.kind !== 'blink';
 }
 
-function createPart(layer: AvatarLayer, livePose: DerivedValue<LivePose>, scale: number) {
-  const bounds = getLayerBounds(layer);
-  const drawing = (
-    <>
-      {layer.kind === 'static' && <StaticDrawing shapes={layer.shapes} bounds={bounds} />}
-      {layer.kind === 'hand' && (
-        <LiveHand arm={layer.arm} draw={layer.draw} livePose={livePose} scale={scale} />
-      )}
-    </>
-  );
-  return { layer, bounds, drawing };
-}
-
-export function LiveAvatar({ layers, faceVariants, frame, scale }: LiveAvatarProps) {
+export function LiveAvatar({ layers, faceVariants, frame, scale, maxSvgViews }: LiveAvatarProps) {
   const stacking = useStacking(frame);
   const livePose = useDerivedValue(() => {
     const { actor, isBlinking } = frame.get();
     return { pose: actor.state.pose, isBlinking };
   });
-  const parts = useMemo(
-    () => layers.filter(hasOwnView).map(layer => createPart(layer, livePose, scale)),
-    [layers, livePose, scale],
-  );
+  const parts = useMemo(() => {
+    const imageLayers = selectImageLayers(layers, maxSvgViews);
+    return layers.filter(hasOwnView).map(layer => {
+      const bounds = getLayerBounds(layer);
+      const isImage = imageLayers.includes(layer);
+      const drawing = (
+        <>
+          {layer.kind === 'static' && (
+            <StaticDrawing shapes={layer.shapes} bounds={bounds} isImage={isImage} />
+          )}
+          {layer.kind === 'hand' && (
+            <LiveHand arm={layer.arm} draw={layer.draw} livePose={livePose} scale={scale} />
+          )}
+        </>
+      );
+      return { layer, bounds, drawing };
+    });
+  }, [layers, livePose, scale, maxSvgViews]);
   const face = useMemo(
     () => <LiveFace layers={layers} variants={faceVariants} livePose={livePose} scale={scale} />,
     [layers, faceVariants, livePose, scale],

@@ -20,6 +20,8 @@ interface PerformerProps {
   /** Plays whenever the avatar has no role in `clip`. */
   loop: Loop;
   direction: Direction;
+  /** The number of native views that the avatar's react-native-svg drawings may take. */
+  maxSvgViews: number;
 }
 
 function listExpressions(track: Track<ActorValue>): Expression[] {
@@ -33,6 +35,7 @@ export const Performer = memo(function Performer({
   layers,
   loop,
   direction,
+  maxSvgViews,
 }: PerformerProps) {
   const { motion, sprites } = compileClip(loop);
   const frame = usePerformerFrame(stage, clip, motion, direction);
@@ -52,7 +55,13 @@ export const Performer = memo(function Performer({
   return (
     <>
       <GroundShadow frame={frame} scale={stage.scale} />
-      <LiveAvatar layers={layers} faceVariants={faceVariants} frame={frame} scale={stage.scale} />
+      <LiveAvatar
+        layers={layers}
+        faceVariants={faceVariants}
+        maxSvgViews={maxSvgViews}
+        frame={frame}
+        scale={stage.scale}
+      />
       {sprites.map((sprite, index) => (
         <SpriteView
           key={index}

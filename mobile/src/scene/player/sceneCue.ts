@@ -8,7 +8,7 @@ export type SceneSide = 'partner' | 'user';
 
 export type SceneCue = {
   from: SceneSide;
-  /** Describes the cue to screen readers. */
+  /** Describes the cue to screen readers. A decorative cue has an empty sentence. */
   sentence: string;
 } & (
   | { type: 'action'; itemId: string }

@@ -9,7 +9,8 @@ export function useCueFeedback(playback: Playback | null, onHaptic?: (type: Hapt
 
   useEffect(() => {
     if (playback === null) return;
-    AccessibilityInfo.announceForAccessibility(playback.cue.sentence);
+    const { sentence } = playback.cue;
+    if (sentence !== '') AccessibilityInfo.announceForAccessibility(sentence);
     const { haptics = [] } = playback.clip;
     const timeoutIds = haptics.map(({ atMs, type }) => setTimeout(() => reportHaptic(type), atMs));
     return () => timeoutIds.forEach(timeoutId => clearTimeout(timeoutId));

@@ -6,7 +6,7 @@ import { STAGE_BOUNDS } from '../stage';
 import { locateExtremities } from '../stills/measureStill';
 import { findMissedContacts } from './findMissedContacts';
 
-const MAX_CLIP_SPRITES = 18;
+export const MAX_CLIP_SPRITES = 18;
 const MAX_LOOP_SPRITES = 4;
 const MIN_RETURN_MS = 150;
 const SAMPLE_INTERVAL_MS = 40;

@@ -1,0 +1,30 @@
+import { runInNewContext } from 'node:vm';
+
+function isPlainData(value) {
+  return Array.isArray(value) || Object.getPrototypeOf(Object.getPrototypeOf(value)) === null;
+}
+
+/**
+ * Copies `value` as the phone copies it to the UI thread. A worklet is rebuilt from the code and
+ * the closure that the Babel plugin extracted, in a context without this runtime's variables.
+ * Throws for a function that is not a worklet, unless `remoteNames` lists the name that captures it.
+ */
+export function copyToUiRuntime(value, path, remoteNames = []) {
+  if (typeof value === 'function') {
+    if (remoteNames.some(name => path.endsWith(`.${name}`))) return value;
+    if (!value.__workletHash) throw new Error(`${path} is not a worklet`);
+    const __closure = copyToUiRuntime(value.__closure, path, remoteNames);
+    return runInNewContext(`(${value.__initData.code})`).bind({ __closure });
+  }
+  if (value === undefined) {
+    throw new Error(`${path} is captured before its definition`);
+  }
+  if (typeof value !== 'object' || value === null || value._isReanimatedSharedValue) return value;
+  if (!isPlainData(value)) throw new Error(`${path} is not plain data`);
+
+  const entries = Object.entries(value).map(([key, child]) => [
+    key,
+    copyToUiRuntime(child, `${path}.${key}`, remoteNames),
+  ]);
+  return Array.isArray(value) ? entries.map(([, child]) => child) : Object.fromEntries(entries);
+}
