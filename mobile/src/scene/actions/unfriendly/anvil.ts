@@ -1,0 +1,138 @@
+import umbrellaImage from '@lobehub/fluent-emoji-3d/assets/2602-fe0f.webp';
+import warningImage from '@lobehub/fluent-emoji-3d/assets/26a0-fe0f.webp';
+import type { PoseSpec } from '../../clips/actorKeyframe';
+import { targetReceiver, targetSender, targetStage } from '../../clips/targets';
+import { repeatKeyframes } from '../../clips/timing';
+import { EFFECTS } from '../../effects/effects';
+import { ARMS, LEGS } from '../../poses/limbs';
+import { createTrembling, createWaving } from '../../poses/moves';
+import { POSES } from '../../poses/poses';
+import type { ActionArt } from '../actionArt';
+import { createGloating } from './prankMoves';
+import { PRANK_POSES } from './prankPoses';
+import { DROP_SHADOW, IRON_ANVIL, PULL_CORD } from './props/anvilTrap';
+
+const PULL_MS = 720;
+const CRASH_MS = 1700;
+const TOPPLE_MS = 2350;
+const SPRING_BACK_MS = 2700;
+
+const HOLD_CORD: PoseSpec = {
+  expression: 'smug',
+  headDegrees: -8,
+  leadArm: { shoulderDegrees: -98, elbowDegrees: -20, layer: 'front' },
+  rearArm: ARMS.onHips.rearArm,
+};
+
+export const ANVIL: ActionArt = {
+  icon: warningImage,
+  durationMs: 3500,
+  keyMs: CRASH_MS + 420,
+  sender: [
+    { atMs: 340, holdMs: 220, pose: HOLD_CORD, advance: -50 },
+    {
+      atMs: PULL_MS,
+      ease: 'accelerate',
+      holdMs: 100,
+      expression: 'teasing',
+      squash: 0.06,
+      leadArm: { shoulderDegrees: -60, elbowDegrees: -30 },
+      ...LEGS.bent,
+    },
+    { atMs: 1020, pose: POSES.wave, expression: 'smug' },
+    ...createWaving({ fromMs: 1120, toMs: 1480, count: 2 }),
+    { atMs: CRASH_MS, pose: POSES.cower, expression: 'hurt' },
+    { atMs: CRASH_MS + 240, arc: 44, pose: POSES.land, expression: 'surprised' },
+    ...createGloating(CRASH_MS + 400, 3050),
+  ],
+  receiver: [
+    { atMs: 520, moveMs: 240, holdMs: 260, pose: POSES.think },
+    { atMs: 1020, holdMs: 100, pose: PRANK_POSES.lookUp, expression: 'scared' },
+    {
+      atMs: 1300,
+      ease: 'overshoot',
+      expression: 'pleading',
+      leadArm: HOLD_CORD.leadArm,
+      ...LEGS.knockKneed,
+    },
+    ...createTrembling({ fromMs: 1360, toMs: CRASH_MS - 60, count: 3 }),
+    { atMs: CRASH_MS, ease: 'linear', holdMs: 160, pose: PRANK_POSES.flattened, squash: 0.62 },
+    { atMs: 2050, holdMs: 500, expression: 'dizzy', squash: 0.4, ...ARMS.out },
+    { atMs: SPRING_BACK_MS, ease: 'decelerate', pose: POSES.dizzy, squash: -0.14 },
+    ...repeatKeyframes({ fromMs: 2840, toMs: 3240, count: 2 }, { squash: 0.2 }, { squash: -0.06 }),
+  ],
+  props: [
+    {
+      art: PULL_CORD,
+      size: 400,
+      pivot: { x: 0, y: 0.47 },
+      entrance: 'fade',
+      exit: 'fade',
+      keyframes: [
+        { atMs: 340, holdMs: 480, at: targetSender('leadHand') },
+        { atMs: 1100, ease: 'accelerate', at: targetStage(-70, -470) },
+      ],
+    },
+    {
+      art: DROP_SHADOW,
+      size: 280,
+      exit: 'fade',
+      keyframes: [
+        { atMs: 900, at: targetReceiver('ground'), scale: 0.4, layer: 'behind' },
+        { atMs: CRASH_MS, scale: 1 },
+      ],
+    },
+    {
+      art: umbrellaImage,
+      size: 84,
+      keyframes: [
+        { atMs: 1320, holdMs: CRASH_MS - 1320, at: targetReceiver('leadHand', { y: -32 }) },
+        { atMs: 2100, arc: 110, holdMs: 800, at: targetStage(-44, -30), degrees: -410 },
+      ],
+    },
+    {
+      art: IRON_ANVIL,
+      size: 230,
+      pivot: { x: 0.06, y: 0.27 },
+      entrance: 'fade',
+      exit: 'fade',
+      keyframes: [
+        { atMs: CRASH_MS - 220, at: targetStage(125, -540) },
+        { atMs: CRASH_MS - 60, ease: 'linear', at: targetReceiver('headTop', { y: -10 }) },
+        { atMs: TOPPLE_MS, moveMs: 200, degrees: 8 },
+        {
+          atMs: SPRING_BACK_MS - 40,
+          arc: 70,
+          holdMs: 400,
+          at: targetStage(246, -4),
+          degrees: 0,
+          layer: 'behind',
+        },
+      ],
+    },
+  ],
+  effects: [
+    {
+      ...EFFECTS.dust,
+      atMs: CRASH_MS,
+      at: targetReceiver('ground', { y: -30 }),
+      count: 7,
+      size: 80,
+      distance: 190,
+      layer: 'behind',
+    },
+    {
+      ...EFFECTS.dizzyStars,
+      atMs: CRASH_MS + 100,
+      durationMs: 1500,
+      at: targetReceiver('headTop'),
+      count: 4,
+      distance: 120,
+    },
+  ],
+  haptics: [
+    { atMs: PULL_MS, type: 'selection' },
+    { atMs: CRASH_MS, type: 'heavy' },
+  ],
+  shakes: [{ atMs: CRASH_MS, strength: 10 }],
+};

@@ -1,0 +1,55 @@
+import type { ActorKeyframe } from '../../clips/actorKeyframe';
+import type { Prop } from '../../clips/clip';
+import { targetSender } from '../../clips/targets';
+import { repeatKeyframes, type Repetition } from '../../clips/timing';
+import { POSES } from '../../poses/poses';
+import { PRANK_POSES } from './prankPoses';
+
+const LAUGH_CYCLE_MS = 240;
+const THROW_SWING_MS = 110;
+
+/** Points at the partner at `fromMs`, and shakes with laughter until `toMs`. */
+export function createGloating(fromMs: number, toMs: number): ActorKeyframe[] {
+  const count = Math.ceil((toMs - fromMs) / LAUGH_CYCLE_MS);
+  return repeatKeyframes(
+    { fromMs, toMs, count },
+    { pose: PRANK_POSES.pointAndLaugh },
+    { squash: 0.05, torsoDegrees: -2 },
+  );
+}
+
+/** Sways the upper body in its current pose. */
+export function createReeling(repetition: Repetition): ActorKeyframe[] {
+  return repeatKeyframes(
+    repetition,
+    { expression: 'dizzy', squash: 0, torsoDegrees: 7, headDegrees: 8 },
+    { torsoDegrees: -6, headDegrees: -7 },
+  );
+}
+
+export function createShakingOff(repetition: Repetition): ActorKeyframe[] {
+  return repeatKeyframes(
+    repetition,
+    { expression: 'hurt', torsoDegrees: -6, headDegrees: -8, faceOffsetX: -12 },
+    { torsoDegrees: 6, headDegrees: 8, faceOffsetX: 12 },
+  );
+}
+
+export function createSpinning(repetition: Repetition): ActorKeyframe[] {
+  return repeatKeyframes(repetition, { facing: 'away' }, { facing: 'partner' });
+}
+
+export function createThrow(releaseMs: number): ActorKeyframe[] {
+  return [
+    { atMs: releaseMs - THROW_SWING_MS, pose: POSES.windUp, expression: 'determined' },
+    { atMs: releaseMs, ease: 'accelerate', holdMs: 140, pose: PRANK_POSES.followThrough },
+  ];
+}
+
+/** Keeps a prop in the sender's hands during `createThrow`. */
+export function createThrowGrip(releaseMs: number): Prop['keyframes'] {
+  return [
+    { atMs: releaseMs - THROW_SWING_MS, at: targetSender('rearHand', { x: -10, y: -20 }) },
+    { atMs: releaseMs, ease: 'accelerate', at: targetSender('leadHand', { x: 14, y: -14 }) },
+  ];
+}
