@@ -89,7 +89,7 @@ export const Scene = memo(function Scene({
       aria-label={playback?.cue.sentence || accessibilityLabel}
     >
       <SceneViewport stage={stage} layout={layout} collapseProgress={collapseProgress}>
-        <View style={[styles.place, layout.place]}>
+        <View style={[styles.place, layout.place]} testID="scene-place">
           <PlaceBackdrop
             placeId={placeId}
             isNight={isNight}

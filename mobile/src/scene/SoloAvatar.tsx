@@ -63,7 +63,7 @@ export const SoloAvatar = memo(function SoloAvatar({
   }, [clip]);
 
   return (
-    <View style={{ width, height }} aria-hidden testID="live-art">
+    <View style={{ width, height }} aria-hidden testID="solo-avatar">
       <StageOrigin
         x={width / 2 + direction * REST_DISTANCE * scale}
         y={(GROUND_Y - FIGURE_BOUNDS.y) * scale}

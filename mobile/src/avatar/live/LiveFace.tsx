@@ -1,6 +1,6 @@
 import { useCallback, useRef } from 'react';
 import { PixelRatio } from 'react-native';
-import { useDerivedValue, useSharedValue, type DerivedValue } from 'react-native-reanimated';
+import { useDerivedValue, type DerivedValue, type SharedValue } from 'react-native-reanimated';
 import type { AvatarLayer } from '../avatarLayers';
 import { CellStrip } from './CellStrip';
 import { FaceCell } from './FaceCell';
@@ -12,14 +12,15 @@ interface LiveFaceProps {
   layers: AvatarLayer[];
   /** The faces that `livePose` can show. */
   variants: FaceVariant[];
+  /** Receives the indexes of the cells whose images have loaded. */
+  loadedIndexes: SharedValue<number[]>;
   livePose: DerivedValue<LivePose>;
   scale: number;
 }
 
 /** Each face is one image, because as react-native-svg elements it would take dozens of views. */
-export function LiveFace({ layers, variants, livePose, scale }: LiveFaceProps) {
+export function LiveFace({ layers, variants, loadedIndexes, livePose, scale }: LiveFaceProps) {
   const loadedIndexSet = useRef(new Set<number>());
-  const loadedIndexes = useSharedValue<number[]>([]);
   const cellIndex = useDerivedValue(() => selectFaceCell(livePose.get(), loadedIndexes.get()));
   // Layout snaps to pixels and a transform does not, so a fractional width would shift the face.
   const cellWidth = PixelRatio.roundToNearestPixel(FACE_BOUNDS.width * scale);

@@ -13,6 +13,7 @@ interface BoneViewProps {
   bounds: Bounds;
   depth: number;
   frame: DerivedValue<PerformerFrame>;
+  opacity: DerivedValue<number>;
   scale: number;
   children: ReactNode;
 }
@@ -23,6 +24,7 @@ export const BoneView = memo(function BoneView({
   bounds,
   depth,
   frame,
+  opacity,
   scale,
   children,
 }: BoneViewProps) {
@@ -31,7 +33,6 @@ export const BoneView = memo(function BoneView({
     const bone = actor.skeleton[boneName];
     const { x, y } = convertRigToStage(actor, bone);
     return {
-      opacity: actor.state.opacity,
       transform: [
         { translateX: x * scale },
         { translateY: y * scale },
@@ -42,10 +43,12 @@ export const BoneView = memo(function BoneView({
       ],
     };
   });
+  // A separate style is sent to the view only when the opacity changes.
+  const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   const layoutStyle = {
     ...getBoundsStyle(bounds, scale),
     transformOrigin: [-bounds.x * scale, -bounds.y * scale, 0],
     zIndex: depth,
   };
-  return <Animated.View style={[layoutStyle, boneStyle]}>{children}</Animated.View>;
+  return <Animated.View style={[layoutStyle, boneStyle, opacityStyle]}>{children}</Animated.View>;
 });

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
+import { useDerivedValue, useSharedValue, type DerivedValue } from 'react-native-reanimated';
 import type { AvatarLayer } from '../../avatar/avatarLayers';
 import type { FaceVariant } from '../../avatar/live/faceCells';
 import { getLayerBounds } from '../../avatar/live/layerBounds';
@@ -31,6 +31,11 @@ export function LiveAvatar({ layers, faceVariants, frame, scale, maxSvgViews }: 
     const { actor, isBlinking } = frame.get();
     return { pose: actor.state.pose, isBlinking };
   });
+  const loadedFaceIndexes = useSharedValue<number[]>([]);
+  // The avatar stays hidden until it has a face.
+  const opacity = useDerivedValue(() =>
+    loadedFaceIndexes.get().length > 0 ? frame.get().actor.state.opacity : 0,
+  );
   const parts = useMemo(() => {
     const imageLayers = selectImageLayers(layers, maxSvgViews);
     return layers.filter(hasOwnView).map(layer => {
@@ -50,8 +55,16 @@ export function LiveAvatar({ layers, faceVariants, frame, scale, maxSvgViews }: 
     });
   }, [layers, livePose, scale, maxSvgViews]);
   const face = useMemo(
-    () => <LiveFace layers={layers} variants={faceVariants} livePose={livePose} scale={scale} />,
-    [layers, faceVariants, livePose, scale],
+    () => (
+      <LiveFace
+        layers={layers}
+        variants={faceVariants}
+        loadedIndexes={loadedFaceIndexes}
+        livePose={livePose}
+        scale={scale}
+      />
+    ),
+    [layers, faceVariants, loadedFaceIndexes, livePose, scale],
   );
 
   return parts.map(({ layer, bounds, drawing }) => (
@@ -61,6 +74,7 @@ export function LiveAvatar({ layers, faceVariants, frame, scale, maxSvgViews }: 
       bounds={bounds}
       depth={getLayerDepth(layer, stacking)}
       frame={frame}
+      opacity={opacity}
       scale={scale}
     >
       {layer.kind === 'face' ? face : drawing}

@@ -38,7 +38,7 @@ export function SceneViewport({
   }));
 
   return (
-    <Animated.View style={[styles.viewport, heightStyle]} aria-hidden testID="live-art">
+    <Animated.View style={[styles.viewport, heightStyle]} aria-hidden>
       <Animated.View style={[{ width, height }, cameraStyle]}>{children}</Animated.View>
     </Animated.View>
   );

@@ -43,7 +43,7 @@ export const SpriteView = memo(function SpriteView({
 
   return (
     <Animated.View style={[getSpriteLayoutStyle(size, scale), { zIndex }, frameStyle]}>
-      <DrawingImage source={source} style={StyleSheet.absoluteFill} />
+      <DrawingImage key={source} source={source} style={StyleSheet.absoluteFill} />
     </Animated.View>
   );
 });

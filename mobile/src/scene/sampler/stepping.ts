@@ -12,6 +12,9 @@ const KNEE_LIFT_DEGREES = 52;
 const ARM_SWING_DEGREES = 13;
 const LEAN_DEGREES = 4;
 
+/** The hips face the viewer, so a full inward swing would cross the legs. */
+const INWARD_SWING_FRACTION = 0.5;
+
 function isWalking({ from, to, arcOffset }: TrackPosition<ActorValue>): boolean {
   'worklet';
   const isOnGround = from.lift === 0 && to.lift === 0 && arcOffset === 0;
@@ -33,7 +36,8 @@ export function addSteps(pose: Pose, position: TrackPosition<ActorValue>): void 
   const phase = progress * stepCount * Math.PI;
   const fadeWeight = Math.min(1, Math.min(progress, 1 - progress) * stepCount * 4);
   const strength = fadeWeight * clampNumber(distance / stepCount / STEP_LENGTH, 0.55, 1.25);
-  const swing = Math.sin(phase) * strength * heading;
+  const fullSwing = Math.sin(phase) * strength * heading;
+  const swing = fullSwing < 0 ? fullSwing * INWARD_SWING_FRACTION : fullSwing;
   const leadLift = Math.max(0, Math.cos(phase)) * strength * KNEE_LIFT_DEGREES;
   const rearLift = Math.max(0, -Math.cos(phase)) * strength * KNEE_LIFT_DEGREES;
 
