@@ -1,143 +1,146 @@
-import giftBoxImage from '@lobehub/fluent-emoji-3d/assets/1f381.webp';
+import type { ActorKeyframe } from '../clips/actorKeyframe';
 import type { Clip, ImageAsset } from '../clips/clip';
 import { targetReceiver, targetSender, targetStage } from '../clips/targets';
+import { delayKeyframes } from '../clips/timing';
 import { EFFECTS } from '../effects/effects';
 import { LEGS } from '../poses/limbs';
+import { createClapping } from '../poses/moves';
 import { POSES } from '../poses/poses';
+import { placeHand } from './hands';
+import { appendReaction } from './reaction';
+import { BOX, BOX_ON_PALM, createUnwrapping } from './unwrapping';
 
-const GIFT_SIZE = 100;
-const BOX_SIZE = 88;
-const ON_PALM = { x: 14, y: -34 };
-const ON_DISPLAY = { x: 20, y: -48 };
-const IN_ARMS = { x: 10, y: 16 };
+const BOX_IN_ARMS = { x: 10, y: 14 };
 
-/** The sender carries a wrapped box over, and it opens in the receiver's arms. */
+/** The sender sneaks up with a box behind its back and hands it to the receiver, who opens it. */
 export function createFriendHandOver(image: ImageAsset): Clip {
-  const openMs = 1750;
+  const unwrapMs = 1400;
+  const unwrapping = createUnwrapping(image, targetReceiver);
+  const applause: ActorKeyframe[] = [
+    { atMs: 260, holdMs: 340, pose: POSES.shy, advance: -10 },
+    {
+      atMs: 820,
+      ease: 'overshoot',
+      pose: POSES.pleased,
+      advance: -20,
+      headDegrees: -10,
+      faceOffsetY: -5,
+    },
+    { atMs: 1020, expression: 'laughing', headDegrees: -5, faceOffsetY: 0 },
+    ...createClapping({ fromMs: 1160, toMs: 1820, count: 3 }),
+  ];
+  const clip = appendReaction(
+    { ...unwrapping, sender: applause },
+    {
+      durationMs: unwrapMs,
+      keyMs: unwrapMs + 1400,
+      sender: [
+        {
+          atMs: 200,
+          expression: 'smug',
+          torsoDegrees: 4,
+          rearArm: { shoulderDegrees: 34, elbowDegrees: 10 },
+        },
+        { atMs: 520, advance: 26, torsoDegrees: 7, squash: 0.04 },
+        {
+          atMs: 800,
+          ease: 'overshoot',
+          pose: POSES.present,
+          expression: 'laughing',
+          leadArm: placeHand(70, 14, 'open'),
+        },
+        {
+          atMs: 1060,
+          holdMs: 160,
+          pose: POSES.offer,
+          leadArm: { reach: targetStage(-8, -122) },
+          ...LEGS.heelUp,
+        },
+      ],
+      props: [
+        {
+          ...BOX,
+          keyframes: [
+            {
+              atMs: 200,
+              holdMs: 320,
+              degrees: -14,
+              at: targetSender('rearHand', { x: -14, y: -26 }),
+            },
+            { atMs: 800, holdMs: 280, degrees: 0, at: targetSender('leadHand', BOX_ON_PALM) },
+            { atMs: 1220, holdMs: 180, at: targetReceiver('leadHand', BOX_ON_PALM) },
+          ],
+        },
+      ],
+      effects: [
+        { ...EFFECTS.exclamation, atMs: 720, at: targetReceiver('headTop', { x: -84, y: -30 }) },
+      ],
+      haptics: [{ atMs: 1120, type: 'light' }],
+    },
+  );
   return {
-    durationMs: 3200,
-    keyMs: 2150,
-    sender: [
-      { atMs: 280, ease: 'overshoot', pose: POSES.hold, expression: 'happy' },
-      { atMs: 760, advance: 40, headDegrees: -4, faceOffsetY: 0 },
-      { atMs: 1040, holdMs: 220, pose: POSES.offer, leadArm: { reach: targetStage(10, -134) } },
-      { atMs: 1650, holdMs: 200, pose: POSES.shy, advance: 0 },
-      { atMs: 2100, ease: 'overshoot', holdMs: 700, pose: POSES.pleased },
-    ],
+    ...clip,
     receiver: [
-      { atMs: 560, moveMs: 240, ease: 'overshoot', holdMs: 240, pose: POSES.gasp },
-      {
-        atMs: 1140,
-        holdMs: 120,
-        pose: POSES.offer,
-        advance: -6,
-        leadArm: { reach: targetStage(38, -134) },
-      },
-      { atMs: 1560, pose: POSES.hold, expression: 'surprised' },
-      { atMs: openMs, squash: 0.08, ...LEGS.bent },
-      {
-        atMs: 2050,
-        ease: 'decelerate',
-        pose: POSES.present,
-        expression: 'starstruck',
-        advance: -16,
-        lift: 26,
-        squash: -0.04,
-        ...LEGS.jumping,
-      },
-      { atMs: 2280, ease: 'accelerate', lift: 0, squash: 0.07, ...LEGS.bent },
-      { atMs: 2520, holdMs: 380, expression: 'loving', squash: 0, ...LEGS.heelUp },
+      { atMs: 420, holdMs: 200, pose: POSES.think },
+      { atMs: 800, ease: 'overshoot', holdMs: 100, pose: POSES.gasp },
+      { atMs: 1120, holdMs: 100, pose: POSES.offer, leadArm: { reach: targetStage(26, -122) } },
+      ...delayKeyframes(unwrapMs, unwrapping.sender),
     ],
-    props: [
-      {
-        art: giftBoxImage,
-        size: BOX_SIZE,
-        exit: 'cut',
-        keyframes: [
-          { atMs: 280, holdMs: 480, at: targetSender('chest', IN_ARMS) },
-          { atMs: 1040, holdMs: 220, at: targetSender('leadHand', ON_PALM) },
-          { atMs: 1560, at: targetReceiver('chest', IN_ARMS) },
-          { atMs: openMs, scaleX: 1.2, scaleY: 0.75 },
-        ],
-      },
-      {
-        art: image,
-        size: GIFT_SIZE,
-        entrance: 'cut',
-        keyframes: [
-          { atMs: openMs, scale: 0.5, at: targetReceiver('chest', IN_ARMS) },
-          {
-            atMs: 2050,
-            ease: 'overshoot',
-            holdMs: 850,
-            scale: 1,
-            at: targetReceiver('leadHand', ON_DISPLAY),
-          },
-        ],
-      },
-    ],
-    effects: [{ ...EFFECTS.confettiBurst, atMs: openMs, at: targetReceiver('chest', { y: -30 }) }],
-    haptics: [{ atMs: openMs, type: 'success' }],
   };
 }
 
-/** A wrapped box drops into the sender's arms and opens there. */
+/** A box drops into the sender's arms. The sender checks that nobody is looking and opens it. */
 export function createSelfHandOver(image: ImageAsset): Clip {
-  const catchMs = 760;
-  const openMs = 1250;
-  return {
-    durationMs: 2600,
-    keyMs: 1700,
+  const catchMs = 560;
+  const unwrapMs = 1350;
+  return appendReaction(createUnwrapping(image, targetSender), {
+    durationMs: unwrapMs,
+    keyMs: unwrapMs + 1400,
     sender: [
       {
-        atMs: 300,
+        atMs: 260,
         holdMs: 300,
         pose: POSES.welcome,
         expression: 'surprised',
         headDegrees: -12,
         faceOffsetY: -6,
       },
-      { atMs: catchMs + 80, pose: POSES.hold, expression: 'laughing', squash: 0.12, ...LEGS.bent },
-      { atMs: 1100, ease: 'overshoot', holdMs: 150, pose: POSES.hold, expression: 'happy' },
       {
-        atMs: 1600,
-        ease: 'overshoot',
-        holdMs: 680,
-        pose: POSES.present,
-        expression: 'starstruck',
-        ...LEGS.heelUp,
+        atMs: 700,
+        ease: 'decelerate',
+        pose: POSES.hold,
+        expression: 'laughing',
+        squash: 0.12,
+        ...LEGS.bent,
       },
+      {
+        atMs: 880,
+        holdMs: 100,
+        pose: POSES.hold,
+        expression: 'smug',
+        headDegrees: -6,
+        faceOffsetX: -12,
+        faceOffsetY: 0,
+      },
+      { atMs: 1100, holdMs: 80, headDegrees: 6, faceOffsetX: 12 },
+      { atMs: unwrapMs, pose: POSES.offer, leadArm: placeHand(92, -6, 'open') },
     ],
     props: [
       {
-        art: giftBoxImage,
-        size: BOX_SIZE,
-        exit: 'cut',
+        ...BOX,
         keyframes: [
-          { atMs: 250, holdMs: 130, degrees: 24, at: targetSender('ground', { x: 110, y: -400 }) },
+          { atMs: 180, degrees: 50, at: targetStage(0, -420) },
           {
             atMs: catchMs,
             ease: 'accelerate',
-            holdMs: 320,
             degrees: 0,
-            at: targetSender('chest', IN_ARMS),
+            at: targetSender('leadHand', BOX_ON_PALM),
           },
-          { atMs: openMs, scaleX: 1.2, scaleY: 0.75 },
-        ],
-      },
-      {
-        art: image,
-        size: GIFT_SIZE,
-        entrance: 'cut',
-        keyframes: [
-          { atMs: openMs, scale: 0.5, at: targetSender('chest', IN_ARMS) },
-          { atMs: 1600, arc: 50, holdMs: 680, scale: 1, at: targetSender('leadHand', ON_DISPLAY) },
+          { atMs: 700, ease: 'decelerate', holdMs: 480, at: targetSender('chest', BOX_IN_ARMS) },
+          { atMs: unwrapMs, at: targetSender('leadHand', BOX_ON_PALM) },
         ],
       },
     ],
-    effects: [
-      { ...EFFECTS.confettiBurst, atMs: openMs, at: targetSender('chest', { x: 30, y: -30 }) },
-    ],
-    haptics: [{ atMs: openMs, type: 'success' }],
-  };
+    haptics: [{ atMs: catchMs, type: 'light' }],
+  });
 }

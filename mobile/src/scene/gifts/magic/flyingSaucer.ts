@@ -1,0 +1,94 @@
+import saucerImage from '@lobehub/fluent-emoji-3d/assets/1f6f8.webp';
+import { createVerticalGradient } from '../../../art/gradients';
+import type { Shape } from '../../../art/shape';
+import type { Prop } from '../../clips/clip';
+import { targetStage } from '../../clips/targets';
+import { drawSparkle } from '../../effects/particleArt';
+import { createWaving } from '../../poses/moves';
+import { POSES } from '../../poses/poses';
+import type { GiftArt } from '../giftArt';
+
+const HOVERING = targetStage(-125, -400);
+const BEAM_ART: Shape[] = [
+  {
+    type: 'path',
+    d: 'M-8 -50H8L32 46Q0 54 -32 46Z',
+    fill: createVerticalGradient('#FFE94D', '#FFF9C9'),
+    opacity: 0.5,
+  },
+];
+
+function createBeam(atMs: number, holdMs: number): Prop {
+  return {
+    art: BEAM_ART,
+    size: 380,
+    pivot: { x: 0, y: -0.5 },
+    exit: 'fade',
+    keyframes: [{ atMs, holdMs, at: targetStage(HOVERING.x, -372) }],
+  };
+}
+
+export const FLYING_SAUCER: GiftArt = {
+  image: saucerImage,
+  use: {
+    durationMs: 3700,
+    keyMs: 1080,
+    sender: [
+      { atMs: 280, pose: POSES.wave, faceOffsetY: -6 },
+      ...createWaving({ fromMs: 400, toMs: 640, count: 1 }),
+      {
+        atMs: 1080,
+        pose: POSES.jump,
+        expression: 'surprised',
+        lift: 90,
+        scale: 0.74,
+        rootDegrees: -12,
+      },
+      {
+        atMs: 1320,
+        ease: 'linear',
+        expression: 'laughing',
+        lift: 340,
+        scale: 0.5,
+        rootDegrees: 14,
+      },
+      { atMs: 1480, ease: 'linear', holdMs: 1060, lift: 800, scale: 0.32, opacity: 0 },
+      { atMs: 2700, ease: 'linear', expression: 'dizzy', lift: 340, scale: 0.5, opacity: 1 },
+      { atMs: 2980, ease: 'linear', pose: POSES.land, scale: 1 },
+      { atMs: 3200, holdMs: 220, pose: POSES.peace, expression: 'starstruck' },
+    ],
+    props: [
+      createBeam(720, 700),
+      createBeam(2600, 360),
+      {
+        art: saucerImage,
+        size: 170,
+        keyframes: [
+          { atMs: 180, scale: 0.5, degrees: -34, at: targetStage(300, -420) },
+          { atMs: 580, ease: 'decelerate', holdMs: 960, scale: 1, degrees: -16, at: HOVERING },
+          { atMs: 1950, scale: 0.6, degrees: 14, at: targetStage(260, -410) },
+          { atMs: 2440, holdMs: 620, scale: 1, degrees: -376, at: HOVERING },
+          { atMs: 3450, ease: 'accelerate', scale: 0.4, at: targetStage(-340, -450) },
+        ],
+      },
+    ],
+    effects: [
+      {
+        type: 'rise',
+        particles: [drawSparkle('#FFFFFF')],
+        atMs: 650,
+        durationMs: 600,
+        at: targetStage(HOVERING.x, -20),
+        count: 6,
+        size: 30,
+        distance: 280,
+        spread: 150,
+        lifetimeMs: 600,
+      },
+    ],
+    haptics: [
+      { atMs: 700, type: 'light' },
+      { atMs: 2980, type: 'heavy' },
+    ],
+  },
+};

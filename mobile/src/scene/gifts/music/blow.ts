@@ -1,0 +1,75 @@
+import type { Point } from '../../../art/shape';
+import type { PropKeyframe } from '../../clips/clip';
+import { targetSender } from '../../clips/targets';
+import { repeatKeyframes } from '../../clips/timing';
+import { LEGS } from '../../poses/limbs';
+import type { GiftArt, GiftProp } from '../giftArt';
+import { placeHandAtMouth } from '../hands';
+import { appendReaction, getGiftKeyframes, type Reaction } from '../reaction';
+import { BRIGHT_NOTES } from './notes';
+
+const USE_MS = 1600;
+
+interface BlowOptions {
+  /** The pivot is the mouthpiece. */
+  horn: GiftProp;
+  orientation: Pick<PropKeyframe, 'degrees' | 'scaleX'>;
+  /** The grips and the bell are offsets from the mouth. */
+  leadGrip: Point;
+  rearGrip: Point;
+  bell: Point;
+  reaction: Reaction;
+}
+
+export function createBlownGift(options: BlowOptions): GiftArt {
+  const { horn, orientation, leadGrip, rearGrip, bell, reaction } = options;
+  const leadArm = placeHandAtMouth(leadGrip.x, leadGrip.y);
+  const use = appendReaction(reaction, {
+    durationMs: USE_MS,
+    keyMs: 1180,
+    sender: [
+      {
+        atMs: 320,
+        expression: 'happy',
+        advance: -30,
+        squash: -0.04,
+        leadArm,
+        rearArm: placeHandAtMouth(rearGrip.x, rearGrip.y),
+      },
+      ...repeatKeyframes(
+        { fromMs: 540, toMs: USE_MS, count: 3 },
+        {
+          expression: 'chewing',
+          torsoDegrees: 4,
+          squash: 0.04,
+          leadArm: placeHandAtMouth(leadGrip.x, leadGrip.y + 7),
+          ...LEGS.bent,
+        },
+        { torsoDegrees: -6, squash: -0.02, leadArm, ...LEGS.apart },
+      ),
+    ],
+    props: [
+      {
+        ...horn,
+        rotatesWithBone: true,
+        keyframes: [
+          { atMs: 320, holdMs: USE_MS - 320, ...orientation, at: targetSender('mouth') },
+          ...getGiftKeyframes(reaction, USE_MS),
+        ],
+      },
+    ],
+    effects: [
+      {
+        ...BRIGHT_NOTES,
+        atMs: 500,
+        durationMs: 1900,
+        at: targetSender('mouth', bell),
+        count: 4,
+        size: 46,
+        distance: 150,
+        spread: 50,
+      },
+    ],
+  });
+  return { image: horn.art, use };
+}

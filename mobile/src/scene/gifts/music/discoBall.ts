@@ -1,0 +1,101 @@
+import discoBallImage from '@lobehub/fluent-emoji-3d/assets/1faa9.webp';
+import { targetSender, targetStage } from '../../clips/targets';
+import { repeatKeyframes } from '../../clips/timing';
+import { drawSparkle } from '../../effects/particleArt';
+import { ARMS } from '../../poses/limbs';
+import { POSES } from '../../poses/poses';
+import type { GiftArt } from '../giftArt';
+import { placeHand } from '../hands';
+import { drawGlow, drawRays } from '../propArt';
+
+const BALL = targetStage(-20, -408);
+const LIGHT_COLORS = ['#FF5CC8', '#FFE14D', '#3DDC97', '#8A7DFF'];
+
+export const DISCO_BALL: GiftArt = {
+  image: discoBallImage,
+  use: {
+    durationMs: 3400,
+    keyMs: 1300,
+    sender: [
+      { atMs: 320, holdMs: 160, expression: 'starstruck', headDegrees: -10, faceOffsetY: -6 },
+      ...repeatKeyframes(
+        { fromMs: 740, toMs: 1640, count: 2 },
+        {
+          pose: POSES.danceBack,
+          ease: 'overshoot',
+          expression: 'laughing',
+          leadArm: placeHand(112, -84, 'point'),
+          rearArm: ARMS.onHips.rearArm,
+        },
+        {
+          pose: POSES.danceForward,
+          ease: 'overshoot',
+          expression: 'smug',
+          leadArm: ARMS.onHips.leadArm,
+        },
+      ),
+      { atMs: 1800, pose: POSES.crouch },
+      { atMs: 2000, pose: POSES.jump, expression: 'laughing', facing: 'away' },
+      { atMs: 2200, lift: 56, facing: 'partner' },
+      {
+        atMs: 2440,
+        ease: 'accelerate',
+        holdMs: 520,
+        pose: POSES.welcome,
+        expression: 'winking',
+        ...ARMS.raised,
+        leadLeg: { hipDegrees: -86, kneeDegrees: 0 },
+        rearLeg: { hipDegrees: 86, kneeDegrees: 0 },
+      },
+    ],
+    props: [
+      {
+        art: drawRays('#FF8AD8'),
+        size: 440,
+        exit: 'fade',
+        keyframes: [
+          { atMs: 560, layer: 'behind', at: BALL },
+          { atMs: 3000, ease: 'linear', degrees: 150 },
+        ],
+      },
+      {
+        art: discoBallImage,
+        size: 124,
+        keyframes: [
+          { atMs: 180, at: targetStage(BALL.x, -470) },
+          { atMs: 480, ease: 'overshoot', at: BALL },
+          ...repeatKeyframes(
+            { fromMs: 740, toMs: 3040, count: 4 },
+            { degrees: 8, scale: 1.06 },
+            { degrees: -8, scale: 1 },
+          ),
+        ],
+      },
+    ],
+    effects: [
+      {
+        type: 'orbit',
+        particles: LIGHT_COLORS.map(drawGlow),
+        atMs: 500,
+        durationMs: 2600,
+        at: targetStage(-125, -24),
+        count: 8,
+        size: 84,
+        distance: 150,
+        lifetimeMs: 1800,
+        layer: 'behind',
+      },
+      {
+        type: 'twinkle',
+        particles: LIGHT_COLORS.map(drawSparkle),
+        atMs: 500,
+        at: targetSender('chin'),
+        count: 6,
+        size: 46,
+        distance: 150,
+        lifetimeMs: 500,
+      },
+    ],
+    haptics: [{ atMs: 2440, type: 'success' }],
+  },
+};

@@ -1,0 +1,49 @@
+import kittenImage from '@lobehub/fluent-emoji-3d/assets/1f408.webp';
+import { targetSender, targetStage } from '../../clips/targets';
+import { repeatKeyframes } from '../../clips/timing';
+import { EFFECTS } from '../../effects/effects';
+import { LEGS } from '../../poses/limbs';
+import { placeHand } from '../hands';
+import { createCuddledGift } from './cuddle';
+
+export const KITTEN = createCuddledGift({
+  pet: { art: kittenImage, size: 110 },
+  arrival: [
+    { atMs: 200, at: targetStage(35, -48) },
+    { atMs: 560, moveMs: 260, arc: 22, at: targetStage(0, -48) },
+    { atMs: 780, scaleY: 0.8, at: targetStage(4, -39) },
+  ],
+  reaction: {
+    durationMs: 1400,
+    sender: [
+      ...repeatKeyframes(
+        { fromMs: 220, toMs: 700, count: 2 },
+        {
+          expression: 'laughing',
+          headDegrees: -7,
+          leadArm: placeHand(88, 14, 'open'),
+          rearArm: placeHand(44, 16, 'open'),
+        },
+        { headDegrees: 4 },
+      ),
+      { atMs: 900, holdMs: 180, expression: 'loving', ...LEGS.heelUp },
+    ],
+    gift: [
+      ...repeatKeyframes(
+        { fromMs: 220, toMs: 700, count: 2 },
+        { degrees: 14, at: targetSender('chest', { x: 86, y: -34 }) },
+        { degrees: 0 },
+      ),
+      { atMs: 1080 },
+    ],
+    effects: [
+      {
+        ...EFFECTS.heartBurst,
+        atMs: 620,
+        at: targetSender('headTop'),
+        distance: 120,
+        layer: 'behind',
+      },
+    ],
+  },
+});

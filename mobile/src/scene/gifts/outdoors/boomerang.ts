@@ -1,0 +1,86 @@
+import boomerangImage from '@lobehub/fluent-emoji-3d/assets/1fa83.webp';
+import { targetSelf, targetSender, targetStage } from '../../clips/targets';
+import { EFFECTS } from '../../effects/effects';
+import { LEGS } from '../../poses/limbs';
+import { POSES } from '../../poses/poses';
+import type { GiftArt } from '../giftArt';
+import { ARM_HOLDING_OUT, placeHand } from '../hands';
+
+const THROW_MS = 620;
+const HIT_MS = 2150;
+
+export const BOOMERANG: GiftArt = {
+  image: boomerangImage,
+  use: {
+    durationMs: 3400,
+    keyMs: THROW_MS + 110,
+    sender: [
+      { atMs: 240, expression: 'smug', leadArm: ARM_HOLDING_OUT },
+      {
+        atMs: 480,
+        expression: 'determined',
+        torsoDegrees: -12,
+        leadArm: placeHand(56, -4),
+        ...LEGS.kneeUp,
+      },
+      {
+        atMs: THROW_MS,
+        ease: 'accelerate',
+        holdMs: 240,
+        pose: POSES.lunge,
+        expression: 'happy',
+        leadArm: placeHand(108, -56, 'open'),
+      },
+      {
+        atMs: 1140,
+        holdMs: 260,
+        pose: POSES.leanIn,
+        faceOffsetY: -5,
+        leadArm: {
+          reach: targetSelf('eye', { x: 30, y: -20 }),
+          handShape: 'open',
+          wristDegrees: -60,
+        },
+      },
+      { atMs: 1700, holdMs: 450, pose: POSES.shrug },
+      {
+        atMs: 2260,
+        ease: 'decelerate',
+        holdMs: 140,
+        pose: POSES.land,
+        expression: 'hurt',
+        torsoDegrees: 14,
+        headDegrees: 12,
+      },
+      { atMs: 2700, pose: POSES.dizzy },
+      { atMs: 3060, torsoDegrees: 4, headDegrees: 8 },
+    ],
+    props: [
+      {
+        art: boomerangImage,
+        size: 92,
+        keyframes: [
+          { atMs: 220, holdMs: 400, at: targetSender('leadHand', { x: 22, y: -36 }), degrees: 75 },
+          { atMs: 1150, arc: 110, degrees: 1000, at: targetStage(420, -380) },
+          { atMs: 1200, opacity: 0 },
+          { atMs: 1700, at: targetStage(-420, -330) },
+          { atMs: 1750, opacity: 1 },
+          {
+            atMs: HIT_MS,
+            ease: 'linear',
+            degrees: 1800,
+            at: targetSender('head', { x: -96, y: -40 }),
+          },
+          { atMs: 2600, arc: 90, holdMs: 460, degrees: 1400, at: targetStage(-246, -18) },
+        ],
+      },
+    ],
+    effects: [
+      { ...EFFECTS.question, atMs: 1450, at: targetStage(-20, -330), lifetimeMs: 650 },
+      { ...EFFECTS.impact, atMs: HIT_MS, at: targetSender('head', { x: -72, y: -40 }) },
+      { ...EFFECTS.dizzyStars, atMs: 2300, durationMs: 900, at: targetSender('headTop') },
+    ],
+    haptics: [{ atMs: HIT_MS, type: 'heavy' }],
+    shakes: [{ atMs: HIT_MS, strength: 7 }],
+  },
+};

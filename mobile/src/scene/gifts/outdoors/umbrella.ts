@@ -1,0 +1,61 @@
+import umbrellaImage from '@lobehub/fluent-emoji-3d/assets/2602-fe0f.webp';
+import { targetStage } from '../../clips/targets';
+import { repeatKeyframes } from '../../clips/timing';
+import { EFFECTS } from '../../effects/effects';
+import { ARMS, LEGS } from '../../poses/limbs';
+import { POSES } from '../../poses/poses';
+import type { GiftArt } from '../giftArt';
+import { LEAD_HAND, placeHand } from '../hands';
+
+const OPEN_MS = 1050;
+const RAIN = { ...EFFECTS.rain, atMs: OPEN_MS, size: 24, spread: 50, distance: 290 };
+
+export const UMBRELLA: GiftArt = {
+  image: umbrellaImage,
+  use: {
+    durationMs: 3300,
+    keyMs: 1750,
+    sender: [
+      { atMs: 300, expression: 'confused', advance: -24, faceOffsetY: -6, ...ARMS.shrugging },
+      { atMs: 620, holdMs: 160, pose: POSES.sad, squash: 0.07, leadArm: placeHand(64, 20) },
+      { atMs: OPEN_MS, holdMs: 220, pose: POSES.pleased, leadArm: placeHand(80, -34) },
+      ...repeatKeyframes(
+        { fromMs: 1500, toMs: 2750, count: 3 },
+        { expression: 'laughing', lift: 0, squash: 0.06, ...LEGS.bent },
+        { lift: 16, squash: -0.02, rearArm: ARMS.wide.rearArm, ...LEGS.heelUp },
+      ),
+      { atMs: 2960, expression: 'content', lift: 0 },
+    ],
+    props: [
+      {
+        art: umbrellaImage,
+        size: 300,
+        pivot: { x: 0, y: 0.36 },
+        keyframes: [
+          { atMs: 860, scale: 0.7, scaleX: 0.2, degrees: 14, layer: 'behind', at: LEAD_HAND },
+          { atMs: 1250, ease: 'overshoot', scale: 1, scaleX: 1, degrees: -14 },
+          ...repeatKeyframes(
+            { fromMs: 1750, toMs: 2960, count: 2 },
+            { degrees: -20 },
+            { degrees: -10 },
+          ),
+        ],
+      },
+    ],
+    effects: [
+      {
+        ...EFFECTS.rain,
+        durationMs: 750,
+        at: targetStage(-145, -460),
+        count: 7,
+        size: 26,
+        spread: 220,
+        distance: 170,
+        lifetimeMs: 340,
+      },
+      { ...RAIN, at: targetStage(-280, -300) },
+      { ...RAIN, at: targetStage(16, -330), layer: 'behind' },
+    ],
+    haptics: [{ atMs: OPEN_MS, type: 'light' }],
+  },
+};

@@ -1,0 +1,98 @@
+import diamondImage from '@lobehub/fluent-emoji-3d/assets/1f48e.webp';
+import { targetSender } from '../../clips/targets';
+import { repeatKeyframes } from '../../clips/timing';
+import { EFFECTS } from '../../effects/effects';
+import { drawSparkle } from '../../effects/particleArt';
+import { ARMS } from '../../poses/limbs';
+import { POSES } from '../../poses/poses';
+import type { GiftArt } from '../giftArt';
+import { ARM_HOLDING_OUT, placeHand } from '../hands';
+import { drawGlow, drawRays } from '../propArt';
+
+const SHINE_MS = 1600;
+const ON_PALM = targetSender('leadHand', { x: 6, y: -46 });
+
+export const DIAMOND: GiftArt = {
+  image: diamondImage,
+  use: {
+    durationMs: 3200,
+    keyMs: 2500,
+    sender: [
+      { atMs: 300, holdMs: 120, expression: 'confused', faceOffsetX: 12, leadArm: ARM_HOLDING_OUT },
+      {
+        atMs: 620,
+        holdMs: 160,
+        expression: 'kissing',
+        headDegrees: 6,
+        faceOffsetY: 5,
+        leadArm: placeHand(70, 22),
+      },
+      ...repeatKeyframes(
+        { fromMs: 940, toMs: 1440, count: 3 },
+        {
+          expression: 'determined',
+          leadArm: placeHand(54, 46),
+          rearArm: placeHand(22, -4, 'open'),
+        },
+        { rearArm: placeHand(34, 18, 'open') },
+      ),
+      {
+        atMs: 1720,
+        holdMs: 300,
+        pose: POSES.leanBack,
+        expression: 'hurt',
+        faceOffsetX: -10,
+        leadArm: placeHand(108, 4),
+      },
+      {
+        atMs: 2300,
+        holdMs: 580,
+        pose: POSES.adore,
+        expression: 'starstruck',
+        faceOffsetX: 12,
+        leadArm: placeHand(106, -14),
+        rearArm: ARMS.onCheeks.rearArm,
+      },
+    ],
+    props: [
+      {
+        art: drawRays('#E3FBFF'),
+        size: 380,
+        exit: 'fade',
+        keyframes: [
+          { atMs: SHINE_MS + 100, layer: 'behind', at: ON_PALM },
+          { atMs: 2880, ease: 'linear', degrees: 70 },
+        ],
+      },
+      {
+        art: diamondImage,
+        size: 92,
+        keyframes: [
+          { atMs: 260, holdMs: 1240, at: ON_PALM },
+          { atMs: 1800, ease: 'overshoot', holdMs: 1080, scale: 1.15 },
+        ],
+      },
+    ],
+    effects: [
+      {
+        type: 'pop',
+        particles: [drawGlow('#FFFFFF')],
+        atMs: SHINE_MS,
+        at: ON_PALM,
+        size: 360,
+        lifetimeMs: 350,
+      },
+      {
+        ...EFFECTS.sparkles,
+        particles: ['#FFFFFF', '#FFF1B8'].map(drawSparkle),
+        atMs: SHINE_MS,
+        at: ON_PALM,
+        count: 5,
+        size: 44,
+        distance: 62,
+        lifetimeMs: 500,
+      },
+    ],
+    haptics: [{ atMs: SHINE_MS, type: 'success' }],
+  },
+};
