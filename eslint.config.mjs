@@ -23,6 +23,7 @@ export default defineConfig(
     rules: {
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['^obscenity$'] }],
       '@typescript-eslint/no-unused-vars': [
         'error',
         { ignoreRestSiblings: true, argsIgnorePattern: '^_' },
