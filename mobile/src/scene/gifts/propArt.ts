@@ -1,31 +1,12 @@
 import { createGlowGradient, createVerticalGradient } from '../../art/gradients';
-import type { Gradient, Shape } from '../../art/shape';
-
-const RAY_COUNT = 12;
+import type { Shape } from '../../art/shape';
 
 export function drawGlow(color: string): Shape[] {
   return [{ type: 'circle', r: 50, fill: createGlowGradient(color, 1) }];
 }
 
-export function drawRays(color: string): Shape[] {
-  const fill: Gradient = {
-    type: 'linear',
-    x1: 0,
-    y1: 0,
-    x2: 0,
-    y2: 1,
-    stops: [
-      { offset: 0, color, opacity: 0 },
-      { offset: 0.55, color },
-    ],
-  };
-  const rays = Array.from({ length: RAY_COUNT }, (_, index): Shape => ({
-    type: 'path',
-    d: 'M0 0L-7 -49H7Z',
-    fill,
-    transform: { rotate: (index * 360) / RAY_COUNT },
-  }));
-  return [...rays, ...drawGlow('#FFFFFF')];
+export function drawScent(color: string): Shape[] {
+  return [{ type: 'path', d: 'M0 42Q-24 21 0 0T0 -42', stroke: color, strokeWidth: 11 }];
 }
 
 /** A vertical line through the full height of the sprite. */

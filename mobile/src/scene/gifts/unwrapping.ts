@@ -6,7 +6,7 @@ import { EFFECTS } from '../effects/effects';
 import { LEGS } from '../poses/limbs';
 import { POSES } from '../poses/poses';
 import { placeHand } from './hands';
-import { drawRays } from './propArt';
+import { drawRays } from './rays';
 import type { Reaction } from './reaction';
 
 const GIFT_SIZE = 124;

@@ -2,7 +2,7 @@ import broccoliImage from '@lobehub/fluent-emoji-3d/assets/1f966.webp';
 import { targetSender } from '../../clips/targets';
 import { ARMS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { drawRays } from '../propArt';
+import { createRotatingRays } from '../rays';
 import { createEatenGift } from './eat';
 
 export const BROCCOLI = createEatenGift({
@@ -25,15 +25,13 @@ export const BROCCOLI = createEatenGift({
       },
     ],
     props: [
-      {
-        art: drawRays('#7BE86B'),
+      createRotatingRays({
+        color: '#7BE86B',
         size: 420,
-        exit: 'fade',
-        keyframes: [
-          { atMs: 480, layer: 'behind', at: targetSender('chin') },
-          { atMs: 1300, ease: 'linear', degrees: 40 },
-        ],
-      },
+        at: targetSender('chin'),
+        fromMs: 480,
+        toMs: 1300,
+      }),
     ],
     haptics: [{ atMs: 420, type: 'heavy' }],
     shakes: [{ atMs: 420, strength: 5 }],

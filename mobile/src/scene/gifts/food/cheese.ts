@@ -3,7 +3,8 @@ import { targetSelf, targetStage } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
 import { POSES } from '../../poses/poses';
 import { placeHand } from '../hands';
-import { createSmelledGift, drawScent } from '../nature/smell';
+import { createSmelledGift } from '../nature/smell';
+import { drawScent } from '../propArt';
 
 const STINK_COLOR = '#7DBB2E';
 

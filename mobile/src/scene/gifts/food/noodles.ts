@@ -7,6 +7,7 @@ import { EFFECTS } from '../../effects/effects';
 import { drawDrop } from '../../effects/particleArt';
 import { LEGS } from '../../poses/limbs';
 import type { GiftArt } from '../giftArt';
+import { drawScent } from '../propArt';
 
 const SNAP_MS = 1800;
 const NOODLE_ART: Shape[] = [-7, 6].map(x => ({
@@ -82,7 +83,12 @@ export const NOODLES: GiftArt = {
       },
     ],
     effects: [
-      { ...EFFECTS.steam, atMs: 250, at: targetSender('chest', { x: -44, y: 20 }) },
+      {
+        ...EFFECTS.steam,
+        particles: [drawScent('#FFFFFF')],
+        atMs: 250,
+        at: targetSender('chest', { x: -26, y: 20 }),
+      },
       {
         ...EFFECTS.splash,
         particles: [drawDrop('#F2A63B')],

@@ -1,13 +1,14 @@
 import broomImage from '@lobehub/fluent-emoji-3d/assets/1f9f9.webp';
 import { targetSelf, targetSender } from '../../clips/targets';
+import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
 import { drawSparkle } from '../../effects/particleArt';
-import { LEGS } from '../../poses/limbs';
+import { ARMS, LEGS } from '../../poses/limbs';
 import { createRiddenGift } from '../outdoors/ride';
 
 export const BROOM = createRiddenGift({
   vehicle: { art: broomImage, size: 240, pivot: { x: 0.07, y: -0.02 } },
-  orientation: { degrees: 50, scaleX: 1 },
+  orientations: { partner: { degrees: 50, scaleX: 1 }, away: { degrees: -50, scaleX: -1 } },
   ridingPose: {
     expression: 'starstruck',
     lift: 50,
@@ -19,13 +20,17 @@ export const BROOM = createRiddenGift({
   },
   parkedHeight: 90,
   riddenAt: targetSender('seat'),
-  stride: { first: { lift: 132, rootDegrees: -9 }, second: { lift: 104, rootDegrees: -2 } },
-  trailParticle: drawSparkle('#FFC83D'),
+  stride: { first: { lift: 100, rootDegrees: -9 }, second: { lift: 72, rootDegrees: -2 } },
+  trail: { particle: drawSparkle('#FFC83D'), offsetY: 24 },
   reaction: {
     durationMs: 1250,
     sender: [
-      { atMs: 640, expression: 'scared', advance: 40, lift: 60, rootDegrees: -360 },
-      { atMs: 920, expression: 'dizzy', lift: 30 },
+      ...repeatKeyframes(
+        { fromMs: 140, toMs: 640, count: 2 },
+        { expression: 'scared', lift: 96, rootDegrees: -28, rearArm: ARMS.raised.rearArm },
+        { advance: -20, lift: 56, rootDegrees: 14 },
+      ),
+      { atMs: 920, expression: 'dizzy', lift: 30, rootDegrees: 0 },
     ],
     effects: [{ ...EFFECTS.dizzyStars, atMs: 600, at: targetSender('headTop') }],
   },

@@ -3,11 +3,12 @@ import trophyImage from '@lobehub/fluent-emoji-3d/assets/1f3c6.webp';
 import { targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { drawSparkle } from '../../effects/particleArt';
-import { ARMS, LEGS } from '../../poses/limbs';
+import { LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
 import { placeHand } from '../hands';
-import { drawGlow, drawRays } from '../propArt';
+import { drawGlow } from '../propArt';
+import { createRotatingRays } from '../rays';
 
 const VISION_MS = 1900;
 const BALL = targetStage(-119, -112);
@@ -23,7 +24,7 @@ export const CRYSTAL_BALL: GiftArt = {
       ...repeatKeyframes(
         { fromMs: 560, toMs: 1760, count: 3 },
         {
-          expression: 'dizzy',
+          expression: 'content',
           headDegrees: 5,
           leadArm: { ...placeHand(70, -6, 'open'), bend: 'backward' },
           rearArm: placeHand(-72, 40, 'open'),
@@ -38,20 +39,21 @@ export const CRYSTAL_BALL: GiftArt = {
       {
         atMs: 2080,
         ease: 'decelerate',
-        pose: POSES.leanBack,
+        pose: POSES.hold,
+        headDegrees: -9,
         expression: 'surprised',
         faceOffsetX: 12,
         faceOffsetY: -6,
       },
-      { atMs: 2500, holdMs: 460, expression: 'starstruck', torsoDegrees: -4, ...ARMS.onCheeks },
+      { atMs: 2500, holdMs: 460, expression: 'starstruck', torsoDegrees: -4, ...LEGS.heelUp },
     ],
     props: [
       {
         art: drawGlow('#F0A8FF'),
-        size: 220,
+        size: 320,
         exit: 'fade',
         keyframes: [
-          { atMs: 560, at: BALL },
+          { atMs: 560, layer: 'behind', at: BALL },
           ...repeatKeyframes({ fromMs: 800, toMs: 2200, count: 3 }, { scale: 1.3 }, { scale: 0.9 }),
         ],
       },
@@ -67,15 +69,7 @@ export const CRYSTAL_BALL: GiftArt = {
           ),
         ],
       },
-      {
-        art: drawRays('#E2B3FF'),
-        size: 240,
-        exit: 'fade',
-        keyframes: [
-          { atMs: 2250, layer: 'behind', at: VISION },
-          { atMs: 2960, ease: 'linear', degrees: 40 },
-        ],
-      },
+      createRotatingRays({ color: '#E2B3FF', size: 240, at: VISION, fromMs: 2380, toMs: 2960 }),
       {
         art: trophyImage,
         size: 100,

@@ -12,9 +12,9 @@ const HOVERING = targetStage(-125, -400);
 const BEAM_ART: Shape[] = [
   {
     type: 'path',
-    d: 'M-8 -50H8L32 46Q0 54 -32 46Z',
+    d: 'M-10 -50H10L40 46Q0 54 -40 46Z',
     fill: createVerticalGradient('#FFE94D', '#FFF9C9'),
-    opacity: 0.5,
+    opacity: 0.75,
   },
 ];
 
@@ -24,7 +24,7 @@ function createBeam(atMs: number, holdMs: number): Prop {
     size: 380,
     pivot: { x: 0, y: -0.5 },
     exit: 'fade',
-    keyframes: [{ atMs, holdMs, at: targetStage(HOVERING.x, -372) }],
+    keyframes: [{ atMs, holdMs, layer: 'behind', at: targetStage(HOVERING.x, -372) }],
   };
 }
 

@@ -1,5 +1,8 @@
 import wandImage from '@lobehub/fluent-emoji-3d/assets/1fa84.webp';
 import frogImage from '@lobehub/fluent-emoji-3d/assets/1f438.webp';
+import { createVerticalGradient } from '../../../art/gradients';
+import type { Shape } from '../../../art/shape';
+import type { Prop } from '../../clips/clip';
 import { targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
@@ -12,6 +15,27 @@ import { ARM_HOLDING_OUT, LEAD_HAND, placeHand } from '../hands';
 const SPELL_MS = 1400;
 const REVERSAL_MS = 2650;
 const FROG_ON_GROUND = targetStage(-125, 0);
+
+/** The image of the frog is only a head. */
+const FROG_BODY_ART: Shape[] = [
+  { type: 'path', d: 'M-18 18L-38 2L-31 27M18 18L38 2L31 27', stroke: '#2FB872', strokeWidth: 14 },
+  { type: 'ellipse', cy: 2, rx: 28, ry: 29, fill: createVerticalGradient('#2FB872', '#55DB8F') },
+  { type: 'ellipse', cy: 7, rx: 16, ry: 21, fill: '#FFD566' },
+  {
+    type: 'path',
+    d: 'M-20 0L-14 30h-8M20 0L14 30h8M-32 30h-13M32 30h13',
+    stroke: '#27A565',
+    strokeWidth: 8,
+  },
+];
+
+const FROG_HOPS: Prop['keyframes'] = [
+  { atMs: 1620, holdMs: 140, at: FROG_ON_GROUND },
+  { atMs: 1860, scaleY: 0.75 },
+  { atMs: 2180, arc: 90, scaleY: 1.05, degrees: -10 },
+  { atMs: 2300, scaleY: 0.75, degrees: 0 },
+  { atMs: REVERSAL_MS, ease: 'decelerate', scaleY: 1.1, at: targetStage(-125, -130) },
+];
 
 export const WAND: GiftArt = {
   image: wandImage,
@@ -63,23 +87,18 @@ export const WAND: GiftArt = {
             { degrees: 16 },
           ),
           { atMs: 1280, holdMs: 120, degrees: -76 },
-          { atMs: 1850, arc: 90, holdMs: 800, degrees: 405, at: targetStage(-40, -8) },
+          { atMs: 1850, arc: 90, holdMs: 800, degrees: 405, at: targetStage(-50, -8) },
           { atMs: 2860, ease: 'overshoot', holdMs: 340, degrees: 340, at: LEAD_HAND },
         ],
       },
       {
-        art: frogImage,
-        size: 120,
-        pivot: { x: 0, y: 0.4 },
+        art: FROG_BODY_ART,
+        size: 130,
+        pivot: { x: 0, y: 0.34 },
         exit: 'cut',
-        keyframes: [
-          { atMs: 1620, holdMs: 140, at: FROG_ON_GROUND },
-          { atMs: 1860, scaleY: 0.75 },
-          { atMs: 2180, arc: 90, scaleY: 1.05, degrees: -10 },
-          { atMs: 2300, scaleY: 0.75, degrees: 0 },
-          { atMs: REVERSAL_MS, ease: 'decelerate', scaleY: 1.1, at: targetStage(-125, -130) },
-        ],
+        keyframes: FROG_HOPS,
       },
+      { art: frogImage, size: 116, pivot: { x: 0, y: 0.88 }, exit: 'cut', keyframes: FROG_HOPS },
     ],
     effects: [
       {
@@ -87,7 +106,6 @@ export const WAND: GiftArt = {
         atMs: 350,
         durationMs: 800,
         at: targetSender('leadHand', { x: 30, y: -76 }),
-        count: 4,
         distance: 54,
         lifetimeMs: 400,
       },

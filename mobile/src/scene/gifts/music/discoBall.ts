@@ -6,7 +6,8 @@ import { ARMS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
 import { placeHand } from '../hands';
-import { drawGlow, drawRays } from '../propArt';
+import { drawGlow } from '../propArt';
+import { createRotatingRays } from '../rays';
 
 const BALL = targetStage(-20, -408);
 const LIGHT_COLORS = ['#FF5CC8', '#FFE14D', '#3DDC97', '#8A7DFF'];
@@ -49,15 +50,7 @@ export const DISCO_BALL: GiftArt = {
       },
     ],
     props: [
-      {
-        art: drawRays('#FF8AD8'),
-        size: 440,
-        exit: 'fade',
-        keyframes: [
-          { atMs: 560, layer: 'behind', at: BALL },
-          { atMs: 3000, ease: 'linear', degrees: 150 },
-        ],
-      },
+      createRotatingRays({ color: '#FF8AD8', size: 440, at: BALL, fromMs: 560, toMs: 3000 }),
       {
         art: discoBallImage,
         size: 124,

@@ -1,9 +1,9 @@
-import type { Shape } from '../../../art/shape';
 import { targetSender } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { ARMS } from '../../poses/limbs';
 import type { GiftArt, GiftProp } from '../giftArt';
 import { ARM_HOLDING_OUT, LEAD_HAND, placeHand } from '../hands';
+import { drawScent } from '../propArt';
 import { appendReaction, getGiftKeyframes, type Reaction } from '../reaction';
 
 const USE_MS = 1550;
@@ -13,10 +13,6 @@ interface SmellOptions {
   uprightDegrees: number;
   scentColor: string;
   reaction: Reaction;
-}
-
-export function drawScent(color: string): Shape[] {
-  return [{ type: 'path', d: 'M0 42Q-24 21 0 0T0 -42', stroke: color, strokeWidth: 11 }];
 }
 
 export function createSmelledGift({
@@ -73,7 +69,8 @@ export function createSmelledGift({
         particles: [drawScent(scentColor)],
         atMs: 260,
         durationMs: 1000,
-        at: targetSender('leadHand', { x: 22, y: -96 }),
+        at: targetSender('leadHand', { x: 36, y: -84 }),
+        size: 46,
         spread: 56,
         distance: 60,
         lifetimeMs: 640,

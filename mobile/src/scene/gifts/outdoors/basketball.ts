@@ -5,7 +5,6 @@ import { drawSparkle } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
-import { placeHand } from '../hands';
 
 const DRIBBLING = { fromMs: 480, toMs: 1560, count: 4 };
 const UNDER_HAND = targetStage(-30, -112);
@@ -35,7 +34,13 @@ export const BASKETBALL: GiftArt = {
         pose: POSES.proud,
         expression: 'surprised',
         faceOffsetY: -5,
-        leadArm: { ...placeHand(104, -48, 'point'), wristDegrees: -50 },
+        leadArm: {
+          shoulderDegrees: -84,
+          elbowDegrees: -34,
+          wristDegrees: -50,
+          handShape: 'point',
+          layer: 'front',
+        },
       },
       { atMs: 2400, expression: 'smug', faceOffsetX: -6, faceOffsetY: 0 },
       { atMs: 2700, holdMs: 260, expression: 'winking', ...LEGS.heelUp },

@@ -1,5 +1,5 @@
 import boomerangImage from '@lobehub/fluent-emoji-3d/assets/1fa83.webp';
-import { targetSelf, targetSender, targetStage } from '../../clips/targets';
+import { targetSender, targetStage } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
 import { LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
@@ -13,7 +13,7 @@ export const BOOMERANG: GiftArt = {
   image: boomerangImage,
   use: {
     durationMs: 3400,
-    keyMs: THROW_MS + 110,
+    keyMs: HIT_MS + 60,
     sender: [
       { atMs: 240, expression: 'smug', leadArm: ARM_HOLDING_OUT },
       {
@@ -36,11 +36,8 @@ export const BOOMERANG: GiftArt = {
         holdMs: 260,
         pose: POSES.leanIn,
         faceOffsetY: -5,
-        leadArm: {
-          reach: targetSelf('eye', { x: 30, y: -20 }),
-          handShape: 'open',
-          wristDegrees: -60,
-        },
+        leadArm: placeHand(96, -40, 'open'),
+        ...LEGS.bent,
       },
       { atMs: 1700, holdMs: 450, pose: POSES.shrug },
       {
@@ -58,9 +55,9 @@ export const BOOMERANG: GiftArt = {
     props: [
       {
         art: boomerangImage,
-        size: 92,
+        size: 108,
         keyframes: [
-          { atMs: 220, holdMs: 400, at: targetSender('leadHand', { x: 22, y: -36 }), degrees: 75 },
+          { atMs: 220, holdMs: 400, at: targetSender('leadHand', { x: 24, y: -44 }), degrees: 75 },
           { atMs: 1150, arc: 110, degrees: 1000, at: targetStage(420, -380) },
           { atMs: 1200, opacity: 0 },
           { atMs: 1700, at: targetStage(-420, -330) },

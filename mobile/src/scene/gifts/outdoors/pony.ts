@@ -1,24 +1,25 @@
 import ponyImage from '@lobehub/fluent-emoji-3d/assets/1f40e.webp';
 import { targetSelf, targetSender } from '../../clips/targets';
 import { drawPuff } from '../../effects/particleArt';
-import { ARMS, LEGS } from '../../poses/limbs';
+import { ARMS } from '../../poses/limbs';
 import { createRiddenGift } from './ride';
 
 export const PONY = createRiddenGift({
-  vehicle: { art: ponyImage, size: 230, pivot: { x: 0.14, y: -0.08 } },
-  orientation: { degrees: 0, scaleX: -1 },
+  vehicle: { art: ponyImage, size: 250, pivot: { x: 0.19, y: -0.04 } },
+  orientations: { partner: { scaleX: -1 }, away: { scaleX: 1 } },
   ridingPose: {
     expression: 'laughing',
-    lift: 80,
+    lift: 44,
     torsoDegrees: -5,
-    leadArm: { reach: targetSelf('seat', { x: 66, y: -40 }) },
+    leadArm: { reach: targetSelf('seat', { x: 88, y: -50 }) },
     rearArm: ARMS.raised.rearArm,
-    ...LEGS.seated,
+    leadLeg: { hipDegrees: -56, kneeDegrees: 66 },
+    rearLeg: { hipDegrees: -52, kneeDegrees: 60 },
   },
   parkedHeight: 118,
   riddenAt: targetSender('seat', { y: -4 }),
-  stride: { first: { lift: 108, rootDegrees: -6 }, second: { lift: 80, rootDegrees: 5 } },
-  trailParticle: drawPuff('#E8D2B0'),
+  stride: { first: { lift: 70, rootDegrees: -6 }, second: { lift: 44, rootDegrees: 5 } },
+  trail: { particle: drawPuff('#FFFFFF'), offsetY: 100 },
   reaction: {
     durationMs: 1100,
     sender: [
@@ -27,10 +28,10 @@ export const PONY = createRiddenGift({
         ease: 'decelerate',
         holdMs: 240,
         expression: 'starstruck',
-        lift: 104,
+        lift: 62,
         rootDegrees: -22,
       },
-      { atMs: 740, ease: 'accelerate', expression: 'happy', lift: 80, rootDegrees: 0 },
+      { atMs: 740, ease: 'accelerate', expression: 'happy', lift: 44, rootDegrees: 0 },
     ],
     haptics: [{ atMs: 740, type: 'heavy' }],
   },

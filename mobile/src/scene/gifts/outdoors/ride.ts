@@ -1,84 +1,82 @@
 import type { ActorKeyframe, PoseSpec } from '../../clips/actorKeyframe';
-import type { SpriteArt } from '../../clips/clip';
+import type { PropKeyframe, SpriteArt } from '../../clips/clip';
 import { targetSender, targetStage, type Target } from '../../clips/targets';
 import { POSES } from '../../poses/poses';
+import { REST_DISTANCE } from '../../stage';
 import type { GiftArt, GiftProp } from '../giftArt';
 import { appendReaction, getGiftKeyframes, type Reaction } from '../reaction';
 
-const MOUNT_MS = 520;
-const TURN_MS = 1500;
+const MOUNT_MS = 540;
+const LAP_MS = 640;
 const TURNING_MS = 150;
-const USE_MS = 2500;
-const FAR_ADVANCE = 330;
+const PARKED_ADVANCE = -84;
+
+/** The laps stay on the rider's half of the stage, so the rider never hides the partner. */
+const LAPS = [
+  { startMs: MOUNT_MS, facing: 'partner', advance: 36 },
+  { startMs: MOUNT_MS + LAP_MS, facing: 'away', advance: PARKED_ADVANCE },
+  { startMs: MOUNT_MS + 2 * LAP_MS, facing: 'partner', advance: 16 },
+] as const;
+const MIDWAY_ADVANCE = -28;
+const USE_MS = MOUNT_MS + LAPS.length * LAP_MS;
 
 interface RideOptions {
   /** The pivot is the point that carries the rider. */
   vehicle: GiftProp;
-  /** Makes the image level and points it to the right. */
-  orientation: { degrees: number; scaleX: number };
+  /** Makes the image level and points it in each direction that the rider faces. */
+  orientations: Record<'partner' | 'away', Pick<PropKeyframe, 'degrees' | 'scaleX'>>;
   ridingPose: PoseSpec;
   /** The height of the pivot before the rider mounts. */
   parkedHeight: number;
   /** Where the pivot is during the ride. */
   riddenAt: Target;
-  /** The two poses that alternate during the ride. */
+  /** The poses in the middle and at the end of each lap. */
   stride: { first: PoseSpec; second: PoseSpec };
-  trailParticle: SpriteArt;
+  /** `offsetY` is the distance of the trail below the rider's seat. */
+  trail: { particle: SpriteArt; offsetY: number };
   reaction: Reaction;
 }
 
-/** Fractions of one crossing at equal intervals, so that it accelerates and then brakes. */
-const CROSSING_FRACTIONS = [0.14, 0.5, 0.86, 1];
-
-function createCrossing(
-  startMs: number,
-  facing: 'partner' | 'away',
-  stride: RideOptions['stride'],
-): ActorKeyframe[] {
-  const intervalMs = (TURN_MS - MOUNT_MS) / CROSSING_FRACTIONS.length;
-  return CROSSING_FRACTIONS.map((fraction, index) => ({
-    atMs: startMs + (index + 1) * intervalMs,
-    ease: 'linear',
-    travel: 'slide',
-    facing,
-    advance: FAR_ADVANCE * (facing === 'partner' ? fraction : 1 - fraction),
-    ...(index % 2 === 0 ? stride.first : stride.second),
-  }));
-}
-
 export function createRiddenGift(options: RideOptions): GiftArt {
-  const {
-    vehicle,
-    orientation,
-    ridingPose,
-    parkedHeight,
-    riddenAt,
-    stride,
-    trailParticle,
-    reaction,
-  } = options;
+  const { vehicle, orientations, ridingPose, parkedHeight, riddenAt, stride, trail, reaction } =
+    options;
+  const riderLaps = LAPS.flatMap(({ startMs, facing, advance }): ActorKeyframe[] => [
+    {
+      atMs: startMs + LAP_MS / 2,
+      ease: 'accelerate',
+      travel: 'slide',
+      facing,
+      advance: MIDWAY_ADVANCE,
+      ...stride.first,
+    },
+    { atMs: startMs + LAP_MS, ease: 'decelerate', travel: 'slide', advance, ...stride.second },
+  ]);
+  const vehicleTurns = LAPS.map(({ startMs, facing }): PropKeyframe => ({
+    atMs: startMs + TURNING_MS,
+    moveMs: TURNING_MS,
+    ...orientations[facing],
+  }));
   const use = appendReaction(reaction, {
     durationMs: USE_MS,
-    keyMs: MOUNT_MS + 40,
+    keyMs: MOUNT_MS + LAP_MS / 2,
     sender: [
       { atMs: 220, pose: POSES.crouch, expression: 'happy' },
-      { atMs: MOUNT_MS, arc: 26, pose: ridingPose },
-      ...createCrossing(MOUNT_MS, 'partner', stride),
-      ...createCrossing(TURN_MS, 'away', stride),
+      { atMs: MOUNT_MS, arc: 36, pose: ridingPose, advance: PARKED_ADVANCE },
+      ...riderLaps,
     ],
     props: [
       {
         ...vehicle,
         rotatesWithBone: true,
         keyframes: [
-          { atMs: 200, ...orientation, layer: 'behind', at: targetStage(-125, -parkedHeight) },
-          { atMs: MOUNT_MS, moveMs: 80, layer: 'held', at: riddenAt },
           {
-            atMs: TURN_MS + TURNING_MS,
-            moveMs: TURNING_MS,
-            degrees: -orientation.degrees,
-            scaleX: -orientation.scaleX,
+            atMs: 200,
+            ...orientations.partner,
+            layer: 'behind',
+            at: targetStage(PARKED_ADVANCE - REST_DISTANCE, -parkedHeight),
           },
+          { atMs: MOUNT_MS, moveMs: 60, at: riddenAt },
+          ...vehicleTurns,
           ...getGiftKeyframes(reaction, USE_MS),
         ],
       },
@@ -86,11 +84,11 @@ export function createRiddenGift(options: RideOptions): GiftArt {
     effects: [
       {
         type: 'stream',
-        particles: [trailParticle],
+        particles: [trail.particle],
         atMs: MOUNT_MS,
         durationMs: 1700,
-        at: targetSender('ground', { x: -80, y: -24 }),
-        to: targetSender('ground', { x: -200, y: -44 }),
+        at: targetSender('seat', { x: -70, y: trail.offsetY }),
+        to: targetSender('seat', { x: -190, y: trail.offsetY - 20 }),
         count: 5,
         distance: 0,
         lifetimeMs: 400,

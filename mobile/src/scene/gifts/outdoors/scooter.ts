@@ -5,7 +5,7 @@ import { createRiddenGift } from './ride';
 
 export const SCOOTER = createRiddenGift({
   vehicle: { art: scooterImage, size: 200, pivot: { x: 0.12, y: 0.3 } },
-  orientation: { degrees: 0, scaleX: -1 },
+  orientations: { partner: { scaleX: -1 }, away: { scaleX: 1 } },
   ridingPose: {
     expression: 'laughing',
     lift: 26,
@@ -20,7 +20,7 @@ export const SCOOTER = createRiddenGift({
     first: { rearLeg: { hipDegrees: 52, kneeDegrees: 30 } },
     second: { rearLeg: { hipDegrees: 8, kneeDegrees: 6 } },
   },
-  trailParticle: drawPuff('#F4EFE8'),
+  trail: { particle: drawPuff('#FFFFFF'), offsetY: 86 },
   reaction: {
     durationMs: 1050,
     sender: [

@@ -6,13 +6,13 @@ import { POSES } from '../../poses/poses';
 import { createRiddenGift } from './ride';
 
 export const SKATEBOARD = createRiddenGift({
-  vehicle: { art: skateboardImage, size: 160, pivot: { x: -0.1, y: -0.1 } },
-  orientation: { degrees: 45, scaleX: 1 },
-  ridingPose: { expression: 'determined', lift: 40, ...ARMS.wide, ...LEGS.bent },
-  parkedHeight: 44,
+  vehicle: { art: skateboardImage, size: 160, pivot: { x: -0.02, y: -0.02 } },
+  orientations: { partner: { degrees: 45 }, away: { degrees: 45 } },
+  ridingPose: { expression: 'determined', lift: 30, ...ARMS.wide, ...LEGS.bent },
+  parkedHeight: 32,
   riddenAt: targetSender('seat', { y: 68 }),
   stride: { first: { torsoDegrees: 8, ...ARMS.out }, second: { torsoDegrees: -6, ...ARMS.wide } },
-  trailParticle: drawPuff('#F4EFE8'),
+  trail: { particle: drawPuff('#FFFFFF'), offsetY: 90 },
   reaction: {
     durationMs: 1100,
     sender: [
@@ -20,15 +20,15 @@ export const SKATEBOARD = createRiddenGift({
         atMs: 260,
         ease: 'decelerate',
         expression: 'laughing',
-        facing: 'partner',
-        lift: 104,
+
+        lift: 96,
         rootDegrees: -12,
         ...ARMS.raised,
       },
-      { atMs: 500, ease: 'accelerate', lift: 40, rootDegrees: 0, squash: 0.1 },
+      { atMs: 500, ease: 'accelerate', lift: 30, rootDegrees: 0, squash: 0.1 },
       { atMs: 660, holdMs: 160, expression: 'winking', squash: 0, leadArm: POSES.peace.leadArm },
     ],
-    gift: [{ atMs: 40 }, { atMs: 480, ease: 'linear', holdMs: 320, degrees: 315 }],
+    gift: [{ atMs: 40 }, { atMs: 480, ease: 'linear', holdMs: 320, degrees: 405 }],
     haptics: [{ atMs: 500, type: 'heavy' }],
   },
 });

@@ -56,7 +56,7 @@ export const SOCCER_BALL: GiftArt = {
     props: [
       {
         art: soccerBallImage,
-        size: 72,
+        size: 80,
         keyframes: [
           { atMs: 220, at: targetStage(-14, -250) },
           { atMs: 520, ease: 'accelerate', at: ON_FOOT },

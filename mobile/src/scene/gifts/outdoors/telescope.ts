@@ -8,7 +8,7 @@ import type { GiftArt } from '../giftArt';
 import { ARM_HOLDING_OUT, placeHand } from '../hands';
 import { drawGlow } from '../propArt';
 
-const PLANET = targetStage(150, -412);
+const PLANET = targetStage(76, -404);
 const AT_EYE = targetSender('eye', { x: 4 });
 
 export const TELESCOPE: GiftArt = {

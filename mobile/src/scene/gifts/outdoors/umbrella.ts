@@ -16,9 +16,9 @@ export const UMBRELLA: GiftArt = {
     durationMs: 3300,
     keyMs: 1750,
     sender: [
-      { atMs: 300, expression: 'confused', advance: -24, faceOffsetY: -6, ...ARMS.shrugging },
+      { atMs: 300, expression: 'confused', advance: -44, faceOffsetY: -6, ...ARMS.shrugging },
       { atMs: 620, holdMs: 160, pose: POSES.sad, squash: 0.07, leadArm: placeHand(64, 20) },
-      { atMs: OPEN_MS, holdMs: 220, pose: POSES.pleased, leadArm: placeHand(80, -34) },
+      { atMs: OPEN_MS, holdMs: 220, pose: POSES.pleased, leadArm: placeHand(112, -54) },
       ...repeatKeyframes(
         { fromMs: 1500, toMs: 2750, count: 3 },
         { expression: 'laughing', lift: 0, squash: 0.06, ...LEGS.bent },
@@ -33,11 +33,11 @@ export const UMBRELLA: GiftArt = {
         pivot: { x: 0, y: 0.36 },
         keyframes: [
           { atMs: 860, scale: 0.7, scaleX: 0.2, degrees: 14, layer: 'behind', at: LEAD_HAND },
-          { atMs: 1250, ease: 'overshoot', scale: 1, scaleX: 1, degrees: -14 },
+          { atMs: 1250, ease: 'overshoot', scale: 1, scaleX: 1, degrees: -26 },
           ...repeatKeyframes(
             { fromMs: 1750, toMs: 2960, count: 2 },
-            { degrees: -20 },
-            { degrees: -10 },
+            { degrees: -32 },
+            { degrees: -22 },
           ),
         ],
       },
@@ -46,14 +46,14 @@ export const UMBRELLA: GiftArt = {
       {
         ...EFFECTS.rain,
         durationMs: 750,
-        at: targetStage(-145, -460),
+        at: targetStage(-165, -460),
         count: 7,
         size: 26,
         spread: 220,
         distance: 170,
         lifetimeMs: 340,
       },
-      { ...RAIN, at: targetStage(-280, -300) },
+      { ...RAIN, at: targetStage(-300, -300) },
       { ...RAIN, at: targetStage(16, -330), layer: 'behind' },
     ],
     haptics: [{ atMs: OPEN_MS, type: 'light' }],

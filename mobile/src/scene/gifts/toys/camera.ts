@@ -7,7 +7,7 @@ import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
 import { placeHand } from '../hands';
-import { drawRays } from '../propArt';
+import { drawRays } from '../rays';
 
 const SELFIE_ARM = placeHand(112, -44);
 const AT_ARMS_LENGTH = targetSender('leadHand', { x: 16, y: -38 });
@@ -51,7 +51,7 @@ export const CAMERA: GiftArt = {
         holdMs: 480,
         pose: POSES.pleased,
         expression: 'winking',
-        advance: -20,
+        advance: -46,
         leadArm: SELFIE_ARM,
         rearArm: { reach: targetSelf('rearCheek', { x: -26, y: 4 }), handShape: 'peace' },
       },

@@ -1,6 +1,6 @@
 import orangeImage from '@lobehub/fluent-emoji-3d/assets/1f34a.webp';
 import type { Prop, PropKeyframe } from '../../clips/clip';
-import { targetSender, type Target } from '../../clips/targets';
+import { targetSender } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { LEGS } from '../../poses/limbs';
 import type { GiftArt } from '../giftArt';
@@ -13,28 +13,24 @@ const ORANGE_COUNT = 3;
 const CYCLE_MS = THROW_INTERVAL_MS * ORANGE_COUNT;
 const IN_LEAD_HAND = targetSender('leadHand', { x: 6, y: -26 });
 const IN_REAR_HAND = targetSender('rearHand', { x: -6, y: -26 });
-const FINAL_TARGETS = [IN_REAR_HAND, targetSender('headTop', { y: -32 }), IN_LEAD_HAND];
 
-function createOrange(finalTarget: Target, index: number): Prop {
+/** The oranges end in the rear hand, on the head and in the lead hand. */
+const FINAL_CATCHES: PropKeyframe[] = [
+  { atMs: 2780, arc: 240, at: IN_REAR_HAND },
+  { atMs: 3100, arc: 150, at: targetSender('headTop', { y: -30 }) },
+  { atMs: 3100, at: IN_LEAD_HAND },
+];
+
+function createOrange(finalCatch: PropKeyframe, index: number): Prop {
   const startMs = FIRST_THROW_MS + index * THROW_INTERVAL_MS;
   const cycles = [startMs, startMs + CYCLE_MS].flatMap((throwMs): PropKeyframe[] => [
     { atMs: throwMs + FLIGHT_MS, arc: 250, at: IN_REAR_HAND },
     { atMs: throwMs + CYCLE_MS, arc: -16, at: IN_LEAD_HAND },
   ]);
-  const lastThrow =
-    finalTarget === IN_LEAD_HAND
-      ? []
-      : [
-          {
-            atMs: startMs + 2 * CYCLE_MS + 520,
-            arc: finalTarget === IN_REAR_HAND ? 240 : 150,
-            at: finalTarget,
-          },
-        ];
   return {
     art: orangeImage,
-    size: 62,
-    keyframes: [{ atMs: startMs, at: IN_LEAD_HAND }, ...cycles, ...lastThrow, { atMs: 3400 }],
+    size: 68,
+    keyframes: [{ atMs: startMs, at: IN_LEAD_HAND }, ...cycles, finalCatch, { atMs: 3400 }],
   };
 }
 
@@ -63,7 +59,7 @@ export const ORANGES: GiftArt = {
       { atMs: 3100, expression: 'surprised', squash: 0.07, ...LEGS.bent },
       { atMs: 3240, holdMs: 180, expression: 'winking', squash: 0, faceOffsetY: 0, ...LEGS.heelUp },
     ],
-    props: FINAL_TARGETS.map(createOrange),
+    props: FINAL_CATCHES.map(createOrange),
     haptics: [{ atMs: 3100, type: 'success' }],
   },
 };

@@ -3,7 +3,7 @@ import lightBulbImage from '@lobehub/fluent-emoji-3d/assets/1f4a1.webp';
 import { targetSender } from '../../clips/targets';
 import { createNodding } from '../../poses/moves';
 import { placeHand } from '../hands';
-import { drawRays } from '../propArt';
+import { createRotatingRays } from '../rays';
 import { createReadGift } from './read';
 
 const ABOVE_HEAD = targetSender('aboveHead', { y: -6 });
@@ -27,14 +27,7 @@ export const BOOK = createReadGift({
       ...createNodding({ fromMs: 720, toMs: 1080, count: 2 }),
     ],
     props: [
-      {
-        art: drawRays('#FFE97A'),
-        size: 190,
-        keyframes: [
-          { atMs: 220, layer: 'behind', at: ABOVE_HEAD },
-          { atMs: 1080, ease: 'linear', degrees: 40 },
-        ],
-      },
+      createRotatingRays({ color: '#FFE97A', size: 190, at: ABOVE_HEAD, fromMs: 220, toMs: 1080 }),
       { art: lightBulbImage, size: 88, keyframes: [{ atMs: 200, holdMs: 880, at: ABOVE_HEAD }] },
     ],
     haptics: [{ atMs: 120, type: 'success' }],

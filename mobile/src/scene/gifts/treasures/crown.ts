@@ -7,7 +7,7 @@ import { EFFECTS } from '../../effects/effects';
 import { ARMS } from '../../poses/limbs';
 import { createWaving } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { drawRays } from '../propArt';
+import { createRotatingRays } from '../rays';
 import { createWornGift } from './wear';
 
 const CAPE_ART: Shape[] = [
@@ -30,15 +30,13 @@ export const CROWN = createWornGift({
       ...createWaving({ fromMs: 940, toMs: 1660, count: 2 }),
     ],
     props: [
-      {
-        art: drawRays('#FFD84D'),
+      createRotatingRays({
+        color: '#FFD84D',
         size: 400,
-        exit: 'fade',
-        keyframes: [
-          { atMs: 200, layer: 'behind', at: targetSender('forehead') },
-          { atMs: 1680, ease: 'linear', degrees: 50 },
-        ],
-      },
+        at: targetSender('forehead'),
+        fromMs: 200,
+        toMs: 1680,
+      }),
       {
         art: CAPE_ART,
         size: 190,

@@ -7,7 +7,8 @@ import { ARMS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
 import { ARM_HOLDING_OUT, placeHand } from '../hands';
-import { drawGlow, drawRays } from '../propArt';
+import { drawGlow } from '../propArt';
+import { createRotatingRays } from '../rays';
 
 const SHINE_MS = 1600;
 const ON_PALM = targetSender('leadHand', { x: 6, y: -46 });
@@ -55,15 +56,13 @@ export const DIAMOND: GiftArt = {
       },
     ],
     props: [
-      {
-        art: drawRays('#E3FBFF'),
+      createRotatingRays({
+        color: '#E3FBFF',
         size: 380,
-        exit: 'fade',
-        keyframes: [
-          { atMs: SHINE_MS + 100, layer: 'behind', at: ON_PALM },
-          { atMs: 2880, ease: 'linear', degrees: 70 },
-        ],
-      },
+        at: ON_PALM,
+        fromMs: SHINE_MS + 100,
+        toMs: 2880,
+      }),
       {
         art: diamondImage,
         size: 92,

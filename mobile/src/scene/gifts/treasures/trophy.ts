@@ -40,7 +40,7 @@ export const TROPHY: GiftArt = {
       { atMs: 1300, expression: 'determined', squash: 0.09, ...LEGS.bent },
       ...repeatKeyframes(
         { fromMs: 1580, toMs: 2390, count: 2 },
-        { pose: HOISTING, ease: 'decelerate', lift: 56, ...LEGS.jumping },
+        { pose: HOISTING, ease: 'decelerate', advance: -36, lift: 56, ...LEGS.jumping },
         { pose: HOISTING, ease: 'accelerate', squash: 0.08, ...LEGS.bent },
       ),
       { atMs: 2600, holdMs: 280, pose: HOISTING, expression: 'winking', ...LEGS.apart },
@@ -52,7 +52,7 @@ export const TROPHY: GiftArt = {
         pivot: { x: 0, y: 0.1 },
         keyframes: [
           { atMs: 260, holdMs: 1040, degrees: 6, at: LEAD_HAND },
-          { atMs: 1580, holdMs: 1300, degrees: 14, scale: 1.15 },
+          { atMs: 1580, holdMs: 1300, degrees: 22, scale: 1.15 },
         ],
       },
     ],

@@ -1,0 +1,19 @@
+import { GIFT_ART, GIFT_REGISTRIES } from './giftRegistry';
+
+const gifts = Object.values(GIFT_ART);
+
+it('has at least 20 kinds of use', () => {
+  const useKinds = new Set(GIFT_REGISTRIES.flatMap(registry => Object.keys(registry)));
+
+  expect(useKinds.size).toBeGreaterThanOrEqual(20);
+});
+
+it('gives every gift its own keyframes', () => {
+  const distinctKeyframes = new Set(gifts.map(({ use }) => JSON.stringify(use.sender)));
+
+  expect(distinctKeyframes.size).toBe(gifts.length);
+});
+
+it('leaves the partner in its mood during every use', () => {
+  expect(gifts.filter(({ use }) => use.receiver !== undefined)).toEqual([]);
+});
