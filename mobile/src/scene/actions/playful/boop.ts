@@ -39,10 +39,10 @@ export const BOOP: ActionArt = {
       ease: 'anticipate',
       holdMs: RELEASE_MS - BOOP_MS,
       expression: 'happy',
-      advance: 82,
+      advance: 76,
       torsoDegrees: 2,
       headDegrees: -24,
-      leadArm: { reach: targetPartner('nose', { x: 16 }) },
+      leadArm: { reach: targetPartner('nose', { x: 22 }) },
       rearArm: ARMS.out.rearArm,
       ...LEGS.heelUp,
     },
@@ -86,7 +86,14 @@ export const BOOP: ActionArt = {
     },
   ],
   effects: [
-    { ...EFFECTS.sparkleBurst, atMs: BOOP_MS, at: targetReceiver('forehead'), distance: 150 },
+    {
+      ...EFFECTS.sparkleBurst,
+      atMs: BOOP_MS,
+      at: targetReceiver('forehead'),
+      size: 44,
+      distance: 170,
+      layer: 'behind',
+    },
   ],
   haptics: [{ atMs: BOOP_MS, type: 'light' }],
 };

@@ -7,7 +7,6 @@ import { EFFECTS } from '../../effects/effects';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
-import { createSpinning } from '../unfriendly/prankMoves';
 
 const SENDER_TURN = { fromMs: 240, toMs: 840, count: 2 };
 const RECEIVER_TURN_MS = 1080;
@@ -18,6 +17,7 @@ const UNIMPRESSED: PoseSpec = { ...POSES.sulk, faceOffsetX: 6 };
 const HEADSTAND: PoseSpec = {
   expression: 'laughing',
   rootDegrees: 180,
+  lift: 138,
   ...ARMS.wide,
   leadLeg: { hipDegrees: -52, kneeDegrees: 8 },
   rearLeg: { hipDegrees: 30, kneeDegrees: 60 },
@@ -75,9 +75,13 @@ export const DANCE_OFF: ActionArt = {
     { atMs: RECEIVER_TURN_MS, holdMs: 120, pose: POSES.present, expression: 'smug' },
     { atMs: 1400, holdMs: 160, pose: UNIMPRESSED },
     { atMs: 1720, pose: POSES.crouch, expression: 'determined', advance: -20 },
-    { atMs: HEADSTAND_MS, arc: 70, pose: HEADSTAND },
-    ...createSpinning({ fromMs: 2100, toMs: 2460, count: 2 }),
-    { atMs: 2700, arc: 70, pose: POSES.land },
+    { atMs: HEADSTAND_MS, arc: 30, pose: HEADSTAND },
+    ...repeatKeyframes(
+      { fromMs: 2100, toMs: 2460, count: 2 },
+      { facing: 'away' },
+      { facing: 'partner' },
+    ),
+    { atMs: 2700, arc: 30, pose: POSES.land },
     {
       atMs: FINALE_MS,
       ease: 'overshoot',

@@ -25,7 +25,7 @@ const FLICK: PoseSpec = {
 export const FOOTBALL: ActionArt = {
   icon: ballImage,
   durationMs: 3400,
-  keyMs: PASS_MS + 90,
+  keyMs: PASS_MS + 20,
   sender: [
     { atMs: 260, advance: -44, faceOffsetY: 5 },
     ...JUGGLE_TIMES_MS.flatMap((atMs): ActorKeyframe[] => [
@@ -53,13 +53,13 @@ export const FOOTBALL: ActionArt = {
       atMs: TRAP_MS + 160,
       holdMs: 440,
       pose: POSES.thumbUp,
-      leadLeg: { reach: targetStage(-92, -76) },
+      leadLeg: { reach: targetStage(-92, -84) },
     },
   ],
   receiver: [
     { atMs: 400, expression: 'happy', advance: -30, ...ARMS.out, ...LEGS.apart },
     { atMs: 700, arc: 16, advance: -50, squash: 0.05 },
-    { atMs: 1000, arc: 16, advance: -24 },
+    { atMs: 1000, arc: 16, holdMs: 280, advance: -24 },
     {
       atMs: 1540,
       pose: POSES.crouch,
@@ -92,12 +92,12 @@ export const FOOTBALL: ActionArt = {
   props: [
     {
       art: ballImage,
-      size: 72,
+      size: 88,
       keyframes: [
         { atMs: 200, at: targetStage(-50, -170) },
         { atMs: 420, ease: 'accelerate', at: ON_FOOT },
-        { atMs: 820, arc: 100, at: targetStage(-52, -86), degrees: 120 },
-        { atMs: PASS_MS, arc: 120, at: targetStage(-36, -118), degrees: 240 },
+        { atMs: 820, arc: 100, at: targetStage(-46, -90), degrees: 120 },
+        { atMs: PASS_MS, arc: 120, at: targetStage(-26, -124), degrees: 240 },
         {
           atMs: HEADER_MS,
           arc: 110,
@@ -105,12 +105,18 @@ export const FOOTBALL: ActionArt = {
           at: targetReceiver('temple', { x: 24, y: -50 }),
           degrees: 600,
         },
-        { atMs: TRAP_MS, arc: 130, holdMs: 600, at: targetStage(-82, -34), degrees: 200 },
+        { atMs: TRAP_MS, arc: 130, holdMs: 600, at: targetStage(-78, -40), degrees: 200 },
       ],
     },
   ],
   effects: [
-    { ...EFFECTS.starBurst, atMs: HEADER_MS, at: targetReceiver('temple', { y: -30 }) },
+    {
+      ...EFFECTS.starBurst,
+      atMs: HEADER_MS,
+      at: targetReceiver('temple', { y: -30 }),
+      distance: 130,
+      layer: 'behind',
+    },
     {
       ...EFFECTS.confettiBurst,
       atMs: TRAP_MS - 100,

@@ -11,8 +11,8 @@ const MOUNT_MS = 1050;
 const DISMOUNT_MS = 2550;
 
 /** The sum of both advances while the receiver rides. */
-const MOUNTED_ADVANCE = 190;
-const RIDER_LIFT = 74;
+const MOUNTED_ADVANCE = 196;
+const RIDER_LIFT = 52;
 const GALLOP_STRIDES = [
   { atMs: 1540, advance: 170 },
   { atMs: 1800, advance: 110 },
@@ -22,8 +22,8 @@ const GALLOP_STRIDES = [
 
 const CARRY: PoseSpec = {
   expression: 'happy',
-  torsoDegrees: 17,
-  headDegrees: -3,
+  torsoDegrees: 24,
+  headDegrees: -6,
   leadArm: { shoulderDegrees: -56, elbowDegrees: -66 },
   rearArm: { reach: targetPartner('knee', { x: -14, y: 10 }) },
   ...LEGS.lunging,
@@ -31,12 +31,12 @@ const CARRY: PoseSpec = {
 const RIDE: PoseSpec = {
   expression: 'laughing',
   lift: RIDER_LIFT,
-  torsoDegrees: -3,
-  headDegrees: -10,
-  leadArm: { reach: targetPartner('rearShoulder'), handShape: 'open', layer: 'natural' },
+  torsoDegrees: -2,
+  headDegrees: -13,
+  leadArm: { reach: targetPartner('rearShoulder'), handShape: 'open', layer: 'behind' },
   rearArm: { ...ARMS.raised.rearArm, handShape: 'fist' },
-  leadLeg: { hipDegrees: -40, kneeDegrees: 50 },
-  rearLeg: { hipDegrees: -54, kneeDegrees: 66 },
+  leadLeg: { hipDegrees: -62, kneeDegrees: 50 },
+  rearLeg: { hipDegrees: -56, kneeDegrees: 56 },
 };
 
 export const PIGGYBACK: ActionArt = {
@@ -75,7 +75,7 @@ export const PIGGYBACK: ActionArt = {
   receiver: [
     { atMs: 480, pose: POSES.adore, expression: 'starstruck', advance: -110 },
     { atMs: 780, pose: POSES.land, expression: 'happy' },
-    { atMs: MOUNT_MS + 60, arc: 50, pose: RIDE, lift: 48, advance: MOUNTED_ADVANCE - 220 },
+    { atMs: MOUNT_MS + 60, arc: 50, pose: RIDE, lift: 40, advance: MOUNTED_ADVANCE - 220 },
     { atMs: 1280, lift: RIDER_LIFT },
     ...GALLOP_STRIDES.map(({ atMs, advance }) => ({
       atMs,
@@ -86,6 +86,7 @@ export const PIGGYBACK: ActionArt = {
     { atMs: 2920, ease: 'decelerate', pose: POSES.cheer, advance: 36 },
     { atMs: 3140, ease: 'accelerate', pose: POSES.land, advance: 0 },
   ],
+  inFront: [{ atMs: 780, role: 'receiver' }],
   effects: [
     ...GALLOP_STRIDES.map(({ atMs }): Effect => ({
       ...EFFECTS.dust,

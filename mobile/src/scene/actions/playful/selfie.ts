@@ -1,6 +1,6 @@
 import cameraImage from '@lobehub/fluent-emoji-3d/assets/1f4f8.webp';
 import type { Effect } from '../../clips/clip';
-import { targetPartner, targetSelf, targetSender, targetStage } from '../../clips/targets';
+import { targetPartner, targetSender, targetStage } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
 import { drawSparkle } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
@@ -24,7 +24,7 @@ const PEACE_SIGN = {
 export const SELFIE: ActionArt = {
   icon: cameraImage,
   durationMs: 3300,
-  keyMs: FIRST_FLASH_MS + 140,
+  keyMs: SECOND_FLASH_MS + 190,
   sender: [
     { atMs: 320, ease: 'overshoot', pose: POSES.wave, rearArm: HOLD_STICK },
     { atMs: 760, advance: 84 },
@@ -69,11 +69,11 @@ export const SELFIE: ActionArt = {
       atMs: 1900,
       ease: 'overshoot',
       holdMs: RELEASE_MS - 1900,
-      expression: 'kissing',
+      expression: 'starstruck',
       squash: -0.03,
       headDegrees: -12,
       faceOffsetX: 4,
-      rearArm: { reach: targetSelf('rearCheek', { x: -14, y: 6 }), handShape: 'peace' },
+      rearArm: { shoulderDegrees: 62, elbowDegrees: 70 },
       ...LEGS.heelUp,
     },
     { atMs: RELEASE_MS + 200, holdMs: 120, pose: POSES.laugh },

@@ -2,6 +2,7 @@ import laughingImage from '@lobehub/fluent-emoji-3d/assets/1f923.webp';
 import type { PoseSpec } from '../../clips/actorKeyframe';
 import { targetPartner, targetReceiver } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
+import { drawConfetti } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createBouncing, createHeadShaking } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -40,7 +41,7 @@ export const TICKLE: ActionArt = {
       atMs: POUNCE_MS,
       arc: 24,
       expression: 'teasing',
-      advance: 104,
+      advance: 100,
       torsoDegrees: 6,
       headDegrees: -20,
       ...LEGS.lunging,
@@ -60,7 +61,7 @@ export const TICKLE: ActionArt = {
         pose: POSES.laugh,
         torsoDegrees: -13,
         lift: 10,
-        leadArm: { shoulderDegrees: -30, elbowDegrees: 130 },
+        leadArm: { shoulderDegrees: -84, elbowDegrees: -50, handShape: 'open' },
         rearArm: ARMS.raised.rearArm,
         ...LEGS.kneeUp,
       },
@@ -68,7 +69,7 @@ export const TICKLE: ActionArt = {
         pose: POSES.laugh,
         torsoDegrees: -5,
         squash: 0.07,
-        leadArm: { shoulderDegrees: -20, elbowDegrees: 120 },
+        leadArm: ARMS.flexed.leadArm,
         rearArm: ARMS.out.rearArm,
         ...LEGS.knockKneed,
       },
@@ -81,6 +82,18 @@ export const TICKLE: ActionArt = {
     ),
   ],
   effects: [
+    {
+      type: 'twinkle',
+      particles: ['#FF5C7A', '#FFFFFF'].map(drawConfetti),
+      atMs: POUNCE_MS,
+      durationMs: 900,
+      at: targetReceiver('ribs', { x: -16 }),
+      count: 4,
+      size: 30,
+      distance: 40,
+      lifetimeMs: 260,
+      spinDegrees: 90,
+    },
     {
       type: 'rise',
       particles: [laughingImage],

@@ -5,7 +5,7 @@ import { targetReceiver, targetSender, targetStage } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
-import { createGloating, createReeling } from '../unfriendly/prankMoves';
+import { createDizzyStars, createGloating, createReeling } from '../unfriendly/prankMoves';
 import { TUG_ROPE } from './props/tugRope';
 
 const YANK_MS = 2000;
@@ -90,9 +90,9 @@ export const TUG_OF_WAR: ActionArt = {
           moveMs: CRASH_MS - YANK_MS,
           arc: 60,
           holdMs: 500,
-          at: targetStage(170, -46),
-          scaleX: 0.6,
-          degrees: -6,
+          at: targetStage(130, -6),
+          scaleX: 0.8,
+          scaleY: 0.6,
         },
       ],
     },
@@ -114,12 +114,7 @@ export const TUG_OF_WAR: ActionArt = {
       distance: 100,
       layer: 'behind',
     },
-    {
-      ...EFFECTS.dizzyStars,
-      atMs: CRASH_MS,
-      durationMs: 700,
-      at: targetReceiver('headTop', { y: -20 }),
-    },
+    createDizzyStars(CRASH_MS, 700),
   ],
   haptics: [
     ...HEAVES.map(({ atMs }): HapticCue => ({ atMs, type: 'selection' })),

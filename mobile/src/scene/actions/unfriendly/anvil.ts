@@ -27,7 +27,7 @@ const HOLD_CORD: PoseSpec = {
 export const ANVIL: ActionArt = {
   icon: warningImage,
   durationMs: 3500,
-  keyMs: CRASH_MS + 420,
+  keyMs: CRASH_MS + 560,
   sender: [
     { atMs: 340, holdMs: 220, pose: HOLD_CORD, advance: -50 },
     {
@@ -57,7 +57,7 @@ export const ANVIL: ActionArt = {
     },
     ...createTrembling({ fromMs: 1360, toMs: CRASH_MS - 60, count: 3 }),
     { atMs: CRASH_MS, ease: 'linear', holdMs: 160, pose: PRANK_POSES.flattened, squash: 0.62 },
-    { atMs: 2050, holdMs: 500, expression: 'dizzy', squash: 0.4, ...ARMS.out },
+    { atMs: 2050, holdMs: 500, expression: 'dizzy', squash: 0.3, ...ARMS.out, ...LEGS.bent },
     { atMs: SPRING_BACK_MS, ease: 'decelerate', pose: POSES.dizzy, squash: -0.14 },
     ...repeatKeyframes({ fromMs: 2840, toMs: 3240, count: 2 }, { squash: 0.2 }, { squash: -0.06 }),
   ],

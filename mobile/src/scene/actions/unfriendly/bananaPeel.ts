@@ -17,7 +17,7 @@ const CRASH_MS = 2120;
 export const BANANA_PEEL: ActionArt = {
   icon: bananaImage,
   durationMs: 3500,
-  keyMs: SLIP_MS + 110,
+  keyMs: SLIP_MS + 80,
   sender: [
     { atMs: 280, pose: POSES.handToMouth, expression: 'chewing' },
     ...createBouncing({ fromMs: 360, toMs: 640, count: 2 }),
@@ -27,7 +27,7 @@ export const BANANA_PEEL: ActionArt = {
     ...createGloating(2480, 3050),
   ],
   receiver: [
-    { atMs: 600, holdMs: 200, facing: 'away', expression: 'content', advance: -60 },
+    { atMs: 600, holdMs: 320, facing: 'away', expression: 'content', advance: -60 },
     {
       atMs: SLIP_MS,
       ease: 'linear',
@@ -37,6 +37,7 @@ export const BANANA_PEEL: ActionArt = {
       headDegrees: -9,
       advance: 76,
     },
+    { atMs: SLIP_MS + 20, expression: 'scared' },
     {
       atMs: PEAK_MS,
       ease: 'decelerate',
@@ -73,7 +74,7 @@ export const BANANA_PEEL: ActionArt = {
     },
     {
       art: DROPPED_PEEL,
-      size: 100,
+      size: 120,
       keyframes: [
         { atMs: 680, at: targetSender('rearHand'), scale: 0.7 },
         { atMs: TOSS_MS, at: targetSender('leadHand') },
@@ -101,7 +102,7 @@ export const BANANA_PEEL: ActionArt = {
       ...EFFECTS.risingNotes,
       atMs: 1050,
       durationMs: 500,
-      at: targetSender('rearEar', { x: -20 }),
+      at: targetSender('ear', { x: 44 }),
       count: 2,
       spread: 30,
     },

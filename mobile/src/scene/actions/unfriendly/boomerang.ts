@@ -5,7 +5,7 @@ import { EFFECTS } from '../../effects/effects';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
-import { createReeling, createThrow, createThrowGrip } from './prankMoves';
+import { createDizzyStars, createReeling, createThrow, createThrowGrip } from './prankMoves';
 import { PRANK_POSES } from './prankPoses';
 
 const THROW_MS = 680;
@@ -97,12 +97,7 @@ export const BOOMERANG: ActionArt = {
   ],
   effects: [
     { ...EFFECTS.impact, atMs: HIT_MS, at: targetReceiver('rearEar', { x: -8, y: -34 }), size: 70 },
-    {
-      ...EFFECTS.dizzyStars,
-      atMs: 2300,
-      durationMs: 900,
-      at: targetReceiver('headTop', { y: -20 }),
-    },
+    createDizzyStars(2300, 900),
   ],
   haptics: [
     { atMs: HIT_MS, type: 'heavy' },

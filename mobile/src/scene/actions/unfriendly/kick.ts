@@ -5,7 +5,7 @@ import { EFFECTS } from '../../effects/effects';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
-import { createReeling } from './prankMoves';
+import { createDizzyStars, createReeling } from './prankMoves';
 
 const HIT_MS = 1050;
 const RELEASE_MS = 1200;
@@ -31,10 +31,11 @@ export const KICK: ActionArt = {
       arc: 30,
       holdMs: RELEASE_MS - HIT_MS,
       pose: POSES.kick,
-      advance: 108,
+      advance: 100,
       lift: 40,
       rootDegrees: -24,
-      leadLeg: { reach: targetPartner('hip') },
+      leadArm: ARMS.swungBack.leadArm,
+      leadLeg: { reach: targetPartner('hip', { x: 6 }) },
       rearLeg: { hipDegrees: 10, kneeDegrees: 80 },
     },
     { atMs: 1460, ease: 'accelerate', holdMs: 120, pose: POSES.land, advance: 44, travel: 'slide' },
@@ -53,12 +54,7 @@ export const KICK: ActionArt = {
   effects: [
     { ...EFFECTS.impact, atMs: HIT_MS, at: targetReceiver('hip', { x: -16 }), size: 74 },
     { ...EFFECTS.dust, atMs: CRASH_MS, at: targetReceiver('ground', { y: -10 }), distance: 80 },
-    {
-      ...EFFECTS.dizzyStars,
-      atMs: CRASH_MS,
-      durationMs: 1000,
-      at: targetReceiver('headTop', { y: -20 }),
-    },
+    createDizzyStars(CRASH_MS, 1000),
   ],
   haptics: [
     { atMs: HIT_MS, type: 'heavy' },

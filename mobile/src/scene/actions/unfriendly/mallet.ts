@@ -6,7 +6,7 @@ import { EFFECTS } from '../../effects/effects';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
-import { createReeling } from './prankMoves';
+import { createDizzyStars, createReeling } from './prankMoves';
 import { PRANK_POSES } from './prankPoses';
 import { TOY_MALLET } from './props/toyMallet';
 
@@ -103,12 +103,7 @@ export const MALLET: ActionArt = {
       count: 4,
       distance: 150,
     })),
-    {
-      ...EFFECTS.dizzyStars,
-      atMs: SPRING_BACK_MS,
-      durationMs: 800,
-      at: targetReceiver('headTop', { y: -20 }),
-    },
+    createDizzyStars(SPRING_BACK_MS, 800),
   ],
   haptics: STRIKES.map(({ atMs }) => ({ atMs, type: 'heavy' })),
   shakes: STRIKES.map(({ atMs }) => ({ atMs, strength: 6 })),

@@ -1,7 +1,8 @@
 import type { ActorKeyframe } from '../../clips/actorKeyframe';
-import type { Prop } from '../../clips/clip';
-import { targetSender } from '../../clips/targets';
+import type { Effect, Prop } from '../../clips/clip';
+import { targetReceiver, targetSender } from '../../clips/targets';
 import { repeatKeyframes, type Repetition } from '../../clips/timing';
+import { EFFECTS } from '../../effects/effects';
 import { POSES } from '../../poses/poses';
 import { PRANK_POSES } from './prankPoses';
 
@@ -35,8 +36,9 @@ export function createShakingOff(repetition: Repetition): ActorKeyframe[] {
   );
 }
 
-export function createSpinning(repetition: Repetition): ActorKeyframe[] {
-  return repeatKeyframes(repetition, { facing: 'away' }, { facing: 'partner' });
+/** Circles stars above the receiver's head. */
+export function createDizzyStars(atMs: number, durationMs: number): Effect {
+  return { ...EFFECTS.dizzyStars, atMs, durationMs, at: targetReceiver('headTop', { y: -20 }) };
 }
 
 export function createThrow(releaseMs: number): ActorKeyframe[] {

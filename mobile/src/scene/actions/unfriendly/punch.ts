@@ -1,13 +1,13 @@
 import gloveImage from '@lobehub/fluent-emoji-3d/assets/1f94a.webp';
 import type { PoseSpec } from '../../clips/actorKeyframe';
 import type { Prop } from '../../clips/clip';
-import { targetPartner, targetReceiver, targetSender, targetStage } from '../../clips/targets';
+import { targetPartner, targetSender, targetStage } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createJump } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
-import { createReeling } from './prankMoves';
+import { createDizzyStars, createReeling } from './prankMoves';
 import { PRANK_POSES } from './prankPoses';
 
 const HIT_MS = 1150;
@@ -19,7 +19,7 @@ const BOXING_STANCE: PoseSpec = { expression: 'determined', ...ARMS.guard, ...LE
 function createGlove(hand: 'leadHand' | 'rearHand'): Prop {
   return {
     art: gloveImage,
-    size: 70,
+    size: 86,
     rotatesWithBone: true,
     keyframes: [
       { atMs: 220, at: targetSender(hand), degrees: 180, layer: 'front' },
@@ -50,10 +50,10 @@ export const PUNCH: ActionArt = {
       ease: 'accelerate',
       holdMs: RELEASE_MS - HIT_MS,
       pose: POSES.lunge,
-      advance: 70,
+      advance: 62,
       travel: 'slide',
       headDegrees: -18,
-      leadArm: { reach: targetPartner('cheek', { x: 24, y: 18 }) },
+      leadArm: { reach: targetPartner('cheek', { x: 30, y: 24 }) },
     },
     { atMs: 1600, holdMs: 160, pose: BOXING_STANCE, expression: 'smug', advance: 20 },
     ...createJump(2150),
@@ -79,12 +79,7 @@ export const PUNCH: ActionArt = {
   props: [createGlove('rearHand'), createGlove('leadHand')],
   effects: [
     { ...EFFECTS.impact, atMs: HIT_MS, at: targetStage(76, -226), size: 96, layer: 'held' },
-    {
-      ...EFFECTS.dizzyStars,
-      atMs: 1700,
-      durationMs: 1100,
-      at: targetReceiver('headTop', { y: -20 }),
-    },
+    createDizzyStars(1700, 1100),
   ],
   haptics: [{ atMs: HIT_MS, type: 'heavy' }],
   shakes: [{ atMs: HIT_MS, strength: 9 }],

@@ -52,7 +52,7 @@ export const SHRINK_RAY: ActionArt = {
       atMs: SHRUNK_MS - 60,
       ease: 'anticipate',
       holdMs: 140,
-      scale: 0.42,
+      scale: 0.46,
       squash: 0,
       expression: 'surprised',
     },

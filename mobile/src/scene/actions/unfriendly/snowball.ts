@@ -32,7 +32,7 @@ const SNOW_SPRAY = {
 export const SNOWBALL: ActionArt = {
   icon: snowflakeImage,
   durationMs: 3450,
-  keyMs: BIG_HIT_MS - 150,
+  keyMs: BIG_HIT_MS + 620,
   sender: [
     { atMs: 300, holdMs: 60, pose: SCOOP, expression: 'smug' },
     ...createThrow(THROW_MS),
@@ -53,7 +53,8 @@ export const SNOWBALL: ActionArt = {
       pose: PRANK_POSES.followThrough,
       expression: 'laughing',
     },
-    ...createGloating(2350, 3000),
+    { atMs: 2400, pose: POSES.giggle, advance: 20 },
+    ...createGloating(2540, 3020),
   ],
   receiver: [
     { atMs: 700, moveMs: 240, holdMs: 260, pose: POSES.cower },

@@ -40,14 +40,14 @@ export const TOE_STOMP: ActionArt = {
   keyMs: RELEASE_MS - 20,
   sender: [
     { atMs: 300, ease: 'overshoot', holdMs: 220, pose: POINT_AT_SKY },
-    { atMs: 860, expression: 'smug', advance: 76, faceOffsetY: 6, ...ARMS.behindBack },
+    { atMs: 860, expression: 'smug', advance: 66, faceOffsetY: 6, ...ARMS.behindBack },
     {
       atMs: 1100,
       holdMs: 60,
       pose: LEGS.kneeUp,
       lift: 26,
       rootDegrees: -8,
-      advance: 94,
+      advance: 84,
       ...ARMS.flexed,
     },
     {
@@ -56,12 +56,12 @@ export const TOE_STOMP: ActionArt = {
       holdMs: RELEASE_MS - STOMP_MS,
       pose: ARMS.swungBack,
       expression: 'angry',
-      advance: 122,
+      advance: 108,
       torsoDegrees: -12,
       headDegrees: -4,
       faceOffsetY: 5,
       squash: 0.05,
-      leadLeg: { reach: targetPartner('leadFoot', { x: 10, y: -16 }) },
+      leadLeg: { reach: targetPartner('leadFoot', { x: 18, y: -22 }) },
       rearLeg: LEGS.bent.rearLeg,
     },
     {

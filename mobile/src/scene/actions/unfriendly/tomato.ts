@@ -40,7 +40,7 @@ export const TOMATO: ActionArt = {
       holdMs: 140,
       pose: ARMS.onCheeks,
       expression: 'hurt',
-      advance: -64,
+      advance: -44,
       torsoDegrees: -6,
     },
     ...THROWS.flatMap(({ releaseMs }) => createThrow(releaseMs)),
@@ -48,7 +48,7 @@ export const TOMATO: ActionArt = {
     { atMs: 2860, holdMs: 220, pose: POSES.sulk },
   ],
   receiver: [
-    { atMs: 300, pose: SING, advance: -40 },
+    { atMs: 300, pose: SING, advance: -26 },
     ...repeatKeyframes(
       { fromMs: 520, toMs: 1180, count: 2 },
       { torsoDegrees: 4, expression: 'kissing' },
@@ -69,7 +69,7 @@ export const TOMATO: ActionArt = {
     ...THROWS.flatMap(({ releaseMs, hitMs, target }): Prop[] => [
       {
         art: tomatoImage,
-        size: 64,
+        size: 78,
         exit: 'cut',
         keyframes: [
           ...createThrowGrip(releaseMs),

@@ -4,7 +4,13 @@ import type { Shape } from '../../../../art/shape';
 const SNOW = createVerticalGradient('#FFFFFF', '#F2F8FF', '#B9D3F2');
 
 export const SNOW_SPHERE: Shape[] = [
-  { type: 'circle', r: 46, fill: SNOW, stroke: '#A9C6EA', strokeWidth: 1.5 },
+  {
+    type: 'path',
+    d: 'M0 -46Q16 -50 26 -38Q42 -34 43 -16Q52 -2 44 14Q44 32 27 37Q16 50 -2 45Q-20 49 -30 34Q-46 28 -44 10Q-52 -6 -41 -20Q-38 -38 -21 -40Q-12 -49 0 -46Z',
+    fill: SNOW,
+    stroke: '#A9C6EA',
+    strokeWidth: 1.5,
+  },
   {
     type: 'path',
     d: 'M10 -24Q20 -22 24 -13M-28 4Q-26 14 -17 18M8 22Q17 21 22 14',
