@@ -1,0 +1,36 @@
+import { AvatarHead } from '../../avatar/AvatarHead';
+import { useCallEndpoint } from '../../hooks/useCallEndpoint';
+import { useTask } from '../../hooks/useTask';
+import { Button } from '../common/Button';
+import { SheetMessage } from '../common/SheetMessage';
+import { getConfirmation, type ConfirmedAction, type ProfileStepProps } from './profileActions';
+
+export function ProfileConfirmation({
+  action,
+  person,
+  onComplete,
+  onCancel,
+}: ProfileStepProps & { action: ConfirmedAction }) {
+  const callEndpoint = useCallEndpoint();
+  const confirmation = getConfirmation(action, person);
+  const task = useTask(async () => {
+    await confirmation.sendRequest(callEndpoint);
+    onComplete(confirmation.successText);
+  });
+
+  return (
+    <SheetMessage
+      illustration={<AvatarHead avatar={person.profile.avatar} size={76} />}
+      title={confirmation.title}
+      message={confirmation.message}
+    >
+      <Button
+        label={confirmation.confirmLabel}
+        variant="danger"
+        isBusy={task.isRunning}
+        onPress={task.run}
+      />
+      <Button label="Cancel" variant="secondary" onPress={onCancel} />
+    </SheetMessage>
+  );
+}

@@ -1,0 +1,47 @@
+import Ban from 'lucide-react-native/icons/ban';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import Flag from 'lucide-react-native/icons/flag';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import { useToast } from '../../hooks/useToast';
+import type { Chat } from '../../state/chats/chat';
+import { useAppDispatch } from '../../state/hooks';
+import { setChatMuted } from '../../state/user/userThunks';
+import { MenuRow } from '../common/MenuRow';
+import { MenuGroup } from '../settings/MenuGroup';
+import { ToggleRow } from '../settings/ToggleRow';
+import type { ProfileAction } from './profileActions';
+
+interface ProfileMenuProps {
+  /** Undefined if the two users have no conversation. */
+  chat: Chat | undefined;
+  isFriend: boolean;
+  onSelectAction: (action: ProfileAction) => void;
+}
+
+export function ProfileMenu({ chat, isFriend, onSelectAction }: ProfileMenuProps) {
+  const dispatch = useAppDispatch();
+  const { showError } = useToast();
+  const isChatActive = chat?.status === 'active';
+
+  return (
+    <MenuGroup>
+      {isChatActive && (
+        <ToggleRow
+          icon={BellOff}
+          title="Mute"
+          isOn={chat.isMuted}
+          onChange={isMuted => dispatch(setChatMuted(chat.id, isMuted)).catch(showError)}
+        />
+      )}
+      {isFriend && (
+        <MenuRow icon={UserMinus} title="Remove friend" onPress={() => onSelectAction('remove')} />
+      )}
+      {isChatActive && chat.isMatch && (
+        <MenuRow icon={DoorOpen} title="Leave chat" onPress={() => onSelectAction('leave')} />
+      )}
+      <MenuRow icon={Ban} title="Block" isDestructive onPress={() => onSelectAction('block')} />
+      <MenuRow icon={Flag} title="Report" isDestructive onPress={() => onSelectAction('report')} />
+    </MenuGroup>
+  );
+}

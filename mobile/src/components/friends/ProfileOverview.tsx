@@ -1,0 +1,78 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { StyleSheet, View } from 'react-native';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { selectChat } from '../../state/chats/chatSelectors';
+import { selectRelationship } from '../../state/friends/friendSelectors';
+import { useAppSelector } from '../../state/hooks';
+import { getMoodText } from '../../text/moodText';
+import { spacing } from '../../theme/tokens';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { FriendFacts } from './FriendFacts';
+import type { ProfileAction, ProfilePerson } from './profileActions';
+import { ProfileMenu } from './ProfileMenu';
+import { ProfileStage } from './ProfileStage';
+import { RelationshipControls } from './RelationshipControls';
+
+interface ProfileOverviewProps {
+  person: ProfilePerson;
+  isInChat: boolean;
+  onSelectAction: (action: ProfileAction) => void;
+}
+
+export function ProfileOverview({ person, isInChat, onSelectAction }: ProfileOverviewProps) {
+  const { userId, profile, conversationId } = person;
+  const navigation = useAppNavigation();
+  const chat = useAppSelector(state => selectChat(state, conversationId));
+  const relationship = useAppSelector(state => selectRelationship(state, userId));
+  const isFriend = relationship === 'friend';
+  const isDeleted = chat?.closedReason === 'account_deleted';
+  const subtitle = isDeleted
+    ? 'This account no longer exists. Your chat history stays.'
+    : getMoodText(profile.mood);
+
+  return (
+    <View style={styles.container}>
+      <ProfileStage profile={profile} conversationId={conversationId} />
+      <View style={styles.nameRow}>
+        <View style={styles.name}>
+          <AppText role="heading" variant="subtitle">
+            {profile.displayName}
+          </AppText>
+          {subtitle !== undefined && (
+            <AppText variant="secondary" color="textSecondary">
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {isFriend && !isInChat && (
+          <Button
+            label="Message"
+            icon={MessageCircle}
+            size="compact"
+            onPress={() => navigation.navigate('Chat', { conversationId })}
+          />
+        )}
+        {!isFriend && !isDeleted && (
+          <RelationshipControls userId={userId} displayName={profile.displayName} />
+        )}
+      </View>
+      {isFriend && <FriendFacts userId={userId} />}
+      {!isDeleted && (
+        <ProfileMenu chat={chat} isFriend={isFriend} onSelectAction={onSelectAction} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.md, paddingBottom: spacing.sm },
+  nameRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: 20,
+    paddingRight: spacing.lg,
+  },
+  name: { flex: 1 },
+});

@@ -1,0 +1,36 @@
+import type { LimitedProfile } from '@poppet/core';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { SoloAvatar } from '../../scene/SoloAvatar';
+import { useAppSelector } from '../../state/hooks';
+import { selectIsForeground } from '../../state/session/sessionSlice';
+import { selectScenePlace } from '../../state/timeline/placeSelectors';
+import { PlaceCard } from './PlaceCard';
+
+const HEIGHT_RATIO = 0.28;
+
+interface ProfileStageProps {
+  profile: LimitedProfile;
+  conversationId: string;
+}
+
+/** The live avatar, in the current place of the conversation. */
+export function ProfileStage({ profile, conversationId }: ProfileStageProps) {
+  const height = Math.round(useWindowDimensions().height * HEIGHT_RATIO);
+  const place = useAppSelector(state => selectScenePlace(state, conversationId));
+  const isForeground = useAppSelector(selectIsForeground);
+
+  return (
+    <PlaceCard {...place} style={styles.card}>
+      <SoloAvatar
+        avatar={profile.avatar}
+        moodId={profile.mood}
+        height={height}
+        isActive={isForeground}
+      />
+    </PlaceCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center' },
+});

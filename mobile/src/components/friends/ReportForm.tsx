@@ -1,0 +1,61 @@
+import { REPORT_REASONS, type ReportReason } from '@poppet/core';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useCallEndpoint } from '../../hooks/useCallEndpoint';
+import { useTask } from '../../hooks/useTask';
+import { colors, radii } from '../../theme/tokens';
+import { Button } from '../common/Button';
+import { SheetMessage } from '../common/SheetMessage';
+import type { ProfileStepProps } from './profileActions';
+import { RadioRow } from './RadioRow';
+
+const REASON_LABELS: Record<ReportReason, string> = {
+  harassment: 'Bullying or harassment',
+  inappropriate_content: 'Inappropriate content',
+  spam: 'Spam or a scam',
+  underage: 'They seem too young',
+  other: 'Something else',
+};
+
+export function ReportForm({
+  person: { userId, profile },
+  onComplete,
+  onCancel,
+}: ProfileStepProps) {
+  const callEndpoint = useCallEndpoint();
+  const [selectedReason, setSelectedReason] = useState<ReportReason | null>(null);
+  const reportTask = useTask(async (reason: ReportReason) => {
+    await callEndpoint('reportUser', { userId, reason });
+    onComplete(`Thanks for telling us. ${profile.displayName} is blocked.`);
+  });
+
+  return (
+    <SheetMessage
+      title={`Report ${profile.displayName}`}
+      message="Our team gets the latest messages of your chat. This also blocks them, and they won't be told."
+    >
+      <View role="radiogroup" aria-label="Reason" style={styles.reasons}>
+        {REPORT_REASONS.map(reason => (
+          <RadioRow
+            key={reason}
+            label={REASON_LABELS[reason]}
+            isSelected={reason === selectedReason}
+            onPress={() => setSelectedReason(reason)}
+          />
+        ))}
+      </View>
+      <Button
+        label="Report and block"
+        variant="danger"
+        isDisabled={selectedReason === null}
+        isBusy={reportTask.isRunning}
+        onPress={() => selectedReason && reportTask.run(selectedReason)}
+      />
+      <Button label="Cancel" variant="secondary" onPress={onCancel} />
+    </SheetMessage>
+  );
+}
+
+const styles = StyleSheet.create({
+  reasons: { borderRadius: radii.tile, overflow: 'hidden', backgroundColor: colors.cardBackground },
+});

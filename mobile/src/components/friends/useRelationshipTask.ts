@@ -1,0 +1,35 @@
+import { useCallEndpoint } from '../../hooks/useCallEndpoint';
+import { useServices } from '../../hooks/useServices';
+import { useTask } from '../../hooks/useTask';
+import { useToast } from '../../hooks/useToast';
+
+const SUCCESS_TEXTS = {
+  sendFriendRequest: (name: string) => `Request sent to ${name}`,
+  cancelFriendRequest: () => 'Request canceled',
+  acceptFriendRequest: (name: string) => `You and ${name} are now friends`,
+  declineFriendRequest: () => 'Request declined',
+  unblockUser: (name: string) => `${name} is unblocked`,
+};
+
+export type RelationshipEndpoint = keyof typeof SUCCESS_TEXTS;
+
+export interface NamedUser {
+  userId: string;
+  displayName: string;
+}
+
+/** Returns a task that calls `endpoint` for a user and reports the outcome in a toast. */
+export function useRelationshipTask(
+  endpoint: RelationshipEndpoint,
+  { userId, displayName }: NamedUser,
+) {
+  const callEndpoint = useCallEndpoint();
+  const { hapticsService } = useServices();
+  const { showSuccess } = useToast();
+
+  return useTask(async () => {
+    await callEndpoint(endpoint, { userId });
+    hapticsService.playHaptic('light');
+    showSuccess(SUCCESS_TEXTS[endpoint](displayName));
+  });
+}
