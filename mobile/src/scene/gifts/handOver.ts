@@ -39,7 +39,7 @@ export function createFriendHandOver(image: ImageAsset): Clip {
           atMs: 200,
           expression: 'smug',
           torsoDegrees: 4,
-          rearArm: { shoulderDegrees: 34, elbowDegrees: 10 },
+          rearArm: { shoulderDegrees: 34, elbowDegrees: 10, layer: 'front' },
         },
         { atMs: 520, advance: 26, torsoDegrees: 7, squash: 0.04 },
         {

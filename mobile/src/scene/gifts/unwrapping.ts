@@ -13,7 +13,7 @@ const GIFT_SIZE = 124;
 const SHAKING = { fromMs: 110, toMs: 440, count: 2 };
 const OPEN_MS = 600;
 const CATCH_MS = 1120;
-const GIFT_ON_PALM = { x: 36, y: -58 };
+const GIFT_ON_PALM = { x: 24, y: -56 };
 
 export const BOX = { art: giftBoxImage, size: 92, exit: 'cut' } as const;
 export const BOX_ON_PALM = { x: 14, y: -42 };
@@ -21,7 +21,7 @@ export const BOX_ON_PALM = { x: 14, y: -42 };
 /** The owner shakes the box on its palm. The box bursts, and the owner catches the gift. */
 export function createUnwrapping(image: ImageAsset, targetOwner: typeof targetSender): Reaction {
   const box = targetOwner('leadHand', BOX_ON_PALM);
-  const apex = targetOwner('ground', { x: 150, y: -350 });
+  const apex = targetOwner('ground', { x: 140, y: -350 });
   const palm = targetOwner('leadHand', GIFT_ON_PALM);
   const flight: Prop['keyframes'] = [
     { atMs: OPEN_MS, scale: 0.4, at: box },
@@ -55,7 +55,8 @@ export function createUnwrapping(image: ImageAsset, targetOwner: typeof targetSe
         atMs: CATCH_MS,
         ease: 'accelerate',
         pose: POSES.present,
-        advance: -34,
+        advance: -44,
+        leadArm: placeHand(114, 0, 'open'),
         squash: 0.08,
         ...LEGS.bent,
       },

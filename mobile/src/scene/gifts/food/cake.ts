@@ -1,67 +1,25 @@
 import cakeImage from '@lobehub/fluent-emoji-3d/assets/1f382.webp';
-import { createVerticalGradient } from '../../../art/gradients';
-import type { Shape } from '../../../art/shape';
 import type { ArmSpec } from '../../clips/actorKeyframe';
 import type { Prop } from '../../clips/clip';
 import { targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { drawDrop, drawPuff } from '../../effects/particleArt';
+import { drawPuff } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
 import type { GiftArt } from '../giftArt';
 import { placeHand } from '../hands';
+import { CANDLE_OFFSETS, FLAME_ART, UNLIT_CAKE_ART } from './cakeArt';
 
 const BLOW_MS = 1400;
 const CHEER_MS = 2200;
 const CAKE_SIZE = 120;
-const CANDLE_OFFSETS = [-22, 0, 22];
 const CAKE_ON_PALM = { x: 22, y: -62 };
-const ARM_UNDER_CAKE: ArmSpec = { reach: targetStage(-54, -98), handShape: 'open' };
-
-/** The flames of the image cannot go out, so the clip draws the cake with separate flames. */
-const UNLIT_CAKE_ART: Shape[] = [
-  ...CANDLE_OFFSETS.map((x): Shape => ({
-    type: 'rect',
-    x: x - 3,
-    y: -34,
-    width: 6,
-    height: 18,
-    rx: 2,
-    fill: createVerticalGradient('#7FE3F5', '#2FA9DB'),
-  })),
-  {
-    type: 'rect',
-    x: -42,
-    y: -10,
-    width: 84,
-    height: 52,
-    rx: 7,
-    fill: createVerticalGradient('#E89A55', '#FFBE7D', '#EE9478'),
-  },
-  { type: 'rect', x: -42, y: 19, width: 84, height: 7, fill: '#FFE9DC' },
-  {
-    type: 'path',
-    d: 'M-44 -10Q-44 -20 -34 -20H34Q44 -20 44 -10V5Q39 15 31 7Q27 3 22 8Q15 15 9 7Q4 2 -1 8Q-8 15 -14 7Q-19 2 -25 8Q-38 17 -44 5Z',
-    fill: createVerticalGradient('#FFF3D6', '#FFD9D0'),
-  },
-  { type: 'path', d: 'M-30 -6l3 -3M17 -2l3 -3', stroke: '#F25CC1', strokeWidth: 3 },
-  { type: 'path', d: 'M-1 -11l3 3M31 -10l3 3M-16 -1l3 -2', stroke: '#4DB8FF', strokeWidth: 3 },
-  {
-    type: 'rect',
-    x: -49,
-    y: 40,
-    width: 98,
-    height: 6,
-    rx: 3,
-    fill: createVerticalGradient('#FFFFFF', '#CFC8E8'),
-  },
-];
-
-const FLAME_ART: Shape[] = [
-  ...drawDrop('#FF9A1F'),
-  { type: 'ellipse', cy: 20, rx: 15, ry: 21, fill: '#FFF07A' },
-];
+const ARM_UNDER_CAKE: ArmSpec = {
+  reach: targetStage(-54, -98),
+  handShape: 'open',
+  wristDegrees: -30,
+};
 
 function createFlame(candleOffset: number, index: number): Prop {
   const wick = targetSender('leadHand', {

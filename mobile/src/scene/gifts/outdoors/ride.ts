@@ -9,7 +9,7 @@ import { appendReaction, getGiftKeyframes, type Reaction } from '../reaction';
 const MOUNT_MS = 540;
 const LAP_MS = 640;
 const TURNING_MS = 150;
-const PARKED_ADVANCE = -84;
+const PARKED_ADVANCE = -68;
 
 /** The laps stay on the rider's half of the stage, so the rider never hides the partner. */
 const LAPS = [
@@ -17,7 +17,7 @@ const LAPS = [
   { startMs: MOUNT_MS + LAP_MS, facing: 'away', advance: PARKED_ADVANCE },
   { startMs: MOUNT_MS + 2 * LAP_MS, facing: 'partner', advance: 16 },
 ] as const;
-const MIDWAY_ADVANCE = -28;
+const MIDWAY_ADVANCE = -20;
 const USE_MS = MOUNT_MS + LAPS.length * LAP_MS;
 
 interface RideOptions {
