@@ -14,7 +14,7 @@ function createFixture() {
   const showPush = jest.fn();
   global.fetch = jest.fn(async () => ({ json: async () => ({ pushes: [...pushes] }) }));
   const pushService = createFakePushService({ functionsUrl: '', token: 'token-1', showPush });
-  const [setAppState] = AppState.addEventListener.mock.lastCall;
+  const [, setAppState] = AppState.addEventListener.mock.lastCall;
   return { pushes, showPush, pushService, setAppState };
 }
 

@@ -1,3 +1,4 @@
+import { transformSync } from 'esbuild';
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { dirname, join } from 'node:path';
@@ -30,6 +31,11 @@ function getImageBytes(directory: string): number {
     .reduce((totalBytes, path) => totalBytes + statSync(join(directory, path)).size, 0);
 }
 
+/** A comment does not reach the bytecode, and Firebase's comments contain an emulator address. */
+function stripComments(code: string): string {
+  return transformSync(code, { minifyWhitespace: true, legalComments: 'none' }).code;
+}
+
 /** Bundles mobile/index.js and compiles it to Hermes bytecode, under output/release. */
 export function buildReleaseBundle(platform: string): ReleaseBundle {
   const directory = join(OUTPUT_DIRECTORY, platform);
@@ -53,7 +59,7 @@ export function buildReleaseBundle(platform: string): ReleaseBundle {
 
   const sourceMap: { sources: string[] } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
   return {
-    code: readFileSync(bundlePath, 'utf8'),
+    code: stripComments(readFileSync(bundlePath, 'utf8')),
     sourcePaths: sourceMap.sources,
     bytecodeBytes: statSync(bytecodePath).size,
     imageBytes: getImageBytes(directory),
