@@ -8,7 +8,9 @@ import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
 import { PRANK_POSES } from '../unfriendly/prankPoses';
 
-const JUGGLE_TIMES_MS = [420, 820];
+const FIRST_TOUCH_MS = 420;
+const SECOND_TOUCH_MS = 820;
+const JUGGLE_TIMES_MS = [FIRST_TOUCH_MS, SECOND_TOUCH_MS];
 const PASS_MS = 1250;
 const HEADER_MS = 1800;
 const TRAP_MS = 2450;
@@ -18,7 +20,7 @@ const FLICK: PoseSpec = {
   expression: 'happy',
   rootDegrees: -6,
   faceOffsetY: 5,
-  ...ARMS.out,
+  ...ARMS.swungBack,
   leadLeg: { hipDegrees: -56, kneeDegrees: 10 },
 };
 
@@ -95,8 +97,8 @@ export const FOOTBALL: ActionArt = {
       size: 88,
       keyframes: [
         { atMs: 200, at: targetStage(-50, -170) },
-        { atMs: 420, ease: 'accelerate', at: ON_FOOT },
-        { atMs: 820, arc: 100, at: targetStage(-46, -90), degrees: 120 },
+        { atMs: FIRST_TOUCH_MS, ease: 'accelerate', at: ON_FOOT },
+        { atMs: SECOND_TOUCH_MS, arc: 100, at: targetStage(-46, -90), degrees: 120 },
         { atMs: PASS_MS, arc: 120, at: targetStage(-26, -124), degrees: 240 },
         {
           atMs: HEADER_MS,

@@ -67,7 +67,7 @@ export const PAPER_PLANE: ActionArt = {
       atMs: 2240,
       pose: PRANK_POSES.lookUp,
       headDegrees: 4,
-      leadArm: { reach: targetSelf('ear', { x: 26, y: -14 }) },
+      leadArm: { reach: targetSelf('ear', { x: 26, y: -22 }) },
     },
     {
       atMs: UNFOLD_MS,
@@ -98,7 +98,7 @@ export const PAPER_PLANE: ActionArt = {
           atMs: LAND_MS,
           ease: 'linear',
           holdMs: 390,
-          at: targetReceiver('temple', { x: 44, y: 16 }),
+          at: targetReceiver('temple', { x: 46, y: 2 }),
         },
         { atMs: UNFOLD_MS, at: IN_HAND, scaleX: 0.5 },
       ],

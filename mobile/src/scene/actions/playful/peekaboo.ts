@@ -62,8 +62,8 @@ export const PEEKABOO: ActionArt = {
     { atMs: KNOCK_MS - 100, pose: POSES.think, facing: 'partner', advance: 34, faceOffsetY: 6 },
     ...repeatKeyframes(
       { fromMs: KNOCK_MS, toMs: SURPRISE_MS - 120, count: 2 },
-      { leadArm: { reach: targetStage(-6, -140) } },
-      { leadArm: { reach: targetStage(16, -156) } },
+      { leadArm: { reach: targetStage(-22, -174) } },
+      { leadArm: { reach: targetStage(-14, -200) } },
     ),
     {
       atMs: SURPRISE_MS + 80,
