@@ -26,9 +26,12 @@ textarea {
   outline: none;
 }
 
-/* Reanimated writes transforms inline. A compositor layer per view avoids a repaint per frame. */
-div[style*='transform:']:has(> svg) {
-  will-change: transform;
+/* A compositor layer for each animated bone and sprite avoids a repaint per frame. */
+[data-testid='scene-place'] + [data-testid='stage'] > div,
+[data-testid='scene-place'] > div > div > div > div,
+[data-testid='solo-avatar'] > div > div {
+  will-change: transform, opacity;
+  contain: layout size style;
 }
 
 .system-layer {
