@@ -1,6 +1,7 @@
 export * from './catalog/catalog';
 export * from './catalog/catalogItem';
 export * from './catalog/defaults';
+export * from './catalog/itemLists';
 export * from './documents/avatar';
 export * from './documents/conversation';
 export * from './documents/documentIds';

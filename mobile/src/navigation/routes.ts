@@ -1,4 +1,4 @@
-import type { ItemKind } from '@poppet/core';
+import type { Avatar, ItemKind } from '@poppet/core';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -15,7 +15,7 @@ export type StackRoutes = {
   SignIn: undefined;
   ForgotPassword: { email: string };
   ChooseName: undefined;
-  AvatarSetup: undefined;
+  AvatarSetup: { tryOnItemId: string } | undefined;
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Chat: { conversationId: string };
@@ -30,7 +30,7 @@ export type StackRoutes = {
 
   Closet: { tryOnItemId: string } | undefined;
   /** The Store on top of a chat or the Closet, which keep their state underneath. */
-  StoreOverlay: { kind: ItemKind; itemId?: string };
+  StoreOverlay: { kind: ItemKind; itemId?: string; unsavedAvatar?: Avatar };
   Inventory: { conversationId: string } | undefined;
   CoinHistory: undefined;
 

@@ -26,6 +26,11 @@ export const colors = {
   /** Under white text. */
   errorFill: '#D42F3F',
   successColor: '#32D74B',
+  closetCenter: '#FFE9C4',
+  closetMiddle: '#FFBCCB',
+  closetEdge: '#C9A8FF',
+  rewardCardStart: '#4B41D6',
+  rewardCardEnd: '#9345D8',
   transparent: 'transparent',
 } as const;
 

@@ -1,17 +1,15 @@
-import { AppError, AVATAR_SLOTS, type Avatar, type EndpointRequest } from '@poppet/core';
+import { AppError, listWornSlots, type Avatar, type EndpointRequest } from '@poppet/core';
 import { assertItemsOwned, requireItem } from '../catalog/ownership';
 import type { ServiceContext } from '../context';
 import { requireCaller } from './users';
 
-function requireWornItems({ slots }: Avatar) {
-  return AVATAR_SLOTS.flatMap(slot => {
-    const itemId = slots[slot];
-    if (itemId === null) return [];
+function requireWornItems(avatar: Avatar) {
+  return listWornSlots(avatar).map(({ slot, itemId }) => {
     const item = requireItem(itemId);
     if (item.kind !== 'closet' || item.slot !== slot) {
       throw new AppError('item_wrong_slot', `item ${itemId} does not belong to slot ${slot}`);
     }
-    return [item];
+    return item;
   });
 }
 

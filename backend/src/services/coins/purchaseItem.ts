@@ -1,5 +1,7 @@
 import {
   AppError,
+  listContainedItems,
+  listGrantedItems,
   type CatalogItem,
   type EndpointRequest,
   type EndpointResponse,
@@ -15,13 +17,11 @@ import {
 import type { ServiceContext } from '../context';
 import { addLedgerEntry } from './ledger';
 
-function getContainedItemIds(item: CatalogItem): string[] {
-  return item.kind === 'pack' ? item.packItemIds : [item.id];
-}
-
-function isGrantable({ itemId, quantity }: StoredOwnership): boolean {
-  const { kind, price } = requireItem(itemId);
-  return kind === 'gift' || (price > 0 && quantity === 0);
+/** Returns the documents that a purchase of `item` changes, with their new quantities. */
+function listGrants(item: CatalogItem, ownerships: StoredOwnership[]): StoredOwnership[] {
+  const ownedIds = ownerships.filter(({ quantity }) => quantity > 0).map(({ itemId }) => itemId);
+  const grantedIds = listGrantedItems(item, new Set(ownedIds)).map(({ id }) => id);
+  return ownerships.filter(({ itemId }) => grantedIds.includes(itemId)).map(incrementQuantity);
 }
 
 export async function purchaseItem(
@@ -37,7 +37,7 @@ export async function purchaseItem(
     const [userSnapshot, entrySnapshot, ...ownerships] = await Promise.all([
       transaction.get(database.users.doc(userId)),
       transaction.get(entryRef),
-      ...getContainedItemIds(item).map(id =>
+      ...listContainedItems(item).map(({ id }) =>
         readOwnership(context, transaction, { userId, itemId: id }),
       ),
     ]);
@@ -48,7 +48,7 @@ export async function purchaseItem(
       throw new AppError('invalid_request', `requestId ${requestId} belongs to another item`);
     }
 
-    const grants = ownerships.filter(isGrantable).map(incrementQuantity);
+    const grants = listGrants(item, ownerships);
     if (grants.length === 0) {
       throw new AppError('item_already_owned', `user ${userId} already owns ${itemId}`);
     }

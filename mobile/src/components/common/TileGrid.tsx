@@ -3,18 +3,18 @@ import { FlatList, StyleSheet, useWindowDimensions, View, type FlatListProps } f
 import { spacing } from '../../theme/tokens';
 import { TILE_INSET } from './Tile';
 
-const COLUMN_COUNT = 3;
+const DEFAULT_COLUMN_COUNT = 3;
 const TILE_GAP = 10;
 const ART_ASPECT_RATIO = 1.08;
 
-function useTileWidth(): number {
+function useTileWidth(columnCount: number): number {
   const rowWidth = useWindowDimensions().width - 2 * spacing.lg;
-  return (rowWidth - (COLUMN_COUNT - 1) * TILE_GAP) / COLUMN_COUNT;
+  return (rowWidth - (columnCount - 1) * TILE_GAP) / columnCount;
 }
 
 /** Returns the size of the art inside a Tile of a TileGrid. */
-export function useTileArtSize(): { width: number; height: number } {
-  const width = Math.floor(useTileWidth() - 2 * TILE_INSET);
+export function useTileArtSize(columnCount = DEFAULT_COLUMN_COUNT) {
+  const width = Math.floor(useTileWidth(columnCount) - 2 * TILE_INSET);
   return { width, height: Math.round(width / ART_ASPECT_RATIO) };
 }
 
@@ -25,6 +25,7 @@ interface TileGridProps<Item> extends Pick<
   ref?: Ref<FlatList<Item>>;
   items: readonly Item[];
   renderTile: (item: Item) => ReactElement;
+  columnCount?: number;
   paddingBottom?: number;
 }
 
@@ -32,16 +33,17 @@ interface TileGridProps<Item> extends Pick<
 export function TileGrid<Item extends { id: string }>({
   items,
   renderTile,
+  columnCount = DEFAULT_COLUMN_COUNT,
   paddingBottom,
   ...listProps
 }: TileGridProps<Item>) {
-  const width = useTileWidth();
+  const width = useTileWidth(columnCount);
 
   return (
     <FlatList
       data={items}
       renderItem={({ item }) => <View style={{ width }}>{renderTile(item)}</View>}
-      numColumns={COLUMN_COUNT}
+      numColumns={columnCount}
       initialNumToRender={1}
       maxToRenderPerBatch={1}
       updateCellsBatchingPeriod={0}

@@ -1,0 +1,23 @@
+import { AVATAR_SLOTS, type Avatar, type AvatarSlot } from '../documents/avatar';
+import { findItem } from './catalog';
+import type { CatalogItem } from './catalogItem';
+
+/** Returns the contents of a pack, or any other `item` alone. */
+export function listContainedItems(item: CatalogItem): CatalogItem[] {
+  return item.kind === 'pack' ? item.packItemIds.flatMap(id => findItem(id) ?? []) : [item];
+}
+
+/** Returns what a purchase of `item` adds: every gift, and each paid item that is not owned. */
+export function listGrantedItems(item: CatalogItem, ownedItemIds: ReadonlySet<string>) {
+  return listContainedItems(item).filter(
+    ({ id, kind, price }) => kind === 'gift' || (price > 0 && !ownedItemIds.has(id)),
+  );
+}
+
+/** Returns the slots of `avatar` that are not empty. Its user must own the item of each. */
+export function listWornSlots({ slots }: Avatar): { slot: AvatarSlot; itemId: string }[] {
+  return AVATAR_SLOTS.flatMap(slot => {
+    const itemId = slots[slot];
+    return itemId === null ? [] : [{ slot, itemId }];
+  });
+}
