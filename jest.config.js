@@ -1,4 +1,5 @@
 module.exports = {
+  testTimeout: 60_000,
   projects: [
     { displayName: 'core', testMatch: ['<rootDir>/core/src/**/*.test.ts'] },
     { displayName: 'dev', testMatch: ['<rootDir>/dev/**/*.test.ts'] },

@@ -2,7 +2,11 @@ import { createAccount, createIdentity } from '../support/accounts';
 import { getButton, getField, submitSignIn } from '../support/controls';
 import { adminAuth } from '../support/emulators';
 import { test } from '../support/fixtures';
-import { saveScreenshot, saveScreenshotInAllSizes } from '../support/screenshots';
+import {
+  enableAirplaneMode,
+  saveScreenshot,
+  saveScreenshotInAllSizes,
+} from '../support/screenshots';
 
 test('Welcome and sign-up', async ({ openApp }) => {
   const page = await openApp();
@@ -48,6 +52,6 @@ test('loading and failed profile', async ({ openApp }) => {
   await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
   await saveScreenshot(page, 'auth-launch');
 
-  await page.context().setOffline(true);
+  await enableAirplaneMode(page);
   await saveScreenshot(page, 'auth-profile-error');
 });

@@ -3,7 +3,11 @@ import { getButton, getChatRow } from '../support/controls';
 import { DEMO_ACCOUNT } from '../support/demoAccount';
 import { adminFirestore, callEndpoint } from '../support/emulators';
 import { test } from '../support/fixtures';
-import { saveScreenshot, saveScreenshotInAllSizes } from '../support/screenshots';
+import {
+  enableAirplaneMode,
+  saveScreenshot,
+  saveScreenshotInAllSizes,
+} from '../support/screenshots';
 
 test('Chats with conversations', async ({ openApp }) => {
   const page = await openApp(DEMO_ACCOUNT);
@@ -27,7 +31,7 @@ test('Chats without conversations', async ({ openApp }) => {
   await getButton(page, 'Invite').waitFor();
   await saveScreenshotInAllSizes(page, 'chats-empty');
 
-  await page.context().setOffline(true);
+  await enableAirplaneMode(page);
   await saveScreenshot(page, 'chats-offline');
 
   await getButton(page, 'New chat').click();

@@ -22,3 +22,9 @@ export async function saveScreenshotInAllSizes(page, name) {
   }
   await page.setViewportSize(defaultViewport);
 }
+
+/** Disconnects the app but keeps serving its images, which a phone has in its bundle. */
+export async function enableAirplaneMode(page) {
+  await page.route('**/assets/**', async route => route.fulfill({ response: await route.fetch() }));
+  await page.context().setOffline(true);
+}

@@ -1,0 +1,107 @@
+import { AppError } from '@poppet/core';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+import { App } from './App';
+import { createFakeBackend } from './state/testing/fakeBackend';
+import { createFakeServices } from './state/testing/fakeServices';
+
+const pressButton = name => fireEventAsync.press(screen.getByRole('button', { name }));
+const fillField = (label, text) => fireEventAsync.changeText(screen.getByLabelText(label), text);
+
+async function openForm(welcomeButtonName) {
+  const backend = createFakeBackend({ userId: null, user: null });
+  backend.endpoints.checkDisplayName.mockResolvedValue({ isAvailable: true });
+  await renderAsync(<App services={createFakeServices(backend)} />);
+  await pressButton(welcomeButtonName);
+  return backend;
+}
+
+async function submitCredentials(buttonName, password = 'correct horse') {
+  await fillField('E-mail', 'ann@example.com');
+  await fillField('Password', password);
+  await pressButton(buttonName);
+}
+
+async function submitSignUp(password?) {
+  await fillField('Display name', 'Annabel');
+  await submitCredentials('Create account', password);
+}
+
+beforeEach(() => AsyncStorage.clear());
+
+describe('sign-up', () => {
+  it('reports a reserved name while it is typed', async () => {
+    const backend = await openForm('Create account');
+    backend.endpoints.checkDisplayName.mockResolvedValue({ isAvailable: false });
+
+    await fillField('Display name', 'Theo');
+
+    expect(await screen.findByText('That name is taken. Try another.')).toBeOnTheScreen();
+  });
+
+  it('reports a short password', async () => {
+    await openForm('Create account');
+
+    await submitSignUp('1234567');
+
+    expect(screen.getByText('Use at least 8 characters')).toBeOnTheScreen();
+  });
+
+  it('creates no account if the name is reserved', async () => {
+    const backend = await openForm('Create account');
+    backend.endpoints.checkDisplayName.mockResolvedValue({ isAvailable: false });
+
+    await submitSignUp();
+
+    expect(backend.firebaseClient.auth.signUp).not.toHaveBeenCalled();
+  });
+
+  it('reports an unknown inviter', async () => {
+    await openForm('Create account');
+    await fillField('Who invited you? (optional)', 'Nobody');
+
+    await submitSignUp();
+
+    expect(screen.getByText(/We can't find that name/)).toBeOnTheScreen();
+  });
+
+  it('resumes with the typed name if profile creation fails', async () => {
+    const backend = await openForm('Create account');
+    backend.endpoints.createProfile.mockRejectedValue(new AppError('timeout', 'no response'));
+
+    await submitSignUp();
+
+    await screen.findByText('Almost there');
+    expect(screen.getByLabelText('Display name')).toHaveDisplayValue('Annabel');
+  });
+});
+
+describe('sign-in', () => {
+  it('asks to try again after a timeout', async () => {
+    const { firebaseClient } = await openForm('Sign in');
+    firebaseClient.auth.signIn.mockRejectedValue(new AppError('timeout', 'no response'));
+
+    await submitCredentials('Sign in');
+
+    expect(screen.getByText('That took too long. Try again.')).toBeOnTheScreen();
+  });
+
+  it('submits again after a failure', async () => {
+    const { firebaseClient } = await openForm('Sign in');
+    firebaseClient.auth.signIn.mockRejectedValue(new AppError('offline', 'no connection'));
+    await submitCredentials('Sign in');
+
+    await pressButton('Sign in');
+
+    expect(firebaseClient.auth.signIn).toHaveBeenCalledTimes(2);
+  });
+
+  it('resumes at Avatar Setup if the account has no avatar', async () => {
+    const backend = await openForm('Sign in');
+    backend.updateUser({ avatar: null });
+
+    await submitCredentials('Sign in');
+
+    expect(await screen.findByText('Make your avatar')).toBeOnTheScreen();
+  });
+});
