@@ -3,6 +3,7 @@ import type { Motion } from '../sampler/motion';
 import { compileActor } from './compileActor';
 import { compileEffect, getParticleSprites, type Sprite } from './compileEffect';
 import { compileProp, getPropSprite } from './compileProp';
+import { freezeGoals } from './freezeGoals';
 
 export interface CompiledClip {
   motion: Motion;
@@ -24,10 +25,10 @@ function buildCompiledClip(clip: Clip, isLoop: boolean): CompiledClip {
     shakes = [],
   } = clip;
   const timeline = { durationMs, isLoop };
-  const actors = {
+  const actors = freezeGoals({
     sender: compileActor(clip.sender, 'sender', timeline),
     receiver: compileActor(clip.receiver ?? [], 'receiver', timeline),
-  };
+  });
   return {
     motion: {
       durationMs,

@@ -6,6 +6,7 @@ import type { LimbChain } from './solveLimb';
 
 const MIN_ARM_SCALE = 0.65;
 const MAX_ARM_SCALE = 1.4;
+const ARM_OVERHEAD_DEGREES = 70;
 
 export function getTipLength(handShape: HandShape): number {
   'worklet';
@@ -22,6 +23,7 @@ export function getArmChain(skeleton: Skeleton, name: ArmName, arm: ArmValue): L
     tipLength: getTipLength(arm.handShape),
     minLengthScale: MIN_ARM_SCALE,
     maxLengthScale: arm.goal?.isContact ? MAX_ARM_SCALE : 1,
+    overheadDegrees: ARM_OVERHEAD_DEGREES,
   };
 }
 
@@ -35,5 +37,6 @@ export function getLegChain(skeleton: Skeleton, name: LegName): LimbChain {
     tipLength: 0,
     minLengthScale: 1,
     maxLengthScale: 1,
+    overheadDegrees: 0,
   };
 }

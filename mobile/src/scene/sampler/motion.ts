@@ -26,11 +26,19 @@ export interface LimbGoal {
   isContact: boolean;
 }
 
+export interface LimbSolution {
+  upperDegrees: number;
+  lowerDegrees: number;
+  lengthScale: number;
+}
+
 /** With a `goal`, inverse kinematics replaces the two angles. */
 export interface LimbValue {
   upperDegrees: number;
   lowerDegrees: number;
   goal: LimbGoal | null;
+  /** The solved limb at the one end of the move into this value that has a goal. */
+  frozenGoal?: LimbSolution;
 }
 
 export interface ArmValue extends LimbValue {

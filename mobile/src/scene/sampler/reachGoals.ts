@@ -3,24 +3,28 @@ import type { ActorFrame } from './frame';
 import { mixNumbers } from './interpolation';
 import { getArmChain, getLegChain } from './limbChains';
 import { locateTarget } from './locateTarget';
-import type { ActorValue, LimbValue } from './motion';
+import type { ActorValue, ArmName, LegName, LimbSolution } from './motion';
 import { convertStageToRig, placeActor } from './placeActor';
 import type { TrackPosition } from './seekTrack';
-import { solveLimb, type LimbChain, type LimbSolution } from './solveLimb';
+import { solveLimb } from './solveLimb';
 
-const ARM_NAMES = ['leadArm', 'rearArm'] as const;
-const LEG_NAMES = ['leadLeg', 'rearLeg'] as const;
+export const LIMB_NAMES = ['leadArm', 'rearArm', 'leadLeg', 'rearLeg'] as const;
 
 function resolveLimb(
-  { goal, upperDegrees, lowerDegrees }: LimbValue,
-  chain: LimbChain,
   actors: ByRole<ActorFrame>,
   role: Role,
+  value: ActorValue,
+  name: ArmName | LegName,
 ): LimbSolution {
   'worklet';
+  const { goal, upperDegrees, lowerDegrees } = value[name];
   if (goal === null) return { upperDegrees, lowerDegrees, lengthScale: 1 };
-  const target = convertStageToRig(actors[role], locateTarget(goal.target, actors));
-  return solveLimb(chain, target, goal.bend);
+  const actor = actors[role];
+  const chain =
+    name === 'leadArm' || name === 'rearArm'
+      ? getArmChain(actor.skeleton, name, value[name])
+      : getLegChain(actor.skeleton, name);
+  return solveLimb(chain, convertStageToRig(actor, locateTarget(goal.target, actors)), goal.bend);
 }
 
 /** Returns the avatar of `role` with each limb that has a goal solved against `actors`. */
@@ -30,32 +34,31 @@ export function reachGoals(
   { from, to, weight }: TrackPosition<ActorValue>,
 ): ActorFrame {
   'worklet';
-  const { state, skeleton } = actors[role];
+  const { state } = actors[role];
   const pose = { ...state.pose };
   let hasGoal = false;
 
-  for (const name of ARM_NAMES) {
-    if (from[name].goal === null && to[name].goal === null) continue;
-    const start = resolveLimb(from[name], getArmChain(skeleton, name, from[name]), actors, role);
-    const end = resolveLimb(to[name], getArmChain(skeleton, name, to[name]), actors, role);
+  for (const name of LIMB_NAMES) {
+    const startsFree = from[name].goal === null;
+    const endsFree = to[name].goal === null;
+    if (startsFree && endsFree) continue;
+    const { frozenGoal } = to[name];
+    const start = (endsFree && frozenGoal) || resolveLimb(actors, role, from, name);
+    const end = (startsFree && frozenGoal) || resolveLimb(actors, role, to, name);
+    const upperDegrees = mixNumbers(start.upperDegrees, end.upperDegrees, weight);
+    const lowerDegrees = mixNumbers(start.lowerDegrees, end.lowerDegrees, weight);
+    const lengthScale = mixNumbers(start.lengthScale, end.lengthScale, weight);
     hasGoal = true;
-    pose[name] = {
-      ...pose[name],
-      shoulderDegrees: mixNumbers(start.upperDegrees, end.upperDegrees, weight),
-      elbowDegrees: mixNumbers(start.lowerDegrees, end.lowerDegrees, weight),
-      lengthScale: mixNumbers(start.lengthScale, end.lengthScale, weight),
-    };
-  }
-  for (const name of LEG_NAMES) {
-    if (from[name].goal === null && to[name].goal === null) continue;
-    const chain = getLegChain(skeleton, name);
-    const start = resolveLimb(from[name], chain, actors, role);
-    const end = resolveLimb(to[name], chain, actors, role);
-    hasGoal = true;
-    pose[name] = {
-      hipDegrees: mixNumbers(start.upperDegrees, end.upperDegrees, weight),
-      kneeDegrees: mixNumbers(start.lowerDegrees, end.lowerDegrees, weight),
-    };
+    if (name === 'leadArm' || name === 'rearArm') {
+      pose[name] = {
+        ...pose[name],
+        shoulderDegrees: upperDegrees,
+        elbowDegrees: lowerDegrees,
+        lengthScale,
+      };
+    } else {
+      pose[name] = { hipDegrees: upperDegrees, kneeDegrees: lowerDegrees };
+    }
   }
   return hasGoal ? placeActor({ ...state, pose }, role === 'sender' ? 1 : -1) : actors[role];
 }

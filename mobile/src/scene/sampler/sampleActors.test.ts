@@ -97,6 +97,15 @@ describe('a reach', () => {
     });
   });
 
+  it('stops following its target when the limb lets go', () => {
+    const sender = [{ atMs: 500, advance: 110, leadArm: { reach: targetPartner('ribs') } }];
+    const leavingReceiver = [{ atMs: 700, moveMs: 200, advance: 300 }];
+
+    const { actors } = sampleTestClip({ sender, receiver: leavingReceiver }, 800);
+
+    expect(actors.sender.state.pose.leadArm).toEqual(sampleSender(sender, 800).pose.leadArm);
+  });
+
   it('is reported with its correction when it misses', () => {
     const clip = createTestClip({
       sender: [{ atMs: 500, leadArm: { reach: targetStage(60, -160) } }],

@@ -1,6 +1,7 @@
 import type { Point } from '../../art/shape';
 import type { Bend } from '../clips/actorKeyframe';
 import { clampNumber, RADIANS_PER_DEGREE } from './interpolation';
+import type { LimbSolution } from './motion';
 
 export interface LimbChain {
   origin: Point;
@@ -11,12 +12,8 @@ export interface LimbChain {
   tipLength: number;
   minLengthScale: number;
   maxLengthScale: number;
-}
-
-export interface LimbSolution {
-  upperDegrees: number;
-  lowerDegrees: number;
-  lengthScale: number;
+  /** How far past straight up the limb swings, in the direction of its bend, before it wraps. */
+  overheadDegrees: number;
 }
 
 /** A limb foreshortens when its target is nearer than this fraction of its length. */
@@ -47,9 +44,9 @@ export function solveLimb(chain: LimbChain, target: Point, bend: Bend): LimbSolu
   const lowerLength = chain.lowerLength * lengthScale + chain.tipLength;
   const bendSign = bend === 'forward' ? -1 : 1;
 
-  // The angle wraps on the side opposite to the bend, so a raised limb never takes the long way.
   const rawDegrees = Math.atan2(-deltaX, deltaY) / RADIANS_PER_DEGREE - chain.parentDegrees;
-  const targetDegrees = rawDegrees - 360 * Math.round((rawDegrees - 70 * bendSign) / 360);
+  const targetDegrees =
+    rawDegrees - 360 * Math.round((rawDegrees - chain.overheadDegrees * bendSign) / 360);
   return {
     upperDegrees: targetDegrees - bendSign * getTriangleDegrees(upperLength, distance, lowerLength),
     lowerDegrees: bendSign * (180 - getTriangleDegrees(upperLength, lowerLength, distance)),

@@ -6,6 +6,7 @@ import { getTipLength } from '../sampler/limbChains';
 import { locateTarget } from '../sampler/locateTarget';
 import type { ArmName, LegName, Motion } from '../sampler/motion';
 import { convertRigToStage } from '../sampler/placeActor';
+import { LIMB_NAMES } from '../sampler/reachGoals';
 import { sampleClip } from '../sampler/sampleClip';
 import { seekTrack } from '../sampler/seekTrack';
 import type { Role } from '../stage';
@@ -17,7 +18,6 @@ const END_BONES = {
   leadLeg: 'leadShin',
   rearLeg: 'rearShin',
 } as const;
-const LIMB_NAMES = ['leadArm', 'rearArm', 'leadLeg', 'rearLeg'] as const;
 
 function locateLimbTip(actor: ActorFrame, limb: ArmName | LegName): Point {
   const isArm = limb === 'leadArm' || limb === 'rearArm';
