@@ -1,10 +1,23 @@
-import { BackHeader } from '../../components/common/BackHeader';
+import { createRandomAvatar } from '../../avatar/createRandomAvatar';
+import { AvatarEditor } from '../../components/closet/AvatarEditor';
+import { SaveAvatarButton } from '../../components/closet/SaveAvatarButton';
+import { SetupSignOutButton } from '../../components/closet/SetupSignOutButton';
+import { useAvatarEditor } from '../../components/closet/useAvatarEditor';
+import { Header } from '../../components/common/Header';
 import { Screen } from '../../components/common/Screen';
+import type { ScreenProps } from '../../navigation/routes';
 
-export function AvatarSetupScreen() {
+/** The navigator replaces this screen when the user document has an avatar. */
+export function AvatarSetupScreen({ route }: ScreenProps<'AvatarSetup'>) {
+  const editor = useAvatarEditor(createRandomAvatar, route.params);
+
   return (
     <Screen>
-      <BackHeader title="AvatarSetup" />
+      <Header title="Make your avatar" titleVariant="heading">
+        <SetupSignOutButton />
+        <SaveAvatarButton editor={editor} />
+      </Header>
+      <AvatarEditor editor={editor} />
     </Screen>
   );
 }

@@ -1,10 +1,44 @@
+import { DEFAULT_AVATAR } from '@poppet/core';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useState } from 'react';
+import { AvatarEditor } from '../../components/closet/AvatarEditor';
+import { isSameAvatar } from '../../components/closet/avatarEdits';
+import { DiscardChangesSheet } from '../../components/closet/DiscardChangesSheet';
+import { SaveAvatarButton } from '../../components/closet/SaveAvatarButton';
+import { useAvatarEditor } from '../../components/closet/useAvatarEditor';
+import { useOpenStore } from '../../components/closet/useOpenStore';
 import { BackHeader } from '../../components/common/BackHeader';
 import { Screen } from '../../components/common/Screen';
+import { BalanceButton } from '../../components/store/coins/BalanceButton';
+import { useOwnAvatar } from '../../hooks/useOwnAvatar';
+import { useToast } from '../../hooks/useToast';
+import type { ScreenProps } from '../../navigation/routes';
 
-export function ClosetScreen() {
+export function ClosetScreen({ navigation, route }: ScreenProps<'Closet'>) {
+  const savedAvatar = useOwnAvatar() ?? DEFAULT_AVATAR;
+  const editor = useAvatarEditor(() => savedAvatar, route.params);
+  const openStore = useOpenStore(editor.avatar);
+  const { showSuccess } = useToast();
+  const [isSaved, setIsSaved] = useState(false);
+
+  // An effect runs after the render that stops DiscardChangesSheet from preventing this navigation.
+  useEffect(() => {
+    if (!isSaved) return;
+    showSuccess('Look saved');
+    navigation.goBack();
+  }, [isSaved, navigation, showSuccess]);
+
   return (
     <Screen>
-      <BackHeader title="Closet" />
+      <BackHeader title="Closet" icon={X}>
+        <BalanceButton onPress={openStore} />
+        <SaveAvatarButton editor={editor} onSaved={() => setIsSaved(true)} />
+      </BackHeader>
+      <AvatarEditor editor={editor} />
+      <DiscardChangesSheet
+        avatar={editor.avatar}
+        hasChanges={!isSaved && !isSameAvatar(editor.avatar, savedAvatar)}
+      />
     </Screen>
   );
 }

@@ -1,0 +1,88 @@
+import Dices from 'lucide-react-native/icons/dices';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useCallback, useDeferredValue } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { createRandomAvatar } from '../../avatar/createRandomAvatar';
+import { useIsScreenActive } from '../../hooks/useIsScreenActive';
+import { useServices } from '../../hooks/useServices';
+import { spacing } from '../../theme/tokens';
+import { ChipTabs } from '../common/ChipTabs';
+import { ConnectionPill } from '../common/ConnectionPill';
+import { IconButton } from '../common/IconButton';
+import { OwnershipBoundary } from '../store/OwnershipBoundary';
+import { ClosetGrid } from './ClosetGrid';
+import { ClosetStage } from './ClosetStage';
+import { ColorPicker } from './ColorPicker';
+import type { EditorAction } from './editorState';
+import { LockedItemBar } from './LockedItemBar';
+import { SLOT_TABS } from './slotLabels';
+import type { Editor } from './useAvatarEditor';
+
+/** The status bar, the header, the tabs and the colors. The stage and the grid share the rest. */
+const CONTROLS_HEIGHT = 224;
+
+export function AvatarEditor({ editor }: { editor: Editor }) {
+  const { avatar, slot, reaction, undoStack, dispatch } = editor;
+  const { hapticsService } = useServices();
+  const isActive = useIsScreenActive();
+  const stageHeight = Math.round((useWindowDimensions().height - CONTROLS_HEIGHT) / 2);
+  // The tab responds first, and its tiles follow.
+  const gridSlot = useDeferredValue(slot);
+
+  const editAvatar = useCallback(
+    (action: EditorAction) => {
+      hapticsService.playHaptic('selection');
+      dispatch(action);
+    },
+    [dispatch, hapticsService],
+  );
+
+  return (
+    <>
+      <ConnectionPill offlineText="You're offline. You can still try things on." />
+      <View style={styles.stage}>
+        <ClosetStage
+          avatar={avatar}
+          slot={slot}
+          reaction={reaction}
+          height={stageHeight}
+          isActive={isActive}
+        >
+          <View style={styles.stageButtons}>
+            <IconButton
+              icon={Undo2}
+              accessibilityLabel="Undo"
+              variant="overlay"
+              isDisabled={undoStack.length === 0}
+              onPress={() => editAvatar({ type: 'undone' })}
+            />
+            <IconButton
+              icon={Dices}
+              accessibilityLabel="Shuffle"
+              variant="overlay"
+              onPress={() => editAvatar({ type: 'shuffled', avatar: createRandomAvatar() })}
+            />
+          </View>
+        </ClosetStage>
+      </View>
+      <View style={styles.pickers}>
+        <ChipTabs
+          tabs={SLOT_TABS}
+          selectedId={slot}
+          onSelect={id => dispatch({ type: 'slotSelected', slot: id })}
+        />
+        <ColorPicker avatar={avatar} slot={gridSlot} onEdit={editAvatar} />
+      </View>
+      <OwnershipBoundary>
+        <ClosetGrid avatar={avatar} slot={gridSlot} onEdit={editAvatar} />
+        <LockedItemBar avatar={avatar} slot={slot} />
+      </OwnershipBoundary>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { paddingHorizontal: spacing.lg },
+  stageButtons: { position: 'absolute', right: spacing.sm, bottom: spacing.sm, gap: spacing.xs },
+  pickers: { paddingVertical: 6 },
+});

@@ -1,0 +1,61 @@
+import { ITEMS_BY_KIND, OPTIONAL_SLOTS, type Avatar, type AvatarSlot } from '@poppet/core';
+import { useDeferredValue, useMemo } from 'react';
+import { useBottomClearance } from '../../hooks/useBottomClearance';
+import { useAppSelector } from '../../state/hooks';
+import { selectOwnedItemIds } from '../../state/ownership/ownershipSelectors';
+import { TileGrid } from '../common/TileGrid';
+import { wearItem } from './avatarEdits';
+import { ClosetTile } from './ClosetTile';
+import type { EditorAction } from './editorState';
+import { LOCKED_ITEM_BAR_HEIGHT } from './LockedItemBar';
+
+const NO_ITEM = { id: 'none', name: 'None', price: 0, isLocked: false };
+
+interface ClosetGridProps {
+  avatar: Avatar;
+  slot: AvatarSlot;
+  onEdit: (action: EditorAction) => void;
+}
+
+/** Returns None if `slot` can be empty, then the owned items, then the locked ones. */
+function listOptions(slot: AvatarSlot, ownedItemIds: ReadonlySet<string>) {
+  const options = ITEMS_BY_KIND.closet
+    .filter(item => item.slot === slot)
+    .map(item => ({ ...item, isLocked: !ownedItemIds.has(item.id) }));
+
+  return [
+    ...(OPTIONAL_SLOTS.some(optionalSlot => optionalSlot === slot) ? [NO_ITEM] : []),
+    ...options.filter(({ isLocked }) => !isLocked),
+    ...options.filter(({ isLocked }) => isLocked),
+  ];
+}
+
+export function ClosetGrid({ avatar, slot, onEdit }: ClosetGridProps) {
+  const ownedItemIds = useAppSelector(selectOwnedItemIds);
+  const options = useMemo(() => listOptions(slot, ownedItemIds), [slot, ownedItemIds]);
+  // A new color redraws every tile, which must not delay the preview.
+  const tileAvatar = useDeferredValue(avatar);
+  const paddingBottom = useBottomClearance() + LOCKED_ITEM_BAR_HEIGHT;
+
+  return (
+    <TileGrid
+      key={slot}
+      items={options}
+      paddingBottom={paddingBottom}
+      renderTile={({ id, name, price, isLocked }) => {
+        const itemId = id === NO_ITEM.id ? null : id;
+        return (
+          <ClosetTile
+            avatar={wearItem(tileAvatar, slot, itemId)}
+            slot={slot}
+            name={name}
+            price={price}
+            isLocked={isLocked}
+            isSelected={itemId === avatar.slots[slot]}
+            onEdit={onEdit}
+          />
+        );
+      }}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import type { Avatar, AvatarSlot } from '@poppet/core';
+import Lock from 'lucide-react-native/icons/lock';
+import { memo } from 'react';
+import { shallowEqual } from 'react-redux';
+import { ClosetItemImage } from '../../avatar/ClosetItemImage';
+import { colors } from '../../theme/tokens';
+import { CoinAmount } from '../common/CoinAmount';
+import { Tile } from '../common/Tile';
+import { useTileArtSize } from '../common/TileGrid';
+import { isSameAvatar } from './avatarEdits';
+import type { EditorAction } from './editorState';
+
+interface ClosetTileProps {
+  /** Wears the tile's item in `slot`. */
+  avatar: Avatar;
+  slot: AvatarSlot;
+  name: string;
+  price: number;
+  isLocked: boolean;
+  isSelected: boolean;
+  onEdit: (action: EditorAction) => void;
+}
+
+function arePropsEqual(
+  { avatar: previousAvatar, ...previousProps }: ClosetTileProps,
+  { avatar, ...props }: ClosetTileProps,
+): boolean {
+  return isSameAvatar(previousAvatar, avatar) && shallowEqual(previousProps, props);
+}
+
+export const ClosetTile = memo(function ClosetTile({
+  avatar,
+  slot,
+  name,
+  price,
+  isLocked,
+  isSelected,
+  onEdit,
+}: ClosetTileProps) {
+  const itemId = avatar.slots[slot];
+  const artSize = useTileArtSize();
+
+  return (
+    <Tile
+      label={name}
+      accessibilityLabel={isLocked ? `${name}, locked, ${price} coins` : name}
+      isSelected={isSelected}
+      onPress={() => onEdit({ type: 'itemSelected', slot, itemId })}
+      badge={isLocked && <Lock size={16} color={colors.textSecondary} />}
+      footer={isLocked && <CoinAmount amount={price} />}
+    >
+      <ClosetItemImage avatar={avatar} slot={slot} itemId={itemId} size={artSize.height} />
+    </Tile>
+  );
+}, arePropsEqual);

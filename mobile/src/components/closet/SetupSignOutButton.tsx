@@ -1,0 +1,32 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useState } from 'react';
+import { useTask } from '../../hooks/useTask';
+import { useAppDispatch } from '../../state/hooks';
+import { signOut } from '../../state/session/sessionThunks';
+import { ConfirmSheet } from '../common/ConfirmSheet';
+import { IconButton } from '../common/IconButton';
+
+export function SetupSignOutButton() {
+  const dispatch = useAppDispatch();
+  const signOutTask = useTask(() => dispatch(signOut()));
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <>
+      <IconButton
+        icon={LogOut}
+        accessibilityLabel="Sign out"
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <ConfirmSheet
+        isOpen={isSheetOpen}
+        title="Sign out?"
+        message="This look isn't saved. You can make your avatar when you sign in again."
+        confirmLabel="Sign out"
+        isBusy={signOutTask.isRunning}
+        onConfirm={signOutTask.run}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import {
+  findItemOfKind,
+  type Avatar,
+  type AvatarColors,
+  type AvatarSlot,
+  type ColorSlot,
+} from '@poppet/core';
+import type { ReactionName } from '../../scene/idle/reactions';
+import { applyColor, isSameAvatar, wearItem } from './avatarEdits';
+
+export interface EditorState {
+  /** The avatar before the first edit. The user owns all of its items. */
+  initialAvatar: Avatar;
+  avatar: Avatar;
+  /** The earlier avatars, oldest first. */
+  undoStack: Avatar[];
+  slot: AvatarSlot;
+  /** The preview's response to the change that produced `avatar`. */
+  reaction: ReactionName;
+}
+
+export type EditorAction =
+  | { type: 'slotSelected'; slot: AvatarSlot }
+  | { type: 'itemSelected'; slot: AvatarSlot; itemId: string | null }
+  | { type: 'storeItemSelected'; itemId: string }
+  | { type: 'colorSelected'; slot: ColorSlot; colorId: AvatarColors[ColorSlot] }
+  | { type: 'shuffled'; avatar: Avatar }
+  | { type: 'undone' };
+
+export function createEditorState(avatar: Avatar): EditorState {
+  return { initialAvatar: avatar, avatar, undoStack: [], slot: 'skin', reaction: 'wave' };
+}
+
+function pushAvatar(state: EditorState, avatar: Avatar, reaction: ReactionName): EditorState {
+  if (isSameAvatar(avatar, state.avatar)) return state;
+  return { ...state, avatar, reaction, undoStack: [...state.undoStack, state.avatar] };
+}
+
+function selectItem(state: EditorState, slot: AvatarSlot, itemId: string | null): EditorState {
+  const reaction = slot === 'top' || slot === 'bottom' ? 'twirl' : 'admire';
+  return pushAvatar(state, wearItem(state.avatar, slot, itemId), reaction);
+}
+
+export function reduceEditorState(state: EditorState, action: EditorAction): EditorState {
+  switch (action.type) {
+    case 'slotSelected':
+      return { ...state, slot: action.slot };
+    case 'itemSelected':
+      return selectItem(state, action.slot, action.itemId);
+    case 'storeItemSelected': {
+      const item = findItemOfKind('closet', action.itemId);
+      return item ? { ...selectItem(state, item.slot, item.id), slot: item.slot } : state;
+    }
+    case 'colorSelected':
+      return pushAvatar(state, applyColor(state.avatar, action.slot, action.colorId), 'admire');
+    case 'shuffled':
+      return pushAvatar(state, action.avatar, 'cheer');
+    case 'undone': {
+      const avatar = state.undoStack.at(-1);
+      if (!avatar) return state;
+      return { ...state, avatar, reaction: 'shrug', undoStack: state.undoStack.slice(0, -1) };
+    }
+  }
+}

@@ -1,0 +1,19 @@
+import type { AvatarSlot } from '@poppet/core';
+
+export const SLOT_LABELS: Record<AvatarSlot, string> = {
+  skin: 'Skin',
+  eyes: 'Eyes',
+  nose: 'Nose',
+  mouth: 'Mouth',
+  hair: 'Hair',
+  facialHair: 'Facial hair',
+  glasses: 'Glasses',
+  headwear: 'Headwear',
+  top: 'Top',
+  bottom: 'Bottom',
+};
+
+export const SLOT_TABS = Object.entries(SLOT_LABELS).map(([id, label]) => ({
+  id: id as AvatarSlot,
+  label,
+}));
