@@ -1,10 +1,23 @@
 import { BackHeader } from '../../components/common/BackHeader';
+import { ConnectionPill } from '../../components/common/ConnectionPill';
 import { Screen } from '../../components/common/Screen';
+import { ChatPickerSheet } from '../../components/store/ChatPickerSheet';
+import { InventoryGrid } from '../../components/store/inventory/InventoryGrid';
+import { OwnershipBoundary } from '../../components/store/OwnershipBoundary';
+import { useSendToChat } from '../../components/store/useSendToChat';
+import type { ScreenProps } from '../../navigation/routes';
 
-export function InventoryScreen() {
+export function InventoryScreen({ route }: ScreenProps<'Inventory'>) {
+  const { sendToChat, pickerProps } = useSendToChat(route.params?.conversationId);
+
   return (
     <Screen>
       <BackHeader title="Inventory" />
+      <ConnectionPill offlineText="You're offline. You can still use your gifts." />
+      <OwnershipBoundary>
+        <InventoryGrid onUse={itemId => sendToChat({ type: 'gift_use', itemId })} />
+      </OwnershipBoundary>
+      <ChatPickerSheet {...pickerProps} />
     </Screen>
   );
 }

@@ -1,10 +1,17 @@
-import { BackHeader } from '../../components/common/BackHeader';
-import { Screen } from '../../components/common/Screen';
+import { StoreBody } from '../../components/store/StoreBody';
+import { useStoreOrigin } from '../../components/store/useStoreOrigin';
+import type { ScreenProps } from '../../navigation/routes';
 
-export function StoreOverlayScreen() {
+export function StoreOverlayScreen({ route }: ScreenProps<'StoreOverlay'>) {
+  const { kind, itemId, unsavedAvatar } = route.params;
+  const origin = useStoreOrigin();
+
   return (
-    <Screen>
-      <BackHeader title="StoreOverlay" />
-    </Screen>
+    <StoreBody
+      origin={origin}
+      initialKind={kind}
+      initialItemId={itemId}
+      unsavedAvatar={unsavedAvatar}
+    />
   );
 }

@@ -1,10 +1,5 @@
-import { BackHeader } from '../../components/common/BackHeader';
-import { Screen } from '../../components/common/Screen';
+import { StoreBody } from '../../components/store/StoreBody';
 
 export function StoreScreen() {
-  return (
-    <Screen>
-      <BackHeader title="Store" />
-    </Screen>
-  );
+  return <StoreBody origin={{ type: 'tabs' }} initialKind="action" />;
 }

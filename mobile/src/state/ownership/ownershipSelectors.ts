@@ -1,4 +1,12 @@
-import { CATALOG_ITEMS, findItemOfKind, type OwnershipDocument } from '@poppet/core';
+import {
+  CATALOG_ITEMS,
+  findItemOfKind,
+  ITEMS_BY_KIND,
+  listGrantedItems,
+  type CatalogItem,
+  type GiftItem,
+  type OwnershipDocument,
+} from '@poppet/core';
 import { createSelector } from '@reduxjs/toolkit';
 import type { NewEvent } from '../../api/firebaseClient';
 import { selectUnsettledGifts } from '../outbox/outboxSelectors';
@@ -6,6 +14,7 @@ import type { RootState } from '../store';
 import { ownershipSlice } from './ownershipSlice';
 
 export type GiftCount = Pick<OwnershipDocument, 'quantity' | 'readyQuantity'>;
+export type InventoryGift = GiftItem & GiftCount;
 
 const NO_GIFTS: GiftCount = { quantity: 0, readyQuantity: 0 };
 const FREE_ITEM_IDS = CATALOG_ITEMS.filter(({ price }) => price === 0).map(({ id }) => id);
@@ -47,3 +56,23 @@ export const selectGiftCounts = createSelector(
 export function selectGiftCount(state: RootState, itemId: string): GiftCount {
   return selectGiftCounts(state)[itemId] ?? NO_GIFTS;
 }
+
+/** Counts the gifts that can be sent together with those that are ready to use. */
+export function selectUsableGiftCount(state: RootState, itemId: string): number {
+  const { quantity, readyQuantity } = selectGiftCount(state, itemId);
+  return quantity + readyQuantity;
+}
+
+/** True if a purchase of `item` would add nothing. That is never so for a gift. */
+export function selectIsFullyOwned(state: RootState, item: CatalogItem): boolean {
+  return listGrantedItems(item, selectOwnedItemIds(state)).length === 0;
+}
+
+/** The gifts that the user has, starting with those that are ready to use. */
+export const selectInventory = createSelector([selectGiftCounts], (counts): InventoryGift[] => {
+  const gifts = ITEMS_BY_KIND.gift.map(gift => ({ ...gift, ...(counts[gift.id] ?? NO_GIFTS) }));
+  return [
+    ...gifts.filter(({ readyQuantity }) => readyQuantity > 0),
+    ...gifts.filter(({ quantity, readyQuantity }) => readyQuantity === 0 && quantity > 0),
+  ];
+});

@@ -1,0 +1,58 @@
+import letterImage from '@lobehub/fluent-emoji-3d/assets/1f48c.webp';
+import { matchesSearchText } from '@poppet/core';
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import { useState } from 'react';
+import { FlatList } from 'react-native';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import type { Chat } from '../../state/chats/chat';
+import { selectChats } from '../../state/chats/chatSelectors';
+import { useAppSelector } from '../../state/hooks';
+import { colors, sizes } from '../../theme/tokens';
+import { Button } from '../common/Button';
+import { Illustration } from '../common/Illustration';
+import { NoResults } from '../common/NoResults';
+import { PersonRow } from '../common/PersonRow';
+import { SearchField } from '../common/SearchField';
+import { StateMessage } from '../common/StateMessage';
+
+export function ChatPickerList({ onSelect }: { onSelect: (chat: Chat) => void }) {
+  const navigation = useAppNavigation();
+  const chats = useAppSelector(selectChats).filter(({ status }) => status === 'active');
+  const [searchText, setSearchText] = useState('');
+
+  if (chats.length === 0) {
+    return (
+      <StateMessage
+        illustration={<Illustration image={letterImage} />}
+        title="No chats yet"
+        message="This will keep until you have a friend to share it with."
+      >
+        <Button label="Invite a friend" onPress={() => navigation.navigate('Invite')} />
+      </StateMessage>
+    );
+  }
+
+  return (
+    <>
+      <SearchField
+        accessibilityLabel="Search chats"
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      <FlatList
+        data={chats.filter(({ partner }) => matchesSearchText(partner.displayName, searchText))}
+        renderItem={({ item: chat }) => (
+          <PersonRow
+            profile={chat.partner}
+            trailing={<SendHorizontal size={sizes.icon} color={colors.accentText} />}
+            onPress={() => onSelect(chat)}
+          />
+        )}
+        ListEmptyComponent={<NoResults message="No chats match that name." />}
+        initialNumToRender={6}
+        windowSize={3}
+        keyboardShouldPersistTaps="handled"
+      />
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { DEFAULT_AVATAR, findItem, type Avatar, type ItemKind } from '@poppet/core';
+import { useState } from 'react';
+import { useOwnAvatar } from '../../hooks/useOwnAvatar';
+import { ConnectionPill } from '../common/ConnectionPill';
+import { Screen } from '../common/Screen';
+import { EarnCoinsSheet } from './coins/EarnCoinsSheet';
+import { ItemSheet } from './item/ItemSheet';
+import { StoreCategories } from './StoreCategories';
+import { StoreHeader } from './StoreHeader';
+import { StoreSearch } from './StoreSearch';
+import type { StoreOrigin } from './useStoreOrigin';
+
+interface StoreBodyProps {
+  origin: StoreOrigin;
+  initialKind: ItemKind;
+  /** Opens the sheet of this item at once. */
+  initialItemId?: string;
+  /** Replaces the saved avatar in tiles and previews. */
+  unsavedAvatar?: Avatar;
+}
+
+export function StoreBody({ origin, initialKind, initialItemId, unsavedAvatar }: StoreBodyProps) {
+  const savedAvatar = useOwnAvatar();
+  const avatar = unsavedAvatar ?? savedAvatar ?? DEFAULT_AVATAR;
+  const [kind, setKind] = useState(initialKind);
+  const [selectedItem, setSelectedItem] = useState(findItem(initialItemId ?? null));
+  const [isSearching, setIsSearching] = useState(false);
+  const [isEarnSheetOpen, setIsEarnSheetOpen] = useState(false);
+  const openEarnSheet = () => setIsEarnSheetOpen(true);
+
+  return (
+    <Screen>
+      {isSearching ? (
+        <StoreSearch
+          avatar={avatar}
+          onSelectItem={setSelectedItem}
+          onCancel={() => setIsSearching(false)}
+        />
+      ) : (
+        <>
+          <StoreHeader
+            origin={origin}
+            onEarnCoins={openEarnSheet}
+            onSearch={() => setIsSearching(true)}
+          />
+          <ConnectionPill offlineText="You're offline. You can still look around." />
+          <StoreCategories
+            kind={kind}
+            avatar={avatar}
+            onSelectKind={setKind}
+            onSelectItem={setSelectedItem}
+            onEarnCoins={openEarnSheet}
+          />
+        </>
+      )}
+      <ItemSheet
+        item={selectedItem}
+        avatar={avatar}
+        origin={origin}
+        onClose={() => setSelectedItem(undefined)}
+      />
+      <EarnCoinsSheet isOpen={isEarnSheetOpen} onClose={() => setIsEarnSheetOpen(false)} />
+    </Screen>
+  );
+}

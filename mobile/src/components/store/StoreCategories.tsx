@@ -1,0 +1,58 @@
+import type { Avatar, CatalogItem, ItemKind } from '@poppet/core';
+import { useDeferredValue, useMemo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ChipTabs } from '../common/ChipTabs';
+import { EarnCoinsCard } from './coins/EarnCoinsCard';
+import { OwnershipBoundary } from './OwnershipBoundary';
+import { StoreGrid, type TileLayout } from './StoreGrid';
+import { CATEGORY_TABS, listItemsForSale } from './storeItems';
+
+const TILE_LAYOUTS: Partial<Record<ItemKind, TileLayout>> = { place: 'landscape', pack: 'large' };
+
+/** In a shorter window, the Earn coins card scrolls with the grid. */
+const MIN_HEIGHT_FOR_FIXED_CARD = 750;
+
+interface StoreCategoriesProps {
+  kind: ItemKind;
+  avatar: Avatar;
+  onSelectKind: (kind: ItemKind) => void;
+  onSelectItem: (item: CatalogItem) => void;
+  onEarnCoins: () => void;
+}
+
+export function StoreCategories({
+  kind,
+  avatar,
+  onSelectKind,
+  onSelectItem,
+  onEarnCoins,
+}: StoreCategoriesProps) {
+  const isCardFixed = useWindowDimensions().height >= MIN_HEIGHT_FOR_FIXED_CARD;
+  // The tab responds first, and its tiles follow.
+  const gridKind = useDeferredValue(kind);
+  const items = useMemo(() => listItemsForSale(gridKind), [gridKind]);
+  const card = <EarnCoinsCard onPress={onEarnCoins} />;
+
+  return (
+    <>
+      {isCardFixed && card}
+      <View style={styles.tabs}>
+        <ChipTabs tabs={CATEGORY_TABS} selectedId={kind} onSelect={onSelectKind} />
+      </View>
+      <OwnershipBoundary>
+        <StoreGrid
+          key={gridKind}
+          items={items}
+          avatar={avatar}
+          tileLayout={TILE_LAYOUTS[gridKind]}
+          header={isCardFixed ? undefined : card}
+          onSelect={onSelectItem}
+        />
+      </OwnershipBoundary>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { paddingBottom: 6 },
+});

@@ -1,0 +1,58 @@
+import type { Avatar, CatalogItem } from '@poppet/core';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactElement } from 'react';
+import type { FlatList } from 'react-native';
+import { useBottomClearance } from '../../hooks/useBottomClearance';
+import { getSceneHeight } from '../../scene/sceneLayout';
+import { NoResults } from '../common/NoResults';
+import { TileGrid, useTileArtSize } from '../common/TileGrid';
+import { StoreTile } from './StoreTile';
+
+const COLUMN_COUNTS = { small: 3, large: 2, landscape: 2 };
+
+export type TileLayout = keyof typeof COLUMN_COUNTS;
+
+interface StoreGridProps {
+  items: CatalogItem[];
+  avatar: Avatar;
+  tileLayout?: TileLayout;
+  header?: ReactElement;
+  onSelect: (item: CatalogItem) => void;
+}
+
+export function StoreGrid({
+  items,
+  avatar,
+  tileLayout = 'small',
+  header,
+  onSelect,
+}: StoreGridProps) {
+  const list = useRef<FlatList<CatalogItem>>(null);
+  const columnCount = COLUMN_COUNTS[tileLayout];
+  const { width, height } = useTileArtSize(columnCount);
+  const artHeight = tileLayout === 'landscape' ? getSceneHeight(width) : height;
+  const paddingBottom = useBottomClearance();
+  useScrollToTop(list);
+
+  return (
+    <TileGrid
+      ref={list}
+      items={items}
+      columnCount={columnCount}
+      paddingBottom={paddingBottom}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <NoResults message="Nothing in the Store matches that. Try another word." />
+      }
+      renderTile={item => (
+        <StoreTile
+          item={item}
+          avatar={avatar}
+          artWidth={width}
+          artHeight={artHeight}
+          onSelect={onSelect}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { useRoute } from '@react-navigation/native';
+import Gift from 'lucide-react-native/icons/gift';
+import Search from 'lucide-react-native/icons/search';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { BackHeader } from '../common/BackHeader';
+import { Header } from '../common/Header';
+import { IconButton } from '../common/IconButton';
+import { BalanceButton } from './coins/BalanceButton';
+import type { StoreOrigin } from './useStoreOrigin';
+
+interface StoreHeaderProps {
+  origin: StoreOrigin;
+  onEarnCoins: () => void;
+  onSearch: () => void;
+}
+
+export function StoreHeader({ origin, onEarnCoins, onSearch }: StoreHeaderProps) {
+  const navigation = useAppNavigation();
+  const ScreenHeader = useRoute().name === 'StoreOverlay' ? BackHeader : Header;
+
+  function openInventory() {
+    const params = origin.type === 'chat' ? { conversationId: origin.conversationId } : undefined;
+    navigation.navigate('Inventory', params, { pop: true });
+  }
+
+  return (
+    <ScreenHeader title="Store">
+      <BalanceButton onPress={onEarnCoins} />
+      <IconButton icon={Search} accessibilityLabel="Search" variant="filled" onPress={onSearch} />
+      {/* Using a gift opens a chat, which would leave the editor and its unsaved avatar. */}
+      {origin.type !== 'editor' && (
+        <IconButton
+          icon={Gift}
+          accessibilityLabel="Inventory"
+          variant="filled"
+          onPress={openInventory}
+        />
+      )}
+    </ScreenHeader>
+  );
+}

@@ -1,0 +1,68 @@
+import type { Avatar, CatalogItem } from '@poppet/core';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppSelector } from '../../state/hooks';
+import {
+  selectIsFullyOwned,
+  selectOwnedItemIds,
+  selectUsableGiftCount,
+} from '../../state/ownership/ownershipSelectors';
+import { spacing } from '../../theme/tokens';
+import { CoinAmount } from '../common/CoinAmount';
+import { Tag } from '../common/Tag';
+import { Tile } from '../common/Tile';
+import { ItemArt } from './ItemArt';
+import { OwnedMark } from './OwnedMark';
+import { getPackSaving } from './packSaving';
+import { QuantityMark } from './QuantityMark';
+
+interface StoreTileProps {
+  item: CatalogItem;
+  avatar: Avatar;
+  artWidth: number;
+  artHeight: number;
+  onSelect: (item: CatalogItem) => void;
+}
+
+export const StoreTile = memo(function StoreTile({
+  item,
+  avatar,
+  artWidth,
+  artHeight,
+  onSelect,
+}: StoreTileProps) {
+  const isOwned = useAppSelector(state => selectIsFullyOwned(state, item));
+  const giftCount = useAppSelector(state => selectUsableGiftCount(state, item.id));
+  const saving = useAppSelector(state =>
+    item.kind === 'pack' ? getPackSaving(item, selectOwnedItemIds(state)) : 0,
+  );
+  const priceText = isOwned ? 'owned' : `${item.price} coins`;
+  const countText = giftCount > 0 ? `, you have ${giftCount}` : '';
+
+  return (
+    <Tile
+      label={item.name}
+      accessibilityLabel={`${item.name}, ${priceText}${countText}`}
+      onPress={() => onSelect(item)}
+      badge={giftCount > 0 && <QuantityMark quantity={giftCount} />}
+      footer={
+        <View style={styles.footer}>
+          {isOwned ? <OwnedMark /> : <CoinAmount amount={item.price} />}
+          {saving > 0 && <Tag label={`Save ${saving}`} />}
+        </View>
+      }
+    >
+      <ItemArt item={item} avatar={avatar} width={artWidth} height={artHeight} />
+    </Tile>
+  );
+});
+
+const styles = StyleSheet.create({
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+  },
+});

@@ -1,0 +1,81 @@
+import moneyBagImage from '@lobehub/fluent-emoji-3d/assets/1f4b0.webp';
+import { STREAK_EVENT_COUNT } from '@poppet/core';
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+import type { Gradient } from '../../../art/shape';
+import { useAppSelector } from '../../../state/hooks';
+import { selectRemainingEventCount } from '../../../state/rewards/coinSelectors';
+import { colors, radii, spacing } from '../../../theme/tokens';
+import { AppText } from '../../common/AppText';
+import { GradientFill } from '../../common/GradientFill';
+import { Touchable } from '../../common/Touchable';
+import { getStreakText } from './coinText';
+
+const BACKGROUND: Gradient = {
+  type: 'linear',
+  x1: 0,
+  y1: 0,
+  x2: 1,
+  y2: 0.3,
+  stops: [
+    { offset: 0, color: colors.rewardCardStart },
+    { offset: 1, color: colors.rewardCardEnd },
+  ],
+};
+
+export function EarnCoinsCard({ onPress }: { onPress: () => void }) {
+  const remainingEventCount = useAppSelector(selectRemainingEventCount);
+  const streakText = getStreakText(remainingEventCount);
+  const percentage = 100 * (1 - remainingEventCount / STREAK_EVENT_COUNT);
+
+  return (
+    <Touchable
+      accessibilityLabel={`Earn coins. ${streakText}`}
+      onPress={() => onPress()}
+      style={styles.card}
+    >
+      <GradientFill gradient={BACKGROUND} />
+      <View style={styles.text}>
+        <AppText variant="heading" align="left">
+          Earn coins
+        </AppText>
+        <AppText variant="secondary" align="left">
+          {streakText}
+        </AppText>
+        <View style={styles.track}>
+          <View style={[styles.progress, { width: `${percentage}%` }]} />
+        </View>
+      </View>
+      <Image source={moneyBagImage} style={styles.image} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    overflow: 'hidden',
+    marginHorizontal: spacing.lg,
+    marginTop: spacing.xs,
+    marginBottom: spacing.sm,
+    paddingVertical: 14,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+    borderRadius: radii.tile,
+  },
+  text: { flex: 1, gap: 2 },
+  track: {
+    marginTop: spacing.sm,
+    borderRadius: radii.full,
+    backgroundColor: colors.accentBackground,
+  },
+  progress: {
+    minWidth: spacing.sm,
+    height: spacing.sm,
+    borderRadius: radii.full,
+    backgroundColor: colors.coinColor,
+  },
+  image: { width: 60, height: 60 },
+});

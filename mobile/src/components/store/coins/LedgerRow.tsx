@@ -1,0 +1,43 @@
+import { DEFAULT_AVATAR, findItem } from '@poppet/core';
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useOwnAvatar } from '../../../hooks/useOwnAvatar';
+import { AppText } from '../../common/AppText';
+import { Row } from '../../common/Row';
+import { ItemArt } from '../ItemArt';
+import { RewardRow } from './RewardRow';
+import type { LedgerEntry } from './useCoinLedger';
+
+const ART_SIZE = 48;
+
+export const LedgerRow = memo(function LedgerRow({ entry }: { entry: LedgerEntry }) {
+  const { reason, refId, delta, createdAt } = entry;
+  const avatar = useOwnAvatar() ?? DEFAULT_AVATAR;
+  const timeText = format(createdAt, isThisYear(createdAt) ? 'MMM d · p' : 'MMM d, yyyy · p');
+  if (reason !== 'purchase')
+    return <RewardRow reason={reason} subtitle={timeText} amount={delta} />;
+
+  const item = findItem(refId);
+  return (
+    <Row
+      title={item?.name ?? 'Store purchase'}
+      subtitle={timeText}
+      leading={
+        <View style={styles.art}>
+          {item && <ItemArt item={item} avatar={avatar} width={ART_SIZE} height={ART_SIZE} />}
+        </View>
+      }
+      trailing={
+        <AppText variant="heading" aria-label={`Minus ${-delta} coins`}>
+          −{-delta}
+        </AppText>
+      }
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  art: { width: ART_SIZE, height: ART_SIZE },
+});

@@ -1,0 +1,32 @@
+import type { Avatar, CatalogItem } from '@poppet/core';
+import { useAppSelector } from '../../../state/hooks';
+import { selectCoinBalance } from '../../../state/rewards/coinSelectors';
+import { ERROR_TEXT } from '../../../text/errorText';
+import { Button } from '../../common/Button';
+import { SheetMessage } from '../../common/SheetMessage';
+import { formatCoins } from '../coins/coinText';
+import { WaysToEarn } from '../coins/WaysToEarn';
+import { ItemArt } from '../ItemArt';
+
+const ART_SIZE = 88;
+
+interface InsufficientCoinsProps {
+  item: CatalogItem;
+  avatar: Avatar;
+  onClose: () => void;
+}
+
+export function InsufficientCoins({ item, avatar, onClose }: InsufficientCoinsProps) {
+  const balance = useAppSelector(selectCoinBalance);
+
+  return (
+    <SheetMessage
+      illustration={<ItemArt item={item} avatar={avatar} width={ART_SIZE} height={ART_SIZE} />}
+      title={ERROR_TEXT.insufficient_coins}
+      message={`You have ${formatCoins(balance)} and need ${item.price - balance} more.`}
+    >
+      <WaysToEarn />
+      <Button label="Keep looking" variant="secondary" onPress={onClose} />
+    </SheetMessage>
+  );
+}

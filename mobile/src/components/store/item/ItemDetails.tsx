@@ -1,0 +1,97 @@
+import { listContainedItems, type Avatar, type CatalogItem } from '@poppet/core';
+import { useState } from 'react';
+import { Button } from '../../common/Button';
+import { SheetMessage } from '../../common/SheetMessage';
+import { formatCoins } from '../coins/coinText';
+import { InsufficientCoins } from './InsufficientCoins';
+import { ItemHeader } from './ItemHeader';
+import { ItemOffer } from './ItemOffer';
+import { ItemPreview } from './ItemPreview';
+import { PackContents } from './PackContents';
+import { useCheckout } from './useCheckout';
+import type { NextStep } from './useNextStep';
+
+const PURCHASED_TEXT = {
+  action: 'Find it under Actions in every chat.',
+  gift: "It's waiting in your Inventory.",
+  mood: 'Find it under Moods in every chat.',
+  place: 'Find it under Places in every chat.',
+  closet: "It's hanging in your Closet.",
+  pack: 'Pick one to start with.',
+};
+
+interface ItemDetailsProps {
+  item: CatalogItem;
+  avatar: Avatar;
+  purchaseItem: (itemId: string) => Promise<void>;
+  getNextStep: (item: CatalogItem) => NextStep;
+  onClose: () => void;
+}
+
+export function ItemDetails({
+  item,
+  avatar,
+  purchaseItem,
+  getNextStep,
+  onClose,
+}: ItemDetailsProps) {
+  const { step, ...checkout } = useCheckout(item, purchaseItem);
+  const [previewedItem, setPreviewedItem] = useState(listContainedItems(item)[0] ?? item);
+  const nextStep = getNextStep(previewedItem);
+
+  function runNextStep() {
+    onClose();
+    nextStep.run();
+  }
+
+  if (step.name === 'insufficientCoins') {
+    return <InsufficientCoins item={item} avatar={avatar} onClose={onClose} />;
+  }
+
+  return (
+    <>
+      <ItemHeader item={item} />
+      <ItemPreview item={previewedItem} avatar={avatar} isCelebrating={step.name === 'purchased'} />
+      {item.kind === 'pack' && step.name !== 'confirmation' && (
+        <PackContents
+          pack={item}
+          avatar={avatar}
+          selectedItem={previewedItem}
+          onSelect={setPreviewedItem}
+        />
+      )}
+      {step.name === 'offer' && (
+        <ItemOffer
+          item={item}
+          nextStepLabel={nextStep.label}
+          onBuy={checkout.startPurchase}
+          onNextStep={runNextStep}
+        />
+      )}
+      {step.name === 'confirmation' && (
+        <SheetMessage
+          title={`Buy for ${item.price} coins?`}
+          message={`You'll have ${formatCoins(step.remainingCoins)} left.`}
+        >
+          <Button
+            label="Confirm"
+            isBusy={checkout.isPurchasing}
+            onPress={checkout.confirmPurchase}
+          />
+          <Button
+            label="Cancel"
+            variant="secondary"
+            isDisabled={checkout.isPurchasing}
+            onPress={checkout.showOffer}
+          />
+        </SheetMessage>
+      )}
+      {step.name === 'purchased' && (
+        <SheetMessage title="It's yours!" message={PURCHASED_TEXT[item.kind]}>
+          <Button label={nextStep.label} onPress={runNextStep} />
+          <Button label="Keep shopping" variant="secondary" onPress={onClose} />
+        </SheetMessage>
+      )}
+    </>
+  );
+}

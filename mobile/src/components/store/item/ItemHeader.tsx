@@ -1,0 +1,42 @@
+import type { CatalogItem } from '@poppet/core';
+import { StyleSheet, View } from 'react-native';
+import { useAppSelector } from '../../../state/hooks';
+import {
+  selectIsFullyOwned,
+  selectUsableGiftCount,
+} from '../../../state/ownership/ownershipSelectors';
+import { spacing } from '../../../theme/tokens';
+import { AppText } from '../../common/AppText';
+import { BalancePill } from '../coins/BalancePill';
+import { getCategoryText } from '../itemText';
+
+export function ItemHeader({ item }: { item: CatalogItem }) {
+  const isOwned = useAppSelector(state => selectIsFullyOwned(state, item));
+  const giftCount = useAppSelector(state => selectUsableGiftCount(state, item.id));
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.text}>
+        <AppText role="heading" variant="subtitle" numberOfLines={1}>
+          {item.name}
+        </AppText>
+        <AppText variant="secondary" color="textSecondary">
+          {getCategoryText(item)}
+          {isOwned && ' · Owned'}
+          {giftCount > 0 && ` · You have ${giftCount}`}
+        </AppText>
+      </View>
+      <BalancePill />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.xl,
+  },
+  text: { flex: 1 },
+});

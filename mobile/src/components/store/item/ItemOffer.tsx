@@ -1,0 +1,44 @@
+import type { CatalogItem } from '@poppet/core';
+import { StyleSheet, View } from 'react-native';
+import { useAppSelector } from '../../../state/hooks';
+import {
+  selectGiftCount,
+  selectIsFullyOwned,
+  selectOwnedItemIds,
+} from '../../../state/ownership/ownershipSelectors';
+import { spacing } from '../../../theme/tokens';
+import { AppText } from '../../common/AppText';
+import { Button } from '../../common/Button';
+import { describeItem } from '../itemText';
+
+interface ItemOfferProps {
+  item: CatalogItem;
+  nextStepLabel: string;
+  onBuy: () => void;
+  onNextStep: () => void;
+}
+
+export function ItemOffer({ item, nextStepLabel, onBuy, onNextStep }: ItemOfferProps) {
+  const ownedItemIds = useAppSelector(selectOwnedItemIds);
+  const isOwned = useAppSelector(state => selectIsFullyOwned(state, item));
+  const hasGiftToSend = useAppSelector(state => selectGiftCount(state, item.id).quantity > 0);
+
+  return (
+    <View style={styles.container}>
+      <AppText color="textSecondary" align="center" style={styles.description}>
+        {describeItem(item, ownedItemIds)}
+      </AppText>
+      {hasGiftToSend && <Button label={nextStepLabel} variant="secondary" onPress={onNextStep} />}
+      {isOwned ? (
+        <Button label={nextStepLabel} onPress={onNextStep} />
+      ) : (
+        <Button label={`Buy for ${item.price} coins`} onPress={onBuy} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
+  description: { marginBottom: spacing.xs },
+});

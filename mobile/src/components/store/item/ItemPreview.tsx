@@ -1,0 +1,54 @@
+import type { Avatar, CatalogItem } from '@poppet/core';
+import { useMemo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { getSceneHeight } from '../../../scene/sceneLayout';
+import { useAppSelector } from '../../../state/hooks';
+import { selectIsForeground } from '../../../state/session/sessionSlice';
+import { radii, spacing } from '../../../theme/tokens';
+import { wearItem } from '../../closet/avatarEdits';
+import { ClosetStage } from '../../closet/ClosetStage';
+import { Confetti } from '../Confetti';
+import { ScenePreview } from './ScenePreview';
+
+interface ItemPreviewProps {
+  item: CatalogItem;
+  avatar: Avatar;
+  isCelebrating: boolean;
+}
+
+export function ItemPreview({ item, avatar, isCelebrating }: ItemPreviewProps) {
+  const width = useWindowDimensions().width - 2 * spacing.xl;
+  const isActive = useAppSelector(selectIsForeground);
+  // ClosetStage restarts its reaction whenever the identity of its avatar changes.
+  const dressedAvatar = useMemo(
+    () => (item.kind === 'closet' ? wearItem(avatar, item.slot, item.id) : avatar),
+    [avatar, item],
+  );
+
+  return (
+    <View style={styles.preview}>
+      {item.kind === 'closet' ? (
+        <ClosetStage
+          avatar={dressedAvatar}
+          slot={item.slot}
+          reaction={isCelebrating ? 'cheer' : 'admire'}
+          height={getSceneHeight(width)}
+          isActive={isActive}
+        />
+      ) : (
+        <ScenePreview item={item} avatar={avatar} width={width} isActive={isActive} />
+      )}
+      {isCelebrating && <Confetti />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: {
+    overflow: 'hidden',
+    marginHorizontal: spacing.xl,
+    marginTop: spacing.md,
+    marginBottom: spacing.sm,
+    borderRadius: radii.scene,
+  },
+});

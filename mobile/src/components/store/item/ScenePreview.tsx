@@ -1,0 +1,73 @@
+import { DEFAULT_PLACE_ID, type Avatar, type CatalogItem } from '@poppet/core';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MASCOT_AVATAR } from '../../../scene/mascot';
+import { Scene } from '../../../scene/Scene';
+import { spacing } from '../../../theme/tokens';
+import { Chip } from '../../common/Chip';
+import { usePreviewPlayer } from './usePreviewPlayer';
+
+const PARTNER = { avatar: MASCOT_AVATAR, moodId: null };
+const VARIANT_INTERVAL_MS = 3000;
+
+interface ScenePreviewProps {
+  item: CatalogItem;
+  avatar: Avatar;
+  width: number;
+  isActive: boolean;
+}
+
+/** Shows an action, a gift, a mood or a place. Day and night alternate until the user picks one. */
+export function ScenePreview({ item, avatar, width, isActive }: ScenePreviewProps) {
+  const player = usePreviewPlayer(item, isActive);
+  const [variant, setVariant] = useState({ isNight: false, isChosen: false });
+  const hasNight = item.kind === 'place' && item.nightChance > 0;
+
+  useEffect(() => {
+    if (!hasNight || !isActive || variant.isChosen) return;
+    const timer = setTimeout(
+      () => setVariant({ ...variant, isNight: !variant.isNight }),
+      VARIANT_INTERVAL_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [hasNight, isActive, variant]);
+
+  return (
+    <>
+      <Scene
+        width={width}
+        placeId={item.kind === 'place' ? item.id : DEFAULT_PLACE_ID}
+        isNight={hasNight && variant.isNight}
+        partner={PARTNER}
+        user={{ avatar, moodId: item.kind === 'mood' ? item.id : null }}
+        player={player}
+        isActive={isActive}
+        accessibilityLabel={`Preview of ${item.name}`}
+      />
+      {hasNight && (
+        <View role="tablist" style={styles.variants}>
+          <Chip
+            label="Day"
+            isSelected={!variant.isNight}
+            onPress={() => setVariant({ isNight: false, isChosen: true })}
+          />
+          <Chip
+            label="Night"
+            isSelected={variant.isNight}
+            onPress={() => setVariant({ isNight: true, isChosen: true })}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  variants: {
+    position: 'absolute',
+    top: spacing.xs,
+    left: spacing.sm,
+    flexDirection: 'row',
+    gap: spacing.xs,
+  },
+});

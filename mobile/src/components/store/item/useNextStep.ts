@@ -1,0 +1,45 @@
+import type { CatalogItem } from '@poppet/core';
+import { useTask } from '../../../hooks/useTask';
+import { useToast } from '../../../hooks/useToast';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAppDispatch } from '../../../state/hooks';
+import { setOwnMood } from '../../../state/user/userThunks';
+import type { SendableItem } from '../useSendToChat';
+import type { StoreOrigin } from '../useStoreOrigin';
+
+/** What the Store offers to do with an item that the user has. */
+export interface NextStep {
+  label: string;
+  run: () => void;
+}
+
+const SEND_LABELS = {
+  action: 'Send it',
+  gift: 'Send it',
+  mood: 'Set as my mood',
+  place: 'Go there',
+};
+
+export function useNextStep(origin: StoreOrigin, sendToChat: (item: SendableItem) => void) {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const { showSuccess } = useToast();
+  const moodTask = useTask(async (itemId: string) => {
+    await dispatch(setOwnMood(itemId));
+    showSuccess('Mood updated');
+  });
+
+  return function getNextStep({ kind, id: itemId }: CatalogItem): NextStep {
+    if (kind === 'pack') throw new Error(`pack ${itemId} has no next step; pass one of its items`);
+    if (kind === 'closet') {
+      const routeName = origin.type === 'editor' ? origin.routeName : 'Closet';
+      const run = () => navigation.navigate(routeName, { tryOnItemId: itemId }, { pop: true });
+      return { label: 'Wear it', run };
+    }
+    if (origin.type === 'editor') return { label: 'Back to your avatar', run: navigation.goBack };
+    if (kind === 'mood' && origin.type === 'tabs') {
+      return { label: SEND_LABELS.mood, run: () => moodTask.run(itemId) };
+    }
+    return { label: SEND_LABELS[kind], run: () => sendToChat({ type: kind, itemId }) };
+  };
+}

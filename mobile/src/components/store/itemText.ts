@@ -1,0 +1,51 @@
+import {
+  listContainedItems,
+  listGrantedItems,
+  type CatalogItem,
+  type PackItem,
+} from '@poppet/core';
+import { SLOT_LABELS } from '../closet/slotLabels';
+import { formatCoins } from './coins/coinText';
+import { getPackSaving } from './packSaving';
+
+const KIND_LABELS = { action: 'Action', gift: 'Gift', mood: 'Mood', place: 'Place' };
+
+export function getCategoryText(item: CatalogItem): string {
+  if (item.kind === 'closet') return SLOT_LABELS[item.slot];
+  if (item.kind === 'pack') return `Pack of ${item.packItemIds.length}`;
+  return KIND_LABELS[item.kind];
+}
+
+function describePack(pack: PackItem, ownedItemIds: ReadonlySet<string>): string {
+  if (listGrantedItems(pack, ownedItemIds).length === 0) return 'You own everything in this pack.';
+
+  const saving = getPackSaving(pack, ownedItemIds);
+  const ownedNames = listContainedItems(pack)
+    .filter(({ id }) => ownedItemIds.has(id))
+    .map(({ name }) => name);
+  if (ownedNames.length === 0) return `Save ${formatCoins(saving)} by getting them together.`;
+
+  const ownedText = `You already own ${ownedNames.join(', ')}.`;
+  if (saving > 0) return `${ownedText} You still save ${formatCoins(saving)} on the rest.`;
+  return `${ownedText} Without the pack, the rest costs ${formatCoins(pack.price + saving)}.`;
+}
+
+/** Returns what a buyer gets from `item`. */
+export function describeItem(item: CatalogItem, ownedItemIds: ReadonlySet<string>): string {
+  switch (item.kind) {
+    case 'action':
+      return 'Send it in any chat, as often as you like.';
+    case 'gift':
+      return 'Give it to a friend, or enjoy it yourself.';
+    case 'mood':
+      return `Show your friends that you're feeling ${item.feeling}.`;
+    case 'place':
+      return item.nightChance > 0
+        ? 'Move any chat here. Sometimes you arrive at night.'
+        : 'Move any chat here, as often as you like.';
+    case 'closet':
+      return 'Wear it whenever you like, in every chat.';
+    case 'pack':
+      return describePack(item, ownedItemIds);
+  }
+}

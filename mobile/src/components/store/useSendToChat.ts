@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useServices } from '../../hooks/useServices';
+import { useTask } from '../../hooks/useTask';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import type { Chat } from '../../state/chats/chat';
+import { selectChat } from '../../state/chats/chatSelectors';
+import { useAppDispatch, useAppStore } from '../../state/hooks';
+import { sendItem, type ItemContent } from '../../state/outbox/sendThunks';
+
+/** A gift goes to the partner of the chosen chat. */
+export type SendableItem = Pick<ItemContent, 'type' | 'itemId'>;
+
+/**
+ * Sends an item and opens its chat. If `conversationId` names no active chat, the user chooses one
+ * in a ChatPickerSheet, which the caller renders with `pickerProps`.
+ */
+export function useSendToChat(conversationId: string | undefined) {
+  const store = useAppStore();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const { hapticsService } = useServices();
+  const [pendingItem, setPendingItem] = useState<SendableItem | null>(null);
+
+  const sendTask = useTask(async (chat: Chat, { type, itemId }: SendableItem) => {
+    // A second tap during the screen transition would spend another gift.
+    if (!navigation.isFocused()) return;
+    const content = type === 'gift' ? { type, itemId, giftTo: chat.partnerId } : { type, itemId };
+    await dispatch(sendItem(chat.id, content));
+    hapticsService.playHaptic('light');
+    navigation.navigate('Chat', { conversationId: chat.id }, { pop: true });
+  });
+
+  function sendToChat(item: SendableItem) {
+    const chat = conversationId ? selectChat(store.getState(), conversationId) : undefined;
+    if (chat?.status === 'active') sendTask.run(chat, item);
+    else setPendingItem(item);
+  }
+
+  const pickerProps = {
+    isOpen: pendingItem !== null,
+    onSelect: (chat: Chat) => pendingItem && sendTask.run(chat, pendingItem),
+    onClose: () => setPendingItem(null),
+  };
+  return { sendToChat, pickerProps };
+}
