@@ -13,6 +13,7 @@ import { conversationsSlice } from './chats/conversationsSlice';
 import { readMarksSlice } from './chats/readMarksSlice';
 import { draftsSlice } from './composer/draftsSlice';
 import { recentsSlice } from './composer/recentsSlice';
+import { contactLookupsSlice } from './friends/contactLookupsSlice';
 import { blocksSlice, friendshipsSlice } from './friends/friendSlices';
 import { matchQueueSlice } from './matching/matchQueueSlice';
 import { notificationsSlice } from './notifications/notificationsSlice';
@@ -30,6 +31,7 @@ import { userSlice } from './user/userSlice';
 const rootReducer = combineSlices(
   attemptsSlice,
   blocksSlice,
+  contactLookupsSlice,
   conversationsSlice,
   draftsSlice,
   friendshipsSlice,

@@ -55,6 +55,11 @@ export function selectChat(state: RootState, conversationId: string): Chat | und
   return selectChatsById(state).get(conversationId);
 }
 
+export function selectIsChatBlocked(state: RootState, conversationId: string): boolean {
+  const memberIds: string[] = state.conversations.entities[conversationId]?.memberIds ?? [];
+  return memberIds.some(userId => selectBlockedUserIds(state).has(userId));
+}
+
 export function selectOpenChat(state: RootState): Chat | undefined {
   const conversationId = selectOpenConversationId(state);
   return conversationId === null ? undefined : selectChat(state, conversationId);

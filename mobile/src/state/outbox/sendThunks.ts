@@ -1,24 +1,16 @@
-import { AppError, type EventContent } from '@poppet/core';
+import { AppError } from '@poppet/core';
 import { v4 as createUuid } from 'uuid';
-import type { NewEvent } from '../../api/firebaseClient';
 import type { LocalPhoto } from '../../services/deviceServices';
 import { draftChanged, selectDraft } from '../composer/draftsSlice';
 import { selectUserId } from '../session/sessionSlice';
 import type { AppThunk } from '../store';
 import { ignoreFailure } from '../sync/failures';
-import { isEmojiOnly } from './isEmojiOnly';
+import { createEvent, createTextContent, type NewContent } from './createEvent';
 import type { OutboxEntry } from './outboxEntry';
 import { eventQueued } from './outboxSlice';
 import { validateEvent } from './validateEvent';
 
 const PHOTO_EXTENSIONS = { 'image/jpeg': 'jpg', 'image/png': 'png' };
-const EMPTY_CONTENT = {
-  body: null,
-  itemId: null,
-  giftTo: null,
-  photoUrl: null,
-  photoAspectRatio: null,
-};
 
 export type ItemContent =
   | { type: 'action' | 'mood' | 'place' | 'gift_use'; itemId: string }
@@ -26,18 +18,11 @@ export type ItemContent =
 
 function queueEvent(
   conversationId: string,
-  content: Pick<EventContent, 'type'> & Partial<EventContent>,
+  content: NewContent,
   photoFile: OutboxEntry['photoFile'] = null,
 ): AppThunk<void> {
   return (dispatch, getState) => {
-    const event: NewEvent = {
-      ...EMPTY_CONTENT,
-      ...content,
-      conversationId,
-      clientId: createUuid(),
-      senderId: selectUserId(getState()),
-      night: content.type === 'place' ? null : false,
-    };
+    const event = createEvent(conversationId, selectUserId(getState()), content);
     validateEvent(getState(), event);
 
     const delivery = { status: 'queued', failureCount: 0 } as const;
@@ -53,7 +38,7 @@ export function sendDraft(conversationId: string): AppThunk {
     const body = selectDraft(getState(), conversationId).trim();
     if (body === '') return;
 
-    dispatch(queueEvent(conversationId, { type: isEmojiOnly(body) ? 'emoji' : 'text', body }));
+    dispatch(queueEvent(conversationId, createTextContent(body)));
     dispatch(draftChanged({ conversationId, text: '' }));
   };
 }

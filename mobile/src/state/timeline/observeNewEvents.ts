@@ -1,16 +1,33 @@
-import { addListener } from '@reduxjs/toolkit';
+import { addListener, isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 import type { Unsubscribe } from '../../services/deviceServices';
 import { readMarkAdvanced } from '../chats/readMarksSlice';
 import { eventQueued } from '../outbox/outboxSlice';
 import type { AppStore, RootState } from '../store';
 import { selectUnreadEvents } from './readSelectors';
+import { chatOpened } from './timelineActions';
 import { toSentEvent, toUnsentEvent, type TimelineEvent } from './timelineEvent';
+
+const MAX_PLAYED_UNREAD_COUNT = 5;
 
 const addStoreListener = addListener.withTypes<RootState>();
 
+/** Oldest first. `state` is the state before `action`. */
+function getNewEvents(state: RootState, action: UnknownAction): TimelineEvent[] {
+  if (eventQueued.match(action)) return [toUnsentEvent(action.payload)];
+  if (readMarkAdvanced.match(action)) {
+    return selectUnreadEvents(state, action.payload.conversationId)
+      .slice(0, MAX_PLAYED_UNREAD_COUNT)
+      .map(event => toSentEvent(event))
+      .reverse();
+  }
+  const { unplayedEntry } = state.openChat;
+  return unplayedEntry ? [toUnsentEvent(unplayedEntry)] : [];
+}
+
 /**
  * Reports each event that the scene should play, once, oldest first: the user's own when it is
- * queued, and the partner's when it becomes read. Subscribe before dispatching `chatOpened`.
+ * queued or its chat opens, and the partner's when it becomes read. Subscribe immediately before
+ * dispatching `chatOpened`.
  */
 export function observeNewEvents(
   store: AppStore,
@@ -19,14 +36,10 @@ export function observeNewEvents(
 ): Unsubscribe {
   return store.dispatch(
     addStoreListener({
-      predicate: action => eventQueued.match(action) || readMarkAdvanced.match(action),
+      matcher: isAnyOf(eventQueued, readMarkAdvanced, chatOpened),
       effect: (action, { getOriginalState }) => {
-        if (eventQueued.match(action) && action.payload.event.conversationId === conversationId) {
-          listener(toUnsentEvent(action.payload));
-        }
-        if (readMarkAdvanced.match(action) && action.payload.conversationId === conversationId) {
-          const events = selectUnreadEvents(getOriginalState(), conversationId);
-          for (const event of [...events].reverse()) listener(toSentEvent(event));
+        for (const event of getNewEvents(getOriginalState(), action)) {
+          if (event.conversationId === conversationId) listener(event);
         }
       },
     }),

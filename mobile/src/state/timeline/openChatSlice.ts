@@ -1,5 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { readMarkAdvanced } from '../chats/readMarksSlice';
+import type { OutboxEntry } from '../outbox/outboxEntry';
+import { eventQueued } from '../outbox/outboxSlice';
 import { chatClosed, chatOpened, latestEventsReceived } from './timelineActions';
 
 export type OlderPageStatus = 'idle' | 'loading' | 'error';
@@ -10,6 +12,8 @@ interface OpenChatState {
   isSynced: boolean;
   isPartnerTyping: boolean;
   olderPageStatus: OlderPageStatus;
+  /** An event that the Inventory or the Store queued. It plays if its chat is the next to open. */
+  unplayedEntry: OutboxEntry | null;
 }
 
 const initialState: OpenChatState = {
@@ -17,6 +21,7 @@ const initialState: OpenChatState = {
   isSynced: false,
   isPartnerTyping: false,
   olderPageStatus: 'idle',
+  unplayedEntry: null,
 };
 
 export const openChatSlice = createSlice({
@@ -44,6 +49,9 @@ export const openChatSlice = createSlice({
       .addCase(chatClosed, (state, { payload: conversationId }) =>
         state.conversationId === conversationId ? initialState : state,
       )
+      .addCase(eventQueued, (state, { payload: entry }) => {
+        if (entry.event.conversationId !== state.conversationId) state.unplayedEntry = entry;
+      })
       .addCase(latestEventsReceived, state => {
         state.isSynced = true;
       })

@@ -1,0 +1,34 @@
+import type { EventContent } from '@poppet/core';
+import { v4 as createUuid } from 'uuid';
+import type { NewEvent } from '../../api/firebaseClient';
+import { isEmojiOnly } from './isEmojiOnly';
+
+const EMPTY_CONTENT = {
+  body: null,
+  itemId: null,
+  giftTo: null,
+  photoUrl: null,
+  photoAspectRatio: null,
+};
+
+/** The fields that `type` uses. */
+export type NewContent = Pick<EventContent, 'type'> & Partial<EventContent>;
+
+export function createTextContent(body: string): NewContent {
+  return { type: isEmojiOnly(body) ? 'emoji' : 'text', body };
+}
+
+export function createEvent(
+  conversationId: string,
+  senderId: string,
+  content: NewContent,
+): NewEvent {
+  return {
+    ...EMPTY_CONTENT,
+    ...content,
+    conversationId,
+    clientId: createUuid(),
+    senderId,
+    night: content.type === 'place' ? null : false,
+  };
+}
