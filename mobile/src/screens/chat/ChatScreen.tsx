@@ -1,10 +1,36 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { Conversation } from '../../components/chat/Conversation';
+import { MissingChat } from '../../components/chat/MissingChat';
 import { BackHeader } from '../../components/common/BackHeader';
 import { Screen } from '../../components/common/Screen';
+import type { ScreenProps } from '../../navigation/routes';
+import { selectChat, selectIsChatBlocked } from '../../state/chats/chatSelectors';
+import { useAppSelector } from '../../state/hooks';
 
-export function ChatScreen() {
+export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
+  const { conversationId } = route.params;
+  const chat = useAppSelector(state => selectChat(state, conversationId));
+  const isBlocked = useAppSelector(state => selectIsChatBlocked(state, conversationId));
+
+  useFocusEffect(
+    useCallback(() => {
+      if (isBlocked) navigation.goBack();
+    }, [isBlocked, navigation]),
+  );
+
+  if (!chat) {
+    return (
+      <Screen>
+        <BackHeader />
+        {!isBlocked && <MissingChat key={conversationId} />}
+      </Screen>
+    );
+  }
+  // `navigate` can replace `conversationId` while the screen stays mounted.
   return (
     <Screen>
-      <BackHeader title="Chat" />
+      <Conversation key={conversationId} chat={chat} />
     </Screen>
   );
 }

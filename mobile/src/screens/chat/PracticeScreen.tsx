@@ -1,10 +1,50 @@
-import { BackHeader } from '../../components/common/BackHeader';
+import { ActionChip } from '../../components/chat/ActionChip';
+import { ChatBody } from '../../components/chat/ChatBody';
+import { ChatHeader } from '../../components/chat/ChatHeader';
+import { PracticeComposer } from '../../components/chat/practice/PracticeComposer';
+import { usePracticeChat } from '../../components/chat/practice/usePracticeChat';
+import { ChatStage } from '../../components/chat/stage/ChatStage';
+import { Timeline } from '../../components/chat/timeline/Timeline';
+import { TimelineMessage } from '../../components/chat/timeline/TimelineMessage';
+import { useInputPanel } from '../../components/chat/useInputPanel';
+import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
+import type { ScreenProps } from '../../navigation/routes';
+import { MASCOT_AVATAR, MASCOT_NAME } from '../../scene/mascot';
 
-export function PracticeScreen() {
+const MASCOT_PROFILE = { displayName: MASCOT_NAME, avatar: MASCOT_AVATAR, mood: null };
+
+export function PracticeScreen({ navigation }: ScreenProps<'Practice'>) {
+  const { details, player, events, handlers, addEvent, placeId, isNight, moodId } =
+    usePracticeChat();
+  const inputPanel = useInputPanel();
+  const sharedProps = { details, inputPanel, placeId, moodId };
+
   return (
     <Screen>
-      <BackHeader title="Practice" />
+      <ChatHeader partner={MASCOT_PROFILE} subtitle="Practice · nothing is sent">
+        <Button
+          label="Invite"
+          accessibilityLabel="Invite a friend"
+          variant="text"
+          size="compact"
+          onPress={() => navigation.navigate('Invite')}
+        />
+      </ChatHeader>
+      <ChatStage {...sharedProps} player={player} isNight={isNight} partnerMoodId={null} />
+      <ChatBody {...sharedProps} onSendItem={addEvent}>
+        {events.length > 0 ? (
+          <Timeline events={events} details={details} handlers={handlers} />
+        ) : (
+          <TimelineMessage
+            title={`Try it out on ${MASCOT_NAME}`}
+            message="Type “hello” or “lol”, or tap the sparkles for all your actions, moods and places."
+          >
+            <ActionChip itemId="action_poke" label={`Poke ${MASCOT_NAME}`} onSendItem={addEvent} />
+          </TimelineMessage>
+        )}
+        <PracticeComposer inputPanel={inputPanel} onSend={addEvent} />
+      </ChatBody>
     </Screen>
   );
 }

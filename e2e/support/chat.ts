@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto';
+import { FieldValue } from 'firebase-admin/firestore';
+import { getButton, getChatRow, getField } from './controls';
+import { adminFirestore } from './emulators';
+
+export async function openChat(page, partner) {
+  await getChatRow(page, partner).click();
+  await getButton(page, 'Share a screenshot').waitFor();
+}
+
+/** The scene's label is "You and NAME: PLACE" at rest, and a cue's sentence while the cue plays. */
+export function getScene(page, label = /^You and /) {
+  return page.getByRole('img', { name: label });
+}
+
+export function getTimeline(page) {
+  return page.getByRole('log', { name: 'Messages' });
+}
+
+export function getDrawer(page) {
+  return page.getByRole('region', { name: 'Drawer' });
+}
+
+export async function sendText(page, text) {
+  await getField(page, 'Message').fill(text);
+  await getButton(page, 'Send').click();
+}
+
+export async function openDrawer(page, tabName = 'Actions') {
+  await getButton(page, 'Actions, gifts, moods and places').click();
+  await getDrawer(page).getByRole('tab', { name: tabName }).click();
+}
+
+export async function closeDrawer(page) {
+  await getButton(page, 'Close drawer').click();
+}
+
+/** Leaves the drawer open. */
+export async function sendItem(page, tabName, itemName) {
+  await openDrawer(page, tabName);
+  await getButton(getDrawer(page), new RegExp(`^${itemName}(,|$)`)).click();
+}
+
+/** Picks a picture of the scene from the photo library, and stops at its preview. */
+export async function pickPhoto(page) {
+  const buffer = await page.screenshot({ clip: { x: 30, y: 145, width: 300, height: 225 } });
+  await getButton(page, 'Add a photo').click();
+  await getButton(page, 'Choose from library').click();
+  await page
+    .getByLabel('Choose a file')
+    .setInputFiles({ name: 'photo.png', mimeType: 'image/png', buffer });
+}
+
+function getEventCollection(conversationId) {
+  return adminFirestore.collection(`conversations/${conversationId}/events`);
+}
+
+/** Stores an event without the app. `fields` default to those of a text event. */
+export async function addEvent(conversationId, sender, fields) {
+  const clientId = randomUUID();
+  await getEventCollection(conversationId)
+    .doc(clientId)
+    .set({
+      conversationId,
+      clientId,
+      senderId: sender.userId,
+      type: 'text',
+      body: null,
+      itemId: null,
+      giftTo: null,
+      photoUrl: null,
+      photoAspectRatio: null,
+      night: false,
+      createdAt: FieldValue.serverTimestamp(),
+      ...fields,
+    });
+}
+
+/** Oldest first. */
+export async function getStoredEvents(conversationId) {
+  const snapshot = await getEventCollection(conversationId).orderBy('createdAt').get();
+  return snapshot.docs.map(document => document.data());
+}

@@ -1,0 +1,50 @@
+import speechBubbleImage from '@lobehub/fluent-emoji-3d/assets/1f4ac.webp';
+import { useEffect, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { getSceneHeight } from '../../scene/sceneLayout';
+import { useAppSelector } from '../../state/hooks';
+import { selectLoadError } from '../../state/sync/loadStatus';
+import { radii } from '../../theme/tokens';
+import { Button } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
+import { LoadError } from '../common/LoadError';
+import { Skeleton, SkeletonBlock } from '../common/Skeleton';
+import { TimelineSkeleton } from './timeline/TimelineSkeleton';
+
+/** A push or a match can name a conversation before the listener has reported it. */
+const LOAD_TIMEOUT_MS = 10_000;
+
+export function MissingChat() {
+  const navigation = useAppNavigation();
+  const { width } = useWindowDimensions();
+  const errorCode = useAppSelector(state => selectLoadError(state, 'conversations'));
+  const [isTimedOut, setIsTimedOut] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsTimedOut(true), LOAD_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  if (errorCode !== null)
+    return <LoadError source="conversations" title="Couldn't load this chat" />;
+  if (isTimedOut) {
+    return (
+      <EmptyState
+        heldImage={speechBubbleImage}
+        title="This chat isn't available"
+        message="It may have ended, or it belongs to another account."
+      >
+        <Button label="Go back" onPress={navigation.goBack} />
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      <Skeleton>
+        <SkeletonBlock width="100%" height={getSceneHeight(width)} borderRadius={radii.scene} />
+      </Skeleton>
+      <TimelineSkeleton />
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+import { useAppSelector } from '../../../state/hooks';
+import type { ItemContent } from '../../../state/outbox/sendThunks';
+import { selectOwnedItemIds } from '../../../state/ownership/ownershipSelectors';
+import { spacing } from '../../../theme/tokens';
+import { ActionChip } from '../ActionChip';
+import { findNamedAction } from './findNamedAction';
+
+interface ActionSuggestionProps {
+  text: string;
+  onChangeText: (text: string) => void;
+  onSendItem: (content: ItemContent) => void;
+}
+
+export function ActionSuggestion({ text, onChangeText, onSendItem }: ActionSuggestionProps) {
+  const match = findNamedAction(text, useAppSelector(selectOwnedItemIds));
+  if (!match) return null;
+
+  return (
+    <View style={styles.row}>
+      <ActionChip
+        itemId={match.action.id}
+        label={`Act it out: ${match.action.name}`}
+        onSendItem={content => {
+          onSendItem(content);
+          if (match.isWholeText) onChangeText('');
+        }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-end', paddingHorizontal: spacing.md, marginBottom: -spacing.xs },
+});

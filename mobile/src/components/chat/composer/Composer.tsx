@@ -1,0 +1,52 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { StyleSheet, View } from 'react-native';
+import type { ItemContent } from '../../../state/outbox/sendThunks';
+import { spacing } from '../../../theme/tokens';
+import { IconButton } from '../../common/IconButton';
+import { ActionSuggestion } from './ActionSuggestion';
+import { KeyboardArea } from './KeyboardArea';
+import { LengthNotice } from './LengthNotice';
+import { MessageField, type MessageFieldProps } from './MessageField';
+import { useCursorEditing } from './useCursorEditing';
+
+interface ComposerProps extends Omit<MessageFieldProps, 'onChangeSelection'> {
+  onSendItem: (content: ItemContent) => void;
+}
+
+export function Composer({ onSendItem, ...fieldProps }: ComposerProps) {
+  const { text, inputPanel, onChangeText } = fieldProps;
+  const { saveSelection, insertAtCursor, deleteAtCursor } = useCursorEditing(text, onChangeText);
+
+  return (
+    <>
+      <ActionSuggestion text={text} onChangeText={onChangeText} onSendItem={onSendItem} />
+      <LengthNotice length={text.trim().length} />
+      <View style={styles.bar}>
+        <IconButton
+          icon={Sparkles}
+          variant="accent"
+          accessibilityLabel="Actions, gifts, moods and places"
+          onPress={() => inputPanel.show('drawer')}
+          style={styles.drawerButton}
+        />
+        <MessageField {...fieldProps} onChangeSelection={saveSelection} />
+      </View>
+      <KeyboardArea
+        inputPanel={inputPanel}
+        onSelectEmoji={insertAtCursor}
+        onDelete={deleteAtCursor}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+  },
+  drawerButton: { padding: 0 },
+});

@@ -1,0 +1,79 @@
+import { useCallback } from 'react';
+import { Keyboard, type ScrollViewProps } from 'react-native';
+import { ScrollView } from 'react-native-actions-sheet';
+import { useAppSelector } from '../../../state/hooks';
+import type { ItemContent } from '../../../state/outbox/sendThunks';
+import { selectGiftCounts, selectOwnedItemIds } from '../../../state/ownership/ownershipSelectors';
+import { NoResults } from '../../common/NoResults';
+import { TileGrid } from '../../common/TileGrid';
+import type { ChatDetails } from '../chatDetails';
+import { getDrawerItems, type DrawerFilter, type DrawerItem } from './drawerItems';
+import { DrawerTile } from './DrawerTile';
+import { NoGifts } from './NoGifts';
+import { StoreLink } from './StoreLink';
+
+export interface DrawerGridProps {
+  details: ChatDetails;
+  filter: DrawerFilter;
+  giftTo: string;
+  placeId: string;
+  moodId: string | null;
+  recentItemIds: readonly string[];
+  paddingBottom: number;
+  onSendItem: (content: ItemContent) => void;
+}
+
+/** The sheet's own ScrollView hands a downward drag at the top of the list over to the sheet. */
+function renderSheetScrollView(props: ScrollViewProps) {
+  return <ScrollView {...props} />;
+}
+
+export function DrawerGrid({
+  details,
+  filter,
+  giftTo,
+  placeId,
+  moodId,
+  recentItemIds,
+  paddingBottom,
+  onSendItem,
+}: DrawerGridProps) {
+  const ownedItemIds = useAppSelector(selectOwnedItemIds);
+  const giftCounts = useAppSelector(selectGiftCounts);
+  const listedItemIds = filter.kind === 'gift' ? new Set(Object.keys(giftCounts)) : ownedItemIds;
+  const items = getDrawerItems(filter, listedItemIds, recentItemIds);
+
+  const sendItem = useCallback(
+    ({ kind: type, id: itemId }: DrawerItem) => {
+      Keyboard.dismiss();
+      onSendItem(type === 'gift' ? { type, itemId, giftTo } : { type, itemId });
+    },
+    [giftTo, onSendItem],
+  );
+
+  return (
+    <TileGrid
+      key={`${filter.kind} ${filter.group}`}
+      items={items}
+      renderTile={item => (
+        <DrawerTile
+          item={item}
+          details={details}
+          quantity={giftCounts[item.id]?.quantity}
+          isSelected={item.id === moodId || item.id === placeId}
+          onSelect={sendItem}
+        />
+      )}
+      renderScrollComponent={renderSheetScrollView}
+      ListEmptyComponent={
+        listedItemIds.size === 0 ? (
+          NoGifts
+        ) : (
+          <NoResults message={`None of your ${filter.kind}s match.`} />
+        )
+      }
+      ListFooterComponent={<StoreLink kind={filter.kind} isPrimary={items.length === 0} />}
+      paddingBottom={paddingBottom}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ItemThumbnail } from '../../../scene/ItemThumbnail';
+import { colors, radii } from '../../../theme/tokens';
+import { AppText } from '../../common/AppText';
+import { Tile, TILE_INSET } from '../../common/Tile';
+import { useTileArtSize } from '../../common/TileGrid';
+import type { ChatDetails } from '../chatDetails';
+import type { DrawerItem } from './drawerItems';
+
+interface DrawerTileProps {
+  item: DrawerItem;
+  details: ChatDetails;
+  /** Only a gift has a quantity. */
+  quantity: number | undefined;
+  isSelected: boolean;
+  onSelect: (item: DrawerItem) => void;
+}
+
+export const DrawerTile = memo(function DrawerTile({
+  item,
+  details,
+  quantity,
+  isSelected,
+  onSelect,
+}: DrawerTileProps) {
+  const artSize = useTileArtSize();
+  const badge = quantity !== undefined && (
+    <View style={[styles.badge, quantity === 0 && styles.emptyBadge]}>
+      <AppText variant="captionStrong">×{quantity}</AppText>
+    </View>
+  );
+
+  return (
+    <Tile
+      label={item.name}
+      accessibilityLabel={quantity === undefined ? item.name : `${item.name}, ${quantity} left`}
+      isSelected={isSelected}
+      isDisabled={quantity === 0}
+      badge={badge}
+      onPress={() => onSelect(item)}
+    >
+      <View style={item.kind === 'place' && styles.placeArt}>
+        <ItemThumbnail
+          itemId={item.id}
+          avatar={details.avatar}
+          partnerAvatar={details.partnerAvatar}
+          {...artSize}
+        />
+      </View>
+    </Tile>
+  );
+});
+
+const styles = StyleSheet.create({
+  placeArt: { borderRadius: radii.tile - TILE_INSET, overflow: 'hidden' },
+  badge: {
+    paddingHorizontal: 7,
+    paddingVertical: 2,
+    borderRadius: radii.full,
+    backgroundColor: colors.accentFill,
+  },
+  emptyBadge: { backgroundColor: colors.raisedBackground },
+});

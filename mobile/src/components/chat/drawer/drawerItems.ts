@@ -1,0 +1,32 @@
+import { ITEMS_BY_KIND, matchesSearchText, type ActionGroup, type ItemOfKind } from '@poppet/core';
+
+export type DrawerKind = 'action' | 'gift' | 'mood' | 'place';
+export type DrawerItem = ItemOfKind<DrawerKind>;
+
+export interface DrawerFilter {
+  kind: DrawerKind;
+  group: ActionGroup | 'all';
+  /** Null while the search field is closed. */
+  searchText: string | null;
+}
+
+export function createFilter(kind: DrawerKind): DrawerFilter {
+  return { kind, group: 'all', searchText: null };
+}
+
+/** Returns the items of `ownedItemIds` that pass the filter, recently used ones first. */
+export function getDrawerItems(
+  { kind, group, searchText }: DrawerFilter,
+  ownedItemIds: ReadonlySet<string>,
+  recentItemIds: readonly string[],
+): DrawerItem[] {
+  const getRank = ({ id }: DrawerItem) =>
+    recentItemIds.includes(id) ? recentItemIds.indexOf(id) : recentItemIds.length;
+  const items: DrawerItem[] = ITEMS_BY_KIND[kind];
+
+  return items
+    .filter(item => ownedItemIds.has(item.id))
+    .filter(item => group === 'all' || (item.kind === 'action' && item.group === group))
+    .filter(item => searchText === null || matchesSearchText(item.name, searchText))
+    .sort((first, second) => getRank(first) - getRank(second));
+}

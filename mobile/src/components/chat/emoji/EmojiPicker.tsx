@@ -1,0 +1,91 @@
+import Clock from 'lucide-react-native/icons/clock';
+import Delete from 'lucide-react-native/icons/delete';
+import { useCallback, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { emojiUsed, selectRecentEmojis } from '../../../state/composer/recentsSlice';
+import { useAppStore } from '../../../state/hooks';
+import { colors, radii, sizes, spacing } from '../../../theme/tokens';
+import { IconButton } from '../../common/IconButton';
+import { Touchable } from '../../common/Touchable';
+import { EMOJI_CATEGORIES, type EmojiCategory } from './emojiCategories';
+import { EmojiGrid } from './EmojiGrid';
+
+interface EmojiPickerProps {
+  height: number;
+  onSelectEmoji: (emoji: string) => void;
+  onDelete: () => void;
+}
+
+function getCategories(recentEmojis: string[]): EmojiCategory[] {
+  if (recentEmojis.length === 0) return EMOJI_CATEGORIES;
+  return [{ name: 'Recent', icon: Clock, emojis: recentEmojis }, ...EMOJI_CATEGORIES];
+}
+
+export function EmojiPicker({ height, onSelectEmoji, onDelete }: EmojiPickerProps) {
+  const store = useAppStore();
+  const paddingBottom = useSafeAreaInsets().bottom;
+  // The recent emojis are read once, so that none moves under the user's finger.
+  const [categories] = useState(() => getCategories(selectRecentEmojis(store.getState())));
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  const category = categories[selectedIndex];
+
+  const selectEmoji = useCallback(
+    (emoji: string) => {
+      onSelectEmoji(emoji);
+      store.dispatch(emojiUsed(emoji));
+    },
+    [onSelectEmoji, store],
+  );
+
+  return (
+    <View style={[styles.picker, { height, paddingBottom }]}>
+      {category && <EmojiGrid category={category} onSelect={selectEmoji} />}
+      <View style={styles.toolbar}>
+        <ScrollView role="tablist" horizontal showsHorizontalScrollIndicator={false}>
+          {categories.map(({ name, icon: Icon }, index) => (
+            <Touchable
+              key={name}
+              role="tab"
+              accessibilityLabel={name}
+              aria-selected={index === selectedIndex}
+              onPress={() => setSelectedIndex(index)}
+              style={[styles.tab, index === selectedIndex && styles.selectedTab]}
+            >
+              <Icon
+                size={20}
+                color={index === selectedIndex ? colors.textPrimary : colors.textSecondary}
+              />
+            </Touchable>
+          ))}
+        </ScrollView>
+        <IconButton icon={Delete} accessibilityLabel="Delete" onPress={onDelete} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.sheetBackground,
+    overflow: 'hidden',
+  },
+  toolbar: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.borderColor,
+  },
+  tab: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    borderWidth: spacing.xs,
+    borderColor: colors.sheetBackground,
+  },
+  selectedTab: { backgroundColor: colors.raisedBackground },
+});

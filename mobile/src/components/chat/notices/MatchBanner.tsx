@@ -1,0 +1,60 @@
+import Check from 'lucide-react-native/icons/check';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { StyleSheet, View } from 'react-native';
+import { selectRelationship } from '../../../state/friends/friendSelectors';
+import { useAppSelector } from '../../../state/hooks';
+import { colors, radii, spacing } from '../../../theme/tokens';
+import { AppText } from '../../common/AppText';
+import { Button } from '../../common/Button';
+import { useRelationshipTask } from '../../friends/useRelationshipTask';
+import type { ChatDetails } from '../chatDetails';
+
+const CONTENT_BY_RELATIONSHIP = {
+  none: { hint: 'Keep personal details private', label: 'Add as friend', icon: UserPlus },
+  sent_request: { hint: 'Waiting for an answer', label: 'Request sent', icon: Check },
+  incoming_request: { hint: 'Wants to be your friend', label: 'Accept request', icon: UserPlus },
+};
+
+export function MatchBanner({ details: { partnerId, partnerName } }: { details: ChatDetails }) {
+  const relationship = useAppSelector(state => selectRelationship(state, partnerId));
+  const endpointName =
+    relationship === 'incoming_request' ? 'acceptFriendRequest' : 'sendFriendRequest';
+  const task = useRelationshipTask(endpointName, { userId: partnerId, displayName: partnerName });
+  if (relationship === 'friend' || relationship === 'blocked') return null;
+
+  const { hint, label, icon } = CONTENT_BY_RELATIONSHIP[relationship];
+  return (
+    <View style={styles.banner}>
+      <View style={styles.text}>
+        <AppText variant="label">New match</AppText>
+        <AppText variant="caption" color="accentText">
+          {hint}
+        </AppText>
+      </View>
+      <Button
+        label={label}
+        icon={icon}
+        size="compact"
+        isBusy={task.isRunning}
+        isDisabled={relationship === 'sent_request'}
+        onPress={task.run}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginHorizontal: spacing.md,
+    marginBottom: spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingRight: 10,
+    paddingVertical: 6,
+    borderRadius: radii.tile,
+    backgroundColor: colors.accentBackground,
+  },
+  text: { flex: 1 },
+});

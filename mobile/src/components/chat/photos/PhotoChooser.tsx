@@ -1,0 +1,56 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import { useState } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useServices } from '../../../hooks/useServices';
+import { useTask } from '../../../hooks/useTask';
+import type { LocalPhoto, PhotoPickResult, PhotoSource } from '../../../services/deviceServices';
+import { useAppDispatch } from '../../../state/hooks';
+import { sendPhoto } from '../../../state/outbox/sendThunks';
+import { colors } from '../../../theme/tokens';
+import { Header } from '../../common/Header';
+import { MenuRow } from '../../common/MenuRow';
+import { PhotoPermissionMessage } from './PhotoPermissionMessage';
+import { PhotoPreview } from './PhotoPreview';
+
+interface PhotoChooserProps {
+  conversationId: string;
+  onClose: () => void;
+}
+
+/** The content of the sheet that picks or takes a photo, previews it and sends it. */
+export function PhotoChooser({ conversationId, onClose }: PhotoChooserProps) {
+  const dispatch = useAppDispatch();
+  const { photoPicker, hapticsService } = useServices();
+  const [result, setResult] = useState<(PhotoPickResult & { source: PhotoSource }) | null>(null);
+
+  const pickTask = useTask(async (source: PhotoSource) => {
+    setResult({ ...(await photoPicker.pickPhoto(source)), source });
+  });
+  const sendTask = useTask(async (photo: LocalPhoto) => {
+    await dispatch(sendPhoto(conversationId, photo));
+    hapticsService.playHaptic('light');
+    onClose();
+  });
+
+  if (result?.status === 'denied')
+    return <PhotoPermissionMessage source={result.source} onClose={onClose} />;
+  if (result?.status === 'picked') {
+    return (
+      <PhotoPreview
+        photo={result.photo}
+        onSend={() => sendTask.run(result.photo)}
+        onCancel={onClose}
+      />
+    );
+  }
+  return (
+    <>
+      <Header title="Send a photo" titleVariant="heading">
+        {pickTask.isRunning && <ActivityIndicator color={colors.textSecondary} />}
+      </Header>
+      <MenuRow icon={Images} title="Choose from library" onPress={() => pickTask.run('library')} />
+      <MenuRow icon={Camera} title="Take a photo" onPress={() => pickTask.run('camera')} />
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { PhotoImage } from './PhotoImage';
+
+const MAX_SCALE = 5;
+const DOUBLE_TAP_SCALE = 2.5;
+const DISMISS_DISTANCE = 120;
+
+/** Fills the window. A pinch or a double tap zooms, and a drag pans or, without zoom, dismisses. */
+export function ZoomablePhoto({ uri, onDismiss }: { uri: string; onDismiss: () => void }) {
+  const { width, height } = useWindowDimensions();
+  const scale = useSharedValue(1);
+  const offsetX = useSharedValue(0);
+  const offsetY = useSharedValue(0);
+
+  const animateWithinBounds = (nextScale: number, x: number, y: number) => {
+    'worklet';
+    const maxX = (width * (nextScale - 1)) / 2;
+    const maxY = (height * (nextScale - 1)) / 2;
+    scale.set(withTiming(nextScale));
+    offsetX.set(withTiming(clamp(x, -maxX, maxX)));
+    offsetY.set(withTiming(clamp(y, -maxY, maxY)));
+  };
+
+  const pinch = Gesture.Pinch()
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      const nextScale = clamp(scale.get() * scaleChange, 1, MAX_SCALE);
+      const growth = nextScale / scale.get() - 1;
+      // The point between the fingers stays under them.
+      offsetX.set(offsetX.get() - (focalX - width / 2 - offsetX.get()) * growth);
+      offsetY.set(offsetY.get() - (focalY - height / 2 - offsetY.get()) * growth);
+      scale.set(nextScale);
+    })
+    .onEnd(() => animateWithinBounds(scale.get(), offsetX.get(), offsetY.get()));
+
+  const pan = Gesture.Pan()
+    .maxPointers(1)
+    .onChange(({ changeX, changeY }) => {
+      offsetX.set(offsetX.get() + changeX);
+      offsetY.set(offsetY.get() + changeY);
+    })
+    .onEnd(({ translationY }) => {
+      if (scale.get() === 1 && Math.abs(translationY) > DISMISS_DISTANCE) scheduleOnRN(onDismiss);
+      else animateWithinBounds(scale.get(), offsetX.get(), offsetY.get());
+    });
+
+  const doubleTap = Gesture.Tap()
+    .numberOfTaps(2)
+    .onEnd(({ x, y }) => {
+      const nextScale = scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE;
+      const growth = nextScale - 1;
+      animateWithinBounds(nextScale, (width / 2 - x) * growth, (height / 2 - y) * growth);
+    });
+
+  const zoomStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: offsetX.get() },
+      { translateY: offsetY.get() },
+      { scale: scale.get() },
+    ],
+  }));
+
+  return (
+    <GestureDetector gesture={Gesture.Race(doubleTap, Gesture.Simultaneous(pinch, pan))}>
+      <View accessible role="img" aria-label="Photo" collapsable={false} style={styles.viewport}>
+        <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
+          <PhotoImage uri={uri} contentFit="contain" />
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { position: 'absolute', inset: 0, overflow: 'hidden' },
+});

@@ -1,0 +1,28 @@
+import { useState } from 'react';
+import { createTextContent, type NewContent } from '../../../state/outbox/createEvent';
+import { Composer } from '../composer/Composer';
+import type { InputPanel } from '../useInputPanel';
+
+interface PracticeComposerProps {
+  inputPanel: InputPanel;
+  onSend: (content: NewContent) => void;
+}
+
+export function PracticeComposer({ inputPanel, onSend }: PracticeComposerProps) {
+  const [text, setText] = useState('');
+
+  function sendText() {
+    onSend(createTextContent(text.trim()));
+    setText('');
+  }
+
+  return (
+    <Composer
+      text={text}
+      inputPanel={inputPanel}
+      onChangeText={setText}
+      onSendText={sendText}
+      onSendItem={onSend}
+    />
+  );
+}

@@ -1,0 +1,99 @@
+import { findItemOfKind, UNKNOWN_ITEM_TEXT } from '@poppet/core';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Share from 'lucide-react-native/icons/share';
+import { memo, useMemo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
+import { useServices } from '../../../hooks/useServices';
+import type { ScenePlayer } from '../../../scene/player/scenePlayer';
+import { Scene } from '../../../scene/Scene';
+import { colors, radii, spacing } from '../../../theme/tokens';
+import { IconButton } from '../../common/IconButton';
+import { Wordmark } from '../../common/Wordmark';
+import type { ChatDetails } from '../chatDetails';
+import type { InputPanel } from '../useInputPanel';
+import { StageLabel } from './StageLabel';
+import { StageTapTarget } from './StageTapTarget';
+import { useScreenshot } from './useScreenshot';
+
+interface ChatStageProps {
+  details: ChatDetails;
+  inputPanel: InputPanel;
+  player: ScenePlayer;
+  placeId: string;
+  isNight: boolean;
+  moodId: string | null;
+  partnerMoodId: string | null;
+  isPartnerTyping?: boolean;
+}
+
+/** The scene with its controls. */
+export const ChatStage = memo(function ChatStage({
+  details: { avatar, partnerAvatar, partnerName },
+  inputPanel,
+  moodId,
+  partnerMoodId,
+  ...sceneProps
+}: ChatStageProps) {
+  const { width } = useWindowDimensions();
+  const { hapticsService } = useServices();
+  const isActive = useIsScreenActive();
+  const { viewRef, shareScreenshot, isSharing } = useScreenshot();
+  const members = useMemo(
+    () => ({ user: { avatar, moodId }, partner: { avatar: partnerAvatar, moodId: partnerMoodId } }),
+    [avatar, moodId, partnerAvatar, partnerMoodId],
+  );
+  const placeName = findItemOfKind('place', sceneProps.placeId)?.name ?? UNKNOWN_ITEM_TEXT;
+  const placeText = sceneProps.isNight ? `${placeName} · night` : placeName;
+
+  return (
+    <View style={styles.frame}>
+      <View ref={viewRef} collapsable={false} style={styles.screenshotArea}>
+        <Scene
+          {...sceneProps}
+          {...members}
+          width={width}
+          isActive={isActive}
+          accessibilityLabel={`You and ${partnerName}: ${placeText}`}
+          collapseProgress={inputPanel.collapseProgress}
+          onHaptic={hapticsService.playHaptic}
+        />
+        {isSharing && (
+          <View style={styles.wordmark}>
+            <Wordmark width={52} />
+          </View>
+        )}
+      </View>
+      <StageTapTarget player={sceneProps.player} inputPanel={inputPanel} />
+      {!inputPanel.isSceneCollapsed && !isSharing && (
+        <>
+          <StageLabel icon={MapPin} text={placeText} style={styles.place} />
+          <IconButton
+            icon={Share}
+            variant="overlay"
+            accessibilityLabel="Share a screenshot"
+            onPress={shareScreenshot}
+            style={styles.shareButton}
+          />
+        </>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  frame: { borderRadius: radii.scene, overflow: 'hidden' },
+  screenshotArea: { backgroundColor: colors.cardBackground },
+  wordmark: {
+    position: 'absolute',
+    right: 10,
+    bottom: 10,
+    paddingHorizontal: 10,
+    paddingTop: 6,
+    paddingBottom: spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: colors.accentFill,
+  },
+  place: { top: 10, left: 10 },
+  shareButton: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
+});

@@ -1,0 +1,36 @@
+import { describeEvent } from '@poppet/core';
+import { Image } from 'expo-image';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { StyleSheet, View } from 'react-native';
+import { getItemIcon } from '../../../scene/itemIcon';
+import { colors, spacing } from '../../../theme/tokens';
+import { AppText } from '../../common/AppText';
+import { formatClockTime } from './eventTimeText';
+import type { EventViewProps } from './timelineHandlers';
+
+/** A change of mood or place. */
+export function Announcement({ event, details }: EventViewProps) {
+  const icon = event.itemId === null ? undefined : getItemIcon(event.itemId);
+
+  return (
+    <View style={styles.line}>
+      {event.type === 'place' && <MapPin size={14} color={colors.textSecondary} />}
+      {icon !== undefined && <Image source={icon} style={styles.icon} />}
+      <AppText variant="caption" color="textSecondary" align="center" style={styles.text}>
+        {describeEvent(event, details)} · {formatClockTime(event.createdAt)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    maxWidth: '92%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
+    paddingVertical: spacing.xs,
+  },
+  icon: { width: 18, height: 18 },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,78 @@
+import { memo, useMemo, useState } from 'react';
+import { useServices } from '../../../hooks/useServices';
+import { useAppDispatch, useAppSelector } from '../../../state/hooks';
+import { discardEvent, retryEvent } from '../../../state/outbox/retryThunks';
+import { selectSeenEventId } from '../../../state/timeline/readSelectors';
+import type { TimelineEvent } from '../../../state/timeline/timelineEvent';
+import {
+  selectHistoryStatus,
+  selectTimelineEvents,
+} from '../../../state/timeline/timelineSelectors';
+import { loadOlderEvents } from '../../../state/timeline/timelineThunks';
+import { Sheet } from '../../common/Sheet';
+import type { ChatDetails } from '../chatDetails';
+import { EmptyTimeline } from './EmptyTimeline';
+import { EventMenu } from './EventMenu';
+import { HistoryStatusRow } from './HistoryStatusRow';
+import { Timeline } from './Timeline';
+import type { TimelineHandlers } from './timelineHandlers';
+
+interface ConversationTimelineProps extends Pick<TimelineHandlers, 'onReplay' | 'onSendItem'> {
+  conversationId: string;
+  details: ChatDetails;
+}
+
+export const ConversationTimeline = memo(function ConversationTimeline({
+  conversationId,
+  details,
+  onReplay,
+  onSendItem,
+}: ConversationTimelineProps) {
+  const dispatch = useAppDispatch();
+  const { hapticsService } = useServices();
+  const events = useAppSelector(state => selectTimelineEvents(state, conversationId));
+  const seenEventId = useAppSelector(state => selectSeenEventId(state, conversationId));
+  const historyStatus = useAppSelector(state => selectHistoryStatus(state, conversationId));
+  const [menuEvent, setMenuEvent] = useState<TimelineEvent | null>(null);
+
+  const handlers = useMemo<TimelineHandlers>(
+    () => ({
+      onReplay,
+      onSendItem,
+      onRetry: ({ clientId }) => dispatch(retryEvent(clientId)),
+      onDiscard: ({ clientId }) => dispatch(discardEvent(clientId)),
+      onOpenMenu: event => {
+        hapticsService.playHaptic('selection');
+        setMenuEvent(event);
+      },
+    }),
+    [dispatch, hapticsService, onReplay, onSendItem],
+  );
+  const loadOlder = () => dispatch(loadOlderEvents(conversationId));
+  const closeMenu = () => setMenuEvent(null);
+
+  if (events.length === 0) {
+    return (
+      <EmptyTimeline conversationId={conversationId} details={details} onSendItem={onSendItem} />
+    );
+  }
+  return (
+    <>
+      <Timeline
+        events={events}
+        details={details}
+        handlers={handlers}
+        seenEventId={seenEventId}
+        historyStatusRow={
+          historyStatus === 'complete' ? null : (
+            <HistoryStatusRow status={historyStatus} onRetry={loadOlder} />
+          )
+        }
+        onLoadOlder={loadOlder}
+      />
+      <Sheet isOpen={menuEvent !== null} onClose={closeMenu} accessibilityLabel="Message options">
+        {menuEvent && <EventMenu event={menuEvent} details={details} onClose={closeMenu} />}
+      </Sheet>
+    </>
+  );
+});

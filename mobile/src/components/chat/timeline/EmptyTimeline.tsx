@@ -1,0 +1,45 @@
+import { useAppDispatch, useAppSelector } from '../../../state/hooks';
+import type { ItemContent } from '../../../state/outbox/sendThunks';
+import { loadingRetried } from '../../../state/sync/listenerErrorsSlice';
+import { selectLoadError } from '../../../state/sync/loadStatus';
+import { selectTimelineStatus } from '../../../state/timeline/timelineSelectors';
+import { ERROR_TEXT } from '../../../text/errorText';
+import { Button } from '../../common/Button';
+import { ActionChip } from '../ActionChip';
+import type { ChatDetails } from '../chatDetails';
+import { TimelineMessage } from './TimelineMessage';
+import { TimelineSkeleton } from './TimelineSkeleton';
+
+interface EmptyTimelineProps {
+  conversationId: string;
+  details: ChatDetails;
+  onSendItem: (content: ItemContent) => void;
+}
+
+export function EmptyTimeline({ conversationId, details, onSendItem }: EmptyTimelineProps) {
+  const dispatch = useAppDispatch();
+  const status = useAppSelector(state => selectTimelineStatus(state, conversationId));
+  const errorCode = useAppSelector(state => selectLoadError(state, 'latestEvents'));
+
+  if (status === 'loading') return <TimelineSkeleton />;
+  if (status === 'error') {
+    return (
+      <TimelineMessage
+        title="Couldn't load your messages"
+        message={ERROR_TEXT[errorCode ?? 'unknown']}
+      >
+        <Button label="Try again" size="compact" onPress={() => dispatch(loadingRetried())} />
+      </TimelineMessage>
+    );
+  }
+  if (details.isReadOnly)
+    return <TimelineMessage title="No messages" message="Nothing was sent in this chat." />;
+  return (
+    <TimelineMessage
+      title={`Say hello to ${details.partnerName}`}
+      message="Your avatars act out whatever you send."
+    >
+      <ActionChip itemId="action_wave" label="Wave hello" onSendItem={onSendItem} />
+    </TimelineMessage>
+  );
+}

@@ -1,0 +1,18 @@
+import { describeEvent, findItem } from '@poppet/core';
+import { PhotoBubble } from '../photos/PhotoBubble';
+import { Announcement } from './Announcement';
+import { isAnnouncement } from './eventRuns';
+import { ItemCard } from './ItemCard';
+import { PlaceholderBubble } from './PlaceholderBubble';
+import { TextBubble, type TextBubbleProps } from './TextBubble';
+
+export function EventContent(props: TextBubbleProps) {
+  const { event, details } = props;
+  if (event.body !== null) return <TextBubble {...props} />;
+  if (event.type === 'photo' && !event.deletedAt) return <PhotoBubble {...props} />;
+  if (isAnnouncement(event)) return <Announcement {...props} />;
+
+  const item = findItem(event.itemId);
+  if (item) return <ItemCard {...props} itemId={item.id} />;
+  return <PlaceholderBubble text={describeEvent(event, details)} />;
+}

@@ -1,0 +1,71 @@
+import { setStringAsync } from 'expo-clipboard';
+import Copy from 'lucide-react-native/icons/copy';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useTask } from '../../../hooks/useTask';
+import { useToast } from '../../../hooks/useToast';
+import { useAppDispatch } from '../../../state/hooks';
+import type { TimelineEvent } from '../../../state/timeline/timelineEvent';
+import { unsendEvent } from '../../../state/timeline/timelineThunks';
+import { colors, radii, spacing } from '../../../theme/tokens';
+import { AppText } from '../../common/AppText';
+import { MenuRow } from '../../common/MenuRow';
+import { getDisplayedText, type ChatDetails } from '../chatDetails';
+import { TimeLabel } from './TimeLabel';
+
+interface EventMenuProps {
+  event: TimelineEvent;
+  details: ChatDetails;
+  onClose: () => void;
+}
+
+export function EventMenu({ event, details, onClose }: EventMenuProps) {
+  const dispatch = useAppDispatch();
+  const { showSuccess } = useToast();
+  const text = event.body === null ? null : getDisplayedText(event.body, details);
+
+  const copyTask = useTask(async (copiedText: string) => {
+    await setStringAsync(copiedText);
+    showSuccess('Copied');
+    onClose();
+  });
+  const unsendTask = useTask(async () => {
+    await dispatch(unsendEvent(event.conversationId, event.clientId));
+    onClose();
+  });
+
+  return (
+    <>
+      <TimeLabel time={event.createdAt} />
+      {text !== null && (
+        <>
+          <View style={styles.quote}>
+            <AppText numberOfLines={3}>{text}</AppText>
+          </View>
+          <MenuRow icon={Copy} title="Copy" onPress={() => copyTask.run(text)} />
+        </>
+      )}
+      {event.senderId === details.userId && event.delivery.status === 'sent' && (
+        <MenuRow
+          icon={Undo2}
+          title="Unsend"
+          subtitle="Removes it for both of you"
+          isDestructive
+          trailing={unsendTask.isRunning && <ActivityIndicator color={colors.textSecondary} />}
+          onPress={unsendTask.run}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  quote: {
+    marginHorizontal: spacing.lg,
+    marginBottom: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.bubble,
+    backgroundColor: colors.cardBackground,
+  },
+});

@@ -1,0 +1,50 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { StyleSheet, View } from 'react-native';
+import { ERROR_TEXT } from '../../../text/errorText';
+import { colors, spacing } from '../../../theme/tokens';
+import { AppText } from '../../common/AppText';
+import { Button } from '../../common/Button';
+import { Touchable } from '../../common/Touchable';
+import type { EventViewProps } from './timelineHandlers';
+
+export function FailureNote({ event, handlers }: EventViewProps) {
+  const { delivery } = event;
+  if (delivery.status !== 'failed') return null;
+
+  const text = `${delivery.isRefused ? ERROR_TEXT[delivery.errorCode] : 'Not sent.'} Tap to retry.`;
+  return (
+    <View style={styles.line}>
+      <Touchable
+        accessibilityLabel={text}
+        hitSlop={spacing.sm}
+        onPress={() => handlers.onRetry?.(event)}
+        style={styles.reason}
+      >
+        <CircleAlert size={14} color={colors.errorColor} />
+        <AppText variant="caption" color="errorColor" style={styles.text}>
+          {text}
+        </AppText>
+      </Touchable>
+      {delivery.isRefused && (
+        <Button
+          label="Discard"
+          variant="secondary"
+          size="compact"
+          onPress={() => handlers.onDiscard?.(event)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    width: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+  },
+  reason: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 5, paddingVertical: 6 },
+  text: { flexShrink: 1 },
+});

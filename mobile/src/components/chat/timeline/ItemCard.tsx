@@ -1,0 +1,92 @@
+import { describeEvent } from '@poppet/core';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { StyleSheet, View } from 'react-native';
+import { ItemThumbnail } from '../../../scene/ItemThumbnail';
+import { useAppSelector } from '../../../state/hooks';
+import { selectGiftCount } from '../../../state/ownership/ownershipSelectors';
+import { colors, radii, spacing } from '../../../theme/tokens';
+import { AppText } from '../../common/AppText';
+import { Button } from '../../common/Button';
+import { Touchable } from '../../common/Touchable';
+import type { EventViewProps } from './timelineHandlers';
+
+const ACTION_ART_SIZE = { width: 74, height: 62 };
+const GIFT_ART_SIZE = { width: 56, height: 62 };
+
+/** An action, a gift or the use of a gift. */
+export function ItemCard({
+  event,
+  details,
+  handlers,
+  itemId,
+}: EventViewProps & { itemId: string }) {
+  const isOwn = event.senderId === details.userId;
+  const sentence = describeEvent(event, details);
+  const isUsable = useAppSelector(state => {
+    if (event.giftTo !== details.userId || details.isReadOnly) return false;
+    const { quantity, readyQuantity } = selectGiftCount(state, itemId);
+    return quantity + readyQuantity > 0;
+  });
+  const isFailed = event.delivery.status === 'failed';
+  const hintColor = isOwn ? 'accentText' : 'textSecondary';
+
+  return (
+    <View style={[styles.card, isOwn && styles.ownCard]}>
+      <Touchable
+        accessibilityLabel={`${sentence}. ${isFailed ? 'Retry' : 'Replay'}`}
+        onPress={() => (isFailed ? handlers.onRetry?.(event) : handlers.onReplay(event))}
+        style={styles.content}
+      >
+        <ItemThumbnail
+          itemId={itemId}
+          avatar={details.avatar}
+          partnerAvatar={details.partnerAvatar}
+          isReceived={!isOwn}
+          {...(event.type === 'action' ? ACTION_ART_SIZE : GIFT_ART_SIZE)}
+        />
+        <View style={styles.text}>
+          <AppText variant="label">{sentence}</AppText>
+          {!isFailed && (
+            <View style={styles.hint}>
+              {!isUsable && <RotateCcw size={12} color={colors[hintColor]} />}
+              <AppText variant="caption" color={hintColor} numberOfLines={1} style={styles.text}>
+                {isUsable ? 'In your Inventory' : 'Tap to replay'}
+              </AppText>
+            </View>
+          )}
+        </View>
+      </Touchable>
+      {isUsable && (
+        <Button
+          label="Use"
+          variant={isOwn ? 'primary' : 'raised'}
+          size="compact"
+          onPress={() => handlers.onSendItem({ type: 'gift_use', itemId })}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    maxWidth: '86%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.md,
+    borderRadius: radii.bubble,
+    backgroundColor: colors.cardBackground,
+  },
+  ownCard: { backgroundColor: colors.accentBackground },
+  content: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: 5,
+  },
+  text: { flexShrink: 1 },
+  hint: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: 1 },
+});

@@ -1,0 +1,80 @@
+import { StyleSheet, Text } from 'react-native';
+import { colors, MAX_FONT_SCALE, radii, spacing, typography } from '../../../theme/tokens';
+import { Touchable } from '../../common/Touchable';
+import { getDisplayedText } from '../chatDetails';
+import { MessageLink } from './MessageLink';
+import { splitLinks } from './splitLinks';
+import type { EventViewProps } from './timelineHandlers';
+
+/** In UTF-16 units. A longer row of emojis would fill the timeline at the large size. */
+const MAX_LARGE_EMOJI_LENGTH = 36;
+
+export interface TextBubbleProps extends EventViewProps {
+  isRunStart: boolean;
+  isRunEnd: boolean;
+}
+
+export function TextBubble({ event, details, handlers, isRunStart, isRunEnd }: TextBubbleProps) {
+  const isOwn = event.senderId === details.userId;
+  const text = getDisplayedText(event.body ?? '', details);
+  const parts = details.isMatch ? [{ text, url: null }] : splitLinks(text);
+  const isLargeEmoji = event.type === 'emoji' && text.length <= MAX_LARGE_EMOJI_LENGTH;
+  const side = isOwn ? ownStyles : partnerStyles;
+  const openMenu = () => handlers.onOpenMenu?.(event);
+
+  return (
+    <Touchable
+      accessibilityLabel={`${isOwn ? 'You' : details.partnerName}: ${text}`}
+      onPress={event.delivery.status === 'failed' ? () => handlers.onRetry?.(event) : undefined}
+      onLongPress={openMenu}
+      style={
+        isLargeEmoji
+          ? styles.emojiBox
+          : [
+              styles.bubble,
+              side.fill,
+              !isRunStart && side.joinedTop,
+              !isRunEnd && side.joinedBottom,
+            ]
+      }
+    >
+      <Text
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={isLargeEmoji ? styles.emoji : styles.text}
+      >
+        {parts.map(({ text: partText, url }, index) =>
+          url === null ? (
+            partText
+          ) : (
+            <MessageLink key={index} text={partText} url={url} onLongPress={openMenu} />
+          ),
+        )}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bubble: {
+    maxWidth: '76%',
+    paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.bubble,
+    overflow: 'hidden',
+  },
+  text: { ...typography.body, color: colors.textPrimary },
+  emojiBox: { maxWidth: '76%' },
+  emoji: { fontSize: 42, lineHeight: 54, color: colors.textPrimary },
+});
+
+const ownStyles = StyleSheet.create({
+  fill: { backgroundColor: colors.accentFill },
+  joinedTop: { borderTopRightRadius: radii.small },
+  joinedBottom: { borderBottomRightRadius: radii.small },
+});
+
+const partnerStyles = StyleSheet.create({
+  fill: { backgroundColor: colors.inputBackground },
+  joinedTop: { borderTopLeftRadius: radii.small },
+  joinedBottom: { borderBottomLeftRadius: radii.small },
+});

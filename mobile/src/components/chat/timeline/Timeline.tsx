@@ -1,0 +1,93 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import type { TimelineEvent } from '../../../state/timeline/timelineEvent';
+import { colors, radii, spacing } from '../../../theme/tokens';
+import { IconButton } from '../../common/IconButton';
+import type { ChatDetails } from '../chatDetails';
+import { isFirstOfDay, isSameRun } from './eventRuns';
+import type { TimelineHandlers } from './timelineHandlers';
+import { TimelineRow } from './TimelineRow';
+import { useTimelineScroll } from './useTimelineScroll';
+
+interface TimelineProps {
+  /** Newest first. */
+  events: readonly TimelineEvent[];
+  details: ChatDetails;
+  handlers: TimelineHandlers;
+  seenEventId?: string | null;
+  /** Shown above the oldest event. */
+  historyStatusRow?: ReactElement | null;
+  onLoadOlder?: () => void;
+}
+
+function getEventKey({ clientId }: TimelineEvent): string {
+  return clientId;
+}
+
+/** Returns the partner's newest action, unless the user has sent anything since. */
+function findUnansweredAction({ events, details }: TimelineProps): TimelineEvent | undefined {
+  const event = events.find(
+    ({ type, senderId }) => type === 'action' || senderId === details.userId,
+  );
+  return details.isReadOnly || event?.senderId === details.userId ? undefined : event;
+}
+
+export function Timeline(props: TimelineProps) {
+  const { events, details, handlers, seenEventId, historyStatusRow, onLoadOlder } = props;
+  const scroll = useTimelineScroll(events[0]);
+  const unansweredAction = findUnansweredAction(props);
+
+  const renderRow = ({ item: event, index }: ListRenderItemInfo<TimelineEvent>) => (
+    <TimelineRow
+      event={event}
+      details={details}
+      handlers={handlers}
+      isRunStart={!isSameRun(event, events[index + 1])}
+      isRunEnd={!isSameRun(events[index - 1], event)}
+      isFirstOfDay={isFirstOfDay(event, events[index + 1])}
+      isSeen={event.clientId === seenEventId}
+      isAnswerable={event === unansweredAction}
+    />
+  );
+
+  return (
+    <View role="log" aria-label="Messages" style={styles.container}>
+      <FlatList
+        {...scroll.listProps}
+        inverted
+        data={events}
+        keyExtractor={getEventKey}
+        renderItem={renderRow}
+        ListFooterComponent={historyStatusRow}
+        onEndReached={onLoadOlder}
+        onEndReachedThreshold={1}
+        windowSize={7}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+      />
+      {scroll.isReadingOlder && (
+        <IconButton
+          icon={ArrowDown}
+          variant={scroll.hasNewEvent ? 'accent' : 'filled'}
+          accessibilityLabel={scroll.hasNewEvent ? 'Jump to new messages' : 'Jump to newest'}
+          onPress={scroll.scrollToNewest}
+          style={styles.jumpButton}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: { paddingTop: spacing.xs },
+  jumpButton: {
+    position: 'absolute',
+    alignSelf: 'center',
+    bottom: spacing.sm,
+    borderRadius: radii.full,
+    backgroundColor: colors.raisedBackground,
+  },
+});

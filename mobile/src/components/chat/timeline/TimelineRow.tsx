@@ -1,0 +1,85 @@
+import Clock from 'lucide-react-native/icons/clock';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AvatarHead } from '../../../avatar/AvatarHead';
+import { colors, spacing } from '../../../theme/tokens';
+import { AppText } from '../../common/AppText';
+import { AnswerButton } from './AnswerButton';
+import { EventContent } from './EventContent';
+import { isAnnouncement } from './eventRuns';
+import { FailureNote } from './FailureNote';
+import type { TextBubbleProps } from './TextBubble';
+import { TimeLabel } from './TimeLabel';
+import type { EventViewProps } from './timelineHandlers';
+
+const HEAD_SIZE = 28;
+const HEAD_COLUMN_WIDTH = HEAD_SIZE + spacing.sm;
+
+interface TimelineRowProps extends TextBubbleProps {
+  isFirstOfDay: boolean;
+  isSeen: boolean;
+  isAnswerable: boolean;
+}
+
+function getAlignment({ event, details }: EventViewProps) {
+  if (isAnnouncement(event)) return 'center';
+  return event.senderId === details.userId ? 'own' : 'partner';
+}
+
+export const TimelineRow = memo(function TimelineRow(props: TimelineRowProps) {
+  const { event, details, isRunStart, isRunEnd, isFirstOfDay, isSeen, isAnswerable } = props;
+  const alignment = getAlignment(props);
+  const isFromPartner = alignment === 'partner';
+
+  return (
+    <View style={[styles.row, styles[alignment], isRunStart && styles.runStart]}>
+      {isFirstOfDay && (
+        <View style={[styles.fullLine, isFromPartner && styles.headColumnOffset]}>
+          <TimeLabel time={event.createdAt} />
+        </View>
+      )}
+      {event.delivery.status === 'queued' && (
+        <View accessible role="img" aria-label="Waiting to send" style={styles.clock}>
+          <Clock size={14} color={colors.textSecondary} />
+        </View>
+      )}
+      <EventContent {...props} />
+      {isFromPartner && isRunEnd && (
+        <View style={styles.head}>
+          <AvatarHead avatar={details.partnerAvatar} size={HEAD_SIZE} />
+        </View>
+      )}
+      {isAnswerable && (
+        <View style={styles.fullLine}>
+          <AnswerButton {...props} />
+        </View>
+      )}
+      {event.delivery.status === 'failed' && <FailureNote {...props} />}
+      {isSeen && (
+        <AppText variant="caption" color="textSecondary" align="right" style={styles.seen}>
+          Seen
+        </AppText>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  // A full-width child wraps to a line of its own, which saves a nested view in every row.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    marginHorizontal: spacing.md,
+    paddingTop: 2,
+  },
+  runStart: { paddingTop: spacing.sm },
+  own: { justifyContent: 'flex-end' },
+  partner: { paddingLeft: HEAD_COLUMN_WIDTH },
+  center: { justifyContent: 'center' },
+  fullLine: { width: '100%', alignItems: 'flex-start' },
+  headColumnOffset: { paddingRight: HEAD_COLUMN_WIDTH },
+  head: { position: 'absolute', left: 0, bottom: spacing.xs },
+  clock: { padding: 5 },
+  seen: { width: '100%', paddingTop: spacing.xs, paddingRight: spacing.xs },
+});

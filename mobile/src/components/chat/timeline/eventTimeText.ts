@@ -1,0 +1,20 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+
+export function formatClockTime(time: number): string {
+  return format(time, 'p');
+}
+
+function formatDay(time: number, currentTime: number): string {
+  const dayCount = differenceInCalendarDays(currentTime, time);
+  if (dayCount <= 0) return 'Today';
+  if (dayCount === 1) return 'Yesterday';
+  if (dayCount < 7) return format(time, 'EEEE');
+  return format(time, isSameYear(time, currentTime) ? 'MMM d' : 'MMM d, yyyy');
+}
+
+/** Returns a label such as "Yesterday · 4:12 PM". */
+export function formatEventTime(time: number, currentTime: number): string {
+  return `${formatDay(time, currentTime)} · ${formatClockTime(time)}`;
+}

@@ -1,0 +1,20 @@
+import { tokenize } from 'linkifyjs';
+
+const POSSIBLE_LINK = /\S\.\S/;
+const ALLOWED_URL = /^(https?|mailto):/i;
+
+interface TextPart {
+  text: string;
+  url: string | null;
+}
+
+/** Splits `text` around its web and mail links. Any other scheme stays plain text. */
+export function splitLinks(text: string): TextPart[] {
+  // Most messages have no link, and tokenizing them would slow down the timeline.
+  if (!POSSIBLE_LINK.test(text)) return [{ text, url: null }];
+
+  return tokenize(text).map(token => {
+    const url = token.toHref('https');
+    return { text: token.toString(), url: token.isLink && ALLOWED_URL.test(url) ? url : null };
+  });
+}

@@ -1,0 +1,85 @@
+import { useCallback, useMemo, useState } from 'react';
+import { Keyboard, useWindowDimensions } from 'react-native';
+import { useKeyboardHandler, useKeyboardState } from 'react-native-keyboard-controller';
+import {
+  clamp,
+  Extrapolation,
+  interpolate,
+  useDerivedValue,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackButton } from '../../hooks/useBackButton';
+import { useIsScreenActive } from '../../hooks/useIsScreenActive';
+
+// The emoji picker is about as tall as the phone's keyboard.
+const MIN_PICKER_HEIGHT = 250;
+const MAX_PICKER_HEIGHT = 346;
+const PICKER_HEIGHT_RATIO = 0.4;
+
+/** The smallest on-screen keyboard, which collapses the scene completely. */
+const MIN_KEYBOARD_HEIGHT = 216;
+const TRANSITION = { duration: 250 };
+
+type PanelType = 'none' | 'keyboard' | 'emoji' | 'drawer';
+
+/** `useReanimatedKeyboardAnimation` skips the intermediate heights on iOS. */
+function useKeyboardHeight() {
+  const height = useSharedValue(0);
+  const saveHeight = (event: { height: number }) => {
+    'worklet';
+    height.set(event.height);
+  };
+  useKeyboardHandler({ onMove: saveHeight, onInteractive: saveHeight, onEnd: saveHeight }, []);
+  return height;
+}
+
+/** Tracks which input is open under the scene, and how much room it takes. */
+export function useInputPanel() {
+  const [type, setType] = useState<PanelType>('none');
+  const bottomInset = useSafeAreaInsets().bottom;
+  const windowHeight = useWindowDimensions().height;
+  const pickerHeight = clamp(
+    Math.round(windowHeight * PICKER_HEIGHT_RATIO),
+    MIN_PICKER_HEIGHT,
+    MAX_PICKER_HEIGHT,
+  );
+  const isSceneCollapsed = useKeyboardState(state => state.isVisible) || type === 'emoji';
+
+  const keyboardHeight = useKeyboardHeight();
+  const visiblePickerHeight = useSharedValue(0);
+  const height = useDerivedValue(() =>
+    Math.max(keyboardHeight.get(), visiblePickerHeight.get(), bottomInset),
+  );
+  const collapseProgress = useDerivedValue(() =>
+    interpolate(height.get(), [bottomInset, MIN_KEYBOARD_HEIGHT], [0, 1], Extrapolation.CLAMP),
+  );
+
+  // The picker holds the keyboard's space while one replaces the other, so the composer stays still.
+  const show = useCallback(
+    (nextType: PanelType) => {
+      setType(nextType);
+      if (nextType === 'emoji') {
+        visiblePickerHeight.set(height.get());
+        visiblePickerHeight.set(withTiming(pickerHeight, TRANSITION));
+      } else {
+        const delayMs = nextType === 'keyboard' ? TRANSITION.duration : 0;
+        visiblePickerHeight.set(withDelay(delayMs, withTiming(0, TRANSITION)));
+      }
+      if (nextType !== 'keyboard') Keyboard.dismiss();
+    },
+    [height, pickerHeight, visiblePickerHeight],
+  );
+
+  const isDismissible = type === 'emoji' || type === 'drawer';
+  useBackButton(useIsScreenActive() && isDismissible, () => show('none'));
+
+  return useMemo(
+    () => ({ type, show, height, pickerHeight, collapseProgress, isSceneCollapsed }),
+    [type, show, height, pickerHeight, collapseProgress, isSceneCollapsed],
+  );
+}
+
+export type InputPanel = ReturnType<typeof useInputPanel>;
