@@ -43,7 +43,7 @@ export interface Prop {
   keyframes: [PropKeyframe & { at: Target }, ...PropKeyframe[]];
 }
 
-export interface EffectOptions {
+interface EffectOptions {
   at: Target;
   /** The particles take their art from this list in turn. */
   particles: SpriteArt[];
