@@ -1,10 +1,42 @@
-import { BackHeader } from '../../components/common/BackHeader';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/common/Button';
+import { ConnectionPill } from '../../components/common/ConnectionPill';
+import { Header } from '../../components/common/Header';
+import { LoadBoundary } from '../../components/common/LoadBoundary';
+import { RowsSkeleton } from '../../components/common/RowsSkeleton';
 import { Screen } from '../../components/common/Screen';
+import { FriendList } from '../../components/friends/FriendList';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { spacing } from '../../theme/tokens';
 
 export function FriendsScreen() {
+  const navigation = useAppNavigation();
+
   return (
     <Screen>
-      <BackHeader title="Friends" />
+      <Header title="Friends">
+        <Button
+          label="Add friend"
+          icon={UserPlus}
+          variant="secondary"
+          size="compact"
+          onPress={() => navigation.navigate('AddFriend')}
+          style={styles.addButton}
+        />
+      </Header>
+      <ConnectionPill />
+      <LoadBoundary
+        source="friendships"
+        skeleton={<RowsSkeleton />}
+        errorTitle="Couldn't load your friends"
+      >
+        <FriendList />
+      </LoadBoundary>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  addButton: { marginRight: spacing.xs },
+});

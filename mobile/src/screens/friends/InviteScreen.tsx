@@ -1,10 +1,57 @@
+import Search from 'lucide-react-native/icons/search';
+import { useState } from 'react';
 import { BackHeader } from '../../components/common/BackHeader';
+import { Button } from '../../components/common/Button';
+import { ConnectionPill } from '../../components/common/ConnectionPill';
+import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/common/Screen';
+import { SearchField } from '../../components/common/SearchField';
+import { ContactsStatus } from '../../components/invite/ContactsStatus';
+import { InviteList } from '../../components/invite/InviteList';
+import { InviteListHeader } from '../../components/invite/InviteListHeader';
+import { useContacts } from '../../components/invite/useContacts';
+import { usePermission } from '../../components/settings/usePermission';
 
 export function InviteScreen() {
+  const permission = usePermission('contactsService');
+  const contacts = useContacts(permission.status === 'granted' || permission.status === 'limited');
+  // Null while the search field is closed.
+  const [searchText, setSearchText] = useState<string | null>(null);
+  const isSearching = searchText !== null;
+
   return (
     <Screen>
-      <BackHeader title="Invite" />
+      <BackHeader title="Invite friends">
+        {isSearching && (
+          <Button label="Done" variant="text" size="compact" onPress={() => setSearchText(null)} />
+        )}
+        {!isSearching && contacts.entries.length > 0 && (
+          <IconButton
+            icon={Search}
+            variant="filled"
+            accessibilityLabel="Search contacts"
+            onPress={() => setSearchText('')}
+          />
+        )}
+      </BackHeader>
+      <ConnectionPill />
+      {isSearching && (
+        <SearchField
+          accessibilityLabel="Search contacts"
+          autoFocus
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      )}
+      <InviteList
+        entries={contacts.entries}
+        searchText={searchText ?? ''}
+        header={
+          <InviteListHeader isHidden={isSearching}>
+            <ContactsStatus permission={permission} contacts={contacts} />
+          </InviteListHeader>
+        }
+      />
     </Screen>
   );
 }

@@ -1,10 +1,55 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Trash from 'lucide-react-native/icons/trash';
+import { useForm } from 'react-hook-form';
 import { BackHeader } from '../../components/common/BackHeader';
-import { Screen } from '../../components/common/Screen';
+import { Button } from '../../components/common/Button';
+import { FormError } from '../../components/common/FormError';
+import { FormScreen } from '../../components/common/FormScreen';
+import { PasswordField } from '../../components/common/PasswordField';
+import { ForgotPasswordButton } from '../../components/settings/ForgotPasswordButton';
+import { FormIntro } from '../../components/settings/FormIntro';
+import { TopicRow } from '../../components/settings/TopicRow';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useToast } from '../../hooks/useToast';
+import { useAppDispatch } from '../../state/hooks';
+import { deleteAccount } from '../../state/session/sessionThunks';
 
 export function DeleteAccountScreen() {
+  const dispatch = useAppDispatch();
+  const { showSuccess } = useToast();
+  const form = useForm({ defaultValues: { password: '' } });
+  const { submit, isSubmitting, errorText } = useFormSubmit(
+    form,
+    async ({ password }) => {
+      await dispatch(deleteAccount(password));
+      showSuccess('Your account was deleted');
+    },
+    { invalid_credentials: 'password' },
+  );
+
   return (
-    <Screen>
-      <BackHeader title="DeleteAccount" />
-    </Screen>
+    <FormScreen header={<BackHeader title="Delete account" />}>
+      <FormIntro title="Leaving for good?" message="This can't be undone." expression="pleading" />
+      <TopicRow
+        icon={Trash}
+        title="What goes"
+        text="Your profile, avatar, friendships, coins and everything you bought."
+      />
+      <TopicRow
+        icon={MessageCircle}
+        title="What stays"
+        text='Messages and photos you sent, shown as from "Deleted user", and any reports.'
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label="Password"
+        purpose="current"
+        enterKeyHint="done"
+      />
+      <FormError text={errorText} />
+      <Button label="Delete my account" variant="danger" isBusy={isSubmitting} onPress={submit} />
+      <ForgotPasswordButton />
+    </FormScreen>
   );
 }

@@ -1,10 +1,51 @@
+import { normalizeDisplayName } from '@poppet/core';
+import { useForm, useWatch } from 'react-hook-form';
+import { DisplayNameField } from '../../components/auth/DisplayNameField';
 import { BackHeader } from '../../components/common/BackHeader';
-import { Screen } from '../../components/common/Screen';
+import { Button } from '../../components/common/Button';
+import { FormError } from '../../components/common/FormError';
+import { FormScreen } from '../../components/common/FormScreen';
+import { FormIntro } from '../../components/settings/FormIntro';
+import { useCallEndpoint } from '../../hooks/useCallEndpoint';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useToast } from '../../hooks/useToast';
+import type { ScreenProps } from '../../navigation/routes';
+import { useAppSelector } from '../../state/hooks';
+import { selectUser } from '../../state/user/userSlice';
 
-export function EditDisplayNameScreen() {
+export function EditDisplayNameScreen({ navigation }: ScreenProps<'EditDisplayName'>) {
+  const callEndpoint = useCallEndpoint();
+  const { showSuccess } = useToast();
+  const currentName = useAppSelector(state => selectUser(state).displayName);
+  const form = useForm({ defaultValues: { displayName: currentName } });
+  const typedName = useWatch({ control: form.control, name: 'displayName' });
+  const isUnchanged = normalizeDisplayName(typedName) === currentName;
+  const { submit, isSubmitting, errorText } = useFormSubmit(
+    form,
+    async ({ displayName }) => {
+      await callEndpoint('updateDisplayName', { displayName });
+      showSuccess('Name saved');
+      if (navigation.isFocused()) navigation.goBack();
+    },
+    { display_name_taken: 'displayName' },
+  );
+
   return (
-    <Screen>
-      <BackHeader title="EditDisplayName" />
-    </Screen>
+    <FormScreen header={<BackHeader title="Display name" />}>
+      <FormIntro
+        title="What should we call you?"
+        message="Your name changes in all your chats."
+        expression="happy"
+      />
+      <DisplayNameField
+        control={form.control}
+        name="displayName"
+        enterKeyHint="done"
+        onSubmitEditing={submit}
+        {...(isUnchanged && { hint: 'This is your current name', accessory: null })}
+      />
+      <FormError text={errorText} />
+      <Button label="Save" isDisabled={isUnchanged} isBusy={isSubmitting} onPress={submit} />
+    </FormScreen>
   );
 }

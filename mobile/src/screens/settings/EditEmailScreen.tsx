@@ -1,10 +1,40 @@
+import letterImage from '@lobehub/fluent-emoji-3d/assets/1f48c.webp';
+import { useState } from 'react';
 import { BackHeader } from '../../components/common/BackHeader';
+import { Button } from '../../components/common/Button';
+import { EmptyState } from '../../components/common/EmptyState';
+import { FormScreen } from '../../components/common/FormScreen';
 import { Screen } from '../../components/common/Screen';
+import { ChangeEmailForm } from '../../components/settings/ChangeEmailForm';
+import { EmailStatusCard } from '../../components/settings/EmailStatusCard';
+import type { ScreenProps } from '../../navigation/routes';
+import { useAppSelector } from '../../state/hooks';
+import { selectAuthUser } from '../../state/session/sessionSlice';
 
-export function EditEmailScreen() {
+export function EditEmailScreen({ navigation }: ScreenProps<'EditEmail'>) {
+  const authUser = useAppSelector(selectAuthUser);
+  const [pendingEmail, setPendingEmail] = useState<string | null>(null);
+  const header = <BackHeader title="E-mail" />;
+
+  if (pendingEmail !== null) {
+    return (
+      <Screen>
+        {header}
+        <EmptyState
+          heldImage={letterImage}
+          title="Check your inbox"
+          message={`Open the link that we sent to ${pendingEmail}, then sign in with that address. Until then nothing changes.`}
+        >
+          <Button label="Done" onPress={navigation.goBack} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
   return (
-    <Screen>
-      <BackHeader title="EditEmail" />
-    </Screen>
+    <FormScreen header={header}>
+      {authUser && <EmailStatusCard authUser={authUser} />}
+      <ChangeEmailForm onLinkSent={setPendingEmail} />
+    </FormScreen>
   );
 }

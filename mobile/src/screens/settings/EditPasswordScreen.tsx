@@ -1,10 +1,55 @@
+import { useForm } from 'react-hook-form';
 import { BackHeader } from '../../components/common/BackHeader';
-import { Screen } from '../../components/common/Screen';
+import { Button } from '../../components/common/Button';
+import { FormError } from '../../components/common/FormError';
+import { FormScreen } from '../../components/common/FormScreen';
+import { PasswordField } from '../../components/common/PasswordField';
+import { ForgotPasswordButton } from '../../components/settings/ForgotPasswordButton';
+import { FormIntro } from '../../components/settings/FormIntro';
+import { useAuthRequests } from '../../components/settings/useAuthRequests';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useToast } from '../../hooks/useToast';
+import type { ScreenProps } from '../../navigation/routes';
 
-export function EditPasswordScreen() {
+export function EditPasswordScreen({ navigation }: ScreenProps<'EditPassword'>) {
+  const { changePassword } = useAuthRequests();
+  const { showSuccess } = useToast();
+  const form = useForm({ defaultValues: { currentPassword: '', newPassword: '' } });
+  const { submit, isSubmitting, errorText } = useFormSubmit(
+    form,
+    async ({ currentPassword, newPassword }) => {
+      await changePassword(newPassword, currentPassword);
+      showSuccess('Password changed');
+      if (navigation.isFocused()) navigation.goBack();
+    },
+    { invalid_credentials: 'currentPassword', weak_password: 'newPassword' },
+  );
+
   return (
-    <Screen>
-      <BackHeader title="EditPassword" />
-    </Screen>
+    <FormScreen header={<BackHeader title="Password" />}>
+      <FormIntro
+        title="We won't peek"
+        message="A new password signs your other phones out."
+        expression="content"
+      />
+      <PasswordField
+        control={form.control}
+        name="currentPassword"
+        label="Current password"
+        purpose="current"
+        onNext={() => form.setFocus('newPassword')}
+      />
+      <PasswordField
+        control={form.control}
+        name="newPassword"
+        label="New password"
+        purpose="new"
+        enterKeyHint="done"
+        onSubmitEditing={submit}
+      />
+      <FormError text={errorText} />
+      <Button label="Change password" isBusy={isSubmitting} onPress={submit} />
+      <ForgotPasswordButton />
+    </FormScreen>
   );
 }

@@ -1,10 +1,22 @@
 import { BackHeader } from '../../components/common/BackHeader';
 import { Screen } from '../../components/common/Screen';
+import { CreditRow } from '../../components/settings/CreditRow';
+import { ART_CREDITS, LIBRARY_CREDITS, type Credit } from '../../components/settings/credits';
+import { MenuGroup } from '../../components/settings/MenuGroup';
+import { ScrollPage } from '../../components/settings/ScrollPage';
+
+function renderCredit(credit: Credit) {
+  return <CreditRow key={credit.name} {...credit} />;
+}
 
 export function LicensesScreen() {
   return (
     <Screen>
       <BackHeader title="Licenses" />
+      <ScrollPage>
+        <MenuGroup title="Gifts, lettering and icons">{ART_CREDITS.map(renderCredit)}</MenuGroup>
+        <MenuGroup title="Main libraries">{LIBRARY_CREDITS.map(renderCredit)}</MenuGroup>
+      </ScrollPage>
     </Screen>
   );
 }

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Gradient } from '../../art/shape';
+import { colors, spacing } from '../../theme/tokens';
+import { AppText } from '../common/AppText';
+import { GradientFill } from '../common/GradientFill';
+import { PlaceCard } from './PlaceCard';
+
+const FIGURE_HEIGHT_TO_WINDOW_WIDTH = 0.54;
+
+/** Keeps the contrast of the text on any place. */
+const SCRIM_GRADIENT: Gradient = {
+  type: 'linear',
+  x1: 0,
+  y1: 0,
+  x2: 1,
+  y2: 0,
+  stops: [
+    { offset: 0, color: colors.accentBackground, opacity: 0.97 },
+    { offset: 0.5, color: colors.accentBackground, opacity: 0.82 },
+    { offset: 0.8, color: colors.accentBackground, opacity: 0 },
+  ],
+};
+
+interface AvatarBannerProps {
+  placeId: string;
+  title: string;
+  message: string;
+  /** The figure stands on the trailing side. The bottom edge of the card crops it. */
+  renderFigure: (height: number) => ReactNode;
+  /** The button under the text. */
+  children: ReactNode;
+}
+
+export function AvatarBanner({
+  placeId,
+  title,
+  message,
+  renderFigure,
+  children,
+}: AvatarBannerProps) {
+  const figureHeight = Math.round(useWindowDimensions().width * FIGURE_HEIGHT_TO_WINDOW_WIDTH);
+
+  return (
+    <PlaceCard placeId={placeId} isNight>
+      <GradientFill gradient={SCRIM_GRADIENT} />
+      <View style={styles.figure}>{renderFigure(figureHeight)}</View>
+      <View style={styles.content}>
+        <AppText role="heading" variant="subtitle">
+          {title}
+        </AppText>
+        <AppText variant="secondary" style={styles.message}>
+          {message}
+        </AppText>
+        {children}
+      </View>
+    </PlaceCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    width: '72%',
+    alignItems: 'flex-start',
+    gap: spacing.xs,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.md,
+    paddingLeft: spacing.lg,
+  },
+  message: { maxWidth: 190, marginRight: spacing.lg, marginBottom: spacing.xs },
+  figure: { position: 'absolute', right: 0, bottom: -34, width: '36%', alignItems: 'center' },
+});

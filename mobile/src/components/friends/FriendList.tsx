@@ -1,0 +1,96 @@
+import balloonImage from '@lobehub/fluent-emoji-3d/assets/1f388.webp';
+import { useState } from 'react';
+import { StyleSheet, type ListRenderItemInfo } from 'react-native';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import {
+  selectFriends,
+  selectIncomingRequests,
+  selectSentRequests,
+} from '../../state/friends/friendSelectors';
+import { useAppSelector } from '../../state/hooks';
+import { selectUser } from '../../state/user/userSlice';
+import { spacing } from '../../theme/tokens';
+import { Button } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
+import { NoResults } from '../common/NoResults';
+import { ScreenList } from '../common/ScreenList';
+import { SearchField } from '../common/SearchField';
+import { SectionTitle } from '../common/SectionTitle';
+import { buildFriendListItems, type FriendListItem } from './friendListItems';
+import { InviteCard } from './InviteCard';
+import { MeetCard } from './MeetCard';
+import { PrivateModeHint } from './PrivateModeHint';
+import { UserRow } from './UserRow';
+
+function renderItem({ item }: ListRenderItemInfo<FriendListItem>) {
+  if (item.type === 'title') return <SectionTitle title={item.title} />;
+  const { userId, profile } = item.person;
+  return <UserRow userId={userId} profile={profile} subtitle={item.subtitle} />;
+}
+
+export function FriendList() {
+  const navigation = useAppNavigation();
+  const incomingRequests = useAppSelector(selectIncomingRequests);
+  const sentRequests = useAppSelector(selectSentRequests);
+  const friends = useAppSelector(selectFriends);
+  const isPrivateOnly = useAppSelector(state => selectUser(state).privateOnly);
+  const currentTime = useCurrentTime();
+  const [searchText, setSearchText] = useState('');
+  const hasPeople = incomingRequests.length + sentRequests.length + friends.length > 0;
+  const isSearching = hasPeople && searchText !== '';
+  const matchingEntry = isPrivateOnly ? <PrivateModeHint /> : <MeetCard />;
+
+  if (!hasPeople && isPrivateOnly) {
+    return (
+      <>
+        {matchingEntry}
+        <EmptyState
+          heldImage={balloonImage}
+          title="No friends here yet"
+          message="Add someone by name, or invite them to Poppet."
+        >
+          <Button label="Invite friends" onPress={() => navigation.navigate('Invite')} />
+        </EmptyState>
+      </>
+    );
+  }
+
+  return (
+    <>
+      {hasPeople && (
+        <SearchField
+          accessibilityLabel="Search friends"
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      )}
+      <ScreenList
+        data={buildFriendListItems({
+          incomingRequests,
+          sentRequests,
+          friends,
+          searchText,
+          currentTime,
+        })}
+        renderItem={renderItem}
+        ListHeaderComponent={isSearching ? null : matchingEntry}
+        ListHeaderComponentStyle={styles.header}
+        ListFooterComponent={isSearching ? null : InviteCard}
+        ListEmptyComponent={
+          <NoResults
+            message={
+              isSearching
+                ? 'No friends with that name.'
+                : 'No friends here yet. Meet someone new, or invite someone you know.'
+            }
+          />
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: spacing.xs },
+});

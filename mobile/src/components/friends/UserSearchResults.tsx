@@ -1,0 +1,51 @@
+import { MIN_SEARCH_LENGTH } from '@poppet/core';
+import { useCallEndpoint } from '../../hooks/useCallEndpoint';
+import { useDebouncedQuery } from '../../hooks/useDebouncedQuery';
+import { selectOwnEmail } from '../../state/friends/inviteSelectors';
+import { useAppSelector } from '../../state/hooks';
+import { NoResults } from '../common/NoResults';
+import { RowsSkeleton } from '../common/RowsSkeleton';
+import { ScreenList } from '../common/ScreenList';
+import { InviteOffer } from './InviteOffer';
+import { RetryRow } from './RetryRow';
+import { UserRow } from './UserRow';
+import { parseUserSearchInput } from './userSearchInput';
+import { UserSearchIntro } from './UserSearchIntro';
+
+const HINTS = {
+  short_name: `Type at least ${MIN_SEARCH_LENGTH} characters of their name.`,
+  incomplete_email: 'Type their whole e-mail address.',
+  own_email: "That's your own e-mail address.",
+};
+
+export function UserSearchResults({ typedText }: { typedText: string }) {
+  const callEndpoint = useCallEndpoint();
+  const input = parseUserSearchInput(typedText, useAppSelector(selectOwnEmail));
+  const isSearchable = 'searchText' in input;
+  const query = useDebouncedQuery(isSearchable ? input.searchText : null, searchText =>
+    callEndpoint('searchUsers', { searchText }),
+  );
+
+  if (!isSearchable) {
+    return input.type === 'empty' ? <UserSearchIntro /> : <NoResults message={HINTS[input.type]} />;
+  }
+  if (query.status === 'error') {
+    return <RetryRow title="Couldn't search" errorCode={query.errorCode} onRetry={query.retry} />;
+  }
+  if (query.status !== 'ready') return <RowsSkeleton rowCount={3} />;
+
+  return (
+    <ScreenList
+      data={query.data.users}
+      keyExtractor={user => user.userId}
+      renderItem={({ item }) => <UserRow userId={item.userId} profile={item} />}
+      ListEmptyComponent={
+        input.type === 'email' ? (
+          <InviteOffer key={input.searchText} email={input.searchText} />
+        ) : (
+          <NoResults message="Nobody else has that name. Check the spelling, or try their e-mail." />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTask } from '../../hooks/useTask';
+import { colors, radii } from '../../theme/tokens';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Row } from '../common/Row';
+import { UserRow } from '../friends/UserRow';
+import type { ContactEntry } from './contactEntries';
+import { InviteButton } from './InviteButton';
+import { useShareInviteLink } from './useShareInviteLink';
+
+interface ContactRowProps {
+  entry: ContactEntry;
+  isInvited: boolean;
+  onInvited: (email: string) => void;
+}
+
+export const ContactRow = memo(function ContactRow({ entry, ...inviteProps }: ContactRowProps) {
+  const shareTask = useTask(useShareInviteLink());
+  const { name } = entry.contact;
+
+  if (entry.type === 'user') {
+    return <UserRow userId={entry.user.userId} profile={entry.user} subtitle={name} />;
+  }
+
+  return (
+    <Row
+      title={name}
+      subtitle={entry.type === 'email' ? entry.email : 'No e-mail, so send a link'}
+      leading={
+        <View aria-hidden style={styles.initial}>
+          <AppText variant="heading" color="accentText">
+            {Array.from(name)[0]?.toUpperCase()}
+          </AppText>
+        </View>
+      }
+      controls={
+        entry.type === 'email' ? (
+          <InviteButton channel="contacts" email={entry.email} {...inviteProps} />
+        ) : (
+          <Button
+            label="Invite"
+            accessibilityLabel={`Invite ${name}`}
+            variant="light"
+            size="compact"
+            onPress={shareTask.run}
+          />
+        )
+      }
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  initial: {
+    width: 48,
+    height: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    backgroundColor: colors.accentBackground,
+  },
+});

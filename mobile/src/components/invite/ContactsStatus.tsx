@@ -1,0 +1,61 @@
+import { Button } from '../common/Button';
+import { NoResults } from '../common/NoResults';
+import { Row } from '../common/Row';
+import { RowsSkeleton } from '../common/RowsSkeleton';
+import { RetryRow } from '../friends/RetryRow';
+import { MenuGroup } from '../settings/MenuGroup';
+import type { Permission } from '../settings/usePermission';
+import { ContactsPermissionCard } from './ContactsPermissionCard';
+import type { Contacts } from './useContacts';
+
+const ERROR_TITLES = {
+  read_error: "Couldn't read them",
+  lookup_error: "Couldn't check them",
+};
+
+/** What appears above the contacts, or in their place. */
+export function ContactsStatus({
+  permission,
+  contacts,
+}: {
+  permission: Permission;
+  contacts: Contacts;
+}) {
+  if (permission.status === 'requestable' || permission.status === 'denied') {
+    return <ContactsPermissionCard permission={permission} />;
+  }
+
+  return (
+    <>
+      {permission.status === 'limited' && (
+        <MenuGroup>
+          <Row
+            title="Limited access"
+            subtitle="Only the contacts you chose"
+            subtitleLineCount={2}
+            controls={
+              <Button
+                label="Change"
+                accessibilityLabel="Change contacts access"
+                variant="raised"
+                size="compact"
+                onPress={permission.openSettings}
+              />
+            }
+          />
+        </MenuGroup>
+      )}
+      {contacts.status === 'loading' && <RowsSkeleton rowCount={5} />}
+      {'errorCode' in contacts && (
+        <RetryRow
+          title={ERROR_TITLES[contacts.status]}
+          errorCode={contacts.errorCode}
+          onRetry={contacts.retry}
+        />
+      )}
+      {contacts.status === 'ready' && contacts.entries.length === 0 && (
+        <NoResults message="No contacts to show. Type an e-mail address above instead." />
+      )}
+    </>
+  );
+}

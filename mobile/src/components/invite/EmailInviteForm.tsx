@@ -1,0 +1,53 @@
+import { normalizeEmail } from '@poppet/core';
+import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { useCallEndpoint } from '../../hooks/useCallEndpoint';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useToast } from '../../hooks/useToast';
+import { spacing } from '../../theme/tokens';
+import { Button } from '../common/Button';
+import { EmailField } from '../common/EmailField';
+
+export function EmailInviteForm() {
+  const callEndpoint = useCallEndpoint();
+  const { showSuccess } = useToast();
+  // The form stays on screen after a submit, so the next address is not validated as it is typed.
+  const form = useForm({ defaultValues: { email: '' }, reValidateMode: 'onSubmit' });
+  const { submit, isSubmitting, errorText } = useFormSubmit(form, async ({ email }) => {
+    const target = normalizeEmail(email);
+    await callEndpoint('sendInvite', { channel: 'email', target });
+    showSuccess(`Invite sent to ${target}`);
+    form.setValue('email', '');
+  });
+
+  return (
+    <View style={styles.container}>
+      <EmailField
+        control={form.control}
+        name="email"
+        label="Invite by e-mail"
+        placeholder="friend@example.com"
+        autoComplete="off"
+        enterKeyHint="send"
+        errorText={errorText}
+        onChange={() => form.clearErrors()}
+        onSubmitEditing={submit}
+        accessory={
+          <Button
+            label="Send"
+            accessibilityLabel="Send invite"
+            size="compact"
+            isBusy={isSubmitting}
+            onPress={submit}
+            style={styles.button}
+          />
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: spacing.lg },
+  button: { marginRight: spacing.xs },
+});

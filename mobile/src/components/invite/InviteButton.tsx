@@ -1,0 +1,43 @@
+import { getErrorCode } from '@poppet/core';
+import Check from 'lucide-react-native/icons/check';
+import { useCallEndpoint } from '../../hooks/useCallEndpoint';
+import { useTask } from '../../hooks/useTask';
+import { useToast } from '../../hooks/useToast';
+import { Button } from '../common/Button';
+
+interface InviteButtonProps {
+  channel: 'email' | 'contacts';
+  email: string;
+  isInvited: boolean;
+  onInvited: (email: string) => void;
+}
+
+export function InviteButton({ channel, email, isInvited, onInvited }: InviteButtonProps) {
+  const callEndpoint = useCallEndpoint();
+  const { showSuccess, showError } = useToast();
+  const inviteTask = useTask(
+    async () => {
+      await callEndpoint('sendInvite', { channel, target: email });
+      showSuccess(`Invite sent to ${email}`);
+      onInvited(email);
+    },
+    error => {
+      showError(error);
+      if (getErrorCode(error) === 'invite_cooldown') onInvited(email);
+    },
+  );
+  const label = isInvited ? 'Invited' : 'Invite';
+
+  return (
+    <Button
+      label={label}
+      accessibilityLabel={`${label} ${email}`}
+      icon={isInvited ? Check : undefined}
+      variant="light"
+      size="compact"
+      isDisabled={isInvited}
+      isBusy={inviteTask.isRunning}
+      onPress={inviteTask.run}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import { useCallback, useState, type ReactElement } from 'react';
+import type { ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { NoResults } from '../common/NoResults';
+import { ScreenList } from '../common/ScreenList';
+import { filterContactEntries, type ContactEntry } from './contactEntries';
+import { ContactRow } from './ContactRow';
+
+/** Keeps the error text visible under the focused field. */
+const KEYBOARD_CLEARANCE = 56;
+
+interface InviteListProps {
+  entries: ContactEntry[];
+  searchText: string;
+  header: ReactElement;
+}
+
+function renderScrollView(props: ScrollViewProps) {
+  return <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} {...props} />;
+}
+
+export function InviteList({ entries, searchText, header }: InviteListProps) {
+  // A row cannot hold this state, because the list unmounts rows that are off screen.
+  const [invitedEmails, setInvitedEmails] = useState<string[]>([]);
+  const addInvitedEmail = useCallback(
+    (email: string) => setInvitedEmails(emails => [...emails, email]),
+    [],
+  );
+
+  return (
+    <ScreenList
+      data={filterContactEntries(entries, searchText)}
+      renderItem={({ item }) => (
+        <ContactRow
+          entry={item}
+          isInvited={item.type === 'email' && invitedEmails.includes(item.email)}
+          onInvited={addInvitedEmail}
+        />
+      )}
+      renderScrollComponent={renderScrollView}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        searchText === '' ? null : <NoResults message="No contacts match that." />
+      }
+    />
+  );
+}

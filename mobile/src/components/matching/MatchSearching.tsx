@@ -1,0 +1,32 @@
+import { useWindowDimensions } from 'react-native';
+import { Button } from '../common/Button';
+import { StateMessage } from '../common/StateMessage';
+import { SearchCountdown } from './SearchCountdown';
+import { SearchRadar } from './SearchRadar';
+
+const MAX_RADAR_HEIGHT_RATIO = 0.44;
+const MAX_RADAR_WIDTH_RATIO = 0.92;
+
+export function MatchSearching({
+  expiresAt,
+  onCancel,
+}: {
+  expiresAt: number;
+  onCancel: () => void;
+}) {
+  const { width, height } = useWindowDimensions();
+  const radarSize = Math.round(
+    Math.min(width * MAX_RADAR_WIDTH_RATIO, height * MAX_RADAR_HEIGHT_RATIO),
+  );
+
+  return (
+    <StateMessage
+      illustration={<SearchRadar size={radarSize} />}
+      title="Finding someone new…"
+      message="They only see your name, avatar and mood."
+    >
+      <SearchCountdown expiresAt={expiresAt} />
+      <Button label="Cancel" variant="secondary" onPress={onCancel} />
+    </StateMessage>
+  );
+}

@@ -1,0 +1,55 @@
+import bellImage from '@lobehub/fluent-emoji-3d/assets/1f514.webp';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppSelector, useAppStore } from '../../state/hooks';
+import {
+  selectNotifications,
+  selectUnreadNotificationIds,
+} from '../../state/notifications/notificationSelectors';
+import { markNotificationsRead } from '../../state/notifications/notificationThunks';
+import { Button } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
+import { ScreenList } from '../common/ScreenList';
+import { NotificationRow } from './NotificationRow';
+
+/** The unread marks stay visible for as long as the user looks at the list. */
+function useMarkReadOnBlur(): void {
+  const store = useAppStore();
+
+  useFocusEffect(
+    useCallback(() => {
+      return () => {
+        const unreadIds = selectUnreadNotificationIds(store.getState());
+        void store.dispatch(markNotificationsRead(unreadIds));
+      };
+    }, [store]),
+  );
+}
+
+export function NotificationList() {
+  const navigation = useAppNavigation();
+  const notifications = useAppSelector(selectNotifications);
+  const currentTime = useCurrentTime();
+  useMarkReadOnBlur();
+
+  if (notifications.length === 0) {
+    return (
+      <EmptyState
+        heldImage={bellImage}
+        title="All quiet for now"
+        message="Friend requests, gifts and matches show up here."
+      >
+        <Button label="Add friend" onPress={() => navigation.navigate('AddFriend')} />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <ScreenList
+      data={notifications}
+      renderItem={({ item }) => <NotificationRow notification={item} currentTime={currentTime} />}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import type { NotificationDocument } from '@poppet/core';
+import { Image } from 'expo-image';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getItemIcon } from '../../scene/itemIcon';
+import { formatElapsedTime } from '../../text/timeText';
+import { colors, radii, spacing } from '../../theme/tokens';
+import { AppText } from '../common/AppText';
+import { Touchable } from '../common/Touchable';
+import { getNotificationBody } from './notificationBody';
+import { NotificationHead } from './NotificationHead';
+import { useOpenTarget } from './useOpenTarget';
+
+interface NotificationRowProps {
+  notification: NotificationDocument;
+  currentTime: number;
+}
+
+export const NotificationRow = memo(function NotificationRow({
+  notification,
+  currentTime,
+}: NotificationRowProps) {
+  const openTarget = useOpenTarget();
+  const { displayName } = notification.actorProfile;
+  const body = getNotificationBody(notification);
+  const elapsedTime = formatElapsedTime(notification.createdAt, currentTime, ' ago');
+  const itemIcon = getItemIcon(notification.itemId);
+  const isUnread = notification.readAt === null;
+
+  return (
+    <Touchable
+      accessibilityLabel={`${displayName} ${body}, ${elapsedTime}${isUnread ? ', unread' : ''}`}
+      onPress={() => openTarget(notification.target)}
+      style={styles.row}
+      pressedStyle={styles.pressed}
+    >
+      <NotificationHead notification={notification} />
+      <View style={styles.text}>
+        <AppText color={isUnread ? 'textPrimary' : 'textSecondary'} align="left">
+          <AppText variant="bodyStrong">{displayName}</AppText> {body}
+        </AppText>
+        <AppText variant="caption" color={isUnread ? 'accentText' : 'textSecondary'} align="left">
+          {elapsedTime}
+        </AppText>
+      </View>
+      {itemIcon !== undefined && <Image source={itemIcon} style={styles.itemIcon} />}
+      {isUnread && <View style={styles.unreadDot} />}
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+  pressed: { backgroundColor: colors.cardBackground },
+  text: { flex: 1, gap: 2 },
+  itemIcon: { width: 40, height: 40 },
+  unreadDot: {
+    width: 10,
+    height: 10,
+    borderRadius: radii.full,
+    backgroundColor: colors.accentColor,
+  },
+});

@@ -1,0 +1,41 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Mail from 'lucide-react-native/icons/mail';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { selectOwnEmail } from '../../state/friends/inviteSelectors';
+import { useAppSelector } from '../../state/hooks';
+import { selectAuthUser } from '../../state/session/sessionSlice';
+import { selectUser } from '../../state/user/userSlice';
+import { Tag } from '../common/Tag';
+import { LinkRow } from './LinkRow';
+import { MenuGroup } from './MenuGroup';
+
+export function AccountGroup() {
+  const navigation = useAppNavigation();
+  const displayName = useAppSelector(state => selectUser(state).displayName);
+  const email = useAppSelector(selectOwnEmail);
+  const isUnverified = useAppSelector(selectAuthUser)?.isEmailVerified === false;
+
+  return (
+    <MenuGroup title="Account">
+      <LinkRow
+        icon={UserRound}
+        title="Display name"
+        subtitle={displayName}
+        onPress={() => navigation.navigate('EditDisplayName')}
+      />
+      <LinkRow
+        icon={Mail}
+        title="E-mail"
+        subtitle={email}
+        trailing={isUnverified && <Tag label="Verify" />}
+        onPress={() => navigation.navigate('EditEmail')}
+      />
+      <LinkRow
+        icon={KeyRound}
+        title="Password"
+        onPress={() => navigation.navigate('EditPassword')}
+      />
+    </MenuGroup>
+  );
+}

@@ -1,0 +1,35 @@
+import Shirt from 'lucide-react-native/icons/shirt';
+import { useIsScreenActive } from '../../hooks/useIsScreenActive';
+import { useOwnAvatar } from '../../hooks/useOwnAvatar';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { SoloAvatar } from '../../scene/SoloAvatar';
+import { useAppSelector } from '../../state/hooks';
+import { selectUser } from '../../state/user/userSlice';
+import { Button } from '../common/Button';
+import { AvatarBanner } from '../friends/AvatarBanner';
+
+export function AvatarCard() {
+  const navigation = useAppNavigation();
+  const isActive = useIsScreenActive();
+  const avatar = useOwnAvatar();
+  const displayName = useAppSelector(state => selectUser(state).displayName);
+
+  return (
+    <AvatarBanner
+      placeId="place_paris"
+      title={displayName}
+      message="New hair? New hat? Friends see it right away."
+      renderFigure={height => (
+        <SoloAvatar avatar={avatar} height={height} isActive={isActive} isMirrored />
+      )}
+    >
+      <Button
+        label="Closet"
+        icon={Shirt}
+        variant="light"
+        size="compact"
+        onPress={() => navigation.navigate('Closet')}
+      />
+    </AvatarBanner>
+  );
+}

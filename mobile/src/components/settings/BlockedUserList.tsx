@@ -1,0 +1,58 @@
+import doveImage from '@lobehub/fluent-emoji-3d/assets/1f54a-fe0f.webp';
+import { format } from 'date-fns/format';
+import { StyleSheet } from 'react-native';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { selectBlocks } from '../../state/friends/blockSelectors';
+import { useAppSelector } from '../../state/hooks';
+import { spacing } from '../../theme/tokens';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
+import { PersonRow } from '../common/PersonRow';
+import { ScreenList } from '../common/ScreenList';
+import { RelationshipControls } from '../friends/RelationshipControls';
+
+export function BlockedUserList() {
+  const navigation = useAppNavigation();
+  const blocks = useAppSelector(selectBlocks);
+
+  if (blocks.length === 0) {
+    return (
+      <EmptyState
+        heldImage={doveImage}
+        title="Nobody is blocked"
+        message="You can block anyone from their profile."
+      >
+        <Button
+          label="Community rules"
+          variant="secondary"
+          onPress={() => navigation.navigate('CommunityRules')}
+        />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <ScreenList
+      data={blocks}
+      renderItem={({ item: { blockedId, blockedProfile, createdAt } }) => (
+        <PersonRow
+          profile={blockedProfile}
+          subtitle={`Since ${format(createdAt, 'MMM d, yyyy')}`}
+          controls={
+            <RelationshipControls userId={blockedId} displayName={blockedProfile.displayName} />
+          }
+        />
+      )}
+      ListHeaderComponent={
+        <AppText variant="secondary" color="textSecondary" style={styles.explanation}>
+          You don't see their messages or requests. They aren't told when you block or unblock them.
+        </AppText>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  explanation: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

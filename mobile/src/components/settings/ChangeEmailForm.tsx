@@ -1,0 +1,50 @@
+import { normalizeEmail } from '@poppet/core';
+import { useForm } from 'react-hook-form';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { selectOwnEmail } from '../../state/friends/inviteSelectors';
+import { useAppSelector } from '../../state/hooks';
+import { Button } from '../common/Button';
+import { EmailField } from '../common/EmailField';
+import { FormError } from '../common/FormError';
+import { PasswordField } from '../common/PasswordField';
+import { useAuthRequests } from './useAuthRequests';
+
+export function ChangeEmailForm({ onLinkSent }: { onLinkSent: (newEmail: string) => void }) {
+  const { changeEmail } = useAuthRequests();
+  const currentEmail = useAppSelector(selectOwnEmail);
+  const form = useForm({ defaultValues: { email: '', password: '' } });
+  const { submit, isSubmitting, errorText } = useFormSubmit(
+    form,
+    async ({ email, password }) => {
+      const newEmail = normalizeEmail(email);
+      if (newEmail === currentEmail) {
+        form.setError('email', { message: "That's already your e-mail" });
+        return;
+      }
+      await changeEmail(newEmail, password);
+      onLinkSent(newEmail);
+    },
+    { invalid_email: 'email', email_in_use: 'email', invalid_credentials: 'password' },
+  );
+
+  return (
+    <>
+      <EmailField
+        control={form.control}
+        name="email"
+        label="New e-mail"
+        onNext={() => form.setFocus('password')}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label="Password"
+        purpose="current"
+        enterKeyHint="send"
+        onSubmitEditing={submit}
+      />
+      <FormError text={errorText} />
+      <Button label="Change e-mail" isBusy={isSubmitting} onPress={submit} />
+    </>
+  );
+}

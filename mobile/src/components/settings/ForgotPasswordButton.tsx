@@ -1,0 +1,26 @@
+import { useServices } from '../../hooks/useServices';
+import { useTask } from '../../hooks/useTask';
+import { useToast } from '../../hooks/useToast';
+import { selectOwnEmail } from '../../state/friends/inviteSelectors';
+import { useAppSelector } from '../../state/hooks';
+import { Button } from '../common/Button';
+
+export function ForgotPasswordButton() {
+  const { auth } = useServices().firebaseClient;
+  const { showSuccess } = useToast();
+  const email = useAppSelector(selectOwnEmail);
+  const resetTask = useTask(async () => {
+    await auth.sendPasswordReset(email);
+    showSuccess(`Reset link sent to ${email}`);
+  });
+
+  return (
+    <Button
+      label="Forgot password?"
+      variant="text"
+      size="compact"
+      isBusy={resetTask.isRunning}
+      onPress={resetTask.run}
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import Ban from 'lucide-react-native/icons/ban';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { selectBlocks } from '../../state/friends/blockSelectors';
+import { useAppSelector } from '../../state/hooks';
+import { AppText } from '../common/AppText';
+import { LinkRow } from './LinkRow';
+import { MenuGroup } from './MenuGroup';
+import { PrivateOnlyRow } from './PrivateOnlyRow';
+
+export function SafetyGroup() {
+  const navigation = useAppNavigation();
+  const blockCount = useAppSelector(selectBlocks).length;
+
+  return (
+    <MenuGroup
+      title="Safety"
+      footnote="With Private Chats Only on, you chat with friends and are never matched with strangers."
+    >
+      <PrivateOnlyRow />
+      <LinkRow
+        icon={Ban}
+        title="Blocked users"
+        trailing={blockCount > 0 && <AppText color="textSecondary">{blockCount}</AppText>}
+        onPress={() => navigation.navigate('BlockedUsers')}
+      />
+    </MenuGroup>
+  );
+}

@@ -1,0 +1,43 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useState } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useTask } from '../../hooks/useTask';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { selectUnsentCount } from '../../state/outbox/outboxSelectors';
+import { signOut } from '../../state/session/sessionThunks';
+import { colors } from '../../theme/tokens';
+import { ConfirmSheet } from '../common/ConfirmSheet';
+import { MenuRow } from '../common/MenuRow';
+
+export function SignOutRow() {
+  const dispatch = useAppDispatch();
+  const unsentCount = useAppSelector(selectUnsentCount);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const signOutTask = useTask(() => dispatch(signOut()));
+
+  return (
+    <>
+      <MenuRow
+        icon={LogOut}
+        title="Sign out"
+        trailing={signOutTask.isRunning && <ActivityIndicator color={colors.textSecondary} />}
+        onPress={unsentCount > 0 ? () => setIsConfirming(true) : signOutTask.run}
+      />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        title={
+          unsentCount === 1
+            ? "1 message hasn't been sent"
+            : `${unsentCount} messages haven't been sent`
+        }
+        message="Signing out deletes unsent messages from this phone."
+        confirmLabel="Sign out anyway"
+        cancelLabel="Stay signed in"
+        isDestructive
+        isBusy={signOutTask.isRunning}
+        onConfirm={signOutTask.run}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
