@@ -39,6 +39,15 @@ describe('sign-up', () => {
     expect(await screen.findByText('That name is taken. Try another.')).toBeOnTheScreen();
   });
 
+  it('reports a short name', async () => {
+    await openForm('Create account');
+    await fillField('Display name', 'Al');
+
+    await submitCredentials('Create account');
+
+    expect(screen.getByText('Use at least 3 characters')).toBeOnTheScreen();
+  });
+
   it('reports a short password', async () => {
     await openForm('Create account');
 

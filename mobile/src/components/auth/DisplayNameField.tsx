@@ -33,6 +33,7 @@ export function DisplayNameField<Values extends FieldValues>(
       placeholder="What friends call you"
       autoComplete="nickname"
       autoCapitalize="words"
+      validate={validateDisplayName}
       hint={isAvailable ? 'That name is available' : 'Friends find you by this name'}
       errorText={isTaken ? ERROR_TEXT.display_name_taken : undefined}
       accessory={
