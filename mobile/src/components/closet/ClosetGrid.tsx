@@ -3,13 +3,16 @@ import { useDeferredValue, useMemo } from 'react';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { useAppSelector } from '../../state/hooks';
 import { selectOwnedItemIds } from '../../state/ownership/ownershipSelectors';
-import { TileGrid } from '../common/TileGrid';
+import { TileGrid, useTileArtSize } from '../common/TileGrid';
 import { wearItem } from './avatarEdits';
 import { ClosetTile } from './ClosetTile';
 import type { EditorAction } from './editorState';
 import { LOCKED_ITEM_BAR_HEIGHT } from './LockedItemBar';
 
 const NO_ITEM = { id: 'none', name: 'None', price: 0, isLocked: false };
+
+/** Smaller tiles show the whole range of skin tones without scrolling. */
+const SKIN_COLUMN_COUNT = 4;
 
 interface ClosetGridProps {
   avatar: Avatar;
@@ -35,12 +38,15 @@ export function ClosetGrid({ avatar, slot, onEdit }: ClosetGridProps) {
   const options = useMemo(() => listOptions(slot, ownedItemIds), [slot, ownedItemIds]);
   // A new color redraws every tile, which must not delay the preview.
   const tileAvatar = useDeferredValue(avatar);
+  const columnCount = slot === 'skin' ? SKIN_COLUMN_COUNT : undefined;
+  const artSize = useTileArtSize(columnCount).height;
   const paddingBottom = useBottomClearance() + LOCKED_ITEM_BAR_HEIGHT;
 
   return (
     <TileGrid
       key={slot}
       items={options}
+      columnCount={columnCount}
       paddingBottom={paddingBottom}
       renderTile={({ id, name, price, isLocked }) => {
         const itemId = id === NO_ITEM.id ? null : id;
@@ -50,6 +56,7 @@ export function ClosetGrid({ avatar, slot, onEdit }: ClosetGridProps) {
             slot={slot}
             name={name}
             price={price}
+            artSize={artSize}
             isLocked={isLocked}
             isSelected={itemId === avatar.slots[slot]}
             onEdit={onEdit}

@@ -6,7 +6,6 @@ import { ClosetItemImage } from '../../avatar/ClosetItemImage';
 import { colors } from '../../theme/tokens';
 import { CoinAmount } from '../common/CoinAmount';
 import { Tile } from '../common/Tile';
-import { useTileArtSize } from '../common/TileGrid';
 import { isSameAvatar } from './avatarEdits';
 import type { EditorAction } from './editorState';
 
@@ -16,6 +15,7 @@ interface ClosetTileProps {
   slot: AvatarSlot;
   name: string;
   price: number;
+  artSize: number;
   isLocked: boolean;
   isSelected: boolean;
   onEdit: (action: EditorAction) => void;
@@ -33,12 +33,12 @@ export const ClosetTile = memo(function ClosetTile({
   slot,
   name,
   price,
+  artSize,
   isLocked,
   isSelected,
   onEdit,
 }: ClosetTileProps) {
   const itemId = avatar.slots[slot];
-  const artSize = useTileArtSize();
 
   return (
     <Tile
@@ -49,7 +49,7 @@ export const ClosetTile = memo(function ClosetTile({
       badge={isLocked && <Lock size={16} color={colors.textSecondary} />}
       footer={isLocked && <CoinAmount amount={price} />}
     >
-      <ClosetItemImage avatar={avatar} slot={slot} itemId={itemId} size={artSize.height} />
+      <ClosetItemImage avatar={avatar} slot={slot} itemId={itemId} size={artSize} />
     </Tile>
   );
 }, arePropsEqual);

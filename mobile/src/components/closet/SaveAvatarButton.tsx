@@ -1,20 +1,27 @@
 import type { Avatar } from '@poppet/core';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useCallEndpoint } from '../../hooks/useCallEndpoint';
 import { useServices } from '../../hooks/useServices';
 import { useTask } from '../../hooks/useTask';
 import { useAppSelector } from '../../state/hooks';
 import { selectOwnedItemIds } from '../../state/ownership/ownershipSelectors';
+import { selectLoadStatus } from '../../state/sync/loadStatus';
+import { spacing } from '../../theme/tokens';
 import { Button } from '../common/Button';
-import { listUnownedItems, removeItems } from './avatarEdits';
+import { listUnownedItems, removeUnownedItems } from './avatarEdits';
 import { UnownedItemsSheet } from './UnownedItemsSheet';
 import type { Editor } from './useAvatarEditor';
 
 export function SaveAvatarButton({ editor, onSaved }: { editor: Editor; onSaved?: () => void }) {
-  const { avatar, initialAvatar } = editor;
+  const { avatar, undoStack } = editor;
   const callEndpoint = useCallEndpoint();
   const { hapticsService } = useServices();
-  const unownedItems = listUnownedItems(avatar, useAppSelector(selectOwnedItemIds));
+  const ownedItemIds = useAppSelector(selectOwnedItemIds);
+  const isOwnershipKnown = useAppSelector(
+    state => selectLoadStatus(state, 'ownership') === 'ready',
+  );
+  const unownedItems = isOwnershipKnown ? listUnownedItems(avatar, ownedItemIds) : [];
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const saveTask = useTask(async ({ slots, colors }: Avatar) => {
@@ -25,7 +32,7 @@ export function SaveAvatarButton({ editor, onSaved }: { editor: Editor; onSaved?
 
   function saveWithoutUnownedItems() {
     setIsSheetOpen(false);
-    saveTask.run(removeItems(avatar, unownedItems, initialAvatar));
+    saveTask.run(removeUnownedItems(avatar, undoStack, ownedItemIds));
   }
 
   return (
@@ -35,6 +42,7 @@ export function SaveAvatarButton({ editor, onSaved }: { editor: Editor; onSaved?
         size="compact"
         isBusy={saveTask.isRunning}
         onPress={() => (unownedItems.length > 0 ? setIsSheetOpen(true) : saveTask.run(avatar))}
+        style={styles.button}
       />
       <UnownedItemsSheet
         isOpen={isSheetOpen && unownedItems.length > 0}
@@ -46,3 +54,7 @@ export function SaveAvatarButton({ editor, onSaved }: { editor: Editor; onSaved?
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { marginRight: spacing.xs },
+});

@@ -1,4 +1,5 @@
 import {
+  DEFAULT_AVATAR,
   findItemOfKind,
   listWornSlots,
   type Avatar,
@@ -21,14 +22,6 @@ export function applyColor(
   return { slots: avatar.slots, colors: { ...avatar.colors, [slot]: colorId } };
 }
 
-/** Replaces each of `items` with what `fallbackAvatar` wears in its slot. */
-export function removeItems(avatar: Avatar, items: ClosetItem[], fallbackAvatar: Avatar): Avatar {
-  return items.reduce(
-    (result, { slot }) => wearItem(result, slot, fallbackAvatar.slots[slot]),
-    avatar,
-  );
-}
-
 export function isSameAvatar(first: Avatar, second: Avatar): boolean {
   return shallowEqual(first.slots, second.slots) && shallowEqual(first.colors, second.colors);
 }
@@ -37,4 +30,18 @@ export function listUnownedItems(avatar: Avatar, ownedItemIds: ReadonlySet<strin
   return listWornSlots(avatar)
     .filter(({ itemId }) => !ownedItemIds.has(itemId))
     .flatMap(({ itemId }) => findItemOfKind('closet', itemId) ?? []);
+}
+
+/** Replaces each unowned item with the last owned choice for its slot in `earlierAvatars`. */
+export function removeUnownedItems(
+  avatar: Avatar,
+  earlierAvatars: Avatar[],
+  ownedItemIds: ReadonlySet<string>,
+): Avatar {
+  return listUnownedItems(avatar, ownedItemIds).reduce((result, { slot }) => {
+    const itemId = [DEFAULT_AVATAR, ...earlierAvatars]
+      .map(({ slots }) => slots[slot])
+      .findLast(id => id === null || ownedItemIds.has(id));
+    return wearItem(result, slot, itemId ?? null);
+  }, avatar);
 }

@@ -9,8 +9,6 @@ import type { ReactionName } from '../../scene/idle/reactions';
 import { applyColor, isSameAvatar, wearItem } from './avatarEdits';
 
 export interface EditorState {
-  /** The avatar before the first edit. The user owns all of its items. */
-  initialAvatar: Avatar;
   avatar: Avatar;
   /** The earlier avatars, oldest first. */
   undoStack: Avatar[];
@@ -28,7 +26,7 @@ export type EditorAction =
   | { type: 'undone' };
 
 export function createEditorState(avatar: Avatar): EditorState {
-  return { initialAvatar: avatar, avatar, undoStack: [], slot: 'skin', reaction: 'wave' };
+  return { avatar, undoStack: [], slot: 'skin', reaction: 'wave' };
 }
 
 function pushAvatar(state: EditorState, avatar: Avatar, reaction: ReactionName): EditorState {

@@ -1,4 +1,5 @@
 import { DEFAULT_AVATAR } from '@poppet/core';
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
 import { AvatarEditor } from '../../components/closet/AvatarEditor';
@@ -19,14 +20,15 @@ export function ClosetScreen({ navigation, route }: ScreenProps<'Closet'>) {
   const editor = useAvatarEditor(() => savedAvatar, route.params);
   const openStore = useOpenStore(editor.avatar);
   const { showSuccess } = useToast();
+  const isFocused = useIsFocused();
   const [isSaved, setIsSaved] = useState(false);
 
   // An effect runs after the render that stops DiscardChangesSheet from preventing this navigation.
   useEffect(() => {
-    if (!isSaved) return;
+    if (!isSaved || !isFocused) return;
     showSuccess('Look saved');
     navigation.goBack();
-  }, [isSaved, navigation, showSuccess]);
+  }, [isFocused, isSaved, navigation, showSuccess]);
 
   return (
     <Screen>

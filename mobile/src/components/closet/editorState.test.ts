@@ -1,0 +1,39 @@
+import { DEFAULT_AVATAR } from '@poppet/core';
+import { createEditorState, reduceEditorState } from './editorState';
+
+const SELECT_BOB = { type: 'itemSelected', slot: 'hair', itemId: 'hair_bob' };
+const SELECT_PINK = { type: 'colorSelected', slot: 'hair', colorId: 'pink' };
+
+function applyActions(...actions) {
+  return actions.reduce(reduceEditorState, createEditorState(DEFAULT_AVATAR));
+}
+
+it('undoes only the last change', () => {
+  const { avatar } = applyActions(SELECT_BOB, SELECT_PINK, { type: 'undone' });
+
+  expect(avatar).toMatchObject({ slots: { hair: 'hair_bob' }, colors: { hair: 'brown' } });
+});
+
+it('adds no undo step for the item that is already worn', () => {
+  expect(applyActions(SELECT_BOB, SELECT_BOB).undoStack).toHaveLength(1);
+});
+
+it('ignores an undo without a change', () => {
+  expect(applyActions({ type: 'undone' }).avatar).toBe(DEFAULT_AVATAR);
+});
+
+it('opens the slot of an item from the Store', () => {
+  const state = applyActions({ type: 'storeItemSelected', itemId: 'headwear_crown' });
+
+  expect(state).toMatchObject({
+    slot: 'headwear',
+    avatar: { slots: { headwear: 'headwear_crown' } },
+  });
+});
+
+it.each([
+  ['admire', SELECT_BOB],
+  ['twirl', { type: 'itemSelected', slot: 'top', itemId: 'top_tuxedo' }],
+])('reacts with %s to %j', (expected, action) => {
+  expect(applyActions(action).reaction).toBe(expected);
+});
