@@ -70,7 +70,7 @@ export function SheetPanel({
     <KeyboardAvoidingView
       behavior="padding"
       role="dialog"
-      aria-modal
+      aria-modal={isOpen}
       aria-label={accessibilityLabel}
       aria-hidden={!isOpen}
       onAccessibilityEscape={onClose}
