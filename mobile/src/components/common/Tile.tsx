@@ -45,7 +45,7 @@ export function Tile({
         variant="tileLabel"
         color={isDisabled ? 'textSecondary' : 'textPrimary'}
         align="center"
-        numberOfLines={1}
+        numberOfLines={2}
         style={styles.label}
       >
         {label}
@@ -70,6 +70,6 @@ const styles = StyleSheet.create({
   },
   selectedTile: { borderColor: colors.accentColor, backgroundColor: colors.accentBackground },
   disabledArt: { opacity: 0.3 },
-  label: { alignSelf: 'stretch' },
+  label: { flexGrow: 1, alignSelf: 'stretch', marginTop: 2 },
   badge: { position: 'absolute', top: spacing.xs, right: spacing.xs },
 });

@@ -25,7 +25,7 @@ export function ChatPickerList({ onSelect }: { onSelect: (chat: Chat) => void })
       <StateMessage
         illustration={<Illustration image={letterImage} />}
         title="No chats yet"
-        message="This will keep until you have a friend to share it with."
+        message="It will keep until a friend joins you."
       >
         <Button label="Invite a friend" onPress={() => navigation.navigate('Invite')} />
       </StateMessage>

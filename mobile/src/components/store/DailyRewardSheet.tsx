@@ -25,7 +25,7 @@ export function DailyRewardSheet() {
       <SheetMessage
         illustration={<CheeringAvatar />}
         title={`+${awardedCoins} coins`}
-        message="That's your daily reward. Come back tomorrow for more."
+        message="Your daily reward. More tomorrow!"
       >
         <Button label="Nice!" onPress={closeSheet} />
       </SheetMessage>

@@ -8,7 +8,12 @@ import { colors, radii, spacing } from '../../theme/tokens';
 import { TILE_INSET } from '../common/Tile';
 import { GiftArt } from './GiftArt';
 
-const COLLAGE_ITEM_COUNT = 4;
+const CELL_COLORS = [
+  colors.closetMiddle,
+  colors.closetEdge,
+  colors.accentText,
+  colors.closetCenter,
+];
 const COLLAGE_GAP = spacing.xs;
 
 interface ItemArtProps {
@@ -50,9 +55,9 @@ function PackArt({ item, avatar, width, height }: ItemArtProps) {
   return (
     <View style={[styles.collage, { width, height }]}>
       {listContainedItems(item)
-        .slice(0, COLLAGE_ITEM_COUNT)
-        .map(content => (
-          <View key={content.id} style={styles.cell}>
+        .slice(0, CELL_COLORS.length)
+        .map((content, index) => (
+          <View key={content.id} style={[styles.cell, { backgroundColor: CELL_COLORS[index] }]}>
             <SingleItemArt item={content} avatar={avatar} width={cellWidth} height={cellHeight} />
           </View>
         ))}
@@ -79,5 +84,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: COLLAGE_GAP,
   },
-  cell: { borderRadius: radii.tile - TILE_INSET, backgroundColor: colors.accentBackground },
+  cell: { borderRadius: radii.tile - TILE_INSET },
 });

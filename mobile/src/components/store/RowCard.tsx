@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii } from '../../theme/tokens';
+import { colors, radii, spacing } from '../../theme/tokens';
 
 /** Groups rows inside a sheet. */
 export function RowCard({ children }: { children: ReactNode }) {
@@ -8,5 +8,10 @@ export function RowCard({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  card: { overflow: 'hidden', borderRadius: radii.tile, backgroundColor: colors.cardBackground },
+  card: {
+    overflow: 'hidden',
+    paddingVertical: spacing.xs,
+    borderRadius: radii.tile,
+    backgroundColor: colors.cardBackground,
+  },
 });

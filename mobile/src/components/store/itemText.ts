@@ -41,7 +41,7 @@ export function describeItem(item: CatalogItem, ownedItemIds: ReadonlySet<string
       return `Show your friends that you're feeling ${item.feeling}.`;
     case 'place':
       return item.nightChance > 0
-        ? 'Move any chat here. Sometimes you arrive at night.'
+        ? 'Move any chat here. It may be night!'
         : 'Move any chat here, as often as you like.';
     case 'closet':
       return 'Wear it whenever you like, in every chat.';

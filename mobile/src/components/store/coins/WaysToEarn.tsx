@@ -27,11 +27,11 @@ export function WaysToEarn() {
 
   const streakText =
     remainingEventCount > 0
-      ? `Send ${STREAK_EVENT_COUNT} messages in a day\n${remainingEventCount} to go today`
+      ? `Send ${STREAK_EVENT_COUNT} messages a day (${remainingEventCount} to go)`
       : 'Earned today. Back tomorrow';
   const inviteText =
     remainingInviteCount > 0
-      ? `For each friend who joins\n${remainingInviteCount} of ${MAX_REWARDED_INVITE_COUNT} left`
+      ? `For each friend who joins (${remainingInviteCount} left)`
       : `You earned all ${MAX_REWARDED_INVITE_COUNT}`;
 
   return (

@@ -1,6 +1,7 @@
 import { listContainedItems, type Avatar, type CatalogItem } from '@poppet/core';
 import { useState } from 'react';
 import { Button } from '../../common/Button';
+import { FormError } from '../../common/FormError';
 import { SheetMessage } from '../../common/SheetMessage';
 import { formatCoins } from '../coins/coinText';
 import { InsufficientCoins } from './InsufficientCoins';
@@ -8,17 +9,9 @@ import { ItemHeader } from './ItemHeader';
 import { ItemOffer } from './ItemOffer';
 import { ItemPreview } from './ItemPreview';
 import { PackContents } from './PackContents';
+import { PurchaseSuccess } from './PurchaseSuccess';
 import { useCheckout } from './useCheckout';
 import type { NextStep } from './useNextStep';
-
-const PURCHASED_TEXT = {
-  action: 'Find it under Actions in every chat.',
-  gift: "It's waiting in your Inventory.",
-  mood: 'Find it under Moods in every chat.',
-  place: 'Find it under Places in every chat.',
-  closet: "It's hanging in your Closet.",
-  pack: 'Pick one to start with.',
-};
 
 interface ItemDetailsProps {
   item: CatalogItem;
@@ -64,6 +57,7 @@ export function ItemDetails({
         <ItemOffer
           item={item}
           nextStepLabel={nextStep.label}
+          errorText={checkout.errorText}
           onBuy={checkout.startPurchase}
           onNextStep={runNextStep}
         />
@@ -73,6 +67,7 @@ export function ItemDetails({
           title={`Buy for ${item.price} coins?`}
           message={`You'll have ${formatCoins(step.remainingCoins)} left.`}
         >
+          <FormError text={checkout.errorText} />
           <Button
             label="Confirm"
             isBusy={checkout.isPurchasing}
@@ -87,10 +82,12 @@ export function ItemDetails({
         </SheetMessage>
       )}
       {step.name === 'purchased' && (
-        <SheetMessage title="It's yours!" message={PURCHASED_TEXT[item.kind]}>
-          <Button label={nextStep.label} onPress={runNextStep} />
-          <Button label="Keep shopping" variant="secondary" onPress={onClose} />
-        </SheetMessage>
+        <PurchaseSuccess
+          kind={item.kind}
+          nextStepLabel={nextStep.label}
+          onNextStep={runNextStep}
+          onClose={onClose}
+        />
       )}
     </>
   );

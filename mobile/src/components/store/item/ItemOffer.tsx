@@ -9,16 +9,18 @@ import {
 import { spacing } from '../../../theme/tokens';
 import { AppText } from '../../common/AppText';
 import { Button } from '../../common/Button';
+import { FormError } from '../../common/FormError';
 import { describeItem } from '../itemText';
 
 interface ItemOfferProps {
   item: CatalogItem;
+  errorText: string | undefined;
   nextStepLabel: string;
   onBuy: () => void;
   onNextStep: () => void;
 }
 
-export function ItemOffer({ item, nextStepLabel, onBuy, onNextStep }: ItemOfferProps) {
+export function ItemOffer({ item, errorText, nextStepLabel, onBuy, onNextStep }: ItemOfferProps) {
   const ownedItemIds = useAppSelector(selectOwnedItemIds);
   const isOwned = useAppSelector(state => selectIsFullyOwned(state, item));
   const hasGiftToSend = useAppSelector(state => selectGiftCount(state, item.id).quantity > 0);
@@ -28,6 +30,7 @@ export function ItemOffer({ item, nextStepLabel, onBuy, onNextStep }: ItemOfferP
       <AppText color="textSecondary" align="center" style={styles.description}>
         {describeItem(item, ownedItemIds)}
       </AppText>
+      <FormError text={errorText} />
       {hasGiftToSend && <Button label={nextStepLabel} variant="secondary" onPress={onNextStep} />}
       {isOwned ? (
         <Button label={nextStepLabel} onPress={onNextStep} />

@@ -36,7 +36,13 @@ export function ItemPreview({ item, avatar, isCelebrating }: ItemPreviewProps) {
           isActive={isActive}
         />
       ) : (
-        <ScenePreview item={item} avatar={avatar} width={width} isActive={isActive} />
+        <ScenePreview
+          item={item}
+          avatar={avatar}
+          width={width}
+          isActive={isActive}
+          isCelebrating={isCelebrating}
+        />
       )}
       {isCelebrating && <Confetti />}
     </View>

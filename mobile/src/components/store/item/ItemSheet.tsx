@@ -1,4 +1,5 @@
 import type { Avatar, CatalogItem } from '@poppet/core';
+import { useState } from 'react';
 import { Sheet } from '../../common/Sheet';
 import { ChatPickerSheet } from '../ChatPickerSheet';
 import { useSendToChat } from '../useSendToChat';
@@ -22,18 +23,25 @@ export function ItemSheet({ item, avatar, origin, onClose }: ItemSheetProps) {
     origin.type === 'chat' ? origin.conversationId : undefined,
   );
   const getNextStep = useNextStep(origin, sendToChat);
+  // As a key, this resets the checkout of an item that is reopened during the exit animation.
+  const [closeCount, setCloseCount] = useState(0);
+
+  function closeSheet() {
+    setCloseCount(closeCount + 1);
+    onClose();
+  }
 
   return (
     <>
-      <Sheet isOpen={item !== undefined} onClose={onClose} accessibilityLabel={item?.name ?? ''}>
+      <Sheet isOpen={item !== undefined} onClose={closeSheet} accessibilityLabel={item?.name ?? ''}>
         {item && (
           <ItemDetails
-            key={item.id}
+            key={`${item.id}-${closeCount}`}
             item={item}
             avatar={avatar}
             purchaseItem={purchaseItem}
             getNextStep={getNextStep}
-            onClose={onClose}
+            onClose={closeSheet}
           />
         )}
       </Sheet>

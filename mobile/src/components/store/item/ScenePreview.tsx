@@ -15,11 +15,12 @@ interface ScenePreviewProps {
   avatar: Avatar;
   width: number;
   isActive: boolean;
+  isCelebrating: boolean;
 }
 
 /** Shows an action, a gift, a mood or a place. Day and night alternate until the user picks one. */
-export function ScenePreview({ item, avatar, width, isActive }: ScenePreviewProps) {
-  const player = usePreviewPlayer(item, isActive);
+export function ScenePreview({ item, avatar, width, isActive, isCelebrating }: ScenePreviewProps) {
+  const player = usePreviewPlayer(item, isActive, isCelebrating);
   const [variant, setVariant] = useState({ isNight: false, isChosen: false });
   const hasNight = item.kind === 'place' && item.nightChance > 0;
 

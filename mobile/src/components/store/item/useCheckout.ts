@@ -1,5 +1,5 @@
-import { getErrorCode, type CatalogItem } from '@poppet/core';
-import { useState } from 'react';
+import { getErrorCode, type CatalogItem, type ErrorCode } from '@poppet/core';
+import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../../../hooks/useServices';
 import { useTask } from '../../../hooks/useTask';
 import { useToast } from '../../../hooks/useToast';
@@ -8,20 +8,34 @@ import { selectCoinBalance } from '../../../state/rewards/coinSelectors';
 import { selectIsOnline } from '../../../state/session/sessionSlice';
 import { ERROR_TEXT } from '../../../text/errorText';
 
-type CheckoutStep =
+type CheckoutStep = { errorCode?: ErrorCode } & (
   | { name: 'offer' | 'insufficientCoins' | 'purchased' }
-  /** The balance can drop before the server replies, so `remainingCoins` is computed once. */
-  | { name: 'confirmation'; remainingCoins: number };
+  // The balance can drop before the server replies, so `remainingCoins` is computed once.
+  | { name: 'confirmation'; remainingCoins: number }
+);
+
+/** Another device changed the account, so a retry would fail in the same way. */
+const REFUSAL_CODES: ErrorCode[] = ['insufficient_coins', 'item_already_owned'];
 
 export function useCheckout(item: CatalogItem, purchaseItem: (itemId: string) => Promise<void>) {
   const { hapticsService } = useServices();
-  const { showError, showErrorText } = useToast();
+  const { showError } = useToast();
   const balance = useAppSelector(selectCoinBalance);
   const isOnline = useAppSelector(selectIsOnline);
   const [step, setStep] = useState<CheckoutStep>({ name: 'offer' });
+  const showOffer = () => setStep({ name: 'offer' });
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   const purchaseTask = useTask(
     async () => {
+      setStep({ ...step, errorCode: undefined });
       await purchaseItem(item.id);
       hapticsService.playHaptic('success');
       setStep({ name: 'purchased' });
@@ -29,15 +43,11 @@ export function useCheckout(item: CatalogItem, purchaseItem: (itemId: string) =>
     error => {
       const errorCode = getErrorCode(error);
       hapticsService.playHaptic('error');
-      showError(error);
-      // Another device changed the account. After any other failure, Confirm retries.
-      if (errorCode === 'insufficient_coins' || errorCode === 'item_already_owned') showOffer();
+      if (!isMounted.current) showError(error);
+      else if (REFUSAL_CODES.includes(errorCode)) setStep({ name: 'offer', errorCode });
+      else setStep({ ...step, errorCode });
     },
   );
-
-  function showOffer() {
-    setStep({ name: 'offer' });
-  }
 
   function startPurchase() {
     if (isOnline && balance >= item.price) {
@@ -45,8 +55,7 @@ export function useCheckout(item: CatalogItem, purchaseItem: (itemId: string) =>
       return;
     }
     hapticsService.playHaptic('error');
-    if (isOnline) setStep({ name: 'insufficientCoins' });
-    else showErrorText(ERROR_TEXT.offline);
+    setStep(isOnline ? { name: 'insufficientCoins' } : { name: 'offer', errorCode: 'offline' });
   }
 
   // A reward can arrive while the sheet says that coins are missing.
@@ -54,9 +63,10 @@ export function useCheckout(item: CatalogItem, purchaseItem: (itemId: string) =>
 
   return {
     step,
+    errorText: step.errorCode && ERROR_TEXT[step.errorCode],
+    isPurchasing: purchaseTask.isRunning,
     showOffer,
     startPurchase,
     confirmPurchase: purchaseTask.run,
-    isPurchasing: purchaseTask.isRunning,
   };
 }

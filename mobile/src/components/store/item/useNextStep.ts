@@ -2,7 +2,8 @@ import type { CatalogItem } from '@poppet/core';
 import { useTask } from '../../../hooks/useTask';
 import { useToast } from '../../../hooks/useToast';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useAppDispatch } from '../../../state/hooks';
+import { selectChat } from '../../../state/chats/chatSelectors';
+import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { setOwnMood } from '../../../state/user/userThunks';
 import type { SendableItem } from '../useSendToChat';
 import type { StoreOrigin } from '../useStoreOrigin';
@@ -13,17 +14,16 @@ export interface NextStep {
   run: () => void;
 }
 
-const SEND_LABELS = {
-  action: 'Send it',
-  gift: 'Send it',
-  mood: 'Set as my mood',
-  place: 'Go there',
-};
+const MOOD_LABEL = 'Set as my mood';
 
 export function useNextStep(origin: StoreOrigin, sendToChat: (item: SendableItem) => void) {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { showSuccess } = useToast();
+  const partnerName = useAppSelector(state => {
+    const chat = origin.type === 'chat' ? selectChat(state, origin.conversationId) : undefined;
+    return chat?.status === 'active' ? chat.partner.displayName : undefined;
+  });
   const moodTask = useTask(async (itemId: string) => {
     await dispatch(setOwnMood(itemId));
     showSuccess('Mood updated');
@@ -36,10 +36,12 @@ export function useNextStep(origin: StoreOrigin, sendToChat: (item: SendableItem
       const run = () => navigation.navigate(routeName, { tryOnItemId: itemId }, { pop: true });
       return { label: 'Wear it', run };
     }
-    if (origin.type === 'editor') return { label: 'Back to your avatar', run: navigation.goBack };
+    if (origin.type === 'editor') return { label: 'Keep editing', run: navigation.goBack };
     if (kind === 'mood' && origin.type === 'tabs') {
-      return { label: SEND_LABELS.mood, run: () => moodTask.run(itemId) };
+      return { label: MOOD_LABEL, run: () => moodTask.run(itemId) };
     }
-    return { label: SEND_LABELS[kind], run: () => sendToChat({ type: kind, itemId }) };
+    const sendLabel = partnerName ? `Send to ${partnerName}` : 'Send it';
+    const labels = { action: sendLabel, gift: sendLabel, mood: MOOD_LABEL, place: 'Go there' };
+    return { label: labels[kind], run: () => sendToChat({ type: kind, itemId }) };
   };
 }

@@ -19,14 +19,18 @@ function listPreviewCues({ kind, id: itemId }: CatalogItem): SceneCue[] {
   ];
 }
 
-/** Returns a player that repeats the clips of `item` while `isActive`. */
-export function usePreviewPlayer(item: CatalogItem, isActive: boolean): ScenePlayer {
+/** Returns a player that repeats the clips of `item` while `isActive`. A purchase restarts them. */
+export function usePreviewPlayer(
+  item: CatalogItem,
+  isActive: boolean,
+  isCelebrating: boolean,
+): ScenePlayer {
   const player = useScenePlayer();
 
   useEffect(() => {
     if (!isActive) return;
     const cues = listPreviewCues(item);
-    let timer = setTimeout(() => playCue(0), START_DELAY_MS);
+    let timer = setTimeout(() => playCue(0), isCelebrating ? 0 : START_DELAY_MS);
 
     function playCue(index: number) {
       const cue = cues[index];
@@ -43,7 +47,7 @@ export function usePreviewPlayer(item: CatalogItem, isActive: boolean): ScenePla
       clearTimeout(timer);
       player.clear();
     };
-  }, [isActive, item, player]);
+  }, [isActive, isCelebrating, item, player]);
 
   return player;
 }

@@ -1,0 +1,49 @@
+import type { ItemKind } from '@poppet/core';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { spacing } from '../../../theme/tokens';
+import { Button } from '../../common/Button';
+import { SheetMessage } from '../../common/SheetMessage';
+
+const TITLE = "It's yours!";
+const MESSAGES: Record<ItemKind, string> = {
+  action: 'Find it under Actions in every chat.',
+  gift: "It's waiting in your Inventory.",
+  mood: 'Find it under Moods in every chat.',
+  place: 'Find it under Places in every chat.',
+  closet: "It's in your Closet now.",
+  pack: 'Pick one to start with.',
+};
+
+interface PurchaseSuccessProps {
+  kind: ItemKind;
+  nextStepLabel: string;
+  onNextStep: () => void;
+  onClose: () => void;
+}
+
+/** The buttons share the bottom row, so that a second tap on Confirm hits neither of them. */
+export function PurchaseSuccess({
+  kind,
+  nextStepLabel,
+  onNextStep,
+  onClose,
+}: PurchaseSuccessProps) {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(TITLE);
+  }, []);
+
+  return (
+    <SheetMessage title={TITLE} message={MESSAGES[kind]}>
+      <View style={styles.buttons}>
+        <Button label="Done" variant="secondary" onPress={onClose} />
+        <Button label={nextStepLabel} onPress={onNextStep} style={styles.nextStep} />
+      </View>
+    </SheetMessage>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  nextStep: { flex: 1 },
+});

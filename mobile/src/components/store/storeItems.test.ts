@@ -1,0 +1,16 @@
+import { listItemsForSale, searchItems } from './storeItems';
+
+const getIds = items => items.map(({ id }) => id);
+
+it('offers no free item for sale', () => {
+  expect(getIds(listItemsForSale('action'))).not.toContain('action_poke');
+});
+
+it.each([
+  ['  FIREWORKS ', 'action_fireworks'],
+  ['cafe', 'place_cafe'],
+  ['glasses', 'glasses_aviator'],
+  ['poke', 'action_poke'],
+])('finds an item for "%s"', (searchText, expectedId) => {
+  expect(getIds(searchItems(searchText))).toContain(expectedId);
+});

@@ -1,0 +1,169 @@
+import { AppError, DEFAULT_AVATAR, findItem, listWornSlots } from '@poppet/core';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+import { ClosetItemImage } from '../../avatar/ClosetItemImage';
+import { buildOwnership } from '../../state/testing/documents';
+import { renderScreen } from '../../testing/renderScreen';
+
+const getButton = name => screen.getByRole('button', { name });
+const pressButton = name => fireEventAsync.press(getButton(name));
+const pressTab = name => fireEventAsync.press(screen.getByRole('tab', { name }));
+const queryHeading = name => screen.queryByRole('heading', { name });
+const getSavedAvatar = backend => backend.endpoints.saveAvatar.mock.lastCall[0].avatar;
+
+function renderCloset({ tryOnItemId, ...options } = {}) {
+  return renderScreen({
+    route: { name: 'Closet', params: tryOnItemId && { tryOnItemId } },
+    ...options,
+  });
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('editing', () => {
+  it('saves the chosen item and color', async () => {
+    const { backend } = await renderCloset();
+    await pressTab('Hair');
+    await pressButton('Bob');
+    await fireEventAsync.press(screen.getByRole('radio', { name: 'Teal' }));
+
+    await pressButton('Save');
+
+    expect(getSavedAvatar(backend)).toMatchObject({
+      slots: { hair: 'hair_bob' },
+      colors: { hair: 'teal' },
+    });
+  });
+
+  it('empties an optional slot with None', async () => {
+    const { backend } = await renderCloset({ tryOnItemId: 'headwear_bow' });
+    await pressButton('None');
+
+    await pressButton('Save');
+
+    expect(getSavedAvatar(backend).slots.headwear).toBeNull();
+  });
+
+  it('undoes a shuffle', async () => {
+    const { backend } = await renderCloset();
+    await pressButton('Shuffle');
+
+    await pressButton('Undo');
+    await pressButton('Save');
+
+    expect(getSavedAvatar(backend)).toEqual(DEFAULT_AVATAR);
+  });
+
+  it('does not render the other tiles when the selection changes', async () => {
+    await renderCloset();
+    await pressTab('Hair');
+    const getFirstTileProps = () => screen.UNSAFE_getAllByType(ClosetItemImage)[0].props;
+    const previousProps = getFirstTileProps();
+
+    await pressButton('Bob');
+
+    expect(getFirstTileProps()).toBe(previousProps);
+  });
+});
+
+describe('locked items', () => {
+  it('names an unowned item instead of saving it', async () => {
+    const { backend } = await renderCloset({ tryOnItemId: 'headwear_crown' });
+
+    await pressButton('Save');
+
+    expect(getButton('Crown, Get in Store')).toBeOnTheScreen();
+    expect(backend.endpoints.saveAvatar).not.toHaveBeenCalled();
+  });
+
+  it('saves the rest of the avatar on request', async () => {
+    const { backend } = await renderCloset({ tryOnItemId: 'headwear_crown' });
+    await pressTab('Hair');
+    await pressButton('Bob');
+    await pressButton('Save');
+
+    await pressButton('Save without it');
+
+    expect(getSavedAvatar(backend).slots).toMatchObject({ hair: 'hair_bob', headwear: null });
+  });
+
+  it('saves a purchased item', async () => {
+    const { backend } = await renderCloset({
+      tryOnItemId: 'headwear_crown',
+      ownership: [buildOwnership({ itemId: 'headwear_crown' })],
+    });
+
+    await pressButton('Save');
+
+    expect(getSavedAvatar(backend).slots.headwear).toBe('headwear_crown');
+  });
+});
+
+describe('leaving', () => {
+  it('returns to the previous screen after saving', async () => {
+    await renderCloset({ tryOnItemId: 'hair_bob' });
+
+    await pressButton('Save');
+
+    expect(queryHeading('Closet')).toBeNull();
+  });
+
+  it('keeps the changes when saving fails', async () => {
+    const { backend } = await renderCloset({ tryOnItemId: 'hair_bob' });
+    backend.endpoints.saveAvatar.mockRejectedValue(new AppError('timeout', 'no reply'));
+
+    await pressButton('Save');
+
+    expect(screen.getByText('That took too long. Try again.')).toBeOnTheScreen();
+    expect(getButton('Bob')).toBeSelected();
+  });
+
+  it('leaves at once without changes', async () => {
+    await renderCloset();
+
+    await pressButton('Back');
+
+    expect(queryHeading('Closet')).toBeNull();
+  });
+
+  it('leaves with changes after Discard', async () => {
+    await renderCloset({ tryOnItemId: 'hair_bob' });
+    await pressButton('Back');
+
+    await pressButton('Discard');
+
+    expect(queryHeading('Closet')).toBeNull();
+  });
+
+  it("asks before Android's Back discards changes", async () => {
+    const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderCloset({ tryOnItemId: 'hair_bob' });
+    const [, pressBack] = addBackListener.mock.lastCall;
+
+    await act(async () => pressBack());
+
+    expect(queryHeading('Discard this look?')).toBeOnTheScreen();
+  });
+});
+
+describe('AvatarSetupScreen', () => {
+  it('starts with an avatar of free items', async () => {
+    const { backend } = await renderScreen({ user: { avatar: null } });
+
+    await pressButton('Save');
+
+    const prices = listWornSlots(getSavedAvatar(backend)).map(
+      ({ itemId }) => findItem(itemId).price,
+    );
+    expect(new Set(prices)).toEqual(new Set([0]));
+  });
+
+  it('signs out after a confirmation', async () => {
+    const { services } = await renderScreen({ user: { avatar: null } });
+    await pressButton('Sign out');
+
+    await fireEventAsync.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+
+    expect(services.firebaseClient.auth.signOut).toHaveBeenCalledTimes(1);
+  });
+});
