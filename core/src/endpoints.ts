@@ -36,6 +36,8 @@ export interface Endpoints {
   setPrivateOnly: Endpoint<{ privateOnly: boolean }>;
   registerPushToken: Endpoint<{ token: string; platform: PushPlatform }>;
   unregisterPushToken: Endpoint<{ token: string }>;
+  /** Works signed out: the token, which only its device and `userId` know, is the credential. */
+  releasePushToken: Endpoint<UserReference & { token: string }>;
   deleteAccount: Endpoint<Empty>;
 
   searchUsers: Endpoint<{ searchText: string }, { users: FoundUser[] }>;

@@ -10,13 +10,26 @@ const ANN = { uid: 'ann', token: { auth_time: START_TIME_MS / 1000 } };
 
 const callAsAnn = (name, data) => callables[name].run({ auth: ANN, data });
 
-it('lets a signed-out client call only checkDisplayName', async () => {
+it('lets a signed-out client call only checkDisplayName and releasePushToken', async () => {
   const results = await Promise.allSettled(
     ENDPOINT_NAMES.map(name => callables[name].run({ data: { displayName: 'Ann' } })),
   );
 
-  const publicResults = results.filter(result => result.reason?.details.code !== 'unauthenticated');
-  expect(publicResults).toEqual([{ status: 'fulfilled', value: { isAvailable: true } }]);
+  const publicNames = ENDPOINT_NAMES.filter(
+    (_name, index) => results[index].reason?.details.code !== 'unauthenticated',
+  );
+  expect(publicNames).toEqual(['checkDisplayName', 'releasePushToken']);
+});
+
+it.each([
+  ['ann-token', null],
+  ['other-token', 'ann-token'],
+])('after a signed-out release of %s, the push token is %s', async (token, expectedToken) => {
+  await createUser('ann');
+
+  await callables.releasePushToken.run({ data: { userId: 'ann', token } });
+
+  expect(await getDocument('users/ann')).toMatchObject({ pushToken: expectedToken });
 });
 
 it('refuses a request that is not an object at every endpoint', async () => {

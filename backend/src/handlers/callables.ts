@@ -40,6 +40,9 @@ export function createCallables(getContext: () => ServiceContext) {
     setPrivateOnly: defineCallable('setPrivateOnly', setPrivateOnly),
     registerPushToken: defineCallable('registerPushToken', registerPushToken),
     unregisterPushToken: defineCallable('unregisterPushToken', unregisterPushToken),
+    releasePushToken: definePublicCallable('releasePushToken', (context, _callerId, request) =>
+      unregisterPushToken(context, request.userId, request),
+    ),
     deleteAccount: defineCallable('deleteAccount', (context, userId, _request, session) =>
       deleteAccount(context, userId, session),
     ),

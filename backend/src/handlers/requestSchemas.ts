@@ -66,6 +66,7 @@ export const REQUEST_SCHEMAS: { [Name in EndpointName]: z.ZodType<EndpointReques
   setPrivateOnly: z.object({ privateOnly: z.boolean() }),
   registerPushToken: z.object({ token, platform: z.enum(['ios', 'android']) }),
   unregisterPushToken: z.object({ token }),
+  releasePushToken: userReference.extend({ token }),
   deleteAccount: z.object({}),
 
   searchUsers: z.object({ searchText: z.string().max(MAX_EMAIL_LENGTH) }),
