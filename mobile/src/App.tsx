@@ -1,8 +1,13 @@
+import { useEffect } from 'react';
 import { AppProviders } from './components/app/AppProviders';
 import { SessionSwitch } from './navigation/SessionSwitch';
 import type { AppServices } from './services/appServices';
+import { deviceEnvironment } from './state/session/deviceEnvironment';
+import { startPushTokenRelease } from './state/session/startPushTokenRelease';
 
 export function App({ services }: { services: AppServices }) {
+  useEffect(() => startPushTokenRelease(services, deviceEnvironment), [services]);
+
   return (
     <AppProviders services={services}>
       <SessionSwitch />
