@@ -1,25 +1,12 @@
 import type { ActorKeyframe, PoseSpec } from '../clips/actorKeyframe';
-import { repeatKeyframes, type Timing } from '../clips/timing';
-
-interface Cycles {
-  durationMs: number;
-  count: number;
-}
+import { repeatKeyframes, type Repetition } from '../clips/timing';
+import { placeHand } from '../gifts/hands';
 
 interface SwayPoses {
   back: PoseSpec;
   /** The low point that the body passes in both directions. */
   dip: PoseSpec;
   forward: PoseSpec;
-}
-
-/** Spaces `count` cycles through `steps` evenly, including the return to the first step. */
-export function loopKeyframes<const Steps extends object[]>(
-  { durationMs, count }: Cycles,
-  ...steps: Steps
-): (Steps[number] & Timing)[] {
-  const intervalMs = durationMs / (count * steps.length);
-  return repeatKeyframes({ fromMs: 0, toMs: durationMs - intervalMs, count }, ...steps);
 }
 
 /** Returns one cycle that starts and ends at `back`. */
@@ -31,4 +18,12 @@ export function createSway(durationMs: number, { back, dip, forward }: SwayPoses
     { atMs: durationMs * 0.75, ease: 'accelerate', pose: dip },
     { atMs: durationMs, ease: 'decelerate', pose: back },
   ];
+}
+
+export function createHandRubbing(repetition: Repetition): ActorKeyframe[] {
+  return repeatKeyframes(
+    repetition,
+    { leadArm: placeHand(10, 4), rearArm: placeHand(-6, 16) },
+    { leadArm: placeHand(10, 16), rearArm: placeHand(-6, 4) },
+  );
 }

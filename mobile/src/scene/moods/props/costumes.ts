@@ -1,0 +1,92 @@
+import { createVerticalGradient } from '../../../art/gradients';
+import type { Shape } from '../../../art/shape';
+
+export const PARTY_HAT_ART: Shape[] = [
+  {
+    type: 'path',
+    d: 'M0 -36L30 38Q0 52 -30 38Z',
+    fill: createVerticalGradient('#5CD2FF', '#3D7BF5'),
+  },
+  {
+    type: 'path',
+    d: 'M-10 -11L7 -19L11 -9L-16 3ZM-22 18L16 3L20 14L-28 34ZM-8 45L25 26L30 38Q12 46 -8 45Z',
+    fill: '#FFD84D',
+  },
+  { type: 'circle', cy: -38, r: 10, fill: createVerticalGradient('#FF9DB1', '#F23D66') },
+];
+
+const IMP_FILL = createVerticalGradient('#FF6B6B', '#D6203C');
+
+function drawHorn(scaleX: number): Shape {
+  return {
+    type: 'group',
+    transform: { scaleX },
+    children: [
+      { type: 'path', d: 'M17 6Q33 0 35 -20Q52 2 34 22Q21 19 17 6Z', fill: IMP_FILL },
+      { type: 'path', d: 'M26 7Q34 2 37 -8', stroke: '#FFFFFF', strokeWidth: 2.4, opacity: 0.5 },
+    ],
+  };
+}
+
+export const HORNS_ART: Shape[] = [1, -1].map(drawHorn);
+
+/** The tail starts at (44, 30). */
+export const TAIL_ART: Shape[] = [
+  {
+    type: 'path',
+    d: 'M44 30C10 52 -26 38 -18 12S-22 -12 -26 -20',
+    stroke: IMP_FILL,
+    strokeWidth: 8,
+  },
+  { type: 'path', d: 'M-36 -46Q-14 -38 -8 -22Q-24 -22 -38 -8Q-46 -24 -36 -46Z', fill: IMP_FILL },
+];
+
+const WOOL_FILL = createVerticalGradient('#FF6B7A', '#D92B4B');
+
+export const SCARF_ART: Shape[] = [
+  { type: 'path', d: 'M-36 -22L-14 -16L-22 34L-46 29Z', fill: WOOL_FILL },
+  { type: 'path', d: 'M-40 9L-21 13M-42 20L-23 24', stroke: '#FFFFFF', strokeWidth: 4.5 },
+  {
+    type: 'path',
+    d: 'M-44 30L-46 38M-37 32L-39 40M-30 33L-31 41M-24 34L-25 42',
+    stroke: '#D92B4B',
+    strokeWidth: 3.5,
+  },
+  {
+    type: 'path',
+    d: 'M-40 -38Q0 -16 40 -38Q50 -32 44 -20Q0 4 -44 -20Q-50 -32 -40 -38Z',
+    fill: WOOL_FILL,
+  },
+  {
+    type: 'path',
+    d: 'M-22 -28L-25 -14M0 -25V-10M22 -28L25 -14',
+    stroke: '#FFFFFF',
+    strokeWidth: 4.5,
+  },
+];
+
+export const SWEATBAND_ART: Shape[] = [
+  { type: 'path', d: 'M-43 5Q0 -9 43 5', stroke: '#F23D55', strokeWidth: 12 },
+  { type: 'path', d: 'M-46 6Q0 -10 46 6', stroke: '#FFFFFF', strokeWidth: 3.5 },
+];
+
+export const MEDAL_ART: Shape[] = [
+  {
+    type: 'path',
+    d: 'M-32 -46L-18 -42L0 -14L18 -42L32 -46L7 0H-7Z',
+    fill: createVerticalGradient('#FF6B7A', '#D92B4B'),
+  },
+  { type: 'circle', cy: 18, r: 28, fill: createVerticalGradient('#FFE680', '#F5A31A') },
+  { type: 'circle', cy: 18, r: 21, fill: createVerticalGradient('#F5A31A', '#FFD04D') },
+  { type: 'path', d: 'M0 3L4 13L15 14L7 21L9 31L0 26L-9 31L-7 21L-15 14L-4 13Z', fill: '#FFF8D6' },
+];
+
+/** The cape hangs from (18, -44). */
+export const CAPE_ART: Shape[] = [
+  {
+    type: 'path',
+    d: 'M2 -44H34Q46 -8 46 26Q30 36 12 29Q-6 36 -20 25Q-36 28 -49 12Q-16 -6 2 -44Z',
+    fill: createVerticalGradient('#FF5C6C', '#C21F3F'),
+  },
+  { type: 'path', d: 'M4 -30Q-4 4 -20 23', stroke: '#9C1533', strokeWidth: 2, opacity: 0.5 },
+];
