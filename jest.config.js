@@ -3,6 +3,7 @@ module.exports = {
   projects: [
     { displayName: 'core', testMatch: ['<rootDir>/core/src/**/*.test.ts'] },
     { displayName: 'dev', testMatch: ['<rootDir>/dev/**/*.test.ts'] },
+    { displayName: 'benchmarks', testMatch: ['<rootDir>/benchmarks/**/*.test.ts'] },
     '<rootDir>/mobile',
   ],
 };
