@@ -2,14 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { createFriends } from './accounts';
 import { addEvent, getStoredEvents } from './chat';
 import { adminFirestore, callEndpoint } from './emulators';
+import { buyItem } from './store';
 
 /** Creates two friends who own gifts and have read a conversation with several kinds of events. */
 export async function createLivelyChat() {
   const { ruby, theo, conversationId } = await createFriends();
-  const buy = (account, itemId) =>
-    callEndpoint(account, 'purchase', { itemId, requestId: randomUUID() });
-  for (const itemId of ['gift_flowers', 'gift_candy', 'gift_candy']) await buy(ruby, itemId);
-  await buy(theo, 'gift_kitten');
+  for (const itemId of ['gift_flowers', 'gift_candy', 'gift_candy']) await buyItem(ruby, itemId);
+  await buyItem(theo, 'gift_kitten');
 
   await addEvent(conversationId, ruby, { body: 'surf lesson in an hour' });
   await addEvent(conversationId, ruby, { body: 'details at example.com/surf' });

@@ -1,26 +1,49 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { spacing } from '../../theme/tokens';
+import { BottomFade } from '../common/BottomFade';
 import { ItemDrawer, type ItemDrawerProps } from './drawer/ItemDrawer';
 
+const FADE_HEIGHT = spacing.lg;
+
 interface ChatBodyProps extends ItemDrawerProps {
+  /** Hidden while the keyboard needs the room. */
+  notices?: ReactNode;
   /** The timeline and the composer. */
   children: ReactNode;
 }
 
 /** The area under the scene. The drawer stays inside it, and therefore cannot hide the scene. */
-export function ChatBody({ children, ...drawerProps }: ChatBodyProps) {
-  const hasDrawer = !drawerProps.details.isReadOnly;
+export function ChatBody({ notices, children, ...drawerProps }: ChatBodyProps) {
+  const { details, inputPanel } = drawerProps;
+  const { width, height } = useWindowDimensions();
+  const hasDrawer = !details.isReadOnly;
 
   return (
-    <View style={styles.body}>
-      <View aria-hidden={hasDrawer && drawerProps.inputPanel.type === 'drawer'} style={styles.body}>
-        {children}
+    <View style={styles.fill}>
+      <View aria-hidden={hasDrawer && inputPanel.type === 'drawer'} style={styles.fill}>
+        {!inputPanel.isSceneCollapsed && notices}
+        <View style={styles.fill}>
+          {children}
+          <View style={styles.topFade}>
+            <BottomFade height={FADE_HEIGHT} />
+          </View>
+        </View>
       </View>
-      {hasDrawer && <ItemDrawer {...drawerProps} />}
+      {/* ActionSheet keeps its old position when the window changes size, as in split screen. */}
+      {hasDrawer && <ItemDrawer key={`${width}x${height}`} {...drawerProps} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1 },
+  fill: { flex: 1 },
+  topFade: {
+    position: 'absolute',
+    top: 0,
+    width: '100%',
+    height: FADE_HEIGHT,
+    transform: [{ scaleY: -1 }],
+    pointerEvents: 'none',
+  },
 });

@@ -46,8 +46,11 @@ export function Conversation({ chat }: { chat: Chat }) {
         partnerMoodId={chat.partner.mood}
         isPartnerTyping={isPartnerTyping}
       />
-      <ChatBody {...sharedProps} onSendItem={sendContent}>
-        {!inputPanel.isSceneCollapsed && <ChatNotices details={details} />}
+      <ChatBody
+        {...sharedProps}
+        notices={<ChatNotices details={details} />}
+        onSendItem={sendContent}
+      >
         <ConversationTimeline
           conversationId={id}
           details={details}

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import { useKeyboardHandler, useKeyboardState } from 'react-native-keyboard-controller';
 import {
@@ -58,20 +58,20 @@ export function useInputPanel() {
   );
 
   // The picker holds the keyboard's space while one replaces the other, so the composer stays still.
-  const show = useCallback(
-    (nextType: PanelType) => {
-      setType(nextType);
-      if (nextType === 'emoji') {
-        visiblePickerHeight.set(height.get());
-        visiblePickerHeight.set(withTiming(pickerHeight, TRANSITION));
-      } else {
-        const delayMs = nextType === 'keyboard' ? TRANSITION.duration : 0;
-        visiblePickerHeight.set(withDelay(delayMs, withTiming(0, TRANSITION)));
-      }
-      if (nextType !== 'keyboard') Keyboard.dismiss();
-    },
-    [height, pickerHeight, visiblePickerHeight],
-  );
+  useEffect(() => {
+    if (type === 'emoji') {
+      visiblePickerHeight.set(height.get());
+      visiblePickerHeight.set(withTiming(pickerHeight, TRANSITION));
+    } else {
+      const delayMs = type === 'keyboard' ? TRANSITION.duration : 0;
+      visiblePickerHeight.set(withDelay(delayMs, withTiming(0, TRANSITION)));
+    }
+  }, [type, height, pickerHeight, visiblePickerHeight]);
+
+  const show = useCallback((nextType: PanelType) => {
+    setType(nextType);
+    if (nextType !== 'keyboard') Keyboard.dismiss();
+  }, []);
 
   const isDismissible = type === 'emoji' || type === 'drawer';
   useBackButton(useIsScreenActive() && isDismissible, () => show('none'));

@@ -37,3 +37,22 @@ it('reports an own event once', async () => {
 
   expect(reportedBodies).toEqual(['mine']);
 });
+
+it('reports only the newest five unread events', async () => {
+  const { reportedBodies } = await openChat(['read', '1', '2', '3', '4', '5', '6', '7']);
+
+  expect(reportedBodies).toEqual(['3', '4', '5', '6', '7']);
+});
+
+it('reports an event that was queued while the chat was closed on the next opening only', async () => {
+  const session = await createTestSession({ conversations: [buildConversation()] });
+  await sendText(session, 'mine');
+  const reportedBodies = [];
+  observeNewEvents(session.store, CONVERSATION_ID, ({ body }) => reportedBodies.push(body));
+
+  await session.dispatch(chatOpened(CONVERSATION_ID));
+  await session.dispatch(chatClosed(CONVERSATION_ID));
+  await session.dispatch(chatOpened(CONVERSATION_ID));
+
+  expect(reportedBodies).toEqual(['mine']);
+});

@@ -4,10 +4,11 @@ import { StyleSheet } from 'react-native';
 import { useServices } from '../../../hooks/useServices';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import type { TimelineEvent } from '../../../state/timeline/timelineEvent';
-import { colors, radii } from '../../../theme/tokens';
+import { colors } from '../../../theme/tokens';
 import { Touchable } from '../../common/Touchable';
 import { PlaceholderBubble } from '../timeline/PlaceholderBubble';
-import type { EventViewProps } from '../timeline/timelineHandlers';
+import type { EventViewProps } from '../timeline/eventViewProps';
+import { getCornerStyle } from '../timeline/getCornerStyle';
 import { getPhotoSize } from './getPhotoSize';
 import { PhotoImage } from './PhotoImage';
 import { PhotoMessage } from './PhotoMessage';
@@ -20,7 +21,8 @@ function usePhotoUri({ photoFileName, photoUrl }: TimelineEvent): string | null 
   return photoUrl !== null && mediaStore.isOwnUrl(photoUrl) ? photoUrl : null;
 }
 
-export function PhotoBubble({ event, details, handlers }: EventViewProps) {
+export function PhotoBubble(props: EventViewProps) {
+  const { event, details, handlers } = props;
   const navigation = useAppNavigation();
   const uri = usePhotoUri(event);
   const [isRevealed, setIsRevealed] = useState(false);
@@ -28,7 +30,7 @@ export function PhotoBubble({ event, details, handlers }: EventViewProps) {
 
   const isOwn = event.senderId === details.userId;
   const { status } = event.delivery;
-  const frameStyle = [styles.frame, getPhotoSize(event.photoAspectRatio)];
+  const frameStyle = [styles.frame, getCornerStyle(props), getPhotoSize(event.photoAspectRatio)];
 
   if (details.isMatch && !isOwn && !isRevealed) {
     return (
@@ -59,5 +61,5 @@ export function PhotoBubble({ event, details, handlers }: EventViewProps) {
 }
 
 const styles = StyleSheet.create({
-  frame: { borderRadius: radii.bubble, overflow: 'hidden', backgroundColor: colors.cardBackground },
+  frame: { overflow: 'hidden', backgroundColor: colors.cardBackground },
 });

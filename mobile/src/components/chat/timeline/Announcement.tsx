@@ -6,7 +6,7 @@ import { getItemIcon } from '../../../scene/itemIcon';
 import { colors, spacing } from '../../../theme/tokens';
 import { AppText } from '../../common/AppText';
 import { formatClockTime } from './eventTimeText';
-import type { EventViewProps } from './timelineHandlers';
+import type { EventViewProps } from './eventViewProps';
 
 /** A change of mood or place. */
 export function Announcement({ event, details }: EventViewProps) {

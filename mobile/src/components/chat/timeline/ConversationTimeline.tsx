@@ -15,7 +15,7 @@ import { EmptyTimeline } from './EmptyTimeline';
 import { EventMenu } from './EventMenu';
 import { HistoryStatusRow } from './HistoryStatusRow';
 import { Timeline } from './Timeline';
-import type { TimelineHandlers } from './timelineHandlers';
+import type { TimelineHandlers } from './eventViewProps';
 
 interface ConversationTimelineProps extends Pick<TimelineHandlers, 'onReplay' | 'onSendItem'> {
   conversationId: string;

@@ -5,7 +5,7 @@ import { colors, spacing } from '../../../theme/tokens';
 import { AppText } from '../../common/AppText';
 import { Button } from '../../common/Button';
 import { Touchable } from '../../common/Touchable';
-import type { EventViewProps } from './timelineHandlers';
+import type { EventViewProps } from './eventViewProps';
 
 export function FailureNote({ event, handlers }: EventViewProps) {
   const { delivery } = event;

@@ -4,22 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import { ItemThumbnail } from '../../../scene/ItemThumbnail';
 import { useAppSelector } from '../../../state/hooks';
 import { selectGiftCount } from '../../../state/ownership/ownershipSelectors';
-import { colors, radii, spacing } from '../../../theme/tokens';
+import { colors, spacing } from '../../../theme/tokens';
 import { AppText } from '../../common/AppText';
 import { Button } from '../../common/Button';
 import { Touchable } from '../../common/Touchable';
-import type { EventViewProps } from './timelineHandlers';
+import type { EventViewProps } from './eventViewProps';
+import { getCornerStyle } from './getCornerStyle';
 
 const ACTION_ART_SIZE = { width: 74, height: 62 };
-const GIFT_ART_SIZE = { width: 56, height: 62 };
+const GIFT_ART_SIZE = { width: 48, height: 62 };
 
 /** An action, a gift or the use of a gift. */
-export function ItemCard({
-  event,
-  details,
-  handlers,
-  itemId,
-}: EventViewProps & { itemId: string }) {
+export function ItemCard(props: EventViewProps & { itemId: string }) {
+  const { event, details, handlers, itemId } = props;
   const isOwn = event.senderId === details.userId;
   const sentence = describeEvent(event, details);
   const isUsable = useAppSelector(state => {
@@ -31,7 +28,7 @@ export function ItemCard({
   const hintColor = isOwn ? 'accentText' : 'textSecondary';
 
   return (
-    <View style={[styles.card, isOwn && styles.ownCard]}>
+    <View style={[styles.card, isOwn && styles.ownCard, getCornerStyle(props)]}>
       <Touchable
         accessibilityLabel={`${sentence}. ${isFailed ? 'Retry' : 'Replay'}`}
         onPress={() => (isFailed ? handlers.onRetry?.(event) : handlers.onReplay(event))}
@@ -70,13 +67,12 @@ export function ItemCard({
 
 const styles = StyleSheet.create({
   card: {
-    maxWidth: '86%',
+    maxWidth: '91%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingLeft: spacing.sm,
     paddingRight: spacing.md,
-    borderRadius: radii.bubble,
     backgroundColor: colors.cardBackground,
   },
   ownCard: { backgroundColor: colors.accentBackground },

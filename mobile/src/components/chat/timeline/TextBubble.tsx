@@ -1,25 +1,21 @@
 import { StyleSheet, Text } from 'react-native';
-import { colors, MAX_FONT_SCALE, radii, spacing, typography } from '../../../theme/tokens';
+import { colors, MAX_FONT_SCALE, spacing, typography } from '../../../theme/tokens';
 import { Touchable } from '../../common/Touchable';
 import { getDisplayedText } from '../chatDetails';
+import { getCornerStyle } from './getCornerStyle';
 import { MessageLink } from './MessageLink';
 import { splitLinks } from './splitLinks';
-import type { EventViewProps } from './timelineHandlers';
+import type { EventViewProps } from './eventViewProps';
 
 /** In UTF-16 units. A longer row of emojis would fill the timeline at the large size. */
 const MAX_LARGE_EMOJI_LENGTH = 36;
 
-export interface TextBubbleProps extends EventViewProps {
-  isRunStart: boolean;
-  isRunEnd: boolean;
-}
-
-export function TextBubble({ event, details, handlers, isRunStart, isRunEnd }: TextBubbleProps) {
+export function TextBubble(props: EventViewProps) {
+  const { event, details, handlers } = props;
   const isOwn = event.senderId === details.userId;
   const text = getDisplayedText(event.body ?? '', details);
   const parts = details.isMatch ? [{ text, url: null }] : splitLinks(text);
   const isLargeEmoji = event.type === 'emoji' && text.length <= MAX_LARGE_EMOJI_LENGTH;
-  const side = isOwn ? ownStyles : partnerStyles;
   const openMenu = () => handlers.onOpenMenu?.(event);
 
   return (
@@ -30,12 +26,7 @@ export function TextBubble({ event, details, handlers, isRunStart, isRunEnd }: T
       style={
         isLargeEmoji
           ? styles.emojiBox
-          : [
-              styles.bubble,
-              side.fill,
-              !isRunStart && side.joinedTop,
-              !isRunEnd && side.joinedBottom,
-            ]
+          : [styles.bubble, isOwn && styles.ownBubble, getCornerStyle(props)]
       }
     >
       <Text
@@ -59,22 +50,11 @@ const styles = StyleSheet.create({
     maxWidth: '76%',
     paddingHorizontal: 14,
     paddingVertical: spacing.sm,
-    borderRadius: radii.bubble,
+    backgroundColor: colors.inputBackground,
     overflow: 'hidden',
   },
+  ownBubble: { backgroundColor: colors.accentFill },
   text: { ...typography.body, color: colors.textPrimary },
   emojiBox: { maxWidth: '76%' },
   emoji: { fontSize: 42, lineHeight: 54, color: colors.textPrimary },
-});
-
-const ownStyles = StyleSheet.create({
-  fill: { backgroundColor: colors.accentFill },
-  joinedTop: { borderTopRightRadius: radii.small },
-  joinedBottom: { borderBottomRightRadius: radii.small },
-});
-
-const partnerStyles = StyleSheet.create({
-  fill: { backgroundColor: colors.inputBackground },
-  joinedTop: { borderTopLeftRadius: radii.small },
-  joinedBottom: { borderBottomLeftRadius: radii.small },
 });

@@ -6,7 +6,7 @@ import { colors, radii, spacing } from '../../../theme/tokens';
 import { IconButton } from '../../common/IconButton';
 import type { ChatDetails } from '../chatDetails';
 import { isFirstOfDay, isSameRun } from './eventRuns';
-import type { TimelineHandlers } from './timelineHandlers';
+import type { TimelineHandlers } from './eventViewProps';
 import { TimelineRow } from './TimelineRow';
 import { useTimelineScroll } from './useTimelineScroll';
 

@@ -8,14 +8,13 @@ import { AnswerButton } from './AnswerButton';
 import { EventContent } from './EventContent';
 import { isAnnouncement } from './eventRuns';
 import { FailureNote } from './FailureNote';
-import type { TextBubbleProps } from './TextBubble';
 import { TimeLabel } from './TimeLabel';
-import type { EventViewProps } from './timelineHandlers';
+import type { EventViewProps } from './eventViewProps';
 
 const HEAD_SIZE = 28;
 const HEAD_COLUMN_WIDTH = HEAD_SIZE + spacing.sm;
 
-interface TimelineRowProps extends TextBubbleProps {
+interface TimelineRowProps extends EventViewProps {
   isFirstOfDay: boolean;
   isSeen: boolean;
   isAnswerable: boolean;
@@ -71,7 +70,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'flex-end',
     marginHorizontal: spacing.md,
-    paddingTop: 2,
+    paddingTop: 3,
   },
   runStart: { paddingTop: spacing.sm },
   own: { justifyContent: 'flex-end' },

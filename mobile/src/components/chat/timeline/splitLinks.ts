@@ -1,7 +1,7 @@
 import { tokenize } from 'linkifyjs';
 
 const POSSIBLE_LINK = /\S\.\S/;
-const ALLOWED_URL = /^(https?|mailto):/i;
+const ALLOWED_SCHEME = /^(https?|mailto):/i;
 
 interface TextPart {
   text: string;
@@ -14,7 +14,8 @@ export function splitLinks(text: string): TextPart[] {
   if (!POSSIBLE_LINK.test(text)) return [{ text, url: null }];
 
   return tokenize(text).map(token => {
-    const url = token.toHref('https');
-    return { text: token.toString(), url: token.isLink && ALLOWED_URL.test(url) ? url : null };
+    // Android matches a scheme in lowercase only, and a keyboard capitalizes the first letter.
+    const url = token.toHref('https').replace(ALLOWED_SCHEME, scheme => scheme.toLowerCase());
+    return { text: token.toString(), url: token.isLink && ALLOWED_SCHEME.test(url) ? url : null };
   });
 }

@@ -15,4 +15,6 @@ export interface EventViewProps {
   event: TimelineEvent;
   details: ChatDetails;
   handlers: TimelineHandlers;
+  isRunStart: boolean;
+  isRunEnd: boolean;
 }
