@@ -38,6 +38,8 @@ export interface Prop {
   rotatesWithBone?: boolean;
   /** Keeps letters readable when the clip is mirrored. */
   hasText?: boolean;
+  /** Tints the whole place, so tiles leave it out. */
+  isLighting?: boolean;
   entrance?: PropTransition;
   exit?: PropTransition;
   keyframes: [PropKeyframe & { at: Target }, ...PropKeyframe[]];

@@ -13,7 +13,8 @@ export function composeTile(
   cast: ByRole<AvatarLayer[]>,
   direction: Direction,
 ): { layers: StillLayer[]; bounds: Bounds } {
-  const { motion, sprites } = compileClip(clip);
+  const props = clip.props?.filter(prop => !prop.isLighting);
+  const { motion, sprites } = compileClip({ ...clip, props });
   const frame = sampleClip(motion, motion.keyMs, direction);
   return {
     layers: composeStill(frame, sprites, motion.hasReceiver ? cast : { sender: cast.sender }),
