@@ -1,0 +1,147 @@
+import piercedHeartImage from '@lobehub/fluent-emoji-3d/assets/1f498.webp';
+import type { PoseSpec } from '../../clips/actorKeyframe';
+import { targetReceiver, targetSender } from '../../clips/targets';
+import { repeatKeyframes } from '../../clips/timing';
+import { EFFECTS } from '../../effects/effects';
+import { placeHand } from '../../gifts/hands';
+import { createRotatingRays } from '../../gifts/rays';
+import { ARMS, LEGS } from '../../poses/limbs';
+import { POSES } from '../../poses/poses';
+import type { ActionArt } from '../actionArt';
+import { PRANK_POSES } from '../unfriendly/prankPoses';
+import { createHeartsAbove } from './affectionMoves';
+import { CUPID_BOW, CUPID_WINGS, HEART_ARROW } from './props/hearts';
+
+const AIM_MS = 700;
+const RELEASE_MS = 1350;
+const HIT_MS = 1490;
+const END_MS = 3000;
+
+const HOVERING: PoseSpec = {
+  lift: 70,
+  rootDegrees: 8,
+  headDegrees: -10,
+  leadArm: placeHand(104, -2),
+  ...LEGS.jumping,
+};
+
+export const CUPID: ActionArt = {
+  icon: piercedHeartImage,
+  durationMs: 3500,
+  keyMs: 2150,
+  sender: [
+    { atMs: 240, pose: POSES.crouch, expression: 'smug' },
+    { atMs: AIM_MS, ease: 'decelerate', pose: HOVERING, advance: -66, rearArm: placeHand(50, 0) },
+    {
+      atMs: RELEASE_MS - 160,
+      holdMs: 160,
+      expression: 'winking',
+      lift: 84,
+      rearArm: placeHand(4, 0),
+    },
+    {
+      atMs: HIT_MS,
+      ease: 'decelerate',
+      expression: 'happy',
+      advance: -76,
+      rearArm: ARMS.wide.rearArm,
+    },
+    ...repeatKeyframes(
+      { fromMs: 1850, toMs: END_MS - 100, count: 2 },
+      { expression: 'laughing', advance: -50, lift: 62 },
+      { lift: 84 },
+    ),
+    { atMs: END_MS + 200, ease: 'accelerate', pose: POSES.land, advance: -10 },
+  ],
+  receiver: [
+    { atMs: 460, holdMs: HIT_MS - 460, pose: PRANK_POSES.whistle, advance: -40 },
+    {
+      atMs: HIT_MS + 180,
+      ease: 'decelerate',
+      pose: POSES.knockedBack,
+      expression: 'surprised',
+      advance: -56,
+    },
+    { atMs: 1900, ease: 'accelerate', pose: POSES.land, expression: 'loving' },
+    { atMs: 2150, pose: POSES.adore, lift: 22, advance: -30, ...ARMS.onCheeks },
+    {
+      atMs: 2750,
+      holdMs: 160,
+      lift: 50,
+      advance: 0,
+      rootDegrees: 14,
+      ...ARMS.wide,
+      ...LEGS.jumping,
+    },
+    { atMs: END_MS + 200, ease: 'accelerate', pose: POSES.land },
+  ],
+  props: [
+    createRotatingRays({
+      color: '#FF7AB8',
+      size: 340,
+      at: targetReceiver('chin'),
+      fromMs: 1900,
+      toMs: END_MS,
+    }),
+    {
+      art: CUPID_WINGS,
+      size: 300,
+      rotatesWithBone: true,
+      keyframes: [
+        { atMs: 260, layer: 'behind', at: targetSender('chest', { x: -10, y: -20 }) },
+        ...repeatKeyframes(
+          { fromMs: 400, toMs: END_MS, count: 8 },
+          { scaleX: 0.78, scaleY: 1.1 },
+          { scaleX: 1, scaleY: 0.95 },
+        ),
+      ],
+    },
+    {
+      art: CUPID_BOW,
+      size: 160,
+      pivot: { x: 0.2, y: 0 },
+      keyframes: [
+        { atMs: 520, holdMs: AIM_MS - 520, degrees: 10, at: targetSender('leadHand') },
+        { atMs: RELEASE_MS - 160, holdMs: 160, scaleX: 1.5, scaleY: 0.85 },
+        { atMs: RELEASE_MS + 360, ease: 'elastic', holdMs: 1150, scaleX: 1, scaleY: 1 },
+      ],
+    },
+    {
+      art: HEART_ARROW,
+      size: 164,
+      pivot: { x: -0.44, y: 0 },
+      exit: 'cut',
+      keyframes: [
+        { atMs: AIM_MS, holdMs: RELEASE_MS - AIM_MS, degrees: 8, at: targetSender('rearHand') },
+        {
+          atMs: HIT_MS,
+          arc: 6,
+          holdMs: 80,
+          degrees: 14,
+          at: targetReceiver('chest', { x: 140, y: -26 }),
+        },
+      ],
+    },
+    {
+      art: piercedHeartImage,
+      size: 100,
+      keyframes: [
+        { atMs: HIT_MS + 180, layer: 'front', at: targetReceiver('belly') },
+        ...repeatKeyframes(
+          { fromMs: 1850, toMs: END_MS - 100, count: 4 },
+          { scale: 1.25 },
+          { scale: 0.95 },
+        ),
+      ],
+    },
+  ],
+  effects: [
+    { ...EFFECTS.heartBurst, atMs: HIT_MS, at: targetReceiver('chest'), count: 7, distance: 150 },
+    createHeartsAbove(targetReceiver, 1850),
+  ],
+  haptics: [
+    { atMs: RELEASE_MS, type: 'selection' },
+    { atMs: HIT_MS, type: 'heavy' },
+  ],
+  shakes: [{ atMs: HIT_MS, strength: 4 }],
+};

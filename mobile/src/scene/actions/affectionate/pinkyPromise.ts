@@ -1,0 +1,97 @@
+import pinkyImage from '@lobehub/fluent-emoji-3d/assets/1f919.webp';
+import type { ActorKeyframe, ArmSpec } from '../../clips/actorKeyframe';
+import { targetStage } from '../../clips/targets';
+import { repeatKeyframes } from '../../clips/timing';
+import { EFFECTS } from '../../effects/effects';
+import { placeHand } from '../../gifts/hands';
+import { createRotatingRays } from '../../gifts/rays';
+import { LEGS } from '../../poses/limbs';
+import { POSES } from '../../poses/poses';
+import type { ActionArt } from '../actionArt';
+import { RIBBON_BOW } from './props/courtship';
+
+const LINK_MS = 1150;
+const SEAL_MS = 1950;
+const SHAKING = { fromMs: 1350, toMs: 1800, count: 2 };
+
+/** `side` is -1 for the sender and 1 for the receiver. The fingertips cross the center line. */
+function createPledge(side: number): ActorKeyframe[] {
+  const placeFinger = (y: number): ArmSpec => ({
+    reach: targetStage(-6 * side, y),
+    handShape: 'point',
+  });
+  return [
+    {
+      atMs: LINK_MS,
+      holdMs: 60,
+      pose: LEGS.apart,
+      expression: 'determined',
+      advance: 12,
+      leadArm: placeFinger(-170),
+      rearArm: placeHand(0, 0, 'open'),
+    },
+    ...repeatKeyframes(
+      SHAKING,
+      { squash: -0.02, leadArm: placeFinger(-190) },
+      { squash: 0.04, leadArm: placeFinger(-140) },
+    ),
+    {
+      atMs: SEAL_MS,
+      ease: 'overshoot',
+      holdMs: 440,
+      expression: 'laughing',
+      squash: 0,
+      headDegrees: -6,
+      leadArm: placeFinger(-176),
+    },
+  ];
+}
+
+export const PINKY_PROMISE: ActionArt = {
+  icon: pinkyImage,
+  durationMs: 3100,
+  keyMs: SEAL_MS + 260,
+  sender: [
+    { atMs: 240, holdMs: 100, expression: 'content', rearArm: placeHand(0, 0, 'open') },
+    {
+      atMs: 560,
+      ease: 'overshoot',
+      holdMs: 360,
+      expression: 'happy',
+      headDegrees: -7,
+      leadArm: placeHand(108, -62, 'point'),
+    },
+    ...createPledge(-1),
+    { atMs: 2620, holdMs: 200, pose: POSES.thumbUp, advance: 0 },
+  ],
+  receiver: [
+    { atMs: 400, holdMs: 200, pose: POSES.think },
+    { atMs: 800, holdMs: 120, expression: 'smug', torsoDegrees: 6, faceOffsetX: 12 },
+    ...createPledge(1),
+    { atMs: 2620, holdMs: 200, pose: POSES.adore, expression: 'content', advance: 0 },
+  ],
+  props: [
+    {
+      art: RIBBON_BOW,
+      size: 76,
+      keyframes: [
+        { atMs: SEAL_MS, holdMs: 440, at: targetStage(0, -186) },
+        { atMs: 2800, scale: 1.3, at: targetStage(0, -370) },
+      ],
+    },
+    createRotatingRays({
+      color: '#FFD84D',
+      size: 230,
+      at: targetStage(0, -180),
+      fromMs: SEAL_MS,
+      toMs: 2400,
+    }),
+  ],
+  effects: [
+    { ...EFFECTS.sparkleBurst, atMs: LINK_MS, at: targetStage(0, -170), count: 4, distance: 54 },
+  ],
+  haptics: [
+    { atMs: LINK_MS, type: 'selection' },
+    { atMs: SEAL_MS, type: 'success' },
+  ],
+};

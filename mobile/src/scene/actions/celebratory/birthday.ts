@@ -1,0 +1,140 @@
+import cakeImage from '@lobehub/fluent-emoji-3d/assets/1f382.webp';
+import type { PoseSpec } from '../../clips/actorKeyframe';
+import type { Prop } from '../../clips/clip';
+import { targetReceiver, targetSender, targetStage, type Target } from '../../clips/targets';
+import { repeatKeyframes } from '../../clips/timing';
+import { EFFECTS } from '../../effects/effects';
+import { CANDLE_OFFSETS, FLAME_ART, UNLIT_CAKE_ART } from '../../gifts/food/cakeArt';
+import { placeHand } from '../../gifts/hands';
+import { ARMS, LEGS } from '../../poses/limbs';
+import { createJump } from '../../poses/moves';
+import { POSES } from '../../poses/poses';
+import type { ActionArt } from '../actionArt';
+import { PRANK_POSES } from '../unfriendly/prankPoses';
+import { CONFETTI_CLOUD, PARTY_HAT } from './props/party';
+
+const BLOW_MS = 1850;
+const CHEER_MS = 2600;
+const END_MS = 3100;
+const CAKE_SIZE = 124;
+const CAKE_ON_PALM = { x: 30, y: -62 };
+
+const CARRYING_CAKE: PoseSpec = {
+  headDegrees: -8,
+  leadArm: { ...placeHand(82, 40, 'open'), wristDegrees: -30 },
+  rearArm: ARMS.wide.rearArm,
+};
+
+function createFlame(candleOffset: number, index: number): Prop {
+  const x = CAKE_ON_PALM.x + (candleOffset * CAKE_SIZE) / 100;
+  return {
+    art: FLAME_ART,
+    size: 30,
+    pivot: { x: 0, y: 0.45 },
+    keyframes: [
+      { atMs: 380 + index * 60, at: targetSender('leadHand', { x, y: CAKE_ON_PALM.y - 42 }) },
+      ...repeatKeyframes(
+        { fromMs: 620, toMs: BLOW_MS - 80, count: 4 },
+        { degrees: 8 },
+        { degrees: -8 },
+      ),
+      { atMs: BLOW_MS + 40, holdMs: 100, degrees: -70, scaleY: 1.4 },
+    ],
+  };
+}
+
+function createPartyHat(at: Target, atMs: number): Prop {
+  return {
+    art: PARTY_HAT,
+    size: 104,
+    pivot: { x: 0, y: 0.4 },
+    rotatesWithBone: true,
+    keyframes: [{ atMs, holdMs: END_MS - atMs, at }],
+  };
+}
+
+export const BIRTHDAY: ActionArt = {
+  icon: cakeImage,
+  durationMs: 3400,
+  keyMs: 1000,
+  sender: [
+    { atMs: 300, pose: CARRYING_CAKE, expression: 'laughing', advance: -30 },
+    { atMs: 760, advance: 4 },
+    ...repeatKeyframes(
+      { fromMs: 960, toMs: 1640, count: 2 },
+      { expression: 'laughing', headDegrees: -12 },
+      { expression: 'talking', headDegrees: 0 },
+    ),
+    {
+      atMs: BLOW_MS + 200,
+      moveMs: 200,
+      ease: 'decelerate',
+      holdMs: 180,
+      pose: PRANK_POSES.recoil,
+      leadArm: CARRYING_CAKE.leadArm,
+      advance: -34,
+      travel: 'slide',
+    },
+    {
+      atMs: CHEER_MS,
+      ease: 'overshoot',
+      holdMs: END_MS - CHEER_MS,
+      pose: CARRYING_CAKE,
+      expression: 'laughing',
+      rearArm: ARMS.raised.rearArm,
+      ...LEGS.heelUp,
+    },
+  ],
+  receiver: [
+    { atMs: 520, moveMs: 200, ease: 'overshoot', holdMs: 160, pose: POSES.gasp },
+    { atMs: 900, holdMs: 200, pose: POSES.adore, expression: 'starstruck' },
+    { atMs: 1260, holdMs: 160, expression: 'content', ...LEGS.straight },
+    { atMs: BLOW_MS - 140, pose: POSES.leanBack, expression: 'chewing', squash: -0.08 },
+    {
+      atMs: BLOW_MS,
+      ease: 'accelerate',
+      holdMs: 320,
+      pose: POSES.leanIn,
+      expression: 'kissing',
+      headDegrees: -8,
+    },
+    ...createJump(CHEER_MS),
+    { atMs: 3000, holdMs: 100, pose: POSES.pleased },
+  ],
+  props: [
+    {
+      art: UNLIT_CAKE_ART,
+      size: CAKE_SIZE,
+      keyframes: [{ atMs: 280, holdMs: END_MS - 280, at: targetSender('leadHand', CAKE_ON_PALM) }],
+    },
+    ...CANDLE_OFFSETS.map(createFlame),
+    createPartyHat(targetSender('headTop'), 240),
+    createPartyHat(targetReceiver('headTop'), 620),
+    {
+      art: CONFETTI_CLOUD,
+      size: 440,
+      exit: 'fade',
+      keyframes: [
+        { atMs: CHEER_MS - 60, layer: 'behind', at: targetStage(0, -320) },
+        { atMs: END_MS, degrees: 20, scale: 1.3, at: targetStage(0, -230) },
+      ],
+    },
+  ],
+  effects: [
+    {
+      type: 'stream',
+      particles: EFFECTS.steam.particles,
+      atMs: BLOW_MS - 40,
+      durationMs: 320,
+      at: targetReceiver('mouth', { x: 16 }),
+      to: targetStage(-90, -216),
+      size: 32,
+      distance: 0,
+      lifetimeMs: 260,
+    },
+  ],
+  haptics: [
+    { atMs: BLOW_MS, type: 'light' },
+    { atMs: CHEER_MS, type: 'success' },
+  ],
+};

@@ -1,0 +1,131 @@
+import cloverImage from '@lobehub/fluent-emoji-3d/assets/1f340.webp';
+import { targetPartner, targetReceiver, targetSender, targetStage } from '../../clips/targets';
+import { EFFECTS } from '../../effects/effects';
+import { ARM_HOLDING_OUT, placeHand } from '../../gifts/hands';
+import { ARMS, LEGS } from '../../poses/limbs';
+import { createBouncing } from '../../poses/moves';
+import { POSES } from '../../poses/poses';
+import type { ActionArt } from '../actionArt';
+import { RAINBOW } from './props/tokens';
+
+const GRIP_MS = 560;
+const PLUCK_MS = 1050;
+const HAND_OVER_MS = 1650;
+const RAINBOW_MS = 2050;
+const END_MS = 2900;
+
+const STEM = targetStage(-34, -46);
+
+export const GOOD_LUCK: ActionArt = {
+  icon: cloverImage,
+  durationMs: 3250,
+  keyMs: 2400,
+  sender: [
+    { atMs: 280, pose: POSES.gasp, expression: 'starstruck', faceOffsetY: 7 },
+    {
+      atMs: GRIP_MS,
+      pose: LEGS.squatting,
+      expression: 'determined',
+      torsoDegrees: 4,
+      headDegrees: -10,
+      leadArm: { reach: STEM },
+    },
+    { atMs: PLUCK_MS - 160, expression: 'hurt', torsoDegrees: -7, rearArm: ARMS.wide.rearArm },
+    {
+      atMs: PLUCK_MS,
+      ease: 'decelerate',
+      pose: POSES.cheer,
+      lift: 20,
+      advance: -16,
+      leadArm: placeHand(106, -30),
+    },
+    { atMs: 1260, ease: 'accelerate', pose: POSES.land, leadArm: ARM_HOLDING_OUT },
+    {
+      atMs: HAND_OVER_MS - 120,
+      holdMs: 160,
+      pose: POSES.offer,
+      advance: 6,
+      leadArm: { reach: targetStage(-12, -130) },
+    },
+    {
+      atMs: RAINBOW_MS + 100,
+      ease: 'overshoot',
+      holdMs: END_MS - RAINBOW_MS - 100,
+      pose: POSES.thumbUp,
+      advance: -24,
+    },
+  ],
+  receiver: [
+    { atMs: 520, holdMs: 380, pose: POSES.think, faceOffsetY: 7, headDegrees: 5 },
+    { atMs: PLUCK_MS + 80, ease: 'overshoot', holdMs: 220, pose: POSES.gasp },
+    {
+      atMs: HAND_OVER_MS,
+      holdMs: 40,
+      pose: POSES.offer,
+      leadArm: { reach: targetPartner('leadHand', { x: 26 }), handShape: 'fist' },
+    },
+    {
+      atMs: RAINBOW_MS,
+      ease: 'overshoot',
+      pose: POSES.proud,
+      expression: 'starstruck',
+      advance: -14,
+      leadArm: placeHand(112, -16),
+    },
+    ...createBouncing({ fromMs: 2250, toMs: END_MS, count: 2 }),
+  ],
+  props: [
+    {
+      art: RAINBOW,
+      size: 620,
+      exit: 'fade',
+      keyframes: [
+        {
+          atMs: RAINBOW_MS,
+          holdMs: END_MS - RAINBOW_MS,
+          layer: 'behind',
+          at: targetStage(0, -160),
+        },
+      ],
+    },
+    {
+      art: cloverImage,
+      size: 110,
+      pivot: { x: 0.06, y: 0.34 },
+      keyframes: [
+        { atMs: 200, holdMs: GRIP_MS - 200, scale: 0.8, at: targetStage(STEM.x + 10, -12) },
+        { atMs: PLUCK_MS - 160, scaleY: 1.3, degrees: -10 },
+        {
+          atMs: PLUCK_MS,
+          ease: 'decelerate',
+          holdMs: HAND_OVER_MS - PLUCK_MS - 60,
+          scale: 1,
+          scaleY: 1,
+          degrees: 14,
+          at: targetSender('leadHand'),
+        },
+        {
+          atMs: HAND_OVER_MS + 40,
+          holdMs: END_MS - HAND_OVER_MS - 40,
+          degrees: -6,
+          at: targetReceiver('leadHand'),
+        },
+      ],
+    },
+  ],
+  effects: [
+    { ...EFFECTS.dust, atMs: PLUCK_MS - 140, at: targetStage(STEM.x, -8) },
+    {
+      ...EFFECTS.sparkles,
+      atMs: HAND_OVER_MS,
+      at: targetReceiver('leadHand', { y: -50 }),
+      count: 5,
+      distance: 66,
+      lifetimeMs: 500,
+    },
+  ],
+  haptics: [
+    { atMs: PLUCK_MS - 140, type: 'light' },
+    { atMs: RAINBOW_MS, type: 'success' },
+  ],
+};
