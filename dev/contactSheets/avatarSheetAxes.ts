@@ -1,8 +1,9 @@
 import { AVATAR_COLOR_IDS, AVATAR_SLOTS, ITEMS_BY_KIND, type Avatar } from '@poppet/core';
-import { createRandomAvatar } from '@poppet/mobile/src/avatar/createRandomAvatar';
-import { EXPRESSIONS, HAND_SHAPES, IDLE_POSE, type Pose } from '@poppet/mobile/src/avatar/pose';
+import { createRandomAvatars } from '@poppet/mobile/src/avatar/createRandomAvatar';
+import { EXPRESSIONS, HAND_SHAPES, type Pose } from '@poppet/mobile/src/avatar/pose';
+import fc from 'fast-check';
 import { SAMPLE_AVATARS } from '../sampleAvatars';
-import { EXTREME_POSE, WAVE_POSE } from './avatarSheetPoses';
+import { SHEET_POSES } from './avatarSheetPoses';
 
 export interface Subject {
   avatar: Avatar;
@@ -16,7 +17,14 @@ export interface Variant {
 }
 
 const RANDOM_AVATAR_COUNT = 24;
-const POSES = { idle: IDLE_POSE, wave: WAVE_POSE, extreme: EXTREME_POSE };
+const RANDOM_SEED = Number(process.env.SEED ?? 1);
+const RANDOM_STEP_COUNT = 1000;
+
+function createSeededRandom(seed: number): () => number {
+  const step = fc.noBias(fc.nat(RANDOM_STEP_COUNT - 1));
+  const [steps] = fc.sample(fc.infiniteStream(step), { seed, numRuns: 1 });
+  return () => Number(steps?.next().value) / RANDOM_STEP_COUNT;
+}
 
 function varyAvatar(name: string, change: (avatar: Avatar) => Avatar): Variant {
   return { name, apply: ({ avatar, pose }) => ({ avatar: change(avatar), pose }) };
@@ -45,10 +53,10 @@ const COLOR_AXES = Object.entries(AVATAR_COLOR_IDS).map(([slot, colorIds]): [str
 export const VARIANTS_BY_AXIS: Record<string, Variant[]> = {
   ...Object.fromEntries([...SLOT_AXES, ...COLOR_AXES]),
   sample: Object.entries(SAMPLE_AVATARS).map(([name, avatar]) => varyAvatar(name, () => avatar)),
-  random: Array.from({ length: RANDOM_AVATAR_COUNT }, (_, index) =>
-    varyAvatar(`${index + 1}`, () => createRandomAvatar()),
+  random: createRandomAvatars(RANDOM_AVATAR_COUNT, createSeededRandom(RANDOM_SEED)).map(
+    (avatar, index) => varyAvatar(`${index + 1}`, () => avatar),
   ),
-  pose: Object.entries(POSES).map(([name, pose]) => varyPose(name, pose)),
+  pose: Object.entries(SHEET_POSES).map(([name, pose]) => varyPose(name, pose)),
   expression: EXPRESSIONS.map(expression => varyPose(expression, { expression })),
   hand: HAND_SHAPES.map(handShape =>
     varyPose(handShape, {

@@ -1,6 +1,6 @@
 import { IDLE_POSE, type Pose } from '@poppet/mobile/src/avatar/pose';
 
-export const WAVE_POSE: Pose = {
+const WAVE_POSE: Pose = {
   ...IDLE_POSE,
   expression: 'happy',
   torsoDegrees: -3,
@@ -9,7 +9,7 @@ export const WAVE_POSE: Pose = {
 };
 
 /** Bends every joint far enough to expose a gap in the clothing. */
-export const EXTREME_POSE: Pose = {
+const EXTREME_POSE: Pose = {
   ...IDLE_POSE,
   expression: 'determined',
   rootDegrees: -14,
@@ -19,4 +19,45 @@ export const EXTREME_POSE: Pose = {
   rearArm: { shoulderDegrees: 70, elbowDegrees: -120, handShape: 'fist' },
   leadLeg: { hipDegrees: -80, kneeDegrees: 10 },
   rearLeg: { hipDegrees: 34, kneeDegrees: 100 },
+};
+
+const KICK_POSE: Pose = {
+  ...IDLE_POSE,
+  expression: 'shouting',
+  torsoDegrees: -18,
+  headDegrees: 10,
+  leadArm: { shoulderDegrees: -60, elbowDegrees: -70, handShape: 'fist' },
+  rearArm: { shoulderDegrees: 85, elbowDegrees: -20, handShape: 'fist' },
+  leadLeg: { hipDegrees: -95, kneeDegrees: 4 },
+};
+
+const JUMP_POSE: Pose = {
+  ...IDLE_POSE,
+  expression: 'laughing',
+  leadArm: { shoulderDegrees: -135, elbowDegrees: -15, handShape: 'open' },
+  rearArm: { shoulderDegrees: 135, elbowDegrees: 15, handShape: 'open' },
+  leadLeg: { hipDegrees: -42, kneeDegrees: 10 },
+  rearLeg: { hipDegrees: 42, kneeDegrees: 10 },
+};
+
+const CROUCH_POSE: Pose = {
+  ...IDLE_POSE,
+  expression: 'content',
+  rootOffsetX: -20,
+  rootOffsetY: 24,
+  torsoDegrees: 32,
+  headDegrees: -8,
+  leadArm: { shoulderDegrees: -80, elbowDegrees: -20, handShape: 'open' },
+  rearArm: { shoulderDegrees: -70, elbowDegrees: -50, handShape: 'point' },
+  leadLeg: { hipDegrees: -75, kneeDegrees: 90 },
+  rearLeg: { hipDegrees: -60, kneeDegrees: 95 },
+};
+
+export const SHEET_POSES = {
+  idle: IDLE_POSE,
+  wave: WAVE_POSE,
+  extreme: EXTREME_POSE,
+  kick: KICK_POSE,
+  jump: JUMP_POSE,
+  crouch: CROUCH_POSE,
 };

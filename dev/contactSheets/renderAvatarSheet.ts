@@ -1,9 +1,11 @@
 // Usage: npm run sheet:avatars -- AXIS[=VALUE,...]... [--view VIEW] [--size PIXELS] [--columns COUNT] [--name NAME]
 // Draws every combination of the axes, for example: hair=bob,afro headwear --view headwear
 // VIEW is `figure`, `portrait`, or a slot, which gives the crop of its Closet tiles.
+// The environment variable SEED selects the avatars of the `random` axis.
 import { parseArgs } from 'node:util';
 import { AVATAR_SLOTS, DEFAULT_AVATAR } from '@poppet/core';
 import { renderSvg } from '@poppet/mobile/src/art/renderSvg';
+import type { Shape } from '@poppet/mobile/src/art/shape';
 import { drawClosetItem } from '@poppet/mobile/src/avatar/drawClosetItem';
 import { IDLE_POSE } from '@poppet/mobile/src/avatar/pose';
 import {
@@ -46,10 +48,24 @@ function parseAxis(argument: string): Variant[] {
 
 function drawSubject({ avatar, pose }: Subject): StillDrawing {
   if (options.view === 'figure') return drawFigure(avatar, pose);
-  if (options.view === 'portrait') return drawPortrait(avatar, pose.expression);
+  if (options.view === 'portrait') return maskCorners(drawPortrait(avatar, pose.expression));
   const slot = AVATAR_SLOTS.find(candidate => candidate === options.view);
   if (!slot) throw new Error(`view ${options.view} is not figure, portrait or a slot`);
   return drawClosetItem(avatar, slot, avatar.slots[slot]);
+}
+
+/** Covers the corners of a square drawing, as the round frame of AvatarHead does. */
+function maskCorners({ shapes, bounds }: StillDrawing): StillDrawing {
+  const radius = bounds.width / 2;
+  const ring: Shape = {
+    type: 'circle',
+    cx: bounds.x + radius,
+    cy: bounds.y + radius,
+    r: 1.5 * radius,
+    stroke: '#000000',
+    strokeWidth: radius,
+  };
+  return { shapes: [...shapes, ring], bounds };
 }
 
 function renderCell(variants: Variant[]): SheetCell {

@@ -9,7 +9,8 @@ import { createAvatar, listItemIds } from './testing/avatarFixtures';
 const NATIVE_ELEMENT_PATTERN = /<(g|path|circle|ellipse|rect|linearGradient|radialGradient)\b/g;
 
 function countElements({ expression = 'neutral', ...slots }) {
-  const markup = createAvatarLayers(createAvatar(slots)).map(layer => {
+  // Black hair has a rim light, so it is the heaviest color.
+  const markup = createAvatarLayers(createAvatar(slots, { hair: 'black' })).map(layer => {
     const shapes = layer.shapes ?? layer.draw(layer.kind === 'hand' ? 'open' : expression);
     return renderSvg(shapes, FIGURE_BOUNDS);
   });
@@ -63,10 +64,15 @@ describe('createAvatarLayers', () => {
       'hairFront',
       'leadHand',
       'leadForearm',
-      'rearUpperArm',
       'rearHand',
       'rearForearm',
     ]);
+  });
+
+  it.each(['leadUpperArm', 'rearUpperArm'])('draws %s behind the head and its beard', name => {
+    const names = createAvatarLayers(createAvatar()).map(layer => layer.name);
+
+    expect(names.slice(0, names.indexOf('head'))).toContain(name);
   });
 
   it('has blink lids for open eyes', () => {

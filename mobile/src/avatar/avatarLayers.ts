@@ -37,17 +37,18 @@ function createHandLayer(bone: BoneName, arm: ArmName, skin: Material): AvatarLa
 export function createAvatarLayers(avatar: Avatar | null): AvatarLayer[] {
   const art = createAvatarArt(avatar);
   const { palette, top, bottom } = art;
-  const hair = combineHairAndHeadwear(art.hair, art.headwear);
+  const hair = combineHairAndHeadwear(art.hair, art.headwear, palette.hair);
   const head = listShapes(drawHead(palette.skin, hair.shadowPath), art.facialHair?.jaw);
   return [
     createStaticLayer('head', centerOnHead(hair.back), 'hairBack'),
     createStaticLayer('leadShin', listShapes(bottom.shin)),
     createStaticLayer('leadThigh', listShapes(bottom.thigh)),
     createStaticLayer('rearShin', listShapes(bottom.shin)),
-    createStaticLayer('rearThigh', listShapes(bottom.thigh)),
+    createStaticLayer('rearThigh', listShapes(bottom.rearThigh ?? bottom.thigh)),
     createStaticLayer('root', listShapes(bottom.hips), 'hips'),
     createStaticLayer('leadUpperArm', listShapes(top.upperArm)),
     createStaticLayer('torso', listShapes(top.torso)),
+    createStaticLayer('rearUpperArm', listShapes(top.upperArm)),
     createStaticLayer('head', centerOnHead(head)),
     {
       kind: 'face',
@@ -65,7 +66,6 @@ export function createAvatarLayers(avatar: Avatar | null): AvatarLayer[] {
     createStaticLayer('head', centerOnHead(hair.front), 'hairFront'),
     createHandLayer('leadHand', 'leadArm', palette.skin),
     createStaticLayer('leadForearm', listShapes(top.forearm)),
-    createStaticLayer('rearUpperArm', listShapes(top.upperArm)),
     createHandLayer('rearHand', 'rearArm', palette.skin),
     createStaticLayer('rearForearm', listShapes(top.forearm)),
   ];

@@ -1,6 +1,6 @@
 import { findItem } from '@poppet/core';
 import fc from 'fast-check';
-import { createRandomAvatar } from './createRandomAvatar';
+import { createRandomAvatar, createRandomAvatars } from './createRandomAvatar';
 
 const randomAvatars = fc
   .infiniteStream(fc.noBias(fc.integer({ min: 0, max: 999 })))
@@ -31,6 +31,14 @@ describe('createRandomAvatar', () => {
     );
   });
 
+  it('avoids the hair style of otherAvatars', () => {
+    const avatarWithWaves = createRandomAvatar(() => 0);
+
+    const avatar = createRandomAvatar(() => 0, [avatarWithWaves]);
+
+    expect(avatar.slots.hair).toBe('hair_curls');
+  });
+
   it('pairs a suit with matching trousers', () => {
     const avatarsInSuits = randomAvatars.filter(({ slots }) => slots.top === 'top_suit');
 
@@ -42,5 +50,13 @@ describe('createRandomAvatar', () => {
         });
       }),
     );
+  });
+});
+
+describe('createRandomAvatars', () => {
+  it.each(['skin', 'hair'])('gives 16 avatars 16 different items in slot %s', slot => {
+    const itemIds = createRandomAvatars(16, () => 0.5).map(avatar => avatar.slots[slot]);
+
+    expect(new Set(itemIds).size).toBe(16);
   });
 });

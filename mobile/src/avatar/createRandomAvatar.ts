@@ -1,4 +1,4 @@
-import type { Avatar, AvatarSlot } from '@poppet/core';
+import { DEFAULT_AVATAR, type Avatar, type AvatarSlot, type ColorSlot } from '@poppet/core';
 import { SKIN_RAMPS } from './ramps';
 import {
   DYED_HAIR_COLORS,
@@ -6,33 +6,56 @@ import {
   listBottomColors,
   listEyeColors,
   listFreeItemIds,
-  listItemIdsForHair,
+  listMatchingItemIds,
   listNaturalHairColors,
   SUIT_COLORS,
   TOP_COLORS,
 } from './randomAvatarOptions';
+import { resolveEntry } from './resolveEntry';
 
-const HEADWEAR_CHANCE = 0.22;
-const GLASSES_CHANCE = 0.2;
-const FACIAL_HAIR_CHANCE = 0.4;
-const DYED_HAIR_CHANCE = 0.14;
+const HEADWEAR_CHANCE = 0.33;
+const GLASSES_CHANCE = 0.22;
+const FACIAL_HAIR_CHANCE = 0.45;
+const DYED_HAIR_CHANCE = 0.18;
 
-/** Returns an avatar of free items that suit each other. `random` returns a number in [0, 1). */
-export function createRandomAvatar(random: () => number = Math.random): Avatar {
-  function pickOption<Option>(options: readonly Option[]): Option {
-    const option = options[Math.floor(random() * options.length)];
+function listLeastUsed<Option>(options: readonly Option[], usedOptions: unknown[]): Option[] {
+  const useCounts = options.map(option => usedOptions.filter(used => used === option).length);
+  const minUseCount = Math.min(...useCounts);
+  return options.filter((_option, index) => useCounts[index] === minUseCount);
+}
+
+/**
+ * Returns an avatar of free items that suit each other, preferring the items and colors that
+ * `otherAvatars` use least. `random` returns a number in [0, 1).
+ */
+export function createRandomAvatar(
+  random: () => number = Math.random,
+  otherAvatars: Avatar[] = [],
+): Avatar {
+  function pickOption<Option>(
+    options: readonly Option[],
+    getUsed: (other: Avatar) => unknown,
+  ): Option {
+    const candidates = listLeastUsed(options, otherAvatars.map(getUsed));
+    const option = candidates[Math.floor(random() * candidates.length)];
     if (option === undefined) throw new RangeError('random() returned a value outside [0, 1)');
     return option;
   }
 
-  const [skin, skinRamp] = pickOption(Object.entries(SKIN_RAMPS));
-  const hair = pickOption(listFreeItemIds('hair'));
-  const pickItemId = (slot: AvatarSlot) => pickOption(listItemIdsForHair(slot, hair));
+  function pickColorId<ColorId>(slot: ColorSlot, colorIds: readonly ColorId[]): ColorId {
+    return pickOption(colorIds, other => other.colors[slot]);
+  }
+
+  const skin = pickOption(listFreeItemIds('skin'), other => other.slots.skin);
+  const skinRamp = resolveEntry(SKIN_RAMPS, skin, DEFAULT_AVATAR.slots.skin);
+  const hair = pickOption(listFreeItemIds('hair'), other => other.slots.hair);
+  const top = pickOption(listMatchingItemIds('top', [hair]), other => other.slots.top);
+  const pickItemId = (slot: AvatarSlot) =>
+    pickOption(listMatchingItemIds(slot, [hair, top]), other => other.slots[slot]);
   const hasFacialHair = isBarberCut(hair) && random() < FACIAL_HAIR_CHANCE;
   const isHairDyed = !hasFacialHair && random() < DYED_HAIR_CHANCE;
-  const top = pickItemId('top');
   const isSuit = top === 'top_suit';
-  const topColor = pickOption(isSuit ? SUIT_COLORS : TOP_COLORS);
+  const topColor = pickColorId('top', isSuit ? SUIT_COLORS : TOP_COLORS);
 
   return {
     slots: {
@@ -48,10 +71,17 @@ export function createRandomAvatar(random: () => number = Math.random): Avatar {
       glasses: random() < GLASSES_CHANCE ? pickItemId('glasses') : null,
     },
     colors: {
-      hair: pickOption(isHairDyed ? DYED_HAIR_COLORS : listNaturalHairColors(skinRamp)),
-      eyes: pickOption(listEyeColors(skinRamp)),
+      hair: pickColorId('hair', isHairDyed ? DYED_HAIR_COLORS : listNaturalHairColors(skinRamp)),
+      eyes: pickColorId('eyes', listEyeColors(skinRamp)),
       top: topColor,
-      bottom: isSuit ? topColor : pickOption(listBottomColors(topColor)),
+      bottom: isSuit ? topColor : pickColorId('bottom', listBottomColors(topColor)),
     },
   };
+}
+
+/** Returns `count` random avatars that share as few items and colors as possible. */
+export function createRandomAvatars(count: number, random: () => number = Math.random): Avatar[] {
+  const avatars: Avatar[] = [];
+  while (avatars.length < count) avatars.push(createRandomAvatar(random, avatars));
+  return avatars;
 }

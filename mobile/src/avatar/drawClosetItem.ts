@@ -33,7 +33,7 @@ export const CROPS_BY_SLOT: Record<AvatarSlot, Crop> = {
   hair: { bounds: { x: -5, y: -26, width: 250, height: 250 }, hiddenSlot: 'headwear' },
   headwear: { bounds: { x: -5, y: -44, width: 250, height: 250 } },
   top: {
-    bounds: { x: 42, y: 150, width: 156, height: 156 },
+    bounds: { x: 42, y: 143, width: 156, height: 156 },
     bones: [
       'torso',
       'leadUpperArm',

@@ -32,7 +32,8 @@ interface Lighting {
   baseOffset?: number;
 }
 
-const HEAD_LIGHTING: Lighting = { cx: -14, cy: -24, r: 122 };
+/** The light tone lies behind the eyes and mouth, where dark skin needs the contrast. */
+const HEAD_LIGHTING: Lighting = { cx: -5, cy: 4, r: 92, baseOffset: 0.62 };
 const HAIR_LIGHTING: Lighting = { cx: -26, cy: -66, r: 215, baseOffset: 0.36 };
 const HAT_LIGHTING: Lighting = { cx: -30, cy: -92, r: 130 };
 const TORSO_LIGHTING: Lighting = { cx: -12, cy: -62, r: 78 };

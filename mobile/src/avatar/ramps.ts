@@ -22,15 +22,15 @@ export const SKIN_RAMPS: Record<string, Ramp> = {
   skin_amber: { light: '#E3A872', base: '#CE8B52', shade: '#AC6A39' },
   skin_terracotta: { light: '#D99C76', base: '#C27E58', shade: '#9F5C3D' },
   skin_bronze: { light: '#CF9463', base: '#B67646', shade: '#945631' },
-  skin_sienna: { light: '#BB7F58', base: '#A0623D', shade: '#7E4529' },
-  skin_chestnut: { light: '#A46C48', base: '#875132', shade: '#673821' },
-  skin_mahogany: { light: '#955B43', base: '#78422F', shade: '#582B1F' },
-  skin_umber: { light: '#8B5D3F', base: '#6E442C', shade: '#502E1C' },
-  skin_ebony: { light: '#785040', base: '#5B392B', shade: '#40251C' },
+  skin_sienna: { light: '#C08358', base: '#A3653E', shade: '#7E4529' },
+  skin_chestnut: { light: '#B0754B', base: '#8E5533', shade: '#6A3921' },
+  skin_mahogany: { light: '#A56347', base: '#80452F', shade: '#5C2C1F' },
+  skin_umber: { light: '#9A6640', base: '#74472A', shade: '#522F1A' },
+  skin_ebony: { light: '#84543D', base: '#5E3929', shade: '#43251A' },
 };
 
 export const HAIR_RAMPS: Record<AvatarColors['hair'], Ramp> = {
-  black: { light: '#5D5673', base: '#3B354D', shade: '#272235' },
+  black: { light: '#403F48', base: '#232228', shade: '#151418' },
   espresso: { light: '#7A5447', base: '#4F332B', shade: '#33201C' },
   brown: { light: '#A9683F', base: '#7C4426', shade: '#582C17' },
   caramel: { light: '#DBA263', base: '#B67A3E', shade: '#8A5426' },

@@ -10,8 +10,16 @@ const MIN_HAIR_BRIGHTNESS_DIFFERENCE = 0.25;
 
 const DARK_HAIR_COLORS: AvatarColors['hair'][] = ['espresso', 'brown', 'auburn'];
 const LIGHT_HAIR_COLORS: AvatarColors['hair'][] = ['caramel', 'ginger', 'blond'];
-const DARK_EYE_COLORS: AvatarColors['eyes'][] = ['espresso', 'brown', 'hazel'];
-const NEUTRAL_COLORS: AvatarColors['bottom'][] = ['denim', 'charcoal', 'olive', 'white'];
+const DARK_EYE_COLORS: AvatarColors['eyes'][] = ['espresso', 'brown'];
+const NEUTRAL_COLORS: AvatarColors['bottom'][] = ['denim', 'charcoal', 'white'];
+const ACCENT_COLORS_BY_TOP_COLOR: Partial<Record<AvatarColors['top'], AvatarColors['bottom'][]>> = {
+  white: ['coral', 'mint', 'pink', 'olive'],
+  charcoal: ['yellow', 'coral', 'sky'],
+  denim: ['yellow'],
+  mint: ['violet'],
+  yellow: ['olive', 'violet'],
+  pink: ['sky'],
+};
 
 export const DYED_HAIR_COLORS: AvatarColors['hair'][] = ['pink', 'red', 'purple', 'blue', 'teal'];
 export const SUIT_COLORS: AvatarColors['top'][] = ['denim', 'charcoal', 'olive', 'violet'];
@@ -38,13 +46,20 @@ const BARBER_CUT_IDS = new Set([
   'hair_flat_top',
   'hair_twists',
 ]);
-const ITEM_IDS_EXCLUDED_BY_BARBER_CUT = new Set([
+const ITEM_IDS_EXCLUDED_BY_BARBER_CUT = [
   'eyes_lashes',
   'headwear_bow',
   'top_blouse',
   'bottom_pleated_skirt',
   'bottom_long_skirt',
-]);
+];
+const EXCLUDED_IDS_BY_TOP: Record<string, string[]> = {
+  top_kurta: ['bottom_shorts', 'bottom_pleated_skirt', 'bottom_joggers', 'headwear_sweatband'],
+  top_blouse: ['bottom_joggers', 'headwear_sweatband'],
+  top_tank: ['bottom_suit_trousers', 'headwear_beanie'],
+  top_hoodie: ['bottom_suit_trousers'],
+  top_turtleneck: ['bottom_shorts'],
+};
 
 function getBrightness({ base }: Ramp): number {
   return colord(base).brightness();
@@ -64,10 +79,12 @@ export function listFreeItemIds(slot: AvatarSlot): string[] {
     .map(item => item.id);
 }
 
-export function listItemIdsForHair(slot: AvatarSlot, hairId: string): string[] {
-  return listFreeItemIds(slot).filter(
-    itemId => !(isBarberCut(hairId) && ITEM_IDS_EXCLUDED_BY_BARBER_CUT.has(itemId)),
+/** Returns the free items of `slot` that none of `chosenIds` excludes. */
+export function listMatchingItemIds(slot: AvatarSlot, chosenIds: string[]): string[] {
+  const excludedIds = chosenIds.flatMap(chosenId =>
+    isBarberCut(chosenId) ? ITEM_IDS_EXCLUDED_BY_BARBER_CUT : (EXCLUDED_IDS_BY_TOP[chosenId] ?? []),
   );
+  return listFreeItemIds(slot).filter(itemId => !excludedIds.includes(itemId));
 }
 
 export function listNaturalHairColors(skin: Ramp): AvatarColors['hair'][] {
@@ -83,5 +100,6 @@ export function listEyeColors(skin: Ramp): readonly AvatarColors['eyes'][] {
 }
 
 export function listBottomColors(topColor: AvatarColors['top']): AvatarColors['bottom'][] {
-  return NEUTRAL_COLORS.filter(colorId => colorId !== topColor);
+  const neutralColors = NEUTRAL_COLORS.filter(colorId => colorId !== topColor);
+  return [...neutralColors, ...(ACCENT_COLORS_BY_TOP_COLOR[topColor] ?? [])];
 }

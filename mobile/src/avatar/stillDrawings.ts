@@ -1,7 +1,9 @@
 import { DEFAULT_AVATAR, type Avatar, type AvatarColors } from '@poppet/core';
 import { createVerticalGradient } from '../art/gradients';
 import type { Bounds, Gradient, Shape } from '../art/shape';
-import { drawAvatar } from './drawAvatar';
+import { createAvatarLayers } from './avatarLayers';
+import { drawAvatar, poseLayers } from './drawAvatar';
+import { measureShapes } from './measureShapes';
 import { IDLE_POSE, type Expression, type Pose } from './pose';
 import { resolveEntry } from './resolveEntry';
 import { GROUND_Y, PIVOTS } from './rig';
@@ -13,7 +15,10 @@ export interface StillDrawing {
 
 /** The rig canvas with room for tall headwear and outstretched arms. */
 export const FIGURE_BOUNDS: Bounds = { x: -33, y: -46, width: 306, height: 408 };
-const PORTRAIT_BOUNDS: Bounds = { x: 14, y: 0, width: 212, height: 212 };
+const PORTRAIT_BOTTOM_Y = 206;
+const PORTRAIT_TOP_MARGIN = 20;
+const PORTRAIT_SIDE_MARGIN = 14;
+const MIN_PORTRAIT_SIZE = 204;
 
 const SKY = createVerticalGradient('#A9E0FF', '#7FBDF7');
 const PEACH = createVerticalGradient('#FFDDBA', '#FFB9A0');
@@ -37,15 +42,23 @@ const BACKGROUNDS_BY_TOP_COLOR: Record<AvatarColors['top'], Gradient> = {
   charcoal: LILAC,
 };
 
+/** Zooms out from the chest until tall or wide hair and headwear fit in a round frame. */
+function getPortraitBounds(head: Bounds): Bounds {
+  const height = Math.max(MIN_PORTRAIT_SIZE, PORTRAIT_BOTTOM_Y - head.y + PORTRAIT_TOP_MARGIN);
+  const size = Math.max(height, head.width + 2 * PORTRAIT_SIDE_MARGIN);
+  const centerY = PORTRAIT_BOTTOM_Y - height / 2;
+  return { x: PIVOTS.root.x - size / 2, y: centerY - size / 2, width: size, height: size };
+}
+
 export function drawPortrait(avatar: Avatar | null, expression: Expression): StillDrawing {
   const fill = avatar
     ? resolveEntry(BACKGROUNDS_BY_TOP_COLOR, avatar.colors.top, DEFAULT_AVATAR.colors.top)
     : GRAY;
-  const figure = drawAvatar(avatar, { ...IDLE_POSE, faceOffsetX: 0, expression });
-  return {
-    shapes: [{ type: 'rect', ...PORTRAIT_BOUNDS, fill }, ...figure],
-    bounds: PORTRAIT_BOUNDS,
-  };
+  const pose = { ...IDLE_POSE, faceOffsetX: 0, expression };
+  const layers = createAvatarLayers(avatar);
+  const headLayers = layers.filter(layer => layer.bone === 'head');
+  const bounds = getPortraitBounds(measureShapes(poseLayers(headLayers, pose)));
+  return { shapes: [{ type: 'rect', ...bounds, fill }, ...poseLayers(layers, pose)], bounds };
 }
 
 export function drawFigure(avatar: Avatar | null, pose: Pose): StillDrawing {

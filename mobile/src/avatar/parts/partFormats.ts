@@ -20,6 +20,8 @@ export interface HairArt {
   scalp: NamedShapes;
   /** In front of `scalp`. A hat replaces it. */
   crown?: NamedShapes;
+  /** Replaces `crown` under a hat, and shows below its edge. */
+  hatFringe?: NamedShapes;
   /** How far the top of this style is above that of flat hair, which is at y = -81. */
   extraHeight?: number;
 }
@@ -55,6 +57,8 @@ export interface TopArt extends SleeveArt {
 export interface BottomArt {
   hips: NamedShapes;
   thigh: NamedShapes;
+  /** Replaces `thigh` on the rear leg. */
+  rearThigh?: NamedShapes;
   /** Includes the shoe. */
   shin: NamedShapes;
 }

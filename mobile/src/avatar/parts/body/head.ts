@@ -1,5 +1,5 @@
 import type { Material } from '../../palette';
-import { fillPath, strokeTapered, type NamedShapes } from '../namedShapes';
+import { fillPath, type NamedShapes } from '../namedShapes';
 import { createEllipsePath, mirrorPath, transformPath } from '../paths';
 
 const SKULL_PATH =
@@ -12,7 +12,6 @@ export function drawHead(skin: Material, hairShadowPath?: string): NamedShapes {
     ears: fillPath(EARS_PATH, skin.base),
     innerEars: fillPath(INNER_EARS_PATH, skin.shade),
     skull: fillPath(SKULL_PATH, skin.surface),
-    rimLight: strokeTapered('M-64 28Q-57 51 -32 59', skin.light, 3, 0.4),
     ...(hairShadowPath && {
       hairShadow: fillPath(
         transformPath(hairShadowPath, { y: 3, scaleX: 0.93, scaleY: 0.93 }),

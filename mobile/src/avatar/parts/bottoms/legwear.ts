@@ -5,6 +5,7 @@ import { fillPath, type NamedShapes } from '../namedShapes';
 
 /** Reaches up behind the torso, so that bending at the waist opens no gap. */
 const SEAT_PATH = 'M-35 -8C-34 -34 34 -34 35 -8L35 4Q30 16 0 16Q-30 16 -35 4Z';
+export const SKIRT_WAIST = 'M-34 -8C-33 -33 33 -33 34 -8';
 const TROUSER_THIGH_PATH = createLimbPath(17, 14.5, PIVOTS.shin.y);
 const TROUSER_SHIN_PATH = 'M-14.5 0A14.5 14.5 0 0 1 14.5 0L13.5 32Q0 35 -13.5 32Z';
 

@@ -1,8 +1,7 @@
-import type { Primitive } from '../../../art/shape';
 import type { Material } from '../../palette';
 import { CLOTHING_RAMPS, INK, LEATHER_RAMP, WHITE } from '../../ramps';
 import { sampleCurves } from '../curves';
-import { FLOWER_PATH, SPARKLE_PATH } from '../motifs';
+import { SPARKLE_PATH } from '../motifs';
 import {
   fillPath,
   fillRoundedPath,
@@ -14,10 +13,9 @@ import {
 import type { BottomArt, PartsById } from '../partFormats';
 import { mirrorPath, repeatPath, transformPath } from '../paths';
 import { getContrastColor, WHITE_CLOTH } from '../tops/garment';
-import { drawBareShin, drawBareThigh, drawSeat, drawSock } from './legwear';
+import { drawBareShin, drawBareThigh, drawSeat, drawSock, SKIRT_WAIST } from './legwear';
+import { drawLongSkirt } from './longSkirt';
 import { drawDressShoe, drawFlat, drawSandal, drawSneaker } from './shoes';
-
-const SKIRT_WAIST = 'M-34 -8C-33 -33 33 -33 34 -8';
 
 /** A skirt is rigid, so each thigh carries cloth that follows it when the leg swings out. */
 function drawSkirtedThigh(cloth: Material, skin: Material): NamedShapes {
@@ -25,11 +23,6 @@ function drawSkirtedThigh(cloth: Material, skin: Material): NamedShapes {
     ...drawBareThigh(skin),
     lining: fillPath('M-16 0A16 16 0 0 1 16 0L16 24Q0 28 -16 24Z', cloth.base),
   };
-}
-
-function drawFlowerPrint(curve: string, cloth: Material): Primitive {
-  const flower = transformPath(FLOWER_PATH, { scale: 0.42 });
-  return fillPath(repeatPath(flower, sampleCurves(curve, 20)), getContrastColor(cloth), 0.55);
 }
 
 export const SHORTS_AND_SKIRTS: PartsById<BottomArt> = {
@@ -68,40 +61,17 @@ export const SHORTS_AND_SKIRTS: PartsById<BottomArt> = {
     thigh: drawSkirtedThigh(bottom, skin),
     shin: { ...drawBareShin(skin), ...drawSock(WHITE_CLOTH.base, 16), ...drawSneaker(top.base) },
   }),
-  bottom_long_skirt: ({ bottom, skin, top }) => ({
-    hips: {
-      upperTier: fillPath(
-        `${SKIRT_WAIST}L42 24Q31 32 21 28Q10 34 0 30Q-10 34 -21 28Q-31 32 -42 24Z`,
-        bottom.light,
-      ),
-      flowers: drawFlowerPrint('M-29 15Q0 22 29 15', bottom),
-    },
-    thigh: {
-      middleTier: fillPath(
-        'M-17 0A17 17 0 0 1 17 0L26 48Q18 55 9 51Q0 56 -9 51Q-18 55 -26 48Z',
-        bottom.base,
-      ),
-      flowers: drawFlowerPrint('M-10 40Q0 42 10 40', bottom),
-    },
-    shin: {
-      ...drawFlat(skin, top.shade),
-      lowerTier: fillPath(
-        'M-22 0C-18 -18 18 -18 22 0L30 32Q20 39 10 35Q0 40 -10 35Q-20 39 -30 32Z',
-        bottom.shade,
-      ),
-      flowers: drawFlowerPrint('M-10 25Q0 27 10 25', bottom),
-    },
-  }),
+  bottom_long_skirt: drawLongSkirt,
   bottom_kilt: ({ bottom, skin }) => ({
     hips: {
       kilt: fillRoundedPath(`${SKIRT_WAIST}L42 35Q0 44 -42 35Z`, bottom.surface),
-      tartanBands: strokePath(
-        `M-34 10Q0 17 34 10M-37 27Q0 35 37 27${mirrorPath('M10 0L12 36M26 0L31 34')}`,
+      tartanRows: fillPath(
+        'M-38 5Q0 12 38 5L39.4 13Q0 20 -39.4 13ZM-41.3 23Q0 31 41.3 23L42.8 31Q0 39 -42.8 31Z',
         INK,
-        7,
         0.25,
       ),
-      tartanLines: strokePath(`M-38 19Q0 26 38 19${mirrorPath('M18 0L22 38')}`, '#FFE47A', 1.2),
+      tartanColumns: fillPath(mirrorPath('M5 -14H12L15 40H7ZM22 -14H29L36 38L28 39Z'), INK, 0.25),
+      tartanLines: strokePath(`M-38 19Q0 26 38 19${mirrorPath('M17 -14L22 39')}`, '#FFE47A', 1.2),
       sporran: outlinePath('M-6 8H10C16 30 -12 30 -6 8Z', LEATHER_RAMP.shade, '#D5D9E6', 1.8),
     },
     thigh: drawSkirtedThigh(bottom, skin),

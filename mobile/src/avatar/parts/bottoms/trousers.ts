@@ -44,26 +44,26 @@ export const TROUSERS: PartsById<BottomArt> = {
   bottom_joggers: ({ bottom, top }) => ({
     hips: {
       ...drawSeat(bottom),
-      drawstring: strokePath('M2 0L-3 12M2 0L7 11', getContrastColor(bottom), 1.8),
+      drawstring: strokePath('M0 1Q-5 5 -4 12M0 1Q5 4 5 10', getContrastColor(bottom), 1.8),
     },
     thigh: {
       ...drawTrouserThigh(bottom),
-      stripe: strokePath('M-11 4L-9 47', getContrastColor(bottom), 3),
+      stripe: strokePath('M-1 12L0 38V51.5', getContrastColor(bottom), 3),
     },
     shin: {
       ...drawSneaker(top.base),
       cuff: strokePath('M-7 29H7', bottom.shade, 9),
       ...drawTrouserShin(bottom, 'M-14.5 0A14.5 14.5 0 0 1 14.5 0Q17 20 10 26H-10Q-17 20 -14.5 0Z'),
-      stripe: strokePath('M-9.4 0Q-10 16 -7 24', getContrastColor(bottom), 3),
+      stripe: strokePath('M0 0V24.5', getContrastColor(bottom), 3),
     },
   }),
   bottom_suit_trousers: ({ bottom }) => ({
     hips: drawSeat(bottom),
-    thigh: { ...drawTrouserThigh(bottom), crease: strokePath('M2 12V51', bottom.shade, 1.4) },
+    thigh: { ...drawTrouserThigh(bottom), crease: strokePath('M0 12V52', bottom.shade, 1.4) },
     shin: {
       ...drawDressShoe(LEATHER_RAMP),
       ...drawTrouserShin(bottom),
-      crease: strokePath('M2 0V32', bottom.shade, 1.4),
+      crease: strokePath('M0 0V32', bottom.shade, 1.4),
     },
   }),
   bottom_leggings: ({ bottom, top }) => ({
@@ -117,7 +117,7 @@ export const TROUSERS: PartsById<BottomArt> = {
     },
     shin: {
       ...drawTrouserShin(WHITE_CLOTH),
-      boot: fillPath('M-16 18H16V33C28 34 31 42 30 50H-17Z', WHITE_CLOTH.limb),
+      boot: fillPath('M-16 18H16V33C28 34 31 42 30 50H-17Z', WHITE_CLOTH.base),
       strapsAndSole: strokePath('M-15 19H15M-15 29H15M-15 51H28', bottom.shade, 5.5),
     },
   }),

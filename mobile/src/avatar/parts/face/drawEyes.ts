@@ -1,5 +1,5 @@
 import { createVerticalGradient } from '../../../art/gradients';
-import type { Palette } from '../../palette';
+import type { Material, Palette } from '../../palette';
 import { GOLD_RAMP, WHITE } from '../../ramps';
 import { HEART_PATH, STAR_PATH } from '../motifs';
 import {
@@ -13,20 +13,34 @@ import { taperPath } from '../curves';
 import { createEllipsePath, repeatPath, transformPath } from '../paths';
 import { createOpenEyePaths, drawOpenEyes } from './drawOpenEyes';
 import { EYE_CENTER } from './eyeGeometry';
-import { EYELINER } from './faceColors';
+import { EYELINER, getHighlightOpacity } from './faceColors';
 import type { ClosedEye, EyeArt, EyeState, FaceSide, OpenEye } from './faceFormats';
 
-const CLOSED_HALF_WIDTH = 13;
-const CLOSED_LASH_SCALE = 0.6;
+const CLOSED_HALF_WIDTH = 12.5;
+const MIN_CLOSED_WIDTH_SCALE = 0.85;
+const CLOSED_LASH_PATH = 'M0 0Q3 0 5.5 -2.5Q3 1 0 1Z';
 const SPIRAL_PATH =
   'M0 0A2.5 2.5 0 0 1 5 0A5.5 5.5 0 0 1 -6 0A8.5 8.5 0 0 1 11 0A11.5 11.5 0 0 1 -11 4';
 const CLOSED_LIDS = {
-  arched: { path: taperPath('M-12 4Q0 -14 12 4', 2.8), lashRoot: { x: 11, y: 2 } },
-  relaxed: { path: taperPath('M-12 1Q0 13 12 1', 2.2), lashRoot: { x: 10.5, y: 2.5, rotate: 25 } },
-  weeping: { path: taperPath('M-12 -1Q0 -3 12 5', 2.8), lashRoot: { x: 11, y: 4, rotate: 20 } },
+  arched: {
+    path: taperPath('M-12 4Q0 -14 12 4', 3.2),
+    highlightPath: taperPath('M-11 5Q0 -7 11 5', 5),
+    lashRoot: { x: 11, y: 2 },
+  },
+  relaxed: {
+    path: taperPath('M-12 1Q0 14 12 1', 2.8),
+    highlightPath: 'M-12.5 1C-11 -11 11 -11 12.5 1Q0 14 -12.5 1Z',
+    lashRoot: { x: 10.5, y: 2.5, rotate: 25 },
+  },
+  weeping: {
+    path: taperPath('M-12 -1Q0 -3 12 5', 3.2),
+    highlightPath: 'M-12 -1C-6 -11 10 -8 13 5Q0 -3 -12 -1Z',
+    lashRoot: { x: 11, y: 4, rotate: 20 },
+  },
   squeezed: {
-    path: 'M11 -8Q-2 -5 -10 1Q0 3 11 8Q3 2 -4 0.5Q3 -3 11 -8Z',
-    lashRoot: { x: 10, y: -7 },
+    path: 'M11 -9Q-2 -5 -10 1Q0 3 11 9Q3 2 -5 0.5Q3 -4 11 -9Z',
+    highlightPath: taperPath('M-11 -1Q-3 -9 11 -11M-11 3Q-2 8 10 11', 4),
+    lashRoot: { x: 10, y: -8 },
   },
 };
 const SYMBOLS = {
@@ -46,22 +60,28 @@ function placeOnEyes(path: string, sides: FaceSide[], widthScale = 1): string {
   );
 }
 
-function drawClosedEyes(art: EyeArt, curve: ClosedEye['curve'], sides: FaceSide[]): NamedShapes {
+function drawClosedEyes(
+  art: EyeArt,
+  curve: ClosedEye['curve'],
+  sides: FaceSide[],
+  skin: Material,
+): NamedShapes {
   if (curve === 'spiral') {
     return {
       whites: fillPath(placeOnEyes(createEllipsePath(0, 1, 14), sides), WHITE),
       spirals: strokePath(placeOnEyes(SPIRAL_PATH, sides), EYELINER, 2.6),
     };
   }
-  const { path, lashRoot } = CLOSED_LIDS[curve];
-  const lidPath =
-    path + transformPath(art.lashesPath ?? '', { ...lashRoot, scale: CLOSED_LASH_SCALE });
+  const { path, highlightPath, lashRoot } = CLOSED_LIDS[curve];
+  const lidPath = art.lashesPath ? path + transformPath(CLOSED_LASH_PATH, lashRoot) : path;
+  const widthScale = Math.max(art.halfWidth / CLOSED_HALF_WIDTH, MIN_CLOSED_WIDTH_SCALE);
   return {
-    lids: fillRoundedPath(
-      placeOnEyes(lidPath, sides, art.halfWidth / CLOSED_HALF_WIDTH),
-      EYELINER,
-      0.9,
+    highlights: fillPath(
+      placeOnEyes(highlightPath, sides, widthScale),
+      skin.sheen,
+      getHighlightOpacity(skin),
     ),
+    lids: fillRoundedPath(placeOnEyes(lidPath, sides, widthScale), EYELINER, 1.3),
   };
 }
 
@@ -75,7 +95,7 @@ export function drawEyes(
     case 'open':
       return drawOpenEyes(art, state, sides, palette.eyes);
     case 'closed':
-      return drawClosedEyes(art, state.curve, sides);
+      return drawClosedEyes(art, state.curve, sides, palette.skin);
     case 'symbol': {
       const { path, light, base, shade } = SYMBOLS[state.symbol];
       const glints = sides.map(side =>
@@ -108,6 +128,6 @@ export function drawBlinkingEyes(
   return {
     ...(art.surround && { surroundCover: fillRoundedPath(art.surround.d, palette.skin.surface) }),
     cover: fillRoundedPath(coverPath, palette.skin.surface),
-    ...drawClosedEyes(art, 'relaxed', sides),
+    ...drawClosedEyes(art, 'relaxed', sides, palette.skin),
   };
 }

@@ -25,7 +25,7 @@ function drawBrows({ eyes, palette }: AvatarArt, { brows, leadBrow = brows }: Fa
     getBrowTransform(brows, -1),
     getBrowTransform(leadBrow, 1),
   ]);
-  return fillRoundedPath(path, getBrowColor(palette), 1);
+  return fillRoundedPath(path, getBrowColor(palette), 1.2);
 }
 
 function getSidesWithoutWink({ wink }: FaceState): FaceSide[] {

@@ -2,8 +2,17 @@ import { WHITE, type Ramp } from '../../ramps';
 import { fillPath, outlinePath, strokePath, type NamedShapes } from '../namedShapes';
 import { transformPath } from '../paths';
 import type { MouthArt } from './faceFormats';
-import { getMouthLineColor, getNaturalLipColor, MOUTH_INTERIOR, TONGUE } from './faceColors';
+import {
+  getLowerLipOpacity,
+  getMouthLineColor,
+  getNaturalLipColor,
+  MOUTH_INTERIOR,
+  TONGUE,
+} from './faceColors';
 import type { MouthShape } from './mouthShapes';
+
+const OPEN_LINE_WIDTH = 1.6;
+const CLOSED_LINE_WIDTH = 3.8;
 
 /** Draws the mouth of an expression with the width, lips and teeth of the chosen mouth. */
 export function drawMouth(art: MouthArt, shape: MouthShape, skin: Ramp): NamedShapes {
@@ -13,19 +22,20 @@ export function drawMouth(art: MouthArt, shape: MouthShape, skin: Ramp): NamedSh
   const lineColor = getMouthLineColor(skin);
   const edge = shape.kind === 'open' ? shape.outline : shape.line;
   const tongue = shape.tongue && { tongue: fillPath(fitPath(shape.tongue), TONGUE) };
-  // A lighter lower lip keeps a plain mouth visible on dark skin.
+  const lowerLipPath = transformPath(edge, { scaleX: art.widthScale * 0.86, y: 2.4 });
+  const lineWidth = shape.kind === 'open' ? OPEN_LINE_WIDTH : CLOSED_LINE_WIDTH;
   const lips = art.lips
-    ? strokePath(fitPath(edge, 0.5), art.lips.color, 2 * art.lips.width + 1.5)
-    : strokePath(fitPath(edge, 1.6), getNaturalLipColor(skin), 3.6, 0.6);
+    ? strokePath(fitPath(edge, 0.5), art.lips.color, 2 * art.lips.width + lineWidth)
+    : strokePath(lowerLipPath, getNaturalLipColor(skin), 4, getLowerLipOpacity(skin));
 
   if (shape.kind === 'closed') {
-    return { lips, ...tongue, line: strokePath(fitPath(edge), lineColor, art.lips ? 2 : 3.4) };
+    return { lips, ...tongue, line: strokePath(fitPath(edge), lineColor, lineWidth) };
   }
   const { teeth } = shape;
   const { teethDetail } = art;
   return {
     lips,
-    interior: outlinePath(fitPath(edge), MOUTH_INTERIOR, lineColor, 1.4),
+    interior: outlinePath(fitPath(edge), MOUTH_INTERIOR, lineColor, lineWidth),
     ...tongue,
     ...(teeth && { teeth: fillPath(fitPath(teeth.path), WHITE) }),
     ...(teeth &&

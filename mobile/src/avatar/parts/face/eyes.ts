@@ -6,13 +6,13 @@ import { mirrorPath } from '../paths';
 import type { EyeArt } from './faceFormats';
 
 const BROWS = {
-  soft: 'M-10 -1Q1 -6 12 1Q1 -2 -10 1.5Z',
-  thin: 'M-10 0Q2 -6 12 1Q2 -4.5 -10 0.5Z',
-  arched: 'M-10 -2Q-2 -5 6 -6Q11 -4 14 0L6 -4Q-2 -3 -10 0Z',
-  straight: 'M-10 -2Q2 -3.5 12 0Q2 -0.5 -10 1Z',
-  thick: 'M-11 -3Q4 -7 13 0.5Q2 -1 -11 2.5Z',
-  bushy: 'M-11 2L-12 -3L-8 -2L-6 -5Q6 -7 15 2Q2 -0.5 -11 2Z',
-  short: 'M-7 -2Q0 -5 7 0Q0 0.5 -7 1Z',
+  soft: 'M-10 -1.5Q1 -7.5 12 1Q1 -3 -10 0Z',
+  thin: 'M-10 -1Q2 -7.5 12 1Q2 -5.5 -10 -0.8Z',
+  arched: 'M-10 -2.5Q-2 -6 5 -6.5Q11 -5 14 0Q9 -4 5 -4.5Q-2 -4 -10 -1.5Z',
+  straight: 'M-10 -2.5Q2 -4.5 12 0Q2 -1.5 -10 -0.5Z',
+  thick: 'M-10 -3.5Q4 -8 13 1.5Q2 -1.5 -10 1Q-12 -1 -10 -3.5Z',
+  bushy: 'M-11 0.5Q-13 -3 -9 -4Q-1 -8 7 -5L6 -4Q13 -3 16 3Q2 -1 -11 0.5Z',
+  short: 'M-7 -2.5Q0 -6.5 7 -0.5Q0 -2.5 -7 -1Z',
 };
 const LASHES = {
   pair: 'M-2 -3Q2 -3 5 -7Q4 -1 -1 0ZM1 1Q5 2 8 -1Q6 4 1 3.5Z',
@@ -69,12 +69,12 @@ export const EYES: PartsById<EyeArt> = {
   }),
   eyes_gentle: () => ({
     ...ALMOND,
-    halfWidth: 13.5,
-    upperHeight: 12,
-    lowerHeight: 11,
-    taper: 0.58,
-    cornerLift: -3,
-    irisRadius: 9.6,
+    halfWidth: 14,
+    upperHeight: 13.5,
+    lowerHeight: 7.5,
+    taper: 0.56,
+    cornerLift: -3.5,
+    irisRadius: 10,
     browPath: BROWS.thin,
   }),
   eyes_wise: ({ skin }) => ({

@@ -4,35 +4,56 @@ import type { Ramp } from '../../ramps';
 
 // Each function derives its result from the skin, so that a feature reads on every skin tone.
 
-export const EYELINER = '#1F1222';
-export const MOUTH_INTERIOR = '#54172B';
+export const EYELINER = '#120812';
+export const MOUTH_INTERIOR = '#3F0D1E';
 export const TONGUE = '#FF7189';
 
-/** The lightness of the brows is at most this fraction of the skin's. */
-const MAX_BROW_LIGHTNESS_RATIO = 0.56;
+/** On skin of this lightness, brows and mouth lines are black. */
+const BLACK_LINE_SKIN_LIGHTNESS = 14;
+const BROW_LIGHTNESS_RATIO = 0.62;
+const MOUTH_LINE_LIGHTNESS_RATIO = 0.52;
 
-/** Returns a percentage, from about 16 for the darkest skin to 80 for the lightest. */
+/** Returns a percentage, from about 18 for the darkest skin to 80 for the lightest. */
 function getLightness(skin: Ramp): number {
   return colord(skin.shade).toHsl().l;
 }
 
+function getLineLightness(skin: Ramp, ratio: number): number {
+  return (getLightness(skin) - BLACK_LINE_SKIN_LIGHTNESS) * ratio;
+}
+
 export function getBrowColor({ hair, skin }: Palette): string {
   const { h, s, l } = colord(hair.shade).toHsl();
-  return colord({ h, s, l: Math.min(l, getLightness(skin) * MAX_BROW_LIGHTNESS_RATIO) }).toHex();
+  return colord({ h, s, l: Math.min(l, getLineLightness(skin, BROW_LIGHTNESS_RATIO)) }).toHex();
 }
 
 export function getMouthLineColor(skin: Ramp): string {
-  return colord({ h: 349, s: 50, l: getLightness(skin) * 0.46 }).toHex();
+  return colord({ h: 349, s: 50, l: getLineLightness(skin, MOUTH_LINE_LIGHTNESS_RATIO) }).toHex();
+}
+
+export function getNoseShadowColor(skin: Ramp): string {
+  const { h, s, l } = colord(skin.shade).toHsl();
+  return colord({ h, s: s * 0.9, l: 5 + l * 0.82 }).toHex();
 }
 
 export function getNaturalLipColor(skin: Ramp): string {
   const { s, l } = colord(skin.shade).toHsl();
-  return colord({ h: 4, s: s * 0.85, l: 32 + l * 0.46 }).toHex();
+  return colord({ h: 8, s: s * 0.85, l: 38 + l * 0.42 }).toHex();
 }
 
 /** A tint contrasts more with darker skin, so it needs less opacity there. */
 export function adaptTintOpacity(opacity: number, skin: Ramp): number {
   return opacity * (0.5 + getLightness(skin) / 150);
+}
+
+/** A highlight separates a dark line from dark skin, and light skin needs almost none. */
+export function getHighlightOpacity(skin: Ramp): number {
+  return 0.8 - getLightness(skin) / 120;
+}
+
+/** A lighter lower lip keeps a plain mouth visible on dark skin. */
+export function getLowerLipOpacity(skin: Ramp): number {
+  return 1.1 - getLightness(skin) / 95;
 }
 
 /** Deepens `color` for darker skin. */

@@ -57,6 +57,12 @@ export interface BrowState {
 /** 1 is the lead side of the face, and -1 is the rear side. */
 export type FaceSide = 1 | -1;
 
+/** Drawn over the upper teeth, with y = 0 at their top edge. */
+export interface TeethDetail {
+  path: string;
+  color: string;
+}
+
 /** Has its origin at the center of the mouth. */
 export interface MouthArt {
   /** The mouth of the neutral expression. */
@@ -64,8 +70,7 @@ export interface MouthArt {
   /** The remaining fields adapt the mouths of all other expressions. */
   widthScale: number;
   lips?: { color: string; width: number };
-  /** Drawn over the upper teeth, with y = 0 at their top edge. */
-  teethDetail?: { path: string; color: string };
+  teethDetail?: TeethDetail;
   /** Drawn in every expression. */
   marks?: NamedShapes;
 }

@@ -5,12 +5,12 @@ export type MouthShape =
 
 export const MOUTH_SHAPES = {
   resting: { kind: 'resting' },
-  smile: { kind: 'closed', line: 'M-13 -2Q0 10 13 -2' },
-  timid: { kind: 'closed', line: 'M-7 1Q0 6 7 1' },
+  smile: { kind: 'closed', line: 'M-15 -2Q0 12 15 -2' },
+  timid: { kind: 'closed', line: 'M-9 1Q0 8 9 1' },
   smirk: { kind: 'closed', line: 'M-10 2Q5 7 14 -4' },
-  frown: { kind: 'closed', line: 'M-11 6Q0 -4 11 6' },
-  pout: { kind: 'closed', line: 'M-7 5Q0 -2 7 5' },
-  flat: { kind: 'closed', line: 'M-9 3H9' },
+  frown: { kind: 'closed', line: 'M-12 7Q0 -5 12 7' },
+  pout: { kind: 'closed', line: 'M-8.5 6Q0 -3 8.5 6' },
+  flat: { kind: 'closed', line: 'M-10 3H10' },
   slanted: { kind: 'closed', line: 'M-9 5Q-3 0 2 2Q6 3 10 0' },
   wavy: { kind: 'closed', line: 'M-14 4Q-10 -2 -6 2Q-3 7 0 2Q3 -2 6 2Q10 7 14 2' },
   pucker: { kind: 'closed', line: 'M0 -4C10 -6 10 1 3 2C10 3 10 10 0 8' },
@@ -39,7 +39,11 @@ export const MOUTH_SHAPES = {
     outline: 'M0 -4C11 -4 11 15 0 15C-11 15 -11 -4 0 -4Z',
     tongue: 'M-5 11.5Q0 6 5 11.5Q0 17 -5 11.5Z',
   },
-  snore: { kind: 'open', outline: 'M0 0C6.5 0 6.5 9 0 9C-6.5 9 -6.5 0 0 0Z' },
+  snore: {
+    kind: 'open',
+    outline: 'M0 -1C8 -1 8 10 0 10C-8 10 -8 -1 0 -1Z',
+    tongue: 'M-3.8 7.4Q0 3.5 3.8 7.4Q0 11 -3.8 7.4Z',
+  },
   yawn: {
     kind: 'open',
     outline: 'M0 -5C13 -5 16 16 0 16C-16 16 -13 -5 0 -5Z',
@@ -54,6 +58,7 @@ export const MOUTH_SHAPES = {
   wail: {
     kind: 'open',
     outline: 'M-16 10C-15 -9 15 -9 16 10Q15 15 9 13Q0 11 -9 13Q-15 15 -16 10Z',
+    teeth: { path: 'M-9.5 -0.6Q0 -6.4 9.5 -0.6Q0 0.6 -9.5 -0.6Z', topY: -3.5 },
     tongue: 'M-9 12Q0 3 9 12Q0 10.5 -9 12Z',
   },
   grimace: {

@@ -10,11 +10,13 @@ import {
 import type { PartsById } from '../partFormats';
 import { taperPath } from '../curves';
 import { createEllipsePath, mirrorPath, repeatPath, transformPath } from '../paths';
-import type { MouthArt } from './faceFormats';
+import type { MouthArt, TeethDetail } from './faceFormats';
 import {
   adaptLipstickColor,
+  getLowerLipOpacity,
   getMouthLineColor,
   getNaturalLipColor,
+  getNoseShadowColor,
   MOUTH_INTERIOR,
 } from './faceColors';
 
@@ -28,47 +30,37 @@ const BRACES = {
   color: '#6F8FC9',
 };
 
-function drawSmile(curves: string, skin: Ramp): NamedShapes {
+function drawSmile(curves: string, lowerLipCurve: string, skin: Ramp): NamedShapes {
   return {
-    lowerLip: strokeTapered(
-      transformPath(curves, { y: 3, scaleX: 0.85 }),
-      getNaturalLipColor(skin),
-      3.6,
-      0.6,
-    ),
-    line: fillRoundedPath(taperPath(curves, 1.8), getMouthLineColor(skin), 1.1),
+    lowerLip: strokeTapered(lowerLipCurve, getNaturalLipColor(skin), 5, getLowerLipOpacity(skin)),
+    line: fillRoundedPath(taperPath(curves, 1.4), getMouthLineColor(skin), 1.3),
   };
 }
 
-function createLips(outline: string, color: string, skin: Ramp): MouthArt {
+function createLips(outline: string, teethPath: string, color: string, skin: Ramp): MouthArt {
   return {
     resting: {
       lips: fillRoundedPath(outline, color, 0.6),
-      line: strokeTapered('M-14 -1.5Q0 6.5 14 -1.5', getMouthLineColor(skin), 2),
-      gloss: strokeTapered('M-6 5Q-2 7.5 3 6.5', WHITE, 1.8, 0.5),
+      teeth: outlinePath(teethPath, WHITE, getMouthLineColor(skin), 1.1),
+      gloss: strokeTapered('M-6 7Q-2 9 3 8.2', WHITE, 1.5, 0.45),
     },
     widthScale: 0.95,
-    lips: { color, width: 2.4 },
+    lips: { color, width: 2.2 },
   };
 }
 
-function createGrin(skin: Ramp, teethDetail?: MouthArt['teethDetail']): MouthArt {
+function createGrin(outline: string, skin: Ramp, teethDetail: TeethDetail): MouthArt {
   return {
     resting: {
-      teeth: outlinePath(
-        'M-15 -3Q0 0 15 -3C12 11 -12 11 -15 -3Z',
-        WHITE,
-        getMouthLineColor(skin),
-        2,
-      ),
-      ...(teethDetail && { detail: fillPath(teethDetail.path, teethDetail.color) }),
+      teeth: outlinePath(outline, WHITE, getMouthLineColor(skin), 1.8),
+      detail: fillPath(teethDetail.path, teethDetail.color),
     },
     widthScale: 1.08,
     teethDetail,
   };
 }
 
-function createOverbite(skin: Ramp, teethDetail: NonNullable<MouthArt['teethDetail']>): MouthArt {
+function createOverbite(skin: Ramp, teethDetail: TeethDetail): MouthArt {
   const lineColor = getMouthLineColor(skin);
   return {
     resting: {
@@ -78,7 +70,7 @@ function createOverbite(skin: Ramp, teethDetail: NonNullable<MouthArt['teethDeta
         lineColor,
         0.8,
       ),
-      line: strokePath('M-13 -2.5Q0 5 13 -2.5', lineColor, 3),
+      line: strokePath('M-15 -4Q0 7 15 -4', lineColor, 3),
     },
     widthScale: 1,
     teethDetail,
@@ -86,25 +78,50 @@ function createOverbite(skin: Ramp, teethDetail: NonNullable<MouthArt['teethDeta
 }
 
 export const MOUTHS: PartsById<MouthArt> = {
-  mouth_smile: ({ skin }) => ({ resting: drawSmile('M-12 -2Q0 8 12 -2', skin), widthScale: 1 }),
-  mouth_small: ({ skin }) => ({ resting: drawSmile('M-7 0Q0 7 7 0', skin), widthScale: 0.78 }),
-  mouth_dimples: ({ skin }) => ({
-    resting: drawSmile('M-17 -3Q0 10 17 -3', skin),
-    widthScale: 1.12,
-    marks: { dimples: strokeTapered(mirrorPath('M20 -8Q25 -5 23 2'), skin.shade, 2.2) },
+  mouth_smile: ({ skin }) => ({
+    resting: drawSmile('M-14 -2Q0 11 14 -2', 'M-13 0Q0 15 13 0', skin),
+    widthScale: 1,
   }),
-  mouth_grin: ({ skin }) => createGrin(skin),
-  mouth_full: ({ skin }) =>
-    createLips(
-      'M-14 -1.5Q-6 -7 0 -4Q6 -7 14 -1.5C11 12.5 -11 12.5 -14 -1.5Z',
-      getNaturalLipColor(skin),
-      skin,
-    ),
-  mouth_gap: ({ skin }) => createGrin(skin, TOOTH_GAP),
-  mouth_braces: ({ skin }) => createGrin(skin, BRACES),
+  mouth_small: ({ skin }) => ({
+    resting: drawSmile('M-8 1Q2 7.5 10.5 -1.5', 'M-7.5 2.5Q3 11.5 10 0.5', skin),
+    widthScale: 0.82,
+  }),
+  mouth_dimples: ({ skin }) => ({
+    resting: drawSmile('M-19 -4Q0 13 19 -4', 'M-16 0Q0 15 16 0', skin),
+    widthScale: 1.12,
+    marks: {
+      dimples: strokeTapered(mirrorPath('M18 -9Q24 -8 24.5 -1'), getNoseShadowColor(skin), 2.2),
+    },
+  }),
+  mouth_grin: ({ skin }) => ({
+    resting: {
+      interior: outlinePath(
+        'M-17 -4Q0 1 17 -4C13 12 -13 12 -17 -4Z',
+        MOUTH_INTERIOR,
+        getMouthLineColor(skin),
+        1.6,
+      ),
+      teeth: fillPath('M-15.6 -2.8Q0 1.6 15.6 -2.8L13.4 1.4Q0 8.5 -13.4 1.4Z', WHITE),
+    },
+    widthScale: 1.12,
+  }),
+  mouth_full: ({ skin }) => ({
+    resting: {
+      lips: fillPath(
+        'M-16 -3Q-8 -2.5 -4 -3.5Q0 -1.5 4 -3.5Q8 -2.5 16 -3C11 13 -11 13 -16 -3Z',
+        getNaturalLipColor(skin),
+      ),
+      line: fillRoundedPath(taperPath('M-16 -3Q0 8 16 -3', 1.4), getMouthLineColor(skin), 0.8),
+      gloss: strokeTapered('M-6 5.4Q-2 7.4 3 6.6', WHITE, 1.5, 0.35),
+    },
+    widthScale: 1,
+    lips: { color: getNaturalLipColor(skin), width: 1.8 },
+  }),
+  mouth_gap: ({ skin }) => createGrin('M-13 -4Q0 1 13 -4C11 11 -11 11 -13 -4Z', skin, TOOTH_GAP),
+  mouth_braces: ({ skin }) => createGrin('M-17 -5Q0 0 17 -5C14 13 -14 13 -17 -5Z', skin, BRACES),
   mouth_bunny: ({ skin }) => createOverbite(skin, FRONT_TEETH),
   mouth_kitten: ({ skin }) => ({
-    resting: drawSmile('M-13 -1Q-7 8 0 0Q7 8 13 -1', skin),
+    resting: drawSmile('M-14 -2Q-8 8 0 1Q8 8 14 -2', 'M-7 5Q0 8 7 5', skin),
     widthScale: 0.9,
     marks: {
       whiskers: strokeTapered(
@@ -117,7 +134,8 @@ export const MOUTHS: PartsById<MouthArt> = {
   }),
   mouth_lipstick: ({ skin }) => ({
     ...createLips(
-      'M-14 -1.5L-4.5 -6L0 -3L4.5 -6L14 -1.5Q8 10 0 10Q-8 10 -14 -1.5Z',
+      'M-17 -4Q-10 -3 -4.5 -5.5L0 -3.2L4.5 -5.5Q10 -3 17 -4C12 16 -12 16 -17 -4Z',
+      'M-15 -2.8Q0 2.5 15 -2.8Q0 12 -15 -2.8Z',
       adaptLipstickColor('#E5294D', skin),
       skin,
     ),
@@ -125,7 +143,8 @@ export const MOUTHS: PartsById<MouthArt> = {
   }),
   mouth_gloss: ({ skin }) =>
     createLips(
-      'M-11 0C-7 -6 -2 -5 0 -2.5C2 -5 7 -6 11 0C8 12 -8 12 -11 0Z',
+      'M-14 -2.5Q-8 -2 -5 -3.2Q-2 -4 0 -2Q2 -4 5 -3.2Q8 -2 14 -2.5C12 15 -12 15 -14 -2.5Z',
+      'M-13 -2Q0 5 13 -2Q0 9.5 -13 -2Z',
       adaptLipstickColor('#F773AE', skin),
       skin,
     ),

@@ -1,6 +1,7 @@
+import type { Material } from '../../palette';
 import { GOLD_RAMP } from '../../ramps';
 import { sampleCurves } from '../curves';
-import { fillPath, strokePath, strokeTapered } from '../namedShapes';
+import { fillPath, strokePath, strokeTapered, type NamedShapes } from '../namedShapes';
 import type { HairArt, PartsById } from '../partFormats';
 import { getEllipsePoint, mirrorPath, repeatPath } from '../paths';
 import { HAIRLINES } from './hairlines';
@@ -9,10 +10,18 @@ import { drawBraids, drawRopes } from './hairTextures';
 import { SCALPS } from './scalps';
 
 const CORNROWS = `M0 -46Q0 -58 0 -72${mirrorPath('M18 -45Q18 -58 12 -70M36 -39Q36 -56 26 -66M52 -30Q54 -48 42 -59M65 -8Q68 -22 65 -32')}`;
-const BANTU_KNOTS = [-72, -37, 0, 37, 72].map(rotate => ({
-  ...getEllipsePoint(rotate, 82, 85),
-  rotate,
-}));
+
+function drawBantuKnots(hair: Material, angles: number[]): NamedShapes {
+  const knots = angles.map(rotate => ({ ...getEllipsePoint(rotate, 82, 85), rotate }));
+  return drawHairSection(hair, {
+    outline: repeatPath(
+      'M-14 14C-22 8 -20 0 -15 -2C-18 -10 -12 -13 -9 -13C-8 -22 8 -22 9 -13C12 -13 18 -10 15 -2C20 0 22 8 14 14Z',
+      knots,
+    ),
+    strands: repeatPath('M-15 -2Q0 5 15 -2M-9 -13Q0 -7 9 -13M-16 9Q0 13 16 9', knots),
+    highlights: repeatPath('M-11 -7Q-4 -3 4 -5M-14 3Q-6 7 3 6', knots),
+  });
+}
 
 export const BRAIDED_HAIR: PartsById<HairArt> = {
   hair_locs: ({ hair }) => ({
@@ -99,17 +108,18 @@ export const BRAIDED_HAIR: PartsById<HairArt> = {
       'M-38 -64Q-60 -56 -60 -28M-22 -76Q-44 -62 -43 -34M-8 -82Q-28 -64 -26 -30M-4 -66Q-12 -52 -9 -36M6 -82Q6 -56 8 -30M17 -74Q28 -58 25 -36M30 -72Q46 -58 42 -30M46 -60Q60 -52 59 -32',
       12,
     ),
+    hatFringe: drawRopes(
+      hair,
+      mirrorPath(
+        'M6 -46Q9 -36 8 -26M21 -46Q26 -38 25 -30M36 -44Q43 -36 42 -26M52 -40Q60 -30 58 -18',
+      ),
+      12,
+    ),
     extraHeight: 18,
   }),
   hair_bantu_knots: ({ hair, skin }) => ({
-    volume: drawHairSection(hair, {
-      outline: repeatPath(
-        'M-14 14C-22 8 -20 0 -15 -2C-18 -10 -12 -13 -9 -13C-8 -22 8 -22 9 -13C12 -13 18 -10 15 -2C20 0 22 8 14 14Z',
-        BANTU_KNOTS,
-      ),
-      strands: repeatPath('M-15 -2Q0 5 15 -2M-9 -13Q0 -7 9 -13M-16 9Q0 13 16 9', BANTU_KNOTS),
-      highlights: repeatPath('M-11 -7Q-4 -3 4 -5M-14 3Q-6 7 3 6', BANTU_KNOTS),
-    }),
+    volume: drawBantuKnots(hair, [-72, -37, 0, 37, 72]),
+    belowHat: drawBantuKnots(hair, [-82, 82]),
     shadowPath: HAIRLINES.rounded,
     scalp: {
       mass: fillPath(HAIRLINES.rounded, hair.surface),

@@ -1,11 +1,12 @@
 import type { Material } from '../../palette';
 import { sampleCurves } from '../curves';
-import { strokePath, strokeTapered, type NamedShapes } from '../namedShapes';
+import { fillPath, strokePath, strokeTapered, type NamedShapes } from '../namedShapes';
 import type { HairArt, PartsById } from '../partFormats';
 import { mirrorPath } from '../paths';
 import { HAIRLINES } from './hairlines';
 import { drawFade, drawHairSection, drawScalp } from './hairShading';
 import { drawCurls, listArcPoints } from './hairTextures';
+import { HAT_FRINGES } from './hatFringes';
 
 function drawScalpShine(skin: Material): NamedShapes {
   return { shine: strokeTapered('M-46 -36Q-34 -56 -8 -57', skin.sheen, 7, 0.6) };
@@ -62,6 +63,7 @@ export const CLIPPED_HAIR: PartsById<HairArt> = {
       10,
       'M-54 -38C-68 -90 68 -90 54 -38Q0 -44 -54 -38Z',
     ),
+    hatFringe: drawCurls(hair, sampleCurves('M-48 -30Q0 -38 48 -30', 13), 8),
     extraHeight: 1,
   }),
   hair_flat_top: ({ hair, skin }) => ({
@@ -78,6 +80,7 @@ export const CLIPPED_HAIR: PartsById<HairArt> = {
       6,
       'M-65 -28L-62 -84L-54 -90Q0 -98 54 -90L62 -84L65 -28L51 -38Q0 -46 -51 -38Z',
     ),
+    hatFringe: { edge: fillPath('M-56 -48H56V-24Q0 -31 -56 -24Z', hair.base) },
     extraHeight: 16,
   }),
   hair_mohawk: ({ hair }) => ({
@@ -88,6 +91,7 @@ export const CLIPPED_HAIR: PartsById<HairArt> = {
       strands: 'M-20 -88Q-14 -66 -8 -46M-4 -106Q-2 -76 0 -40M16 -102Q14 -72 8 -46',
       highlights: 'M-14 -110Q-13 -84 -7 -62M10 -120Q6 -96 6 -72',
     }),
+    hatFringe: drawHairSection(hair, HAT_FRINGES.mohawk),
     extraHeight: -12,
   }),
 };

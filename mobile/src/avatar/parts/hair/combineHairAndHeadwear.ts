@@ -1,7 +1,9 @@
 import type { Shape } from '../../../art/shape';
 import { transformShapes } from '../../../art/transforms';
+import type { Material } from '../../palette';
 import { listShapes } from '../namedShapes';
 import type { HairArt, HeadwearArt } from '../partFormats';
+import { drawRimLight } from './drawRimLight';
 
 interface HairLayers {
   back: Shape[];
@@ -12,33 +14,42 @@ interface HairLayers {
 const BAND_SCALE_PER_UNIT_OF_HEIGHT = 0.006;
 const MAX_BAND_SCALE = 1.05;
 
-/** Returns the headwear together with the parts of `hair` that it leaves visible. */
-export function combineHairAndHeadwear(hair: HairArt, headwear?: HeadwearArt): HairLayers {
-  const { volume, hanging, belowHat, scalp, crown, shadowPath, extraHeight = 0 } = hair;
-  const uncovered = {
-    back: listShapes(volume, hanging),
-    front: listShapes(scalp, crown),
-    shadowPath,
-  };
-  if (!headwear) return uncovered;
+function selectVisibleHair(hair: HairArt, headwear?: HeadwearArt): HairLayers {
+  const { volume, hanging, belowHat, scalp, crown, hatFringe, shadowPath } = hair;
+  if (headwear?.kind === 'wrap') return { back: [], front: [] };
+  return headwear?.kind === 'hat'
+    ? { back: listShapes(belowHat, hanging), front: listShapes(scalp, hatFringe), shadowPath }
+    : { back: listShapes(volume, hanging), front: listShapes(scalp, crown), shadowPath };
+}
 
+function fitHeadwear(headwear: HeadwearArt, { extraHeight = 0 }: HairArt): Shape[] {
   const front = listShapes(headwear.front);
   switch (headwear.kind) {
     case 'band': {
       const scale = Math.min(1 + extraHeight * BAND_SCALE_PER_UNIT_OF_HEIGHT, MAX_BAND_SCALE);
-      return { ...uncovered, front: [...uncovered.front, transformShapes({ scale }, front)] };
+      // Tall hair is no wider at the temples, where the ends of a band must touch it.
+      return [transformShapes({ scaleX: Math.min(scale, 1), scaleY: scale }, front)];
     }
-    case 'topper': {
-      const y = -Math.min(extraHeight, headwear.maxLift);
-      return { ...uncovered, front: [...uncovered.front, transformShapes({ y }, front)] };
-    }
+    case 'topper':
+      return [transformShapes({ y: -Math.min(extraHeight, headwear.maxLift) }, front)];
     case 'hat':
-      return {
-        back: listShapes(headwear.back, belowHat, hanging),
-        front: [...listShapes(scalp), ...front],
-        shadowPath,
-      };
     case 'wrap':
-      return { back: [], front };
+      return front;
   }
+}
+
+/** Returns `headwear` together with the parts of `hair` that it leaves visible. */
+export function combineHairAndHeadwear(
+  hair: HairArt,
+  headwear: HeadwearArt | undefined,
+  material: Material,
+): HairLayers {
+  const { back, front, shadowPath } = selectVisibleHair(hair, headwear);
+  const hatBack = headwear?.kind === 'hat' ? listShapes(headwear.back) : [];
+  const rimLight = drawRimLight([...back, ...front], material);
+  return {
+    back: [...hatBack, ...rimLight, ...back],
+    front: headwear ? [...front, ...fitHeadwear(headwear, hair)] : front,
+    shadowPath,
+  };
 }

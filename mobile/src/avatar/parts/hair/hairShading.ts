@@ -18,8 +18,8 @@ const NECK_SHADOW: Gradient = {
   r: 88,
   isUserSpace: true,
   stops: [
-    { offset: 0.45, color: '#2B0A14', opacity: 0.42 },
-    { offset: 1, color: '#2B0A14', opacity: 0 },
+    { offset: 0.45, color: '#1A080C', opacity: 0.38 },
+    { offset: 1, color: '#1A080C', opacity: 0 },
   ],
 };
 

@@ -2,6 +2,7 @@ import type { HairArt, PartsById } from '../partFormats';
 import { mirrorPath } from '../paths';
 import { HAIRLINES } from './hairlines';
 import { drawFade, drawHairSection, drawScalp, type HairSection } from './hairShading';
+import { HAT_FRINGES } from './hatFringes';
 import { SCALPS } from './scalps';
 
 const COMBED_SCALP: HairSection = {
@@ -20,6 +21,7 @@ export const SHORT_HAIR: PartsById<HairArt> = {
         'M-42 -43Q-54 -54 -50 -70M-32 -48Q16 -28 62 -46M-26 -62Q16 -48 55 -76M14 -50Q48 -50 68 -66',
       highlights: 'M-40 -68Q-22 -92 22 -84M-22 -69Q10 -64 44 -84',
     }),
+    hatFringe: drawHairSection(hair, HAT_FRINGES.quiff),
     extraHeight: 11,
   }),
   hair_side_part: ({ hair }) => ({
@@ -30,6 +32,7 @@ export const SHORT_HAIR: PartsById<HairArt> = {
       strands: 'M-42 -43Q-48 -58 -42 -71M-34 -48Q14 -56 58 -34M-32 -60Q24 -76 68 -38',
       highlights: 'M-34 -69Q4 -88 48 -68M-26 -56Q10 -65 42 -51',
     }),
+    hatFringe: drawHairSection(hair, HAT_FRINGES.sidePart),
     extraHeight: 4,
   }),
   hair_crop: ({ hair }) => ({
@@ -46,6 +49,7 @@ export const SHORT_HAIR: PartsById<HairArt> = {
       highlights:
         'M-50 -38Q-46 -54 -36 -62M-20 -38Q-18 -50 -12 -56M-28 -60Q-24 -68 -18 -73M17 -40Q19 -54 25 -63',
     }),
+    hatFringe: drawHairSection(hair, HAT_FRINGES.crop),
     extraHeight: 6,
   }),
   hair_pixie: ({ hair }) => ({
@@ -72,6 +76,7 @@ export const SHORT_HAIR: PartsById<HairArt> = {
       strands: `M0 -54Q1 -66 0 -79${mirrorPath('M6 -62Q34 -68 48 -22M22 -76Q60 -66 72 -8')}`,
       highlights: mirrorPath('M16 -81Q56 -86 72 -42M20 -69Q44 -64 56 -28'),
     }),
+    hatFringe: drawHairSection(hair, HAT_FRINGES.curtains),
     extraHeight: 6,
   }),
   hair_swoop: ({ hair }) => ({
@@ -82,6 +87,7 @@ export const SHORT_HAIR: PartsById<HairArt> = {
       strands: 'M-36 -48Q46 -52 66 6M-34 -64Q66 -82 77 14M-10 -38Q30 -36 50 -20',
       highlights: 'M-38 -72Q4 -100 52 -72M-24 -58Q30 -66 58 -32M70 -52Q86 -26 81 2',
     }),
+    hatFringe: drawHairSection(hair, HAT_FRINGES.swoop),
     extraHeight: 10,
   }),
   hair_spikes: ({ hair }) => ({
@@ -92,6 +98,11 @@ export const SHORT_HAIR: PartsById<HairArt> = {
         'M-70 -58Q-62 -54 -56 -48M-38 -82Q-32 -76 -30 -68M4 -88Q4 -82 3 -76M44 -78Q40 -72 36 -68M74 -54Q68 -52 62 -48',
       highlights:
         'M-92 -55Q-82 -50 -72 -42M-65 -91Q-56 -82 -50 -70M-13 -111Q-18 -96 -16 -82M37 -104Q26 -94 20 -82M78 -78Q66 -72 57 -65',
+    }),
+    belowHat: drawHairSection(hair, {
+      outline: mirrorPath('M70 -32L102 -22L86 -13L99 2L70 6Z'),
+      strands: mirrorPath('M86 -13Q80 -14 75 -17'),
+      highlights: mirrorPath('M91 -1Q84 -6 77 -7'),
     }),
     ...drawScalp(hair, SCALPS.choppyBangs),
     extraHeight: 12,

@@ -26,7 +26,7 @@ const INNER_EAR = createVerticalGradient(pink.light, pink.base);
 
 function drawBand({ base, light }: Ramp): NamedShapes {
   return {
-    band: fillRoundedPath('M-76 -16C-74 -95 74 -95 76 -16C64 -83 -64 -83 -76 -16Z', base, 2),
+    band: fillRoundedPath('M-72 -14C-76 -96 76 -96 72 -14C64 -84 -64 -84 -72 -14Z', base, 2),
     bandHighlight: strokeTapered('M-58 -52Q-42 -69 -14 -72', light, 3.4),
   };
 }
@@ -98,7 +98,7 @@ export const HEADBANDS: PartsById<HeadwearArt> = {
     front: {
       springs: strokePath(
         mirrorPath('M26 -72L33 -78L26 -84L37 -88L31 -95L42 -99L40 -108'),
-        '#C5CAD9',
+        '#7F86A3',
         2.6,
       ),
       stars: fillRoundedPath(

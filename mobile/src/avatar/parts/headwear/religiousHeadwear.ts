@@ -7,7 +7,7 @@ import { repeatPath } from '../paths';
 
 const HIJAB_LIGHTING = { cx: -30, cy: -56, r: 190 };
 const HIJAB_OUTLINE =
-  'M0 -82C54 -82 86 -44 86 10C86 44 70 62 46 70Q50 80 44 88Q30 108 6 114Q-16 100 -20 72L-44 67C-70 58 -86 44 -86 10C-86 -44 -54 -82 0 -82Z';
+  'M0 -82C54 -82 86 -44 86 10C86 44 70 62 44 70Q48 78 43 86Q30 108 4 114Q-28 106 -42 86Q-47 78 -43 69C-70 60 -86 44 -86 10C-86 -44 -54 -82 0 -82Z';
 /** Winds against the outline, which leaves it unfilled. */
 const HIJAB_FACE_OPENING =
   'M0 -52C-36 -46 -65 -24 -65 12C-65 46 -34 65 0 65C34 65 65 46 65 12C65 -24 36 -46 0 -52Z';
@@ -23,7 +23,7 @@ export const RELIGIOUS_HEADWEAR: PartsById<HeadwearArt> = {
         createMaterial(top, HIJAB_LIGHTING).surface,
       ),
       folds: strokeTapered(
-        'M76 26Q58 78 -16 76M44 76Q24 96 -8 94M-76 22Q-70 52 -42 62M6 -60Q62 -48 75 2M-12 -58Q-56 -44 -72 -8',
+        'M76 26Q56 84 -38 73M42 78Q16 104 -28 92M-76 22Q-70 52 -42 62M6 -60Q62 -48 75 2M-12 -58Q-56 -44 -72 -8',
         top.shade,
         3.6,
         0.85,

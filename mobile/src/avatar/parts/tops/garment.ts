@@ -65,10 +65,10 @@ export function drawBareArms(skin: Material, details?: NamedShapes): SleeveArt {
 
 export function drawShortSleeves(
   cloth: Material,
-  skin: Material,
+  arm: Material,
   trimColor = cloth.shade,
 ): SleeveArt {
-  return drawBareArms(skin, {
+  return drawBareArms(arm, {
     sleeve: fillPath('M-13 0A13 13 0 0 1 13 0L14 20Q0 25 -14 20Z', cloth.limb),
     trim: strokePath('M-12.8 20Q0 24.5 12.8 20', trimColor, 3),
   });

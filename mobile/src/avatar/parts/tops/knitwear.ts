@@ -1,8 +1,9 @@
 import { CLOTHING_RAMPS, INK, WHITE } from '../../ramps';
+import { sampleCurves } from '../curves';
 import { HEART_PATH } from '../motifs';
 import { fillPath, outlinePath, strokePath } from '../namedShapes';
 import type { PartsById, TopArt } from '../partFormats';
-import { repeatPath, transformPath } from '../paths';
+import { createEllipsePath, repeatPath, transformPath } from '../paths';
 import {
   drawBodice,
   drawButtons,
@@ -83,8 +84,11 @@ export const KNITWEAR: PartsById<TopArt> = {
   }),
   top_heart_sweater: ({ top, skin }) => ({
     torso: {
+      scallops: fillPath(
+        repeatPath(createEllipsePath(0, 0, 6.5), sampleCurves('M-32 -2Q0 5 32 -2', 11)),
+        getContrastColor(top),
+      ),
       ...drawBodice(top),
-      ...drawRibbedHem(getContrastColor(top)),
       ...drawNeckline(NECKLINES.crew, skin, getContrastColor(top)),
       heart: outlinePath(
         transformPath(HEART_PATH, { x: 4, y: -39, scale: 1.9 }),
@@ -93,7 +97,11 @@ export const KNITWEAR: PartsById<TopArt> = {
         2.6,
       ),
     },
-    ...drawLongSleeves(top, getContrastColor(top)),
+    upperArm: drawLongSleeves(top).upperArm,
+    forearm: {
+      cuff: strokePath('M-7 28Q0 29.5 7 28', getContrastColor(top), 7),
+      balloon: fillPath('M-12 0A12 12 0 0 1 12 0C21 20 16 27 0 27C-16 27 -21 20 -12 0Z', top.limb),
+    },
   }),
   top_cardigan: ({ top, skin }) => ({
     torso: {

@@ -12,6 +12,7 @@ import {
   drawShortSleeves,
   getContrastColor,
   NECKLINES,
+  WHITE_CLOTH,
 } from './garment';
 
 export const TEES: PartsById<TopArt> = {
@@ -28,12 +29,13 @@ export const TEES: PartsById<TopArt> = {
   }),
   top_pocket_tee: ({ top, skin }) => ({
     torso: {
+      undershirt: fillPath('M-37 -10H37V4Q20 13 0 13Q-20 13 -37 4Z', WHITE_CLOTH.base),
       ...drawBodice(top),
       ...drawNeckline(NECKLINES.crew, skin, getContrastColor(top)),
       pocket: outlinePath('M10 -55H27V-41L18.5 -36L10 -41Z', top.light, top.shade, 1.2),
       pocketTrim: strokePath('M10.5 -54H26.5', getContrastColor(top), 3),
     },
-    ...drawShortSleeves(top, skin, getContrastColor(top)),
+    ...drawShortSleeves(top, WHITE_CLOTH),
   }),
   top_tank: ({ top, skin }) => ({
     torso: {

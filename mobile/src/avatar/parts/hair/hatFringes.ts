@@ -1,0 +1,41 @@
+import { mirrorPath } from '../paths';
+import type { HairSection } from './hairShading';
+
+// The edge of a hat runs from y = -35 at the center to y = -24 at the ears, and hides all above it.
+export const HAT_FRINGES = {
+  quiff: {
+    outline:
+      'M-36 -44C-32 -24 -8 -12 14 -18Q4 -22 2 -28Q20 -18 38 -24Q30 -27 28 -32Q52 -22 68 -34L50 -50Z',
+    strands: 'M-10 -38Q-6 -31 2 -28M16 -38Q21 -33 28 -32',
+    highlights: 'M-24 -34Q-14 -22 0 -20',
+  },
+  sidePart: {
+    outline: 'M-44 -44C-24 -26 20 -26 46 -20Q60 -16 66 -4Q78 -14 74 -32L50 -50Z',
+    strands: 'M-8 -35Q40 -32 62 -15',
+    highlights: 'M26 -32Q56 -30 69 -16',
+  },
+  crop: {
+    outline:
+      'M-62 -40L-58 -16L-50 -26L-44 -19L-35 -29L-27 -22L-17 -30L-8 -20L1 -29L10 -20L19 -30L29 -22L36 -29L45 -19L50 -26L58 -16L62 -40Z',
+    strands: 'M-35 -29Q-34 -34 -32 -39M1 -29Q1 -34 3 -39M36 -29Q37 -34 36 -39',
+    highlights: 'M-26 -26Q-26 -32 -23 -38M-8 -25Q-8 -32 -6 -38M10 -25Q10 -32 12 -38',
+  },
+  curtains: {
+    outline: mirrorPath(
+      'M8 -50H60L77 -28Q82 -12 92 -4Q80 0 72 -8Q70 -2 72 4Q54 -2 48 -22L44 -18C24 -22 12 -32 8 -50Z',
+    ),
+    strands: mirrorPath('M36 -42Q42 -32 48 -22M60 -36Q66 -20 72 -8'),
+    highlights: mirrorPath('M52 -34Q56 -18 63 -7M22 -38Q27 -29 36 -25'),
+  },
+  swoop: {
+    outline:
+      'M-44 -44L50 -50L76 -28Q88 -6 84 14Q80 34 66 46Q72 26 66 6L62 16C60 -10 48 -18 28 -22C0 -26 -24 -28 -44 -44Z',
+    strands: 'M10 -34Q58 -30 66 6M60 -32Q78 -14 77 14',
+    highlights: 'M40 -33Q62 -24 69 -6M76 -20Q85 0 79 20',
+  },
+  mohawk: {
+    outline: 'M-22 -50Q-22 -34 -14 -25L-9 -31Q-6 -20 2 -14Q4 -24 9 -30L14 -24Q22 -34 22 -50Z',
+    strands: 'M-9 -31Q-11 -38 -10 -46M9 -30Q11 -38 10 -46',
+    highlights: 'M-2 -38Q-2 -28 0 -21',
+  },
+} satisfies Record<string, HairSection>;

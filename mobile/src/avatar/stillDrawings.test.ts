@@ -1,0 +1,20 @@
+import { measureShapes } from './measureShapes';
+import { drawPortrait } from './stillDrawings';
+import { createAvatar, listItemIds } from './testing/avatarFixtures';
+
+describe('drawPortrait', () => {
+  it.each(['hair', 'headwear'])('crops the top of no item in slot %s', slot => {
+    const croppedIds = listItemIds(slot).filter(itemId => {
+      const { shapes, bounds } = drawPortrait(createAvatar({ [slot]: itemId }), 'neutral');
+      return measureShapes(shapes.slice(1)).y < bounds.y;
+    });
+
+    expect(croppedIds).toEqual([]);
+  });
+
+  it('does not zoom out for short hair', () => {
+    const { bounds } = drawPortrait(createAvatar({ hair: 'hair_buzz' }), 'neutral');
+
+    expect(bounds).toEqual({ x: 18, y: 2, width: 204, height: 204 });
+  });
+});
