@@ -1,18 +1,25 @@
+import { tokenize } from 'linkifyjs';
 import type { Clip } from '../clips/clip';
 import { GESTURES } from './gestureRegistry';
 import { TALK } from './talk';
+import { createTriggerPattern, normalizeTokens } from './triggerPattern';
 
-const WORD_OR_EMOJI = /[\p{L}\p{N}]+|\p{Extended_Pictographic}/gu;
+const RULES = Object.values(GESTURES).map(gesture => ({
+  gesture,
+  pattern: gesture.triggers ? createTriggerPattern(gesture.triggers) : null,
+}));
 
-/** Surrounds each word and emoji with spaces, so that a substring match is a whole-word match. */
-function separateTokens(text: string): string {
-  return ` ${(text.toLowerCase().match(WORD_OR_EMOJI) ?? []).join(' ')} `;
+function removeLinks(message: string): string {
+  return tokenize(message)
+    .map(token => (token.isLink ? ' ' : token.toString()))
+    .join('');
 }
 
-export function selectGesture(text: string): Clip {
-  const tokens = separateTokens(text);
-  const gesture = Object.values(GESTURES).find(({ triggers }) =>
-    triggers.some(trigger => tokens.includes(separateTokens(trigger))),
+export function selectGesture(message: string): Clip {
+  const text = removeLinks(message);
+  const tokens = normalizeTokens(text);
+  const rule = RULES.find(
+    ({ gesture, pattern }) => pattern?.test(tokens) === true || gesture.matchesTone?.(text),
   );
-  return gesture ?? TALK;
+  return rule?.gesture ?? TALK;
 }

@@ -1,9 +1,8 @@
+import type { Clip } from '../clips/clip';
 import { repeatKeyframes } from '../clips/timing';
-import type { Gesture } from './gesture';
 
 /** Plays for a message that matches no other gesture. */
-export const TALK: Gesture = {
-  triggers: [],
+export const TALK: Clip = {
   durationMs: 1300,
   keyMs: 220,
   sender: [
