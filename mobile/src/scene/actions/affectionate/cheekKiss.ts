@@ -22,7 +22,7 @@ export const CHEEK_KISS: ActionArt = {
       atMs: KISS_MS,
       ease: 'accelerate',
       holdMs: RELEASE_MS - KISS_MS,
-      advance: 112,
+      advance: 124,
       travel: 'slide',
       squash: -0.05,
       torsoDegrees: 14,

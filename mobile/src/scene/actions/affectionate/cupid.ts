@@ -28,10 +28,10 @@ const HOVERING: PoseSpec = {
 export const CUPID: ActionArt = {
   icon: piercedHeartImage,
   durationMs: 3500,
-  keyMs: 2150,
+  keyMs: RELEASE_MS + 90,
   sender: [
     { atMs: 240, pose: POSES.crouch, expression: 'smug' },
-    { atMs: AIM_MS, ease: 'decelerate', pose: HOVERING, advance: -66, rearArm: placeHand(50, 0) },
+    { atMs: AIM_MS, ease: 'decelerate', pose: HOVERING, advance: -50, rearArm: placeHand(50, 0) },
     {
       atMs: RELEASE_MS - 160,
       holdMs: 160,
@@ -43,7 +43,7 @@ export const CUPID: ActionArt = {
       atMs: HIT_MS,
       ease: 'decelerate',
       expression: 'happy',
-      advance: -76,
+      advance: -60,
       rearArm: ARMS.wide.rearArm,
     },
     ...repeatKeyframes(
@@ -54,7 +54,14 @@ export const CUPID: ActionArt = {
     { atMs: END_MS + 200, ease: 'accelerate', pose: POSES.land, advance: -10 },
   ],
   receiver: [
-    { atMs: 460, holdMs: HIT_MS - 460, pose: PRANK_POSES.whistle, advance: -40 },
+    { atMs: 460, holdMs: 720, pose: PRANK_POSES.whistle, advance: -40 },
+    {
+      atMs: RELEASE_MS,
+      ease: 'overshoot',
+      holdMs: HIT_MS - RELEASE_MS,
+      pose: POSES.leanBack,
+      expression: 'surprised',
+    },
     {
       atMs: HIT_MS + 180,
       ease: 'decelerate',
@@ -85,13 +92,13 @@ export const CUPID: ActionArt = {
     }),
     {
       art: CUPID_WINGS,
-      size: 300,
+      size: 310,
       rotatesWithBone: true,
       keyframes: [
-        { atMs: 260, layer: 'behind', at: targetSender('chest', { x: -10, y: -20 }) },
+        { atMs: 260, layer: 'behind', at: targetSender('chest', { x: -20, y: -14 }) },
         ...repeatKeyframes(
           { fromMs: 400, toMs: END_MS, count: 8 },
-          { scaleX: 0.78, scaleY: 1.1 },
+          { scaleX: 0.86, scaleY: 1.1 },
           { scaleX: 1, scaleY: 0.95 },
         ),
       ],

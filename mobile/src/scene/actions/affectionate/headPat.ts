@@ -12,9 +12,9 @@ const HAND_DROP_MS = 150;
 
 function placeHandOverHead(height: number): ArmSpec {
   return {
-    reach: targetPartner('temple', { x: -14, y: -30 - height }),
+    reach: targetPartner('temple', { x: -18, y: -42 - height }),
     handShape: 'open',
-    wristDegrees: 40 - height * 2,
+    wristDegrees: 62 - height * 2,
   };
 }
 
@@ -27,12 +27,12 @@ export const HEAD_PAT: ActionArt = {
     {
       atMs: 740,
       pose: POSES.wave,
-      advance: 54,
+      advance: 60,
       headDegrees: -14,
       rearArm: ARMS.behindBack.rearArm,
     },
     ...PAT_TIMES_MS.flatMap((atMs): ActorKeyframe[] => [
-      { atMs: atMs - HAND_DROP_MS, squash: -0.05, leadArm: placeHandOverHead(24), ...LEGS.heelUp },
+      { atMs: atMs - HAND_DROP_MS, squash: -0.05, leadArm: placeHandOverHead(20), ...LEGS.heelUp },
       {
         atMs,
         ease: 'accelerate',
@@ -67,7 +67,14 @@ export const HEAD_PAT: ActionArt = {
         faceOffsetY: 2,
       },
     ]),
-    { atMs: 2300, ease: 'overshoot', pose: POSES.adore, expression: 'laughing', ...ARMS.onCheeks },
+    {
+      atMs: 2340,
+      moveMs: 260,
+      ease: 'overshoot',
+      pose: POSES.adore,
+      expression: 'laughing',
+      ...ARMS.onCheeks,
+    },
     ...createSwaying({ fromMs: 2520, toMs: 2780, count: 1 }),
   ],
   effects: PAT_TIMES_MS.map((atMs, index) => ({

@@ -17,8 +17,9 @@ const SHAKING = { fromMs: 1350, toMs: 1800, count: 2 };
 /** `side` is -1 for the sender and 1 for the receiver. The fingertips cross the center line. */
 function createPledge(side: number): ActorKeyframe[] {
   const placeFinger = (y: number): ArmSpec => ({
-    reach: targetStage(-6 * side, y),
+    reach: targetStage(-7 * side, y),
     handShape: 'point',
+    wristDegrees: -30,
   });
   return [
     {
@@ -26,7 +27,6 @@ function createPledge(side: number): ActorKeyframe[] {
       holdMs: 60,
       pose: LEGS.apart,
       expression: 'determined',
-      advance: 12,
       leadArm: placeFinger(-170),
       rearArm: placeHand(0, 0, 'open'),
     },
@@ -59,29 +59,35 @@ export const PINKY_PROMISE: ActionArt = {
       holdMs: 360,
       expression: 'happy',
       headDegrees: -7,
-      leadArm: placeHand(108, -62, 'point'),
+      leadArm: {
+        shoulderDegrees: -84,
+        elbowDegrees: -40,
+        wristDegrees: -44,
+        handShape: 'point',
+        layer: 'front',
+      },
     },
     ...createPledge(-1),
-    { atMs: 2620, holdMs: 200, pose: POSES.thumbUp, advance: 0 },
+    { atMs: 2620, holdMs: 200, pose: POSES.thumbUp },
   ],
   receiver: [
     { atMs: 400, holdMs: 200, pose: POSES.think },
     { atMs: 800, holdMs: 120, expression: 'smug', torsoDegrees: 6, faceOffsetX: 12 },
     ...createPledge(1),
-    { atMs: 2620, holdMs: 200, pose: POSES.adore, expression: 'content', advance: 0 },
+    { atMs: 2620, holdMs: 200, pose: POSES.adore, expression: 'content' },
   ],
   props: [
     {
       art: RIBBON_BOW,
-      size: 76,
+      size: 70,
       keyframes: [
-        { atMs: SEAL_MS, holdMs: 440, at: targetStage(0, -186) },
+        { atMs: SEAL_MS, holdMs: 440, at: targetStage(0, -200) },
         { atMs: 2800, scale: 1.3, at: targetStage(0, -370) },
       ],
     },
     createRotatingRays({
       color: '#FFD84D',
-      size: 230,
+      size: 190,
       at: targetStage(0, -180),
       fromMs: SEAL_MS,
       toMs: 2400,

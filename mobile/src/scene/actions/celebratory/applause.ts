@@ -14,7 +14,7 @@ const OVATION_MS = 1050;
 const BOW_MS = 1650;
 const CATCH_MS = 2350;
 const END_MS = 2850;
-const AUDIENCE_POSITIONS = [-232, -22, 236];
+const AUDIENCE_POSITIONS = [-218, -14, 226];
 
 function createAudienceHands(x: number, index: number): Prop {
   const entranceMs = OVATION_MS + index * 70;

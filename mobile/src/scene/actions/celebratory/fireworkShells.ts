@@ -29,7 +29,7 @@ const SINGLE_SHELLS: Shell[] = [
   { atMs: 2000, art: GREEN, size: 200, x: -40, y: -375 },
 ];
 const FINALE_SHELLS: Shell[] = [
-  { atMs: FINALE_MS, art: PINK, size: 400, x: 0, y: -305 },
+  { atMs: FINALE_MS, art: PINK, size: 360, x: 0, y: -295 },
   { atMs: FINALE_MS + 80, art: BLUE, size: 240, x: -225, y: -355 },
   { atMs: FINALE_MS + 140, art: GOLD, size: 240, x: 225, y: -355 },
   { atMs: FINALE_MS + 220, art: VIOLET, size: 150, x: -278, y: -200 },

@@ -42,7 +42,7 @@ const DANGLING: Prop['keyframes'] = [
 export const PINATA: ActionArt = {
   icon: pinataImage,
   durationMs: 3450,
-  keyMs: HIT_MS + 140,
+  keyMs: HIT_MS + 110,
   sender: [
     { atMs: 280, pose: PRANK_POSES.brandish, expression: 'happy', advance: -20 },
     { atMs: 480, pose: POSES.present },
@@ -120,6 +120,7 @@ export const PINATA: ActionArt = {
       count: 7,
       size: 48,
       distance: 220,
+      layer: 'behind',
       spinDegrees: 300,
     },
     {

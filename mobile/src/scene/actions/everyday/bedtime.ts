@@ -16,7 +16,7 @@ export const WORN_NIGHTCAP = {
   rotatesWithBone: true,
 };
 
-export const IN_BED: PoseSpec = { ...POSES.sit, lift: 46, ...ARMS.limp };
+export const IN_BED: PoseSpec = { ...POSES.sit, lift: 14, ...ARMS.limp };
 
 /** A quilt of `QUILT_SIZE` at `ON_BED` covers a receiver who is `IN_BED`. */
 export const QUILT_SIZE = 226;

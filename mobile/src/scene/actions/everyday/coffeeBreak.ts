@@ -20,15 +20,16 @@ const JOLT_MS = 2300;
 const END_MS = 3050;
 const RETREAT = -30;
 const MUG_Y = -132;
+const MUG_HANDLE = targetStage(74, MUG_Y);
 
-const AT_TABLE: PoseSpec = { lift: 0, ...LEGS.seated };
+const AT_TABLE: PoseSpec = LEGS.seated;
 const SIPPING: PoseSpec = {
   ...AT_TABLE,
   expression: 'content',
   headDegrees: -8,
-  leadArm: placeHandAtMouth(62, 14),
+  leadArm: placeHandAtMouth(-4, 36),
 };
-const MUG_LIFTED: PoseSpec = { ...AT_TABLE, headDegrees: -6, leadArm: placeHand(104, -34) };
+const MUG_LIFTED: PoseSpec = { ...AT_TABLE, headDegrees: -6, leadArm: placeHand(84, -34) };
 const MUG = { size: 70, pivot: { x: -0.4, y: 0 } };
 
 function createFurniture(art: Shape[], size: number, x: number): Prop {
@@ -43,7 +44,7 @@ function createFurniture(art: Shape[], size: number, x: number): Prop {
 /** `direction` is 1 for the sender, whose mug tilts counterclockwise toward the mouth. */
 function createMugSip(hand: Target, direction: number): PropKeyframe[] {
   return [
-    { atMs: SIP_MS, holdMs: 340, degrees: -34 * direction, at: hand },
+    { atMs: SIP_MS, holdMs: 340, degrees: -24 * direction, at: hand },
     { atMs: JOLT_MS + 60, holdMs: END_MS - JOLT_MS - 60, degrees: 0 },
   ];
 }
@@ -83,8 +84,8 @@ export const COFFEE_BREAK: ActionArt = {
       pose: AT_TABLE,
       expression: 'sleepy',
       faceOffsetY: 6,
-      leadArm: { reach: targetStage(30, MUG_Y) },
-      torsoDegrees: 5,
+      leadArm: { reach: MUG_HANDLE },
+      torsoDegrees: -3,
     },
     { atMs: SIP_MS, holdMs: 340, pose: SIPPING },
     {
@@ -112,9 +113,9 @@ export const COFFEE_BREAK: ActionArt = {
       ...MUG,
       art: drawMug('#FF5C7A'),
       keyframes: [
-        { atMs: SEATED_MS, holdMs: 180, at: targetStage(-70, MUG_Y) },
-        { atMs: PUSH_MS, ease: 'accelerate', at: targetStage(-38, MUG_Y) },
-        { atMs: ARRIVAL_MS, ease: 'decelerate', holdMs: 160, at: targetStage(30, MUG_Y) },
+        { atMs: SEATED_MS, holdMs: 180, scaleX: -1, at: targetStage(-8, MUG_Y) },
+        { atMs: PUSH_MS, ease: 'accelerate', at: targetStage(24, MUG_Y) },
+        { atMs: ARRIVAL_MS, ease: 'decelerate', holdMs: 160, at: MUG_HANDLE },
         { atMs: ARRIVAL_MS + 360, at: targetReceiver('leadHand') },
         ...createMugSip(targetReceiver('leadHand'), -1),
       ],
@@ -123,7 +124,7 @@ export const COFFEE_BREAK: ActionArt = {
       ...MUG,
       art: drawMug('#6C63FF'),
       keyframes: [
-        { atMs: 1320, holdMs: 140, scaleX: -1, at: targetSender('leadHand') },
+        { atMs: 1320, holdMs: 140, at: targetSender('leadHand') },
         ...createMugSip(targetSender('leadHand'), 1),
       ],
     },
@@ -133,7 +134,7 @@ export const COFFEE_BREAK: ActionArt = {
       ...EFFECTS.steam,
       particles: [drawScent('#FFFFFF')],
       atMs: 1300,
-      at: targetAvatar('leadHand', { x: -22, y: -36 }),
+      at: targetAvatar('leadHand', { x: 34, y: -36 }),
       count: 2,
       lifetimeMs: 600,
     })),

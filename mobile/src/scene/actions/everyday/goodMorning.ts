@@ -16,6 +16,7 @@ const WAKE_MS = 1350;
 const STRETCH_MS = 2150;
 const END_MS = 2950;
 
+const ZENITH = targetStage(4, -358);
 const CLOCK_ON_PALM = targetSender('leadHand', { x: 18, y: -52 });
 
 export const GOOD_MORNING: ActionArt = {
@@ -91,14 +92,14 @@ export const GOOD_MORNING: ActionArt = {
     createDimming(20, WAKE_MS + 300, 0.78),
     createRotatingRays({
       color: '#FFD84D',
-      size: 300,
-      at: targetStage(4, -368),
+      size: 230,
+      at: ZENITH,
       fromMs: 1950,
       toMs: END_MS,
     }),
     {
       art: sunImage,
-      size: 150,
+      size: 134,
       keyframes: [
         { atMs: WAKE_MS + 60, layer: 'behind', scale: 0.5, degrees: -40, at: targetStage(4, -230) },
         {
@@ -107,7 +108,7 @@ export const GOOD_MORNING: ActionArt = {
           holdMs: END_MS - 1900,
           scale: 1,
           degrees: 0,
-          at: targetStage(4, -368),
+          at: ZENITH,
         },
       ],
     },

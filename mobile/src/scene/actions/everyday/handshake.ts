@@ -19,7 +19,7 @@ function placeGrip(y: number): ArmSpec {
 export const HANDSHAKE: ActionArt = {
   icon: handshakeImage,
   durationMs: 3200,
-  keyMs: 1100,
+  keyMs: 1320,
   sender: [
     {
       atMs: 420,

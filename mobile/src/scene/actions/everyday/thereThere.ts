@@ -18,7 +18,7 @@ const BLOW_MS = 2400;
 
 function placeHandOverShoulder(height: number): ArmSpec {
   return {
-    reach: targetPartner('shoulder', { x: 4 + height / 2, y: 8 - height }),
+    reach: targetPartner('shoulder', { x: 12 + height / 2, y: 14 - height }),
     handShape: 'open',
     wristDegrees: -height * 2,
   };
