@@ -63,14 +63,8 @@ export const CLOSET_PACKS: PackEntry[] = [
   {
     id: 'pack_costume_box',
     name: 'Costume box',
-    price: 200,
-    packItemIds: [
-      'headwear_pirate_hat',
-      'top_pirate_coat',
-      'headwear_wizard_hat',
-      'top_wizard_robe',
-      'mouth_fangs',
-    ],
+    price: 150,
+    packItemIds: ['headwear_pirate_hat', 'top_pirate_coat', 'headwear_wizard_hat', 'mouth_fangs'],
   },
   {
     id: 'pack_astronaut_gear',
