@@ -32,7 +32,7 @@ const GROUPS = [
 // Everything after Emoji 15.0, which is the version of the oldest supported iOS.
 const NEWER_CODE_POINTS =
   /[\u{1F6D8}\u{1FA89}-\u{1FA8F}\u{1FABE}\u{1FAC6}-\u{1FACD}\u{1FADC}-\u{1FADF}\u{1FAE9}-\u{1FAEF}]/u;
-const NEWER_SEQUENCES = /[🙂🐦🍋🍄]\u200D|\u200D[➡🩰🧒]|⛓\uFE0F\u200D|\u{1F1E8}\u{1F1F6}/u;
+const NEWER_SEQUENCES = /[🙂🍋🍄]\u200D|🐦\u200D🔥|\u200D[➡🩰🧒]|⛓\uFE0F\u200D|\u{1F1E8}\u{1F1F6}/u;
 
 export const EMOJI_CATEGORIES: EmojiCategory[] = GROUPS.map(({ firstEmoji, ...group }, index) => {
   const nextGroup = GROUPS[index + 1];

@@ -10,9 +10,9 @@ import { useRelationshipTask } from '../../friends/useRelationshipTask';
 import type { ChatDetails } from '../chatDetails';
 
 const CONTENT_BY_RELATIONSHIP = {
-  none: { hint: 'Keep personal details private', label: 'Add as friend', icon: UserPlus },
-  sent_request: { hint: 'Waiting for an answer', label: 'Request sent', icon: Check },
-  incoming_request: { hint: 'Wants to be your friend', label: 'Accept request', icon: UserPlus },
+  none: { hint: 'Share with care', label: 'Add as friend', icon: UserPlus },
+  sent_request: { hint: 'Awaiting an answer', label: 'Request sent', icon: Check },
+  incoming_request: { hint: 'Sent you a request', label: 'Accept request', icon: UserPlus },
 };
 
 export function MatchBanner({ details: { partnerId, partnerName } }: { details: ChatDetails }) {

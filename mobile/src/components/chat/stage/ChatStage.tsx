@@ -1,5 +1,4 @@
 import { findItemOfKind, UNKNOWN_ITEM_TEXT } from '@poppet/core';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Share from 'lucide-react-native/icons/share';
 import { memo, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -12,7 +11,7 @@ import { IconButton } from '../../common/IconButton';
 import { Wordmark } from '../../common/Wordmark';
 import type { ChatDetails } from '../chatDetails';
 import type { InputPanel } from '../useInputPanel';
-import { StageLabel } from './StageLabel';
+import { PlaceLabel } from './PlaceLabel';
 import { StageTapTarget } from './StageTapTarget';
 import { useScreenshot } from './useScreenshot';
 
@@ -67,7 +66,9 @@ export const ChatStage = memo(function ChatStage({
       <StageTapTarget player={sceneProps.player} inputPanel={inputPanel} />
       {!inputPanel.isSceneCollapsed && !isSharing && (
         <>
-          <StageLabel icon={MapPin} text={placeText} style={styles.place} />
+          {!sceneProps.isPartnerTyping && (
+            <PlaceLabel text={placeText} player={sceneProps.player} />
+          )}
           <IconButton
             icon={Share}
             variant="overlay"
@@ -94,6 +95,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: colors.accentFill,
   },
-  place: { top: 10, left: 10 },
   shareButton: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
 });

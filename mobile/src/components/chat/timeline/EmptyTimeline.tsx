@@ -37,7 +37,7 @@ export function EmptyTimeline({ conversationId, details, onSendItem }: EmptyTime
   return (
     <TimelineMessage
       title={`Say hello to ${details.partnerName}`}
-      message="Your avatars act out whatever you send."
+      message="Your avatars act out what you send."
     >
       <ActionChip itemId="action_wave" label="Wave hello" onSendItem={onSendItem} />
     </TimelineMessage>

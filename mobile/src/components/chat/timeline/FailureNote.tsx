@@ -7,11 +7,12 @@ import { Button } from '../../common/Button';
 import { Touchable } from '../../common/Touchable';
 import type { EventViewProps } from './eventViewProps';
 
-export function FailureNote({ event, handlers }: EventViewProps) {
+export function FailureNote({ event, details, handlers }: EventViewProps) {
   const { delivery } = event;
   if (delivery.status !== 'failed') return null;
 
-  const text = `${delivery.isRefused ? ERROR_TEXT[delivery.errorCode] : 'Not sent.'} Tap to retry.`;
+  const reason = delivery.isRefused ? ERROR_TEXT[delivery.errorCode] : 'Not sent.';
+  const text = details.isReadOnly ? 'Not sent.' : `${reason} Tap to retry.`;
   return (
     <View style={styles.line}>
       <Touchable

@@ -1,12 +1,11 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 import type { TimelineEvent } from '../../../state/timeline/timelineEvent';
-import { colors, radii, spacing } from '../../../theme/tokens';
-import { IconButton } from '../../common/IconButton';
+import { spacing } from '../../../theme/tokens';
 import type { ChatDetails } from '../chatDetails';
 import { isFirstOfDay, isSameRun } from './eventRuns';
 import type { TimelineHandlers } from './eventViewProps';
+import { JumpButton } from './JumpButton';
 import { TimelineRow } from './TimelineRow';
 import { useTimelineScroll } from './useTimelineScroll';
 
@@ -68,13 +67,7 @@ export function Timeline(props: TimelineProps) {
         contentContainerStyle={styles.content}
       />
       {scroll.isReadingOlder && (
-        <IconButton
-          icon={ArrowDown}
-          variant={scroll.hasNewEvent ? 'accent' : 'filled'}
-          accessibilityLabel={scroll.hasNewEvent ? 'Jump to new messages' : 'Jump to newest'}
-          onPress={scroll.scrollToNewest}
-          style={styles.jumpButton}
-        />
+        <JumpButton hasNewEvent={scroll.hasNewEvent} onPress={scroll.scrollToNewest} />
       )}
     </View>
   );
@@ -83,11 +76,4 @@ export function Timeline(props: TimelineProps) {
 const styles = StyleSheet.create({
   container: { flex: 1 },
   content: { paddingTop: spacing.xs },
-  jumpButton: {
-    position: 'absolute',
-    alignSelf: 'center',
-    bottom: spacing.sm,
-    borderRadius: radii.full,
-    backgroundColor: colors.raisedBackground,
-  },
 });
