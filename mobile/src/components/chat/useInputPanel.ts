@@ -73,6 +73,9 @@ export function useInputPanel() {
     if (nextType !== 'keyboard') Keyboard.dismiss();
   }, []);
 
+  // The previous screen can leave the keyboard open, and no event would report its height.
+  useEffect(() => Keyboard.dismiss(), []);
+
   const isDismissible = type === 'emoji' || type === 'drawer';
   useBackButton(useIsScreenActive() && isDismissible, () => show('none'));
 

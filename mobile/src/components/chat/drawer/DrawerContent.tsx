@@ -1,25 +1,14 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { memo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../../theme/tokens';
-import { ChipTabs } from '../../common/ChipTabs';
-import { IconButton } from '../../common/IconButton';
 import { DrawerGrid, type DrawerGridProps } from './DrawerGrid';
+import { DrawerHeader, type DrawerHeaderProps } from './DrawerHeader';
 import { createFilter } from './drawerItems';
 import { DrawerToolbar } from './DrawerToolbar';
 
-const TABS = [
-  { id: 'action', label: 'Actions' },
-  { id: 'gift', label: 'Gifts' },
-  { id: 'mood', label: 'Moods' },
-  { id: 'place', label: 'Places' },
-] as const;
-
-interface DrawerContentProps extends Omit<DrawerGridProps, 'filter' | 'giftTo'> {
-  onClose: () => void;
-}
+type DrawerContentProps = Omit<DrawerGridProps, 'filter' | 'giftTo'> &
+  Pick<DrawerHeaderProps, 'dragGesture' | 'onClose'>;
 
 export const DrawerContent = memo(function DrawerContent({
+  dragGesture,
   onClose,
   ...gridProps
 }: DrawerContentProps) {
@@ -29,16 +18,12 @@ export const DrawerContent = memo(function DrawerContent({
 
   return (
     <>
-      <View style={styles.header}>
-        <View style={styles.tabs}>
-          <ChipTabs
-            tabs={TABS}
-            selectedId={filter.kind}
-            onSelect={kind => setFilter(createFilter(kind))}
-          />
-        </View>
-        <IconButton icon={ChevronDown} accessibilityLabel="Close drawer" onPress={onClose} />
-      </View>
+      <DrawerHeader
+        kind={filter.kind}
+        dragGesture={dragGesture}
+        onSelectKind={kind => setFilter(createFilter(kind))}
+        onClose={onClose}
+      />
       <DrawerToolbar
         details={details}
         filter={filter}
@@ -49,9 +34,4 @@ export const DrawerContent = memo(function DrawerContent({
       <DrawerGrid {...gridProps} filter={filter} giftTo={giftTo} />
     </>
   );
-});
-
-const styles = StyleSheet.create({
-  header: { flexDirection: 'row', paddingRight: spacing.sm },
-  tabs: { flex: 1 },
 });

@@ -23,7 +23,7 @@ export interface DrawerGridProps {
   onSendItem: (content: ItemContent) => void;
 }
 
-/** The sheet's own ScrollView hands a downward drag at the top of the list over to the sheet. */
+/** On Android, ActionSheet's gesture handler cancels the scrolling of any other ScrollView. */
 function renderSheetScrollView(props: ScrollViewProps) {
   return <ScrollView {...props} />;
 }
