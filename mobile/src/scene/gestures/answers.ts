@@ -58,12 +58,3 @@ export const THINK: Clip = {
     { type: 'pop', particles: [thoughtBubbleImage], atMs: 350, at: BESIDE_HEAD, lifetimeMs: 1200 },
   ],
 };
-
-export const SALUTE: Clip = {
-  durationMs: 1400,
-  keyMs: 500,
-  sender: [
-    { atMs: 300, ease: 'overshoot', holdMs: 500, pose: POSES.salute },
-    { atMs: 1000, holdMs: 100, expression: 'winking', rearArm: ARMS.raised.rearArm },
-  ],
-};

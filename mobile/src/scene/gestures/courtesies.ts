@@ -29,9 +29,17 @@ export const THANK: Clip = {
   keyMs: 800,
   sender: [
     { atMs: 280, pose: POSES.pleased, rearArm: POSES.bow.rearArm },
-    { atMs: 680, holdMs: 550, pose: POSES.bow, torsoDegrees: 12, squash: 0.04 },
+    { atMs: 680, holdMs: 550, pose: POSES.bow, torsoDegrees: 10, leadArm: ARMS.behindBack.leadArm },
   ],
-  effects: [{ ...EFFECTS.sparkleBurst, atMs: 600, at: targetSender('chest'), count: 5 }],
+  effects: [
+    {
+      ...EFFECTS.sparkleBurst,
+      atMs: 600,
+      at: targetSender('head'),
+      distance: 130,
+      layer: 'behind',
+    },
+  ],
 };
 
 export const APOLOGIZE: Clip = {

@@ -1,4 +1,4 @@
-import { APPROVE, NOD, SALUTE, SHAKE_HEAD, SHRUG, THINK } from './answers';
+import { APPROVE, NOD, SHAKE_HEAD, SHRUG, THINK } from './answers';
 import { APOLOGIZE, APPLAUD, GREET, PLEAD, THANK, WAVE_GOODBYE } from './courtesies';
 import type { Gesture } from './gesture';
 import {
@@ -49,7 +49,6 @@ export const GESTURES: Record<string, Gesture> = {
   gesture_tease: { ...TEASE, triggers: 'jk just-kidding :P 😛 😜 😝 🤪' },
   gesture_wink: { ...WINK, triggers: 'wink ;) 😉 😏 😎' },
   gesture_think: { ...THINK, triggers: 'hm umm maybe let-me-think 🤔 🧐' },
-  gesture_salute: { ...SALUTE, triggers: 'roger-that aye-aye yes-sir 🫡' },
   gesture_shrug: { ...SHRUG, triggers: 'idk dunno no-idea not-sure 🤷', matchesTone: isQuestion },
   gesture_approve: { ...APPROVE, triggers: 'cool nice awesome no-problem no-worries 👍 👌 💯' },
   gesture_shake_head: { ...SHAKE_HEAD, triggers: 'no nono nope nah 👎 🙅 🙂‍↔️ ❌' },

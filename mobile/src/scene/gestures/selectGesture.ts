@@ -19,7 +19,7 @@ export function selectGesture(message: string): Clip {
   const text = removeLinks(message);
   const tokens = normalizeTokens(text);
   const rule = RULES.find(
-    ({ gesture, pattern }) => pattern?.test(tokens) === true || gesture.matchesTone?.(text),
+    ({ gesture, pattern }) => pattern?.test(tokens) || gesture.matchesTone?.(text),
   );
   return rule?.gesture ?? TALK;
 }

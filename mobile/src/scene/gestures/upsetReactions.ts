@@ -23,6 +23,7 @@ export const SHOUT: Clip = {
       pose: POSES.leanIn,
       expression: 'shouting',
       headDegrees: -6,
+      leadArm: { shoulderDegrees: -52, elbowDegrees: 30 },
       ...LEGS.lunging,
     },
     ...createTrembling({ fromMs: 500, toMs: 1140, count: 4 }),

@@ -1,6 +1,6 @@
 import laptopImage from '@lobehub/fluent-emoji-3d/assets/1f4bb.webp';
 import pageImage from '@lobehub/fluent-emoji-3d/assets/1f4c4.webp';
-import coffeeImage from '@lobehub/fluent-emoji-3d/assets/2615.webp';
+import bellImage from '@lobehub/fluent-emoji-3d/assets/1f514.webp';
 import envelopeImage from '@lobehub/fluent-emoji-3d/assets/2709-fe0f.webp';
 import type { ActorKeyframe, PoseSpec } from '../clips/actorKeyframe';
 import { targetSender } from '../clips/targets';
@@ -15,7 +15,7 @@ const TYPING: PoseSpec = {
   headDegrees: 6,
   faceOffsetX: 10,
   faceOffsetY: 5,
-  leadArm: { ...placeHand(62, 50, 'open'), wristDegrees: -30 },
+  leadArm: placeHand(80, 36),
   rearArm: placeHand(-14, 28, 'point'),
 };
 
@@ -50,7 +50,7 @@ export const BUSY: MoodArt = {
   effects: [
     {
       type: 'orbit',
-      particles: [envelopeImage, coffeeImage, pageImage],
+      particles: [envelopeImage, bellImage, pageImage],
       at: targetSender('ground', { y: -366 }),
       size: 52,
       distance: 84,

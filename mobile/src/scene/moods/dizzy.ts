@@ -24,7 +24,7 @@ export const DIZZY: MoodArt = {
     dip: { squash: 0.04, faceOffsetY: 5, ...ARMS.out, ...LEGS.knockKneed },
     forward: {
       ...POSES.dizzy,
-      torsoDegrees: 5,
+      torsoDegrees: 1,
       headDegrees: 12,
       faceOffsetX: 12,
       rearArm: ARMS.wide.rearArm,

@@ -37,9 +37,10 @@ export const EXCITED: MoodArt = {
     {
       type: 'twinkle',
       particles: [lightningImage],
-      at: targetSender('head', { y: -6 }),
+      at: targetSender('head', { x: -10, y: -20 }),
       count: 4,
-      size: 56,
+      size: 76,
+      layer: 'behind',
       distance: 114,
       lifetimeMs: 1300,
     },

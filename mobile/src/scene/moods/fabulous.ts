@@ -1,7 +1,7 @@
 import crownImage from '@lobehub/fluent-emoji-3d/assets/1f451.webp';
 import diamondImage from '@lobehub/fluent-emoji-3d/assets/1f48e.webp';
 import type { PoseSpec } from '../clips/actorKeyframe';
-import { targetSelf, targetSender } from '../clips/targets';
+import { targetSender } from '../clips/targets';
 import { EFFECTS } from '../effects/effects';
 import { ARMS, LEGS } from '../poses/limbs';
 import { attachProp } from './attachProp';
@@ -15,7 +15,13 @@ const HAIR_FLIP: PoseSpec = {
   torsoDegrees: -9,
   headDegrees: -7,
   leadArm: ARMS.onHips.leadArm,
-  rearArm: { reach: targetSelf('rearEar', { x: -14, y: 4 }), handShape: 'open' },
+  rearArm: {
+    shoulderDegrees: 80,
+    elbowDegrees: 66,
+    wristDegrees: -40,
+    handShape: 'open',
+    layer: 'front',
+  },
   ...MOOD_LEGS.anklesCrossed,
 };
 const RUNWAY_POSE: PoseSpec = {
@@ -26,9 +32,11 @@ const RUNWAY_POSE: PoseSpec = {
   faceOffsetY: -4,
   leadArm: ARMS.onHips.leadArm,
   rearArm: {
-    reach: targetSelf('rearEar', { x: -44, y: 40 }),
+    shoulderDegrees: 44,
+    elbowDegrees: 76,
+    wristDegrees: -60,
     handShape: 'open',
-    wristDegrees: -40,
+    layer: 'front',
   },
   ...LEGS.heelUp,
 };

@@ -9,7 +9,7 @@ import { attachProp } from './attachProp';
 import { createHandRubbing } from './loopMoves';
 import type { MoodArt } from './moodArt';
 import { SCARF_ART } from './props/costumes';
-import { SNOW_CAP_ART } from './props/weather';
+import { SNOW_CAP_ART, SNOWFLAKE_ART } from './props/weather';
 
 const HUDDLED: PoseSpec = {
   expression: 'hurt',
@@ -21,7 +21,7 @@ const HUDDLED: PoseSpec = {
 };
 const SNOWFALL = {
   type: 'fall',
-  particles: [snowflakeImage],
+  particles: [SNOWFLAKE_ART],
   count: 1,
   size: 52,
   distance: 280,
@@ -55,6 +55,6 @@ export const FREEZING: MoodArt = {
   ],
   effects: [
     { ...SNOWFALL, atMs: 900, at: targetSender('ground', { x: -116, y: -360 }) },
-    { ...SNOWFALL, atMs: 2300, at: targetSender('ground', { x: 104, y: -360 }) },
+    { ...SNOWFALL, atMs: 2300, at: targetSender('ground', { x: 94, y: -360 }) },
   ],
 };

@@ -1,19 +1,20 @@
+import flowersImage from '@lobehub/fluent-emoji-3d/assets/1f490.webp';
 import yellowHeartImage from '@lobehub/fluent-emoji-3d/assets/1f49b.webp';
 import foldedHandsImage from '@lobehub/fluent-emoji-3d/assets/1f64f.webp';
 import type { PoseSpec } from '../clips/actorKeyframe';
 import { targetSender } from '../clips/targets';
-import { repeatKeyframes } from '../clips/timing';
-import { placeHand } from '../gifts/hands';
+import { LEAD_HAND, placeHand } from '../gifts/hands';
 import { drawGlow } from '../gifts/propArt';
 import { attachProp } from './attachProp';
 import type { MoodArt } from './moodArt';
+import { MOOD_LEGS } from './moodLegs';
 
-const HOLDING_HEART: PoseSpec = {
+const HAND_ON_HEART: PoseSpec = {
   expression: 'content',
-  torsoDegrees: -2,
-  headDegrees: -8,
-  leadArm: { ...placeHand(30, 28, 'open'), bend: 'backward' },
-  rearArm: placeHand(-32, 28, 'open'),
+  torsoDegrees: -3,
+  headDegrees: -9,
+  leadArm: { shoulderDegrees: -10, elbowDegrees: -44, layer: 'front' },
+  rearArm: placeHand(-4, 8, 'open'),
 };
 
 export const GRATEFUL: MoodArt = {
@@ -22,43 +23,44 @@ export const GRATEFUL: MoodArt = {
   durationMs: 5200,
   keyMs: 400,
   sender: [
-    { atMs: 0, holdMs: 800, pose: HOLDING_HEART },
-    { atMs: 1900, holdMs: 500, squash: 0.06, torsoDegrees: 6, headDegrees: 9, faceOffsetY: 7 },
+    { atMs: 0, holdMs: 800, pose: HAND_ON_HEART },
+    {
+      atMs: 1900,
+      holdMs: 500,
+      squash: 0.06,
+      torsoDegrees: 3,
+      headDegrees: 6,
+      faceOffsetY: 7,
+      ...MOOD_LEGS.anklesCrossed,
+    },
     {
       atMs: 3400,
       holdMs: 700,
-      pose: HOLDING_HEART,
+      pose: HAND_ON_HEART,
       expression: 'happy',
       squash: -0.02,
-      headDegrees: 2,
+      headDegrees: -2,
     },
   ],
   props: [
-    attachProp({
-      art: drawGlow('#FFE27A'),
-      size: 330,
-      layer: 'behind',
-      at: targetSender('chest', { y: -50 }),
-    }),
+    attachProp({ art: drawGlow('#FFE27A'), size: 260, layer: 'behind', at: targetSender('chest') }),
     {
-      art: yellowHeartImage,
-      size: 80,
-      rotatesWithBone: true,
-      keyframes: [
-        { atMs: 0, at: targetSender('chest', { y: 14 }) },
-        ...repeatKeyframes({ fromMs: 650, toMs: 5200, count: 4 }, { scale: 1.1 }, { scale: 1 }),
-      ],
+      art: flowersImage,
+      size: 96,
+      pivot: { x: 0.22, y: 0.25 },
+      keyframes: [{ atMs: 0, at: LEAD_HAND, degrees: 48 }],
     },
   ],
   effects: [
     {
-      type: 'twinkle',
+      type: 'rise',
       particles: [yellowHeartImage],
-      at: targetSender('head', { x: -8, y: -10 }),
+      at: targetSender('ground', { x: -122, y: -170 }),
       count: 2,
-      size: 42,
-      distance: 112,
-      lifetimeMs: 2400,
+      size: 50,
+      distance: 150,
+      spread: 24,
+      lifetimeMs: 3000,
     },
   ],
 };

@@ -1,4 +1,4 @@
-import mirrorBallImage from '@lobehub/fluent-emoji-3d/assets/1faa9.webp';
+import headphonesImage from '@lobehub/fluent-emoji-3d/assets/1f3a7.webp';
 import { targetSender } from '../clips/targets';
 import { repeatKeyframes } from '../clips/timing';
 import { BRIGHT_NOTES } from '../gifts/music/notes';
@@ -11,7 +11,7 @@ import { BOOMBOX_ART } from './props/handhelds';
 const DURATION_MS = 2200;
 
 export const GROOVY: MoodArt = {
-  icon: mirrorBallImage,
+  icon: headphonesImage,
   isLoop: true,
   durationMs: DURATION_MS,
   keyMs: 0,

@@ -13,7 +13,7 @@ const GRIEVING: PoseSpec = {
   torsoDegrees: 2,
   headDegrees: 7,
   faceOffsetY: 4,
-  leadArm: placeHand(56, 34),
+  leadArm: { shoulderDegrees: -14, elbowDegrees: -44, layer: 'front' },
   rearArm: placeHand(-4, 4, 'open'),
   ...LEGS.knockKneed,
 };

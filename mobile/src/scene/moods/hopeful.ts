@@ -1,17 +1,18 @@
 import rainbowImage from '@lobehub/fluent-emoji-3d/assets/1f308.webp';
+import seedlingImage from '@lobehub/fluent-emoji-3d/assets/1f331.webp';
 import type { PoseSpec } from '../clips/actorKeyframe';
 import { targetSender } from '../clips/targets';
 import { EFFECTS } from '../effects/effects';
-import { placeHand } from '../gifts/hands';
-import { ARMS } from '../poses/limbs';
+import { ARMS, LEGS } from '../poses/limbs';
 import type { MoodArt } from './moodArt';
 import { RAINBOW_ART } from './props/weather';
 
-const WISHING: PoseSpec = {
+const HOLDING_SEEDLING: PoseSpec = {
   expression: 'neutral',
   headDegrees: -7,
   faceOffsetY: -6,
-  ...ARMS.clasped,
+  leadArm: { shoulderDegrees: -24, elbowDegrees: -62, handShape: 'open', layer: 'front' },
+  rearArm: ARMS.clasped.rearArm,
 };
 
 export const HOPEFUL: MoodArt = {
@@ -20,7 +21,7 @@ export const HOPEFUL: MoodArt = {
   durationMs: 6000,
   keyMs: 500,
   sender: [
-    { atMs: 0, holdMs: 1000, pose: WISHING },
+    { atMs: 0, holdMs: 1000, pose: HOLDING_SEEDLING },
     {
       atMs: 2000,
       holdMs: 900,
@@ -32,11 +33,10 @@ export const HOPEFUL: MoodArt = {
     {
       atMs: 3900,
       holdMs: 1000,
-      pose: WISHING,
+      pose: HOLDING_SEEDLING,
       expression: 'happy',
       squash: -0.04,
-      leadArm: placeHand(10, -12),
-      rearArm: placeHand(-6, -12),
+      ...LEGS.heelUp,
     },
   ],
   props: [
@@ -49,11 +49,22 @@ export const HOPEFUL: MoodArt = {
         { atMs: 3900, holdMs: 1000, scale: 1.05, opacity: 1 },
       ],
     },
+    {
+      art: seedlingImage,
+      size: 68,
+      pivot: { x: 0, y: 0.4 },
+      keyframes: [
+        { atMs: 0, holdMs: 1000, at: targetSender('leadHand', { x: 2, y: -10 }) },
+        { atMs: 2900, scale: 0.8 },
+        { atMs: 3700, ease: 'overshoot', holdMs: 1200, scale: 1.15 },
+      ],
+    },
   ],
   effects: [
     {
       ...EFFECTS.sparkles,
       at: targetSender('ground', { x: -8, y: -270 }),
+      count: 2,
       distance: 120,
       lifetimeMs: 2000,
     },

@@ -9,7 +9,7 @@ import type { MoodArt } from './moodArt';
 
 const DURATION_MS = 6000;
 const IDEA_MS = 2000;
-const BULB_POSITION = targetSender('ground', { x: 62, y: -372 });
+const BULB_POSITION = targetSender('ground', { x: 46, y: -378 });
 const EUREKA: PoseSpec = {
   expression: 'talking',
   squash: -0.03,

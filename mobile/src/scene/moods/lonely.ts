@@ -1,4 +1,4 @@
-import leavesImage from '@lobehub/fluent-emoji-3d/assets/1f342.webp';
+import wiltedRoseImage from '@lobehub/fluent-emoji-3d/assets/1f940.webp';
 import type { PoseSpec } from '../clips/actorKeyframe';
 import { targetSender } from '../clips/targets';
 import { repeatKeyframes } from '../clips/timing';
@@ -18,7 +18,7 @@ const HOLDING_ELBOW: PoseSpec = {
 };
 
 export const LONELY: MoodArt = {
-  icon: leavesImage,
+  icon: wiltedRoseImage,
   isLoop: true,
   durationMs: 7000,
   keyMs: 4900,

@@ -60,6 +60,7 @@ export const LUCKY: MoodArt = {
       at: targetSender('head', { y: -10 }),
       count: 2,
       size: 42,
+      layer: 'behind',
       distance: 116,
       lifetimeMs: 1600,
     },

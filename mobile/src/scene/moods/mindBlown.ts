@@ -1,25 +1,25 @@
 import explodingHeadImage from '@lobehub/fluent-emoji-3d/assets/1f92f.webp';
 import type { PoseSpec } from '../clips/actorKeyframe';
-import { targetSelf, targetSender } from '../clips/targets';
+import { targetSender } from '../clips/targets';
 import { EFFECTS } from '../effects/effects';
-import { LEGS } from '../poses/limbs';
+import { ARMS, LEGS } from '../poses/limbs';
 import { createHeadShaking } from '../poses/moves';
 import type { MoodArt } from './moodArt';
 import { BLAST_CLOUD_ART } from './props/weather';
 
 const BLAST_MS = 1400;
-const HANDS_AT_TEMPLES: PoseSpec = {
+const FISTS_AT_HEAD: PoseSpec = {
   expression: 'confused',
-  leadArm: { reach: targetSelf('ear', { x: 4 }) },
-  rearArm: { reach: targetSelf('rearEar', { x: -4 }) },
+  leadArm: { ...ARMS.flexed.leadArm, layer: 'front' },
+  rearArm: { ...ARMS.flexed.rearArm, layer: 'front' },
 };
 const BLOWN_AWAY: PoseSpec = {
   expression: 'surprised',
   torsoDegrees: -3,
   faceOffsetX: 3,
   faceOffsetY: -3,
-  leadArm: { reach: targetSelf('ear', { x: 32, y: 8 }), handShape: 'open' },
-  rearArm: { reach: targetSelf('rearEar', { x: -32, y: 8 }), handShape: 'open' },
+  leadArm: { shoulderDegrees: -78, elbowDegrees: -56, handShape: 'open', layer: 'front' },
+  rearArm: { shoulderDegrees: 78, elbowDegrees: 56, handShape: 'open', layer: 'front' },
   ...LEGS.apart,
 };
 
@@ -29,7 +29,7 @@ export const MIND_BLOWN: MoodArt = {
   durationMs: 5600,
   keyMs: 2200,
   sender: [
-    { atMs: 0, holdMs: 300, pose: HANDS_AT_TEMPLES },
+    { atMs: 0, holdMs: 300, pose: FISTS_AT_HEAD },
     { atMs: BLAST_MS - 300, squash: 0.07, faceOffsetY: 5 },
     { atMs: BLAST_MS, ease: 'overshoot', holdMs: 900, pose: BLOWN_AWAY },
     ...createHeadShaking({ fromMs: 2900, toMs: 4800, count: 2 }),
@@ -59,6 +59,7 @@ export const MIND_BLOWN: MoodArt = {
       ...EFFECTS.sparkles,
       at: targetSender('aboveHead', { y: 6 }),
       distance: 72,
+      layer: 'behind',
       lifetimeMs: 1500,
     },
   ],

@@ -1,5 +1,4 @@
 import blossomImage from '@lobehub/fluent-emoji-3d/assets/1f338.webp';
-import hidingMonkeyImage from '@lobehub/fluent-emoji-3d/assets/1f648.webp';
 import type { PoseSpec } from '../clips/actorKeyframe';
 import { targetSender } from '../clips/targets';
 import { repeatKeyframes } from '../clips/timing';
@@ -18,7 +17,7 @@ const FINGERS_APART: PoseSpec = {
 };
 
 export const SHY: MoodArt = {
-  icon: hidingMonkeyImage,
+  icon: blossomImage,
   isLoop: true,
   durationMs: 6000,
   keyMs: 0,

@@ -1,5 +1,6 @@
 import sleepImage from '@lobehub/fluent-emoji-3d/assets/1f4a4.webp';
 import teddyBearImage from '@lobehub/fluent-emoji-3d/assets/1f9f8.webp';
+import type { Shape } from '../../art/shape';
 import type { PoseSpec } from '../clips/actorKeyframe';
 import { targetSender } from '../clips/targets';
 import { EFFECTS } from '../effects/effects';
@@ -19,6 +20,11 @@ const YAWNING: PoseSpec = {
   faceOffsetY: -4,
   rearArm: { shoulderDegrees: 100, elbowDegrees: 40, layer: 'front' },
 };
+const LETTER_Z_PATH = 'M-26 -30H26L-26 30H26';
+const SNORE_ART: Shape[] = [
+  { type: 'path', d: LETTER_Z_PATH, stroke: '#6C63FF', strokeWidth: 28 },
+  { type: 'path', d: LETTER_Z_PATH, stroke: '#FFFFFF', strokeWidth: 14 },
+];
 
 export const SLEEPY: MoodArt = {
   icon: sleepImage,
@@ -51,9 +57,11 @@ export const SLEEPY: MoodArt = {
   effects: [
     {
       ...EFFECTS.snore,
-      at: targetSender('ground', { x: -92, y: -310 }),
-      size: 62,
-      distance: 70,
+      particles: [SNORE_ART],
+      count: 3,
+      at: targetSender('ground', { x: -100, y: -280 }),
+      size: 46,
+      distance: 110,
       lifetimeMs: 2800,
     },
   ],

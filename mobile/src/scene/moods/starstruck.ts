@@ -1,18 +1,23 @@
 import glowingStarImage from '@lobehub/fluent-emoji-3d/assets/1f31f.webp';
 import type { PoseSpec } from '../clips/actorKeyframe';
-import { targetSender } from '../clips/targets';
+import { targetSelf, targetSender } from '../clips/targets';
 import { repeatKeyframes } from '../clips/timing';
-import { ARMS, LEGS } from '../poses/limbs';
-import { createLoopingRays } from './loopingRays';
+import { drawRays } from '../gifts/rays';
+import { LEGS } from '../poses/limbs';
 import type { MoodArt } from './moodArt';
 
 const DURATION_MS = 4000;
+
+/** The rays look the same after this rotation, so the loop has no seam. */
+const RAY_SPACING_DEGREES = 30;
+
 const SWOONING: PoseSpec = {
   expression: 'starstruck',
   torsoDegrees: -3,
   headDegrees: -6,
   faceOffsetY: -3,
-  ...ARMS.onCheeks,
+  leadArm: { reach: targetSelf('cheek', { x: 2, y: 24 }) },
+  rearArm: { reach: targetSelf('rearCheek', { x: -2, y: 24 }) },
   ...LEGS.heelUp,
 };
 
@@ -31,19 +36,22 @@ export const STARSTRUCK: MoodArt = {
     ),
   ],
   props: [
-    createLoopingRays({
-      color: '#FFD84D',
-      size: 310,
-      at: targetSender('head'),
-      durationMs: DURATION_MS,
-    }),
+    {
+      art: drawRays('#FFD84D'),
+      size: 290,
+      keyframes: [
+        { atMs: 0, layer: 'behind', at: targetSender('ground', { x: -10, y: -240 }) },
+        { atMs: DURATION_MS, ease: 'linear', degrees: RAY_SPACING_DEGREES },
+      ],
+    },
   ],
   effects: [
     {
       type: 'twinkle',
       particles: [glowingStarImage],
       at: targetSender('head', { x: -8, y: -6 }),
-      size: 58,
+      size: 62,
+      layer: 'behind',
       distance: 116,
       lifetimeMs: 1900,
       spinDegrees: 50,

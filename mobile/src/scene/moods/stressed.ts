@@ -1,36 +1,37 @@
+import pageImage from '@lobehub/fluent-emoji-3d/assets/1f4c4.webp';
 import alarmClockImage from '@lobehub/fluent-emoji-3d/assets/23f0.webp';
 import type { Shape } from '../../art/shape';
 import type { PoseSpec } from '../clips/actorKeyframe';
-import { targetSelf, targetSender } from '../clips/targets';
+import { targetSender } from '../clips/targets';
 import { repeatKeyframes } from '../clips/timing';
+import { placeHand } from '../gifts/hands';
 import { LEGS } from '../poses/limbs';
 import { createHeadShaking } from '../poses/moves';
 import type { MoodArt } from './moodArt';
-import { SWEAT_DROPS } from './sweatDrops';
+import { PAPERWORK_ART } from './props/handhelds';
 
-const CLUTCHING_HEAD: PoseSpec = {
+const OVERLOADED: PoseSpec = {
   expression: 'shouting',
   squash: 0.03,
-  leadArm: { reach: targetSelf('ear', { x: 4 }), handShape: 'open' },
-  rearArm: { reach: targetSelf('rearEar', { x: -4 }), handShape: 'open' },
+  torsoDegrees: -5,
+  leadArm: placeHand(66, 52),
+  rearArm: placeHand(-6, 54),
   ...LEGS.knockKneed,
 };
+const TANGLE_PATH =
+  'M-44 14C-20 -40 40 -30 22 4S-46 20 -30 -12S44 -22 38 8S-14 30 -14 0S30 -34 14 -4S-40 -6 -16 -22S20 30 45 -14';
 const TANGLE_ART: Shape[] = [
-  {
-    type: 'path',
-    d: 'M-44 14C-20 -40 40 -30 22 4S-46 20 -30 -12S44 -22 38 8S-14 30 -14 0S30 -34 14 -4S-40 -6 -16 -22S20 30 46 -14',
-    stroke: '#8C7BD9',
-    strokeWidth: 5,
-  },
+  { type: 'path', d: TANGLE_PATH, stroke: '#FFFFFF', strokeWidth: 8 },
+  { type: 'path', d: TANGLE_PATH, stroke: '#4A3F8F', strokeWidth: 4 },
 ];
 
 export const STRESSED: MoodArt = {
   icon: alarmClockImage,
   isLoop: true,
   durationMs: 5200,
-  keyMs: 400,
+  keyMs: 0,
   sender: [
-    { atMs: 0, pose: CLUTCHING_HEAD },
+    { atMs: 0, pose: OVERLOADED },
     ...createHeadShaking({ fromMs: 400, toMs: 1900, count: 2 }),
     {
       atMs: 2600,
@@ -46,20 +47,29 @@ export const STRESSED: MoodArt = {
       holdMs: 500,
       expression: 'hurt',
       squash: 0.06,
-      headDegrees: 6,
+      torsoDegrees: 3,
       faceOffsetX: 5,
-      faceOffsetY: 6,
+      faceOffsetY: 3,
     },
   ],
   props: [
+    {
+      art: PAPERWORK_ART,
+      size: 92,
+      pivot: { x: 0, y: 0.46 },
+      rotatesWithBone: true,
+      keyframes: [
+        { atMs: 0, at: targetSender('chest', { x: 32, y: 60 }), degrees: 8 },
+        ...repeatKeyframes({ fromMs: 1300, toMs: 5200, count: 2 }, { degrees: 0 }, { degrees: 8 }),
+      ],
+    },
     {
       art: alarmClockImage,
       size: 84,
       hasText: true,
       keyframes: [
-        { atMs: 0, at: targetSender('ground', { x: -104, y: -336 }) },
+        { atMs: 0, at: targetSender('ground', { x: -112, y: -344 }), degrees: -16 },
         ...repeatKeyframes({ fromMs: 100, toMs: 1200, count: 6 }, { degrees: 6 }, { degrees: -16 }),
-        { atMs: 1400, degrees: 0 },
       ],
     },
     {
@@ -75,5 +85,17 @@ export const STRESSED: MoodArt = {
       ],
     },
   ],
-  effects: [SWEAT_DROPS],
+  effects: [
+    {
+      type: 'fall',
+      particles: [pageImage],
+      at: targetSender('ground', { x: 92, y: -160 }),
+      count: 1,
+      size: 48,
+      spread: 16,
+      lifetimeMs: 1800,
+      spinDegrees: 100,
+      layer: 'behind',
+    },
+  ],
 };

@@ -10,9 +10,9 @@ export const UNHAPPY: MoodArt = {
   durationMs: 4200,
   keyMs: 0,
   sender: [
-    { atMs: 0, holdMs: 900, pose: POSES.sad },
+    { atMs: 0, holdMs: 900, pose: POSES.sad, torsoDegrees: 2 },
     { atMs: 2000, holdMs: 200, squash: -0.03, torsoDegrees: -1, headDegrees: -2, faceOffsetY: -2 },
-    { atMs: 2900, squash: 0.04, torsoDegrees: 6, headDegrees: 12, faceOffsetY: 7 },
+    { atMs: 2900, squash: 0.04, torsoDegrees: 2, headDegrees: 11, faceOffsetY: 7 },
   ],
   props: [
     {

@@ -28,6 +28,8 @@ export const FEATHER_FAN_ART: Shape[] = FEATHER_DEGREES.map(rotate => ({
       type: 'path',
       d: 'M0 0C-6 -16 -17 -42 0 -49C17 -42 6 -16 0 0Z',
       fill: createVerticalGradient('#FF9CD2', '#E84BB0', '#8E3DD9'),
+      stroke: '#FFD6EE',
+      strokeWidth: 0.7,
     },
     { type: 'ellipse', cy: -39, rx: 4.2, ry: 5.4, fill: '#FFE14D' },
     { type: 'ellipse', cy: -38, rx: 2.2, ry: 3, fill: '#22C3D6' },
@@ -46,4 +48,10 @@ export const BARE_TREE_ART: Shape[] = [
     stroke: '#A08576',
     strokeWidth: 3,
   },
+  {
+    type: 'path',
+    d: 'M-22 49Q-18 42 -11 45Q-4 39 2 44Q10 41 17 49Z',
+    fill: createVerticalGradient('#F2B544', '#C9552E'),
+  },
+  { type: 'path', d: 'M-24 -14Q-33 -11 -30 -3Q-22 -6 -24 -14Z', fill: '#E8843C' },
 ];

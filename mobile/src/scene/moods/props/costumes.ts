@@ -65,9 +65,18 @@ export const SCARF_ART: Shape[] = [
   },
 ];
 
-export const SWEATBAND_ART: Shape[] = [
-  { type: 'path', d: 'M-43 5Q0 -9 43 5', stroke: '#F23D55', strokeWidth: 12 },
-  { type: 'path', d: 'M-46 6Q0 -10 46 6', stroke: '#FFFFFF', strokeWidth: 3.5 },
+const RUBBER_FILL = createVerticalGradient('#FFF08A', '#FFC21F');
+
+export const RUBBER_DUCK_ART: Shape[] = [
+  {
+    type: 'path',
+    d: 'M-46 -6Q-26 6 -6 0H26C46 14 38 42 10 42H-14C-36 42 -48 20 -46 -6Z',
+    fill: RUBBER_FILL,
+  },
+  { type: 'path', d: 'M-24 16Q-12 36 10 20', stroke: '#F2A30F', strokeWidth: 4 },
+  { type: 'ellipse', cx: 36, cy: -14, rx: 13, ry: 7, fill: '#FF7A2E' },
+  { type: 'circle', cx: 12, cy: -20, r: 23, fill: RUBBER_FILL },
+  { type: 'circle', cx: 20, cy: -24, r: 4, fill: '#2B2547' },
 ];
 
 export const MEDAL_ART: Shape[] = [

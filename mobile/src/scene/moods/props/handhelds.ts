@@ -107,3 +107,15 @@ export const BOOMBOX_ART: Shape[] = [
   { type: 'rect', x: -38, y: -16, width: 76, height: 7, rx: 3.5, fill: '#B8F4FF' },
   ...[-24, 24].flatMap(drawSpeaker),
 ];
+
+const BINDER_COLORS = ['#4DB8FF', '#FF5C7A', '#3DDC97', '#FF9F43', '#B07CFF'];
+
+export const PAPERWORK_ART: Shape[] = BINDER_COLORS.map((fill, index) => ({
+  type: 'group',
+  transform: { x: index % 2 === 0 ? -4 : 4, y: 38 - index * 18, rotate: index % 2 === 0 ? -2 : 3 },
+  children: [
+    { type: 'rect', x: -38, y: -9, width: 76, height: 18, rx: 4, fill },
+    { type: 'rect', x: -28, y: -5, width: 68, height: 10, rx: 2, fill: '#FFFFFF' },
+    { type: 'path', d: 'M-22 0H34', stroke: '#C9CDDD', strokeWidth: 1.5 },
+  ],
+}));

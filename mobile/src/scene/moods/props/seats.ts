@@ -5,12 +5,12 @@ export const BEANBAG_ART: Shape[] = [
   {
     type: 'path',
     d: 'M-30 -42C-12 -44 -6 -14 14 -8C34 -6 46 4 45 20C44 36 24 40 -2 40C-30 40 -49 34 -49 10C-49 -10 -46 -40 -30 -42Z',
-    fill: createVerticalGradient('#FFC15E', '#FF9440', '#E5622E'),
+    fill: createVerticalGradient('#FF9CC2', '#F25C9A', '#C4307A'),
   },
   {
     type: 'path',
     d: 'M-31 -38C-38 -10 -34 18 -18 36M-26 8C-12 24 18 22 38 6',
-    stroke: '#C94F24',
+    stroke: '#9E1F60',
     strokeWidth: 1.6,
     opacity: 0.45,
   },

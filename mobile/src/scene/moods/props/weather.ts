@@ -79,3 +79,20 @@ export const SNOW_CAP_ART: Shape[] = [
     fill: createVerticalGradient('#FFFFFF', '#FFFFFF', '#C9E6FA'),
   },
 ];
+
+function drawSnowflakeArms(stroke: string, strokeWidth: number): Shape[] {
+  const d = 'M0 -42V42M-13 -36L0 -24L13 -36M-13 36L0 24L13 36';
+  return [0, 60, 120].map(rotate => ({
+    type: 'path',
+    d,
+    stroke,
+    strokeWidth,
+    transform: { rotate },
+  }));
+}
+
+/** The outline keeps the flake visible against both snow and sky. */
+export const SNOWFLAKE_ART = [
+  ...drawSnowflakeArms('#4DA6F5', 13),
+  ...drawSnowflakeArms('#FFFFFF', 7),
+];
