@@ -51,7 +51,6 @@ export const ItemDrawer = memo(function ItemDrawer({
           keyboardHandlerEnabled={false}
           useBottomSafeAreaPadding={false}
           disableElevation
-          snapPoints={SNAP_POINTS}
           openAnimationConfig={SPRING}
           containerStyle={{ ...styles.sheet, height: sheetHeight }}
         >
