@@ -10,6 +10,7 @@ import { ChipTabs } from '../common/ChipTabs';
 import { ConnectionPill } from '../common/ConnectionPill';
 import { IconButton } from '../common/IconButton';
 import { OwnershipBoundary } from '../store/OwnershipBoundary';
+import { RecentPanels } from '../store/RecentPanels';
 import { ClosetGrid } from './ClosetGrid';
 import { ClosetStage } from './ClosetStage';
 import { ColorPicker } from './ColorPicker';
@@ -74,7 +75,9 @@ export function AvatarEditor({ editor }: { editor: Editor }) {
         <ColorPicker avatar={avatar} slot={gridSlot} onEdit={editAvatar} />
       </View>
       <OwnershipBoundary>
-        <ClosetGrid avatar={avatar} slot={gridSlot} onEdit={editAvatar} />
+        <RecentPanels selectedId={gridSlot}>
+          <ClosetGrid avatar={avatar} slot={gridSlot} onEdit={editAvatar} />
+        </RecentPanels>
         <LockedItemBar avatar={avatar} slot={slot} />
       </OwnershipBoundary>
     </>

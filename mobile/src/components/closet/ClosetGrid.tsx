@@ -1,5 +1,6 @@
 import { ITEMS_BY_KIND, OPTIONAL_SLOTS, type Avatar, type AvatarSlot } from '@poppet/core';
 import { useDeferredValue, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { useAppSelector } from '../../state/hooks';
 import { selectOwnedItemIds } from '../../state/ownership/ownershipSelectors';
@@ -11,8 +12,9 @@ import { LOCKED_ITEM_BAR_HEIGHT } from './LockedItemBar';
 
 const NO_ITEM = { id: 'none', name: 'None', price: 0, isLocked: false };
 
-/** Smaller tiles show the whole range of skin tones without scrolling. */
+/** Smaller tiles show more of the range of skin tones without scrolling. */
 const SKIN_COLUMN_COUNT = 4;
+const MIN_WIDTH_FOR_SKIN_COLUMNS = 375;
 
 interface ClosetGridProps {
   avatar: Avatar;
@@ -38,13 +40,13 @@ export function ClosetGrid({ avatar, slot, onEdit }: ClosetGridProps) {
   const options = useMemo(() => listOptions(slot, ownedItemIds), [slot, ownedItemIds]);
   // A new color redraws every tile, which must not delay the preview.
   const tileAvatar = useDeferredValue(avatar);
-  const columnCount = slot === 'skin' ? SKIN_COLUMN_COUNT : undefined;
+  const isWindowWide = useWindowDimensions().width >= MIN_WIDTH_FOR_SKIN_COLUMNS;
+  const columnCount = slot === 'skin' && isWindowWide ? SKIN_COLUMN_COUNT : undefined;
   const artSize = useTileArtSize(columnCount).height;
   const paddingBottom = useBottomClearance() + LOCKED_ITEM_BAR_HEIGHT;
 
   return (
     <TileGrid
-      key={slot}
       items={options}
       columnCount={columnCount}
       paddingBottom={paddingBottom}

@@ -45,7 +45,8 @@ export function Tile({
         variant="tileLabel"
         color={isDisabled ? 'textSecondary' : 'textPrimary'}
         align="center"
-        numberOfLines={2}
+        // A single word is truncated, because it would wrap between two letters.
+        numberOfLines={label.includes(' ') ? 2 : 1}
         style={styles.label}
       >
         {label}

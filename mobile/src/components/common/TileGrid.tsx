@@ -41,6 +41,8 @@ export function TileGrid<Item extends { id: string }>({
 
   return (
     <FlatList
+      // A mounted FlatList cannot change `numColumns`.
+      key={columnCount}
       data={items}
       renderItem={({ item }) => <View style={{ width }}>{renderTile(item)}</View>}
       numColumns={columnCount}

@@ -1,15 +1,21 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { createGlowGradient } from '../../art/gradients';
+import type { StillDrawing } from '../../avatar/stillDrawings';
+import { StillImage } from '../../avatar/StillImage';
 import { ItemThumbnail } from '../../scene/ItemThumbnail';
 import { colors } from '../../theme/tokens';
-import { GradientFill } from '../common/GradientFill';
 
-const GLOW_GRADIENT = createGlowGradient(colors.accentText, 0.3);
+const GLOW_BOUNDS = { x: 0, y: 0, width: 100, height: 100 };
+
+function drawGlow(): StillDrawing {
+  const fill = createGlowGradient(colors.accentText, 0.35);
+  return { shapes: [{ type: 'rect', ...GLOW_BOUNDS, fill }], bounds: GLOW_BOUNDS };
+}
 
 export function GiftArt({ itemId, size }: { itemId: string; size: number }) {
   return (
     <View>
-      <GradientFill gradient={GLOW_GRADIENT} />
+      <StillImage cacheKey="giftGlow" draw={drawGlow} style={styles.glow} />
       <ItemThumbnail
         itemId={itemId}
         avatar={null}
@@ -20,3 +26,7 @@ export function GiftArt({ itemId, size }: { itemId: string; size: number }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  glow: { position: 'absolute', inset: 0 },
+});

@@ -1,9 +1,10 @@
 import type { Avatar, CatalogItem, ItemKind } from '@poppet/core';
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ChipTabs } from '../common/ChipTabs';
 import { EarnCoinsCard } from './coins/EarnCoinsCard';
 import { OwnershipBoundary } from './OwnershipBoundary';
+import { RecentPanels } from './RecentPanels';
 import { StoreGrid, type TileLayout } from './StoreGrid';
 import { CATEGORY_TABS, listItemsForSale } from './storeItems';
 
@@ -28,9 +29,8 @@ export function StoreCategories({
   onEarnCoins,
 }: StoreCategoriesProps) {
   const isCardFixed = useWindowDimensions().height >= MIN_HEIGHT_FOR_FIXED_CARD;
-  // The tab responds first, and its tiles follow.
-  const gridKind = useDeferredValue(kind);
-  const items = useMemo(() => listItemsForSale(gridKind), [gridKind]);
+  // The screen and its tabs respond first, and the tiles follow.
+  const gridKind = useDeferredValue<ItemKind | null>(kind, null);
   const card = <EarnCoinsCard onPress={onEarnCoins} />;
 
   return (
@@ -40,14 +40,17 @@ export function StoreCategories({
         <ChipTabs tabs={CATEGORY_TABS} selectedId={kind} onSelect={onSelectKind} />
       </View>
       <OwnershipBoundary>
-        <StoreGrid
-          key={gridKind}
-          items={items}
-          avatar={avatar}
-          tileLayout={TILE_LAYOUTS[gridKind]}
-          header={isCardFixed ? undefined : card}
-          onSelect={onSelectItem}
-        />
+        {gridKind && (
+          <RecentPanels selectedId={gridKind}>
+            <StoreGrid
+              items={listItemsForSale(gridKind)}
+              avatar={avatar}
+              tileLayout={TILE_LAYOUTS[gridKind]}
+              header={isCardFixed ? undefined : card}
+              onSelect={onSelectItem}
+            />
+          </RecentPanels>
+        )}
       </OwnershipBoundary>
     </>
   );

@@ -1,9 +1,16 @@
 import { AppError, DEFAULT_AVATAR, findItem, listWornSlots } from '@poppet/core';
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEventAsync,
+  isHiddenFromAccessibility,
+  screen,
+} from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { ClosetItemImage } from '../../avatar/ClosetItemImage';
 import { buildOwnership } from '../../state/testing/documents';
 import { renderScreen } from '../../testing/renderScreen';
+
+jest.useFakeTimers();
 
 const getButton = name => screen.getByRole('button', { name });
 const pressButton = name => fireEventAsync.press(getButton(name));
@@ -16,6 +23,18 @@ function renderCloset({ tryOnItemId, ...options } = {}) {
     route: { name: 'Closet', params: tryOnItemId && { tryOnItemId } },
     ...options,
   });
+}
+
+/** A grid mounts only its first row until it knows its size. */
+async function mountGridRows(rowCount) {
+  const grid = screen.root
+    .findAllByType('RCTScrollView')
+    .findLast(view => !isHiddenFromAccessibility(view));
+  await fireEventAsync(grid, 'layout', { nativeEvent: { layout: { width: 390, height: 400 } } });
+  await fireEventAsync(grid, 'contentSizeChange', 390, 130);
+  for (let rowIndex = 1; rowIndex < rowCount; rowIndex++) {
+    await act(() => jest.advanceTimersByTimeAsync(50));
+  }
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -156,6 +175,26 @@ describe('AvatarSetupScreen', () => {
       ({ itemId }) => findItem(itemId).price,
     );
     expect(new Set(prices)).toEqual(new Set([0]));
+  });
+
+  it('keeps the unsaved avatar during a purchase', async () => {
+    const { backend } = await renderScreen({ user: { avatar: null } });
+    await pressButton('Ivory');
+    await pressTab('Headwear');
+    await mountGridRows(4);
+    await pressButton(/^Star boppers, locked/);
+    await pressButton('Get in Store');
+    await act(async () =>
+      backend.update({ ownership: [buildOwnership({ itemId: 'headwear_star_boppers' })] }),
+    );
+
+    await pressButton('Wear it');
+    await pressButton('Save');
+
+    expect(getSavedAvatar(backend).slots).toMatchObject({
+      skin: 'skin_ivory',
+      headwear: 'headwear_star_boppers',
+    });
   });
 
   it('signs out after a confirmation', async () => {

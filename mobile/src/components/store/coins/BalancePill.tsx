@@ -2,14 +2,20 @@ import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../../state/hooks';
 import { selectCoinBalance } from '../../../state/rewards/coinSelectors';
 import { colors, radii, spacing } from '../../../theme/tokens';
+import { AppText } from '../../common/AppText';
 import { CoinAmount } from '../../common/CoinAmount';
 import { useAnimatedCount } from './useAnimatedCount';
 
-export function BalancePill() {
+export function BalancePill({ label }: { label?: string }) {
   const displayedBalance = useAnimatedCount(useAppSelector(selectCoinBalance));
 
   return (
     <View style={styles.pill}>
+      {label !== undefined && (
+        <AppText variant="secondary" color="textSecondary">
+          {label}
+        </AppText>
+      )}
       <CoinAmount amount={displayedBalance} />
     </View>
   );
@@ -18,7 +24,9 @@ export function BalancePill() {
 const styles = StyleSheet.create({
   pill: {
     minHeight: 34,
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
     paddingHorizontal: spacing.md,
     borderRadius: radii.full,
     backgroundColor: colors.cardBackground,

@@ -17,16 +17,16 @@ export function ItemHeader({ item }: { item: CatalogItem }) {
   return (
     <View style={styles.header}>
       <View style={styles.text}>
-        <AppText role="heading" variant="subtitle" numberOfLines={1}>
+        <AppText role="heading" variant="subtitle">
           {item.name}
         </AppText>
         <AppText variant="secondary" color="textSecondary">
           {getCategoryText(item)}
           {isOwned && ' · Owned'}
-          {giftCount > 0 && ` · You have ${giftCount}`}
+          {giftCount > 0 && ` · ${giftCount} owned`}
         </AppText>
       </View>
-      <BalancePill />
+      <BalancePill label="You have" />
     </View>
   );
 }
