@@ -28,4 +28,5 @@ export const WAVE: ActionArt = {
     { atMs: 1020, pose: POSES.wave },
     ...createWaving({ fromMs: 1170, toMs: 1950, count: 3 }),
   ],
+  haptics: [{ atMs: 440, type: 'selection' }],
 };
