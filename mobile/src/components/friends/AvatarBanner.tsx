@@ -6,7 +6,8 @@ import { AppText } from '../common/AppText';
 import { GradientFill } from '../common/GradientFill';
 import { PlaceCard } from './PlaceCard';
 
-const FIGURE_HEIGHT_TO_WINDOW_WIDTH = 0.54;
+const FIGURE_HEIGHT_TO_WINDOW_WIDTH = 0.5;
+const FIGURE_CROPPED_HEIGHT = 34;
 
 /** Keeps the contrast of the text on any place. */
 const SCRIM_GRADIENT: Gradient = {
@@ -45,8 +46,14 @@ export function AvatarBanner({
     <PlaceCard placeId={placeId} isNight>
       <GradientFill gradient={SCRIM_GRADIENT} />
       <View style={styles.figure}>{renderFigure(figureHeight)}</View>
-      <View style={styles.content}>
-        <AppText role="heading" variant="subtitle">
+      <View style={[styles.content, { minHeight: figureHeight - FIGURE_CROPPED_HEIGHT }]}>
+        <AppText
+          role="heading"
+          variant="subtitle"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.title}
+        >
           {title}
         </AppText>
         <AppText variant="secondary" style={styles.message}>
@@ -62,11 +69,19 @@ const styles = StyleSheet.create({
   content: {
     width: '72%',
     alignItems: 'flex-start',
+    justifyContent: 'center',
     gap: spacing.xs,
     paddingTop: spacing.lg,
     paddingBottom: spacing.md,
     paddingLeft: spacing.lg,
   },
+  title: { alignSelf: 'stretch' },
   message: { maxWidth: 190, marginRight: spacing.lg, marginBottom: spacing.xs },
-  figure: { position: 'absolute', right: 0, bottom: -34, width: '36%', alignItems: 'center' },
+  figure: {
+    position: 'absolute',
+    right: 0,
+    bottom: -FIGURE_CROPPED_HEIGHT,
+    width: '36%',
+    alignItems: 'center',
+  },
 });

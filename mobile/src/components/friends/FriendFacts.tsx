@@ -33,7 +33,7 @@ export function FriendFacts({ userId }: { userId: string }) {
 
   if (query.status === 'error') {
     return (
-      <RetryRow title="No activity to show" errorCode={query.errorCode} onRetry={query.retry} />
+      <RetryRow title="Couldn't load details" errorCode={query.errorCode} onRetry={query.retry} />
     );
   }
 

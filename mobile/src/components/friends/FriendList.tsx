@@ -1,4 +1,4 @@
-import balloonImage from '@lobehub/fluent-emoji-3d/assets/1f388.webp';
+import giftImage from '@lobehub/fluent-emoji-3d/assets/1f381.webp';
 import { useState } from 'react';
 import { StyleSheet, type ListRenderItemInfo } from 'react-native';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
@@ -46,9 +46,9 @@ export function FriendList() {
       <>
         {matchingEntry}
         <EmptyState
-          heldImage={balloonImage}
+          heldImage={giftImage}
           title="No friends here yet"
-          message="Add someone by name, or invite them to Poppet."
+          message="Add someone by name, or invite them."
         >
           <Button label="Invite friends" onPress={() => navigation.navigate('Invite')} />
         </EmptyState>

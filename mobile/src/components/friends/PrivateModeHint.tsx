@@ -1,27 +1,27 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { ERROR_TEXT } from '../../text/errorText';
 import { colors, sizes, spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
+
+const HINT_PREFIX = 'Private Chats Only is on. Change it in';
 
 export function PrivateModeHint() {
   const navigation = useAppNavigation();
 
   return (
     <Touchable
-      accessibilityLabel={ERROR_TEXT.private_mode_enabled}
+      accessibilityLabel={`${HINT_PREFIX} Settings`}
       onPress={() => navigation.navigate('Tabs', { screen: 'Settings' })}
       style={styles.row}
     >
       <Lock size={14} color={colors.textSecondary} />
       <AppText variant="caption" color="textSecondary" align="left" style={styles.text}>
-        To meet new people, turn off{' '}
+        {HINT_PREFIX}{' '}
         <AppText variant="captionStrong" color="accentText">
-          Private Chats Only
-        </AppText>{' '}
-        in Settings.
+          Settings
+        </AppText>
       </AppText>
     </Touchable>
   );

@@ -1,7 +1,6 @@
 import { getPairId, type LimitedProfile } from '@poppet/core';
 import { useState } from 'react';
 import { useToast } from '../../hooks/useToast';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAppSelector } from '../../state/hooks';
 import { selectUserId } from '../../state/session/sessionSlice';
 import type { ProfileAction } from './profileActions';
@@ -23,7 +22,6 @@ export function ProfileContent({
   onClose,
   isInChat = false,
 }: ProfileContentProps) {
-  const navigation = useAppNavigation();
   const { showSuccess } = useToast();
   const conversationId = getPairId(useAppSelector(selectUserId), userId);
   const [action, setAction] = useState<ProfileAction | null>(null);
@@ -32,8 +30,6 @@ export function ProfileContent({
   function completeAction(successText: string) {
     showSuccess(successText);
     onClose();
-    const isChatHidden = action === 'block' || action === 'report';
-    if (isInChat && isChatHidden) navigation.navigate('Tabs', undefined, { pop: true });
   }
 
   if (action === null) {

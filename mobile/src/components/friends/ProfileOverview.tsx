@@ -13,6 +13,7 @@ import type { ProfileAction, ProfilePerson } from './profileActions';
 import { ProfileMenu } from './ProfileMenu';
 import { ProfileStage } from './ProfileStage';
 import { RelationshipControls } from './RelationshipControls';
+import { REQUEST_TEXT } from './requestText';
 
 interface ProfileOverviewProps {
   person: ProfilePerson;
@@ -28,8 +29,8 @@ export function ProfileOverview({ person, isInChat, onSelectAction }: ProfileOve
   const isFriend = relationship === 'friend';
   const isDeleted = chat?.closedReason === 'account_deleted';
   const subtitle = isDeleted
-    ? 'This account no longer exists. Your chat history stays.'
-    : getMoodText(profile.mood);
+    ? 'This account no longer exists.'
+    : (REQUEST_TEXT[relationship] ?? getMoodText(profile.mood));
 
   return (
     <View style={styles.container}>

@@ -4,9 +4,10 @@ import { SoloAvatar } from '../../scene/SoloAvatar';
 import { useAppSelector } from '../../state/hooks';
 import { selectIsForeground } from '../../state/session/sessionSlice';
 import { selectScenePlace } from '../../state/timeline/placeSelectors';
+import { spacing } from '../../theme/tokens';
 import { PlaceCard } from './PlaceCard';
 
-const HEIGHT_RATIO = 0.28;
+const HEIGHT_RATIO = 0.27;
 
 interface ProfileStageProps {
   profile: LimitedProfile;
@@ -32,5 +33,5 @@ export function ProfileStage({ profile, conversationId }: ProfileStageProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center' },
+  card: { alignItems: 'center', paddingBottom: spacing.sm },
 });

@@ -39,11 +39,7 @@ export function buildFriendListItems(input: FriendListInput): FriendListItem[] {
 
   return [
     ...buildSection('Requests', input.incomingRequests, formatAge),
-    ...buildSection(
-      'Sent requests',
-      input.sentRequests,
-      person => `Waiting · ${formatAge(person)}`,
-    ),
+    ...buildSection('Sent requests', input.sentRequests, person => `Sent ${formatAge(person)}`),
     ...buildSection('Your friends', input.friends),
   ];
 }

@@ -27,7 +27,7 @@ export const ContactRow = memo(function ContactRow({ entry, ...inviteProps }: Co
   return (
     <Row
       title={name}
-      subtitle={entry.type === 'email' ? entry.email : 'No e-mail, so send a link'}
+      subtitle={entry.type === 'email' ? entry.email : 'Send a link'}
       leading={
         <View aria-hidden style={styles.initial}>
           <AppText variant="heading" color="accentText">

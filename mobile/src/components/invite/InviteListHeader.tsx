@@ -28,7 +28,7 @@ export function InviteListHeader({ isHidden, children }: InviteListHeaderProps) 
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.xs },
+  header: { gap: spacing.xs, paddingVertical: spacing.xs },
   hidden: { display: 'none' },
   cards: { gap: spacing.md },
 });

@@ -18,7 +18,7 @@ export function InviteRewardCard() {
     <View accessible style={styles.card}>
       <View style={styles.text}>
         <AppText variant="heading">
-          {hasRewardsLeft ? `${INVITE_COINS} coins when one joins` : 'The more, the merrier'}
+          {hasRewardsLeft ? `${INVITE_COINS} coins per friend who joins` : 'The more, the merrier'}
         </AppText>
         <AppText variant="secondary" color="accentText">
           {rewardedCount} of {MAX_REWARDED_INVITE_COUNT} rewards earned

@@ -15,7 +15,7 @@ export function NotificationExplainer({ onClose }: { onClose: () => void }) {
     <SheetMessage
       illustration={<AvatarIllustration avatar={avatar} heldImage={bellImage} heightRatio={0.26} />}
       title="Never miss a poke"
-      message="We'll tell you about messages, gifts, friend requests and matches. You choose which in Settings."
+      message="We'll tell you about messages, gifts, friend requests and matches."
     >
       <Button
         label="Turn on notifications"

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { useOpenTarget } from './useOpenTarget';
 
@@ -6,7 +6,17 @@ import { useOpenTarget } from './useOpenTarget';
 export function useNotificationTaps(): void {
   const { pushService, notificationPresenter } = useServices();
   const openTarget = useOpenTarget();
+  // A navigator that mounts with this screen stores its initial state after the screen's first
+  // effects have run, which would discard the navigation of a held tap.
+  const [isNavigatorMounted, setIsNavigatorMounted] = useState(false);
+  useEffect(() => setIsNavigatorMounted(true), []);
 
-  useEffect(() => pushService.onOpen(openTarget), [openTarget, pushService]);
-  useEffect(() => notificationPresenter.onOpen(openTarget), [notificationPresenter, openTarget]);
+  useEffect(() => {
+    if (!isNavigatorMounted) return;
+    const subscriptions = [
+      pushService.onOpen(openTarget),
+      notificationPresenter.onOpen(openTarget),
+    ];
+    return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  }, [isNavigatorMounted, notificationPresenter, openTarget, pushService]);
 }

@@ -1,6 +1,5 @@
 import { normalizeEmail } from '@poppet/core';
 import { useForm } from 'react-hook-form';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { selectOwnEmail } from '../../state/friends/inviteSelectors';
 import { useAppSelector } from '../../state/hooks';
 import { Button } from '../common/Button';
@@ -8,12 +7,13 @@ import { EmailField } from '../common/EmailField';
 import { FormError } from '../common/FormError';
 import { PasswordField } from '../common/PasswordField';
 import { useAuthRequests } from './useAuthRequests';
+import { usePasswordFormSubmit } from './usePasswordFormSubmit';
 
 export function ChangeEmailForm({ onLinkSent }: { onLinkSent: (newEmail: string) => void }) {
   const { changeEmail } = useAuthRequests();
   const currentEmail = useAppSelector(selectOwnEmail);
   const form = useForm({ defaultValues: { email: '', password: '' } });
-  const { submit, isSubmitting, errorText } = useFormSubmit(
+  const { submit, isSubmitting, errorText } = usePasswordFormSubmit(
     form,
     async ({ email, password }) => {
       const newEmail = normalizeEmail(email);

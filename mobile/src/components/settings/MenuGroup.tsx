@@ -31,5 +31,10 @@ export function MenuGroup({ title, footnote, children }: MenuGroupProps) {
 const styles = StyleSheet.create({
   group: { gap: spacing.sm, marginHorizontal: spacing.lg },
   caption: { paddingHorizontal: spacing.xs },
-  card: { borderRadius: radii.tile, overflow: 'hidden', backgroundColor: colors.cardBackground },
+  card: {
+    paddingVertical: spacing.xs,
+    borderRadius: radii.tile,
+    overflow: 'hidden',
+    backgroundColor: colors.cardBackground,
+  },
 });

@@ -9,7 +9,7 @@ import { useToast } from '../../hooks/useToast';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectUser } from '../../state/user/userSlice';
 import { setNotificationSetting } from '../../state/user/userThunks';
-import { colors } from '../../theme/tokens';
+import { colors, spacing } from '../../theme/tokens';
 import { LinkRow } from './LinkRow';
 import { MenuGroup } from './MenuGroup';
 import { ToggleRow } from './ToggleRow';
@@ -56,5 +56,9 @@ export function NotificationsGroup() {
 }
 
 const styles = StyleSheet.create({
-  hint: { backgroundColor: colors.accentBackground },
+  hint: {
+    marginTop: -spacing.xs,
+    paddingVertical: spacing.xs,
+    backgroundColor: colors.accentBackground,
+  },
 });

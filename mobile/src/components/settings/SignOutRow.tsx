@@ -30,7 +30,7 @@ export function SignOutRow() {
             ? "1 message hasn't been sent"
             : `${unsentCount} messages haven't been sent`
         }
-        message="Signing out deletes unsent messages from this phone."
+        message="Signing out deletes unsent messages."
         confirmLabel="Sign out anyway"
         cancelLabel="Stay signed in"
         isDestructive

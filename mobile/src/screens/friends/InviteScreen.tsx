@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { BackHeader } from '../../components/common/BackHeader';
@@ -11,6 +12,7 @@ import { InviteList } from '../../components/invite/InviteList';
 import { InviteListHeader } from '../../components/invite/InviteListHeader';
 import { useContacts } from '../../components/invite/useContacts';
 import { usePermission } from '../../components/settings/usePermission';
+import { useBackButton } from '../../hooks/useBackButton';
 
 export function InviteScreen() {
   const permission = usePermission('contactsService');
@@ -18,13 +20,13 @@ export function InviteScreen() {
   // Null while the search field is closed.
   const [searchText, setSearchText] = useState<string | null>(null);
   const isSearching = searchText !== null;
+  const closeSearch = () => setSearchText(null);
+  useBackButton(useIsFocused() && isSearching, closeSearch);
 
   return (
     <Screen>
       <BackHeader title="Invite friends">
-        {isSearching && (
-          <Button label="Done" variant="text" size="compact" onPress={() => setSearchText(null)} />
-        )}
+        {isSearching && <Button label="Done" variant="text" size="compact" onPress={closeSearch} />}
         {!isSearching && contacts.entries.length > 0 && (
           <IconButton
             icon={Search}

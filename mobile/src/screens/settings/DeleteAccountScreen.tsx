@@ -9,7 +9,7 @@ import { PasswordField } from '../../components/common/PasswordField';
 import { ForgotPasswordButton } from '../../components/settings/ForgotPasswordButton';
 import { FormIntro } from '../../components/settings/FormIntro';
 import { TopicRow } from '../../components/settings/TopicRow';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { usePasswordFormSubmit } from '../../components/settings/usePasswordFormSubmit';
 import { useToast } from '../../hooks/useToast';
 import { useAppDispatch } from '../../state/hooks';
 import { deleteAccount } from '../../state/session/sessionThunks';
@@ -18,7 +18,7 @@ export function DeleteAccountScreen() {
   const dispatch = useAppDispatch();
   const { showSuccess } = useToast();
   const form = useForm({ defaultValues: { password: '' } });
-  const { submit, isSubmitting, errorText } = useFormSubmit(
+  const { submit, isSubmitting, errorText } = usePasswordFormSubmit(
     form,
     async ({ password }) => {
       await dispatch(deleteAccount(password));

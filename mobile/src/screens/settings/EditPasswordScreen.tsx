@@ -7,7 +7,7 @@ import { PasswordField } from '../../components/common/PasswordField';
 import { ForgotPasswordButton } from '../../components/settings/ForgotPasswordButton';
 import { FormIntro } from '../../components/settings/FormIntro';
 import { useAuthRequests } from '../../components/settings/useAuthRequests';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { usePasswordFormSubmit } from '../../components/settings/usePasswordFormSubmit';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -15,7 +15,7 @@ export function EditPasswordScreen({ navigation }: ScreenProps<'EditPassword'>) 
   const { changePassword } = useAuthRequests();
   const { showSuccess } = useToast();
   const form = useForm({ defaultValues: { currentPassword: '', newPassword: '' } });
-  const { submit, isSubmitting, errorText } = useFormSubmit(
+  const { submit, isSubmitting, errorText } = usePasswordFormSubmit(
     form,
     async ({ currentPassword, newPassword }) => {
       await changePassword(newPassword, currentPassword);

@@ -1,0 +1,40 @@
+import { createAccount, createFriends } from '../support/accounts';
+import { getStoredEvents, getTimeline, openChat, sendText } from '../support/chat';
+import { getButton, openTab } from '../support/controls';
+import { expect, test } from '../support/fixtures';
+import { getHeading } from '../support/people';
+
+test('an accepted request lists each user under Friends for the other', async ({ openApp }) => {
+  const [ruby, theo] = await Promise.all([createAccount('Ruby'), createAccount('Theo')]);
+  const [rubyPage, theoPage] = await Promise.all([openApp(ruby), openApp(theo)]);
+
+  await openTab(rubyPage, 'Friends');
+  await getButton(rubyPage, 'Add friend').click();
+  await rubyPage.getByRole('searchbox').fill(` ${theo.displayName.toUpperCase()} `);
+  await getButton(rubyPage, `Add ${theo.displayName}`).click();
+  await getButton(rubyPage, 'Back').click();
+  await openTab(theoPage, 'Friends');
+  await getButton(theoPage, `Accept ${ruby.displayName}`).click();
+
+  await expect(getButton(rubyPage, `Message ${theo.displayName}`)).toBeVisible();
+  await expect(getButton(theoPage, `Message ${ruby.displayName}`)).toBeVisible();
+});
+
+test("a blocked user's message looks sent and never arrives", async ({ openApp }) => {
+  const { ruby, theo, conversationId } = await createFriends();
+  const [rubyPage, theoPage] = await Promise.all([openApp(ruby), openApp(theo)]);
+  await Promise.all([openChat(rubyPage, theo), openChat(theoPage, ruby)]);
+  await getButton(rubyPage, 'Chat options').click();
+  await getButton(rubyPage, 'Block').click();
+  await getHeading(rubyPage, `Block ${theo.displayName}?`).waitFor();
+  await getButton(rubyPage, 'Block').click();
+  await getHeading(rubyPage, 'Chats').waitFor();
+
+  await Promise.all([theoPage.waitForResponse(/resolveDeniedEvent/), sendText(theoPage, 'Hello?')]);
+
+  await expect(getTimeline(theoPage).getByText('Hello?')).toBeVisible();
+  await expect(theoPage.getByLabel('Waiting to send')).toBeHidden();
+  await expect(theoPage.getByText('Tap to retry')).toBeHidden();
+  await expect(getHeading(rubyPage, 'No chats yet — invite a friend')).toBeVisible();
+  expect(await getStoredEvents(conversationId)).toEqual([]);
+});

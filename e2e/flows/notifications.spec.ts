@@ -1,0 +1,22 @@
+import { createFriends } from '../support/accounts';
+import { getTimeline } from '../support/chat';
+import { getButton } from '../support/controls';
+import { adminFirestore } from '../support/emulators';
+import { expect, test } from '../support/fixtures';
+import { sendKitten } from '../support/people';
+
+async function getPushToken({ userId }) {
+  return (await adminFirestore.doc(`users/${userId}`).get()).get('pushToken');
+}
+
+test('a tap on the push for a gift opens the chat', async ({ openApp }) => {
+  const { ruby, theo, conversationId } = await createFriends();
+  const page = await openApp(ruby, { permissions: { notifications: 'granted' } });
+  await expect.poll(() => getPushToken(ruby)).not.toBeNull();
+  await Promise.all([page.waitForResponse(/devPushes/), getButton(page, 'Home indicator').click()]);
+
+  await sendKitten(conversationId, theo, ruby);
+  await getButton(page.getByRole('region', { name: 'Lock screen' }), /sent you a kitten/).click();
+
+  await expect(getTimeline(page).getByText(`${theo.displayName} sent you a kitten`)).toBeVisible();
+});

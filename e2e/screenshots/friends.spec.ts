@@ -1,0 +1,117 @@
+import { createAccount, createFriendship } from '../support/accounts';
+import { openChat } from '../support/chat';
+import { getButton, openTab } from '../support/controls';
+import { DEMO_ACCOUNT } from '../support/demoAccount';
+import { callEndpoint } from '../support/emulators';
+import { test } from '../support/fixtures';
+import { allowMatching, closeSheet, createMatch, getHeading, getUserRow } from '../support/people';
+import {
+  enableAirplaneMode,
+  saveScreenshot,
+  saveScreenshotInAllSizes,
+} from '../support/screenshots';
+
+test('Friends and the profile of a friend', async ({ openApp }) => {
+  const page = await openApp(DEMO_ACCOUNT);
+  await openTab(page, 'Friends');
+  await getHeading(page, 'Your friends').waitFor();
+  await saveScreenshotInAllSizes(page, 'friends-list');
+
+  await page.getByRole('searchbox').fill('zebra');
+  await saveScreenshot(page, 'friends-no-results');
+  await getButton(page, 'Clear search').click();
+
+  await getUserRow(page, { displayName: 'Mika' }).click();
+  await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
+  await saveScreenshotInAllSizes(page, 'profile-friend');
+
+  for (const [label, name] of Object.entries({ 'Remove friend': 'remove', Block: 'block' })) {
+    await getButton(page, label).click();
+    await saveScreenshot(page, `profile-${name}`);
+    await getButton(page, 'Cancel').click();
+  }
+  await getButton(page, 'Report').click();
+  await page.getByRole('radio', { name: 'Spam or a scam' }).click();
+  await saveScreenshotInAllSizes(page, 'profile-report');
+  await closeSheet(page);
+
+  await enableAirplaneMode(page);
+  await saveScreenshot(page, 'friends-offline');
+  await getUserRow(page, { displayName: 'Theo' }).click();
+  await getButton(page, 'Try again').waitFor();
+  await saveScreenshot(page, 'profile-offline');
+});
+
+test('Friends with requests and long names', async ({ openApp }) => {
+  const [noor, ...others] = await Promise.all(
+    ['Noor', 'Sam', 'Mika', 'Theo'].map(name => createAccount(name)),
+  );
+  for (const other of others) {
+    await callEndpoint(other, 'updateDisplayName', {
+      displayName: other.displayName.padEnd(20, 'W'),
+    });
+  }
+  const [sam, mika, theo] = others;
+  await callEndpoint(sam, 'sendFriendRequest', { userId: noor.userId });
+  await callEndpoint(noor, 'sendFriendRequest', { userId: mika.userId });
+  await createFriendship(noor, theo);
+  await allowMatching(noor);
+
+  const page = await openApp(noor);
+  await openTab(page, 'Friends');
+  await getHeading(page, 'Sent requests').waitFor();
+  await saveScreenshotInAllSizes(page, 'friends-full');
+
+  await getButton(page, /^Sam/).click();
+  await saveScreenshotInAllSizes(page, 'profile-request');
+});
+
+test('Friends without friends, and Add friend', async ({ openApp }) => {
+  const sam = await createAccount('Sam');
+  const page = await openApp(sam);
+  await openTab(page, 'Friends');
+  await getHeading(page, 'No friends here yet').waitFor();
+  await saveScreenshotInAllSizes(page, 'friends-empty');
+
+  await allowMatching(sam);
+  await getButton(page, 'Find me a new friend').waitFor();
+  await saveScreenshotInAllSizes(page, 'friends-empty-matching');
+
+  await getButton(page, 'Add friend').click();
+  await saveScreenshotInAllSizes(page, 'add-friend-empty');
+
+  const searchField = page.getByRole('searchbox');
+  await searchField.fill('mik');
+  await getButton(page, 'Add Mika').waitFor();
+  await saveScreenshot(page, 'add-friend-results');
+
+  await searchField.fill('priya@mail.test');
+  await getButton(page, 'Invite priya@mail.test').waitFor();
+  await saveScreenshot(page, 'add-friend-invite');
+
+  await enableAirplaneMode(page);
+  await searchField.fill('theo');
+  await saveScreenshot(page, 'add-friend-loading', { delayMs: 0 });
+  await getButton(page, 'Try again').waitFor();
+  await saveScreenshot(page, 'add-friend-offline');
+});
+
+test('The profile of a match, a former match and a deleted user', async ({ openApp }) => {
+  const [ruby, noor] = await Promise.all([createAccount('Ruby'), createAccount('Noor')]);
+  await createMatch(ruby, noor);
+  const page = await openApp(ruby);
+  await openChat(page, noor);
+  await getButton(page, 'Chat options').click();
+  await saveScreenshotInAllSizes(page, 'profile-match');
+
+  await getButton(page, 'Leave chat').click();
+  await saveScreenshot(page, 'profile-leave');
+  await getButton(page, 'Leave chat').click();
+  await page.getByText('Leave this chat?').waitFor({ state: 'detached' });
+  await getButton(page, 'Chat options').click();
+  await saveScreenshot(page, 'profile-former');
+
+  await callEndpoint(noor, 'deleteAccount');
+  await page.getByText('This account no longer exists').waitFor();
+  await saveScreenshot(page, 'profile-deleted');
+});

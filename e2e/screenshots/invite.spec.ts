@@ -1,0 +1,49 @@
+import { createAccount } from '../support/accounts';
+import { getButton, getField } from '../support/controls';
+import { adminFirestore } from '../support/emulators';
+import { test } from '../support/fixtures';
+import { openInvite } from '../support/people';
+import {
+  enableAirplaneMode,
+  saveScreenshot,
+  saveScreenshotInAllSizes,
+} from '../support/screenshots';
+
+test('Invite with access to the contacts', async ({ openApp }) => {
+  const ruby = await createAccount('Ruby');
+  await adminFirestore.doc(`users/${ruby.userId}`).update({ rewardedInviteCount: 3 });
+  const page = await openApp(ruby);
+  await openInvite(page);
+  await saveScreenshotInAllSizes(page, 'invite-explainer');
+
+  await getButton(page, 'Find my contacts').click();
+  await getButton(page, 'Allow').click();
+  await getButton(page, 'Add Theo').waitFor();
+  await saveScreenshot(page, 'invite-contacts');
+
+  await getButton(page, 'Search contacts').click();
+  await getButton(page, 'Invite priya@mail.test').click();
+  await getButton(page, 'Invited priya@mail.test').waitFor();
+  await saveScreenshotInAllSizes(page, 'invite-search');
+  await getButton(page, 'Done').click();
+
+  await getButton(page, /^Share on Facebook/).click();
+  await saveScreenshot(page, 'invite-share');
+});
+
+test('Invite without access to the contacts', async ({ openApp }) => {
+  const page = await openApp(await createAccount('Ruby'), { permissions: { contacts: 'denied' } });
+  await openInvite(page);
+  await getField(page, 'Invite by e-mail').fill('priya@mail');
+  await getButton(page, 'Send invite').click();
+  await saveScreenshot(page, 'invite-denied');
+});
+
+test('Invite with limited access and no connection', async ({ openApp }) => {
+  const page = await openApp(await createAccount('Ruby'), { permissions: { contacts: 'limited' } });
+  await getButton(page, 'Invite').waitFor();
+  await enableAirplaneMode(page);
+  await getButton(page, 'Invite').click();
+  await getButton(page, 'Try again').waitFor();
+  await saveScreenshot(page, 'invite-limited-offline');
+});

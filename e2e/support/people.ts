@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+import { createFriendship } from './accounts';
+import { getButton, openTab } from './controls';
+import { adminFirestore, callEndpoint } from './emulators';
+import { buyItem } from './store';
+
+/** The row that opens the profile of `user`. */
+export function getUserRow(page, user) {
+  return getButton(page, new RegExp(`^${user.displayName}(,|$)`));
+}
+
+export function getHeading(page, name) {
+  return page.getByRole('heading', { name, exact: true });
+}
+
+export function getToggle(page, name) {
+  return page.getByRole('switch', { name, exact: true });
+}
+
+export async function closeSheet(page) {
+  await getButton(page, 'Close').click({ position: { x: 4, y: 52 } });
+}
+
+export async function openInvite(page) {
+  await openTab(page, 'Friends');
+  await getButton(page, /^Invite friends/).click();
+}
+
+export async function openSetting(page, title) {
+  await openTab(page, 'Settings');
+  await getButton(page, new RegExp(`^${title}(,|$)`)).click();
+}
+
+export function allowMatching(account) {
+  return callEndpoint(account, 'setPrivateOnly', { privateOnly: false });
+}
+
+/** Creates a match chat without the match queue, which all tests share. */
+export async function createMatch(firstAccount, secondAccount) {
+  const conversationId = await createFriendship(firstAccount, secondAccount);
+  await adminFirestore.doc(`friendships/${conversationId}`).delete();
+  await adminFirestore.doc(`conversations/${conversationId}`).update({ isMatch: true });
+}
+
+export async function sendKitten(conversationId, sender, recipient) {
+  const itemId = 'gift_kitten';
+  await buyItem(sender, itemId);
+  await callEndpoint(sender, 'sendGift', {
+    conversationId,
+    clientId: randomUUID(),
+    itemId,
+    giftTo: recipient.userId,
+  });
+}

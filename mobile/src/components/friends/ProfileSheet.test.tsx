@@ -1,0 +1,115 @@
+import { AppError } from '@poppet/core';
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { pressButton, queryButton, setToggle } from '../../screens/friends/testing/controls';
+import { advanceTime, installFakeTimers } from '../../screens/friends/testing/fakeTimers';
+import { buildConversation, buildFriendship } from '../../state/testing/documents';
+import { renderScreen } from '../../testing/renderScreen';
+
+const ACTION_LABELS = ['Message', 'Add Theo', 'Remove friend', 'Leave chat', 'Block', 'Report'];
+
+async function openFriendProfile() {
+  const session = await renderScreen({
+    tab: 'Friends',
+    conversations: [buildConversation()],
+    friendships: [buildFriendship()],
+  });
+  await pressButton('Theo');
+  return session;
+}
+
+async function openProfileInChat(conversationFields, friendships = []) {
+  const session = await renderScreen({
+    route: { name: 'Chat', params: { conversationId: 'ann_theo' } },
+    conversations: [buildConversation(conversationFields)],
+    friendships,
+  });
+  await pressButton('Chat options');
+  return session;
+}
+
+beforeEach(installFakeTimers);
+
+it.each([
+  ['friend', {}, [buildFriendship()], ['Remove friend', 'Block', 'Report']],
+  ['match', { isMatch: true }, [], ['Add Theo', 'Leave chat', 'Block', 'Report']],
+  [
+    'former friend',
+    { status: 'read_only', closedReason: 'friend_removed' },
+    [],
+    ['Add Theo', 'Block', 'Report'],
+  ],
+  ['deleted user', { status: 'read_only', closedReason: 'account_deleted' }, [], []],
+])('offers the actions for a %s', async (_relationship, fields, friendships, expected) => {
+  await openProfileInChat(fields, friendships);
+
+  expect(ACTION_LABELS.filter(queryButton)).toEqual(expected);
+});
+
+it('shows when a friend was last active and when the friendship began', async () => {
+  jest.setSystemTime(new Date(2027, 0, 9, 12));
+  const { backend } = await openFriendProfile();
+  backend.endpoints.getFriendProfile.mockResolvedValue({
+    lastActiveAt: new Date(2027, 0, 9, 10).getTime(),
+    friendsSince: new Date(2026, 2, 4).getTime(),
+  });
+
+  await advanceTime(300);
+
+  expect(screen.getByText('2h ago')).toBeOnTheScreen();
+  expect(screen.getByText('Mar 4, 2026')).toBeOnTheScreen();
+});
+
+it('shows no activity of a match', async () => {
+  await openProfileInChat({ isMatch: true });
+
+  expect(screen.queryByText('Last active')).toBeNull();
+});
+
+it('mutes the chat', async () => {
+  const { backend } = await openFriendProfile();
+
+  await setToggle('Mute', true);
+
+  expect(backend.data.user.mutedConversationIds).toEqual(['ann_theo']);
+});
+
+it.each([
+  ['Remove friend', 'removeFriend'],
+  ['Block', 'blockUser'],
+])('"%s" calls %s after the confirmation', async (label, endpointName) => {
+  const { backend } = await openFriendProfile();
+  await pressButton(label);
+
+  await pressButton(label);
+
+  expect(backend.endpoints[endpointName].mock.calls).toEqual([[{ userId: 'theo' }]]);
+});
+
+it('leaves a match after the confirmation', async () => {
+  const { backend } = await openProfileInChat({ isMatch: true });
+  await pressButton('Leave chat');
+
+  await pressButton('Leave chat');
+
+  expect(backend.endpoints.leaveMatch.mock.calls).toEqual([[{ conversationId: 'ann_theo' }]]);
+});
+
+it('keeps the confirmation open if the request fails', async () => {
+  const { backend } = await openFriendProfile();
+  backend.endpoints.blockUser.mockRejectedValue(new AppError('timeout', 'no response'));
+  await pressButton('Block');
+
+  await pressButton('Block');
+
+  expect(screen.getByText('Block Theo?')).toBeOnTheScreen();
+});
+
+it('reports the selected reason', async () => {
+  const { backend } = await openFriendProfile();
+  await pressButton('Report');
+  await fireEventAsync.press(screen.getByRole('radio', { name: 'Spam or a scam' }));
+
+  await pressButton('Report and block');
+
+  expect(backend.endpoints.reportUser).toHaveBeenCalledWith({ userId: 'theo', reason: 'spam' });
+});

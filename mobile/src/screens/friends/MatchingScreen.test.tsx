@@ -1,0 +1,93 @@
+import { AppError } from '@poppet/core';
+import { act, screen } from '@testing-library/react-native';
+import { buildConversation } from '../../state/testing/documents';
+import { renderScreen } from '../../testing/renderScreen';
+import { pressButton, queryButton } from './testing/controls';
+import { advanceTime, installFakeTimers } from './testing/fakeTimers';
+
+let backend, environment;
+
+const startSearch = () => pressButton('Find me a new friend');
+
+function reportMatch(requestId) {
+  return act(async () =>
+    backend.update({
+      conversations: [buildConversation({ isMatch: true })],
+      matchQueueEntry: { requestId, status: 'matched', conversationId: 'ann_theo' },
+    }),
+  );
+}
+
+beforeEach(async () => {
+  installFakeTimers();
+  ({ backend, environment } = await renderScreen({ tab: 'Friends', user: { privateOnly: false } }));
+});
+
+it('opens the chat with the match', async () => {
+  await startSearch();
+  const [{ requestId }] = backend.endpoints.joinMatchQueue.mock.lastCall;
+
+  await reportMatch(requestId);
+  await advanceTime(2000);
+
+  expect(queryButton('Add as friend')).toBeOnTheScreen();
+});
+
+it('ignores the result of an earlier search', async () => {
+  await startSearch();
+
+  await reportMatch('earlier-request');
+
+  expect(screen.getByText('Finding someone new…')).toBeOnTheScreen();
+});
+
+it('stays in the queue until the timeout', async () => {
+  await startSearch();
+
+  await advanceTime(59_999);
+
+  expect(backend.endpoints.leaveMatchQueue).not.toHaveBeenCalled();
+});
+
+it('leaves the queue and says so after 60 seconds', async () => {
+  await startSearch();
+
+  await advanceTime(60_000);
+
+  expect(screen.getByText('No one available, try later')).toBeOnTheScreen();
+  expect(backend.endpoints.leaveMatchQueue).toHaveBeenCalledTimes(1);
+});
+
+it.each(['Cancel', 'Back'])('leaves the queue on %s', async label => {
+  await startSearch();
+
+  await pressButton(label);
+
+  expect(backend.endpoints.leaveMatchQueue).toHaveBeenCalledTimes(1);
+});
+
+it('joins again after a failure', async () => {
+  backend.endpoints.joinMatchQueue.mockRejectedValueOnce(new AppError('timeout', 'no response'));
+  await startSearch();
+
+  await pressButton('Try again');
+
+  expect(backend.endpoints.joinMatchQueue).toHaveBeenCalledTimes(2);
+});
+
+it('needs a connection to start', async () => {
+  await act(async () => environment.setOnline(false));
+
+  await startSearch();
+
+  expect(screen.getByText('Connection needed')).toBeOnTheScreen();
+  expect(backend.endpoints.joinMatchQueue).not.toHaveBeenCalled();
+});
+
+it('ends the search when the connection is lost', async () => {
+  await startSearch();
+
+  await act(async () => environment.setOnline(false));
+
+  expect(screen.getByText('Connection needed')).toBeOnTheScreen();
+});

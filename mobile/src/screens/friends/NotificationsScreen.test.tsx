@@ -1,0 +1,143 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen } from '@testing-library/react-native';
+import { createTapEmitter } from '../../services/native/notificationTaps';
+import { dailyLoginAnswered } from '../../state/rewards/rewardsSlice';
+import { buildConversation, buildNotification } from '../../state/testing/documents';
+import { selectOpenConversationId } from '../../state/timeline/openChatSlice';
+import { renderScreen } from '../../testing/renderScreen';
+import { pressButton, queryButton } from './testing/controls';
+import { advanceTime, installFakeTimers } from './testing/fakeTimers';
+
+const CHAT_TARGET = { screen: 'chat', conversationId: 'ann_theo' };
+const GIFT_NOTIFICATION = buildNotification({
+  type: 'gift',
+  itemId: 'gift_kitten',
+  target: CHAT_TARGET,
+});
+const conversations = [buildConversation(), buildConversation({ partnerId: 'mika' })];
+
+/** Renders the app offline and without saved data, so that the tabs do not exist until `mountTabs`. */
+async function renderWithoutTabs() {
+  const session = await renderScreen({ isOnline: false, conversations });
+  const mountTabs = () => act(async () => session.environment.setOnline(true));
+  return { ...session, mountTabs };
+}
+
+beforeEach(installFakeTimers);
+
+describe('NotificationsScreen', () => {
+  const renderList = notification =>
+    renderScreen({
+      route: { name: 'Notifications' },
+      notifications: [notification],
+      conversations,
+    });
+
+  it('keeps the unread mark while the list is open', async () => {
+    await renderList(GIFT_NOTIFICATION);
+
+    expect(queryButton(/^Theo sent you a kitten, .*, unread$/)).toBeOnTheScreen();
+  });
+
+  it('marks the entries as read when the user leaves', async () => {
+    await renderList(GIFT_NOTIFICATION);
+
+    await pressButton('Back');
+
+    expect(queryButton('Notifications')).toBeOnTheScreen();
+  });
+
+  it('opens the chat of a gift', async () => {
+    const { select } = await renderList(GIFT_NOTIFICATION);
+
+    await pressButton(/^Theo sent you a kitten/);
+
+    expect(select(selectOpenConversationId)).toBe('ann_theo');
+  });
+
+  it('opens Friends for a request', async () => {
+    await renderList(buildNotification());
+
+    await pressButton(/^Theo sent you a friend request/);
+
+    expect(screen.getByRole('tab', { name: 'Friends' })).toBeSelected();
+  });
+});
+
+describe.each(['pushService', 'notificationPresenter'])('a tap reported by %s', serviceName => {
+  it('replaces the chat that is open', async () => {
+    const route = { name: 'Chat', params: { conversationId: 'ann_mika' } };
+    const { services, select } = await renderScreen({ route, conversations });
+
+    await act(async () => services[serviceName].onOpen.emit(CHAT_TARGET));
+
+    expect(select(selectOpenConversationId)).toBe('ann_theo');
+    expect(screen.getAllByLabelText('Chat options', { includeHiddenElements: true })).toHaveLength(
+      1,
+    );
+  });
+});
+
+describe('a tap before the tabs mount', () => {
+  async function launchWithTap(target) {
+    const session = await renderWithoutTabs();
+    const taps = createTapEmitter();
+    session.services.pushService.onOpen = taps.addListener;
+    taps.reportTap({ id: 'push-1', data: target });
+    await session.mountTabs();
+    return session;
+  }
+
+  it('opens its chat', async () => {
+    const { select } = await launchWithTap(CHAT_TARGET);
+
+    expect(select(selectOpenConversationId)).toBe('ann_theo');
+  });
+
+  it('opens Friends', async () => {
+    await launchWithTap({ screen: 'friends' });
+
+    expect(screen.getByRole('tab', { name: 'Friends' })).toBeSelected();
+  });
+});
+
+describe('the permission explainer', () => {
+  async function reachChats() {
+    const session = await renderWithoutTabs();
+    session.services.notificationPresenter.getPermission.mockResolvedValue('requestable');
+    await session.mountTabs();
+    return session;
+  }
+
+  beforeEach(() => AsyncStorage.clear());
+
+  it('requests the permission when the user agrees', async () => {
+    const { services } = await reachChats();
+
+    await pressButton('Turn on notifications');
+
+    expect(services.notificationPresenter.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  it('appears once per installation', async () => {
+    await reachChats();
+    await pressButton('Not now');
+    await screen.unmountAsync();
+
+    await reachChats();
+
+    expect(queryButton('Turn on notifications')).toBeNull();
+  });
+
+  it('delays the daily reward until it closes', async () => {
+    const { dispatch } = await reachChats();
+    await act(() => dispatch(dailyLoginAnswered({ awardedCoins: 10, day: '2027-01-10' })));
+    const earlyReward = screen.queryByText('+10 coins', { includeHiddenElements: true });
+
+    await pressButton('Not now');
+    await advanceTime(300);
+
+    expect(earlyReward).toBeNull();
+    expect(screen.getByText('+10 coins')).toBeOnTheScreen();
+  });
+});

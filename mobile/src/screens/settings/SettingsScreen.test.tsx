@@ -1,0 +1,153 @@
+import { AppError } from '@poppet/core';
+import { act, screen } from '@testing-library/react-native';
+import { sendItem } from '../../state/outbox/sendThunks';
+import { buildBlock, buildConversation } from '../../state/testing/documents';
+import { renderScreen } from '../../testing/renderScreen';
+import { enterText, pressButton, queryButton, setToggle } from '../friends/testing/controls';
+import { installFakeTimers } from '../friends/testing/fakeTimers';
+
+async function renderSettings(options = {}) {
+  const session = await renderScreen({ tab: 'Settings', ...options });
+  return {
+    ...session,
+    endpoints: session.backend.endpoints,
+    auth: session.services.firebaseClient.auth,
+  };
+}
+
+const renderRoute = (name, options = {}) => renderSettings({ route: { name }, ...options });
+
+beforeEach(installFakeTimers);
+
+describe('Private Chats Only', () => {
+  it('stays on until the user confirms their age', async () => {
+    const { endpoints } = await renderSettings();
+
+    await setToggle('Private Chats Only', false);
+
+    expect(queryButton("I'm 18 or older")).toBeOnTheScreen();
+    expect(endpoints.setPrivateOnly).not.toHaveBeenCalled();
+  });
+
+  it('turns off at once if the age is confirmed already', async () => {
+    const { endpoints } = await renderSettings({ user: { adultConfirmedAt: 1 } });
+
+    await setToggle('Private Chats Only', false);
+
+    expect(endpoints.setPrivateOnly).toHaveBeenCalledWith({ privateOnly: false });
+  });
+
+  it('warns before it closes a match chat', async () => {
+    await renderSettings({
+      user: { privateOnly: false },
+      conversations: [buildConversation({ isMatch: true })],
+    });
+
+    await setToggle('Private Chats Only', true);
+
+    expect(screen.getByText(/matches become read-only/)).toBeOnTheScreen();
+  });
+});
+
+describe('notifications', () => {
+  it('saves a toggle', async () => {
+    const { backend } = await renderSettings();
+
+    await setToggle('Friend requests', false);
+
+    expect(backend.data.user.notificationSettings.friendRequests).toBe(false);
+  });
+
+  it('shows a hint after the system turns them off', async () => {
+    const { services, environment } = await renderSettings();
+    await act(async () => environment.setForeground(false));
+    services.notificationPresenter.getPermission.mockResolvedValue('denied');
+
+    await act(async () => environment.setForeground(true));
+
+    expect(queryButton(/^Off on this phone/)).toBeOnTheScreen();
+  });
+});
+
+describe('the account', () => {
+  it('saves the own display name in another case', async () => {
+    const { endpoints } = await renderRoute('EditDisplayName');
+    await enterText('Display name', 'ANN');
+
+    await pressButton('Save');
+
+    expect(endpoints.updateDisplayName).toHaveBeenCalledWith({ displayName: 'ANN' });
+  });
+
+  it('sends the verification e-mail again', async () => {
+    const { backend, auth } = await renderRoute('EditEmail');
+    await act(async () => backend.setAuthUser({ isEmailVerified: false }));
+
+    await pressButton('Send verification link');
+
+    expect(auth.sendVerificationEmail).toHaveBeenCalledTimes(1);
+  });
+
+  it('changes the e-mail to the normalized address', async () => {
+    const { auth } = await renderRoute('EditEmail');
+    await enterText('New e-mail', ' Ann@New.Example ');
+    await enterText('Password', 'correct horse');
+
+    await pressButton('Change e-mail');
+
+    expect(auth.changeEmail).toHaveBeenCalledWith('ann@new.example');
+  });
+
+  it('changes the password after checking the current one', async () => {
+    const { auth } = await renderRoute('EditPassword');
+    await enterText('Current password', 'correct horse');
+    await enterText('New password', 'battery staple');
+
+    await pressButton('Change password');
+
+    expect(auth.reauthenticate).toHaveBeenCalledWith('correct horse');
+    expect(auth.changePassword).toHaveBeenCalledWith('battery staple');
+  });
+
+  it('is not deleted with a wrong password', async () => {
+    const { auth, endpoints } = await renderRoute('DeleteAccount');
+    auth.reauthenticate.mockRejectedValue(new AppError('invalid_credentials', 'wrong password'));
+    await enterText('Password', 'wrong password');
+
+    await pressButton('Delete my account');
+
+    expect(screen.getByText("That isn't your password")).toBeOnTheScreen();
+    expect(endpoints.deleteAccount).not.toHaveBeenCalled();
+  });
+
+  it('unblocks a user', async () => {
+    const { endpoints } = await renderRoute('BlockedUsers', { blocks: [buildBlock()] });
+
+    await pressButton('Unblock Theo');
+
+    expect(endpoints.unblockUser).toHaveBeenCalledWith({ userId: 'theo' });
+  });
+});
+
+describe('Sign out', () => {
+  it('signs out at once if everything is sent', async () => {
+    const { auth } = await renderSettings();
+
+    await pressButton('Sign out');
+
+    expect(auth.signOut).toHaveBeenCalledTimes(1);
+  });
+
+  it('asks first if an event is unsent', async () => {
+    const { auth, environment, dispatch } = await renderSettings({
+      conversations: [buildConversation()],
+    });
+    await act(async () => environment.setOnline(false));
+    await act(() => dispatch(sendItem('ann_theo', { type: 'action', itemId: 'action_poke' })));
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText("1 message hasn't been sent")).toBeOnTheScreen();
+    expect(auth.signOut).not.toHaveBeenCalled();
+  });
+});
