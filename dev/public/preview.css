@@ -31,7 +31,7 @@ textarea {
 [data-testid='scene-place'] > div > div > div > div,
 [data-testid='solo-avatar'] > div > div {
   will-change: transform, opacity;
-  contain: layout size style;
+  contain: layout;
 }
 
 .system-layer {
@@ -88,7 +88,7 @@ div:has(> input[role='switch']) > div:first-child {
 div:has(> input[role='switch']) > div:nth-child(2) {
   width: 27px !important;
   height: 27px !important;
-  margin-left: 2px !important;
+  margin: 2px !important;
   background: #fff !important;
 }
 div:has(> input[role='switch']:checked) > div:nth-child(2) {
