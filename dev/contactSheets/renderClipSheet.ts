@@ -1,6 +1,5 @@
 import { parseArgs } from 'node:util';
 import { transformShapes } from '../../mobile/src/art/transforms';
-import { createAvatarLayers } from '../../mobile/src/avatar/avatarLayers';
 import type { Clip } from '../../mobile/src/scene/clips/clip';
 import { compileClip } from '../../mobile/src/scene/compiler/compileClip';
 import { drawPlace } from '../../mobile/src/scene/places/drawPlace';
@@ -10,9 +9,10 @@ import { sampleClip } from '../../mobile/src/scene/sampler/sampleClip';
 import { STAGE_BOUNDS } from '../../mobile/src/scene/stage';
 import { composeStill } from '../../mobile/src/scene/stills/composeStill';
 import { composeTile } from '../../mobile/src/scene/stills/composeTile';
+import { prepareStill } from '../../mobile/src/scene/stills/prepareStill';
 import { ALL_CLIPS } from '../../mobile/src/scene/testing/allClips';
 import { findClipProblems } from '../../mobile/src/scene/testing/findClipProblems';
-import { SAMPLE_AVATARS } from '../sampleAvatars';
+import { getCast } from './clipSheetCasts';
 import { renderClipFrame } from './renderClipFrame';
 import { saveContactSheet, type SheetCell } from './saveContactSheet';
 
@@ -27,6 +27,7 @@ const { positionals: idFilters, values: options } = parseArgs({
     frames: { type: 'string', default: '10' },
     times: { type: 'string' },
     place: { type: 'string', default: 'place_beach' },
+    cast: { type: 'string', default: 'plain' },
     mirror: { type: 'boolean', default: false },
     tiles: { type: 'boolean', default: false },
     poses: { type: 'boolean', default: false },
@@ -34,10 +35,7 @@ const { positionals: idFilters, values: options } = parseArgs({
 });
 
 const direction = options.mirror ? -1 : 1;
-const cast = {
-  sender: createAvatarLayers(options.mirror ? SAMPLE_AVATARS.mika : SAMPLE_AVATARS.ruby),
-  receiver: createAvatarLayers(options.mirror ? SAMPLE_AVATARS.sam : SAMPLE_AVATARS.theo),
-};
+const avatars = getCast(options.cast, options.mirror);
 const backdrop = transformShapes(
   { x: STAGE_BOUNDS.x, y: STAGE_BOUNDS.y, scale: STAGE_BOUNDS.width / PLACE_BOUNDS.width },
   drawPlace(options.place, false),
@@ -52,7 +50,8 @@ function getFrameTimes({ durationMs }: Clip): number[] {
 }
 
 function renderStrip([id, clip]: [string, Clip]): Promise<SheetCell>[] {
-  const { motion, sprites } = compileClip(clip);
+  const { fittedClip, cast } = prepareStill(clip, avatars);
+  const { motion, sprites } = compileClip(fittedClip);
   return getFrameTimes(clip).map(async timeMs => {
     const layers = composeStill(sampleClip(motion, timeMs, direction), sprites, cast);
     layers.unshift({ type: 'shapes', shapes: [backdrop] });
@@ -61,7 +60,8 @@ function renderStrip([id, clip]: [string, Clip]): Promise<SheetCell>[] {
 }
 
 async function renderTile([id, clip]: [string, Clip]): Promise<SheetCell> {
-  const { layers, bounds } = composeTile(clip, cast, direction);
+  const { fittedClip, cast } = prepareStill(clip, avatars);
+  const { layers, bounds } = composeTile(fittedClip, cast, direction);
   return { label: id, svg: await renderClipFrame(layers, bounds) };
 }
 

@@ -1,11 +1,9 @@
 import type { Avatar } from '@poppet/core';
-import { memo, useMemo, useSyncExternalStore, type Ref } from 'react';
+import { memo, useSyncExternalStore, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DerivedValue } from 'react-native-reanimated';
-import { getAvatarLayers } from '../avatar/live/getAvatarLayers';
 import type { HapticType } from '../services/deviceServices';
 import { colors } from '../theme/tokens';
-import { compileClip } from './compiler/compileClip';
 import { getMoodLoop, TYPING_LOOP } from './idle/idleLoops';
 import { ClipSprites } from './live/ClipSprites';
 import { Performer } from './live/Performer';
@@ -13,13 +11,13 @@ import { SceneViewport } from './live/SceneViewport';
 import { SpeechBubble } from './live/SpeechBubble';
 import { StageOrigin } from './live/StageOrigin';
 import { useStage } from './live/useStage';
+import { DIRECTIONS, useStagedClip } from './live/useStagedClip';
 import { PlaceBackdrop } from './places/PlaceBackdrop';
 import { createScenePlayer, type ScenePlayer } from './player/scenePlayer';
 import { useCueFeedback } from './player/useCueFeedback';
 import { computeSceneLayout, getSceneHeight } from './sceneLayout';
 
 const SIDES = ['partner', 'user'] as const;
-const DIRECTIONS = { partner: 1, user: -1 } as const;
 const IDLE_PLAYER = createScenePlayer();
 
 /** Keeps the scene within 400 native views, whatever the avatars wear. */
@@ -67,10 +65,7 @@ export const Scene = memo(function Scene({
   ref,
 }: SceneProps) {
   const { playback, speech } = useSyncExternalStore(player.subscribe, player.getState);
-  const clip = useMemo(
-    () => playback && { ...compileClip(playback.clip), direction: DIRECTIONS[playback.cue.from] },
-    [playback],
-  );
+  const clip = useStagedClip(playback, partner.avatar, user.avatar);
   const layout = computeSceneLayout(width, height);
   const stage = useStage(clip, layout.scale, isActive);
   useCueFeedback(isActive ? playback : null, onHaptic);
@@ -103,7 +98,7 @@ export const Scene = memo(function Scene({
               key={side}
               stage={stage}
               clip={clip}
-              layers={getAvatarLayers(members[side].avatar)}
+              avatar={members[side].avatar}
               loop={members[side].isTyping ? TYPING_LOOP : getMoodLoop(members[side].moodId)}
               direction={DIRECTIONS[side]}
               maxSvgViews={MAX_SVG_VIEWS_PER_AVATAR}

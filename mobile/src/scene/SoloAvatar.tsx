@@ -1,7 +1,6 @@
 import type { Avatar } from '@poppet/core';
 import { memo, useEffect, useImperativeHandle, useMemo, useState, type Ref } from 'react';
 import { View } from 'react-native';
-import { getAvatarLayers } from '../avatar/live/getAvatarLayers';
 import { GROUND_Y, RIG_HEIGHT, RIG_WIDTH } from '../avatar/rig';
 import { FIGURE_BOUNDS } from '../avatar/stillDrawings';
 import type { ImageAsset } from './clips/clip';
@@ -71,7 +70,7 @@ export const SoloAvatar = memo(function SoloAvatar({
         <Performer
           stage={stage}
           clip={clip}
-          layers={getAvatarLayers(avatar)}
+          avatar={avatar}
           loop={loop}
           direction={direction}
           maxSvgViews={Infinity}

@@ -3,6 +3,7 @@ import { ACTION_ART } from './actions/actionRegistry';
 import { findActionArt } from './clipLibrary';
 import { GIFT_ART } from './gifts/giftRegistry';
 import { MOOD_ART } from './moods/moodRegistry';
+import { LIMB_NAMES } from './sampler/reachGoals';
 import { ALL_CLIPS } from './testing/allClips';
 import { findClipProblems } from './testing/findClipProblems';
 import { sampleTestClip } from './testing/sampleTestClip';
@@ -16,6 +17,16 @@ function findDuplicateIds(registry) {
     idsByKeyframes.set(key, [...(idsByKeyframes.get(key) ?? []), id]);
   }
   return [...idsByKeyframes.values()].filter(ids => ids.length > 1);
+}
+
+function hasContact({ sender, receiver, props = [] }) {
+  const limbTargets = [...sender, ...receiver]
+    .flatMap(keyframe => [keyframe, keyframe.pose])
+    .flatMap(pose => LIMB_NAMES.map(limb => pose?.[limb]?.reach));
+  return (
+    limbTargets.some(target => target?.owner === 'partner') ||
+    props.some(prop => prop.keyframes.some(keyframe => keyframe.contact))
+  );
 }
 
 it.each([
@@ -40,6 +51,10 @@ it('gives every mood its own keyframes', () => {
   expect(findDuplicateIds(MOOD_ART)).toEqual([]);
 });
 
+it('has a contact with the partner or a passed prop in at least 35 actions', () => {
+  expect(Object.values(ACTION_ART).filter(hasContact).length).toBeGreaterThanOrEqual(35);
+});
+
 describe.each(Object.entries(ACTION_ART))('%s', (_id, action) => {
   it('lasts 1.5 to 3.5 seconds', () => {
     expect(action.durationMs).toBeGreaterThanOrEqual(1500);
@@ -53,6 +68,12 @@ describe.each(Object.entries(ACTION_ART))('%s', (_id, action) => {
 
 it.each(ALL_CLIPS)('%s meets its contacts, the scene bounds and the sprite budget', (_id, clip) => {
   expect(findClipProblems(clip)).toEqual([]);
+});
+
+it('ends every gift use, hand-over and gesture within 3.5 seconds', () => {
+  const longClipIds = ONE_SHOT_CLIPS.filter(([, clip]) => clip.durationMs > 3500).map(([id]) => id);
+
+  expect(longClipIds).toEqual([]);
 });
 
 it.each(ONE_SHOT_CLIPS)('%s starts and ends at rest', (_id, clip) => {

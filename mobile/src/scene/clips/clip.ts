@@ -23,6 +23,8 @@ export interface PropKeyframe extends Timing {
   scaleY?: number;
   opacity?: number;
   layer?: SpriteLayer;
+  /** Declares that the prop touches this target at `atMs`. It is not inherited. */
+  contact?: Target;
 }
 
 export type PropTransition = 'pop' | 'fade' | 'cut';
@@ -34,8 +36,12 @@ export interface Prop {
   size: number;
   /** The point that sits on the target, as an offset from the center in fractions of `size`. */
   pivot?: { x: number; y: number };
+  /** The circle that makes a `contact`, in the units of `pivot`. The default fits a round image. */
+  contactArea?: { x: number; y: number; radius: number };
   /** Adds the rotation of the bone under the target, for a hat or a bat. */
   rotatesWithBone?: boolean;
+  /** Marks a prop that sits on a head. Religious headwear omits it unless it suits that headwear. */
+  worn?: { by: Role; suitsReligiousHeadwear?: boolean };
   /** Keeps letters readable when the clip is mirrored. */
   hasText?: boolean;
   /** Tints the whole place, so tiles leave it out. */
@@ -93,6 +99,8 @@ export interface Clip {
   /** Which body is drawn in front from each time on. The sender is in front at first. */
   inFront?: { atMs: number; role: Role }[];
   props?: Prop[];
+  /** Replaces `props` that strike the receiver's head if the receiver wears religious headwear. */
+  shieldedProps?: Prop[];
   effects?: Effect[];
   haptics?: HapticCue[];
   shakes?: Shake[];

@@ -1,5 +1,7 @@
 import type { Clip, HapticCue, Loop } from '../clips/clip';
+import { listPropWearers } from '../headwear/fitClip';
 import type { Motion } from '../sampler/motion';
+import type { Role } from '../stage';
 import { compileActor } from './compileActor';
 import { compileEffect, getParticleSprites, type Sprite } from './compileEffect';
 import { compileProp, getPropSprite } from './compileProp';
@@ -10,6 +12,7 @@ export interface CompiledClip {
   /** The props, followed by the particles. */
   sprites: Sprite[];
   haptics: HapticCue[];
+  propWearers: Role[];
 }
 
 const compiledClips = new WeakMap<Clip, CompiledClip>();
@@ -42,6 +45,7 @@ function buildCompiledClip(clip: Clip, isLoop: boolean): CompiledClip {
     },
     sprites: [...props.map(getPropSprite), ...effects.flatMap(getParticleSprites)],
     haptics,
+    propWearers: listPropWearers(clip),
   };
 }
 

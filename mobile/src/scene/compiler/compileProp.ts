@@ -20,7 +20,7 @@ const DEFAULT_VALUE: Omit<PropValue, 'at'> = {
 };
 
 function applyKeyframe(previous: PropValue, keyframe: Prop['keyframes'][number]): PropValue {
-  const { atMs, moveMs, holdMs, ease, arc, ...changes } = keyframe;
+  const { atMs, moveMs, holdMs, ease, arc, contact, ...changes } = keyframe;
   return { ...previous, ...changes, releasePoint: null };
 }
 

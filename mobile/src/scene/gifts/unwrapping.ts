@@ -29,7 +29,7 @@ export function createUnwrapping(image: ImageAsset, targetOwner: typeof targetSe
     { atMs: CATCH_MS, ease: 'accelerate', scale: 1, at: palm },
   ];
   return {
-    durationMs: 2150,
+    durationMs: 2100,
     sender: [
       ...repeatKeyframes(
         SHAKING,

@@ -3,7 +3,7 @@ import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-rean
 import type { Bounds } from '../../art/shape';
 import { getBoundsStyle } from '../../avatar/live/layerLayout';
 import type { BoneName } from '../../avatar/rig';
-import { convertRigToStage } from '../sampler/placeActor';
+import { placeBone } from '../sampler/placeBone';
 import type { PerformerFrame } from '../sampler/samplePerformer';
 import { formatDegrees } from './formatDegrees';
 
@@ -29,17 +29,14 @@ export const BoneView = memo(function BoneView({
   children,
 }: BoneViewProps) {
   const boneStyle = useAnimatedStyle(() => {
-    const { actor } = frame.get();
-    const bone = actor.skeleton[boneName];
-    const { x, y } = convertRigToStage(actor, bone);
+    const { x, y, degrees, scaleX, scaleY } = placeBone(frame.get().actor, boneName);
     return {
       transform: [
         { translateX: x * scale },
         { translateY: y * scale },
-        { scaleX: actor.scaleX },
-        { scaleY: actor.scaleY },
-        { rotate: formatDegrees(bone.degrees) },
-        { scaleY: bone.lengthScale },
+        { rotate: formatDegrees(degrees) },
+        { scaleX },
+        { scaleY },
       ],
     };
   });

@@ -1,10 +1,13 @@
+import type { Avatar } from '@poppet/core';
 import { memo, useMemo } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
-import type { AvatarLayer } from '../../avatar/avatarLayers';
 import { listFaceVariants } from '../../avatar/live/faceCells';
+import { getAvatarLayers } from '../../avatar/live/getAvatarLayers';
 import type { Expression } from '../../avatar/pose';
 import type { Loop } from '../clips/clip';
 import { compileClip } from '../compiler/compileClip';
+import { fitClip } from '../headwear/fitClip';
+import { getHeadwearType, removeHat } from '../headwear/headwearType';
 import type { ActorValue, Track } from '../sampler/motion';
 import type { Direction } from '../stage';
 import { GroundShadow } from './GroundShadow';
@@ -16,7 +19,7 @@ import type { Stage, StagedClip } from './useStage';
 interface PerformerProps {
   stage: Stage;
   clip: StagedClip | null;
-  layers: AvatarLayer[];
+  avatar: Avatar | null;
   /** Plays whenever the avatar has no role in `clip`. */
   loop: Loop;
   direction: Direction;
@@ -32,12 +35,18 @@ function listExpressions(track: Track<ActorValue>): Expression[] {
 export const Performer = memo(function Performer({
   stage,
   clip,
-  layers,
+  avatar,
   loop,
   direction,
   maxSvgViews,
 }: PerformerProps) {
-  const { motion, sprites } = compileClip(loop);
+  const role = getRole(clip, direction);
+  const isWearingProp = role !== null && clip?.propWearers.includes(role);
+  const headwearType = useMemo(() => getHeadwearType(avatar), [avatar]);
+  const { motion, sprites } = useMemo(
+    () => compileClip(fitClip(loop, { sender: headwearType, receiver: 'uncovered' })),
+    [loop, headwearType],
+  );
   const frame = usePerformerFrame(stage, clip, motion, direction);
 
   const spriteFrames = useDerivedValue(() => {
@@ -47,16 +56,15 @@ export const Performer = memo(function Performer({
   });
 
   const faceVariants = useMemo(() => {
-    const role = getRole(clip, direction);
     const acting = clip && role ? listExpressions(clip.motion.actors[role]) : [];
     return listFaceVariants(listExpressions(motion.actors.sender), acting);
-  }, [clip, direction, motion]);
+  }, [clip, role, motion]);
 
   return (
     <>
       <GroundShadow frame={frame} scale={stage.scale} />
       <LiveAvatar
-        layers={layers}
+        layers={getAvatarLayers(isWearingProp ? removeHat(avatar) : avatar)}
         faceVariants={faceVariants}
         maxSvgViews={maxSvgViews}
         frame={frame}

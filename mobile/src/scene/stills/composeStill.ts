@@ -7,7 +7,7 @@ import type { Sprite } from '../compiler/compileEffect';
 import { getLayerDepth, SHADOW_DEPTH, SPRITE_DEPTHS } from '../depths';
 import type { ActorFrame, ClipFrame, SpriteFrame } from '../sampler/frame';
 import { isSpriteVisible } from '../sampler/isSpriteVisible';
-import { convertRigToStage } from '../sampler/placeActor';
+import { placeBone } from '../sampler/placeBone';
 import { getShadowScale, SHADOW_SHAPES } from '../shadow';
 import { VECTOR_SPRITE_BOUNDS, type ByRole } from '../stage';
 
@@ -24,15 +24,11 @@ export type StillLayer = { type: 'shapes'; shapes: Shape[] } | StillSprite;
 type StackedLayer = StillLayer & { depth: number };
 
 function drawActor(actor: ActorFrame, layers: AvatarLayer[], isInFront: boolean): StackedLayer[] {
-  const { state, skeleton, scaleX, scaleY } = actor;
+  const { state } = actor;
   const shadow = transformShapes({ x: actor.x, scale: getShadowScale(actor) }, SHADOW_SHAPES);
   const bones = layers.map((layer): StackedLayer => {
-    const bone = skeleton[layer.bone];
-    const shapes = drawLayer(layer, state.pose);
-    const rotated = transformShapes({ rotate: bone.degrees, scaleY: bone.lengthScale }, shapes);
-    const placed = transformShapes({ ...convertRigToStage(actor, bone), scaleX, scaleY }, [
-      rotated,
-    ]);
+    const { degrees, ...placement } = placeBone(actor, layer.bone);
+    const placed = transformShapes({ ...placement, rotate: degrees }, drawLayer(layer, state.pose));
     const depth = getLayerDepth(layer, { ...state, isInFront });
     return { type: 'shapes', shapes: [{ ...placed, opacity: state.opacity }], depth };
   });

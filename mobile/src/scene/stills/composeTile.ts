@@ -7,6 +7,13 @@ import type { ByRole, Direction } from '../stage';
 import { composeStill, type StillLayer } from './composeStill';
 import { measureStill } from './measureStill';
 
+const MOOD_TILE = { y: -448, width: 344, height: 464 };
+
+/** Every mood has the same size and ground line, so a grid shows the avatar at one scale. */
+function getMoodTileBounds({ x, width }: Bounds): Bounds {
+  return { ...MOOD_TILE, x: x + (width - MOOD_TILE.width) / 2 };
+}
+
 /** Returns the key moment of `clip`, cropped to the avatars that take part in it. */
 export function composeTile(
   clip: Clip,
@@ -16,8 +23,10 @@ export function composeTile(
   const props = clip.props?.filter(prop => !prop.isLighting);
   const { motion, sprites } = compileClip({ ...clip, props });
   const frame = sampleClip(motion, motion.keyMs, direction);
+  const visibleCast = motion.hasReceiver ? cast : { sender: cast.sender };
+  const bounds = measureStill(frame, sprites, visibleCast);
   return {
-    layers: composeStill(frame, sprites, motion.hasReceiver ? cast : { sender: cast.sender }),
-    bounds: measureStill(frame, sprites, motion.hasReceiver ? ['sender', 'receiver'] : ['sender']),
+    layers: composeStill(frame, sprites, visibleCast),
+    bounds: 'isLoop' in clip ? getMoodTileBounds(bounds) : bounds,
   };
 }

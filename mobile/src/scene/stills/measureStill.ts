@@ -1,12 +1,17 @@
 import type { Bounds } from '../../art/shape';
-import type { AnchorName } from '../clips/anchors';
+import type { AvatarLayer } from '../../avatar/avatarLayers';
+import { BONE_ANCHORS, type AnchorName } from '../clips/anchors';
 import type { Sprite } from '../compiler/compileEffect';
 import type { ClipFrame } from '../sampler/frame';
 import { isSpriteVisible } from '../sampler/isSpriteVisible';
 import { locateTarget } from '../sampler/locateTarget';
-import { STAGE_BOUNDS, type Role } from '../stage';
+import { STAGE_BOUNDS, type ByRole, type Role } from '../stage';
+import { measureHead } from './measureHead';
 
 const MARGIN = 8;
+
+/** Hair and headwear are widest at this offset from the center of the head. */
+const BRIM_OFFSET_Y = -30;
 
 /** Circles that cover an avatar with a large hair style. */
 const EXTREMITIES: { anchor: AnchorName; radius: number }[] = [
@@ -26,10 +31,32 @@ export function locateExtremities({ actors }: ClipFrame, owner: Role) {
   }));
 }
 
-/** Returns the part of the stage that holds the avatars of `roles` and the visible sprites. */
-export function measureStill(frame: ClipFrame, sprites: Sprite[], roles: Role[]): Bounds {
+/** Returns the top and the sides of the hair and the headwear that `layers` draw. */
+function locateHeadEdges({ actors }: ClipFrame, owner: Role, layers: AvatarLayer[]) {
+  const { x, y, width } = measureHead(layers);
+  const offsets = [
+    { x: 0, y: y - BONE_ANCHORS.head.y },
+    { x, y: BRIM_OFFSET_Y },
+    { x: x + width, y: BRIM_OFFSET_Y },
+  ];
+  return offsets.map(offset => ({
+    ...locateTarget({ owner, anchor: 'head', ...offset }, actors),
+    radius: 0,
+  }));
+}
+
+/** Returns the part of the stage that holds the avatars of `cast` and the visible sprites. */
+export function measureStill(
+  frame: ClipFrame,
+  sprites: Sprite[],
+  cast: Partial<ByRole<AvatarLayer[]>>,
+): Bounds {
   const circles = [
-    ...roles.flatMap(role => locateExtremities(frame, role)),
+    ...(['sender', 'receiver'] as const).flatMap(role =>
+      cast[role]
+        ? [...locateExtremities(frame, role), ...locateHeadEdges(frame, role, cast[role])]
+        : [],
+    ),
     ...frame.sprites
       .map((sprite, index) => ({
         ...sprite,

@@ -2,11 +2,11 @@ import type { Avatar } from '@poppet/core';
 import QuickLRU from 'quick-lru';
 import { renderSvgDataUri } from '../../art/renderSvg';
 import type { Bounds } from '../../art/shape';
-import { getAvatarLayers } from '../../avatar/live/getAvatarLayers';
 import type { Clip } from '../clips/clip';
 import type { ByRole, Direction } from '../stage';
 import type { StillSprite } from './composeStill';
 import { composeTile } from './composeTile';
+import { prepareStill } from './prepareStill';
 
 const MAX_CACHED_TILES = 120;
 
@@ -23,8 +23,8 @@ interface TileImages {
 const tilesByRequest = new QuickLRU<string, TileImages>({ maxSize: MAX_CACHED_TILES });
 
 function renderTileImages(clip: Clip, { sender, receiver, direction }: TileRequest): TileImages {
-  const cast = { sender: getAvatarLayers(sender), receiver: getAvatarLayers(receiver) };
-  const { layers, bounds } = composeTile(clip, cast, direction);
+  const { fittedClip, cast } = prepareStill(clip, { sender, receiver });
+  const { layers, bounds } = composeTile(fittedClip, cast, direction);
   return {
     bounds,
     layers: layers.map(layer =>

@@ -5,6 +5,7 @@ import { sampleClip } from '../sampler/sampleClip';
 import { STAGE_BOUNDS } from '../stage';
 import { locateExtremities } from '../stills/measureStill';
 import { findMissedContacts } from './findMissedContacts';
+import { findMissedPropContacts } from './findMissedPropContacts';
 
 export const MAX_CLIP_SPRITES = 18;
 const MAX_LOOP_SPRITES = 4;
@@ -48,6 +49,8 @@ export function findClipProblems(clip: Clip | Loop): string[] {
   const maxSprites = isLoop ? MAX_LOOP_SPRITES : MAX_CLIP_SPRITES;
   return [
     ...findMissedContacts(motion),
+    ...findMissedPropContacts(clip),
+    ...(isLoop ? [] : findMissedPropContacts({ ...clip, props: clip.shieldedProps })),
     ...findStageOverflow(motion),
     ...(isLoop ? [] : findAbruptEnding(clip)),
     ...(sprites.length > maxSprites

@@ -1,6 +1,7 @@
 import type { Point } from '../../art/shape';
 import { attachBone } from '../../avatar/rig';
 import { BONE_ANCHORS } from '../clips/anchors';
+import type { Target } from '../clips/targets';
 import type { ActorFrame } from '../sampler/frame';
 import { getTipLength } from '../sampler/limbChains';
 import { locateTarget } from '../sampler/locateTarget';
@@ -11,13 +12,17 @@ import { sampleClip } from '../sampler/sampleClip';
 import { seekTrack } from '../sampler/seekTrack';
 import type { Role } from '../stage';
 
-const MAX_CONTACT_DISTANCE = 12;
+export const MAX_CONTACT_DISTANCE = 12;
 const END_BONES = {
   leadArm: 'leadHand',
   rearArm: 'rearHand',
   leadLeg: 'leadShin',
   rearLeg: 'rearShin',
 } as const;
+
+export function describeTarget(target: Target): string {
+  return target.owner === 'stage' ? 'its stage point' : `${target.owner} ${target.anchor}`;
+}
 
 function locateLimbTip(actor: ActorFrame, limb: ArmName | LegName): Point {
   const isArm = limb === 'leadArm' || limb === 'rearArm';
@@ -36,13 +41,9 @@ function findMissesAt(motion: Motion, role: Role, timeMs: number): string[] {
     const distance = Math.hypot(target.x - tip.x, target.y - tip.y);
     if (distance <= MAX_CONTACT_DISTANCE) return [];
 
-    const targetName =
-      goal.target.owner === 'stage'
-        ? 'its stage point'
-        : `${goal.target.owner} ${goal.target.anchor}`;
     const advance = Math.round((target.x - tip.x) * (role === 'sender' ? 1 : -1));
     const lift = Math.round(tip.y - target.y);
-    return `${role} ${limb} misses ${targetName} by ${Math.round(distance)} at ${timeMs} ms: add ${advance} to advance and ${lift} to lift`;
+    return `${role} ${limb} misses ${describeTarget(goal.target)} by ${Math.round(distance)} at ${timeMs} ms: add ${advance} to advance and ${lift} to lift`;
   });
 }
 

@@ -76,6 +76,7 @@ export const BLOW_KISS: ActionArt = {
           holdMs: 270,
           degrees: 0,
           at: targetReceiver('leadHand', { x: 8, y: -24 }),
+          contact: targetReceiver('leadHand'),
         },
         { atMs: KEEP_MS, at: targetReceiver('chest', { y: 8 }) },
         ...repeatKeyframes({ fromMs: 2380, toMs: 2760, count: 2 }, { scale: 1.15 }, { scale: 0.9 }),

@@ -117,6 +117,7 @@ export const CUPID: ActionArt = {
       art: HEART_ARROW,
       size: 164,
       pivot: { x: -0.44, y: 0 },
+      contactArea: { x: 0.38, y: 0, radius: 0.1 },
       exit: 'cut',
       keyframes: [
         { atMs: AIM_MS, holdMs: RELEASE_MS - AIM_MS, degrees: 8, at: targetSender('rearHand') },
@@ -126,6 +127,7 @@ export const CUPID: ActionArt = {
           holdMs: 80,
           degrees: 14,
           at: targetReceiver('chest', { x: 140, y: -26 }),
+          contact: targetReceiver('chest'),
         },
       ],
     },

@@ -82,7 +82,13 @@ export const SCARF: ActionArt = {
       exit: 'cut',
       keyframes: [
         { atMs: 720, holdMs: 360, at: targetSender('leadHand', { x: 22, y: 10 }) },
-        { atMs: WRAP_MS - 60, degrees: 360, scale: 0.8, at: targetReceiver('chest') },
+        {
+          atMs: WRAP_MS - 60,
+          degrees: 360,
+          scale: 0.8,
+          at: targetReceiver('chest'),
+          contact: targetReceiver('chest'),
+        },
       ],
     },
     {

@@ -128,6 +128,7 @@ export const SERENADE: ActionArt = {
           holdMs: END_MS - CATCH_MS,
           degrees: -275,
           at: targetSender('mouth'),
+          contact: targetSender('mouth'),
         },
       ],
     },

@@ -9,6 +9,7 @@ import { placeHand } from '../../gifts/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createJump } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
+import type { Role } from '../../stage';
 import type { ActionArt } from '../actionArt';
 import { PRANK_POSES } from '../unfriendly/prankPoses';
 import { CONFETTI_CLOUD, PARTY_HAT } from './props/party';
@@ -43,9 +44,11 @@ function createFlame(candleOffset: number, index: number): Prop {
   };
 }
 
-function createPartyHat(at: Target, atMs: number): Prop {
+function createPartyHat(wearer: Role, atMs: number): Prop {
+  const at: Target = { owner: wearer, anchor: 'headTop', x: 0, y: 0 };
   return {
     art: PARTY_HAT,
+    worn: { by: wearer },
     size: 104,
     pivot: { x: 0, y: 0.4 },
     rotatesWithBone: true,
@@ -108,8 +111,8 @@ export const BIRTHDAY: ActionArt = {
       keyframes: [{ atMs: 280, holdMs: END_MS - 280, at: targetSender('leadHand', CAKE_ON_PALM) }],
     },
     ...CANDLE_OFFSETS.map(createFlame),
-    createPartyHat(targetSender('headTop'), 240),
-    createPartyHat(targetReceiver('headTop'), 620),
+    createPartyHat('sender', 240),
+    createPartyHat('receiver', 620),
     {
       art: CONFETTI_CLOUD,
       size: 440,

@@ -103,6 +103,7 @@ export const CORONATION: ActionArt = {
     },
     {
       art: crownImage,
+      worn: { by: 'receiver', suitsReligiousHeadwear: true },
       size: 132,
       pivot: { x: 0, y: 0.4 },
       rotatesWithBone: true,
@@ -112,6 +113,7 @@ export const CORONATION: ActionArt = {
           atMs: CROWNING_MS,
           holdMs: END_MS - CROWNING_MS,
           at: targetReceiver('headTop', { y: 14 }),
+          contact: targetReceiver('headTop'),
         },
       ],
     },
@@ -119,11 +121,18 @@ export const CORONATION: ActionArt = {
       art: SCEPTER,
       size: 136,
       pivot: { x: 0, y: 0.3 },
+      contactArea: { x: 0, y: -0.34, radius: 0.12 },
       keyframes: [
         { atMs: 260, degrees: 20, at: targetSender('leadHand') },
         ...TAP_TIMES_MS.flatMap((atMs): PropKeyframe[] => [
           { atMs: atMs - 150, degrees: 24 },
-          { atMs, ease: 'accelerate', holdMs: 60, degrees: 90 },
+          {
+            atMs,
+            ease: 'accelerate',
+            holdMs: 60,
+            degrees: 90,
+            contact: targetReceiver('shoulder'),
+          },
         ]),
         { atMs: 1320, ease: 'overshoot', holdMs: 880, degrees: 16 },
         { atMs: 2520, holdMs: END_MS - 2520, degrees: 34 },

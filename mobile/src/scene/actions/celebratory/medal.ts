@@ -106,7 +106,12 @@ export const MEDAL: ActionArt = {
         { atMs: 280, degrees: -20, at: targetSender('leadHand') },
         { atMs: 620, degrees: 14 },
         { atMs: AWARD_MS, degrees: -8 },
-        { atMs: AWARD_MS + 180, degrees: 0, at: targetReceiver('chest', { x: -2, y: -26 }) },
+        {
+          atMs: AWARD_MS + 180,
+          degrees: 0,
+          at: targetReceiver('chest', { x: -2, y: -26 }),
+          contact: targetReceiver('chest'),
+        },
         ...repeatKeyframes(
           { fromMs: PODIUM_MS, toMs: 3050, count: 3 },
           { degrees: 6 },

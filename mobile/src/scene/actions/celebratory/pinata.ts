@@ -18,6 +18,7 @@ const MISS_MS = 1100;
 const HIT_MS = 1950;
 const END_MS = 3100;
 const PINATA_CENTER = targetStage(-10, -340);
+const PINATA_BELLY = targetStage(-10, -310);
 const SWEETS = [candyImage, lollipopImage];
 
 const WINDING_UP: PoseSpec = {
@@ -100,13 +101,14 @@ export const PINATA: ActionArt = {
       art: PINATA_STICK,
       size: 160,
       pivot: { x: 0, y: 0.36 },
+      contactArea: { x: 0, y: -0.42, radius: 0.06 },
       keyframes: [
         { atMs: 240, holdMs: 100, degrees: 20, at: targetSender('leadHand') },
         { atMs: CATCH_MS, arc: 40, degrees: -14, at: targetReceiver('leadHand') },
         { atMs: MISS_MS - 160, degrees: 4 },
         { atMs: 1320, holdMs: 160, degrees: -120 },
         { atMs: HIT_MS - 140, degrees: 6 },
-        { atMs: HIT_MS, ease: 'accelerate', holdMs: 160, degrees: -24 },
+        { atMs: HIT_MS, ease: 'accelerate', holdMs: 160, degrees: -30, contact: PINATA_BELLY },
         { atMs: 2340, degrees: -100 },
       ],
     },

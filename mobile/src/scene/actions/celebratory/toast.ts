@@ -14,6 +14,7 @@ import { FIZZY_GLASS } from './props/party';
 const CLINK_MS = 1300;
 const SIP_MS = 1950;
 const HICCUP_MS = 2500;
+const CLINK_POINT = targetStage(0, -248);
 
 const GLASS_RAISED: PoseSpec = { torsoDegrees: -4, headDegrees: -8, leadArm: placeHand(104, -30) };
 
@@ -55,9 +56,10 @@ function createGlass(at: Target, direction: number, atMs: number): Prop {
     art: FIZZY_GLASS,
     size: 104,
     pivot: { x: 0, y: 0.26 },
+    contactArea: { x: 0, y: -0.34, radius: 0.16 },
     keyframes: [
       { atMs, at },
-      { atMs: CLINK_MS, moveMs: 160, holdMs: 280, degrees: 14 * direction },
+      { atMs: CLINK_MS, moveMs: 160, holdMs: 280, degrees: 14 * direction, contact: CLINK_POINT },
       { atMs: SIP_MS, holdMs: 320, degrees: -96 * direction },
       { atMs: HICCUP_MS, holdMs: 480, degrees: 6 * direction },
     ],

@@ -9,8 +9,9 @@ const BED_X = 104;
 const BED_SIZE = 260;
 
 export const ON_RECEIVER_HEAD = targetReceiver('headTop', { y: 22 });
-export const WORN_NIGHTCAP = {
+export const WORN_NIGHTCAP: Omit<Prop, 'keyframes'> = {
   art: NIGHTCAP,
+  worn: { by: 'receiver' },
   size: 200,
   pivot: { x: 0, y: 0.24 },
   rotatesWithBone: true,

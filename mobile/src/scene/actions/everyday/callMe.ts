@@ -91,7 +91,14 @@ export const CALL_ME: ActionArt = {
       ...HANDSET,
       keyframes: [
         { atMs: 240, holdMs: TOSS_MS - 240, degrees: -360, at: targetSender('leadHand') },
-        { atMs: CATCH_MS, arc: 130, holdMs: 240, degrees: 0, at: targetReceiver('leadHand') },
+        {
+          atMs: CATCH_MS,
+          arc: 130,
+          holdMs: 240,
+          degrees: 0,
+          at: targetReceiver('leadHand'),
+          contact: targetReceiver('leadHand'),
+        },
         ...createRinging({ fromMs: RING_MS, toMs: 1620, count: 5 }),
         { atMs: ANSWER_MS, holdMs: CHATTING.toMs - ANSWER_MS, scale: 1, degrees: 22 },
       ],

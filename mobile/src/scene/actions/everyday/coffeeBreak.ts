@@ -115,7 +115,8 @@ export const COFFEE_BREAK: ActionArt = {
       keyframes: [
         { atMs: SEATED_MS, holdMs: 180, scaleX: -1, at: targetStage(-8, MUG_Y) },
         { atMs: PUSH_MS, ease: 'accelerate', at: targetStage(24, MUG_Y) },
-        { atMs: ARRIVAL_MS, ease: 'decelerate', holdMs: 160, at: MUG_HANDLE },
+        { atMs: ARRIVAL_MS, ease: 'decelerate', at: MUG_HANDLE },
+        { atMs: ARRIVAL_MS + 160, contact: targetReceiver('leadHand') },
         { atMs: ARRIVAL_MS + 360, at: targetReceiver('leadHand') },
         ...createMugSip(targetReceiver('leadHand'), -1),
       ],

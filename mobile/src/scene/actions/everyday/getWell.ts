@@ -91,6 +91,7 @@ export const GET_WELL: ActionArt = {
     },
     {
       art: ICE_PACK,
+      worn: { by: 'receiver' },
       size: 110,
       exit: 'fade',
       keyframes: createDiscarding(
@@ -113,8 +114,10 @@ export const GET_WELL: ActionArt = {
       art: SOUP_SPOON,
       size: 90,
       pivot: { x: -0.36, y: 0 },
+      contactArea: { x: 0.32, y: 0, radius: 0.16 },
       keyframes: [
-        { atMs: 560, holdMs: FEED_MS - 320, at: targetSender('leadHand') },
+        { atMs: 560, at: targetSender('leadHand') },
+        { atMs: FEED_MS, holdMs: 240, contact: targetReceiver('mouth') },
         { atMs: 1900, degrees: -30 },
       ],
     },

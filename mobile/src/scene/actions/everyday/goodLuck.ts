@@ -109,6 +109,7 @@ export const GOOD_LUCK: ActionArt = {
           holdMs: END_MS - HAND_OVER_MS - 40,
           degrees: -6,
           at: targetReceiver('leadHand'),
+          contact: targetSender('leadHand'),
         },
       ],
     },

@@ -86,7 +86,13 @@ export const SORRY: ActionArt = {
       size: 98,
       keyframes: [
         { atMs: MEND_MS, holdMs: ACCEPT_MS - MEND_MS, at: HEART_ON_PALM },
-        { atMs: 2650, arc: 8, holdMs: 420, at: targetReceiver('chest', { y: 10 }) },
+        {
+          atMs: 2650,
+          arc: 8,
+          holdMs: 420,
+          at: targetReceiver('chest', { y: 10 }),
+          contact: targetReceiver('leadHand'),
+        },
       ],
     },
   ],

@@ -92,7 +92,11 @@ export const THERE_THERE: ActionArt = {
       pivot: { x: 0, y: -0.26 },
       keyframes: [
         { atMs: 1740, holdMs: 130, at: targetSender('leadHand') },
-        { atMs: HAND_OVER_MS + 40, at: targetReceiver('leadHand') },
+        {
+          atMs: HAND_OVER_MS + 40,
+          at: targetReceiver('leadHand'),
+          contact: targetSender('leadHand'),
+        },
         { atMs: BLOW_MS - 120, at: targetReceiver('nose') },
         ...repeatKeyframes(
           { fromMs: BLOW_MS, toMs: BLOW_MS + 180, count: 2 },

@@ -86,7 +86,13 @@ export const BUBBLES: ActionArt = {
       keyframes: [
         { atMs: BIG_BLOW_MS, at: WAND_RING, scale: 0.1, layer: 'front' },
         { atMs: 1330, at: targetSender('leadHand', { x: 112, y: -56 }), scale: 0.48, scaleY: 0.86 },
-        { atMs: CAPTURE_MS, at: AROUND_RECEIVER, scale: 1, scaleY: 1 },
+        {
+          atMs: CAPTURE_MS,
+          at: AROUND_RECEIVER,
+          contact: targetReceiver('chest'),
+          scale: 1,
+          scaleY: 1,
+        },
         ...repeatKeyframes(
           { fromMs: 1750, toMs: POP_MS, count: 2 },
           { scaleX: 1.04, scaleY: 0.98 },

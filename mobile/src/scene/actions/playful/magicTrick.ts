@@ -92,6 +92,7 @@ export const MAGIC_TRICK: ActionArt = {
   props: [
     {
       art: topHatImage,
+      worn: { by: 'sender' },
       size: 150,
       rotatesWithBone: true,
       keyframes: [
@@ -118,6 +119,7 @@ export const MAGIC_TRICK: ActionArt = {
     },
     {
       art: RABBIT_EARS,
+      worn: { by: 'receiver' },
       size: 130,
       pivot: { x: 0, y: 0.42 },
       rotatesWithBone: true,

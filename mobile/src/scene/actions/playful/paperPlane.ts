@@ -67,7 +67,7 @@ export const PAPER_PLANE: ActionArt = {
       atMs: 2240,
       pose: PRANK_POSES.lookUp,
       headDegrees: 4,
-      leadArm: { reach: targetSelf('ear', { x: 26, y: -22 }) },
+      leadArm: { reach: targetSelf('chest', { x: 80, y: 8 }) },
     },
     {
       atMs: UNFOLD_MS,
@@ -83,6 +83,7 @@ export const PAPER_PLANE: ActionArt = {
     {
       art: FOLDED_PLANE,
       size: 112,
+      contactArea: { x: 0.44, y: 0, radius: 0.05 },
       exit: 'cut',
       keyframes: [
         {
@@ -98,7 +99,8 @@ export const PAPER_PLANE: ActionArt = {
           atMs: LAND_MS,
           ease: 'linear',
           holdMs: 390,
-          at: targetReceiver('temple', { x: 46, y: 2 }),
+          at: targetReceiver('chest', { x: 62, y: -6 }),
+          contact: targetReceiver('chest'),
         },
         { atMs: UNFOLD_MS, at: IN_HAND, scaleX: 0.5 },
       ],

@@ -1,13 +1,15 @@
 import umbrellaImage from '@lobehub/fluent-emoji-3d/assets/2602-fe0f.webp';
 import warningImage from '@lobehub/fluent-emoji-3d/assets/26a0-fe0f.webp';
 import type { PoseSpec } from '../../clips/actorKeyframe';
-import { targetReceiver, targetSender, targetStage } from '../../clips/targets';
+import type { Prop } from '../../clips/clip';
+import { targetReceiver, targetSender, targetStage, type Target } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling, createWaving } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
+import { createHeadShield, SHIELD_TOP } from './headShield';
 import { createGloating } from './prankMoves';
 import { PRANK_POSES } from './prankPoses';
 import { DROP_SHADOW, IRON_ANVIL, PULL_CORD } from './props/anvilTrap';
@@ -23,6 +25,61 @@ const HOLD_CORD: PoseSpec = {
   leadArm: { shoulderDegrees: -98, elbowDegrees: -20, layer: 'front' },
   rearArm: ARMS.onHips.rearArm,
 };
+
+const TRAP_PROPS: Prop[] = [
+  {
+    art: PULL_CORD,
+    size: 400,
+    pivot: { x: 0, y: 0.47 },
+    entrance: 'fade',
+    exit: 'fade',
+    keyframes: [
+      { atMs: 340, holdMs: 480, at: targetSender('leadHand') },
+      { atMs: 1100, ease: 'accelerate', at: targetStage(-70, -470) },
+    ],
+  },
+  {
+    art: DROP_SHADOW,
+    size: 280,
+    exit: 'fade',
+    keyframes: [
+      { atMs: 900, at: targetReceiver('ground'), scale: 0.4, layer: 'behind' },
+      { atMs: CRASH_MS, scale: 1 },
+    ],
+  },
+];
+
+const TINY_UMBRELLA: Prop = {
+  art: umbrellaImage,
+  size: 84,
+  keyframes: [
+    { atMs: 1320, holdMs: CRASH_MS - 1320, at: targetReceiver('leadHand', { y: -32 }) },
+    { atMs: 2100, arc: 110, holdMs: 800, at: targetStage(-44, -30), degrees: -410 },
+  ],
+};
+
+function createAnvil(contact: Target): Prop {
+  return {
+    art: IRON_ANVIL,
+    size: 230,
+    pivot: { x: 0.06, y: 0.27 },
+    entrance: 'fade',
+    exit: 'fade',
+    keyframes: [
+      { atMs: CRASH_MS - 220, at: targetStage(125, -540) },
+      { atMs: CRASH_MS - 60, ease: 'linear', at: contact, contact },
+      { atMs: TOPPLE_MS, moveMs: 200, degrees: 8 },
+      {
+        atMs: SPRING_BACK_MS - 40,
+        arc: 70,
+        holdMs: 400,
+        at: targetStage(246, -4),
+        degrees: 0,
+        layer: 'behind',
+      },
+    ],
+  };
+}
 
 export const ANVIL: ActionArt = {
   icon: warningImage,
@@ -61,56 +118,8 @@ export const ANVIL: ActionArt = {
     { atMs: SPRING_BACK_MS, ease: 'decelerate', pose: POSES.dizzy, squash: -0.14 },
     ...repeatKeyframes({ fromMs: 2840, toMs: 3240, count: 2 }, { squash: 0.2 }, { squash: -0.06 }),
   ],
-  props: [
-    {
-      art: PULL_CORD,
-      size: 400,
-      pivot: { x: 0, y: 0.47 },
-      entrance: 'fade',
-      exit: 'fade',
-      keyframes: [
-        { atMs: 340, holdMs: 480, at: targetSender('leadHand') },
-        { atMs: 1100, ease: 'accelerate', at: targetStage(-70, -470) },
-      ],
-    },
-    {
-      art: DROP_SHADOW,
-      size: 280,
-      exit: 'fade',
-      keyframes: [
-        { atMs: 900, at: targetReceiver('ground'), scale: 0.4, layer: 'behind' },
-        { atMs: CRASH_MS, scale: 1 },
-      ],
-    },
-    {
-      art: umbrellaImage,
-      size: 84,
-      keyframes: [
-        { atMs: 1320, holdMs: CRASH_MS - 1320, at: targetReceiver('leadHand', { y: -32 }) },
-        { atMs: 2100, arc: 110, holdMs: 800, at: targetStage(-44, -30), degrees: -410 },
-      ],
-    },
-    {
-      art: IRON_ANVIL,
-      size: 230,
-      pivot: { x: 0.06, y: 0.27 },
-      entrance: 'fade',
-      exit: 'fade',
-      keyframes: [
-        { atMs: CRASH_MS - 220, at: targetStage(125, -540) },
-        { atMs: CRASH_MS - 60, ease: 'linear', at: targetReceiver('headTop', { y: -10 }) },
-        { atMs: TOPPLE_MS, moveMs: 200, degrees: 8 },
-        {
-          atMs: SPRING_BACK_MS - 40,
-          arc: 70,
-          holdMs: 400,
-          at: targetStage(246, -4),
-          degrees: 0,
-          layer: 'behind',
-        },
-      ],
-    },
-  ],
+  props: [...TRAP_PROPS, TINY_UMBRELLA, createAnvil(targetReceiver('headTop', { y: -10 }))],
+  shieldedProps: [...TRAP_PROPS, createHeadShield(1320, TOPPLE_MS + 100), createAnvil(SHIELD_TOP)],
   effects: [
     {
       ...EFFECTS.dust,

@@ -82,7 +82,8 @@ export const BOOMERANG: ActionArt = {
           moveMs: 300,
           ease: 'linear',
           holdMs: RELEASE_MS - HIT_MS,
-          at: targetReceiver('rearEar', { x: -46, y: -40 }),
+          at: targetReceiver('back', { x: -36 }),
+          contact: targetReceiver('back'),
           degrees: 1460,
         },
         {
@@ -96,7 +97,7 @@ export const BOOMERANG: ActionArt = {
     },
   ],
   effects: [
-    { ...EFFECTS.impact, atMs: HIT_MS, at: targetReceiver('rearEar', { x: -8, y: -34 }), size: 70 },
+    { ...EFFECTS.impact, atMs: HIT_MS, at: targetReceiver('back'), size: 70 },
     createDizzyStars(2300, 900),
   ],
   haptics: [

@@ -1,7 +1,7 @@
 import fishImage from '@lobehub/fluent-emoji-3d/assets/1f41f.webp';
 import type { ActorKeyframe } from '../../clips/actorKeyframe';
 import type { HapticCue, PropKeyframe } from '../../clips/clip';
-import { targetReceiver, targetSender, targetStage } from '../../clips/targets';
+import { targetReceiver, targetSender } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
 import { drawPuff } from '../../effects/particleArt';
@@ -15,6 +15,7 @@ const TAP_TIMES_MS = [700, 1060];
 const WIND_UP_MS = 1500;
 const SLAP_MS = 1760;
 const RELEASE_MS = 1920;
+const CHEEK = targetReceiver('cheek');
 
 export const FISH_SLAP: ActionArt = {
   icon: fishImage,
@@ -69,14 +70,21 @@ export const FISH_SLAP: ActionArt = {
       art: TROUT,
       size: 170,
       pivot: { x: -0.32, y: 0 },
+      contactArea: { x: 0.32, y: 0, radius: 0.17 },
       keyframes: [
         { atMs: 280, holdMs: 180, at: targetSender('leadHand'), degrees: -56 },
         ...TAP_TIMES_MS.flatMap((atMs): PropKeyframe[] => [
-          { atMs, ease: 'accelerate', degrees: -22 },
+          { atMs, ease: 'accelerate', degrees: -20, contact: CHEEK },
           { atMs: atMs + 190, degrees: -60 },
         ]),
         { atMs: WIND_UP_MS, holdMs: 150, degrees: -100 },
-        { atMs: SLAP_MS, ease: 'accelerate', holdMs: RELEASE_MS - SLAP_MS, degrees: -22 },
+        {
+          atMs: SLAP_MS,
+          ease: 'accelerate',
+          holdMs: RELEASE_MS - SLAP_MS,
+          degrees: -20,
+          contact: CHEEK,
+        },
         { atMs: 2060, ease: 'decelerate', degrees: 40 },
         ...repeatKeyframes(
           { fromMs: 2380, toMs: 2940, count: 3 },
@@ -87,13 +95,13 @@ export const FISH_SLAP: ActionArt = {
     },
   ],
   effects: [
-    { ...EFFECTS.impact, atMs: SLAP_MS, at: targetStage(70, -256) },
+    { ...EFFECTS.impact, atMs: SLAP_MS, at: CHEEK, size: 64 },
     { ...EFFECTS.splash, atMs: SLAP_MS, at: targetReceiver('ear'), count: 8, distance: 170 },
     {
       ...EFFECTS.steam,
       particles: [drawPuff('#A5D65B')],
       atMs: 2200,
-      at: targetReceiver('headTop'),
+      at: targetReceiver('chest'),
       count: 4,
       size: 44,
       spread: 190,

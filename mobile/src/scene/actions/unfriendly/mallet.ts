@@ -1,11 +1,12 @@
 import hammerImage from '@lobehub/fluent-emoji-3d/assets/1f528.webp';
 import type { ActorKeyframe } from '../../clips/actorKeyframe';
-import type { PropKeyframe } from '../../clips/clip';
-import { targetReceiver, targetSender } from '../../clips/targets';
+import type { Prop, PropKeyframe } from '../../clips/clip';
+import { targetReceiver, targetSender, type Target } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
+import { createHeadShield, SHIELD_TOP } from './headShield';
 import { createDizzyStars, createReeling } from './prankMoves';
 import { PRANK_POSES } from './prankPoses';
 import { TOY_MALLET } from './props/toyMallet';
@@ -20,6 +21,31 @@ const STRIKES = [
   { atMs: 1280, lift: 44, malletDegrees: 64, squash: 0.36 },
   { atMs: 1710, lift: 24, malletDegrees: 73, squash: 0.52 },
 ];
+
+const HAIR_TOP = targetReceiver('headTop', { y: -16 });
+
+function createMallet(contact: Target, extraDegrees: number): Prop {
+  return {
+    art: TOY_MALLET,
+    size: 260,
+    pivot: { x: 0, y: 0.42 },
+    contactArea: { x: 0.14, y: -0.28, radius: 0.18 },
+    keyframes: [
+      { atMs: 300, holdMs: 180, at: targetSender('leadHand'), degrees: 14 },
+      ...STRIKES.flatMap(({ atMs, malletDegrees }): PropKeyframe[] => [
+        { atMs: atMs - SWING_MS, degrees: -6 },
+        {
+          atMs,
+          ease: 'accelerate',
+          holdMs: HIT_STOP_MS,
+          degrees: malletDegrees + extraDegrees,
+          contact,
+        },
+      ]),
+      { atMs: 2150, ease: 'overshoot', holdMs: 700, degrees: 12 },
+    ],
+  };
+}
 
 export const MALLET: ActionArt = {
   icon: hammerImage,
@@ -80,21 +106,8 @@ export const MALLET: ActionArt = {
     { atMs: 2520, ease: 'accelerate', pose: POSES.dizzy, squash: 0.14 },
     ...createReeling({ fromMs: 2720, toMs: 3000, count: 1 }),
   ],
-  props: [
-    {
-      art: TOY_MALLET,
-      size: 260,
-      pivot: { x: 0, y: 0.42 },
-      keyframes: [
-        { atMs: 300, holdMs: 180, at: targetSender('leadHand'), degrees: 14 },
-        ...STRIKES.flatMap(({ atMs, malletDegrees }): PropKeyframe[] => [
-          { atMs: atMs - SWING_MS, degrees: -6 },
-          { atMs, ease: 'accelerate', holdMs: HIT_STOP_MS, degrees: malletDegrees },
-        ]),
-        { atMs: 2150, ease: 'overshoot', holdMs: 700, degrees: 12 },
-      ],
-    },
-  ],
+  props: [createMallet(HAIR_TOP, 0)],
+  shieldedProps: [createHeadShield(620, SPRING_BACK_MS - 200), createMallet(SHIELD_TOP, -10)],
   effects: [
     ...STRIKES.map(({ atMs }) => ({
       ...EFFECTS.starBurst,

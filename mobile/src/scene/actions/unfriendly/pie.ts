@@ -75,13 +75,13 @@ export const PIE: ActionArt = {
   props: [
     {
       art: drawSplat('#FFFFFF', '#FFBFD3'),
-      size: 130,
+      size: 104,
       rotatesWithBone: true,
       entrance: 'cut',
       exit: 'fade',
       keyframes: [
-        { atMs: SPLAT_MS, at: targetReceiver('eye', { x: 10, y: -10 }) },
-        { atMs: 3050, at: targetReceiver('eye', { x: 10, y: 2 }) },
+        { atMs: SPLAT_MS, at: targetReceiver('eye', { x: -10, y: 4 }) },
+        { atMs: 3050, at: targetReceiver('eye', { x: -10, y: 12 }) },
       ],
     },
     {
@@ -96,6 +96,7 @@ export const PIE: ActionArt = {
           ease: 'accelerate',
           holdMs: RELEASE_MS - SPLAT_MS,
           at: targetReceiver('cheek', { x: 4, y: -16 }),
+          contact: targetReceiver('cheek'),
           degrees: 94,
         },
         {

@@ -44,9 +44,16 @@ function createFlinch(hitMs: number): ActorKeyframe {
 
 /** `direction` is 1 for the sender's pillow and -1 for the receiver's. */
 function createPillowSwing(hitMs: number, direction: 1 | -1): PropKeyframe[] {
+  const targetOpponent = direction === 1 ? targetReceiver : targetSender;
   return [
     { atMs: hitMs - SWING_MS, moveMs: 260, degrees: -84 * direction },
-    { atMs: hitMs, ease: 'accelerate', holdMs: HIT_STOP_MS, degrees: -36 * direction },
+    {
+      atMs: hitMs,
+      ease: 'accelerate',
+      holdMs: HIT_STOP_MS,
+      degrees: -36 * direction,
+      contact: targetOpponent('cheek'),
+    },
     { atMs: hitMs + 420, degrees: 64 * direction },
   ];
 }

@@ -86,7 +86,12 @@ export const SNOWBALL: ActionArt = {
       keyframes: [
         { atMs: 340, at: targetSender('leadHand', { x: 12 }) },
         ...createThrowGrip(THROW_MS),
-        { atMs: SMALL_HIT_MS, arc: 30, at: targetReceiver('knee') },
+        {
+          atMs: SMALL_HIT_MS,
+          arc: 30,
+          at: targetReceiver('knee'),
+          contact: targetReceiver('knee'),
+        },
       ],
     },
     {
@@ -97,7 +102,13 @@ export const SNOWBALL: ActionArt = {
         { atMs: 1260, at: targetStage(-84, -20), scale: 0.3 },
         { atMs: 1420, at: targetStage(-50, -66), scale: 1, degrees: 120 },
         { atMs: HEAVE_MS, at: targetSender('leadHand', { x: 44, y: 10 }) },
-        { atMs: BIG_HIT_MS, arc: 90, at: targetReceiver('chest'), degrees: 300 },
+        {
+          atMs: BIG_HIT_MS,
+          arc: 90,
+          at: targetReceiver('chest'),
+          contact: targetReceiver('chest'),
+          degrees: 300,
+        },
       ],
     },
     {

@@ -17,8 +17,8 @@ const CLEAN_UP_MS = 3150;
 
 const THROWS = [
   { releaseMs: 1000, target: targetReceiver('chest', { y: 8 }) },
-  { releaseMs: 1480, target: targetReceiver('forehead', { x: -20, y: -26 }) },
-  { releaseMs: 1960, target: targetReceiver('cheek', { x: 12, y: 8 }) },
+  { releaseMs: 1480, target: targetReceiver('knee', { y: -14 }) },
+  { releaseMs: 1960, target: targetReceiver('nose') },
 ].map(({ releaseMs, target }) => ({ releaseMs, hitMs: releaseMs + FLIGHT_MS, target }));
 
 const SING: PoseSpec = {
@@ -73,7 +73,7 @@ export const TOMATO: ActionArt = {
         exit: 'cut',
         keyframes: [
           ...createThrowGrip(releaseMs),
-          { atMs: hitMs, arc: 50, at: target, degrees: 90 },
+          { atMs: hitMs, arc: 50, at: target, contact: target, degrees: 90 },
         ],
       },
       {

@@ -74,7 +74,13 @@ export const WATER_BALLOON: ActionArt = {
       keyframes: [
         { atMs: 260, holdMs: 140, at: targetSender('leadHand', { x: 10, y: -40 }) },
         ...createThrowGrip(THROW_MS),
-        { atMs: CATCH_MS, arc: 230, at: ON_PALM, degrees: 360 },
+        {
+          atMs: CATCH_MS,
+          arc: 230,
+          at: ON_PALM,
+          contact: targetReceiver('leadHand'),
+          degrees: 360,
+        },
         { atMs: CATCH_MS + 80, scaleX: 1.35, scaleY: 0.7 },
         { atMs: SWELL_MS, ease: 'elastic', scaleX: 1, scaleY: 1 },
         { atMs: BURST_MS, at: targetReceiver('leadHand', { x: 34, y: -62 }), scale: 1.7 },

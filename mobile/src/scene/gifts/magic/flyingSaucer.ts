@@ -31,7 +31,7 @@ function createBeam(atMs: number, holdMs: number): Prop {
 export const FLYING_SAUCER: GiftArt = {
   image: saucerImage,
   use: {
-    durationMs: 3700,
+    durationMs: 3500,
     keyMs: 1080,
     sender: [
       { atMs: 280, pose: POSES.wave, faceOffsetY: -6 },
@@ -52,23 +52,23 @@ export const FLYING_SAUCER: GiftArt = {
         scale: 0.5,
         rootDegrees: 14,
       },
-      { atMs: 1480, ease: 'linear', holdMs: 1060, lift: 800, scale: 0.32, opacity: 0 },
-      { atMs: 2700, ease: 'linear', expression: 'dizzy', lift: 340, scale: 0.5, opacity: 1 },
-      { atMs: 2980, ease: 'linear', pose: POSES.land, scale: 1 },
-      { atMs: 3200, holdMs: 220, pose: POSES.peace, expression: 'starstruck' },
+      { atMs: 1480, ease: 'linear', holdMs: 860, lift: 800, scale: 0.32, opacity: 0 },
+      { atMs: 2500, ease: 'linear', expression: 'dizzy', lift: 340, scale: 0.5, opacity: 1 },
+      { atMs: 2780, ease: 'linear', pose: POSES.land, scale: 1 },
+      { atMs: 3000, holdMs: 220, pose: POSES.peace, expression: 'starstruck' },
     ],
     props: [
       createBeam(720, 700),
-      createBeam(2600, 360),
+      createBeam(2400, 360),
       {
         art: saucerImage,
         size: 170,
         keyframes: [
           { atMs: 180, scale: 0.5, degrees: -34, at: targetStage(300, -420) },
           { atMs: 580, ease: 'decelerate', holdMs: 960, scale: 1, degrees: -16, at: HOVERING },
-          { atMs: 1950, scale: 0.6, degrees: 14, at: targetStage(260, -410) },
-          { atMs: 2440, holdMs: 620, scale: 1, degrees: -376, at: HOVERING },
-          { atMs: 3450, ease: 'accelerate', scale: 0.4, at: targetStage(-340, -450) },
+          { atMs: 1870, scale: 0.6, degrees: 14, at: targetStage(260, -410) },
+          { atMs: 2240, holdMs: 620, scale: 1, degrees: -376, at: HOVERING },
+          { atMs: 3250, ease: 'accelerate', scale: 0.4, at: targetStage(-340, -450) },
         ],
       },
     ],
@@ -88,7 +88,7 @@ export const FLYING_SAUCER: GiftArt = {
     ],
     haptics: [
       { atMs: 700, type: 'light' },
-      { atMs: 2980, type: 'heavy' },
+      { atMs: 2780, type: 'heavy' },
     ],
   },
 };

@@ -74,6 +74,7 @@ export const HEADPHONES: GiftArt = {
     props: [
       {
         art: OPEN_HEADPHONES_ART,
+        worn: { by: 'sender', suitsReligiousHeadwear: true },
         size: 216,
         rotatesWithBone: true,
         exit: 'fade',

@@ -7,7 +7,7 @@ import type { GiftArt, GiftProp } from '../giftArt';
 import { appendReaction, getGiftKeyframes, type Reaction } from '../reaction';
 
 const MOUNT_MS = 540;
-const LAP_MS = 640;
+const LAP_MS = 560;
 const TURNING_MS = 150;
 const PARKED_ADVANCE = -68;
 
@@ -86,7 +86,7 @@ export function createRiddenGift(options: RideOptions): GiftArt {
         type: 'stream',
         particles: [trail.particle],
         atMs: MOUNT_MS,
-        durationMs: 1700,
+        durationMs: 1460,
         at: targetSender('seat', { x: -70, y: trail.offsetY }),
         to: targetSender('seat', { x: -190, y: trail.offsetY - 20 }),
         count: 5,

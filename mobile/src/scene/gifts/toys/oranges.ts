@@ -6,9 +6,10 @@ import { LEGS } from '../../poses/limbs';
 import type { GiftArt } from '../giftArt';
 import { placeHand } from '../hands';
 
-const FIRST_THROW_MS = 340;
-const THROW_INTERVAL_MS = 320;
-const FLIGHT_MS = 720;
+const FIRST_THROW_MS = 320;
+const THROW_INTERVAL_MS = 300;
+const FLIGHT_MS = 680;
+const FINAL_CATCH_MS = 2900;
 const ORANGE_COUNT = 3;
 const CYCLE_MS = THROW_INTERVAL_MS * ORANGE_COUNT;
 const IN_LEAD_HAND = targetSender('leadHand', { x: 6, y: -26 });
@@ -16,9 +17,9 @@ const IN_REAR_HAND = targetSender('rearHand', { x: -6, y: -26 });
 
 /** The oranges end in the rear hand, on the head and in the lead hand. */
 const FINAL_CATCHES: PropKeyframe[] = [
-  { atMs: 2780, arc: 240, at: IN_REAR_HAND },
-  { atMs: 3100, arc: 150, at: targetSender('headTop', { y: -30 }) },
-  { atMs: 3100, at: IN_LEAD_HAND },
+  { atMs: 2600, arc: 240, at: IN_REAR_HAND },
+  { atMs: FINAL_CATCH_MS, arc: 150, at: targetSender('headTop', { y: -30 }) },
+  { atMs: FINAL_CATCH_MS, at: IN_LEAD_HAND },
 ];
 
 function createOrange(finalCatch: PropKeyframe, index: number): Prop {
@@ -30,18 +31,18 @@ function createOrange(finalCatch: PropKeyframe, index: number): Prop {
   return {
     art: orangeImage,
     size: 68,
-    keyframes: [{ atMs: startMs, at: IN_LEAD_HAND }, ...cycles, finalCatch, { atMs: 3400 }],
+    keyframes: [{ atMs: startMs, at: IN_LEAD_HAND }, ...cycles, finalCatch, { atMs: 3200 }],
   };
 }
 
 export const ORANGES: GiftArt = {
   image: orangeImage,
   use: {
-    durationMs: 3700,
+    durationMs: 3500,
     keyMs: 1500,
     sender: [
       ...repeatKeyframes(
-        { fromMs: 260, toMs: 2660, count: 8 },
+        { fromMs: 245, toMs: 2495, count: 8 },
         {
           expression: 'happy',
           faceOffsetY: -6,
@@ -56,10 +57,10 @@ export const ORANGES: GiftArt = {
           rearArm: { ...placeHand(-102, 26, 'open'), bend: 'backward' },
         },
       ),
-      { atMs: 3100, expression: 'surprised', squash: 0.07, ...LEGS.bent },
-      { atMs: 3240, holdMs: 180, expression: 'winking', squash: 0, faceOffsetY: 0, ...LEGS.heelUp },
+      { atMs: FINAL_CATCH_MS, expression: 'surprised', squash: 0.07, ...LEGS.bent },
+      { atMs: 3040, holdMs: 180, expression: 'winking', squash: 0, faceOffsetY: 0, ...LEGS.heelUp },
     ],
     props: FINAL_CATCHES.map(createOrange),
-    haptics: [{ atMs: 3100, type: 'success' }],
+    haptics: [{ atMs: FINAL_CATCH_MS, type: 'success' }],
   },
 };

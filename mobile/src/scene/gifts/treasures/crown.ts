@@ -20,7 +20,12 @@ const CAPE_ART: Shape[] = [
 ];
 
 export const CROWN = createWornGift({
-  accessory: { art: crownImage, size: 140, pivot: { x: 0, y: 0.42 } },
+  accessory: {
+    art: crownImage,
+    size: 140,
+    pivot: { x: 0, y: 0.42 },
+    worn: { by: 'sender', suitsReligiousHeadwear: true },
+  },
   wornAt: targetSender('headTop', { y: 16 }),
   reaction: {
     durationMs: 2000,

@@ -4,52 +4,94 @@ import { targetSender } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
 import { ARMS, LEGS } from '../../poses/limbs';
-import { POSES } from '../../poses/poses';
+import type { GiftArt } from '../giftArt';
 import { placeHand } from '../hands';
-import { createWornGift } from './wear';
 
-export const TOP_HAT = createWornGift({
-  accessory: { art: topHatImage, size: 156, pivot: { x: 0, y: 0.4 } },
-  wornAt: targetSender('headTop', { y: 28 }),
-  reaction: {
-    durationMs: 2100,
+const TOSS_MS = 520;
+const CATCH_MS = 1080;
+const REVEAL_MS = 1900;
+const END_MS = 3000;
+const HAT_ON_PALM = targetSender('leadHand', { x: 42, y: -42 });
+const HAT_OPENING = targetSender('leadHand', { x: 46, y: -122 });
+
+export const TOP_HAT: GiftArt = {
+  image: topHatImage,
+  use: {
+    durationMs: 3300,
+    keyMs: 2600,
     sender: [
-      { atMs: 200, holdMs: 100, pose: POSES.proud },
-      { atMs: 460, holdMs: 240, pose: POSES.shrug, headDegrees: 0, faceOffsetY: -6 },
-      { atMs: 900, holdMs: 260, expression: 'surprised', leadArm: placeHand(96, 0, 'open') },
+      {
+        atMs: 260,
+        expression: 'smug',
+        advance: -56,
+        faceOffsetX: 12,
+        leadArm: placeHand(96, 16, 'open'),
+      },
+      { atMs: TOSS_MS, squash: 0.06, leadArm: placeHand(88, 38, 'open'), ...LEGS.bent },
+      {
+        atMs: 720,
+        ease: 'decelerate',
+        squash: 0,
+        faceOffsetY: -6,
+        leadArm: placeHand(104, -20, 'open'),
+        ...LEGS.straight,
+      },
+      { atMs: CATCH_MS, holdMs: 120, faceOffsetY: 0, leadArm: placeHand(98, 30, 'open') },
       {
         atMs: 1400,
+        holdMs: REVEAL_MS - 1400,
+        expression: 'confused',
+        headDegrees: 6,
+        faceOffsetY: 6,
+      },
+      {
+        atMs: REVEAL_MS + 140,
+        ease: 'decelerate',
+        holdMs: 200,
+        expression: 'surprised',
+        headDegrees: -12,
+        faceOffsetY: -6,
+      },
+      {
+        atMs: 2500,
         ease: 'overshoot',
-        holdMs: 380,
+        holdMs: END_MS - 2500,
         expression: 'laughing',
+        headDegrees: -6,
         faceOffsetY: 0,
         rearArm: ARMS.raised.rearArm,
         ...LEGS.heelUp,
-      },
-    ],
-    gift: [
-      ...repeatKeyframes({ fromMs: 280, toMs: 680, count: 3 }, { degrees: 368 }, { degrees: 352 }),
-      {
-        atMs: 1140,
-        arc: 90,
-        holdMs: 640,
-        scale: 0.75,
-        degrees: 540,
-        at: targetSender('chest', { x: 132, y: -12 }),
       },
     ],
     props: [
       {
         art: bunnyImage,
         size: 104,
-        pivot: { x: 0, y: 0.42 },
+        entrance: 'cut',
         keyframes: [
-          { atMs: 860, scaleX: -1, at: targetSender('headTop', { y: -2 }) },
-          { atMs: 1440, moveMs: 260, arc: 28, holdMs: 340 },
+          { atMs: REVEAL_MS, scale: 0.4, at: HAT_ON_PALM },
+          { atMs: 2400, arc: 130, holdMs: END_MS - 2400, scale: 1, at: HAT_OPENING },
+        ],
+      },
+      {
+        art: topHatImage,
+        size: 124,
+        keyframes: [
+          { atMs: 260, holdMs: TOSS_MS - 260, at: HAT_ON_PALM },
+          { atMs: CATCH_MS, arc: 170, degrees: 540, contact: targetSender('leadHand') },
+          ...repeatKeyframes(
+            { fromMs: 1340, toMs: 1780, count: 3 },
+            { degrees: 549 },
+            { degrees: 531 },
+          ),
+          { atMs: REVEAL_MS, holdMs: END_MS - REVEAL_MS, degrees: 540 },
         ],
       },
     ],
-    effects: [{ ...EFFECTS.starBurst, atMs: 740, at: targetSender('aboveHead'), distance: 110 }],
-    haptics: [{ atMs: 740, type: 'success' }],
+    effects: [{ ...EFFECTS.starBurst, atMs: REVEAL_MS, at: HAT_OPENING, distance: 110 }],
+    haptics: [
+      { atMs: CATCH_MS, type: 'light' },
+      { atMs: REVEAL_MS, type: 'success' },
+    ],
   },
-});
+};

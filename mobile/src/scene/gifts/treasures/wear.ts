@@ -1,3 +1,4 @@
+import type { Prop } from '../../clips/clip';
 import { targetSender, type Target } from '../../clips/targets';
 import { LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
@@ -9,7 +10,7 @@ const USE_MS = 1350;
 const LANDING_MS = 1150;
 
 interface WearOptions {
-  accessory: GiftProp;
+  accessory: GiftProp & Pick<Prop, 'worn'>;
   /** Where the pivot of the accessory lands. */
   wornAt: Target;
   reaction: Reaction;

@@ -1,0 +1,26 @@
+import type { Clip, Prop } from '../clips/clip';
+import type { ByRole, Role } from '../stage';
+import type { HeadwearType } from './headwearType';
+
+function canShowProp({ worn }: Prop, headwear: ByRole<HeadwearType>, isLoop: boolean): boolean {
+  if (!worn) return true;
+  switch (headwear[worn.by]) {
+    case 'uncovered':
+      return true;
+    case 'hat':
+      // A mood lasts too long to replace a hat that the user chose.
+      return !isLoop;
+    case 'religious':
+      return worn.suitsReligiousHeadwear ?? false;
+  }
+}
+
+/** Returns `clip` with the props that suit the `headwear` of its avatars. */
+export function fitClip(clip: Clip, headwear: ByRole<HeadwearType>): Clip {
+  const props = (headwear.receiver === 'religious' && clip.shieldedProps) || clip.props;
+  return { ...clip, props: props?.filter(prop => canShowProp(prop, headwear, 'isLoop' in clip)) };
+}
+
+export function listPropWearers({ props = [] }: Clip): Role[] {
+  return props.flatMap(({ worn }) => (worn ? worn.by : []));
+}
