@@ -1,18 +1,17 @@
 import angerImage from '@lobehub/fluent-emoji-3d/assets/1f4a2.webp';
 import sleepImage from '@lobehub/fluent-emoji-3d/assets/1f4a4.webp';
 import collisionImage from '@lobehub/fluent-emoji-3d/assets/1f4a5.webp';
-import noteImage from '@lobehub/fluent-emoji-3d/assets/1f3b5.webp';
-import notesImage from '@lobehub/fluent-emoji-3d/assets/1f3b6.webp';
 import sparklingHeartImage from '@lobehub/fluent-emoji-3d/assets/1f496.webp';
 import questionImage from '@lobehub/fluent-emoji-3d/assets/2753.webp';
 import exclamationImage from '@lobehub/fluent-emoji-3d/assets/2757.webp';
 import heartImage from '@lobehub/fluent-emoji-3d/assets/2764-fe0f.webp';
 import starImage from '@lobehub/fluent-emoji-3d/assets/2b50.webp';
 import type { Effect } from '../clips/clip';
-import { drawConfetti, drawDrop, drawPuff, drawSparkle } from './particleArt';
+import { drawConfetti, drawDrop, drawNote, drawPuff, drawSparkle } from './particleArt';
 
 const SPARKLES = ['#FFC83D', '#FFF1B8'].map(drawSparkle);
 const CONFETTI = ['#FF5C7A', '#FFC83D', '#3DDC97', '#6C63FF', '#4DB8FF'].map(drawConfetti);
+const NOTES = ['#FF3D7F', '#6C63FF', '#FF9A1F', '#12B886'].map(drawNote);
 const WATER_DROPS = [drawDrop('#3D9BF5')];
 const HEARTS = [heartImage, sparklingHeartImage];
 
@@ -38,7 +37,7 @@ export const EFFECTS = {
   splash: { type: 'burst', particles: WATER_DROPS, size: 26 },
   dust: { type: 'burst', particles: [drawPuff('#F4EFE8')], count: 4, size: 46, distance: 52 },
   risingHearts: { type: 'rise', particles: HEARTS },
-  risingNotes: { type: 'rise', particles: [noteImage, notesImage], spinDegrees: 20 },
+  risingNotes: { type: 'rise', particles: NOTES, spinDegrees: 20 },
   steam: { type: 'rise', particles: [drawPuff('#FFFFFF')], size: 30, distance: 60, spread: 30 },
   snore: { type: 'rise', particles: [sleepImage], count: 2, spread: 40, lifetimeMs: 1600 },
   rain: { type: 'fall', particles: WATER_DROPS, size: 20, lifetimeMs: 600 },

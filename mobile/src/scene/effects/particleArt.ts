@@ -1,3 +1,4 @@
+import { createGlowGradient, createVerticalGradient } from '../../art/gradients';
 import type { Shape } from '../../art/shape';
 
 export function drawDot(color: string): Shape[] {
@@ -41,5 +42,32 @@ export function drawPuff(color: string): Shape[] {
     { type: 'circle', cx: -22, cy: 10, r: 25, fill: color },
     { type: 'circle', cx: 22, cy: 12, r: 24, fill: color },
     { type: 'circle', cy: -8, r: 31, fill: color },
+  ];
+}
+
+export function drawGlow(color: string): Shape[] {
+  return [{ type: 'circle', r: 50, fill: createGlowGradient(color, 1) }];
+}
+
+export function drawScent(color: string): Shape[] {
+  return [{ type: 'path', d: 'M0 42Q-24 21 0 0T0 -42', stroke: color, strokeWidth: 11 }];
+}
+
+export function drawPetal(color: string): Shape[] {
+  return [{ type: 'path', d: 'M-34 34Q-46 -30 34 -36Q42 38 -34 34Z', fill: color }];
+}
+
+export const BUBBLE_ART: Shape[] = [
+  { type: 'circle', r: 45, fill: createVerticalGradient('#A8F0FF', '#E59BFF'), opacity: 0.6 },
+  { type: 'circle', r: 45, stroke: '#FFFFFF', strokeWidth: 3, opacity: 0.9 },
+  { type: 'path', d: 'M-31 -9Q-27 -27 -9 -31', stroke: '#FFFFFF', strokeWidth: 7 },
+];
+
+/** The white outline keeps the note visible against both day and night skies. */
+export function drawNote(color: string): Shape[] {
+  const d = 'M-4 -44Q34 -40 34 -6Q22 -20 8 -20V24C8 50 -38 52 -38 28C-38 12 -18 4 -4 10Z';
+  return [
+    { type: 'path', d, stroke: '#FFFFFF', strokeWidth: 9 },
+    { type: 'path', d, fill: color },
   ];
 }

@@ -3,10 +3,10 @@ import type { Clip, ImageAsset } from '../clips/clip';
 import { targetReceiver, targetSender, targetStage } from '../clips/targets';
 import { delayKeyframes } from '../clips/timing';
 import { EFFECTS } from '../effects/effects';
+import { placeHand } from '../poses/hands';
 import { LEGS } from '../poses/limbs';
 import { createClapping } from '../poses/moves';
 import { POSES } from '../poses/poses';
-import { placeHand } from './hands';
 import { appendReaction } from './reaction';
 import { BOX, BOX_ON_PALM, createUnwrapping } from './unwrapping';
 
@@ -68,7 +68,12 @@ export function createFriendHandOver(image: ImageAsset): Clip {
               at: targetSender('rearHand', { x: -14, y: -26 }),
             },
             { atMs: 800, holdMs: 280, degrees: 0, at: targetSender('leadHand', BOX_ON_PALM) },
-            { atMs: 1220, holdMs: 180, at: targetReceiver('leadHand', BOX_ON_PALM) },
+            {
+              atMs: 1220,
+              holdMs: 180,
+              at: targetReceiver('leadHand', BOX_ON_PALM),
+              contact: targetSender('leadHand'),
+            },
           ],
         },
       ],

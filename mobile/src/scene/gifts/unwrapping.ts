@@ -3,10 +3,10 @@ import type { ImageAsset, Prop } from '../clips/clip';
 import { targetSender } from '../clips/targets';
 import { repeatKeyframes } from '../clips/timing';
 import { EFFECTS } from '../effects/effects';
+import { placeHand } from '../poses/hands';
 import { LEGS } from '../poses/limbs';
 import { POSES } from '../poses/poses';
-import { placeHand } from './hands';
-import { drawRays } from './rays';
+import { drawRays } from '../props/rays';
 import type { Reaction } from './reaction';
 
 const GIFT_SIZE = 124;

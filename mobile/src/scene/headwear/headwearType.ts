@@ -1,14 +1,13 @@
 import type { Avatar } from '@poppet/core';
 import { createAvatarArt } from '../../avatar/avatarArt';
-
-const RELIGIOUS_HEADWEAR_IDS = ['headwear_hijab', 'headwear_turban', 'headwear_kippah'];
+import { RELIGIOUS_HEADWEAR } from '../../avatar/parts/headwear/religiousHeadwear';
 
 /** A band leaves the top of the head `uncovered`. */
 export type HeadwearType = 'uncovered' | 'hat' | 'religious';
 
 export function getHeadwearType(avatar: Avatar | null): HeadwearType {
   if (!avatar?.slots.headwear) return 'uncovered';
-  if (RELIGIOUS_HEADWEAR_IDS.includes(avatar.slots.headwear)) return 'religious';
+  if (avatar.slots.headwear in RELIGIOUS_HEADWEAR) return 'religious';
   return createAvatarArt(avatar).headwear?.kind === 'band' ? 'uncovered' : 'hat';
 }
 

@@ -24,13 +24,6 @@ export const MOVEMENT_POSES = {
     rearArm: { shoulderDegrees: 92, elbowDegrees: 56 },
     ...LEGS.apart,
   },
-  throw: {
-    torsoDegrees: 14,
-    headDegrees: -10,
-    leadArm: { shoulderDegrees: 10, elbowDegrees: -30 },
-    rearArm: { shoulderDegrees: -92, elbowDegrees: -8, handShape: 'open' },
-    ...LEGS.lunging,
-  },
   lunge: {
     torsoDegrees: 9,
     headDegrees: -11,

@@ -60,3 +60,12 @@ export function createJump(peakMs: number, pose: PoseSpec = POSES.cheer): ActorK
     { atMs: peakMs + JUMP_FALL_MS, ease: 'accelerate', pose: POSES.land },
   ];
 }
+
+/** Rocks the upper body gently in its current pose. */
+export function createSwaying(repetition: Repetition): ActorKeyframe[] {
+  return repeatKeyframes(
+    repetition,
+    { torsoDegrees: 4, headDegrees: 3 },
+    { torsoDegrees: -5, headDegrees: -8 },
+  );
+}

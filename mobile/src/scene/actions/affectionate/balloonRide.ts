@@ -2,7 +2,7 @@ import balloonImage from '@lobehub/fluent-emoji-3d/assets/1f388.webp';
 import { targetPartner, targetReceiver, targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../gifts/hands';
+import { placeHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';

@@ -5,8 +5,8 @@ import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
+import { createReeling } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
-import { createReeling } from '../unfriendly/prankMoves';
 
 const GRAB_MS = 950;
 const HOIST_MS = 1300;

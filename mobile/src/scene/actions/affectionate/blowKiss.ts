@@ -3,11 +3,12 @@ import heartImage from '@lobehub/fluent-emoji-3d/assets/2764-fe0f.webp';
 import { targetReceiver, targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { ARM_HOLDING_OUT, placeHand, placeHandAtMouth } from '../../gifts/hands';
+import { createHeartsAbove } from '../../effects/headEffects';
+import { ARM_HOLDING_OUT, placeHand, placeHandAtMouth } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
+import { createSwaying } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
-import { createHeartsAbove, createSwaying } from './affectionMoves';
 
 const BLOW_MS = 850;
 const CATCH_MS = 1750;

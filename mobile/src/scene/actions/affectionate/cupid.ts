@@ -3,13 +3,12 @@ import type { PoseSpec } from '../../clips/actorKeyframe';
 import { targetReceiver, targetSender } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../gifts/hands';
-import { createRotatingRays } from '../../gifts/rays';
+import { createHeartsAbove } from '../../effects/headEffects';
+import { placeHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
+import { createRotatingRays } from '../../props/rays';
 import type { ActionArt } from '../actionArt';
-import { PRANK_POSES } from '../unfriendly/prankPoses';
-import { createHeartsAbove } from './affectionMoves';
 import { CUPID_BOW, CUPID_WINGS, HEART_ARROW } from './props/hearts';
 
 const AIM_MS = 700;
@@ -54,7 +53,7 @@ export const CUPID: ActionArt = {
     { atMs: END_MS + 200, ease: 'accelerate', pose: POSES.land, advance: -10 },
   ],
   receiver: [
-    { atMs: 460, holdMs: 720, pose: PRANK_POSES.whistle, advance: -40 },
+    { atMs: 460, holdMs: 720, pose: POSES.whistle, advance: -40 },
     {
       atMs: RELEASE_MS,
       ease: 'overshoot',

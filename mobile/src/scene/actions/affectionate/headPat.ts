@@ -3,9 +3,9 @@ import type { ActorKeyframe, ArmSpec } from '../../clips/actorKeyframe';
 import { targetPartner, targetReceiver } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
 import { ARMS, LEGS } from '../../poses/limbs';
+import { createSwaying } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
-import { createSwaying } from './affectionMoves';
 
 const PAT_TIMES_MS = [1050, 1430, 1810];
 const HAND_DROP_MS = 150;

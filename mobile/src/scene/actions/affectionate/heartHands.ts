@@ -4,11 +4,11 @@ import type { PropKeyframe } from '../../clips/clip';
 import { targetReceiver, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../gifts/hands';
-import { createRotatingRays } from '../../gifts/rays';
+import { placeHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createNodding } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
+import { createRotatingRays } from '../../props/rays';
 import type { ActionArt } from '../actionArt';
 import { HALF_HEART } from './props/hearts';
 

@@ -4,8 +4,8 @@ import { targetPartner, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
 import { ARMS, LEGS } from '../../poses/limbs';
+import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
-import { PRANK_POSES } from '../unfriendly/prankPoses';
 
 const BRUSH_MS = 800;
 const CLASP_MS = 1500;
@@ -42,7 +42,7 @@ export const HOLD_HANDS: ActionArt = {
   durationMs: 3200,
   keyMs: 2200,
   sender: [
-    { atMs: 460, pose: PRANK_POSES.whistle, advance: 30 },
+    { atMs: 460, pose: POSES.whistle, advance: 30 },
     { atMs: BRUSH_MS, holdMs: 80, leadArm: { reach: targetStage(-18, -112), handShape: 'open' } },
     FLINCH,
     {

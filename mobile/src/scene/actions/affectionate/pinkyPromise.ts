@@ -3,10 +3,10 @@ import type { ActorKeyframe, ArmSpec } from '../../clips/actorKeyframe';
 import { targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../gifts/hands';
-import { createRotatingRays } from '../../gifts/rays';
+import { placeHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
+import { createRotatingRays } from '../../props/rays';
 import type { ActionArt } from '../actionArt';
 import { RIBBON_BOW } from './props/courtship';
 

@@ -1,15 +1,14 @@
 import scarfImage from '@lobehub/fluent-emoji-3d/assets/1f9e3.webp';
 import snowflakeImage from '@lobehub/fluent-emoji-3d/assets/2744-fe0f.webp';
 import { targetPartner, targetReceiver, targetSender, targetStage } from '../../clips/targets';
-import { drawSparkle } from '../../effects/particleArt';
-import { placeHand } from '../../gifts/hands';
-import { drawGlow } from '../../gifts/propArt';
+import { createHeartsAbove } from '../../effects/headEffects';
+import { drawGlow, drawSparkle } from '../../effects/particleArt';
+import { placeHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
-import { createTrembling } from '../../poses/moves';
+import { createSwaying, createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
+import { WRAPPED_SCARF } from '../../props/clothing';
 import type { ActionArt } from '../actionArt';
-import { createHeartsAbove, createSwaying } from './affectionMoves';
-import { WRAPPED_SCARF } from './props/weatherGear';
 
 const WRAP_MS = 1450;
 const TUG_MS = 1750;

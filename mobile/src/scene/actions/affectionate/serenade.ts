@@ -5,13 +5,13 @@ import heartImage from '@lobehub/fluent-emoji-3d/assets/2764-fe0f.webp';
 import type { PoseSpec } from '../../clips/actorKeyframe';
 import { targetReceiver, targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
-import { placeHand } from '../../gifts/hands';
-import { BRIGHT_NOTES } from '../../gifts/music/notes';
+import { EFFECTS } from '../../effects/effects';
+import { placeHand } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
+import { createSwaying } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
+import { createDimming } from '../../props/dimming';
 import type { ActionArt } from '../actionArt';
-import { createDimming } from '../everyday/dimming';
-import { createSwaying } from './affectionMoves';
 import { ACOUSTIC_GUITAR, BALCONY } from './props/courtship';
 
 const BALCONY_MS = 420;
@@ -135,7 +135,7 @@ export const SERENADE: ActionArt = {
   ],
   effects: [
     {
-      ...BRIGHT_NOTES,
+      ...EFFECTS.risingNotes,
       type: 'stream',
       atMs: 600,
       durationMs: 1500,

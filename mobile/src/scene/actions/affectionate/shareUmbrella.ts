@@ -3,15 +3,13 @@ import type { Effect } from '../../clips/clip';
 import { targetPartner, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../gifts/hands';
+import { placeHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
+import { createDimming } from '../../props/dimming';
+import { RAIN_STREAKS, WIDE_UMBRELLA } from '../../props/weather';
 import type { ActionArt } from '../actionArt';
-import { createDimming } from '../everyday/dimming';
-import { PRANK_POSES } from '../unfriendly/prankPoses';
-import { RAIN_STREAKS } from '../unfriendly/props/stormCloud';
-import { WIDE_UMBRELLA } from './props/weatherGear';
 
 const OPEN_MS = 1000;
 const HUDDLE_MS = 1750;
@@ -30,7 +28,7 @@ export const SHARE_UMBRELLA: ActionArt = {
   durationMs: 3400,
   keyMs: 2400,
   sender: [
-    { atMs: 300, holdMs: 120, pose: PRANK_POSES.lookUp, ...ARMS.shrugging },
+    { atMs: 300, holdMs: 120, pose: POSES.lookUp, ...ARMS.shrugging },
     {
       atMs: OPEN_MS - 220,
       pose: POSES.crouch,
@@ -63,7 +61,7 @@ export const SHARE_UMBRELLA: ActionArt = {
   receiver: [
     { atMs: 300, pose: POSES.cower, expression: 'sad', advance: -50, ...ARMS.crossed },
     ...createTrembling({ fromMs: 380, toMs: OPEN_MS, count: 5 }),
-    { atMs: 1200, holdMs: 120, pose: PRANK_POSES.lookUp, expression: 'surprised' },
+    { atMs: 1200, holdMs: 120, pose: POSES.lookUp, expression: 'surprised' },
     {
       atMs: HUDDLE_MS,
       pose: POSES.stand,

@@ -4,12 +4,11 @@ import type { ArmSpec, PoseSpec } from '../../clips/actorKeyframe';
 import { targetPartner, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../gifts/hands';
-import { BRIGHT_NOTES } from '../../gifts/music/notes';
+import { placeHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
+import { createDimming } from '../../props/dimming';
 import type { ActionArt } from '../actionArt';
-import { createDimming } from '../everyday/dimming';
 import { SPOTLIGHT } from './props/courtship';
 
 const HOLD_MS = 1000;
@@ -117,7 +116,7 @@ export const SLOW_DANCE: ActionArt = {
   effects: [
     { ...EFFECTS.sparkles, atMs: 700, at: targetStage(0, -410), size: 28, distance: 62 },
     ...[-200, 200].map(x => ({
-      ...BRIGHT_NOTES,
+      ...EFFECTS.risingNotes,
       atMs: HOLD_MS - 200,
       durationMs: 1100,
       at: targetStage(x, -300),

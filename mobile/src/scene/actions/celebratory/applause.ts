@@ -4,7 +4,7 @@ import type { Prop } from '../../clips/clip';
 import { targetReceiver, targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../gifts/hands';
+import { placeHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { createClapping } from '../../poses/moves';
 import { POSES } from '../../poses/poses';

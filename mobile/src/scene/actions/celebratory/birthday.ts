@@ -4,20 +4,19 @@ import type { Prop } from '../../clips/clip';
 import { targetReceiver, targetSender, targetStage, type Target } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { CANDLE_OFFSETS, FLAME_ART, UNLIT_CAKE_ART } from '../../gifts/food/cakeArt';
-import { placeHand } from '../../gifts/hands';
+import { placeHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createJump } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
+import { createLitCake } from '../../props/cake';
+import { PARTY_HAT } from '../../props/clothing';
 import type { Role } from '../../stage';
 import type { ActionArt } from '../actionArt';
-import { PRANK_POSES } from '../unfriendly/prankPoses';
-import { CONFETTI_CLOUD, PARTY_HAT } from './props/party';
+import { CONFETTI_CLOUD } from './props/party';
 
 const BLOW_MS = 1850;
 const CHEER_MS = 2600;
 const END_MS = 3100;
-const CAKE_SIZE = 124;
 const CAKE_ON_PALM = { x: 30, y: -62 };
 
 const CARRYING_CAKE: PoseSpec = {
@@ -25,24 +24,6 @@ const CARRYING_CAKE: PoseSpec = {
   leadArm: { ...placeHand(82, 40, 'open'), wristDegrees: -30 },
   rearArm: ARMS.wide.rearArm,
 };
-
-function createFlame(candleOffset: number, index: number): Prop {
-  const x = CAKE_ON_PALM.x + (candleOffset * CAKE_SIZE) / 100;
-  return {
-    art: FLAME_ART,
-    size: 30,
-    pivot: { x: 0, y: 0.45 },
-    keyframes: [
-      { atMs: 380 + index * 60, at: targetSender('leadHand', { x, y: CAKE_ON_PALM.y - 42 }) },
-      ...repeatKeyframes(
-        { fromMs: 620, toMs: BLOW_MS - 80, count: 4 },
-        { degrees: 8 },
-        { degrees: -8 },
-      ),
-      { atMs: BLOW_MS + 40, holdMs: 100, degrees: -70, scaleY: 1.4 },
-    ],
-  };
-}
 
 function createPartyHat(wearer: Role, atMs: number): Prop {
   const at: Target = { owner: wearer, anchor: 'headTop', x: 0, y: 0 };
@@ -73,7 +54,7 @@ export const BIRTHDAY: ActionArt = {
       moveMs: 200,
       ease: 'decelerate',
       holdMs: 180,
-      pose: PRANK_POSES.recoil,
+      pose: POSES.recoil,
       leadArm: CARRYING_CAKE.leadArm,
       advance: -34,
       travel: 'slide',
@@ -105,12 +86,12 @@ export const BIRTHDAY: ActionArt = {
     { atMs: 3000, holdMs: 100, pose: POSES.pleased },
   ],
   props: [
-    {
-      art: UNLIT_CAKE_ART,
-      size: CAKE_SIZE,
-      keyframes: [{ atMs: 280, holdMs: END_MS - 280, at: targetSender('leadHand', CAKE_ON_PALM) }],
-    },
-    ...CANDLE_OFFSETS.map(createFlame),
+    ...createLitCake({
+      at: targetSender('leadHand', CAKE_ON_PALM),
+      blowMs: BLOW_MS,
+      blownDegrees: -70,
+      endMs: END_MS,
+    }),
     createPartyHat('sender', 240),
     createPartyHat('receiver', 620),
     {

@@ -5,7 +5,7 @@ import type { Prop } from '../../clips/clip';
 import { targetReceiver, targetSender } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../gifts/hands';
+import { placeHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createJump, createNodding } from '../../poses/moves';
 import { POSES } from '../../poses/poses';

@@ -3,7 +3,7 @@ import type { ActorKeyframe, PoseSpec } from '../../clips/actorKeyframe';
 import { targetReceiver, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../gifts/hands';
+import { placeHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
 import { POSES } from '../../poses/poses';

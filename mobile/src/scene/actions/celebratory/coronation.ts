@@ -3,11 +3,11 @@ import type { ActorKeyframe, PoseSpec } from '../../clips/actorKeyframe';
 import type { HapticCue, PropKeyframe } from '../../clips/clip';
 import { targetPartner, targetReceiver, targetSender, targetStage } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../gifts/hands';
-import { createRotatingRays } from '../../gifts/rays';
+import { placeHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createWaving } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
+import { createRotatingRays } from '../../props/rays';
 import type { ActionArt } from '../actionArt';
 import { SCEPTER, THRONE } from './props/honors';
 

@@ -7,9 +7,8 @@ import { EFFECTS } from '../../effects/effects';
 import { ARMS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
+import { createDimming } from '../../props/dimming';
 import type { ActionArt } from '../actionArt';
-import { createDimming } from '../everyday/dimming';
-import { PRANK_POSES } from '../unfriendly/prankPoses';
 import { FINALE_MS, FIRST_BURST_MS, SHELL_PROPS, SHELLS } from './fireworkShells';
 import { LONG_MATCH, SKYROCKET } from './props/pyrotechnics';
 
@@ -46,7 +45,7 @@ export const FIREWORKS: ActionArt = {
   durationMs: 3500,
   keyMs: FINALE_MS + 480,
   sender: [
-    { atMs: 220, pose: PRANK_POSES.brandish },
+    { atMs: 220, pose: POSES.brandish },
     {
       atMs: IGNITION_MS,
       holdMs: 140,

@@ -2,11 +2,11 @@ import medalImage from '@lobehub/fluent-emoji-3d/assets/1f3c5.webp';
 import { targetPartner, targetReceiver, targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../gifts/hands';
-import { createRotatingRays } from '../../gifts/rays';
+import { placeHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createBouncing, createClapping } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
+import { createRotatingRays } from '../../props/rays';
 import type { ActionArt } from '../actionArt';
 import { PODIUM } from './props/honors';
 

@@ -4,13 +4,12 @@ import pinataImage from '@lobehub/fluent-emoji-3d/assets/1fa85.webp';
 import type { PoseSpec } from '../../clips/actorKeyframe';
 import type { Prop } from '../../clips/clip';
 import { targetReceiver, targetSender, targetStage } from '../../clips/targets';
-import { ARM_HOLDING_OUT, placeHand } from '../../gifts/hands';
-import { drawString } from '../../gifts/propArt';
+import { ARM_HOLDING_OUT, placeHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { createBouncing, createJump } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
+import { drawString } from '../../props/handhelds';
 import type { ActionArt } from '../actionArt';
-import { PRANK_POSES } from '../unfriendly/prankPoses';
 import { PINATA_STICK } from './props/party';
 
 const CATCH_MS = 650;
@@ -28,7 +27,7 @@ const WINDING_UP: PoseSpec = {
   faceOffsetY: -6,
   leadArm: placeHand(96, -10),
 };
-const SWINGING: PoseSpec = { ...PRANK_POSES.swing, lift: 40, faceOffsetY: -5, ...LEGS.jumping };
+const SWINGING: PoseSpec = { ...POSES.swing, lift: 40, faceOffsetY: -5, ...LEGS.jumping };
 
 /** The rope and the piñata share these keyframes, so they stay attached. */
 const DANGLING: Prop['keyframes'] = [
@@ -45,7 +44,7 @@ export const PINATA: ActionArt = {
   durationMs: 3450,
   keyMs: HIT_MS + 110,
   sender: [
-    { atMs: 280, pose: PRANK_POSES.brandish, expression: 'happy', advance: -20 },
+    { atMs: 280, pose: POSES.brandish, expression: 'happy', advance: -20 },
     { atMs: 480, pose: POSES.present },
     {
       atMs: 880,
@@ -62,7 +61,7 @@ export const PINATA: ActionArt = {
     { atMs: 3020, pose: POSES.pleased },
   ],
   receiver: [
-    { atMs: 380, pose: PRANK_POSES.lookUp, expression: 'starstruck' },
+    { atMs: 380, pose: POSES.lookUp, expression: 'starstruck' },
     { atMs: CATCH_MS, advance: -40, leadArm: ARM_HOLDING_OUT },
     { atMs: MISS_MS - 160, pose: WINDING_UP },
     { atMs: MISS_MS, ease: 'decelerate', pose: SWINGING },

@@ -2,7 +2,7 @@ import handsetImage from '@lobehub/fluent-emoji-3d/assets/1f4de.webp';
 import type { PoseSpec } from '../../clips/actorKeyframe';
 import { targetReceiver, targetSelf, targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
-import { placeHand } from '../../gifts/hands';
+import { placeHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
 import { POSES } from '../../poses/poses';

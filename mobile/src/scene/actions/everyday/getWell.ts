@@ -8,14 +8,15 @@ import {
   type Target,
 } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../gifts/hands';
-import { drawScent } from '../../gifts/propArt';
+import { drawScent } from '../../effects/particleArt';
+import { placeHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { createBouncing, createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
+import { THERMOMETER } from '../../props/handhelds';
 import type { ActionArt } from '../actionArt';
 import { createBed, IN_BED, ON_BED, QUILT_SIZE } from './bedtime';
-import { drawQuilt, ICE_PACK, THERMOMETER } from './props/bedding';
+import { drawQuilt, ICE_PACK } from './props/bedding';
 import { SOUP_SPOON } from './props/cafe';
 
 const FEED_MS = 1400;

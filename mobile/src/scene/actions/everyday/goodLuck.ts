@@ -1,12 +1,12 @@
 import cloverImage from '@lobehub/fluent-emoji-3d/assets/1f340.webp';
 import { targetPartner, targetReceiver, targetSender, targetStage } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
-import { ARM_HOLDING_OUT, placeHand } from '../../gifts/hands';
+import { ARM_HOLDING_OUT, placeHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
+import { RAINBOW } from '../../props/weather';
 import type { ActionArt } from '../actionArt';
-import { RAINBOW } from './props/tokens';
 
 const GRIP_MS = 560;
 const PLUCK_MS = 1050;

@@ -1,14 +1,14 @@
 import sunImage from '@lobehub/fluent-emoji-3d/assets/1f31e.webp';
 import alarmClockImage from '@lobehub/fluent-emoji-3d/assets/23f0.webp';
 import { targetSender, targetStage } from '../../clips/targets';
-import { placeHand } from '../../gifts/hands';
-import { createRotatingRays } from '../../gifts/rays';
+import { placeHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling, createWaving } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
+import { createDimming } from '../../props/dimming';
+import { createRotatingRays } from '../../props/rays';
 import type { ActionArt } from '../actionArt';
 import { ON_RECEIVER_HEAD, WORN_NIGHTCAP } from './bedtime';
-import { createDimming } from './dimming';
 import { createRinging, createRingWaves } from './ringing';
 
 const RING_MS = 950;

@@ -3,14 +3,13 @@ import type { Prop } from '../../clips/clip';
 import { targetReceiver, targetSelf, targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../gifts/hands';
-import { drawString } from '../../gifts/propArt';
+import { placeHand } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
+import { createDimming } from '../../props/dimming';
+import { drawString } from '../../props/handhelds';
 import type { ActionArt } from '../actionArt';
-import { PRANK_POSES } from '../unfriendly/prankPoses';
 import { createBed, IN_BED, ON_BED, ON_RECEIVER_HEAD, QUILT_SIZE, WORN_NIGHTCAP } from './bedtime';
-import { createDimming } from './dimming';
 import { drawQuilt } from './props/bedding';
 
 const TOSS_MS = 900;
@@ -39,13 +38,13 @@ export const GOOD_NIGHT: ActionArt = {
       atMs: TOSS_MS,
       ease: 'decelerate',
       holdMs: 380,
-      pose: PRANK_POSES.followThrough,
+      pose: POSES.followThrough,
       expression: 'content',
     },
     {
       atMs: LIGHTS_OUT_MS - 280,
       holdMs: 140,
-      pose: PRANK_POSES.lookUp,
+      pose: POSES.lookUp,
       expression: 'happy',
       leadArm: { reach: CORD_END },
     },

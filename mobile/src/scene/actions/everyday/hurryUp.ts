@@ -3,7 +3,7 @@ import stopwatchImage from '@lobehub/fluent-emoji-3d/assets/23f1-fe0f.webp';
 import { targetPartner, targetReceiver, targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../gifts/hands';
+import { placeHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';

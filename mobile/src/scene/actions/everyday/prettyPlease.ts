@@ -3,9 +3,9 @@ import type { ArmSpec } from '../../clips/actorKeyframe';
 import { targetPartner, targetReceiver, targetSender } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { createRotatingRays } from '../../gifts/rays';
 import { createBouncing, createHeadShaking } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
+import { createRotatingRays } from '../../props/rays';
 import type { ActionArt } from '../actionArt';
 import { HALO } from './props/tokens';
 

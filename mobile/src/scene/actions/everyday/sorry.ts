@@ -4,11 +4,11 @@ import type { ArmSpec } from '../../clips/actorKeyframe';
 import { targetPartner, targetReceiver, targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../gifts/hands';
+import { createHeartsAbove } from '../../effects/headEffects';
+import { placeHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
-import { createHeartsAbove } from '../affectionate/affectionMoves';
 
 const MEND_MS = 1250;
 const TURN_MS = 1900;

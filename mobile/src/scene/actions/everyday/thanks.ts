@@ -3,7 +3,7 @@ import type { ActorKeyframe } from '../../clips/actorKeyframe';
 import { targetReceiver, targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../gifts/hands';
+import { placeHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -83,6 +83,7 @@ export const THANKS: ActionArt = {
           arc: 8,
           holdMs: 1500,
           scale: 0.66,
+          layer: 'front',
           at: targetReceiver('chest', { y: 8 }),
           contact: targetReceiver('leadHand'),
         },

@@ -5,7 +5,7 @@ import type { Effect } from '../../clips/clip';
 import { targetPartner, targetReceiver, targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand, placeHandAtMouth } from '../../gifts/hands';
+import { placeHand, placeHandAtMouth } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
 import { POSES } from '../../poses/poses';

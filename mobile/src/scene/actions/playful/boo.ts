@@ -5,9 +5,8 @@ import { EFFECTS } from '../../effects/effects';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
+import { createGloating } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
-import { createGloating } from '../unfriendly/prankMoves';
-import { PRANK_POSES } from '../unfriendly/prankPoses';
 import { GHOST_SHEET } from './props/ghostSheet';
 
 const DISGUISE_MS = 460;
@@ -46,7 +45,7 @@ export const BOO: ActionArt = {
     ...createGloating(2400, 3050),
   ],
   receiver: [
-    { atMs: 300, pose: PRANK_POSES.whistle, advance: -20 },
+    { atMs: 300, pose: POSES.whistle, advance: -20 },
     ...repeatKeyframes(
       { fromMs: 540, toMs: 1200, count: 2 },
       { headDegrees: -2 },

@@ -4,9 +4,9 @@ import { targetReceiver, targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
+import { BUBBLE_WAND } from '../../props/handhelds';
 import type { ActionArt } from '../actionArt';
-import { PRANK_POSES } from '../unfriendly/prankPoses';
-import { BUBBLE_WAND, SOAP_BUBBLE } from './props/soapBubble';
+import { SOAP_BUBBLE } from './props/soapBubble';
 
 const BLOW_MS = 420;
 const BIG_BLOW_MS = 1020;
@@ -17,7 +17,7 @@ const LAND_MS = 2820;
 const WAND_RING = targetSender('leadHand', { x: 18, y: -54 });
 const AROUND_RECEIVER = targetReceiver('chest', { y: -38 });
 const BLOW: PoseSpec = {
-  ...PRANK_POSES.brandish,
+  ...POSES.brandish,
   expression: 'kissing',
   torsoDegrees: 4,
   headDegrees: -4,
@@ -35,7 +35,7 @@ export const BUBBLES: ActionArt = {
     {
       atMs: 1720,
       holdMs: 380,
-      pose: PRANK_POSES.brandish,
+      pose: POSES.brandish,
       expression: 'laughing',
       headDegrees: -8,
     },

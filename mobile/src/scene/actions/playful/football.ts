@@ -6,7 +6,6 @@ import { EFFECTS } from '../../effects/effects';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
-import { PRANK_POSES } from '../unfriendly/prankPoses';
 
 const FIRST_TOUCH_MS = 420;
 const SECOND_TOUCH_MS = 820;
@@ -49,7 +48,7 @@ export const FOOTBALL: ActionArt = {
       expression: 'laughing',
       ...ARMS.wide,
     },
-    { atMs: 1680, holdMs: 400, pose: PRANK_POSES.lookUp, expression: 'happy', ...ARMS.out },
+    { atMs: 1680, holdMs: 400, pose: POSES.lookUp, expression: 'happy', ...ARMS.out },
     { atMs: TRAP_MS, pose: FLICK, leadLeg: { hipDegrees: -96, kneeDegrees: 30 } },
     {
       atMs: TRAP_MS + 160,

@@ -11,7 +11,6 @@ import { ARMS, LEGS } from '../../poses/limbs';
 import { createClapping } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
-import { PRANK_POSES } from '../unfriendly/prankPoses';
 import { RABBIT_EARS } from './props/rabbitEars';
 
 const CAST_MS = 820;
@@ -23,7 +22,7 @@ const END_MS = 3150;
 const RABBIT_Y = -62;
 const WAND_TIP = targetSender('leadHand', { x: 56, y: -56 });
 const CAST: PoseSpec = {
-  ...PRANK_POSES.swing,
+  ...POSES.swing,
   expression: 'determined',
   leadArm: { shoulderDegrees: -84, elbowDegrees: -10, layer: 'front' },
   rearArm: ARMS.raised.rearArm,
@@ -47,7 +46,7 @@ export const MAGIC_TRICK: ActionArt = {
   durationMs: 3500,
   keyMs: 2860,
   sender: [
-    { atMs: 260, pose: PRANK_POSES.brandish, advance: -30 },
+    { atMs: 260, pose: POSES.brandish, advance: -30 },
     ...repeatKeyframes(
       { fromMs: 380, toMs: CAST_MS - 110, count: 2 },
       { torsoDegrees: -2, leadArm: { shoulderDegrees: -40 } },
@@ -65,14 +64,14 @@ export const MAGIC_TRICK: ActionArt = {
     {
       atMs: 1940,
       holdMs: 90,
-      pose: PRANK_POSES.brandish,
+      pose: POSES.brandish,
       expression: 'surprised',
       torsoDegrees: -12,
       faceOffsetY: 6,
       ...LEGS.kneeUp,
     },
     { atMs: RECAST_MS, ease: 'accelerate', holdMs: 300, pose: CAST },
-    { atMs: 2760, holdMs: END_MS - 2760, pose: PRANK_POSES.brandish, expression: 'teasing' },
+    { atMs: 2760, holdMs: END_MS - 2760, pose: POSES.brandish, expression: 'teasing' },
   ],
   receiver: [
     { atMs: 260, expression: 'happy', advance: -26 },
@@ -82,7 +81,7 @@ export const MAGIC_TRICK: ActionArt = {
     { atMs: RETURN_MS, moveMs: 100, pose: POSES.land, scale: 1, opacity: 1 },
     {
       atMs: 2700,
-      pose: PRANK_POSES.lookUp,
+      pose: POSES.lookUp,
       expression: 'surprised',
       headDegrees: -4,
       ...ARMS.clasped,

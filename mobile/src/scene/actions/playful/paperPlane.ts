@@ -6,7 +6,6 @@ import { ARMS, LEGS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
-import { PRANK_POSES } from '../unfriendly/prankPoses';
 import { FOLDED_PLANE, SMILEY_NOTE } from './props/paper';
 
 const LAUNCH_MS = 620;
@@ -38,19 +37,19 @@ export const PAPER_PLANE: ActionArt = {
   durationMs: 3400,
   keyMs: LOOP_START_MS + 40,
   sender: [
-    { atMs: 280, pose: PRANK_POSES.brandish, expression: 'winking', advance: -50 },
+    { atMs: 280, pose: POSES.brandish, expression: 'winking', advance: -50 },
     { atMs: LAUNCH_MS - 110, torsoDegrees: -15, ...LEGS.kneeUp },
     {
       atMs: LAUNCH_MS,
       ease: 'accelerate',
       holdMs: 300,
-      pose: PRANK_POSES.followThrough,
+      pose: POSES.followThrough,
       expression: 'happy',
     },
     {
       atMs: 1250,
       holdMs: 560,
-      pose: PRANK_POSES.lookUp,
+      pose: POSES.lookUp,
       expression: 'starstruck',
       ...ARMS.clasped,
     },
@@ -59,20 +58,20 @@ export const PAPER_PLANE: ActionArt = {
   ],
   receiver: [
     { atMs: LOOP_START_MS, moveMs: 240, pose: POSES.welcome, advance: -30, ...LEGS.apart },
-    { atMs: 1100, pose: PRANK_POSES.lookUp, expression: 'surprised' },
+    { atMs: 1100, pose: POSES.lookUp, expression: 'surprised' },
     { atMs: 1400, torsoDegrees: 6, headDegrees: 6, faceOffsetX: 12 },
     { atMs: LAND_MS, pose: POSES.stand, expression: 'dizzy' },
-    { atMs: LAND_MS + 70, holdMs: 100, pose: PRANK_POSES.recoil },
+    { atMs: LAND_MS + 70, holdMs: 100, pose: POSES.recoil },
     {
       atMs: 2240,
-      pose: PRANK_POSES.lookUp,
+      pose: POSES.lookUp,
       headDegrees: 4,
       leadArm: { reach: targetSelf('chest', { x: 80, y: 8 }) },
     },
     {
       atMs: UNFOLD_MS,
       holdMs: 140,
-      pose: PRANK_POSES.brandish,
+      pose: POSES.brandish,
       expression: 'surprised',
       faceOffsetX: 12,
     },

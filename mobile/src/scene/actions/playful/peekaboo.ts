@@ -7,7 +7,6 @@ import { ARMS, LEGS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
-import { PRANK_POSES } from '../unfriendly/prankPoses';
 import { CARDBOARD_BOX } from './props/cardboardBox';
 
 const HIDE_MS = 680;
@@ -46,7 +45,7 @@ export const PEEKABOO: ActionArt = {
       scale: 1,
     },
     { atMs: 2640, ease: 'accelerate', pose: POSES.land },
-    { atMs: 2840, ease: 'overshoot', holdMs: 260, pose: PRANK_POSES.taunt, expression: 'laughing' },
+    { atMs: 2840, ease: 'overshoot', holdMs: 260, pose: POSES.taunt, expression: 'laughing' },
   ],
   receiver: [
     { atMs: HIDE_MS, moveMs: 200, expression: 'surprised', headDegrees: 5 },

@@ -9,7 +9,6 @@ import { ARMS, LEGS } from '../../poses/limbs';
 import { createBouncing, createJump } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
-import { PRANK_POSES } from '../unfriendly/prankPoses';
 import { PAPER_SHEET } from './props/paper';
 
 const COUNTING = { fromMs: 380, toMs: 1130, count: 3 };
@@ -76,7 +75,7 @@ export const ROCK_PAPER_SCISSORS: ActionArt = {
       torsoDegrees: -2,
       faceOffsetY: 4,
     },
-    { atMs: SMASH_MS + 70, holdMs: 120, pose: PRANK_POSES.recoil },
+    { atMs: SMASH_MS + 70, holdMs: 120, pose: POSES.recoil },
     {
       atMs: 2540,
       ease: 'accelerate',

@@ -6,7 +6,6 @@ import { EFFECTS } from '../../effects/effects';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
-import { PRANK_POSES } from '../unfriendly/prankPoses';
 
 const TAG_MS = 820;
 const RELEASE_MS = 980;
@@ -45,7 +44,7 @@ export const TAG: ActionArt = {
     },
     { atMs: 1100, pose: SPRINT, facing: 'away', advance: 126 },
     { atMs: 1560, advance: -70 },
-    { atMs: 1740, holdMs: 160, pose: PRANK_POSES.taunt, facing: 'partner' },
+    { atMs: 1740, holdMs: 160, pose: POSES.taunt, facing: 'partner' },
     {
       atMs: CRASH_MS - 60,
       ease: 'decelerate',
@@ -55,7 +54,7 @@ export const TAG: ActionArt = {
       ...LEGS.squatting,
     },
     { atMs: 2460, ease: 'accelerate', pose: POSES.land },
-    { atMs: 2660, ease: 'overshoot', holdMs: 340, pose: PRANK_POSES.taunt, torsoDegrees: -2 },
+    { atMs: 2660, ease: 'overshoot', holdMs: 340, pose: POSES.taunt, torsoDegrees: -2 },
   ],
   receiver: [
     { atMs: 320, moveMs: 160, pose: POSES.startled },

@@ -3,9 +3,10 @@ import type { ActorKeyframe } from '../../clips/actorKeyframe';
 import type { HapticCue } from '../../clips/clip';
 import { targetReceiver, targetSender, targetStage } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
+import { createDizzyStars } from '../../effects/headEffects';
 import { POSES } from '../../poses/poses';
+import { createGloating, createReeling } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
-import { createDizzyStars, createGloating, createReeling } from '../unfriendly/prankMoves';
 import { TUG_ROPE } from './props/tugRope';
 
 const YANK_MS = 2000;

@@ -7,9 +7,8 @@ import { drawRing } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
+import { createGloating } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
-import { createGloating } from './prankMoves';
-import { PRANK_POSES } from './prankPoses';
 import { HORN_CAN } from './props/hornCan';
 
 const BLAST_MS = 1200;
@@ -40,7 +39,7 @@ export const AIR_HORN: ActionArt = {
     {
       atMs: 400,
       holdMs: 260,
-      pose: PRANK_POSES.brandish,
+      pose: POSES.brandish,
       expression: 'kissing',
       advance: -60,
       faceOffsetX: 0,

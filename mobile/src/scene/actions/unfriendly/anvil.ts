@@ -8,10 +8,9 @@ import { EFFECTS } from '../../effects/effects';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling, createWaving } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
+import { createGloating } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
 import { createHeadShield, SHIELD_TOP } from './headShield';
-import { createGloating } from './prankMoves';
-import { PRANK_POSES } from './prankPoses';
 import { DROP_SHADOW, IRON_ANVIL, PULL_CORD } from './props/anvilTrap';
 
 const PULL_MS = 720;
@@ -104,7 +103,7 @@ export const ANVIL: ActionArt = {
   ],
   receiver: [
     { atMs: 520, moveMs: 240, holdMs: 260, pose: POSES.think },
-    { atMs: 1020, holdMs: 100, pose: PRANK_POSES.lookUp, expression: 'scared' },
+    { atMs: 1020, holdMs: 100, pose: POSES.lookUp, expression: 'scared' },
     {
       atMs: 1300,
       ease: 'overshoot',
@@ -113,13 +112,17 @@ export const ANVIL: ActionArt = {
       ...LEGS.knockKneed,
     },
     ...createTrembling({ fromMs: 1360, toMs: CRASH_MS - 60, count: 3 }),
-    { atMs: CRASH_MS, ease: 'linear', holdMs: 160, pose: PRANK_POSES.flattened, squash: 0.62 },
+    { atMs: CRASH_MS, ease: 'linear', holdMs: 160, pose: POSES.flattened, squash: 0.62 },
     { atMs: 2050, holdMs: 500, expression: 'dizzy', squash: 0.3, ...ARMS.out, ...LEGS.bent },
     { atMs: SPRING_BACK_MS, ease: 'decelerate', pose: POSES.dizzy, squash: -0.14 },
     ...repeatKeyframes({ fromMs: 2840, toMs: 3240, count: 2 }, { squash: 0.2 }, { squash: -0.06 }),
   ],
   props: [...TRAP_PROPS, TINY_UMBRELLA, createAnvil(targetReceiver('headTop', { y: -10 }))],
-  shieldedProps: [...TRAP_PROPS, createHeadShield(1320, TOPPLE_MS + 100), createAnvil(SHIELD_TOP)],
+  shieldedProps: [
+    ...TRAP_PROPS,
+    ...createHeadShield(1320, TOPPLE_MS + 100),
+    createAnvil(SHIELD_TOP),
+  ],
   effects: [
     {
       ...EFFECTS.dust,

@@ -4,9 +4,8 @@ import { EFFECTS } from '../../effects/effects';
 import { ARMS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
+import { createGloating } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
-import { createGloating } from './prankMoves';
-import { PRANK_POSES } from './prankPoses';
 import { DROPPED_PEEL } from './props/droppedPeel';
 
 const TOSS_MS = 800;
@@ -22,7 +21,7 @@ export const BANANA_PEEL: ActionArt = {
     { atMs: 280, pose: POSES.handToMouth, expression: 'chewing' },
     ...createBouncing({ fromMs: 360, toMs: 640, count: 2 }),
     { atMs: TOSS_MS, holdMs: 80, pose: POSES.offer, expression: 'smug' },
-    { atMs: 1300, holdMs: 360, pose: PRANK_POSES.whistle, advance: -84 },
+    { atMs: 1300, holdMs: 360, pose: POSES.whistle, advance: -84 },
     { atMs: CRASH_MS + 60, moveMs: 120, holdMs: 120, pose: POSES.gasp, squash: 0.06 },
     ...createGloating(2480, 3050),
   ],

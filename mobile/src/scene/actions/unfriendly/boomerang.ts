@@ -2,11 +2,11 @@ import boomerangImage from '@lobehub/fluent-emoji-3d/assets/1fa83.webp';
 import { targetReceiver, targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
+import { createDizzyStars } from '../../effects/headEffects';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
+import { createReeling, createThrow, createThrowGrip } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
-import { createDizzyStars, createReeling, createThrow, createThrowGrip } from './prankMoves';
-import { PRANK_POSES } from './prankPoses';
 
 const THROW_MS = 680;
 const EXIT_MS = 1120;
@@ -19,7 +19,7 @@ export const BOOMERANG: ActionArt = {
   durationMs: 3450,
   keyMs: RELEASE_MS - 20,
   sender: [
-    { atMs: 280, holdMs: 80, pose: PRANK_POSES.brandish, advance: -40 },
+    { atMs: 280, holdMs: 80, pose: POSES.brandish, advance: -40 },
     ...createThrow(THROW_MS),
     { atMs: 1150, holdMs: 250, pose: POSES.sulk, expression: 'smug', advance: -60 },
     { atMs: 1600, ease: 'overshoot', holdMs: 560, pose: POSES.point },
@@ -28,7 +28,7 @@ export const BOOMERANG: ActionArt = {
       atMs: CATCH_MS + 140,
       ease: 'overshoot',
       holdMs: 380,
-      pose: PRANK_POSES.brandish,
+      pose: POSES.brandish,
       expression: 'winking',
     },
   ],
@@ -42,7 +42,7 @@ export const BOOMERANG: ActionArt = {
       expression: 'scared',
       squash: 0.24,
     },
-    { atMs: 1260, ease: 'overshoot', pose: PRANK_POSES.taunt },
+    { atMs: 1260, ease: 'overshoot', pose: POSES.taunt },
     ...repeatKeyframes(
       { fromMs: 1380, toMs: 1740, count: 2 },
       { torsoDegrees: -5, headDegrees: -6 },
@@ -52,7 +52,7 @@ export const BOOMERANG: ActionArt = {
     {
       atMs: HIT_MS + 40,
       holdMs: 100,
-      pose: PRANK_POSES.flattened,
+      pose: POSES.flattened,
       rootDegrees: 10,
       headDegrees: 10,
       lift: 14,

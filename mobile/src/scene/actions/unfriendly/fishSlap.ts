@@ -8,7 +8,6 @@ import { drawPuff } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
-import { PRANK_POSES } from './prankPoses';
 import { TROUT } from './props/trout';
 
 const TAP_TIMES_MS = [700, 1060];
@@ -22,15 +21,15 @@ export const FISH_SLAP: ActionArt = {
   durationMs: 3300,
   keyMs: RELEASE_MS - 20,
   sender: [
-    { atMs: 320, holdMs: 140, pose: PRANK_POSES.brandish, advance: -50 },
+    { atMs: 320, holdMs: 140, pose: POSES.brandish, advance: -50 },
     ...TAP_TIMES_MS.flatMap((atMs): ActorKeyframe[] => [
-      { atMs, arc: 18, pose: PRANK_POSES.swing, expression: 'happy', advance: -34, ...LEGS.heelUp },
-      { atMs: atMs + 190, arc: 18, pose: PRANK_POSES.brandish, expression: 'happy', advance: -54 },
+      { atMs, arc: 18, pose: POSES.swing, expression: 'happy', advance: -34, ...LEGS.heelUp },
+      { atMs: atMs + 190, arc: 18, pose: POSES.brandish, expression: 'happy', advance: -54 },
     ]),
     {
       atMs: WIND_UP_MS,
       holdMs: 150,
-      pose: PRANK_POSES.swing,
+      pose: POSES.swing,
       expression: 'determined',
       torsoDegrees: -20,
       headDegrees: 2,
@@ -40,7 +39,7 @@ export const FISH_SLAP: ActionArt = {
       atMs: SLAP_MS,
       ease: 'accelerate',
       holdMs: RELEASE_MS - SLAP_MS,
-      pose: PRANK_POSES.swing,
+      pose: POSES.swing,
       expression: 'angry',
       advance: -6,
       travel: 'slide',
@@ -50,7 +49,7 @@ export const FISH_SLAP: ActionArt = {
       atMs: 2380,
       ease: 'overshoot',
       holdMs: 560,
-      pose: PRANK_POSES.brandish,
+      pose: POSES.brandish,
       expression: 'winking',
     },
   ],
@@ -61,9 +60,9 @@ export const FISH_SLAP: ActionArt = {
       { atMs: atMs + 280, expression: 'bored', headDegrees: 0, faceOffsetX: 7, ...ARMS.crossed },
     ]),
     { atMs: 1640, moveMs: 140, pose: POSES.gasp },
-    { atMs: SLAP_MS + 50, moveMs: 50, holdMs: 110, pose: PRANK_POSES.recoil },
+    { atMs: SLAP_MS + 50, moveMs: 50, holdMs: 110, pose: POSES.recoil },
     { atMs: 2200, arc: 50, pose: POSES.land, facing: 'away', advance: -70 },
-    { atMs: 2480, holdMs: 440, pose: PRANK_POSES.drenched, expression: 'sick', facing: 'partner' },
+    { atMs: 2480, holdMs: 440, pose: POSES.drenched, expression: 'sick', facing: 'partner' },
   ],
   props: [
     {

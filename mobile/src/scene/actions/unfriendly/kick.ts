@@ -2,10 +2,11 @@ import uniformImage from '@lobehub/fluent-emoji-3d/assets/1f94b.webp';
 import type { PoseSpec } from '../../clips/actorKeyframe';
 import { targetPartner, targetReceiver } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
+import { createDizzyStars } from '../../effects/headEffects';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
+import { createReeling } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
-import { createDizzyStars, createReeling } from './prankMoves';
 
 const HIT_MS = 1050;
 const RELEASE_MS = 1200;

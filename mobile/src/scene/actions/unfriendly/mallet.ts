@@ -3,12 +3,12 @@ import type { ActorKeyframe } from '../../clips/actorKeyframe';
 import type { Prop, PropKeyframe } from '../../clips/clip';
 import { targetReceiver, targetSender, type Target } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
+import { createDizzyStars } from '../../effects/headEffects';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
+import { createReeling } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
 import { createHeadShield, SHIELD_TOP } from './headShield';
-import { createDizzyStars, createReeling } from './prankMoves';
-import { PRANK_POSES } from './prankPoses';
 import { TOY_MALLET } from './props/toyMallet';
 
 const SPRING_BACK_MS = 2350;
@@ -52,11 +52,11 @@ export const MALLET: ActionArt = {
   durationMs: 3300,
   keyMs: 1380,
   sender: [
-    { atMs: 340, holdMs: 140, pose: PRANK_POSES.brandish, advance: -56 },
+    { atMs: 340, holdMs: 140, pose: POSES.brandish, advance: -56 },
     ...STRIKES.flatMap(({ atMs, lift }): ActorKeyframe[] => [
       {
         atMs: atMs - SWING_MS,
-        pose: PRANK_POSES.swing,
+        pose: POSES.swing,
         expression: 'determined',
         torsoDegrees: -16,
         headDegrees: 4,
@@ -67,7 +67,7 @@ export const MALLET: ActionArt = {
         atMs,
         ease: 'accelerate',
         holdMs: HIT_STOP_MS,
-        pose: PRANK_POSES.swing,
+        pose: POSES.swing,
         expression: 'laughing',
         lift,
         ...LEGS.jumping,
@@ -77,16 +77,16 @@ export const MALLET: ActionArt = {
       atMs: 2150,
       ease: 'overshoot',
       holdMs: 700,
-      pose: PRANK_POSES.brandish,
+      pose: POSES.brandish,
       expression: 'winking',
       advance: -80,
     },
   ],
   receiver: [
-    { atMs: 400, moveMs: 200, pose: PRANK_POSES.lookUp, expression: 'surprised' },
+    { atMs: 400, moveMs: 200, pose: POSES.lookUp, expression: 'surprised' },
     { atMs: 700, pose: POSES.gasp, expression: 'scared', ...LEGS.knockKneed },
     ...STRIKES.flatMap(({ atMs, squash }): ActorKeyframe[] => [
-      { atMs, moveMs: 30, holdMs: HIT_STOP_MS, pose: PRANK_POSES.flattened, squash },
+      { atMs, moveMs: 30, holdMs: HIT_STOP_MS, pose: POSES.flattened, squash },
       {
         atMs: atMs + 260,
         ease: 'overshoot',
@@ -107,7 +107,7 @@ export const MALLET: ActionArt = {
     ...createReeling({ fromMs: 2720, toMs: 3000, count: 1 }),
   ],
   props: [createMallet(HAIR_TOP, 0)],
-  shieldedProps: [createHeadShield(620, SPRING_BACK_MS - 200), createMallet(SHIELD_TOP, -10)],
+  shieldedProps: [...createHeadShield(620, SPRING_BACK_MS - 200), createMallet(SHIELD_TOP, -10)],
   effects: [
     ...STRIKES.map(({ atMs }) => ({
       ...EFFECTS.starBurst,

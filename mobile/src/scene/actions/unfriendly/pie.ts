@@ -3,9 +3,8 @@ import { targetPartner, targetReceiver, targetSender, targetStage } from '../../
 import { drawPuff } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
+import { createGloating } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
-import { createGloating } from './prankMoves';
-import { PRANK_POSES } from './prankPoses';
 import { CREAM_PIE } from './props/creamPie';
 import { drawSplat } from './props/splat';
 
@@ -62,13 +61,13 @@ export const PIE: ActionArt = {
       atMs: SPLAT_MS + 60,
       ease: 'decelerate',
       holdMs: 300,
-      pose: PRANK_POSES.recoil,
+      pose: POSES.recoil,
       expression: 'surprised',
       torsoDegrees: -4,
       headDegrees: -8,
       faceOffsetX: 0,
     },
-    { atMs: 1800, holdMs: 420, pose: PRANK_POSES.drenched },
+    { atMs: 1800, holdMs: 420, pose: POSES.drenched },
     { atMs: TASTE_MS, pose: POSES.handToMouth, expression: 'chewing' },
     { atMs: 2780, moveMs: 160, holdMs: 240, pose: POSES.thumbUp, expression: 'happy' },
   ],

@@ -6,7 +6,6 @@ import { LEGS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
-import { PRANK_POSES } from './prankPoses';
 import { DOWN_FEATHER, drawPillow } from './props/pillow';
 
 const FIRST_HIT_MS = 700;
@@ -20,7 +19,7 @@ function createSwing(hitMs: number): ActorKeyframe[] {
   return [
     {
       atMs: hitMs - SWING_MS,
-      pose: PRANK_POSES.brandish,
+      pose: POSES.brandish,
       expression: 'determined',
       torsoDegrees: -17,
       leadArm: { shoulderDegrees: -96, elbowDegrees: -30 },
@@ -30,7 +29,7 @@ function createSwing(hitMs: number): ActorKeyframe[] {
       atMs: hitMs,
       ease: 'accelerate',
       holdMs: HIT_STOP_MS,
-      pose: PRANK_POSES.swing,
+      pose: POSES.swing,
       expression: 'laughing',
       advance: 8,
       travel: 'slide',
@@ -39,7 +38,7 @@ function createSwing(hitMs: number): ActorKeyframe[] {
 }
 
 function createFlinch(hitMs: number): ActorKeyframe {
-  return { atMs: hitMs + 60, moveMs: 60, holdMs: HIT_STOP_MS, pose: PRANK_POSES.recoil };
+  return { atMs: hitMs + 60, moveMs: 60, holdMs: HIT_STOP_MS, pose: POSES.recoil };
 }
 
 /** `direction` is 1 for the sender's pillow and -1 for the receiver's. */
@@ -65,9 +64,9 @@ export const PILLOW_FIGHT: ActionArt = {
   durationMs: 3450,
   keyMs: LAST_HIT_MS + HIT_STOP_MS,
   sender: [
-    { atMs: 280, pose: PRANK_POSES.brandish },
+    { atMs: 280, pose: POSES.brandish },
     ...createSwing(FIRST_HIT_MS),
-    { atMs: 1100, pose: PRANK_POSES.brandish, expression: 'laughing' },
+    { atMs: 1100, pose: POSES.brandish, expression: 'laughing' },
     createFlinch(RETURN_HIT_MS),
     ...createSwing(LAST_HIT_MS),
     { atMs: COLLAPSE_MS + 80, arc: 20, pose: POSES.sit, advance: -24 },
@@ -77,7 +76,7 @@ export const PILLOW_FIGHT: ActionArt = {
     { atMs: 480, moveMs: 200, expression: 'surprised' },
     createFlinch(FIRST_HIT_MS),
     ...createSwing(RETURN_HIT_MS),
-    { atMs: 1750, pose: PRANK_POSES.brandish, expression: 'teasing' },
+    { atMs: 1750, pose: POSES.brandish, expression: 'teasing' },
     createFlinch(LAST_HIT_MS),
     { atMs: COLLAPSE_MS, arc: 40, pose: POSES.sit, advance: -44, squash: 0.12 },
     { atMs: 2620, expression: 'laughing', squash: 0, headDegrees: -8 },

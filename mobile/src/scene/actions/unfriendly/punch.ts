@@ -3,12 +3,12 @@ import type { PoseSpec } from '../../clips/actorKeyframe';
 import type { Prop } from '../../clips/clip';
 import { targetPartner, targetSender, targetStage } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
+import { createDizzyStars } from '../../effects/headEffects';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createJump } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
+import { createReeling } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
-import { createDizzyStars, createReeling } from './prankMoves';
-import { PRANK_POSES } from './prankPoses';
 
 const HIT_MS = 1150;
 const RELEASE_MS = 1300;
@@ -69,7 +69,7 @@ export const PUNCH: ActionArt = {
       ...ARMS.shrugging,
       ...LEGS.knockKneed,
     },
-    { atMs: HIT_MS + 50, ease: 'decelerate', holdMs: 100, pose: PRANK_POSES.recoil },
+    { atMs: HIT_MS + 50, ease: 'decelerate', holdMs: 100, pose: POSES.recoil },
     { atMs: 1420, ease: 'decelerate', pose: POSES.jump, facing: 'away', advance: -60 },
     { atMs: 1530, facing: 'partner' },
     { atMs: 1650, facing: 'away', lift: 20 },

@@ -5,10 +5,9 @@ import { targetSender, targetStage } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
 import { createBouncing, createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
+import { PUDDLE, RAIN_STREAKS } from '../../props/weather';
 import type { ActionArt } from '../actionArt';
-import { PRANK_POSES } from './prankPoses';
-import { RAIN_STREAKS, STORM_CLOUD } from './props/stormCloud';
-import { PUDDLE } from './props/water';
+import { STORM_CLOUD } from './props/stormCloud';
 
 const BLOW_MS = 600;
 const RAIN_MS = 1050;
@@ -46,18 +45,18 @@ export const RAIN_CLOUD: ActionArt = {
     ...createBouncing({ fromMs: 2720, toMs: 3060, count: 2 }),
   ],
   receiver: [
-    { atMs: 940, moveMs: 400, holdMs: 200, pose: PRANK_POSES.lookUp, advance: -80 },
+    { atMs: 940, moveMs: 400, holdMs: 200, pose: POSES.lookUp, advance: -80 },
     { atMs: 1260, holdMs: 140, pose: POSES.cower, expression: 'hurt' },
     { atMs: DODGE_MS, arc: 20, pose: POSES.land, advance: 60 },
     { atMs: 1880, holdMs: 240, pose: POSES.proud },
     {
       atMs: 2320,
       holdMs: LIGHTNING_MS - 2320,
-      pose: PRANK_POSES.drenched,
+      pose: POSES.drenched,
       expression: 'sad',
       squash: 0.08,
     },
-    { atMs: LIGHTNING_MS + 60, pose: PRANK_POSES.flattened, expression: 'shouting', lift: 16 },
+    { atMs: LIGHTNING_MS + 60, pose: POSES.flattened, expression: 'shouting', lift: 16 },
     ...createTrembling({ fromMs: 2600, toMs: 2800, count: 3 }),
     { atMs: 2940, holdMs: 200, pose: POSES.dizzy, squash: 0.06 },
   ],

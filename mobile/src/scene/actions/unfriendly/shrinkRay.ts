@@ -6,8 +6,8 @@ import { drawRing } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
+import { createGloating } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
-import { createGloating } from './prankMoves';
 import { RAY_BEAM, RAY_COLOR, RAY_GUN } from './props/rayGun';
 
 const FIRE_MS = 650;

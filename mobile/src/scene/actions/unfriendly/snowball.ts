@@ -6,9 +6,8 @@ import { drawPuff } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
+import { createGloating, createThrow, createThrowGrip } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
-import { createGloating, createThrow, createThrowGrip } from './prankMoves';
-import { PRANK_POSES } from './prankPoses';
 import { CARROT_NOSE, SNOW_SPHERE, SNOWMAN_BODY } from './props/snow';
 
 const THROW_MS = 720;
@@ -50,7 +49,7 @@ export const SNOWBALL: ActionArt = {
       atMs: HEAVE_MS + 120,
       ease: 'decelerate',
       holdMs: 300,
-      pose: PRANK_POSES.followThrough,
+      pose: POSES.followThrough,
       expression: 'laughing',
     },
     { atMs: 2400, pose: POSES.giggle, advance: 20 },

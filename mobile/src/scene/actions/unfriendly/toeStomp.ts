@@ -13,14 +13,13 @@ import { EFFECTS } from '../../effects/effects';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
-import { PRANK_POSES } from './prankPoses';
 
 const STOMP_MS = 1250;
 const RELEASE_MS = 1450;
 const HOPPING = { fromMs: 1880, toMs: 2700, count: 3 };
 
 const POINT_AT_SKY: PoseSpec = {
-  ...PRANK_POSES.lookUp,
+  ...POSES.lookUp,
   expression: 'surprised',
   leadArm: { shoulderDegrees: -100, elbowDegrees: -34, handShape: 'point', layer: 'front' },
 };
@@ -71,14 +70,14 @@ export const TOE_STOMP: ActionArt = {
       expression: 'smug',
       advance: 90,
     },
-    { atMs: 1900, holdMs: 800, pose: PRANK_POSES.whistle, advance: 0 },
+    { atMs: 1900, holdMs: 800, pose: POSES.whistle, advance: 0 },
   ],
   receiver: [
     {
       atMs: 560,
       moveMs: 280,
       holdMs: STOMP_MS - 560,
-      pose: PRANK_POSES.lookUp,
+      pose: POSES.lookUp,
       faceOffsetX: -10,
       ...FOOT_FORWARD,
     },

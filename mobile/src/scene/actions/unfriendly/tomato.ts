@@ -7,9 +7,8 @@ import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
+import { createThrow, createThrowGrip } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
-import { createThrow, createThrowGrip } from './prankMoves';
-import { PRANK_POSES } from './prankPoses';
 import { TOMATO_SPLAT } from './props/splat';
 
 const FLIGHT_MS = 240;
@@ -55,7 +54,7 @@ export const TOMATO: ActionArt = {
       { torsoDegrees: -7, expression: 'laughing' },
     ),
     ...THROWS.flatMap(({ hitMs }): ActorKeyframe[] => [
-      { atMs: hitMs + 60, moveMs: 60, holdMs: 100, pose: PRANK_POSES.recoil },
+      { atMs: hitMs + 60, moveMs: 60, holdMs: 100, pose: POSES.recoil },
       { atMs: hitMs + 340, pose: SING, expression: 'scared', ...LEGS.knockKneed },
     ]),
     { atMs: 2860, holdMs: 240, pose: POSES.bow, torsoDegrees: 18 },

@@ -4,11 +4,16 @@ import { targetReceiver, targetSender } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
+import {
+  createGloating,
+  createShakingOff,
+  createThrow,
+  createThrowGrip,
+} from '../../poses/slapstickMoves';
+import { PUDDLE } from '../../props/weather';
 import type { ActionArt } from '../actionArt';
-import { createGloating, createShakingOff, createThrow, createThrowGrip } from './prankMoves';
-import { PRANK_POSES } from './prankPoses';
 import { drawSplat } from './props/splat';
-import { FILLED_BALLOON, PUDDLE } from './props/water';
+import { FILLED_BALLOON } from './props/water';
 
 const THROW_MS = 760;
 const CATCH_MS = 1400;
@@ -27,7 +32,7 @@ export const WATER_BALLOON: ActionArt = {
   durationMs: 3450,
   keyMs: BURST_MS - 30,
   sender: [
-    { atMs: 260, holdMs: 140, pose: PRANK_POSES.brandish },
+    { atMs: 260, holdMs: 140, pose: POSES.brandish },
     ...createThrow(THROW_MS),
     { atMs: 1300, holdMs: 200, pose: POSES.proud, advance: -30 },
     {
@@ -45,7 +50,7 @@ export const WATER_BALLOON: ActionArt = {
     {
       atMs: 900,
       moveMs: 240,
-      pose: PRANK_POSES.lookUp,
+      pose: POSES.lookUp,
       expression: 'scared',
       advance: 24,
       ...ARMS.wide,
@@ -62,8 +67,8 @@ export const WATER_BALLOON: ActionArt = {
       headDegrees: -8,
       ...LEGS.knockKneed,
     },
-    { atMs: BURST_MS + 80, ease: 'decelerate', pose: PRANK_POSES.recoil },
-    { atMs: 2320, holdMs: 280, pose: PRANK_POSES.drenched },
+    { atMs: BURST_MS + 80, ease: 'decelerate', pose: POSES.recoil },
+    { atMs: 2320, holdMs: 280, pose: POSES.drenched },
     ...createShakingOff({ fromMs: SHAKE_OFF_MS, toMs: 3100, count: 3 }),
   ],
   props: [

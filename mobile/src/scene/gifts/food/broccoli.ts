@@ -2,8 +2,8 @@ import broccoliImage from '@lobehub/fluent-emoji-3d/assets/1f966.webp';
 import { targetSender } from '../../clips/targets';
 import { ARMS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createRotatingRays } from '../rays';
-import { createEatenGift } from './eat';
+import { createRotatingRays } from '../../props/rays';
+import { createEatenGift } from '../uses/eat';
 
 export const BROCCOLI = createEatenGift({
   food: { art: broccoliImage, size: 84, pivot: { x: -0.28, y: 0.36 } },

@@ -4,7 +4,7 @@ import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
 import { drawDot } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
-import { createSippedGift } from './sip';
+import { createSippedGift } from '../uses/sip';
 
 export const BUBBLE_TEA = createSippedGift({
   cup: { art: bubbleTeaImage, size: 100, pivot: { x: 0, y: -0.44 } },

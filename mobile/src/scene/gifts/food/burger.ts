@@ -2,10 +2,10 @@ import burgerImage from '@lobehub/fluent-emoji-3d/assets/1f354.webp';
 import { targetSender } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
+import { placeHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { placeHand } from '../hands';
-import { createEatenGift } from './eat';
+import { createEatenGift } from '../uses/eat';
 
 export const BURGER = createEatenGift({
   food: { art: burgerImage, size: 100, pivot: { x: 0.3, y: 0.26 } },

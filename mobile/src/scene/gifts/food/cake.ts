@@ -1,46 +1,22 @@
 import cakeImage from '@lobehub/fluent-emoji-3d/assets/1f382.webp';
 import type { ArmSpec } from '../../clips/actorKeyframe';
-import type { Prop } from '../../clips/clip';
 import { targetSender, targetStage } from '../../clips/targets';
-import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
 import { drawPuff } from '../../effects/particleArt';
+import { placeHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
+import { createLitCake } from '../../props/cake';
 import type { GiftArt } from '../giftArt';
-import { placeHand } from '../hands';
-import { CANDLE_OFFSETS, FLAME_ART, UNLIT_CAKE_ART } from './cakeArt';
 
 const BLOW_MS = 1400;
 const CHEER_MS = 2200;
-const CAKE_SIZE = 120;
 const CAKE_ON_PALM = { x: 22, y: -62 };
 const ARM_UNDER_CAKE: ArmSpec = {
   reach: targetStage(-54, -98),
   handShape: 'open',
   wristDegrees: -30,
 };
-
-function createFlame(candleOffset: number, index: number): Prop {
-  const wick = targetSender('leadHand', {
-    x: CAKE_ON_PALM.x + (candleOffset * CAKE_SIZE) / 100,
-    y: CAKE_ON_PALM.y - 40,
-  });
-  return {
-    art: FLAME_ART,
-    size: 28,
-    pivot: { x: 0, y: 0.45 },
-    keyframes: [
-      { atMs: 380 + index * 60, at: wick },
-      ...repeatKeyframes(
-        { fromMs: 620, toMs: BLOW_MS - 80, count: 3 },
-        { degrees: 8 },
-        { degrees: -8 },
-      ),
-      { atMs: BLOW_MS + 40, holdMs: 60 + index * 90, degrees: 65, scaleY: 1.3 },
-    ],
-  };
-}
 
 export const CAKE: GiftArt = {
   image: cakeImage,
@@ -83,14 +59,12 @@ export const CAKE: GiftArt = {
       },
       ...createBouncing({ fromMs: 2350, toMs: 2860, count: 2 }),
     ],
-    props: [
-      {
-        art: UNLIT_CAKE_ART,
-        size: CAKE_SIZE,
-        keyframes: [{ atMs: 260, holdMs: 2600, at: targetSender('leadHand', CAKE_ON_PALM) }],
-      },
-      ...CANDLE_OFFSETS.map(createFlame),
-    ],
+    props: createLitCake({
+      at: targetSender('leadHand', CAKE_ON_PALM),
+      blowMs: BLOW_MS,
+      blownDegrees: 65,
+      endMs: 2860,
+    }),
     effects: [
       {
         type: 'stream',

@@ -3,7 +3,7 @@ import { targetSender } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
 import { drawSparkle } from '../../effects/particleArt';
 import { POSES } from '../../poses/poses';
-import { createEatenGift } from './eat';
+import { createEatenGift } from '../uses/eat';
 
 export const CANDY = createEatenGift({
   food: { art: candyImage, size: 82, pivot: { x: 0.3, y: 0.3 } },

@@ -1,10 +1,10 @@
 import cheeseImage from '@lobehub/fluent-emoji-3d/assets/1f9c0.webp';
 import { targetSelf, targetStage } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
+import { drawScent } from '../../effects/particleArt';
+import { placeHand } from '../../poses/hands';
 import { POSES } from '../../poses/poses';
-import { placeHand } from '../hands';
-import { createSmelledGift } from '../nature/smell';
-import { drawScent } from '../propArt';
+import { createSmelledGift } from '../uses/smell';
 
 const STINK_COLOR = '#7DBB2E';
 

@@ -3,10 +3,10 @@ import fireImage from '@lobehub/fluent-emoji-3d/assets/1f525.webp';
 import { targetSender } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
+import { drawGlow } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { drawGlow } from '../propArt';
-import { createEatenGift } from './eat';
+import { createEatenGift } from '../uses/eat';
 
 export const CHILI = createEatenGift({
   food: { art: chiliImage, size: 92, pivot: { x: 0.14, y: -0.32 } },

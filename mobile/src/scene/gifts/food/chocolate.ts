@@ -3,7 +3,7 @@ import { targetSender } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createEatenGift } from './eat';
+import { createEatenGift } from '../uses/eat';
 
 export const CHOCOLATE = createEatenGift({
   food: { art: chocolateImage, size: 88, pivot: { x: 0.26, y: 0.26 } },

@@ -4,7 +4,7 @@ import { targetSender } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createDrinkGift } from './drink';
+import { createDrinkGift } from '../uses/drink';
 
 export const COFFEE = createDrinkGift({
   cup: { art: coffeeImage, size: 80, pivot: { x: 0.32, y: 0.24 } },

@@ -4,7 +4,7 @@ import { targetSender } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
 import { POSES } from '../../poses/poses';
-import { createEatenGift } from './eat';
+import { createEatenGift } from '../uses/eat';
 
 function drawSprinkle(color: string): Shape[] {
   return [{ type: 'path', d: 'M-30 0H30', stroke: color, strokeWidth: 32 }];

@@ -5,11 +5,11 @@ import type { Shape } from '../../../art/shape';
 import type { Prop } from '../../clips/clip';
 import { targetSender, type Target } from '../../clips/targets';
 import { drawDot } from '../../effects/particleArt';
+import { LEAD_HAND, placeHand, REAR_HAND } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { createJump, createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
-import { LEAD_HAND, placeHand, REAR_HAND } from '../hands';
 
 const CRACK_MS = 1000;
 const FORTUNE_ART: Shape[] = [

@@ -3,11 +3,11 @@ import snowflakeImage from '@lobehub/fluent-emoji-3d/assets/2744-fe0f.webp';
 import { createVerticalGradient } from '../../../art/gradients';
 import type { Shape } from '../../../art/shape';
 import { targetSender } from '../../clips/targets';
+import { ARM_HOLDING_OUT } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { ARM_HOLDING_OUT } from '../hands';
-import { createLickedGift } from './lick';
+import { createLickedGift } from '../uses/lick';
 
 const ICE_BLOCK_ART: Shape[] = [
   {

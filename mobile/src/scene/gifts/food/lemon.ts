@@ -5,7 +5,7 @@ import { drawDrop } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createHeadShaking, createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { createEatenGift } from './eat';
+import { createEatenGift } from '../uses/eat';
 
 export const LEMON = createEatenGift({
   food: { art: lemonImage, size: 84, pivot: { x: -0.18, y: -0.26 } },

@@ -2,10 +2,10 @@ import lollipopImage from '@lobehub/fluent-emoji-3d/assets/1f36d.webp';
 import { targetSender } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { drawSparkle } from '../../effects/particleArt';
+import { ARM_HOLDING_OUT } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { ARM_HOLDING_OUT } from '../hands';
-import { createLickedGift } from './lick';
+import { createLickedGift } from '../uses/lick';
 
 export const LOLLIPOP = createLickedGift({
   treat: { art: lollipopImage, size: 88, pivot: { x: 0.32, y: 0.32 } },

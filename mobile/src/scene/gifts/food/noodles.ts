@@ -4,10 +4,9 @@ import type { PoseSpec } from '../../clips/actorKeyframe';
 import { targetSelf, targetSender } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { drawDrop } from '../../effects/particleArt';
+import { drawDrop, drawScent } from '../../effects/particleArt';
 import { LEGS } from '../../poses/limbs';
 import type { GiftArt } from '../giftArt';
-import { drawScent } from '../propArt';
 
 const SNAP_MS = 1800;
 const NOODLE_ART: Shape[] = [-7, 6].map(x => ({

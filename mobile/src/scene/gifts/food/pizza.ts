@@ -1,10 +1,10 @@
 import pizzaImage from '@lobehub/fluent-emoji-3d/assets/1f355.webp';
 import { targetSender } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
+import { LEAD_HAND, placeHand, placeHandAtMouth } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { LEAD_HAND, placeHand, placeHandAtMouth } from '../hands';
-import { createEatenGift } from './eat';
+import { createEatenGift } from '../uses/eat';
 
 export const PIZZA = createEatenGift({
   food: { art: pizzaImage, size: 98, pivot: { x: -0.08, y: -0.28 } },

@@ -4,9 +4,9 @@ import type { ActorKeyframe } from '../../clips/actorKeyframe';
 import type { Prop } from '../../clips/clip';
 import { targetSender } from '../../clips/targets';
 import { drawPuff } from '../../effects/particleArt';
+import { ARM_HOLDING_OUT, LEAD_HAND, placeHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import type { GiftArt } from '../giftArt';
-import { ARM_HOLDING_OUT, LEAD_HAND, placeHand } from '../hands';
 
 const TOSS_TIMES = [560, 1220, 1880];
 const FLIGHT_MS = 460;

@@ -4,7 +4,7 @@ import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
 import { drawPuff } from '../../effects/particleArt';
 import { POSES } from '../../poses/poses';
-import { createDrinkGift } from './drink';
+import { createDrinkGift } from '../uses/drink';
 
 export const POTION = createDrinkGift({
   cup: { art: potionImage, size: 84, pivot: { x: -0.22, y: 0.24 } },

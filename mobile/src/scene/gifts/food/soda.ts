@@ -1,10 +1,10 @@
 import sodaImage from '@lobehub/fluent-emoji-3d/assets/1f964.webp';
 import type { ActorKeyframe } from '../../clips/actorKeyframe';
 import { targetSender, targetStage } from '../../clips/targets';
+import { BUBBLE_ART } from '../../effects/particleArt';
+import { ARM_HOLDING_OUT } from '../../poses/hands';
 import { POSES } from '../../poses/poses';
-import { ARM_HOLDING_OUT } from '../hands';
-import { BUBBLE_ART } from '../propArt';
-import { createSippedGift } from './sip';
+import { createSippedGift } from '../uses/sip';
 
 const HICCUP_TIMES = [260, 760];
 

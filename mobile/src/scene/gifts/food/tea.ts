@@ -1,10 +1,10 @@
 import teaImage from '@lobehub/fluent-emoji-3d/assets/1f375.webp';
 import type { PoseSpec } from '../../clips/actorKeyframe';
 import { targetSender } from '../../clips/targets';
+import { drawGlow, drawPetal } from '../../effects/particleArt';
 import { ARMS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { drawGlow, drawPetal } from '../propArt';
-import { createDrinkGift } from './drink';
+import { createDrinkGift } from '../uses/drink';
 
 const LOTUS_POSE: PoseSpec = {
   expression: 'content',

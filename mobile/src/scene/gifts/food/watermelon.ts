@@ -4,7 +4,7 @@ import { repeatKeyframes } from '../../clips/timing';
 import { drawDrop } from '../../effects/particleArt';
 import { ARMS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createEatenGift } from './eat';
+import { createEatenGift } from '../uses/eat';
 
 export const WATERMELON = createEatenGift({
   food: { art: watermelonImage, size: 100, pivot: { x: -0.24, y: 0.26 } },

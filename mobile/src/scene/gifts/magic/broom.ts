@@ -4,7 +4,7 @@ import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
 import { drawSparkle } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
-import { createRiddenGift } from '../outdoors/ride';
+import { createRiddenGift } from '../uses/ride';
 
 export const BROOM = createRiddenGift({
   vehicle: { art: broomImage, size: 240, pivot: { x: 0.07, y: -0.02 } },

@@ -2,13 +2,12 @@ import crystalBallImage from '@lobehub/fluent-emoji-3d/assets/1f52e.webp';
 import trophyImage from '@lobehub/fluent-emoji-3d/assets/1f3c6.webp';
 import { targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
-import { drawSparkle } from '../../effects/particleArt';
+import { drawGlow, drawSparkle } from '../../effects/particleArt';
+import { placeHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
+import { createRotatingRays } from '../../props/rays';
 import type { GiftArt } from '../giftArt';
-import { placeHand } from '../hands';
-import { drawGlow } from '../propArt';
-import { createRotatingRays } from '../rays';
 
 const VISION_MS = 1900;
 const BALL = targetStage(-119, -112);

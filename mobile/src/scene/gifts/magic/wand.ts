@@ -7,10 +7,10 @@ import { targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
 import { drawPuff } from '../../effects/particleArt';
+import { ARM_HOLDING_OUT, LEAD_HAND, placeHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
-import { ARM_HOLDING_OUT, LEAD_HAND, placeHand } from '../hands';
 
 const SPELL_MS = 1400;
 const REVERSAL_MS = 2650;

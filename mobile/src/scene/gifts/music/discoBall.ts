@@ -1,13 +1,12 @@
 import discoBallImage from '@lobehub/fluent-emoji-3d/assets/1faa9.webp';
 import { targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
-import { drawSparkle } from '../../effects/particleArt';
+import { drawGlow, drawSparkle } from '../../effects/particleArt';
+import { placeHand } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
+import { createRotatingRays } from '../../props/rays';
 import type { GiftArt } from '../giftArt';
-import { placeHand } from '../hands';
-import { drawGlow } from '../propArt';
-import { createRotatingRays } from '../rays';
 
 const BALL = targetStage(-20, -408);
 const LIGHT_COLORS = ['#FF5CC8', '#FFE14D', '#3DDC97', '#8A7DFF'];

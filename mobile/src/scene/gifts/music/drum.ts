@@ -3,11 +3,10 @@ import type { ArmSpec } from '../../clips/actorKeyframe';
 import { targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
+import { placeHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
-import { placeHand } from '../hands';
-import { BRIGHT_NOTES } from './notes';
 
 const FINAL_BEAT_MS = 2400;
 const DRUMHEAD = targetStage(-121, -108);
@@ -71,7 +70,7 @@ export const DRUM: GiftArt = {
     ],
     effects: [
       {
-        ...BRIGHT_NOTES,
+        ...EFFECTS.risingNotes,
         atMs: 460,
         durationMs: 1500,
         at: targetStage(-10, -120),
@@ -81,7 +80,7 @@ export const DRUM: GiftArt = {
         lifetimeMs: 700,
       },
       {
-        ...BRIGHT_NOTES,
+        ...EFFECTS.risingNotes,
         atMs: 620,
         durationMs: 1400,
         at: targetStage(-244, -120),

@@ -2,10 +2,10 @@ import guitarImage from '@lobehub/fluent-emoji-3d/assets/1f3b8.webp';
 import lightningImage from '@lobehub/fluent-emoji-3d/assets/26a1.webp';
 import { targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
+import { EFFECTS } from '../../effects/effects';
+import { placeHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import type { GiftArt } from '../giftArt';
-import { placeHand } from '../hands';
-import { BRIGHT_NOTES } from './notes';
 
 const CHORD_MS = 2250;
 
@@ -80,7 +80,7 @@ export const GUITAR: GiftArt = {
     ],
     effects: [
       {
-        ...BRIGHT_NOTES,
+        ...EFFECTS.risingNotes,
         atMs: 440,
         durationMs: 1300,
         at: targetStage(-6, -220),

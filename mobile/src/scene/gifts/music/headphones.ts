@@ -4,10 +4,10 @@ import type { Shape } from '../../../art/shape';
 import type { ArmSpec } from '../../clips/actorKeyframe';
 import { targetSelf, targetSender } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
+import { EFFECTS } from '../../effects/effects';
 import { ARMS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
-import { BRIGHT_NOTES } from './notes';
 
 function drawEarCup(scaleX: number): Shape {
   return {
@@ -93,7 +93,7 @@ export const HEADPHONES: GiftArt = {
     ],
     effects: [
       {
-        ...BRIGHT_NOTES,
+        ...EFFECTS.risingNotes,
         atMs: 700,
         at: targetSender('ear', { x: 56, y: -20 }),
         size: 44,
@@ -101,7 +101,7 @@ export const HEADPHONES: GiftArt = {
         spread: 30,
       },
       {
-        ...BRIGHT_NOTES,
+        ...EFFECTS.risingNotes,
         atMs: 850,
         at: targetSender('rearEar', { x: -56, y: -20 }),
         size: 44,

@@ -2,12 +2,11 @@ import microphoneImage from '@lobehub/fluent-emoji-3d/assets/1f3a4.webp';
 import { targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
+import { LEAD_HAND, placeHand, placeHandAtMouth } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
-import { LEAD_HAND, placeHand, placeHandAtMouth } from '../hands';
-import { BRIGHT_NOTES } from './notes';
 
 const AT_MOUTH = placeHandAtMouth(64, 56);
 
@@ -63,7 +62,7 @@ export const MICROPHONE: GiftArt = {
     ],
     effects: [
       {
-        ...BRIGHT_NOTES,
+        ...EFFECTS.risingNotes,
         atMs: 450,
         durationMs: 1500,
         at: targetStage(-12, -230),

@@ -3,7 +3,7 @@ import sunglassesImage from '@lobehub/fluent-emoji-3d/assets/1f576-fe0f.webp';
 import { targetSender } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
 import { LEGS } from '../../poses/limbs';
-import { createBlownGift } from './blow';
+import { createBlownGift } from '../uses/blow';
 
 export const SAXOPHONE = createBlownGift({
   horn: { art: saxophoneImage, size: 156, pivot: { x: 0.42, y: -0.39 } },

@@ -3,7 +3,7 @@ import { targetSender } from '../../clips/targets';
 import { drawRing } from '../../effects/particleArt';
 import { LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
-import { createBlownGift } from './blow';
+import { createBlownGift } from '../uses/blow';
 
 export const TRUMPET = createBlownGift({
   horn: { art: trumpetImage, size: 128, pivot: { x: -0.38, y: 0.35 } },

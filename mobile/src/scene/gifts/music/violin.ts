@@ -2,11 +2,11 @@ import violinImage from '@lobehub/fluent-emoji-3d/assets/1f3bb.webp';
 import type { Shape } from '../../../art/shape';
 import { targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
+import { EFFECTS } from '../../effects/effects';
+import { placeHand, REAR_HAND } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
-import { placeHand, REAR_HAND } from '../hands';
-import { BRIGHT_NOTES } from './notes';
 
 const BOW_ART: Shape[] = [
   { type: 'path', d: 'M3 46V-46', stroke: '#FFF3D6', strokeWidth: 2.5 },
@@ -69,7 +69,7 @@ export const VIOLIN: GiftArt = {
     ],
     effects: [
       {
-        ...BRIGHT_NOTES,
+        ...EFFECTS.risingNotes,
         atMs: 450,
         durationMs: 1800,
         at: targetStage(-4, -220),

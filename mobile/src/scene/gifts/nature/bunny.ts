@@ -2,7 +2,7 @@ import bunnyImage from '@lobehub/fluent-emoji-3d/assets/1f407.webp';
 import { targetSender, targetStage } from '../../clips/targets';
 import { LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createCuddledGift } from './cuddle';
+import { createCuddledGift } from '../uses/cuddle';
 
 export const BUNNY = createCuddledGift({
   pet: { art: bunnyImage, size: 100 },

@@ -3,7 +3,7 @@ import { targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
 import { POSES } from '../../poses/poses';
-import { createPerchingGift } from './perch';
+import { createPerchingGift } from '../uses/perch';
 
 export const BUTTERFLY = createPerchingGift({
   flier: { art: butterflyImage, size: 80, pivot: { x: 0, y: 0.36 } },

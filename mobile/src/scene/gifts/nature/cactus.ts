@@ -2,10 +2,10 @@ import cactusImage from '@lobehub/fluent-emoji-3d/assets/1f335.webp';
 import { targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
+import { placeHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { placeHand } from '../hands';
-import { createWateredGift } from './water';
+import { createWateredGift } from '../uses/water';
 
 const SPINE = targetStage(-58, -112);
 

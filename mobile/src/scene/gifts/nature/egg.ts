@@ -3,11 +3,11 @@ import chickImage from '@lobehub/fluent-emoji-3d/assets/1f423.webp';
 import { targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
+import { drawPetal } from '../../effects/particleArt';
+import { placeHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
-import { placeHand } from '../hands';
-import { drawPetal } from '../propArt';
 
 const HATCH_MS = 1650;
 const ON_PALM = targetSender('leadHand', { x: 10, y: -6 });

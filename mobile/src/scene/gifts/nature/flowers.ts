@@ -1,9 +1,9 @@
 import flowersImage from '@lobehub/fluent-emoji-3d/assets/1f490.webp';
 import { targetStage } from '../../clips/targets';
+import { drawPetal } from '../../effects/particleArt';
+import { ARM_HOLDING_OUT, placeHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
-import { ARM_HOLDING_OUT, placeHand } from '../hands';
-import { drawPetal } from '../propArt';
-import { createSmelledGift } from './smell';
+import { createSmelledGift } from '../uses/smell';
 
 export const FLOWERS = createSmelledGift({
   source: { art: flowersImage, size: 116, pivot: { x: 0.2, y: 0.22 } },

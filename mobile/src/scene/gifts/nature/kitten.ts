@@ -2,9 +2,9 @@ import kittenImage from '@lobehub/fluent-emoji-3d/assets/1f408.webp';
 import { targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
+import { placeHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
-import { placeHand } from '../hands';
-import { createCuddledGift } from './cuddle';
+import { createCuddledGift } from '../uses/cuddle';
 
 export const KITTEN = createCuddledGift({
   pet: { art: kittenImage, size: 110 },

@@ -1,12 +1,12 @@
 import parrotImage from '@lobehub/fluent-emoji-3d/assets/1f99c.webp';
 import { targetSender } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
+import { EFFECTS } from '../../effects/effects';
+import { drawPetal } from '../../effects/particleArt';
+import { placeHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { placeHand } from '../hands';
-import { BRIGHT_NOTES } from '../music/notes';
-import { drawPetal } from '../propArt';
-import { createPerchingGift } from './perch';
+import { createPerchingGift } from '../uses/perch';
 
 export const PARROT = createPerchingGift({
   flier: { art: parrotImage, size: 116, pivot: { x: -0.04, y: 0.42 } },
@@ -41,7 +41,7 @@ export const PARROT = createPerchingGift({
     ],
     effects: [
       {
-        ...BRIGHT_NOTES,
+        ...EFFECTS.risingNotes,
         atMs: 540,
         durationMs: 500,
         at: targetSender('leadHand', { y: -140 }),

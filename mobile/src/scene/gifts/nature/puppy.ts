@@ -2,11 +2,11 @@ import puppyImage from '@lobehub/fluent-emoji-3d/assets/1f415.webp';
 import { targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
+import { placeHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createClapping } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
-import { placeHand } from '../hands';
 
 const ON_GROUND = targetStage(4, -56);
 

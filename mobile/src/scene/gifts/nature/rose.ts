@@ -1,10 +1,10 @@
 import roseImage from '@lobehub/fluent-emoji-3d/assets/1f339.webp';
 import { targetSender } from '../../clips/targets';
+import { drawPetal } from '../../effects/particleArt';
+import { placeHandAtMouth } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { placeHandAtMouth } from '../hands';
-import { drawPetal } from '../propArt';
-import { createSmelledGift } from './smell';
+import { createSmelledGift } from '../uses/smell';
 
 export const ROSE = createSmelledGift({
   source: { art: roseImage, size: 104, pivot: { x: 0, y: 0.32 } },

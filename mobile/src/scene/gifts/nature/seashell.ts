@@ -2,11 +2,11 @@ import seashellImage from '@lobehub/fluent-emoji-3d/assets/1f41a.webp';
 import { targetSelf, targetSender } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
 import { drawConfetti } from '../../effects/particleArt';
+import { ARM_HOLDING_OUT, LEAD_HAND, placeHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createHeadShaking } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
-import { ARM_HOLDING_OUT, LEAD_HAND, placeHand } from '../hands';
 
 const SPLASH_MS = 1900;
 

@@ -1,8 +1,8 @@
 import sunflowerImage from '@lobehub/fluent-emoji-3d/assets/1f33b.webp';
 import { targetStage } from '../../clips/targets';
+import { drawPetal } from '../../effects/particleArt';
 import { POSES } from '../../poses/poses';
-import { drawPetal } from '../propArt';
-import { createWateredGift } from './water';
+import { createWateredGift } from '../uses/water';
 
 export const SUNFLOWER = createWateredGift({
   plant: { art: sunflowerImage, size: 230 },

@@ -2,7 +2,7 @@ import teddyBearImage from '@lobehub/fluent-emoji-3d/assets/1f9f8.webp';
 import { targetSender, targetStage } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
 import { LEGS } from '../../poses/limbs';
-import { createCuddledGift } from './cuddle';
+import { createCuddledGift } from '../uses/cuddle';
 
 export const TEDDY_BEAR = createCuddledGift({
   pet: { art: teddyBearImage, size: 112 },

@@ -2,11 +2,11 @@ import balloonImage from '@lobehub/fluent-emoji-3d/assets/1f388.webp';
 import { targetSender } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
+import { drawPetal } from '../../effects/particleArt';
+import { placeHand, REAR_HAND } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
-import { placeHand, REAR_HAND } from '../hands';
-import { drawPetal } from '../propArt';
 
 const POP_MS = 2050;
 const ARM_ON_STRING = placeHand(-108, -56);

@@ -1,10 +1,10 @@
 import boomerangImage from '@lobehub/fluent-emoji-3d/assets/1fa83.webp';
 import { targetSender, targetStage } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
+import { ARM_HOLDING_OUT, placeHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
-import { ARM_HOLDING_OUT, placeHand } from '../hands';
 
 const THROW_MS = 620;
 const HIT_MS = 2150;

@@ -1,11 +1,12 @@
 import kiteImage from '@lobehub/fluent-emoji-3d/assets/1fa81.webp';
 import type { Prop } from '../../clips/clip';
 import { targetStage } from '../../clips/targets';
+import { drawPetal } from '../../effects/particleArt';
+import { ARM_HOLDING_OUT, LEAD_HAND, placeHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
+import { drawString } from '../../props/handhelds';
 import type { GiftArt } from '../giftArt';
-import { ARM_HOLDING_OUT, LEAD_HAND, placeHand } from '../hands';
-import { drawPetal, drawString } from '../propArt';
 
 const KITE_SIZE = 130;
 const STRING_LENGTH = 230;

@@ -2,7 +2,7 @@ import ponyImage from '@lobehub/fluent-emoji-3d/assets/1f40e.webp';
 import { targetSelf, targetSender } from '../../clips/targets';
 import { drawPuff } from '../../effects/particleArt';
 import { ARMS } from '../../poses/limbs';
-import { createRiddenGift } from './ride';
+import { createRiddenGift } from '../uses/ride';
 
 export const PONY = createRiddenGift({
   vehicle: { art: ponyImage, size: 250, pivot: { x: 0.19, y: -0.04 } },

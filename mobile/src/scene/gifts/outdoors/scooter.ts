@@ -1,7 +1,7 @@
 import scooterImage from '@lobehub/fluent-emoji-3d/assets/1f6f4.webp';
 import { targetSelf, targetSender } from '../../clips/targets';
 import { drawPuff } from '../../effects/particleArt';
-import { createRiddenGift } from './ride';
+import { createRiddenGift } from '../uses/ride';
 
 export const SCOOTER = createRiddenGift({
   vehicle: { art: scooterImage, size: 200, pivot: { x: 0.12, y: 0.3 } },

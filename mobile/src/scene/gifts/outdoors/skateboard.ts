@@ -3,7 +3,7 @@ import { targetSender } from '../../clips/targets';
 import { drawPuff } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createRiddenGift } from './ride';
+import { createRiddenGift } from '../uses/ride';
 
 export const SKATEBOARD = createRiddenGift({
   vehicle: { art: skateboardImage, size: 160, pivot: { x: -0.02, y: -0.02 } },

@@ -2,11 +2,11 @@ import telescopeImage from '@lobehub/fluent-emoji-3d/assets/1f52d.webp';
 import planetImage from '@lobehub/fluent-emoji-3d/assets/1fa90.webp';
 import { targetSelf, targetSender, targetStage } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
+import { drawGlow } from '../../effects/particleArt';
+import { ARM_HOLDING_OUT, placeHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
 import type { GiftArt } from '../giftArt';
-import { ARM_HOLDING_OUT, placeHand } from '../hands';
-import { drawGlow } from '../propArt';
 
 const PLANET = targetStage(76, -404);
 const AT_EYE = targetSender('eye', { x: 4 });

@@ -2,10 +2,10 @@ import umbrellaImage from '@lobehub/fluent-emoji-3d/assets/2602-fe0f.webp';
 import { targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
+import { LEAD_HAND, placeHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
-import { LEAD_HAND, placeHand } from '../hands';
 
 const OPEN_MS = 1050;
 const RAIN = { ...EFFECTS.rain, atMs: OPEN_MS, size: 24, spread: 50, distance: 290 };

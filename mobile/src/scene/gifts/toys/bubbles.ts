@@ -1,20 +1,15 @@
 import bubblesImage from '@lobehub/fluent-emoji-3d/assets/1fae7.webp';
-import type { Shape } from '../../../art/shape';
 import { targetSender, targetStage } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
+import { BUBBLE_ART } from '../../effects/particleArt';
+import { ARM_HOLDING_OUT, LEAD_HAND, placeHandAtMouth } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
+import { BUBBLE_WAND } from '../../props/handhelds';
 import type { GiftArt } from '../giftArt';
-import { ARM_HOLDING_OUT, LEAD_HAND, placeHandAtMouth } from '../hands';
-import { BUBBLE_ART } from '../propArt';
 
 const POP_MS = 2500;
 const RING = targetSender('leadHand', { y: -52 });
-const BUBBLE_WAND_ART: Shape[] = [
-  { type: 'path', d: 'M0 46V-6', stroke: '#F0388F', strokeWidth: 8 },
-  { type: 'ellipse', cy: -26, rx: 15, ry: 20, fill: '#D8F6FF', opacity: 0.6 },
-  { type: 'ellipse', cy: -26, rx: 15, ry: 20, stroke: '#F0388F', strokeWidth: 7 },
-];
 
 export const BUBBLES: GiftArt = {
   image: bubblesImage,
@@ -39,7 +34,7 @@ export const BUBBLES: GiftArt = {
     ],
     props: [
       {
-        art: BUBBLE_WAND_ART,
+        art: BUBBLE_WAND,
         size: 84,
         pivot: { x: 0, y: 0.36 },
         keyframes: [{ atMs: 240, holdMs: 2840, at: LEAD_HAND }],

@@ -2,9 +2,9 @@ import orangeImage from '@lobehub/fluent-emoji-3d/assets/1f34a.webp';
 import type { Prop, PropKeyframe } from '../../clips/clip';
 import { targetSender } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
+import { placeHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import type { GiftArt } from '../giftArt';
-import { placeHand } from '../hands';
 
 const FIRST_THROW_MS = 320;
 const THROW_INTERVAL_MS = 300;

@@ -6,9 +6,9 @@ import type { ActorKeyframe, ArmSpec } from '../../clips/actorKeyframe';
 import type { Prop } from '../../clips/clip';
 import { targetStage } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
+import { LEAD_HAND, placeHand, REAR_HAND } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import type { GiftArt } from '../giftArt';
-import { LEAD_HAND, placeHand, REAR_HAND } from '../hands';
 
 const CANVAS = targetStage(-8, -176);
 const STROKE_MS = 520;

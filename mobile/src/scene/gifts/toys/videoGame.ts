@@ -4,10 +4,10 @@ import type { Prop } from '../../clips/clip';
 import { targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
+import { placeHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
-import { placeHand } from '../hands';
 
 const WIN_MS = 2150;
 const ALIEN_COLORS = ['#12B886', '#FF3D7F', '#6C63FF'];

@@ -3,11 +3,11 @@ import type { PropKeyframe } from '../../clips/clip';
 import { targetSender, type Target } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
+import { LEAD_HAND, placeHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
+import { drawString } from '../../props/handhelds';
 import type { GiftArt } from '../giftArt';
-import { LEAD_HAND, placeHand } from '../hands';
-import { drawString } from '../propArt';
 
 const STRING_LENGTH = 124;
 const YO_YO_SIZE = 72;

@@ -1,10 +1,10 @@
 import bookImage from '@lobehub/fluent-emoji-3d/assets/1f4d6.webp';
 import lightBulbImage from '@lobehub/fluent-emoji-3d/assets/1f4a1.webp';
 import { targetSender } from '../../clips/targets';
+import { placeHand } from '../../poses/hands';
 import { createNodding } from '../../poses/moves';
-import { placeHand } from '../hands';
-import { createRotatingRays } from '../rays';
-import { createReadGift } from './read';
+import { createRotatingRays } from '../../props/rays';
+import { createReadGift } from '../uses/read';
 
 const ABOVE_HEAD = targetSender('aboveHead', { y: -6 });
 

@@ -7,8 +7,8 @@ import { EFFECTS } from '../../effects/effects';
 import { ARMS } from '../../poses/limbs';
 import { createWaving } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { createRotatingRays } from '../rays';
-import { createWornGift } from './wear';
+import { createRotatingRays } from '../../props/rays';
+import { createWornGift } from '../uses/wear';
 
 const CAPE_ART: Shape[] = [
   {

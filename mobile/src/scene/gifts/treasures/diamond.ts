@@ -2,13 +2,12 @@ import diamondImage from '@lobehub/fluent-emoji-3d/assets/1f48e.webp';
 import { targetSender } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { drawSparkle } from '../../effects/particleArt';
+import { drawGlow, drawSparkle } from '../../effects/particleArt';
+import { ARM_HOLDING_OUT, placeHand } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
+import { createRotatingRays } from '../../props/rays';
 import type { GiftArt } from '../giftArt';
-import { ARM_HOLDING_OUT, placeHand } from '../hands';
-import { drawGlow } from '../propArt';
-import { createRotatingRays } from '../rays';
 
 const SHINE_MS = 1600;
 const ON_PALM = targetSender('leadHand', { x: 6, y: -46 });

@@ -2,9 +2,9 @@ import letterImage from '@lobehub/fluent-emoji-3d/assets/1f48c.webp';
 import { targetSender } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
+import { placeHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
-import { placeHand } from '../hands';
-import { createReadGift } from './read';
+import { createReadGift } from '../uses/read';
 
 export const LOVE_LETTER = createReadGift({
   text: { art: letterImage, size: 104 },

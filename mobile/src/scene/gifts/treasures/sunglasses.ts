@@ -2,11 +2,11 @@ import sunglassesImage from '@lobehub/fluent-emoji-3d/assets/1f576-fe0f.webp';
 import { targetSender } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
 import { drawSparkle } from '../../effects/particleArt';
+import { placeHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createNodding } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { placeHand } from '../hands';
-import { createWornGift } from './wear';
+import { createWornGift } from '../uses/wear';
 
 export const SUNGLASSES = createWornGift({
   accessory: { art: sunglassesImage, size: 146 },

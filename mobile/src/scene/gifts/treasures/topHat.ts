@@ -3,9 +3,9 @@ import bunnyImage from '@lobehub/fluent-emoji-3d/assets/1f407.webp';
 import { targetSender } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
+import { placeHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import type { GiftArt } from '../giftArt';
-import { placeHand } from '../hands';
 
 const TOSS_MS = 520;
 const CATCH_MS = 1080;

@@ -3,9 +3,9 @@ import type { PoseSpec } from '../../clips/actorKeyframe';
 import { targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
+import { LEAD_HAND, placeHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import type { GiftArt } from '../giftArt';
-import { LEAD_HAND, placeHand } from '../hands';
 
 const HOISTING: PoseSpec = {
   expression: 'laughing',

@@ -3,6 +3,7 @@ import type { Shape } from '../../../../art/shape';
 import { transformShapes } from '../../../../art/transforms';
 import { drawConfetti } from '../../../effects/particleArt';
 import { cycleColor, repeatRadially } from '../../../places/scenery/repetition';
+import { STRIPED_CONE } from '../../../props/clothing';
 
 const PARTY_COLORS = ['#FF4D7A', '#FFC83D', '#22CF87', '#6C63FF', '#FFFFFF'];
 const CONFETTI_COUNT = 44;
@@ -20,21 +21,6 @@ export const CONFETTI_CLOUD: Shape[] = Array.from({ length: CONFETTI_COUNT }, (_
     transformShapes({ x: radius, rotate: index * 53, scale: 0.11 }, piece),
   ]);
 });
-
-const STRIPED_CONE: Shape[] = [
-  {
-    type: 'path',
-    d: 'M0 -40L29 38Q0 52 -29 38Z',
-    fill: createVerticalGradient('#9C8CFF', '#5A4FE0'),
-  },
-  { type: 'path', d: 'M-9 -16L6 -24L10 -13L-14 -2ZM-20 14L14 -2L18 9L-25 28Z', fill: '#FFD84D' },
-];
-
-export const PARTY_HAT: Shape[] = [
-  ...STRIPED_CONE,
-  { type: 'path', d: 'M-28 38Q0 50 28 38', stroke: '#FF5C9A', strokeWidth: 9 },
-  { type: 'circle', cy: -40, r: 9, fill: '#FF5C9A' },
-];
 
 /** The opening points up. */
 export const PARTY_POPPER: Shape[] = [

@@ -81,9 +81,3 @@ export const ICE_PACK: Shape[] = [
   },
   { type: 'rect', x: -15, y: -25, width: 30, height: 13, rx: 4, fill: '#F1EEFA' },
 ];
-
-/** The bulb is at the left end. */
-export const THERMOMETER: Shape[] = [
-  { type: 'path', d: 'M-40 0H40', stroke: '#FFFFFF', strokeWidth: 16 },
-  { type: 'path', d: 'M-40 0H24', stroke: '#F5394F', strokeWidth: 7 },
-];

@@ -1,13 +1,10 @@
 import { createVerticalGradient } from '../../../../art/gradients';
 import type { Shape } from '../../../../art/shape';
-import { addMirrorImage, transformShapes } from '../../../../art/transforms';
-import { drawPuff } from '../../../effects/particleArt';
 
 const THANK_LETTERS =
   'M-38 -19h12m-6 0v15M-21 -19v15m10 -15v15m-10 -8h10M-6 -4l6 -15l6 15m-10 -4h8M11 -4v-15l10 15v-15M27 -19v15m10 -15l-9 7l9 8';
 const YOU_LETTERS =
   'M-24 4l6 8l6 -8m-6 8v7M0 4c-9 0 -9 15 0 15s9 -15 0 -15M13 4v9c0 8 11 8 11 0v-9';
-const RAINBOW_COLORS = ['#FF5A6E', '#FF9F43', '#FFDD4D', '#3DDC97', '#4DA8FF', '#9B7BFF'];
 
 export const THANK_YOU_CARD: Shape[] = [
   {
@@ -33,20 +30,6 @@ export const HANDKERCHIEF: Shape[] = [
     strokeWidth: 4,
   },
   { type: 'path', d: 'M-2 -22L-14 12M4 -22L12 14', stroke: '#CFC8E8', strokeWidth: 3 },
-];
-
-/** The ends of the arch are at y = 0. */
-export const RAINBOW: Shape[] = [
-  ...RAINBOW_COLORS.map((color, index): Shape => {
-    const radius = 45 - index * 2.2;
-    return {
-      type: 'path',
-      d: `M${-radius} 0A${radius} ${radius} 0 0 1 ${radius} 0`,
-      stroke: color,
-      strokeWidth: 2.4,
-    };
-  }),
-  ...addMirrorImage([transformShapes({ x: 39.5, y: 1, scale: 0.22 }, drawPuff('#FFFFFF'))]),
 ];
 
 export const HALO: Shape[] = [

@@ -26,9 +26,3 @@ export const SOAP_BUBBLE: Shape[] = [
     opacity: 0.85,
   },
 ];
-
-/** The handle is at the bottom edge. */
-export const BUBBLE_WAND: Shape[] = [
-  { type: 'path', d: 'M0 45V-4', stroke: '#FFC83D', strokeWidth: 9 },
-  { type: 'ellipse', cy: -25, rx: 15, ry: 20, stroke: '#FFC83D', strokeWidth: 8 },
-];

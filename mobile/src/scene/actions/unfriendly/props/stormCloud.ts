@@ -11,10 +11,3 @@ export const STORM_CLOUD: Shape[] = [
   { type: 'circle', cx: -10, cy: 4, r: 2.4, fill: '#26283F' },
   { type: 'circle', cx: 10, cy: 4, r: 2.4, fill: '#26283F' },
 ];
-
-const RAIN_STREAKS_PATH = 'M-36 -30V-10M0 -46V-26M34 -16V4M-14 6V26M18 26V46';
-
-export const RAIN_STREAKS: Shape[] = [
-  { type: 'path', d: RAIN_STREAKS_PATH, stroke: '#2F7FE8', strokeWidth: 8 },
-  { type: 'path', d: RAIN_STREAKS_PATH, stroke: '#BFE6FF', strokeWidth: 3.5 },
-];

@@ -15,15 +15,3 @@ export const FILLED_BALLOON: Shape[] = [
   },
   { type: 'path', d: 'M-26 -6Q-20 -16 -9 -22', stroke: '#FFFFFF', strokeWidth: 6, opacity: 0.7 },
 ];
-
-export const PUDDLE: Shape[] = [
-  {
-    type: 'ellipse',
-    rx: 42,
-    ry: 8,
-    fill: createVerticalGradient('#8FD6FF', '#3D9BF5'),
-    opacity: 0.85,
-  },
-  { type: 'ellipse', cx: -43, cy: 7, rx: 6, ry: 2, fill: '#5FB4FA', opacity: 0.85 },
-  { type: 'path', d: 'M20 4Q30 3 34 0', stroke: '#FFFFFF', strokeWidth: 1.2, opacity: 0.8 },
-];

@@ -1,9 +1,9 @@
 import type { Prop } from '../../clips/clip';
 import { targetSender, type Target } from '../../clips/targets';
+import { placeHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { GiftArt, GiftProp } from '../giftArt';
-import { placeHand } from '../hands';
 import { appendReaction, getGiftKeyframes, type Reaction } from '../reaction';
 
 const USE_MS = 1350;

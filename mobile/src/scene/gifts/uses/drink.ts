@@ -3,9 +3,9 @@ import { targetSender } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
 import { drawPuff } from '../../effects/particleArt';
+import { ARM_HOLDING_OUT, LEAD_HAND, placeHandAtMouth } from '../../poses/hands';
 import { POSES } from '../../poses/poses';
 import type { GiftArt, GiftProp } from '../giftArt';
-import { ARM_HOLDING_OUT, LEAD_HAND, placeHandAtMouth } from '../hands';
 import { appendReaction, type Reaction } from '../reaction';
 
 interface DrinkOptions {

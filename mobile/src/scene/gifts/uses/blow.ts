@@ -2,11 +2,11 @@ import type { Point } from '../../../art/shape';
 import type { PropKeyframe } from '../../clips/clip';
 import { targetSender } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
+import { EFFECTS } from '../../effects/effects';
+import { placeHandAtMouth } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import type { GiftArt, GiftProp } from '../giftArt';
-import { placeHandAtMouth } from '../hands';
 import { appendReaction, getGiftKeyframes, type Reaction } from '../reaction';
-import { BRIGHT_NOTES } from './notes';
 
 const USE_MS = 1600;
 
@@ -60,7 +60,7 @@ export function createBlownGift(options: BlowOptions): GiftArt {
     ],
     effects: [
       {
-        ...BRIGHT_NOTES,
+        ...EFFECTS.risingNotes,
         atMs: 500,
         durationMs: 1900,
         at: targetSender('mouth', bell),

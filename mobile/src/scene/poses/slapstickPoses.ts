@@ -1,10 +1,11 @@
-import type { PoseSpec } from '../../clips/actorKeyframe';
-import { ARMS, LEGS } from '../../poses/limbs';
-import { POSES } from '../../poses/poses';
+import type { PoseSpec } from '../clips/actorKeyframe';
+import { EMOTION_POSES } from './emotionPoses';
+import { ARMS, LEGS } from './limbs';
+import { MOVEMENT_POSES } from './movementPoses';
 
-export const PRANK_POSES = {
+export const SLAPSTICK_POSES = {
   pointAndLaugh: {
-    ...POSES.laugh,
+    ...EMOTION_POSES.laugh,
     leadArm: { shoulderDegrees: -66, elbowDegrees: -12, handShape: 'point' },
   },
   whistle: {
@@ -29,7 +30,7 @@ export const PRANK_POSES = {
     rearArm: ARMS.onHips.rearArm,
   },
   swing: {
-    ...POSES.lunge,
+    ...MOVEMENT_POSES.lunge,
     leadArm: { shoulderDegrees: -98, elbowDegrees: -8, layer: 'front' },
   },
   followThrough: {

@@ -1,6 +1,6 @@
 import { repeatKeyframes } from '../../clips/timing';
+import { ARM_HOLDING_OUT, LEAD_HAND, placeHandAtMouth } from '../../poses/hands';
 import type { GiftArt, GiftProp } from '../giftArt';
-import { ARM_HOLDING_OUT, LEAD_HAND, placeHandAtMouth } from '../hands';
 import { appendReaction, getGiftKeyframes, type Reaction } from '../reaction';
 
 const USE_MS = 1600;

@@ -1,10 +1,8 @@
-import type { ActorKeyframe } from '../../clips/actorKeyframe';
-import type { Effect, Prop } from '../../clips/clip';
-import { targetReceiver, targetSender } from '../../clips/targets';
-import { repeatKeyframes, type Repetition } from '../../clips/timing';
-import { EFFECTS } from '../../effects/effects';
-import { POSES } from '../../poses/poses';
-import { PRANK_POSES } from './prankPoses';
+import type { ActorKeyframe } from '../clips/actorKeyframe';
+import type { Prop } from '../clips/clip';
+import { targetSender } from '../clips/targets';
+import { repeatKeyframes, type Repetition } from '../clips/timing';
+import { POSES } from './poses';
 
 const LAUGH_CYCLE_MS = 240;
 const THROW_SWING_MS = 110;
@@ -14,7 +12,7 @@ export function createGloating(fromMs: number, toMs: number): ActorKeyframe[] {
   const count = Math.ceil((toMs - fromMs) / LAUGH_CYCLE_MS);
   return repeatKeyframes(
     { fromMs, toMs, count },
-    { pose: PRANK_POSES.pointAndLaugh },
+    { pose: POSES.pointAndLaugh },
     { squash: 0.05, torsoDegrees: -2 },
   );
 }
@@ -36,15 +34,10 @@ export function createShakingOff(repetition: Repetition): ActorKeyframe[] {
   );
 }
 
-/** Circles stars above the receiver's head. */
-export function createDizzyStars(atMs: number, durationMs: number): Effect {
-  return { ...EFFECTS.dizzyStars, atMs, durationMs, at: targetReceiver('headTop', { y: -20 }) };
-}
-
 export function createThrow(releaseMs: number): ActorKeyframe[] {
   return [
     { atMs: releaseMs - THROW_SWING_MS, pose: POSES.windUp, expression: 'determined' },
-    { atMs: releaseMs, ease: 'accelerate', holdMs: 140, pose: PRANK_POSES.followThrough },
+    { atMs: releaseMs, ease: 'accelerate', holdMs: 140, pose: POSES.followThrough },
   ];
 }
 

@@ -1,9 +1,9 @@
 import { targetSender } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
+import { drawScent } from '../../effects/particleArt';
+import { ARM_HOLDING_OUT, LEAD_HAND, placeHand } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import type { GiftArt, GiftProp } from '../giftArt';
-import { ARM_HOLDING_OUT, LEAD_HAND, placeHand } from '../hands';
-import { drawScent } from '../propArt';
 import { appendReaction, getGiftKeyframes, type Reaction } from '../reaction';
 
 const USE_MS = 1550;

@@ -1,8 +1,8 @@
 import { targetSender } from '../../clips/targets';
 import { drawDot } from '../../effects/particleArt';
+import { ARM_HOLDING_OUT, LEAD_HAND, placeHand, placeHandAtMouth } from '../../poses/hands';
 import { POSES } from '../../poses/poses';
 import type { GiftArt, GiftProp } from '../giftArt';
-import { ARM_HOLDING_OUT, LEAD_HAND, placeHand, placeHandAtMouth } from '../hands';
 import { appendReaction, type Reaction } from '../reaction';
 
 const FIRST_BITE_MS = 640;

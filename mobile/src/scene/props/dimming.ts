@@ -1,8 +1,8 @@
-import { createVerticalGradient } from '../../../art/gradients';
-import type { Shape } from '../../../art/shape';
-import type { Prop } from '../../clips/clip';
-import { targetStage } from '../../clips/targets';
-import { VECTOR_SPRITE_BOUNDS } from '../../stage';
+import { createVerticalGradient } from '../../art/gradients';
+import type { Shape } from '../../art/shape';
+import type { Prop } from '../clips/clip';
+import { targetStage } from '../clips/targets';
+import { VECTOR_SPRITE_BOUNDS } from '../stage';
 
 const FADE_MS = 260;
 const NIGHT_TINT: Shape[] = [

@@ -1,10 +1,10 @@
 import type { SpriteArt } from '../../clips/clip';
 import { targetSender } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
+import { ARM_HOLDING_OUT, placeHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { GiftArt, GiftProp } from '../giftArt';
-import { ARM_HOLDING_OUT, placeHand } from '../hands';
 import { appendReaction, getGiftKeyframes, type Reaction } from '../reaction';
 
 const USE_MS = 1650;

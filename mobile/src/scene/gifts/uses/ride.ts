@@ -8,8 +8,10 @@ import { appendReaction, getGiftKeyframes, type Reaction } from '../reaction';
 
 const MOUNT_MS = 540;
 const LAP_MS = 560;
-const TURNING_MS = 150;
 const PARKED_ADVANCE = -68;
+
+/** The vehicle flips at once, halfway through the rider's turn, so it never narrows to a line. */
+const FLIP_DELAY_MS = 75;
 
 /** The laps stay on the rider's half of the stage, so the rider never hides the partner. */
 const LAPS = [
@@ -52,8 +54,8 @@ export function createRiddenGift(options: RideOptions): GiftArt {
     { atMs: startMs + LAP_MS, ease: 'decelerate', travel: 'slide', advance, ...stride.second },
   ]);
   const vehicleTurns = LAPS.map(({ startMs, facing }): PropKeyframe => ({
-    atMs: startMs + TURNING_MS,
-    moveMs: TURNING_MS,
+    atMs: startMs + FLIP_DELAY_MS,
+    moveMs: 0,
     ...orientations[facing],
   }));
   const use = appendReaction(reaction, {

@@ -1,7 +1,7 @@
 import type { Expression } from '../../../avatar/pose';
 import { targetSender } from '../../clips/targets';
+import { placeHand } from '../../poses/hands';
 import type { GiftArt, GiftProp } from '../giftArt';
-import { placeHand } from '../hands';
 import { appendReaction, getGiftKeyframes, type Reaction } from '../reaction';
 
 const USE_MS = 1700;

@@ -1,0 +1,19 @@
+import type { HandShape } from '../../avatar/pose';
+import type { ArmSpec } from '../clips/actorKeyframe';
+import { targetSelf, targetSender } from '../clips/targets';
+
+export const LEAD_HAND = targetSender('leadHand');
+export const REAR_HAND = targetSender('rearHand');
+
+/** Keeps a hand at an offset from the chest, in front of the prop that it holds. */
+export function placeHand(x: number, y: number, handShape: HandShape = 'fist'): ArmSpec {
+  return { reach: targetSelf('chest', { x, y }), handShape };
+}
+
+/** Keeps a fist at an offset from the mouth, with the elbow down. */
+export function placeHandAtMouth(x: number, y: number): ArmSpec {
+  return { reach: targetSelf('mouth', { x, y }), bend: 'forward', handShape: 'fist' };
+}
+
+/** The lead arm holds a prop clear of the face. */
+export const ARM_HOLDING_OUT = placeHand(90, 6);
