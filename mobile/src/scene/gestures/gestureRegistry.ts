@@ -15,7 +15,8 @@ import {
 } from './joyfulReactions';
 import { TALK } from './talk';
 import { isQuestion, isShouting } from './tone';
-import { CRY, FACEPALM, GASP, RECOIL, SHOUT, SIGH, STOMP, YAWN } from './upsetReactions';
+import { GASP, RECOIL, SHOUT, STOMP } from './upsetReactions';
+import { CRY, FACEPALM, SIGH, YAWN } from './wearyReactions';
 
 /** The first gesture that matches a message wins, so "are you ok?" shrugs and does not nod. */
 export const GESTURES: Record<string, Gesture> = {

@@ -16,7 +16,7 @@ const LOUNGING: PoseSpec = {
   rootDegrees: -15,
   headDegrees: 3,
   leadArm: DRINK_LOWERED,
-  rearArm: { shoulderDegrees: 112, elbowDegrees: 84 },
+  rearArm: { shoulderDegrees: 78, elbowDegrees: -34, handShape: 'open' },
   leadLeg: { hipDegrees: -92, kneeDegrees: 34 },
   rearLeg: { hipDegrees: -58, kneeDegrees: 44 },
 };

@@ -11,7 +11,7 @@ const HOLDING_SEEDLING: PoseSpec = {
   expression: 'neutral',
   headDegrees: -7,
   faceOffsetY: -6,
-  leadArm: { shoulderDegrees: -24, elbowDegrees: -62, handShape: 'open', layer: 'front' },
+  leadArm: { shoulderDegrees: -24, elbowDegrees: -62, handShape: 'open' },
   rearArm: ARMS.clasped.rearArm,
 };
 
@@ -54,7 +54,7 @@ export const HOPEFUL: MoodArt = {
       size: 68,
       pivot: { x: 0, y: 0.4 },
       keyframes: [
-        { atMs: 0, holdMs: 1000, at: targetSender('leadHand', { x: 2, y: -10 }) },
+        { atMs: 0, holdMs: 1000, at: targetSender('leadHand', { x: 4, y: -4 }) },
         { atMs: 2900, scale: 0.8 },
         { atMs: 3700, ease: 'overshoot', holdMs: 1200, scale: 1.15 },
       ],
