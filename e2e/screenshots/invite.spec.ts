@@ -47,3 +47,23 @@ test('Invite with limited access and no connection', async ({ openApp }) => {
   await getButton(page, 'Try again').waitFor();
   await saveScreenshot(page, 'invite-limited-offline');
 });
+
+test('Invite with 5,000 contacts', async ({ openApp }) => {
+  const contacts = Array.from({ length: 5000 }, (_, index) => ({
+    id: `${index}`,
+    name: `Contact ${index}`,
+    emails: [`contact${index}@mail.test`],
+  }));
+  const page = await openApp(await createAccount('Ruby'), { permissions: { contacts: 'granted' } });
+  await page.evaluate(
+    json => localStorage.setItem('preview.contacts', json),
+    JSON.stringify(contacts),
+  );
+  await openInvite(page);
+  await saveScreenshot(page, 'invite-loading', { delayMs: 0 });
+
+  await getButton(page, 'Search contacts').click();
+  await page.getByRole('searchbox').fill('contact 499');
+  await getButton(page, 'Invite contact4999@mail.test').waitFor();
+  await saveScreenshot(page, 'invite-full');
+});

@@ -4,7 +4,7 @@ import { getButton, getField, openTab } from '../support/controls';
 import { DEMO_ACCOUNT } from '../support/demoAccount';
 import { adminAuth, callEndpoint } from '../support/emulators';
 import { test } from '../support/fixtures';
-import { getHeading, getToggle, openSetting } from '../support/people';
+import { allowMatching, createMatch, getHeading, getToggle, openSetting } from '../support/people';
 import {
   enableAirplaneMode,
   saveScreenshot,
@@ -42,7 +42,8 @@ test('Settings and its screens', async ({ openApp }) => {
 
 test('Settings of an unverified account with a long name', async ({ openApp }) => {
   const [sam, theo] = await Promise.all([createAccount('Sam'), createAccount('Theo')]);
-  await callEndpoint(sam, 'updateDisplayName', { displayName: sam.displayName.padEnd(20, 'W') });
+  const displayName = sam.displayName.padEnd(20, 'W');
+  await callEndpoint(sam, 'updateDisplayName', { displayName });
   await callEndpoint(sam, 'blockUser', { userId: theo.userId });
   await adminAuth.updateUser(sam.userId, { emailVerified: false });
   const page = await openApp(sam);
@@ -57,6 +58,12 @@ test('Settings of an unverified account with a long name', async ({ openApp }) =
   await saveScreenshot(page, 'settings-blocked');
   await getButton(page, 'Back').click();
 
+  await openSetting(page, 'Display name');
+  await getField(page, 'Display name').fill(displayName.toLowerCase());
+  await page.getByText('That name is available').waitFor();
+  await saveScreenshot(page, 'settings-name-other-case');
+  await getButton(page, 'Back').click();
+
   await openSetting(page, 'E-mail');
   await getField(page, 'New e-mail').fill(`new.${sam.email}`);
   await getField(page, 'Password').fill('wrong password');
@@ -68,6 +75,17 @@ test('Settings of an unverified account with a long name', async ({ openApp }) =
   await getButton(page, 'Change e-mail').click();
   await getHeading(page, 'Check your inbox').waitFor();
   await saveScreenshot(page, 'settings-email-sent');
+});
+
+test('Private Chats Only with an open match chat', async ({ openApp }) => {
+  const [ruby, theo] = await Promise.all([createAccount('Ruby'), createAccount('Theo')]);
+  await allowMatching(ruby);
+  await createMatch(ruby, theo);
+  const page = await openApp(ruby);
+  await page.getByText('New match').waitFor();
+  await openTab(page, 'Settings');
+  await getToggle(page, 'Private Chats Only').click();
+  await saveScreenshot(page, 'settings-close-matches');
 });
 
 test('Sign-out with an unsent message', async ({ openApp }) => {

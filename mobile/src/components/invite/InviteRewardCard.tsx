@@ -18,10 +18,10 @@ export function InviteRewardCard() {
     <View accessible style={styles.card}>
       <View style={styles.text}>
         <AppText variant="heading">
-          {hasRewardsLeft ? `${INVITE_COINS} coins per friend who joins` : 'The more, the merrier'}
+          {hasRewardsLeft ? `${INVITE_COINS} coins per friend` : 'The more, the merrier'}
         </AppText>
         <AppText variant="secondary" color="accentText">
-          {rewardedCount} of {MAX_REWARDED_INVITE_COUNT} rewards earned
+          {rewardedCount} of {MAX_REWARDED_INVITE_COUNT} have joined
         </AppText>
         <View style={styles.coins}>
           {Array.from({ length: MAX_REWARDED_INVITE_COUNT }, (_, index) => (

@@ -2,7 +2,7 @@ import magnifierImage from '@lobehub/fluent-emoji-3d/assets/1f50e.webp';
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { AvatarHead } from '../../avatar/AvatarHead';
-import { createRandomAvatar } from '../../avatar/createRandomAvatar';
+import { createRandomAvatars } from '../../avatar/createRandomAvatar';
 import type { Expression } from '../../avatar/pose';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import { useOwnAvatar } from '../../hooks/useOwnAvatar';
@@ -28,13 +28,16 @@ const ORBIT_ENTRIES: { expression: Expression; giftId: string }[] = [
 export function SearchRadar({ size }: { size: number }) {
   const ownAvatar = useOwnAvatar();
   const isActive = useIsScreenActive();
-  const [entries] = useState(() =>
-    ORBIT_ENTRIES.map(entry => ({ ...entry, avatar: createRandomAvatar() })),
-  );
+  const [avatars] = useState(() => createRandomAvatars(ORBIT_ENTRIES.length));
   const headSize = Math.round(size * HEAD_SIZE_RATIO);
   const giftSize = Math.round(size * GIFT_SIZE_RATIO);
-  const satellites = entries.flatMap(({ avatar, expression, giftId }) => [
-    <AvatarHead key={expression} avatar={avatar} expression={expression} size={headSize} />,
+  const satellites = ORBIT_ENTRIES.flatMap(({ expression, giftId }, index) => [
+    <AvatarHead
+      key={expression}
+      avatar={avatars[index] ?? null}
+      expression={expression}
+      size={headSize}
+    />,
     <Image
       key={giftId}
       source={getItemIcon(giftId)}

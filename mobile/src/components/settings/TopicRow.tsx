@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../../theme/tokens';
+import { colors, radii } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 
 export interface Topic {

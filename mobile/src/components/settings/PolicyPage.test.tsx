@@ -1,0 +1,16 @@
+import { renderAsync, screen } from '@testing-library/react-native';
+import { App } from '../../App';
+import { pressButton } from '../../screens/friends/testing/controls';
+import { createFakeServices } from '../../state/testing/fakeServices';
+
+it.each([
+  ['Community rules', 'Be kind'],
+  ['Privacy', 'What we store'],
+])('opens %s without a signed-in user', async (title, firstTopicTitle) => {
+  await renderAsync(<App services={createFakeServices()} />);
+  await pressButton('Create account');
+
+  await pressButton(title);
+
+  expect(screen.getByText(firstTopicTitle)).toBeOnTheScreen();
+});
