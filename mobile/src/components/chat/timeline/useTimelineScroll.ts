@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FlatList, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import type { TimelineEvent } from '../../../state/timeline/timelineEvent';
 
@@ -12,19 +12,23 @@ export function useTimelineScroll(newestEvent: TimelineEvent | undefined) {
   const newestId = newestEvent?.clientId ?? null;
   // The id that was the newest when the user scrolled away, or null while the list follows.
   const [lastFollowedId, setLastFollowedId] = useState<string | null>(null);
-  const scrollToNewest = useCallback(() => ref.current?.scrollToOffset({ offset: 0 }), []);
+  const isReadingOlder = lastFollowedId !== null;
+
+  function scrollToNewest() {
+    if (isReadingOlder) ref.current?.scrollToOffset({ offset: 0 });
+  }
 
   const queuedId = newestEvent?.delivery.status === 'queued' ? newestId : null;
+  const revealQueuedEvent = useEffectEvent(scrollToNewest);
   useEffect(() => {
-    if (queuedId !== null) scrollToNewest();
-  }, [queuedId, scrollToNewest]);
+    if (queuedId !== null) revealQueuedEvent();
+  }, [queuedId]);
 
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     const isFollowing = nativeEvent.contentOffset.y <= FOLLOW_DISTANCE;
     setLastFollowedId(isFollowing ? null : (lastFollowedId ?? newestId));
   }
 
-  const isReadingOlder = lastFollowedId !== null;
   return {
     listProps: { ref, onScroll, maintainVisibleContentPosition: SCROLL_ANCHOR },
     isReadingOlder,
