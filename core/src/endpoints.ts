@@ -54,7 +54,8 @@ export interface Endpoints {
   sendInvite: Endpoint<{ channel: InviteChannel; target: string }>;
 
   markConversationRead: Endpoint<{ conversationId: string; lastReadEventId: string }>;
-  resolveDeniedEvent: Endpoint<EventReference, EventReceipt>;
+  /** `moodItemId` is the `itemId` of a mood event. */
+  resolveDeniedEvent: Endpoint<EventReference & { moodItemId?: string | null }, EventReceipt>;
   deleteEvent: Endpoint<EventReference>;
 
   purchase: Endpoint<{ itemId: string; requestId: string }, { coins: number }>;

@@ -83,7 +83,7 @@ export const REQUEST_SCHEMAS: { [Name in EndpointName]: z.ZodType<EndpointReques
   sendInvite: z.object({ channel: z.enum(INVITE_CHANNELS), target: z.string() }),
 
   markConversationRead: z.object({ conversationId, lastReadEventId: identifier }),
-  resolveDeniedEvent: eventReference,
+  resolveDeniedEvent: eventReference.extend({ moodItemId: itemId.nullish() }),
   deleteEvent: eventReference,
 
   purchase: z.object({ itemId, requestId: identifier }),

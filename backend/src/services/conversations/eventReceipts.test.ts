@@ -1,4 +1,5 @@
-import { createFriends, storeEvent } from '../../testing/fixtures';
+import { createFriends, sendEvent, storeEvent } from '../../testing/fixtures';
+import { getDocument } from '../../testing/storedData';
 import { advanceTime, context, START_TIME_MS } from '../../testing/testContext';
 import { removeFriend } from '../friendships/friends';
 import { blockUser } from '../safety/blocks';
@@ -22,6 +23,27 @@ it('returns the current time to a blocked sender', async () => {
   await blockUser(context, 'bob', { userId: 'ann' });
 
   expect(await resolveEvent()).toEqual({ createdAt: START_TIME_MS });
+});
+
+describe('a mood event', () => {
+  const REQUEST = { conversationId: 'ann_bob', clientId: 'event-1', moodItemId: 'mood_happy' };
+
+  it("sets a blocked sender's mood", async () => {
+    await blockUser(context, 'bob', { userId: 'ann' });
+
+    await resolveDeniedEvent(context, 'ann', REQUEST);
+
+    expect(await getDocument('users/ann')).toMatchObject({ mood: 'mood_happy' });
+  });
+
+  it('does not replace a newer mood when it is a duplicate', async () => {
+    await sendEvent({ type: 'mood', itemId: 'mood_happy' });
+    await sendEvent({ type: 'mood', itemId: 'mood_unhappy', clientId: 'event-2' });
+
+    await resolveDeniedEvent(context, 'ann', REQUEST);
+
+    expect(await getDocument('users/ann')).toMatchObject({ mood: 'mood_unhappy' });
+  });
 });
 
 it("reports the sender's own block", async () => {

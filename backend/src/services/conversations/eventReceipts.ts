@@ -1,9 +1,15 @@
-import { AppError, type EndpointRequest, type EndpointResponse } from '@poppet/core';
+import {
+  AppError,
+  type EndpointRequest,
+  type EndpointResponse,
+  type EventDocument,
+} from '@poppet/core';
 import type { Database } from '../../database/database';
+import { setMood } from '../accounts/moods';
 import type { ServiceContext } from '../context';
 import { assertCanSend, requireMembership } from './membership';
 
-type EventKey = EndpointRequest<'resolveDeniedEvent'>;
+type EventKey = Pick<EventDocument, 'conversationId' | 'clientId'>;
 export type EventReceipt = EndpointResponse<'resolveDeniedEvent'>;
 
 /** Returns the receipt of an event that `senderId` has already stored. */
@@ -21,18 +27,22 @@ export async function findEventReceipt(
 
 /** Explains a `permission-denied` write. A duplicate and a blocked event both count as sent. */
 export async function resolveDeniedEvent(
-  { database, getTime }: ServiceContext,
+  context: ServiceContext,
   userId: string,
-  eventKey: EventKey,
+  { moodItemId, ...eventKey }: EndpointRequest<'resolveDeniedEvent'>,
 ): Promise<EventReceipt> {
-  const membership = await requireMembership(database, userId, eventKey.conversationId);
-  const receipt = await findEventReceipt(database, userId, eventKey);
+  const membership = await requireMembership(context.database, userId, eventKey.conversationId);
+  const receipt = await findEventReceipt(context.database, userId, eventKey);
   if (receipt) return receipt;
 
   assertCanSend(membership);
-  if (membership.blockStatus === 'blocked_by_partner') return { createdAt: getTime().toMillis() };
-  throw new AppError(
-    'event_refused',
-    `the rules refused the content of event ${eventKey.clientId}`,
-  );
+  if (membership.blockStatus !== 'blocked_by_partner') {
+    throw new AppError(
+      'event_refused',
+      `the rules refused the content of event ${eventKey.clientId}`,
+    );
+  }
+  // No trigger runs for a blocked event, and an unchanged mood would reveal the block.
+  if (moodItemId) await setMood(context, userId, { itemId: moodItemId });
+  return { createdAt: context.getTime().toMillis() };
 }

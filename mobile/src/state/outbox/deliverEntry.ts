@@ -2,7 +2,6 @@ import type { EventDocument } from '@poppet/core';
 import type { ForkedTaskAPI } from '@reduxjs/toolkit';
 import type { FirebaseClient, NewEvent } from '../../api/firebaseClient';
 import type { EffectApi } from '../store';
-import { ignoreFailure } from '../sync/failures';
 import { uploadProgressed } from './attemptsSlice';
 import type { OutboxEntry } from './outboxEntry';
 import { photoUploaded } from './outboxSlice';
@@ -43,9 +42,9 @@ async function sendEvent(
   const result = await pause(writes.createEvent(event));
   if (result.status === 'created') return { ...event, createdAt: result.createdAt };
 
-  const receipt = await pause(callEndpoint('resolveDeniedEvent', reference));
-  // No trigger runs for a blocked sender's event, so nothing else sets the mood or decides `night`.
-  if (type === 'mood') await callEndpoint('setMood', { itemId }).catch(ignoreFailure);
+  const moodItemId = type === 'mood' ? itemId : null;
+  const receipt = await callEndpoint('resolveDeniedEvent', { ...reference, moodItemId });
+  // No trigger decides `night` for a blocked sender's event.
   return { ...event, ...receipt, night: false };
 }
 

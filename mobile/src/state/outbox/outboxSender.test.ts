@@ -162,14 +162,16 @@ describe('denied writes', () => {
     expect(describeTimeline(restarted)).toEqual(['one: sent']);
   });
 
-  it("sets a blocked sender's mood through the endpoint", async () => {
+  it('leaves the mood of a denied event to the server, which can tell a block from a duplicate', async () => {
     const session = await createChatSession();
     session.writes.createEvent.mockResolvedValue({ status: 'denied' });
     session.backend.endpoints.resolveDeniedEvent.mockResolvedValue({ createdAt: 500 });
 
     await session.dispatch(sendItem(CONVERSATION_ID, { type: 'mood', itemId: 'mood_happy' }));
 
-    expect(session.backend.endpoints.setMood).toHaveBeenCalledWith({ itemId: 'mood_happy' });
+    const { resolveDeniedEvent, setMood } = session.backend.endpoints;
+    expect(resolveDeniedEvent.mock.calls).toMatchObject([[{ moodItemId: 'mood_happy' }]]);
+    expect(setMood).not.toHaveBeenCalled();
   });
 
   it('fails a refused event at once, with the reason', async () => {
