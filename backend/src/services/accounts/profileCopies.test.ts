@@ -65,6 +65,17 @@ it('keeps the newest profile when triggers arrive out of order', async () => {
   expect(await getProfileCopy('conversations/ann_bob')).toMatchObject({ mood: 'mood_unhappy' });
 });
 
+it('writes nothing when an earlier trigger has copied the newest mood', async () => {
+  const olderChange = await changeAnn({ mood: 'mood_happy' });
+  const newerChange = await changeAnn({ mood: 'mood_unhappy' });
+  await propagateProfileChange(context, 'ann', olderChange);
+  const createBatch = jest.spyOn(context.database.firestore, 'batch');
+
+  await propagateProfileChange(context, 'ann', newerChange);
+
+  expect(createBatch).not.toHaveBeenCalled();
+});
+
 it('leaves a read-only conversation unchanged', async () => {
   await removeFriend(context, 'ann', { userId: 'bob' });
 

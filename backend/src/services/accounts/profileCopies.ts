@@ -13,11 +13,17 @@ async function findProfile(database: Database, userId: string) {
   return user && getLimitedProfile(user);
 }
 
+function getCopyPath(userId: string): string {
+  return `memberProfiles.${userId}`;
+}
+
 /** Returns the results of `queries` that `userId` shares with a user whom they have not blocked. */
 async function findSharedDocuments(database: Database, userId: string, queries: Query[]) {
   const [blocks, ...results] = await Promise.all([
     database.userBlocks.where('blockerId', '==', userId).get(),
-    ...queries.map(query => query.where('memberIds', 'array-contains', userId).select().get()),
+    ...queries.map(query =>
+      query.where('memberIds', 'array-contains', userId).select(getCopyPath(userId)).get(),
+    ),
   ]);
   const blockedPairIds = new Set(
     blocks.docs.map(block => getPairId(userId, block.data().blockedId)),
@@ -25,19 +31,30 @@ async function findSharedDocuments(database: Database, userId: string, queries: 
   return results.flatMap(result => result.docs).filter(({ id }) => !blockedPairIds.has(id));
 }
 
+/** Skips current copies, so the late triggers of a burst of changes write nothing. */
+async function writeOutdatedCopies(
+  database: Database,
+  { userId, profile }: { userId: string; profile: LimitedProfile },
+  queries: Query[],
+) {
+  const copyPath = getCopyPath(userId);
+  const documents = await findSharedDocuments(database, userId, queries);
+  await writeInBatches(
+    database.firestore,
+    documents.filter(document => !isDeepStrictEqual(document.get(copyPath), profile)),
+    (batch, { ref }) => batch.update(ref, { [copyPath]: profile }),
+  );
+}
+
 /**
  * Writes the current profile to `memberProfiles` in the results of `queries`. A concurrent run can
  * hold an older profile, so each run repeats until the profile is the one that it wrote.
  */
 async function copyProfile(database: Database, userId: string, queries: Query[]): Promise<void> {
-  const documents = await findSharedDocuments(database, userId, queries);
   let writtenProfile: LimitedProfile | undefined;
   let profile = await findProfile(database, userId);
   while (profile && !isDeepStrictEqual(profile, writtenProfile)) {
-    const changes = { [`memberProfiles.${userId}`]: profile };
-    await writeInBatches(database.firestore, documents, (batch, { ref }) =>
-      batch.update(ref, changes),
-    );
+    await writeOutdatedCopies(database, { userId, profile }, queries);
     writtenProfile = profile;
     profile = await findProfile(database, userId);
   }
