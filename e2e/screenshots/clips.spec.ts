@@ -22,6 +22,14 @@ const SAMPLES = {
     place: { placeId: 'place_paris', night: true },
     listEvents: () => ['hug', 'slow_dance', 'piggyback', 'fireworks', 'thanks'].map(createAction),
   },
+  headwear: {
+    place: { placeId: 'place_cafe', night: false },
+    headwearIds: { user: 'headwear_wizard_hat', partner: 'headwear_turban' },
+    listEvents: () => [
+      ...['birthday', 'anvil'].map(createAction),
+      ...['crown', 'top_hat'].map(createGiftUse),
+    ],
+  },
   gifts: {
     place: { placeId: 'place_park', night: false },
     listEvents: (sender, receiver) => [
@@ -63,15 +71,21 @@ async function playOwnEvent(page, { conversationId, ruby }, event, index) {
   await cards.first().dispatchEvent('click');
 }
 
-for (const [name, { place, listEvents }] of Object.entries(SAMPLES)) {
+for (const [name, { place, headwearIds, listEvents }] of Object.entries(SAMPLES)) {
   for (const side of ['sender', 'receiver']) {
     test(`Clips: ${name}, seen by the ${side}`, async ({ openApp }) => {
       const friends = await createFriends();
       const { ruby, theo, conversationId } = friends;
-      await adminFirestore.doc(`users/${ruby.userId}`).update({ mood: 'mood_in_love' });
+      await adminFirestore
+        .doc(`users/${ruby.userId}`)
+        .update({ mood: 'mood_in_love', 'avatar.slots.headwear': headwearIds?.user ?? null });
       await adminFirestore
         .doc(`conversations/${conversationId}`)
-        .update({ ...place, [`memberProfiles.${theo.userId}.mood`]: 'mood_unhappy' });
+        .update({
+          ...place,
+          [`memberProfiles.${theo.userId}.mood`]: 'mood_unhappy',
+          [`memberProfiles.${theo.userId}.avatar.slots.headwear`]: headwearIds?.partner ?? null,
+        });
       const page = await openApp(ruby);
       await openPausedChat(page, theo);
       const sceneBox = await getScene(page).boundingBox();

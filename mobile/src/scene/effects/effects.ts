@@ -1,5 +1,4 @@
 import angerImage from '@lobehub/fluent-emoji-3d/assets/1f4a2.webp';
-import sleepImage from '@lobehub/fluent-emoji-3d/assets/1f4a4.webp';
 import collisionImage from '@lobehub/fluent-emoji-3d/assets/1f4a5.webp';
 import sparklingHeartImage from '@lobehub/fluent-emoji-3d/assets/1f496.webp';
 import questionImage from '@lobehub/fluent-emoji-3d/assets/2753.webp';
@@ -7,7 +6,7 @@ import exclamationImage from '@lobehub/fluent-emoji-3d/assets/2757.webp';
 import heartImage from '@lobehub/fluent-emoji-3d/assets/2764-fe0f.webp';
 import starImage from '@lobehub/fluent-emoji-3d/assets/2b50.webp';
 import type { Effect } from '../clips/clip';
-import { drawConfetti, drawDrop, drawNote, drawPuff, drawSparkle } from './particleArt';
+import { drawConfetti, drawDrop, drawNote, drawPuff, drawSparkle, SNORE_ART } from './particleArt';
 
 const SPARKLES = ['#FFC83D', '#FFF1B8'].map(drawSparkle);
 const CONFETTI = ['#FF5C7A', '#FFC83D', '#3DDC97', '#6C63FF', '#4DB8FF'].map(drawConfetti);
@@ -39,7 +38,7 @@ export const EFFECTS = {
   risingHearts: { type: 'rise', particles: HEARTS },
   risingNotes: { type: 'rise', particles: NOTES, spinDegrees: 20 },
   steam: { type: 'rise', particles: [drawPuff('#FFFFFF')], size: 30, distance: 60, spread: 30 },
-  snore: { type: 'rise', particles: [sleepImage], count: 2, spread: 40, lifetimeMs: 1600 },
+  snore: { type: 'rise', particles: [SNORE_ART], count: 2, spread: 40, lifetimeMs: 1600 },
   rain: { type: 'fall', particles: WATER_DROPS, size: 20, lifetimeMs: 600 },
   confettiFall: {
     type: 'fall',

@@ -71,3 +71,10 @@ export function drawNote(color: string): Shape[] {
     { type: 'path', d, fill: color },
   ];
 }
+
+const LETTER_Z_PATH = 'M-26 -30H26L-26 30H26';
+
+export const SNORE_ART: Shape[] = [
+  { type: 'path', d: LETTER_Z_PATH, stroke: '#6C63FF', strokeWidth: 28 },
+  { type: 'path', d: LETTER_Z_PATH, stroke: '#FFFFFF', strokeWidth: 14 },
+];

@@ -1,7 +1,7 @@
 import thoughtBubbleImage from '@lobehub/fluent-emoji-3d/assets/1f4ad.webp';
 import type { Clip } from '../clips/clip';
 import { EFFECTS } from '../effects/effects';
-import { LEAD_HAND } from '../gifts/hands';
+import { LEAD_HAND } from '../poses/hands';
 import { ARMS } from '../poses/limbs';
 import { createHeadShaking, createNodding } from '../poses/moves';
 import { POSES } from '../poses/poses';

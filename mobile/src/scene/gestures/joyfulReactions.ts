@@ -2,8 +2,7 @@ import type { Clip } from '../clips/clip';
 import { targetSender } from '../clips/targets';
 import { repeatKeyframes } from '../clips/timing';
 import { EFFECTS } from '../effects/effects';
-import { placeHand } from '../gifts/hands';
-import { BRIGHT_NOTES } from '../gifts/music/notes';
+import { positionHand } from '../poses/hands';
 import { ARMS, LEGS } from '../poses/limbs';
 import { createBouncing, createJump } from '../poses/moves';
 import { POSES } from '../poses/poses';
@@ -115,7 +114,9 @@ export const DANCE: Clip = {
     { pose: POSES.danceBack, expression: 'laughing', arc: 8 },
     { pose: POSES.danceForward, arc: 8 },
   ),
-  effects: [{ ...BRIGHT_NOTES, at: targetSender('ground', { x: -120, y: -210 }), spread: 40 }],
+  effects: [
+    { ...EFFECTS.risingNotes, at: targetSender('ground', { x: -120, y: -210 }), spread: 40 },
+  ],
 };
 
 export const FLEX: Clip = {
@@ -135,8 +136,8 @@ export const RUB_BELLY: Clip = {
     { atMs: 260, expression: 'chewing', torsoDegrees: -4, headDegrees: -5, ...ARMS.onHips },
     ...repeatKeyframes(
       { fromMs: 460, toMs: 1300, count: 3 },
-      { faceOffsetY: 2, rearArm: placeHand(6, 24, 'open') },
-      { faceOffsetY: -2, rearArm: placeHand(-14, 34, 'open') },
+      { faceOffsetY: 2, rearArm: positionHand(6, 24, 'open') },
+      { faceOffsetY: -2, rearArm: positionHand(-14, 34, 'open') },
     ),
   ],
 };

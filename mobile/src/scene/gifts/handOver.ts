@@ -3,7 +3,7 @@ import type { Clip, ImageAsset } from '../clips/clip';
 import { targetReceiver, targetSender, targetStage } from '../clips/targets';
 import { delayKeyframes } from '../clips/timing';
 import { EFFECTS } from '../effects/effects';
-import { placeHand } from '../poses/hands';
+import { positionHand } from '../poses/hands';
 import { LEGS } from '../poses/limbs';
 import { createClapping } from '../poses/moves';
 import { POSES } from '../poses/poses';
@@ -47,7 +47,7 @@ export function createFriendHandOver(image: ImageAsset): Clip {
           ease: 'overshoot',
           pose: POSES.present,
           expression: 'laughing',
-          leadArm: placeHand(70, 14, 'open'),
+          leadArm: positionHand(70, 14, 'open'),
         },
         {
           atMs: 1060,
@@ -128,7 +128,7 @@ export function createSelfHandOver(image: ImageAsset): Clip {
         faceOffsetY: 0,
       },
       { atMs: 1100, holdMs: 80, headDegrees: 6, faceOffsetX: 12 },
-      { atMs: unwrapMs, pose: POSES.offer, leadArm: placeHand(92, -6, 'open') },
+      { atMs: unwrapMs, pose: POSES.offer, leadArm: positionHand(92, -6, 'open') },
     ],
     props: [
       {

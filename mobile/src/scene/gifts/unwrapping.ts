@@ -3,7 +3,7 @@ import type { ImageAsset, Prop } from '../clips/clip';
 import { targetSender } from '../clips/targets';
 import { repeatKeyframes } from '../clips/timing';
 import { EFFECTS } from '../effects/effects';
-import { placeHand } from '../poses/hands';
+import { positionHand } from '../poses/hands';
 import { LEGS } from '../poses/limbs';
 import { POSES } from '../poses/poses';
 import { drawRays } from '../props/rays';
@@ -37,9 +37,9 @@ export function createUnwrapping(image: ImageAsset, targetOwner: typeof targetSe
           expression: 'confused',
           headDegrees: 7,
           faceOffsetX: 12,
-          leadArm: placeHand(92, -30, 'open'),
+          leadArm: positionHand(92, -30, 'open'),
         },
-        { headDegrees: 4, leadArm: placeHand(92, -6, 'open') },
+        { headDegrees: 4, leadArm: positionHand(92, -6, 'open') },
       ),
       { atMs: OPEN_MS, expression: 'surprised', squash: 0.08, headDegrees: -4, ...LEGS.bent },
       {
@@ -56,7 +56,7 @@ export function createUnwrapping(image: ImageAsset, targetOwner: typeof targetSe
         ease: 'accelerate',
         pose: POSES.present,
         advance: -44,
-        leadArm: placeHand(114, 0, 'open'),
+        leadArm: positionHand(114, 0, 'open'),
         squash: 0.08,
         ...LEGS.bent,
       },

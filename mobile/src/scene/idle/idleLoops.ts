@@ -29,7 +29,7 @@ const NEUTRAL_LOOP: Loop = {
   ],
 };
 
-function placeThumbs(leadY: number, rearY: number): PoseSpec {
+function positionThumbs(leadY: number, rearY: number): PoseSpec {
   return {
     leadArm: { reach: targetSelf('belly', { x: 32, y: leadY }), bend: 'backward' },
     rearArm: { reach: targetSelf('belly', { x: -8, y: rearY }) },
@@ -41,8 +41,8 @@ export const TYPING_LOOP: Loop = {
   durationMs: 380,
   keyMs: 0,
   sender: [
-    { atMs: 0, torsoDegrees: 2, headDegrees: 6, faceOffsetY: 7, ...placeThumbs(-10, -4) },
-    { atMs: 190, ...placeThumbs(-4, -10) },
+    { atMs: 0, torsoDegrees: 2, headDegrees: 6, faceOffsetY: 7, ...positionThumbs(-10, -4) },
+    { atMs: 190, ...positionThumbs(-4, -10) },
   ],
   props: [
     {

@@ -3,7 +3,7 @@ import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-rean
 import type { Bounds } from '../../art/shape';
 import { getBoundsStyle } from '../../avatar/live/layerLayout';
 import type { BoneName } from '../../avatar/rig';
-import { placeBone } from '../sampler/placeBone';
+import { positionBone } from '../sampler/positionBone';
 import type { PerformerFrame } from '../sampler/samplePerformer';
 import { formatDegrees } from './formatDegrees';
 
@@ -29,7 +29,7 @@ export const BoneView = memo(function BoneView({
   children,
 }: BoneViewProps) {
   const boneStyle = useAnimatedStyle(() => {
-    const { x, y, degrees, scaleX, scaleY } = placeBone(frame.get().actor, boneName);
+    const { x, y, degrees, scaleX, scaleY } = positionBone(frame.get().actor, boneName);
     return {
       transform: [
         { translateX: x * scale },

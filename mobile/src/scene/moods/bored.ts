@@ -3,18 +3,17 @@ import hourglassImage from '@lobehub/fluent-emoji-3d/assets/23f3.webp';
 import type { PoseSpec } from '../clips/actorKeyframe';
 import { targetSelf, targetSender } from '../clips/targets';
 import { repeatKeyframes } from '../clips/timing';
-import { placeHand } from '../gifts/hands';
-import { ARMS } from '../poses/limbs';
+import { positionHand } from '../poses/hands';
+import { ARMS, LEGS } from '../poses/limbs';
 import type { MoodArt } from './moodArt';
-import { MOOD_LEGS } from './moodLegs';
 
 const CHEEK_ON_FIST: PoseSpec = {
   expression: 'bored',
   torsoDegrees: -3,
   headDegrees: -12,
-  leadArm: placeHand(-22, 26),
+  leadArm: positionHand(-22, 26),
   rearArm: { reach: targetSelf('rearCheek', { y: 16 }) },
-  ...MOOD_LEGS.toeDown,
+  ...LEGS.toeDown,
 };
 const SLOUCHING: PoseSpec = {
   squash: 0.06,
@@ -31,7 +30,7 @@ export const BORED: MoodArt = {
   keyMs: 1400,
   sender: [
     { atMs: 0, pose: CHEEK_ON_FIST },
-    ...repeatKeyframes({ fromMs: 350, toMs: 3500, count: 5 }, MOOD_LEGS.toeUp, MOOD_LEGS.toeDown),
+    ...repeatKeyframes({ fromMs: 350, toMs: 3500, count: 5 }, LEGS.toeUp, LEGS.toeDown),
     { atMs: 4400, squash: -0.04, headDegrees: -6, faceOffsetY: -5 },
     { atMs: 5200, holdMs: 1100, pose: SLOUCHING },
   ],

@@ -5,7 +5,7 @@ import envelopeImage from '@lobehub/fluent-emoji-3d/assets/2709-fe0f.webp';
 import type { ActorKeyframe, PoseSpec } from '../clips/actorKeyframe';
 import { targetSender } from '../clips/targets';
 import { repeatKeyframes } from '../clips/timing';
-import { placeHand } from '../gifts/hands';
+import { positionHand } from '../poses/hands';
 import { attachProp } from './attachProp';
 import type { MoodArt } from './moodArt';
 import { LAPTOP_ART } from './props/handhelds';
@@ -15,14 +15,14 @@ const TYPING: PoseSpec = {
   headDegrees: 6,
   faceOffsetX: 10,
   faceOffsetY: 5,
-  leadArm: placeHand(80, 36),
-  rearArm: placeHand(-14, 28, 'point'),
+  leadArm: positionHand(80, 36),
+  rearArm: positionHand(-14, 28, 'point'),
 };
 
 function createTyping(fromMs: number, toMs: number): ActorKeyframe[] {
   return repeatKeyframes(
     { fromMs, toMs, count: 5 },
-    { headDegrees: 5, rearArm: placeHand(-18, 12, 'point') },
+    { headDegrees: 5, rearArm: positionHand(-18, 12, 'point') },
     { headDegrees: 6, rearArm: TYPING.rearArm },
   );
 }

@@ -3,13 +3,13 @@ import juiceImage from '@lobehub/fluent-emoji-3d/assets/1f379.webp';
 import type { PoseSpec } from '../clips/actorKeyframe';
 import { targetSender } from '../clips/targets';
 import { repeatKeyframes } from '../clips/timing';
-import { LEAD_HAND, placeHand } from '../gifts/hands';
-import { BUBBLE_ART } from '../gifts/propArt';
+import { BUBBLE_ART } from '../effects/particleArt';
+import { LEAD_HAND, positionHand } from '../poses/hands';
 import { attachProp } from './attachProp';
 import type { MoodArt } from './moodArt';
 import { BEANBAG_ART } from './props/seats';
 
-const DRINK_LOWERED = placeHand(80, 16);
+const DRINK_LOWERED = positionHand(80, 16);
 const LOUNGING: PoseSpec = {
   expression: 'content',
   lift: 18,
@@ -33,7 +33,13 @@ export const CHILL: MoodArt = {
       { headDegrees: 7, leadLeg: { kneeDegrees: 54 } },
       { headDegrees: 3, leadLeg: { kneeDegrees: 34 } },
     ),
-    { atMs: 4600, holdMs: 1200, expression: 'kissing', headDegrees: 8, leadArm: placeHand(28, 14) },
+    {
+      atMs: 4600,
+      holdMs: 1200,
+      expression: 'kissing',
+      headDegrees: 8,
+      leadArm: positionHand(28, 14),
+    },
   ],
   props: [
     attachProp({

@@ -4,24 +4,23 @@ import type { PoseSpec } from '../clips/actorKeyframe';
 import { targetSender } from '../clips/targets';
 import { repeatKeyframes } from '../clips/timing';
 import { drawSparkle } from '../effects/particleArt';
-import { placeHand } from '../gifts/hands';
-import { ARMS } from '../poses/limbs';
+import { positionHand } from '../poses/hands';
+import { ARMS, LEGS } from '../poses/limbs';
 import { attachProp } from './attachProp';
 import type { MoodArt } from './moodArt';
-import { MOOD_LEGS } from './moodLegs';
 
 const LEANING: PoseSpec = {
   expression: 'smug',
   rootDegrees: -3,
   torsoDegrees: -3,
   ...ARMS.crossed,
-  ...MOOD_LEGS.anklesCrossed,
+  ...LEGS.anklesCrossed,
 };
 const FINGER_GUNS: PoseSpec = {
   torsoDegrees: -7,
   headDegrees: -2,
-  leadArm: placeHand(84, 4, 'point'),
-  rearArm: placeHand(8, 18, 'point'),
+  leadArm: positionHand(84, 4, 'point'),
+  rearArm: positionHand(8, 18, 'point'),
 };
 
 export const COOL: MoodArt = {

@@ -6,7 +6,6 @@ import { EFFECTS } from '../effects/effects';
 import { ARMS, LEGS } from '../poses/limbs';
 import { attachProp } from './attachProp';
 import type { MoodArt } from './moodArt';
-import { MOOD_LEGS } from './moodLegs';
 import { FEATHER_FAN_ART } from './props/backdrops';
 
 const HAIR_FLIP: PoseSpec = {
@@ -22,7 +21,7 @@ const HAIR_FLIP: PoseSpec = {
     handShape: 'open',
     layer: 'front',
   },
-  ...MOOD_LEGS.anklesCrossed,
+  ...LEGS.anklesCrossed,
 };
 const RUNWAY_POSE: PoseSpec = {
   expression: 'kissing',
@@ -57,7 +56,7 @@ export const FABULOUS: MoodArt = {
       rootDegrees: 0,
       torsoDegrees: -2,
       headDegrees: -4,
-      ...MOOD_LEGS.toeDown,
+      ...LEGS.toeDown,
     },
   ],
   props: [
@@ -78,6 +77,7 @@ export const FABULOUS: MoodArt = {
     },
     attachProp({
       art: crownImage,
+      worn: { by: 'sender', suitsReligiousHeadwear: true },
       size: 80,
       degrees: 12,
       at: targetSender('headTop', { x: 22, y: -34 }),

@@ -2,21 +2,21 @@ import snowflakeImage from '@lobehub/fluent-emoji-3d/assets/2744-fe0f.webp';
 import type { PoseSpec } from '../clips/actorKeyframe';
 import type { Effect } from '../clips/clip';
 import { targetSender } from '../clips/targets';
-import { placeHand } from '../gifts/hands';
+import { positionHand } from '../poses/hands';
 import { ARMS, LEGS } from '../poses/limbs';
 import { createTrembling } from '../poses/moves';
+import { WRAPPED_SCARF } from '../props/clothing';
 import { attachProp } from './attachProp';
 import { createHandRubbing } from './loopMoves';
 import type { MoodArt } from './moodArt';
-import { SCARF_ART } from './props/costumes';
 import { SNOW_CAP_ART, SNOWFLAKE_ART } from './props/weather';
 
 const HUDDLED: PoseSpec = {
   expression: 'hurt',
   squash: 0.05,
   faceOffsetY: 3,
-  leadArm: placeHand(-26, 26, 'open'),
-  rearArm: placeHand(26, 16, 'open'),
+  leadArm: positionHand(-26, 26, 'open'),
+  rearArm: positionHand(26, 16, 'open'),
   ...LEGS.knockKneed,
 };
 const SNOWFALL = {
@@ -50,8 +50,13 @@ export const FREEZING: MoodArt = {
     { atMs: 4700, pose: HUDDLED },
   ],
   props: [
-    attachProp({ art: SCARF_ART, size: 104, at: targetSender('chest', { x: -3, y: 0 }) }),
-    attachProp({ art: SNOW_CAP_ART, size: 150, at: targetSender('headTop', { y: -2 }) }),
+    attachProp({ art: WRAPPED_SCARF, size: 104, at: targetSender('chest', { x: -3, y: 0 }) }),
+    attachProp({
+      art: SNOW_CAP_ART,
+      worn: { by: 'sender' },
+      size: 150,
+      at: targetSender('headTop', { y: -2 }),
+    }),
   ],
   effects: [
     { ...SNOWFALL, atMs: 900, at: targetSender('ground', { x: -116, y: -360 }) },

@@ -3,18 +3,18 @@ import yellowHeartImage from '@lobehub/fluent-emoji-3d/assets/1f49b.webp';
 import foldedHandsImage from '@lobehub/fluent-emoji-3d/assets/1f64f.webp';
 import type { PoseSpec } from '../clips/actorKeyframe';
 import { targetSender } from '../clips/targets';
-import { LEAD_HAND, placeHand } from '../gifts/hands';
-import { drawGlow } from '../gifts/propArt';
+import { drawGlow } from '../effects/particleArt';
+import { LEAD_HAND, positionHand } from '../poses/hands';
+import { LEGS } from '../poses/limbs';
 import { attachProp } from './attachProp';
 import type { MoodArt } from './moodArt';
-import { MOOD_LEGS } from './moodLegs';
 
 const HAND_ON_HEART: PoseSpec = {
   expression: 'content',
   torsoDegrees: -3,
   headDegrees: -9,
   leadArm: { shoulderDegrees: -10, elbowDegrees: -44, layer: 'front' },
-  rearArm: placeHand(-4, 8, 'open'),
+  rearArm: positionHand(-4, 8, 'open'),
 };
 
 export const GRATEFUL: MoodArt = {
@@ -31,7 +31,7 @@ export const GRATEFUL: MoodArt = {
       torsoDegrees: 3,
       headDegrees: 6,
       faceOffsetY: 7,
-      ...MOOD_LEGS.anklesCrossed,
+      ...LEGS.anklesCrossed,
     },
     {
       atMs: 3400,

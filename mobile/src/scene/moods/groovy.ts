@@ -1,10 +1,10 @@
 import headphonesImage from '@lobehub/fluent-emoji-3d/assets/1f3a7.webp';
 import { targetSender } from '../clips/targets';
 import { repeatKeyframes } from '../clips/timing';
-import { BRIGHT_NOTES } from '../gifts/music/notes';
+import { EFFECTS } from '../effects/effects';
 import { LEGS } from '../poses/limbs';
 import { POSES } from '../poses/poses';
-import { createSway } from './loopMoves';
+import { createSwayCycle } from './loopMoves';
 import type { MoodArt } from './moodArt';
 import { BOOMBOX_ART } from './props/handhelds';
 
@@ -15,7 +15,7 @@ export const GROOVY: MoodArt = {
   isLoop: true,
   durationMs: DURATION_MS,
   keyMs: 0,
-  sender: createSway(DURATION_MS, {
+  sender: createSwayCycle(DURATION_MS, {
     back: { ...POSES.danceBack, expression: 'kissing' },
     dip: {
       squash: 0.03,
@@ -43,7 +43,7 @@ export const GROOVY: MoodArt = {
   ],
   effects: [
     {
-      ...BRIGHT_NOTES,
+      ...EFFECTS.risingNotes,
       at: targetSender('ground', { x: -132, y: -90 }),
       count: 3,
       size: 46,

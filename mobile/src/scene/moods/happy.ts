@@ -3,7 +3,7 @@ import { targetSender } from '../clips/targets';
 import { EFFECTS } from '../effects/effects';
 import { ARMS, LEGS } from '../poses/limbs';
 import { POSES } from '../poses/poses';
-import { createSway } from './loopMoves';
+import { createSwayCycle } from './loopMoves';
 import type { MoodArt } from './moodArt';
 
 const DURATION_MS = 2000;
@@ -13,7 +13,7 @@ export const HAPPY: MoodArt = {
   isLoop: true,
   durationMs: DURATION_MS,
   keyMs: 0,
-  sender: createSway(DURATION_MS, {
+  sender: createSwayCycle(DURATION_MS, {
     back: { ...POSES.pleased, torsoDegrees: -4, headDegrees: -6 },
     dip: { squash: 0.03, ...ARMS.relaxed, ...LEGS.apart },
     forward: { ...POSES.pleased, torsoDegrees: 4, headDegrees: 6 },

@@ -3,7 +3,7 @@ import wiltedRoseImage from '@lobehub/fluent-emoji-3d/assets/1f940.webp';
 import type { PoseSpec } from '../clips/actorKeyframe';
 import { targetSender } from '../clips/targets';
 import { EFFECTS } from '../effects/effects';
-import { LEAD_HAND, placeHand } from '../gifts/hands';
+import { LEAD_HAND, positionHand } from '../poses/hands';
 import { LEGS } from '../poses/limbs';
 import { createBouncing } from '../poses/moves';
 import type { MoodArt } from './moodArt';
@@ -14,7 +14,7 @@ const GRIEVING: PoseSpec = {
   headDegrees: 7,
   faceOffsetY: 4,
   leadArm: { shoulderDegrees: -14, elbowDegrees: -44, layer: 'front' },
-  rearArm: placeHand(-4, 4, 'open'),
+  rearArm: positionHand(-4, 4, 'open'),
   ...LEGS.knockKneed,
 };
 

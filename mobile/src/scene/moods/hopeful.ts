@@ -4,8 +4,8 @@ import type { PoseSpec } from '../clips/actorKeyframe';
 import { targetSender } from '../clips/targets';
 import { EFFECTS } from '../effects/effects';
 import { ARMS, LEGS } from '../poses/limbs';
+import { RAINBOW } from '../props/weather';
 import type { MoodArt } from './moodArt';
-import { RAINBOW_ART } from './props/weather';
 
 const HOLDING_SEEDLING: PoseSpec = {
   expression: 'neutral',
@@ -41,7 +41,7 @@ export const HOPEFUL: MoodArt = {
   ],
   props: [
     {
-      art: RAINBOW_ART,
+      art: RAINBOW,
       size: 250,
       keyframes: [
         { atMs: 0, holdMs: 1000, layer: 'behind', at: targetSender('ground', { x: -8, y: -300 }) },

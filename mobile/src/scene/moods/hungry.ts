@@ -3,21 +3,21 @@ import thoughtBubbleImage from '@lobehub/fluent-emoji-3d/assets/1f4ad.webp';
 import type { PoseSpec } from '../clips/actorKeyframe';
 import { targetSender } from '../clips/targets';
 import { repeatKeyframes } from '../clips/timing';
-import { LEAD_HAND, placeHand, REAR_HAND } from '../gifts/hands';
+import { LEAD_HAND, positionHand, REAR_HAND } from '../poses/hands';
 import type { MoodArt } from './moodArt';
 import { FORK_ART, SPOON_ART } from './props/handhelds';
 
 const CUTLERY_UP: PoseSpec = {
   expression: 'pleading',
   headDegrees: 5,
-  leadArm: placeHand(74, 8),
-  rearArm: { ...placeHand(-82, 8), bend: 'backward' },
+  leadArm: positionHand(74, 8),
+  rearArm: { ...positionHand(-82, 8), bend: 'backward' },
 };
 const CUTLERY_DOWN: PoseSpec = {
   squash: 0.03,
   headDegrees: 3,
-  leadArm: placeHand(74, 30),
-  rearArm: { ...placeHand(-82, 30), bend: 'backward' },
+  leadArm: positionHand(74, 30),
+  rearArm: { ...positionHand(-82, 30), bend: 'backward' },
 };
 const THOUGHT_CENTER = targetSender('ground', { x: -100, y: -372 });
 

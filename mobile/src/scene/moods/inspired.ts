@@ -2,14 +2,14 @@ import lightBulbImage from '@lobehub/fluent-emoji-3d/assets/1f4a1.webp';
 import type { PoseSpec } from '../clips/actorKeyframe';
 import { targetSender } from '../clips/targets';
 import { repeatKeyframes } from '../clips/timing';
-import { drawRays } from '../gifts/rays';
 import { ARMS } from '../poses/limbs';
 import { POSES } from '../poses/poses';
+import { drawRays } from '../props/rays';
 import type { MoodArt } from './moodArt';
 
 const DURATION_MS = 6000;
 const IDEA_MS = 2000;
-const BULB_POSITION = targetSender('ground', { x: 46, y: -378 });
+const BULB_POSITION = targetSender('ground', { x: 70, y: -362 });
 const EUREKA: PoseSpec = {
   expression: 'talking',
   squash: -0.03,

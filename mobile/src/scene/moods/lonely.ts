@@ -2,8 +2,8 @@ import wiltedRoseImage from '@lobehub/fluent-emoji-3d/assets/1f940.webp';
 import type { PoseSpec } from '../clips/actorKeyframe';
 import { targetSender } from '../clips/targets';
 import { repeatKeyframes } from '../clips/timing';
-import { placeHand } from '../gifts/hands';
-import { drawPetal } from '../gifts/propArt';
+import { drawPetal } from '../effects/particleArt';
+import { positionHand } from '../poses/hands';
 import { ARMS, LEGS } from '../poses/limbs';
 import { attachProp } from './attachProp';
 import type { MoodArt } from './moodArt';
@@ -14,7 +14,7 @@ const HOLDING_ELBOW: PoseSpec = {
   headDegrees: 7,
   faceOffsetY: 6,
   leadArm: ARMS.limp.leadArm,
-  rearArm: placeHand(32, 24),
+  rearArm: positionHand(32, 24),
 };
 
 export const LONELY: MoodArt = {

@@ -1,6 +1,6 @@
 import type { ActorKeyframe, PoseSpec } from '../clips/actorKeyframe';
 import { repeatKeyframes, type Repetition } from '../clips/timing';
-import { placeHand } from '../gifts/hands';
+import { positionHand } from '../poses/hands';
 
 interface SwayPoses {
   back: PoseSpec;
@@ -10,7 +10,10 @@ interface SwayPoses {
 }
 
 /** Returns one cycle that starts and ends at `back`. */
-export function createSway(durationMs: number, { back, dip, forward }: SwayPoses): ActorKeyframe[] {
+export function createSwayCycle(
+  durationMs: number,
+  { back, dip, forward }: SwayPoses,
+): ActorKeyframe[] {
   return [
     { atMs: 0, pose: back },
     { atMs: durationMs * 0.25, ease: 'accelerate', pose: dip },
@@ -23,7 +26,7 @@ export function createSway(durationMs: number, { back, dip, forward }: SwayPoses
 export function createHandRubbing(repetition: Repetition): ActorKeyframe[] {
   return repeatKeyframes(
     repetition,
-    { leadArm: placeHand(10, 4), rearArm: placeHand(-6, 16) },
-    { leadArm: placeHand(10, 16), rearArm: placeHand(-6, 4) },
+    { leadArm: positionHand(10, 4), rearArm: positionHand(-6, 16) },
+    { leadArm: positionHand(10, 16), rearArm: positionHand(-6, 4) },
   );
 }

@@ -3,9 +3,9 @@ import coinImage from '@lobehub/fluent-emoji-3d/assets/1fa99.webp';
 import type { PoseSpec } from '../clips/actorKeyframe';
 import { targetSender } from '../clips/targets';
 import { drawSparkle } from '../effects/particleArt';
-import { placeHand, REAR_HAND } from '../gifts/hands';
+import { positionHand, REAR_HAND } from '../poses/hands';
+import { LEGS } from '../poses/limbs';
 import type { MoodArt } from './moodArt';
-import { MOOD_LEGS } from './moodLegs';
 
 const TOSS_MS = 1300;
 const CATCH_MS = 2400;
@@ -14,9 +14,9 @@ const READY_TO_TOSS: PoseSpec = {
   expression: 'happy',
   torsoDegrees: -3,
   headDegrees: -6,
-  leadArm: placeHand(92, 18, 'thumbUp'),
-  rearArm: { ...placeHand(-84, 16), bend: 'backward' },
-  ...MOOD_LEGS.toeUp,
+  leadArm: positionHand(92, 18, 'thumbUp'),
+  rearArm: { ...positionHand(-84, 16), bend: 'backward' },
+  ...LEGS.toeUp,
 };
 
 export const LUCKY: MoodArt = {
@@ -26,11 +26,11 @@ export const LUCKY: MoodArt = {
   keyMs: 3400,
   sender: [
     { atMs: 0, holdMs: 700, pose: READY_TO_TOSS },
-    { atMs: TOSS_MS - 150, squash: 0.03, leadArm: placeHand(88, 34) },
-    { atMs: TOSS_MS, ease: 'decelerate', squash: -0.02, leadArm: placeHand(98, 0, 'thumbUp') },
+    { atMs: TOSS_MS - 150, squash: 0.03, leadArm: positionHand(88, 34) },
+    { atMs: TOSS_MS, ease: 'decelerate', squash: -0.02, leadArm: positionHand(98, 0, 'thumbUp') },
     { atMs: 1850, headDegrees: -11, faceOffsetX: 12, faceOffsetY: -6 },
     { atMs: CATCH_MS, headDegrees: -4, faceOffsetY: 3 },
-    { atMs: CATCH_MS + 180, ease: 'decelerate', squash: 0.03, leadArm: placeHand(88, 32) },
+    { atMs: CATCH_MS + 180, ease: 'decelerate', squash: 0.03, leadArm: positionHand(88, 32) },
     { atMs: 3100, holdMs: 1000, pose: READY_TO_TOSS, expression: 'winking' },
   ],
   props: [

@@ -5,17 +5,17 @@ import type { PoseSpec } from '../clips/actorKeyframe';
 import { targetSender } from '../clips/targets';
 import { repeatKeyframes } from '../clips/timing';
 import { EFFECTS } from '../effects/effects';
-import { LEAD_HAND, placeHand } from '../gifts/hands';
+import { LEAD_HAND, positionHand } from '../poses/hands';
 import { ARMS, LEGS } from '../poses/limbs';
+import { PUDDLE } from '../props/weather';
 import type { MoodArt } from './moodArt';
-import { PUDDLE_ART } from './props/weather';
 
 const WILTING: PoseSpec = {
   expression: 'sleepy',
   squash: 0.03,
   torsoDegrees: -3,
   headDegrees: -8,
-  leadArm: placeHand(78, 4),
+  leadArm: positionHand(78, 4),
   rearArm: ARMS.limp.rearArm,
   ...LEGS.apart,
 };
@@ -39,7 +39,7 @@ export const MELTING: MoodArt = {
   ],
   props: [
     {
-      art: PUDDLE_ART,
+      art: PUDDLE,
       size: 170,
       keyframes: [
         { atMs: 0, holdMs: 800, layer: 'behind', at: targetSender('ground') },

@@ -37,6 +37,7 @@ export const MIND_BLOWN: MoodArt = {
   props: [
     {
       art: BLAST_CLOUD_ART,
+      worn: { by: 'sender' },
       size: 130,
       pivot: { x: 0, y: 0.44 },
       rotatesWithBone: true,

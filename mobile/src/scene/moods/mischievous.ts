@@ -35,7 +35,12 @@ export const MISCHIEVOUS: MoodArt = {
     { atMs: 5300, pose: SCHEMING },
   ],
   props: [
-    attachProp({ art: HORNS_ART, size: 170, at: targetSender('headTop', { y: -12 }) }),
+    attachProp({
+      art: HORNS_ART,
+      worn: { by: 'sender' },
+      size: 170,
+      at: targetSender('headTop', { y: -12 }),
+    }),
     {
       art: TAIL_ART,
       size: 120,

@@ -1,11 +1,11 @@
 import partyImage from '@lobehub/fluent-emoji-3d/assets/1f389.webp';
 import { targetSender } from '../clips/targets';
 import { ARMS, LEGS } from '../poses/limbs';
+import { PARTY_HAT } from '../props/clothing';
 import { attachProp } from './attachProp';
-import { createSway } from './loopMoves';
+import { createSwayCycle } from './loopMoves';
 import type { MoodArt } from './moodArt';
 import { CONFETTI_CLUSTER_ART } from './props/backdrops';
-import { PARTY_HAT_ART } from './props/costumes';
 import { PARTY_HORN_ART } from './props/handhelds';
 
 const DURATION_MS = 2400;
@@ -15,7 +15,7 @@ export const PARTY: MoodArt = {
   isLoop: true,
   durationMs: DURATION_MS,
   keyMs: 0,
-  sender: createSway(DURATION_MS, {
+  sender: createSwayCycle(DURATION_MS, {
     back: {
       expression: 'laughing',
       torsoDegrees: -6,
@@ -34,7 +34,8 @@ export const PARTY: MoodArt = {
   }),
   props: [
     attachProp({
-      art: PARTY_HAT_ART,
+      art: PARTY_HAT,
+      worn: { by: 'sender' },
       size: 96,
       degrees: 14,
       at: targetSender('headTop', { x: 28, y: -34 }),

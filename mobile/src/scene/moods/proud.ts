@@ -3,11 +3,11 @@ import type { PoseSpec } from '../clips/actorKeyframe';
 import { targetSender } from '../clips/targets';
 import { repeatKeyframes } from '../clips/timing';
 import { EFFECTS } from '../effects/effects';
-import { placeHand } from '../gifts/hands';
+import { positionHand } from '../poses/hands';
 import { POSES } from '../poses/poses';
 import { attachProp } from './attachProp';
 import type { MoodArt } from './moodArt';
-import { MEDAL_ART, CAPE_ART } from './props/costumes';
+import { CAPE_ART, MEDAL_ART } from './props/costumes';
 
 const HEROIC: PoseSpec = { ...POSES.proud, squash: -0.03, faceOffsetY: -5 };
 
@@ -26,12 +26,12 @@ export const PROUD: MoodArt = {
       headDegrees: 6,
       faceOffsetX: 4,
       faceOffsetY: 6,
-      rearArm: placeHand(-16, 16),
+      rearArm: positionHand(-16, 16),
     },
     ...repeatKeyframes(
       { fromMs: 3500, toMs: 4400, count: 3 },
-      { rearArm: placeHand(-8, 26) },
-      { rearArm: placeHand(-16, 14) },
+      { rearArm: positionHand(-8, 26) },
+      { rearArm: positionHand(-16, 14) },
     ),
     { atMs: 5000, ease: 'overshoot', pose: HEROIC },
   ],

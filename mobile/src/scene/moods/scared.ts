@@ -1,7 +1,7 @@
 import ghostImage from '@lobehub/fluent-emoji-3d/assets/1f47b.webp';
 import type { PoseSpec } from '../clips/actorKeyframe';
 import { targetSender } from '../clips/targets';
-import { placeHand } from '../gifts/hands';
+import { positionHand } from '../poses/hands';
 import { LEGS } from '../poses/limbs';
 import { createTrembling } from '../poses/moves';
 import type { MoodArt } from './moodArt';
@@ -11,8 +11,8 @@ const QUAKING: PoseSpec = {
   expression: 'scared',
   squash: 0.05,
   headDegrees: 3,
-  leadArm: placeHand(22, -18),
-  rearArm: placeHand(-18, -18),
+  leadArm: positionHand(22, -18),
+  rearArm: positionHand(-18, -18),
   ...LEGS.knockKneed,
 };
 const GHOST_HIDDEN = { at: targetSender('ground', { x: -10, y: -230 }), scale: 0.5, degrees: 0 };

@@ -2,18 +2,18 @@ import blossomImage from '@lobehub/fluent-emoji-3d/assets/1f338.webp';
 import type { PoseSpec } from '../clips/actorKeyframe';
 import { targetSender } from '../clips/targets';
 import { repeatKeyframes } from '../clips/timing';
-import { placeHand } from '../gifts/hands';
+import { positionHand } from '../poses/hands';
 import { LEGS } from '../poses/limbs';
 import { POSES } from '../poses/poses';
 import type { MoodArt } from './moodArt';
 
 const FINGERS_TOGETHER: PoseSpec = {
-  leadArm: { ...placeHand(22, 22, 'point'), bend: 'backward', wristDegrees: 30 },
-  rearArm: { ...placeHand(-28, 22, 'point'), wristDegrees: -30 },
+  leadArm: { ...positionHand(22, 22, 'point'), bend: 'backward', wristDegrees: 30 },
+  rearArm: { ...positionHand(-28, 22, 'point'), wristDegrees: -30 },
 };
 const FINGERS_APART: PoseSpec = {
-  leadArm: { ...placeHand(30, 24, 'point'), bend: 'backward' },
-  rearArm: placeHand(-36, 24, 'point'),
+  leadArm: { ...positionHand(30, 24, 'point'), bend: 'backward' },
+  rearArm: positionHand(-36, 24, 'point'),
 };
 
 export const SHY: MoodArt = {

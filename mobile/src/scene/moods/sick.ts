@@ -4,9 +4,9 @@ import type { PoseSpec } from '../clips/actorKeyframe';
 import { targetSender } from '../clips/targets';
 import { repeatKeyframes } from '../clips/timing';
 import { ARMS, LEGS } from '../poses/limbs';
+import { THERMOMETER } from '../props/handhelds';
 import { attachProp } from './attachProp';
 import type { MoodArt } from './moodArt';
-import { THERMOMETER_ART } from './props/handhelds';
 
 const QUEASY: PoseSpec = {
   expression: 'sick',
@@ -36,7 +36,7 @@ export const SICK: MoodArt = {
   ],
   props: [
     attachProp({
-      art: THERMOMETER_ART,
+      art: THERMOMETER,
       size: 78,
       pivot: { x: -0.46, y: 0 },
       degrees: 8,
@@ -47,9 +47,10 @@ export const SICK: MoodArt = {
     {
       type: 'orbit',
       particles: [germImage],
-      at: targetSender('headTop', { y: -34 }),
+      at: targetSender('headTop', { y: -56 }),
       size: 44,
-      distance: 76,
+      distance: 96,
+      layer: 'behind',
       lifetimeMs: 5600,
       spinDegrees: 360,
     },

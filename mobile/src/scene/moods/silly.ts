@@ -2,7 +2,7 @@ import zanyFaceImage from '@lobehub/fluent-emoji-3d/assets/1f92a.webp';
 import type { ArmSpec, PoseSpec } from '../clips/actorKeyframe';
 import { targetSender } from '../clips/targets';
 import { LEGS } from '../poses/limbs';
-import { createSway } from './loopMoves';
+import { createSwayCycle } from './loopMoves';
 import type { MoodArt } from './moodArt';
 import { RUBBER_DUCK_ART } from './props/costumes';
 
@@ -21,7 +21,7 @@ export const SILLY: MoodArt = {
   isLoop: true,
   durationMs: DURATION_MS,
   keyMs: 0,
-  sender: createSway(DURATION_MS, {
+  sender: createSwayCycle(DURATION_MS, {
     back: {
       expression: 'teasing',
       rootDegrees: -7,
@@ -40,6 +40,7 @@ export const SILLY: MoodArt = {
   props: [
     {
       art: RUBBER_DUCK_ART,
+      worn: { by: 'sender' },
       size: 86,
       pivot: { x: 0, y: 0.38 },
       keyframes: [

@@ -1,15 +1,14 @@
 import sleepImage from '@lobehub/fluent-emoji-3d/assets/1f4a4.webp';
 import teddyBearImage from '@lobehub/fluent-emoji-3d/assets/1f9f8.webp';
-import type { Shape } from '../../art/shape';
 import type { PoseSpec } from '../clips/actorKeyframe';
 import { targetSender } from '../clips/targets';
 import { EFFECTS } from '../effects/effects';
-import { placeHand } from '../gifts/hands';
+import { positionHand } from '../poses/hands';
 import { ARMS } from '../poses/limbs';
 import { attachProp } from './attachProp';
 import type { MoodArt } from './moodArt';
 
-const HOLDING_TEDDY: PoseSpec = { ...ARMS.limp, leadArm: placeHand(22, 42) };
+const HOLDING_TEDDY: PoseSpec = { ...ARMS.limp, leadArm: positionHand(22, 42) };
 const DOZING: PoseSpec = { ...HOLDING_TEDDY, expression: 'asleep', headDegrees: 5, faceOffsetY: 2 };
 const YAWNING: PoseSpec = {
   ...HOLDING_TEDDY,
@@ -20,11 +19,6 @@ const YAWNING: PoseSpec = {
   faceOffsetY: -4,
   rearArm: { shoulderDegrees: 100, elbowDegrees: 40, layer: 'front' },
 };
-const LETTER_Z_PATH = 'M-26 -30H26L-26 30H26';
-const SNORE_ART: Shape[] = [
-  { type: 'path', d: LETTER_Z_PATH, stroke: '#6C63FF', strokeWidth: 28 },
-  { type: 'path', d: LETTER_Z_PATH, stroke: '#FFFFFF', strokeWidth: 14 },
-];
 
 export const SLEEPY: MoodArt = {
   icon: sleepImage,
@@ -57,7 +51,6 @@ export const SLEEPY: MoodArt = {
   effects: [
     {
       ...EFFECTS.snore,
-      particles: [SNORE_ART],
       count: 3,
       at: targetSender('ground', { x: -100, y: -280 }),
       size: 46,

@@ -1,8 +1,8 @@
 import basketballImage from '@lobehub/fluent-emoji-3d/assets/1f3c0.webp';
 import type { PoseSpec } from '../clips/actorKeyframe';
-import { LEAD_HAND, REAR_HAND } from '../gifts/hands';
+import { LEAD_HAND, REAR_HAND } from '../poses/hands';
 import { LEGS } from '../poses/limbs';
-import { createSway } from './loopMoves';
+import { createSwayCycle } from './loopMoves';
 import type { MoodArt } from './moodArt';
 import { DUMBBELL_ART } from './props/handhelds';
 import { SWEAT_DROPS } from './sweatDrops';
@@ -36,7 +36,7 @@ export const SPORTY: MoodArt = {
   isLoop: true,
   durationMs: DURATION_MS,
   keyMs: 0,
-  sender: createSway(DURATION_MS, { back: LEAD_CURL, dip: SQUAT, forward: REAR_CURL }),
+  sender: createSwayCycle(DURATION_MS, { back: LEAD_CURL, dip: SQUAT, forward: REAR_CURL }),
   props: [LEAD_HAND, REAR_HAND].map(at => ({
     art: DUMBBELL_ART,
     size: 72,

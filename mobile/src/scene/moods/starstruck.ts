@@ -2,8 +2,8 @@ import glowingStarImage from '@lobehub/fluent-emoji-3d/assets/1f31f.webp';
 import type { PoseSpec } from '../clips/actorKeyframe';
 import { targetSelf, targetSender } from '../clips/targets';
 import { repeatKeyframes } from '../clips/timing';
-import { drawRays } from '../gifts/rays';
 import { LEGS } from '../poses/limbs';
+import { drawRays } from '../props/rays';
 import type { MoodArt } from './moodArt';
 
 const DURATION_MS = 4000;

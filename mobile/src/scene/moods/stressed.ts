@@ -4,7 +4,7 @@ import type { Shape } from '../../art/shape';
 import type { PoseSpec } from '../clips/actorKeyframe';
 import { targetSender } from '../clips/targets';
 import { repeatKeyframes } from '../clips/timing';
-import { placeHand } from '../gifts/hands';
+import { positionHand } from '../poses/hands';
 import { LEGS } from '../poses/limbs';
 import { createHeadShaking } from '../poses/moves';
 import type { MoodArt } from './moodArt';
@@ -14,8 +14,8 @@ const OVERLOADED: PoseSpec = {
   expression: 'shouting',
   squash: 0.03,
   torsoDegrees: -5,
-  leadArm: placeHand(66, 52),
-  rearArm: placeHand(-6, 54),
+  leadArm: positionHand(66, 52),
+  rearArm: positionHand(-6, 54),
   ...LEGS.knockKneed,
 };
 const TANGLE_PATH =
@@ -68,7 +68,7 @@ export const STRESSED: MoodArt = {
       size: 84,
       hasText: true,
       keyframes: [
-        { atMs: 0, at: targetSender('ground', { x: -112, y: -344 }), degrees: -16 },
+        { atMs: 0, at: targetSender('ground', { x: -112, y: -40 }), degrees: -16 },
         ...repeatKeyframes({ fromMs: 100, toMs: 1200, count: 6 }, { degrees: 6 }, { degrees: -16 }),
       ],
     },
@@ -76,7 +76,7 @@ export const STRESSED: MoodArt = {
       art: TANGLE_ART,
       size: 100,
       keyframes: [
-        { atMs: 0, at: targetSender('ground', { x: 40, y: -368 }) },
+        { atMs: 0, layer: 'behind', at: targetSender('ground', { x: -96, y: -372 }) },
         ...repeatKeyframes(
           { fromMs: 650, toMs: 5200, count: 4 },
           { degrees: 14, scaleX: 0.85 },

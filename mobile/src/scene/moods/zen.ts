@@ -1,7 +1,7 @@
 import lotusImage from '@lobehub/fluent-emoji-3d/assets/1fab7.webp';
 import type { PoseSpec } from '../clips/actorKeyframe';
 import { targetSender } from '../clips/targets';
-import { drawGlow, drawPetal } from '../gifts/propArt';
+import { drawGlow, drawPetal } from '../effects/particleArt';
 import { attachProp } from './attachProp';
 import type { MoodArt } from './moodArt';
 import { LOTUS_SEAT_ART } from './props/seats';

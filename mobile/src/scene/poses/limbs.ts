@@ -133,4 +133,16 @@ export const LEGS = {
     leadLeg: { hipDegrees: -82, kneeDegrees: 78 },
     rearLeg: { hipDegrees: -72, kneeDegrees: 70 },
   },
+  anklesCrossed: {
+    leadLeg: { hipDegrees: -6, kneeDegrees: 44 },
+    rearLeg: { hipDegrees: -6, kneeDegrees: 8 },
+  },
+  toeUp: {
+    leadLeg: { hipDegrees: -14, kneeDegrees: -12 },
+    rearLeg: { hipDegrees: 4, kneeDegrees: -3 },
+  },
+  toeDown: {
+    leadLeg: { hipDegrees: -22, kneeDegrees: 20 },
+    rearLeg: { hipDegrees: 4, kneeDegrees: -3 },
+  },
 } satisfies Record<string, PoseSpec>;

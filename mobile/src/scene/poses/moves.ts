@@ -16,14 +16,14 @@ export function createWaving(repetition: Repetition): ActorKeyframe[] {
 }
 
 export function createClapping(repetition: Repetition): ActorKeyframe[] {
-  const placeHands = (gap: number): PoseSpec => ({
+  const positionHands = (gap: number): PoseSpec => ({
     leadArm: { reach: targetSelf('chest', { x: gap }), bend: 'backward', handShape: 'open' },
     rearArm: { reach: targetSelf('chest', { x: -gap }), handShape: 'open' },
   });
   return repeatKeyframes(
     repetition,
-    { ...placeHands(30), squash: 0 },
-    { ...placeHands(7), squash: 0.03 },
+    { ...positionHands(30), squash: 0 },
+    { ...positionHands(7), squash: 0.03 },
   );
 }
 

@@ -4,7 +4,7 @@ import { BONE_ANCHORS, type AnchorName } from '../clips/anchors';
 import type { Target } from '../clips/targets';
 import type { ByRole } from '../stage';
 import type { ActorFrame } from './frame';
-import { convertRigToStage } from './placeActor';
+import { convertRigToStage } from './positionActor';
 
 interface TargetLocation extends Point {
   degrees: number;

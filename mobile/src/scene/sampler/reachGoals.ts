@@ -4,7 +4,7 @@ import { mixNumbers } from './interpolation';
 import { getArmChain, getLegChain } from './limbChains';
 import { locateTarget } from './locateTarget';
 import type { ActorValue, ArmName, LegName, LimbSolution } from './motion';
-import { convertStageToRig, placeActor } from './placeActor';
+import { convertStageToRig, positionActor } from './positionActor';
 import type { TrackPosition } from './seekTrack';
 import { solveLimb } from './solveLimb';
 
@@ -60,5 +60,5 @@ export function reachGoals(
       pose[name] = { hipDegrees: upperDegrees, kneeDegrees: lowerDegrees };
     }
   }
-  return hasGoal ? placeActor({ ...state, pose }, role === 'sender' ? 1 : -1) : actors[role];
+  return hasGoal ? positionActor({ ...state, pose }, role === 'sender' ? 1 : -1) : actors[role];
 }

@@ -1,7 +1,7 @@
 import type { ByRole } from '../stage';
 import type { ActorFrame } from './frame';
 import type { Motion } from './motion';
-import { placeActor } from './placeActor';
+import { positionActor } from './positionActor';
 import { reachGoals } from './reachGoals';
 import { sampleBody } from './sampleBody';
 import { seekTrack } from './seekTrack';
@@ -14,8 +14,8 @@ export function sampleActors(tracks: Motion['actors'], timeMs: number): ByRole<A
   const senderPosition = seekTrack(tracks.sender, timeMs);
   const receiverPosition = seekTrack(tracks.receiver, timeMs);
   const actors = {
-    sender: placeActor(sampleBody(senderPosition), 1),
-    receiver: placeActor(sampleBody(receiverPosition), -1),
+    sender: positionActor(sampleBody(senderPosition), 1),
+    receiver: positionActor(sampleBody(receiverPosition), -1),
   };
   for (let pass = 0; pass < SOLVER_PASS_COUNT; pass++) {
     actors.sender = reachGoals(actors, 'sender', senderPosition);

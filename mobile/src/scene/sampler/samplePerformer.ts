@@ -4,7 +4,7 @@ import type { ActorFrame, ActorState, ClipFrame, SpriteFrame } from './frame';
 import { mixNumbers } from './interpolation';
 import { mixActorStates } from './mixActorStates';
 import type { Motion } from './motion';
-import { placeActor } from './placeActor';
+import { positionActor } from './positionActor';
 import { sampleClip } from './sampleClip';
 
 const BLEND_MS = 260;
@@ -62,7 +62,7 @@ export function samplePerformer(
   const state = clipActor ? clipActor.state : addBreath(loopFrame.actors.sender.state, timeMs);
   const from = blend && weight < 1 ? blend.from : null;
   return {
-    actor: placeActor(from ? mixActorStates(from.actor.state, state, weight) : state, direction),
+    actor: positionActor(from ? mixActorStates(from.actor.state, state, weight) : state, direction),
     isInFront,
     isBlinking: !isStill && timeMs % BLINK_INTERVAL_MS > BLINK_INTERVAL_MS - BLINK_MS,
     loopSprites: loopFrame.sprites,

@@ -7,7 +7,7 @@ import type { Sprite } from '../compiler/compileEffect';
 import { getLayerDepth, SHADOW_DEPTH, SPRITE_DEPTHS } from '../depths';
 import type { ActorFrame, ClipFrame, SpriteFrame } from '../sampler/frame';
 import { isSpriteVisible } from '../sampler/isSpriteVisible';
-import { placeBone } from '../sampler/placeBone';
+import { positionBone } from '../sampler/positionBone';
 import { getShadowScale, SHADOW_SHAPES } from '../shadow';
 import { VECTOR_SPRITE_BOUNDS, type ByRole } from '../stage';
 
@@ -27,7 +27,7 @@ function drawActor(actor: ActorFrame, layers: AvatarLayer[], isInFront: boolean)
   const { state } = actor;
   const shadow = transformShapes({ x: actor.x, scale: getShadowScale(actor) }, SHADOW_SHAPES);
   const bones = layers.map((layer): StackedLayer => {
-    const { degrees, ...placement } = placeBone(actor, layer.bone);
+    const { degrees, ...placement } = positionBone(actor, layer.bone);
     const placed = transformShapes({ ...placement, rotate: degrees }, drawLayer(layer, state.pose));
     const depth = getLayerDepth(layer, { ...state, isInFront });
     return { type: 'shapes', shapes: [{ ...placed, opacity: state.opacity }], depth };

@@ -6,7 +6,7 @@ import type { ActorFrame } from '../sampler/frame';
 import { getTipLength } from '../sampler/limbChains';
 import { locateTarget } from '../sampler/locateTarget';
 import type { ArmName, LegName, Motion } from '../sampler/motion';
-import { convertRigToStage } from '../sampler/placeActor';
+import { convertRigToStage } from '../sampler/positionActor';
 import { LIMB_NAMES } from '../sampler/reachGoals';
 import { sampleClip } from '../sampler/sampleClip';
 import { seekTrack } from '../sampler/seekTrack';

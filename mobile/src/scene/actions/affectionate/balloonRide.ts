@@ -2,7 +2,7 @@ import balloonImage from '@lobehub/fluent-emoji-3d/assets/1f388.webp';
 import { targetPartner, targetReceiver, targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
@@ -14,7 +14,7 @@ const RELEASE_MS = 2750;
 const LANDING_MS = 3050;
 const DRIFTING = { fromMs: 2250, toMs: RELEASE_MS, count: 1 };
 
-const HOLDING_STRINGS = placeHand(-122, -30);
+const HOLDING_STRINGS = positionHand(-122, -30);
 
 export const BALLOON_RIDE: ActionArt = {
   icon: balloonImage,
@@ -29,7 +29,7 @@ export const BALLOON_RIDE: ActionArt = {
       expression: 'winking',
       advance: 80,
       lift: 46,
-      leadArm: placeHand(92, 18),
+      leadArm: positionHand(92, 18),
     },
     { atMs: AIRBORNE_MS, expression: 'laughing', advance: 96, lift: 88, faceOffsetY: 2 },
     ...repeatKeyframes(

@@ -4,7 +4,7 @@ import { targetReceiver, targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
 import { createHeartsAbove } from '../../effects/headEffects';
-import { ARM_HOLDING_OUT, placeHand, placeHandAtMouth } from '../../poses/hands';
+import { ARM_HOLDING_OUT, positionHand, positionHandAtMouth } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createSwaying } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -24,7 +24,7 @@ export const BLOW_KISS: ActionArt = {
       pose: POSES.stand,
       expression: 'kissing',
       advance: -36,
-      leadArm: { ...placeHandAtMouth(20, 16), handShape: 'open' },
+      leadArm: { ...positionHandAtMouth(20, 16), handShape: 'open' },
     },
     { atMs: BLOW_MS - 180, torsoDegrees: -9, headDegrees: -5, squash: -0.04 },
     {
@@ -35,7 +35,7 @@ export const BLOW_KISS: ActionArt = {
       headDegrees: -8,
       faceOffsetX: 12,
       squash: 0,
-      leadArm: placeHand(96, -20, 'open'),
+      leadArm: positionHand(96, -20, 'open'),
       rearArm: ARMS.out.rearArm,
       ...LEGS.heelUp,
     },
@@ -58,7 +58,7 @@ export const BLOW_KISS: ActionArt = {
       holdMs: 60,
       pose: POSES.cheer,
       headDegrees: -12,
-      leadArm: placeHand(100, -70, 'open'),
+      leadArm: positionHand(100, -70, 'open'),
     },
     { atMs: 2020, ease: 'accelerate', pose: POSES.land, leadArm: ARM_HOLDING_OUT },
     { atMs: KEEP_MS, pose: POSES.adore, ...ARMS.onBelly },

@@ -4,7 +4,7 @@ import { targetReceiver, targetSender } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
 import { createHeartsAbove } from '../../effects/headEffects';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import { createRotatingRays } from '../../props/rays';
@@ -20,7 +20,7 @@ const HOVERING: PoseSpec = {
   lift: 70,
   rootDegrees: 8,
   headDegrees: -10,
-  leadArm: placeHand(104, -2),
+  leadArm: positionHand(104, -2),
   ...LEGS.jumping,
 };
 
@@ -30,13 +30,19 @@ export const CUPID: ActionArt = {
   keyMs: RELEASE_MS + 90,
   sender: [
     { atMs: 240, pose: POSES.crouch, expression: 'smug' },
-    { atMs: AIM_MS, ease: 'decelerate', pose: HOVERING, advance: -50, rearArm: placeHand(50, 0) },
+    {
+      atMs: AIM_MS,
+      ease: 'decelerate',
+      pose: HOVERING,
+      advance: -50,
+      rearArm: positionHand(50, 0),
+    },
     {
       atMs: RELEASE_MS - 160,
       holdMs: 160,
       expression: 'winking',
       lift: 84,
-      rearArm: placeHand(4, 0),
+      rearArm: positionHand(4, 0),
     },
     {
       atMs: HIT_MS,

@@ -10,7 +10,7 @@ import type { ActionArt } from '../actionArt';
 const PAT_TIMES_MS = [1050, 1430, 1810];
 const HAND_DROP_MS = 150;
 
-function placeHandOverHead(height: number): ArmSpec {
+function positionHandOverHead(height: number): ArmSpec {
   return {
     reach: targetPartner('temple', { x: -18, y: -42 - height }),
     handShape: 'open',
@@ -32,14 +32,19 @@ export const HEAD_PAT: ActionArt = {
       rearArm: ARMS.behindBack.rearArm,
     },
     ...PAT_TIMES_MS.flatMap((atMs): ActorKeyframe[] => [
-      { atMs: atMs - HAND_DROP_MS, squash: -0.05, leadArm: placeHandOverHead(20), ...LEGS.heelUp },
+      {
+        atMs: atMs - HAND_DROP_MS,
+        squash: -0.05,
+        leadArm: positionHandOverHead(20),
+        ...LEGS.heelUp,
+      },
       {
         atMs,
         ease: 'accelerate',
         holdMs: 80,
         expression: 'laughing',
         squash: -0.02,
-        leadArm: placeHandOverHead(0),
+        leadArm: positionHandOverHead(0),
       },
     ]),
     { atMs: 2300, holdMs: 420, pose: POSES.proud, expression: 'happy', advance: 6 },

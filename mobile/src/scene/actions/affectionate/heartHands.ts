@@ -4,7 +4,7 @@ import type { PropKeyframe } from '../../clips/clip';
 import { targetReceiver, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createNodding } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -85,7 +85,7 @@ export const HEART_HANDS: ActionArt = {
       holdMs: 200,
       pose: POSES.gasp,
       advance: -44,
-      leadArm: placeHand(70, 10, 'open'),
+      leadArm: positionHand(70, 10, 'open'),
     },
     ...createCelebration(1),
   ],

@@ -3,7 +3,7 @@ import type { ActorKeyframe, ArmSpec } from '../../clips/actorKeyframe';
 import { targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import { createRotatingRays } from '../../props/rays';
@@ -16,7 +16,7 @@ const SHAKING = { fromMs: 1350, toMs: 1800, count: 2 };
 
 /** `side` is -1 for the sender and 1 for the receiver. The fingertips cross the center line. */
 function createPledge(side: number): ActorKeyframe[] {
-  const placeFinger = (y: number): ArmSpec => ({
+  const positionFinger = (y: number): ArmSpec => ({
     reach: targetStage(-7 * side, y),
     handShape: 'point',
     wristDegrees: -30,
@@ -27,13 +27,13 @@ function createPledge(side: number): ActorKeyframe[] {
       holdMs: 60,
       pose: LEGS.apart,
       expression: 'determined',
-      leadArm: placeFinger(-170),
-      rearArm: placeHand(0, 0, 'open'),
+      leadArm: positionFinger(-170),
+      rearArm: positionHand(0, 0, 'open'),
     },
     ...repeatKeyframes(
       SHAKING,
-      { squash: -0.02, leadArm: placeFinger(-190) },
-      { squash: 0.04, leadArm: placeFinger(-140) },
+      { squash: -0.02, leadArm: positionFinger(-190) },
+      { squash: 0.04, leadArm: positionFinger(-140) },
     ),
     {
       atMs: SEAL_MS,
@@ -42,7 +42,7 @@ function createPledge(side: number): ActorKeyframe[] {
       expression: 'laughing',
       squash: 0,
       headDegrees: -6,
-      leadArm: placeFinger(-176),
+      leadArm: positionFinger(-176),
     },
   ];
 }
@@ -52,7 +52,7 @@ export const PINKY_PROMISE: ActionArt = {
   durationMs: 3100,
   keyMs: SEAL_MS + 260,
   sender: [
-    { atMs: 240, holdMs: 100, expression: 'content', rearArm: placeHand(0, 0, 'open') },
+    { atMs: 240, holdMs: 100, expression: 'content', rearArm: positionHand(0, 0, 'open') },
     {
       atMs: 560,
       ease: 'overshoot',

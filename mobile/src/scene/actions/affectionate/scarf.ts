@@ -3,7 +3,7 @@ import snowflakeImage from '@lobehub/fluent-emoji-3d/assets/2744-fe0f.webp';
 import { targetPartner, targetReceiver, targetSender, targetStage } from '../../clips/targets';
 import { createHeartsAbove } from '../../effects/headEffects';
 import { drawGlow, drawSparkle } from '../../effects/particleArt';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createSwaying, createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -24,7 +24,7 @@ export const SCARF: ActionArt = {
       ease: 'overshoot',
       holdMs: 160,
       pose: POSES.present,
-      leadArm: placeHand(100, -30),
+      leadArm: positionHand(100, -30),
     },
     {
       atMs: WRAP_MS - 80,

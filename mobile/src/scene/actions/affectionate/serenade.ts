@@ -6,7 +6,7 @@ import type { PoseSpec } from '../../clips/actorKeyframe';
 import { targetReceiver, targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import { createSwaying } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -33,13 +33,13 @@ export const SERENADE: ActionArt = {
       pose: POSES.kneel,
       expression: 'smug',
       advance: RETREAT,
-      leadArm: placeHand(86, -6),
-      rearArm: placeHand(-14, 16),
+      leadArm: positionHand(86, -6),
+      rearArm: positionHand(-14, 16),
     },
     ...repeatKeyframes(
       { fromMs: 600, toMs: 1920, count: 4 },
-      { expression: 'laughing', headDegrees: -13, squash: 0.03, rearArm: placeHand(-8, 46) },
-      { expression: 'kissing', headDegrees: -5, squash: 0, rearArm: placeHand(-14, 16) },
+      { expression: 'laughing', headDegrees: -13, squash: 0.03, rearArm: positionHand(-8, 46) },
+      { expression: 'kissing', headDegrees: -5, squash: 0, rearArm: positionHand(-14, 16) },
     ),
     {
       atMs: HIGH_NOTE_MS,
@@ -71,13 +71,13 @@ export const SERENADE: ActionArt = {
     },
     { atMs: 860, pose: ARMS.onCheeks, expression: 'loving', ...ON_BALCONY },
     ...createSwaying({ fromMs: 1100, toMs: 1900, count: 2 }),
-    { atMs: HIGH_NOTE_MS, expression: 'happy', leadArm: placeHand(84, -20) },
+    { atMs: HIGH_NOTE_MS, expression: 'happy', leadArm: positionHand(84, -20) },
     {
       atMs: HIGH_NOTE_MS + 180,
       holdMs: END_MS - HIGH_NOTE_MS - 180,
       expression: 'kissing',
       torsoDegrees: 9,
-      leadArm: placeHand(108, -36, 'open'),
+      leadArm: positionHand(108, -36, 'open'),
     },
     { atMs: END_MS + 200, ease: 'accelerate', pose: POSES.land, expression: 'happy' },
   ],

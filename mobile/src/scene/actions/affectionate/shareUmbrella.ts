@@ -3,7 +3,7 @@ import type { Effect } from '../../clips/clip';
 import { targetPartner, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -75,7 +75,7 @@ export const SHARE_UMBRELLA: ActionArt = {
         expression: 'loving',
         headDegrees: 5,
         squash: 0.03,
-        rearArm: placeHand(0, 0, 'open'),
+        rearArm: positionHand(0, 0, 'open'),
         ...LEGS.heelUp,
       },
       { headDegrees: 1, squash: 0 },

@@ -4,7 +4,7 @@ import type { ArmSpec, PoseSpec } from '../../clips/actorKeyframe';
 import { targetPartner, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import { createDimming } from '../../props/dimming';
@@ -33,7 +33,7 @@ export const SLOW_DANCE: ActionArt = {
       headDegrees: 0,
       leadArm: { reach: targetStage(-10, -140), handShape: 'open' },
     },
-    { atMs: HOLD_MS, pose: DANCE_HOLD, advance: 46, leadArm: placeHand(72, -4) },
+    { atMs: HOLD_MS, pose: DANCE_HOLD, advance: 46, leadArm: positionHand(72, -4) },
     ...repeatKeyframes(
       STEPPING,
       { advance: 86, torsoDegrees: 6 },
@@ -45,7 +45,7 @@ export const SLOW_DANCE: ActionArt = {
       expression: 'laughing',
       advance: 26,
       headDegrees: -10,
-      leadArm: placeHand(96, -62, 'open'),
+      leadArm: positionHand(96, -62, 'open'),
       rearArm: ARMS.behindBack.rearArm,
     },
     {

@@ -4,7 +4,7 @@ import type { Prop } from '../../clips/clip';
 import { targetReceiver, targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { createClapping } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -49,17 +49,17 @@ export const APPLAUSE: ActionArt = {
       holdMs: 200,
       expression: 'surprised',
       faceOffsetX: 7,
-      rearArm: placeHand(0, 0, 'open'),
+      rearArm: positionHand(0, 0, 'open'),
     },
     { atMs: 1340, ease: 'overshoot', pose: POSES.welcome, advance: -20 },
     { atMs: BOW_MS, holdMs: 280, pose: POSES.bow, torsoDegrees: 20, headDegrees: 4 },
-    { atMs: CATCH_MS - 100, holdMs: 100, pose: POSES.present, leadArm: placeHand(100, -36) },
+    { atMs: CATCH_MS - 100, holdMs: 100, pose: POSES.present, leadArm: positionHand(100, -36) },
     {
       atMs: CATCH_MS + 200,
       ease: 'overshoot',
       holdMs: 300,
       expression: 'winking',
-      leadArm: placeHand(88, 4),
+      leadArm: positionHand(88, 4),
       ...LEGS.heelUp,
     },
   ],

@@ -4,7 +4,7 @@ import type { Prop } from '../../clips/clip';
 import { targetReceiver, targetSender, targetStage, type Target } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createJump } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -21,7 +21,7 @@ const CAKE_ON_PALM = { x: 30, y: -62 };
 
 const CARRYING_CAKE: PoseSpec = {
   headDegrees: -8,
-  leadArm: { ...placeHand(82, 40, 'open'), wristDegrees: -30 },
+  leadArm: { ...positionHand(82, 40, 'open'), wristDegrees: -30 },
   rearArm: ARMS.wide.rearArm,
 };
 

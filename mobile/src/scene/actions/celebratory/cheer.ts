@@ -5,7 +5,7 @@ import type { Prop } from '../../clips/clip';
 import { targetReceiver, targetSender } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createJump, createNodding } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -18,15 +18,15 @@ const POM_POM = drawPomPom('#FF3D8B', '#FFD84D');
 const CHANT_FORWARD: PoseSpec = {
   expression: 'happy',
   torsoDegrees: -6,
-  leadArm: placeHand(104, -58),
-  rearArm: placeHand(-62, 40),
+  leadArm: positionHand(104, -58),
+  rearArm: positionHand(-62, 40),
   ...LEGS.kneeUp,
 };
 const CHANT_BACKWARD: PoseSpec = {
   expression: 'laughing',
   torsoDegrees: 6,
-  leadArm: placeHand(58, 40),
-  rearArm: placeHand(-112, -58),
+  leadArm: positionHand(58, 40),
+  rearArm: positionHand(-112, -58),
   ...LEGS.heelUp,
 };
 const HIGH_V: PoseSpec = { leadArm: CHANT_FORWARD.leadArm, rearArm: CHANT_BACKWARD.rearArm };

@@ -3,7 +3,7 @@ import type { ActorKeyframe, PoseSpec } from '../../clips/actorKeyframe';
 import { targetReceiver, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -40,11 +40,11 @@ export const CHEST_BUMP: ActionArt = {
       {
         expression: 'shouting',
         headDegrees: -7,
-        leadArm: placeHand(16, 0),
-        rearArm: placeHand(-56, 8),
+        leadArm: positionHand(16, 0),
+        rearArm: positionHand(-56, 8),
         ...LEGS.apart,
       },
-      { leadArm: { ...placeHand(52, 8), bend: 'backward' }, rearArm: placeHand(-14, 0) },
+      { leadArm: { ...positionHand(52, 8), bend: 'backward' }, rearArm: positionHand(-14, 0) },
     ),
     ...RUN_AND_BUMP,
     { atMs: LANDING_MS, arc: 30, pose: POSES.land, advance: 0 },

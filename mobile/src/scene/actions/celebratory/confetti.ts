@@ -3,7 +3,7 @@ import type { PoseSpec } from '../../clips/actorKeyframe';
 import type { Prop } from '../../clips/clip';
 import { targetSender, targetStage } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -16,11 +16,11 @@ const MUZZLE = targetStage(10, -230);
 
 const AIMING: PoseSpec = {
   headDegrees: -8,
-  leadArm: placeHand(74, 16),
-  rearArm: placeHand(44, 34),
+  leadArm: positionHand(74, 16),
+  rearArm: positionHand(44, 34),
   ...LEGS.apart,
 };
-const STRING_PULLED: PoseSpec = { torsoDegrees: -6, rearArm: placeHand(-40, 40) };
+const STRING_PULLED: PoseSpec = { torsoDegrees: -6, rearArm: positionHand(-40, 40) };
 
 function createConfettiCloud(x: number, index: number): Prop {
   return {

@@ -3,7 +3,7 @@ import type { ActorKeyframe, PoseSpec } from '../../clips/actorKeyframe';
 import type { HapticCue, PropKeyframe } from '../../clips/clip';
 import { targetPartner, targetReceiver, targetSender, targetStage } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createWaving } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -16,7 +16,7 @@ const CROWNING_MS = 1750;
 const ENTHRONED_MS = 2200;
 const END_MS = 3120;
 
-const SCEPTER_RAISED: PoseSpec = { ...POSES.present, leadArm: placeHand(96, -30) };
+const SCEPTER_RAISED: PoseSpec = { ...POSES.present, leadArm: positionHand(96, -30) };
 const SCEPTER_ON_SHOULDER: PoseSpec = {
   expression: 'content',
   torsoDegrees: 4,
@@ -49,7 +49,7 @@ export const CORONATION: ActionArt = {
       pose: POSES.bow,
       torsoDegrees: 12,
       headDegrees: 6,
-      leadArm: placeHand(84, 10),
+      leadArm: positionHand(84, 10),
       ...LEGS.oneKnee,
     },
   ],
@@ -59,7 +59,7 @@ export const CORONATION: ActionArt = {
       holdMs: 660,
       pose: POSES.kneel,
       expression: 'content',
-      rearArm: placeHand(0, 0, 'open'),
+      rearArm: positionHand(0, 0, 'open'),
     },
     {
       atMs: 1380,

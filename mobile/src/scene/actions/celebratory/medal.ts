@@ -2,7 +2,7 @@ import medalImage from '@lobehub/fluent-emoji-3d/assets/1f3c5.webp';
 import { targetPartner, targetReceiver, targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createBouncing, createClapping } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -26,7 +26,7 @@ export const MEDAL: ActionArt = {
       ease: 'overshoot',
       holdMs: 200,
       pose: POSES.present,
-      leadArm: placeHand(104, -40),
+      leadArm: positionHand(104, -40),
     },
     {
       atMs: AWARD_MS,

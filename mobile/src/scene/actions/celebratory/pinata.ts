@@ -4,7 +4,7 @@ import pinataImage from '@lobehub/fluent-emoji-3d/assets/1fa85.webp';
 import type { PoseSpec } from '../../clips/actorKeyframe';
 import type { Prop } from '../../clips/clip';
 import { targetReceiver, targetSender, targetStage } from '../../clips/targets';
-import { ARM_HOLDING_OUT, placeHand } from '../../poses/hands';
+import { ARM_HOLDING_OUT, positionHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { createBouncing, createJump } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -25,7 +25,7 @@ const WINDING_UP: PoseSpec = {
   expression: 'determined',
   torsoDegrees: -10,
   faceOffsetY: -6,
-  leadArm: placeHand(96, -10),
+  leadArm: positionHand(96, -10),
 };
 const SWINGING: PoseSpec = { ...POSES.swing, lift: 40, faceOffsetY: -5, ...LEGS.jumping };
 

@@ -4,7 +4,7 @@ import type { Prop } from '../../clips/clip';
 import { targetReceiver, targetSender, targetStage, type Target } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
 import { BUBBLE_ART } from '../../effects/particleArt';
-import { ARM_HOLDING_OUT, placeHand, placeHandAtMouth } from '../../poses/hands';
+import { ARM_HOLDING_OUT, positionHand, positionHandAtMouth } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createNodding } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -16,7 +16,11 @@ const SIP_MS = 1950;
 const HICCUP_MS = 2500;
 const CLINK_POINT = targetStage(0, -248);
 
-const GLASS_RAISED: PoseSpec = { torsoDegrees: -4, headDegrees: -8, leadArm: placeHand(104, -30) };
+const GLASS_RAISED: PoseSpec = {
+  torsoDegrees: -4,
+  headDegrees: -8,
+  leadArm: positionHand(104, -30),
+};
 
 function createClinkAndSip(handX: number): ActorKeyframe[] {
   return [
@@ -45,7 +49,7 @@ function createClinkAndSip(handX: number): ActorKeyframe[] {
       expression: 'kissing',
       torsoDegrees: -6,
       headDegrees: -8,
-      leadArm: placeHandAtMouth(80, 22),
+      leadArm: positionHandAtMouth(80, 22),
     },
   ];
 }
@@ -77,7 +81,7 @@ export const TOAST: ActionArt = {
       pose: GLASS_RAISED,
       expression: 'talking',
       advance: -20,
-      rearArm: placeHand(0, 0, 'open'),
+      rearArm: positionHand(0, 0, 'open'),
     },
     ...createNodding({ fromMs: 480, toMs: 940, count: 2 }),
     ...createClinkAndSip(-38),

@@ -2,7 +2,7 @@ import handsetImage from '@lobehub/fluent-emoji-3d/assets/1f4de.webp';
 import type { PoseSpec } from '../../clips/actorKeyframe';
 import { targetReceiver, targetSelf, targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -33,7 +33,7 @@ export const CALL_ME: ActionArt = {
       pose: POSES.crouch,
       expression: 'happy',
       advance: RETREAT,
-      leadArm: placeHand(66, 36),
+      leadArm: positionHand(66, 36),
     },
     { atMs: TOSS_MS, ease: 'decelerate', holdMs: 200, pose: POSES.present },
     { atMs: RING_MS - 120, holdMs: ANSWER_MS - RING_MS, pose: ON_THE_PHONE, expression: 'winking' },
@@ -50,16 +50,21 @@ export const CALL_ME: ActionArt = {
       pose: POSES.present,
       expression: 'surprised',
       advance: RETREAT,
-      leadArm: placeHand(100, -10),
+      leadArm: positionHand(100, -10),
     },
     {
       atMs: CATCH_MS + 140,
       holdMs: RING_MS - CATCH_MS - 140,
       expression: 'confused',
       squash: 0.04,
-      leadArm: placeHand(96, 20),
+      leadArm: positionHand(96, 20),
     },
-    { atMs: RING_MS + 120, ease: 'decelerate', pose: POSES.startled, leadArm: placeHand(104, 6) },
+    {
+      atMs: RING_MS + 120,
+      ease: 'decelerate',
+      pose: POSES.startled,
+      leadArm: positionHand(104, 6),
+    },
     { atMs: 1560, lift: 0, rootDegrees: 0, ...LEGS.straight },
     { atMs: ANSWER_MS, pose: ON_THE_PHONE, expression: 'laughing', ...LEGS.heelUp },
     ...createBouncing(CHATTING),

@@ -5,7 +5,7 @@ import type { Prop, PropKeyframe } from '../../clips/clip';
 import { targetReceiver, targetSender, targetStage, type Target } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
 import { drawScent } from '../../effects/particleArt';
-import { placeHand, placeHandAtMouth } from '../../poses/hands';
+import { positionHand, positionHandAtMouth } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -27,9 +27,9 @@ const SIPPING: PoseSpec = {
   ...AT_TABLE,
   expression: 'content',
   headDegrees: -8,
-  leadArm: placeHandAtMouth(-4, 36),
+  leadArm: positionHandAtMouth(-4, 36),
 };
-const MUG_LIFTED: PoseSpec = { ...AT_TABLE, headDegrees: -6, leadArm: placeHand(84, -34) };
+const MUG_LIFTED: PoseSpec = { ...AT_TABLE, headDegrees: -6, leadArm: positionHand(84, -34) };
 const MUG = { size: 70, pivot: { x: -0.4, y: 0 } };
 
 function createFurniture(art: Shape[], size: number, x: number): Prop {

@@ -9,7 +9,7 @@ import {
 } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
 import { drawScent } from '../../effects/particleArt';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { createBouncing, createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -24,7 +24,7 @@ const CURE_MS = 2250;
 const RECOVERY_MS = 2500;
 
 const POT_ON_PALM = targetSender('rearHand', { x: -6, y: -40 });
-const CARRYING_POT = placeHand(-98, 26, 'open');
+const CARRYING_POT = positionHand(-98, 26, 'open');
 
 /** Stays on the receiver until the cure throws it to `destination`. */
 function createDiscarding(
@@ -49,7 +49,7 @@ export const GET_WELL: ActionArt = {
       expression: 'kissing',
       advance: 20,
       faceOffsetX: 12,
-      leadArm: placeHand(52, -6),
+      leadArm: positionHand(52, -6),
     },
     {
       atMs: FEED_MS,
@@ -65,7 +65,7 @@ export const GET_WELL: ActionArt = {
       atMs: 1950,
       holdMs: CURE_MS - 1950,
       advance: 20,
-      leadArm: placeHand(66, 16),
+      leadArm: positionHand(66, 16),
       ...LEGS.straight,
     },
     { atMs: RECOVERY_MS, expression: 'surprised', advance: 0, torsoDegrees: -7 },

@@ -1,7 +1,7 @@
 import cloverImage from '@lobehub/fluent-emoji-3d/assets/1f340.webp';
 import { targetPartner, targetReceiver, targetSender, targetStage } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
-import { ARM_HOLDING_OUT, placeHand } from '../../poses/hands';
+import { ARM_HOLDING_OUT, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -37,7 +37,7 @@ export const GOOD_LUCK: ActionArt = {
       pose: POSES.cheer,
       lift: 20,
       advance: -16,
-      leadArm: placeHand(106, -30),
+      leadArm: positionHand(106, -30),
     },
     { atMs: 1260, ease: 'accelerate', pose: POSES.land, leadArm: ARM_HOLDING_OUT },
     {
@@ -70,7 +70,7 @@ export const GOOD_LUCK: ActionArt = {
       pose: POSES.proud,
       expression: 'starstruck',
       advance: -14,
-      leadArm: placeHand(112, -16),
+      leadArm: positionHand(112, -16),
     },
     ...createBouncing({ fromMs: 2250, toMs: END_MS, count: 2 }),
   ],

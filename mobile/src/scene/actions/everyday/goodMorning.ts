@@ -1,7 +1,7 @@
 import sunImage from '@lobehub/fluent-emoji-3d/assets/1f31e.webp';
 import alarmClockImage from '@lobehub/fluent-emoji-3d/assets/23f0.webp';
 import { targetSender, targetStage } from '../../clips/targets';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling, createWaving } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -30,7 +30,7 @@ export const GOOD_MORNING: ActionArt = {
       pose: POSES.offer,
       expression: 'smug',
       advance: -24,
-      leadArm: placeHand(88, 30, 'open'),
+      leadArm: positionHand(88, 30, 'open'),
     },
     {
       atMs: RING_MS,
@@ -38,7 +38,7 @@ export const GOOD_MORNING: ActionArt = {
       expression: 'laughing',
       advance: -6,
       torsoDegrees: -4,
-      leadArm: placeHand(104, 20, 'open'),
+      leadArm: positionHand(104, 20, 'open'),
     },
     ...createTrembling({ fromMs: RING_MS + 60, toMs: 1650, count: 5 }),
     {

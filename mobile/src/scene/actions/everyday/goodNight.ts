@@ -3,7 +3,7 @@ import type { Prop } from '../../clips/clip';
 import { targetReceiver, targetSelf, targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import { createDimming } from '../../props/dimming';
@@ -33,7 +33,7 @@ export const GOOD_NIGHT: ActionArt = {
   keyMs: 2750,
   sender: [
     { atMs: 420, pose: POSES.offer },
-    { atMs: TOSS_MS - 180, torsoDegrees: -8, squash: 0.05, leadArm: placeHand(60, 30) },
+    { atMs: TOSS_MS - 180, torsoDegrees: -8, squash: 0.05, leadArm: positionHand(60, 30) },
     {
       atMs: TOSS_MS,
       ease: 'decelerate',

@@ -12,7 +12,7 @@ const GRIP_MS = 750;
 const POLITE_SHAKING = { fromMs: 950, toMs: 1370, count: 2 };
 const WILD_SHAKING = { fromMs: 1560, toMs: 2110, count: 3 };
 
-function placeGrip(y: number): ArmSpec {
+function positionGrip(y: number): ArmSpec {
   return { reach: targetStage(-6, y), handShape: 'open' };
 }
 
@@ -27,14 +27,18 @@ export const HANDSHAKE: ActionArt = {
       holdMs: GRIP_MS - 360,
       pose: POSES.offer,
       advance: 16,
-      leadArm: placeGrip(-134),
+      leadArm: positionGrip(-134),
       rearArm: ARMS.onHips.rearArm,
     },
-    ...repeatKeyframes(POLITE_SHAKING, { leadArm: placeGrip(-150) }, { leadArm: placeGrip(-122) }),
+    ...repeatKeyframes(
+      POLITE_SHAKING,
+      { leadArm: positionGrip(-150) },
+      { leadArm: positionGrip(-122) },
+    ),
     ...repeatKeyframes(
       WILD_SHAKING,
-      { expression: 'laughing', squash: -0.03, leadArm: placeGrip(-186), ...LEGS.apart },
-      { squash: 0.06, leadArm: placeGrip(-104) },
+      { expression: 'laughing', squash: -0.03, leadArm: positionGrip(-186), ...LEGS.apart },
+      { squash: 0.06, leadArm: positionGrip(-104) },
     ),
     { atMs: 2400, ease: 'overshoot', holdMs: 480, pose: POSES.thumbUp, advance: 0 },
   ],

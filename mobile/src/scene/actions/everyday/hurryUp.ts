@@ -3,7 +3,7 @@ import stopwatchImage from '@lobehub/fluent-emoji-3d/assets/23f1-fe0f.webp';
 import { targetPartner, targetReceiver, targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
@@ -18,7 +18,13 @@ export const HURRY_UP: ActionArt = {
   durationMs: 3400,
   keyMs: 1200,
   sender: [
-    { atMs: 240, pose: POSES.angry, expression: 'bored', advance: -10, leadArm: placeHand(92, 10) },
+    {
+      atMs: 240,
+      pose: POSES.angry,
+      expression: 'bored',
+      advance: -10,
+      leadArm: positionHand(92, 10),
+    },
     ...repeatKeyframes(
       { fromMs: 340, toMs: 880, count: 3 },
       { leadLeg: { hipDegrees: -30, kneeDegrees: 6 } },
@@ -29,7 +35,7 @@ export const HURRY_UP: ActionArt = {
       {
         expression: 'shouting',
         lift: 14,
-        leadArm: placeHand(104, -16),
+        leadArm: positionHand(104, -16),
         rearArm: { ...ARMS.wide.rearArm, handShape: 'point' },
         ...LEGS.kneeUp,
       },
@@ -41,7 +47,7 @@ export const HURRY_UP: ActionArt = {
       expression: 'determined',
       advance: 96,
       facing: 'away',
-      rearArm: placeHand(-92, 24),
+      rearArm: positionHand(-92, 24),
     },
     { atMs: YANK_MS, torsoDegrees: 16, squash: 0.06, leadArm: ARMS.guard.leadArm },
     { atMs: STOP_MS, expression: 'laughing', advance: -66, torsoDegrees: 10, squash: 0 },

@@ -5,7 +5,7 @@ import { targetPartner, targetReceiver, targetSender, targetStage } from '../../
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
 import { createHeartsAbove } from '../../effects/headEffects';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
@@ -44,7 +44,7 @@ export const SORRY: ActionArt = {
       pose: POSES.pleased,
       expression: 'content',
       squash: 0.05,
-      rearArm: placeHand(0, 0, 'open'),
+      rearArm: positionHand(0, 0, 'open'),
     },
     { atMs: 2900, arc: 22, holdMs: 160, pose: POSES.welcome, expression: 'laughing' },
   ],

@@ -3,7 +3,7 @@ import type { ActorKeyframe } from '../../clips/actorKeyframe';
 import { targetReceiver, targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -53,7 +53,7 @@ export const THANKS: ActionArt = {
       pose: POSES.present,
       expression: 'laughing',
       leadArm: { reach: targetStage(-70, -112) },
-      rearArm: placeHand(0, 0, 'open'),
+      rearArm: positionHand(0, 0, 'open'),
       ...LEGS.heelUp,
     },
     { atMs: 1600, holdMs: 100, pose: POSES.bow, torsoDegrees: 14, headDegrees: 4 },

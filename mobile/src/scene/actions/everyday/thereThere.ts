@@ -5,7 +5,7 @@ import type { Effect } from '../../clips/clip';
 import { targetPartner, targetReceiver, targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand, placeHandAtMouth } from '../../poses/hands';
+import { positionHand, positionHandAtMouth } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -16,7 +16,7 @@ const PATTING = { fromMs: 850, toMs: 1500, count: 3 };
 const HAND_OVER_MS = 1950;
 const BLOW_MS = 2400;
 
-function placeHandOverShoulder(height: number): ArmSpec {
+function positionHandOverShoulder(height: number): ArmSpec {
   return {
     reach: targetPartner('shoulder', { x: 12 + height / 2, y: 14 - height }),
     handShape: 'open',
@@ -44,8 +44,13 @@ export const THERE_THERE: ActionArt = {
     { atMs: 360, pose: ARMS.clasped, expression: 'sad', headDegrees: -8 },
     ...repeatKeyframes(
       PATTING,
-      { expression: 'content', advance: 84, headDegrees: -7, leadArm: placeHandOverShoulder(18) },
-      { leadArm: placeHandOverShoulder(0) },
+      {
+        expression: 'content',
+        advance: 84,
+        headDegrees: -7,
+        leadArm: positionHandOverShoulder(18),
+      },
+      { leadArm: positionHandOverShoulder(0) },
     ),
     {
       atMs: 1760,
@@ -74,7 +79,7 @@ export const THERE_THERE: ActionArt = {
       expression: 'pleading',
       leadArm: { reach: targetPartner('leadHand', { x: 26 }) },
     },
-    { atMs: BLOW_MS - 120, torsoDegrees: -7, squash: -0.06, leadArm: placeHandAtMouth(24, 4) },
+    { atMs: BLOW_MS - 120, torsoDegrees: -7, squash: -0.06, leadArm: positionHandAtMouth(24, 4) },
     {
       atMs: BLOW_MS,
       ease: 'accelerate',
@@ -83,7 +88,13 @@ export const THERE_THERE: ActionArt = {
       torsoDegrees: 6,
       squash: 0.09,
     },
-    { atMs: 2820, ease: 'overshoot', holdMs: 260, pose: POSES.pleased, leadArm: placeHand(70, 16) },
+    {
+      atMs: 2820,
+      ease: 'overshoot',
+      holdMs: 260,
+      pose: POSES.pleased,
+      leadArm: positionHand(70, 16),
+    },
   ],
   props: [
     {

@@ -44,7 +44,7 @@ function createSmoke(atMs: number): Effect {
 export const MAGIC_TRICK: ActionArt = {
   icon: topHatImage,
   durationMs: 3500,
-  keyMs: 2860,
+  keyMs: 1700,
   sender: [
     { atMs: 260, pose: POSES.brandish, advance: -30 },
     ...repeatKeyframes(

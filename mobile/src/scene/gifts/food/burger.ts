@@ -2,7 +2,7 @@ import burgerImage from '@lobehub/fluent-emoji-3d/assets/1f354.webp';
 import { targetSender } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import { createEatenGift } from '../uses/eat';
@@ -32,9 +32,9 @@ export const BURGER = createEatenGift({
           squash: 0.06,
           torsoDegrees: -12,
           rearArm: POSES.sit.rearArm,
-          leadArm: placeHand(12, 32, 'open'),
+          leadArm: positionHand(12, 32, 'open'),
         },
-        { squash: 0.03, leadArm: placeHand(26, 18, 'open') },
+        { squash: 0.03, leadArm: positionHand(26, 18, 'open') },
       ),
     ],
     effects: [

@@ -3,7 +3,7 @@ import type { ArmSpec } from '../../clips/actorKeyframe';
 import { targetSender, targetStage } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
 import { drawPuff } from '../../effects/particleArt';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
 import { createLitCake } from '../../props/cake';
@@ -36,7 +36,7 @@ export const CAKE: GiftArt = {
         moveMs: 200,
         holdMs: 200,
         expression: 'content',
-        rearArm: placeHand(-4, 0, 'open'),
+        rearArm: positionHand(-4, 0, 'open'),
       },
       { atMs: 1240, expression: 'chewing', torsoDegrees: -7, headDegrees: -9, squash: -0.06 },
       {

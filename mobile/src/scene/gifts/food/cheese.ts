@@ -2,7 +2,7 @@ import cheeseImage from '@lobehub/fluent-emoji-3d/assets/1f9c0.webp';
 import { targetSelf, targetStage } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
 import { drawScent } from '../../effects/particleArt';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { POSES } from '../../poses/poses';
 import { createSmelledGift } from '../uses/smell';
 
@@ -23,10 +23,10 @@ export const CHEESE = createSmelledGift({
         headDegrees: -14,
         faceOffsetX: -10,
         squash: 0.03,
-        leadArm: placeHand(112, 0),
+        leadArm: positionHand(112, 0),
         rearArm: { reach: targetSelf('nose', { x: -8, y: 10 }) },
       },
-      { atMs: 600, pose: POSES.dizzy, leadArm: placeHand(100, -20) },
+      { atMs: 600, pose: POSES.dizzy, leadArm: positionHand(100, -20) },
       { atMs: 880, ease: 'accelerate', pose: POSES.lieOnBack, advance: 44, travel: 'slide' },
       { atMs: 1060, arc: 14, holdMs: 420, leadLeg: { hipDegrees: -60, kneeDegrees: 20 } },
     ],

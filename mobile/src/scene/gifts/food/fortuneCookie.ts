@@ -5,7 +5,7 @@ import type { Shape } from '../../../art/shape';
 import type { Prop } from '../../clips/clip';
 import { targetSender, type Target } from '../../clips/targets';
 import { drawDot } from '../../effects/particleArt';
-import { LEAD_HAND, placeHand, REAR_HAND } from '../../poses/hands';
+import { LEAD_HAND, positionHand, REAR_HAND } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { createJump, createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -46,8 +46,8 @@ export const FORTUNE_COOKIE: GiftArt = {
         holdMs: 200,
         expression: 'happy',
         faceOffsetY: 5,
-        leadArm: placeHand(36, 22),
-        rearArm: placeHand(-30, 22),
+        leadArm: positionHand(36, 22),
+        rearArm: positionHand(-30, 22),
       },
       { atMs: 640, expression: 'determined', squash: 0.07, ...LEGS.bent },
       ...createTrembling({ fromMs: 700, toMs: CRACK_MS, count: 3 }),
@@ -57,8 +57,8 @@ export const FORTUNE_COOKIE: GiftArt = {
         pose: POSES.stand,
         expression: 'surprised',
         faceOffsetY: 7,
-        leadArm: placeHand(62, 16),
-        rearArm: placeHand(-62, 16),
+        leadArm: positionHand(62, 16),
+        rearArm: positionHand(-62, 16),
       },
       { atMs: 1340, expression: 'confused', faceOffsetX: -10, headDegrees: -4 },
       { atMs: 1850, faceOffsetX: 12, headDegrees: 5 },

@@ -1,7 +1,7 @@
 import pizzaImage from '@lobehub/fluent-emoji-3d/assets/1f355.webp';
 import { targetSender } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
-import { LEAD_HAND, placeHand, placeHandAtMouth } from '../../poses/hands';
+import { LEAD_HAND, positionHand, positionHandAtMouth } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import { createEatenGift } from '../uses/eat';
@@ -19,7 +19,7 @@ export const PIZZA = createEatenGift({
         pose: POSES.stand,
         expression: 'kissing',
         headDegrees: -6,
-        leadArm: placeHandAtMouth(30, 12),
+        leadArm: positionHandAtMouth(30, 12),
         rearArm: ARMS.onHips.rearArm,
       },
       {
@@ -28,7 +28,7 @@ export const PIZZA = createEatenGift({
         holdMs: 450,
         pose: POSES.present,
         expression: 'winking',
-        leadArm: placeHand(96, -58, 'open'),
+        leadArm: positionHand(96, -58, 'open'),
         ...LEGS.heelUp,
       },
     ],

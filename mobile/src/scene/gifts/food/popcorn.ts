@@ -4,7 +4,7 @@ import type { ActorKeyframe } from '../../clips/actorKeyframe';
 import type { Prop } from '../../clips/clip';
 import { targetSender } from '../../clips/targets';
 import { drawPuff } from '../../effects/particleArt';
-import { ARM_HOLDING_OUT, LEAD_HAND, placeHand } from '../../poses/hands';
+import { ARM_HOLDING_OUT, LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import type { GiftArt } from '../giftArt';
 
@@ -23,7 +23,7 @@ function createToss(tossMs: number): ActorKeyframe[] {
       squash: 0.06,
       headDegrees: 0,
       faceOffsetY: 2,
-      leadArm: placeHand(84, 32),
+      leadArm: positionHand(84, 32),
       ...LEGS.bent,
     },
     {
@@ -33,7 +33,7 @@ function createToss(tossMs: number): ActorKeyframe[] {
       squash: -0.03,
       headDegrees: -10,
       faceOffsetY: -6,
-      leadArm: placeHand(92, 4),
+      leadArm: positionHand(92, 4),
       ...LEGS.straight,
     },
     { atMs: tossMs + FLIGHT_MS, expression: 'laughing', squash: -0.06, headDegrees: -16 },

@@ -3,7 +3,7 @@ import trophyImage from '@lobehub/fluent-emoji-3d/assets/1f3c6.webp';
 import { targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { drawGlow, drawSparkle } from '../../effects/particleArt';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import { createRotatingRays } from '../../props/rays';
@@ -25,14 +25,14 @@ export const CRYSTAL_BALL: GiftArt = {
         {
           expression: 'content',
           headDegrees: 5,
-          leadArm: { ...placeHand(70, -6, 'open'), bend: 'backward' },
-          rearArm: placeHand(-72, 40, 'open'),
+          leadArm: { ...positionHand(70, -6, 'open'), bend: 'backward' },
+          rearArm: positionHand(-72, 40, 'open'),
           ...LEGS.apart,
         },
         {
           headDegrees: -5,
-          leadArm: { ...placeHand(72, 40, 'open'), bend: 'backward' },
-          rearArm: placeHand(-72, -6, 'open'),
+          leadArm: { ...positionHand(72, 40, 'open'), bend: 'backward' },
+          rearArm: positionHand(-72, -6, 'open'),
         },
       ),
       {

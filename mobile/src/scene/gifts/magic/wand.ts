@@ -7,7 +7,7 @@ import { targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
 import { drawPuff } from '../../effects/particleArt';
-import { ARM_HOLDING_OUT, LEAD_HAND, placeHand } from '../../poses/hands';
+import { ARM_HOLDING_OUT, LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
@@ -49,11 +49,11 @@ export const WAND: GiftArt = {
         {
           expression: 'talking',
           torsoDegrees: -6,
-          leadArm: placeHand(100, -56),
+          leadArm: positionHand(100, -56),
           rearArm: ARMS.raised.rearArm,
           ...LEGS.apart,
         },
-        { torsoDegrees: 3, leadArm: placeHand(84, 14) },
+        { torsoDegrees: 3, leadArm: positionHand(84, 14) },
       ),
       {
         atMs: 1280,
@@ -61,7 +61,7 @@ export const WAND: GiftArt = {
         expression: 'surprised',
         torsoDegrees: -4,
         squash: -0.06,
-        leadArm: placeHand(96, -56),
+        leadArm: positionHand(96, -56),
       },
       { atMs: 1520, holdMs: REVERSAL_MS - 1520, scale: 0.3, opacity: 0 },
       {

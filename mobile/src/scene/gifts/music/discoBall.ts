@@ -2,7 +2,7 @@ import discoBallImage from '@lobehub/fluent-emoji-3d/assets/1faa9.webp';
 import { targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { drawGlow, drawSparkle } from '../../effects/particleArt';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import { createRotatingRays } from '../../props/rays';
@@ -24,7 +24,7 @@ export const DISCO_BALL: GiftArt = {
           pose: POSES.danceBack,
           ease: 'overshoot',
           expression: 'laughing',
-          leadArm: placeHand(112, -84, 'point'),
+          leadArm: positionHand(112, -84, 'point'),
           rearArm: ARMS.onHips.rearArm,
         },
         {

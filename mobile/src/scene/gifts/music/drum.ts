@@ -3,7 +3,7 @@ import type { ArmSpec } from '../../clips/actorKeyframe';
 import { targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
@@ -16,12 +16,12 @@ const LEAD_BEAT = {
   ease: 'accelerate',
   headDegrees: 7,
   leadArm: LEAD_HIT,
-  rearArm: { ...placeHand(-74, -8, 'open'), bend: 'forward' },
+  rearArm: { ...positionHand(-74, -8, 'open'), bend: 'forward' },
 } as const;
 const REAR_BEAT = {
   ease: 'accelerate',
   headDegrees: -7,
-  leadArm: { ...placeHand(68, -8, 'open'), bend: 'backward' },
+  leadArm: { ...positionHand(68, -8, 'open'), bend: 'backward' },
   rearArm: REAR_HIT,
 } as const;
 

@@ -3,7 +3,7 @@ import lightningImage from '@lobehub/fluent-emoji-3d/assets/26a1.webp';
 import { targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import type { GiftArt } from '../giftArt';
 
@@ -18,14 +18,14 @@ export const GUITAR: GiftArt = {
       {
         atMs: 300,
         expression: 'smug',
-        leadArm: placeHand(86, -6),
-        rearArm: placeHand(-14, 16),
+        leadArm: positionHand(86, -6),
+        rearArm: positionHand(-14, 16),
         ...LEGS.apart,
       },
       ...repeatKeyframes(
         { fromMs: 440, toMs: 1040, count: 3 },
-        { expression: 'content', headDegrees: 8, squash: 0.04, rearArm: placeHand(-8, 48) },
-        { headDegrees: -2, squash: 0, rearArm: placeHand(-14, 16) },
+        { expression: 'content', headDegrees: 8, squash: 0.04, rearArm: positionHand(-8, 48) },
+        { headDegrees: -2, squash: 0, rearArm: positionHand(-14, 16) },
       ),
       ...repeatKeyframes(
         { fromMs: 1150, toMs: 1620, count: 3 },
@@ -33,11 +33,11 @@ export const GUITAR: GiftArt = {
           expression: 'laughing',
           torsoDegrees: -8,
           headDegrees: 4,
-          leadArm: placeHand(62, 4),
-          rearArm: placeHand(-8, 48),
+          leadArm: positionHand(62, 4),
+          rearArm: positionHand(-8, 48),
           ...LEGS.lunging,
         },
-        { headDegrees: -6, leadArm: placeHand(76, -2), rearArm: placeHand(-14, 16) },
+        { headDegrees: -6, leadArm: positionHand(76, -2), rearArm: positionHand(-14, 16) },
       ),
       { atMs: 1760, expression: 'determined', torsoDegrees: 4, squash: 0.08, ...LEGS.bent },
       {
@@ -56,7 +56,7 @@ export const GUITAR: GiftArt = {
         lift: 0,
         squash: 0.06,
         torsoDegrees: -14,
-        rearArm: placeHand(-8, 44),
+        rearArm: positionHand(-8, 44),
         ...LEGS.kneeling,
       },
       {

@@ -2,13 +2,13 @@ import microphoneImage from '@lobehub/fluent-emoji-3d/assets/1f3a4.webp';
 import { targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { LEAD_HAND, placeHand, placeHandAtMouth } from '../../poses/hands';
+import { LEAD_HAND, positionHand, positionHandAtMouth } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
 
-const AT_MOUTH = placeHandAtMouth(64, 56);
+const AT_MOUTH = positionHandAtMouth(64, 56);
 
 export const MICROPHONE: GiftArt = {
   image: microphoneImage,
@@ -30,7 +30,7 @@ export const MICROPHONE: GiftArt = {
           expression: 'talking',
           torsoDegrees: 5,
           headDegrees: 4,
-          rearArm: placeHand(-10, 8, 'open'),
+          rearArm: positionHand(-10, 8, 'open'),
           ...LEGS.apart,
         },
       ),
@@ -44,8 +44,8 @@ export const MICROPHONE: GiftArt = {
         ...LEGS.lunging,
       },
       ...createTrembling({ fromMs: 1700, toMs: 2100, count: 3 }),
-      { atMs: 2360, holdMs: 140, pose: POSES.proud, leadArm: placeHand(108, -14) },
-      { atMs: 2580, holdMs: 600, faceOffsetX: -8, leadArm: placeHand(108, -18, 'open') },
+      { atMs: 2360, holdMs: 140, pose: POSES.proud, leadArm: positionHand(108, -14) },
+      { atMs: 2580, holdMs: 600, faceOffsetX: -8, leadArm: positionHand(108, -18, 'open') },
     ],
     props: [
       {

@@ -3,7 +3,7 @@ import type { Shape } from '../../../art/shape';
 import { targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand, REAR_HAND } from '../../poses/hands';
+import { positionHand, REAR_HAND } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
@@ -12,8 +12,8 @@ const BOW_ART: Shape[] = [
   { type: 'path', d: 'M3 46V-46', stroke: '#FFF3D6', strokeWidth: 2.5 },
   { type: 'path', d: 'M-2 48V-42L3 -47', stroke: '#4A2A22', strokeWidth: 3 },
 ];
-const DOWN_BOW = placeHand(0, 40);
-const UP_BOW = placeHand(28, 12);
+const DOWN_BOW = positionHand(0, 40);
+const UP_BOW = positionHand(28, 12);
 
 export const VIOLIN: GiftArt = {
   image: violinImage,
@@ -25,7 +25,7 @@ export const VIOLIN: GiftArt = {
         atMs: 320,
         expression: 'content',
         headDegrees: 9,
-        leadArm: placeHand(98, 8),
+        leadArm: positionHand(98, 8),
         rearArm: DOWN_BOW,
       },
       ...repeatKeyframes(
@@ -36,14 +36,14 @@ export const VIOLIN: GiftArt = {
       ...repeatKeyframes(
         { fromMs: 1820, toMs: 2380, count: 4 },
         { expression: 'crying', squash: -0.04, rearArm: UP_BOW, ...LEGS.heelUp },
-        { rearArm: placeHand(16, 24) },
+        { rearArm: positionHand(16, 24) },
       ),
       {
         atMs: 2740,
         holdMs: 300,
         pose: POSES.bow,
         torsoDegrees: 14,
-        leadArm: placeHand(98, 8),
+        leadArm: positionHand(98, 8),
         rearArm: { ...ARMS.wide.rearArm, handShape: 'fist' },
       },
     ],

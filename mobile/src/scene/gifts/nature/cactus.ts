@@ -2,7 +2,7 @@ import cactusImage from '@lobehub/fluent-emoji-3d/assets/1f335.webp';
 import { targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import { createWateredGift } from '../uses/water';
@@ -35,10 +35,10 @@ export const CACTUS = createWateredGift({
         {
           expression: 'crying',
           squash: 0,
-          leadArm: placeHand(84, -24, 'open'),
+          leadArm: positionHand(84, -24, 'open'),
           ...LEGS.knockKneed,
         },
-        { leadArm: placeHand(88, 12, 'open') },
+        { leadArm: positionHand(88, 12, 'open') },
       ),
     ],
     effects: [{ ...EFFECTS.impact, atMs: 340, at: SPINE, size: 60 }],

@@ -4,7 +4,7 @@ import { targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
 import { drawPetal } from '../../effects/particleArt';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
@@ -24,12 +24,17 @@ export const EGG: GiftArt = {
         holdMs: 200,
         expression: 'happy',
         faceOffsetX: 12,
-        leadArm: placeHand(96, 14, 'open'),
+        leadArm: positionHand(96, 14, 'open'),
       },
       { atMs: 800, holdMs: 350, expression: 'confused', headDegrees: 12 },
       { atMs: 1400, holdMs: 250, expression: 'scared', headDegrees: -10, ...LEGS.knockKneed },
-      { atMs: 1800, ease: 'decelerate', pose: POSES.startled, leadArm: placeHand(98, 14, 'open') },
-      { atMs: 2150, pose: POSES.adore, leadArm: placeHand(94, 8, 'open') },
+      {
+        atMs: 1800,
+        ease: 'decelerate',
+        pose: POSES.startled,
+        leadArm: positionHand(98, 14, 'open'),
+      },
+      { atMs: 2150, pose: POSES.adore, leadArm: positionHand(94, 8, 'open') },
       { atMs: 2650, holdMs: 230, expression: 'content', headDegrees: 9 },
     ],
     props: [

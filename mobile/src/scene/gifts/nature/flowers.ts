@@ -1,7 +1,7 @@
 import flowersImage from '@lobehub/fluent-emoji-3d/assets/1f490.webp';
 import { targetStage } from '../../clips/targets';
 import { drawPetal } from '../../effects/particleArt';
-import { ARM_HOLDING_OUT, placeHand } from '../../poses/hands';
+import { ARM_HOLDING_OUT, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createSmelledGift } from '../uses/smell';
 
@@ -28,7 +28,7 @@ export const FLOWERS = createSmelledGift({
         expression: 'content',
         lift: 0,
         rootDegrees: 0,
-        rearArm: placeHand(-4, 0, 'open'),
+        rearArm: positionHand(-4, 0, 'open'),
       },
     ],
     gift: [{ atMs: 420, holdMs: 940, degrees: 62 }],

@@ -2,7 +2,7 @@ import kittenImage from '@lobehub/fluent-emoji-3d/assets/1f408.webp';
 import { targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { createCuddledGift } from '../uses/cuddle';
 
@@ -21,8 +21,8 @@ export const KITTEN = createCuddledGift({
         {
           expression: 'laughing',
           headDegrees: -7,
-          leadArm: placeHand(88, 14, 'open'),
-          rearArm: placeHand(44, 16, 'open'),
+          leadArm: positionHand(88, 14, 'open'),
+          rearArm: positionHand(44, 16, 'open'),
         },
         { headDegrees: 4 },
       ),

@@ -3,7 +3,7 @@ import { targetSender } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
 import { drawPetal } from '../../effects/particleArt';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import { createPerchingGift } from '../uses/perch';
@@ -28,7 +28,7 @@ export const PARROT = createPerchingGift({
         rearArm: ARMS.onCheeks.rearArm,
         ...LEGS.kneeUp,
       },
-      { atMs: 1260, holdMs: 220, pose: POSES.laugh, leadArm: placeHand(104, 0) },
+      { atMs: 1260, holdMs: 220, pose: POSES.laugh, leadArm: positionHand(104, 0) },
     ],
     gift: [
       { atMs: 480 },

@@ -2,7 +2,7 @@ import puppyImage from '@lobehub/fluent-emoji-3d/assets/1f415.webp';
 import { targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createClapping } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -23,16 +23,16 @@ export const PUPPY: GiftArt = {
         headDegrees: 7,
         faceOffsetY: 5,
         rearArm: ARMS.onHips.rearArm,
-        leadArm: placeHand(100, 20, 'point'),
+        leadArm: positionHand(100, 20, 'point'),
       },
-      { atMs: 720, expression: 'determined', leadArm: placeHand(90, 46, 'point'), ...LEGS.bent },
+      { atMs: 720, expression: 'determined', leadArm: positionHand(90, 46, 'point'), ...LEGS.bent },
       {
         atMs: 1000,
         holdMs: 250,
         expression: 'surprised',
         headDegrees: -8,
         faceOffsetY: -5,
-        leadArm: placeHand(108, -70, 'point'),
+        leadArm: positionHand(108, -70, 'point'),
         ...LEGS.straight,
       },
       { atMs: 1500, pose: POSES.pleased, expression: 'starstruck' },

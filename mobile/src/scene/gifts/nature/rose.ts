@@ -1,7 +1,7 @@
 import roseImage from '@lobehub/fluent-emoji-3d/assets/1f339.webp';
 import { targetSender } from '../../clips/targets';
 import { drawPetal } from '../../effects/particleArt';
-import { placeHandAtMouth } from '../../poses/hands';
+import { positionHandAtMouth } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import { createSmelledGift } from '../uses/smell';
@@ -13,7 +13,7 @@ export const ROSE = createSmelledGift({
   reaction: {
     durationMs: 1800,
     sender: [
-      { atMs: 240, pose: POSES.stand, expression: 'smug', leadArm: placeHandAtMouth(14, 12) },
+      { atMs: 240, pose: POSES.stand, expression: 'smug', leadArm: positionHandAtMouth(14, 12) },
       { atMs: 600, ease: 'overshoot', holdMs: 200, pose: POSES.danceForward, headDegrees: -7 },
       {
         atMs: 1100,

@@ -2,7 +2,7 @@ import seashellImage from '@lobehub/fluent-emoji-3d/assets/1f41a.webp';
 import { targetSelf, targetSender } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
 import { drawConfetti } from '../../effects/particleArt';
-import { ARM_HOLDING_OUT, LEAD_HAND, placeHand } from '../../poses/hands';
+import { ARM_HOLDING_OUT, LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createHeadShaking } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -23,7 +23,7 @@ export const SEASHELL: GiftArt = {
         headDegrees: 9,
         faceOffsetX: 0,
         leadArm: { reach: targetSelf('ear', { x: 26, y: 30 }) },
-        rearArm: placeHand(-4, 2, 'open'),
+        rearArm: positionHand(-4, 2, 'open'),
       },
       { atMs: 1060, torsoDegrees: -7 },
       { atMs: 1440, torsoDegrees: 2 },
@@ -33,7 +33,7 @@ export const SEASHELL: GiftArt = {
         pose: POSES.stand,
         expression: 'confused',
         faceOffsetX: 12,
-        leadArm: placeHand(108, -30),
+        leadArm: positionHand(108, -30),
       },
       {
         atMs: 2040,

@@ -3,13 +3,13 @@ import { targetSender } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
 import { drawPetal } from '../../effects/particleArt';
-import { placeHand, REAR_HAND } from '../../poses/hands';
+import { positionHand, REAR_HAND } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
 
 const POP_MS = 2050;
-const ARM_ON_STRING = placeHand(-108, -56);
+const ARM_ON_STRING = positionHand(-108, -56);
 const BALLOON_CENTER = targetSender('rearHand', { x: -34, y: -104 });
 
 export const BALLOON: GiftArt = {
@@ -24,7 +24,7 @@ export const BALLOON: GiftArt = {
         expression: 'happy',
         faceOffsetX: -10,
         faceOffsetY: -4,
-        rearArm: placeHand(-98, -20),
+        rearArm: positionHand(-98, -20),
       },
       {
         atMs: 760,

@@ -1,7 +1,7 @@
 import boomerangImage from '@lobehub/fluent-emoji-3d/assets/1fa83.webp';
 import { targetSender, targetStage } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
-import { ARM_HOLDING_OUT, placeHand } from '../../poses/hands';
+import { ARM_HOLDING_OUT, positionHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
@@ -20,7 +20,7 @@ export const BOOMERANG: GiftArt = {
         atMs: 480,
         expression: 'determined',
         torsoDegrees: -12,
-        leadArm: placeHand(56, -4),
+        leadArm: positionHand(56, -4),
         ...LEGS.kneeUp,
       },
       {
@@ -29,14 +29,14 @@ export const BOOMERANG: GiftArt = {
         holdMs: 240,
         pose: POSES.lunge,
         expression: 'happy',
-        leadArm: placeHand(108, -56, 'open'),
+        leadArm: positionHand(108, -56, 'open'),
       },
       {
         atMs: 1140,
         holdMs: 260,
         pose: POSES.leanIn,
         faceOffsetY: -5,
-        leadArm: placeHand(96, -40, 'open'),
+        leadArm: positionHand(96, -40, 'open'),
         ...LEGS.bent,
       },
       { atMs: 1700, holdMs: 450, pose: POSES.shrug },

@@ -2,7 +2,7 @@ import kiteImage from '@lobehub/fluent-emoji-3d/assets/1fa81.webp';
 import type { Prop } from '../../clips/clip';
 import { targetStage } from '../../clips/targets';
 import { drawPetal } from '../../effects/particleArt';
-import { ARM_HOLDING_OUT, LEAD_HAND, placeHand } from '../../poses/hands';
+import { ARM_HOLDING_OUT, LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import { drawString } from '../../props/handhelds';
@@ -35,18 +35,18 @@ export const KITE: GiftArt = {
         headDegrees: -9,
         faceOffsetX: 12,
         faceOffsetY: -6,
-        leadArm: placeHand(100, -34),
+        leadArm: positionHand(100, -34),
         rearArm: ARMS.out.rearArm,
       },
-      { atMs: 1250, torsoDegrees: -5, leadArm: placeHand(76, -4), ...LEGS.lunging },
-      { atMs: 1600, expression: 'laughing', torsoDegrees: 0, leadArm: placeHand(100, -34) },
+      { atMs: 1250, torsoDegrees: -5, leadArm: positionHand(76, -4), ...LEGS.lunging },
+      { atMs: 1600, expression: 'laughing', torsoDegrees: 0, leadArm: positionHand(100, -34) },
       {
         atMs: 2050,
         expression: 'scared',
         advance: -24,
         lift: 44,
         rootDegrees: 12,
-        leadArm: placeHand(108, -56),
+        leadArm: positionHand(108, -56),
         rearArm: ARMS.raised.rearArm,
         ...LEGS.jumping,
       },
@@ -55,8 +55,8 @@ export const KITE: GiftArt = {
         pose: POSES.leanBack,
         expression: 'determined',
         advance: -40,
-        leadArm: placeHand(84, -4),
-        rearArm: placeHand(46, 10),
+        leadArm: positionHand(84, -4),
+        rearArm: positionHand(46, 10),
       },
       { atMs: 2750, holdMs: 250, expression: 'laughing', torsoDegrees: -4 },
     ],

@@ -3,7 +3,7 @@ import planetImage from '@lobehub/fluent-emoji-3d/assets/1fa90.webp';
 import { targetSelf, targetSender, targetStage } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
 import { drawGlow } from '../../effects/particleArt';
-import { ARM_HOLDING_OUT, placeHand } from '../../poses/hands';
+import { ARM_HOLDING_OUT, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
 import type { GiftArt } from '../giftArt';
@@ -40,7 +40,7 @@ export const TELESCOPE: GiftArt = {
         atMs: 2360,
         expression: 'starstruck',
         faceOffsetY: -6,
-        leadArm: placeHand(100, 36),
+        leadArm: positionHand(100, 36),
         rearArm: ARMS.onCheeks.rearArm,
         ...LEGS.heelUp,
       },

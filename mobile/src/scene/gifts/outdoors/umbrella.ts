@@ -2,7 +2,7 @@ import umbrellaImage from '@lobehub/fluent-emoji-3d/assets/2602-fe0f.webp';
 import { targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { LEAD_HAND, placeHand } from '../../poses/hands';
+import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
@@ -17,8 +17,8 @@ export const UMBRELLA: GiftArt = {
     keyMs: 1750,
     sender: [
       { atMs: 300, expression: 'confused', advance: -44, faceOffsetY: -6, ...ARMS.shrugging },
-      { atMs: 620, holdMs: 160, pose: POSES.sad, squash: 0.07, leadArm: placeHand(64, 20) },
-      { atMs: OPEN_MS, holdMs: 220, pose: POSES.pleased, leadArm: placeHand(112, -54) },
+      { atMs: 620, holdMs: 160, pose: POSES.sad, squash: 0.07, leadArm: positionHand(64, 20) },
+      { atMs: OPEN_MS, holdMs: 220, pose: POSES.pleased, leadArm: positionHand(112, -54) },
       ...repeatKeyframes(
         { fromMs: 1500, toMs: 2750, count: 3 },
         { expression: 'laughing', lift: 0, squash: 0.06, ...LEGS.bent },

@@ -2,7 +2,7 @@ import bubblesImage from '@lobehub/fluent-emoji-3d/assets/1fae7.webp';
 import { targetSender, targetStage } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
 import { BUBBLE_ART } from '../../effects/particleArt';
-import { ARM_HOLDING_OUT, LEAD_HAND, placeHandAtMouth } from '../../poses/hands';
+import { ARM_HOLDING_OUT, LEAD_HAND, positionHandAtMouth } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import { BUBBLE_WAND } from '../../props/handhelds';
@@ -18,7 +18,7 @@ export const BUBBLES: GiftArt = {
     keyMs: 1300,
     sender: [
       { atMs: 280, expression: 'happy', advance: -24, faceOffsetX: 12, leadArm: ARM_HOLDING_OUT },
-      { atMs: 560, expression: 'kissing', torsoDegrees: 4, leadArm: placeHandAtMouth(66, 50) },
+      { atMs: 560, expression: 'kissing', torsoDegrees: 4, leadArm: positionHandAtMouth(66, 50) },
       { atMs: 1300, torsoDegrees: -4, ...LEGS.heelUp },
       { atMs: 1560, expression: 'chewing', torsoDegrees: -8, squash: -0.06, ...LEGS.apart },
       { atMs: 1760, expression: 'kissing', torsoDegrees: 0, squash: 0 },

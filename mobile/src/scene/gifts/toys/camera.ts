@@ -3,13 +3,13 @@ import { createVerticalGradient } from '../../../art/gradients';
 import type { Shape } from '../../../art/shape';
 import type { Prop } from '../../clips/clip';
 import { targetSelf, targetSender, targetStage } from '../../clips/targets';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import { drawRays } from '../../props/rays';
 import type { GiftArt } from '../giftArt';
 
-const SELFIE_ARM = placeHand(112, -44);
+const SELFIE_ARM = positionHand(112, -44);
 const AT_ARMS_LENGTH = targetSender('leadHand', { x: 16, y: -38 });
 const FLASHES = [
   { atMs: 800, at: targetSender('eye', { y: 16 }) },

@@ -2,7 +2,7 @@ import orangeImage from '@lobehub/fluent-emoji-3d/assets/1f34a.webp';
 import type { Prop, PropKeyframe } from '../../clips/clip';
 import { targetSender } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import type { GiftArt } from '../giftArt';
 
@@ -47,14 +47,14 @@ export const ORANGES: GiftArt = {
           expression: 'happy',
           faceOffsetY: -6,
           headDegrees: 3,
-          leadArm: placeHand(98, 26, 'open'),
-          rearArm: { ...placeHand(-106, 4, 'open'), bend: 'backward' },
+          leadArm: positionHand(98, 26, 'open'),
+          rearArm: { ...positionHand(-106, 4, 'open'), bend: 'backward' },
           ...LEGS.apart,
         },
         {
           headDegrees: -3,
-          leadArm: placeHand(102, -2, 'open'),
-          rearArm: { ...placeHand(-102, 26, 'open'), bend: 'backward' },
+          leadArm: positionHand(102, -2, 'open'),
+          rearArm: { ...positionHand(-102, 26, 'open'), bend: 'backward' },
         },
       ),
       { atMs: FINAL_CATCH_MS, expression: 'surprised', squash: 0.07, ...LEGS.bent },

@@ -6,7 +6,7 @@ import type { ActorKeyframe, ArmSpec } from '../../clips/actorKeyframe';
 import type { Prop } from '../../clips/clip';
 import { targetStage } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
-import { LEAD_HAND, placeHand, REAR_HAND } from '../../poses/hands';
+import { LEAD_HAND, positionHand, REAR_HAND } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import type { GiftArt } from '../giftArt';
 
@@ -34,7 +34,7 @@ const RAINBOW_BANDS = ['#FF4F6B', '#FFC83D', '#3D9BF5'].map((color, index) => ({
 }));
 
 /** Places the hand so that the tip of the brush is at an offset from the center of the rainbow. */
-function placeBrush(x: number, y: number): ArmSpec {
+function positionBrush(x: number, y: number): ArmSpec {
   return { reach: targetStage(CANVAS.x + x - 58, CANVAS.y + y + 52) };
 }
 
@@ -49,13 +49,18 @@ export const PAINTS: GiftArt = {
         expression: 'determined',
         advance: -40,
         faceOffsetX: 12,
-        leadArm: placeHand(60, 10),
-        rearArm: { ...placeHand(-78, 26), bend: 'backward' },
+        leadArm: positionHand(60, 10),
+        rearArm: { ...positionHand(-78, 26), bend: 'backward' },
       },
       ...RAINBOW_BANDS.flatMap(({ radius, startMs }): ActorKeyframe[] => [
-        { atMs: startMs, torsoDegrees: -4, leadArm: placeBrush(-radius, 0) },
-        { atMs: startMs + 170, ease: 'linear', torsoDegrees: 0, leadArm: placeBrush(0, -radius) },
-        { atMs: startMs + 340, ease: 'linear', torsoDegrees: 7, leadArm: placeBrush(radius, 0) },
+        { atMs: startMs, torsoDegrees: -4, leadArm: positionBrush(-radius, 0) },
+        {
+          atMs: startMs + 170,
+          ease: 'linear',
+          torsoDegrees: 0,
+          leadArm: positionBrush(0, -radius),
+        },
+        { atMs: startMs + 340, ease: 'linear', torsoDegrees: 7, leadArm: positionBrush(radius, 0) },
       ]),
       {
         atMs: 2220,
@@ -64,7 +69,7 @@ export const PAINTS: GiftArt = {
         advance: -60,
         torsoDegrees: -6,
         headDegrees: -8,
-        leadArm: placeHand(56, 40),
+        leadArm: positionHand(56, 40),
       },
       {
         atMs: 2620,

@@ -4,7 +4,7 @@ import type { Prop } from '../../clips/clip';
 import { targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
@@ -41,8 +41,8 @@ export const VIDEO_GAME: GiftArt = {
         atMs: 280,
         expression: 'happy',
         faceOffsetY: -6,
-        leadArm: placeHand(38, 22, 'thumbUp'),
-        rearArm: placeHand(-38, 22, 'thumbUp'),
+        leadArm: positionHand(38, 22, 'thumbUp'),
+        rearArm: positionHand(-38, 22, 'thumbUp'),
         ...LEGS.apart,
       },
       ...repeatKeyframes(
@@ -51,14 +51,14 @@ export const VIDEO_GAME: GiftArt = {
           expression: 'determined',
           torsoDegrees: -11,
           faceOffsetX: -8,
-          leadArm: placeHand(38, 12),
-          rearArm: placeHand(-38, 26),
+          leadArm: positionHand(38, 12),
+          rearArm: positionHand(-38, 26),
         },
         {
           torsoDegrees: 10,
           faceOffsetX: 10,
-          leadArm: placeHand(38, 26),
-          rearArm: placeHand(-38, 12),
+          leadArm: positionHand(38, 26),
+          rearArm: positionHand(-38, 12),
         },
       ),
       ...repeatKeyframes(
@@ -67,18 +67,18 @@ export const VIDEO_GAME: GiftArt = {
           expression: 'angry',
           torsoDegrees: 3,
           squash: 0.07,
-          leadArm: placeHand(38, 12),
-          rearArm: placeHand(-38, 26),
+          leadArm: positionHand(38, 12),
+          rearArm: positionHand(-38, 26),
           ...LEGS.bent,
         },
-        { squash: 0.04, leadArm: placeHand(38, 26), rearArm: placeHand(-38, 12) },
+        { squash: 0.04, leadArm: positionHand(38, 26), rearArm: positionHand(-38, 12) },
       ),
       {
         atMs: 2400,
         ease: 'decelerate',
         pose: POSES.cheer,
         advance: -36,
-        leadArm: placeHand(104, -56),
+        leadArm: positionHand(104, -56),
       },
       { atMs: 2620, ease: 'accelerate', lift: 0, squash: 0.08, ...LEGS.bent },
       { atMs: 2800, holdMs: 180, squash: 0, rearArm: ARMS.flexed.rearArm, ...LEGS.apart },

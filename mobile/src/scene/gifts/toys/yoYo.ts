@@ -3,7 +3,7 @@ import type { PropKeyframe } from '../../clips/clip';
 import { targetSender, type Target } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { LEAD_HAND, placeHand } from '../../poses/hands';
+import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import { drawString } from '../../props/handhelds';
@@ -45,15 +45,15 @@ export const YO_YO: GiftArt = {
         atMs: 300,
         expression: 'happy',
         advance: -40,
-        leadArm: placeHand(104, -36),
+        leadArm: positionHand(104, -36),
         rearArm: ARMS.onHips.rearArm,
       },
       ...repeatKeyframes(
         DROPS,
-        { headDegrees: 7, faceOffsetY: 6, leadArm: placeHand(104, -16) },
-        { headDegrees: 0, faceOffsetY: 0, leadArm: placeHand(104, -40) },
+        { headDegrees: 7, faceOffsetY: 6, leadArm: positionHand(104, -16) },
+        { headDegrees: 0, faceOffsetY: 0, leadArm: positionHand(104, -40) },
       ),
-      { atMs: LOOP_START_MS, expression: 'determined', leadArm: placeHand(112, -20) },
+      { atMs: LOOP_START_MS, expression: 'determined', leadArm: positionHand(112, -20) },
       {
         atMs: 2150,
         holdMs: 300,
@@ -61,7 +61,7 @@ export const YO_YO: GiftArt = {
         torsoDegrees: -12,
         headDegrees: -10,
         faceOffsetY: -5,
-        leadArm: placeHand(122, 0),
+        leadArm: positionHand(122, 0),
         ...LEGS.apart,
       },
       {
@@ -69,7 +69,7 @@ export const YO_YO: GiftArt = {
         holdMs: 320,
         pose: POSES.proud,
         expression: 'winking',
-        leadArm: placeHand(104, -24),
+        leadArm: positionHand(104, -24),
       },
     ],
     props: [

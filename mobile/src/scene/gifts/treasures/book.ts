@@ -1,7 +1,7 @@
 import bookImage from '@lobehub/fluent-emoji-3d/assets/1f4d6.webp';
 import lightBulbImage from '@lobehub/fluent-emoji-3d/assets/1f4a1.webp';
 import { targetSender } from '../../clips/targets';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { createNodding } from '../../poses/moves';
 import { createRotatingRays } from '../../props/rays';
 import { createReadGift } from '../uses/read';
@@ -22,7 +22,7 @@ export const BOOK = createReadGift({
         squash: -0.05,
         headDegrees: -5,
         faceOffsetY: -5,
-        leadArm: placeHand(100, -78, 'point'),
+        leadArm: positionHand(100, -78, 'point'),
       },
       ...createNodding({ fromMs: 720, toMs: 1080, count: 2 }),
     ],

@@ -3,7 +3,7 @@ import { targetSender } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
 import { drawGlow, drawSparkle } from '../../effects/particleArt';
-import { ARM_HOLDING_OUT, placeHand } from '../../poses/hands';
+import { ARM_HOLDING_OUT, positionHand } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import { createRotatingRays } from '../../props/rays';
@@ -25,16 +25,16 @@ export const DIAMOND: GiftArt = {
         expression: 'kissing',
         headDegrees: 6,
         faceOffsetY: 5,
-        leadArm: placeHand(70, 22),
+        leadArm: positionHand(70, 22),
       },
       ...repeatKeyframes(
         { fromMs: 940, toMs: 1440, count: 3 },
         {
           expression: 'determined',
-          leadArm: placeHand(54, 46),
-          rearArm: placeHand(22, -4, 'open'),
+          leadArm: positionHand(54, 46),
+          rearArm: positionHand(22, -4, 'open'),
         },
-        { rearArm: placeHand(34, 18, 'open') },
+        { rearArm: positionHand(34, 18, 'open') },
       ),
       {
         atMs: 1720,
@@ -42,7 +42,7 @@ export const DIAMOND: GiftArt = {
         pose: POSES.leanBack,
         expression: 'hurt',
         faceOffsetX: -10,
-        leadArm: placeHand(108, 4),
+        leadArm: positionHand(108, 4),
       },
       {
         atMs: 2300,
@@ -50,7 +50,7 @@ export const DIAMOND: GiftArt = {
         pose: POSES.adore,
         expression: 'starstruck',
         faceOffsetX: 12,
-        leadArm: placeHand(106, -14),
+        leadArm: positionHand(106, -14),
         rearArm: ARMS.onCheeks.rearArm,
       },
     ],

@@ -2,7 +2,7 @@ import letterImage from '@lobehub/fluent-emoji-3d/assets/1f48c.webp';
 import { targetSender } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { createReadGift } from '../uses/read';
 
@@ -19,8 +19,8 @@ export const LOVE_LETTER = createReadGift({
         torsoDegrees: -7,
         headDegrees: -8,
         faceOffsetY: -2,
-        leadArm: placeHand(32, 26, 'open'),
-        rearArm: placeHand(-34, 26, 'open'),
+        leadArm: positionHand(32, 26, 'open'),
+        rearArm: positionHand(-34, 26, 'open'),
         ...LEGS.heelUp,
       },
       { torsoDegrees: 5, headDegrees: 7 },

@@ -2,7 +2,7 @@ import sunglassesImage from '@lobehub/fluent-emoji-3d/assets/1f576-fe0f.webp';
 import { targetSender } from '../../clips/targets';
 import { EFFECTS } from '../../effects/effects';
 import { drawSparkle } from '../../effects/particleArt';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createNodding } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -22,8 +22,8 @@ export const SUNGLASSES = createWornGift({
         holdMs: 420,
         expression: 'happy',
         torsoDegrees: -10,
-        leadArm: placeHand(112, 0, 'point'),
-        rearArm: placeHand(36, 16, 'point'),
+        leadArm: positionHand(112, 0, 'point'),
+        rearArm: positionHand(36, 16, 'point'),
         ...LEGS.lunging,
       },
     ],

@@ -3,7 +3,7 @@ import bunnyImage from '@lobehub/fluent-emoji-3d/assets/1f407.webp';
 import { targetSender } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import type { GiftArt } from '../giftArt';
 
@@ -11,8 +11,8 @@ const TOSS_MS = 520;
 const CATCH_MS = 1080;
 const REVEAL_MS = 1900;
 const END_MS = 3000;
-const HAT_ON_PALM = targetSender('leadHand', { x: 42, y: -42 });
-const HAT_OPENING = targetSender('leadHand', { x: 46, y: -122 });
+const HAT_ON_PALM = targetSender('leadHand', { x: 30, y: -46 });
+const HAT_OPENING = targetSender('leadHand', { x: 36, y: -124 });
 
 export const TOP_HAT: GiftArt = {
   image: topHatImage,
@@ -25,18 +25,18 @@ export const TOP_HAT: GiftArt = {
         expression: 'smug',
         advance: -56,
         faceOffsetX: 12,
-        leadArm: placeHand(96, 16, 'open'),
+        leadArm: positionHand(96, 16, 'open'),
       },
-      { atMs: TOSS_MS, squash: 0.06, leadArm: placeHand(88, 38, 'open'), ...LEGS.bent },
+      { atMs: TOSS_MS, squash: 0.06, leadArm: positionHand(88, 38, 'open'), ...LEGS.bent },
       {
         atMs: 720,
         ease: 'decelerate',
         squash: 0,
         faceOffsetY: -6,
-        leadArm: placeHand(104, -20, 'open'),
+        leadArm: positionHand(104, -20, 'open'),
         ...LEGS.straight,
       },
-      { atMs: CATCH_MS, holdMs: 120, faceOffsetY: 0, leadArm: placeHand(98, 30, 'open') },
+      { atMs: CATCH_MS, holdMs: 120, faceOffsetY: 0, leadArm: positionHand(98, 30, 'open') },
       {
         atMs: 1400,
         holdMs: REVEAL_MS - 1400,

@@ -3,7 +3,7 @@ import type { PoseSpec } from '../../clips/actorKeyframe';
 import { targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { LEAD_HAND, placeHand } from '../../poses/hands';
+import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import type { GiftArt } from '../giftArt';
 
@@ -11,7 +11,7 @@ const HOISTING: PoseSpec = {
   expression: 'laughing',
   torsoDegrees: -5,
   headDegrees: -8,
-  leadArm: placeHand(108, -66),
+  leadArm: positionHand(108, -66),
   rearArm: ARMS.flexed.rearArm,
 };
 
@@ -26,7 +26,7 @@ export const TROPHY: GiftArt = {
         holdMs: 200,
         expression: 'starstruck',
         faceOffsetX: 12,
-        leadArm: placeHand(96, 10),
+        leadArm: positionHand(96, 10),
         rearArm: ARMS.onCheeks.rearArm,
       },
       {
@@ -34,8 +34,8 @@ export const TROPHY: GiftArt = {
         holdMs: 300,
         expression: 'kissing',
         headDegrees: 6,
-        leadArm: placeHand(66, 8),
-        rearArm: placeHand(36, 36),
+        leadArm: positionHand(66, 8),
+        rearArm: positionHand(36, 36),
       },
       { atMs: 1300, expression: 'determined', squash: 0.09, ...LEGS.bent },
       ...repeatKeyframes(

@@ -3,7 +3,7 @@ import type { PropKeyframe } from '../../clips/clip';
 import { targetSender } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { placeHandAtMouth } from '../../poses/hands';
+import { positionHandAtMouth } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import type { GiftArt, GiftProp } from '../giftArt';
 import { appendReaction, getGiftKeyframes, type Reaction } from '../reaction';
@@ -23,7 +23,7 @@ interface BlowOptions {
 
 export function createBlownGift(options: BlowOptions): GiftArt {
   const { horn, orientation, leadGrip, rearGrip, bell, reaction } = options;
-  const leadArm = placeHandAtMouth(leadGrip.x, leadGrip.y);
+  const leadArm = positionHandAtMouth(leadGrip.x, leadGrip.y);
   const use = appendReaction(reaction, {
     durationMs: USE_MS,
     keyMs: 1180,
@@ -34,7 +34,7 @@ export function createBlownGift(options: BlowOptions): GiftArt {
         advance: -30,
         squash: -0.04,
         leadArm,
-        rearArm: placeHandAtMouth(rearGrip.x, rearGrip.y),
+        rearArm: positionHandAtMouth(rearGrip.x, rearGrip.y),
       },
       ...repeatKeyframes(
         { fromMs: 540, toMs: USE_MS, count: 3 },
@@ -42,7 +42,7 @@ export function createBlownGift(options: BlowOptions): GiftArt {
           expression: 'chewing',
           torsoDegrees: 4,
           squash: 0.04,
-          leadArm: placeHandAtMouth(leadGrip.x, leadGrip.y + 7),
+          leadArm: positionHandAtMouth(leadGrip.x, leadGrip.y + 7),
           ...LEGS.bent,
         },
         { torsoDegrees: -6, squash: -0.02, leadArm, ...LEGS.apart },

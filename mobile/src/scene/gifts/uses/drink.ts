@@ -3,7 +3,7 @@ import { targetSender } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
 import { drawPuff } from '../../effects/particleArt';
-import { ARM_HOLDING_OUT, LEAD_HAND, placeHandAtMouth } from '../../poses/hands';
+import { ARM_HOLDING_OUT, LEAD_HAND, positionHandAtMouth } from '../../poses/hands';
 import { POSES } from '../../poses/poses';
 import type { GiftArt, GiftProp } from '../giftArt';
 import { appendReaction, type Reaction } from '../reaction';
@@ -31,7 +31,7 @@ export function createDrinkGift(options: DrinkOptions): GiftArt {
         pose: POSES.stand,
         expression: 'kissing',
         headDegrees: -4,
-        leadArm: placeHandAtMouth(60, 40),
+        leadArm: positionHandAtMouth(60, 40),
       },
       ...repeatKeyframes(
         { fromMs: 1020, toMs: 1420, count: 2 },

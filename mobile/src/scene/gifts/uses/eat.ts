@@ -1,6 +1,6 @@
 import { targetSender } from '../../clips/targets';
 import { drawDot } from '../../effects/particleArt';
-import { ARM_HOLDING_OUT, LEAD_HAND, placeHand, placeHandAtMouth } from '../../poses/hands';
+import { ARM_HOLDING_OUT, LEAD_HAND, positionHand, positionHandAtMouth } from '../../poses/hands';
 import { POSES } from '../../poses/poses';
 import type { GiftArt, GiftProp } from '../giftArt';
 import { appendReaction, type Reaction } from '../reaction';
@@ -40,7 +40,7 @@ export function createEatenGift({
         holdMs: 60,
         expression: 'laughing',
         headDegrees: 4,
-        leadArm: placeHandAtMouth(64, 32),
+        leadArm: positionHandAtMouth(64, 32),
       },
       {
         atMs: 820,
@@ -48,7 +48,7 @@ export function createEatenGift({
         expression: 'chewing',
         headDegrees: -5,
         squash: 0.04,
-        leadArm: placeHand(78, -4),
+        leadArm: positionHand(78, -4),
       },
       { atMs: 1000, headDegrees: 0, squash: -0.02 },
       {
@@ -56,7 +56,7 @@ export function createEatenGift({
         holdMs: 60,
         expression: 'laughing',
         headDegrees: 4,
-        leadArm: placeHandAtMouth(46, 22),
+        leadArm: positionHandAtMouth(46, 22),
       },
       { atMs: 1400, pose: POSES.stand, expression: 'chewing', squash: 0.04 },
       { atMs: 1520, squash: -0.02, faceOffsetY: -3 },

@@ -1,5 +1,5 @@
 import { repeatKeyframes } from '../../clips/timing';
-import { ARM_HOLDING_OUT, LEAD_HAND, placeHandAtMouth } from '../../poses/hands';
+import { ARM_HOLDING_OUT, LEAD_HAND, positionHandAtMouth } from '../../poses/hands';
 import type { GiftArt, GiftProp } from '../giftArt';
 import { appendReaction, getGiftKeyframes, type Reaction } from '../reaction';
 
@@ -32,9 +32,9 @@ export function createLickedGift({ treat, uprightDegrees, reaction }: LickOption
           expression: 'teasing',
           headDegrees: 7,
           faceOffsetY: 4,
-          leadArm: placeHandAtMouth(70, 44),
+          leadArm: positionHandAtMouth(70, 44),
         },
-        { headDegrees: -5, faceOffsetY: -3, leadArm: placeHandAtMouth(52, 70) },
+        { headDegrees: -5, faceOffsetY: -3, leadArm: positionHandAtMouth(52, 70) },
       ),
       { atMs: USE_MS, expression: 'content', leadArm: ARM_HOLDING_OUT },
     ],

@@ -1,6 +1,6 @@
 import type { PropKeyframe } from '../../clips/clip';
 import { targetSender, targetStage } from '../../clips/targets';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import type { GiftArt, GiftProp } from '../giftArt';
 import { appendReaction, getGiftKeyframes, type Reaction } from '../reaction';
 
@@ -29,16 +29,16 @@ export function createPerchingGift({ flier, wingBeat, reaction }: PerchOptions):
         faceOffsetX: 12,
         faceOffsetY: -6,
       },
-      { atMs: 900, holdMs: 300, expression: 'happy', advance: -20, leadArm: placeHand(104, -8) },
+      { atMs: 900, holdMs: 300, expression: 'happy', advance: -20, leadArm: positionHand(104, -8) },
       {
         atMs: 1320,
         ease: 'decelerate',
         headDegrees: 0,
         faceOffsetY: 0,
         squash: 0.04,
-        leadArm: placeHand(102, 10),
+        leadArm: positionHand(102, 10),
       },
-      { atMs: USE_MS, expression: 'starstruck', squash: 0, leadArm: placeHand(104, -8) },
+      { atMs: USE_MS, expression: 'starstruck', squash: 0, leadArm: positionHand(104, -8) },
     ],
     props: [
       {

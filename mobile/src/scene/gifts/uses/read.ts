@@ -1,6 +1,6 @@
 import type { Expression } from '../../../avatar/pose';
 import { targetSender } from '../../clips/targets';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import type { GiftArt, GiftProp } from '../giftArt';
 import { appendReaction, getGiftKeyframes, type Reaction } from '../reaction';
 
@@ -26,8 +26,8 @@ export function createReadGift({ text, expression, reaction }: ReadOptions): Gif
         ...lineStart,
         expression: 'neutral',
         faceOffsetY: 7,
-        leadArm: placeHand(handOffset, 26),
-        rearArm: placeHand(-handOffset, 26),
+        leadArm: positionHand(handOffset, 26),
+        rearArm: positionHand(-handOffset, 26),
       },
       { atMs: 720, ...lineEnd },
       { atMs: 840, ...lineStart, expression },

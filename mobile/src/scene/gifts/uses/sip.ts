@@ -1,7 +1,7 @@
 import type { SpriteArt } from '../../clips/clip';
 import { targetSender } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
-import { ARM_HOLDING_OUT, placeHand } from '../../poses/hands';
+import { ARM_HOLDING_OUT, positionHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { GiftArt, GiftProp } from '../giftArt';
@@ -28,8 +28,8 @@ export function createSippedGift({ cup, particle, reaction }: SipOptions): GiftA
         atMs: 660,
         expression: 'kissing',
         faceOffsetY: 4,
-        leadArm: placeHand(34, 20),
-        rearArm: placeHand(-22, 22),
+        leadArm: positionHand(34, 20),
+        rearArm: positionHand(-22, 22),
       },
       ...repeatKeyframes(
         { fromMs: 820, toMs: 1420, count: 2 },

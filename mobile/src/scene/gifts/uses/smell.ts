@@ -1,7 +1,7 @@
 import { targetSender } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { drawScent } from '../../effects/particleArt';
-import { ARM_HOLDING_OUT, LEAD_HAND, placeHand } from '../../poses/hands';
+import { ARM_HOLDING_OUT, LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import type { GiftArt, GiftProp } from '../giftArt';
 import { appendReaction, getGiftKeyframes, type Reaction } from '../reaction';
@@ -40,7 +40,7 @@ export function createSmelledGift({
           headDegrees: 9,
           faceOffsetY: 6,
           squash: 0.02,
-          leadArm: placeHand(68, 18),
+          leadArm: positionHand(68, 18),
         },
         { faceOffsetY: 2, squash: -0.02 },
       ),

@@ -4,7 +4,7 @@ import type { Shape } from '../../../art/shape';
 import { targetSender, targetStage } from '../../clips/targets';
 import { repeatKeyframes } from '../../clips/timing';
 import { EFFECTS } from '../../effects/effects';
-import { LEAD_HAND, placeHand } from '../../poses/hands';
+import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import type { GiftArt, GiftProp } from '../giftArt';
 import { appendReaction, getGiftKeyframes, type Reaction } from '../reaction';
@@ -45,13 +45,13 @@ export function createWateredGift({ plant, reaction }: WaterOptions): GiftArt {
         expression: 'happy',
         advance: -60,
         faceOffsetY: 5,
-        leadArm: placeHand(62, 14),
+        leadArm: positionHand(62, 14),
         rearArm: ARMS.onHips.rearArm,
       },
       ...repeatKeyframes(
         { fromMs: 560, toMs: BLOOM_MS, count: 2 },
-        { expression: 'content', headDegrees: 7, leadArm: placeHand(72, -14), ...LEGS.heelUp },
-        { leadArm: placeHand(66, -4) },
+        { expression: 'content', headDegrees: 7, leadArm: positionHand(72, -14), ...LEGS.heelUp },
+        { leadArm: positionHand(66, -4) },
       ),
       {
         atMs: 1600,
@@ -59,7 +59,7 @@ export function createWateredGift({ plant, reaction }: WaterOptions): GiftArt {
         expression: 'starstruck',
         headDegrees: -8,
         faceOffsetY: -3,
-        leadArm: placeHand(50, 40),
+        leadArm: positionHand(50, 40),
         ...LEGS.straight,
       },
     ],

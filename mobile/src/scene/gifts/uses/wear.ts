@@ -1,6 +1,6 @@
 import type { Prop } from '../../clips/clip';
 import { targetSender, type Target } from '../../clips/targets';
-import { placeHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { GiftArt, GiftProp } from '../giftArt';
@@ -26,13 +26,13 @@ export function createWornGift({ accessory, wornAt, reaction }: WearOptions): Gi
         holdMs: 140,
         expression: 'starstruck',
         faceOffsetX: 12,
-        leadArm: placeHand(92, 10, 'open'),
+        leadArm: positionHand(92, 10, 'open'),
       },
       {
         atMs: 580,
         expression: 'determined',
         squash: 0.06,
-        leadArm: placeHand(86, 34, 'open'),
+        leadArm: positionHand(86, 34, 'open'),
         ...LEGS.bent,
       },
       {

@@ -1,20 +1,6 @@
 import { createVerticalGradient } from '../../../art/gradients';
 import type { Shape } from '../../../art/shape';
 
-export const PARTY_HAT_ART: Shape[] = [
-  {
-    type: 'path',
-    d: 'M0 -36L30 38Q0 52 -30 38Z',
-    fill: createVerticalGradient('#5CD2FF', '#3D7BF5'),
-  },
-  {
-    type: 'path',
-    d: 'M-10 -11L7 -19L11 -9L-16 3ZM-22 18L16 3L20 14L-28 34ZM-8 45L25 26L30 38Q12 46 -8 45Z',
-    fill: '#FFD84D',
-  },
-  { type: 'circle', cy: -38, r: 10, fill: createVerticalGradient('#FF9DB1', '#F23D66') },
-];
-
 const IMP_FILL = createVerticalGradient('#FF6B6B', '#D6203C');
 
 function drawHorn(scaleX: number): Shape {
@@ -39,30 +25,6 @@ export const TAIL_ART: Shape[] = [
     strokeWidth: 8,
   },
   { type: 'path', d: 'M-36 -46Q-14 -38 -8 -22Q-24 -22 -38 -8Q-46 -24 -36 -46Z', fill: IMP_FILL },
-];
-
-const WOOL_FILL = createVerticalGradient('#FF6B7A', '#D92B4B');
-
-export const SCARF_ART: Shape[] = [
-  { type: 'path', d: 'M-36 -22L-14 -16L-22 34L-46 29Z', fill: WOOL_FILL },
-  { type: 'path', d: 'M-40 9L-21 13M-42 20L-23 24', stroke: '#FFFFFF', strokeWidth: 4.5 },
-  {
-    type: 'path',
-    d: 'M-44 30L-46 38M-37 32L-39 40M-30 33L-31 41M-24 34L-25 42',
-    stroke: '#D92B4B',
-    strokeWidth: 3.5,
-  },
-  {
-    type: 'path',
-    d: 'M-40 -38Q0 -16 40 -38Q50 -32 44 -20Q0 4 -44 -20Q-50 -32 -40 -38Z',
-    fill: WOOL_FILL,
-  },
-  {
-    type: 'path',
-    d: 'M-22 -28L-25 -14M0 -25V-10M22 -28L25 -14',
-    stroke: '#FFFFFF',
-    strokeWidth: 4.5,
-  },
 ];
 
 const RUBBER_FILL = createVerticalGradient('#FFF08A', '#FFC21F');

@@ -23,26 +23,6 @@ export const SPOON_ART: Shape[] = [
   HANDLE,
 ];
 
-/** The bulb is at the left edge. */
-export const THERMOMETER_ART: Shape[] = [
-  {
-    type: 'rect',
-    x: -48,
-    y: -8,
-    width: 96,
-    height: 16,
-    rx: 8,
-    fill: createVerticalGradient('#FFFFFF', '#BFE3F7'),
-  },
-  { type: 'path', d: 'M-42 0H28', stroke: '#F23D55', strokeWidth: 6 },
-  {
-    type: 'path',
-    d: 'M-16 -6V-2M-2 -6V-2M12 -6V-2M26 -6V-2M38 -6V-2',
-    stroke: '#4A4663',
-    strokeWidth: 2,
-  },
-];
-
 /** The mouthpiece is at the left edge. */
 export const PARTY_HORN_ART: Shape[] = [
   { type: 'path', d: 'M-46 0H-28', stroke: '#FFFFFF', strokeWidth: 8 },

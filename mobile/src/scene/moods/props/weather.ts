@@ -1,26 +1,7 @@
 import { createVerticalGradient } from '../../../art/gradients';
 import type { Shape } from '../../../art/shape';
-import { drawPuff } from '../../effects/particleArt';
 
-const RAINBOW_COLORS = ['#FF5C7A', '#FF9F43', '#FFE14D', '#3DDC97', '#4DB8FF'];
 const CLOUD_FILL = createVerticalGradient('#FFFFFF', '#DCD7F0');
-
-export const RAINBOW_ART: Shape[] = [
-  ...RAINBOW_COLORS.map((stroke, index): Shape => {
-    const radius = 45 - index * 3.6;
-    return {
-      type: 'path',
-      d: `M${-radius} 6V0A${radius} ${radius} 0 0 1 ${radius} 0V6`,
-      stroke,
-      strokeWidth: 4,
-    };
-  }),
-  ...[-38, 38].map((x): Shape => ({
-    type: 'group',
-    transform: { x, y: 7, scale: 0.25 },
-    children: drawPuff('#FFFFFF'),
-  })),
-];
 
 /** The jet starts at the middle of the bottom edge. */
 export const STEAM_JET_ART: Shape[] = [
@@ -48,22 +29,6 @@ export const BLAST_CLOUD_ART: Shape[] = [
     d: 'M-26 -12Q-18 -22 -8 -15M6 -22Q16 -28 22 -16',
     stroke: '#F59AA8',
     strokeWidth: 3,
-  },
-];
-
-export const PUDDLE_ART: Shape[] = [
-  {
-    type: 'path',
-    d: 'M-30 -6Q0 -12 28 -6C54 -6 56 4 34 5C30 12 2 11 -8 8C-30 12 -62 0 -30 -6Z',
-    fill: createVerticalGradient('#9BE1FF', '#3D9BF5'),
-    opacity: 0.9,
-  },
-  {
-    type: 'path',
-    d: 'M-34 0Q-30 4 -20 4M30 -2H38',
-    stroke: '#FFFFFF',
-    strokeWidth: 1.4,
-    opacity: 0.8,
   },
 ];
 

@@ -2,7 +2,7 @@ import type { Point } from '../../art/shape';
 import type { BoneName } from '../../avatar/rig';
 import type { ActorFrame } from './frame';
 import { RADIANS_PER_DEGREE } from './interpolation';
-import { convertRigToStage } from './placeActor';
+import { convertRigToStage } from './positionActor';
 
 /** Scales a drawing, rotates it, and then moves its origin to the point on the stage. */
 interface BonePlacement extends Point {
@@ -15,7 +15,7 @@ interface BonePlacement extends Point {
  * Squashing or turning an avatar skews its rotated bones, and React Native on Android drops the
  * skew of a transform. The result has none, and keeps the area and both joints of the bone.
  */
-export function placeBone(actor: ActorFrame, boneName: BoneName): BonePlacement {
+export function positionBone(actor: ActorFrame, boneName: BoneName): BonePlacement {
   'worklet';
   const bone = actor.skeleton[boneName];
   const radians = bone.degrees * RADIANS_PER_DEGREE;

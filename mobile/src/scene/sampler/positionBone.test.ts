@@ -1,7 +1,7 @@
 import { attachBone, PIVOTS } from '../../avatar/rig';
 import { targetStage } from '../clips/targets';
 import { sampleTestClip } from '../testing/sampleTestClip';
-import { placeBone } from './placeBone';
+import { positionBone } from './positionBone';
 
 function sampleSender(keyframe, direction) {
   return sampleTestClip({ sender: [{ atMs: 500, ...keyframe }] }, 500, direction).actors.sender;
@@ -15,8 +15,8 @@ it.each([1, -1])(
       direction,
     );
 
-    const upperArm = placeBone(actor, 'leadUpperArm');
-    const forearm = placeBone(actor, 'leadForearm');
+    const upperArm = positionBone(actor, 'leadUpperArm');
+    const forearm = positionBone(actor, 'leadForearm');
 
     const elbow = attachBone({ ...upperArm, lengthScale: upperArm.scaleY }, PIVOTS.forearm, 0);
     expect(Math.hypot(elbow.x - forearm.x, elbow.y - forearm.y)).toBeCloseTo(0);
@@ -24,14 +24,14 @@ it.each([1, -1])(
 );
 
 it('squashes an upright bone along its length', () => {
-  expect(placeBone(sampleSender({ squash: 0.5 }, 1), 'root')).toMatchObject({
+  expect(positionBone(sampleSender({ squash: 0.5 }, 1), 'root')).toMatchObject({
     scaleX: 1.35,
     scaleY: 0.5,
   });
 });
 
 it('mirrors the drawing and the rotation of an avatar that faces left', () => {
-  expect(placeBone(sampleSender({ rootDegrees: 30 }, -1), 'root')).toMatchObject({
+  expect(positionBone(sampleSender({ rootDegrees: 30 }, -1), 'root')).toMatchObject({
     degrees: expect.closeTo(-30),
     scaleX: expect.closeTo(-1),
   });

@@ -6,7 +6,7 @@ import type { ActorFrame, ActorState } from './frame';
 const WIDTH_GAIN_PER_SQUASH = 0.7;
 
 /** `direction` is the way that the avatar faces at rest, so 1 places it on the left. */
-export function placeActor(state: ActorState, direction: Direction): ActorFrame {
+export function positionActor(state: ActorState, direction: Direction): ActorFrame {
   'worklet';
   return {
     state,
