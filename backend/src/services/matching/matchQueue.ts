@@ -5,6 +5,7 @@ import { retryOnConflict } from '../../database/writeConflicts';
 import { requireCaller, type User } from '../accounts/users';
 import type { ServiceContext } from '../context';
 import { notifyUser } from '../notifications/notifyUser';
+import { orderCandidates } from './orderCandidates';
 import { pairUsers } from './pairUsers';
 
 function getExpiryCutoff({ getTime }: ServiceContext): Timestamp {
@@ -12,7 +13,7 @@ function getExpiryCutoff({ getTime }: ServiceContext): Timestamp {
 }
 
 /** Every caller enqueues before this query, so of any two waiting users one finds the other. */
-async function pairWithOldestCandidate(
+async function pairWithCandidate(
   context: ServiceContext,
   userId: string,
 ): Promise<[User, User] | null> {
@@ -20,11 +21,14 @@ async function pairWithOldestCandidate(
     .where('status', '==', 'waiting')
     .where('enqueuedAt', '>', getExpiryCutoff(context))
     .orderBy('enqueuedAt')
-    .select()
     .get();
+  const queue = docs.map(entry => ({
+    userId: entry.id,
+    enqueuedAtMs: entry.data().enqueuedAt.toMillis(),
+  }));
 
-  for (const candidate of docs.filter(({ id }) => id !== userId)) {
-    const result = await pairUsers(context, userId, candidate.id);
+  for (const candidateId of orderCandidates(queue, userId)) {
+    const result = await pairUsers(context, userId, candidateId);
     if (result.status === 'paired') return result.members;
     if (result.status === 'caller_unavailable') break;
   }
@@ -46,7 +50,7 @@ export async function joinMatchQueue(
     await entryRef.set({ userId, requestId, status: 'waiting', enqueuedAt: context.getTime() });
   }
 
-  const members = await pairWithOldestCandidate(context, userId);
+  const members = await pairWithCandidate(context, userId);
   if (!members) return;
   const [caller, partner] = members;
   await Promise.all([
