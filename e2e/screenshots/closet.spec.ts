@@ -31,6 +31,10 @@ test('Closet slots', async ({ openApp }) => {
   await openTab(page, /^Hair/);
   await saveScreenshotInAllSizes(page, 'closet-hair');
 
+  await page.getByRole('radio', { name: 'Teal' }).click();
+  await saveScreenshot(page, 'closet-hair-color', AFTER_REACTION);
+  await getButton(page, 'Undo').click();
+
   for (const slotName of [
     'Eyes',
     'Nose',

@@ -1,13 +1,21 @@
+import { ITEMS_BY_KIND, listContainedItems } from '@poppet/core';
 import { createAccount, createFriends } from '../support/accounts';
-import { getButton, openTab } from '../support/controls';
+import { getButton, getChatRow, openTab } from '../support/controls';
 import { DEMO_ACCOUNT } from '../support/demoAccount';
+import { adminFirestore } from '../support/emulators';
 import { test } from '../support/fixtures';
 import {
   enableAirplaneMode,
   saveScreenshot,
   saveScreenshotInAllSizes,
 } from '../support/screenshots';
-import { buyItem, makeDailyRewardDue, openInventoryFromStore, selectTile } from '../support/store';
+import {
+  buyItem,
+  makeDailyRewardDue,
+  openInventoryFromStore,
+  selectTile,
+  setBalance,
+} from '../support/store';
 
 const DURING_CLIP = { delayMs: 1500 };
 
@@ -64,6 +72,19 @@ test('item sheets', async ({ openApp }) => {
 
   await getButton(page, /^Buy for/).click();
   await saveScreenshotInAllSizes(page, 'store-not-enough-coins');
+});
+
+test('theme packs', async ({ openApp }) => {
+  const page = await openApp(DEMO_ACCOUNT);
+  await openTab(page, 'Store');
+
+  for (const kind of ['action', 'gift']) {
+    const pack = ITEMS_BY_KIND.pack.find(item => listContainedItems(item)[0].kind === kind);
+    await openItem(page, 'Packs', `${pack.name}, ${pack.price} coins`);
+    await saveScreenshotInAllSizes(page, `store-item-${kind}-pack`);
+    await closeSheet(page);
+  }
+  await saveScreenshot(page, 'store-theme-packs');
 });
 
 test('purchase', async ({ openApp }) => {
@@ -130,4 +151,60 @@ test('Inventory without gifts or chats', async ({ openApp }) => {
   await buyItem(noor, 'gift_candy');
   await getButton(page, 'Use Candy').click();
   await saveScreenshot(page, 'store-chat-picker-empty');
+});
+
+test('Store over a chat', async ({ openApp }) => {
+  const { ruby, theo } = await createFriends();
+  const page = await openApp(ruby);
+  await getChatRow(page, theo).click();
+  await getButton(page, 'Inventory').click();
+  await getButton(page, 'Browse gifts').click();
+  await saveScreenshotInAllSizes(page, 'store-overlay');
+
+  await selectTile(page, /^Flowers/);
+  await getButton(page, /^Buy for/).click();
+  await getButton(page, 'Confirm').click();
+  await page.getByText("It's yours!").waitFor();
+  await saveScreenshotInAllSizes(page, 'store-overlay-purchased');
+
+  await getButton(page, /^Send to Theo/).click();
+  await saveScreenshot(page, 'store-overlay-sent', DURING_CLIP);
+});
+
+test('large balance and gift counts', async ({ openApp }) => {
+  const sam = await createAccount('Sam');
+  for (const itemId of ['gift_kitten', 'gift_candy']) await buyItem(sam, itemId);
+  await adminFirestore
+    .doc(`ownership/${sam.userId}_gift_candy`)
+    .update({ quantity: 1200, readyQuantity: 34 });
+  await setBalance(sam, 12_345);
+  const page = await openApp(sam);
+  await openTab(page, 'Store');
+  await openTab(page, 'Gifts');
+  await saveScreenshotInAllSizes(page, 'store-full');
+
+  await getButton(page, 'Inventory').click();
+  await saveScreenshotInAllSizes(page, 'store-inventory-full');
+});
+
+test('loading and failed ownership', async ({ openApp }) => {
+  const page = await openApp(await createAccount('Ruby'));
+  const storageKey = await page.waitForFunction(() =>
+    Object.keys(localStorage).find(key => key.includes('ownership')),
+  );
+  await page.addInitScript(key => localStorage.removeItem(key), await storageKey.jsonValue());
+  await openTab(page, 'Store');
+  // A request that the handler neither answers nor aborts stays pending.
+  await page.route(/Firestore\/Listen/, () => undefined);
+  await page.reload();
+  await openTab(page, 'Store');
+  await saveScreenshotInAllSizes(page, 'store-loading');
+
+  await getButton(page, /^Balance/).click();
+  await getButton(page, 'Coin history').click();
+  await saveScreenshot(page, 'store-coin-history-loading');
+  await getButton(page, 'Back').click();
+
+  await enableAirplaneMode(page);
+  await saveScreenshot(page, 'store-error');
 });

@@ -38,6 +38,11 @@ export function AvatarEditor({ editor }: { editor: Editor }) {
     [dispatch, hapticsService],
   );
 
+  function shuffleAvatar() {
+    const randomAvatar = createRandomAvatar(Math.random, [...undoStack, avatar]);
+    editAvatar({ type: 'shuffled', avatar: randomAvatar });
+  }
+
   return (
     <>
       <ConnectionPill offlineText="You're offline. You can still try things on." />
@@ -61,7 +66,7 @@ export function AvatarEditor({ editor }: { editor: Editor }) {
               icon={Dices}
               accessibilityLabel="Shuffle"
               variant="overlay"
-              onPress={() => editAvatar({ type: 'shuffled', avatar: createRandomAvatar() })}
+              onPress={shuffleAvatar}
             />
           </View>
         </ClosetStage>

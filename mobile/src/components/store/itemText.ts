@@ -23,7 +23,7 @@ function describePack(pack: PackItem, ownedItemIds: ReadonlySet<string>): string
   const ownedNames = listContainedItems(pack)
     .filter(({ id }) => ownedItemIds.has(id))
     .map(({ name }) => name);
-  if (ownedNames.length === 0) return `Save ${formatCoins(saving)} by getting them together.`;
+  if (ownedNames.length === 0) return `Save ${formatCoins(saving)} with this pack.`;
 
   const ownedText = `You already own ${ownedNames.join(', ')}.`;
   if (saving > 0) return `${ownedText} You still save ${formatCoins(saving)} on the rest.`;

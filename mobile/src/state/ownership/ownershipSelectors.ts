@@ -68,6 +68,11 @@ export function selectIsFullyOwned(state: RootState, item: CatalogItem): boolean
   return listGrantedItems(item, selectOwnedItemIds(state)).length === 0;
 }
 
+/** True if the user can send or wear `item`. */
+export function selectHasItem(state: RootState, { id }: CatalogItem): boolean {
+  return selectOwnedItemIds(state).has(id) || selectGiftCount(state, id).quantity > 0;
+}
+
 /** The gifts that the user has, starting with those that are ready to use. */
 export const selectInventory = createSelector([selectGiftCounts], (counts): InventoryGift[] => {
   const gifts = ITEMS_BY_KIND.gift.map(gift => ({ ...gift, ...(counts[gift.id] ?? NO_GIFTS) }));

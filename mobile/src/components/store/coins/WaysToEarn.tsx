@@ -27,11 +27,11 @@ export function WaysToEarn() {
 
   const streakText =
     remainingEventCount > 0
-      ? `Send ${STREAK_EVENT_COUNT} messages a day (${remainingEventCount} to go)`
+      ? `${STREAK_EVENT_COUNT - remainingEventCount} of ${STREAK_EVENT_COUNT} messages sent today`
       : 'Earned today. Back tomorrow';
   const inviteText =
     remainingInviteCount > 0
-      ? `For each friend who joins (${remainingInviteCount} left)`
+      ? `Per friend who joins · ${remainingInviteCount} left`
       : `You earned all ${MAX_REWARDED_INVITE_COUNT}`;
 
   return (

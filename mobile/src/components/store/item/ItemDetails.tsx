@@ -1,5 +1,7 @@
 import { listContainedItems, type Avatar, type CatalogItem } from '@poppet/core';
 import { useState } from 'react';
+import { useAppSelector } from '../../../state/hooks';
+import { selectHasItem } from '../../../state/ownership/ownershipSelectors';
 import { Button } from '../../common/Button';
 import { FormError } from '../../common/FormError';
 import { SheetMessage } from '../../common/SheetMessage';
@@ -30,6 +32,7 @@ export function ItemDetails({
 }: ItemDetailsProps) {
   const { step, ...checkout } = useCheckout(item, purchaseItem);
   const [previewedItem, setPreviewedItem] = useState(listContainedItems(item)[0] ?? item);
+  const hasPreviewedItem = useAppSelector(state => selectHasItem(state, previewedItem));
   const nextStep = getNextStep(previewedItem);
 
   function runNextStep() {
@@ -84,6 +87,7 @@ export function ItemDetails({
       {step.name === 'purchased' && (
         <PurchaseSuccess
           kind={item.kind}
+          isDelivered={hasPreviewedItem}
           nextStepLabel={nextStep.label}
           onNextStep={runNextStep}
           onClose={onClose}

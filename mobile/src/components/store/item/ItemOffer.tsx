@@ -2,7 +2,7 @@ import type { CatalogItem } from '@poppet/core';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../../state/hooks';
 import {
-  selectGiftCount,
+  selectHasItem,
   selectIsFullyOwned,
   selectOwnedItemIds,
 } from '../../../state/ownership/ownershipSelectors';
@@ -23,15 +23,15 @@ interface ItemOfferProps {
 export function ItemOffer({ item, errorText, nextStepLabel, onBuy, onNextStep }: ItemOfferProps) {
   const ownedItemIds = useAppSelector(selectOwnedItemIds);
   const isOwned = useAppSelector(state => selectIsFullyOwned(state, item));
-  const hasGiftToSend = useAppSelector(state => selectGiftCount(state, item.id).quantity > 0);
+  const hasGiftToSend = useAppSelector(state => item.kind === 'gift' && selectHasItem(state, item));
 
   return (
     <View style={styles.container}>
       <AppText color="textSecondary" align="center" style={styles.description}>
         {describeItem(item, ownedItemIds)}
       </AppText>
-      <FormError text={errorText} />
       {hasGiftToSend && <Button label={nextStepLabel} variant="secondary" onPress={onNextStep} />}
+      <FormError text={errorText} />
       {isOwned ? (
         <Button label={nextStepLabel} onPress={onNextStep} />
       ) : (

@@ -9,7 +9,7 @@ import { ItemArt } from '../ItemArt';
 import { OwnedMark } from '../OwnedMark';
 
 const TILE_WIDTH = 98;
-const ART_HEIGHT = 62;
+const ART_HEIGHT = 56;
 
 interface PackContentsProps {
   pack: PackItem;

@@ -17,6 +17,8 @@ const MESSAGES: Record<ItemKind, string> = {
 
 interface PurchaseSuccessProps {
   kind: ItemKind;
+  /** False until the ownership listener reports the purchase, which can follow the reply. */
+  isDelivered: boolean;
   nextStepLabel: string;
   onNextStep: () => void;
   onClose: () => void;
@@ -25,6 +27,7 @@ interface PurchaseSuccessProps {
 /** The buttons share the bottom row, so that a second tap on Confirm hits neither of them. */
 export function PurchaseSuccess({
   kind,
+  isDelivered,
   nextStepLabel,
   onNextStep,
   onClose,
@@ -37,7 +40,12 @@ export function PurchaseSuccess({
     <SheetMessage title={TITLE} message={MESSAGES[kind]}>
       <View style={styles.buttons}>
         <Button label="Done" variant="secondary" onPress={onClose} />
-        <Button label={nextStepLabel} onPress={onNextStep} style={styles.nextStep} />
+        <Button
+          label={nextStepLabel}
+          isBusy={!isDelivered}
+          onPress={onNextStep}
+          style={styles.nextStep}
+        />
       </View>
     </SheetMessage>
   );
