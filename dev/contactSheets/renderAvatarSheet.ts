@@ -1,11 +1,11 @@
 // Usage: npm run sheet:avatars -- AXIS[=VALUE,...]... [--view VIEW] [--size PIXELS] [--columns COUNT] [--name NAME]
 // Draws every combination of the axes, for example: hair=bob,afro headwear --view headwear
-// VIEW is `figure`, `portrait`, or a slot, which gives the crop of its Closet tiles.
+// VIEW is `figure`, `portrait`, `face`, or a slot, which gives the crop of its Closet tiles.
 // The environment variable SEED selects the avatars of the `random` axis.
 import { parseArgs } from 'node:util';
 import { AVATAR_SLOTS, DEFAULT_AVATAR } from '@poppet/core';
 import { renderSvg } from '@poppet/mobile/src/art/renderSvg';
-import type { Shape } from '@poppet/mobile/src/art/shape';
+import type { Bounds, Shape } from '@poppet/mobile/src/art/shape';
 import { drawClosetItem } from '@poppet/mobile/src/avatar/drawClosetItem';
 import { IDLE_POSE } from '@poppet/mobile/src/avatar/pose';
 import {
@@ -18,6 +18,7 @@ import { saveContactSheet, type SheetCell } from './saveContactSheet';
 
 const SHEET_WIDTH = 1540;
 const FIGURE_ASPECT_RATIO = 0.75;
+const FACE_BOUNDS: Bounds = { x: 71, y: 76, width: 112, height: 112 };
 
 const { values: options, positionals: axes } = parseArgs({
   allowPositionals: true,
@@ -49,8 +50,9 @@ function parseAxis(argument: string): Variant[] {
 function drawSubject({ avatar, pose }: Subject): StillDrawing {
   if (options.view === 'figure') return drawFigure(avatar, pose);
   if (options.view === 'portrait') return maskCorners(drawPortrait(avatar, pose.expression));
+  if (options.view === 'face') return { ...drawFigure(avatar, pose), bounds: FACE_BOUNDS };
   const slot = AVATAR_SLOTS.find(candidate => candidate === options.view);
-  if (!slot) throw new Error(`view ${options.view} is not figure, portrait or a slot`);
+  if (!slot) throw new Error(`view ${options.view} is not figure, portrait, face or a slot`);
   return drawClosetItem(avatar, slot, avatar.slots[slot]);
 }
 

@@ -39,7 +39,7 @@ const HEAVIEST_FACE_AND_BODY = Object.assign(
 
 describe('createAvatarLayers', () => {
   // A hat changes which parts of the hair are drawn, so each kind of headwear has its own maximum.
-  it.each(['band', 'topper', 'hat', 'wrap'])(
+  it.each(['band', 'topper', 'floating', 'hat', 'wrap'])(
     'draws the heaviest avatar in a %s with at most 130 elements',
     kind => {
       const headwear = findHeaviest(

@@ -37,7 +37,7 @@ function createHandLayer(bone: BoneName, arm: ArmName, skin: Material): AvatarLa
 export function createAvatarLayers(avatar: Avatar | null): AvatarLayer[] {
   const art = createAvatarArt(avatar);
   const { palette, top, bottom } = art;
-  const hair = combineHairAndHeadwear(art.hair, art.headwear, palette.hair);
+  const hair = combineHairAndHeadwear(art);
   const head = listShapes(drawHead(palette.skin, hair.shadowPath), art.facialHair?.jaw);
   return [
     createStaticLayer('head', centerOnHead(hair.back), 'hairBack'),

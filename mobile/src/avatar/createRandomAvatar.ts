@@ -3,6 +3,7 @@ import { SKIN_RAMPS } from './ramps';
 import {
   DYED_HAIR_COLORS,
   isBarberCut,
+  isDarkOnlyHair,
   listBottomColors,
   listEyeColors,
   listFreeItemIds,
@@ -53,7 +54,7 @@ export function createRandomAvatar(
   const pickItemId = (slot: AvatarSlot) =>
     pickOption(listMatchingItemIds(slot, [hair, top]), other => other.slots[slot]);
   const hasFacialHair = isBarberCut(hair) && random() < FACIAL_HAIR_CHANCE;
-  const isHairDyed = !hasFacialHair && random() < DYED_HAIR_CHANCE;
+  const isHairDyed = !hasFacialHair && !isDarkOnlyHair(hair) && random() < DYED_HAIR_CHANCE;
   const isSuit = top === 'top_suit';
   const topColor = pickColorId('top', isSuit ? SUIT_COLORS : TOP_COLORS);
 
@@ -71,7 +72,10 @@ export function createRandomAvatar(
       glasses: random() < GLASSES_CHANCE ? pickItemId('glasses') : null,
     },
     colors: {
-      hair: pickColorId('hair', isHairDyed ? DYED_HAIR_COLORS : listNaturalHairColors(skinRamp)),
+      hair: pickColorId(
+        'hair',
+        isHairDyed ? DYED_HAIR_COLORS : listNaturalHairColors(skinRamp, hair),
+      ),
       eyes: pickColorId('eyes', listEyeColors(skinRamp)),
       top: topColor,
       bottom: isSuit ? topColor : pickColorId('bottom', listBottomColors(topColor)),

@@ -5,7 +5,7 @@ import { HAIR_RAMPS, type Ramp } from './ramps';
 // These rules only shape random avatars. The Closet allows every combination.
 
 /** Perceived brightness, from 0 to 1. */
-const MIN_LIGHT_SKIN_BRIGHTNESS = 0.7;
+const MIN_LIGHT_SKIN_BRIGHTNESS = 0.78;
 const MIN_HAIR_BRIGHTNESS_DIFFERENCE = 0.25;
 
 const DARK_HAIR_COLORS: AvatarColors['hair'][] = ['espresso', 'brown', 'auburn'];
@@ -46,6 +46,13 @@ const BARBER_CUT_IDS = new Set([
   'hair_flat_top',
   'hair_twists',
 ]);
+/** In a light or dyed color, these styles look like costume wigs. */
+const DARK_ONLY_HAIR_IDS = new Set([
+  'hair_afro',
+  'hair_flat_top',
+  'hair_bantu_knots',
+  'hair_cornrows',
+]);
 const ITEM_IDS_EXCLUDED_BY_BARBER_CUT = [
   'eyes_lashes',
   'headwear_bow',
@@ -73,6 +80,10 @@ export function isBarberCut(hairId: string): boolean {
   return BARBER_CUT_IDS.has(hairId);
 }
 
+export function isDarkOnlyHair(hairId: string): boolean {
+  return DARK_ONLY_HAIR_IDS.has(hairId);
+}
+
 export function listFreeItemIds(slot: AvatarSlot): string[] {
   return ITEMS_BY_KIND.closet
     .filter(item => item.slot === slot && item.price === 0 && !OPT_IN_ITEM_IDS.has(item.id))
@@ -87,7 +98,8 @@ export function listMatchingItemIds(slot: AvatarSlot, chosenIds: string[]): stri
   return listFreeItemIds(slot).filter(itemId => !excludedIds.includes(itemId));
 }
 
-export function listNaturalHairColors(skin: Ramp): AvatarColors['hair'][] {
+export function listNaturalHairColors(skin: Ramp, hairId: string): AvatarColors['hair'][] {
+  if (isDarkOnlyHair(hairId)) return ['black'];
   const contrastingColors = DARK_HAIR_COLORS.filter(
     colorId =>
       getBrightness(skin) - getBrightness(HAIR_RAMPS[colorId]) >= MIN_HAIR_BRIGHTNESS_DIFFERENCE,

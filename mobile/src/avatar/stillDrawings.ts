@@ -42,6 +42,15 @@ const BACKGROUNDS_BY_TOP_COLOR: Record<AvatarColors['top'], Gradient> = {
   charcoal: LILAC,
 };
 
+/** These would blend into a warm background. */
+const WARM_LIGHT_HAIR_COLORS: AvatarColors['hair'][] = ['blond', 'platinum'];
+
+function getBackground({ hair, top }: AvatarColors): Gradient {
+  const background = resolveEntry(BACKGROUNDS_BY_TOP_COLOR, top, DEFAULT_AVATAR.colors.top);
+  const isWarm = background === LEMON || background === PEACH;
+  return isWarm && WARM_LIGHT_HAIR_COLORS.includes(hair) ? LILAC : background;
+}
+
 /** Zooms out from the chest until tall or wide hair and headwear fit in a round frame. */
 function getPortraitBounds(head: Bounds): Bounds {
   const height = Math.max(MIN_PORTRAIT_SIZE, PORTRAIT_BOTTOM_Y - head.y + PORTRAIT_TOP_MARGIN);
@@ -51,9 +60,7 @@ function getPortraitBounds(head: Bounds): Bounds {
 }
 
 export function drawPortrait(avatar: Avatar | null, expression: Expression): StillDrawing {
-  const fill = avatar
-    ? resolveEntry(BACKGROUNDS_BY_TOP_COLOR, avatar.colors.top, DEFAULT_AVATAR.colors.top)
-    : GRAY;
+  const fill = avatar ? getBackground(avatar.colors) : GRAY;
   const pose = { ...IDLE_POSE, faceOffsetX: 0, expression };
   const layers = createAvatarLayers(avatar);
   const headLayers = layers.filter(layer => layer.bone === 'head');

@@ -24,6 +24,8 @@ export interface HairArt {
   hatFringe?: NamedShapes;
   /** How far the top of this style is above that of flat hair, which is at y = -81. */
   extraHeight?: number;
+  /** The same distance for a knot or crest on which nothing can rest. */
+  peakHeight?: number;
 }
 
 export type HeadwearArt = { front: NamedShapes } &
@@ -32,6 +34,8 @@ export type HeadwearArt = { front: NamedShapes } &
     | { kind: 'band' }
     /** Rests on top of the hair, which raises it by at most `maxLift`. */
     | { kind: 'topper'; maxLift: number }
+    /** Floats above the peak of the hair, which raises it by at most `maxLift`. */
+    | { kind: 'floating'; maxLift: number }
     /** Replaces the upper part of the hair. */
     | { kind: 'hat'; back?: NamedShapes }
     /** Hides all hair. */

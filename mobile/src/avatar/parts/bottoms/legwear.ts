@@ -17,7 +17,7 @@ export function drawSeat({ base, shade }: Material): NamedShapes {
     { offset: 1, color: base, opacity: 0 },
   ];
   return {
-    inseam: fillPath('M-3 -4H3L4 18Q0 13 -4 18Z', base),
+    inseam: fillPath('M-3 -4H3L5 12Q0 10 -5 12Z', base),
     seat: fillPath(SEAT_PATH, { type: 'linear', x1: 0, y1: 0, x2: 0, y2: 1, stops }),
   };
 }

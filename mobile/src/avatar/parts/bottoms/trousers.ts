@@ -15,7 +15,7 @@ export const TROUSERS: PartsById<BottomArt> = {
   bottom_jeans: ({ bottom, top }) => ({
     hips: {
       ...drawSeat(bottom),
-      seams: strokePath('M2 0V13M-32 6Q-22 7 -19 0M33 6Q24 7 21 0', bottom.shade, 1.5),
+      seams: strokePath('M1 0V9M-32 6Q-22 7 -19 0M33 6Q24 7 21 0', bottom.shade, 1.5),
     },
     thigh: {
       ...drawTrouserThigh(bottom),

@@ -36,6 +36,7 @@ export function drawFace(art: AvatarArt, expression: Expression): Shape[] {
   const { palette, eyes, nose, mouth, facialHair } = art;
   const state = FACE_STATES[expression];
   const mouthShapes = drawMouth(mouth, MOUTH_SHAPES[state.mouth], palette.skin);
+  const areBothEyesOpen = state.eyes.kind === 'open' && !state.wink;
   return [
     ...listShapes(
       drawCheeks(CHEEKS[state.cheeks ?? 'rosy'], palette.skin),
@@ -45,7 +46,7 @@ export function drawFace(art: AvatarArt, expression: Expression): Shape[] {
     ...listShapes(
       facialHair?.overMouth,
       nose,
-      state.eyes.kind === 'open' && eyes.surround ? { surround: eyes.surround } : undefined,
+      areBothEyesOpen && eyes.surround ? { surround: eyes.surround } : undefined,
       drawEyes(eyes, state.eyes, getSidesWithoutWink(state), palette),
       state.wink && drawEyes(eyes, state.wink, [1], palette),
       state.effect && FACE_EFFECTS[state.effect](palette),

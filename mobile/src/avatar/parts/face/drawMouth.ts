@@ -11,8 +11,9 @@ import {
 } from './faceColors';
 import type { MouthShape } from './mouthShapes';
 
-const OPEN_LINE_WIDTH = 1.6;
-const CLOSED_LINE_WIDTH = 3.8;
+const OUTLINE_WIDTH = 1.6;
+const LINE_WIDTH_BETWEEN_LIPS = 2.8;
+const PLAIN_LINE_WIDTH = 4;
 
 /** Draws the mouth of an expression with the width, lips and teeth of the chosen mouth. */
 export function drawMouth(art: MouthArt, shape: MouthShape, skin: Ramp): NamedShapes {
@@ -23,19 +24,19 @@ export function drawMouth(art: MouthArt, shape: MouthShape, skin: Ramp): NamedSh
   const edge = shape.kind === 'open' ? shape.outline : shape.line;
   const tongue = shape.tongue && { tongue: fillPath(fitPath(shape.tongue), TONGUE) };
   const lowerLipPath = transformPath(edge, { scaleX: art.widthScale * 0.86, y: 2.4 });
-  const lineWidth = shape.kind === 'open' ? OPEN_LINE_WIDTH : CLOSED_LINE_WIDTH;
   const lips = art.lips
-    ? strokePath(fitPath(edge, 0.5), art.lips.color, 2 * art.lips.width + lineWidth)
+    ? strokePath(fitPath(edge, 0.5), art.lips.color, 2 * art.lips.width + OUTLINE_WIDTH)
     : strokePath(lowerLipPath, getNaturalLipColor(skin), 4, getLowerLipOpacity(skin));
 
   if (shape.kind === 'closed') {
+    const lineWidth = art.lips ? LINE_WIDTH_BETWEEN_LIPS : PLAIN_LINE_WIDTH;
     return { lips, ...tongue, line: strokePath(fitPath(edge), lineColor, lineWidth) };
   }
   const { teeth } = shape;
   const { teethDetail } = art;
   return {
     lips,
-    interior: outlinePath(fitPath(edge), MOUTH_INTERIOR, lineColor, lineWidth),
+    interior: outlinePath(fitPath(edge), MOUTH_INTERIOR, lineColor, OUTLINE_WIDTH),
     ...tongue,
     ...(teeth && { teeth: fillPath(fitPath(teeth.path), WHITE) }),
     ...(teeth &&

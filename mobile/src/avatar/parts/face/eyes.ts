@@ -97,7 +97,7 @@ export const EYES: PartsById<EyeArt> = {
     upperHeight: 10.5,
     lowerHeight: 10.5,
     irisRadius: 10,
-    linerWidth: 0.8,
+    linerWidth: 1.8,
     browPath: BROWS.short,
   }),
   eyes_dreamy: ({ skin }) => ({
@@ -108,7 +108,7 @@ export const EYES: PartsById<EyeArt> = {
     linerWidth: 2.8,
     lashesPath: LASHES.flick,
     browPath: BROWS.thin,
-    surround: fillPath(mirrorPath('M14 9C14 -9 42 -9 42 9Q28 4 14 9Z'), skin.shade, 0.75),
+    surround: fillPath(mirrorPath('M14 9C14 -9 42 -9 42 9Q28 22 14 9Z'), skin.shade, 0.5),
   }),
   eyes_winged: () => ({
     ...ALMOND,
@@ -136,7 +136,7 @@ export const EYES: PartsById<EyeArt> = {
     lashesPath: LASHES.fan,
     browPath: BROWS.arched,
     surround: fillPath(
-      mirrorPath('M13 9C14 -10 36 -11 49 -4Q47 6 42 10Q28 4 13 9Z'),
+      mirrorPath('M13 9C14 -10 36 -11 49 -4Q47 6 42 10Q28 18 13 9Z'),
       '#B45CE8',
       0.6,
     ),

@@ -13,7 +13,7 @@ function createBeard({ hair, skin }: Palette, jawLine: string, strands: string):
       beard: fillPath(CHEEK_LINE + jawLine, createMaterial(hair, BEARD_LIGHTING).surface),
       strands: strokeTapered(mirrorPath(strands), hair.light, 2, 0.55),
     },
-    behindMouth: { skin: fillPath('M-21 40Q0 32 21 40C22 63 -22 63 -21 40Z', skin.base) },
+    behindMouth: { skin: fillPath('M-21 40Q0 32 21 40C22 65 -22 65 -21 40Z', skin.light) },
     overMouth: { mustache: fillRoundedPath(MUSTACHE, hair.base, 1) },
   };
 }
@@ -21,7 +21,7 @@ function createBeard({ hair, skin }: Palette, jawLine: string, strands: string):
 export const FACIAL_HAIR: PartsById<FacialHairArt> = {
   facial_hair_stubble: ({ hair }) => ({
     jaw: {
-      shadow: fillPath(`${CHEEK_LINE}C73 44 44 66 0 66C-44 66 -73 44 -71 0Z`, hair.base, 0.28),
+      shadow: fillPath(`${CHEEK_LINE}C73 44 44 66 0 66C-44 66 -73 44 -71 0Z`, hair.shade, 0.21),
       bristles: strokePath(
         mirrorPath(
           'M61 32v1M54 42v1M46 47v1M38 47v1M40 54v1M30 52v1M28 59v1M19 58v1M12 62v1M4 61v1',
@@ -62,7 +62,7 @@ export const FACIAL_HAIR: PartsById<FacialHairArt> = {
   facial_hair_handlebar: ({ hair }) => ({
     overMouth: {
       mustache: fillRoundedPath(
-        mirrorPath('M0 34C10 27 18 38 28 36Q34 34 32 28C41 32 37 44 24 44Q10 44 0 38Z'),
+        mirrorPath('M0 34C10 26 18 36 28 35Q34 33 32 26C42 30 38 42 25 41.5Q12 40 0 37.5Z'),
         hair.base,
         0.6,
       ),

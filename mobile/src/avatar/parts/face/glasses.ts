@@ -14,7 +14,7 @@ interface GlassesDesign {
   tint?: { paint: Paint; opacity: number };
 }
 
-const CLEAR_TINT = { paint: WHITE, opacity: 0.08 };
+const CLEAR_TINT = { paint: WHITE, opacity: 0.05 };
 const BRIDGE_AND_HINGES = `M-7 7Q0 2 7 7${mirrorPath('M50 6L58 4')}`;
 
 function drawGlasses({
@@ -48,7 +48,7 @@ export const GLASSES: PartsById<NamedShapes> = {
   glasses_square: () =>
     drawGlasses({
       lensPath: 'M14 -6H44Q51 -6 50 2L49 19Q48 27 40 27H18Q10 27 9 19L7 2Q7 -6 14 -6Z',
-      frameColor: '#2B2740',
+      frameColor: '#15131C',
       frameWidth: 4.2,
     }),
   glasses_browline: () => ({
@@ -57,7 +57,7 @@ export const GLASSES: PartsById<NamedShapes> = {
       frameColor: '#9CA2B8',
       frameWidth: 1.8,
     }),
-    browBars: strokePath(mirrorPath('M8 4Q8 -5 22 -5H44Q52 -5 51 5'), '#38211E', 5),
+    browBars: strokePath(mirrorPath('M8 4Q8 -5 22 -5H44Q52 -5 51 5'), '#1D0F0D', 5),
   }),
   glasses_cat_eye: () => ({
     ...drawGlasses({
@@ -72,7 +72,7 @@ export const GLASSES: PartsById<NamedShapes> = {
       lensPath: 'M8 4C8 -8 48 -9 51 4C54 22 44 32 32 30C18 28 8 16 8 4Z',
       frameColor: '#F5CB5E',
       frameWidth: 2.2,
-      tint: { paint: createVerticalGradient('#1E1838', '#7A4A9E'), opacity: 0.8 },
+      tint: { paint: createVerticalGradient('#1E1838', '#9A5FD0'), opacity: 0.55 },
     }),
     topBar: strokePath('M-18 -4H18', '#F5CB5E', 2),
   }),
@@ -81,6 +81,6 @@ export const GLASSES: PartsById<NamedShapes> = {
       lensPath: transformPath(HEART_PATH, { x: 29, y: 11, scale: 2.45 }),
       frameColor: '#FF4D8D',
       frameWidth: 3.4,
-      tint: { paint: '#FF6FA5', opacity: 0.45 },
+      tint: { paint: '#FF6FA5', opacity: 0.26 },
     }),
 };

@@ -25,7 +25,7 @@ const FANGS = { path: mirrorPath('M4 0.5L10 -0.5L7.5 9Z'), color: WHITE };
 const TOOTH_GAP = { path: 'M-0.8 -1H0.8L1.1 5H-1.1Z', color: MOUTH_INTERIOR };
 const BRACES = {
   path:
-    'M-11 2.2H11V3.2H-11Z' +
+    'M-9.5 2.2H9.5V3.2H-9.5Z' +
     repeatPath('M-1.4 1.2H1.4V4.2H-1.4Z', [{ x: -7.5 }, { x: -2.5 }, { x: 2.5 }, { x: 7.5 }]),
   color: '#6F8FC9',
 };

@@ -126,6 +126,7 @@ export const BRAIDED_HAIR: PartsById<HairArt> = {
       partings: strokePath(mirrorPath('M15 -42Q18 -58 24 -71M46 -30L58 -45'), skin.shade, 2),
     },
     extraHeight: -3,
+    peakHeight: 24,
   }),
   hair_twin_braids: ({ hair, top }) =>
     drawScalp(hair, SCALPS.centerPart, {

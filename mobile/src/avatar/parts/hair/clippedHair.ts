@@ -93,5 +93,6 @@ export const CLIPPED_HAIR: PartsById<HairArt> = {
     }),
     hatFringe: drawHairSection(hair, HAT_FRINGES.mohawk),
     extraHeight: -12,
+    peakHeight: 53,
   }),
 };

@@ -1,6 +1,6 @@
 import type { Shape } from '../../../art/shape';
 import { transformShapes } from '../../../art/transforms';
-import type { Material } from '../../palette';
+import type { AvatarArt } from '../../avatarArt';
 import { listShapes } from '../namedShapes';
 import type { HairArt, HeadwearArt } from '../partFormats';
 import { drawRimLight } from './drawRimLight';
@@ -22,7 +22,10 @@ function selectVisibleHair(hair: HairArt, headwear?: HeadwearArt): HairLayers {
     : { back: listShapes(volume, hanging), front: listShapes(scalp, crown), shadowPath };
 }
 
-function fitHeadwear(headwear: HeadwearArt, { extraHeight = 0 }: HairArt): Shape[] {
+function fitHeadwear(
+  headwear: HeadwearArt,
+  { extraHeight = 0, peakHeight = extraHeight }: HairArt,
+): Shape[] {
   const front = listShapes(headwear.front);
   switch (headwear.kind) {
     case 'band': {
@@ -32,21 +35,20 @@ function fitHeadwear(headwear: HeadwearArt, { extraHeight = 0 }: HairArt): Shape
     }
     case 'topper':
       return [transformShapes({ y: -Math.min(extraHeight, headwear.maxLift) }, front)];
+    case 'floating':
+      return [transformShapes({ y: -Math.min(peakHeight, headwear.maxLift) }, front)];
     case 'hat':
     case 'wrap':
       return front;
   }
 }
 
-/** Returns `headwear` together with the parts of `hair` that it leaves visible. */
-export function combineHairAndHeadwear(
-  hair: HairArt,
-  headwear: HeadwearArt | undefined,
-  material: Material,
-): HairLayers {
+/** Returns the headwear together with the parts of the hair that it leaves visible. */
+export function combineHairAndHeadwear(art: AvatarArt): HairLayers {
+  const { hair, headwear, facialHair, palette } = art;
   const { back, front, shadowPath } = selectVisibleHair(hair, headwear);
   const hatBack = headwear?.kind === 'hat' ? listShapes(headwear.back) : [];
-  const rimLight = drawRimLight([...back, ...front], material);
+  const rimLight = drawRimLight([...back, ...front, ...listShapes(facialHair?.jaw)], palette.hair);
   return {
     back: [...hatBack, ...rimLight, ...back],
     front: headwear ? [...front, ...fitHeadwear(headwear, hair)] : front,

@@ -91,5 +91,6 @@ export const CURLY_HAIR: PartsById<HairArt> = {
     belowHat: drawPuffs(hair, { x: 74, y: 38 }, 18),
     ...drawScalp(hair, SCALPS.pulledBack),
     extraHeight: -5,
+    peakHeight: 26,
   }),
 };

@@ -106,5 +106,6 @@ export const SHORT_HAIR: PartsById<HairArt> = {
     }),
     ...drawScalp(hair, SCALPS.choppyBangs),
     extraHeight: 12,
+    peakHeight: 41,
   }),
 };

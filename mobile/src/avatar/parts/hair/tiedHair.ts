@@ -29,6 +29,7 @@ export const TIED_HAIR: PartsById<HairArt> = {
       { x: -70, y: 44, scaleX: -1 },
     ]),
     ...drawScalp(hair, SCALPS.wispyBangs),
+    peakHeight: 19,
   }),
   hair_ponytail: ({ hair, top }) => ({
     volume: {
@@ -59,6 +60,7 @@ export const TIED_HAIR: PartsById<HairArt> = {
     belowHat: drawLowBuns(hair, [{ x: -64, y: 46, scaleX: -1 }]),
     ...drawScalp(hair, SCALPS.pulledBack),
     extraHeight: -5,
+    peakHeight: 38,
   }),
   hair_pigtails: ({ hair, top }) => ({
     hanging: {

@@ -39,7 +39,7 @@ export const ACCESSORIES: PartsById<HeadwearArt> = {
     },
   }),
   headwear_halo: () => ({
-    kind: 'topper',
+    kind: 'floating',
     maxLift: 24,
     front: {
       glow: fillPath(createEllipsePath(0, -107, 78, 23), createGlowGradient(GOLD_RAMP.light, 0.7)),

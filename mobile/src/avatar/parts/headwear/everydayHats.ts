@@ -5,6 +5,7 @@ import { DROP_PATH, FLOWER_PATH, STAR_PATH } from '../motifs';
 import { fillPath, fillRoundedPath, outlinePath, strokePath } from '../namedShapes';
 import type { HeadwearArt, PartsById } from '../partFormats';
 import { createEllipsePath, mirrorPath, repeatPath, transformPath } from '../paths';
+import { getContrastColor } from '../tops/garment';
 import { drawHatBody } from './hatShading';
 
 const { coral, olive } = CLOTHING_RAMPS;
@@ -48,7 +49,11 @@ export const EVERYDAY_HATS: PartsById<HeadwearArt> = {
         folds: 'M-2 -93Q-36 -80 -38 -42M4 -93Q50 -80 54 -42',
         highlights: 'M-68 -48Q-60 -74 -38 -84',
       }),
-      badge: fillRoundedPath(transformPath(STAR_PATH, { x: 8, y: -69, scale: 1.15 }), WHITE, 1),
+      badge: fillRoundedPath(
+        transformPath(STAR_PATH, { x: 8, y: -69, scale: 1.15 }),
+        getContrastColor(top),
+        1,
+      ),
       visorUnderside: fillRoundedPath(
         'M-52 -33Q20 -58 102 -26Q94 -18 76 -22Q14 -42 -52 -33Z',
         top.shade,
@@ -126,7 +131,7 @@ export const EVERYDAY_HATS: PartsById<HeadwearArt> = {
           transformPath(DROP_PATH, { scale: 0.45, rotate: 50 }),
           sampleCurves('M-50 -35Q4 -50 60 -32M-18 -60Q18 -66 54 -52M4 -75Q16 -76 28 -72', 24),
         ),
-        WHITE,
+        getContrastColor(top),
         0.9,
       ),
       knot: fillPath(createEllipsePath(-79, -23, 8), top.shade),
