@@ -196,7 +196,7 @@ describe('the step after a purchase', () => {
     const { backend } = await renderItem('pack_headbands');
     await buyOpenItem();
     await reportOwnership(backend, 'headwear_bunny_ears');
-    await pressButton('Preview Bunny ears');
+    await pressButton('Preview Bunny ears, owned');
 
     await pressButton('Wear it');
     await pressButton('Save');
