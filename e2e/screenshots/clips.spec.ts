@@ -47,6 +47,15 @@ const SAMPLES = {
   },
 };
 
+/** Waits until the server has copied the change into the conversation. */
+async function setAppearance(conversationId, { userId }, mood, headwearId = null) {
+  await adminFirestore.doc(`users/${userId}`).update({ mood, 'avatar.slots.headwear': headwearId });
+  const conversation = adminFirestore.doc(`conversations/${conversationId}`);
+  await expect
+    .poll(async () => (await conversation.get()).get(`memberProfiles.${userId}.mood`))
+    .toBe(mood);
+}
+
 /** A paused clock gives the same frames however long a screenshot takes. */
 async function openPausedChat(page, partner) {
   await page.clock.install();
@@ -76,16 +85,9 @@ for (const [name, { place, headwearIds, listEvents }] of Object.entries(SAMPLES)
     test(`Clips: ${name}, seen by the ${side}`, async ({ openApp }) => {
       const friends = await createFriends();
       const { ruby, theo, conversationId } = friends;
-      await adminFirestore
-        .doc(`users/${ruby.userId}`)
-        .update({ mood: 'mood_in_love', 'avatar.slots.headwear': headwearIds?.user ?? null });
-      await adminFirestore
-        .doc(`conversations/${conversationId}`)
-        .update({
-          ...place,
-          [`memberProfiles.${theo.userId}.mood`]: 'mood_unhappy',
-          [`memberProfiles.${theo.userId}.avatar.slots.headwear`]: headwearIds?.partner ?? null,
-        });
+      await adminFirestore.doc(`conversations/${conversationId}`).update(place);
+      await setAppearance(conversationId, ruby, 'mood_in_love', headwearIds?.user);
+      await setAppearance(conversationId, theo, 'mood_unhappy', headwearIds?.partner);
       const page = await openApp(ruby);
       await openPausedChat(page, theo);
       const sceneBox = await getScene(page).boundingBox();
