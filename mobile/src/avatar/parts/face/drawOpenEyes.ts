@@ -19,7 +19,7 @@ export function createOpenEyePaths(art: EyeArt, state: OpenEye, side: FaceSide) 
   const x = side * (EYE_CENTER.x - CONVERGENCE) + gaze.x;
   const y = EYE_CENTER.y + (art.lowerHeight - art.upperHeight) / 2 + gaze.y;
   const glint = { x: x - 0.36 * radius, y: y - (0.42 - 1.3 * upperLid) * radius };
-  const glintRadius = 0.34 * radius * glintScale;
+  const glintRadius = 0.34 * radius * glintScale * (1 - 0.8 * upperLid);
   const mainGlint = art.glintPath
     ? transformPath(art.glintPath, { ...glint, scale: glintRadius / 6.5 })
     : clipEllipse(glint, glintRadius);

@@ -25,7 +25,7 @@ export function createEyeGeometry(art: EyeArt, state: OpenEye, side: FaceSide) {
     const upperLidY = top + (bottom - top) * upperLid - lidSlope * halfWidth * fraction + lidSag;
     const lowerLidY = bottom - (bottom - top) * lowerLid + lidSag;
     const outlineBottomY = axisY + bottom * bulge;
-    const upperY = Math.min(Math.max(axisY + top * bulge, upperLidY), outlineBottomY);
+    const upperY = Math.max(axisY + top * bulge, upperLidY);
     const lowerY = Math.max(Math.min(outlineBottomY, lowerLidY), upperY);
     return {
       x: side * (EYE_CENTER.x + fraction * halfWidth),
