@@ -56,6 +56,16 @@ describe('paging', () => {
 });
 
 describe('after being offline', () => {
+  it('drops a place event that left the newest page before its night was known', async () => {
+    const [firstEvent, ...laterEvents] = buildEvents(35);
+    const placeEvent = { ...firstEvent, type: 'place', itemId: 'place_paris', night: null };
+    const session = await createChatSession({ events: [placeEvent, ...laterEvents.slice(0, 19)] });
+
+    receiveEventsWhileOffline(session, [{ ...placeEvent, night: true }, ...laterEvents]);
+
+    expect(getRange(session)).toEqual({ newest: 35, oldest: 6, count: 30 });
+  });
+
   it('keeps the known events if the newest page overlaps them', async () => {
     const session = await createChatSession({ events: buildEvents(20) });
 

@@ -42,12 +42,14 @@ export function applyLatestPage(timeline: Timeline, page: Page<EventDocument>): 
   const events = mergeEvents(timeline.events, page.documents);
   const merged = { ...timeline, events, syncedUntilId: page.documents[0]?.clientId ?? null };
   if (!page.hasOlder) return { ...merged, hasOlder: false };
-  if (hasEvent(page.documents, timeline.syncedUntilId)) return merged;
 
-  // The page does not overlap the known events, so there can be a gap before it.
   const oldestId = page.documents.at(-1)?.clientId;
-  const oldestIndex = events.findIndex(({ clientId }) => clientId === oldestId);
-  return { ...merged, events: events.slice(0, oldestIndex + 1), hasOlder: true };
+  const pageEndIndex = events.findIndex(({ clientId }) => clientId === oldestId) + 1;
+  const canHaveGap = !hasEvent(page.documents, timeline.syncedUntilId);
+  // The listener does not report the `night` of a place event that has left its page.
+  const hasStaleEvent = events.slice(pageEndIndex).some(({ night }) => night === null);
+  if (!canHaveGap && !hasStaleEvent) return merged;
+  return { ...merged, events: events.slice(0, pageEndIndex), hasOlder: true };
 }
 
 /** Ignores a page whose cursor is no longer the oldest event, because it would leave a gap. */
