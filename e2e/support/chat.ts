@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { expect } from '@playwright/test';
 import { FieldValue } from 'firebase-admin/firestore';
 import { getButton, getChatRow, getField } from './controls';
 import { adminFirestore } from './emulators';
@@ -28,7 +29,10 @@ export async function sendText(page, text) {
 
 export async function openDrawer(page, tabName = 'Actions') {
   await getButton(page, 'Actions, gifts, moods and places').click();
-  await getDrawer(page).getByRole('tab', { name: tabName }).click();
+  const tab = getDrawer(page).getByRole('tab', { name: tabName });
+  // A click on a tab that is still off screen would scroll the drawer's clipping parent.
+  await expect(tab).toBeInViewport({ ratio: 0.8 });
+  await tab.click();
 }
 
 export async function closeDrawer(page) {

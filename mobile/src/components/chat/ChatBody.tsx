@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   topFade: {
     position: 'absolute',
-    top: 0,
+    top: -1,
     width: '100%',
     height: FADE_HEIGHT,
     transform: [{ scaleY: -1 }],

@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import { colors, radii, spacing } from '../../../theme/tokens';
 import { ChipTabs } from '../../common/ChipTabs';
@@ -13,6 +13,9 @@ const TABS = [
   { id: 'place', label: 'Places' },
 ] as const;
 
+/** In a narrower window the button would hide the last tab. A drag or a tap on the scene closes. */
+const MIN_WIDTH_WITH_CLOSE_BUTTON = 375;
+
 export interface DrawerHeaderProps {
   kind: DrawerKind;
   dragGesture: PanGesture;
@@ -21,6 +24,8 @@ export interface DrawerHeaderProps {
 }
 
 export function DrawerHeader({ kind, dragGesture, onSelectKind, onClose }: DrawerHeaderProps) {
+  const hasCloseButton = useWindowDimensions().width >= MIN_WIDTH_WITH_CLOSE_BUTTON;
+
   return (
     <GestureDetector gesture={dragGesture}>
       <View collapsable={false}>
@@ -29,7 +34,14 @@ export function DrawerHeader({ kind, dragGesture, onSelectKind, onClose }: Drawe
           <View style={styles.tabs}>
             <ChipTabs tabs={TABS} selectedId={kind} onSelect={onSelectKind} />
           </View>
-          <IconButton icon={ChevronDown} accessibilityLabel="Close drawer" onPress={onClose} />
+          {hasCloseButton && (
+            <IconButton
+              icon={ChevronDown}
+              accessibilityLabel="Close drawer"
+              onPress={onClose}
+              style={styles.closeButton}
+            />
+          )}
         </View>
       </View>
     </GestureDetector>
@@ -46,6 +58,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: colors.raisedBackground,
   },
-  row: { flexDirection: 'row', paddingRight: spacing.sm },
+  row: { flexDirection: 'row' },
   tabs: { flex: 1 },
+  closeButton: { marginLeft: -spacing.lg, marginRight: spacing.sm },
 });

@@ -67,7 +67,7 @@ export const ChatStage = memo(function ChatStage({
       {!inputPanel.isSceneCollapsed && !isSharing && (
         <>
           {!sceneProps.isPartnerTyping && (
-            <PlaceLabel text={placeText} player={sceneProps.player} />
+            <PlaceLabel name={placeName} isNight={sceneProps.isNight} player={sceneProps.player} />
           )}
           <IconButton
             icon={Share}

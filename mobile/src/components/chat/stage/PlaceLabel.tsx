@@ -1,13 +1,24 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Moon from 'lucide-react-native/icons/moon';
 import { useSyncExternalStore } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ScenePlayer } from '../../../scene/player/scenePlayer';
 import { StageLabel } from './StageLabel';
 
+interface PlaceLabelProps {
+  name: string;
+  isNight: boolean;
+  player: ScenePlayer;
+}
+
 /** Hidden while the partner speaks, because the speech bubble needs the same corner. */
-export function PlaceLabel({ text, player }: { text: string; player: ScenePlayer }) {
+export function PlaceLabel({ name, isNight, player }: PlaceLabelProps) {
   const speech = useSyncExternalStore(player.subscribe, () => player.getState().speech.partner);
-  return speech === null && <StageLabel icon={MapPin} text={text} style={styles.label} />;
+  return (
+    speech === null && (
+      <StageLabel icon={isNight ? Moon : MapPin} text={name} style={styles.label} />
+    )
+  );
 }
 
 const styles = StyleSheet.create({
