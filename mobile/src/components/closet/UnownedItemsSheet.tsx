@@ -5,9 +5,9 @@ import { colors } from '../../theme/tokens';
 import { Button } from '../common/Button';
 import { CoinAmount } from '../common/CoinAmount';
 import { Row } from '../common/Row';
+import { RowCard } from '../common/RowCard';
 import { Sheet } from '../common/Sheet';
 import { SheetMessage } from '../common/SheetMessage';
-import { RowCard } from '../store/RowCard';
 import { useOpenStore } from './useOpenStore';
 
 interface UnownedItemsSheetProps {

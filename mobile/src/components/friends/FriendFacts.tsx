@@ -6,8 +6,8 @@ import { useDebouncedQuery } from '../../hooks/useDebouncedQuery';
 import { formatElapsedTime } from '../../text/timeText';
 import { colors, radii, spacing, typography } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
+import { RetryRow } from '../common/RetryRow';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
-import { RetryRow } from './RetryRow';
 
 function Fact({ label, value }: { label: string; value: string | null }) {
   return (

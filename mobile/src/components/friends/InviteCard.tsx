@@ -4,11 +4,11 @@ import { Image } from 'expo-image';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { selectHasInviteRewardsLeft } from '../../state/friends/inviteSelectors';
 import { useAppSelector } from '../../state/hooks';
+import { selectHasInviteRewardsLeft } from '../../state/rewards/coinSelectors';
 import { colors, sizes, spacing } from '../../theme/tokens';
+import { MenuGroup } from '../common/MenuGroup';
 import { Row } from '../common/Row';
-import { MenuGroup } from '../settings/MenuGroup';
 
 export function InviteCard() {
   const navigation = useAppNavigation();

@@ -3,8 +3,8 @@ import { AvatarFigure } from '../../avatar/AvatarFigure';
 import { IDLE_POSE, type Pose } from '../../avatar/pose';
 import { useOwnAvatar } from '../../hooks/useOwnAvatar';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { AvatarBanner } from '../common/AvatarBanner';
 import { Button } from '../common/Button';
-import { AvatarBanner } from './AvatarBanner';
 
 const WAVING_POSE: Pose = {
   ...IDLE_POSE,

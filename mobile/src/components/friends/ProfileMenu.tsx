@@ -7,9 +7,9 @@ import { useToast } from '../../hooks/useToast';
 import type { Chat } from '../../state/chats/chat';
 import { useAppDispatch } from '../../state/hooks';
 import { setChatMuted } from '../../state/user/userThunks';
+import { MenuGroup } from '../common/MenuGroup';
 import { MenuRow } from '../common/MenuRow';
-import { MenuGroup } from '../settings/MenuGroup';
-import { ToggleRow } from '../settings/ToggleRow';
+import { ToggleRow } from '../common/ToggleRow';
 import type { ProfileAction } from './profileActions';
 
 interface ProfileMenuProps {

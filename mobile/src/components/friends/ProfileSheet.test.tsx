@@ -1,8 +1,8 @@
 import { AppError } from '@poppet/core';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
-import { pressButton, queryButton, setToggle } from '../../screens/friends/testing/controls';
-import { advanceTime, installFakeTimers } from '../../screens/friends/testing/fakeTimers';
 import { buildConversation, buildFriendship } from '../../state/testing/documents';
+import { pressButton, queryButton, setToggle } from '../../testing/controls';
+import { advanceTime, installFakeTimers } from '../../testing/fakeTimers';
 import { renderScreen } from '../../testing/renderScreen';
 
 const ACTION_LABELS = ['Message', 'Add Theo', 'Remove friend', 'Leave chat', 'Block', 'Report'];

@@ -5,7 +5,7 @@ import { useAppSelector } from '../../state/hooks';
 import { selectIsForeground } from '../../state/session/sessionSlice';
 import { selectScenePlace } from '../../state/timeline/placeSelectors';
 import { spacing } from '../../theme/tokens';
-import { PlaceCard } from './PlaceCard';
+import { PlaceCard } from '../common/PlaceCard';
 
 const HEIGHT_RATIO = 0.27;
 

@@ -1,13 +1,13 @@
 import { MIN_SEARCH_LENGTH } from '@poppet/core';
 import { useCallEndpoint } from '../../hooks/useCallEndpoint';
 import { useDebouncedQuery } from '../../hooks/useDebouncedQuery';
-import { selectOwnEmail } from '../../state/friends/inviteSelectors';
 import { useAppSelector } from '../../state/hooks';
+import { selectOwnEmail } from '../../state/user/userSelectors';
 import { NoResults } from '../common/NoResults';
+import { RetryRow } from '../common/RetryRow';
 import { RowsSkeleton } from '../common/RowsSkeleton';
 import { ScreenList } from '../common/ScreenList';
 import { InviteOffer } from './InviteOffer';
-import { RetryRow } from './RetryRow';
 import { UserRow } from './UserRow';
 import { parseUserSearchInput } from './userSearchInput';
 import { UserSearchIntro } from './UserSearchIntro';

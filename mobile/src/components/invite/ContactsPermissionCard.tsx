@@ -1,11 +1,11 @@
 import addressBookImage from '@lobehub/fluent-emoji-3d/assets/1f4d2.webp';
 import { StyleSheet, View } from 'react-native';
+import type { Permission } from '../../hooks/usePermission';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../common/Button';
 import { Illustration } from '../common/Illustration';
+import { MenuGroup } from '../common/MenuGroup';
 import { SheetMessage } from '../common/SheetMessage';
-import { MenuGroup } from '../settings/MenuGroup';
-import type { Permission } from '../settings/usePermission';
 
 export function ContactsPermissionCard({ permission }: { permission: Permission }) {
   const illustration = <Illustration image={addressBookImage} size={52} />;

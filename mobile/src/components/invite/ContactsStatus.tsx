@@ -1,10 +1,10 @@
+import type { Permission } from '../../hooks/usePermission';
 import { Button } from '../common/Button';
+import { MenuGroup } from '../common/MenuGroup';
 import { NoResults } from '../common/NoResults';
+import { RetryRow } from '../common/RetryRow';
 import { Row } from '../common/Row';
 import { RowsSkeleton } from '../common/RowsSkeleton';
-import { RetryRow } from '../friends/RetryRow';
-import { MenuGroup } from '../settings/MenuGroup';
-import type { Permission } from '../settings/usePermission';
 import { ContactsPermissionCard } from './ContactsPermissionCard';
 import type { Contacts } from './useContacts';
 

@@ -3,9 +3,9 @@ import { useEffect, useState } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { selectContactLookups } from '../../state/friends/contactLookupsSlice';
 import { lookUpContacts } from '../../state/friends/contactThunks';
-import { selectOwnEmail } from '../../state/friends/inviteSelectors';
 import { useAppSelector, useAppStore } from '../../state/hooks';
 import { selectIsForeground } from '../../state/session/sessionSlice';
+import { selectOwnEmail } from '../../state/user/userSelectors';
 import { buildContactEntries, mergeContacts, type ContactEntry } from './contactEntries';
 
 /** After a `lookup_error`, `entries` lists every contact that was not looked up as invitable. */

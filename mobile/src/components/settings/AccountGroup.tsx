@@ -2,13 +2,13 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { selectOwnEmail } from '../../state/friends/inviteSelectors';
 import { useAppSelector } from '../../state/hooks';
 import { selectAuthUser } from '../../state/session/sessionSlice';
+import { selectOwnEmail } from '../../state/user/userSelectors';
 import { selectUser } from '../../state/user/userSlice';
+import { LinkRow } from '../common/LinkRow';
+import { MenuGroup } from '../common/MenuGroup';
 import { Tag } from '../common/Tag';
-import { LinkRow } from './LinkRow';
-import { MenuGroup } from './MenuGroup';
 
 export function AccountGroup() {
   const navigation = useAppNavigation();

@@ -5,8 +5,8 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { SoloAvatar } from '../../scene/SoloAvatar';
 import { useAppSelector } from '../../state/hooks';
 import { selectUser } from '../../state/user/userSlice';
+import { AvatarBanner } from '../common/AvatarBanner';
 import { Button } from '../common/Button';
-import { AvatarBanner } from '../friends/AvatarBanner';
 
 export function AvatarCard() {
   const navigation = useAppNavigation();

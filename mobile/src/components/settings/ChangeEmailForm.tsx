@@ -1,7 +1,7 @@
 import { normalizeEmail } from '@poppet/core';
 import { useForm } from 'react-hook-form';
-import { selectOwnEmail } from '../../state/friends/inviteSelectors';
 import { useAppSelector } from '../../state/hooks';
+import { selectOwnEmail } from '../../state/user/userSelectors';
 import { Button } from '../common/Button';
 import { EmailField } from '../common/EmailField';
 import { FormError } from '../common/FormError';

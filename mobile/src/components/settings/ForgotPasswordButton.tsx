@@ -1,8 +1,8 @@
 import { useServices } from '../../hooks/useServices';
 import { useTask } from '../../hooks/useTask';
 import { useToast } from '../../hooks/useToast';
-import { selectOwnEmail } from '../../state/friends/inviteSelectors';
 import { useAppSelector } from '../../state/hooks';
+import { selectOwnEmail } from '../../state/user/userSelectors';
 import { Button } from '../common/Button';
 
 export function ForgotPasswordButton() {

@@ -5,15 +5,15 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { StyleSheet, View } from 'react-native';
+import { usePermission } from '../../hooks/usePermission';
 import { useToast } from '../../hooks/useToast';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectUser } from '../../state/user/userSlice';
 import { setNotificationSetting } from '../../state/user/userThunks';
 import { colors, spacing } from '../../theme/tokens';
-import { LinkRow } from './LinkRow';
-import { MenuGroup } from './MenuGroup';
-import { ToggleRow } from './ToggleRow';
-import { usePermission } from './usePermission';
+import { LinkRow } from '../common/LinkRow';
+import { MenuGroup } from '../common/MenuGroup';
+import { ToggleRow } from '../common/ToggleRow';
 
 const TOGGLES: { name: keyof NotificationSettings; icon: LucideIcon; title: string }[] = [
   { name: 'messages', icon: MessageCircle, title: 'Messages and gifts' },

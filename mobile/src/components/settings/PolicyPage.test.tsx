@@ -1,7 +1,7 @@
 import { renderAsync, screen } from '@testing-library/react-native';
 import { App } from '../../App';
-import { pressButton } from '../../screens/friends/testing/controls';
 import { createFakeServices } from '../../state/testing/fakeServices';
+import { pressButton } from '../../testing/controls';
 
 it.each([
   ['Community rules', 'Be kind'],

@@ -11,7 +11,7 @@ import type { RootState } from '../../state/store';
 import { selectUser } from '../../state/user/userSlice';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { Illustration } from '../common/Illustration';
-import { ToggleRow } from './ToggleRow';
+import { ToggleRow } from '../common/ToggleRow';
 
 const ADULT_CONFIRMATION = {
   illustration: <Illustration image={shieldImage} size={64} />,

@@ -3,8 +3,8 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { selectBlocks } from '../../state/friends/blockSelectors';
 import { useAppSelector } from '../../state/hooks';
 import { AppText } from '../common/AppText';
-import { LinkRow } from './LinkRow';
-import { MenuGroup } from './MenuGroup';
+import { LinkRow } from '../common/LinkRow';
+import { MenuGroup } from '../common/MenuGroup';
 import { PrivateOnlyRow } from './PrivateOnlyRow';
 
 export function SafetyGroup() {

@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { useTask } from '../../hooks/useTask';
 import { useToast } from '../../hooks/useToast';
-import { LinkRow } from './LinkRow';
+import { LinkRow } from '../common/LinkRow';
 
 export function SupportRow() {
   const { supportEmail } = useServices().links;

@@ -2,9 +2,9 @@ import type { Avatar, CatalogItem, ItemKind } from '@poppet/core';
 import { useDeferredValue } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ChipTabs } from '../common/ChipTabs';
+import { OwnershipBoundary } from '../common/OwnershipBoundary';
+import { RecentPanels } from '../common/RecentPanels';
 import { EarnCoinsCard } from './coins/EarnCoinsCard';
-import { OwnershipBoundary } from './OwnershipBoundary';
-import { RecentPanels } from './RecentPanels';
 import { StoreGrid, type TileLayout } from './StoreGrid';
 import { CATEGORY_TABS, listItemsForSale } from './storeItems';
 

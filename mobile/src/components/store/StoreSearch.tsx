@@ -6,8 +6,8 @@ import { useBackButton } from '../../hooks/useBackButton';
 import { sizes, spacing } from '../../theme/tokens';
 import { Button } from '../common/Button';
 import { NoResults } from '../common/NoResults';
+import { OwnershipBoundary } from '../common/OwnershipBoundary';
 import { SearchField } from '../common/SearchField';
-import { OwnershipBoundary } from './OwnershipBoundary';
 import { StoreGrid } from './StoreGrid';
 import { searchItems } from './storeItems';
 

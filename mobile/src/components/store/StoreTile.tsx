@@ -9,12 +9,12 @@ import {
 } from '../../state/ownership/ownershipSelectors';
 import { spacing } from '../../theme/tokens';
 import { CoinAmount } from '../common/CoinAmount';
+import { QuantityMark } from '../common/QuantityMark';
 import { Tag } from '../common/Tag';
 import { Tile } from '../common/Tile';
 import { ItemArt } from './ItemArt';
 import { OwnedMark } from './OwnedMark';
 import { getPackSaving } from './packSaving';
-import { QuantityMark } from './QuantityMark';
 
 interface StoreTileProps {
   item: CatalogItem;

@@ -1,9 +1,9 @@
 import { AppError } from '@poppet/core';
 import { act, screen } from '@testing-library/react-native';
 import { buildFriendship, buildProfile } from '../../state/testing/documents';
+import { enterText, pressButton, queryButton } from '../../testing/controls';
+import { advanceTime, installFakeTimers } from '../../testing/fakeTimers';
 import { renderScreen } from '../../testing/renderScreen';
-import { enterText, pressButton, queryButton } from './testing/controls';
-import { advanceTime, installFakeTimers } from './testing/fakeTimers';
 
 const renderFriends = options => renderScreen({ tab: 'Friends', ...options });
 

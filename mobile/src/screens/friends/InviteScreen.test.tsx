@@ -1,9 +1,9 @@
 import { AppError } from '@poppet/core';
 import { act, screen } from '@testing-library/react-native';
 import { buildProfile } from '../../state/testing/documents';
+import { enterText, pressButton, queryButton } from '../../testing/controls';
+import { installFakeTimers } from '../../testing/fakeTimers';
 import { renderScreen } from '../../testing/renderScreen';
-import { enterText, pressButton, queryButton } from './testing/controls';
-import { installFakeTimers } from './testing/fakeTimers';
 
 const CONTACTS = [
   { id: '1', name: 'Theo Okafor', emails: ['Theo@Example.com'] },

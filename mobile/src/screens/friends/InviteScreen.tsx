@@ -11,8 +11,8 @@ import { ContactsStatus } from '../../components/invite/ContactsStatus';
 import { InviteList } from '../../components/invite/InviteList';
 import { InviteListHeader } from '../../components/invite/InviteListHeader';
 import { useContacts } from '../../components/invite/useContacts';
-import { usePermission } from '../../components/settings/usePermission';
 import { useBackButton } from '../../hooks/useBackButton';
+import { usePermission } from '../../hooks/usePermission';
 
 export function InviteScreen() {
   const permission = usePermission('contactsService');

@@ -1,9 +1,9 @@
 import { AppError } from '@poppet/core';
 import { act, screen } from '@testing-library/react-native';
 import { buildConversation } from '../../state/testing/documents';
+import { pressButton, queryButton } from '../../testing/controls';
+import { advanceTime, installFakeTimers } from '../../testing/fakeTimers';
 import { renderScreen } from '../../testing/renderScreen';
-import { pressButton, queryButton } from './testing/controls';
-import { advanceTime, installFakeTimers } from './testing/fakeTimers';
 
 let backend, environment;
 

@@ -4,9 +4,9 @@ import { createTapEmitter } from '../../services/native/notificationTaps';
 import { dailyLoginAnswered } from '../../state/rewards/rewardsSlice';
 import { buildConversation, buildNotification } from '../../state/testing/documents';
 import { selectOpenConversationId } from '../../state/timeline/openChatSlice';
+import { pressButton, queryButton } from '../../testing/controls';
+import { advanceTime, installFakeTimers } from '../../testing/fakeTimers';
 import { renderScreen } from '../../testing/renderScreen';
-import { pressButton, queryButton } from './testing/controls';
-import { advanceTime, installFakeTimers } from './testing/fakeTimers';
 
 const CHAT_TARGET = { screen: 'chat', conversationId: 'ann_theo' };
 const GIFT_NOTIFICATION = buildNotification({

@@ -1,8 +1,8 @@
 import { BackHeader } from '../../components/common/BackHeader';
+import { MenuGroup } from '../../components/common/MenuGroup';
 import { Screen } from '../../components/common/Screen';
 import { CreditRow } from '../../components/settings/CreditRow';
 import { ART_CREDITS, LIBRARY_CREDITS, type Credit } from '../../components/settings/credits';
-import { MenuGroup } from '../../components/settings/MenuGroup';
 import { ScrollPage } from '../../components/settings/ScrollPage';
 
 function renderCredit(credit: Credit) {

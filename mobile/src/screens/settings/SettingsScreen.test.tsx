@@ -2,9 +2,9 @@ import { AppError } from '@poppet/core';
 import { act, screen } from '@testing-library/react-native';
 import { sendItem } from '../../state/outbox/sendThunks';
 import { buildBlock, buildConversation } from '../../state/testing/documents';
+import { enterText, pressButton, queryButton, setToggle } from '../../testing/controls';
+import { installFakeTimers } from '../../testing/fakeTimers';
 import { renderScreen } from '../../testing/renderScreen';
-import { enterText, pressButton, queryButton, setToggle } from '../friends/testing/controls';
-import { installFakeTimers } from '../friends/testing/fakeTimers';
 
 async function renderSettings(options = {}) {
   const session = await renderScreen({ tab: 'Settings', ...options });

@@ -1,12 +1,12 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { ConnectionPill } from '../../components/common/ConnectionPill';
 import { Header } from '../../components/common/Header';
+import { MenuGroup } from '../../components/common/MenuGroup';
 import { MenuRow } from '../../components/common/MenuRow';
 import { Screen } from '../../components/common/Screen';
 import { AboutGroup } from '../../components/settings/AboutGroup';
 import { AccountGroup } from '../../components/settings/AccountGroup';
 import { AvatarCard } from '../../components/settings/AvatarCard';
-import { MenuGroup } from '../../components/settings/MenuGroup';
 import { NotificationsGroup } from '../../components/settings/NotificationsGroup';
 import { SafetyGroup } from '../../components/settings/SafetyGroup';
 import { ScrollPage } from '../../components/settings/ScrollPage';

@@ -1,9 +1,9 @@
 import { BackHeader } from '../../components/common/BackHeader';
 import { ConnectionPill } from '../../components/common/ConnectionPill';
+import { OwnershipBoundary } from '../../components/common/OwnershipBoundary';
 import { Screen } from '../../components/common/Screen';
 import { ChatPickerSheet } from '../../components/store/ChatPickerSheet';
 import { InventoryGrid } from '../../components/store/inventory/InventoryGrid';
-import { OwnershipBoundary } from '../../components/store/OwnershipBoundary';
 import { useSendToChat } from '../../components/store/useSendToChat';
 import type { ScreenProps } from '../../navigation/routes';
 

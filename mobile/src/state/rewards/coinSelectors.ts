@@ -16,3 +16,7 @@ export function selectRemainingEventCount(state: RootState): number {
 export function selectRemainingInviteCount(state: RootState): number {
   return MAX_REWARDED_INVITE_COUNT - selectUser(state).rewardedInviteCount;
 }
+
+export function selectHasInviteRewardsLeft(state: RootState): boolean {
+  return selectRemainingInviteCount(state) > 0;
+}

@@ -1,10 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { selectQueuedEvents } from '../outbox/outboxSelectors';
-import { selectIsActive, selectUserId } from '../session/sessionSlice';
+import { selectAuthUser, selectIsActive, selectUserId } from '../session/sessionSlice';
 import type { RootState } from '../store';
 import { selectLoadStatus, type LoadStatus } from '../sync/loadStatus';
 import { compareNewestFirst } from '../timeline/timeline';
-import { selectHasProfile } from './userSlice';
+import { selectHasProfile, selectUser } from './userSlice';
 
 /** `missing` means that sign-up was interrupted before `createProfile`. `ready` is final. */
 export function selectUserStatus(state: RootState): LoadStatus | 'missing' {
@@ -15,6 +15,11 @@ export function selectUserStatus(state: RootState): LoadStatus | 'missing' {
 /** True while the app is in the foreground and can call the endpoints that need a profile. */
 export function selectIsActiveWithProfile(state: RootState): boolean {
   return selectIsActive(state) && selectHasProfile(state);
+}
+
+/** Auth has the current address, but the saved user document is available first. */
+export function selectOwnEmail(state: RootState): string {
+  return selectAuthUser(state)?.email ?? selectUser(state).email;
 }
 
 const selectLastSentMoodEvent = createSelector(

@@ -13,7 +13,7 @@ import {
   selectRemainingInviteCount,
 } from '../../../state/rewards/coinSelectors';
 import { Button } from '../../common/Button';
-import { RowCard } from '../RowCard';
+import { RowCard } from '../../common/RowCard';
 import { RewardRow } from './RewardRow';
 import { useNextRewardText } from './useNextRewardText';
 

@@ -3,9 +3,9 @@ import type { InventoryGift } from '../../../state/ownership/ownershipSelectors'
 import { colors, radii, spacing } from '../../../theme/tokens';
 import { AppText } from '../../common/AppText';
 import { Button } from '../../common/Button';
+import { QuantityMark } from '../../common/QuantityMark';
 import { Tag } from '../../common/Tag';
 import { GiftArt } from '../GiftArt';
-import { QuantityMark } from '../QuantityMark';
 
 const ART_SIZE = 108;
 

@@ -1,8 +1,8 @@
 import type { ErrorCode } from '@poppet/core';
 import { ERROR_TEXT } from '../../text/errorText';
-import { Button } from '../common/Button';
-import { Row } from '../common/Row';
-import { MenuGroup } from '../settings/MenuGroup';
+import { Button } from './Button';
+import { MenuGroup } from './MenuGroup';
+import { Row } from './Row';
 
 interface RetryRowProps {
   title: string;

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Gradient } from '../../art/shape';
 import { colors, spacing } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
-import { GradientFill } from '../common/GradientFill';
+import { AppText } from './AppText';
+import { GradientFill } from './GradientFill';
 import { PlaceCard } from './PlaceCard';
 
 const FIGURE_HEIGHT_TO_WINDOW_WIDTH = 0.5;

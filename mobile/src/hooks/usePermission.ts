@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
-import { useServices } from '../../hooks/useServices';
-import { useTask } from '../../hooks/useTask';
-import type { PermissionStatus } from '../../services/deviceServices';
-import { useAppSelector } from '../../state/hooks';
-import { selectIsForeground } from '../../state/session/sessionSlice';
+import type { PermissionStatus } from '../services/deviceServices';
+import { useAppSelector } from '../state/hooks';
+import { selectIsForeground } from '../state/session/sessionSlice';
+import { useServices } from './useServices';
+import { useTask } from './useTask';
 
 export interface Permission {
   /** Null until the system has answered. */

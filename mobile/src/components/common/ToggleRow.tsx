@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { Switch } from 'react-native';
 import { colors } from '../../theme/tokens';
-import { MenuRow } from '../common/MenuRow';
+import { MenuRow } from './MenuRow';
 
 const TRACK_COLORS = { false: colors.raisedBackground, true: colors.accentFill };
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../theme/tokens';
 
-/** Groups rows inside a sheet. */
+/** A rounded card of rows. */
 export function RowCard({ children }: { children: ReactNode }) {
   return <View style={styles.card}>{children}</View>;
 }

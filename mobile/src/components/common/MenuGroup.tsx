@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
+import { spacing } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { RowCard } from './RowCard';
 
 interface MenuGroupProps {
   title?: string;
@@ -9,7 +10,7 @@ interface MenuGroupProps {
   children: ReactNode;
 }
 
-/** A rounded card of rows. */
+/** A RowCard with the side margins of a screen. */
 export function MenuGroup({ title, footnote, children }: MenuGroupProps) {
   return (
     <View style={styles.group}>
@@ -18,7 +19,7 @@ export function MenuGroup({ title, footnote, children }: MenuGroupProps) {
           {title}
         </AppText>
       )}
-      <View style={styles.card}>{children}</View>
+      <RowCard>{children}</RowCard>
       {footnote !== undefined && (
         <AppText variant="caption" color="textSecondary" style={styles.caption}>
           {footnote}
@@ -31,10 +32,4 @@ export function MenuGroup({ title, footnote, children }: MenuGroupProps) {
 const styles = StyleSheet.create({
   group: { gap: spacing.sm, marginHorizontal: spacing.lg },
   caption: { paddingHorizontal: spacing.xs },
-  card: {
-    paddingVertical: spacing.xs,
-    borderRadius: radii.tile,
-    overflow: 'hidden',
-    backgroundColor: colors.cardBackground,
-  },
 });

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radii, spacing } from '../../theme/tokens';
-import { LoadBoundary } from '../common/LoadBoundary';
-import { Skeleton, SkeletonBlock } from '../common/Skeleton';
+import { LoadBoundary } from './LoadBoundary';
+import { Skeleton, SkeletonBlock } from './Skeleton';
 
 const SKELETON_TILE_COUNT = 12;
 

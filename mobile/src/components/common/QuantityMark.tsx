@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
+import { AppText } from './AppText';
 
 export function QuantityMark({ quantity }: { quantity: number }) {
   return (
