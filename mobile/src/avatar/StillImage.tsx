@@ -1,5 +1,7 @@
-import { Image, type ImageStyle } from 'expo-image';
+import type { ImageStyle } from 'expo-image';
 import QuickLRU from 'quick-lru';
+import { DrawingImage } from '../art/DrawingImage';
+import { getCachedValue } from '../art/getCachedValue';
 import { renderSvgDataUri } from '../art/renderSvg';
 import type { StillDrawing } from './stillDrawings';
 
@@ -14,25 +16,10 @@ interface StillImageProps {
   style: ImageStyle;
 }
 
-function getDataUri(cacheKey: string, draw: () => StillDrawing): string {
-  let dataUri = dataUris.get(cacheKey);
-  if (dataUri === undefined) {
-    const { shapes, bounds } = draw();
-    dataUri = renderSvgDataUri(shapes, bounds);
-    dataUris.set(cacheKey, dataUri);
-  }
-  return dataUri;
-}
-
 export function StillImage({ cacheKey, draw, style }: StillImageProps) {
-  return (
-    <Image
-      source={{ uri: getDataUri(cacheKey, draw) }}
-      style={style}
-      contentFit="contain"
-      cachePolicy="memory"
-      accessible={false}
-      accessibilityLabel=""
-    />
-  );
+  const dataUri = getCachedValue(dataUris, cacheKey, () => {
+    const { shapes, bounds } = draw();
+    return renderSvgDataUri(shapes, bounds);
+  });
+  return <DrawingImage source={dataUri} style={style} contentFit="contain" />;
 }

@@ -1,5 +1,6 @@
 import { DEFAULT_AVATAR, type Avatar, type AvatarSlots, type RequiredSlot } from '@poppet/core';
 import QuickLRU from 'quick-lru';
+import { getCachedValue } from '../art/getCachedValue';
 import { createPalette, getRamp, type Palette } from './palette';
 import { BOTTOMS } from './parts/bottoms/bottoms';
 import { EYES } from './parts/face/eyes';
@@ -51,8 +52,7 @@ export function createAvatarArt(avatar: Avatar | null) {
   }
 
   const hairKey = JSON.stringify([slots.hair, slots.skin, avatar?.colors]);
-  const hair = hairCache.get(hairKey) ?? drawRequiredPart(HAIR_STYLES, 'hair');
-  hairCache.set(hairKey, hair);
+  const hair = getCachedValue(hairCache, hairKey, () => drawRequiredPart(HAIR_STYLES, 'hair'));
 
   return {
     palette,

@@ -9,7 +9,7 @@ import { createAvatar, listItemIds } from './testing/avatarFixtures';
 const NATIVE_ELEMENT_PATTERN = /<(g|path|circle|ellipse|rect|linearGradient|radialGradient)\b/g;
 
 function countElements({ expression = 'neutral', ...slots }) {
-  // Black hair has a rim light, so it is the heaviest color.
+  // Black hair has a rim light, so it has the most elements.
   const markup = createAvatarLayers(createAvatar(slots, { hair: 'black' })).map(layer => {
     const shapes = layer.shapes ?? layer.draw(layer.kind === 'hand' ? 'open' : expression);
     return renderSvg(shapes, FIGURE_BOUNDS);
@@ -17,7 +17,7 @@ function countElements({ expression = 'neutral', ...slots }) {
   return markup.join('').match(NATIVE_ELEMENT_PATTERN).length;
 }
 
-function findHeaviest(choices) {
+function findMostDetailedChoice(choices) {
   const counts = choices.map(countElements);
   return choices[counts.indexOf(Math.max(...counts))];
 }
@@ -30,30 +30,30 @@ function findLayer(name) {
   return createAvatarLayers(createAvatar()).find(layer => layer.name === name);
 }
 
-const HEAVIEST_FACE_AND_BODY = Object.assign(
-  findHeaviest(EXPRESSIONS.flatMap(expression => listChoices('mouth', { expression }))),
+const MOST_DETAILED_FACE_AND_BODY = Object.assign(
+  findMostDetailedChoice(EXPRESSIONS.flatMap(expression => listChoices('mouth', { expression }))),
   ...['eyes', 'nose', 'top', 'bottom', 'facialHair', 'glasses'].map(slot =>
-    findHeaviest(listChoices(slot)),
+    findMostDetailedChoice(listChoices(slot)),
   ),
 );
 
 describe('createAvatarLayers', () => {
   // A hat changes which parts of the hair are drawn, so each kind of headwear has its own maximum.
   it.each(['band', 'topper', 'floating', 'hat', 'wrap'])(
-    'draws the heaviest avatar in a %s with at most 130 elements',
+    'draws the most detailed avatar in a %s with at most 130 elements',
     kind => {
-      const headwear = findHeaviest(
+      const headwear = findMostDetailedChoice(
         listChoices('headwear').filter(
           slots => createAvatarArt(createAvatar(slots)).headwear.kind === kind,
         ),
       );
 
-      const heaviest = {
-        ...HEAVIEST_FACE_AND_BODY,
-        ...findHeaviest(listChoices('hair', headwear)),
+      const mostDetailedChoice = {
+        ...MOST_DETAILED_FACE_AND_BODY,
+        ...findMostDetailedChoice(listChoices('hair', headwear)),
       };
 
-      expect(countElements(heaviest)).toBeLessThanOrEqual(130);
+      expect(countElements(mostDetailedChoice)).toBeLessThanOrEqual(130);
     },
   );
 

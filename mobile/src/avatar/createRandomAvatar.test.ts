@@ -2,6 +2,8 @@ import { findItem } from '@poppet/core';
 import fc from 'fast-check';
 import { createRandomAvatar, createRandomAvatars } from './createRandomAvatar';
 
+fc.configureGlobal({ seed: 1 });
+
 const randomAvatars = fc
   .infiniteStream(fc.noBias(fc.integer({ min: 0, max: 999 })))
   .map(values => createRandomAvatar(() => values.next().value / 1000));

@@ -1,10 +1,11 @@
 import { AVATAR_SLOTS, DEFAULT_AVATAR, ITEMS_BY_KIND } from '@poppet/core';
 import svgpath from 'svgpath';
+import { flattenShapes } from '../art/flattenShapes';
 import { drawAvatar } from './drawAvatar';
 import { measureShapes } from './measureShapes';
 import { EXPRESSIONS, HAND_SHAPES, IDLE_POSE } from './pose';
 import { FIGURE_BOUNDS } from './stillDrawings';
-import { createAvatar, flattenShapes, listItemIds } from './testing/avatarFixtures';
+import { createAvatar, listItemIds } from './testing/avatarFixtures';
 
 const ARC_PARAMETER_COUNT = 7;
 

@@ -1,12 +1,14 @@
 import { DEFAULT_AVATAR, type Avatar, type AvatarColors } from '@poppet/core';
 import { createVerticalGradient } from '../art/gradients';
 import type { Bounds, Gradient, Shape } from '../art/shape';
+import { transformShapes } from '../art/transforms';
 import { createAvatarLayers } from './avatarLayers';
 import { drawAvatar, poseLayers } from './drawAvatar';
 import { measureShapes } from './measureShapes';
 import { IDLE_POSE, type Expression, type Pose } from './pose';
 import { resolveEntry } from './resolveEntry';
 import { GROUND_Y, PIVOTS } from './rig';
+import { SHADOW_SHAPES } from './shadowShapes';
 
 export interface StillDrawing {
   shapes: Shape[];
@@ -69,15 +71,9 @@ export function drawPortrait(avatar: Avatar | null, expression: Expression): Sti
 }
 
 export function drawFigure(avatar: Avatar | null, pose: Pose): StillDrawing {
-  const cx = PIVOTS.root.x + pose.rootOffsetX;
-  const shadow: Shape = {
-    type: 'ellipse',
-    cx,
-    cy: GROUND_Y,
-    rx: 60,
-    ry: 9,
-    fill: '#1B1035',
-    opacity: 0.2,
-  };
+  const shadow = transformShapes(
+    { x: PIVOTS.root.x + pose.rootOffsetX, y: GROUND_Y },
+    SHADOW_SHAPES,
+  );
   return { shapes: [shadow, ...drawAvatar(avatar, pose)], bounds: FIGURE_BOUNDS };
 }

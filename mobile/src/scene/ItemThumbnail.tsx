@@ -1,7 +1,7 @@
 import { findItemOfKind, type Avatar } from '@poppet/core';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DrawingImage } from '../avatar/live/DrawingImage';
+import { DrawingImage } from '../art/DrawingImage';
 import { findActionArt, findGiftArt, findMoodArt } from './clipLibrary';
 import { PlaceImage } from './places/PlaceImage';
 import { ClipTile } from './stills/ClipTile';

@@ -1,8 +1,8 @@
 import type { Avatar } from '@poppet/core';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DrawingImage } from '../art/DrawingImage';
 import { AvatarHead } from '../avatar/AvatarHead';
-import { DrawingImage } from '../avatar/live/DrawingImage';
 import type { Expression } from '../avatar/pose';
 import { colors, radii } from '../theme/tokens';
 import { findMoodArt } from './clipLibrary';

@@ -1,10 +1,5 @@
-import type { Shape } from '../art/shape';
 import type { ActorFrame } from './sampler/frame';
 import { clampNumber } from './sampler/interpolation';
-
-export const SHADOW_SHAPES: Shape[] = [
-  { type: 'ellipse', rx: 60, ry: 9, fill: '#1B1035', opacity: 0.2 },
-];
 
 const MIN_SHADOW_SCALE = 0.4;
 const SHRINK_PER_RIG_UNIT = 1 / 220;

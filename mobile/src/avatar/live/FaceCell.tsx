@@ -1,7 +1,7 @@
 import { memo, useEffect, useMemo } from 'react';
+import { DrawingImage } from '../../art/DrawingImage';
 import { renderSvgDataUri } from '../../art/renderSvg';
 import type { AvatarLayer } from '../avatarLayers';
-import { DrawingImage } from './DrawingImage';
 import { getFaceCellIndex, type FaceVariant } from './faceCells';
 import { FACE_BOUNDS } from './layerBounds';
 

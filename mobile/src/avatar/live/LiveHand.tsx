@@ -1,11 +1,11 @@
 import { memo, useMemo } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
+import { DrawingImage } from '../../art/DrawingImage';
 import { renderSvgDataUri } from '../../art/renderSvg';
 import type { Shape } from '../../art/shape';
 import { transformShapes } from '../../art/transforms';
 import { HAND_SHAPES, type HandShape } from '../pose';
 import { CellStrip } from './CellStrip';
-import { DrawingImage } from './DrawingImage';
 import { HAND_BOUNDS } from './layerBounds';
 import type { LivePose } from './livePose';
 

@@ -1,9 +1,9 @@
 import { memo, useId } from 'react';
 import { StyleSheet } from 'react-native';
 import { SvgXml } from 'react-native-svg';
+import { DrawingImage } from '../../art/DrawingImage';
 import { renderSvg, renderSvgDataUri } from '../../art/renderSvg';
 import type { Bounds, Shape } from '../../art/shape';
-import { DrawingImage } from './DrawingImage';
 
 interface StaticDrawingProps {
   shapes: Shape[];

@@ -11,7 +11,7 @@ export function getFaceCellIndex(expression: Expression, isBlinking: boolean): n
   return EXPRESSIONS.indexOf(expression) * 2 + Number(isBlinking);
 }
 
-/** Images load asynchronously, so a cell that is not ready gives way to the closest one that is. */
+/** Images load asynchronously, so this falls back to the closest cell in `loadedIndexes`. */
 export function selectFaceCell({ pose, isBlinking }: LivePose, loadedIndexes: number[]): number {
   'worklet';
   const exactIndex = getFaceCellIndex(pose.expression, isBlinking);

@@ -1,5 +1,6 @@
 import type { Avatar } from '@poppet/core';
 import QuickLRU from 'quick-lru';
+import { getCachedValue } from '../../art/getCachedValue';
 import { createAvatarLayers, type AvatarLayer } from '../avatarLayers';
 
 const MAX_CACHED_AVATARS = 8;
@@ -8,8 +9,5 @@ const layersByAvatar = new QuickLRU<string, AvatarLayer[]>({ maxSize: MAX_CACHED
 
 /** Returns the same array for equal avatars, so a new snapshot of a profile redraws nothing. */
 export function getAvatarLayers(avatar: Avatar | null): AvatarLayer[] {
-  const cacheKey = JSON.stringify(avatar);
-  const layers = layersByAvatar.get(cacheKey) ?? createAvatarLayers(avatar);
-  layersByAvatar.set(cacheKey, layers);
-  return layers;
+  return getCachedValue(layersByAvatar, JSON.stringify(avatar), () => createAvatarLayers(avatar));
 }

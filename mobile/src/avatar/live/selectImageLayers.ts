@@ -1,14 +1,8 @@
-import type { Shape } from '../../art/shape';
+import { flattenShapes } from '../../art/flattenShapes';
 import type { AvatarLayer } from '../avatarLayers';
 
 /** The Svg view, its root group and its definitions. */
 const VIEWS_PER_DRAWING = 3;
-
-function flattenShapes(shapes: Shape[]): Shape[] {
-  return shapes.flatMap(shape =>
-    shape.type === 'group' ? [shape, ...flattenShapes(shape.children)] : shape,
-  );
-}
 
 /** In react-native-svg each shape and each distinct gradient is a native view. */
 function countSvgViews(layer: AvatarLayer): number {

@@ -10,8 +10,3 @@ export function createAvatar(slots = {}, colors = {}) {
 export function listItemIds(slot) {
   return ITEMS_BY_KIND.closet.filter(item => item.slot === slot).map(item => item.id);
 }
-
-/** Returns `shapes` and all their descendants. */
-export function flattenShapes(shapes) {
-  return shapes.flatMap(shape => [shape, ...flattenShapes(shape.children ?? [])]);
-}

@@ -1,3 +1,4 @@
+import { getCachedValue } from '../../art/getCachedValue';
 import type { Clip, HapticCue, Loop } from '../clips/clip';
 import { listPropWearers } from '../headwear/fitClip';
 import type { Motion } from '../sampler/motion';
@@ -51,7 +52,5 @@ function buildCompiledClip(clip: Clip, isLoop: boolean): CompiledClip {
 
 /** Resolves the defaults and the inherited values of `clip`. The result is memoized. */
 export function compileClip(clip: Clip | Loop): CompiledClip {
-  const compiledClip = compiledClips.get(clip) ?? buildCompiledClip(clip, 'isLoop' in clip);
-  compiledClips.set(clip, compiledClip);
-  return compiledClip;
+  return getCachedValue(compiledClips, clip, () => buildCompiledClip(clip, 'isLoop' in clip));
 }

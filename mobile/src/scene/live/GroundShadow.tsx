@@ -3,9 +3,10 @@ import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-rean
 import { getBoundsStyle } from '../../avatar/live/layerLayout';
 import { StaticDrawing } from '../../avatar/live/StaticDrawing';
 import { measureShapes } from '../../avatar/measureShapes';
+import { SHADOW_SHAPES } from '../../avatar/shadowShapes';
 import { SHADOW_DEPTH } from '../depths';
 import type { PerformerFrame } from '../sampler/samplePerformer';
-import { getShadowScale, SHADOW_SHAPES } from '../shadow';
+import { getShadowScale } from '../shadow';
 
 const SHADOW_BOUNDS = measureShapes(SHADOW_SHAPES);
 

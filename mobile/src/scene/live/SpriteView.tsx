@@ -5,8 +5,8 @@ import Animated, {
   useDerivedValue,
   type DerivedValue,
 } from 'react-native-reanimated';
+import { DrawingImage } from '../../art/DrawingImage';
 import { renderSvgDataUri } from '../../art/renderSvg';
-import { DrawingImage } from '../../avatar/live/DrawingImage';
 import type { Sprite } from '../compiler/compileEffect';
 import { SPRITE_DEPTHS } from '../depths';
 import type { SpriteFrame } from '../sampler/frame';

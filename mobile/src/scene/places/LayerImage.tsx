@@ -1,5 +1,5 @@
-import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
+import { DrawingImage } from '../../art/DrawingImage';
 
 /**
  * Fills its parent with an SVG image. Android replays the drawing commands of an SVG whenever
@@ -9,14 +9,7 @@ import { StyleSheet, View } from 'react-native';
 export function LayerImage({ uri }: { uri: string }) {
   return (
     <View style={StyleSheet.absoluteFill} collapsable={false} renderToHardwareTextureAndroid>
-      <Image
-        source={{ uri }}
-        style={StyleSheet.absoluteFill}
-        contentFit="fill"
-        cachePolicy="memory"
-        accessible={false}
-        accessibilityLabel=""
-      />
+      <DrawingImage source={uri} style={StyleSheet.absoluteFill} />
     </View>
   );
 }

@@ -1,5 +1,6 @@
-import { Image, type ImageStyle } from 'expo-image';
+import type { ImageStyle } from 'expo-image';
 import type { StyleProp } from 'react-native';
+import { DrawingImage } from '../../art/DrawingImage';
 import { getStillPlaceUri } from './placeImages';
 
 interface PlaceImageProps {
@@ -11,12 +12,6 @@ interface PlaceImageProps {
 /** A still picture of a place that covers the box given by `style`. */
 export function PlaceImage({ placeId, isNight, style }: PlaceImageProps) {
   return (
-    <Image
-      source={{ uri: getStillPlaceUri(placeId, isNight) }}
-      style={style}
-      contentFit="cover"
-      cachePolicy="memory"
-      accessible={false}
-    />
+    <DrawingImage source={getStillPlaceUri(placeId, isNight)} style={style} contentFit="cover" />
   );
 }

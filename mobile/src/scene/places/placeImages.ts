@@ -1,4 +1,5 @@
 import QuickLRU from 'quick-lru';
+import { getCachedValue } from '../../art/getCachedValue';
 import { renderSvgDataUri } from '../../art/renderSvg';
 import type { Bounds } from '../../art/shape';
 import type { AmbientMotion } from './ambientMotion';
@@ -21,37 +22,34 @@ interface BackdropImages {
   foregroundUri: string | null;
 }
 
-const stillUriCache = new QuickLRU<string, string>({ maxSize: 32 });
-const backdropCache = new QuickLRU<string, BackdropImages>({ maxSize: 6 });
+const MAX_CACHED_STILLS = 32;
+const MAX_CACHED_BACKDROPS = 6;
 
-function memoizeByVariant<Result>(
-  cache: QuickLRU<string, Result>,
-  renderVariant: (placeId: string, isNight: boolean) => Result,
-) {
-  return (placeId: string, isNight: boolean): Result => {
-    const cacheKey = `${placeId}:${isNight}`;
-    const cachedResult = cache.get(cacheKey);
-    if (cachedResult !== undefined) return cachedResult;
-    const result = renderVariant(placeId, isNight);
-    cache.set(cacheKey, result);
-    return result;
-  };
-}
+const stillUriCache = new QuickLRU<string, string>({ maxSize: MAX_CACHED_STILLS });
+const backdropCache = new QuickLRU<string, BackdropImages>({ maxSize: MAX_CACHED_BACKDROPS });
 
 function renderSprite(sprite: AmbientSprite): SpriteImage {
   const { shapes, bounds: imageBounds, motion } = tileSprite(sprite);
   return { uri: renderSvgDataUri(shapes, imageBounds), bounds: sprite.bounds, imageBounds, motion };
 }
 
-export const getStillPlaceUri = memoizeByVariant(stillUriCache, (placeId, isNight) =>
-  renderSvgDataUri(drawPlace(placeId, isNight), PLACE_BOUNDS),
-);
+export function getStillPlaceUri(placeId: string, isNight: boolean): string {
+  return getCachedValue(stillUriCache, `${placeId}:${isNight}`, () =>
+    renderSvgDataUri(drawPlace(placeId, isNight), PLACE_BOUNDS),
+  );
+}
 
-export const getBackdropImages = memoizeByVariant(backdropCache, (placeId, isNight) => {
+function renderBackdrop(placeId: string, isNight: boolean): BackdropImages {
   const { background, sprites, foreground } = composePlace(placeId, isNight);
   return {
     backgroundUri: renderSvgDataUri(background, PLACE_BOUNDS),
     sprites: sprites.map(renderSprite),
     foregroundUri: foreground.length > 0 ? renderSvgDataUri(foreground, PLACE_BOUNDS) : null,
   };
-});
+}
+
+export function getBackdropImages(placeId: string, isNight: boolean): BackdropImages {
+  return getCachedValue(backdropCache, `${placeId}:${isNight}`, () =>
+    renderBackdrop(placeId, isNight),
+  );
+}

@@ -9,7 +9,7 @@ describe('the place catalog', () => {
     expect(places).toHaveLength(24);
   });
 
-  it('gives Beach, Paris and Park away', () => {
+  it('prices Beach, Paris and Park at 0', () => {
     const freeIds = places.filter(place => place.price === 0).map(place => place.id);
 
     expect(freeIds).toEqual(['place_beach', 'place_paris', 'place_park']);

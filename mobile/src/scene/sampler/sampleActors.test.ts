@@ -97,7 +97,7 @@ describe('a reach', () => {
     });
   });
 
-  it('stops following its target when the limb lets go', () => {
+  it('stops following its target after the last keyframe with the target', () => {
     const sender = [{ atMs: 500, advance: 110, leadArm: { reach: targetPartner('ribs') } }];
     const leavingReceiver = [{ atMs: 700, moveMs: 200, advance: 300 }];
 

@@ -1,4 +1,4 @@
-import { DrawingImage } from '../../avatar/live/DrawingImage';
+import { DrawingImage } from '../../art/DrawingImage';
 import { getBoundsStyle } from '../../avatar/live/layerLayout';
 import type { Clip } from '../clips/clip';
 import { getSpriteFrameStyle, getSpriteLayoutStyle } from '../live/spriteStyles';

@@ -2,13 +2,14 @@ import type { Shape } from '../../art/shape';
 import { transformShapes } from '../../art/transforms';
 import type { AvatarLayer } from '../../avatar/avatarLayers';
 import { drawLayer } from '../../avatar/drawAvatar';
+import { SHADOW_SHAPES } from '../../avatar/shadowShapes';
 import type { ImageAsset } from '../clips/clip';
 import type { Sprite } from '../compiler/compileEffect';
 import { getLayerDepth, SHADOW_DEPTH, SPRITE_DEPTHS } from '../depths';
 import type { ActorFrame, ClipFrame, SpriteFrame } from '../sampler/frame';
 import { isSpriteVisible } from '../sampler/isSpriteVisible';
 import { positionBone } from '../sampler/positionBone';
-import { getShadowScale, SHADOW_SHAPES } from '../shadow';
+import { getShadowScale } from '../shadow';
 import { VECTOR_SPRITE_BOUNDS, type ByRole } from '../stage';
 
 export interface StillSprite {

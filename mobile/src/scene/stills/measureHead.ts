@@ -1,3 +1,4 @@
+import { getCachedValue } from '../../art/getCachedValue';
 import type { Bounds } from '../../art/shape';
 import type { AvatarLayer } from '../../avatar/avatarLayers';
 import { measureShapes } from '../../avatar/measureShapes';
@@ -6,13 +7,11 @@ const boundsByLayers = new WeakMap<AvatarLayer[], Bounds>();
 
 /** Returns the bounds of the head with its hair and headwear, on the head bone. It is memoized. */
 export function measureHead(layers: AvatarLayer[]): Bounds {
-  const bounds =
-    boundsByLayers.get(layers) ??
+  return getCachedValue(boundsByLayers, layers, () =>
     measureShapes(
       layers.flatMap(layer =>
         layer.kind === 'static' && layer.bone === 'head' ? layer.shapes : [],
       ),
-    );
-  boundsByLayers.set(layers, bounds);
-  return bounds;
+    ),
+  );
 }

@@ -1,5 +1,6 @@
 import type { Avatar } from '@poppet/core';
 import QuickLRU from 'quick-lru';
+import { getCachedValue } from '../../art/getCachedValue';
 import { renderSvgDataUri } from '../../art/renderSvg';
 import type { Bounds } from '../../art/shape';
 import type { Clip } from '../clips/clip';
@@ -37,8 +38,7 @@ function renderTileImages(clip: Clip, { sender, receiver, direction }: TileReque
 
 /** `clip` is the clip of `request.itemId`. */
 export function getTileImages(clip: Clip, request: TileRequest): TileImages {
-  const cacheKey = JSON.stringify(request);
-  const tile = tilesByRequest.get(cacheKey) ?? renderTileImages(clip, request);
-  tilesByRequest.set(cacheKey, tile);
-  return tile;
+  return getCachedValue(tilesByRequest, JSON.stringify(request), () =>
+    renderTileImages(clip, request),
+  );
 }
