@@ -2,9 +2,7 @@ import { createFirebaseClient } from '@poppet/mobile/src/api/createFirebaseClien
 import type { FirebaseClient } from '@poppet/mobile/src/api/firebaseClient';
 import { connectAuthEmulator, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
-
-const PROJECT_ID = 'demo-poppet';
-const PORTS = { auth: 9099, firestore: 8080, functions: 5001 };
+import { DEFAULT_PORTS, getFunctionsUrl, PROJECT_ID } from './emulatorAddresses';
 
 export const DEV_LINKS = {
   downloadUrl: 'https://poppet.test/download',
@@ -13,6 +11,7 @@ export const DEV_LINKS = {
 
 interface EmulatorClientOptions {
   host: string;
+  ports?: typeof DEFAULT_PORTS;
   authPersistence: Persistence;
   /** Must be unique if one process creates several clients. */
   appName?: string;
@@ -20,6 +19,7 @@ interface EmulatorClientOptions {
 
 export function createEmulatorClient({
   host,
+  ports = DEFAULT_PORTS,
   authPersistence,
   appName,
 }: EmulatorClientOptions): FirebaseClient {
@@ -27,10 +27,10 @@ export function createEmulatorClient({
     options: { projectId: PROJECT_ID, apiKey: 'demo-api-key' },
     authPersistence,
     appName,
-    functionsUrl: `http://${host}:${PORTS.functions}/${PROJECT_ID}/us-central1`,
+    functionsUrl: getFunctionsUrl(host, ports.functions),
     configureSdk({ auth, firestore }) {
-      connectAuthEmulator(auth, `http://${host}:${PORTS.auth}`, { disableWarnings: true });
-      connectFirestoreEmulator(firestore, host, PORTS.firestore);
+      connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
+      connectFirestoreEmulator(firestore, host, ports.firestore);
     },
   });
 }

@@ -2,6 +2,9 @@ import type { Avatar } from './documents/avatar';
 import type { InviteChannel, ReportReason } from './documents/people';
 import type { LimitedProfile, PushPlatform } from './documents/user';
 
+/** Part of the address of every function, so installed apps depend on it. */
+export const FUNCTIONS_REGION = 'us-central1';
+
 type Empty = Record<string, never>;
 
 interface Endpoint<Request, Response = null> {
@@ -18,7 +21,7 @@ interface EventReference {
   clientId: string;
 }
 
-interface EventReceipt {
+export interface EventReceipt {
   createdAt: number;
 }
 

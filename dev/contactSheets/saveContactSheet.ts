@@ -27,7 +27,7 @@ function renderLabel(label: string, width: number): Buffer {
   );
 }
 
-/** Writes `cells` as a labelled grid to `<OUTPUT_DIRECTORY>/<sheetName>.png` and prints the path. */
+/** Writes `cells` as a labeled grid to `<OUTPUT_DIRECTORY>/<sheetName>.png` and prints the path. */
 export async function saveContactSheet(
   sheetName: string,
   cells: SheetCell[],

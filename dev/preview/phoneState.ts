@@ -1,6 +1,7 @@
 import type { NotificationMessage } from '@poppet/core';
 import type { HapticType } from '@poppet/mobile/src/services/deviceServices';
 import { useSyncExternalStore } from 'react';
+import { createEmitter } from '../fakes/emitter';
 
 export type PermissionName = 'notifications' | 'contacts' | 'photos' | 'camera';
 
@@ -26,7 +27,7 @@ interface PhoneState {
   lastHaptic: { type: HapticType; playedAt: number } | null;
 }
 
-const listeners = new Set<() => void>();
+const stateChanges = createEmitter<void>();
 let phoneState: PhoneState = {
   isLocked: false,
   dialogQueue: [],
@@ -35,22 +36,17 @@ let phoneState: PhoneState = {
   lastHaptic: null,
 };
 
-function addListener(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
-
 export function getPhoneState(): PhoneState {
   return phoneState;
 }
 
 export function updatePhoneState(changes: Partial<PhoneState>): void {
   phoneState = { ...phoneState, ...changes };
-  listeners.forEach(listener => listener());
+  stateChanges.emit();
 }
 
 export function usePhoneState(): PhoneState {
-  return useSyncExternalStore(addListener, getPhoneState);
+  return useSyncExternalStore(stateChanges.subscribe, getPhoneState);
 }
 
 /** Queues a dialog, and resolves with the value that it passes to `onClose`. */

@@ -4,7 +4,7 @@ import { processEvent } from '@poppet/backend/src/services/conversations/process
 import { acceptFriendRequest } from '@poppet/backend/src/services/friendships/pendingRequests';
 import { sendFriendRequest } from '@poppet/backend/src/services/friendships/sendFriendRequest';
 import { sendGift } from '@poppet/backend/src/services/gifts/gifts';
-import { getPairId, getPartnerId } from '@poppet/core';
+import { EMPTY_EVENT_CONTENT, getPairId, getPartnerId } from '@poppet/core';
 import { backdateContext } from './backdatedContext';
 import type { DemoChat, DemoEvent } from './demoChats';
 
@@ -43,12 +43,9 @@ async function seedEvent(
 
   // For a gift, this replaces the event that sendGift stored with the current server time.
   const event = {
+    ...EMPTY_EVENT_CONTENT,
     conversationId,
-    body: null,
-    itemId: null,
     giftTo: demoEvent.type === 'gift' ? partnerId : null,
-    photoUrl: null,
-    photoAspectRatio: null,
     night: false,
     createdAt: context.getTime(),
     ...demoEvent,

@@ -1,13 +1,14 @@
+import { DEFAULT_PORTS, getFunctionsUrl, PROJECT_ID } from '@poppet/dev/emulatorAddresses';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
-const PROJECT_ID = 'demo-poppet';
-const AUTH_HOST = '127.0.0.1:9099';
-const FUNCTIONS_URL = `http://127.0.0.1:5001/${PROJECT_ID}/us-central1`;
+const HOST = '127.0.0.1';
+const AUTH_HOST = `${HOST}:${DEFAULT_PORTS.auth}`;
+const FUNCTIONS_URL = getFunctionsUrl(HOST, DEFAULT_PORTS.functions);
 
 process.env.FIREBASE_AUTH_EMULATOR_HOST = AUTH_HOST;
-process.env.FIRESTORE_EMULATOR_HOST = '127.0.0.1:8080';
+process.env.FIRESTORE_EMULATOR_HOST = `${HOST}:${DEFAULT_PORTS.firestore}`;
 process.env.METADATA_SERVER_DETECTION = 'none';
 
 const adminApp = initializeApp({ projectId: PROJECT_ID }, 'e2e');

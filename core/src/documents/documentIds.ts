@@ -6,3 +6,7 @@ export function getPairId(firstUserId: string, secondUserId: string): string {
 export function getPartnerId(memberIds: readonly [string, string], userId: string): string {
   return memberIds[0] === userId ? memberIds[1] : memberIds[0];
 }
+
+export function getDailyActivityId(userId: string, day: string): string {
+  return `${userId}_${day}`;
+}

@@ -13,6 +13,14 @@ export interface EventContent {
   photoAspectRatio: number | null;
 }
 
+export const EMPTY_EVENT_CONTENT = {
+  body: null,
+  itemId: null,
+  giftTo: null,
+  photoUrl: null,
+  photoAspectRatio: null,
+} satisfies Omit<EventContent, 'type'>;
+
 /** `conversations/{pairId}/events/{clientId}` */
 export interface EventDocument<Time = number> extends EventContent {
   conversationId: string;

@@ -26,6 +26,6 @@ export const previewPhotoPicker: PhotoPicker = {
       title,
       onClose,
     }));
-    return file ? { status: 'picked', photo: await encodePhoto(file) } : { status: 'cancelled' };
+    return file ? { status: 'picked', photo: await encodePhoto(file) } : { status: 'canceled' };
   },
 };

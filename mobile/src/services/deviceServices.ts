@@ -58,7 +58,7 @@ export interface LocalPhoto {
 export type PhotoSource = 'library' | 'camera';
 
 export type PhotoPickResult =
-  { status: 'picked'; photo: LocalPhoto } | { status: 'cancelled' } | { status: 'denied' };
+  { status: 'picked'; photo: LocalPhoto } | { status: 'canceled' } | { status: 'denied' };
 
 export interface PhotoPicker {
   /** The photo is upright, within the size limits and without metadata. Rejects with an `AppError`. */

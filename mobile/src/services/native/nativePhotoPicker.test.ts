@@ -49,7 +49,7 @@ it.each([
 });
 
 it.each([
-  { response: { didCancel: true }, status: 'cancelled' },
+  { response: { didCancel: true }, status: 'canceled' },
   { response: { errorCode: 'permission' }, status: 'denied' },
 ])('reports $response as $status', async ({ response, status }) => {
   launchImageLibrary.mockResolvedValue(response);

@@ -39,7 +39,7 @@ async function encodePhoto(sourceUri: string): Promise<LocalPhoto> {
 export const nativePhotoPicker: PhotoPicker = {
   async pickPhoto(source) {
     const { didCancel, errorCode, errorMessage, assets } = await launchPicker(source);
-    if (didCancel) return { status: 'cancelled' };
+    if (didCancel) return { status: 'canceled' };
     if (errorCode === 'permission') return { status: 'denied' };
     if (errorCode === 'camera_unavailable') {
       throw new AppError('camera_unavailable', 'the device has no usable camera');

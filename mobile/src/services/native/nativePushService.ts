@@ -1,4 +1,3 @@
-import { AppError, REQUEST_TIMEOUT_MS } from '@poppet/core';
 import {
   addNotificationResponseReceivedListener,
   addPushTokenListener,
@@ -7,7 +6,7 @@ import {
   getLastNotificationResponse,
   type NotificationResponse,
 } from 'expo-notifications';
-import pTimeout from 'p-timeout';
+import { runRequest } from '../../api/runRequest';
 import type { PushService } from '../deviceServices';
 import { createTapEmitter } from './notificationTaps';
 
@@ -27,10 +26,7 @@ export function createNativePushService(): PushService {
   return {
     // Both platforms also pass the token to the listeners. Offline, iOS never settles the request.
     async register() {
-      await pTimeout(getDevicePushTokenAsync(), {
-        milliseconds: REQUEST_TIMEOUT_MS,
-        message: new AppError('timeout', `no push token within ${REQUEST_TIMEOUT_MS} ms`),
-      });
+      await runRequest(getDevicePushTokenAsync);
     },
 
     onToken(listener) {

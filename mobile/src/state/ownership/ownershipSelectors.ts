@@ -3,17 +3,16 @@ import {
   findItemOfKind,
   ITEMS_BY_KIND,
   listGrantedItems,
+  subtractGift,
   type CatalogItem,
+  type GiftCount,
   type GiftItem,
-  type OwnershipDocument,
 } from '@poppet/core';
 import { createSelector } from '@reduxjs/toolkit';
-import type { NewEvent } from '../../api/firebaseClient';
 import { selectUnsettledGifts } from '../outbox/outboxSelectors';
 import type { RootState } from '../store';
 import { ownershipSlice } from './ownershipSlice';
 
-export type GiftCount = Pick<OwnershipDocument, 'quantity' | 'readyQuantity'>;
 export type InventoryGift = GiftItem & GiftCount;
 
 const NO_GIFTS: GiftCount = { quantity: 0, readyQuantity: 0 };
@@ -28,16 +27,6 @@ export const selectOwnedItemIds = createSelector(
   },
 );
 
-function applyGiftEvent({ quantity, readyQuantity }: GiftCount, event: NewEvent): GiftCount {
-  if (event.type === 'gift_use' && readyQuantity > 0) {
-    return { quantity, readyQuantity: readyQuantity - 1 };
-  }
-  if (quantity === 0) return { quantity, readyQuantity };
-
-  const isGiftToSelf = event.type === 'gift' && event.giftTo === event.senderId;
-  return { quantity: quantity - 1, readyQuantity: readyQuantity + (isGiftToSelf ? 1 : 0) };
-}
-
 /** Maps each gift's item id to the count that remains after the events in the outbox. */
 export const selectGiftCounts = createSelector(
   [(state: RootState) => ownershipSlice.selectAll(state), selectUnsettledGifts],
@@ -47,7 +36,7 @@ export const selectGiftCounts = createSelector(
       if (!findItemOfKind('gift', itemId)) continue;
       counts[itemId] = giftEvents
         .filter(event => event.itemId === itemId && !appliedClientIds.includes(event.clientId))
-        .reduce(applyGiftEvent, { quantity, readyQuantity });
+        .reduce((count, event) => subtractGift(count, event) ?? count, { quantity, readyQuantity });
     }
     return counts;
   },

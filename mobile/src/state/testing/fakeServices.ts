@@ -38,7 +38,7 @@ export function createFakeServices(backend = createFakeBackend({ userId: null })
       dismissAll: resolveWith(),
       onOpen: createEventSource(),
     },
-    photoPicker: { pickPhoto: resolveWith({ status: 'cancelled' }) },
+    photoPicker: { pickPhoto: resolveWith({ status: 'canceled' }) },
     contactsService: { ...createPermissionOwner(), getContacts: resolveWith([]) },
     shareService: { shareImage: resolveWith(), shareLink: resolveWith() },
     fileStore: {
