@@ -2,6 +2,13 @@ import { defineConfig } from '@playwright/test';
 import which from 'which';
 
 const PREVIEW_URL = 'http://localhost:8081';
+const NOON_HOUR = 12;
+
+/** No test crosses midnight in this zone, where a daily reward would change its balance. */
+function getNoonTimeZone() {
+  const hoursBehindUtc = new Date().getUTCHours() - NOON_HOUR;
+  return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
+}
 
 export default defineConfig({
   outputDir: '../output/playwright',
@@ -11,7 +18,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   projects: [
-    { name: 'flows', testDir: 'flows' },
+    { name: 'flows', testDir: 'flows', use: { timezoneId: getNoonTimeZone() } },
     {
       name: 'screenshots',
       testDir: 'screenshots',

@@ -1,3 +1,4 @@
+import { test } from '@playwright/test';
 import { randomInt } from 'node:crypto';
 import { getPairId } from '@poppet/core';
 import { SAMPLE_AVATARS } from '@poppet/dev/sampleAvatars';
@@ -25,7 +26,8 @@ export async function createAccount(
     emailVerified: true,
   });
   const account = { ...identity, userId: uid, idToken: await getIdToken(identity) };
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  const timeZone =
+    test.info().project.use.timezoneId ?? Intl.DateTimeFormat().resolvedOptions().timeZone;
   await callEndpoint(account, 'createProfile', { displayName: account.displayName, timeZone });
   if (avatar) await callEndpoint(account, 'saveAvatar', { avatar });
   return account;
