@@ -1,4 +1,3 @@
-import { PortalProvider } from '@gorhom/portal';
 import {
   DarkTheme,
   NavigationContainer,
@@ -6,6 +5,7 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { SheetHost } from '../components/common/SheetHost';
 import { colors } from '../theme/tokens';
 
 const THEME: Theme = {
@@ -18,11 +18,11 @@ interface NavigationRootProps {
   children: ReactNode;
 }
 
-/** Sheets render in the portal host, so they can use navigation and every provider above it. */
+/** Sheets render in the SheetHost, so they can use navigation and every provider above it. */
 export function NavigationRoot({ initialState, children }: NavigationRootProps) {
   return (
     <NavigationContainer theme={THEME} initialState={initialState}>
-      <PortalProvider>{children}</PortalProvider>
+      <SheetHost>{children}</SheetHost>
     </NavigationContainer>
   );
 }

@@ -1,10 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors, radii, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 
 /** Shows a failure that belongs to no single field. */
 export function FormError({ text }: { text: string | undefined }) {
+  useAnnouncement(text);
   if (text === undefined) return null;
 
   return (

@@ -18,8 +18,10 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackButton } from '../../hooks/useBackButton';
 import { colors, radii, spacing } from '../../theme/tokens';
+import { useSheetRegistration } from './SheetHost';
 
 const TRANSITION_MS = 240;
 const DISMISS_DISTANCE = 80;
@@ -45,6 +47,8 @@ export function SheetPanel({
   const windowHeight = useWindowDimensions().height;
   const offsetY = useSharedValue(0);
   useBackButton(isOpen, onClose);
+  useSheetRegistration(isOpen);
+  useAnnouncement(isOpen ? accessibilityLabel : undefined);
 
   useEffect(() => {
     offsetY.set(withTiming(isOpen ? 0 : windowHeight, { duration: TRANSITION_MS }));
@@ -70,7 +74,7 @@ export function SheetPanel({
     <KeyboardAvoidingView
       behavior="padding"
       role="dialog"
-      aria-modal={isOpen}
+      accessibilityViewIsModal={isOpen}
       aria-label={accessibilityLabel}
       aria-hidden={!isOpen}
       onAccessibilityEscape={onClose}

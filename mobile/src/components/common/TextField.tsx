@@ -1,5 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors, radii, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { AppTextInput } from './AppTextInput';
@@ -23,6 +24,7 @@ export function TextField({
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
   const hasError = errorText !== undefined;
+  useAnnouncement(errorText);
 
   return (
     <View style={styles.container}>

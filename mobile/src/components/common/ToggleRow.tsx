@@ -19,7 +19,8 @@ export function ToggleRow({ icon, title, isOn, onChange }: ToggleRowProps) {
       title={title}
       controls={
         <Switch
-          aria-label={title}
+          // Switch does not pass `aria-label` to its native view.
+          accessibilityLabel={title}
           value={isOn}
           onValueChange={onChange}
           trackColor={TRACK_COLORS}

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { WORDMARK_BOUNDS, WORDMARK_PATH } from '../../art/wordmark';
 import { colors } from '../../theme/tokens';
@@ -6,14 +7,14 @@ const { x, y, width: viewBoxWidth, height: viewBoxHeight } = WORDMARK_BOUNDS;
 
 export function Wordmark({ width }: { width: number }) {
   return (
-    <Svg
-      role="img"
-      aria-label="Poppet"
-      width={width}
-      height={(width * viewBoxHeight) / viewBoxWidth}
-      viewBox={`${x} ${y} ${viewBoxWidth} ${viewBoxHeight}`}
-    >
-      <Path d={WORDMARK_PATH} fill={colors.textPrimary} />
-    </Svg>
+    <View accessible role="img" aria-label="Poppet">
+      <Svg
+        width={width}
+        height={(width * viewBoxHeight) / viewBoxWidth}
+        viewBox={`${x} ${y} ${viewBoxWidth} ${viewBoxHeight}`}
+      >
+        <Path d={WORDMARK_PATH} fill={colors.textPrimary} />
+      </Svg>
+    </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { ItemKind } from '@poppet/core';
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { spacing } from '../../../theme/tokens';
 import { Button } from '../../common/Button';
 import { SheetMessage } from '../../common/SheetMessage';
@@ -32,9 +32,7 @@ export function PurchaseSuccess({
   onNextStep,
   onClose,
 }: PurchaseSuccessProps) {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(TITLE);
-  }, []);
+  useAnnouncement(TITLE);
 
   return (
     <SheetMessage title={TITLE} message={MESSAGES[kind]}>
