@@ -26,6 +26,7 @@ export function MoodStrip() {
       ListHeaderComponent={OwnMoodItem}
       initialNumToRender={5}
       windowSize={3}
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.content}
     />

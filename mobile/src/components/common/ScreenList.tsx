@@ -1,12 +1,12 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
-import { useBottomClearance } from '../../hooks/useBottomClearance';
+import { useListClearance } from '../../hooks/useListClearance';
 
 /** The main list of a screen. It clears the tab bar, and a tap on its tab scrolls it to the top. */
 export function ScreenList<Item>(props: FlatListProps<Item>) {
   const list = useRef<FlatList<Item>>(null);
-  const paddingBottom = useBottomClearance();
+  const paddingBottom = useListClearance();
   useScrollToTop(list);
 
   return (

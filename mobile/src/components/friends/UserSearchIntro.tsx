@@ -1,5 +1,6 @@
 import magnifierImage from '@lobehub/fluent-emoji-3d/assets/1f50e.webp';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useListClearance } from '../../hooks/useListClearance';
 import { useOwnAvatar } from '../../hooks/useOwnAvatar';
 import { useAppSelector } from '../../state/hooks';
 import { selectUser } from '../../state/user/userSlice';
@@ -11,9 +12,14 @@ import { InviteCard } from './InviteCard';
 export function UserSearchIntro() {
   const avatar = useOwnAvatar();
   const displayName = useAppSelector(state => selectUser(state).displayName);
+  const paddingBottom = useListClearance();
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{ paddingBottom }}
+    >
       <View style={styles.intro}>
         <AvatarIllustration avatar={avatar} heldImage={magnifierImage} heightRatio={0.22} />
         <AppText role="heading" variant="subtitle" align="center">

@@ -2,7 +2,7 @@ import type { Avatar, CatalogItem } from '@poppet/core';
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import type { FlatList } from 'react-native';
-import { useBottomClearance } from '../../hooks/useBottomClearance';
+import { useListClearance } from '../../hooks/useListClearance';
 import { getSceneHeight } from '../../scene/sceneLayout';
 import { NoResults } from '../common/NoResults';
 import { TileGrid, useTileArtSize } from '../common/TileGrid';
@@ -31,7 +31,7 @@ export function StoreGrid({
   const columnCount = COLUMN_COUNTS[tileLayout];
   const { width, height } = useTileArtSize(columnCount);
   const artHeight = tileLayout === 'landscape' ? getSceneHeight(width) : height;
-  const paddingBottom = useBottomClearance();
+  const paddingBottom = useListClearance();
   useScrollToTop(list);
 
   return (
