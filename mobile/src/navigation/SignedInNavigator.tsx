@@ -70,7 +70,12 @@ export function SignedInNavigator() {
             options={{ animation: 'slide_from_bottom' }}
           />
           <Stack.Group screenOptions={{ animation: 'fade' }}>
-            <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+            <Stack.Screen
+              name="PhotoViewer"
+              component={PhotoViewerScreen}
+              // From iOS 26, the back swipe starts anywhere and would compete with panning the photo.
+              options={{ gestureEnabled: false }}
+            />
             <Stack.Screen name="Matching" component={MatchingScreen} />
           </Stack.Group>
         </>

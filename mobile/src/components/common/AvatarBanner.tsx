@@ -75,7 +75,8 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
     paddingLeft: spacing.lg,
   },
-  title: { alignSelf: 'stretch' },
+  // iOS shrinks the font to 4 points if rounding leaves the view shorter than a fixed `lineHeight`.
+  title: { alignSelf: 'stretch', lineHeight: undefined },
   message: { maxWidth: 190, marginRight: spacing.lg, marginBottom: spacing.xs },
   figure: {
     position: 'absolute',
