@@ -20,6 +20,11 @@ export const NOTIFICATION_TEMPLATES: Record<
   match: { setting: 'matches', body: 'is your new match. Say hi!' },
 };
 
+/** The server is deployed before the apps update, so it can store a `type` of a later release. */
+export function isKnownNotificationType(type: string): boolean {
+  return type === 'gift' || type in NOTIFICATION_TEMPLATES;
+}
+
 /** Leaves out a match's text: the chat masks profanity, but a notification would show it. */
 export function getEventNotificationBody(
   event: DescribableEvent,

@@ -7,11 +7,11 @@ import {
 } from '@poppet/core';
 import { selectChat } from '../chats/chatSelectors';
 import { conversationsSlice } from '../chats/conversationsSlice';
-import { selectBlockedUserIds } from '../friends/blockSelectors';
 import { selectIsForeground, selectUserId } from '../session/sessionSlice';
 import type { EffectApi, StartListening } from '../store';
 import { ignoreFailure } from '../sync/failures';
 import { selectOpenConversationId } from '../timeline/openChatSlice';
+import { selectNotifications } from './notificationSelectors';
 import { notificationsSlice } from './notificationsSlice';
 
 type SettingName = keyof NotificationSettings;
@@ -44,8 +44,8 @@ function showEventBanner(api: EffectApi, conversationId: string) {
 }
 
 function showNotificationBanner(api: EffectApi, notification: NotificationDocument) {
-  const { type, actorId, actorProfile, target } = notification;
-  if (type === 'gift' || selectBlockedUserIds(api.getState()).has(actorId)) return;
+  const { type, actorProfile, target } = notification;
+  if (type === 'gift') return;
 
   const { setting, body } = NOTIFICATION_TEMPLATES[type];
   showBanner(api, setting, { title: actorProfile.displayName, body, target });
@@ -63,14 +63,16 @@ export function addBannerListeners(startListening: StartListening): void {
 
   startListening({
     actionCreator: notificationsSlice.updateReceived,
-    effect: ({ payload: { kind, documents } }, api) => {
+    effect: ({ payload: { kind } }, api) => {
       if (kind !== 'live') return;
+
       // An old notification also enters the limited query, when a newer one is deleted.
-      const known = notificationsSlice.selectAll(api.getOriginalState());
-      const newestKnownAt = Math.max(0, ...known.map(({ createdAt }) => createdAt));
-      for (const notification of documents) {
-        if (notification.createdAt > newestKnownAt) showNotificationBanner(api, notification);
-      }
+      const knownNotifications = notificationsSlice.selectAll(api.getOriginalState());
+      const newestKnownAt = Math.max(0, ...knownNotifications.map(({ createdAt }) => createdAt));
+      const newNotifications = selectNotifications(api.getState()).filter(
+        ({ createdAt }) => createdAt > newestKnownAt,
+      );
+      for (const notification of newNotifications) showNotificationBanner(api, notification);
     },
   });
 }
