@@ -20,6 +20,7 @@ import { notificationsSlice } from './notifications/notificationsSlice';
 import { attemptsSlice } from './outbox/attemptsSlice';
 import { outboxSlice } from './outbox/outboxSlice';
 import { ownershipSlice } from './ownership/ownershipSlice';
+import { purchaseRequestsSlice } from './ownership/purchaseRequestsSlice';
 import { rewardsSlice } from './rewards/rewardsSlice';
 import { sessionSlice } from './session/sessionSlice';
 import { listenerErrorsSlice } from './sync/listenerErrorsSlice';
@@ -42,6 +43,7 @@ const rootReducer = combineSlices(
   outboxSlice,
   ownershipSlice,
   pendingMoodSlice,
+  purchaseRequestsSlice,
   readMarksSlice,
   recentsSlice,
   rewardsSlice,

@@ -1,8 +1,26 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { flushPromises } from '../state/testing/flushPromises';
+import { DOUBLE_TAP_INTERVAL_MS } from '../theme/tokens';
+import { advanceTime } from './fakeTimers';
+
+export const getButton = name => screen.getByRole('button', { name });
 
 export const queryButton = name => screen.queryByRole('button', { name });
 
-export const pressButton = name => fireEventAsync.press(screen.getByRole('button', { name }));
+export async function pressControl(name, role = 'button') {
+  await fireEventAsync.press(screen.getByRole(role, { name }));
+  await act(flushPromises);
+}
+
+export const pressButton = name => pressControl(name, 'button');
+
+export const pressTab = name => pressControl(name, 'tab');
+
+/** Presses one of the ConfirmButtons, which ignore a press right after they appear. */
+export async function pressConfirmButton(name) {
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+  await pressButton(name);
+}
 
 export const enterText = (label, text) =>
   fireEventAsync.changeText(screen.getByLabelText(label), text);

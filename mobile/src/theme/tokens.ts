@@ -58,3 +58,6 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 
 export const MAX_FONT_SCALE = 1.4;
+
+/** The longest time between the two taps of a double tap. */
+export const DOUBLE_TAP_INTERVAL_MS = 400;

@@ -19,7 +19,7 @@ export function ChatSummaryLine({ chat, summary }: { chat: Chat; summary: string
   const itemId = chat.lastEvent?.itemId;
   const itemIcon = itemId ? getItemIcon(itemId) : undefined;
 
-  if (draft !== '' && !isUnread) {
+  if (draft !== '' && !isUnread && chat.status === 'active') {
     return (
       <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
         <AppText variant="label" color="accentText">

@@ -1,14 +1,11 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
-import { useTask } from '../../hooks/useTask';
-import { useAppDispatch } from '../../state/hooks';
-import { signOut } from '../../state/session/sessionThunks';
+import { useSignOutTask } from '../../hooks/useSignOutTask';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { IconButton } from '../common/IconButton';
 
 export function SetupSignOutButton() {
-  const dispatch = useAppDispatch();
-  const signOutTask = useTask(() => dispatch(signOut()));
+  const signOutTask = useSignOutTask();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (

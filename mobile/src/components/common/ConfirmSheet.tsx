@@ -1,41 +1,28 @@
 import type { ReactNode } from 'react';
-import { Button } from './Button';
+import { ConfirmButtons, type ConfirmButtonsProps } from './ConfirmButtons';
 import { Sheet } from './Sheet';
 import { SheetMessage } from './SheetMessage';
 
-interface ConfirmSheetProps {
+interface ConfirmSheetProps extends Omit<ConfirmButtonsProps, 'onCancel'> {
   isOpen: boolean;
   illustration?: ReactNode;
   title: string;
   message: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  isDestructive?: boolean;
-  isBusy?: boolean;
-  onConfirm: () => void;
   onClose: () => void;
 }
 
 export function ConfirmSheet({
   isOpen,
-  confirmLabel,
-  cancelLabel = 'Cancel',
-  isDestructive = false,
-  isBusy,
-  onConfirm,
+  illustration,
+  title,
+  message,
   onClose,
-  ...messageProps
+  ...buttonProps
 }: ConfirmSheetProps) {
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} accessibilityLabel={messageProps.title}>
-      <SheetMessage {...messageProps}>
-        <Button
-          label={confirmLabel}
-          variant={isDestructive ? 'danger' : 'primary'}
-          isBusy={isBusy}
-          onPress={onConfirm}
-        />
-        <Button label={cancelLabel} variant="secondary" onPress={onClose} />
+    <Sheet isOpen={isOpen} onClose={onClose} accessibilityLabel={title}>
+      <SheetMessage illustration={illustration} title={title} message={message}>
+        <ConfirmButtons {...buttonProps} onCancel={onClose} />
       </SheetMessage>
     </Sheet>
   );

@@ -1,7 +1,7 @@
 import { AvatarHead } from '../../avatar/AvatarHead';
 import { useCallEndpoint } from '../../hooks/useCallEndpoint';
 import { useTask } from '../../hooks/useTask';
-import { Button } from '../common/Button';
+import { ConfirmButtons } from '../common/ConfirmButtons';
 import { SheetMessage } from '../common/SheetMessage';
 import { getConfirmation, type ConfirmedAction, type ProfileStepProps } from './profileActions';
 
@@ -24,13 +24,13 @@ export function ProfileConfirmation({
       title={confirmation.title}
       message={confirmation.message}
     >
-      <Button
-        label={confirmation.confirmLabel}
-        variant="danger"
+      <ConfirmButtons
+        confirmLabel={confirmation.confirmLabel}
+        isDestructive
         isBusy={task.isRunning}
-        onPress={task.run}
+        onConfirm={task.run}
+        onCancel={onCancel}
       />
-      <Button label="Cancel" variant="secondary" onPress={onCancel} />
     </SheetMessage>
   );
 }

@@ -5,6 +5,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useToast } from '../../hooks/useToast';
 import type { Chat } from '../../state/chats/chat';
+import type { Relationship } from '../../state/friends/friendSelectors';
 import { useAppDispatch } from '../../state/hooks';
 import { setChatMuted } from '../../state/user/userThunks';
 import { MenuGroup } from '../common/MenuGroup';
@@ -15,11 +16,11 @@ import type { ProfileAction } from './profileActions';
 interface ProfileMenuProps {
   /** Undefined if the two users have no conversation. */
   chat: Chat | undefined;
-  isFriend: boolean;
+  relationship: Relationship;
   onSelectAction: (action: ProfileAction) => void;
 }
 
-export function ProfileMenu({ chat, isFriend, onSelectAction }: ProfileMenuProps) {
+export function ProfileMenu({ chat, relationship, onSelectAction }: ProfileMenuProps) {
   const dispatch = useAppDispatch();
   const { showError } = useToast();
   const isChatActive = chat?.status === 'active';
@@ -34,13 +35,15 @@ export function ProfileMenu({ chat, isFriend, onSelectAction }: ProfileMenuProps
           onChange={isMuted => dispatch(setChatMuted(chat.id, isMuted)).catch(showError)}
         />
       )}
-      {isFriend && (
+      {relationship === 'friend' && (
         <MenuRow icon={UserMinus} title="Remove friend" onPress={() => onSelectAction('remove')} />
       )}
       {isChatActive && chat.isMatch && (
         <MenuRow icon={DoorOpen} title="Leave chat" onPress={() => onSelectAction('leave')} />
       )}
-      <MenuRow icon={Ban} title="Block" isDestructive onPress={() => onSelectAction('block')} />
+      {relationship !== 'blocked' && (
+        <MenuRow icon={Ban} title="Block" isDestructive onPress={() => onSelectAction('block')} />
+      )}
       <MenuRow icon={Flag} title="Report" isDestructive onPress={() => onSelectAction('report')} />
     </MenuGroup>
   );

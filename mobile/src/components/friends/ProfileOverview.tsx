@@ -51,7 +51,7 @@ export function ProfileOverview({ person, isInChat, onSelectAction }: ProfileOve
             label="Message"
             icon={MessageCircle}
             size="compact"
-            onPress={() => navigation.navigate('Chat', { conversationId })}
+            onPress={() => navigation.navigate('Chat', { conversationId }, { pop: true })}
           />
         )}
         {!isFriend && !isDeleted && (
@@ -60,7 +60,7 @@ export function ProfileOverview({ person, isInChat, onSelectAction }: ProfileOve
       </View>
       {isFriend && <FriendFacts userId={userId} />}
       {!isDeleted && (
-        <ProfileMenu chat={chat} isFriend={isFriend} onSelectAction={onSelectAction} />
+        <ProfileMenu chat={chat} relationship={relationship} onSelectAction={onSelectAction} />
       )}
     </View>
   );

@@ -1,7 +1,13 @@
 import { AppError } from '@poppet/core';
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildConversation, buildFriendship } from '../../state/testing/documents';
-import { pressButton, queryButton, setToggle } from '../../testing/controls';
+import {
+  pressButton,
+  pressConfirmButton,
+  pressControl,
+  queryButton,
+  setToggle,
+} from '../../testing/controls';
 import { advanceTime, installFakeTimers } from '../../testing/fakeTimers';
 import { renderScreen } from '../../testing/renderScreen';
 
@@ -92,16 +98,35 @@ it.each([
   const { backend } = await openFriendProfile();
   await pressButton(label);
 
-  await pressButton(label);
+  await pressConfirmButton(label);
 
   expect(backend.endpoints[endpointName].mock.calls).toEqual([[{ userId: 'theo' }]]);
+});
+
+it('does not block on a double tap', async () => {
+  const { backend } = await openFriendProfile();
+
+  await pressButton('Block');
+  await pressButton('Block');
+
+  expect(backend.endpoints.blockUser).not.toHaveBeenCalled();
+});
+
+it('starts at the profile when it reopens during its exit animation', async () => {
+  await openFriendProfile();
+  await pressButton('Block');
+  await pressButton('Close');
+
+  await pressButton('Theo');
+
+  expect(screen.queryByText('Block Theo?')).toBeNull();
 });
 
 it('leaves a match after the confirmation', async () => {
   const { backend } = await openProfileInChat({ isMatch: true });
   await pressButton('Leave chat');
 
-  await pressButton('Leave chat');
+  await pressConfirmButton('Leave chat');
 
   expect(backend.endpoints.leaveMatch.mock.calls).toEqual([[{ conversationId: 'ann_theo' }]]);
 });
@@ -111,7 +136,7 @@ it('keeps the confirmation open if the request fails', async () => {
   backend.endpoints.blockUser.mockRejectedValue(new AppError('timeout', 'no response'));
   await pressButton('Block');
 
-  await pressButton('Block');
+  await pressConfirmButton('Block');
 
   expect(screen.getByText('Block Theo?')).toBeOnTheScreen();
 });
@@ -119,9 +144,9 @@ it('keeps the confirmation open if the request fails', async () => {
 it('reports the selected reason', async () => {
   const { backend } = await openFriendProfile();
   await pressButton('Report');
-  await fireEventAsync.press(screen.getByRole('radio', { name: 'Spam or a scam' }));
+  await pressControl('Spam or a scam', 'radio');
 
-  await pressButton('Report and block');
+  await pressConfirmButton('Report and block');
 
   expect(backend.endpoints.reportUser).toHaveBeenCalledWith({ userId: 'theo', reason: 'spam' });
 });

@@ -39,7 +39,7 @@ export function RelationshipControls(user: NamedUser) {
           icon={MessageCircle}
           variant="filled"
           accessibilityLabel={`Message ${displayName}`}
-          onPress={() => navigation.navigate('Chat', { conversationId })}
+          onPress={() => navigation.navigate('Chat', { conversationId }, { pop: true })}
         />
       );
     case 'incoming_request':

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCallEndpoint } from '../../hooks/useCallEndpoint';
 import { useTask } from '../../hooks/useTask';
 import { colors, radii } from '../../theme/tokens';
-import { Button } from '../common/Button';
+import { ConfirmButtons } from '../common/ConfirmButtons';
 import { SheetMessage } from '../common/SheetMessage';
 import type { ProfileStepProps } from './profileActions';
 import { RadioRow } from './RadioRow';
@@ -44,14 +44,14 @@ export function ReportForm({
           />
         ))}
       </View>
-      <Button
-        label="Report and block"
-        variant="danger"
-        isDisabled={selectedReason === null}
+      <ConfirmButtons
+        confirmLabel="Report and block"
+        isDestructive
+        isConfirmDisabled={selectedReason === null}
         isBusy={reportTask.isRunning}
-        onPress={() => selectedReason && reportTask.run(selectedReason)}
+        onConfirm={() => selectedReason && reportTask.run(selectedReason)}
+        onCancel={onCancel}
       />
-      <Button label="Cancel" variant="secondary" onPress={onCancel} />
     </SheetMessage>
   );
 }

@@ -2,6 +2,9 @@ import { renderAsync, screen } from '@testing-library/react-native';
 import { App } from '../../App';
 import { createFakeServices } from '../../state/testing/fakeServices';
 import { pressButton } from '../../testing/controls';
+import { installFakeTimers } from '../../testing/fakeTimers';
+
+beforeEach(installFakeTimers);
 
 it.each([
   ['Community rules', 'Be kind'],

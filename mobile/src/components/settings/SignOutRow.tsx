@@ -1,19 +1,19 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { useTask } from '../../hooks/useTask';
-import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { useSignOutTask } from '../../hooks/useSignOutTask';
+import { useAppSelector } from '../../state/hooks';
 import { selectUnsentCount } from '../../state/outbox/outboxSelectors';
-import { signOut } from '../../state/session/sessionThunks';
 import { colors } from '../../theme/tokens';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { MenuRow } from '../common/MenuRow';
 
 export function SignOutRow() {
-  const dispatch = useAppDispatch();
   const unsentCount = useAppSelector(selectUnsentCount);
   const [isConfirming, setIsConfirming] = useState(false);
-  const signOutTask = useTask(() => dispatch(signOut()));
+  const signOutTask = useSignOutTask();
+  // The outbox keeps sending while the sheet is open.
+  if (isConfirming && unsentCount === 0) setIsConfirming(false);
 
   return (
     <>

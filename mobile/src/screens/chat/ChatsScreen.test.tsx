@@ -1,16 +1,19 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { draftChanged } from '../../state/composer/draftsSlice';
 import { buildConversation, buildEvent } from '../../state/testing/documents';
+import { pressButton } from '../../testing/controls';
+import { installFakeTimers } from '../../testing/fakeTimers';
 import { renderScreen } from '../../testing/renderScreen';
 
-const pressButton = name => fireEventAsync.press(screen.getByRole('button', { name }));
-
-function renderChat(conversationFields = {}) {
+function renderChatList(conversationFields = {}) {
   return renderScreen({ conversations: [buildConversation(conversationFields)] });
 }
 
+beforeEach(installFakeTimers);
+
 describe('ChatsScreen', () => {
   it('summarizes the last event', async () => {
-    await renderChat({
+    await renderChatList({
       lastEvent: buildEvent({ type: 'gift', body: null, itemId: 'gift_kitten', giftTo: 'ann' }),
     });
 
@@ -18,19 +21,30 @@ describe('ChatsScreen', () => {
   });
 
   it('masks profanity in the summary of a match', async () => {
-    await renderChat({ isMatch: true, lastEvent: buildEvent({ body: 'oh shit' }) });
+    await renderChatList({ isMatch: true, lastEvent: buildEvent({ body: 'oh shit' }) });
 
     expect(screen.getByText('oh ****')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['active', 'Draft: see you'],
+    ['read_only', 'bye'],
+  ])('summarizes a chat with a draft and status %s as "%s"', async (status, expected) => {
+    const { dispatch } = await renderChatList({ status, lastEvent: buildEvent({ body: 'bye' }) });
+
+    await act(() => dispatch(draftChanged({ conversationId: 'ann_theo', text: 'see you' })));
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
   it('caps the unread badge at 99+', async () => {
-    await renderChat({ unread: { ann: 100 } });
+    await renderChatList({ unread: { ann: 100 } });
 
     expect(screen.getByText('99+')).toBeOnTheScreen();
   });
 
   it('reports a search without results', async () => {
-    await renderChat();
+    await renderChatList();
 
     await fireEventAsync.changeText(screen.getByLabelText('Search chats'), 'Mika');
 
@@ -38,7 +52,7 @@ describe('ChatsScreen', () => {
   });
 
   it('sets the mood from the picker', async () => {
-    const { backend } = await renderChat();
+    const { backend } = await renderChatList();
 
     await pressButton('Your mood');
     await pressButton('Happy');

@@ -8,13 +8,19 @@ import {
 import { BackHandler } from 'react-native';
 import { ClosetItemImage } from '../../avatar/ClosetItemImage';
 import { buildOwnership } from '../../state/testing/documents';
+import {
+  getButton,
+  pressButton,
+  pressConfirmButton,
+  pressControl,
+  pressTab,
+} from '../../testing/controls';
+import { advanceTime, installFakeTimers } from '../../testing/fakeTimers';
 import { renderScreen } from '../../testing/renderScreen';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../theme/tokens';
 
-jest.useFakeTimers();
+beforeEach(installFakeTimers);
 
-const getButton = name => screen.getByRole('button', { name });
-const pressButton = name => fireEventAsync.press(getButton(name));
-const pressTab = name => fireEventAsync.press(screen.getByRole('tab', { name }));
 const queryHeading = name => screen.queryByRole('heading', { name });
 const getSavedAvatar = backend => backend.endpoints.saveAvatar.mock.lastCall[0].avatar;
 
@@ -33,7 +39,7 @@ async function mountGridRows(rowCount) {
   await fireEventAsync(grid, 'layout', { nativeEvent: { layout: { width: 390, height: 400 } } });
   await fireEventAsync(grid, 'contentSizeChange', 390, 130);
   for (let rowIndex = 1; rowIndex < rowCount; rowIndex++) {
-    await act(() => jest.advanceTimersByTimeAsync(50));
+    await advanceTime(50);
   }
 }
 
@@ -44,7 +50,7 @@ describe('editing', () => {
     const { backend } = await renderCloset();
     await pressTab('Hair');
     await pressButton('Bob');
-    await fireEventAsync.press(screen.getByRole('radio', { name: 'Teal' }));
+    await pressControl('Teal', 'radio');
 
     await pressButton('Save');
 
@@ -149,7 +155,7 @@ describe('leaving', () => {
     await renderCloset({ tryOnItemId: 'hair_bob' });
     await pressButton('Back');
 
-    await pressButton('Discard');
+    await pressConfirmButton('Discard');
 
     expect(queryHeading('Closet')).toBeNull();
   });
@@ -201,6 +207,7 @@ describe('AvatarSetupScreen', () => {
     const { services } = await renderScreen({ user: { avatar: null } });
     await pressButton('Sign out');
 
+    await advanceTime(DOUBLE_TAP_INTERVAL_MS);
     await fireEventAsync.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
 
     expect(services.firebaseClient.auth.signOut).toHaveBeenCalledTimes(1);

@@ -1,6 +1,11 @@
 import { AppError } from '@poppet/core';
 import { act, screen } from '@testing-library/react-native';
-import { buildFriendship, buildProfile } from '../../state/testing/documents';
+import {
+  buildBlock,
+  buildConversation,
+  buildFriendship,
+  buildProfile,
+} from '../../state/testing/documents';
 import { enterText, pressButton, queryButton } from '../../testing/controls';
 import { advanceTime, installFakeTimers } from '../../testing/fakeTimers';
 import { renderScreen } from '../../testing/renderScreen';
@@ -65,7 +70,7 @@ describe('FriendsScreen', () => {
 });
 
 describe('AddFriendScreen', () => {
-  async function searchFor(text, users, options = {}) {
+  async function searchUsers(text, users, options = {}) {
     const session = await renderScreen({ route: { name: 'AddFriend' }, ...options });
     session.backend.endpoints.searchUsers.mockResolvedValue({ users });
     await enterText('Display name or e-mail', text);
@@ -75,7 +80,7 @@ describe('AddFriendScreen', () => {
   const THEO = { userId: 'theo', ...buildProfile() };
 
   it('sends a request to a found user', async () => {
-    const { backend } = await searchFor('theo', [THEO]);
+    const { backend } = await searchUsers('theo', [THEO]);
     await runDebounce();
 
     await pressButton('Add Theo');
@@ -84,15 +89,24 @@ describe('AddFriendScreen', () => {
   });
 
   it('offers a message to a found user who is a friend', async () => {
-    await searchFor('theo', [THEO], { friendships: [buildFriendship()] });
+    await searchUsers('theo', [THEO], { friendships: [buildFriendship()] });
 
     await runDebounce();
 
     expect(queryButton('Message Theo')).toBeOnTheScreen();
   });
 
+  it('offers no Block in the profile of a blocked user', async () => {
+    await searchUsers('theo', [THEO], { blocks: [buildBlock()] });
+    await runDebounce();
+
+    await pressButton('Theo');
+
+    expect(['Block', 'Report'].filter(queryButton)).toEqual(['Report']);
+  });
+
   it('invites an address that has no account', async () => {
-    const { backend } = await searchFor(' Priya@Mail.TEST ', []);
+    const { backend } = await searchUsers(' Priya@Mail.TEST ', []);
     await runDebounce();
 
     await pressButton('Invite priya@mail.test');
@@ -104,7 +118,7 @@ describe('AddFriendScreen', () => {
   });
 
   it('repeats a failed search', async () => {
-    const { backend } = await searchFor('theo', [THEO]);
+    const { backend } = await searchUsers('theo', [THEO]);
     backend.endpoints.searchUsers.mockRejectedValueOnce(new AppError('timeout', 'no response'));
     await runDebounce();
 
@@ -112,5 +126,29 @@ describe('AddFriendScreen', () => {
     await runDebounce();
 
     expect(queryButton('Add Theo')).toBeOnTheScreen();
+  });
+});
+
+describe('Message', () => {
+  it('returns to the open chat instead of opening it twice', async () => {
+    const { services, backend } = await renderScreen({
+      route: { name: 'Chat', params: { conversationId: 'ann_theo' } },
+      conversations: [buildConversation()],
+      friendships: [buildFriendship()],
+    });
+    const email = 'theo@example.com';
+    services.contactsService.getContacts.mockResolvedValue([{ name: 'Theo', emails: [email] }]);
+    backend.endpoints.findContacts.mockResolvedValue({
+      users: [{ userId: 'theo', email, ...buildProfile() }],
+    });
+    for (const name of ['Inventory', 'Browse gifts', /^Balance/, 'Invite friends']) {
+      await pressButton(name);
+    }
+
+    await pressButton('Message Theo');
+
+    expect(screen.getAllByLabelText('Chat options', { includeHiddenElements: true })).toHaveLength(
+      1,
+    );
   });
 });

@@ -138,16 +138,30 @@ describe('Sign out', () => {
     expect(auth.signOut).toHaveBeenCalledTimes(1);
   });
 
+  async function renderWithUnsentEvent() {
+    const session = await renderSettings({ conversations: [buildConversation()] });
+    await act(async () => session.environment.setOnline(false));
+    await act(() =>
+      session.dispatch(sendItem('ann_theo', { type: 'action', itemId: 'action_poke' })),
+    );
+    return session;
+  }
+
   it('asks first if an event is unsent', async () => {
-    const { auth, environment, dispatch } = await renderSettings({
-      conversations: [buildConversation()],
-    });
-    await act(async () => environment.setOnline(false));
-    await act(() => dispatch(sendItem('ann_theo', { type: 'action', itemId: 'action_poke' })));
+    const { auth } = await renderWithUnsentEvent();
 
     await pressButton('Sign out');
 
     expect(screen.getByText("1 message hasn't been sent")).toBeOnTheScreen();
     expect(auth.signOut).not.toHaveBeenCalled();
+  });
+
+  it('closes the confirmation when the last event is sent', async () => {
+    const { environment } = await renderWithUnsentEvent();
+    await pressButton('Sign out');
+
+    await act(async () => environment.setOnline(true));
+
+    expect(queryButton('Sign out anyway')).toBeNull();
   });
 });

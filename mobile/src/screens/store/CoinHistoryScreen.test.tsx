@@ -1,9 +1,11 @@
 import { AppError } from '@poppet/core';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { PAGE_SIZE } from '../../api/firebaseClient';
+import { pressButton } from '../../testing/controls';
+import { installFakeTimers } from '../../testing/fakeTimers';
 import { renderScreen } from '../../testing/renderScreen';
 
-jest.useFakeTimers();
+beforeEach(installFakeTimers);
 
 const TWO_PAGES = Array.from({ length: PAGE_SIZE + 1 }, (_, index) =>
   buildEntry({ createdAt: index }),
@@ -67,7 +69,7 @@ it('retries a page that failed', async () => {
   getPage.mockRejectedValueOnce(new AppError('timeout', 'no reply'));
   await scrollToEnd();
 
-  await fireEventAsync.press(screen.getByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   expect(getPage).toHaveBeenCalledTimes(3);
   expect(screen.queryByText("Couldn't load more")).toBeNull();

@@ -1,10 +1,10 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildConversation, buildOwnership } from '../../state/testing/documents';
+import { getButton, pressButton, queryButton } from '../../testing/controls';
+import { installFakeTimers } from '../../testing/fakeTimers';
 import { renderScreen } from '../../testing/renderScreen';
 
-jest.useFakeTimers();
-
-const pressButton = name => fireEventAsync.press(screen.getByRole('button', { name }));
+beforeEach(installFakeTimers);
 
 function renderInventory({ params, ...options } = {}) {
   return renderScreen({
@@ -48,8 +48,8 @@ it('offers the active chats when there is no current chat', async () => {
 
   await pressButton('Use Kitten');
 
-  expect(screen.getByRole('button', { name: 'Theo' })).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Mika' })).toBeNull();
+  expect(getButton('Theo')).toBeOnTheScreen();
+  expect(queryButton('Mika')).toBeNull();
 });
 
 it('asks for another chat when the current one is read-only', async () => {

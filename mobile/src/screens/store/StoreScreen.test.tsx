@@ -2,13 +2,12 @@ import { AppError, findItem } from '@poppet/core';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { buildConversation, buildOwnership } from '../../state/testing/documents';
 import { holdNextCall } from '../../state/testing/holdNextCall';
+import { pressButton, pressConfirmButton, pressTab, queryButton } from '../../testing/controls';
+import { installFakeTimers } from '../../testing/fakeTimers';
 import { renderScreen } from '../../testing/renderScreen';
 
-jest.useFakeTimers();
+beforeEach(installFakeTimers);
 
-const queryButton = name => screen.queryByRole('button', { name });
-const pressButton = name => fireEventAsync.press(screen.getByRole('button', { name }));
-const pressTab = name => fireEventAsync.press(screen.getByRole('tab', { name }));
 const countRequestIds = ({ endpoints }) =>
   new Set(endpoints.purchase.mock.calls.map(([{ requestId }]) => requestId)).size;
 
@@ -19,7 +18,12 @@ function renderItem(itemId, options) {
 
 async function buyOpenItem() {
   await pressButton(/^Buy for/);
-  await pressButton('Confirm');
+  await pressConfirmButton('Confirm');
+}
+
+async function closeSheet() {
+  await pressButton('Close');
+  await act(() => jest.runOnlyPendingTimersAsync());
 }
 
 function reportOwnership(backend, itemId) {
@@ -90,6 +94,15 @@ describe('buying', () => {
     expect(screen.getByText('Connection needed')).toBeOnTheScreen();
   });
 
+  it('does not buy on a double tap that starts on Buy', async () => {
+    const { backend } = await renderItem('gift_kitten');
+
+    await pressButton('Buy for 30 coins');
+    await pressButton('Confirm');
+
+    expect(backend.endpoints.purchase).not.toHaveBeenCalled();
+  });
+
   it('ignores a second tap on Confirm', async () => {
     const { backend } = await renderItem('gift_kitten');
     holdNextCall(backend.endpoints.purchase);
@@ -104,12 +117,22 @@ describe('buying', () => {
     const { backend } = await renderItem('gift_kitten');
     const reply = holdNextCall(backend.endpoints.purchase);
     await buyOpenItem();
-    await pressButton('Close');
-    await act(() => jest.runOnlyPendingTimersAsync());
+    await closeSheet();
 
     await act(() => reply.reject(new AppError('timeout', 'no reply')));
 
     expect(screen.getByText('That took too long. Try again.')).toBeOnTheScreen();
+  });
+
+  it('reports a success that arrives after the sheet has closed', async () => {
+    const { backend } = await renderItem('gift_kitten');
+    const reply = holdNextCall(backend.endpoints.purchase);
+    await buyOpenItem();
+    await closeSheet();
+
+    await act(() => reply.release());
+
+    expect(screen.getByText('You bought Kitten')).toBeOnTheScreen();
   });
 
   it('reuses the requestId for a retry after a timeout', async () => {
@@ -118,6 +141,21 @@ describe('buying', () => {
     await buyOpenItem();
 
     await pressButton('Confirm');
+
+    expect(backend.endpoints.purchase).toHaveBeenCalledTimes(2);
+    expect(countRequestIds(backend)).toBe(1);
+  });
+
+  it('reuses the requestId of a timeout on another Store screen', async () => {
+    const { backend } = await renderItem('gift_kitten', { tab: 'Store' });
+    backend.endpoints.purchase.mockRejectedValueOnce(new AppError('timeout', 'no reply'));
+    await buyOpenItem();
+    await closeSheet();
+    await pressButton('Back');
+
+    await pressTab('Gifts');
+    await pressButton('Kitten, 30 coins');
+    await buyOpenItem();
 
     expect(backend.endpoints.purchase).toHaveBeenCalledTimes(2);
     expect(countRequestIds(backend)).toBe(1);

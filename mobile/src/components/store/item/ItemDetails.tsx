@@ -2,7 +2,7 @@ import { listContainedItems, type Avatar, type CatalogItem } from '@poppet/core'
 import { useState } from 'react';
 import { useAppSelector } from '../../../state/hooks';
 import { selectHasItem } from '../../../state/ownership/ownershipSelectors';
-import { Button } from '../../common/Button';
+import { ConfirmButtons } from '../../common/ConfirmButtons';
 import { FormError } from '../../common/FormError';
 import { SheetMessage } from '../../common/SheetMessage';
 import { formatCoins } from '../coins/coinText';
@@ -18,19 +18,12 @@ import type { NextStep } from './useNextStep';
 interface ItemDetailsProps {
   item: CatalogItem;
   avatar: Avatar;
-  purchaseItem: (itemId: string) => Promise<void>;
   getNextStep: (item: CatalogItem) => NextStep;
   onClose: () => void;
 }
 
-export function ItemDetails({
-  item,
-  avatar,
-  purchaseItem,
-  getNextStep,
-  onClose,
-}: ItemDetailsProps) {
-  const { step, ...checkout } = useCheckout(item, purchaseItem);
+export function ItemDetails({ item, avatar, getNextStep, onClose }: ItemDetailsProps) {
+  const { step, ...checkout } = useCheckout(item);
   const [previewedItem, setPreviewedItem] = useState(listContainedItems(item)[0] ?? item);
   const hasPreviewedItem = useAppSelector(state => selectHasItem(state, previewedItem));
   const nextStep = getNextStep(previewedItem);
@@ -71,16 +64,11 @@ export function ItemDetails({
           message={`You'll have ${formatCoins(step.remainingCoins)} left.`}
         >
           <FormError text={checkout.errorText} />
-          <Button
-            label="Confirm"
+          <ConfirmButtons
+            confirmLabel="Confirm"
             isBusy={checkout.isPurchasing}
-            onPress={checkout.confirmPurchase}
-          />
-          <Button
-            label="Cancel"
-            variant="secondary"
-            isDisabled={checkout.isPurchasing}
-            onPress={checkout.showOffer}
+            onConfirm={checkout.confirmPurchase}
+            onCancel={checkout.showOffer}
           />
         </SheetMessage>
       )}

@@ -3,7 +3,8 @@ import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../../../hooks/useServices';
 import { useTask } from '../../../hooks/useTask';
 import { useToast } from '../../../hooks/useToast';
-import { useAppSelector } from '../../../state/hooks';
+import { useAppDispatch, useAppSelector } from '../../../state/hooks';
+import { purchaseItem } from '../../../state/ownership/purchaseThunks';
 import { selectCoinBalance } from '../../../state/rewards/coinSelectors';
 import { selectIsOnline } from '../../../state/session/sessionSlice';
 import { ERROR_TEXT } from '../../../text/errorText';
@@ -17,13 +18,15 @@ type CheckoutStep = { errorCode?: ErrorCode } & (
 /** Another device changed the account, so a retry would fail in the same way. */
 const REFUSAL_CODES: ErrorCode[] = ['insufficient_coins', 'item_already_owned'];
 
-export function useCheckout(item: CatalogItem, purchaseItem: (itemId: string) => Promise<void>) {
+export function useCheckout(item: CatalogItem) {
+  const dispatch = useAppDispatch();
   const { hapticsService } = useServices();
-  const { showError } = useToast();
+  const { showSuccess, showError } = useToast();
   const balance = useAppSelector(selectCoinBalance);
   const isOnline = useAppSelector(selectIsOnline);
   const [step, setStep] = useState<CheckoutStep>({ name: 'offer' });
   const showOffer = () => setStep({ name: 'offer' });
+  // The user can close the sheet before the server replies. A toast then reports the result.
   const isMounted = useRef(false);
 
   useEffect(() => {
@@ -36,9 +39,10 @@ export function useCheckout(item: CatalogItem, purchaseItem: (itemId: string) =>
   const purchaseTask = useTask(
     async () => {
       setStep({ ...step, errorCode: undefined });
-      await purchaseItem(item.id);
+      await dispatch(purchaseItem(item.id));
       hapticsService.playHaptic('success');
-      setStep({ name: 'purchased' });
+      if (isMounted.current) setStep({ name: 'purchased' });
+      else showSuccess(`You bought ${item.name}`);
     },
     error => {
       const errorCode = getErrorCode(error);

@@ -1,0 +1,54 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DOUBLE_TAP_INTERVAL_MS, spacing } from '../../theme/tokens';
+import { Button } from './Button';
+
+export interface ConfirmButtonsProps {
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  isConfirmDisabled?: boolean;
+  /** Also disables Cancel, because a request that was sent cannot be canceled. */
+  isBusy?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+/**
+ * The buttons can appear at the position of the control that opened them, so they ignore the second
+ * tap of a double tap on that control.
+ */
+export function ConfirmButtons({
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive = false,
+  isConfirmDisabled,
+  isBusy,
+  onConfirm,
+  onCancel,
+}: ConfirmButtonsProps) {
+  const [isTouchable, setIsTouchable] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsTouchable(true), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <View style={[styles.buttons, !isTouchable && styles.untouchable]}>
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? 'danger' : 'primary'}
+        isDisabled={isConfirmDisabled}
+        isBusy={isBusy}
+        onPress={onConfirm}
+      />
+      <Button label={cancelLabel} variant="secondary" isDisabled={isBusy} onPress={onCancel} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { gap: spacing.md },
+  untouchable: { pointerEvents: 'none' },
+});
