@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
 
-/** Handles Android's Back button while `isEnabled`. The handler that was enabled last wins. */
+/** Handles Android's Back button while `isEnabled`. Only the last enabled handler runs. */
 export function useBackButton(isEnabled: boolean, onBack: () => void): void {
   const handleBack = useEffectEvent(onBack);
 

@@ -21,11 +21,11 @@ export function DisplayNameField<Values extends FieldValues>(
   const typedName: string = useWatch({ control: props.control, name: props.name });
   const validName =
     findDisplayNameError(typedName) === null ? normalizeDisplayName(typedName) : null;
-  const check = useDebouncedQuery(validName, displayName =>
+  const availabilityQuery = useDebouncedQuery(validName, displayName =>
     firebaseClient.callEndpoint('checkDisplayName', { displayName }),
   );
-  const isAvailable = check.status === 'ready' && check.data.isAvailable;
-  const isTaken = check.status === 'ready' && !check.data.isAvailable;
+  const isAvailable = availabilityQuery.status === 'ready' && availabilityQuery.data.isAvailable;
+  const isTaken = availabilityQuery.status === 'ready' && !availabilityQuery.data.isAvailable;
 
   return (
     <FormField
@@ -38,7 +38,9 @@ export function DisplayNameField<Values extends FieldValues>(
       errorText={isTaken ? ERROR_TEXT.display_name_taken : undefined}
       accessory={
         <View style={styles.accessory}>
-          {check.status === 'loading' && <ActivityIndicator color={colors.textSecondary} />}
+          {availabilityQuery.status === 'loading' && (
+            <ActivityIndicator color={colors.textSecondary} />
+          )}
           {isAvailable && <CircleCheck size={sizes.icon} color={colors.successColor} />}
         </View>
       }

@@ -12,7 +12,7 @@ interface SignUpFlow {
   signUp: (values: SignUpValues) => Promise<void>;
   /** Keeps the form on screen after Auth signs the user in, until the profile exists. */
   isRunning: boolean;
-  /** What the user typed, for the form that resumes an interrupted sign-up. */
+  /** The submitted values, for the form that resumes an interrupted sign-up. */
   draft: { userId: string; values: ProfileValues } | null;
 }
 

@@ -25,11 +25,7 @@ export function ChatList() {
         onChangeText={setSearchText}
       />
       <ScreenList
-        data={
-          isSearching
-            ? chats.filter(chat => matchesSearchText(chat.partner.displayName, searchText))
-            : chats
-        }
+        data={chats.filter(chat => matchesSearchText(chat.partner.displayName, searchText))}
         renderItem={({ item }) => <ChatRow chat={item} currentTime={currentTime} />}
         ListHeaderComponent={isSearching ? null : MoodStrip}
         ListEmptyComponent={<NoResults message="No chats with that name." />}

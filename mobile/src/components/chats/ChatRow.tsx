@@ -10,8 +10,8 @@ import { formatElapsedTime } from '../../text/timeText';
 import { colors, spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { CountBadge } from '../common/CountBadge';
+import { ListRow } from '../common/ListRow';
 import { Tag } from '../common/Tag';
-import { Touchable } from '../common/Touchable';
 import { getChatSummary } from './chatSummary';
 import { ChatSummaryLine } from './ChatSummaryLine';
 
@@ -31,11 +31,9 @@ export const ChatRow = memo(function ChatRow({
   const unreadLabel = unreadCount > 0 ? `, ${unreadCount} unread` : '';
 
   return (
-    <Touchable
+    <ListRow
       accessibilityLabel={`Chat with ${partner.displayName}, ${summary}${unreadLabel}, ${elapsedTime}`}
       onPress={() => navigation.navigate('Chat', { conversationId: chat.id })}
-      style={styles.row}
-      pressedStyle={styles.pressed}
     >
       <MoodHead avatar={partner.avatar} moodId={partner.mood} size={CHAT_HEAD_SIZE} />
       <View style={styles.text}>
@@ -54,19 +52,11 @@ export const ChatRow = memo(function ChatRow({
         </AppText>
         <CountBadge count={unreadCount} />
       </View>
-    </Touchable>
+    </ListRow>
   );
 });
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 14,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 10,
-  },
-  pressed: { backgroundColor: colors.cardBackground },
   text: { flex: 1, gap: 3 },
   nameLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { flexShrink: 1 },

@@ -27,7 +27,7 @@ export function AvatarEditor({ editor }: { editor: Editor }) {
   const { hapticsService } = useServices();
   const isActive = useIsScreenActive();
   const stageHeight = Math.round((useWindowDimensions().height - CONTROLS_HEIGHT) / 2);
-  // The tab responds first, and its tiles follow.
+  // The tiles are slow to render, so the selected tab renders first.
   const gridSlot = useDeferredValue(slot);
 
   const editAvatar = useCallback(

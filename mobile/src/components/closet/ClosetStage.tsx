@@ -78,7 +78,7 @@ export function ClosetStage({
   return (
     <View style={[styles.stage, { height }]}>
       <GradientFill gradient={BACKGROUND} />
-      <Animated.View testID="closet-figure" style={[styles.figure, zoomStyle]}>
+      <Animated.View style={[styles.figure, zoomStyle]}>
         <SoloAvatar ref={soloAvatar} avatar={avatar} height={figureHeight} isActive={isActive} />
       </Animated.View>
       {children}

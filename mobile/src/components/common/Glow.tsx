@@ -6,7 +6,7 @@ import { GradientFill } from './GradientFill';
 
 const GLOW_GRADIENT = createGlowGradient(colors.accentColor, 0.55);
 
-/** Centers `children` in a square with a soft accent light behind them. */
+/** Centers `children` in a square with a radial accent gradient behind them. */
 export function Glow({ size, children }: { size: number; children: ReactNode }) {
   return (
     <View aria-hidden style={[styles.container, { width: size, height: size }]}>

@@ -1,9 +1,8 @@
-import { format } from 'date-fns/format';
 import { StyleSheet, View } from 'react-native';
 import { useCallEndpoint } from '../../hooks/useCallEndpoint';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDebouncedQuery } from '../../hooks/useDebouncedQuery';
-import { formatElapsedTime } from '../../text/timeText';
+import { formatElapsedTime, formatFullDate } from '../../text/timeText';
 import { colors, radii, spacing, typography } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { RetryRow } from '../common/RetryRow';
@@ -44,7 +43,7 @@ export function FriendFacts({ userId }: { userId: string }) {
         label="Last active"
         value={facts && formatElapsedTime(facts.lastActiveAt, currentTime, ' ago')}
       />
-      <Fact label="Friends since" value={facts && format(facts.friendsSince, 'MMM d, yyyy')} />
+      <Fact label="Friends since" value={facts && formatFullDate(facts.friendsSince)} />
     </View>
   );
 }

@@ -39,12 +39,12 @@ export function FriendList() {
   const [searchText, setSearchText] = useState('');
   const hasPeople = incomingRequests.length + sentRequests.length + friends.length > 0;
   const isSearching = hasPeople && searchText !== '';
-  const matchingEntry = isPrivateOnly ? <PrivateModeHint /> : <MeetCard />;
+  const matchingBanner = isPrivateOnly ? <PrivateModeHint /> : <MeetCard />;
 
   if (!hasPeople && isPrivateOnly) {
     return (
       <>
-        {matchingEntry}
+        {matchingBanner}
         <EmptyState
           heldImage={giftImage}
           title="No friends here yet"
@@ -74,7 +74,7 @@ export function FriendList() {
           currentTime,
         })}
         renderItem={renderItem}
-        ListHeaderComponent={isSearching ? null : matchingEntry}
+        ListHeaderComponent={isSearching ? null : matchingBanner}
         ListHeaderComponentStyle={styles.header}
         ListFooterComponent={isSearching ? null : InviteCard}
         ListEmptyComponent={

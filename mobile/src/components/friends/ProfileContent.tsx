@@ -15,7 +15,7 @@ export interface ProfileContentProps {
   isInChat?: boolean;
 }
 
-/** Shows the profile, or in its place the confirmation of the selected action. */
+/** Shows the confirmation of the selected action, or the profile while none is selected. */
 export function ProfileContent({
   userId,
   profile,

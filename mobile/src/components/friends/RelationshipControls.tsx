@@ -25,7 +25,7 @@ function EndpointButton({ endpoint, user, ...buttonProps }: EndpointButtonProps)
   return <Button size="compact" isBusy={task.isRunning} onPress={task.run} {...buttonProps} />;
 }
 
-/** The buttons that fit the current relationship with a user. */
+/** The buttons for the current relationship with a user. */
 export function RelationshipControls(user: NamedUser) {
   const { userId, displayName } = user;
   const navigation = useAppNavigation();

@@ -4,7 +4,7 @@ import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { useRelationshipTask, type NamedUser } from './useRelationshipTask';
 
-/** Below this width, two text buttons leave no room for the name beside them. */
+/** Below this width, two text buttons would truncate the name beside them. */
 const MIN_WIDTH_FOR_DECLINE_LABEL = 360;
 
 export function RequestButtons(user: NamedUser) {

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useListClearance } from '../../hooks/useListClearance';
 import { useOwnAvatar } from '../../hooks/useOwnAvatar';
 import { useAppSelector } from '../../state/hooks';
-import { selectUser } from '../../state/user/userSlice';
+import { selectOwnDisplayName } from '../../state/user/userSelectors';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { AvatarIllustration } from '../common/AvatarIllustration';
@@ -11,7 +11,7 @@ import { InviteCard } from './InviteCard';
 
 export function UserSearchIntro() {
   const avatar = useOwnAvatar();
-  const displayName = useAppSelector(state => selectUser(state).displayName);
+  const displayName = useAppSelector(selectOwnDisplayName);
   const paddingBottom = useListClearance();
 
   return (

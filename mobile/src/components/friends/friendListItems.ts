@@ -25,9 +25,7 @@ export function buildFriendListItems(input: FriendListInput): FriendListItem[] {
     getSubtitle?: (person: Person) => string,
   ): FriendListItem[] {
     const rows = people
-      .filter(
-        ({ profile }) => searchText === '' || matchesSearchText(profile.displayName, searchText),
-      )
+      .filter(({ profile }) => matchesSearchText(profile.displayName, searchText))
       .map((person): FriendListItem => ({
         type: 'person',
         key: person.userId,

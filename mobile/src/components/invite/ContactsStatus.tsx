@@ -13,7 +13,7 @@ const ERROR_TITLES = {
   lookup_error: "Couldn't check them",
 };
 
-/** What appears above the contacts, or in their place. */
+/** The permission, loading, error and empty states of the contact list. */
 export function ContactsStatus({
   permission,
   contacts,

@@ -1,11 +1,11 @@
 import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../state/hooks';
-import { selectUser } from '../../state/user/userSlice';
+import { selectOwnDisplayName } from '../../state/user/userSelectors';
 
 /** Returns a function that opens the share sheet with the download link and the user's name. */
 export function useShareInviteLink(): () => Promise<void> {
   const { shareService, links } = useServices();
-  const displayName = useAppSelector(state => selectUser(state).displayName);
+  const displayName = useAppSelector(selectOwnDisplayName);
 
   return () =>
     shareService.shareLink({

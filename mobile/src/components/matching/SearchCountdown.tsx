@@ -1,8 +1,9 @@
 import { MATCH_TIMEOUT_MS } from '@poppet/core';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { colors, radii, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
+import { ProgressBar } from '../common/ProgressBar';
 
 const ONE_SECOND_MS = 1000;
 
@@ -18,9 +19,13 @@ export function SearchCountdown({ expiresAt }: { expiresAt: number }) {
       aria-valuetext={`${remainingSeconds} seconds left`}
       style={styles.container}
     >
-      <View style={styles.track}>
-        <View style={[styles.fill, { width: `${(100 * remainingMs) / MATCH_TIMEOUT_MS}%` }]} />
-      </View>
+      <ProgressBar
+        fraction={remainingMs / MATCH_TIMEOUT_MS}
+        height={6}
+        color="accentColor"
+        trackColor="inputBackground"
+        style={styles.bar}
+      />
       <AppText variant="captionStrong" color="textSecondary" style={styles.seconds}>
         {remainingSeconds}s
       </AppText>
@@ -35,12 +40,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     marginBottom: spacing.lg,
   },
-  track: {
-    flex: 1,
-    borderRadius: radii.full,
-    overflow: 'hidden',
-    backgroundColor: colors.inputBackground,
-  },
-  fill: { height: 6, borderRadius: radii.full, backgroundColor: colors.accentColor },
+  bar: { flex: 1 },
   seconds: { fontVariant: ['tabular-nums'] },
 });

@@ -4,9 +4,9 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getItemIcon } from '../../scene/itemIcon';
 import { formatElapsedTime } from '../../text/timeText';
-import { colors, radii, spacing } from '../../theme/tokens';
+import { colors, radii } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
-import { Touchable } from '../common/Touchable';
+import { ListRow } from '../common/ListRow';
 import { getNotificationBody } from './notificationBody';
 import { NotificationHead } from './NotificationHead';
 import { useOpenTarget } from './useOpenTarget';
@@ -28,11 +28,9 @@ export const NotificationRow = memo(function NotificationRow({
   const isUnread = notification.readAt === null;
 
   return (
-    <Touchable
+    <ListRow
       accessibilityLabel={`${displayName} ${body}, ${elapsedTime}${isUnread ? ', unread' : ''}`}
       onPress={() => openTarget(notification.target)}
-      style={styles.row}
-      pressedStyle={styles.pressed}
     >
       <NotificationHead notification={notification} />
       <View style={styles.text}>
@@ -45,19 +43,11 @@ export const NotificationRow = memo(function NotificationRow({
       </View>
       {itemIcon !== undefined && <Image source={itemIcon} style={styles.itemIcon} />}
       {isUnread && <View style={styles.unreadDot} />}
-    </Touchable>
+    </ListRow>
   );
 });
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 14,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 10,
-  },
-  pressed: { backgroundColor: colors.cardBackground },
   text: { flex: 1, gap: 2 },
   itemIcon: { width: 40, height: 40 },
   unreadDot: {

@@ -3,7 +3,7 @@ interface StackRoute {
   params?: object;
 }
 
-/** A chat must not stay open under another, and a search must not go on unseen. */
+/** The stack holds at most one chat, and a mounted Matching screen stays in the match queue. */
 const REPLACED_ROUTE_NAMES = ['Chat', 'Practice', 'Matching'];
 
 function isChatRoute({ name, params = {} }: StackRoute, conversationId: string): boolean {

@@ -4,15 +4,14 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAppSelector } from '../../state/hooks';
 import { selectAuthUser } from '../../state/session/sessionSlice';
-import { selectOwnEmail } from '../../state/user/userSelectors';
-import { selectUser } from '../../state/user/userSlice';
+import { selectOwnDisplayName, selectOwnEmail } from '../../state/user/userSelectors';
 import { LinkRow } from '../common/LinkRow';
 import { MenuGroup } from '../common/MenuGroup';
 import { Tag } from '../common/Tag';
 
 export function AccountGroup() {
   const navigation = useAppNavigation();
-  const displayName = useAppSelector(state => selectUser(state).displayName);
+  const displayName = useAppSelector(selectOwnDisplayName);
   const email = useAppSelector(selectOwnEmail);
   const isUnverified = useAppSelector(selectAuthUser)?.isEmailVerified === false;
 

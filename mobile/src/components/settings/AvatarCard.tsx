@@ -4,7 +4,7 @@ import { useOwnAvatar } from '../../hooks/useOwnAvatar';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { SoloAvatar } from '../../scene/SoloAvatar';
 import { useAppSelector } from '../../state/hooks';
-import { selectUser } from '../../state/user/userSlice';
+import { selectOwnDisplayName } from '../../state/user/userSelectors';
 import { AvatarBanner } from '../common/AvatarBanner';
 import { Button } from '../common/Button';
 
@@ -12,7 +12,7 @@ export function AvatarCard() {
   const navigation = useAppNavigation();
   const isActive = useIsScreenActive();
   const avatar = useOwnAvatar();
-  const displayName = useAppSelector(state => selectUser(state).displayName);
+  const displayName = useAppSelector(selectOwnDisplayName);
 
   return (
     <AvatarBanner

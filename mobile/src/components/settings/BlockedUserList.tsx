@@ -1,9 +1,9 @@
 import doveImage from '@lobehub/fluent-emoji-3d/assets/1f54a-fe0f.webp';
-import { format } from 'date-fns/format';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { selectBlocks } from '../../state/friends/blockSelectors';
 import { useAppSelector } from '../../state/hooks';
+import { formatFullDate } from '../../text/timeText';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -38,7 +38,7 @@ export function BlockedUserList() {
       renderItem={({ item: { blockedId, blockedProfile, createdAt } }) => (
         <PersonRow
           profile={blockedProfile}
-          subtitle={`Since ${format(createdAt, 'MMM d, yyyy')}`}
+          subtitle={`Since ${formatFullDate(createdAt)}`}
           controls={
             <RelationshipControls userId={blockedId} displayName={blockedProfile.displayName} />
           }

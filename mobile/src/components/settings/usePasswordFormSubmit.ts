@@ -4,7 +4,7 @@ import { useFormSubmit } from '../../hooks/useFormSubmit';
 
 /**
  * `useFormSubmit` for a form that asks for the current password. The default text of a wrong
- * password also blames the e-mail address, which the user did not enter here.
+ * password also mentions the e-mail address, which the user did not enter here.
  */
 export function usePasswordFormSubmit<Values extends FieldValues>(
   form: UseFormReturn<Values>,

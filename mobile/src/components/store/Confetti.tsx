@@ -48,7 +48,7 @@ const PIECE_STYLES = Array.from({ length: PIECE_COUNT }, (_, index) => ({
   backgroundColor: PIECE_COLORS[index % PIECE_COLORS.length],
 }));
 
-/** Bursts once from the center of the parent view. */
+/** Plays once on mount, from the center of the parent view. */
 export function Confetti() {
   if (useReducedMotion()) return null;
 

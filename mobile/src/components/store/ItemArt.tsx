@@ -65,7 +65,7 @@ function PackArt({ item, avatar, width, height }: ItemArtProps) {
   );
 }
 
-/** A still of any catalog item, acted or worn by `avatar`. */
+/** A static image of any catalog item, drawn with `avatar`. */
 export const ItemArt = memo(function ItemArt(props: ItemArtProps) {
   return props.item.kind === 'pack' ? <PackArt {...props} /> : <SingleItemArt {...props} />;
 });

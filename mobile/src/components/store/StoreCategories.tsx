@@ -29,7 +29,7 @@ export function StoreCategories({
   onEarnCoins,
 }: StoreCategoriesProps) {
   const isCardFixed = useWindowDimensions().height >= MIN_HEIGHT_FOR_FIXED_CARD;
-  // The screen and its tabs respond first, and the tiles follow.
+  // The tiles are slow to render, so the screen and its tabs render first.
   const gridKind = useDeferredValue<ItemKind | null>(kind, null);
   const card = <EarnCoinsCard onPress={onEarnCoins} />;
 

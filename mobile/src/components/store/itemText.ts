@@ -30,7 +30,7 @@ function describePack(pack: PackItem, ownedItemIds: ReadonlySet<string>): string
   return `${ownedText} Without the pack, the rest costs ${formatCoins(pack.price + saving)}.`;
 }
 
-/** Returns what a buyer gets from `item`. */
+/** Returns the description under the preview of `item`. */
 export function describeItem(item: CatalogItem, ownedItemIds: ReadonlySet<string>): string {
   switch (item.kind) {
     case 'action':

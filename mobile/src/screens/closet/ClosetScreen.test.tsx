@@ -92,7 +92,7 @@ describe('editing', () => {
 });
 
 describe('locked items', () => {
-  it('names an unowned item instead of saving it', async () => {
+  it('lists an unowned item instead of saving it', async () => {
     const { backend } = await renderCloset({ tryOnItemId: 'headwear_crown' });
 
     await pressButton('Save');

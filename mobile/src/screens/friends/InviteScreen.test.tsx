@@ -30,7 +30,7 @@ beforeEach(async () => {
   });
 });
 
-it('explains the contacts permission before it asks', async () => {
+it('explains the contacts permission before requesting it', async () => {
   services.contactsService.getPermission.mockResolvedValue('requestable');
 
   await openInvite();
@@ -48,15 +48,20 @@ it('opens system Settings if the permission is denied', async () => {
   expect(services.systemSettings.openAppSettings).toHaveBeenCalledTimes(1);
 });
 
-it.each(['granted', 'limited'])('lists the contacts on a return with %s access', async status => {
-  services.contactsService.getPermission.mockResolvedValueOnce('denied').mockResolvedValue(status);
-  await openInvite();
-  await act(async () => environment.setForeground(false));
+it.each(['granted', 'limited'])(
+  'lists the contacts on returning to the foreground with %s access',
+  async status => {
+    services.contactsService.getPermission
+      .mockResolvedValueOnce('denied')
+      .mockResolvedValue(status);
+    await openInvite();
+    await act(async () => environment.setForeground(false));
 
-  await act(async () => environment.setForeground(true));
+    await act(async () => environment.setForeground(true));
 
-  expect(queryButton('Add Theo')).toBeOnTheScreen();
-});
+    expect(queryButton('Add Theo')).toBeOnTheScreen();
+  },
+);
 
 it('e-mails an invite to a contact without an account', async () => {
   await openInvite();
@@ -100,7 +105,7 @@ it('mounts only the first rows of 5,000 contacts', async () => {
   expect(screen.getAllByLabelText(/^Invite contact/)).toHaveLength(10);
 });
 
-it('keeps a typed address that the server refuses, and gives the reason', async () => {
+it('shows the server error under the typed address', async () => {
   endpoints.sendInvite.mockRejectedValue(new AppError('invite_cooldown', 'invited recently'));
   await openInvite();
   await enterText('Invite by e-mail', 'sam@example.com');

@@ -49,7 +49,7 @@ it('stays in the queue until the timeout', async () => {
   expect(backend.endpoints.leaveMatchQueue).not.toHaveBeenCalled();
 });
 
-it('leaves the queue and says so after 60 seconds', async () => {
+it('times out after 60 seconds', async () => {
   await startSearch();
 
   await advanceTime(60_000);

@@ -102,7 +102,7 @@ describe('a tap before the tabs mount', () => {
 });
 
 describe('the permission explainer', () => {
-  async function reachChats() {
+  async function renderWithRequestablePermission() {
     const session = await renderWithoutTabs();
     session.services.notificationPresenter.getPermission.mockResolvedValue('requestable');
     await session.mountTabs();
@@ -112,7 +112,7 @@ describe('the permission explainer', () => {
   beforeEach(() => AsyncStorage.clear());
 
   it('requests the permission when the user agrees', async () => {
-    const { services } = await reachChats();
+    const { services } = await renderWithRequestablePermission();
 
     await pressButton('Turn on notifications');
 
@@ -120,17 +120,17 @@ describe('the permission explainer', () => {
   });
 
   it('appears once per installation', async () => {
-    await reachChats();
+    await renderWithRequestablePermission();
     await pressButton('Not now');
     await screen.unmountAsync();
 
-    await reachChats();
+    await renderWithRequestablePermission();
 
     expect(queryButton('Turn on notifications')).toBeNull();
   });
 
   it('delays the daily reward until it closes', async () => {
-    const { dispatch } = await reachChats();
+    const { dispatch } = await renderWithRequestablePermission();
     await act(() => dispatch(dailyLoginAnswered({ awardedCoins: 10, day: '2027-01-10' })));
     const earlyReward = screen.queryByText('+10 coins', { includeHiddenElements: true });
 

@@ -11,12 +11,12 @@ import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../state/hooks';
-import { selectUser } from '../../state/user/userSlice';
+import { selectOwnDisplayName } from '../../state/user/userSelectors';
 
 export function EditDisplayNameScreen({ navigation }: ScreenProps<'EditDisplayName'>) {
   const callEndpoint = useCallEndpoint();
   const { showSuccess } = useToast();
-  const currentName = useAppSelector(state => selectUser(state).displayName);
+  const currentName = useAppSelector(selectOwnDisplayName);
   const form = useForm({ defaultValues: { displayName: currentName } });
   const typedName = useWatch({ control: form.control, name: 'displayName' });
   const isUnchanged = normalizeDisplayName(typedName) === currentName;

@@ -70,7 +70,7 @@ describe('notifications', () => {
 });
 
 describe('the account', () => {
-  it('saves the own display name in another case', async () => {
+  it('saves the current display name in another letter case', async () => {
     const { endpoints } = await renderRoute('EditDisplayName');
     await enterText('Display name', 'ANN');
 
@@ -130,7 +130,7 @@ describe('the account', () => {
 });
 
 describe('Sign out', () => {
-  it('signs out at once if everything is sent', async () => {
+  it('signs out at once if the outbox is empty', async () => {
     const { auth } = await renderSettings();
 
     await pressButton('Sign out');
@@ -147,7 +147,7 @@ describe('Sign out', () => {
     return session;
   }
 
-  it('asks first if an event is unsent', async () => {
+  it('asks for confirmation if an event is unsent', async () => {
     const { auth } = await renderWithUnsentEvent();
 
     await pressButton('Sign out');

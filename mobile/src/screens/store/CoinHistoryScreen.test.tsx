@@ -29,7 +29,7 @@ async function renderHistory(coinLedger) {
 
 const scrollToEnd = () => fireEventAsync(screen.getByTestId('ledger-list'), 'endReached');
 
-it('names the item and the price of a purchase', async () => {
+it('shows the item and the price of a purchase', async () => {
   await renderHistory([buildEntry({ reason: 'purchase', refId: 'gift_kitten', delta: -30 })]);
 
   expect(screen.getByText('Kitten')).toBeOnTheScreen();

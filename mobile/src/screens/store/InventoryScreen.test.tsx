@@ -15,7 +15,7 @@ function renderInventory({ params, ...options } = {}) {
   });
 }
 
-it('counts ready gifts in the total and names them', async () => {
+it('shows the ready quantity as part of the total', async () => {
   await renderInventory({ ownership: [buildOwnership({ quantity: 2, readyQuantity: 1 })] });
 
   expect(screen.getByText('×3')).toBeOnTheScreen();

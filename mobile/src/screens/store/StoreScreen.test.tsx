@@ -68,7 +68,7 @@ describe('browsing', () => {
 });
 
 describe('buying', () => {
-  it('celebrates a purchase that takes the whole balance', async () => {
+  it('completes a purchase whose price equals the balance', async () => {
     const { services } = await renderItem('gift_kitten', { user: { coins: 30 } });
 
     await buyOpenItem();
@@ -77,7 +77,7 @@ describe('buying', () => {
     expect(services.hapticsService.playHaptic).toHaveBeenCalledWith('success');
   });
 
-  it('says how many coins are missing', async () => {
+  it('shows how many coins are missing', async () => {
     await renderItem('action_fireworks', { user: { coins: 30 } });
 
     await pressButton('Buy for 50 coins');

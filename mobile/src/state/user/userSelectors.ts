@@ -17,6 +17,10 @@ export function selectIsActiveWithProfile(state: RootState): boolean {
   return selectIsActive(state) && selectHasProfile(state);
 }
 
+export function selectOwnDisplayName(state: RootState): string {
+  return selectUser(state).displayName;
+}
+
 /** Auth has the current address, but the saved user document is available first. */
 export function selectOwnEmail(state: RootState): string {
   return selectAuthUser(state)?.email ?? selectUser(state).email;

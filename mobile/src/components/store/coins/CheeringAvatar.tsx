@@ -6,7 +6,7 @@ import { Glow } from '../../common/Glow';
 
 const HEIGHT = 220;
 
-/** The user's avatar jumps for joy, and then holds up a coin. */
+/** The user's avatar plays the `cheer` reaction on mount, and then holds a coin. */
 export function CheeringAvatar() {
   const avatar = useOwnAvatar();
   const soloAvatar = useRef<SoloAvatarHandle>(null);

@@ -8,6 +8,7 @@ import { selectRemainingEventCount } from '../../../state/rewards/coinSelectors'
 import { colors, radii, spacing } from '../../../theme/tokens';
 import { AppText } from '../../common/AppText';
 import { GradientFill } from '../../common/GradientFill';
+import { ProgressBar } from '../../common/ProgressBar';
 import { Touchable } from '../../common/Touchable';
 import { getStreakText } from './coinText';
 
@@ -26,7 +27,6 @@ const BACKGROUND: Gradient = {
 export function EarnCoinsCard({ onPress }: { onPress: () => void }) {
   const remainingEventCount = useAppSelector(selectRemainingEventCount);
   const streakText = getStreakText(remainingEventCount);
-  const percentage = 100 * (1 - remainingEventCount / STREAK_EVENT_COUNT);
 
   return (
     <Touchable
@@ -42,9 +42,13 @@ export function EarnCoinsCard({ onPress }: { onPress: () => void }) {
         <AppText variant="secondary" align="left">
           {streakText}
         </AppText>
-        <View style={styles.track}>
-          <View style={[styles.progress, { width: `${percentage}%` }]} />
-        </View>
+        <ProgressBar
+          fraction={1 - remainingEventCount / STREAK_EVENT_COUNT}
+          height={spacing.sm}
+          color="coinColor"
+          trackColor="accentBackground"
+          style={styles.bar}
+        />
       </View>
       <Image source={moneyBagImage} style={styles.image} />
     </Touchable>
@@ -66,16 +70,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
   },
   text: { flex: 1, gap: 2 },
-  track: {
-    marginTop: spacing.sm,
-    borderRadius: radii.full,
-    backgroundColor: colors.accentBackground,
-  },
-  progress: {
-    minWidth: spacing.sm,
-    height: spacing.sm,
-    borderRadius: radii.full,
-    backgroundColor: colors.coinColor,
-  },
+  bar: { marginTop: spacing.sm },
   image: { width: 60, height: 60 },
 });

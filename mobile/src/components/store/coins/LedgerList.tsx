@@ -1,7 +1,6 @@
-import { ERROR_TEXT } from '../../../text/errorText';
-import { Button } from '../../common/Button';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { ErrorState } from '../../common/ErrorState';
-import { Row } from '../../common/Row';
+import { RetryRow } from '../../common/RetryRow';
 import { RowsSkeleton } from '../../common/RowsSkeleton';
 import { ScreenList } from '../../common/ScreenList';
 import { LedgerHeader } from './LedgerHeader';
@@ -11,6 +10,7 @@ import { useCoinLedger } from './useCoinLedger';
 /** Has no empty state, because every ledger starts with the sign-up bonus. */
 export function LedgerList() {
   const { entries, hasOlder, errorCode, loadNextPage } = useCoinLedger();
+  const currentTime = useCurrentTime();
   const isExpectingPage = hasOlder && errorCode === null;
 
   if (errorCode && entries.length === 0) {
@@ -27,26 +27,14 @@ export function LedgerList() {
     <ScreenList
       testID="ledger-list"
       data={entries}
-      renderItem={({ item }) => <LedgerRow entry={item} />}
+      renderItem={({ item }) => <LedgerRow entry={item} currentTime={currentTime} />}
       onEndReached={isExpectingPage ? loadNextPage : undefined}
       ListHeaderComponent={LedgerHeader}
       ListFooterComponent={
         <>
           {isExpectingPage && <RowsSkeleton rowCount={entries.length === 0 ? 7 : 2} />}
           {errorCode && (
-            <Row
-              title="Couldn't load more"
-              subtitle={ERROR_TEXT[errorCode]}
-              subtitleLineCount={2}
-              controls={
-                <Button
-                  label="Try again"
-                  variant="secondary"
-                  size="compact"
-                  onPress={loadNextPage}
-                />
-              }
-            />
+            <RetryRow title="Couldn't load more" errorCode={errorCode} onRetry={loadNextPage} />
           )}
         </>
       }

@@ -1,9 +1,8 @@
 import { DEFAULT_AVATAR, findItem } from '@poppet/core';
-import { format } from 'date-fns/format';
-import { isThisYear } from 'date-fns/isThisYear';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOwnAvatar } from '../../../hooks/useOwnAvatar';
+import { formatClockTime, formatShortDate } from '../../../text/timeText';
 import { AppText } from '../../common/AppText';
 import { Row } from '../../common/Row';
 import { ItemArt } from '../ItemArt';
@@ -12,10 +11,15 @@ import type { LedgerEntry } from './useCoinLedger';
 
 const ART_SIZE = 48;
 
-export const LedgerRow = memo(function LedgerRow({ entry }: { entry: LedgerEntry }) {
+interface LedgerRowProps {
+  entry: LedgerEntry;
+  currentTime: number;
+}
+
+export const LedgerRow = memo(function LedgerRow({ entry, currentTime }: LedgerRowProps) {
   const { reason, refId, delta, createdAt } = entry;
   const avatar = useOwnAvatar() ?? DEFAULT_AVATAR;
-  const timeText = format(createdAt, isThisYear(createdAt) ? 'MMM d · p' : 'MMM d, yyyy · p');
+  const timeText = `${formatShortDate(createdAt, currentTime)} · ${formatClockTime(createdAt)}`;
   if (reason !== 'purchase')
     return <RewardRow reason={reason} subtitle={timeText} amount={delta} />;
 

@@ -8,7 +8,7 @@ import { Chip } from '../../common/Chip';
 import { usePreviewPlayer } from './usePreviewPlayer';
 
 const PARTNER = { avatar: MASCOT_AVATAR, moodId: null };
-const VARIANT_INTERVAL_MS = 3000;
+const DAY_NIGHT_INTERVAL_MS = 3000;
 
 interface ScenePreviewProps {
   item: CatalogItem;
@@ -21,24 +21,24 @@ interface ScenePreviewProps {
 /** Shows an action, a gift, a mood or a place. Day and night alternate until the user picks one. */
 export function ScenePreview({ item, avatar, width, isActive, isCelebrating }: ScenePreviewProps) {
   const player = usePreviewPlayer(item, isActive, isCelebrating);
-  const [variant, setVariant] = useState({ isNight: false, isChosen: false });
+  const [timeOfDay, setTimeOfDay] = useState({ isNight: false, isChosen: false });
   const hasNight = item.kind === 'place' && item.nightChance > 0;
 
   useEffect(() => {
-    if (!hasNight || !isActive || variant.isChosen) return;
+    if (!hasNight || !isActive || timeOfDay.isChosen) return;
     const timer = setTimeout(
-      () => setVariant({ ...variant, isNight: !variant.isNight }),
-      VARIANT_INTERVAL_MS,
+      () => setTimeOfDay({ ...timeOfDay, isNight: !timeOfDay.isNight }),
+      DAY_NIGHT_INTERVAL_MS,
     );
     return () => clearTimeout(timer);
-  }, [hasNight, isActive, variant]);
+  }, [hasNight, isActive, timeOfDay]);
 
   return (
     <>
       <Scene
         width={width}
         placeId={item.kind === 'place' ? item.id : DEFAULT_PLACE_ID}
-        isNight={hasNight && variant.isNight}
+        isNight={hasNight && timeOfDay.isNight}
         partner={PARTNER}
         user={{ avatar, moodId: item.kind === 'mood' ? item.id : null }}
         player={player}
@@ -46,16 +46,16 @@ export function ScenePreview({ item, avatar, width, isActive, isCelebrating }: S
         accessibilityLabel={`Preview of ${item.name}`}
       />
       {hasNight && (
-        <View role="tablist" style={styles.variants}>
+        <View role="tablist" style={styles.timeOfDayTabs}>
           <Chip
             label="Day"
-            isSelected={!variant.isNight}
-            onPress={() => setVariant({ isNight: false, isChosen: true })}
+            isSelected={!timeOfDay.isNight}
+            onPress={() => setTimeOfDay({ isNight: false, isChosen: true })}
           />
           <Chip
             label="Night"
-            isSelected={variant.isNight}
-            onPress={() => setVariant({ isNight: true, isChosen: true })}
+            isSelected={timeOfDay.isNight}
+            onPress={() => setTimeOfDay({ isNight: true, isChosen: true })}
           />
         </View>
       )}
@@ -64,7 +64,7 @@ export function ScenePreview({ item, avatar, width, isActive, isCelebrating }: S
 }
 
 const styles = StyleSheet.create({
-  variants: {
+  timeOfDayTabs: {
     position: 'absolute',
     top: spacing.xs,
     left: spacing.sm,

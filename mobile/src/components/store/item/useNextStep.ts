@@ -8,7 +8,7 @@ import { setOwnMood } from '../../../state/user/userThunks';
 import type { SendableItem } from '../useSendToChat';
 import type { StoreOrigin } from '../useStoreOrigin';
 
-/** What the Store offers to do with an item that the user has. */
+/** The button that the Store shows for an owned item. */
 export interface NextStep {
   label: string;
   run: () => void;
