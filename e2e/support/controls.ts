@@ -1,30 +1,35 @@
-import { expect } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
+
+interface Credentials {
+  email: string;
+  password: string;
+}
 
 /** A string `name` must match the whole label. */
-export function getButton(scope, name) {
+export function getButton(scope: Page | Locator, name: string | RegExp) {
   return scope.getByRole('button', { name, exact: true });
 }
 
-export function getField(scope, name) {
+export function getField(scope: Page | Locator, name: string | RegExp) {
   return scope.getByRole('textbox', { name, exact: true });
 }
 
-export async function openTab(page, name) {
+export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name }).click();
 }
 
-export function getChatRow(page, partner) {
+export function getChatRow(page: Page, partner: { displayName: string }) {
   return page.getByRole('button', { name: `Chat with ${partner.displayName},` });
 }
 
-export async function submitSignIn(page, { email, password }) {
+export async function submitSignIn(page: Page, { email, password }: Credentials) {
   await getButton(page, 'Sign in').click();
   await getField(page, 'E-mail').fill(email);
   await getField(page, 'Password').fill(password);
   await getButton(page, 'Sign in').click();
 }
 
-export async function signIn(page, account) {
+export async function signIn(page: Page, account: Credentials) {
   await submitSignIn(page, account);
   await expect(page.getByRole('heading', { name: 'Welcome back' })).toBeHidden();
 }

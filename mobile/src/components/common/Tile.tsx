@@ -38,6 +38,7 @@ export function Tile({
       aria-selected={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
+      testID="tile"
       style={[styles.tile, isSelected && styles.selectedTile]}
     >
       <View style={isDisabled && styles.disabledArt}>{children}</View>
