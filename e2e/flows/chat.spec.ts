@@ -2,12 +2,14 @@ import { createFriends } from '../support/accounts';
 import {
   addEvent,
   getDrawer,
+  getQueuedIcon,
   getScene,
   getStoredEvents,
   getTimeline,
   openChat,
   openDrawer,
   pickPhoto,
+  recordSceneLabels,
   sendItem,
   sendText,
 } from '../support/chat';
@@ -26,22 +28,18 @@ async function openChatOnBothPhones(openApp, { ruby, theo }) {
   return { rubyPage, theoPage };
 }
 
-function getQueuedIcon(page) {
-  return page.getByRole('img', { name: 'Waiting to send' });
-}
-
 test('a poke plays on both phones and appears in the timeline', async ({ openApp }) => {
   const { ruby, theo } = await createFriends();
   const { rubyPage, theoPage } = await openChatOnBothPhones(openApp, { ruby, theo });
   await openDrawer(rubyPage);
   await getDrawer(rubyPage).getByRole('radio', { name: 'Mischief' }).click();
+  const listRubyLabels = await recordSceneLabels(rubyPage);
+  const listTheoLabels = await recordSceneLabels(theoPage);
 
-  await Promise.all([
-    getButton(getDrawer(rubyPage), 'Poke').click(),
-    expect(getScene(rubyPage, `You poked ${theo.displayName}`)).toBeVisible(),
-    expect(getScene(theoPage, `${ruby.displayName} poked you`)).toBeVisible(),
-  ]);
+  await getButton(getDrawer(rubyPage), 'Poke').click();
 
+  await expect.poll(listRubyLabels).toContain(`You poked ${theo.displayName}`);
+  await expect.poll(listTheoLabels).toContain(`${ruby.displayName} poked you`);
   await expect(getTimeline(theoPage).getByText(`${ruby.displayName} poked you`)).toBeVisible();
 });
 

@@ -1,5 +1,5 @@
 import { createAccount, createFriends } from '../support/accounts';
-import { getStoredEvents, getTimeline, openChat, sendText } from '../support/chat';
+import { getQueuedIcon, getStoredEvents, getTimeline, openChat, sendText } from '../support/chat';
 import { getButton, openTab } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { getHeading } from '../support/people';
@@ -33,7 +33,7 @@ test("a blocked user's message looks sent and never arrives", async ({ openApp }
   await Promise.all([theoPage.waitForResponse(/resolveDeniedEvent/), sendText(theoPage, 'Hello?')]);
 
   await expect(getTimeline(theoPage).getByText('Hello?')).toBeVisible();
-  await expect(theoPage.getByLabel('Waiting to send')).toBeHidden();
+  await expect(getQueuedIcon(theoPage)).toBeHidden();
   await expect(theoPage.getByText('Tap to retry')).toBeHidden();
   await expect(getHeading(rubyPage, 'No chats yet — invite a friend')).toBeVisible();
   expect(await getStoredEvents(conversationId)).toEqual([]);

@@ -1,5 +1,5 @@
 import { createFriends } from '../support/accounts';
-import { getDrawer, getScene, openChat, openDrawer, sendItem } from '../support/chat';
+import { getDrawer, openChat, openDrawer, recordSceneLabels, sendItem } from '../support/chat';
 import { getButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { buyItem, getInventoryGift, openInventoryFromStore } from '../support/store';
@@ -33,10 +33,11 @@ test('candy given to oneself plays when used from the Inventory, which takes one
   await getButton(page, 'Inventory').click();
   await expect(getInventoryGift(page, 'Candy')).toContainText('×2');
   await expect(getInventoryGift(page, 'Candy')).toContainText('1 ready to use');
+  const listSceneLabels = await recordSceneLabels(page);
 
   await getButton(page, 'Use Candy').click();
 
-  await expect(getScene(page, /^You ate/)).toBeVisible();
+  await expect.poll(listSceneLabels).toContainEqual(expect.stringMatching(/^You ate/));
   await getButton(page, 'Inventory').click();
   await expect(getInventoryGift(page, 'Candy')).toContainText('×1');
 });

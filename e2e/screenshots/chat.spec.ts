@@ -1,11 +1,11 @@
 import { closeDrawer, getDrawer, getScene, openChat, openDrawer } from '../support/chat';
 import { getButton, getField } from '../support/controls';
-import { createLivelyChat } from '../support/livelyChat';
 import { test } from '../support/fixtures';
+import { createSampleChat } from '../support/sampleChat';
 import { saveScreenshot, saveScreenshotInAllSizes } from '../support/screenshots';
 
 test('Chat with a conversation', async ({ openApp }) => {
-  const { ruby, theo } = await createLivelyChat();
+  const { ruby, theo } = await createSampleChat();
   const page = await openApp(ruby);
   await openChat(page, theo);
   await getScene(page).waitFor();
@@ -29,7 +29,7 @@ test('Chat with a conversation', async ({ openApp }) => {
 });
 
 test('Chat with the drawer', async ({ openApp }) => {
-  const { ruby, theo } = await createLivelyChat();
+  const { ruby, theo } = await createSampleChat();
   const page = await openApp(ruby);
   const drawer = getDrawer(page);
   await openChat(page, theo);

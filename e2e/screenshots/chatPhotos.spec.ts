@@ -1,8 +1,8 @@
-import { createFriends } from '../support/accounts';
+import { createAccount, createFriends } from '../support/accounts';
 import { addEvent, openChat, pickPhoto } from '../support/chat';
 import { getButton } from '../support/controls';
-import { adminFirestore } from '../support/emulators';
 import { test } from '../support/fixtures';
+import { createMatch } from '../support/people';
 import { saveScreenshot, saveScreenshotInAllSizes } from '../support/screenshots';
 
 const PERMISSIONS = { photos: 'granted', camera: 'denied' };
@@ -38,9 +38,8 @@ test('Chat with a photo', async ({ openApp }) => {
 });
 
 test('Chat with a new match', async ({ openApp }) => {
-  const { ruby, theo, conversationId } = await createFriends();
-  await adminFirestore.doc(`friendships/${conversationId}`).delete();
-  await adminFirestore.doc(`conversations/${conversationId}`).update({ isMatch: true });
+  const [ruby, theo] = await Promise.all([createAccount('Ruby'), createAccount('Theo')]);
+  const conversationId = await createMatch(ruby, theo);
   const theoPage = await openApp(theo, { permissions: PERMISSIONS });
   await openChat(theoPage, ruby);
   await saveScreenshotInAllSizes(theoPage, 'chat-match');

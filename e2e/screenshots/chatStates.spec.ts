@@ -1,5 +1,13 @@
 import { createAccount, createFriends } from '../support/accounts';
-import { addEvent, getScene, getTimeline, openChat, openDrawer, sendText } from '../support/chat';
+import {
+  addEvent,
+  getQueuedIcon,
+  getScene,
+  getTimeline,
+  openChat,
+  openDrawer,
+  sendText,
+} from '../support/chat';
 import { getButton, getChatRow, getField } from '../support/controls';
 import { adminFirestore, callEndpoint } from '../support/emulators';
 import { test } from '../support/fixtures';
@@ -76,7 +84,7 @@ test('Chat that closes while offline', async ({ openApp }) => {
   await saveScreenshot(page, 'chat-failed');
 
   await getButton(page, 'Retry all').click();
-  await page.getByRole('img', { name: 'Waiting to send' }).first().waitFor({ state: 'hidden' });
+  await getQueuedIcon(page).first().waitFor({ state: 'hidden' });
   await callEndpoint(theo, 'deleteAccount');
   await page.getByText('This person deleted their account.').waitFor();
   await saveScreenshot(page, 'chat-deleted-user');

@@ -14,6 +14,27 @@ export function getScene(page, label = /^You and /) {
   return page.getByRole('img', { name: label });
 }
 
+/**
+ * Records every label that the scene has from now on, and returns a function that lists them. A
+ * locator polls, so it can miss a label that lasts only while a clip plays.
+ */
+export async function recordSceneLabels(page) {
+  const labelsHandle = await page.evaluateHandle(() => {
+    const labels = new Set();
+    new MutationObserver(() => {
+      for (const image of document.querySelectorAll('[role="img"][aria-label]')) {
+        if (image.checkVisibility()) labels.add(image.ariaLabel);
+      }
+    }).observe(document.body, { subtree: true, childList: true, attributeFilter: ['aria-label'] });
+    return labels;
+  });
+  return () => labelsHandle.evaluate(labels => [...labels]);
+}
+
+export function getQueuedIcon(page) {
+  return page.getByRole('img', { name: 'Waiting to send' });
+}
+
 export function getTimeline(page) {
   return page.getByRole('log', { name: 'Messages' });
 }

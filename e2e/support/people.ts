@@ -35,11 +35,12 @@ export function allowMatching(account) {
   return callEndpoint(account, 'setPrivateOnly', { privateOnly: false });
 }
 
-/** Creates a match chat without the match queue, which all tests share. */
+/** Creates a match chat without the match queue, which all tests share, and returns its id. */
 export async function createMatch(firstAccount, secondAccount) {
   const conversationId = await createFriendship(firstAccount, secondAccount);
   await adminFirestore.doc(`friendships/${conversationId}`).delete();
   await adminFirestore.doc(`conversations/${conversationId}`).update({ isMatch: true });
+  return conversationId;
 }
 
 export async function sendKitten(conversationId, sender, recipient) {

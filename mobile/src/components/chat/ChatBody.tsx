@@ -7,7 +7,7 @@ import { ItemDrawer, type ItemDrawerProps } from './drawer/ItemDrawer';
 const FADE_HEIGHT = spacing.lg;
 
 interface ChatBodyProps extends ItemDrawerProps {
-  /** Hidden while the keyboard needs the room. */
+  /** Hidden while the keyboard or the emoji picker is open. */
   notices?: ReactNode;
   /** The timeline and the composer. */
   children: ReactNode;

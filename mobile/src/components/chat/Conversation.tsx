@@ -1,7 +1,5 @@
-import { useCallback } from 'react';
 import type { Chat } from '../../state/chats/chat';
 import { useAppSelector } from '../../state/hooks';
-import { sendItem, type ItemContent } from '../../state/outbox/sendThunks';
 import { selectIsPartnerTyping } from '../../state/timeline/openChatSlice';
 import { selectScenePlace } from '../../state/timeline/placeSelectors';
 import { selectOwnMood } from '../../state/user/userSelectors';
@@ -17,7 +15,7 @@ import { ConversationTimeline } from './timeline/ConversationTimeline';
 import { useChatDetails } from './useChatDetails';
 import { useInputPanel } from './useInputPanel';
 import { useOpenChat } from './useOpenChat';
-import { useSendEvent } from './useSendEvent';
+import { useSendItem } from './useSendItem';
 
 export function Conversation({ chat }: { chat: Chat }) {
   const { id } = chat;
@@ -29,11 +27,7 @@ export function Conversation({ chat }: { chat: Chat }) {
   const { player, playEvent, replayEvent } = useEventPlayer(details);
   useOpenChat(id, { onNewEvent: playEvent, onClose: player.clear });
 
-  const sendEvent = useSendEvent();
-  const sendContent = useCallback(
-    (content: ItemContent) => sendEvent(sendItem(id, content)),
-    [id, sendEvent],
-  );
+  const sendItem = useSendItem(id);
   const sharedProps = { details, inputPanel, placeId, moodId };
 
   return (
@@ -46,23 +40,19 @@ export function Conversation({ chat }: { chat: Chat }) {
         partnerMoodId={chat.partner.mood}
         isPartnerTyping={isPartnerTyping}
       />
-      <ChatBody
-        {...sharedProps}
-        notices={<ChatNotices details={details} />}
-        onSendItem={sendContent}
-      >
+      <ChatBody {...sharedProps} notices={<ChatNotices details={details} />} onSendItem={sendItem}>
         <ConversationTimeline
           conversationId={id}
           details={details}
           onReplay={replayEvent}
-          onSendItem={sendContent}
+          onSendItem={sendItem}
         />
         {details.isReadOnly ? (
           <ReadOnlyNotice closedReason={chat.closedReason} />
         ) : (
           <>
             {!inputPanel.isSceneCollapsed && <RetryAllBar conversationId={id} />}
-            <DraftComposer conversationId={id} inputPanel={inputPanel} onSendItem={sendContent} />
+            <DraftComposer conversationId={id} inputPanel={inputPanel} onSendItem={sendItem} />
           </>
         )}
       </ChatBody>

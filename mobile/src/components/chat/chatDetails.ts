@@ -1,7 +1,7 @@
 import type { Avatar, EventViewer } from '@poppet/core';
 import { maskProfanity } from '../../text/maskProfanity';
 
-/** The facts about a chat that a new event does not change, so that it renders no other row. */
+/** The fields of a chat that a new event does not change, so that the event renders no other row. */
 export interface ChatDetails extends EventViewer {
   avatar: Avatar | null;
   partnerId: string;

@@ -36,7 +36,7 @@ function useKeyboardHeight() {
   return height;
 }
 
-/** Tracks which input is open under the scene, and how much room it takes. */
+/** Tracks which input is open under the scene, and its height. */
 export function useInputPanel() {
   const [type, setType] = useState<PanelType>('none');
   const bottomInset = useSafeAreaInsets().bottom;

@@ -21,6 +21,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackButton } from '../../hooks/useBackButton';
 import { colors, radii, spacing } from '../../theme/tokens';
+import { SheetHandle } from './SheetHandle';
 import { useSheetRegistration } from './SheetHost';
 
 const TRANSITION_MS = 240;
@@ -96,7 +97,7 @@ export function SheetPanel({
         >
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false} style={styles.dragArea}>
-              <View style={styles.handle} />
+              <SheetHandle />
             </View>
           </GestureDetector>
           {isScrollable ? (
@@ -123,11 +124,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.sheetBackground,
   },
-  dragArea: { height: 28, alignItems: 'center', paddingTop: spacing.sm },
-  handle: {
-    width: 38,
-    height: 5,
-    borderRadius: radii.full,
-    backgroundColor: colors.raisedBackground,
-  },
+  dragArea: { height: 28 },
 });

@@ -1,8 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import {
-  advanceTime,
   getScene,
-  pressControl,
   READ_UNTIL,
   receiveEvent,
   renderChat,
@@ -16,8 +14,10 @@ import {
   buildProfile,
   USER_ID,
 } from '../../state/testing/documents';
+import { pressButton } from '../../testing/controls';
+import { advanceTime, installFakeTimers } from '../../testing/fakeTimers';
 
-jest.useFakeTimers();
+beforeEach(installFakeTimers);
 
 function buildUnreadAction(itemId, index = 0) {
   return buildEvent({ type: 'action', itemId, createdAt: READ_UNTIL + 1 + index });
@@ -35,7 +35,7 @@ describe('scene', () => {
   it('skips to the next unread event on a tap', async () => {
     await renderChat({ events });
 
-    await pressControl('Skip animation');
+    await pressButton('Skip animation');
 
     expect(getScene('Theo hugged you')).toBeOnTheScreen();
   });
@@ -43,7 +43,7 @@ describe('scene', () => {
   it('replays a read action', async () => {
     await renderChat({ events: [buildEvent({ type: 'action', itemId: 'action_poke' })] });
 
-    await pressControl('Theo poked you. Replay');
+    await pressButton('Theo poked you. Replay');
 
     expect(getScene('Theo poked you')).toBeOnTheScreen();
   });
@@ -89,7 +89,7 @@ describe('match', () => {
   it('sends a friend request', async () => {
     const { backend } = await renderChat({ conversation });
 
-    await pressControl('Add as friend');
+    await pressButton('Add as friend');
 
     expect(backend.endpoints.sendFriendRequest).toHaveBeenCalledWith({ userId: 'theo' });
   });
@@ -100,7 +100,7 @@ describe('match', () => {
       friendships: [buildFriendship({ status: 'pending' })],
     });
 
-    await pressControl('Accept request');
+    await pressButton('Accept request');
 
     expect(backend.endpoints.acceptFriendRequest).toHaveBeenCalledWith({ userId: 'theo' });
   });

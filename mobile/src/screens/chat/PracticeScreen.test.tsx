@@ -1,27 +1,28 @@
-import { screen } from '@testing-library/react-native';
-import { getScene, pressControl } from '../../components/chat/testing/renderChat';
+import { getScene } from '../../components/chat/testing/renderChat';
 import { buildOwnership } from '../../state/testing/documents';
+import { getButton, pressButton, pressTab } from '../../testing/controls';
+import { installFakeTimers } from '../../testing/fakeTimers';
 import { renderScreen } from '../../testing/renderScreen';
 
-jest.useFakeTimers();
+beforeEach(installFakeTimers);
 
 const route = { name: 'Practice' };
 
 it('plays an action on the mascot', async () => {
   await renderScreen({ route });
 
-  await pressControl('Poke Pip');
+  await pressButton('Poke Pip');
 
   expect(getScene('You poked Pip')).toBeOnTheScreen();
 });
 
 it('plays a gift without spending it', async () => {
   await renderScreen({ route, ownership: [buildOwnership()] });
-  await pressControl('Actions, gifts, moods and places');
-  await pressControl('Gifts', 'tab');
+  await pressButton('Actions, gifts, moods and places');
+  await pressTab('Gifts');
 
-  await pressControl('Kitten, 1 left');
+  await pressButton('Kitten, 1 left');
 
   expect(getScene('You sent Pip a kitten')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Kitten, 1 left' })).toBeEnabled();
+  expect(getButton('Kitten, 1 left')).toBeEnabled();
 });

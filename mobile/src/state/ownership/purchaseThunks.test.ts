@@ -18,6 +18,17 @@ function getRequestIds({ backend }) {
   return backend.endpoints.purchase.mock.calls.map(([{ requestId }]) => requestId);
 }
 
+it('reuses the requestId after a restart', async () => {
+  const session = await createSessionWithFailedPurchase();
+  await session.stop();
+  const restartedSession = await session.restart();
+
+  await restartedSession.dispatch(purchaseItem('gift_kitten'));
+
+  const [firstId, secondId] = getRequestIds(session);
+  expect(secondId).toBe(firstId);
+});
+
 it('uses a new requestId for another item', async () => {
   const session = await createSessionWithFailedPurchase();
 

@@ -8,6 +8,7 @@ const STORAGE_VERSION = 1;
 export const STORED_SLICE_NAMES = [
   'outbox',
   'drafts',
+  'purchaseRequests',
   'readMarks',
   'recents',
   'user',

@@ -1,8 +1,10 @@
 import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { getServerBodies } from '../../../state/testing/createChatSession';
-import { pressControl, renderChat, typeMessage } from '../testing/renderChat';
+import { getButton, pressButton, pressTab } from '../../../testing/controls';
+import { installFakeTimers } from '../../../testing/fakeTimers';
+import { renderChat, typeMessage } from '../testing/renderChat';
 
-jest.useFakeTimers();
+beforeEach(installFakeTimers);
 
 const getField = () => screen.getByLabelText('Message');
 
@@ -10,7 +12,7 @@ describe('text', () => {
   it('sends one copy for a double tap', async () => {
     const session = await renderChat();
     await typeMessage('hi');
-    const sendButton = screen.getByRole('button', { name: 'Send' });
+    const sendButton = getButton('Send');
 
     await act(async () => {
       fireEvent.press(sendButton);
@@ -24,12 +26,12 @@ describe('text', () => {
     const { services } = await renderChat();
     await typeMessage('hi');
 
-    await pressControl('Send');
+    await pressButton('Send');
 
     expect(services.hapticsService.playHaptic).toHaveBeenCalledWith('light');
   });
 
-  it('keeps a text over the limit and says how much to remove', async () => {
+  it('refuses a text over the length limit without truncating it', async () => {
     await renderChat();
 
     await typeMessage('a'.repeat(1003));
@@ -38,26 +40,26 @@ describe('text', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(
       'A message can have up to 1000 characters. Remove 3.',
     );
-    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+    expect(getButton('Send')).toBeDisabled();
   });
 
   it('restores the draft when the chat reopens', async () => {
     await renderChat();
     await typeMessage('half a thought');
 
-    await pressControl('Back');
-    await pressControl(/^Chat with Theo/);
+    await pressButton('Back');
+    await pressButton(/^Chat with Theo/);
 
     expect(getField()).toHaveDisplayValue('half a thought');
   });
 });
 
 describe('action chip', () => {
-  it('sends the action in place of its name', async () => {
+  it('sends the action instead of its name', async () => {
     const { backend } = await renderChat();
     await typeMessage('Hug!');
 
-    await pressControl('Act it out: Hug');
+    await pressButton('Act it out: Hug');
 
     expect(backend.data.events).toMatchObject([{ type: 'action', itemId: 'action_hug' }]);
     expect(getField()).toHaveDisplayValue('');
@@ -67,7 +69,7 @@ describe('action chip', () => {
     await renderChat();
     await typeMessage('you need a hug');
 
-    await pressControl('Act it out: Hug');
+    await pressButton('Act it out: Hug');
 
     expect(getField()).toHaveDisplayValue('you need a hug');
   });
@@ -80,24 +82,24 @@ describe('emoji picker', () => {
     await fireEventAsync(getField(), 'selectionChange', {
       nativeEvent: { selection: { start: 1, end: 1 } },
     });
-    await pressControl('Show emojis');
+    await pressButton('Show emojis');
 
-    await pressControl('😀');
-    await pressControl('😂');
+    await pressButton('😀');
+    await pressButton('😂');
 
     expect(getField()).toHaveDisplayValue('a😀😂b');
   });
 
   it('reopens on the recent emojis', async () => {
     await renderChat();
-    await pressControl('Show emojis');
-    await pressControl('Food & Drink', 'tab');
-    await pressControl('🍉');
+    await pressButton('Show emojis');
+    await pressTab('Food & Drink');
+    await pressButton('🍉');
     await fireEventAsync(getField(), 'focus');
 
-    await pressControl('Show emojis');
+    await pressButton('Show emojis');
 
     expect(screen.getByRole('tab', { name: 'Recent' })).toBeSelected();
-    expect(screen.getByRole('button', { name: '🍉' })).toBeOnTheScreen();
+    expect(getButton('🍉')).toBeOnTheScreen();
   });
 });

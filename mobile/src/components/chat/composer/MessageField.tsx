@@ -11,7 +11,7 @@ import { IconButton } from '../../common/IconButton';
 import type { InputPanel } from '../useInputPanel';
 import type { TextSelection } from './textEditing';
 
-/** Of the window's height. A taller field would leave a small phone no room for messages. */
+/** A fraction of the window's height. A taller field would hide the timeline on a small phone. */
 const MAX_HEIGHT_RATIO = 0.14;
 
 export interface MessageFieldProps {

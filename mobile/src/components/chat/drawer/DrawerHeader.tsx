@@ -1,9 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
-import { colors, radii, spacing } from '../../../theme/tokens';
+import { spacing } from '../../../theme/tokens';
 import { ChipTabs } from '../../common/ChipTabs';
 import { IconButton } from '../../common/IconButton';
+import { SheetHandle } from '../../common/SheetHandle';
 import type { DrawerKind } from './drawerItems';
 
 const TABS = [
@@ -29,7 +30,7 @@ export function DrawerHeader({ kind, dragGesture, onSelectKind, onClose }: Drawe
   return (
     <GestureDetector gesture={dragGesture}>
       <View collapsable={false}>
-        <View style={styles.handle} />
+        <SheetHandle />
         <View style={styles.row}>
           <View style={styles.tabs}>
             <ChipTabs tabs={TABS} selectedId={kind} onSelect={onSelectKind} />
@@ -49,15 +50,6 @@ export function DrawerHeader({ kind, dragGesture, onSelectKind, onClose }: Drawe
 }
 
 const styles = StyleSheet.create({
-  handle: {
-    alignSelf: 'center',
-    width: 38,
-    height: 5,
-    marginTop: spacing.sm,
-    marginBottom: spacing.xs,
-    borderRadius: radii.full,
-    backgroundColor: colors.raisedBackground,
-  },
   row: { flexDirection: 'row' },
   tabs: { flex: 1 },
   closeButton: { marginLeft: -spacing.lg, marginRight: spacing.sm },

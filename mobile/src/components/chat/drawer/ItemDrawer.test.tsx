@@ -1,13 +1,15 @@
 import { act, screen, within } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { buildOwnership } from '../../../state/testing/documents';
-import { advanceTime, getScene, pressControl, renderChat } from '../testing/renderChat';
+import { pressButton, pressControl, pressTab } from '../../../testing/controls';
+import { advanceTime, installFakeTimers } from '../../../testing/fakeTimers';
+import { getScene, renderChat } from '../testing/renderChat';
 
-jest.useFakeTimers();
+beforeEach(installFakeTimers);
 
 async function openDrawer(tabName) {
-  await pressControl('Actions, gifts, moods and places');
-  await pressControl(tabName, 'tab');
+  await pressButton('Actions, gifts, moods and places');
+  await pressTab(tabName);
 }
 
 function getPlaceNames() {
@@ -16,7 +18,7 @@ function getPlaceNames() {
     .map(label => label.props.children);
 }
 
-it('mounts its tiles out of sight before the first tap', async () => {
+it('mounts its tiles hidden before the first tap', async () => {
   await renderChat();
 
   await advanceTime(700);
@@ -29,7 +31,7 @@ it('plays a tapped action without waiting for the server', async () => {
   await act(async () => environment.setOnline(false));
   await openDrawer('Actions');
 
-  await pressControl('Hug');
+  await pressButton('Hug');
 
   expect(getScene('You hugged Theo')).toBeOnTheScreen();
 });
@@ -42,16 +44,33 @@ it.each([
   await openDrawer('Gifts');
   await pressControl(recipient, 'radio');
 
-  await pressControl('Kitten, 1 left');
+  await pressButton('Kitten, 1 left');
 
   expect(backend.data.events).toMatchObject([{ type: 'gift', itemId: 'gift_kitten', giftTo }]);
 });
+
+it.each([
+  { intervalMs: 399, expectedCount: 1 },
+  { intervalMs: 400, expectedCount: 2 },
+])(
+  'sends $expectedCount of a gift for two taps $intervalMs ms apart',
+  async ({ intervalMs, expectedCount }) => {
+    const { backend } = await renderChat({ ownership: [buildOwnership({ quantity: 3 })] });
+    await openDrawer('Gifts');
+
+    await pressButton(/^Kitten, /);
+    await advanceTime(intervalMs);
+    await pressButton(/^Kitten, /);
+
+    expect(backend.data.events).toHaveLength(expectedCount);
+  },
+);
 
 it('keeps the order of its tiles while it is open', async () => {
   await renderChat();
   await openDrawer('Places');
 
-  await pressControl('Paris');
+  await pressButton('Paris');
 
   expect(getPlaceNames()).toEqual(['Beach', 'Paris']);
 });
@@ -59,8 +78,8 @@ it('keeps the order of its tiles while it is open', async () => {
 it('reopens with the last used item first', async () => {
   await renderChat();
   await openDrawer('Places');
-  await pressControl('Paris');
-  await pressControl('Close drawer');
+  await pressButton('Paris');
+  await pressButton('Close drawer');
 
   await openDrawer('Places');
 
@@ -71,7 +90,7 @@ it('opens the Store on the same kind of item', async () => {
   await renderChat();
   await openDrawer('Gifts');
 
-  await pressControl('Find gifts in the Store');
+  await pressButton('Find gifts in the Store');
 
   expect(screen.getByRole('heading', { name: 'Store' })).toBeOnTheScreen();
   expect(screen.getByRole('tab', { name: 'Gifts' })).toBeSelected();

@@ -25,8 +25,8 @@ export const ItemDrawer = memo(function ItemDrawer({
 }: ItemDrawerProps) {
   const { sheetHeight, parentStyle, paddingBottom } = useDrawerLayout();
   const isOpen = type === 'drawer';
-  const close = useCallback(() => show('none'), [show]);
-  const { sheetProps, dragGesture } = useDrawerPosition(isOpen, sheetHeight, close);
+  const closeDrawer = useCallback(() => show('none'), [show]);
+  const { sheetProps, dragGesture } = useDrawerPosition(isOpen, sheetHeight, closeDrawer);
   // The order is constant while the drawer is open, so that no tile moves under the user's finger.
   const recentItemIds = useAppSelector(
     selectRecentItemIds,
@@ -38,7 +38,7 @@ export const ItemDrawer = memo(function ItemDrawer({
       role="region"
       aria-label="Drawer"
       aria-hidden={!isOpen}
-      onAccessibilityEscape={close}
+      onAccessibilityEscape={closeDrawer}
       style={[styles.clip, !isOpen && styles.closed]}
     >
       <View style={parentStyle}>
@@ -59,7 +59,7 @@ export const ItemDrawer = memo(function ItemDrawer({
             recentItemIds={recentItemIds}
             paddingBottom={paddingBottom}
             dragGesture={dragGesture}
-            onClose={close}
+            onClose={closeDrawer}
           />
         </ActionSheet>
       </View>

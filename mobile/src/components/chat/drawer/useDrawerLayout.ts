@@ -6,7 +6,7 @@ import { sizes, spacing } from '../../../theme/tokens';
 const SCENE_GAP = spacing.sm;
 
 /**
- * The sheet has the constant height that fills the room under the collapsed scene, so it follows
+ * The sheet has the constant height that fills the area under the collapsed scene, so it follows
  * the scene's edge without a new layout. Under the full scene, its end is below the screen.
  */
 export function useDrawerLayout() {

@@ -13,9 +13,9 @@ interface PhotoPreviewProps {
 }
 
 export function PhotoPreview({ photo, onSend, onCancel }: PhotoPreviewProps) {
-  const window = useWindowDimensions();
-  const fullHeight = ((window.width - 2 * spacing.lg) * photo.height) / photo.width;
-  const height = Math.min(fullHeight, window.height * MAX_HEIGHT_RATIO);
+  const windowSize = useWindowDimensions();
+  const fullHeight = ((windowSize.width - 2 * spacing.lg) * photo.height) / photo.width;
+  const height = Math.min(fullHeight, windowSize.height * MAX_HEIGHT_RATIO);
 
   return (
     <View style={styles.container}>

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../../state/hooks';
 import { selectUploadProgress } from '../../../state/outbox/attemptsSlice';
-import { colors, radii, spacing } from '../../../theme/tokens';
+import { colors, spacing } from '../../../theme/tokens';
 import { AppText } from '../../common/AppText';
+import { ProgressBar } from '../../common/ProgressBar';
 
 export function UploadProgress({ clientId }: { clientId: string }) {
   const fraction = useAppSelector(state => selectUploadProgress(state, clientId));
@@ -18,9 +19,13 @@ export function UploadProgress({ clientId }: { clientId: string }) {
       style={styles.overlay}
     >
       <AppText variant="captionStrong">Sending {percent}%</AppText>
-      <View style={styles.track}>
-        <View style={[styles.bar, { width: `${percent}%` }]} />
-      </View>
+      <ProgressBar
+        fraction={fraction}
+        height={4}
+        color="textPrimary"
+        trackColor="textSecondary"
+        style={styles.bar}
+      />
     </View>
   );
 }
@@ -34,6 +39,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     backgroundColor: colors.overlayBackground,
   },
-  track: { width: '60%', borderRadius: radii.full, backgroundColor: colors.textSecondary },
-  bar: { height: 4, borderRadius: radii.full, backgroundColor: colors.textPrimary },
+  bar: { width: '60%' },
 });

@@ -2,9 +2,11 @@ import { act, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { buildEvent } from '../../../state/testing/documents';
 import { holdNextCall } from '../../../state/testing/holdNextCall';
-import { pressControl, renderChat } from '../testing/renderChat';
+import { pressButton } from '../../../testing/controls';
+import { installFakeTimers } from '../../../testing/fakeTimers';
+import { renderChat } from '../testing/renderChat';
 
-jest.useFakeTimers();
+beforeEach(installFakeTimers);
 
 const PHOTO_URL = 'https://functions.example.com/media/photo';
 const PHOTO_EVENT = buildEvent({ type: 'photo', photoUrl: PHOTO_URL, photoAspectRatio: 1 });
@@ -13,8 +15,8 @@ async function renderPhotoPreview() {
   const session = await renderChat();
   const photo = { uri: 'file:///cache/photo.jpg', mime: 'image/jpeg', width: 1600, height: 800 };
   session.services.photoPicker.pickPhoto.mockResolvedValue({ status: 'picked', photo });
-  await pressControl('Add a photo');
-  await pressControl('Choose from library');
+  await pressButton('Add a photo');
+  await pressButton('Choose from library');
   return session;
 }
 
@@ -29,7 +31,7 @@ describe('sending', () => {
   it('sends the previewed photo', async () => {
     const { backend } = await renderPhotoPreview();
 
-    await pressControl('Send photo');
+    await pressButton('Send photo');
 
     expect(backend.data.events).toMatchObject([{ photoUrl: PHOTO_URL, photoAspectRatio: 2 }]);
   });
@@ -37,7 +39,7 @@ describe('sending', () => {
   it('shows the progress of the upload', async () => {
     const { services } = await renderPhotoPreview();
     holdNextCall(services.mediaStore.upload);
-    await pressControl('Send photo');
+    await pressButton('Send photo');
     const { onProgress } = services.mediaStore.upload.mock.lastCall[2];
 
     await act(async () => onProgress(0.4));
@@ -48,10 +50,10 @@ describe('sending', () => {
   it('offers Settings when the permission is denied', async () => {
     const { services } = await renderChat();
     services.photoPicker.pickPhoto.mockResolvedValue({ status: 'denied' });
-    await pressControl('Add a photo');
-    await pressControl('Take a photo');
+    await pressButton('Add a photo');
+    await pressButton('Take a photo');
 
-    await pressControl('Open Settings');
+    await pressButton('Open Settings');
 
     expect(services.systemSettings.openAppSettings).toHaveBeenCalledTimes(1);
   });
@@ -60,9 +62,9 @@ describe('sending', () => {
 describe('receiving', () => {
   it('shares a photo from the viewer', async () => {
     const { services } = await renderChat({ events: [PHOTO_EVENT] });
-    await pressControl('Photo from Theo');
+    await pressButton('Photo from Theo');
 
-    await pressControl('Share photo');
+    await pressButton('Share photo');
 
     expect(services.shareService.shareImage).toHaveBeenCalledWith(PHOTO_URL);
   });
@@ -82,7 +84,7 @@ describe('receiving', () => {
   it('loads the photo of a match after a tap', async () => {
     await renderChat({ conversation: { isMatch: true }, events: [PHOTO_EVENT] });
 
-    await pressControl('Show covered photo');
+    await pressButton('Show covered photo');
 
     expect(getLoadedUrls()).toEqual([PHOTO_URL]);
   });

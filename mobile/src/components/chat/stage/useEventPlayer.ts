@@ -10,7 +10,7 @@ export function useEventPlayer(details: ChatDetails) {
   return useMemo(
     () => ({
       player,
-      /** The user's own event starts at once, and the partner's waits for its turn. */
+      /** The user's own event starts at once, and the partner's is queued. */
       playEvent(event: EventDocument) {
         const cue = toSceneCue(event, details);
         if (cue?.from === 'user') player.playNow(cue);

@@ -1,6 +1,7 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildConversation, CONVERSATION_ID, USER_ID } from '../../../state/testing/documents';
 import { flushPromises } from '../../../state/testing/flushPromises';
+import { enterText } from '../../../testing/controls';
 import { renderScreen } from '../../../testing/renderScreen';
 
 /** Events up to this time are read, and do not play when the chat opens. */
@@ -21,17 +22,8 @@ export function receiveEvent({ backend }, event) {
   return act(async () => backend.addEvent(event));
 }
 
-export function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-export async function pressControl(name, role = 'button') {
-  await fireEventAsync.press(screen.getByRole(role, { name }));
-  await act(flushPromises);
-}
-
 export function typeMessage(text) {
-  return fireEventAsync.changeText(screen.getByLabelText('Message'), text);
+  return enterText('Message', text);
 }
 
 export function getScene(label) {

@@ -3,19 +3,15 @@ import * as Clipboard from 'expo-clipboard';
 import { FlatList, Linking } from 'react-native';
 import { getServerBodies } from '../../../state/testing/createChatSession';
 import { buildEvent, buildOwnership, USER_ID } from '../../../state/testing/documents';
-import {
-  pressControl,
-  READ_UNTIL,
-  receiveEvent,
-  renderChat,
-  typeMessage,
-} from '../testing/renderChat';
+import { getButton, pressButton, pressControl } from '../../../testing/controls';
+import { installFakeTimers } from '../../../testing/fakeTimers';
+import { READ_UNTIL, receiveEvent, renderChat, typeMessage } from '../testing/renderChat';
 
-jest.useFakeTimers();
+beforeEach(installFakeTimers);
 
 async function sendMessage(text) {
   await typeMessage(text);
-  await pressControl('Send');
+  await pressButton('Send');
 }
 
 async function renderFailedMessages(texts) {
@@ -37,7 +33,7 @@ describe('events', () => {
       events: [buildEvent({ type: 'action', itemId: 'action_poke' })],
     });
 
-    await pressControl('Poke back');
+    await pressButton('Poke back');
 
     expect(backend.data.events[1]).toMatchObject({ senderId: 'ann', itemId: 'action_poke' });
     expect(screen.queryByText('Poke back')).toBeNull();
@@ -49,7 +45,7 @@ describe('events', () => {
       ownership: [buildOwnership()],
     });
 
-    await pressControl('Use');
+    await pressButton('Use');
 
     expect(backend.data.events[1]).toMatchObject({ type: 'gift_use', itemId: 'gift_kitten' });
     expect(screen.queryByText('Use')).toBeNull();
@@ -90,7 +86,7 @@ describe('long press', () => {
     jest.spyOn(Clipboard, 'setStringAsync').mockResolvedValue(true);
     await openMenu('theo');
 
-    await pressControl('Copy');
+    await pressButton('Copy');
 
     expect(Clipboard.setStringAsync).toHaveBeenCalledWith('oops');
   });
@@ -98,7 +94,7 @@ describe('long press', () => {
   it('unsends an own message', async () => {
     await openMenu('ann');
 
-    await pressControl(/^Unsend/);
+    await pressButton(/^Unsend/);
 
     expect(screen.getByText('You unsent a message')).toBeOnTheScreen();
   });
@@ -115,7 +111,7 @@ describe('delivery', () => {
   it('retries a failed message on a tap', async () => {
     const session = await renderFailedMessages(['one']);
 
-    await pressControl('You: one');
+    await pressButton('You: one');
 
     expect(getServerBodies(session)).toEqual(['one']);
   });
@@ -123,12 +119,12 @@ describe('delivery', () => {
   it('retries all failed messages in order', async () => {
     const session = await renderFailedMessages(['one', 'two']);
 
-    await pressControl('Retry all');
+    await pressButton('Retry all');
 
     expect(getServerBodies(session)).toEqual(['one', 'two']);
   });
 
-  it('shows a failed message as sent, once, when its write turns out to have arrived', async () => {
+  it('replaces a failed message with its copy from the listener', async () => {
     const session = await renderFailedMessages(['one']);
     const [event] = session.services.firebaseClient.writes.createEvent.mock.lastCall;
 
@@ -141,7 +137,7 @@ describe('delivery', () => {
   it('discards a refused message', async () => {
     await renderFailedMessages(['one']);
 
-    await pressControl('Discard');
+    await pressButton('Discard');
 
     expect(screen.queryByText('one')).toBeNull();
   });
@@ -167,6 +163,6 @@ describe('history', () => {
 
     await receiveEvent(session, buildEvent({ createdAt: READ_UNTIL + 1 }));
 
-    expect(screen.getByRole('button', { name: 'Jump to new messages' })).toBeOnTheScreen();
+    expect(getButton('Jump to new messages')).toBeOnTheScreen();
   });
 });

@@ -3,7 +3,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { StyleSheet, View } from 'react-native';
 import { ItemThumbnail } from '../../../scene/ItemThumbnail';
 import { useAppSelector } from '../../../state/hooks';
-import { selectGiftCount } from '../../../state/ownership/ownershipSelectors';
+import { selectUsableGiftCount } from '../../../state/ownership/ownershipSelectors';
 import { colors, spacing } from '../../../theme/tokens';
 import { AppText } from '../../common/AppText';
 import { Button } from '../../common/Button';
@@ -19,11 +19,12 @@ export function ItemCard(props: EventViewProps & { itemId: string }) {
   const { event, details, handlers, itemId } = props;
   const isOwn = event.senderId === details.userId;
   const sentence = describeEvent(event, details);
-  const isUsable = useAppSelector(state => {
-    if (event.giftTo !== details.userId || details.isReadOnly) return false;
-    const { quantity, readyQuantity } = selectGiftCount(state, itemId);
-    return quantity + readyQuantity > 0;
-  });
+  const isUsable = useAppSelector(
+    state =>
+      event.giftTo === details.userId &&
+      !details.isReadOnly &&
+      selectUsableGiftCount(state, itemId) > 0,
+  );
   const isFailed = event.delivery.status === 'failed';
   const hintColor = isOwn ? 'accentText' : 'textSecondary';
 

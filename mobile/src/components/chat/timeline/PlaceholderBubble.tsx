@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../../../theme/tokens';
 import { AppText } from '../../common/AppText';
 
-/** Takes the position of an event whose content cannot be shown. */
+/** Replaces an event whose content cannot be shown. */
 export function PlaceholderBubble({ text }: { text: string }) {
   return (
     <View style={styles.bubble}>

@@ -1,17 +1,13 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
-import { isSameYear } from 'date-fns/isSameYear';
-
-export function formatClockTime(time: number): string {
-  return format(time, 'p');
-}
+import { formatClockTime, formatShortDate } from '../../../text/timeText';
 
 function formatDay(time: number, currentTime: number): string {
   const dayCount = differenceInCalendarDays(currentTime, time);
   if (dayCount <= 0) return 'Today';
   if (dayCount === 1) return 'Yesterday';
   if (dayCount < 7) return format(time, 'EEEE');
-  return format(time, isSameYear(time, currentTime) ? 'MMM d' : 'MMM d, yyyy');
+  return formatShortDate(time, currentTime);
 }
 
 /** Returns a label such as "Yesterday · 4:12 PM". */
