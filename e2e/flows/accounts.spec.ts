@@ -1,7 +1,8 @@
 import { createAccount, createFriendship, createIdentity } from '../support/accounts';
-import { getButton, getChatRow, getField, openTab } from '../support/controls';
+import { getButton, getChatRow, getField, getHeading, openTab } from '../support/controls';
 import { getAuthEmails } from '../support/emulators';
 import { expect, test } from '../support/fixtures';
+import { getBalanceButton } from '../support/store';
 
 const EMPTY_CHATS_TEXT = 'No chats yet — invite a friend';
 
@@ -17,12 +18,12 @@ test('a new user saves an avatar and starts with no chats and 100 coins', async 
   const page = await openApp();
 
   await signUp(page, createIdentity('Ann'));
-  await expect(page.getByRole('heading', { name: 'Make your avatar' })).toBeVisible();
+  await expect(getHeading(page, 'Make your avatar')).toBeVisible();
   await getButton(page, 'Save').click();
 
   await expect(page.getByText(EMPTY_CHATS_TEXT)).toBeVisible();
   await openTab(page, 'Store');
-  await expect(getButton(page, /^Balance.* 100 coins/)).toBeVisible();
+  await expect(getBalanceButton(page, 100)).toBeVisible();
 });
 
 test('sign-up sends a verification e-mail', async ({ openApp }) => {

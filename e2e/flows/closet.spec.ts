@@ -1,5 +1,5 @@
 import { createAccount } from '../support/accounts';
-import { getButton, openTab } from '../support/controls';
+import { getButton, getHeading, openTab } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { getBalanceButton, getSavedAvatar, openCloset, selectTile } from '../support/store';
 
@@ -20,7 +20,7 @@ test('an unsaved look survives buying a locked item, and is saved with it', asyn
   await expect(getBalanceButton(page, 75)).toBeVisible();
   await getButton(page, 'Save').click();
 
-  await expect(page.getByRole('heading', { name: 'Chats', exact: true })).toBeVisible();
+  await expect(getHeading(page, 'Chats')).toBeVisible();
   const { slots } = await getSavedAvatar(ruby);
   expect(slots).toMatchObject({ hair: 'hair_bob', headwear: 'headwear_cat_ears' });
 });

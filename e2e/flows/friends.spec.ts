@@ -1,8 +1,7 @@
 import { createAccount, createFriends } from '../support/accounts';
 import { getQueuedIcon, getStoredEvents, getTimeline, openChat, sendText } from '../support/chat';
-import { getButton, openTab } from '../support/controls';
+import { getButton, getHeading, openTab } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { getHeading } from '../support/people';
 
 test('an accepted request lists each user under Friends for the other', async ({ openApp }) => {
   const [ruby, theo] = await Promise.all([createAccount('Ruby'), createAccount('Theo')]);

@@ -1,8 +1,8 @@
 import { createAccount } from '../support/accounts';
-import { getButton, getField } from '../support/controls';
+import { getButton, getField, getHeading } from '../support/controls';
 import { adminFirestore } from '../support/emulators';
 import { expect, test } from '../support/fixtures';
-import { getHeading, openInvite } from '../support/people';
+import { openInvite } from '../support/people';
 
 test('an e-mail invite works after the contacts permission is denied', async ({ openApp }) => {
   const ruby = await createAccount('Ruby');

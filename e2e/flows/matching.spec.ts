@@ -1,7 +1,7 @@
 import { createAccount } from '../support/accounts';
-import { getButton, openTab } from '../support/controls';
+import { getButton, getHeading, getToggle, openTab } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { allowMatching, getHeading, getToggle } from '../support/people';
+import { allowMatching } from '../support/people';
 
 // All users share the match queue, so no other flow may join it.
 test('two users who turn Private Chats Only off meet in a match chat', async ({ openApp }) => {

@@ -1,12 +1,11 @@
-import { createFriends } from '../support/accounts';
+import { createFriends, getUserRef } from '../support/accounts';
 import { getTimeline } from '../support/chat';
 import { getButton } from '../support/controls';
-import { adminFirestore } from '../support/emulators';
 import { expect, test } from '../support/fixtures';
 import { sendKitten } from '../support/people';
 
-async function getPushToken({ userId }) {
-  return (await adminFirestore.doc(`users/${userId}`).get()).get('pushToken');
+async function getPushToken(account) {
+  return (await getUserRef(account).get()).get('pushToken');
 }
 
 test('a tap on the push for a gift opens the chat', async ({ openApp }) => {

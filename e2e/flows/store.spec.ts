@@ -1,5 +1,5 @@
 import { createAccount } from '../support/accounts';
-import { getButton, openTab } from '../support/controls';
+import { getButton, getHeading, openTab } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { getBalance, getBalanceButton, makeDailyRewardDue, setBalance } from '../support/store';
 
@@ -14,7 +14,7 @@ test('a user with 30 coins cannot buy a 50-coin item', async ({ openApp }) => {
 
   await getButton(page, 'Buy for 50 coins').click();
 
-  await expect(page.getByRole('heading', { name: 'Not enough coins' })).toBeVisible();
+  await expect(getHeading(page, 'Not enough coins')).toBeVisible();
   await expect(page.getByText('You have 30 coins and need 20 more.')).toBeVisible();
   expect(await getBalance(ruby)).toBe(30);
 });
@@ -28,7 +28,7 @@ test('returning to the app on a new day pays the daily reward', async ({ openApp
 
   await getButton(page, 'Unlock phone').click();
 
-  await expect(page.getByRole('heading', { name: '+10 coins' })).toBeVisible();
+  await expect(getHeading(page, '+10 coins')).toBeVisible();
   await getButton(page, 'Nice!').click();
   await expect(getBalanceButton(page, 110)).toHaveText('110');
 });

@@ -1,5 +1,5 @@
 import { createAccount, createFriendship } from '../support/accounts';
-import { getButton, getChatRow } from '../support/controls';
+import { closeSheet, getButton, getChatRow } from '../support/controls';
 import { DEMO_ACCOUNT } from '../support/demoAccount';
 import { adminFirestore, callEndpoint } from '../support/emulators';
 import { test } from '../support/fixtures';
@@ -20,7 +20,7 @@ test('Chats with conversations', async ({ openApp }) => {
 
   await getButton(page, /^Your mood/).click();
   await saveScreenshot(page, 'chats-mood-picker');
-  await getButton(page, 'Close').click({ position: { x: 100, y: 100 } });
+  await closeSheet(page);
 
   await getButton(page, 'New chat').click();
   await saveScreenshot(page, 'chats-new-chat');

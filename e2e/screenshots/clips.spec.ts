@@ -1,4 +1,4 @@
-import { createFriends } from '../support/accounts';
+import { createFriends, getUserRef } from '../support/accounts';
 import { addEvent, getScene, getTimeline, openChat, sendText } from '../support/chat';
 import { getButton } from '../support/controls';
 import { adminFirestore } from '../support/emulators';
@@ -49,7 +49,7 @@ const SAMPLES = {
 
 /** Waits until the server has copied the change into the conversation. */
 async function setAppearance(conversationId, { userId }, mood, headwearId = null) {
-  await adminFirestore.doc(`users/${userId}`).update({ mood, 'avatar.slots.headwear': headwearId });
+  await getUserRef({ userId }).update({ mood, 'avatar.slots.headwear': headwearId });
   const conversation = adminFirestore.doc(`conversations/${conversationId}`);
   await expect
     .poll(async () => (await conversation.get()).get(`memberProfiles.${userId}.mood`))

@@ -1,10 +1,10 @@
 import { createAccount, createFriendship } from '../support/accounts';
 import { openChat } from '../support/chat';
-import { getButton, openTab } from '../support/controls';
+import { closeSheet, getButton, getHeading, openTab } from '../support/controls';
 import { DEMO_ACCOUNT } from '../support/demoAccount';
 import { callEndpoint } from '../support/emulators';
 import { test } from '../support/fixtures';
-import { allowMatching, closeSheet, createMatch, getHeading, getUserRow } from '../support/people';
+import { allowMatching, createMatch, getUserRow } from '../support/people';
 import {
   enableAirplaneMode,
   saveScreenshot,

@@ -1,6 +1,5 @@
-import { createAccount } from '../support/accounts';
+import { createAccount, getUserRef } from '../support/accounts';
 import { getButton, getField } from '../support/controls';
-import { adminFirestore } from '../support/emulators';
 import { test } from '../support/fixtures';
 import { openInvite } from '../support/people';
 import {
@@ -11,7 +10,7 @@ import {
 
 test('Invite with access to the contacts', async ({ openApp }) => {
   const ruby = await createAccount('Ruby');
-  await adminFirestore.doc(`users/${ruby.userId}`).update({ rewardedInviteCount: 3 });
+  await getUserRef(ruby).update({ rewardedInviteCount: 3 });
   const page = await openApp(ruby);
   await openInvite(page);
   await saveScreenshotInAllSizes(page, 'invite-explainer');

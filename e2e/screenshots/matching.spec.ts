@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { MATCH_TIMEOUT_MS } from '@poppet/core';
 import { createAccount } from '../support/accounts';
-import { getButton, openTab } from '../support/controls';
+import { getButton, getHeading, openTab } from '../support/controls';
 import { callEndpoint } from '../support/emulators';
 import { test } from '../support/fixtures';
-import { allowMatching, getHeading } from '../support/people';
+import { allowMatching } from '../support/people';
 import {
   enableAirplaneMode,
   saveScreenshot,

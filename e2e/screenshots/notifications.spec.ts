@@ -1,8 +1,8 @@
 import { createAccount, createFriendship } from '../support/accounts';
-import { getButton } from '../support/controls';
+import { getButton, getHeading } from '../support/controls';
 import { callEndpoint } from '../support/emulators';
 import { test } from '../support/fixtures';
-import { getHeading, sendKitten } from '../support/people';
+import { sendKitten } from '../support/people';
 import { saveScreenshot, saveScreenshotInAllSizes } from '../support/screenshots';
 
 test('The permission explainer and Notifications', async ({ openApp }) => {

@@ -1,10 +1,10 @@
 import { createAccount, createFriends } from '../support/accounts';
 import { openChat, sendText } from '../support/chat';
-import { getButton, getField, openTab } from '../support/controls';
+import { getButton, getField, getHeading, getToggle, openTab } from '../support/controls';
 import { DEMO_ACCOUNT } from '../support/demoAccount';
 import { adminAuth, callEndpoint } from '../support/emulators';
 import { test } from '../support/fixtures';
-import { allowMatching, createMatch, getHeading, getToggle, openSetting } from '../support/people';
+import { allowMatching, createMatch, openSetting } from '../support/people';
 import {
   enableAirplaneMode,
   saveScreenshot,

@@ -1,6 +1,6 @@
 import { ITEMS_BY_KIND, listContainedItems } from '@poppet/core';
 import { createAccount, createFriends } from '../support/accounts';
-import { getButton, getChatRow, openTab } from '../support/controls';
+import { closeSheet, getButton, getChatRow, openTab } from '../support/controls';
 import { DEMO_ACCOUNT } from '../support/demoAccount';
 import { adminFirestore } from '../support/emulators';
 import { test } from '../support/fixtures';
@@ -22,10 +22,6 @@ const DURING_CLIP = { delayMs: 1500 };
 async function openItem(page, categoryName, tileLabel) {
   await openTab(page, categoryName);
   await selectTile(page, tileLabel);
-}
-
-async function closeSheet(page) {
-  await getButton(page, 'Close').click({ position: { x: 100, y: 60 } });
 }
 
 test('Store categories and search', async ({ openApp }) => {

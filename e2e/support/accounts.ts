@@ -2,7 +2,7 @@ import { test } from '@playwright/test';
 import { randomInt } from 'node:crypto';
 import { getPairId } from '@poppet/core';
 import { SAMPLE_AVATARS } from '@poppet/dev/sampleAvatars';
-import { adminAuth, callEndpoint, getIdToken } from './emulators';
+import { adminAuth, adminFirestore, callEndpoint, getIdToken } from './emulators';
 
 /** Returns sign-up values that no other test uses. The display name starts with `firstName`. */
 export function createIdentity(firstName) {
@@ -31,6 +31,10 @@ export async function createAccount(
   await callEndpoint(account, 'createProfile', { displayName: account.displayName, timeZone });
   if (avatar) await callEndpoint(account, 'saveAvatar', { avatar });
   return account;
+}
+
+export function getUserRef(account) {
+  return adminFirestore.doc(`users/${account.userId}`);
 }
 
 /** Returns the id of the new conversation. */

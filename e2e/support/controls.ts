@@ -14,6 +14,19 @@ export function getField(scope: Page | Locator, name: string | RegExp) {
   return scope.getByRole('textbox', { name, exact: true });
 }
 
+export function getHeading(page: Page, name: string) {
+  return page.getByRole('heading', { name, exact: true });
+}
+
+export function getToggle(page: Page, name: string) {
+  return page.getByRole('switch', { name, exact: true });
+}
+
+/** Taps the backdrop between the status bar and the tallest sheet. */
+export async function closeSheet(page: Page) {
+  await getButton(page, 'Close').click({ position: { x: 4, y: 52 } });
+}
+
 export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name }).click();
 }
@@ -31,5 +44,5 @@ export async function submitSignIn(page: Page, { email, password }: Credentials)
 
 export async function signIn(page: Page, account: Credentials) {
   await submitSignIn(page, account);
-  await expect(page.getByRole('heading', { name: 'Welcome back' })).toBeHidden();
+  await expect(getHeading(page, 'Welcome back')).toBeHidden();
 }

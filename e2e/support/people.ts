@@ -9,18 +9,6 @@ export function getUserRow(page, user) {
   return getButton(page, new RegExp(`^${user.displayName}(,|$)`));
 }
 
-export function getHeading(page, name) {
-  return page.getByRole('heading', { name, exact: true });
-}
-
-export function getToggle(page, name) {
-  return page.getByRole('switch', { name, exact: true });
-}
-
-export async function closeSheet(page) {
-  await getButton(page, 'Close').click({ position: { x: 4, y: 52 } });
-}
-
 export async function openInvite(page) {
   await openTab(page, 'Friends');
   await getButton(page, /^Invite friends/).click();

@@ -1,11 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
-import { getButton, openTab } from './controls';
+import { getUserRef } from './accounts';
+import { getButton, getHeading, openTab } from './controls';
 import { adminFirestore, callEndpoint } from './emulators';
-
-function getUserRef(account) {
-  return adminFirestore.doc(`users/${account.userId}`);
-}
 
 export function buyItem(account, itemId) {
   return callEndpoint(account, 'purchase', { itemId, requestId: randomUUID() });
@@ -51,7 +48,7 @@ export async function openInventoryFromStore(page) {
 
 export async function openCloset(page) {
   await getButton(page, /Closet/).click();
-  await page.getByRole('heading', { name: 'Closet' }).waitFor();
+  await getHeading(page, 'Closet').waitFor();
 }
 
 /** Scrolls the grid until it has mounted the tile whose label matches `name`, and taps that tile. */
