@@ -1,4 +1,4 @@
-import { createUser, JPEG_BYTES, sendEvent } from '../../testing/fixtures';
+import { createUser, JPEG_BYTES, sendEvent, updateUser } from '../../testing/fixtures';
 import {
   getAllDocuments,
   getCoinBalance,
@@ -107,6 +107,27 @@ it('requires a sign-in within 5 minutes', async () => {
 
   await expect(deleteAnn()).rejects.toMatchObject({ code: 'recent_sign_in_required' });
   expect(await getDocument('users/ann')).toMatchObject({ deletionStartedAt: null });
+});
+
+it('removes the Auth user on schedule after Authentication failed', async () => {
+  jest.spyOn(context.auth, 'deleteUser').mockRejectedValueOnce(new Error('unavailable'));
+  await expect(deleteAnn()).rejects.toThrow('unavailable');
+  advanceTime({ hours: 1 });
+
+  await resumeAccountDeletions(context);
+
+  await expect(context.auth.getUser('ann')).rejects.toMatchObject({ code: 'auth/user-not-found' });
+});
+
+it('completes the next scheduled deletion after one fails', async () => {
+  await updateUser('ann', { deletionStartedAt: context.getTime() });
+  await updateUser('bob', { deletionStartedAt: context.getTime() });
+  jest.spyOn(context.auth, 'deleteUser').mockRejectedValueOnce(new Error('unavailable'));
+  advanceTime({ hours: 1 });
+
+  await resumeAccountDeletions(context);
+
+  expect(await getDocument('users/bob')).toBeUndefined();
 });
 
 describe('after an interruption', () => {

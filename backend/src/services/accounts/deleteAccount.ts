@@ -8,15 +8,15 @@ import { deleteUserData } from './deleteUserData';
 const MAX_SIGN_IN_AGE_MS = milliseconds({ minutes: 5 });
 const DELETION_TIMEOUT_MS = milliseconds({ minutes: 10 });
 
-/** Every step can be repeated. The Auth user goes last, so that its owner can still resume. */
+/** Every step can be repeated. The user document goes last, because the schedule queries it. */
 async function completeDeletion({ database, auth }: ServiceContext, userId: string) {
   const userRef = database.users.doc(userId);
   const [snapshot, authUser] = await Promise.all([userRef.get(), findAuthUser(auth, userId)]);
   const emails = [snapshot.data()?.email, authUser?.email].filter(email => email !== undefined);
 
   await deleteUserData(database, userId, [...new Set(emails)]);
-  await userRef.delete();
   if (authUser) await auth.deleteUser(userId);
+  await userRef.delete();
 }
 
 export async function deleteAccount(
@@ -45,5 +45,9 @@ export async function deleteAccount(
 export async function resumeAccountDeletions(context: ServiceContext): Promise<void> {
   const cutoff = Timestamp.fromMillis(context.getTime().toMillis() - DELETION_TIMEOUT_MS);
   const { docs } = await context.database.users.where('deletionStartedAt', '<', cutoff).get();
-  for (const { id } of docs) await completeDeletion(context, id);
+  for (const { id: userId } of docs) {
+    await completeDeletion(context, userId).catch((error: unknown) =>
+      context.logError(`deletion of user ${userId} failed`, error),
+    );
+  }
 }
