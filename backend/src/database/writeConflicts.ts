@@ -1,6 +1,7 @@
 import { GrpcStatus, type WriteBatch } from 'firebase-admin/firestore';
 
-const MAX_ATTEMPT_COUNT = 25;
+/** A caller conflicts at most once with each concurrent write, so this many writers all succeed. */
+const MAX_ATTEMPT_COUNT = 100;
 const CONFLICT_STATUSES = [
   GrpcStatus.FAILED_PRECONDITION,
   GrpcStatus.ALREADY_EXISTS,

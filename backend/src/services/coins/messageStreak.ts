@@ -1,15 +1,22 @@
-import { STREAK_COINS, STREAK_EVENT_COUNT, type DailyActivityDocument } from '@poppet/core';
-import { FieldValue, type WriteBatch } from 'firebase-admin/firestore';
+import {
+  getDailyActivityId,
+  STREAK_COINS,
+  STREAK_EVENT_COUNT,
+  type DailyActivityDocument,
+} from '@poppet/core';
+import { FieldValue, type Timestamp, type WriteBatch } from 'firebase-admin/firestore';
 import type { Database } from '../../database/database';
 import type { StoredDailyActivity } from '../../database/documents';
 import { commitUnlessDuplicate } from '../../database/writeConflicts';
+import type { User } from '../accounts/users';
+import { getCalendarDay } from '../calendarDays';
 import type { ServiceContext } from '../context';
 import { addLedgerEntry } from './ledger';
 
-type StreakKey = Pick<DailyActivityDocument, 'userId' | 'day'>;
+export type StreakKey = Pick<DailyActivityDocument, 'userId' | 'day'>;
 
 function getActivityRef(database: Database, { userId, day }: StreakKey) {
-  return database.dailyActivity.doc(`${userId}_${day}`);
+  return database.dailyActivity.doc(getDailyActivityId(userId, day));
 }
 
 function isRewardDue(activity: StoredDailyActivity | undefined): boolean {
@@ -18,8 +25,15 @@ function isRewardDue(activity: StoredDailyActivity | undefined): boolean {
   );
 }
 
-export async function isStreakRewarded(database: Database, key: StreakKey): Promise<boolean> {
-  return (await getActivityRef(database, key).get()).data()?.isRewarded ?? false;
+/** Returns the streak of the user's day at `time`, or null if its reward is paid. */
+export async function findUnrewardedStreak(
+  database: Database,
+  user: User,
+  time: Timestamp,
+): Promise<StreakKey | null> {
+  const key = { userId: user.id, day: getCalendarDay(time, user.timeZone) };
+  const activity = (await getActivityRef(database, key).get()).data();
+  return activity?.isRewarded ? null : key;
 }
 
 export function incrementStreak(database: Database, batch: WriteBatch, key: StreakKey): void {

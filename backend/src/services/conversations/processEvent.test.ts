@@ -119,6 +119,17 @@ describe('streak', () => {
     expect([await getCoinBalance('ann'), await getLedgerSum('ann')]).toEqual([coins, coins]);
   });
 
+  it('pushes an event whose reward fails', async () => {
+    await context.database.dailyActivity.doc('ann_2025-03-10').set({ eventCount: 19 });
+    jest.spyOn(context.database.coinLedger, 'doc').mockImplementationOnce(() => {
+      throw new Error('unavailable');
+    });
+
+    await expect(sendEvent()).rejects.toThrow('unavailable');
+
+    expect(getSentPushes()).toHaveLength(1);
+  });
+
   it('pays again on the next day', async () => {
     await sendEvents(20, 'monday');
     advanceTime({ days: 1 });

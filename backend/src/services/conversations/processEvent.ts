@@ -4,9 +4,13 @@ import { Timestamp } from 'firebase-admin/firestore';
 import type { Database } from '../../database/database';
 import type { StoredEvent } from '../../database/documents';
 import { commitUnlessDuplicate } from '../../database/writeConflicts';
-import { findActiveUser, type User } from '../accounts/users';
-import { getCalendarDay } from '../calendarDays';
-import { incrementStreak, isStreakRewarded, rewardStreakIfDue } from '../coins/messageStreak';
+import { findActiveUser } from '../accounts/users';
+import {
+  findUnrewardedStreak,
+  incrementStreak,
+  rewardStreakIfDue,
+  type StreakKey,
+} from '../coins/messageStreak';
 import type { ServiceContext } from '../context';
 import { sendEventPush } from '../notifications/sendEventPush';
 import { applyEventEffect } from './eventEffects';
@@ -27,21 +31,19 @@ function addEventToSummary(database: Database, { conversationId, senderId, type 
   });
 }
 
-/** Counts `event` toward the streak exactly once, and returns false for a redelivery. */
-async function markEventProcessed(context: ServiceContext, event: StoredEvent, sender: User) {
+/** Counts `event` toward the streak `streakKey` exactly once, and returns false for a redelivery. */
+function markEventProcessed(
+  context: ServiceContext,
+  event: StoredEvent,
+  streakKey: StreakKey | null,
+) {
   const { database } = context;
-  const streakKey = { userId: sender.id, day: getCalendarDay(event.createdAt, sender.timeZone) };
-  const isStreakOpen = !(await isStreakRewarded(database, streakKey));
-
   const batch = database.firestore.batch();
   batch.create(database.getProcessedEvents(event.conversationId).doc(event.clientId), {
     expiresAt: Timestamp.fromMillis(context.getTime().toMillis() + PROCESSED_MARKER_TTL_MS),
   });
-  if (isStreakOpen) incrementStreak(database, batch, streakKey);
-  const isFirstDelivery = await commitUnlessDuplicate(batch);
-
-  if (isStreakOpen) await rewardStreakIfDue(context, streakKey);
-  return isFirstDelivery;
+  if (streakKey) incrementStreak(database, batch, streakKey);
+  return commitUnlessDuplicate(batch);
 }
 
 /** Runs at least once for each created event, in any order. */
@@ -54,6 +56,9 @@ export async function processEvent(context: ServiceContext, event: StoredEvent):
   const sender = findActiveUser(senderSnapshot);
   if (!conversation || !sender) return;
 
-  const isFirstDelivery = await markEventProcessed(context, event, sender);
+  const streakKey = await findUnrewardedStreak(context.database, sender, event.createdAt);
+  const isFirstDelivery = await markEventProcessed(context, event, streakKey);
+  // A redelivery repeats the reward but not the push, so the push goes first.
   if (isFirstDelivery) await sendEventPush(context, { event, conversation, sender });
+  if (streakKey) await rewardStreakIfDue(context, streakKey);
 }
