@@ -1,3 +1,4 @@
+import { FUNCTIONS_REGION } from '@poppet/core';
 import { setGlobalOptions } from 'firebase-functions/options';
 import { defineSecret, defineString } from 'firebase-functions/params';
 import { GatewayPushSender } from './adapters/gatewayPushSender';
@@ -9,7 +10,10 @@ import { createFunctions } from './createFunctions';
 defineString('APP_DOWNLOAD_URL', { description: 'HTTPS page that invite e-mails link to' });
 defineString('MAIL_FROM', { description: 'Sender address of invite and report e-mails' });
 defineString('SUPPORT_EMAIL', { description: 'Address that receives abuse reports' });
-setGlobalOptions({ secrets: [defineSecret('SMTP_URL'), defineSecret('PUSH_GATEWAY_URL')] });
+setGlobalOptions({
+  region: FUNCTIONS_REGION,
+  secrets: [defineSecret('SMTP_URL'), defineSecret('PUSH_GATEWAY_URL')],
+});
 
 export = createFunctions(() => {
   const config = parseConfig(process.env);

@@ -7,6 +7,9 @@ import type { ServiceContext } from '../services/context';
 import { processEvent } from '../services/conversations/processEvent';
 import { expireMatchQueue } from '../services/matching/matchQueue';
 
+/** The schedule completes the deletions that exceed the default timeout of `deleteAccount`. */
+const DELETION_SCHEDULE = { schedule: 'every 1 hours', timeoutSeconds: 540 };
+
 export function createBackgroundFunctions(getContext: () => ServiceContext) {
   return {
     onEventCreate: onDocumentCreated(
@@ -26,6 +29,8 @@ export function createBackgroundFunctions(getContext: () => ServiceContext) {
       },
     ),
     expireMatchQueue: onSchedule('every 1 minutes', () => expireMatchQueue(getContext())),
-    resumeAccountDeletions: onSchedule('every 1 hours', () => resumeAccountDeletions(getContext())),
+    resumeAccountDeletions: onSchedule(DELETION_SCHEDULE, () =>
+      resumeAccountDeletions(getContext()),
+    ),
   };
 }

@@ -1,5 +1,10 @@
 import { AppError, MEDIA_FUNCTION_NAMES } from '@poppet/core';
-import { onRequest, type HttpsFunction, type Request } from 'firebase-functions/https';
+import {
+  onRequest,
+  type HttpsFunction,
+  type HttpsOptions,
+  type Request,
+} from 'firebase-functions/https';
 import type { ServiceContext } from '../services/context';
 import { findMediaId } from '../services/media/mediaIds';
 import { deletePhoto, findPhoto } from '../services/media/photos';
@@ -13,6 +18,13 @@ type MethodHandler = (
   response: Response,
 ) => Promise<void>;
 
+const FUNCTION_OPTIONS: HttpsOptions = {
+  // Any origin is safe, because the credential is a header and never a cookie.
+  cors: true,
+  // A request holds several copies of its photo. By default, 80 requests would share 256 MiB.
+  memory: '1GiB',
+  concurrency: 30,
+};
 const HTTP_STATUS = { noContent: 204, notFound: 404, methodNotAllowed: 405 };
 const PHOTO_HEADERS = {
   'Cache-Control': 'private, max-age=31536000, immutable',
@@ -50,9 +62,8 @@ const handleDelete: MethodHandler = async (context, request, response) => {
 };
 
 export function createMediaFunctions(getContext: () => ServiceContext) {
-  // Any origin is safe, because the credential is a header and never a cookie.
   const defineFunction = (handlersByMethod: Record<string, MethodHandler>) =>
-    onRequest({ cors: true }, async (request, response) => {
+    onRequest(FUNCTION_OPTIONS, async (request, response) => {
       const handleMethod = handlersByMethod[request.method];
       if (!handleMethod) {
         response.set('Allow', Object.keys(handlersByMethod).join(', '));
