@@ -70,12 +70,15 @@ export const outboxSlice = createSlice({
       removeEntry(state, clientId);
     },
   },
+  // An unchanged state is not saved, so the early returns keep a stored value that failed to load.
   extraReducers: builder =>
     builder
       .addCase(connectivityChanged, state => {
+        if (state.entries.length === 0) return;
         state.offlineClientIds = state.entries.map(({ event }) => event.clientId);
       })
       .addCase(ownershipSlice.updateReceived, (state, { payload: { kind, documents } }) => {
+        if (state.sentGifts.length === 0) return;
         const appliedIds = documents.flatMap(({ appliedClientIds }) => appliedClientIds);
         // `appliedClientIds` is bounded, so it can have dropped the id of a stored gift.
         state.sentGifts = state.sentGifts.filter(

@@ -87,3 +87,12 @@ it.each([
 
   expect(session.select(selectDraft, CONVERSATION_ID)).toBe('');
 });
+
+it('does not overwrite an outbox that it cannot load at the start', async () => {
+  const storedValues = { 'poppet/ann/outbox': '{"version":2,"data":{}}' };
+
+  const session = await createChatSession({ storedValues });
+  await session.stop();
+
+  expect(session.environment.getStoredValues()).toMatchObject(storedValues);
+});
