@@ -1,4 +1,4 @@
-import { getPairId } from '@poppet/core';
+import { EMPTY_EVENT_CONTENT, getPairId } from '@poppet/core';
 import { createProfile } from '../services/accounts/createProfile';
 import { processEvent } from '../services/conversations/processEvent';
 import { acceptFriendRequest } from '../services/friendships/pendingRequests';
@@ -50,12 +50,9 @@ export async function storeEvent(overrides = {}) {
   advanceTime({ seconds: 1 });
   const { type = 'text' } = overrides;
   const event = {
+    ...EMPTY_EVENT_CONTENT,
     type,
     body: type === 'text' ? 'hello' : null,
-    itemId: null,
-    giftTo: null,
-    photoUrl: null,
-    photoAspectRatio: null,
     conversationId: getPairId('ann', 'bob'),
     senderId: 'ann',
     clientId: 'event-1',

@@ -13,12 +13,13 @@ export interface EventContent {
   photoAspectRatio: number | null;
 }
 
+/** What deleting a text, emoji or photo event clears. */
+export const DELETED_EVENT_CONTENT = { body: null, photoUrl: null, photoAspectRatio: null };
+
 export const EMPTY_EVENT_CONTENT = {
-  body: null,
+  ...DELETED_EVENT_CONTENT,
   itemId: null,
   giftTo: null,
-  photoUrl: null,
-  photoAspectRatio: null,
 } satisfies Omit<EventContent, 'type'>;
 
 /** `conversations/{pairId}/events/{clientId}` */

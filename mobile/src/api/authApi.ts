@@ -64,12 +64,7 @@ export function createAuthApi(auth: Auth): AuthApi {
         await reauthenticateWithCredential(user, credential);
       }),
 
-    refreshUser: () =>
-      runUserRequest(async user => {
-        await user.reload();
-        // The server reads the address and its verification from the token's claims.
-        await user.getIdToken(true);
-      }),
+    refreshUser: () => runUserRequest(user => user.reload()),
 
     changeEmail: newEmail =>
       runUserRequest(user => verifyBeforeUpdateEmail(user, normalizeEmail(newEmail))),

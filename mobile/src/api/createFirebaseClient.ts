@@ -1,4 +1,9 @@
-import type { EndpointName, EndpointRequest, EndpointResponse } from '@poppet/core';
+import {
+  FUNCTIONS_REGION,
+  type EndpointName,
+  type EndpointRequest,
+  type EndpointResponse,
+} from '@poppet/core';
 import { initializeApp, type FirebaseApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
 import { disableNetwork, enableNetwork, getFirestore, type Firestore } from 'firebase/firestore';
@@ -9,8 +14,6 @@ import { createListenerApi } from './listenerApi';
 import { createQueryApi } from './queryApi';
 import { runRequest } from './runRequest';
 import { createWriteApi } from './writeApi';
-
-const FUNCTIONS_REGION = 'us-central1';
 
 interface FirebaseClientConfig {
   options: FirebaseOptions & { projectId: string };

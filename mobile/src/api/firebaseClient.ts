@@ -103,7 +103,7 @@ export interface ListenerApi {
   ): Unsubscribe;
   /** Reports the newest page, without the writes that the server has not committed. */
   observeLatestEvents(conversationId: string, observer: Observer<Page<EventDocument>>): Unsubscribe;
-  /** Reports the most recently unsent events, which can be older than the newest page. */
+  /** Reports the most recently deleted events, which can be older than the newest page. */
   observeDeletedEvents(conversationId: string, observer: Observer<EventDocument[]>): Unsubscribe;
   /** Reports each typing write that `userId` makes while this client is connected. */
   observeTyping(conversationId: string, userId: string, observer: Observer<void>): Unsubscribe;

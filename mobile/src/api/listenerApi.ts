@@ -1,4 +1,4 @@
-import type { EventDocument } from '@poppet/core';
+import { getDailyActivityId, type EventDocument } from '@poppet/core';
 import { collection, doc, limit, orderBy, query, where, type Firestore } from 'firebase/firestore';
 import type { ListenerApi } from './firebaseClient';
 import {
@@ -32,7 +32,7 @@ export function createListenerApi(firestore: Firestore): ListenerApi {
     observeMatchQueueEntry: (userId, observer) =>
       observeDocument(doc(firestore, 'matchQueue', userId), observer),
     observeDailyActivity: (userId, day, observer) =>
-      observeDocument(doc(firestore, 'dailyActivity', `${userId}_${day}`), observer),
+      observeDocument(doc(firestore, 'dailyActivity', getDailyActivityId(userId, day)), observer),
     observeOwnership: (userId, observer) =>
       observeCollection(queryByOwner('ownership', 'userId', userId), observer),
     observeBlocks: (userId, observer) =>

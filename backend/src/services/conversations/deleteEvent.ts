@@ -1,4 +1,9 @@
-import { AppError, type EndpointRequest, type EventType } from '@poppet/core';
+import {
+  AppError,
+  DELETED_EVENT_CONTENT,
+  type EndpointRequest,
+  type EventType,
+} from '@poppet/core';
 import type { ServiceContext } from '../context';
 import { findMediaId } from '../media/mediaIds';
 import { deletePhoto } from '../media/photos';
@@ -25,9 +30,7 @@ export async function deleteEvent(
   const mediaId = findMediaId(event.photoUrl);
   if (mediaId) await deletePhoto(database, userId, mediaId);
   await events.doc(clientId).update({
-    body: null,
-    photoUrl: null,
-    photoAspectRatio: null,
+    ...DELETED_EVENT_CONTENT,
     deletedAt: event.deletedAt ?? getTime(),
   });
   await updateSummary(database, conversationId, () => deriveLastEvent(events));

@@ -1,8 +1,8 @@
 import {
   AppError,
   type EndpointRequest,
-  type EndpointResponse,
   type EventDocument,
+  type EventReceipt,
 } from '@poppet/core';
 import type { Database } from '../../database/database';
 import { setMood } from '../accounts/moods';
@@ -10,7 +10,6 @@ import type { ServiceContext } from '../context';
 import { assertCanSend, requireMembership } from './membership';
 
 type EventKey = Pick<EventDocument, 'conversationId' | 'clientId'>;
-export type EventReceipt = EndpointResponse<'resolveDeniedEvent'>;
 
 /** Returns the receipt of an event that `senderId` has already stored. */
 export async function findEventReceipt(

@@ -74,7 +74,7 @@ describe('after a decline', () => {
     await expect(requestBob()).rejects.toMatchObject({ code: 'friend_request_cooldown' });
   });
 
-  it('accepts the requester on day 30', async () => {
+  it('allows a new request on day 30', async () => {
     advanceTime({ days: 30 });
 
     expect(await requestBob()).toEqual({ status: 'pending' });
@@ -86,7 +86,7 @@ describe('after a decline', () => {
     await expect(requestBob()).rejects.toMatchObject({ code: 'friend_request_cooldown' });
   });
 
-  it('accepts a request from the user who declined', async () => {
+  it('allows a request from the user who declined', async () => {
     expect(await requestAnn()).toEqual({ status: 'pending' });
   });
 });

@@ -1,3 +1,4 @@
+import { EMPTY_EVENT_CONTENT } from '@poppet/core';
 import { FieldValue } from 'firebase-admin/firestore';
 import { requireCaller } from '../accounts/users';
 import { incrementQuantity, readOwnership, writeOwnership } from '../catalog/ownership';
@@ -35,10 +36,8 @@ export async function commitGift(
     }
     if (isDelivered) {
       transaction.create(database.getEvents(event.conversationId).doc(clientId), {
+        ...EMPTY_EVENT_CONTENT,
         ...event,
-        body: null,
-        photoUrl: null,
-        photoAspectRatio: null,
         night: false,
         createdAt: FieldValue.serverTimestamp(),
       });

@@ -105,7 +105,7 @@ describe('sendGift', () => {
 });
 
 describe('consumeGift', () => {
-  it('uses up a received gift once when the call is repeated', async () => {
+  it('consumes a received gift once when the call is repeated', async () => {
     await sendKitten();
 
     await consumeKitten('bob');

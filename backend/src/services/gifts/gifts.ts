@@ -1,7 +1,7 @@
-import { AppError, type EndpointRequest } from '@poppet/core';
+import { AppError, type EndpointRequest, type EventReceipt } from '@poppet/core';
 import { requireItemOfKind } from '../catalog/ownership';
 import type { ServiceContext } from '../context';
-import { findEventReceipt, type EventReceipt } from '../conversations/eventReceipts';
+import { findEventReceipt } from '../conversations/eventReceipts';
 import { assertCanSend, requireMembership } from '../conversations/membership';
 import { commitGift } from './commitGift';
 import type { GiftEvent } from './giftQuantities';

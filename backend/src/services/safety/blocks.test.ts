@@ -73,7 +73,7 @@ describe('between strangers', () => {
     await blockBob();
   });
 
-  it("accepts the blocked user's friend request and does not announce it", async () => {
+  it("stores the blocked user's friend request without a notification or push", async () => {
     const response = await sendFriendRequest(context, 'bob', { userId: 'ann' });
 
     expect(response).toEqual({ status: 'pending' });
@@ -87,7 +87,7 @@ describe('between strangers', () => {
     await expect(result).rejects.toMatchObject({ code: 'user_blocked' });
   });
 
-  it("accepts the blocker's friend request after unblocking", async () => {
+  it("allows the blocker's friend request after unblocking", async () => {
     await unblockUser(context, 'ann', { userId: 'bob' });
 
     expect(await sendFriendRequest(context, 'ann', { userId: 'bob' })).toEqual({

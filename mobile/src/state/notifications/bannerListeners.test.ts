@@ -62,7 +62,7 @@ it.each([
 
 it.each([
   ['an own event', { senderId: USER_ID }],
-  ['an unsent event', { body: null, deletedAt: 101 }],
+  ['a deleted event', { body: null, deletedAt: 101 }],
   ['an event that was known already', { createdAt: 50 }],
 ])('shows no banner for %s', (_description, eventFields) => {
   receiveEvent(eventFields, { placeId: 'place_paris' });

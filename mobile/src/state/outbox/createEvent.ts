@@ -1,15 +1,7 @@
-import type { EventContent } from '@poppet/core';
+import { EMPTY_EVENT_CONTENT, type EventContent } from '@poppet/core';
 import { v4 as createUuid } from 'uuid';
 import type { NewEvent } from '../../api/firebaseClient';
 import { isEmojiOnly } from './isEmojiOnly';
-
-const EMPTY_CONTENT = {
-  body: null,
-  itemId: null,
-  giftTo: null,
-  photoUrl: null,
-  photoAspectRatio: null,
-};
 
 /** The fields that `type` uses. */
 export type NewContent = Pick<EventContent, 'type'> & Partial<EventContent>;
@@ -24,7 +16,7 @@ export function createEvent(
   content: NewContent,
 ): NewEvent {
   return {
-    ...EMPTY_CONTENT,
+    ...EMPTY_EVENT_CONTENT,
     ...content,
     conversationId,
     clientId: createUuid(),

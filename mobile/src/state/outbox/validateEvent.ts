@@ -1,18 +1,19 @@
-import { AppError, findItemOfKind, MAX_EVENT_BODY_LENGTH } from '@poppet/core';
+import { AppError, findItemOfKind, MAX_EVENT_BODY_LENGTH, subtractGift } from '@poppet/core';
 import type { NewEvent } from '../../api/firebaseClient';
 import { selectGiftCount, selectOwnedItemIds } from '../ownership/ownershipSelectors';
 import type { RootState } from '../store';
 
-function validateItem(state: RootState, { type, itemId }: NewEvent) {
+function validateItem(state: RootState, event: NewEvent) {
+  const { type, itemId } = event;
   if (type === 'text' || type === 'emoji' || type === 'photo') return;
 
   const item = findItemOfKind(type === 'gift_use' ? 'gift' : type, itemId);
   if (!item) throw new AppError('item_not_found', `itemId ${itemId} is not valid for type ${type}`);
 
   if (item.kind === 'gift') {
-    const { quantity, readyQuantity } = selectGiftCount(state, item.id);
-    const availableCount = type === 'gift_use' ? quantity + readyQuantity : quantity;
-    if (availableCount === 0) throw new AppError('gift_out_of_stock', `no ${item.id} is left`);
+    if (!subtractGift(selectGiftCount(state, item.id), event)) {
+      throw new AppError('gift_out_of_stock', `quantity of ${item.id} is 0`);
+    }
   } else if (!selectOwnedItemIds(state).has(item.id)) {
     throw new AppError('item_not_owned', `the user does not own ${item.id}`);
   }

@@ -1,7 +1,7 @@
 import type { StartListening } from '../store';
 import { ignoreFailure } from '../sync/failures';
 import { loadingRetried } from '../sync/listenerErrorsSlice';
-import { whenBecomesTrue } from '../sync/predicates';
+import { matchChangeToTrue } from '../sync/predicates';
 import { selectIsActiveWithProfile } from '../user/userSelectors';
 import { selectHasProfile, selectUser, userReceived } from '../user/userSlice';
 import { selectAuthUser, selectIsActive, selectIsForeground, selectIsOnline } from './sessionSlice';
@@ -9,7 +9,7 @@ import { selectAuthUser, selectIsActive, selectIsForeground, selectIsOnline } fr
 export function addSessionListeners(startListening: StartListening): void {
   for (const selectFlag of [selectIsOnline, selectIsForeground]) {
     startListening({
-      predicate: whenBecomesTrue(selectFlag),
+      predicate: matchChangeToTrue(selectFlag),
       effect: (_action, { dispatch, extra }) => {
         extra.firebaseClient.reconnect().catch(ignoreFailure);
         dispatch(loadingRetried());
@@ -19,7 +19,7 @@ export function addSessionListeners(startListening: StartListening): void {
 
   // The user opens the verification link in another app and then returns.
   startListening({
-    predicate: whenBecomesTrue(selectIsActive),
+    predicate: matchChangeToTrue(selectIsActive),
     effect: async (_action, { getState, extra }) => {
       if (selectAuthUser(getState())?.isEmailVerified) return;
       await extra.firebaseClient.auth.refreshUser().catch(ignoreFailure);
@@ -28,7 +28,7 @@ export function addSessionListeners(startListening: StartListening): void {
 
   // An interrupted deletion resumes without the password.
   startListening({
-    predicate: whenBecomesTrue(selectIsActiveWithProfile),
+    predicate: matchChangeToTrue(selectIsActiveWithProfile),
     effect: async (_action, { getState, extra }) => {
       if (!selectUser(getState()).deletionStartedAt) return;
       await extra.firebaseClient.callEndpoint('deleteAccount', {}).catch(ignoreFailure);

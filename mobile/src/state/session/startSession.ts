@@ -50,14 +50,14 @@ export async function startSession({
 }: SessionConfig): Promise<Session> {
   const { firebaseClient, fileStore, notificationPresenter, pushService } = services;
   const userStorage = { storage: environment.storage, userId };
-  let ending: Promise<void> | undefined;
+  let endSessionPromise: Promise<void> | undefined;
 
   const { store, listeners } = createAppStore(
     { ...(await loadStoredState(userStorage)), session: createSessionState(userId) },
     {
       ...services,
       saveOutbox: (): Promise<void> => persistence.saveOutbox(),
-      endSession: () => (ending ??= endSession()),
+      endSession: () => (endSessionPromise ??= endSession()),
     },
   );
   const persistence = startPersistence(store, userStorage);

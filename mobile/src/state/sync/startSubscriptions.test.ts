@@ -1,7 +1,7 @@
 import { createChatSession } from '../testing/createChatSession';
 import { buildConversation, buildEvent, buildFriendship, PARTNER_ID } from '../testing/documents';
 
-it.each([50, 500])('opens 11 listeners for %i friends and an open chat', async friendCount => {
+it.each([1, 50, 500])('opens 11 listeners for %i friends and an open chat', async friendCount => {
   const otherIds = Array.from({ length: friendCount - 1 }, (_, index) => `user${index}`);
   const partnerIds = [PARTNER_ID, ...otherIds];
 

@@ -1,4 +1,4 @@
-import { getErrorCode } from '@poppet/core';
+import { DELETED_EVENT_CONTENT, getErrorCode } from '@poppet/core';
 import { requireConnection } from '../session/requireConnection';
 import type { AppThunk } from '../store';
 import { olderPageStatusChanged } from './openChatSlice';
@@ -36,10 +36,9 @@ export function unsendEvent(conversationId: string, clientId: string): AppThunk 
       if (getErrorCode(error) !== 'event_not_found') throw error;
     }
 
-    const clearedFields = { body: null, photoUrl: null, photoAspectRatio: null };
     const events = selectSentEvents(getState(), conversationId)
       .filter(event => event.clientId === clientId && !event.deletedAt)
-      .map(event => ({ ...event, ...clearedFields, deletedAt: Date.now() }));
+      .map(event => ({ ...event, ...DELETED_EVENT_CONTENT, deletedAt: Date.now() }));
     dispatch(deletedEventsReceived({ conversationId, events }));
   };
 }
