@@ -21,7 +21,12 @@ export function ChatBody({ notices, children, ...drawerProps }: ChatBodyProps) {
 
   return (
     <View style={styles.fill}>
-      <View aria-hidden={hasDrawer && inputPanel.type === 'drawer'} style={styles.fill}>
+      {/* A collapsable view would reattach the native timeline whenever `aria-hidden` changes. */}
+      <View
+        collapsable={false}
+        aria-hidden={hasDrawer && inputPanel.type === 'drawer'}
+        style={styles.fill}
+      >
         {!inputPanel.isSceneCollapsed && notices}
         <View style={styles.fill}>
           {children}

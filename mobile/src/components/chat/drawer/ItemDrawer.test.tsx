@@ -1,5 +1,6 @@
 import { act, screen, within } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
+import ActionSheet from 'react-native-actions-sheet';
 import { buildOwnership } from '../../../state/testing/documents';
 import { pressButton, pressControl, pressTab } from '../../../testing/controls';
 import { advanceTime, installFakeTimers } from '../../../testing/fakeTimers';
@@ -24,6 +25,15 @@ it('mounts its tiles hidden before the first tap', async () => {
   await advanceTime(700);
 
   expect(screen.getByText('Hug', { includeHiddenElements: true })).not.toBeVisible();
+});
+
+it('commits its expanded state when the sheet reaches the open position', async () => {
+  await renderChat();
+  await openDrawer('Actions');
+
+  await act(async () => screen.UNSAFE_getByType(ActionSheet).props.onChange(100));
+
+  expect(screen.getByLabelText('Drawer')).toBeExpanded();
 });
 
 it('plays a tapped action without waiting for the server', async () => {

@@ -1,4 +1,4 @@
-import { memo, useCallback } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
 import { selectRecentItemIds } from '../../../state/composer/recentsSlice';
@@ -27,6 +27,9 @@ export const ItemDrawer = memo(function ItemDrawer({
   const isOpen = type === 'drawer';
   const closeDrawer = useCallback(() => show('none'), [show]);
   const { sheetProps, dragGesture } = useDrawerPosition(isOpen, sheetHeight, closeDrawer);
+  // Reanimated moves the sheet without updating the tree that Pressable measures, so a tap that
+  // moves at all would be canceled. The React commit of this state updates that tree.
+  const [isExpanded, setIsExpanded] = useState(false);
   // The order is constant while the drawer is open, so that no tile moves under the user's finger.
   const recentItemIds = useAppSelector(
     selectRecentItemIds,
@@ -38,6 +41,7 @@ export const ItemDrawer = memo(function ItemDrawer({
       role="region"
       aria-label="Drawer"
       aria-hidden={!isOpen}
+      aria-expanded={isExpanded}
       onAccessibilityEscape={closeDrawer}
       style={[styles.clip, !isOpen && styles.closed]}
     >
@@ -51,6 +55,7 @@ export const ItemDrawer = memo(function ItemDrawer({
           keyboardHandlerEnabled={false}
           useBottomSafeAreaPadding={false}
           disableElevation
+          onChange={visiblePercent => setIsExpanded(visiblePercent === 100)}
           openAnimationConfig={SPRING}
           containerStyle={{ ...styles.sheet, height: sheetHeight }}
         >
