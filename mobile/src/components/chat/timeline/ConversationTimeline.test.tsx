@@ -66,6 +66,19 @@ describe('events', () => {
     expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/surf');
   });
 
+  it('opens a link through its screen reader action', async () => {
+    jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await renderChat({ events: [buildEvent({ body: 'see example.com/tide' })] });
+    const bubble = screen.getByLabelText('Theo: see example.com/tide');
+    const [action] = bubble.props.accessibilityActions;
+
+    await fireEventAsync(bubble, 'accessibilityAction', {
+      nativeEvent: { actionName: action.name },
+    });
+
+    expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/tide');
+  });
+
   it('marks a message that the partner has read', async () => {
     await renderChat({
       conversation: { lastReadAt: { theo: 100 } },

@@ -13,7 +13,11 @@ export function HistoryStatusRow({ status, onRetry }: HistoryStatusRowProps) {
   return (
     <View style={styles.row}>
       {status === 'loading' && (
-        <ActivityIndicator aria-label="Loading older messages" color={colors.textSecondary} />
+        <ActivityIndicator
+          accessible
+          accessibilityLabel="Loading older messages"
+          color={colors.textSecondary}
+        />
       )}
       {status === 'error' && (
         <>

@@ -1,5 +1,5 @@
-import { Linking, StyleSheet, Text } from 'react-native';
-import { useToast } from '../../../hooks/useToast';
+import { StyleSheet, Text } from 'react-native';
+import { useOpenLink } from './useOpenLink';
 
 interface MessageLinkProps {
   text: string;
@@ -8,12 +8,10 @@ interface MessageLinkProps {
 }
 
 export function MessageLink({ text, url, onLongPress }: MessageLinkProps) {
-  const { showErrorText } = useToast();
-  const openLink = () =>
-    Linking.openURL(url).catch(() => showErrorText("Couldn't open that link."));
+  const openLink = useOpenLink();
 
   return (
-    <Text role="link" onPress={openLink} onLongPress={onLongPress} style={styles.link}>
+    <Text role="link" onPress={() => openLink(url)} onLongPress={onLongPress} style={styles.link}>
       {text}
     </Text>
   );

@@ -6,6 +6,7 @@ import { getCornerStyle } from './getCornerStyle';
 import { MessageLink } from './MessageLink';
 import { splitLinks } from './splitLinks';
 import type { EventViewProps } from './eventViewProps';
+import { useOpenLink } from './useOpenLink';
 
 /** In UTF-16 units. A longer row of emojis would fill the timeline at the large size. */
 const MAX_LARGE_EMOJI_LENGTH = 36;
@@ -17,12 +18,19 @@ export function TextBubble(props: EventViewProps) {
   const parts = details.isMatch ? [{ text, url: null }] : splitLinks(text);
   const isLargeEmoji = event.type === 'emoji' && text.length <= MAX_LARGE_EMOJI_LENGTH;
   const openMenu = () => handlers.onOpenMenu?.(event);
+  const openLink = useOpenLink();
+  // A screen reader treats the bubble as one element, and cannot focus a link inside it.
+  const linkActions = parts.flatMap(part =>
+    part.url === null ? [] : { name: part.url, label: `Open ${part.text}` },
+  );
 
   return (
     <Touchable
       accessibilityLabel={`${isOwn ? 'You' : details.partnerName}: ${text}`}
       onPress={event.delivery.status === 'failed' ? () => handlers.onRetry?.(event) : undefined}
       onLongPress={openMenu}
+      accessibilityActions={linkActions}
+      onAccessibilityAction={({ nativeEvent }) => openLink(nativeEvent.actionName)}
       style={
         isLargeEmoji
           ? styles.emojiBox
