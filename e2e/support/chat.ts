@@ -1,3 +1,4 @@
+import { EMPTY_EVENT_CONTENT } from '@poppet/core';
 import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { FieldValue } from 'firebase-admin/firestore';
@@ -86,15 +87,11 @@ export async function addEvent(conversationId, sender, fields) {
   await getEventCollection(conversationId)
     .doc(clientId)
     .set({
+      ...EMPTY_EVENT_CONTENT,
       conversationId,
       clientId,
       senderId: sender.userId,
       type: 'text',
-      body: null,
-      itemId: null,
-      giftTo: null,
-      photoUrl: null,
-      photoAspectRatio: null,
       night: false,
       createdAt: FieldValue.serverTimestamp(),
       ...fields,
