@@ -27,7 +27,7 @@ interface PhoneState {
   lastHaptic: { type: HapticType; playedAt: number } | null;
 }
 
-const stateChanges = createEmitter<void>();
+const stateChanges = createEmitter<PhoneState>();
 let phoneState: PhoneState = {
   isLocked: false,
   dialogQueue: [],
@@ -42,7 +42,7 @@ export function getPhoneState(): PhoneState {
 
 export function updatePhoneState(changes: Partial<PhoneState>): void {
   phoneState = { ...phoneState, ...changes };
-  stateChanges.emit();
+  stateChanges.emit(phoneState);
 }
 
 export function usePhoneState(): PhoneState {
