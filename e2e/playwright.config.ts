@@ -14,17 +14,11 @@ export default defineConfig({
   outputDir: '../output/playwright',
   reporter: 'list',
   fullyParallel: true,
-  workers: 2,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   projects: [
     { name: 'flows', testDir: 'flows', use: { timezoneId: getNoonTimeZone() } },
-    {
-      name: 'screenshots',
-      testDir: 'screenshots',
-      timeout: 240_000,
-      use: { deviceScaleFactor: 2 },
-    },
+    { name: 'screenshots', testDir: 'screenshots', timeout: 240_000 },
   ],
   use: {
     baseURL: PREVIEW_URL,
