@@ -22,3 +22,8 @@
   font-weight: 700;
   src: local('Inter-Bold');
 }
+
+/* react-native-web ignores the line break strategies that AppText sets for centered text. */
+[style*='text-align: center'] {
+  text-wrap-style: balance;
+}

@@ -56,5 +56,13 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
   },
-  badge: { position: 'absolute', top: 1, left: '52%' },
+  badge: {
+    position: 'absolute',
+    top: 1,
+    right: '50%',
+    marginRight: -25,
+    minWidth: 18,
+    minHeight: 18,
+    paddingHorizontal: spacing.xs,
+  },
 });

@@ -7,7 +7,7 @@ const ASPECT_RATIO = PLACE_BOUNDS.width / PLACE_BOUNDS.height;
 const GROUND_FRACTION = -STAGE_BOUNDS.y / STAGE_BOUNDS.height;
 
 /** A tall scene zooms in until this many rig units fill its width. */
-const MIN_VISIBLE_STAGE_WIDTH = 490;
+const MIN_VISIBLE_STAGE_WIDTH = 550;
 
 /** Heights above the ground in rig units. */
 const FACE_HEIGHT = 248;

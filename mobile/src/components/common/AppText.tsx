@@ -17,6 +17,9 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // These two keep a single word from ending up alone on the last line.
+      lineBreakStrategyIOS="standard"
+      textBreakStrategy={align === 'center' ? 'balanced' : 'highQuality'}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

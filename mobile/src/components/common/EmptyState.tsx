@@ -6,17 +6,21 @@ import { StateMessage } from './StateMessage';
 interface EmptyStateProps {
   /** The prop that the user's avatar holds. */
   heldImage: number;
+  /** The avatar's height as a fraction of the window's height. */
+  heightRatio?: number;
   title: string;
   message: string;
   /** The buttons under the text. */
   children?: ReactNode;
 }
 
-export function EmptyState({ heldImage, ...messageProps }: EmptyStateProps) {
+export function EmptyState({ heldImage, heightRatio, ...messageProps }: EmptyStateProps) {
   const avatar = useOwnAvatar();
   return (
     <StateMessage
-      illustration={<AvatarIllustration avatar={avatar} heldImage={heldImage} />}
+      illustration={
+        <AvatarIllustration avatar={avatar} heldImage={heldImage} heightRatio={heightRatio} />
+      }
       {...messageProps}
     />
   );

@@ -23,6 +23,8 @@ import { MeetCard } from './MeetCard';
 import { PrivateModeHint } from './PrivateModeHint';
 import { UserRow } from './UserRow';
 
+const AVATAR_HEIGHT_RATIO_UNDER_CARD = 0.21;
+
 function renderItem({ item }: ListRenderItemInfo<FriendListItem>) {
   if (item.type === 'title') return <SectionTitle title={item.title} />;
   const { userId, profile } = item.person;
@@ -38,17 +40,18 @@ export function FriendList() {
   const currentTime = useCurrentTime();
   const [searchText, setSearchText] = useState('');
   const hasPeople = incomingRequests.length + sentRequests.length + friends.length > 0;
-  const isSearching = hasPeople && searchText !== '';
+  const isSearching = searchText !== '';
   const matchingBanner = isPrivateOnly ? <PrivateModeHint /> : <MeetCard />;
 
-  if (!hasPeople && isPrivateOnly) {
+  if (!hasPeople) {
     return (
       <>
         {matchingBanner}
         <EmptyState
           heldImage={giftImage}
+          heightRatio={isPrivateOnly ? undefined : AVATAR_HEIGHT_RATIO_UNDER_CARD}
           title="No friends here yet"
-          message="Add someone by name, or invite them."
+          message="Add or invite someone you know."
         >
           <Button label="Invite friends" onPress={() => navigation.navigate('Invite')} />
         </EmptyState>
@@ -58,13 +61,11 @@ export function FriendList() {
 
   return (
     <>
-      {hasPeople && (
-        <SearchField
-          accessibilityLabel="Search friends"
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-      )}
+      <SearchField
+        accessibilityLabel="Search friends"
+        value={searchText}
+        onChangeText={setSearchText}
+      />
       <ScreenList
         data={buildFriendListItems({
           incomingRequests,
@@ -77,15 +78,7 @@ export function FriendList() {
         ListHeaderComponent={isSearching ? null : matchingBanner}
         ListHeaderComponentStyle={styles.header}
         ListFooterComponent={isSearching ? null : InviteCard}
-        ListEmptyComponent={
-          <NoResults
-            message={
-              isSearching
-                ? 'No friends with that name.'
-                : 'No friends here yet. Meet someone new, or invite someone you know.'
-            }
-          />
-        }
+        ListEmptyComponent={<NoResults message="No friends with that name." />}
       />
     </>
   );

@@ -55,7 +55,9 @@ export function ProfileOverview({ person, isInChat, onSelectAction }: ProfileOve
           />
         )}
         {!isFriend && !isDeleted && (
-          <RelationshipControls userId={userId} displayName={profile.displayName} />
+          <View style={styles.controls}>
+            <RelationshipControls userId={userId} displayName={profile.displayName} />
+          </View>
         )}
       </View>
       {isFriend && <FriendFacts userId={userId} />}
@@ -70,10 +72,12 @@ const styles = StyleSheet.create({
   container: { gap: spacing.md, paddingBottom: spacing.sm },
   nameRow: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
     paddingLeft: 20,
     paddingRight: spacing.lg,
   },
-  name: { flex: 1 },
+  name: { flexGrow: 1, flexShrink: 1 },
+  controls: { flexDirection: 'row', gap: spacing.sm },
 });

@@ -16,7 +16,7 @@ export function ForgotPasswordButton() {
 
   return (
     <Button
-      label="Forgot password?"
+      label="Forgot your password?"
       variant="text"
       size="compact"
       isBusy={resetTask.isRunning}

@@ -9,7 +9,7 @@ export function ChatsScreen() {
   return (
     <Screen>
       <ChatsHeader />
-      <ConnectionPill offlineText="You're offline. Messages will send when you're back." />
+      <ConnectionPill offlineText="You're offline. Messages will send later." />
       <LoadBoundary
         source="conversations"
         skeleton={<ChatsSkeleton />}

@@ -22,6 +22,13 @@ describe('FriendsScreen', () => {
     expect(queryButton(/^Private Chats Only is on/)).toBeOnTheScreen();
   });
 
+  it('shows the empty state under the matching button', async () => {
+    await renderFriends({ user: { privateOnly: false }, friendships: [] });
+
+    expect(queryButton('Find me a new friend')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'No friends here yet' })).toBeOnTheScreen();
+  });
+
   it.each([
     ['Accept Theo', 'acceptFriendRequest', 'theo'],
     ['Decline Theo', 'declineFriendRequest', 'theo'],

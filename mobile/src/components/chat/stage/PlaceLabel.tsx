@@ -14,9 +14,11 @@ interface PlaceLabelProps {
 /** Hidden while the partner speaks, because the speech bubble needs the same corner. */
 export function PlaceLabel({ name, isNight, player }: PlaceLabelProps) {
   const speech = useSyncExternalStore(player.subscribe, () => player.getState().speech.partner);
+  // On one line, a name of two words would cover the effect of the partner's mood.
+  const text = name.replace(' ', '\n');
   return (
     speech === null && (
-      <StageLabel icon={isNight ? Moon : MapPin} text={name} style={styles.label} />
+      <StageLabel icon={isNight ? Moon : MapPin} text={text} style={styles.label} />
     )
   );
 }

@@ -26,7 +26,7 @@ const styles = StyleSheet.create({
     gap: 5,
     paddingHorizontal: 10,
     paddingVertical: 6,
-    borderRadius: radii.full,
+    borderRadius: radii.bubble,
     backgroundColor: colors.overlayBackground,
     pointerEvents: 'none',
   },

@@ -15,6 +15,10 @@ import { PurchaseSuccess } from './PurchaseSuccess';
 import { useCheckout } from './useCheckout';
 import type { NextStep } from './useNextStep';
 
+/** The status bar and everything in the sheet but the preview. */
+const ITEM_CONTROLS_HEIGHT = 350;
+const PACK_CONTROLS_HEIGHT = 410;
+
 interface ItemDetailsProps {
   item: CatalogItem;
   avatar: Avatar;
@@ -40,7 +44,12 @@ export function ItemDetails({ item, avatar, getNextStep, onClose }: ItemDetailsP
   return (
     <>
       <ItemHeader item={item} />
-      <ItemPreview item={previewedItem} avatar={avatar} isCelebrating={step.name === 'purchased'} />
+      <ItemPreview
+        item={previewedItem}
+        avatar={avatar}
+        isCelebrating={step.name === 'purchased'}
+        reservedHeight={item.kind === 'pack' ? PACK_CONTROLS_HEIGHT : ITEM_CONTROLS_HEIGHT}
+      />
       {item.kind === 'pack' && step.name !== 'confirmation' && (
         <PackContents
           pack={item}

@@ -10,14 +10,23 @@ import { ClosetStage } from '../../closet/ClosetStage';
 import { Confetti } from '../Confetti';
 import { ScenePreview } from './ScenePreview';
 
+const MIN_HEIGHT = 150;
+
 interface ItemPreviewProps {
   item: CatalogItem;
   avatar: Avatar;
   isCelebrating: boolean;
+  /** The height that the rest of the sheet needs. A short window crops the preview to leave it. */
+  reservedHeight: number;
 }
 
-export function ItemPreview({ item, avatar, isCelebrating }: ItemPreviewProps) {
-  const width = useWindowDimensions().width - 2 * spacing.xl;
+export function ItemPreview({ item, avatar, isCelebrating, reservedHeight }: ItemPreviewProps) {
+  const windowSize = useWindowDimensions();
+  const width = windowSize.width - 2 * spacing.xl;
+  const height = Math.min(
+    getSceneHeight(width),
+    Math.max(windowSize.height - reservedHeight, MIN_HEIGHT),
+  );
   const isActive = useAppSelector(selectIsForeground);
   // ClosetStage restarts its reaction whenever the identity of its avatar changes.
   const dressedAvatar = useMemo(
@@ -32,7 +41,7 @@ export function ItemPreview({ item, avatar, isCelebrating }: ItemPreviewProps) {
           avatar={dressedAvatar}
           slot={item.slot}
           reaction={isCelebrating ? 'cheer' : 'admire'}
-          height={getSceneHeight(width)}
+          height={height}
           isActive={isActive}
         />
       ) : (
@@ -40,6 +49,7 @@ export function ItemPreview({ item, avatar, isCelebrating }: ItemPreviewProps) {
           item={item}
           avatar={avatar}
           width={width}
+          height={height}
           isActive={isActive}
           isCelebrating={isCelebrating}
         />

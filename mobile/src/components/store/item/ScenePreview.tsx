@@ -14,12 +14,20 @@ interface ScenePreviewProps {
   item: CatalogItem;
   avatar: Avatar;
   width: number;
+  height: number;
   isActive: boolean;
   isCelebrating: boolean;
 }
 
 /** Shows an action, a gift, a mood or a place. Day and night alternate until the user picks one. */
-export function ScenePreview({ item, avatar, width, isActive, isCelebrating }: ScenePreviewProps) {
+export function ScenePreview({
+  item,
+  avatar,
+  width,
+  height,
+  isActive,
+  isCelebrating,
+}: ScenePreviewProps) {
   const player = usePreviewPlayer(item, isActive, isCelebrating);
   const [timeOfDay, setTimeOfDay] = useState({ isNight: false, isChosen: false });
   const hasNight = item.kind === 'place' && item.nightChance > 0;
@@ -37,6 +45,7 @@ export function ScenePreview({ item, avatar, width, isActive, isCelebrating }: S
     <>
       <Scene
         width={width}
+        height={height}
         placeId={item.kind === 'place' ? item.id : DEFAULT_PLACE_ID}
         isNight={hasNight && timeOfDay.isNight}
         partner={PARTNER}
