@@ -9,9 +9,11 @@ import { wearItem } from './avatarEdits';
 import { ClosetTile } from './ClosetTile';
 import type { EditorAction } from './editorState';
 import { LOCKED_ITEM_BAR_HEIGHT } from './LockedItemBar';
+import { useInitialRow } from './useInitialRow';
 
 const NO_ITEM = { id: 'none', name: 'None', price: 0, isLocked: false };
 
+const COLUMN_COUNT = 3;
 /** Smaller tiles show more of the range of skin tones without scrolling. */
 const SKIN_COLUMN_COUNT = 4;
 const MIN_WIDTH_FOR_SKIN_COLUMNS = 375;
@@ -41,12 +43,16 @@ export function ClosetGrid({ avatar, slot, onEdit }: ClosetGridProps) {
   // A new color redraws every tile, which must not delay the preview.
   const tileAvatar = useDeferredValue(avatar);
   const isWindowWide = useWindowDimensions().width >= MIN_WIDTH_FOR_SKIN_COLUMNS;
-  const columnCount = slot === 'skin' && isWindowWide ? SKIN_COLUMN_COUNT : undefined;
+  const columnCount = slot === 'skin' && isWindowWide ? SKIN_COLUMN_COUNT : COLUMN_COUNT;
   const artSize = useTileArtSize(columnCount).height;
   const paddingBottom = useBottomClearance() + LOCKED_ITEM_BAR_HEIGHT;
+  const wornIndex = options.findIndex(({ id }) => id === (avatar.slots[slot] ?? NO_ITEM.id));
+  const wornRowIndex = Math.floor(wornIndex / columnCount);
+  const initialRowProps = useInitialRow<typeof NO_ITEM>(wornRowIndex, paddingBottom);
 
   return (
     <TileGrid
+      {...initialRowProps}
       items={options}
       columnCount={columnCount}
       paddingBottom={paddingBottom}

@@ -69,6 +69,14 @@ describe('editing', () => {
     expect(getSavedAvatar(backend).slots.headwear).toBeNull();
   });
 
+  it('opens a grid at the row of the worn item', async () => {
+    const avatar = { ...DEFAULT_AVATAR, slots: { ...DEFAULT_AVATAR.slots, skin: 'skin_ebony' } };
+
+    await renderCloset({ user: { avatar } });
+
+    expect(getButton('Ebony')).toBeSelected();
+  });
+
   it('undoes a shuffle', async () => {
     const { backend } = await renderCloset();
     await pressButton('Shuffle');
