@@ -2,10 +2,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastContext, type Toast } from '../../hooks/useToast';
-import { colors, radii, spacing } from '../../theme/tokens';
+import { colors, radii, sizes, spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 
 const DURATION_MS = { success: 2500, error: 4500 };
@@ -28,7 +28,8 @@ export function ToastProvider({ children }: { children: ReactNode }) {
         <Animated.View
           key={toast.text}
           entering={FadeInUp}
-          style={[styles.container, { top: insets.top + spacing.xs }]}
+          exiting={FadeOut}
+          style={[styles.container, { top: insets.top + sizes.header }]}
         >
           <View role="alert" style={styles.toast}>
             {toast.type === 'error' ? (

@@ -6,11 +6,18 @@ import { Chip } from './Chip';
 interface ChipTabsProps<Id extends string> {
   tabs: readonly { id: Id; label: string }[];
   selectedId: Id;
+  /** Reduces the spacing, so that a short row fits a narrow window. */
+  isDense?: boolean;
   onSelect: (id: Id) => void;
 }
 
 /** A horizontal row of chips that keeps the selected chip centered. */
-export function ChipTabs<Id extends string>({ tabs, selectedId, onSelect }: ChipTabsProps<Id>) {
+export function ChipTabs<Id extends string>({
+  tabs,
+  selectedId,
+  isDense = false,
+  onSelect,
+}: ChipTabsProps<Id>) {
   const scrollView = useRef<ScrollView>(null);
   const windowWidth = useWindowDimensions().width;
   const [centerXById, setCenterXById] = useState<Record<string, number>>({});
@@ -32,7 +39,7 @@ export function ChipTabs<Id extends string>({ tabs, selectedId, onSelect }: Chip
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.row}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={isDense ? styles.denseContent : styles.content}
     >
       {tabs.map(({ id, label }) => (
         <Chip
@@ -50,4 +57,5 @@ export function ChipTabs<Id extends string>({ tabs, selectedId, onSelect }: Chip
 const styles = StyleSheet.create({
   row: { flexGrow: 0, flexShrink: 0 },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  denseContent: { gap: spacing.xs, paddingHorizontal: spacing.md },
 });

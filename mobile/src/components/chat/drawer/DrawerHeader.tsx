@@ -33,7 +33,12 @@ export function DrawerHeader({ kind, dragGesture, onSelectKind, onClose }: Drawe
         <SheetHandle />
         <View style={styles.row}>
           <View style={styles.tabs}>
-            <ChipTabs tabs={TABS} selectedId={kind} onSelect={onSelectKind} />
+            <ChipTabs
+              tabs={TABS}
+              selectedId={kind}
+              isDense={!hasCloseButton}
+              onSelect={onSelectKind}
+            />
           </View>
           {hasCloseButton && (
             <IconButton

@@ -31,7 +31,7 @@ export function WaysToEarn() {
       : 'Earned today. Back tomorrow';
   const inviteText =
     remainingInviteCount > 0
-      ? `Per friend who joins · ${remainingInviteCount} left`
+      ? `Per friend who joins, ${remainingInviteCount} left`
       : `You earned all ${MAX_REWARDED_INVITE_COUNT}`;
 
   return (
