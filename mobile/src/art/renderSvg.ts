@@ -13,7 +13,8 @@ function formatNumber(value: number): number {
 
 function renderElement(tagName: string, attributes: Attributes, content = ''): string {
   let markup = `<${tagName}`;
-  for (const [name, value] of Object.entries(attributes)) {
+  for (const name in attributes) {
+    const value = attributes[name];
     if (value === undefined) continue;
     markup += ` ${SVG_ATTRIBUTE_NAMES[name] ?? name}="${typeof value === 'number' ? formatNumber(value) : value}"`;
   }

@@ -1,4 +1,10 @@
-import { DEFAULT_AVATAR, type Avatar, type AvatarSlots, type RequiredSlot } from '@poppet/core';
+import {
+  DEFAULT_AVATAR,
+  type Avatar,
+  type AvatarSlots,
+  type OptionalSlot,
+  type RequiredSlot,
+} from '@poppet/core';
 import QuickLRU from 'quick-lru';
 import { getCachedValue } from '../art/getCachedValue';
 import { createPalette, getRamp, type Palette } from './palette';
@@ -10,12 +16,12 @@ import { MOUTHS } from './parts/face/mouths';
 import { NOSES } from './parts/face/noses';
 import { HAIR_STYLES } from './parts/hair/hairStyles';
 import { HEADWEAR } from './parts/headwear/headwear';
-import type { HairArt, PartsById } from './parts/partFormats';
+import type { PartsById } from './parts/partFormats';
 import { TOPS } from './parts/tops/tops';
 import { SKIN_RAMPS } from './ramps';
 import { findEntry, resolveEntry } from './resolveEntry';
 
-const MAX_CACHED_HAIR_STYLES = 8;
+const MAX_CACHED_PARTS = 64;
 const ANONYMOUS_SLOTS: AvatarSlots = {
   ...DEFAULT_AVATAR.slots,
   eyes: 'eyes_button',
@@ -29,8 +35,8 @@ const ANONYMOUS_PALETTE = createPalette({
   bottom: { light: '#77778C', base: '#5C5C70', shade: '#454557' },
 });
 
-/** Curls and braids take longer to draw than all other parts, and most Closet tiles share them. */
-const hairCache = new QuickLRU<string, HairArt>({ maxSize: MAX_CACHED_HAIR_STYLES });
+/** The tiles of a grid differ in one part or in their pose, and share everything else. */
+const partCache = new QuickLRU<string, unknown>({ maxSize: MAX_CACHED_PARTS });
 
 function createAvatarPalette({ slots, colors }: Avatar): Palette {
   return createPalette({
@@ -45,26 +51,40 @@ function createAvatarPalette({ slots, colors }: Avatar): Palette {
 /** Returns the art of each slot in the avatar's colors. A null `avatar` is a gray figure. */
 export function createAvatarArt(avatar: Avatar | null) {
   const slots = avatar?.slots ?? ANONYMOUS_SLOTS;
-  const palette = avatar ? createAvatarPalette(avatar) : ANONYMOUS_PALETTE;
+  const paletteKey = JSON.stringify([slots.skin, avatar?.colors]);
 
-  function drawRequiredPart<Art>(parts: PartsById<Art>, slot: RequiredSlot): Art {
-    return resolveEntry(parts, slots[slot], DEFAULT_AVATAR.slots[slot])(palette);
+  /** Together with the palette, `partKey` must determine the result of `draw`. */
+  function getPart<Art>(partKey: string, draw: () => Art): Art {
+    return getCachedValue(partCache, `${paletteKey} ${partKey}`, draw) as Art;
   }
 
-  const hairKey = JSON.stringify([slots.hair, slots.skin, avatar?.colors]);
-  const hair = getCachedValue(hairCache, hairKey, () => drawRequiredPart(HAIR_STYLES, 'hair'));
+  const palette = avatar
+    ? getPart('palette', () => createAvatarPalette(avatar))
+    : ANONYMOUS_PALETTE;
+
+  function getRequiredPart<Art>(parts: PartsById<Art>, slot: RequiredSlot): Art {
+    const drawPart = resolveEntry(parts, slots[slot], DEFAULT_AVATAR.slots[slot]);
+    return getPart(`${slot} ${slots[slot]}`, () => drawPart(palette));
+  }
+
+  function getOptionalPart<Art>(parts: PartsById<Art>, slot: OptionalSlot): Art | undefined {
+    const drawPart = findEntry(parts, slots[slot]);
+    return drawPart && getPart(`${slot} ${slots[slot]}`, () => drawPart(palette));
+  }
 
   return {
     palette,
-    hair,
-    eyes: drawRequiredPart(EYES, 'eyes'),
-    nose: drawRequiredPart(NOSES, 'nose'),
-    mouth: drawRequiredPart(MOUTHS, 'mouth'),
-    top: drawRequiredPart(TOPS, 'top'),
-    bottom: drawRequiredPart(BOTTOMS, 'bottom'),
-    headwear: findEntry(HEADWEAR, slots.headwear)?.(palette),
-    facialHair: findEntry(FACIAL_HAIR, slots.facialHair)?.(palette),
-    glasses: findEntry(GLASSES, slots.glasses)?.(palette),
+    hair: getRequiredPart(HAIR_STYLES, 'hair'),
+    eyes: getRequiredPart(EYES, 'eyes'),
+    nose: getRequiredPart(NOSES, 'nose'),
+    mouth: getRequiredPart(MOUTHS, 'mouth'),
+    top: getRequiredPart(TOPS, 'top'),
+    bottom: getRequiredPart(BOTTOMS, 'bottom'),
+    headwear: getOptionalPart(HEADWEAR, 'headwear'),
+    facialHair: getOptionalPart(FACIAL_HAIR, 'facialHair'),
+    glasses: getOptionalPart(GLASSES, 'glasses'),
+    /** Equal for two avatars whose faces are drawn the same. */
+    faceKey: [paletteKey, slots.eyes, slots.nose, slots.mouth, slots.facialHair].join(),
   };
 }
 

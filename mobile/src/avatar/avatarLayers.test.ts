@@ -83,3 +83,31 @@ describe('createAvatarLayers', () => {
     expect(findLayer('blink').draw('asleep')).toEqual([]);
   });
 });
+
+describe('the caches of parts and faces', () => {
+  function drawNeutralFace(avatar) {
+    return createAvatarLayers(avatar)
+      .find(({ kind }) => kind === 'face')
+      .draw('neutral');
+  }
+
+  it('shares the face of avatars that differ only in their hair style', () => {
+    const face = drawNeutralFace(createAvatar({ hair: 'hair_bob' }));
+
+    expect(drawNeutralFace(createAvatar({ hair: 'hair_buzz' }))).toBe(face);
+  });
+
+  it.each(['skin', 'eyes', 'nose', 'mouth', 'facialHair'])('redraws the face for slot %s', slot => {
+    const [firstId, secondId] = listItemIds(slot);
+
+    const face = drawNeutralFace(createAvatar({ [slot]: firstId }));
+
+    expect(drawNeutralFace(createAvatar({ [slot]: secondId }))).not.toEqual(face);
+  });
+
+  it('redraws a part in another color', () => {
+    const { top } = createAvatarArt(createAvatar({}, { top: 'mint' }));
+
+    expect(createAvatarArt(createAvatar({}, { top: 'coral' })).top).not.toEqual(top);
+  });
+});

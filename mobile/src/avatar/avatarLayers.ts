@@ -1,4 +1,6 @@
 import type { Avatar } from '@poppet/core';
+import QuickLRU from 'quick-lru';
+import { getCachedValue } from '../art/getCachedValue';
 import type { Shape } from '../art/shape';
 import { transformShapes } from '../art/transforms';
 import { createAvatarArt } from './avatarArt';
@@ -19,6 +21,9 @@ export type AvatarLayer = { name: string; bone: BoneName } & (
 );
 
 const HEAD_CENTER_Y = -60;
+const MAX_CACHED_FACES = 32;
+
+const faceCache = new QuickLRU<string, Shape[]>({ maxSize: MAX_CACHED_FACES });
 
 function centerOnHead(shapes: Shape[]): Shape[] {
   return shapes.length > 0 ? [transformShapes({ y: HEAD_CENTER_Y }, shapes)] : [];
@@ -54,7 +59,10 @@ export function createAvatarLayers(avatar: Avatar | null): AvatarLayer[] {
       kind: 'face',
       name: 'face',
       bone: 'face',
-      draw: expression => centerOnHead(drawFace(art, expression)),
+      draw: expression =>
+        getCachedValue(faceCache, `${art.faceKey} ${expression}`, () =>
+          centerOnHead(drawFace(art, expression)),
+        ),
     },
     {
       kind: 'blink',

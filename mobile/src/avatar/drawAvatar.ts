@@ -3,7 +3,18 @@ import type { Shape } from '../art/shape';
 import { transformShapes } from '../art/transforms';
 import { createAvatarLayers, type AvatarLayer } from './avatarLayers';
 import type { Pose } from './pose';
-import { computeSkeleton } from './rig';
+import { computeSkeleton, type BoneName } from './rig';
+
+/** A crop that ends above the hips omits the other bones, which a decoder would parse in vain. */
+export const UPPER_BODY_BONES: BoneName[] = [
+  'head',
+  'face',
+  'torso',
+  'leadUpperArm',
+  'leadForearm',
+  'rearUpperArm',
+  'rearForearm',
+];
 
 export function drawLayer(layer: AvatarLayer, pose: Pose): Shape[] {
   switch (layer.kind) {

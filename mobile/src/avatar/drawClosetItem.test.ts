@@ -1,4 +1,5 @@
 import { drawClosetItem } from './drawClosetItem';
+import { measureShapes } from './measureShapes';
 import { createAvatar } from './testing/avatarFixtures';
 
 describe('drawClosetItem', () => {
@@ -10,6 +11,12 @@ describe('drawClosetItem', () => {
     );
 
     expect(drawing).toEqual(drawClosetItem(createAvatar(), 'hair', 'hair_bob'));
+  });
+
+  it('omits the legs from a crop of the head', () => {
+    const { y, height } = measureShapes(drawClosetItem(createAvatar(), 'hair', 'hair_bob').shapes);
+
+    expect(y + height).toBeLessThan(300);
   });
 
   it('removes the equipped item for a null itemId', () => {

@@ -1,14 +1,14 @@
 import type { Avatar, AvatarSlot, OptionalSlot } from '@poppet/core';
 import type { Bounds } from '../art/shape';
 import { createAvatarLayers } from './avatarLayers';
-import { poseLayers } from './drawAvatar';
+import { poseLayers, UPPER_BODY_BONES } from './drawAvatar';
 import { IDLE_POSE, type Pose } from './pose';
 import type { BoneName } from './rig';
 import type { StillDrawing } from './stillDrawings';
 
 interface Crop {
   bounds: Bounds;
-  /** Limits the drawing to these bones. */
+  /** The bones to draw. Defaults to UPPER_BODY_BONES. */
   bones?: BoneName[];
   /** A slot whose item would hide the one to show. */
   hiddenSlot?: OptionalSlot;
@@ -63,10 +63,10 @@ export function drawClosetItem(
   slot: AvatarSlot,
   itemId: string | null,
 ): StillDrawing {
-  const { bounds, bones, hiddenSlot } = CROPS_BY_SLOT[slot];
+  const { bounds, bones = UPPER_BODY_BONES, hiddenSlot } = CROPS_BY_SLOT[slot];
   const slots = { ...avatar.slots, ...(hiddenSlot && { [hiddenSlot]: null }), [slot]: itemId };
-  const layers = createAvatarLayers({ ...avatar, slots }).filter(
-    ({ bone }) => bones?.includes(bone) ?? true,
+  const layers = createAvatarLayers({ ...avatar, slots }).filter(({ bone }) =>
+    bones.includes(bone),
   );
   return { shapes: poseLayers(layers, DISPLAY_POSE), bounds };
 }
