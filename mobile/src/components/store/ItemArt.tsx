@@ -81,6 +81,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'center',
+    // Yoga does not center a single line of stretched cells.
+    alignItems: 'center',
     justifyContent: 'center',
     gap: COLLAGE_GAP,
   },
