@@ -20,7 +20,12 @@ export function useTileArtSize(columnCount = DEFAULT_COLUMN_COUNT) {
 
 interface TileGridProps<Item> extends Pick<
   FlatListProps<Item>,
-  'ListHeaderComponent' | 'ListFooterComponent' | 'ListEmptyComponent' | 'renderScrollComponent'
+  | 'initialNumToRender'
+  | 'onContentSizeChange'
+  | 'ListHeaderComponent'
+  | 'ListFooterComponent'
+  | 'ListEmptyComponent'
+  | 'renderScrollComponent'
 > {
   ref?: Ref<FlatList<Item>>;
   items: readonly Item[];
