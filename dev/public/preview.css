@@ -34,6 +34,12 @@ textarea {
   contain: layout;
 }
 
+/* A phone skips clipped views, but Chromium sorts them into layers on every frame. */
+[aria-label='Drawer'][aria-hidden='true'] {
+  visibility: hidden;
+  transition: visibility 0s 500ms;
+}
+
 .system-layer {
   width: 100%;
   height: 100%;

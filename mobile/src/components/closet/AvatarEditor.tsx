@@ -1,3 +1,4 @@
+import type { AvatarSlot } from '@poppet/core';
 import Dices from 'lucide-react-native/icons/dices';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useCallback, useDeferredValue } from 'react';
@@ -27,8 +28,8 @@ export function AvatarEditor({ editor }: { editor: Editor }) {
   const { hapticsService } = useServices();
   const isActive = useIsScreenActive();
   const stageHeight = Math.round((useWindowDimensions().height - CONTROLS_HEIGHT) / 2);
-  // The tiles are slow to render, so the selected tab renders first.
-  const gridSlot = useDeferredValue(slot);
+  // The screen and its tabs respond first, and the tiles follow.
+  const gridSlot = useDeferredValue<AvatarSlot | null>(slot, null);
 
   const editAvatar = useCallback(
     (action: EditorAction) => {
@@ -77,12 +78,14 @@ export function AvatarEditor({ editor }: { editor: Editor }) {
           selectedId={slot}
           onSelect={id => dispatch({ type: 'slotSelected', slot: id })}
         />
-        <ColorPicker avatar={avatar} slot={gridSlot} onEdit={editAvatar} />
+        <ColorPicker avatar={avatar} slot={gridSlot ?? slot} onEdit={editAvatar} />
       </View>
       <OwnershipBoundary>
-        <RecentPanels selectedId={gridSlot}>
-          <ClosetGrid avatar={avatar} slot={gridSlot} onEdit={editAvatar} />
-        </RecentPanels>
+        {gridSlot && (
+          <RecentPanels selectedId={gridSlot}>
+            <ClosetGrid avatar={avatar} slot={gridSlot} onEdit={editAvatar} />
+          </RecentPanels>
+        )}
         <LockedItemBar avatar={avatar} slot={slot} />
       </OwnershipBoundary>
     </>

@@ -1,5 +1,5 @@
 import type { Avatar, AvatarSlot } from '@poppet/core';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import type { Gradient } from '../../art/shape';
@@ -60,7 +60,9 @@ export function ClosetStage({
   children,
 }: ClosetStageProps) {
   const soloAvatar = useRef<SoloAvatarHandle>(null);
-  useEffect(() => soloAvatar.current?.playReaction(reaction), [avatar, reaction]);
+  // The screen opens before the figure is drawn.
+  const hasFigure = useDeferredValue(true, false);
+  useEffect(() => soloAvatar.current?.playReaction(reaction), [avatar, reaction, hasFigure]);
 
   // Android rasterizes an Svg at its layout size, so the layout is that of the closest framing and
   // the others scale it down.
@@ -79,7 +81,9 @@ export function ClosetStage({
     <View style={[styles.stage, { height }]}>
       <GradientFill gradient={BACKGROUND} />
       <Animated.View style={[styles.figure, zoomStyle]}>
-        <SoloAvatar ref={soloAvatar} avatar={avatar} height={figureHeight} isActive={isActive} />
+        {hasFigure && (
+          <SoloAvatar ref={soloAvatar} avatar={avatar} height={figureHeight} isActive={isActive} />
+        )}
       </Animated.View>
       {children}
     </View>

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
 import { SpriteView } from './SpriteView';
 import type { Stage, StagedClip } from './useStage';
@@ -9,7 +10,9 @@ interface ClipSpritesProps {
 
 export function ClipSprites({ stage: { clipFrame, scale }, clip }: ClipSpritesProps) {
   const frames = useDerivedValue(() => clipFrame.get()?.sprites);
-  return clip.sprites.map((sprite, index) => (
+  // The avatars start to move before the images of the sprites mount.
+  const sprites = useDeferredValue(clip.sprites, []);
+  return sprites.map((sprite, index) => (
     <SpriteView key={index} sprite={sprite} index={index} frames={frames} scale={scale} />
   ));
 }

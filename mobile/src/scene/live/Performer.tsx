@@ -1,5 +1,5 @@
 import type { Avatar } from '@poppet/core';
-import { memo, useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
 import { listFaceVariants } from '../../avatar/live/faceCells';
 import { getAvatarLayers } from '../../avatar/live/getAvatarLayers';
@@ -59,13 +59,15 @@ export const Performer = memo(function Performer({
     const acting = clip && role ? listExpressions(clip.motion.actors[role]) : [];
     return listFaceVariants(listExpressions(motion.actors.sender), acting);
   }, [clip, role, motion]);
+  // A clip starts before its faces are drawn.
+  const mountedFaceVariants = useDeferredValue(faceVariants);
 
   return (
     <>
       <GroundShadow frame={frame} scale={stage.scale} />
       <LiveAvatar
         layers={getAvatarLayers(isWearingProp ? removeHat(avatar) : avatar)}
-        faceVariants={faceVariants}
+        faceVariants={mountedFaceVariants}
         maxSvgViews={maxSvgViews}
         frame={frame}
         scale={stage.scale}

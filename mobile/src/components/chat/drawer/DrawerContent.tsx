@@ -1,4 +1,6 @@
 import { memo, useState } from 'react';
+import { Deferred } from '../../common/Deferred';
+import { RecentPanels } from '../../common/RecentPanels';
 import { DrawerGrid, type DrawerGridProps } from './DrawerGrid';
 import { DrawerHeader, type DrawerHeaderProps } from './DrawerHeader';
 import { createFilter } from './drawerItems';
@@ -31,7 +33,11 @@ export const DrawerContent = memo(function DrawerContent({
         onChangeFilter={setFilter}
         onChangeGiftTo={setGiftTo}
       />
-      <DrawerGrid {...gridProps} filter={filter} giftTo={giftTo} />
+      <Deferred>
+        <RecentPanels selectedId={filter.kind}>
+          <DrawerGrid {...gridProps} filter={filter} giftTo={giftTo} />
+        </RecentPanels>
+      </Deferred>
     </>
   );
 });

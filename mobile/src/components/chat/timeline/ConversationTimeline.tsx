@@ -9,6 +9,7 @@ import {
   selectTimelineEvents,
 } from '../../../state/timeline/timelineSelectors';
 import { loadOlderEvents } from '../../../state/timeline/timelineThunks';
+import { Deferred } from '../../common/Deferred';
 import { Sheet } from '../../common/Sheet';
 import type { ChatDetails } from '../chatDetails';
 import { EmptyTimeline } from './EmptyTimeline';
@@ -58,18 +59,21 @@ export const ConversationTimeline = memo(function ConversationTimeline({
   }
   return (
     <>
-      <Timeline
-        events={events}
-        details={details}
-        handlers={handlers}
-        seenEventId={seenEventId}
-        historyStatusRow={
-          historyStatus === 'complete' ? null : (
-            <HistoryStatusRow status={historyStatus} onRetry={loadOlder} />
-          )
-        }
-        onLoadOlder={loadOlder}
-      />
+      {/* The scene starts to act out a new event before its row renders. */}
+      <Deferred>
+        <Timeline
+          events={events}
+          details={details}
+          handlers={handlers}
+          seenEventId={seenEventId}
+          historyStatusRow={
+            historyStatus === 'complete' ? null : (
+              <HistoryStatusRow status={historyStatus} onRetry={loadOlder} />
+            )
+          }
+          onLoadOlder={loadOlder}
+        />
+      </Deferred>
       <Sheet isOpen={menuEvent !== null} onClose={closeMenu} accessibilityLabel="Message options">
         {menuEvent && <EventMenu event={menuEvent} details={details} onClose={closeMenu} />}
       </Sheet>
