@@ -16,11 +16,13 @@ export const pressButton = name => pressControl(name, 'button');
 
 export const pressTab = name => pressControl(name, 'tab');
 
-/** Presses one of the ConfirmButtons, which ignore a press right after they appear. */
+/** Presses a button that ignores a press right after it appears. */
 export async function pressConfirmButton(name) {
   await advanceTime(DOUBLE_TAP_INTERVAL_MS);
   await pressButton(name);
 }
+
+export const pressSheetBackdrop = () => pressConfirmButton('Close');
 
 export const enterText = (label, text) =>
   fireEventAsync.changeText(screen.getByLabelText(label), text);

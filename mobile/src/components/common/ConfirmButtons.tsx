@@ -1,6 +1,6 @@
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DOUBLE_TAP_INTERVAL_MS, spacing } from '../../theme/tokens';
+import { useIsDoubleTapOver } from '../../hooks/useIsDoubleTapOver';
+import { spacing } from '../../theme/tokens';
 import { Button } from './Button';
 
 export interface ConfirmButtonsProps {
@@ -14,10 +14,6 @@ export interface ConfirmButtonsProps {
   onCancel: () => void;
 }
 
-/**
- * The buttons can appear at the position of the control that opened them, so they ignore the second
- * tap of a double tap on that control.
- */
 export function ConfirmButtons({
   confirmLabel,
   cancelLabel = 'Cancel',
@@ -27,12 +23,7 @@ export function ConfirmButtons({
   onConfirm,
   onCancel,
 }: ConfirmButtonsProps) {
-  const [isTouchable, setIsTouchable] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsTouchable(true), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isTouchable = useIsDoubleTapOver();
 
   return (
     <View style={[styles.buttons, !isTouchable && styles.untouchable]}>

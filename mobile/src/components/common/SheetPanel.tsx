@@ -20,6 +20,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackButton } from '../../hooks/useBackButton';
+import { useIsDoubleTapOver } from '../../hooks/useIsDoubleTapOver';
 import { colors, radii, spacing } from '../../theme/tokens';
 import { SheetHandle } from './SheetHandle';
 import { useSheetRegistration } from './SheetHost';
@@ -47,6 +48,7 @@ export function SheetPanel({
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const offsetY = useSharedValue(0);
+  const isBackdropTouchable = useIsDoubleTapOver();
   useBackButton(isOpen, onClose);
   useSheetRegistration(isOpen);
   useAnnouncement(isOpen ? accessibilityLabel : undefined);
@@ -86,6 +88,7 @@ export function SheetPanel({
           <Pressable
             role="button"
             aria-label="Close"
+            disabled={!isBackdropTouchable}
             onPress={() => onClose()}
             style={StyleSheet.absoluteFill}
           />

@@ -4,6 +4,7 @@ import { buildConversation, buildFriendship } from '../../state/testing/document
 import {
   pressButton,
   pressConfirmButton,
+  pressSheetBackdrop,
   pressControl,
   queryButton,
   setToggle,
@@ -112,10 +113,18 @@ it('does not block on a double tap', async () => {
   expect(backend.endpoints.blockUser).not.toHaveBeenCalled();
 });
 
+it('stays open when the second tap of a double tap hits the backdrop', async () => {
+  await openFriendProfile();
+
+  await pressButton('Close');
+
+  expect(screen.getByRole('button', { name: 'Block' })).toBeOnTheScreen();
+});
+
 it('starts at the profile when it reopens during its exit animation', async () => {
   await openFriendProfile();
   await pressButton('Block');
-  await pressButton('Close');
+  await pressSheetBackdrop();
 
   await pressButton('Theo');
 

@@ -2,7 +2,13 @@ import { AppError, findItem } from '@poppet/core';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { buildConversation, buildOwnership } from '../../state/testing/documents';
 import { holdNextCall } from '../../state/testing/holdNextCall';
-import { pressButton, pressConfirmButton, pressTab, queryButton } from '../../testing/controls';
+import {
+  pressButton,
+  pressConfirmButton,
+  pressSheetBackdrop,
+  pressTab,
+  queryButton,
+} from '../../testing/controls';
 import { installFakeTimers } from '../../testing/fakeTimers';
 import { renderScreen } from '../../testing/renderScreen';
 
@@ -22,7 +28,7 @@ async function buyOpenItem() {
 }
 
 async function closeSheet() {
-  await pressButton('Close');
+  await pressSheetBackdrop();
   await act(() => jest.runOnlyPendingTimersAsync());
 }
 
