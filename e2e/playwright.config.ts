@@ -17,7 +17,12 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   projects: [
-    { name: 'flows', testDir: 'flows', use: { timezoneId: getNoonTimeZone() } },
+    {
+      name: 'flows',
+      testDir: 'flows',
+      // Without a GPU, each animating page occupies a processor core.
+      use: { timezoneId: getNoonTimeZone(), contextOptions: { reducedMotion: 'reduce' } },
+    },
     { name: 'screenshots', testDir: 'screenshots', timeout: 240_000 },
   ],
   use: {

@@ -28,19 +28,23 @@ async function openChatOnBothPhones(openApp, { ruby, theo }) {
   return { rubyPage, theoPage };
 }
 
-test('a poke plays on both phones and appears in the timeline', async ({ openApp }) => {
-  const { ruby, theo } = await createFriends();
-  const { rubyPage, theoPage } = await openChatOnBothPhones(openApp, { ruby, theo });
-  await openDrawer(rubyPage);
-  await getDrawer(rubyPage).getByRole('radio', { name: 'Mischief' }).click();
-  const listRubyLabels = await recordSceneLabels(rubyPage);
-  const listTheoLabels = await recordSceneLabels(theoPage);
+test.describe('with full motion', () => {
+  test.use({ contextOptions: { reducedMotion: 'no-preference' } });
 
-  await getButton(getDrawer(rubyPage), 'Poke').click();
+  test('a poke plays on both phones and appears in the timeline', async ({ openApp }) => {
+    const { ruby, theo } = await createFriends();
+    const { rubyPage, theoPage } = await openChatOnBothPhones(openApp, { ruby, theo });
+    await openDrawer(rubyPage);
+    await getDrawer(rubyPage).getByRole('radio', { name: 'Mischief' }).click();
+    const listRubyLabels = await recordSceneLabels(rubyPage);
+    const listTheoLabels = await recordSceneLabels(theoPage);
 
-  await expect.poll(listRubyLabels).toContain(`You poked ${theo.displayName}`);
-  await expect.poll(listTheoLabels).toContain(`${ruby.displayName} poked you`);
-  await expect(getTimeline(theoPage).getByText(`${ruby.displayName} poked you`)).toBeVisible();
+    await getButton(getDrawer(rubyPage), 'Poke').click();
+
+    await expect.poll(listRubyLabels).toContain(`You poked ${theo.displayName}`);
+    await expect.poll(listTheoLabels).toContain(`${ruby.displayName} poked you`);
+    await expect(getTimeline(theoPage).getByText(`${ruby.displayName} poked you`)).toBeVisible();
+  });
 });
 
 test('a place changes on both phones, and its event records night', async ({ openApp }) => {
