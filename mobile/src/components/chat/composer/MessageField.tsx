@@ -89,6 +89,7 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     alignSelf: 'center',
+    minHeight: sizes.touchTarget,
     paddingLeft: spacing.lg,
     paddingTop: 11,
     paddingBottom: 11,

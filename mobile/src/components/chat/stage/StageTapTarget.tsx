@@ -18,6 +18,7 @@ export function StageTapTarget({ player, inputPanel }: StageTapTargetProps) {
     return (
       <Pressable
         accessible={false}
+        tabIndex={-1}
         onPress={() => inputPanel.show('none')}
         style={StyleSheet.absoluteFill}
       />
