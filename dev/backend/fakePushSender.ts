@@ -1,17 +1,28 @@
 import type { PushDevice, PushResult, PushSender } from '@poppet/backend/src/services/context';
 import type { NotificationMessage } from '@poppet/core';
+import { createHash } from 'node:crypto';
+import { appendFileSync, existsSync, mkdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
 
-/** Records pushes in memory. With `--inspect-functions`, all functions share one instance. */
+/** Records pushes in files, because the emulator runs each function in a process of its own. */
 export class FakePushSender implements PushSender {
-  private readonly pushesByToken = new Map<string, NotificationMessage[]>();
+  constructor(private readonly directory: string) {}
 
   async sendPush({ token }: PushDevice, message: NotificationMessage): Promise<PushResult> {
-    this.pushesByToken.set(token, [...this.getPushes(token), message]);
+    mkdirSync(this.directory, { recursive: true });
+    appendFileSync(this.getFilePath(token), `${JSON.stringify(message)}\n`);
     return 'sent';
   }
 
   /** Returns the oldest push first. */
   getPushes(token: string): NotificationMessage[] {
-    return this.pushesByToken.get(token) ?? [];
+    const filePath = this.getFilePath(token);
+    if (!existsSync(filePath)) return [];
+    const completeLines = readFileSync(filePath, 'utf8').split('\n').slice(0, -1);
+    return completeLines.map(line => JSON.parse(line) as NotificationMessage);
+  }
+
+  private getFilePath(token: string): string {
+    return path.join(this.directory, createHash('sha256').update(token).digest('hex'));
   }
 }
