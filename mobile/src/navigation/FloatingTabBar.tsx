@@ -51,8 +51,8 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
 const styles = StyleSheet.create({
   bar: {
     position: 'absolute',
-    left: 20,
-    right: 20,
+    left: spacing.lg,
+    right: spacing.lg,
     height: sizes.tabBar,
     flexDirection: 'row',
     padding: 5,

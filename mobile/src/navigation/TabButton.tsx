@@ -48,7 +48,7 @@ export function TabButton({ label, icon: Icon, badgeCount, isSelected, onPress }
 
 const styles = StyleSheet.create({
   tab: { flexBasis: 0, flexGrow: 1, borderRadius: radii.full },
-  selectedTab: { flexGrow: 2.1, overflow: 'hidden', backgroundColor: colors.selectedBackground },
+  selectedTab: { flexGrow: 2.3, overflow: 'hidden', backgroundColor: colors.selectedBackground },
   content: {
     flex: 1,
     flexDirection: 'row',

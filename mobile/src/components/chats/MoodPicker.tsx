@@ -46,7 +46,8 @@ export function MoodPicker({ onClose }: { onClose: () => void }) {
           />
         )}
         <Button
-          label="More moods"
+          label="More"
+          accessibilityLabel="More moods"
           variant="secondary"
           size="compact"
           onPress={() => navigation.navigate('StoreOverlay', { kind: 'mood' })}

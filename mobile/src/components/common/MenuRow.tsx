@@ -14,6 +14,7 @@ export function MenuRow({ icon: Icon, isDestructive = false, ...rowProps }: Menu
     <Row
       leading={<Icon size={sizes.icon} color={colors[color]} />}
       titleColor={color}
+      titleLineCount={2}
       {...rowProps}
     />
   );

@@ -7,6 +7,7 @@ import { Touchable } from './Touchable';
 interface RowProps {
   title: string;
   titleColor?: ColorName;
+  titleLineCount?: number;
   subtitle?: string;
   subtitleLineCount?: number;
   leading?: ReactNode;
@@ -20,6 +21,7 @@ interface RowProps {
 export function Row({
   title,
   titleColor,
+  titleLineCount = 1,
   subtitle,
   subtitleLineCount = 1,
   leading,
@@ -31,7 +33,12 @@ export function Row({
     <>
       {leading}
       <View style={styles.text}>
-        <AppText variant="bodyStrong" color={titleColor} align="left" numberOfLines={1}>
+        <AppText
+          variant="bodyStrong"
+          color={titleColor}
+          align="left"
+          numberOfLines={titleLineCount}
+        >
           {title}
         </AppText>
         {subtitle !== undefined && (

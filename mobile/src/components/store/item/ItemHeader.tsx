@@ -1,5 +1,5 @@
 import type { CatalogItem } from '@poppet/core';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAppSelector } from '../../../state/hooks';
 import {
   selectIsFullyOwned,
@@ -10,7 +10,12 @@ import { AppText } from '../../common/AppText';
 import { BalancePill } from '../coins/BalancePill';
 import { getCategoryText } from '../itemText';
 
+/** Below this width, the label would break the item's name between two letters. */
+const MIN_WIDTH_FOR_BALANCE_LABEL = 300;
+
 export function ItemHeader({ item }: { item: CatalogItem }) {
+  const { width, fontScale } = useWindowDimensions();
+  const hasBalanceLabel = width / fontScale >= MIN_WIDTH_FOR_BALANCE_LABEL;
   const isOwned = useAppSelector(state => selectIsFullyOwned(state, item));
   const giftCount = useAppSelector(state => selectUsableGiftCount(state, item.id));
 
@@ -26,7 +31,7 @@ export function ItemHeader({ item }: { item: CatalogItem }) {
           {giftCount > 0 && ` · ${giftCount} owned`}
         </AppText>
       </View>
-      <BalancePill label="You have" />
+      <BalancePill label={hasBalanceLabel ? 'You have' : undefined} />
     </View>
   );
 }
