@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { useAppSelector } from '../../state/hooks';
 import { selectOwnedItemIds } from '../../state/ownership/ownershipSelectors';
-import { TileGrid, useTileArtSize } from '../common/TileGrid';
+import { DEFERRED_INITIAL_ROW_COUNT, TileGrid, useTileArtSize } from '../common/TileGrid';
 import { wearItem } from './avatarEdits';
 import { ClosetTile } from './ClosetTile';
 import type { EditorAction } from './editorState';
@@ -52,6 +52,7 @@ export function ClosetGrid({ avatar, slot, onEdit }: ClosetGridProps) {
 
   return (
     <TileGrid
+      initialNumToRender={DEFERRED_INITIAL_ROW_COUNT}
       {...initialRowProps}
       items={options}
       columnCount={columnCount}

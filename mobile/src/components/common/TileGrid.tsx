@@ -4,6 +4,8 @@ import { spacing } from '../../theme/tokens';
 import { TILE_INSET } from './Tile';
 
 const DEFAULT_COLUMN_COUNT = 3;
+/** A grid whose render is deferred delays no tap, so it mounts its visible rows together. */
+export const DEFERRED_INITIAL_ROW_COUNT = 3;
 const TILE_GAP = 10;
 const ART_ASPECT_RATIO = 1.08;
 

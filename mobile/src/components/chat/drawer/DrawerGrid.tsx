@@ -5,7 +5,7 @@ import { useAppSelector } from '../../../state/hooks';
 import type { ItemContent } from '../../../state/outbox/sendThunks';
 import { selectGiftCounts, selectOwnedItemIds } from '../../../state/ownership/ownershipSelectors';
 import { NoResults } from '../../common/NoResults';
-import { TileGrid } from '../../common/TileGrid';
+import { DEFERRED_INITIAL_ROW_COUNT, TileGrid } from '../../common/TileGrid';
 import type { ChatDetails } from '../chatDetails';
 import { getDrawerItems, type DrawerFilter, type DrawerItem } from './drawerItems';
 import { DrawerTile } from './DrawerTile';
@@ -54,6 +54,7 @@ export function DrawerGrid({
   return (
     <TileGrid
       key={`${filter.kind} ${filter.group}`}
+      initialNumToRender={DEFERRED_INITIAL_ROW_COUNT}
       items={items}
       renderTile={item => (
         <DrawerTile
