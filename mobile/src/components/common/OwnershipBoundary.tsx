@@ -5,13 +5,23 @@ import { LoadBoundary } from './LoadBoundary';
 import { Skeleton, SkeletonBlock } from './Skeleton';
 
 const SKELETON_TILE_COUNT = 12;
+const TILE_SIZES_BY_COLUMN_COUNT = {
+  2: { width: '48.6%', height: 196 },
+  3: { width: '31.4%', height: 146 },
+} as const;
+
+interface OwnershipBoundaryProps {
+  columnCount?: keyof typeof TILE_SIZES_BY_COLUMN_COUNT;
+  children: ReactNode;
+}
 
 /** Shows `children` once it is known what the user owns, and a grid skeleton until then. */
-export function OwnershipBoundary({ children }: { children: ReactNode }) {
+export function OwnershipBoundary({ columnCount = 3, children }: OwnershipBoundaryProps) {
+  const tileSize = TILE_SIZES_BY_COLUMN_COUNT[columnCount];
   const skeleton = (
     <Skeleton style={styles.grid}>
       {Array.from({ length: SKELETON_TILE_COUNT }, (_, index) => (
-        <SkeletonBlock key={index} width="31.4%" height={146} borderRadius={radii.tile} />
+        <SkeletonBlock key={index} {...tileSize} borderRadius={radii.tile} />
       ))}
     </Skeleton>
   );

@@ -14,7 +14,7 @@ export function InventoryScreen({ route }: ScreenProps<'Inventory'>) {
     <Screen>
       <BackHeader title="Inventory" />
       <ConnectionPill offlineText="You're offline. You can still use your gifts." />
-      <OwnershipBoundary>
+      <OwnershipBoundary columnCount={2}>
         <InventoryGrid onUse={itemId => sendToChat({ type: 'gift_use', itemId })} />
       </OwnershipBoundary>
       <ChatPickerSheet {...pickerProps} />
