@@ -22,8 +22,14 @@ test('Chat with a photo', async ({ openApp }) => {
   await pickPhoto(page);
   await saveScreenshot(page, 'chat-photo-preview');
 
-  const heldUpload = new Promise(resolve => page.route(/upload/i, resolve, { times: 1 }));
+  await page.route(/upload/i, route => route.abort());
   await getButton(page, 'Send photo').click();
+  await getButton(page, 'Not sent. Tap to retry.').waitFor();
+  await saveScreenshot(page, 'chat-photo-failed');
+  await page.unroute(/upload/i);
+
+  const heldUpload = new Promise(resolve => page.route(/upload/i, resolve, { times: 1 }));
+  await getButton(page, 'Not sent. Tap to retry.').click();
   await saveScreenshot(page, 'chat-photo-uploading');
 
   await (await heldUpload).continue();

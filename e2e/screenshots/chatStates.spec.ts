@@ -1,6 +1,7 @@
 import { createAccount, createFriends } from '../support/accounts';
 import {
   addEvent,
+  closeDrawer,
   getQueuedIcon,
   getScene,
   getTimeline,
@@ -46,6 +47,14 @@ test('Chat without events', async ({ openApp }) => {
 
   await openDrawer(page, 'Gifts');
   await saveScreenshot(page, 'chat-drawer-no-gifts');
+
+  await closeDrawer(page);
+  await adminFirestore.doc(`conversations/${conversationId}`).update({
+    placeId: 'place_snowy_peaks',
+    [`memberProfiles.${theo.userId}.mood`]: 'mood_unhappy',
+  });
+  await getScene(page, /Snowy Peaks/).waitFor();
+  await saveScreenshotInAllSizes(page, 'chat-long-place-name');
 });
 
 test('Chat while its events load', async ({ openApp }) => {

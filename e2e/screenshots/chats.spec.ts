@@ -1,5 +1,5 @@
 import { createAccount, createFriendship } from '../support/accounts';
-import { closeSheet, getButton, getChatRow } from '../support/controls';
+import { closeSheet, getButton, getChatRow, openTab } from '../support/controls';
 import { DEMO_ACCOUNT } from '../support/demoAccount';
 import { adminFirestore, callEndpoint } from '../support/emulators';
 import { test } from '../support/fixtures';
@@ -50,4 +50,7 @@ test('Chats with a long name and a large unread count', async ({ openApp }) => {
   const page = await openApp(ruby);
   await getChatRow(page, { displayName }).waitFor();
   await saveScreenshotInAllSizes(page, 'chats-full');
+
+  await openTab(page, 'Friends');
+  await saveScreenshotInAllSizes(page, 'chats-full-badge');
 });

@@ -1,11 +1,12 @@
-import { createAccount, createFriendship } from '../support/accounts';
-import { getButton, getHeading } from '../support/controls';
-import { callEndpoint } from '../support/emulators';
-import { test } from '../support/fixtures';
+import { createAccount, createFriends, createFriendship, getUserRef } from '../support/accounts';
+import { addEvent } from '../support/chat';
+import { getButton, getChatRow, getHeading } from '../support/controls';
+import { adminFirestore, callEndpoint } from '../support/emulators';
+import { expect, test } from '../support/fixtures';
 import { sendKitten } from '../support/people';
 import { saveScreenshot, saveScreenshotInAllSizes } from '../support/screenshots';
 
-test('The permission explainer and Notifications', async ({ openApp }) => {
+test('The permission explainer, Notifications and a missing chat', async ({ openApp }) => {
   const [mika, theo, sam] = await Promise.all(
     ['Mika', 'Theo', 'Sam'].map(name => createAccount(name)),
   );
@@ -24,4 +25,25 @@ test('The permission explainer and Notifications', async ({ openApp }) => {
   await callEndpoint(sam, 'sendFriendRequest', { userId: mika.userId });
   await getButton(page, 'Notifications, 2 new').click();
   await saveScreenshotInAllSizes(page, 'notifications-list');
+
+  await adminFirestore.doc(`conversations/${conversationId}`).delete();
+  await getButton(page, /accepted your friend request/).click();
+  await saveScreenshot(page, 'chat-missing-loading');
+  await getButton(page, 'Go back').waitFor();
+  await saveScreenshot(page, 'chat-missing');
+});
+
+test('A banner and a push', async ({ openApp }) => {
+  const { ruby, theo, conversationId } = await createFriends();
+  const page = await openApp(ruby, { permissions: { notifications: 'granted' } });
+  await getChatRow(page, theo).waitFor();
+  await addEvent(conversationId, theo, { body: 'guess who just landed' });
+  await getButton(page.getByRole('region', { name: 'Banner' }), /landed/).waitFor();
+  await saveScreenshot(page, 'notifications-banner');
+
+  await expect.poll(async () => (await getUserRef(ruby).get()).get('pushToken')).not.toBeNull();
+  await Promise.all([page.waitForResponse(/devPushes/), getButton(page, 'Home indicator').click()]);
+  await sendKitten(conversationId, theo, ruby);
+  await getButton(page.getByRole('region', { name: 'Lock screen' }), /kitten/).waitFor();
+  await saveScreenshot(page, 'notifications-push');
 });

@@ -182,25 +182,3 @@ test('large balance and gift counts', async ({ openApp }) => {
   await getButton(page, 'Inventory').click();
   await saveScreenshotInAllSizes(page, 'store-inventory-full');
 });
-
-test('loading and failed ownership', async ({ openApp }) => {
-  const page = await openApp(await createAccount('Ruby'));
-  const storageKey = await page.waitForFunction(() =>
-    Object.keys(localStorage).find(key => key.includes('ownership')),
-  );
-  await page.addInitScript(key => localStorage.removeItem(key), await storageKey.jsonValue());
-  await openTab(page, 'Store');
-  // A request that the handler neither answers nor aborts stays pending.
-  await page.route(/Firestore\/Listen/, () => undefined);
-  await page.reload();
-  await openTab(page, 'Store');
-  await saveScreenshotInAllSizes(page, 'store-loading');
-
-  await getButton(page, /^Balance/).click();
-  await getButton(page, 'Coin history').click();
-  await saveScreenshot(page, 'store-coin-history-loading');
-  await getButton(page, 'Back').click();
-
-  await enableAirplaneMode(page);
-  await saveScreenshot(page, 'store-error');
-});

@@ -7,8 +7,17 @@ const OTHER_VIEWPORTS = [
   { width: 430, height: 932 },
 ];
 
+/** The preview fetches images that a phone has in its bundle. */
+function waitForImages(page) {
+  return page.locator('img[src*="/assets/"]').evaluateAll(async images => {
+    for (const image of images) image.loading = 'eager';
+    await Promise.allSettled(images.map(image => image.decode()));
+  });
+}
+
 export async function saveScreenshot(page, name, { delayMs = TRANSITION_DELAY_MS } = {}) {
   await page.waitForTimeout(delayMs);
+  await waitForImages(page);
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`) });
 }
 
