@@ -42,7 +42,8 @@ export function ClosetGrid({ avatar, slot, onEdit }: ClosetGridProps) {
   const options = useMemo(() => listOptions(slot, ownedItemIds), [slot, ownedItemIds]);
   // A new color redraws every tile, which must not delay the preview.
   const tileAvatar = useDeferredValue(avatar);
-  const isWindowWide = useWindowDimensions().width >= MIN_WIDTH_FOR_SKIN_COLUMNS;
+  const { width, fontScale } = useWindowDimensions();
+  const isWindowWide = width / fontScale >= MIN_WIDTH_FOR_SKIN_COLUMNS;
   const columnCount = slot === 'skin' && isWindowWide ? SKIN_COLUMN_COUNT : COLUMN_COUNT;
   const artSize = useTileArtSize(columnCount).height;
   const paddingBottom = useBottomClearance() + LOCKED_ITEM_BAR_HEIGHT;

@@ -57,5 +57,5 @@ export function DrawerHeader({ kind, dragGesture, onSelectKind, onClose }: Drawe
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   tabs: { flex: 1 },
-  closeButton: { marginLeft: -spacing.lg, marginRight: spacing.sm },
+  closeButton: { marginLeft: -spacing.sm, marginRight: spacing.sm },
 });
