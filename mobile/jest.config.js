@@ -3,7 +3,6 @@ const ES_MODULE_PACKAGES = [
   '@react-navigation',
   '@?expo',
   'lucide-react-native',
-  '@shopify/flash-list',
   '@?firebase',
   '@lobehub',
   '@notifee',
