@@ -22,6 +22,8 @@ export interface ActionItem extends BaseItem {
   group: ActionGroup;
   /** Past tense without a subject: `poked {receiver}`, `ruffled {receiver's} hair`. */
   sentence: string;
+  /** The label of the one-tap answer, for an action that has a verb: `Poke back`. */
+  answerLabel?: string;
 }
 
 export interface GiftItem extends BaseItem {

@@ -1,8 +1,20 @@
 import type { ActionEntry } from '../catalogItem';
 
 export const AFFECTIONATE_ACTIONS: ActionEntry[] = [
-  { id: 'action_hug', name: 'Hug', price: 0, sentence: 'hugged {receiver}' },
-  { id: 'action_blow_kiss', name: 'Blow a kiss', price: 0, sentence: 'blew {receiver} a kiss' },
+  {
+    id: 'action_hug',
+    name: 'Hug',
+    price: 0,
+    sentence: 'hugged {receiver}',
+    answerLabel: 'Hug back',
+  },
+  {
+    id: 'action_blow_kiss',
+    name: 'Blow a kiss',
+    price: 0,
+    sentence: 'blew {receiver} a kiss',
+    answerLabel: 'Blow a kiss back',
+  },
   { id: 'action_hold_hands', name: 'Hold hands', price: 0, sentence: "held {receiver's} hand" },
   { id: 'action_head_pat', name: 'Head pat', price: 0, sentence: 'patted {receiver} on the head' },
   {

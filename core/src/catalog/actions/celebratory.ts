@@ -1,8 +1,20 @@
 import type { ActionEntry } from '../catalogItem';
 
 export const CELEBRATORY_ACTIONS: ActionEntry[] = [
-  { id: 'action_high_five', name: 'High five', price: 0, sentence: 'high-fived {receiver}' },
-  { id: 'action_cheer', name: 'Cheer', price: 0, sentence: 'cheered {receiver} on' },
+  {
+    id: 'action_high_five',
+    name: 'High five',
+    price: 0,
+    sentence: 'high-fived {receiver}',
+    answerLabel: 'High five back',
+  },
+  {
+    id: 'action_cheer',
+    name: 'Cheer',
+    price: 0,
+    sentence: 'cheered {receiver} on',
+    answerLabel: 'Cheer back',
+  },
   {
     id: 'action_applause',
     name: 'Applause',

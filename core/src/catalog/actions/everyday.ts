@@ -1,7 +1,13 @@
 import type { ActionEntry } from '../catalogItem';
 
 export const EVERYDAY_ACTIONS: ActionEntry[] = [
-  { id: 'action_wave', name: 'Wave', price: 0, sentence: 'waved at {receiver}' },
+  {
+    id: 'action_wave',
+    name: 'Wave',
+    price: 0,
+    sentence: 'waved at {receiver}',
+    answerLabel: 'Wave back',
+  },
   { id: 'action_sorry', name: 'Sorry', price: 0, sentence: 'said sorry to {receiver}' },
   { id: 'action_thanks', name: 'Thank you', price: 0, sentence: 'thanked {receiver}' },
   {

@@ -1,10 +1,34 @@
 import type { ActionEntry } from '../catalogItem';
 
 export const PLAYFUL_ACTIONS: ActionEntry[] = [
-  { id: 'action_tickle', name: 'Tickle', price: 0, sentence: 'tickled {receiver}' },
-  { id: 'action_boop', name: 'Boop', price: 0, sentence: "booped {receiver's} nose" },
-  { id: 'action_fist_bump', name: 'Fist bump', price: 0, sentence: 'bumped fists with {receiver}' },
-  { id: 'action_tag', name: 'Tag', price: 20, sentence: 'played tag with {receiver}' },
+  {
+    id: 'action_tickle',
+    name: 'Tickle',
+    price: 0,
+    sentence: 'tickled {receiver}',
+    answerLabel: 'Tickle back',
+  },
+  {
+    id: 'action_boop',
+    name: 'Boop',
+    price: 0,
+    sentence: "booped {receiver's} nose",
+    answerLabel: 'Boop back',
+  },
+  {
+    id: 'action_fist_bump',
+    name: 'Fist bump',
+    price: 0,
+    sentence: 'bumped fists with {receiver}',
+    answerLabel: 'Fist bump back',
+  },
+  {
+    id: 'action_tag',
+    name: 'Tag',
+    price: 20,
+    sentence: 'played tag with {receiver}',
+    answerLabel: 'Tag back',
+  },
   {
     id: 'action_rock_paper_scissors',
     name: 'Rock paper scissors',

@@ -1,10 +1,34 @@
 import type { ActionEntry } from '../catalogItem';
 
 export const UNFRIENDLY_ACTIONS: ActionEntry[] = [
-  { id: 'action_poke', name: 'Poke', price: 0, sentence: 'poked {receiver}' },
-  { id: 'action_kick', name: 'Kick', price: 0, sentence: 'kicked {receiver}' },
-  { id: 'action_punch', name: 'Punch', price: 0, sentence: 'punched {receiver}' },
-  { id: 'action_pie', name: 'Cream pie', price: 0, sentence: 'hit {receiver} with a cream pie' },
+  {
+    id: 'action_poke',
+    name: 'Poke',
+    price: 0,
+    sentence: 'poked {receiver}',
+    answerLabel: 'Poke back',
+  },
+  {
+    id: 'action_kick',
+    name: 'Kick',
+    price: 0,
+    sentence: 'kicked {receiver}',
+    answerLabel: 'Kick back',
+  },
+  {
+    id: 'action_punch',
+    name: 'Punch',
+    price: 0,
+    sentence: 'punched {receiver}',
+    answerLabel: 'Punch back',
+  },
+  {
+    id: 'action_pie',
+    name: 'Pie in the face',
+    price: 0,
+    sentence: 'hit {receiver} with a pie',
+    answerLabel: 'Throw a pie back',
+  },
   {
     id: 'action_toe_stomp',
     name: 'Toe stomp',

@@ -9,6 +9,10 @@ export function AnswerButton({ event, handlers }: EventViewProps) {
   if (!answer) return null;
 
   return (
-    <ActionChip itemId={answer.id} label={`${answer.name} back`} onSendItem={handlers.onSendItem} />
+    <ActionChip
+      itemId={answer.id}
+      label={answer.answerLabel ?? `Reply: ${answer.name}`}
+      onSendItem={handlers.onSendItem}
+    />
   );
 }

@@ -39,6 +39,12 @@ describe('events', () => {
     expect(screen.queryByText('Poke back')).toBeNull();
   });
 
+  it('offers an action that has no verb as a reply', async () => {
+    await renderChat({ events: [buildEvent({ type: 'action', itemId: 'action_sorry' })] });
+
+    expect(screen.getByText('Reply: Sorry')).toBeOnTheScreen();
+  });
+
   it('uses a received gift from its card', async () => {
     const { backend } = await renderChat({
       events: [buildEvent({ type: 'gift', itemId: 'gift_kitten', giftTo: USER_ID })],
@@ -145,6 +151,12 @@ describe('delivery', () => {
 
     expect(screen.getAllByText('one')).toHaveLength(1);
     expect(screen.queryByText(/Tap to retry/)).toBeNull();
+  });
+
+  it('does not call an open chat read-only', async () => {
+    await renderFailedMessages(['one']);
+
+    expect(screen.getByText('Not sent. Tap to retry.')).toBeOnTheScreen();
   });
 
   it('discards a refused message', async () => {
