@@ -1,3 +1,4 @@
+import { AppError } from '@poppet/core';
 import { fireEventAsync, screen, within } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import { FlatList, Linking } from 'react-native';
@@ -154,7 +155,13 @@ describe('delivery', () => {
   });
 
   it('does not call an open chat read-only', async () => {
-    await renderFailedMessages(['one']);
+    const { backend, services } = await renderChat();
+    services.firebaseClient.writes.createEvent.mockResolvedValueOnce({ status: 'denied' });
+    backend.endpoints.resolveDeniedEvent.mockRejectedValueOnce(
+      new AppError('conversation_read_only', 'conversation status is read_only'),
+    );
+
+    await sendMessage('one');
 
     expect(screen.getByText('Not sent. Tap to retry.')).toBeOnTheScreen();
   });

@@ -11,7 +11,9 @@ export function FailureNote({ event, details, handlers }: EventViewProps) {
   const { delivery } = event;
   if (delivery.status !== 'failed') return null;
 
-  const reason = delivery.isRefused ? ERROR_TEXT[delivery.errorCode] : 'Not sent.';
+  // A read-only chat shows its own notice, and the reason is outdated once the chat reopens.
+  const hasReason = delivery.isRefused && delivery.errorCode !== 'conversation_read_only';
+  const reason = hasReason ? ERROR_TEXT[delivery.errorCode] : 'Not sent.';
   const text = details.isReadOnly ? 'Not sent.' : `${reason} Tap to retry.`;
   return (
     <View style={styles.line}>
