@@ -46,7 +46,7 @@ export function AvatarEditor({ editor }: { editor: Editor }) {
 
   return (
     <>
-      <ConnectionPill offlineText="You're offline. You can still try things on." />
+      <ConnectionPill />
       <View style={styles.stage}>
         <ClosetStage
           avatar={avatar}

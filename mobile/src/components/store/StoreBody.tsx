@@ -43,7 +43,7 @@ export function StoreBody({ origin, initialKind, initialItemId, unsavedAvatar }:
             onEarnCoins={openEarnSheet}
             onSearch={() => setIsSearching(true)}
           />
-          <ConnectionPill offlineText="You're offline. You can still look around." />
+          <ConnectionPill />
           <StoreCategories
             kind={kind}
             avatar={avatar}

@@ -13,7 +13,7 @@ export function InventoryScreen({ route }: ScreenProps<'Inventory'>) {
   return (
     <Screen>
       <BackHeader title="Inventory" />
-      <ConnectionPill offlineText="You're offline. You can still use your gifts." />
+      <ConnectionPill />
       <OwnershipBoundary columnCount={2}>
         <InventoryGrid onUse={itemId => sendToChat({ type: 'gift_use', itemId })} />
       </OwnershipBoundary>
