@@ -1,7 +1,15 @@
 import type { EventDocument } from '@poppet/core';
-import { isSameDay } from 'date-fns/isSameDay';
+import { startOfDay } from 'date-fns/startOfDay';
+import { getCachedValue } from '../../../art/getCachedValue';
 
 const MAX_RUN_GAP_MS = 5 * 60_000;
+
+// Each new event makes the list compare the days of all mounted rows again.
+const dayStartByEvent = new WeakMap<EventDocument, number>();
+
+function getDayStart(event: EventDocument): number {
+  return getCachedValue(dayStartByEvent, event, () => startOfDay(event.createdAt).getTime());
+}
 
 /** An announcement is a centered line that belongs to no run. */
 export function isAnnouncement({ type }: EventDocument): boolean {
@@ -9,7 +17,7 @@ export function isAnnouncement({ type }: EventDocument): boolean {
 }
 
 export function isFirstOfDay(event: EventDocument, olderEvent: EventDocument | undefined): boolean {
-  return !olderEvent || !isSameDay(event.createdAt, olderEvent.createdAt);
+  return !olderEvent || getDayStart(event) !== getDayStart(olderEvent);
 }
 
 /** A run is a group of adjacent events that one member sent within minutes of each other. */
