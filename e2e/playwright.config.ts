@@ -35,11 +35,14 @@ export default defineConfig({
       args: ['--disable-gpu'],
     },
   },
-  webServer: {
-    command: 'npm run serve:production -w dev',
-    cwd: '..',
-    url: PREVIEW_URL,
-    reuseExistingServer: true,
-    timeout: 300_000,
-  },
+  webServer: [
+    {
+      command: 'npm run serve:production -w dev',
+      cwd: '..',
+      url: PREVIEW_URL,
+      reuseExistingServer: true,
+      timeout: 300_000,
+    },
+    { command: 'npm run mail -w dev', cwd: '..', wait: { stdout: /SMTP server/ } },
+  ],
 });
