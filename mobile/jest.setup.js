@@ -15,3 +15,8 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
 );
+
+// Reanimated initializes in a real timer that its import starts. A test on fake timers would
+// otherwise race that timer.
+const setRealTimeout = setTimeout;
+beforeAll(() => new Promise(resolve => setRealTimeout(resolve, 0)));
