@@ -15,6 +15,14 @@ it('takes a registered token from its previous account', async () => {
   expect(await getPushTokens()).toEqual([null, 'ann-token']);
 });
 
+it('leaves at most one owner after simultaneous registrations', async () => {
+  const request = { token: 'shared-token', platform: 'ios' };
+
+  await Promise.all(['ann', 'bob'].map(userId => registerPushToken(context, userId, request)));
+
+  expect(await getPushTokens()).not.toEqual(['shared-token', 'shared-token']);
+});
+
 it('unregisters the current token', async () => {
   await unregisterPushToken(context, 'ann', { token: 'ann-token' });
 
