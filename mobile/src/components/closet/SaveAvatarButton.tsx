@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useCallEndpoint } from '../../hooks/useCallEndpoint';
 import { useServices } from '../../hooks/useServices';
 import { useTask } from '../../hooks/useTask';
+import { useToast } from '../../hooks/useToast';
 import { useAppSelector } from '../../state/hooks';
 import { selectOwnedItemIds } from '../../state/ownership/ownershipSelectors';
 import { selectLoadStatus } from '../../state/sync/loadStatus';
@@ -13,10 +14,11 @@ import { listUnownedItems, removeUnownedItems } from './avatarEdits';
 import { UnownedItemsSheet } from './UnownedItemsSheet';
 import type { Editor } from './useAvatarEditor';
 
-export function SaveAvatarButton({ editor, onSaved }: { editor: Editor; onSaved?: () => void }) {
-  const { avatar, undoStack } = editor;
+export function SaveAvatarButton({ editor }: { editor: Editor }) {
+  const { avatar, undoStack, saveStatus, dispatch } = editor;
   const callEndpoint = useCallEndpoint();
   const { hapticsService } = useServices();
+  const { showError } = useToast();
   const ownedItemIds = useAppSelector(selectOwnedItemIds);
   const isOwnershipKnown = useAppSelector(
     state => selectLoadStatus(state, 'ownership') === 'ready',
@@ -24,11 +26,18 @@ export function SaveAvatarButton({ editor, onSaved }: { editor: Editor; onSaved?
   const unownedItems = isOwnershipKnown ? listUnownedItems(avatar, ownedItemIds) : [];
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  const saveTask = useTask(async ({ slots, colors }: Avatar) => {
-    await callEndpoint('saveAvatar', { avatar: { slots, colors } });
-    hapticsService.playHaptic('success');
-    onSaved?.();
-  });
+  const saveTask = useTask(
+    async ({ slots, colors }: Avatar) => {
+      dispatch({ type: 'saveStarted' });
+      await callEndpoint('saveAvatar', { avatar: { slots, colors } });
+      hapticsService.playHaptic('success');
+      dispatch({ type: 'saveSucceeded' });
+    },
+    error => {
+      dispatch({ type: 'saveFailed' });
+      showError(error);
+    },
+  );
 
   function saveWithoutUnownedItems() {
     setIsSheetOpen(false);
@@ -40,7 +49,7 @@ export function SaveAvatarButton({ editor, onSaved }: { editor: Editor; onSaved?
       <Button
         label="Save"
         size="compact"
-        isBusy={saveTask.isRunning}
+        isBusy={saveTask.isRunning || saveStatus === 'saved'}
         onPress={() => (unownedItems.length > 0 ? setIsSheetOpen(true) : saveTask.run(avatar))}
         style={styles.button}
       />

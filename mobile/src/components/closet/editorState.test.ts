@@ -22,6 +22,12 @@ it('ignores an undo without a change', () => {
   expect(applyActions({ type: 'undone' }).avatar).toBe(DEFAULT_AVATAR);
 });
 
+it('does not report a change made during a save as saved', () => {
+  const state = applyActions({ type: 'saveStarted' }, SELECT_BOB, { type: 'saveSucceeded' });
+
+  expect(state.saveStatus).toBe('unsaved');
+});
+
 it('opens the slot of an item from the Store', () => {
   const state = applyActions({ type: 'storeItemSelected', itemId: 'headwear_crown' });
 

@@ -15,6 +15,8 @@ export interface EditorState {
   slot: AvatarSlot;
   /** The preview's response to the change that produced `avatar`. */
   reaction: ReactionName;
+  /** Describes `avatar`, so a change during a save resets it to `unsaved`. */
+  saveStatus: 'unsaved' | 'saving' | 'saved';
 }
 
 export type EditorAction =
@@ -23,15 +25,19 @@ export type EditorAction =
   | { type: 'storeItemSelected'; itemId: string }
   | { type: 'colorSelected'; slot: ColorSlot; colorId: AvatarColors[ColorSlot] }
   | { type: 'shuffled'; avatar: Avatar }
-  | { type: 'undone' };
+  | { type: 'undone' }
+  | { type: 'saveStarted' }
+  | { type: 'saveSucceeded' }
+  | { type: 'saveFailed' };
 
 export function createEditorState(avatar: Avatar): EditorState {
-  return { avatar, undoStack: [], slot: 'skin', reaction: 'wave' };
+  return { avatar, undoStack: [], slot: 'skin', reaction: 'wave', saveStatus: 'unsaved' };
 }
 
 function pushAvatar(state: EditorState, avatar: Avatar, reaction: ReactionName): EditorState {
   if (isSameAvatar(avatar, state.avatar)) return state;
-  return { ...state, avatar, reaction, undoStack: [...state.undoStack, state.avatar] };
+  const undoStack = [...state.undoStack, state.avatar];
+  return { ...state, avatar, reaction, undoStack, saveStatus: 'unsaved' };
 }
 
 function selectItem(state: EditorState, slot: AvatarSlot, itemId: string | null): EditorState {
@@ -56,7 +62,14 @@ export function reduceEditorState(state: EditorState, action: EditorAction): Edi
     case 'undone': {
       const avatar = state.undoStack.at(-1);
       if (!avatar) return state;
-      return { ...state, avatar, reaction: 'shrug', undoStack: state.undoStack.slice(0, -1) };
+      const undoStack = state.undoStack.slice(0, -1);
+      return { ...state, avatar, reaction: 'shrug', undoStack, saveStatus: 'unsaved' };
     }
+    case 'saveStarted':
+      return { ...state, saveStatus: 'saving' };
+    case 'saveSucceeded':
+      return state.saveStatus === 'saving' ? { ...state, saveStatus: 'saved' } : state;
+    case 'saveFailed':
+      return { ...state, saveStatus: 'unsaved' };
   }
 }

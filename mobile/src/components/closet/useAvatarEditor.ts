@@ -1,5 +1,5 @@
 import type { Avatar } from '@poppet/core';
-import { useEffect, useReducer, type Dispatch } from 'react';
+import { useReducer, useState, type Dispatch } from 'react';
 import type { StackRoutes } from '../../navigation/routes';
 import {
   createEditorState,
@@ -21,9 +21,12 @@ export function useAvatarEditor(
     createEditorState(getInitialAvatar()),
   );
 
-  useEffect(() => {
-    if (routeParams) dispatch({ type: 'storeItemSelected', itemId: routeParams.tryOnItemId });
-  }, [routeParams]);
+  // An effect would apply the item after the render in which a saved Closet regains focus and closes.
+  const [appliedParams, setAppliedParams] = useState<StackRoutes['Closet']>();
+  if (routeParams && routeParams !== appliedParams) {
+    setAppliedParams(routeParams);
+    dispatch({ type: 'storeItemSelected', itemId: routeParams.tryOnItemId });
+  }
 
   return { ...state, dispatch };
 }

@@ -1,6 +1,7 @@
 import { createRandomAvatar } from '../../avatar/createRandomAvatar';
 import { AvatarEditor } from '../../components/closet/AvatarEditor';
 import { SaveAvatarButton } from '../../components/closet/SaveAvatarButton';
+import { SaveLock } from '../../components/closet/SaveLock';
 import { SetupSignOutButton } from '../../components/closet/SetupSignOutButton';
 import { useAvatarEditor } from '../../components/closet/useAvatarEditor';
 import { Header } from '../../components/common/Header';
@@ -17,7 +18,9 @@ export function AvatarSetupScreen({ route }: ScreenProps<'AvatarSetup'>) {
         <SetupSignOutButton />
         <SaveAvatarButton editor={editor} />
       </Header>
-      <AvatarEditor editor={editor} />
+      <SaveLock isLocked={editor.saveStatus !== 'unsaved'}>
+        <AvatarEditor editor={editor} />
+      </SaveLock>
     </Screen>
   );
 }

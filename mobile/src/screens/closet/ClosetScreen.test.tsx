@@ -8,12 +8,14 @@ import {
 import { BackHandler } from 'react-native';
 import { ClosetItemImage } from '../../avatar/ClosetItemImage';
 import { buildOwnership } from '../../state/testing/documents';
+import { holdNextCall } from '../../state/testing/holdNextCall';
 import {
   getButton,
   pressButton,
   pressConfirmButton,
   pressControl,
   pressTab,
+  queryButton,
 } from '../../testing/controls';
 import { advanceTime, installFakeTimers } from '../../testing/fakeTimers';
 import { renderScreen } from '../../testing/renderScreen';
@@ -132,6 +134,43 @@ describe('locked items', () => {
   });
 });
 
+describe('during a save', () => {
+  it('offers no edit', async () => {
+    const { backend } = await renderCloset({ tryOnItemId: 'hair_bob' });
+    holdNextCall(backend.endpoints.saveAvatar);
+
+    await pressButton('Save');
+
+    expect(screen.getByText('Saving your look…')).toBeOnTheScreen();
+    expect(queryButton('Shuffle')).toBeNull();
+  });
+
+  it('allows edits again after a failure', async () => {
+    const { backend } = await renderCloset();
+    const saveCall = holdNextCall(backend.endpoints.saveAvatar);
+    await pressButton('Save');
+
+    await act(() => saveCall.reject(new AppError('timeout', 'no reply')));
+
+    expect(getButton('Shuffle')).toBeEnabled();
+  });
+
+  it('stays open for an item that the user put on in the Store', async () => {
+    const { backend } = await renderCloset({
+      ownership: [buildOwnership({ itemId: 'headwear_star_boppers' })],
+    });
+    const saveCall = holdNextCall(backend.endpoints.saveAvatar);
+    await pressButton('Save');
+    await pressButton(/coins/);
+    await act(saveCall.release);
+
+    await pressButton(/^Star boppers/);
+    await pressButton('Wear it');
+
+    expect(getButton('Star boppers')).toBeSelected();
+  });
+});
+
 describe('leaving', () => {
   it('returns to the previous screen after saving', async () => {
     await renderCloset({ tryOnItemId: 'hair_bob' });
@@ -209,6 +248,16 @@ describe('AvatarSetupScreen', () => {
       skin: 'skin_ivory',
       headwear: 'headwear_star_boppers',
     });
+  });
+
+  it('offers no edit between a save and the arrival of the saved avatar', async () => {
+    const { backend } = await renderScreen({ user: { avatar: null } });
+    backend.endpoints.saveAvatar.mockResolvedValue({});
+
+    await pressButton('Save');
+
+    expect(screen.getByText('Saving your look…')).toBeOnTheScreen();
+    expect(queryButton('Shuffle')).toBeNull();
   });
 
   it('signs out after a confirmation', async () => {

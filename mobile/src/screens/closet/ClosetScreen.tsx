@@ -1,11 +1,12 @@
 import { DEFAULT_AVATAR } from '@poppet/core';
 import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { AvatarEditor } from '../../components/closet/AvatarEditor';
 import { isSameAvatar } from '../../components/closet/avatarEdits';
 import { DiscardChangesSheet } from '../../components/closet/DiscardChangesSheet';
 import { SaveAvatarButton } from '../../components/closet/SaveAvatarButton';
+import { SaveLock } from '../../components/closet/SaveLock';
 import { useAvatarEditor } from '../../components/closet/useAvatarEditor';
 import { useOpenStore } from '../../components/closet/useOpenStore';
 import { BackHeader } from '../../components/common/BackHeader';
@@ -21,7 +22,7 @@ export function ClosetScreen({ navigation, route }: ScreenProps<'Closet'>) {
   const openStore = useOpenStore(editor.avatar);
   const { showSuccess } = useToast();
   const isFocused = useIsFocused();
-  const [isSaved, setIsSaved] = useState(false);
+  const isSaved = editor.saveStatus === 'saved';
 
   // An effect runs after the render that stops DiscardChangesSheet from preventing this navigation.
   useEffect(() => {
@@ -34,9 +35,11 @@ export function ClosetScreen({ navigation, route }: ScreenProps<'Closet'>) {
     <Screen>
       <BackHeader title="Closet" icon={X}>
         <BalanceButton onPress={openStore} />
-        <SaveAvatarButton editor={editor} onSaved={() => setIsSaved(true)} />
+        <SaveAvatarButton editor={editor} />
       </BackHeader>
-      <AvatarEditor editor={editor} />
+      <SaveLock isLocked={editor.saveStatus !== 'unsaved'}>
+        <AvatarEditor editor={editor} />
+      </SaveLock>
       <DiscardChangesSheet
         avatar={editor.avatar}
         hasChanges={!isSaved && !isSameAvatar(editor.avatar, savedAvatar)}
