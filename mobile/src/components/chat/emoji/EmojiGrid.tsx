@@ -1,18 +1,23 @@
 import { memo } from 'react';
-import { FlatList, StyleSheet, Text, useWindowDimensions } from 'react-native';
-import { colors, sizes, spacing } from '../../../theme/tokens';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { sizes, spacing } from '../../../theme/tokens';
 import { AppText } from '../../common/AppText';
-import { Touchable } from '../../common/Touchable';
 import type { EmojiCategory } from './emojiCategories';
+import { EmojiCell, type EmojiCellHandlers } from './EmojiCell';
+import { applySkinTone, type SkinTone } from './skinTones';
 
 const INITIAL_ROW_COUNT = 6;
 
-interface EmojiGridProps {
+interface EmojiGridProps extends EmojiCellHandlers {
   category: EmojiCategory;
-  onSelect: (emoji: string) => void;
+  skinTone: SkinTone;
 }
 
-export const EmojiGrid = memo(function EmojiGrid({ category, onSelect }: EmojiGridProps) {
+export const EmojiGrid = memo(function EmojiGrid({
+  category,
+  skinTone,
+  ...handlers
+}: EmojiGridProps) {
   const rowWidth = useWindowDimensions().width - 2 * spacing.xs;
   const columnCount = Math.floor(rowWidth / sizes.touchTarget);
 
@@ -20,17 +25,14 @@ export const EmojiGrid = memo(function EmojiGrid({ category, onSelect }: EmojiGr
     <FlatList
       key={`${category.name} ${columnCount}`}
       data={category.emojis}
+      extraData={skinTone}
       keyExtractor={emoji => emoji}
       renderItem={({ item: emoji }) => (
-        <Touchable
-          accessibilityLabel={emoji}
-          onPress={() => onSelect(emoji)}
-          style={[styles.cell, { width: rowWidth / columnCount }]}
-        >
-          <Text allowFontScaling={false} style={styles.emoji}>
-            {emoji}
-          </Text>
-        </Touchable>
+        <EmojiCell
+          emoji={applySkinTone(emoji, skinTone)}
+          width={rowWidth / columnCount}
+          {...handlers}
+        />
       )}
       ListHeaderComponent={
         <AppText role="heading" variant="captionStrong" color="textSecondary" style={styles.title}>
@@ -48,6 +50,4 @@ export const EmojiGrid = memo(function EmojiGrid({ category, onSelect }: EmojiGr
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.xs },
   title: { paddingHorizontal: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.xs },
-  cell: { height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
-  emoji: { fontSize: 28, color: colors.textPrimary },
 });

@@ -3,13 +3,16 @@ import Delete from 'lucide-react-native/icons/delete';
 import { useCallback, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useServices } from '../../../hooks/useServices';
 import { emojiUsed, selectRecentEmojis } from '../../../state/composer/recentsSlice';
-import { useAppStore } from '../../../state/hooks';
+import { useAppSelector, useAppStore } from '../../../state/hooks';
 import { colors, radii, sizes, spacing } from '../../../theme/tokens';
 import { IconButton } from '../../common/IconButton';
 import { Touchable } from '../../common/Touchable';
 import { EMOJI_CATEGORIES, type EmojiCategory } from './emojiCategories';
 import { EmojiGrid } from './EmojiGrid';
+import { SkinToneMenu, type SkinToneMenuTarget } from './SkinToneMenu';
+import { applySkinTone, DEFAULT_SKIN_TONE, getRecentSkinTone } from './skinTones';
 
 interface EmojiPickerProps {
   height: number;
@@ -19,28 +22,55 @@ interface EmojiPickerProps {
 
 function getCategories(recentEmojis: string[]): EmojiCategory[] {
   if (recentEmojis.length === 0) return EMOJI_CATEGORIES;
-  return [{ name: 'Recent', icon: Clock, emojis: recentEmojis }, ...EMOJI_CATEGORIES];
+  const emojis = [...new Set(recentEmojis.map(emoji => applySkinTone(emoji, DEFAULT_SKIN_TONE)))];
+  return [{ name: 'Recent', icon: Clock, emojis }, ...EMOJI_CATEGORIES];
 }
 
 export function EmojiPicker({ height, onSelectEmoji, onDelete }: EmojiPickerProps) {
   const store = useAppStore();
+  const { hapticsService } = useServices();
   const paddingBottom = useSafeAreaInsets().bottom;
   // The recent emojis are read once, so that none moves under the user's finger.
   const [categories] = useState(() => getCategories(selectRecentEmojis(store.getState())));
   const [selectedIndex, setSelectedIndex] = useState(0);
   const category = categories[selectedIndex];
+  const skinTone = useAppSelector(state => getRecentSkinTone(selectRecentEmojis(state)));
+  const [menuTarget, setMenuTarget] = useState<SkinToneMenuTarget | null>(null);
 
   const selectEmoji = useCallback(
     (emoji: string) => {
+      setMenuTarget(null);
       onSelectEmoji(emoji);
       store.dispatch(emojiUsed(emoji));
     },
     [onSelectEmoji, store],
   );
 
+  const openMenu = useCallback(
+    (target: SkinToneMenuTarget) => {
+      hapticsService.playHaptic('selection');
+      setMenuTarget(target);
+    },
+    [hapticsService],
+  );
+
   return (
     <View style={[styles.picker, { height, paddingBottom }]}>
-      {category && <EmojiGrid category={category} onSelect={selectEmoji} />}
+      {category && (
+        <EmojiGrid
+          category={category}
+          skinTone={skinTone}
+          onSelect={selectEmoji}
+          onOpenMenu={openMenu}
+        />
+      )}
+      {menuTarget && (
+        <SkinToneMenu
+          target={menuTarget}
+          onSelect={selectEmoji}
+          onClose={() => setMenuTarget(null)}
+        />
+      )}
       <View style={styles.toolbar}>
         <ScrollView role="tablist" horizontal showsHorizontalScrollIndicator={false}>
           {categories.map(({ name, icon: Icon }, index) => (

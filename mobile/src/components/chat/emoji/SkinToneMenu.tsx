@@ -1,0 +1,90 @@
+import { Portal } from '@gorhom/portal';
+import { useEffect } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
+import { useBackButton } from '../../../hooks/useBackButton';
+import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
+import { colors, radii, sizes, spacing } from '../../../theme/tokens';
+import { Touchable } from '../../common/Touchable';
+import { EmojiGlyph } from './EmojiGlyph';
+import { applySkinTone, SKIN_TONES } from './skinTones';
+
+const MENU_WIDTH = SKIN_TONES.length * sizes.touchTarget + 2 * spacing.xs;
+const MENU_HEIGHT = sizes.touchTarget + 2 * spacing.xs;
+const OFFSET_ABOVE_TOUCH = 28;
+
+/** The emoji and the position of the long press. */
+export interface SkinToneMenuTarget {
+  emoji: string;
+  pageX: number;
+  pageY: number;
+}
+
+interface SkinToneMenuProps {
+  target: SkinToneMenuTarget;
+  onSelect: (emoji: string) => void;
+  onClose: () => void;
+}
+
+/** Renders in a portal, because the picker would clip the menu of its first row. */
+export function SkinToneMenu({ target, onSelect, onClose }: SkinToneMenuProps) {
+  const maxLeft = useWindowDimensions().width - MENU_WIDTH - spacing.sm;
+  const left = clamp(target.pageX - MENU_WIDTH / 2, spacing.sm, maxLeft);
+  const top = target.pageY - OFFSET_ABOVE_TOUCH - MENU_HEIGHT;
+  const isScreenActive = useIsScreenActive();
+
+  useBackButton(true, onClose);
+  useEffect(() => {
+    if (!isScreenActive) onClose();
+  }, [isScreenActive, onClose]);
+
+  return (
+    <Portal>
+      <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+        <Pressable
+          role="button"
+          aria-label="Close"
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <View role="radiogroup" aria-label="Skin tones" style={[styles.menu, { left, top }]}>
+          {SKIN_TONES.map(skinTone => {
+            const emoji = applySkinTone(target.emoji, skinTone);
+            const isSelected = emoji === target.emoji;
+            return (
+              <Touchable
+                key={skinTone.name}
+                role="radio"
+                accessibilityLabel={skinTone.name}
+                aria-checked={isSelected}
+                onPress={() => onSelect(emoji)}
+                style={[styles.option, isSelected && styles.selectedOption]}
+              >
+                <EmojiGlyph emoji={emoji} />
+              </Touchable>
+            );
+          })}
+        </View>
+      </View>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: {
+    position: 'absolute',
+    flexDirection: 'row',
+    padding: spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: colors.raisedBackground,
+    boxShadow: `0 4px 16px ${colors.backdrop}`,
+  },
+  option: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+  },
+  selectedOption: { backgroundColor: colors.accentFill },
+});
