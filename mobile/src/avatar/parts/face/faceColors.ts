@@ -38,7 +38,7 @@ export function getNoseShadowColor(skin: Ramp): string {
 
 export function getNaturalLipColor(skin: Ramp): string {
   const { s, l } = colord(skin.shade).toHsl();
-  return colord({ h: 8, s: s * 0.85, l: 38 + l * 0.42 }).toHex();
+  return colord({ h: 8, s: s * 0.85, l: 44 + l * 0.34 }).toHex();
 }
 
 /** A tint contrasts more with darker skin, so it needs less opacity there. */
@@ -49,6 +49,11 @@ export function adaptTintOpacity(opacity: number, skin: Ramp): number {
 /** A highlight separates a dark line from dark skin, and light skin needs almost none. */
 export function getHighlightOpacity(skin: Ramp): number {
   return 0.8 - getLightness(skin) / 120;
+}
+
+/** A mouth line contrasts less with darker skin, so it is up to 35% wider there. */
+export function getMouthLineScale(skin: Ramp): number {
+  return Math.max(1, 1.58 - getLightness(skin) / 80);
 }
 
 /** A lighter lower lip keeps a plain mouth visible on dark skin. */

@@ -15,6 +15,7 @@ import {
   adaptLipstickColor,
   getLowerLipOpacity,
   getMouthLineColor,
+  getMouthLineScale,
   getNaturalLipColor,
   getNoseShadowColor,
   MOUTH_INTERIOR,
@@ -31,9 +32,12 @@ const BRACES = {
 };
 
 function drawSmile(curves: string, lowerLipCurve: string, skin: Ramp): NamedShapes {
+  const scale = getMouthLineScale(skin);
+  // A wider line would cover the lip.
+  const lowerLipPath = transformPath(lowerLipCurve, { y: 4 * (scale - 1) });
   return {
-    lowerLip: strokeTapered(lowerLipCurve, getNaturalLipColor(skin), 5, getLowerLipOpacity(skin)),
-    line: fillRoundedPath(taperPath(curves, 1.4), getMouthLineColor(skin), 1.3),
+    lowerLip: strokeTapered(lowerLipPath, getNaturalLipColor(skin), 5, getLowerLipOpacity(skin)),
+    line: fillRoundedPath(taperPath(curves, 1.4 * scale), getMouthLineColor(skin), 1.3 * scale),
   };
 }
 
@@ -70,7 +74,7 @@ function createOverbite(skin: Ramp, teethDetail: TeethDetail): MouthArt {
         lineColor,
         0.8,
       ),
-      line: strokePath('M-15 -4Q0 7 15 -4', lineColor, 3),
+      line: strokePath('M-15 -4Q0 7 15 -4', lineColor, 3 * getMouthLineScale(skin)),
     },
     widthScale: 1,
     teethDetail,
@@ -111,7 +115,11 @@ export const MOUTHS: PartsById<MouthArt> = {
         'M-16 -3Q-8 -2.5 -4 -3.5Q0 -1.5 4 -3.5Q8 -2.5 16 -3C11 13 -11 13 -16 -3Z',
         getNaturalLipColor(skin),
       ),
-      line: fillRoundedPath(taperPath('M-16 -3Q0 8 16 -3', 1.4), getMouthLineColor(skin), 0.8),
+      line: fillRoundedPath(
+        taperPath('M-16 -3Q0 8 16 -3', 1.4),
+        getMouthLineColor(skin),
+        0.8 * getMouthLineScale(skin),
+      ),
       gloss: strokeTapered('M-6 5.4Q-2 7.4 3 6.6', WHITE, 1.5, 0.35),
     },
     widthScale: 1,
