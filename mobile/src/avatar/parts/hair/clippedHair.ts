@@ -16,7 +16,7 @@ export const CLIPPED_HAIR: PartsById<HairArt> = {
   hair_bald: ({ skin }) => ({ scalp: drawScalpShine(skin), extraHeight: -14 }),
   hair_buzz: ({ hair }) => ({
     scalp: {
-      ...drawFade(hair, 0.85),
+      ...drawFade(hair, 0.85, 0.7),
       shine: strokeTapered('M-46 -46Q-30 -63 -4 -63', hair.sheen, 5, 0.45),
     },
     extraHeight: -13,
@@ -35,6 +35,11 @@ export const CLIPPED_HAIR: PartsById<HairArt> = {
         2.2,
       ),
     },
+    belowHat: drawHairSection(hair, {
+      outline: mirrorPath('M66 -32Q82 -30 90 -20L83 -18Q90 -12 91 -4L83 -6Q86 2 82 10L66 8Z'),
+      strands: mirrorPath('M83 -18Q79 -21 74 -22M83 -6Q80 -10 75 -11'),
+      highlights: mirrorPath('M76 -16Q83 -14 86 -9'),
+    }),
     extraHeight: -13,
   }),
   hair_receding: ({ hair }) => ({
@@ -43,6 +48,7 @@ export const CLIPPED_HAIR: PartsById<HairArt> = {
       strands: `M0 -42Q4 -58 0 -74${mirrorPath('M14 -47Q20 -60 18 -72M63 -20Q66 -36 56 -52')}`,
       highlights: 'M-8 -48Q-12 -60 -9 -71M-48 -58Q-38 -67 -25 -69M9 -50Q12 -60 10 -69',
     }),
+    hatFringe: drawHairSection(hair, HAT_FRINGES.receding),
     extraHeight: -5,
   }),
   hair_fade: ({ hair }) => ({
@@ -63,7 +69,7 @@ export const CLIPPED_HAIR: PartsById<HairArt> = {
       10,
       'M-54 -38C-68 -90 68 -90 54 -38Q0 -44 -54 -38Z',
     ),
-    hatFringe: drawCurls(hair, sampleCurves('M-48 -30Q0 -38 48 -30', 13), 8),
+    hatFringe: drawCurls(hair, sampleCurves('M-52 -24Q0 -36 52 -24', 16), 9.5),
     extraHeight: 1,
   }),
   hair_flat_top: ({ hair, skin }) => ({
@@ -80,7 +86,7 @@ export const CLIPPED_HAIR: PartsById<HairArt> = {
       6,
       'M-65 -28L-62 -84L-54 -90Q0 -98 54 -90L62 -84L65 -28L51 -38Q0 -46 -51 -38Z',
     ),
-    hatFringe: { edge: fillPath('M-56 -48H56V-24Q0 -31 -56 -24Z', hair.base) },
+    hatFringe: { edge: fillPath('M-66 -48H66L73 -12H54V-22Q0 -28 -54 -22V-12H-73Z', hair.base) },
     extraHeight: 16,
   }),
   hair_mohawk: ({ hair }) => ({

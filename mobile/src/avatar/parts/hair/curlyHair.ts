@@ -88,7 +88,7 @@ export const CURLY_HAIR: PartsById<HairArt> = {
       ...drawPuffs(hair, { x: 66, y: -70 }, 26),
       ties: strokePath(mirrorPath('M38 -70Q54 -62 63 -47'), top.base, 9),
     },
-    belowHat: drawPuffs(hair, { x: 74, y: 38 }, 18),
+    belowHat: drawPuffs(hair, { x: 70, y: 34 }, 17),
     ...drawScalp(hair, SCALPS.pulledBack),
     extraHeight: -5,
     peakHeight: 26,

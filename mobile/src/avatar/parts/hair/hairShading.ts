@@ -44,10 +44,10 @@ export function drawLooseHair(hair: Material, section: HairSection): NamedShapes
 }
 
 /** Draws clipped hair through which the skin shows more toward the ears. */
-export function drawFade({ base }: Material, topOpacity: number): NamedShapes {
+export function drawFade({ base }: Material, topOpacity: number, earOpacity = 0.25): NamedShapes {
   const stops = [
     { offset: 0.35, color: base, opacity: topOpacity },
-    { offset: 1, color: base, opacity: 0.25 },
+    { offset: 1, color: base, opacity: earOpacity },
   ];
   const gradient: Gradient = { type: 'linear', x1: 0, y1: 0, x2: 0, y2: 1, stops };
   return { fade: fillPath(HAIRLINES.squared, gradient) };

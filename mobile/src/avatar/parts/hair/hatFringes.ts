@@ -5,9 +5,9 @@ import type { HairSection } from './hairShading';
 export const HAT_FRINGES = {
   quiff: {
     outline:
-      'M-36 -44C-32 -24 -8 -12 14 -18Q4 -22 2 -28Q20 -18 38 -24Q30 -27 28 -32Q52 -22 68 -34L50 -50Z',
-    strands: 'M-10 -38Q-6 -31 2 -28M16 -38Q21 -33 28 -32',
-    highlights: 'M-24 -34Q-14 -22 0 -20',
+      'M-40 -44C-40 -20 -14 -4 14 -10Q2 -15 0 -23Q20 -14 40 -22Q32 -25 30 -31Q54 -20 72 -34L50 -50Z',
+    strands: 'M-14 -38Q-10 -27 0 -23M14 -38Q20 -32 30 -31',
+    highlights: 'M-28 -32Q-18 -16 -2 -13',
   },
   sidePart: {
     outline: 'M-44 -44C-24 -26 20 -26 46 -20Q60 -16 66 -4Q78 -14 74 -32L50 -50Z',
@@ -34,8 +34,13 @@ export const HAT_FRINGES = {
     highlights: 'M40 -33Q62 -24 69 -6M76 -20Q85 0 79 20',
   },
   mohawk: {
-    outline: 'M-22 -50Q-22 -34 -14 -25L-9 -31Q-6 -20 2 -14Q4 -24 9 -30L14 -24Q22 -34 22 -50Z',
-    strands: 'M-9 -31Q-11 -38 -10 -46M9 -30Q11 -38 10 -46',
-    highlights: 'M-2 -38Q-2 -28 0 -21',
+    outline: 'M-24 -50Q-26 -30 -17 -18L-10 -27Q-8 -12 2 -2Q4 -16 10 -26L17 -17Q25 -32 24 -50Z',
+    strands: 'M-10 -27Q-12 -36 -11 -46M10 -26Q12 -36 11 -46',
+    highlights: 'M-2 -36Q-3 -22 0 -11',
+  },
+  receding: {
+    outline: 'M-24 -50Q-20 -26 0 -23Q20 -26 24 -50Z',
+    strands: 'M0 -25Q2 -34 1 -44',
+    highlights: 'M-8 -28Q-12 -36 -11 -44',
   },
 } satisfies Record<string, HairSection>;

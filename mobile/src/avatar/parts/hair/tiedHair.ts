@@ -25,8 +25,8 @@ export const TIED_HAIR: PartsById<HairArt> = {
       ties: strokePath(mirrorPath('M36 -76Q56 -68 67 -50'), top.base, 8),
     },
     belowHat: drawLowBuns(hair, [
-      { x: 70, y: 44 },
-      { x: -70, y: 44, scaleX: -1 },
+      { x: 68, y: 38 },
+      { x: -68, y: 38, scaleX: -1 },
     ]),
     ...drawScalp(hair, SCALPS.wispyBangs),
     peakHeight: 19,
