@@ -9,7 +9,7 @@ function createBoxPath(left: number, top: number, right: number, bottom: number)
   return `M${left} ${top}H${right}V${bottom}H${left}Z`;
 }
 
-function convertToPath(shape: Primitive): string {
+export function convertToPath(shape: Primitive): string {
   switch (shape.type) {
     case 'path':
       return shape.d;

@@ -1,3 +1,4 @@
+import { listOutlinePoints } from './listOutlinePoints';
 import { measureShapes } from './measureShapes';
 import { drawPortrait } from './stillDrawings';
 import { createAvatar, listItemIds } from './testing/avatarFixtures';
@@ -11,6 +12,22 @@ describe('drawPortrait', () => {
 
     expect(croppedIds).toEqual([]);
   });
+
+  it.each(['hair', 'headwear'])(
+    'keeps every item in slot %s inside the upper half of the round frame',
+    slot => {
+      const croppedIds = listItemIds(slot).filter(itemId => {
+        const { shapes, bounds } = drawPortrait(createAvatar({ [slot]: itemId }), 'neutral');
+        const radius = bounds.width / 2;
+        const center = { x: bounds.x + radius, y: bounds.y + radius };
+        return listOutlinePoints(shapes.slice(1)).some(
+          ({ x, y }) => y < center.y && Math.hypot(x - center.x, y - center.y) > radius,
+        );
+      });
+
+      expect(croppedIds).toEqual([]);
+    },
+  );
 
   it('does not zoom out for short hair', () => {
     const { bounds } = drawPortrait(createAvatar({ hair: 'hair_buzz' }), 'neutral');

@@ -4,7 +4,7 @@ import type { Bounds, Gradient, Shape } from '../art/shape';
 import { transformShapes } from '../art/transforms';
 import { createAvatarLayers } from './avatarLayers';
 import { drawAvatar, poseLayers } from './drawAvatar';
-import { measureShapes } from './measureShapes';
+import { listOutlinePoints } from './listOutlinePoints';
 import { IDLE_POSE, type Expression, type Pose } from './pose';
 import { resolveEntry } from './resolveEntry';
 import { GROUND_Y, PIVOTS } from './rig';
@@ -18,8 +18,10 @@ export interface StillDrawing {
 /** The rig canvas with room for tall headwear and outstretched arms. */
 export const FIGURE_BOUNDS: Bounds = { x: -33, y: -46, width: 306, height: 408 };
 const PORTRAIT_BOTTOM_Y = 206;
+/** Hair below the ears can leave the round frame, as the shoulders do. */
+const PORTRAIT_EAR_Y = 142;
 const PORTRAIT_TOP_MARGIN = 20;
-const PORTRAIT_SIDE_MARGIN = 14;
+const PORTRAIT_EDGE_MARGIN = 9;
 const MIN_PORTRAIT_SIZE = 204;
 
 const SKY = createVerticalGradient('#A9E0FF', '#7FBDF7');
@@ -54,11 +56,14 @@ function getBackground({ hair, top }: AvatarColors): Gradient {
 }
 
 /** Zooms out from the chest until tall or wide hair and headwear fit in a round frame. */
-function getPortraitBounds(head: Bounds): Bounds {
-  const height = Math.max(MIN_PORTRAIT_SIZE, PORTRAIT_BOTTOM_Y - head.y + PORTRAIT_TOP_MARGIN);
-  const size = Math.max(height, head.width + 2 * PORTRAIT_SIDE_MARGIN);
-  const centerY = PORTRAIT_BOTTOM_Y - height / 2;
-  return { x: PIVOTS.root.x - size / 2, y: centerY - size / 2, width: size, height: size };
+function getPortraitBounds(headShapes: Shape[]): Bounds {
+  const points = listOutlinePoints(headShapes).filter(({ y }) => y < PORTRAIT_EAR_Y);
+  const topY = Math.min(...points.map(({ y }) => y)) - PORTRAIT_TOP_MARGIN;
+  const height = Math.max(MIN_PORTRAIT_SIZE, PORTRAIT_BOTTOM_Y - topY);
+  const center = { x: PIVOTS.root.x, y: Math.round(PORTRAIT_BOTTOM_Y - height / 2) };
+  const maxDistance = Math.max(...points.map(({ x, y }) => Math.hypot(x - center.x, y - center.y)));
+  const radius = Math.ceil(Math.max(height / 2, maxDistance + PORTRAIT_EDGE_MARGIN));
+  return { x: center.x - radius, y: center.y - radius, width: 2 * radius, height: 2 * radius };
 }
 
 export function drawPortrait(avatar: Avatar | null, expression: Expression): StillDrawing {
@@ -66,7 +71,7 @@ export function drawPortrait(avatar: Avatar | null, expression: Expression): Sti
   const pose = { ...IDLE_POSE, faceOffsetX: 0, expression };
   const layers = createAvatarLayers(avatar);
   const headLayers = layers.filter(layer => layer.bone === 'head');
-  const bounds = getPortraitBounds(measureShapes(poseLayers(headLayers, pose)));
+  const bounds = getPortraitBounds(poseLayers(headLayers, pose));
   return { shapes: [{ type: 'rect', ...bounds, fill }, ...poseLayers(layers, pose)], bounds };
 }
 
