@@ -70,7 +70,7 @@ export const outboxSlice = createSlice({
       removeEntry(state, clientId);
     },
   },
-  // An unchanged state is not saved, so the early returns keep a stored value that failed to load.
+  // An unchanged state is not saved, so the early returns keep a stored value of another version.
   extraReducers: builder =>
     builder
       .addCase(connectivityChanged, state => {

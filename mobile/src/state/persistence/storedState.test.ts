@@ -4,8 +4,11 @@ import { selectRecentEmojis } from '../composer/recentsSlice';
 import { selectRelationship } from '../friends/friendSelectors';
 import { selectUnreadNotificationIds } from '../notifications/notificationSelectors';
 import { selectGiftCount } from '../ownership/ownershipSelectors';
+import { startSession } from '../session/startSession';
 import { describeTimeline, getServerBodies } from '../testing/createChatSession';
 import { createTestSession } from '../testing/createTestSession';
+import { createFakeEnvironment } from '../testing/fakeEnvironment';
+import { createFakeServices } from '../testing/fakeServices';
 // Installed apps hold data in this format, so the file never changes.
 import storedStateV1 from '../testing/storedStateV1.json';
 import { selectUser } from '../user/userSlice';
@@ -48,4 +51,31 @@ it('shows an event once if both the outbox and the timeline stored it', async ()
   });
 
   expect(describeTimeline(session)).toEqual(['sent text: sent', 'photo: failed']);
+});
+
+describe('when storage fails to read a slice', () => {
+  function startSessionWithReadFailure(sliceName) {
+    const environment = createFakeEnvironment({ storedValues });
+    environment.storage.getItem.mockImplementation(async key => {
+      if (key === `poppet/ann/${sliceName}`) throw new Error('database is locked');
+      return storedValues[key] ?? null;
+    });
+    return startSession({ userId: 'ann', services: createFakeServices(), environment });
+  }
+
+  it.each(['outbox', 'drafts', 'purchaseRequests'])(
+    'starts no session that could overwrite %s',
+    async sliceName => {
+      await expect(startSessionWithReadFailure(sliceName)).rejects.toThrow('database is locked');
+    },
+  );
+
+  it('starts without a slice that the server can restore', async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
+
+    const session = await startSessionWithReadFailure('timelines');
+    await session.stop();
+
+    expect(selectDraft(session.store.getState(), 'ann_theo')).toBe('draft text');
+  });
 });

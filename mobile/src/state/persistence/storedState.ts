@@ -22,6 +22,9 @@ export const STORED_SLICE_NAMES = [
 
 export type StoredSliceName = (typeof STORED_SLICE_NAMES)[number];
 
+/** The server has no copy of these, and a session that started without one would overwrite it. */
+const REQUIRED_SLICE_NAMES: StoredSliceName[] = ['outbox', 'drafts', 'purchaseRequests'];
+
 export interface UserStorage {
   storage: KeyValueStorage;
   userId: string;
@@ -31,19 +34,30 @@ function getStorageKey(userId: string, name: StoredSliceName): string {
   return `poppet/${userId}/${name}`;
 }
 
-/** Returns no slice if its value is missing, unreadable or of another version. */
-async function loadSlice({ storage, userId }: UserStorage, name: StoredSliceName) {
+async function readSliceJson({ storage, userId }: UserStorage, name: StoredSliceName) {
   try {
-    const json = await storage.getItem(getStorageKey(userId, name));
-    if (json === null) return {};
+    return await storage.getItem(getStorageKey(userId, name));
+  } catch (error) {
+    if (REQUIRED_SLICE_NAMES.includes(name)) throw error;
+    console.warn(`Cannot read the stored slice ${name}`, error);
+    return null;
+  }
+}
+
+/** Returns no slice if its value is missing, malformed or of another version. */
+async function loadSlice(userStorage: UserStorage, name: StoredSliceName) {
+  const json = await readSliceJson(userStorage, name);
+  if (json === null) return {};
+  try {
     const { version, data } = JSON.parse(json) as { version: number; data: unknown };
     return version === STORAGE_VERSION ? { [name]: data } : {};
   } catch (error) {
-    console.warn(`Cannot load the stored slice ${name}`, error);
+    console.warn(`Cannot parse the stored slice ${name}`, error);
     return {};
   }
 }
 
+/** Rejects if storage fails to read a slice of REQUIRED_SLICE_NAMES. */
 export async function loadStoredState(userStorage: UserStorage): Promise<Partial<RootState>> {
   const slices = await Promise.all(STORED_SLICE_NAMES.map(name => loadSlice(userStorage, name)));
   return Object.assign({}, ...slices);

@@ -42,7 +42,10 @@ export interface Session {
   stop(): Promise<void>;
 }
 
-/** Creates the store of one signed-in user. It waits for storage, and never for the network. */
+/**
+ * Creates the store of one signed-in user. It waits for storage, and never for the network. If it
+ * rejects, it has changed nothing and can be called again.
+ */
 export async function startSession({
   userId,
   services,
