@@ -55,6 +55,7 @@ const COLLECTIONS = [
   { path: 'conversations/owner_partner/processedEvents', readers: NOBODY },
   { path: 'names', ...OWNED_BY_USER, readers: NOBODY },
   { path: 'nameSkeletons', ...OWNED_BY_USER, readers: NOBODY },
+  { path: 'pushTokenOwners', ...OWNED_BY_USER, readers: NOBODY },
   { path: 'rateLimits', id: 'owner_searches', ...OWNED_BY_USER, readers: NOBODY },
   { path: 'mediaFiles', data: { ownerId: 'owner' }, readers: NOBODY },
   { path: 'mediaFiles/photo/chunks', readers: NOBODY },

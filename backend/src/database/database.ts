@@ -42,6 +42,7 @@ export function createDatabase(firestore: Firestore) {
     friendships: getCollection<StoredFriendship>('friendships'),
     conversations: getCollection<StoredConversation>('conversations'),
     userBlocks: getCollection<UserBlockDocument<Timestamp>>('userBlocks'),
+    pushTokenOwners: getCollection<{ userId: string }>('pushTokenOwners'),
     mediaFiles: getCollection<MediaFileDocument>('mediaFiles'),
     abuseReports: getCollection<AbuseReportDocument>('abuseReports'),
     rateLimits: getCollection<RateLimitDocument>('rateLimits'),

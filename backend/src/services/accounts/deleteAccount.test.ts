@@ -13,6 +13,7 @@ import { sendGift } from '../gifts/gifts';
 import { sendInvite } from '../invites/sendInvite';
 import { joinMatchQueue } from '../matching/matchQueue';
 import { uploadPhoto } from '../media/uploadPhoto';
+import { registerPushToken } from '../notifications/pushTokens';
 import { blockUser } from '../safety/blocks';
 import { reportUser } from '../safety/reportUser';
 import { deleteAccount, resumeAccountDeletions } from './deleteAccount';
@@ -53,6 +54,7 @@ async function createAnnWithEveryKindOfData() {
   await uploadPhoto(context, 'ann', JPEG_BYTES);
   await context.database.getTypingIndicators('ann_bob').doc('ann').set({});
   await joinMatchQueue(context, 'ann', { requestId: 'request-1' });
+  await registerPushToken(context, 'ann', { token: 'ann-token', platform: 'ios' });
   await blockUser(context, 'ann', { userId: 'cat' });
   await reportUser(context, 'cat', { userId: 'ann', reason: 'spam' });
 }
@@ -100,6 +102,16 @@ it("keeps the inviter's ledger equal to their balance", async () => {
   await deleteAnn();
 
   expect([await getCoinBalance('bob'), await getLedgerSum('bob')]).toEqual([150, 150]);
+});
+
+it('leaves the match queue before it closes the conversations', async () => {
+  jest.spyOn(context.database.conversations, 'where').mockImplementationOnce(() => {
+    throw new Error('interrupted');
+  });
+
+  await expect(deleteAnn()).rejects.toThrow('interrupted');
+
+  expect(await getDocuments('matchQueue')).toEqual([]);
 });
 
 it('requires a sign-in within 5 minutes', async () => {

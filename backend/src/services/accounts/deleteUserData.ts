@@ -30,13 +30,14 @@ export async function deleteUserData(
   userId: string,
   emails: string[],
 ): Promise<void> {
-  // Closing the conversations first stops gifts from creating more documents.
+  // In this order, a concurrent pairing either fails or is among the conversations that get closed.
+  await database.matchQueue.doc(userId).delete();
   await anonymizeConversations(database, userId);
 
   const queries = [
-    database.matchQueue.where('userId', '==', userId),
     database.names.where('userId', '==', userId),
     database.nameSkeletons.where('userId', '==', userId),
+    database.pushTokenOwners.where('userId', '==', userId),
     database.ownership.where('userId', '==', userId),
     database.coinLedger.where('userId', '==', userId),
     database.dailyActivity.where('userId', '==', userId),

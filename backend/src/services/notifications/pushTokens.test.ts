@@ -1,36 +1,101 @@
-import { createUser } from '../../testing/fixtures';
+import { createUser, updateUser } from '../../testing/fixtures';
 import { getDocuments } from '../../testing/storedData';
 import { context } from '../../testing/testContext';
+import { claimDailyReward } from '../coins/claimDailyReward';
 import { registerPushToken, unregisterPushToken } from './pushTokens';
+
+function registerToken(userId, token, platform = 'ios') {
+  return registerPushToken(context, userId, { token, platform });
+}
 
 async function getPushTokens() {
   return (await getDocuments('users')).map(user => user.pushToken);
 }
 
+// The tokens of these users have no owner document.
 beforeEach(() => Promise.all([createUser('ann'), createUser('bob')]));
 
-it('takes a registered token from its previous account', async () => {
-  await registerPushToken(context, 'bob', { token: 'ann-token', platform: 'ios' });
+describe('registerPushToken', () => {
+  it('takes a token from the account that registered it', async () => {
+    await registerToken('ann', 'shared-token');
 
-  expect(await getPushTokens()).toEqual([null, 'ann-token']);
+    await registerToken('bob', 'shared-token');
+
+    expect(await getPushTokens()).toEqual([null, 'shared-token']);
+  });
+
+  it('takes a token that has no owner document', async () => {
+    await registerToken('bob', 'ann-token');
+
+    expect(await getPushTokens()).toEqual([null, 'ann-token']);
+  });
+
+  it('takes a token that the caller and another account both hold', async () => {
+    await updateUser('bob', { pushToken: 'ann-token' });
+
+    await registerToken('bob', 'ann-token');
+
+    expect(await getPushTokens()).toEqual([null, 'ann-token']);
+  });
+
+  it('leaves exactly one account with the token after concurrent registrations', async () => {
+    await Promise.all([createUser('cat'), createUser('dan')]);
+
+    await Promise.all(['ann', 'bob', 'cat', 'dan'].map(id => registerToken(id, 'shared-token')));
+
+    expect((await getPushTokens()).filter(token => token === 'shared-token')).toHaveLength(1);
+  });
+
+  it('succeeds while the daily reward is claimed', async () => {
+    await Promise.all([
+      claimDailyReward(context, 'ann', { timeZone: 'Pacific/Kiritimati' }),
+      registerToken('ann', 'new-token'),
+    ]);
+
+    expect(await getPushTokens()).toEqual(['new-token', 'bob-token']);
+  });
+
+  it('stores a changed platform', async () => {
+    await registerToken('ann', 'ann-token', 'ios');
+
+    await registerToken('ann', 'ann-token', 'android');
+
+    expect(await getDocuments('users')).toMatchObject([{ pushPlatform: 'android' }, {}]);
+  });
+
+  it('deletes the owner document of the replaced token', async () => {
+    await registerToken('ann', 'first-token');
+
+    await registerToken('ann', 'second-token');
+
+    expect(await getDocuments('pushTokenOwners')).toEqual([{ userId: 'ann' }]);
+  });
 });
 
-it('leaves at most one owner after simultaneous registrations', async () => {
-  const request = { token: 'shared-token', platform: 'ios' };
+describe('unregisterPushToken', () => {
+  it('clears the current token', async () => {
+    await unregisterPushToken(context, 'ann', { token: 'ann-token' });
 
-  await Promise.all(['ann', 'bob'].map(userId => registerPushToken(context, userId, request)));
+    expect(await getPushTokens()).toEqual([null, 'bob-token']);
+  });
 
-  expect(await getPushTokens()).not.toEqual(['shared-token', 'shared-token']);
-});
+  it('ignores any other token', async () => {
+    await unregisterPushToken(context, 'ann', { token: 'bob-token' });
 
-it('unregisters the current token', async () => {
-  await unregisterPushToken(context, 'ann', { token: 'ann-token' });
+    expect(await getPushTokens()).toEqual(['ann-token', 'bob-token']);
+  });
 
-  expect(await getPushTokens()).toEqual([null, 'bob-token']);
-});
+  it.each([
+    { userId: 'ann', expectedOwners: [] },
+    { userId: 'bob', expectedOwners: [{ userId: 'ann' }] },
+  ])(
+    "leaves $expectedOwners.length owner documents when $userId unregisters Ann's token",
+    async ({ userId, expectedOwners }) => {
+      await registerToken('ann', 'ann-token');
 
-it('ignores a request to unregister any other token', async () => {
-  await unregisterPushToken(context, 'ann', { token: 'bob-token' });
+      await unregisterPushToken(context, userId, { token: 'ann-token' });
 
-  expect(await getPushTokens()).toEqual(['ann-token', 'bob-token']);
+      expect(await getDocuments('pushTokenOwners')).toEqual(expectedOwners);
+    },
+  );
 });
