@@ -1,15 +1,10 @@
-import {
-  AppError,
-  type EndpointRequest,
-  type EventDocument,
-  type EventReceipt,
-} from '@poppet/core';
+import { AppError, type EndpointRequest, type EventReceipt } from '@poppet/core';
 import type { Database } from '../../database/database';
 import { setMood } from '../accounts/moods';
 import type { ServiceContext } from '../context';
+import { acknowledgeBlockedEvent } from './blockedEvents';
 import { assertCanSend, requireMembership } from './membership';
-
-type EventKey = Pick<EventDocument, 'conversationId' | 'clientId'>;
+import type { EventKey } from './processedEvents';
 
 /** Returns the receipt of an event that `senderId` has already stored. */
 export async function findEventReceipt(
@@ -43,5 +38,5 @@ export async function resolveDeniedEvent(
   }
   // No trigger runs for a blocked event, and an unchanged mood would reveal the block.
   if (moodItemId) await setMood(context, userId, { itemId: moodItemId });
-  return { createdAt: context.getTime().toMillis() };
+  return acknowledgeBlockedEvent(context, userId, eventKey);
 }

@@ -1,23 +1,13 @@
 import { getPartnerId } from '@poppet/core';
-import { milliseconds } from 'date-fns/milliseconds';
-import { Timestamp } from 'firebase-admin/firestore';
 import type { Database } from '../../database/database';
 import type { StoredEvent } from '../../database/documents';
-import { commitUnlessDuplicate } from '../../database/writeConflicts';
 import { findActiveUser } from '../accounts/users';
-import {
-  findUnrewardedStreak,
-  incrementStreak,
-  rewardStreakIfDue,
-  type StreakKey,
-} from '../coins/messageStreak';
+import { findUnrewardedStreak, rewardStreakIfDue } from '../coins/messageStreak';
 import type { ServiceContext } from '../context';
 import { sendEventPush } from '../notifications/sendEventPush';
 import { applyEventEffect } from './eventEffects';
+import { markEventProcessed } from './processedEvents';
 import { deriveLastEvent, derivePlace, deriveUnread, updateSummary } from './summary';
-
-/** Longer than the 24 hours for which Cloud Functions retries a trigger. */
-const PROCESSED_MARKER_TTL_MS = milliseconds({ days: 2 });
 
 function addEventToSummary(database: Database, { conversationId, senderId, type }: StoredEvent) {
   const events = database.getEvents(conversationId);
@@ -29,21 +19,6 @@ function addEventToSummary(database: Database, { conversationId, senderId, type 
     ]);
     return { ...lastEvent, ...unread, ...place };
   });
-}
-
-/** Counts `event` toward the streak `streakKey` exactly once, and returns false for a redelivery. */
-function markEventProcessed(
-  context: ServiceContext,
-  event: StoredEvent,
-  streakKey: StreakKey | null,
-) {
-  const { database } = context;
-  const batch = database.firestore.batch();
-  batch.create(database.getProcessedEvents(event.conversationId).doc(event.clientId), {
-    expiresAt: Timestamp.fromMillis(context.getTime().toMillis() + PROCESSED_MARKER_TTL_MS),
-  });
-  if (streakKey) incrementStreak(database, batch, streakKey);
-  return commitUnlessDuplicate(batch);
 }
 
 /** Runs at least once for each created event, in any order. */

@@ -1,6 +1,7 @@
 import { AppError, type EndpointRequest, type EventReceipt } from '@poppet/core';
 import { requireItemOfKind } from '../catalog/ownership';
 import type { ServiceContext } from '../context';
+import { acknowledgeBlockedEvent } from '../conversations/blockedEvents';
 import { findEventReceipt } from '../conversations/eventReceipts';
 import { assertCanSend, requireMembership } from '../conversations/membership';
 import { commitGift } from './commitGift';
@@ -21,7 +22,7 @@ async function submitGiftEvent(context: ServiceContext, event: GiftEvent): Promi
   assertCanSend(membership);
   await commitGift(context, event, membership);
   const receipt = await findEventReceipt(database, senderId, event);
-  return receipt ?? { createdAt: context.getTime().toMillis() };
+  return receipt ?? acknowledgeBlockedEvent(context, senderId, event);
 }
 
 export function sendGift(

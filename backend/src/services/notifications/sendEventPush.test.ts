@@ -1,6 +1,14 @@
-import { createFriends, createMatch, sendEvent, updateUser } from '../../testing/fixtures';
+import {
+  createFriends,
+  createMatch,
+  sendEvent,
+  storeEvent,
+  updateUser,
+} from '../../testing/fixtures';
 import { getDocument } from '../../testing/storedData';
 import { context, getSentPushes } from '../../testing/testContext';
+import { processEvent } from '../conversations/processEvent';
+import { blockUser } from '../safety/blocks';
 
 describe('between friends', () => {
   beforeEach(() => createFriends('ann', 'bob'));
@@ -36,6 +44,15 @@ describe('between friends', () => {
     await updateUser('bob', changes);
 
     await sendEvent();
+
+    expect(getSentPushes()).toEqual([]);
+  });
+
+  it('sends no push if the recipient blocks the sender before the trigger runs', async () => {
+    const event = await storeEvent();
+    await blockUser(context, 'bob', { userId: 'ann' });
+
+    await processEvent(context, event);
 
     expect(getSentPushes()).toEqual([]);
   });

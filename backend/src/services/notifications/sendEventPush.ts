@@ -2,6 +2,7 @@ import { getEventNotificationBody, getPartnerId } from '@poppet/core';
 import type { StoredConversation, StoredEvent } from '../../database/documents';
 import { findActiveUser, type User } from '../accounts/users';
 import type { ServiceContext } from '../context';
+import { hasBlocked } from '../safety/blockStatus';
 import { sendPush } from './sendPush';
 
 interface EventPush {
@@ -28,6 +29,8 @@ export async function sendEventPush(
   const recipient = findActiveUser(await context.database.users.doc(recipientId).get());
   if (!recipient?.notificationSettings.messages) return;
   if (recipient.mutedConversationIds.includes(conversationId)) return;
+  // The rules checked for a block when the event was written, but the trigger runs later.
+  if (await hasBlocked(context.database, recipientId, sender.id)) return;
 
   const body = getEventNotificationBody(event, {
     userId: recipientId,
