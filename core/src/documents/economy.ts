@@ -6,7 +6,7 @@ export interface OwnershipDocument<Time = number> {
   quantity: number;
   /** Gifts that the user gave to themselves. They can only be used. */
   readyQuantity: number;
-  /** The `clientId` of the latest events that changed the quantities. */
+  /** The `clientId` of the owner's latest gift events and the `requestId` of their purchases. */
   appliedClientIds: string[];
   acquiredAt: Time;
 }

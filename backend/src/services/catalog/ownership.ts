@@ -13,6 +13,8 @@ import type { ServiceContext } from '../context';
 
 type OwnershipKey = Pick<StoredOwnership, 'userId' | 'itemId'>;
 
+const MAX_APPLIED_CLIENT_ID_COUNT = 50;
+
 function getOwnershipRef(database: Database, { userId, itemId }: OwnershipKey) {
   return database.ownership.doc(`${userId}_${itemId}`);
 }
@@ -67,4 +69,9 @@ export function writeOwnership(
 
 export function incrementQuantity(ownership: StoredOwnership): StoredOwnership {
   return { ...ownership, quantity: ownership.quantity + 1 };
+}
+
+export function addAppliedClientId(ownership: StoredOwnership, clientId: string): StoredOwnership {
+  const appliedClientIds = [...ownership.appliedClientIds, clientId];
+  return { ...ownership, appliedClientIds: appliedClientIds.slice(-MAX_APPLIED_CLIENT_ID_COUNT) };
 }

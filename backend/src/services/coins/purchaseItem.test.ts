@@ -66,6 +66,14 @@ it('grants only the missing items of a pack', async () => {
   );
 });
 
+it('lists the requestId in the ownership document', async () => {
+  await buyItem('gift_candy', 'request-1');
+
+  expect(await getDocument('ownership/ann_gift_candy')).toMatchObject({
+    appliedClientIds: ['request-1'],
+  });
+});
+
 it('refuses a requestId that paid for another item', async () => {
   await buyItem('gift_candy');
 

@@ -9,6 +9,7 @@ import {
 import type { StoredOwnership } from '../../database/documents';
 import { requireCaller } from '../accounts/users';
 import {
+  addAppliedClientId,
   incrementQuantity,
   readOwnership,
   requireItem,
@@ -56,7 +57,9 @@ export async function purchaseItem(
       throw new AppError('insufficient_coins', `price ${item.price} exceeds balance ${coins}`);
     }
 
-    for (const ownership of grants) writeOwnership(database, transaction, ownership);
+    for (const ownership of grants) {
+      writeOwnership(database, transaction, addAppliedClientId(ownership, requestId));
+    }
     addLedgerEntry(
       context,
       transaction,

@@ -1,7 +1,6 @@
 import { AppError, subtractGift, type EventContent } from '@poppet/core';
 import type { StoredOwnership } from '../../database/documents';
-
-const MAX_APPLIED_CLIENT_ID_COUNT = 50;
+import { addAppliedClientId } from '../catalog/ownership';
 
 export interface GiftEvent extends Pick<EventContent, 'giftTo'> {
   type: 'gift' | 'gift_use';
@@ -16,10 +15,5 @@ export function spendGift(ownership: StoredOwnership, event: GiftEvent): StoredO
   const remainingCount = subtractGift(ownership, event);
   if (!remainingCount) throw new AppError('gift_out_of_stock', `quantity of ${event.itemId} is 0`);
 
-  const appliedClientIds = [...ownership.appliedClientIds, event.clientId];
-  return {
-    ...ownership,
-    ...remainingCount,
-    appliedClientIds: appliedClientIds.slice(-MAX_APPLIED_CLIENT_ID_COUNT),
-  };
+  return addAppliedClientId({ ...ownership, ...remainingCount }, event.clientId);
 }

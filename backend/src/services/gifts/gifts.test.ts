@@ -1,4 +1,4 @@
-import { createFriends } from '../../testing/fixtures';
+import { createFriends, updateUser } from '../../testing/fixtures';
 import { getDocument, getDocuments } from '../../testing/storedData';
 import { context } from '../../testing/testContext';
 import { purchaseItem } from '../coins/purchaseItem';
@@ -21,7 +21,10 @@ describe('sendGift', () => {
   it('moves one gift to the friend', async () => {
     await sendKitten();
 
-    expect(await getKittens('ann')).toMatchObject({ quantity: 0, appliedClientIds: ['gift-1'] });
+    expect(await getKittens('ann')).toMatchObject({
+      quantity: 0,
+      appliedClientIds: ['request-1', 'gift-1'],
+    });
     expect(await getKittens('bob')).toMatchObject({ quantity: 1 });
   });
 
@@ -73,6 +76,13 @@ describe('sendGift', () => {
 
     await expect(sendKitten()).rejects.toMatchObject({ code: 'conversation_read_only' });
     expect(await getKittens('ann')).toMatchObject({ quantity: 1 });
+  });
+
+  it("keeps the gift when the deletion of the friend's account has started", async () => {
+    await updateUser('bob', { deletionStartedAt: context.getTime() });
+
+    await expect(sendKitten()).rejects.toMatchObject({ code: 'conversation_read_only' });
+    expect(await getDocuments('ownership')).toMatchObject([{ userId: 'ann', quantity: 1 }]);
   });
 
   it('confirms a delivered gift after the conversation became read-only', async () => {

@@ -57,6 +57,13 @@ export function selectIsFullyOwned(state: RootState, item: CatalogItem): boolean
   return listGrantedItems(item, selectOwnedItemIds(state)).length === 0;
 }
 
+/** True once an ownership document shows that the server charged the purchase `requestId`. */
+export function selectIsPurchaseApplied(state: RootState, requestId: string): boolean {
+  return ownershipSlice
+    .selectAll(state)
+    .some(({ appliedClientIds }) => appliedClientIds.includes(requestId));
+}
+
 /** True if the user can send or wear `item`. */
 export function selectHasItem(state: RootState, { id }: CatalogItem): boolean {
   return selectOwnedItemIds(state).has(id) || selectGiftCount(state, id).quantity > 0;

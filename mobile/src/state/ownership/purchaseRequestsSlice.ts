@@ -1,10 +1,10 @@
 import type { EndpointRequest } from '@poppet/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { eventQueued } from '../outbox/outboxSlice';
+import { ownershipSlice } from './ownershipSlice';
 
-type PurchaseRequest = EndpointRequest<'purchase'>;
+export type PurchaseRequest = EndpointRequest<'purchase'>;
 
-/** The requests that the server has not confirmed, at most one for each item. */
+/** The requests that no reply or ownership document has confirmed, at most one for each item. */
 const initialState: PurchaseRequest[] = [];
 
 export const purchaseRequestsSlice = createSlice({
@@ -18,13 +18,12 @@ export const purchaseRequestsSlice = createSlice({
       return requests.filter(({ requestId }) => requestId !== request.requestId);
     },
   },
-  extraReducers: builder => {
-    // After the user spends a gift, a purchase of it is a new purchase and not a retry.
-    builder.addCase(eventQueued, (requests, { payload: { event } }) => {
-      const index = requests.findIndex(({ itemId }) => itemId === event.itemId);
-      if (index !== -1) requests.splice(index, 1);
-    });
-  },
+  extraReducers: builder =>
+    builder.addCase(ownershipSlice.updateReceived, (requests, { payload: { documents } }) => {
+      if (requests.length === 0) return requests;
+      const appliedIds = documents.flatMap(({ appliedClientIds }) => appliedClientIds);
+      return requests.filter(({ requestId }) => !appliedIds.includes(requestId));
+    }),
   selectors: {
     selectPurchaseRequest: (requests, itemId: string) =>
       requests.find(request => request.itemId === itemId),

@@ -4,7 +4,9 @@ import { useServices } from '../../../hooks/useServices';
 import { useTask } from '../../../hooks/useTask';
 import { useToast } from '../../../hooks/useToast';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
-import { purchaseItem } from '../../../state/ownership/purchaseThunks';
+import { selectIsPurchaseApplied } from '../../../state/ownership/ownershipSelectors';
+import type { PurchaseRequest } from '../../../state/ownership/purchaseRequestsSlice';
+import { preparePurchase, purchaseItem } from '../../../state/ownership/purchaseThunks';
 import { selectCoinBalance } from '../../../state/rewards/coinSelectors';
 import { selectIsOnline } from '../../../state/session/sessionSlice';
 import { ERROR_TEXT } from '../../../text/errorText';
@@ -12,7 +14,8 @@ import { ERROR_TEXT } from '../../../text/errorText';
 type CheckoutStep = { errorCode?: ErrorCode } & (
   | { name: 'offer' | 'insufficientCoins' | 'purchased' }
   // The balance can drop before the server replies, so `remainingCoins` is computed once.
-  | { name: 'confirmation'; remainingCoins: number }
+  // Every Confirm of one confirmation sends the same `request`, so a retry is not charged again.
+  | { name: 'confirmation'; remainingCoins: number; request: PurchaseRequest }
 );
 
 /** Another device changed the account, so a retry would fail in the same way. */
@@ -25,6 +28,9 @@ export function useCheckout(item: CatalogItem) {
   const balance = useAppSelector(selectCoinBalance);
   const isOnline = useAppSelector(selectIsOnline);
   const [step, setStep] = useState<CheckoutStep>({ name: 'offer' });
+  const isCharged = useAppSelector(
+    state => step.name === 'confirmation' && selectIsPurchaseApplied(state, step.request.requestId),
+  );
   const showOffer = () => setStep({ name: 'offer' });
   // The user can close the sheet before the server replies. A toast then reports the result.
   const isMounted = useRef(false);
@@ -38,8 +44,9 @@ export function useCheckout(item: CatalogItem) {
 
   const purchaseTask = useTask(
     async () => {
+      if (step.name !== 'confirmation') return;
       setStep({ ...step, errorCode: undefined });
-      await dispatch(purchaseItem(item.id));
+      await dispatch(purchaseItem(step.request));
       hapticsService.playHaptic('success');
       if (isMounted.current) setStep({ name: 'purchased' });
       else showSuccess(`You bought ${item.name}`);
@@ -55,7 +62,8 @@ export function useCheckout(item: CatalogItem) {
 
   function startPurchase() {
     if (isOnline && balance >= item.price) {
-      setStep({ name: 'confirmation', remainingCoins: balance - item.price });
+      const request = dispatch(preparePurchase(item.id));
+      setStep({ name: 'confirmation', remainingCoins: balance - item.price, request });
       return;
     }
     hapticsService.playHaptic('error');
@@ -64,6 +72,8 @@ export function useCheckout(item: CatalogItem) {
 
   // A reward can arrive while the sheet says that coins are missing.
   if (step.name === 'insufficientCoins' && balance >= item.price) showOffer();
+  // A request that timed out can still be charged while the sheet offers a retry.
+  if (isCharged && !purchaseTask.isRunning) setStep({ name: 'purchased' });
 
   return {
     step,
