@@ -1,6 +1,6 @@
-import { EMPTY_EVENT_CONTENT } from '@poppet/core';
+import { AppError, EMPTY_EVENT_CONTENT } from '@poppet/core';
 import { FieldValue } from 'firebase-admin/firestore';
-import { requireCaller } from '../accounts/users';
+import { findActiveUser, requireCaller } from '../accounts/users';
 import { incrementQuantity, readOwnership, writeOwnership } from '../catalog/ownership';
 import type { ServiceContext } from '../context';
 import type { Membership } from '../conversations/membership';
@@ -18,12 +18,20 @@ export async function commitGift(
 ): Promise<void> {
   const { database } = context;
   const { senderId, itemId, clientId } = event;
-  const sender = requireCaller(await database.users.doc(senderId).get());
   const isDelivered = blockStatus === 'none';
 
   await database.firestore.runTransaction(async transaction => {
-    const senderOwnership = await readOwnership(context, transaction, { userId: senderId, itemId });
+    // Reading both users orders the gift before the start of an account deletion, or refuses it.
+    const [senderSnapshot, partnerSnapshot, senderOwnership] = await Promise.all([
+      transaction.get(database.users.doc(senderId)),
+      transaction.get(database.users.doc(partnerId)),
+      readOwnership(context, transaction, { userId: senderId, itemId }),
+    ]);
+    const sender = requireCaller(senderSnapshot);
     if (senderOwnership.appliedClientIds.includes(clientId)) return;
+    if (!findActiveUser(partnerSnapshot)) {
+      throw new AppError('conversation_read_only', `user ${partnerId} has no active profile`);
+    }
     const remainingOwnership = spendGift(senderOwnership, event);
 
     if (isDelivered && event.giftTo === partnerId) {

@@ -1,7 +1,7 @@
 import { NOTIFICATION_TEMPLATES } from '@poppet/core';
-import type { User } from '../accounts/users';
+import { findActiveUser, type User } from '../accounts/users';
 import type { ServiceContext } from '../context';
-import { hasBlocked } from '../safety/blockStatus';
+import { getBlockRef } from '../safety/blockStatus';
 import { buildNotification, getNotificationRef } from './notificationDocuments';
 import { sendPush } from './sendPush';
 
@@ -11,20 +11,31 @@ export interface UserNotification {
   actor: User;
 }
 
-/** Adds an entry to the recipient's list and sends a push, unless they blocked the actor. */
+/**
+ * Adds an entry to the recipient's list and sends a push. Does nothing if the recipient blocked the
+ * actor, or if the deletion of either account has started.
+ */
 export async function notifyUser(
   context: ServiceContext,
   { type, recipient, actor }: UserNotification,
 ): Promise<void> {
   const { database } = context;
-  if (await hasBlocked(database, recipient.id, actor.id)) return;
-
   const key = { type, recipientId: recipient.id };
   const notification = buildNotification(context, { ...key, actor });
-  await getNotificationRef(database, { ...key, actorId: actor.id }).set(notification);
+
+  const isStored = await database.firestore.runTransaction(async transaction => {
+    const [block, ...users] = await Promise.all([
+      transaction.get(getBlockRef(database, recipient.id, actor.id)),
+      transaction.get(database.users.doc(recipient.id)),
+      transaction.get(database.users.doc(actor.id)),
+    ]);
+    if (block.exists || !users.every(findActiveUser)) return false;
+    transaction.set(getNotificationRef(database, { ...key, actorId: actor.id }), notification);
+    return true;
+  });
 
   const { setting, body } = NOTIFICATION_TEMPLATES[type];
-  if (!recipient.notificationSettings[setting]) return;
+  if (!isStored || !recipient.notificationSettings[setting]) return;
   await sendPush(context, recipient, {
     title: actor.displayName,
     body,
