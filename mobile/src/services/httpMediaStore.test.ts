@@ -42,12 +42,19 @@ beforeEach(() => {
 });
 
 describe('upload', () => {
-  it('posts the bytes with the ID token and returns the URL', async () => {
+  it('returns the URL of the photo', async () => {
     const { outcome, request } = await startUpload();
 
     request.finish('onload', { status: 200, response: { mediaId: MEDIA_ID } });
 
     expect(await outcome).toEqual({ url: MEDIA_URL });
+  });
+
+  it('posts the bytes with the ID token', async () => {
+    const { request } = await startUpload();
+
+    request.finish('onload', { status: 200, response: { mediaId: MEDIA_ID } });
+
     expect(request).toMatchObject({
       method: 'POST',
       url: 'https://functions.example.com/uploadMedia',

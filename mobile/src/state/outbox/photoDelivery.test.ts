@@ -23,12 +23,23 @@ beforeEach(async () => {
   ({ mediaStore, fileStore } = session.services);
 });
 
-it('uploads the saved copy and deletes it once the event is sent', async () => {
+it('uploads the saved copy', async () => {
   await session.dispatch(sendPhoto(CONVERSATION_ID, PHOTO));
 
   const [, fileName] = fileStore.saveFile.mock.calls[0];
   expect(mediaStore.upload.mock.calls[0][0]).toBe(`file:///documents/${fileName}`);
+});
+
+it('sends an event that describes the uploaded photo', async () => {
+  await session.dispatch(sendPhoto(CONVERSATION_ID, PHOTO));
+
   expect(session.backend.data.events).toMatchObject([{ photoUrl: PHOTO_URL, photoAspectRatio: 2 }]);
+});
+
+it('deletes the saved copy once the event is sent', async () => {
+  await session.dispatch(sendPhoto(CONVERSATION_ID, PHOTO));
+
+  const [, fileName] = fileStore.saveFile.mock.calls[0];
   expect(fileStore.deleteFile.mock.calls).toEqual([[fileName]]);
 });
 

@@ -17,14 +17,22 @@ const changeDraft = text => draftChanged({ conversationId: CONVERSATION_ID, text
 
 beforeEach(() => jest.useFakeTimers());
 
-it('shows saved chats and accepts a message on a cold start without a network', async () => {
+it('shows saved chats on a cold start without a network', async () => {
+  const session = await createChatSession();
+  await jest.runAllTimersAsync();
+
+  const restarted = await session.restart({ isOnline: false });
+
+  expect(restarted.select(selectChats)).toMatchObject([{ partnerId: 'theo' }]);
+});
+
+it('queues a message after the saved ones on a cold start without a network', async () => {
   const session = await createChatSession({ events: [buildEvent({ body: 'saved' })] });
   await jest.runAllTimersAsync();
 
   const restarted = await session.restart({ isOnline: false });
   await sendText(restarted, 'new');
 
-  expect(restarted.select(selectChats)).toMatchObject([{ partnerId: 'theo' }]);
   expect(describeTimeline(restarted)).toEqual(['saved: sent', 'new: queued']);
 });
 
@@ -88,7 +96,7 @@ it.each([
   expect(session.select(selectDraft, CONVERSATION_ID)).toBe('');
 });
 
-it('does not overwrite an outbox that it cannot load at the start', async () => {
+it('does not overwrite an outbox of another version at the start', async () => {
   const storedValues = { 'poppet/ann/outbox': '{"version":2,"data":{}}' };
 
   const session = await createChatSession({ storedValues });

@@ -29,22 +29,36 @@ it('does not report the id again when Auth confirms it', async () => {
   expect(userIds).toEqual(['ann']);
 });
 
-it('ignores and deletes the saved id if Auth first reports no user', async () => {
-  const { userIds, reportAuthUser, getStoredValues } = startObserving(SAVED_ANN);
+it('ignores the saved id if Auth first reports no user', async () => {
+  const { userIds, reportAuthUser } = startObserving(SAVED_ANN);
 
   reportAuthUser(null);
   await flushPromises();
 
   expect(userIds).toEqual([null]);
+});
+
+it('deletes the saved id when Auth reports no user', () => {
+  const { reportAuthUser, getStoredValues } = startObserving(SAVED_ANN);
+
+  reportAuthUser(null);
+
   expect(getStoredValues()).toEqual({});
 });
 
-it('waits for Auth if no id is saved, and saves its answer', async () => {
-  const { userIds, reportAuthUser, getStoredValues } = startObserving({});
+it('waits for Auth if no id is saved', async () => {
+  const { userIds, reportAuthUser } = startObserving({});
   await flushPromises();
 
   reportAuthUser({ userId: 'ann' });
 
   expect(userIds).toEqual(['ann']);
+});
+
+it('saves the id that Auth reports', () => {
+  const { reportAuthUser, getStoredValues } = startObserving({});
+
+  reportAuthUser({ userId: 'ann' });
+
   expect(getStoredValues()).toEqual(SAVED_ANN);
 });

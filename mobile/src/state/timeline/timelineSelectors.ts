@@ -28,7 +28,7 @@ export const selectTimelineEvents = createListSelector(
   (sentEvents, entries, conversationId) => [
     ...entries
       .filter(({ event }) => event.conversationId === conversationId)
-      // Storage has an event in both places if the process ended between the two writes.
+      // Storage has an event in both slices if the process ended between the two writes.
       .filter(({ event }) => !hasEvent(sentEvents, event.clientId))
       .map(entry => toUnsentEvent(entry))
       .reverse(),
