@@ -23,7 +23,10 @@
   src: local('Inter-Bold');
 }
 
-/* react-native-web ignores the line break strategies that AppText sets for centered text. */
-[style*='text-align: center'] {
-  text-wrap-style: balance;
+/*
+ * react-native-web ignores the line break strategies that AppText sets. A selector on the `style`
+ * attribute would make Chromium serialize the style of every animated view on every frame.
+ */
+[dir='auto'] {
+  text-wrap-style: pretty;
 }
