@@ -1,5 +1,5 @@
 import type { Avatar } from '@poppet/core';
-import { memo, useDeferredValue, useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
 import { listFaceVariants } from '../../avatar/live/faceCells';
 import { getAvatarLayers } from '../../avatar/live/getAvatarLayers';
@@ -15,6 +15,7 @@ import { LiveAvatar } from './LiveAvatar';
 import { SpriteView } from './SpriteView';
 import { getRole, usePerformerFrame } from './usePerformerFrame';
 import type { Stage, StagedClip } from './useStage';
+import { useValueAfterFrame } from './useValueAfterFrame';
 
 interface PerformerProps {
   stage: Stage;
@@ -60,7 +61,7 @@ export const Performer = memo(function Performer({
     return listFaceVariants(listExpressions(motion.actors.sender), acting);
   }, [clip, role, motion]);
   // A clip starts before its faces are drawn.
-  const mountedFaceVariants = useDeferredValue(faceVariants);
+  const mountedFaceVariants = useValueAfterFrame(faceVariants, faceVariants);
 
   return (
     <>
