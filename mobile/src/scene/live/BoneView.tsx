@@ -3,9 +3,9 @@ import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-rean
 import type { Bounds } from '../../art/shape';
 import { getBoundsStyle } from '../../avatar/live/layerLayout';
 import type { BoneName } from '../../avatar/rig';
-import { positionBone } from '../sampler/positionBone';
 import type { PerformerFrame } from '../sampler/samplePerformer';
 import { formatDegrees } from './formatDegrees';
+import { useBonePlacement } from './useBonePlacement';
 
 interface BoneViewProps {
   boneName: BoneName;
@@ -28,9 +28,11 @@ export const BoneView = memo(function BoneView({
   scale,
   children,
 }: BoneViewProps) {
+  const placement = useBonePlacement(frame, boneName);
   const boneStyle = useAnimatedStyle(() => {
-    const { x, y, degrees, scaleX, scaleY } = positionBone(frame.get().actor, boneName);
+    const { x, y, degrees, scaleX, scaleY } = placement.get();
     return {
+      opacity: opacity.get(),
       transform: [
         { translateX: x * scale },
         { translateY: y * scale },
@@ -40,12 +42,10 @@ export const BoneView = memo(function BoneView({
       ],
     };
   });
-  // A separate style is sent to the view only when the opacity changes.
-  const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   const layoutStyle = {
     ...getBoundsStyle(bounds, scale),
     transformOrigin: [-bounds.x * scale, -bounds.y * scale, 0],
     zIndex: depth,
   };
-  return <Animated.View style={[layoutStyle, boneStyle, opacityStyle]}>{children}</Animated.View>;
+  return <Animated.View style={[layoutStyle, boneStyle]}>{children}</Animated.View>;
 });

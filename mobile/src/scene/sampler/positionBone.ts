@@ -5,7 +5,7 @@ import { RADIANS_PER_DEGREE } from './interpolation';
 import { convertRigToStage } from './positionActor';
 
 /** Scales a drawing, rotates it, and then moves its origin to the point on the stage. */
-interface BonePlacement extends Point {
+export interface BonePlacement extends Point {
   degrees: number;
   scaleX: number;
   scaleY: number;

@@ -51,7 +51,8 @@ export function samplePerformer(
 ): PerformerFrame {
   'worklet';
   const clipActor = role && clipFrame ? clipFrame.actors[role] : null;
-  const isInFront = clipFrame?.frontRole === role;
+  // The avatar on the right is listed last, so it is in front without a change of its depths.
+  const isInFront = direction === 1 && clipFrame?.frontRole === role;
   const weight = blend ? applyEasing('smooth', (clockMs - blend.startMs) / BLEND_MS) : 1;
   if (clipActor && weight === 1) {
     return { actor: clipActor, isInFront, isBlinking: false, loopSprites: [], loopOpacity: 0 };
