@@ -1,5 +1,5 @@
 import { StyleSheet, Text } from 'react-native';
-import { colors, MAX_FONT_SCALE, spacing, typography } from '../../../theme/tokens';
+import { colors, MAX_FONT_SCALE, sizes, spacing, typography } from '../../../theme/tokens';
 import { Touchable } from '../../common/Touchable';
 import { getDisplayedText } from '../chatDetails';
 import { getCornerStyle } from './getCornerStyle';
@@ -10,6 +10,8 @@ import { useOpenLink } from './useOpenLink';
 
 /** In UTF-16 units. A longer row of emojis would fill the timeline at the large size. */
 const MAX_LARGE_EMOJI_LENGTH = 36;
+/** Extends a bubble of one line to the size of a touch target. */
+const HIT_SLOP = { top: 4, bottom: 3 };
 
 export function TextBubble(props: EventViewProps) {
   const { event, details, handlers } = props;
@@ -29,6 +31,7 @@ export function TextBubble(props: EventViewProps) {
       accessibilityLabel={`${isOwn ? 'You' : details.partnerName}: ${text}`}
       onPress={event.delivery.status === 'failed' ? () => handlers.onRetry?.(event) : undefined}
       onLongPress={openMenu}
+      hitSlop={HIT_SLOP}
       accessibilityActions={linkActions}
       onAccessibilityAction={({ nativeEvent }) => openLink(nativeEvent.actionName)}
       style={
@@ -54,15 +57,16 @@ export function TextBubble(props: EventViewProps) {
 }
 
 const styles = StyleSheet.create({
-  bubble: {
-    maxWidth: '76%',
+  bubble: { minWidth: sizes.touchTarget, maxWidth: '76%', backgroundColor: colors.inputBackground },
+  ownBubble: { backgroundColor: colors.accentFill },
+  text: {
+    ...typography.body,
     paddingHorizontal: 14,
     paddingVertical: spacing.sm,
-    backgroundColor: colors.inputBackground,
+    color: colors.textPrimary,
+    // Stacked combining marks would cover other rows. Clipping the rounded bubble would need a mask.
     overflow: 'hidden',
   },
-  ownBubble: { backgroundColor: colors.accentFill },
-  text: { ...typography.body, color: colors.textPrimary },
   emojiBox: { maxWidth: '76%' },
   emoji: { fontSize: 42, lineHeight: 54, color: colors.textPrimary },
 });
