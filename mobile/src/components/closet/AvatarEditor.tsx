@@ -1,7 +1,6 @@
-import type { AvatarSlot } from '@poppet/core';
 import Dices from 'lucide-react-native/icons/dices';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useCallback, useDeferredValue } from 'react';
+import { useCallback } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { createRandomAvatar } from '../../avatar/createRandomAvatar';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
@@ -10,13 +9,9 @@ import { spacing } from '../../theme/tokens';
 import { ChipTabs } from '../common/ChipTabs';
 import { ConnectionPill } from '../common/ConnectionPill';
 import { IconButton } from '../common/IconButton';
-import { OwnershipBoundary } from '../common/OwnershipBoundary';
-import { RecentPanels } from '../common/RecentPanels';
-import { ClosetGrid } from './ClosetGrid';
+import { ClosetOptions } from './ClosetOptions';
 import { ClosetStage } from './ClosetStage';
-import { ColorPicker } from './ColorPicker';
 import type { EditorAction } from './editorState';
-import { LockedItemBar } from './LockedItemBar';
 import { SLOT_TABS } from './slotLabels';
 import type { Editor } from './useAvatarEditor';
 
@@ -28,8 +23,6 @@ export function AvatarEditor({ editor }: { editor: Editor }) {
   const { hapticsService } = useServices();
   const isActive = useIsScreenActive();
   const stageHeight = Math.round((useWindowDimensions().height - CONTROLS_HEIGHT) / 2);
-  // The screen and its tabs respond first, and the tiles follow.
-  const gridSlot = useDeferredValue<AvatarSlot | null>(slot, null);
 
   const editAvatar = useCallback(
     (action: EditorAction) => {
@@ -72,22 +65,14 @@ export function AvatarEditor({ editor }: { editor: Editor }) {
           </View>
         </ClosetStage>
       </View>
-      <View style={styles.pickers}>
+      <View style={styles.tabs}>
         <ChipTabs
           tabs={SLOT_TABS}
           selectedId={slot}
           onSelect={id => dispatch({ type: 'slotSelected', slot: id })}
         />
-        <ColorPicker avatar={avatar} slot={gridSlot ?? slot} onEdit={editAvatar} />
       </View>
-      <OwnershipBoundary>
-        {gridSlot && (
-          <RecentPanels selectedId={gridSlot}>
-            <ClosetGrid avatar={avatar} slot={gridSlot} onEdit={editAvatar} />
-          </RecentPanels>
-        )}
-        <LockedItemBar avatar={avatar} slot={slot} />
-      </OwnershipBoundary>
+      <ClosetOptions avatar={avatar} slot={slot} onEdit={editAvatar} />
     </>
   );
 }
@@ -95,5 +80,5 @@ export function AvatarEditor({ editor }: { editor: Editor }) {
 const styles = StyleSheet.create({
   stage: { paddingHorizontal: spacing.lg },
   stageButtons: { position: 'absolute', right: spacing.sm, bottom: spacing.sm, gap: spacing.xs },
-  pickers: { paddingVertical: 6 },
+  tabs: { paddingTop: 6 },
 });

@@ -1,5 +1,5 @@
 import { ITEMS_BY_KIND, OPTIONAL_SLOTS, type Avatar, type AvatarSlot } from '@poppet/core';
-import { useDeferredValue, useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { useAppSelector } from '../../state/hooks';
@@ -37,7 +37,7 @@ function listOptions(slot: AvatarSlot, ownedItemIds: ReadonlySet<string>) {
   ];
 }
 
-export function ClosetGrid({ avatar, slot, onEdit }: ClosetGridProps) {
+export const ClosetGrid = memo(function ClosetGrid({ avatar, slot, onEdit }: ClosetGridProps) {
   const ownedItemIds = useAppSelector(selectOwnedItemIds);
   const options = useMemo(() => listOptions(slot, ownedItemIds), [slot, ownedItemIds]);
   // A new color redraws every tile, which must not delay the preview.
@@ -75,4 +75,4 @@ export function ClosetGrid({ avatar, slot, onEdit }: ClosetGridProps) {
       }}
     />
   );
-}
+});

@@ -1,4 +1,5 @@
 import type { Avatar, AvatarSlot } from '@poppet/core';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
@@ -12,7 +13,7 @@ interface ColorPickerProps {
   onEdit: (action: EditorAction) => void;
 }
 
-export function ColorPicker({ avatar, slot, onEdit }: ColorPickerProps) {
+export const ColorPicker = memo(function ColorPicker({ avatar, slot, onEdit }: ColorPickerProps) {
   const colorSlot = findColorSlot(slot, avatar.slots[slot]);
   // Headwear keeps the row, or the grid would move under the finger between two of its items.
   if (colorSlot === undefined && slot !== 'headwear') return null;
@@ -33,7 +34,7 @@ export function ColorPicker({ avatar, slot, onEdit }: ColorPickerProps) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

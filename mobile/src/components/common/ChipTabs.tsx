@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, type LayoutRectangle } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { Chip } from './Chip';
@@ -20,16 +20,21 @@ export function ChipTabs<Id extends string>({
 }: ChipTabsProps<Id>) {
   const scrollView = useRef<ScrollView>(null);
   const windowWidth = useWindowDimensions().width;
-  const [centerXById, setCenterXById] = useState<Record<string, number>>({});
-  const selectedCenterX = centerXById[selectedId] ?? 0;
+  const centerXById = useRef(new Map<Id, number>());
 
-  useEffect(() => {
-    scrollView.current?.scrollTo({ x: Math.max(0, selectedCenterX - windowWidth / 2) });
-  }, [selectedCenterX, windowWidth]);
+  function centerSelectedChip() {
+    const centerX = centerXById.current.get(selectedId);
+    if (centerX === undefined) return;
+    scrollView.current?.scrollTo({ x: Math.max(0, centerX - windowWidth / 2) });
+  }
 
   function saveCenterX(id: Id, { x, width }: LayoutRectangle) {
-    setCenterXById(previous => ({ ...previous, [id]: x + width / 2 }));
+    centerXById.current.set(id, x + width / 2);
+    if (id === selectedId) centerSelectedChip();
   }
+
+  const followSelection = useEffectEvent(centerSelectedChip);
+  useEffect(() => followSelection(), [selectedId, windowWidth]);
 
   return (
     <ScrollView

@@ -1,5 +1,5 @@
 import { DEFAULT_AVATAR, findItem, type Avatar, type ItemKind } from '@poppet/core';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useOwnAvatar } from '../../hooks/useOwnAvatar';
 import { ConnectionPill } from '../common/ConnectionPill';
 import { Screen } from '../common/Screen';
@@ -26,7 +26,7 @@ export function StoreBody({ origin, initialKind, initialItemId, unsavedAvatar }:
   const [selectedItem, setSelectedItem] = useState(findItem(initialItemId ?? null));
   const [isSearching, setIsSearching] = useState(false);
   const [isEarnSheetOpen, setIsEarnSheetOpen] = useState(false);
-  const openEarnSheet = () => setIsEarnSheetOpen(true);
+  const openEarnSheet = useCallback(() => setIsEarnSheetOpen(true), []);
 
   return (
     <Screen>

@@ -1,9 +1,9 @@
 import type { Avatar, CatalogItem, ItemKind } from '@poppet/core';
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ChipTabs } from '../common/ChipTabs';
 import { OwnershipBoundary } from '../common/OwnershipBoundary';
-import { RecentPanels } from '../common/RecentPanels';
+import { TabPanels } from '../common/TabPanels';
 import { EarnCoinsCard } from './coins/EarnCoinsCard';
 import { StoreGrid, type TileLayout } from './StoreGrid';
 import { CATEGORY_TABS, listItemsForSale } from './storeItems';
@@ -31,7 +31,7 @@ export function StoreCategories({
   const isCardFixed = useWindowDimensions().height >= MIN_HEIGHT_FOR_FIXED_CARD;
   // The tiles are slow to render, so the screen and its tabs render first.
   const gridKind = useDeferredValue<ItemKind | null>(kind, null);
-  const card = <EarnCoinsCard onPress={onEarnCoins} />;
+  const card = useMemo(() => <EarnCoinsCard onPress={onEarnCoins} />, [onEarnCoins]);
 
   return (
     <>
@@ -41,7 +41,7 @@ export function StoreCategories({
       </View>
       <OwnershipBoundary>
         {gridKind && (
-          <RecentPanels selectedId={gridKind}>
+          <TabPanels selectedId={gridKind}>
             <StoreGrid
               items={listItemsForSale(gridKind)}
               avatar={avatar}
@@ -49,7 +49,7 @@ export function StoreCategories({
               header={isCardFixed ? undefined : card}
               onSelect={onSelectItem}
             />
-          </RecentPanels>
+          </TabPanels>
         )}
       </OwnershipBoundary>
     </>

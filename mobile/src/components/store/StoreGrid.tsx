@@ -1,6 +1,6 @@
 import type { Avatar, CatalogItem } from '@poppet/core';
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import type { FlatList } from 'react-native';
 import { useListClearance } from '../../hooks/useListClearance';
 import { getSceneHeight } from '../../scene/sceneLayout';
@@ -20,7 +20,7 @@ interface StoreGridProps {
   onSelect: (item: CatalogItem) => void;
 }
 
-export function StoreGrid({
+export const StoreGrid = memo(function StoreGrid({
   items,
   avatar,
   tileLayout = 'small',
@@ -55,4 +55,4 @@ export function StoreGrid({
       )}
     />
   );
-}
+});

@@ -6,6 +6,7 @@ import {
   type CatalogItem,
   type ItemKind,
 } from '@poppet/core';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { getCategoryText } from './itemText';
 
 export const CATEGORY_TABS: { id: ItemKind; label: string }[] = [
@@ -35,10 +36,10 @@ const CLOSET_ITEMS = [...ITEMS_BY_KIND.closet].sort(
   (first, second) => SLOT_RANKS[first.slot] - SLOT_RANKS[second.slot],
 );
 
-export function listItemsForSale(kind: ItemKind): CatalogItem[] {
+export const listItemsForSale = weakMapMemoize((kind: ItemKind): CatalogItem[] => {
   const items: CatalogItem[] = kind === 'closet' ? CLOSET_ITEMS : ITEMS_BY_KIND[kind];
   return items.filter(({ price }) => price > 0);
-}
+});
 
 /** Matches names and categories. Free items follow the others, so a search shows that they exist. */
 export function searchItems(searchText: string): CatalogItem[] {

@@ -1,12 +1,12 @@
 import { memo, useState } from 'react';
 import { Deferred } from '../../common/Deferred';
-import { RecentPanels } from '../../common/RecentPanels';
+import { TabPanels } from '../../common/TabPanels';
 import { DrawerGrid, type DrawerGridProps } from './DrawerGrid';
 import { DrawerHeader, type DrawerHeaderProps } from './DrawerHeader';
-import { createFilter } from './drawerItems';
+import { createFilter, type DrawerFilter } from './drawerItems';
 import { DrawerToolbar } from './DrawerToolbar';
 
-type DrawerContentProps = Omit<DrawerGridProps, 'filter' | 'giftTo'> &
+type DrawerContentProps = Omit<DrawerGridProps, keyof DrawerFilter | 'giftTo'> &
   Pick<DrawerHeaderProps, 'dragGesture' | 'onClose'>;
 
 export const DrawerContent = memo(function DrawerContent({
@@ -34,9 +34,9 @@ export const DrawerContent = memo(function DrawerContent({
         onChangeGiftTo={setGiftTo}
       />
       <Deferred>
-        <RecentPanels selectedId={filter.kind}>
-          <DrawerGrid {...gridProps} filter={filter} giftTo={giftTo} />
-        </RecentPanels>
+        <TabPanels selectedId={filter.kind}>
+          <DrawerGrid {...gridProps} {...filter} giftTo={giftTo} />
+        </TabPanels>
       </Deferred>
     </>
   );

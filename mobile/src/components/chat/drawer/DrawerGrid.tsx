@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { memo, useCallback } from 'react';
 import { Keyboard, type ScrollViewProps } from 'react-native';
 import { ScrollView } from 'react-native-actions-sheet';
 import { useAppSelector } from '../../../state/hooks';
@@ -12,9 +12,8 @@ import { DrawerTile } from './DrawerTile';
 import { NoGifts } from './NoGifts';
 import { StoreLink } from './StoreLink';
 
-export interface DrawerGridProps {
+export interface DrawerGridProps extends DrawerFilter {
   details: ChatDetails;
-  filter: DrawerFilter;
   giftTo: string;
   placeId: string;
   moodId: string | null;
@@ -28,15 +27,15 @@ function renderSheetScrollView(props: ScrollViewProps) {
   return <ScrollView {...props} />;
 }
 
-export function DrawerGrid({
+export const DrawerGrid = memo(function DrawerGrid({
   details,
-  filter,
   giftTo,
   placeId,
   moodId,
   recentItemIds,
   paddingBottom,
   onSendItem,
+  ...filter
 }: DrawerGridProps) {
   const ownedItemIds = useAppSelector(selectOwnedItemIds);
   const giftCounts = useAppSelector(selectGiftCounts);
@@ -77,4 +76,4 @@ export function DrawerGrid({
       paddingBottom={paddingBottom}
     />
   );
-}
+});

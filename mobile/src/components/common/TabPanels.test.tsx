@@ -1,12 +1,12 @@
 import { render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
-import { RecentPanels } from './RecentPanels';
+import { TabPanels } from './TabPanels';
 
 function selectPanels(firstId, ...otherIds) {
   const createPanel = id => (
-    <RecentPanels selectedId={id}>
+    <TabPanels selectedId={id}>
       <Text>{id}</Text>
-    </RecentPanels>
+    </TabPanels>
   );
   render(createPanel(firstId));
   for (const id of otherIds) screen.rerender(createPanel(id));
@@ -18,9 +18,10 @@ it('keeps the previous panel mounted and hidden', () => {
   expect(screen.getByText('hair', { includeHiddenElements: true })).not.toBeVisible();
 });
 
-it('unmounts the least recently selected of five panels', () => {
+it('keeps the order of its panels, because a view that moves loses its scroll position', () => {
   selectPanels('hair', 'eyes', 'nose', 'mouth', 'hair', 'top');
 
   const texts = screen.getAllByText(/./, { includeHiddenElements: true });
-  expect(texts.map(({ props }) => props.children)).toEqual(['hair', 'mouth', 'nose', 'top']);
+  const ids = texts.map(({ props }) => props.children);
+  expect(ids).toEqual(['hair', 'eyes', 'nose', 'mouth', 'top']);
 });
