@@ -1,4 +1,3 @@
-import type { Chat } from '../../state/chats/chat';
 import { useAppSelector } from '../../state/hooks';
 import { selectIsPartnerTyping } from '../../state/timeline/openChatSlice';
 import { selectScenePlace } from '../../state/timeline/placeSelectors';
@@ -13,11 +12,12 @@ import { ChatStage } from './stage/ChatStage';
 import { useEventPlayer } from './stage/useEventPlayer';
 import { ConversationTimeline } from './timeline/ConversationTimeline';
 import { useChatDetails } from './useChatDetails';
+import type { ChatInfo } from './useChatInfo';
 import { useInputPanel } from './useInputPanel';
 import { useOpenChat } from './useOpenChat';
 import { useSendItem } from './useSendItem';
 
-export function Conversation({ chat }: { chat: Chat }) {
+export function Conversation({ chat }: { chat: ChatInfo }) {
   const { id } = chat;
   const details = useChatDetails(chat);
   const moodId = useAppSelector(selectOwnMood);

@@ -1,20 +1,23 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Gift from 'lucide-react-native/icons/gift';
 import Shield from 'lucide-react-native/icons/shield';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import type { Chat } from '../../state/chats/chat';
 import { getMoodText } from '../../text/moodText';
 import { IconButton } from '../common/IconButton';
 import { ProfileSheet } from '../friends/ProfileSheet';
 import { ChatHeader } from './ChatHeader';
+import type { ChatInfo } from './useChatInfo';
 
 interface ConversationHeaderProps {
-  chat: Chat;
+  chat: ChatInfo;
   isPartnerTyping: boolean;
 }
 
-export function ConversationHeader({ chat, isPartnerTyping }: ConversationHeaderProps) {
+export const ConversationHeader = memo(function ConversationHeader({
+  chat,
+  isPartnerTyping,
+}: ConversationHeaderProps) {
   const navigation = useAppNavigation();
   const [isProfileOpen, setIsProfileOpen] = useState(false);
   const isPartnerDeleted = chat.closedReason === 'account_deleted';
@@ -49,4 +52,4 @@ export function ConversationHeader({ chat, isPartnerTyping }: ConversationHeader
       />
     </ChatHeader>
   );
-}
+});

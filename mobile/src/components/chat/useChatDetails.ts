@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 import { useOwnAvatar } from '../../hooks/useOwnAvatar';
-import type { Chat } from '../../state/chats/chat';
 import { useAppSelector } from '../../state/hooks';
 import { selectUserId } from '../../state/session/sessionSlice';
 import type { ChatDetails } from './chatDetails';
+import type { ChatInfo } from './useChatInfo';
 
-export function useChatDetails({ partnerId, partner, isMatch, status }: Chat): ChatDetails {
+export function useChatDetails({ partnerId, partner, isMatch, status }: ChatInfo): ChatDetails {
   const userId = useAppSelector(selectUserId);
   const avatar = useOwnAvatar();
   const { displayName: partnerName, avatar: partnerAvatar } = partner;

@@ -1,22 +1,15 @@
-import { matchesSearchText } from '@poppet/core';
 import { useState } from 'react';
-import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { selectChats } from '../../state/chats/chatSelectors';
 import { useAppSelector } from '../../state/hooks';
-import { NoResults } from '../common/NoResults';
-import { ScreenList } from '../common/ScreenList';
 import { SearchField } from '../common/SearchField';
-import { ChatRow } from './ChatRow';
-import { MoodStrip } from './MoodStrip';
+import { ChatRows } from './ChatRows';
 import { NoChats } from './NoChats';
 
 export function ChatList() {
-  const chats = useAppSelector(selectChats);
-  const currentTime = useCurrentTime();
+  const hasChats = useAppSelector(state => selectChats(state).length > 0);
   const [searchText, setSearchText] = useState('');
-  if (chats.length === 0) return <NoChats />;
+  if (!hasChats) return <NoChats />;
 
-  const isSearching = searchText !== '';
   return (
     <>
       <SearchField
@@ -24,12 +17,7 @@ export function ChatList() {
         value={searchText}
         onChangeText={setSearchText}
       />
-      <ScreenList
-        data={chats.filter(chat => matchesSearchText(chat.partner.displayName, searchText))}
-        renderItem={({ item }) => <ChatRow chat={item} currentTime={currentTime} />}
-        ListHeaderComponent={isSearching ? null : MoodStrip}
-        ListEmptyComponent={<NoResults message="No chats with that name." />}
-      />
+      <ChatRows searchText={searchText} />
     </>
   );
 }

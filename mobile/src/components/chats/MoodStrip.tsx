@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { selectFriends } from '../../state/friends/friendSelectors';
@@ -6,7 +7,7 @@ import { spacing } from '../../theme/tokens';
 import { MoodStripItem } from './MoodStripItem';
 import { OwnMoodItem } from './OwnMoodItem';
 
-export function MoodStrip() {
+export const MoodStrip = memo(function MoodStrip() {
   const navigation = useAppNavigation();
   const friends = useAppSelector(selectFriends);
 
@@ -31,7 +32,7 @@ export function MoodStrip() {
       contentContainerStyle={styles.content}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { padding: spacing.sm, paddingBottom: spacing.md },

@@ -60,6 +60,15 @@ describe('render budget', () => {
     expect(getScene('You and Theo: Beach').props === props).toBe(true);
   });
 
+  it('does not render the header for a new event', async () => {
+    const session = await renderChat();
+    const { props } = screen.getByRole('button', { name: 'Inventory' });
+
+    await receiveEvent(session, buildEvent({ createdAt: READ_UNTIL + 1 }));
+
+    expect(screen.getByRole('button', { name: 'Inventory' }).props === props).toBe(true);
+  });
+
   const BODIES = ['one', 'two', 'three'];
   const events = BODIES.map((body, index) => buildEvent({ body, createdAt: index + 1 }));
 

@@ -2,15 +2,16 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { Conversation } from '../../components/chat/Conversation';
 import { MissingChat } from '../../components/chat/MissingChat';
+import { useChatInfo } from '../../components/chat/useChatInfo';
 import { BackHeader } from '../../components/common/BackHeader';
 import { Screen } from '../../components/common/Screen';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectChat, selectIsChatBlocked } from '../../state/chats/chatSelectors';
+import { selectIsChatBlocked } from '../../state/chats/chatSelectors';
 import { useAppSelector } from '../../state/hooks';
 
 export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
   const { conversationId } = route.params;
-  const chat = useAppSelector(state => selectChat(state, conversationId));
+  const chat = useChatInfo(conversationId);
   const isBlocked = useAppSelector(state => selectIsChatBlocked(state, conversationId));
 
   useFocusEffect(
