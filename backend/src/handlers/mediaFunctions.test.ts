@@ -8,7 +8,11 @@ import { getDocuments } from '../testing/storedData';
 import { context } from '../testing/testContext';
 import { createMediaFunctions } from './mediaFunctions';
 
-const PNG_BYTES = Buffer.from('89504e470d0a1a0a0000', 'hex');
+/** One white pixel. */
+const PNG_BYTES = Buffer.from(
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAIAAACQd1PeAAAACXBIWXMAAAPoAAAD6AG1e1JrAAAADElEQVQImWP4//8/AAX+Av5Y8msOAAAAAElFTkSuQmCC',
+  'base64',
+);
 const { uploadMedia, media } = createMediaFunctions(() => context);
 
 // Provides `rawBody` and strips the function name from the path, as the Functions runtime does.
@@ -88,6 +92,7 @@ it('serves the detected type with immutable cache headers', async () => {
 it.each([
   ['more than 5 MB', { userId: 'ann', body: createJpeg(MAX_PHOTO_BYTES + 1) }, 'photo_too_large'],
   ['an SVG file', { userId: 'ann', body: '<svg></svg>' }, 'photo_unsupported_format'],
+  ['a truncated header', { userId: 'ann', body: JPEG_BYTES.subarray(0, 12) }, 'photo_unreadable'],
   ['no body', { userId: 'ann' }, 'photo_unsupported_format'],
   ['no token', { body: JPEG_BYTES }, 'unauthenticated'],
   [

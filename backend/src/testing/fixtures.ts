@@ -6,7 +6,11 @@ import { sendFriendRequest } from '../services/friendships/sendFriendRequest';
 import { joinMatchQueue } from '../services/matching/matchQueue';
 import { advanceTime, context } from './testContext';
 
-export const JPEG_BYTES = Buffer.from('ffd8ffe000104a464946', 'hex');
+/** One white pixel. */
+export const JPEG_BYTES = Buffer.from(
+  '/9j/2wBDAAYEBQYFBAYGBQYHBwYIChAKCgkJChQODwwQFxQYGBcUFhYaHSUfGhsjHBYWICwgIyYnKSopGR8tMC0oMCUoKSj/wAALCAABAAEBAREA/8QAFAABAAAAAAAAAAAAAAAAAAAACP/EABQQAQAAAAAAAAAAAAAAAAAAAAD/2gAIAQEAAD8AVL//2Q==',
+  'base64',
+);
 
 export function createAuthUser(userId, overrides = {}) {
   const email = `${userId}@example.com`;
