@@ -34,6 +34,8 @@ interface TileGridProps<Item> extends Pick<
   renderTile: (item: Item) => ReactElement;
   columnCount?: number;
   paddingBottom?: number;
+  /** Mounts no rows ahead of the viewport, for a grid that the user cannot scroll yet. */
+  isOffScreen?: boolean;
 }
 
 /** A full-width grid that mounts one row at a time, because drawing a tile's art is expensive. */
@@ -42,6 +44,7 @@ export function TileGrid<Item extends { id: string }>({
   renderTile,
   columnCount = DEFAULT_COLUMN_COUNT,
   paddingBottom,
+  isOffScreen = false,
   ...listProps
 }: TileGridProps<Item>) {
   const width = useTileWidth(columnCount);
@@ -56,7 +59,7 @@ export function TileGrid<Item extends { id: string }>({
       initialNumToRender={1}
       maxToRenderPerBatch={1}
       updateCellsBatchingPeriod={0}
-      windowSize={3}
+      windowSize={isOffScreen ? 1 : 3}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       columnWrapperStyle={styles.row}

@@ -9,7 +9,8 @@ import type { StillSprite } from './composeStill';
 import { composeTile } from './composeTile';
 import { prepareStill } from './prepareStill';
 
-const MAX_CACHED_TILES = 120;
+/** A tile takes about 45 kB, and QuickLRU holds up to twice this count. */
+const MAX_CACHED_TILES = 40;
 
 export interface TileRequest extends ByRole<Avatar | null> {
   itemId: string;

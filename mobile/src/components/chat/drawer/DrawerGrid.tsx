@@ -19,6 +19,7 @@ export interface DrawerGridProps extends DrawerFilter {
   moodId: string | null;
   recentItemIds: readonly string[];
   paddingBottom: number;
+  isExpanded: boolean;
   onSendItem: (content: ItemContent) => void;
 }
 
@@ -34,6 +35,7 @@ export const DrawerGrid = memo(function DrawerGrid({
   moodId,
   recentItemIds,
   paddingBottom,
+  isExpanded,
   onSendItem,
   ...filter
 }: DrawerGridProps) {
@@ -74,6 +76,7 @@ export const DrawerGrid = memo(function DrawerGrid({
       }
       ListFooterComponent={<StoreLink kind={filter.kind} isPrimary={items.length === 0} />}
       paddingBottom={paddingBottom}
+      isOffScreen={!isExpanded}
     />
   );
 });

@@ -63,6 +63,7 @@ export const ItemDrawer = memo(function ItemDrawer({
             {...contentProps}
             recentItemIds={recentItemIds}
             paddingBottom={paddingBottom}
+            isExpanded={isExpanded}
             dragGesture={dragGesture}
             onClose={closeDrawer}
           />
