@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     padding: spacing.xs,
     borderRadius: radii.full,
-    backgroundColor: colors.raisedBackground,
+    backgroundColor: colors.selectedBackground,
     boxShadow: `0 4px 16px ${colors.backdrop}`,
   },
   option: {
