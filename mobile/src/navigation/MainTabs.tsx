@@ -1,4 +1,9 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import { Easing } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { NotificationPermissionGate } from '../components/notifications/NotificationPermissionGate';
 import { useNotificationTaps } from '../components/notifications/useNotificationTaps';
 import { DailyRewardSheet } from '../components/store/DailyRewardSheet';
@@ -11,14 +16,24 @@ import type { TabRoutes } from './routes';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
+/** Eases out, so that the new tab is readable in the first frames. */
+const CROSS_FADE: BottomTabNavigationOptions = {
+  animation: 'fade',
+  transitionSpec: {
+    animation: 'timing',
+    config: { duration: 150, easing: Easing.out(Easing.cubic) },
+  },
+};
+
 export function MainTabs() {
+  const isMotionReduced = useReducedMotion();
   useNotificationTaps();
 
   return (
     <>
       <Tabs.Navigator
         tabBar={props => <FloatingTabBar {...props} />}
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, ...(!isMotionReduced && CROSS_FADE) }}
       >
         <Tabs.Screen name="Chats" component={ChatsScreen} />
         <Tabs.Screen name="Friends" component={FriendsScreen} />

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
-import Animated, { type CSSTransitionProperties } from 'react-native-reanimated';
+import Animated, { useReducedMotion, type CSSTransitionProperties } from 'react-native-reanimated';
 import { AppText } from '../components/common/AppText';
 import { CountBadge } from '../components/common/CountBadge';
 import { Touchable } from '../components/common/Touchable';
@@ -20,8 +20,16 @@ interface TabButtonProps {
 }
 
 export function TabButton({ label, icon: Icon, badgeCount, isSelected, onPress }: TabButtonProps) {
+  const isMotionReduced = useReducedMotion();
+
   return (
-    <Animated.View style={[styles.tab, isSelected && styles.selectedTab, SELECTION_TRANSITION]}>
+    <Animated.View
+      style={[
+        styles.tab,
+        isSelected && styles.selectedTab,
+        !isMotionReduced && SELECTION_TRANSITION,
+      ]}
+    >
       <Touchable
         role="tab"
         accessibilityLabel={badgeCount > 0 ? `${label}, ${badgeCount} new` : label}
