@@ -27,5 +27,5 @@ export const pressSheetBackdrop = () => pressConfirmButton('Close');
 export const enterText = (label, text) =>
   fireEventAsync.changeText(screen.getByLabelText(label), text);
 
-export const setToggle = (label, isOn) =>
-  fireEventAsync(screen.getByLabelText(label), 'valueChange', isOn);
+export const setToggle = (name, isOn) =>
+  fireEventAsync.press(screen.getByRole('switch', { name, checked: !isOn }));

@@ -15,6 +15,8 @@ interface RowProps {
   trailing?: ReactNode;
   /** Trailing controls. They are outside the touch target, so that screen readers reach them. */
   controls?: ReactNode;
+  /** Makes the row a switch for screen readers. */
+  isChecked?: boolean;
   onPress?: () => void;
 }
 
@@ -27,6 +29,7 @@ export function Row({
   leading,
   trailing,
   controls,
+  isChecked,
   onPress,
 }: RowProps) {
   const content = (
@@ -60,6 +63,8 @@ export function Row({
     <View style={styles.row}>
       {onPress ? (
         <Touchable
+          role={isChecked === undefined ? 'button' : 'switch'}
+          aria-checked={isChecked}
           accessibilityLabel={subtitle === undefined ? title : `${title}, ${subtitle}`}
           onPress={() => onPress()}
           style={styles.content}

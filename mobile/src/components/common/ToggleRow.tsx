@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { Switch } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 import { colors } from '../../theme/tokens';
 import { MenuRow } from './MenuRow';
 
@@ -12,22 +12,28 @@ interface ToggleRowProps {
   onChange: (isOn: boolean) => void;
 }
 
+/** The whole row is the control, because a Switch alone is smaller than a touch target. */
 export function ToggleRow({ icon, title, isOn, onChange }: ToggleRowProps) {
   return (
     <MenuRow
       icon={icon}
       title={title}
-      controls={
-        <Switch
-          // Switch does not pass `aria-label` to its native view.
-          accessibilityLabel={title}
-          value={isOn}
-          onValueChange={onChange}
-          trackColor={TRACK_COLORS}
-          thumbColor={colors.textPrimary}
-          ios_backgroundColor={TRACK_COLORS.false}
-        />
+      isChecked={isOn}
+      onPress={() => onChange(!isOn)}
+      trailing={
+        <View aria-hidden style={styles.indicator}>
+          <Switch
+            value={isOn}
+            trackColor={TRACK_COLORS}
+            thumbColor={colors.textPrimary}
+            ios_backgroundColor={TRACK_COLORS.false}
+          />
+        </View>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  indicator: { pointerEvents: 'none' },
+});
