@@ -1,7 +1,9 @@
 import { renderAsync, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { Linking, Text } from 'react-native';
+import { createFakeBackend } from '../../state/testing/fakeBackend';
+import { createFakeServices } from '../../state/testing/fakeServices';
 import { pressButton } from '../../testing/controls';
-import { AppErrorBoundary } from './AppErrorBoundary';
+import { AppProviders } from './AppProviders';
 
 const getText = jest.fn();
 
@@ -16,9 +18,9 @@ beforeEach(async () => {
     throw new Error('render failed');
   });
   await renderAsync(
-    <AppErrorBoundary>
+    <AppProviders services={createFakeServices(createFakeBackend())}>
       <Content />
-    </AppErrorBoundary>,
+    </AppProviders>,
   );
 });
 
@@ -32,4 +34,12 @@ it('renders the children again on retry', async () => {
   await pressButton('Try again');
 
   expect(screen.getByText('Chats')).toBeOnTheScreen();
+});
+
+it('opens an e-mail to support', async () => {
+  jest.spyOn(Linking, 'openURL').mockResolvedValue();
+
+  await pressButton('Contact support');
+
+  expect(Linking.openURL).toHaveBeenCalledWith('mailto:support@example.com');
 });
