@@ -59,5 +59,8 @@ export const typography = {
 
 export const MAX_FONT_SCALE = 1.4;
 
+/** For text that shares a bar with controls: a tab's title and its label in the tab bar. */
+export const MAX_BAR_FONT_SCALE = 1.1;
+
 /** The longest time between the two taps of a double tap. */
 export const DOUBLE_TAP_INTERVAL_MS = 400;

@@ -1,12 +1,10 @@
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { LimitedProfile } from '@poppet/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { MoodHead } from '../../scene/MoodHead';
 import { sizes, spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
-import { IconButton } from '../common/IconButton';
+import { BackHeader } from '../common/BackHeader';
 import { Touchable } from '../common/Touchable';
 
 interface ChatHeaderProps {
@@ -18,50 +16,44 @@ interface ChatHeaderProps {
 }
 
 export function ChatHeader({ partner, subtitle, onOpenProfile, children }: ChatHeaderProps) {
-  const navigation = useAppNavigation();
   const { displayName } = partner;
+  const partnerTitle = (
+    <Touchable
+      role={onOpenProfile ? 'button' : 'heading'}
+      accessibilityLabel={subtitle === undefined ? displayName : `${displayName}, ${subtitle}`}
+      disabled={!onOpenProfile}
+      onPress={onOpenProfile}
+      style={styles.partner}
+    >
+      <MoodHead avatar={partner.avatar} moodId={partner.mood} size={38} />
+      <View style={styles.text}>
+        <AppText variant="heading" align="left" numberOfLines={1}>
+          {displayName}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+    </Touchable>
+  );
 
   return (
-    <View style={styles.header}>
-      <IconButton icon={ArrowLeft} accessibilityLabel="Back" onPress={navigation.goBack} />
-      <Touchable
-        role={onOpenProfile ? 'button' : 'heading'}
-        accessibilityLabel={subtitle === undefined ? displayName : `${displayName}, ${subtitle}`}
-        disabled={!onOpenProfile}
-        onPress={onOpenProfile}
-        style={styles.partner}
-      >
-        <MoodHead avatar={partner.avatar} moodId={partner.mood} size={38} />
-        <View style={styles.text}>
-          <AppText variant="heading" align="left" numberOfLines={1}>
-            {displayName}
-          </AppText>
-          {subtitle !== undefined && (
-            <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-              {subtitle}
-            </AppText>
-          )}
-        </View>
-      </Touchable>
-      {children}
-    </View>
+    <BackHeader titleContent={partnerTitle}>
+      <View style={styles.controls}>{children}</View>
+    </BackHeader>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 2,
-    height: sizes.header,
-    paddingHorizontal: 6,
-  },
   partner: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.touchTarget,
   },
   text: { flex: 1 },
+  // Plain icons need no gap, which leaves more width for the name.
+  controls: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -6 },
 });

@@ -1,20 +1,16 @@
 import speechBubbleImage from '@lobehub/fluent-emoji-3d/assets/1f4ac.webp';
 import { matchesSearchText } from '@poppet/core';
-import { useState } from 'react';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { selectFriends } from '../../state/friends/friendSelectors';
 import { useAppSelector } from '../../state/hooks';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
-import { NoResults } from '../common/NoResults';
 import { PersonRow } from '../common/PersonRow';
-import { ScreenList } from '../common/ScreenList';
-import { SearchField } from '../common/SearchField';
+import { SearchableFriendList } from '../friends/SearchableFriendList';
 
 export function NewChatList() {
   const navigation = useAppNavigation();
   const friends = useAppSelector(selectFriends);
-  const [searchText, setSearchText] = useState('');
   const addFriendButton = (
     <Button label="Add friend" onPress={() => navigation.navigate('AddFriend')} />
   );
@@ -32,25 +28,18 @@ export function NewChatList() {
   }
 
   return (
-    <>
-      <SearchField
-        accessibilityLabel="Search friends"
-        value={searchText}
-        onChangeText={setSearchText}
-      />
-      <ScreenList
-        data={friends.filter(({ profile }) => matchesSearchText(profile.displayName, searchText))}
-        keyExtractor={friend => friend.userId}
-        renderItem={({ item: { profile, conversationId } }) => (
-          <PersonRow
-            profile={profile}
-            onPress={() => navigation.replace('Chat', { conversationId })}
-          />
-        )}
-        ListEmptyComponent={
-          <NoResults message="No friends with that name.">{addFriendButton}</NoResults>
-        }
-      />
-    </>
+    <SearchableFriendList
+      findItems={searchText =>
+        friends.filter(({ profile }) => matchesSearchText(profile.displayName, searchText))
+      }
+      keyExtractor={friend => friend.userId}
+      renderItem={({ item: { profile, conversationId } }) => (
+        <PersonRow
+          profile={profile}
+          onPress={() => navigation.replace('Chat', { conversationId })}
+        />
+      )}
+      noResultsButton={addFriendButton}
+    />
   );
 }

@@ -1,10 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useOwnAvatar } from '../../hooks/useOwnAvatar';
 import { useAppSelector } from '../../state/hooks';
 import { selectOwnMood } from '../../state/user/userSelectors';
-import { colors, radii } from '../../theme/tokens';
+import { IconBadge } from '../common/IconBadge';
 import { Sheet } from '../common/Sheet';
 import { MoodPicker } from './MoodPicker';
 import { MoodStripItem } from './MoodStripItem';
@@ -23,11 +23,7 @@ export function OwnMoodItem() {
         moodId={moodId}
         onPress={() => setIsPickerOpen(true)}
       >
-        {moodId === null && (
-          <View style={styles.addBadge}>
-            <Plus size={14} strokeWidth={3} color={colors.textPrimary} />
-          </View>
-        )}
+        {moodId === null && <IconBadge icon={Plus} style={styles.addBadge} />}
       </MoodStripItem>
       <Sheet
         isOpen={isPickerOpen}
@@ -42,17 +38,5 @@ export function OwnMoodItem() {
 }
 
 const styles = StyleSheet.create({
-  addBadge: {
-    position: 'absolute',
-    top: 42,
-    right: 4,
-    width: 27,
-    height: 27,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.full,
-    borderWidth: 2.5,
-    borderColor: colors.screenBackground,
-    backgroundColor: colors.accentFill,
-  },
+  addBadge: { top: 42, right: 4 },
 });

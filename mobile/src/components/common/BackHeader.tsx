@@ -8,12 +8,13 @@ import { IconButton } from './IconButton';
 
 interface BackHeaderProps {
   title?: string;
+  titleContent?: ReactNode;
   icon?: LucideIcon;
   /** The trailing controls. */
   children?: ReactNode;
 }
 
-export function BackHeader({ title, icon = ArrowLeft, children }: BackHeaderProps) {
+export function BackHeader({ title, titleContent, icon = ArrowLeft, children }: BackHeaderProps) {
   const navigation = useNavigation();
   const backButton = (
     <IconButton
@@ -25,7 +26,7 @@ export function BackHeader({ title, icon = ArrowLeft, children }: BackHeaderProp
   );
 
   return (
-    <Header title={title} titleVariant="heading" leading={backButton}>
+    <Header title={title} titleVariant="heading" titleContent={titleContent} leading={backButton}>
       {children}
     </Header>
   );

@@ -1,23 +1,38 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../../theme/tokens';
+import { MAX_BAR_FONT_SCALE, MAX_FONT_SCALE, sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 
 interface HeaderProps {
   title?: string;
   titleVariant?: 'title' | 'heading';
+  /** For a title that is more than text. */
+  titleContent?: ReactNode;
   leading?: ReactNode;
   /** The trailing controls. */
   children?: ReactNode;
 }
 
-export function Header({ title, titleVariant = 'title', leading, children }: HeaderProps) {
+export function Header({
+  title,
+  titleVariant = 'title',
+  titleContent,
+  leading,
+  children,
+}: HeaderProps) {
   return (
     <View style={styles.header}>
       {leading}
       <View style={styles.title}>
+        {titleContent}
         {title !== undefined && (
-          <AppText role="heading" variant={titleVariant} numberOfLines={1}>
+          <AppText
+            role="heading"
+            variant={titleVariant}
+            // A single word is truncated, because it would wrap between two letters.
+            numberOfLines={title.includes(' ') ? 2 : 1}
+            maxFontSizeMultiplier={titleVariant === 'title' ? MAX_BAR_FONT_SCALE : MAX_FONT_SCALE}
+          >
             {title}
           </AppText>
         )}

@@ -1,28 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
-import { AppText } from './AppText';
+import { IllustratedMessage, type IllustratedMessageProps } from './IllustratedMessage';
 
-interface SheetMessageProps {
-  illustration?: ReactNode;
-  title: string;
-  message: string;
+interface SheetMessageProps extends IllustratedMessageProps {
   /** The controls under the text. */
   children: ReactNode;
 }
 
 /** The standard content of a Sheet that asks or announces something. */
-export function SheetMessage({ illustration, title, message, children }: SheetMessageProps) {
+export function SheetMessage({ children, ...messageProps }: SheetMessageProps) {
   return (
     <View style={styles.container}>
       <View style={styles.text}>
-        {illustration}
-        <AppText role="heading" variant="subtitle" align="center">
-          {title}
-        </AppText>
-        <AppText color="textSecondary" align="center">
-          {message}
-        </AppText>
+        <IllustratedMessage {...messageProps} />
       </View>
       {children}
     </View>
@@ -31,5 +22,5 @@ export function SheetMessage({ illustration, title, message, children }: SheetMe
 
 const styles = StyleSheet.create({
   container: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
-  text: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.md },
+  text: { marginBottom: spacing.md },
 });

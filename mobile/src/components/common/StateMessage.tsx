@@ -2,18 +2,15 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { spacing } from '../../theme/tokens';
-import { AppText } from './AppText';
+import { IllustratedMessage, type IllustratedMessageProps } from './IllustratedMessage';
 
-interface StateMessageProps {
-  illustration: ReactNode;
-  title: string;
-  message: string;
+interface StateMessageProps extends Required<IllustratedMessageProps> {
   /** The buttons under the text. */
   children?: ReactNode;
 }
 
 /** The centered layout of an empty, error or permission state. It scrolls on a small screen. */
-export function StateMessage({ illustration, title, message, children }: StateMessageProps) {
+export function StateMessage({ children, ...messageProps }: StateMessageProps) {
   const paddingBottom = useBottomClearance();
 
   return (
@@ -21,13 +18,7 @@ export function StateMessage({ illustration, title, message, children }: StateMe
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom }]}
     >
-      {illustration}
-      <AppText role="heading" variant="subtitle" align="center" style={styles.title}>
-        {title}
-      </AppText>
-      <AppText color="textSecondary" align="center">
-        {message}
-      </AppText>
+      <IllustratedMessage {...messageProps} />
       <View style={styles.buttons}>{children}</View>
     </ScrollView>
   );
@@ -41,6 +32,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.xl,
   },
-  title: { marginTop: spacing.xs },
   buttons: { minWidth: 150, gap: spacing.xs, marginTop: spacing.md },
 });

@@ -1,6 +1,5 @@
 import giftImage from '@lobehub/fluent-emoji-3d/assets/1f381.webp';
-import { useState } from 'react';
-import { StyleSheet, type ListRenderItemInfo } from 'react-native';
+import type { ListRenderItemInfo } from 'react-native';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import {
@@ -10,17 +9,14 @@ import {
 } from '../../state/friends/friendSelectors';
 import { useAppSelector } from '../../state/hooks';
 import { selectUser } from '../../state/user/userSlice';
-import { spacing } from '../../theme/tokens';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
-import { NoResults } from '../common/NoResults';
-import { ScreenList } from '../common/ScreenList';
-import { SearchField } from '../common/SearchField';
 import { SectionTitle } from '../common/SectionTitle';
 import { buildFriendListItems, type FriendListItem } from './friendListItems';
 import { InviteCard } from './InviteCard';
 import { MeetCard } from './MeetCard';
 import { PrivateModeHint } from './PrivateModeHint';
+import { SearchableFriendList } from './SearchableFriendList';
 import { UserRow } from './UserRow';
 
 const AVATAR_HEIGHT_RATIO_UNDER_CARD = 0.21;
@@ -38,9 +34,7 @@ export function FriendList() {
   const friends = useAppSelector(selectFriends);
   const isPrivateOnly = useAppSelector(state => selectUser(state).privateOnly);
   const currentTime = useCurrentTime();
-  const [searchText, setSearchText] = useState('');
   const hasPeople = incomingRequests.length + sentRequests.length + friends.length > 0;
-  const isSearching = searchText !== '';
   const matchingBanner = isPrivateOnly ? <PrivateModeHint /> : <MeetCard />;
 
   if (!hasPeople) {
@@ -60,30 +54,13 @@ export function FriendList() {
   }
 
   return (
-    <>
-      <SearchField
-        accessibilityLabel="Search friends"
-        value={searchText}
-        onChangeText={setSearchText}
-      />
-      <ScreenList
-        data={buildFriendListItems({
-          incomingRequests,
-          sentRequests,
-          friends,
-          searchText,
-          currentTime,
-        })}
-        renderItem={renderItem}
-        ListHeaderComponent={isSearching ? null : matchingBanner}
-        ListHeaderComponentStyle={styles.header}
-        ListFooterComponent={isSearching ? null : InviteCard}
-        ListEmptyComponent={<NoResults message="No friends with that name." />}
-      />
-    </>
+    <SearchableFriendList
+      findItems={searchText =>
+        buildFriendListItems({ incomingRequests, sentRequests, friends, searchText, currentTime })
+      }
+      renderItem={renderItem}
+      header={matchingBanner}
+      footer={<InviteCard />}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  header: { paddingTop: spacing.xs },
-});

@@ -8,7 +8,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { StyleSheet, View } from 'react-native';
 import { AvatarHead } from '../../avatar/AvatarHead';
 import type { Expression } from '../../avatar/pose';
-import { colors, radii } from '../../theme/tokens';
+import { IconBadge } from '../common/IconBadge';
 
 const APPEARANCES: Record<NotificationType, { icon: LucideIcon; expression: Expression }> = {
   friend_request: { icon: UserPlus, expression: 'happy' },
@@ -19,30 +19,16 @@ const APPEARANCES: Record<NotificationType, { icon: LucideIcon; expression: Expr
 };
 
 export function NotificationHead({ notification }: { notification: NotificationDocument }) {
-  const { icon: Icon, expression } = APPEARANCES[notification.type];
+  const { icon, expression } = APPEARANCES[notification.type];
 
   return (
     <View>
       <AvatarHead avatar={notification.actorProfile.avatar} expression={expression} size={52} />
-      <View style={styles.badge}>
-        <Icon size={12} strokeWidth={2.6} color={colors.textPrimary} />
-      </View>
+      <IconBadge icon={icon} style={styles.badge} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: {
-    position: 'absolute',
-    right: -5,
-    bottom: -3,
-    width: 25,
-    height: 25,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.full,
-    borderWidth: 2,
-    borderColor: colors.screenBackground,
-    backgroundColor: colors.accentFill,
-  },
+  badge: { right: -5, bottom: -3 },
 });

@@ -1,9 +1,7 @@
-import { StyleSheet, View } from 'react-native';
 import { AvatarHead } from '../../avatar/AvatarHead';
 import type { Expression } from '../../avatar/pose';
 import { useOwnAvatar } from '../../hooks/useOwnAvatar';
-import { spacing } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
+import { IllustratedMessage } from '../common/IllustratedMessage';
 
 interface FormIntroProps {
   title: string;
@@ -15,19 +13,10 @@ export function FormIntro({ title, message, expression }: FormIntroProps) {
   const avatar = useOwnAvatar();
 
   return (
-    <View style={styles.container}>
-      <AvatarHead avatar={avatar} expression={expression} size={88} />
-      <AppText variant="subtitle" align="center" style={styles.title}>
-        {title}
-      </AppText>
-      <AppText color="textSecondary" align="center">
-        {message}
-      </AppText>
-    </View>
+    <IllustratedMessage
+      illustration={<AvatarHead avatar={avatar} expression={expression} size={88} />}
+      title={title}
+      message={message}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  container: { alignItems: 'center', gap: spacing.xs },
-  title: { marginTop: spacing.sm },
-});

@@ -1,8 +1,8 @@
 import { NewChatList } from '../../components/chats/NewChatList';
 import { BackHeader } from '../../components/common/BackHeader';
 import { LoadBoundary } from '../../components/common/LoadBoundary';
-import { RowsSkeleton } from '../../components/common/RowsSkeleton';
 import { Screen } from '../../components/common/Screen';
+import { FriendListSkeleton } from '../../components/friends/FriendListSkeleton';
 
 export function NewChatScreen() {
   return (
@@ -10,7 +10,7 @@ export function NewChatScreen() {
       <BackHeader title="New chat" />
       <LoadBoundary
         source="friendships"
-        skeleton={<RowsSkeleton />}
+        skeleton={<FriendListSkeleton />}
         errorTitle="Couldn't load your friends"
       >
         <NewChatList />

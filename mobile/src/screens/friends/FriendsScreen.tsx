@@ -4,9 +4,9 @@ import { Button } from '../../components/common/Button';
 import { ConnectionPill } from '../../components/common/ConnectionPill';
 import { Header } from '../../components/common/Header';
 import { LoadBoundary } from '../../components/common/LoadBoundary';
-import { RowsSkeleton } from '../../components/common/RowsSkeleton';
 import { Screen } from '../../components/common/Screen';
 import { FriendList } from '../../components/friends/FriendList';
+import { FriendListSkeleton } from '../../components/friends/FriendListSkeleton';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { spacing } from '../../theme/tokens';
 
@@ -28,7 +28,7 @@ export function FriendsScreen() {
       <ConnectionPill />
       <LoadBoundary
         source="friendships"
-        skeleton={<RowsSkeleton />}
+        skeleton={<FriendListSkeleton />}
         errorTitle="Couldn't load your friends"
       >
         <FriendList />
