@@ -4,7 +4,7 @@ import Animated, { useReducedMotion, type CSSTransitionProperties } from 'react-
 import { AppText } from '../components/common/AppText';
 import { CountBadge } from '../components/common/CountBadge';
 import { Touchable } from '../components/common/Touchable';
-import { colors, radii, spacing } from '../theme/tokens';
+import { colors, MAX_BAR_FONT_SCALE, radii, spacing } from '../theme/tokens';
 
 const SELECTION_TRANSITION: CSSTransitionProperties = {
   transitionProperty: 'flexGrow',
@@ -44,7 +44,7 @@ export function TabButton({ label, icon: Icon, badgeCount, isSelected, onPress }
             variant="bodyStrong"
             color="textOnSelected"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {label}
           </AppText>

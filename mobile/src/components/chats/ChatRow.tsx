@@ -37,14 +37,18 @@ export const ChatRow = memo(function ChatRow({
     >
       <MoodHead avatar={partner.avatar} moodId={partner.mood} size={CHAT_HEAD_SIZE} />
       <View style={styles.text}>
-        <View style={styles.nameLine}>
-          <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
+        <View style={styles.line}>
+          <AppText variant="bodyStrong" numberOfLines={1} style={styles.shrinkable}>
             {partner.displayName}
           </AppText>
-          {chat.isMatch && chat.status === 'active' && <Tag label="New match" />}
           {chat.isMuted && <BellOff size={14} color={colors.textSecondary} />}
         </View>
-        <ChatSummaryLine chat={chat} summary={summary} />
+        <View style={styles.line}>
+          {chat.isMatch && chat.status === 'active' && <Tag label="New match" />}
+          <View style={styles.shrinkable}>
+            <ChatSummaryLine chat={chat} summary={summary} />
+          </View>
+        </View>
       </View>
       <View style={styles.status}>
         <AppText variant="caption" color="textSecondary">
@@ -58,7 +62,7 @@ export const ChatRow = memo(function ChatRow({
 
 const styles = StyleSheet.create({
   text: { flex: 1, gap: 3 },
-  nameLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  name: { flexShrink: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  shrinkable: { flexShrink: 1 },
   status: { alignItems: 'flex-end', gap: spacing.xs },
 });

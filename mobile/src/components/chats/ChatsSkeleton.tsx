@@ -30,5 +30,5 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xxl,
     overflow: 'hidden',
   },
-  strip: { flexDirection: 'row', gap: spacing.lg },
+  strip: { flexDirection: 'row', gap: spacing.lg + spacing.xs },
 });

@@ -35,5 +35,5 @@ export const MoodStrip = memo(function MoodStrip() {
 });
 
 const styles = StyleSheet.create({
-  content: { padding: spacing.sm, paddingBottom: spacing.md },
+  content: { gap: spacing.xs, padding: spacing.sm, paddingBottom: spacing.md },
 });

@@ -47,13 +47,7 @@ export function AvatarBanner({
       <GradientFill gradient={SCRIM_GRADIENT} />
       <View style={styles.figure}>{renderFigure(figureHeight)}</View>
       <View style={[styles.content, { minHeight: figureHeight - FIGURE_CROPPED_HEIGHT }]}>
-        <AppText
-          role="heading"
-          variant="subtitle"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          style={styles.title}
-        >
+        <AppText role="heading" variant="subtitle" numberOfLines={2} style={styles.title}>
           {title}
         </AppText>
         <AppText variant="secondary" style={styles.message}>
@@ -67,17 +61,15 @@ export function AvatarBanner({
 
 const styles = StyleSheet.create({
   content: {
-    width: '72%',
     alignItems: 'flex-start',
     justifyContent: 'center',
     gap: spacing.xs,
     paddingTop: spacing.lg,
     paddingBottom: spacing.md,
-    paddingLeft: spacing.lg,
+    paddingHorizontal: spacing.lg,
   },
-  // iOS shrinks the font to 4 points if rounding leaves the view shorter than a fixed `lineHeight`.
-  title: { alignSelf: 'stretch', lineHeight: undefined },
-  message: { maxWidth: 190, marginRight: spacing.lg, marginBottom: spacing.xs },
+  title: { width: '77%' },
+  message: { width: '66%', maxWidth: 190, marginBottom: spacing.xs },
   figure: {
     position: 'absolute',
     right: 0,

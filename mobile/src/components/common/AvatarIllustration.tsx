@@ -1,5 +1,5 @@
 import type { Avatar } from '@poppet/core';
-import { useWindowDimensions } from 'react-native';
+import { useArtHeight } from '../../hooks/useArtHeight';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import { SoloAvatar } from '../../scene/SoloAvatar';
 import { Glow } from './Glow';
@@ -16,7 +16,7 @@ export function AvatarIllustration({
   heightRatio = 0.31,
   ...avatarProps
 }: AvatarIllustrationProps) {
-  const height = Math.round(useWindowDimensions().height * heightRatio);
+  const height = useArtHeight(heightRatio);
   const isActive = useIsScreenActive();
 
   return (

@@ -5,7 +5,7 @@ import { AppText } from './AppText';
 export function Tag({ label }: { label: string }) {
   return (
     <View style={styles.tag}>
-      <AppText variant="captionStrong" color="accentText">
+      <AppText variant="captionStrong" color="accentText" align="center">
         {label}
       </AppText>
     </View>

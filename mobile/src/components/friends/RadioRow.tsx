@@ -32,6 +32,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: 48,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
   },
   pressed: { backgroundColor: colors.inputBackground },
   label: { flex: 1 },

@@ -1,4 +1,5 @@
 import { useWindowDimensions } from 'react-native';
+import { useArtHeight } from '../../hooks/useArtHeight';
 import { Button } from '../common/Button';
 import { StateMessage } from '../common/StateMessage';
 import { SearchCountdown } from './SearchCountdown';
@@ -14,10 +15,8 @@ export function MatchSearching({
   expiresAt: number;
   onCancel: () => void;
 }) {
-  const { width, height } = useWindowDimensions();
-  const radarSize = Math.round(
-    Math.min(width * MAX_RADAR_WIDTH_RATIO, height * MAX_RADAR_HEIGHT_RATIO),
-  );
+  const maxRadarWidth = Math.round(useWindowDimensions().width * MAX_RADAR_WIDTH_RATIO);
+  const radarSize = Math.min(maxRadarWidth, useArtHeight(MAX_RADAR_HEIGHT_RATIO));
 
   return (
     <StateMessage

@@ -33,6 +33,7 @@ export function EmailStatusCard({ authUser: { email, isEmailVerified } }: { auth
     <View style={styles.card}>
       <Row
         title={email}
+        titleLineCount={2}
         subtitle={text}
         subtitleLineCount={3}
         leading={<Icon size={sizes.icon} color={color} />}

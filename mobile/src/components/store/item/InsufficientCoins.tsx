@@ -1,4 +1,5 @@
 import type { Avatar, CatalogItem } from '@poppet/core';
+import { useWindowDimensions } from 'react-native';
 import { useAppSelector } from '../../../state/hooks';
 import { selectCoinBalance } from '../../../state/rewards/coinSelectors';
 import { ERROR_TEXT } from '../../../text/errorText';
@@ -9,6 +10,8 @@ import { WaysToEarn } from '../coins/WaysToEarn';
 import { ItemArt } from '../ItemArt';
 
 const ART_SIZE = 88;
+/** Below this height, the art would push the buttons out of view. */
+const MIN_HEIGHT_FOR_ART = 700;
 
 interface InsufficientCoinsProps {
   item: CatalogItem;
@@ -17,11 +20,15 @@ interface InsufficientCoinsProps {
 }
 
 export function InsufficientCoins({ item, avatar, onClose }: InsufficientCoinsProps) {
+  const { height, fontScale } = useWindowDimensions();
+  const hasArt = height / fontScale >= MIN_HEIGHT_FOR_ART;
   const balance = useAppSelector(selectCoinBalance);
 
   return (
     <SheetMessage
-      illustration={<ItemArt item={item} avatar={avatar} width={ART_SIZE} height={ART_SIZE} />}
+      illustration={
+        hasArt && <ItemArt item={item} avatar={avatar} width={ART_SIZE} height={ART_SIZE} />
+      }
       title={ERROR_TEXT.insufficient_coins}
       message={`You have ${formatCoins(balance)} and need ${item.price - balance} more.`}
     >

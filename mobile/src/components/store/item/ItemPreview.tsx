@@ -25,7 +25,7 @@ export function ItemPreview({ item, avatar, isCelebrating, reservedHeight }: Ite
   const width = windowSize.width - 2 * spacing.xl;
   const height = Math.min(
     getSceneHeight(width),
-    Math.max(windowSize.height - reservedHeight, MIN_HEIGHT),
+    Math.max(windowSize.height - reservedHeight * Math.max(windowSize.fontScale, 1), MIN_HEIGHT),
   );
   const isActive = useAppSelector(selectIsForeground);
   // ClosetStage restarts its reaction whenever the identity of its avatar changes.
