@@ -37,6 +37,19 @@ test('sign-in and password reset', async ({ openApp }) => {
   await saveScreenshot(page, 'auth-password-reset-sent');
 });
 
+test('sign-in that is slow or offline', async ({ openApp }) => {
+  const page = await openApp();
+  const heldSignIn = new Promise(resolve =>
+    page.route(/signInWithPassword/, resolve, { times: 1 }),
+  );
+  await submitSignIn(page, createIdentity('Ruby'));
+  await saveScreenshot(page, 'auth-sign-in-busy');
+
+  await (await heldSignIn).abort();
+  await page.getByRole('alert').waitFor();
+  await saveScreenshotInAllSizes(page, 'auth-sign-in-offline');
+});
+
 test('interrupted sign-up', async ({ openApp }) => {
   const identity = createIdentity('Ruby');
   await adminAuth.createUser(identity);

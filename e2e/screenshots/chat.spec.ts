@@ -17,6 +17,7 @@ test('Chat with a conversation', async ({ openApp }) => {
   await getButton(page, 'You: wake up!!').click({ delay: 800 });
   await saveScreenshot(page, 'chat-message-menu');
   await getButton(page, /^Unsend/).click();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
 
   await getField(page, 'Message').fill('I need a hug');
   await saveScreenshot(page, 'chat-action-chip');

@@ -19,11 +19,14 @@ test('Chats with conversations', async ({ openApp }) => {
   await getButton(page, 'Clear search').click();
 
   await getButton(page, /^Your mood/).click();
-  await saveScreenshot(page, 'chats-mood-picker');
+  await saveScreenshotInAllSizes(page, 'chats-mood-picker');
   await closeSheet(page);
 
   await getButton(page, 'New chat').click();
   await saveScreenshot(page, 'chats-new-chat');
+
+  await page.getByRole('searchbox').fill('zebra');
+  await saveScreenshot(page, 'chats-new-chat-no-results');
 });
 
 test('Chats without conversations', async ({ openApp }) => {

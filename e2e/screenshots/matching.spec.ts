@@ -24,7 +24,7 @@ test('Matching', async ({ openApp }) => {
 
   await page.clock.fastForward(MATCH_TIMEOUT_MS);
   await getHeading(page, 'No one available, try later').waitFor();
-  await saveScreenshot(page, 'matching-timeout');
+  await saveScreenshotInAllSizes(page, 'matching-timeout');
 
   await getButton(page, 'Try again').click();
   await Promise.all([

@@ -40,6 +40,19 @@ test('Settings and its screens', async ({ openApp }) => {
   await saveScreenshot(page, 'settings-license-notice');
 });
 
+test('Settings without a connection', async ({ openApp }) => {
+  const page = await openApp(await createAccount('Ruby'));
+  await openTab(page, 'Settings');
+  await enableAirplaneMode(page);
+  await saveScreenshot(page, 'settings-offline');
+
+  await openSetting(page, 'Display name');
+  await getField(page, 'Display name').fill('Penelope');
+  await getButton(page, 'Save').click();
+  await page.getByRole('alert').waitFor();
+  await saveScreenshot(page, 'settings-name-offline');
+});
+
 test('Settings of an unverified account with a long name', async ({ openApp }) => {
   const [sam, theo] = await Promise.all([createAccount('Sam'), createAccount('Theo')]);
   const displayName = sam.displayName.padEnd(20, 'W');

@@ -1,7 +1,9 @@
 import path from 'node:path';
+import { scaleText } from './textScale';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../output/screenshots');
 const TRANSITION_DELAY_MS = 700;
+const LARGE_TEXT_SCALE = 1.3;
 const OTHER_VIEWPORTS = [
   { width: 320, height: 568 },
   { width: 430, height: 932 },
@@ -21,10 +23,17 @@ export async function saveScreenshot(page, name, { delayMs = TRANSITION_DELAY_MS
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`) });
 }
 
-/** Also captures the smallest and the largest supported phone. */
+async function saveLargeTextScreenshot(page, name) {
+  const restoreText = await scaleText(page, LARGE_TEXT_SCALE);
+  await saveScreenshot(page, `${name}@large-text`);
+  await restoreText();
+}
+
+/** Also captures 130% text, and the smallest and the largest supported phone. */
 export async function saveScreenshotInAllSizes(page, name) {
   const defaultViewport = page.viewportSize();
   await saveScreenshot(page, name);
+  await saveLargeTextScreenshot(page, name);
   for (const viewport of OTHER_VIEWPORTS) {
     await page.setViewportSize(viewport);
     await saveScreenshot(page, `${name}@${viewport.width}`);
