@@ -13,11 +13,12 @@ export function NoResults({ message, children }: { message: string; children?: R
       <AppText color="textSecondary" align="center">
         {message}
       </AppText>
-      {children}
+      {children && <View style={styles.button}>{children}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: spacing.sm, padding: spacing.xl },
+  button: { marginTop: spacing.sm },
 });
