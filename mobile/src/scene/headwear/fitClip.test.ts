@@ -38,3 +38,9 @@ it.each(['action_mallet', 'action_anvil'])('shields religious headwear from %s',
 
   expect(props).toEqual(action.shieldedProps);
 });
+
+it('returns the same clip if every prop suits, so that it compiles once', () => {
+  const action = ACTION_ART.action_pie;
+
+  expect(fitClip(action, { sender: 'hat', receiver: 'hat' })).toBe(action);
+});

@@ -1,4 +1,5 @@
 import type { Clip, Prop } from '../clips/clip';
+import { filterProps } from '../clips/filterProps';
 import type { ByRole, Role } from '../stage';
 import type { HeadwearType } from './headwearType';
 
@@ -17,8 +18,9 @@ function canShowProp({ worn }: Prop, headwear: ByRole<HeadwearType>, isLoop: boo
 
 /** Returns `clip` with the props that suit the `headwear` of its avatars. */
 export function fitClip(clip: Clip, headwear: ByRole<HeadwearType>): Clip {
-  const props = (headwear.receiver === 'religious' && clip.shieldedProps) || clip.props;
-  return { ...clip, props: props?.filter(prop => canShowProp(prop, headwear, 'isLoop' in clip)) };
+  const shieldedProps = headwear.receiver === 'religious' && clip.shieldedProps;
+  const shieldedClip = shieldedProps ? { ...clip, props: shieldedProps } : clip;
+  return filterProps(shieldedClip, prop => canShowProp(prop, headwear, 'isLoop' in clip));
 }
 
 export function listPropWearers({ props = [] }: Clip): Role[] {

@@ -1,6 +1,7 @@
 import type { Bounds } from '../../art/shape';
 import type { AvatarLayer } from '../../avatar/avatarLayers';
 import type { Clip } from '../clips/clip';
+import { filterProps } from '../clips/filterProps';
 import { compileClip } from '../compiler/compileClip';
 import { sampleClip } from '../sampler/sampleClip';
 import type { ByRole, Direction } from '../stage';
@@ -20,8 +21,7 @@ export function composeTile(
   cast: ByRole<AvatarLayer[]>,
   direction: Direction,
 ): { layers: StillLayer[]; bounds: Bounds } {
-  const props = clip.props?.filter(prop => !prop.isLighting);
-  const { motion, sprites } = compileClip({ ...clip, props });
+  const { motion, sprites } = compileClip(filterProps(clip, prop => !prop.isLighting));
   const frame = sampleClip(motion, motion.keyMs, direction);
   const visibleCast = motion.hasReceiver ? cast : { sender: cast.sender };
   const bounds = measureStill(frame, sprites, visibleCast);
