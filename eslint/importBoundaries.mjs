@@ -53,7 +53,7 @@ export const importBoundaries = [
   forbidImports('mobile/src', PORTABLE_PATTERNS),
   forbidImports('mobile/src/{components,hooks}', [...PORTABLE_PATTERNS, SCREENS]),
   forbidImports('mobile/src/state', [...PORTABLE_PATTERNS, SCREENS, INTERFACE]),
-  forbidImports('mobile/src/{art,avatar,scene,theme}', [
+  forbidImports('mobile/src/{art,avatar,caching,scene,theme}', [
     ...PORTABLE_PATTERNS,
     ...UPPER_LAYERS,
     API,

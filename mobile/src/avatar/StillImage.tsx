@@ -1,7 +1,7 @@
 import type { ImageStyle } from 'expo-image';
 import QuickLRU from 'quick-lru';
 import { DrawingImage } from '../art/DrawingImage';
-import { getCachedValue } from '../art/getCachedValue';
+import { getCachedValue } from '../caching/getCachedValue';
 import { renderSvgDataUri } from '../art/renderSvg';
 import type { StillDrawing } from './stillDrawings';
 

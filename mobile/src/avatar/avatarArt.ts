@@ -6,7 +6,7 @@ import {
   type RequiredSlot,
 } from '@poppet/core';
 import QuickLRU from 'quick-lru';
-import { getCachedValue } from '../art/getCachedValue';
+import { getCachedValue } from '../caching/getCachedValue';
 import { createPalette, getRamp, type Palette } from './palette';
 import { BOTTOMS } from './parts/bottoms/bottoms';
 import { EYES } from './parts/face/eyes';

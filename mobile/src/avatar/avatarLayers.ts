@@ -1,6 +1,6 @@
 import type { Avatar } from '@poppet/core';
 import QuickLRU from 'quick-lru';
-import { getCachedValue } from '../art/getCachedValue';
+import { getCachedValue } from '../caching/getCachedValue';
 import type { Shape } from '../art/shape';
 import { transformShapes } from '../art/transforms';
 import { createAvatarArt } from './avatarArt';

@@ -1,6 +1,6 @@
 import type { Avatar } from '@poppet/core';
 import QuickLRU from 'quick-lru';
-import { getCachedValue } from '../../art/getCachedValue';
+import { getCachedValue } from '../../caching/getCachedValue';
 import { createAvatarLayers, type AvatarLayer } from '../avatarLayers';
 
 const MAX_CACHED_AVATARS = 8;

@@ -1,4 +1,4 @@
-import { getCachedValue } from '../../art/getCachedValue';
+import { getCachedValue } from '../../caching/getCachedValue';
 import type { Clip, HapticCue, Loop } from '../clips/clip';
 import { listPropWearers } from '../headwear/fitClip';
 import type { Motion } from '../sampler/motion';

@@ -1,5 +1,5 @@
 import QuickLRU from 'quick-lru';
-import { getCachedValue } from '../../art/getCachedValue';
+import { getCachedValue } from '../../caching/getCachedValue';
 import { renderSvgDataUri } from '../../art/renderSvg';
 import type { Bounds } from '../../art/shape';
 import type { AmbientMotion } from './ambientMotion';

@@ -1,4 +1,4 @@
-import { getCachedValue } from '../../art/getCachedValue';
+import { getCachedValue } from '../../caching/getCachedValue';
 import type { Bounds } from '../../art/shape';
 import type { AvatarLayer } from '../../avatar/avatarLayers';
 import { measureShapes } from '../../avatar/measureShapes';

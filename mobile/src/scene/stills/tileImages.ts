@@ -1,6 +1,6 @@
 import type { Avatar } from '@poppet/core';
 import QuickLRU from 'quick-lru';
-import { getCachedValue } from '../../art/getCachedValue';
+import { getCachedValue } from '../../caching/getCachedValue';
 import { renderSvgDataUri } from '../../art/renderSvg';
 import type { Bounds } from '../../art/shape';
 import type { Clip } from '../clips/clip';

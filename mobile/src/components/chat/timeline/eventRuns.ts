@@ -1,6 +1,6 @@
 import type { EventDocument } from '@poppet/core';
 import { startOfDay } from 'date-fns/startOfDay';
-import { getCachedValue } from '../../../art/getCachedValue';
+import { getCachedValue } from '../../../caching/getCachedValue';
 
 const MAX_RUN_GAP_MS = 5 * 60_000;
 
