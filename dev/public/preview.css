@@ -82,23 +82,27 @@ textarea {
   }
 }
 
-/* react-native-web draws a Material 1 switch with a teal thumb. These rules give it a phone's look. */
-div:has(> input[role='switch']) {
+/*
+ * react-native-web draws a Material 1 switch with a teal thumb. These rules give it a phone's look.
+ * An unscoped `div:has()` would make Chromium restyle a whole screen whenever a view mounts.
+ */
+[data-testid='switch'] {
   width: 51px !important;
   height: 31px !important;
-}
-div:has(> input[role='switch']) > div:first-child {
-  height: 100% !important;
-  border-radius: 16px !important;
-}
-div:has(> input[role='switch']) > div:nth-child(2) {
-  width: 27px !important;
-  height: 27px !important;
-  margin: 2px !important;
-  background: #fff !important;
-}
-div:has(> input[role='switch']:checked) > div:nth-child(2) {
-  margin-left: -29px !important;
+
+  > div:first-child {
+    height: 100% !important;
+    border-radius: 16px !important;
+  }
+  > div:nth-child(2) {
+    width: 27px !important;
+    height: 27px !important;
+    margin: 2px !important;
+    background: #fff !important;
+  }
+  &:has(> :checked) > div:nth-child(2) {
+    margin-left: -29px !important;
+  }
 }
 
 /* A phone's multiline field grows with its text. */

@@ -23,6 +23,7 @@ export function ToggleRow({ icon, title, isOn, onChange }: ToggleRowProps) {
       trailing={
         <View aria-hidden style={styles.indicator}>
           <Switch
+            testID="switch"
             value={isOn}
             trackColor={TRACK_COLORS}
             thumbColor={colors.textPrimary}
