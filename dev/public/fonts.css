@@ -23,6 +23,13 @@
   src: local('Inter-Bold');
 }
 
+/* Helvetica follows Roboto in the font list, ahead of Linux's monochrome emojis. */
+@font-face {
+  font-family: Helvetica;
+  src: local('Noto Color Emoji');
+  unicode-range: U+1F000-1FAFF;
+}
+
 /*
  * react-native-web ignores the line break strategies that AppText sets. A selector on the `style`
  * attribute would make Chromium serialize the style of every animated view on every frame.

@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
     minHeight: LOCKED_ITEM_BAR_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
+    gap: spacing.sm,
     paddingLeft: spacing.xl,
     paddingRight: spacing.md,
     borderRadius: radii.full,

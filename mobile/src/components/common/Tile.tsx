@@ -5,6 +5,8 @@ import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
 const BORDER_WIDTH = 2;
+/** At a larger scale, the longest word of the catalog exceeds the width of a tile. */
+const MAX_LABEL_FONT_SCALE = 1.15;
 /** The distance from the edge of a tile to its art. */
 export const TILE_INSET = BORDER_WIDTH + spacing.xs;
 
@@ -48,6 +50,7 @@ export function Tile({
         align="center"
         // A single word is truncated, because it would wrap between two letters.
         numberOfLines={label.includes(' ') ? 2 : 1}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
         style={styles.label}
       >
         {label}

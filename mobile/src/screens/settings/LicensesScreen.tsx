@@ -15,7 +15,7 @@ export function LicensesScreen() {
       <BackHeader title="Licenses" />
       <ScrollPage>
         <MenuGroup title="Gifts, lettering and icons">{ART_CREDITS.map(renderCredit)}</MenuGroup>
-        <MenuGroup title="Main libraries">{LIBRARY_CREDITS.map(renderCredit)}</MenuGroup>
+        <MenuGroup title="Libraries">{LIBRARY_CREDITS.map(renderCredit)}</MenuGroup>
       </ScrollPage>
     </Screen>
   );

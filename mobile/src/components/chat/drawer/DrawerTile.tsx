@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ItemThumbnail } from '../../../scene/ItemThumbnail';
-import { colors, radii } from '../../../theme/tokens';
-import { AppText } from '../../common/AppText';
+import { radii } from '../../../theme/tokens';
+import { QuantityMark } from '../../common/QuantityMark';
 import { Tile, TILE_INSET } from '../../common/Tile';
 import { useTileArtSize } from '../../common/TileGrid';
 import type { ChatDetails } from '../chatDetails';
@@ -25,11 +25,6 @@ export const DrawerTile = memo(function DrawerTile({
   onSelect,
 }: DrawerTileProps) {
   const artSize = useTileArtSize();
-  const badge = quantity !== undefined && (
-    <View style={[styles.badge, quantity === 0 && styles.emptyBadge]}>
-      <AppText variant="captionStrong">×{quantity}</AppText>
-    </View>
-  );
 
   return (
     <Tile
@@ -37,7 +32,7 @@ export const DrawerTile = memo(function DrawerTile({
       accessibilityLabel={quantity === undefined ? item.name : `${item.name}, ${quantity} left`}
       isSelected={isSelected}
       isDisabled={quantity === 0}
-      badge={badge}
+      badge={quantity !== undefined && <QuantityMark quantity={quantity} />}
       onPress={() => onSelect(item)}
     >
       <View style={item.kind === 'place' && styles.placeArt}>
@@ -54,11 +49,4 @@ export const DrawerTile = memo(function DrawerTile({
 
 const styles = StyleSheet.create({
   placeArt: { borderRadius: radii.tile - TILE_INSET, overflow: 'hidden' },
-  badge: {
-    paddingHorizontal: 7,
-    paddingVertical: 2,
-    borderRadius: radii.full,
-    backgroundColor: colors.accentFill,
-  },
-  emptyBadge: { backgroundColor: colors.raisedBackground },
 });

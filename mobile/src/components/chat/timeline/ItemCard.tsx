@@ -47,7 +47,7 @@ export function ItemCard(props: EventViewProps & { itemId: string }) {
           {!isFailed && (
             <View style={styles.hint}>
               {!isUsable && <RotateCcw size={12} color={colors[hintColor]} />}
-              <AppText variant="caption" color={hintColor} numberOfLines={1} style={styles.text}>
+              <AppText variant="caption" color={hintColor} style={styles.text}>
                 {isUsable ? 'In your Inventory' : 'Tap to replay'}
               </AppText>
             </View>
