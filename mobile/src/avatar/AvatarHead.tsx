@@ -1,4 +1,6 @@
 import type { Avatar } from '@poppet/core';
+import type { ImageStyle } from 'expo-image';
+import type { StyleProp } from 'react-native';
 import type { Expression } from './pose';
 import { drawPortrait } from './stillDrawings';
 import { StillImage } from './StillImage';
@@ -7,14 +9,15 @@ interface AvatarHeadProps {
   avatar: Avatar | null;
   size: number;
   expression?: Expression;
+  style?: StyleProp<ImageStyle>;
 }
 
-export function AvatarHead({ avatar, size, expression = 'neutral' }: AvatarHeadProps) {
+export function AvatarHead({ avatar, size, expression = 'neutral', style }: AvatarHeadProps) {
   return (
     <StillImage
       cacheKey={JSON.stringify({ avatar, expression })}
       draw={() => drawPortrait(avatar, expression)}
-      style={{ width: size, height: size, borderRadius: size / 2 }}
+      style={[{ width: size, height: size, borderRadius: size / 2 }, style]}
     />
   );
 }

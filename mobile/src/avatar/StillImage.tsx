@@ -1,5 +1,6 @@
 import type { ImageStyle } from 'expo-image';
 import QuickLRU from 'quick-lru';
+import type { StyleProp } from 'react-native';
 import { DrawingImage } from '../art/DrawingImage';
 import { getCachedValue } from '../caching/getCachedValue';
 import { renderSvgDataUri } from '../art/renderSvg';
@@ -13,7 +14,7 @@ interface StillImageProps {
   /** Identifies the result of `draw`, which runs only on a cache miss. */
   cacheKey: string;
   draw: () => StillDrawing;
-  style: ImageStyle;
+  style: StyleProp<ImageStyle>;
 }
 
 export function StillImage({ cacheKey, draw, style }: StillImageProps) {

@@ -44,9 +44,7 @@ export const TimelineRow = memo(function TimelineRow(props: TimelineRowProps) {
       )}
       <EventContent {...props} />
       {isFromPartner && isRunEnd && (
-        <View style={styles.head}>
-          <AvatarHead avatar={details.partnerAvatar} size={HEAD_SIZE} />
-        </View>
+        <AvatarHead avatar={details.partnerAvatar} size={HEAD_SIZE} style={styles.head} />
       )}
       {isAnswerable && (
         <View style={styles.fullLine}>
