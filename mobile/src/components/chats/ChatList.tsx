@@ -1,15 +1,25 @@
+import { matchesSearchText } from '@poppet/core';
 import { useState } from 'react';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useIsTabCovered } from '../../navigation/useIsTabCovered';
 import { selectChats } from '../../state/chats/chatSelectors';
 import { useAppSelector } from '../../state/hooks';
+import { NoResults } from '../common/NoResults';
+import { ScreenList } from '../common/ScreenList';
 import { SearchField } from '../common/SearchField';
-import { ChatRows } from './ChatRows';
+import { ChatRow } from './ChatRow';
+import { MoodStrip } from './MoodStrip';
 import { NoChats } from './NoChats';
 
 export function ChatList() {
-  const hasChats = useAppSelector(state => selectChats(state).length > 0);
+  const isCovered = useIsTabCovered();
+  // Each event of an open chat changes its row several times, which would delay the scene.
+  const chats = useAppSelector(selectChats, (previous, next) => isCovered || previous === next);
+  const currentTime = useCurrentTime();
   const [searchText, setSearchText] = useState('');
-  if (!hasChats) return <NoChats />;
+  if (chats.length === 0) return <NoChats />;
 
+  const isSearching = searchText !== '';
   return (
     <>
       <SearchField
@@ -17,7 +27,12 @@ export function ChatList() {
         value={searchText}
         onChangeText={setSearchText}
       />
-      <ChatRows searchText={searchText} />
+      <ScreenList
+        data={chats.filter(chat => matchesSearchText(chat.partner.displayName, searchText))}
+        renderItem={({ item }) => <ChatRow chat={item} currentTime={currentTime} />}
+        ListHeaderComponent={isSearching ? null : MoodStrip}
+        ListEmptyComponent={<NoResults message="No chats with that name." />}
+      />
     </>
   );
 }

@@ -1,4 +1,6 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { ScreenStackItem } from 'react-native-screens';
+import { READ_UNTIL, receiveEvent, renderChat } from '../../components/chat/testing/renderChat';
 import { draftChanged } from '../../state/composer/draftsSlice';
 import { buildConversation, buildEvent } from '../../state/testing/documents';
 import { pressButton } from '../../testing/controls';
@@ -58,5 +60,35 @@ describe('ChatsScreen', () => {
     await pressButton('Happy');
 
     expect(backend.endpoints.setMood).toHaveBeenCalledWith({ itemId: 'mood_happy' });
+  });
+});
+
+describe('under an open chat', () => {
+  const event = buildEvent({ body: 'on my way', createdAt: READ_UNTIL + 1 });
+  const queryRow = () =>
+    screen.queryByLabelText(/^Chat with Theo, on my way/, { includeHiddenElements: true });
+
+  it('does not render a new event', async () => {
+    const session = await renderChat();
+
+    await receiveEvent(session, event);
+
+    expect(queryRow()).toBeNull();
+  });
+
+  it('shows the event after Back', async () => {
+    await receiveEvent(await renderChat(), event);
+
+    await pressButton('Back');
+
+    expect(queryRow()).toBeOnTheScreen();
+  });
+
+  it('shows the event when a back swipe starts', async () => {
+    await receiveEvent(await renderChat(), event);
+
+    await fireEventAsync(screen.UNSAFE_getAllByType(ScreenStackItem)[0], 'willAppear');
+
+    expect(queryRow()).not.toBeNull();
   });
 });
