@@ -18,6 +18,12 @@ export function TimelineSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, justifyContent: 'flex-end', gap: spacing.sm, padding: spacing.md, overflow: 'hidden' },
+  container: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    padding: spacing.md,
+    overflow: 'hidden',
+  },
   ownSide: { alignItems: 'flex-end' },
 });
