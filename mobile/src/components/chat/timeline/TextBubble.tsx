@@ -57,11 +57,15 @@ export function TextBubble(props: EventViewProps) {
 }
 
 const styles = StyleSheet.create({
-  bubble: { minWidth: sizes.touchTarget, maxWidth: '76%', backgroundColor: colors.inputBackground },
+  bubble: {
+    minWidth: sizes.touchTarget,
+    maxWidth: '76%',
+    paddingHorizontal: 14,
+    backgroundColor: colors.inputBackground,
+  },
   ownBubble: { backgroundColor: colors.accentFill },
   text: {
     ...typography.body,
-    paddingHorizontal: 14,
     paddingVertical: spacing.sm,
     color: colors.textPrimary,
     // Stacked combining marks would cover other rows. Clipping the rounded bubble would need a mask.
