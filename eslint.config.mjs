@@ -31,7 +31,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['{core,backend,mobile}/src/**/*.{ts,tsx}'],
+    files: ['{core,backend,mobile}/src/**/*.{ts,tsx}', 'animation/**/*.ts'],
     ignores: TEST_FILES,
     languageOptions: { parserOptions: { projectService: true } },
     rules: {

@@ -3,7 +3,7 @@ import { TEST_FILES } from './testFiles.mjs';
 const message = 'Hermes does not implement this API, although Node and browsers do.';
 
 export const hermesRestrictions = {
-  files: ['{core,mobile}/src/**/*.{ts,tsx}'],
+  files: ['{core,mobile}/src/**/*.{ts,tsx}', 'animation/**/*.ts'],
   ignores: TEST_FILES,
   rules: {
     'no-restricted-properties': [

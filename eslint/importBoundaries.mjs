@@ -33,6 +33,11 @@ const PLATFORM_CODE = {
   regex: '^(@poppet/|react|expo|@?firebase|node:)',
   message: 'core runs in the app and on the server, so it imports no platform code.',
 };
+const APP_AND_SERVER_CODE = {
+  regex: '^(@poppet/(?!core$)|react|expo|@reduxjs/|@?firebase|node:)',
+  message: 'animation runs in the app and on the server, so it imports no platform code.',
+};
+const CONTENT = { regex: '/content/', message: 'The engine must not import the content.' };
 
 const APP_PATTERNS = [DEV_CODE, LARGE_MODULES, NATIVE_ADAPTERS];
 const PORTABLE_PATTERNS = [...APP_PATTERNS, FIREBASE, NATIVE_LIBRARIES];
@@ -49,15 +54,19 @@ function forbidImports(directory, patterns) {
 // The last entry that matches a file replaces the earlier ones.
 export const importBoundaries = [
   forbidImports('core/src', [DEV_CODE, LARGE_MODULES, PLATFORM_CODE]),
+  forbidImports('animation', [DEV_CODE, LARGE_MODULES, APP_AND_SERVER_CODE]),
+  forbidImports('animation/engine', [DEV_CODE, LARGE_MODULES, APP_AND_SERVER_CODE, CONTENT]),
   forbidImports('backend/src', [DEV_CODE]),
   forbidImports('mobile/src', PORTABLE_PATTERNS),
   forbidImports('mobile/src/{components,hooks}', [...PORTABLE_PATTERNS, SCREENS]),
   forbidImports('mobile/src/state', [...PORTABLE_PATTERNS, SCREENS, INTERFACE]),
-  forbidImports('mobile/src/{art,avatar,caching,scene,theme}', [
+  forbidImports('mobile/src/components/{avatar,scene}', [
     ...PORTABLE_PATTERNS,
-    ...UPPER_LAYERS,
+    SCREENS,
+    STATE,
     API,
   ]),
+  forbidImports('mobile/src/theme', [...PORTABLE_PATTERNS, ...UPPER_LAYERS, API]),
   forbidImports('mobile/src/services', [...PORTABLE_PATTERNS, ...UPPER_LAYERS]),
   forbidImports('mobile/src/services/native', [...APP_PATTERNS, ...UPPER_LAYERS, FIREBASE]),
   forbidImports('mobile/src/api', [...APP_PATTERNS, ...UPPER_LAYERS, NATIVE_LIBRARIES]),

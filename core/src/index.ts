@@ -13,6 +13,7 @@ export * from './documents/user';
 export * from './endpoints';
 export * from './errors';
 export * from './eventSummary';
+export * from './getCachedValue';
 export * from './giftCount';
 export * from './limits';
 export * from './notificationText';

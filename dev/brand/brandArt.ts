@@ -1,8 +1,11 @@
+import { createAvatarLayers } from '@poppet/animation/content/closet/avatarLayers';
+import {
+  createGlowGradient,
+  createVerticalGradient,
+} from '@poppet/animation/engine/shapes/gradients';
+import type { Shape } from '@poppet/animation/engine/shapes/shape';
+import { transformShapes } from '@poppet/animation/engine/shapes/transforms';
 import type { Avatar } from '@poppet/core';
-import { createGlowGradient, createVerticalGradient } from '@poppet/mobile/src/art/gradients';
-import type { Shape } from '@poppet/mobile/src/art/shape';
-import { transformShapes } from '@poppet/mobile/src/art/transforms';
-import { createAvatarLayers } from '@poppet/mobile/src/avatar/avatarLayers';
 import { SAMPLE_AVATARS } from '../sampleAvatars';
 
 /** The side of the visible icon in drawing units. Every drawing is centered on the origin. */

@@ -1,5 +1,5 @@
-import { renderSvg } from '@poppet/mobile/src/art/renderSvg';
-import type { Shape } from '@poppet/mobile/src/art/shape';
+import { renderSvg } from '@poppet/animation/engine/shapes/renderSvg';
+import type { Shape } from '@poppet/animation/engine/shapes/shape';
 import { mkdir } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import sharp from 'sharp';

@@ -1,6 +1,6 @@
+import { createRandomAvatars } from '@poppet/animation/content/closet/createRandomAvatar';
+import { EXPRESSIONS, HAND_SHAPES, type Pose } from '@poppet/animation/engine/rig/pose';
 import { AVATAR_COLOR_IDS, AVATAR_SLOTS, ITEMS_BY_KIND, type Avatar } from '@poppet/core';
-import { createRandomAvatars } from '@poppet/mobile/src/avatar/createRandomAvatar';
-import { EXPRESSIONS, HAND_SHAPES, type Pose } from '@poppet/mobile/src/avatar/pose';
 import fc from 'fast-check';
 import { SAMPLE_AVATARS } from '../sampleAvatars';
 import { SHEET_POSES } from './avatarSheetPoses';

@@ -1,4 +1,4 @@
-import { IDLE_POSE, type Pose } from '@poppet/mobile/src/avatar/pose';
+import { IDLE_POSE, type Pose } from '@poppet/animation/engine/rig/pose';
 
 const WAVE_POSE: Pose = {
   ...IDLE_POSE,

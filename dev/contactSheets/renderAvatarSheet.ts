@@ -4,15 +4,15 @@
 // The environment variable SEED selects the avatars of the `random` axis.
 import { parseArgs } from 'node:util';
 import { AVATAR_SLOTS, DEFAULT_AVATAR } from '@poppet/core';
-import { renderSvg } from '@poppet/mobile/src/art/renderSvg';
-import type { Bounds, Shape } from '@poppet/mobile/src/art/shape';
-import { drawClosetItem } from '@poppet/mobile/src/avatar/drawClosetItem';
-import { IDLE_POSE } from '@poppet/mobile/src/avatar/pose';
+import { renderSvg } from '@poppet/animation/engine/shapes/renderSvg';
+import type { Bounds, Shape } from '@poppet/animation/engine/shapes/shape';
+import { drawClosetItem } from '@poppet/animation/content/closet/drawClosetItem';
+import { IDLE_POSE } from '@poppet/animation/engine/rig/pose';
 import {
   drawFigure,
   drawPortrait,
   type StillDrawing,
-} from '@poppet/mobile/src/avatar/stillDrawings';
+} from '@poppet/animation/content/closet/stillDrawings';
 import { VARIANTS_BY_AXIS, type Subject, type Variant } from './avatarSheetAxes';
 import { saveContactSheet, type SheetCell } from './saveContactSheet';
 

@@ -1,7 +1,7 @@
+import { renderSvg } from '@poppet/animation/engine/shapes/renderSvg';
+import type { Bounds, Shape } from '@poppet/animation/engine/shapes/shape';
+import type { StillLayer, StillSprite } from '@poppet/animation/engine/stills/composeStill';
 import sharp from 'sharp';
-import { renderSvg } from '../../mobile/src/art/renderSvg';
-import type { Bounds, Shape } from '../../mobile/src/art/shape';
-import type { StillLayer, StillSprite } from '../../mobile/src/scene/stills/composeStill';
 
 const pngUrisByWebpUri = new Map<string, Promise<string>>();
 

@@ -1,18 +1,18 @@
+import { drawPlace } from '@poppet/animation/content/places/drawPlace';
+import { POSES } from '@poppet/animation/content/poses/poses';
+import { prepareStill } from '@poppet/animation/content/stills/prepareStill';
+import { ALL_CLIPS } from '@poppet/animation/content/testing/allClips';
+import { compileClip } from '@poppet/animation/engine/clips/compiler/compileClip';
+import type { Clip } from '@poppet/animation/engine/clips/format/clip';
+import { sampleClip } from '@poppet/animation/engine/clips/sampler/sampleClip';
+import { findClipProblems } from '@poppet/animation/engine/clips/testing/findClipProblems';
+import { WORLD_BOUNDS } from '@poppet/animation/engine/clips/world';
+import { PLACE_BOUNDS } from '@poppet/animation/engine/places/placeArt';
+import { transformShapes } from '@poppet/animation/engine/shapes/transforms';
+import { composeStill } from '@poppet/animation/engine/stills/composeStill';
+import { composeTile } from '@poppet/animation/engine/stills/composeTile';
 import { parseArgs } from 'node:util';
-import { transformShapes } from '../../mobile/src/art/transforms';
-import type { Clip } from '../../mobile/src/scene/clips/clip';
-import { compileClip } from '../../mobile/src/scene/compiler/compileClip';
-import { drawPlace } from '../../mobile/src/scene/places/drawPlace';
-import { PLACE_BOUNDS } from '../../mobile/src/scene/places/placeArt';
-import { POSES } from '../../mobile/src/scene/poses/poses';
-import { sampleClip } from '../../mobile/src/scene/sampler/sampleClip';
-import { STAGE_BOUNDS } from '../../mobile/src/scene/stage';
-import { composeStill } from '../../mobile/src/scene/stills/composeStill';
-import { composeTile } from '../../mobile/src/scene/stills/composeTile';
-import { prepareStill } from '../../mobile/src/scene/stills/prepareStill';
-import { ALL_CLIPS } from '../../mobile/src/scene/testing/allClips';
-import { findClipProblems } from '../../mobile/src/scene/testing/findClipProblems';
-import { getCast } from './clipSheetCasts';
+import { getAvatarPair } from './clipSheetPairs';
 import { renderClipFrame } from './renderClipFrame';
 import { saveContactSheet, type SheetCell } from './saveContactSheet';
 
@@ -27,7 +27,7 @@ const { positionals: idFilters, values: options } = parseArgs({
     frames: { type: 'string', default: '10' },
     times: { type: 'string' },
     place: { type: 'string', default: 'place_beach' },
-    cast: { type: 'string', default: 'plain' },
+    pair: { type: 'string', default: 'plain' },
     mirror: { type: 'boolean', default: false },
     tiles: { type: 'boolean', default: false },
     poses: { type: 'boolean', default: false },
@@ -35,9 +35,9 @@ const { positionals: idFilters, values: options } = parseArgs({
 });
 
 const direction = options.mirror ? -1 : 1;
-const avatars = getCast(options.cast, options.mirror);
+const avatars = getAvatarPair(options.pair, options.mirror);
 const backdrop = transformShapes(
-  { x: STAGE_BOUNDS.x, y: STAGE_BOUNDS.y, scale: STAGE_BOUNDS.width / PLACE_BOUNDS.width },
+  { x: WORLD_BOUNDS.x, y: WORLD_BOUNDS.y, scale: WORLD_BOUNDS.width / PLACE_BOUNDS.width },
   drawPlace(options.place, false),
 );
 
@@ -50,18 +50,18 @@ function getFrameTimes({ durationMs }: Clip): number[] {
 }
 
 function renderStrip([id, clip]: [string, Clip]): Promise<SheetCell>[] {
-  const { fittedClip, cast } = prepareStill(clip, avatars);
+  const { fittedClip, layersByRole } = prepareStill(clip, avatars);
   const { motion, sprites } = compileClip(fittedClip);
   return getFrameTimes(clip).map(async timeMs => {
-    const layers = composeStill(sampleClip(motion, timeMs, direction), sprites, cast);
+    const layers = composeStill(sampleClip(motion, timeMs, direction), sprites, layersByRole);
     layers.unshift({ type: 'shapes', shapes: [backdrop] });
-    return { label: `${id} ${timeMs}`, svg: await renderClipFrame(layers, STAGE_BOUNDS) };
+    return { label: `${id} ${timeMs}`, svg: await renderClipFrame(layers, WORLD_BOUNDS) };
   });
 }
 
 async function renderTile([id, clip]: [string, Clip]): Promise<SheetCell> {
-  const { fittedClip, cast } = prepareStill(clip, avatars);
-  const { layers, bounds } = composeTile(fittedClip, cast, direction);
+  const { fittedClip, layersByRole } = prepareStill(clip, avatars);
+  const { layers, bounds } = composeTile(fittedClip, layersByRole, direction);
   return { label: id, svg: await renderClipFrame(layers, bounds) };
 }
 

@@ -1,15 +1,15 @@
 // Usage: npm run -s sheet:places -- [--avatars] [--strip] [--columns 3] [part of a place id ...]
 import { parseArgs } from 'node:util';
 import { ITEMS_BY_KIND, type Avatar, type PlaceItem } from '@poppet/core';
-import { renderSvg } from '../../mobile/src/art/renderSvg';
-import type { Shape } from '../../mobile/src/art/shape';
-import { transformShapes } from '../../mobile/src/art/transforms';
-import { drawAvatar } from '../../mobile/src/avatar/drawAvatar';
-import { IDLE_POSE } from '../../mobile/src/avatar/pose';
-import { GROUND_Y, RIG_WIDTH } from '../../mobile/src/avatar/rig';
-import { drawPlace } from '../../mobile/src/scene/places/drawPlace';
-import { PLACE_BOUNDS } from '../../mobile/src/scene/places/placeArt';
-import { REST_DISTANCE, STAGE_BOUNDS, type Direction } from '../../mobile/src/scene/stage';
+import { renderSvg } from '@poppet/animation/engine/shapes/renderSvg';
+import type { Shape } from '@poppet/animation/engine/shapes/shape';
+import { transformShapes } from '@poppet/animation/engine/shapes/transforms';
+import { drawAvatar } from '@poppet/animation/content/closet/drawAvatar';
+import { IDLE_POSE } from '@poppet/animation/engine/rig/pose';
+import { GROUND_Y, RIG_WIDTH } from '@poppet/animation/engine/rig/rig';
+import { drawPlace } from '@poppet/animation/content/places/drawPlace';
+import { PLACE_BOUNDS } from '@poppet/animation/engine/places/placeArt';
+import { REST_DISTANCE, WORLD_BOUNDS, type Direction } from '@poppet/animation/engine/clips/world';
 import { SAMPLE_AVATARS } from '../sampleAvatars';
 import { saveContactSheet, type SheetCell } from './saveContactSheet';
 
@@ -28,9 +28,9 @@ const { values: options, positionals: idParts } = parseArgs({
 const bounds = options.strip ? STRIP_BOUNDS : PLACE_BOUNDS;
 
 function drawStandingAvatar(avatar: Avatar, direction: Direction): Shape {
-  const scale = PLACE_BOUNDS.width / STAGE_BOUNDS.width;
-  const x = (-STAGE_BOUNDS.x - direction * (REST_DISTANCE + RIG_WIDTH / 2)) * scale;
-  const y = (-STAGE_BOUNDS.y - GROUND_Y) * scale;
+  const scale = PLACE_BOUNDS.width / WORLD_BOUNDS.width;
+  const x = (-WORLD_BOUNDS.x - direction * (REST_DISTANCE + RIG_WIDTH / 2)) * scale;
+  const y = (-WORLD_BOUNDS.y - GROUND_Y) * scale;
   return transformShapes({ x, y, scale, scaleX: direction }, drawAvatar(avatar, IDLE_POSE));
 }
 

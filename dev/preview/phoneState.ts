@@ -1,5 +1,5 @@
+import type { HapticType } from '@poppet/animation/engine/clips/format/clip';
 import type { NotificationMessage } from '@poppet/core';
-import type { HapticType } from '@poppet/mobile/src/services/deviceServices';
 import { useSyncExternalStore } from 'react';
 import { createEmitter } from '../fakes/emitter';
 

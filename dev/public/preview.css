@@ -27,7 +27,7 @@ textarea {
 }
 
 /* A compositor layer for each animated bone and sprite avoids a repaint per frame. */
-[data-testid='scene-place'] + [data-testid='stage'] > div,
+[data-testid='scene-place'] + [data-testid='world'] > div,
 [data-testid='scene-place'] > div > div > div > div,
 [data-testid='solo-avatar'] > div > div {
   will-change: transform, opacity;

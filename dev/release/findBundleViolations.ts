@@ -2,7 +2,8 @@ const BYTES_PER_MEGABYTE = 1024 * 1024;
 export const MAX_BYTECODE_BYTES = 8 * BYTES_PER_MEGABYTE;
 export const MAX_IMAGE_BYTES = 2 * BYTES_PER_MEGABYTE;
 
-const DEV_SOURCE_PATTERN = /^\/?(dev|e2e|benchmarks)\/|^\/?(core|mobile)\/src\/(.*\/)?testing\//;
+const DEV_SOURCE_PATTERN =
+  /^\/?(dev|e2e|benchmarks)\/|^\/?(animation|core|mobile)\/(.*\/)?testing\//;
 const FORBIDDEN_CONTENT = [
   { description: 'a test login', pattern: /@poppet\.test|poppet-demo/ },
   {

@@ -1,7 +1,7 @@
-import { EMPTY_EVENT_CONTENT } from '@poppet/core';
-import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
+import { EMPTY_EVENT_CONTENT } from '@poppet/core';
 import { FieldValue } from 'firebase-admin/firestore';
+import { randomUUID } from 'node:crypto';
 import { getButton, getChatRow, getField } from './controls';
 import { adminFirestore } from './emulators';
 
@@ -10,7 +10,7 @@ export async function openChat(page, partner) {
   await getButton(page, 'Share a screenshot').waitFor();
 }
 
-/** The scene's label is "You and NAME: PLACE" at rest, and a cue's sentence while the cue plays. */
+/** The scene's label is "You and NAME: PLACE" at rest, and a request's sentence while the request plays. */
 export function getScene(page, label = /^You and /) {
   return page.getByRole('img', { name: label });
 }

@@ -4,7 +4,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Users from 'lucide-react-native/icons/users';
 import { StyleSheet, View } from 'react-native';
-import { BottomFade } from '../components/common/BottomFade';
+import { BottomFade } from '../components/common/layout/BottomFade';
 import { selectTotalUnreadCount } from '../state/chats/chatSelectors';
 import { selectIncomingRequests } from '../state/friends/friendSelectors';
 import { useAppSelector } from '../state/hooks';

@@ -5,7 +5,7 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { SheetHost } from '../components/common/SheetHost';
+import { SheetHost } from '../components/common/sheets/SheetHost';
 import { colors } from '../theme/tokens';
 
 const THEME: Theme = {

@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
 import Animated, { useReducedMotion, type CSSTransitionProperties } from 'react-native-reanimated';
-import { AppText } from '../components/common/AppText';
-import { CountBadge } from '../components/common/CountBadge';
-import { Touchable } from '../components/common/Touchable';
+import { Touchable } from '../components/common/controls/Touchable';
+import { CountBadge } from '../components/common/indicators/CountBadge';
+import { AppText } from '../components/common/typography/AppText';
 import { colors, MAX_BAR_FONT_SCALE, radii, spacing } from '../theme/tokens';
 
 const SELECTION_TRANSITION: CSSTransitionProperties = {

@@ -1,3 +1,4 @@
+import type { HapticType } from '@poppet/animation/engine/clips/format/clip';
 import type {
   NotificationMessage,
   NotificationTarget,
@@ -91,8 +92,6 @@ export interface FileStore {
   /** Also resolves if the file does not exist. */
   deleteFile(fileName: string): Promise<void>;
 }
-
-export type HapticType = 'selection' | 'light' | 'heavy' | 'success' | 'error';
 
 export interface HapticsService {
   playHaptic(type: HapticType): void;

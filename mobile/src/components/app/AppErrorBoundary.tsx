@@ -2,10 +2,10 @@ import bandagedFaceImage from '@lobehub/fluent-emoji-3d/assets/1f915.webp';
 import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useContactSupportTask } from '../../hooks/useContactSupportTask';
-import { Button } from '../common/Button';
-import { Illustration } from '../common/Illustration';
-import { Screen } from '../common/Screen';
-import { StateMessage } from '../common/StateMessage';
+import { Button } from '../common/controls/Button';
+import { Illustration } from '../common/graphics/Illustration';
+import { Screen } from '../common/layout/Screen';
+import { StateMessage } from '../common/states/StateMessage';
 
 /** Draws no avatar, because the error can come from the avatar renderer. */
 function ErrorFallback({ resetErrorBoundary }: FallbackProps) {

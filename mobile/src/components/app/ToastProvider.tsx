@@ -6,7 +6,7 @@ import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastContext, type Toast } from '../../hooks/useToast';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
+import { AppText } from '../common/typography/AppText';
 
 const DURATION_MS = { success: 2500, error: 4500 };
 

@@ -1,9 +1,9 @@
+import { MASCOT_AVATAR } from '@poppet/animation/content/mascot';
+import type { Expression } from '@poppet/animation/engine/rig/pose';
 import { StyleSheet, View } from 'react-native';
-import { AvatarHead } from '../../avatar/AvatarHead';
-import type { Expression } from '../../avatar/pose';
-import { MASCOT_AVATAR } from '../../scene/mascot';
 import { spacing } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
+import { AvatarHead } from '../avatar/AvatarHead';
+import { AppText } from '../common/typography/AppText';
 
 interface AuthIntroProps {
   title: string;

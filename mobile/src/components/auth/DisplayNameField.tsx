@@ -6,7 +6,7 @@ import { useDebouncedQuery } from '../../hooks/useDebouncedQuery';
 import { useServices } from '../../hooks/useServices';
 import { ERROR_TEXT } from '../../text/errorText';
 import { colors, sizes } from '../../theme/tokens';
-import { FormField, type FormFieldProps } from '../common/FormField';
+import { FormField, type FormFieldProps } from '../common/forms/FormField';
 
 function validateDisplayName(displayName: string): string | undefined {
   const errorCode = findDisplayNameError(displayName);

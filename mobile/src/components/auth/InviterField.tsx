@@ -1,7 +1,7 @@
 import { findDisplayNameError } from '@poppet/core';
 import type { FieldValues } from 'react-hook-form';
 import { ERROR_TEXT } from '../../text/errorText';
-import { FormField, type FormFieldProps } from '../common/FormField';
+import { FormField, type FormFieldProps } from '../common/forms/FormField';
 
 function validateInviterName(inviterName: string): string | undefined {
   const isValid = inviterName.trim() === '' || findDisplayNameError(inviterName) === null;

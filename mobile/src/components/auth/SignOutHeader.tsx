@@ -1,6 +1,6 @@
 import { useSignOutTask } from '../../hooks/useSignOutTask';
-import { Button } from '../common/Button';
-import { Header } from '../common/Header';
+import { Button } from '../common/controls/Button';
+import { Header } from '../common/layout/Header';
 
 /** The header of the screens that a user without a loaded profile sees. */
 export function SignOutHeader() {

@@ -1,8 +1,8 @@
 import { MIN_SIGN_UP_AGE } from '@poppet/core';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
+import { Button } from '../common/controls/Button';
+import { AppText } from '../common/typography/AppText';
 
 export function SignUpTerms() {
   const navigation = useAppNavigation();

@@ -1,16 +1,16 @@
+import type { PlaybackRequest } from '@poppet/animation/content/playback/playbackRequest';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
-import type { SceneCue } from '../../scene/player/sceneCue';
-import { useScenePlayer } from '../../scene/player/useScenePlayer';
-import { Scene } from '../../scene/Scene';
-import { BottomFade } from '../common/BottomFade';
+import { BottomFade } from '../common/layout/BottomFade';
+import { Scene } from '../scene/Scene';
+import { useScenePlayer } from '../scene/useScenePlayer';
 import { LEFT_ACTOR, RIGHT_ACTOR } from './welcomeActors';
 
-const CUE_INTERVAL_MS = 4500;
+const REQUEST_INTERVAL_MS = 4500;
 
-// The scene is decorative, so its cues have no sentence to announce.
-const CUES: SceneCue[] = [
+// The scene is decorative, so its requests have no sentence to announce.
+const REQUESTS: PlaybackRequest[] = [
   { type: 'action', itemId: 'action_wave', from: 'partner', sentence: '' },
   { type: 'action', itemId: 'action_high_five', from: 'user', sentence: '' },
   { type: 'gift', itemId: 'gift_flowers', from: 'partner', to: 'user', sentence: '' },
@@ -25,13 +25,13 @@ export function WelcomeScene({ width, height }: { width: number; height: number 
   useEffect(() => {
     if (!isActive) return;
     let playedCount = 0;
-    function playNextCue() {
-      const cue = CUES[playedCount % CUES.length];
+    function playNextRequest() {
+      const request = REQUESTS[playedCount % REQUESTS.length];
       playedCount += 1;
-      if (cue) player.playNow(cue);
+      if (request) player.playNow(request);
     }
-    playNextCue();
-    const timer = setInterval(playNextCue, CUE_INTERVAL_MS);
+    playNextRequest();
+    const timer = setInterval(playNextRequest, REQUEST_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [isActive, player]);
 

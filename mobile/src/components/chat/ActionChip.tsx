@@ -1,10 +1,10 @@
+import { getItemIcon } from '@poppet/animation/content/itemIcon';
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
-import { getItemIcon } from '../../scene/itemIcon';
 import type { ItemContent } from '../../state/outbox/sendThunks';
 import { colors, radii, sizes } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
-import { Touchable } from '../common/Touchable';
+import { Touchable } from '../common/controls/Touchable';
+import { AppText } from '../common/typography/AppText';
 
 interface ActionChipProps {
   itemId: string;

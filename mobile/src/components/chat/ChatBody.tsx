@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
-import { BottomFade } from '../common/BottomFade';
+import { BottomFade } from '../common/layout/BottomFade';
 import { ItemDrawer, type ItemDrawerProps } from './drawer/ItemDrawer';
 
 const FADE_HEIGHT = spacing.lg;

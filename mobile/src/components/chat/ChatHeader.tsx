@@ -1,11 +1,11 @@
 import type { LimitedProfile } from '@poppet/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MoodHead } from '../../scene/MoodHead';
 import { sizes, spacing } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
-import { BackHeader } from '../common/BackHeader';
-import { Touchable } from '../common/Touchable';
+import { Touchable } from '../common/controls/Touchable';
+import { BackHeader } from '../common/layout/BackHeader';
+import { AppText } from '../common/typography/AppText';
+import { MoodHead } from '../scene/MoodHead';
 
 interface ChatHeaderProps {
   partner: LimitedProfile;

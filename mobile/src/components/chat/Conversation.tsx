@@ -8,8 +8,8 @@ import { ConversationHeader } from './ConversationHeader';
 import { ChatNotices } from './notices/ChatNotices';
 import { ReadOnlyNotice } from './notices/ReadOnlyNotice';
 import { RetryAllBar } from './notices/RetryAllBar';
-import { ChatStage } from './stage/ChatStage';
-import { useEventPlayer } from './stage/useEventPlayer';
+import { ChatScene } from './scene/ChatScene';
+import { useEventPlayer } from './scene/useEventPlayer';
 import { ConversationTimeline } from './timeline/ConversationTimeline';
 import { useChatDetails } from './useChatDetails';
 import type { ChatInfo } from './useChatInfo';
@@ -33,7 +33,7 @@ export function Conversation({ chat }: { chat: ChatInfo }) {
   return (
     <>
       <ConversationHeader chat={chat} isPartnerTyping={isPartnerTyping} />
-      <ChatStage
+      <ChatScene
         {...sharedProps}
         player={player}
         isNight={isNight}

@@ -4,7 +4,7 @@ import Shield from 'lucide-react-native/icons/shield';
 import { memo, useState } from 'react';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { getMoodText } from '../../text/moodText';
-import { IconButton } from '../common/IconButton';
+import { IconButton } from '../common/controls/IconButton';
 import { ProfileSheet } from '../friends/ProfileSheet';
 import { ChatHeader } from './ChatHeader';
 import type { ChatInfo } from './useChatInfo';

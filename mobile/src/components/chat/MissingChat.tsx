@@ -2,14 +2,14 @@ import speechBubbleImage from '@lobehub/fluent-emoji-3d/assets/1f4ac.webp';
 import { useEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { getSceneHeight } from '../../scene/sceneLayout';
 import { useAppSelector } from '../../state/hooks';
 import { selectLoadError } from '../../state/sync/loadStatus';
 import { radii } from '../../theme/tokens';
-import { Button } from '../common/Button';
-import { EmptyState } from '../common/EmptyState';
-import { LoadError } from '../common/LoadError';
-import { Skeleton, SkeletonBlock } from '../common/Skeleton';
+import { Button } from '../common/controls/Button';
+import { EmptyState } from '../common/states/EmptyState';
+import { LoadError } from '../common/states/LoadError';
+import { Skeleton, SkeletonBlock } from '../common/states/Skeleton';
+import { getSceneHeight } from '../scene/sceneLayout';
 import { TimelineSkeleton } from './timeline/TimelineSkeleton';
 
 /** A push or a match can name a conversation before the listener has reported it. */

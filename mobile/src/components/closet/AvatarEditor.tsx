@@ -1,28 +1,28 @@
+import { createRandomAvatar } from '@poppet/animation/content/closet/createRandomAvatar';
 import Dices from 'lucide-react-native/icons/dices';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useCallback } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { createRandomAvatar } from '../../avatar/createRandomAvatar';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../theme/tokens';
-import { ChipTabs } from '../common/ChipTabs';
-import { ConnectionPill } from '../common/ConnectionPill';
-import { IconButton } from '../common/IconButton';
+import { ChipTabs } from '../common/controls/ChipTabs';
+import { IconButton } from '../common/controls/IconButton';
+import { ConnectionPill } from '../common/states/ConnectionPill';
 import { ClosetOptions } from './ClosetOptions';
-import { ClosetStage } from './ClosetStage';
+import { ClosetPreview } from './ClosetPreview';
 import type { EditorAction } from './editorState';
 import { SLOT_TABS } from './slotLabels';
 import type { Editor } from './useAvatarEditor';
 
-/** The status bar, the header, the tabs and the colors. The stage and the grid share the rest. */
+/** The status bar, the header, the tabs and the colors. The preview and the grid share the rest. */
 const CONTROLS_HEIGHT = 224;
 
 export function AvatarEditor({ editor }: { editor: Editor }) {
   const { avatar, slot, reaction, undoStack, dispatch } = editor;
   const { hapticsService } = useServices();
   const isActive = useIsScreenActive();
-  const stageHeight = Math.round((useWindowDimensions().height - CONTROLS_HEIGHT) / 2);
+  const previewHeight = Math.round((useWindowDimensions().height - CONTROLS_HEIGHT) / 2);
 
   const editAvatar = useCallback(
     (action: EditorAction) => {
@@ -40,15 +40,15 @@ export function AvatarEditor({ editor }: { editor: Editor }) {
   return (
     <>
       <ConnectionPill />
-      <View style={styles.stage}>
-        <ClosetStage
+      <View style={styles.preview}>
+        <ClosetPreview
           avatar={avatar}
           slot={slot}
           reaction={reaction}
-          height={stageHeight}
+          height={previewHeight}
           isActive={isActive}
         >
-          <View style={styles.stageButtons}>
+          <View style={styles.previewButtons}>
             <IconButton
               icon={Undo2}
               accessibilityLabel="Undo"
@@ -63,7 +63,7 @@ export function AvatarEditor({ editor }: { editor: Editor }) {
               onPress={shuffleAvatar}
             />
           </View>
-        </ClosetStage>
+        </ClosetPreview>
       </View>
       <View style={styles.tabs}>
         <ChipTabs
@@ -78,7 +78,7 @@ export function AvatarEditor({ editor }: { editor: Editor }) {
 }
 
 const styles = StyleSheet.create({
-  stage: { paddingHorizontal: spacing.lg },
-  stageButtons: { position: 'absolute', right: spacing.sm, bottom: spacing.sm, gap: spacing.xs },
+  preview: { paddingHorizontal: spacing.lg },
+  previewButtons: { position: 'absolute', right: spacing.sm, bottom: spacing.sm, gap: spacing.xs },
   tabs: { paddingTop: 6 },
 });

@@ -1,10 +1,10 @@
 import { ITEMS_BY_KIND, OPTIONAL_SLOTS, type Avatar, type AvatarSlot } from '@poppet/core';
 import { memo, useDeferredValue, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useBottomClearance } from '../../hooks/useBottomClearance';
+import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useAppSelector } from '../../state/hooks';
 import { selectOwnedItemIds } from '../../state/ownership/ownershipSelectors';
-import { DEFERRED_INITIAL_ROW_COUNT, TileGrid, useTileArtSize } from '../common/TileGrid';
+import { DEFERRED_INITIAL_ROW_COUNT, TileGrid, useTileArtSize } from '../common/tiles/TileGrid';
 import { wearItem } from './avatarEdits';
 import { ClosetTile } from './ClosetTile';
 import type { EditorAction } from './editorState';
@@ -46,7 +46,7 @@ export const ClosetGrid = memo(function ClosetGrid({ avatar, slot, onEdit }: Clo
   const isWindowWide = width / fontScale >= MIN_WIDTH_FOR_SKIN_COLUMNS;
   const columnCount = slot === 'skin' && isWindowWide ? SKIN_COLUMN_COUNT : COLUMN_COUNT;
   const artSize = useTileArtSize(columnCount).height;
-  const paddingBottom = useBottomClearance() + LOCKED_ITEM_BAR_HEIGHT;
+  const paddingBottom = useBottomPadding() + LOCKED_ITEM_BAR_HEIGHT;
   const wornIndex = options.findIndex(({ id }) => id === (avatar.slots[slot] ?? NO_ITEM.id));
   const wornRowIndex = Math.floor(wornIndex / columnCount);
   const initialRowProps = useInitialRow<typeof NO_ITEM>(wornRowIndex, paddingBottom);

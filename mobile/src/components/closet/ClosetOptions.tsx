@@ -1,8 +1,8 @@
 import type { Avatar, AvatarSlot } from '@poppet/core';
 import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { OwnershipBoundary } from '../common/OwnershipBoundary';
-import { TabPanels } from '../common/TabPanels';
+import { TabPanels } from '../common/layout/TabPanels';
+import { OwnershipBoundary } from '../common/states/OwnershipBoundary';
 import { ClosetGrid } from './ClosetGrid';
 import { ColorPicker } from './ColorPicker';
 import type { EditorAction } from './editorState';

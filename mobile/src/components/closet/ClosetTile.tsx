@@ -2,10 +2,10 @@ import type { Avatar, AvatarSlot } from '@poppet/core';
 import Lock from 'lucide-react-native/icons/lock';
 import { memo } from 'react';
 import { shallowEqual } from 'react-redux';
-import { ClosetItemImage } from '../../avatar/ClosetItemImage';
 import { colors } from '../../theme/tokens';
-import { CoinAmount } from '../common/CoinAmount';
-import { Tile } from '../common/Tile';
+import { ClosetItemImage } from '../avatar/ClosetItemImage';
+import { CoinAmount } from '../common/indicators/CoinAmount';
+import { Tile } from '../common/tiles/Tile';
 import { isSameAvatar } from './avatarEdits';
 import type { EditorAction } from './editorState';
 

@@ -2,7 +2,7 @@ import type { Avatar, AvatarSlot } from '@poppet/core';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
+import { AppText } from '../common/typography/AppText';
 import { findColorSlot } from './colorSlots';
 import { ColorSwatches } from './ColorSwatches';
 import type { EditorAction } from './editorState';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes } from '../../theme/tokens';
-import { Touchable } from '../common/Touchable';
+import { Touchable } from '../common/controls/Touchable';
 
 interface ColorSwatchProps {
   name: string;

@@ -1,9 +1,9 @@
+import { getSwatchColor } from '@poppet/animation/content/closet/palette';
 import { AVATAR_COLOR_IDS, type AvatarColors, type ColorSlot } from '@poppet/core';
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import { getSwatchColor } from '../../avatar/palette';
 import { sizes, spacing } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
+import { AppText } from '../common/typography/AppText';
 import { ColorSwatch } from './ColorSwatch';
 
 type ColorId = AvatarColors[ColorSlot];

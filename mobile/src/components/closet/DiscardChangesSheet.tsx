@@ -1,8 +1,8 @@
 import type { Avatar } from '@poppet/core';
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
-import { AvatarHead } from '../../avatar/AvatarHead';
-import { ConfirmSheet } from '../common/ConfirmSheet';
+import { AvatarHead } from '../avatar/AvatarHead';
+import { ConfirmSheet } from '../common/sheets/ConfirmSheet';
 
 /** While `hasChanges`, asks before the header button, Android's Back or the iOS swipe leaves. */
 export function DiscardChangesSheet({

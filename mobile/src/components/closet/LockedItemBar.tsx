@@ -6,10 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppSelector } from '../../state/hooks';
 import { selectOwnedItemIds } from '../../state/ownership/ownershipSelectors';
 import { colors, radii, spacing } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
-import { BottomFade } from '../common/BottomFade';
-import { Button } from '../common/Button';
-import { CoinAmount } from '../common/CoinAmount';
+import { Button } from '../common/controls/Button';
+import { CoinAmount } from '../common/indicators/CoinAmount';
+import { BottomFade } from '../common/layout/BottomFade';
+import { AppText } from '../common/typography/AppText';
 import { listUnownedItems } from './avatarEdits';
 import { useOpenStore } from './useOpenStore';
 

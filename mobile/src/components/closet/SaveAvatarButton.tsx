@@ -9,7 +9,7 @@ import { useAppSelector } from '../../state/hooks';
 import { selectOwnedItemIds } from '../../state/ownership/ownershipSelectors';
 import { selectLoadStatus } from '../../state/sync/loadStatus';
 import { spacing } from '../../theme/tokens';
-import { Button } from '../common/Button';
+import { Button } from '../common/controls/Button';
 import { listUnownedItems, removeUnownedItems } from './avatarEdits';
 import { UnownedItemsSheet } from './UnownedItemsSheet';
 import type { Editor } from './useAvatarEditor';

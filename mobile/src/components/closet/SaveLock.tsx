@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { colors, radii, spacing } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
+import { AppText } from '../common/typography/AppText';
 
 /** Dims and disables `children` while `isLocked`, because a completed save closes the editor. */
 export function SaveLock({ isLocked, children }: { isLocked: boolean; children: ReactNode }) {

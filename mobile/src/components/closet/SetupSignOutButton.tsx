@@ -1,8 +1,8 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { useSignOutTask } from '../../hooks/useSignOutTask';
-import { ConfirmSheet } from '../common/ConfirmSheet';
-import { IconButton } from '../common/IconButton';
+import { IconButton } from '../common/controls/IconButton';
+import { ConfirmSheet } from '../common/sheets/ConfirmSheet';
 
 export function SetupSignOutButton() {
   const signOutTask = useSignOutTask();

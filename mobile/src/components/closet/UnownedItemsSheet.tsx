@@ -1,13 +1,13 @@
 import type { Avatar, ClosetItem } from '@poppet/core';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { ClosetItemImage } from '../../avatar/ClosetItemImage';
 import { colors } from '../../theme/tokens';
-import { Button } from '../common/Button';
-import { CoinAmount } from '../common/CoinAmount';
-import { Row } from '../common/Row';
-import { RowCard } from '../common/RowCard';
-import { Sheet } from '../common/Sheet';
-import { SheetMessage } from '../common/SheetMessage';
+import { ClosetItemImage } from '../avatar/ClosetItemImage';
+import { Button } from '../common/controls/Button';
+import { CoinAmount } from '../common/indicators/CoinAmount';
+import { Row } from '../common/rows/Row';
+import { RowCard } from '../common/rows/RowCard';
+import { Sheet } from '../common/sheets/Sheet';
+import { SheetMessage } from '../common/sheets/SheetMessage';
 import { useOpenStore } from './useOpenStore';
 
 interface UnownedItemsSheetProps {

@@ -1,6 +1,6 @@
+import { createAvatarArt } from '@poppet/animation/content/closet/avatarArt';
 import { DEFAULT_AVATAR, type AvatarColors, type AvatarSlot, type ColorSlot } from '@poppet/core';
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { createAvatarArt } from '../../avatar/avatarArt';
 import { applyColor, wearItem } from './avatarEdits';
 
 const COLOR_SLOTS: Partial<Record<AvatarSlot, ColorSlot>> = {

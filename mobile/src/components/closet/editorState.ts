@@ -1,3 +1,4 @@
+import type { ReactionName } from '@poppet/animation/content/idle/reactions';
 import {
   findItemOfKind,
   type Avatar,
@@ -5,7 +6,6 @@ import {
   type AvatarSlot,
   type ColorSlot,
 } from '@poppet/core';
-import type { ReactionName } from '../../scene/idle/reactions';
 import { applyColor, isSameAvatar, wearItem } from './avatarEdits';
 
 export interface EditorState {

@@ -4,9 +4,9 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDebouncedQuery } from '../../hooks/useDebouncedQuery';
 import { formatElapsedTime, formatFullDate } from '../../text/timeText';
 import { colors, radii, spacing, typography } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
-import { RetryRow } from '../common/RetryRow';
-import { Skeleton, SkeletonBlock } from '../common/Skeleton';
+import { RetryRow } from '../common/states/RetryRow';
+import { Skeleton, SkeletonBlock } from '../common/states/Skeleton';
+import { AppText } from '../common/typography/AppText';
 
 function Fact({ label, value }: { label: string; value: string | null }) {
   return (

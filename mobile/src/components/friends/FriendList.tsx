@@ -9,9 +9,9 @@ import {
 } from '../../state/friends/friendSelectors';
 import { useAppSelector } from '../../state/hooks';
 import { selectUser } from '../../state/user/userSlice';
-import { Button } from '../common/Button';
-import { EmptyState } from '../common/EmptyState';
-import { SectionTitle } from '../common/SectionTitle';
+import { Button } from '../common/controls/Button';
+import { EmptyState } from '../common/states/EmptyState';
+import { SectionTitle } from '../common/typography/SectionTitle';
 import { buildFriendListItems, type FriendListItem } from './friendListItems';
 import { InviteCard } from './InviteCard';
 import { MeetCard } from './MeetCard';

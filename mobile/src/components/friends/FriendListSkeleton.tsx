@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { sizes, spacing } from '../../theme/tokens';
-import { RowsSkeleton } from '../common/RowsSkeleton';
-import { Skeleton, SkeletonBlock } from '../common/Skeleton';
+import { RowsSkeleton } from '../common/states/RowsSkeleton';
+import { Skeleton, SkeletonBlock } from '../common/states/Skeleton';
 
 export function FriendListSkeleton() {
   return (

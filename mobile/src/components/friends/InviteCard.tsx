@@ -7,8 +7,8 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAppSelector } from '../../state/hooks';
 import { selectHasInviteRewardsLeft } from '../../state/rewards/coinSelectors';
 import { colors, sizes, spacing } from '../../theme/tokens';
-import { MenuGroup } from '../common/MenuGroup';
-import { Row } from '../common/Row';
+import { MenuGroup } from '../common/rows/MenuGroup';
+import { Row } from '../common/rows/Row';
 
 export function InviteCard() {
   const navigation = useAppNavigation();

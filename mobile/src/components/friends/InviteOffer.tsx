@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { NoResults } from '../common/NoResults';
+import { NoResults } from '../common/states/NoResults';
 import { InviteButton } from '../invite/InviteButton';
 
 export function InviteOffer({ email }: { email: string }) {

@@ -1,10 +1,10 @@
+import { IDLE_POSE, type Pose } from '@poppet/animation/engine/rig/pose';
 import { StyleSheet, View } from 'react-native';
-import { AvatarFigure } from '../../avatar/AvatarFigure';
-import { IDLE_POSE, type Pose } from '../../avatar/pose';
 import { useOwnAvatar } from '../../hooks/useOwnAvatar';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { AvatarBanner } from '../common/AvatarBanner';
-import { Button } from '../common/Button';
+import { AvatarFigure } from '../avatar/AvatarFigure';
+import { Button } from '../common/controls/Button';
+import { AvatarBanner } from '../common/graphics/AvatarBanner';
 
 const WAVING_POSE: Pose = {
   ...IDLE_POSE,

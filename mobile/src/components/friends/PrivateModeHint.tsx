@@ -2,8 +2,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { colors, sizes, spacing } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
-import { Touchable } from '../common/Touchable';
+import { Touchable } from '../common/controls/Touchable';
+import { AppText } from '../common/typography/AppText';
 
 const HINT_PREFIX = 'Private Chats Only is on. Change it in';
 

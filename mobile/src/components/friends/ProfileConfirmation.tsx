@@ -1,8 +1,8 @@
-import { AvatarHead } from '../../avatar/AvatarHead';
 import { useCallEndpoint } from '../../hooks/useCallEndpoint';
 import { useTask } from '../../hooks/useTask';
-import { ConfirmButtons } from '../common/ConfirmButtons';
-import { SheetMessage } from '../common/SheetMessage';
+import { AvatarHead } from '../avatar/AvatarHead';
+import { ConfirmButtons } from '../common/controls/ConfirmButtons';
+import { SheetMessage } from '../common/sheets/SheetMessage';
 import { getConfirmation, type ConfirmedAction, type ProfileStepProps } from './profileActions';
 
 export function ProfileConfirmation({

@@ -8,9 +8,9 @@ import type { Chat } from '../../state/chats/chat';
 import type { Relationship } from '../../state/friends/friendSelectors';
 import { useAppDispatch } from '../../state/hooks';
 import { setChatMuted } from '../../state/user/userThunks';
-import { MenuGroup } from '../common/MenuGroup';
-import { MenuRow } from '../common/MenuRow';
-import { ToggleRow } from '../common/ToggleRow';
+import { MenuGroup } from '../common/rows/MenuGroup';
+import { MenuRow } from '../common/rows/MenuRow';
+import { ToggleRow } from '../common/rows/ToggleRow';
 import type { ProfileAction } from './profileActions';
 
 interface ProfileMenuProps {

@@ -6,12 +6,12 @@ import { selectRelationship } from '../../state/friends/friendSelectors';
 import { useAppSelector } from '../../state/hooks';
 import { getMoodText } from '../../text/moodText';
 import { spacing } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
+import { Button } from '../common/controls/Button';
+import { AppText } from '../common/typography/AppText';
 import { FriendFacts } from './FriendFacts';
 import type { ProfileAction, ProfilePerson } from './profileActions';
 import { ProfileMenu } from './ProfileMenu';
-import { ProfileStage } from './ProfileStage';
+import { ProfileScene } from './ProfileScene';
 import { RelationshipControls } from './RelationshipControls';
 import { REQUEST_TEXT } from './requestText';
 
@@ -34,7 +34,7 @@ export function ProfileOverview({ person, isInChat, onSelectAction }: ProfileOve
 
   return (
     <View style={styles.container}>
-      <ProfileStage profile={profile} conversationId={conversationId} />
+      <ProfileScene profile={profile} conversationId={conversationId} />
       <View style={styles.nameRow}>
         <View style={styles.name}>
           <AppText role="heading" variant="subtitle">

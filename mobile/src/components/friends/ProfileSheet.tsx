@@ -1,4 +1,4 @@
-import { Sheet } from '../common/Sheet';
+import { Sheet } from '../common/sheets/Sheet';
 import { ProfileContent, type ProfileContentProps } from './ProfileContent';
 
 interface ProfileSheetProps extends ProfileContentProps {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
-import { Touchable } from '../common/Touchable';
+import { Touchable } from '../common/controls/Touchable';
+import { AppText } from '../common/typography/AppText';
 
 interface RadioRowProps {
   label: string;

@@ -6,8 +6,8 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { selectRelationship } from '../../state/friends/friendSelectors';
 import { useAppSelector } from '../../state/hooks';
 import { selectUserId } from '../../state/session/sessionSlice';
-import { Button } from '../common/Button';
-import { IconButton } from '../common/IconButton';
+import { Button } from '../common/controls/Button';
+import { IconButton } from '../common/controls/IconButton';
 import { RequestButtons } from './RequestButtons';
 import {
   useRelationshipTask,

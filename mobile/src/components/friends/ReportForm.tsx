@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useCallEndpoint } from '../../hooks/useCallEndpoint';
 import { useTask } from '../../hooks/useTask';
 import { colors, radii } from '../../theme/tokens';
-import { ConfirmButtons } from '../common/ConfirmButtons';
-import { SheetMessage } from '../common/SheetMessage';
+import { ConfirmButtons } from '../common/controls/ConfirmButtons';
+import { SheetMessage } from '../common/sheets/SheetMessage';
 import type { ProfileStepProps } from './profileActions';
 import { RadioRow } from './RadioRow';
 

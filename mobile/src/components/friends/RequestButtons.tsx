@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { useWindowDimensions } from 'react-native';
-import { Button } from '../common/Button';
-import { IconButton } from '../common/IconButton';
+import { Button } from '../common/controls/Button';
+import { IconButton } from '../common/controls/IconButton';
 import { useRelationshipTask, type NamedUser } from './useRelationshipTask';
 
 /** Below this width, two text buttons would truncate the name beside them. */

@@ -1,9 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, type FlatListProps } from 'react-native';
 import { spacing } from '../../theme/tokens';
-import { NoResults } from '../common/NoResults';
-import { ScreenList } from '../common/ScreenList';
-import { SearchField } from '../common/SearchField';
+import { SearchField } from '../common/forms/SearchField';
+import { ScreenList } from '../common/layout/ScreenList';
+import { NoResults } from '../common/states/NoResults';
 
 interface SearchableFriendListProps<Item> extends Pick<
   FlatListProps<Item>,

@@ -2,7 +2,7 @@ import type { LimitedProfile } from '@poppet/core';
 import { memo, useState } from 'react';
 import { selectRelationship } from '../../state/friends/friendSelectors';
 import { useAppSelector } from '../../state/hooks';
-import { PersonRow } from '../common/PersonRow';
+import { PersonRow } from '../common/rows/PersonRow';
 import { ProfileSheet } from './ProfileSheet';
 import { RelationshipControls } from './RelationshipControls';
 import { REQUEST_TEXT } from './requestText';

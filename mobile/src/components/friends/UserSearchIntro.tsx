@@ -1,18 +1,18 @@
 import magnifierImage from '@lobehub/fluent-emoji-3d/assets/1f50e.webp';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useListClearance } from '../../hooks/useListClearance';
+import { useListBottomPadding } from '../../hooks/useListBottomPadding';
 import { useOwnAvatar } from '../../hooks/useOwnAvatar';
 import { useAppSelector } from '../../state/hooks';
 import { selectOwnDisplayName } from '../../state/user/userSelectors';
 import { spacing } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
-import { AvatarIllustration } from '../common/AvatarIllustration';
+import { AvatarIllustration } from '../common/graphics/AvatarIllustration';
+import { AppText } from '../common/typography/AppText';
 import { InviteCard } from './InviteCard';
 
 export function UserSearchIntro() {
   const avatar = useOwnAvatar();
   const displayName = useAppSelector(selectOwnDisplayName);
-  const paddingBottom = useListClearance();
+  const paddingBottom = useListBottomPadding();
 
   return (
     <ScrollView

@@ -2,10 +2,10 @@ import addressBookImage from '@lobehub/fluent-emoji-3d/assets/1f4d2.webp';
 import { StyleSheet, View } from 'react-native';
 import type { Permission } from '../../hooks/usePermission';
 import { spacing } from '../../theme/tokens';
-import { Button } from '../common/Button';
-import { Illustration } from '../common/Illustration';
-import { MenuGroup } from '../common/MenuGroup';
-import { SheetMessage } from '../common/SheetMessage';
+import { Button } from '../common/controls/Button';
+import { Illustration } from '../common/graphics/Illustration';
+import { MenuGroup } from '../common/rows/MenuGroup';
+import { SheetMessage } from '../common/sheets/SheetMessage';
 
 export function ContactsPermissionCard({ permission }: { permission: Permission }) {
   const illustration = <Illustration image={addressBookImage} size={52} />;

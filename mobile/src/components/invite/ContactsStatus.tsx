@@ -1,10 +1,10 @@
 import type { Permission } from '../../hooks/usePermission';
-import { Button } from '../common/Button';
-import { MenuGroup } from '../common/MenuGroup';
-import { NoResults } from '../common/NoResults';
-import { RetryRow } from '../common/RetryRow';
-import { Row } from '../common/Row';
-import { RowsSkeleton } from '../common/RowsSkeleton';
+import { Button } from '../common/controls/Button';
+import { MenuGroup } from '../common/rows/MenuGroup';
+import { Row } from '../common/rows/Row';
+import { NoResults } from '../common/states/NoResults';
+import { RetryRow } from '../common/states/RetryRow';
+import { RowsSkeleton } from '../common/states/RowsSkeleton';
 import { ContactsPermissionCard } from './ContactsPermissionCard';
 import type { Contacts } from './useContacts';
 

@@ -5,8 +5,8 @@ import { useCallEndpoint } from '../../hooks/useCallEndpoint';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useToast } from '../../hooks/useToast';
 import { spacing } from '../../theme/tokens';
-import { Button } from '../common/Button';
-import { EmailField } from '../common/EmailField';
+import { Button } from '../common/controls/Button';
+import { EmailField } from '../common/forms/EmailField';
 
 export function EmailInviteForm() {
   const callEndpoint = useCallEndpoint();

@@ -2,8 +2,8 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { useCallEndpoint } from '../../hooks/useCallEndpoint';
 import { useTask } from '../../hooks/useTask';
 import { ignoreFailure } from '../../state/sync/failures';
-import { LinkRow } from '../common/LinkRow';
-import { MenuGroup } from '../common/MenuGroup';
+import { LinkRow } from '../common/rows/LinkRow';
+import { MenuGroup } from '../common/rows/MenuGroup';
 import { useShareInviteLink } from './useShareInviteLink';
 
 export function FacebookInviteRow() {

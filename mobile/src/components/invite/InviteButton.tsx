@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useCallEndpoint } from '../../hooks/useCallEndpoint';
 import { useTask } from '../../hooks/useTask';
 import { useToast } from '../../hooks/useToast';
-import { Button } from '../common/Button';
+import { Button } from '../common/controls/Button';
 
 interface InviteButtonProps {
   channel: 'email' | 'contacts';

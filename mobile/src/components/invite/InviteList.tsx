@@ -1,13 +1,13 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { NoResults } from '../common/NoResults';
-import { ScreenList } from '../common/ScreenList';
+import { ScreenList } from '../common/layout/ScreenList';
+import { NoResults } from '../common/states/NoResults';
 import { filterContactEntries, type ContactEntry } from './contactEntries';
 import { ContactRow } from './ContactRow';
 
 /** Keeps the error text visible under the focused field. */
-const KEYBOARD_CLEARANCE = 56;
+const KEYBOARD_OFFSET = 56;
 
 interface InviteListProps {
   entries: ContactEntry[];
@@ -16,7 +16,7 @@ interface InviteListProps {
 }
 
 function renderScrollView(props: ScrollViewProps) {
-  return <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} {...props} />;
+  return <KeyboardAwareScrollView bottomOffset={KEYBOARD_OFFSET} {...props} />;
 }
 
 export function InviteList({ entries, searchText, header }: InviteListProps) {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
-import { SectionTitle } from '../common/SectionTitle';
+import { SectionTitle } from '../common/typography/SectionTitle';
 import { EmailInviteForm } from './EmailInviteForm';
 import { FacebookInviteRow } from './FacebookInviteRow';
 import { InviteRewardCard } from './InviteRewardCard';

@@ -7,8 +7,8 @@ import { useAppSelector } from '../../state/hooks';
 import { selectHasInviteRewardsLeft } from '../../state/rewards/coinSelectors';
 import { selectUser } from '../../state/user/userSlice';
 import { colors, radii, spacing } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
-import { Illustration } from '../common/Illustration';
+import { Illustration } from '../common/graphics/Illustration';
+import { AppText } from '../common/typography/AppText';
 
 export function InviteRewardCard() {
   const rewardedCount = useAppSelector(state => selectUser(state).rewardedInviteCount);

@@ -4,10 +4,10 @@ import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import { useOwnAvatar } from '../../hooks/useOwnAvatar';
 import { useServices } from '../../hooks/useServices';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { SoloAvatar, type SoloAvatarHandle } from '../../scene/SoloAvatar';
 import type { Chat } from '../../state/chats/chat';
-import { Glow } from '../common/Glow';
-import { StateMessage } from '../common/StateMessage';
+import { Glow } from '../common/graphics/Glow';
+import { StateMessage } from '../common/states/StateMessage';
+import { SoloAvatar, type SoloAvatarHandle } from '../scene/SoloAvatar';
 
 const CELEBRATION_DURATION_MS = 2000;
 const AVATAR_HEIGHT_TO_WINDOW_WIDTH = 0.66;

@@ -1,8 +1,8 @@
 import hourglassImage from '@lobehub/fluent-emoji-3d/assets/23f3.webp';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { Button } from '../common/Button';
-import { EmptyState } from '../common/EmptyState';
-import { ErrorState } from '../common/ErrorState';
+import { Button } from '../common/controls/Button';
+import { EmptyState } from '../common/states/EmptyState';
+import { ErrorState } from '../common/states/ErrorState';
 import { MatchFound } from './MatchFound';
 import { MatchSearching } from './MatchSearching';
 import { useMatchSearch } from './useMatchSearch';

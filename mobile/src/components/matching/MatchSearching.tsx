@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useArtHeight } from '../../hooks/useArtHeight';
-import { Button } from '../common/Button';
-import { StateMessage } from '../common/StateMessage';
+import { Button } from '../common/controls/Button';
+import { StateMessage } from '../common/states/StateMessage';
 import { SearchCountdown } from './SearchCountdown';
 import { SearchRadar } from './SearchRadar';
 

@@ -2,8 +2,8 @@ import { MATCH_TIMEOUT_MS } from '@poppet/core';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { spacing } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
-import { ProgressBar } from '../common/ProgressBar';
+import { ProgressBar } from '../common/indicators/ProgressBar';
+import { AppText } from '../common/typography/AppText';
 
 const ONE_SECOND_MS = 1000;
 

@@ -1,14 +1,14 @@
 import magnifierImage from '@lobehub/fluent-emoji-3d/assets/1f50e.webp';
+import { createRandomAvatars } from '@poppet/animation/content/closet/createRandomAvatar';
+import { getItemIcon } from '@poppet/animation/content/itemIcon';
+import type { Expression } from '@poppet/animation/engine/rig/pose';
 import { Image } from 'expo-image';
 import { useState } from 'react';
-import { AvatarHead } from '../../avatar/AvatarHead';
-import { createRandomAvatars } from '../../avatar/createRandomAvatar';
-import type { Expression } from '../../avatar/pose';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import { useOwnAvatar } from '../../hooks/useOwnAvatar';
-import { getItemIcon } from '../../scene/itemIcon';
-import { SoloAvatar } from '../../scene/SoloAvatar';
-import { Glow } from '../common/Glow';
+import { AvatarHead } from '../avatar/AvatarHead';
+import { Glow } from '../common/graphics/Glow';
+import { SoloAvatar } from '../scene/SoloAvatar';
 import { Orbit } from './Orbit';
 import { PulseRings } from './PulseRings';
 

@@ -2,9 +2,9 @@ import bellImage from '@lobehub/fluent-emoji-3d/assets/1f514.webp';
 import { useOwnAvatar } from '../../hooks/useOwnAvatar';
 import { useServices } from '../../hooks/useServices';
 import { useTask } from '../../hooks/useTask';
-import { AvatarIllustration } from '../common/AvatarIllustration';
-import { Button } from '../common/Button';
-import { SheetMessage } from '../common/SheetMessage';
+import { Button } from '../common/controls/Button';
+import { AvatarIllustration } from '../common/graphics/AvatarIllustration';
+import { SheetMessage } from '../common/sheets/SheetMessage';
 
 export function NotificationExplainer({ onClose }: { onClose: () => void }) {
   const { notificationPresenter } = useServices();

@@ -1,3 +1,4 @@
+import type { Expression } from '@poppet/animation/engine/rig/pose';
 import type { NotificationDocument, NotificationType } from '@poppet/core';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
@@ -6,9 +7,8 @@ import PartyPopper from 'lucide-react-native/icons/party-popper';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { StyleSheet, View } from 'react-native';
-import { AvatarHead } from '../../avatar/AvatarHead';
-import type { Expression } from '../../avatar/pose';
-import { IconBadge } from '../common/IconBadge';
+import { AvatarHead } from '../avatar/AvatarHead';
+import { IconBadge } from '../common/indicators/IconBadge';
 
 const APPEARANCES: Record<NotificationType, { icon: LucideIcon; expression: Expression }> = {
   friend_request: { icon: UserPlus, expression: 'happy' },

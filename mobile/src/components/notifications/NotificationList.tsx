@@ -9,9 +9,9 @@ import {
   selectUnreadNotificationIds,
 } from '../../state/notifications/notificationSelectors';
 import { markNotificationsRead } from '../../state/notifications/notificationThunks';
-import { Button } from '../common/Button';
-import { EmptyState } from '../common/EmptyState';
-import { ScreenList } from '../common/ScreenList';
+import { Button } from '../common/controls/Button';
+import { ScreenList } from '../common/layout/ScreenList';
+import { EmptyState } from '../common/states/EmptyState';
 import { NotificationRow } from './NotificationRow';
 
 /** The unread marks stay visible for as long as the user looks at the list. */

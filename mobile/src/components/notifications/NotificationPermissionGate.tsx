@@ -4,7 +4,7 @@ import { useServices } from '../../hooks/useServices';
 import type { NotificationPresenter } from '../../services/deviceServices';
 import { deviceEnvironment } from '../../state/session/deviceEnvironment';
 import { ignoreFailure } from '../../state/sync/failures';
-import { Sheet } from '../common/Sheet';
+import { Sheet } from '../common/sheets/Sheet';
 import { NotificationExplainer } from './NotificationExplainer';
 
 /** The key has no user id, so its value lasts for the installation. */

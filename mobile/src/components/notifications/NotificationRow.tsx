@@ -1,12 +1,12 @@
+import { getItemIcon } from '@poppet/animation/content/itemIcon';
 import type { NotificationDocument } from '@poppet/core';
 import { Image } from 'expo-image';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getItemIcon } from '../../scene/itemIcon';
 import { formatElapsedTime } from '../../text/timeText';
 import { colors, radii } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
-import { ListRow } from '../common/ListRow';
+import { ListRow } from '../common/rows/ListRow';
+import { AppText } from '../common/typography/AppText';
 import { getNotificationBody } from './notificationBody';
 import { NotificationHead } from './NotificationHead';
 import { useOpenTarget } from './useOpenTarget';

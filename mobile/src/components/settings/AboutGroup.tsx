@@ -2,8 +2,8 @@ import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { LinkRow } from '../common/LinkRow';
-import { MenuGroup } from '../common/MenuGroup';
+import { LinkRow } from '../common/rows/LinkRow';
+import { MenuGroup } from '../common/rows/MenuGroup';
 import { SupportRow } from './SupportRow';
 
 export function AboutGroup() {

@@ -5,9 +5,9 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAppSelector } from '../../state/hooks';
 import { selectAuthUser } from '../../state/session/sessionSlice';
 import { selectOwnDisplayName, selectOwnEmail } from '../../state/user/userSelectors';
-import { LinkRow } from '../common/LinkRow';
-import { MenuGroup } from '../common/MenuGroup';
-import { Tag } from '../common/Tag';
+import { Tag } from '../common/indicators/Tag';
+import { LinkRow } from '../common/rows/LinkRow';
+import { MenuGroup } from '../common/rows/MenuGroup';
 
 export function AccountGroup() {
   const navigation = useAppNavigation();

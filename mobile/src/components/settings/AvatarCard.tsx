@@ -2,11 +2,11 @@ import Shirt from 'lucide-react-native/icons/shirt';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import { useOwnAvatar } from '../../hooks/useOwnAvatar';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { SoloAvatar } from '../../scene/SoloAvatar';
 import { useAppSelector } from '../../state/hooks';
 import { selectOwnDisplayName } from '../../state/user/userSelectors';
-import { AvatarBanner } from '../common/AvatarBanner';
-import { Button } from '../common/Button';
+import { Button } from '../common/controls/Button';
+import { AvatarBanner } from '../common/graphics/AvatarBanner';
+import { SoloAvatar } from '../scene/SoloAvatar';
 
 export function AvatarCard() {
   const navigation = useAppNavigation();

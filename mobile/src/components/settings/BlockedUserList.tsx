@@ -5,11 +5,11 @@ import { selectBlocks } from '../../state/friends/blockSelectors';
 import { useAppSelector } from '../../state/hooks';
 import { formatFullDate } from '../../text/timeText';
 import { spacing } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
-import { EmptyState } from '../common/EmptyState';
-import { PersonRow } from '../common/PersonRow';
-import { ScreenList } from '../common/ScreenList';
+import { Button } from '../common/controls/Button';
+import { ScreenList } from '../common/layout/ScreenList';
+import { PersonRow } from '../common/rows/PersonRow';
+import { EmptyState } from '../common/states/EmptyState';
+import { AppText } from '../common/typography/AppText';
 import { RelationshipControls } from '../friends/RelationshipControls';
 
 export function BlockedUserList() {

@@ -2,10 +2,10 @@ import { normalizeEmail } from '@poppet/core';
 import { useForm } from 'react-hook-form';
 import { useAppSelector } from '../../state/hooks';
 import { selectOwnEmail } from '../../state/user/userSelectors';
-import { Button } from '../common/Button';
-import { EmailField } from '../common/EmailField';
-import { FormError } from '../common/FormError';
-import { PasswordField } from '../common/PasswordField';
+import { Button } from '../common/controls/Button';
+import { EmailField } from '../common/forms/EmailField';
+import { FormError } from '../common/forms/FormError';
+import { PasswordField } from '../common/forms/PasswordField';
 import { useAuthRequests } from './useAuthRequests';
 import { usePasswordFormSubmit } from './usePasswordFormSubmit';
 

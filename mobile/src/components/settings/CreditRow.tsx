@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
-import { Row } from '../common/Row';
-import { Sheet } from '../common/Sheet';
-import { Tag } from '../common/Tag';
+import { Button } from '../common/controls/Button';
+import { Tag } from '../common/indicators/Tag';
+import { Row } from '../common/rows/Row';
+import { Sheet } from '../common/sheets/Sheet';
+import { AppText } from '../common/typography/AppText';
 import type { Credit } from './credits';
 import { LICENSE_NOTICES } from './licenseNotices';
 

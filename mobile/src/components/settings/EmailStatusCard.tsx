@@ -5,8 +5,8 @@ import type { AuthUser } from '../../api/firebaseClient';
 import { useTask } from '../../hooks/useTask';
 import { useToast } from '../../hooks/useToast';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
-import { Button } from '../common/Button';
-import { Row } from '../common/Row';
+import { Button } from '../common/controls/Button';
+import { Row } from '../common/rows/Row';
 import { useAuthRequests } from './useAuthRequests';
 
 const VERIFIED_STATUS = {

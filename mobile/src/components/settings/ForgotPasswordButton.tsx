@@ -3,7 +3,7 @@ import { useTask } from '../../hooks/useTask';
 import { useToast } from '../../hooks/useToast';
 import { useAppSelector } from '../../state/hooks';
 import { selectOwnEmail } from '../../state/user/userSelectors';
-import { Button } from '../common/Button';
+import { Button } from '../common/controls/Button';
 
 export function ForgotPasswordButton() {
   const { auth } = useServices().firebaseClient;

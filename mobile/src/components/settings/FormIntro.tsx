@@ -1,7 +1,7 @@
-import { AvatarHead } from '../../avatar/AvatarHead';
-import type { Expression } from '../../avatar/pose';
+import type { Expression } from '@poppet/animation/engine/rig/pose';
 import { useOwnAvatar } from '../../hooks/useOwnAvatar';
-import { IllustratedMessage } from '../common/IllustratedMessage';
+import { AvatarHead } from '../avatar/AvatarHead';
+import { IllustratedMessage } from '../common/states/IllustratedMessage';
 
 interface FormIntroProps {
   title: string;

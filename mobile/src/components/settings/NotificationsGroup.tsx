@@ -11,9 +11,9 @@ import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectUser } from '../../state/user/userSlice';
 import { setNotificationSetting } from '../../state/user/userThunks';
 import { colors, spacing } from '../../theme/tokens';
-import { LinkRow } from '../common/LinkRow';
-import { MenuGroup } from '../common/MenuGroup';
-import { ToggleRow } from '../common/ToggleRow';
+import { LinkRow } from '../common/rows/LinkRow';
+import { MenuGroup } from '../common/rows/MenuGroup';
+import { ToggleRow } from '../common/rows/ToggleRow';
 
 const TOGGLES: { name: keyof NotificationSettings; icon: LucideIcon; title: string }[] = [
   { name: 'messages', icon: MessageCircle, title: 'Messages and gifts' },

@@ -1,11 +1,11 @@
+import { MASCOT_AVATAR } from '@poppet/animation/content/mascot';
 import { StyleSheet, View } from 'react-native';
-import { MASCOT_AVATAR } from '../../scene/mascot';
 import { spacing } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
-import { AvatarIllustration } from '../common/AvatarIllustration';
-import { BackHeader } from '../common/BackHeader';
-import { MenuGroup } from '../common/MenuGroup';
-import { Screen } from '../common/Screen';
+import { AvatarIllustration } from '../common/graphics/AvatarIllustration';
+import { BackHeader } from '../common/layout/BackHeader';
+import { Screen } from '../common/layout/Screen';
+import { MenuGroup } from '../common/rows/MenuGroup';
+import { AppText } from '../common/typography/AppText';
 import { ScrollPage } from './ScrollPage';
 import { SupportRow } from './SupportRow';
 import { TopicRow, type Topic } from './TopicRow';

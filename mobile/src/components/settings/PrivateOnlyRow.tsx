@@ -9,9 +9,9 @@ import { selectChats } from '../../state/chats/chatSelectors';
 import { useAppSelector } from '../../state/hooks';
 import type { RootState } from '../../state/store';
 import { selectUser } from '../../state/user/userSlice';
-import { ConfirmSheet } from '../common/ConfirmSheet';
-import { Illustration } from '../common/Illustration';
-import { ToggleRow } from '../common/ToggleRow';
+import { Illustration } from '../common/graphics/Illustration';
+import { ToggleRow } from '../common/rows/ToggleRow';
+import { ConfirmSheet } from '../common/sheets/ConfirmSheet';
 
 const ADULT_CONFIRMATION = {
   illustration: <Illustration image={shieldImage} size={64} />,

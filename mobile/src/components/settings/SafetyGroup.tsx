@@ -2,9 +2,9 @@ import Ban from 'lucide-react-native/icons/ban';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { selectBlocks } from '../../state/friends/blockSelectors';
 import { useAppSelector } from '../../state/hooks';
-import { AppText } from '../common/AppText';
-import { LinkRow } from '../common/LinkRow';
-import { MenuGroup } from '../common/MenuGroup';
+import { LinkRow } from '../common/rows/LinkRow';
+import { MenuGroup } from '../common/rows/MenuGroup';
+import { AppText } from '../common/typography/AppText';
 import { PrivateOnlyRow } from './PrivateOnlyRow';
 
 export function SafetyGroup() {

@@ -1,13 +1,13 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useBottomClearance } from '../../hooks/useBottomClearance';
+import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { spacing } from '../../theme/tokens';
 
 /** The scrolling body of a screen that consists of a few groups. */
 export function ScrollPage({ children }: { children: ReactNode }) {
   const scrollView = useRef<ScrollView>(null);
-  const paddingBottom = useBottomClearance();
+  const paddingBottom = useBottomPadding();
   useScrollToTop(scrollView);
 
   return (

@@ -5,8 +5,8 @@ import { useSignOutTask } from '../../hooks/useSignOutTask';
 import { useAppSelector } from '../../state/hooks';
 import { selectUnsentCount } from '../../state/outbox/outboxSelectors';
 import { colors } from '../../theme/tokens';
-import { ConfirmSheet } from '../common/ConfirmSheet';
-import { MenuRow } from '../common/MenuRow';
+import { MenuRow } from '../common/rows/MenuRow';
+import { ConfirmSheet } from '../common/sheets/ConfirmSheet';
 
 export function SignOutRow() {
   const unsentCount = useAppSelector(selectUnsentCount);

@@ -1,7 +1,7 @@
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { useContactSupportTask } from '../../hooks/useContactSupportTask';
 import { useServices } from '../../hooks/useServices';
-import { LinkRow } from '../common/LinkRow';
+import { LinkRow } from '../common/rows/LinkRow';
 
 export function SupportRow() {
   const { supportEmail } = useServices().links;

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
+import { AppText } from '../common/typography/AppText';
 
 export interface Topic {
   icon: LucideIcon;

@@ -1,5 +1,6 @@
+import animationPackage from '../../../../animation/package.json';
 import packageLock from '../../../../package-lock.json';
-import { dependencies } from '../../../package.json';
+import appPackage from '../../../package.json';
 import { ART_CREDITS, LIBRARY_CREDITS } from './credits';
 
 const CREDITED_PACKAGES = [...ART_CREDITS, ...LIBRARY_CREDITS].flatMap(
@@ -13,6 +14,7 @@ function getDeclaredLicense(packageName) {
 }
 
 it('credits exactly the third-party production dependencies', () => {
+  const dependencies = { ...appPackage.dependencies, ...animationPackage.dependencies };
   const expectedNames = Object.keys(dependencies).filter(name => !name.startsWith('@poppet/'));
 
   expect(CREDITED_PACKAGES.map(({ name }) => name).sort()).toEqual(expectedNames.sort());

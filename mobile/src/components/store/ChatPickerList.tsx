@@ -8,12 +8,12 @@ import type { Chat } from '../../state/chats/chat';
 import { selectChats } from '../../state/chats/chatSelectors';
 import { useAppSelector } from '../../state/hooks';
 import { colors, sizes } from '../../theme/tokens';
-import { Button } from '../common/Button';
-import { Illustration } from '../common/Illustration';
-import { NoResults } from '../common/NoResults';
-import { PersonRow } from '../common/PersonRow';
-import { SearchField } from '../common/SearchField';
-import { StateMessage } from '../common/StateMessage';
+import { Button } from '../common/controls/Button';
+import { SearchField } from '../common/forms/SearchField';
+import { Illustration } from '../common/graphics/Illustration';
+import { PersonRow } from '../common/rows/PersonRow';
+import { NoResults } from '../common/states/NoResults';
+import { StateMessage } from '../common/states/StateMessage';
 
 export function ChatPickerList({ onSelect }: { onSelect: (chat: Chat) => void }) {
   const navigation = useAppNavigation();

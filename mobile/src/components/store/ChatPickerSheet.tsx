@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import type { Chat } from '../../state/chats/chat';
-import { Header } from '../common/Header';
-import { LoadBoundary } from '../common/LoadBoundary';
-import { RowsSkeleton } from '../common/RowsSkeleton';
-import { Sheet } from '../common/Sheet';
+import { Header } from '../common/layout/Header';
+import { Sheet } from '../common/sheets/Sheet';
+import { LoadBoundary } from '../common/states/LoadBoundary';
+import { RowsSkeleton } from '../common/states/RowsSkeleton';
 import { ChatPickerList } from './ChatPickerList';
 
 const TITLE = 'Choose a chat';

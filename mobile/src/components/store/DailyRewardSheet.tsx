@@ -3,9 +3,9 @@ import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { dailyRewardCelebrated, selectUncelebratedCoins } from '../../state/rewards/rewardsSlice';
-import { Button } from '../common/Button';
-import { Sheet } from '../common/Sheet';
-import { SheetMessage } from '../common/SheetMessage';
+import { Button } from '../common/controls/Button';
+import { Sheet } from '../common/sheets/Sheet';
+import { SheetMessage } from '../common/sheets/SheetMessage';
 import { CheeringAvatar } from './coins/CheeringAvatar';
 
 /** Waits until its screen is on top, so that it never interrupts a chat. */

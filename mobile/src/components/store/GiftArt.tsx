@@ -1,9 +1,9 @@
+import type { StillDrawing } from '@poppet/animation/content/closet/stillDrawings';
+import { createGlowGradient } from '@poppet/animation/engine/shapes/gradients';
 import { StyleSheet, View } from 'react-native';
-import { createGlowGradient } from '../../art/gradients';
-import type { StillDrawing } from '../../avatar/stillDrawings';
-import { StillImage } from '../../avatar/StillImage';
-import { ItemThumbnail } from '../../scene/ItemThumbnail';
 import { colors } from '../../theme/tokens';
+import { StillImage } from '../avatar/StillImage';
+import { ItemThumbnail } from '../scene/ItemThumbnail';
 
 const GLOW_BOUNDS = { x: 0, y: 0, width: 100, height: 100 };
 

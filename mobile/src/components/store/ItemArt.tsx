@@ -1,11 +1,11 @@
+import { MASCOT_AVATAR } from '@poppet/animation/content/mascot';
 import { listContainedItems, type Avatar, type CatalogItem } from '@poppet/core';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ClosetItemImage } from '../../avatar/ClosetItemImage';
-import { ItemThumbnail } from '../../scene/ItemThumbnail';
-import { MASCOT_AVATAR } from '../../scene/mascot';
 import { colors, radii, spacing } from '../../theme/tokens';
-import { TILE_INSET } from '../common/Tile';
+import { ClosetItemImage } from '../avatar/ClosetItemImage';
+import { TILE_INSET } from '../common/tiles/Tile';
+import { ItemThumbnail } from '../scene/ItemThumbnail';
 import { GiftArt } from './GiftArt';
 
 const CELL_COLORS = [

@@ -1,8 +1,8 @@
 import { DEFAULT_AVATAR, findItem, type Avatar, type ItemKind } from '@poppet/core';
 import { useCallback, useState } from 'react';
 import { useOwnAvatar } from '../../hooks/useOwnAvatar';
-import { ConnectionPill } from '../common/ConnectionPill';
-import { Screen } from '../common/Screen';
+import { Screen } from '../common/layout/Screen';
+import { ConnectionPill } from '../common/states/ConnectionPill';
 import { EarnCoinsSheet } from './coins/EarnCoinsSheet';
 import { ItemSheet } from './item/ItemSheet';
 import { StoreCategories } from './StoreCategories';

@@ -1,9 +1,9 @@
 import type { Avatar, CatalogItem, ItemKind } from '@poppet/core';
 import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { ChipTabs } from '../common/ChipTabs';
-import { OwnershipBoundary } from '../common/OwnershipBoundary';
-import { TabPanels } from '../common/TabPanels';
+import { ChipTabs } from '../common/controls/ChipTabs';
+import { TabPanels } from '../common/layout/TabPanels';
+import { OwnershipBoundary } from '../common/states/OwnershipBoundary';
 import { EarnCoinsCard } from './coins/EarnCoinsCard';
 import { StoreGrid, type TileLayout } from './StoreGrid';
 import { CATEGORY_TABS, listItemsForSale } from './storeItems';

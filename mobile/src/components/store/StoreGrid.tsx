@@ -2,10 +2,10 @@ import type { Avatar, CatalogItem } from '@poppet/core';
 import { useScrollToTop } from '@react-navigation/native';
 import { memo, useRef, type ReactElement } from 'react';
 import type { FlatList } from 'react-native';
-import { useListClearance } from '../../hooks/useListClearance';
-import { getSceneHeight } from '../../scene/sceneLayout';
-import { NoResults } from '../common/NoResults';
-import { TileGrid, useTileArtSize } from '../common/TileGrid';
+import { useListBottomPadding } from '../../hooks/useListBottomPadding';
+import { NoResults } from '../common/states/NoResults';
+import { TileGrid, useTileArtSize } from '../common/tiles/TileGrid';
+import { getSceneHeight } from '../scene/sceneLayout';
 import { StoreTile } from './StoreTile';
 
 const COLUMN_COUNTS = { small: 3, large: 2, landscape: 2 };
@@ -31,7 +31,7 @@ export const StoreGrid = memo(function StoreGrid({
   const columnCount = COLUMN_COUNTS[tileLayout];
   const { width, height } = useTileArtSize(columnCount);
   const artHeight = tileLayout === 'landscape' ? getSceneHeight(width) : height;
-  const paddingBottom = useListClearance();
+  const paddingBottom = useListBottomPadding();
   useScrollToTop(list);
 
   return (

@@ -2,9 +2,9 @@ import { useRoute } from '@react-navigation/native';
 import Gift from 'lucide-react-native/icons/gift';
 import Search from 'lucide-react-native/icons/search';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { BackHeader } from '../common/BackHeader';
-import { Header } from '../common/Header';
-import { IconButton } from '../common/IconButton';
+import { IconButton } from '../common/controls/IconButton';
+import { BackHeader } from '../common/layout/BackHeader';
+import { Header } from '../common/layout/Header';
 import { BalanceButton } from './coins/BalanceButton';
 import type { StoreOrigin } from './useStoreOrigin';
 

@@ -4,10 +4,10 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBackButton } from '../../hooks/useBackButton';
 import { sizes, spacing } from '../../theme/tokens';
-import { Button } from '../common/Button';
-import { NoResults } from '../common/NoResults';
-import { OwnershipBoundary } from '../common/OwnershipBoundary';
-import { SearchField } from '../common/SearchField';
+import { Button } from '../common/controls/Button';
+import { SearchField } from '../common/forms/SearchField';
+import { NoResults } from '../common/states/NoResults';
+import { OwnershipBoundary } from '../common/states/OwnershipBoundary';
 import { StoreGrid } from './StoreGrid';
 import { searchItems } from './storeItems';
 

@@ -8,10 +8,10 @@ import {
   selectUsableGiftCount,
 } from '../../state/ownership/ownershipSelectors';
 import { spacing } from '../../theme/tokens';
-import { CoinAmount } from '../common/CoinAmount';
-import { QuantityMark } from '../common/QuantityMark';
-import { Tag } from '../common/Tag';
-import { Tile } from '../common/Tile';
+import { CoinAmount } from '../common/indicators/CoinAmount';
+import { QuantityMark } from '../common/indicators/QuantityMark';
+import { Tag } from '../common/indicators/Tag';
+import { Tile } from '../common/tiles/Tile';
 import { ItemArt } from './ItemArt';
 import { OwnedMark } from './OwnedMark';
 import { getPackSaving } from './packSaving';

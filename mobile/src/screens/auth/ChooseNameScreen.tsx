@@ -9,9 +9,9 @@ import {
 } from '../../components/auth/profileForm';
 import { SignOutHeader } from '../../components/auth/SignOutHeader';
 import { SignUpContext } from '../../components/auth/useSignUpFlow';
-import { Button } from '../../components/common/Button';
-import { FormError } from '../../components/common/FormError';
-import { FormScreen } from '../../components/common/FormScreen';
+import { Button } from '../../components/common/controls/Button';
+import { FormError } from '../../components/common/forms/FormError';
+import { FormScreen } from '../../components/common/forms/FormScreen';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useRequiredContext } from '../../hooks/useRequiredContext';
 import { useServices } from '../../hooks/useServices';

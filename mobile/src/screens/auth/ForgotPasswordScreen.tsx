@@ -1,20 +1,20 @@
 import letterImage from '@lobehub/fluent-emoji-3d/assets/1f48c.webp';
+import { MASCOT_AVATAR } from '@poppet/animation/content/mascot';
 import { normalizeEmail } from '@poppet/core';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { AuthIntro } from '../../components/auth/AuthIntro';
-import { AvatarIllustration } from '../../components/common/AvatarIllustration';
-import { BackHeader } from '../../components/common/BackHeader';
-import { Button } from '../../components/common/Button';
-import { EmailField } from '../../components/common/EmailField';
-import { FormError } from '../../components/common/FormError';
-import { FormScreen } from '../../components/common/FormScreen';
-import { Screen } from '../../components/common/Screen';
-import { StateMessage } from '../../components/common/StateMessage';
+import { Button } from '../../components/common/controls/Button';
+import { EmailField } from '../../components/common/forms/EmailField';
+import { FormError } from '../../components/common/forms/FormError';
+import { FormScreen } from '../../components/common/forms/FormScreen';
+import { AvatarIllustration } from '../../components/common/graphics/AvatarIllustration';
+import { BackHeader } from '../../components/common/layout/BackHeader';
+import { Screen } from '../../components/common/layout/Screen';
+import { StateMessage } from '../../components/common/states/StateMessage';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
-import { MASCOT_AVATAR } from '../../scene/mascot';
 
 export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotPassword'>) {
   const { auth } = useServices().firebaseClient;

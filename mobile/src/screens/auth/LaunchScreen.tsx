@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { Skeleton } from '../../components/common/Skeleton';
-import { Wordmark } from '../../components/common/Wordmark';
+import { Wordmark } from '../../components/common/graphics/Wordmark';
+import { Skeleton } from '../../components/common/states/Skeleton';
 
 export function LaunchScreen() {
   return (

@@ -1,6 +1,6 @@
 import { SignOutHeader } from '../../components/auth/SignOutHeader';
-import { LoadError } from '../../components/common/LoadError';
-import { Screen } from '../../components/common/Screen';
+import { Screen } from '../../components/common/layout/Screen';
+import { LoadError } from '../../components/common/states/LoadError';
 
 export function ProfileErrorScreen() {
   return (

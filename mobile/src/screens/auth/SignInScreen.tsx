@@ -1,11 +1,11 @@
 import { useForm } from 'react-hook-form';
 import { AuthIntro } from '../../components/auth/AuthIntro';
-import { BackHeader } from '../../components/common/BackHeader';
-import { Button } from '../../components/common/Button';
-import { EmailField } from '../../components/common/EmailField';
-import { FormError } from '../../components/common/FormError';
-import { FormScreen } from '../../components/common/FormScreen';
-import { PasswordField } from '../../components/common/PasswordField';
+import { Button } from '../../components/common/controls/Button';
+import { EmailField } from '../../components/common/forms/EmailField';
+import { FormError } from '../../components/common/forms/FormError';
+import { FormScreen } from '../../components/common/forms/FormScreen';
+import { PasswordField } from '../../components/common/forms/PasswordField';
+import { BackHeader } from '../../components/common/layout/BackHeader';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';

@@ -8,12 +8,12 @@ import {
 } from '../../components/auth/profileForm';
 import { SignUpTerms } from '../../components/auth/SignUpTerms';
 import { SignUpContext, type SignUpValues } from '../../components/auth/useSignUpFlow';
-import { BackHeader } from '../../components/common/BackHeader';
-import { Button } from '../../components/common/Button';
-import { EmailField } from '../../components/common/EmailField';
-import { FormError } from '../../components/common/FormError';
-import { FormScreen } from '../../components/common/FormScreen';
-import { PasswordField } from '../../components/common/PasswordField';
+import { Button } from '../../components/common/controls/Button';
+import { EmailField } from '../../components/common/forms/EmailField';
+import { FormError } from '../../components/common/forms/FormError';
+import { FormScreen } from '../../components/common/forms/FormScreen';
+import { PasswordField } from '../../components/common/forms/PasswordField';
+import { BackHeader } from '../../components/common/layout/BackHeader';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useRequiredContext } from '../../hooks/useRequiredContext';
 

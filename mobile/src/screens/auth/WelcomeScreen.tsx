@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { WelcomeScene } from '../../components/auth/WelcomeScene';
-import { AppText } from '../../components/common/AppText';
-import { Button } from '../../components/common/Button';
-import { Wordmark } from '../../components/common/Wordmark';
-import { useBottomClearance } from '../../hooks/useBottomClearance';
+import { Button } from '../../components/common/controls/Button';
+import { Wordmark } from '../../components/common/graphics/Wordmark';
+import { AppText } from '../../components/common/typography/AppText';
+import { useBottomPadding } from '../../hooks/useBottomPadding';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
-  const paddingBottom = useBottomClearance();
+  const paddingBottom = useBottomPadding();
   const [sceneLayout, setSceneLayout] = useState<LayoutRectangle | null>(null);
 
   return (

@@ -1,9 +1,9 @@
 import Share from 'lucide-react-native/icons/share';
 import X from 'lucide-react-native/icons/x';
 import { ZoomablePhoto } from '../../components/chat/photos/ZoomablePhoto';
-import { Header } from '../../components/common/Header';
-import { IconButton } from '../../components/common/IconButton';
-import { Screen } from '../../components/common/Screen';
+import { IconButton } from '../../components/common/controls/IconButton';
+import { Header } from '../../components/common/layout/Header';
+import { Screen } from '../../components/common/layout/Screen';
 import { useServices } from '../../hooks/useServices';
 import { useTask } from '../../hooks/useTask';
 import type { ScreenProps } from '../../navigation/routes';

@@ -1,16 +1,16 @@
+import { MASCOT_AVATAR, MASCOT_NAME } from '@poppet/animation/content/mascot';
 import { ActionChip } from '../../components/chat/ActionChip';
 import { ChatBody } from '../../components/chat/ChatBody';
 import { ChatHeader } from '../../components/chat/ChatHeader';
 import { PracticeComposer } from '../../components/chat/practice/PracticeComposer';
 import { usePracticeChat } from '../../components/chat/practice/usePracticeChat';
-import { ChatStage } from '../../components/chat/stage/ChatStage';
+import { ChatScene } from '../../components/chat/scene/ChatScene';
 import { Timeline } from '../../components/chat/timeline/Timeline';
 import { TimelineMessage } from '../../components/chat/timeline/TimelineMessage';
 import { useInputPanel } from '../../components/chat/useInputPanel';
-import { Button } from '../../components/common/Button';
-import { Screen } from '../../components/common/Screen';
+import { Button } from '../../components/common/controls/Button';
+import { Screen } from '../../components/common/layout/Screen';
 import type { ScreenProps } from '../../navigation/routes';
-import { MASCOT_AVATAR, MASCOT_NAME } from '../../scene/mascot';
 
 const MASCOT_PROFILE = { displayName: MASCOT_NAME, avatar: MASCOT_AVATAR, mood: null };
 
@@ -31,7 +31,7 @@ export function PracticeScreen({ navigation }: ScreenProps<'Practice'>) {
           onPress={() => navigation.navigate('Invite')}
         />
       </ChatHeader>
-      <ChatStage {...sharedProps} player={player} isNight={isNight} partnerMoodId={null} />
+      <ChatScene {...sharedProps} player={player} isNight={isNight} partnerMoodId={null} />
       <ChatBody {...sharedProps} onSendItem={addEvent}>
         {events.length > 0 ? (
           <Timeline events={events} details={details} handlers={handlers} />

@@ -1,11 +1,11 @@
-import { createRandomAvatar } from '../../avatar/createRandomAvatar';
+import { createRandomAvatar } from '@poppet/animation/content/closet/createRandomAvatar';
 import { AvatarEditor } from '../../components/closet/AvatarEditor';
 import { SaveAvatarButton } from '../../components/closet/SaveAvatarButton';
 import { SaveLock } from '../../components/closet/SaveLock';
 import { SetupSignOutButton } from '../../components/closet/SetupSignOutButton';
 import { useAvatarEditor } from '../../components/closet/useAvatarEditor';
-import { Header } from '../../components/common/Header';
-import { Screen } from '../../components/common/Screen';
+import { Header } from '../../components/common/layout/Header';
+import { Screen } from '../../components/common/layout/Screen';
 import type { ScreenProps } from '../../navigation/routes';
 
 /** The navigator replaces this screen when the user document has an avatar. */

@@ -6,7 +6,7 @@ import {
   screen,
 } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
-import { ClosetItemImage } from '../../avatar/ClosetItemImage';
+import { ClosetItemImage } from '../../components/avatar/ClosetItemImage';
 import { buildOwnership } from '../../state/testing/documents';
 import { holdNextCall } from '../../state/testing/holdNextCall';
 import {

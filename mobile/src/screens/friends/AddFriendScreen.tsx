@@ -1,8 +1,8 @@
 import { MAX_EMAIL_LENGTH } from '@poppet/core';
 import { useState } from 'react';
-import { BackHeader } from '../../components/common/BackHeader';
-import { Screen } from '../../components/common/Screen';
-import { SearchField } from '../../components/common/SearchField';
+import { SearchField } from '../../components/common/forms/SearchField';
+import { BackHeader } from '../../components/common/layout/BackHeader';
+import { Screen } from '../../components/common/layout/Screen';
 import { UserSearchResults } from '../../components/friends/UserSearchResults';
 
 export function AddFriendScreen() {

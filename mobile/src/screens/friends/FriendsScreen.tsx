@@ -1,10 +1,10 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/common/Button';
-import { ConnectionPill } from '../../components/common/ConnectionPill';
-import { Header } from '../../components/common/Header';
-import { LoadBoundary } from '../../components/common/LoadBoundary';
-import { Screen } from '../../components/common/Screen';
+import { Button } from '../../components/common/controls/Button';
+import { Header } from '../../components/common/layout/Header';
+import { Screen } from '../../components/common/layout/Screen';
+import { ConnectionPill } from '../../components/common/states/ConnectionPill';
+import { LoadBoundary } from '../../components/common/states/LoadBoundary';
 import { FriendList } from '../../components/friends/FriendList';
 import { FriendListSkeleton } from '../../components/friends/FriendListSkeleton';
 import { useAppNavigation } from '../../navigation/useAppNavigation';

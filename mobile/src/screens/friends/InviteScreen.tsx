@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
-import { BackHeader } from '../../components/common/BackHeader';
-import { Button } from '../../components/common/Button';
-import { ConnectionPill } from '../../components/common/ConnectionPill';
-import { IconButton } from '../../components/common/IconButton';
-import { Screen } from '../../components/common/Screen';
-import { SearchField } from '../../components/common/SearchField';
+import { Button } from '../../components/common/controls/Button';
+import { IconButton } from '../../components/common/controls/IconButton';
+import { SearchField } from '../../components/common/forms/SearchField';
+import { BackHeader } from '../../components/common/layout/BackHeader';
+import { Screen } from '../../components/common/layout/Screen';
+import { ConnectionPill } from '../../components/common/states/ConnectionPill';
 import { ContactsStatus } from '../../components/invite/ContactsStatus';
 import { InviteList } from '../../components/invite/InviteList';
 import { InviteListHeader } from '../../components/invite/InviteListHeader';

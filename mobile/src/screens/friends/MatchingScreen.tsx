@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
-import { BackHeader } from '../../components/common/BackHeader';
-import { Screen } from '../../components/common/Screen';
+import { BackHeader } from '../../components/common/layout/BackHeader';
+import { Screen } from '../../components/common/layout/Screen';
 import { MatchProgress } from '../../components/matching/MatchProgress';
 
 export function MatchingScreen() {

@@ -1,8 +1,8 @@
-import { BackHeader } from '../../components/common/BackHeader';
-import { ConnectionPill } from '../../components/common/ConnectionPill';
-import { LoadBoundary } from '../../components/common/LoadBoundary';
-import { RowsSkeleton } from '../../components/common/RowsSkeleton';
-import { Screen } from '../../components/common/Screen';
+import { BackHeader } from '../../components/common/layout/BackHeader';
+import { Screen } from '../../components/common/layout/Screen';
+import { ConnectionPill } from '../../components/common/states/ConnectionPill';
+import { LoadBoundary } from '../../components/common/states/LoadBoundary';
+import { RowsSkeleton } from '../../components/common/states/RowsSkeleton';
 import { NotificationList } from '../../components/notifications/NotificationList';
 
 export function NotificationsScreen() {

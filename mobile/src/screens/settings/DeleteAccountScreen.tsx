@@ -1,11 +1,11 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Trash from 'lucide-react-native/icons/trash';
 import { useForm } from 'react-hook-form';
-import { BackHeader } from '../../components/common/BackHeader';
-import { Button } from '../../components/common/Button';
-import { FormError } from '../../components/common/FormError';
-import { FormScreen } from '../../components/common/FormScreen';
-import { PasswordField } from '../../components/common/PasswordField';
+import { Button } from '../../components/common/controls/Button';
+import { FormError } from '../../components/common/forms/FormError';
+import { FormScreen } from '../../components/common/forms/FormScreen';
+import { PasswordField } from '../../components/common/forms/PasswordField';
+import { BackHeader } from '../../components/common/layout/BackHeader';
 import { ForgotPasswordButton } from '../../components/settings/ForgotPasswordButton';
 import { FormIntro } from '../../components/settings/FormIntro';
 import { TopicRow } from '../../components/settings/TopicRow';

@@ -1,10 +1,10 @@
 import { normalizeDisplayName } from '@poppet/core';
 import { useForm, useWatch } from 'react-hook-form';
 import { DisplayNameField } from '../../components/auth/DisplayNameField';
-import { BackHeader } from '../../components/common/BackHeader';
-import { Button } from '../../components/common/Button';
-import { FormError } from '../../components/common/FormError';
-import { FormScreen } from '../../components/common/FormScreen';
+import { Button } from '../../components/common/controls/Button';
+import { FormError } from '../../components/common/forms/FormError';
+import { FormScreen } from '../../components/common/forms/FormScreen';
+import { BackHeader } from '../../components/common/layout/BackHeader';
 import { FormIntro } from '../../components/settings/FormIntro';
 import { useCallEndpoint } from '../../hooks/useCallEndpoint';
 import { useFormSubmit } from '../../hooks/useFormSubmit';

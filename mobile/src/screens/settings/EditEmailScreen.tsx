@@ -1,10 +1,10 @@
 import letterImage from '@lobehub/fluent-emoji-3d/assets/1f48c.webp';
 import { useState } from 'react';
-import { BackHeader } from '../../components/common/BackHeader';
-import { Button } from '../../components/common/Button';
-import { EmptyState } from '../../components/common/EmptyState';
-import { FormScreen } from '../../components/common/FormScreen';
-import { Screen } from '../../components/common/Screen';
+import { Button } from '../../components/common/controls/Button';
+import { FormScreen } from '../../components/common/forms/FormScreen';
+import { BackHeader } from '../../components/common/layout/BackHeader';
+import { Screen } from '../../components/common/layout/Screen';
+import { EmptyState } from '../../components/common/states/EmptyState';
 import { ChangeEmailForm } from '../../components/settings/ChangeEmailForm';
 import { EmailStatusCard } from '../../components/settings/EmailStatusCard';
 import type { ScreenProps } from '../../navigation/routes';

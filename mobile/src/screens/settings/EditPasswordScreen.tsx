@@ -1,9 +1,9 @@
 import { useForm } from 'react-hook-form';
-import { BackHeader } from '../../components/common/BackHeader';
-import { Button } from '../../components/common/Button';
-import { FormError } from '../../components/common/FormError';
-import { FormScreen } from '../../components/common/FormScreen';
-import { PasswordField } from '../../components/common/PasswordField';
+import { Button } from '../../components/common/controls/Button';
+import { FormError } from '../../components/common/forms/FormError';
+import { FormScreen } from '../../components/common/forms/FormScreen';
+import { PasswordField } from '../../components/common/forms/PasswordField';
+import { BackHeader } from '../../components/common/layout/BackHeader';
 import { ForgotPasswordButton } from '../../components/settings/ForgotPasswordButton';
 import { FormIntro } from '../../components/settings/FormIntro';
 import { useAuthRequests } from '../../components/settings/useAuthRequests';

@@ -1,6 +1,6 @@
-import { BackHeader } from '../../components/common/BackHeader';
-import { MenuGroup } from '../../components/common/MenuGroup';
-import { Screen } from '../../components/common/Screen';
+import { BackHeader } from '../../components/common/layout/BackHeader';
+import { Screen } from '../../components/common/layout/Screen';
+import { MenuGroup } from '../../components/common/rows/MenuGroup';
 import { CreditRow } from '../../components/settings/CreditRow';
 import { ART_CREDITS, LIBRARY_CREDITS, type Credit } from '../../components/settings/credits';
 import { ScrollPage } from '../../components/settings/ScrollPage';

@@ -1,9 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { ConnectionPill } from '../../components/common/ConnectionPill';
-import { Header } from '../../components/common/Header';
-import { MenuGroup } from '../../components/common/MenuGroup';
-import { MenuRow } from '../../components/common/MenuRow';
-import { Screen } from '../../components/common/Screen';
+import { Header } from '../../components/common/layout/Header';
+import { Screen } from '../../components/common/layout/Screen';
+import { MenuGroup } from '../../components/common/rows/MenuGroup';
+import { MenuRow } from '../../components/common/rows/MenuRow';
+import { ConnectionPill } from '../../components/common/states/ConnectionPill';
 import { AboutGroup } from '../../components/settings/AboutGroup';
 import { AccountGroup } from '../../components/settings/AccountGroup';
 import { AvatarCard } from '../../components/settings/AvatarCard';

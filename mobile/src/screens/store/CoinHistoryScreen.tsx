@@ -1,5 +1,5 @@
-import { BackHeader } from '../../components/common/BackHeader';
-import { Screen } from '../../components/common/Screen';
+import { BackHeader } from '../../components/common/layout/BackHeader';
+import { Screen } from '../../components/common/layout/Screen';
 import { LedgerList } from '../../components/store/coins/LedgerList';
 import { useAppSelector } from '../../state/hooks';
 import { selectCoinBalance } from '../../state/rewards/coinSelectors';

@@ -1,7 +1,7 @@
-import { BackHeader } from '../../components/common/BackHeader';
-import { ConnectionPill } from '../../components/common/ConnectionPill';
-import { OwnershipBoundary } from '../../components/common/OwnershipBoundary';
-import { Screen } from '../../components/common/Screen';
+import { BackHeader } from '../../components/common/layout/BackHeader';
+import { Screen } from '../../components/common/layout/Screen';
+import { ConnectionPill } from '../../components/common/states/ConnectionPill';
+import { OwnershipBoundary } from '../../components/common/states/OwnershipBoundary';
 import { ChatPickerSheet } from '../../components/store/ChatPickerSheet';
 import { InventoryGrid } from '../../components/store/inventory/InventoryGrid';
 import { useSendToChat } from '../../components/store/useSendToChat';

@@ -1,3 +1,4 @@
+import type { HapticType } from '@poppet/animation/engine/clips/format/clip';
 import {
   impactAsync,
   ImpactFeedbackStyle,
@@ -5,7 +6,7 @@ import {
   NotificationFeedbackType,
   selectionAsync,
 } from 'expo-haptics';
-import type { HapticsService, HapticType } from '../deviceServices';
+import type { HapticsService } from '../deviceServices';
 
 const HAPTIC_PLAYERS: Record<HapticType, () => Promise<void>> = {
   selection: () => selectionAsync(),

@@ -2,7 +2,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { StyleSheet, View } from 'react-native';
 import type { ItemContent } from '../../../state/outbox/sendThunks';
 import { spacing } from '../../../theme/tokens';
-import { IconButton } from '../../common/IconButton';
+import { IconButton } from '../../common/controls/IconButton';
 import { ActionSuggestion } from './ActionSuggestion';
 import { KeyboardArea } from './KeyboardArea';
 import { LengthNotice } from './LengthNotice';

@@ -2,7 +2,7 @@ import { MAX_EVENT_BODY_LENGTH } from '@poppet/core';
 import { StyleSheet } from 'react-native';
 import { ERROR_TEXT } from '../../../text/errorText';
 import { spacing } from '../../../theme/tokens';
-import { AppText } from '../../common/AppText';
+import { AppText } from '../../common/typography/AppText';
 
 const MIN_COUNTED_LENGTH = MAX_EVENT_BODY_LENGTH - 100;
 

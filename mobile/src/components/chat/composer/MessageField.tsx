@@ -6,8 +6,8 @@ import Smile from 'lucide-react-native/icons/smile';
 import { useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 import { colors, sizes, spacing } from '../../../theme/tokens';
-import { AppTextInput } from '../../common/AppTextInput';
-import { IconButton } from '../../common/IconButton';
+import { IconButton } from '../../common/controls/IconButton';
+import { AppTextInput } from '../../common/forms/AppTextInput';
 import type { InputPanel } from '../useInputPanel';
 import type { TextSelection } from './textEditing';
 

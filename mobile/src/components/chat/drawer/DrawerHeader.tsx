@@ -2,9 +2,9 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import { spacing } from '../../../theme/tokens';
-import { ChipTabs } from '../../common/ChipTabs';
-import { IconButton } from '../../common/IconButton';
-import { SheetHandle } from '../../common/SheetHandle';
+import { ChipTabs } from '../../common/controls/ChipTabs';
+import { IconButton } from '../../common/controls/IconButton';
+import { SheetHandle } from '../../common/sheets/SheetHandle';
 import type { DrawerKind } from './drawerItems';
 
 const TABS = [

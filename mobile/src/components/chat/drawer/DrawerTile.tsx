@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ItemThumbnail } from '../../../scene/ItemThumbnail';
 import { radii } from '../../../theme/tokens';
-import { QuantityMark } from '../../common/QuantityMark';
-import { Tile, TILE_INSET } from '../../common/Tile';
-import { useTileArtSize } from '../../common/TileGrid';
+import { QuantityMark } from '../../common/indicators/QuantityMark';
+import { Tile, TILE_INSET } from '../../common/tiles/Tile';
+import { useTileArtSize } from '../../common/tiles/TileGrid';
+import { ItemThumbnail } from '../../scene/ItemThumbnail';
 import type { ChatDetails } from '../chatDetails';
 import type { DrawerItem } from './drawerItems';
 

@@ -1,8 +1,8 @@
 import giftImage from '@lobehub/fluent-emoji-3d/assets/1f381.webp';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../../theme/tokens';
-import { AppText } from '../../common/AppText';
-import { Illustration } from '../../common/Illustration';
+import { Illustration } from '../../common/graphics/Illustration';
+import { AppText } from '../../common/typography/AppText';
 
 const IMAGE_HEIGHT_RATIO = 0.07;
 

@@ -1,7 +1,7 @@
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { Button } from '../../common/Button';
+import { Button } from '../../common/controls/Button';
 import type { DrawerKind } from './drawerItems';
 
 export function StoreLink({ kind, isPrimary }: { kind: DrawerKind; isPrimary: boolean }) {

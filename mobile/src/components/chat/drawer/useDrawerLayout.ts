@@ -1,8 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useListClearance } from '../../../hooks/useListClearance';
-import { COLLAPSED_SCENE_HEIGHT, getSceneHeight } from '../../../scene/sceneLayout';
+import { useListBottomPadding } from '../../../hooks/useListBottomPadding';
 import { sizes, spacing } from '../../../theme/tokens';
+import { COLLAPSED_SCENE_HEIGHT, getSceneHeight } from '../../scene/sceneLayout';
 
 const SCENE_GAP = spacing.sm;
 
@@ -13,7 +13,7 @@ const SCENE_GAP = spacing.sm;
 export function useDrawerLayout() {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const listClearance = useListClearance();
+  const listBottomPadding = useListBottomPadding();
   const sheetHeight = height - insets.top - sizes.header - COLLAPSED_SCENE_HEIGHT - SCENE_GAP;
   const offScreenHeight = getSceneHeight(width) - COLLAPSED_SCENE_HEIGHT;
 
@@ -21,6 +21,6 @@ export function useDrawerLayout() {
     sheetHeight,
     // ActionSheet keeps the top inset of its parent free.
     parentStyle: { marginTop: SCENE_GAP - insets.top, height: sheetHeight + insets.top },
-    paddingBottom: Math.max(offScreenHeight + insets.bottom + spacing.sm, listClearance),
+    paddingBottom: Math.max(offScreenHeight + insets.bottom + spacing.sm, listBottomPadding),
   };
 }

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View, type PressableProps } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../../theme/tokens';
-import { Touchable } from '../../common/Touchable';
+import { Touchable } from '../../common/controls/Touchable';
 import { EmojiGlyph } from './EmojiGlyph';
 import type { SkinToneMenuTarget } from './SkinToneMenu';
 import { applySkinTone, SKIN_TONES, supportsSkinTones } from './skinTones';

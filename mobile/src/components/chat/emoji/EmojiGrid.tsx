@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { sizes, spacing } from '../../../theme/tokens';
-import { AppText } from '../../common/AppText';
+import { AppText } from '../../common/typography/AppText';
 import type { EmojiCategory } from './emojiCategories';
 import { EmojiCell, type EmojiCellHandlers } from './EmojiCell';
 import { applySkinTone, type SkinTone } from './skinTones';

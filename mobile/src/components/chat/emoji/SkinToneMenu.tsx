@@ -5,7 +5,7 @@ import { clamp } from 'react-native-reanimated';
 import { useBackButton } from '../../../hooks/useBackButton';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { colors, radii, sizes, spacing } from '../../../theme/tokens';
-import { Touchable } from '../../common/Touchable';
+import { Touchable } from '../../common/controls/Touchable';
 import { EmojiGlyph } from './EmojiGlyph';
 import { applySkinTone, SKIN_TONES } from './skinTones';
 

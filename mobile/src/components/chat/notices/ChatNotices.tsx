@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme/tokens';
-import { ConnectionPill } from '../../common/ConnectionPill';
+import { ConnectionPill } from '../../common/states/ConnectionPill';
 import type { ChatDetails } from '../chatDetails';
 import { MatchBanner } from './MatchBanner';
 

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { selectRelationship } from '../../../state/friends/friendSelectors';
 import { useAppSelector } from '../../../state/hooks';
 import { colors, radii, spacing } from '../../../theme/tokens';
-import { AppText } from '../../common/AppText';
-import { Button } from '../../common/Button';
+import { Button } from '../../common/controls/Button';
+import { AppText } from '../../common/typography/AppText';
 import { useRelationshipTask } from '../../friends/useRelationshipTask';
 import type { ChatDetails } from '../chatDetails';
 

@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../../../theme/tokens';
-import { AppText } from '../../common/AppText';
+import { AppText } from '../../common/typography/AppText';
 
 const REASON_TEXT: Record<ClosedReason, string> = {
   friend_removed: "You're no longer friends. It reopens if you add each other again.",

@@ -4,8 +4,8 @@ import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { selectFailedEventIds } from '../../../state/outbox/outboxSelectors';
 import { retryAllEvents } from '../../../state/outbox/retryThunks';
 import { colors, radii, spacing } from '../../../theme/tokens';
-import { AppText } from '../../common/AppText';
-import { Button } from '../../common/Button';
+import { Button } from '../../common/controls/Button';
+import { AppText } from '../../common/typography/AppText';
 
 export function RetryAllBar({ conversationId }: { conversationId: string }) {
   const dispatch = useAppDispatch();

@@ -8,8 +8,8 @@ import type { LocalPhoto, PhotoPickResult, PhotoSource } from '../../../services
 import { useAppDispatch } from '../../../state/hooks';
 import { sendPhoto } from '../../../state/outbox/sendThunks';
 import { colors } from '../../../theme/tokens';
-import { Header } from '../../common/Header';
-import { MenuRow } from '../../common/MenuRow';
+import { Header } from '../../common/layout/Header';
+import { MenuRow } from '../../common/rows/MenuRow';
 import { PhotoPermissionMessage } from './PhotoPermissionMessage';
 import { PhotoPreview } from './PhotoPreview';
 

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../../theme/tokens';
-import { AppText } from '../../common/AppText';
+import { AppText } from '../../common/typography/AppText';
 
 /** Fills the frame of a photo that is not shown. */
 export function PhotoMessage({ icon: Icon, text }: { icon: LucideIcon; text: string }) {

@@ -2,9 +2,9 @@ import cameraImage from '@lobehub/fluent-emoji-3d/assets/1f4f8.webp';
 import { useServices } from '../../../hooks/useServices';
 import { useTask } from '../../../hooks/useTask';
 import type { PhotoSource } from '../../../services/deviceServices';
-import { Button } from '../../common/Button';
-import { Illustration } from '../../common/Illustration';
-import { SheetMessage } from '../../common/SheetMessage';
+import { Button } from '../../common/controls/Button';
+import { Illustration } from '../../common/graphics/Illustration';
+import { SheetMessage } from '../../common/sheets/SheetMessage';
 
 const TEXT_BY_SOURCE = {
   library: {

@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { LocalPhoto } from '../../../services/deviceServices';
 import { colors, radii, spacing } from '../../../theme/tokens';
-import { Button } from '../../common/Button';
+import { Button } from '../../common/controls/Button';
 import { PhotoImage } from './PhotoImage';
 
 const MAX_HEIGHT_RATIO = 0.52;

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../../state/hooks';
 import { selectUploadProgress } from '../../../state/outbox/attemptsSlice';
 import { colors, spacing } from '../../../theme/tokens';
-import { AppText } from '../../common/AppText';
-import { ProgressBar } from '../../common/ProgressBar';
+import { ProgressBar } from '../../common/indicators/ProgressBar';
+import { AppText } from '../../common/typography/AppText';
 
 export function UploadProgress({ clientId }: { clientId: string }) {
   const fraction = useAppSelector(state => selectUploadProgress(state, clientId));

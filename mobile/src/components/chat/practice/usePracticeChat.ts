@@ -1,11 +1,11 @@
+import { MASCOT_AVATAR, MASCOT_NAME } from '@poppet/animation/content/mascot';
 import { DEFAULT_PLACE_ID, findItemOfKind } from '@poppet/core';
 import { useCallback, useMemo, useState } from 'react';
 import { useOwnAvatar } from '../../../hooks/useOwnAvatar';
-import { MASCOT_AVATAR, MASCOT_NAME } from '../../../scene/mascot';
 import { createEvent, type NewContent } from '../../../state/outbox/createEvent';
 import { toSentEvent, type TimelineEvent } from '../../../state/timeline/timelineEvent';
 import type { ChatDetails } from '../chatDetails';
-import { useEventPlayer } from '../stage/useEventPlayer';
+import { useEventPlayer } from '../scene/useEventPlayer';
 
 const PRACTICE_DETAILS = {
   userId: 'user',

@@ -1,11 +1,11 @@
+import { getItemIcon } from '@poppet/animation/content/itemIcon';
 import { describeEvent } from '@poppet/core';
 import { Image } from 'expo-image';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { StyleSheet, View } from 'react-native';
-import { getItemIcon } from '../../../scene/itemIcon';
 import { formatClockTime } from '../../../text/timeText';
 import { colors, spacing } from '../../../theme/tokens';
-import { AppText } from '../../common/AppText';
+import { AppText } from '../../common/typography/AppText';
 import type { EventViewProps } from './eventViewProps';
 
 /** A change of mood or place. */

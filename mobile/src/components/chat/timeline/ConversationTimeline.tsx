@@ -9,14 +9,14 @@ import {
   selectTimelineEvents,
 } from '../../../state/timeline/timelineSelectors';
 import { loadOlderEvents } from '../../../state/timeline/timelineThunks';
-import { Deferred } from '../../common/Deferred';
-import { Sheet } from '../../common/Sheet';
+import { Deferred } from '../../common/layout/Deferred';
+import { Sheet } from '../../common/sheets/Sheet';
 import type { ChatDetails } from '../chatDetails';
 import { EmptyTimeline } from './EmptyTimeline';
 import { EventMenu } from './EventMenu';
+import type { TimelineHandlers } from './eventViewProps';
 import { HistoryStatusRow } from './HistoryStatusRow';
 import { Timeline } from './Timeline';
-import type { TimelineHandlers } from './eventViewProps';
 
 interface ConversationTimelineProps extends Pick<TimelineHandlers, 'onReplay' | 'onSendItem'> {
   conversationId: string;

@@ -4,7 +4,7 @@ import { loadingRetried } from '../../../state/sync/listenerErrorsSlice';
 import { selectLoadError } from '../../../state/sync/loadStatus';
 import { selectTimelineStatus } from '../../../state/timeline/timelineSelectors';
 import { ERROR_TEXT } from '../../../text/errorText';
-import { Button } from '../../common/Button';
+import { Button } from '../../common/controls/Button';
 import { ActionChip } from '../ActionChip';
 import type { ChatDetails } from '../chatDetails';
 import { TimelineMessage } from './TimelineMessage';

@@ -8,8 +8,8 @@ import { useAppDispatch } from '../../../state/hooks';
 import type { TimelineEvent } from '../../../state/timeline/timelineEvent';
 import { unsendEvent } from '../../../state/timeline/timelineThunks';
 import { colors, radii, spacing } from '../../../theme/tokens';
-import { AppText } from '../../common/AppText';
-import { MenuRow } from '../../common/MenuRow';
+import { MenuRow } from '../../common/rows/MenuRow';
+import { AppText } from '../../common/typography/AppText';
 import { getDisplayedText, type ChatDetails } from '../chatDetails';
 import { TimeLabel } from './TimeLabel';
 

@@ -2,9 +2,9 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet, View } from 'react-native';
 import { ERROR_TEXT } from '../../../text/errorText';
 import { colors, spacing } from '../../../theme/tokens';
-import { AppText } from '../../common/AppText';
-import { Button } from '../../common/Button';
-import { Touchable } from '../../common/Touchable';
+import { Button } from '../../common/controls/Button';
+import { Touchable } from '../../common/controls/Touchable';
+import { AppText } from '../../common/typography/AppText';
 import type { EventViewProps } from './eventViewProps';
 
 export function FailureNote({ event, details, handlers }: EventViewProps) {

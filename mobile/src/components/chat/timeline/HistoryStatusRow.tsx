@@ -1,8 +1,8 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { OlderPageStatus } from '../../../state/timeline/openChatSlice';
 import { colors, sizes } from '../../../theme/tokens';
-import { AppText } from '../../common/AppText';
-import { Button } from '../../common/Button';
+import { Button } from '../../common/controls/Button';
+import { AppText } from '../../common/typography/AppText';
 
 interface HistoryStatusRowProps {
   status: OlderPageStatus;

@@ -1,13 +1,13 @@
 import { describeEvent } from '@poppet/core';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { StyleSheet, View } from 'react-native';
-import { ItemThumbnail } from '../../../scene/ItemThumbnail';
 import { useAppSelector } from '../../../state/hooks';
 import { selectUsableGiftCount } from '../../../state/ownership/ownershipSelectors';
 import { colors, spacing } from '../../../theme/tokens';
-import { AppText } from '../../common/AppText';
-import { Button } from '../../common/Button';
-import { Touchable } from '../../common/Touchable';
+import { Button } from '../../common/controls/Button';
+import { Touchable } from '../../common/controls/Touchable';
+import { AppText } from '../../common/typography/AppText';
+import { ItemThumbnail } from '../../scene/ItemThumbnail';
 import type { EventViewProps } from './eventViewProps';
 import { getCornerStyle } from './getCornerStyle';
 

@@ -2,8 +2,8 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { colors, radii, spacing } from '../../../theme/tokens';
-import { Button } from '../../common/Button';
-import { IconButton } from '../../common/IconButton';
+import { Button } from '../../common/controls/Button';
+import { IconButton } from '../../common/controls/IconButton';
 
 /** A phone's list jumps past a tall new event, and scrolls back to it within this time. */
 const AUTOSCROLL_DURATION_MS = 350;

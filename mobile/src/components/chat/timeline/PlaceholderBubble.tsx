@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../../../theme/tokens';
-import { AppText } from '../../common/AppText';
+import { AppText } from '../../common/typography/AppText';
 
 /** Replaces an event whose content cannot be shown. */
 export function PlaceholderBubble({ text }: { text: string }) {

@@ -1,11 +1,11 @@
 import { StyleSheet, Text } from 'react-native';
 import { colors, MAX_FONT_SCALE, sizes, spacing, typography } from '../../../theme/tokens';
-import { Touchable } from '../../common/Touchable';
+import { Touchable } from '../../common/controls/Touchable';
 import { getDisplayedText } from '../chatDetails';
+import type { EventViewProps } from './eventViewProps';
 import { getCornerStyle } from './getCornerStyle';
 import { MessageLink } from './MessageLink';
 import { splitLinks } from './splitLinks';
-import type { EventViewProps } from './eventViewProps';
 import { useOpenLink } from './useOpenLink';
 
 /** In UTF-16 units. A longer row of emojis would fill the timeline at the large size. */

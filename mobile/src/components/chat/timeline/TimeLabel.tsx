@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { spacing } from '../../../theme/tokens';
-import { AppText } from '../../common/AppText';
+import { AppText } from '../../common/typography/AppText';
 import { formatEventTime } from './eventTimeText';
 
 export function TimeLabel({ time }: { time: number }) {

@@ -1,15 +1,15 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AvatarHead } from '../../../avatar/AvatarHead';
 import { colors, spacing } from '../../../theme/tokens';
-import { AppText } from '../../common/AppText';
+import { AvatarHead } from '../../avatar/AvatarHead';
+import { AppText } from '../../common/typography/AppText';
 import { AnswerButton } from './AnswerButton';
 import { EventContent } from './EventContent';
 import { isAnnouncement } from './eventRuns';
+import type { EventViewProps } from './eventViewProps';
 import { FailureNote } from './FailureNote';
 import { TimeLabel } from './TimeLabel';
-import type { EventViewProps } from './eventViewProps';
 
 const HEAD_SIZE = 28;
 const HEAD_COLUMN_WIDTH = HEAD_SIZE + spacing.sm;

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme/tokens';
-import { Skeleton, SkeletonBlock } from '../../common/Skeleton';
+import { Skeleton, SkeletonBlock } from '../../common/states/Skeleton';
 
 const BUBBLE_HEIGHT = 37;
 

@@ -1,6 +1,5 @@
-import type { EventDocument } from '@poppet/core';
+import { getCachedValue, type EventDocument } from '@poppet/core';
 import { startOfDay } from 'date-fns/startOfDay';
-import { getCachedValue } from '../../../caching/getCachedValue';
 
 const MAX_RUN_GAP_MS = 5 * 60_000;
 

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useAppSelector } from '../../../state/hooks';
 import { selectCoinBalance } from '../../../state/rewards/coinSelectors';
 import { sizes } from '../../../theme/tokens';
-import { Touchable } from '../../common/Touchable';
+import { Touchable } from '../../common/controls/Touchable';
 import { BalancePill } from './BalancePill';
 
 export function BalanceButton({ onPress }: { onPress: () => void }) {

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../../state/hooks';
 import { selectCoinBalance } from '../../../state/rewards/coinSelectors';
 import { colors, radii, spacing } from '../../../theme/tokens';
-import { AppText } from '../../common/AppText';
-import { CoinAmount } from '../../common/CoinAmount';
+import { CoinAmount } from '../../common/indicators/CoinAmount';
+import { AppText } from '../../common/typography/AppText';
 import { useAnimatedCount } from './useAnimatedCount';
 
 export function BalancePill({ label }: { label?: string }) {

@@ -1,8 +1,8 @@
 import coinImage from '@lobehub/fluent-emoji-3d/assets/1fa99.webp';
 import { useEffect, useRef } from 'react';
 import { useOwnAvatar } from '../../../hooks/useOwnAvatar';
-import { SoloAvatar, type SoloAvatarHandle } from '../../../scene/SoloAvatar';
-import { Glow } from '../../common/Glow';
+import { Glow } from '../../common/graphics/Glow';
+import { SoloAvatar, type SoloAvatarHandle } from '../../scene/SoloAvatar';
 
 const HEIGHT = 220;
 

@@ -1,15 +1,15 @@
 import moneyBagImage from '@lobehub/fluent-emoji-3d/assets/1f4b0.webp';
+import type { Gradient } from '@poppet/animation/engine/shapes/shape';
 import { STREAK_EVENT_COUNT } from '@poppet/core';
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
-import type { Gradient } from '../../../art/shape';
 import { useAppSelector } from '../../../state/hooks';
 import { selectRemainingEventCount } from '../../../state/rewards/coinSelectors';
 import { colors, radii, spacing } from '../../../theme/tokens';
-import { AppText } from '../../common/AppText';
-import { GradientFill } from '../../common/GradientFill';
-import { ProgressBar } from '../../common/ProgressBar';
-import { Touchable } from '../../common/Touchable';
+import { Touchable } from '../../common/controls/Touchable';
+import { GradientFill } from '../../common/graphics/GradientFill';
+import { ProgressBar } from '../../common/indicators/ProgressBar';
+import { AppText } from '../../common/typography/AppText';
 import { getStreakText } from './coinText';
 
 const BACKGROUND: Gradient = {

@@ -1,10 +1,10 @@
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAppSelector } from '../../../state/hooks';
 import { selectCoinBalance } from '../../../state/rewards/coinSelectors';
-import { Button } from '../../common/Button';
-import { CoinAmount } from '../../common/CoinAmount';
-import { Sheet } from '../../common/Sheet';
-import { SheetMessage } from '../../common/SheetMessage';
+import { Button } from '../../common/controls/Button';
+import { CoinAmount } from '../../common/indicators/CoinAmount';
+import { Sheet } from '../../common/sheets/Sheet';
+import { SheetMessage } from '../../common/sheets/SheetMessage';
 import { WaysToEarn } from './WaysToEarn';
 
 const TITLE = 'Earn coins';

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../../state/hooks';
 import { selectCoinBalance } from '../../../state/rewards/coinSelectors';
 import { spacing } from '../../../theme/tokens';
-import { AppText } from '../../common/AppText';
-import { Illustration } from '../../common/Illustration';
+import { Illustration } from '../../common/graphics/Illustration';
+import { AppText } from '../../common/typography/AppText';
 import { formatCoins } from './coinText';
 import { useNextRewardText } from './useNextRewardText';
 

@@ -1,8 +1,8 @@
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { ErrorState } from '../../common/ErrorState';
-import { RetryRow } from '../../common/RetryRow';
-import { RowsSkeleton } from '../../common/RowsSkeleton';
-import { ScreenList } from '../../common/ScreenList';
+import { ScreenList } from '../../common/layout/ScreenList';
+import { ErrorState } from '../../common/states/ErrorState';
+import { RetryRow } from '../../common/states/RetryRow';
+import { RowsSkeleton } from '../../common/states/RowsSkeleton';
 import { LedgerHeader } from './LedgerHeader';
 import { LedgerRow } from './LedgerRow';
 import { useCoinLedger } from './useCoinLedger';

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../common/AppText';
-import { Row } from '../../common/Row';
+import { Row } from '../../common/rows/Row';
+import { AppText } from '../../common/typography/AppText';
 import { REWARD_LABELS, type RewardReason } from './rewardLabels';
 
 interface RewardRowProps {

@@ -12,8 +12,8 @@ import {
   selectRemainingEventCount,
   selectRemainingInviteCount,
 } from '../../../state/rewards/coinSelectors';
-import { Button } from '../../common/Button';
-import { RowCard } from '../../common/RowCard';
+import { Button } from '../../common/controls/Button';
+import { RowCard } from '../../common/rows/RowCard';
 import { RewardRow } from './RewardRow';
 import { useNextRewardText } from './useNextRewardText';
 

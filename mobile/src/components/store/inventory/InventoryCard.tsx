@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import type { InventoryGift } from '../../../state/ownership/ownershipSelectors';
 import { colors, radii, spacing } from '../../../theme/tokens';
-import { AppText } from '../../common/AppText';
-import { Button } from '../../common/Button';
-import { QuantityMark } from '../../common/QuantityMark';
-import { Tag } from '../../common/Tag';
+import { Button } from '../../common/controls/Button';
+import { QuantityMark } from '../../common/indicators/QuantityMark';
+import { Tag } from '../../common/indicators/Tag';
+import { AppText } from '../../common/typography/AppText';
 import { GiftArt } from '../GiftArt';
 
 const ART_SIZE = 108;

@@ -1,19 +1,19 @@
 import giftImage from '@lobehub/fluent-emoji-3d/assets/1f381.webp';
 import { StyleSheet } from 'react-native';
-import { useBottomClearance } from '../../../hooks/useBottomClearance';
+import { useBottomPadding } from '../../../hooks/useBottomPadding';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAppSelector } from '../../../state/hooks';
 import { selectInventory } from '../../../state/ownership/ownershipSelectors';
 import { spacing } from '../../../theme/tokens';
-import { Button } from '../../common/Button';
-import { EmptyState } from '../../common/EmptyState';
-import { TileGrid } from '../../common/TileGrid';
+import { Button } from '../../common/controls/Button';
+import { EmptyState } from '../../common/states/EmptyState';
+import { TileGrid } from '../../common/tiles/TileGrid';
 import { InventoryCard } from './InventoryCard';
 
 export function InventoryGrid({ onUse }: { onUse: (itemId: string) => void }) {
   const navigation = useAppNavigation();
   const gifts = useAppSelector(selectInventory);
-  const paddingBottom = useBottomClearance();
+  const paddingBottom = useBottomPadding();
   const openStore = () => navigation.navigate('StoreOverlay', { kind: 'gift' });
 
   if (gifts.length === 0) {

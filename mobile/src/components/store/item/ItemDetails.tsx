@@ -2,9 +2,9 @@ import { listContainedItems, type Avatar, type CatalogItem } from '@poppet/core'
 import { useState } from 'react';
 import { useAppSelector } from '../../../state/hooks';
 import { selectHasItem } from '../../../state/ownership/ownershipSelectors';
-import { ConfirmButtons } from '../../common/ConfirmButtons';
-import { FormError } from '../../common/FormError';
-import { SheetMessage } from '../../common/SheetMessage';
+import { ConfirmButtons } from '../../common/controls/ConfirmButtons';
+import { FormError } from '../../common/forms/FormError';
+import { SheetMessage } from '../../common/sheets/SheetMessage';
 import { formatCoins } from '../coins/coinText';
 import { InsufficientCoins } from './InsufficientCoins';
 import { ItemHeader } from './ItemHeader';

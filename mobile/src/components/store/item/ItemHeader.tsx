@@ -6,7 +6,7 @@ import {
   selectUsableGiftCount,
 } from '../../../state/ownership/ownershipSelectors';
 import { spacing } from '../../../theme/tokens';
-import { AppText } from '../../common/AppText';
+import { AppText } from '../../common/typography/AppText';
 import { BalancePill } from '../coins/BalancePill';
 import { getCategoryText } from '../itemText';
 

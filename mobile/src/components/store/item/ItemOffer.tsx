@@ -7,9 +7,9 @@ import {
   selectOwnedItemIds,
 } from '../../../state/ownership/ownershipSelectors';
 import { spacing } from '../../../theme/tokens';
-import { AppText } from '../../common/AppText';
-import { Button } from '../../common/Button';
-import { FormError } from '../../common/FormError';
+import { Button } from '../../common/controls/Button';
+import { FormError } from '../../common/forms/FormError';
+import { AppText } from '../../common/typography/AppText';
 import { describeItem } from '../itemText';
 
 interface ItemOfferProps {

@@ -1,12 +1,12 @@
 import type { Avatar, CatalogItem } from '@poppet/core';
 import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { getSceneHeight } from '../../../scene/sceneLayout';
 import { useAppSelector } from '../../../state/hooks';
 import { selectIsForeground } from '../../../state/session/sessionSlice';
 import { radii, spacing } from '../../../theme/tokens';
 import { wearItem } from '../../closet/avatarEdits';
-import { ClosetStage } from '../../closet/ClosetStage';
+import { ClosetPreview } from '../../closet/ClosetPreview';
+import { getSceneHeight } from '../../scene/sceneLayout';
 import { Confetti } from '../Confetti';
 import { ScenePreview } from './ScenePreview';
 
@@ -28,7 +28,7 @@ export function ItemPreview({ item, avatar, isCelebrating, reservedHeight }: Ite
     Math.max(windowSize.height - reservedHeight * Math.max(windowSize.fontScale, 1), MIN_HEIGHT),
   );
   const isActive = useAppSelector(selectIsForeground);
-  // ClosetStage restarts its reaction whenever the identity of its avatar changes.
+  // ClosetPreview restarts its reaction whenever the identity of its avatar changes.
   const dressedAvatar = useMemo(
     () => (item.kind === 'closet' ? wearItem(avatar, item.slot, item.id) : avatar),
     [avatar, item],
@@ -37,7 +37,7 @@ export function ItemPreview({ item, avatar, isCelebrating, reservedHeight }: Ite
   return (
     <View style={styles.preview}>
       {item.kind === 'closet' ? (
-        <ClosetStage
+        <ClosetPreview
           avatar={dressedAvatar}
           slot={item.slot}
           reaction={isCelebrating ? 'cheer' : 'admire'}

@@ -1,5 +1,5 @@
 import type { Avatar, CatalogItem } from '@poppet/core';
-import { Sheet } from '../../common/Sheet';
+import { Sheet } from '../../common/sheets/Sheet';
 import { ChatPickerSheet } from '../ChatPickerSheet';
 import { useSendToChat } from '../useSendToChat';
 import type { StoreOrigin } from '../useStoreOrigin';

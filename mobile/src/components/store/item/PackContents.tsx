@@ -3,8 +3,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../../state/hooks';
 import { selectOwnedItemIds } from '../../../state/ownership/ownershipSelectors';
 import { spacing } from '../../../theme/tokens';
-import { CoinAmount } from '../../common/CoinAmount';
-import { Tile, TILE_INSET } from '../../common/Tile';
+import { CoinAmount } from '../../common/indicators/CoinAmount';
+import { Tile, TILE_INSET } from '../../common/tiles/Tile';
 import { ItemArt } from '../ItemArt';
 import { OwnedMark } from '../OwnedMark';
 

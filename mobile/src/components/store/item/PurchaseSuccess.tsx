@@ -2,8 +2,8 @@ import type { ItemKind } from '@poppet/core';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { spacing } from '../../../theme/tokens';
-import { Button } from '../../common/Button';
-import { SheetMessage } from '../../common/SheetMessage';
+import { Button } from '../../common/controls/Button';
+import { SheetMessage } from '../../common/sheets/SheetMessage';
 
 const TITLE = "It's yours!";
 const MESSAGES: Record<ItemKind, string> = {

@@ -1,10 +1,10 @@
+import { MASCOT_AVATAR } from '@poppet/animation/content/mascot';
 import { DEFAULT_PLACE_ID, type Avatar, type CatalogItem } from '@poppet/core';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MASCOT_AVATAR } from '../../../scene/mascot';
-import { Scene } from '../../../scene/Scene';
 import { spacing } from '../../../theme/tokens';
-import { Chip } from '../../common/Chip';
+import { Chip } from '../../common/controls/Chip';
+import { Scene } from '../../scene/Scene';
 import { usePreviewPlayer } from './usePreviewPlayer';
 
 const PARTNER = { avatar: MASCOT_AVATAR, moodId: null };

@@ -1,21 +1,24 @@
+import {
+  findRequestedClip,
+  type PlaybackRequest,
+} from '@poppet/animation/content/playback/playbackRequest';
+import type { ScenePlayer } from '@poppet/animation/content/playback/scenePlayer';
 import type { CatalogItem } from '@poppet/core';
 import { useEffect } from 'react';
-import { findCueClip, type SceneCue } from '../../../scene/player/sceneCue';
-import type { ScenePlayer } from '../../../scene/player/scenePlayer';
-import { useScenePlayer } from '../../../scene/player/useScenePlayer';
+import { useScenePlayer } from '../../scene/useScenePlayer';
 
 /** Lets the sheet finish opening. */
 const START_DELAY_MS = 300;
 const REPEAT_DELAY_MS = 700;
 
-function listPreviewCues({ kind, id: itemId }: CatalogItem): SceneCue[] {
+function listPreviewRequests({ kind, id: itemId }: CatalogItem): PlaybackRequest[] {
   // A sentence would be announced again on every repetition.
-  const cue = { from: 'user', sentence: '', itemId } as const;
-  if (kind === 'action') return [{ ...cue, type: 'action' }];
+  const request = { from: 'user', sentence: '', itemId } as const;
+  if (kind === 'action') return [{ ...request, type: 'action' }];
   if (kind !== 'gift') return [];
   return [
-    { ...cue, type: 'giftUse' },
-    { ...cue, type: 'gift', to: 'partner' },
+    { ...request, type: 'giftUse' },
+    { ...request, type: 'gift', to: 'partner' },
   ];
 }
 
@@ -29,16 +32,16 @@ export function usePreviewPlayer(
 
   useEffect(() => {
     if (!isActive) return;
-    const cues = listPreviewCues(item);
-    let timer = setTimeout(() => playCue(0), isCelebrating ? 0 : START_DELAY_MS);
+    const requests = listPreviewRequests(item);
+    let timer = setTimeout(() => enqueueRequest(0), isCelebrating ? 0 : START_DELAY_MS);
 
-    function playCue(index: number) {
-      const cue = cues[index];
-      const clip = cue && findCueClip(cue);
+    function enqueueRequest(index: number) {
+      const request = requests[index];
+      const clip = request && findRequestedClip(request);
       if (!clip) return;
-      player.playNow(cue);
+      player.playNow(request);
       timer = setTimeout(
-        () => playCue((index + 1) % cues.length),
+        () => enqueueRequest((index + 1) % requests.length),
         clip.durationMs + REPEAT_DELAY_MS,
       );
     }

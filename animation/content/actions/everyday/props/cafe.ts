@@ -1,0 +1,46 @@
+import { createVerticalGradient } from '../../../../engine/shapes/gradients';
+import type { Shape } from '../../../../engine/shapes/shape';
+
+export const WOOD = createVerticalGradient('#E8A866', '#B56A28');
+const IRON = '#7C7699';
+
+/** The top is at y = -20 and the base is at y = 48. */
+export const CAFE_TABLE: Shape[] = [
+  { type: 'path', d: 'M0 -14V34M-18 47Q0 26 18 47', stroke: IRON, strokeWidth: 5 },
+  { type: 'rect', x: -48, y: -20, width: 96, height: 9, rx: 4, fill: WOOD },
+];
+
+export const CAFE_STOOL: Shape[] = [
+  { type: 'path', d: 'M-24 10L-30 47M24 10L30 47', stroke: IRON, strokeWidth: 7 },
+  { type: 'rect', x: -44, y: 2, width: 88, height: 14, rx: 7, fill: WOOD },
+];
+
+/** The handle is on the left and the base is at y = 36. */
+export function drawMug(color: string): Shape[] {
+  return [
+    { type: 'path', d: 'M-22 -16C-52 -20 -52 22 -22 16', stroke: '#EDE8F7', strokeWidth: 10 },
+    {
+      type: 'path',
+      d: 'M-26 -30H42V18Q42 36 24 36H-8Q-26 36 -26 18Z',
+      fill: createVerticalGradient('#FFFFFF', '#DDD6EE'),
+    },
+    { type: 'rect', x: -26, y: -6, width: 68, height: 18, fill: color },
+    {
+      type: 'ellipse',
+      cx: 8,
+      cy: -30,
+      rx: 32,
+      ry: 8,
+      fill: '#6B3A1C',
+      stroke: '#FFFFFF',
+      strokeWidth: 4,
+    },
+  ];
+}
+
+/** The bowl is at the right end. */
+export const SOUP_SPOON: Shape[] = [
+  { type: 'path', d: 'M-45 0H16', stroke: '#E4E0F2', strokeWidth: 8 },
+  { type: 'ellipse', cx: 29, cy: 2, rx: 20, ry: 13, fill: '#E4E0F2' },
+  { type: 'ellipse', cx: 29, cy: -1, rx: 15, ry: 7, fill: '#FF8A3D' },
+];

@@ -1,0 +1,132 @@
+import bubblesImage from '@lobehub/fluent-emoji-3d/assets/1fae7.webp';
+import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
+import { targetReceiver, targetSender, targetWorld } from '../../../engine/clips/format/targets';
+import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { ARMS, LEGS } from '../../poses/limbs';
+import { POSES } from '../../poses/poses';
+import { BUBBLE_WAND } from '../../props/handhelds';
+import type { ActionArt } from '../actionArt';
+import { SOAP_BUBBLE } from './props/soapBubble';
+
+const BLOW_MS = 420;
+const BIG_BLOW_MS = 1020;
+const CAPTURE_MS = 1550;
+const POP_MS = 2600;
+const LAND_MS = 2820;
+
+const WAND_RING = targetSender('leadHand', { x: 18, y: -54 });
+const AROUND_RECEIVER = targetReceiver('chest', { y: -38 });
+const BLOW: PoseSpec = {
+  ...POSES.brandish,
+  expression: 'kissing',
+  torsoDegrees: 4,
+  headDegrees: -4,
+  faceOffsetX: 12,
+};
+
+export const BUBBLES: ActionArt = {
+  icon: bubblesImage,
+  durationMs: 3500,
+  keyMs: 1950,
+  sender: [
+    { atMs: BLOW_MS, holdMs: 220, pose: BLOW, advance: -70 },
+    { atMs: 900, expression: 'content', torsoDegrees: -12, squash: -0.07 },
+    { atMs: BIG_BLOW_MS, holdMs: 420, pose: BLOW, squash: 0.05, ...LEGS.lunging },
+    {
+      atMs: 1720,
+      holdMs: 380,
+      pose: POSES.brandish,
+      expression: 'laughing',
+      headDegrees: -8,
+    },
+    {
+      atMs: POP_MS - 120,
+      expression: 'smug',
+      advance: -66,
+      torsoDegrees: -10,
+      leadArm: { handShape: 'point' },
+    },
+    {
+      atMs: POP_MS,
+      ease: 'accelerate',
+      holdMs: 140,
+      pose: POSES.lunge,
+      advance: -52,
+      leadArm: { reach: targetWorld(-46, -196), handShape: 'point' },
+    },
+    { atMs: 2960, holdMs: 220, pose: POSES.giggle },
+  ],
+  receiver: [
+    { atMs: 700, moveMs: 280, holdMs: 300, pose: POSES.welcome, advance: -10 },
+    { atMs: 1300, holdMs: 250, pose: POSES.gasp },
+    {
+      atMs: 1950,
+      pose: POSES.jump,
+      expression: 'starstruck',
+      lift: 72,
+      squash: 0,
+      rootDegrees: -12,
+    },
+    { atMs: 2350, lift: 58, rootDegrees: 10, ...ARMS.raised, ...LEGS.kneeUp },
+    { atMs: POP_MS, holdMs: 80, expression: 'scared', lift: 68, rootDegrees: 0 },
+    { atMs: LAND_MS, ease: 'accelerate', pose: POSES.sit, squash: 0.16 },
+    { atMs: 2980, holdMs: 200, expression: 'laughing', squash: 0 },
+  ],
+  props: [
+    {
+      art: BUBBLE_WAND,
+      size: 96,
+      pivot: { x: 0, y: 0.34 },
+      keyframes: [{ atMs: 260, holdMs: 1900, at: targetSender('leadHand'), degrees: 16 }],
+    },
+    {
+      art: SOAP_BUBBLE,
+      size: 400,
+      exit: 'cut',
+      keyframes: [
+        { atMs: BIG_BLOW_MS, at: WAND_RING, scale: 0.1, layer: 'front' },
+        { atMs: 1330, at: targetSender('leadHand', { x: 112, y: -56 }), scale: 0.48, scaleY: 0.86 },
+        {
+          atMs: CAPTURE_MS,
+          at: AROUND_RECEIVER,
+          contact: targetReceiver('chest'),
+          scale: 1,
+          scaleY: 1,
+        },
+        ...repeatKeyframes(
+          { fromMs: 1750, toMs: POP_MS, count: 2 },
+          { scaleX: 1.04, scaleY: 0.98 },
+          { scaleX: 0.98, scaleY: 1.03 },
+        ),
+      ],
+    },
+  ],
+  effects: [
+    {
+      type: 'stream',
+      particles: [bubblesImage, SOAP_BUBBLE],
+      atMs: BLOW_MS - 80,
+      durationMs: 420,
+      at: WAND_RING,
+      to: targetWorld(170, -360),
+      count: 9,
+      size: 62,
+      spread: 200,
+      lifetimeMs: 800,
+    },
+    {
+      type: 'burst',
+      particles: [bubblesImage, SOAP_BUBBLE],
+      atMs: POP_MS,
+      at: AROUND_RECEIVER,
+      count: 7,
+      size: 56,
+      distance: 220,
+    },
+  ],
+  haptics: [
+    { atMs: CAPTURE_MS, type: 'selection' },
+    { atMs: POP_MS, type: 'light' },
+    { atMs: LAND_MS, type: 'light' },
+  ],
+};

@@ -1,0 +1,147 @@
+import topHatImage from '@lobehub/fluent-emoji-3d/assets/1f3a9.webp';
+import rabbitImage from '@lobehub/fluent-emoji-3d/assets/1f407.webp';
+import wandImage from '@lobehub/fluent-emoji-3d/assets/1fa84.webp';
+import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
+import type { Effect } from '../../../engine/clips/format/clip';
+import { targetReceiver, targetSender, targetWorld } from '../../../engine/clips/format/targets';
+import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { EFFECTS } from '../../effects/effects';
+import { drawPuff } from '../../effects/particleArt';
+import { ARMS, LEGS } from '../../poses/limbs';
+import { createClapping } from '../../poses/moves';
+import { POSES } from '../../poses/poses';
+import type { ActionArt } from '../actionArt';
+import { RABBIT_EARS } from './props/rabbitEars';
+
+const CAST_MS = 820;
+const VANISH_MS = 1120;
+const RECAST_MS = 2150;
+const RETURN_MS = 2400;
+const END_MS = 3150;
+
+const RABBIT_Y = -62;
+const WAND_TIP = targetSender('leadHand', { x: 56, y: -56 });
+const CAST: PoseSpec = {
+  ...POSES.swing,
+  expression: 'determined',
+  leadArm: { shoulderDegrees: -84, elbowDegrees: -10, layer: 'front' },
+  rearArm: ARMS.raised.rearArm,
+};
+
+function createSmoke(atMs: number): Effect {
+  return {
+    type: 'burst',
+    particles: ['#E4DEFF', '#C9A6FF'].map(drawPuff),
+    atMs: atMs - 220,
+    at: targetWorld(150, -170),
+    count: 5,
+    size: 210,
+    distance: 90,
+    lifetimeMs: 440,
+  };
+}
+
+export const MAGIC_TRICK: ActionArt = {
+  icon: topHatImage,
+  durationMs: 3500,
+  keyMs: 1700,
+  sender: [
+    { atMs: 260, pose: POSES.brandish, advance: -30 },
+    ...repeatKeyframes(
+      { fromMs: 380, toMs: CAST_MS - 110, count: 2 },
+      { torsoDegrees: -2, leadArm: { shoulderDegrees: -40 } },
+      { torsoDegrees: -10, leadArm: { shoulderDegrees: -86 } },
+    ),
+    { atMs: CAST_MS, ease: 'accelerate', holdMs: 340, pose: CAST },
+    {
+      atMs: 1420,
+      ease: 'overshoot',
+      holdMs: 280,
+      pose: POSES.welcome,
+      expression: 'laughing',
+      faceOffsetX: 0,
+    },
+    {
+      atMs: 1940,
+      holdMs: 90,
+      pose: POSES.brandish,
+      expression: 'surprised',
+      torsoDegrees: -12,
+      faceOffsetY: 6,
+      ...LEGS.kneeUp,
+    },
+    { atMs: RECAST_MS, ease: 'accelerate', holdMs: 300, pose: CAST },
+    { atMs: 2760, holdMs: END_MS - 2760, pose: POSES.brandish, expression: 'teasing' },
+  ],
+  receiver: [
+    { atMs: 260, expression: 'happy', advance: -26 },
+    ...createClapping({ fromMs: 380, toMs: 780, count: 2 }),
+    { atMs: 980, ease: 'decelerate', pose: POSES.startled },
+    { atMs: VANISH_MS, moveMs: 100, scale: 0.3, opacity: 0 },
+    { atMs: RETURN_MS, moveMs: 100, pose: POSES.land, scale: 1, opacity: 1 },
+    {
+      atMs: 2700,
+      pose: POSES.lookUp,
+      expression: 'surprised',
+      headDegrees: -4,
+      ...ARMS.clasped,
+    },
+    { atMs: 3000, arc: 22, holdMs: 150, squash: 0.06 },
+  ],
+  props: [
+    {
+      art: topHatImage,
+      worn: { by: 'sender' },
+      size: 150,
+      rotatesWithBone: true,
+      keyframes: [
+        { atMs: 220, at: targetSender('headTop', { x: -6, y: -26 }), degrees: -6 },
+        { atMs: END_MS },
+      ],
+    },
+    {
+      art: wandImage,
+      size: 112,
+      pivot: { x: -0.32, y: 0.34 },
+      keyframes: [{ atMs: 260, at: targetSender('leadHand') }, { atMs: END_MS }],
+    },
+    {
+      art: rabbitImage,
+      size: 140,
+      exit: 'cut',
+      keyframes: [
+        { atMs: VANISH_MS + 100, holdMs: 280, at: targetWorld(150, RABBIT_Y) },
+        { atMs: 1720, arc: 50, at: targetWorld(70, RABBIT_Y) },
+        { atMs: 1940, arc: 50, holdMs: 160, at: targetWorld(-10, RABBIT_Y) },
+        { atMs: RETURN_MS, arc: 70, at: targetWorld(150, -150), degrees: 360 },
+      ],
+    },
+    {
+      art: RABBIT_EARS,
+      worn: { by: 'receiver' },
+      size: 130,
+      pivot: { x: 0, y: 0.42 },
+      rotatesWithBone: true,
+      keyframes: [{ atMs: RETURN_MS + 160, at: targetReceiver('headTop') }, { atMs: END_MS }],
+    },
+  ],
+  effects: [
+    {
+      ...EFFECTS.sparkles,
+      type: 'stream',
+      atMs: CAST_MS - 60,
+      durationMs: 260,
+      at: WAND_TIP,
+      to: targetReceiver('chest'),
+      count: 4,
+      size: 50,
+      lifetimeMs: 260,
+    },
+    createSmoke(VANISH_MS),
+    createSmoke(RETURN_MS),
+  ],
+  haptics: [
+    { atMs: VANISH_MS, type: 'success' },
+    { atMs: RETURN_MS, type: 'light' },
+  ],
+};

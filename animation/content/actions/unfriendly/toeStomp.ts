@@ -1,0 +1,139 @@
+import bootImage from '@lobehub/fluent-emoji-3d/assets/1f97e.webp';
+import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
+import {
+  targetPartner,
+  targetReceiver,
+  targetSelf,
+  targetSender,
+  targetWorld,
+} from '../../../engine/clips/format/targets';
+import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { createGlowGradient } from '../../../engine/shapes/gradients';
+import { EFFECTS } from '../../effects/effects';
+import { ARMS, LEGS } from '../../poses/limbs';
+import { POSES } from '../../poses/poses';
+import type { ActionArt } from '../actionArt';
+
+const STOMP_MS = 1250;
+const RELEASE_MS = 1450;
+const HOPPING = { fromMs: 1880, toMs: 2700, count: 3 };
+
+const POINT_AT_SKY: PoseSpec = {
+  ...POSES.lookUp,
+  expression: 'surprised',
+  leadArm: { shoulderDegrees: -100, elbowDegrees: -34, handShape: 'point', layer: 'front' },
+};
+const FOOT_FORWARD: PoseSpec = { leadLeg: { hipDegrees: -24, kneeDegrees: 4 } };
+const CLUTCH_LEG: PoseSpec = {
+  expression: 'crying',
+  torsoDegrees: 3,
+  headDegrees: -10,
+  leadArm: { reach: targetSelf('knee', { x: -4, y: -14 }), handShape: 'open' },
+  rearArm: ARMS.raised.rearArm,
+  leadLeg: { hipDegrees: -92, kneeDegrees: 36 },
+};
+
+export const TOE_STOMP: ActionArt = {
+  icon: bootImage,
+  durationMs: 3100,
+  keyMs: RELEASE_MS - 20,
+  sender: [
+    { atMs: 300, ease: 'overshoot', holdMs: 220, pose: POINT_AT_SKY },
+    { atMs: 860, expression: 'smug', advance: 66, faceOffsetY: 6, ...ARMS.behindBack },
+    {
+      atMs: 1100,
+      holdMs: 60,
+      pose: LEGS.kneeUp,
+      lift: 26,
+      rootDegrees: -8,
+      advance: 84,
+      ...ARMS.flexed,
+    },
+    {
+      atMs: STOMP_MS,
+      ease: 'accelerate',
+      holdMs: RELEASE_MS - STOMP_MS,
+      pose: ARMS.swungBack,
+      expression: 'angry',
+      advance: 108,
+      torsoDegrees: -12,
+      headDegrees: -4,
+      faceOffsetY: 5,
+      squash: 0.05,
+      leadLeg: { reach: targetPartner('leadFoot', { x: 18, y: -22 }) },
+      rearLeg: LEGS.bent.rearLeg,
+    },
+    {
+      atMs: RELEASE_MS + 110,
+      ease: 'decelerate',
+      pose: POSES.stand,
+      expression: 'smug',
+      advance: 90,
+    },
+    { atMs: 1900, holdMs: 800, pose: POSES.whistle, advance: 0 },
+  ],
+  receiver: [
+    {
+      atMs: 560,
+      moveMs: 280,
+      holdMs: STOMP_MS - 560,
+      pose: POSES.lookUp,
+      faceOffsetX: -10,
+      ...FOOT_FORWARD,
+    },
+    {
+      atMs: STOMP_MS + 70,
+      ease: 'decelerate',
+      holdMs: 130,
+      expression: 'shouting',
+      squash: -0.1,
+      torsoDegrees: -9,
+      headDegrees: -5,
+      faceOffsetX: 4,
+      ...ARMS.raised,
+    },
+    {
+      atMs: 1660,
+      ease: 'decelerate',
+      pose: CLUTCH_LEG,
+      expression: 'shouting',
+      lift: 76,
+      advance: -24,
+    },
+    ...repeatKeyframes(
+      HOPPING,
+      { ease: 'accelerate', expression: 'crying', lift: 0, squash: 0.08, rootDegrees: 3 },
+      { ease: 'decelerate', lift: 28, squash: -0.04, rootDegrees: -5 },
+    ),
+  ],
+  props: [
+    {
+      art: [{ type: 'circle', r: 48, fill: createGlowGradient('#FF2D46', 1) }],
+      size: 100,
+      keyframes: [
+        { atMs: 1600, at: targetReceiver('leadFoot'), layer: 'behind' },
+        ...repeatKeyframes(HOPPING, { scale: 1.3 }, { scale: 0.8 }),
+      ],
+    },
+  ],
+  effects: [
+    {
+      ...EFFECTS.question,
+      atMs: 480,
+      at: targetReceiver('headTop', { x: -96, y: -30 }),
+      lifetimeMs: 700,
+    },
+    { ...EFFECTS.impact, atMs: STOMP_MS, at: targetWorld(66, -26), size: 130, layer: 'behind' },
+    {
+      ...EFFECTS.dizzyStars,
+      atMs: RELEASE_MS,
+      durationMs: 1300,
+      at: targetReceiver('leadFoot', { y: -30 }),
+      size: 24,
+      distance: 42,
+    },
+    { ...EFFECTS.risingNotes, atMs: 1800, at: targetSender('rearEar', { x: -24 }), spread: 30 },
+  ],
+  haptics: [{ atMs: STOMP_MS, type: 'heavy' }],
+  shakes: [{ atMs: STOMP_MS, strength: 7 }],
+};

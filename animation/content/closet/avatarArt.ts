@@ -1,0 +1,91 @@
+import {
+  DEFAULT_AVATAR,
+  getCachedValue,
+  type Avatar,
+  type AvatarSlots,
+  type OptionalSlot,
+  type RequiredSlot,
+} from '@poppet/core';
+import QuickLRU from 'quick-lru';
+import { findEntry, resolveEntry } from '../resolveEntry';
+import { BOTTOMS } from './bottoms/bottoms';
+import { EYES } from './face/eyes';
+import { FACIAL_HAIR } from './face/facialHair';
+import { GLASSES } from './face/glasses';
+import { MOUTHS } from './face/mouths';
+import { NOSES } from './face/noses';
+import { HAIR_STYLES } from './hair/hairStyles';
+import { HEADWEAR } from './headwear/headwear';
+import { createPalette, getRamp, type Palette } from './palette';
+import type { PartsById } from './partFormats';
+import { SKIN_RAMPS } from './ramps';
+import { TOPS } from './tops/tops';
+
+const MAX_CACHED_PARTS = 64;
+const ANONYMOUS_SLOTS: AvatarSlots = {
+  ...DEFAULT_AVATAR.slots,
+  eyes: 'eyes_button',
+  hair: 'hair_bald',
+};
+const ANONYMOUS_PALETTE = createPalette({
+  skin: { light: '#E6E6EE', base: '#C9C9D6', shade: '#A3A3B5' },
+  hair: { light: '#B4B4C4', base: '#9696A8', shade: '#7C7C90' },
+  eyes: { light: '#55556A', base: '#3A3A4C', shade: '#262633' },
+  top: { light: '#A5A5B8', base: '#86869B', shade: '#68687D' },
+  bottom: { light: '#77778C', base: '#5C5C70', shade: '#454557' },
+});
+
+/** The tiles of a grid differ in one part or in their pose, and share everything else. */
+const partCache = new QuickLRU<string, unknown>({ maxSize: MAX_CACHED_PARTS });
+
+function createAvatarPalette({ slots, colors }: Avatar): Palette {
+  return createPalette({
+    skin: resolveEntry(SKIN_RAMPS, slots.skin, DEFAULT_AVATAR.slots.skin),
+    hair: getRamp('hair', colors.hair),
+    eyes: getRamp('eyes', colors.eyes),
+    top: getRamp('top', colors.top),
+    bottom: getRamp('bottom', colors.bottom),
+  });
+}
+
+/** Returns the art of each slot in the avatar's colors. A null `avatar` is a gray figure. */
+export function createAvatarArt(avatar: Avatar | null) {
+  const slots = avatar?.slots ?? ANONYMOUS_SLOTS;
+  const paletteKey = JSON.stringify([slots.skin, avatar?.colors]);
+
+  /** Together with the palette, `partKey` must determine the result of `draw`. */
+  function getPart<Art>(partKey: string, draw: () => Art): Art {
+    return getCachedValue(partCache, `${paletteKey} ${partKey}`, draw) as Art;
+  }
+
+  const palette = avatar
+    ? getPart('palette', () => createAvatarPalette(avatar))
+    : ANONYMOUS_PALETTE;
+
+  function getRequiredPart<Art>(parts: PartsById<Art>, slot: RequiredSlot): Art {
+    const drawPart = resolveEntry(parts, slots[slot], DEFAULT_AVATAR.slots[slot]);
+    return getPart(`${slot} ${slots[slot]}`, () => drawPart(palette));
+  }
+
+  function getOptionalPart<Art>(parts: PartsById<Art>, slot: OptionalSlot): Art | undefined {
+    const drawPart = findEntry(parts, slots[slot]);
+    return drawPart && getPart(`${slot} ${slots[slot]}`, () => drawPart(palette));
+  }
+
+  return {
+    palette,
+    hair: getRequiredPart(HAIR_STYLES, 'hair'),
+    eyes: getRequiredPart(EYES, 'eyes'),
+    nose: getRequiredPart(NOSES, 'nose'),
+    mouth: getRequiredPart(MOUTHS, 'mouth'),
+    top: getRequiredPart(TOPS, 'top'),
+    bottom: getRequiredPart(BOTTOMS, 'bottom'),
+    headwear: getOptionalPart(HEADWEAR, 'headwear'),
+    facialHair: getOptionalPart(FACIAL_HAIR, 'facialHair'),
+    glasses: getOptionalPart(GLASSES, 'glasses'),
+    /** Equal for two avatars whose faces are drawn the same. */
+    faceKey: [paletteKey, slots.eyes, slots.nose, slots.mouth, slots.facialHair].join(),
+  };
+}
+
+export type AvatarArt = ReturnType<typeof createAvatarArt>;

@@ -1,0 +1,129 @@
+import { PIVOTS } from '../../../engine/rig/rig';
+import {
+  fillPath,
+  outlinePath,
+  strokePath,
+  strokeTapered,
+} from '../../../engine/shapes/namedShapes';
+import { createEllipsePath, transformPath } from '../../../engine/shapes/paths';
+import { BARE_SHIN_PATH, createLimbPath } from '../body/limbs';
+import { FLOWER_PATH } from '../motifs';
+import type { BottomArt, PartsById } from '../partFormats';
+import { CLOTHING_RAMPS, LEATHER_RAMP, WHITE } from '../ramps';
+import { getContrastColor, WHITE_CLOTH } from '../tops/garment';
+import { drawSeat, drawTrouserShin, drawTrouserThigh } from './legwear';
+import { drawBoot, drawDressShoe, drawSneaker } from './shoes';
+
+const SLIM_THIGH_PATH = createLimbPath(17.5, 11.8, PIVOTS.shin.y);
+
+export const TROUSERS: PartsById<BottomArt> = {
+  bottom_jeans: ({ bottom, top }) => ({
+    hips: {
+      ...drawSeat(bottom),
+      seams: strokePath('M1 0V9M-32 6Q-22 7 -19 0M33 6Q24 7 21 0', bottom.shade, 1.5),
+    },
+    thigh: {
+      ...drawTrouserThigh(bottom),
+      fade: strokeTapered('M-4 14Q-6 28 -3 44', bottom.light, 6, 0.3),
+    },
+    shin: {
+      ...drawSneaker(top.base),
+      ...drawTrouserShin(bottom),
+      cuff: strokePath('M-11 29Q0 31 11 29', bottom.light, 8),
+    },
+  }),
+  bottom_ripped_jeans: ({ bottom, skin }) => ({
+    hips: drawSeat(bottom),
+    thigh: {
+      ...drawTrouserThigh(bottom),
+      rips: outlinePath(
+        'M-9 35Q0 29 9 34Q1 43 -9 35ZM-6 23Q0 20 7 22Q0 27 -6 23Z',
+        skin.base,
+        bottom.sheen,
+        1.6,
+      ),
+      threads: strokePath('M-8 35.5H8', WHITE, 1),
+    },
+    shin: { ...drawTrouserShin(bottom), ...drawBoot(CLOTHING_RAMPS.charcoal) },
+  }),
+  bottom_joggers: ({ bottom, top }) => ({
+    hips: {
+      ...drawSeat(bottom),
+      drawstring: strokePath('M0 1Q-5 5 -4 12M0 1Q5 4 5 10', getContrastColor(bottom), 1.8),
+    },
+    thigh: {
+      ...drawTrouserThigh(bottom),
+      stripe: strokePath('M-1 12L0 38V51.5', getContrastColor(bottom), 3),
+    },
+    shin: {
+      ...drawSneaker(top.base),
+      cuff: strokePath('M-7 29H7', bottom.shade, 9),
+      ...drawTrouserShin(bottom, 'M-14.5 0A14.5 14.5 0 0 1 14.5 0Q17 20 10 26H-10Q-17 20 -14.5 0Z'),
+      stripe: strokePath('M0 0V24.5', getContrastColor(bottom), 3),
+    },
+  }),
+  bottom_suit_trousers: ({ bottom }) => ({
+    hips: drawSeat(bottom),
+    thigh: { ...drawTrouserThigh(bottom), crease: strokePath('M0 12V52', bottom.shade, 1.4) },
+    shin: {
+      ...drawDressShoe(LEATHER_RAMP),
+      ...drawTrouserShin(bottom),
+      crease: strokePath('M0 0V32', bottom.shade, 1.4),
+    },
+  }),
+  bottom_leggings: ({ bottom, top }) => ({
+    hips: drawSeat(bottom),
+    thigh: {
+      leg: fillPath(SLIM_THIGH_PATH, bottom.limb),
+      panel: strokeTapered('M-11 10Q-6 30 10 36', bottom.sheen, 4),
+    },
+    shin: {
+      leg: fillPath(BARE_SHIN_PATH, bottom.limb),
+      bands: strokePath('M-9 16L9 20M-9 21L9 25', bottom.sheen, 2),
+      ...drawSneaker(top.base),
+    },
+  }),
+  bottom_cargo_pants: ({ bottom }) => ({
+    hips: drawSeat(bottom),
+    thigh: {
+      ...drawTrouserThigh(bottom),
+      pocket: outlinePath(
+        'M-14 19H5V36Q-4 39 -14 36ZM-15 18H6V24H-15Z',
+        bottom.light,
+        bottom.shade,
+        1.4,
+      ),
+    },
+    shin: {
+      ...drawBoot(LEATHER_RAMP),
+      ...drawTrouserShin(
+        bottom,
+        'M-14.5 0A14.5 14.5 0 0 1 14.5 0Q20 20 13 24Q0 27 -13 24Q-20 20 -14.5 0Z',
+      ),
+    },
+  }),
+  bottom_flares: ({ bottom }) => ({
+    hips: drawSeat(bottom),
+    thigh: { leg: fillPath(SLIM_THIGH_PATH, bottom.limb) },
+    shin: {
+      ...drawDressShoe(CLOTHING_RAMPS.sand),
+      ...drawTrouserShin(bottom, 'M-12 0A12 12 0 0 1 12 0Q13 22 21 39Q0 45 -21 42Q-13 22 -12 0Z'),
+      patch: fillPath(
+        transformPath(FLOWER_PATH, { x: -2, y: 30, scale: 0.7 }),
+        getContrastColor(bottom),
+      ),
+    },
+  }),
+  bottom_space_boots: ({ bottom }) => ({
+    hips: drawSeat(WHITE_CLOTH),
+    thigh: {
+      ...drawTrouserThigh(WHITE_CLOTH),
+      kneePad: outlinePath(createEllipsePath(1, 37, 9, 10), bottom.base, bottom.shade, 2),
+    },
+    shin: {
+      ...drawTrouserShin(WHITE_CLOTH),
+      boot: fillPath('M-16 18H16V33C28 34 31 42 30 50H-17Z', WHITE_CLOTH.base),
+      strapsAndSole: strokePath('M-15 19H15M-15 29H15M-15 51H28', bottom.shade, 5.5),
+    },
+  }),
+};

@@ -1,0 +1,27 @@
+import { measureShapes } from '../../engine/shapes/measureShapes';
+import { drawClosetItem } from './drawClosetItem';
+import { createAvatar } from './testing/avatarFixtures';
+
+describe('drawClosetItem', () => {
+  it('shows a hair style without the headwear that would hide it', () => {
+    const drawing = drawClosetItem(
+      createAvatar({ headwear: 'headwear_hijab' }),
+      'hair',
+      'hair_bob',
+    );
+
+    expect(drawing).toEqual(drawClosetItem(createAvatar(), 'hair', 'hair_bob'));
+  });
+
+  it('omits the legs from a crop of the head', () => {
+    const { y, height } = measureShapes(drawClosetItem(createAvatar(), 'hair', 'hair_bob').shapes);
+
+    expect(y + height).toBeLessThan(300);
+  });
+
+  it('removes the equipped item for a null itemId', () => {
+    const drawing = drawClosetItem(createAvatar({ glasses: 'glasses_round' }), 'glasses', null);
+
+    expect(drawing).toEqual(drawClosetItem(createAvatar(), 'glasses', null));
+  });
+});

@@ -1,0 +1,16 @@
+import type { Avatar } from '@poppet/core';
+import type { HeadwearType } from '../../engine/clips/fitClip';
+import { createAvatarArt } from './avatarArt';
+import { RELIGIOUS_HEADWEAR } from './headwear/religiousHeadwear';
+
+export function getHeadwearType(avatar: Avatar | null): HeadwearType {
+  if (!avatar?.slots.headwear) return 'uncovered';
+  if (avatar.slots.headwear in RELIGIOUS_HEADWEAR) return 'religious';
+  return createAvatarArt(avatar).headwear?.kind === 'band' ? 'uncovered' : 'hat';
+}
+
+/** Makes room for a worn prop. Religious headwear always stays on. */
+export function removeHat(avatar: Avatar | null): Avatar | null {
+  if (!avatar || getHeadwearType(avatar) !== 'hat') return avatar;
+  return { ...avatar, slots: { ...avatar.slots, headwear: null } };
+}

@@ -1,0 +1,99 @@
+import { DEFAULT_AVATAR, type AvatarColors, type ColorSlot } from '@poppet/core';
+import { colord } from 'colord';
+import type { Gradient, GradientStop } from '../../engine/shapes/shape';
+import { resolveEntry } from '../resolveEntry';
+import { CLOTHING_RAMPS, EYE_RAMPS, HAIR_RAMPS, type Ramp } from './ramps';
+
+/** A ramp with gradients in drawing units, so that adjacent shapes join without a seam. */
+export interface Material extends Ramp {
+  /** Lighter than `light`, for specular highlights. */
+  sheen: string;
+  /** Darker than `shade`, for thin lines. */
+  crease: string;
+  surface: Gradient;
+  /** Shades a cylinder along the y axis. */
+  limb: Gradient;
+}
+
+export interface Palette {
+  skin: Material;
+  hair: Material;
+  eyes: Ramp;
+  top: Material;
+  bottom: Material;
+}
+
+/** The center of a surface's light tone, and the distance from it to the shade tone. */
+interface Lighting {
+  cx: number;
+  cy: number;
+  r: number;
+  /** The fraction of `r` at which the base tone lies. */
+  baseOffset?: number;
+}
+
+/** The light tone lies behind the eyes and mouth, where dark skin needs the contrast. */
+const HEAD_LIGHTING: Lighting = { cx: -5, cy: 4, r: 92, baseOffset: 0.62 };
+const HAIR_LIGHTING: Lighting = { cx: -26, cy: -66, r: 215, baseOffset: 0.36 };
+const HAT_LIGHTING: Lighting = { cx: -30, cy: -92, r: 130 };
+const TORSO_LIGHTING: Lighting = { cx: -12, cy: -62, r: 78 };
+const HIP_LIGHTING: Lighting = { cx: -18, cy: -4, r: 82 };
+
+const RAMPS_BY_COLOR_SLOT: Record<ColorSlot, Record<string, Ramp>> = {
+  hair: HAIR_RAMPS,
+  eyes: EYE_RAMPS,
+  top: CLOTHING_RAMPS,
+  bottom: CLOTHING_RAMPS,
+};
+
+function createStops({ light, base, shade }: Ramp, baseOffset = 0.55): GradientStop[] {
+  return [
+    { offset: 0, color: light },
+    { offset: baseOffset, color: base },
+    { offset: 1, color: shade },
+  ];
+}
+
+export function createMaterial(ramp: Ramp, { baseOffset, ...circle }: Lighting): Material {
+  return {
+    ...ramp,
+    sheen: colord(ramp.light).lighten(0.11).toHex(),
+    crease: colord(ramp.shade).darken(0.06).desaturate(0.06).toHex(),
+    surface: { type: 'radial', ...circle, stops: createStops(ramp, baseOffset), isUserSpace: true },
+    limb: {
+      type: 'linear',
+      x1: -20,
+      y1: 0,
+      x2: 20,
+      y2: 0,
+      stops: createStops(ramp),
+      isUserSpace: true,
+    },
+  };
+}
+
+export function createHatMaterial(ramp: Ramp): Material {
+  return createMaterial(ramp, HAT_LIGHTING);
+}
+
+export function createTorsoMaterial(ramp: Ramp): Material {
+  return createMaterial(ramp, TORSO_LIGHTING);
+}
+
+export function createPalette(ramps: Record<keyof Palette, Ramp>): Palette {
+  return {
+    skin: createMaterial(ramps.skin, HEAD_LIGHTING),
+    hair: createMaterial(ramps.hair, HAIR_LIGHTING),
+    eyes: ramps.eyes,
+    top: createTorsoMaterial(ramps.top),
+    bottom: createMaterial(ramps.bottom, HIP_LIGHTING),
+  };
+}
+
+export function getRamp(colorSlot: ColorSlot, colorId: AvatarColors[ColorSlot]): Ramp {
+  return resolveEntry(RAMPS_BY_COLOR_SLOT[colorSlot], colorId, DEFAULT_AVATAR.colors[colorSlot]);
+}
+
+export function getSwatchColor(colorSlot: ColorSlot, colorId: AvatarColors[ColorSlot]): string {
+  return getRamp(colorSlot, colorId).base;
+}

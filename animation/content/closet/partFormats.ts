@@ -1,0 +1,68 @@
+import type { NamedShapes } from '../../engine/shapes/namedShapes';
+import type { Palette } from './palette';
+
+/** Maps Closet item ids to their art. */
+export type PartsById<Art> = Record<string, (palette: Palette) => Art>;
+
+// Art for the head and face has its origin at the center of the head, whose radii are 71 and 66.
+// All other art has its origin at the pivot of its bone.
+
+export interface HairArt {
+  /** Behind the head. A hat replaces it. */
+  volume?: NamedShapes;
+  /** Behind the body. It shows below a hat. */
+  hanging?: NamedShapes;
+  /** Behind the head and only below a hat, where it keeps the style recognizable. */
+  belowHat?: NamedShapes;
+  /** The outline that casts a shadow on the forehead. */
+  shadowPath?: string;
+  /** In front of the head, and small enough to fit under every hat. */
+  scalp: NamedShapes;
+  /** In front of `scalp`. A hat replaces it. */
+  crown?: NamedShapes;
+  /** Replaces `crown` under a hat, and shows below its edge. */
+  hatFringe?: NamedShapes;
+  /** How far the top of this style is above that of flat hair, which is at y = -81. */
+  extraHeight?: number;
+  /** The same distance for a knot or crest on which nothing can rest. */
+  peakHeight?: number;
+}
+
+export type HeadwearArt = { front: NamedShapes } &
+  /** Stretches around the hair. */
+  (
+    | { kind: 'band' }
+    /** Rests on top of the hair, which raises it by at most `maxLift`. */
+    | { kind: 'topper'; maxLift: number }
+    /** Floats above the peak of the hair, which raises it by at most `maxLift`. */
+    | { kind: 'floating'; maxLift: number }
+    /** Replaces the upper part of the hair. */
+    | { kind: 'hat'; back?: NamedShapes }
+    /** Hides all hair. */
+    | { kind: 'wrap' }
+  );
+
+export interface FacialHairArt {
+  /** Fixed to the head, while the other shapes slide with the face. */
+  jaw?: NamedShapes;
+  behindMouth?: NamedShapes;
+  overMouth?: NamedShapes;
+}
+
+export interface SleeveArt {
+  upperArm: NamedShapes;
+  forearm: NamedShapes;
+}
+
+export interface TopArt extends SleeveArt {
+  torso: NamedShapes;
+}
+
+export interface BottomArt {
+  hips: NamedShapes;
+  thigh: NamedShapes;
+  /** Replaces `thigh` on the rear leg. */
+  rearThigh?: NamedShapes;
+  /** Includes the shoe. */
+  shin: NamedShapes;
+}

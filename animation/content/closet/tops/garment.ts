@@ -1,0 +1,99 @@
+import { PIVOTS } from '../../../engine/rig/rig';
+import {
+  fillPath,
+  outlinePath,
+  strokePath,
+  strokeTapered,
+  type NamedShapes,
+} from '../../../engine/shapes/namedShapes';
+import { createEllipsePath } from '../../../engine/shapes/paths';
+import type { Primitive } from '../../../engine/shapes/shape';
+import { BARE_FOREARM_PATH, BARE_UPPER_ARM_PATH, createLimbPath } from '../body/limbs';
+import { createTorsoMaterial, type Material } from '../palette';
+import type { SleeveArt } from '../partFormats';
+import { CLOTHING_RAMPS, INK, WHITE, type Ramp } from '../ramps';
+
+export const WHITE_CLOTH = createTorsoMaterial(CLOTHING_RAMPS.white);
+
+const TORSO_PATH =
+  'M-14 -86H14C30 -83 36 -74 36 -58L38 -8Q38 -3 33 -2Q0 5 -33 -2Q-38 -3 -38 -8L-36 -58C-36 -74 -30 -83 -14 -86Z';
+export const TUNIC_PATH =
+  'M-14 -86H14C30 -83 36 -74 36 -58Q37 -20 43 20Q0 30 -43 20Q-37 -20 -36 -58C-36 -74 -30 -83 -14 -86Z';
+export const NECKLINES = {
+  crew: 'M-15 -88H17V-80C14 -66 -12 -66 -15 -80Z',
+  vee: 'M-15 -86H19Q14 -70 2 -60Q-10 -70 -15 -86Z',
+};
+
+const UPPER_SLEEVE_PATH = createLimbPath(13, 12, PIVOTS.forearm.y);
+const LOWER_SLEEVE_PATH = 'M-12 0A12 12 0 0 1 12 0Q13 16 11 27H-11Q-13 16 -12 0Z';
+
+export function drawBodice(cloth: Material, path = TORSO_PATH): NamedShapes {
+  return {
+    bodice: fillPath(path, cloth.surface),
+    folds: strokeTapered(
+      'M-22 -66Q-21 -44 -34 -24M36 -26Q30 -16 18 -12M34 -52Q32 -44 27 -39',
+      INK,
+      3.4,
+      0.11,
+    ),
+  };
+}
+
+export function drawNeckline(path: string, skin: Ramp, trimColor: string): NamedShapes {
+  return { neckline: outlinePath(path, skin.shade, trimColor, 3.4) };
+}
+
+export function drawRibbedHem(color: string): NamedShapes {
+  return { hem: strokePath('M-33.5 -5Q0 2 33.5 -5', color, 8) };
+}
+
+export function drawLongSleeves(
+  cloth: Material,
+  cuffColor = cloth.shade,
+  details: Partial<SleeveArt> = {},
+): SleeveArt {
+  return {
+    upperArm: { sleeve: fillPath(UPPER_SLEEVE_PATH, cloth.limb), ...details.upperArm },
+    forearm: {
+      sleeve: fillPath(LOWER_SLEEVE_PATH, cloth.limb),
+      ...details.forearm,
+      cuff: strokePath('M-8 27Q0 28.5 8 27', cuffColor, 7),
+    },
+  };
+}
+
+export function drawBareArms(skin: Material, details?: NamedShapes): SleeveArt {
+  return {
+    upperArm: { arm: fillPath(BARE_UPPER_ARM_PATH, skin.limb), ...details },
+    forearm: { arm: fillPath(BARE_FOREARM_PATH, skin.limb) },
+  };
+}
+
+export function drawShortSleeves(
+  cloth: Material,
+  arm: Material,
+  trimColor = cloth.shade,
+): SleeveArt {
+  return drawBareArms(arm, {
+    sleeve: fillPath('M-13 0A13 13 0 0 1 13 0L14 20Q0 25 -14 20Z', cloth.limb),
+    trim: strokePath('M-12.8 20Q0 24.5 12.8 20', trimColor, 3),
+  });
+}
+
+/** Returns a color for prints and trim that is visible on `cloth`. */
+export function getContrastColor(cloth: Ramp): string {
+  return cloth.base === CLOTHING_RAMPS.white.base ? CLOTHING_RAMPS.denim.shade : WHITE;
+}
+
+export function drawButtons(rowYs: number[], color: string, x = 2): Primitive {
+  return fillPath(rowYs.map(y => createEllipsePath(x, y, 1.9)).join(''), color);
+}
+
+export function drawShirtCollar(color: string, edgeColor: string): Primitive {
+  return outlinePath(
+    'M-15 -84L2 -68L-8 -60Q-19 -68 -20 -80ZM19 -84L2 -68L12 -60Q23 -68 24 -80Z',
+    color,
+    edgeColor,
+    1.2,
+  );
+}

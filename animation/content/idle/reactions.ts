@@ -1,0 +1,69 @@
+import type { Clip } from '../../engine/clips/format/clip';
+import { targetSender } from '../../engine/clips/format/targets';
+import { EFFECTS } from '../effects/effects';
+import { LEGS } from '../poses/limbs';
+import { createJump, createWaving } from '../poses/moves';
+import { POSES } from '../poses/poses';
+
+/** The short clips that a `SoloAvatar` plays on demand. */
+export const REACTIONS = {
+  wave: {
+    durationMs: 1600,
+    keyMs: 300,
+    sender: [
+      { atMs: 300, ease: 'overshoot', pose: POSES.wave, ...LEGS.heelUp },
+      ...createWaving({ fromMs: 460, toMs: 1260, count: 3 }),
+    ],
+  },
+  cheer: {
+    durationMs: 1500,
+    keyMs: 440,
+    sender: [
+      ...createJump(400),
+      { atMs: 860, ease: 'overshoot', holdMs: 340, pose: POSES.pleased },
+    ],
+    effects: [
+      {
+        ...EFFECTS.confettiBurst,
+        atMs: 320,
+        at: targetSender('head'),
+        distance: 170,
+        layer: 'behind',
+      },
+    ],
+  },
+  admire: {
+    durationMs: 1200,
+    keyMs: 520,
+    sender: [
+      { atMs: 120, expression: 'happy', squash: 0.06, ...LEGS.apart },
+      { atMs: 400, ease: 'overshoot', holdMs: 500, pose: POSES.proud, expression: 'happy' },
+    ],
+    effects: [
+      {
+        ...EFFECTS.sparkleBurst,
+        atMs: 120,
+        at: targetSender('chin'),
+        distance: 160,
+        layer: 'behind',
+      },
+    ],
+  },
+  twirl: {
+    durationMs: 1500,
+    keyMs: 1000,
+    sender: [
+      { atMs: 150, pose: POSES.crouch, expression: 'content' },
+      { atMs: 370, ease: 'decelerate', pose: POSES.jump, lift: 24, facing: 'away' },
+      { atMs: 590, ease: 'accelerate', pose: POSES.land, facing: 'partner' },
+      { atMs: 840, ease: 'overshoot', holdMs: 360, pose: POSES.peace },
+    ],
+  },
+  shrug: {
+    durationMs: 1400,
+    keyMs: 600,
+    sender: [{ atMs: 320, ease: 'overshoot', holdMs: 720, pose: POSES.shrug }],
+  },
+} satisfies Record<string, Clip>;
+
+export type ReactionName = keyof typeof REACTIONS;

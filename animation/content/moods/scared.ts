@@ -1,0 +1,51 @@
+import ghostImage from '@lobehub/fluent-emoji-3d/assets/1f47b.webp';
+import type { PoseSpec } from '../../engine/clips/format/actorKeyframe';
+import { targetSender } from '../../engine/clips/format/targets';
+import { positionHand } from '../poses/hands';
+import { LEGS } from '../poses/limbs';
+import { createTrembling } from '../poses/moves';
+import type { MoodArt } from './moodArt';
+import { SWEAT_DROPS } from './sweatDrops';
+
+const QUAKING: PoseSpec = {
+  expression: 'scared',
+  squash: 0.05,
+  headDegrees: 3,
+  leadArm: positionHand(22, -18),
+  rearArm: positionHand(-18, -18),
+  ...LEGS.knockKneed,
+};
+const GHOST_HIDDEN = { at: targetSender('ground', { x: -10, y: -230 }), scale: 0.5, degrees: 0 };
+
+export const SCARED: MoodArt = {
+  icon: ghostImage,
+  isLoop: true,
+  durationMs: 5600,
+  keyMs: 1700,
+  sender: [
+    { atMs: 0, holdMs: 700, pose: QUAKING, faceOffsetX: 12 },
+    ...createTrembling({ fromMs: 800, toMs: 2700, count: 9 }),
+    { atMs: 3200, holdMs: 900, rootDegrees: 0, squash: 0, headDegrees: -7, faceOffsetX: -12 },
+    ...createTrembling({ fromMs: 4200, toMs: 4750, count: 3 }),
+  ],
+  props: [
+    {
+      art: ghostImage,
+      size: 104,
+      keyframes: [
+        { atMs: 0, layer: 'behind', ...GHOST_HIDDEN },
+        {
+          atMs: 800,
+          ease: 'overshoot',
+          at: targetSender('ground', { x: -116, y: -286 }),
+          scale: 1,
+          degrees: -20,
+        },
+        { atMs: 1700, at: targetSender('ground', { x: -114, y: -310 }), degrees: -10 },
+        { atMs: 2700, at: targetSender('ground', { x: -116, y: -286 }), degrees: -20 },
+        { atMs: 3050, ease: 'anticipate', ...GHOST_HIDDEN },
+      ],
+    },
+  ],
+  effects: [SWEAT_DROPS],
+};

@@ -1,0 +1,36 @@
+import type { Clip } from '../../engine/clips/format/clip';
+import { findActionArt, findGiftArt } from '../clipLibrary';
+import { selectGesture } from '../gestures/selectGesture';
+import { createFriendHandOver, createSelfHandOver } from '../gifts/handOver';
+
+/** The partner stands on the left, and the user on the right. */
+export type SceneSide = 'partner' | 'user';
+
+export type PlaybackRequest = {
+  from: SceneSide;
+  /** Describes the request to screen readers. A decorative request has an empty sentence. */
+  sentence: string;
+} & (
+  | { type: 'action'; itemId: string }
+  | { type: 'gift'; itemId: string; to: SceneSide }
+  | { type: 'giftUse'; itemId: string }
+  | { type: 'speech'; text: string }
+);
+
+/** Returns undefined for an item that this release does not know. */
+export function findRequestedClip(request: PlaybackRequest): Clip | undefined {
+  switch (request.type) {
+    case 'action':
+      return findActionArt(request.itemId);
+    case 'gift': {
+      const gift = findGiftArt(request.itemId);
+      const createHandOver =
+        request.to === request.from ? createSelfHandOver : createFriendHandOver;
+      return gift && createHandOver(gift.image);
+    }
+    case 'giftUse':
+      return findGiftArt(request.itemId)?.use;
+    case 'speech':
+      return selectGesture(request.text);
+  }
+}

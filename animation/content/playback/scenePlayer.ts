@@ -1,0 +1,109 @@
+import type { Clip } from '../../engine/clips/format/clip';
+import { findRequestedClip, type PlaybackRequest, type SceneSide } from './playbackRequest';
+import { createSpeech, type Speech } from './speech';
+
+const MAX_QUEUED_REQUESTS = 5;
+
+/** Covers the render between the start of a request and its first frame. */
+const PLAYBACK_GAP_MS = 80;
+
+export interface Playback {
+  /** Distinguishes two playbacks of the same request. */
+  sequenceNumber: number;
+  request: PlaybackRequest;
+  clip: Clip;
+}
+
+interface PlayerState {
+  playback: Playback | null;
+  speech: Record<SceneSide, Speech | null>;
+}
+
+const IDLE_STATE: PlayerState = { playback: null, speech: { partner: null, user: null } };
+
+/** Decides which request a `Scene` shows. A request with an unknown item id is ignored. */
+export function createScenePlayer() {
+  const listeners = new Set<() => void>();
+  const timeoutIds = new Map<SceneSide | 'playback', ReturnType<typeof setTimeout>>();
+  let state = IDLE_STATE;
+  let queue: Playback[] = [];
+  let requestCount = 0;
+
+  function setState(changes: Partial<PlayerState>): void {
+    state = { ...state, ...changes };
+    listeners.forEach(listener => listener());
+  }
+
+  function replaceTimeout(
+    key: SceneSide | 'playback',
+    callback: () => void,
+    delayMs: number,
+  ): void {
+    clearTimeout(timeoutIds.get(key));
+    timeoutIds.set(key, setTimeout(callback, delayMs));
+  }
+
+  function showSpeech({ request, sequenceNumber }: Playback): void {
+    if (request.type !== 'speech') return;
+    const setSpeech = (speech: Speech | null) =>
+      setState({ speech: { ...state.speech, [request.from]: speech } });
+    const speech = createSpeech(sequenceNumber, request.text);
+    setSpeech(speech);
+    replaceTimeout(request.from, () => setSpeech(null), speech.displayMs);
+  }
+
+  function startPlayback(playback: Playback): void {
+    replaceTimeout('playback', skip, playback.clip.durationMs + PLAYBACK_GAP_MS);
+    showSpeech(playback);
+    setState({ playback });
+  }
+
+  function createPlayback(request: PlaybackRequest): Playback | undefined {
+    const clip = findRequestedClip(request);
+    return clip && { sequenceNumber: ++requestCount, request, clip };
+  }
+
+  /** Ends the current request and starts the next one. */
+  function skip(): void {
+    clearTimeout(timeoutIds.get('playback'));
+    const playback = queue.shift();
+    if (playback) startPlayback(playback);
+    else setState({ playback: null });
+  }
+
+  /** Plays `request` after the waiting requests. A full queue drops its oldest speech, or its oldest request. */
+  function enqueue(request: PlaybackRequest): void {
+    const playback = createPlayback(request);
+    if (!playback) return;
+    if (queue.length === MAX_QUEUED_REQUESTS) {
+      const speechIndex = queue.findIndex(waiting => waiting.request.type === 'speech');
+      queue.splice(Math.max(0, speechIndex), 1);
+    }
+    if (state.playback) queue.push(playback);
+    else startPlayback(playback);
+  }
+
+  /** Replaces the current request. Speech during an action or a gift only shows its bubble. */
+  function playNow(request: PlaybackRequest): void {
+    const playback = createPlayback(request);
+    if (!playback) return;
+    const isPlayingItem = state.playback !== null && state.playback.request.type !== 'speech';
+    if (request.type === 'speech' && isPlayingItem) showSpeech(playback);
+    else startPlayback(playback);
+  }
+
+  function clear(): void {
+    timeoutIds.forEach(timeoutId => clearTimeout(timeoutId));
+    queue = [];
+    setState(IDLE_STATE);
+  }
+
+  function subscribe(listener: () => void): () => void {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  }
+
+  return { enqueue, playNow, skip, clear, subscribe, getState: () => state };
+}
+
+export type ScenePlayer = ReturnType<typeof createScenePlayer>;

@@ -1,0 +1,85 @@
+import type { PoseSpec } from '../../engine/clips/format/actorKeyframe';
+import { targetSelf } from '../../engine/clips/format/targets';
+import { ARMS, LEGS } from './limbs';
+
+export const EMOTION_POSES = {
+  pleased: { expression: 'happy', torsoDegrees: -2, headDegrees: -5, ...ARMS.out },
+  proud: { expression: 'smug', torsoDegrees: -4, headDegrees: -6, ...ARMS.onHips, ...LEGS.apart },
+  laugh: {
+    expression: 'laughing',
+    torsoDegrees: -7,
+    headDegrees: -9,
+    faceOffsetY: -4,
+    ...ARMS.onBelly,
+  },
+  giggle: {
+    expression: 'laughing',
+    torsoDegrees: 4,
+    headDegrees: 6,
+    rearArm: { reach: targetSelf('mouth', { x: -12, y: 12 }), handShape: 'open' },
+  },
+  adore: {
+    expression: 'loving',
+    torsoDegrees: -2,
+    headDegrees: -8,
+    ...ARMS.clasped,
+    ...LEGS.heelUp,
+  },
+  shy: {
+    expression: 'shy',
+    headDegrees: 9,
+    faceOffsetY: 4,
+    ...ARMS.behindBack,
+    ...LEGS.knockKneed,
+  },
+  sad: { expression: 'sad', torsoDegrees: 4, headDegrees: 9, faceOffsetY: 5, ...ARMS.limp },
+  sob: { expression: 'crying', torsoDegrees: 5, headDegrees: 6, faceOffsetY: 4, ...ARMS.onCheeks },
+  angry: { expression: 'angry', headDegrees: 4, ...ARMS.onHips, ...LEGS.apart },
+  sulk: {
+    expression: 'bored',
+    torsoDegrees: -3,
+    headDegrees: -8,
+    faceOffsetX: -8,
+    ...ARMS.crossed,
+  },
+  gasp: { expression: 'surprised', squash: -0.04, torsoDegrees: -4, ...ARMS.onCheeks },
+  startled: {
+    expression: 'surprised',
+    lift: 12,
+    squash: -0.05,
+    rootDegrees: -7,
+    headDegrees: -7,
+    leadArm: { shoulderDegrees: -40, elbowDegrees: -30, handShape: 'open' },
+    rearArm: { shoulderDegrees: 76, elbowDegrees: 44, handShape: 'open' },
+    leadLeg: { hipDegrees: -22, kneeDegrees: 36 },
+  },
+  cower: {
+    expression: 'scared',
+    squash: 0.06,
+    torsoDegrees: -9,
+    headDegrees: -6,
+    ...ARMS.guard,
+    ...LEGS.knockKneed,
+  },
+  plead: {
+    expression: 'pleading',
+    torsoDegrees: 5,
+    headDegrees: -9,
+    ...ARMS.clasped,
+    ...LEGS.kneeling,
+  },
+  dizzy: {
+    expression: 'dizzy',
+    torsoDegrees: -6,
+    headDegrees: -10,
+    ...ARMS.out,
+    ...LEGS.knockKneed,
+  },
+  think: {
+    expression: 'confused',
+    headDegrees: -7,
+    faceOffsetY: -3,
+    leadArm: ARMS.onHips.leadArm,
+    rearArm: { reach: targetSelf('chin', { x: -8, y: 4 }) },
+  },
+} satisfies Record<string, PoseSpec>;

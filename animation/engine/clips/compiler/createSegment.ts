@@ -1,0 +1,21 @@
+import type { Timing } from '../format/timing';
+import type { Segment } from '../sampler/motion';
+
+export function getHoldEndMs({ atMs, holdMs = 0 }: Timing): number {
+  return atMs + holdMs;
+}
+
+/** Returns the move into the keyframe with `timing`, which follows the one with `previous`. */
+export function createSegment<Value>(
+  previous: Timing,
+  timing: Timing,
+  value: Value,
+): Segment<Value> {
+  const { atMs, moveMs = Infinity, arc = 0 } = timing;
+  const earliestMs = getHoldEndMs(previous);
+  if (atMs < earliestMs) {
+    throw new Error(`keyframe atMs ${atMs} precedes the end of the previous one at ${earliestMs}`);
+  }
+  const ease = timing.ease ?? (arc === 0 ? 'smooth' : 'linear');
+  return { startMs: Math.max(earliestMs, atMs - moveMs), endMs: atMs, ease, arc, value };
+}

@@ -1,0 +1,117 @@
+import type { Expression, HandShape } from '../../rig/pose';
+import type { Point } from '../../shapes/shape';
+import type { ArmLayer, Bend } from '../format/actorKeyframe';
+import type { Effect, Shake, SpriteLayer } from '../format/clip';
+import type { Target } from '../format/targets';
+import type { EasingName } from '../format/timing';
+import type { ByRole, Role } from '../world';
+
+/** The move from the previous value to `value` runs from `startMs` to `endMs`. */
+export interface Segment<Value> {
+  startMs: number;
+  endMs: number;
+  ease: EasingName;
+  arc: number;
+  value: Value;
+}
+
+export interface Track<Value> {
+  initialValue: Value;
+  segments: Segment<Value>[];
+}
+
+export interface LimbGoal {
+  target: Target;
+  bend: Bend;
+  isContact: boolean;
+}
+
+export interface LimbSolution {
+  upperDegrees: number;
+  lowerDegrees: number;
+  lengthScale: number;
+}
+
+/** With a `goal`, inverse kinematics replaces the two angles. */
+export interface LimbValue {
+  upperDegrees: number;
+  lowerDegrees: number;
+  goal: LimbGoal | null;
+  /** The solved limb at the one end of the move into this value that has a goal. */
+  frozenGoal?: LimbSolution;
+}
+
+export interface ArmValue extends LimbValue {
+  wristDegrees: number;
+  handShape: HandShape;
+  layer: ArmLayer;
+}
+
+export interface ActorValue {
+  expression: Expression;
+  facing: 'partner' | 'away';
+  travel: 'step' | 'slide';
+  advance: number;
+  lift: number;
+  squash: number;
+  scale: number;
+  opacity: number;
+  rootDegrees: number;
+  torsoDegrees: number;
+  headDegrees: number;
+  faceOffsetX: number;
+  faceOffsetY: number;
+  leadArm: ArmValue;
+  rearArm: ArmValue;
+  leadLeg: LimbValue;
+  rearLeg: LimbValue;
+}
+
+export type LegName = 'leadLeg' | 'rearLeg';
+
+export interface PropValue {
+  at: Target;
+  /** The fixed point where a throw into this value starts. */
+  releasePoint: Point | null;
+  degrees: number;
+  scale: number;
+  scaleX: number;
+  scaleY: number;
+  opacity: number;
+  layer: SpriteLayer;
+}
+
+export interface PropMotion {
+  track: Track<PropValue>;
+  /** In rig units. */
+  pivot: Point;
+  rotatesWithBone: boolean;
+  hasText: boolean;
+}
+
+export interface Emitter {
+  type: Effect['type'];
+  origin: Target;
+  destination: Target;
+  startMs: number;
+  /** No particle is emitted after this time. */
+  endMs: number;
+  lifetimeMs: number;
+  count: number;
+  distance: number;
+  spread: number;
+  spinDegrees: number;
+  layer: SpriteLayer;
+}
+
+/** Everything that the sampler reads. It is plain data, because it is copied to the UI thread. */
+export interface Motion {
+  durationMs: number;
+  keyMs: number;
+  hasReceiver: boolean;
+  actors: ByRole<Track<ActorValue>>;
+  inFront: { atMs: number; role: Role }[];
+  props: PropMotion[];
+  emitters: Emitter[];
+  shakes: Shake[];
+}

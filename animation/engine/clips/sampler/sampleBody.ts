@@ -1,0 +1,78 @@
+import type { ArmName, ArmPose, LegPose, Pose } from '../../rig/pose';
+import type { ActorState } from './frame';
+import { getRootOffsetY } from './grounding';
+import { clampNumber, mixNumbers } from './interpolation';
+import type { ActorValue, LegName } from './motion';
+import type { TrackPosition } from './seekTrack';
+import { addSteps } from './stepping';
+
+const TURN_MS = 150;
+const MIN_TURN_WIDTH = 0.6;
+const MIN_SCALE = 0.01;
+
+/** Maps a linear blend of -1 and 1 to a width that never collapses to a line. */
+export function getTurnWidth(linearTurn: number): number {
+  'worklet';
+  return (linearTurn < 0 ? -1 : 1) * mixNumbers(MIN_TURN_WIDTH, 1, Math.abs(linearTurn));
+}
+
+function sampleTurn({ from, to, elapsedMs, moveMs }: TrackPosition<ActorValue>): number {
+  'worklet';
+  const finalTurn = to.facing === 'partner' ? 1 : -1;
+  if (from.facing === to.facing) return finalTurn;
+  const progress = Math.min(1, elapsedMs / Math.min(TURN_MS, moveMs));
+  return getTurnWidth(mixNumbers(-finalTurn, finalTurn, progress));
+}
+
+function sampleArm(position: TrackPosition<ActorValue>, name: ArmName): ArmPose {
+  'worklet';
+  const { from, to, nearest, weight } = position;
+  return {
+    shoulderDegrees: mixNumbers(from[name].upperDegrees, to[name].upperDegrees, weight),
+    elbowDegrees: mixNumbers(from[name].lowerDegrees, to[name].lowerDegrees, weight),
+    wristDegrees: mixNumbers(from[name].wristDegrees, to[name].wristDegrees, weight),
+    lengthScale: 1,
+    handShape: nearest[name].handShape,
+  };
+}
+
+function sampleLeg({ from, to, weight }: TrackPosition<ActorValue>, name: LegName): LegPose {
+  'worklet';
+  return {
+    hipDegrees: mixNumbers(from[name].upperDegrees, to[name].upperDegrees, weight),
+    kneeDegrees: mixNumbers(from[name].lowerDegrees, to[name].lowerDegrees, weight),
+  };
+}
+
+/** Returns the state of an avatar before its limbs reach for their goals. */
+export function sampleBody(position: TrackPosition<ActorValue>): ActorState {
+  'worklet';
+  const { from, to, nearest, weight } = position;
+  const pose: Pose = {
+    expression: nearest.expression,
+    rootOffsetX: 0,
+    rootOffsetY: 0,
+    rootDegrees: mixNumbers(from.rootDegrees, to.rootDegrees, weight),
+    torsoDegrees: mixNumbers(from.torsoDegrees, to.torsoDegrees, weight),
+    headDegrees: mixNumbers(from.headDegrees, to.headDegrees, weight),
+    faceOffsetX: mixNumbers(from.faceOffsetX, to.faceOffsetX, weight),
+    faceOffsetY: mixNumbers(from.faceOffsetY, to.faceOffsetY, weight),
+    leadArm: sampleArm(position, 'leadArm'),
+    rearArm: sampleArm(position, 'rearArm'),
+    leadLeg: sampleLeg(position, 'leadLeg'),
+    rearLeg: sampleLeg(position, 'rearLeg'),
+  };
+  addSteps(pose, position);
+  const lift = mixNumbers(from.lift, to.lift, weight) + position.arcOffset;
+  pose.rootOffsetY = getRootOffsetY(pose, lift);
+  return {
+    pose,
+    advance: mixNumbers(from.advance, to.advance, weight),
+    turn: sampleTurn(position),
+    squash: mixNumbers(from.squash, to.squash, weight),
+    scale: Math.max(MIN_SCALE, mixNumbers(from.scale, to.scale, weight)),
+    opacity: clampNumber(mixNumbers(from.opacity, to.opacity, weight), 0, 1),
+    leadArmLayer: nearest.leadArm.layer,
+    rearArmLayer: nearest.rearArm.layer,
+  };
+}

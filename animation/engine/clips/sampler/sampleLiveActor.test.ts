@@ -1,0 +1,39 @@
+import { compileClip } from '../compiler/compileClip';
+import { createTestClip, sampleTestClip } from '../testing/sampleTestClip';
+import { sampleLiveActor } from './sampleLiveActor';
+
+const loop = compileClip(
+  createTestClip({ isLoop: true, sender: [{ atMs: 0, expression: 'sad' }] }),
+).motion;
+const RESTING = { loop, direction: 1, role: null, isStill: false, blend: null };
+const CLIP_FRAME = sampleTestClip(
+  { sender: [{ atMs: 500, advance: 80, expression: 'happy' }] },
+  500,
+);
+
+it('keeps an avatar without a role in its mood during a clip', () => {
+  expect(sampleLiveActor(RESTING, CLIP_FRAME, 0).actor.state.pose.expression).toBe('sad');
+});
+
+it('hides the sprites of the mood while the avatar has a role', () => {
+  expect(sampleLiveActor({ ...RESTING, role: 'sender' }, CLIP_FRAME, 0).loopOpacity).toBe(0);
+});
+
+it('blends an interrupted clip into the mood', () => {
+  const from = sampleLiveActor({ ...RESTING, role: 'sender' }, CLIP_FRAME, 1000);
+  const source = { ...RESTING, blend: { from, startMs: 1000 } };
+
+  const advances = [1000, 1130, 1260].map(
+    clockMs => sampleLiveActor(source, null, clockMs).actor.state.advance,
+  );
+
+  expect(advances).toEqual([80, 40, 0]);
+});
+
+it('blinks the two avatars at different times', () => {
+  const blinks = [1, -1].map(
+    direction => sampleLiveActor({ ...RESTING, direction }, null, 3650).isBlinking,
+  );
+
+  expect(blinks).toEqual([true, false]);
+});

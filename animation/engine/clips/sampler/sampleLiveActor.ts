@@ -1,0 +1,72 @@
+import type { Direction, Role } from '../world';
+import { applyEasing } from './easing';
+import type { ActorFrame, ActorState, ClipFrame, SpriteFrame } from './frame';
+import { mixNumbers } from './interpolation';
+import { mixActorStates } from './mixActorStates';
+import type { Motion } from './motion';
+import { positionActor } from './positionActor';
+import { sampleClip } from './sampleClip';
+
+const BLEND_MS = 260;
+const BREATH_MS = 3400;
+const BREATH_SQUASH = 0.008;
+const BLINK_INTERVAL_MS = 3700;
+const BLINK_MS = 130;
+
+/** The avatar on the right runs ahead and faster, so that the two never move in step. */
+const RIGHT_SIDE_OFFSET_MS = 1300;
+const RIGHT_SIDE_SPEED = 1.07;
+
+export interface LiveActorFrame {
+  actor: ActorFrame;
+  isInFront: boolean;
+  isBlinking: boolean;
+  loopSprites: SpriteFrame[];
+  /** The sprites of the loop fade out while the avatar takes part in a clip. */
+  loopOpacity: number;
+}
+
+export interface LiveActorSource {
+  loop: Motion;
+  direction: Direction;
+  /** The avatar's role in the current clip. */
+  role: Role | null;
+  /** Shows the key moment of the loop instead of playing it. */
+  isStill: boolean;
+  /** The frame that was shown when the source last changed. */
+  blend: { from: LiveActorFrame; startMs: number } | null;
+}
+
+function addBreath(state: ActorState, timeMs: number): ActorState {
+  'worklet';
+  const breath = Math.sin((timeMs / BREATH_MS) * 2 * Math.PI);
+  return { ...state, squash: state.squash + breath * BREATH_SQUASH };
+}
+
+/** Returns a live avatar, which follows `clipFrame` if it has a role and its loop otherwise. */
+export function sampleLiveActor(
+  { loop, direction, role, isStill, blend }: LiveActorSource,
+  clipFrame: ClipFrame | null,
+  clockMs: number,
+): LiveActorFrame {
+  'worklet';
+  const clipActor = role && clipFrame ? clipFrame.actors[role] : null;
+  // The avatar on the right is listed last, so it is in front without a change of its depths.
+  const isInFront = direction === 1 && clipFrame?.frontRole === role;
+  const weight = blend ? applyEasing('smooth', (clockMs - blend.startMs) / BLEND_MS) : 1;
+  if (clipActor && weight === 1) {
+    return { actor: clipActor, isInFront, isBlinking: false, loopSprites: [], loopOpacity: 0 };
+  }
+
+  const timeMs = direction === 1 ? clockMs : clockMs * RIGHT_SIDE_SPEED + RIGHT_SIDE_OFFSET_MS;
+  const loopFrame = sampleClip(loop, isStill ? loop.keyMs : timeMs, direction);
+  const state = clipActor ? clipActor.state : addBreath(loopFrame.actors.sender.state, timeMs);
+  const from = blend && weight < 1 ? blend.from : null;
+  return {
+    actor: positionActor(from ? mixActorStates(from.actor.state, state, weight) : state, direction),
+    isInFront,
+    isBlinking: !isStill && timeMs % BLINK_INTERVAL_MS > BLINK_INTERVAL_MS - BLINK_MS,
+    loopSprites: loopFrame.sprites,
+    loopOpacity: mixNumbers(from?.loopOpacity ?? 0, clipActor ? 0 : 1, weight),
+  };
+}

@@ -1,0 +1,60 @@
+import { locateExtremities } from '../../stills/measureStill';
+import { compileClip } from '../compiler/compileClip';
+import type { Clip, Loop } from '../format/clip';
+import type { Motion } from '../sampler/motion';
+import { sampleClip } from '../sampler/sampleClip';
+import { WORLD_BOUNDS } from '../world';
+import { findMissedContacts } from './findMissedContacts';
+import { findMissedPropContacts } from './findMissedPropContacts';
+
+export const MAX_CLIP_SPRITES = 18;
+const MAX_LOOP_SPRITES = 4;
+const MIN_RETURN_MS = 150;
+const SAMPLE_INTERVAL_MS = 40;
+
+function findWorldOverflow(motion: Motion): string[] {
+  let worst = { overflow: 0, description: '' };
+  for (let timeMs = 0; timeMs <= motion.durationMs; timeMs += SAMPLE_INTERVAL_MS) {
+    const frame = sampleClip(motion, timeMs, 1);
+    for (const owner of ['sender', 'receiver'] as const) {
+      for (const { anchor, x, y, radius } of locateExtremities(frame, owner)) {
+        const overflow = Math.round(
+          radius + Math.max(Math.abs(x) + WORLD_BOUNDS.x, WORLD_BOUNDS.y - y),
+        );
+        if (overflow <= worst.overflow) continue;
+        worst = {
+          overflow,
+          description: `${owner} ${anchor} is ${overflow} outside the scene at ${timeMs} ms`,
+        };
+      }
+    }
+  }
+  return worst.overflow > 0 ? [worst.description] : [];
+}
+
+function findAbruptEnding(clip: Clip): string[] {
+  const endTimes = [...clip.sender, ...(clip.receiver ?? [])].map(
+    ({ atMs, holdMs = 0 }) => atMs + holdMs,
+  );
+  const returnMs = clip.durationMs - Math.max(...endTimes);
+  return returnMs < MIN_RETURN_MS
+    ? [`the return to rest takes ${returnMs} ms, less than ${MIN_RETURN_MS}`]
+    : [];
+}
+
+/** Returns one sentence for each rule of the clip format that `clip` breaks. */
+export function findClipProblems(clip: Clip | Loop): string[] {
+  const { motion, sprites } = compileClip(clip);
+  const isLoop = 'isLoop' in clip;
+  const maxSprites = isLoop ? MAX_LOOP_SPRITES : MAX_CLIP_SPRITES;
+  return [
+    ...findMissedContacts(motion),
+    ...findMissedPropContacts(clip),
+    ...(isLoop ? [] : findMissedPropContacts({ ...clip, props: clip.shieldedProps })),
+    ...findWorldOverflow(motion),
+    ...(isLoop ? [] : findAbruptEnding(clip)),
+    ...(sprites.length > maxSprites
+      ? [`${sprites.length} props and particles exceed ${maxSprites}`]
+      : []),
+  ];
+}

@@ -1,0 +1,6 @@
+import type { Pose } from './pose';
+
+export interface LivePose {
+  pose: Pose;
+  isBlinking: boolean;
+}

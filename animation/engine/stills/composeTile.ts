@@ -1,0 +1,32 @@
+import { compileClip } from '../clips/compiler/compileClip';
+import type { Clip } from '../clips/format/clip';
+import { filterProps } from '../clips/format/filterProps';
+import { sampleClip } from '../clips/sampler/sampleClip';
+import type { ByRole, Direction } from '../clips/world';
+import type { AvatarLayer } from '../rig/avatarLayer';
+import type { Bounds } from '../shapes/shape';
+import { composeStill, type StillLayer } from './composeStill';
+import { measureStill } from './measureStill';
+
+const MOOD_TILE = { y: -448, width: 344, height: 464 };
+
+/** Every mood has the same size and ground line, so a grid shows the avatar at one scale. */
+function getMoodTileBounds({ x, width }: Bounds): Bounds {
+  return { ...MOOD_TILE, x: x + (width - MOOD_TILE.width) / 2 };
+}
+
+/** Returns the key moment of `clip`, cropped to the avatars that take part in it. */
+export function composeTile(
+  clip: Clip,
+  layersByRole: ByRole<AvatarLayer[]>,
+  direction: Direction,
+): { layers: StillLayer[]; bounds: Bounds } {
+  const { motion, sprites } = compileClip(filterProps(clip, prop => !prop.isLighting));
+  const frame = sampleClip(motion, motion.keyMs, direction);
+  const visibleLayers = motion.hasReceiver ? layersByRole : { sender: layersByRole.sender };
+  const bounds = measureStill(frame, sprites, visibleLayers);
+  return {
+    layers: composeStill(frame, sprites, visibleLayers),
+    bounds: 'isLoop' in clip ? getMoodTileBounds(bounds) : bounds,
+  };
+}

@@ -1,0 +1,17 @@
+import { getCachedValue } from '@poppet/core';
+import type { AvatarLayer } from '../rig/avatarLayer';
+import { measureShapes } from '../shapes/measureShapes';
+import type { Bounds } from '../shapes/shape';
+
+const boundsByLayers = new WeakMap<AvatarLayer[], Bounds>();
+
+/** Returns the bounds of the head with its hair and headwear, on the head bone. It is memoized. */
+export function measureHead(layers: AvatarLayer[]): Bounds {
+  return getCachedValue(boundsByLayers, layers, () =>
+    measureShapes(
+      layers.flatMap(layer =>
+        layer.kind === 'static' && layer.bone === 'head' ? layer.shapes : [],
+      ),
+    ),
+  );
+}

@@ -1,0 +1,27 @@
+import type { ByRole } from '@poppet/animation/engine/clips/world';
+import type { Avatar } from '@poppet/core';
+import { SAMPLE_AVATARS } from '../sampleAvatars';
+
+const { ruby, theo, mika, noor, sam } = SAMPLE_AVATARS;
+
+function replaceSlots(avatar: Avatar, slots: Partial<Avatar['slots']>): Avatar {
+  return { ...avatar, slots: { ...avatar.slots, ...slots } };
+}
+
+const AVATAR_PAIRS: Record<string, ByRole<Avatar>> = {
+  plain: { sender: ruby, receiver: theo },
+  religious: {
+    sender: replaceSlots(sam, { headwear: 'headwear_turban', glasses: 'glasses_square' }),
+    receiver: replaceSlots(noor, { headwear: 'headwear_hijab', bottom: 'bottom_long_skirt' }),
+  },
+  tall: {
+    sender: replaceSlots(mika, { headwear: 'headwear_wizard_hat', bottom: 'bottom_long_skirt' }),
+    receiver: replaceSlots(theo, { hair: 'hair_afro', facialHair: 'facial_hair_long_beard' }),
+  },
+};
+
+export function getAvatarPair(name: string, isSwapped: boolean): ByRole<Avatar> {
+  const pair = AVATAR_PAIRS[name];
+  if (!pair) throw new Error(`pair ${name} is not one of ${Object.keys(AVATAR_PAIRS).join(', ')}`);
+  return isSwapped ? { sender: pair.receiver, receiver: pair.sender } : pair;
+}

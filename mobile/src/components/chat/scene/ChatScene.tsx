@@ -1,0 +1,99 @@
+import type { ScenePlayer } from '@poppet/animation/content/playback/scenePlayer';
+import { findItemOfKind, UNKNOWN_ITEM_TEXT } from '@poppet/core';
+import Share from 'lucide-react-native/icons/share';
+import { memo, useMemo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
+import { useServices } from '../../../hooks/useServices';
+import { colors, radii, spacing } from '../../../theme/tokens';
+import { IconButton } from '../../common/controls/IconButton';
+import { Wordmark } from '../../common/graphics/Wordmark';
+import { Scene } from '../../scene/Scene';
+import type { ChatDetails } from '../chatDetails';
+import type { InputPanel } from '../useInputPanel';
+import { PlaceLabel } from './PlaceLabel';
+import { SceneTapTarget } from './SceneTapTarget';
+import { useScreenshot } from './useScreenshot';
+
+interface ChatSceneProps {
+  details: ChatDetails;
+  inputPanel: InputPanel;
+  player: ScenePlayer;
+  placeId: string;
+  isNight: boolean;
+  moodId: string | null;
+  partnerMoodId: string | null;
+  isPartnerTyping?: boolean;
+}
+
+/** The scene with its controls. */
+export const ChatScene = memo(function ChatScene({
+  details: { avatar, partnerAvatar, partnerName },
+  inputPanel,
+  moodId,
+  partnerMoodId,
+  ...sceneProps
+}: ChatSceneProps) {
+  const { width } = useWindowDimensions();
+  const { hapticsService } = useServices();
+  const isActive = useIsScreenActive();
+  const { viewRef, shareScreenshot, isSharing } = useScreenshot();
+  const members = useMemo(
+    () => ({ user: { avatar, moodId }, partner: { avatar: partnerAvatar, moodId: partnerMoodId } }),
+    [avatar, moodId, partnerAvatar, partnerMoodId],
+  );
+  const placeName = findItemOfKind('place', sceneProps.placeId)?.name ?? UNKNOWN_ITEM_TEXT;
+  const placeText = sceneProps.isNight ? `${placeName} · night` : placeName;
+
+  return (
+    <View style={styles.frame}>
+      <View ref={viewRef} collapsable={false} style={styles.screenshotArea}>
+        <Scene
+          {...sceneProps}
+          {...members}
+          width={width}
+          isActive={isActive}
+          accessibilityLabel={`You and ${partnerName}: ${placeText}`}
+          collapseProgress={inputPanel.collapseProgress}
+          onHaptic={hapticsService.playHaptic}
+        />
+        {isSharing && (
+          <View style={styles.wordmark}>
+            <Wordmark width={52} />
+          </View>
+        )}
+      </View>
+      <SceneTapTarget player={sceneProps.player} inputPanel={inputPanel} />
+      {!inputPanel.isSceneCollapsed && !isSharing && (
+        <>
+          {!sceneProps.isPartnerTyping && (
+            <PlaceLabel name={placeName} isNight={sceneProps.isNight} player={sceneProps.player} />
+          )}
+          <IconButton
+            icon={Share}
+            variant="overlay"
+            accessibilityLabel="Share a screenshot"
+            onPress={shareScreenshot}
+            style={styles.shareButton}
+          />
+        </>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  frame: { borderRadius: radii.scene, overflow: 'hidden' },
+  screenshotArea: { backgroundColor: colors.cardBackground },
+  wordmark: {
+    position: 'absolute',
+    right: 10,
+    bottom: 10,
+    paddingHorizontal: 10,
+    paddingTop: 6,
+    paddingBottom: spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: colors.accentFill,
+  },
+  shareButton: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
+});

@@ -1,0 +1,66 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, type LayoutRectangle } from 'react-native';
+import { spacing } from '../../../theme/tokens';
+import { Chip } from './Chip';
+
+interface ChipTabsProps<Id extends string> {
+  tabs: readonly { id: Id; label: string }[];
+  selectedId: Id;
+  /** Reduces the spacing, so that a short row fits a narrow window. */
+  isDense?: boolean;
+  onSelect: (id: Id) => void;
+}
+
+/** A horizontal row of chips that keeps the selected chip centered. */
+export function ChipTabs<Id extends string>({
+  tabs,
+  selectedId,
+  isDense = false,
+  onSelect,
+}: ChipTabsProps<Id>) {
+  const scrollView = useRef<ScrollView>(null);
+  const windowWidth = useWindowDimensions().width;
+  const centerXById = useRef(new Map<Id, number>());
+
+  function centerSelectedChip() {
+    const centerX = centerXById.current.get(selectedId);
+    if (centerX === undefined) return;
+    scrollView.current?.scrollTo({ x: Math.max(0, centerX - windowWidth / 2) });
+  }
+
+  function saveCenterX(id: Id, { x, width }: LayoutRectangle) {
+    centerXById.current.set(id, x + width / 2);
+    if (id === selectedId) centerSelectedChip();
+  }
+
+  const followSelection = useEffectEvent(centerSelectedChip);
+  useEffect(() => followSelection(), [selectedId, windowWidth]);
+
+  return (
+    <ScrollView
+      ref={scrollView}
+      role="tablist"
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={isDense ? styles.denseContent : styles.content}
+    >
+      {tabs.map(({ id, label }) => (
+        <Chip
+          key={id}
+          label={label}
+          isSelected={id === selectedId}
+          onPress={() => onSelect(id)}
+          onLayout={event => saveCenterX(id, event.nativeEvent.layout)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 0, flexShrink: 0 },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  denseContent: { gap: spacing.xs, paddingHorizontal: spacing.md },
+});

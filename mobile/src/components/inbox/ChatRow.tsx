@@ -1,0 +1,68 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import type { Chat } from '../../state/chats/chat';
+import { useAppSelector } from '../../state/hooks';
+import { selectUserId } from '../../state/session/sessionSlice';
+import { formatElapsedTime } from '../../text/timeText';
+import { colors, spacing } from '../../theme/tokens';
+import { CountBadge } from '../common/indicators/CountBadge';
+import { Tag } from '../common/indicators/Tag';
+import { ListRow } from '../common/rows/ListRow';
+import { AppText } from '../common/typography/AppText';
+import { MoodHead } from '../scene/MoodHead';
+import { getChatSummary } from './chatSummary';
+import { ChatSummaryLine } from './ChatSummaryLine';
+
+export const CHAT_HEAD_SIZE = 58;
+
+export const ChatRow = memo(function ChatRow({
+  chat,
+  currentTime,
+}: {
+  chat: Chat;
+  currentTime: number;
+}) {
+  const navigation = useAppNavigation();
+  const summary = getChatSummary(chat, useAppSelector(selectUserId));
+  const { partner, unreadCount } = chat;
+  const elapsedTime = formatElapsedTime(chat.lastEventAt, currentTime);
+  const unreadLabel = unreadCount > 0 ? `, ${unreadCount} unread` : '';
+
+  return (
+    <ListRow
+      accessibilityLabel={`Chat with ${partner.displayName}, ${summary}${unreadLabel}, ${elapsedTime}`}
+      onPress={() => navigation.navigate('Chat', { conversationId: chat.id })}
+    >
+      <MoodHead avatar={partner.avatar} moodId={partner.mood} size={CHAT_HEAD_SIZE} />
+      <View style={styles.text}>
+        <View style={styles.line}>
+          <AppText variant="bodyStrong" numberOfLines={1} style={styles.shrinkable}>
+            {partner.displayName}
+          </AppText>
+          {chat.isMuted && <BellOff size={14} color={colors.textSecondary} />}
+        </View>
+        <View style={styles.line}>
+          {chat.isMatch && chat.status === 'active' && <Tag label="New match" />}
+          <View style={styles.shrinkable}>
+            <ChatSummaryLine chat={chat} summary={summary} />
+          </View>
+        </View>
+      </View>
+      <View style={styles.status}>
+        <AppText variant="caption" color="textSecondary">
+          {elapsedTime}
+        </AppText>
+        <CountBadge count={unreadCount} />
+      </View>
+    </ListRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  text: { flex: 1, gap: 3 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  shrinkable: { flexShrink: 1 },
+  status: { alignItems: 'flex-end', gap: spacing.xs },
+});

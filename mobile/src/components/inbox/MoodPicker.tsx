@@ -1,0 +1,66 @@
+import { ITEMS_BY_KIND } from '@poppet/core';
+import { useWindowDimensions, View } from 'react-native';
+import { useOwnAvatar } from '../../hooks/useOwnAvatar';
+import { useServices } from '../../hooks/useServices';
+import { useToast } from '../../hooks/useToast';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { selectOwnedItemIds } from '../../state/ownership/ownershipSelectors';
+import { selectOwnMood } from '../../state/user/userSelectors';
+import { setOwnMood } from '../../state/user/userThunks';
+import { Button } from '../common/controls/Button';
+import { Header } from '../common/layout/Header';
+import { Tile } from '../common/tiles/Tile';
+import { TileGrid, useTileArtSize } from '../common/tiles/TileGrid';
+import { ItemThumbnail } from '../scene/ItemThumbnail';
+
+const HEIGHT_RATIO = 0.62;
+
+export function MoodPicker({ onClose }: { onClose: () => void }) {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const { hapticsService } = useServices();
+  const { showError } = useToast();
+  const avatar = useOwnAvatar();
+  const moodId = useAppSelector(selectOwnMood);
+  const ownedItemIds = useAppSelector(selectOwnedItemIds);
+  const artSize = useTileArtSize();
+  const height = useWindowDimensions().height * HEIGHT_RATIO;
+
+  function selectMood(itemId: string | null) {
+    hapticsService.playHaptic('selection');
+    dispatch(setOwnMood(itemId)).catch(showError);
+    onClose();
+  }
+
+  return (
+    <View style={{ height }}>
+      <Header title="Your mood" titleVariant="heading">
+        {moodId !== null && (
+          <Button
+            label="Clear"
+            accessibilityLabel="Clear mood"
+            variant="text"
+            size="compact"
+            onPress={() => selectMood(null)}
+          />
+        )}
+        <Button
+          label="More"
+          accessibilityLabel="More moods"
+          variant="secondary"
+          size="compact"
+          onPress={() => navigation.navigate('StoreOverlay', { kind: 'mood' })}
+        />
+      </Header>
+      <TileGrid
+        items={ITEMS_BY_KIND.mood.filter(({ id }) => ownedItemIds.has(id))}
+        renderTile={({ id, name }) => (
+          <Tile label={name} isSelected={id === moodId} onPress={() => selectMood(id)}>
+            <ItemThumbnail itemId={id} avatar={avatar} partnerAvatar={null} {...artSize} />
+          </Tile>
+        )}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import { MASCOT_AVATAR } from '@poppet/animation/content/mascot';
+import { DEFAULT_AVATAR } from '@poppet/core';
+import { render } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { ItemThumbnail } from './ItemThumbnail';
+
+function renderImageSources(itemId, props = {}) {
+  const thumbnail = render(
+    <ItemThumbnail
+      itemId={itemId}
+      avatar={DEFAULT_AVATAR}
+      partnerAvatar={MASCOT_AVATAR}
+      width={100}
+      height={90}
+      {...props}
+    />,
+  );
+  return thumbnail.UNSAFE_queryAllByType(Image).map(image => image.props.source);
+}
+
+it.each(['action_high_five', 'gift_kitten', 'place_paris'])(
+  'draws %s as a single image',
+  itemId => {
+    expect(renderImageSources(itemId)).toHaveLength(1);
+  },
+);
+
+it('draws nothing for an unknown item', () => {
+  expect(renderImageSources('action_from_the_future')).toEqual([]);
+});
+
+it('redraws a cached action for another partner', () => {
+  const firstSources = renderImageSources('action_hug');
+
+  expect(renderImageSources('action_hug', { partnerAvatar: DEFAULT_AVATAR })).not.toEqual(
+    firstSources,
+  );
+});
+
+it('redraws a cached action when it is received', () => {
+  const sentSources = renderImageSources('action_poke');
+
+  expect(renderImageSources('action_poke', { isReceived: true })).not.toEqual(sentSources);
+});

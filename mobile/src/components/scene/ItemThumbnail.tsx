@@ -1,0 +1,56 @@
+import { findActionArt, findGiftArt, findMoodArt } from '@poppet/animation/content/clipLibrary';
+import { findItemOfKind, type Avatar } from '@poppet/core';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DrawingImage } from '../avatar/DrawingImage';
+import { ClipTile } from './ClipTile';
+import { PlaceImage } from './places/PlaceImage';
+
+const GIFT_FRACTION = 0.86;
+
+interface ItemThumbnailProps {
+  itemId: string;
+  /** Stands on the right, and acts unless `isReceived` is set. */
+  avatar: Avatar | null;
+  partnerAvatar: Avatar | null;
+  width: number;
+  height: number;
+  isReceived?: boolean;
+}
+
+/** A decorative still of an action, a gift, a mood or a place. Other ids leave the box empty. */
+export const ItemThumbnail = memo(function ItemThumbnail({
+  itemId,
+  avatar,
+  partnerAvatar,
+  width,
+  height,
+  isReceived = false,
+}: ItemThumbnailProps) {
+  const clip = findActionArt(itemId) ?? findMoodArt(itemId);
+  const gift = findGiftArt(itemId);
+  const giftSize = Math.min(width, height) * GIFT_FRACTION;
+  return (
+    <View style={[styles.thumbnail, { width, height }]} aria-hidden>
+      {clip && (
+        <ClipTile
+          clip={clip}
+          itemId={itemId}
+          sender={isReceived ? partnerAvatar : avatar}
+          receiver={isReceived ? avatar : partnerAvatar}
+          direction={isReceived ? 1 : -1}
+          width={width}
+          height={height}
+        />
+      )}
+      {gift && <DrawingImage source={gift.image} style={{ width: giftSize, height: giftSize }} />}
+      {findItemOfKind('place', itemId) && (
+        <PlaceImage placeId={itemId} isNight={false} style={StyleSheet.absoluteFill} />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  thumbnail: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});

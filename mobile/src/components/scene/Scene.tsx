@@ -1,0 +1,131 @@
+import { getMoodLoop, TYPING_LOOP } from '@poppet/animation/content/idle/idleLoops';
+import {
+  createScenePlayer,
+  type ScenePlayer,
+} from '@poppet/animation/content/playback/scenePlayer';
+import type { HapticType } from '@poppet/animation/engine/clips/format/clip';
+import type { Avatar } from '@poppet/core';
+import { memo, useSyncExternalStore, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { DerivedValue } from 'react-native-reanimated';
+import { colors } from '../../theme/tokens';
+import { ClipSprites } from './live/ClipSprites';
+import { LiveActor } from './live/LiveActor';
+import { SceneViewport } from './live/SceneViewport';
+import { SpeechBubble } from './live/SpeechBubble';
+import { DIRECTIONS, useOrientedClip } from './live/useOrientedClip';
+import { useSceneRuntime } from './live/useSceneRuntime';
+import { WorldOrigin } from './live/WorldOrigin';
+import { PlaceBackdrop } from './places/PlaceBackdrop';
+import { computeSceneLayout, getSceneHeight } from './sceneLayout';
+import { usePlaybackFeedback } from './usePlaybackFeedback';
+
+const SIDES = ['partner', 'user'] as const;
+const IDLE_PLAYER = createScenePlayer();
+
+/** Keeps the scene within 400 native views, whatever the avatars wear. */
+const MAX_SVG_VIEWS_PER_AVATAR = 105;
+
+interface SceneMember {
+  avatar: Avatar | null;
+  moodId: string | null;
+}
+
+interface SceneProps {
+  width: number;
+  /** A height above the default zooms in on the avatars. */
+  height?: number;
+  placeId: string;
+  isNight: boolean;
+  partner: SceneMember;
+  user: SceneMember;
+  /** False stops all motion, haptics and announcements. */
+  isActive: boolean;
+  /** The sentence of the current request replaces this label. */
+  accessibilityLabel: string;
+  player?: ScenePlayer;
+  isPartnerTyping?: boolean;
+  /** From 0 to 1, shrinks the scene to a strip that shows both faces. */
+  collapseProgress?: DerivedValue<number>;
+  onHaptic?: (type: HapticType) => void;
+  /** Receives a view that react-native-view-shot can capture. */
+  ref?: Ref<View>;
+}
+
+export const Scene = memo(function Scene({
+  width,
+  height = getSceneHeight(width),
+  placeId,
+  isNight,
+  partner,
+  user,
+  isActive,
+  accessibilityLabel,
+  player = IDLE_PLAYER,
+  isPartnerTyping = false,
+  collapseProgress,
+  onHaptic,
+  ref,
+}: SceneProps) {
+  const { playback, speech } = useSyncExternalStore(player.subscribe, player.getState);
+  const clip = useOrientedClip(playback, partner.avatar, user.avatar);
+  const layout = computeSceneLayout(width, height);
+  const runtime = useSceneRuntime(clip, layout.scale, isActive);
+  usePlaybackFeedback(isActive ? playback : null, onHaptic);
+
+  const members = {
+    partner: { ...partner, isTyping: isPartnerTyping },
+    user: { ...user, isTyping: false },
+  };
+  return (
+    <View
+      ref={ref}
+      collapsable={false}
+      style={[styles.scene, { width }]}
+      accessible
+      role="img"
+      aria-label={playback?.request.sentence || accessibilityLabel}
+    >
+      <SceneViewport runtime={runtime} layout={layout} collapseProgress={collapseProgress}>
+        <View style={[styles.place, layout.place]} testID="scene-place">
+          <PlaceBackdrop
+            placeId={placeId}
+            isNight={isNight}
+            width={layout.place.width}
+            clock={runtime.clock}
+          />
+        </View>
+        <WorldOrigin x={width / 2} y={layout.groundY}>
+          {SIDES.map(side => (
+            <LiveActor
+              key={side}
+              runtime={runtime}
+              clip={clip}
+              avatar={members[side].avatar}
+              loop={members[side].isTyping ? TYPING_LOOP : getMoodLoop(members[side].moodId)}
+              direction={DIRECTIONS[side]}
+              maxSvgViews={MAX_SVG_VIEWS_PER_AVATAR}
+            />
+          ))}
+          {clip && <ClipSprites key={playback?.sequenceNumber} runtime={runtime} clip={clip} />}
+        </WorldOrigin>
+        {SIDES.map(side => (
+          <SpeechBubble
+            key={side}
+            side={side}
+            speech={speech[side]}
+            isTyping={members[side].isTyping}
+            clock={runtime.clock}
+            layout={layout}
+            collapseProgress={collapseProgress}
+          />
+        ))}
+      </SceneViewport>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  scene: { backgroundColor: colors.cardBackground },
+  place: { position: 'absolute' },
+});

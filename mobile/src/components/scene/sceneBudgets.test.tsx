@@ -1,0 +1,82 @@
+import { drawAvatar } from '@poppet/animation/content/closet/drawAvatar';
+import { EFFECTS } from '@poppet/animation/content/effects/effects';
+import { POKE_REQUEST } from '@poppet/animation/content/testing/playbackRequests';
+import { targetWorld } from '@poppet/animation/engine/clips/format/targets';
+import { MAX_CLIP_SPRITES } from '@poppet/animation/engine/clips/testing/findClipProblems';
+import { EXPRESSIONS, IDLE_POSE } from '@poppet/animation/engine/rig/pose';
+import { DEFAULT_AVATAR, ITEMS_BY_KIND } from '@poppet/core';
+import { act, render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
+import { TestScene } from './testing/sceneFixtures';
+
+jest.useFakeTimers();
+
+const BONES_PER_AVATAR = 15;
+const KEYFRAMES = EXPRESSIONS.slice(1, 9).map((expression, index) => ({
+  atMs: 20 * (index + 1),
+  expression,
+  advance: 10 * index,
+}));
+const LARGEST_CLIP = {
+  durationMs: 2000,
+  keyMs: 0,
+  sender: KEYFRAMES,
+  receiver: KEYFRAMES,
+  effects: [{ ...EFFECTS.confettiFall, at: targetWorld(0, -400), count: MAX_CLIP_SPRITES }],
+};
+
+function countShapes(avatar) {
+  return JSON.stringify(drawAvatar(avatar, IDLE_POSE)).split('"type"').length;
+}
+
+function createMostDetailedAvatar() {
+  return ITEMS_BY_KIND.closet.reduce((avatar, item) => {
+    const candidate = { ...avatar, slots: { ...avatar.slots, [item.slot]: item.id } };
+    return countShapes(candidate) > countShapes(avatar) ? candidate : avatar;
+  }, DEFAULT_AVATAR);
+}
+
+const member = { avatar: createMostDetailedAvatar(), moodId: 'mood_unhappy' };
+
+async function renderBusiestScene(onRender = () => {}) {
+  const speech = { sequenceNumber: 1, text: 'hello', displayMs: 5000 };
+  const state = {
+    playback: { sequenceNumber: 1, request: POKE_REQUEST, clip: LARGEST_CLIP },
+    speech: { partner: speech, user: speech },
+  };
+  const player = { subscribe: () => () => {}, getState: () => state };
+  render(
+    <Profiler id="scene" onRender={onRender}>
+      <TestScene player={player} partner={member} user={member} />
+    </Profiler>,
+  );
+  // The sprites and the faces of a clip mount after its first frame.
+  await act(() => jest.advanceTimersByTimeAsync(20));
+  return screen.root.findAll(node => typeof node.type === 'string');
+}
+
+it('has at most 400 native views', async () => {
+  expect((await renderBusiestScene()).length).toBeLessThanOrEqual(400);
+});
+
+it('has at most 80 animated views', async () => {
+  const views = await renderBusiestScene();
+  const animatedViews = views.filter(view => view.props.jestAnimatedStyle);
+
+  expect(animatedViews.length).toBeGreaterThan(2 * BONES_PER_AVATAR + MAX_CLIP_SPRITES);
+  expect(animatedViews.length).toBeLessThanOrEqual(80);
+});
+
+it('animates poses, expressions and particles without a React commit', async () => {
+  const onRender = jest.fn();
+  const views = await renderBusiestScene(onRender);
+  const getAnimatedStyles = () => JSON.stringify(views.map(view => view.props.jestAnimatedStyle));
+  await act(() => jest.advanceTimersByTimeAsync(20));
+  const earlierStyles = getAnimatedStyles();
+  onRender.mockClear();
+
+  await act(() => jest.advanceTimersByTimeAsync(80));
+
+  expect(getAnimatedStyles()).not.toBe(earlierStyles);
+  expect(onRender).not.toHaveBeenCalled();
+});

@@ -1,9 +1,0 @@
-import type { Clip } from '../clips/clip';
-
-/** What an avatar does while it says a message. */
-export interface Gesture extends Clip {
-  /** Words, emoji and emoticons, separated by spaces. Hyphens join the words of a phrase. */
-  triggers?: string;
-  /** Selects the gesture by how the text is written, whatever its words are. */
-  matchesTone?: (text: string) => boolean;
-}

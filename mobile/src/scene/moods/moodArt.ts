@@ -1,7 +1,0 @@
-import type { ImageAsset, Loop } from '../clips/clip';
-
-/** The head in lists shows the expression at `keyMs`. */
-export interface MoodArt extends Loop {
-  /** The badge on a head, and the icon in list rows. */
-  icon: ImageAsset;
-}

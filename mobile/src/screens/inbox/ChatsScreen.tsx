@@ -1,0 +1,22 @@
+import { Screen } from '../../components/common/layout/Screen';
+import { ConnectionPill } from '../../components/common/states/ConnectionPill';
+import { LoadBoundary } from '../../components/common/states/LoadBoundary';
+import { ChatList } from '../../components/inbox/ChatList';
+import { ChatsHeader } from '../../components/inbox/ChatsHeader';
+import { ChatsSkeleton } from '../../components/inbox/ChatsSkeleton';
+
+export function ChatsScreen() {
+  return (
+    <Screen>
+      <ChatsHeader />
+      <ConnectionPill offlineText="You're offline. Messages will send later." />
+      <LoadBoundary
+        source="conversations"
+        skeleton={<ChatsSkeleton />}
+        errorTitle="Couldn't load your chats"
+      >
+        <ChatList />
+      </LoadBoundary>
+    </Screen>
+  );
+}
