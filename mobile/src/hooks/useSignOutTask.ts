@@ -1,5 +1,5 @@
+import { signOut } from '../state/account/accountThunks';
 import { useAppDispatch } from '../state/hooks';
-import { signOut } from '../state/session/sessionThunks';
 import { useTask } from './useTask';
 
 export function useSignOutTask() {

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
+import { observeSignedInUserId } from '../state/account/observeSignedInUserId';
 import { deviceEnvironment } from '../state/session/deviceEnvironment';
-import { observeSignedInUserId } from '../state/session/observeSignedInUserId';
 import { useServices } from './useServices';
 
 /** Returns null if no user is signed in, and undefined until that is known. */

@@ -4,7 +4,7 @@ import { Provider } from 'react-redux';
 import { useServices } from '../hooks/useServices';
 import { LaunchScreen } from '../screens/auth/LaunchScreen';
 import { deviceEnvironment } from '../state/session/deviceEnvironment';
-import { startSession, type Session } from '../state/session/startSession';
+import { startSession, type Session } from '../state/startSession';
 import { ignoreFailure } from '../state/sync/failures';
 import { NavigationRoot } from './NavigationRoot';
 import { SignedInNavigator } from './SignedInNavigator';

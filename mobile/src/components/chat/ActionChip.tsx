@@ -1,7 +1,7 @@
 import { getItemIcon } from '@poppet/animation/content/itemIcon';
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
-import type { ItemContent } from '../../state/outbox/sendThunks';
+import type { ItemContent } from '../../state/composer/sendThunks';
 import { colors, radii, sizes } from '../../theme/tokens';
 import { Touchable } from '../common/controls/Touchable';
 import { AppText } from '../common/typography/AppText';

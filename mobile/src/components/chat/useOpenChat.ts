@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useAppStore } from '../../state/hooks';
+import { chatClosed, chatOpened } from '../../state/sync/timelineActions';
 import { observeNewEvents } from '../../state/timeline/observeNewEvents';
-import { chatClosed, chatOpened } from '../../state/timeline/timelineActions';
 import type { TimelineEvent } from '../../state/timeline/timelineEvent';
 
 interface OpenChatListeners {

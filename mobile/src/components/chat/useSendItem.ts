@@ -1,5 +1,5 @@
 import { useCallback, useRef } from 'react';
-import { sendItem, type ItemContent } from '../../state/outbox/sendThunks';
+import { sendItem, type ItemContent } from '../../state/composer/sendThunks';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../theme/tokens';
 import { useSendEvent } from './useSendEvent';
 

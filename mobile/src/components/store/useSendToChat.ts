@@ -4,8 +4,8 @@ import { useTask } from '../../hooks/useTask';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { Chat } from '../../state/chats/chat';
 import { selectChat } from '../../state/chats/chatSelectors';
+import { sendItem, type ItemContent } from '../../state/composer/sendThunks';
 import { useAppDispatch, useAppStore } from '../../state/hooks';
-import { sendItem, type ItemContent } from '../../state/outbox/sendThunks';
 
 /** A gift goes to the partner of the chosen chat. */
 export type SendableItem = Pick<ItemContent, 'type' | 'itemId'>;

@@ -11,8 +11,8 @@ import { FormIntro } from '../../components/settings/FormIntro';
 import { TopicRow } from '../../components/settings/TopicRow';
 import { usePasswordFormSubmit } from '../../components/settings/usePasswordFormSubmit';
 import { useToast } from '../../hooks/useToast';
+import { deleteAccount } from '../../state/account/accountThunks';
 import { useAppDispatch } from '../../state/hooks';
-import { deleteAccount } from '../../state/session/sessionThunks';
 
 export function DeleteAccountScreen() {
   const dispatch = useAppDispatch();

@@ -1,6 +1,6 @@
 import { AppError } from '@poppet/core';
 import { act, screen } from '@testing-library/react-native';
-import { sendItem } from '../../state/outbox/sendThunks';
+import { sendItem } from '../../state/composer/sendThunks';
 import { buildBlock, buildConversation } from '../../state/testing/documents';
 import { enterText, pressButton, queryButton, setToggle } from '../../testing/controls';
 import { installFakeTimers } from '../../testing/fakeTimers';

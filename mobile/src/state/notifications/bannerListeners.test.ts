@@ -1,3 +1,4 @@
+import { chatOpened } from '../sync/timelineActions';
 import { createTestSession } from '../testing/createTestSession';
 import {
   buildBlock,
@@ -7,7 +8,6 @@ import {
   CONVERSATION_ID,
   USER_ID,
 } from '../testing/documents';
-import { chatOpened } from '../timeline/timelineActions';
 import { setChatMuted, setNotificationSetting } from '../user/userThunks';
 
 let session;

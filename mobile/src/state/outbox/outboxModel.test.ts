@@ -1,12 +1,12 @@
 import { AppError, REQUEST_TIMEOUT_MS } from '@poppet/core';
 import fc from 'fast-check';
+import { sendItem } from '../composer/sendThunks';
+import { chatOpened } from '../sync/timelineActions';
 import { createChatSession, sendText } from '../testing/createChatSession';
 import { buildConversation, buildOwnership, CONVERSATION_ID } from '../testing/documents';
 import { flushPromises } from '../testing/flushPromises';
-import { chatOpened } from '../timeline/timelineActions';
 import { selectTimelineEvents } from '../timeline/timelineSelectors';
 import { retryAllEvents } from './retryThunks';
-import { sendItem } from './sendThunks';
 
 // The first conversation is open. The second has no listener to confirm its events.
 const CONVERSATION_IDS = [CONVERSATION_ID, 'ann_maya'];

@@ -1,4 +1,6 @@
 import { AppError } from '@poppet/core';
+import { sendItem } from '../composer/sendThunks';
+import { chatOpened } from '../sync/timelineActions';
 import {
   createChatSession,
   describeTimeline,
@@ -9,8 +11,6 @@ import {
 import { buildEvent, buildOwnership, CONVERSATION_ID, PARTNER_ID } from '../testing/documents';
 import { flushPromises } from '../testing/flushPromises';
 import { holdNextCall } from '../testing/holdNextCall';
-import { chatOpened } from '../timeline/timelineActions';
-import { sendItem } from './sendThunks';
 
 const TIMEOUT = new AppError('timeout', 'no response');
 const ALL_RETRY_DELAYS_MS = 3000;

@@ -1,10 +1,10 @@
 import type { ErrorCode, EventDocument } from '@poppet/core';
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { NewEvent } from '../../api/firebaseClient';
-import { ownershipSlice } from '../ownership/ownershipSlice';
 import { connectivityChanged } from '../session/sessionSlice';
 import { isTransientError } from '../sync/failures';
-import { latestEventsReceived, olderEventsReceived } from '../timeline/timelineActions';
+import { ownershipSlice } from '../sync/ownershipSlice';
+import { latestEventsReceived, olderEventsReceived } from '../sync/timelineActions';
 import { isGiftEvent, type OutboxEntry } from './outboxEntry';
 
 const MAX_FAILURE_COUNT = 3;

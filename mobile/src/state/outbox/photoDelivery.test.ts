@@ -1,4 +1,5 @@
 import { AppError } from '@poppet/core';
+import { sendPhoto } from '../composer/sendThunks';
 import {
   createChatSession,
   getServerBodies,
@@ -8,9 +9,8 @@ import {
 import { CONVERSATION_ID } from '../testing/documents';
 import { flushPromises } from '../testing/flushPromises';
 import { holdNextCall } from '../testing/holdNextCall';
-import { discardEvent } from './retryThunks';
-import { sendPhoto } from './sendThunks';
 import { selectUploadProgress } from './attemptsSlice';
+import { discardEvent } from './retryThunks';
 
 const PHOTO = { uri: 'file:///cache/picked.jpg', mime: 'image/jpeg', width: 1600, height: 800 };
 const PHOTO_URL = 'https://functions.example.com/media/photo';

@@ -1,5 +1,5 @@
 import { AppError } from '@poppet/core';
-import { sendItem } from '../outbox/sendThunks';
+import { sendItem } from '../composer/sendThunks';
 import { createChatSession, getTimeline } from '../testing/createChatSession';
 import { buildOwnership, CONVERSATION_ID, PARTNER_ID, USER_ID } from '../testing/documents';
 import { holdNextCall } from '../testing/holdNextCall';

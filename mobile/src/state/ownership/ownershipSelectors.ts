@@ -11,7 +11,7 @@ import {
 import { createSelector } from '@reduxjs/toolkit';
 import { selectUnsettledGifts } from '../outbox/outboxSelectors';
 import type { RootState } from '../store';
-import { ownershipSlice } from './ownershipSlice';
+import { ownershipSlice } from '../sync/ownershipSlice';
 
 export type InventoryGift = GiftItem & GiftCount;
 

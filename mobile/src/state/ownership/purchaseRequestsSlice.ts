@@ -1,6 +1,6 @@
 import type { EndpointRequest } from '@poppet/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { ownershipSlice } from './ownershipSlice';
+import { ownershipSlice } from '../sync/ownershipSlice';
 
 export type PurchaseRequest = EndpointRequest<'purchase'>;
 

@@ -1,5 +1,5 @@
 import { AppError } from '@poppet/core';
-import { sendItem } from '../outbox/sendThunks';
+import { sendItem } from '../composer/sendThunks';
 import { createTestSession } from '../testing/createTestSession';
 import { buildConversation, buildOwnership } from '../testing/documents';
 import { preparePurchase, purchaseItem } from './purchaseThunks';

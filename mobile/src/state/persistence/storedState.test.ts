@@ -4,7 +4,7 @@ import { selectRecentEmojis } from '../composer/recentsSlice';
 import { selectRelationship } from '../friends/friendSelectors';
 import { selectUnreadNotificationIds } from '../notifications/notificationSelectors';
 import { selectGiftCount } from '../ownership/ownershipSelectors';
-import { startSession } from '../session/startSession';
+import { startSession } from '../startSession';
 import { describeTimeline, getServerBodies } from '../testing/createChatSession';
 import { createTestSession } from '../testing/createTestSession';
 import { createFakeEnvironment } from '../testing/fakeEnvironment';

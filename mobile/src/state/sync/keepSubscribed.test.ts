@@ -3,9 +3,9 @@ import { createChatSession } from '../testing/createChatSession';
 import { buildConversation, CONVERSATION_ID } from '../testing/documents';
 import { flushPromises } from '../testing/flushPromises';
 import { selectOpenConversationId } from '../timeline/openChatSlice';
-import { chatClosed, chatOpened } from '../timeline/timelineActions';
 import { loadingRetried } from './listenerErrorsSlice';
 import { selectLoadError, selectLoadStatus } from './loadStatus';
+import { chatClosed, chatOpened } from './timelineActions';
 
 let session;
 

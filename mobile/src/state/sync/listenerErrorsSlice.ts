@@ -1,6 +1,6 @@
 import type { ErrorCode } from '@poppet/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { chatOpened } from '../timeline/timelineActions';
+import { chatOpened } from './timelineActions';
 
 /** The sources that have a slice of the same name with an `isLoaded` field. */
 export type LoadableSource =

@@ -1,6 +1,6 @@
 import { draftChanged } from '../composer/draftsSlice';
-import { sendDraft } from '../outbox/sendThunks';
-import { chatOpened } from '../timeline/timelineActions';
+import { sendDraft } from '../composer/sendThunks';
+import { chatOpened } from '../sync/timelineActions';
 import { selectTimelineEvents } from '../timeline/timelineSelectors';
 import { createTestSession } from './createTestSession';
 import { buildConversation, CONVERSATION_ID } from './documents';

@@ -1,4 +1,4 @@
-import { startSession } from '../session/startSession';
+import { startSession } from '../startSession';
 import { USER_ID } from './documents';
 import { createFakeBackend } from './fakeBackend';
 import { createFakeEnvironment } from './fakeEnvironment';

@@ -1,8 +1,8 @@
+import { chatClosed, chatOpened } from '../sync/timelineActions';
 import { sendText } from '../testing/createChatSession';
 import { createTestSession } from '../testing/createTestSession';
 import { buildConversation, buildEvent, CONVERSATION_ID, USER_ID } from '../testing/documents';
 import { observeNewEvents } from './observeNewEvents';
-import { chatClosed, chatOpened } from './timelineActions';
 
 async function openChat(bodies) {
   const session = await createTestSession({

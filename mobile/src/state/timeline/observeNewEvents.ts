@@ -1,10 +1,10 @@
 import { addListener, isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 import type { Unsubscribe } from '../../services/deviceServices';
-import { readMarkAdvanced } from '../chats/readMarksSlice';
 import { eventQueued } from '../outbox/outboxSlice';
 import type { AppStore, RootState } from '../store';
+import { chatOpened } from '../sync/timelineActions';
+import { readMarkAdvanced } from './readMarksSlice';
 import { selectUnreadEvents } from './readSelectors';
-import { chatOpened } from './timelineActions';
 import { toSentEvent, toUnsentEvent, type TimelineEvent } from './timelineEvent';
 
 const MAX_PLAYED_UNREAD_COUNT = 5;

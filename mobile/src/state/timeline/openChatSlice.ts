@@ -1,8 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { readMarkAdvanced } from '../chats/readMarksSlice';
 import type { OutboxEntry } from '../outbox/outboxEntry';
 import { eventQueued } from '../outbox/outboxSlice';
-import { chatClosed, chatOpened, latestEventsReceived } from './timelineActions';
+import { chatClosed, chatOpened, latestEventsReceived } from '../sync/timelineActions';
+import { readMarkAdvanced } from './readMarksSlice';
 
 export type OlderPageStatus = 'idle' | 'loading' | 'error';
 

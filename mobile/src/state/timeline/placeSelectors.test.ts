@@ -1,4 +1,4 @@
-import { sendItem } from '../outbox/sendThunks';
+import { sendItem } from '../composer/sendThunks';
 import { createChatSession } from '../testing/createChatSession';
 import { CONVERSATION_ID } from '../testing/documents';
 import { flushPromises } from '../testing/flushPromises';

@@ -1,8 +1,8 @@
 import { DELETED_EVENT_CONTENT, getErrorCode } from '@poppet/core';
 import { requireConnection } from '../session/requireConnection';
 import type { AppThunk } from '../store';
+import { deletedEventsReceived, olderEventsReceived } from '../sync/timelineActions';
 import { olderPageStatusChanged } from './openChatSlice';
-import { deletedEventsReceived, olderEventsReceived } from './timelineActions';
 import { selectHistoryStatus, selectSentEvents } from './timelineSelectors';
 
 /** Never rejects: `selectHistoryStatus` reports a failure, and another call tries again. */

@@ -1,6 +1,12 @@
 import { createSlice, current } from '@reduxjs/toolkit';
 import { eventSent } from '../outbox/outboxSlice';
 import {
+  deletedEventsReceived,
+  latestEventsReceived,
+  olderEventsReceived,
+  chatOpened,
+} from '../sync/timelineActions';
+import {
   applyDeletions,
   applyLatestPage,
   applyOlderPage,
@@ -9,12 +15,6 @@ import {
   trimTimeline,
   type Timeline,
 } from './timeline';
-import {
-  deletedEventsReceived,
-  latestEventsReceived,
-  olderEventsReceived,
-  chatOpened,
-} from './timelineActions';
 
 const MAX_TIMELINE_COUNT = 20;
 

@@ -1,5 +1,5 @@
 import { AppError } from '@poppet/core';
-import { sendItem } from '../outbox/sendThunks';
+import { sendItem } from '../composer/sendThunks';
 import { createChatSession } from '../testing/createChatSession';
 import { createTestSession } from '../testing/createTestSession';
 import { CONVERSATION_ID } from '../testing/documents';

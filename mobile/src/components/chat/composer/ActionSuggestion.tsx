@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import type { ItemContent } from '../../../state/composer/sendThunks';
 import { useAppSelector } from '../../../state/hooks';
-import type { ItemContent } from '../../../state/outbox/sendThunks';
 import { selectOwnedItemIds } from '../../../state/ownership/ownershipSelectors';
 import { spacing } from '../../../theme/tokens';
 import { ActionChip } from '../ActionChip';

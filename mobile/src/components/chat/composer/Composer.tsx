@@ -1,6 +1,6 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { StyleSheet, View } from 'react-native';
-import type { ItemContent } from '../../../state/outbox/sendThunks';
+import type { ItemContent } from '../../../state/composer/sendThunks';
 import { spacing } from '../../../theme/tokens';
 import { IconButton } from '../../common/controls/IconButton';
 import { ActionSuggestion } from './ActionSuggestion';

@@ -1,7 +1,7 @@
 import { memo, useState } from 'react';
 import { draftChanged, selectDraft } from '../../../state/composer/draftsSlice';
+import { sendDraft, type ItemContent } from '../../../state/composer/sendThunks';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
-import { sendDraft, type ItemContent } from '../../../state/outbox/sendThunks';
 import { Sheet } from '../../common/sheets/Sheet';
 import { PhotoChooser } from '../photos/PhotoChooser';
 import type { InputPanel } from '../useInputPanel';

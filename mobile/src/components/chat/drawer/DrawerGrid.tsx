@@ -1,8 +1,8 @@
 import { memo, useCallback } from 'react';
 import { Keyboard, type ScrollViewProps } from 'react-native';
 import { ScrollView } from 'react-native-actions-sheet';
+import type { ItemContent } from '../../../state/composer/sendThunks';
 import { useAppSelector } from '../../../state/hooks';
-import type { ItemContent } from '../../../state/outbox/sendThunks';
 import { selectGiftCounts, selectOwnedItemIds } from '../../../state/ownership/ownershipSelectors';
 import { NoResults } from '../../common/states/NoResults';
 import { DEFERRED_INITIAL_ROW_COUNT, TileGrid } from '../../common/tiles/TileGrid';

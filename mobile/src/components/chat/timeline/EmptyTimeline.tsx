@@ -1,5 +1,5 @@
+import type { ItemContent } from '../../../state/composer/sendThunks';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
-import type { ItemContent } from '../../../state/outbox/sendThunks';
 import { loadingRetried } from '../../../state/sync/listenerErrorsSlice';
 import { selectLoadError } from '../../../state/sync/loadStatus';
 import { selectTimelineStatus } from '../../../state/timeline/timelineSelectors';

@@ -1,4 +1,4 @@
-import type { ItemContent } from '../../../state/outbox/sendThunks';
+import type { ItemContent } from '../../../state/composer/sendThunks';
 import type { TimelineEvent } from '../../../state/timeline/timelineEvent';
 import type { ChatDetails } from '../chatDetails';
 

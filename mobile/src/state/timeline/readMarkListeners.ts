@@ -3,9 +3,9 @@ import { createSelector } from '@reduxjs/toolkit';
 import { selectCanSendRequests, selectIsForeground } from '../session/sessionSlice';
 import type { EffectApi, RootState, StartListening } from '../store';
 import { isTransientError } from '../sync/failures';
-import { selectOpenConversationId } from '../timeline/openChatSlice';
-import { selectUnreadEvents } from '../timeline/readSelectors';
+import { selectOpenConversationId } from './openChatSlice';
 import { readMarkAdvanced, readMarkReported } from './readMarksSlice';
+import { selectUnreadEvents } from './readSelectors';
 
 const RETRY_DELAY_MS = 5000;
 

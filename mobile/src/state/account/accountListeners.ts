@@ -1,12 +1,17 @@
+import {
+  selectAuthUser,
+  selectIsActive,
+  selectIsForeground,
+  selectIsOnline,
+} from '../session/sessionSlice';
 import type { StartListening } from '../store';
 import { ignoreFailure } from '../sync/failures';
 import { loadingRetried } from '../sync/listenerErrorsSlice';
 import { matchChangeToTrue } from '../sync/predicates';
 import { selectIsActiveWithProfile } from '../user/userSelectors';
 import { selectHasProfile, selectUser, userReceived } from '../user/userSlice';
-import { selectAuthUser, selectIsActive, selectIsForeground, selectIsOnline } from './sessionSlice';
 
-export function addSessionListeners(startListening: StartListening): void {
+export function addAccountListeners(startListening: StartListening): void {
   for (const selectFlag of [selectIsOnline, selectIsForeground]) {
     startListening({
       predicate: matchChangeToTrue(selectFlag),

@@ -1,7 +1,7 @@
 import type { AuthApi } from '../../api/firebaseClient';
 import type { Unsubscribe } from '../../services/deviceServices';
+import type { KeyValueStorage } from '../session/sessionEnvironment';
 import { ignoreFailure } from '../sync/failures';
-import type { KeyValueStorage } from './sessionEnvironment';
 
 const STORAGE_KEY = 'poppet/signedInUserId';
 

@@ -1,4 +1,6 @@
 import { AppError } from '@poppet/core';
+import { selectTotalUnreadCount } from '../chats/chatSelectors';
+import { chatClosed } from '../sync/timelineActions';
 import { createChatSession } from '../testing/createChatSession';
 import {
   buildConversation,
@@ -9,9 +11,7 @@ import {
 } from '../testing/documents';
 import { flushPromises } from '../testing/flushPromises';
 import { holdNextCall } from '../testing/holdNextCall';
-import { selectSeenEventId } from '../timeline/readSelectors';
-import { chatClosed } from '../timeline/timelineActions';
-import { selectTotalUnreadCount } from './chatSelectors';
+import { selectSeenEventId } from './readSelectors';
 
 let session, markConversationRead;
 

@@ -1,5 +1,5 @@
-import { createChatSession } from '../testing/createChatSession';
-import { buildConversation, buildEvent, buildFriendship, PARTNER_ID } from '../testing/documents';
+import { createChatSession } from './testing/createChatSession';
+import { buildConversation, buildEvent, buildFriendship, PARTNER_ID } from './testing/documents';
 
 it.each([1, 50, 500])('opens 11 listeners for %i friends and an open chat', async friendCount => {
   const otherIds = Array.from({ length: friendCount - 1 }, (_, index) => `user${index}`);

@@ -1,4 +1,4 @@
 import type { OwnershipDocument } from '@poppet/core';
-import { createCollectionSlice } from '../sync/createCollectionSlice';
+import { createCollectionSlice } from './createCollectionSlice';
 
 export const ownershipSlice = createCollectionSlice<'ownership', OwnershipDocument>('ownership');

@@ -1,7 +1,7 @@
+import { requireConnection } from '../session/requireConnection';
+import { selectCanSendRequests, selectPushToken } from '../session/sessionSlice';
 import type { AppThunk } from '../store';
 import { ignoreFailure } from '../sync/failures';
-import { requireConnection } from './requireConnection';
-import { selectCanSendRequests, selectPushToken } from './sessionSlice';
 
 /** Deletes the user's data from the device, unsent events included. Also works offline. */
 export function signOut(): AppThunk {

@@ -1,21 +1,21 @@
 import { getPairId } from '@poppet/core';
 import type { UnknownAction } from '@reduxjs/toolkit';
-import type { ListenerApi, Observer } from '../../api/firebaseClient';
-import type { Unsubscribe } from '../../services/deviceServices';
-import { selectOpenChat } from '../chats/chatSelectors';
-import { conversationsSlice } from '../chats/conversationsSlice';
-import { blocksSlice, friendshipsSlice } from '../friends/friendSlices';
-import { matchQueueEntryReceived } from '../matching/matchQueueSlice';
-import { notificationsSlice } from '../notifications/notificationsSlice';
-import { ownershipSlice } from '../ownership/ownershipSlice';
-import { dailyActivityReceived, selectRewardDay } from '../rewards/rewardsSlice';
-import { selectUserId } from '../session/sessionSlice';
-import type { AppStore } from '../store';
-import { partnerTyped, selectOpenConversationId } from '../timeline/openChatSlice';
-import { deletedEventsReceived, latestEventsReceived } from '../timeline/timelineActions';
-import { userReceived } from '../user/userSlice';
-import { keepSubscribed } from './keepSubscribed';
-import type { ListenerName } from './listenerErrorsSlice';
+import type { ListenerApi, Observer } from '../api/firebaseClient';
+import type { Unsubscribe } from '../services/deviceServices';
+import { selectOpenChat } from './chats/chatSelectors';
+import { conversationsSlice } from './chats/conversationsSlice';
+import { blocksSlice, friendshipsSlice } from './friends/friendSlices';
+import { matchQueueEntryReceived } from './matching/matchQueueSlice';
+import { notificationsSlice } from './notifications/notificationsSlice';
+import { dailyActivityReceived, selectRewardDay } from './rewards/rewardsSlice';
+import { selectUserId } from './session/sessionSlice';
+import type { AppStore } from './store';
+import { keepSubscribed } from './sync/keepSubscribed';
+import type { ListenerName } from './sync/listenerErrorsSlice';
+import { ownershipSlice } from './sync/ownershipSlice';
+import { deletedEventsReceived, latestEventsReceived } from './sync/timelineActions';
+import { partnerTyped, selectOpenConversationId } from './timeline/openChatSlice';
+import { userReceived } from './user/userSlice';
 
 /** Opens every Firestore listener of the app: eight for the user and three for the open chat. */
 export function startSubscriptions(store: AppStore, listeners: ListenerApi): Unsubscribe[] {

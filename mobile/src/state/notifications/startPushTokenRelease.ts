@@ -1,8 +1,8 @@
 import type { EndpointRequest } from '@poppet/core';
 import type { Unsubscribe } from '../../services/deviceServices';
+import type { SessionEnvironment } from '../session/sessionEnvironment';
 import type { SessionServices } from '../store';
 import { ignoreFailure } from '../sync/failures';
-import type { SessionEnvironment } from './sessionEnvironment';
 
 const STORAGE_KEY = 'poppet/pushRegistration';
 

@@ -1,13 +1,13 @@
 import { AppError } from '@poppet/core';
 import { v4 as createUuid } from 'uuid';
 import type { LocalPhoto } from '../../services/deviceServices';
-import { draftChanged, selectDraft } from '../composer/draftsSlice';
+import { createEvent, createTextContent, type NewContent } from '../outbox/createEvent';
+import type { OutboxEntry } from '../outbox/outboxEntry';
+import { eventQueued } from '../outbox/outboxSlice';
 import { selectUserId } from '../session/sessionSlice';
 import type { AppThunk } from '../store';
 import { ignoreFailure } from '../sync/failures';
-import { createEvent, createTextContent, type NewContent } from './createEvent';
-import type { OutboxEntry } from './outboxEntry';
-import { eventQueued } from './outboxSlice';
+import { draftChanged, selectDraft } from './draftsSlice';
 import { validateEvent } from './validateEvent';
 
 const PHOTO_EXTENSIONS = { 'image/jpeg': 'jpg', 'image/png': 'png' };

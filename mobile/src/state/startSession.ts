@@ -1,26 +1,26 @@
-import { addReadMarkListeners } from '../chats/readMarkListeners';
-import { addTypingListeners } from '../composer/typingListeners';
-import { addBannerListeners } from '../notifications/bannerListeners';
-import { addPushTokenListener } from '../notifications/pushTokenListener';
-import { addOutboxSender } from '../outbox/outboxSender';
-import { addPhotoCleanupListener, deletePhotoFiles } from '../outbox/photoFiles';
-import { startPersistence } from '../persistence/startPersistence';
-import { deleteStoredState, loadStoredState } from '../persistence/storedState';
-import { addDailyRewardListener } from '../rewards/dailyRewardListener';
-import { createAppStore, type AppStore, type SessionServices } from '../store';
-import { startSubscriptions } from '../sync/startSubscriptions';
-import type { SessionEnvironment } from './sessionEnvironment';
-import { addSessionListeners } from './sessionListeners';
+import { addAccountListeners } from './account/accountListeners';
+import { addTypingListeners } from './composer/typingListeners';
+import { addBannerListeners } from './notifications/bannerListeners';
+import { addPushTokenListener } from './notifications/pushTokenListener';
+import { addOutboxSender } from './outbox/outboxSender';
+import { addPhotoCleanupListener, deletePhotoFiles } from './outbox/photoFiles';
+import { startPersistence } from './persistence/startPersistence';
+import { deleteStoredState, loadStoredState } from './persistence/storedState';
+import { addDailyRewardListener } from './rewards/dailyRewardListener';
+import type { SessionEnvironment } from './session/sessionEnvironment';
 import {
   authUserChanged,
   connectivityChanged,
   createSessionState,
   foregroundChanged,
   pushTokenReceived,
-} from './sessionSlice';
+} from './session/sessionSlice';
+import { startSubscriptions } from './startSubscriptions';
+import { createAppStore, type AppStore, type SessionServices } from './store';
+import { addReadMarkListeners } from './timeline/readMarkListeners';
 
 const LISTENER_GROUPS = [
-  addSessionListeners,
+  addAccountListeners,
   addOutboxSender,
   addPhotoCleanupListener,
   addReadMarkListeners,

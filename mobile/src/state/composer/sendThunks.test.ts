@@ -1,5 +1,3 @@
-import { draftChanged, selectDraft } from '../composer/draftsSlice';
-import { selectRecentItemIds } from '../composer/recentsSlice';
 import {
   createChatSession,
   getServerBodies,
@@ -7,6 +5,8 @@ import {
   sendText,
 } from '../testing/createChatSession';
 import { buildConversation, CONVERSATION_ID, PARTNER_ID } from '../testing/documents';
+import { draftChanged, selectDraft } from './draftsSlice';
+import { selectRecentItemIds } from './recentsSlice';
 import { sendDraft, sendItem } from './sendThunks';
 
 describe('sendDraft', () => {

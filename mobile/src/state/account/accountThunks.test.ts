@@ -1,14 +1,14 @@
 import { AppError } from '@poppet/core';
 import { selectChats } from '../chats/chatSelectors';
 import { draftChanged, selectDraft } from '../composer/draftsSlice';
+import { sendPhoto } from '../composer/sendThunks';
 import { selectUnsentCount } from '../outbox/outboxSelectors';
-import { sendPhoto } from '../outbox/sendThunks';
 import { createChatSession, sendText } from '../testing/createChatSession';
 import { createTestSession } from '../testing/createTestSession';
 import { CONVERSATION_ID } from '../testing/documents';
 import { flushPromises } from '../testing/flushPromises';
 import { holdNextCall } from '../testing/holdNextCall';
-import { deleteAccount, signOut } from './sessionThunks';
+import { deleteAccount, signOut } from './accountThunks';
 
 let session, auth;
 

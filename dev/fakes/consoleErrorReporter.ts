@@ -1,0 +1,5 @@
+import type { ErrorReporter } from '@poppet/mobile/src/services/errorReporter';
+
+export const consoleErrorReporter: ErrorReporter = {
+  reportError: (operation, error) => console.info(`${operation} failed`, error),
+};
