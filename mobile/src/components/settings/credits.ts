@@ -52,10 +52,13 @@ export const LIBRARY_CREDITS: Credit[] = [
     copyright: '2015-present 650 Industries, Inc.',
     packageNames: [
       'expo',
+      'expo-asset',
+      'expo-audio',
       'expo-clipboard',
       'expo-haptics',
       'expo-image',
       'expo-image-manipulator',
+      'expo-media-library',
       'expo-notifications',
     ],
   },
