@@ -60,6 +60,7 @@ export const LIBRARY_CREDITS: Credit[] = [
       'expo-image-manipulator',
       'expo-media-library',
       'expo-notifications',
+      'expo-task-manager',
     ],
   },
   { name: 'Firebase', license: 'Apache-2.0', copyright: 'Google LLC', packageNames: ['firebase'] },
@@ -222,6 +223,7 @@ export const LIBRARY_CREDITS: Credit[] = [
     copyright: '2010-2020 Robert Kieffer and other contributors',
     packageNames: ['uuid'],
   },
+  { name: 'Valibot', license: 'MIT', copyright: 'Fabian Hiller', packageNames: ['valibot'] },
   {
     name: 'View Shot',
     license: 'MIT',
