@@ -1,4 +1,5 @@
 import type { Avatar } from './documents/avatar';
+import type { EventKey } from './documents/event';
 import type { InviteChannel, ReportReason } from './documents/people';
 import type { LimitedProfile, PushPlatform } from './documents/user';
 
@@ -14,11 +15,6 @@ interface Endpoint<Request, Response = null> {
 
 interface UserReference {
   userId: string;
-}
-
-interface EventReference {
-  conversationId: string;
-  clientId: string;
 }
 
 export interface EventReceipt {
@@ -58,12 +54,12 @@ export interface Endpoints {
 
   markConversationRead: Endpoint<{ conversationId: string; lastReadEventId: string }>;
   /** `moodItemId` is the `itemId` of a mood event. */
-  resolveDeniedEvent: Endpoint<EventReference & { moodItemId?: string | null }, EventReceipt>;
-  deleteEvent: Endpoint<EventReference>;
+  resolveDeniedEvent: Endpoint<EventKey & { moodItemId?: string | null }, EventReceipt>;
+  deleteEvent: Endpoint<EventKey>;
 
   purchase: Endpoint<{ itemId: string; requestId: string }, { coins: number }>;
-  sendGift: Endpoint<EventReference & { itemId: string; giftTo: string }, EventReceipt>;
-  consumeGift: Endpoint<EventReference & { itemId: string }, EventReceipt>;
+  sendGift: Endpoint<EventKey & { itemId: string; giftTo: string }, EventReceipt>;
+  consumeGift: Endpoint<EventKey & { itemId: string }, EventReceipt>;
   dailyLogin: Endpoint<
     { timeZone: string },
     { awardedCoins: number; day: string; nextRewardAt: number }

@@ -20,6 +20,8 @@ describe('summarizeEvent', () => {
     ['moved the chat to Paris', { type: 'place', itemId: 'place_paris' }],
     ['unsent a message', { type: 'text', deletedAt: 1 }],
     ['Update Poppet to see this', { type: 'action', itemId: 'action_unreleased' }],
+    ['Update Poppet to see this', { type: 'poll' }],
+    ['Update Poppet to see this', { type: 'duet', itemId: 'action_poke' }],
   ])('returns %j', (expected, fields) => {
     expect(summarizeEvent(createEvent(fields), viewer)).toBe(expected);
   });

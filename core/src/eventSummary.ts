@@ -1,4 +1,4 @@
-import { findItem } from './catalog/catalog';
+import { findItemOfKind } from './catalog/catalog';
 import type { LastEvent } from './documents/conversation';
 
 export const UNKNOWN_ITEM_TEXT = 'Update Poppet to see this';
@@ -11,31 +11,42 @@ export interface EventViewer {
   partnerName: string;
 }
 
-/** Returns what the sender did, without a subject, or null if the item is unknown. */
-function getPredicate(event: DescribableEvent, viewer: EventViewer): string | null {
+/** Returns what the sender did, without a subject, or undefined for an unknown type or item. */
+function getPredicate(event: DescribableEvent, viewer: EventViewer): string | undefined {
   if (event.deletedAt) return 'unsent a message';
-  if (event.type === 'photo') return 'sent a photo';
 
   const isOwnEvent = event.senderId === viewer.userId;
   const receiver = isOwnEvent ? viewer.partnerName : 'you';
   const possessive = isOwnEvent ? `${viewer.partnerName}'s` : 'your';
-  const item = findItem(event.itemId);
 
-  switch (item?.kind) {
+  switch (event.type) {
+    case 'text':
+    case 'emoji':
+      return 'sent a message';
+    case 'photo':
+      return 'sent a photo';
     case 'action':
-      return item.sentence
-        .replace("{receiver's}", () => possessive)
+      return findItemOfKind('action', event.itemId)
+        ?.sentence.replace("{receiver's}", () => possessive)
         .replace('{receiver}', () => receiver);
-    case 'gift':
-      if (event.type === 'gift_use') return item.useSentence;
-      if (event.giftTo !== event.senderId) return `sent ${receiver} ${item.nounPhrase}`;
-      return `gave ${isOwnEvent ? 'yourself' : 'themselves'} ${item.nounPhrase}`;
-    case 'mood':
-      return `${isOwnEvent ? 'are' : 'is'} feeling ${item.feeling}`;
-    case 'place':
-      return `moved the chat to ${item.name}`;
+    case 'gift': {
+      const gift = findItemOfKind('gift', event.itemId);
+      if (event.giftTo !== event.senderId) return gift && `sent ${receiver} ${gift.nounPhrase}`;
+      return gift && `gave ${isOwnEvent ? 'yourself' : 'themselves'} ${gift.nounPhrase}`;
+    }
+    case 'gift_use':
+      return findItemOfKind('gift', event.itemId)?.useSentence;
+    case 'mood': {
+      const mood = findItemOfKind('mood', event.itemId);
+      return mood && `${isOwnEvent ? 'are' : 'is'} feeling ${mood.feeling}`;
+    }
+    case 'place': {
+      const place = findItemOfKind('place', event.itemId);
+      return place && `moved the chat to ${place.name}`;
+    }
     default:
-      return null;
+      event.type satisfies never;
+      return undefined;
   }
 }
 
@@ -45,7 +56,7 @@ export function describeEvent(event: DescribableEvent, viewer: EventViewer): str
   if (event.body !== null) return `${subject}: ${event.body}`;
 
   const predicate = getPredicate(event, viewer);
-  return predicate === null ? UNKNOWN_ITEM_TEXT : `${subject} ${predicate}`;
+  return predicate === undefined ? UNKNOWN_ITEM_TEXT : `${subject} ${predicate}`;
 }
 
 /** Returns the text shown under the partner's name, such as "sent you a kitten". */

@@ -45,10 +45,9 @@ async function seedEvent(
   const event = {
     ...EMPTY_EVENT_CONTENT,
     conversationId,
-    giftTo: demoEvent.type === 'gift' ? partnerId : null,
     night: false,
     createdAt: context.getTime(),
-    ...demoEvent,
+    ...(demoEvent.type === 'gift' ? { ...demoEvent, giftTo: partnerId } : demoEvent),
   };
   await context.database.getEvents(conversationId).doc(clientId).set(event);
   await processEvent(context, event);

@@ -1,35 +1,75 @@
-export type EventType =
-  'text' | 'emoji' | 'photo' | 'action' | 'gift' | 'gift_use' | 'mood' | 'place';
+/** The value of each content field in an event whose type does not use it. */
+export const EMPTY_EVENT_CONTENT = {
+  body: null,
+  itemId: null,
+  giftTo: null,
+  photoUrl: null,
+  photoAspectRatio: null,
+};
 
-/** The fields that the sender chooses. Fields that `type` does not use are null. */
-export interface EventContent {
-  type: EventType;
+/** What deleting a text, emoji or photo event clears. */
+export const DELETED_EVENT_CONTENT = { body: null, photoUrl: null, photoAspectRatio: null };
+
+interface TextFields {
+  type: 'text' | 'emoji';
+  /** Null after the event is deleted. */
   body: string | null;
-  itemId: string | null;
-  /** User id of a gift's recipient, which can be the sender. */
-  giftTo: string | null;
+}
+
+interface PhotoFields {
+  type: 'photo';
+  /** Null before the upload and after the event is deleted. */
   photoUrl: string | null;
   /** Width divided by height, so that the timeline reserves the space before the photo loads. */
   photoAspectRatio: number | null;
 }
 
-/** What deleting a text, emoji or photo event clears. */
-export const DELETED_EVENT_CONTENT = { body: null, photoUrl: null, photoAspectRatio: null };
+interface ItemFields {
+  type: 'action' | 'mood' | 'place' | 'gift_use';
+  itemId: string;
+}
 
-export const EMPTY_EVENT_CONTENT = {
-  ...DELETED_EVENT_CONTENT,
-  itemId: null,
-  giftTo: null,
-} satisfies Omit<EventContent, 'type'>;
+interface GiftFields {
+  type: 'gift';
+  itemId: string;
+  /** User id of the recipient, which can be the sender. */
+  giftTo: string;
+}
 
-/** `conversations/{pairId}/events/{clientId}` */
-export interface EventDocument<Time = number> extends EventContent {
+/**
+ * The fields that the sender chooses, for each type that this release knows. A later release can
+ * store other types, so a switch on `type` ends with a `default` case that handles them, and that
+ * asserts `satisfies never` to stay exhaustive.
+ */
+export type EventFields = TextFields | PhotoFields | ItemFields | GiftFields;
+
+export type EventType = EventFields['type'];
+
+/** Distributes over the union `Fields`. */
+type WithEmptyFields<Fields> = Fields extends unknown
+  ? Fields & Omit<typeof EMPTY_EVENT_CONTENT, keyof Fields>
+  : never;
+
+export type EventContent = WithEmptyFields<EventFields>;
+
+export interface EventKey {
   conversationId: string;
-  senderId: string;
   clientId: string;
-  /** Null on a place event until the server decides. False on every other type. */
-  night: boolean | null;
+}
+
+/** An event as its sender writes it. */
+export type NewEvent = EventContent &
+  EventKey & {
+    senderId: string;
+    /** Null on a place event until the server decides. False on every other type. */
+    night: boolean | null;
+  };
+
+interface ServerFields<Time> {
   createdAt: Time;
-  /** Set by the server when the sender unsends the event, which also clears its content. */
+  /** Set when the sender unsends the event, which also clears its content. */
   deletedAt?: Time;
 }
+
+/** `conversations/{pairId}/events/{clientId}` */
+export type EventDocument<Time = number> = NewEvent & ServerFields<Time>;

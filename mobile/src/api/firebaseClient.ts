@@ -9,6 +9,7 @@ import type {
   EventDocument,
   FriendshipDocument,
   MatchQueueDocument,
+  NewEvent,
   NotificationDocument,
   NotificationSettings,
   OwnershipDocument,
@@ -79,8 +80,6 @@ export interface PageCursor {
   id: string;
   createdAt: number;
 }
-
-export type NewEvent = Omit<EventDocument, 'createdAt' | 'deletedAt'>;
 
 /** The rules deny a duplicate like any other write. `resolveDeniedEvent` finds the cause. */
 export type EventWriteResult = { status: 'created'; createdAt: number } | { status: 'denied' };

@@ -1,4 +1,4 @@
-import type { EventDocument } from '@poppet/core';
+import type { NewEvent, EventDocument } from '@poppet/core';
 import { FirebaseError } from 'firebase/app';
 import {
   arrayRemove,
@@ -12,7 +12,7 @@ import {
   writeBatch,
   type Firestore,
 } from 'firebase/firestore';
-import type { EventWriteResult, NewEvent, WriteApi } from './firebaseClient';
+import type { EventWriteResult, WriteApi } from './firebaseClient';
 import { readDocument } from './readSnapshot';
 import {
   getEventsReference,

@@ -17,12 +17,14 @@ import {
 } from './session/sessionSlice';
 import { startSubscriptions } from './startSubscriptions';
 import { createAppStore, type AppStore, type SessionServices } from './store';
+import { addArrivalListener } from './timeline/arrivalListeners';
 import { addReadMarkListeners } from './timeline/readMarkListeners';
 
 const LISTENER_GROUPS = [
   addAccountListeners,
   addOutboxSender,
   addPhotoCleanupListener,
+  addArrivalListener,
   addReadMarkListeners,
   addTypingListeners,
   addDailyRewardListener,

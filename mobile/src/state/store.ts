@@ -23,6 +23,7 @@ import { rewardsSlice } from './rewards/rewardsSlice';
 import { sessionSlice } from './session/sessionSlice';
 import { listenerErrorsSlice } from './sync/listenerErrorsSlice';
 import { ownershipSlice } from './sync/ownershipSlice';
+import { arrivalsSlice } from './timeline/arrivalsSlice';
 import { openChatSlice } from './timeline/openChatSlice';
 import { readMarksSlice } from './timeline/readMarksSlice';
 import { timelinesSlice } from './timeline/timelinesSlice';
@@ -30,6 +31,7 @@ import { pendingMoodSlice } from './user/pendingMoodSlice';
 import { userSlice } from './user/userSlice';
 
 const rootReducer = combineSlices(
+  arrivalsSlice,
   attemptsSlice,
   blocksSlice,
   contactLookupsSlice,

@@ -1,8 +1,8 @@
-import type { EventReceipt } from '@poppet/core';
+import type { EventKey, EventReceipt } from '@poppet/core';
 import { requireCaller } from '../accounts/users';
 import { findUnrewardedStreak, rewardStreakIfDue } from '../coins/messageStreak';
 import type { ServiceContext } from '../context';
-import { markEventProcessed, type EventKey } from './processedEvents';
+import { markEventProcessed } from './processedEvents';
 
 /**
  * Returns the receipt of a blocked sender's event, which is never stored and so runs no trigger.

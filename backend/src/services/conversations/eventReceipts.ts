@@ -1,10 +1,9 @@
-import { AppError, type EndpointRequest, type EventReceipt } from '@poppet/core';
+import { AppError, type EndpointRequest, type EventKey, type EventReceipt } from '@poppet/core';
 import type { Database } from '../../database/database';
 import { setMood } from '../accounts/moods';
 import type { ServiceContext } from '../context';
 import { acknowledgeBlockedEvent } from './blockedEvents';
 import { assertCanSend, requireMembership } from './membership';
-import type { EventKey } from './processedEvents';
 
 /** Returns the receipt of an event that `senderId` has already stored. */
 export async function findEventReceipt(

@@ -1,11 +1,9 @@
-import type { EventDocument } from '@poppet/core';
+import type { EventKey } from '@poppet/core';
 import { milliseconds } from 'date-fns/milliseconds';
 import { Timestamp } from 'firebase-admin/firestore';
 import { commitUnlessDuplicate } from '../../database/writeConflicts';
 import { incrementStreak, type StreakKey } from '../coins/messageStreak';
 import type { ServiceContext } from '../context';
-
-export type EventKey = Pick<EventDocument, 'conversationId' | 'clientId'>;
 
 /** Longer than the 24 hours for which Cloud Functions retries a trigger. */
 const PROCESSED_MARKER_TTL_MS = milliseconds({ days: 2 });

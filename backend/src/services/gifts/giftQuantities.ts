@@ -1,14 +1,10 @@
-import { AppError, subtractGift, type EventContent } from '@poppet/core';
+import { AppError, subtractGift, type EventKey } from '@poppet/core';
 import type { StoredOwnership } from '../../database/documents';
 import { addAppliedClientId } from '../catalog/ownership';
 
-export interface GiftEvent extends Pick<EventContent, 'giftTo'> {
-  type: 'gift' | 'gift_use';
-  conversationId: string;
-  clientId: string;
-  senderId: string;
-  itemId: string;
-}
+export type GiftEvent = EventKey & { senderId: string; itemId: string } & (
+    { type: 'gift'; giftTo: string } | { type: 'gift_use'; giftTo: null }
+  );
 
 /** Returns the sender's ownership after `event`. */
 export function spendGift(ownership: StoredOwnership, event: GiftEvent): StoredOwnership {

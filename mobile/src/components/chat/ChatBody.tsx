@@ -15,9 +15,9 @@ interface ChatBodyProps extends ItemDrawerProps {
 
 /** The area under the scene. The drawer stays inside it, and therefore cannot hide the scene. */
 export function ChatBody({ notices, children, ...drawerProps }: ChatBodyProps) {
-  const { details, inputPanel } = drawerProps;
+  const { chat, inputPanel } = drawerProps;
   const { width, height } = useWindowDimensions();
-  const hasDrawer = !details.isReadOnly;
+  const hasDrawer = chat.status === 'active';
 
   return (
     <View style={styles.fill}>

@@ -1,3 +1,4 @@
+import type { Chat } from '../../state/chats/chat';
 import { useAppSelector } from '../../state/hooks';
 import { selectIsPartnerTyping } from '../../state/timeline/openChatSlice';
 import { selectScenePlace } from '../../state/timeline/placeSelectors';
@@ -11,24 +12,21 @@ import { RetryAllBar } from './notices/RetryAllBar';
 import { ChatScene } from './scene/ChatScene';
 import { useEventPlayer } from './scene/useEventPlayer';
 import { ConversationTimeline } from './timeline/ConversationTimeline';
-import { useChatDetails } from './useChatDetails';
-import type { ChatInfo } from './useChatInfo';
 import { useInputPanel } from './useInputPanel';
 import { useOpenChat } from './useOpenChat';
 import { useSendItem } from './useSendItem';
 
-export function Conversation({ chat }: { chat: ChatInfo }) {
+export function Conversation({ chat }: { chat: Chat }) {
   const { id } = chat;
-  const details = useChatDetails(chat);
   const moodId = useAppSelector(selectOwnMood);
   const { placeId, isNight } = useAppSelector(state => selectScenePlace(state, id));
   const isPartnerTyping = useAppSelector(state => selectIsPartnerTyping(state, id));
   const inputPanel = useInputPanel();
-  const { player, playEvent, replayEvent } = useEventPlayer(details);
+  const { player, playEvent, replayEvent } = useEventPlayer(chat);
   useOpenChat(id, { onNewEvent: playEvent, onClose: player.clear });
 
   const sendItem = useSendItem(id);
-  const sharedProps = { details, inputPanel, placeId, moodId };
+  const sharedProps = { chat, inputPanel, placeId, moodId };
 
   return (
     <>
@@ -37,17 +35,11 @@ export function Conversation({ chat }: { chat: ChatInfo }) {
         {...sharedProps}
         player={player}
         isNight={isNight}
-        partnerMoodId={chat.partner.mood}
         isPartnerTyping={isPartnerTyping}
       />
-      <ChatBody {...sharedProps} notices={<ChatNotices details={details} />} onSendItem={sendItem}>
-        <ConversationTimeline
-          conversationId={id}
-          details={details}
-          onReplay={replayEvent}
-          onSendItem={sendItem}
-        />
-        {details.isReadOnly ? (
+      <ChatBody {...sharedProps} notices={<ChatNotices chat={chat} />} onSendItem={sendItem}>
+        <ConversationTimeline chat={chat} onReplay={replayEvent} onSendItem={sendItem} />
+        {chat.status === 'read_only' ? (
           <ReadOnlyNotice closedReason={chat.closedReason} />
         ) : (
           <>

@@ -3,14 +3,14 @@ import Gift from 'lucide-react-native/icons/gift';
 import Shield from 'lucide-react-native/icons/shield';
 import { memo, useState } from 'react';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import type { Chat } from '../../state/chats/chat';
 import { getMoodText } from '../../text/moodText';
 import { IconButton } from '../common/controls/IconButton';
 import { ProfileSheet } from '../friends/ProfileSheet';
 import { ChatHeader } from './ChatHeader';
-import type { ChatInfo } from './useChatInfo';
 
 interface ConversationHeaderProps {
-  chat: ChatInfo;
+  chat: Chat;
   isPartnerTyping: boolean;
 }
 

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useAppStore } from '../../state/hooks';
 import { chatClosed, chatOpened } from '../../state/sync/timelineActions';
-import { observeNewEvents } from '../../state/timeline/observeNewEvents';
+import { observeArrivals } from '../../state/timeline/arrivalListeners';
 import type { TimelineEvent } from '../../state/timeline/timelineEvent';
 
 interface OpenChatListeners {
@@ -19,7 +19,7 @@ export function useOpenChat(conversationId: string, listeners: OpenChatListeners
 
   useEffect(() => {
     if (!isFocused) return;
-    const unsubscribe = observeNewEvents(store, conversationId, event => reportEvent(event));
+    const unsubscribe = observeArrivals(store, conversationId, event => reportEvent(event));
     store.dispatch(chatOpened(conversationId));
     return () => {
       unsubscribe();

@@ -2,7 +2,7 @@ import { matchesSearchText } from '@poppet/core';
 import { useState } from 'react';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useIsTabCovered } from '../../navigation/useIsTabCovered';
-import { selectChats } from '../../state/chats/chatSelectors';
+import { selectInboxEntries } from '../../state/chats/chatSelectors';
 import { useAppSelector } from '../../state/hooks';
 import { SearchField } from '../common/forms/SearchField';
 import { ScreenList } from '../common/layout/ScreenList';
@@ -14,10 +14,13 @@ import { NoChats } from './NoChats';
 export function ChatList() {
   const isCovered = useIsTabCovered();
   // Each event of an open chat changes its row several times, which would delay the scene.
-  const chats = useAppSelector(selectChats, (previous, next) => isCovered || previous === next);
+  const entries = useAppSelector(
+    selectInboxEntries,
+    (previous, next) => isCovered || previous === next,
+  );
   const currentTime = useCurrentTime();
   const [searchText, setSearchText] = useState('');
-  if (chats.length === 0) return <NoChats />;
+  if (entries.length === 0) return <NoChats />;
 
   const isSearching = searchText !== '';
   return (
@@ -28,8 +31,9 @@ export function ChatList() {
         onChangeText={setSearchText}
       />
       <ScreenList
-        data={chats.filter(chat => matchesSearchText(chat.partner.displayName, searchText))}
-        renderItem={({ item }) => <ChatRow chat={item} currentTime={currentTime} />}
+        data={entries.filter(({ chat }) => matchesSearchText(chat.partner.displayName, searchText))}
+        keyExtractor={({ chat }) => chat.id}
+        renderItem={({ item }) => <ChatRow entry={item} currentTime={currentTime} />}
         ListHeaderComponent={isSearching ? null : MoodStrip}
         ListEmptyComponent={<NoResults message="No chats with that name." />}
       />

@@ -2,9 +2,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import type { Chat } from '../../state/chats/chat';
-import { useAppSelector } from '../../state/hooks';
-import { selectUserId } from '../../state/session/sessionSlice';
+import type { InboxEntry } from '../../state/chats/inboxEntry';
 import { formatElapsedTime } from '../../text/timeText';
 import { colors, spacing } from '../../theme/tokens';
 import { CountBadge } from '../common/indicators/CountBadge';
@@ -18,21 +16,23 @@ import { ChatSummaryLine } from './ChatSummaryLine';
 export const CHAT_HEAD_SIZE = 58;
 
 export const ChatRow = memo(function ChatRow({
-  chat,
+  entry,
   currentTime,
 }: {
-  chat: Chat;
+  entry: InboxEntry;
   currentTime: number;
 }) {
   const navigation = useAppNavigation();
-  const summary = getChatSummary(chat, useAppSelector(selectUserId));
-  const { partner, unreadCount } = chat;
-  const elapsedTime = formatElapsedTime(chat.lastEventAt, currentTime);
+  const summary = getChatSummary(entry);
+  const { chat, unreadCount } = entry;
+  const { partner } = chat;
+  const elapsedTime = formatElapsedTime(entry.lastEventAt, currentTime);
   const unreadLabel = unreadCount > 0 ? `, ${unreadCount} unread` : '';
+  const failureLabel = entry.deliveryStatus === 'failed' ? ', a message was not sent' : '';
 
   return (
     <ListRow
-      accessibilityLabel={`Chat with ${partner.displayName}, ${summary}${unreadLabel}, ${elapsedTime}`}
+      accessibilityLabel={`Chat with ${partner.displayName}, ${summary}${failureLabel}${unreadLabel}, ${elapsedTime}`}
       onPress={() => navigation.navigate('Chat', { conversationId: chat.id })}
     >
       <MoodHead avatar={partner.avatar} moodId={partner.mood} size={CHAT_HEAD_SIZE} />
@@ -46,7 +46,7 @@ export const ChatRow = memo(function ChatRow({
         <View style={styles.line}>
           {chat.isMatch && chat.status === 'active' && <Tag label="New match" />}
           <View style={styles.shrinkable}>
-            <ChatSummaryLine chat={chat} summary={summary} />
+            <ChatSummaryLine entry={entry} summary={summary} />
           </View>
         </View>
       </View>

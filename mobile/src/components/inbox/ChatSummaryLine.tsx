@@ -3,23 +3,24 @@ import { Image } from 'expo-image';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import { StyleSheet, View } from 'react-native';
-import type { Chat } from '../../state/chats/chat';
+import type { InboxEntry } from '../../state/chats/inboxEntry';
 import { selectDraft } from '../../state/composer/draftsSlice';
 import { useAppSelector } from '../../state/hooks';
 import { selectOpenConversationId } from '../../state/timeline/openChatSlice';
 import { colors } from '../../theme/tokens';
 import { AppText } from '../common/typography/AppText';
 
-export function ChatSummaryLine({ chat, summary }: { chat: Chat; summary: string }) {
+export function ChatSummaryLine({ entry, summary }: { entry: InboxEntry; summary: string }) {
+  const { chat, lastEvent, deliveryStatus, unreadCount } = entry;
   // The draft of the open chat is ignored, so that a keystroke does not render this row.
   const draft = useAppSelector(state =>
     selectOpenConversationId(state) === chat.id ? '' : selectDraft(state, chat.id).trim(),
   );
-  const isUnread = chat.unreadCount > 0;
-  const itemId = chat.lastEvent?.itemId;
+  const isUnread = unreadCount > 0;
+  const itemId = lastEvent?.itemId;
   const itemIcon = itemId ? getItemIcon(itemId) : undefined;
 
-  if (draft !== '' && !isUnread && chat.status === 'active') {
+  if (draft !== '' && !isUnread && deliveryStatus !== 'failed' && chat.status === 'active') {
     return (
       <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
         <AppText variant="label" color="accentText">
@@ -32,8 +33,8 @@ export function ChatSummaryLine({ chat, summary }: { chat: Chat; summary: string
 
   return (
     <View style={styles.line}>
-      {chat.lastEventStatus === 'queued' && <Clock size={14} color={colors.textSecondary} />}
-      {chat.lastEventStatus === 'failed' && <CircleAlert size={14} color={colors.errorColor} />}
+      {deliveryStatus === 'queued' && <Clock size={14} color={colors.textSecondary} />}
+      {deliveryStatus === 'failed' && <CircleAlert size={14} color={colors.errorColor} />}
       <AppText
         variant={isUnread ? 'label' : 'secondary'}
         color={isUnread ? 'textPrimary' : 'textSecondary'}

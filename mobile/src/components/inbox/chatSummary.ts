@@ -1,10 +1,11 @@
 import { summarizeEvent } from '@poppet/core';
-import type { Chat } from '../../state/chats/chat';
+import { getViewer } from '../../state/chats/chat';
+import type { InboxEntry } from '../../state/chats/inboxEntry';
 import { maskProfanity } from '../../text/maskProfanity';
 
-export function getChatSummary({ lastEvent, partner, isMatch }: Chat, userId: string): string {
+export function getChatSummary({ chat, lastEvent }: InboxEntry): string {
   if (!lastEvent) return 'Say hello';
 
-  const summary = summarizeEvent(lastEvent, { userId, partnerName: partner.displayName });
-  return (isMatch ? maskProfanity(summary) : summary).replace(/\s+/g, ' ');
+  const summary = summarizeEvent(lastEvent, getViewer(chat));
+  return (chat.isMatch ? maskProfanity(summary) : summary).replace(/\s+/g, ' ');
 }

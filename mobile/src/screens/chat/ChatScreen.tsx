@@ -2,16 +2,15 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { Conversation } from '../../components/chat/Conversation';
 import { MissingChat } from '../../components/chat/MissingChat';
-import { useChatInfo } from '../../components/chat/useChatInfo';
 import { BackHeader } from '../../components/common/layout/BackHeader';
 import { Screen } from '../../components/common/layout/Screen';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectIsChatBlocked } from '../../state/chats/chatSelectors';
+import { selectChat, selectIsChatBlocked } from '../../state/chats/chatSelectors';
 import { useAppSelector } from '../../state/hooks';
 
 export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
   const { conversationId } = route.params;
-  const chat = useChatInfo(conversationId);
+  const chat = useAppSelector(state => selectChat(state, conversationId));
   const isBlocked = useAppSelector(state => selectIsChatBlocked(state, conversationId));
 
   useFocusEffect(

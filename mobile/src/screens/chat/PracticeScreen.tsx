@@ -1,4 +1,4 @@
-import { MASCOT_AVATAR, MASCOT_NAME } from '@poppet/animation/content/mascot';
+import { MASCOT_NAME } from '@poppet/animation/content/mascot';
 import { ActionChip } from '../../components/chat/ActionChip';
 import { ChatBody } from '../../components/chat/ChatBody';
 import { ChatHeader } from '../../components/chat/ChatHeader';
@@ -12,17 +12,14 @@ import { Button } from '../../components/common/controls/Button';
 import { Screen } from '../../components/common/layout/Screen';
 import type { ScreenProps } from '../../navigation/routes';
 
-const MASCOT_PROFILE = { displayName: MASCOT_NAME, avatar: MASCOT_AVATAR, mood: null };
-
 export function PracticeScreen({ navigation }: ScreenProps<'Practice'>) {
-  const { details, player, events, handlers, addEvent, placeId, isNight, moodId } =
-    usePracticeChat();
+  const { chat, player, events, handlers, addEvent, placeId, isNight, moodId } = usePracticeChat();
   const inputPanel = useInputPanel();
-  const sharedProps = { details, inputPanel, placeId, moodId };
+  const sharedProps = { chat, inputPanel, placeId, moodId };
 
   return (
     <Screen>
-      <ChatHeader partner={MASCOT_PROFILE} subtitle="Practice · nothing is sent">
+      <ChatHeader partner={chat.partner} subtitle="Practice · nothing is sent">
         <Button
           label="Invite"
           accessibilityLabel="Invite a friend"
@@ -31,10 +28,10 @@ export function PracticeScreen({ navigation }: ScreenProps<'Practice'>) {
           onPress={() => navigation.navigate('Invite')}
         />
       </ChatHeader>
-      <ChatScene {...sharedProps} player={player} isNight={isNight} partnerMoodId={null} />
+      <ChatScene {...sharedProps} player={player} isNight={isNight} />
       <ChatBody {...sharedProps} onSendItem={addEvent}>
         {events.length > 0 ? (
-          <Timeline events={events} details={details} handlers={handlers} />
+          <Timeline events={events} chat={chat} handlers={handlers} />
         ) : (
           <TimelineMessage
             title={`Try it out on ${MASCOT_NAME}`}

@@ -1,56 +1,71 @@
 import {
   DELETED_USER_PROFILE,
   getPartnerId,
+  type Avatar,
   type ConversationDocument,
-  type LastEvent,
+  type EventViewer,
   type LimitedProfile,
 } from '@poppet/core';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { WithId } from '../../api/firebaseClient';
-import type { TimelineEvent } from '../timeline/timelineEvent';
 
-/** A conversation as the signed-in user sees it. */
+/** A conversation as the signed-in user sees it. A new event leaves it unchanged. */
 export interface Chat extends Pick<ConversationDocument, 'status' | 'closedReason' | 'isMatch'> {
   id: string;
+  userId: string;
+  userAvatar: Avatar | null;
   partnerId: string;
   partner: LimitedProfile;
-  /** Can be an event in the outbox. */
-  lastEvent: LastEvent | null;
-  lastEventStatus: TimelineEvent['delivery']['status'];
-  lastEventAt: number;
-  unreadCount: number;
   isMuted: boolean;
 }
 
-/**
- * `localEvent` is the conversation's newest event on this device, and `readUntil` the time of the
- * newest event that was read on it. The parameters are separate because they are the cache key.
- */
-export const toChat = weakMapMemoize(
-  (
-    conversation: WithId<ConversationDocument>,
-    localEvent: TimelineEvent | undefined,
-    userId: string,
-    readUntil: number,
-    isMuted: boolean,
-  ): Chat => {
-    const partnerId = getPartnerId(conversation.memberIds, userId);
-    const isLocalEventNewer =
-      localEvent !== undefined &&
-      (localEvent.delivery.status === 'queued' || localEvent.createdAt > conversation.lastEventAt);
+type UserFields = Pick<Chat, 'userId' | 'userAvatar' | 'isMuted'>;
 
-    return {
-      id: conversation.id,
-      status: conversation.status,
-      closedReason: conversation.closedReason,
-      isMatch: conversation.isMatch,
-      partnerId,
-      partner: conversation.memberProfiles[partnerId] ?? DELETED_USER_PROFILE,
-      lastEvent: isLocalEventNewer ? localEvent : conversation.lastEvent,
-      lastEventStatus: isLocalEventNewer ? localEvent.delivery.status : 'sent',
-      lastEventAt: Math.max(localEvent?.createdAt ?? 0, conversation.lastEventAt),
-      unreadCount: readUntil >= conversation.lastEventAt ? 0 : (conversation.unread[userId] ?? 0),
-      isMuted,
-    };
-  },
+/** The parameters are separate because they are the cache key. */
+const createChat = weakMapMemoize(
+  (
+    id: string,
+    status: Chat['status'],
+    closedReason: Chat['closedReason'],
+    isMatch: boolean,
+    userId: string,
+    userAvatar: Avatar | null,
+    partnerId: string,
+    partner: LimitedProfile,
+    isMuted: boolean,
+  ): Chat => ({
+    id,
+    status,
+    closedReason,
+    isMatch,
+    userId,
+    userAvatar,
+    partnerId,
+    partner,
+    isMuted,
+  }),
 );
+
+/** Returns the same object for as long as its fields are unchanged. */
+export function toChat(
+  { id, status, closedReason, isMatch, memberIds, memberProfiles }: WithId<ConversationDocument>,
+  { userId, userAvatar, isMuted }: UserFields,
+): Chat {
+  const partnerId = getPartnerId(memberIds, userId);
+  const partner = memberProfiles[partnerId] ?? DELETED_USER_PROFILE;
+  return createChat(
+    id,
+    status,
+    closedReason,
+    isMatch,
+    userId,
+    userAvatar,
+    partnerId,
+    partner,
+    isMuted,
+  );
+}
+
+export function getViewer({ userId, partner }: Chat): EventViewer {
+  return { userId, partnerName: partner.displayName };
+}

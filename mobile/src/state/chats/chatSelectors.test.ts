@@ -7,7 +7,12 @@ import {
   CONVERSATION_ID,
   USER_ID,
 } from '../testing/documents';
-import { selectChat, selectChats, selectTotalUnreadCount } from './chatSelectors';
+import {
+  selectChat,
+  selectChats,
+  selectInboxEntries,
+  selectTotalUnreadCount,
+} from './chatSelectors';
 
 const MAYA_CONVERSATION = buildConversation({ partnerId: 'maya', lastEventAt: 50 });
 
@@ -29,10 +34,10 @@ it('moves a chat with a queued event to the top and summarizes that event', asyn
 
   await sendText(session, 'later');
 
-  expect(session.select(selectChats)[0]).toMatchObject({
-    partnerId: 'theo',
+  expect(session.select(selectInboxEntries)[0]).toMatchObject({
+    chat: { partnerId: 'theo' },
     lastEvent: { body: 'later' },
-    lastEventStatus: 'queued',
+    deliveryStatus: 'queued',
   });
 });
 
@@ -46,7 +51,7 @@ it('hides the chat and the unread count of a blocked user', async () => {
   expect(session.select(selectTotalUnreadCount)).toBe(0);
 });
 
-it("keeps the identity of other chats and of the partner's profile when an event arrives", async () => {
+it('keeps the identity of every chat when an event arrives', async () => {
   const session = await createTestSession({
     conversations: [buildConversation(), MAYA_CONVERSATION],
   });
@@ -57,5 +62,5 @@ it("keeps the identity of other chats and of the partner's profile when an event
   });
 
   expect(session.select(selectChat, 'ann_maya')).toBe(mayaChat);
-  expect(session.select(selectChat, CONVERSATION_ID).partner).toBe(theoChat.partner);
+  expect(session.select(selectChat, CONVERSATION_ID)).toBe(theoChat);
 });

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { selectBlockedUserIds } from '../friends/blockSelectors';
-import { selectOutboxEntries } from '../outbox/outboxSelectors';
+import { isRefused } from '../outbox/outboxEntry';
+import { selectFailedEvents, selectOutboxEntries } from '../outbox/outboxSelectors';
 import { selectUserId } from '../session/sessionSlice';
 import type { RootState } from '../store';
 import { createListSelector } from '../sync/createListSelector';
@@ -8,6 +9,7 @@ import { selectOpenConversationId } from '../timeline/openChatSlice';
 import { toSentEvent, toUnsentEvent, type TimelineEvent } from '../timeline/timelineEvent';
 import { toChat, type Chat } from './chat';
 import { conversationsSlice } from './conversationsSlice';
+import { compareInboxEntries, toInboxEntry } from './inboxEntry';
 
 const selectNewestLocalEvents = createSelector(
   [(state: RootState) => state.timelines, selectOutboxEntries],
@@ -16,34 +18,57 @@ const selectNewestLocalEvents = createSelector(
     for (const { conversationId, events } of timelines) {
       if (events[0]) eventsByConversationId.set(conversationId, toSentEvent(events[0]));
     }
-    for (const entry of entries) {
+    // A refused event can stay for days, and must not hide the events that arrive after it.
+    for (const entry of entries.filter(each => !isRefused(each))) {
       eventsByConversationId.set(entry.event.conversationId, toUnsentEvent(entry));
     }
     return eventsByConversationId;
   },
 );
 
-/** Newest first, without blocked users. An unchanged chat keeps its object identity. */
-export const selectChats = createListSelector(
+/** Newest first, without blocked users. An unchanged entry keeps its object identity. */
+export const selectInboxEntries = createListSelector(
   [
     (state: RootState) => conversationsSlice.selectAll(state),
     selectNewestLocalEvents,
+    selectFailedEvents,
     selectBlockedUserIds,
     (state: RootState) => state.readMarks,
     (state: RootState) => state.user.document?.mutedConversationIds,
+    (state: RootState) => state.user.document?.avatar ?? null,
     selectUserId,
   ],
-  (conversations, localEvents, blockedUserIds, readMarks, mutedIds, userId) =>
+  (
+    conversations,
+    localEvents,
+    failedEvents,
+    blockedUserIds,
+    readMarks,
+    mutedIds,
+    userAvatar,
+    userId,
+  ) =>
     conversations
       .map(conversation => {
         const { id } = conversation;
-        const readUntil = readMarks[id]?.createdAt ?? 0;
         const isMuted = mutedIds?.includes(id) ?? false;
-        return toChat(conversation, localEvents.get(id), userId, readUntil, isMuted);
+        const chat = toChat(conversation, { userId, userAvatar, isMuted });
+        const hasFailedEvent = failedEvents.some(({ conversationId }) => conversationId === id);
+        const readUntil = readMarks[id]?.createdAt ?? 0;
+        return toInboxEntry(chat, conversation, localEvents.get(id), hasFailedEvent, readUntil);
       })
-      .filter(({ partnerId }) => !blockedUserIds.has(partnerId))
-      .sort((first, second) => second.lastEventAt - first.lastEventAt),
+      .filter(({ chat }) => !blockedUserIds.has(chat.partnerId))
+      .sort(compareInboxEntries),
 );
+
+/** In the order of the inbox. */
+export const selectChats = createListSelector([selectInboxEntries], entries =>
+  entries.map(({ chat }) => chat),
+);
+
+export function selectInboxEntry(state: RootState, conversationId: string) {
+  return selectInboxEntries(state).find(({ chat }) => chat.id === conversationId);
+}
 
 const selectChatsById = createSelector(
   [selectChats],
@@ -65,6 +90,6 @@ export function selectOpenChat(state: RootState): Chat | undefined {
   return conversationId === null ? undefined : selectChat(state, conversationId);
 }
 
-export const selectTotalUnreadCount = createSelector([selectChats], chats =>
-  chats.reduce((total, { unreadCount }) => total + unreadCount, 0),
+export const selectTotalUnreadCount = createSelector([selectInboxEntries], entries =>
+  entries.reduce((total, { unreadCount }) => total + unreadCount, 0),
 );

@@ -1,7 +1,7 @@
-import { AppError } from '@poppet/core';
+import { AppError, type EventFields } from '@poppet/core';
 import { v4 as createUuid } from 'uuid';
 import type { LocalPhoto } from '../../services/deviceServices';
-import { createEvent, createTextContent, type NewContent } from '../outbox/createEvent';
+import { createEvent, createTextContent } from '../outbox/createEvent';
 import type { OutboxEntry } from '../outbox/outboxEntry';
 import { eventQueued } from '../outbox/outboxSlice';
 import { selectUserId } from '../session/sessionSlice';
@@ -12,13 +12,11 @@ import { validateEvent } from './validateEvent';
 
 const PHOTO_EXTENSIONS = { 'image/jpeg': 'jpg', 'image/png': 'png' };
 
-export type ItemContent =
-  | { type: 'action' | 'mood' | 'place' | 'gift_use'; itemId: string }
-  | { type: 'gift'; itemId: string; giftTo: string };
+export type ItemContent = Extract<EventFields, { itemId: string }>;
 
 function queueEvent(
   conversationId: string,
-  content: NewContent,
+  content: EventFields,
   photoFile: OutboxEntry['photoFile'] = null,
 ): AppThunk<void> {
   return (dispatch, getState) => {
@@ -53,7 +51,9 @@ export function sendPhoto(conversationId: string, photo: LocalPhoto): AppThunk {
     const photoAspectRatio = photo.width / photo.height;
     try {
       await fileStore.saveFile(photo.uri, photoFile.name);
-      dispatch(queueEvent(conversationId, { type: 'photo', photoAspectRatio }, photoFile));
+      dispatch(
+        queueEvent(conversationId, { type: 'photo', photoUrl: null, photoAspectRatio }, photoFile),
+      );
     } catch (error) {
       await fileStore.deleteFile(photoFile.name).catch(ignoreFailure);
       throw error instanceof AppError ? error : new AppError('photo_unreadable', String(error));

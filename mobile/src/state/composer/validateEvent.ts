@@ -1,11 +1,16 @@
-import { AppError, findItemOfKind, MAX_EVENT_BODY_LENGTH, subtractGift } from '@poppet/core';
-import type { NewEvent } from '../../api/firebaseClient';
+import {
+  type NewEvent,
+  AppError,
+  findItemOfKind,
+  MAX_EVENT_BODY_LENGTH,
+  subtractGift,
+} from '@poppet/core';
 import { selectGiftCount, selectOwnedItemIds } from '../ownership/ownershipSelectors';
 import type { RootState } from '../store';
 
 function validateItem(state: RootState, event: NewEvent) {
   const { type, itemId } = event;
-  if (type === 'text' || type === 'emoji' || type === 'photo') return;
+  if (itemId === null) return;
 
   const item = findItemOfKind(type === 'gift_use' ? 'gift' : type, itemId);
   if (!item) throw new AppError('item_not_found', `itemId ${itemId} is not valid for type ${type}`);

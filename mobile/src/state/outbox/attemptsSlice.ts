@@ -1,5 +1,5 @@
+import type { NewEvent } from '@poppet/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { NewEvent } from '../../api/firebaseClient';
 
 interface Attempt {
   conversationId: string;

@@ -1,6 +1,6 @@
-import type { EventDocument } from '@poppet/core';
+import type { NewEvent, EventDocument } from '@poppet/core';
 import type { ForkedTaskAPI } from '@reduxjs/toolkit';
-import type { FirebaseClient, NewEvent } from '../../api/firebaseClient';
+import type { FirebaseClient } from '../../api/firebaseClient';
 import type { EffectApi } from '../store';
 import { uploadProgressed } from './attemptsSlice';
 import type { OutboxEntry } from './outboxEntry';
@@ -12,7 +12,7 @@ async function uploadPhoto(
   { dispatch, extra }: EffectApi,
   { signal, pause }: ForkedTaskAPI,
 ): Promise<NewEvent> {
-  if (photoFile === null || event.photoUrl !== null) return event;
+  if (event.type !== 'photo' || photoFile === null || event.photoUrl !== null) return event;
 
   const { clientId } = event;
   const onProgress = (fraction: number) => dispatch(uploadProgressed({ clientId, fraction }));
@@ -32,10 +32,10 @@ async function sendEvent(
   const { conversationId, clientId, type, itemId, giftTo } = event;
   const reference = { conversationId, clientId };
 
-  if (type === 'gift' && itemId !== null && giftTo !== null) {
+  if (type === 'gift') {
     return { ...event, ...(await callEndpoint('sendGift', { ...reference, itemId, giftTo })) };
   }
-  if (type === 'gift_use' && itemId !== null) {
+  if (type === 'gift_use') {
     return { ...event, ...(await callEndpoint('consumeGift', { ...reference, itemId })) };
   }
 

@@ -1,5 +1,4 @@
-import type { ErrorCode, PhotoMimeType } from '@poppet/core';
-import type { NewEvent } from '../../api/firebaseClient';
+import type { NewEvent, ErrorCode, PhotoMimeType } from '@poppet/core';
 
 type Delivery =
   | { status: 'queued'; failureCount: number }

@@ -19,16 +19,15 @@ export const selectQueuedEvents = createListSelector([selectOutboxEntries], entr
   entries.filter(({ delivery }) => delivery.status === 'queued').map(({ event }) => event),
 );
 
-export const selectFailedEventIds = createListSelector(
-  [selectOutboxEntries, (_state: RootState, conversationId: string) => conversationId],
-  (entries, conversationId) =>
-    entries
-      .filter(
-        ({ event, delivery }) =>
-          event.conversationId === conversationId && delivery.status === 'failed',
-      )
-      .map(({ event }) => event.clientId),
+export const selectFailedEvents = createListSelector([selectOutboxEntries], entries =>
+  entries.filter(({ delivery }) => delivery.status === 'failed').map(({ event }) => event),
 );
+
+export function selectFailedEventIds(state: RootState, conversationId: string): string[] {
+  return selectFailedEvents(state)
+    .filter(event => event.conversationId === conversationId)
+    .map(({ clientId }) => clientId);
+}
 
 /** Returns the gift events that may have to be subtracted from the ownership documents. */
 export const selectUnsettledGifts = createListSelector(

@@ -1,6 +1,5 @@
-import type { ErrorCode, EventDocument } from '@poppet/core';
+import type { NewEvent, ErrorCode, EventDocument } from '@poppet/core';
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
-import type { NewEvent } from '../../api/firebaseClient';
 import { connectivityChanged } from '../session/sessionSlice';
 import { isTransientError } from '../sync/failures';
 import { ownershipSlice } from '../sync/ownershipSlice';
@@ -44,7 +43,7 @@ export const outboxSlice = createSlice({
     },
     photoUploaded(state, { payload }: PayloadAction<{ clientId: string; photoUrl: string }>) {
       const entry = findEntry(state, payload.clientId);
-      if (entry) entry.event.photoUrl = payload.photoUrl;
+      if (entry?.event.type === 'photo') entry.event.photoUrl = payload.photoUrl;
     },
     eventSent(state, { payload: event }: PayloadAction<EventDocument>) {
       confirmEntry(state, event.clientId);

@@ -1,4 +1,4 @@
-import { selectChats } from '../chats/chatSelectors';
+import { selectInboxEntries } from '../chats/chatSelectors';
 import { selectDraft } from '../composer/draftsSlice';
 import { selectRecentEmojis } from '../composer/recentsSlice';
 import { selectRelationship } from '../friends/friendSelectors';
@@ -22,7 +22,9 @@ it('shows every slice that version 1 stored', async () => {
 
   const { select } = session;
   expect(select(selectUser).coins).toBe(85);
-  expect(select(selectChats)).toMatchObject([{ partnerId: 'theo', isMuted: true, unreadCount: 0 }]);
+  expect(select(selectInboxEntries)).toMatchObject([
+    { chat: { partnerId: 'theo', isMuted: true }, unreadCount: 0 },
+  ]);
   expect(describeTimeline(session)).toEqual([
     'sent text: sent',
     'queued text: queued',

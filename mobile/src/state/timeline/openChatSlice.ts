@@ -1,8 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { OutboxEntry } from '../outbox/outboxEntry';
-import { eventQueued } from '../outbox/outboxSlice';
 import { chatClosed, chatOpened, latestEventsReceived } from '../sync/timelineActions';
-import { readMarkAdvanced } from './readMarksSlice';
+import { eventsArrived } from './arrivalsSlice';
 
 export type OlderPageStatus = 'idle' | 'loading' | 'error';
 
@@ -12,8 +10,6 @@ interface OpenChatState {
   isSynced: boolean;
   isPartnerTyping: boolean;
   olderPageStatus: OlderPageStatus;
-  /** An event that the Inventory or the Store queued. It plays if its chat is the next to open. */
-  unplayedEntry: OutboxEntry | null;
 }
 
 const initialState: OpenChatState = {
@@ -21,7 +17,6 @@ const initialState: OpenChatState = {
   isSynced: false,
   isPartnerTyping: false,
   olderPageStatus: 'idle',
-  unplayedEntry: null,
 };
 
 export const openChatSlice = createSlice({
@@ -49,15 +44,12 @@ export const openChatSlice = createSlice({
       .addCase(chatClosed, (state, { payload: conversationId }) =>
         state.conversationId === conversationId ? initialState : state,
       )
-      .addCase(eventQueued, (state, { payload: entry }) => {
-        if (entry.event.conversationId !== state.conversationId) state.unplayedEntry = entry;
-      })
       .addCase(latestEventsReceived, state => {
         state.isSynced = true;
       })
-      // The partner's event has arrived.
-      .addCase(readMarkAdvanced, state => {
-        state.isPartnerTyping = false;
+      .addCase(eventsArrived, (state, { payload: { events } }) => {
+        if (events.some(({ delivery }) => delivery.status === 'sent'))
+          state.isPartnerTyping = false;
       }),
   selectors: {
     selectOpenConversationId: state => state.conversationId,

@@ -12,7 +12,11 @@ const RETRY_DELAY_MS = 5000;
 function selectNewestVisibleUnreadEvent(state: RootState) {
   const conversationId = selectOpenConversationId(state);
   if (conversationId === null || !selectIsForeground(state)) return undefined;
-  return selectUnreadEvents(state, conversationId)[0];
+  // An event that is read before its arrival is reported would never play.
+  const arrivedUntil = state.arrivals.arrivedUntil[conversationId] ?? 0;
+  return selectUnreadEvents(state, conversationId).find(
+    ({ createdAt }) => createdAt <= arrivedUntil,
+  );
 }
 
 const selectMarkToReport = createSelector(

@@ -3,11 +3,11 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { OutboxEntry } from '../outbox/outboxEntry';
 
 /** `createdAt` of an unsent event is the device's time. It is only for display. */
-export interface TimelineEvent extends EventDocument {
+export type TimelineEvent = EventDocument & {
   delivery: OutboxEntry['delivery'] | { status: 'sent' };
   /** The `FileStore` name of an unsent photo. */
   photoFileName: string | null;
-}
+};
 
 export const toSentEvent = weakMapMemoize((event: EventDocument): TimelineEvent => ({
   ...event,

@@ -14,9 +14,9 @@ export const DrawerContent = memo(function DrawerContent({
   onClose,
   ...gridProps
 }: DrawerContentProps) {
-  const { details } = gridProps;
+  const { chat } = gridProps;
   const [filter, setFilter] = useState(createFilter('action'));
-  const [giftTo, setGiftTo] = useState(details.partnerId);
+  const [giftTo, setGiftTo] = useState(chat.partnerId);
 
   return (
     <>
@@ -27,7 +27,7 @@ export const DrawerContent = memo(function DrawerContent({
         onClose={onClose}
       />
       <DrawerToolbar
-        details={details}
+        chat={chat}
         filter={filter}
         giftTo={giftTo}
         onChangeFilter={setFilter}

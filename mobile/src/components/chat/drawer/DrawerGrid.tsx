@@ -1,19 +1,19 @@
 import { memo, useCallback } from 'react';
 import { Keyboard, type ScrollViewProps } from 'react-native';
 import { ScrollView } from 'react-native-actions-sheet';
+import type { Chat } from '../../../state/chats/chat';
 import type { ItemContent } from '../../../state/composer/sendThunks';
 import { useAppSelector } from '../../../state/hooks';
 import { selectGiftCounts, selectOwnedItemIds } from '../../../state/ownership/ownershipSelectors';
 import { NoResults } from '../../common/states/NoResults';
 import { DEFERRED_INITIAL_ROW_COUNT, TileGrid } from '../../common/tiles/TileGrid';
-import type { ChatDetails } from '../chatDetails';
 import { getDrawerItems, type DrawerFilter, type DrawerItem } from './drawerItems';
 import { DrawerTile } from './DrawerTile';
 import { NoGifts } from './NoGifts';
 import { StoreLink } from './StoreLink';
 
 export interface DrawerGridProps extends DrawerFilter {
-  details: ChatDetails;
+  chat: Chat;
   giftTo: string;
   placeId: string;
   moodId: string | null;
@@ -29,7 +29,7 @@ function renderSheetScrollView(props: ScrollViewProps) {
 }
 
 export const DrawerGrid = memo(function DrawerGrid({
-  details,
+  chat,
   giftTo,
   placeId,
   moodId,
@@ -60,7 +60,7 @@ export const DrawerGrid = memo(function DrawerGrid({
       renderTile={item => (
         <DrawerTile
           item={item}
-          details={details}
+          chat={chat}
           quantity={giftCounts[item.id]?.quantity}
           isSelected={item.id === moodId || item.id === placeId}
           onSelect={sendItem}

@@ -1,16 +1,16 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Chat } from '../../../state/chats/chat';
 import { radii } from '../../../theme/tokens';
 import { QuantityMark } from '../../common/indicators/QuantityMark';
 import { Tile, TILE_INSET } from '../../common/tiles/Tile';
 import { useTileArtSize } from '../../common/tiles/TileGrid';
 import { ItemThumbnail } from '../../scene/ItemThumbnail';
-import type { ChatDetails } from '../chatDetails';
 import type { DrawerItem } from './drawerItems';
 
 interface DrawerTileProps {
   item: DrawerItem;
-  details: ChatDetails;
+  chat: Chat;
   /** Only a gift has a quantity. */
   quantity: number | undefined;
   isSelected: boolean;
@@ -19,7 +19,7 @@ interface DrawerTileProps {
 
 export const DrawerTile = memo(function DrawerTile({
   item,
-  details,
+  chat,
   quantity,
   isSelected,
   onSelect,
@@ -38,8 +38,8 @@ export const DrawerTile = memo(function DrawerTile({
       <View style={item.kind === 'place' && styles.placeArt}>
         <ItemThumbnail
           itemId={item.id}
-          avatar={details.avatar}
-          partnerAvatar={details.partnerAvatar}
+          avatar={chat.userAvatar}
+          partnerAvatar={chat.partner.avatar}
           {...artSize}
         />
       </View>

@@ -1,12 +1,12 @@
 import { ACTION_GROUPS } from '@poppet/core';
 import Search from 'lucide-react-native/icons/search';
 import { StyleSheet, View } from 'react-native';
+import type { Chat } from '../../../state/chats/chat';
 import { sizes, spacing } from '../../../theme/tokens';
 import { Button } from '../../common/controls/Button';
 import { IconButton } from '../../common/controls/IconButton';
 import { SearchField } from '../../common/forms/SearchField';
 import { AppText } from '../../common/typography/AppText';
-import type { ChatDetails } from '../chatDetails';
 import { createFilter, type DrawerFilter } from './drawerItems';
 import { FilterChips } from './FilterChips';
 
@@ -28,7 +28,7 @@ const HINTS = {
 };
 
 interface DrawerToolbarProps {
-  details: ChatDetails;
+  chat: Chat;
   filter: DrawerFilter;
   giftTo: string;
   onChangeFilter: (filter: DrawerFilter) => void;
@@ -36,7 +36,7 @@ interface DrawerToolbarProps {
 }
 
 export function DrawerToolbar({
-  details,
+  chat,
   filter,
   giftTo,
   onChangeFilter,
@@ -63,8 +63,8 @@ export function DrawerToolbar({
   }
 
   const recipients = [
-    { id: details.partnerId, label: `To: ${details.partnerName}` },
-    { id: details.userId, label: 'To: me' },
+    { id: chat.partnerId, label: `To: ${chat.partner.displayName}` },
+    { id: chat.userId, label: 'To: me' },
   ];
   return (
     <View style={styles.toolbar}>

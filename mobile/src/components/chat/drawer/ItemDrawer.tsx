@@ -14,7 +14,7 @@ const SPRING = { mass: 1, stiffness: 600, damping: 46, overshootClamping: true }
 
 export interface ItemDrawerProps extends Pick<
   DrawerGridProps,
-  'details' | 'placeId' | 'moodId' | 'onSendItem'
+  'chat' | 'placeId' | 'moodId' | 'onSendItem'
 > {
   inputPanel: InputPanel;
 }
@@ -31,10 +31,9 @@ export const ItemDrawer = memo(function ItemDrawer({
   // moves at all would be canceled. The React commit of this state updates that tree.
   const [isExpanded, setIsExpanded] = useState(false);
   // The order is constant while the drawer is open, so that no tile moves under the user's finger.
-  const recentItemIds = useAppSelector(
-    selectRecentItemIds,
-    (previous, next) => isOpen || previous === next,
-  );
+  const latestRecentItemIds = useAppSelector(selectRecentItemIds);
+  const [recentItemIds, setRecentItemIds] = useState(latestRecentItemIds);
+  if (!isOpen && recentItemIds !== latestRecentItemIds) setRecentItemIds(latestRecentItemIds);
 
   return (
     <View

@@ -1,14 +1,14 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Chat } from '../../../state/chats/chat';
 import { spacing } from '../../../theme/tokens';
 import { ConnectionPill } from '../../common/states/ConnectionPill';
-import type { ChatDetails } from '../chatDetails';
 import { MatchBanner } from './MatchBanner';
 
-export const ChatNotices = memo(function ChatNotices({ details }: { details: ChatDetails }) {
+export const ChatNotices = memo(function ChatNotices({ chat }: { chat: Chat }) {
   return (
     <View style={styles.container}>
-      {details.isMatch && !details.isReadOnly && <MatchBanner details={details} />}
+      {chat.isMatch && chat.status === 'active' && <MatchBanner chat={chat} />}
       <ConnectionPill offlineText="You're offline. Messages will send later." />
     </View>
   );

@@ -1,13 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { StyleSheet, View } from 'react-native';
+import type { Chat } from '../../../state/chats/chat';
 import { selectRelationship } from '../../../state/friends/friendSelectors';
 import { useAppSelector } from '../../../state/hooks';
 import { colors, radii, spacing } from '../../../theme/tokens';
 import { Button } from '../../common/controls/Button';
 import { AppText } from '../../common/typography/AppText';
 import { useRelationshipTask } from '../../friends/useRelationshipTask';
-import type { ChatDetails } from '../chatDetails';
 
 const CONTENT_BY_RELATIONSHIP = {
   none: { hint: 'Share with care', label: 'Add as friend', icon: UserPlus },
@@ -15,7 +15,9 @@ const CONTENT_BY_RELATIONSHIP = {
   incoming_request: { hint: 'Sent you a request', label: 'Accept request', icon: UserPlus },
 };
 
-export function MatchBanner({ details: { partnerId, partnerName } }: { details: ChatDetails }) {
+export function MatchBanner({ chat }: { chat: Chat }) {
+  const { partnerId } = chat;
+  const partnerName = chat.partner.displayName;
   const relationship = useAppSelector(state => selectRelationship(state, partnerId));
   const endpointName =
     relationship === 'incoming_request' ? 'acceptFriendRequest' : 'sendFriendRequest';

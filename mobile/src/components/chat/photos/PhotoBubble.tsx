@@ -22,17 +22,17 @@ function usePhotoUri({ photoFileName, photoUrl }: TimelineEvent): string | null 
 }
 
 export function PhotoBubble(props: EventViewProps) {
-  const { event, details, handlers } = props;
+  const { event, chat, handlers } = props;
   const navigation = useAppNavigation();
   const uri = usePhotoUri(event);
   const [isRevealed, setIsRevealed] = useState(false);
   if (uri === null) return <PlaceholderBubble text="This photo isn't available" />;
 
-  const isOwn = event.senderId === details.userId;
+  const isOwn = event.senderId === chat.userId;
   const { status } = event.delivery;
   const frameStyle = [styles.frame, getCornerStyle(props), getPhotoSize(event.photoAspectRatio)];
 
-  if (details.isMatch && !isOwn && !isRevealed) {
+  if (chat.isMatch && !isOwn && !isRevealed) {
     return (
       <Touchable
         accessibilityLabel="Show covered photo"
@@ -45,7 +45,7 @@ export function PhotoBubble(props: EventViewProps) {
   }
   return (
     <Touchable
-      accessibilityLabel={`Photo from ${isOwn ? 'you' : details.partnerName}`}
+      accessibilityLabel={`Photo from ${isOwn ? 'you' : chat.partner.displayName}`}
       onPress={() =>
         status === 'failed'
           ? handlers.onRetry?.(event)

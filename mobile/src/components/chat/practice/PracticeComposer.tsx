@@ -1,11 +1,12 @@
+import type { EventFields } from '@poppet/core';
 import { useState } from 'react';
-import { createTextContent, type NewContent } from '../../../state/outbox/createEvent';
+import { createTextContent } from '../../../state/outbox/createEvent';
 import { Composer } from '../composer/Composer';
 import type { InputPanel } from '../useInputPanel';
 
 interface PracticeComposerProps {
   inputPanel: InputPanel;
-  onSend: (content: NewContent) => void;
+  onSend: (content: EventFields) => void;
 }
 
 export function PracticeComposer({ inputPanel, onSend }: PracticeComposerProps) {

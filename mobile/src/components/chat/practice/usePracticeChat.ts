@@ -1,36 +1,38 @@
 import { MASCOT_AVATAR, MASCOT_NAME } from '@poppet/animation/content/mascot';
-import { DEFAULT_PLACE_ID, findItemOfKind } from '@poppet/core';
+import { DEFAULT_PLACE_ID, findItemOfKind, type EventFields } from '@poppet/core';
 import { useCallback, useMemo, useState } from 'react';
 import { useOwnAvatar } from '../../../hooks/useOwnAvatar';
-import { createEvent, type NewContent } from '../../../state/outbox/createEvent';
+import type { Chat } from '../../../state/chats/chat';
+import { createEvent } from '../../../state/outbox/createEvent';
 import { toSentEvent, type TimelineEvent } from '../../../state/timeline/timelineEvent';
-import type { ChatDetails } from '../chatDetails';
 import { useEventPlayer } from '../scene/useEventPlayer';
 
-const PRACTICE_DETAILS = {
+const PRACTICE_CHAT: Omit<Chat, 'userAvatar'> = {
+  id: 'practice',
+  status: 'active',
+  closedReason: null,
+  isMatch: false,
+  isMuted: false,
   userId: 'user',
   partnerId: 'mascot',
-  partnerName: MASCOT_NAME,
-  partnerAvatar: MASCOT_AVATAR,
-  isMatch: false,
-  isReadOnly: false,
+  partner: { displayName: MASCOT_NAME, avatar: MASCOT_AVATAR, mood: null },
 };
 
-function createPracticeEvent(content: NewContent): TimelineEvent {
-  const event = createEvent('practice', PRACTICE_DETAILS.userId, content);
+function createPracticeEvent(content: EventFields): TimelineEvent {
+  const event = createEvent(PRACTICE_CHAT.id, PRACTICE_CHAT.userId, content);
   const nightChance = findItemOfKind('place', event.itemId)?.nightChance ?? 0;
   return toSentEvent({ ...event, night: Math.random() < nightChance, createdAt: Date.now() });
 }
 
 /** A chat with the mascot that exists only in memory: it sends nothing and spends no gift. */
 export function usePracticeChat() {
-  const avatar = useOwnAvatar();
-  const details = useMemo<ChatDetails>(() => ({ ...PRACTICE_DETAILS, avatar }), [avatar]);
-  const { player, playEvent, replayEvent } = useEventPlayer(details);
+  const userAvatar = useOwnAvatar();
+  const chat = useMemo<Chat>(() => ({ ...PRACTICE_CHAT, userAvatar }), [userAvatar]);
+  const { player, playEvent, replayEvent } = useEventPlayer(chat);
   const [events, setEvents] = useState<TimelineEvent[]>([]);
 
   const addEvent = useCallback(
-    (content: NewContent) => {
+    (content: EventFields) => {
       const event = createPracticeEvent(content);
       playEvent(event);
       setEvents(olderEvents => [event, ...olderEvents]);
@@ -44,7 +46,7 @@ export function usePracticeChat() {
 
   const placeEvent = events.find(({ type }) => type === 'place');
   return {
-    details,
+    chat,
     player,
     events,
     handlers,

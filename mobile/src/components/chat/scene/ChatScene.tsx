@@ -5,33 +5,31 @@ import { memo, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useServices } from '../../../hooks/useServices';
+import type { Chat } from '../../../state/chats/chat';
 import { colors, radii, spacing } from '../../../theme/tokens';
 import { IconButton } from '../../common/controls/IconButton';
 import { Wordmark } from '../../common/graphics/Wordmark';
 import { Scene } from '../../scene/Scene';
-import type { ChatDetails } from '../chatDetails';
 import type { InputPanel } from '../useInputPanel';
 import { PlaceLabel } from './PlaceLabel';
 import { SceneTapTarget } from './SceneTapTarget';
 import { useScreenshot } from './useScreenshot';
 
 interface ChatSceneProps {
-  details: ChatDetails;
+  chat: Chat;
   inputPanel: InputPanel;
   player: ScenePlayer;
   placeId: string;
   isNight: boolean;
   moodId: string | null;
-  partnerMoodId: string | null;
   isPartnerTyping?: boolean;
 }
 
 /** The scene with its controls. */
 export const ChatScene = memo(function ChatScene({
-  details: { avatar, partnerAvatar, partnerName },
+  chat: { userAvatar, partner },
   inputPanel,
   moodId,
-  partnerMoodId,
   ...sceneProps
 }: ChatSceneProps) {
   const { width } = useWindowDimensions();
@@ -39,8 +37,11 @@ export const ChatScene = memo(function ChatScene({
   const isActive = useIsScreenActive();
   const { viewRef, shareScreenshot, isSharing } = useScreenshot();
   const members = useMemo(
-    () => ({ user: { avatar, moodId }, partner: { avatar: partnerAvatar, moodId: partnerMoodId } }),
-    [avatar, moodId, partnerAvatar, partnerMoodId],
+    () => ({
+      user: { avatar: userAvatar, moodId },
+      partner: { avatar: partner.avatar, moodId: partner.mood },
+    }),
+    [userAvatar, moodId, partner],
   );
   const placeName = findItemOfKind('place', sceneProps.placeId)?.name ?? UNKNOWN_ITEM_TEXT;
   const placeText = sceneProps.isNight ? `${placeName} · night` : placeName;
@@ -53,7 +54,7 @@ export const ChatScene = memo(function ChatScene({
           {...members}
           width={width}
           isActive={isActive}
-          accessibilityLabel={`You and ${partnerName}: ${placeText}`}
+          accessibilityLabel={`You and ${partner.displayName}: ${placeText}`}
           collapseProgress={inputPanel.collapseProgress}
           onHaptic={hapticsService.playHaptic}
         />

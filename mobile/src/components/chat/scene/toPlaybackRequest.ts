@@ -2,30 +2,36 @@ import type {
   PlaybackRequest,
   SceneSide,
 } from '@poppet/animation/content/playback/playbackRequest';
-import { describeEvent, type EventDocument } from '@poppet/core';
-import { getDisplayedText, type ChatDetails } from '../chatDetails';
+import type { EventDocument } from '@poppet/core';
+import type { Chat } from '../../../state/chats/chat';
+import { describeChatEvent, getDisplayedText } from '../eventText';
 
 const PHOTO_SPEECH = '📸';
 
-/** Returns null for an event without an animation: a mood, a place or an unsent message. */
-export function toPlaybackRequest(
-  event: EventDocument,
-  details: ChatDetails,
-): PlaybackRequest | null {
+/** Returns null for an event without an animation. */
+export function toPlaybackRequest(event: EventDocument, chat: Chat): PlaybackRequest | null {
   if (event.deletedAt) return null;
 
-  const getSide = (userId: string | null): SceneSide =>
-    userId === details.userId ? 'user' : 'partner';
-  const { type, itemId } = event;
-  const body = event.body === null ? null : getDisplayedText(event.body, details);
-  const base = {
-    from: getSide(event.senderId),
-    sentence: describeEvent({ ...event, body }, details),
-  };
+  const getSide = (userId: string): SceneSide => (userId === chat.userId ? 'user' : 'partner');
+  const base = { from: getSide(event.senderId), sentence: describeChatEvent(event, chat) };
 
-  if (itemId === null) return { ...base, type: 'speech', text: body ?? PHOTO_SPEECH };
-  if (type === 'action') return { ...base, type, itemId };
-  if (type === 'gift') return { ...base, type, itemId, to: getSide(event.giftTo) };
-  if (type === 'gift_use') return { ...base, type: 'giftUse', itemId };
-  return null;
+  switch (event.type) {
+    case 'text':
+    case 'emoji':
+      return { ...base, type: 'speech', text: getDisplayedText(event.body ?? '', chat) };
+    case 'photo':
+      return { ...base, type: 'speech', text: PHOTO_SPEECH };
+    case 'action':
+      return { ...base, type: 'action', itemId: event.itemId };
+    case 'gift':
+      return { ...base, type: 'gift', itemId: event.itemId, to: getSide(event.giftTo) };
+    case 'gift_use':
+      return { ...base, type: 'giftUse', itemId: event.itemId };
+    case 'mood':
+    case 'place':
+      return null;
+    default:
+      event satisfies never;
+      return null;
+  }
 }

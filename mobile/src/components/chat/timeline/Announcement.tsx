@@ -1,15 +1,15 @@
 import { getItemIcon } from '@poppet/animation/content/itemIcon';
-import { describeEvent } from '@poppet/core';
 import { Image } from 'expo-image';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { StyleSheet, View } from 'react-native';
 import { formatClockTime } from '../../../text/timeText';
 import { colors, spacing } from '../../../theme/tokens';
 import { AppText } from '../../common/typography/AppText';
+import { describeChatEvent } from '../eventText';
 import type { EventViewProps } from './eventViewProps';
 
 /** A change of mood or place. */
-export function Announcement({ event, details }: EventViewProps) {
+export function Announcement({ event, chat }: EventViewProps) {
   const icon = event.itemId === null ? undefined : getItemIcon(event.itemId);
 
   return (
@@ -17,7 +17,7 @@ export function Announcement({ event, details }: EventViewProps) {
       {event.type === 'place' && <MapPin size={14} color={colors.textSecondary} />}
       {icon !== undefined && <Image source={icon} style={styles.icon} />}
       <AppText variant="caption" color="textSecondary" align="center" style={styles.text}>
-        {describeEvent(event, details)} · {formatClockTime(event.createdAt)}
+        {describeChatEvent(event, chat)} · {formatClockTime(event.createdAt)}
       </AppText>
     </View>
   );

@@ -64,6 +64,13 @@ describe('events', () => {
     expect(screen.getByText('Update Poppet to see this')).toBeOnTheScreen();
   });
 
+  it('asks for an update for an unknown event type, and plays nothing', async () => {
+    await renderChat({ events: [buildEvent({ type: 'poll' })] });
+
+    expect(screen.getByText('Update Poppet to see this')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Skip animation')).toBeNull();
+  });
+
   it('opens a link', async () => {
     jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     await renderChat({ events: [buildEvent({ body: 'see example.com/surf' })] });

@@ -1,5 +1,6 @@
 import { memo, useMemo, useState } from 'react';
 import { useServices } from '../../../hooks/useServices';
+import type { Chat } from '../../../state/chats/chat';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { discardEvent, retryEvent } from '../../../state/outbox/retryThunks';
 import { selectSeenEventId } from '../../../state/timeline/readSelectors';
@@ -11,7 +12,6 @@ import {
 import { loadOlderEvents } from '../../../state/timeline/timelineThunks';
 import { Deferred } from '../../common/layout/Deferred';
 import { Sheet } from '../../common/sheets/Sheet';
-import type { ChatDetails } from '../chatDetails';
 import { EmptyTimeline } from './EmptyTimeline';
 import { EventMenu } from './EventMenu';
 import type { TimelineHandlers } from './eventViewProps';
@@ -19,16 +19,15 @@ import { HistoryStatusRow } from './HistoryStatusRow';
 import { Timeline } from './Timeline';
 
 interface ConversationTimelineProps extends Pick<TimelineHandlers, 'onReplay' | 'onSendItem'> {
-  conversationId: string;
-  details: ChatDetails;
+  chat: Chat;
 }
 
 export const ConversationTimeline = memo(function ConversationTimeline({
-  conversationId,
-  details,
+  chat,
   onReplay,
   onSendItem,
 }: ConversationTimelineProps) {
+  const conversationId = chat.id;
   const dispatch = useAppDispatch();
   const { hapticsService } = useServices();
   const events = useAppSelector(state => selectTimelineEvents(state, conversationId));
@@ -53,9 +52,7 @@ export const ConversationTimeline = memo(function ConversationTimeline({
   const closeMenu = () => setMenuEvent(null);
 
   if (events.length === 0) {
-    return (
-      <EmptyTimeline conversationId={conversationId} details={details} onSendItem={onSendItem} />
-    );
+    return <EmptyTimeline conversationId={conversationId} chat={chat} onSendItem={onSendItem} />;
   }
   return (
     <>
@@ -63,7 +60,7 @@ export const ConversationTimeline = memo(function ConversationTimeline({
       <Deferred>
         <Timeline
           events={events}
-          details={details}
+          chat={chat}
           handlers={handlers}
           seenEventId={seenEventId}
           historyStatusRow={
@@ -75,7 +72,7 @@ export const ConversationTimeline = memo(function ConversationTimeline({
         />
       </Deferred>
       <Sheet isOpen={menuEvent !== null} onClose={closeMenu} accessibilityLabel="Message options">
-        {menuEvent && <EventMenu event={menuEvent} details={details} onClose={closeMenu} />}
+        {menuEvent && <EventMenu event={menuEvent} chat={chat} onClose={closeMenu} />}
       </Sheet>
     </>
   );

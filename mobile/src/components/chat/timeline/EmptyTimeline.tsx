@@ -1,3 +1,4 @@
+import type { Chat } from '../../../state/chats/chat';
 import type { ItemContent } from '../../../state/composer/sendThunks';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { loadingRetried } from '../../../state/sync/listenerErrorsSlice';
@@ -6,17 +7,16 @@ import { selectTimelineStatus } from '../../../state/timeline/timelineSelectors'
 import { ERROR_TEXT } from '../../../text/errorText';
 import { Button } from '../../common/controls/Button';
 import { ActionChip } from '../ActionChip';
-import type { ChatDetails } from '../chatDetails';
 import { TimelineMessage } from './TimelineMessage';
 import { TimelineSkeleton } from './TimelineSkeleton';
 
 interface EmptyTimelineProps {
   conversationId: string;
-  details: ChatDetails;
+  chat: Chat;
   onSendItem: (content: ItemContent) => void;
 }
 
-export function EmptyTimeline({ conversationId, details, onSendItem }: EmptyTimelineProps) {
+export function EmptyTimeline({ conversationId, chat, onSendItem }: EmptyTimelineProps) {
   const dispatch = useAppDispatch();
   const status = useAppSelector(state => selectTimelineStatus(state, conversationId));
   const errorCode = useAppSelector(state => selectLoadError(state, 'latestEvents'));
@@ -32,11 +32,11 @@ export function EmptyTimeline({ conversationId, details, onSendItem }: EmptyTime
       </TimelineMessage>
     );
   }
-  if (details.isReadOnly)
+  if (chat.status === 'read_only')
     return <TimelineMessage title="No messages" message="Nothing was sent in this chat." />;
   return (
     <TimelineMessage
-      title={`Say hello to ${details.partnerName}`}
+      title={`Say hello to ${chat.partner.displayName}`}
       message="Your avatars act out what you send."
     >
       <ActionChip itemId="action_wave" label="Wave hello" onSendItem={onSendItem} />

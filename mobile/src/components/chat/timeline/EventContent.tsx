@@ -1,19 +1,41 @@
-import { describeEvent, findItem } from '@poppet/core';
+import { findItem, UNKNOWN_ITEM_TEXT } from '@poppet/core';
+import { describeChatEvent } from '../eventText';
 import { PhotoBubble } from '../photos/PhotoBubble';
 import { Announcement } from './Announcement';
-import { isAnnouncement } from './eventRuns';
 import type { EventViewProps } from './eventViewProps';
 import { ItemCard } from './ItemCard';
 import { PlaceholderBubble } from './PlaceholderBubble';
 import { TextBubble } from './TextBubble';
 
-export function EventContent(props: EventViewProps) {
-  const { event, details } = props;
-  if (event.body !== null) return <TextBubble {...props} />;
-  if (event.type === 'photo' && !event.deletedAt) return <PhotoBubble {...props} />;
-  if (isAnnouncement(event)) return <Announcement {...props} />;
+/** An event of a later release. Its `body`, if it has one, is readable by every release. */
+function UnknownContent(props: EventViewProps) {
+  return props.event.body ? (
+    <TextBubble {...props} />
+  ) : (
+    <PlaceholderBubble text={UNKNOWN_ITEM_TEXT} />
+  );
+}
 
-  const item = findItem(event.itemId);
-  if (item) return <ItemCard {...props} itemId={item.id} />;
-  return <PlaceholderBubble text={describeEvent(event, details)} />;
+export function EventContent(props: EventViewProps) {
+  const { event, chat } = props;
+  if (event.deletedAt) return <PlaceholderBubble text={describeChatEvent(event, chat)} />;
+
+  switch (event.type) {
+    case 'text':
+    case 'emoji':
+      return <TextBubble {...props} />;
+    case 'photo':
+      return <PhotoBubble {...props} />;
+    case 'mood':
+    case 'place':
+      return <Announcement {...props} />;
+    case 'action':
+    case 'gift':
+    case 'gift_use':
+      if (!findItem(event.itemId)) return <UnknownContent {...props} />;
+      return <ItemCard {...props} itemId={event.itemId} />;
+    default:
+      event satisfies never;
+      return <UnknownContent {...props} />;
+  }
 }

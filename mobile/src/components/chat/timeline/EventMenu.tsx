@@ -4,25 +4,26 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTask } from '../../../hooks/useTask';
 import { useToast } from '../../../hooks/useToast';
+import type { Chat } from '../../../state/chats/chat';
 import { useAppDispatch } from '../../../state/hooks';
 import type { TimelineEvent } from '../../../state/timeline/timelineEvent';
 import { unsendEvent } from '../../../state/timeline/timelineThunks';
 import { colors, radii, spacing } from '../../../theme/tokens';
 import { MenuRow } from '../../common/rows/MenuRow';
 import { AppText } from '../../common/typography/AppText';
-import { getDisplayedText, type ChatDetails } from '../chatDetails';
+import { getDisplayedText } from '../eventText';
 import { TimeLabel } from './TimeLabel';
 
 interface EventMenuProps {
   event: TimelineEvent;
-  details: ChatDetails;
+  chat: Chat;
   onClose: () => void;
 }
 
-export function EventMenu({ event, details, onClose }: EventMenuProps) {
+export function EventMenu({ event, chat, onClose }: EventMenuProps) {
   const dispatch = useAppDispatch();
   const { showSuccess } = useToast();
-  const text = event.body === null ? null : getDisplayedText(event.body, details);
+  const text = event.body === null ? null : getDisplayedText(event.body, chat);
 
   const copyTask = useTask(async (copiedText: string) => {
     await setStringAsync(copiedText);
@@ -45,7 +46,7 @@ export function EventMenu({ event, details, onClose }: EventMenuProps) {
           <MenuRow icon={Copy} title="Copy" onPress={() => copyTask.run(text)} />
         </>
       )}
-      {event.senderId === details.userId && event.delivery.status === 'sent' && (
+      {event.senderId === chat.userId && event.delivery.status === 'sent' && (
         <MenuRow
           icon={Undo2}
           title="Unsend"

@@ -7,14 +7,14 @@ import { Touchable } from '../../common/controls/Touchable';
 import { AppText } from '../../common/typography/AppText';
 import type { EventViewProps } from './eventViewProps';
 
-export function FailureNote({ event, details, handlers }: EventViewProps) {
+export function FailureNote({ event, chat, handlers }: EventViewProps) {
   const { delivery } = event;
   if (delivery.status !== 'failed') return null;
 
   // A read-only chat shows its own notice, and the reason is outdated once the chat reopens.
   const hasReason = delivery.isRefused && delivery.errorCode !== 'conversation_read_only';
   const reason = hasReason ? ERROR_TEXT[delivery.errorCode] : 'Not sent.';
-  const text = details.isReadOnly ? 'Not sent.' : `${reason} Tap to retry.`;
+  const text = chat.status === 'read_only' ? 'Not sent.' : `${reason} Tap to retry.`;
   return (
     <View style={styles.line}>
       <Touchable

@@ -1,4 +1,3 @@
-import { describeEvent } from '@poppet/core';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../../state/hooks';
@@ -8,6 +7,7 @@ import { Button } from '../../common/controls/Button';
 import { Touchable } from '../../common/controls/Touchable';
 import { AppText } from '../../common/typography/AppText';
 import { ItemThumbnail } from '../../scene/ItemThumbnail';
+import { describeChatEvent } from '../eventText';
 import type { EventViewProps } from './eventViewProps';
 import { getCornerStyle } from './getCornerStyle';
 
@@ -16,13 +16,13 @@ const GIFT_ART_SIZE = { width: 48, height: 62 };
 
 /** An action, a gift or the use of a gift. */
 export function ItemCard(props: EventViewProps & { itemId: string }) {
-  const { event, details, handlers, itemId } = props;
-  const isOwn = event.senderId === details.userId;
-  const sentence = describeEvent(event, details);
+  const { event, chat, handlers, itemId } = props;
+  const isOwn = event.senderId === chat.userId;
+  const sentence = describeChatEvent(event, chat);
   const isUsable = useAppSelector(
     state =>
-      event.giftTo === details.userId &&
-      !details.isReadOnly &&
+      event.giftTo === chat.userId &&
+      chat.status === 'active' &&
       selectUsableGiftCount(state, itemId) > 0,
   );
   const isFailed = event.delivery.status === 'failed';
@@ -37,8 +37,8 @@ export function ItemCard(props: EventViewProps & { itemId: string }) {
       >
         <ItemThumbnail
           itemId={itemId}
-          avatar={details.avatar}
-          partnerAvatar={details.partnerAvatar}
+          avatar={chat.userAvatar}
+          partnerAvatar={chat.partner.avatar}
           isReceived={!isOwn}
           {...(event.type === 'action' ? ACTION_ART_SIZE : GIFT_ART_SIZE)}
         />

@@ -1,7 +1,7 @@
 import { StyleSheet, Text } from 'react-native';
 import { colors, MAX_FONT_SCALE, sizes, spacing, typography } from '../../../theme/tokens';
 import { Touchable } from '../../common/controls/Touchable';
-import { getDisplayedText } from '../chatDetails';
+import { getDisplayedText } from '../eventText';
 import type { EventViewProps } from './eventViewProps';
 import { getCornerStyle } from './getCornerStyle';
 import { MessageLink } from './MessageLink';
@@ -14,10 +14,10 @@ const MAX_LARGE_EMOJI_LENGTH = 36;
 const HIT_SLOP = { top: 4, bottom: 3 };
 
 export function TextBubble(props: EventViewProps) {
-  const { event, details, handlers } = props;
-  const isOwn = event.senderId === details.userId;
-  const text = getDisplayedText(event.body ?? '', details);
-  const parts = details.isMatch ? [{ text, url: null }] : splitLinks(text);
+  const { event, chat, handlers } = props;
+  const isOwn = event.senderId === chat.userId;
+  const text = getDisplayedText(event.body ?? '', chat);
+  const parts = chat.isMatch ? [{ text, url: null }] : splitLinks(text);
   const isLargeEmoji = event.type === 'emoji' && text.length <= MAX_LARGE_EMOJI_LENGTH;
   const openMenu = () => handlers.onOpenMenu?.(event);
   const openLink = useOpenLink();
@@ -28,7 +28,7 @@ export function TextBubble(props: EventViewProps) {
 
   return (
     <Touchable
-      accessibilityLabel={`${isOwn ? 'You' : details.partnerName}: ${text}`}
+      accessibilityLabel={`${isOwn ? 'You' : chat.partner.displayName}: ${text}`}
       onPress={event.delivery.status === 'failed' ? () => handlers.onRetry?.(event) : undefined}
       onLongPress={openMenu}
       hitSlop={HIT_SLOP}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import type { Chat } from '../../../state/chats/chat';
 import type { TimelineEvent } from '../../../state/timeline/timelineEvent';
 import { spacing } from '../../../theme/tokens';
-import type { ChatDetails } from '../chatDetails';
 import { isFirstOfDay, isSameRun } from './eventRuns';
 import type { TimelineHandlers } from './eventViewProps';
 import { JumpButton } from './JumpButton';
@@ -12,7 +12,7 @@ import { useTimelineScroll } from './useTimelineScroll';
 interface TimelineProps {
   /** Newest first. */
   events: readonly TimelineEvent[];
-  details: ChatDetails;
+  chat: Chat;
   handlers: TimelineHandlers;
   seenEventId?: string | null;
   /** Shown above the oldest event. */
@@ -25,22 +25,20 @@ function getEventKey({ clientId }: TimelineEvent): string {
 }
 
 /** Returns the partner's newest action, unless the user has sent anything since. */
-function findUnansweredAction({ events, details }: TimelineProps): TimelineEvent | undefined {
-  const event = events.find(
-    ({ type, senderId }) => type === 'action' || senderId === details.userId,
-  );
-  return details.isReadOnly || event?.senderId === details.userId ? undefined : event;
+function findUnansweredAction({ events, chat }: TimelineProps): TimelineEvent | undefined {
+  const event = events.find(({ type, senderId }) => type === 'action' || senderId === chat.userId);
+  return chat.status === 'read_only' || event?.senderId === chat.userId ? undefined : event;
 }
 
 export function Timeline(props: TimelineProps) {
-  const { events, details, handlers, seenEventId, historyStatusRow, onLoadOlder } = props;
+  const { events, chat, handlers, seenEventId, historyStatusRow, onLoadOlder } = props;
   const scroll = useTimelineScroll(events[0]);
   const unansweredAction = findUnansweredAction(props);
 
   const renderRow = ({ item: event, index }: ListRenderItemInfo<TimelineEvent>) => (
     <TimelineRow
       event={event}
-      details={details}
+      chat={chat}
       handlers={handlers}
       isRunStart={!isSameRun(event, events[index + 1])}
       isRunEnd={!isSameRun(events[index - 1], event)}

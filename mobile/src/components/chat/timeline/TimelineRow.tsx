@@ -20,13 +20,13 @@ interface TimelineRowProps extends EventViewProps {
   isAnswerable: boolean;
 }
 
-function getAlignment({ event, details }: EventViewProps) {
+function getAlignment({ event, chat }: EventViewProps) {
   if (isAnnouncement(event)) return 'center';
-  return event.senderId === details.userId ? 'own' : 'partner';
+  return event.senderId === chat.userId ? 'own' : 'partner';
 }
 
 export const TimelineRow = memo(function TimelineRow(props: TimelineRowProps) {
-  const { event, details, isRunStart, isRunEnd, isFirstOfDay, isSeen, isAnswerable } = props;
+  const { event, chat, isRunStart, isRunEnd, isFirstOfDay, isSeen, isAnswerable } = props;
   const alignment = getAlignment(props);
   const isFromPartner = alignment === 'partner';
 
@@ -44,7 +44,7 @@ export const TimelineRow = memo(function TimelineRow(props: TimelineRowProps) {
       )}
       <EventContent {...props} />
       {isFromPartner && isRunEnd && (
-        <AvatarHead avatar={details.partnerAvatar} size={HEAD_SIZE} style={styles.head} />
+        <AvatarHead avatar={chat.partner.avatar} size={HEAD_SIZE} style={styles.head} />
       )}
       {isAnswerable && (
         <View style={styles.fullLine}>

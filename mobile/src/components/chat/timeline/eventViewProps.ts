@@ -1,6 +1,6 @@
+import type { Chat } from '../../../state/chats/chat';
 import type { ItemContent } from '../../../state/composer/sendThunks';
 import type { TimelineEvent } from '../../../state/timeline/timelineEvent';
-import type { ChatDetails } from '../chatDetails';
 
 /** A new identity of this object renders every row. */
 export interface TimelineHandlers {
@@ -13,7 +13,7 @@ export interface TimelineHandlers {
 
 export interface EventViewProps {
   event: TimelineEvent;
-  details: ChatDetails;
+  chat: Chat;
   handlers: TimelineHandlers;
   isRunStart: boolean;
   isRunEnd: boolean;

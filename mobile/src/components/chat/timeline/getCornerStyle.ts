@@ -5,11 +5,11 @@ import type { EventViewProps } from './eventViewProps';
 /** Rounds a bubble, except for the corners that touch its neighbors in a run. */
 export function getCornerStyle({
   event,
-  details,
+  chat,
   isRunStart,
   isRunEnd,
 }: EventViewProps): StyleProp<ViewStyle> {
-  return event.senderId === details.userId
+  return event.senderId === chat.userId
     ? [styles.rounded, !isRunStart && styles.topRight, !isRunEnd && styles.bottomRight]
     : [styles.rounded, !isRunStart && styles.topLeft, !isRunEnd && styles.bottomLeft];
 }

@@ -2,15 +2,21 @@ import { chatClosed, chatOpened } from '../sync/timelineActions';
 import { sendText } from '../testing/createChatSession';
 import { createTestSession } from '../testing/createTestSession';
 import { buildConversation, buildEvent, CONVERSATION_ID, USER_ID } from '../testing/documents';
-import { observeNewEvents } from './observeNewEvents';
+import { observeArrivals } from './arrivalListeners';
+
+const HUG = { type: 'action', itemId: 'action_hug' };
 
 async function openChat(bodies) {
   const session = await createTestSession({
     conversations: [buildConversation({ lastReadAt: { [USER_ID]: 10 } })],
-    events: bodies.map((body, index) => buildEvent({ body, createdAt: 10 + index })),
+    events: bodies.map((body, index) =>
+      buildEvent({ ...(body === 'hug' ? HUG : { body }), createdAt: 10 + index }),
+    ),
   });
   const reportedBodies = [];
-  observeNewEvents(session.store, CONVERSATION_ID, ({ body }) => reportedBodies.push(body));
+  observeArrivals(session.store, CONVERSATION_ID, ({ body, itemId }) =>
+    reportedBodies.push(body ?? itemId),
+  );
   await session.dispatch(chatOpened(CONVERSATION_ID));
   return { session, reportedBodies };
 }
@@ -44,11 +50,17 @@ it('reports only the newest five unread events', async () => {
   expect(reportedBodies).toEqual(['3', '4', '5', '6', '7']);
 });
 
+it('reports an unread action before the five texts that followed it', async () => {
+  const { reportedBodies } = await openChat(['read', 'hug', '1', '2', '3', '4', '5']);
+
+  expect(reportedBodies).toEqual(['action_hug', '2', '3', '4', '5']);
+});
+
 it('reports an event that was queued while the chat was closed on the next opening only', async () => {
   const session = await createTestSession({ conversations: [buildConversation()] });
   await sendText(session, 'mine');
   const reportedBodies = [];
-  observeNewEvents(session.store, CONVERSATION_ID, ({ body }) => reportedBodies.push(body));
+  observeArrivals(session.store, CONVERSATION_ID, ({ body }) => reportedBodies.push(body));
 
   await session.dispatch(chatOpened(CONVERSATION_ID));
   await session.dispatch(chatClosed(CONVERSATION_ID));
