@@ -47,6 +47,11 @@ export const ERROR_CODES = [
   'photo_unreadable',
   'photo_limit_reached',
   'camera_unavailable',
+  'voice_too_long',
+  'voice_unreadable',
+  'voice_limit_reached',
+  'microphone_unavailable',
+  'media_not_found',
   // Items and coins
   'item_not_found',
   'item_not_owned',

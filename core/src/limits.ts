@@ -10,10 +10,16 @@ export const MIN_MATCHING_AGE = 18;
 export const MAX_EVENT_BODY_LENGTH = 1000;
 export const MAX_PHOTO_SIDE_PIXELS = 1600;
 export const MAX_PHOTO_BYTES = 5 * 1024 * 1024;
+export const MAX_PHOTOS_PER_EVENT = 10;
+export const MAX_VOICE_DURATION_MS = 120_000;
+export const MAX_VOICE_BYTES = 2 * 1024 * 1024;
+export const MAX_MESSAGE_QUERY_LENGTH = 100;
 export const MAX_EMAILS_PER_CONTACT_LOOKUP = 500;
 
 export const DAILY_LIMITS = {
   photoUploads: 200,
+  voiceUploads: 500,
+  messageSearches: 3000,
   inviteEmails: 20,
   friendRequests: 100,
   reports: 20,

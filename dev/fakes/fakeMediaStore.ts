@@ -7,6 +7,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
+const FILE_EXTENSIONS = { 'image/jpeg': 'jpg', 'image/png': 'png', 'audio/mp4': 'm4a' };
+
 /** A `MediaStore` for Node clients. It keeps files in a temporary directory under `file://` URLs. */
 export function createFakeMediaStore(): MediaStore {
   const directoryUrl = pathToFileURL(mkdtempSync(join(tmpdir(), 'poppet-media-'))).href;
@@ -20,7 +22,7 @@ export function createFakeMediaStore(): MediaStore {
       if (bytes.length > MAX_PHOTO_BYTES) {
         throw new AppError('photo_too_large', `${bytes.length} bytes exceed ${MAX_PHOTO_BYTES}`);
       }
-      const url = `${directoryUrl}/${randomUUID()}.${mime === 'image/png' ? 'png' : 'jpg'}`;
+      const url = `${directoryUrl}/${randomUUID()}.${FILE_EXTENSIONS[mime]}`;
       await writeFile(fileURLToPath(url), bytes);
       uploadedUrls.add(url);
       options?.onProgress?.(1);

@@ -3,13 +3,13 @@ import type { NotificationMessage } from '@poppet/core';
 import { useSyncExternalStore } from 'react';
 import { createEmitter } from '../fakes/emitter';
 
-export type PermissionName = 'notifications' | 'contacts' | 'photos' | 'camera';
+export type PermissionName = 'notifications' | 'contacts' | 'photos' | 'camera' | 'microphone';
 
 export type SharedContent = { type: 'image'; uri: string } | { type: 'text'; text: string };
 
 export type DialogRequest =
   | { type: 'permission'; permissionName: PermissionName; onClose: (isAllowed: boolean) => void }
-  | { type: 'photoPicker'; title: string; onClose: (file: File | null) => void }
+  | { type: 'photoPicker'; title: string; isMultiple: boolean; onClose: (files: File[]) => void }
   | { type: 'share'; content: SharedContent; onClose: () => void }
   | { type: 'settings'; onClose: () => void };
 
@@ -25,6 +25,9 @@ interface PhoneState {
   banner: PhoneNotification | null;
   pushes: PhoneNotification[];
   lastHaptic: { type: HapticType; playedAt: number } | null;
+  audioActivity: 'Recording' | 'Playing a voice message' | null;
+  lastEffect: { asset: number | string; playedAt: number } | null;
+  isInCall: boolean;
 }
 
 const stateChanges = createEmitter<PhoneState>();
@@ -34,6 +37,9 @@ let phoneState: PhoneState = {
   banner: null,
   pushes: [],
   lastHaptic: null,
+  audioActivity: null,
+  lastEffect: null,
+  isInCall: false,
 };
 
 export function getPhoneState(): PhoneState {

@@ -24,6 +24,17 @@
   }
 }
 
+.audio-indicator {
+  width: 7px;
+  height: 7px;
+  border-radius: 50%;
+  background: #0a84ff;
+
+  &[aria-label='Recording'] {
+    background: #ff9f0a;
+  }
+}
+
 .haptic-indicator {
   opacity: 0;
   animation: haptic-pulse 400ms;

@@ -7,7 +7,7 @@ import type {
   ItemKind,
   LimitedProfile,
   OwnershipDocument,
-  PhotoMimeType,
+  MediaMimeType,
   ReportReason,
   UserDocument,
 } from '@poppet/core';
@@ -47,7 +47,7 @@ export interface NameDocument {
 
 export interface MediaFileDocument {
   ownerId: string;
-  mimeType: PhotoMimeType;
+  mimeType: MediaMimeType;
   chunkCount: number;
   /** Whether an event refers to the file. Account deletion keeps only such files. */
   isSent: boolean;

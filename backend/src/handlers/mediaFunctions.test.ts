@@ -1,7 +1,9 @@
+import { DAILY_LIMITS, MAX_PHOTO_BYTES } from '@poppet/core';
+import express from 'express';
 import { randomBytes } from 'node:crypto';
 import { createServer } from 'node:http';
-import { MAX_PHOTO_BYTES } from '@poppet/core';
-import express from 'express';
+import { consumeQuota } from '../services/quotas';
+import { createSilentAudio } from '../testing/createSilentAudio';
 import { createUser, JPEG_BYTES } from '../testing/fixtures';
 import { closeServer, listenOnLoopback } from '../testing/loopbackServer';
 import { getDocuments } from '../testing/storedData';
@@ -144,5 +146,35 @@ it('allows a cross-origin upload', async () => {
   expect(Object.fromEntries(response.headers)).toMatchObject({
     'access-control-allow-origin': 'http://localhost:8081',
     'access-control-allow-headers': 'authorization',
+  });
+});
+
+describe('voice messages', () => {
+  function uploadVoice(body) {
+    const headers = { 'Content-Type': 'audio/mp4' };
+    return sendRequest('POST', '/uploadMedia', { userId: 'ann', body, headers });
+  }
+
+  it('serves a recording as audio', async () => {
+    const { mediaId } = await (await uploadVoice(await createSilentAudio(3000))).json();
+
+    const response = await sendRequest('GET', `/media/${mediaId}`);
+
+    expect(response.headers.get('Content-Type')).toBe('audio/mp4');
+  });
+
+  it('refuses other content that is declared as audio', async () => {
+    const response = await uploadVoice('<html></html>');
+
+    expect(await response.json()).toEqual({ code: 'voice_unreadable' });
+  });
+
+  it('refuses a recording above the daily limit', async () => {
+    const amount = DAILY_LIMITS.voiceUploads;
+    await consumeQuota(context, { userId: 'ann', quotaName: 'voiceUploads', amount });
+
+    const response = await uploadVoice(await createSilentAudio(3000));
+
+    expect(await response.json()).toEqual({ code: 'voice_limit_reached' });
   });
 });

@@ -6,9 +6,9 @@ import {
   type Request,
 } from 'firebase-functions/https';
 import type { ServiceContext } from '../services/context';
+import { deleteMediaFile, findMediaFile } from '../services/media/mediaFiles';
 import { findMediaId } from '../services/media/mediaIds';
-import { deletePhoto, findPhoto } from '../services/media/photos';
-import { uploadPhoto } from '../services/media/uploadPhoto';
+import { uploadMedia } from '../services/media/uploadMedia';
 import { convertToHttpsError } from './httpsErrors';
 
 type Response = Parameters<HttpsFunction>[1];
@@ -21,12 +21,12 @@ type MethodHandler = (
 const FUNCTION_OPTIONS: HttpsOptions = {
   // Any origin is safe, because the credential is a header and never a cookie.
   cors: true,
-  // A request holds several copies of its photo. By default, 80 requests would share 256 MiB.
+  // A request holds several copies of its file. By default, 80 requests would share 256 MiB.
   memory: '1GiB',
   concurrency: 30,
 };
 const HTTP_STATUS = { noContent: 204, notFound: 404, methodNotAllowed: 405 };
-const PHOTO_HEADERS = {
+const FILE_HEADERS = {
   'Cache-Control': 'private, max-age=31536000, immutable',
   'X-Content-Type-Options': 'nosniff',
 };
@@ -43,13 +43,14 @@ async function authenticateRequest({ auth }: ServiceContext, request: Request): 
 const handleUpload: MethodHandler = async (context, request, response) => {
   const userId = await authenticateRequest(context, request);
   // `rawBody` is undefined, despite its type, when the request has no body.
-  response.json(await uploadPhoto(context, userId, request.rawBody ?? Buffer.alloc(0)));
+  const bytes = request.rawBody ?? Buffer.alloc(0);
+  response.json(await uploadMedia(context, userId, bytes, request.get('Content-Type')));
 };
 
 const handleDownload: MethodHandler = async ({ database }, request, response) => {
   const mediaId = findMediaId(request.path);
-  const photo = mediaId && (await findPhoto(database, mediaId));
-  if (photo) response.set(PHOTO_HEADERS).type(photo.mimeType).send(photo.bytes);
+  const file = mediaId && (await findMediaFile(database, mediaId));
+  if (file) response.set(FILE_HEADERS).type(file.mimeType).send(file.bytes);
   else response.sendStatus(HTTP_STATUS.notFound);
 };
 
@@ -57,7 +58,7 @@ const handleDelete: MethodHandler = async (context, request, response) => {
   const userId = await authenticateRequest(context, request);
   const mediaId = findMediaId(request.path);
   if (!mediaId) throw new AppError('invalid_request', 'the path has no media id');
-  await deletePhoto(context.database, userId, mediaId);
+  await deleteMediaFile(context.database, userId, mediaId);
   response.sendStatus(HTTP_STATUS.noContent);
 };
 

@@ -5,7 +5,7 @@ import { findContacts } from './discovery/findContacts';
 import { searchUsers } from './discovery/searchUsers';
 import { sendFriendRequest } from './friendships/sendFriendRequest';
 import { sendInvite } from './invites/sendInvite';
-import { uploadPhoto } from './media/uploadPhoto';
+import { uploadMedia } from './media/uploadMedia';
 import { reportUser } from './safety/reportUser';
 
 const QUOTAS = [
@@ -13,7 +13,7 @@ const QUOTAS = [
     quotaName: 'photoUploads',
     limit: 200,
     code: 'photo_limit_reached',
-    callService: () => uploadPhoto(context, 'ann', JPEG_BYTES),
+    callService: () => uploadMedia(context, 'ann', JPEG_BYTES),
   },
   {
     quotaName: 'inviteEmails',

@@ -14,6 +14,8 @@ interface QuotaUsage {
 
 const LIMIT_ERROR_CODES: Record<QuotaName, ErrorCode> = {
   photoUploads: 'photo_limit_reached',
+  voiceUploads: 'voice_limit_reached',
+  messageSearches: 'search_limit_reached',
   inviteEmails: 'invite_limit_reached',
   friendRequests: 'friend_request_limit_reached',
   reports: 'report_limit_reached',

@@ -1,6 +1,8 @@
 import type { DeviceServices } from '@poppet/mobile/src/services/deviceServices';
 import { updatePhoneState } from '../phoneState';
+import { previewAudioService } from './previewAudioService';
 import { previewContactsService } from './previewContactsService';
+import { previewDownloadCache, previewPhotoLibrary } from './previewDownloads';
 import { loadPreviewFileStore } from './previewFileStore';
 import { previewNotificationPresenter } from './previewNotificationPresenter';
 import { previewPhotoPicker } from './previewPhotoPicker';
@@ -13,9 +15,12 @@ export async function loadPreviewDeviceServices(functionsUrl: string): Promise<D
     pushService: createPreviewPushService(functionsUrl),
     notificationPresenter: previewNotificationPresenter,
     photoPicker: previewPhotoPicker,
+    photoLibrary: previewPhotoLibrary,
+    audioService: previewAudioService,
     contactsService: previewContactsService,
     shareService: previewShareService,
     fileStore: await loadPreviewFileStore(),
+    downloadCache: previewDownloadCache,
     hapticsService: {
       playHaptic: type => updatePhoneState({ lastHaptic: { type, playedAt: Date.now() } }),
     },

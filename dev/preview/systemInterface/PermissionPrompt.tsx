@@ -6,6 +6,7 @@ const PROMPT_TITLES: Record<PermissionName, string> = {
   contacts: '“Poppet” Would Like to Access Your Contacts',
   photos: '“Poppet” Would Like to Access Your Photos',
   camera: '“Poppet” Would Like to Access the Camera',
+  microphone: '“Poppet” Would Like to Access the Microphone',
 };
 
 interface PermissionPromptProps {

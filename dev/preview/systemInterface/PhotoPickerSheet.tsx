@@ -2,18 +2,20 @@ import { SystemSheet } from './SystemSheet';
 
 interface PhotoPickerSheetProps {
   title: string;
-  onClose: (file: File | null) => void;
+  isMultiple: boolean;
+  onClose: (files: File[]) => void;
 }
 
-export function PhotoPickerSheet({ title, onClose }: PhotoPickerSheetProps) {
+export function PhotoPickerSheet({ title, isMultiple, onClose }: PhotoPickerSheetProps) {
   return (
-    <SystemSheet title={title} closeLabel="Cancel" onClose={() => onClose(null)}>
+    <SystemSheet title={title} closeLabel="Cancel" onClose={() => onClose([])}>
       <label className="system-row">
         Choose a file
         <input
           type="file"
           accept="image/*"
-          onChange={event => onClose(event.target.files?.[0] ?? null)}
+          multiple={isMultiple}
+          onChange={event => onClose(Array.from(event.target.files ?? []))}
         />
       </label>
     </SystemSheet>

@@ -5,7 +5,7 @@ import {
   PERMISSION_STATUSES,
   setPermission,
 } from '../permissions';
-import type { PermissionName } from '../phoneState';
+import { updatePhoneState, usePhoneState, type PermissionName } from '../phoneState';
 import { SystemSheet } from './SystemSheet';
 
 const PERMISSION_ROWS: { name: PermissionName; label: string }[] = [
@@ -13,6 +13,7 @@ const PERMISSION_ROWS: { name: PermissionName; label: string }[] = [
   { name: 'contacts', label: 'Contacts' },
   { name: 'photos', label: 'Photos' },
   { name: 'camera', label: 'Camera' },
+  { name: 'microphone', label: 'Microphone' },
 ];
 
 const STATUS_LABELS: Record<PermissionStatus, string> = {
@@ -29,6 +30,8 @@ function getSupportedStatuses(permissionName: PermissionName): PermissionStatus[
 }
 
 export function SettingsSheet({ onClose }: { onClose: () => void }) {
+  const { isInCall } = usePhoneState();
+
   return (
     <SystemSheet title="System Settings" closeLabel="Done" onClose={onClose}>
       {PERMISSION_ROWS.map(({ name, label }) => (
@@ -46,6 +49,14 @@ export function SettingsSheet({ onClose }: { onClose: () => void }) {
           </select>
         </label>
       ))}
+      <label className="system-row">
+        Phone call
+        <input
+          type="checkbox"
+          checked={isInCall}
+          onChange={event => updatePhoneState({ isInCall: event.target.checked })}
+        />
+      </label>
     </SystemSheet>
   );
 }

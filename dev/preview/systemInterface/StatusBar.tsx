@@ -2,7 +2,7 @@ import { usePhoneState } from '../phoneState';
 import { previewSystemSettings } from '../services/previewSystemSettings';
 
 export function StatusBar({ height }: { height: number }) {
-  const { lastHaptic } = usePhoneState();
+  const { lastHaptic, lastEffect, audioActivity } = usePhoneState();
 
   return (
     <button
@@ -11,6 +11,16 @@ export function StatusBar({ height }: { height: number }) {
       aria-label="Status bar"
       onClick={previewSystemSettings.openAppSettings}
     >
+      {audioActivity && <span className="audio-indicator" role="img" aria-label={audioActivity} />}
+      {lastEffect && (
+        <span
+          key={lastEffect.playedAt}
+          className="haptic-indicator"
+          aria-label={`Sound effect: ${lastEffect.asset}`}
+        >
+          ♪
+        </span>
+      )}
       {lastHaptic && (
         <svg
           key={lastHaptic.playedAt}

@@ -1,5 +1,6 @@
 import type { HapticType } from '@poppet/animation/engine/clips/format/clip';
 import type {
+  MediaMimeType,
   NotificationMessage,
   NotificationTarget,
   PhotoMimeType,
@@ -43,9 +44,9 @@ export interface UploadOptions {
 
 export interface MediaStore {
   /** Rejects with an `AppError`. */
-  upload(localUri: string, mime: PhotoMimeType, options?: UploadOptions): Promise<{ url: string }>;
+  upload(localUri: string, mime: MediaMimeType, options?: UploadOptions): Promise<{ url: string }>;
   remove(url: string): Promise<void>;
-  /** The app loads a `photoUrl` only if this returns true. */
+  /** The app loads the URL of an event's photo or recording only if this returns true. */
   isOwnUrl(url: string): boolean;
 }
 
@@ -58,12 +59,61 @@ export interface LocalPhoto {
 
 export type PhotoSource = 'library' | 'camera';
 
+export interface PickedPhotos {
+  /** Upright, within the size limits and without metadata. */
+  photos: LocalPhoto[];
+  /** The selected files that are left out: those that cannot be decoded, and those over the limit. */
+  unreadableCount: number;
+  excessCount: number;
+}
+
 export type PhotoPickResult =
-  { status: 'picked'; photo: LocalPhoto } | { status: 'canceled' } | { status: 'denied' };
+  ({ status: 'picked' } & PickedPhotos) | { status: 'canceled' } | { status: 'denied' };
 
 export interface PhotoPicker {
-  /** The photo is upright, within the size limits and without metadata. Rejects with an `AppError`. */
-  pickPhoto(source: PhotoSource): Promise<PhotoPickResult>;
+  /** Returns from 1 to `maxCount` photos if any is picked. Rejects with an `AppError`. */
+  pickPhotos(source: PhotoSource, maxCount: number): Promise<PhotoPickResult>;
+}
+
+export interface PhotoLibrary {
+  /** `imageUri` is a local photo or a `MediaStore` URL. Rejects with an `AppError`. */
+  savePhoto(imageUri: string): Promise<'saved' | 'denied'>;
+}
+
+export interface Recorder {
+  /** `isRecording` turns false when the system interrupts the recording, as for a call. */
+  getStatus(): { isRecording: boolean; durationMs: number; decibels: number };
+  /** Turns the microphone off, and returns the URI of an AAC file. */
+  stop(): Promise<string>;
+  /** Deletes the file. Call it after `stop`. */
+  deleteFile(): Promise<void>;
+}
+
+export interface PlaybackOptions {
+  /** A local file, because iOS streams only from a server that answers Range requests. */
+  uri: string;
+  startMs: number;
+  rate: number;
+  onProgress: (positionMs: number) => void;
+  /** The file ended, or the system interrupted it. Playback never resumes by itself. */
+  onStop: (positionMs: number) => void;
+  onError: (error: unknown) => void;
+}
+
+/**
+ * The permission is the microphone's. Recording and voice playback pause other apps' audio and
+ * ignore the silent switch.
+ */
+export interface AudioService extends PermissionOwner {
+  /** Needs the permission. Rejects with an `AppError`. */
+  startRecording(): Promise<Recorder>;
+  /** Returns a function that stops playback, after which no callback is called. */
+  playVoice(options: PlaybackOptions): () => void;
+  /**
+   * Plays a bundled sound of at most 3 s. It obeys the silent switch, mixes with other apps' audio,
+   * and is skipped while a voice message records or plays.
+   */
+  playEffect(asset: number | string): Promise<void>;
 }
 
 export interface DeviceContact {
@@ -93,6 +143,15 @@ export interface FileStore {
   deleteFile(fileName: string): Promise<void>;
 }
 
+/** Downloaded files, which the operating system can purge. */
+export interface DownloadCache {
+  /** Returns a local URI, and downloads `url` only if `fileName` is missing. Rejects with an `AppError`. */
+  loadFile(url: string, fileName: string): Promise<string>;
+  /** Also resolves if the file does not exist. */
+  deleteFile(fileName: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
 export interface HapticsService {
   playHaptic(type: HapticType): void;
 }
@@ -105,9 +164,12 @@ export interface DeviceServices {
   pushService: PushService;
   notificationPresenter: NotificationPresenter;
   photoPicker: PhotoPicker;
+  photoLibrary: PhotoLibrary;
+  audioService: AudioService;
   contactsService: ContactsService;
   shareService: ShareService;
   fileStore: FileStore;
+  downloadCache: DownloadCache;
   hapticsService: HapticsService;
   systemSettings: SystemSettings;
 }

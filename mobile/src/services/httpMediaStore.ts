@@ -1,9 +1,10 @@
 import {
   AppError,
-  MAX_PHOTO_BYTES,
   MEDIA_FUNCTION_NAMES,
   MEDIA_ID_PATTERN,
-  type PhotoMimeType,
+  MAX_PHOTO_BYTES,
+  VOICE_MIME_TYPE,
+  type MediaMimeType,
 } from '@poppet/core';
 import { findPayloadErrorCode } from '../api/findPayloadErrorCode';
 import type { FirebaseClient } from '../api/firebaseClient';
@@ -12,12 +13,13 @@ import type { MediaStore, UploadOptions } from './deviceServices';
 
 const FIRST_HTTP_ERROR_STATUS = 400;
 
-async function readPhoto(localUri: string): Promise<Blob> {
+async function readFile(localUri: string, mime: MediaMimeType): Promise<Blob> {
   try {
     const { body } = await sendHttpRequest({ method: 'GET', url: localUri, responseType: 'blob' });
     return body as Blob;
   } catch (error) {
-    throw new AppError('photo_unreadable', `cannot read localUri: ${String(error)}`);
+    const code = mime === VOICE_MIME_TYPE ? 'voice_unreadable' : 'photo_unreadable';
+    throw new AppError(code, `cannot read localUri: ${String(error)}`);
   }
 }
 
@@ -30,10 +32,10 @@ export class HttpMediaStore implements MediaStore {
     this.mediaUrlPrefix = `${firebaseClient.functionsUrl}/${MEDIA_FUNCTION_NAMES.resource}/`;
   }
 
-  async upload(localUri: string, mime: PhotoMimeType, options?: UploadOptions) {
-    const photo = await readPhoto(localUri);
-    if (photo.size > MAX_PHOTO_BYTES) {
-      throw new AppError('photo_too_large', `size ${photo.size} exceeds ${MAX_PHOTO_BYTES} bytes`);
+  async upload(localUri: string, mime: MediaMimeType, options?: UploadOptions) {
+    const file = await readFile(localUri, mime);
+    if (file.size > MAX_PHOTO_BYTES) {
+      throw new AppError('photo_too_large', `size ${file.size} exceeds ${MAX_PHOTO_BYTES} bytes`);
     }
 
     const response = await this.callFunction({
@@ -41,7 +43,7 @@ export class HttpMediaStore implements MediaStore {
       method: 'POST',
       url: `${this.firebaseClient.functionsUrl}/${MEDIA_FUNCTION_NAMES.upload}`,
       headers: { 'Content-Type': mime },
-      body: photo,
+      body: file,
     });
     const { mediaId } = response as { mediaId: string };
     return { url: this.mediaUrlPrefix + mediaId };

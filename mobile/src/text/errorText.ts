@@ -4,12 +4,14 @@ import {
   MAX_DISPLAY_NAME_LENGTH,
   MAX_EVENT_BODY_LENGTH,
   MAX_PHOTO_BYTES,
+  MAX_VOICE_DURATION_MS,
   MIN_DISPLAY_NAME_LENGTH,
   MIN_PASSWORD_LENGTH,
   MIN_SEARCH_LENGTH,
   type ErrorCode,
 } from '@poppet/core';
 
+const MAX_VOICE_MINUTES = MAX_VOICE_DURATION_MS / 60_000;
 const MAX_PHOTO_MEGABYTES = MAX_PHOTO_BYTES / 1024 / 1024;
 
 export const ERROR_TEXT: Record<ErrorCode, string> = {
@@ -60,6 +62,11 @@ export const ERROR_TEXT: Record<ErrorCode, string> = {
   photo_unsupported_format: 'Only JPEG and PNG photos can be sent.',
   photo_unreadable: "We couldn't open that photo. Try another.",
   photo_limit_reached: `You can send ${DAILY_LIMITS.photoUploads} photos a day. Try again tomorrow.`,
+  voice_too_long: `A voice message can be up to ${MAX_VOICE_MINUTES} minutes long.`,
+  voice_unreadable: "We couldn't open that voice message.",
+  voice_limit_reached: `You can send ${DAILY_LIMITS.voiceUploads} voice messages a day. Try again tomorrow.`,
+  microphone_unavailable: "We couldn't record. A call or another app may be using the microphone.",
+  media_not_found: "That's no longer available.",
   camera_unavailable: "The camera isn't available on this phone.",
 
   item_not_found: "That item isn't available.",

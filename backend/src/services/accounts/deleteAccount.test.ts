@@ -12,7 +12,7 @@ import { acceptFriendRequest } from '../friendships/pendingRequests';
 import { sendGift } from '../gifts/gifts';
 import { sendInvite } from '../invites/sendInvite';
 import { joinMatchQueue } from '../matching/matchQueue';
-import { uploadPhoto } from '../media/uploadPhoto';
+import { uploadMedia } from '../media/uploadMedia';
 import { registerPushToken } from '../notifications/pushTokens';
 import { blockUser } from '../safety/blocks';
 import { reportUser } from '../safety/reportUser';
@@ -45,13 +45,13 @@ async function createAnnWithEveryKindOfData() {
     itemId: 'gift_candy',
     giftTo: 'bob',
   });
-  const { mediaId } = await uploadPhoto(context, 'ann', JPEG_BYTES);
+  const { mediaId } = await uploadMedia(context, 'ann', JPEG_BYTES);
   await sendEvent({
     clientId: 'photo-1',
     type: 'photo',
     photoUrl: `https://poppet.test/media/${mediaId}`,
   });
-  await uploadPhoto(context, 'ann', JPEG_BYTES);
+  await uploadMedia(context, 'ann', JPEG_BYTES);
   await context.database.getTypingIndicators('ann_bob').doc('ann').set({});
   await joinMatchQueue(context, 'ann', { requestId: 'request-1' });
   await registerPushToken(context, 'ann', { token: 'ann-token', platform: 'ios' });

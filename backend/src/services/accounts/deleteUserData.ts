@@ -2,7 +2,7 @@ import { DELETED_USER_PROFILE } from '@poppet/core';
 import { deleteQueryResults, writeInBatches } from '../../database/batches';
 import type { Database } from '../../database/database';
 import { getClosedFields } from '../conversations/lifecycle';
-import { deleteUnsentPhotos } from '../media/photos';
+import { deleteUnsentMediaFiles } from '../media/mediaFiles';
 
 export async function anonymizeConversations(database: Database, userId: string): Promise<void> {
   const query = database.conversations.where('memberIds', 'array-contains', userId);
@@ -54,6 +54,6 @@ export async function deleteUserData(
   await Promise.all([
     ...queries.map(deleteQueryResults),
     anonymizeInviteReward(database, userId),
-    deleteUnsentPhotos(database, userId),
+    deleteUnsentMediaFiles(database, userId),
   ]);
 }

@@ -1,7 +1,7 @@
 import { createFriends, JPEG_BYTES, sendEvent, storeEvent } from '../../testing/fixtures';
 import { getDocument, getDocuments } from '../../testing/storedData';
 import { context } from '../../testing/testContext';
-import { uploadPhoto } from '../media/uploadPhoto';
+import { uploadMedia } from '../media/uploadMedia';
 import { deleteEvent } from './deleteEvent';
 import { processEvent } from './processEvent';
 
@@ -10,7 +10,7 @@ function unsendEvent() {
 }
 
 async function sendPhotoUploadedBy(ownerId) {
-  const { mediaId } = await uploadPhoto(context, ownerId, JPEG_BYTES);
+  const { mediaId } = await uploadMedia(context, ownerId, JPEG_BYTES);
   await sendEvent({ type: 'photo', photoUrl: `https://poppet.test/media/${mediaId}` });
   return mediaId;
 }

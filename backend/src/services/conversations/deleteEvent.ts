@@ -5,8 +5,8 @@ import {
   type EventType,
 } from '@poppet/core';
 import type { ServiceContext } from '../context';
+import { deleteMediaFile } from '../media/mediaFiles';
 import { findMediaId } from '../media/mediaIds';
-import { deletePhoto } from '../media/photos';
 import { assertMissingEventIsExpected, requireMembership } from './membership';
 import { deriveLastEvent, updateSummary } from './summary';
 
@@ -28,7 +28,7 @@ export async function deleteEvent(
 
   // The bytes go first, because a retry can find them only while the event has its photoUrl.
   const mediaId = findMediaId(event.photoUrl);
-  if (mediaId) await deletePhoto(database, userId, mediaId);
+  if (mediaId) await deleteMediaFile(database, userId, mediaId);
   await events.doc(clientId).update({
     ...DELETED_EVENT_CONTENT,
     deletedAt: event.deletedAt ?? getTime(),

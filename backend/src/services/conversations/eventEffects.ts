@@ -3,7 +3,7 @@ import type { StoredEvent } from '../../database/documents';
 import { retryOnConflict } from '../../database/writeConflicts';
 import { applyMoodIfNewer } from '../accounts/moods';
 import type { ServiceContext } from '../context';
-import { markPhotoSent } from '../media/photos';
+import { markMediaFileSent } from '../media/mediaFiles';
 import { findMediaId } from '../media/mediaIds';
 
 function decideNight({ database, getRandomNumber }: ServiceContext, event: StoredEvent) {
@@ -25,6 +25,6 @@ export async function applyEventEffect(context: ServiceContext, event: StoredEve
     await applyMoodIfNewer(context.database, senderId, { mood: itemId, moodUpdatedAt: createdAt });
   } else if (type === 'photo') {
     const mediaId = findMediaId(photoUrl);
-    if (mediaId) await markPhotoSent(context.database, senderId, mediaId);
+    if (mediaId) await markMediaFileSent(context.database, senderId, mediaId);
   }
 }

@@ -1,9 +1,9 @@
-import { randomBytes } from 'node:crypto';
 import { MEDIA_ID_PATTERN } from '@poppet/core';
+import { randomBytes } from 'node:crypto';
 
 const MEDIA_ID_BYTE_COUNT = 16;
 
-/** The id is the only credential for reading a photo, so it must be unguessable. */
+/** The id is the only credential for reading a file, so it must be unguessable. */
 export function createMediaId(): string {
   return randomBytes(MEDIA_ID_BYTE_COUNT).toString('hex');
 }

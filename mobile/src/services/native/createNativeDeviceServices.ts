@@ -1,9 +1,12 @@
 import { Linking } from 'react-native';
 import type { DeviceServices } from '../deviceServices';
+import { createNativeAudioService } from './nativeAudioService';
 import { createNativeContactsService } from './nativeContactsService';
+import { nativeDownloadCache } from './nativeDownloadCache';
 import { nativeFileStore } from './nativeFileStore';
 import { nativeHapticsService } from './nativeHapticsService';
 import { createNativeNotificationPresenter } from './nativeNotificationPresenter';
+import { nativePhotoLibrary } from './nativePhotoLibrary';
 import { nativePhotoPicker } from './nativePhotoPicker';
 import { nativeShareService } from './nativeShareService';
 
@@ -12,9 +15,12 @@ export function createNativeDeviceServices(): Omit<DeviceServices, 'pushService'
   return {
     notificationPresenter: createNativeNotificationPresenter(),
     photoPicker: nativePhotoPicker,
+    photoLibrary: nativePhotoLibrary,
+    audioService: createNativeAudioService(),
     contactsService: createNativeContactsService(),
     shareService: nativeShareService,
     fileStore: nativeFileStore,
+    downloadCache: nativeDownloadCache,
     hapticsService: nativeHapticsService,
     systemSettings: { openAppSettings: () => Linking.openSettings() },
   };

@@ -1,11 +1,6 @@
-import {
-  copyFile,
-  DocumentDirectoryPath,
-  exists,
-  mkdir,
-  unlink,
-} from '@dr.pogodin/react-native-fs';
+import { copyFile, DocumentDirectoryPath, mkdir } from '@dr.pogodin/react-native-fs';
 import type { FileStore } from '../deviceServices';
+import { deleteIfExists } from './fileOperations';
 
 const STORE_DIRECTORY = `${DocumentDirectoryPath}/outbox`;
 
@@ -13,19 +8,14 @@ function getFilePath(fileName: string): string {
   return `${STORE_DIRECTORY}/${fileName}`;
 }
 
-async function deleteFile(fileName: string): Promise<void> {
-  const path = getFilePath(fileName);
-  if (await exists(path)) await unlink(path);
-}
-
 export const nativeFileStore: FileStore = {
   async saveFile(sourceUri, fileName) {
     await mkdir(STORE_DIRECTORY, { NSURLIsExcludedFromBackupKey: true });
     // On iOS, copyFile rejects if the destination exists.
-    await deleteFile(fileName);
+    await deleteIfExists(getFilePath(fileName));
     await copyFile(sourceUri, getFilePath(fileName));
   },
 
   getFileUri: fileName => `file://${getFilePath(fileName)}`,
-  deleteFile,
+  deleteFile: fileName => deleteIfExists(getFilePath(fileName)),
 };

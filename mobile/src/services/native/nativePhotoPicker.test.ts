@@ -3,10 +3,12 @@ import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { request } from 'react-native-permissions';
 import { nativePhotoPicker } from './nativePhotoPicker';
+import { addFile } from './testing/fakeFileSystem';
 
+jest.mock('@dr.pogodin/react-native-fs', () => jest.requireActual('./testing/fakeFileSystem'));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
@@ -32,9 +34,11 @@ beforeEach(() => {
 });
 
 it.each(['library', 'camera'])('re-encodes even a small photo from the %s', async source => {
-  expect(await nativePhotoPicker.pickPhoto(source)).toEqual({
+  expect(await nativePhotoPicker.pickPhotos(source, 10)).toEqual({
     status: 'picked',
-    photo: { uri: 'file:///encoded.jpeg', mime: 'image/jpeg', width: 400, height: 300 },
+    photos: [{ uri: 'file:///encoded.jpeg', mime: 'image/jpeg', width: 400, height: 300 }],
+    unreadableCount: 0,
+    excessCount: 0,
   });
 });
 
@@ -45,7 +49,7 @@ it.each([
 ])('resizes $size to $expected', async ({ size, expected }) => {
   ImageManipulator.manipulate.mockReturnValue(createContext(size));
 
-  expect(await nativePhotoPicker.pickPhoto('library')).toMatchObject({ photo: expected });
+  expect(await nativePhotoPicker.pickPhotos('library', 10)).toMatchObject({ photos: [expected] });
 });
 
 it.each([
@@ -54,7 +58,7 @@ it.each([
 ])('reports $response as $status', async ({ response, status }) => {
   launchImageLibrary.mockResolvedValue(response);
 
-  expect(await nativePhotoPicker.pickPhoto('library')).toEqual({ status });
+  expect(await nativePhotoPicker.pickPhotos('library', 10)).toEqual({ status });
 });
 
 it.each([
@@ -64,7 +68,7 @@ it.each([
   jest.replaceProperty(Platform, 'OS', platform);
   request.mockResolvedValue('blocked');
 
-  expect(await nativePhotoPicker.pickPhoto('camera')).toMatchObject({ status });
+  expect(await nativePhotoPicker.pickPhotos('camera', 10)).toMatchObject({ status });
 });
 
 it.each([
@@ -74,7 +78,7 @@ it.each([
 ])('rejects $response with $code', async ({ response, code }) => {
   launchCamera.mockResolvedValue(response);
 
-  await expect(nativePhotoPicker.pickPhoto('camera')).rejects.toMatchObject({ code });
+  await expect(nativePhotoPicker.pickPhotos('camera', 10)).rejects.toMatchObject({ code });
 });
 
 it('rejects a file that cannot be decoded', async () => {
@@ -82,7 +86,39 @@ it('rejects a file that cannot be decoded', async () => {
     renderAsync: () => Promise.reject(new Error('corrupt image')),
   });
 
-  const result = nativePhotoPicker.pickPhoto('library');
+  const result = nativePhotoPicker.pickPhotos('library', 10);
 
   await expect(result).rejects.toMatchObject({ code: 'photo_unreadable' });
+});
+
+it.each([
+  { byteCount: 1000, mime: 'image/png' },
+  { byteCount: 6_000_000, mime: 'image/jpeg' },
+])('encodes a PNG that takes $byteCount bytes as $mime', async ({ byteCount, mime }) => {
+  launchImageLibrary.mockResolvedValue({ assets: [{ uri: 'file:///a.png', type: 'image/png' }] });
+  addFile('/encoded.png', 'x'.repeat(byteCount));
+
+  expect(await nativePhotoPicker.pickPhotos('library', 10)).toMatchObject({ photos: [{ mime }] });
+});
+
+describe('with three files selected', () => {
+  beforeEach(() => {
+    launchImageLibrary.mockResolvedValue({ assets: [{ uri: 'a' }, { uri: 'b' }, { uri: 'c' }] });
+  });
+
+  it('leaves out the files over the limit', async () => {
+    const result = await nativePhotoPicker.pickPhotos('library', 2);
+
+    expect(result).toMatchObject({ photos: { length: 2 }, excessCount: 1 });
+  });
+
+  it('keeps the other photos if one cannot be decoded', async () => {
+    ImageManipulator.manipulate.mockReturnValueOnce({
+      renderAsync: () => Promise.reject(new Error('corrupt image')),
+    });
+
+    const result = await nativePhotoPicker.pickPhotos('library', 10);
+
+    expect(result).toMatchObject({ photos: { length: 2 }, unreadableCount: 1 });
+  });
 });

@@ -18,6 +18,37 @@ function createPermissionOwner() {
   return { getPermission: resolveWith('granted'), requestPermission: resolveWith('granted') };
 }
 
+/** `recorders` and `playbacks` hold those that are running. */
+function createFakeAudioService() {
+  const recorders = new Set();
+  const playbacks = new Set();
+
+  async function startRecording() {
+    const startTime = Date.now();
+    const recorder = {
+      getStatus: () => ({ isRecording: true, durationMs: Date.now() - startTime, decibels: -20 }),
+      stop: async () => recorders.delete(recorder) && 'file:///caches/recording.m4a',
+      deleteFile: resolveWith(),
+    };
+    recorders.add(recorder);
+    return recorder;
+  }
+
+  function playVoice(options) {
+    playbacks.add(options);
+    return () => playbacks.delete(options);
+  }
+
+  return {
+    ...createPermissionOwner(),
+    recorders,
+    playbacks,
+    startRecording: jest.fn(startRecording),
+    playVoice: jest.fn(playVoice),
+    playEffect: resolveWith(),
+  };
+}
+
 export function createFakeServices(backend = createFakeBackend({ userId: null })) {
   return {
     firebaseClient: backend.firebaseClient,
@@ -38,13 +69,20 @@ export function createFakeServices(backend = createFakeBackend({ userId: null })
       dismissAll: resolveWith(),
       onOpen: createEventSource(),
     },
-    photoPicker: { pickPhoto: resolveWith({ status: 'canceled' }) },
+    photoPicker: { pickPhotos: resolveWith({ status: 'canceled' }) },
+    photoLibrary: { savePhoto: resolveWith('saved') },
+    audioService: createFakeAudioService(),
     contactsService: { ...createPermissionOwner(), getContacts: resolveWith([]) },
     shareService: { shareImage: resolveWith(), shareLink: resolveWith() },
     fileStore: {
       saveFile: resolveWith(),
       deleteFile: resolveWith(),
       getFileUri: fileName => `file:///documents/${fileName}`,
+    },
+    downloadCache: {
+      loadFile: jest.fn(async (_url, fileName) => `file:///caches/${fileName}`),
+      deleteFile: resolveWith(),
+      clear: resolveWith(),
     },
     hapticsService: { playHaptic: jest.fn() },
     systemSettings: { openAppSettings: resolveWith() },

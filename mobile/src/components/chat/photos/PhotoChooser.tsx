@@ -25,7 +25,7 @@ export function PhotoChooser({ conversationId, onClose }: PhotoChooserProps) {
   const [result, setResult] = useState<(PhotoPickResult & { source: PhotoSource }) | null>(null);
 
   const pickTask = useTask(async (source: PhotoSource) => {
-    setResult({ ...(await photoPicker.pickPhoto(source)), source });
+    setResult({ ...(await photoPicker.pickPhotos(source, 1)), source });
   });
   const sendTask = useTask(async (photo: LocalPhoto) => {
     await dispatch(sendPhoto(conversationId, photo));
@@ -35,14 +35,9 @@ export function PhotoChooser({ conversationId, onClose }: PhotoChooserProps) {
 
   if (result?.status === 'denied')
     return <PhotoPermissionMessage source={result.source} onClose={onClose} />;
-  if (result?.status === 'picked') {
-    return (
-      <PhotoPreview
-        photo={result.photo}
-        onSend={() => sendTask.run(result.photo)}
-        onCancel={onClose}
-      />
-    );
+  const photo = result?.status === 'picked' ? result.photos[0] : undefined;
+  if (photo) {
+    return <PhotoPreview photo={photo} onSend={() => sendTask.run(photo)} onCancel={onClose} />;
   }
   return (
     <>

@@ -14,7 +14,7 @@ const PHOTO_EVENT = buildEvent({ type: 'photo', photoUrl: PHOTO_URL, photoAspect
 async function renderPhotoPreview() {
   const session = await renderChat();
   const photo = { uri: 'file:///cache/photo.jpg', mime: 'image/jpeg', width: 1600, height: 800 };
-  session.services.photoPicker.pickPhoto.mockResolvedValue({ status: 'picked', photo });
+  session.services.photoPicker.pickPhotos.mockResolvedValue({ status: 'picked', photos: [photo] });
   await pressButton('Add a photo');
   await pressButton('Choose from library');
   return session;
@@ -49,7 +49,7 @@ describe('sending', () => {
 
   it('offers Settings when the permission is denied', async () => {
     const { services } = await renderChat();
-    services.photoPicker.pickPhoto.mockResolvedValue({ status: 'denied' });
+    services.photoPicker.pickPhotos.mockResolvedValue({ status: 'denied' });
     await pressButton('Add a photo');
     await pressButton('Take a photo');
 

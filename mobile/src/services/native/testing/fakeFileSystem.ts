@@ -1,6 +1,7 @@
 // An in-memory @dr.pogodin/react-native-fs that rejects where the native modules do.
 
 export const files = new Map<string, { content: string; mtime: Date }>();
+export const PNG_CONTENT = '\x89PNG scene';
 export const CachesDirectoryPath = '/caches';
 export const DocumentDirectoryPath = '/documents';
 export const downloadFile = jest.fn();
@@ -23,6 +24,26 @@ export async function copyFile(source: string, destination: string) {
   if (!file) throw new Error(`ENOENT: ${source}`);
   if (files.has(destination)) throw new Error(`EEXIST: ${destination}`);
   addFile(destination, file.content);
+}
+
+export async function moveFile(source: string, destination: string) {
+  await copyFile(source, destination);
+  await unlink(source);
+}
+
+export async function read(path: string, byteCount: number) {
+  return Buffer.from(files.get(path).content.slice(0, byteCount), 'latin1').toString('base64');
+}
+
+export async function stat(uri: string) {
+  return { size: files.get(uri.replace('file://', '')).content.length };
+}
+
+export function serveDownload(content: string, statusCode = 200) {
+  downloadFile.mockImplementation(({ toFile }) => {
+    addFile(toFile, content);
+    return { promise: Promise.resolve({ statusCode }) };
+  });
 }
 
 export async function readDir(directory: string) {

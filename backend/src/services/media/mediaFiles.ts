@@ -1,8 +1,8 @@
-import type { PhotoMimeType } from '@poppet/core';
+import type { MediaMimeType } from '@poppet/core';
 import type { Database } from '../../database/database';
 
-interface Photo {
-  mimeType: PhotoMimeType;
+interface MediaFile {
+  mimeType: MediaMimeType;
   bytes: Buffer;
 }
 
@@ -11,7 +11,10 @@ function getChunkRefs(database: Database, mediaId: string, chunkCount: number) {
   return Array.from({ length: chunkCount }, (_, index) => chunks.doc(String(index)));
 }
 
-export async function findPhoto(database: Database, mediaId: string): Promise<Photo | null> {
+export async function findMediaFile(
+  database: Database,
+  mediaId: string,
+): Promise<MediaFile | null> {
   const file = (await database.mediaFiles.doc(mediaId).get()).data();
   if (!file) return null;
 
@@ -24,14 +27,14 @@ export async function findPhoto(database: Database, mediaId: string): Promise<Ph
   return isComplete ? { mimeType: file.mimeType, bytes: Buffer.concat(chunks) } : null;
 }
 
-/** Does nothing unless `userId` uploaded the photo. */
-export async function markPhotoSent(database: Database, userId: string, mediaId: string) {
+/** Does nothing unless `userId` uploaded the file. */
+export async function markMediaFileSent(database: Database, userId: string, mediaId: string) {
   const fileRef = database.mediaFiles.doc(mediaId);
   if ((await fileRef.get()).data()?.ownerId === userId) await fileRef.update({ isSent: true });
 }
 
-/** Does nothing unless `userId` uploaded the photo. */
-export async function deletePhoto(database: Database, userId: string, mediaId: string) {
+/** Does nothing unless `userId` uploaded the file. */
+export async function deleteMediaFile(database: Database, userId: string, mediaId: string) {
   const fileRef = database.mediaFiles.doc(mediaId);
   const file = (await fileRef.get()).data();
   if (file?.ownerId !== userId) return;
@@ -41,8 +44,8 @@ export async function deletePhoto(database: Database, userId: string, mediaId: s
   await batch.commit();
 }
 
-export async function deleteUnsentPhotos(database: Database, userId: string): Promise<void> {
+export async function deleteUnsentMediaFiles(database: Database, userId: string): Promise<void> {
   const query = database.mediaFiles.where('ownerId', '==', userId).where('isSent', '==', false);
   const { docs } = await query.select().get();
-  await Promise.all(docs.map(({ id }) => deletePhoto(database, userId, id)));
+  await Promise.all(docs.map(({ id }) => deleteMediaFile(database, userId, id)));
 }

@@ -1,21 +1,27 @@
+import { VOICE_MIME_TYPE } from '@poppet/core';
 import { requireCaller } from '../accounts/users';
 import type { ServiceContext } from '../context';
 import { consumeQuota } from '../quotas';
 import { createMediaId } from './mediaIds';
 import { validatePhoto } from './photoValidation';
+import { validateVoice } from './voiceValidation';
 
 /** Below the Firestore document limit of 1 MiB. */
 const CHUNK_BYTES = 900_000;
 
-export async function uploadPhoto(
+/** `declaredType` only selects the validation. The stored type is the one that `bytes` have. */
+export async function uploadMedia(
   context: ServiceContext,
   ownerId: string,
   bytes: Buffer,
+  declaredType?: string,
 ): Promise<{ mediaId: string }> {
   const { database } = context;
-  const mimeType = validatePhoto(bytes);
+  const isVoice = declaredType === VOICE_MIME_TYPE;
+  const mimeType = isVoice ? await validateVoice(bytes) : validatePhoto(bytes);
   requireCaller(await database.users.doc(ownerId).get());
-  await consumeQuota(context, { userId: ownerId, quotaName: 'photoUploads' });
+  const quotaName = isVoice ? 'voiceUploads' : 'photoUploads';
+  await consumeQuota(context, { userId: ownerId, quotaName });
 
   const mediaId = createMediaId();
   const chunkCount = Math.ceil(bytes.length / CHUNK_BYTES);

@@ -1,0 +1,45 @@
+import { setAudioModeAsync, setIsAudioActiveAsync, type AudioMode } from 'expo-audio';
+
+type AudioModeName = 'effects' | 'playback' | 'recording';
+
+const AUDIO_MODES: Record<AudioModeName, Partial<AudioMode>> = {
+  effects: { playsInSilentMode: false, interruptionMode: 'mixWithOthers', allowsRecording: false },
+  playback: { playsInSilentMode: true, interruptionMode: 'doNotMix', allowsRecording: false },
+  recording: { playsInSilentMode: true, interruptionMode: 'doNotMix', allowsRecording: true },
+};
+
+/** The audio mode is global, so this applies one change at a time, and only the newest request. */
+export function createAudioModeSwitch() {
+  let requestedMode: AudioModeName = 'effects';
+  let appliedMode: AudioModeName | null = null;
+  let lastChange = Promise.resolve();
+
+  async function applyRequestedMode(): Promise<void> {
+    const mode = requestedMode;
+    if (mode === appliedMode) return;
+
+    const wasExclusive = appliedMode === 'playback' || appliedMode === 'recording';
+    appliedMode = null;
+    // Deactivating tells the app that was interrupted to resume its music.
+    if (wasExclusive && mode === 'effects') await setIsAudioActiveAsync(false);
+    await setAudioModeAsync(AUDIO_MODES[mode]);
+    await setIsAudioActiveAsync(true);
+    appliedMode = mode;
+  }
+
+  function setMode(mode: AudioModeName): Promise<void> {
+    requestedMode = mode;
+    lastChange = lastChange.then(applyRequestedMode, applyRequestedMode);
+    return lastChange;
+  }
+
+  return {
+    setMode,
+    getMode: () => requestedMode,
+    /** Returns to `effects`, unless another mode has been requested since `mode`. */
+    leaveMode(mode: AudioModeName): void {
+      // iOS refuses the change during a call. The next `setMode` repeats it, and reports a failure.
+      if (requestedMode === mode) void Promise.allSettled([setMode('effects')]);
+    },
+  };
+}
