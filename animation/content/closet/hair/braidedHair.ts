@@ -5,7 +5,7 @@ import {
   strokeTapered,
   type NamedShapes,
 } from '../../../engine/shapes/namedShapes';
-import { getEllipsePoint, mirrorPath, repeatPath } from '../../../engine/shapes/paths';
+import { createEllipsePath, getEllipsePoint, mirrorPath, repeatPath } from '../../../engine/shapes/paths';
 import type { Material } from '../palette';
 import type { HairArt, PartsById } from '../partFormats';
 import { GOLD_RAMP } from '../ramps';
@@ -139,4 +139,38 @@ export const BRAIDED_HAIR: PartsById<HairArt> = {
       ...drawBraids(hair, mirrorPath('M75 14Q74 56 61 94'), 22),
       ties: strokePath(mirrorPath('M52 108L65 111'), top.base, 7),
     }),
+  hair_loc_bun: ({ hair }) => ({
+    volume: {
+      filler: fillPath(createEllipsePath(0, -94, 34, 24), hair.shade),
+      ...drawRopes(
+        hair,
+        'M-30 -98Q-8 -132 26 -108M-36 -84Q-10 -118 34 -98M-26 -78Q4 -102 36 -84M30 -104Q54 -106 56 -84',
+        12,
+      ),
+    },
+    belowHat: drawRopes(hair, 'M-60 20Q-86 30 -84 66M-56 30Q-72 46 -70 78M-48 44Q-58 58 -56 76', 12),
+    shadowPath: HAIRLINES.rounded,
+    scalp: {
+      roots: fillPath(HAIRLINES.rounded, hair.shade),
+      ...drawRopes(
+        hair,
+        mirrorPath('M67 -10Q68 -52 34 -68M52 -32Q48 -58 24 -70M31 -42Q28 -60 14 -72M10 -46Q9 -60 5 -73'),
+        12,
+      ),
+    },
+    extraHeight: -2,
+    peakHeight: 42,
+  }),
+  hair_side_braid: ({ hair, top }) =>
+    drawScalp(hair, SCALPS.sweptBangs, {
+      tuft: fillPath('M-46 124Q-32 138 -38 152L-44 146L-48 155Q-62 140 -50 124Z', hair.base),
+      ...drawBraids(hair, 'M-73 8Q-76 60 -50 110', 28),
+      tie: strokePath('M-40 124L-54 129', top.base, 7),
+    }),
+  hair_crown_braid: ({ hair }) => ({
+    ...drawScalp(hair, SCALPS.centerPart),
+    crown: drawBraids(hair, 'M-76 -10Q-72 -72 -8 -76M10 -76Q72 -70 76 -12', 24),
+    belowHat: drawBraids(hair, mirrorPath('M79 -20Q88 20 62 48'), 20),
+    extraHeight: 7,
+  }),
 };

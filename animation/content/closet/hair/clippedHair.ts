@@ -3,19 +3,13 @@ import {
   fillPath,
   strokePath,
   strokeTapered,
-  type NamedShapes,
 } from '../../../engine/shapes/namedShapes';
 import { mirrorPath } from '../../../engine/shapes/paths';
-import type { Material } from '../palette';
 import type { HairArt, PartsById } from '../partFormats';
 import { HAIRLINES } from './hairlines';
-import { drawFade, drawHairSection, drawScalp } from './hairShading';
+import { drawFade, drawHairSection, drawScalp, drawScalpShine } from './hairShading';
 import { drawCurls, listArcPoints } from './hairTextures';
 import { HAT_FRINGES } from './hatFringes';
-
-function drawScalpShine(skin: Material): NamedShapes {
-  return { shine: strokeTapered('M-46 -36Q-34 -56 -8 -57', skin.sheen, 7, 0.6) };
-}
 
 export const CLIPPED_HAIR: PartsById<HairArt> = {
   hair_bald: ({ skin }) => ({ scalp: drawScalpShine(skin), extraHeight: -14 }),
@@ -105,5 +99,19 @@ export const CLIPPED_HAIR: PartsById<HairArt> = {
     hatFringe: drawHairSection(hair, HAT_FRINGES.mohawk),
     extraHeight: -12,
     peakHeight: 53,
+  }),
+  hair_brush_waves: ({ hair }) => ({
+    scalp: {
+      ...drawFade(hair, 1, 0.6),
+      mass: fillPath('M-66 -26C-62 -88 62 -88 66 -26L54 -26L51 -37Q0 -43 -51 -37L-54 -26Z', hair.surface),
+      ripples: strokeTapered(
+        'M-54 -42Q-36 -50 -18 -47Q0 -52 18 -47Q36 -50 54 -42M-48 -51Q-32 -59 -16 -55Q0 -60 16 -55Q32 -59 48 -51M-36 -61Q-24 -66 -12 -63Q0 -68 12 -63Q24 -66 36 -61',
+        hair.sheen,
+        3.4,
+        0.7,
+      ),
+    },
+    hatFringe: { edge: fillPath('M-54 -44H54V-23Q0 -31 -54 -23Z', hair.base) },
+    extraHeight: -9,
   }),
 };

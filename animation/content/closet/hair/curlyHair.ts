@@ -15,6 +15,7 @@ import { createCoilCurves, drawCurls, listArcPoints, mirrorPoints } from './hair
 import { SCALPS } from './scalps';
 
 const AFRO_CENTER = { x: 0, y: -30 };
+const HIGH_PUFF_CENTER = { x: 0, y: -91 };
 
 function drawCurlyScalp(hair: Material): HairArt {
   const fringe = listArcPoints({
@@ -28,6 +29,21 @@ function drawCurlyScalp(hair: Material): HairArt {
   return {
     shadowPath: HAIRLINES.curly,
     scalp: drawCurls(hair, [...upperRow, ...fringe], 15, HAIRLINES.curly),
+  };
+}
+
+function drawCoilyScalp(hair: Material): HairArt {
+  return {
+    shadowPath: HAIRLINES.rounded,
+    scalp: {
+      mass: fillPath(HAIRLINES.rounded, hair.surface),
+      coils: strokeTapered(
+        createCoilCurves(listArcPoints({ rx: 66, ry: 57, spreadDegrees: 56, count: 7 }), 11),
+        hair.sheen,
+        2.4,
+        0.5,
+      ),
+    },
   };
 }
 
@@ -59,16 +75,7 @@ export const CURLY_HAIR: PartsById<HairArt> = {
       createEllipsePath(AFRO_CENTER.x, AFRO_CENTER.y, 96, 86),
     ),
     hanging: drawCurls(hair, mirrorPoints(sampleCurves('M76 -16Q88 8 70 32', 16)), 13),
-    shadowPath: HAIRLINES.rounded,
-    scalp: {
-      mass: fillPath(HAIRLINES.rounded, hair.surface),
-      coils: strokeTapered(
-        createCoilCurves(listArcPoints({ rx: 66, ry: 57, spreadDegrees: 56, count: 7 }), 11),
-        hair.sheen,
-        2.4,
-        0.5,
-      ),
-    },
+    ...drawCoilyScalp(hair),
     extraHeight: 44,
   }),
   hair_ringlets: ({ hair }) => ({
@@ -97,5 +104,55 @@ export const CURLY_HAIR: PartsById<HairArt> = {
     ...drawScalp(hair, SCALPS.pulledBack),
     extraHeight: -5,
     peakHeight: 26,
+  }),
+  hair_short_afro: ({ hair }) => ({
+    volume: drawCurls(
+      hair,
+      [...listArcPoints({ center: { x: 0, y: -18 }, rx: 75, ry: 70, spreadDegrees: 100, count: 23 }), ...listArcPoints({ rx: 76, ry: 78, spreadDegrees: 44, count: 8 })],
+      8,
+      createEllipsePath(0, -20, 76, 69),
+    ),
+    belowHat: drawCurls(hair, mirrorPoints(sampleCurves('M74 -22Q78 -12 74 -2', 10)), 8),
+    ...drawCoilyScalp(hair),
+    extraHeight: 13,
+  }),
+  hair_high_puff: ({ hair, top }) => ({
+    volume: {
+      ...drawCurls(
+        hair,
+        [
+          ...listArcPoints({ center: HIGH_PUFF_CENTER, rx: 46, ry: 32, spreadDegrees: 120, count: 13 }),
+          ...listArcPoints({ center: HIGH_PUFF_CENTER, rx: 26, ry: 13, spreadDegrees: 90, count: 4 }),
+        ],
+        11,
+        createEllipsePath(HIGH_PUFF_CENTER.x, HIGH_PUFF_CENTER.y, 47, 33),
+      ),
+      tie: strokePath('M-34 -70Q0 -86 34 -70', top.base, 9),
+    },
+    belowHat: drawPuffs(hair, { x: 50, y: 50 }, 15),
+    ...drawScalp(hair, SCALPS.pulledBack),
+    extraHeight: -5,
+    peakHeight: 52,
+  }),
+  hair_curly_bob: ({ hair }) => ({
+    volume: drawCurls(
+      hair,
+      listArcPoints({ center: { x: 0, y: -16 }, rx: 70, ry: 60, spreadDegrees: 74, count: 9 }),
+      14,
+    ),
+    hanging: drawCurls(
+      hair,
+      mirrorPoints(sampleCurves('M76 -18Q100 14 92 44M78 22Q80 44 74 58M56 52Q54 58 50 62', 19)),
+      14,
+      'M-70 0H70V62H-70Z',
+    ),
+    shadowPath: HAIRLINES.sidePart,
+    scalp: drawCurls(
+      hair,
+      sampleCurves('M2 -68Q-44 -62 -62 -34M4 -50Q-40 -30 -68 -12M28 -62Q48 -36 68 -16', 19),
+      11,
+      HAIRLINES.sidePart,
+    ),
+    extraHeight: 8,
   }),
 };

@@ -57,3 +57,7 @@ export function drawFade({ base }: Material, topOpacity: number, earOpacity = 0.
   const gradient: Gradient = { type: 'linear', x1: 0, y1: 0, x2: 0, y2: 1, stops };
   return { fade: fillPath(HAIRLINES.squared, gradient) };
 }
+
+export function drawScalpShine(skin: Material): NamedShapes {
+  return { shine: strokeTapered('M-46 -36Q-34 -56 -8 -57', skin.sheen, 7, 0.6) };
+}

@@ -3,6 +3,7 @@ import { BRAIDED_HAIR } from './braidedHair';
 import { CLIPPED_HAIR } from './clippedHair';
 import { CURLY_HAIR } from './curlyHair';
 import { LONG_HAIR } from './longHair';
+import { MATURE_HAIR } from './matureHair';
 import { SHORT_HAIR } from './shortHair';
 import { TIED_HAIR } from './tiedHair';
 
@@ -11,6 +12,7 @@ export const HAIR_STYLES: PartsById<HairArt> = {
   ...CLIPPED_HAIR,
   ...CURLY_HAIR,
   ...LONG_HAIR,
+  ...MATURE_HAIR,
   ...SHORT_HAIR,
   ...TIED_HAIR,
 };
