@@ -72,14 +72,15 @@ export function createAvatarArt(avatar: Avatar | null) {
     return drawPart && getPart(`${slot} ${slots[slot]}`, () => drawPart(palette));
   }
 
+  const top = getRequiredPart(TOPS, 'top');
   return {
     palette,
     hair: getRequiredPart(HAIR_STYLES, 'hair'),
     eyes: getRequiredPart(EYES, 'eyes'),
     nose: getRequiredPart(NOSES, 'nose'),
     mouth: getRequiredPart(MOUTHS, 'mouth'),
-    top: getRequiredPart(TOPS, 'top'),
-    bottom: getRequiredPart(BOTTOMS, 'bottom'),
+    top,
+    bottom: top.legwear ?? getRequiredPart(BOTTOMS, 'bottom'),
     headwear: getOptionalPart(HEADWEAR, 'headwear'),
     facialHair: getOptionalPart(FACIAL_HAIR, 'facialHair'),
     glasses: getOptionalPart(GLASSES, 'glasses'),

@@ -39,9 +39,9 @@ export function createAvatarLayers(avatar: Avatar | null): AvatarLayer[] {
   const head = listShapes(drawHead(palette.skin, hair.shadowPath), art.facialHair?.jaw);
   return [
     createStaticLayer('head', centerOnHead(hair.back), 'hairBack'),
-    createStaticLayer('leadShin', listShapes(bottom.shin)),
+    createStaticLayer('leadShin', listShapes(bottom.shin, bottom.hem)),
     createStaticLayer('leadThigh', listShapes(bottom.thigh)),
-    createStaticLayer('rearShin', listShapes(bottom.shin)),
+    createStaticLayer('rearShin', listShapes(bottom.shin, bottom.rearHem ?? bottom.hem)),
     createStaticLayer('rearThigh', listShapes(bottom.rearThigh ?? bottom.thigh)),
     createStaticLayer('root', listShapes(bottom.hips), 'hips'),
     createStaticLayer('leadUpperArm', listShapes(top.upperArm)),

@@ -56,6 +56,8 @@ export interface SleeveArt {
 
 export interface TopArt extends SleeveArt {
   torso: NamedShapes;
+  /** The lower part of a dress, robe or one-piece suit, which replaces the avatar's bottom. */
+  legwear?: BottomArt;
 }
 
 export interface BottomArt {
@@ -65,4 +67,8 @@ export interface BottomArt {
   rearThigh?: NamedShapes;
   /** Includes the shoe. */
   shin: NamedShapes;
+  /** Cloth on the shin that falls over the shoe. */
+  hem?: NamedShapes;
+  /** Replaces `hem` on the rear leg. */
+  rearHem?: NamedShapes;
 }

@@ -26,7 +26,7 @@ export const SUIT_COLORS: AvatarColors['top'][] = ['denim', 'charcoal', 'olive',
 /** Sand is too close to several skin tones. */
 export const TOP_COLORS = AVATAR_COLOR_IDS.top.filter(colorId => colorId !== 'sand');
 
-/** Items that state a religion, an age or a personal trait, which only the user can choose. */
+/** Items that state a religion, a culture, a job, an age or a trait, which only the user can choose. */
 const OPT_IN_ITEM_IDS = new Set([
   'headwear_hijab',
   'headwear_turban',
@@ -34,6 +34,21 @@ const OPT_IN_ITEM_IDS = new Set([
   'hair_bald',
   'hair_thinning',
   'hair_receding',
+  'hair_sparse',
+  'hair_comb_over',
+  'hair_horseshoe',
+  'hair_set_curls',
+  'top_sari',
+  'top_abaya',
+  'top_thobe',
+  'top_dashiki',
+  'top_qipao',
+  'top_scrubs',
+  'top_lab_coat',
+  'top_safety_vest',
+  'top_coveralls',
+  'top_apron',
+  'top_chef_jacket',
   'eyes_wise',
   'mouth_gap',
 ]);
@@ -45,6 +60,9 @@ const BARBER_CUT_IDS = new Set([
   'hair_crop',
   'hair_flat_top',
   'hair_twists',
+  'hair_crew_cut',
+  'hair_brush_waves',
+  'hair_slicked_back',
 ]);
 /** In a light or dyed color, these styles look like costume wigs. */
 const DARK_ONLY_HAIR_IDS = new Set([
@@ -52,11 +70,16 @@ const DARK_ONLY_HAIR_IDS = new Set([
   'hair_flat_top',
   'hair_bantu_knots',
   'hair_cornrows',
+  'hair_short_afro',
+  'hair_high_puff',
+  'hair_brush_waves',
 ]);
 const ITEM_IDS_EXCLUDED_BY_BARBER_CUT = [
   'eyes_lashes',
   'headwear_bow',
   'top_blouse',
+  'top_sundress',
+  'top_wrap_dress',
   'bottom_pleated_skirt',
   'bottom_long_skirt',
 ];

@@ -5,7 +5,12 @@ import {
   strokeTapered,
   type NamedShapes,
 } from '../../../engine/shapes/namedShapes';
-import { createEllipsePath, getEllipsePoint, mirrorPath, repeatPath } from '../../../engine/shapes/paths';
+import {
+  createEllipsePath,
+  getEllipsePoint,
+  mirrorPath,
+  repeatPath,
+} from '../../../engine/shapes/paths';
 import type { Material } from '../palette';
 import type { HairArt, PartsById } from '../partFormats';
 import { GOLD_RAMP } from '../ramps';
@@ -148,13 +153,19 @@ export const BRAIDED_HAIR: PartsById<HairArt> = {
         12,
       ),
     },
-    belowHat: drawRopes(hair, 'M-60 20Q-86 30 -84 66M-56 30Q-72 46 -70 78M-48 44Q-58 58 -56 76', 12),
+    belowHat: drawRopes(
+      hair,
+      'M-60 20Q-86 30 -84 66M-56 30Q-72 46 -70 78M-48 44Q-58 58 -56 76',
+      12,
+    ),
     shadowPath: HAIRLINES.rounded,
     scalp: {
       roots: fillPath(HAIRLINES.rounded, hair.shade),
       ...drawRopes(
         hair,
-        mirrorPath('M67 -10Q68 -52 34 -68M52 -32Q48 -58 24 -70M31 -42Q28 -60 14 -72M10 -46Q9 -60 5 -73'),
+        mirrorPath(
+          'M67 -10Q68 -52 34 -68M52 -32Q48 -58 24 -70M31 -42Q28 -60 14 -72M10 -46Q9 -60 5 -73',
+        ),
         12,
       ),
     },

@@ -1,9 +1,5 @@
 import { sampleCurves } from '../../../engine/shapes/curves';
-import {
-  fillPath,
-  strokePath,
-  strokeTapered,
-} from '../../../engine/shapes/namedShapes';
+import { fillPath, strokePath, strokeTapered } from '../../../engine/shapes/namedShapes';
 import { mirrorPath } from '../../../engine/shapes/paths';
 import type { HairArt, PartsById } from '../partFormats';
 import { HAIRLINES } from './hairlines';
@@ -103,7 +99,10 @@ export const CLIPPED_HAIR: PartsById<HairArt> = {
   hair_brush_waves: ({ hair }) => ({
     scalp: {
       ...drawFade(hair, 1, 0.6),
-      mass: fillPath('M-66 -26C-62 -88 62 -88 66 -26L54 -26L51 -37Q0 -43 -51 -37L-54 -26Z', hair.surface),
+      mass: fillPath(
+        'M-66 -26C-62 -88 62 -88 66 -26L54 -26L51 -37Q0 -43 -51 -37L-54 -26Z',
+        hair.surface,
+      ),
       ripples: strokeTapered(
         'M-54 -42Q-36 -50 -18 -47Q0 -52 18 -47Q36 -50 54 -42M-48 -51Q-32 -59 -16 -55Q0 -60 16 -55Q32 -59 48 -51M-36 -61Q-24 -66 -12 -63Q0 -68 12 -63Q24 -66 36 -61',
         hair.sheen,

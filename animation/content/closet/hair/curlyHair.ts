@@ -108,7 +108,16 @@ export const CURLY_HAIR: PartsById<HairArt> = {
   hair_short_afro: ({ hair }) => ({
     volume: drawCurls(
       hair,
-      [...listArcPoints({ center: { x: 0, y: -18 }, rx: 75, ry: 70, spreadDegrees: 100, count: 23 }), ...listArcPoints({ rx: 76, ry: 78, spreadDegrees: 44, count: 8 })],
+      [
+        ...listArcPoints({
+          center: { x: 0, y: -18 },
+          rx: 75,
+          ry: 70,
+          spreadDegrees: 100,
+          count: 23,
+        }),
+        ...listArcPoints({ rx: 76, ry: 78, spreadDegrees: 44, count: 8 }),
+      ],
       8,
       createEllipsePath(0, -20, 76, 69),
     ),
@@ -121,8 +130,20 @@ export const CURLY_HAIR: PartsById<HairArt> = {
       ...drawCurls(
         hair,
         [
-          ...listArcPoints({ center: HIGH_PUFF_CENTER, rx: 46, ry: 32, spreadDegrees: 120, count: 13 }),
-          ...listArcPoints({ center: HIGH_PUFF_CENTER, rx: 26, ry: 13, spreadDegrees: 90, count: 4 }),
+          ...listArcPoints({
+            center: HIGH_PUFF_CENTER,
+            rx: 46,
+            ry: 32,
+            spreadDegrees: 120,
+            count: 13,
+          }),
+          ...listArcPoints({
+            center: HIGH_PUFF_CENTER,
+            rx: 26,
+            ry: 13,
+            spreadDegrees: 90,
+            count: 4,
+          }),
         ],
         11,
         createEllipsePath(HIGH_PUFF_CENTER.x, HIGH_PUFF_CENTER.y, 47, 33),

@@ -65,13 +65,15 @@ export const LONG_HAIR: PartsById<HairArt> = {
       outline: HAIRLINES.sweptLock,
       strands:
         'M-30 -50Q-32 -62 -27 -75M-20 -52Q44 -44 66 6M4 -64Q78 -44 72 50M-40 -48Q-66 -34 -73 -6',
-      highlights: 'M-18 -70Q28 -76 58 -44M-8 -56Q30 -52 52 -28M76 -8Q82 20 77 48M-66 -36Q-56 -58 -40 -66',
+      highlights:
+        'M-18 -70Q28 -76 58 -44M-8 -56Q30 -52 52 -28M76 -8Q82 20 77 48M-66 -36Q-56 -58 -40 -66',
     }),
     shadowPath: HAIRLINES.pulledBack,
   }),
   hair_long_bangs: ({ hair }) => ({
     hanging: drawLooseHair(hair, {
-      outline: 'M-73 -30C-90 10 -88 80 -80 138Q-58 144 -36 140H36Q58 144 80 138C88 80 90 10 73 -30Z',
+      outline:
+        'M-73 -30C-90 10 -88 80 -80 138Q-58 144 -36 140H36Q58 144 80 138C88 80 90 10 73 -30Z',
       strands: mirrorPath('M76 36Q77 90 71 139M62 60Q63 100 58 141'),
       highlights: mirrorPath('M81 30Q83 64 80 100M69 66Q70 92 66 122'),
     }),
@@ -88,7 +90,8 @@ export const LONG_HAIR: PartsById<HairArt> = {
     crown: drawHairSection(hair, {
       outline:
         'M-62 -26C-76 -60 -52 -86 -22 -87L-24 -94Q-10 -88 0 -89C46 -94 78 -64 62 -26L52 -36L44 -24L32 -37L20 -24L10 -37L-4 -23L-14 -37L-28 -25L-36 -38L-48 -26L-53 -36Z',
-      strands: 'M-36 -38Q-36 -58 -24 -74M-14 -37Q-14 -60 -6 -78M10 -37Q14 -58 10 -76M32 -37Q38 -56 28 -74',
+      strands:
+        'M-36 -38Q-36 -58 -24 -74M-14 -37Q-14 -60 -6 -78M10 -37Q14 -58 10 -76M32 -37Q38 -56 28 -74',
       highlights: 'M-52 -44Q-50 -66 -36 -76M-25 -42Q-24 -62 -16 -74M-2 -42Q0 -60 2 -74',
     }),
     hatFringe: drawHairSection(hair, HAT_FRINGES.crop),

@@ -17,7 +17,9 @@ export const MATURE_HAIR: PartsById<HairArt> = {
     scalp: {
       ...drawScalpShine(skin),
       ...drawHairSection(hair, {
-        outline: mirrorPath('M60 -35C74 -32 78 -14 73 4L66 14Q66 -2 60 -10Q64 -14 59 -21Q63 -26 60 -35Z'),
+        outline: mirrorPath(
+          'M60 -35C74 -32 78 -14 73 4L66 14Q66 -2 60 -10Q64 -14 59 -21Q63 -26 60 -35Z',
+        ),
         strands: mirrorPath('M61 -11Q68 -10 72 -2M61 -22Q69 -21 74 -13'),
         highlights: mirrorPath('M64 -30Q71 -28 74 -20'),
       }),
@@ -39,7 +41,9 @@ export const MATURE_HAIR: PartsById<HairArt> = {
       strands: 'M-48 -54Q-6 -80 44 -60',
       highlights: 'M-44 -60Q-18 -76 14 -72',
     }),
-    hatFringe: { wisps: strokeTapered('M-50 -32Q0 -36 52 -20M-40 -27Q-6 -29 24 -21', hair.base, 4) },
+    hatFringe: {
+      wisps: strokeTapered('M-50 -32Q0 -36 52 -20M-40 -27Q-6 -29 24 -21', hair.base, 4),
+    },
     extraHeight: -7,
   }),
   hair_sparse: ({ hair }) => ({
@@ -75,7 +79,8 @@ export const MATURE_HAIR: PartsById<HairArt> = {
     ...drawScalp(hair, {
       outline: HAIRLINES.widowsPeak,
       strands: `M0 -36Q2 -56 0 -77${mirrorPath('M14 -44Q22 -58 18 -76M34 -49Q42 -58 36 -70M58 -26Q66 -40 56 -56')}`,
-      highlights: 'M-7 -44Q-12 -60 -9 -76M-25 -51Q-31 -62 -27 -73M-50 -46Q-52 -56 -46 -65M8 -46Q12 -60 9 -74',
+      highlights:
+        'M-7 -44Q-12 -60 -9 -76M-25 -51Q-31 -62 -27 -73M-50 -46Q-52 -56 -46 -65M8 -46Q12 -60 9 -74',
     }),
     extraHeight: 10,
   }),
@@ -91,7 +96,13 @@ export const MATURE_HAIR: PartsById<HairArt> = {
       hair,
       [
         ...listArcPoints({ center: { x: 0, y: -30 }, rx: 52, ry: 36, spreadDegrees: 56, count: 6 }),
-        ...listArcPoints({ center: { x: 0, y: -12 }, rx: 67, ry: 38, spreadDegrees: 88, count: 10 }),
+        ...listArcPoints({
+          center: { x: 0, y: -12 },
+          rx: 67,
+          ry: 38,
+          spreadDegrees: 88,
+          count: 10,
+        }),
       ],
       11,
       HAIRLINES.rounded,
@@ -132,7 +143,8 @@ export const MATURE_HAIR: PartsById<HairArt> = {
         'M-71 -12Q-72 -46 -54 -62Q-44 -72 -32 -74L-28 -80L-18 -77L-10 -84L-2 -79L8 -85L14 -78L26 -81L30 -74Q44 -72 54 -62Q72 -46 71 -12L63 -14L54 -24L50 -38Q26 -44 14 -40L6 -44L0 -40Q-26 -45 -50 -38L-54 -24L-63 -14Z',
       strands:
         'M-36 -43Q-40 -56 -34 -68M-16 -45Q-20 -62 -18 -76M6 -44Q4 -64 -2 -78M22 -44Q22 -62 14 -77M40 -42Q44 -56 36 -70',
-      highlights: 'M-48 -46Q-52 -58 -44 -68M-26 -50Q-30 -62 -25 -74M-7 -52Q-9 -66 -8 -78M13 -52Q13 -64 9 -76',
+      highlights:
+        'M-48 -46Q-52 -58 -44 -68M-26 -50Q-30 -62 -25 -74M-7 -52Q-9 -66 -8 -78M13 -52Q13 -64 9 -76',
     }),
     hatFringe: { edge: fillPath('M-60 -44H60L58 -22Q0 -36 -58 -22Z', hair.base) },
     extraHeight: 2,

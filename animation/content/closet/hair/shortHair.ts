@@ -112,16 +112,20 @@ export const SHORT_HAIR: PartsById<HairArt> = {
   hair_bowl_cut: ({ hair }) => ({
     ...drawScalp(hair, { ...SCALPS.wispyBangs, outline: HAIRLINES.bowl }),
     crown: drawHairSection(hair, {
-      outline: 'M-82 -8C-90 -62 -50 -90 0 -90C50 -90 90 -62 82 -8Q70 -8 63 -19Q0 -28 -63 -19Q-70 -8 -82 -8Z',
+      outline:
+        'M-82 -8C-90 -62 -50 -90 0 -90C50 -90 90 -62 82 -8Q70 -8 63 -19Q0 -28 -63 -19Q-70 -8 -82 -8Z',
       strands: `M0 -24Q2 -50 0 -76${mirrorPath('M22 -23Q24 -54 12 -78M44 -21Q46 -56 26 -78M65 -17Q68 -54 42 -74')}`,
-      highlights: 'M-56 -40Q-52 -60 -40 -70M-34 -44Q-31 -62 -22 -74M-11 -46Q-10 -62 -6 -74M33 -46Q31 -60 24 -70',
+      highlights:
+        'M-56 -40Q-52 -60 -40 -70M-34 -44Q-31 -62 -22 -74M-11 -46Q-10 -62 -6 -74M33 -46Q31 -60 24 -70',
     }),
     belowHat: { sides: fillPath(mirrorPath('M66 -30H80Q86 -16 83 -2L66 0Z'), hair.base) },
     extraHeight: 8,
   }),
   hair_tousled: ({ hair }) => ({
     hanging: drawHairSection(hair, {
-      outline: mirrorPath('M68 -30Q88 -20 86 -4Q88 4 94 6Q88 14 80 12Q86 30 76 36Q78 42 82 44Q62 54 50 38Z'),
+      outline: mirrorPath(
+        'M68 -30Q88 -20 86 -4Q88 4 94 6Q88 14 80 12Q86 30 76 36Q78 42 82 44Q62 54 50 38Z',
+      ),
       strands: mirrorPath('M76 36Q70 36 66 32'),
       highlights: mirrorPath('M78 -18Q84 -10 83 2'),
     }),
@@ -131,7 +135,8 @@ export const SHORT_HAIR: PartsById<HairArt> = {
         'M-70 -18Q-86 -22 -90 -36Q-78 -36 -78 -50Q-76 -70 -58 -74Q-54 -94 -26 -90Q-14 -102 8 -94Q20 -94 26 -104Q36 -98 34 -88Q60 -90 64 -70Q82 -66 80 -46Q82 -38 90 -38Q86 -22 70 -20Q52 -22 50 -38Q46 -22 28 -20Q34 -30 26 -42Q18 -20 -8 -18Q2 -28 -4 -42Q-14 -22 -38 -22Q-30 -30 -34 -42Q-46 -20 -70 -18Z',
       strands:
         'M-34 -42Q-34 -60 -18 -70M-4 -42Q-6 -62 10 -76M26 -42Q24 -58 32 -68M50 -38Q50 -54 44 -62M-58 -74Q-62 -60 -56 -50M-26 -90Q-36 -82 -38 -72M34 -88Q28 -82 20 -82',
-      highlights: 'M-68 -36Q-54 -42 -48 -62M-22 -34Q-16 -44 -16 -58M10 -32Q16 -46 14 -62M-22 -82Q-8 -92 8 -86M58 -62Q70 -54 70 -36',
+      highlights:
+        'M-68 -36Q-54 -42 -48 -62M-22 -34Q-16 -44 -16 -58M10 -32Q16 -46 14 -62M-22 -82Q-8 -92 8 -86M58 -62Q70 -54 70 -36',
     }),
     extraHeight: 13,
   }),

@@ -9,6 +9,7 @@ import { SPARKLE_PATH } from '../motifs';
 import type { PartsById, TopArt } from '../partFormats';
 import { CLOTHING_RAMPS, GOLD_RAMP, LEATHER_RAMP, RED_RAMP } from '../ramps';
 import {
+  drawBellSleeves,
   drawBodice,
   drawLongSleeves,
   drawNeckline,
@@ -77,11 +78,7 @@ export const COSTUMES: PartsById<TopArt> = {
         GOLD_RAMP.light,
       ),
     },
-    upperArm: drawLongSleeves(top).upperArm,
-    forearm: {
-      sleeve: fillPath('M-12 0A12 12 0 0 1 12 0Q13 16 19 28Q0 33 -19 28Q-13 16 -12 0Z', top.limb),
-      trim: strokePath('M-18 28Q0 33 18 28', GOLD_RAMP.base, 3.4),
-    },
+    ...drawBellSleeves(top, GOLD_RAMP.base),
   }),
   top_superhero: ({ top, skin }) => ({
     torso: {

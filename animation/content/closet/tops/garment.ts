@@ -9,17 +9,29 @@ import {
 import { createEllipsePath } from '../../../engine/shapes/paths';
 import type { Primitive } from '../../../engine/shapes/shape';
 import { BARE_FOREARM_PATH, BARE_UPPER_ARM_PATH, createLimbPath } from '../body/limbs';
+import { createDrapeGradient } from '../bottoms/drapedSkirts';
 import { createTorsoMaterial, type Material } from '../palette';
 import type { SleeveArt } from '../partFormats';
 import { CLOTHING_RAMPS, INK, WHITE, type Ramp } from '../ramps';
 
 export const WHITE_CLOTH = createTorsoMaterial(CLOTHING_RAMPS.white);
+export const SILVER = '#D5D9E6';
 
 const TORSO_PATH =
   'M-14 -86H14C30 -83 36 -74 36 -58L38 -8Q38 -3 33 -2Q0 5 -33 -2Q-38 -3 -38 -8L-36 -58C-36 -74 -30 -83 -14 -86Z';
 export const TUNIC_PATH =
   'M-14 -86H14C30 -83 36 -74 36 -58Q37 -20 43 20Q0 30 -43 20Q-37 -20 -36 -58C-36 -74 -30 -83 -14 -86Z';
+export const BLAZER_PATH =
+  'M-14 -86H14C30 -83 36 -74 36 -58L39 2Q22 10 9 5L2 -6L-5 5Q-22 10 -39 2L-36 -58C-36 -74 -30 -83 -14 -86Z';
+export const COAT_PATH =
+  'M-14 -86H14C30 -83 36 -74 36 -58Q36 -16 44 24Q24 31 6 29L2 14L-2 29Q-24 31 -44 24Q-36 -16 -36 -58C-36 -74 -30 -83 -14 -86Z';
+/** Continues an outline from the lead armpit, around the waist and hips, to the rear armpit. */
+export const FITTED_WAIST = 'Q35 -38 32 -24Q37 -12 38 2Q0 10 -38 2Q-37 -12 -32 -24Q-35 -38 -36 -54';
+export const FITTED_PATH = `M-14 -86H14C30 -83 36 -74 36 -54${FITTED_WAIST}C-36 -74 -30 -83 -14 -86Z`;
+export const LAPELS_PATH =
+  'M-15 -84L2 -31L-19 -56L-14 -62L-23 -67ZM19 -84L2 -31L23 -56L18 -62L27 -67Z';
 export const NECKLINES = {
+  scoop: 'M-16 -88H19V-82C20 -54 -17 -54 -16 -82Z',
   crew: 'M-15 -88H17V-80C14 -66 -12 -66 -15 -80Z',
   vee: 'M-15 -86H19Q14 -70 2 -60Q-10 -70 -15 -86Z',
 };
@@ -36,6 +48,18 @@ export function drawBodice(cloth: Material, path = TORSO_PATH): NamedShapes {
       3.4,
       0.11,
     ),
+  };
+}
+
+/** Draws a bodice whose shading continues into a draped skirt. */
+export function drawDrapedBodice(cloth: Material, path: string): NamedShapes {
+  return { bodice: fillPath(path, createDrapeGradient(cloth)) };
+}
+
+export function drawBareShoulders(skin: Ramp): NamedShapes {
+  return {
+    shoulders: fillPath('M-14 -88H14C30 -83 36 -74 35 -48H-35C-36 -74 -30 -83 -14 -88Z', skin.base),
+    chinShadow: fillPath('M-16 -88H18V-76Q0 -66 -16 -76Z', skin.shade),
   };
 }
 
@@ -58,6 +82,16 @@ export function drawLongSleeves(
       sleeve: fillPath(LOWER_SLEEVE_PATH, cloth.limb),
       ...details.forearm,
       cuff: strokePath('M-8 27Q0 28.5 8 27', cuffColor, 7),
+    },
+  };
+}
+
+export function drawBellSleeves(cloth: Material, trimColor: string): SleeveArt {
+  return {
+    upperArm: drawLongSleeves(cloth).upperArm,
+    forearm: {
+      sleeve: fillPath('M-12 0A12 12 0 0 1 12 0Q13 16 19 28Q0 33 -19 28Q-13 16 -12 0Z', cloth.limb),
+      trim: strokePath('M-18 28Q0 33 18 28', trimColor, 3.4),
     },
   };
 }

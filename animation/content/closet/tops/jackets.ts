@@ -10,22 +10,21 @@ import { createTorsoMaterial } from '../palette';
 import type { PartsById, TopArt } from '../partFormats';
 import { CLOTHING_RAMPS, GOLD_RAMP, RED_RAMP, WHITE } from '../ramps';
 import {
+  BLAZER_PATH,
   drawBodice,
   drawButtons,
   drawLongSleeves,
   drawNeckline,
   drawRibbedHem,
   getContrastColor,
+  LAPELS_PATH,
   NECKLINES,
+  SILVER,
   WHITE_CLOTH,
 } from './garment';
 
 const BLACK_CLOTH = createTorsoMaterial({ light: '#565270', base: '#36334A', shade: '#232132' });
-const SILVER = '#D5D9E6';
-const BLAZER_PATH =
-  'M-14 -86H14C30 -83 36 -74 36 -58L39 2Q22 10 9 5L2 -6L-5 5Q-22 10 -39 2L-36 -58C-36 -74 -30 -83 -14 -86Z';
 const SHIRT_FRONT_PATH = 'M-16 -86H20L2 -32Z';
-const LAPELS_PATH = 'M-15 -84L2 -31L-19 -56L-14 -62L-23 -67ZM19 -84L2 -31L23 -56L18 -62L27 -67Z';
 
 export const JACKETS: PartsById<TopArt> = {
   top_suit: ({ top }) => ({
@@ -139,5 +138,31 @@ export const JACKETS: PartsById<TopArt> = {
       ),
     },
     ...drawLongSleeves(BLACK_CLOTH),
+  }),
+  top_denim_jacket: ({ top, skin }) => ({
+    torso: {
+      ...drawBodice(top),
+      ...drawRibbedHem(top.shade),
+      undershirt: fillPath('M-14 -85H18L10 -60V3H-6V-60Z', WHITE_CLOTH.base),
+      neck: fillPath(NECKLINES.crew, skin.shade),
+      collarAndPockets: outlinePath(
+        'M-14 -86L-5 -64L-18 -60L-24 -80ZM18 -86L9 -64L22 -60L28 -80ZM-27 -51H-11V-45L-19 -41L-27 -45ZM15 -51H31V-45L23 -41L15 -45Z',
+        top.light,
+        top.shade,
+        1.3,
+      ),
+      stitching: strokePath(
+        'M-23 -40L-21 -9M-15 -40L-17 -9M19 -40L21 -9M27 -40L25 -9',
+        GOLD_RAMP.light,
+        1,
+        0.8,
+      ),
+      rivets: strokePath(
+        'M-19 -46h0.1M23 -46h0.1M-9 -34h0.1M-9 -20h0.1M-9 -4h0.1',
+        GOLD_RAMP.shade,
+        3.4,
+      ),
+    },
+    ...drawLongSleeves(top, top.light),
   }),
 };

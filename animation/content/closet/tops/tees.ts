@@ -10,6 +10,7 @@ import type { PartsById, TopArt } from '../partFormats';
 import { INK } from '../ramps';
 import {
   drawBareArms,
+  drawBareShoulders,
   drawBodice,
   drawButtons,
   drawNeckline,
@@ -21,6 +22,10 @@ import {
 } from './garment';
 
 export const TEES: PartsById<TopArt> = {
+  top_plain_tee: ({ top, skin }) => ({
+    torso: { ...drawBodice(top), ...drawNeckline(NECKLINES.crew, skin, top.shade) },
+    ...drawShortSleeves(top, skin),
+  }),
   top_star_tee: ({ top, skin }) => ({
     torso: {
       ...drawBodice(top),
@@ -44,11 +49,7 @@ export const TEES: PartsById<TopArt> = {
   }),
   top_tank: ({ top, skin }) => ({
     torso: {
-      shoulders: fillPath(
-        'M-14 -88H14C30 -83 36 -74 35 -48H-35C-36 -74 -30 -83 -14 -88Z',
-        skin.base,
-      ),
-      chinShadow: fillPath('M-16 -88H18V-76Q0 -66 -16 -76Z', skin.shade),
+      ...drawBareShoulders(skin),
       ...drawBodice(
         top,
         'M-23 -83L-15 -85C-16 -54 18 -54 17 -85L25 -82Q25 -58 36 -52L38 -4Q0 6 -38 -4L-36 -52Q-23 -58 -23 -83Z',
