@@ -43,7 +43,8 @@ service cloud.firestore {
     match /users/{userId} {
       function hasValidNotificationSettings(user) {
         let settings = user.notificationSettings;
-        return hasExactKeys(settings, ['messages', 'friendRequests', 'matches'])
+        return settings.keys().hasOnly(['messages', 'friendRequests', 'matches', 'previews'])
+          && settings.get('previews', true) is bool
           && settings.messages is bool
           && settings.friendRequests is bool
           && settings.matches is bool;
@@ -63,6 +64,10 @@ service cloud.firestore {
         && changesOnly(['notificationSettings', 'mutedConversationIds'])
         && hasValidNotificationSettings(request.resource.data)
         && hasValidMutedConversationIds(request.resource.data);
+
+      match /removedFriendships/{pairId} {
+        allow read: if isUser(userId);
+      }
 
       match /notifications/{notificationId} {
         allow read: if isUser(userId);

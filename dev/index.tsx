@@ -5,6 +5,7 @@ import { HttpMediaStore } from '@poppet/mobile/src/services/httpMediaStore';
 import { createNativeDeviceServices } from '@poppet/mobile/src/services/native/createNativeDeviceServices';
 import { NativeModules } from 'react-native';
 import { v4 as createUuid } from 'uuid';
+import { consoleErrorReporter } from './fakes/consoleErrorReporter';
 import { createEmulatorClient, DEV_LINKS } from './emulators';
 import { createFakePushService } from './fakes/fakePushService';
 
@@ -25,6 +26,7 @@ registerApp({
     showPush: message => void deviceServices.notificationPresenter.showBanner(message),
   }),
   firebaseClient,
+  errorReporter: consoleErrorReporter,
   mediaStore: new HttpMediaStore(firebaseClient),
   links: DEV_LINKS,
 });

@@ -4,6 +4,7 @@ import { HttpMediaStore } from '@poppet/mobile/src/services/httpMediaStore';
 import { registerRootComponent } from 'expo';
 import { browserSessionPersistence } from 'firebase/auth';
 import { createEmulatorClient, DEV_LINKS } from './emulators';
+import { consoleErrorReporter } from './fakes/consoleErrorReporter';
 import { PreviewPhone } from './preview/PreviewPhone';
 import { loadPreviewDeviceServices } from './preview/services/loadPreviewDeviceServices';
 
@@ -16,6 +17,7 @@ async function startPreview(): Promise<void> {
   const services: AppServices = {
     ...(await loadPreviewDeviceServices(firebaseClient.functionsUrl)),
     firebaseClient,
+    errorReporter: consoleErrorReporter,
     mediaStore: new HttpMediaStore(firebaseClient),
     links: DEV_LINKS,
   };

@@ -12,6 +12,7 @@ export function createContext(app: App, environment: Environment): ServiceContex
     auth: getAuth(app),
     getTime: () => Timestamp.now(),
     getRandomNumber: Math.random,
+    logInfo: logger.info,
     logError: logger.error,
   };
 }

@@ -2,6 +2,7 @@ import type { Avatar } from './documents/avatar';
 import type { EventKey } from './documents/event';
 import type { InviteChannel, ReportReason } from './documents/people';
 import type { LimitedProfile, PushPlatform } from './documents/user';
+import type { ErrorCode } from './errors';
 
 /** Part of the address of every function, so installed apps depend on it. */
 export const FUNCTIONS_REGION = 'us-central1';
@@ -25,6 +26,17 @@ export interface FoundUser extends LimitedProfile {
   userId: string;
 }
 
+export type AccountStatus = 'active' | 'disabled' | 'deleted';
+
+/** A failure in the app. It leaves out the error's message, which can quote a user's data. */
+export interface ErrorReport {
+  operation: string;
+  errorName: string;
+  errorCode: ErrorCode;
+  /** `functionName:line:column` of each stack frame, innermost first. */
+  stackFrames: string[];
+}
+
 /** The callable functions. A failure carries `{ code: ErrorCode }` in `details`. */
 export interface Endpoints {
   checkDisplayName: Endpoint<{ displayName: string }, { isAvailable: boolean }>;
@@ -37,6 +49,14 @@ export interface Endpoints {
   unregisterPushToken: Endpoint<{ token: string }>;
   /** Works signed out: the token, which only its device and `userId` know, is the credential. */
   releasePushToken: Endpoint<UserReference & { token: string }>;
+  /** Removes a read chat's notification from the caller's phones. */
+  clearNotification: Endpoint<{ conversationId: string; readUntil: number }>;
+  /** Applies a change of address or password, which happens in Auth, to the user document. */
+  syncAccount: Endpoint<Empty>;
+  /** Works signed out, so that a phone whose session has ended can tell why. */
+  getAccountStatus: Endpoint<UserReference, { status: AccountStatus }>;
+  /** Works signed out. */
+  reportError: Endpoint<ErrorReport>;
   deleteAccount: Endpoint<Empty>;
 
   searchUsers: Endpoint<{ searchText: string }, { users: FoundUser[] }>;

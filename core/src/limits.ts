@@ -16,6 +16,9 @@ export const MAX_VOICE_BYTES = 2 * 1024 * 1024;
 export const MAX_MESSAGE_QUERY_LENGTH = 100;
 export const MAX_EMAILS_PER_CONTACT_LOOKUP = 500;
 
+export const MAX_PUSH_DEVICE_COUNT = 10;
+export const MAX_REPORTED_STACK_FRAME_COUNT = 10;
+
 export const DAILY_LIMITS = {
   photoUploads: 200,
   voiceUploads: 500,
@@ -24,6 +27,7 @@ export const DAILY_LIMITS = {
   friendRequests: 100,
   reports: 20,
   searches: 1000,
+  errorReports: 100,
   contactEmails: 10_000,
 } as const;
 

@@ -4,7 +4,7 @@ import { summarizeEvent, type DescribableEvent, type EventViewer } from './event
 
 interface NotificationTemplate {
   /** The toggle that turns the push and the banner off. */
-  setting: keyof NotificationSettings;
+  setting: 'friendRequests' | 'matches';
   /** Follows the actor's name, which is the title. */
   body: string;
 }
@@ -28,8 +28,10 @@ export function isKnownNotificationType(type: string): boolean {
 /** Leaves out a match's text: the chat masks profanity, but a notification would show it. */
 export function getEventNotificationBody(
   event: DescribableEvent,
-  viewer: EventViewer & { isMatch: boolean },
+  viewer: EventViewer & { isMatch: boolean; settings: NotificationSettings },
 ): string {
-  if (viewer.isMatch && event.body !== null) return 'sent you a message';
+  const isContentHidden =
+    viewer.settings.previews === false || (viewer.isMatch && event.body !== null);
+  if (isContentHidden && !event.deletedAt) return 'sent you a message';
   return summarizeEvent(event, viewer);
 }

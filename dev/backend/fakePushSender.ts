@@ -1,5 +1,5 @@
-import type { PushDevice, PushResult, PushSender } from '@poppet/backend/src/services/context';
-import type { NotificationMessage } from '@poppet/core';
+import type { PushResult, PushSender } from '@poppet/backend/src/services/context';
+import type { Push, PushDevice } from '@poppet/core';
 import { createHash } from 'node:crypto';
 import { appendFileSync, existsSync, mkdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
@@ -8,18 +8,18 @@ import path from 'node:path';
 export class FakePushSender implements PushSender {
   constructor(private readonly directory: string) {}
 
-  async sendPush({ token }: PushDevice, message: NotificationMessage): Promise<PushResult> {
+  async sendPush({ token }: PushDevice, push: Push): Promise<PushResult> {
     mkdirSync(this.directory, { recursive: true });
-    appendFileSync(this.getFilePath(token), `${JSON.stringify(message)}\n`);
+    appendFileSync(this.getFilePath(token), `${JSON.stringify(push)}\n`);
     return 'sent';
   }
 
   /** Returns the oldest push first. */
-  getPushes(token: string): NotificationMessage[] {
+  getPushes(token: string): Push[] {
     const filePath = this.getFilePath(token);
     if (!existsSync(filePath)) return [];
     const completeLines = readFileSync(filePath, 'utf8').split('\n').slice(0, -1);
-    return completeLines.map(line => JSON.parse(line) as NotificationMessage);
+    return completeLines.map(line => JSON.parse(line) as Push);
   }
 
   private getFilePath(token: string): string {

@@ -4,6 +4,15 @@ import { closeServer, listenOnLoopback } from '../testing/loopbackServer';
 import { GatewayPushSender } from './gatewayPushSender';
 
 const TARGET = { screen: 'chat', conversationId: 'ann_bob' };
+const PUSH = {
+  kind: 'show',
+  title: 'Ann',
+  body: 'poked you',
+  target: TARGET,
+  eventTime: 1,
+  recipientId: 'bob',
+  badgeCount: 3,
+};
 let receivedRequest;
 let gatewayResponse;
 let host;
@@ -14,12 +23,9 @@ const server = createServer(async (request, response) => {
   response.writeHead(gatewayResponse.status).end(JSON.stringify(gatewayResponse.body));
 });
 
-function pushToDevice({ platform = 'ios', credentials = '' } = {}) {
+function pushToDevice({ platform = 'ios', credentials = '', push = PUSH } = {}) {
   const sender = new GatewayPushSender(`http://${credentials}${host}/api/push`);
-  return sender.sendPush(
-    { token: 'token-1', platform },
-    { title: 'Ann', body: 'poked you', target: TARGET },
-  );
+  return sender.sendPush({ token: 'token-1', platform }, push);
 }
 
 beforeAll(async () => {
@@ -30,26 +36,57 @@ beforeEach(() => {
   gatewayResponse = { status: 200, body: { counts: 1, logs: [], success: 'ok' } };
 });
 
-it.each([
-  ['ios', { platform: 1, topic: 'app.poppet.messenger', sound: 'default' }],
-  ['android', { platform: 2, android: { notification: { channel_id: 'messages' } } }],
-])('posts the notification for %s', async (platform, platformFields) => {
-  const result = await pushToDevice({ platform });
+it('posts an iOS alert that replaces the earlier one of its conversation', async () => {
+  const result = await pushToDevice();
 
   expect(result).toBe('sent');
   expect(receivedRequest).toMatchObject({ method: 'POST', url: '/api/push' });
-  expect(receivedRequest.body).toEqual({
-    notifications: [
-      {
-        ...platformFields,
-        tokens: ['token-1'],
-        title: 'Ann',
-        message: 'poked you',
-        priority: 'high',
-        data: { body: TARGET },
-      },
-    ],
-  });
+  expect(receivedRequest.body.notifications).toEqual([
+    {
+      platform: 1,
+      topic: 'app.poppet.messenger',
+      tokens: ['token-1'],
+      title: 'Ann',
+      message: 'poked you',
+      sound: 'default',
+      priority: 'high',
+      badge: 3,
+      collapse_id: 'ann_bob',
+      'thread-id': 'ann_bob',
+      data: { body: TARGET },
+    },
+  ]);
+});
+
+it('posts an iOS replacement without a sound', async () => {
+  await pushToDevice({ push: { ...PUSH, kind: 'replace' } });
+
+  const [notification] = receivedRequest.body.notifications;
+  expect(notification).toMatchObject({ collapse_id: 'ann_bob', interruption_level: 'passive' });
+  expect(notification).not.toHaveProperty('sound');
+});
+
+it('clears an iOS notification through the background task', async () => {
+  const push = { kind: 'clear', target: TARGET, eventTime: 1, recipientId: 'bob', badgeCount: 0 };
+
+  await pushToDevice({ push });
+
+  const [notification] = receivedRequest.body.notifications;
+  expect(notification).toMatchObject({ content_available: true, badge: 0 });
+  expect(JSON.parse(notification.data.push)).toEqual(push);
+});
+
+it('posts an Android data message, with no field that displays or collapses it', async () => {
+  await pushToDevice({ platform: 'android' });
+
+  expect(receivedRequest.body.notifications).toEqual([
+    {
+      platform: 2,
+      tokens: ['token-1'],
+      android: { priority: 'high' },
+      data: { push: JSON.stringify(PUSH) },
+    },
+  ]);
 });
 
 it('sends the credentials in the URL as Basic authentication', async () => {
@@ -58,7 +95,7 @@ it('sends the credentials in the URL as Basic authentication', async () => {
   expect(receivedRequest.headers.authorization).toBe(`Basic ${btoa('poppet:p@ss')}`);
 });
 
-it.each(['Unregistered', 'BadDeviceToken', 'Requested entity was not found.'])(
+it.each(['Unregistered', 'NotRegistered', 'BadDeviceToken', 'Requested entity was not found.'])(
   'reports an invalid token for %j',
   async error => {
     gatewayResponse.body.logs = [{ type: 'failed-push', error }];

@@ -1,15 +1,44 @@
-import type { NotificationMessage, PushPlatform } from '@poppet/core';
+import { getNotificationTag, type Push, type PushDevice } from '@poppet/core';
 import { z } from 'zod';
-import type { PushDevice, PushResult, PushSender } from '../services/context';
+import type { PushResult, PushSender } from '../services/context';
 
 const GATEWAY_TIMEOUT_MS = 5000;
-const INVALID_TOKEN_ERROR = /Unregistered|BadDeviceToken|Requested entity was not found/;
+const INVALID_TOKEN_ERROR =
+  /Unregistered|NotRegistered|BadDeviceToken|ExpiredToken|Requested entity was not found/i;
+const IOS_BUNDLE_ID = 'app.poppet.messenger';
 
-const PLATFORM_FIELDS: Record<PushPlatform, object> = {
-  ios: { platform: 1, topic: 'app.poppet.messenger', sound: 'default' },
-  // On Android, `topic` would broadcast to an FCM topic.
-  android: { platform: 2, android: { notification: { channel_id: 'messages' } } },
-};
+/**
+ * A data message, which the app's background task displays. FCM does not collapse data messages,
+ * and Android does not display one by itself for an account that has signed out. On Android,
+ * `topic` would broadcast, and `title`, `message` or `sound` would make a notification message.
+ */
+function buildAndroidFields(push: Push) {
+  // FCM lowers the priority of an app whose high-priority messages display nothing.
+  const priority = push.kind === 'clear' ? 'normal' : 'high';
+  return { platform: 2, android: { priority }, data: { push: JSON.stringify(push) } };
+}
+
+function buildIosFields(push: Push) {
+  const fields = { platform: 1, topic: IOS_BUNDLE_ID, badge: push.badgeCount };
+  if (push.kind === 'clear') {
+    // Only the app can remove a notification. `content_available` starts its background task.
+    const data = { push: JSON.stringify(push) };
+    return { ...fields, priority: 'normal', push_type: 'alert', content_available: true, data };
+  }
+
+  const tag = getNotificationTag(push.target);
+  return {
+    ...fields,
+    ...(push.kind === 'show' ? { sound: 'default' } : { interruption_level: 'passive' }),
+    priority: 'high',
+    title: push.title,
+    message: push.body,
+    collapse_id: tag,
+    'thread-id': tag,
+    // expo-notifications reads the data of a tapped notification from the key `body`.
+    data: { body: push.target },
+  };
+}
 
 const responseSchema = z.object({
   counts: z.number(),
@@ -32,16 +61,9 @@ export class GatewayPushSender implements PushSender {
     }
   }
 
-  async sendPush(device: PushDevice, message: NotificationMessage): Promise<PushResult> {
-    const notification = {
-      ...PLATFORM_FIELDS[device.platform],
-      tokens: [device.token],
-      title: message.title,
-      message: message.body,
-      priority: 'high',
-      // expo-notifications reads the data of a remote notification from the key `body`.
-      data: { body: message.target },
-    };
+  async sendPush(device: PushDevice, push: Push): Promise<PushResult> {
+    const fields = device.platform === 'ios' ? buildIosFields(push) : buildAndroidFields(push);
+    const notification = { ...fields, tokens: [device.token] };
     const response = await fetch(this.url, {
       method: 'POST',
       headers: this.headers,

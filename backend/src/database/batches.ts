@@ -4,12 +4,15 @@ import type {
   Firestore,
   Precondition,
   Query,
+  WithFieldValue,
   WriteBatch,
 } from 'firebase-admin/firestore';
 
 /** The methods that a `Transaction` and a `WriteBatch` have in common. */
 export interface AtomicWriter {
-  create<Data>(ref: DocumentReference<Data>, data: NoInfer<Data>): unknown;
+  create<Data>(ref: DocumentReference<Data>, data: WithFieldValue<NoInfer<Data>>): unknown;
+  set<Data>(ref: DocumentReference<Data>, data: WithFieldValue<NoInfer<Data>>): unknown;
+  delete(ref: DocumentReference): unknown;
   update<Data>(
     ref: DocumentReference<Data>,
     changes: DocumentData,

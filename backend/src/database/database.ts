@@ -3,6 +3,7 @@ import type {
   InviteDocument,
   MatchQueueDocument,
   NotificationDocument,
+  SyncedDocument,
   TypingIndicatorDocument,
   UserBlockDocument,
 } from '@poppet/core';
@@ -50,6 +51,8 @@ export function createDatabase(firestore: Firestore) {
 
     getNotifications: (userId: string) =>
       getCollection<NotificationDocument<Timestamp>>(`users/${userId}/notifications`),
+    getRemovedFriendships: (userId: string) =>
+      getCollection<SyncedDocument<Timestamp>>(`users/${userId}/removedFriendships`),
     getEvents: (conversationId: string) =>
       getCollection<StoredEvent>(`conversations/${conversationId}/events`),
     getProcessedEvents: (conversationId: string) =>

@@ -10,7 +10,7 @@ const ANN = { uid: 'ann', token: { auth_time: START_TIME_MS / 1000 } };
 
 const callAsAnn = (name, data) => callables[name].run({ auth: ANN, data });
 
-it('lets a signed-out client call only checkDisplayName and releasePushToken', async () => {
+it('lets a signed-out client call only the public endpoints', async () => {
   const results = await Promise.allSettled(
     ENDPOINT_NAMES.map(name => callables[name].run({ data: { displayName: 'Ann' } })),
   );
@@ -18,7 +18,12 @@ it('lets a signed-out client call only checkDisplayName and releasePushToken', a
   const publicNames = ENDPOINT_NAMES.filter(
     (_name, index) => results[index].reason?.details.code !== 'unauthenticated',
   );
-  expect(publicNames).toEqual(['checkDisplayName', 'releasePushToken']);
+  expect(publicNames).toEqual([
+    'checkDisplayName',
+    'releasePushToken',
+    'getAccountStatus',
+    'reportError',
+  ]);
 });
 
 it.each([

@@ -4,12 +4,14 @@ import { deleteAccount } from '../services/accounts/deleteAccount';
 import { checkDisplayName, updateDisplayName } from '../services/accounts/displayNames';
 import { setMood } from '../services/accounts/moods';
 import { saveAvatar } from '../services/accounts/saveAvatar';
+import { getAccountStatus, syncAccount } from '../services/accounts/sessions';
 import { claimDailyReward } from '../services/coins/claimDailyReward';
 import { purchaseItem } from '../services/coins/purchaseItem';
 import type { ServiceContext } from '../services/context';
 import { deleteEvent } from '../services/conversations/deleteEvent';
 import { resolveDeniedEvent } from '../services/conversations/eventReceipts';
 import { markConversationRead } from '../services/conversations/markConversationRead';
+import { logErrorReport } from '../services/diagnostics/logErrorReport';
 import { findContacts } from '../services/discovery/findContacts';
 import { searchUsers } from '../services/discovery/searchUsers';
 import { getFriendProfile, removeFriend } from '../services/friendships/friends';
@@ -25,6 +27,7 @@ import { leaveMatch } from '../services/matching/leaveMatch';
 import { joinMatchQueue, leaveMatchQueue } from '../services/matching/matchQueue';
 import { setPrivateOnly } from '../services/matching/setPrivateOnly';
 import { registerPushToken, unregisterPushToken } from '../services/notifications/pushTokens';
+import { clearNotification } from '../services/notifications/sendEventPush';
 import { blockUser, unblockUser } from '../services/safety/blocks';
 import { reportUser } from '../services/safety/reportUser';
 import { createCallableFactory } from './callableFactory';
@@ -43,6 +46,10 @@ export function createCallables(getContext: () => ServiceContext) {
     releasePushToken: definePublicCallable('releasePushToken', (context, _callerId, request) =>
       unregisterPushToken(context, request.userId, request),
     ),
+    clearNotification: defineCallable('clearNotification', clearNotification),
+    syncAccount: defineCallable('syncAccount', syncAccount),
+    getAccountStatus: definePublicCallable('getAccountStatus', getAccountStatus),
+    reportError: definePublicCallable('reportError', logErrorReport),
     deleteAccount: defineCallable('deleteAccount', (context, userId, _request, session) =>
       deleteAccount(context, userId, session),
     ),

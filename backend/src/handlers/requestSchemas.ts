@@ -1,6 +1,8 @@
 import {
   AVATAR_COLOR_IDS,
+  ERROR_CODES,
   INVITE_CHANNELS,
+  MAX_REPORTED_STACK_FRAME_COUNT,
   MAX_EMAIL_LENGTH,
   REPORT_REASONS,
   type EndpointName,
@@ -67,6 +69,17 @@ export const REQUEST_SCHEMAS: { [Name in EndpointName]: z.ZodType<EndpointReques
   registerPushToken: z.object({ token, platform: z.enum(['ios', 'android']) }),
   unregisterPushToken: z.object({ token }),
   releasePushToken: userReference.extend({ token }),
+  clearNotification: z.object({ conversationId, readUntil: z.number() }),
+  syncAccount: z.object({}),
+  getAccountStatus: userReference,
+  reportError: z.object({
+    operation: identifier,
+    errorName: identifier,
+    errorCode: z.enum(ERROR_CODES),
+    stackFrames: z
+      .array(z.string().regex(/^[\w$]{0,64}:\d{1,10}:\d{1,10}$/))
+      .max(MAX_REPORTED_STACK_FRAME_COUNT),
+  }),
   deleteAccount: z.object({}),
 
   searchUsers: z.object({ searchText: z.string().max(MAX_EMAIL_LENGTH) }),

@@ -1,4 +1,4 @@
-import type { NotificationMessage, PushPlatform } from '@poppet/core';
+import type { Push, PushDevice } from '@poppet/core';
 import type { Auth } from 'firebase-admin/auth';
 import type { Timestamp } from 'firebase-admin/firestore';
 import type { Database } from '../database/database';
@@ -14,16 +14,11 @@ export interface Mailer {
   sendEmail(email: Email): Promise<void>;
 }
 
-export interface PushDevice {
-  token: string;
-  platform: PushPlatform;
-}
-
 export type PushResult = 'sent' | 'invalid_token';
 
 export interface PushSender {
   /** Rejects for every failure other than a token that the platform no longer accepts. */
-  sendPush(device: PushDevice, message: NotificationMessage): Promise<PushResult>;
+  sendPush(device: PushDevice, push: Push): Promise<PushResult>;
 }
 
 /** The dependencies that an entry point provides. */
@@ -40,5 +35,6 @@ export interface ServiceContext extends Environment {
   getTime: () => Timestamp;
   /** Returns a number in [0, 1). */
   getRandomNumber: () => number;
+  logInfo: (message: string) => void;
   logError: (message: string, error: unknown) => void;
 }

@@ -20,6 +20,7 @@ const LIMIT_ERROR_CODES: Record<QuotaName, ErrorCode> = {
   friendRequests: 'friend_request_limit_reached',
   reports: 'report_limit_reached',
   searches: 'search_limit_reached',
+  errorReports: 'too_many_attempts',
   contactEmails: 'contact_limit_reached',
 };
 

@@ -25,6 +25,7 @@ export const context = {
   }),
   getTime: () => Timestamp.fromMillis(timeMs),
   getRandomNumber: jest.fn(),
+  logInfo: jest.fn(),
   logError: jest.fn(),
 };
 
@@ -32,10 +33,17 @@ export function advanceTime(duration) {
   timeMs += milliseconds(duration);
 }
 
+export function getPushPayloads() {
+  return context.pushSender.sendPush.mock.calls.map(([{ token }, push]) => ({ token, ...push }));
+}
+
+/** Returns what each push displays. */
 export function getSentPushes() {
-  return context.pushSender.sendPush.mock.calls.map(([{ token }, message]) => ({
+  return getPushPayloads().map(({ token, title, body, target }) => ({
     token,
-    ...message,
+    title,
+    body,
+    target,
   }));
 }
 

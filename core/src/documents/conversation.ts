@@ -1,4 +1,5 @@
 import type { EventDocument } from './event';
+import type { SyncedDocument } from './syncedDocument';
 import type { LimitedProfile } from './user';
 
 export type ClosedReason = 'friend_removed' | 'private_mode' | 'match_left' | 'account_deleted';
@@ -9,7 +10,7 @@ export type LastEvent<Time = number> = Pick<
 >;
 
 /** `conversations/{pairId}`. Every record is keyed by user id. */
-export interface ConversationDocument<Time = number> {
+export interface ConversationDocument<Time = number> extends SyncedDocument<Time> {
   memberIds: [string, string];
   memberProfiles: Record<string, LimitedProfile>;
   status: 'active' | 'read_only';

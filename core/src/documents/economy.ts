@@ -1,5 +1,7 @@
+import type { SyncedDocument } from './syncedDocument';
+
 /** `ownership/{userId}_{itemId}`. Items with price 0 have no document. */
-export interface OwnershipDocument<Time = number> {
+export interface OwnershipDocument<Time = number> extends SyncedDocument<Time> {
   userId: string;
   itemId: string;
   /** Gifts that can be sent or used. 1 for every other kind. */

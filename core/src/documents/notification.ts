@@ -23,3 +23,23 @@ export interface NotificationMessage {
   body: string;
   target: NotificationTarget;
 }
+
+/** What a push does to the phone's one notification for `target`. `replace` makes no sound. */
+export type PushContent = {
+  /** The creation time of the announced event. It orders the pushes of one target. */
+  eventTime: number;
+} & (
+  | ({ kind: 'show' | 'replace' } & NotificationMessage)
+  | { kind: 'clear'; target: NotificationTarget }
+);
+
+export type Push = PushContent & {
+  recipientId: string;
+  /** The recipient's unread events. Null on Android, where the launcher counts notifications. */
+  badgeCount: number | null;
+};
+
+/** A notification replaces the displayed one that has the same tag. */
+export function getNotificationTag(target: NotificationTarget): string {
+  return target.screen === 'chat' ? target.conversationId : target.screen;
+}

@@ -1,7 +1,8 @@
+import type { SyncedDocument } from './syncedDocument';
 import type { LimitedProfile } from './user';
 
 /** `friendships/{pairId}` */
-export interface FriendshipDocument<Time = number> {
+export interface FriendshipDocument<Time = number> extends SyncedDocument<Time> {
   userA: string;
   userB: string;
   memberIds: [string, string];

@@ -2,10 +2,17 @@ import type { Avatar } from './avatar';
 
 export type PushPlatform = 'ios' | 'android';
 
+export interface PushDevice {
+  token: string;
+  platform: PushPlatform;
+}
+
 export interface NotificationSettings {
   messages: boolean;
   friendRequests: boolean;
   matches: boolean;
+  /** Whether a notification says what a message contains. Defaults to true. */
+  previews?: boolean;
 }
 
 /**
@@ -23,15 +30,22 @@ export interface UserDocument<Time = number> {
   privateOnly: boolean;
   /** Set when the user first turns `privateOnly` off, which confirms an age of 18 or more. */
   adultConfirmedAt: Time | null;
+  /** The phone that registered last. `getPushDevices` returns every phone. */
   pushToken: string | null;
   pushPlatform: PushPlatform | null;
+  /** The other signed-in phones, newest first. */
+  otherPushDevices?: PushDevice[];
   notificationSettings: NotificationSettings;
   mutedConversationIds: string[];
+  /** The end of each timed mute by conversation id, in milliseconds since the epoch. */
+  mutedUntil?: Record<string, number>;
   /** IANA time zone of the device. */
   timeZone: string;
   /** `yyyy-MM-dd` of the last daily reward, or of the sign-up. */
   lastDailyRewardDay: string;
   rewardedInviteCount: number;
+  /** When Auth last revoked the user's sessions. A change makes each running app check its own. */
+  sessionsRevokedAt?: Time;
   deletionStartedAt: Time | null;
   createdAt: Time;
   lastActiveAt: Time;

@@ -1,5 +1,6 @@
 import type { FirebaseClient } from '../api/firebaseClient';
 import type { DeviceServices, MediaStore } from './deviceServices';
+import type { ErrorReporter } from './errorReporter';
 
 export interface AppLinks {
   downloadUrl: string;
@@ -9,6 +10,7 @@ export interface AppLinks {
 /** Everything that an entry point hands to `App`. */
 export interface AppServices extends DeviceServices {
   firebaseClient: FirebaseClient;
+  errorReporter: ErrorReporter;
   mediaStore: MediaStore;
   links: AppLinks;
 }

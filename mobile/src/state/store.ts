@@ -57,7 +57,12 @@ const rootReducer = combineSlices(
 /** The services that the state layer uses. */
 export type SessionServices = Pick<
   AppServices,
-  'firebaseClient' | 'mediaStore' | 'fileStore' | 'pushService' | 'notificationPresenter'
+  | 'firebaseClient'
+  | 'errorReporter'
+  | 'mediaStore'
+  | 'fileStore'
+  | 'pushService'
+  | 'notificationPresenter'
 >;
 
 /** The extra argument of thunks and listeners. */

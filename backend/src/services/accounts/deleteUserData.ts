@@ -2,6 +2,7 @@ import { DELETED_USER_PROFILE } from '@poppet/core';
 import { deleteQueryResults, writeInBatches } from '../../database/batches';
 import type { Database } from '../../database/database';
 import { getClosedFields } from '../conversations/lifecycle';
+import { deleteFriendship } from '../friendships/friendshipDocuments';
 import { deleteUnsentMediaFiles } from '../media/mediaFiles';
 
 export async function anonymizeConversations(database: Database, userId: string): Promise<void> {
@@ -14,6 +15,14 @@ export async function anonymizeConversations(database: Database, userId: string)
     });
     batch.delete(database.getTypingIndicators(id).doc(userId));
   });
+}
+
+async function deleteFriendships(database: Database, userId: string): Promise<void> {
+  const query = database.friendships.where('memberIds', 'array-contains', userId);
+  const { docs } = await query.select().get();
+  await writeInBatches(database.firestore, docs, (batch, { id }) =>
+    deleteFriendship(database, batch, id),
+  );
 }
 
 /** The entry stays, because the inviter's balance is the sum of their ledger. */
@@ -33,6 +42,7 @@ export async function deleteUserData(
   // In this order, a concurrent pairing either fails or is among the conversations that get closed.
   await database.matchQueue.doc(userId).delete();
   await anonymizeConversations(database, userId);
+  await deleteFriendships(database, userId);
 
   const queries = [
     database.names.where('userId', '==', userId),
@@ -42,7 +52,7 @@ export async function deleteUserData(
     database.coinLedger.where('userId', '==', userId),
     database.dailyActivity.where('userId', '==', userId),
     database.rateLimits.where('userId', '==', userId),
-    database.friendships.where('memberIds', 'array-contains', userId),
+    database.getRemovedFriendships(userId),
     database.userBlocks.where('blockerId', '==', userId),
     database.userBlocks.where('blockedId', '==', userId),
     database.invites.where('inviterId', '==', userId),

@@ -1,9 +1,10 @@
-import { isDeepStrictEqual } from 'node:util';
 import { getPairId, type LimitedProfile } from '@poppet/core';
 import { FieldPath, type Query } from 'firebase-admin/firestore';
+import { isDeepStrictEqual } from 'node:util';
 import { writeInBatches } from '../../database/batches';
 import type { Database } from '../../database/database';
 import type { StoredUser } from '../../database/documents';
+import { withUpdateTime } from '../../database/updateTime';
 import type { ServiceContext } from '../context';
 import { anonymizeConversations } from './deleteUserData';
 import { findActiveUser, getLimitedProfile } from './users';
@@ -42,7 +43,7 @@ async function writeOutdatedCopies(
   await writeInBatches(
     database.firestore,
     documents.filter(document => !isDeepStrictEqual(document.get(copyPath), profile)),
-    (batch, { ref }) => batch.update(ref, { [copyPath]: profile }),
+    (batch, { ref }) => batch.update(ref, withUpdateTime({ [copyPath]: profile })),
   );
 }
 

@@ -9,6 +9,7 @@ import {
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Database } from '../../database/database';
 import type { StoredOwnership } from '../../database/documents';
+import { withUpdateTime } from '../../database/updateTime';
 import type { ServiceContext } from '../context';
 
 type OwnershipKey = Pick<StoredOwnership, 'userId' | 'itemId'>;
@@ -64,7 +65,7 @@ export function writeOwnership(
   transaction: Transaction,
   ownership: StoredOwnership,
 ): void {
-  transaction.set(getOwnershipRef(database, ownership), ownership);
+  transaction.set(getOwnershipRef(database, ownership), withUpdateTime(ownership));
 }
 
 export function incrementQuantity(ownership: StoredOwnership): StoredOwnership {

@@ -7,6 +7,7 @@ import {
 import type { ServiceContext } from '../context';
 import { deleteMediaFile } from '../media/mediaFiles';
 import { findMediaId } from '../media/mediaIds';
+import { replaceEventPush } from '../notifications/sendEventPush';
 import { assertMissingEventIsExpected, requireMembership } from './membership';
 import { deriveLastEvent, updateSummary } from './summary';
 
@@ -14,10 +15,11 @@ const DELETABLE_TYPES: EventType[] = ['text', 'emoji', 'photo'];
 
 /** Clears the content of an event. The document stays, so that a late resend cannot restore it. */
 export async function deleteEvent(
-  { database, getTime }: ServiceContext,
+  context: ServiceContext,
   userId: string,
   { conversationId, clientId }: EndpointRequest<'deleteEvent'>,
 ): Promise<void> {
+  const { database, getTime } = context;
   const membership = await requireMembership(database, userId, conversationId);
   const events = database.getEvents(conversationId);
   const event = (await events.doc(clientId).get()).data();
@@ -33,5 +35,6 @@ export async function deleteEvent(
     ...DELETED_EVENT_CONTENT,
     deletedAt: event.deletedAt ?? getTime(),
   });
-  await updateSummary(database, conversationId, () => deriveLastEvent(events));
+  const conversation = await updateSummary(database, conversationId, () => deriveLastEvent(events));
+  if (conversation) await replaceEventPush(context, { conversation, event });
 }

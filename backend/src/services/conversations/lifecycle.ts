@@ -2,6 +2,7 @@ import { DEFAULT_PLACE_ID, type ClosedReason } from '@poppet/core';
 import { Timestamp, type DocumentSnapshot } from 'firebase-admin/firestore';
 import type { AtomicWriter } from '../../database/batches';
 import type { StoredConversation } from '../../database/documents';
+import { withUpdateTime } from '../../database/updateTime';
 import { getMemberFields, type User } from '../accounts/users';
 
 interface OpenOptions {
@@ -18,12 +19,12 @@ export function openConversation(
   snapshot: DocumentSnapshot<StoredConversation>,
   { members: [first, second], isMatch, now }: OpenOptions,
 ): void {
-  const openFields = {
+  const openFields = withUpdateTime({
     ...getMemberFields(first, second),
     status: 'active',
     closedReason: null,
     isMatch,
-  } as const;
+  } as const);
 
   if (snapshot.exists) {
     writer.update(snapshot.ref, openFields, { lastUpdateTime: snapshot.updateTime });
@@ -41,5 +42,5 @@ export function openConversation(
 }
 
 export function getClosedFields(closedReason: ClosedReason) {
-  return { status: 'read_only', closedReason } satisfies Partial<StoredConversation>;
+  return withUpdateTime({ status: 'read_only', closedReason } as const);
 }

@@ -34,6 +34,6 @@ export async function processEvent(context: ServiceContext, event: StoredEvent):
   const streakKey = await findUnrewardedStreak(context.database, sender, event.createdAt);
   const isFirstDelivery = await markEventProcessed(context, event, streakKey);
   // A redelivery repeats the reward but not the push, so the push goes first.
-  if (isFirstDelivery) await sendEventPush(context, { event, conversation, sender });
+  if (isFirstDelivery) await sendEventPush(context, { event, conversation });
   if (streakKey) await rewardStreakIfDue(context, streakKey);
 }

@@ -1,8 +1,9 @@
-import { isDeepStrictEqual } from 'node:util';
 import { getPartnerId, type LastEvent } from '@poppet/core';
 import type { Query, Timestamp } from 'firebase-admin/firestore';
+import { isDeepStrictEqual } from 'node:util';
 import type { Database } from '../../database/database';
 import type { StoredConversation, StoredEvent } from '../../database/documents';
+import { withUpdateTime } from '../../database/updateTime';
 import { retryOnConflict } from '../../database/writeConflicts';
 
 type SummaryChanges = Partial<StoredConversation>;
@@ -59,7 +60,7 @@ export function updateSummary(
     const changes = await deriveChanges(conversation);
     const updatedConversation = { ...conversation, ...changes };
     if (!isDeepStrictEqual(updatedConversation, conversation)) {
-      await snapshot.ref.update(changes, { lastUpdateTime: snapshot.updateTime });
+      await snapshot.ref.update(withUpdateTime(changes), { lastUpdateTime: snapshot.updateTime });
     }
     return updatedConversation;
   });

@@ -3,7 +3,7 @@ import { requireTargetUser } from '../accounts/users';
 import type { ServiceContext } from '../context';
 import { getClosedFields } from '../conversations/lifecycle';
 import { getBlockRef } from '../safety/blockStatus';
-import { getFriendshipRef } from './friendshipDocuments';
+import { deleteFriendship, getFriendshipRef } from './friendshipDocuments';
 
 export function removeFriend(
   { database }: ServiceContext,
@@ -14,7 +14,7 @@ export function removeFriend(
   return database.firestore.runTransaction(async transaction => {
     const friendship = await transaction.get(database.friendships.doc(pairId));
     if (friendship.data()?.status !== 'accepted') return;
-    transaction.delete(friendship.ref);
+    deleteFriendship(database, transaction, pairId);
     transaction.update(database.conversations.doc(pairId), getClosedFields('friend_removed'));
   });
 }

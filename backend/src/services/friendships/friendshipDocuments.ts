@@ -1,7 +1,9 @@
 import { getPairId } from '@poppet/core';
 import type { Transaction } from 'firebase-admin/firestore';
+import type { AtomicWriter } from '../../database/batches';
 import type { Database } from '../../database/database';
 import type { StoredFriendship } from '../../database/documents';
+import { withUpdateTime } from '../../database/updateTime';
 import { getMemberFields, type User } from '../accounts/users';
 import type { ServiceContext } from '../context';
 import { openConversation } from '../conversations/lifecycle';
@@ -26,15 +28,18 @@ export function writePendingRequest(
 ): void {
   const memberFields = getMemberFields(requester, recipient);
   const [userA, userB] = memberFields.memberIds;
-  transaction.set(getFriendshipRef(database, userA, userB), {
-    ...memberFields,
-    userA,
-    userB,
-    status: 'pending',
-    requestedBy: requester.id,
-    createdAt: getTime(),
-    respondedAt: null,
-  });
+  transaction.set(
+    getFriendshipRef(database, userA, userB),
+    withUpdateTime({
+      ...memberFields,
+      userA,
+      userB,
+      status: 'pending',
+      requestedBy: requester.id,
+      createdAt: getTime(),
+      respondedAt: null,
+    } as const),
+  );
 }
 
 /** Reads and then writes, so the call goes between the reads and the writes of `transaction`. */
@@ -51,9 +56,20 @@ export async function writeAcceptedRequest(
     isMatch: false,
     now,
   });
-  transaction.update(database.friendships.doc(pairId), {
-    ...getMemberFields(requester, recipient),
-    status: 'accepted',
-    respondedAt: now,
-  });
+  transaction.update(
+    database.friendships.doc(pairId),
+    withUpdateTime({
+      ...getMemberFields(requester, recipient),
+      status: 'accepted',
+      respondedAt: now,
+    } as const),
+  );
+}
+
+/** Leaves a record for each member, because a query for changes cannot report a deleted document. */
+export function deleteFriendship(database: Database, writer: AtomicWriter, pairId: string): void {
+  writer.delete(database.friendships.doc(pairId));
+  for (const userId of pairId.split('_')) {
+    writer.set(database.getRemovedFriendships(userId).doc(pairId), withUpdateTime({}));
+  }
 }

@@ -1,8 +1,14 @@
 import { AppError, type EndpointRequest } from '@poppet/core';
+import { withUpdateTime } from '../../database/updateTime';
 import type { ServiceContext } from '../context';
 import { getNotificationRef } from '../notifications/notificationDocuments';
 import { notifyUser } from '../notifications/notifyUser';
-import { getFriendshipRef, isPendingFrom, writeAcceptedRequest } from './friendshipDocuments';
+import {
+  deleteFriendship,
+  getFriendshipRef,
+  isPendingFrom,
+  writeAcceptedRequest,
+} from './friendshipDocuments';
 import { readRelationship } from './relationship';
 
 export async function acceptFriendRequest(
@@ -34,7 +40,10 @@ export function declineFriendRequest(
   const friendshipRef = getFriendshipRef(database, callerId, partnerId);
   return database.firestore.runTransaction(async transaction => {
     if (!isPendingFrom((await transaction.get(friendshipRef)).data(), partnerId)) return;
-    transaction.update(friendshipRef, { status: 'declined', respondedAt: getTime() });
+    transaction.update(
+      friendshipRef,
+      withUpdateTime({ status: 'declined', respondedAt: getTime() } as const),
+    );
   });
 }
 
@@ -46,7 +55,7 @@ export function cancelFriendRequest(
   const friendshipRef = getFriendshipRef(database, callerId, partnerId);
   return database.firestore.runTransaction(async transaction => {
     if (!isPendingFrom((await transaction.get(friendshipRef)).data(), callerId)) return;
-    transaction.delete(friendshipRef);
+    deleteFriendship(database, transaction, friendshipRef.id);
     transaction.delete(
       getNotificationRef(database, {
         type: 'friend_request',

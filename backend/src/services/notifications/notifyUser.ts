@@ -37,6 +37,8 @@ export async function notifyUser(
   const { setting, body } = NOTIFICATION_TEMPLATES[type];
   if (!isStored || !recipient.notificationSettings[setting]) return;
   await sendPush(context, recipient, {
+    kind: 'show',
+    eventTime: notification.createdAt.toMillis(),
     title: actor.displayName,
     body,
     target: notification.target,

@@ -1,14 +1,60 @@
-import type { EndpointRequest } from '@poppet/core';
+import {
+  getPushDevices,
+  MAX_PUSH_DEVICE_COUNT,
+  type EndpointRequest,
+  type PushDevice,
+} from '@poppet/core';
+import type { DocumentSnapshot, WriteBatch } from 'firebase-admin/firestore';
 import type { Database } from '../../database/database';
+import type { StoredUser } from '../../database/documents';
 import { getHashedId } from '../../database/hashedId';
 import { retryOnConflict } from '../../database/writeConflicts';
 import { requireCaller } from '../accounts/users';
 import type { ServiceContext } from '../context';
 
-const NO_PUSH_TOKEN = { pushToken: null, pushPlatform: null };
+type UserSnapshot = DocumentSnapshot<StoredUser>;
 
 function getOwnerRef(database: Database, token: string) {
   return database.pushTokenOwners.doc(getHashedId(token));
+}
+
+function readDevices(snapshot: UserSnapshot): PushDevice[] {
+  const user = snapshot.data();
+  return user ? getPushDevices(user) : [];
+}
+
+function readOtherDevices(snapshot: UserSnapshot, token: string): PushDevice[] {
+  return readDevices(snapshot).filter(device => device.token !== token);
+}
+
+/** The batch fails if `snapshot` is outdated. */
+function writeUserDevices(batch: WriteBatch, snapshot: UserSnapshot, devices: PushDevice[]) {
+  const [newest, ...otherPushDevices] = devices;
+  batch.update(
+    snapshot.ref,
+    { pushToken: newest?.token ?? null, pushPlatform: newest?.platform ?? null, otherPushDevices },
+    { lastUpdateTime: snapshot.updateTime },
+  );
+}
+
+/** Replaces the user's devices, and deletes the owner documents of the removed ones. */
+export function writePushDevices(
+  database: Database,
+  batch: WriteBatch,
+  { snapshot, devices }: { snapshot: UserSnapshot; devices: PushDevice[] },
+): void {
+  writeUserDevices(batch, snapshot, devices);
+  for (const { token } of readDevices(snapshot)) {
+    if (!devices.some(device => device.token === token)) batch.delete(getOwnerRef(database, token));
+  }
+}
+
+async function findTokenHolders({ users }: Database, device: PushDevice): Promise<UserSnapshot[]> {
+  const results = await Promise.all([
+    users.where('pushToken', '==', device.token).get(),
+    users.where('otherPushDevices', 'array-contains', device).get(),
+  ]);
+  return results.flatMap(({ docs }) => docs);
 }
 
 /**
@@ -18,50 +64,47 @@ function getOwnerRef(database: Database, token: string) {
 export function registerPushToken(
   { database }: ServiceContext,
   userId: string,
-  { token, platform }: EndpointRequest<'registerPushToken'>,
+  device: EndpointRequest<'registerPushToken'>,
 ): Promise<void> {
   return retryOnConflict(async () => {
     const [owner, caller] = await Promise.all([
-      getOwnerRef(database, token).get(),
+      getOwnerRef(database, device.token).get(),
       database.users.doc(userId).get(),
     ]);
-    const { pushToken, pushPlatform } = requireCaller(caller);
-    if (owner.data()?.userId === userId && pushToken === token && pushPlatform === platform) return;
+    const isListed = getPushDevices(requireCaller(caller)).some(
+      ({ token, platform }) => token === device.token && platform === device.platform,
+    );
+    if (isListed && owner.data()?.userId === userId) return;
 
-    // The query also finds a stored token that has no owner document. It follows the read of
-    // `owner`, so a registration that it misses fails the precondition on `owner`.
-    const holders = await database.users.where('pushToken', '==', token).select().get();
+    // The queries also find a stored token that has no owner document. They follow the read of
+    // `owner`, so a registration that they miss fails the precondition on `owner`.
+    const holders = await findTokenHolders(database, device);
 
     const batch = database.firestore.batch();
     if (owner.exists) batch.update(owner.ref, { userId }, { lastUpdateTime: owner.updateTime });
     else batch.create(owner.ref, { userId });
-    for (const holder of holders.docs.filter(({ id }) => id !== userId)) {
-      batch.update(holder.ref, NO_PUSH_TOKEN, { lastUpdateTime: holder.updateTime });
+    for (const holder of holders.filter(({ id }) => id !== userId)) {
+      writeUserDevices(batch, holder, readOtherDevices(holder, device.token));
     }
-    if (pushToken && pushToken !== token) batch.delete(getOwnerRef(database, pushToken));
-    batch.update(
-      caller.ref,
-      { pushToken: token, pushPlatform: platform },
-      { lastUpdateTime: caller.updateTime },
-    );
+    writePushDevices(database, batch, {
+      snapshot: caller,
+      devices: [device, ...readOtherDevices(caller, device.token)].slice(0, MAX_PUSH_DEVICE_COUNT),
+    });
     await batch.commit();
   });
 }
 
-/** Keeps a different token, which another device of the user has registered since. */
 export function unregisterPushToken(
   { database }: ServiceContext,
   userId: string,
   { token }: EndpointRequest<'unregisterPushToken'>,
 ): Promise<void> {
   return retryOnConflict(async () => {
-    const user = await database.users.doc(userId).get();
-    if (user.data()?.pushToken !== token) return;
+    const snapshot = await database.users.doc(userId).get();
+    if (!readDevices(snapshot).some(device => device.token === token)) return;
 
-    await database.firestore
-      .batch()
-      .update(user.ref, NO_PUSH_TOKEN, { lastUpdateTime: user.updateTime })
-      .delete(getOwnerRef(database, token))
-      .commit();
+    const batch = database.firestore.batch();
+    writePushDevices(database, batch, { snapshot, devices: readOtherDevices(snapshot, token) });
+    await batch.commit();
   });
 }

@@ -1,14 +1,23 @@
-import { getEventNotificationBody, getPartnerId } from '@poppet/core';
+import {
+  DELETED_USER_PROFILE,
+  getEventNotificationBody,
+  getPartnerId,
+  isConversationMuted,
+  type EndpointRequest,
+  type LastEvent,
+} from '@poppet/core';
+import type { Timestamp } from 'firebase-admin/firestore';
+import type { Database } from '../../database/database';
 import type { StoredConversation, StoredEvent } from '../../database/documents';
-import { findActiveUser, type User } from '../accounts/users';
+import { findActiveUser, requireCaller, type User } from '../accounts/users';
 import type { ServiceContext } from '../context';
 import { hasBlocked } from '../safety/blockStatus';
 import { sendPush } from './sendPush';
 
-interface EventPush {
-  event: StoredEvent;
+interface ConversationEvent {
+  /** Its summary already includes the change to `event`. */
   conversation: StoredConversation;
-  sender: User;
+  event: StoredEvent;
 }
 
 /** Keeps the payload below the 4 KB limit of APNs and FCM in any script. */
@@ -20,26 +29,99 @@ function truncateBody(body: string): string {
   return `${codePoints.slice(0, MAX_BODY_CODE_POINTS).join('')}…`;
 }
 
+/** Returns undefined if the recipient has read `event`, is deleted or has blocked its sender. */
+async function findRecipient(database: Database, { conversation, event }: ConversationEvent) {
+  const recipientId = getPartnerId(conversation.memberIds, event.senderId);
+  const readAt = conversation.lastReadAt[recipientId];
+  if (readAt && readAt >= event.createdAt) return undefined;
+
+  const recipient = findActiveUser(await database.users.doc(recipientId).get());
+  if (!recipient?.pushToken) return undefined;
+  // The rules checked for a block when the event was written, but this runs later.
+  return (await hasBlocked(database, recipientId, event.senderId)) ? undefined : recipient;
+}
+
+function isSilenced({ getTime }: ServiceContext, recipient: User, conversationId: string): boolean {
+  return (
+    !recipient.notificationSettings.messages ||
+    isConversationMuted(recipient, conversationId, getTime().toMillis())
+  );
+}
+
+function describeEvent(
+  recipient: User,
+  event: LastEvent<Timestamp>,
+  { isMatch, memberProfiles }: StoredConversation,
+) {
+  // The conversation has the name that the recipient is allowed to know.
+  const partnerName = (memberProfiles[event.senderId] ?? DELETED_USER_PROFILE).displayName;
+  const settings = recipient.notificationSettings;
+  const viewer = { userId: recipient.id, partnerName, isMatch, settings };
+  return {
+    eventTime: event.createdAt.toMillis(),
+    title: partnerName,
+    body: truncateBody(getEventNotificationBody(event, viewer)),
+  };
+}
+
+/**
+ * A trigger runs late and in any order, so its snapshot can be unsent, edited or superseded.
+ * Returns the sender's newest event, or else the current version of `event`.
+ */
+async function findCurrentEvent(database: Database, { conversation, event }: ConversationEvent) {
+  const { lastEvent } = conversation;
+  if (lastEvent?.senderId === event.senderId && !lastEvent.deletedAt) return lastEvent;
+  return (await database.getEvents(event.conversationId).doc(event.clientId).get()).data();
+}
+
 export async function sendEventPush(
   context: ServiceContext,
-  { event, conversation, sender }: EventPush,
+  change: ConversationEvent,
 ): Promise<void> {
-  const { conversationId } = event;
-  const recipientId = getPartnerId(conversation.memberIds, sender.id);
-  const recipient = findActiveUser(await context.database.users.doc(recipientId).get());
-  if (!recipient?.notificationSettings.messages) return;
-  if (recipient.mutedConversationIds.includes(conversationId)) return;
-  // The rules checked for a block when the event was written, but the trigger runs later.
-  if (await hasBlocked(context.database, recipientId, sender.id)) return;
+  const { conversationId } = change.event;
+  const recipient = await findRecipient(context.database, change);
+  if (!recipient || isSilenced(context, recipient, conversationId)) return;
+  const event = await findCurrentEvent(context.database, change);
+  if (!event || event.deletedAt) return;
 
-  const body = getEventNotificationBody(event, {
-    userId: recipientId,
-    partnerName: sender.displayName,
-    isMatch: conversation.isMatch,
-  });
   await sendPush(context, recipient, {
-    title: sender.displayName,
-    body: truncateBody(body),
+    kind: 'show',
     target: { screen: 'chat', conversationId },
+    ...describeEvent(recipient, event, change.conversation),
   });
+}
+
+/** Updates the recipient's notification, without a sound, after an edit or an unsend of `event`. */
+export async function replaceEventPush(
+  context: ServiceContext,
+  change: ConversationEvent,
+): Promise<void> {
+  const { conversationId, senderId } = change.event;
+  const recipient = await findRecipient(context.database, change);
+  if (!recipient) return;
+
+  const senderEvents = context.database.getEvents(conversationId).where('senderId', '==', senderId);
+  const [newest] = (await senderEvents.orderBy('createdAt', 'desc').limit(1).get()).docs;
+  if (!newest) return;
+
+  const target = { screen: 'chat', conversationId } as const;
+  const description = describeEvent(recipient, newest.data(), change.conversation);
+  // A notification from before the mute can still be displayed.
+  await sendPush(
+    context,
+    recipient,
+    isSilenced(context, recipient, conversationId)
+      ? { kind: 'clear', target, eventTime: description.eventTime }
+      : { kind: 'replace', target, ...description },
+  );
+}
+
+export async function clearNotification(
+  context: ServiceContext,
+  userId: string,
+  { conversationId, readUntil }: EndpointRequest<'clearNotification'>,
+): Promise<void> {
+  const user = requireCaller(await context.database.users.doc(userId).get());
+  const target = { screen: 'chat', conversationId } as const;
+  await sendPush(context, user, { kind: 'clear', target, eventTime: readUntil });
 }

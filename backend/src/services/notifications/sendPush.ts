@@ -1,19 +1,45 @@
-import type { NotificationMessage } from '@poppet/core';
+import { getPushDevices, type PushContent, type PushDevice } from '@poppet/core';
+import { AggregateField } from 'firebase-admin/firestore';
+import type { Database } from '../../database/database';
 import type { User } from '../accounts/users';
 import type { ServiceContext } from '../context';
 import { unregisterPushToken } from './pushTokens';
 
-/** Never rejects: the change that the push announces is already stored. */
+async function countUnreadEvents(database: Database, userId: string): Promise<number> {
+  const fieldPath = `unread.${userId}`;
+  const aggregate = await database.conversations
+    .where(fieldPath, '>', 0)
+    .aggregate({ unreadCount: AggregateField.sum(fieldPath) })
+    .get();
+  return aggregate.data().unreadCount;
+}
+
+/** Sends to every phone of `recipient`. Never rejects: the announced change is already stored. */
 export async function sendPush(
   context: ServiceContext,
-  { id: userId, pushToken: token, pushPlatform: platform }: User,
-  message: NotificationMessage,
+  recipient: User,
+  content: PushContent,
 ): Promise<void> {
-  if (!token || !platform) return;
-  try {
-    const result = await context.pushSender.sendPush({ token, platform }, message);
-    if (result === 'invalid_token') await unregisterPushToken(context, userId, { token });
-  } catch (error) {
-    context.logError(`push to user ${userId} failed`, error);
+  const recipientId = recipient.id;
+  let unreadCount: Promise<number> | undefined;
+
+  async function sendToDevice(device: PushDevice) {
+    const badgeCount =
+      device.platform === 'ios'
+        ? await (unreadCount ??= countUnreadEvents(context.database, recipientId))
+        : null;
+    const push = { ...content, recipientId, badgeCount };
+    if ((await context.pushSender.sendPush(device, push)) === 'sent') return;
+
+    await unregisterPushToken(context, recipientId, device);
+    context.logInfo(`removed an invalid ${device.platform} push token of user ${recipientId}`);
   }
+
+  await Promise.all(
+    getPushDevices(recipient).map(device =>
+      sendToDevice(device).catch((error: unknown) =>
+        context.logError(`push to user ${recipientId} failed`, error),
+      ),
+    ),
+  );
 }

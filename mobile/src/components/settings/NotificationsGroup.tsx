@@ -1,6 +1,7 @@
 import type { NotificationSettings } from '@poppet/core';
 import type { LucideIcon } from 'lucide-react-native';
 import BellOff from 'lucide-react-native/icons/bell-off';
+import Eye from 'lucide-react-native/icons/eye';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -19,6 +20,7 @@ const TOGGLES: { name: keyof NotificationSettings; icon: LucideIcon; title: stri
   { name: 'messages', icon: MessageCircle, title: 'Messages and gifts' },
   { name: 'friendRequests', icon: UserPlus, title: 'Friend requests' },
   { name: 'matches', icon: Sparkles, title: 'Matches' },
+  { name: 'previews', icon: Eye, title: 'Show message text' },
 ];
 
 export function NotificationsGroup() {
@@ -47,7 +49,7 @@ export function NotificationsGroup() {
         <ToggleRow
           key={name}
           {...rowProps}
-          isOn={settings[name]}
+          isOn={settings[name] ?? true}
           onChange={isEnabled => dispatch(setNotificationSetting(name, isEnabled)).catch(showError)}
         />
       ))}

@@ -2,6 +2,7 @@ import { createFirebaseClient } from '../../api/createFirebaseClient';
 import { nativeAuthPersistence } from '../../api/nativeAuthPersistence';
 import type { AppConfig } from '../../config';
 import type { AppServices } from '../appServices';
+import { createErrorReporter } from '../createErrorReporter';
 import { HttpMediaStore } from '../httpMediaStore';
 import { createNativeDeviceServices } from './createNativeDeviceServices';
 import { createNativePushService } from './nativePushService';
@@ -11,11 +12,13 @@ export function createNativeServices({ firebaseOptions, links }: AppConfig): App
     options: firebaseOptions,
     authPersistence: nativeAuthPersistence,
   });
+  const errorReporter = createErrorReporter(firebaseClient);
 
   return {
     ...createNativeDeviceServices(),
     pushService: createNativePushService(),
     firebaseClient,
+    errorReporter,
     mediaStore: new HttpMediaStore(firebaseClient),
     links,
   };

@@ -35,7 +35,9 @@ function showEventBanner(api: EffectApi, conversationId: string) {
   if (event.createdAt <= Math.max(previousEvent?.createdAt ?? 0, readMark?.createdAt ?? 0)) return;
 
   const partnerName = chat.partner.displayName;
-  const viewer = { userId: selectUserId(state), partnerName, isMatch: chat.isMatch };
+  const settings = state.user.document?.notificationSettings;
+  if (!settings) return;
+  const viewer = { userId: selectUserId(state), partnerName, isMatch: chat.isMatch, settings };
   showBanner(api, 'messages', {
     title: partnerName,
     body: getEventNotificationBody(event, viewer),

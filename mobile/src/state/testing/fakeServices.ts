@@ -52,6 +52,7 @@ function createFakeAudioService() {
 export function createFakeServices(backend = createFakeBackend({ userId: null })) {
   return {
     firebaseClient: backend.firebaseClient,
+    errorReporter: { reportError: jest.fn() },
     links: { downloadUrl: 'https://example.com/download', supportEmail: 'support@example.com' },
     mediaStore: {
       upload: resolveWith({ url: `${MEDIA_URL_PREFIX}photo` }),

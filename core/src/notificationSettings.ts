@@ -1,0 +1,17 @@
+import type { PushDevice, UserDocument } from './documents/user';
+
+/** Returns the phones that get the user's pushes, newest first. */
+export function getPushDevices(user: UserDocument<unknown>): PushDevice[] {
+  const { pushToken: token, pushPlatform: platform, otherPushDevices = [] } = user;
+  return token && platform ? [{ token, platform }, ...otherPushDevices] : [];
+}
+
+export function isConversationMuted(
+  { mutedConversationIds, mutedUntil }: UserDocument<unknown>,
+  conversationId: string,
+  nowMs: number,
+): boolean {
+  return (
+    mutedConversationIds.includes(conversationId) || (mutedUntil?.[conversationId] ?? 0) > nowMs
+  );
+}
