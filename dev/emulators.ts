@@ -2,7 +2,7 @@ import { createFirebaseClient } from '@poppet/mobile/src/api/createFirebaseClien
 import type { FirebaseClient } from '@poppet/mobile/src/api/firebaseClient';
 import { connectAuthEmulator, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
-import { DEFAULT_PORTS, getFunctionsUrl, PROJECT_ID } from './emulatorAddresses';
+import { DEFAULT_PORTS, getCallablesUrl, getFunctionsUrl, PROJECT_ID } from './emulatorAddresses';
 
 export const DEV_LINKS = {
   downloadUrl: 'https://poppet.test/download',
@@ -28,6 +28,7 @@ export function createEmulatorClient({
     authPersistence,
     appName,
     functionsUrl: getFunctionsUrl(host, ports.functions),
+    callablesUrl: getCallablesUrl(host, ports.functions),
     configureSdk({ auth, firestore }) {
       connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
       connectFirestoreEmulator(firestore, host, ports.firestore);

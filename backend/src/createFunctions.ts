@@ -2,7 +2,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { onInit } from 'firebase-functions/core';
 import { createContext } from './createContext';
 import { createBackgroundFunctions } from './handlers/backgroundFunctions';
-import { createCallables } from './handlers/callables';
+import { createCallables } from './handlers/createCallables';
 import { createMediaFunctions } from './handlers/mediaFunctions';
 import type { Environment, ServiceContext } from './services/context';
 

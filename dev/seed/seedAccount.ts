@@ -1,10 +1,10 @@
-import { findAuthUser } from '@poppet/backend/src/services/accounts/authUsers';
 import { createProfile } from '@poppet/backend/src/services/accounts/createProfile';
-import { setMood } from '@poppet/backend/src/services/accounts/moods';
-import { saveAvatar } from '@poppet/backend/src/services/accounts/saveAvatar';
 import { claimDailyReward } from '@poppet/backend/src/services/coins/claimDailyReward';
 import { purchaseItem } from '@poppet/backend/src/services/coins/purchaseItem';
 import type { ServiceContext } from '@poppet/backend/src/services/context';
+import { saveAvatar } from '@poppet/backend/src/services/profiles/saveAvatar';
+import { findAuthUser } from '@poppet/backend/src/services/users/authUsers';
+import { setMood } from '@poppet/backend/src/services/users/moods';
 import { findItem } from '@poppet/core';
 import { backdateContext } from './backdatedContext';
 import { DEMO_PASSWORD, getDemoEmail, type DemoAccount } from './demoAccounts';

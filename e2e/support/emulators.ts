@@ -1,11 +1,11 @@
-import { DEFAULT_PORTS, getFunctionsUrl, PROJECT_ID } from '@poppet/dev/emulatorAddresses';
+import { DEFAULT_PORTS, getCallablesUrl, PROJECT_ID } from '@poppet/dev/emulatorAddresses';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
 const HOST = '127.0.0.1';
 const AUTH_HOST = `${HOST}:${DEFAULT_PORTS.auth}`;
-const FUNCTIONS_URL = getFunctionsUrl(HOST, DEFAULT_PORTS.functions);
+const CALLABLES_URL = getCallablesUrl(HOST, DEFAULT_PORTS.functions);
 
 process.env.FIREBASE_AUTH_EMULATOR_HOST = AUTH_HOST;
 process.env.FIRESTORE_EMULATOR_HOST = `${HOST}:${DEFAULT_PORTS.firestore}`;
@@ -34,7 +34,7 @@ export async function getIdToken({ email, password }) {
 
 export async function callEndpoint(account, name, data = {}) {
   const { result } = await postJson(
-    `${FUNCTIONS_URL}/${name}`,
+    `${CALLABLES_URL}/${name}`,
     { data },
     { Authorization: `Bearer ${account.idToken}` },
   );

@@ -2,10 +2,10 @@ import { onDocumentCreated, onDocumentUpdated } from 'firebase-functions/firesto
 import { onSchedule } from 'firebase-functions/scheduler';
 import type { StoredEvent, StoredUser } from '../database/documents';
 import { resumeAccountDeletions } from '../services/accounts/deleteAccount';
-import { propagateProfileChange } from '../services/accounts/profileCopies';
 import type { ServiceContext } from '../services/context';
 import { processEvent } from '../services/conversations/processEvent';
 import { expireMatchQueue } from '../services/matching/matchQueue';
+import { propagateProfileChange } from '../services/profiles/profileCopies';
 
 /** The schedule completes the deletions that exceed the default timeout of `deleteAccount`. */
 const DELETION_SCHEDULE = { schedule: 'every 1 hours', timeoutSeconds: 540 };

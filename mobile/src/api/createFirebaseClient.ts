@@ -20,6 +20,8 @@ interface FirebaseClientConfig {
   authPersistence: Persistence;
   /** Defaults to the project's address on cloudfunctions.net. */
   functionsUrl?: string;
+  /** The address that precedes the name of a callable. Defaults to `functionsUrl`. */
+  callablesUrl?: string;
   /** Must be unique if one process creates several clients. */
   appName?: string;
   /** Receives the SDK instances before their first use. */
@@ -30,6 +32,7 @@ export function createFirebaseClient({
   options,
   authPersistence,
   functionsUrl = `https://${FUNCTIONS_REGION}-${options.projectId}.cloudfunctions.net`,
+  callablesUrl = functionsUrl,
   appName,
   configureSdk,
 }: FirebaseClientConfig): FirebaseClient {
@@ -42,7 +45,7 @@ export function createFirebaseClient({
   function callEndpoint<Name extends EndpointName>(name: Name, request: EndpointRequest<Name>) {
     const callable = httpsCallableFromURL<EndpointRequest<Name>, EndpointResponse<Name>>(
       functions,
-      `${functionsUrl}/${name}`,
+      `${callablesUrl}/${name}`,
     );
     return runRequest(async () => (await callable(request)).data);
   }

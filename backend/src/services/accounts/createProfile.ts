@@ -6,9 +6,9 @@ import { addLedgerEntry } from '../coins/ledger';
 import type { ServiceContext } from '../context';
 import { findReferral, redeemReferral } from '../invites/referrals';
 import { notifyUser } from '../notifications/notifyUser';
-import { findAuthUser } from './authUsers';
-import { parseDisplayName, reserveName } from './nameReservations';
-import { findActiveUser } from './users';
+import { parseDisplayName, reserveName } from '../profiles/nameReservations';
+import { findAuthUser } from '../users/authUsers';
+import { findActiveUser } from '../users/users';
 
 type SignUpFields = Pick<StoredUser, 'email' | 'displayName' | 'timeZone'>;
 

@@ -2,7 +2,7 @@ import { AppError } from '@poppet/core';
 import { milliseconds } from 'date-fns/milliseconds';
 import { Timestamp } from 'firebase-admin/firestore';
 import type { ServiceContext } from '../context';
-import { findAuthUser } from './authUsers';
+import { findAuthUser } from '../users/authUsers';
 import { deleteUserData } from './deleteUserData';
 
 const MAX_SIGN_IN_AGE_MS = milliseconds({ minutes: 5 });

@@ -1,21 +1,8 @@
-import { DELETED_USER_PROFILE } from '@poppet/core';
 import { deleteQueryResults, writeInBatches } from '../../database/batches';
 import type { Database } from '../../database/database';
-import { getClosedFields } from '../conversations/lifecycle';
+import { anonymizeConversations } from '../conversations/anonymizeConversations';
 import { deleteFriendship } from '../friendships/friendshipDocuments';
 import { deleteUnsentMediaFiles } from '../media/mediaFiles';
-
-export async function anonymizeConversations(database: Database, userId: string): Promise<void> {
-  const query = database.conversations.where('memberIds', 'array-contains', userId);
-  const { docs } = await query.select().get();
-  await writeInBatches(database.firestore, docs, (batch, { id, ref }) => {
-    batch.update(ref, {
-      ...getClosedFields('account_deleted'),
-      [`memberProfiles.${userId}`]: DELETED_USER_PROFILE,
-    });
-    batch.delete(database.getTypingIndicators(id).doc(userId));
-  });
-}
 
 async function deleteFriendships(database: Database, userId: string): Promise<void> {
   const query = database.friendships.where('memberIds', 'array-contains', userId);

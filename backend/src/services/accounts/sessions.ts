@@ -3,8 +3,8 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { retryOnConflict } from '../../database/writeConflicts';
 import type { ServiceContext } from '../context';
 import { writePushDevices } from '../notifications/pushTokens';
-import { findAuthUser } from './authUsers';
-import { requireCaller } from './users';
+import { findAuthUser } from '../users/authUsers';
+import { requireCaller } from '../users/users';
 
 /**
  * Auth has no trigger for a changed address or password, so the app calls this. After a revocation

@@ -1,7 +1,7 @@
 import { DAILY_LOGIN_COINS, type EndpointRequest, type EndpointResponse } from '@poppet/core';
-import { requireCaller } from '../accounts/users';
 import { getCalendarDay, getNextDayStartMs } from '../calendarDays';
 import type { ServiceContext } from '../context';
+import { requireCaller } from '../users/users';
 import { addLedgerEntry } from './ledger';
 
 export function claimDailyReward(

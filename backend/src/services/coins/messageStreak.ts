@@ -8,9 +8,9 @@ import { FieldValue, type Timestamp, type WriteBatch } from 'firebase-admin/fire
 import type { Database } from '../../database/database';
 import type { StoredDailyActivity } from '../../database/documents';
 import { commitUnlessDuplicate } from '../../database/writeConflicts';
-import type { User } from '../accounts/users';
 import { getCalendarDay } from '../calendarDays';
 import type { ServiceContext } from '../context';
+import type { User } from '../users/users';
 import { addLedgerEntry } from './ledger';
 
 export type StreakKey = Pick<DailyActivityDocument, 'userId' | 'day'>;

@@ -7,7 +7,6 @@ import {
   type EndpointResponse,
 } from '@poppet/core';
 import type { StoredOwnership } from '../../database/documents';
-import { requireCaller } from '../accounts/users';
 import {
   addAppliedClientId,
   incrementQuantity,
@@ -16,6 +15,7 @@ import {
   writeOwnership,
 } from '../catalog/ownership';
 import type { ServiceContext } from '../context';
+import { requireCaller } from '../users/users';
 import { addLedgerEntry } from './ledger';
 
 /** Returns the documents that a purchase of `item` changes, with their new quantities. */

@@ -1,7 +1,7 @@
 import type { EventKey, EventReceipt } from '@poppet/core';
-import { requireCaller } from '../accounts/users';
 import { findUnrewardedStreak, rewardStreakIfDue } from '../coins/messageStreak';
 import type { ServiceContext } from '../context';
+import { requireCaller } from '../users/users';
 import { markEventProcessed } from './processedEvents';
 
 /**

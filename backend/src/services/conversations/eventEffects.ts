@@ -1,10 +1,10 @@
 import { findItemOfKind } from '@poppet/core';
 import type { StoredEvent } from '../../database/documents';
 import { retryOnConflict } from '../../database/writeConflicts';
-import { applyMoodIfNewer } from '../accounts/moods';
 import type { ServiceContext } from '../context';
 import { markMediaFileSent } from '../media/mediaFiles';
 import { findMediaId } from '../media/mediaIds';
+import { applyMoodIfNewer } from '../users/moods';
 
 function decideNight({ database, getRandomNumber }: ServiceContext, event: StoredEvent) {
   const nightChance = findItemOfKind('place', event.itemId)?.nightChance ?? 0;

@@ -1,7 +1,7 @@
 import { AppError, type EndpointRequest, type EventKey, type EventReceipt } from '@poppet/core';
 import type { Database } from '../../database/database';
-import { setMood } from '../accounts/moods';
 import type { ServiceContext } from '../context';
+import { setMood } from '../users/moods';
 import { acknowledgeBlockedEvent } from './blockedEvents';
 import { assertCanSend, requireMembership } from './membership';
 

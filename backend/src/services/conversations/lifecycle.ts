@@ -3,7 +3,7 @@ import { Timestamp, type DocumentSnapshot } from 'firebase-admin/firestore';
 import type { AtomicWriter } from '../../database/batches';
 import type { StoredConversation } from '../../database/documents';
 import { withUpdateTime } from '../../database/updateTime';
-import { getMemberFields, type User } from '../accounts/users';
+import { getMemberFields, type User } from '../users/users';
 
 interface OpenOptions {
   members: [User, User];

@@ -1,7 +1,7 @@
 import { AppError, getPartnerId } from '@poppet/core';
 import type { Database } from '../../database/database';
 import type { StoredConversation } from '../../database/documents';
-import { getBlockStatus, type BlockStatus } from '../safety/blockStatus';
+import { getBlockStatus, type BlockStatus } from '../users/blockStatus';
 
 export interface Membership {
   conversation: StoredConversation;

@@ -1,10 +1,10 @@
 import { getPartnerId } from '@poppet/core';
 import type { Database } from '../../database/database';
 import type { StoredEvent } from '../../database/documents';
-import { findActiveUser } from '../accounts/users';
 import { findUnrewardedStreak, rewardStreakIfDue } from '../coins/messageStreak';
 import type { ServiceContext } from '../context';
 import { sendEventPush } from '../notifications/sendEventPush';
+import { findActiveUser } from '../users/users';
 import { applyEventEffect } from './eventEffects';
 import { markEventProcessed } from './processedEvents';
 import { deriveLastEvent, derivePlace, deriveUnread, updateSummary } from './summary';

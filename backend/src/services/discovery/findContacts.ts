@@ -6,10 +6,10 @@ import {
   type EndpointRequest,
   type EndpointResponse,
 } from '@poppet/core';
-import { findVerifiedEmails } from '../accounts/authUsers';
-import { requireCaller } from '../accounts/users';
 import type { ServiceContext } from '../context';
 import { consumeQuota } from '../quotas';
+import { findVerifiedEmails } from '../users/authUsers';
+import { requireCaller } from '../users/users';
 import { findVisibleUser } from './foundUsers';
 
 /** Skips malformed addresses, which are common in address books. Stores none of the addresses. */

@@ -1,7 +1,7 @@
 import type { FoundUser } from '@poppet/core';
 import type { Database } from '../../database/database';
-import { findActiveUser, getLimitedProfile } from '../accounts/users';
-import { hasBlocked } from '../safety/blockStatus';
+import { hasBlocked } from '../users/blockStatus';
+import { findActiveUser, getLimitedProfile } from '../users/users';
 
 /** Returns null for the caller, for a user whom the caller blocked, and for a missing profile. */
 export async function findVisibleUser(

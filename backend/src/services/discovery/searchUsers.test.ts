@@ -1,6 +1,6 @@
 import { createUser } from '../../testing/fixtures';
 import { context } from '../../testing/testContext';
-import { updateDisplayName } from '../accounts/displayNames';
+import { updateDisplayName } from '../profiles/displayNames';
 import { searchUsers } from './searchUsers';
 
 async function searchNames(searchText) {

@@ -7,10 +7,10 @@ import {
   type EndpointRequest,
   type EndpointResponse,
 } from '@poppet/core';
-import { findVerifiedEmails } from '../accounts/authUsers';
-import { requireCaller } from '../accounts/users';
 import type { ServiceContext } from '../context';
 import { consumeQuota } from '../quotas';
+import { findVerifiedEmails } from '../users/authUsers';
+import { requireCaller } from '../users/users';
 import { findVisibleUser } from './foundUsers';
 
 const MAX_RESULT_COUNT = 20;

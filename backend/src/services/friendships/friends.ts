@@ -1,8 +1,8 @@
 import { AppError, getPairId, type EndpointRequest, type EndpointResponse } from '@poppet/core';
-import { requireTargetUser } from '../accounts/users';
 import type { ServiceContext } from '../context';
 import { getClosedFields } from '../conversations/lifecycle';
-import { getBlockRef } from '../safety/blockStatus';
+import { getBlockRef } from '../users/blockStatus';
+import { requireTargetUser } from '../users/users';
 import { deleteFriendship, getFriendshipRef } from './friendshipDocuments';
 
 export function removeFriend(

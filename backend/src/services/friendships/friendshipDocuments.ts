@@ -4,9 +4,9 @@ import type { AtomicWriter } from '../../database/batches';
 import type { Database } from '../../database/database';
 import type { StoredFriendship } from '../../database/documents';
 import { withUpdateTime } from '../../database/updateTime';
-import { getMemberFields, type User } from '../accounts/users';
 import type { ServiceContext } from '../context';
 import { openConversation } from '../conversations/lifecycle';
+import { getMemberFields, type User } from '../users/users';
 
 interface RequestMembers {
   requester: User;

@@ -1,8 +1,8 @@
 import { AppError } from '@poppet/core';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Database } from '../../database/database';
-import { requireCaller, requireTargetUser } from '../accounts/users';
-import { getBlockRef } from '../safety/blockStatus';
+import { getBlockRef } from '../users/blockStatus';
+import { requireCaller, requireTargetUser } from '../users/users';
 import { getFriendshipRef } from './friendshipDocuments';
 
 /** Reads both users and their friendship. A block by the partner has no effect on the result. */

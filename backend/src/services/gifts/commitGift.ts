@@ -1,10 +1,10 @@
 import { AppError, EMPTY_EVENT_CONTENT } from '@poppet/core';
 import { FieldValue } from 'firebase-admin/firestore';
-import { findActiveUser, requireCaller } from '../accounts/users';
 import { incrementQuantity, readOwnership, writeOwnership } from '../catalog/ownership';
 import type { ServiceContext } from '../context';
 import type { Membership } from '../conversations/membership';
 import { buildNotification } from '../notifications/notificationDocuments';
+import { findActiveUser, requireCaller } from '../users/users';
 import { spendGift, type GiftEvent } from './giftQuantities';
 
 /**

@@ -1,11 +1,11 @@
 import { AppError, INVITE_COINS, MAX_REWARDED_INVITE_COUNT } from '@poppet/core';
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import type { Database } from '../../database/database';
-import { findNameOwnerId } from '../accounts/nameReservations';
-import type { User } from '../accounts/users';
 import { addLedgerEntry } from '../coins/ledger';
 import type { ServiceContext } from '../context';
 import { writePendingRequest } from '../friendships/friendshipDocuments';
+import { findNameOwnerId } from '../profiles/nameReservations';
+import type { User } from '../users/users';
 import { getInviteRef } from './inviteRef';
 
 interface Referral {

@@ -8,10 +8,10 @@ import {
 } from '@poppet/core';
 import type { Timestamp } from 'firebase-admin/firestore';
 import type { Database } from '../../database/database';
-import { requireCaller } from '../accounts/users';
 import { isWithinDays } from '../calendarDays';
 import type { ServiceContext } from '../context';
 import { consumeQuotaInTransaction, refundQuota } from '../quotas';
+import { requireCaller } from '../users/users';
 import { buildInviteEmail } from './inviteEmail';
 import { getInviteRef } from './inviteRef';
 

@@ -2,9 +2,9 @@ import { AppError, MATCH_TIMEOUT_MS, type EndpointRequest } from '@poppet/core';
 import { Timestamp } from 'firebase-admin/firestore';
 import { writeInBatches } from '../../database/batches';
 import { retryOnConflict } from '../../database/writeConflicts';
-import { requireCaller, type User } from '../accounts/users';
 import type { ServiceContext } from '../context';
 import { notifyUser } from '../notifications/notifyUser';
+import { requireCaller, type User } from '../users/users';
 import { orderCandidates } from './orderCandidates';
 import { pairUsers } from './pairUsers';
 

@@ -1,10 +1,10 @@
 import { getPairId } from '@poppet/core';
 import type { Database } from '../../database/database';
 import { retryOnConflict } from '../../database/writeConflicts';
-import { findActiveUser, type User } from '../accounts/users';
 import type { ServiceContext } from '../context';
 import { openConversation } from '../conversations/lifecycle';
-import { getBlockStatus } from '../safety/blockStatus';
+import { getBlockStatus } from '../users/blockStatus';
+import { findActiveUser, type User } from '../users/users';
 
 type PairingResult =
   | { status: 'paired'; members: [User, User] }

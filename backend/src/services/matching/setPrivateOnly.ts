@@ -2,9 +2,9 @@ import type { EndpointRequest } from '@poppet/core';
 import { writeInBatches } from '../../database/batches';
 import type { Database } from '../../database/database';
 import { retryOnConflict } from '../../database/writeConflicts';
-import { requireCaller } from '../accounts/users';
 import type { ServiceContext } from '../context';
 import { getClosedFields } from '../conversations/lifecycle';
+import { requireCaller } from '../users/users';
 import { leaveMatchQueue } from './matchQueue';
 
 function closeMatches(database: Database, userId: string): Promise<void> {

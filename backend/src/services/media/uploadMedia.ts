@@ -1,7 +1,7 @@
 import { VOICE_MIME_TYPE } from '@poppet/core';
-import { requireCaller } from '../accounts/users';
 import type { ServiceContext } from '../context';
 import { consumeQuota } from '../quotas';
+import { requireCaller } from '../users/users';
 import { createMediaId } from './mediaIds';
 import { validatePhoto } from './photoValidation';
 import { validateVoice } from './voiceValidation';

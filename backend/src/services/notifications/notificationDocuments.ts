@@ -1,8 +1,8 @@
 import { getPairId, type NotificationDocument, type NotificationType } from '@poppet/core';
 import type { Timestamp } from 'firebase-admin/firestore';
 import type { Database } from '../../database/database';
-import { getLimitedProfile, type User } from '../accounts/users';
 import type { ServiceContext } from '../context';
+import { getLimitedProfile, type User } from '../users/users';
 
 interface NotificationKey {
   type: NotificationType;

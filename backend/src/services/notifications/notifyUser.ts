@@ -1,7 +1,7 @@
 import { NOTIFICATION_TEMPLATES } from '@poppet/core';
-import { findActiveUser, type User } from '../accounts/users';
 import type { ServiceContext } from '../context';
-import { getBlockRef } from '../safety/blockStatus';
+import { getBlockRef } from '../users/blockStatus';
+import { findActiveUser, type User } from '../users/users';
 import { buildNotification, getNotificationRef } from './notificationDocuments';
 import { sendPush } from './sendPush';
 

@@ -9,8 +9,8 @@ import type { Database } from '../../database/database';
 import type { StoredUser } from '../../database/documents';
 import { getHashedId } from '../../database/hashedId';
 import { retryOnConflict } from '../../database/writeConflicts';
-import { requireCaller } from '../accounts/users';
 import type { ServiceContext } from '../context';
+import { requireCaller } from '../users/users';
 
 type UserSnapshot = DocumentSnapshot<StoredUser>;
 

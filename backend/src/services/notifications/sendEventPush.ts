@@ -9,9 +9,9 @@ import {
 import type { Timestamp } from 'firebase-admin/firestore';
 import type { Database } from '../../database/database';
 import type { StoredConversation, StoredEvent } from '../../database/documents';
-import { findActiveUser, requireCaller, type User } from '../accounts/users';
 import type { ServiceContext } from '../context';
-import { hasBlocked } from '../safety/blockStatus';
+import { hasBlocked } from '../users/blockStatus';
+import { findActiveUser, requireCaller, type User } from '../users/users';
 import { sendPush } from './sendPush';
 
 interface ConversationEvent {

@@ -1,8 +1,8 @@
 import { getPushDevices, type PushContent, type PushDevice } from '@poppet/core';
 import { AggregateField } from 'firebase-admin/firestore';
 import type { Database } from '../../database/database';
-import type { User } from '../accounts/users';
 import type { ServiceContext } from '../context';
+import type { User } from '../users/users';
 import { unregisterPushToken } from './pushTokens';
 
 async function countUnreadEvents(database: Database, userId: string): Promise<number> {

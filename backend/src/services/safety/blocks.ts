@@ -1,10 +1,10 @@
 import type { EndpointRequest } from '@poppet/core';
 import { deleteQueryResults } from '../../database/batches';
 import { commitUnlessDuplicate } from '../../database/writeConflicts';
-import { copyProfileToPartner } from '../accounts/profileCopies';
-import { getLimitedProfile, requireCaller, requireTargetUser } from '../accounts/users';
 import type { ServiceContext } from '../context';
-import { getBlockRef } from './blockStatus';
+import { copyProfileToPartner } from '../profiles/profileCopies';
+import { getBlockRef } from '../users/blockStatus';
+import { getLimitedProfile, requireCaller, requireTargetUser } from '../users/users';
 
 /** Changes no document that the blocked user can read. */
 export async function blockUser(

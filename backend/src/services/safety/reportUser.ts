@@ -1,9 +1,9 @@
 import { getPairId, type EndpointRequest } from '@poppet/core';
 import type { AbuseReportDocument } from '../../database/documents';
-import { getLimitedProfile, requireTargetUser } from '../accounts/users';
 import { getCalendarDay } from '../calendarDays';
 import type { ServiceContext } from '../context';
 import { consumeQuotaInTransaction } from '../quotas';
+import { getLimitedProfile, requireTargetUser } from '../users/users';
 import { blockUser } from './blocks';
 
 const REPORTED_EVENT_COUNT = 50;

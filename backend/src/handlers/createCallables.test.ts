@@ -2,7 +2,7 @@ import { DEFAULT_AVATAR } from '@poppet/core';
 import { createAuthUser, createUser } from '../testing/fixtures';
 import { getDocument, getDocuments } from '../testing/storedData';
 import { advanceTime, context, START_TIME_MS } from '../testing/testContext';
-import { createCallables } from './callables';
+import { createCallables } from './createCallables';
 
 const callables = createCallables(() => context);
 const ENDPOINT_NAMES = Object.keys(callables);
@@ -18,10 +18,10 @@ it('lets a signed-out client call only the public endpoints', async () => {
   const publicNames = ENDPOINT_NAMES.filter(
     (_name, index) => results[index].reason?.details.code !== 'unauthenticated',
   );
-  expect(publicNames).toEqual([
+  expect(publicNames.sort()).toEqual([
     'checkDisplayName',
-    'releasePushToken',
     'getAccountStatus',
+    'releasePushToken',
     'reportError',
   ]);
 });

@@ -1,7 +1,7 @@
 import type { EndpointRequest, EndpointResponse } from '@poppet/core';
 import type { ServiceContext } from '../context';
+import { requireCaller } from '../users/users';
 import { isNameAvailable, parseDisplayName, reserveName } from './nameReservations';
-import { requireCaller } from './users';
 
 /** `userId` is null before sign-up. The name that a user already has is available to them. */
 export async function checkDisplayName(

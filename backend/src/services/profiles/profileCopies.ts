@@ -6,8 +6,8 @@ import type { Database } from '../../database/database';
 import type { StoredUser } from '../../database/documents';
 import { withUpdateTime } from '../../database/updateTime';
 import type { ServiceContext } from '../context';
-import { anonymizeConversations } from './deleteUserData';
-import { findActiveUser, getLimitedProfile } from './users';
+import { anonymizeConversations } from '../conversations/anonymizeConversations';
+import { findActiveUser, getLimitedProfile } from '../users/users';
 
 async function findProfile(database: Database, userId: string) {
   const user = findActiveUser(await database.users.doc(userId).get());

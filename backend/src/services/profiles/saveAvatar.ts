@@ -1,7 +1,7 @@
 import { AppError, listWornSlots, type Avatar, type EndpointRequest } from '@poppet/core';
 import { assertItemsOwned, requireItem } from '../catalog/ownership';
 import type { ServiceContext } from '../context';
-import { requireCaller } from './users';
+import { requireCaller } from '../users/users';
 
 function requireWornItems(avatar: Avatar) {
   return listWornSlots(avatar).map(({ slot, itemId }) => {

@@ -1,0 +1,20 @@
+import type { EconomyEndpoints } from '@poppet/core';
+import { z } from 'zod';
+import { claimDailyReward } from '../../services/coins/claimDailyReward';
+import { purchaseItem } from '../../services/coins/purchaseItem';
+import { consumeGift, sendGift } from '../../services/gifts/gifts';
+import type { CallableDefinitions } from './callableDefinition';
+import { eventReference, identifier, timeZone, userId } from './fieldSchemas';
+
+export const ECONOMY_CALLABLES: CallableDefinitions<EconomyEndpoints> = {
+  purchase: {
+    schema: z.object({ itemId: identifier, requestId: identifier }),
+    service: purchaseItem,
+  },
+  sendGift: {
+    schema: eventReference.extend({ itemId: identifier, giftTo: userId }),
+    service: sendGift,
+  },
+  consumeGift: { schema: eventReference.extend({ itemId: identifier }), service: consumeGift },
+  dailyLogin: { schema: z.object({ timeZone }), service: claimDailyReward },
+};

@@ -1,0 +1,12 @@
+import type { EventKey } from '../documents/event';
+import type { Endpoint, EventReceipt } from './endpoint';
+
+export interface EconomyEndpoints {
+  purchase: Endpoint<{ itemId: string; requestId: string }, { coins: number }>;
+  sendGift: Endpoint<EventKey & { itemId: string; giftTo: string }, EventReceipt>;
+  consumeGift: Endpoint<EventKey & { itemId: string }, EventReceipt>;
+  dailyLogin: Endpoint<
+    { timeZone: string },
+    { awardedCoins: number; day: string; nextRewardAt: number }
+  >;
+}

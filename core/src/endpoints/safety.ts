@@ -1,0 +1,8 @@
+import type { ReportReason } from '../documents/people';
+import type { Endpoint, UserReference } from './endpoint';
+
+export interface SafetyEndpoints {
+  blockUser: Endpoint<UserReference>;
+  unblockUser: Endpoint<UserReference>;
+  reportUser: Endpoint<UserReference & { reason: ReportReason }>;
+}
