@@ -26,7 +26,7 @@ export interface AuthUser {
   isEmailVerified: boolean;
 }
 
-interface Credentials {
+export interface Credentials {
   email: string;
   password: string;
 }

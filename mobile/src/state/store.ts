@@ -19,6 +19,7 @@ import { notificationsSlice } from './notifications/notificationsSlice';
 import { attemptsSlice } from './outbox/attemptsSlice';
 import { outboxSlice } from './outbox/outboxSlice';
 import { purchaseRequestsSlice } from './ownership/purchaseRequestsSlice';
+import { requestApi } from './requests/requestApi';
 import { rewardsSlice } from './rewards/rewardsSlice';
 import { sessionSlice } from './session/sessionSlice';
 import { listenerErrorsSlice } from './sync/listenerErrorsSlice';
@@ -48,6 +49,7 @@ const rootReducer = combineSlices(
   purchaseRequestsSlice,
   readMarksSlice,
   recentsSlice,
+  requestApi,
   rewardsSlice,
   sessionSlice,
   timelinesSlice,
@@ -59,6 +61,7 @@ export type SessionServices = Pick<
   AppServices,
   | 'firebaseClient'
   | 'errorReporter'
+  | 'contactsService'
   | 'mediaStore'
   | 'fileStore'
   | 'pushService'
@@ -85,18 +88,36 @@ export type StartListening = TypedStartListening<RootState, AppDispatch, StoreDe
 export type EffectApi = ListenerEffectAPI<RootState, AppDispatch, StoreDependencies>;
 export type AppStore = ReturnType<typeof createAppStore>['store'];
 
+// The default delays a request's result until the next frame, and no frame runs in the background.
+const AUTO_BATCH = { type: 'tick' } as const;
+
 export function createAppStore(preloadedState: Partial<RootState>, extra: StoreDependencies) {
   const listeners = createListenerMiddleware<RootState, AppDispatch, StoreDependencies>({ extra });
   const store = configureStore({
     reducer: rootReducer,
     preloadedState,
+    enhancers: getDefaultEnhancers => getDefaultEnhancers({ autoBatch: AUTO_BATCH }),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: extra },
         // Both checks walk the whole state on each keystroke of a debug build.
         immutableCheck: false,
         serializableCheck: false,
-      }).prepend(listeners.middleware),
+      })
+        .prepend(listeners.middleware)
+        .concat(requestApi.middleware),
   });
   return { store, listeners };
+}
+
+/** The store of the signed-out screens, which only make requests. */
+export function createSignedOutStore(services: SessionServices) {
+  return configureStore({
+    reducer: combineSlices(requestApi, sessionSlice),
+    enhancers: getDefaultEnhancers => getDefaultEnhancers({ autoBatch: AUTO_BATCH }),
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({ thunk: { extraArgument: services }, serializableCheck: false }).concat(
+        requestApi.middleware,
+      ),
+  });
 }

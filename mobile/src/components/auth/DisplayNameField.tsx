@@ -1,9 +1,10 @@
 import { findDisplayNameError, normalizeDisplayName } from '@poppet/core';
+import { skipToken } from '@reduxjs/toolkit/query';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useDebouncedQuery } from '../../hooks/useDebouncedQuery';
-import { useServices } from '../../hooks/useServices';
+import { useDebouncedText } from '../../hooks/useDebouncedText';
+import { useCheckDisplayNameQuery } from '../../state/account/accountRequests';
 import { ERROR_TEXT } from '../../text/errorText';
 import { colors, sizes } from '../../theme/tokens';
 import { FormField, type FormFieldProps } from '../common/forms/FormField';
@@ -17,15 +18,16 @@ function validateDisplayName(displayName: string): string | undefined {
 export function DisplayNameField<Values extends FieldValues>(
   props: Omit<FormFieldProps<Values>, 'label'>,
 ) {
-  const { firebaseClient } = useServices();
   const typedName: string = useWatch({ control: props.control, name: props.name });
   const validName =
     findDisplayNameError(typedName) === null ? normalizeDisplayName(typedName) : null;
-  const availabilityQuery = useDebouncedQuery(validName, displayName =>
-    firebaseClient.callEndpoint('checkDisplayName', { displayName }),
+  const displayName = useDebouncedText(validName);
+  const { currentData, isError } = useCheckDisplayNameQuery(
+    displayName === null ? skipToken : { displayName },
   );
-  const isAvailable = availabilityQuery.status === 'ready' && availabilityQuery.data.isAvailable;
-  const isTaken = availabilityQuery.status === 'ready' && !availabilityQuery.data.isAvailable;
+  const isChecking = validName !== null && !currentData && !isError;
+  const isAvailable = currentData?.isAvailable === true;
+  const isTaken = currentData?.isAvailable === false;
 
   return (
     <FormField
@@ -38,9 +40,7 @@ export function DisplayNameField<Values extends FieldValues>(
       errorText={isTaken ? ERROR_TEXT.display_name_taken : undefined}
       accessory={
         <View style={styles.accessory}>
-          {availabilityQuery.status === 'loading' && (
-            <ActivityIndicator color={colors.textSecondary} />
-          )}
+          {isChecking && <ActivityIndicator color={colors.textSecondary} />}
           {isAvailable && <CircleCheck size={sizes.icon} color={colors.successColor} />}
         </View>
       }

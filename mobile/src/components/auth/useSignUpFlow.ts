@@ -1,7 +1,10 @@
 import { createContext, useState } from 'react';
-import { useServices } from '../../hooks/useServices';
-import { createProfile, type ProfileValues } from './profileForm';
-import { requireValidNames } from './requireValidNames';
+import {
+  useCheckProfileNamesMutation,
+  useCreateProfileMutation,
+  useSignUpMutation,
+  type ProfileValues,
+} from '../../state/account/accountRequests';
 
 export interface SignUpValues extends ProfileValues {
   email: string;
@@ -20,17 +23,19 @@ export const SignUpContext = createContext<SignUpFlow | null>(null);
 SignUpContext.displayName = 'SignUpContext';
 
 export function useSignUpFlow(): SignUpFlow {
-  const { firebaseClient } = useServices();
+  const [checkProfileNames] = useCheckProfileNamesMutation();
+  const [createAccount] = useSignUpMutation();
+  const [createProfile] = useCreateProfileMutation();
   const [isRunning, setIsRunning] = useState(false);
   const [draft, setDraft] = useState<SignUpFlow['draft']>(null);
 
   async function signUp({ email, password, ...values }: SignUpValues) {
-    await requireValidNames(firebaseClient, values);
+    await checkProfileNames(values).unwrap();
     setIsRunning(true);
     try {
-      const { userId } = await firebaseClient.auth.signUp({ email, password });
+      const { userId } = await createAccount({ email, password }).unwrap();
       setDraft({ userId, values });
-      await createProfile(firebaseClient, values);
+      await createProfile(values).unwrap();
     } finally {
       setIsRunning(false);
     }

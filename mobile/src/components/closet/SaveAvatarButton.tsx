@@ -1,10 +1,10 @@
 import type { Avatar } from '@poppet/core';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useCallEndpoint } from '../../hooks/useCallEndpoint';
 import { useServices } from '../../hooks/useServices';
 import { useTask } from '../../hooks/useTask';
 import { useToast } from '../../hooks/useToast';
+import { useSaveAvatarMutation } from '../../state/account/accountRequests';
 import { useAppSelector } from '../../state/hooks';
 import { selectOwnedItemIds } from '../../state/ownership/ownershipSelectors';
 import { selectLoadStatus } from '../../state/sync/loadStatus';
@@ -16,7 +16,7 @@ import type { Editor } from './useAvatarEditor';
 
 export function SaveAvatarButton({ editor }: { editor: Editor }) {
   const { avatar, undoStack, saveStatus, dispatch } = editor;
-  const callEndpoint = useCallEndpoint();
+  const [saveAvatar] = useSaveAvatarMutation();
   const { hapticsService } = useServices();
   const { showError } = useToast();
   const ownedItemIds = useAppSelector(selectOwnedItemIds);
@@ -29,7 +29,7 @@ export function SaveAvatarButton({ editor }: { editor: Editor }) {
   const saveTask = useTask(
     async ({ slots, colors }: Avatar) => {
       dispatch({ type: 'saveStarted' });
-      await callEndpoint('saveAvatar', { avatar: { slots, colors } });
+      await saveAvatar({ avatar: { slots, colors } }).unwrap();
       hapticsService.playHaptic('success');
       dispatch({ type: 'saveSucceeded' });
     },

@@ -1,20 +1,20 @@
+import { getErrorCode } from '@poppet/core';
 import { StyleSheet, View } from 'react-native';
-import { useCallEndpoint } from '../../hooks/useCallEndpoint';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useDebouncedQuery } from '../../hooks/useDebouncedQuery';
+import { useGetFriendProfileQuery } from '../../state/friends/friendRequests';
 import { formatElapsedTime, formatFullDate } from '../../text/timeText';
 import { colors, radii, spacing, typography } from '../../theme/tokens';
 import { RetryRow } from '../common/states/RetryRow';
 import { Skeleton, SkeletonBlock } from '../common/states/Skeleton';
 import { AppText } from '../common/typography/AppText';
 
-function Fact({ label, value }: { label: string; value: string | null }) {
+function Fact({ label, value }: { label: string; value: string | undefined }) {
   return (
     <View accessible style={styles.fact}>
       <AppText variant="caption" color="textSecondary">
         {label}
       </AppText>
-      {value === null ? (
+      {value === undefined ? (
         <Skeleton style={styles.skeleton}>
           <SkeletonBlock width="60%" height={13} />
         </Skeleton>
@@ -26,17 +26,15 @@ function Fact({ label, value }: { label: string; value: string | null }) {
 }
 
 export function FriendFacts({ userId }: { userId: string }) {
-  const callEndpoint = useCallEndpoint();
   const currentTime = useCurrentTime();
-  const query = useDebouncedQuery(userId, () => callEndpoint('getFriendProfile', { userId }));
+  const { currentData: facts, isError, error, refetch } = useGetFriendProfileQuery({ userId });
 
-  if (query.status === 'error') {
+  if (isError) {
     return (
-      <RetryRow title="Couldn't load details" errorCode={query.errorCode} onRetry={query.retry} />
+      <RetryRow title="Couldn't load details" errorCode={getErrorCode(error)} onRetry={refetch} />
     );
   }
 
-  const facts = query.status === 'ready' ? query.data : null;
   return (
     <View style={styles.row}>
       <Fact

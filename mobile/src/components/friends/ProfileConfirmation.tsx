@@ -1,5 +1,9 @@
-import { useCallEndpoint } from '../../hooks/useCallEndpoint';
 import { useTask } from '../../hooks/useTask';
+import {
+  useBlockUserMutation,
+  useLeaveMatchMutation,
+  useRemoveFriendMutation,
+} from '../../state/friends/friendRequests';
 import { AvatarHead } from '../avatar/AvatarHead';
 import { ConfirmButtons } from '../common/controls/ConfirmButtons';
 import { SheetMessage } from '../common/sheets/SheetMessage';
@@ -11,10 +15,18 @@ export function ProfileConfirmation({
   onComplete,
   onCancel,
 }: ProfileStepProps & { action: ConfirmedAction }) {
-  const callEndpoint = useCallEndpoint();
+  const { userId, conversationId } = person;
+  const [removeFriend] = useRemoveFriendMutation();
+  const [leaveMatch] = useLeaveMatchMutation();
+  const [blockUser] = useBlockUserMutation();
+  const requestByAction = {
+    remove: () => removeFriend({ userId }),
+    leave: () => leaveMatch({ conversationId }),
+    block: () => blockUser({ userId }),
+  };
   const confirmation = getConfirmation(action, person);
   const task = useTask(async () => {
-    await confirmation.sendRequest(callEndpoint);
+    await requestByAction[action]().unwrap();
     onComplete(confirmation.successText);
   });
 

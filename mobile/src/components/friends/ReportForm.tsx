@@ -1,8 +1,8 @@
 import { REPORT_REASONS, type ReportReason } from '@poppet/core';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCallEndpoint } from '../../hooks/useCallEndpoint';
 import { useTask } from '../../hooks/useTask';
+import { useReportUserMutation } from '../../state/friends/friendRequests';
 import { colors, radii } from '../../theme/tokens';
 import { ConfirmButtons } from '../common/controls/ConfirmButtons';
 import { SheetMessage } from '../common/sheets/SheetMessage';
@@ -22,10 +22,10 @@ export function ReportForm({
   onComplete,
   onCancel,
 }: ProfileStepProps) {
-  const callEndpoint = useCallEndpoint();
+  const [reportUser] = useReportUserMutation();
   const [selectedReason, setSelectedReason] = useState<ReportReason | null>(null);
   const reportTask = useTask(async (reason: ReportReason) => {
-    await callEndpoint('reportUser', { userId, reason });
+    await reportUser({ userId, reason }).unwrap();
     onComplete(`Thanks for telling us. ${profile.displayName} is blocked.`);
   });
 

@@ -1,6 +1,7 @@
-import { MIN_SEARCH_LENGTH } from '@poppet/core';
-import { useCallEndpoint } from '../../hooks/useCallEndpoint';
-import { useDebouncedQuery } from '../../hooks/useDebouncedQuery';
+import { getErrorCode, MIN_SEARCH_LENGTH } from '@poppet/core';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useDebouncedText } from '../../hooks/useDebouncedText';
+import { useSearchUsersQuery } from '../../state/friends/friendRequests';
 import { useAppSelector } from '../../state/hooks';
 import { selectOwnEmail } from '../../state/user/userSelectors';
 import { ScreenList } from '../common/layout/ScreenList';
@@ -19,24 +20,24 @@ const HINTS = {
 };
 
 export function UserSearchResults({ typedText }: { typedText: string }) {
-  const callEndpoint = useCallEndpoint();
   const input = parseUserSearchInput(typedText, useAppSelector(selectOwnEmail));
   const isSearchable = 'searchText' in input;
-  const query = useDebouncedQuery(isSearchable ? input.searchText : null, searchText =>
-    callEndpoint('searchUsers', { searchText }),
+  const searchText = useDebouncedText(isSearchable ? input.searchText : null);
+  const { currentData, isError, error, refetch } = useSearchUsersQuery(
+    searchText === null ? skipToken : { searchText },
   );
 
   if (!isSearchable) {
     return input.type === 'empty' ? <UserSearchIntro /> : <NoResults message={HINTS[input.type]} />;
   }
-  if (query.status === 'error') {
-    return <RetryRow title="Couldn't search" errorCode={query.errorCode} onRetry={query.retry} />;
+  if (!currentData && isError) {
+    return <RetryRow title="Couldn't search" errorCode={getErrorCode(error)} onRetry={refetch} />;
   }
-  if (query.status !== 'ready') return <RowsSkeleton rowCount={3} />;
+  if (!currentData) return <RowsSkeleton rowCount={3} />;
 
   return (
     <ScreenList
-      data={query.data.users}
+      data={currentData.users}
       keyExtractor={user => user.userId}
       renderItem={({ item }) => <UserRow userId={item.userId} profile={item} />}
       ListEmptyComponent={

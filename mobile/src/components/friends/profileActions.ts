@@ -1,4 +1,3 @@
-import type { FirebaseClient } from '../../api/firebaseClient';
 import type { Person } from '../../state/friends/friendSelectors';
 
 export type ProfilePerson = Omit<Person, 'requestedAt'>;
@@ -17,12 +16,11 @@ interface Confirmation {
   message: string;
   confirmLabel: string;
   successText: string;
-  sendRequest: (callEndpoint: FirebaseClient['callEndpoint']) => Promise<unknown>;
 }
 
 export function getConfirmation(
   action: ConfirmedAction,
-  { userId, conversationId, profile: { displayName } }: ProfilePerson,
+  { profile: { displayName } }: ProfilePerson,
 ): Confirmation {
   switch (action) {
     case 'remove':
@@ -31,7 +29,6 @@ export function getConfirmation(
         message: 'You both keep the chat, but it stays read-only until you are friends again.',
         confirmLabel: 'Remove friend',
         successText: `${displayName} was removed`,
-        sendRequest: callEndpoint => callEndpoint('removeFriend', { userId }),
       };
     case 'leave':
       return {
@@ -39,7 +36,6 @@ export function getConfirmation(
         message: `The chat becomes read-only, and you won't be matched with ${displayName} again.`,
         confirmLabel: 'Leave chat',
         successText: 'You left the chat',
-        sendRequest: callEndpoint => callEndpoint('leaveMatch', { conversationId }),
       };
     case 'block':
       return {
@@ -48,7 +44,6 @@ export function getConfirmation(
           "You won't see their messages or requests, and they won't be told. You can unblock them in Settings.",
         confirmLabel: 'Block',
         successText: `${displayName} is blocked`,
-        sendRequest: callEndpoint => callEndpoint('blockUser', { userId }),
       };
   }
 }

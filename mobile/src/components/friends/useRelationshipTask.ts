@@ -1,7 +1,7 @@
-import { useCallEndpoint } from '../../hooks/useCallEndpoint';
 import { useServices } from '../../hooks/useServices';
 import { useTask } from '../../hooks/useTask';
 import { useToast } from '../../hooks/useToast';
+import { friendApi } from '../../state/friends/friendRequests';
 
 const SUCCESS_TEXTS = {
   sendFriendRequest: (name: string) => `Request sent to ${name}`,
@@ -23,12 +23,12 @@ export function useRelationshipTask(
   endpoint: RelationshipEndpoint,
   { userId, displayName }: NamedUser,
 ) {
-  const callEndpoint = useCallEndpoint();
+  const [sendRequest] = friendApi.endpoints[endpoint].useMutation();
   const { hapticsService } = useServices();
   const { showSuccess } = useToast();
 
   return useTask(async () => {
-    await callEndpoint(endpoint, { userId });
+    await sendRequest({ userId }).unwrap();
     hapticsService.playHaptic('light');
     showSuccess(SUCCESS_TEXTS[endpoint](displayName));
   });

@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTask } from '../../hooks/useTask';
+import type { ContactEntry } from '../../state/friends/contactEntries';
 import { colors, radii } from '../../theme/tokens';
 import { Button } from '../common/controls/Button';
 import { Row } from '../common/rows/Row';
 import { AppText } from '../common/typography/AppText';
 import { UserRow } from '../friends/UserRow';
-import type { ContactEntry } from './contactEntries';
 import { InviteButton } from './InviteButton';
 import { useShareInviteLink } from './useShareInviteLink';
 

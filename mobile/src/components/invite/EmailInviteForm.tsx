@@ -1,21 +1,21 @@
 import { normalizeEmail } from '@poppet/core';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { useCallEndpoint } from '../../hooks/useCallEndpoint';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useToast } from '../../hooks/useToast';
+import { useSendInviteMutation } from '../../state/friends/friendRequests';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../common/controls/Button';
 import { EmailField } from '../common/forms/EmailField';
 
 export function EmailInviteForm() {
-  const callEndpoint = useCallEndpoint();
+  const [sendInvite] = useSendInviteMutation();
   const { showSuccess } = useToast();
   // The form stays on screen after a submit, so the next address is not validated as it is typed.
   const form = useForm({ defaultValues: { email: '' }, reValidateMode: 'onSubmit' });
   const { submit, isSubmitting, errorText } = useFormSubmit(form, async ({ email }) => {
     const target = normalizeEmail(email);
-    await callEndpoint('sendInvite', { channel: 'email', target });
+    await sendInvite({ channel: 'email', target }).unwrap();
     showSuccess(`Invite sent to ${target}`);
     form.setValue('email', '');
   });

@@ -1,18 +1,18 @@
 import Share2 from 'lucide-react-native/icons/share-2';
-import { useCallEndpoint } from '../../hooks/useCallEndpoint';
 import { useTask } from '../../hooks/useTask';
+import { useSendInviteMutation } from '../../state/friends/friendRequests';
 import { ignoreFailure } from '../../state/sync/failures';
 import { LinkRow } from '../common/rows/LinkRow';
 import { MenuGroup } from '../common/rows/MenuGroup';
 import { useShareInviteLink } from './useShareInviteLink';
 
 export function FacebookInviteRow() {
-  const callEndpoint = useCallEndpoint();
+  const [sendInvite] = useSendInviteMutation();
   const shareInviteLink = useShareInviteLink();
   const shareTask = useTask(async () => {
     await shareInviteLink();
     // The reward depends on the name that the invitee enters, and not on this record.
-    callEndpoint('sendInvite', { channel: 'facebook', target: '' }).catch(ignoreFailure);
+    sendInvite({ channel: 'facebook', target: '' }).unwrap().catch(ignoreFailure);
   });
 
   return (

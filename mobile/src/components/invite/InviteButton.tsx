@@ -1,8 +1,8 @@
 import { getErrorCode } from '@poppet/core';
 import Check from 'lucide-react-native/icons/check';
-import { useCallEndpoint } from '../../hooks/useCallEndpoint';
 import { useTask } from '../../hooks/useTask';
 import { useToast } from '../../hooks/useToast';
+import { useSendInviteMutation } from '../../state/friends/friendRequests';
 import { Button } from '../common/controls/Button';
 
 interface InviteButtonProps {
@@ -13,11 +13,11 @@ interface InviteButtonProps {
 }
 
 export function InviteButton({ channel, email, isInvited, onInvited }: InviteButtonProps) {
-  const callEndpoint = useCallEndpoint();
+  const [sendInvite] = useSendInviteMutation();
   const { showSuccess, showError } = useToast();
   const inviteTask = useTask(
     async () => {
-      await callEndpoint('sendInvite', { channel, target: email });
+      await sendInvite({ channel, target: email }).unwrap();
       showSuccess(`Invite sent to ${email}`);
       onInvited(email);
     },

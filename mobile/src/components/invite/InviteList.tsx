@@ -1,9 +1,9 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { filterContactEntries, type ContactEntry } from '../../state/friends/contactEntries';
 import { ScreenList } from '../common/layout/ScreenList';
 import { NoResults } from '../common/states/NoResults';
-import { filterContactEntries, type ContactEntry } from './contactEntries';
 import { ContactRow } from './ContactRow';
 
 /** Keeps the error text visible under the focused field. */

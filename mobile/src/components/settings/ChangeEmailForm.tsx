@@ -1,16 +1,16 @@
 import { normalizeEmail } from '@poppet/core';
 import { useForm } from 'react-hook-form';
+import { useChangeEmailMutation } from '../../state/account/accountRequests';
 import { useAppSelector } from '../../state/hooks';
 import { selectOwnEmail } from '../../state/user/userSelectors';
 import { Button } from '../common/controls/Button';
 import { EmailField } from '../common/forms/EmailField';
 import { FormError } from '../common/forms/FormError';
 import { PasswordField } from '../common/forms/PasswordField';
-import { useAuthRequests } from './useAuthRequests';
 import { usePasswordFormSubmit } from './usePasswordFormSubmit';
 
 export function ChangeEmailForm({ onLinkSent }: { onLinkSent: (newEmail: string) => void }) {
-  const { changeEmail } = useAuthRequests();
+  const [changeEmail] = useChangeEmailMutation();
   const currentEmail = useAppSelector(selectOwnEmail);
   const form = useForm({ defaultValues: { email: '', password: '' } });
   const { submit, isSubmitting, errorText } = usePasswordFormSubmit(
@@ -21,7 +21,7 @@ export function ChangeEmailForm({ onLinkSent }: { onLinkSent: (newEmail: string)
         form.setError('email', { message: "That's already your e-mail" });
         return;
       }
-      await changeEmail(newEmail, password);
+      await changeEmail({ newEmail, password }).unwrap();
       onLinkSent(newEmail);
     },
     { invalid_email: 'email', email_in_use: 'email', invalid_credentials: 'password' },

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import type { AuthUser } from '../../api/firebaseClient';
 import { useTask } from '../../hooks/useTask';
 import { useToast } from '../../hooks/useToast';
+import { useSendVerificationEmailMutation } from '../../state/account/accountRequests';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
 import { Button } from '../common/controls/Button';
 import { Row } from '../common/rows/Row';
-import { useAuthRequests } from './useAuthRequests';
 
 const VERIFIED_STATUS = {
   icon: BadgeCheck,
@@ -21,10 +21,10 @@ const UNVERIFIED_STATUS = {
 };
 
 export function EmailStatusCard({ authUser: { email, isEmailVerified } }: { authUser: AuthUser }) {
-  const { sendVerificationEmail } = useAuthRequests();
+  const [sendVerificationEmail] = useSendVerificationEmailMutation();
   const { showSuccess } = useToast();
   const sendTask = useTask(async () => {
-    await sendVerificationEmail();
+    await sendVerificationEmail().unwrap();
     showSuccess(`Link sent to ${email}`);
   });
   const { icon: Icon, color, text } = isEmailVerified ? VERIFIED_STATUS : UNVERIFIED_STATUS;

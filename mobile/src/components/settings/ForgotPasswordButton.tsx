@@ -1,16 +1,16 @@
-import { useServices } from '../../hooks/useServices';
 import { useTask } from '../../hooks/useTask';
 import { useToast } from '../../hooks/useToast';
+import { useSendPasswordResetMutation } from '../../state/account/accountRequests';
 import { useAppSelector } from '../../state/hooks';
 import { selectOwnEmail } from '../../state/user/userSelectors';
 import { Button } from '../common/controls/Button';
 
 export function ForgotPasswordButton() {
-  const { auth } = useServices().firebaseClient;
+  const [sendPasswordReset] = useSendPasswordResetMutation();
   const { showSuccess } = useToast();
   const email = useAppSelector(selectOwnEmail);
   const resetTask = useTask(async () => {
-    await auth.sendPasswordReset(email);
+    await sendPasswordReset(email).unwrap();
     showSuccess(`Reset link sent to ${email}`);
   });
 

@@ -3,8 +3,8 @@ import shieldImage from '@lobehub/fluent-emoji-3d/assets/1f6e1-fe0f.webp';
 import { MIN_MATCHING_AGE } from '@poppet/core';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
-import { useCallEndpoint } from '../../hooks/useCallEndpoint';
 import { useTask } from '../../hooks/useTask';
+import { useSetPrivateOnlyMutation } from '../../state/account/accountRequests';
 import { selectChats } from '../../state/chats/chatSelectors';
 import { useAppSelector } from '../../state/hooks';
 import type { RootState } from '../../state/store';
@@ -33,13 +33,13 @@ function selectHasActiveMatch(state: RootState): boolean {
 }
 
 export function PrivateOnlyRow() {
-  const callEndpoint = useCallEndpoint();
+  const [setPrivateOnly] = useSetPrivateOnlyMutation();
   const user = useAppSelector(selectUser);
   const hasActiveMatch = useAppSelector(selectHasActiveMatch);
   const [requestedValue, setRequestedValue] = useState(user.privateOnly);
   const [isConfirming, setIsConfirming] = useState(false);
   const saveTask = useTask(async (privateOnly: boolean) => {
-    await callEndpoint('setPrivateOnly', { privateOnly });
+    await setPrivateOnly({ privateOnly }).unwrap();
     setIsConfirming(false);
   });
 

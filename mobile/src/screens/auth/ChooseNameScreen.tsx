@@ -3,7 +3,6 @@ import { AuthIntro } from '../../components/auth/AuthIntro';
 import { DisplayNameField } from '../../components/auth/DisplayNameField';
 import { InviterField } from '../../components/auth/InviterField';
 import {
-  createProfile,
   EMPTY_PROFILE_VALUES,
   PROFILE_FIELD_BY_ERROR_CODE,
 } from '../../components/auth/profileForm';
@@ -14,13 +13,13 @@ import { FormError } from '../../components/common/forms/FormError';
 import { FormScreen } from '../../components/common/forms/FormScreen';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useRequiredContext } from '../../hooks/useRequiredContext';
-import { useServices } from '../../hooks/useServices';
+import { useCreateProfileMutation } from '../../state/account/accountRequests';
 import { useAppSelector } from '../../state/hooks';
 import { selectUserId } from '../../state/session/sessionSlice';
 
 /** Resumes a sign-up that created the Auth account but not the profile. */
 export function ChooseNameScreen() {
-  const { firebaseClient } = useServices();
+  const [createProfile] = useCreateProfileMutation();
   const userId = useAppSelector(selectUserId);
   const { draft } = useRequiredContext(SignUpContext);
   const form = useForm({
@@ -28,7 +27,7 @@ export function ChooseNameScreen() {
   });
   const { submit, isSubmitting, errorText } = useFormSubmit(
     form,
-    values => createProfile(firebaseClient, values),
+    values => createProfile(values).unwrap(),
     PROFILE_FIELD_BY_ERROR_CODE,
   );
 

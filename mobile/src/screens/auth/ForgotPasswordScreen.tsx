@@ -13,17 +13,17 @@ import { BackHeader } from '../../components/common/layout/BackHeader';
 import { Screen } from '../../components/common/layout/Screen';
 import { StateMessage } from '../../components/common/states/StateMessage';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
+import { useSendPasswordResetMutation } from '../../state/account/accountRequests';
 
 export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotPassword'>) {
-  const { auth } = useServices().firebaseClient;
+  const [sendPasswordReset] = useSendPasswordResetMutation();
   const [recipientEmail, setRecipientEmail] = useState<string | null>(null);
   const form = useForm({ defaultValues: { email: route.params.email } });
   const { submit, isSubmitting, errorText } = useFormSubmit(
     form,
     async ({ email }) => {
-      await auth.sendPasswordReset(email);
+      await sendPasswordReset(email).unwrap();
       setRecipientEmail(normalizeEmail(email));
     },
     { invalid_email: 'email' },

@@ -7,16 +7,20 @@ import { FormScreen } from '../../components/common/forms/FormScreen';
 import { PasswordField } from '../../components/common/forms/PasswordField';
 import { BackHeader } from '../../components/common/layout/BackHeader';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
+import { useSignInMutation } from '../../state/account/accountRequests';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
-  const { auth } = useServices().firebaseClient;
+  const [signIn] = useSignInMutation();
   const form = useForm({ defaultValues: { email: '', password: '' } });
-  const { submit, isSubmitting, errorText } = useFormSubmit(form, auth.signIn, {
-    invalid_email: 'email',
-    invalid_credentials: 'password',
-  });
+  const { submit, isSubmitting, errorText } = useFormSubmit(
+    form,
+    values => signIn(values).unwrap(),
+    {
+      invalid_email: 'email',
+      invalid_credentials: 'password',
+    },
+  );
 
   return (
     <FormScreen header={<BackHeader />}>

@@ -6,15 +6,15 @@ import { FormError } from '../../components/common/forms/FormError';
 import { FormScreen } from '../../components/common/forms/FormScreen';
 import { BackHeader } from '../../components/common/layout/BackHeader';
 import { FormIntro } from '../../components/settings/FormIntro';
-import { useCallEndpoint } from '../../hooks/useCallEndpoint';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/routes';
+import { useUpdateDisplayNameMutation } from '../../state/account/accountRequests';
 import { useAppSelector } from '../../state/hooks';
 import { selectOwnDisplayName } from '../../state/user/userSelectors';
 
 export function EditDisplayNameScreen({ navigation }: ScreenProps<'EditDisplayName'>) {
-  const callEndpoint = useCallEndpoint();
+  const [updateDisplayName] = useUpdateDisplayNameMutation();
   const { showSuccess } = useToast();
   const currentName = useAppSelector(selectOwnDisplayName);
   const form = useForm({ defaultValues: { displayName: currentName } });
@@ -23,7 +23,7 @@ export function EditDisplayNameScreen({ navigation }: ScreenProps<'EditDisplayNa
   const { submit, isSubmitting, errorText } = useFormSubmit(
     form,
     async ({ displayName }) => {
-      await callEndpoint('updateDisplayName', { displayName });
+      await updateDisplayName({ displayName }).unwrap();
       showSuccess('Name saved');
       if (navigation.isFocused()) navigation.goBack();
     },

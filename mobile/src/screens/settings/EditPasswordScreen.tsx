@@ -6,19 +6,19 @@ import { PasswordField } from '../../components/common/forms/PasswordField';
 import { BackHeader } from '../../components/common/layout/BackHeader';
 import { ForgotPasswordButton } from '../../components/settings/ForgotPasswordButton';
 import { FormIntro } from '../../components/settings/FormIntro';
-import { useAuthRequests } from '../../components/settings/useAuthRequests';
 import { usePasswordFormSubmit } from '../../components/settings/usePasswordFormSubmit';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/routes';
+import { useChangePasswordMutation } from '../../state/account/accountRequests';
 
 export function EditPasswordScreen({ navigation }: ScreenProps<'EditPassword'>) {
-  const { changePassword } = useAuthRequests();
+  const [changePassword] = useChangePasswordMutation();
   const { showSuccess } = useToast();
   const form = useForm({ defaultValues: { currentPassword: '', newPassword: '' } });
   const { submit, isSubmitting, errorText } = usePasswordFormSubmit(
     form,
     async ({ currentPassword, newPassword }) => {
-      await changePassword(newPassword, currentPassword);
+      await changePassword({ newPassword, currentPassword }).unwrap();
       showSuccess('Password changed');
       if (navigation.isFocused()) navigation.goBack();
     },

@@ -1,3 +1,4 @@
+import { requestApi } from '../requests/requestApi';
 import {
   selectAuthUser,
   selectIsActive,
@@ -11,13 +12,21 @@ import { matchChangeToTrue } from '../sync/predicates';
 import { selectIsActiveWithProfile } from '../user/userSelectors';
 import { selectHasProfile, selectUser, userReceived } from '../user/userSlice';
 
+const RESUME_TRIGGERS = [
+  { selectFlag: selectIsOnline, refetchQueries: requestApi.internalActions.onOnline },
+  { selectFlag: selectIsForeground, refetchQueries: requestApi.internalActions.onFocus },
+];
+
 export function addAccountListeners(startListening: StartListening): void {
-  for (const selectFlag of [selectIsOnline, selectIsForeground]) {
+  for (const { selectFlag, refetchQueries } of RESUME_TRIGGERS) {
     startListening({
       predicate: matchChangeToTrue(selectFlag),
-      effect: (_action, { dispatch, extra }) => {
-        extra.firebaseClient.reconnect().catch(ignoreFailure);
+      effect: async (_action, { dispatch, extra }) => {
+        const reconnection = extra.firebaseClient.reconnect().catch(ignoreFailure);
         dispatch(loadingRetried());
+        // Firestore fails a query that starts while it reconnects.
+        await reconnection;
+        dispatch(refetchQueries());
       },
     });
   }

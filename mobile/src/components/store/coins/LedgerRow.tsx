@@ -2,12 +2,12 @@ import { DEFAULT_AVATAR, findItem } from '@poppet/core';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOwnAvatar } from '../../../hooks/useOwnAvatar';
+import type { LedgerEntry } from '../../../state/rewards/ledgerRequests';
 import { formatClockTime, formatShortDate } from '../../../text/timeText';
 import { Row } from '../../common/rows/Row';
 import { AppText } from '../../common/typography/AppText';
 import { ItemArt } from '../ItemArt';
 import { RewardRow } from './RewardRow';
-import type { LedgerEntry } from './useCoinLedger';
 
 const ART_SIZE = 48;
 

@@ -1,6 +1,6 @@
 import { isValidEmail, normalizeEmail, normalizeSearchText, type FoundUser } from '@poppet/core';
 import type { DeviceContact } from '../../services/deviceServices';
-import type { ContactLookups } from '../../state/friends/contactLookupsSlice';
+import type { ContactLookups } from './contactLookupsSlice';
 
 export interface Contact {
   name: string;
