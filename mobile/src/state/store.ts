@@ -88,15 +88,13 @@ export type StartListening = TypedStartListening<RootState, AppDispatch, StoreDe
 export type EffectApi = ListenerEffectAPI<RootState, AppDispatch, StoreDependencies>;
 export type AppStore = ReturnType<typeof createAppStore>['store'];
 
-// The default delays a request's result until the next frame, and no frame runs in the background.
-const AUTO_BATCH = { type: 'tick' } as const;
-
 export function createAppStore(preloadedState: Partial<RootState>, extra: StoreDependencies) {
   const listeners = createListenerMiddleware<RootState, AppDispatch, StoreDependencies>({ extra });
   const store = configureStore({
     reducer: rootReducer,
     preloadedState,
-    enhancers: getDefaultEnhancers => getDefaultEnhancers({ autoBatch: AUTO_BATCH }),
+    // Batching delays a request's result until the next frame.
+    enhancers: getDefaultEnhancers => getDefaultEnhancers({ autoBatch: false }),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: extra },
@@ -114,7 +112,7 @@ export function createAppStore(preloadedState: Partial<RootState>, extra: StoreD
 export function createSignedOutStore(services: SessionServices) {
   return configureStore({
     reducer: combineSlices(requestApi, sessionSlice),
-    enhancers: getDefaultEnhancers => getDefaultEnhancers({ autoBatch: AUTO_BATCH }),
+    enhancers: getDefaultEnhancers => getDefaultEnhancers({ autoBatch: false }),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({ thunk: { extraArgument: services }, serializableCheck: false }).concat(
         requestApi.middleware,

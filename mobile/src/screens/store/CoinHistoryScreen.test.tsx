@@ -74,3 +74,18 @@ it('retries a page that failed', async () => {
   expect(getPage).toHaveBeenCalledTimes(3);
   expect(screen.queryByText("Couldn't load more")).toBeNull();
 });
+
+it('loads after a reconnect what failed offline', async () => {
+  const { backend, environment } = await renderScreen({ route: { name: 'CoinHistory' } });
+  backend.data.coinLedger.push(buildEntry({ delta: 7 }));
+  await act(async () => {
+    environment.setOnline(false);
+    backend.resumeListeners();
+    backend.updateUser({ coins: 107 });
+  });
+  expect(screen.getByText("Couldn't load your coin history")).toBeOnTheScreen();
+
+  await act(async () => environment.setOnline(true));
+
+  expect(screen.getByText('+7')).toBeOnTheScreen();
+});

@@ -7,7 +7,8 @@ export type LedgerEntry = WithId<CoinLedgerDocument>;
 
 export const { useGetCoinLedgerInfiniteQuery } = requestApi.injectEndpoints({
   endpoints: build => ({
-    getCoinLedger: build.infiniteQuery<Page<LedgerEntry>, undefined, PageCursor | null>({
+    // `balance` is the cache key: a new balance means a new entry, so the ledger loads again.
+    getCoinLedger: build.infiniteQuery<Page<LedgerEntry>, { balance: number }, PageCursor | null>({
       infiniteQueryOptions: {
         initialPageParam: null,
         getNextPageParam: page => (page.hasOlder ? page.documents.at(-1) : undefined),

@@ -1,3 +1,5 @@
+import { selectCoinBalance } from '../../../state/rewards/coinSelectors';
+import { useAppSelector } from '../../../state/hooks';
 import { getErrorCode } from '@poppet/core';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useGetCoinLedgerInfiniteQuery } from '../../../state/rewards/ledgerRequests';
@@ -10,8 +12,9 @@ import { LedgerRow } from './LedgerRow';
 
 /** Has no empty state, because every ledger starts with the sign-up bonus. */
 export function LedgerList() {
+const balance = useAppSelector(selectCoinBalance);
   const { data, error, isFetching, hasNextPage, fetchNextPage, refetch } =
-    useGetCoinLedgerInfiniteQuery(undefined);
+    useGetCoinLedgerInfiniteQuery({ balance });
   const entries = data?.pages.flatMap(page => page.documents) ?? [];
   const errorCode = error && !isFetching ? getErrorCode(error) : null;
   const currentTime = useCurrentTime();
