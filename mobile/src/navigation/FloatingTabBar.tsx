@@ -5,11 +5,11 @@ import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Users from 'lucide-react-native/icons/users';
 import { StyleSheet, View } from 'react-native';
 import { BottomFade } from '../components/common/layout/BottomFade';
+import type { TabRoutes } from '../routing/routes';
 import { selectTotalUnreadCount } from '../state/chats/chatSelectors';
 import { selectIncomingRequests } from '../state/friends/friendSelectors';
 import { useAppSelector } from '../state/hooks';
 import { colors, radii, sizes, spacing } from '../theme/tokens';
-import type { TabRoutes } from './routes';
 import { TabButton } from './TabButton';
 
 const TAB_ICONS = { Chats: MessageCircle, Friends: Users, Store: ShoppingBag, Settings };

@@ -7,12 +7,12 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { NotificationPermissionGate } from '../components/notifications/NotificationPermissionGate';
 import { useNotificationTaps } from '../components/notifications/useNotificationTaps';
 import { DailyRewardSheet } from '../components/store/DailyRewardSheet';
+import type { TabRoutes } from '../routing/routes';
 import { FriendsScreen } from '../screens/friends/FriendsScreen';
 import { ChatsScreen } from '../screens/inbox/ChatsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { StoreScreen } from '../screens/store/StoreScreen';
 import { FloatingTabBar } from './FloatingTabBar';
-import type { TabRoutes } from './routes';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 

@@ -2,7 +2,7 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
-import type { StackRoutes } from './routes';
+import type { StackRoutes } from '../routing/routes';
 
 export const Stack = createNativeStackNavigator<StackRoutes>();
 

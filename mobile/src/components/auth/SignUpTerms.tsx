@@ -1,6 +1,6 @@
 import { MIN_SIGN_UP_AGE } from '@poppet/core';
 import { StyleSheet, View } from 'react-native';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routing/useAppNavigation';
 import { Button } from '../common/controls/Button';
 import { AppText } from '../common/typography/AppText';
 

@@ -2,7 +2,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Gift from 'lucide-react-native/icons/gift';
 import Shield from 'lucide-react-native/icons/shield';
 import { memo, useState } from 'react';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routing/useAppNavigation';
 import type { Chat } from '../../state/chats/chat';
 import { getMoodText } from '../../text/moodText';
 import { IconButton } from '../common/controls/IconButton';

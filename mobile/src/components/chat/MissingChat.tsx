@@ -1,7 +1,7 @@
 import speechBubbleImage from '@lobehub/fluent-emoji-3d/assets/1f4ac.webp';
 import { useEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routing/useAppNavigation';
 import { useAppSelector } from '../../state/hooks';
 import { selectLoadError } from '../../state/sync/loadStatus';
 import { radii } from '../../theme/tokens';

@@ -1,6 +1,6 @@
 import type { Avatar } from '@poppet/core';
 import { useReducer, useState, type Dispatch } from 'react';
-import type { StackRoutes } from '../../navigation/routes';
+import type { StackRoutes } from '../../routing/routes';
 import {
   createEditorState,
   reduceEditorState,

@@ -1,5 +1,5 @@
 import type { Avatar } from '@poppet/core';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routing/useAppNavigation';
 
 /** Opens the Store on top of the editor, which stays mounted and so keeps `unsavedAvatar`. */
 export function useOpenStore(unsavedAvatar: Avatar) {

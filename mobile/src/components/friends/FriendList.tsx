@@ -1,7 +1,7 @@
 import giftImage from '@lobehub/fluent-emoji-3d/assets/1f381.webp';
 import type { ListRenderItemInfo } from 'react-native';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routing/useAppNavigation';
 import {
   selectFriends,
   selectIncomingRequests,

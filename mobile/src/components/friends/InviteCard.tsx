@@ -3,7 +3,7 @@ import { INVITE_COINS } from '@poppet/core';
 import { Image } from 'expo-image';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routing/useAppNavigation';
 import { useAppSelector } from '../../state/hooks';
 import { selectHasInviteRewardsLeft } from '../../state/rewards/coinSelectors';
 import { colors, sizes, spacing } from '../../theme/tokens';

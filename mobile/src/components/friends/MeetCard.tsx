@@ -1,7 +1,7 @@
 import { IDLE_POSE, type Pose } from '@poppet/animation/engine/rig/pose';
 import { StyleSheet, View } from 'react-native';
 import { useOwnAvatar } from '../../hooks/useOwnAvatar';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routing/useAppNavigation';
 import { AvatarFigure } from '../avatar/AvatarFigure';
 import { Button } from '../common/controls/Button';
 import { AvatarBanner } from '../common/graphics/AvatarBanner';

@@ -1,6 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet } from 'react-native';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routing/useAppNavigation';
 import { colors, sizes, spacing } from '../../theme/tokens';
 import { Touchable } from '../common/controls/Touchable';
 import { AppText } from '../common/typography/AppText';

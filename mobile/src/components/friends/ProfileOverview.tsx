@@ -1,6 +1,6 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { StyleSheet, View } from 'react-native';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routing/useAppNavigation';
 import { selectChat } from '../../state/chats/chatSelectors';
 import { selectRelationship } from '../../state/friends/friendSelectors';
 import { useAppSelector } from '../../state/hooks';

@@ -2,7 +2,7 @@ import { getPairId } from '@poppet/core';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ComponentProps } from 'react';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routing/useAppNavigation';
 import { selectRelationship } from '../../state/friends/friendSelectors';
 import { useAppSelector } from '../../state/hooks';
 import { selectUserId } from '../../state/session/sessionSlice';

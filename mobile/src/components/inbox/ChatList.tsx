@@ -1,7 +1,7 @@
 import { matchesSearchText } from '@poppet/core';
 import { useState } from 'react';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useIsTabCovered } from '../../navigation/useIsTabCovered';
+import { useIsTabCovered } from '../../routing/useIsTabCovered';
 import { selectInboxEntries } from '../../state/chats/chatSelectors';
 import { useAppSelector } from '../../state/hooks';
 import { SearchField } from '../common/forms/SearchField';

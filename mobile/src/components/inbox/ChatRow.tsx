@@ -1,7 +1,7 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routing/useAppNavigation';
 import type { InboxEntry } from '../../state/chats/inboxEntry';
 import { formatElapsedTime } from '../../text/timeText';
 import { colors, spacing } from '../../theme/tokens';

@@ -2,7 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { StyleSheet } from 'react-native';
 import { useOwnAvatar } from '../../hooks/useOwnAvatar';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routing/useAppNavigation';
 import { useAppSelector } from '../../state/hooks';
 import { selectUnreadNotificationIds } from '../../state/notifications/notificationSelectors';
 import { spacing } from '../../theme/tokens';

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useOwnAvatar } from '../../hooks/useOwnAvatar';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routing/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectOwnedItemIds } from '../../state/ownership/ownershipSelectors';
 import { selectOwnMood } from '../../state/user/userSelectors';

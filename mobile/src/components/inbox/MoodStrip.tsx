@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routing/useAppNavigation';
 import { selectFriends } from '../../state/friends/friendSelectors';
 import { useAppSelector } from '../../state/hooks';
 import { spacing } from '../../theme/tokens';

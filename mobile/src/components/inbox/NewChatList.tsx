@@ -1,6 +1,6 @@
 import speechBubbleImage from '@lobehub/fluent-emoji-3d/assets/1f4ac.webp';
 import { matchesSearchText } from '@poppet/core';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routing/useAppNavigation';
 import { selectFriends } from '../../state/friends/friendSelectors';
 import { useAppSelector } from '../../state/hooks';
 import { Button } from '../common/controls/Button';

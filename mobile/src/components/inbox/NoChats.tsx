@@ -1,6 +1,6 @@
 import letterImage from '@lobehub/fluent-emoji-3d/assets/1f48c.webp';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routing/useAppNavigation';
 import { Button } from '../common/controls/Button';
 import { EmptyState } from '../common/states/EmptyState';
 

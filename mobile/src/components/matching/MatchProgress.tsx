@@ -1,5 +1,5 @@
 import hourglassImage from '@lobehub/fluent-emoji-3d/assets/23f3.webp';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routing/useAppNavigation';
 import { Button } from '../common/controls/Button';
 import { EmptyState } from '../common/states/EmptyState';
 import { ErrorState } from '../common/states/ErrorState';

@@ -2,7 +2,7 @@ import bellImage from '@lobehub/fluent-emoji-3d/assets/1f514.webp';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routing/useAppNavigation';
 import { useAppSelector, useAppStore } from '../../state/hooks';
 import {
   selectNotifications,

@@ -1,7 +1,7 @@
 import type { NotificationTarget } from '@poppet/core';
 import { CommonActions } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routing/useAppNavigation';
 import { getRoutesToChat } from './routesToChat';
 
 /** Returns a function that opens the screen of a notification. The caller is a stack screen. */

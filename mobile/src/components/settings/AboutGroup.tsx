@@ -1,7 +1,7 @@
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routing/useAppNavigation';
 import { LinkRow } from '../common/rows/LinkRow';
 import { MenuGroup } from '../common/rows/MenuGroup';
 import { SupportRow } from './SupportRow';

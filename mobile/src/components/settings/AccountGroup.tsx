@@ -1,7 +1,7 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routing/useAppNavigation';
 import { useAppSelector } from '../../state/hooks';
 import { selectAuthUser } from '../../state/session/sessionSlice';
 import { selectOwnDisplayName, selectOwnEmail } from '../../state/user/userSelectors';

@@ -1,7 +1,7 @@
 import Shirt from 'lucide-react-native/icons/shirt';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import { useOwnAvatar } from '../../hooks/useOwnAvatar';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routing/useAppNavigation';
 import { useAppSelector } from '../../state/hooks';
 import { selectOwnDisplayName } from '../../state/user/userSelectors';
 import { Button } from '../common/controls/Button';

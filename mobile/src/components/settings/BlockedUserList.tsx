@@ -1,6 +1,6 @@
 import doveImage from '@lobehub/fluent-emoji-3d/assets/1f54a-fe0f.webp';
 import { StyleSheet } from 'react-native';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routing/useAppNavigation';
 import { selectBlocks } from '../../state/friends/blockSelectors';
 import { useAppSelector } from '../../state/hooks';
 import { formatFullDate } from '../../text/timeText';

@@ -1,5 +1,5 @@
 import Ban from 'lucide-react-native/icons/ban';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routing/useAppNavigation';
 import { selectBlocks } from '../../state/friends/blockSelectors';
 import { useAppSelector } from '../../state/hooks';
 import { LinkRow } from '../common/rows/LinkRow';

@@ -3,7 +3,7 @@ import { matchesSearchText } from '@poppet/core';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useState } from 'react';
 import { FlatList } from 'react-native';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routing/useAppNavigation';
 import type { Chat } from '../../state/chats/chat';
 import { selectChats } from '../../state/chats/chatSelectors';
 import { useAppSelector } from '../../state/hooks';

@@ -1,7 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import Gift from 'lucide-react-native/icons/gift';
 import Search from 'lucide-react-native/icons/search';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routing/useAppNavigation';
 import { IconButton } from '../common/controls/IconButton';
 import { BackHeader } from '../common/layout/BackHeader';
 import { Header } from '../common/layout/Header';

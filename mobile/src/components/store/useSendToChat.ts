@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { useTask } from '../../hooks/useTask';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routing/useAppNavigation';
 import type { Chat } from '../../state/chats/chat';
 import { selectChat } from '../../state/chats/chatSelectors';
 import { sendItem, type ItemContent } from '../../state/composer/sendThunks';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routing/useAppNavigation';
 
 /** The screen under the Store, where a purchased item is used. */
 export type StoreOrigin =

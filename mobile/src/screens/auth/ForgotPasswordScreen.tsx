@@ -13,7 +13,7 @@ import { BackHeader } from '../../components/common/layout/BackHeader';
 import { Screen } from '../../components/common/layout/Screen';
 import { StateMessage } from '../../components/common/states/StateMessage';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routing/routes';
 import { useSendPasswordResetMutation } from '../../state/account/accountRequests';
 
 export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotPassword'>) {

@@ -7,7 +7,7 @@ import { FormScreen } from '../../components/common/forms/FormScreen';
 import { PasswordField } from '../../components/common/forms/PasswordField';
 import { BackHeader } from '../../components/common/layout/BackHeader';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routing/routes';
 import { useSignInMutation } from '../../state/account/accountRequests';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {

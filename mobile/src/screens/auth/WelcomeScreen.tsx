@@ -5,7 +5,7 @@ import { Button } from '../../components/common/controls/Button';
 import { Wordmark } from '../../components/common/graphics/Wordmark';
 import { AppText } from '../../components/common/typography/AppText';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routing/routes';
 import { spacing } from '../../theme/tokens';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {

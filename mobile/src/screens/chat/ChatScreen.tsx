@@ -4,7 +4,7 @@ import { Conversation } from '../../components/chat/Conversation';
 import { MissingChat } from '../../components/chat/MissingChat';
 import { BackHeader } from '../../components/common/layout/BackHeader';
 import { Screen } from '../../components/common/layout/Screen';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routing/routes';
 import { selectChat, selectIsChatBlocked } from '../../state/chats/chatSelectors';
 import { useAppSelector } from '../../state/hooks';
 

@@ -6,7 +6,7 @@ import { Header } from '../../components/common/layout/Header';
 import { Screen } from '../../components/common/layout/Screen';
 import { useServices } from '../../hooks/useServices';
 import { useTask } from '../../hooks/useTask';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routing/routes';
 
 export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewer'>) {
   const { uri } = route.params;

@@ -10,7 +10,7 @@ import { TimelineMessage } from '../../components/chat/timeline/TimelineMessage'
 import { useInputPanel } from '../../components/chat/useInputPanel';
 import { Button } from '../../components/common/controls/Button';
 import { Screen } from '../../components/common/layout/Screen';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routing/routes';
 
 export function PracticeScreen({ navigation }: ScreenProps<'Practice'>) {
   const { chat, player, events, handlers, addEvent, placeId, isNight, moodId } = usePracticeChat();

@@ -6,7 +6,7 @@ import { SetupSignOutButton } from '../../components/closet/SetupSignOutButton';
 import { useAvatarEditor } from '../../components/closet/useAvatarEditor';
 import { Header } from '../../components/common/layout/Header';
 import { Screen } from '../../components/common/layout/Screen';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routing/routes';
 
 /** The navigator replaces this screen when the user document has an avatar. */
 export function AvatarSetupScreen({ route }: ScreenProps<'AvatarSetup'>) {

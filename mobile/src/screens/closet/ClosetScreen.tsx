@@ -14,7 +14,7 @@ import { Screen } from '../../components/common/layout/Screen';
 import { BalanceButton } from '../../components/store/coins/BalanceButton';
 import { useOwnAvatar } from '../../hooks/useOwnAvatar';
 import { useToast } from '../../hooks/useToast';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routing/routes';
 
 export function ClosetScreen({ navigation, route }: ScreenProps<'Closet'>) {
   const savedAvatar = useOwnAvatar() ?? DEFAULT_AVATAR;

@@ -7,7 +7,7 @@ import { ConnectionPill } from '../../components/common/states/ConnectionPill';
 import { LoadBoundary } from '../../components/common/states/LoadBoundary';
 import { FriendList } from '../../components/friends/FriendList';
 import { FriendListSkeleton } from '../../components/friends/FriendListSkeleton';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routing/useAppNavigation';
 import { spacing } from '../../theme/tokens';
 
 export function FriendsScreen() {

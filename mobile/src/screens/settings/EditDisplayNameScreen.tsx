@@ -8,7 +8,7 @@ import { BackHeader } from '../../components/common/layout/BackHeader';
 import { FormIntro } from '../../components/settings/FormIntro';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useToast } from '../../hooks/useToast';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routing/routes';
 import { useUpdateDisplayNameMutation } from '../../state/account/accountRequests';
 import { useAppSelector } from '../../state/hooks';
 import { selectOwnDisplayName } from '../../state/user/userSelectors';

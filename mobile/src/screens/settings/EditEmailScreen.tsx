@@ -7,7 +7,7 @@ import { Screen } from '../../components/common/layout/Screen';
 import { EmptyState } from '../../components/common/states/EmptyState';
 import { ChangeEmailForm } from '../../components/settings/ChangeEmailForm';
 import { EmailStatusCard } from '../../components/settings/EmailStatusCard';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routing/routes';
 import { useAppSelector } from '../../state/hooks';
 import { selectAuthUser } from '../../state/session/sessionSlice';
 

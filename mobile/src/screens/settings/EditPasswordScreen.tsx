@@ -8,7 +8,7 @@ import { ForgotPasswordButton } from '../../components/settings/ForgotPasswordBu
 import { FormIntro } from '../../components/settings/FormIntro';
 import { usePasswordFormSubmit } from '../../components/settings/usePasswordFormSubmit';
 import { useToast } from '../../hooks/useToast';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routing/routes';
 import { useChangePasswordMutation } from '../../state/account/accountRequests';
 
 export function EditPasswordScreen({ navigation }: ScreenProps<'EditPassword'>) {

@@ -11,7 +11,7 @@ import { NotificationsGroup } from '../../components/settings/NotificationsGroup
 import { SafetyGroup } from '../../components/settings/SafetyGroup';
 import { ScrollPage } from '../../components/settings/ScrollPage';
 import { SignOutRow } from '../../components/settings/SignOutRow';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routing/useAppNavigation';
 
 export function SettingsScreen() {
   const navigation = useAppNavigation();

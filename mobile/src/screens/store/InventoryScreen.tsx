@@ -5,7 +5,7 @@ import { OwnershipBoundary } from '../../components/common/states/OwnershipBound
 import { ChatPickerSheet } from '../../components/store/ChatPickerSheet';
 import { InventoryGrid } from '../../components/store/inventory/InventoryGrid';
 import { useSendToChat } from '../../components/store/useSendToChat';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routing/routes';
 
 export function InventoryScreen({ route }: ScreenProps<'Inventory'>) {
   const { sendToChat, pickerProps } = useSendToChat(route.params?.conversationId);

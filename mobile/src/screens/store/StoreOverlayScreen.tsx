@@ -1,6 +1,6 @@
 import { StoreBody } from '../../components/store/StoreBody';
 import { useStoreOrigin } from '../../components/store/useStoreOrigin';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routing/routes';
 
 export function StoreOverlayScreen({ route }: ScreenProps<'StoreOverlay'>) {
   const { kind, itemId, unsavedAvatar } = route.params;

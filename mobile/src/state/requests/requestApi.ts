@@ -28,7 +28,10 @@ export function defineRequest<Result, Argument = void>(
   { worksOffline = false } = {},
 ) {
   return {
-    async queryFn(argument: Argument, { dispatch, getState, signal, extra }: BaseQueryApi): Promise<{ data: Result } | { error: unknown }> {
+    async queryFn(
+      argument: Argument,
+      { dispatch, getState, signal, extra }: BaseQueryApi,
+    ): Promise<{ data: Result } | { error: unknown }> {
       const context = { ...(extra as object), dispatch, getState, signal } as RequestContext;
       try {
         if (!worksOffline) requireConnection(context.getState());

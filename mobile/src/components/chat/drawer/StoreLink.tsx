@@ -1,6 +1,6 @@
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { StyleSheet } from 'react-native';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../../routing/useAppNavigation';
 import { Button } from '../../common/controls/Button';
 import type { DrawerKind } from './drawerItems';
 

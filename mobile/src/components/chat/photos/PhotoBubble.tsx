@@ -2,7 +2,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useServices } from '../../../hooks/useServices';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../../routing/useAppNavigation';
 import type { TimelineEvent } from '../../../state/timeline/timelineEvent';
 import { colors } from '../../../theme/tokens';
 import { Touchable } from '../../common/controls/Touchable';

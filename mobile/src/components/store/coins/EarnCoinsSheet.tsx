@@ -1,4 +1,4 @@
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../../routing/useAppNavigation';
 import { useAppSelector } from '../../../state/hooks';
 import { selectCoinBalance } from '../../../state/rewards/coinSelectors';
 import { Button } from '../../common/controls/Button';

@@ -1,7 +1,7 @@
-import { selectCoinBalance } from '../../../state/rewards/coinSelectors';
-import { useAppSelector } from '../../../state/hooks';
 import { getErrorCode } from '@poppet/core';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useAppSelector } from '../../../state/hooks';
+import { selectCoinBalance } from '../../../state/rewards/coinSelectors';
 import { useGetCoinLedgerInfiniteQuery } from '../../../state/rewards/ledgerRequests';
 import { ScreenList } from '../../common/layout/ScreenList';
 import { ErrorState } from '../../common/states/ErrorState';
@@ -12,7 +12,7 @@ import { LedgerRow } from './LedgerRow';
 
 /** Has no empty state, because every ledger starts with the sign-up bonus. */
 export function LedgerList() {
-const balance = useAppSelector(selectCoinBalance);
+  const balance = useAppSelector(selectCoinBalance);
   const { data, error, isFetching, hasNextPage, fetchNextPage, refetch } =
     useGetCoinLedgerInfiniteQuery({ balance });
   const entries = data?.pages.flatMap(page => page.documents) ?? [];

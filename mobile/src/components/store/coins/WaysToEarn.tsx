@@ -6,7 +6,7 @@ import {
   STREAK_EVENT_COUNT,
 } from '@poppet/core';
 import { useOwnAvatar } from '../../../hooks/useOwnAvatar';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../../routing/useAppNavigation';
 import { useAppSelector } from '../../../state/hooks';
 import {
   selectRemainingEventCount,

@@ -1,7 +1,7 @@
 import giftImage from '@lobehub/fluent-emoji-3d/assets/1f381.webp';
 import { StyleSheet } from 'react-native';
 import { useBottomPadding } from '../../../hooks/useBottomPadding';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../../routing/useAppNavigation';
 import { useAppSelector } from '../../../state/hooks';
 import { selectInventory } from '../../../state/ownership/ownershipSelectors';
 import { spacing } from '../../../theme/tokens';

@@ -1,7 +1,7 @@
 import type { CatalogItem } from '@poppet/core';
 import { useTask } from '../../../hooks/useTask';
 import { useToast } from '../../../hooks/useToast';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../../routing/useAppNavigation';
 import { selectChat } from '../../../state/chats/chatSelectors';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { setOwnMood } from '../../../state/user/userThunks';
