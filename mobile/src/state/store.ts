@@ -93,8 +93,6 @@ export function createAppStore(preloadedState: Partial<RootState>, extra: StoreD
   const store = configureStore({
     reducer: rootReducer,
     preloadedState,
-    // Batching delays a request's result until the next frame.
-    enhancers: getDefaultEnhancers => getDefaultEnhancers({ autoBatch: false }),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: extra },
@@ -104,6 +102,8 @@ export function createAppStore(preloadedState: Partial<RootState>, extra: StoreD
       })
         .prepend(listeners.middleware)
         .concat(requestApi.middleware),
+    // Batching delays a request's result until the next frame.
+    enhancers: getDefaultEnhancers => getDefaultEnhancers({ autoBatch: false }),
   });
   return { store, listeners };
 }
@@ -112,10 +112,10 @@ export function createAppStore(preloadedState: Partial<RootState>, extra: StoreD
 export function createSignedOutStore(services: SessionServices) {
   return configureStore({
     reducer: combineSlices(requestApi, sessionSlice),
-    enhancers: getDefaultEnhancers => getDefaultEnhancers({ autoBatch: false }),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({ thunk: { extraArgument: services }, serializableCheck: false }).concat(
         requestApi.middleware,
       ),
+    enhancers: getDefaultEnhancers => getDefaultEnhancers({ autoBatch: false }),
   });
 }
