@@ -1,7 +1,7 @@
-import type { Avatar } from '@poppet/core';
+import { defineAvatar } from '@poppet/core';
 
 export const SAMPLE_AVATARS = {
-  ruby: {
+  ruby: defineAvatar({
     slots: {
       skin: 'skin_peach',
       eyes: 'eyes_lashes',
@@ -11,12 +11,10 @@ export const SAMPLE_AVATARS = {
       top: 'top_hoodie',
       bottom: 'bottom_jeans',
       headwear: 'headwear_bow',
-      facialHair: null,
-      glasses: null,
     },
     colors: { hair: 'ginger', eyes: 'green', top: 'violet', bottom: 'charcoal' },
-  },
-  theo: {
+  }),
+  theo: defineAvatar({
     slots: {
       skin: 'skin_chestnut',
       eyes: 'eyes_round',
@@ -25,13 +23,10 @@ export const SAMPLE_AVATARS = {
       hair: 'hair_curls',
       top: 'top_star_tee',
       bottom: 'bottom_shorts',
-      headwear: null,
-      facialHair: null,
-      glasses: null,
     },
     colors: { hair: 'black', eyes: 'brown', top: 'yellow', bottom: 'denim' },
-  },
-  mika: {
+  }),
+  mika: defineAvatar({
     slots: {
       skin: 'skin_ivory',
       eyes: 'eyes_lashes',
@@ -40,13 +35,10 @@ export const SAMPLE_AVATARS = {
       hair: 'hair_buns',
       top: 'top_striped_sweater',
       bottom: 'bottom_pleated_skirt',
-      headwear: null,
-      facialHair: null,
-      glasses: null,
     },
     colors: { hair: 'pink', eyes: 'violet', top: 'mint', bottom: 'violet' },
-  },
-  noor: {
+  }),
+  noor: defineAvatar({
     slots: {
       skin: 'skin_bronze',
       eyes: 'eyes_lashes',
@@ -56,12 +48,11 @@ export const SAMPLE_AVATARS = {
       top: 'top_striped_sweater',
       bottom: 'bottom_jeans',
       headwear: 'headwear_beanie',
-      facialHair: null,
       glasses: 'glasses_round',
     },
     colors: { hair: 'black', eyes: 'brown', top: 'denim', bottom: 'white' },
-  },
-  sam: {
+  }),
+  sam: defineAvatar({
     slots: {
       skin: 'skin_honey',
       eyes: 'eyes_bold',
@@ -70,10 +61,8 @@ export const SAMPLE_AVATARS = {
       hair: 'hair_quiff',
       top: 'top_hoodie',
       bottom: 'bottom_jeans',
-      headwear: null,
       facialHair: 'facial_hair_beard',
-      glasses: null,
     },
     colors: { hair: 'brown', eyes: 'blue', top: 'coral', bottom: 'denim' },
-  },
-} satisfies Record<string, Avatar>;
+  }),
+};

@@ -1,8 +1,8 @@
-import type { Avatar } from '@poppet/core';
+import { defineAvatar } from '@poppet/core';
 
 export const MASCOT_NAME = 'Pip';
 
-export const MASCOT_AVATAR: Avatar = {
+export const MASCOT_AVATAR = defineAvatar({
   slots: {
     skin: 'skin_honey',
     eyes: 'eyes_round',
@@ -11,9 +11,7 @@ export const MASCOT_AVATAR: Avatar = {
     hair: 'hair_quiff',
     top: 'top_star_tee',
     bottom: 'bottom_shorts',
-    headwear: null,
-    facialHair: null,
     glasses: 'glasses_round',
   },
   colors: { hair: 'purple', eyes: 'violet', top: 'coral', bottom: 'denim' },
-};
+});

@@ -1,6 +1,6 @@
 import { createRandomAvatars } from '@poppet/animation/content/closet/createRandomAvatar';
 import { EXPRESSIONS, HAND_SHAPES, type Pose } from '@poppet/animation/engine/rig/pose';
-import { AVATAR_COLOR_IDS, AVATAR_SLOTS, ITEMS_BY_KIND, type Avatar } from '@poppet/core';
+import { AVATAR_COLOR_IDS, AVATAR_SLOTS, ITEMS_BY_KIND, wearItem, type Avatar } from '@poppet/core';
 import fc from 'fast-check';
 import { SAMPLE_AVATARS } from '../sampleAvatars';
 import { SHEET_POSES } from './avatarSheetPoses';
@@ -38,9 +38,7 @@ const SLOT_AXES = AVATAR_SLOTS.map((slot): [string, Variant[]] => [
   slot,
   ITEMS_BY_KIND.closet
     .filter(item => item.slot === slot)
-    .map(({ id }) =>
-      varyAvatar(id, avatar => ({ ...avatar, slots: { ...avatar.slots, [slot]: id } })),
-    ),
+    .map(({ id }) => varyAvatar(id, avatar => wearItem(avatar, slot, id))),
 ]);
 
 const COLOR_AXES = Object.entries(AVATAR_COLOR_IDS).map(([slot, colorIds]): [string, Variant[]] => [

@@ -3,7 +3,7 @@
 // VIEW is `figure`, `portrait`, `face`, or a slot, which gives the crop of its Closet tiles.
 // The environment variable SEED selects the avatars of the `random` axis.
 import { parseArgs } from 'node:util';
-import { AVATAR_SLOTS, DEFAULT_AVATAR } from '@poppet/core';
+import { AVATAR_SLOTS, DEFAULT_AVATAR, listSlotItemIds } from '@poppet/core';
 import { renderSvg } from '@poppet/animation/engine/shapes/renderSvg';
 import type { Bounds, Shape } from '@poppet/animation/engine/shapes/shape';
 import { drawClosetItem } from '@poppet/animation/content/closet/drawClosetItem';
@@ -53,7 +53,7 @@ function drawSubject({ avatar, pose }: Subject): StillDrawing {
   if (options.view === 'face') return { ...drawFigure(avatar, pose), bounds: FACE_BOUNDS };
   const slot = AVATAR_SLOTS.find(candidate => candidate === options.view);
   if (!slot) throw new Error(`view ${options.view} is not figure, portrait, face or a slot`);
-  return drawClosetItem(avatar, slot, avatar.slots[slot]);
+  return drawClosetItem(avatar, slot, listSlotItemIds(avatar, slot)[0] ?? null);
 }
 
 /** Covers the corners of a square drawing, as the round frame of AvatarHead does. */

@@ -1,4 +1,4 @@
-import type { Avatar } from '@poppet/core';
+import { defineAvatar, type Avatar } from '@poppet/core';
 import { SAMPLE_AVATARS } from '../sampleAvatars';
 
 export interface DemoAccount {
@@ -51,7 +51,7 @@ export const DEMO_ACCOUNTS: DemoAccount[] = [
   {
     userId: 'juno',
     displayName: 'Juno',
-    avatar: {
+    avatar: defineAvatar({
       slots: {
         ...SAMPLE_AVATARS.mika.slots,
         skin: 'skin_honey',
@@ -59,7 +59,7 @@ export const DEMO_ACCOUNTS: DemoAccount[] = [
         top: 'top_hoodie',
       },
       colors: { hair: 'teal', eyes: 'amber', top: 'orange', bottom: 'charcoal' },
-    },
+    }),
     mood: null,
     purchasedItemIds: [],
   },

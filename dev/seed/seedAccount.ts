@@ -5,14 +5,14 @@ import type { ServiceContext } from '@poppet/backend/src/services/context';
 import { saveAvatar } from '@poppet/backend/src/services/profiles/saveAvatar';
 import { findAuthUser } from '@poppet/backend/src/services/users/authUsers';
 import { setMood } from '@poppet/backend/src/services/users/moods';
-import { findItem } from '@poppet/core';
+import { findItem, listWornSlots } from '@poppet/core';
 import { backdateContext } from './backdatedContext';
 import { DEMO_PASSWORD, getDemoEmail, type DemoAccount } from './demoAccounts';
 
 const ACCOUNT_AGE_DAYS = 14;
 
 function getPaidItemIds({ avatar, purchasedItemIds }: DemoAccount): string[] {
-  const wornItems = Object.values(avatar.slots).map(findItem);
+  const wornItems = listWornSlots(avatar).map(({ itemId }) => findItem(itemId));
   return [...wornItems.flatMap(item => (item?.price ? [item.id] : [])), ...purchasedItemIds];
 }
 

@@ -9,14 +9,19 @@ import {
 import QuickLRU from 'quick-lru';
 import { findEntry, resolveEntry } from '../resolveEntry';
 import { BOTTOMS } from './bottoms/bottoms';
+import { applyEyeMakeup, applyLipstick, drawSkinMakeup } from './face/applyMakeup';
+import { EARWEAR } from './face/earwear';
+import { EYEBROWS } from './face/eyebrows';
 import { EYES } from './face/eyes';
+import { drawFaceDetails } from './face/faceDetails';
 import { FACIAL_HAIR } from './face/facialHair';
 import { GLASSES } from './face/glasses';
+import { MAKEUP } from './face/makeup';
 import { MOUTHS } from './face/mouths';
 import { NOSES } from './face/noses';
 import { HAIR_STYLES } from './hair/hairStyles';
 import { HEADWEAR } from './headwear/headwear';
-import { createPalette, getRamp, type Palette } from './palette';
+import { createPalette, findRamp, getRamp, type Palette } from './palette';
 import type { PartsById } from './partFormats';
 import { SKIN_RAMPS } from './ramps';
 import { TOPS } from './tops/tops';
@@ -25,6 +30,7 @@ const MAX_CACHED_PARTS = 64;
 const ANONYMOUS_SLOTS: AvatarSlots = {
   ...DEFAULT_AVATAR.slots,
   eyes: 'eyes_button',
+  eyebrows: 'eyebrows_short',
   hair: 'hair_bald',
 };
 const ANONYMOUS_PALETTE = createPalette({
@@ -45,6 +51,11 @@ function createAvatarPalette({ slots, colors }: Avatar): Palette {
     eyes: getRamp('eyes', colors.eyes),
     top: getRamp('top', colors.top),
     bottom: getRamp('bottom', colors.bottom),
+    facialHair: findRamp('facialHair', colors.facialHair),
+    headwear: findRamp('headwear', colors.headwear),
+    shoes: findRamp('shoes', colors.shoes),
+    glasses: findRamp('glasses', colors.glasses),
+    makeup: findRamp('makeup', colors.makeup),
   });
 }
 
@@ -73,19 +84,38 @@ export function createAvatarArt(avatar: Avatar | null) {
   }
 
   const top = getRequiredPart(TOPS, 'top');
+  const eyes = getRequiredPart(EYES, 'eyes');
+  const makeup = getOptionalPart(MAKEUP, 'makeup');
+  const facialHair = getOptionalPart(FACIAL_HAIR, 'facialHair');
+
   return {
     palette,
     hair: getRequiredPart(HAIR_STYLES, 'hair'),
-    eyes: getRequiredPart(EYES, 'eyes'),
+    eyes: applyEyeMakeup(eyes, makeup),
+    eyebrows: getRequiredPart(EYEBROWS, 'eyebrows'),
     nose: getRequiredPart(NOSES, 'nose'),
-    mouth: getRequiredPart(MOUTHS, 'mouth'),
+    mouth: applyLipstick(getRequiredPart(MOUTHS, 'mouth'), makeup),
     top,
     bottom: top.legwear ?? getRequiredPart(BOTTOMS, 'bottom'),
     headwear: getOptionalPart(HEADWEAR, 'headwear'),
-    facialHair: getOptionalPart(FACIAL_HAIR, 'facialHair'),
+    facialHair,
+    earwear: getOptionalPart(EARWEAR, 'earwear'),
+    /** Lies below the features, in face coordinates, and is the same in every expression. */
+    skinMarks: {
+      ...drawFaceDetails(slots.faceDetails, palette.skin, facialHair?.isBeard ?? false),
+      ...drawSkinMakeup(eyes, makeup),
+    },
     glasses: getOptionalPart(GLASSES, 'glasses'),
     /** Equal for two avatars whose faces are drawn the same. */
-    faceKey: [paletteKey, slots.eyes, slots.nose, slots.mouth, slots.facialHair].join(),
+    faceKey: [
+      paletteKey,
+      slots.eyes,
+      slots.eyebrows,
+      slots.makeup,
+      slots.nose,
+      slots.mouth,
+      slots.facialHair,
+    ].join(),
   };
 }
 

@@ -3,7 +3,7 @@ import QuickLRU from 'quick-lru';
 import type { AvatarLayer } from '../../engine/rig/avatarLayer';
 import type { ArmName, HandShape } from '../../engine/rig/pose';
 import type { BoneName } from '../../engine/rig/rig';
-import { listShapes } from '../../engine/shapes/namedShapes';
+import { listShapes, type NamedShapes } from '../../engine/shapes/namedShapes';
 import type { Shape } from '../../engine/shapes/shape';
 import { transformShapes } from '../../engine/shapes/transforms';
 import { createAvatarArt } from './avatarArt';
@@ -22,6 +22,11 @@ function centerOnHead(shapes: Shape[]): Shape[] {
   return shapes.length > 0 ? [transformShapes({ y: HEAD_CENTER_Y }, shapes)] : [];
 }
 
+function drawOnBothEars(part?: NamedShapes): Shape[] {
+  const shapes = listShapes(part);
+  return part ? [...shapes, transformShapes({ scaleX: -1 }, shapes)] : [];
+}
+
 function createStaticLayer(bone: BoneName, shapes: Shape[], name: string = bone): AvatarLayer {
   return { kind: 'static', name, bone, shapes };
 }
@@ -37,6 +42,8 @@ export function createAvatarLayers(avatar: Avatar | null): AvatarLayer[] {
   const { palette, top, bottom } = art;
   const hair = combineHairAndHeadwear(art);
   const head = listShapes(drawHead(palette.skin, hair.shadowPath), art.facialHair?.jaw);
+  const isHairCovered = art.headwear?.kind === 'hat' || art.headwear?.kind === 'wrap';
+  const earwearOverHair = isHairCovered ? [] : drawOnBothEars(art.earwear?.overHair);
   return [
     createStaticLayer('head', centerOnHead(hair.back), 'hairBack'),
     createStaticLayer('leadShin', listShapes(bottom.shin, bottom.hem)),
@@ -47,7 +54,8 @@ export function createAvatarLayers(avatar: Avatar | null): AvatarLayer[] {
     createStaticLayer('leadUpperArm', listShapes(top.upperArm)),
     createStaticLayer('torso', listShapes(top.torso)),
     createStaticLayer('rearUpperArm', listShapes(top.upperArm)),
-    createStaticLayer('head', centerOnHead(head)),
+    createStaticLayer('head', centerOnHead([...head, ...drawOnBothEars(art.earwear?.onEar)])),
+    createStaticLayer('face', centerOnHead(listShapes(art.skinMarks)), 'skinMarks'),
     {
       kind: 'face',
       name: 'face',
@@ -64,7 +72,7 @@ export function createAvatarLayers(avatar: Avatar | null): AvatarLayer[] {
       draw: expression => centerOnHead(drawBlink(art, expression)),
     },
     createStaticLayer('face', centerOnHead(listShapes(art.glasses)), 'glasses'),
-    createStaticLayer('head', centerOnHead(hair.front), 'hairFront'),
+    createStaticLayer('head', centerOnHead([...hair.front, ...earwearOverHair]), 'hairFront'),
     createHandLayer('leadHand', 'leadArm', palette.skin),
     createStaticLayer('leadForearm', listShapes(top.forearm)),
     createHandLayer('rearHand', 'rearArm', palette.skin),

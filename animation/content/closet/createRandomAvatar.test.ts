@@ -1,4 +1,4 @@
-import { findItem } from '@poppet/core';
+import { findItem, listWornSlots } from '@poppet/core';
 import fc from 'fast-check';
 import { createRandomAvatar, createRandomAvatars } from './createRandomAvatar';
 
@@ -8,15 +8,11 @@ const randomAvatars = fc
   .infiniteStream(fc.noBias(fc.integer({ min: 0, max: 999 })))
   .map(values => createRandomAvatar(() => values.next().value / 1000));
 
-function listEquippedItems({ slots }) {
-  return Object.entries(slots).filter(([, itemId]) => itemId !== null);
-}
-
 describe('createRandomAvatar', () => {
   it('fills each slot with a free item of that slot', () => {
     fc.assert(
       fc.property(randomAvatars, avatar => {
-        for (const [slot, itemId] of listEquippedItems(avatar)) {
+        for (const { slot, itemId } of listWornSlots(avatar)) {
           expect(findItem(itemId)).toMatchObject({ slot, price: 0 });
         }
       }),

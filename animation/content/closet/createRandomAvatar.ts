@@ -1,4 +1,10 @@
-import { DEFAULT_AVATAR, type Avatar, type AvatarSlot, type ColorSlot } from '@poppet/core';
+import {
+  DEFAULT_AVATAR,
+  defineAvatar,
+  type Avatar,
+  type AvatarSlot,
+  type ColorSlot,
+} from '@poppet/core';
 import { resolveEntry } from '../resolveEntry';
 import { SKIN_RAMPS } from './ramps';
 import {
@@ -58,7 +64,7 @@ export function createRandomAvatar(
   const isSuit = top === 'top_suit';
   const topColor = pickColorId('top', isSuit ? SUIT_COLORS : TOP_COLORS);
 
-  return {
+  return defineAvatar({
     slots: {
       skin,
       eyes: pickItemId('eyes'),
@@ -80,7 +86,7 @@ export function createRandomAvatar(
       top: topColor,
       bottom: isSuit ? topColor : pickColorId('bottom', listBottomColors(topColor)),
     },
-  };
+  });
 }
 
 /** Returns `count` random avatars that share as few items and colors as possible. */

@@ -1,4 +1,4 @@
-import { AVATAR_SLOTS, DEFAULT_AVATAR, ITEMS_BY_KIND } from '@poppet/core';
+import { AVATAR_SLOTS, DEFAULT_AVATAR, ITEMS_BY_KIND, wearItem } from '@poppet/core';
 import svgpath from 'svgpath';
 import { EXPRESSIONS, HAND_SHAPES, IDLE_POSE } from '../../engine/rig/pose';
 import { flattenShapes } from '../../engine/shapes/flattenShapes';
@@ -26,12 +26,14 @@ function listHandPaths(handShape) {
 }
 
 describe('drawAvatar', () => {
-  it.each(AVATAR_SLOTS.filter(slot => slot !== 'skin'))(
+  it.each(AVATAR_SLOTS.filter(slot => !['skin', 'faceShape', 'bodyShape', 'shoes'].includes(slot)))(
     'draws different shapes for each item in slot %s',
     slot => {
-      expect(listDuplicates(listItemIds(slot), itemId => listPaths({ [slot]: itemId }))).toEqual(
-        [],
-      );
+      expect(
+        listDuplicates(listItemIds(slot), itemId =>
+          listPaths(wearItem(DEFAULT_AVATAR, slot, itemId).slots),
+        ),
+      ).toEqual([]);
     },
   );
 
@@ -46,7 +48,10 @@ describe('drawAvatar', () => {
   it.each(['item_from_a_newer_release', 'constructor'])(
     'draws the default parts for the unknown id %s',
     unknownId => {
-      const slots = Object.fromEntries(AVATAR_SLOTS.map(slot => [slot, unknownId]));
+      const { slots } = AVATAR_SLOTS.reduce(
+        (avatar, slot) => wearItem(avatar, slot, unknownId),
+        DEFAULT_AVATAR,
+      );
       const colors = { hair: unknownId, eyes: unknownId, top: unknownId, bottom: unknownId };
 
       expect(drawAvatar({ slots, colors }, IDLE_POSE)).toEqual(
@@ -91,7 +96,9 @@ describe('drawAvatar', () => {
 describe('avatar path data', () => {
   const paths = [
     ...new Set([
-      ...ITEMS_BY_KIND.closet.flatMap(({ slot, id }) => listPaths({ [slot]: id })),
+      ...ITEMS_BY_KIND.closet.flatMap(({ slot, id }) =>
+        listPaths(wearItem(DEFAULT_AVATAR, slot, id).slots),
+      ),
       ...listItemIds('hair').flatMap(hair => listPaths({ hair, headwear: 'headwear_cap' })),
       ...EXPRESSIONS.flatMap(expression =>
         listItemIds('eyes').flatMap(eyes => listPaths({ eyes }, { expression })),

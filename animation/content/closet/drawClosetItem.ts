@@ -1,4 +1,4 @@
-import type { Avatar, AvatarSlot, OptionalSlot } from '@poppet/core';
+import { wearItem, type Avatar, type AvatarSlot, type OptionalSlot } from '@poppet/core';
 import { IDLE_POSE, type Pose } from '../../engine/rig/pose';
 import { poseLayers, UPPER_BODY_BONES } from '../../engine/rig/poseLayers';
 import type { BoneName } from '../../engine/rig/rig';
@@ -18,10 +18,35 @@ interface Crop {
 
 const HEAD_BOUNDS: Bounds = { x: 12, y: -2, width: 216, height: 216 };
 const LOWER_FACE_BOUNDS: Bounds = { x: 70, y: 78, width: 100, height: 100 };
+const FACE_CROP: Crop = {
+  bounds: { x: 58, y: 54, width: 124, height: 124 },
+  hiddenSlot: 'glasses',
+  isRound: true,
+};
+const TORSO_BONES: BoneName[] = [
+  'torso',
+  'leadUpperArm',
+  'leadForearm',
+  'leadHand',
+  'rearUpperArm',
+  'rearForearm',
+  'rearHand',
+];
+const LEG_BONES: BoneName[] = ['root', 'leadThigh', 'leadShin', 'rearThigh', 'rearShin'];
 
 export const CROPS_BY_SLOT: Record<AvatarSlot, Crop> = {
   skin: { bounds: HEAD_BOUNDS },
-  eyes: { bounds: { x: 58, y: 54, width: 124, height: 124 }, hiddenSlot: 'glasses', isRound: true },
+  faceShape: { bounds: HEAD_BOUNDS, hiddenSlot: 'facialHair' },
+  bodyShape: {
+    bounds: { x: 0, y: 120, width: 240, height: 240 },
+    bones: [...TORSO_BONES, ...LEG_BONES],
+  },
+  eyes: FACE_CROP,
+  eyebrows: FACE_CROP,
+  faceDetails: FACE_CROP,
+  makeup: FACE_CROP,
+  earwear: { bounds: HEAD_BOUNDS, hiddenSlot: 'headwear' },
+  shoes: { bounds: { x: 70, y: 280, width: 110, height: 80 }, bones: LEG_BONES },
   nose: { bounds: LOWER_FACE_BOUNDS, hiddenSlot: 'glasses', isRound: true },
   mouth: {
     bounds: LOWER_FACE_BOUNDS,
@@ -34,19 +59,11 @@ export const CROPS_BY_SLOT: Record<AvatarSlot, Crop> = {
   headwear: { bounds: { x: -5, y: -44, width: 250, height: 250 } },
   top: {
     bounds: { x: 42, y: 143, width: 156, height: 156 },
-    bones: [
-      'torso',
-      'leadUpperArm',
-      'leadForearm',
-      'leadHand',
-      'rearUpperArm',
-      'rearForearm',
-      'rearHand',
-    ],
+    bones: TORSO_BONES,
   },
   bottom: {
     bounds: { x: 52, y: 242, width: 136, height: 114 },
-    bones: ['root', 'leadThigh', 'leadShin', 'rearThigh', 'rearShin'],
+    bones: LEG_BONES,
   },
 };
 
@@ -64,8 +81,8 @@ export function drawClosetItem(
   itemId: string | null,
 ): StillDrawing {
   const { bounds, bones = UPPER_BODY_BONES, hiddenSlot } = CROPS_BY_SLOT[slot];
-  const slots = { ...avatar.slots, ...(hiddenSlot && { [hiddenSlot]: null }), [slot]: itemId };
-  const layers = createAvatarLayers({ ...avatar, slots }).filter(({ bone }) =>
+  const uncoveredAvatar = hiddenSlot ? wearItem(avatar, hiddenSlot, null) : avatar;
+  const layers = createAvatarLayers(wearItem(uncoveredAvatar, slot, itemId)).filter(({ bone }) =>
     bones.includes(bone),
   );
   return { shapes: poseLayers(layers, DISPLAY_POSE), bounds };

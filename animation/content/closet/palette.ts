@@ -1,8 +1,15 @@
-import { DEFAULT_AVATAR, type AvatarColors, type ColorSlot } from '@poppet/core';
+import { DEFAULT_AVATAR, type ColorId, type ColorSlot, type OptionalColorSlot } from '@poppet/core';
 import { colord } from 'colord';
 import type { Gradient, GradientStop } from '../../engine/shapes/shape';
-import { resolveEntry } from '../resolveEntry';
-import { CLOTHING_RAMPS, EYE_RAMPS, HAIR_RAMPS, type Ramp } from './ramps';
+import { findEntry, resolveEntry } from '../resolveEntry';
+import {
+  CLOTHING_RAMPS,
+  EYE_RAMPS,
+  FRAME_RAMPS,
+  HAIR_RAMPS,
+  MAKEUP_RAMPS,
+  type Ramp,
+} from './ramps';
 
 /** A ramp with gradients in drawing units, so that adjacent shapes join without a seam. */
 export interface Material extends Ramp {
@@ -21,7 +28,15 @@ export interface Palette {
   eyes: Ramp;
   top: Material;
   bottom: Material;
+  facialHair: Ramp;
+  // Undefined selects the item's own color.
+  headwear?: Ramp;
+  shoes?: Ramp;
+  glasses?: Ramp;
+  makeup?: Ramp;
 }
+
+type RequiredColorSlot = Exclude<ColorSlot, OptionalColorSlot>;
 
 /** The center of a surface's light tone, and the distance from it to the shade tone. */
 interface Lighting {
@@ -44,6 +59,11 @@ const RAMPS_BY_COLOR_SLOT: Record<ColorSlot, Record<string, Ramp>> = {
   eyes: EYE_RAMPS,
   top: CLOTHING_RAMPS,
   bottom: CLOTHING_RAMPS,
+  headwear: CLOTHING_RAMPS,
+  shoes: CLOTHING_RAMPS,
+  facialHair: HAIR_RAMPS,
+  glasses: FRAME_RAMPS,
+  makeup: MAKEUP_RAMPS,
 };
 
 function createStops({ light, base, shade }: Ramp, baseOffset = 0.55): GradientStop[] {
@@ -80,20 +100,24 @@ export function createTorsoMaterial(ramp: Ramp): Material {
   return createMaterial(ramp, TORSO_LIGHTING);
 }
 
-export function createPalette(ramps: Record<keyof Palette, Ramp>): Palette {
+export function createPalette(
+  ramps: Record<'skin' | RequiredColorSlot, Ramp> & Partial<Record<OptionalColorSlot, Ramp>>,
+): Palette {
   return {
+    ...ramps,
+    facialHair: ramps.facialHair ?? ramps.hair,
     skin: createMaterial(ramps.skin, HEAD_LIGHTING),
     hair: createMaterial(ramps.hair, HAIR_LIGHTING),
-    eyes: ramps.eyes,
     top: createTorsoMaterial(ramps.top),
     bottom: createMaterial(ramps.bottom, HIP_LIGHTING),
   };
 }
 
-export function getRamp(colorSlot: ColorSlot, colorId: AvatarColors[ColorSlot]): Ramp {
+export function getRamp(colorSlot: RequiredColorSlot, colorId: ColorId): Ramp {
   return resolveEntry(RAMPS_BY_COLOR_SLOT[colorSlot], colorId, DEFAULT_AVATAR.colors[colorSlot]);
 }
 
-export function getSwatchColor(colorSlot: ColorSlot, colorId: AvatarColors[ColorSlot]): string {
-  return getRamp(colorSlot, colorId).base;
+/** Returns undefined for null, and for a color that this release does not know. */
+export function findRamp(colorSlot: ColorSlot, colorId: ColorId | null): Ramp | undefined {
+  return findEntry(RAMPS_BY_COLOR_SLOT[colorSlot], colorId);
 }

@@ -42,7 +42,17 @@ export type HeadwearArt = { front: NamedShapes } &
     | { kind: 'wrap' }
   );
 
+/** Describes the right-hand ear; the other is its reflection. */
+export interface EarwearArt {
+  /** Hair and headwear cover it as they cover the ear. */
+  onEar: NamedShapes;
+  /** In front of the hair. A hat or a wrap hides it. */
+  overHair?: NamedShapes;
+}
+
 export interface FacialHairArt {
+  /** Set if it covers the chin and the lower cheeks. */
+  isBeard?: boolean;
   /** Fixed to the head, while the other shapes slide with the face. */
   jaw?: NamedShapes;
   behindMouth?: NamedShapes;

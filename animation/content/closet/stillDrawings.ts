@@ -1,4 +1,4 @@
-import { DEFAULT_AVATAR, type Avatar, type AvatarColors } from '@poppet/core';
+import { DEFAULT_AVATAR, HAIR_COLOR_FAMILIES, type Avatar, type AvatarColors } from '@poppet/core';
 import { IDLE_POSE, type Expression, type Pose } from '../../engine/rig/pose';
 import { poseLayers } from '../../engine/rig/poseLayers';
 import { GROUND_Y, PIVOTS } from '../../engine/rig/rig';
@@ -45,10 +45,22 @@ const BACKGROUNDS_BY_TOP_COLOR: Record<AvatarColors['top'], Gradient> = {
   sand: SKY,
   white: LILAC,
   charcoal: LILAC,
+  purple: PEACH,
+  lilac: MINT,
+  navy: SKY,
+  teal: PEACH,
+  forest: LEMON,
+  mustard: SKY,
+  red: SKY,
+  maroon: PEACH,
+  brown: MINT,
+  cream: SKY,
+  grey: MINT,
+  black: LILAC,
 };
 
 /** These would blend into a warm background. */
-const WARM_LIGHT_HAIR_COLORS: AvatarColors['hair'][] = ['blond', 'platinum'];
+const WARM_LIGHT_HAIR_COLORS: readonly AvatarColors['hair'][] = HAIR_COLOR_FAMILIES.blond;
 
 function getBackground({ hair, top }: AvatarColors): Gradient {
   const background = resolveEntry(BACKGROUNDS_BY_TOP_COLOR, top, DEFAULT_AVATAR.colors.top);

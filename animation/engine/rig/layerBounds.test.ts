@@ -1,4 +1,4 @@
-import { DEFAULT_AVATAR, ITEMS_BY_KIND } from '@poppet/core';
+import { DEFAULT_AVATAR, ITEMS_BY_KIND, wearItem } from '@poppet/core';
 import { createAvatarLayers } from '../../content/closet/avatarLayers';
 import { measureShapes } from '../shapes/measureShapes';
 import { FACE_BOUNDS, HAND_BOUNDS } from './layerBounds';
@@ -25,11 +25,7 @@ function drawVariants(avatar, kind, variants) {
 
 it('fits every expression of every face item in FACE_BOUNDS', () => {
   const shapes = FACE_ITEMS.flatMap(({ id, slot }) =>
-    drawVariants(
-      { ...DEFAULT_AVATAR, slots: { ...DEFAULT_AVATAR.slots, [slot]: id } },
-      'face',
-      EXPRESSIONS,
-    ),
+    drawVariants(wearItem(DEFAULT_AVATAR, slot, id), 'face', EXPRESSIONS),
   );
 
   expect(measureOverflow(shapes, FACE_BOUNDS)).toEqual({ left: 0, top: 0, right: 0, bottom: 0 });

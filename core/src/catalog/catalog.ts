@@ -13,14 +13,21 @@ import {
   type ItemKind,
   type ItemOfKind,
 } from './catalogItem';
+import { BODY_SHAPE_ITEMS } from './closet/bodyShapes';
 import { BOTTOM_ITEMS } from './closet/bottoms';
+import { EARWEAR_ITEMS } from './closet/earwear';
+import { EYEBROW_ITEMS } from './closet/eyebrows';
 import { EYE_ITEMS } from './closet/eyes';
+import { FACE_DETAIL_ITEMS } from './closet/faceDetails';
+import { FACE_SHAPE_ITEMS } from './closet/faceShapes';
 import { FACIAL_HAIR_ITEMS } from './closet/facialHair';
 import { GLASSES_ITEMS } from './closet/glasses';
 import { HAIR_ITEMS } from './closet/hair';
 import { HEADWEAR_ITEMS } from './closet/headwear';
+import { MAKEUP_ITEMS } from './closet/makeup';
 import { MOUTH_ITEMS } from './closet/mouths';
 import { NOSE_ITEMS } from './closet/noses';
+import { SHOE_ITEMS } from './closet/shoes';
 import { SKIN_ITEMS } from './closet/skin';
 import { TOP_ITEMS } from './closet/tops';
 import { CLOSET_PACKS } from './closetPacks';
@@ -48,6 +55,13 @@ const CLOSET_ENTRIES_BY_SLOT: Record<AvatarSlot, ClosetEntry[]> = {
   headwear: HEADWEAR_ITEMS,
   facialHair: FACIAL_HAIR_ITEMS,
   glasses: GLASSES_ITEMS,
+  faceShape: FACE_SHAPE_ITEMS,
+  bodyShape: BODY_SHAPE_ITEMS,
+  eyebrows: EYEBROW_ITEMS,
+  faceDetails: FACE_DETAIL_ITEMS,
+  makeup: MAKEUP_ITEMS,
+  earwear: EARWEAR_ITEMS,
+  shoes: SHOE_ITEMS,
 };
 
 export const ITEMS_BY_KIND: { [Kind in ItemKind]: ItemOfKind<Kind>[] } = {

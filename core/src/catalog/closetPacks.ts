@@ -15,8 +15,8 @@ export const CLOSET_PACKS: PackEntry[] = [
   {
     id: 'pack_black_tie',
     name: 'Black tie',
-    price: 130,
-    packItemIds: ['top_tuxedo', 'headwear_top_hat', 'facial_hair_handlebar'],
+    price: 110,
+    packItemIds: ['top_tuxedo', 'headwear_top_hat'],
   },
   {
     id: 'pack_vacation_wear',
@@ -27,8 +27,8 @@ export const CLOSET_PACKS: PackEntry[] = [
   {
     id: 'pack_punk_rock',
     name: 'Punk rock',
-    price: 110,
-    packItemIds: ['hair_mohawk', 'top_biker_jacket', 'bottom_ripped_jeans', 'eyes_winged'],
+    price: 105,
+    packItemIds: ['hair_mohawk', 'top_biker_jacket', 'bottom_ripped_jeans', 'makeup_smoky'],
   },
   {
     id: 'pack_sportswear',
@@ -39,32 +39,20 @@ export const CLOSET_PACKS: PackEntry[] = [
   {
     id: 'pack_retro_glam',
     name: 'Retro glam',
-    price: 135,
-    packItemIds: [
-      'hair_beehive',
-      'glasses_cat_eye',
-      'eyes_glam',
-      'mouth_lipstick',
-      'bottom_flares',
-    ],
+    price: 100,
+    packItemIds: ['hair_beehive', 'glasses_cat_eye', 'earwear_big_hoops', 'bottom_flares'],
   },
   {
     id: 'pack_sweetheart_style',
     name: 'Sweetheart style',
-    price: 125,
-    packItemIds: [
-      'top_heart_sweater',
-      'glasses_hearts',
-      'hair_pigtails',
-      'eyes_sparkle',
-      'bottom_tutu',
-    ],
+    price: 100,
+    packItemIds: ['top_heart_sweater', 'glasses_hearts', 'hair_pigtails', 'bottom_tutu'],
   },
   {
     id: 'pack_costume_box',
     name: 'Costume box',
-    price: 150,
-    packItemIds: ['headwear_pirate_hat', 'top_pirate_coat', 'headwear_wizard_hat', 'mouth_fangs'],
+    price: 130,
+    packItemIds: ['headwear_pirate_hat', 'top_pirate_coat', 'headwear_wizard_hat'],
   },
   {
     id: 'pack_astronaut_gear',

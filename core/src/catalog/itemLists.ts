@@ -1,3 +1,4 @@
+import { listSlotItemIds } from '../avatars/avatarEdits';
 import { AVATAR_SLOTS, type Avatar, type AvatarSlot } from '../documents/avatar';
 import { findItem } from './catalog';
 import type { CatalogItem } from './catalogItem';
@@ -14,10 +15,9 @@ export function listGrantedItems(item: CatalogItem, ownedItemIds: ReadonlySet<st
   );
 }
 
-/** Returns the slots of `avatar` that are not empty. Its user must own the item of each. */
-export function listWornSlots({ slots }: Avatar): { slot: AvatarSlot; itemId: string }[] {
-  return AVATAR_SLOTS.flatMap(slot => {
-    const itemId = slots[slot];
-    return itemId === null ? [] : [{ slot, itemId }];
-  });
+/** Returns each item that `avatar` wears, with its slot. Its user must own every one. */
+export function listWornSlots(avatar: Avatar): { slot: AvatarSlot; itemId: string }[] {
+  return AVATAR_SLOTS.flatMap(slot =>
+    listSlotItemIds(avatar, slot).map(itemId => ({ slot, itemId })),
+  );
 }

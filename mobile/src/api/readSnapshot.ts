@@ -1,18 +1,27 @@
+import { upgradeAvatar, type StoredAvatar } from '@poppet/core';
 import { Timestamp, type DocumentSnapshot } from 'firebase/firestore';
 import type { WithId } from './firebaseClient';
 
-function convertTimestamps(value: unknown): unknown {
+function convertValue(value: unknown): unknown {
   if (typeof value !== 'object' || value === null) return value;
   if (value instanceof Timestamp) return value.toMillis();
-  if (Array.isArray(value)) return value.map(convertTimestamps);
+  if (Array.isArray(value)) return value.map(convertValue);
   return Object.fromEntries(
-    Object.entries(value).map(([key, field]) => [key, convertTimestamps(field)]),
+    Object.entries(value).map(([key, field]) => [key, convertField(key, field)]),
   );
 }
 
-/** Returns the fields with times in milliseconds. The rules and the server guarantee the type. */
+function convertField(name: string, value: unknown): unknown {
+  const converted = convertValue(value);
+  return name === 'avatar' && converted ? upgradeAvatar(converted as StoredAvatar) : converted;
+}
+
+/**
+ * Returns the fields with times in milliseconds and avatars in the current format. The rules and
+ * the server guarantee the type.
+ */
 export function readDocument<Document>(snapshot: DocumentSnapshot): Document {
-  return convertTimestamps(snapshot.data({ serverTimestamps: 'estimate' })) as Document;
+  return convertValue(snapshot.data({ serverTimestamps: 'estimate' })) as Document;
 }
 
 export function readDocumentWithId<Document>(snapshot: DocumentSnapshot): WithId<Document> {

@@ -128,6 +128,9 @@ export function drawBlinkingEyes(
   return {
     ...(art.surround && { surroundCover: fillRoundedPath(art.surround.d, palette.skin.surface) }),
     cover: fillRoundedPath(coverPath, palette.skin.surface),
+    ...(art.lidTint && {
+      tint: { ...fillRoundedPath(coverPath, art.lidTint.color), opacity: art.lidTint.opacity },
+    }),
     ...drawClosedEyes(art, 'relaxed', sides, palette.skin),
   };
 }

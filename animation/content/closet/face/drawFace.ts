@@ -8,7 +8,6 @@ import { drawBlinkingEyes, drawEyes } from './drawEyes';
 import { drawMouth } from './drawMouth';
 import { FACE_STATES, type FaceState } from './expressions';
 import { EYE_CENTER } from './eyeGeometry';
-import { getBrowColor } from './faceColors';
 import { CHEEKS, drawCheeks, FACE_EFFECTS } from './faceEffects';
 import type { BrowState, FaceSide } from './faceFormats';
 import { MOUTH_SHAPES } from './mouthShapes';
@@ -20,12 +19,12 @@ function getBrowTransform({ lift, degrees }: BrowState, side: FaceSide) {
   return { x: side * EYE_CENTER.x, y: BROW_Y - lift, rotate: -side * degrees, scaleX: side };
 }
 
-function drawBrows({ eyes, palette }: AvatarArt, { brows, leadBrow = brows }: FaceState): Shape {
-  const path = repeatPath(eyes.browPath, [
+function drawBrows({ eyebrows }: AvatarArt, { brows, leadBrow = brows }: FaceState): Shape {
+  const path = repeatPath(eyebrows.path, [
     getBrowTransform(brows, -1),
     getBrowTransform(leadBrow, 1),
   ]);
-  return fillRoundedPath(path, getBrowColor(palette), 1.2);
+  return fillRoundedPath(path, eyebrows.color, 1.2);
 }
 
 function getSidesWithoutWink({ wink }: FaceState): FaceSide[] {

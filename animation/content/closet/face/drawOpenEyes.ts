@@ -54,6 +54,10 @@ export function drawOpenEyes(
     pupils: fillPath(joinPaths('pupilPath'), EYELINER),
     lidShadows: fillPath(joinPaths('shadowPath'), EYELINER, 0.16),
     glints: fillPath(joinPaths('glintPath'), WHITE),
-    liner: fillRoundedPath(joinPaths('linerPath') + joinPaths('lashesPath'), EYELINER, 0.5),
+    liner: fillRoundedPath(
+      joinPaths('linerPath') + joinPaths('lashesPath'),
+      art.linerColor ?? EYELINER,
+      0.5,
+    ),
   };
 }

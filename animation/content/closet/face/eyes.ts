@@ -5,16 +5,7 @@ import type { PartsById } from '../partFormats';
 import { INK } from '../ramps';
 import type { EyeArt } from './faceFormats';
 
-const BROWS = {
-  soft: 'M-10 -1.5Q1 -7.5 12 1Q1 -3 -10 0Z',
-  thin: 'M-10 -1Q2 -7.5 12 1Q2 -5.5 -10 -0.8Z',
-  arched: 'M-10 -2.5Q-2 -6 5 -6.5Q11 -5 14 0Q9 -4 5 -4.5Q-2 -4 -10 -1.5Z',
-  straight: 'M-10 -2.5Q2 -4.5 12 0Q2 -1.5 -10 -0.5Z',
-  thick: 'M-10 -3.5Q4 -8 13 1.5Q2 -1.5 -10 1Q-12 -1 -10 -3.5Z',
-  bushy: 'M-11 0.5Q-13 -3 -9 -4Q-1 -8 7 -5L6 -4Q13 -3 16 3Q2 -1 -11 0.5Z',
-  short: 'M-7 -2.5Q0 -6.5 7 -0.5Q0 -2.5 -7 -1Z',
-};
-const LASHES = {
+export const LASHES = {
   pair: 'M-2 -3Q2 -3 5 -7Q4 -1 -1 0ZM1 1Q5 2 8 -1Q6 4 1 3.5Z',
   fan: 'M-7 -5Q-4 -7 -3 -11Q-1 -6 -4 -4ZM-3 -3Q2 -4 4 -9Q4 -2 -1 -0.5ZM0 0Q5 0 9 -4Q7 3 1 3Z',
   wing: 'M-4 -4Q4 -2 11 -7Q8 1 2 3.5Z',
@@ -29,7 +20,6 @@ const ROUND: EyeArt = {
   cornerLift: 0,
   irisRadius: 10.3,
   linerWidth: 2,
-  browPath: BROWS.soft,
 };
 const ALMOND: EyeArt = {
   ...ROUND,
@@ -56,7 +46,6 @@ export const EYES: PartsById<EyeArt> = {
     irisRadius: 8.6,
     linerWidth: 2.6,
     lashesPath: LASHES.flick,
-    browPath: BROWS.straight,
   }),
   eyes_bold: () => ({
     ...ROUND,
@@ -65,7 +54,6 @@ export const EYES: PartsById<EyeArt> = {
     lowerHeight: 10.5,
     taper: 0.38,
     irisRadius: 9,
-    browPath: BROWS.thick,
   }),
   eyes_gentle: () => ({
     ...ALMOND,
@@ -75,7 +63,6 @@ export const EYES: PartsById<EyeArt> = {
     taper: 0.56,
     cornerLift: -3.5,
     irisRadius: 10,
-    browPath: BROWS.thin,
   }),
   eyes_wise: ({ skin }) => ({
     ...ALMOND,
@@ -84,12 +71,50 @@ export const EYES: PartsById<EyeArt> = {
     lowerHeight: 7,
     cornerLift: -1,
     irisRadius: 8,
-    browPath: BROWS.bushy,
     surround: strokeTapered(
       mirrorPath('M44 9Q48 8 51 5M44 13Q48 13 52 15M20 21Q30 26 40 19'),
       skin.shade,
       1.8,
     ),
+  }),
+  eyes_hooded: ({ skin }) => ({
+    ...ALMOND,
+    upperHeight: 7.5,
+    lowerHeight: 8.5,
+    cornerLift: -1,
+    irisRadius: 8.2,
+    surround: strokeTapered(mirrorPath('M15 2Q30 -7 46 8'), skin.crease, 2.4),
+  }),
+  eyes_narrow: () => ({
+    ...ALMOND,
+    upperHeight: 7,
+    lowerHeight: 5.5,
+    irisRadius: 7.6,
+    linerWidth: 2.4,
+  }),
+  eyes_upturned: () => ({
+    ...ALMOND,
+    upperHeight: 10,
+    lowerHeight: 8,
+    cornerLift: 4.5,
+    irisRadius: 8.4,
+  }),
+  eyes_deep_set: ({ skin }) => ({
+    ...ALMOND,
+    halfWidth: 12.5,
+    upperHeight: 8.5,
+    lowerHeight: 7.5,
+    cornerLift: 0,
+    irisRadius: 7.6,
+    surround: fillPath(mirrorPath('M12 10C11 -8 42 -8 44 9C40 23 16 23 12 10Z'), skin.shade, 0.55),
+  }),
+  eyes_small: () => ({
+    ...ROUND,
+    halfWidth: 10,
+    upperHeight: 8.5,
+    lowerHeight: 7.5,
+    taper: 0.58,
+    irisRadius: 6.8,
   }),
   eyes_button: () => ({
     ...ROUND,
@@ -98,7 +123,6 @@ export const EYES: PartsById<EyeArt> = {
     lowerHeight: 10.5,
     irisRadius: 10,
     linerWidth: 1.8,
-    browPath: BROWS.short,
   }),
   eyes_dreamy: ({ skin }) => ({
     ...ROUND,
@@ -107,7 +131,6 @@ export const EYES: PartsById<EyeArt> = {
     lowerHeight: 12,
     linerWidth: 2.8,
     lashesPath: LASHES.flick,
-    browPath: BROWS.thin,
     surround: fillPath(mirrorPath('M14 9C14 -9 42 -9 42 9Q28 22 14 9Z'), skin.shade, 0.5),
   }),
   eyes_winged: () => ({
@@ -115,7 +138,6 @@ export const EYES: PartsById<EyeArt> = {
     cornerLift: 3,
     linerWidth: 3.2,
     lashesPath: LASHES.wing,
-    browPath: BROWS.arched,
   }),
   eyes_sparkle: () => ({
     ...ROUND,
@@ -127,14 +149,12 @@ export const EYES: PartsById<EyeArt> = {
     linerWidth: 2.8,
     lashesPath: LASHES.flick,
     glintPath: SPARKLE_PATH,
-    browPath: BROWS.short,
   }),
   eyes_glam: () => ({
     ...ALMOND,
     lowerHeight: 10.5,
     linerWidth: 3,
     lashesPath: LASHES.fan,
-    browPath: BROWS.arched,
     surround: fillPath(
       mirrorPath('M13 9C14 -10 36 -11 49 -4Q47 6 42 10Q28 18 13 9Z'),
       '#B45CE8',
@@ -146,7 +166,6 @@ export const EYES: PartsById<EyeArt> = {
     halfWidth: 12,
     upperHeight: 14,
     lashesPath: LASHES.fan,
-    browPath: BROWS.thin,
     surround: strokePath(mirrorPath('M33 21L34 23.5M37 18L39.5 20'), INK, 1.3),
   }),
 };

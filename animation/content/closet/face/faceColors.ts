@@ -11,6 +11,8 @@ export const TONGUE = '#FF7189';
 /** On skin of this lightness, brows and mouth lines are black. */
 const BLACK_LINE_SKIN_LIGHTNESS = 14;
 const BROW_LIGHTNESS_RATIO = 0.62;
+/** Yellow and lime look brighter than other hues of the same lightness. */
+const BRIGHT_HUES = { min: 42, max: 100, browLightnessRatio: 0.46 };
 const MOUTH_LINE_LIGHTNESS_RATIO = 0.52;
 
 /** Returns a percentage, from about 18 for the darkest skin to 80 for the lightest. */
@@ -24,7 +26,9 @@ function getLineLightness(skin: Ramp, ratio: number): number {
 
 export function getBrowColor({ hair, skin }: Palette): string {
   const { h, s, l } = colord(hair.shade).toHsl();
-  return colord({ h, s, l: Math.min(l, getLineLightness(skin, BROW_LIGHTNESS_RATIO)) }).toHex();
+  const isBrightHue = h >= BRIGHT_HUES.min && h <= BRIGHT_HUES.max;
+  const ratio = isBrightHue ? BRIGHT_HUES.browLightnessRatio : BROW_LIGHTNESS_RATIO;
+  return colord({ h, s, l: Math.min(l, getLineLightness(skin, ratio)) }).toHex();
 }
 
 export function getMouthLineColor(skin: Ramp): string {

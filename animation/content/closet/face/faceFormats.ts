@@ -16,10 +16,18 @@ export interface EyeArt {
   lashesPath?: string;
   /** Replaces the round reflection in the iris. */
   glintPath?: string;
-  /** Filled path data with its origin at the center of the brow. */
-  browPath: string;
+  /** Defaults to EYELINER. */
+  linerColor?: string;
+  /** Colors the lid while it blinks. */
+  lidTint?: { color: string; opacity: number };
   /** Creases and makeup for both eyes, in face coordinates. */
   surround?: PathShape;
+}
+
+export interface EyebrowArt {
+  /** Filled path data of the right-hand brow, with its origin at the center. */
+  path: string;
+  color: string;
 }
 
 export interface OpenEye {
@@ -67,10 +75,21 @@ export interface TeethDetail {
 export interface MouthArt {
   /** The mouth of the neutral expression. */
   resting: NamedShapes;
+  /** What lipstick fills in `resting`, where it replaces the shape named `lips`. */
+  lipsPath: string;
   /** The remaining fields adapt the mouths of all other expressions. */
   widthScale: number;
   lips?: { color: string; width: number };
   teethDetail?: TeethDetail;
   /** Drawn in every expression. */
   marks?: NamedShapes;
+}
+
+export interface MakeupArt {
+  lips?: { color: string; width: number };
+  liner?: { color: string; width: number; lashesPath: string };
+  /** `spread` and `lowerSpread` are its distances above and below the eye. */
+  eyeshadow?: { color: string; opacity: number; spread: number; lowerSpread?: number };
+  /** In face coordinates. */
+  cheeks?: NamedShapes;
 }

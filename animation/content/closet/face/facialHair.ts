@@ -12,8 +12,13 @@ const BEARD_LIGHTING = { cx: -20, cy: 10, r: 110 };
 const CHEEK_LINE = 'M-71 0L-65 2C-62 30 -48 44 -28 42Q3 30 32 42C50 43 62 30 65 2L71 0';
 const MUSTACHE = 'M0 33C10 29 22 32 25 43Q14 37 0 37.5Q-14 37 -25 43C-22 32 -10 29 0 33Z';
 
-function createBeard({ hair, skin }: Palette, jawLine: string, strands: string): FacialHairArt {
+function createBeard(
+  { facialHair: hair, skin }: Palette,
+  jawLine: string,
+  strands: string,
+): FacialHairArt {
   return {
+    isBeard: true,
     jaw: {
       beard: fillPath(CHEEK_LINE + jawLine, createMaterial(hair, BEARD_LIGHTING).surface),
       strands: strokeTapered(mirrorPath(strands), hair.light, 2, 0.55),
@@ -24,7 +29,7 @@ function createBeard({ hair, skin }: Palette, jawLine: string, strands: string):
 }
 
 export const FACIAL_HAIR: PartsById<FacialHairArt> = {
-  facial_hair_stubble: ({ hair }) => ({
+  facial_hair_stubble: ({ facialHair: hair }) => ({
     jaw: {
       shadow: fillPath(`${CHEEK_LINE}C73 44 44 66 0 66C-44 66 -73 44 -71 0Z`, hair.shade, 0.21),
       bristles: strokePath(
@@ -43,7 +48,7 @@ export const FACIAL_HAIR: PartsById<FacialHairArt> = {
       'C77 44 56 62 30 70Q3 82 -24 68C-54 61 -77 44 -71 0Z',
       'M64 32Q61 44 54 52M50 48Q47 57 40 63M35 51Q32 59 26 64M14 64Q13 69 10 73',
     ),
-  facial_hair_mustache: ({ hair }) => ({
+  facial_hair_mustache: ({ facialHair: hair }) => ({
     overMouth: {
       mustache: fillRoundedPath(
         'M0 32C10 28 22 31 25 41Q10 40 0 37Q-10 40 -25 41C-22 31 -10 28 0 32Z',
@@ -53,7 +58,7 @@ export const FACIAL_HAIR: PartsById<FacialHairArt> = {
       strands: strokeTapered(mirrorPath('M4 34Q13 33 19 40'), hair.light, 1.8, 0.8),
     },
   }),
-  facial_hair_goatee: ({ hair }) => ({
+  facial_hair_goatee: ({ facialHair: hair }) => ({
     behindMouth: {
       chin: fillRoundedPath(
         'M-23 43L-19 43Q-17 57 -5 57L-4 54H4L5 57Q17 57 19 43L23 43C25 62 12 73 0 74C-12 73 -25 62 -23 43Z',
@@ -64,7 +69,7 @@ export const FACIAL_HAIR: PartsById<FacialHairArt> = {
     },
     overMouth: { mustache: fillRoundedPath(MUSTACHE, hair.base, 0.5) },
   }),
-  facial_hair_handlebar: ({ hair }) => ({
+  facial_hair_handlebar: ({ facialHair: hair }) => ({
     overMouth: {
       mustache: fillRoundedPath(
         mirrorPath('M0 34C10 26 18 36 28 35Q34 33 32 26C42 30 38 42 25 41.5Q12 40 0 37.5Z'),
@@ -72,6 +77,51 @@ export const FACIAL_HAIR: PartsById<FacialHairArt> = {
         0.6,
       ),
       strands: strokeTapered(mirrorPath('M5 34Q15 36 26 40'), hair.light, 1.8, 0.8),
+    },
+  }),
+  facial_hair_short_beard: palette =>
+    createBeard(
+      palette,
+      'C74 44 46 69 0 69C-46 69 -74 44 -71 0Z',
+      'M60 36Q57 44 51 49M40 51Q37 56 32 59',
+    ),
+  facial_hair_full_beard: palette =>
+    createBeard(
+      palette,
+      'C82 50 62 92 2 94C-60 92 -82 50 -71 0Z',
+      'M66 34Q63 52 53 63M48 52Q45 68 35 77M28 62Q26 76 19 85M8 70Q8 80 5 88',
+    ),
+  facial_hair_chin_strap: ({ facialHair: hair }) => ({
+    jaw: {
+      strap: fillPath(
+        'M-71 0L-66 2C-64 40 -38 60 0 60C38 60 64 40 66 2L71 0C75 46 46 72 0 72C-46 72 -75 46 -71 0Z',
+        hair.base,
+      ),
+    },
+  }),
+  facial_hair_sideburns: ({ facialHair: hair }) => ({
+    jaw: {
+      whiskers: fillRoundedPath(
+        mirrorPath('M70 -4L63 -2Q62 26 44 41Q43 50 47 54Q75 34 70 -4Z'),
+        hair.base,
+        1,
+      ),
+    },
+  }),
+  facial_hair_soul_patch: ({ facialHair: hair }) => ({
+    behindMouth: { patch: fillRoundedPath('M-5 55H5Q4 62 0 64Q-4 62 -5 55Z', hair.base, 1) },
+  }),
+  facial_hair_pencil: ({ facialHair: hair }) => ({
+    overMouth: { mustache: strokeTapered(mirrorPath('M1 36Q11 33 21 39'), hair.shade, 3.4) },
+  }),
+  facial_hair_walrus: ({ facialHair: hair }) => ({
+    overMouth: {
+      mustache: fillRoundedPath(
+        'M0 32C16 26 30 35 29 49Q20 43 0 41.5Q-20 43 -29 49C-30 35 -16 26 0 32Z',
+        hair.base,
+        1,
+      ),
+      strands: strokeTapered(mirrorPath('M5 33Q8 36 8 41M15 33Q21 37 22 44'), hair.shade, 1.6, 0.7),
     },
   }),
   facial_hair_long_beard: palette =>

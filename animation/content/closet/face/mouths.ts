@@ -36,12 +36,16 @@ const BRACES = {
   color: '#6F8FC9',
 };
 
+const COLORED_BRACES = { path: transformPath(BRACES.path, { scaleX: 1.25 }), color: '#E0479E' };
+const SMILING_LIPS_PATH = 'M-14 -2Q-8 -1 -4 -2Q0 0.5 4 -2Q8 -1 14 -2C10 13 -10 13 -14 -2Z';
+const FULL_LIPS_PATH = 'M-16 -3Q-8 -2.5 -4 -3.5Q0 -1.5 4 -3.5Q8 -2.5 16 -3C11 13 -11 13 -16 -3Z';
+
 function drawSmile(curves: string, lowerLipCurve: string, skin: Ramp): NamedShapes {
   const scale = getMouthLineScale(skin);
   // A wider line would cover the lip.
   const lowerLipPath = transformPath(lowerLipCurve, { y: 4 * (scale - 1) });
   return {
-    lowerLip: strokeTapered(lowerLipPath, getNaturalLipColor(skin), 5, getLowerLipOpacity(skin)),
+    lips: strokeTapered(lowerLipPath, getNaturalLipColor(skin), 5, getLowerLipOpacity(skin)),
     line: fillRoundedPath(taperPath(curves, 1.4 * scale), getMouthLineColor(skin), 1.3 * scale),
   };
 }
@@ -53,6 +57,7 @@ function createLips(outline: string, teethPath: string, color: string, skin: Ram
       teeth: outlinePath(teethPath, WHITE, getMouthLineColor(skin), 1.1),
       gloss: strokeTapered('M-6 7Q-2 9 3 8.2', WHITE, 1.5, 0.45),
     },
+    lipsPath: outline,
     widthScale: 0.95,
     lips: { color, width: 2.2 },
   };
@@ -64,6 +69,7 @@ function createGrin(outline: string, skin: Ramp, teethDetail: TeethDetail): Mout
       teeth: outlinePath(outline, WHITE, getMouthLineColor(skin), 1.8),
       detail: fillPath(teethDetail.path, teethDetail.color),
     },
+    lipsPath: transformPath(outline, { scaleX: 1.12, scaleY: 1.35, y: -0.5 }),
     widthScale: 1.08,
     teethDetail,
   };
@@ -81,6 +87,7 @@ function createOverbite(skin: Ramp, teethDetail: TeethDetail): MouthArt {
       ),
       line: strokePath('M-15 -4Q0 7 15 -4', lineColor, 3 * getMouthLineScale(skin)),
     },
+    lipsPath: transformPath(SMILING_LIPS_PATH, { y: -1.5, scaleY: 1.25 }),
     widthScale: 1,
     teethDetail,
   };
@@ -89,14 +96,17 @@ function createOverbite(skin: Ramp, teethDetail: TeethDetail): MouthArt {
 export const MOUTHS: PartsById<MouthArt> = {
   mouth_smile: ({ skin }) => ({
     resting: drawSmile('M-14 -2Q0 11 14 -2', 'M-13 0Q0 15 13 0', skin),
+    lipsPath: SMILING_LIPS_PATH,
     widthScale: 1,
   }),
   mouth_small: ({ skin }) => ({
     resting: drawSmile('M-8 1Q2 7.5 10.5 -1.5', 'M-7.5 2.5Q3 11.5 10 0.5', skin),
+    lipsPath: transformPath(SMILING_LIPS_PATH, { x: 1.2, y: 1, rotate: -7, scale: 0.72 }),
     widthScale: 0.82,
   }),
   mouth_dimples: ({ skin }) => ({
     resting: drawSmile('M-19 -4Q0 13 19 -4', 'M-16 0Q0 15 16 0', skin),
+    lipsPath: transformPath(SMILING_LIPS_PATH, { scaleX: 1.25 }),
     widthScale: 1.12,
     marks: {
       dimples: strokeTapered(mirrorPath('M18 -9Q24 -8 24.5 -1'), getNoseShadowColor(skin), 2.2),
@@ -112,14 +122,12 @@ export const MOUTHS: PartsById<MouthArt> = {
       ),
       teeth: fillPath('M-15.6 -2.8Q0 1.6 15.6 -2.8L13.4 1.4Q0 8.5 -13.4 1.4Z', WHITE),
     },
+    lipsPath: 'M-18.5 -5Q0 -2.5 18.5 -5C14 16 -14 16 -18.5 -5Z',
     widthScale: 1.12,
   }),
   mouth_full: ({ skin }) => ({
     resting: {
-      lips: fillPath(
-        'M-16 -3Q-8 -2.5 -4 -3.5Q0 -1.5 4 -3.5Q8 -2.5 16 -3C11 13 -11 13 -16 -3Z',
-        getNaturalLipColor(skin),
-      ),
+      lips: fillPath(FULL_LIPS_PATH, getNaturalLipColor(skin)),
       line: fillRoundedPath(
         taperPath('M-16 -3Q0 8 16 -3', 1.4),
         getMouthLineColor(skin),
@@ -127,14 +135,35 @@ export const MOUTHS: PartsById<MouthArt> = {
       ),
       gloss: strokeTapered('M-6 5.4Q-2 7.4 3 6.6', WHITE, 1.5, 0.35),
     },
+    lipsPath: FULL_LIPS_PATH,
     widthScale: 1,
     lips: { color: getNaturalLipColor(skin), width: 1.8 },
   }),
+  mouth_thin: ({ skin }) => ({
+    resting: drawSmile('M-15 0Q0 5.5 15 0', 'M-9 4Q0 8 9 4', skin),
+    lipsPath: transformPath(SMILING_LIPS_PATH, { y: 0.5, scaleY: 0.62 }),
+    widthScale: 1,
+  }),
+  mouth_crooked: ({ skin }) => ({
+    resting: drawSmile('M-13 2Q4 8 16 -5', 'M-10 4Q5 12 14 -1', skin),
+    lipsPath: transformPath(SMILING_LIPS_PATH, { x: 1.5, y: -0.5, rotate: -12 }),
+    widthScale: 1,
+  }),
+  mouth_plump: ({ skin }) =>
+    createLips(
+      'M-19 -2Q-11 -4 -5 -6.5Q0 -4 5 -6.5Q11 -4 19 -2C14 17 -14 17 -19 -2Z',
+      'M-17 -1.5Q0 2.5 17 -1.5Q0 9 -17 -1.5Z',
+      getNaturalLipColor(skin),
+      skin,
+    ),
+  mouth_wide_braces: ({ skin }) =>
+    createGrin('M-20 -6Q0 0 20 -6C16 15 -16 15 -20 -6Z', skin, COLORED_BRACES),
   mouth_gap: ({ skin }) => createGrin('M-13 -4Q0 1 13 -4C11 11 -11 11 -13 -4Z', skin, TOOTH_GAP),
   mouth_braces: ({ skin }) => createGrin('M-17 -5Q0 0 17 -5C14 13 -14 13 -17 -5Z', skin, BRACES),
   mouth_bunny: ({ skin }) => createOverbite(skin, FRONT_TEETH),
   mouth_kitten: ({ skin }) => ({
     resting: drawSmile('M-14 -2Q-8 8 0 1Q8 8 14 -2', 'M-7 5Q0 8 7 5', skin),
+    lipsPath: transformPath(SMILING_LIPS_PATH, { scale: 0.85 }),
     widthScale: 0.9,
     marks: {
       whiskers: strokeTapered(

@@ -70,6 +70,24 @@ export const NOSES: PartsById<NamedShapes> = {
       'M0 15Q2 22 8 21.5C13 24 8 31 -3 31.5C5 29 9 25 6.5 23.5Q1 23 0 15Z',
       createEllipsePath(1.5, 26, 3, 1.8),
     ),
+  nose_flat: ({ skin }) =>
+    drawNose(
+      skin,
+      'M-14 27Q-13 33 -7 32Q0 34 7 32Q13 33 14 27Q11 31 6 29.5Q0 32 -6 29.5Q-11 31 -14 27Z',
+      createEllipsePath(-0.5, 26.5, 7, 2),
+    ),
+  nose_long: ({ skin }) =>
+    drawNose(
+      skin,
+      'M3 3Q4 19 9 29Q9 33 5 33Q0 39 -8 31Q0 35 6 30Q2.5 18 3 3Z',
+      'M-0.5 4Q1.5 20 2.5 29Q-1 33 -4 29Q-2 20 -0.5 4Z',
+    ),
+  nose_large: ({ skin }) =>
+    drawNose(
+      skin,
+      'M4 8Q6 17 11 21C17 25 14 33 8 32C4 38 -5 38 -8 32C-14 33 -16 26 -11 22C-13 28 -10 30 -7 29.5C-3 35 4 34 7 29.5C13 30 12 25 9 23Q4 18 4 8Z',
+      createEllipsePath(-1, 24, 5.4, 5),
+    ),
   nose_freckled: ({ skin }) => ({
     ...drawNose(skin, 'M-5 28.5Q0 36 5 28.5Q0 32 -5 28.5Z', createEllipsePath(-0.5, 27, 3, 2)),
     freckles: strokePath(

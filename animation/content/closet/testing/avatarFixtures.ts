@@ -1,10 +1,7 @@
-import { DEFAULT_AVATAR, ITEMS_BY_KIND } from '@poppet/core';
+import { defineAvatar, ITEMS_BY_KIND } from '@poppet/core';
 
 export function createAvatar(slots = {}, colors = {}) {
-  return {
-    slots: { ...DEFAULT_AVATAR.slots, ...slots },
-    colors: { ...DEFAULT_AVATAR.colors, ...colors },
-  };
+  return defineAvatar({ slots, colors });
 }
 
 export function listItemIds(slot) {

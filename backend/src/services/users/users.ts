@@ -1,4 +1,4 @@
-import { AppError, type LimitedProfile } from '@poppet/core';
+import { AppError, upgradeAvatar, type LimitedProfile } from '@poppet/core';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { StoredUser } from '../../database/documents';
 
@@ -26,7 +26,11 @@ export function requireTargetUser(snapshot: DocumentSnapshot<StoredUser>, caller
 }
 
 export function getLimitedProfile({ displayName, avatar, mood }: StoredUser): LimitedProfile {
-  return { displayName, avatar: avatar && { slots: avatar.slots, colors: avatar.colors }, mood };
+  return {
+    displayName,
+    avatar: avatar && upgradeAvatar({ slots: avatar.slots, colors: avatar.colors }),
+    mood,
+  };
 }
 
 /** Returns the fields that a friendship and a conversation share. */

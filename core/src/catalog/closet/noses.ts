@@ -11,5 +11,8 @@ export const NOSE_ITEMS: ClosetEntry[] = [
   { id: 'nose_straight', name: 'Straight', price: 0 },
   { id: 'nose_aquiline', name: 'Aquiline', price: 0 },
   { id: 'nose_upturned', name: 'Upturned', price: 0 },
+  { id: 'nose_flat', name: 'Flat', price: 0 },
+  { id: 'nose_long', name: 'Long', price: 0 },
+  { id: 'nose_large', name: 'Large', price: 0 },
   { id: 'nose_freckled', name: 'Freckled', price: 0 },
 ];

@@ -1,6 +1,6 @@
-import type { Avatar } from '@poppet/core';
+import { defineAvatar } from '@poppet/core';
 
-const BEARDED_AVATAR: Avatar = {
+const BEARDED_AVATAR = defineAvatar({
   slots: {
     skin: 'skin_bronze',
     eyes: 'eyes_bold',
@@ -10,13 +10,11 @@ const BEARDED_AVATAR: Avatar = {
     top: 'top_hoodie',
     bottom: 'bottom_jeans',
     facialHair: 'facial_hair_beard',
-    headwear: null,
-    glasses: null,
   },
   colors: { hair: 'brown', eyes: 'hazel', top: 'coral', bottom: 'denim' },
-};
+});
 
-const PINK_HAIRED_AVATAR: Avatar = {
+const PINK_HAIRED_AVATAR = defineAvatar({
   slots: {
     skin: 'skin_ivory',
     eyes: 'eyes_lashes',
@@ -25,12 +23,9 @@ const PINK_HAIRED_AVATAR: Avatar = {
     hair: 'hair_buns',
     top: 'top_striped_sweater',
     bottom: 'bottom_pleated_skirt',
-    facialHair: null,
-    headwear: null,
-    glasses: null,
   },
   colors: { hair: 'pink', eyes: 'blue', top: 'mint', bottom: 'violet' },
-};
+});
 
 export const LEFT_ACTOR = { avatar: BEARDED_AVATAR, moodId: 'mood_happy' };
 export const RIGHT_ACTOR = { avatar: PINK_HAIRED_AVATAR, moodId: 'mood_excited' };

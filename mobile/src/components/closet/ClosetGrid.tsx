@@ -1,11 +1,16 @@
-import { ITEMS_BY_KIND, OPTIONAL_SLOTS, type Avatar, type AvatarSlot } from '@poppet/core';
+import {
+  wearItem,
+  ITEMS_BY_KIND,
+  OPTIONAL_SLOTS,
+  type Avatar,
+  type AvatarSlot,
+} from '@poppet/core';
 import { memo, useDeferredValue, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useAppSelector } from '../../state/hooks';
 import { selectOwnedItemIds } from '../../state/ownership/ownershipSelectors';
 import { DEFERRED_INITIAL_ROW_COUNT, TileGrid, useTileArtSize } from '../common/tiles/TileGrid';
-import { wearItem } from './avatarEdits';
 import { ClosetTile } from './ClosetTile';
 import type { EditorAction } from './editorState';
 import { LOCKED_ITEM_BAR_HEIGHT } from './LockedItemBar';

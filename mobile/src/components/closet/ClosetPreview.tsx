@@ -36,6 +36,13 @@ const FRAMINGS_BY_SLOT = {
   headwear: HEAD_FRAMING,
   top: BODY_FRAMING,
   bottom: BODY_FRAMING,
+  shoes: BODY_FRAMING,
+  bodyShape: BODY_FRAMING,
+  faceShape: FACE_FRAMING,
+  eyebrows: FACE_FRAMING,
+  faceDetails: FACE_FRAMING,
+  makeup: FACE_FRAMING,
+  earwear: FACE_FRAMING,
 };
 const ZOOM_TIMING = { duration: 420, easing: Easing.out(Easing.cubic) };
 

@@ -1,4 +1,4 @@
-import type { Avatar, AvatarSlot } from '@poppet/core';
+import { listSlotItemIds, type Avatar, type AvatarSlot } from '@poppet/core';
 import Lock from 'lucide-react-native/icons/lock';
 import { memo } from 'react';
 import { shallowEqual } from 'react-redux';
@@ -38,7 +38,7 @@ export const ClosetTile = memo(function ClosetTile({
   isSelected,
   onEdit,
 }: ClosetTileProps) {
-  const itemId = avatar.slots[slot];
+  const itemId = listSlotItemIds(avatar, slot)[0] ?? null;
 
   return (
     <Tile

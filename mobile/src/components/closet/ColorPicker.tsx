@@ -14,7 +14,7 @@ interface ColorPickerProps {
 }
 
 export const ColorPicker = memo(function ColorPicker({ avatar, slot, onEdit }: ColorPickerProps) {
-  const colorSlot = findColorSlot(slot, avatar.slots[slot]);
+  const colorSlot = findColorSlot(slot, avatar.slots.headwear);
   // Headwear keeps the row, or the grid would move under the finger between two of its items.
   if (colorSlot === undefined && slot !== 'headwear') return null;
 

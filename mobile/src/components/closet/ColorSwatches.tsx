@@ -1,4 +1,4 @@
-import { getSwatchColor } from '@poppet/animation/content/closet/palette';
+import { findRamp } from '@poppet/animation/content/closet/palette';
 import { AVATAR_COLOR_IDS, type AvatarColors, type ColorSlot } from '@poppet/core';
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
@@ -8,7 +8,7 @@ import { ColorSwatch } from './ColorSwatch';
 
 type ColorId = AvatarColors[ColorSlot];
 
-const COLOR_SLOT_LABELS: Record<ColorSlot, string> = {
+const COLOR_SLOT_LABELS: Partial<Record<ColorSlot, string>> = {
   hair: 'Hair color',
   eyes: 'Eye color',
   top: 'Top color',
@@ -22,7 +22,7 @@ interface ColorSwatchesProps {
 }
 
 function getColorName(colorId: ColorId): string {
-  return colorId.charAt(0).toUpperCase() + colorId.slice(1);
+  return colorId === null ? 'Original' : colorId.charAt(0).toUpperCase() + colorId.slice(1);
 }
 
 export function ColorSwatches({ colorSlot, selectedColorId, onSelect }: ColorSwatchesProps) {
@@ -55,7 +55,7 @@ export function ColorSwatches({ colorSlot, selectedColorId, onSelect }: ColorSwa
           <ColorSwatch
             key={colorId}
             name={getColorName(colorId)}
-            color={getSwatchColor(colorSlot, colorId)}
+            color={findRamp(colorSlot, colorId)?.base ?? ''}
             isSelected={colorId === selectedColorId}
             onPress={() => onSelect(colorId)}
           />

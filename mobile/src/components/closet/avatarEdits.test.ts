@@ -1,5 +1,5 @@
-import { DEFAULT_AVATAR } from '@poppet/core';
-import { isSameAvatar, removeUnownedItems, wearItem } from './avatarEdits';
+import { wearItem, DEFAULT_AVATAR } from '@poppet/core';
+import { isSameAvatar, removeUnownedItems } from './avatarEdits';
 
 const OWNED_ITEM_IDS = new Set([...Object.values(DEFAULT_AVATAR.slots), 'hair_bob']);
 const wearHair = itemId => wearItem(DEFAULT_AVATAR, 'hair', itemId);

@@ -1,18 +1,15 @@
 import {
   DEFAULT_AVATAR,
   findItemOfKind,
+  listSlotItemIds,
   listWornSlots,
+  wearItem,
   type Avatar,
   type AvatarColors,
-  type AvatarSlot,
   type ClosetItem,
   type ColorSlot,
 } from '@poppet/core';
 import { shallowEqual } from 'react-redux';
-
-export function wearItem(avatar: Avatar, slot: AvatarSlot, itemId: string | null): Avatar {
-  return { slots: { ...avatar.slots, [slot]: itemId }, colors: avatar.colors };
-}
 
 export function applyColor(
   avatar: Avatar,
@@ -22,8 +19,15 @@ export function applyColor(
   return { slots: avatar.slots, colors: { ...avatar.colors, [slot]: colorId } };
 }
 
+function listWornItemIds(avatar: Avatar): string[] {
+  return listWornSlots(avatar).map(({ itemId }) => itemId);
+}
+
 export function isSameAvatar(first: Avatar, second: Avatar): boolean {
-  return shallowEqual(first.slots, second.slots) && shallowEqual(first.colors, second.colors);
+  return (
+    shallowEqual(listWornItemIds(first), listWornItemIds(second)) &&
+    shallowEqual(first.colors, second.colors)
+  );
 }
 
 export function listUnownedItems(avatar: Avatar, ownedItemIds: ReadonlySet<string>): ClosetItem[] {
@@ -40,7 +44,7 @@ export function removeUnownedItems(
 ): Avatar {
   return listUnownedItems(avatar, ownedItemIds).reduce((result, { slot }) => {
     const itemId = [DEFAULT_AVATAR, ...earlierAvatars]
-      .map(({ slots }) => slots[slot])
+      .map(earlierAvatar => listSlotItemIds(earlierAvatar, slot)[0] ?? null)
       .findLast(id => id === null || ownedItemIds.has(id));
     return wearItem(result, slot, itemId ?? null);
   }, avatar);

@@ -1,7 +1,13 @@
 import { createAvatarArt } from '@poppet/animation/content/closet/avatarArt';
-import { DEFAULT_AVATAR, type AvatarColors, type AvatarSlot, type ColorSlot } from '@poppet/core';
+import {
+  wearItem,
+  DEFAULT_AVATAR,
+  type AvatarColors,
+  type AvatarSlot,
+  type ColorSlot,
+} from '@poppet/core';
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { applyColor, wearItem } from './avatarEdits';
+import { applyColor } from './avatarEdits';
 
 const COLOR_SLOTS: Partial<Record<AvatarSlot, ColorSlot>> = {
   eyes: 'eyes',

@@ -1,12 +1,13 @@
 import type { ReactionName } from '@poppet/animation/content/idle/reactions';
 import {
+  wearItem,
   findItemOfKind,
   type Avatar,
   type AvatarColors,
   type AvatarSlot,
   type ColorSlot,
 } from '@poppet/core';
-import { applyColor, isSameAvatar, wearItem } from './avatarEdits';
+import { applyColor, isSameAvatar } from './avatarEdits';
 
 export interface EditorState {
   avatar: Avatar;

@@ -11,6 +11,13 @@ export const SLOT_LABELS: Record<AvatarSlot, string> = {
   headwear: 'Headwear',
   top: 'Top',
   bottom: 'Bottom',
+  shoes: 'Shoes',
+  faceShape: 'Face shape',
+  bodyShape: 'Body shape',
+  eyebrows: 'Eyebrows',
+  faceDetails: 'Details',
+  makeup: 'Makeup',
+  earwear: 'Ears',
 };
 
 export const SLOT_TABS = Object.entries(SLOT_LABELS).map(([id, label]) => ({

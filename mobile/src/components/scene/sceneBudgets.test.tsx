@@ -4,7 +4,7 @@ import { POKE_REQUEST } from '@poppet/animation/content/testing/playbackRequests
 import { targetWorld } from '@poppet/animation/engine/clips/format/targets';
 import { MAX_CLIP_SPRITES } from '@poppet/animation/engine/clips/testing/findClipProblems';
 import { EXPRESSIONS, IDLE_POSE } from '@poppet/animation/engine/rig/pose';
-import { DEFAULT_AVATAR, ITEMS_BY_KIND } from '@poppet/core';
+import { DEFAULT_AVATAR, ITEMS_BY_KIND, wearItem } from '@poppet/core';
 import { act, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { TestScene } from './testing/sceneFixtures';
@@ -31,7 +31,7 @@ function countShapes(avatar) {
 
 function createMostDetailedAvatar() {
   return ITEMS_BY_KIND.closet.reduce((avatar, item) => {
-    const candidate = { ...avatar, slots: { ...avatar.slots, [item.slot]: item.id } };
+    const candidate = wearItem(avatar, item.slot, item.id);
     return countShapes(candidate) > countShapes(avatar) ? candidate : avatar;
   }, DEFAULT_AVATAR);
 }

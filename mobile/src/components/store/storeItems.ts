@@ -19,21 +19,19 @@ export const CATEGORY_TABS: { id: ItemKind; label: string }[] = [
 ];
 
 /** The slots whose items differ most at the size of a tile come first. */
-const SLOT_RANKS: Record<AvatarSlot, number> = {
-  headwear: 0,
-  top: 1,
-  hair: 2,
-  glasses: 3,
-  bottom: 4,
-  facialHair: 5,
-  eyes: 6,
-  mouth: 7,
-  nose: 8,
-  skin: 9,
-};
+const SLOTS_FOR_SALE: AvatarSlot[] = [
+  'headwear',
+  'top',
+  'hair',
+  'glasses',
+  'bottom',
+  'shoes',
+  'earwear',
+  'makeup',
+];
 
-const CLOSET_ITEMS = [...ITEMS_BY_KIND.closet].sort(
-  (first, second) => SLOT_RANKS[first.slot] - SLOT_RANKS[second.slot],
+const CLOSET_ITEMS = SLOTS_FOR_SALE.flatMap(slot =>
+  ITEMS_BY_KIND.closet.filter(item => item.slot === slot),
 );
 
 export const listItemsForSale = weakMapMemoize((kind: ItemKind): CatalogItem[] => {

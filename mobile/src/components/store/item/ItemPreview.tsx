@@ -1,10 +1,9 @@
-import type { Avatar, CatalogItem } from '@poppet/core';
+import { type Avatar, type CatalogItem, wearItem } from '@poppet/core';
 import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAppSelector } from '../../../state/hooks';
 import { selectIsForeground } from '../../../state/session/sessionSlice';
 import { radii, spacing } from '../../../theme/tokens';
-import { wearItem } from '../../closet/avatarEdits';
 import { ClosetPreview } from '../../closet/ClosetPreview';
 import { getSceneHeight } from '../../scene/sceneLayout';
 import { Confetti } from '../Confetti';
