@@ -29,8 +29,8 @@ export const MAKEUP: PartsById<MakeupArt> = {
   makeup_lipstick: ({ skin, makeup = red }) => ({
     lips: { color: adaptLipstickColor(makeup.base, skin), width: 2.2 },
   }),
-  makeup_lip_tint: ({ skin, makeup = rose }) => ({
-    lips: { color: adaptLipstickColor(makeup.light, skin), width: 1.4 },
+  makeup_mascara: ({ makeup = black }) => ({
+    liner: { color: makeup.shade, width: 2.6, lashesPath: LASHES.fan },
   }),
   makeup_blush: ({ makeup = rose }) => ({ cheeks: drawBlush(makeup.base, 0.85) }),
   makeup_eyeshadow: ({ makeup = violet }) => ({

@@ -2,7 +2,7 @@ import type { ClosetEntry } from '../catalogItem';
 
 export const MAKEUP_ITEMS: ClosetEntry[] = [
   { id: 'makeup_lipstick', name: 'Lipstick', price: 0 },
-  { id: 'makeup_lip_tint', name: 'Lip tint', price: 0 },
+  { id: 'makeup_mascara', name: 'Mascara', price: 0 },
   { id: 'makeup_blush', name: 'Blush', price: 0 },
   { id: 'makeup_eyeshadow', name: 'Eyeshadow', price: 0 },
   { id: 'makeup_eyeliner', name: 'Eyeliner', price: 0 },
