@@ -60,6 +60,8 @@ const COLLECTIONS = [
   { path: 'mediaFiles', data: { ownerId: 'owner' }, readers: NOBODY },
   { path: 'mediaFiles/photo/chunks', readers: NOBODY },
   { path: 'abuseReports', data: { reporterId: 'owner' }, readers: NOBODY },
+  { path: 'retainedEvents', data: { senderId: 'owner' }, readers: NOBODY },
+  { path: 'migrations', readers: NOBODY },
   { path: 'undeclaredCollection', readers: NOBODY },
 ];
 

@@ -1,4 +1,5 @@
 import { createContext } from '@poppet/backend/src/createContext';
+import { runMigrations } from '@poppet/backend/src/migrations/runMigrations';
 import { publishCatalog } from '@poppet/backend/src/services/catalog/publishCatalog';
 import type { ServiceContext } from '@poppet/backend/src/services/context';
 import { sendFriendRequest } from '@poppet/backend/src/services/friendships/sendFriendRequest';
@@ -29,6 +30,7 @@ async function seedEmulators(): Promise<void> {
   }
   const context = createContext(initializeApp(), devEnvironment);
   await publishCatalog(context.database);
+  await runMigrations(context);
   await seedDemoDataOnce(context);
 
   console.log(`\nPreview:     ${devEnvironment.appDownloadUrl}`);

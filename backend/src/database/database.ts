@@ -20,6 +20,8 @@ import type {
   StoredFriendship,
   StoredOwnership,
   StoredUser,
+  MigrationDocument,
+  RetainedEventDocument,
 } from './documents';
 
 export type Database = ReturnType<typeof createDatabase>;
@@ -46,6 +48,8 @@ export function createDatabase(firestore: Firestore) {
     pushTokenOwners: getCollection<{ userId: string }>('pushTokenOwners'),
     mediaFiles: getCollection<MediaFileDocument>('mediaFiles'),
     abuseReports: getCollection<AbuseReportDocument>('abuseReports'),
+    retainedEvents: getCollection<RetainedEventDocument>('retainedEvents'),
+    migrations: getCollection<MigrationDocument>('migrations'),
     rateLimits: getCollection<RateLimitDocument>('rateLimits'),
     allNotifications: firestore.collectionGroup('notifications'),
 

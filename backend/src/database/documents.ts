@@ -51,7 +51,25 @@ export interface MediaFileDocument {
   chunkCount: number;
   /** Whether an event refers to the file. Account deletion keeps only such files. */
   isSent: boolean;
+  /** Paths of the reports and retained events that need the file as evidence. */
+  holdPaths?: string[];
+  /** Set instead of a deletion while the file has holds. Only the operator can then read it. */
+  isRemoved?: true;
   createdAt: Timestamp;
+}
+
+/** A version of an event in a match chat that its sender unsent, edited or erased. */
+export interface RetainedEventDocument {
+  conversationId: string;
+  senderId: string;
+  event: StoredEvent;
+  expiresAt: Timestamp;
+}
+
+export interface MigrationDocument {
+  /** The path of the last migrated document. */
+  cursorPath: string | null;
+  completedAt: Timestamp | null;
 }
 
 export interface AbuseReportDocument {

@@ -4,7 +4,7 @@ import { formatISO } from 'date-fns/formatISO';
 import { milliseconds } from 'date-fns/milliseconds';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfDay } from 'date-fns/startOfDay';
-import type { Timestamp } from 'firebase-admin/firestore';
+import { Timestamp } from 'firebase-admin/firestore';
 
 /** Returns `yyyy-MM-dd`, which sorts chronologically. */
 export function getCalendarDay(time: Timestamp, timeZone: string): string {
@@ -17,4 +17,9 @@ export function getNextDayStartMs(day: string, timeZone: string): number {
 
 export function isWithinDays(start: Timestamp, end: Timestamp, days: number): boolean {
   return end.toMillis() - start.toMillis() < milliseconds({ days });
+}
+
+/** `days` can be negative. */
+export function addDaysToTime(time: Timestamp, days: number): Timestamp {
+  return Timestamp.fromMillis(time.toMillis() + milliseconds({ days }));
 }

@@ -1,5 +1,6 @@
 import type { MediaMimeType } from '@poppet/core';
 import type { Database } from '../../database/database';
+import { retryOnConflict } from '../../database/writeConflicts';
 
 interface MediaFile {
   mimeType: MediaMimeType;
@@ -14,9 +15,10 @@ function getChunkRefs(database: Database, mediaId: string, chunkCount: number) {
 export async function findMediaFile(
   database: Database,
   mediaId: string,
+  { includeRemoved = false } = {},
 ): Promise<MediaFile | null> {
   const file = (await database.mediaFiles.doc(mediaId).get()).data();
-  if (!file) return null;
+  if (!file || (file.isRemoved && !includeRemoved)) return null;
 
   const chunks = await Promise.all(
     getChunkRefs(database, mediaId, file.chunkCount).map(
@@ -33,15 +35,22 @@ export async function markMediaFileSent(database: Database, userId: string, medi
   if ((await fileRef.get()).data()?.ownerId === userId) await fileRef.update({ isSent: true });
 }
 
-/** Does nothing unless `userId` uploaded the file. */
-export async function deleteMediaFile(database: Database, userId: string, mediaId: string) {
-  const fileRef = database.mediaFiles.doc(mediaId);
-  const file = (await fileRef.get()).data();
-  if (file?.ownerId !== userId) return;
+/** Does nothing unless `userId` uploaded the file. A file that is held as evidence is only hidden. */
+export function deleteMediaFile(database: Database, userId: string, mediaId: string) {
+  return retryOnConflict(async () => {
+    const snapshot = await database.mediaFiles.doc(mediaId).get();
+    const file = snapshot.data();
+    if (file?.ownerId !== userId) return;
 
-  const batch = database.firestore.batch().delete(fileRef);
-  for (const chunkRef of getChunkRefs(database, mediaId, file.chunkCount)) batch.delete(chunkRef);
-  await batch.commit();
+    const precondition = { lastUpdateTime: snapshot.updateTime };
+    if (file.holdPaths?.length) {
+      await snapshot.ref.update({ isRemoved: true }, precondition);
+      return;
+    }
+    const batch = database.firestore.batch().delete(snapshot.ref, precondition);
+    for (const chunkRef of getChunkRefs(database, mediaId, file.chunkCount)) batch.delete(chunkRef);
+    await batch.commit();
+  });
 }
 
 export async function deleteUnsentMediaFiles(database: Database, userId: string): Promise<void> {
