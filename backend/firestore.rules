@@ -32,10 +32,14 @@ service cloud.firestore {
       return exists(/databases/$(database)/documents/userBlocks/$(blockerId + '_' + blockedId));
     }
 
+    function getConversation(pairId) {
+      return get(/databases/$(database)/documents/conversations/$(pairId)).data;
+    }
+
     function canSend(pairId) {
       let memberIds = pairId.split('_');
       return isMember(pairId)
-        && get(/databases/$(database)/documents/conversations/$(pairId)).data.status == 'active'
+        && getConversation(pairId).status == 'active'
         && !hasBlocked(memberIds[0], memberIds[1])
         && !hasBlocked(memberIds[1], memberIds[0]);
     }
@@ -127,10 +131,13 @@ service cloud.firestore {
 
         // Gift events move a quantity, so only the server writes them.
         function hasValidMetadata(event) {
-          return hasExactKeys(event, [
-              'type', 'body', 'itemId', 'giftTo', 'photoUrl', 'photoAspectRatio',
-              'conversationId', 'senderId', 'clientId', 'night', 'createdAt'
-            ])
+          let requiredKeys = [
+            'type', 'body', 'itemId', 'giftTo', 'photoUrl', 'photoAspectRatio',
+            'conversationId', 'senderId', 'clientId', 'night', 'createdAt'
+          ];
+          let optionalKeys = ['replyToId'];
+          return event.keys().hasAll(requiredKeys)
+            && event.keys().hasOnly(requiredKeys.concat(optionalKeys))
             && event.type in ['text', 'emoji', 'photo', 'action', 'mood', 'place']
             && event.giftTo == null
             && event.conversationId == pairId
@@ -162,11 +169,25 @@ service cloud.firestore {
             : event.itemId == null;
         }
 
+        function hasValidReply(event) {
+          return !('replyToId' in event) || event.replyToId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,63}');
+        }
+
+        // 60 is MAX_EVENTS_PER_MINUTE in core. A full window lasts one second for each of its events.
+        function isWithinSendRate() {
+          let window = getConversation(pairId).get(['sendWindows', request.auth.uid], null);
+          return window == null
+            || window.eventCount < 60
+            || request.time >= window.startedAt + duration.value(window.eventCount, 's');
+        }
+
         allow read: if isMember(pairId);
         allow create: if hasValidMetadata(request.resource.data)
           && hasValidBody(request.resource.data)
           && hasValidPhoto(request.resource.data)
+          && hasValidReply(request.resource.data)
           && canSend(pairId)
+          && isWithinSendRate()
           && hasValidItem(request.resource.data);
       }
 

@@ -1,4 +1,4 @@
-import { MAX_EVENT_BODY_LENGTH, MAX_PHOTO_SIDE_PIXELS } from '@poppet/core';
+import { MAX_EVENT_BODY_LENGTH, MAX_EVENTS_PER_MINUTE, MAX_PHOTO_SIDE_PIXELS } from '@poppet/core';
 import { doc, serverTimestamp, setDoc, Timestamp } from 'firebase/firestore';
 import { getAllowedClients, isAllowed, seedDocuments } from './testing/rulesEnvironment';
 
@@ -64,6 +64,7 @@ it.each([
   ['a purchased action', { ...ACTION, itemId: 'action_owned' }],
   ['a mood', { ...ACTION, type: 'mood', itemId: 'mood_free' }],
   ['a place', PLACE],
+  ['a reply', { ...TEXT, replyToId: 'event-0' }],
 ])('allows %s', async (_description, event) => {
   expect(await canOwnerCreate(event)).toBe(true);
 });
@@ -100,6 +101,13 @@ it.each([
   ['a place that chooses day', { ...PLACE, night: false }],
   ['a time from the device clock', { ...TEXT, createdAt: Timestamp.fromMillis(1) }],
   ['an extra field', { ...TEXT, deletedAt: serverTimestamp() }],
+  ['an unknown field', { ...TEXT, poll: [] }],
+  ['reactions', { ...TEXT, reactions: { partner: '❤️' } }],
+  ['editedAt', { ...TEXT, editedAt: serverTimestamp() }],
+  ['updatedAt', { ...TEXT, updatedAt: serverTimestamp() }],
+  ['a replyToId that is a path', { ...TEXT, replyToId: '../event-0' }],
+  ['a replyToId that is a number', { ...TEXT, replyToId: 1 }],
+  ['a replyToId above 64 characters', { ...TEXT, replyToId: 'a'.repeat(65) }],
 ])('denies %s', async (_description, event) => {
   expect(await canOwnerCreate(event)).toBe(false);
 });
@@ -120,6 +128,23 @@ it.each([
 
   expect(await canOwnerCreate(TEXT)).toBe(false);
 });
+
+it.each([
+  { senderId: 'owner', eventCount: MAX_EVENTS_PER_MINUTE - 1, ageSeconds: 0, expected: true },
+  { senderId: 'owner', eventCount: MAX_EVENTS_PER_MINUTE, ageSeconds: 0, expected: false },
+  { senderId: 'owner', eventCount: MAX_EVENTS_PER_MINUTE, ageSeconds: 61, expected: true },
+  { senderId: 'owner', eventCount: 150, ageSeconds: 61, expected: false },
+  { senderId: 'partner', eventCount: 150, ageSeconds: 0, expected: true },
+])(
+  'answers $expected after $eventCount events of the $senderId in $ageSeconds s',
+  async ({ senderId, eventCount, ageSeconds, expected }) => {
+    const startedAt = Timestamp.fromMillis(Date.now() - ageSeconds * 1000);
+    const sendWindows = { [senderId]: { startedAt, eventCount } };
+    await seedDocuments({ 'conversations/owner_partner': { status: 'active', sendWindows } });
+
+    expect(await canOwnerCreate(TEXT)).toBe(expected);
+  },
+);
 
 it('denies an event in a conversation that does not exist', async () => {
   const event = { ...TEXT, conversationId: 'owner_stranger' };

@@ -8,6 +8,9 @@ export const MIN_MATCHING_AGE = 18;
 
 /** In UTF-16 code units, which both `String.length` and the security rules count. */
 export const MAX_EVENT_BODY_LENGTH = 1000;
+export const EDIT_WINDOW_MINUTES = 15;
+/** For one sender in one conversation. The security rules repeat the value. */
+export const MAX_EVENTS_PER_MINUTE = 60;
 export const MAX_PHOTO_SIDE_PIXELS = 1600;
 export const MAX_PHOTO_BYTES = 5 * 1024 * 1024;
 export const MAX_PHOTOS_PER_EVENT = 10;

@@ -60,7 +60,9 @@ export function createDatabase(firestore: Firestore) {
     getEvents: (conversationId: string) =>
       getCollection<StoredEvent>(`conversations/${conversationId}/events`),
     getProcessedEvents: (conversationId: string) =>
-      getCollection<{ expiresAt: Timestamp }>(`conversations/${conversationId}/processedEvents`),
+      getCollection<{ expiresAt: Timestamp; canceledBy?: string }>(
+        `conversations/${conversationId}/processedEvents`,
+      ),
     getTypingIndicators: (conversationId: string) =>
       getCollection<TypingIndicatorDocument<Timestamp>>(
         `conversations/${conversationId}/typingIndicators`,

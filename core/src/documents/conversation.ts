@@ -9,6 +9,12 @@ export type LastEvent<Time = number> = Pick<
   'clientId' | 'senderId' | 'type' | 'body' | 'itemId' | 'giftTo' | 'createdAt' | 'deletedAt'
 >;
 
+/** A member's recent events. The rules deny another one while the window is full. */
+export interface SendWindow<Time = number> {
+  startedAt: Time;
+  eventCount: number;
+}
+
 /** `conversations/{pairId}`. Every record is keyed by user id. */
 export interface ConversationDocument<Time = number> extends SyncedDocument<Time> {
   memberIds: [string, string];
@@ -23,6 +29,7 @@ export interface ConversationDocument<Time = number> extends SyncedDocument<Time
   lastEventAt: Time;
   unread: Record<string, number>;
   lastReadAt: Record<string, Time>;
+  sendWindows?: Record<string, SendWindow<Time>>;
 }
 
 /** `conversations/{pairId}/typingIndicators/{userId}` */

@@ -63,13 +63,45 @@ export type NewEvent = EventContent &
     senderId: string;
     /** Null on a place event until the server decides. False on every other type. */
     night: boolean | null;
+    /** The `clientId` of the quoted event. Its content is never copied. */
+    replyToId?: string;
   };
+
+/** No user id contains an underscore. */
+export const EDIT_REVISION_KEY = '_body';
 
 interface ServerFields<Time> {
   createdAt: Time;
   /** Set when the sender unsends the event, which also clears its content. */
   deletedAt?: Time;
+  editedAt?: Time;
+  /** The emoji by user id. */
+  reactions?: Record<string, string>;
+  /**
+   * The number of the last applied edit, under EDIT_REVISION_KEY, and of each user's last applied
+   * reaction, under the user id. A request with a lower number is outdated and has no effect.
+   */
+  revisions?: Record<string, number>;
+  /** The commit time of the last change, by which an app finds the changes since its last visit. */
+  updatedAt?: Time;
 }
 
 /** `conversations/{pairId}/events/{clientId}` */
 export type EventDocument<Time = number> = NewEvent & ServerFields<Time>;
+
+const MESSAGE_TYPES: EventType[] = ['text', 'emoji', 'photo'];
+
+/** A message can be unsent. Any other event has moved an item or changed the scene. */
+export function isMessageType(type: EventType): boolean {
+  return MESSAGE_TYPES.includes(type);
+}
+
+/** A null `emoji` removes the reaction of `userId`. */
+export function replaceReaction(
+  reactions: EventDocument['reactions'],
+  userId: string,
+  emoji: string | null,
+): Record<string, string> {
+  const { [userId]: _previousEmoji, ...otherReactions } = reactions ?? {};
+  return emoji === null ? otherReactions : { ...otherReactions, [userId]: emoji };
+}

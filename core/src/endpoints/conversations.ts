@@ -1,9 +1,19 @@
 import type { EventKey } from '../documents/event';
 import type { Endpoint, EventReceipt } from './endpoint';
 
+interface RevisionRequest extends EventKey {
+  /** Orders requests that arrive out of order. See `revisions` in `EventDocument`. */
+  revision?: number | null;
+}
+
 export interface ConversationEndpoints {
   markConversationRead: Endpoint<{ conversationId: string; lastReadEventId: string }>;
   /** `moodItemId` is the `itemId` of a mood event. */
   resolveDeniedEvent: Endpoint<EventKey & { moodItemId?: string | null }, EventReceipt>;
   deleteEvent: Endpoint<EventKey>;
+  /** Deletes a message now if it is stored, and otherwise when it arrives. */
+  cancelEvent: Endpoint<EventKey>;
+  editEvent: Endpoint<RevisionRequest & { body: string }>;
+  /** A null `emoji` removes the caller's reaction. */
+  setReaction: Endpoint<RevisionRequest & { emoji: string | null }>;
 }

@@ -1,10 +1,22 @@
-import type { ConversationEndpoints } from '@poppet/core';
+import { isEmojiOnly, type ConversationEndpoints } from '@poppet/core';
 import { z } from 'zod';
+import { cancelEvent } from '../../services/conversations/cancelEvent';
 import { deleteEvent } from '../../services/conversations/deleteEvent';
+import { editEvent } from '../../services/conversations/editEvent';
 import { resolveDeniedEvent } from '../../services/conversations/eventReceipts';
 import { markConversationRead } from '../../services/conversations/markConversationRead';
+import { setReaction } from '../../services/conversations/setReaction';
 import type { CallableDefinitions } from './callableDefinition';
 import { conversationId, eventReference, identifier } from './fieldSchemas';
+
+/** In UTF-16 units. The longest emoji, a kiss with two skin tones, has 15. */
+const MAX_EMOJI_LENGTH = 32;
+
+const revisionRequest = eventReference.extend({ revision: z.int32().positive().nullish() });
+const emoji = z
+  .string()
+  .max(MAX_EMOJI_LENGTH)
+  .refine(text => isEmojiOnly(text) && [...new Intl.Segmenter().segment(text)].length === 1);
 
 export const CONVERSATION_CALLABLES: CallableDefinitions<ConversationEndpoints> = {
   markConversationRead: {
@@ -16,4 +28,10 @@ export const CONVERSATION_CALLABLES: CallableDefinitions<ConversationEndpoints> 
     service: resolveDeniedEvent,
   },
   deleteEvent: { schema: eventReference, service: deleteEvent },
+  cancelEvent: { schema: eventReference, service: cancelEvent },
+  editEvent: { schema: revisionRequest.extend({ body: z.string() }), service: editEvent },
+  setReaction: {
+    schema: revisionRequest.extend({ emoji: emoji.nullable() }),
+    service: setReaction,
+  },
 };

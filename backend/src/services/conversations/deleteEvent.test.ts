@@ -1,7 +1,8 @@
 import { createFriends, JPEG_BYTES, sendEvent, storeEvent } from '../../testing/fixtures';
 import { getDocument, getDocuments } from '../../testing/storedData';
-import { context } from '../../testing/testContext';
+import { context, getSentPushes } from '../../testing/testContext';
 import { uploadMedia } from '../media/uploadMedia';
+import { cancelEvent } from './cancelEvent';
 import { deleteEvent } from './deleteEvent';
 import { processEvent } from './processEvent';
 
@@ -34,6 +35,76 @@ it('keeps the text out of the summary when the trigger is redelivered', async ()
   await processEvent(context, event);
 
   expect(await getDocument('conversations/ann_bob')).toMatchObject({ lastEvent: { body: null } });
+});
+
+it('stamps the event, so that an app finds the change at its next visit', async () => {
+  await sendEvent();
+
+  await unsendEvent();
+
+  expect(await getDocument('conversations/ann_bob/events/event-1')).toHaveProperty('updatedAt');
+});
+
+it('stops counting the event as unread', async () => {
+  await sendEvent();
+  await sendEvent({ clientId: 'event-2' });
+
+  await unsendEvent();
+
+  expect(await getDocument('conversations/ann_bob')).toMatchObject({ unread: { bob: 1 } });
+});
+
+it('neither counts nor pushes an event that is deleted before its trigger runs', async () => {
+  const event = await storeEvent({ body: 'oops' });
+  await unsendEvent();
+
+  await processEvent(context, event);
+
+  expect(await getDocument('conversations/ann_bob')).toMatchObject({ unread: { bob: 0 } });
+  expect(JSON.stringify(getSentPushes())).not.toContain('oops');
+});
+
+describe('cancelEvent', () => {
+  const cancel = (userId = 'ann') =>
+    cancelEvent(context, userId, { conversationId: 'ann_bob', clientId: 'event-1' });
+  const getBody = async () => (await getDocument('conversations/ann_bob/events/event-1')).body;
+
+  it('deletes a message that is already stored', async () => {
+    await sendEvent();
+
+    await cancel();
+
+    expect(await getBody()).toBeNull();
+  });
+
+  it('deletes a message that arrives later, without pushing it', async () => {
+    await cancel();
+
+    await sendEvent({ body: 'oops' });
+
+    expect(await getBody()).toBeNull();
+    expect(JSON.stringify(getSentPushes())).not.toContain('oops');
+  });
+
+  it('deletes a message that arrives at the same time', async () => {
+    await Promise.all([cancel(), sendEvent()]);
+
+    expect(await getBody()).toBeNull();
+  });
+
+  it('shows the partner nothing if the message never arrives', async () => {
+    await cancel();
+
+    expect(await getDocuments('conversations/ann_bob/events')).toEqual([]);
+  });
+
+  it("leaves the partner's message", async () => {
+    await cancel('bob');
+
+    await sendEvent();
+
+    expect(await getBody()).toBe('hello');
+  });
 });
 
 it('deletes the bytes of a photo', async () => {

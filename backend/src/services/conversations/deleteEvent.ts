@@ -1,17 +1,12 @@
-import {
-  AppError,
-  DELETED_EVENT_CONTENT,
-  type EndpointRequest,
-  type EventType,
-} from '@poppet/core';
+import { AppError, DELETED_EVENT_CONTENT, type EndpointRequest, isMessageType } from '@poppet/core';
+import { FieldValue } from 'firebase-admin/firestore';
+import { withUpdateTime } from '../../database/updateTime';
 import type { ServiceContext } from '../context';
 import { deleteMediaFile } from '../media/mediaFiles';
 import { findMediaId } from '../media/mediaIds';
 import { replaceEventPush } from '../notifications/sendEventPush';
 import { assertMissingEventIsExpected, requireMembership } from './membership';
-import { deriveLastEvent, updateSummary } from './summary';
-
-const DELETABLE_TYPES: EventType[] = ['text', 'emoji', 'photo'];
+import { refreshSummary } from './summary';
 
 /** Clears the content of an event. The document stays, so that a late resend cannot restore it. */
 export async function deleteEvent(
@@ -24,17 +19,21 @@ export async function deleteEvent(
   const events = database.getEvents(conversationId);
   const event = (await events.doc(clientId).get()).data();
   if (!event) return assertMissingEventIsExpected(membership, clientId);
-  if (event.senderId !== userId || !DELETABLE_TYPES.includes(event.type)) {
+  if (event.senderId !== userId || !isMessageType(event.type)) {
     throw new AppError('event_not_deletable', `user ${userId} cannot delete event ${clientId}`);
   }
 
   // The bytes go first, because a retry can find them only while the event has its photoUrl.
   const mediaId = findMediaId(event.photoUrl);
   if (mediaId) await deleteMediaFile(database, userId, mediaId);
-  await events.doc(clientId).update({
-    ...DELETED_EVENT_CONTENT,
-    deletedAt: event.deletedAt ?? getTime(),
-  });
-  const conversation = await updateSummary(database, conversationId, () => deriveLastEvent(events));
+  await events.doc(clientId).update(
+    withUpdateTime({
+      ...DELETED_EVENT_CONTENT,
+      replyToId: FieldValue.delete(),
+      reactions: FieldValue.delete(),
+      deletedAt: event.deletedAt ?? getTime(),
+    }),
+  );
+  const conversation = await refreshSummary(context, conversationId);
   if (conversation) await replaceEventPush(context, { conversation, event });
 }

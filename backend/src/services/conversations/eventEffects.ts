@@ -1,10 +1,14 @@
-import { findItemOfKind } from '@poppet/core';
+import { findItemOfKind, type EventType } from '@poppet/core';
 import type { StoredEvent } from '../../database/documents';
+import { withUpdateTime } from '../../database/updateTime';
 import { retryOnConflict } from '../../database/writeConflicts';
 import type { ServiceContext } from '../context';
 import { markMediaFileSent } from '../media/mediaFiles';
 import { findMediaId } from '../media/mediaIds';
 import { applyMoodIfNewer } from '../users/moods';
+
+/** The types for which `applyEventEffect` does something. */
+export const TYPES_WITH_EFFECTS: EventType[] = ['place', 'mood', 'photo'];
 
 function decideNight({ database, getRandomNumber }: ServiceContext, event: StoredEvent) {
   const nightChance = findItemOfKind('place', event.itemId)?.nightChance ?? 0;
@@ -12,7 +16,7 @@ function decideNight({ database, getRandomNumber }: ServiceContext, event: Store
     const snapshot = await database.getEvents(event.conversationId).doc(event.clientId).get();
     if (snapshot.data()?.night !== null) return;
     const night = getRandomNumber() < nightChance;
-    await snapshot.ref.update({ night }, { lastUpdateTime: snapshot.updateTime });
+    await snapshot.ref.update(withUpdateTime({ night }), { lastUpdateTime: snapshot.updateTime });
   });
 }
 

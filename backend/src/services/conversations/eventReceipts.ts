@@ -1,9 +1,16 @@
-import { AppError, type EndpointRequest, type EventKey, type EventReceipt } from '@poppet/core';
+import {
+  AppError,
+  REQUEST_TIMEOUT_MS,
+  type EndpointRequest,
+  type EventKey,
+  type EventReceipt,
+} from '@poppet/core';
 import type { Database } from '../../database/database';
 import type { ServiceContext } from '../context';
 import { setMood } from '../users/moods';
 import { acknowledgeBlockedEvent } from './blockedEvents';
 import { assertCanSend, requireMembership } from './membership';
+import { assertSendWindowNotFull } from './sendRate';
 
 /** Returns the receipt of an event that `senderId` has already stored. */
 export async function findEventReceipt(
@@ -30,6 +37,9 @@ export async function resolveDeniedEvent(
 
   assertCanSend(membership);
   if (membership.blockStatus !== 'blocked_by_partner') {
+    // The window can have ended between the denied write and this request.
+    const earliestWriteTimeMs = context.getTime().toMillis() - 2 * REQUEST_TIMEOUT_MS;
+    assertSendWindowNotFull(membership.conversation, userId, earliestWriteTimeMs);
     throw new AppError(
       'event_refused',
       `the rules refused the content of event ${eventKey.clientId}`,

@@ -1,27 +1,39 @@
-import type { EndpointRequest } from '@poppet/core';
+import { getPartnerId, type EndpointRequest } from '@poppet/core';
+import type { StoredConversation } from '../../database/documents';
 import type { ServiceContext } from '../context';
-import { assertMissingEventIsExpected, requireMembership } from './membership';
-import { deriveUnread, updateSummary } from './summary';
+import { hasBlocked } from '../users/blockStatus';
+import { assertIsMember, assertMissingEventIsExpected, requireMembership } from './membership';
+import { countUnreadEvents, updateSummary } from './summary';
 
+/** Reading the newest event costs two document reads: the conversation and one block. */
 export async function markConversationRead(
   { database }: ServiceContext,
   userId: string,
   { conversationId, lastReadEventId }: EndpointRequest<'markConversationRead'>,
 ): Promise<void> {
   const events = database.getEvents(conversationId);
-  const [membership, eventSnapshot] = await Promise.all([
-    requireMembership(database, userId, conversationId),
-    events.doc(lastReadEventId).get(),
-  ]);
-  // The blocked user can read the conversation, so the blocker's activity must not change it.
-  if (membership.blockStatus === 'blocked_by_caller') return;
-  if (!eventSnapshot.exists) assertMissingEventIsExpected(membership, lastReadEventId);
-  const readAt = eventSnapshot.data()?.createdAt ?? membership.conversation.lastEventAt;
 
-  await updateSummary(database, conversationId, async conversation => {
+  async function findReadTime({ lastEvent, lastEventAt }: StoredConversation) {
+    if (lastEvent?.clientId === lastReadEventId) return lastEventAt;
+    const event = (await events.doc(lastReadEventId).get()).data();
+    if (event) return event.createdAt;
+    const membership = await requireMembership(database, userId, conversationId);
+    assertMissingEventIsExpected(membership, lastReadEventId);
+    return lastEventAt;
+  }
+
+  const updatedConversation = await updateSummary(database, conversationId, async conversation => {
+    assertIsMember(conversation, userId, conversationId);
+    // The blocked user can read the conversation, so the blocker's activity must not change it.
+    if (await hasBlocked(database, userId, getPartnerId(conversation.memberIds, userId))) return {};
+
+    const readAt = await findReadTime(conversation);
     const previousReadAt = conversation.lastReadAt[userId];
     if (previousReadAt && previousReadAt >= readAt) return {};
+
     const lastReadAt = { ...conversation.lastReadAt, [userId]: readAt };
-    return { lastReadAt, ...(await deriveUnread(events, { ...conversation, lastReadAt }, userId)) };
+    const unreadCount = await countUnreadEvents(events, { ...conversation, lastReadAt }, userId);
+    return { lastReadAt, unread: { ...conversation.unread, [userId]: unreadCount } };
   });
+  assertIsMember(updatedConversation, userId, conversationId);
 }

@@ -9,18 +9,26 @@ export interface Membership {
   blockStatus: BlockStatus;
 }
 
-export async function requireMembership(
-  database: Database,
+export function assertIsMember(
+  conversation: StoredConversation | undefined,
   userId: string,
   conversationId: string,
-): Promise<Membership> {
-  const conversation = (await database.conversations.doc(conversationId).get()).data();
+): asserts conversation is StoredConversation {
   if (!conversation?.memberIds.includes(userId)) {
     throw new AppError(
       'conversation_not_found',
       `user ${userId} has no conversation ${conversationId}`,
     );
   }
+}
+
+export async function requireMembership(
+  database: Database,
+  userId: string,
+  conversationId: string,
+): Promise<Membership> {
+  const conversation = (await database.conversations.doc(conversationId).get()).data();
+  assertIsMember(conversation, userId, conversationId);
   const partnerId = getPartnerId(conversation.memberIds, userId);
   return {
     conversation,

@@ -1,6 +1,7 @@
 import { createFriends, sendEvent, storeEvent, updateUser } from '../../testing/fixtures';
 import { getCoinBalance, getDocument, getDocuments, getLedgerSum } from '../../testing/storedData';
 import { advanceTime, context, getSentPushes } from '../../testing/testContext';
+import { resolveDeniedEvent } from './eventReceipts';
 import { processEvent } from './processEvent';
 
 const BEACH = { type: 'place', itemId: 'place_beach' };
@@ -74,6 +75,62 @@ describe('place', () => {
     await processEvent(context, olderEvent);
 
     expect(await getConversation()).toMatchObject({ placeId: 'place_paris' });
+  });
+});
+
+describe('after a lost trigger', () => {
+  it('repairs the place with the next event', async () => {
+    await storeEvent(BEACH);
+
+    await sendEvent({ clientId: 'event-2' });
+
+    expect(await getConversation()).toMatchObject({ placeId: 'place_beach', unread: { bob: 2 } });
+  });
+
+  it('repairs the mood with the next event', async () => {
+    await storeEvent({ type: 'mood', itemId: 'mood_unhappy' });
+
+    await sendEvent({ clientId: 'event-2', senderId: 'bob' });
+
+    expect(await getDocument('users/ann')).toMatchObject({ mood: 'mood_unhappy' });
+  });
+});
+
+describe('send rate', () => {
+  const resolveDenied = () =>
+    resolveDeniedEvent(context, 'ann', { conversationId: 'ann_bob', clientId: 'denied' });
+
+  async function sendBurst(eventCount) {
+    advanceTime({ seconds: 1 });
+    const createdAt = context.getTime();
+    const events = await Promise.all(
+      Array.from({ length: eventCount }, (_, index) =>
+        storeEvent({ clientId: `event-${index}`, createdAt }),
+      ),
+    );
+    advanceTime({ seconds: -eventCount });
+    await Promise.all(events.map(event => processEvent(context, event)));
+  }
+
+  it('pushes 60 of 150 events that are stored at once', async () => {
+    await sendBurst(150);
+
+    expect(getSentPushes()).toHaveLength(60);
+  });
+
+  it('names the rate as the cause of a denied write', async () => {
+    await sendBurst(60);
+
+    await expect(resolveDenied()).rejects.toMatchObject({ code: 'send_rate_exceeded' });
+  });
+
+  it('starts a new window after a minute', async () => {
+    await sendEvents(3);
+    advanceTime({ minutes: 1 });
+
+    await sendEvent({ clientId: 'later' });
+
+    expect(await getConversation()).toMatchObject({ sendWindows: { ann: { eventCount: 1 } } });
   });
 });
 

@@ -8,15 +8,30 @@ import type { ServiceContext } from '../context';
 /** Longer than the 24 hours for which Cloud Functions retries a trigger. */
 const PROCESSED_MARKER_TTL_MS = milliseconds({ days: 2 });
 
+function getMarkerExpiry({ getTime }: ServiceContext): Timestamp {
+  return Timestamp.fromMillis(getTime().toMillis() + PROCESSED_MARKER_TTL_MS);
+}
+
+/** Takes the marker of an event that can still arrive, so that its trigger finds it canceled. */
+export async function markEventCanceled(
+  context: ServiceContext,
+  { conversationId, clientId }: EventKey,
+  canceledBy: string,
+): Promise<void> {
+  const marker = context.database.getProcessedEvents(conversationId).doc(clientId);
+  await marker.set({ canceledBy, expiresAt: getMarkerExpiry(context) });
+}
+
 /** Counts the event toward the streak `streakKey` exactly once, and returns false for a repeat. */
 export function markEventProcessed(
-  { database, getTime }: ServiceContext,
+  context: ServiceContext,
   { conversationId, clientId }: EventKey,
   streakKey: StreakKey | null,
 ): Promise<boolean> {
+  const { database } = context;
   const batch = database.firestore.batch();
   batch.create(database.getProcessedEvents(conversationId).doc(clientId), {
-    expiresAt: Timestamp.fromMillis(getTime().toMillis() + PROCESSED_MARKER_TTL_MS),
+    expiresAt: getMarkerExpiry(context),
   });
   if (streakKey) incrementStreak(database, batch, streakKey);
   return commitUnlessDuplicate(batch);

@@ -1,16 +1,20 @@
 import { getPartnerId, type LastEvent } from '@poppet/core';
-import type { Query, Timestamp } from 'firebase-admin/firestore';
+import { Timestamp, type Query } from 'firebase-admin/firestore';
 import { isDeepStrictEqual } from 'node:util';
 import type { Database } from '../../database/database';
 import type { StoredConversation, StoredEvent } from '../../database/documents';
 import { withUpdateTime } from '../../database/updateTime';
 import { retryOnConflict } from '../../database/writeConflicts';
+import type { ServiceContext } from '../context';
+import { applyEventEffect, TYPES_WITH_EFFECTS } from './eventEffects';
+import { deriveSendWindow, incrementSendWindow } from './sendRate';
 
+// The summary in a conversation document covers the events up to its `lastEventAt`.
 type SummaryChanges = Partial<StoredConversation>;
 
-async function findNewestEvent(events: Query<StoredEvent>): Promise<StoredEvent | undefined> {
-  const { docs } = await events.orderBy('createdAt', 'desc').limit(1).get();
-  return docs[0]?.data();
+async function findNewestEvents(events: Query<StoredEvent>, count: number): Promise<StoredEvent[]> {
+  const { docs } = await events.orderBy('createdAt', 'desc').limit(count).get();
+  return docs.map(snapshot => snapshot.data());
 }
 
 function buildLastEvent(event: StoredEvent): LastEvent<Timestamp> {
@@ -19,28 +23,103 @@ function buildLastEvent(event: StoredEvent): LastEvent<Timestamp> {
   return deletedAt ? { ...lastEvent, deletedAt } : lastEvent;
 }
 
-export async function deriveLastEvent(events: Query<StoredEvent>): Promise<SummaryChanges> {
-  const event = await findNewestEvent(events);
-  return event ? { lastEvent: buildLastEvent(event), lastEventAt: event.createdAt } : {};
-}
-
 /** Skips a place whose `night` is undecided: the trigger of that event applies both together. */
-export async function derivePlace(events: Query<StoredEvent>): Promise<SummaryChanges> {
-  const event = await findNewestEvent(events.where('type', '==', 'place'));
-  return event?.itemId && event.night !== null ? { placeId: event.itemId, night: event.night } : {};
+function getPlaceChanges(event: StoredEvent | undefined): SummaryChanges {
+  if (event?.type !== 'place' || event.night === null) return {};
+  return { placeId: event.itemId, night: event.night };
 }
 
-export async function deriveUnread(
+/** Counts the partner's events that `readerId` has not read, without the deleted ones. */
+export async function countUnreadEvents(
   events: Query<StoredEvent>,
-  { memberIds, lastReadAt, unread }: StoredConversation,
+  { memberIds, lastReadAt, lastEventAt }: StoredConversation,
   readerId: string,
-): Promise<SummaryChanges> {
-  const aggregate = await events
+): Promise<number> {
+  const readAt = lastReadAt[readerId] ?? Timestamp.fromMillis(0);
+  if (readAt >= lastEventAt) return 0;
+
+  const unreadEvents = events
     .where('senderId', '==', getPartnerId(memberIds, readerId))
-    .where('createdAt', '>', lastReadAt[readerId])
-    .count()
+    .where('createdAt', '>', readAt)
+    .where('createdAt', '<=', lastEventAt);
+  const [total, deleted] = await Promise.all([
+    unreadEvents.count().get(),
+    unreadEvents.where('deletedAt', '>', Timestamp.fromMillis(0)).count().get(),
+  ]);
+  return total.data().count - deleted.data().count;
+}
+
+/** Derives the whole summary from the stored events, and repairs what a lost trigger left out. */
+async function deriveSummary(
+  context: ServiceContext,
+  events: Query<StoredEvent>,
+  conversation: StoredConversation,
+): Promise<SummaryChanges> {
+  const [newestEvent] = await findNewestEvents(events, 1);
+  if (!newestEvent) return {};
+
+  const skippedEvents = await events
+    .where('type', 'in', TYPES_WITH_EFFECTS)
+    .where('createdAt', '>', conversation.lastEventAt)
+    .orderBy('createdAt', 'desc')
     .get();
-  return { unread: { ...unread, [readerId]: aggregate.data().count } };
+  await Promise.all(skippedEvents.docs.map(event => applyEventEffect(context, event.data())));
+
+  const lastEventAt = newestEvent.createdAt;
+  const countUnread = async (userId: string) =>
+    [userId, await countUnreadEvents(events, { ...conversation, lastEventAt }, userId)] as const;
+  const [[placeEvent], unreadCounts] = await Promise.all([
+    findNewestEvents(events.where('type', '==', 'place'), 1),
+    Promise.all(conversation.memberIds.map(countUnread)),
+  ]);
+  return {
+    ...getPlaceChanges(placeEvent),
+    lastEvent: buildLastEvent(newestEvent),
+    lastEventAt,
+    unread: Object.fromEntries(unreadCounts),
+  };
+}
+
+/** Returns the summary with `event`, the only event after `lastEventAt`. Reads no document. */
+function appendEvent(conversation: StoredConversation, event: StoredEvent): SummaryChanges {
+  const { memberIds, unread, lastReadAt, sendWindows } = conversation;
+  const readerId = getPartnerId(memberIds, event.senderId);
+  const readAt = lastReadAt[readerId];
+  const isUnread = !event.deletedAt && !(readAt && readAt >= event.createdAt);
+  return {
+    ...getPlaceChanges(event),
+    lastEvent: buildLastEvent(event),
+    lastEventAt: event.createdAt,
+    unread: { ...unread, [readerId]: (unread[readerId] ?? 0) + Number(isUnread) },
+    sendWindows: { ...sendWindows, [event.senderId]: incrementSendWindow(conversation, event) },
+  };
+}
+
+/** Costs two reads for an event whose trigger is the next in order, and derives it all otherwise. */
+export function addEventToSummary(context: ServiceContext, event: StoredEvent) {
+  const events = context.database.getEvents(event.conversationId);
+  return updateSummary(context.database, event.conversationId, async conversation => {
+    const laterEvents = events.where('createdAt', '>', conversation.lastEventAt);
+    const [newestEvent, secondEvent] = await findNewestEvents(laterEvents, 2);
+    if (newestEvent?.clientId === event.clientId && !secondEvent) {
+      return appendEvent(conversation, newestEvent);
+    }
+
+    const changes = await deriveSummary(context, events, conversation);
+    const sendWindow = await deriveSendWindow(events, { ...conversation, ...changes }, event);
+    return {
+      ...changes,
+      sendWindows: { ...conversation.sendWindows, [event.senderId]: sendWindow },
+    };
+  });
+}
+
+/** Brings the summary up to date after an edit or a deletion. */
+export function refreshSummary(context: ServiceContext, conversationId: string) {
+  const events = context.database.getEvents(conversationId);
+  return updateSummary(context.database, conversationId, conversation =>
+    deriveSummary(context, events, conversation),
+  );
 }
 
 /**

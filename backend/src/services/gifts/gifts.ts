@@ -4,6 +4,7 @@ import type { ServiceContext } from '../context';
 import { acknowledgeBlockedEvent } from '../conversations/blockedEvents';
 import { findEventReceipt } from '../conversations/eventReceipts';
 import { assertCanSend, requireMembership } from '../conversations/membership';
+import { assertSendWindowNotFull } from '../conversations/sendRate';
 import { commitGift } from './commitGift';
 import type { GiftEvent } from './giftQuantities';
 
@@ -20,6 +21,7 @@ async function submitGiftEvent(context: ServiceContext, event: GiftEvent): Promi
   if (previousReceipt) return previousReceipt;
 
   assertCanSend(membership);
+  assertSendWindowNotFull(membership.conversation, senderId, context.getTime().toMillis());
   await commitGift(context, event, membership);
   const receipt = await findEventReceipt(database, senderId, event);
   return receipt ?? acknowledgeBlockedEvent(context, senderId, event);

@@ -1,7 +1,7 @@
-import { AppError, type EventFields } from '@poppet/core';
+import { AppError, createTextContent, type EventFields } from '@poppet/core';
 import { v4 as createUuid } from 'uuid';
 import type { LocalPhoto } from '../../services/deviceServices';
-import { createEvent, createTextContent } from '../outbox/createEvent';
+import { createEvent } from '../outbox/createEvent';
 import type { OutboxEntry } from '../outbox/outboxEntry';
 import { eventQueued } from '../outbox/outboxSlice';
 import { selectUserId } from '../session/sessionSlice';

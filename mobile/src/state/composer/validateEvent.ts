@@ -2,7 +2,7 @@ import {
   type NewEvent,
   AppError,
   findItemOfKind,
-  MAX_EVENT_BODY_LENGTH,
+  assertBodyLength,
   subtractGift,
 } from '@poppet/core';
 import { selectGiftCount, selectOwnedItemIds } from '../ownership/ownershipSelectors';
@@ -30,8 +30,6 @@ export function validateEvent(state: RootState, event: NewEvent): void {
   if (state.conversations.entities[conversationId]?.status === 'read_only') {
     throw new AppError('conversation_read_only', `conversation ${conversationId} is read-only`);
   }
-  if (body !== null && body.length > MAX_EVENT_BODY_LENGTH) {
-    throw new AppError('body_too_long', `length ${body.length} exceeds ${MAX_EVENT_BODY_LENGTH}`);
-  }
+  if (body !== null) assertBodyLength(body);
   validateItem(state, event);
 }

@@ -1,10 +1,5 @@
 import { type NewEvent, EMPTY_EVENT_CONTENT, type EventFields } from '@poppet/core';
 import { v4 as createUuid } from 'uuid';
-import { isEmojiOnly } from './isEmojiOnly';
-
-export function createTextContent(body: string): EventFields {
-  return { type: isEmojiOnly(body) ? 'emoji' : 'text', body };
-}
 
 export function createEvent(
   conversationId: string,

@@ -1,6 +1,5 @@
-import type { EventFields } from '@poppet/core';
+import { createTextContent, type EventFields } from '@poppet/core';
 import { useState } from 'react';
-import { createTextContent } from '../../../state/outbox/createEvent';
 import { Composer } from '../composer/Composer';
 import type { InputPanel } from '../useInputPanel';
 
