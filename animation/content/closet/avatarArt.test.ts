@@ -12,6 +12,7 @@ import { NOSES } from './face/noses';
 import { HAIR_STYLES } from './hair/hairStyles';
 import { HEADWEAR } from './headwear/headwear';
 import { SKIN_RAMPS } from './ramps';
+import { SHOES } from './shoes/shoes';
 import { listItemIds } from './testing/avatarFixtures';
 import { TOPS } from './tops/tops';
 
@@ -23,6 +24,7 @@ const ART_BY_SLOT = {
   hair: HAIR_STYLES,
   top: TOPS,
   bottom: BOTTOMS,
+  shoes: SHOES,
   headwear: HEADWEAR,
   facialHair: FACIAL_HAIR,
   glasses: GLASSES,

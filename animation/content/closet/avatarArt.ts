@@ -24,6 +24,8 @@ import { HEADWEAR } from './headwear/headwear';
 import { createPalette, findRamp, getRamp, type Palette } from './palette';
 import type { PartsById } from './partFormats';
 import { SKIN_RAMPS } from './ramps';
+import { combineBottomAndShoes } from './shoes/combineBottomAndShoes';
+import { SHOES } from './shoes/shoes';
 import { TOPS } from './tops/tops';
 
 const MAX_CACHED_PARTS = 64;
@@ -39,6 +41,7 @@ const ANONYMOUS_PALETTE = createPalette({
   eyes: { light: '#55556A', base: '#3A3A4C', shade: '#262633' },
   top: { light: '#A5A5B8', base: '#86869B', shade: '#68687D' },
   bottom: { light: '#77778C', base: '#5C5C70', shade: '#454557' },
+  shoes: { light: '#A5A5B8', base: '#86869B', shade: '#68687D' },
 });
 
 /** The tiles of a grid differ in one part or in their pose, and share everything else. */
@@ -84,6 +87,7 @@ export function createAvatarArt(avatar: Avatar | null) {
   }
 
   const top = getRequiredPart(TOPS, 'top');
+  const legwear = top.legwear ?? getRequiredPart(BOTTOMS, 'bottom');
   const eyes = getRequiredPart(EYES, 'eyes');
   const makeup = getOptionalPart(MAKEUP, 'makeup');
   const facialHair = getOptionalPart(FACIAL_HAIR, 'facialHair');
@@ -96,7 +100,7 @@ export function createAvatarArt(avatar: Avatar | null) {
     nose: getRequiredPart(NOSES, 'nose'),
     mouth: applyLipstick(getRequiredPart(MOUTHS, 'mouth'), makeup),
     top,
-    bottom: top.legwear ?? getRequiredPart(BOTTOMS, 'bottom'),
+    bottom: combineBottomAndShoes(legwear, getRequiredPart(SHOES, 'shoes')),
     headwear: getOptionalPart(HEADWEAR, 'headwear'),
     facialHair,
     earwear: getOptionalPart(EARWEAR, 'earwear'),

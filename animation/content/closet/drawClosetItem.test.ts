@@ -13,6 +13,12 @@ describe('drawClosetItem', () => {
     expect(drawing).toEqual(drawClosetItem(createAvatar(), 'hair', 'hair_bob'));
   });
 
+  it('shows a bottom without the dress that would hide it', () => {
+    const drawing = drawClosetItem(createAvatar({ top: 'top_sari' }), 'bottom', 'bottom_shorts');
+
+    expect(drawing).toEqual(drawClosetItem(createAvatar(), 'bottom', 'bottom_shorts'));
+  });
+
   it('omits the legs from a crop of the head', () => {
     const { y, height } = measureShapes(drawClosetItem(createAvatar(), 'hair', 'hair_bob').shapes);
 

@@ -1,4 +1,10 @@
-import { wearItem, type Avatar, type AvatarSlot, type OptionalSlot } from '@poppet/core';
+import {
+  DEFAULT_AVATAR,
+  wearItem,
+  type Avatar,
+  type AvatarSlot,
+  type OptionalSlot,
+} from '@poppet/core';
 import { IDLE_POSE, type Pose } from '../../engine/rig/pose';
 import { poseLayers, UPPER_BODY_BONES } from '../../engine/rig/poseLayers';
 import type { BoneName } from '../../engine/rig/rig';
@@ -12,6 +18,8 @@ interface Crop {
   bones?: BoneName[];
   /** A slot whose item would hide the one to show. */
   hiddenSlot?: OptionalSlot;
+  /** Set for a crop of the legs, which a dress or robe would hide. */
+  usesDefaultTop?: boolean;
   /** Set for a close-up, which cuts through the head on every side. */
   isRound?: boolean;
 }
@@ -46,7 +54,11 @@ export const CROPS_BY_SLOT: Record<AvatarSlot, Crop> = {
   faceDetails: FACE_CROP,
   makeup: FACE_CROP,
   earwear: { bounds: HEAD_BOUNDS, hiddenSlot: 'headwear' },
-  shoes: { bounds: { x: 70, y: 280, width: 110, height: 80 }, bones: LEG_BONES },
+  shoes: {
+    bounds: { x: 70, y: 280, width: 110, height: 80 },
+    bones: LEG_BONES,
+    usesDefaultTop: true,
+  },
   nose: { bounds: LOWER_FACE_BOUNDS, hiddenSlot: 'glasses', isRound: true },
   mouth: {
     bounds: LOWER_FACE_BOUNDS,
@@ -64,6 +76,7 @@ export const CROPS_BY_SLOT: Record<AvatarSlot, Crop> = {
   bottom: {
     bounds: { x: 52, y: 242, width: 136, height: 114 },
     bones: LEG_BONES,
+    usesDefaultTop: true,
   },
 };
 
@@ -80,8 +93,9 @@ export function drawClosetItem(
   slot: AvatarSlot,
   itemId: string | null,
 ): StillDrawing {
-  const { bounds, bones = UPPER_BODY_BONES, hiddenSlot } = CROPS_BY_SLOT[slot];
-  const uncoveredAvatar = hiddenSlot ? wearItem(avatar, hiddenSlot, null) : avatar;
+  const { bounds, bones = UPPER_BODY_BONES, hiddenSlot, usesDefaultTop } = CROPS_BY_SLOT[slot];
+  const dressedAvatar = usesDefaultTop ? wearItem(avatar, 'top', DEFAULT_AVATAR.slots.top) : avatar;
+  const uncoveredAvatar = hiddenSlot ? wearItem(dressedAvatar, hiddenSlot, null) : dressedAvatar;
   const layers = createAvatarLayers(wearItem(uncoveredAvatar, slot, itemId)).filter(({ bone }) =>
     bones.includes(bone),
   );

@@ -75,10 +75,20 @@ export interface BottomArt {
   thigh: NamedShapes;
   /** Replaces `thigh` on the rear leg. */
   rearThigh?: NamedShapes;
-  /** Includes the shoe. */
-  shin: NamedShapes;
-  /** Cloth on the shin that falls over the shoe. */
+  /** Skin or tight cloth, inside every shoe. */
+  shin?: NamedShapes;
+  /** Not worn in an open shoe. */
+  sock?: NamedShapes;
+  /** Falls over a low shoe, and is tucked into a boot. */
+  trouserLeg?: NamedShapes;
+  /** Wide cloth that falls over every shoe. */
   hem?: NamedShapes;
   /** Replaces `hem` on the rear leg. */
   rearHem?: NamedShapes;
+}
+
+export interface ShoeArt {
+  kind: 'open' | 'closed' | 'boot';
+  /** In the coordinates of the shin: the ankle is at y = 32 and the ground at y = 54. */
+  shoe: NamedShapes;
 }

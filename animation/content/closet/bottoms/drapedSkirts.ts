@@ -75,7 +75,6 @@ export function drawAnkleSkirt(cloth: Material, drawHemDetails?: DrawDetails): B
     hips: drawYoke(cloth),
     thigh: drawPanel(cloth, 1, thigh),
     rearThigh: drawPanel(cloth, -1, thigh),
-    shin: {},
     hem: drawPanel(cloth, 1, hem, drawHemDetails),
     rearHem: drawPanel(cloth, -1, hem, drawHemDetails),
   };

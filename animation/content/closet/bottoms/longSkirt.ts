@@ -10,7 +10,6 @@ import type { Material, Palette } from '../palette';
 import type { BottomArt } from '../partFormats';
 import { getContrastColor } from '../tops/garment';
 import { drawBareShin, SKIRT_WAIST } from './legwear';
-import { drawFlat } from './shoes';
 
 /** A sector around the lead hip, from 26 degrees outward to 62 degrees inward. */
 const PANEL_PATH = 'M-44 2Q0 -22 15 -4L30 61A68 68 0 0 1 -60 32Z';
@@ -30,11 +29,11 @@ function drawPanel(cloth: Material, scaleX: 1 | -1): NamedShapes {
 }
 
 /** A wrap skirt: its two panels overlap at rest, and fan out to fill the space between the legs. */
-export function drawLongSkirt({ bottom, skin, top }: Palette): BottomArt {
+export function drawLongSkirt({ bottom, skin }: Palette): BottomArt {
   return {
     hips: { yoke: fillPath(`${SKIRT_WAIST}Q40 10 32 13Q0 23 -32 13Q-40 10 -34 -8Z`, bottom.shade) },
     thigh: drawPanel(bottom, 1),
     rearThigh: drawPanel(bottom, -1),
-    shin: { ...drawBareShin(skin), ...drawFlat(skin, top.shade) },
+    shin: drawBareShin(skin),
   };
 }

@@ -11,11 +11,11 @@ import { mirrorPath, repeatPath, transformPath } from '../../../engine/shapes/pa
 import { SPARKLE_PATH } from '../motifs';
 import type { Material } from '../palette';
 import type { BottomArt, PartsById } from '../partFormats';
-import { CLOTHING_RAMPS, INK, LEATHER_RAMP, WHITE } from '../ramps';
+import { INK, LEATHER_RAMP, WHITE } from '../ramps';
 import { getContrastColor, WHITE_CLOTH } from '../tops/garment';
+import { drawKneeSkirt } from './drapedSkirts';
 import { drawBareShin, drawBareThigh, drawSeat, drawSock, SKIRT_WAIST } from './legwear';
 import { drawLongSkirt } from './longSkirt';
-import { drawDressShoe, drawFlat, drawSandal, drawSneaker } from './shoes';
 
 /** A skirt is rigid, so each thigh carries cloth that follows it when the leg swings out. */
 function drawSkirtedThigh(cloth: Material, skin: Material): NamedShapes {
@@ -26,16 +26,17 @@ function drawSkirtedThigh(cloth: Material, skin: Material): NamedShapes {
 }
 
 export const SHORTS_AND_SKIRTS: PartsById<BottomArt> = {
-  bottom_shorts: ({ bottom, skin, top }) => ({
+  bottom_shorts: ({ bottom, skin }) => ({
     hips: drawSeat(bottom),
     thigh: {
       ...drawBareThigh(skin),
       leg: fillPath('M-17 0A17 17 0 0 1 17 0L17 27Q0 32 -17 27Z', bottom.limb),
       cuff: strokePath('M-15 27Q0 31 15 27', bottom.light, 5.5),
     },
-    shin: { ...drawBareShin(skin), ...drawSock(WHITE_CLOTH.base, 23), ...drawSneaker(top.base) },
+    shin: drawBareShin(skin),
+    sock: drawSock(WHITE_CLOTH.base, 23),
   }),
-  bottom_board_shorts: ({ bottom, skin, top }) => ({
+  bottom_board_shorts: ({ bottom, skin }) => ({
     hips: drawSeat(bottom),
     thigh: {
       ...drawBareThigh(skin),
@@ -46,9 +47,9 @@ export const SHORTS_AND_SKIRTS: PartsById<BottomArt> = {
         2.4,
       ),
     },
-    shin: { ...drawBareShin(skin), ...drawSandal(skin, top.shade) },
+    shin: drawBareShin(skin),
   }),
-  bottom_pleated_skirt: ({ bottom, skin, top }) => ({
+  bottom_pleated_skirt: ({ bottom, skin }) => ({
     hips: {
       skirt: fillRoundedPath(`${SKIRT_WAIST}L48 30Q0 46 -48 30Z`, bottom.surface),
       pleats: fillPath(
@@ -59,7 +60,8 @@ export const SHORTS_AND_SKIRTS: PartsById<BottomArt> = {
       hemStripe: strokePath('M-45 25Q0 40 45 25', getContrastColor(bottom), 2, 0.9),
     },
     thigh: drawSkirtedThigh(bottom, skin),
-    shin: { ...drawBareShin(skin), ...drawSock(WHITE_CLOTH.base, 16), ...drawSneaker(top.base) },
+    shin: drawBareShin(skin),
+    sock: drawSock(WHITE_CLOTH.base, 16),
   }),
   bottom_long_skirt: drawLongSkirt,
   bottom_kilt: ({ bottom, skin }) => ({
@@ -75,11 +77,8 @@ export const SHORTS_AND_SKIRTS: PartsById<BottomArt> = {
       sporran: outlinePath('M-6 8H10C16 30 -12 30 -6 8Z', LEATHER_RAMP.shade, '#D5D9E6', 1.8),
     },
     thigh: drawSkirtedThigh(bottom, skin),
-    shin: {
-      ...drawBareShin(skin),
-      ...drawSock('#F3E7CF', 13),
-      ...drawDressShoe(CLOTHING_RAMPS.charcoal),
-    },
+    shin: drawBareShin(skin),
+    sock: drawSock('#F3E7CF', 13),
   }),
   bottom_tutu: ({ bottom, skin }) => ({
     hips: {
@@ -105,10 +104,23 @@ export const SHORTS_AND_SKIRTS: PartsById<BottomArt> = {
       ),
     },
     thigh: drawSkirtedThigh(bottom, skin),
-    shin: {
-      ...drawBareShin(skin),
-      ...drawFlat(skin, bottom.light),
-      ribbons: strokePath('M-9 20L9 27L-9 34M9 20L-9 27L9 34', bottom.light, 2),
-    },
+    shin: drawBareShin(skin),
   }),
+  bottom_midi_skirt: ({ bottom, skin }) => drawKneeSkirt(bottom, skin),
+  bottom_pencil_skirt: ({ bottom, skin }) => {
+    const drawThigh = (scaleX: 1 | -1) => ({
+      ...drawBareThigh(skin),
+      panel: fillPath(
+        transformPath('M-19 0A18 18 0 0 1 17 0Q19 20 13 43Q-6 46 -26 44Z', { scaleX }),
+        bottom.base,
+      ),
+      seam: strokeTapered(transformPath('M10 6Q13 24 8 43', { scaleX }), bottom.shade, 3, 0.7),
+    });
+    return {
+      hips: drawSeat(bottom),
+      thigh: drawThigh(1),
+      rearThigh: drawThigh(-1),
+      shin: drawBareShin(skin),
+    };
+  },
 };

@@ -9,15 +9,14 @@ import { createEllipsePath, transformPath } from '../../../engine/shapes/paths';
 import { BARE_SHIN_PATH, createLimbPath } from '../body/limbs';
 import { FLOWER_PATH } from '../motifs';
 import type { BottomArt, PartsById } from '../partFormats';
-import { CLOTHING_RAMPS, LEATHER_RAMP, WHITE } from '../ramps';
+import { WHITE } from '../ramps';
 import { getContrastColor, WHITE_CLOTH } from '../tops/garment';
-import { drawSeat, drawTrouserShin, drawTrouserThigh } from './legwear';
-import { drawBoot, drawDressShoe, drawSneaker } from './shoes';
+import { drawBareShin, drawSeat, drawTrouserShin, drawTrouserThigh } from './legwear';
 
 const SLIM_THIGH_PATH = createLimbPath(17.5, 11.8, PIVOTS.shin.y);
 
 export const TROUSERS: PartsById<BottomArt> = {
-  bottom_jeans: ({ bottom, top }) => ({
+  bottom_jeans: ({ bottom }) => ({
     hips: {
       ...drawSeat(bottom),
       seams: strokePath('M1 0V9M-32 6Q-22 7 -19 0M33 6Q24 7 21 0', bottom.shade, 1.5),
@@ -26,8 +25,7 @@ export const TROUSERS: PartsById<BottomArt> = {
       ...drawTrouserThigh(bottom),
       fade: strokeTapered('M-4 14Q-6 28 -3 44', bottom.light, 6, 0.3),
     },
-    shin: {
-      ...drawSneaker(top.base),
+    trouserLeg: {
       ...drawTrouserShin(bottom),
       cuff: strokePath('M-11 29Q0 31 11 29', bottom.light, 8),
     },
@@ -44,9 +42,9 @@ export const TROUSERS: PartsById<BottomArt> = {
       ),
       threads: strokePath('M-8 35.5H8', WHITE, 1),
     },
-    shin: { ...drawTrouserShin(bottom), ...drawBoot(CLOTHING_RAMPS.charcoal) },
+    trouserLeg: drawTrouserShin(bottom),
   }),
-  bottom_joggers: ({ bottom, top }) => ({
+  bottom_joggers: ({ bottom }) => ({
     hips: {
       ...drawSeat(bottom),
       drawstring: strokePath('M0 1Q-5 5 -4 12M0 1Q5 4 5 10', getContrastColor(bottom), 1.8),
@@ -55,8 +53,7 @@ export const TROUSERS: PartsById<BottomArt> = {
       ...drawTrouserThigh(bottom),
       stripe: strokePath('M-1 12L0 38V51.5', getContrastColor(bottom), 3),
     },
-    shin: {
-      ...drawSneaker(top.base),
+    trouserLeg: {
       cuff: strokePath('M-7 29H7', bottom.shade, 9),
       ...drawTrouserShin(bottom, 'M-14.5 0A14.5 14.5 0 0 1 14.5 0Q17 20 10 26H-10Q-17 20 -14.5 0Z'),
       stripe: strokePath('M0 0V24.5', getContrastColor(bottom), 3),
@@ -65,13 +62,12 @@ export const TROUSERS: PartsById<BottomArt> = {
   bottom_suit_trousers: ({ bottom }) => ({
     hips: drawSeat(bottom),
     thigh: { ...drawTrouserThigh(bottom), crease: strokePath('M0 12V52', bottom.shade, 1.4) },
-    shin: {
-      ...drawDressShoe(LEATHER_RAMP),
+    hem: {
       ...drawTrouserShin(bottom),
       crease: strokePath('M0 0V32', bottom.shade, 1.4),
     },
   }),
-  bottom_leggings: ({ bottom, top }) => ({
+  bottom_leggings: ({ bottom }) => ({
     hips: drawSeat(bottom),
     thigh: {
       leg: fillPath(SLIM_THIGH_PATH, bottom.limb),
@@ -80,7 +76,6 @@ export const TROUSERS: PartsById<BottomArt> = {
     shin: {
       leg: fillPath(BARE_SHIN_PATH, bottom.limb),
       bands: strokePath('M-9 16L9 20M-9 21L9 25', bottom.sheen, 2),
-      ...drawSneaker(top.base),
     },
   }),
   bottom_cargo_pants: ({ bottom }) => ({
@@ -94,19 +89,16 @@ export const TROUSERS: PartsById<BottomArt> = {
         1.4,
       ),
     },
-    shin: {
-      ...drawBoot(LEATHER_RAMP),
-      ...drawTrouserShin(
-        bottom,
-        'M-14.5 0A14.5 14.5 0 0 1 14.5 0Q20 20 13 24Q0 27 -13 24Q-20 20 -14.5 0Z',
-      ),
-    },
+    shin: { cuff: fillPath(BARE_SHIN_PATH, bottom.shade) },
+    hem: drawTrouserShin(
+      bottom,
+      'M-14.5 0A14.5 14.5 0 0 1 14.5 0Q20 20 13 24Q0 27 -13 24Q-20 20 -14.5 0Z',
+    ),
   }),
   bottom_flares: ({ bottom }) => ({
     hips: drawSeat(bottom),
     thigh: { leg: fillPath(SLIM_THIGH_PATH, bottom.limb) },
-    shin: {
-      ...drawDressShoe(CLOTHING_RAMPS.sand),
+    hem: {
       ...drawTrouserShin(bottom, 'M-12 0A12 12 0 0 1 12 0Q13 22 21 39Q0 45 -21 42Q-13 22 -12 0Z'),
       patch: fillPath(
         transformPath(FLOWER_PATH, { x: -2, y: 30, scale: 0.7 }),
@@ -120,10 +112,37 @@ export const TROUSERS: PartsById<BottomArt> = {
       ...drawTrouserThigh(WHITE_CLOTH),
       kneePad: outlinePath(createEllipsePath(1, 37, 9, 10), bottom.base, bottom.shade, 2),
     },
+    trouserLeg: drawTrouserShin(WHITE_CLOTH),
+  }),
+  bottom_chinos: ({ bottom }) => ({
+    hips: {
+      ...drawSeat(bottom),
+      pocketsAndFly: strokePath('M1 0V11M-24 0L-33 13M25 0L34 13', bottom.shade, 1.5),
+    },
+    thigh: { leg: fillPath(createLimbPath(17, 13, PIVOTS.shin.y), bottom.limb) },
+    trouserLeg: {
+      ...drawTrouserShin(bottom, 'M-13 0A13 13 0 0 1 13 0L11 33Q0 36 -11 33Z'),
+      folds: strokeTapered('M-9 20Q0 26 8 23', bottom.shade, 2, 0.7),
+    },
+  }),
+  bottom_wide_trousers: ({ bottom }) => ({
+    hips: drawSeat(bottom),
+    thigh: {
+      leg: fillPath(createLimbPath(17, 17, PIVOTS.shin.y), bottom.limb),
+      pleat: strokeTapered('M-3 8Q-1 30 -3 54', bottom.shade, 2.4, 0.7),
+    },
+    hem: {
+      ...drawTrouserShin(bottom, 'M-17 0A17 17 0 0 1 17 0L19 37Q0 42 -19 39Z'),
+      pleat: strokeTapered('M-3 8Q-2 24 -4 40', bottom.shade, 2.4, 0.7),
+    },
+  }),
+  bottom_capris: ({ bottom, skin }) => ({
+    hips: drawSeat(bottom),
+    thigh: { leg: fillPath(SLIM_THIGH_PATH, bottom.limb) },
     shin: {
-      ...drawTrouserShin(WHITE_CLOTH),
-      boot: fillPath('M-16 18H16V33C28 34 31 42 30 50H-17Z', WHITE_CLOTH.base),
-      strapsAndSole: strokePath('M-15 19H15M-15 29H15M-15 51H28', bottom.shade, 5.5),
+      ...drawBareShin(skin),
+      ...drawTrouserShin(bottom, 'M-12 0A12 12 0 0 1 12 0L12 17Q0 20 -12 17Z'),
+      cuff: strokePath('M-10.5 17Q0 20 10.5 17', bottom.light, 4),
     },
   }),
 };

@@ -61,13 +61,6 @@ export const MATURE_HAIR: PartsById<HairArt> = {
         0.85,
       ),
     },
-    hatFringe: {
-      tufts: strokeTapered(
-        mirrorPath('M7 -40Q5 -31 9 -23M22 -40Q21 -30 26 -23M39 -36Q39 -27 44 -21'),
-        hair.base,
-        3.6,
-      ),
-    },
     extraHeight: -12,
   }),
   hair_slicked_back: ({ hair }) => ({

@@ -1,9 +1,11 @@
+import { createVerticalGradient } from '../../../engine/shapes/gradients';
 import {
   fillPath,
   fillRoundedPath,
   strokeTapered,
   type NamedShapes,
 } from '../../../engine/shapes/namedShapes';
+import type { Gradient } from '../../../engine/shapes/shape';
 import { createHatMaterial } from '../palette';
 import { INK, type Ramp } from '../ramps';
 
@@ -15,6 +17,10 @@ interface HatBody {
 }
 
 const FOREHEAD_SHADOW_PATH = 'M-66 -34Q0 -64 66 -34L68 -18Q0 -38 -68 -18Z';
+
+export function createRampGradient({ light, base, shade }: Ramp): Gradient {
+  return createVerticalGradient(light, base, shade);
+}
 
 export function drawHatBody(ramp: Ramp, { outline, folds, highlights }: HatBody): NamedShapes {
   const cloth = createHatMaterial(ramp);

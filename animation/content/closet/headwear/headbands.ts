@@ -39,46 +39,46 @@ function placeOnWreath(angles: number[], scale: number) {
 }
 
 export const HEADBANDS: PartsById<HeadwearArt> = {
-  headwear_bow: () => ({
+  headwear_bow: ({ headwear = yellow }) => ({
     kind: 'band',
     front: {
-      ...drawBand(yellow),
+      ...drawBand(headwear),
       loops: fillPath(
         transformPath(mirrorPath('M0 0C14 -27 36 -22 30 0C36 21 14 23 0 0Z'), BOW_PLACEMENT),
-        createVerticalGradient(yellow.light, '#FFAA1C'),
+        createVerticalGradient(headwear.light, headwear.base),
       ),
       creases: strokeTapered(
         transformPath(mirrorPath('M5 -2Q13 -8 21 -9M5 2Q13 6 21 7'), BOW_PLACEMENT),
-        '#D9820F',
+        headwear.shade,
         3,
       ),
       knot: outlinePath(
         createEllipsePath(BOW_PLACEMENT.x, BOW_PLACEMENT.y, 7.5),
-        yellow.light,
-        yellow.shade,
+        headwear.light,
+        headwear.shade,
         1.2,
       ),
     },
   }),
-  headwear_cat_ears: () => ({
+  headwear_cat_ears: ({ headwear = CAT_FUR }) => ({
     kind: 'band',
     front: {
       ears: fillRoundedPath(
         mirrorPath('M22 -73Q40 -102 64 -108Q74 -80 64 -50Z'),
-        createHatMaterial(CAT_FUR).surface,
+        createHatMaterial(headwear).surface,
         3,
       ),
       innerEars: fillRoundedPath(mirrorPath('M36 -72Q46 -90 59 -96Q64 -78 59 -61Z'), INNER_EAR),
       tufts: fillPath(mirrorPath('M36 -70L44 -79L46 -74L53 -79L52 -71L59 -71L57 -58Z'), WHITE),
-      ...drawBand(CAT_FUR),
+      ...drawBand(headwear),
     },
   }),
-  headwear_bunny_ears: () => ({
+  headwear_bunny_ears: ({ headwear = white }) => ({
     kind: 'band',
     front: {
       ears: fillPath(
         'M-38 -66C-62 -96 -58 -138 -42 -142C-22 -140 -10 -102 -18 -72ZM18 -72C10 -100 20 -134 42 -134C56 -126 56 -92 38 -66Z',
-        createHatMaterial(white).surface,
+        createHatMaterial(headwear).surface,
       ),
       innerEars: fillPath(
         'M-31 -72C-48 -96 -48 -124 -41 -129C-30 -124 -22 -98 -25 -74ZM25 -74C22 -96 28 -120 39 -122C46 -112 44 -92 32 -72Z',
@@ -86,14 +86,14 @@ export const HEADBANDS: PartsById<HeadwearArt> = {
       ),
       foldedTip: outlinePath(
         'M30 -130C48 -144 76 -124 76 -104C60 -100 40 -114 30 -130Z',
-        WHITE,
-        white.shade,
+        headwear.light,
+        headwear.shade,
         1,
       ),
-      ...drawBand(white),
+      ...drawBand(headwear),
     },
   }),
-  headwear_star_boppers: () => ({
+  headwear_star_boppers: ({ headwear = violet }) => ({
     kind: 'band',
     front: {
       springs: strokePath(
@@ -106,10 +106,10 @@ export const HEADBANDS: PartsById<HeadwearArt> = {
         createVerticalGradient(GOLD_RAMP.light, GOLD_RAMP.base, GOLD_RAMP.shade),
         2,
       ),
-      ...drawBand(violet),
+      ...drawBand(headwear),
     },
   }),
-  headwear_flower_crown: () => {
+  headwear_flower_crown: ({ headwear = pink }) => {
     const largeFlowers = placeOnWreath([-62, -18, 18, 62], 1.7);
     const smallFlowers = placeOnWreath([-88, -38, 0, 38, 88], 1.25);
     return {
@@ -127,7 +127,12 @@ export const HEADBANDS: PartsById<HeadwearArt> = {
           '#35924D',
           1,
         ),
-        largePetals: outlinePath(repeatPath(FLOWER_PATH, largeFlowers), '#FF9CC4', pink.shade, 1.2),
+        largePetals: outlinePath(
+          repeatPath(FLOWER_PATH, largeFlowers),
+          headwear.base,
+          headwear.shade,
+          1.2,
+        ),
         smallPetals: outlinePath(repeatPath(FLOWER_PATH, smallFlowers), WHITE, white.shade, 1),
         centers: fillPath(
           repeatPath(createEllipsePath(0, 0, 2.8), [...largeFlowers, ...smallFlowers]),

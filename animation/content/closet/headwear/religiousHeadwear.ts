@@ -8,8 +8,10 @@ import {
 import { repeatPath } from '../../../engine/shapes/paths';
 import { createHatMaterial, createMaterial } from '../palette';
 import type { HeadwearArt, PartsById } from '../partFormats';
-import { CLOTHING_RAMPS, INK, WHITE } from '../ramps';
+import { CLOTHING_RAMPS, INK } from '../ramps';
+import { getContrastColor } from '../tops/garment';
 
+const { denim, sky } = CLOTHING_RAMPS;
 const HIJAB_LIGHTING = { cx: -30, cy: -56, r: 190 };
 const HIJAB_OUTLINE =
   'M0 -82C54 -82 86 -44 86 10C86 44 70 62 44 70Q48 78 43 86Q30 108 4 114Q-28 106 -42 86Q-47 78 -43 69C-70 60 -86 44 -86 10C-86 -44 -54 -82 0 -82Z';
@@ -18,27 +20,32 @@ const HIJAB_FACE_OPENING =
   'M0 -52C-36 -46 -65 -24 -65 12C-65 46 -34 65 0 65C34 65 65 46 65 12C65 -24 36 -46 0 -52Z';
 
 export const RELIGIOUS_HEADWEAR: PartsById<HeadwearArt> = {
-  headwear_hijab: ({ top }) => ({
-    kind: 'wrap',
-    front: {
-      undercap: fillPath('M-58 -22Q-40 -56 0 -58Q40 -56 58 -22Q0 -46 -58 -22Z', '#FFF4E8'),
-      faceShadow: strokePath(HIJAB_FACE_OPENING, INK, 6, 0.14),
-      scarf: fillPath(
-        HIJAB_OUTLINE + HIJAB_FACE_OPENING,
-        createMaterial(top, HIJAB_LIGHTING).surface,
-      ),
-      folds: strokeTapered(
-        'M76 26Q56 84 -38 73M42 78Q16 104 -28 92M-76 22Q-70 52 -42 62M6 -60Q62 -48 75 2M-12 -58Q-56 -44 -72 -8',
-        top.shade,
-        3.6,
-        0.85,
-      ),
-      highlights: strokeTapered('M-72 -28Q-54 -68 -12 -73M-12 84Q10 89 32 79', top.sheen, 4.5, 0.6),
-      pin: strokePath('M69 -24h0.1', '#FFF4E8', 7),
-    },
-  }),
-  headwear_turban: ({ top }) => {
-    const cloth = createHatMaterial(top);
+  headwear_hijab: ({ headwear = sky }) => {
+    const cloth = createMaterial(headwear, HIJAB_LIGHTING);
+    return {
+      kind: 'wrap',
+      front: {
+        undercap: fillPath('M-58 -22Q-40 -56 0 -58Q40 -56 58 -22Q0 -46 -58 -22Z', '#FFF4E8'),
+        faceShadow: strokePath(HIJAB_FACE_OPENING, INK, 6, 0.14),
+        scarf: fillPath(HIJAB_OUTLINE + HIJAB_FACE_OPENING, cloth.surface),
+        folds: strokeTapered(
+          'M76 26Q56 84 -38 73M42 78Q16 104 -28 92M-76 22Q-70 52 -42 62M6 -60Q62 -48 75 2M-12 -58Q-56 -44 -72 -8',
+          cloth.shade,
+          3.6,
+          0.85,
+        ),
+        highlights: strokeTapered(
+          'M-72 -28Q-54 -68 -12 -73M-12 84Q10 89 32 79',
+          cloth.sheen,
+          4.5,
+          0.6,
+        ),
+        pin: strokePath('M69 -24h0.1', '#FFF4E8', 7),
+      },
+    };
+  },
+  headwear_turban: ({ headwear = denim }) => {
+    const cloth = createHatMaterial(headwear);
     return {
       kind: 'wrap',
       front: {
@@ -61,17 +68,17 @@ export const RELIGIOUS_HEADWEAR: PartsById<HeadwearArt> = {
       },
     };
   },
-  headwear_kippah: () => ({
+  headwear_kippah: ({ headwear = denim }) => ({
     kind: 'topper',
     maxLift: 54,
     front: {
       cap: fillRoundedPath(
         'M-40 -68C-28 -95 28 -95 40 -68Q0 -60 -40 -68Z',
-        createHatMaterial(CLOTHING_RAMPS.denim).surface,
+        createHatMaterial(headwear).surface,
       ),
       embroidery: fillPath(
         repeatPath('M0 -3L3 0L0 3L-3 0Z', sampleCurves('M-32 -72Q0 -66 32 -72', 8)),
-        WHITE,
+        getContrastColor(headwear),
       ),
     },
   }),

@@ -138,7 +138,7 @@ export const WORKWEAR: PartsById<TopArt> = {
         ...drawTrouserThigh(top),
         kneePatch: fillRoundedPath('M-6 28H7V43H-6Z', top.shade, 3),
       },
-      shin: drawTrouserShin(top),
+      trouserLeg: drawTrouserShin(top),
     },
   }),
 };

@@ -18,6 +18,7 @@ const MIN_ITEM_COUNTS = {
   headwear: 20,
   top: 40,
   bottom: 12,
+  shoes: 12,
   facialHair: 5,
   glasses: 5,
 };

@@ -16,6 +16,7 @@ export const HEADWEAR_ITEMS: ClosetEntry[] = [
   { id: 'headwear_flower_crown', name: 'Flower crown', price: 30 },
   { id: 'headwear_bucket_hat', name: 'Bucket hat', price: 30 },
   { id: 'headwear_beret', name: 'Beret', price: 35 },
+  { id: 'headwear_flat_cap', name: 'Flat cap', price: 35 },
   { id: 'headwear_sun_hat', name: 'Sun hat', price: 40 },
   { id: 'headwear_chef_hat', name: 'Chef hat', price: 40 },
   { id: 'headwear_headphones', name: 'Headphones', price: 45 },
