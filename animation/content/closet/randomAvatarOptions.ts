@@ -82,6 +82,8 @@ const ITEM_IDS_EXCLUDED_BY_BARBER_CUT = [
   'top_wrap_dress',
   'bottom_pleated_skirt',
   'bottom_long_skirt',
+  'bottom_midi_skirt',
+  'bottom_pencil_skirt',
 ];
 const EXCLUDED_IDS_BY_TOP: Record<string, string[]> = {
   top_kurta: ['bottom_shorts', 'bottom_pleated_skirt', 'bottom_joggers', 'headwear_sweatband'],
