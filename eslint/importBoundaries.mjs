@@ -1,3 +1,4 @@
+import { noDirectoryCycles } from './noDirectoryCycles.mjs';
 import { TEST_FILES } from './testFiles.mjs';
 
 const DEV_CODE = {
@@ -19,9 +20,14 @@ const LARGE_MODULES = {
   allowTypeImports: true,
   message: 'This module is too large for the app bundle. Import a single icon or function.',
 };
+const NAVIGATION = {
+  regex: '^\\..*/navigation/',
+  message: 'Only App imports the navigators. Route types are in mobile/src/routing.',
+};
 const SCREENS = { regex: '/screens/', message: 'Only mobile/src/navigation imports a screen.' };
+const COMPONENTS = { regex: '^\\..*/components/', message: 'A hook must not import a component.' };
 const INTERFACE = {
-  regex: '^\\..*/(components|hooks|navigation)/',
+  regex: '^\\..*/(components|hooks|navigation|routing)/',
   message: 'This layer must not import the user interface.',
 };
 const STATE = {
@@ -53,20 +59,34 @@ function forbidImports(directory, patterns) {
 
 // The last entry that matches a file replaces the earlier ones.
 export const importBoundaries = [
+  {
+    files: ['{backend,mobile}/src/**/*.{ts,tsx}', 'animation/**/*.ts'],
+    ignores: [...TEST_FILES, 'mobile/src/components/chat/**', 'animation/content/closet/**'],
+    plugins: { poppet: { rules: { 'no-directory-cycles': noDirectoryCycles } } },
+    rules: { 'poppet/no-directory-cycles': 'error' },
+  },
   forbidImports('core/src', [DEV_CODE, LARGE_MODULES, PLATFORM_CODE]),
   forbidImports('animation', [DEV_CODE, LARGE_MODULES, APP_AND_SERVER_CODE]),
   forbidImports('animation/engine', [DEV_CODE, LARGE_MODULES, APP_AND_SERVER_CODE, CONTENT]),
   forbidImports('backend/src', [DEV_CODE]),
   forbidImports('mobile/src', PORTABLE_PATTERNS),
-  forbidImports('mobile/src/{components,hooks}', [...PORTABLE_PATTERNS, SCREENS]),
+  forbidImports('mobile/src/screens', [...PORTABLE_PATTERNS, NAVIGATION]),
+  forbidImports('mobile/src/components', [...PORTABLE_PATTERNS, NAVIGATION, SCREENS]),
+  forbidImports('mobile/src/{hooks,routing}', [
+    ...PORTABLE_PATTERNS,
+    NAVIGATION,
+    SCREENS,
+    COMPONENTS,
+  ]),
   forbidImports('mobile/src/state', [...PORTABLE_PATTERNS, SCREENS, INTERFACE]),
   forbidImports('mobile/src/components/{avatar,scene}', [
     ...PORTABLE_PATTERNS,
+    NAVIGATION,
     SCREENS,
     STATE,
     API,
   ]),
-  forbidImports('mobile/src/theme', [...PORTABLE_PATTERNS, ...UPPER_LAYERS, API]),
+  forbidImports('mobile/src/{theme,text}', [...PORTABLE_PATTERNS, ...UPPER_LAYERS, API]),
   forbidImports('mobile/src/services', [...PORTABLE_PATTERNS, ...UPPER_LAYERS]),
   forbidImports('mobile/src/services/native', [...APP_PATTERNS, ...UPPER_LAYERS, FIREBASE]),
   forbidImports('mobile/src/api', [...APP_PATTERNS, ...UPPER_LAYERS, NATIVE_LIBRARIES]),

@@ -86,7 +86,7 @@ textarea {
  * react-native-web draws a Material 1 switch with a teal thumb. These rules give it a phone's look.
  * An unscoped `div:has()` would make Chromium restyle a whole screen whenever a view mounts.
  */
-[data-testid='switch'] {
+[role='switch'] > [aria-hidden] > div {
   width: 51px !important;
   height: 31px !important;
 

@@ -2,10 +2,12 @@ import { AppError } from '@poppet/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { renderAsync, screen } from '@testing-library/react-native';
 import { App } from './App';
-import { createFakeBackend } from './state/testing/fakeBackend';
+import { createFakeBackend, mockEndpoints } from './state/testing/fakeBackend';
 import { createFakeServices } from './state/testing/fakeServices';
 import { enterText, pressButton } from './testing/controls';
 import { advanceTime, installFakeTimers } from './testing/fakeTimers';
+
+mockEndpoints({ createProfile: null });
 
 async function openForm(welcomeButtonName) {
   const backend = createFakeBackend({ userId: null, user: null });

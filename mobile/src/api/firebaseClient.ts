@@ -16,9 +16,10 @@ import type {
   UserBlockDocument,
   UserDocument,
 } from '@poppet/core';
-import type { Unsubscribe } from '../services/deviceServices';
 
 export const PAGE_SIZE = 30;
+
+type Unsubscribe = () => void;
 
 export interface AuthUser {
   userId: string;

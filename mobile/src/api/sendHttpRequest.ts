@@ -1,12 +1,13 @@
 import { AppError, REQUEST_TIMEOUT_MS } from '@poppet/core';
-import type { UploadOptions } from '../services/deviceServices';
 
-export interface HttpRequest extends UploadOptions {
+export interface HttpRequest {
   method: 'GET' | 'POST' | 'DELETE';
   url: string;
   responseType: 'blob' | 'json';
   headers?: Record<string, string>;
   body?: Blob;
+  onProgress?: (uploadedFraction: number) => void;
+  signal?: AbortSignal;
 }
 
 /**

@@ -9,14 +9,15 @@ import {
 } from '../../state/friends/friendSelectors';
 import { useAppSelector } from '../../state/hooks';
 import { selectUser } from '../../state/user/userSlice';
+import { spacing } from '../../theme/tokens';
 import { Button } from '../common/controls/Button';
+import { SearchableList } from '../common/lists/SearchableList';
 import { EmptyState } from '../common/states/EmptyState';
 import { SectionTitle } from '../common/typography/SectionTitle';
 import { buildFriendListItems, type FriendListItem } from './friendListItems';
 import { InviteCard } from './InviteCard';
 import { MeetCard } from './MeetCard';
 import { PrivateModeHint } from './PrivateModeHint';
-import { SearchableFriendList } from './SearchableFriendList';
 import { UserRow } from './UserRow';
 
 const AVATAR_HEIGHT_RATIO_UNDER_CARD = 0.21;
@@ -54,7 +55,10 @@ export function FriendList() {
   }
 
   return (
-    <SearchableFriendList
+    <SearchableList
+      ListHeaderComponentStyle={{ paddingTop: spacing.xs }}
+      searchLabel="Search friends"
+      noResultsMessage="No friends with that name."
       findItems={searchText =>
         buildFriendListItems({ incomingRequests, sentRequests, friends, searchText, currentTime })
       }

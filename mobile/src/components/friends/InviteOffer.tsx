@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { NoResults } from '../common/states/NoResults';
-import { InviteButton } from '../invite/InviteButton';
+import { InviteButton } from './InviteButton';
 
 export function InviteOffer({ email }: { email: string }) {
   const [isInvited, setIsInvited] = useState(false);

@@ -9,7 +9,7 @@ import type { Relationship } from '../../state/friends/friendSelectors';
 import { useAppDispatch } from '../../state/hooks';
 import { setChatMuted } from '../../state/user/userThunks';
 import { MenuGroup } from '../common/rows/MenuGroup';
-import { MenuRow } from '../common/rows/MenuRow';
+import { Row } from '../common/rows/Row';
 import { ToggleRow } from '../common/rows/ToggleRow';
 import type { ProfileAction } from './profileActions';
 
@@ -36,15 +36,15 @@ export function ProfileMenu({ chat, relationship, onSelectAction }: ProfileMenuP
         />
       )}
       {relationship === 'friend' && (
-        <MenuRow icon={UserMinus} title="Remove friend" onPress={() => onSelectAction('remove')} />
+        <Row icon={UserMinus} title="Remove friend" onPress={() => onSelectAction('remove')} />
       )}
       {isChatActive && chat.isMatch && (
-        <MenuRow icon={DoorOpen} title="Leave chat" onPress={() => onSelectAction('leave')} />
+        <Row icon={DoorOpen} title="Leave chat" onPress={() => onSelectAction('leave')} />
       )}
       {relationship !== 'blocked' && (
-        <MenuRow icon={Ban} title="Block" isDestructive onPress={() => onSelectAction('block')} />
+        <Row icon={Ban} title="Block" isDestructive onPress={() => onSelectAction('block')} />
       )}
-      <MenuRow icon={Flag} title="Report" isDestructive onPress={() => onSelectAction('report')} />
+      <Row icon={Flag} title="Report" isDestructive onPress={() => onSelectAction('report')} />
     </MenuGroup>
   );
 }

@@ -1,6 +1,7 @@
 import { AppError } from '@poppet/core';
 import { act, screen } from '@testing-library/react-native';
 import { buildConversation, buildFriendship } from '../../state/testing/documents';
+import { mockEndpoints } from '../../state/testing/fakeBackend';
 import {
   pressButton,
   pressConfirmButton,
@@ -11,6 +12,8 @@ import {
 } from '../../testing/controls';
 import { advanceTime, installFakeTimers } from '../../testing/fakeTimers';
 import { renderScreen } from '../../testing/renderScreen';
+
+mockEndpoints({ blockUser: null, leaveMatch: null, removeFriend: null, reportUser: null });
 
 const ACTION_LABELS = ['Message', 'Add Theo', 'Remove friend', 'Leave chat', 'Block', 'Report'];
 

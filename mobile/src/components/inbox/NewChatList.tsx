@@ -4,9 +4,9 @@ import { useAppNavigation } from '../../routing/useAppNavigation';
 import { selectFriends } from '../../state/friends/friendSelectors';
 import { useAppSelector } from '../../state/hooks';
 import { Button } from '../common/controls/Button';
+import { SearchableList } from '../common/lists/SearchableList';
 import { PersonRow } from '../common/rows/PersonRow';
 import { EmptyState } from '../common/states/EmptyState';
-import { SearchableFriendList } from '../friends/SearchableFriendList';
 
 export function NewChatList() {
   const navigation = useAppNavigation();
@@ -28,7 +28,9 @@ export function NewChatList() {
   }
 
   return (
-    <SearchableFriendList
+    <SearchableList
+      searchLabel="Search friends"
+      noResultsMessage="No friends with that name."
       findItems={searchText =>
         friends.filter(({ profile }) => matchesSearchText(profile.displayName, searchText))
       }

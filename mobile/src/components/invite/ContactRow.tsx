@@ -6,8 +6,8 @@ import { colors, radii } from '../../theme/tokens';
 import { Button } from '../common/controls/Button';
 import { Row } from '../common/rows/Row';
 import { AppText } from '../common/typography/AppText';
+import { InviteButton } from '../friends/InviteButton';
 import { UserRow } from '../friends/UserRow';
-import { InviteButton } from './InviteButton';
 import { useShareInviteLink } from './useShareInviteLink';
 
 interface ContactRowProps {

@@ -2,8 +2,8 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { useTask } from '../../hooks/useTask';
 import { useSendInviteMutation } from '../../state/friends/friendRequests';
 import { ignoreFailure } from '../../state/sync/failures';
-import { LinkRow } from '../common/rows/LinkRow';
 import { MenuGroup } from '../common/rows/MenuGroup';
+import { Row } from '../common/rows/Row';
 import { useShareInviteLink } from './useShareInviteLink';
 
 export function FacebookInviteRow() {
@@ -17,7 +17,8 @@ export function FacebookInviteRow() {
 
   return (
     <MenuGroup>
-      <LinkRow
+      <Row
+        isLink
         icon={Share2}
         title="Share on Facebook"
         subtitle="Or in any other app"

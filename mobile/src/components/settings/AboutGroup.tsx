@@ -2,8 +2,8 @@ import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useAppNavigation } from '../../routing/useAppNavigation';
-import { LinkRow } from '../common/rows/LinkRow';
 import { MenuGroup } from '../common/rows/MenuGroup';
+import { Row } from '../common/rows/Row';
 import { SupportRow } from './SupportRow';
 
 export function AboutGroup() {
@@ -11,13 +11,24 @@ export function AboutGroup() {
 
   return (
     <MenuGroup title="About">
-      <LinkRow
+      <Row
+        isLink
         icon={HeartHandshake}
         title="Community rules"
         onPress={() => navigation.navigate('CommunityRules')}
       />
-      <LinkRow icon={ShieldCheck} title="Privacy" onPress={() => navigation.navigate('Privacy')} />
-      <LinkRow icon={ScrollText} title="Licenses" onPress={() => navigation.navigate('Licenses')} />
+      <Row
+        isLink
+        icon={ShieldCheck}
+        title="Privacy"
+        onPress={() => navigation.navigate('Privacy')}
+      />
+      <Row
+        isLink
+        icon={ScrollText}
+        title="Licenses"
+        onPress={() => navigation.navigate('Licenses')}
+      />
       <SupportRow />
     </MenuGroup>
   );

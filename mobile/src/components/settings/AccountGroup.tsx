@@ -6,8 +6,8 @@ import { useAppSelector } from '../../state/hooks';
 import { selectAuthUser } from '../../state/session/sessionSlice';
 import { selectOwnDisplayName, selectOwnEmail } from '../../state/user/userSelectors';
 import { Tag } from '../common/indicators/Tag';
-import { LinkRow } from '../common/rows/LinkRow';
 import { MenuGroup } from '../common/rows/MenuGroup';
+import { Row } from '../common/rows/Row';
 
 export function AccountGroup() {
   const navigation = useAppNavigation();
@@ -17,20 +17,23 @@ export function AccountGroup() {
 
   return (
     <MenuGroup title="Account">
-      <LinkRow
+      <Row
+        isLink
         icon={UserRound}
         title="Display name"
         subtitle={displayName}
         onPress={() => navigation.navigate('EditDisplayName')}
       />
-      <LinkRow
+      <Row
+        isLink
         icon={Mail}
         title="E-mail"
         subtitle={email}
         trailing={isUnverified && <Tag label="Verify" />}
         onPress={() => navigation.navigate('EditEmail')}
       />
-      <LinkRow
+      <Row
+        isLink
         icon={KeyRound}
         title="Password"
         onPress={() => navigation.navigate('EditPassword')}

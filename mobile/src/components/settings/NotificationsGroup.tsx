@@ -12,8 +12,8 @@ import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectUser } from '../../state/user/userSlice';
 import { setNotificationSetting } from '../../state/user/userThunks';
 import { colors, spacing } from '../../theme/tokens';
-import { LinkRow } from '../common/rows/LinkRow';
 import { MenuGroup } from '../common/rows/MenuGroup';
+import { Row } from '../common/rows/Row';
 import { ToggleRow } from '../common/rows/ToggleRow';
 
 const TOGGLES: { name: keyof NotificationSettings; icon: LucideIcon; title: string }[] = [
@@ -34,7 +34,8 @@ export function NotificationsGroup() {
     <MenuGroup title="Notifications">
       {(isDenied || permission.status === 'requestable') && (
         <View style={styles.hint}>
-          <LinkRow
+          <Row
+            isLink
             icon={BellOff}
             title="Off on this phone"
             subtitle={

@@ -2,8 +2,8 @@ import Ban from 'lucide-react-native/icons/ban';
 import { useAppNavigation } from '../../routing/useAppNavigation';
 import { selectBlocks } from '../../state/friends/blockSelectors';
 import { useAppSelector } from '../../state/hooks';
-import { LinkRow } from '../common/rows/LinkRow';
 import { MenuGroup } from '../common/rows/MenuGroup';
+import { Row } from '../common/rows/Row';
 import { AppText } from '../common/typography/AppText';
 import { PrivateOnlyRow } from './PrivateOnlyRow';
 
@@ -17,7 +17,8 @@ export function SafetyGroup() {
       footnote="With Private Chats Only on, you chat with friends and are never matched with strangers."
     >
       <PrivateOnlyRow />
-      <LinkRow
+      <Row
+        isLink
         icon={Ban}
         title="Blocked users"
         trailing={blockCount > 0 && <AppText color="textSecondary">{blockCount}</AppText>}

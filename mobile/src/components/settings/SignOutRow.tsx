@@ -5,7 +5,7 @@ import { useSignOutTask } from '../../hooks/useSignOutTask';
 import { useAppSelector } from '../../state/hooks';
 import { selectUnsentCount } from '../../state/outbox/outboxSelectors';
 import { colors } from '../../theme/tokens';
-import { MenuRow } from '../common/rows/MenuRow';
+import { Row } from '../common/rows/Row';
 import { ConfirmSheet } from '../common/sheets/ConfirmSheet';
 
 export function SignOutRow() {
@@ -17,7 +17,7 @@ export function SignOutRow() {
 
   return (
     <>
-      <MenuRow
+      <Row
         icon={LogOut}
         title="Sign out"
         trailing={signOutTask.isRunning && <ActivityIndicator color={colors.textSecondary} />}

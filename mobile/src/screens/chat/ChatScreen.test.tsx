@@ -14,8 +14,11 @@ import {
   buildProfile,
   USER_ID,
 } from '../../state/testing/documents';
+import { mockEndpoints } from '../../state/testing/fakeBackend';
 import { pressButton } from '../../testing/controls';
 import { advanceTime, installFakeTimers } from '../../testing/fakeTimers';
+
+mockEndpoints({ acceptFriendRequest: null, sendFriendRequest: { status: 'pending' } });
 
 beforeEach(installFakeTimers);
 

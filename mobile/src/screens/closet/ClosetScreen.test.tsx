@@ -8,6 +8,7 @@ import {
 import { BackHandler } from 'react-native';
 import { ClosetItemImage } from '../../components/avatar/ClosetItemImage';
 import { buildOwnership } from '../../state/testing/documents';
+import { mockEndpoints } from '../../state/testing/fakeBackend';
 import { holdNextCall } from '../../state/testing/holdNextCall';
 import {
   getButton,
@@ -20,6 +21,8 @@ import {
 import { advanceTime, installFakeTimers } from '../../testing/fakeTimers';
 import { renderScreen } from '../../testing/renderScreen';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../theme/tokens';
+
+mockEndpoints({ saveAvatar: null });
 
 beforeEach(installFakeTimers);
 

@@ -6,9 +6,18 @@ import {
   buildFriendship,
   buildProfile,
 } from '../../state/testing/documents';
+import { mockEndpoints } from '../../state/testing/fakeBackend';
 import { enterText, pressButton, queryButton } from '../../testing/controls';
 import { advanceTime, installFakeTimers } from '../../testing/fakeTimers';
 import { renderScreen } from '../../testing/renderScreen';
+
+mockEndpoints({
+  acceptFriendRequest: null,
+  cancelFriendRequest: null,
+  declineFriendRequest: null,
+  sendFriendRequest: { status: 'pending' },
+  sendInvite: null,
+});
 
 const renderFriends = options => renderScreen({ tab: 'Friends', ...options });
 

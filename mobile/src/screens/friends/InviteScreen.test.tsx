@@ -1,9 +1,12 @@
 import { AppError } from '@poppet/core';
 import { act, screen } from '@testing-library/react-native';
 import { buildProfile } from '../../state/testing/documents';
+import { mockEndpoints } from '../../state/testing/fakeBackend';
 import { enterText, pressButton, queryButton } from '../../testing/controls';
 import { installFakeTimers } from '../../testing/fakeTimers';
 import { renderScreen } from '../../testing/renderScreen';
+
+mockEndpoints({ sendInvite: null });
 
 const CONTACTS = [
   { id: '1', name: 'Theo Okafor', emails: ['Theo@Example.com'] },

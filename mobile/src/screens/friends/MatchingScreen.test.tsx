@@ -1,9 +1,12 @@
 import { AppError } from '@poppet/core';
 import { act, screen } from '@testing-library/react-native';
 import { buildConversation } from '../../state/testing/documents';
+import { mockEndpoints } from '../../state/testing/fakeBackend';
 import { pressButton, queryButton } from '../../testing/controls';
 import { advanceTime, installFakeTimers } from '../../testing/fakeTimers';
 import { renderScreen } from '../../testing/renderScreen';
+
+mockEndpoints({ joinMatchQueue: null, leaveMatchQueue: null });
 
 let backend, environment;
 

@@ -3,10 +3,13 @@ import { act, screen } from '@testing-library/react-native';
 import { createTapEmitter } from '../../services/native/notificationTaps';
 import { dailyLoginAnswered } from '../../state/rewards/rewardsSlice';
 import { buildConversation, buildNotification } from '../../state/testing/documents';
+import { mockEndpoints } from '../../state/testing/fakeBackend';
 import { selectOpenConversationId } from '../../state/timeline/openChatSlice';
 import { pressButton, queryButton } from '../../testing/controls';
 import { advanceTime, installFakeTimers } from '../../testing/fakeTimers';
 import { renderScreen } from '../../testing/renderScreen';
+
+mockEndpoints({ acceptFriendRequest: null, declineFriendRequest: null });
 
 const CHAT_TARGET = { screen: 'chat', conversationId: 'ann_theo' };
 const GIFT_NOTIFICATION = buildNotification({

@@ -3,9 +3,12 @@ import { ScreenStackItem } from 'react-native-screens';
 import { READ_UNTIL, receiveEvent, renderChat } from '../../components/chat/testing/renderChat';
 import { draftChanged } from '../../state/composer/draftsSlice';
 import { buildConversation, buildEvent } from '../../state/testing/documents';
+import { mockEndpoints } from '../../state/testing/fakeBackend';
 import { pressButton } from '../../testing/controls';
 import { installFakeTimers } from '../../testing/fakeTimers';
 import { renderScreen } from '../../testing/renderScreen';
+
+mockEndpoints({ setMood: null });
 
 function renderChatList(conversationFields = {}) {
   return renderScreen({ conversations: [buildConversation(conversationFields)] });

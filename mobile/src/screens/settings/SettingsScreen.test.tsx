@@ -2,9 +2,17 @@ import { AppError } from '@poppet/core';
 import { act, screen } from '@testing-library/react-native';
 import { sendItem } from '../../state/composer/sendThunks';
 import { buildBlock, buildConversation } from '../../state/testing/documents';
+import { mockEndpoints } from '../../state/testing/fakeBackend';
 import { enterText, pressButton, queryButton, setToggle } from '../../testing/controls';
 import { installFakeTimers } from '../../testing/fakeTimers';
 import { renderScreen } from '../../testing/renderScreen';
+
+mockEndpoints({
+  deleteAccount: null,
+  setPrivateOnly: null,
+  unblockUser: null,
+  updateDisplayName: null,
+});
 
 async function renderSettings(options = {}) {
   const session = await renderScreen({ tab: 'Settings', ...options });

@@ -2,7 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { Header } from '../../components/common/layout/Header';
 import { Screen } from '../../components/common/layout/Screen';
 import { MenuGroup } from '../../components/common/rows/MenuGroup';
-import { MenuRow } from '../../components/common/rows/MenuRow';
+import { Row } from '../../components/common/rows/Row';
 import { ConnectionPill } from '../../components/common/states/ConnectionPill';
 import { AboutGroup } from '../../components/settings/AboutGroup';
 import { AccountGroup } from '../../components/settings/AccountGroup';
@@ -28,7 +28,7 @@ export function SettingsScreen() {
         <AboutGroup />
         <MenuGroup>
           <SignOutRow />
-          <MenuRow
+          <Row
             icon={Trash}
             title="Delete account"
             isDestructive

@@ -27,7 +27,7 @@ async function renderHistory(coinLedger) {
   return { backend, getPage: backend.firebaseClient.queries.getCoinLedgerPage };
 }
 
-const scrollToEnd = () => fireEventAsync(screen.getByTestId('ledger-list'), 'endReached');
+const scrollToEnd = () => fireEventAsync(screen.getByText(/^\d+ coins$/), 'endReached');
 
 it('shows the item and the price of a purchase', async () => {
   await renderHistory([buildEntry({ reason: 'purchase', refId: 'gift_kitten', delta: -30 })]);

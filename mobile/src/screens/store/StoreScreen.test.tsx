@@ -1,6 +1,7 @@
 import { AppError, findItem } from '@poppet/core';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { buildConversation, buildOwnership } from '../../state/testing/documents';
+import { mockEndpoints } from '../../state/testing/fakeBackend';
 import { holdNextCall } from '../../state/testing/holdNextCall';
 import {
   pressButton,
@@ -11,6 +12,8 @@ import {
 } from '../../testing/controls';
 import { installFakeTimers } from '../../testing/fakeTimers';
 import { renderScreen } from '../../testing/renderScreen';
+
+mockEndpoints({ purchase: { coins: 0 }, saveAvatar: null, setMood: null });
 
 beforeEach(installFakeTimers);
 

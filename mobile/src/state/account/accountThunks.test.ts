@@ -6,9 +6,12 @@ import { selectUnsentCount } from '../outbox/outboxSelectors';
 import { createChatSession, sendText } from '../testing/createChatSession';
 import { createTestSession } from '../testing/createTestSession';
 import { CONVERSATION_ID } from '../testing/documents';
+import { mockEndpoints } from '../testing/fakeBackend';
 import { flushPromises } from '../testing/flushPromises';
 import { holdNextCall } from '../testing/holdNextCall';
 import { deleteAccount, signOut } from './accountThunks';
+
+mockEndpoints({ deleteAccount: null });
 
 let session, auth;
 

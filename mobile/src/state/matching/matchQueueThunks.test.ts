@@ -1,8 +1,11 @@
 import { AppError } from '@poppet/core';
 import { createTestSession } from '../testing/createTestSession';
+import { mockEndpoints } from '../testing/fakeBackend';
 import { flushPromises } from '../testing/flushPromises';
 import { holdNextCall } from '../testing/holdNextCall';
 import { joinMatchQueue, leaveMatchQueue } from './matchQueueThunks';
+
+mockEndpoints({ joinMatchQueue: null, leaveMatchQueue: null });
 
 it('leaves only after a pending join has settled', async () => {
   const { store, backend } = await createTestSession();

@@ -2,7 +2,10 @@ import { AppError } from '@poppet/core';
 import { sendItem } from '../composer/sendThunks';
 import { createTestSession } from '../testing/createTestSession';
 import { buildConversation, buildOwnership } from '../testing/documents';
+import { mockEndpoints } from '../testing/fakeBackend';
 import { preparePurchase, purchaseItem } from './purchaseThunks';
+
+mockEndpoints({ purchase: { coins: 0 } });
 
 const REQUEST = { itemId: 'gift_kitten', requestId: 'request-1' };
 const CHARGED_OWNERSHIP = [buildOwnership({ quantity: 2, appliedClientIds: ['request-1'] })];

@@ -3,9 +3,12 @@ import { sendItem } from '../composer/sendThunks';
 import { createChatSession } from '../testing/createChatSession';
 import { createTestSession } from '../testing/createTestSession';
 import { CONVERSATION_ID } from '../testing/documents';
+import { mockEndpoints } from '../testing/fakeBackend';
 import { holdNextCall } from '../testing/holdNextCall';
 import { selectOwnMood, selectUserStatus } from './userSelectors';
 import { setOwnMood } from './userThunks';
+
+mockEndpoints({ setMood: null });
 
 const sendHappyMood = () => sendItem(CONVERSATION_ID, { type: 'mood', itemId: 'mood_happy' });
 

@@ -9,7 +9,7 @@ import { sendPhoto } from '../../../state/composer/sendThunks';
 import { useAppDispatch } from '../../../state/hooks';
 import { colors } from '../../../theme/tokens';
 import { Header } from '../../common/layout/Header';
-import { MenuRow } from '../../common/rows/MenuRow';
+import { Row } from '../../common/rows/Row';
 import { PhotoPermissionMessage } from './PhotoPermissionMessage';
 import { PhotoPreview } from './PhotoPreview';
 
@@ -44,8 +44,8 @@ export function PhotoChooser({ conversationId, onClose }: PhotoChooserProps) {
       <Header title="Send a photo" titleVariant="heading">
         {pickTask.isRunning && <ActivityIndicator color={colors.textSecondary} />}
       </Header>
-      <MenuRow icon={Images} title="Choose from library" onPress={() => pickTask.run('library')} />
-      <MenuRow icon={Camera} title="Take a photo" onPress={() => pickTask.run('camera')} />
+      <Row icon={Images} title="Choose from library" onPress={() => pickTask.run('library')} />
+      <Row icon={Camera} title="Take a photo" onPress={() => pickTask.run('camera')} />
     </>
   );
 }

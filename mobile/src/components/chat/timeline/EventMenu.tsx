@@ -9,7 +9,7 @@ import { useAppDispatch } from '../../../state/hooks';
 import type { TimelineEvent } from '../../../state/timeline/timelineEvent';
 import { unsendEvent } from '../../../state/timeline/timelineThunks';
 import { colors, radii, spacing } from '../../../theme/tokens';
-import { MenuRow } from '../../common/rows/MenuRow';
+import { Row } from '../../common/rows/Row';
 import { AppText } from '../../common/typography/AppText';
 import { getDisplayedText } from '../eventText';
 import { TimeLabel } from './TimeLabel';
@@ -43,11 +43,11 @@ export function EventMenu({ event, chat, onClose }: EventMenuProps) {
           <View style={styles.quote}>
             <AppText numberOfLines={3}>{text}</AppText>
           </View>
-          <MenuRow icon={Copy} title="Copy" onPress={() => copyTask.run(text)} />
+          <Row icon={Copy} title="Copy" onPress={() => copyTask.run(text)} />
         </>
       )}
       {event.senderId === chat.userId && event.delivery.status === 'sent' && (
-        <MenuRow
+        <Row
           icon={Undo2}
           title="Unsend"
           subtitle="Removes it for both of you"

@@ -1,15 +1,17 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, sizes, spacing, type ColorName } from '../../../theme/tokens';
+import { colors, sizes, spacing } from '../../../theme/tokens';
 import { Touchable } from '../controls/Touchable';
 import { AppText } from '../typography/AppText';
 
 interface RowProps {
   title: string;
-  titleColor?: ColorName;
   titleLineCount?: number;
   subtitle?: string;
   subtitleLineCount?: number;
+  icon?: LucideIcon;
   leading?: ReactNode;
   /** Trailing content that is part of the row's own touch target. */
   trailing?: ReactNode;
@@ -17,23 +19,30 @@ interface RowProps {
   controls?: ReactNode;
   /** Makes the row a switch for screen readers. */
   isChecked?: boolean;
+  isDestructive?: boolean;
+  /** Adds a chevron, for a row that leads to another screen or app. */
+  isLink?: boolean;
   onPress?: () => void;
 }
 
 export function Row({
   title,
-  titleColor,
-  titleLineCount = 1,
+  icon: Icon,
+  titleLineCount = Icon ? 2 : 1,
   subtitle,
   subtitleLineCount = 1,
   leading,
   trailing,
   controls,
   isChecked,
+  isDestructive = false,
+  isLink = false,
   onPress,
 }: RowProps) {
+  const titleColor = isDestructive ? 'errorColor' : 'textPrimary';
   const content = (
     <>
+      {Icon && <Icon size={sizes.icon} color={colors[titleColor]} />}
       {leading}
       <View style={styles.text}>
         <AppText
@@ -56,6 +65,7 @@ export function Row({
         )}
       </View>
       {trailing}
+      {isLink && <ChevronRight size={20} color={colors.textSecondary} />}
     </>
   );
 

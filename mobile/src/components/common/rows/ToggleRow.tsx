@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, Switch, View } from 'react-native';
 import { colors } from '../../../theme/tokens';
-import { MenuRow } from './MenuRow';
+import { Row } from './Row';
 
 const TRACK_COLORS = { false: colors.raisedBackground, true: colors.accentFill };
 
@@ -15,7 +15,7 @@ interface ToggleRowProps {
 /** The whole row is the control, because a Switch alone is smaller than a touch target. */
 export function ToggleRow({ icon, title, isOn, onChange }: ToggleRowProps) {
   return (
-    <MenuRow
+    <Row
       icon={icon}
       title={title}
       isChecked={isOn}
@@ -23,7 +23,6 @@ export function ToggleRow({ icon, title, isOn, onChange }: ToggleRowProps) {
       trailing={
         <View aria-hidden style={styles.indicator}>
           <Switch
-            testID="switch"
             value={isOn}
             trackColor={TRACK_COLORS}
             thumbColor={colors.textPrimary}

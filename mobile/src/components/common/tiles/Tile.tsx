@@ -40,7 +40,6 @@ export function Tile({
       aria-selected={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
-      testID="tile"
       style={[styles.tile, isSelected && styles.selectedTile]}
     >
       <View style={isDisabled && styles.disabledArt}>{children}</View>

@@ -53,6 +53,7 @@ export function TileGrid<Item extends { id: string }>({
     <FlatList
       // A mounted FlatList cannot change `numColumns`.
       key={columnCount}
+      role="list"
       data={items}
       renderItem={({ item }) => <View style={{ width }}>{renderTile(item)}</View>}
       numColumns={columnCount}

@@ -28,7 +28,6 @@ export function LedgerList() {
 
   return (
     <ScreenList
-      testID="ledger-list"
       data={entries}
       renderItem={({ item }) => <LedgerRow entry={item} currentTime={currentTime} />}
       onEndReached={hasNextPage && !errorCode ? () => fetchNextPage() : undefined}

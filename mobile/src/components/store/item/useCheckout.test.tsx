@@ -1,9 +1,12 @@
 import { AppError } from '@poppet/core';
 import { act } from '@testing-library/react-native';
 import { buildOwnership } from '../../../state/testing/documents';
+import { mockEndpoints } from '../../../state/testing/fakeBackend';
 import { pressButton, pressConfirmButton, queryButton } from '../../../testing/controls';
 import { installFakeTimers } from '../../../testing/fakeTimers';
 import { renderScreen } from '../../../testing/renderScreen';
+
+mockEndpoints({ purchase: { coins: 0 } });
 
 beforeEach(installFakeTimers);
 

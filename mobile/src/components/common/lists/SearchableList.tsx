@@ -1,52 +1,48 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, type FlatListProps } from 'react-native';
-import { spacing } from '../../theme/tokens';
-import { SearchField } from '../common/forms/SearchField';
-import { ScreenList } from '../common/layout/ScreenList';
-import { NoResults } from '../common/states/NoResults';
+import type { FlatListProps } from 'react-native';
+import { SearchField } from '../forms/SearchField';
+import { ScreenList } from '../layout/ScreenList';
+import { NoResults } from '../states/NoResults';
 
-interface SearchableFriendListProps<Item> extends Pick<
+interface SearchableListProps<Item> extends Pick<
   FlatListProps<Item>,
-  'renderItem' | 'keyExtractor'
+  'renderItem' | 'keyExtractor' | 'ListHeaderComponentStyle'
 > {
+  searchLabel: string;
   findItems: (searchText: string) => Item[];
   /** Hidden during a search, like `footer`. */
   header?: ReactElement;
   footer?: ReactElement;
+  noResultsMessage: string;
   noResultsButton?: ReactNode;
 }
 
-export function SearchableFriendList<Item>({
+export function SearchableList<Item>({
+  searchLabel,
   findItems,
   header,
   footer,
+  noResultsMessage,
   noResultsButton,
   ...listProps
-}: SearchableFriendListProps<Item>) {
+}: SearchableListProps<Item>) {
   const [searchText, setSearchText] = useState('');
   const isSearching = searchText !== '';
 
   return (
     <>
       <SearchField
-        accessibilityLabel="Search friends"
+        accessibilityLabel={searchLabel}
         value={searchText}
         onChangeText={setSearchText}
       />
       <ScreenList
         data={findItems(searchText)}
         ListHeaderComponent={isSearching ? null : header}
-        ListHeaderComponentStyle={styles.header}
         ListFooterComponent={isSearching ? null : footer}
-        ListEmptyComponent={
-          <NoResults message="No friends with that name.">{noResultsButton}</NoResults>
-        }
+        ListEmptyComponent={<NoResults message={noResultsMessage}>{noResultsButton}</NoResults>}
         {...listProps}
       />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { paddingTop: spacing.xs },
-});
