@@ -58,6 +58,7 @@ export const LIBRARY_CREDITS: Credit[] = [
       'expo-haptics',
       'expo-image',
       'expo-image-manipulator',
+      'expo-localization',
       'expo-media-library',
       'expo-notifications',
       'expo-task-manager',
