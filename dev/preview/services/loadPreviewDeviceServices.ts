@@ -12,6 +12,12 @@ import { previewSystemSettings } from './previewSystemSettings';
 
 export async function loadPreviewDeviceServices(functionsUrl: string): Promise<DeviceServices> {
   return {
+    // Each tab is a phone of its own.
+    deviceStorage: {
+      getItem: async key => sessionStorage.getItem(key),
+      setItem: async (key, value) => sessionStorage.setItem(key, value),
+      removeItem: async key => sessionStorage.removeItem(key),
+    },
     pushService: createPreviewPushService(functionsUrl),
     notificationPresenter: previewNotificationPresenter,
     photoPicker: previewPhotoPicker,

@@ -13,6 +13,7 @@ import type {
   NotificationDocument,
   NotificationSettings,
   OwnershipDocument,
+  SyncedDocument,
   UserBlockDocument,
   UserDocument,
 } from '@poppet/core';
@@ -62,10 +63,12 @@ export interface Observer<Value> {
 
 export interface CollectionUpdate<Document> {
   /**
-   * `initial` holds the whole result. The other two hold changes: `catch_up` those made while the
+   * `initial` is the first answer. The other two hold changes: `catch_up` those made while the
    * client was disconnected, and `live` those made just now.
    */
   kind: 'initial' | 'catch_up' | 'live';
+  /** Whether `initial` holds only the changes after `syncedUntil`, instead of the whole result. */
+  isPartial?: boolean;
   documents: WithId<Document>[];
   removedIds: string[];
 }
@@ -87,14 +90,22 @@ export type EventWriteResult = { status: 'created'; createdAt: number } | { stat
 
 type ObserveUserData<Value> = (userId: string, observer: Observer<Value>) => Unsubscribe;
 
+/** Reads only the documents whose `updatedAt` is after `syncedUntil`, or all if that is null. */
+export type ObserveChanges<Document> = (
+  userId: string,
+  syncedUntil: number | null,
+  observer: Observer<CollectionUpdate<Document>>,
+) => Unsubscribe;
+
 /** A listener reports nothing until the server has answered, so it never replaces saved data. */
 export interface ListenerApi {
   observeUser: ObserveUserData<UserDocument | null>;
   observeMatchQueueEntry: ObserveUserData<MatchQueueDocument | null>;
-  observeOwnership: ObserveUserData<CollectionUpdate<OwnershipDocument>>;
-  observeFriendships: ObserveUserData<CollectionUpdate<FriendshipDocument>>;
+  observeOwnership: ObserveChanges<OwnershipDocument>;
+  observeFriendships: ObserveChanges<FriendshipDocument>;
+  observeRemovedFriendships: ObserveChanges<SyncedDocument>;
   observeBlocks: ObserveUserData<CollectionUpdate<UserBlockDocument>>;
-  observeConversations: ObserveUserData<CollectionUpdate<ConversationDocument>>;
+  observeConversations: ObserveChanges<ConversationDocument>;
   observeNotifications: ObserveUserData<CollectionUpdate<NotificationDocument>>;
   observeDailyActivity(
     userId: string,

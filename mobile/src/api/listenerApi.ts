@@ -2,6 +2,7 @@ import { getDailyActivityId, type EventDocument } from '@poppet/core';
 import { collection, doc, limit, orderBy, query, where, type Firestore } from 'firebase/firestore';
 import type { ListenerApi } from './firebaseClient';
 import {
+  observeChanges,
   observeCollection,
   observeDocument,
   observeLiveWrites,
@@ -33,14 +34,16 @@ export function createListenerApi(firestore: Firestore): ListenerApi {
       observeDocument(doc(firestore, 'matchQueue', userId), observer),
     observeDailyActivity: (userId, day, observer) =>
       observeDocument(doc(firestore, 'dailyActivity', getDailyActivityId(userId, day)), observer),
-    observeOwnership: (userId, observer) =>
-      observeCollection(queryByOwner('ownership', 'userId', userId), observer),
+    observeOwnership: (userId, syncedUntil, observer) =>
+      observeChanges(queryByOwner('ownership', 'userId', userId), syncedUntil, observer),
     observeBlocks: (userId, observer) =>
       observeCollection(queryByOwner('userBlocks', 'blockerId', userId), observer),
-    observeFriendships: (userId, observer) =>
-      observeCollection(queryByMember('friendships', userId), observer),
-    observeConversations: (userId, observer) =>
-      observeCollection(queryByMember('conversations', userId), observer),
+    observeFriendships: (userId, syncedUntil, observer) =>
+      observeChanges(queryByMember('friendships', userId), syncedUntil, observer),
+    observeRemovedFriendships: (userId, syncedUntil, observer) =>
+      observeChanges(collection(firestore, 'users', userId, 'removedFriendships'), syncedUntil, observer),
+    observeConversations: (userId, syncedUntil, observer) =>
+      observeChanges(queryByMember('conversations', userId), syncedUntil, observer),
 
     observeNotifications: (userId, observer) =>
       observeCollection(

@@ -1,5 +1,8 @@
 import {
   onSnapshot,
+  query,
+  Timestamp,
+  where,
   type DocumentReference,
   type DocumentSnapshot,
   type Query,
@@ -78,6 +81,18 @@ export function observeCollection<Document>(
     });
   }
   return onSnapshot(source, LISTEN_OPTIONS, createSdkObserver(observer, reportUpdate));
+}
+
+export function observeChanges<Document>(
+  source: Query,
+  syncedUntil: number | null,
+  observer: Observer<CollectionUpdate<Document>>,
+) {
+  if (syncedUntil === null) return observeCollection(source, observer);
+  return observeCollection<Document>(
+    query(source, where('updatedAt', '>', Timestamp.fromMillis(syncedUntil))),
+    { ...observer, onNext: update => observer.onNext({ ...update, isPartial: true }) },
+  );
 }
 
 /** Reports the whole result, and only while it is current: a cached result can have gaps. */

@@ -160,7 +160,15 @@ export interface SystemSettings {
   openAppSettings(): Promise<void>;
 }
 
+/** Small values that belong to the installation, such as who is signed in. */
+export interface DeviceStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
 export interface DeviceServices {
+  deviceStorage: DeviceStorage;
   pushService: PushService;
   notificationPresenter: NotificationPresenter;
   photoPicker: PhotoPicker;

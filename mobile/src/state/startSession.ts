@@ -53,19 +53,20 @@ export async function startSession({
   services,
   environment,
 }: SessionConfig): Promise<Session> {
-  const { firebaseClient, fileStore, notificationPresenter, pushService } = services;
-  const userStorage = { storage: environment.storage, userId };
+  const { errorReporter, firebaseClient, fileStore, notificationPresenter, pushService } = services;
+  const userStorage = { storage: environment.storage, errorReporter, userId };
+  const storedState = await loadStoredState(userStorage);
   let endSessionPromise: Promise<void> | undefined;
 
   const { store, listeners } = createAppStore(
-    { ...(await loadStoredState(userStorage)), session: createSessionState(userId) },
+    { ...storedState.slices, session: createSessionState(userId) },
     {
       ...services,
       saveOutbox: (): Promise<void> => persistence.saveOutbox(),
       endSession: () => (endSessionPromise ??= endSession()),
     },
   );
-  const persistence = startPersistence(store, userStorage);
+  const persistence = startPersistence(store, userStorage, storedState.values);
   for (const addListeners of LISTENER_GROUPS) addListeners(listeners.startListening);
 
   const subscriptions = [

@@ -1,6 +1,6 @@
 import { getPairId } from '@poppet/core';
 import type { UnknownAction } from '@reduxjs/toolkit';
-import type { ListenerApi, Observer } from '../api/firebaseClient';
+import type { CollectionUpdate, ListenerApi, ObserveChanges, Observer } from '../api/firebaseClient';
 import type { Unsubscribe } from '../services/deviceServices';
 import { selectOpenChat } from './chats/chatSelectors';
 import { conversationsSlice } from './chats/conversationsSlice';
@@ -9,7 +9,7 @@ import { matchQueueEntryReceived } from './matching/matchQueueSlice';
 import { notificationsSlice } from './notifications/notificationsSlice';
 import { dailyActivityReceived, selectRewardDay } from './rewards/rewardsSlice';
 import { selectUserId } from './session/sessionSlice';
-import type { AppStore } from './store';
+import type { AppStore, RootState } from './store';
 import { keepSubscribed } from './sync/keepSubscribed';
 import type { ListenerName } from './sync/listenerErrorsSlice';
 import { ownershipSlice } from './sync/ownershipSlice';
@@ -17,7 +17,7 @@ import { deletedEventsReceived, latestEventsReceived } from './sync/timelineActi
 import { partnerTyped, selectOpenConversationId } from './timeline/openChatSlice';
 import { userReceived } from './user/userSlice';
 
-/** Opens every Firestore listener of the app: eight for the user and three for the open chat. */
+/** Opens every Firestore listener of the app: those of the user and those of the open chat. */
 export function startSubscriptions(store: AppStore, listeners: ListenerApi): Unsubscribe[] {
   const userId = selectUserId(store.getState());
 
@@ -29,14 +29,28 @@ export function startSubscriptions(store: AppStore, listeners: ListenerApi): Uns
     return keepSubscribed(store, { name, selectKey: selectUserId, observe, toAction });
   }
 
+  function subscribeToChanges<Document>(
+    name: ListenerName,
+    observeChanges: ObserveChanges<Document>,
+    toAction: (update: CollectionUpdate<Document>) => UnknownAction,
+    selectSyncedUntil: (state: RootState) => number | null,
+  ) {
+    return subscribe<CollectionUpdate<Document>>(
+      name,
+      (_userId, observer) => observeChanges(userId, selectSyncedUntil(store.getState()), observer),
+      toAction,
+    );
+  }
+
   return [
     subscribe('user', listeners.observeUser, userReceived),
     // Blocks come before the lists that they filter.
     subscribe('blocks', listeners.observeBlocks, blocksSlice.updateReceived),
-    subscribe('conversations', listeners.observeConversations, conversationsSlice.updateReceived),
-    subscribe('friendships', listeners.observeFriendships, friendshipsSlice.updateReceived),
+    subscribeToChanges('conversations', listeners.observeConversations, conversationsSlice.updateReceived, state => state.conversations.syncedUntil),
+    subscribeToChanges('friendships', listeners.observeFriendships, friendshipsSlice.updateReceived, state => state.friendships.syncedUntil),
+ subscribeToChanges('removedFriendships', listeners.observeRemovedFriendships, friendshipsSlice.removalsReceived, state => state.friendships.removalsSyncedUntil),
     subscribe('notifications', listeners.observeNotifications, notificationsSlice.updateReceived),
-    subscribe('ownership', listeners.observeOwnership, ownershipSlice.updateReceived),
+    subscribeToChanges('ownership', listeners.observeOwnership, ownershipSlice.updateReceived, state => state.ownership.syncedUntil),
     subscribe('matchQueue', listeners.observeMatchQueueEntry, matchQueueEntryReceived),
     keepSubscribed(store, {
       name: 'dailyActivity',

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Linking } from 'react-native';
 import type { DeviceServices } from '../deviceServices';
 import { createNativeAudioService } from './nativeAudioService';
@@ -13,6 +14,7 @@ import { nativeShareService } from './nativeShareService';
 /** The adapters that need no server. Call this once, before the first render. */
 export function createNativeDeviceServices(): Omit<DeviceServices, 'pushService'> {
   return {
+    deviceStorage: AsyncStorage,
     notificationPresenter: createNativeNotificationPresenter(),
     photoPicker: nativePhotoPicker,
     photoLibrary: nativePhotoLibrary,

@@ -1,11 +1,7 @@
 import { selectIsForeground } from '../session/sessionSlice';
 import type { AppStore, RootState } from '../store';
-import {
-  STORED_SLICE_NAMES,
-  storeSlice,
-  type StoredSliceName,
-  type UserStorage,
-} from './storedState';
+import { STORED_SLICE_NAMES, type StoredSliceName } from './storedSlices';
+import { storeSlice, type StoredState, type UserStorage } from './storedState';
 
 const SAVE_DELAY_MS = 1000;
 
@@ -14,7 +10,8 @@ const SAVE_DELAY_MS = 1000;
 const MESSAGE_SLICE_NAMES = ['timelines', 'outbox', 'drafts'] as const;
 
 /** Saves a queued event at once, and any other change within SAVE_DELAY_MS. Nothing rejects. */
-export function startPersistence(store: AppStore, userStorage: UserStorage) {
+export function startPersistence(store: AppStore, userStorage: UserStorage, loadedValues: StoredState['values']) {
+  const storedValues = { ...loadedValues };
   let savedState = store.getState();
   let lastSave = Promise.resolve();
   let finalSave: Promise<void> | undefined;
@@ -31,11 +28,11 @@ export function startPersistence(store: AppStore, userStorage: UserStorage) {
   async function writeSlice(name: StoredSliceName, state: RootState) {
     if (state[name] === savedState[name]) return;
     try {
-      await storeSlice(userStorage, name, state);
+      storedValues[name] = await storeSlice(userStorage, name, { state, storedValues: storedValues[name] });
       savedState = { ...savedState, [name]: state[name] };
     } catch (error) {
       // A full disk must not stop the outbox. The next save tries again.
-      console.warn(`Cannot store the slice ${name}`, error);
+      userStorage.errorReporter.reportError(`storeSlice_${name}`, error);
     }
   }
 

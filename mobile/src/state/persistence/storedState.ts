@@ -1,80 +1,152 @@
+import * as v from 'valibot';
+import type { ErrorReporter } from '../../services/errorReporter';
 import type { KeyValueStorage } from '../session/sessionEnvironment';
 import type { RootState } from '../store';
-import { trimTimeline } from '../timeline/timeline';
+import { migrateValue, STORAGE_VERSION } from './migrations';
+import { ROOT_ID, type SliceValues } from './sliceFormats';
+import {
+  SLICE_FORMATS,
+  STORED_SLICE_NAMES,
+  UNSENT_SLICE_NAMES,
+  type StoredSliceName,
+} from './storedSlices';
 
-/** The stored format is in docs/offline.md. Changing a stored slice needs a new version. */
-const STORAGE_VERSION = 1;
+/** SQLite before Android 12 allows 999 parameters in a statement. */
+const MAX_KEYS_PER_REQUEST = 500;
 
-export const STORED_SLICE_NAMES = [
-  'outbox',
-  'drafts',
-  'purchaseRequests',
-  'readMarks',
-  'recents',
-  'user',
-  'ownership',
-  'blocks',
-  'friendships',
-  'conversations',
-  'notifications',
-  'timelines',
-] as const satisfies (keyof RootState)[];
-
-export type StoredSliceName = (typeof STORED_SLICE_NAMES)[number];
-
-/** The server has no copy of these, and a session that started without one would overwrite it. */
-const REQUIRED_SLICE_NAMES: StoredSliceName[] = ['outbox', 'drafts', 'purchaseRequests'];
+const envelopeSchema = v.object({
+  version: v.pipe(v.number(), v.integer(), v.minValue(1)),
+  data: v.unknown(),
+});
 
 export interface UserStorage {
   storage: KeyValueStorage;
+  errorReporter: ErrorReporter;
   userId: string;
 }
 
-function getStorageKey(userId: string, name: StoredSliceName): string {
-  return `poppet/${userId}/${name}`;
+export interface StoredState {
+  slices: Partial<RootState>;
+  /** What storage holds for each slice. A value that must be written again is undefined. */
+  values: Partial<Record<StoredSliceName, SliceValues>>;
 }
 
-async function readSliceJson({ storage, userId }: UserStorage, name: StoredSliceName) {
-  try {
-    return await storage.getItem(getStorageKey(userId, name));
-  } catch (error) {
-    if (REQUIRED_SLICE_NAMES.includes(name)) throw error;
-    console.warn(`Cannot read the stored slice ${name}`, error);
-    return null;
-  }
+function getKey(userId: string, name: StoredSliceName, id: string): string {
+  return id === ROOT_ID ? `poppet/${userId}/${name}` : `poppet/${userId}/${name}/${id}`;
 }
 
-/** Returns no slice if its value is missing, malformed or of another version. */
-async function loadSlice(userStorage: UserStorage, name: StoredSliceName) {
-  const json = await readSliceJson(userStorage, name);
-  if (json === null) return {};
-  try {
-    const { version, data } = JSON.parse(json) as { version: number; data: unknown };
-    return version === STORAGE_VERSION ? { [name]: data } : {};
-  } catch (error) {
-    console.warn(`Cannot parse the stored slice ${name}`, error);
-    return {};
-  }
+function splitKey(key: string) {
+  const [, , name, id = ROOT_ID] = key.split('/');
+  return { name, id };
 }
 
-/** Rejects if storage fails to read a slice of REQUIRED_SLICE_NAMES. */
-export async function loadStoredState(userStorage: UserStorage): Promise<Partial<RootState>> {
-  const slices = await Promise.all(STORED_SLICE_NAMES.map(name => loadSlice(userStorage, name)));
-  return Object.assign({}, ...slices);
+async function getUserKeys({ storage, userId }: UserStorage): Promise<string[]> {
+  return (await storage.getAllKeys()).filter(key => key.startsWith(`poppet/${userId}/`));
 }
 
-export function storeSlice(
-  { storage, userId }: UserStorage,
-  name: StoredSliceName,
-  state: RootState,
-) {
-  const data = name === 'timelines' ? state.timelines.map(trimTimeline) : state[name];
-  const json = JSON.stringify({ version: STORAGE_VERSION, data });
-  return storage.setItem(getStorageKey(userId, name), json);
-}
-
-export async function deleteStoredState({ storage, userId }: UserStorage): Promise<void> {
-  await Promise.all(
-    STORED_SLICE_NAMES.map(name => storage.removeItem(getStorageKey(userId, name))),
+function splitIntoRequests(keys: string[]): string[][] {
+  return Array.from({ length: Math.ceil(keys.length / MAX_KEYS_PER_REQUEST) }, (_, index) =>
+    keys.slice(index * MAX_KEYS_PER_REQUEST, (index + 1) * MAX_KEYS_PER_REQUEST),
   );
+}
+
+async function readJson(userStorage: UserStorage, name: StoredSliceName, keys: string[]) {
+  const { storage, errorReporter } = userStorage;
+  try {
+    const results = await Promise.all(splitIntoRequests(keys).map(part => storage.getMany(part)));
+    return results.flatMap(result => Object.entries(result));
+  } catch (error) {
+    // A session that started without the only copy would overwrite it.
+    if (UNSENT_SLICE_NAMES.includes(name)) throw error;
+    errorReporter.reportError(`readSlice_${name}`, error);
+    return [];
+  }
+}
+
+async function loadSlice(userStorage: UserStorage, name: StoredSliceName, keys: string[]) {
+  const reportError = (error: unknown) =>
+    userStorage.errorReporter.reportError(`parseSlice_${name}`, error);
+  const migratedValues: SliceValues = {};
+  const currentValues: SliceValues = {};
+
+  for (const [key, json] of await readJson(userStorage, name, keys)) {
+    const { id } = splitKey(key);
+    try {
+      const envelope = v.parse(envelopeSchema, JSON.parse(json ?? ''));
+      if (envelope.version === STORAGE_VERSION) currentValues[id] = envelope.data;
+      else Object.assign(migratedValues, migrateValue(name, id, envelope));
+    } catch (error) {
+      reportError(error);
+    }
+  }
+
+  function validate<Value>(schema: v.GenericSchema<Value>, value: unknown): value is Value {
+    const { issues } = v.safeParse(schema, value, { abortEarly: true });
+    if (issues) reportError(new v.ValiError(issues));
+    return !issues;
+  }
+
+  // Both versions of a value exist if the process ended while it saved the migrated slice.
+  const values = { ...migratedValues, ...currentValues };
+  const ids = keys.map(key => splitKey(key).id);
+  return {
+    state: keys.length > 0 ? SLICE_FORMATS[name].fromValues(values, validate) : undefined,
+    values: Object.fromEntries(ids.map(id => [id, currentValues[id]])),
+  };
+}
+
+/** Leaves out what is invalid. Rejects if storage fails to read a slice of UNSENT_SLICE_NAMES. */
+export async function loadStoredState(userStorage: UserStorage): Promise<StoredState> {
+  const userKeys = await getUserKeys(userStorage);
+  const storedState: StoredState = { slices: {}, values: {} };
+  await Promise.all(
+    STORED_SLICE_NAMES.map(async name => {
+      const keys = userKeys.filter(key => splitKey(key).name === name);
+      const { state, values } = await loadSlice(userStorage, name, keys);
+      if (state) Object.assign(storedState.slices, { [name]: state });
+      storedState.values[name] = values;
+    }),
+  );
+  return storedState;
+}
+
+async function removeKeys(storage: KeyValueStorage, keys: string[]): Promise<void> {
+  for (const part of splitIntoRequests(keys)) await storage.removeMany(part);
+}
+
+/** Writes the values that differ from `storedValues`, and returns what storage then holds. */
+export async function storeSlice<Name extends StoredSliceName>(
+  { storage, userId }: UserStorage,
+  name: Name,
+  { state, storedValues = {} }: { state: RootState; storedValues?: SliceValues },
+): Promise<SliceValues> {
+  const values = SLICE_FORMATS[name].toValues(state[name]);
+  const changedIds = Object.keys(values).filter(id => values[id] !== storedValues[id]);
+  const removedIds = Object.keys(storedValues).filter(id => !(id in values));
+
+  async function writeValues(ids: string[]) {
+    const entries = ids.map(id => [
+      getKey(userId, name, id),
+      JSON.stringify({ version: STORAGE_VERSION, data: values[id] }),
+    ]);
+    if (entries.length > 0) await storage.setMany(Object.fromEntries(entries));
+  }
+
+  // The root goes last, so that a stored `syncedUntil` is never ahead of the stored documents.
+  await writeValues(changedIds.filter(id => id !== ROOT_ID));
+  await removeKeys(storage, removedIds.map(id => getKey(userId, name, id)));
+  await writeValues(changedIds.filter(id => id === ROOT_ID));
+  return values;
+}
+
+export async function deleteStoredState(userStorage: UserStorage): Promise<void> {
+  await removeKeys(userStorage.storage, await getUserKeys(userStorage));
+}
+
+/** Deletes the user's address, chats and friends, and keeps the slices of UNSENT_SLICE_NAMES. */
+export async function deleteCachedState(userStorage: UserStorage): Promise<void> {
+  const keys = (await getUserKeys(userStorage)).filter(
+    key => !UNSENT_SLICE_NAMES.some(name => name === splitKey(key).name),
+  );
+  await removeKeys(userStorage.storage, keys);
 }

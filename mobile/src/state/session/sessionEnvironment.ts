@@ -1,9 +1,11 @@
 import type { Unsubscribe } from '../../services/deviceServices';
 
+/** The methods of AsyncStorage that the app uses. */
 export interface KeyValueStorage {
-  getItem(key: string): Promise<string | null>;
-  setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<string[]>;
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  setMany(valuesByKey: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
 }
 
 /** What the state layer needs from React Native. It is passed in, so the layer also runs in Node. */

@@ -65,6 +65,7 @@ export function createFakeBackend({
     dailyActivity: null,
     ownership: [],
     friendships: [],
+    removedFriendships: [],
     blocks: [],
     conversations: [],
     notifications: [],

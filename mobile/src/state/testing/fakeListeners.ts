@@ -53,6 +53,17 @@ export function createFakeListeners(data) {
     return { [name]: observe };
   }
 
+  /** A test whose documents have no `updatedAt` always gets the whole collection. */
+  function defineChangeListener(name, getDocuments) {
+    const observe = (_userId, syncedUntil, observer) => {
+      const isPartial = Boolean(syncedUntil);
+      const read = () => getDocuments().filter(({ updatedAt }) => !isPartial || updatedAt > syncedUntil);
+      const toUpdate = (...parameters) => ({ ...toCollectionUpdate(...parameters), isPartial });
+      return defineListener(name, read, toUpdate)[name](observer);
+    };
+    return { [name]: observe };
+  }
+
   const findSubscriptions = name => [...subscriptions].filter(entry => entry.name === name);
   const notifyListeners = kind => [...subscriptions].forEach(entry => notify(entry, kind));
 
@@ -61,10 +72,11 @@ export function createFakeListeners(data) {
       ...defineListener('observeUser', () => data.user),
       ...defineListener('observeMatchQueueEntry', () => data.matchQueueEntry),
       ...defineListener('observeDailyActivity', () => data.dailyActivity),
-      ...defineListener('observeOwnership', () => data.ownership, toCollectionUpdate),
-      ...defineListener('observeFriendships', () => data.friendships, toCollectionUpdate),
+      ...defineChangeListener('observeOwnership', () => data.ownership),
+      ...defineChangeListener('observeFriendships', () => data.friendships),
+...defineChangeListener('observeRemovedFriendships', () => data.removedFriendships),
       ...defineListener('observeBlocks', () => data.blocks, toCollectionUpdate),
-      ...defineListener('observeConversations', () => data.conversations, toCollectionUpdate),
+      ...defineChangeListener('observeConversations', () => data.conversations),
       ...defineListener('observeNotifications', () => data.notifications, toCollectionUpdate),
       ...defineListener('observeLatestEvents', id => getPage(getEvents(data, id))),
       ...defineListener('observeDeletedEvents', id =>

@@ -1,0 +1,56 @@
+import * as v from 'valibot';
+import { ROOT_ID, type SliceValues } from './sliceFormats';
+
+/** Converts one stored value of the slice `sliceName` to the next version, and can split it. */
+type Migration = (sliceName: string, id: string, data: unknown) => SliceValues;
+
+const recordSchema = v.record(v.string(), v.unknown());
+const collectionSchema = v.object({ isLoaded: v.boolean(), entities: recordSchema });
+const timelinesSchema = v.array(v.looseObject({ conversationId: v.string() }));
+
+/** Version 1 stored each slice as one value, which outgrew Android's row limit. */
+function migrateToVersion2(sliceName: string, _id: string, data: unknown): SliceValues {
+  switch (sliceName) {
+    case 'drafts':
+    case 'readMarks':
+      return v.parse(recordSchema, data);
+    case 'ownership':
+    case 'blocks':
+    case 'friendships':
+    case 'conversations':
+    case 'notifications': {
+      const { isLoaded, entities } = v.parse(collectionSchema, data);
+      const documentCount = Object.keys(entities).length;
+      const root = { isLoaded, documentCount, syncedUntil: null, removalsSyncedUntil: null };
+      return { ...entities, [ROOT_ID]: root };
+    }
+    case 'timelines': {
+      const timelines = v.parse(timelinesSchema, data);
+      return {
+        ...Object.fromEntries(timelines.map(timeline => [timeline.conversationId, timeline])),
+        [ROOT_ID]: timelines.map(({ conversationId }) => conversationId),
+      };
+    }
+    default:
+      return { [ROOT_ID]: data };
+  }
+}
+
+/** The migration at index 0 reads version 1. */
+const MIGRATIONS: Migration[] = [migrateToVersion2];
+
+export const STORAGE_VERSION = MIGRATIONS.length + 1;
+
+/** A value of a later version is returned as it is, so that its readable parts survive a downgrade. */
+export function migrateValue(
+  sliceName: string,
+  id: string,
+  { version, data }: { version: number; data: unknown },
+): SliceValues {
+  let values: SliceValues = { [id]: data };
+  for (const migrate of MIGRATIONS.slice(version - 1)) {
+    const results = Object.entries(values).map(entry => migrate(sliceName, ...entry));
+    values = Object.assign({}, ...results);
+  }
+  return values;
+}

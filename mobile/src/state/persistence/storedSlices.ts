@@ -1,0 +1,103 @@
+import type { ErrorCode, PhotoMimeType } from '@poppet/core';
+import * as v from 'valibot';
+import type { OutboxEntry } from '../outbox/outboxEntry';
+import type { RootState } from '../store';
+import { trimTimeline, type Timeline } from '../timeline/timeline';
+import {
+  blockSchema,
+  conversationSchema,
+  createOpenEnumSchema,
+  eventSchema,
+  friendshipSchema,
+  newEventSchema,
+  notificationSchema,
+  ownershipSchema,
+  userSchema,
+} from './documentSchemas';
+import {
+  createCollectionFormat,
+  createListFormat,
+  createRecordFormat,
+  createValueFormat,
+  filterValidEntries,
+  filterValidItems,
+  ROOT_ID,
+  type SliceFormat,
+} from './sliceFormats';
+
+const outboxEntrySchema: v.GenericSchema<OutboxEntry> = v.object({
+  event: newEventSchema,
+  photoFile: v.nullable(v.object({ name: v.string(), mime: createOpenEnumSchema<PhotoMimeType>() })),
+  queuedAt: v.number(),
+  delivery: v.variant('status', [
+    v.object({ status: v.literal('queued'), failureCount: v.number() }),
+    v.object({
+      status: v.literal('failed'),
+      errorCode: createOpenEnumSchema<ErrorCode>(),
+      isRefused: v.boolean(),
+    }),
+  ]),
+});
+
+const outboxFormat: SliceFormat<RootState['outbox']> = {
+  toValues: outbox => ({ [ROOT_ID]: outbox }),
+  fromValues: ({ [ROOT_ID]: outbox }, validate) =>
+    validate(v.record(v.string(), v.unknown()), outbox)
+      ? {
+          entries: filterValidItems(outboxEntrySchema, outbox.entries, validate),
+          sentGifts: filterValidItems(newEventSchema, outbox.sentGifts, validate),
+          offlineClientIds: filterValidItems(v.string(), outbox.offlineClientIds, validate),
+        }
+      : undefined,
+};
+
+const timelineSchema: v.GenericSchema<Timeline> = v.object({
+  conversationId: v.string(),
+  events: v.array(eventSchema),
+  syncedUntilId: v.nullable(v.string()),
+  hasOlder: v.boolean(),
+});
+
+/** The root value lists the conversation ids in the order of use. */
+const timelinesFormat: SliceFormat<Timeline[]> = {
+  toValues: timelines => ({
+    ...Object.fromEntries(timelines.map(each => [each.conversationId, trimTimeline(each)])),
+    [ROOT_ID]: timelines.map(({ conversationId }) => conversationId),
+  }),
+  fromValues({ [ROOT_ID]: conversationIds, ...values }, validate) {
+    const timelines = filterValidEntries(timelineSchema, values, validate);
+    return filterValidItems(v.string(), conversationIds, validate).flatMap(id => timelines[id] ?? []);
+  },
+};
+
+/** docs/storage.md says how to add a slice or a field. */
+const FORMATS = {
+  outbox: outboxFormat,
+  drafts: createRecordFormat(v.string()),
+  purchaseRequests: createListFormat(v.object({ itemId: v.string(), requestId: v.string() })),
+  readMarks: createRecordFormat(
+    v.object({
+      conversationId: v.string(),
+      clientId: v.string(),
+      createdAt: v.number(),
+      isReported: v.boolean(),
+    }),
+  ),
+  recents: createValueFormat(v.object({ itemIds: v.array(v.string()), emojis: v.array(v.string()) })),
+  user: createValueFormat(v.object({ isLoaded: v.boolean(), document: v.nullable(userSchema) })),
+  ownership: createCollectionFormat(ownershipSchema),
+  blocks: createCollectionFormat(blockSchema),
+  friendships: createCollectionFormat(friendshipSchema),
+  conversations: createCollectionFormat(conversationSchema),
+  notifications: createCollectionFormat(notificationSchema),
+  timelines: timelinesFormat,
+};
+
+export type StoredSliceName = keyof typeof FORMATS;
+
+export const SLICE_FORMATS: { [Name in StoredSliceName]: SliceFormat<RootState[Name]> } = FORMATS;
+
+export const STORED_SLICE_NAMES = Object.keys(FORMATS) as StoredSliceName[];
+
+/** What the user entered and the server does not have yet. Every other slice is a cache. */
+export const UNSENT_SLICE_NAMES: StoredSliceName[] = ['outbox', 'drafts', 'purchaseRequests'];
