@@ -15,16 +15,10 @@ const firebaseClient = createEmulatorClient({
   host: bundleUrl.hostname,
   authPersistence: nativeAuthPersistence,
 });
-const deviceServices = createNativeDeviceServices();
 
 registerApp({
-  ...deviceServices,
-  pushService: createFakePushService({
-    functionsUrl: firebaseClient.functionsUrl,
-    token: createUuid(),
-    // The presenter reports the taps on its own notifications.
-    showPush: message => void deviceServices.notificationPresenter.showBanner(message),
-  }),
+  ...createNativeDeviceServices(consoleErrorReporter),
+  pushService: createFakePushService({ host: bundleUrl.hostname, token: createUuid() }),
   firebaseClient,
   errorReporter: consoleErrorReporter,
   mediaStore: new HttpMediaStore(firebaseClient),

@@ -1,6 +1,8 @@
 import { App } from '@poppet/mobile/src/App';
 import type { AppServices } from '@poppet/mobile/src/services/appServices';
 import { HttpMediaStore } from '@poppet/mobile/src/services/httpMediaStore';
+import { startPushHandling } from '@poppet/mobile/src/state/notifications/startPushHandling';
+import { deviceEnvironment } from '@poppet/mobile/src/state/session/deviceEnvironment';
 import { registerRootComponent } from 'expo';
 import { browserSessionPersistence } from 'firebase/auth';
 import { createEmulatorClient, DEV_LINKS } from './emulators';
@@ -15,13 +17,14 @@ async function startPreview(): Promise<void> {
     authPersistence: browserSessionPersistence,
   });
   const services: AppServices = {
-    ...(await loadPreviewDeviceServices(firebaseClient.functionsUrl)),
+    ...(await loadPreviewDeviceServices()),
     firebaseClient,
     errorReporter: consoleErrorReporter,
     mediaStore: new HttpMediaStore(firebaseClient),
     links: DEV_LINKS,
   };
 
+  startPushHandling(services, deviceEnvironment);
   registerRootComponent(() => (
     <PreviewPhone>
       <App services={services} />

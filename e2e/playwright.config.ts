@@ -44,5 +44,6 @@ export default defineConfig({
       timeout: 300_000,
     },
     { command: 'npm run mail -w dev', cwd: '..', wait: { stdout: /SMTP server/ } },
+    { command: 'npm run push -w dev', cwd: '..', wait: { stdout: /Push server/ } },
   ],
 });

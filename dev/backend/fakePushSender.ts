@@ -2,7 +2,10 @@ import type { PushResult, PushSender } from '@poppet/backend/src/services/contex
 import type { Push, PushDevice } from '@poppet/core';
 import { createHash } from 'node:crypto';
 import { appendFileSync, existsSync, mkdirSync, readFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
+
+export const PUSH_DIRECTORY = path.join(tmpdir(), 'poppet-pushes');
 
 /** Records pushes in files, because the emulator runs each function in a process of its own. */
 export class FakePushSender implements PushSender {

@@ -2,11 +2,11 @@ import { moveAppToBackground, moveAppToForeground } from './appVisibility';
 import { updatePhoneState } from './phoneState';
 
 export function lockPhone(): void {
-  updatePhoneState({ isLocked: true, banner: null });
+  updatePhoneState({ isLocked: true, bannerTag: null });
   moveAppToBackground();
 }
 
 export function unlockPhone(): void {
-  updatePhoneState({ isLocked: false, pushes: [] });
+  updatePhoneState({ isLocked: false });
   moveAppToForeground();
 }

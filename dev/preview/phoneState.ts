@@ -14,6 +14,7 @@ export type DialogRequest =
   | { type: 'settings'; onClose: () => void };
 
 export interface PhoneNotification {
+  tag: string;
   message: NotificationMessage;
   onOpen: () => void;
 }
@@ -22,8 +23,10 @@ export interface PhoneNotification {
 interface PhoneState {
   isLocked: boolean;
   dialogQueue: DialogRequest[];
-  banner: PhoneNotification | null;
-  pushes: PhoneNotification[];
+  /** Newest first. The lock screen lists them. */
+  notifications: PhoneNotification[];
+  /** The notification that also shows as a banner. */
+  bannerTag: string | null;
   lastHaptic: { type: HapticType; playedAt: number } | null;
   audioActivity: 'Recording' | 'Playing a voice message' | null;
   lastEffect: { asset: number | string; playedAt: number } | null;
@@ -34,8 +37,8 @@ const stateChanges = createEmitter<PhoneState>();
 let phoneState: PhoneState = {
   isLocked: false,
   dialogQueue: [],
-  banner: null,
-  pushes: [],
+  notifications: [],
+  bannerTag: null,
   lastHaptic: null,
   audioActivity: null,
   lastEffect: null,

@@ -12,7 +12,7 @@ test('a tap on the push for a gift opens the chat', async ({ openApp }) => {
   const { ruby, theo, conversationId } = await createFriends();
   const page = await openApp(ruby, { permissions: { notifications: 'granted' } });
   await expect.poll(() => getPushToken(ruby)).not.toBeNull();
-  await Promise.all([page.waitForResponse(/devPushes/), getButton(page, 'Home indicator').click()]);
+  await getButton(page, 'Home indicator').click();
 
   await sendKitten(conversationId, theo, ruby);
   await getButton(page.getByRole('region', { name: 'Lock screen' }), /sent you a kitten/).click();

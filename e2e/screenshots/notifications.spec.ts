@@ -42,7 +42,7 @@ test('A banner and a push', async ({ openApp }) => {
   await saveScreenshot(page, 'notifications-banner');
 
   await expect.poll(async () => (await getUserRef(ruby).get()).get('pushToken')).not.toBeNull();
-  await Promise.all([page.waitForResponse(/devPushes/), getButton(page, 'Home indicator').click()]);
+  await getButton(page, 'Home indicator').click();
   await sendKitten(conversationId, theo, ruby);
   await getButton(page.getByRole('region', { name: 'Lock screen' }), /kitten/).waitFor();
   await saveScreenshot(page, 'notifications-push');

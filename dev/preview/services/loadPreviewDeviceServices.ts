@@ -10,7 +10,7 @@ import { createPreviewPushService } from './previewPushService';
 import { previewShareService } from './previewShareService';
 import { previewSystemSettings } from './previewSystemSettings';
 
-export async function loadPreviewDeviceServices(functionsUrl: string): Promise<DeviceServices> {
+export async function loadPreviewDeviceServices(): Promise<DeviceServices> {
   return {
     // Each tab is a phone of its own.
     deviceStorage: {
@@ -18,7 +18,7 @@ export async function loadPreviewDeviceServices(functionsUrl: string): Promise<D
       setItem: async (key, value) => sessionStorage.setItem(key, value),
       removeItem: async key => sessionStorage.removeItem(key),
     },
-    pushService: createPreviewPushService(functionsUrl),
+    pushService: createPreviewPushService(),
     notificationPresenter: previewNotificationPresenter,
     photoPicker: previewPhotoPicker,
     photoLibrary: previewPhotoLibrary,

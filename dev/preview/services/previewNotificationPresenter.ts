@@ -1,37 +1,66 @@
-import type { NotificationTarget } from '@poppet/core';
+import {
+  getNotificationTag,
+  type NotificationMessage,
+  type NotificationTarget,
+} from '@poppet/core';
 import type { NotificationPresenter } from '@poppet/mobile/src/services/deviceServices';
 import { createEmitter } from '../../fakes/emitter';
 import { getPermission, requestPermission } from '../permissions';
-import { updatePhoneState } from '../phoneState';
+import { unlockPhone } from '../phoneLock';
+import { getPhoneState, updatePhoneState, type PhoneNotification } from '../phoneState';
 
 const BANNER_DURATION_MS = 5000;
 
-const bannerOpens = createEmitter<NotificationTarget>();
+const opens = createEmitter<NotificationTarget>();
 let bannerTimeout: ReturnType<typeof setTimeout> | undefined;
 
-function hideBanner(): void {
-  clearTimeout(bannerTimeout);
-  updatePhoneState({ banner: null });
+function dismissTargets(targets: NotificationTarget[]): void {
+  const tags = new Set(targets.map(getNotificationTag));
+  const notifications = getPhoneState().notifications.filter(({ tag }) => !tags.has(tag));
+  updatePhoneState({ notifications });
 }
 
-function openBanner(target: NotificationTarget): void {
-  hideBanner();
-  bannerOpens.emit(target);
+function createNotification(message: NotificationMessage): PhoneNotification {
+  const { target } = message;
+  return {
+    tag: getNotificationTag(target),
+    message,
+    onOpen() {
+      dismissTargets([target]);
+      unlockPhone();
+      opens.emit(target);
+    },
+  };
 }
 
 export const previewNotificationPresenter: NotificationPresenter = {
   getPermission: async () => getPermission('notifications'),
   requestPermission: () => requestPermission('notifications'),
-  onOpen: bannerOpens.subscribe,
+  onOpen: opens.subscribe,
 
   async showBanner(message) {
     if (getPermission('notifications') !== 'granted') return;
+    dismissTargets([message.target]);
+    const notification = createNotification(message);
+    const { isLocked, notifications } = getPhoneState();
+    updatePhoneState({
+      notifications: [notification, ...notifications],
+      bannerTag: isLocked ? null : notification.tag,
+    });
     clearTimeout(bannerTimeout);
-    updatePhoneState({ banner: { message, onOpen: () => openBanner(message.target) } });
-    bannerTimeout = setTimeout(hideBanner, BANNER_DURATION_MS);
+    bannerTimeout = setTimeout(() => updatePhoneState({ bannerTag: null }), BANNER_DURATION_MS);
   },
 
-  async dismissAll() {
-    updatePhoneState({ banner: null, pushes: [] });
+  async replaceNotification(message) {
+    const replacement = createNotification(message);
+    const notifications = getPhoneState().notifications.map(notification =>
+      notification.tag === replacement.tag ? replacement : notification,
+    );
+    updatePhoneState({ notifications });
   },
+
+  dismissNotifications: async targets => dismissTargets(targets),
+  dismissAll: async () => updatePhoneState({ notifications: [] }),
+  // The preview has no home screen.
+  setBadgeCount: async () => undefined,
 };

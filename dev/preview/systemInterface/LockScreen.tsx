@@ -2,11 +2,11 @@ import { unlockPhone } from '../phoneLock';
 import type { PhoneNotification } from '../phoneState';
 import { NotificationCard } from './NotificationCard';
 
-export function LockScreen({ pushes }: { pushes: PhoneNotification[] }) {
+export function LockScreen({ notifications }: { notifications: PhoneNotification[] }) {
   return (
     <section className="lock-screen" aria-label="Lock screen">
-      {pushes.map((push, index) => (
-        <NotificationCard key={index} {...push} />
+      {notifications.map(notification => (
+        <NotificationCard key={notification.tag} {...notification} />
       ))}
       <button className="unlock-button" onClick={unlockPhone}>
         Unlock phone

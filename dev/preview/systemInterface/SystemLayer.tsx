@@ -27,12 +27,13 @@ function renderDialog(request: DialogRequest) {
 }
 
 export function SystemLayer({ statusBarHeight }: { statusBarHeight: number }) {
-  const { isLocked, dialogQueue, banner, pushes } = usePhoneState();
+  const { isLocked, dialogQueue, bannerTag, notifications } = usePhoneState();
   const [dialogRequest] = dialogQueue;
+  const banner = notifications.find(({ tag }) => tag === bannerTag);
 
   return (
     <div className="system-layer" popover="manual" ref={moveToTopLayer}>
-      {isLocked && <LockScreen pushes={pushes} />}
+      {isLocked && <LockScreen notifications={notifications} />}
       <StatusBar height={statusBarHeight} />
       {banner && (
         <section

@@ -39,8 +39,6 @@ export function createAuthApi(auth: Auth): AuthApi {
           normalizeEmail(email),
           password,
         );
-        // The account works without verification, and Settings can send the e-mail again.
-        sendEmailVerification(user).catch(() => undefined);
         return toAuthUser(user);
       }),
 
@@ -60,11 +58,17 @@ export function createAuthApi(auth: Auth): AuthApi {
 
     reauthenticate: password =>
       runUserRequest(async user => {
+        // The credential needs the current address, which a link in an e-mail can have changed.
+        await user.reload();
         const credential = EmailAuthProvider.credential(toAuthUser(user).email, password);
         await reauthenticateWithCredential(user, credential);
       }),
 
-    refreshUser: () => runUserRequest(user => user.reload()),
+    refreshUser: () =>
+      runUserRequest(async user => {
+        await user.reload();
+        return toAuthUser(user);
+      }),
 
     changeEmail: newEmail =>
       runUserRequest(user => verifyBeforeUpdateEmail(user, normalizeEmail(newEmail))),

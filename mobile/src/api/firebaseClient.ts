@@ -36,7 +36,6 @@ export interface Credentials {
 export interface AuthApi {
   /** The first call waits for a network request. `observeSignedInUserId` does not. */
   observeUser(listener: (user: AuthUser | null) => void): Unsubscribe;
-  /** Also sends the verification e-mail, without waiting for it. */
   signUp(credentials: Credentials): Promise<AuthUser>;
   signIn(credentials: Credentials): Promise<AuthUser>;
   /** Also resolves if no account has the address. */
@@ -47,8 +46,8 @@ export interface AuthApi {
   changeEmail(newEmail: string): Promise<void>;
   changePassword(newPassword: string): Promise<void>;
   sendVerificationEmail(): Promise<void>;
-  /** Reloads the address and its verification, which `observeUser` then reports. */
-  refreshUser(): Promise<void>;
+  /** Reloads the address and its verification, which `observeUser` then reports. Signs a revoked session out. */
+  refreshUser(): Promise<AuthUser>;
   getIdToken(): Promise<string>;
   signOut(): Promise<void>;
 }

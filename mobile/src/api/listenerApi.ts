@@ -41,7 +41,11 @@ export function createListenerApi(firestore: Firestore): ListenerApi {
     observeFriendships: (userId, syncedUntil, observer) =>
       observeChanges(queryByMember('friendships', userId), syncedUntil, observer),
     observeRemovedFriendships: (userId, syncedUntil, observer) =>
-      observeChanges(collection(firestore, 'users', userId, 'removedFriendships'), syncedUntil, observer),
+      observeChanges(
+        collection(firestore, 'users', userId, 'removedFriendships'),
+        syncedUntil,
+        observer,
+      ),
     observeConversations: (userId, syncedUntil, observer) =>
       observeChanges(queryByMember('conversations', userId), syncedUntil, observer),
 

@@ -1,12 +1,13 @@
+import { SessionEndContext } from '../components/auth/SessionEndNotice';
 import { SignUpContext, useSignUpFlow } from '../components/auth/useSignUpFlow';
-import { useSignedInUserId } from '../hooks/useSignedInUserId';
+import { useSignInState } from '../hooks/useSignInState';
 import { LaunchScreen } from '../screens/auth/LaunchScreen';
 import { NavigationRoot } from './NavigationRoot';
 import { SignedInRoot } from './SignedInRoot';
 import { SignedOutNavigator } from './SignedOutNavigator';
 
 export function SessionSwitch() {
-  const userId = useSignedInUserId();
+  const { userId, endReason } = useSignInState();
   const signUpFlow = useSignUpFlow();
   if (userId === undefined) return <LaunchScreen />;
 
@@ -14,7 +15,9 @@ export function SessionSwitch() {
     <SignUpContext value={signUpFlow}>
       {userId === null || signUpFlow.isRunning ? (
         <NavigationRoot>
-          <SignedOutNavigator />
+          <SessionEndContext value={endReason}>
+            <SignedOutNavigator />
+          </SessionEndContext>
         </NavigationRoot>
       ) : (
         <SignedInRoot key={userId} userId={userId} />

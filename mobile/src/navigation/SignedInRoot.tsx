@@ -5,7 +5,6 @@ import { useServices } from '../hooks/useServices';
 import { LaunchScreen } from '../screens/auth/LaunchScreen';
 import { deviceEnvironment } from '../state/session/deviceEnvironment';
 import { startSession, type Session } from '../state/startSession';
-import { ignoreFailure } from '../state/sync/failures';
 import { NavigationRoot } from './NavigationRoot';
 import { SignedInNavigator } from './SignedInNavigator';
 
@@ -18,7 +17,9 @@ export function SignedInRoot({ userId }: { userId: string }) {
     const pendingSession = startSession({ userId, services, environment: deviceEnvironment });
     pendingSession.then(setSession, showBoundary);
     return () => {
-      pendingSession.then(({ stop }) => stop()).catch(ignoreFailure);
+      pendingSession
+        .then(({ stop }) => stop())
+        .catch((error: unknown) => services.errorReporter.reportError('stopSession', error));
     };
   }, [services, showBoundary, userId]);
 

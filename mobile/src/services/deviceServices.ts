@@ -4,7 +4,8 @@ import type {
   NotificationMessage,
   NotificationTarget,
   PhotoMimeType,
-  PushPlatform,
+  Push,
+  PushDevice,
 } from '@poppet/core';
 
 export type Unsubscribe = () => void;
@@ -17,22 +18,27 @@ interface PermissionOwner {
   requestPermission(): Promise<PermissionStatus>;
 }
 
-export interface PushToken {
-  token: string;
-  platform: PushPlatform;
-}
-
 export interface PushService {
   /** Requests the device token, which `onToken` delivers. */
   register(): Promise<void>;
-  onToken(listener: (pushToken: PushToken) => void): Unsubscribe;
+  /** Stops the pushes that the system displays by itself, until `register`. Works offline. */
+  unregister(): Promise<void>;
+  onToken(listener: (device: PushDevice) => void): Unsubscribe;
+  /** Receives each push that the app must apply. Call it at the entry: a push can start the app. */
+  setPushHandler(handler: (push: Push) => Promise<void>): void;
   /** Reports each tap on a remote notification once, including the tap that launched the app. */
   onOpen(listener: (target: NotificationTarget) => void): Unsubscribe;
 }
 
 export interface NotificationPresenter extends PermissionOwner {
+  /** Replaces the displayed notification of the same target, if there is one, and alerts the user. */
   showBanner(message: NotificationMessage): Promise<void>;
+  /** Changes the displayed notification of the same target without an alert, or does nothing. */
+  replaceNotification(message: NotificationMessage): Promise<void>;
+  dismissNotifications(targets: NotificationTarget[]): Promise<void>;
+  setBadgeCount(count: number): Promise<void>;
   onOpen(listener: (target: NotificationTarget) => void): Unsubscribe;
+  /** Also clears the badge. */
   dismissAll(): Promise<void>;
 }
 

@@ -1,11 +1,13 @@
 import { addAccountListeners } from './account/accountListeners';
+import { deleteUserData, signOutDevice } from './account/sessionEnd';
 import { addTypingListeners } from './composer/typingListeners';
 import { addBannerListeners } from './notifications/bannerListeners';
+import { addDismissalListeners } from './notifications/dismissalListeners';
 import { addPushTokenListener } from './notifications/pushTokenListener';
 import { addOutboxSender } from './outbox/outboxSender';
-import { addPhotoCleanupListener, deletePhotoFiles } from './outbox/photoFiles';
+import { addPhotoCleanupListener } from './outbox/photoFiles';
 import { startPersistence } from './persistence/startPersistence';
-import { deleteStoredState, loadStoredState } from './persistence/storedState';
+import { deleteCachedState, loadStoredState } from './persistence/storedState';
 import { addDailyRewardListener } from './rewards/dailyRewardListener';
 import type { SessionEnvironment } from './session/sessionEnvironment';
 import {
@@ -30,6 +32,7 @@ const LISTENER_GROUPS = [
   addDailyRewardListener,
   addPushTokenListener,
   addBannerListeners,
+  addDismissalListeners,
 ];
 
 interface SessionConfig {
@@ -53,9 +56,10 @@ export async function startSession({
   services,
   environment,
 }: SessionConfig): Promise<Session> {
-  const { errorReporter, firebaseClient, fileStore, notificationPresenter, pushService } = services;
+  const { errorReporter, firebaseClient, pushService } = services;
   const userStorage = { storage: environment.storage, errorReporter, userId };
   const storedState = await loadStoredState(userStorage);
+  let isRevoked = false;
   let endSessionPromise: Promise<void> | undefined;
 
   const { store, listeners } = createAppStore(
@@ -63,7 +67,7 @@ export async function startSession({
     {
       ...services,
       saveOutbox: (): Promise<void> => persistence.saveOutbox(),
-      endSession: () => (endSessionPromise ??= endSession()),
+      endSession: cause => (endSessionPromise ??= endSession(cause)),
     },
   );
   const persistence = startPersistence(store, userStorage, storedState.values);
@@ -73,23 +77,28 @@ export async function startSession({
     environment.observeConnectivity(isOnline => store.dispatch(connectivityChanged(isOnline))),
     environment.observeForeground(isForeground => store.dispatch(foregroundChanged(isForeground))),
     pushService.onToken(pushToken => store.dispatch(pushTokenReceived(pushToken))),
-    firebaseClient.auth.observeUser(authUser => store.dispatch(authUserChanged(authUser))),
+    firebaseClient.auth.observeUser(authUser => {
+      isRevoked = authUser === null;
+      store.dispatch(authUserChanged(authUser));
+    }),
     ...startSubscriptions(store, firebaseClient.listeners),
   ];
 
-  function stop(): Promise<void> {
+  async function stop(): Promise<void> {
     for (const unsubscribe of subscriptions.splice(0)) unsubscribe();
     listeners.clearListeners();
-    return persistence.stop();
+    await persistence.stop();
+    // The final save can follow the deletion in `resolveEndedSession`.
+    if (isRevoked) await deleteCachedState(userStorage);
   }
 
-  async function endSession(): Promise<void> {
+  async function endSession(cause: 'sign_out' | 'account_deletion'): Promise<void> {
     await stop();
-    await Promise.allSettled([
-      deleteStoredState(userStorage),
-      deletePhotoFiles(fileStore, store.getState().outbox.entries),
-      notificationPresenter.dismissAll(),
-    ]);
+    const account = { userId, services, storage: environment.storage };
+    if (cause === 'sign_out') return signOutDevice(account);
+
+    // The saved user id stays, so that Welcome says why the session ended.
+    await deleteUserData(account);
     await firebaseClient.auth.signOut();
   }
 

@@ -1,7 +1,7 @@
 import { selectChats } from './chats/chatSelectors';
 import { selectFriends } from './friends/friendSelectors';
-import { createTestSession } from './testing/createTestSession';
 import { createChatSession } from './testing/createChatSession';
+import { createTestSession } from './testing/createTestSession';
 import { buildConversation, buildEvent, buildFriendship, PARTNER_ID } from './testing/documents';
 
 it.each([1, 50, 500])('opens 12 listeners for %i friends and an open chat', async friendCount => {

@@ -1,6 +1,11 @@
 import { getPairId } from '@poppet/core';
 import type { UnknownAction } from '@reduxjs/toolkit';
-import type { CollectionUpdate, ListenerApi, ObserveChanges, Observer } from '../api/firebaseClient';
+import type {
+  CollectionUpdate,
+  ListenerApi,
+  ObserveChanges,
+  Observer,
+} from '../api/firebaseClient';
 import type { Unsubscribe } from '../services/deviceServices';
 import { selectOpenChat } from './chats/chatSelectors';
 import { conversationsSlice } from './chats/conversationsSlice';
@@ -46,11 +51,31 @@ export function startSubscriptions(store: AppStore, listeners: ListenerApi): Uns
     subscribe('user', listeners.observeUser, userReceived),
     // Blocks come before the lists that they filter.
     subscribe('blocks', listeners.observeBlocks, blocksSlice.updateReceived),
-    subscribeToChanges('conversations', listeners.observeConversations, conversationsSlice.updateReceived, state => state.conversations.syncedUntil),
-    subscribeToChanges('friendships', listeners.observeFriendships, friendshipsSlice.updateReceived, state => state.friendships.syncedUntil),
- subscribeToChanges('removedFriendships', listeners.observeRemovedFriendships, friendshipsSlice.removalsReceived, state => state.friendships.removalsSyncedUntil),
+    subscribeToChanges(
+      'conversations',
+      listeners.observeConversations,
+      conversationsSlice.updateReceived,
+      state => state.conversations.syncedUntil,
+    ),
+    subscribeToChanges(
+      'friendships',
+      listeners.observeFriendships,
+      friendshipsSlice.updateReceived,
+      state => state.friendships.syncedUntil,
+    ),
+    subscribeToChanges(
+      'removedFriendships',
+      listeners.observeRemovedFriendships,
+      friendshipsSlice.removalsReceived,
+      state => state.friendships.removalsSyncedUntil,
+    ),
     subscribe('notifications', listeners.observeNotifications, notificationsSlice.updateReceived),
-    subscribeToChanges('ownership', listeners.observeOwnership, ownershipSlice.updateReceived, state => state.ownership.syncedUntil),
+    subscribeToChanges(
+      'ownership',
+      listeners.observeOwnership,
+      ownershipSlice.updateReceived,
+      state => state.ownership.syncedUntil,
+    ),
     subscribe('matchQueue', listeners.observeMatchQueueEntry, matchQueueEntryReceived),
     keepSubscribed(store, {
       name: 'dailyActivity',

@@ -61,6 +61,7 @@ export type SessionServices = Pick<
   AppServices,
   | 'firebaseClient'
   | 'errorReporter'
+  | 'deviceStorage'
   | 'contactsService'
   | 'mediaStore'
   | 'fileStore'
@@ -73,7 +74,7 @@ interface StoreDependencies extends SessionServices {
   /** Resolves when every queued event is in storage. */
   saveOutbox(): Promise<void>;
   /** Stops the session, deletes its data from the device and signs the user out. Runs once. */
-  endSession(): Promise<void>;
+  endSession(cause: 'sign_out' | 'account_deletion'): Promise<void>;
 }
 
 export type RootState = ReturnType<typeof rootReducer>;
@@ -89,7 +90,10 @@ export type EffectApi = ListenerEffectAPI<RootState, AppDispatch, StoreDependenc
 export type AppStore = ReturnType<typeof createAppStore>['store'];
 
 export function createAppStore(preloadedState: Partial<RootState>, extra: StoreDependencies) {
-  const listeners = createListenerMiddleware<RootState, AppDispatch, StoreDependencies>({ extra });
+  const listeners = createListenerMiddleware<RootState, AppDispatch, StoreDependencies>({
+    extra,
+    onError: error => extra.errorReporter.reportError('runStoreListener', error),
+  });
   const store = configureStore({
     reducer: rootReducer,
     preloadedState,

@@ -28,11 +28,14 @@ export function syncAccount({ auth, database }: ServiceContext, userId: string):
 }
 
 export async function getAccountStatus(
-  { auth }: ServiceContext,
+  { auth, database }: ServiceContext,
   _callerId: string | null,
   { userId }: EndpointRequest<'getAccountStatus'>,
 ): Promise<EndpointResponse<'getAccountStatus'>> {
-  const authUser = await findAuthUser(auth, userId);
-  if (!authUser) return { status: 'deleted' };
+  const [authUser, user] = await Promise.all([
+    findAuthUser(auth, userId),
+    database.users.doc(userId).get(),
+  ]);
+  if (!authUser || user.data()?.deletionStartedAt) return { status: 'deleted' };
   return { status: authUser.disabled ? 'disabled' : 'active' };
 }

@@ -1,16 +1,13 @@
 import { useTask } from '../../hooks/useTask';
 import { useToast } from '../../hooks/useToast';
-import { useSendPasswordResetMutation } from '../../state/account/accountRequests';
-import { useAppSelector } from '../../state/hooks';
-import { selectOwnEmail } from '../../state/user/userSelectors';
+import { useSendOwnPasswordResetMutation } from '../../state/account/accountRequests';
 import { Button } from '../common/controls/Button';
 
 export function ForgotPasswordButton() {
-  const [sendPasswordReset] = useSendPasswordResetMutation();
+  const [sendPasswordReset] = useSendOwnPasswordResetMutation();
   const { showSuccess } = useToast();
-  const email = useAppSelector(selectOwnEmail);
   const resetTask = useTask(async () => {
-    await sendPasswordReset(email).unwrap();
+    const email = await sendPasswordReset().unwrap();
     showSuccess(`Reset link sent to ${email}`);
   });
 

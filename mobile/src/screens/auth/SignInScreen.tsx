@@ -22,6 +22,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     },
   );
 
+  function openPasswordReset() {
+    form.resetField('password');
+    form.clearErrors();
+    navigation.navigate('ForgotPassword', { email: form.getValues('email') });
+  }
+
   return (
     <FormScreen header={<BackHeader />}>
       <AuthIntro
@@ -49,7 +55,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         label="Forgot your password?"
         variant="text"
         size="compact"
-        onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+        onPress={openPasswordReset}
       />
     </FormScreen>
   );

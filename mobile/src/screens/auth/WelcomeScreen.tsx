@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { SessionEndNotice } from '../../components/auth/SessionEndNotice';
 import { WelcomeScene } from '../../components/auth/WelcomeScene';
 import { Button } from '../../components/common/controls/Button';
 import { Wordmark } from '../../components/common/graphics/Wordmark';
@@ -18,6 +19,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         {sceneLayout && sceneLayout.width > 0 && (
           <WelcomeScene width={sceneLayout.width} height={sceneLayout.height} />
         )}
+        <SessionEndNotice />
       </View>
       <View style={[styles.content, { paddingBottom }]}>
         <View style={styles.brand}>

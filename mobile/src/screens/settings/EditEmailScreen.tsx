@@ -23,7 +23,7 @@ export function EditEmailScreen({ navigation }: ScreenProps<'EditEmail'>) {
         <EmptyState
           heldImage={letterImage}
           title="Check your inbox"
-          message={`Open the link that we sent to ${pendingEmail}, then sign in with that address. Until then nothing changes.`}
+          message={`Unless another account uses ${pendingEmail}, a link is on its way there. Open it, then sign in with that address. Until then nothing changes.`}
         >
           <Button label="Done" onPress={navigation.goBack} />
         </EmptyState>

@@ -18,6 +18,14 @@ export function EditPasswordScreen({ navigation }: ScreenProps<'EditPassword'>) 
   const { submit, isSubmitting, errorText } = usePasswordFormSubmit(
     form,
     async ({ currentPassword, newPassword }) => {
+      if (newPassword === currentPassword) {
+        form.setError(
+          'newPassword',
+          { message: 'Choose a different password' },
+          { shouldFocus: true },
+        );
+        return;
+      }
       await changePassword({ newPassword, currentPassword }).unwrap();
       showSuccess('Password changed');
       if (navigation.isFocused()) navigation.goBack();

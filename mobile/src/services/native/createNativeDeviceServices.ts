@@ -1,21 +1,24 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Linking } from 'react-native';
 import type { DeviceServices } from '../deviceServices';
+import type { ErrorReporter } from '../errorReporter';
 import { createNativeAudioService } from './nativeAudioService';
 import { createNativeContactsService } from './nativeContactsService';
 import { nativeDownloadCache } from './nativeDownloadCache';
 import { nativeFileStore } from './nativeFileStore';
-import { nativeHapticsService } from './nativeHapticsService';
+import { createNativeHapticsService } from './nativeHapticsService';
 import { createNativeNotificationPresenter } from './nativeNotificationPresenter';
 import { nativePhotoLibrary } from './nativePhotoLibrary';
 import { nativePhotoPicker } from './nativePhotoPicker';
 import { nativeShareService } from './nativeShareService';
 
 /** The adapters that need no server. Call this once, before the first render. */
-export function createNativeDeviceServices(): Omit<DeviceServices, 'pushService'> {
+export function createNativeDeviceServices(
+  errorReporter: ErrorReporter,
+): Omit<DeviceServices, 'pushService'> {
   return {
     deviceStorage: AsyncStorage,
-    notificationPresenter: createNativeNotificationPresenter(),
+    notificationPresenter: createNativeNotificationPresenter(errorReporter),
     photoPicker: nativePhotoPicker,
     photoLibrary: nativePhotoLibrary,
     audioService: createNativeAudioService(),
@@ -23,7 +26,7 @@ export function createNativeDeviceServices(): Omit<DeviceServices, 'pushService'
     shareService: nativeShareService,
     fileStore: nativeFileStore,
     downloadCache: nativeDownloadCache,
-    hapticsService: nativeHapticsService,
+    hapticsService: createNativeHapticsService(errorReporter),
     systemSettings: { openAppSettings: () => Linking.openSettings() },
   };
 }

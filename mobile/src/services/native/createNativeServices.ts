@@ -15,8 +15,8 @@ export function createNativeServices({ firebaseOptions, links }: AppConfig): App
   const errorReporter = createErrorReporter(firebaseClient);
 
   return {
-    ...createNativeDeviceServices(),
-    pushService: createNativePushService(),
+    ...createNativeDeviceServices(errorReporter),
+    pushService: createNativePushService(errorReporter),
     firebaseClient,
     errorReporter,
     mediaStore: new HttpMediaStore(firebaseClient),

@@ -1,5 +1,5 @@
 import * as Haptics from 'expo-haptics';
-import { nativeHapticsService } from './nativeHapticsService';
+import { createNativeHapticsService } from './nativeHapticsService';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -7,6 +7,9 @@ jest.mock('expo-haptics', () => ({
   notificationAsync: jest.fn(async () => {}),
   selectionAsync: jest.fn(async () => {}),
 }));
+
+const reportError = jest.fn();
+const nativeHapticsService = createNativeHapticsService({ reportError });
 
 it.each([
   { type: 'selection', method: 'selectionAsync', parameters: [] },
@@ -20,14 +23,14 @@ it.each([
   expect(Haptics[method]).toHaveBeenLastCalledWith(...parameters);
 });
 
-it('logs a failure instead of leaving the rejection unhandled', async () => {
+it('reports a failure instead of leaving the rejection unhandled', async () => {
   const error = new Error('no vibrator');
   Haptics.selectionAsync.mockRejectedValueOnce(error);
-  const warning = new Promise(resolve =>
-    jest.spyOn(console, 'warn').mockImplementationOnce(resolve),
+  const report = new Promise(resolve =>
+    reportError.mockImplementationOnce((_operation, cause) => resolve(cause)),
   );
 
   nativeHapticsService.playHaptic('selection');
 
-  expect(await warning).toBe(error);
+  expect(await report).toBe(error);
 });

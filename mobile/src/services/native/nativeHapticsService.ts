@@ -7,6 +7,7 @@ import {
   selectionAsync,
 } from 'expo-haptics';
 import type { HapticsService } from '../deviceServices';
+import type { ErrorReporter } from '../errorReporter';
 
 const HAPTIC_PLAYERS: Record<HapticType, () => Promise<void>> = {
   selection: () => selectionAsync(),
@@ -16,8 +17,12 @@ const HAPTIC_PLAYERS: Record<HapticType, () => Promise<void>> = {
   error: () => notificationAsync(NotificationFeedbackType.Error),
 };
 
-export const nativeHapticsService: HapticsService = {
-  playHaptic(type) {
-    HAPTIC_PLAYERS[type]().catch(console.warn);
-  },
-};
+export function createNativeHapticsService(errorReporter: ErrorReporter): HapticsService {
+  return {
+    playHaptic(type) {
+      HAPTIC_PLAYERS[type]().catch((error: unknown) =>
+        errorReporter.reportError('playHaptic', error),
+      );
+    },
+  };
+}

@@ -1,4 +1,6 @@
 import * as Notifications from 'expo-notifications';
+import { defineTask } from 'expo-task-manager';
+import { Platform } from 'react-native';
 import { createNativePushService } from './nativePushService';
 
 jest.mock('expo-notifications', () => ({
@@ -7,7 +9,10 @@ jest.mock('expo-notifications', () => ({
   clearLastNotificationResponse: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  registerTaskAsync: jest.fn(async () => null),
+  unregisterForNotificationsAsync: jest.fn(),
 }));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.useFakeTimers();
 
 const RESPONSE = {
@@ -64,4 +69,39 @@ it('clears the launch response, so that a JavaScript reload does not repeat it',
   createNativePushService();
 
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
+});
+
+it('reports a tap on each of two notifications that share an identifier', () => {
+  createNativePushService().onOpen(listener);
+  const [emitResponse] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+
+  for (const date of [1, 2]) emitResponse({ notification: { ...RESPONSE.notification, date } });
+
+  expect(listener).toHaveBeenCalledTimes(2);
+});
+
+it.each([
+  [
+    'a data message',
+    { notification: null, data: { push: '{"kind":"clear"}' } },
+    [[{ kind: 'clear' }]],
+  ],
+  ['an iOS alert', { notification: {}, data: { body: { screen: 'friends' } } }, []],
+  ['a tap', RESPONSE, []],
+])('runs its background task for %s', async (_description, payload, expectedCalls) => {
+  createNativePushService().setPushHandler(listener);
+  const [taskName, runTask] = defineTask.mock.lastCall;
+
+  await runTask({ data: payload });
+
+  expect(Notifications.registerTaskAsync).toHaveBeenCalledWith(taskName);
+  expect(listener.mock.calls).toEqual(expectedCalls);
+});
+
+it('stops remote notifications on iOS, where the system displays them', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+
+  await createNativePushService().unregister();
+
+  expect(Notifications.unregisterForNotificationsAsync).toHaveBeenCalledTimes(1);
 });

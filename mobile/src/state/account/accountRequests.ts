@@ -33,8 +33,15 @@ const createProfile = defineRequest((values: ProfileValues, { firebaseClient }) 
   });
 });
 
-const signUp = defineRequest((credentials: Credentials, { firebaseClient }) =>
-  firebaseClient.auth.signUp(credentials),
+const signUp = defineRequest(
+  async (credentials: Credentials, { errorReporter, firebaseClient: { auth } }) => {
+    const authUser = await auth.signUp(credentials);
+    // The account works without verification, and Settings can send the e-mail again.
+    auth
+      .sendVerificationEmail()
+      .catch((error: unknown) => errorReporter.reportError('sendVerificationEmail', error));
+    return authUser;
+  },
 );
 
 const signIn = defineRequest((credentials: Credentials, { firebaseClient }) =>
@@ -44,6 +51,13 @@ const signIn = defineRequest((credentials: Credentials, { firebaseClient }) =>
 const sendPasswordReset = defineRequest((email: string, { firebaseClient }) =>
   firebaseClient.auth.sendPasswordReset(email),
 );
+
+/** Returns the address, which can have changed since the app last asked Auth. */
+const sendOwnPasswordReset = defineRequest(async (_argument, { firebaseClient: { auth } }) => {
+  const { email } = await auth.refreshUser();
+  await auth.sendPasswordReset(email);
+  return email;
+});
 
 const sendVerificationEmail = defineRequest((_argument, { firebaseClient }) =>
   firebaseClient.auth.sendVerificationEmail(),
@@ -59,10 +73,14 @@ const changeEmail = defineRequest(
 const changePassword = defineRequest(
   async (
     request: { newPassword: string; currentPassword: string },
-    { firebaseClient: { auth } },
+    { errorReporter, firebaseClient },
   ) => {
-    await auth.reauthenticate(request.currentPassword);
-    await auth.changePassword(request.newPassword);
+    await firebaseClient.auth.reauthenticate(request.currentPassword);
+    await firebaseClient.auth.changePassword(request.newPassword);
+    // Signs out the other phones that are running. The password has changed even if this fails.
+    await firebaseClient
+      .callEndpoint('syncAccount', {})
+      .catch((error: unknown) => errorReporter.reportError('syncAccount', error));
   },
 );
 
@@ -73,6 +91,7 @@ export const {
   useCheckProfileNamesMutation,
   useCreateProfileMutation,
   useSaveAvatarMutation,
+  useSendOwnPasswordResetMutation,
   useSendPasswordResetMutation,
   useSendVerificationEmailMutation,
   useSetPrivateOnlyMutation,
@@ -87,6 +106,7 @@ export const {
     checkProfileNames: build.mutation(checkProfileNames),
     createProfile: build.mutation(createProfile),
     saveAvatar: build.mutation(defineCallable('saveAvatar')),
+    sendOwnPasswordReset: build.mutation(sendOwnPasswordReset),
     sendPasswordReset: build.mutation(sendPasswordReset),
     sendVerificationEmail: build.mutation(sendVerificationEmail),
     setPrivateOnly: build.mutation(defineCallable('setPrivateOnly')),

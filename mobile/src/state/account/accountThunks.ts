@@ -1,26 +1,21 @@
 import { requireConnection } from '../session/requireConnection';
-import { selectCanSendRequests, selectPushToken } from '../session/sessionSlice';
 import type { AppThunk } from '../store';
-import { ignoreFailure } from '../sync/failures';
 
-/** Deletes the user's data from the device, unsent events included. Also works offline. */
+/** Deletes the user's data from the device, unsent events included. Waits for no server. */
 export function signOut(): AppThunk {
-  return async (_dispatch, getState, { firebaseClient, endSession }) => {
-    const pushToken = selectPushToken(getState());
-    if (pushToken && selectCanSendRequests(getState())) {
-      await firebaseClient
-        .callEndpoint('unregisterPushToken', { token: pushToken.token })
-        .catch(ignoreFailure);
-    }
-    await endSession();
-  };
+  return (_dispatch, _getState, { endSession }) => endSession('sign_out');
 }
 
 export function deleteAccount(password: string): AppThunk {
   return async (_dispatch, getState, { firebaseClient, endSession }) => {
     requireConnection(getState());
     await firebaseClient.auth.reauthenticate(password);
-    await firebaseClient.callEndpoint('deleteAccount', {});
-    await endSession();
+    try {
+      await firebaseClient.callEndpoint('deleteAccount', {});
+    } catch (error) {
+      // The server completes a deletion that has started, also if the request times out.
+      if (!getState().user.document?.deletionStartedAt) throw error;
+    }
+    await endSession('account_deletion');
   };
 }

@@ -14,9 +14,10 @@ export const draftsSlice = createSlice({
     },
   },
   selectors: {
+    selectDraftCount: drafts => Object.values(drafts).filter(text => text.trim() !== '').length,
     selectDraft: (drafts, conversationId: string) => drafts[conversationId] ?? '',
   },
 });
 
 export const { draftChanged } = draftsSlice.actions;
-export const { selectDraft } = draftsSlice.selectors;
+export const { selectDraft, selectDraftCount } = draftsSlice.selectors;

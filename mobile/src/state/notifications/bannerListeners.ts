@@ -1,5 +1,6 @@
 import {
   getEventNotificationBody,
+  isConversationMuted,
   NOTIFICATION_TEMPLATES,
   type NotificationDocument,
   type NotificationMessage,
@@ -8,8 +9,7 @@ import {
 import { selectChat } from '../chats/chatSelectors';
 import { conversationsSlice } from '../chats/conversationsSlice';
 import { selectIsForeground, selectUserId } from '../session/sessionSlice';
-import type { EffectApi, StartListening } from '../store';
-import { ignoreFailure } from '../sync/failures';
+import type { EffectApi, RootState, StartListening } from '../store';
 import { selectOpenConversationId } from '../timeline/openChatSlice';
 import { selectNotifications } from './notificationSelectors';
 import { notificationsSlice } from './notificationsSlice';
@@ -21,28 +21,52 @@ function showBanner(api: EffectApi, setting: SettingName, message: NotificationM
   const { target } = message;
   if (!selectIsForeground(state) || !state.user.document?.notificationSettings[setting]) return;
   if (target.screen === 'chat' && target.conversationId === selectOpenConversationId(state)) return;
-  api.extra.notificationPresenter.showBanner(message).catch(ignoreFailure);
+  api.extra.notificationPresenter
+    .showBanner(message)
+    .catch((error: unknown) => api.extra.errorReporter.reportError('showBanner', error));
 }
 
-function showEventBanner(api: EffectApi, conversationId: string) {
-  const state = api.getState();
+/** Returns the announcement of the conversation's newest event, if that is the partner's. */
+function selectEventMessage(
+  state: RootState,
+  conversationId: string,
+): NotificationMessage | undefined {
   const chat = selectChat(state, conversationId);
   const event = state.conversations.entities[conversationId]?.lastEvent;
-  if (!chat || chat.isMuted || event?.senderId !== chat.partnerId || event.deletedAt) return;
-
-  const previousEvent = api.getOriginalState().conversations.entities[conversationId]?.lastEvent;
-  const readMark = state.readMarks[conversationId];
-  if (event.createdAt <= Math.max(previousEvent?.createdAt ?? 0, readMark?.createdAt ?? 0)) return;
+  const settings = state.user.document?.notificationSettings;
+  if (!chat || !settings || event?.senderId !== chat.partnerId) return undefined;
 
   const partnerName = chat.partner.displayName;
-  const settings = state.user.document?.notificationSettings;
-  if (!settings) return;
   const viewer = { userId: selectUserId(state), partnerName, isMatch: chat.isMatch, settings };
-  showBanner(api, 'messages', {
+  return {
     title: partnerName,
     body: getEventNotificationBody(event, viewer),
     target: { screen: 'chat', conversationId },
-  });
+  };
+}
+
+function announceEvent(api: EffectApi, conversationId: string, isLive: boolean) {
+  const state = api.getState();
+  const user = state.user.document;
+  const event = state.conversations.entities[conversationId]?.lastEvent;
+  const previousEvent = api.getOriginalState().conversations.entities[conversationId]?.lastEvent;
+  if (!user || !event || event === previousEvent) return;
+  const message = selectEventMessage(state, conversationId);
+  if (!message) return;
+
+  // The event was edited or unsent.
+  if (event.clientId === previousEvent?.clientId || event.deletedAt) {
+    api.extra.notificationPresenter
+      .replaceNotification(message)
+      .catch((error: unknown) => api.extra.errorReporter.reportError('replaceNotification', error));
+    return;
+  }
+
+  const readMark = state.readMarks[conversationId];
+  const isNew = event.createdAt > Math.max(previousEvent?.createdAt ?? 0, readMark?.createdAt ?? 0);
+  if (isLive && isNew && !isConversationMuted(user, conversationId, event.createdAt)) {
+    showBanner(api, 'messages', message);
+  }
 }
 
 function showNotificationBanner(api: EffectApi, notification: NotificationDocument) {
@@ -58,8 +82,7 @@ export function addBannerListeners(startListening: StartListening): void {
   startListening({
     actionCreator: conversationsSlice.updateReceived,
     effect: ({ payload: { kind, documents } }, api) => {
-      if (kind !== 'live') return;
-      for (const { id } of documents) showEventBanner(api, id);
+      for (const { id } of documents) announceEvent(api, id, kind === 'live');
     },
   });
 

@@ -44,7 +44,7 @@ it('repeats a failed registration on the return to the foreground', async () => 
 });
 
 it('does not repeat a registration that still holds', async () => {
-  const session = await createTestSession({ user: { pushToken: 'device-1' } });
+  const session = await createTestSession({ user: { pushToken: 'device-1', pushPlatform: 'ios' } });
   await emitToken(session);
 
   reopenApp(session);
@@ -56,7 +56,20 @@ it('does not compete with another open device', async () => {
   const session = await createTestSession();
   await emitToken(session);
 
-  session.backend.updateUser({ pushToken: 'device-2' });
+  session.backend.updateUser({
+    pushToken: 'device-2',
+    pushPlatform: 'ios',
+    otherPushDevices: [PUSH_TOKEN],
+  });
 
   expect(session.backend.endpoints.registerPushToken).toHaveBeenCalledTimes(1);
+});
+
+it('registers again when the server has removed every device', async () => {
+  const session = await createTestSession({ user: { pushToken: 'device-1', pushPlatform: 'ios' } });
+  await emitToken(session);
+
+  session.backend.updateUser({ pushToken: null, pushPlatform: null });
+
+  expect(session.backend.endpoints.registerPushToken).toHaveBeenCalledTimes(2);
 });

@@ -5,7 +5,7 @@ import { createFakeServices } from '../testing/fakeServices';
 import { flushPromises } from '../testing/flushPromises';
 import { startPushTokenRelease } from './startPushTokenRelease';
 
-let backend, environment;
+let backend, environment, services;
 
 async function signOutOffline() {
   environment.setOnline(false);
@@ -18,7 +18,7 @@ async function signOutOffline() {
 beforeEach(() => {
   backend = createFakeBackend();
   environment = createFakeEnvironment();
-  const services = createFakeServices(backend);
+  services = createFakeServices(backend);
   startPushTokenRelease(services, environment);
   services.pushService.onToken.emit({ token: 'device-1', platform: 'ios' });
 });
@@ -29,6 +29,12 @@ it('keeps the token of a signed-in user', async () => {
   await flushPromises();
 
   expect(backend.endpoints.releasePushToken).not.toHaveBeenCalled();
+});
+
+it('stops the pushes on the device at an offline sign-out', async () => {
+  await signOutOffline();
+
+  expect(services.pushService.unregister).toHaveBeenCalled();
 });
 
 it('releases the token on the first reconnect after an offline sign-out', async () => {
@@ -45,9 +51,12 @@ it('releases the token on the first reconnect after an offline sign-out', async 
 it('releases the token at the next start after an offline sign-out', async () => {
   await signOutOffline();
   const nextBackend = createFakeBackend({ userId: null });
-  const nextEnvironment = createFakeEnvironment({ storedValues: environment.getStoredValues() });
+  const { deviceStorage } = services;
 
-  startPushTokenRelease(createFakeServices(nextBackend), nextEnvironment);
+  startPushTokenRelease(
+    { ...createFakeServices(nextBackend), deviceStorage },
+    createFakeEnvironment(),
+  );
   await flushPromises();
 
   expect(nextBackend.endpoints.releasePushToken).toHaveBeenCalledTimes(1);
@@ -57,5 +66,5 @@ it('deletes the stored registration once it is released', async () => {
   backend.setAuthUser(null);
   await flushPromises();
 
-  expect(environment.getStoredValues()).toEqual({});
+  expect(await services.deviceStorage.getItem('poppet/pushRegistration')).toBeNull();
 });

@@ -1,40 +1,45 @@
-import type { EndpointRequest } from '@poppet/core';
+import * as v from 'valibot';
 import type { Unsubscribe } from '../../services/deviceServices';
+import { PUSH_REGISTRATION_KEY } from '../session/deviceStorageKeys';
 import type { SessionEnvironment } from '../session/sessionEnvironment';
 import type { SessionServices } from '../store';
-import { ignoreFailure } from '../sync/failures';
 
-const STORAGE_KEY = 'poppet/pushRegistration';
-
-type PushRegistration = EndpointRequest<'releasePushToken'>;
+const registrationSchema = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.object({ userId: v.string(), token: v.string() }),
+);
 
 /**
- * Stops the pushes of an account whose session ended without unregistering the token: offline, or
- * because Auth revoked it. It runs outside any session, until the server has confirmed the release.
+ * Stops the pushes of an account whose session has ended: on the device at once, and on the server
+ * when there is a connection. It runs outside any session, until the server has confirmed.
  */
 export function startPushTokenRelease(
-  { firebaseClient, pushService }: Pick<SessionServices, 'firebaseClient' | 'pushService'>,
-  { storage, observeConnectivity, observeForeground }: SessionEnvironment,
+  { deviceStorage, errorReporter, firebaseClient, pushService }: SessionServices,
+  { observeConnectivity, observeForeground }: SessionEnvironment,
 ): Unsubscribe {
   /** Undefined until Auth has answered. */
   let userId: string | null | undefined;
+  const reportError = (error: unknown) => errorReporter.reportError('releasePushToken', error);
 
   function storeRegistration(token: string) {
     if (!userId) return;
-    const registration: PushRegistration = { userId, token };
-    storage.setItem(STORAGE_KEY, JSON.stringify(registration)).catch(ignoreFailure);
+    deviceStorage
+      .setItem(PUSH_REGISTRATION_KEY, JSON.stringify({ userId, token }))
+      .catch(reportError);
   }
 
   async function releaseStoredRegistration() {
-    const json = await storage.getItem(STORAGE_KEY);
-    if (json === null) return;
-    await firebaseClient.callEndpoint('releasePushToken', JSON.parse(json) as PushRegistration);
+    const json = await deviceStorage.getItem(PUSH_REGISTRATION_KEY);
+    if (json === null || userId !== null) return;
+    await pushService.unregister();
+    await firebaseClient.callEndpoint('releasePushToken', v.parse(registrationSchema, json));
     // A user who signed in meanwhile has replaced the value.
-    if (userId === null) await storage.removeItem(STORAGE_KEY);
+    if (userId === null) await deviceStorage.removeItem(PUSH_REGISTRATION_KEY);
   }
 
   function releaseIfSignedOut() {
-    if (userId === null) releaseStoredRegistration().catch(ignoreFailure);
+    if (userId === null) releaseStoredRegistration().catch(reportError);
   }
 
   const subscriptions = [

@@ -194,7 +194,7 @@ describe('denied writes', () => {
 describe('storage', () => {
   it('sends an event only after it is stored', async () => {
     const session = await createChatSession();
-    const storageWrite = holdNextCall(session.environment.storage.setItem);
+    const storageWrite = holdNextCall(session.environment.storage.setMany);
     await sendText(session, 'one');
     const bodiesBeforeStoring = getServerBodies(session);
 
@@ -207,7 +207,7 @@ describe('storage', () => {
   it('still sends when the disk is full', async () => {
     const session = await createChatSession();
     jest.spyOn(console, 'warn').mockImplementation();
-    session.environment.storage.setItem.mockRejectedValue(new Error('disk full'));
+    session.environment.storage.setMany.mockRejectedValue(new Error('disk full'));
 
     await sendText(session, 'one');
 

@@ -32,7 +32,11 @@ const nullableTime = v.nullable(v.number());
 const optionalTime = v.optional(v.number());
 
 const avatar = createPartialSchema<Avatar>(v.object({ slots: v.object({}), colors: v.object({}) }));
-const profile = v.object({ displayName: v.string(), avatar: v.nullable(avatar), mood: nullableString });
+const profile = v.object({
+  displayName: v.string(),
+  avatar: v.nullable(avatar),
+  mood: nullableString,
+});
 
 const pairEntries = {
   memberIds: v.tuple([v.string(), v.string()]),

@@ -8,7 +8,7 @@ import {
   sendText,
 } from '../testing/createChatSession';
 import { createTestSession } from '../testing/createTestSession';
-import { buildEvent, CONVERSATION_ID } from '../testing/documents';
+import { buildConversation, buildEvent, CONVERSATION_ID } from '../testing/documents';
 import { flushPromises } from '../testing/flushPromises';
 import { selectHistoryStatus } from '../timeline/timelineSelectors';
 import { loadOlderEvents } from '../timeline/timelineThunks';
@@ -62,14 +62,14 @@ it('saves at once when the app moves to the background', async () => {
 it('writes only the drafts, once, for a run of keystrokes', async () => {
   const session = await createChatSession();
   await jest.runAllTimersAsync();
-  const { setItem } = session.environment.storage;
-  setItem.mockClear();
+  const { setMany } = session.environment.storage;
+  setMany.mockClear();
 
   for (const text of ['h', 'he', 'hey']) await session.dispatch(changeDraft(text));
   await jest.runAllTimersAsync();
 
-  expect(setItem.mock.calls).toEqual([
-    ['poppet/ann/drafts', '{"version":1,"data":{"ann_theo":"hey"}}'],
+  expect(setMany.mock.calls).toEqual([
+    [{ 'poppet/ann/drafts/ann_theo': '{"version":2,"data":"hey"}' }],
   ]);
 });
 
@@ -87,20 +87,55 @@ it('saves the newest 50 events of a conversation', async () => {
 
 it.each([
   ['is truncated', '{"version":1,"data":{"ann_th'],
-  ['has an unknown version', '{"version":2,"data":{"ann_theo":"hey"}}'],
+  ['has the wrong type', '{"version":1,"data":{"ann_theo":5}}'],
 ])('starts without a value that %s', async (_description, json) => {
-  jest.spyOn(console, 'warn').mockImplementation();
-
   const session = await createTestSession({ storedValues: { 'poppet/ann/drafts': json } });
 
   expect(session.select(selectDraft, CONVERSATION_ID)).toBe('');
 });
 
 it('does not overwrite an outbox of another version at the start', async () => {
-  const storedValues = { 'poppet/ann/outbox': '{"version":2,"data":{}}' };
+  const storedValues = { 'poppet/ann/outbox': '{"version":99,"data":{}}' };
 
   const session = await createChatSession({ storedValues });
   await session.stop();
 
   expect(session.environment.getStoredValues()).toMatchObject(storedValues);
+});
+
+it('rewrites only the changed conversation', async () => {
+  const conversations = ['theo', 'bob'].map(partnerId => buildConversation({ partnerId }));
+  const session = await createTestSession({ conversations });
+  await jest.runAllTimersAsync();
+  const { setMany } = session.environment.storage;
+  setMany.mockClear();
+
+  session.backend.update({
+    conversations: [conversations[0], { ...conversations[1], unread: { ann: 1 } }],
+  });
+  await jest.runAllTimersAsync();
+
+  expect(setMany.mock.calls.flatMap(([values]) => Object.keys(values))).toEqual([
+    'poppet/ann/conversations/ann_bob',
+    'poppet/ann/conversations',
+  ]);
+});
+
+it.each([
+  ['is missing', () => undefined],
+  ['is truncated', json => json.slice(0, 20)],
+  ['lacks a field', json => json.replace('memberIds', 'other')],
+])('reads a collection again if one of its documents %s', async (_description, damage) => {
+  const key = 'poppet/ann/conversations/ann_bob';
+  const conversations = ['theo', 'bob'].map(partnerId =>
+    buildConversation({ partnerId, updatedAt: 10 }),
+  );
+  const session = await createTestSession({ conversations });
+  await session.stop();
+  const { [key]: json, ...otherValues } = session.environment.getStoredValues();
+
+  const storedValues = { ...otherValues, ...(damage(json) && { [key]: damage(json) }) };
+  const restarted = await createTestSession({ conversations, storedValues });
+
+  expect(restarted.select(selectChats)).toHaveLength(2);
 });

@@ -88,7 +88,9 @@ export function createCollectionFormat<Document>(
       const ids = Object.keys(entities);
       const { isLoaded, documentCount, removalsSyncedUntil } = root;
       // Without `syncedUntil` the listener reads the whole collection, which restores a lost document.
-      const isComplete = [ids, Object.keys(documents)].every(({ length }) => length === documentCount);
+      const isComplete = [ids, Object.keys(documents)].every(
+        ({ length }) => length === documentCount,
+      );
       const syncedUntil = isComplete ? root.syncedUntil : null;
       return { ids, entities, isLoaded, syncedUntil, removalsSyncedUntil };
     },

@@ -10,7 +10,11 @@ const SAVE_DELAY_MS = 1000;
 const MESSAGE_SLICE_NAMES = ['timelines', 'outbox', 'drafts'] as const;
 
 /** Saves a queued event at once, and any other change within SAVE_DELAY_MS. Nothing rejects. */
-export function startPersistence(store: AppStore, userStorage: UserStorage, loadedValues: StoredState['values']) {
+export function startPersistence(
+  store: AppStore,
+  userStorage: UserStorage,
+  loadedValues: StoredState['values'],
+) {
   const storedValues = { ...loadedValues };
   let savedState = store.getState();
   let lastSave = Promise.resolve();
@@ -28,7 +32,10 @@ export function startPersistence(store: AppStore, userStorage: UserStorage, load
   async function writeSlice(name: StoredSliceName, state: RootState) {
     if (state[name] === savedState[name]) return;
     try {
-      storedValues[name] = await storeSlice(userStorage, name, { state, storedValues: storedValues[name] });
+      storedValues[name] = await storeSlice(userStorage, name, {
+        state,
+        storedValues: storedValues[name],
+      });
       savedState = { ...savedState, [name]: state[name] };
     } catch (error) {
       // A full disk must not stop the outbox. The next save tries again.

@@ -27,7 +27,9 @@ import {
 
 const outboxEntrySchema: v.GenericSchema<OutboxEntry> = v.object({
   event: newEventSchema,
-  photoFile: v.nullable(v.object({ name: v.string(), mime: createOpenEnumSchema<PhotoMimeType>() })),
+  photoFile: v.nullable(
+    v.object({ name: v.string(), mime: createOpenEnumSchema<PhotoMimeType>() }),
+  ),
   queuedAt: v.number(),
   delivery: v.variant('status', [
     v.object({ status: v.literal('queued'), failureCount: v.number() }),
@@ -66,7 +68,9 @@ const timelinesFormat: SliceFormat<Timeline[]> = {
   }),
   fromValues({ [ROOT_ID]: conversationIds, ...values }, validate) {
     const timelines = filterValidEntries(timelineSchema, values, validate);
-    return filterValidItems(v.string(), conversationIds, validate).flatMap(id => timelines[id] ?? []);
+    return filterValidItems(v.string(), conversationIds, validate).flatMap(
+      id => timelines[id] ?? [],
+    );
   },
 };
 
@@ -83,7 +87,9 @@ const FORMATS = {
       isReported: v.boolean(),
     }),
   ),
-  recents: createValueFormat(v.object({ itemIds: v.array(v.string()), emojis: v.array(v.string()) })),
+  recents: createValueFormat(
+    v.object({ itemIds: v.array(v.string()), emojis: v.array(v.string()) }),
+  ),
   user: createValueFormat(v.object({ isLoaded: v.boolean(), document: v.nullable(userSchema) })),
   ownership: createCollectionFormat(ownershipSchema),
   blocks: createCollectionFormat(blockSchema),

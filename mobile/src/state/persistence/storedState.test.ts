@@ -3,12 +3,14 @@ import { selectDraft } from '../composer/draftsSlice';
 import { selectRecentEmojis } from '../composer/recentsSlice';
 import { selectRelationship } from '../friends/friendSelectors';
 import { selectUnreadNotificationIds } from '../notifications/notificationSelectors';
+import { selectOutboxEntries } from '../outbox/outboxSelectors';
 import { selectGiftCount } from '../ownership/ownershipSelectors';
 import { startSession } from '../startSession';
 import { describeTimeline, getServerBodies } from '../testing/createChatSession';
 import { createTestSession } from '../testing/createTestSession';
 import { createFakeEnvironment } from '../testing/fakeEnvironment';
 import { createFakeServices } from '../testing/fakeServices';
+import { STORED_SLICE_NAMES } from './storedSlices';
 // Installed apps hold data in this format, so the file never changes.
 import storedStateV1 from '../testing/storedStateV1.json';
 import { selectUser } from '../user/userSlice';
@@ -55,12 +57,48 @@ it('shows an event once if both the outbox and the timeline stored it', async ()
   expect(describeTimeline(session)).toEqual(['sent text: sent', 'photo: failed']);
 });
 
+describe.each([1, 2, 99])('with damaged values of version %i', version => {
+  function startSessionWith(name, data) {
+    const damagedValues = {
+      ...storedValues,
+      [`poppet/ann/${name}`]: JSON.stringify({ version, data }),
+    };
+    return createTestSession({ storedValues: damagedValues });
+  }
+
+  it.each(STORED_SLICE_NAMES)('starts and reports it if %s is not what was stored', async name => {
+    const session = await startSessionWith(name, 5);
+
+    expect(session.select(selectUser).displayName).toBe('Ann');
+    expect(session.services.errorReporter.reportError).toHaveBeenCalledWith(
+      `parseSlice_${name}`,
+      expect.any(Error),
+    );
+  });
+
+  it('starts with an empty outbox if it has no fields', async () => {
+    const session = await startSessionWith('outbox', {});
+
+    expect(session.select(selectOutboxEntries)).toEqual([]);
+  });
+
+  it('sends every readable outbox entry', async () => {
+    const { entries } = storedStateV1['poppet/ann/outbox'].data;
+
+    const session = await startSessionWith('outbox', {
+      entries: [null, { event: {} }, ...entries],
+    });
+
+    expect(getServerBodies(session)).toEqual(['queued text']);
+  });
+});
+
 describe('when storage fails to read a slice', () => {
   function startSessionWithReadFailure(sliceName) {
     const environment = createFakeEnvironment({ storedValues });
-    environment.storage.getItem.mockImplementation(async key => {
-      if (key === `poppet/ann/${sliceName}`) throw new Error('database is locked');
-      return storedValues[key] ?? null;
+    environment.storage.getMany.mockImplementation(async keys => {
+      if (keys.includes(`poppet/ann/${sliceName}`)) throw new Error('database is locked');
+      return Object.fromEntries(keys.map(key => [key, storedValues[key]]));
     });
     return startSession({ userId: 'ann', services: createFakeServices(), environment });
   }
@@ -73,8 +111,6 @@ describe('when storage fails to read a slice', () => {
   );
 
   it('starts without a slice that the server can restore', async () => {
-    jest.spyOn(console, 'warn').mockImplementation();
-
     const session = await startSessionWithReadFailure('timelines');
     await session.stop();
 

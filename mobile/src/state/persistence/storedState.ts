@@ -96,11 +96,14 @@ async function loadSlice(userStorage: UserStorage, name: StoredSliceName, keys: 
 }
 
 /** Leaves out what is invalid. Rejects if storage fails to read a slice of UNSENT_SLICE_NAMES. */
-export async function loadStoredState(userStorage: UserStorage): Promise<StoredState> {
+export async function loadStoredState(
+  userStorage: UserStorage,
+  names = STORED_SLICE_NAMES,
+): Promise<StoredState> {
   const userKeys = await getUserKeys(userStorage);
   const storedState: StoredState = { slices: {}, values: {} };
   await Promise.all(
-    STORED_SLICE_NAMES.map(async name => {
+    names.map(async name => {
       const keys = userKeys.filter(key => splitKey(key).name === name);
       const { state, values } = await loadSlice(userStorage, name, keys);
       if (state) Object.assign(storedState.slices, { [name]: state });
@@ -134,7 +137,10 @@ export async function storeSlice<Name extends StoredSliceName>(
 
   // The root goes last, so that a stored `syncedUntil` is never ahead of the stored documents.
   await writeValues(changedIds.filter(id => id !== ROOT_ID));
-  await removeKeys(storage, removedIds.map(id => getKey(userId, name, id)));
+  await removeKeys(
+    storage,
+    removedIds.map(id => getKey(userId, name, id)),
+  );
   await writeValues(changedIds.filter(id => id === ROOT_ID));
   return values;
 }

@@ -1,6 +1,6 @@
+import type { PushDevice } from '@poppet/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { AuthUser } from '../../api/firebaseClient';
-import type { PushToken } from '../../services/deviceServices';
 
 interface SessionState {
   userId: string;
@@ -8,7 +8,7 @@ interface SessionState {
   authUser: AuthUser | null;
   isOnline: boolean;
   isForeground: boolean;
-  pushToken: PushToken | null;
+  pushToken: PushDevice | null;
 }
 
 export function createSessionState(userId: string): SessionState {
@@ -32,7 +32,7 @@ export const sessionSlice = createSlice({
     foregroundChanged(state, { payload: isForeground }: PayloadAction<boolean>) {
       state.isForeground = isForeground;
     },
-    pushTokenReceived(state, { payload: pushToken }: PayloadAction<PushToken>) {
+    pushTokenReceived(state, { payload: pushToken }: PayloadAction<PushDevice>) {
       state.pushToken = pushToken;
     },
   },

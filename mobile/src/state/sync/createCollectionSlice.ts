@@ -37,7 +37,9 @@ export function createCollectionSlice<Name extends string, Document>(name: Name)
     `${name}/updateReceived`,
     (update: CollectionUpdate<Document>) => ({ payload: update }),
   );
-  const removalsReceived = createAction<CollectionUpdate<SyncedDocument>>(`${name}/removalsReceived`);
+  const removalsReceived = createAction<CollectionUpdate<SyncedDocument>>(
+    `${name}/removalsReceived`,
+  );
 
   function applyUpdate(state: State, update: CollectionUpdate<Document>): State {
     const documents = update.documents.map(document =>
@@ -48,7 +50,10 @@ export function createCollectionSlice<Name extends string, Document>(name: Name)
       return adapter.setAll({ ...state, isLoaded: true, syncedUntil }, documents);
     }
     const syncedUntil = advanceSyncTime(state.syncedUntil, documents);
-    return adapter.setMany(adapter.removeMany({ ...state, syncedUntil }, update.removedIds), documents);
+    return adapter.setMany(
+      adapter.removeMany({ ...state, syncedUntil }, update.removedIds),
+      documents,
+    );
   }
 
   function applyRemovals(state: State, removals: WithId<SyncedDocument>[]): State {

@@ -7,7 +7,13 @@ export type LoadableSource =
   'user' | 'ownership' | 'friendships' | 'blocks' | 'conversations' | 'notifications';
 
 export type ListenerName =
-  LoadableSource | 'removedFriendships' | 'matchQueue' | 'dailyActivity' | 'latestEvents' | 'deletedEvents' | 'typing';
+  | LoadableSource
+  | 'removedFriendships'
+  | 'matchQueue'
+  | 'dailyActivity'
+  | 'latestEvents'
+  | 'deletedEvents'
+  | 'typing';
 
 const initialState: Partial<Record<ListenerName, ErrorCode>> = {};
 

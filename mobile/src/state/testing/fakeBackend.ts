@@ -42,7 +42,7 @@ function createFakeAuth(userId) {
     changeEmail: resolveWith(),
     changePassword: resolveWith(),
     sendVerificationEmail: resolveWith(),
-    refreshUser: resolveWith(),
+    refreshUser: resolveWith(authUser),
     getIdToken: resolveWith('id-token'),
   };
   return { auth, setAuthUser: fields => currentUser.set(fields && { ...authUser, ...fields }) };
@@ -94,7 +94,8 @@ export function createFakeBackend({
     markConversationRead: resolveWith(null),
     registerPushToken: resolveWith(null),
     releasePushToken: resolveWith(null),
-    unregisterPushToken: resolveWith(null),
+    syncAccount: resolveWith(null),
+    getAccountStatus: resolveWith({ status: 'active' }),
     dailyLogin: resolveWith({ awardedCoins: 0, day: '2027-01-09', nextRewardAt: 1799539200000 }),
     sendGift: jest.fn(async request => commitEvent({ ...request, type: 'gift' })),
     consumeGift: jest.fn(async request => commitEvent({ ...request, type: 'gift_use' })),

@@ -22,12 +22,11 @@ export function createFakeEnvironment({ isOnline = true, storedValues = {} } = {
 
   return {
     storage: {
-      getItem: jest.fn(async key => values.get(key) ?? null),
-      setItem: jest.fn(async (key, value) => void values.set(key, value)),
-      removeItem: jest.fn(async key => void values.delete(key)),
       getAllKeys: jest.fn(async () => [...values.keys()]),
       getMany: jest.fn(async keys => Object.fromEntries(keys.map(key => [key, values.get(key)]))),
-      setMany: jest.fn(async entries => Object.entries(entries).forEach(entry => values.set(...entry))),
+      setMany: jest.fn(async entries =>
+        Object.entries(entries).forEach(entry => values.set(...entry)),
+      ),
       removeMany: jest.fn(async keys => keys.forEach(key => values.delete(key))),
     },
     observeConnectivity: connectivity.observe,

@@ -57,7 +57,8 @@ export function createFakeListeners(data) {
   function defineChangeListener(name, getDocuments) {
     const observe = (_userId, syncedUntil, observer) => {
       const isPartial = Boolean(syncedUntil);
-      const read = () => getDocuments().filter(({ updatedAt }) => !isPartial || updatedAt > syncedUntil);
+      const read = () =>
+        getDocuments().filter(({ updatedAt }) => !isPartial || updatedAt > syncedUntil);
       const toUpdate = (...parameters) => ({ ...toCollectionUpdate(...parameters), isPartial });
       return defineListener(name, read, toUpdate)[name](observer);
     };
@@ -74,7 +75,7 @@ export function createFakeListeners(data) {
       ...defineListener('observeDailyActivity', () => data.dailyActivity),
       ...defineChangeListener('observeOwnership', () => data.ownership),
       ...defineChangeListener('observeFriendships', () => data.friendships),
-...defineChangeListener('observeRemovedFriendships', () => data.removedFriendships),
+      ...defineChangeListener('observeRemovedFriendships', () => data.removedFriendships),
       ...defineListener('observeBlocks', () => data.blocks, toCollectionUpdate),
       ...defineChangeListener('observeConversations', () => data.conversations),
       ...defineListener('observeNotifications', () => data.notifications, toCollectionUpdate),

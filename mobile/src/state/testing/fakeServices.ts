@@ -14,6 +14,15 @@ function createEventSource() {
   });
 }
 
+function createFakeDeviceStorage() {
+  const values = new Map();
+  return {
+    getItem: async key => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async key => void values.delete(key),
+  };
+}
+
 function createPermissionOwner() {
   return { getPermission: resolveWith('granted'), requestPermission: resolveWith('granted') };
 }
@@ -53,6 +62,7 @@ export function createFakeServices(backend = createFakeBackend({ userId: null })
   return {
     firebaseClient: backend.firebaseClient,
     errorReporter: { reportError: jest.fn() },
+    deviceStorage: createFakeDeviceStorage(),
     links: { downloadUrl: 'https://example.com/download', supportEmail: 'support@example.com' },
     mediaStore: {
       upload: resolveWith({ url: `${MEDIA_URL_PREFIX}photo` }),
@@ -61,12 +71,17 @@ export function createFakeServices(backend = createFakeBackend({ userId: null })
     },
     pushService: {
       register: resolveWith(),
+      unregister: resolveWith(),
+      setPushHandler: jest.fn(),
       onToken: createEventSource(),
       onOpen: createEventSource(),
     },
     notificationPresenter: {
       ...createPermissionOwner(),
       showBanner: resolveWith(),
+      replaceNotification: resolveWith(),
+      dismissNotifications: resolveWith(),
+      setBadgeCount: resolveWith(),
       dismissAll: resolveWith(),
       onOpen: createEventSource(),
     },

@@ -40,16 +40,6 @@
     android:usesCleartextTraffic="false"
     tools:replace="android:allowBackup,android:supportsRtl">
 
-    <meta-data
-      android:name="com.google.firebase.messaging.default_notification_channel_id"
-      android:value="messages" />
-    <meta-data
-      android:name="com.google.firebase.messaging.default_notification_icon"
-      android:resource="@drawable/ic_notification" />
-    <meta-data
-      android:name="com.google.firebase.messaging.default_notification_color"
-      android:resource="@color/accent" />
-
     <activity
       android:name=".MainActivity"
       android:configChanges="keyboard|keyboardHidden|orientation|screenSize|screenLayout|uiMode|smallestScreenSize|assetsPaths"

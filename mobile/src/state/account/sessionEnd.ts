@@ -1,0 +1,71 @@
+import type { AccountStatus } from '@poppet/core';
+import { deletePhotoFiles } from '../outbox/photoFiles';
+import { deleteCachedState, deleteStoredState, loadStoredState } from '../persistence/storedState';
+import { PUSH_EVENT_TIMES_KEY, SIGNED_IN_USER_ID_KEY } from '../session/deviceStorageKeys';
+import type { KeyValueStorage } from '../session/sessionEnvironment';
+import type { SessionServices } from '../store';
+
+/** An `active` account's session ends when its password or address changes. */
+export type SessionEndReason = AccountStatus | 'unknown';
+
+interface DeviceAccount {
+  userId: string;
+  services: SessionServices;
+  storage: KeyValueStorage;
+}
+
+/** Never rejects, because no failure may keep the user signed in. */
+async function runCleanup({ errorReporter }: SessionServices, steps: Promise<unknown>[]) {
+  for (const result of await Promise.allSettled(steps)) {
+    if (result.status === 'rejected') errorReporter.reportError('deleteUserData', result.reason);
+  }
+}
+
+function clearNotifications({ deviceStorage, notificationPresenter }: SessionServices) {
+  return Promise.all([
+    notificationPresenter.dismissAll(),
+    deviceStorage.removeItem(PUSH_EVENT_TIMES_KEY),
+  ]);
+}
+
+/** Deletes all that the device holds of the user, unsent events included. Never rejects. */
+export async function deleteUserData({ userId, services, storage }: DeviceAccount): Promise<void> {
+  const userStorage = { storage, errorReporter: services.errorReporter, userId };
+  const deleteQueuedFiles = async () => {
+    const { outbox } = (await loadStoredState(userStorage, ['outbox'])).slices;
+    await deletePhotoFiles(services.fileStore, outbox?.entries ?? []);
+  };
+  await runCleanup(services, [deleteQueuedFiles(), clearNotifications(services)]);
+  await runCleanup(services, [deleteStoredState(userStorage)]);
+}
+
+/** Waits for no server. The user's session must have stopped. */
+export async function signOutDevice(account: DeviceAccount): Promise<void> {
+  const { services } = account;
+  // From here on the push handler shows nothing.
+  await runCleanup(services, [services.deviceStorage.removeItem(SIGNED_IN_USER_ID_KEY)]);
+  await deleteUserData(account);
+  await services.firebaseClient.auth.signOut();
+}
+
+/**
+ * Follows a session that ended without a sign-out. Unsent events and drafts wait for the user's
+ * next sign-in, unless the account is deleted. Never rejects.
+ */
+export async function resolveEndedSession(account: DeviceAccount): Promise<SessionEndReason> {
+  const { userId, services, storage } = account;
+  const { errorReporter, firebaseClient } = services;
+  await runCleanup(services, [
+    deleteCachedState({ storage, errorReporter, userId }),
+    clearNotifications(services),
+  ]);
+
+  try {
+    const { status } = await firebaseClient.callEndpoint('getAccountStatus', { userId });
+    if (status === 'deleted') await deleteUserData(account);
+    return status;
+  } catch (error) {
+    errorReporter.reportError('getAccountStatus', error);
+    return 'unknown';
+  }
+}
