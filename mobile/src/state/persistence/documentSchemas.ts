@@ -31,10 +31,12 @@ const nullableString = v.nullable(v.string());
 const nullableTime = v.nullable(v.number());
 const optionalTime = v.optional(v.number());
 
-const avatar = createPartialSchema<Avatar>(v.object({ slots: v.object({}), colors: v.object({}) }));
+export const avatarSchema = createPartialSchema<Avatar>(
+  v.object({ slots: v.object({}), colors: v.object({}) }),
+);
 const profile = v.object({
   displayName: v.string(),
-  avatar: v.nullable(avatar),
+  avatar: v.nullable(avatarSchema),
   mood: nullableString,
 });
 
@@ -70,7 +72,7 @@ export const eventSchema = createPartialSchema<EventDocument>(
 export const userSchema: v.GenericSchema<UserDocument> = v.object({
   email: v.string(),
   displayName: v.string(),
-  avatar: v.nullable(v.intersect([avatar, v.object({ updatedAt: v.number() })])),
+  avatar: v.nullable(v.intersect([avatarSchema, v.object({ updatedAt: v.number() })])),
   mood: nullableString,
   moodUpdatedAt: nullableTime,
   coins: v.number(),

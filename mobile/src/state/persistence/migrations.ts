@@ -1,4 +1,6 @@
+import { upgradeAvatar } from '@poppet/core';
 import * as v from 'valibot';
+import { avatarSchema } from './documentSchemas';
 import { ROOT_ID, type SliceValues } from './sliceFormats';
 
 /** Converts one stored value of the slice `sliceName` to the next version, and can split it. */
@@ -8,8 +10,15 @@ const recordSchema = v.record(v.string(), v.unknown());
 const collectionSchema = v.object({ isLoaded: v.boolean(), entities: recordSchema });
 const timelinesSchema = v.array(v.looseObject({ conversationId: v.string() }));
 
-/** Version 1 stored each slice as one value, which outgrew Android's row limit. */
-function migrateToVersion2(sliceName: string, _id: string, data: unknown): SliceValues {
+function upgradeAvatars(data: unknown): unknown {
+  return JSON.parse(JSON.stringify(data), (key, value: unknown) =>
+    key === 'avatar' && v.is(avatarSchema, value) ? upgradeAvatar(value) : value,
+  );
+}
+
+/** Version 1 had fewer avatar slots, and one value for each slice, which outgrew Android's row limit. */
+function migrateToVersion2(sliceName: string, _id: string, storedData: unknown): SliceValues {
+  const data = upgradeAvatars(storedData);
   switch (sliceName) {
     case 'drafts':
     case 'readMarks':

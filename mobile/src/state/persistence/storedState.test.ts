@@ -95,7 +95,9 @@ describe.each([1, 2, 99])('with damaged values of version %i', version => {
 
 describe('when storage fails to read a slice', () => {
   function startSessionWithReadFailure(sliceName) {
-    const environment = createFakeEnvironment({ storedValues });
+    const environment = createFakeEnvironment({
+      storedValues: { ...storedValues, 'poppet/ann/purchaseRequests': '{"version":1,"data":[]}' },
+    });
     environment.storage.getMany.mockImplementation(async keys => {
       if (keys.includes(`poppet/ann/${sliceName}`)) throw new Error('database is locked');
       return Object.fromEntries(keys.map(key => [key, storedValues[key]]));
