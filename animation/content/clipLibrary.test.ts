@@ -1,12 +1,12 @@
 import { ITEMS_BY_KIND } from '@poppet/core';
 import { LIMB_NAMES } from '../engine/clips/sampler/reachGoals';
-import { findClipProblems } from '../engine/clips/testing/findClipProblems';
 import { sampleTestClip } from '../engine/clips/testing/sampleTestClip';
 import { ACTION_ART } from './actions/actionRegistry';
 import { findActionArt } from './clipLibrary';
 import { GIFT_ART } from './gifts/giftRegistry';
 import { MOOD_ART } from './moods/moodRegistry';
 import { ALL_CLIPS } from './testing/allClips';
+import { findProblemsOnEveryBuild } from './testing/extremeBuilds';
 
 const ONE_SHOT_CLIPS = ALL_CLIPS.filter(([, clip]) => !clip.isLoop);
 
@@ -66,9 +66,12 @@ describe.each(Object.entries(ACTION_ART))('%s', (_id, action) => {
   });
 });
 
-it.each(ALL_CLIPS)('%s meets its contacts, the scene bounds and the sprite budget', (_id, clip) => {
-  expect(findClipProblems(clip)).toEqual([]);
-});
+it.each(ALL_CLIPS)(
+  '%s meets its contacts, the scene bounds and the sprite budget on every build',
+  (_id, clip) => {
+    expect(findProblemsOnEveryBuild(clip)).toEqual([]);
+  },
+);
 
 it('ends every gift use, hand-over and gesture within 3.5 seconds', () => {
   const longClipIds = ONE_SHOT_CLIPS.filter(([, clip]) => clip.durationMs > 3500).map(([id]) => id);

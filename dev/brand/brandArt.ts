@@ -1,4 +1,7 @@
-import { createAvatarLayers } from '@poppet/animation/content/closet/avatarLayers';
+import { createFigure } from '@poppet/animation/content/closet/avatarLayers';
+import { FRONT_POSE, type Pose } from '@poppet/animation/engine/rig/pose';
+import { drawLayer, HEAD_BONES } from '@poppet/animation/engine/rig/poseLayers';
+import { HEAD_SCALE } from '@poppet/animation/engine/rig/proportions';
 import {
   createGlowGradient,
   createVerticalGradient,
@@ -24,10 +27,10 @@ const BUBBLE_PATH =
   'M -84 60 A 106 96 0 1 1 -50 87 Q -72 104 -96 104 Q -104 103 -99 96 Q -86 80 -84 60 Z';
 
 function drawLogoHead(): Shape[] {
-  return createAvatarLayers(LOGO_AVATAR).flatMap(layer => {
-    if (layer.kind === 'face') return layer.draw('winking');
-    return layer.kind === 'static' && layer.bone === 'head' ? layer.shapes : [];
-  });
+  const pose: Pose = { ...FRONT_POSE, expression: 'winking' };
+  return createFigure(LOGO_AVATAR).layers.flatMap(layer =>
+    HEAD_BONES.includes(layer.bone) ? drawLayer(layer, pose) : [],
+  );
 }
 
 export const ICON_BACKGROUND: Shape = {
@@ -55,7 +58,7 @@ export const LOGO: Shape[] = [
     transform: { y: 2 },
   },
   { type: 'ellipse', cx: 6, cy: 62, rx: 72, ry: 34, fill: createGlowGradient('#4B3FD6', 0.7) },
-  transformShapes({ x: 11, y: 69, rotate: -8, scale: 1.04 }, drawLogoHead()),
+  transformShapes({ x: 11, y: 69, rotate: -8, scale: 1.04 / HEAD_SCALE }, drawLogoHead()),
 ];
 
 const GLYPH_PATHS = {

@@ -1,5 +1,11 @@
 import { createRandomAvatars } from '@poppet/animation/content/closet/createRandomAvatar';
-import { EXPRESSIONS, HAND_SHAPES, type Pose } from '@poppet/animation/engine/rig/pose';
+import {
+  EXPRESSIONS,
+  FRONT_POSE,
+  GAZES,
+  HAND_SHAPES,
+  type Pose,
+} from '@poppet/animation/engine/rig/pose';
 import { AVATAR_COLOR_IDS, AVATAR_SLOTS, ITEMS_BY_KIND, wearItem, type Avatar } from '@poppet/core';
 import fc from 'fast-check';
 import { SAMPLE_AVATARS } from '../sampleAvatars';
@@ -55,6 +61,12 @@ export const VARIANTS_BY_AXIS: Record<string, Variant[]> = {
     (avatar, index) => varyAvatar(`${index + 1}`, () => avatar),
   ),
   pose: Object.entries(SHEET_POSES).map(([name, pose]) => varyPose(name, pose)),
+  turn: [
+    varyPose('front', { view: FRONT_POSE.view, headTurn: FRONT_POSE.headTurn }),
+    varyPose('threeQuarter', {}),
+    varyPose('overShoulder', { headTurn: -1 }),
+  ],
+  gaze: GAZES.map(gaze => varyPose(gaze, { gaze })),
   expression: EXPRESSIONS.map(expression => varyPose(expression, { expression })),
   hand: HAND_SHAPES.map(handShape =>
     varyPose(handShape, {

@@ -53,6 +53,21 @@ const CROUCH_POSE: Pose = {
   rearLeg: { hipDegrees: -60, kneeDegrees: 95 },
 };
 
+const SITTING_POSE: Pose = {
+  ...IDLE_POSE,
+  rootOffsetX: -30,
+  rootOffsetY: 92,
+  leadLeg: { hipDegrees: -122, kneeDegrees: 70 },
+  rearLeg: { hipDegrees: -100, kneeDegrees: 24 },
+};
+
+const KNEELING_POSE: Pose = {
+  ...IDLE_POSE,
+  rootOffsetY: 47,
+  leadLeg: { hipDegrees: -84, kneeDegrees: 84 },
+  rearLeg: { hipDegrees: 4, kneeDegrees: 98 },
+};
+
 export const SHEET_POSES = {
   idle: IDLE_POSE,
   wave: WAVE_POSE,
@@ -60,4 +75,6 @@ export const SHEET_POSES = {
   kick: KICK_POSE,
   jump: JUMP_POSE,
   crouch: CROUCH_POSE,
+  sit: SITTING_POSE,
+  kneel: KNEELING_POSE,
 };

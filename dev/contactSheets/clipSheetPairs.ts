@@ -1,3 +1,4 @@
+import { LARGEST_SHAPES, SMALLEST_SHAPES } from '@poppet/animation/content/testing/extremeBuilds';
 import type { ByRole } from '@poppet/animation/engine/clips/world';
 import type { Avatar } from '@poppet/core';
 import { SAMPLE_AVATARS } from '../sampleAvatars';
@@ -10,6 +11,18 @@ function replaceSlots(avatar: Avatar, slots: Partial<Avatar['slots']>): Avatar {
 
 const AVATAR_PAIRS: Record<string, ByRole<Avatar>> = {
   plain: { sender: ruby, receiver: theo },
+  smallest: {
+    sender: replaceSlots(ruby, SMALLEST_SHAPES),
+    receiver: replaceSlots(theo, SMALLEST_SHAPES),
+  },
+  largest: {
+    sender: replaceSlots(ruby, LARGEST_SHAPES),
+    receiver: replaceSlots(theo, LARGEST_SHAPES),
+  },
+  mixed: {
+    sender: replaceSlots(ruby, SMALLEST_SHAPES),
+    receiver: replaceSlots(theo, LARGEST_SHAPES),
+  },
   religious: {
     sender: replaceSlots(sam, { headwear: 'headwear_turban', glasses: 'glasses_square' }),
     receiver: replaceSlots(noor, { headwear: 'headwear_hijab', bottom: 'bottom_long_skirt' }),

@@ -1,6 +1,7 @@
 // Usage: npm run sheet:avatars -- AXIS[=VALUE,...]... [--view VIEW] [--size PIXELS] [--columns COUNT] [--name NAME]
 // Draws every combination of the axes, for example: hair=bob,afro headwear --view headwear
-// VIEW is `figure`, `portrait`, `face`, or a slot, which gives the crop of its Closet tiles.
+// The axis `turn` has the values front, threeQuarter (the default) and overShoulder.
+// VIEW is `figure`, `portrait`, `head`, `face`, or a slot, which gives the crop of its Closet tiles.
 // The environment variable SEED selects the avatars of the `random` axis.
 import { parseArgs } from 'node:util';
 import { AVATAR_SLOTS, DEFAULT_AVATAR, listSlotItemIds } from '@poppet/core';
@@ -18,7 +19,8 @@ import { saveContactSheet, type SheetCell } from './saveContactSheet';
 
 const SHEET_WIDTH = 1540;
 const FIGURE_ASPECT_RATIO = 0.75;
-const FACE_BOUNDS: Bounds = { x: 71, y: 76, width: 112, height: 112 };
+const FACE_BOUNDS: Bounds = { x: 64, y: 52, width: 120, height: 120 };
+const HEAD_BOUNDS: Bounds = { x: 5, y: -25, width: 230, height: 230 };
 
 const { values: options, positionals: axes } = parseArgs({
   allowPositionals: true,
@@ -31,7 +33,7 @@ const { values: options, positionals: axes } = parseArgs({
 });
 
 function removeSlotPrefix(name: string): string {
-  return name.replace(/^(facial_hair|[a-z]+)_/, '');
+  return name.replace(/^(facial_hair|face_shape|body_shape|[a-z]+)_/, '');
 }
 
 function parseAxis(argument: string): Variant[] {
@@ -51,8 +53,9 @@ function drawSubject({ avatar, pose }: Subject): StillDrawing {
   if (options.view === 'figure') return drawFigure(avatar, pose);
   if (options.view === 'portrait') return maskCorners(drawPortrait(avatar, pose.expression));
   if (options.view === 'face') return { ...drawFigure(avatar, pose), bounds: FACE_BOUNDS };
+  if (options.view === 'head') return { ...drawFigure(avatar, pose), bounds: HEAD_BOUNDS };
   const slot = AVATAR_SLOTS.find(candidate => candidate === options.view);
-  if (!slot) throw new Error(`view ${options.view} is not figure, portrait, face or a slot`);
+  if (!slot) throw new Error(`view ${options.view} is not figure, portrait, head, face or a slot`);
   return drawClosetItem(avatar, slot, listSlotItemIds(avatar, slot)[0] ?? null);
 }
 

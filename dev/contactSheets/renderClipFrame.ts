@@ -7,7 +7,7 @@ const pngUrisByWebpUri = new Map<string, Promise<string>>();
 
 async function convertToPngUri(webpUri: string): Promise<string> {
   const webp = await (await fetch(webpUri)).arrayBuffer();
-  const png = await sharp(webp).resize(128).png().toBuffer();
+  const png = await sharp(webp).resize(192).png().toBuffer();
   return `data:image/png;base64,${png.toString('base64')}`;
 }
 

@@ -1,4 +1,5 @@
 import { AVATAR_SLOTS } from '@poppet/core';
+import { BODY_SHAPES, FACE_SHAPES } from './body/builds';
 import { BOTTOMS } from './bottoms/bottoms';
 import { EARWEAR } from './face/earwear';
 import { EYEBROWS } from './face/eyebrows';
@@ -18,6 +19,8 @@ import { TOPS } from './tops/tops';
 
 const ART_BY_SLOT = {
   skin: SKIN_RAMPS,
+  faceShape: FACE_SHAPES,
+  bodyShape: BODY_SHAPES,
   eyes: EYES,
   nose: NOSES,
   mouth: MOUTHS,

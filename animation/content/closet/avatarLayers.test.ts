@@ -1,7 +1,9 @@
-import { EXPRESSIONS } from '../../engine/rig/pose';
+import { getNeutralFace } from '../../engine/rig/faceCells';
+import { EXPRESSIONS, GAZES, IDLE_POSE } from '../../engine/rig/pose';
+import { drawLayer } from '../../engine/rig/poseLayers';
 import { renderSvg } from '../../engine/shapes/renderSvg';
 import { createAvatarArt } from './avatarArt';
-import { createAvatarLayers } from './avatarLayers';
+import { createFigure } from './avatarLayers';
 import { FIGURE_BOUNDS } from './stillDrawings';
 import { createAvatar, listItemIds } from './testing/avatarFixtures';
 
@@ -10,8 +12,8 @@ const NATIVE_ELEMENT_PATTERN = /<(g|path|circle|ellipse|rect|linearGradient|radi
 
 function countElements({ expression = 'neutral', ...slots }) {
   // Black hair has a rim light, so it has the most elements.
-  const markup = createAvatarLayers(createAvatar(slots, { hair: 'black' })).map(layer => {
-    const shapes = layer.shapes ?? layer.draw(layer.kind === 'hand' ? 'open' : expression);
+  const markup = createFigure(createAvatar(slots, { hair: 'black' })).layers.map(layer => {
+    const shapes = drawLayer(layer, { ...IDLE_POSE, expression });
     return renderSvg(shapes, FIGURE_BOUNDS);
   });
   return markup.join('').match(NATIVE_ELEMENT_PATTERN).length;
@@ -26,8 +28,9 @@ function listChoices(slot, otherChoices = {}) {
   return listItemIds(slot).map(itemId => ({ ...otherChoices, [slot]: itemId }));
 }
 
-function findLayer(name) {
-  return createAvatarLayers(createAvatar()).find(layer => layer.name === name);
+function drawFace(changes, avatar = createAvatar()) {
+  const face = createFigure(avatar).layers.find(layer => layer.kind === 'face');
+  return face.draw({ ...getNeutralFace('threeQuarter'), ...changes });
 }
 
 const MOST_DETAILED_FACE_AND_BODY = Object.assign(
@@ -37,7 +40,7 @@ const MOST_DETAILED_FACE_AND_BODY = Object.assign(
   ),
 );
 
-describe('createAvatarLayers', () => {
+describe('createFigure', () => {
   // A hat changes which parts of the hair are drawn, so each kind of headwear has its own maximum.
   it.each(['band', 'topper', 'floating', 'hat', 'wrap'])(
     'draws the most detailed avatar in a %s with at most 130 elements',
@@ -58,7 +61,7 @@ describe('createAvatarLayers', () => {
   );
 
   it('draws both hands in front of the face and hair', () => {
-    const names = createAvatarLayers(createAvatar()).map(layer => layer.name);
+    const names = createFigure(createAvatar()).layers.map(layer => layer.name);
 
     expect(names.slice(names.indexOf('hairFront'))).toEqual([
       'hairFront',
@@ -70,40 +73,49 @@ describe('createAvatarLayers', () => {
   });
 
   it.each(['leadUpperArm', 'rearUpperArm'])('draws %s behind the head and its beard', name => {
-    const names = createAvatarLayers(createAvatar()).map(layer => layer.name);
+    const names = createFigure(createAvatar()).layers.map(layer => layer.name);
 
     expect(names.slice(0, names.indexOf('head'))).toContain(name);
   });
 
   it('has blink lids for open eyes', () => {
-    expect(findLayer('blink').draw('neutral')).not.toEqual([]);
+    expect(drawFace({ isBlinking: true })).not.toEqual(drawFace({}));
   });
 
   it('has no blink lids for closed eyes', () => {
-    expect(findLayer('blink').draw('asleep')).toEqual([]);
+    const expression = 'asleep';
+
+    expect(drawFace({ expression, isBlinking: true })).toEqual(drawFace({ expression }));
+  });
+
+  it('draws different eyes for each directed gaze', () => {
+    const gazes = GAZES.filter(gaze => gaze !== 'natural');
+
+    expect(new Set(gazes.map(gaze => JSON.stringify(drawFace({ gaze })))).size).toBe(9);
   });
 });
 
 describe('the caches of parts and faces', () => {
-  function drawNeutralFace(avatar) {
-    return createAvatarLayers(avatar)
-      .find(({ kind }) => kind === 'face')
-      .draw('neutral');
+  function drawFirstFeature(avatar) {
+    return drawFace({}, avatar)[0].children[0];
   }
 
   it('shares the face of avatars that differ only in their hair style', () => {
-    const face = drawNeutralFace(createAvatar({ hair: 'hair_bob' }));
+    const face = drawFirstFeature(createAvatar({ hair: 'hair_bob' }));
 
-    expect(drawNeutralFace(createAvatar({ hair: 'hair_buzz' }))).toBe(face);
+    expect(drawFirstFeature(createAvatar({ hair: 'hair_buzz' }))).toBe(face);
   });
 
-  it.each(['skin', 'eyes', 'nose', 'mouth', 'facialHair'])('redraws the face for slot %s', slot => {
-    const [firstId, secondId] = listItemIds(slot);
+  it.each(['skin', 'eyes', 'nose', 'mouth', 'facialHair', 'faceShape'])(
+    'redraws the face for slot %s',
+    slot => {
+      const [firstId, secondId] = listItemIds(slot);
 
-    const face = drawNeutralFace(createAvatar({ [slot]: firstId }));
+      const face = drawFace({}, createAvatar({ [slot]: firstId }));
 
-    expect(drawNeutralFace(createAvatar({ [slot]: secondId }))).not.toEqual(face);
-  });
+      expect(drawFace({}, createAvatar({ [slot]: secondId }))).not.toEqual(face);
+    },
+  );
 
   it('redraws a part in another color', () => {
     const { top } = createAvatarArt(createAvatar({}, { top: 'mint' }));

@@ -26,7 +26,7 @@ function listHandPaths(handShape) {
 }
 
 describe('drawAvatar', () => {
-  it.each(AVATAR_SLOTS.filter(slot => !['skin', 'faceShape', 'bodyShape'].includes(slot)))(
+  it.each(AVATAR_SLOTS.filter(slot => slot !== 'skin'))(
     'draws different shapes for each item in slot %s',
     slot => {
       expect(

@@ -5,11 +5,11 @@ import {
   type AvatarSlot,
   type OptionalSlot,
 } from '@poppet/core';
-import { IDLE_POSE, type Pose } from '../../engine/rig/pose';
+import { FRONT_POSE } from '../../engine/rig/pose';
 import { poseLayers, UPPER_BODY_BONES } from '../../engine/rig/poseLayers';
 import type { BoneName } from '../../engine/rig/rig';
 import type { Bounds } from '../../engine/shapes/shape';
-import { createAvatarLayers } from './avatarLayers';
+import { createFigure } from './avatarLayers';
 import type { StillDrawing } from './stillDrawings';
 
 interface Crop {
@@ -24,10 +24,10 @@ interface Crop {
   isRound?: boolean;
 }
 
-const HEAD_BOUNDS: Bounds = { x: 12, y: -2, width: 216, height: 216 };
-const LOWER_FACE_BOUNDS: Bounds = { x: 70, y: 78, width: 100, height: 100 };
+const HEAD_BOUNDS: Bounds = { x: 29, y: 2, width: 182, height: 182 };
+const LOWER_FACE_BOUNDS: Bounds = { x: 78, y: 69, width: 84, height: 84 };
 const FACE_CROP: Crop = {
-  bounds: { x: 58, y: 54, width: 124, height: 124 },
+  bounds: { x: 68, y: 49, width: 104, height: 104 },
   hiddenSlot: 'glasses',
   isRound: true,
 };
@@ -40,7 +40,7 @@ const TORSO_BONES: BoneName[] = [
   'rearForearm',
   'rearHand',
 ];
-const LEG_BONES: BoneName[] = ['root', 'leadThigh', 'leadShin', 'rearThigh', 'rearShin'];
+const LEG_BONES: BoneName[] = ['hips', 'leadThigh', 'leadShin', 'rearThigh', 'rearShin'];
 
 export const CROPS_BY_SLOT: Record<AvatarSlot, Crop> = {
   skin: { bounds: HEAD_BOUNDS },
@@ -67,24 +67,17 @@ export const CROPS_BY_SLOT: Record<AvatarSlot, Crop> = {
   },
   facialHair: { bounds: HEAD_BOUNDS },
   glasses: { bounds: HEAD_BOUNDS },
-  hair: { bounds: { x: -5, y: -26, width: 250, height: 250 }, hiddenSlot: 'headwear' },
-  headwear: { bounds: { x: -5, y: -44, width: 250, height: 250 } },
+  hair: { bounds: { x: 15, y: -18, width: 210, height: 210 }, hiddenSlot: 'headwear' },
+  headwear: { bounds: { x: 15, y: -33, width: 210, height: 210 } },
   top: {
-    bounds: { x: 42, y: 143, width: 156, height: 156 },
+    bounds: { x: 38, y: 126, width: 164, height: 164 },
     bones: TORSO_BONES,
   },
   bottom: {
-    bounds: { x: 52, y: 242, width: 136, height: 114 },
+    bounds: { x: 44, y: 222, width: 152, height: 134 },
     bones: LEG_BONES,
     usesDefaultTop: true,
   },
-};
-
-const DISPLAY_POSE: Pose = {
-  ...IDLE_POSE,
-  faceOffsetX: 0,
-  leadArm: { shoulderDegrees: -30, elbowDegrees: 10, handShape: 'fist' },
-  rearArm: { shoulderDegrees: 30, elbowDegrees: -10, handShape: 'fist' },
 };
 
 /** Draws `avatar` with `itemId` in `slot`, cropped to that slot. */
@@ -96,8 +89,6 @@ export function drawClosetItem(
   const { bounds, bones = UPPER_BODY_BONES, hiddenSlot, usesDefaultTop } = CROPS_BY_SLOT[slot];
   const dressedAvatar = usesDefaultTop ? wearItem(avatar, 'top', DEFAULT_AVATAR.slots.top) : avatar;
   const uncoveredAvatar = hiddenSlot ? wearItem(dressedAvatar, hiddenSlot, null) : dressedAvatar;
-  const layers = createAvatarLayers(wearItem(uncoveredAvatar, slot, itemId)).filter(({ bone }) =>
-    bones.includes(bone),
-  );
-  return { shapes: poseLayers(layers, DISPLAY_POSE), bounds };
+  const figure = createFigure(wearItem(uncoveredAvatar, slot, itemId));
+  return { shapes: poseLayers(figure, FRONT_POSE, bones), bounds };
 }

@@ -32,6 +32,6 @@ describe('drawPortrait', () => {
   it('does not zoom out for short hair', () => {
     const { bounds } = drawPortrait(createAvatar({ hair: 'hair_buzz' }), 'neutral');
 
-    expect(bounds).toEqual({ x: 18, y: 2, width: 204, height: 204 });
+    expect(bounds).toEqual({ x: 34, y: 7, width: 172, height: 172 });
   });
 });

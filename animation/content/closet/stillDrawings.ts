@@ -1,14 +1,14 @@
 import { DEFAULT_AVATAR, HAIR_COLOR_FAMILIES, type Avatar, type AvatarColors } from '@poppet/core';
-import { IDLE_POSE, type Expression, type Pose } from '../../engine/rig/pose';
-import { poseLayers } from '../../engine/rig/poseLayers';
-import { GROUND_Y, PIVOTS } from '../../engine/rig/rig';
+import { FRONT_POSE, type Expression, type Pose } from '../../engine/rig/pose';
+import { poseLayers, UPPER_BODY_BONES } from '../../engine/rig/poseLayers';
+import { GROUND_Y, ROOT_POSITION } from '../../engine/rig/rig';
 import { SHADOW_SHAPES } from '../../engine/rig/shadowShapes';
 import { createVerticalGradient } from '../../engine/shapes/gradients';
 import { listOutlinePoints } from '../../engine/shapes/listOutlinePoints';
 import type { Bounds, Gradient, Shape } from '../../engine/shapes/shape';
 import { transformShapes } from '../../engine/shapes/transforms';
 import { resolveEntry } from '../resolveEntry';
-import { createAvatarLayers } from './avatarLayers';
+import { createFigure } from './avatarLayers';
 import { drawAvatar } from './drawAvatar';
 
 export interface StillDrawing {
@@ -18,12 +18,12 @@ export interface StillDrawing {
 
 /** The rig canvas with room for tall headwear and outstretched arms. */
 export const FIGURE_BOUNDS: Bounds = { x: -33, y: -46, width: 306, height: 408 };
-const PORTRAIT_BOTTOM_Y = 206;
+const PORTRAIT_BOTTOM_Y = 179;
 /** Hair below the ears can leave the round frame, as the shoulders do. */
-const PORTRAIT_EAR_Y = 142;
-const PORTRAIT_TOP_MARGIN = 20;
-const PORTRAIT_EDGE_MARGIN = 9;
-const MIN_PORTRAIT_SIZE = 204;
+const PORTRAIT_EAR_Y = 125;
+const PORTRAIT_TOP_MARGIN = 17;
+const PORTRAIT_EDGE_MARGIN = 8;
+const MIN_PORTRAIT_SIZE = 172;
 
 const SKY = createVerticalGradient('#A9E0FF', '#7FBDF7');
 const PEACH = createVerticalGradient('#FFDDBA', '#FFB9A0');
@@ -73,7 +73,7 @@ function getPortraitBounds(headShapes: Shape[]): Bounds {
   const points = listOutlinePoints(headShapes).filter(({ y }) => y < PORTRAIT_EAR_Y);
   const topY = Math.min(...points.map(({ y }) => y)) - PORTRAIT_TOP_MARGIN;
   const height = Math.max(MIN_PORTRAIT_SIZE, PORTRAIT_BOTTOM_Y - topY);
-  const center = { x: PIVOTS.root.x, y: Math.round(PORTRAIT_BOTTOM_Y - height / 2) };
+  const center = { x: ROOT_POSITION.x, y: Math.round(PORTRAIT_BOTTOM_Y - height / 2) };
   const maxDistance = Math.max(...points.map(({ x, y }) => Math.hypot(x - center.x, y - center.y)));
   const radius = Math.ceil(Math.max(height / 2, maxDistance + PORTRAIT_EDGE_MARGIN));
   return { x: center.x - radius, y: center.y - radius, width: 2 * radius, height: 2 * radius };
@@ -81,16 +81,18 @@ function getPortraitBounds(headShapes: Shape[]): Bounds {
 
 export function drawPortrait(avatar: Avatar | null, expression: Expression): StillDrawing {
   const fill = avatar ? getBackground(avatar.colors) : GRAY;
-  const pose = { ...IDLE_POSE, faceOffsetX: 0, expression };
-  const layers = createAvatarLayers(avatar);
-  const headLayers = layers.filter(layer => layer.bone === 'head');
-  const bounds = getPortraitBounds(poseLayers(headLayers, pose));
-  return { shapes: [{ type: 'rect', ...bounds, fill }, ...poseLayers(layers, pose)], bounds };
+  const pose = { ...FRONT_POSE, expression };
+  const figure = createFigure(avatar);
+  const bounds = getPortraitBounds(poseLayers(figure, pose, ['hair', 'head']));
+  return {
+    shapes: [{ type: 'rect', ...bounds, fill }, ...poseLayers(figure, pose, UPPER_BODY_BONES)],
+    bounds,
+  };
 }
 
 export function drawFigure(avatar: Avatar | null, pose: Pose): StillDrawing {
   const shadow = transformShapes(
-    { x: PIVOTS.root.x + pose.rootOffsetX, y: GROUND_Y },
+    { x: ROOT_POSITION.x + pose.rootOffsetX, y: GROUND_Y },
     SHADOW_SHAPES,
   );
   return { shapes: [shadow, ...drawAvatar(avatar, pose)], bounds: FIGURE_BOUNDS };

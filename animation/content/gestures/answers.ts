@@ -20,7 +20,7 @@ export const SHAKE_HEAD: Clip = {
   durationMs: 1500,
   keyMs: 400,
   sender: [
-    { atMs: 240, expression: 'bored', torsoDegrees: -3, faceOffsetX: 12, ...ARMS.crossed },
+    { atMs: 240, expression: 'bored', torsoDegrees: -3, headTurn: 1.2, ...ARMS.crossed },
     ...createHeadShaking({ fromMs: 400, toMs: 1200, count: 3 }),
   ],
 };
@@ -51,8 +51,8 @@ export const THINK: Clip = {
   durationMs: 1800,
   keyMs: 500,
   sender: [
-    { atMs: 360, holdMs: 350, pose: POSES.think, faceOffsetX: -3 },
-    { atMs: 1150, holdMs: 300, headDegrees: 6, faceOffsetX: 11, faceOffsetY: -5 },
+    { atMs: 360, holdMs: 350, pose: POSES.think, headTurn: 0 },
+    { atMs: 1150, holdMs: 300, headDegrees: 6, headTurn: 1.2, faceOffsetY: -5 },
   ],
   effects: [
     { type: 'pop', particles: [thoughtBubbleImage], atMs: 350, at: BESIDE_HEAD, lifetimeMs: 1200 },

@@ -75,7 +75,7 @@ export const RECOIL: Clip = {
       holdMs: 300,
       pose: POSES.leanBack,
       expression: 'sick',
-      faceOffsetX: -8,
+      headTurn: -0.4,
       ...ARMS.forward,
     },
     ...createTrembling({ fromMs: 680, toMs: 1160, count: 3 }),

@@ -50,11 +50,7 @@ export const FACEPALM: Clip = {
   sender: [
     { atMs: 240, expression: 'bored', headDegrees: -6, faceOffsetY: -5 },
     { atMs: 500, holdMs: 150, pose: POSES.facepalm },
-    ...repeatKeyframes(
-      { fromMs: 850, toMs: 1450, count: 2 },
-      { faceOffsetX: 0 },
-      { faceOffsetX: 9 },
-    ),
+    ...repeatKeyframes({ fromMs: 850, toMs: 1450, count: 2 }, { headTurn: 0 }, { headTurn: 1 }),
   ],
 };
 

@@ -25,7 +25,7 @@ export const BLUSH: Clip = {
   keyMs: 700,
   sender: [
     { atMs: 340, pose: POSES.shy, ...ARMS.clasped },
-    { atMs: 800, torsoDegrees: -3, headDegrees: -6, faceOffsetX: -6 },
+    { atMs: 800, torsoDegrees: -3, headDegrees: -6, headTurn: -0.4 },
     { atMs: 1200, holdMs: 400, pose: POSES.adore },
   ],
   effects: [
@@ -44,7 +44,7 @@ export const KISS: Clip = {
       expression: 'kissing',
       torsoDegrees: 9,
       headDegrees: -5,
-      faceOffsetX: 12,
+      headTurn: 1.2,
       ...LEGS.heelUp,
     },
   ],

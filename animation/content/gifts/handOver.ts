@@ -124,10 +124,10 @@ export function createSelfHandOver(image: ImageAsset): Clip {
         pose: POSES.hold,
         expression: 'smug',
         headDegrees: -6,
-        faceOffsetX: -12,
+        headTurn: -1,
         faceOffsetY: 0,
       },
-      { atMs: 1100, holdMs: 80, headDegrees: 6, faceOffsetX: 12 },
+      { atMs: 1100, holdMs: 80, headDegrees: 6, headTurn: 1.2 },
       { atMs: unwrapMs, pose: POSES.offer, leadArm: positionHand(92, -6, 'open') },
     ],
     props: [

@@ -36,7 +36,7 @@ export function createUnwrapping(image: ImageAsset, targetOwner: typeof targetSe
         {
           expression: 'confused',
           headDegrees: 7,
-          faceOffsetX: 12,
+          headTurn: 1.2,
           leadArm: positionHand(92, -30, 'open'),
         },
         { headDegrees: 4, leadArm: positionHand(92, -6, 'open') },

@@ -18,7 +18,7 @@ const NEUTRAL_LOOP: Loop = {
       headDegrees: -3,
       leadArm: { shoulderDegrees: -30 },
     },
-    { atMs: 4600, holdMs: 1400, headDegrees: 1, faceOffsetX: 1 },
+    { atMs: 4600, holdMs: 1400, headDegrees: 1, headTurn: 0 },
     {
       atMs: 7200,
       pose: POSES.stand,

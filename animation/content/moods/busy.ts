@@ -13,7 +13,7 @@ import { LAPTOP_ART } from './props/handhelds';
 const TYPING: PoseSpec = {
   expression: 'determined',
   headDegrees: 6,
-  faceOffsetX: 10,
+  headTurn: 1.2,
   faceOffsetY: 5,
   leadArm: positionHand(80, 36),
   rearArm: positionHand(-14, 28, 'point'),
@@ -40,7 +40,7 @@ export const BUSY: MoodArt = {
       holdMs: 800,
       expression: 'confused',
       headDegrees: -7,
-      faceOffsetX: -2,
+      headTurn: 0,
       faceOffsetY: -5,
     },
     { atMs: 3600, pose: TYPING },

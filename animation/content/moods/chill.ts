@@ -27,7 +27,7 @@ export const CHILL: MoodArt = {
   durationMs: 6800,
   keyMs: 0,
   sender: [
-    { atMs: 0, pose: LOUNGING },
+    { atMs: 0, pose: LOUNGING, advance: -8 },
     ...repeatKeyframes(
       { fromMs: 650, toMs: 3900, count: 3 },
       { headDegrees: 7, leadLeg: { kneeDegrees: 54 } },

@@ -44,8 +44,8 @@ export const CONFUSED: MoodArt = {
       { rearArm: { reach: targetSelf('rearEar', { x: -12, y: -2 }), wristDegrees: 24 } },
       { pose: SCRATCHING_HEAD },
     ),
-    { atMs: 2900, holdMs: 500, pose: POSES.shrug, headDegrees: 9, faceOffsetX: 12 },
-    { atMs: 4100, holdMs: 700, headDegrees: -5, faceOffsetX: -10 },
+    { atMs: 2900, holdMs: 500, pose: POSES.shrug, headDegrees: 9, headTurn: 1.2 },
+    { atMs: 4100, holdMs: 700, headDegrees: -5, headTurn: -1 },
   ],
   props: [
     createQuestionMark(70, targetSender('ground', { x: 66, y: -322 }), 18),

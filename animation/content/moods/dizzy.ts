@@ -17,7 +17,7 @@ export const DIZZY: MoodArt = {
     back: {
       ...POSES.dizzy,
       rootDegrees: -5,
-      faceOffsetX: -4,
+      headTurn: 0,
       leadArm: ARMS.wide.leadArm,
       leadLeg: { hipDegrees: -30, kneeDegrees: 16 },
     },
@@ -26,7 +26,7 @@ export const DIZZY: MoodArt = {
       ...POSES.dizzy,
       torsoDegrees: 1,
       headDegrees: 12,
-      faceOffsetX: 12,
+      headTurn: 1.2,
       rearArm: ARMS.wide.rearArm,
       rearLeg: { hipDegrees: 26, kneeDegrees: 10 },
     },

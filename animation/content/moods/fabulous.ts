@@ -47,7 +47,7 @@ export const FABULOUS: MoodArt = {
   keyMs: 600,
   sender: [
     { atMs: 0, holdMs: 1300, pose: HAIR_FLIP },
-    { atMs: 1900, expression: 'content', headDegrees: -13, faceOffsetX: -6 },
+    { atMs: 1900, expression: 'content', headDegrees: -13, headTurn: -0.4 },
     { atMs: 2500, ease: 'overshoot', holdMs: 1200, pose: RUNWAY_POSE },
     {
       atMs: 4400,

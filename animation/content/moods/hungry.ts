@@ -33,7 +33,7 @@ export const HUNGRY: MoodArt = {
       { ease: 'accelerate', pose: CUTLERY_DOWN },
     ),
     { atMs: 1800, holdMs: 500, pose: CUTLERY_UP },
-    { atMs: 2900, expression: 'chewing', headDegrees: -4, faceOffsetX: -6, faceOffsetY: -5 },
+    { atMs: 2900, expression: 'chewing', headDegrees: -4, headTurn: -0.4, faceOffsetY: -5 },
     ...repeatKeyframes(
       { fromMs: 3150, toMs: 4400, count: 3 },
       { faceOffsetY: 0 },

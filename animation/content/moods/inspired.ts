@@ -33,7 +33,7 @@ export const INSPIRED: MoodArt = {
   keyMs: 2400,
   sender: [
     { atMs: 0, pose: POSES.think, expression: 'neutral' },
-    { atMs: 1200, holdMs: 450, headDegrees: 4, faceOffsetX: -3 },
+    { atMs: 1200, holdMs: 450, headDegrees: 4, headTurn: 0 },
     { atMs: IDEA_MS, ease: 'overshoot', holdMs: 700, pose: EUREKA },
     ...repeatKeyframes(
       { fromMs: 3100, toMs: 5100, count: 3 },

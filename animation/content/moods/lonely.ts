@@ -34,11 +34,11 @@ export const LONELY: MoodArt = {
       holdMs: 600,
       expression: 'pleading',
       headDegrees: -6,
-      faceOffsetX: -11,
+      headTurn: -1,
       faceOffsetY: 0,
       ...LEGS.knockKneed,
     },
-    { atMs: 4800, holdMs: 900, headDegrees: 5, faceOffsetX: 11 },
+    { atMs: 4800, holdMs: 900, headDegrees: 5, headTurn: 1.2 },
   ],
   props: [
     attachProp({

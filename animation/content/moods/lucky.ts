@@ -14,7 +14,7 @@ const READY_TO_TOSS: PoseSpec = {
   expression: 'happy',
   torsoDegrees: -3,
   headDegrees: -6,
-  leadArm: positionHand(92, 18, 'thumbUp'),
+  leadArm: positionHand(86, 18, 'thumbUp'),
   rearArm: { ...positionHand(-84, 16), bend: 'backward' },
   ...LEGS.toeUp,
 };
@@ -27,8 +27,8 @@ export const LUCKY: MoodArt = {
   sender: [
     { atMs: 0, holdMs: 700, pose: READY_TO_TOSS },
     { atMs: TOSS_MS - 150, squash: 0.03, leadArm: positionHand(88, 34) },
-    { atMs: TOSS_MS, ease: 'decelerate', squash: -0.02, leadArm: positionHand(98, 0, 'thumbUp') },
-    { atMs: 1850, headDegrees: -11, faceOffsetX: 12, faceOffsetY: -6 },
+    { atMs: TOSS_MS, ease: 'decelerate', squash: -0.02, leadArm: positionHand(90, 0, 'thumbUp') },
+    { atMs: 1850, headDegrees: -11, headTurn: 1.2, faceOffsetY: -6 },
     { atMs: CATCH_MS, headDegrees: -4, faceOffsetY: 3 },
     { atMs: CATCH_MS + 180, ease: 'decelerate', squash: 0.03, leadArm: positionHand(88, 32) },
     { atMs: 3100, holdMs: 1000, pose: READY_TO_TOSS, expression: 'winking' },

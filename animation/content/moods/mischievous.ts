@@ -15,7 +15,7 @@ const SCHEMING: PoseSpec = {
   expression: 'smug',
   torsoDegrees: 4,
   headDegrees: 4,
-  faceOffsetX: 11,
+  headTurn: 1.2,
   faceOffsetY: 4,
   ...ARMS.clasped,
   ...LEGS.apart,
@@ -29,7 +29,7 @@ export const MISCHIEVOUS: MoodArt = {
   sender: [
     { atMs: 0, pose: SCHEMING },
     ...createHandRubbing({ fromMs: 280, toMs: 2240, count: 4 }),
-    { atMs: 2700, holdMs: 600, torsoDegrees: -2, headDegrees: -5, faceOffsetX: -11 },
+    { atMs: 2700, holdMs: 600, torsoDegrees: -2, headDegrees: -5, headTurn: -1 },
     { atMs: 3700, pose: POSES.giggle, leadArm: ARMS.onHips.leadArm, ...LEGS.apart },
     ...createBouncing({ fromMs: 3880, toMs: 4780, count: 3 }),
     { atMs: 5300, pose: SCHEMING },

@@ -12,7 +12,7 @@ function sampleMood(mood, timeMs) {
 function locateBodyAndProps(mood, timeMs) {
   const frame = sampleMood(mood, timeMs);
   const props = frame.sprites.slice(0, mood.props?.length ?? 0);
-  return [...locateExtremities(frame, 'sender'), ...props];
+  return [...locateExtremities(frame.actors, 'sender'), ...props];
 }
 
 it('gives every mood its own badge', () => {

@@ -18,13 +18,13 @@ export const PROUD: MoodArt = {
   keyMs: 700,
   sender: [
     { atMs: 0, holdMs: 1200, pose: HEROIC },
-    { atMs: 2100, holdMs: 600, expression: 'content', headDegrees: -10, faceOffsetX: -4 },
+    { atMs: 2100, holdMs: 600, expression: 'content', headDegrees: -10, headTurn: 0 },
     {
       atMs: 3300,
       expression: 'happy',
       squash: 0,
       headDegrees: 6,
-      faceOffsetX: 4,
+      headTurn: 1,
       faceOffsetY: 6,
       rearArm: positionHand(-16, 16),
     },

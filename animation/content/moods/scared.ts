@@ -23,9 +23,9 @@ export const SCARED: MoodArt = {
   durationMs: 5600,
   keyMs: 1700,
   sender: [
-    { atMs: 0, holdMs: 700, pose: QUAKING, faceOffsetX: 12 },
+    { atMs: 0, holdMs: 700, pose: QUAKING, headTurn: 1.2 },
     ...createTrembling({ fromMs: 800, toMs: 2700, count: 9 }),
-    { atMs: 3200, holdMs: 900, rootDegrees: 0, squash: 0, headDegrees: -7, faceOffsetX: -12 },
+    { atMs: 3200, holdMs: 900, rootDegrees: 0, squash: 0, headDegrees: -7, headTurn: -1 },
     ...createTrembling({ fromMs: 4200, toMs: 4750, count: 3 }),
   ],
   props: [

@@ -8,8 +8,8 @@ import { POSES } from '../poses/poses';
 import type { MoodArt } from './moodArt';
 
 const FINGERS_TOGETHER: PoseSpec = {
-  leadArm: { ...positionHand(22, 22, 'point'), bend: 'backward', wristDegrees: 30 },
-  rearArm: { ...positionHand(-28, 22, 'point'), wristDegrees: -30 },
+  leadArm: { ...positionHand(22, 22, 'point'), bend: 'backward', wristDegrees: 22 },
+  rearArm: { ...positionHand(-28, 22, 'point'), wristDegrees: -22 },
 };
 const FINGERS_APART: PoseSpec = {
   leadArm: { ...positionHand(30, 24, 'point'), bend: 'backward' },
@@ -22,16 +22,16 @@ export const SHY: MoodArt = {
   durationMs: 6000,
   keyMs: 0,
   sender: [
-    { atMs: 0, pose: POSES.shy, faceOffsetX: -4, ...FINGERS_TOGETHER },
+    { atMs: 0, pose: POSES.shy, headTurn: 0, ...FINGERS_TOGETHER },
     ...repeatKeyframes({ fromMs: 400, toMs: 2400, count: 3 }, FINGERS_APART, FINGERS_TOGETHER),
-    { atMs: 3000, holdMs: 500, headDegrees: -3, faceOffsetX: 12, faceOffsetY: 0 },
+    { atMs: 3000, holdMs: 500, headDegrees: -3, headTurn: 1.2, faceOffsetY: 0 },
     {
       atMs: 3950,
       holdMs: 1100,
       squash: 0.04,
       torsoDegrees: -4,
       headDegrees: -8,
-      faceOffsetX: -9,
+      headTurn: -1,
       faceOffsetY: 6,
       ...LEGS.heelUp,
     },

@@ -11,7 +11,7 @@ const LEAD_CURL: PoseSpec = {
   expression: 'determined',
   torsoDegrees: -3,
   headDegrees: -3,
-  faceOffsetX: 11,
+  headTurn: 1.2,
   leadArm: { shoulderDegrees: -62, elbowDegrees: -76, layer: 'front' },
   rearArm: { shoulderDegrees: 30, elbowDegrees: 4, layer: 'front' },
   ...LEGS.apart,
@@ -19,7 +19,7 @@ const LEAD_CURL: PoseSpec = {
 const REAR_CURL: PoseSpec = {
   torsoDegrees: 3,
   headDegrees: 3,
-  faceOffsetX: -3,
+  headTurn: 0,
   leadArm: { shoulderDegrees: -30, elbowDegrees: -4, layer: 'front' },
   rearArm: { shoulderDegrees: 62, elbowDegrees: 76, layer: 'front' },
   ...LEGS.apart,

@@ -39,7 +39,7 @@ export const STRESSED: MoodArt = {
       expression: 'scared',
       squash: -0.02,
       headDegrees: 4,
-      faceOffsetX: -11,
+      headTurn: -1,
       faceOffsetY: -5,
     },
     {
@@ -48,7 +48,7 @@ export const STRESSED: MoodArt = {
       expression: 'hurt',
       squash: 0.06,
       torsoDegrees: 3,
-      faceOffsetX: 5,
+      headTurn: 1,
       faceOffsetY: 3,
     },
   ],

@@ -9,7 +9,7 @@ import { LOTUS_SEAT_ART } from './props/seats';
 const MEDITATING: PoseSpec = {
   expression: 'content',
   lift: 25,
-  faceOffsetX: 0,
+  headTurn: 0,
   leadArm: { shoulderDegrees: -26, elbowDegrees: -56, wristDegrees: -20, handShape: 'open' },
   rearArm: { shoulderDegrees: 26, elbowDegrees: 56, wristDegrees: 20, handShape: 'open' },
   leadLeg: { hipDegrees: -72, kneeDegrees: 148 },

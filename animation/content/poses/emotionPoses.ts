@@ -39,7 +39,7 @@ export const EMOTION_POSES = {
     expression: 'bored',
     torsoDegrees: -3,
     headDegrees: -8,
-    faceOffsetX: -8,
+    headTurn: -0.4,
     ...ARMS.crossed,
   },
   gasp: { expression: 'surprised', squash: -0.04, torsoDegrees: -4, ...ARMS.onCheeks },

@@ -6,8 +6,8 @@ import { IDLE_POSE } from '../../engine/rig/pose';
 export const ARMS = {
   relaxed: { leadArm: IDLE_POSE.leadArm, rearArm: IDLE_POSE.rearArm },
   limp: {
-    leadArm: { shoulderDegrees: -19, elbowDegrees: 13, handShape: 'fist' },
-    rearArm: { shoulderDegrees: 12, elbowDegrees: -14, handShape: 'fist' },
+    leadArm: { shoulderDegrees: -7, elbowDegrees: 2, handShape: 'relaxed' },
+    rearArm: { shoulderDegrees: 4, elbowDegrees: -6, handShape: 'relaxed' },
   },
   out: {
     leadArm: { shoulderDegrees: -40, elbowDegrees: -22, handShape: 'open' },
@@ -18,8 +18,8 @@ export const ARMS = {
     rearArm: { shoulderDegrees: 84, elbowDegrees: 20, handShape: 'open' },
   },
   raised: {
-    leadArm: { shoulderDegrees: -104, elbowDegrees: -26, handShape: 'open' },
-    rearArm: { shoulderDegrees: 104, elbowDegrees: 26, handShape: 'open' },
+    leadArm: { shoulderDegrees: -112, elbowDegrees: -28, handShape: 'open' },
+    rearArm: { shoulderDegrees: 112, elbowDegrees: 28, handShape: 'open' },
   },
   flexed: {
     leadArm: { shoulderDegrees: -80, elbowDegrees: -82, handShape: 'fist' },
@@ -86,12 +86,12 @@ export const LEGS = {
     rearLeg: { hipDegrees: 16, kneeDegrees: -12 },
   },
   bent: {
-    leadLeg: { hipDegrees: -34, kneeDegrees: 42 },
-    rearLeg: { hipDegrees: 32, kneeDegrees: -40 },
+    leadLeg: { hipDegrees: -36, kneeDegrees: 46 },
+    rearLeg: { hipDegrees: -16, kneeDegrees: 42 },
   },
   squatting: {
-    leadLeg: { hipDegrees: -74, kneeDegrees: 86 },
-    rearLeg: { hipDegrees: 70, kneeDegrees: -80 },
+    leadLeg: { hipDegrees: -78, kneeDegrees: 88 },
+    rearLeg: { hipDegrees: -74, kneeDegrees: 92 },
   },
   lunging: {
     leadLeg: { hipDegrees: -32, kneeDegrees: 32 },
@@ -118,16 +118,16 @@ export const LEGS = {
     rearLeg: { hipDegrees: -60, kneeDegrees: 110 },
   },
   oneKnee: {
-    leadLeg: { hipDegrees: -92, kneeDegrees: 92 },
-    rearLeg: { hipDegrees: 6, kneeDegrees: 92 },
+    leadLeg: { hipDegrees: -92, kneeDegrees: 96 },
+    rearLeg: { hipDegrees: 4, kneeDegrees: 98 },
   },
   kneeling: {
-    leadLeg: { hipDegrees: -14, kneeDegrees: 112 },
-    rearLeg: { hipDegrees: -8, kneeDegrees: 106 },
+    leadLeg: { hipDegrees: -18, kneeDegrees: 120 },
+    rearLeg: { hipDegrees: -10, kneeDegrees: 112 },
   },
   sitting: {
-    leadLeg: { hipDegrees: -92, kneeDegrees: 10 },
-    rearLeg: { hipDegrees: -80, kneeDegrees: -4 },
+    leadLeg: { hipDegrees: -122, kneeDegrees: 70 },
+    rearLeg: { hipDegrees: -100, kneeDegrees: 24 },
   },
   seated: {
     leadLeg: { hipDegrees: -82, kneeDegrees: 78 },

@@ -3,7 +3,7 @@ import { ARMS, LEGS } from './limbs';
 
 export const MOVEMENT_POSES = {
   stand: {},
-  leanIn: { torsoDegrees: 10, headDegrees: 4, faceOffsetX: 12, ...ARMS.swungBack },
+  leanIn: { torsoDegrees: 10, headDegrees: 4, headTurn: 1.2, ...ARMS.swungBack },
   leanBack: { torsoDegrees: -12, headDegrees: -6, ...ARMS.out, ...LEGS.apart },
   crouch: { squash: 0.09, torsoDegrees: 6, headDegrees: -4, ...ARMS.swungBack, ...LEGS.bent },
   duck: { squash: 0.16, torsoDegrees: 12, headDegrees: 8, ...ARMS.onCheeks, ...LEGS.squatting },

@@ -43,8 +43,8 @@ export function createNodding(repetition: Repetition): ActorKeyframe[] {
 export function createHeadShaking(repetition: Repetition): ActorKeyframe[] {
   return repeatKeyframes(
     repetition,
-    { faceOffsetX: -10, headDegrees: -3 },
-    { faceOffsetX: 12, headDegrees: 3 },
+    { headTurn: -1, headDegrees: -3 },
+    { headTurn: 1.2, headDegrees: 3 },
   );
 }
 

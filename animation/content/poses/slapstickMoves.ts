@@ -29,8 +29,8 @@ export function createReeling(repetition: Repetition): ActorKeyframe[] {
 export function createShakingOff(repetition: Repetition): ActorKeyframe[] {
   return repeatKeyframes(
     repetition,
-    { expression: 'hurt', torsoDegrees: -6, headDegrees: -8, faceOffsetX: -12 },
-    { torsoDegrees: 6, headDegrees: 8, faceOffsetX: 12 },
+    { expression: 'hurt', torsoDegrees: -6, headDegrees: -8, headTurn: -1 },
+    { torsoDegrees: 6, headDegrees: 8, headTurn: 1.2 },
   );
 }
 

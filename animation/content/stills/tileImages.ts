@@ -24,8 +24,8 @@ interface TileImages {
 const tilesByRequest = new QuickLRU<string, TileImages>({ maxSize: MAX_CACHED_TILES });
 
 function renderTileImages(clip: Clip, { sender, receiver, direction }: TileRequest): TileImages {
-  const { fittedClip, layersByRole } = prepareStill(clip, { sender, receiver });
-  const { layers, bounds } = composeTile(fittedClip, layersByRole, direction);
+  const { fittedClip, figures } = prepareStill(clip, { sender, receiver });
+  const { layers, bounds } = composeTile(fittedClip, figures, direction);
   return {
     bounds,
     layers: layers.map(layer =>

@@ -1,16 +1,25 @@
-import { selectFaceCell } from './faceCells';
+import { getFaceKey, selectLoadedFace } from './faceCells';
 import { IDLE_POSE } from './pose';
 
-const HAPPY_BLINK = { pose: { ...IDLE_POSE, expression: 'happy' }, isBlinking: true };
+const POSE = { ...IDLE_POSE, expression: 'happy', gaze: 'up' };
+const [BLINK, GAZE, NATURAL] = ['blink', 'up', 'natural'].map(eyes => `happy threeQuarter ${eyes}`);
 
-it('selects the exact cell once it has loaded', () => {
-  expect(selectFaceCell(HAPPY_BLINK, [0, 2, 3])).toBe(3);
+function selectKey(loadedKeys, pose = POSE) {
+  return getFaceKey(selectLoadedFace(pose, true, loadedKeys));
+}
+
+it('selects the exact face once it has loaded', () => {
+  expect(selectKey([NATURAL, GAZE, BLINK])).toBe(BLINK);
 });
 
 it('keeps the eyes open until the blink has loaded', () => {
-  expect(selectFaceCell(HAPPY_BLINK, [0, 2])).toBe(2);
+  expect(selectKey([NATURAL, GAZE])).toBe(GAZE);
 });
 
-it('shows the neutral face until the expression has loaded', () => {
-  expect(selectFaceCell(HAPPY_BLINK, [0])).toBe(0);
+it('keeps the natural gaze until the gaze has loaded', () => {
+  expect(selectKey([NATURAL])).toBe(NATURAL);
+});
+
+it('shows the neutral face of the same view until the expression has loaded', () => {
+  expect(selectKey([NATURAL], { ...POSE, headTurn: 0 })).toBe('neutral front natural');
 });

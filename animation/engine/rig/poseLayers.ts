@@ -1,13 +1,16 @@
 import type { Shape } from '../shapes/shape';
 import { transformShapes } from '../shapes/transforms';
-import type { AvatarLayer } from './avatarLayer';
-import type { Pose } from './pose';
+import type { AvatarLayer, Figure } from './avatarLayer';
+import { getFaceVariant } from './faceCells';
+import { getLayerDepth } from './layerDepths';
+import { getHeadView, HEAD_VIEWS, type HeadView, type Pose } from './pose';
 import { computeSkeleton, type BoneName } from './rig';
+
+export const HEAD_BONES: BoneName[] = ['hair', 'head', 'face'];
 
 /** A crop that ends above the hips omits the other bones, which a decoder would parse in vain. */
 export const UPPER_BODY_BONES: BoneName[] = [
-  'head',
-  'face',
+  ...HEAD_BONES,
   'torso',
   'leadUpperArm',
   'leadForearm',
@@ -15,26 +18,39 @@ export const UPPER_BODY_BONES: BoneName[] = [
   'rearForearm',
 ];
 
+export function listLayerViews(turnsWith: 'head' | 'body'): HeadView[] {
+  return HEAD_VIEWS.filter(view => turnsWith === 'head' || view !== 'overShoulder');
+}
+
+export function getLayerView(turnsWith: 'head' | 'body', pose: Pose): HeadView {
+  'worklet';
+  return turnsWith === 'head' ? getHeadView(pose) : pose.view;
+}
+
 export function drawLayer(layer: AvatarLayer, pose: Pose): Shape[] {
   switch (layer.kind) {
     case 'static':
       return layer.shapes;
+    case 'turning':
+      return layer.draw(getLayerView(layer.turnsWith, pose));
     case 'face':
-      return layer.draw(pose.expression);
-    case 'blink':
-      return [];
+      return layer.draw(getFaceVariant(pose, false));
     case 'hand':
       return layer.draw(pose[layer.arm].handShape);
   }
 }
 
-export function poseLayers(layers: AvatarLayer[], pose: Pose): Shape[] {
-  const skeleton = computeSkeleton(pose);
-  return layers.flatMap(layer => {
-    const { x, y, degrees, lengthScale } = skeleton[layer.bone];
-    const shapes = drawLayer(layer, pose);
-    return shapes.length > 0
-      ? [transformShapes({ x, y, rotate: degrees, scaleY: lengthScale }, shapes)]
-      : [];
-  });
+/** Draws `figure` on the rig canvas. With `bones`, it draws only the layers on those bones. */
+export function poseLayers({ rig, layers }: Figure, pose: Pose, bones?: BoneName[]): Shape[] {
+  const skeleton = computeSkeleton(pose, rig);
+  const getDepth = ({ bone }: AvatarLayer) => getLayerDepth(bone, pose, true);
+  return layers
+    .filter(({ bone }) => bones?.includes(bone) ?? true)
+    .sort((first, second) => getDepth(first) - getDepth(second))
+    .flatMap(layer => {
+      const { x, y, degrees, lengthScale, widthScale } = skeleton[layer.bone];
+      const shapes = drawLayer(layer, pose);
+      const transform = { x, y, rotate: degrees, scaleX: widthScale, scaleY: lengthScale };
+      return shapes.length > 0 ? [transformShapes(transform, shapes)] : [];
+    });
 }

@@ -1,28 +1,45 @@
 import type { Point } from '../shapes/shape';
-import type { Pose } from './pose';
+import type { BoneAnchor, BoneAnchorName } from './anchors';
+import {
+  getHeadView,
+  HEAD_TURNS,
+  type ArmPose,
+  type BodyView,
+  type HeadView,
+  type LegPose,
+  type Pose,
+} from './pose';
+import { BONE_LENGTHS, TURNED_BODY_WIDTH } from './proportions';
 
 export const RIG_WIDTH = 240;
 export const RIG_HEIGHT = 360;
 export const GROUND_Y = 350;
 
-/** The pivot of each bone in the coordinates of its parent. */
-export const PIVOTS = {
-  root: { x: 120, y: 256 },
-  torso: { x: 0, y: 0 },
-  head: { x: 0, y: -84 },
-  leadUpperArm: { x: 30, y: -66 },
-  rearUpperArm: { x: -30, y: -66 },
-  forearm: { x: 0, y: 36 },
-  hand: { x: 0, y: 40 },
-  leadThigh: { x: 18, y: 2 },
-  rearThigh: { x: -18, y: 2 },
-  shin: { x: 0, y: 38 },
-} as const;
+/** The center of the hips of a standing avatar on the rig canvas. */
+export const ROOT_POSITION: Point = { x: 120, y: 239 };
+
+const ORIGIN: Point = { x: 0, y: 0 };
+const FACE_SLIDE_PER_TURN = 13;
+/** Hanging hair swings around this point of the head bone. */
+const HAIR_PIVOT_Y = -76;
+const SEATED_SKIRT_LENGTH = 0.45;
+
+/** The measurements of one face shape and body shape. It is plain data for the UI thread. */
+export interface Rig {
+  key: string;
+  faceWidth: number;
+  /** Keeps hanging arms clear of wide hips. */
+  armSpreadDegrees: number;
+  joints: Record<BodyView, Record<'leadShoulder' | 'rearShoulder' | 'leadHip' | 'rearHip', Point>>;
+  anchors: Record<HeadView, Record<BoneAnchorName, BoneAnchor>>;
+}
 
 /** The position and clockwise rotation of a bone on the rig canvas. */
 export interface BoneTransform extends Point {
   degrees: number;
   lengthScale: number;
+  /** Applies to the drawing on the bone, and not to its children. */
+  widthScale?: number;
 }
 
 export function attachBone(
@@ -44,58 +61,74 @@ export function attachBone(
   };
 }
 
-export function computeSkeleton(pose: Pose) {
+function attachArm(torso: BoneTransform, shoulder: Point, arm: ArmPose, spreadDegrees: number) {
   'worklet';
-  const { leadArm, rearArm, leadLeg, rearLeg } = pose;
-  const root = {
-    x: PIVOTS.root.x + pose.rootOffsetX,
-    y: PIVOTS.root.y + pose.rootOffsetY,
+  const { shoulderDegrees, elbowDegrees, wristDegrees = 0, lengthScale } = arm;
+  const upper = attachBone(torso, shoulder, shoulderDegrees + spreadDegrees, lengthScale);
+  const lower = attachBone(upper, { x: 0, y: BONE_LENGTHS.upperArm }, elbowDegrees, lengthScale);
+  return { upper, lower, hand: attachBone(lower, { x: 0, y: BONE_LENGTHS.forearm }, wristDegrees) };
+}
+
+function attachLeg(root: BoneTransform, hip: Point, leg: LegPose) {
+  'worklet';
+  const upper = attachBone(root, hip, leg.hipDegrees);
+  return { upper, lower: attachBone(upper, { x: 0, y: BONE_LENGTHS.thigh }, leg.kneeDegrees) };
+}
+
+/** A skirt rides up when both thighs rise, so that it does not hang through a seat. */
+function attachHips(root: BoneTransform, pose: Pose): BoneTransform {
+  'worklet';
+  const lowerThighDegrees = Math.min(
+    Math.abs(pose.leadLeg.hipDegrees),
+    Math.abs(pose.rearLeg.hipDegrees),
+  );
+  const length = Math.max(SEATED_SKIRT_LENGTH, Math.cos((lowerThighDegrees * Math.PI) / 180));
+  return {
+    ...attachBone(root, ORIGIN, pose.skirtDegrees, length),
+    widthScale: pose.view === 'front' ? 1 : TURNED_BODY_WIDTH,
+  };
+}
+
+/** Returns the offset of the face on the head. */
+export function getFaceOffset(pose: Pose): Point {
+  'worklet';
+  const remainder = pose.headTurn - HEAD_TURNS[getHeadView(pose)];
+  return { x: remainder * FACE_SLIDE_PER_TURN, y: pose.faceOffsetY };
+}
+
+export function computeSkeleton(pose: Pose, rig: Rig) {
+  'worklet';
+  const joints = rig.joints[pose.view];
+  const root: BoneTransform = {
+    x: ROOT_POSITION.x + pose.rootOffsetX,
+    y: ROOT_POSITION.y + pose.rootOffsetY,
     degrees: pose.rootDegrees,
     lengthScale: 1,
   };
-  const torso = attachBone(root, PIVOTS.torso, pose.torsoDegrees);
-  const head = attachBone(torso, PIVOTS.head, pose.headDegrees);
-  const leadUpperArm = attachBone(
-    torso,
-    PIVOTS.leadUpperArm,
-    leadArm.shoulderDegrees,
-    leadArm.lengthScale,
-  );
-  const rearUpperArm = attachBone(
-    torso,
-    PIVOTS.rearUpperArm,
-    rearArm.shoulderDegrees,
-    rearArm.lengthScale,
-  );
-  const leadForearm = attachBone(
-    leadUpperArm,
-    PIVOTS.forearm,
-    leadArm.elbowDegrees,
-    leadArm.lengthScale,
-  );
-  const rearForearm = attachBone(
-    rearUpperArm,
-    PIVOTS.forearm,
-    rearArm.elbowDegrees,
-    rearArm.lengthScale,
-  );
-  const leadThigh = attachBone(root, PIVOTS.leadThigh, leadLeg.hipDegrees);
-  const rearThigh = attachBone(root, PIVOTS.rearThigh, rearLeg.hipDegrees);
+  const torso = attachBone(root, ORIGIN, pose.torsoDegrees);
+  const head = attachBone(torso, { x: 0, y: -BONE_LENGTHS.torso }, pose.headDegrees);
+  const hairPivot = attachBone(head, { x: 0, y: HAIR_PIVOT_Y }, pose.hairDegrees);
+  const leadArm = attachArm(torso, joints.leadShoulder, pose.leadArm, -rig.armSpreadDegrees);
+  const rearArm = attachArm(torso, joints.rearShoulder, pose.rearArm, rig.armSpreadDegrees);
+  const leadLeg = attachLeg(root, joints.leadHip, pose.leadLeg);
+  const rearLeg = attachLeg(root, joints.rearHip, pose.rearLeg);
   return {
     root,
+    hips: attachHips(root, pose),
     torso,
     head,
-    face: attachBone(head, { x: pose.faceOffsetX, y: pose.faceOffsetY }, 0),
-    leadUpperArm,
-    leadForearm,
-    leadHand: attachBone(leadForearm, PIVOTS.hand, leadArm.wristDegrees ?? 0),
-    rearUpperArm,
-    rearForearm,
-    rearHand: attachBone(rearForearm, PIVOTS.hand, rearArm.wristDegrees ?? 0),
-    leadThigh,
-    leadShin: attachBone(leadThigh, PIVOTS.shin, leadLeg.kneeDegrees),
-    rearThigh,
-    rearShin: attachBone(rearThigh, PIVOTS.shin, rearLeg.kneeDegrees),
+    hair: attachBone(hairPivot, { x: 0, y: -HAIR_PIVOT_Y }, 0),
+    face: attachBone(head, getFaceOffset(pose), 0),
+    leadUpperArm: leadArm.upper,
+    leadForearm: leadArm.lower,
+    leadHand: leadArm.hand,
+    rearUpperArm: rearArm.upper,
+    rearForearm: rearArm.lower,
+    rearHand: rearArm.hand,
+    leadThigh: leadLeg.upper,
+    leadShin: leadLeg.lower,
+    rearThigh: rearLeg.upper,
+    rearShin: rearLeg.lower,
   };
 }
 

@@ -1,13 +1,17 @@
 import { flattenShapes } from '../shapes/flattenShapes';
 import type { AvatarLayer } from './avatarLayer';
+import { IDLE_POSE } from './pose';
+import { drawLayer } from './poseLayers';
 
 /** The Svg view, its root group and its definitions. */
 const VIEWS_PER_DRAWING = 3;
 
 /** In react-native-svg each shape and each distinct gradient is a native view. */
 function countSvgViews(layer: AvatarLayer): number {
-  if (layer.kind !== 'static' || layer.shapes.length === 0) return 0;
-  const shapes = flattenShapes(layer.shapes);
+  if (layer.kind === 'face' || layer.kind === 'hand') return 0;
+  // The other views of a turning layer are always images.
+  const shapes = flattenShapes(drawLayer(layer, IDLE_POSE));
+  if (shapes.length === 0) return 0;
   const gradientKeys = shapes
     .flatMap(shape => (shape.type === 'group' ? [] : [shape.fill, shape.stroke]))
     .filter(paint => typeof paint === 'object')

@@ -1,6 +1,7 @@
 import svgpath from 'svgpath';
 import { convertToPath } from './measureShapes';
-import type { Point, Shape, Transform } from './shape';
+import type { Point, Shape } from './shape';
+import { transformPoint } from './transforms';
 
 /** Returns the end of each segment of `path`, and the midpoint of each Bézier curve. */
 function samplePath(path: string): Point[] {
@@ -29,17 +30,6 @@ function samplePath(path: string): Point[] {
   return points;
 }
 
-function transformPoints(points: Point[], transform: Transform): Point[] {
-  const { x = 0, y = 0, rotate = 0, scale = 1, scaleX = 1, scaleY = 1 } = transform;
-  const cosine = Math.cos((rotate * Math.PI) / 180);
-  const sine = Math.sin((rotate * Math.PI) / 180);
-  return points.map(point => {
-    const scaledX = point.x * scale * scaleX;
-    const scaledY = point.y * scale * scaleY;
-    return { x: x + scaledX * cosine - scaledY * sine, y: y + scaledX * sine + scaledY * cosine };
-  });
-}
-
 /**
  * Returns sample points on the outlines of `shapes`, without the width of their strokes. It skips
  * translucent shapes, which are shading inside an outline and most of the path data.
@@ -49,6 +39,7 @@ export function listOutlinePoints(shapes: Shape[]): Point[] {
     if (shape.opacity !== undefined) return [];
     const points =
       shape.type === 'group' ? listOutlinePoints(shape.children) : samplePath(convertToPath(shape));
-    return shape.transform ? transformPoints(points, shape.transform) : points;
+    const { transform } = shape;
+    return transform ? points.map(point => transformPoint(point, transform)) : points;
   });
 }

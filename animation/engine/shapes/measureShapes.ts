@@ -18,8 +18,12 @@ export function convertToPath(shape: Primitive): string {
     case 'ellipse':
       return createEllipsePath(shape.cx ?? 0, shape.cy ?? 0, shape.rx, shape.ry);
     case 'rect': {
-      const { x = 0, y = 0, width, height } = shape;
-      return createBoxPath(x, y, x + width, y + height);
+      const { x = 0, y = 0, width, height, rx = 0 } = shape;
+      if (rx === 0) return createBoxPath(x, y, x + width, y + height);
+      const radius = Math.min(rx, width / 2, height / 2);
+      const corner = `A${radius} ${radius} 0 0 1 `;
+      const [right, bottom] = [x + width, y + height];
+      return `M${x + radius} ${y}H${right - radius}${corner}${right} ${y + radius}V${bottom - radius}${corner}${right - radius} ${bottom}H${x + radius}${corner}${x} ${bottom - radius}V${y + radius}${corner}${x + radius} ${y}Z`;
     }
   }
 }

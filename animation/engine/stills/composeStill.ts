@@ -1,12 +1,13 @@
 import type { Sprite } from '../clips/compiler/compileEffect';
-import { getLayerDepth, SHADOW_DEPTH, SPRITE_DEPTHS } from '../clips/depths';
 import type { ImageAsset } from '../clips/format/clip';
 import type { ActorFrame, ClipFrame, SpriteFrame } from '../clips/sampler/frame';
 import { isSpriteVisible } from '../clips/sampler/isSpriteVisible';
 import { positionBone } from '../clips/sampler/positionBone';
 import { getShadowScale } from '../clips/shadow';
+import { SPRITE_DEPTHS } from '../clips/spriteDepths';
 import { VECTOR_SPRITE_BOUNDS, type ByRole } from '../clips/world';
 import type { AvatarLayer } from '../rig/avatarLayer';
+import { DEPTHS, getLayerDepth } from '../rig/layerDepths';
 import { drawLayer } from '../rig/poseLayers';
 import { SHADOW_SHAPES } from '../rig/shadowShapes';
 import type { Shape } from '../shapes/shape';
@@ -30,10 +31,10 @@ function drawActor(actor: ActorFrame, layers: AvatarLayer[], isInFront: boolean)
   const bones = layers.map((layer): StackedLayer => {
     const { degrees, ...placement } = positionBone(actor, layer.bone);
     const placed = transformShapes({ ...placement, rotate: degrees }, drawLayer(layer, state.pose));
-    const depth = getLayerDepth(layer, { ...state, isInFront });
+    const depth = getLayerDepth(layer.bone, state.pose, isInFront);
     return { type: 'shapes', shapes: [{ ...placed, opacity: state.opacity }], depth };
   });
-  return [{ type: 'shapes', shapes: [shadow], depth: SHADOW_DEPTH }, ...bones];
+  return [{ type: 'shapes', shapes: [shadow], depth: DEPTHS.shadow }, ...bones];
 }
 
 function drawSprite({ art, size }: Sprite, frame: SpriteFrame | undefined): StackedLayer[] {

@@ -1,4 +1,4 @@
-import { createAvatarLayers } from '../../content/closet/avatarLayers';
+import { createFigure } from '../../content/closet/avatarLayers';
 import { createAvatar } from '../../content/closet/testing/avatarFixtures';
 import { drawDot } from '../../content/effects/particleArt';
 import { MOOD_ART } from '../../content/moods/moodRegistry';
@@ -6,19 +6,19 @@ import { targetWorld } from '../clips/format/targets';
 import { createTestClip } from '../clips/testing/sampleTestClip';
 import { composeTile } from './composeTile';
 
-const EMPTY_LAYERS = { sender: [], receiver: [] };
+const FIGURES = { sender: createFigure(null), receiver: createFigure(null) };
 
 it('leaves a lighting prop out of the tile', () => {
   const keyframes = [{ atMs: 200, holdMs: 1000, at: targetWorld(0, -200) }];
   const props = [{ art: drawDot('#000000'), size: 1000, isLighting: true, keyframes }];
 
-  const tile = composeTile(createTestClip({ keyMs: 500, props }), EMPTY_LAYERS, 1);
+  const tile = composeTile(createTestClip({ keyMs: 500, props }), FIGURES, 1);
 
-  expect(tile).toEqual(composeTile(createTestClip({ keyMs: 500 }), EMPTY_LAYERS, 1));
+  expect(tile).toEqual(composeTile(createTestClip({ keyMs: 500 }), FIGURES, 1));
 });
 
 it('gives every mood the same scale and ground line', () => {
-  const tiles = Object.values(MOOD_ART).map(mood => composeTile(mood, EMPTY_LAYERS, 1));
+  const tiles = Object.values(MOOD_ART).map(mood => composeTile(mood, FIGURES, 1));
 
   const sizes = new Set(tiles.map(({ bounds }) => `${bounds.y} ${bounds.width} ${bounds.height}`));
 
@@ -26,9 +26,9 @@ it('gives every mood the same scale and ground line', () => {
 });
 
 it('extends the tile to the top of a tall hat', () => {
-  const sender = createAvatarLayers(createAvatar({ headwear: 'headwear_wizard_hat' }));
+  const sender = createFigure(createAvatar({ headwear: 'headwear_wizard_hat' }));
 
-  const { bounds } = composeTile(createTestClip({}), { ...EMPTY_LAYERS, sender }, 1);
+  const { bounds } = composeTile(createTestClip({}), { ...FIGURES, sender }, 1);
 
   expect(bounds.y).toBeLessThan(-385);
 });

@@ -3,7 +3,7 @@ import type { Clip } from '../clips/format/clip';
 import { filterProps } from '../clips/format/filterProps';
 import { sampleClip } from '../clips/sampler/sampleClip';
 import type { ByRole, Direction } from '../clips/world';
-import type { AvatarLayer } from '../rig/avatarLayer';
+import type { Figure } from '../rig/avatarLayer';
 import type { Bounds } from '../shapes/shape';
 import { composeStill, type StillLayer } from './composeStill';
 import { measureStill } from './measureStill';
@@ -18,12 +18,18 @@ function getMoodTileBounds({ x, width }: Bounds): Bounds {
 /** Returns the key moment of `clip`, cropped to the avatars that take part in it. */
 export function composeTile(
   clip: Clip,
-  layersByRole: ByRole<AvatarLayer[]>,
+  { sender, receiver }: ByRole<Figure>,
   direction: Direction,
 ): { layers: StillLayer[]; bounds: Bounds } {
-  const { motion, sprites } = compileClip(filterProps(clip, prop => !prop.isLighting));
+  const { motion, sprites } = compileClip(
+    filterProps(clip, prop => !prop.isLighting),
+    { sender: sender.rig, receiver: receiver.rig },
+  );
   const frame = sampleClip(motion, motion.keyMs, direction);
-  const visibleLayers = motion.hasReceiver ? layersByRole : { sender: layersByRole.sender };
+  const visibleLayers = {
+    sender: sender.layers,
+    ...(motion.hasReceiver && { receiver: receiver.layers }),
+  };
   const bounds = measureStill(frame, sprites, visibleLayers);
   return {
     layers: composeStill(frame, sprites, visibleLayers),

@@ -10,7 +10,7 @@ export function measureHead(layers: AvatarLayer[]): Bounds {
   return getCachedValue(boundsByLayers, layers, () =>
     measureShapes(
       layers.flatMap(layer =>
-        layer.kind === 'static' && layer.bone === 'head' ? layer.shapes : [],
+        layer.kind === 'turning' && layer.turnsWith === 'head' ? layer.draw('threeQuarter') : [],
       ),
     ),
   );

@@ -1,9 +1,9 @@
 import type { Sprite } from '../clips/compiler/compileEffect';
-import { BONE_ANCHORS, type AnchorName } from '../clips/format/anchors';
-import type { ClipFrame } from '../clips/sampler/frame';
+import type { ActorFrame, ClipFrame } from '../clips/sampler/frame';
 import { isSpriteVisible } from '../clips/sampler/isSpriteVisible';
 import { locateTarget } from '../clips/sampler/locateTarget';
 import { WORLD_BOUNDS, type ByRole, type Role } from '../clips/world';
+import type { AnchorName } from '../rig/anchors';
 import type { AvatarLayer } from '../rig/avatarLayer';
 import type { Bounds } from '../shapes/shape';
 import { measureHead } from './measureHead';
@@ -11,19 +11,19 @@ import { measureHead } from './measureHead';
 const MARGIN = 8;
 
 /** Hair and headwear are widest at this offset from the center of the head. */
-const BRIM_OFFSET_Y = -30;
+const BRIM_OFFSET_Y = -25;
 
 /** Circles that cover an avatar with a large hair style. */
 const EXTREMITIES: { anchor: AnchorName; radius: number }[] = [
-  { anchor: 'head', radius: 96 },
-  { anchor: 'headTop', radius: 40 },
+  { anchor: 'head', radius: 82 },
+  { anchor: 'headTop', radius: 34 },
   { anchor: 'leadHand', radius: 20 },
   { anchor: 'rearHand', radius: 20 },
   { anchor: 'leadFoot', radius: 18 },
   { anchor: 'rearFoot', radius: 18 },
 ];
 
-export function locateExtremities({ actors }: ClipFrame, owner: Role) {
+export function locateExtremities(actors: ByRole<ActorFrame>, owner: Role) {
   return EXTREMITIES.map(({ anchor, radius }) => ({
     ...locateTarget({ owner, anchor, x: 0, y: 0 }, actors),
     anchor,
@@ -35,7 +35,7 @@ export function locateExtremities({ actors }: ClipFrame, owner: Role) {
 function locateHeadEdges({ actors }: ClipFrame, owner: Role, layers: AvatarLayer[]) {
   const { x, y, width } = measureHead(layers);
   const offsets = [
-    { x: 0, y: y - BONE_ANCHORS.head.y },
+    { x: 0, y: y - actors[owner].state.rig.anchors.front.head.y },
     { x, y: BRIM_OFFSET_Y },
     { x: x + width, y: BRIM_OFFSET_Y },
   ];
@@ -54,7 +54,10 @@ export function measureStill(
   const circles = [
     ...(['sender', 'receiver'] as const).flatMap(role =>
       layersByRole[role]
-        ? [...locateExtremities(frame, role), ...locateHeadEdges(frame, role, layersByRole[role])]
+        ? [
+            ...locateExtremities(frame.actors, role),
+            ...locateHeadEdges(frame, role, layersByRole[role]),
+          ]
         : [],
     ),
     ...frame.sprites

@@ -15,7 +15,7 @@ const SQUEEZING = { fromMs: 1480, toMs: 2150, count: 3 };
 
 const GRIP: PoseSpec = {
   headDegrees: -18,
-  faceOffsetX: 0,
+  headTurn: 0,
   leadArm: { reach: targetPartner('back', { y: 16 }), handShape: 'open', layer: 'behind' },
   rearArm: { reach: targetPartner('belly', { x: 14 }), handShape: 'open' },
 };
@@ -24,7 +24,7 @@ const DANGLING: PoseSpec = {
   lift: 62,
   torsoDegrees: -10,
   headDegrees: -12,
-  faceOffsetX: 0,
+  headTurn: 0,
   leadArm: { ...ARMS.raised.leadArm, layer: 'behind' },
   rearArm: ARMS.wide.rearArm,
 };

@@ -33,7 +33,7 @@ export const BLOW_KISS: ActionArt = {
       holdMs: 520,
       torsoDegrees: 9,
       headDegrees: -8,
-      faceOffsetX: 12,
+      headTurn: 1.2,
       squash: 0,
       leadArm: positionHand(96, -20, 'open'),
       rearArm: ARMS.out.rearArm,

@@ -15,8 +15,8 @@ export const CHEEK_KISS: ActionArt = {
   durationMs: 3200,
   keyMs: KISS_MS + 320,
   sender: [
-    { atMs: 260, holdMs: 80, pose: POSES.shy, faceOffsetX: -10 },
-    { atMs: 700, pose: ARMS.behindBack, expression: 'smug', advance: 50, faceOffsetX: 12 },
+    { atMs: 260, holdMs: 80, pose: POSES.shy, headTurn: -1 },
+    { atMs: 700, pose: ARMS.behindBack, expression: 'smug', advance: 50, headTurn: 1.2 },
     { atMs: KISS_MS - 150, expression: 'kissing', torsoDegrees: -9, squash: 0.05 },
     {
       atMs: KISS_MS,
@@ -41,7 +41,7 @@ export const CHEEK_KISS: ActionArt = {
       holdMs: KISS_MS - 360,
       pose: ARMS.behindBack,
       expression: 'content',
-      faceOffsetX: -10,
+      headTurn: -1,
     },
     {
       atMs: KISS_MS + 120,
@@ -50,7 +50,7 @@ export const CHEEK_KISS: ActionArt = {
       expression: 'surprised',
       squash: -0.04,
       headDegrees: -8,
-      faceOffsetX: -6,
+      headTurn: -0.4,
       rearArm: ARMS.wide.rearArm,
     },
     {

@@ -14,7 +14,7 @@ const SWINGING = { fromMs: 1950, toMs: 2790, count: 2 };
 const LOOKING_AWAY: PoseSpec = {
   expression: 'shy',
   headDegrees: -6,
-  faceOffsetX: -11,
+  headTurn: -1,
   rearArm: ARMS.behindBack.rearArm,
 };
 const FLINCH: ActorKeyframe = {
@@ -25,7 +25,7 @@ const FLINCH: ActorKeyframe = {
   expression: 'surprised',
   squash: -0.05,
   torsoDegrees: -6,
-  faceOffsetX: 12,
+  headTurn: 1.2,
 };
 const SWING_UP: PoseSpec = {
   expression: 'laughing',
@@ -49,7 +49,7 @@ export const HOLD_HANDS: ActionArt = {
       atMs: CLASP_MS,
       holdMs: 200,
       pose: LOOKING_AWAY,
-      faceOffsetX: 12,
+      headTurn: 1.2,
       leadArm: { reach: targetWorld(-4, -112), handShape: 'open' },
     },
     ...repeatKeyframes(
@@ -67,7 +67,7 @@ export const HOLD_HANDS: ActionArt = {
       holdMs: 120,
       pose: LOOKING_AWAY,
       expression: 'content',
-      faceOffsetX: 9,
+      headTurn: 1,
       leadArm: { reach: targetPartner('leadHand', { x: 10 }) },
     },
     ...repeatKeyframes(SWINGING, SWING_UP, SWING_DOWN),

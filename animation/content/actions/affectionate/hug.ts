@@ -12,7 +12,7 @@ const EMBRACE: PoseSpec = {
   expression: 'content',
   torsoDegrees: 2,
   headDegrees: -19,
-  faceOffsetX: 2,
+  headTurn: 0,
   leadArm: { reach: targetPartner('back', { x: -6, y: -16 }), handShape: 'open', layer: 'behind' },
   rearArm: { reach: targetPartner('ribs', { x: -8, y: -10 }), handShape: 'open' },
 };

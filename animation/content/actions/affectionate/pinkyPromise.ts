@@ -18,8 +18,8 @@ const SHAKING = { fromMs: 1350, toMs: 1800, count: 2 };
 function createPledge(side: number): ActorKeyframe[] {
   const positionFinger = (y: number): ArmSpec => ({
     reach: targetWorld(-7 * side, y),
-    handShape: 'point',
-    wristDegrees: -30,
+    handShape: 'pinky',
+    wristDegrees: -20,
   });
   return [
     {
@@ -63,7 +63,7 @@ export const PINKY_PROMISE: ActionArt = {
         shoulderDegrees: -84,
         elbowDegrees: -40,
         wristDegrees: -44,
-        handShape: 'point',
+        handShape: 'pinky',
         layer: 'front',
       },
     },
@@ -72,7 +72,7 @@ export const PINKY_PROMISE: ActionArt = {
   ],
   receiver: [
     { atMs: 400, holdMs: 200, pose: POSES.think },
-    { atMs: 800, holdMs: 120, expression: 'smug', torsoDegrees: 6, faceOffsetX: 12 },
+    { atMs: 800, holdMs: 120, expression: 'smug', torsoDegrees: 6, headTurn: 1.2 },
     ...createPledge(1),
     { atMs: 2620, holdMs: 200, pose: POSES.adore, expression: 'content' },
   ],

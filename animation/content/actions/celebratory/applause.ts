@@ -43,12 +43,12 @@ export const APPLAUSE: ActionArt = {
     ...createClapping({ fromMs: OVATION_MS + 30, toMs: END_MS, count: 9 }),
   ],
   receiver: [
-    { atMs: 420, holdMs: 120, expression: 'confused', faceOffsetX: -12 },
+    { atMs: 420, holdMs: 120, expression: 'confused', headTurn: -1 },
     {
       atMs: 800,
       holdMs: 200,
       expression: 'surprised',
-      faceOffsetX: 7,
+      headTurn: 1,
       rearArm: positionHand(0, 0, 'open'),
     },
     { atMs: 1340, ease: 'overshoot', pose: POSES.welcome, advance: -20 },

@@ -1,9 +1,9 @@
 import megaphoneImage from '@lobehub/fluent-emoji-3d/assets/1f4e3.webp';
 import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
-import type { AnchorName } from '../../../engine/clips/format/anchors';
 import type { Prop } from '../../../engine/clips/format/clip';
 import { targetReceiver, targetSender } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import type { AnchorName } from '../../../engine/rig/anchors';
 import { EFFECTS } from '../../effects/effects';
 import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
@@ -33,7 +33,7 @@ const HIGH_V: PoseSpec = { leadArm: CHANT_FORWARD.leadArm, rearArm: CHANT_BACKWA
 const STAR_JUMP: PoseSpec = {
   ...HIGH_V,
   expression: 'laughing',
-  lift: 110,
+  lift: 100,
   leadLeg: { hipDegrees: -66, kneeDegrees: 0 },
   rearLeg: { hipDegrees: 66, kneeDegrees: 0 },
 };

@@ -54,7 +54,7 @@ export const CONFETTI: ActionArt = {
   sender: [
     { atMs: 320, ease: 'overshoot', holdMs: 180, pose: AIMING, expression: 'smug' },
     { atMs: MISFIRE_MS, ease: 'accelerate', ...STRING_PULLED },
-    { atMs: 820, holdMs: 120, expression: 'confused', headDegrees: 4, faceOffsetX: 12 },
+    { atMs: 820, holdMs: 120, expression: 'confused', headDegrees: 4, headTurn: 1.2 },
     { atMs: POP_MS - 110, pose: AIMING, expression: 'determined', squash: 0.07, ...LEGS.bent },
     { atMs: POP_MS, ease: 'accelerate', ...STRING_PULLED },
     {

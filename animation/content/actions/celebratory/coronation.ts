@@ -81,7 +81,7 @@ export const CORONATION: ActionArt = {
       squash: 0.1,
       faceOffsetY: 2,
     },
-    { atMs: ENTHRONED_MS, arc: 44, pose: POSES.proud, lift: 12, faceOffsetX: 2, ...LEGS.seated },
+    { atMs: ENTHRONED_MS, arc: 44, pose: POSES.proud, lift: 12, headTurn: 0, ...LEGS.seated },
     { atMs: 2420, leadArm: POSES.wave.leadArm },
     ...createWaving({ fromMs: 2580, toMs: END_MS, count: 2 }),
   ],

@@ -78,7 +78,7 @@ export const MEDAL: ActionArt = {
       pose: ARMS.raised,
       expression: 'starstruck',
       lift: PODIUM_HEIGHT,
-      faceOffsetX: 0,
+      headTurn: 0,
       ...LEGS.apart,
     },
     ...createBouncing({ fromMs: 2200, toMs: END_MS, count: 3 }),

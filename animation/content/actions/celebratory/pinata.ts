@@ -27,7 +27,7 @@ const WINDING_UP: PoseSpec = {
   faceOffsetY: -6,
   leadArm: positionHand(96, -10),
 };
-const SWINGING: PoseSpec = { ...POSES.swing, lift: 40, faceOffsetY: -5, ...LEGS.jumping };
+const SWINGING: PoseSpec = { ...POSES.swing, lift: 14, faceOffsetY: -5, ...LEGS.jumping };
 
 /** The rope and the piñata share these keyframes, so they stay attached. */
 const DANGLING: Prop['keyframes'] = [
@@ -81,7 +81,7 @@ export const PINATA: ActionArt = {
       holdMs: 160,
       pose: SWINGING,
       expression: 'laughing',
-      lift: 64,
+      lift: 24,
     },
     { atMs: 2340, ease: 'accelerate', pose: POSES.land },
     {

@@ -48,7 +48,7 @@ export const GET_WELL: ActionArt = {
       holdMs: 220,
       expression: 'kissing',
       advance: 20,
-      faceOffsetX: 12,
+      headTurn: 1.2,
       leadArm: positionHand(52, -6),
     },
     {

@@ -39,7 +39,7 @@ export const PRETTY_PLEASE: ActionArt = {
     ...createHeadShaking({ fromMs: 760, toMs: 1240, count: 2 }),
     ...repeatKeyframes(
       TUGGING,
-      { expression: 'hurt', rootDegrees: -1, headDegrees: -12, faceOffsetX: -12 },
+      { expression: 'hurt', rootDegrees: -1, headDegrees: -12, headTurn: -1 },
       { rootDegrees: 3 },
     ),
     { atMs: 2300, pose: POSES.facepalm, torsoDegrees: 0, headDegrees: 2, squash: 0.05 },

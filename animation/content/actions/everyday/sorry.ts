@@ -60,10 +60,10 @@ export const SORRY: ActionArt = {
       pose: POSES.sulk,
       expression: 'angry',
       facing: 'away',
-      faceOffsetX: 10,
+      headTurn: 1.2,
     },
     { atMs: 900, ease: 'overshoot', holdMs: 360, headDegrees: -12, squash: -0.04 },
-    { atMs: 1450, holdMs: 240, expression: 'bored', headDegrees: 2, squash: 0, faceOffsetX: -12 },
+    { atMs: 1450, holdMs: 240, expression: 'bored', headDegrees: 2, squash: 0, headTurn: -1 },
     { atMs: TURN_MS, holdMs: 160, pose: ARMS.clasped, expression: 'pleading', facing: 'partner' },
     {
       atMs: ACCEPT_MS,

@@ -1,6 +1,5 @@
 import smilingHeartsImage from '@lobehub/fluent-emoji-3d/assets/1f970.webp';
 import type { ArmSpec } from '../../../engine/clips/format/actorKeyframe';
-import type { AnchorName } from '../../../engine/clips/format/anchors';
 import type { Effect } from '../../../engine/clips/format/clip';
 import {
   targetPartner,
@@ -9,6 +8,7 @@ import {
   targetWorld,
 } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import type { AnchorName } from '../../../engine/rig/anchors';
 import { EFFECTS } from '../../effects/effects';
 import { positionHand, positionHandAtMouth } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';

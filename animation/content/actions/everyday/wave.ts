@@ -15,13 +15,13 @@ export const WAVE: ActionArt = {
     { atMs: 1800, holdMs: 200, pose: POSES.pleased, expression: 'laughing' },
   ],
   receiver: [
-    { atMs: 260, holdMs: 160, faceOffsetX: -7, headDegrees: 3 },
+    { atMs: 260, holdMs: 160, headTurn: -0.4, headDegrees: 3 },
     {
       atMs: 620,
       ease: 'overshoot',
       holdMs: 140,
       expression: 'happy',
-      faceOffsetX: 9,
+      headTurn: 1,
       headDegrees: -4,
       squash: -0.04,
     },

@@ -51,7 +51,7 @@ export const BOOP: ActionArt = {
     ...createBouncing({ fromMs: 1950, toMs: 2350, count: 2 }),
   ],
   receiver: [
-    { atMs: 400, expression: 'confused', faceOffsetX: 12 },
+    { atMs: 400, expression: 'confused', headTurn: 1.2 },
     ...createNodding({ fromMs: 520, toMs: 940, count: 2 }),
     { atMs: BOOP_MS, headDegrees: 0, faceOffsetY: 2 },
     {
@@ -67,7 +67,7 @@ export const BOOP: ActionArt = {
       arc: 26,
       holdMs: 160,
       pose: POSES.gasp,
-      faceOffsetX: 0,
+      headTurn: 0,
       faceOffsetY: 5,
       advance: -10,
     },

@@ -21,7 +21,7 @@ const BLOW: PoseSpec = {
   expression: 'kissing',
   torsoDegrees: 4,
   headDegrees: -4,
-  faceOffsetX: 12,
+  headTurn: 1.2,
 };
 
 export const BUBBLES: ActionArt = {

@@ -13,7 +13,7 @@ const RECEIVER_TURN_MS = 1080;
 const HEADSTAND_MS = 1980;
 const FINALE_MS = 2860;
 
-const UNIMPRESSED: PoseSpec = { ...POSES.sulk, faceOffsetX: 6 };
+const UNIMPRESSED: PoseSpec = { ...POSES.sulk, headTurn: 1 };
 const HEADSTAND: PoseSpec = {
   expression: 'laughing',
   rootDegrees: 180,
@@ -27,7 +27,7 @@ function createRobotPose(direction: 1 | -1): PoseSpec {
   return {
     expression: 'determined',
     headDegrees: 8 * direction,
-    faceOffsetX: 12 * direction,
+    headTurn: direction,
     leadArm: {
       shoulderDegrees: -84,
       elbowDegrees: 84 * direction,

@@ -59,7 +59,7 @@ export const MAGIC_TRICK: ActionArt = {
       holdMs: 280,
       pose: POSES.welcome,
       expression: 'laughing',
-      faceOffsetX: 0,
+      headTurn: 0,
     },
     {
       atMs: 1940,

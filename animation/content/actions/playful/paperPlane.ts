@@ -64,7 +64,7 @@ export const PAPER_PLANE: ActionArt = {
   receiver: [
     { atMs: LOOP_START_MS, moveMs: 240, pose: POSES.welcome, advance: -30, ...LEGS.apart },
     { atMs: 1100, pose: POSES.lookUp, expression: 'surprised' },
-    { atMs: 1400, torsoDegrees: 6, headDegrees: 6, faceOffsetX: 12 },
+    { atMs: 1400, torsoDegrees: 6, headDegrees: 6, headTurn: 1.2 },
     { atMs: LAND_MS, pose: POSES.stand, expression: 'dizzy' },
     { atMs: LAND_MS + 70, holdMs: 100, pose: POSES.recoil },
     {
@@ -78,7 +78,7 @@ export const PAPER_PLANE: ActionArt = {
       holdMs: 140,
       pose: POSES.brandish,
       expression: 'surprised',
-      faceOffsetX: 12,
+      headTurn: 1.2,
     },
     { atMs: 2760, expression: 'laughing', headDegrees: -8, ...LEGS.heelUp },
     ...createBouncing({ fromMs: 2840, toMs: 3120, count: 2 }),

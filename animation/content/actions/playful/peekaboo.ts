@@ -54,7 +54,7 @@ export const PEEKABOO: ActionArt = {
       holdMs: 280,
       pose: POSES.shrug,
       facing: 'away',
-      faceOffsetX: 12,
+      headTurn: 1.2,
       torsoDegrees: 8,
       headDegrees: 4,
     },

@@ -53,7 +53,7 @@ export const PIGGYBACK: ActionArt = {
       facing: 'away',
       advance: 220,
       torsoDegrees: 14,
-      faceOffsetX: -10,
+      headTurn: -1,
     },
     { atMs: MOUNT_MS + 60, pose: CARRY, expression: 'hurt', squash: 0.14, ...LEGS.bent },
     { atMs: 1280, pose: CARRY },
@@ -74,7 +74,7 @@ export const PIGGYBACK: ActionArt = {
   ],
   receiver: [
     { atMs: 480, pose: POSES.adore, expression: 'starstruck', advance: -110 },
-    { atMs: 780, pose: POSES.land, expression: 'happy' },
+    { atMs: 780, pose: POSES.crouch, expression: 'happy', advance: -96 },
     { atMs: MOUNT_MS + 60, arc: 50, pose: RIDE, lift: 40, advance: MOUNTED_ADVANCE - 220 },
     { atMs: 1280, lift: RIDER_LIFT },
     ...GALLOP_STRIDES.map(({ atMs, advance }) => ({

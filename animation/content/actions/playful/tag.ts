@@ -15,7 +15,7 @@ const CRASH_MS = 2250;
 const SPRINT: PoseSpec = {
   torsoDegrees: 10,
   headDegrees: -4,
-  faceOffsetX: 12,
+  headTurn: 1.2,
   leadArm: { shoulderDegrees: -50, elbowDegrees: -70 },
   rearArm: { shoulderDegrees: 66, elbowDegrees: -70 },
 };
@@ -50,10 +50,10 @@ export const TAG: ActionArt = {
       ease: 'decelerate',
       pose: POSES.jump,
       lift: 84,
-      advance: -96,
+      advance: -88,
       ...LEGS.squatting,
     },
-    { atMs: 2460, ease: 'accelerate', pose: POSES.land },
+    { atMs: 2460, ease: 'accelerate', pose: POSES.land, advance: -84 },
     { atMs: 2660, ease: 'overshoot', holdMs: 340, pose: POSES.taunt, torsoDegrees: -2 },
   ],
   receiver: [
@@ -66,7 +66,7 @@ export const TAG: ActionArt = {
       expression: 'surprised',
       advance: -66,
       lift: 14,
-      faceOffsetX: -10,
+      headTurn: -1,
       headDegrees: 2,
       ...STRIDE,
     },

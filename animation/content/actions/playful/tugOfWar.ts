@@ -50,7 +50,7 @@ export const TUG_OF_WAR: ActionArt = {
   keyMs: 900,
   sender: [
     ...createHeaving(1),
-    { atMs: YANK_MS - 40, expression: 'smug', faceOffsetX: -2 },
+    { atMs: YANK_MS - 40, expression: 'smug', headTurn: 0 },
     {
       atMs: YANK_MS + 80,
       ease: 'decelerate',

@@ -47,10 +47,10 @@ export const AIR_HORN: ActionArt = {
       pose: POSES.brandish,
       expression: 'kissing',
       advance: -60,
-      faceOffsetX: 0,
+      headTurn: 0,
       rearArm: { reach: targetSelf('mouth'), handShape: 'point' },
     },
-    { atMs: 880, expression: 'smug', faceOffsetX: 10, advance: -46, ...LEGS.kneeUp },
+    { atMs: 880, expression: 'smug', headTurn: 1.2, advance: -46, ...LEGS.kneeUp },
     {
       atMs: 1080,
       advance: -30,

@@ -23,7 +23,7 @@ export const BOOMERANG: ActionArt = {
     ...createThrow(THROW_MS),
     { atMs: 1150, holdMs: 250, pose: POSES.sulk, expression: 'smug', advance: -60 },
     { atMs: 1600, ease: 'overshoot', holdMs: 560, pose: POSES.point },
-    { atMs: CATCH_MS - 80, pose: POSES.wave, expression: 'content', faceOffsetX: -8 },
+    { atMs: CATCH_MS - 80, pose: POSES.wave, expression: 'content', headTurn: -0.4 },
     {
       atMs: CATCH_MS + 140,
       ease: 'overshoot',
@@ -48,7 +48,7 @@ export const BOOMERANG: ActionArt = {
       { torsoDegrees: -5, headDegrees: -6 },
       { torsoDegrees: 6, headDegrees: 6 },
     ),
-    { atMs: HIT_MS, pose: POSES.stand, expression: 'confused', faceOffsetX: -12 },
+    { atMs: HIT_MS, pose: POSES.stand, expression: 'confused', headTurn: -1 },
     {
       atMs: HIT_MS + 40,
       holdMs: 100,

@@ -56,8 +56,8 @@ export const FISH_SLAP: ActionArt = {
   receiver: [
     { atMs: 440, moveMs: 200, expression: 'confused', headDegrees: 4 },
     ...TAP_TIMES_MS.flatMap((atMs): ActorKeyframe[] => [
-      { atMs: atMs + 50, moveMs: 60, expression: 'hurt', headDegrees: -10, faceOffsetX: -8 },
-      { atMs: atMs + 280, expression: 'bored', headDegrees: 0, faceOffsetX: 7, ...ARMS.crossed },
+      { atMs: atMs + 50, moveMs: 60, expression: 'hurt', headDegrees: -10, headTurn: -0.4 },
+      { atMs: atMs + 280, expression: 'bored', headDegrees: 0, headTurn: 1, ...ARMS.crossed },
     ]),
     { atMs: 1640, moveMs: 140, pose: POSES.gasp },
     { atMs: SLAP_MS + 50, moveMs: 50, holdMs: 110, pose: POSES.recoil },

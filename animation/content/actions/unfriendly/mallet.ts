@@ -17,9 +17,9 @@ const HIT_STOP_MS = 110;
 
 /** Each strike presses the receiver lower, so the sender jumps less and swings further. */
 const STRIKES = [
-  { atMs: 850, lift: 72, malletDegrees: 56, squash: 0.2 },
-  { atMs: 1280, lift: 44, malletDegrees: 64, squash: 0.36 },
-  { atMs: 1710, lift: 24, malletDegrees: 73, squash: 0.52 },
+  { atMs: 850, lift: 54, malletDegrees: 56, squash: 0.2 },
+  { atMs: 1280, lift: 26, malletDegrees: 64, squash: 0.36 },
+  { atMs: 1710, lift: 4, malletDegrees: 73, squash: 0.52 },
 ];
 
 const HAIR_TOP = targetReceiver('headTop', { y: -16 });

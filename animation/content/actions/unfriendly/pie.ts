@@ -70,7 +70,7 @@ export const PIE: ActionArt = {
       expression: 'surprised',
       torsoDegrees: -4,
       headDegrees: -8,
-      faceOffsetX: 0,
+      headTurn: 0,
     },
     { atMs: 1800, holdMs: 420, pose: POSES.drenched },
     { atMs: TASTE_MS, pose: POSES.handToMouth, expression: 'chewing' },

@@ -43,7 +43,7 @@ export const POKE: ActionArt = {
     ...createBouncing({ fromMs: 1680, toMs: 2040, count: 2 }),
   ],
   receiver: [
-    { atMs: 350, holdMs: 330, expression: 'content', faceOffsetX: -8, headDegrees: -5 },
+    { atMs: 350, holdMs: 330, expression: 'content', headTurn: -0.4, headDegrees: -5 },
     { atMs: 780, ease: 'decelerate', expression: 'confused', torsoDegrees: -5, squash: 0.05 },
     { atMs: 1000, holdMs: 130, pose: POSES.stand, faceOffsetY: 4, headDegrees: -3 },
     { atMs: 1290, ease: 'decelerate', pose: POSES.startled, lift: 26, advance: -8 },

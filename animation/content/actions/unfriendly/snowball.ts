@@ -73,7 +73,7 @@ export const SNOWBALL: ActionArt = {
       advance: -50,
       travel: 'slide',
     },
-    { atMs: 2440, moveMs: 100, expression: 'bored', faceOffsetX: 2 },
+    { atMs: 2440, moveMs: 100, expression: 'bored', headTurn: 0 },
     ...createTrembling({ fromMs: 2500, toMs: THAW_MS, count: 4 }),
     { atMs: THAW_MS + 120, ease: 'overshoot', pose: POSES.flex, expression: 'angry' },
   ],

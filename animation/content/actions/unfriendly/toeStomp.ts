@@ -78,7 +78,7 @@ export const TOE_STOMP: ActionArt = {
       moveMs: 280,
       holdMs: STOMP_MS - 560,
       pose: POSES.lookUp,
-      faceOffsetX: -10,
+      headTurn: -1,
       ...FOOT_FORWARD,
     },
     {
@@ -89,7 +89,7 @@ export const TOE_STOMP: ActionArt = {
       squash: -0.1,
       torsoDegrees: -9,
       headDegrees: -5,
-      faceOffsetX: 4,
+      headTurn: 1,
       ...ARMS.raised,
     },
     {

@@ -1,4 +1,4 @@
-import { PIVOTS } from '../../../engine/rig/rig';
+import { PART_LENGTHS } from '../../../engine/rig/proportions';
 
 /** Returns a limb whose round ends are centered on its joints, so that no angle opens a gap. */
 export function createLimbPath(startRadius: number, endRadius: number, length: number): string {
@@ -6,7 +6,7 @@ export function createLimbPath(startRadius: number, endRadius: number, length: n
   return `${start}L${endRadius} ${length}A${endRadius} ${endRadius} 0 0 1 ${-endRadius} ${length}Z`;
 }
 
-export const BARE_UPPER_ARM_PATH = createLimbPath(10.5, 9.5, PIVOTS.forearm.y);
+export const BARE_UPPER_ARM_PATH = createLimbPath(10.5, 9.5, PART_LENGTHS.upperArm);
 export const BARE_FOREARM_PATH = createLimbPath(9.5, 8, 32);
-export const BARE_THIGH_PATH = createLimbPath(14, 11.5, PIVOTS.shin.y);
+export const BARE_THIGH_PATH = createLimbPath(14, 11.5, PART_LENGTHS.thigh);
 export const BARE_SHIN_PATH = createLimbPath(11.5, 9.5, 34);

@@ -1,4 +1,4 @@
-import { PIVOTS } from '../../../engine/rig/rig';
+import { PART_LENGTHS } from '../../../engine/rig/proportions';
 import { fillPath, type NamedShapes } from '../../../engine/shapes/namedShapes';
 import { BARE_SHIN_PATH, BARE_THIGH_PATH, createLimbPath } from '../body/limbs';
 import type { Material } from '../palette';
@@ -6,7 +6,7 @@ import type { Material } from '../palette';
 /** Reaches up behind the torso, so that bending at the waist opens no gap. */
 const SEAT_PATH = 'M-35 -8C-34 -34 34 -34 35 -8L35 4Q30 16 0 16Q-30 16 -35 4Z';
 export const SKIRT_WAIST = 'M-34 -8C-33 -33 33 -33 34 -8';
-const TROUSER_THIGH_PATH = createLimbPath(17, 14.5, PIVOTS.shin.y);
+const TROUSER_THIGH_PATH = createLimbPath(17, 14.5, PART_LENGTHS.thigh);
 const TROUSER_SHIN_PATH = 'M-14.5 0A14.5 14.5 0 0 1 14.5 0L13.5 32Q0 35 -13.5 32Z';
 
 /** The seat fades into the thighs, because a visible edge would look like a second garment. */

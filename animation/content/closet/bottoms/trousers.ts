@@ -1,4 +1,4 @@
-import { PIVOTS } from '../../../engine/rig/rig';
+import { PART_LENGTHS } from '../../../engine/rig/proportions';
 import {
   fillPath,
   outlinePath,
@@ -13,7 +13,7 @@ import { WHITE } from '../ramps';
 import { getContrastColor, WHITE_CLOTH } from '../tops/garment';
 import { drawBareShin, drawSeat, drawTrouserShin, drawTrouserThigh } from './legwear';
 
-const SLIM_THIGH_PATH = createLimbPath(17.5, 11.8, PIVOTS.shin.y);
+const SLIM_THIGH_PATH = createLimbPath(17.5, 11.8, PART_LENGTHS.thigh);
 
 export const TROUSERS: PartsById<BottomArt> = {
   bottom_jeans: ({ bottom }) => ({
@@ -119,7 +119,7 @@ export const TROUSERS: PartsById<BottomArt> = {
       ...drawSeat(bottom),
       pocketsAndFly: strokePath('M1 0V11M-24 0L-33 13M25 0L34 13', bottom.shade, 1.5),
     },
-    thigh: { leg: fillPath(createLimbPath(17, 13, PIVOTS.shin.y), bottom.limb) },
+    thigh: { leg: fillPath(createLimbPath(17, 13, PART_LENGTHS.thigh), bottom.limb) },
     trouserLeg: {
       ...drawTrouserShin(bottom, 'M-13 0A13 13 0 0 1 13 0L11 33Q0 36 -11 33Z'),
       folds: strokeTapered('M-9 20Q0 26 8 23', bottom.shade, 2, 0.7),
@@ -128,7 +128,7 @@ export const TROUSERS: PartsById<BottomArt> = {
   bottom_wide_trousers: ({ bottom }) => ({
     hips: drawSeat(bottom),
     thigh: {
-      leg: fillPath(createLimbPath(17, 17, PIVOTS.shin.y), bottom.limb),
+      leg: fillPath(createLimbPath(17, 17, PART_LENGTHS.thigh), bottom.limb),
       pleat: strokeTapered('M-3 8Q-1 30 -3 54', bottom.shade, 2.4, 0.7),
     },
     hem: {

@@ -1,4 +1,5 @@
-import type { Expression } from '../../../engine/rig/pose';
+import type { FaceVariant } from '../../../engine/rig/faceCells';
+import { HEAD_TURNS, type Expression } from '../../../engine/rig/pose';
 import { fillRoundedPath, listShapes } from '../../../engine/shapes/namedShapes';
 import { repeatPath } from '../../../engine/shapes/paths';
 import type { Shape } from '../../../engine/shapes/shape';
@@ -10,10 +11,13 @@ import { FACE_STATES, type FaceState } from './expressions';
 import { EYE_CENTER } from './eyeGeometry';
 import { CHEEKS, drawCheeks, FACE_EFFECTS } from './faceEffects';
 import type { BrowState, FaceSide } from './faceFormats';
+import { aimEyes } from './gazes';
 import { MOUTH_SHAPES } from './mouthShapes';
 
 const BROW_Y = -12;
 const MOUTH_Y = 43;
+/** The nose stands out from the face, so a turn moves it further. */
+const NOSE_DEPTH = 6;
 
 function getBrowTransform({ lift, degrees }: BrowState, side: FaceSide) {
   return { x: side * EYE_CENTER.x, y: BROW_Y - lift, rotate: -side * degrees, scaleX: side };
@@ -31,9 +35,9 @@ function getSidesWithoutWink({ wink }: FaceState): FaceSide[] {
   return wink ? [-1] : [-1, 1];
 }
 
-export function drawFace(art: AvatarArt, expression: Expression): Shape[] {
+export function drawFace(art: AvatarArt, variant: FaceVariant): Shape[] {
   const { palette, eyes, nose, mouth, facialHair } = art;
-  const state = FACE_STATES[expression];
+  const state = FACE_STATES[variant.expression];
   const mouthShapes = drawMouth(mouth, MOUTH_SHAPES[state.mouth], palette.skin);
   const areBothEyesOpen = state.eyes.kind === 'open' && !state.wink;
   return [
@@ -44,9 +48,9 @@ export function drawFace(art: AvatarArt, expression: Expression): Shape[] {
     transformShapes({ y: MOUTH_Y }, listShapes(mouth.marks, mouthShapes)),
     ...listShapes(
       facialHair?.overMouth,
-      nose,
+      { nose: transformShapes({ x: HEAD_TURNS[variant.view] * NOSE_DEPTH }, listShapes(nose)) },
       areBothEyesOpen && eyes.surround ? { surround: eyes.surround } : undefined,
-      drawEyes(eyes, state.eyes, getSidesWithoutWink(state), palette),
+      drawEyes(eyes, aimEyes(state.eyes, variant), getSidesWithoutWink(state), palette),
       state.wink && drawEyes(eyes, state.wink, [1], palette),
       state.effect && FACE_EFFECTS[state.effect](palette),
     ),

@@ -1,4 +1,4 @@
-import { PIVOTS } from '../../../engine/rig/rig';
+import { PART_LENGTHS } from '../../../engine/rig/proportions';
 import {
   fillPath,
   outlinePath,
@@ -36,7 +36,7 @@ export const NECKLINES = {
   vee: 'M-15 -86H19Q14 -70 2 -60Q-10 -70 -15 -86Z',
 };
 
-const UPPER_SLEEVE_PATH = createLimbPath(13, 12, PIVOTS.forearm.y);
+const UPPER_SLEEVE_PATH = createLimbPath(13, 12, PART_LENGTHS.upperArm);
 const LOWER_SLEEVE_PATH = 'M-12 0A12 12 0 0 1 12 0Q13 16 11 27H-11Q-13 16 -12 0Z';
 
 export function drawBodice(cloth: Material, path = TORSO_PATH): NamedShapes {

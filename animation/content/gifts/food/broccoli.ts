@@ -14,13 +14,13 @@ export const BROCCOLI = createEatenGift({
     sender: [
       { atMs: 240, pose: POSES.crouch, expression: 'determined', ...ARMS.clasped },
       { atMs: 500, ease: 'overshoot', holdMs: 200, pose: POSES.flex, scale: 1.22 },
-      { atMs: 860, headDegrees: -7, faceOffsetX: -10, torsoDegrees: -5 },
+      { atMs: 860, headDegrees: -7, headTurn: -1, torsoDegrees: -5 },
       {
         atMs: 1100,
         holdMs: 200,
         expression: 'smug',
         headDegrees: 4,
-        faceOffsetX: 12,
+        headTurn: 1.2,
         torsoDegrees: 0,
       },
     ],

@@ -28,7 +28,7 @@ export const CAKE: GiftArt = {
         atMs: 300,
         expression: 'starstruck',
         advance: -20,
-        faceOffsetX: 12,
+        headTurn: 1.2,
         leadArm: ARM_UNDER_CAKE,
       },
       {

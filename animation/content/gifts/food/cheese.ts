@@ -21,7 +21,7 @@ export const CHEESE = createSmelledGift({
         holdMs: 260,
         expression: 'sick',
         headDegrees: -14,
-        faceOffsetX: -10,
+        headTurn: -1,
         squash: 0.03,
         leadArm: positionHand(112, 0),
         rearArm: { reach: targetSelf('nose', { x: -8, y: 10 }) },

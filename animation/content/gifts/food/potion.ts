@@ -10,7 +10,7 @@ export const POTION = createDrinkGift({
   cup: { art: potionImage, size: 84, pivot: { x: -0.22, y: 0.24 } },
   uprightDegrees: -42,
   tiltedDegrees: -112,
-  openingPose: { expression: 'confused', torsoDegrees: -5, headDegrees: -6, faceOffsetX: 12 },
+  openingPose: { expression: 'confused', torsoDegrees: -5, headDegrees: -6, headTurn: 1.2 },
   vaporColor: '#9BF05A',
   reaction: {
     durationMs: 1850,

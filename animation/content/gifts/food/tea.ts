@@ -8,7 +8,7 @@ import { createDrinkGift } from '../uses/drink';
 
 const LOTUS_POSE: PoseSpec = {
   expression: 'content',
-  faceOffsetX: 0,
+  headTurn: 0,
   ...ARMS.shrugging,
   leadLeg: { hipDegrees: -68, kneeDegrees: 146 },
   rearLeg: { hipDegrees: 68, kneeDegrees: -146 },

@@ -18,7 +18,7 @@ export const WATERMELON = createEatenGift({
         torsoDegrees: -10,
         headDegrees: -8,
         squash: -0.04,
-        faceOffsetX: 12,
+        headTurn: 1.2,
         ...ARMS.onHips,
       },
       ...repeatKeyframes(

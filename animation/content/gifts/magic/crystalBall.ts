@@ -19,7 +19,7 @@ export const CRYSTAL_BALL: GiftArt = {
     durationMs: 3300,
     keyMs: 1200,
     sender: [
-      { atMs: 300, pose: POSES.hold, expression: 'determined', faceOffsetX: 2, faceOffsetY: 7 },
+      { atMs: 300, pose: POSES.hold, expression: 'determined', headTurn: 0, faceOffsetY: 7 },
       ...repeatKeyframes(
         { fromMs: 560, toMs: 1760, count: 3 },
         {
@@ -41,7 +41,7 @@ export const CRYSTAL_BALL: GiftArt = {
         pose: POSES.hold,
         headDegrees: -9,
         expression: 'surprised',
-        faceOffsetX: 12,
+        headTurn: 1.2,
         faceOffsetY: -6,
       },
       { atMs: 2500, holdMs: 460, expression: 'starstruck', torsoDegrees: -4, ...LEGS.heelUp },

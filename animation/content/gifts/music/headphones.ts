@@ -54,7 +54,7 @@ export const HEADPHONES: GiftArt = {
       {
         atMs: 640,
         expression: 'content',
-        faceOffsetX: 2,
+        headTurn: 0,
         faceOffsetY: 0,
         squash: 0.06,
         leadArm: HAND_ON_CUP,

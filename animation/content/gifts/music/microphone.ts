@@ -45,7 +45,7 @@ export const MICROPHONE: GiftArt = {
       },
       ...createTrembling({ fromMs: 1700, toMs: 2100, count: 3 }),
       { atMs: 2360, holdMs: 140, pose: POSES.proud, leadArm: positionHand(108, -14) },
-      { atMs: 2580, holdMs: 600, faceOffsetX: -8, leadArm: positionHand(108, -18, 'open') },
+      { atMs: 2580, holdMs: 600, headTurn: -0.4, leadArm: positionHand(108, -18, 'open') },
     ],
     props: [
       {

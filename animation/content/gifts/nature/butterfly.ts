@@ -16,7 +16,7 @@ export const BUTTERFLY = createPerchingGift({
         holdMs: 300,
         pose: POSES.pleased,
         expression: 'surprised',
-        faceOffsetX: 0,
+        headTurn: 0,
         faceOffsetY: -5,
         squash: -0.04,
       },

@@ -23,7 +23,7 @@ export const EGG: GiftArt = {
         atMs: 300,
         holdMs: 200,
         expression: 'happy',
-        faceOffsetX: 12,
+        headTurn: 1.2,
         leadArm: positionHand(96, 14, 'open'),
       },
       { atMs: 800, holdMs: 350, expression: 'confused', headDegrees: 12 },

@@ -16,12 +16,12 @@ export const SEASHELL: GiftArt = {
     durationMs: 3400,
     keyMs: 1200,
     sender: [
-      { atMs: 280, holdMs: 120, expression: 'happy', faceOffsetX: 12, leadArm: ARM_HOLDING_OUT },
+      { atMs: 280, holdMs: 120, expression: 'happy', headTurn: 1.2, leadArm: ARM_HOLDING_OUT },
       {
         atMs: 700,
         expression: 'content',
         headDegrees: 9,
-        faceOffsetX: 0,
+        headTurn: 0,
         leadArm: { reach: targetSelf('ear', { x: 26, y: 30 }) },
         rearArm: positionHand(-4, 2, 'open'),
       },
@@ -32,7 +32,7 @@ export const SEASHELL: GiftArt = {
         holdMs: 240,
         pose: POSES.stand,
         expression: 'confused',
-        faceOffsetX: 12,
+        headTurn: 1.2,
         leadArm: positionHand(108, -30),
       },
       {

@@ -22,7 +22,7 @@ export const BALLOON: GiftArt = {
         atMs: 300,
         holdMs: 120,
         expression: 'happy',
-        faceOffsetX: -10,
+        headTurn: -1,
         faceOffsetY: -4,
         rearArm: positionHand(-98, -20),
       },
@@ -46,7 +46,7 @@ export const BALLOON: GiftArt = {
       },
       { atMs: 1700, lift: 86, rootDegrees: -2, ...LEGS.kneeUp },
       { atMs: POP_MS, expression: 'content', lift: 98, rootDegrees: 5, ...LEGS.jumping },
-      { atMs: 2130, holdMs: 220, expression: 'scared', faceOffsetX: 0, faceOffsetY: 6 },
+      { atMs: 2130, holdMs: 220, expression: 'scared', headTurn: 0, faceOffsetY: 6 },
       {
         atMs: 2560,
         ease: 'accelerate',

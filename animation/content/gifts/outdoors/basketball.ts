@@ -42,7 +42,7 @@ export const BASKETBALL: GiftArt = {
           layer: 'front',
         },
       },
-      { atMs: 2400, expression: 'smug', faceOffsetX: -6, faceOffsetY: 0 },
+      { atMs: 2400, expression: 'smug', headTurn: -0.4, faceOffsetY: 0 },
       { atMs: 2700, holdMs: 260, expression: 'winking', ...LEGS.heelUp },
     ],
     props: [

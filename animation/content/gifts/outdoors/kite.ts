@@ -33,7 +33,7 @@ export const KITE: GiftArt = {
         atMs: 900,
         advance: -80,
         headDegrees: -9,
-        faceOffsetX: 12,
+        headTurn: 1.2,
         faceOffsetY: -6,
         leadArm: positionHand(100, -34),
         rearArm: ARMS.out.rearArm,

@@ -22,7 +22,7 @@ export const TELESCOPE: GiftArt = {
         atMs: 600,
         expression: 'determined',
         advance: -46,
-        faceOffsetX: 12,
+        headTurn: 1.2,
         leadArm: { reach: targetSelf('eye', { x: 68, y: 50 }), bend: 'forward' },
         rearArm: ARMS.onHips.rearArm,
       },

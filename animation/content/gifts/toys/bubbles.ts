@@ -17,7 +17,7 @@ export const BUBBLES: GiftArt = {
     durationMs: 3400,
     keyMs: 1300,
     sender: [
-      { atMs: 280, expression: 'happy', advance: -24, faceOffsetX: 12, leadArm: ARM_HOLDING_OUT },
+      { atMs: 280, expression: 'happy', advance: -24, headTurn: 1.2, leadArm: ARM_HOLDING_OUT },
       { atMs: 560, expression: 'kissing', torsoDegrees: 4, leadArm: positionHandAtMouth(66, 50) },
       { atMs: 1300, torsoDegrees: -4, ...LEGS.heelUp },
       { atMs: 1560, expression: 'chewing', torsoDegrees: -8, squash: -0.06, ...LEGS.apart },

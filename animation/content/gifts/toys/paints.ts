@@ -48,7 +48,7 @@ export const PAINTS: GiftArt = {
         atMs: 300,
         expression: 'determined',
         advance: -40,
-        faceOffsetX: 12,
+        headTurn: 1.2,
         leadArm: positionHand(60, 10),
         rearArm: { ...positionHand(-78, 26), bend: 'backward' },
       },

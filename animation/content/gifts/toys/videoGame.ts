@@ -50,13 +50,13 @@ export const VIDEO_GAME: GiftArt = {
         {
           expression: 'determined',
           torsoDegrees: -11,
-          faceOffsetX: -8,
+          headTurn: -0.4,
           leadArm: positionHand(38, 12),
           rearArm: positionHand(-38, 26),
         },
         {
           torsoDegrees: 10,
-          faceOffsetX: 10,
+          headTurn: 1.2,
           leadArm: positionHand(38, 26),
           rearArm: positionHand(-38, 12),
         },

@@ -18,7 +18,7 @@ export const DIAMOND: GiftArt = {
     durationMs: 3200,
     keyMs: 2500,
     sender: [
-      { atMs: 300, holdMs: 120, expression: 'confused', faceOffsetX: 12, leadArm: ARM_HOLDING_OUT },
+      { atMs: 300, holdMs: 120, expression: 'confused', headTurn: 1.2, leadArm: ARM_HOLDING_OUT },
       {
         atMs: 620,
         holdMs: 160,
@@ -41,7 +41,7 @@ export const DIAMOND: GiftArt = {
         holdMs: 300,
         pose: POSES.leanBack,
         expression: 'hurt',
-        faceOffsetX: -10,
+        headTurn: -1,
         leadArm: positionHand(108, 4),
       },
       {
@@ -49,7 +49,7 @@ export const DIAMOND: GiftArt = {
         holdMs: 580,
         pose: POSES.adore,
         expression: 'starstruck',
-        faceOffsetX: 12,
+        headTurn: 1.2,
         leadArm: positionHand(106, -14),
         rearArm: ARMS.onCheeks.rearArm,
       },

@@ -24,7 +24,7 @@ export const TOP_HAT: GiftArt = {
         atMs: 260,
         expression: 'smug',
         advance: -56,
-        faceOffsetX: 12,
+        headTurn: 1.2,
         leadArm: positionHand(96, 16, 'open'),
       },
       { atMs: TOSS_MS, squash: 0.06, leadArm: positionHand(88, 38, 'open'), ...LEGS.bent },

@@ -25,7 +25,7 @@ export const TROPHY: GiftArt = {
         atMs: 300,
         holdMs: 200,
         expression: 'starstruck',
-        faceOffsetX: 12,
+        headTurn: 1.2,
         leadArm: positionHand(96, 10),
         rearArm: ARMS.onCheeks.rearArm,
       },

@@ -32,7 +32,7 @@ export function createEatenGift({
         ease: 'overshoot',
         holdMs: 140,
         expression: 'happy',
-        faceOffsetX: 12,
+        headTurn: 1.2,
         leadArm: ARM_HOLDING_OUT,
       },
       {

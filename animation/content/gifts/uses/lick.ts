@@ -23,7 +23,7 @@ export function createLickedGift({ treat, uprightDegrees, reaction }: LickOption
         ease: 'overshoot',
         holdMs: 80,
         expression: 'happy',
-        faceOffsetX: 12,
+        headTurn: 1.2,
         leadArm: ARM_HOLDING_OUT,
       },
       ...repeatKeyframes(

@@ -26,7 +26,7 @@ export function createPerchingGift({ flier, wingBeat, reaction }: PerchOptions):
         holdMs: 240,
         expression: 'surprised',
         headDegrees: -10,
-        faceOffsetX: 12,
+        headTurn: 1.2,
         faceOffsetY: -6,
       },
       { atMs: 900, holdMs: 300, expression: 'happy', advance: -20, leadArm: positionHand(104, -8) },

@@ -15,8 +15,8 @@ interface ReadOptions {
 
 export function createReadGift({ text, expression, reaction }: ReadOptions): GiftArt {
   const handOffset = text.size * 0.44;
-  const lineStart = { faceOffsetX: -9, headDegrees: -4 };
-  const lineEnd = { faceOffsetX: 11, headDegrees: 5, ease: 'linear' } as const;
+  const lineStart = { headTurn: -1, headDegrees: -4 };
+  const lineEnd = { headTurn: 1.2, headDegrees: 5, ease: 'linear' } as const;
   const use = appendReaction(reaction, {
     durationMs: USE_MS,
     keyMs: USE_MS + 500,

@@ -30,7 +30,7 @@ export function createSmelledGift({
         ease: 'overshoot',
         holdMs: 200,
         expression: 'happy',
-        faceOffsetX: 12,
+        headTurn: 1.2,
         leadArm: ARM_HOLDING_OUT,
       },
       ...repeatKeyframes(

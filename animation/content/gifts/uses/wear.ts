@@ -25,7 +25,7 @@ export function createWornGift({ accessory, wornAt, reaction }: WearOptions): Gi
         atMs: 260,
         holdMs: 140,
         expression: 'starstruck',
-        faceOffsetX: 12,
+        headTurn: 1.2,
         leadArm: positionHand(92, 10, 'open'),
       },
       {

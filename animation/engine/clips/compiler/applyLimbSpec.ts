@@ -1,18 +1,22 @@
-import { IDLE_POSE, type ArmName } from '../../rig/pose';
-import { computeSkeleton } from '../../rig/rig';
-import type { ArmLayer, ArmSpec, Bend, LegSpec } from '../format/actorKeyframe';
+import { DEFAULT_RIG } from '../../rig/getRig';
+import { FRONT_POSE, type ArmLayer, type ArmName } from '../../rig/pose';
+import type { ArmSpec, Bend, LegSpec } from '../format/actorKeyframe';
 import type { RelativeTarget, Target } from '../format/targets';
 import { locateAnchor } from '../sampler/locateTarget';
 import type { ArmValue, LimbGoal, LimbValue } from '../sampler/motion';
+import { positionActor } from '../sampler/positionActor';
 import type { Role } from '../world';
 
-const IDLE_SKELETON = computeSkeleton(IDLE_POSE);
+const FRONT_ACTOR = positionActor(
+  { rig: DEFAULT_RIG, pose: FRONT_POSE, advance: 0, turn: 1, squash: 0, scale: 1, opacity: 1 },
+  1,
+);
 const PARTNER_ROLES = { sender: 'receiver', receiver: 'sender' } as const;
 
 /** A target within this horizontal distance of the shoulder turns the elbow away from the body. */
 const SHOULDER_MARGIN = 14;
 
-function resolveTarget(target: RelativeTarget, role: Role): Target {
+export function resolveTarget(target: RelativeTarget, role: Role): Target {
   if (target.owner === 'world') return target;
   if (target.owner === 'self') return { ...target, owner: role };
   return { ...target, owner: target.owner === 'partner' ? PARTNER_ROLES[role] : target.owner };
@@ -20,8 +24,8 @@ function resolveTarget(target: RelativeTarget, role: Role): Target {
 
 function chooseBend(target: Target, role: Role, name: ArmName): Bend {
   if (target.owner !== role || target.anchor.endsWith('Hand')) return 'forward';
-  const { x, y } = locateAnchor(IDLE_SKELETON, target.anchor, target);
-  const { leadUpperArm, rearUpperArm } = IDLE_SKELETON;
+  const { x, y } = locateAnchor(FRONT_ACTOR, target.anchor, target);
+  const { leadUpperArm, rearUpperArm } = FRONT_ACTOR.skeleton;
   if (name === 'leadArm') return x < leadUpperArm.x + SHOULDER_MARGIN ? 'backward' : 'forward';
   const isAboveShoulder = y < rearUpperArm.y && x < rearUpperArm.x - SHOULDER_MARGIN;
   return isAboveShoulder ? 'backward' : 'forward';

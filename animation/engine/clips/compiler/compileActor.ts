@@ -1,8 +1,11 @@
-import type { ActorKeyframe, PoseSpec } from '../format/actorKeyframe';
+import { HEAD_TURNS } from '../../rig/pose';
+import type { Rig } from '../../rig/rig';
+import type { ActorKeyframe, LookTarget, PoseSpec } from '../format/actorKeyframe';
+import { targetPartner } from '../format/targets';
 import type { Timing } from '../format/timing';
-import type { ActorValue, Segment, Track } from '../sampler/motion';
+import type { ActorTrack, ActorValue, LookValue, Segment } from '../sampler/motion';
 import type { Role } from '../world';
-import { applyArmSpec, applyLegSpec } from './applyLimbSpec';
+import { applyArmSpec, applyLegSpec, resolveTarget } from './applyLimbSpec';
 import { createSegment } from './createSegment';
 import { REST_VALUE } from './restValue';
 
@@ -11,11 +14,18 @@ export interface Timeline {
   isLoop: boolean;
 }
 
+function resolveLookTarget(lookAt: LookTarget, role: Role): LookValue {
+  if (lookAt === 'partner') return resolveTarget(targetPartner('eyes'), role);
+  return typeof lookAt === 'string' || 'prop' in lookAt ? lookAt : resolveTarget(lookAt, role);
+}
+
 function applyPoseSpec(value: ActorValue, spec: PoseSpec, role: Role): ActorValue {
-  const { leadArm = {}, rearArm = {}, leadLeg = {}, rearLeg = {}, ...body } = spec;
+  const { leadArm = {}, rearArm = {}, leadLeg = {}, rearLeg = {}, lookAt, ...body } = spec;
   return {
     ...value,
+    ...(body.view && { headTurn: HEAD_TURNS[body.view] }),
     ...body,
+    lookAt: lookAt ? resolveLookTarget(lookAt, role) : value.lookAt,
     leadArm: applyArmSpec(value.leadArm, leadArm, role, 'leadArm'),
     rearArm: applyArmSpec(value.rearArm, rearArm, role, 'rearArm'),
     leadLeg: applyLegSpec(value.leadLeg, leadLeg, role),
@@ -25,9 +35,13 @@ function applyPoseSpec(value: ActorValue, spec: PoseSpec, role: Role): ActorValu
 
 function applyKeyframe(previous: ActorValue, keyframe: ActorKeyframe, role: Role): ActorValue {
   const { atMs, moveMs, holdMs, ease, arc, pose, travel = 'step', ...changes } = keyframe;
-  const { expression, facing, advance, scale, opacity } = previous;
+  const { expression, lookAt, facing, advance, scale, opacity } = previous;
   const base = pose
-    ? applyPoseSpec({ ...REST_VALUE, expression, facing, advance, scale, opacity }, pose, role)
+    ? applyPoseSpec(
+        { ...REST_VALUE, expression, lookAt, facing, advance, scale, opacity },
+        pose,
+        role,
+      )
     : previous;
   return { ...applyPoseSpec(base, changes, role), travel };
 }
@@ -35,8 +49,9 @@ function applyKeyframe(previous: ActorValue, keyframe: ActorKeyframe, role: Role
 export function compileActor(
   keyframes: ActorKeyframe[],
   role: Role,
+  rig: Rig,
   { durationMs, isLoop }: Timeline,
-): Track<ActorValue> {
+): ActorTrack {
   const segments: Segment<ActorValue>[] = [];
   let value = REST_VALUE;
   let previous: Timing = { atMs: 0 };
@@ -52,5 +67,5 @@ export function compileActor(
   }
   const initialValue = (isLoop && segments[0]?.value) || REST_VALUE;
   segments.push(createSegment(previous, { atMs: durationMs }, initialValue));
-  return { initialValue, segments };
+  return { initialValue, segments, rig, durationMs, isLoop };
 }

@@ -1,37 +1,33 @@
 import { getCachedValue } from '@poppet/core';
+import { DEFAULT_RIG } from '../../rig/getRig';
+import type { Rig } from '../../rig/rig';
 import { listPropWearers } from '../fitClip';
-import type { Clip, HapticKeyframe, Loop } from '../format/clip';
+import type { Clip, Loop } from '../format/clip';
 import type { Motion } from '../sampler/motion';
-import type { Role } from '../world';
+import type { ByRole, Role } from '../world';
 import { compileActor } from './compileActor';
+import { compileCamera, compileTimeOfDay } from './compileCamera';
 import { compileEffect, getParticleSprites, type Sprite } from './compileEffect';
-import { compileProp, getPropSprite } from './compileProp';
+import { compileProp, findFocusPropIndex, getPropSprites } from './compileProp';
 import { freezeGoals } from './freezeGoals';
 
 export interface CompiledClip {
   motion: Motion;
-  /** The props, followed by the particles. */
+  /** The props with their parts, followed by the particles. */
   sprites: Sprite[];
-  haptics: HapticKeyframe[];
   propWearers: Role[];
 }
 
-const compiledClips = new WeakMap<Clip, CompiledClip>();
+const DEFAULT_RIGS: ByRole<Rig> = { sender: DEFAULT_RIG, receiver: DEFAULT_RIG };
 
-function buildCompiledClip(clip: Clip, isLoop: boolean): CompiledClip {
-  const {
-    durationMs,
-    keyMs,
-    inFront = [],
-    props = [],
-    effects = [],
-    haptics = [],
-    shakes = [],
-  } = clip;
-  const timeline = { durationMs, isLoop };
+const compiledClips = new WeakMap<Clip, Map<string, CompiledClip>>();
+
+function buildCompiledClip(clip: Clip, rigs: ByRole<Rig>): CompiledClip {
+  const { durationMs, keyMs, props = [], effects = [] } = clip;
+  const timeline = { durationMs, isLoop: 'isLoop' in clip };
   const actors = freezeGoals({
-    sender: compileActor(clip.sender, 'sender', timeline),
-    receiver: compileActor(clip.receiver ?? [], 'receiver', timeline),
+    sender: compileActor(clip.sender, 'sender', rigs.sender, timeline),
+    receiver: compileActor(clip.receiver ?? [], 'receiver', rigs.receiver, timeline),
   });
   return {
     motion: {
@@ -39,18 +35,23 @@ function buildCompiledClip(clip: Clip, isLoop: boolean): CompiledClip {
       keyMs,
       hasReceiver: clip.receiver !== undefined,
       actors,
-      inFront,
+      inFront: clip.inFront ?? [],
       props: props.map(prop => compileProp(prop, actors, timeline)),
       emitters: effects.map(effect => compileEffect(effect, actors, timeline)),
-      shakes,
+      focusPropIndex: findFocusPropIndex(props),
+      camera: compileCamera(clip.camera ?? [], actors, durationMs),
+      shakes: clip.shakes ?? [],
+      hitStops: clip.hitStops ?? [],
+      daylight: compileTimeOfDay(clip.timeOfDay ?? [], durationMs),
     },
-    sprites: [...props.map(getPropSprite), ...effects.flatMap(getParticleSprites)],
-    haptics,
+    sprites: [...props.flatMap(getPropSprites), ...effects.flatMap(getParticleSprites)],
     propWearers: listPropWearers(clip),
   };
 }
 
-/** Resolves the defaults and the inherited values of `clip`. The result is memoized. */
-export function compileClip(clip: Clip | Loop): CompiledClip {
-  return getCachedValue(compiledClips, clip, () => buildCompiledClip(clip, 'isLoop' in clip));
+/** Resolves the defaults and the inherited values of `clip` for `rigs`. The result is memoized. */
+export function compileClip(clip: Clip | Loop, rigs = DEFAULT_RIGS): CompiledClip {
+  const clipsByRigs = getCachedValue(compiledClips, clip, () => new Map<string, CompiledClip>());
+  const rigsKey = rigs.sender.key + rigs.receiver.key;
+  return getCachedValue(clipsByRigs, rigsKey, () => buildCompiledClip(clip, rigs));
 }

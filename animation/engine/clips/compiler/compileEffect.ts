@@ -1,4 +1,4 @@
-import type { Effect, SpriteArt, SpriteLayer } from '../format/clip';
+import type { Effect, SpriteArt } from '../format/clip';
 import { targetWorld, type Target } from '../format/targets';
 import { locateTarget } from '../sampler/locateTarget';
 import type { Emitter, Motion } from '../sampler/motion';
@@ -9,7 +9,6 @@ import type { Timeline } from './compileActor';
 export interface Sprite {
   art: SpriteArt;
   size: number;
-  initialLayer: SpriteLayer;
 }
 
 const DEFAULT_LAYER = 'front';
@@ -27,9 +26,7 @@ const EFFECT_DEFAULTS = {
 export function getParticleSprites(effect: Effect): Sprite[] {
   const { count, size, particles } = { ...EFFECT_DEFAULTS[effect.type], ...effect };
   const arts = Array.from({ length: count }).flatMap(() => particles);
-  return arts
-    .slice(0, count)
-    .map(art => ({ art, size, initialLayer: effect.layer ?? DEFAULT_LAYER }));
+  return arts.slice(0, count).map(art => ({ art, size }));
 }
 
 function freezeTarget(target: Target, actors: Motion['actors'], timeMs: number): Target {

@@ -1,3 +1,4 @@
+import { HEAD_SCALE } from '../../rig/proportions';
 import type { Prop, PropTransition } from '../format/clip';
 import type { Timing } from '../format/timing';
 import { locateTarget } from '../sampler/locateTarget';
@@ -5,6 +6,7 @@ import type { Motion, PropMotion, PropValue, Segment } from '../sampler/motion';
 import { sampleActors } from '../sampler/sampleActors';
 import type { Timeline } from './compileActor';
 import type { Sprite } from './compileEffect';
+import { compilePart, listPartArts } from './compilePropParts';
 import { createSegment, getHoldEndMs } from './createSegment';
 
 const TRANSITION_MS: Record<PropTransition, number> = { pop: 180, fade: 180, cut: 1 };
@@ -35,8 +37,14 @@ function addReleasePoint(segment: Segment<PropValue>, from: PropValue, actors: M
   return { ...segment, value: { ...segment.value, releasePoint } };
 }
 
-export function getPropSprite({ art, size, keyframes }: Prop): Sprite {
-  return { art, size, initialLayer: keyframes[0].layer ?? DEFAULT_VALUE.layer };
+export function getPropSprites(prop: Prop): Sprite[] {
+  return listPartArts(prop).map(art => ({ art, size: prop.size }));
+}
+
+/** Returns the index of the prop that changes its target most often, or -1 if none travels. */
+export function findFocusPropIndex(props: Prop[]): number {
+  const moveCounts = props.map(({ keyframes }) => keyframes.filter(({ at }) => at).length - 1);
+  return moveCounts.indexOf(Math.max(1, ...moveCounts));
 }
 
 export function compileProp(prop: Prop, actors: Motion['actors'], timeline: Timeline): PropMotion {
@@ -66,6 +74,9 @@ export function compileProp(prop: Prop, actors: Motion['actors'], timeline: Time
       : createSegment(previous, { atMs: exitMs, ease: 'anticipate' }, hideProp(value, exit)),
   );
   return {
+    name: prop.name ?? null,
+    parts: (prop.parts ?? []).map(part => compilePart(part, size, timeline)),
+    fitScale: prop.worn ? HEAD_SCALE * actors[prop.worn.by].rig.faceWidth : 1,
     track: {
       initialValue: timeline.isLoop ? firstValue : hideProp(firstValue, entrance),
       segments,

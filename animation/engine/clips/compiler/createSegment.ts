@@ -1,5 +1,5 @@
 import type { Timing } from '../format/timing';
-import type { Segment } from '../sampler/motion';
+import type { Segment, Track } from '../sampler/motion';
 
 export function getHoldEndMs({ atMs, holdMs = 0 }: Timing): number {
   return atMs + holdMs;
@@ -18,4 +18,14 @@ export function createSegment<Value>(
   }
   const ease = timing.ease ?? (arc === 0 ? 'smooth' : 'linear');
   return { startMs: Math.max(earliestMs, atMs - moveMs), endMs: atMs, ease, arc, value };
+}
+
+export function createTrack<Value>(
+  initialValue: Value,
+  steps: { timing: Timing; value: Value }[],
+): Track<Value> {
+  const segments = steps.map(({ timing, value }, index) =>
+    createSegment(steps[index - 1]?.timing ?? { atMs: 0 }, timing, value),
+  );
+  return { initialValue, segments };
 }

@@ -1,5 +1,12 @@
 import type { ArmName, Pose } from '../../rig/pose';
-import type { ActorValue, LegName, LimbSolution, Motion, Segment, Track } from '../sampler/motion';
+import type {
+  ActorTrack,
+  ActorValue,
+  LegName,
+  LimbSolution,
+  Motion,
+  Segment,
+} from '../sampler/motion';
 import { sampleActors } from '../sampler/sampleActors';
 import type { Role } from '../world';
 
@@ -34,10 +41,10 @@ function freezeSegment(tracks: Tracks, role: Role, from: ActorValue, segment: Se
   return { ...segment, value: { ...segment.value, ...limbs } };
 }
 
-function freezeTrack(tracks: Tracks, role: Role): Track<ActorValue> {
+function freezeTrack(tracks: Tracks, role: Role): ActorTrack {
   const { initialValue, segments } = tracks[role];
   return {
-    initialValue,
+    ...tracks[role],
     segments: segments.map((segment, index) =>
       freezeSegment(tracks, role, segments[index - 1]?.value ?? initialValue, segment),
     ),

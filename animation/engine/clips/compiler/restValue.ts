@@ -18,6 +18,8 @@ function convertLeg({ hipDegrees, kneeDegrees }: LegPose): LimbValue {
 
 export const REST_VALUE: ActorValue = {
   expression: IDLE_POSE.expression,
+  lookAt: 'natural',
+  view: IDLE_POSE.view,
   facing: 'partner',
   travel: 'step',
   advance: 0,
@@ -28,7 +30,7 @@ export const REST_VALUE: ActorValue = {
   rootDegrees: IDLE_POSE.rootDegrees,
   torsoDegrees: IDLE_POSE.torsoDegrees,
   headDegrees: IDLE_POSE.headDegrees,
-  faceOffsetX: IDLE_POSE.faceOffsetX,
+  headTurn: IDLE_POSE.headTurn,
   faceOffsetY: IDLE_POSE.faceOffsetY,
   leadArm: convertArm(IDLE_POSE.leadArm),
   rearArm: convertArm(IDLE_POSE.rearArm),

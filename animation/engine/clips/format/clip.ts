@@ -1,6 +1,8 @@
 import type { Shape } from '../../shapes/shape';
 import type { Role } from '../world';
 import type { ActorKeyframe } from './actorKeyframe';
+import type { CameraKeyframe, HitStop, Shake, TimeOfDayKeyframe } from './camera';
+import type { SoundKeyframe } from './sounds';
 import type { Target } from './targets';
 import type { Timing } from './timing';
 
@@ -10,8 +12,11 @@ export type ImageAsset = number;
 /** An image, or shapes inside a 100 × 100 square that is centered on the origin. */
 export type SpriteArt = ImageAsset | Shape[];
 
-/** `held` is in front of both bodies and behind the hand of an arm whose layer is `front`. */
-export type SpriteLayer = 'behind' | 'held' | 'front';
+/**
+ * From back to front: `behind` both bodies, `between` them, `embraced` by arms whose layer is
+ * `front`, `held` behind only the hands of those arms and gripping hands, and in `front` of all.
+ */
+export type SpriteLayer = 'behind' | 'between' | 'embraced' | 'held' | 'front';
 
 /** A keyframe takes every value that it omits from the previous keyframe. */
 export interface PropKeyframe extends Timing {
@@ -26,11 +31,39 @@ export interface PropKeyframe extends Timing {
   contact?: Target;
 }
 
+/** Values are relative to the parent, and inherited from the previous keyframe. */
+export interface PartKeyframe extends Timing {
+  degrees?: number;
+  /** Moves the joint, in rig units. */
+  x?: number;
+  y?: number;
+  scaleX?: number;
+  scaleY?: number;
+  opacity?: number;
+}
+
+/** Drawn in the same square as its prop, so that at rest the parts form one picture. */
+export interface PropPart {
+  art: SpriteArt;
+  /** The point around which the part rotates and scales, in the units of `Prop.pivot`. */
+  joint?: { x: number; y: number };
+  /** Draws the part behind its parent. */
+  isBehind?: boolean;
+  /** How much the part trails the prop's travel: 1 for a hanging ear, and -1 for an upright one. */
+  swing?: number;
+  /** The part keeps the values of its last keyframe. A keyframe at 0 sets its initial values. */
+  keyframes?: PartKeyframe[];
+  parts?: PropPart[];
+}
+
 export type PropTransition = 'pop' | 'fade' | 'cut';
 
 /** A prop enters just before its first keyframe and exits just after its last. */
 export interface Prop {
   art: SpriteArt;
+  /** Lets an avatar `lookAt` the prop. */
+  name?: string;
+  parts?: PropPart[];
   /** The width and height in rig units. */
   size: number;
   /** The point that sits on the target, as an offset from the center in fractions of `size`. */
@@ -39,7 +72,7 @@ export interface Prop {
   contactArea?: { x: number; y: number; radius: number };
   /** Adds the rotation of the bone under the target, for a hat or a bat. */
   rotatesWithBone?: boolean;
-  /** Marks a prop that sits on a head. Religious headwear omits it unless it suits that headwear. */
+  /** Marks a prop that sits on a head, and scales it to that head. Religious headwear can omit it. */
   worn?: { by: Role; suitsReligiousHeadwear?: boolean };
   /** Keeps letters readable when the clip is mirrored. */
   hasText?: boolean;
@@ -83,19 +116,13 @@ export interface HapticKeyframe {
   type: HapticType;
 }
 
-export interface Shake {
-  atMs: number;
-  /** The amplitude in rig units. */
-  strength: number;
-}
-
 /** Both avatars are at rest at 0 and at `durationMs`, so neither time has a keyframe. */
 export interface Clip {
   durationMs: number;
   /** The moment that the tile and Reduce Motion show. */
   keyMs: number;
   sender: ActorKeyframe[];
-  /** Without keyframes the receiver stays in its mood. */
+  /** Without keyframes the receiver stays in its mood, and watches the sender or a moving prop. */
   receiver?: ActorKeyframe[];
   /** Which body is drawn in front from each time on. The sender is in front at first. */
   inFront?: { atMs: number; role: Role }[];
@@ -104,7 +131,13 @@ export interface Clip {
   shieldedProps?: Prop[];
   effects?: Effect[];
   haptics?: HapticKeyframe[];
+  sounds?: SoundKeyframe[];
+  /** The camera shows the whole scene at both ends. Reduce Motion omits it, as it does shakes. */
+  camera?: CameraKeyframe[];
   shakes?: Shake[];
+  hitStops?: HitStop[];
+  /** Fades to the place's own night or day. A place without a night darkens instead. */
+  timeOfDay?: TimeOfDayKeyframe[];
 }
 
 /** A loop has its first keyframes at 0 and returns to them at `durationMs`. */

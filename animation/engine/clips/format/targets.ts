@@ -1,6 +1,6 @@
+import type { AnchorName } from '../../rig/anchors';
 import type { Point } from '../../shapes/shape';
 import type { Role } from '../world';
-import type { AnchorName } from './anchors';
 
 /**
  * A point in the world, or an anchor on an avatar with an offset in rig units. A positive offset

@@ -1,24 +1,26 @@
 import type { Pose } from '../../rig/pose';
-import { attachBone, computeSkeleton, GROUND_Y } from '../../rig/rig';
+import { attachBone, computeSkeleton, GROUND_Y, type Rig } from '../../rig/rig';
 import { clampNumber } from './interpolation';
 
 /** The circles on which the body can rest. */
 const SUPPORTS = [
-  { bone: 'leadShin', x: 0, y: 40, radius: 14 },
-  { bone: 'rearShin', x: 0, y: 40, radius: 14 },
+  { bone: 'leadShin', x: 0, y: 48, radius: 14 },
+  { bone: 'rearShin', x: 0, y: 48, radius: 14 },
+  { bone: 'leadShin', x: 14, y: 50, radius: 8 },
+  { bone: 'rearShin', x: 14, y: 50, radius: 8 },
   { bone: 'leadShin', x: 0, y: 0, radius: 13 },
   { bone: 'rearShin', x: 0, y: 0, radius: 13 },
-  { bone: 'root', x: 0, y: -14, radius: 34 },
-  { bone: 'head', x: 0, y: -60, radius: 66 },
+  { bone: 'root', x: 0, y: -12, radius: 31 },
+  { bone: 'head', x: 0, y: -50, radius: 56 },
 ] as const;
 
 /** From this height on, the limbs no longer change the height of the hips. */
 const AIRBORNE_LIFT = 40;
 
 /** Returns the `rootOffsetY` that rests `pose` on the ground, or raises it by `lift`. */
-export function getRootOffsetY(pose: Pose, lift: number): number {
+export function getRootOffsetY(pose: Pose, rig: Rig, lift: number): number {
   'worklet';
-  const skeleton = computeSkeleton(pose);
+  const skeleton = computeSkeleton(pose, rig);
   let lowestY = -Infinity;
   for (const support of SUPPORTS) {
     lowestY = Math.max(lowestY, attachBone(skeleton[support.bone], support, 0).y + support.radius);

@@ -1,6 +1,7 @@
-import { attachBone, GROUND_Y, PIVOTS, type BoneTransform, type Skeleton } from '../../rig/rig';
+import type { AnchorName } from '../../rig/anchors';
+import { getHeadView } from '../../rig/pose';
+import { attachBone, GROUND_Y, ROOT_POSITION } from '../../rig/rig';
 import type { Point } from '../../shapes/shape';
-import { BONE_ANCHORS, type AnchorName } from '../format/anchors';
 import type { Target } from '../format/targets';
 import type { ByRole } from '../world';
 import type { ActorFrame } from './frame';
@@ -12,26 +13,31 @@ interface TargetLocation extends Point {
 
 function isLimbAnchor(name: AnchorName): boolean {
   'worklet';
-  return name === 'hands' || name === 'knee' || name.endsWith('Hand') || name.endsWith('Foot');
-}
-
-function locateLimbAnchor(skeleton: Skeleton, name: Exclude<AnchorName, 'ground'>): BoneTransform {
-  'worklet';
-  if (name !== 'hands') return attachBone(skeleton[BONE_ANCHORS[name].bone], BONE_ANCHORS[name], 0);
-  const { leadHand, rearHand, torso } = skeleton;
-  return { ...torso, x: (leadHand.x + rearHand.x) / 2, y: (leadHand.y + rearHand.y) / 2 };
+  return name === 'knee' || name.endsWith('Hand') || name.endsWith('Foot');
 }
 
 /** Returns rig coordinates. `offset` rotates with the head and the torso, but not with a limb. */
-export function locateAnchor(skeleton: Skeleton, name: AnchorName, offset: Point): TargetLocation {
+export function locateAnchor(
+  { skeleton, state }: ActorFrame,
+  name: AnchorName,
+  offset: Point,
+): TargetLocation {
   'worklet';
-  if (name === 'ground') return { x: PIVOTS.root.x + offset.x, y: GROUND_Y + offset.y, degrees: 0 };
-  if (name === 'hands' || isLimbAnchor(name)) {
-    const { x, y, degrees } = locateLimbAnchor(skeleton, name);
+  if (name === 'ground')
+    return { x: ROOT_POSITION.x + offset.x, y: GROUND_Y + offset.y, degrees: 0 };
+  if (name === 'hands') {
+    const { leadHand, rearHand, torso } = skeleton;
+    const x = (leadHand.x + rearHand.x) / 2 + offset.x;
+    return { x, y: (leadHand.y + rearHand.y) / 2 + offset.y, degrees: torso.degrees };
+  }
+  const { bone } = state.rig.anchors.front[name];
+  const view = bone === 'head' || bone === 'face' ? getHeadView(state.pose) : state.pose.view;
+  const anchor = state.rig.anchors[view][name];
+  if (isLimbAnchor(name)) {
+    const { x, y, degrees } = attachBone(skeleton[bone], anchor, 0);
     return { x: x + offset.x, y: y + offset.y, degrees };
   }
-  const anchor = BONE_ANCHORS[name];
-  return attachBone(skeleton[anchor.bone], { x: anchor.x + offset.x, y: anchor.y + offset.y }, 0);
+  return attachBone(skeleton[bone], { x: anchor.x + offset.x, y: anchor.y + offset.y }, 0);
 }
 
 /** Returns world coordinates. */
@@ -39,7 +45,7 @@ export function locateTarget(target: Target, actors: ByRole<ActorFrame>): Target
   'worklet';
   if (target.owner === 'world') return { x: target.x, y: target.y, degrees: 0 };
   const actor = actors[target.owner];
-  const location = locateAnchor(actor.skeleton, target.anchor, target);
+  const location = locateAnchor(actor, target.anchor, target);
   const { x, y } = convertRigToWorld(actor, location);
   return { x, y, degrees: location.degrees * Math.sign(actor.scaleX) };
 }

@@ -6,11 +6,11 @@ import { getTurnWidth } from './sampleBody';
 function mixArms(from: ArmPose, to: ArmPose, weight: number): ArmPose {
   'worklet';
   return {
+    ...(weight < 0.5 ? from : to),
     shoulderDegrees: mixNumbers(from.shoulderDegrees, to.shoulderDegrees, weight),
     elbowDegrees: mixNumbers(from.elbowDegrees, to.elbowDegrees, weight),
     wristDegrees: mixNumbers(from.wristDegrees ?? 0, to.wristDegrees ?? 0, weight),
     lengthScale: mixNumbers(from.lengthScale ?? 1, to.lengthScale ?? 1, weight),
-    handShape: (weight < 0.5 ? from : to).handShape,
   };
 }
 
@@ -25,14 +25,16 @@ function mixLegs(from: LegPose, to: LegPose, weight: number): LegPose {
 function mixPoses(from: Pose, to: Pose, weight: number): Pose {
   'worklet';
   return {
-    expression: (weight < 0.5 ? from : to).expression,
+    ...(weight < 0.5 ? from : to),
     rootOffsetX: mixNumbers(from.rootOffsetX, to.rootOffsetX, weight),
     rootOffsetY: mixNumbers(from.rootOffsetY, to.rootOffsetY, weight),
     rootDegrees: mixNumbers(from.rootDegrees, to.rootDegrees, weight),
     torsoDegrees: mixNumbers(from.torsoDegrees, to.torsoDegrees, weight),
     headDegrees: mixNumbers(from.headDegrees, to.headDegrees, weight),
-    faceOffsetX: mixNumbers(from.faceOffsetX, to.faceOffsetX, weight),
+    headTurn: mixNumbers(from.headTurn, to.headTurn, weight),
     faceOffsetY: mixNumbers(from.faceOffsetY, to.faceOffsetY, weight),
+    hairDegrees: mixNumbers(from.hairDegrees, to.hairDegrees, weight),
+    skirtDegrees: mixNumbers(from.skirtDegrees, to.skirtDegrees, weight),
     leadArm: mixArms(from.leadArm, to.leadArm, weight),
     rearArm: mixArms(from.rearArm, to.rearArm, weight),
     leadLeg: mixLegs(from.leadLeg, to.leadLeg, weight),
@@ -44,6 +46,7 @@ export function mixActorStates(from: ActorState, to: ActorState, weight: number)
   'worklet';
   return {
     ...(weight < 0.5 ? from : to),
+    rig: to.rig,
     pose: mixPoses(from.pose, to.pose, weight),
     advance: mixNumbers(from.advance, to.advance, weight),
     turn: getTurnWidth(mixNumbers(from.turn, to.turn, weight)),

@@ -1,7 +1,9 @@
-import type { Expression, HandShape } from '../../rig/pose';
+import type { ArmLayer, BodyView, Expression, HandShape } from '../../rig/pose';
+import type { Rig } from '../../rig/rig';
 import type { Point } from '../../shapes/shape';
-import type { ArmLayer, Bend } from '../format/actorKeyframe';
-import type { Effect, Shake, SpriteLayer } from '../format/clip';
+import type { Bend } from '../format/actorKeyframe';
+import type { HitStop, Shake } from '../format/camera';
+import type { Effect, SpriteLayer } from '../format/clip';
 import type { Target } from '../format/targets';
 import type { EasingName } from '../format/timing';
 import type { ByRole, Role } from '../world';
@@ -47,8 +49,12 @@ export interface ArmValue extends LimbValue {
   layer: ArmLayer;
 }
 
+export type LookValue = 'natural' | 'viewer' | Target | { prop: string };
+
 export interface ActorValue {
   expression: Expression;
+  lookAt: LookValue;
+  view: BodyView;
   facing: 'partner' | 'away';
   travel: 'step' | 'slide';
   advance: number;
@@ -59,12 +65,18 @@ export interface ActorValue {
   rootDegrees: number;
   torsoDegrees: number;
   headDegrees: number;
-  faceOffsetX: number;
+  headTurn: number;
   faceOffsetY: number;
   leadArm: ArmValue;
   rearArm: ArmValue;
   leadLeg: LimbValue;
   rearLeg: LimbValue;
+}
+
+export interface ActorTrack extends Track<ActorValue> {
+  rig: Rig;
+  durationMs: number;
+  isLoop: boolean;
 }
 
 export type LegName = 'leadLeg' | 'rearLeg';
@@ -81,8 +93,28 @@ export interface PropValue {
   layer: SpriteLayer;
 }
 
+export interface PartValue extends Point {
+  degrees: number;
+  scaleX: number;
+  scaleY: number;
+  opacity: number;
+}
+
+export interface PartMotion {
+  track: Track<PartValue>;
+  /** In rig units. */
+  joint: Point;
+  isBehind: boolean;
+  swing: number;
+  parts: PartMotion[];
+}
+
 export interface PropMotion {
+  name: string | null;
   track: Track<PropValue>;
+  parts: PartMotion[];
+  /** Fits a worn prop to its wearer's head. */
+  fitScale: number;
   /** In rig units. */
   pivot: Point;
   rotatesWithBone: boolean;
@@ -104,14 +136,30 @@ export interface Emitter {
   layer: SpriteLayer;
 }
 
+/** The point is the center of the picture in the world. */
+export interface CameraValue extends Point {
+  zoom: number;
+}
+
+/** How much the place's night and day replace the chat's own setting, each from 0 to 1. */
+export interface Daylight {
+  night: number;
+  day: number;
+}
+
 /** Everything that the sampler reads. It is plain data, because it is copied to the UI thread. */
 export interface Motion {
   durationMs: number;
   keyMs: number;
   hasReceiver: boolean;
-  actors: ByRole<Track<ActorValue>>;
+  actors: ByRole<ActorTrack>;
   inFront: { atMs: number; role: Role }[];
   props: PropMotion[];
   emitters: Emitter[];
+  /** The index in `props` of the prop that a bystander watches, or -1. */
+  focusPropIndex: number;
+  camera: Track<CameraValue>;
   shakes: Shake[];
+  hitStops: HitStop[];
+  daylight: Track<Daylight>;
 }

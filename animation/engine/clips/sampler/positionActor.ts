@@ -1,4 +1,4 @@
-import { computeSkeleton, GROUND_Y, PIVOTS } from '../../rig/rig';
+import { computeSkeleton, GROUND_Y, ROOT_POSITION } from '../../rig/rig';
 import type { Point } from '../../shapes/shape';
 import { REST_DISTANCE, type Direction } from '../world';
 import type { ActorFrame, ActorState } from './frame';
@@ -10,7 +10,7 @@ export function positionActor(state: ActorState, direction: Direction): ActorFra
   'worklet';
   return {
     state,
-    skeleton: computeSkeleton(state.pose),
+    skeleton: computeSkeleton(state.pose, state.rig),
     x: direction * (state.advance - REST_DISTANCE),
     scaleX: direction * state.turn * state.scale * (1 + state.squash * WIDTH_GAIN_PER_SQUASH),
     scaleY: state.scale * (1 - state.squash),
@@ -20,7 +20,7 @@ export function positionActor(state: ActorState, direction: Direction): ActorFra
 export function convertRigToWorld(actor: ActorFrame, point: Point): Point {
   'worklet';
   return {
-    x: actor.x + (point.x - PIVOTS.root.x) * actor.scaleX,
+    x: actor.x + (point.x - ROOT_POSITION.x) * actor.scaleX,
     y: (point.y - GROUND_Y) * actor.scaleY,
   };
 }
@@ -28,7 +28,7 @@ export function convertRigToWorld(actor: ActorFrame, point: Point): Point {
 export function convertWorldToRig(actor: ActorFrame, point: Point): Point {
   'worklet';
   return {
-    x: PIVOTS.root.x + (point.x - actor.x) / actor.scaleX,
+    x: ROOT_POSITION.x + (point.x - actor.x) / actor.scaleX,
     y: GROUND_Y + point.y / actor.scaleY,
   };
 }

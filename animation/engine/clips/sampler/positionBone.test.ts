@@ -1,4 +1,5 @@
-import { attachBone, PIVOTS } from '../../rig/rig';
+import { BONE_LENGTHS } from '../../rig/proportions';
+import { attachBone } from '../../rig/rig';
 import { targetWorld } from '../format/targets';
 import { sampleTestClip } from '../testing/sampleTestClip';
 import { positionBone } from './positionBone';
@@ -18,7 +19,11 @@ it.each([1, -1])(
     const upperArm = positionBone(actor, 'leadUpperArm');
     const forearm = positionBone(actor, 'leadForearm');
 
-    const elbow = attachBone({ ...upperArm, lengthScale: upperArm.scaleY }, PIVOTS.forearm, 0);
+    const elbow = attachBone(
+      { ...upperArm, lengthScale: upperArm.scaleY },
+      { x: 0, y: BONE_LENGTHS.upperArm },
+      0,
+    );
     expect(Math.hypot(elbow.x - forearm.x, elbow.y - forearm.y)).toBeCloseTo(0);
   },
 );

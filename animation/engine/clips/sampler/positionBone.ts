@@ -27,7 +27,7 @@ export function positionBone(actor: ActorFrame, boneName: BoneName): BonePlaceme
     x,
     y,
     degrees: Math.atan2(-axisX, axisY) / RADIANS_PER_DEGREE,
-    scaleX: (actor.scaleX * actor.scaleY) / axisLength,
+    scaleX: (actor.scaleX * actor.scaleY * (bone.widthScale ?? 1)) / axisLength,
     scaleY: axisLength * bone.lengthScale,
   };
 }

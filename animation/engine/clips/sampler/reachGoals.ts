@@ -23,8 +23,8 @@ function resolveLimb(
   const actor = actors[role];
   const chain =
     name === 'leadArm' || name === 'rearArm'
-      ? getArmChain(actor.skeleton, name, value[name])
-      : getLegChain(actor.skeleton, name);
+      ? getArmChain(actor, name, value[name])
+      : getLegChain(actor, name);
   return solveLimb(chain, convertWorldToRig(actor, locateTarget(goal.target, actors)), goal.bend);
 }
 

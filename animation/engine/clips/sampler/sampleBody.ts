@@ -2,7 +2,8 @@ import type { ArmName, ArmPose, LegPose, Pose } from '../../rig/pose';
 import type { ActorState } from './frame';
 import { getRootOffsetY } from './grounding';
 import { clampNumber, mixNumbers } from './interpolation';
-import type { ActorValue, LegName } from './motion';
+import type { ActorTrack, ActorValue, LegName } from './motion';
+import { sampleSway } from './secondaryMotion';
 import type { TrackPosition } from './seekTrack';
 import { addSteps } from './stepping';
 
@@ -33,6 +34,7 @@ function sampleArm(position: TrackPosition<ActorValue>, name: ArmName): ArmPose 
     wristDegrees: mixNumbers(from[name].wristDegrees, to[name].wristDegrees, weight),
     lengthScale: 1,
     handShape: nearest[name].handShape,
+    layer: nearest[name].layer,
   };
 }
 
@@ -45,17 +47,25 @@ function sampleLeg({ from, to, weight }: TrackPosition<ActorValue>, name: LegNam
 }
 
 /** Returns the state of an avatar before its limbs reach for their goals. */
-export function sampleBody(position: TrackPosition<ActorValue>): ActorState {
+export function sampleBody(
+  track: ActorTrack,
+  position: TrackPosition<ActorValue>,
+  timeMs: number,
+): ActorState {
   'worklet';
   const { from, to, nearest, weight } = position;
+  const turn = sampleTurn(position);
   const pose: Pose = {
+    ...sampleSway(track, timeMs, turn),
     expression: nearest.expression,
+    gaze: 'natural',
+    view: nearest.view,
     rootOffsetX: 0,
     rootOffsetY: 0,
     rootDegrees: mixNumbers(from.rootDegrees, to.rootDegrees, weight),
     torsoDegrees: mixNumbers(from.torsoDegrees, to.torsoDegrees, weight),
     headDegrees: mixNumbers(from.headDegrees, to.headDegrees, weight),
-    faceOffsetX: mixNumbers(from.faceOffsetX, to.faceOffsetX, weight),
+    headTurn: mixNumbers(from.headTurn, to.headTurn, weight),
     faceOffsetY: mixNumbers(from.faceOffsetY, to.faceOffsetY, weight),
     leadArm: sampleArm(position, 'leadArm'),
     rearArm: sampleArm(position, 'rearArm'),
@@ -64,15 +74,14 @@ export function sampleBody(position: TrackPosition<ActorValue>): ActorState {
   };
   addSteps(pose, position);
   const lift = mixNumbers(from.lift, to.lift, weight) + position.arcOffset;
-  pose.rootOffsetY = getRootOffsetY(pose, lift);
+  pose.rootOffsetY = getRootOffsetY(pose, track.rig, lift);
   return {
+    rig: track.rig,
     pose,
     advance: mixNumbers(from.advance, to.advance, weight),
-    turn: sampleTurn(position),
+    turn,
     squash: mixNumbers(from.squash, to.squash, weight),
     scale: Math.max(MIN_SCALE, mixNumbers(from.scale, to.scale, weight)),
     opacity: clampNumber(mixNumbers(from.opacity, to.opacity, weight), 0, 1),
-    leadArmLayer: nearest.leadArm.layer,
-    rearArmLayer: nearest.rearArm.layer,
   };
 }

@@ -9,11 +9,11 @@ const STEP_LENGTH = 42;
 const MIN_STEP_MS = 130;
 const HIP_SWING_DEGREES = 27;
 const KNEE_LIFT_DEGREES = 52;
-const ARM_SWING_DEGREES = 13;
+const ARM_SWING_DEGREES = 18;
 const LEAN_DEGREES = 4;
 
-/** The hips face the viewer, so a full inward swing would cross the legs. */
-const INWARD_SWING_FRACTION = 0.5;
+/** The hips are partly turned to the viewer, so a full inward swing would look cross-legged. */
+const INWARD_SWING_FRACTION = 0.8;
 
 function isWalking({ from, to, arcOffset }: TrackPosition<ActorValue>): boolean {
   'worklet';

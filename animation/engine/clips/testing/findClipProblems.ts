@@ -1,9 +1,11 @@
+import type { Rig } from '../../rig/rig';
 import { locateExtremities } from '../../stills/measureStill';
 import { compileClip } from '../compiler/compileClip';
+import { MAX_ZOOM } from '../format/camera';
 import type { Clip, Loop } from '../format/clip';
 import type { Motion } from '../sampler/motion';
-import { sampleClip } from '../sampler/sampleClip';
-import { WORLD_BOUNDS } from '../world';
+import { sampleActors } from '../sampler/sampleActors';
+import { WORLD_BOUNDS, type ByRole } from '../world';
 import { findMissedContacts } from './findMissedContacts';
 import { findMissedPropContacts } from './findMissedPropContacts';
 
@@ -15,9 +17,9 @@ const SAMPLE_INTERVAL_MS = 40;
 function findWorldOverflow(motion: Motion): string[] {
   let worst = { overflow: 0, description: '' };
   for (let timeMs = 0; timeMs <= motion.durationMs; timeMs += SAMPLE_INTERVAL_MS) {
-    const frame = sampleClip(motion, timeMs, 1);
+    const actors = sampleActors(motion.actors, timeMs);
     for (const owner of ['sender', 'receiver'] as const) {
-      for (const { anchor, x, y, radius } of locateExtremities(frame, owner)) {
+      for (const { anchor, x, y, radius } of locateExtremities(actors, owner)) {
         const overflow = Math.round(
           radius + Math.max(Math.abs(x) + WORLD_BOUNDS.x, WORLD_BOUNDS.y - y),
         );
@@ -42,16 +44,35 @@ function findAbruptEnding(clip: Clip): string[] {
     : [];
 }
 
+function findUnknownLookTargets({ actors, props }: Motion): string[] {
+  const names = [...actors.sender.segments, ...actors.receiver.segments].flatMap(
+    ({ value: { lookAt } }) => (typeof lookAt === 'object' && 'prop' in lookAt ? lookAt.prop : []),
+  );
+  return [...new Set(names)]
+    .filter(name => !props.some(prop => prop.name === name))
+    .map(name => `lookAt names the prop ${name}, which the clip does not have`);
+}
+
+function findExcessiveZooms({ camera = [] }: Clip): string[] {
+  return camera
+    .filter(({ zoom }) => zoom > MAX_ZOOM)
+    .map(({ zoom, atMs }) => `the zoom of ${zoom} at ${atMs} ms exceeds ${MAX_ZOOM}`);
+}
+
 /** Returns one sentence for each rule of the clip format that `clip` breaks. */
-export function findClipProblems(clip: Clip | Loop): string[] {
-  const { motion, sprites } = compileClip(clip);
+export function findClipProblems(clip: Clip | Loop, rigs?: ByRole<Rig>): string[] {
+  const { motion, sprites } = compileClip(clip, rigs);
   const isLoop = 'isLoop' in clip;
   const maxSprites = isLoop ? MAX_LOOP_SPRITES : MAX_CLIP_SPRITES;
   return [
     ...findMissedContacts(motion),
-    ...findMissedPropContacts(clip),
-    ...(isLoop ? [] : findMissedPropContacts({ ...clip, props: clip.shieldedProps })),
+    ...findMissedPropContacts(clip, rigs),
+    ...(!isLoop && clip.shieldedProps
+      ? findMissedPropContacts({ ...clip, props: clip.shieldedProps }, rigs)
+      : []),
     ...findWorldOverflow(motion),
+    ...findUnknownLookTargets(motion),
+    ...findExcessiveZooms(clip),
     ...(isLoop ? [] : findAbruptEnding(clip)),
     ...(sprites.length > maxSprites
       ? [`${sprites.length} props and particles exceed ${maxSprites}`]

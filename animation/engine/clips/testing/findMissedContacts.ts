@@ -1,7 +1,7 @@
+import { FOOT_DISTANCE } from '../../rig/anchors';
 import type { ArmName } from '../../rig/pose';
 import { attachBone } from '../../rig/rig';
 import type { Point } from '../../shapes/shape';
-import { BONE_ANCHORS } from '../format/anchors';
 import type { Target } from '../format/targets';
 import type { ActorFrame } from '../sampler/frame';
 import { getTipLength } from '../sampler/limbChains';
@@ -9,7 +9,7 @@ import { locateTarget } from '../sampler/locateTarget';
 import type { LegName, Motion } from '../sampler/motion';
 import { convertRigToWorld } from '../sampler/positionActor';
 import { LIMB_NAMES } from '../sampler/reachGoals';
-import { sampleClip } from '../sampler/sampleClip';
+import { sampleActors } from '../sampler/sampleActors';
 import { seekTrack } from '../sampler/seekTrack';
 import type { Role } from '../world';
 
@@ -27,12 +27,12 @@ export function describeTarget(target: Target): string {
 
 function locateLimbTip(actor: ActorFrame, limb: ArmName | LegName): Point {
   const isArm = limb === 'leadArm' || limb === 'rearArm';
-  const y = isArm ? getTipLength(actor.state.pose[limb].handShape) : BONE_ANCHORS.leadFoot.y;
+  const y = isArm ? getTipLength(actor.state.pose[limb].handShape) : FOOT_DISTANCE;
   return convertRigToWorld(actor, attachBone(actor.skeleton[END_BONES[limb]], { x: 0, y }, 0));
 }
 
 function findMissesAt(motion: Motion, role: Role, timeMs: number): string[] {
-  const { actors } = sampleClip(motion, timeMs, 1);
+  const actors = sampleActors(motion.actors, timeMs);
   const value = seekTrack(motion.actors[role], timeMs).nearest;
   return LIMB_NAMES.flatMap(limb => {
     const { goal } = value[limb];

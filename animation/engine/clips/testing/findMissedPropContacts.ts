@@ -1,9 +1,11 @@
-import { attachBone } from '../../rig/rig';
+import { attachBone, type Rig } from '../../rig/rig';
 import { compileClip } from '../compiler/compileClip';
 import type { Clip, Prop } from '../format/clip';
 import type { SpriteFrame } from '../sampler/frame';
 import { locateTarget } from '../sampler/locateTarget';
-import { sampleClip } from '../sampler/sampleClip';
+import { sampleActors } from '../sampler/sampleActors';
+import { samplePropBody } from '../sampler/sampleProp';
+import type { ByRole } from '../world';
 import { describeTarget, MAX_CONTACT_DISTANCE } from './findMissedContacts';
 
 /** A round image that fills its square. */
@@ -19,13 +21,14 @@ function locateContactArea({ size, contactArea = DEFAULT_CONTACT_AREA }: Prop, f
 }
 
 /** Checks the `contact` of each prop keyframe at the time of that keyframe. */
-export function findMissedPropContacts(clip: Clip): string[] {
-  const { motion } = compileClip(clip);
+export function findMissedPropContacts(clip: Clip, rigs?: ByRole<Rig>): string[] {
+  const { motion } = compileClip(clip, rigs);
   return (clip.props ?? []).flatMap((prop, index) =>
     prop.keyframes.flatMap(({ atMs, contact }) => {
       if (!contact) return [];
-      const { actors, sprites } = sampleClip(motion, atMs, 1);
-      const frame = sprites[index];
+      const actors = sampleActors(motion.actors, atMs);
+      const propMotion = motion.props[index];
+      const frame = propMotion && samplePropBody(propMotion, actors, atMs);
       if (!frame?.opacity) return `prop ${index} is invisible at its contact at ${atMs} ms`;
 
       const area = locateContactArea(prop, frame);

@@ -22,8 +22,8 @@ const BACKGROUND: Gradient = {
 };
 
 // A framing is the vertical range of the rig canvas that fills the preview.
-const FACE_FRAMING = { y: -10, height: 224 };
-const HEAD_FRAMING = { y: -46, height: 280 };
+const FACE_FRAMING = { y: -8, height: 196 };
+const HEAD_FRAMING = { y: -40, height: 244 };
 const BODY_FRAMING = { y: -40, height: 410 };
 const FRAMINGS_BY_SLOT = {
   skin: BODY_FRAMING,

@@ -1,9 +1,11 @@
 import { getMoodLoop, TYPING_LOOP } from '@poppet/animation/content/idle/idleLoops';
+import type { SceneSide } from '@poppet/animation/content/playback/playbackRequest';
 import {
   createScenePlayer,
   type ScenePlayer,
 } from '@poppet/animation/content/playback/scenePlayer';
 import type { HapticType } from '@poppet/animation/engine/clips/format/clip';
+import type { SoundName } from '@poppet/animation/engine/clips/format/sounds';
 import type { Avatar } from '@poppet/core';
 import { memo, useSyncExternalStore, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,6 +18,7 @@ import { SpeechBubble } from './live/SpeechBubble';
 import { DIRECTIONS, useOrientedClip } from './live/useOrientedClip';
 import { useSceneRuntime } from './live/useSceneRuntime';
 import { WorldOrigin } from './live/WorldOrigin';
+import { DaylightOverlay } from './places/DaylightOverlay';
 import { PlaceBackdrop } from './places/PlaceBackdrop';
 import { computeSceneLayout, getSceneHeight } from './sceneLayout';
 import { usePlaybackFeedback } from './usePlaybackFeedback';
@@ -39,7 +42,7 @@ interface SceneProps {
   isNight: boolean;
   partner: SceneMember;
   user: SceneMember;
-  /** False stops all motion, haptics and announcements. */
+  /** False stops all motion, haptics, sounds and announcements. */
   isActive: boolean;
   /** The sentence of the current request replaces this label. */
   accessibilityLabel: string;
@@ -47,7 +50,10 @@ interface SceneProps {
   isPartnerTyping?: boolean;
   /** From 0 to 1, shrinks the scene to a strip that shows both faces. */
   collapseProgress?: DerivedValue<number>;
+  /** The avatar on `side` moves its mouth with `loudness`, from 0 to 1. */
+  voice?: { side: SceneSide; loudness: DerivedValue<number> } | null;
   onHaptic?: (type: HapticType) => void;
+  onSound?: (name: SoundName) => void;
   /** Receives a view that react-native-view-shot can capture. */
   ref?: Ref<View>;
 }
@@ -64,19 +70,32 @@ export const Scene = memo(function Scene({
   player = IDLE_PLAYER,
   isPartnerTyping = false,
   collapseProgress,
+  voice,
   onHaptic,
+  onSound,
   ref,
 }: SceneProps) {
   const { playback, speech } = useSyncExternalStore(player.subscribe, player.getState);
   const clip = useOrientedClip(playback, partner.avatar, user.avatar);
   const layout = computeSceneLayout(width, height);
   const runtime = useSceneRuntime(clip, layout.scale, isActive);
-  usePlaybackFeedback(isActive ? playback : null, onHaptic);
+  usePlaybackFeedback(isActive ? playback : null, onHaptic, onSound);
 
   const members = {
     partner: { ...partner, isTyping: isPartnerTyping },
     user: { ...user, isTyping: false },
   };
+  const bubbles = SIDES.map(side => (
+    <SpeechBubble
+      key={side}
+      side={side}
+      speech={speech[side]}
+      isTyping={members[side].isTyping}
+      clock={runtime.clock}
+      layout={layout}
+      collapseProgress={collapseProgress}
+    />
+  ));
   return (
     <View
       ref={ref}
@@ -86,7 +105,12 @@ export const Scene = memo(function Scene({
       role="img"
       aria-label={playback?.request.sentence || accessibilityLabel}
     >
-      <SceneViewport runtime={runtime} layout={layout} collapseProgress={collapseProgress}>
+      <SceneViewport
+        runtime={runtime}
+        layout={layout}
+        collapseProgress={collapseProgress}
+        overlay={bubbles}
+      >
         <View style={[styles.place, layout.place]} testID="scene-place">
           <PlaceBackdrop
             placeId={placeId}
@@ -94,6 +118,9 @@ export const Scene = memo(function Scene({
             width={layout.place.width}
             clock={runtime.clock}
           />
+          {playback?.clip.timeOfDay && (
+            <DaylightOverlay runtime={runtime} placeId={placeId} isNight={isNight} />
+          )}
         </View>
         <WorldOrigin x={width / 2} y={layout.groundY}>
           {SIDES.map(side => (
@@ -105,21 +132,11 @@ export const Scene = memo(function Scene({
               loop={members[side].isTyping ? TYPING_LOOP : getMoodLoop(members[side].moodId)}
               direction={DIRECTIONS[side]}
               maxSvgViews={MAX_SVG_VIEWS_PER_AVATAR}
+              loudness={voice?.side === side ? voice.loudness : null}
             />
           ))}
           {clip && <ClipSprites key={playback?.sequenceNumber} runtime={runtime} clip={clip} />}
         </WorldOrigin>
-        {SIDES.map(side => (
-          <SpeechBubble
-            key={side}
-            side={side}
-            speech={speech[side]}
-            isTyping={members[side].isTyping}
-            clock={runtime.clock}
-            layout={layout}
-            collapseProgress={collapseProgress}
-          />
-        ))}
       </SceneViewport>
     </View>
   );

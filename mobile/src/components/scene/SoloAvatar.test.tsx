@@ -22,11 +22,10 @@ it('shows the held image instead of the sprites of the mood', () => {
   expect(listSpriteArt()).toEqual([42]);
 });
 
-it('shows the particles of a reaction from its second frame', async () => {
+it('shows the particles of a reaction when it starts', () => {
   const soloAvatar = renderSoloAvatar();
 
   act(() => soloAvatar.playReaction('cheer'));
-  await act(() => jest.advanceTimersByTimeAsync(17));
 
   expect(listSpriteArt()).toHaveLength(10);
 });

@@ -1,3 +1,4 @@
+import { getFigure } from '@poppet/animation/content/closet/getFigure';
 import { FIGURE_BOUNDS } from '@poppet/animation/content/closet/stillDrawings';
 import { createHoldingLoop, getMoodLoop } from '@poppet/animation/content/idle/idleLoops';
 import { REACTIONS, type ReactionName } from '@poppet/animation/content/idle/reactions';
@@ -49,10 +50,14 @@ export const SoloAvatar = memo(function SoloAvatar({
     [heldImage, moodId],
   );
 
+  const { rig } = getFigure(avatar);
   useImperativeHandle(
     ref,
-    () => ({ playReaction: name => setClip({ ...compileClip(REACTIONS[name]), direction }) }),
-    [direction],
+    () => ({
+      playReaction: name =>
+        setClip({ ...compileClip(REACTIONS[name], { sender: rig, receiver: rig }), direction }),
+    }),
+    [direction, rig],
   );
 
   useEffect(() => {

@@ -1,3 +1,5 @@
+import type { CameraFrame } from '@poppet/animation/engine/clips/sampler/frame';
+import { getVisibleBounds } from '@poppet/animation/engine/clips/sampler/sampleCamera';
 import { WORLD_BOUNDS } from '@poppet/animation/engine/clips/world';
 import { PLACE_BOUNDS } from '@poppet/animation/engine/places/placeArt';
 
@@ -10,7 +12,7 @@ const GROUND_FRACTION = -WORLD_BOUNDS.y / WORLD_BOUNDS.height;
 const MIN_VISIBLE_WORLD_WIDTH = 550;
 
 /** Heights above the ground in rig units. */
-const FACE_HEIGHT = 248;
+const FACE_HEIGHT = 256;
 const HAIR_HEIGHT = 346;
 
 /** All positions are in points from the top left corner of the scene. */
@@ -44,5 +46,22 @@ export function computeSceneLayout(width: number, height: number): SceneLayout {
     groundY,
     hairY: groundY - HAIR_HEIGHT * scale,
     collapseOffset: groundY - FACE_HEIGHT * scale - COLLAPSED_SCENE_HEIGHT / 2,
+  };
+}
+
+/** Returns the translation in points, and the zoom around its center, that `camera` gives the scene. */
+export function getCameraTransform(camera: CameraFrame | undefined, layout: SceneLayout) {
+  'worklet';
+  if (!camera) return { x: 0, y: 0, zoom: 1 };
+  const { scale, groundY } = layout;
+  const width = layout.width / scale;
+  const height = layout.height / scale;
+  const scene = { x: -width / 2, y: -groundY / scale, width, height };
+  const visible = getVisibleBounds(camera, scene);
+  const zoom = width / visible.width;
+  return {
+    x: -(visible.x + visible.width / 2) * scale * zoom,
+    y: (scene.y + height / 2 - visible.y - visible.height / 2) * scale * zoom,
+    zoom,
   };
 }

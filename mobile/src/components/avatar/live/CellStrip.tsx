@@ -1,27 +1,49 @@
+import { getBoundsStyle } from '@poppet/animation/engine/rig/layerLayout';
+import type { Bounds, Point } from '@poppet/animation/engine/shapes/shape';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  type DerivedValue,
+} from 'react-native-reanimated';
+
+export type CellBox = ReturnType<typeof getBoundsStyle>;
+
+/** Layout snaps to pixels and a transform does not, so a fractional size would shift the cells. */
+export function getCellBox(bounds: Bounds, scale: number): CellBox {
+  const box = getBoundsStyle(bounds, scale);
+  return {
+    ...box,
+    width: PixelRatio.roundToNearestPixel(box.width),
+    height: PixelRatio.roundToNearestPixel(box.height),
+  };
+}
 
 interface CellStripProps {
-  cellIndex: DerivedValue<number>;
-  /** In points. */
-  cellWidth: number;
+  /** The position and the size of the visible cell in its parent. */
+  box: CellBox;
+  /** The point of the grid that is at the corner of `box`, in points. */
+  offset: DerivedValue<Point>;
   /** The cells, side by side. */
   children: ReactNode;
 }
 
-/** Shows one cell of a row, so that a drawing changes on the UI thread without a React commit. */
-export function CellStrip({ cellIndex, cellWidth, children }: CellStripProps) {
+/** Shows one cell of a grid, so that a drawing changes on the UI thread without a React commit. */
+export function CellStrip({ box, offset, children }: CellStripProps) {
+  // A number that stays equal updates no view, unlike a new object.
+  const x = useDerivedValue(() => offset.get().x);
+  const y = useDerivedValue(() => offset.get().y);
   const offsetStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: -cellIndex.get() * cellWidth }],
+    transform: [{ translateX: -x.get() }, { translateY: -y.get() }],
   }));
   return (
-    <View style={styles.viewport}>
+    <View style={[box, styles.viewport]}>
       <Animated.View style={[StyleSheet.absoluteFill, offsetStyle]}>{children}</Animated.View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  viewport: { flex: 1, overflow: 'hidden' },
+  viewport: { overflow: 'hidden' },
 });

@@ -1,44 +1,35 @@
-import type { AvatarLayer } from '@poppet/animation/engine/rig/avatarLayer';
-import { getFaceCellIndex, type FaceVariant } from '@poppet/animation/engine/rig/faceCells';
+import { getFaceCell, getFaceKey, type FaceVariant } from '@poppet/animation/engine/rig/faceCells';
 import { FACE_BOUNDS } from '@poppet/animation/engine/rig/layerBounds';
 import { renderSvgDataUri } from '@poppet/animation/engine/shapes/renderSvg';
-import { memo, useEffect, useMemo } from 'react';
+import type { Shape } from '@poppet/animation/engine/shapes/shape';
+import { memo, useEffect } from 'react';
 import { DrawingImage } from '../DrawingImage';
 
 interface FaceCellProps extends FaceVariant {
-  layers: AvatarLayer[];
+  draw: (variant: FaceVariant) => Shape[];
   /** In points. */
-  cellWidth: number;
-  onLoadedChange: (cellIndex: number, isLoaded: boolean) => void;
+  width: number;
+  height: number;
+  onLoadedChange: (faceKey: string, isLoaded: boolean) => void;
 }
 
 export const FaceCell = memo(function FaceCell({
-  layers,
-  expression,
-  isBlinking,
-  cellWidth,
+  draw,
+  width,
+  height,
   onLoadedChange,
+  ...variant
 }: FaceCellProps) {
-  const cellIndex = getFaceCellIndex(expression, isBlinking);
-  const uri = useMemo(() => {
-    const shapes = layers.flatMap(layer =>
-      layer.kind === 'face' || (layer.kind === 'blink' && isBlinking) ? layer.draw(expression) : [],
-    );
-    return renderSvgDataUri(shapes, FACE_BOUNDS);
-  }, [layers, expression, isBlinking]);
+  const faceKey = getFaceKey(variant);
+  const { column, row } = getFaceCell(variant);
 
-  useEffect(() => () => onLoadedChange(cellIndex, false), [cellIndex, onLoadedChange]);
+  useEffect(() => () => onLoadedChange(faceKey, false), [faceKey, onLoadedChange]);
 
   return (
     <DrawingImage
-      source={uri}
-      style={{
-        position: 'absolute',
-        left: cellIndex * cellWidth,
-        width: cellWidth,
-        height: '100%',
-      }}
-      onLoad={() => onLoadedChange(cellIndex, true)}
+      source={renderSvgDataUri(draw(variant), FACE_BOUNDS)}
+      style={{ position: 'absolute', left: column * width, top: row * height, width, height }}
+      onLoad={() => onLoadedChange(faceKey, true)}
     />
   );
 });

@@ -1,51 +1,58 @@
-import type { AvatarLayer } from '@poppet/animation/engine/rig/avatarLayer';
+import type { LiveActorFrame } from '@poppet/animation/engine/clips/sampler/sampleLiveActor';
 import {
-  getFaceCellIndex,
-  selectFaceCell,
+  getFaceCell,
+  getFaceKey,
+  selectLoadedFace,
   type FaceVariant,
 } from '@poppet/animation/engine/rig/faceCells';
-import { FACE_BOUNDS } from '@poppet/animation/engine/rig/layerBounds';
-import type { LivePose } from '@poppet/animation/engine/rig/livePose';
+import { getFaceOffset } from '@poppet/animation/engine/rig/rig';
+import type { Shape } from '@poppet/animation/engine/shapes/shape';
 import { useCallback, useRef } from 'react';
-import { PixelRatio } from 'react-native';
 import { useDerivedValue, type DerivedValue, type SharedValue } from 'react-native-reanimated';
-import { CellStrip } from './CellStrip';
+import { CellStrip, type CellBox } from './CellStrip';
 import { FaceCell } from './FaceCell';
 
 interface LiveFaceProps {
-  layers: AvatarLayer[];
-  /** The faces that `livePose` can show. */
+  draw: (variant: FaceVariant) => Shape[];
+  /** The faces that `frame` can show. */
   variants: FaceVariant[];
-  /** Receives the indexes of the cells whose images have loaded. */
-  loadedIndexes: SharedValue<number[]>;
-  livePose: DerivedValue<LivePose>;
+  /** Receives the keys of the faces whose images have loaded. */
+  loadedKeys: SharedValue<string[]>;
+  frame: DerivedValue<LiveActorFrame>;
+  box: CellBox;
   scale: number;
 }
 
 /** Each face is one image, because as react-native-svg elements it would take dozens of views. */
-export function LiveFace({ layers, variants, loadedIndexes, livePose, scale }: LiveFaceProps) {
-  const loadedIndexSet = useRef(new Set<number>());
-  const cellIndex = useDerivedValue(() => selectFaceCell(livePose.get(), loadedIndexes.get()));
-  // Layout snaps to pixels and a transform does not, so a fractional width would shift the face.
-  const cellWidth = PixelRatio.roundToNearestPixel(FACE_BOUNDS.width * scale);
+export function LiveFace({ draw, variants, loadedKeys, frame, box, scale }: LiveFaceProps) {
+  const { width, height } = box;
+  const loadedKeySet = useRef(new Set<string>());
+  const offset = useDerivedValue(() => {
+    const { actor, isBlinking } = frame.get();
+    const { pose } = actor.state;
+    const { column, row } = getFaceCell(selectLoadedFace(pose, isBlinking, loadedKeys.get()));
+    const slide = getFaceOffset(pose);
+    return { x: column * width - slide.x * scale, y: row * height - slide.y * scale };
+  });
 
   const handleLoadedChange = useCallback(
-    (index: number, isLoaded: boolean) => {
-      if (isLoaded) loadedIndexSet.current.add(index);
-      else loadedIndexSet.current.delete(index);
-      loadedIndexes.set([...loadedIndexSet.current]);
+    (faceKey: string, isLoaded: boolean) => {
+      if (isLoaded) loadedKeySet.current.add(faceKey);
+      else loadedKeySet.current.delete(faceKey);
+      loadedKeys.set([...loadedKeySet.current]);
     },
-    [loadedIndexes],
+    [loadedKeys],
   );
 
   return (
-    <CellStrip cellIndex={cellIndex} cellWidth={cellWidth}>
+    <CellStrip box={box} offset={offset}>
       {variants.map(variant => (
         <FaceCell
-          key={getFaceCellIndex(variant.expression, variant.isBlinking)}
+          key={getFaceKey(variant)}
           {...variant}
-          layers={layers}
-          cellWidth={cellWidth}
+          draw={draw}
+          width={width}
+          height={height}
           onLoadedChange={handleLoadedChange}
         />
       ))}

@@ -1,25 +1,29 @@
+import type { LiveActorFrame } from '@poppet/animation/engine/clips/sampler/sampleLiveActor';
 import { HAND_BOUNDS } from '@poppet/animation/engine/rig/layerBounds';
-import type { LivePose } from '@poppet/animation/engine/rig/livePose';
-import { HAND_SHAPES, type HandShape } from '@poppet/animation/engine/rig/pose';
+import { HAND_SHAPES, type ArmName, type HandShape } from '@poppet/animation/engine/rig/pose';
 import { renderSvgDataUri } from '@poppet/animation/engine/shapes/renderSvg';
 import type { Shape } from '@poppet/animation/engine/shapes/shape';
 import { transformShapes } from '@poppet/animation/engine/shapes/transforms';
-import { memo, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { DrawingImage } from '../DrawingImage';
-import { CellStrip } from './CellStrip';
+import { CellStrip, type CellBox } from './CellStrip';
 
 const STRIP_BOUNDS = { ...HAND_BOUNDS, width: HAND_BOUNDS.width * HAND_SHAPES.length };
 
 interface LiveHandProps {
-  arm: 'leadArm' | 'rearArm';
+  arm: ArmName;
   draw: (handShape: HandShape) => Shape[];
-  livePose: DerivedValue<LivePose>;
-  scale: number;
+  frame: DerivedValue<LiveActorFrame>;
+  box: CellBox;
 }
 
-export const LiveHand = memo(function LiveHand({ arm, draw, livePose, scale }: LiveHandProps) {
-  const cellIndex = useDerivedValue(() => HAND_SHAPES.indexOf(livePose.get().pose[arm].handShape));
+export function LiveHand({ arm, draw, frame, box }: LiveHandProps) {
+  const { width, height } = box;
+  const offset = useDerivedValue(() => ({
+    x: HAND_SHAPES.indexOf(frame.get().actor.state.pose[arm].handShape) * width,
+    y: 0,
+  }));
   const stripUri = useMemo(() => {
     const cells = HAND_SHAPES.map((handShape, index) =>
       transformShapes({ x: index * HAND_BOUNDS.width }, draw(handShape)),
@@ -28,11 +32,8 @@ export const LiveHand = memo(function LiveHand({ arm, draw, livePose, scale }: L
   }, [draw]);
 
   return (
-    <CellStrip cellIndex={cellIndex} cellWidth={HAND_BOUNDS.width * scale}>
-      <DrawingImage
-        source={stripUri}
-        style={{ width: STRIP_BOUNDS.width * scale, height: STRIP_BOUNDS.height * scale }}
-      />
+    <CellStrip box={box} offset={offset}>
+      <DrawingImage source={stripUri} style={{ width: width * HAND_SHAPES.length, height }} />
     </CellStrip>
   );
-});
+}

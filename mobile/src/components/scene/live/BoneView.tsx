@@ -1,9 +1,14 @@
 import type { LiveActorFrame } from '@poppet/animation/engine/clips/sampler/sampleLiveActor';
+import { getLayerDepth } from '@poppet/animation/engine/rig/layerDepths';
 import { getBoundsStyle } from '@poppet/animation/engine/rig/layerLayout';
 import type { BoneName } from '@poppet/animation/engine/rig/rig';
 import type { Bounds } from '@poppet/animation/engine/shapes/shape';
-import { memo, type ReactNode } from 'react';
-import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
+import type { ReactNode } from 'react';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  type DerivedValue,
+} from 'react-native-reanimated';
 import { formatDegrees } from './formatDegrees';
 import { useBonePlacement } from './useBonePlacement';
 
@@ -11,7 +16,6 @@ interface BoneViewProps {
   boneName: BoneName;
   /** The area that `children` fill, in the coordinates of the bone. */
   bounds: Bounds;
-  depth: number;
   frame: DerivedValue<LiveActorFrame>;
   opacity: DerivedValue<number>;
   scale: number;
@@ -19,20 +23,17 @@ interface BoneViewProps {
 }
 
 /** Bones are siblings instead of a hierarchy, so that the limbs of two avatars can interleave. */
-export const BoneView = memo(function BoneView({
-  boneName,
-  bounds,
-  depth,
-  frame,
-  opacity,
-  scale,
-  children,
-}: BoneViewProps) {
+export function BoneView({ boneName, bounds, frame, opacity, scale, children }: BoneViewProps) {
   const placement = useBonePlacement(frame, boneName);
+  const depth = useDerivedValue(() => {
+    const { actor, isInFront } = frame.get();
+    return getLayerDepth(boneName, actor.state.pose, isInFront);
+  });
   const boneStyle = useAnimatedStyle(() => {
     const { x, y, degrees, scaleX, scaleY } = placement.get();
     return {
       opacity: opacity.get(),
+      zIndex: depth.get(),
       transform: [
         { translateX: x * scale },
         { translateY: y * scale },
@@ -45,7 +46,6 @@ export const BoneView = memo(function BoneView({
   const layoutStyle = {
     ...getBoundsStyle(bounds, scale),
     transformOrigin: [-bounds.x * scale, -bounds.y * scale, 0],
-    zIndex: depth,
   };
   return <Animated.View style={[layoutStyle, boneStyle]}>{children}</Animated.View>;
-});
+}

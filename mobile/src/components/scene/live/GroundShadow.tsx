@@ -1,6 +1,6 @@
-import { SHADOW_DEPTH } from '@poppet/animation/engine/clips/depths';
 import type { LiveActorFrame } from '@poppet/animation/engine/clips/sampler/sampleLiveActor';
 import { getShadowScale } from '@poppet/animation/engine/clips/shadow';
+import { DEPTHS } from '@poppet/animation/engine/rig/layerDepths';
 import { getBoundsStyle } from '@poppet/animation/engine/rig/layerLayout';
 import { SHADOW_SHAPES } from '@poppet/animation/engine/rig/shadowShapes';
 import { measureShapes } from '@poppet/animation/engine/shapes/measureShapes';
@@ -22,7 +22,7 @@ export const GroundShadow = memo(function GroundShadow({ frame, scale }: GroundS
   });
   return (
     <Animated.View
-      style={[getBoundsStyle(SHADOW_BOUNDS, scale), { zIndex: SHADOW_DEPTH }, shadowStyle]}
+      style={[getBoundsStyle(SHADOW_BOUNDS, scale), { zIndex: DEPTHS.shadow }, shadowStyle]}
     >
       <StaticDrawing shapes={SHADOW_SHAPES} bounds={SHADOW_BOUNDS} isImage />
     </Animated.View>

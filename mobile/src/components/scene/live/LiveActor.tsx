@@ -1,21 +1,18 @@
-import { getAvatarLayers } from '@poppet/animation/content/closet/getAvatarLayers';
+import { getFigure } from '@poppet/animation/content/closet/getFigure';
 import { getHeadwearType, removeHat } from '@poppet/animation/content/closet/headwearType';
 import { compileClip } from '@poppet/animation/engine/clips/compiler/compileClip';
 import { fitClip } from '@poppet/animation/engine/clips/fitClip';
 import type { Loop } from '@poppet/animation/engine/clips/format/clip';
-import type { ActorValue, Track } from '@poppet/animation/engine/clips/sampler/motion';
+import { listFaces } from '@poppet/animation/engine/clips/listFaces';
 import type { Direction } from '@poppet/animation/engine/clips/world';
-import { listFaceVariants } from '@poppet/animation/engine/rig/faceCells';
-import type { Expression } from '@poppet/animation/engine/rig/pose';
 import type { Avatar } from '@poppet/core';
 import { memo, useMemo } from 'react';
-import { useDerivedValue } from 'react-native-reanimated';
+import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { GroundShadow } from './GroundShadow';
 import { LiveAvatar } from './LiveAvatar';
 import { SpriteView } from './SpriteView';
 import { getRole, useLiveActorFrame } from './useLiveActorFrame';
 import type { SceneRuntime, OrientedClip } from './useSceneRuntime';
-import { useValueAfterFrame } from './useValueAfterFrame';
 
 interface LiveActorProps {
   runtime: SceneRuntime;
@@ -26,10 +23,8 @@ interface LiveActorProps {
   direction: Direction;
   /** The number of native views that the avatar's react-native-svg drawings may take. */
   maxSvgViews: number;
-}
-
-function listExpressions(track: Track<ActorValue>): Expression[] {
-  return track.segments.map(segment => segment.value.expression);
+  /** From 0 to 1, moves the mouth while the avatar has no role. */
+  loudness?: DerivedValue<number> | null;
 }
 
 /** One live avatar with its shadow and the sprites of its loop, placed from the world's origin. */
@@ -40,15 +35,21 @@ export const LiveActor = memo(function LiveActor({
   loop,
   direction,
   maxSvgViews,
+  loudness = null,
 }: LiveActorProps) {
   const role = getRole(clip, direction);
   const isWearingProp = role !== null && clip?.propWearers.includes(role);
+  const { rig, layers } = getFigure(isWearingProp ? removeHat(avatar) : avatar);
   const headwearType = useMemo(() => getHeadwearType(avatar), [avatar]);
   const { motion, sprites } = useMemo(
-    () => compileClip(fitClip(loop, { sender: headwearType, receiver: 'uncovered' })),
-    [loop, headwearType],
+    () =>
+      compileClip(fitClip(loop, { sender: headwearType, receiver: 'uncovered' }), {
+        sender: rig,
+        receiver: rig,
+      }),
+    [loop, headwearType, rig],
   );
-  const frame = useLiveActorFrame(runtime, clip, motion, direction);
+  const frame = useLiveActorFrame(runtime, clip, motion, direction, loudness);
 
   const spriteFrames = useDerivedValue(() => {
     const { loopSprites, loopOpacity } = frame.get();
@@ -56,19 +57,18 @@ export const LiveActor = memo(function LiveActor({
     return loopSprites.map(sprite => ({ ...sprite, opacity: sprite.opacity * loopOpacity }));
   });
 
-  const faceVariants = useMemo(() => {
-    const acting = clip && role ? listExpressions(clip.motion.actors[role]) : [];
-    return listFaceVariants(listExpressions(motion.actors.sender), acting);
-  }, [clip, role, motion]);
-  // A clip starts before its faces are drawn.
-  const mountedFaceVariants = useValueAfterFrame(faceVariants, faceVariants);
+  const hasVoice = loudness !== null;
+  const faceVariants = useMemo(
+    () => listFaces({ loop: motion, clip: clip && { motion: clip.motion, role }, hasVoice }),
+    [clip, role, motion, hasVoice],
+  );
 
   return (
     <>
       <GroundShadow frame={frame} scale={runtime.scale} />
       <LiveAvatar
-        layers={getAvatarLayers(isWearingProp ? removeHat(avatar) : avatar)}
-        faceVariants={mountedFaceVariants}
+        layers={layers}
+        faceVariants={faceVariants}
         maxSvgViews={maxSvgViews}
         frame={frame}
         scale={runtime.scale}

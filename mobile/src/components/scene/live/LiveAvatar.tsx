@@ -1,16 +1,17 @@
-import { getLayerDepth } from '@poppet/animation/engine/clips/depths';
 import type { LiveActorFrame } from '@poppet/animation/engine/clips/sampler/sampleLiveActor';
 import type { AvatarLayer } from '@poppet/animation/engine/rig/avatarLayer';
 import type { FaceVariant } from '@poppet/animation/engine/rig/faceCells';
-import { getLayerBounds } from '@poppet/animation/engine/rig/layerBounds';
+import { groupLayersByBone } from '@poppet/animation/engine/rig/layerLayout';
 import { selectImageLayers } from '@poppet/animation/engine/rig/selectImageLayers';
-import { useMemo } from 'react';
+import type { Bounds } from '@poppet/animation/engine/shapes/shape';
+import { memo, useMemo } from 'react';
 import { useDerivedValue, useSharedValue, type DerivedValue } from 'react-native-reanimated';
+import { getCellBox } from '../../avatar/live/CellStrip';
 import { LiveFace } from '../../avatar/live/LiveFace';
 import { LiveHand } from '../../avatar/live/LiveHand';
 import { StaticDrawing } from '../../avatar/live/StaticDrawing';
+import { TurningDrawing } from '../../avatar/live/TurningDrawing';
 import { BoneView } from './BoneView';
-import { useStacking } from './useStacking';
 
 interface LiveAvatarProps {
   layers: AvatarLayer[];
@@ -20,64 +21,70 @@ interface LiveAvatarProps {
   maxSvgViews: number;
 }
 
-/** The face draws the blink layer too. */
-function hasOwnView(layer: AvatarLayer): boolean {
-  return layer.kind === 'static' ? layer.shapes.length > 0 : layer.kind !== 'blink';
-}
-
-export function LiveAvatar({ layers, faceVariants, frame, scale, maxSvgViews }: LiveAvatarProps) {
-  const stacking = useStacking(frame);
-  const livePose = useDerivedValue(() => {
-    const { actor, isBlinking } = frame.get();
-    return { pose: actor.state.pose, isBlinking };
-  });
-  const loadedFaceIndexes = useSharedValue<number[]>([]);
+export const LiveAvatar = memo(function LiveAvatar({
+  layers,
+  faceVariants,
+  frame,
+  scale,
+  maxSvgViews,
+}: LiveAvatarProps) {
+  const loadedFaceKeys = useSharedValue<string[]>([]);
   // The avatar stays hidden until it has a face.
   const opacity = useDerivedValue(() =>
-    loadedFaceIndexes.get().length > 0 ? frame.get().actor.state.opacity : 0,
+    loadedFaceKeys.get().length > 0 ? frame.get().actor.state.opacity : 0,
   );
-  const parts = useMemo(() => {
-    const imageLayers = selectImageLayers(layers, maxSvgViews);
-    return layers.filter(hasOwnView).map(layer => {
-      const bounds = getLayerBounds(layer);
-      const isImage = imageLayers.includes(layer);
-      const drawing = (
-        <>
-          {layer.kind === 'static' && (
-            <StaticDrawing shapes={layer.shapes} bounds={bounds} isImage={isImage} />
-          )}
-          {layer.kind === 'hand' && (
-            <LiveHand arm={layer.arm} draw={layer.draw} livePose={livePose} scale={scale} />
-          )}
-        </>
-      );
-      return { layer, bounds, drawing };
-    });
-  }, [layers, livePose, scale, maxSvgViews]);
-  const face = useMemo(
-    () => (
-      <LiveFace
-        layers={layers}
-        variants={faceVariants}
-        loadedIndexes={loadedFaceIndexes}
-        livePose={livePose}
-        scale={scale}
-      />
-    ),
-    [layers, faceVariants, loadedFaceIndexes, livePose, scale],
-  );
+  const groups = useMemo(() => groupLayersByBone(layers), [layers]);
+  const imageLayers = useMemo(() => selectImageLayers(layers, maxSvgViews), [layers, maxSvgViews]);
 
-  return parts.map(({ layer, bounds, drawing }) => (
+  function renderLayer(layer: AvatarLayer, bounds: Bounds, boneBounds: Bounds) {
+    const localBounds = { ...bounds, x: bounds.x - boneBounds.x, y: bounds.y - boneBounds.y };
+    const box = getCellBox(localBounds, scale);
+    const isImage = imageLayers.includes(layer);
+    switch (layer.kind) {
+      case 'static':
+        return (
+          <StaticDrawing key={layer.name} shapes={layer.shapes} bounds={bounds} isImage={isImage} />
+        );
+      case 'turning':
+        return (
+          <TurningDrawing
+            key={layer.name}
+            layer={layer}
+            bounds={bounds}
+            isImage={isImage}
+            frame={frame}
+            box={box}
+          />
+        );
+      case 'face':
+        return (
+          <LiveFace
+            key={layer.name}
+            draw={layer.draw}
+            variants={faceVariants}
+            loadedKeys={loadedFaceKeys}
+            frame={frame}
+            box={box}
+            scale={scale}
+          />
+        );
+      case 'hand':
+        return (
+          <LiveHand key={layer.name} arm={layer.arm} draw={layer.draw} frame={frame} box={box} />
+        );
+    }
+  }
+
+  return groups.map(group => (
     <BoneView
-      key={layer.name}
-      boneName={layer.bone}
-      bounds={bounds}
-      depth={getLayerDepth(layer, stacking)}
+      key={group.bone}
+      boneName={group.bone}
+      bounds={group.bounds}
       frame={frame}
       opacity={opacity}
       scale={scale}
     >
-      {layer.kind === 'face' ? face : drawing}
+      {group.members.map(({ layer, bounds }) => renderLayer(layer, bounds, group.bounds))}
     </BoneView>
   ));
-}
+});

@@ -6,40 +6,49 @@ import Animated, {
   useDerivedValue,
   type DerivedValue,
 } from 'react-native-reanimated';
-import { COLLAPSED_SCENE_HEIGHT, type SceneLayout } from '../sceneLayout';
+import { COLLAPSED_SCENE_HEIGHT, getCameraTransform, type SceneLayout } from '../sceneLayout';
 import type { SceneRuntime } from './useSceneRuntime';
 
 interface SceneViewportProps {
   runtime: SceneRuntime;
   layout: SceneLayout;
   collapseProgress: DerivedValue<number> | undefined;
+  /** Stays outside the camera, above `children`. */
+  overlay: ReactNode;
   children: ReactNode;
 }
 
-/** Crops the scene to the faces as it collapses, and shakes it on impacts. */
+/** Follows the camera of the clip, and crops the scene to the faces as it collapses. */
 export function SceneViewport({
-  runtime: { clipFrame },
+  runtime: { clipFrame, isStill },
   layout,
   collapseProgress,
+  overlay,
   children,
 }: SceneViewportProps) {
-  const { width, height, scale, collapseOffset } = layout;
-  const shakeOffset = useDerivedValue(() => (clipFrame.get()?.shakeOffset ?? 0) * scale);
+  const { width, height, collapseOffset } = layout;
+  const camera = useDerivedValue(() => (isStill ? undefined : clipFrame.get()?.camera));
   const heightStyle = useAnimatedStyle(() => ({
     height: mixNumbers(height, COLLAPSED_SCENE_HEIGHT, collapseProgress?.get() ?? 0),
   }));
-  const cameraStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: shakeOffset.get() },
-      { translateY: -collapseOffset * (collapseProgress?.get() ?? 0) },
-      // The zoom keeps the edges of the place outside the viewport.
-      { scale: 1 + (2 * Math.abs(shakeOffset.get())) / width },
-    ],
-  }));
+  const cameraStyle = useAnimatedStyle(() => {
+    const collapse = collapseProgress?.get() ?? 0;
+    const { x, y, zoom } = getCameraTransform(camera.get(), layout);
+    return {
+      transform: [
+        { translateX: mixNumbers(x, 0, collapse) },
+        { translateY: mixNumbers(y, -collapseOffset, collapse) },
+        { scale: mixNumbers(zoom, 1, collapse) },
+      ],
+    };
+  });
 
   return (
     <Animated.View style={[styles.viewport, heightStyle]} aria-hidden>
-      <Animated.View style={[{ width, height }, cameraStyle]}>{children}</Animated.View>
+      <Animated.View style={[{ width, height }, cameraStyle]} testID="scene-camera">
+        {children}
+      </Animated.View>
+      {overlay}
     </Animated.View>
   );
 }

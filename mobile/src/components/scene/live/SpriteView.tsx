@@ -1,19 +1,14 @@
 import type { Sprite } from '@poppet/animation/engine/clips/compiler/compileEffect';
-import { SPRITE_DEPTHS } from '@poppet/animation/engine/clips/depths';
 import type { SpriteFrame } from '@poppet/animation/engine/clips/sampler/frame';
 import { isSpriteVisible } from '@poppet/animation/engine/clips/sampler/isSpriteVisible';
+import { SPRITE_DEPTHS } from '@poppet/animation/engine/clips/spriteDepths';
 import { VECTOR_SPRITE_BOUNDS } from '@poppet/animation/engine/clips/world';
 import { renderSvgDataUri } from '@poppet/animation/engine/shapes/renderSvg';
 import { memo, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useDerivedValue,
-  type DerivedValue,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 import { DrawingImage } from '../../avatar/DrawingImage';
 import { getSpriteFrameStyle, getSpriteLayoutStyle } from './spriteStyles';
-import { useMirroredState } from './useMirroredState';
 
 interface SpriteViewProps {
   sprite: Sprite;
@@ -29,20 +24,19 @@ export const SpriteView = memo(function SpriteView({
   frames,
   scale,
 }: SpriteViewProps) {
-  const { art, size, initialLayer } = sprite;
+  const { art, size } = sprite;
   const source = useMemo(
     () => (Array.isArray(art) ? renderSvgDataUri(art, VECTOR_SPRITE_BOUNDS) : art),
     [art],
   );
-  const layer = useDerivedValue(() => frames.get()?.[index]?.layer ?? initialLayer);
-  const zIndex = SPRITE_DEPTHS[useMirroredState(layer, initialLayer)];
   const frameStyle = useAnimatedStyle(() => {
     const frame = frames.get()?.[index];
-    return frame && isSpriteVisible(frame) ? getSpriteFrameStyle(frame, scale) : { opacity: 0 };
+    if (!frame || !isSpriteVisible(frame)) return { opacity: 0 };
+    return { ...getSpriteFrameStyle(frame, scale), zIndex: SPRITE_DEPTHS[frame.layer] };
   });
 
   return (
-    <Animated.View style={[getSpriteLayoutStyle(size, scale), { zIndex }, frameStyle]}>
+    <Animated.View style={[getSpriteLayoutStyle(size, scale), frameStyle]}>
       <DrawingImage key={source} source={source} style={StyleSheet.absoluteFill} />
     </Animated.View>
   );

@@ -21,6 +21,7 @@ export function useLiveActorFrame(
   clip: OrientedClip | null,
   loop: Motion,
   direction: Direction,
+  loudness: DerivedValue<number> | null,
 ): DerivedValue<LiveActorFrame> {
   const source = useSharedValue<LiveActorSource>({
     loop,
@@ -29,7 +30,9 @@ export function useLiveActorFrame(
     isStill,
     blend: null,
   });
-  const frame = useDerivedValue(() => sampleLiveActor(source.get(), clipFrame.get(), clock.get()));
+  const frame = useDerivedValue(() =>
+    sampleLiveActor(source.get(), clipFrame.get(), clock.get(), loudness?.get()),
+  );
 
   useEffect(() => {
     const role = getRole(clip, direction);

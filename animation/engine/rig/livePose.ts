@@ -1,6 +1,0 @@
-import type { Pose } from './pose';
-
-export interface LivePose {
-  pose: Pose;
-  isBlinking: boolean;
-}

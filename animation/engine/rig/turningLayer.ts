@@ -1,0 +1,20 @@
+import { getCachedValue } from '@poppet/core';
+import type { Shape } from '../shapes/shape';
+import type { AvatarLayer } from './avatarLayer';
+import type { HeadView } from './pose';
+
+/** Returns a layer that draws each view when it is first needed. */
+export function createTurningLayer(
+  name: string,
+  bone: 'hair' | 'head' | 'torso',
+  drawView: (view: HeadView) => Shape[],
+): AvatarLayer {
+  const shapesByView = new Map<HeadView, Shape[]>();
+  return {
+    kind: 'turning',
+    name,
+    bone,
+    turnsWith: bone === 'torso' ? 'body' : 'head',
+    draw: view => getCachedValue(shapesByView, view, () => drawView(view)),
+  };
+}
