@@ -1,4 +1,4 @@
-// Every mock in this file is the one that its library publishes.
+// These mocks are the ones that their libraries publish.
 require('react-native-gesture-handler/jestSetup');
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
@@ -15,6 +15,12 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
 );
+
+// The published mock has a 24-hour clock. Tests expect the default of its locale, en-US.
+jest.mock('expo-localization', () => ({
+  getLocales: jest.fn(() => [{ languageTag: 'en-US' }]),
+  getCalendars: jest.fn(() => [{ uses24hourClock: false }]),
+}));
 
 // Reanimated initializes in a real timer that its import starts. A test on fake timers would
 // otherwise race that timer.

@@ -185,3 +185,42 @@ describe('links', () => {
     expect(selectGestureId('LOOK https://example.com')).toBe('gesture_shout');
   });
 });
+
+describe('negation', () => {
+  it.each([
+    ["I don't love you", 'gesture_talk'],
+    ['i dont really miss you', 'gesture_talk'],
+    ['I’m not sorry', 'gesture_talk'],
+    ['no thanks', 'gesture_shake_head'],
+    ['not very nice', 'gesture_talk'],
+  ])('plays no negated trigger of "%s"', (message, expectedId) => {
+    expect(selectGestureId(message)).toBe(expectedId);
+  });
+
+  it.each([
+    ["I can't come, love you", 'gesture_blush'],
+    ["can't thank you enough", 'gesture_thank'],
+    ["can't stop crying", 'gesture_cry'],
+    ["I won't ❤️", 'gesture_blush'],
+    ["I can't lol", 'gesture_laugh'],
+  ])('selects for "%s" the gesture %s', (message, expectedId) => {
+    expect(selectGestureId(message)).toBe(expectedId);
+  });
+});
+
+describe('bad news', () => {
+  it.each([
+    ['my grandma died lol', 'gesture_sigh'],
+    ['haha I got fired 🎉', 'gesture_sigh'],
+    ['we broke up 😭 lol', 'gesture_cry'],
+  ])('outranks the joke in "%s"', (message, expectedId) => {
+    expect(selectGestureId(message)).toBe(expectedId);
+  });
+
+  it.each(['my phone died lol', 'I literally died 😂', 'nobody died haha'])(
+    'is not found in "%s"',
+    message => {
+      expect(selectGestureId(message)).toBe('gesture_laugh');
+    },
+  );
+});

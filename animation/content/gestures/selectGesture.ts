@@ -1,8 +1,10 @@
 import { tokenize } from 'linkifyjs';
 import type { Clip } from '../../engine/clips/format/clip';
+import type { Gesture } from './gesture';
 import { GESTURES } from './gestureRegistry';
+import { hasAffirmedMatch, isBadNews, splitClauses } from './messageMeaning';
 import { TALK } from './talk';
-import { createTriggerPattern, normalizeTokens } from './triggerPattern';
+import { createTriggerPattern } from './triggerPattern';
 
 const RULES = Object.values(GESTURES).map(gesture => ({
   gesture,
@@ -15,11 +17,22 @@ function removeLinks(message: string): string {
     .join('');
 }
 
+function hasTrigger(clauses: string[], gesture: Gesture, pattern: RegExp): boolean {
+  return gesture.isInterjection
+    ? clauses.some(clause => pattern.test(clause))
+    : hasAffirmedMatch(clauses, pattern);
+}
+
 export function selectGesture(message: string): Clip {
   const text = removeLinks(message);
-  const tokens = normalizeTokens(text);
-  const rule = RULES.find(
-    ({ gesture, pattern }) => pattern?.test(tokens) || gesture.matchesTone?.(text),
+  const clauses = splitClauses(text);
+  const matchingRules = RULES.filter(
+    ({ gesture, pattern }) =>
+      (pattern && hasTrigger(clauses, gesture, pattern)) || gesture.matchesTone?.(text),
   );
-  return rule?.gesture ?? TALK;
+  if (!isBadNews(clauses)) return matchingRules[0]?.gesture ?? TALK;
+
+  // Bad news outranks a joke, but not tears.
+  const isCrying = matchingRules.some(({ gesture }) => gesture === GESTURES.gesture_cry);
+  return (isCrying ? GESTURES.gesture_cry : GESTURES.gesture_sigh) ?? TALK;
 }

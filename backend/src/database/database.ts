@@ -1,5 +1,6 @@
 import type {
   CoinLedgerDocument,
+  DailyActivityDocument,
   InviteDocument,
   MatchQueueDocument,
   NotificationDocument,
@@ -15,7 +16,6 @@ import type {
   NameDocument,
   RateLimitDocument,
   StoredConversation,
-  StoredDailyActivity,
   StoredEvent,
   StoredFriendship,
   StoredOwnership,
@@ -39,7 +39,7 @@ export function createDatabase(firestore: Firestore) {
     catalog: getCollection<CatalogDocument>('catalog'),
     ownership: getCollection<StoredOwnership>('ownership'),
     coinLedger: getCollection<CoinLedgerDocument<Timestamp>>('coinLedger'),
-    dailyActivity: getCollection<StoredDailyActivity>('dailyActivity'),
+    dailyActivity: getCollection<DailyActivityDocument>('dailyActivity'),
     invites: getCollection<InviteDocument<Timestamp>>('invites'),
     matchQueue: getCollection<MatchQueueDocument<Timestamp>>('matchQueue'),
     friendships: getCollection<StoredFriendship>('friendships'),

@@ -1,7 +1,6 @@
 import type {
   AvatarSlot,
   ConversationDocument,
-  DailyActivityDocument,
   EventDocument,
   FriendshipDocument,
   ItemKind,
@@ -21,10 +20,6 @@ export type StoredOwnership = OwnershipDocument<Timestamp>;
 export interface StoredConversation extends ConversationDocument<Timestamp> {
   /** Unlike `closedReason`, this outlasts a reopening, so the pair is never matched again. */
   wasMatchLeft?: true;
-}
-
-export interface StoredDailyActivity extends DailyActivityDocument {
-  isRewarded?: true;
 }
 
 export interface CatalogDocument {

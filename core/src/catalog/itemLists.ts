@@ -21,3 +21,13 @@ export function listWornSlots(avatar: Avatar): { slot: AvatarSlot; itemId: strin
     listSlotItemIds(avatar, slot).map(itemId => ({ slot, itemId })),
   );
 }
+
+/** Returns the total price of the items that a purchase of `item` adds, if bought one by one. */
+export function getSeparatePrice(item: CatalogItem, ownedItemIds: ReadonlySet<string>): number {
+  return listGrantedItems(item, ownedItemIds).reduce((total, { price }) => total + price, 0);
+}
+
+/** A pack never costs more than the items that it would add. */
+export function getPurchasePrice(item: CatalogItem, ownedItemIds: ReadonlySet<string>): number {
+  return Math.min(item.price, getSeparatePrice(item, ownedItemIds));
+}

@@ -8,6 +8,10 @@ export interface OwnershipDocument<Time = number> extends SyncedDocument<Time> {
   quantity: number;
   /** Gifts that the user gave to themselves. They can only be used. */
   readyQuantity: number;
+  /** The `clientId` of each gift event whose gift is still part of `quantity`, oldest first. */
+  receivedGiftIds?: string[];
+  /** The same for `readyQuantity`. */
+  readyGiftIds?: string[];
   /** The `clientId` of the owner's latest gift events and the `requestId` of their purchases. */
   appliedClientIds: string[];
   acquiredAt: Time;
@@ -32,4 +36,6 @@ export interface DailyActivityDocument {
   /** `yyyy-MM-dd` in the user's time zone. */
   day: string;
   eventCount: number;
+  /** Set when the day's streak reward is paid. */
+  isRewarded?: true;
 }

@@ -25,8 +25,15 @@ interface PhotoFields {
 }
 
 interface ItemFields {
-  type: 'action' | 'mood' | 'place' | 'gift_use';
+  type: 'action' | 'mood' | 'place';
   itemId: string;
+}
+
+interface GiftUseFields {
+  type: 'gift_use';
+  itemId: string;
+  /** The `clientId` of the gift event whose gift is used. Absent for a use from the Inventory. */
+  giftId?: string;
 }
 
 interface GiftFields {
@@ -41,7 +48,7 @@ interface GiftFields {
  * store other types, so a switch on `type` ends with a `default` case that handles them, and that
  * asserts `satisfies never` to stay exhaustive.
  */
-export type EventFields = TextFields | PhotoFields | ItemFields | GiftFields;
+export type EventFields = TextFields | PhotoFields | ItemFields | GiftFields | GiftUseFields;
 
 export type EventType = EventFields['type'];
 

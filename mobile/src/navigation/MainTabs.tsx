@@ -6,6 +6,7 @@ import { Easing } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { NotificationPermissionGate } from '../components/notifications/NotificationPermissionGate';
 import { useNotificationTaps } from '../components/notifications/useNotificationTaps';
+import { StreakRewardNotice } from '../components/store/coins/StreakRewardNotice';
 import { DailyRewardSheet } from '../components/store/DailyRewardSheet';
 import type { TabRoutes } from '../routing/routes';
 import { FriendsScreen } from '../screens/friends/FriendsScreen';
@@ -42,6 +43,7 @@ export function MainTabs() {
       </Tabs.Navigator>
       <NotificationPermissionGate>
         <DailyRewardSheet />
+        <StreakRewardNotice />
       </NotificationPermissionGate>
     </>
   );

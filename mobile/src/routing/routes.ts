@@ -20,7 +20,8 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Chat: { conversationId: string };
   NewChat: undefined;
-  Practice: undefined;
+  /** `giftItemId` is a gift to use at once. */
+  Practice: { giftItemId: string } | undefined;
   PhotoViewer: { uri: string };
 
   AddFriend: undefined;

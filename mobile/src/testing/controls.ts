@@ -7,8 +7,8 @@ export const getButton = name => screen.getByRole('button', { name });
 
 export const queryButton = name => screen.queryByRole('button', { name });
 
-export async function pressControl(name, role = 'button') {
-  await fireEventAsync.press(screen.getByRole(role, { name }));
+export async function pressControl(name, role = 'button', timestamp = performance.now()) {
+  await fireEventAsync.press(screen.getByRole(role, { name }), { nativeEvent: { timestamp } });
   await act(flushPromises);
 }
 

@@ -1,4 +1,6 @@
-import { formatElapsedTime } from './timeText';
+import { getCalendars, getLocales } from 'expo-localization';
+import { AppState } from 'react-native';
+import { formatClockTime, formatElapsedTime, formatFullDate } from './timeText';
 
 const currentTime = new Date('2027-03-12T15:00:00').getTime();
 
@@ -20,5 +22,26 @@ describe('formatElapsedTime', () => {
 
   it('appends the suffix to a duration', () => {
     expect(formatElapsedTime(currentTime - 7_200_000, currentTime, ' ago')).toBe('2h ago');
+  });
+});
+
+describe("the phone's settings", () => {
+  const [, notifyAppStateChange] = AppState.addEventListener.mock.lastCall;
+  const evening = new Date('2027-03-12T20:13:00').getTime();
+
+  it('select a 24-hour clock', () => {
+    getCalendars.mockReturnValueOnce([{ uses24hourClock: true }]);
+
+    notifyAppStateChange('active');
+
+    expect(formatClockTime(evening)).toBe('20:13');
+  });
+
+  it('select the order of a date', () => {
+    getLocales.mockReturnValueOnce([{ languageTag: 'en-GB' }]);
+
+    notifyAppStateChange('active');
+
+    expect(formatFullDate(evening)).toBe('12 Mar 2027');
   });
 });

@@ -4,7 +4,7 @@ import { claimDailyReward } from '../../services/coins/claimDailyReward';
 import { purchaseItem } from '../../services/coins/purchaseItem';
 import { consumeGift, sendGift } from '../../services/gifts/gifts';
 import type { CallableDefinitions } from './callableDefinition';
-import { eventReference, identifier, timeZone, userId } from './fieldSchemas';
+import { eventReference, identifier, makeOptional, timeZone, userId } from './fieldSchemas';
 
 export const ECONOMY_CALLABLES: CallableDefinitions<EconomyEndpoints> = {
   purchase: {
@@ -15,6 +15,9 @@ export const ECONOMY_CALLABLES: CallableDefinitions<EconomyEndpoints> = {
     schema: eventReference.extend({ itemId: identifier, giftTo: userId }),
     service: sendGift,
   },
-  consumeGift: { schema: eventReference.extend({ itemId: identifier }), service: consumeGift },
+  consumeGift: {
+    schema: eventReference.extend({ itemId: identifier, giftId: makeOptional(identifier) }),
+    service: consumeGift,
+  },
   dailyLogin: { schema: z.object({ timeZone }), service: claimDailyReward },
 };

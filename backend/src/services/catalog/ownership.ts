@@ -68,10 +68,6 @@ export function writeOwnership(
   transaction.set(getOwnershipRef(database, ownership), withUpdateTime(ownership));
 }
 
-export function incrementQuantity(ownership: StoredOwnership): StoredOwnership {
-  return { ...ownership, quantity: ownership.quantity + 1 };
-}
-
 export function addAppliedClientId(ownership: StoredOwnership, clientId: string): StoredOwnership {
   const appliedClientIds = [...ownership.appliedClientIds, clientId];
   return { ...ownership, appliedClientIds: appliedClientIds.slice(-MAX_APPLIED_CLIENT_ID_COUNT) };

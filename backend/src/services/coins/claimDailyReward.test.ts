@@ -12,6 +12,7 @@ it('pays nothing on the day of the sign-up', async () => {
     awardedCoins: 0,
     day: '2025-03-10',
     nextRewardAt: Date.parse('2025-03-11T00:00:00Z'),
+    remainingDayMs: 43_200_000,
   });
 });
 
@@ -22,6 +23,7 @@ it('pays 10 coins after midnight in the time zone of the device', async () => {
     awardedCoins: 10,
     day: '2025-03-11',
     nextRewardAt: Date.parse('2025-03-12T00:00:00+09:00'),
+    remainingDayMs: 86_400_000,
   });
 });
 

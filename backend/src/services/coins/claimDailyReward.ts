@@ -32,6 +32,7 @@ export function claimDailyReward(
       awardedCoins: isDue ? DAILY_LOGIN_COINS : 0,
       day,
       nextRewardAt: getNextDayStartMs(lastDailyRewardDay, timeZone),
+      remainingDayMs: getNextDayStartMs(day, timeZone) - now.toMillis(),
     };
   });
 }

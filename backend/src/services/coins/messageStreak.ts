@@ -6,7 +6,6 @@ import {
 } from '@poppet/core';
 import { FieldValue, type Timestamp, type WriteBatch } from 'firebase-admin/firestore';
 import type { Database } from '../../database/database';
-import type { StoredDailyActivity } from '../../database/documents';
 import { commitUnlessDuplicate } from '../../database/writeConflicts';
 import { getCalendarDay } from '../calendarDays';
 import type { ServiceContext } from '../context';
@@ -19,7 +18,7 @@ function getActivityRef(database: Database, { userId, day }: StreakKey) {
   return database.dailyActivity.doc(getDailyActivityId(userId, day));
 }
 
-function isRewardDue(activity: StoredDailyActivity | undefined): boolean {
+function isRewardDue(activity: DailyActivityDocument | undefined): boolean {
   return (
     activity !== undefined && activity.eventCount >= STREAK_EVENT_COUNT && !activity.isRewarded
   );

@@ -66,6 +66,17 @@ it('grants only the missing items of a pack', async () => {
   );
 });
 
+it('charges no more for a pack than its missing items cost', async () => {
+  await updateUser('ann', { coins: 1000 });
+  const [missingId, ...ownedIds] = findItem('pack_headbands').packItemIds;
+  for (const itemId of ownedIds) await buyItem(itemId, itemId);
+  const balance = await getCoinBalance('ann');
+
+  await buyItem('pack_headbands');
+
+  expect(balance - (await getCoinBalance('ann'))).toBe(findItem(missingId).price);
+});
+
 it('lists the requestId in the ownership document', async () => {
   await buyItem('gift_candy', 'request-1');
 

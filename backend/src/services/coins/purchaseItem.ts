@@ -1,5 +1,6 @@
 import {
   AppError,
+  getPurchasePrice,
   listContainedItems,
   listGrantedItems,
   type CatalogItem,
@@ -9,7 +10,6 @@ import {
 import type { StoredOwnership } from '../../database/documents';
 import {
   addAppliedClientId,
-  incrementQuantity,
   readOwnership,
   requireItem,
   writeOwnership,
@@ -19,10 +19,15 @@ import { requireCaller } from '../users/users';
 import { addLedgerEntry } from './ledger';
 
 /** Returns the documents that a purchase of `item` changes, with their new quantities. */
-function listGrants(item: CatalogItem, ownerships: StoredOwnership[]): StoredOwnership[] {
-  const ownedIds = ownerships.filter(({ quantity }) => quantity > 0).map(({ itemId }) => itemId);
-  const grantedIds = listGrantedItems(item, new Set(ownedIds)).map(({ id }) => id);
-  return ownerships.filter(({ itemId }) => grantedIds.includes(itemId)).map(incrementQuantity);
+function listGrants(
+  item: CatalogItem,
+  ownerships: StoredOwnership[],
+  ownedIds: Set<string>,
+): StoredOwnership[] {
+  const grantedIds = listGrantedItems(item, ownedIds).map(({ id }) => id);
+  return ownerships
+    .filter(({ itemId }) => grantedIds.includes(itemId))
+    .map(ownership => ({ ...ownership, quantity: ownership.quantity + 1 }));
 }
 
 export async function purchaseItem(
@@ -49,12 +54,16 @@ export async function purchaseItem(
       throw new AppError('invalid_request', `requestId ${requestId} belongs to another item`);
     }
 
-    const grants = listGrants(item, ownerships);
+    const ownedIds = new Set(
+      ownerships.filter(({ quantity }) => quantity > 0).map(({ itemId }) => itemId),
+    );
+    const grants = listGrants(item, ownerships, ownedIds);
+    const price = getPurchasePrice(item, ownedIds);
     if (grants.length === 0) {
       throw new AppError('item_already_owned', `user ${userId} already owns ${itemId}`);
     }
-    if (item.price > coins) {
-      throw new AppError('insufficient_coins', `price ${item.price} exceeds balance ${coins}`);
+    if (price > coins) {
+      throw new AppError('insufficient_coins', `price ${price} exceeds balance ${coins}`);
     }
 
     for (const ownership of grants) {
@@ -63,9 +72,9 @@ export async function purchaseItem(
     addLedgerEntry(
       context,
       transaction,
-      { userId, delta: -item.price, reason: 'purchase', refId: itemId },
+      { userId, delta: -price, reason: 'purchase', refId: itemId },
       entryRef,
     );
-    return { coins: coins - item.price };
+    return { coins: coins - price };
   });
 }

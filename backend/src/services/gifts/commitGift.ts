@@ -1,6 +1,6 @@
-import { AppError, EMPTY_EVENT_CONTENT } from '@poppet/core';
+import { addReceivedGift, AppError, EMPTY_EVENT_CONTENT } from '@poppet/core';
 import { FieldValue } from 'firebase-admin/firestore';
-import { incrementQuantity, readOwnership, writeOwnership } from '../catalog/ownership';
+import { readOwnership, writeOwnership } from '../catalog/ownership';
 import type { ServiceContext } from '../context';
 import type { Membership } from '../conversations/membership';
 import { buildNotification } from '../notifications/notificationDocuments';
@@ -36,7 +36,10 @@ export async function commitGift(
 
     if (isDelivered && event.giftTo === partnerId) {
       const ownership = await readOwnership(context, transaction, { userId: partnerId, itemId });
-      writeOwnership(database, transaction, incrementQuantity(ownership));
+      writeOwnership(database, transaction, {
+        ...ownership,
+        ...addReceivedGift(ownership, clientId),
+      });
       transaction.create(database.getNotifications(partnerId).doc(), {
         ...buildNotification(context, { type: 'gift', recipientId: partnerId, actor: sender }),
         itemId,

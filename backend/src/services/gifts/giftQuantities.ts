@@ -3,7 +3,7 @@ import type { StoredOwnership } from '../../database/documents';
 import { addAppliedClientId } from '../catalog/ownership';
 
 export type GiftEvent = EventKey & { senderId: string; itemId: string } & (
-    { type: 'gift'; giftTo: string } | { type: 'gift_use'; giftTo: null }
+    { type: 'gift'; giftTo: string } | { type: 'gift_use'; giftTo: null; giftId?: string }
   );
 
 /** Returns the sender's ownership after `event`. */

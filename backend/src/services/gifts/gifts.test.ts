@@ -145,3 +145,37 @@ describe('consumeGift', () => {
     await expect(consumeKitten('bob')).rejects.toMatchObject({ code: 'gift_out_of_stock' });
   });
 });
+
+describe('the gift of a card', () => {
+  const consumeCardGift = clientId =>
+    consumeGift(context, 'bob', { ...KITTEN, clientId, giftId: 'gift-1' });
+
+  beforeEach(async () => {
+    await sendKitten();
+    await purchaseItem(context, 'bob', { itemId: 'gift_kitten', requestId: 'request-2' });
+  });
+
+  it('is no longer held after its use', async () => {
+    await consumeCardGift('use-1');
+
+    expect(await getKittens('bob')).toMatchObject({ quantity: 1, receivedGiftIds: [] });
+  });
+
+  it('is used once, although a bought gift remains', async () => {
+    await consumeCardGift('use-1');
+
+    await expect(consumeCardGift('use-2')).rejects.toMatchObject({ code: 'gift_out_of_stock' });
+  });
+
+  it('is the one that a use from the Inventory takes', async () => {
+    await consumeKitten('bob');
+
+    expect(await getKittens('bob')).toMatchObject({ quantity: 1, receivedGiftIds: [] });
+  });
+
+  it('stays when a bought gift can be sent instead', async () => {
+    await sendGift(context, 'bob', { ...KITTEN, clientId: 'gift-2', giftTo: 'ann' });
+
+    expect(await getKittens('bob')).toMatchObject({ quantity: 1, receivedGiftIds: ['gift-1'] });
+  });
+});

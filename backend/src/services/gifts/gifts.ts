@@ -38,7 +38,13 @@ export function sendGift(
 export function consumeGift(
   context: ServiceContext,
   senderId: string,
-  request: EndpointRequest<'consumeGift'>,
+  { giftId, ...request }: EndpointRequest<'consumeGift'>,
 ): Promise<EventReceipt> {
-  return submitGiftEvent(context, { ...request, type: 'gift_use', senderId, giftTo: null });
+  return submitGiftEvent(context, {
+    ...request,
+    ...(giftId && { giftId }),
+    type: 'gift_use',
+    senderId,
+    giftTo: null,
+  });
 }

@@ -5,6 +5,7 @@ import { useAppSelector } from '../../state/hooks';
 import {
   selectIsFullyOwned,
   selectOwnedItemIds,
+  selectPurchasePrice,
   selectUsableGiftCount,
 } from '../../state/ownership/ownershipSelectors';
 import { spacing } from '../../theme/tokens';
@@ -13,8 +14,8 @@ import { QuantityMark } from '../common/indicators/QuantityMark';
 import { Tag } from '../common/indicators/Tag';
 import { Tile } from '../common/tiles/Tile';
 import { ItemArt } from './ItemArt';
+import { getPackSaving } from './itemText';
 import { OwnedMark } from './OwnedMark';
-import { getPackSaving } from './packSaving';
 
 interface StoreTileProps {
   item: CatalogItem;
@@ -31,12 +32,13 @@ export const StoreTile = memo(function StoreTile({
   artHeight,
   onSelect,
 }: StoreTileProps) {
+  const price = useAppSelector(state => selectPurchasePrice(state, item));
   const isOwned = useAppSelector(state => selectIsFullyOwned(state, item));
   const giftCount = useAppSelector(state => selectUsableGiftCount(state, item.id));
   const saving = useAppSelector(state =>
     item.kind === 'pack' ? getPackSaving(item, selectOwnedItemIds(state)) : 0,
   );
-  const priceText = isOwned ? 'owned' : `${item.price} coins`;
+  const priceText = isOwned ? 'owned' : `${price} coins`;
   const countText = giftCount > 0 ? `, you have ${giftCount}` : '';
 
   return (
@@ -47,7 +49,7 @@ export const StoreTile = memo(function StoreTile({
       badge={giftCount > 0 && <QuantityMark quantity={giftCount} />}
       footer={
         <View style={styles.footer}>
-          {isOwned ? <OwnedMark /> : <CoinAmount amount={item.price} />}
+          {isOwned ? <OwnedMark /> : <CoinAmount amount={price} />}
           {saving > 0 && <Tag label={`Save ${saving}`} />}
         </View>
       }

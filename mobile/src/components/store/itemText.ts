@@ -1,12 +1,14 @@
 import {
+  getPurchasePrice,
+  getSeparatePrice,
   listContainedItems,
   listGrantedItems,
   type CatalogItem,
+  type GiftCount,
   type PackItem,
 } from '@poppet/core';
 import { SLOT_LABELS } from '../closet/slotLabels';
 import { formatCoins } from './coins/coinText';
-import { getPackSaving } from './packSaving';
 
 const KIND_LABELS = { action: 'Action', gift: 'Gift', mood: 'Mood', place: 'Place' };
 
@@ -14,6 +16,17 @@ export function getCategoryText(item: CatalogItem): string {
   if (item.kind === 'closet') return SLOT_LABELS[item.slot];
   if (item.kind === 'pack') return `Pack of ${item.packItemIds.length}`;
   return KIND_LABELS[item.kind];
+}
+
+export function getPackSaving(pack: PackItem, ownedItemIds: ReadonlySet<string>): number {
+  return getSeparatePrice(pack, ownedItemIds) - getPurchasePrice(pack, ownedItemIds);
+}
+
+/** A gift that the user gave to themselves can be used but not sent, so it is counted apart. */
+export function describeGiftCount({ quantity, readyQuantity }: GiftCount): string {
+  if (readyQuantity === 0) return `${quantity} owned`;
+  const readyText = `${readyQuantity} ready to use`;
+  return quantity === 0 ? readyText : `${quantity} to send, ${readyText}`;
 }
 
 function describePack(pack: PackItem, ownedItemIds: ReadonlySet<string>): string {
@@ -27,7 +40,7 @@ function describePack(pack: PackItem, ownedItemIds: ReadonlySet<string>): string
 
   const ownedText = `You already own ${ownedNames.join(', ')}.`;
   if (saving > 0) return `${ownedText} You still save ${formatCoins(saving)} on the rest.`;
-  return `${ownedText} Without the pack, the rest costs ${formatCoins(pack.price + saving)}.`;
+  return `${ownedText} You pay only for the rest.`;
 }
 
 /** Returns the description under the preview of `item`. */

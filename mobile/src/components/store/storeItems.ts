@@ -1,12 +1,12 @@
 import {
   CATALOG_ITEMS,
   ITEMS_BY_KIND,
-  matchesSearchText,
   type AvatarSlot,
   type CatalogItem,
   type ItemKind,
 } from '@poppet/core';
 import { weakMapMemoize } from '@reduxjs/toolkit';
+import { matchesItemSearch } from '../../text/matchesItemSearch';
 import { getCategoryText } from './itemText';
 
 export const CATEGORY_TABS: { id: ItemKind; label: string }[] = [
@@ -39,10 +39,26 @@ export const listItemsForSale = weakMapMemoize((kind: ItemKind): CatalogItem[] =
   return items.filter(({ price }) => price > 0);
 });
 
+/** What people call the items of a slot, besides its label. */
+const SLOT_KEYWORDS: Partial<Record<AvatarSlot, string>> = {
+  headwear: 'hat',
+  hair: 'hairstyle haircut',
+  facialHair: 'beard',
+  top: 'shirt clothes outfit',
+  bottom: 'pants trousers clothes outfit',
+  shoes: 'footwear',
+  earwear: 'earring',
+};
+
+function getSearchableText(item: CatalogItem): string {
+  const keywords = item.kind === 'closet' ? SLOT_KEYWORDS[item.slot] : undefined;
+  return [item.name, getCategoryText(item), item.kind, keywords].join(' ');
+}
+
 /** Matches names and categories. Free items follow the others, so a search shows that they exist. */
 export function searchItems(searchText: string): CatalogItem[] {
   const items = CATALOG_ITEMS.filter(item =>
-    matchesSearchText(`${item.name} ${getCategoryText(item)}`, searchText),
+    matchesItemSearch(getSearchableText(item), searchText),
   );
   return [...items.filter(({ price }) => price > 0), ...items.filter(({ price }) => price === 0)];
 }

@@ -3,16 +3,24 @@ import { useServices } from '../../hooks/useServices';
 import { useTask } from '../../hooks/useTask';
 import { useAppNavigation } from '../../routing/useAppNavigation';
 import type { Chat } from '../../state/chats/chat';
-import { selectChat } from '../../state/chats/chatSelectors';
+import { selectChat, selectChats } from '../../state/chats/chatSelectors';
 import { sendItem, type ItemContent } from '../../state/composer/sendThunks';
 import { useAppDispatch, useAppStore } from '../../state/hooks';
+import type { RootState } from '../../state/store';
+import { selectLoadStatus } from '../../state/sync/loadStatus';
 
 /** A gift goes to the partner of the chosen chat. */
 export type SendableItem = Pick<ItemContent, 'type' | 'itemId'>;
 
+export function selectHasNoActiveChat(state: RootState): boolean {
+  const isLoaded = selectLoadStatus(state, 'conversations') === 'ready';
+  return isLoaded && selectChats(state).every(({ status }) => status !== 'active');
+}
+
 /**
  * Sends an item and opens its chat. If `conversationId` names no active chat, the user chooses one
- * in a ChatPickerSheet, which the caller renders with `pickerProps`.
+ * in a ChatPickerSheet, which the caller renders with `pickerProps`. A user without a chat uses a
+ * gift in the practice chat.
  */
 export function useSendToChat(conversationId: string | undefined) {
   const store = useAppStore();
@@ -33,6 +41,8 @@ export function useSendToChat(conversationId: string | undefined) {
   function sendToChat(item: SendableItem) {
     const chat = conversationId ? selectChat(store.getState(), conversationId) : undefined;
     if (chat?.status === 'active') sendTask.run(chat, item);
+    else if (item.type === 'gift_use' && selectHasNoActiveChat(store.getState()))
+      navigation.navigate('Practice', { giftItemId: item.itemId });
     else setPendingItem(item);
   }
 

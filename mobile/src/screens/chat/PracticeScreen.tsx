@@ -1,4 +1,5 @@
 import { MASCOT_NAME } from '@poppet/animation/content/mascot';
+import { useEffect } from 'react';
 import { ActionChip } from '../../components/chat/ActionChip';
 import { ChatBody } from '../../components/chat/ChatBody';
 import { ChatHeader } from '../../components/chat/ChatHeader';
@@ -12,10 +13,15 @@ import { Button } from '../../components/common/controls/Button';
 import { Screen } from '../../components/common/layout/Screen';
 import type { ScreenProps } from '../../routing/routes';
 
-export function PracticeScreen({ navigation }: ScreenProps<'Practice'>) {
+export function PracticeScreen({ navigation, route }: ScreenProps<'Practice'>) {
   const { chat, player, events, handlers, addEvent, placeId, isNight, moodId } = usePracticeChat();
   const inputPanel = useInputPanel();
   const sharedProps = { chat, inputPanel, placeId, moodId };
+  const giftItemId = route.params?.giftItemId;
+
+  useEffect(() => {
+    if (giftItemId) addEvent({ type: 'gift_use', itemId: giftItemId });
+  }, [addEvent, giftItemId]);
 
   return (
     <Screen>

@@ -55,10 +55,21 @@ it('offers the active chats when there is no current chat', async () => {
 it('asks for another chat when the current one is read-only', async () => {
   await renderInventory({
     params: { conversationId: 'ann_theo' },
-    conversations: [buildConversation({ status: 'read_only' })],
+    conversations: [
+      buildConversation({ status: 'read_only' }),
+      buildConversation({ partnerId: 'mika' }),
+    ],
   });
 
   await pressButton('Use Kitten');
 
   expect(screen.getByRole('heading', { name: 'Choose a chat' })).toBeOnTheScreen();
+});
+
+it('uses a gift in the practice chat when the user has no chat', async () => {
+  await renderInventory({ conversations: [] });
+
+  await pressButton('Use Kitten');
+
+  expect(screen.getByText('You cuddled a kitten')).toBeOnTheScreen();
 });

@@ -252,3 +252,11 @@ describe('the step after a purchase', () => {
     expect(avatar.slots.headwear).toBe('headwear_bunny_ears');
   });
 });
+
+it('announces the streak reward when it is paid', async () => {
+  const { backend } = await renderScreen();
+
+  await act(async () => backend.update({ dailyActivity: { eventCount: 20, isRewarded: true } }));
+
+  expect(screen.getByText(/^\+5 coins for/)).toBeOnTheScreen();
+});

@@ -36,7 +36,8 @@ async function sendEvent(
     return { ...event, ...(await callEndpoint('sendGift', { ...reference, itemId, giftTo })) };
   }
   if (type === 'gift_use') {
-    return { ...event, ...(await callEndpoint('consumeGift', { ...reference, itemId })) };
+    const request = { ...reference, itemId, giftId: event.giftId };
+    return { ...event, ...(await callEndpoint('consumeGift', request)) };
   }
 
   const result = await pause(writes.createEvent(event));

@@ -1,6 +1,8 @@
 import {
   CATALOG_ITEMS,
   findItemOfKind,
+  getPurchasePrice,
+  hasGift,
   ITEMS_BY_KIND,
   listGrantedItems,
   subtractGift,
@@ -32,11 +34,11 @@ export const selectGiftCounts = createSelector(
   [(state: RootState) => ownershipSlice.selectAll(state), selectUnsettledGifts],
   (documents, giftEvents) => {
     const counts: Record<string, GiftCount> = {};
-    for (const { itemId, quantity, readyQuantity, appliedClientIds } of documents) {
+    for (const { itemId, appliedClientIds, ...storedCount } of documents) {
       if (!findItemOfKind('gift', itemId)) continue;
       counts[itemId] = giftEvents
         .filter(event => event.itemId === itemId && !appliedClientIds.includes(event.clientId))
-        .reduce((count, event) => subtractGift(count, event) ?? count, { quantity, readyQuantity });
+        .reduce<GiftCount>((count, event) => subtractGift(count, event) ?? count, storedCount);
     }
     return counts;
   },
@@ -50,6 +52,15 @@ export function selectGiftCount(state: RootState, itemId: string): GiftCount {
 export function selectUsableGiftCount(state: RootState, itemId: string): number {
   const { quantity, readyQuantity } = selectGiftCount(state, itemId);
   return quantity + readyQuantity;
+}
+
+/** True while the user has the gift of the event `giftId`. */
+export function selectHasGift(state: RootState, itemId: string, giftId: string): boolean {
+  return hasGift(selectGiftCount(state, itemId), giftId);
+}
+
+export function selectPurchasePrice(state: RootState, item: CatalogItem): number {
+  return getPurchasePrice(item, selectOwnedItemIds(state));
 }
 
 /** True if a purchase of `item` would add nothing. That is never so for a gift. */
@@ -71,7 +82,7 @@ export function selectHasItem(state: RootState, { id }: CatalogItem): boolean {
 
 /** The gifts that the user has, starting with those that are ready to use. */
 export const selectInventory = createSelector([selectGiftCounts], (counts): InventoryGift[] => {
-  const gifts = ITEMS_BY_KIND.gift.map(gift => ({ ...gift, ...(counts[gift.id] ?? NO_GIFTS) }));
+  const gifts = ITEMS_BY_KIND.gift.map(gift => ({ ...(counts[gift.id] ?? NO_GIFTS), ...gift }));
   return [
     ...gifts.filter(({ readyQuantity }) => readyQuantity > 0),
     ...gifts.filter(({ quantity, readyQuantity }) => readyQuantity === 0 && quantity > 0),

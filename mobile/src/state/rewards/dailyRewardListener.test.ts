@@ -1,6 +1,14 @@
+import { AppError } from '@poppet/core';
 import { createTestSession } from '../testing/createTestSession';
 import { flushPromises } from '../testing/flushPromises';
-import { selectNextRewardAt, selectTodayEventCount, selectUncelebratedCoins } from './rewardsSlice';
+import {
+  selectIsStreakUnannounced,
+  selectNextRewardAt,
+  selectTodayEventCount,
+  selectUncelebratedCoins,
+} from './rewardsSlice';
+
+beforeEach(() => jest.useFakeTimers());
 
 it('claims the reward when the app returns to the foreground on a new day', async () => {
   const { backend, environment, select } = await createTestSession();
@@ -8,6 +16,7 @@ it('claims the reward when the app returns to the foreground on a new day', asyn
     awardedCoins: 10,
     day: '2027-01-10',
     nextRewardAt: 9000,
+    remainingDayMs: 60_000,
   });
 
   environment.setForeground(false);
@@ -30,4 +39,36 @@ it("reports today's event count", async () => {
   const { select } = await createTestSession({ dailyActivity: { eventCount: 7 } });
 
   expect(select(selectTodayEventCount)).toBe(7);
+});
+
+it('starts the new day at midnight while the app stays open', async () => {
+  const { backend, select } = await createTestSession({ dailyActivity: { eventCount: 20 } });
+  backend.data.dailyActivity = null;
+  backend.endpoints.dailyLogin.mockResolvedValue({
+    awardedCoins: 10,
+    day: '2027-01-10',
+    remainingDayMs: 86_400_000,
+  });
+
+  await jest.advanceTimersByTimeAsync(43_200_000);
+
+  expect([select(selectUncelebratedCoins), select(selectTodayEventCount)]).toEqual([10, 0]);
+});
+
+it('retries a failed claim', async () => {
+  const { backend } = await createTestSession({ user: null });
+  backend.endpoints.dailyLogin.mockRejectedValueOnce(new AppError('timeout', 'no reply'));
+  backend.updateUser({});
+
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(backend.endpoints.dailyLogin).toHaveBeenCalledTimes(2);
+});
+
+it('does not announce the streak reward of an earlier session', async () => {
+  const { select } = await createTestSession({
+    dailyActivity: { eventCount: 20, isRewarded: true },
+  });
+
+  expect(select(selectIsStreakUnannounced)).toBe(false);
 });

@@ -1,18 +1,39 @@
 import { getDeviceTimeZone } from '../session/getDeviceTimeZone';
-import type { StartListening } from '../store';
-import { ignoreFailure } from '../sync/failures';
+import type { EffectApi, StartListening } from '../store';
 import { matchChangeToTrue } from '../sync/predicates';
 import { selectIsActiveWithProfile } from '../user/userSelectors';
 import { dailyLoginAnswered } from './rewardsSlice';
 
-/** Claims the reward at the start, on each return to the foreground and after each reconnect. */
+const FIRST_RETRY_DELAY_MS = 5000;
+const MAX_RETRY_DELAY_MS = 300_000;
+
+/** Returns the time until the day ends by the server's clock, or null after a failure. */
+async function claimReward({ dispatch, extra }: EffectApi): Promise<number | null> {
+  const response = await extra.firebaseClient
+    .callEndpoint('dailyLogin', { timeZone: getDeviceTimeZone() })
+    .catch((error: unknown) => extra.errorReporter.reportError('dailyLogin', error));
+  if (!response) return null;
+  dispatch(dailyLoginAnswered(response));
+  return response.remainingDayMs;
+}
+
+/** Claims the reward whenever the app becomes active, and at each midnight while it stays so. */
 export function addDailyRewardListener(startListening: StartListening): void {
   startListening({
     predicate: matchChangeToTrue(selectIsActiveWithProfile),
-    effect: async (_action, { dispatch, pause, extra: { firebaseClient } }) => {
-      const request = firebaseClient.callEndpoint('dailyLogin', { timeZone: getDeviceTimeZone() });
-      const response = await pause(request.catch(ignoreFailure));
-      if (response) dispatch(dailyLoginAnswered(response));
+    effect: async (_action, api) => {
+      // An earlier run ends here if it is waiting. A reply that it awaits is still applied.
+      api.cancelActiveListeners();
+      let retryDelayMs = FIRST_RETRY_DELAY_MS;
+
+      while (selectIsActiveWithProfile(api.getState())) {
+        const remainingDayMs = await claimReward(api);
+        await api.delay(remainingDayMs ?? retryDelayMs);
+        retryDelayMs =
+          remainingDayMs === null
+            ? Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS)
+            : FIRST_RETRY_DELAY_MS;
+      }
     },
   });
 }

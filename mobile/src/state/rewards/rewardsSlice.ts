@@ -8,6 +8,8 @@ interface RewardsState {
   /** Coins of a daily reward that the app has not shown yet. */
   uncelebratedCoins: number;
   todayEventCount: number;
+  /** `unannounced` follows only `pending`, so a reward of an earlier session gets no notice. */
+  streakStatus: 'unknown' | 'pending' | 'unannounced' | 'announced';
 }
 
 const initialState: RewardsState = {
@@ -15,6 +17,7 @@ const initialState: RewardsState = {
   nextRewardAt: null,
   uncelebratedCoins: 0,
   todayEventCount: 0,
+  streakStatus: 'unknown',
 };
 
 export const rewardsSlice = createSlice({
@@ -32,20 +35,31 @@ export const rewardsSlice = createSlice({
     },
     dailyActivityReceived(state, { payload }: PayloadAction<DailyActivityDocument | null>) {
       state.todayEventCount = payload?.eventCount ?? 0;
+      if (!payload?.isRewarded) state.streakStatus = 'pending';
+      else if (state.streakStatus === 'pending') state.streakStatus = 'unannounced';
+    },
+    streakRewardAnnounced(state) {
+      state.streakStatus = 'announced';
     },
   },
   selectors: {
     selectRewardDay: state => state.day,
     selectNextRewardAt: state => state.nextRewardAt,
     selectUncelebratedCoins: state => state.uncelebratedCoins,
+    selectIsStreakUnannounced: state => state.streakStatus === 'unannounced',
     selectTodayEventCount: state => state.todayEventCount,
   },
 });
 
-export const { dailyActivityReceived, dailyLoginAnswered, dailyRewardCelebrated } =
-  rewardsSlice.actions;
+export const {
+  dailyActivityReceived,
+  dailyLoginAnswered,
+  dailyRewardCelebrated,
+  streakRewardAnnounced,
+} = rewardsSlice.actions;
 
 export const {
+  selectIsStreakUnannounced,
   selectNextRewardAt,
   selectRewardDay,
   selectTodayEventCount,

@@ -96,7 +96,12 @@ export function createFakeBackend({
     releasePushToken: resolveWith(null),
     syncAccount: resolveWith(null),
     getAccountStatus: resolveWith({ status: 'active' }),
-    dailyLogin: resolveWith({ awardedCoins: 0, day: '2027-01-09', nextRewardAt: 1799539200000 }),
+    dailyLogin: resolveWith({
+      awardedCoins: 0,
+      day: '2027-01-09',
+      nextRewardAt: 1799539200000,
+      remainingDayMs: 43_200_000,
+    }),
     sendGift: jest.fn(async request => commitEvent({ ...request, type: 'gift' })),
     consumeGift: jest.fn(async request => commitEvent({ ...request, type: 'gift_use' })),
     resolveDeniedEvent: jest.fn(async ({ clientId }) => {

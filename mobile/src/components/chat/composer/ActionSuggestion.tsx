@@ -23,7 +23,7 @@ export function ActionSuggestion({ text, onChangeText, onSendItem }: ActionSugge
         label={`Act it out: ${match.action.name}`}
         onSendItem={content => {
           onSendItem(content);
-          if (match.isWholeText) onChangeText('');
+          onChangeText(match.remainingText);
         }}
       />
     </View>

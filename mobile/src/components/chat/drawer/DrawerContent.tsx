@@ -7,16 +7,19 @@ import { createFilter, type DrawerFilter } from './drawerItems';
 import { DrawerToolbar } from './DrawerToolbar';
 
 type DrawerContentProps = Omit<DrawerGridProps, keyof DrawerFilter | 'giftTo'> &
-  Pick<DrawerHeaderProps, 'dragGesture' | 'onClose'>;
+  Pick<DrawerHeaderProps, 'dragGesture' | 'onClose'> & { isOpen: boolean };
 
 export const DrawerContent = memo(function DrawerContent({
   dragGesture,
+  isOpen,
   onClose,
   ...gridProps
 }: DrawerContentProps) {
   const { chat } = gridProps;
   const [filter, setFilter] = useState(createFilter('action'));
   const [giftTo, setGiftTo] = useState(chat.partnerId);
+  // A gift to oneself cannot be undone, so that choice ends with the drawer.
+  if (!isOpen && giftTo !== chat.partnerId) setGiftTo(chat.partnerId);
 
   return (
     <>

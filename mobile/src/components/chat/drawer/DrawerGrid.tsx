@@ -62,6 +62,7 @@ export const DrawerGrid = memo(function DrawerGrid({
           item={item}
           chat={chat}
           quantity={giftCounts[item.id]?.quantity}
+          readyQuantity={giftCounts[item.id]?.readyQuantity}
           isSelected={item.id === moodId || item.id === placeId}
           onSelect={sendItem}
         />

@@ -5,6 +5,7 @@ import { radii } from '../../../theme/tokens';
 import { QuantityMark } from '../../common/indicators/QuantityMark';
 import { Tile, TILE_INSET } from '../../common/tiles/Tile';
 import { useTileArtSize } from '../../common/tiles/TileGrid';
+import { AppText } from '../../common/typography/AppText';
 import { ItemThumbnail } from '../../scene/ItemThumbnail';
 import type { DrawerItem } from './drawerItems';
 
@@ -13,6 +14,8 @@ interface DrawerTileProps {
   chat: Chat;
   /** Only a gift has a quantity. */
   quantity: number | undefined;
+  /** Gifts that the user gave to themselves, which cannot be sent. */
+  readyQuantity?: number;
   isSelected: boolean;
   onSelect: (item: DrawerItem) => void;
 }
@@ -21,6 +24,7 @@ export const DrawerTile = memo(function DrawerTile({
   item,
   chat,
   quantity,
+  readyQuantity = 0,
   isSelected,
   onSelect,
 }: DrawerTileProps) {
@@ -33,6 +37,15 @@ export const DrawerTile = memo(function DrawerTile({
       isSelected={isSelected}
       isDisabled={quantity === 0}
       badge={quantity !== undefined && <QuantityMark quantity={quantity} />}
+      footer={
+        readyQuantity > 0 && (
+          <AppText variant="caption" color="accentText" align="center">
+            {readyQuantity} ready to use
+          </AppText>
+        )
+      }
+      // Only an action is meant to be sent in quick succession.
+      ignoresDoubleTap={item.kind !== 'action'}
       onPress={() => onSelect(item)}
     >
       <View style={item.kind === 'place' && styles.placeArt}>

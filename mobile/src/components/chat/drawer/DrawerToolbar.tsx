@@ -46,26 +46,39 @@ export function DrawerToolbar({
   const setSearchText = (searchText: string | null) =>
     onChangeFilter({ ...createFilter(kind), searchText });
 
-  if (filter.searchText !== null) {
-    return (
-      <View style={styles.toolbar}>
-        <SearchField
-          autoFocus
-          accessibilityLabel={`Search ${kind}s`}
-          placeholder={`Search ${kind}s`}
-          value={filter.searchText}
-          onChangeText={setSearchText}
-          style={styles.searchField}
-        />
-        <Button label="Cancel" variant="text" size="compact" onPress={() => setSearchText(null)} />
-      </View>
-    );
-  }
-
   const recipients = [
     { id: chat.partnerId, label: `To: ${chat.partner.displayName}` },
     { id: chat.userId, label: 'To: me' },
   ];
+  const recipientChips = kind === 'gift' && (
+    <FilterChips options={recipients} selectedId={giftTo} onSelect={onChangeGiftTo} />
+  );
+
+  if (filter.searchText !== null) {
+    return (
+      <>
+        {' '}
+        <View style={styles.toolbar}>
+          <SearchField
+            autoFocus
+            accessibilityLabel={`Search ${kind}s`}
+            placeholder={`Search ${kind}s`}
+            value={filter.searchText}
+            onChangeText={setSearchText}
+            style={styles.searchField}
+          />
+          <Button
+            label="Cancel"
+            variant="text"
+            size="compact"
+            onPress={() => setSearchText(null)}
+          />
+        </View>
+        {recipientChips && <View style={styles.toolbar}>{recipientChips}</View>}
+      </>
+    );
+  }
+
   return (
     <View style={styles.toolbar}>
       {kind === 'action' && (
@@ -75,9 +88,7 @@ export function DrawerToolbar({
           onSelect={group => onChangeFilter({ ...filter, group })}
         />
       )}
-      {kind === 'gift' && (
-        <FilterChips options={recipients} selectedId={giftTo} onSelect={onChangeGiftTo} />
-      )}
+      {recipientChips}
       {(kind === 'mood' || kind === 'place') && (
         <AppText variant="secondary" color="textSecondary" style={styles.hint}>
           {HINTS[kind]}

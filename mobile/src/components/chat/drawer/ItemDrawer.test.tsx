@@ -2,7 +2,7 @@ import { act, screen, within } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
 import { buildOwnership } from '../../../state/testing/documents';
-import { pressButton, pressControl, pressTab } from '../../../testing/controls';
+import { enterText, pressButton, pressControl, pressTab } from '../../../testing/controls';
 import { advanceTime, installFakeTimers } from '../../../testing/fakeTimers';
 import { getScene, renderChat } from '../testing/renderChat';
 
@@ -75,6 +75,55 @@ it.each([
     expect(backend.data.events).toHaveLength(expectedCount);
   },
 );
+
+it.each([
+  { tabName: 'Gifts', tileName: /^Kitten, / },
+  { tabName: 'Moods', tileName: 'Happy' },
+  { tabName: 'Places', tileName: 'Paris' },
+])(
+  'sends one of the $tabName for a double tap that is handled late',
+  async ({ tabName, tileName }) => {
+    const { backend } = await renderChat({ ownership: [buildOwnership({ quantity: 3 })] });
+    await openDrawer(tabName);
+
+    await pressControl(tileName, 'button', 5000);
+    await advanceTime(2000);
+    await pressControl(tileName, 'button', 5150);
+
+    expect(backend.data.events).toHaveLength(1);
+  },
+);
+
+it('addresses gifts to the friend again after closing', async () => {
+  await renderChat();
+  await openDrawer('Gifts');
+  await pressControl('To: me', 'radio');
+  await pressButton('Close drawer');
+
+  await openDrawer('Gifts');
+
+  expect(screen.getByRole('radio', { name: 'To: Theo' })).toBeChecked();
+});
+
+it('shows the recipient during a search', async () => {
+  await renderChat({ ownership: [buildOwnership()] });
+  await openDrawer('Gifts');
+  await pressControl('To: me', 'radio');
+
+  await pressButton('Search gifts');
+  await enterText('Search gifts', 'kittens');
+
+  expect(screen.getByRole('radio', { name: 'To: me' })).toBeChecked();
+  expect(screen.getByText('Kitten')).toBeOnTheScreen();
+});
+
+it('explains a gift that can only be used', async () => {
+  await renderChat({ ownership: [buildOwnership({ quantity: 0, readyQuantity: 1 })] });
+
+  await openDrawer('Gifts');
+
+  expect(screen.getByText('1 ready to use')).toBeOnTheScreen();
+});
 
 it('keeps the order of its tiles while it is open', async () => {
   await renderChat();

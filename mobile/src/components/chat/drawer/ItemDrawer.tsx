@@ -62,6 +62,7 @@ export const ItemDrawer = memo(function ItemDrawer({
             {...contentProps}
             recentItemIds={recentItemIds}
             paddingBottom={paddingBottom}
+            isOpen={isOpen}
             isExpanded={isExpanded}
             dragGesture={dragGesture}
             onClose={closeDrawer}

@@ -1,4 +1,5 @@
-import { ITEMS_BY_KIND, matchesSearchText, type ActionGroup, type ItemOfKind } from '@poppet/core';
+import { ITEMS_BY_KIND, type ActionGroup, type ItemOfKind } from '@poppet/core';
+import { matchesItemSearch } from '../../../text/matchesItemSearch';
 
 export type DrawerKind = 'action' | 'gift' | 'mood' | 'place';
 export type DrawerItem = ItemOfKind<DrawerKind>;
@@ -27,6 +28,6 @@ export function getDrawerItems(
   return items
     .filter(item => ownedItemIds.has(item.id))
     .filter(item => group === 'all' || (item.kind === 'action' && item.group === group))
-    .filter(item => searchText === null || matchesSearchText(item.name, searchText))
+    .filter(item => searchText === null || matchesItemSearch(item.name, searchText))
     .sort((first, second) => getRank(first) - getRank(second));
 }

@@ -19,7 +19,10 @@ const PRACTICE_CHAT: Omit<Chat, 'userAvatar'> = {
 };
 
 function createPracticeEvent(content: EventFields): TimelineEvent {
-  const event = createEvent(PRACTICE_CHAT.id, PRACTICE_CHAT.userId, content);
+  // Practice has no Inventory to keep a gift in, so a gift to oneself is used at once.
+  const isOwnGift = content.type === 'gift' && content.giftTo === PRACTICE_CHAT.userId;
+  const fields: EventFields = isOwnGift ? { type: 'gift_use', itemId: content.itemId } : content;
+  const event = createEvent(PRACTICE_CHAT.id, PRACTICE_CHAT.userId, fields);
   const nightChance = findItemOfKind('place', event.itemId)?.nightChance ?? 0;
   return toSentEvent({ ...event, night: Math.random() < nightChance, createdAt: Date.now() });
 }

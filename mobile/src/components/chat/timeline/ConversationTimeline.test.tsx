@@ -48,13 +48,19 @@ describe('events', () => {
 
   it('uses a received gift from its card', async () => {
     const { backend } = await renderChat({
-      events: [buildEvent({ type: 'gift', itemId: 'gift_kitten', giftTo: USER_ID })],
-      ownership: [buildOwnership()],
+      events: [
+        buildEvent({ type: 'gift', clientId: 'gift-1', itemId: 'gift_kitten', giftTo: USER_ID }),
+      ],
+      ownership: [buildOwnership({ quantity: 2, receivedGiftIds: ['gift-1'] })],
     });
 
     await pressButton('Use');
 
-    expect(backend.data.events[1]).toMatchObject({ type: 'gift_use', itemId: 'gift_kitten' });
+    expect(backend.data.events[1]).toMatchObject({
+      type: 'gift_use',
+      itemId: 'gift_kitten',
+      giftId: 'gift-1',
+    });
     expect(screen.queryByText('Use')).toBeNull();
   });
 

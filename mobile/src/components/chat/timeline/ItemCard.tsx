@@ -1,7 +1,7 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../../state/hooks';
-import { selectUsableGiftCount } from '../../../state/ownership/ownershipSelectors';
+import { selectHasGift } from '../../../state/ownership/ownershipSelectors';
 import { colors, spacing } from '../../../theme/tokens';
 import { Button } from '../../common/controls/Button';
 import { Touchable } from '../../common/controls/Touchable';
@@ -23,7 +23,7 @@ export function ItemCard(props: EventViewProps & { itemId: string }) {
     state =>
       event.giftTo === chat.userId &&
       chat.status === 'active' &&
-      selectUsableGiftCount(state, itemId) > 0,
+      selectHasGift(state, itemId, event.clientId),
   );
   const isFailed = event.delivery.status === 'failed';
   const hintColor = isOwn ? 'accentText' : 'textSecondary';
@@ -59,7 +59,8 @@ export function ItemCard(props: EventViewProps & { itemId: string }) {
           label="Use"
           variant={isOwn ? 'primary' : 'raised'}
           size="compact"
-          onPress={() => handlers.onSendItem({ type: 'gift_use', itemId })}
+          ignoresDoubleTap
+          onPress={() => handlers.onSendItem({ type: 'gift_use', itemId, giftId: event.clientId })}
         />
       )}
     </View>

@@ -1,12 +1,11 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { format } from 'date-fns/format';
-import { formatClockTime, formatShortDate } from '../../../text/timeText';
+import { formatClockTime, formatShortDate, formatWeekday } from '../../../text/timeText';
 
 function formatDay(time: number, currentTime: number): string {
   const dayCount = differenceInCalendarDays(currentTime, time);
   if (dayCount <= 0) return 'Today';
   if (dayCount === 1) return 'Yesterday';
-  if (dayCount < 7) return format(time, 'EEEE');
+  if (dayCount < 7) return formatWeekday(time);
   return formatShortDate(time, currentTime);
 }
 

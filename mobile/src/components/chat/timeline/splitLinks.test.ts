@@ -26,3 +26,15 @@ it.each(['file:///notes.txt', 'ftp://example.com', 'it costs 3.50'])(
     expect(getUrls(text)).toEqual([]);
   },
 );
+
+it.each([
+  'https://example.org/a。很好',
+  '看（https://example.org/a）吧',
+  'https://example.org/a、ね',
+])('ends the link of "%s" before the punctuation', text => {
+  expect(getUrls(text)).toEqual(['https://example.org/a']);
+});
+
+it('keeps the letters of any script in a path', () => {
+  expect(getUrls('https://example.org/wiki/東京')).toEqual(['https://example.org/wiki/東京']);
+});

@@ -25,6 +25,7 @@ interface ButtonProps {
   icon?: LucideIcon;
   isBusy?: boolean;
   isDisabled?: boolean;
+  ignoresDoubleTap?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -37,6 +38,7 @@ export function Button({
   icon: Icon,
   isBusy = false,
   isDisabled = false,
+  ignoresDoubleTap,
   style,
 }: ButtonProps) {
   const { background, text } = isDisabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
@@ -47,6 +49,7 @@ export function Button({
       accessibilityLabel={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isBusy || isDisabled}
+      ignoresDoubleTap={ignoresDoubleTap}
       onPress={() => onPress()}
       style={[styles.touchTarget, style]}
     >

@@ -1,16 +1,20 @@
+import { useRef } from 'react';
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../../theme/tokens';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   accessibilityLabel: string;
   style?: StyleProp<ViewStyle>;
   /** Replaces the default pressed state. */
   pressedStyle?: StyleProp<ViewStyle>;
+  ignoresDoubleTap?: boolean;
 }
 
 /** The base of every control: it always has a role, a label and a pressed state. */
@@ -19,13 +23,31 @@ export function Touchable({
   role = 'button',
   style,
   pressedStyle = styles.pressed,
+  ignoresDoubleTap = false,
+  onPress,
   ...pressableProps
 }: TouchableProps) {
+  const lastPressTime = useRef<number>(null);
+
+  function pressUnlessDoubleTap(event: GestureResponderEvent) {
+    // The touch's own time, because a busy phone handles the second tap late. A press from a
+    // screen reader has no touch.
+    const time = event.nativeEvent.timestamp ?? event.timeStamp;
+    if (
+      lastPressTime.current !== null &&
+      Math.abs(time - lastPressTime.current) < DOUBLE_TAP_INTERVAL_MS
+    )
+      return;
+    lastPressTime.current = time;
+    onPress?.(event);
+  }
+
   return (
     <Pressable
       role={role}
       aria-label={accessibilityLabel}
       style={({ pressed }) => [style, pressed && pressedStyle]}
+      onPress={ignoresDoubleTap ? pressUnlessDoubleTap : onPress}
       {...pressableProps}
     />
   );

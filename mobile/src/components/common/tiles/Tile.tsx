@@ -15,6 +15,7 @@ interface TileProps {
   accessibilityLabel?: string;
   isSelected?: boolean;
   isDisabled?: boolean;
+  ignoresDoubleTap?: boolean;
   onPress: () => void;
   /** Shown in the top trailing corner. */
   badge?: ReactNode;
@@ -29,6 +30,7 @@ export function Tile({
   accessibilityLabel = label,
   isSelected,
   isDisabled = false,
+  ignoresDoubleTap,
   onPress,
   badge,
   footer,
@@ -39,6 +41,7 @@ export function Tile({
       accessibilityLabel={accessibilityLabel}
       aria-selected={isSelected}
       disabled={isDisabled}
+      ignoresDoubleTap={ignoresDoubleTap}
       onPress={() => onPress()}
       style={[styles.tile, isSelected && styles.selectedTile]}
     >

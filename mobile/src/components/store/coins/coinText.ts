@@ -16,7 +16,7 @@ export function getStreakText(remainingEventCount: number): string {
 /** `nextRewardAt` is null until the server has answered. */
 export function getNextRewardText(nextRewardAt: number | null, currentTime: number): string {
   if (nextRewardAt === null) return 'Open Poppet once a day';
-  if (nextRewardAt <= currentTime) return 'Ready the next time you open Poppet';
+  if (nextRewardAt <= currentTime) return 'Ready when you are online';
 
   const minuteCount = differenceInMinutes(nextRewardAt, currentTime, { roundingMethod: 'ceil' });
   const hourCount = Math.floor(minuteCount / MINUTES_PER_HOUR);

@@ -1,6 +1,7 @@
 import type { Avatar, CatalogItem } from '@poppet/core';
 import { useWindowDimensions } from 'react-native';
 import { useAppSelector } from '../../../state/hooks';
+import { selectPurchasePrice } from '../../../state/ownership/ownershipSelectors';
 import { selectCoinBalance } from '../../../state/rewards/coinSelectors';
 import { ERROR_TEXT } from '../../../text/errorText';
 import { Button } from '../../common/controls/Button';
@@ -22,6 +23,7 @@ interface InsufficientCoinsProps {
 export function InsufficientCoins({ item, avatar, onClose }: InsufficientCoinsProps) {
   const { height, fontScale } = useWindowDimensions();
   const hasArt = height / fontScale >= MIN_HEIGHT_FOR_ART;
+  const price = useAppSelector(state => selectPurchasePrice(state, item));
   const balance = useAppSelector(selectCoinBalance);
 
   return (
@@ -30,7 +32,7 @@ export function InsufficientCoins({ item, avatar, onClose }: InsufficientCoinsPr
         hasArt && <ItemArt item={item} avatar={avatar} width={ART_SIZE} height={ART_SIZE} />
       }
       title={ERROR_TEXT.insufficient_coins}
-      message={`You have ${formatCoins(balance)} and need ${item.price - balance} more.`}
+      message={`You have ${formatCoins(balance)} and need ${price - balance} more.`}
     >
       <WaysToEarn />
       <Button label="Keep looking" variant="secondary" onPress={onClose} />

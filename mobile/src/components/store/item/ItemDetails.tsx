@@ -69,7 +69,7 @@ export function ItemDetails({ item, avatar, getNextStep, onClose }: ItemDetailsP
       )}
       {step.name === 'confirmation' && (
         <SheetMessage
-          title={`Buy for ${item.price} coins?`}
+          title={`Buy for ${step.price} coins?`}
           message={`You'll have ${formatCoins(step.remainingCoins)} left.`}
         >
           <FormError text={checkout.errorText} />

@@ -1,14 +1,11 @@
 import type { CatalogItem } from '@poppet/core';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAppSelector } from '../../../state/hooks';
-import {
-  selectIsFullyOwned,
-  selectUsableGiftCount,
-} from '../../../state/ownership/ownershipSelectors';
+import { selectIsFullyOwned, selectGiftCount } from '../../../state/ownership/ownershipSelectors';
 import { spacing } from '../../../theme/tokens';
 import { AppText } from '../../common/typography/AppText';
 import { BalancePill } from '../coins/BalancePill';
-import { getCategoryText } from '../itemText';
+import { describeGiftCount, getCategoryText } from '../itemText';
 
 /** Below this width, the label would break the item's name between two letters. */
 const MIN_WIDTH_FOR_BALANCE_LABEL = 300;
@@ -17,7 +14,7 @@ export function ItemHeader({ item }: { item: CatalogItem }) {
   const { width, fontScale } = useWindowDimensions();
   const hasBalanceLabel = width / fontScale >= MIN_WIDTH_FOR_BALANCE_LABEL;
   const isOwned = useAppSelector(state => selectIsFullyOwned(state, item));
-  const giftCount = useAppSelector(state => selectUsableGiftCount(state, item.id));
+  const giftCount = useAppSelector(state => selectGiftCount(state, item.id));
 
   return (
     <View style={styles.header}>
@@ -28,7 +25,7 @@ export function ItemHeader({ item }: { item: CatalogItem }) {
         <AppText variant="secondary" color="textSecondary">
           {getCategoryText(item)}
           {isOwned && ' · Owned'}
-          {giftCount > 0 && ` · ${giftCount} owned`}
+          {giftCount.quantity + giftCount.readyQuantity > 0 && ` · ${describeGiftCount(giftCount)}`}
         </AppText>
       </View>
       <BalancePill label={hasBalanceLabel ? 'You have' : undefined} />

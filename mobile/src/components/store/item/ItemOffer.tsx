@@ -5,6 +5,7 @@ import {
   selectHasItem,
   selectIsFullyOwned,
   selectOwnedItemIds,
+  selectPurchasePrice,
 } from '../../../state/ownership/ownershipSelectors';
 import { spacing } from '../../../theme/tokens';
 import { Button } from '../../common/controls/Button';
@@ -22,6 +23,7 @@ interface ItemOfferProps {
 
 export function ItemOffer({ item, errorText, nextStepLabel, onBuy, onNextStep }: ItemOfferProps) {
   const ownedItemIds = useAppSelector(selectOwnedItemIds);
+  const price = useAppSelector(state => selectPurchasePrice(state, item));
   const isOwned = useAppSelector(state => selectIsFullyOwned(state, item));
   const hasGiftToSend = useAppSelector(state => item.kind === 'gift' && selectHasItem(state, item));
 
@@ -35,7 +37,7 @@ export function ItemOffer({ item, errorText, nextStepLabel, onBuy, onNextStep }:
       {isOwned ? (
         <Button label={nextStepLabel} onPress={onNextStep} />
       ) : (
-        <Button label={`Buy for ${item.price} coins`} onPress={onBuy} />
+        <Button label={`Buy for ${price} coins`} onPress={onBuy} />
       )}
     </View>
   );

@@ -4,7 +4,10 @@ import { useServices } from '../../../hooks/useServices';
 import { useTask } from '../../../hooks/useTask';
 import { useToast } from '../../../hooks/useToast';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
-import { selectIsPurchaseApplied } from '../../../state/ownership/ownershipSelectors';
+import {
+  selectIsPurchaseApplied,
+  selectPurchasePrice,
+} from '../../../state/ownership/ownershipSelectors';
 import type { PurchaseRequest } from '../../../state/ownership/purchaseRequestsSlice';
 import { preparePurchase, purchaseItem } from '../../../state/ownership/purchaseThunks';
 import { selectCoinBalance } from '../../../state/rewards/coinSelectors';
@@ -13,9 +16,9 @@ import { ERROR_TEXT } from '../../../text/errorText';
 
 type CheckoutStep = { errorCode?: ErrorCode } & (
   | { name: 'offer' | 'insufficientCoins' | 'purchased' }
-  // The balance can drop before the server replies, so `remainingCoins` is computed once.
+  // The balance and the price can drop before the server replies, so the amounts are computed once.
   // Every Confirm of one confirmation sends the same `request`, so a retry is not charged again.
-  | { name: 'confirmation'; remainingCoins: number; request: PurchaseRequest }
+  | { name: 'confirmation'; price: number; remainingCoins: number; request: PurchaseRequest }
 );
 
 /** Another device changed the account, so a retry would fail in the same way. */
@@ -25,6 +28,7 @@ export function useCheckout(item: CatalogItem) {
   const dispatch = useAppDispatch();
   const { hapticsService } = useServices();
   const { showSuccess, showError } = useToast();
+  const price = useAppSelector(state => selectPurchasePrice(state, item));
   const balance = useAppSelector(selectCoinBalance);
   const isOnline = useAppSelector(selectIsOnline);
   const [step, setStep] = useState<CheckoutStep>({ name: 'offer' });
@@ -61,9 +65,9 @@ export function useCheckout(item: CatalogItem) {
   );
 
   function startPurchase() {
-    if (isOnline && balance >= item.price) {
+    if (isOnline && balance >= price) {
       const request = dispatch(preparePurchase(item.id));
-      setStep({ name: 'confirmation', remainingCoins: balance - item.price, request });
+      setStep({ name: 'confirmation', price, remainingCoins: balance - price, request });
       return;
     }
     hapticsService.playHaptic('error');
@@ -71,7 +75,7 @@ export function useCheckout(item: CatalogItem) {
   }
 
   // A reward can arrive while the sheet says that coins are missing.
-  if (step.name === 'insufficientCoins' && balance >= item.price) showOffer();
+  if (step.name === 'insufficientCoins' && balance >= price) showOffer();
   // A request that timed out can still be charged while the sheet offers a retry.
   if (isCharged && !purchaseTask.isRunning) setStep({ name: 'purchased' });
 

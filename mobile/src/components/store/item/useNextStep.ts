@@ -5,7 +5,7 @@ import { useAppNavigation } from '../../../routing/useAppNavigation';
 import { selectChat } from '../../../state/chats/chatSelectors';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { setOwnMood } from '../../../state/user/userThunks';
-import type { SendableItem } from '../useSendToChat';
+import { selectHasNoActiveChat, type SendableItem } from '../useSendToChat';
 import type { StoreOrigin } from '../useStoreOrigin';
 
 /** The button that the Store shows for an owned item. */
@@ -24,6 +24,7 @@ export function useNextStep(origin: StoreOrigin, sendToChat: (item: SendableItem
     const chat = origin.type === 'chat' ? selectChat(state, origin.conversationId) : undefined;
     return chat?.status === 'active' ? chat.partner.displayName : undefined;
   });
+  const hasNoActiveChat = useAppSelector(selectHasNoActiveChat);
   const moodTask = useTask(async (itemId: string) => {
     await dispatch(setOwnMood(itemId));
     showSuccess('Mood updated');
@@ -39,6 +40,9 @@ export function useNextStep(origin: StoreOrigin, sendToChat: (item: SendableItem
     if (origin.type === 'editor') return { label: 'Keep editing', run: navigation.goBack };
     if (kind === 'mood' && origin.type === 'tabs') {
       return { label: MOOD_LABEL, run: () => moodTask.run(itemId) };
+    }
+    if (kind === 'gift' && hasNoActiveChat) {
+      return { label: 'Use it', run: () => sendToChat({ type: 'gift_use', itemId }) };
     }
     const sendLabel = partnerName ? `Send to ${partnerName}` : 'Send it';
     const labels = { action: sendLabel, gift: sendLabel, mood: MOOD_LABEL, place: 'Go there' };
