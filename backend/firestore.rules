@@ -135,10 +135,10 @@ service cloud.firestore {
             'type', 'body', 'itemId', 'giftTo', 'photoUrl', 'photoAspectRatio',
             'conversationId', 'senderId', 'clientId', 'night', 'createdAt'
           ];
-          let optionalKeys = ['replyToId'];
+          let optionalKeys = ['replyToId', 'extraPhotoUrls', 'voice', 'search'];
           return event.keys().hasAll(requiredKeys)
             && event.keys().hasOnly(requiredKeys.concat(optionalKeys))
-            && event.type in ['text', 'emoji', 'photo', 'action', 'mood', 'place']
+            && event.type in ['text', 'emoji', 'photo', 'voice', 'action', 'mood', 'place']
             && event.giftTo == null
             && event.conversationId == pairId
             && isUser(event.senderId)
@@ -150,7 +150,44 @@ service cloud.firestore {
 
         // 1000 is MAX_EVENT_BODY_LENGTH in core.
         function hasValidBody(event) {
-          return event.type in ['text', 'emoji'] ? isText(event.body, 1000) : event.body == null;
+          return event.body == null
+            ? !(event.type in ['text', 'emoji'])
+            : event.type in ['text', 'emoji', 'photo'] && isText(event.body, 1000);
+        }
+
+        // Rules cannot iterate, so the elements are checked as one joined string.
+        function isTextList(value, maxCount, maxLength) {
+          return value is list && value.size() <= maxCount && value.join('').size() <= maxLength;
+        }
+
+        // The trigger corrects terms that do not match the body. 3000 is MAX_TERM_COUNT in core.
+        function hasValidSearchIndex(event) {
+          return !('search' in event)
+            || (event.body != null
+              && hasExactKeys(event.search, ['recipientId', 'terms'])
+              && event.search.recipientId in pairId.split('_')
+              && isTextList(event.search.terms, 3000, 48000));
+        }
+
+        // With the first photo, these are the 10 of MAX_PHOTOS_PER_EVENT in core.
+        function hasValidExtraPhotos(event) {
+          return !('extraPhotoUrls' in event)
+            || (event.type == 'photo'
+              && isTextList(event.extraPhotoUrls, 9, 4500)
+              && event.extraPhotoUrls.size() > 0);
+        }
+
+        // 120000 is MAX_VOICE_DURATION_MS in core, which takes 1200 digits of loudness.
+        function hasValidVoice(event) {
+          return event.type == 'voice'
+            ? hasExactKeys(event.voice, ['url', 'durationMs', 'loudness'])
+              && isText(event.voice.url, 500)
+              && event.voice.durationMs is int
+              && event.voice.durationMs > 0
+              && event.voice.durationMs <= 120000
+              && isText(event.voice.loudness, 1200)
+              && event.voice.loudness.matches('[0-9]+')
+            : !('voice' in event);
         }
 
         // 1600 is MAX_PHOTO_SIDE_PIXELS in core, which bounds the ratio of the sides.
@@ -185,6 +222,9 @@ service cloud.firestore {
         allow create: if hasValidMetadata(request.resource.data)
           && hasValidBody(request.resource.data)
           && hasValidPhoto(request.resource.data)
+          && hasValidExtraPhotos(request.resource.data)
+          && hasValidVoice(request.resource.data)
+          && hasValidSearchIndex(request.resource.data)
           && hasValidReply(request.resource.data)
           && canSend(pairId)
           && isWithinSendRate()

@@ -1,4 +1,9 @@
-import { MAX_EVENT_BODY_LENGTH, MAX_EVENTS_PER_MINUTE, MAX_PHOTO_SIDE_PIXELS } from '@poppet/core';
+import {
+  buildSearchIndex,
+  MAX_EVENT_BODY_LENGTH,
+  MAX_EVENTS_PER_MINUTE,
+  MAX_PHOTO_SIDE_PIXELS,
+} from '@poppet/core';
 import { doc, serverTimestamp, setDoc, Timestamp } from 'firebase/firestore';
 import { getAllowedClients, isAllowed, seedDocuments } from './testing/rulesEnvironment';
 
@@ -22,6 +27,14 @@ const PHOTO = {
   body: null,
   photoUrl: 'https://poppet.test/media/1',
   photoAspectRatio: 0.75,
+};
+const RECORDING = { url: PHOTO.photoUrl, durationMs: 120_000, loudness: '9'.repeat(1200) };
+const VOICE = { ...TEXT, type: 'voice', body: null, voice: RECORDING };
+const SEARCH = { recipientId: 'partner', terms: ['h'] };
+// 1000 different characters of a script without spaces have the most terms.
+const DENSE_TEXT = {
+  ...TEXT,
+  body: String.fromCharCode(...Array.from({ length: 1000 }, (_, index) => 0x4e00 + index)),
 };
 const ACTION = { ...TEXT, type: 'action', body: null, itemId: 'action_free' };
 const PLACE = { ...ACTION, type: 'place', itemId: 'place_free', night: null };
@@ -58,6 +71,12 @@ it.each([
   ['an emoji', { ...TEXT, type: 'emoji', body: '🎉' }],
   ['a body of the maximum length', { ...TEXT, body: '字'.repeat(MAX_EVENT_BODY_LENGTH) }],
   ['a photo', PHOTO],
+  [
+    'a reply of 10 photos with an indexed caption',
+    { ...PHOTO, extraPhotoUrls: Array(9).fill('url'), body: 'h', search: SEARCH, replyToId: 'a' },
+  ],
+  ['a voice message of two minutes', VOICE],
+  ['the largest search index', { ...DENSE_TEXT, search: buildSearchIndex(DENSE_TEXT) }],
   ['the widest photo', { ...PHOTO, photoAspectRatio: MAX_PHOTO_SIDE_PIXELS }],
   ['the tallest photo', { ...PHOTO, photoAspectRatio: 1 / MAX_PHOTO_SIDE_PIXELS }],
   ['a free action', ACTION],
@@ -85,6 +104,21 @@ it.each([
   ['an item that only the partner owns', { ...ACTION, itemId: 'action_unowned' }],
   ['an item that is not in the catalog', { ...ACTION, itemId: 'action_unknown' }],
   ['an item of another kind', { ...ACTION, itemId: 'mood_free' }],
+  ['11 photos', { ...PHOTO, extraPhotoUrls: Array(10).fill('url') }],
+  ['an empty list of extra photos', { ...PHOTO, extraPhotoUrls: [] }],
+  ['an extra photo that is a map', { ...PHOTO, extraPhotoUrls: [{ url: 'a'.repeat(5000) }] }],
+  ['extra photos on a text', { ...TEXT, extraPhotoUrls: ['url'] }],
+  ['a caption above the maximum length', { ...PHOTO, body: 'a'.repeat(1001) }],
+  ['a voice message without a recording', { ...VOICE, voice: null }],
+  ['a recording without a URL', { ...VOICE, voice: { ...RECORDING, url: null } }],
+  ['a recording above two minutes', { ...VOICE, voice: { ...RECORDING, durationMs: 120_001 } }],
+  ['a loudness that is not digits', { ...VOICE, voice: { ...RECORDING, loudness: 'hello' } }],
+  ['a recording with an unknown field', { ...VOICE, voice: { ...RECORDING, text: 'hello' } }],
+  ['a voice message with a body', { ...VOICE, body: 'hello' }],
+  ['a recording on a text', { ...TEXT, voice: RECORDING }],
+  ['a search index for a stranger', { ...TEXT, search: { ...SEARCH, recipientId: 'stranger' } }],
+  ['too many search terms', { ...TEXT, search: { ...SEARCH, terms: Array(3001).fill('a') } }],
+  ['a search index without a body', { ...PHOTO, search: SEARCH }],
   ['a photo without a URL', { ...PHOTO, photoUrl: null }],
   ['a photo URL above 500 characters', { ...PHOTO, photoUrl: 'a'.repeat(501) }],
   ['a photo URL on a text', { ...TEXT, photoUrl: PHOTO.photoUrl }],

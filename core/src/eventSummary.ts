@@ -24,7 +24,11 @@ function getPredicate(event: DescribableEvent, viewer: EventViewer): string | un
     case 'emoji':
       return 'sent a message';
     case 'photo':
-      return 'sent a photo';
+      return event.extraPhotoUrls
+        ? `sent ${event.extraPhotoUrls.length + 1} photos`
+        : 'sent a photo';
+    case 'voice':
+      return 'sent a voice message';
     case 'action':
       return findItemOfKind('action', event.itemId)
         ?.sentence.replace("{receiver's}", () => possessive)
@@ -50,10 +54,14 @@ function getPredicate(event: DescribableEvent, viewer: EventViewer): string | un
   }
 }
 
+function getLabeledBody({ type, body }: DescribableEvent): string | null {
+  return type === 'photo' && body !== null ? `📷 ${body}` : body;
+}
+
 /** Returns a full sentence, such as "Theo poked you". */
 export function describeEvent(event: DescribableEvent, viewer: EventViewer): string {
   const subject = event.senderId === viewer.userId ? 'You' : viewer.partnerName;
-  if (event.body !== null) return `${subject}: ${event.body}`;
+  if (event.body !== null) return `${subject}: ${getLabeledBody(event)}`;
 
   const predicate = getPredicate(event, viewer);
   return predicate === undefined ? UNKNOWN_ITEM_TEXT : `${subject} ${predicate}`;
@@ -62,5 +70,5 @@ export function describeEvent(event: DescribableEvent, viewer: EventViewer): str
 /** Returns the text shown under the partner's name, such as "sent you a kitten". */
 export function summarizeEvent(event: DescribableEvent, viewer: EventViewer): string {
   if (event.senderId === viewer.userId) return describeEvent(event, viewer);
-  return event.body ?? getPredicate(event, viewer) ?? UNKNOWN_ITEM_TEXT;
+  return getLabeledBody(event) ?? getPredicate(event, viewer) ?? UNKNOWN_ITEM_TEXT;
 }

@@ -30,6 +30,7 @@ export * from './eventSummary';
 export * from './getCachedValue';
 export * from './giftCount';
 export * from './limits';
+export * from './messageSearch';
 export * from './messageText';
 export * from './notificationSettings';
 export * from './notificationText';

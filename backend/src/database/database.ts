@@ -8,7 +8,7 @@ import type {
   TypingIndicatorDocument,
   UserBlockDocument,
 } from '@poppet/core';
-import type { CollectionReference, Firestore, Timestamp } from 'firebase-admin/firestore';
+import type { CollectionReference, Firestore, Query, Timestamp } from 'firebase-admin/firestore';
 import type {
   AbuseReportDocument,
   CatalogDocument,
@@ -51,6 +51,7 @@ export function createDatabase(firestore: Firestore) {
     retainedEvents: getCollection<RetainedEventDocument>('retainedEvents'),
     migrations: getCollection<MigrationDocument>('migrations'),
     rateLimits: getCollection<RateLimitDocument>('rateLimits'),
+    allEvents: firestore.collectionGroup('events') as unknown as Query<StoredEvent>,
     allNotifications: firestore.collectionGroup('notifications'),
 
     getNotifications: (userId: string) =>

@@ -2,6 +2,7 @@ import type {
   AvatarSlot,
   ConversationDocument,
   EventDocument,
+  EventSearchIndex,
   FriendshipDocument,
   ItemKind,
   LimitedProfile,
@@ -13,7 +14,7 @@ import type {
 import type { Timestamp } from 'firebase-admin/firestore';
 
 export type StoredUser = UserDocument<Timestamp>;
-export type StoredEvent = EventDocument<Timestamp>;
+export type StoredEvent = EventDocument<Timestamp> & { search?: EventSearchIndex | null };
 export type StoredFriendship = FriendshipDocument<Timestamp>;
 export type StoredOwnership = OwnershipDocument<Timestamp>;
 

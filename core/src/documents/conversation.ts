@@ -6,7 +6,15 @@ export type ClosedReason = 'friend_removed' | 'private_mode' | 'match_left' | 'a
 
 export type LastEvent<Time = number> = Pick<
   EventDocument<Time>,
-  'clientId' | 'senderId' | 'type' | 'body' | 'itemId' | 'giftTo' | 'createdAt' | 'deletedAt'
+  | 'clientId'
+  | 'senderId'
+  | 'type'
+  | 'body'
+  | 'itemId'
+  | 'giftTo'
+  | 'extraPhotoUrls'
+  | 'createdAt'
+  | 'deletedAt'
 >;
 
 /** A member's recent events. The rules deny another one while the window is full. */

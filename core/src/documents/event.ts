@@ -7,8 +7,24 @@ export const EMPTY_EVENT_CONTENT = {
   photoAspectRatio: null,
 };
 
-/** What deleting a text, emoji or photo event clears. */
-export const DELETED_EVENT_CONTENT = { body: null, photoUrl: null, photoAspectRatio: null };
+/** What deleting a message clears. */
+export const DELETED_EVENT_CONTENT = {
+  body: null,
+  photoUrl: null,
+  photoAspectRatio: null,
+  extraPhotoUrls: null,
+  voice: null,
+};
+
+export const LOUDNESS_INTERVAL_MS = 100;
+
+export interface VoiceContent {
+  /** Null before the upload. */
+  url: string | null;
+  durationMs: number;
+  /** One digit for each LOUDNESS_INTERVAL_MS, from 0 (silence) to 9 (the loudest level). */
+  loudness: string;
+}
 
 interface TextFields {
   type: 'text' | 'emoji';
@@ -22,6 +38,16 @@ interface PhotoFields {
   photoUrl: string | null;
   /** Width divided by height, so that the timeline reserves the space before the photo loads. */
   photoAspectRatio: number | null;
+  /** The photos after the first. */
+  extraPhotoUrls?: string[] | null;
+  /** The caption. */
+  body: string | null;
+}
+
+interface VoiceFields {
+  type: 'voice';
+  /** Null after the event is deleted. */
+  voice: VoiceContent | null;
 }
 
 interface ItemFields {
@@ -48,13 +74,15 @@ interface GiftFields {
  * store other types, so a switch on `type` ends with a `default` case that handles them, and that
  * asserts `satisfies never` to stay exhaustive.
  */
-export type EventFields = TextFields | PhotoFields | ItemFields | GiftFields | GiftUseFields;
+export type EventFields =
+  TextFields | PhotoFields | VoiceFields | ItemFields | GiftFields | GiftUseFields;
 
 export type EventType = EventFields['type'];
 
 /** Distributes over the union `Fields`. */
 type WithEmptyFields<Fields> = Fields extends unknown
-  ? Fields & Omit<typeof EMPTY_EVENT_CONTENT, keyof Fields>
+  ? Fields &
+      Omit<typeof EMPTY_EVENT_CONTENT & { extraPhotoUrls?: null; voice?: null }, keyof Fields>
   : never;
 
 export type EventContent = WithEmptyFields<EventFields>;
@@ -73,6 +101,13 @@ export type NewEvent = EventContent &
     /** The `clientId` of the quoted event. Its content is never copied. */
     replyToId?: string;
   };
+
+/** The `search` field of an event with a `body`. Only the server reads it. */
+export interface EventSearchIndex {
+  /** With `senderId`, this lets one query search all chats of a user. */
+  recipientId: string;
+  terms: string[];
+}
 
 /** No user id contains an underscore. */
 export const EDIT_REVISION_KEY = '_body';
@@ -96,7 +131,7 @@ interface ServerFields<Time> {
 /** `conversations/{pairId}/events/{clientId}` */
 export type EventDocument<Time = number> = NewEvent & ServerFields<Time>;
 
-const MESSAGE_TYPES: EventType[] = ['text', 'emoji', 'photo'];
+const MESSAGE_TYPES: EventType[] = ['text', 'emoji', 'photo', 'voice'];
 
 /** A message can be unsent. Any other event has moved an item or changed the scene. */
 export function isMessageType(type: EventType): boolean {
@@ -111,4 +146,9 @@ export function replaceReaction(
 ): Record<string, string> {
   const { [userId]: _previousEmoji, ...otherReactions } = reactions ?? {};
   return emoji === null ? otherReactions : { ...otherReactions, [userId]: emoji };
+}
+
+/** Returns the URL of each uploaded file of an event: its photos in order, or its recording. */
+export function getMediaUrls({ photoUrl, extraPhotoUrls, voice }: EventContent): string[] {
+  return [photoUrl, ...(extraPhotoUrls ?? []), voice?.url].filter(url => typeof url === 'string');
 }

@@ -6,7 +6,18 @@ interface RevisionRequest extends EventKey {
   revision?: number | null;
 }
 
+export interface FoundMessage extends EventKey {
+  senderId: string;
+  body: string;
+  createdAt: number;
+}
+
 export interface ConversationEndpoints {
+  /** Without `conversationId`, it searches every chat. `cursor` is the last page's `nextCursor`. */
+  searchMessages: Endpoint<
+    { query: string; conversationId?: string | null; cursor?: EventKey | null },
+    { messages: FoundMessage[]; nextCursor: EventKey | null }
+  >;
   markConversationRead: Endpoint<{ conversationId: string; lastReadEventId: string }>;
   /** `moodItemId` is the `itemId` of a mood event. */
   resolveDeniedEvent: Endpoint<EventKey & { moodItemId?: string | null }, EventReceipt>;

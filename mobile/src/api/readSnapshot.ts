@@ -21,7 +21,9 @@ function convertField(name: string, value: unknown): unknown {
  * the server guarantee the type.
  */
 export function readDocument<Document>(snapshot: DocumentSnapshot): Document {
-  return convertValue(snapshot.data({ serverTimestamps: 'estimate' })) as Document;
+  // The search index of an event is larger than the rest of it, and only the server uses it.
+  const { search: _search, ...fields } = snapshot.data({ serverTimestamps: 'estimate' }) ?? {};
+  return convertValue(fields) as Document;
 }
 
 export function readDocumentWithId<Document>(snapshot: DocumentSnapshot): WithId<Document> {

@@ -1,4 +1,4 @@
-import type { NewEvent, EventDocument } from '@poppet/core';
+import { buildSearchIndex, type EventDocument, type NewEvent } from '@poppet/core';
 import { FirebaseError } from 'firebase/app';
 import {
   arrayRemove,
@@ -24,8 +24,10 @@ import { runRequest } from './runRequest';
 
 async function createEvent(firestore: Firestore, event: NewEvent): Promise<EventWriteResult> {
   const reference = doc(getEventsReference(firestore, event.conversationId), event.clientId);
+  // Writing the index with the event saves the server a second write.
+  const search = buildSearchIndex(event);
   try {
-    await setDoc(reference, { ...event, createdAt: serverTimestamp() });
+    await setDoc(reference, { ...event, ...(search && { search }), createdAt: serverTimestamp() });
   } catch (error) {
     const isDenied = error instanceof FirebaseError && error.code === 'permission-denied';
     if (isDenied) return { status: 'denied' };

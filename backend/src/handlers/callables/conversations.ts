@@ -1,4 +1,4 @@
-import { isEmojiOnly, type ConversationEndpoints } from '@poppet/core';
+import { isEmojiOnly, MAX_MESSAGE_QUERY_LENGTH, type ConversationEndpoints } from '@poppet/core';
 import { z } from 'zod';
 import { cancelEvent } from '../../services/conversations/cancelEvent';
 import { deleteEvent } from '../../services/conversations/deleteEvent';
@@ -6,6 +6,7 @@ import { editEvent } from '../../services/conversations/editEvent';
 import { resolveDeniedEvent } from '../../services/conversations/eventReceipts';
 import { markConversationRead } from '../../services/conversations/markConversationRead';
 import { setReaction } from '../../services/conversations/setReaction';
+import { searchMessages } from '../../services/search/searchMessages';
 import type { CallableDefinitions } from './callableDefinition';
 import { conversationId, eventReference, identifier } from './fieldSchemas';
 
@@ -26,6 +27,14 @@ export const CONVERSATION_CALLABLES: CallableDefinitions<ConversationEndpoints> 
   resolveDeniedEvent: {
     schema: eventReference.extend({ moodItemId: identifier.nullish() }),
     service: resolveDeniedEvent,
+  },
+  searchMessages: {
+    schema: z.object({
+      query: z.string().max(MAX_MESSAGE_QUERY_LENGTH),
+      conversationId: conversationId.nullish(),
+      cursor: eventReference.nullish(),
+    }),
+    service: searchMessages,
   },
   deleteEvent: { schema: eventReference, service: deleteEvent },
   cancelEvent: { schema: eventReference, service: cancelEvent },

@@ -115,6 +115,26 @@ it('deletes the bytes of a photo', async () => {
   expect(await getDocuments(`mediaFiles/${mediaId}/chunks`)).toEqual([]);
 });
 
+it.each([
+  [
+    'an album',
+    (url, extraUrl) => ({ type: 'photo', photoUrl: url, extraPhotoUrls: [extraUrl] }),
+    0,
+  ],
+  [
+    'a voice message',
+    url => ({ type: 'voice', voice: { url, durationMs: 100, loudness: '9' } }),
+    1,
+  ],
+])('deletes the files of %s', async (_name, buildContent, otherFileCount) => {
+  const uploads = await Promise.all([1, 2].map(() => uploadMedia(context, 'ann', JPEG_BYTES)));
+  await sendEvent(buildContent(...uploads.map(({ mediaId }) => `/media/${mediaId}`)));
+
+  await unsendEvent();
+
+  expect((await context.database.mediaFiles.get()).size).toBe(otherFileCount);
+});
+
 it('keeps the bytes of a photo that another user uploaded', async () => {
   const mediaId = await sendPhotoUploadedBy('bob');
 

@@ -3,7 +3,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { withUpdateTime } from '../../database/updateTime';
 import type { ServiceContext } from '../context';
 import { deleteMediaFile } from '../media/mediaFiles';
-import { findMediaId } from '../media/mediaIds';
+import { getEventMediaIds } from '../media/mediaIds';
 import { replaceEventPush } from '../notifications/sendEventPush';
 import { assertMissingEventIsExpected, requireMembership } from './membership';
 import { refreshSummary } from './summary';
@@ -23,14 +23,14 @@ export async function deleteEvent(
     throw new AppError('event_not_deletable', `user ${userId} cannot delete event ${clientId}`);
   }
 
-  // The bytes go first, because a retry can find them only while the event has its photoUrl.
-  const mediaId = findMediaId(event.photoUrl);
-  if (mediaId) await deleteMediaFile(database, userId, mediaId);
+  // The bytes go first, because a retry can find them only while the event has their URLs.
+  await Promise.all(getEventMediaIds(event).map(id => deleteMediaFile(database, userId, id)));
   await events.doc(clientId).update(
     withUpdateTime({
       ...DELETED_EVENT_CONTENT,
       replyToId: FieldValue.delete(),
       reactions: FieldValue.delete(),
+      search: FieldValue.delete(),
       deletedAt: event.deletedAt ?? getTime(),
     }),
   );

@@ -1,6 +1,7 @@
 import {
   AppError,
   assertBodyLength,
+  buildSearchIndex,
   createTextContent,
   EDIT_REVISION_KEY,
   EDIT_WINDOW_MINUTES,
@@ -36,7 +37,7 @@ export async function editEvent(
     if (!isEditWindowOpen(event.createdAt.toMillis(), editedAt.toMillis())) {
       throw new AppError('edit_window_expired', `event is over ${EDIT_WINDOW_MINUTES} minutes old`);
     }
-    return { ...createTextContent(body), editedAt };
+    return { ...createTextContent(body), search: buildSearchIndex({ ...event, body }), editedAt };
   }
 
   const event = await reviseEvent(database, membership, {

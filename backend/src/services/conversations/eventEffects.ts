@@ -4,11 +4,11 @@ import { withUpdateTime } from '../../database/updateTime';
 import { retryOnConflict } from '../../database/writeConflicts';
 import type { ServiceContext } from '../context';
 import { markMediaFileSent } from '../media/mediaFiles';
-import { findMediaId } from '../media/mediaIds';
+import { getEventMediaIds } from '../media/mediaIds';
 import { applyMoodIfNewer } from '../users/moods';
 
 /** The types for which `applyEventEffect` does something. */
-export const TYPES_WITH_EFFECTS: EventType[] = ['place', 'mood', 'photo'];
+export const TYPES_WITH_EFFECTS: EventType[] = ['place', 'mood', 'photo', 'voice'];
 
 function decideNight({ database, getRandomNumber }: ServiceContext, event: StoredEvent) {
   const nightChance = findItemOfKind('place', event.itemId)?.nightChance ?? 0;
@@ -22,13 +22,13 @@ function decideNight({ database, getRandomNumber }: ServiceContext, event: Store
 
 /** Applies what is specific to the type of `event`. Each effect is idempotent. */
 export async function applyEventEffect(context: ServiceContext, event: StoredEvent): Promise<void> {
-  const { type, senderId, itemId, photoUrl, createdAt } = event;
+  const { type, senderId, itemId, createdAt } = event;
   if (type === 'place') {
     await decideNight(context, event);
   } else if (type === 'mood') {
     await applyMoodIfNewer(context.database, senderId, { mood: itemId, moodUpdatedAt: createdAt });
-  } else if (type === 'photo') {
-    const mediaId = findMediaId(photoUrl);
-    if (mediaId) await markMediaFileSent(context.database, senderId, mediaId);
+  } else {
+    const mediaIds = getEventMediaIds(event);
+    await Promise.all(mediaIds.map(id => markMediaFileSent(context.database, senderId, id)));
   }
 }

@@ -2,6 +2,7 @@ import type { StoredEvent } from '../../database/documents';
 import { findUnrewardedStreak, rewardStreakIfDue } from '../coins/messageStreak';
 import type { ServiceContext } from '../context';
 import { sendEventPush } from '../notifications/sendEventPush';
+import { indexEvent } from '../search/indexEvent';
 import { findActiveUser } from '../users/users';
 import { deleteIfCanceled } from './cancelEvent';
 import { applyEventEffect } from './eventEffects';
@@ -15,6 +16,7 @@ export async function processEvent(context: ServiceContext, event: StoredEvent):
   const [conversation, senderSnapshot] = await Promise.all([
     addEventToSummary(context, event),
     context.database.users.doc(event.senderId).get(),
+    indexEvent(context.database, event),
   ]);
   const sender = findActiveUser(senderSnapshot);
   if (!conversation || !sender) return;

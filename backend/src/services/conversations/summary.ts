@@ -19,7 +19,8 @@ async function findNewestEvents(events: Query<StoredEvent>, count: number): Prom
 
 function buildLastEvent(event: StoredEvent): LastEvent<Timestamp> {
   const { clientId, senderId, type, body, itemId, giftTo, createdAt, deletedAt } = event;
-  const lastEvent = { clientId, senderId, type, body, itemId, giftTo, createdAt };
+  const album = event.extraPhotoUrls && { extraPhotoUrls: event.extraPhotoUrls };
+  const lastEvent = { clientId, senderId, type, body, itemId, giftTo, createdAt, ...album };
   return deletedAt ? { ...lastEvent, deletedAt } : lastEvent;
 }
 

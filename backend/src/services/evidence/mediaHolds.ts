@@ -3,11 +3,7 @@ import type { Database } from '../../database/database';
 import type { StoredEvent } from '../../database/documents';
 import { retryOnConflict } from '../../database/writeConflicts';
 import { deleteMediaFile } from '../media/mediaFiles';
-import { findMediaId } from '../media/mediaIds';
-
-export function getEventMediaIds(event: StoredEvent): string[] {
-  return [event.photoUrl].map(findMediaId).filter(mediaId => mediaId !== null);
-}
+import { getEventMediaIds } from '../media/mediaIds';
 
 /** Keeps the files of `events` stored until `deleteEvidence` deletes `evidenceRef`. */
 export async function holdEventMedia(

@@ -1,4 +1,4 @@
-import { MEDIA_ID_PATTERN } from '@poppet/core';
+import { getMediaUrls, MEDIA_ID_PATTERN, type EventContent } from '@poppet/core';
 import { randomBytes } from 'node:crypto';
 
 const MEDIA_ID_BYTE_COUNT = 16;
@@ -12,4 +12,8 @@ export function createMediaId(): string {
 export function findMediaId(url: string | null): string | null {
   const lastSegment = url?.split('/').at(-1);
   return lastSegment && MEDIA_ID_PATTERN.test(lastSegment) ? lastSegment : null;
+}
+
+export function getEventMediaIds(event: EventContent): string[] {
+  return getMediaUrls(event).flatMap(url => findMediaId(url) ?? []);
 }

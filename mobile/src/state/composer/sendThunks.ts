@@ -52,7 +52,11 @@ export function sendPhoto(conversationId: string, photo: LocalPhoto): AppThunk {
     try {
       await fileStore.saveFile(photo.uri, photoFile.name);
       dispatch(
-        queueEvent(conversationId, { type: 'photo', photoUrl: null, photoAspectRatio }, photoFile),
+        queueEvent(
+          conversationId,
+          { type: 'photo', photoUrl: null, photoAspectRatio, body: null },
+          photoFile,
+        ),
       );
     } catch (error) {
       await fileStore.deleteFile(photoFile.name).catch(ignoreFailure);

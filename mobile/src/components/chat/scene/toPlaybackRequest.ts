@@ -7,6 +7,7 @@ import type { Chat } from '../../../state/chats/chat';
 import { describeChatEvent, getDisplayedText } from '../eventText';
 
 const PHOTO_SPEECH = '📸';
+const VOICE_SPEECH = '🎙️';
 
 /** Returns null for an event without an animation. */
 export function toPlaybackRequest(event: EventDocument, chat: Chat): PlaybackRequest | null {
@@ -19,8 +20,12 @@ export function toPlaybackRequest(event: EventDocument, chat: Chat): PlaybackReq
     case 'text':
     case 'emoji':
       return { ...base, type: 'speech', text: getDisplayedText(event.body ?? '', chat) };
-    case 'photo':
-      return { ...base, type: 'speech', text: PHOTO_SPEECH };
+    case 'photo': {
+      const caption = getDisplayedText(event.body ?? '', chat);
+      return { ...base, type: 'speech', text: `${PHOTO_SPEECH} ${caption}`.trim() };
+    }
+    case 'voice':
+      return { ...base, type: 'speech', text: VOICE_SPEECH };
     case 'action':
       return { ...base, type: 'action', itemId: event.itemId };
     case 'gift':

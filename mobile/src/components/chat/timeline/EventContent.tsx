@@ -26,6 +26,8 @@ export function EventContent(props: EventViewProps) {
       return <TextBubble {...props} />;
     case 'photo':
       return <PhotoBubble {...props} />;
+    case 'voice':
+      return <UnknownContent {...props} />;
     case 'mood':
     case 'place':
       return <Announcement {...props} />;
