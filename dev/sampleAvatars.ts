@@ -4,6 +4,9 @@ export const SAMPLE_AVATARS = {
   ruby: defineAvatar({
     slots: {
       skin: 'skin_peach',
+      faceShape: 'face_shape_heart',
+      bodyShape: 'body_shape_curvy',
+      faceDetails: ['face_detail_freckles'],
       eyes: 'eyes_lashes',
       nose: 'nose_button',
       mouth: 'mouth_smile',
@@ -17,6 +20,11 @@ export const SAMPLE_AVATARS = {
   theo: defineAvatar({
     slots: {
       skin: 'skin_chestnut',
+      faceShape: 'face_shape_oval',
+      bodyShape: 'body_shape_slim',
+      eyebrows: 'eyebrows_straight',
+      shoes: 'shoes_running',
+      earwear: 'earwear_hearing_aids',
       eyes: 'eyes_round',
       nose: 'nose_wide',
       mouth: 'mouth_smile',
@@ -24,7 +32,7 @@ export const SAMPLE_AVATARS = {
       top: 'top_star_tee',
       bottom: 'bottom_shorts',
     },
-    colors: { hair: 'black', eyes: 'brown', top: 'yellow', bottom: 'denim' },
+    colors: { hair: 'black', eyes: 'brown', top: 'yellow', bottom: 'denim', shoes: 'orange' },
   }),
   mika: defineAvatar({
     slots: {
@@ -41,6 +49,11 @@ export const SAMPLE_AVATARS = {
   noor: defineAvatar({
     slots: {
       skin: 'skin_bronze',
+      faceShape: 'face_shape_full',
+      bodyShape: 'body_shape_heavy',
+      eyebrows: 'eyebrows_arched',
+      shoes: 'shoes_boots',
+      makeup: 'makeup_eyeliner',
       eyes: 'eyes_lashes',
       nose: 'nose_curved',
       mouth: 'mouth_full',
@@ -55,6 +68,10 @@ export const SAMPLE_AVATARS = {
   sam: defineAvatar({
     slots: {
       skin: 'skin_honey',
+      faceShape: 'face_shape_square',
+      bodyShape: 'body_shape_broad',
+      eyebrows: 'eyebrows_thick',
+      faceDetails: ['face_detail_eye_lines'],
       eyes: 'eyes_bold',
       nose: 'nose_curved',
       mouth: 'mouth_smile',

@@ -28,6 +28,7 @@ describe('user updates', () => {
     { coins: 1000 },
     { displayName: 'Admin' },
     { avatar: { slots: { headwear: 'headwear_crown' } } },
+    { outfits: [{ slots: { top: 'top_tuxedo' } }] },
     { mood: 'mood_cool' },
     { privateOnly: false },
     { pushToken: 'token-1' },

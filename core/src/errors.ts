@@ -59,6 +59,7 @@ export const ERROR_CODES = [
   'item_not_found',
   'item_not_owned',
   'item_wrong_slot',
+  'outfit_limit_reached',
   'item_already_owned',
   'gift_out_of_stock',
   'insufficient_coins',

@@ -1,4 +1,5 @@
 export * from './avatars/avatarEdits';
+export * from './avatars/outfits';
 export * from './avatars/upgradeAvatar';
 export * from './catalog/catalog';
 export * from './catalog/catalogItem';

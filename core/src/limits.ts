@@ -40,5 +40,7 @@ export const DECLINED_REQUEST_COOLDOWN_DAYS = 30;
 /** How long the server keeps content that its sender removed from a match chat. */
 export const MATCH_RETENTION_DAYS = 14;
 
+export const MAX_OUTFIT_COUNT = 5;
+
 export const REQUEST_TIMEOUT_MS = 15_000;
 export const MATCH_TIMEOUT_MS = 60_000;

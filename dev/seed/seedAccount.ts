@@ -2,10 +2,11 @@ import { createProfile } from '@poppet/backend/src/services/accounts/createProfi
 import { claimDailyReward } from '@poppet/backend/src/services/coins/claimDailyReward';
 import { purchaseItem } from '@poppet/backend/src/services/coins/purchaseItem';
 import type { ServiceContext } from '@poppet/backend/src/services/context';
+import { saveOutfit } from '@poppet/backend/src/services/profiles/outfits';
 import { saveAvatar } from '@poppet/backend/src/services/profiles/saveAvatar';
 import { findAuthUser } from '@poppet/backend/src/services/users/authUsers';
 import { setMood } from '@poppet/backend/src/services/users/moods';
-import { findItem, listWornSlots } from '@poppet/core';
+import { findItem, getOutfit, listWornSlots } from '@poppet/core';
 import { backdateContext } from './backdatedContext';
 import { DEMO_PASSWORD, getDemoEmail, type DemoAccount } from './demoAccounts';
 
@@ -36,5 +37,6 @@ export async function seedAccount(context: ServiceContext, account: DemoAccount)
     await purchaseItem(purchaseContext, userId, { itemId, requestId: `seed-${index}` });
   }
   await saveAvatar(context, userId, { avatar });
+  await saveOutfit(context, userId, { outfit: getOutfit(avatar) });
   await setMood(context, userId, { itemId: mood });
 }

@@ -18,7 +18,8 @@ test('a new user saves an avatar and starts with no chats and 100 coins', async 
   const page = await openApp();
 
   await signUp(page, createIdentity('Ann'));
-  await expect(getHeading(page, 'Make your avatar')).toBeVisible();
+  await expect(getHeading(page, 'Which is closest?')).toBeVisible();
+  await getButton(page, /long box braids/).click();
   await getButton(page, 'Save').click();
 
   await expect(page.getByText(EMPTY_CHATS_TEXT)).toBeVisible();

@@ -1,25 +1,30 @@
+import { PANEL_LABELS, PANELS_BY_GROUP } from '@poppet/mobile/src/components/closet/closetTabs';
 import { createAccount } from '../support/accounts';
-import { getButton, openTab } from '../support/controls';
+import { getButton } from '../support/controls';
 import { test } from '../support/fixtures';
 import {
   enableAirplaneMode,
   saveScreenshot,
   saveScreenshotInAllSizes,
 } from '../support/screenshots';
-import { openCloset, selectTile } from '../support/store';
+import { openCloset, openClosetTab, selectTile } from '../support/store';
 
 const AFTER_REACTION = { delayMs: 1800 };
 
 test('Avatar Setup', async ({ openApp }) => {
   const page = await openApp(await createAccount('Ruby', { avatar: null }));
-  await getButton(page, 'Ivory').waitFor();
+  await getButton(page, /long box braids/).waitFor();
   await saveScreenshotInAllSizes(page, 'closet-setup');
 
   await getButton(page, 'Sign out').click();
   await saveScreenshot(page, 'closet-setup-sign-out');
   await getButton(page, 'Cancel').click();
 
-  await openTab(page, 'Headwear');
+  await getButton(page, /long box braids/).click();
+  await saveScreenshotInAllSizes(page, 'closet-setup-skin');
+
+  await openClosetTab(page, 'Outfit');
+  await openClosetTab(page, 'Headwear');
   await selectTile(page, /^Party hat/);
   await getButton(page, 'Get in Store').click();
   await saveScreenshot(page, 'closet-setup-store');
@@ -28,34 +33,29 @@ test('Avatar Setup', async ({ openApp }) => {
 test('Closet slots', async ({ openApp }) => {
   const page = await openApp(await createAccount('Ruby'));
   await openCloset(page);
-  await openTab(page, /^Hair/);
+  await openClosetTab(page, 'Hair');
   await saveScreenshotInAllSizes(page, 'closet-hair');
 
-  await page.getByRole('radio', { name: 'Teal' }).click();
-  await saveScreenshot(page, 'closet-hair-color', AFTER_REACTION);
-  await getButton(page, 'Undo').click();
-
-  for (const slotName of [
-    'Eyes',
-    'Nose',
-    'Mouth',
-    'Facial hair',
-    'Glasses',
-    'Headwear',
-    'Top',
-    'Bottom',
-  ]) {
-    await openTab(page, slotName);
-    await saveScreenshot(page, `closet-${slotName.toLowerCase().replace(' ', '-')}`);
+  for (const [groupName, panelIds] of Object.entries(PANELS_BY_GROUP)) {
+    await openClosetTab(page, groupName);
+    for (const panelId of panelIds) {
+      await openClosetTab(page, PANEL_LABELS[panelId]);
+      await saveScreenshot(page, `closet-panel-${panelId}`);
+    }
   }
+
+  await getButton(page, 'Add this outfit').click();
+  await getButton(page, 'Remove outfit').waitFor();
+  await saveScreenshotInAllSizes(page, 'closet-outfits');
 });
 
 test('Closet with unsaved changes', async ({ openApp }) => {
   const page = await openApp(await createAccount('Theo'));
   await openCloset(page);
-  await openTab(page, 'Glasses');
+  await openClosetTab(page, 'Glasses');
   await selectTile(page, /^Aviator/);
-  await openTab(page, 'Headwear');
+  await openClosetTab(page, 'Outfit');
+  await openClosetTab(page, 'Headwear');
   await selectTile(page, /^Wizard hat/);
   await saveScreenshotInAllSizes(page, 'closet-locked');
 

@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 import { getUserRef } from './accounts';
 import { getButton, getHeading, openTab } from './controls';
 import { adminFirestore, callEndpoint } from './emulators';
@@ -49,6 +49,11 @@ export async function openInventoryFromStore(page) {
 export async function openCloset(page) {
   await getButton(page, /Closet/).click();
   await getHeading(page, 'Closet').waitFor();
+}
+
+/** Matches the whole name, because "Hair" is also the start of "Hair color". */
+export function openClosetTab(page, name) {
+  return page.getByRole('tab', { name, exact: true }).click();
 }
 
 /** Scrolls the grid until it has mounted the tile whose label matches `name`, and taps that tile. */

@@ -114,6 +114,6 @@ describe('sign-in', () => {
 
     await submitCredentials('Sign in');
 
-    expect(screen.getByText('Make your avatar')).toBeOnTheScreen();
+    expect(screen.getByText('Which is closest?')).toBeOnTheScreen();
   });
 });

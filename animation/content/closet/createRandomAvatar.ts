@@ -23,6 +23,9 @@ import {
 const HEADWEAR_CHANCE = 0.33;
 const GLASSES_CHANCE = 0.22;
 const FACIAL_HAIR_CHANCE = 0.45;
+const FACE_DETAIL_CHANCE = 0.3;
+const MAKEUP_CHANCE = 0.35;
+const EARWEAR_CHANCE = 0.3;
 const DYED_HAIR_CHANCE = 0.18;
 
 function listLeastUsed<Option>(options: readonly Option[], usedOptions: unknown[]): Option[] {
@@ -67,15 +70,22 @@ export function createRandomAvatar(
   return defineAvatar({
     slots: {
       skin,
+      faceShape: pickItemId('faceShape'),
+      bodyShape: pickItemId('bodyShape'),
       eyes: pickItemId('eyes'),
+      eyebrows: pickItemId('eyebrows'),
       nose: pickItemId('nose'),
       mouth: pickItemId('mouth'),
       hair,
       top,
       bottom: isSuit ? 'bottom_suit_trousers' : pickItemId('bottom'),
+      shoes: isSuit ? 'shoes_dress' : pickItemId('shoes'),
       headwear: !isSuit && random() < HEADWEAR_CHANCE ? pickItemId('headwear') : null,
       facialHair: hasFacialHair ? pickItemId('facialHair') : null,
       glasses: random() < GLASSES_CHANCE ? pickItemId('glasses') : null,
+      makeup: !isBarberCut(hair) && random() < MAKEUP_CHANCE ? pickItemId('makeup') : null,
+      earwear: random() < EARWEAR_CHANCE ? pickItemId('earwear') : null,
+      faceDetails: random() < FACE_DETAIL_CHANCE ? [pickItemId('faceDetails')] : [],
     },
     colors: {
       hair: pickColorId(
@@ -85,6 +95,8 @@ export function createRandomAvatar(
       eyes: pickColorId('eyes', listEyeColors(skinRamp)),
       top: topColor,
       bottom: isSuit ? topColor : pickColorId('bottom', listBottomColors(topColor)),
+      shoes: isSuit ? null : topColor,
+      headwear: pickColorId('headwear', TOP_COLORS),
     },
   });
 }

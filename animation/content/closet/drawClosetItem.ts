@@ -1,25 +1,18 @@
-import {
-  DEFAULT_AVATAR,
-  wearItem,
-  type Avatar,
-  type AvatarSlot,
-  type OptionalSlot,
-} from '@poppet/core';
+import { wearItem, type Avatar, type AvatarSlot, type OptionalSlot } from '@poppet/core';
 import { FRONT_POSE } from '../../engine/rig/pose';
 import { poseLayers, UPPER_BODY_BONES } from '../../engine/rig/poseLayers';
 import type { BoneName } from '../../engine/rig/rig';
 import type { Bounds } from '../../engine/shapes/shape';
 import { createFigure } from './avatarLayers';
 import type { StillDrawing } from './stillDrawings';
+import { uncoverSlot } from './uncoverSlot';
 
 interface Crop {
   bounds: Bounds;
   /** The bones to draw. Defaults to UPPER_BODY_BONES. */
   bones?: BoneName[];
-  /** A slot whose item would hide the one to show. */
+  /** A slot whose item would obscure the one to show at the size of a tile. */
   hiddenSlot?: OptionalSlot;
-  /** Set for a crop of the legs, which a dress or robe would hide. */
-  usesDefaultTop?: boolean;
   /** Set for a close-up, which cuts through the head on every side. */
   isRound?: boolean;
 }
@@ -53,12 +46,8 @@ export const CROPS_BY_SLOT: Record<AvatarSlot, Crop> = {
   eyebrows: FACE_CROP,
   faceDetails: FACE_CROP,
   makeup: FACE_CROP,
-  earwear: { bounds: HEAD_BOUNDS, hiddenSlot: 'headwear' },
-  shoes: {
-    bounds: { x: 70, y: 280, width: 110, height: 80 },
-    bones: LEG_BONES,
-    usesDefaultTop: true,
-  },
+  earwear: { bounds: HEAD_BOUNDS },
+  shoes: { bounds: { x: 70, y: 280, width: 110, height: 80 }, bones: LEG_BONES },
   nose: { bounds: LOWER_FACE_BOUNDS, hiddenSlot: 'glasses', isRound: true },
   mouth: {
     bounds: LOWER_FACE_BOUNDS,
@@ -67,7 +56,7 @@ export const CROPS_BY_SLOT: Record<AvatarSlot, Crop> = {
   },
   facialHair: { bounds: HEAD_BOUNDS },
   glasses: { bounds: HEAD_BOUNDS },
-  hair: { bounds: { x: 15, y: -18, width: 210, height: 210 }, hiddenSlot: 'headwear' },
+  hair: { bounds: { x: 15, y: -18, width: 210, height: 210 } },
   headwear: { bounds: { x: 15, y: -33, width: 210, height: 210 } },
   top: {
     bounds: { x: 38, y: 126, width: 164, height: 164 },
@@ -76,7 +65,6 @@ export const CROPS_BY_SLOT: Record<AvatarSlot, Crop> = {
   bottom: {
     bounds: { x: 44, y: 222, width: 152, height: 134 },
     bones: LEG_BONES,
-    usesDefaultTop: true,
   },
 };
 
@@ -86,8 +74,8 @@ export function drawClosetItem(
   slot: AvatarSlot,
   itemId: string | null,
 ): StillDrawing {
-  const { bounds, bones = UPPER_BODY_BONES, hiddenSlot, usesDefaultTop } = CROPS_BY_SLOT[slot];
-  const dressedAvatar = usesDefaultTop ? wearItem(avatar, 'top', DEFAULT_AVATAR.slots.top) : avatar;
+  const { bounds, bones = UPPER_BODY_BONES, hiddenSlot } = CROPS_BY_SLOT[slot];
+  const dressedAvatar = uncoverSlot(avatar, slot);
   const uncoveredAvatar = hiddenSlot ? wearItem(dressedAvatar, hiddenSlot, null) : dressedAvatar;
   const figure = createFigure(wearItem(uncoveredAvatar, slot, itemId));
   return { shapes: poseLayers(figure, FRONT_POSE, bones), bounds };

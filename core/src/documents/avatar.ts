@@ -28,3 +28,10 @@ export interface Avatar {
   slots: AvatarSlots;
   colors: AvatarColors;
 }
+
+type OutfitSlot = 'top' | 'bottom' | 'shoes' | 'headwear';
+
+export interface Outfit {
+  slots: Pick<AvatarSlots, OutfitSlot>;
+  colors: Pick<AvatarColors, OutfitSlot>;
+}

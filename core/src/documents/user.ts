@@ -1,4 +1,4 @@
-import type { Avatar } from './avatar';
+import type { Avatar, Outfit } from './avatar';
 
 export type PushPlatform = 'ios' | 'android';
 
@@ -24,6 +24,8 @@ export interface UserDocument<Time = number> {
   displayName: string;
   /** Null until Avatar Setup is saved. */
   avatar: (Avatar & { updatedAt: Time }) | null;
+  /** Absent until the first outfit is saved. */
+  outfits?: Outfit[];
   mood: string | null;
   moodUpdatedAt: Time | null;
   coins: number;

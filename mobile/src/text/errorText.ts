@@ -1,4 +1,5 @@
 import {
+  MAX_OUTFIT_COUNT,
   DAILY_LIMITS,
   getErrorCode,
   MAX_DISPLAY_NAME_LENGTH,
@@ -77,6 +78,7 @@ export const ERROR_TEXT: Record<ErrorCode, string> = {
   item_not_found: "That item isn't available.",
   item_not_owned: "You don't own that item yet. Find it in the Store.",
   item_wrong_slot: "That item can't be worn there.",
+  outfit_limit_reached: `You can keep ${MAX_OUTFIT_COUNT} outfits. Remove one first.`,
   item_already_owned: 'You already own this.',
   gift_out_of_stock: 'You have none of that gift left.',
   insufficient_coins: 'Not enough coins',

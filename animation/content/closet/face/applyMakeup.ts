@@ -5,14 +5,39 @@ import type { EyeArt, MakeupArt, MouthArt } from './faceFormats';
 
 /** The distance of a cubic curve's control points that gives it a height of 1. */
 const CONTROL_POINT_RATIO = 4 / 3;
+/** How far eyeshadow reaches below the center of the eye, to meet a closed lid. */
+const EYESHADOW_DEPTH = 4;
 
-export function applyEyeMakeup(eyes: EyeArt, { liner, eyeshadow }: MakeupArt = {}): EyeArt {
+/** Returns an area over each eye that reaches from `topY` to `bottomY`, relative to its center. */
+function createEyeAreaPath(
+  { halfWidth, cornerLift }: EyeArt,
+  topY: number,
+  bottomY: number,
+): string {
+  const [innerX, outerX] = [-halfWidth - 1, halfWidth + 3];
+  const [upperY, lowerY] = [topY * CONTROL_POINT_RATIO, bottomY * CONTROL_POINT_RATIO];
+  const upperEdge = `C${innerX} ${upperY} ${outerX} ${upperY} ${outerX} ${-cornerLift}`;
+  const lowerEdge = `C${outerX - 3} ${lowerY} ${innerX + 2} ${lowerY} ${innerX} 1`;
+  return mirrorPath(transformPath(`M${innerX} 1${upperEdge}${lowerEdge}Z`, EYE_CENTER));
+}
+
+export function applyEyeMakeup(
+  eyes: EyeArt,
+  { liner, lowerLiner, eyeshadow }: MakeupArt = {},
+): EyeArt {
   return {
     ...eyes,
     ...(liner && {
       linerColor: liner.color,
       linerWidth: liner.width,
       lashesPath: liner.lashesPath,
+    }),
+    ...(lowerLiner && {
+      surround: fillPath(
+        createEyeAreaPath(eyes, 0, eyes.lowerHeight + lowerLiner.width),
+        lowerLiner.color,
+        lowerLiner.opacity,
+      ),
     }),
     ...(eyeshadow && { lidTint: eyeshadow }),
   };
@@ -29,14 +54,6 @@ export function applyLipstick(mouth: MouthArt, { lips }: MakeupArt = {}): MouthA
 /** Draws the makeup that lies on the skin, and so stays the same in every expression. */
 export function drawSkinMakeup(eyes: EyeArt, { eyeshadow, cheeks }: MakeupArt = {}): NamedShapes {
   if (!eyeshadow) return { ...cheeks };
-  const { color, opacity, spread, lowerSpread } = eyeshadow;
-  const innerX = -eyes.halfWidth - 1;
-  const outerX = eyes.halfWidth + 1 + spread / 2;
-  const topY = -(eyes.upperHeight + spread) * CONTROL_POINT_RATIO;
-  const bottomY = (lowerSpread ? eyes.lowerHeight + lowerSpread : 4) * CONTROL_POINT_RATIO;
-  const path = `M${innerX} 1C${innerX} ${topY} ${outerX} ${topY} ${outerX} ${-eyes.cornerLift}C${outerX - 2} ${bottomY} ${innerX + 2} ${bottomY} ${innerX} 1Z`;
-  return {
-    ...cheeks,
-    eyeshadow: fillPath(mirrorPath(transformPath(path, EYE_CENTER)), color, opacity),
-  };
+  const path = createEyeAreaPath(eyes, -eyes.upperHeight - eyeshadow.spread, EYESHADOW_DEPTH);
+  return { ...cheeks, eyeshadow: fillPath(path, eyeshadow.color, eyeshadow.opacity) };
 }

@@ -90,7 +90,8 @@ export const FACE_DETAILS: Record<string, FaceDetail> = {
   face_detail_vitiligo: {
     pigment: 'pale',
     path:
-      'M-10 -4C-8 -14 -16 -15 -20 -23C-26 -30 -34 -22 -40 -21C-52 -21 -47 -10 -52 -3C-58 6 -49 12 -50 20C-50 31 -38 26 -32 31C-22 36 -21 26 -13 23C-6 18 -12 6 -10 -4Z' +
+      'M-8 -8C-2 -14 -10 -17 -12 -23C-16 -34 -26 -28 -33 -30C-45 -30 -44 -20 -48 -14C-50 -6 -42 -4 -36 -7C-26 -10 -14 -2 -8 -8Z' +
+      'M-50 16C-58 20 -52 28 -50 33C-48 42 -38 39 -33 45C-26 51 -20 44 -19 38C-13 32 -18 27 -26 28C-36 29 -44 24 -50 16Z' +
       'M28 29C31 23 37 27 41 24C50 20 53 29 47 33C44 38 38 35 34 38C28 39 25 34 28 29Z' +
       'M12 -27C14 -33 20 -29 24 -31C30 -29 27 -23 21 -23C17 -20 11 -22 12 -27Z' +
       createSpots('50 15, 3 -16', 2.4),
@@ -106,7 +107,7 @@ export const FACE_DETAILS: Record<string, FaceDetail> = {
       createSpots('-48 21, 43 34, 3 -17', 1.5),
   },
   face_detail_scar: {
-    pigment: 'pale',
+    pigment: 'shadow',
     path: taperPath('M-49 19Q-44 28 -35 35M-49 26Q-46 24 -42 22M-44 32Q-41 30 -38 27', 2.4),
   },
   face_detail_rosy_cheeks: { pigment: 'red', path: mirrorPath(createEllipsePath(41, 30, 10, 6.5)) },

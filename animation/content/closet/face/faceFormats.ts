@@ -88,8 +88,10 @@ export interface MouthArt {
 export interface MakeupArt {
   lips?: { color: string; width: number };
   liner?: { color: string; width: number; lashesPath: string };
-  /** `spread` and `lowerSpread` are its distances above and below the eye. */
-  eyeshadow?: { color: string; opacity: number; spread: number; lowerSpread?: number };
+  /** `spread` is its distance above the eye. */
+  eyeshadow?: { color: string; opacity: number; spread: number };
+  /** Shows only around open eyes, because it would be a dark patch behind closed ones. */
+  lowerLiner?: { color: string; opacity: number; width: number };
   /** In face coordinates. */
   cheeks?: NamedShapes;
 }

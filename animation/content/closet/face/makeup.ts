@@ -8,7 +8,7 @@ import { LASHES } from './eyes';
 import { adaptLipstickColor, EYELINER } from './faceColors';
 import type { MakeupArt } from './faceFormats';
 
-const { berry, black, blue, gold, nude, pink, red, rose, violet } = MAKEUP_RAMPS;
+const { berry, black, blue, gold, pink, red, rose, violet } = MAKEUP_RAMPS;
 const WINGED_LINER = { color: EYELINER, width: 3.4, lashesPath: LASHES.wing };
 const GLITTER_PATH = mirrorPath(
   repeatPath(SPARKLE_PATH, [
@@ -39,12 +39,12 @@ export const MAKEUP: PartsById<MakeupArt> = {
   makeup_eyeliner: ({ makeup = black }) => ({ liner: { ...WINGED_LINER, color: makeup.shade } }),
   makeup_kohl: ({ makeup = black }) => ({
     liner: { color: makeup.shade, width: 3.2, lashesPath: LASHES.flick },
-    eyeshadow: { color: makeup.shade, opacity: 0.9, spread: 2, lowerSpread: 2 },
+    lowerLiner: { color: makeup.shade, opacity: 0.9, width: 1.6 },
   }),
-  makeup_everyday: ({ skin, makeup = nude }) => ({
-    lips: { color: adaptLipstickColor(makeup.shade, skin), width: 1.8 },
+  makeup_everyday: ({ skin, makeup = rose }) => ({
+    lips: { color: adaptLipstickColor(makeup.base, skin), width: 1.8 },
     liner: { color: EYELINER, width: 2.6, lashesPath: LASHES.pair },
-    eyeshadow: { color: makeup.shade, opacity: 0.4, spread: 6 },
+    eyeshadow: { color: makeup.base, opacity: 0.3, spread: 6 },
     cheeks: drawBlush(rose.base, 0.35),
   }),
   makeup_evening: ({ skin, makeup = berry }) => ({
@@ -54,7 +54,8 @@ export const MAKEUP: PartsById<MakeupArt> = {
   }),
   makeup_smoky: ({ makeup = black }) => ({
     liner: WINGED_LINER,
-    eyeshadow: { color: makeup.base, opacity: 0.6, spread: 8, lowerSpread: 3.5 },
+    eyeshadow: { color: makeup.base, opacity: 0.42, spread: 8 },
+    lowerLiner: { color: makeup.base, opacity: 0.5, width: 3 },
   }),
   makeup_glitter: ({ makeup = gold }) => ({
     eyeshadow: { color: makeup.base, opacity: 0.8, spread: 7 },

@@ -1,4 +1,4 @@
-import { DEFAULT_AVATAR } from '@poppet/core';
+import { DEFAULT_AVATAR, defineAvatar } from '@poppet/core';
 import { createUser } from '../../testing/fixtures';
 import { getDocument } from '../../testing/storedData';
 import { context } from '../../testing/testContext';
@@ -34,4 +34,12 @@ it.each([
 ])('refuses %s as headwear with %s', async (itemId, code) => {
   await expect(saveHeadwear(itemId)).rejects.toMatchObject({ code });
   expect(await getDocument('users/ann')).toMatchObject({ avatar: null });
+});
+
+it('checks the slot of every face detail', async () => {
+  const avatar = defineAvatar({ slots: { faceDetails: ['face_detail_freckles', 'makeup_blush'] } });
+
+  await expect(saveAvatar(context, 'ann', { avatar })).rejects.toMatchObject({
+    code: 'item_wrong_slot',
+  });
 });

@@ -1,16 +1,23 @@
 import { AppError, listWornSlots, type Avatar, type EndpointRequest } from '@poppet/core';
+import type { Database } from '../../database/database';
 import { assertItemsOwned, requireItem } from '../catalog/ownership';
 import type { ServiceContext } from '../context';
 import { requireCaller } from '../users/users';
 
-function requireWornItems(avatar: Avatar) {
-  return listWornSlots(avatar).map(({ slot, itemId }) => {
+/** Checks that each item of `avatar` is in its own slot, and that the user owns it. */
+export async function assertAvatarWearable(
+  database: Database,
+  userId: string,
+  avatar: Avatar,
+): Promise<void> {
+  const items = listWornSlots(avatar).map(({ slot, itemId }) => {
     const item = requireItem(itemId);
     if (item.kind !== 'closet' || item.slot !== slot) {
       throw new AppError('item_wrong_slot', `item ${itemId} does not belong to slot ${slot}`);
     }
     return item;
   });
+  await assertItemsOwned(database, userId, items);
 }
 
 export async function saveAvatar(
@@ -20,6 +27,6 @@ export async function saveAvatar(
 ): Promise<void> {
   const userRef = database.users.doc(userId);
   requireCaller(await userRef.get());
-  await assertItemsOwned(database, userId, requireWornItems(avatar));
+  await assertAvatarWearable(database, userId, avatar);
   await userRef.update({ avatar: { ...avatar, updatedAt: getTime() } });
 }

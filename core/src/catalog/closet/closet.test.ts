@@ -1,4 +1,5 @@
 import { AVATAR_SLOTS } from '../../documents/avatar';
+import { AVATAR_COLOR_IDS } from '../../documents/avatarColors';
 import { findItem, ITEMS_BY_KIND } from '../catalog';
 import { DEFAULT_AVATAR } from '../defaults';
 import { listWornSlots } from '../itemLists';
@@ -39,6 +40,17 @@ describe('Closet catalog', () => {
 
   it.each(AVATAR_SLOTS)('has at least 3 free items in slot %s', slot => {
     expect(countItems(freeItems, slot)).toBeGreaterThanOrEqual(3);
+  });
+
+  it('has at least 280 items', () => {
+    expect(ITEMS_BY_KIND.closet.length).toBeGreaterThanOrEqual(280);
+  });
+
+  it.each([
+    ['hair', 56],
+    ['facialHair', 56],
+  ])('offers slot %s in %i colors', (slot, expectedCount) => {
+    expect(new Set(AVATAR_COLOR_IDS[slot]).size).toBe(expectedCount);
   });
 
   it('has at least 60 items to buy', () => {

@@ -3,6 +3,10 @@ import { defineAvatar } from '@poppet/core';
 const BEARDED_AVATAR = defineAvatar({
   slots: {
     skin: 'skin_bronze',
+    faceShape: 'face_shape_square',
+    bodyShape: 'body_shape_broad',
+    eyebrows: 'eyebrows_thick',
+    shoes: 'shoes_boots',
     eyes: 'eyes_bold',
     nose: 'nose_wide',
     mouth: 'mouth_smile',
@@ -17,6 +21,11 @@ const BEARDED_AVATAR = defineAvatar({
 const PINK_HAIRED_AVATAR = defineAvatar({
   slots: {
     skin: 'skin_ivory',
+    faceShape: 'face_shape_heart',
+    bodyShape: 'body_shape_curvy',
+    eyebrows: 'eyebrows_arched',
+    earwear: 'earwear_small_hoops',
+    faceDetails: ['face_detail_freckles'],
     eyes: 'eyes_lashes',
     nose: 'nose_petite',
     mouth: 'mouth_smile',
@@ -24,7 +33,7 @@ const PINK_HAIRED_AVATAR = defineAvatar({
     top: 'top_striped_sweater',
     bottom: 'bottom_pleated_skirt',
   },
-  colors: { hair: 'pink', eyes: 'blue', top: 'mint', bottom: 'violet' },
+  colors: { hair: 'pink', eyes: 'blue', top: 'mint', bottom: 'violet', shoes: 'pink' },
 });
 
 export const LEFT_ACTOR = { avatar: BEARDED_AVATAR, moodId: 'mood_happy' };

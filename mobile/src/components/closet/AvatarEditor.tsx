@@ -6,20 +6,20 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../theme/tokens';
-import { ChipTabs } from '../common/controls/ChipTabs';
 import { IconButton } from '../common/controls/IconButton';
 import { ConnectionPill } from '../common/states/ConnectionPill';
 import { ClosetOptions } from './ClosetOptions';
 import { ClosetPreview } from './ClosetPreview';
+import { getPreviewSlot } from './closetTabs';
 import type { EditorAction } from './editorState';
-import { SLOT_TABS } from './slotLabels';
+import { PanelTabs } from './PanelTabs';
 import type { Editor } from './useAvatarEditor';
 
 /** The status bar, the header, the tabs and the colors. The preview and the grid share the rest. */
-const CONTROLS_HEIGHT = 224;
+const CONTROLS_HEIGHT = 272;
 
 export function AvatarEditor({ editor }: { editor: Editor }) {
-  const { avatar, slot, reaction, undoStack, dispatch } = editor;
+  const { avatar, panelId, reaction, undoStack, dispatch } = editor;
   const { hapticsService } = useServices();
   const isActive = useIsScreenActive();
   const previewHeight = Math.round((useWindowDimensions().height - CONTROLS_HEIGHT) / 2);
@@ -34,7 +34,7 @@ export function AvatarEditor({ editor }: { editor: Editor }) {
 
   function shuffleAvatar() {
     const randomAvatar = createRandomAvatar(Math.random, [...undoStack, avatar]);
-    editAvatar({ type: 'shuffled', avatar: randomAvatar });
+    editAvatar({ type: 'replaced', avatar: randomAvatar });
   }
 
   return (
@@ -43,7 +43,7 @@ export function AvatarEditor({ editor }: { editor: Editor }) {
       <View style={styles.preview}>
         <ClosetPreview
           avatar={avatar}
-          slot={slot}
+          slot={getPreviewSlot(panelId)}
           reaction={reaction}
           height={previewHeight}
           isActive={isActive}
@@ -65,14 +65,11 @@ export function AvatarEditor({ editor }: { editor: Editor }) {
           </View>
         </ClosetPreview>
       </View>
-      <View style={styles.tabs}>
-        <ChipTabs
-          tabs={SLOT_TABS}
-          selectedId={slot}
-          onSelect={id => dispatch({ type: 'slotSelected', slot: id })}
-        />
-      </View>
-      <ClosetOptions avatar={avatar} slot={slot} onEdit={editAvatar} />
+      <PanelTabs
+        panelId={panelId}
+        onSelect={id => dispatch({ type: 'panelSelected', panelId: id })}
+      />
+      <ClosetOptions avatar={avatar} panelId={panelId} onEdit={editAvatar} />
     </>
   );
 }
@@ -80,5 +77,4 @@ export function AvatarEditor({ editor }: { editor: Editor }) {
 const styles = StyleSheet.create({
   preview: { paddingHorizontal: spacing.lg },
   previewButtons: { position: 'absolute', right: spacing.sm, bottom: spacing.sm, gap: spacing.xs },
-  tabs: { paddingTop: 6 },
 });

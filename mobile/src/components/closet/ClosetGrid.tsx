@@ -1,12 +1,12 @@
 import {
   wearItem,
   ITEMS_BY_KIND,
-  OPTIONAL_SLOTS,
+  listSlotItemIds,
+  REQUIRED_SLOTS,
   type Avatar,
   type AvatarSlot,
 } from '@poppet/core';
 import { memo, useDeferredValue, useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useAppSelector } from '../../state/hooks';
 import { selectOwnedItemIds } from '../../state/ownership/ownershipSelectors';
@@ -19,9 +19,6 @@ import { useInitialRow } from './useInitialRow';
 const NO_ITEM = { id: 'none', name: 'None', price: 0, isLocked: false };
 
 const COLUMN_COUNT = 3;
-/** Smaller tiles show more of the range of skin tones without scrolling. */
-const SKIN_COLUMN_COUNT = 4;
-const MIN_WIDTH_FOR_SKIN_COLUMNS = 375;
 
 interface ClosetGridProps {
   avatar: Avatar;
@@ -36,7 +33,7 @@ function listOptions(slot: AvatarSlot, ownedItemIds: ReadonlySet<string>) {
     .map(item => ({ ...item, isLocked: !ownedItemIds.has(item.id) }));
 
   return [
-    ...(OPTIONAL_SLOTS.some(optionalSlot => optionalSlot === slot) ? [NO_ITEM] : []),
+    ...(REQUIRED_SLOTS.some(requiredSlot => requiredSlot === slot) ? [] : [NO_ITEM]),
     ...options.filter(({ isLocked }) => !isLocked),
     ...options.filter(({ isLocked }) => isLocked),
   ];
@@ -47,13 +44,12 @@ export const ClosetGrid = memo(function ClosetGrid({ avatar, slot, onEdit }: Clo
   const options = useMemo(() => listOptions(slot, ownedItemIds), [slot, ownedItemIds]);
   // A new color redraws every tile, which must not delay the preview.
   const tileAvatar = useDeferredValue(avatar);
-  const { width, fontScale } = useWindowDimensions();
-  const isWindowWide = width / fontScale >= MIN_WIDTH_FOR_SKIN_COLUMNS;
-  const columnCount = slot === 'skin' && isWindowWide ? SKIN_COLUMN_COUNT : COLUMN_COUNT;
-  const artSize = useTileArtSize(columnCount).height;
+  const artSize = useTileArtSize(COLUMN_COUNT).height;
   const paddingBottom = useBottomPadding() + LOCKED_ITEM_BAR_HEIGHT;
-  const wornIndex = options.findIndex(({ id }) => id === (avatar.slots[slot] ?? NO_ITEM.id));
-  const wornRowIndex = Math.floor(wornIndex / columnCount);
+  const wornIds = listSlotItemIds(avatar, slot);
+  const selectedIds = wornIds.length > 0 ? wornIds : [NO_ITEM.id];
+  const wornIndex = options.findIndex(({ id }) => selectedIds.includes(id));
+  const wornRowIndex = Math.floor(wornIndex / COLUMN_COUNT);
   const initialRowProps = useInitialRow<typeof NO_ITEM>(wornRowIndex, paddingBottom);
 
   return (
@@ -61,7 +57,7 @@ export const ClosetGrid = memo(function ClosetGrid({ avatar, slot, onEdit }: Clo
       initialNumToRender={DEFERRED_INITIAL_ROW_COUNT}
       {...initialRowProps}
       items={options}
-      columnCount={columnCount}
+      columnCount={COLUMN_COUNT}
       paddingBottom={paddingBottom}
       renderTile={({ id, name, price, isLocked }) => {
         const itemId = id === NO_ITEM.id ? null : id;
@@ -73,7 +69,7 @@ export const ClosetGrid = memo(function ClosetGrid({ avatar, slot, onEdit }: Clo
             price={price}
             artSize={artSize}
             isLocked={isLocked}
-            isSelected={itemId === avatar.slots[slot]}
+            isSelected={selectedIds.includes(id)}
             onEdit={onEdit}
           />
         );

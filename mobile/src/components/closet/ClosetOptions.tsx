@@ -1,41 +1,30 @@
-import type { Avatar, AvatarSlot } from '@poppet/core';
+import type { Avatar } from '@poppet/core';
 import { useDeferredValue } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { TabPanels } from '../common/layout/TabPanels';
 import { OwnershipBoundary } from '../common/states/OwnershipBoundary';
-import { ClosetGrid } from './ClosetGrid';
-import { ColorPicker } from './ColorPicker';
+import { ClosetPanel } from './ClosetPanel';
+import type { PanelId } from './closetTabs';
 import type { EditorAction } from './editorState';
 import { LockedItemBar } from './LockedItemBar';
 
 interface ClosetOptionsProps {
   avatar: Avatar;
-  slot: AvatarSlot;
+  panelId: PanelId;
   onEdit: (action: EditorAction) => void;
 }
 
-/** The colors and the items of `slot`. */
-export function ClosetOptions({ avatar, slot, onEdit }: ClosetOptionsProps) {
+export function ClosetOptions({ avatar, panelId, onEdit }: ClosetOptionsProps) {
   // The screen and its tabs respond first, and the tiles follow.
-  const gridSlot = useDeferredValue<AvatarSlot | null>(slot, null);
+  const visiblePanelId = useDeferredValue<PanelId | null>(panelId, null);
 
   return (
-    <>
-      <View style={styles.colors}>
-        <ColorPicker avatar={avatar} slot={gridSlot ?? slot} onEdit={onEdit} />
-      </View>
-      <OwnershipBoundary>
-        {gridSlot && (
-          <TabPanels selectedId={gridSlot}>
-            <ClosetGrid avatar={avatar} slot={gridSlot} onEdit={onEdit} />
-          </TabPanels>
-        )}
-        <LockedItemBar avatar={avatar} slot={slot} />
-      </OwnershipBoundary>
-    </>
+    <OwnershipBoundary>
+      {visiblePanelId && (
+        <TabPanels selectedId={visiblePanelId}>
+          <ClosetPanel avatar={avatar} panelId={visiblePanelId} onEdit={onEdit} />
+        </TabPanels>
+      )}
+      <LockedItemBar avatar={avatar} panelId={panelId} />
+    </OwnershipBoundary>
   );
 }
-
-const styles = StyleSheet.create({
-  colors: { paddingBottom: 6 },
-});

@@ -1,8 +1,9 @@
 import { FIGURE_BOUNDS } from '@poppet/animation/content/closet/stillDrawings';
+import { uncoverSlot } from '@poppet/animation/content/closet/uncoverSlot';
 import type { ReactionName } from '@poppet/animation/content/idle/reactions';
 import type { Gradient } from '@poppet/animation/engine/shapes/shape';
 import type { Avatar, AvatarSlot } from '@poppet/core';
-import { useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { colors, radii } from '../../theme/tokens';
@@ -48,7 +49,7 @@ const ZOOM_TIMING = { duration: 420, easing: Easing.out(Easing.cubic) };
 
 interface ClosetPreviewProps {
   avatar: Avatar;
-  /** The preview zooms to this slot. */
+  /** The preview zooms to this slot, and omits what would hide it. */
   slot: AvatarSlot;
   /** Plays whenever it or `avatar` changes. */
   reaction: ReactionName;
@@ -67,6 +68,7 @@ export function ClosetPreview({
   children,
 }: ClosetPreviewProps) {
   const soloAvatar = useRef<SoloAvatarHandle>(null);
+  const uncoveredAvatar = useMemo(() => uncoverSlot(avatar, slot), [avatar, slot]);
   // The screen opens before the figure is drawn.
   const hasFigure = useDeferredValue(true, false);
   useEffect(() => soloAvatar.current?.playReaction(reaction), [avatar, reaction, hasFigure]);
@@ -89,7 +91,12 @@ export function ClosetPreview({
       <GradientFill gradient={BACKGROUND} />
       <Animated.View style={[styles.figure, zoomStyle]}>
         {hasFigure && (
-          <SoloAvatar ref={soloAvatar} avatar={avatar} height={figureHeight} isActive={isActive} />
+          <SoloAvatar
+            ref={soloAvatar}
+            avatar={uncoveredAvatar}
+            height={figureHeight}
+            isActive={isActive}
+          />
         )}
       </Animated.View>
       {children}

@@ -1,10 +1,12 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes } from '../../theme/tokens';
 import { Touchable } from '../common/controls/Touchable';
 
 interface ColorSwatchProps {
   name: string;
-  color: string;
+  /** Undefined shows the symbol for the item's own color. */
+  color?: string;
   isSelected: boolean;
   onPress: () => void;
 }
@@ -16,24 +18,33 @@ export function ColorSwatch({ name, color, isSelected, onPress }: ColorSwatchPro
       accessibilityLabel={name}
       aria-checked={isSelected}
       onPress={onPress}
-      style={styles.touchTarget}
+      style={[styles.ring, isSelected && styles.selectedRing]}
     >
-      <View style={[styles.ring, isSelected && styles.selectedRing]}>
-        <View style={[styles.swatch, { backgroundColor: color }]} />
+      <View style={[styles.swatch, { backgroundColor: color ?? colors.inputBackground }]}>
+        {!color && <RotateCcw size={16} color={colors.textPrimary} />}
       </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { width: sizes.touchTarget, height: sizes.touchTarget, padding: 2 },
   ring: {
-    flex: 1,
+    flexGrow: 1,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
     padding: 2,
     borderRadius: radii.full,
     borderWidth: 2,
     borderColor: colors.transparent,
   },
   selectedRing: { borderColor: colors.textPrimary },
-  swatch: { flex: 1, borderRadius: radii.full },
+  swatch: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    // Separates the darkest colors from the screen.
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.raisedBackground,
+  },
 });

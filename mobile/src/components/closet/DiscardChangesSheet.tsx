@@ -4,27 +4,38 @@ import { useState } from 'react';
 import { AvatarHead } from '../avatar/AvatarHead';
 import { ConfirmSheet } from '../common/sheets/ConfirmSheet';
 
-/** While `hasChanges`, asks before the header button, Android's Back or the iOS swipe leaves. */
-export function DiscardChangesSheet({
-  avatar,
-  hasChanges,
-}: {
+const DISCARD_TEXT = {
+  title: 'Discard this look?',
+  message: "You haven't saved your changes.",
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+};
+/** A request that has been sent cannot be withdrawn, so nothing offers to discard it. */
+const SAVING_TEXT = {
+  title: 'Still saving',
+  message: 'Saving continues if you leave. If it fails, these changes are lost.',
+  confirmLabel: 'Leave',
+  cancelLabel: 'Wait',
+};
+
+interface DiscardChangesSheetProps {
   avatar: Avatar;
   hasChanges: boolean;
-}) {
+  isSaving: boolean;
+}
+
+/** While `hasChanges`, asks before the header button, Android's Back or the iOS swipe leaves. */
+export function DiscardChangesSheet({ avatar, hasChanges, isSaving }: DiscardChangesSheetProps) {
   const navigation = useNavigation();
   const [preventedAction, setPreventedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasChanges, ({ data }) => setPreventedAction(data.action));
 
   return (
     <ConfirmSheet
-      isOpen={preventedAction !== null}
+      isOpen={hasChanges && preventedAction !== null}
       illustration={<AvatarHead avatar={avatar} size={88} expression="pleading" />}
-      title="Discard this look?"
-      message="You haven't saved your changes."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
-      isDestructive
+      {...(isSaving ? SAVING_TEXT : DISCARD_TEXT)}
+      isDestructive={!isSaving}
       onConfirm={() => preventedAction && navigation.dispatch(preventedAction)}
       onClose={() => setPreventedAction(null)}
     />

@@ -1,4 +1,4 @@
-import type { Avatar, AvatarSlot } from '@poppet/core';
+import type { Avatar } from '@poppet/core';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -11,16 +11,17 @@ import { CoinAmount } from '../common/indicators/CoinAmount';
 import { BottomFade } from '../common/layout/BottomFade';
 import { AppText } from '../common/typography/AppText';
 import { listUnownedItems } from './avatarEdits';
+import type { PanelId } from './closetTabs';
 import { useOpenStore } from './useOpenStore';
 
 export const LOCKED_ITEM_BAR_HEIGHT = 60;
 
-/** Appears while `avatar` wears an item in `slot` that the user does not own. */
-export function LockedItemBar({ avatar, slot }: { avatar: Avatar; slot: AvatarSlot }) {
+/** Appears while `avatar` wears an item of the open panel that the user does not own. */
+export function LockedItemBar({ avatar, panelId }: { avatar: Avatar; panelId: PanelId }) {
   const openStore = useOpenStore(avatar);
   const ownedItemIds = useAppSelector(selectOwnedItemIds);
   const bottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
-  const item = listUnownedItems(avatar, ownedItemIds).find(unowned => unowned.slot === slot);
+  const item = listUnownedItems(avatar, ownedItemIds).find(unowned => unowned.slot === panelId);
   if (!item) return null;
 
   return (

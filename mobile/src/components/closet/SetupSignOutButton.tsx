@@ -18,7 +18,7 @@ export function SetupSignOutButton() {
       <ConfirmSheet
         isOpen={isSheetOpen}
         title="Sign out?"
-        message="This look isn't saved. You can make your avatar when you sign in again."
+        message="You can make your avatar when you sign in again."
         confirmLabel="Sign out"
         isBusy={signOutTask.isRunning}
         onConfirm={signOutTask.run}

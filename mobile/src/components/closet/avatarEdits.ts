@@ -1,26 +1,27 @@
 import {
+  changeAvatar,
   DEFAULT_AVATAR,
   findItemOfKind,
   listSlotItemIds,
   listWornSlots,
   wearItem,
   type Avatar,
-  type AvatarColors,
   type ClosetItem,
-  type ColorSlot,
 } from '@poppet/core';
 import { shallowEqual } from 'react-redux';
 
-export function applyColor(
-  avatar: Avatar,
-  slot: ColorSlot,
-  colorId: AvatarColors[ColorSlot],
-): Avatar {
-  return { slots: avatar.slots, colors: { ...avatar.colors, [slot]: colorId } };
+export function toggleFaceDetail(avatar: Avatar, itemId: string): Avatar {
+  const wornIds = avatar.slots.faceDetails;
+  const faceDetails = wornIds.includes(itemId)
+    ? wornIds.filter(id => id !== itemId)
+    : [...wornIds, itemId];
+  return changeAvatar(avatar, { slots: { faceDetails } });
 }
 
 function listWornItemIds(avatar: Avatar): string[] {
-  return listWornSlots(avatar).map(({ itemId }) => itemId);
+  return listWornSlots(avatar)
+    .map(({ itemId }) => itemId)
+    .sort();
 }
 
 export function isSameAvatar(first: Avatar, second: Avatar): boolean {

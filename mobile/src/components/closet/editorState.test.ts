@@ -32,7 +32,7 @@ it('opens the slot of an item from the Store', () => {
   const state = applyActions({ type: 'storeItemSelected', itemId: 'headwear_crown' });
 
   expect(state).toMatchObject({
-    slot: 'headwear',
+    panelId: 'headwear',
     avatar: { slots: { headwear: 'headwear_crown' } },
   });
 });
@@ -42,4 +42,24 @@ it.each([
   ['twirl', { type: 'itemSelected', slot: 'top', itemId: 'top_tuxedo' }],
 ])('reacts with %s to %j', (expected, action) => {
   expect(applyActions(action).reaction).toBe(expected);
+});
+
+it('toggles face details independently', () => {
+  const [freckles, dimples, scar] = ['freckles', 'dimples', 'scar'].map(name => ({
+    type: 'itemSelected',
+    slot: 'faceDetails',
+    itemId: `face_detail_${name}`,
+  }));
+
+  const { avatar } = applyActions(freckles, dimples, scar, freckles);
+
+  expect(avatar.slots.faceDetails).toEqual(['face_detail_dimples', 'face_detail_scar']);
+});
+
+it('can undo the choice of another starter after an edit', () => {
+  const selectStarter = { type: 'starterSelected', avatar: DEFAULT_AVATAR };
+
+  const { avatar } = applyActions(selectStarter, SELECT_BOB, selectStarter, { type: 'undone' });
+
+  expect(avatar.slots.hair).toBe('hair_bob');
 });

@@ -1,26 +1,21 @@
 import type { AvatarSlot } from '@poppet/core';
 
 export const SLOT_LABELS: Record<AvatarSlot, string> = {
-  skin: 'Skin',
+  faceShape: 'Face shape',
   eyes: 'Eyes',
+  eyebrows: 'Eyebrows',
   nose: 'Nose',
   mouth: 'Mouth',
+  faceDetails: 'Details',
+  makeup: 'Makeup',
+  glasses: 'Glasses',
+  earwear: 'Ears',
   hair: 'Hair',
   facialHair: 'Facial hair',
-  glasses: 'Glasses',
-  headwear: 'Headwear',
+  skin: 'Skin',
+  bodyShape: 'Body shape',
   top: 'Top',
   bottom: 'Bottom',
   shoes: 'Shoes',
-  faceShape: 'Face shape',
-  bodyShape: 'Body shape',
-  eyebrows: 'Eyebrows',
-  faceDetails: 'Details',
-  makeup: 'Makeup',
-  earwear: 'Ears',
+  headwear: 'Headwear',
 };
-
-export const SLOT_TABS = Object.entries(SLOT_LABELS).map(([id, label]) => ({
-  id: id as AvatarSlot,
-  label,
-}));

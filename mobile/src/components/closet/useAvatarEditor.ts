@@ -13,13 +13,8 @@ export interface Editor extends EditorState {
 }
 
 /** The Store puts an item on the unsaved avatar by replacing `routeParams`. */
-export function useAvatarEditor(
-  getInitialAvatar: () => Avatar,
-  routeParams: StackRoutes['Closet'],
-): Editor {
-  const [state, dispatch] = useReducer(reduceEditorState, undefined, () =>
-    createEditorState(getInitialAvatar()),
-  );
+export function useAvatarEditor(initialAvatar: Avatar, routeParams: StackRoutes['Closet']): Editor {
+  const [state, dispatch] = useReducer(reduceEditorState, initialAvatar, createEditorState);
 
   // An effect would apply the item after the render in which a saved Closet regains focus and closes.
   const [appliedParams, setAppliedParams] = useState<StackRoutes['Closet']>();

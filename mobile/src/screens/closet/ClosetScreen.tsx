@@ -18,7 +18,7 @@ import type { ScreenProps } from '../../routing/routes';
 
 export function ClosetScreen({ navigation, route }: ScreenProps<'Closet'>) {
   const savedAvatar = useOwnAvatar() ?? DEFAULT_AVATAR;
-  const editor = useAvatarEditor(() => savedAvatar, route.params);
+  const editor = useAvatarEditor(savedAvatar, route.params);
   const openStore = useOpenStore(editor.avatar);
   const { showSuccess } = useToast();
   const isFocused = useIsFocused();
@@ -42,6 +42,7 @@ export function ClosetScreen({ navigation, route }: ScreenProps<'Closet'>) {
       </SaveLock>
       <DiscardChangesSheet
         avatar={editor.avatar}
+        isSaving={editor.saveStatus === 'saving'}
         hasChanges={!isSaved && !isSameAvatar(editor.avatar, savedAvatar)}
       />
     </Screen>
