@@ -35,7 +35,7 @@ function drawFace(changes, avatar = createAvatar()) {
 
 const MOST_DETAILED_FACE_AND_BODY = Object.assign(
   findMostDetailedChoice(EXPRESSIONS.flatMap(expression => listChoices('mouth', { expression }))),
-  ...['eyes', 'nose', 'top', 'bottom', 'facialHair', 'glasses'].map(slot =>
+  ...['eyes', 'nose', 'top', 'bottom', 'shoes', 'facialHair', 'glasses'].map(slot =>
     findMostDetailedChoice(listChoices(slot)),
   ),
 );

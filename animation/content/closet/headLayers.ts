@@ -19,6 +19,7 @@ import type { AvatarArt } from './avatarArt';
 import { drawEar, drawSkull } from './body/head';
 import { drawBlink, drawFace } from './face/drawFace';
 import { combineHairAndHeadwear } from './hair/combineHairAndHeadwear';
+import { drawRimLight } from './hair/drawRimLight';
 
 type Side = 1 | -1;
 
@@ -68,9 +69,18 @@ export function createHeadLayers(art: AvatarArt, faceShape: FaceShape) {
     const isHairCovered = art.headwear?.kind === 'hat' || art.headwear?.kind === 'wrap';
     const earwear = isHairCovered ? [] : listShapes(art.earwear?.overHair);
     return placeOnHead([
-      ...warpFront(hair.front, view),
+      ...warpFront([...hair.front, ...hair.headwearFront], view),
       ...placeOnEars(earwear, view, NEAR_SIDES[view]),
     ]);
+  }
+
+  function drawBackHair(view: HeadView): Shape[] {
+    const warp = createBackHairWarp(faceShape, view);
+    const back = warpShapes(hair.back, warp);
+    // The rim light traces warped outlines, because the front and back hair turn differently.
+    const front = warpFront([...hair.front, ...listShapes(art.facialHair?.jaw)], view);
+    const rimLight = drawRimLight([...back, ...front], art.palette.hair);
+    return placeOnHead([...warpShapes(hair.headwearBack, warp), ...rimLight, ...back]);
   }
 
   function drawFeatures(variant: FaceVariant): Shape[] {
@@ -87,8 +97,6 @@ export function createHeadLayers(art: AvatarArt, faceShape: FaceShape) {
     { kind: 'face', name: 'face', bone: 'face', draw: drawFeatures },
     createTurningLayer('hairFront', 'head', drawFrontHair),
   ];
-  const hairBack = createTurningLayer('hairBack', 'hair', view =>
-    placeOnHead(warpShapes(hair.back, createBackHairWarp(faceShape, view))),
-  );
+  const hairBack = createTurningLayer('hairBack', 'hair', drawBackHair);
   return { hairBack, head };
 }

@@ -17,7 +17,7 @@ const LEG_CENTER_X = 19;
 const DRAPE_RADIUS = 48;
 const YOKE_PATH = `${SKIRT_WAIST}L38 4Q0 34 -38 4Z`;
 const KNEE_PANEL_PATH = 'M-20 0A20 20 0 0 1 20 0Q24 22 31 42Q4 54 -30 50Z';
-const ROBE_THIGH_PATH = 'M-21 0A20.5 20.5 0 0 1 20 0L22 38C22 68 -30 68 -40 36Z';
+const ROBE_THIGH_PATH = 'M-21 0A20.5 20.5 0 0 1 20 0L22 38C22 66 -28 66 -28 38Z';
 const ROBE_HEM_PATH = 'M-26 0C-26 -28 22 -28 22 0L26 35Q0 42 -28 39Z';
 
 /** The lower edges of the panels, as quadratic curves for trim. */

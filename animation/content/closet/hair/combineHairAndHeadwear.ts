@@ -3,7 +3,6 @@ import type { Shape } from '../../../engine/shapes/shape';
 import { transformShapes } from '../../../engine/shapes/transforms';
 import type { AvatarArt } from '../avatarArt';
 import type { HairArt, HeadwearArt } from '../partFormats';
-import { drawRimLight } from './drawRimLight';
 
 interface HairLayers {
   back: Shape[];
@@ -44,14 +43,10 @@ function fitHeadwear(
 }
 
 /** Returns the headwear together with the parts of the hair that it leaves visible. */
-export function combineHairAndHeadwear(art: AvatarArt): HairLayers {
-  const { hair, headwear, facialHair, palette } = art;
-  const { back, front, shadowPath } = selectVisibleHair(hair, headwear);
-  const hatBack = headwear?.kind === 'hat' ? listShapes(headwear.back) : [];
-  const rimLight = drawRimLight([...back, ...front, ...listShapes(facialHair?.jaw)], palette.hair);
+export function combineHairAndHeadwear({ hair, headwear }: AvatarArt) {
   return {
-    back: [...hatBack, ...rimLight, ...back],
-    front: headwear ? [...front, ...fitHeadwear(headwear, hair)] : front,
-    shadowPath,
+    ...selectVisibleHair(hair, headwear),
+    headwearBack: headwear?.kind === 'hat' ? listShapes(headwear.back) : [],
+    headwearFront: headwear ? fitHeadwear(headwear, hair) : [],
   };
 }

@@ -125,9 +125,7 @@ export const MATURE_HAIR: PartsById<HairArt> = {
       strands: 'M-90 34Q-88 66 -54 64M-78 32Q-80 54 -58 54',
       highlights: 'M-92 42Q-88 60 -74 65',
     }),
-    ...drawScalp(hair, SCALPS.centerPart, {
-      tendrils: strokeTapered(mirrorPath('M64 -14Q54 10 63 38'), hair.base, 3.6),
-    }),
+    ...drawScalp(hair, SCALPS.centerPart),
   }),
   hair_crew_cut: ({ hair }) => ({
     scalp: drawFade(hair, 1, 0.55),

@@ -24,7 +24,7 @@ export const TUNIC_PATH =
 export const BLAZER_PATH =
   'M-14 -86H14C30 -83 36 -74 36 -58L39 2Q22 10 9 5L2 -6L-5 5Q-22 10 -39 2L-36 -58C-36 -74 -30 -83 -14 -86Z';
 export const COAT_PATH =
-  'M-14 -86H14C30 -83 36 -74 36 -58Q36 -16 44 24Q24 31 6 29L2 14L-2 29Q-24 31 -44 24Q-36 -16 -36 -58C-36 -74 -30 -83 -14 -86Z';
+  'M-14 -86H14C30 -83 36 -74 36 -58Q36 -16 43 19Q24 25 6 23L2 12L-2 23Q-24 25 -43 19Q-36 -16 -36 -58C-36 -74 -30 -83 -14 -86Z';
 /** Continues an outline from the lead armpit, around the waist and hips, to the rear armpit. */
 export const FITTED_WAIST = 'Q35 -38 32 -24Q37 -12 38 2Q0 10 -38 2Q-37 -12 -32 -24Q-35 -38 -36 -54';
 export const FITTED_PATH = `M-14 -86H14C30 -83 36 -74 36 -54${FITTED_WAIST}C-36 -74 -30 -83 -14 -86Z`;

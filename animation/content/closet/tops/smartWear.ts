@@ -84,7 +84,7 @@ export const SMART_WEAR: PartsById<TopArt> = {
       ...drawBodice(top, COAT_PATH),
       sweater: fillPath('M-16 -87H20L2 -40Z', WHITE_CLOTH.base),
       lapelsAndSeams: outlinePath(
-        `${LAPELS_PATH}M8 -18V28M-24 -4L-29 10M27 -4L32 10`,
+        `${LAPELS_PATH}M8 -18V22M-24 -4L-29 10M27 -4L32 10`,
         top.light,
         top.shade,
         1.5,

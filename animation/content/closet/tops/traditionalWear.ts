@@ -42,7 +42,6 @@ function drawEmbroidery(curves: string): string {
 export const TRADITIONAL_WEAR: PartsById<TopArt> = {
   top_sari: ({ top, skin }) => ({
     torso: {
-      pallu: outlinePath('M30 -40Q42 -4 47 36Q32 44 14 42Q18 20 14 0Z', top.shade, GOLD_RAMP.base, 2.4),
       midriff: fillPath('M-33 -44H33L35 -6H-35Z', skin.base),
       blouse: fillPath(
         'M-14 -86H14C30 -83 36 -74 36 -58L34 -36Q0 -30 -34 -36L-36 -58C-36 -74 -30 -83 -14 -86Z',

@@ -89,7 +89,7 @@ export const WORKWEAR: PartsById<TopArt> = {
       ...drawBodice(WHITE_CLOTH),
       ...drawNeckline(NECKLINES.crew, skin, WHITE_CLOTH.shade),
       apron: fillRoundedPath(
-        'M-17 -58H21Q22 -32 36 -26L38 24Q0 32 -38 24L-36 -26Q-18 -32 -17 -58Z',
+        'M-17 -58H21Q22 -32 36 -26L38 19Q0 27 -38 19L-36 -26Q-18 -32 -17 -58Z',
         top.surface,
       ),
       straps: strokePath(
