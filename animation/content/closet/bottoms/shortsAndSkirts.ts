@@ -7,15 +7,25 @@ import {
   strokeTapered,
   type NamedShapes,
 } from '../../../engine/shapes/namedShapes';
-import { mirrorPath, repeatPath, transformPath } from '../../../engine/shapes/paths';
-import { SPARKLE_PATH } from '../motifs';
+import {
+  createEllipsePath,
+  mirrorPath,
+  repeatPath,
+  transformPath,
+} from '../../../engine/shapes/paths';
+import { FLOWER_PATH, SPARKLE_PATH } from '../motifs';
 import type { Material } from '../palette';
 import type { BottomArt, PartsById } from '../partFormats';
 import { INK, LEATHER_RAMP, WHITE } from '../ramps';
 import { getContrastColor, WHITE_CLOTH } from '../tops/garment';
-import { drawKneeSkirt } from './drapedSkirts';
+import { drawAnkleSkirt, drawKneeSkirt, ROBE_HEM_CURVE } from './drapedSkirts';
 import { drawBareShin, drawBareThigh, drawSeat, drawSock, SKIRT_WAIST } from './legwear';
-import { drawLongSkirt } from './longSkirt';
+
+const RUFFLE_PATH = repeatPath(createEllipsePath(0, 0, 6, 5), sampleCurves(ROBE_HEM_CURVE, 9));
+const HEM_FLOWERS_PATH = repeatPath(
+  transformPath(FLOWER_PATH, { scale: 0.42 }),
+  sampleCurves('M16 22Q2 25 -13 25', 15),
+);
 
 /** A skirt is rigid, so each thigh carries cloth that follows it when the leg swings out. */
 function drawSkirtedThigh(cloth: Material, skin: Material): NamedShapes {
@@ -63,7 +73,11 @@ export const SHORTS_AND_SKIRTS: PartsById<BottomArt> = {
     shin: drawBareShin(skin),
     sock: drawSock(WHITE_CLOTH.base, 16),
   }),
-  bottom_long_skirt: drawLongSkirt,
+  bottom_long_skirt: ({ bottom }) =>
+    drawAnkleSkirt(bottom, orientPath => ({
+      ruffle: fillPath(orientPath(RUFFLE_PATH), bottom.light),
+      flowers: fillPath(orientPath(HEM_FLOWERS_PATH), getContrastColor(bottom), 0.8),
+    })),
   bottom_kilt: ({ bottom, skin }) => ({
     hips: {
       kilt: fillRoundedPath(`${SKIRT_WAIST}L42 35Q0 44 -42 35Z`, bottom.surface),

@@ -141,7 +141,7 @@ export const BRAIDED_HAIR: PartsById<HairArt> = {
   hair_twin_braids: ({ hair, top }) =>
     drawScalp(hair, SCALPS.centerPart, {
       tufts: fillPath(mirrorPath('M58 106Q44 120 50 134L56 128L60 137Q74 122 62 106Z'), hair.base),
-      ...drawBraids(hair, mirrorPath('M75 14Q74 56 61 94'), 22),
+      ...drawBraids(hair, mirrorPath('M74 4Q76 54 61 94'), 22),
       ties: strokePath(mirrorPath('M52 108L65 111'), top.base, 7),
     }),
   hair_loc_bun: ({ hair }) => ({
@@ -175,7 +175,7 @@ export const BRAIDED_HAIR: PartsById<HairArt> = {
   hair_side_braid: ({ hair, top }) =>
     drawScalp(hair, SCALPS.sweptBangs, {
       tuft: fillPath('M-46 124Q-32 138 -38 152L-44 146L-48 155Q-62 140 -50 124Z', hair.base),
-      ...drawBraids(hair, 'M-73 8Q-76 60 -50 110', 28),
+      ...drawBraids(hair, 'M-73 2Q-76 60 -50 110', 28),
       tie: strokePath('M-40 124L-54 129', top.base, 7),
     }),
   hair_crown_braid: ({ hair }) => ({

@@ -10,7 +10,7 @@ import { SCALPS } from './scalps';
 export const MATURE_HAIR: PartsById<HairArt> = {
   hair_horseshoe: ({ hair, skin }) => ({
     hanging: drawHairSection(hair, {
-      outline: mirrorPath('M58 -36C76 -34 82 -12 78 10Q78 32 66 42L50 30Z'),
+      outline: mirrorPath('M58 -36C76 -34 82 -12 78 10Q78 32 64 40L36 36Z'),
       strands: mirrorPath('M72 -20Q78 -10 76 4'),
       highlights: mirrorPath('M72 -26Q79 -16 78 -4'),
     }),
