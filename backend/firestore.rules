@@ -218,6 +218,14 @@ service cloud.firestore {
             || request.time >= window.startedAt + duration.value(window.eventCount, 's');
         }
 
+        // 200 is MAX_MOOD_CHANGES_PER_DAY in core.
+        function isSenderAllowed(event) {
+          let sender = get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
+          let moodQuota = sender.get('moodQuota', {'usedCount': 0});
+          return !('suspension' in sender)
+            && (event.type != 'mood' || moodQuota.usedCount < 200 || request.time >= moodQuota.resetsAt);
+        }
+
         allow read: if isMember(pairId);
         allow create: if hasValidMetadata(request.resource.data)
           && hasValidBody(request.resource.data)
@@ -228,6 +236,7 @@ service cloud.firestore {
           && hasValidReply(request.resource.data)
           && canSend(pairId)
           && isWithinSendRate()
+          && isSenderAllowed(request.resource.data)
           && hasValidItem(request.resource.data);
       }
 

@@ -61,6 +61,8 @@ const COLLECTIONS = [
   { path: 'mediaFiles/photo/chunks', readers: NOBODY },
   { path: 'abuseReports', data: { reporterId: 'owner' }, readers: NOBODY },
   { path: 'retainedEvents', data: { senderId: 'owner' }, readers: NOBODY },
+  { path: 'pairHistories', id: 'owner_partner', data: { memberIds: MEMBERS }, readers: NOBODY },
+  { path: 'emailRecords', readers: NOBODY },
   { path: 'migrations', readers: NOBODY },
   { path: 'undeclaredCollection', readers: NOBODY },
 ];

@@ -3,6 +3,7 @@ import {
   MAX_EVENT_BODY_LENGTH,
   MAX_EVENTS_PER_MINUTE,
   MAX_PHOTO_SIDE_PIXELS,
+  MAX_MOOD_CHANGES_PER_DAY,
 } from '@poppet/core';
 import { doc, serverTimestamp, setDoc, Timestamp } from 'firebase/firestore';
 import { getAllowedClients, isAllowed, seedDocuments } from './testing/rulesEnvironment';
@@ -47,6 +48,9 @@ function canOwnerCreate(event, path = `${EVENTS_PATH}/event-1`) {
 beforeEach(() =>
   seedDocuments({
     'conversations/owner_partner': { status: 'active' },
+    'users/owner': {},
+    'users/partner': {},
+    'users/stranger': {},
     'catalog/action_free': { kind: 'action', price: 0 },
     'catalog/action_owned': { kind: 'action', price: 50 },
     'catalog/action_unowned': { kind: 'action', price: 50 },
@@ -190,4 +194,30 @@ it('denies a clientId above 64 characters', async () => {
   const clientId = 'a'.repeat(65);
 
   expect(await canOwnerCreate({ ...TEXT, clientId }, `${EVENTS_PATH}/${clientId}`)).toBe(false);
+});
+
+it('denies an event of a suspended user', async () => {
+  await seedDocuments({ 'users/owner': { suspension: { reason: 'spam' } } });
+
+  expect(await canOwnerCreate(TEXT)).toBe(false);
+});
+
+describe('with a mood quota', () => {
+  const MOOD = { ...ACTION, type: 'mood', itemId: 'mood_free' };
+
+  it.each([
+    { event: MOOD, remainingCount: 1, resetDelayMs: 600_000, expected: true },
+    { event: MOOD, remainingCount: 0, resetDelayMs: 600_000, expected: false },
+    { event: MOOD, remainingCount: 0, resetDelayMs: -1000, expected: true },
+    { event: TEXT, remainingCount: 0, resetDelayMs: 600_000, expected: true },
+  ])(
+    'allowing $event.type with $remainingCount left and a reset in $resetDelayMs ms is $expected',
+    async ({ event, remainingCount, resetDelayMs, expected }) => {
+      const usedCount = MAX_MOOD_CHANGES_PER_DAY - remainingCount;
+      const resetsAt = Timestamp.fromMillis(Date.now() + resetDelayMs);
+      await seedDocuments({ 'users/owner': { moodQuota: { usedCount, resetsAt } } });
+
+      expect(await canOwnerCreate(event)).toBe(expected);
+    },
+  );
 });

@@ -31,6 +31,8 @@ describe('user updates', () => {
     { outfits: [{ slots: { top: 'top_tuxedo' } }] },
     { mood: 'mood_cool' },
     { privateOnly: false },
+    { suspension: null },
+    { moodQuota: { usedCount: 0 } },
     { pushToken: 'token-1' },
     { lastDailyRewardDay: '2000-01-01' },
     { coins: 1000, 'notificationSettings.matches': false },

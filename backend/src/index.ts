@@ -1,6 +1,6 @@
 import { FUNCTIONS_REGION } from '@poppet/core';
 import { setGlobalOptions } from 'firebase-functions/options';
-import { defineSecret, defineString } from 'firebase-functions/params';
+import { defineSecret, defineString, projectID } from 'firebase-functions/params';
 import { GatewayPushSender } from './adapters/gatewayPushSender';
 import { SmtpMailer } from './adapters/smtpMailer';
 import { parseConfig } from './config';
@@ -12,6 +12,8 @@ defineString('MAIL_FROM', { description: 'Sender address of invite and report e-
 defineString('SUPPORT_EMAIL', { description: 'Address that receives abuse reports' });
 setGlobalOptions({
   region: FUNCTIONS_REGION,
+  // Bounds the bill. Each instance of each function serves up to 80 requests at once.
+  maxInstances: 20,
   secrets: [defineSecret('SMTP_URL'), defineSecret('PUSH_GATEWAY_URL')],
 });
 
@@ -20,6 +22,7 @@ export = createFunctions(() => {
   return {
     mailer: new SmtpMailer({ smtpUrl: config.SMTP_URL, from: config.MAIL_FROM }),
     pushSender: new GatewayPushSender(config.PUSH_GATEWAY_URL),
+    functionsUrl: `https://${FUNCTIONS_REGION}-${projectID.value()}.cloudfunctions.net`,
     appDownloadUrl: config.APP_DOWNLOAD_URL,
     supportEmail: config.SUPPORT_EMAIL,
   };

@@ -18,6 +18,11 @@ export const ERROR_CODES = [
   'display_name_too_long',
   'display_name_invalid_characters',
   'display_name_taken',
+  'display_name_not_allowed',
+  'name_check_limit_reached',
+  'name_change_limit_reached',
+  'avatar_change_limit_reached',
+  'mood_change_limit_reached',
   'inviter_not_found',
   // People
   'user_not_found',
@@ -34,6 +39,8 @@ export const ERROR_CODES = [
   'invite_cooldown',
   'invite_limit_reached',
   'invite_delivery_failed',
+  'mail_unavailable',
+  'match_limit_reached',
   'private_mode_enabled',
   // Conversations
   'conversation_not_found',

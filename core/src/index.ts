@@ -14,6 +14,7 @@ export * from './documents/event';
 export * from './documents/notification';
 export * from './documents/people';
 export * from './documents/syncedDocument';
+export * from './documents/report';
 export * from './documents/user';
 export * from './endpoints/accounts';
 export * from './endpoints/conversations';

@@ -32,13 +32,28 @@ export const DAILY_LIMITS = {
   searches: 1000,
   errorReports: 100,
   contactEmails: 10_000,
+  nameChecks: 2000,
+  nameChanges: 10,
+  avatarChanges: 100,
+  matchSearches: 300,
 } as const;
 
+/** Includes mood events. The security rules repeat this value. */
+export const MAX_MOOD_CHANGES_PER_DAY = 200;
+
 export const INVITE_COOLDOWN_DAYS = 7;
+export const INVITE_LIFETIME_DAYS = 30;
+/** From all inviters together, within INVITE_LIFETIME_DAYS. */
+export const MAX_INVITES_PER_RECIPIENT = 3;
+/** A repeated friend request notifies its recipient again after this many days. */
+export const REQUEST_NOTIFICATION_INTERVAL_DAYS = 7;
 export const DECLINED_REQUEST_COOLDOWN_DAYS = 30;
 
 /** How long the server keeps content that its sender removed from a match chat. */
 export const MATCH_RETENTION_DAYS = 14;
+export const CLOSED_REPORT_RETENTION_DAYS = 90;
+export const NOTIFICATION_RETENTION_DAYS = 90;
+export const UNUSED_UPLOAD_RETENTION_DAYS = 30;
 
 export const MAX_OUTFIT_COUNT = 5;
 

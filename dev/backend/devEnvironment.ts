@@ -1,5 +1,6 @@
 import { SmtpMailer } from '@poppet/backend/src/adapters/smtpMailer';
 import type { Environment } from '@poppet/backend/src/services/context';
+import { DEFAULT_PORTS, getFunctionsUrl } from '../emulatorAddresses';
 import { MAIL_SERVER_HOST, MAIL_SERVER_PORT } from '../mail/mailServerAddress';
 import { FakePushSender, PUSH_DIRECTORY } from './fakePushSender';
 
@@ -9,6 +10,7 @@ export const devEnvironment = {
     from: 'hello@poppet.test',
   }),
   pushSender: new FakePushSender(PUSH_DIRECTORY),
+  functionsUrl: getFunctionsUrl('localhost', DEFAULT_PORTS.functions),
   appDownloadUrl: 'http://localhost:8081',
   supportEmail: 'support@poppet.test',
 } satisfies Environment;

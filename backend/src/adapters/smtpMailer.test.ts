@@ -1,5 +1,6 @@
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
+import { RecipientRejectedError } from '../services/context';
 import { closeServer, listenOnLoopback } from '../testing/loopbackServer';
 import { SmtpMailer } from './smtpMailer';
 
@@ -8,6 +9,10 @@ const EMAIL = {
   subject: 'Zoë invited you',
   text: 'Привет',
   html: '<p>Привет</p>',
+};
+const RECIPIENT_ERRORS = {
+  'unknown@example.com': new Error('mailbox unavailable'),
+  'busy@example.com': Object.assign(new Error('try later'), { responseCode: 451 }),
 };
 let receivedEmails;
 let mailer;
@@ -18,8 +23,7 @@ const server = new SMTPServer({
   allowInsecureAuth: true,
   onAuth: ({ username, password }, _session, callback) =>
     callback(null, { user: { username, password } }),
-  onRcptTo: ({ address }, _session, callback) =>
-    callback(address === 'unknown@example.com' ? new Error('mailbox unavailable') : undefined),
+  onRcptTo: ({ address }, _session, callback) => callback(RECIPIENT_ERRORS[address]),
   async onData(stream, { envelope, user }, callback) {
     const recipients = envelope.rcptTo.map(({ address }) => address);
     receivedEmails.push({ ...(await simpleParser(stream)), recipients, user });
@@ -68,4 +72,22 @@ it('rejects when the server refuses the recipient', async () => {
   const result = mailer.sendEmail({ ...EMAIL, to: 'unknown@example.com' });
 
   await expect(result).rejects.toThrow('mailbox unavailable');
+  await expect(result).rejects.toBeInstanceOf(RecipientRejectedError);
+});
+
+it('does not blame the recipient for a temporary failure', async () => {
+  const result = mailer.sendEmail({ ...EMAIL, to: 'busy@example.com' });
+
+  await expect(result).rejects.not.toBeInstanceOf(RecipientRejectedError);
+});
+
+it('adds the headers for one-click unsubscribing', async () => {
+  await mailer.sendEmail({ ...EMAIL, unsubscribeUrl: 'https://poppet.test/stop' });
+
+  expect(receivedEmails[0].headerLines.map(({ line }) => line)).toEqual(
+    expect.arrayContaining([
+      'List-Unsubscribe: <https://poppet.test/stop>',
+      'List-Unsubscribe-Post: List-Unsubscribe=One-Click',
+    ]),
+  );
 });

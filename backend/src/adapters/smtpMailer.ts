@@ -1,8 +1,14 @@
 import { createTransport } from 'nodemailer';
-import type { Email, Mailer } from '../services/context';
+import { type Email, type Mailer, RecipientRejectedError } from '../services/context';
 
 /** Shorter than the app's request timeout, so that the app receives the failure. */
 const SMTP_TIMEOUT_MS = 10_000;
+const FIRST_PERMANENT_REPLY_CODE = 500;
+
+interface SmtpError extends Error {
+  command?: string;
+  responseCode?: number;
+}
 
 export class SmtpMailer implements Mailer {
   private readonly transport;
@@ -19,7 +25,20 @@ export class SmtpMailer implements Mailer {
     );
   }
 
-  async sendEmail(email: Email): Promise<void> {
-    await this.transport.sendMail({ ...email });
+  async sendEmail({ unsubscribeUrl, ...message }: Email): Promise<void> {
+    const headers = unsubscribeUrl
+      ? {
+          'List-Unsubscribe': `<${unsubscribeUrl}>`,
+          'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+        }
+      : undefined;
+    try {
+      await this.transport.sendMail({ ...message, headers });
+    } catch (error) {
+      const { command, responseCode = 0, message: reason } = error as SmtpError;
+      const isRecipientRejected =
+        command === 'RCPT TO' && responseCode >= FIRST_PERMANENT_REPLY_CODE;
+      throw isRecipientRejected ? new RecipientRejectedError(reason) : error;
+    }
   }
 }

@@ -6,6 +6,7 @@ import type {
   Query,
   WithFieldValue,
   WriteBatch,
+  QueryDocumentSnapshot,
 } from 'firebase-admin/firestore';
 
 /** The methods that a `Transaction` and a `WriteBatch` have in common. */
@@ -40,7 +41,22 @@ export async function writeInBatches<Item>(
   }
 }
 
-export async function deleteQueryResults(query: Query): Promise<void> {
-  const { docs } = await query.select().get();
-  await writeInBatches(query.firestore, docs, (batch, document) => batch.delete(document.ref));
+/** Calls `processPage` with the results of `query`, which it may change or delete, page by page. */
+export async function forEachPage<Data>(
+  query: Query<Data>,
+  processPage: (documents: QueryDocumentSnapshot<Data>[]) => Promise<unknown>,
+): Promise<void> {
+  let page = query.limit(ITEMS_PER_BATCH);
+  for (;;) {
+    const { docs } = await page.get();
+    await processPage(docs);
+    if (docs.length < ITEMS_PER_BATCH) return;
+    page = page.startAfter(docs.at(-1));
+  }
+}
+
+export function deleteQueryResults(query: Query): Promise<void> {
+  return forEachPage(query, documents =>
+    writeInBatches(query.firestore, documents, (batch, { ref }) => batch.delete(ref)),
+  );
 }

@@ -6,7 +6,6 @@ import type {
   NotificationDocument,
   SyncedDocument,
   TypingIndicatorDocument,
-  UserBlockDocument,
 } from '@poppet/core';
 import type { CollectionReference, Firestore, Query, Timestamp } from 'firebase-admin/firestore';
 import type {
@@ -22,6 +21,9 @@ import type {
   StoredUser,
   MigrationDocument,
   RetainedEventDocument,
+  EmailRecordDocument,
+  PairHistoryDocument,
+  StoredBlock,
 } from './documents';
 
 export type Database = ReturnType<typeof createDatabase>;
@@ -44,7 +46,9 @@ export function createDatabase(firestore: Firestore) {
     matchQueue: getCollection<MatchQueueDocument<Timestamp>>('matchQueue'),
     friendships: getCollection<StoredFriendship>('friendships'),
     conversations: getCollection<StoredConversation>('conversations'),
-    userBlocks: getCollection<UserBlockDocument<Timestamp>>('userBlocks'),
+    userBlocks: getCollection<StoredBlock>('userBlocks'),
+    pairHistories: getCollection<PairHistoryDocument>('pairHistories'),
+    emailRecords: getCollection<EmailRecordDocument>('emailRecords'),
     pushTokenOwners: getCollection<{ userId: string }>('pushTokenOwners'),
     mediaFiles: getCollection<MediaFileDocument>('mediaFiles'),
     abuseReports: getCollection<AbuseReportDocument>('abuseReports'),

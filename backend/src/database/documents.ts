@@ -10,6 +10,7 @@ import type {
   MediaMimeType,
   ReportReason,
   UserDocument,
+  UserBlockDocument,
 } from '@poppet/core';
 import type { Timestamp } from 'firebase-admin/firestore';
 
@@ -39,6 +40,35 @@ export interface CatalogDocument {
 export interface NameDocument {
   userId: string;
   searchName: string;
+  /** Only in `names`: each prefix of the name from the start of each of its words. */
+  searchPrefixes?: string[];
+}
+
+export interface StoredBlock extends UserBlockDocument<Timestamp> {
+  /** What the blocked user sees of the blocker from the time of the block. */
+  blockerProfile: LimitedProfile;
+  blockerLastActiveAt: Timestamp;
+}
+
+/** `pairHistories/{pairId}`: what must outlast the friendship document of two users. */
+export interface PairHistoryDocument {
+  memberIds: string[];
+  wasRequestDeclined?: true;
+  /** The member who left their match chat first. */
+  matchLeaverId?: string;
+  /** By requester: when their friend request last notified the other member. */
+  requestNotifiedAt?: Record<string, Timestamp>;
+  /** A member whom the other knows only by the address that they invited. */
+  hiddenInvitee?: { userId: string; email: string };
+}
+
+/** `emailRecords/{hash of the address}`: what must outlast the accounts that use an address. */
+export interface EmailRecordDocument {
+  inviteTimes?: Timestamp[];
+  optOutToken?: string;
+  isOptedOut?: true;
+  hasRewardedInviter?: true;
+  suspendedUserId?: string;
 }
 
 export interface MediaFileDocument {
@@ -74,7 +104,11 @@ export interface AbuseReportDocument {
   reportedProfile: LimitedProfile;
   reason: ReportReason;
   latestEvents: StoredEvent[];
+  /** What the reported user removed from a match chat before the report. */
+  removedEvents: StoredEvent[];
   createdAt: Timestamp;
+  closedAt: Timestamp | null;
+  outcome?: 'dismissed' | 'content_removed' | 'user_suspended';
 }
 
 export interface RateLimitDocument {

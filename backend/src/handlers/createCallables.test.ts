@@ -1,5 +1,6 @@
 import { DEFAULT_AVATAR } from '@poppet/core';
-import { createAuthUser, createUser } from '../testing/fixtures';
+import { getHashedId } from '../database/hashedId';
+import { createAuthUser, createUser, setQuotaUsage } from '../testing/fixtures';
 import { getDocument, getDocuments } from '../testing/storedData';
 import { advanceTime, context, START_TIME_MS } from '../testing/testContext';
 import { createCallables } from './createCallables';
@@ -8,11 +9,14 @@ const callables = createCallables(() => context);
 const ENDPOINT_NAMES = Object.keys(callables);
 const ANN = { uid: 'ann', token: { auth_time: START_TIME_MS / 1000 } };
 
-const callAsAnn = (name, data) => callables[name].run({ auth: ANN, data });
+const callAsAnn = (name, data) =>
+  callables[name].run({ auth: ANN, data, rawRequest: { headers: {} } });
+const callSignedOut = (name, data, headers = {}) =>
+  callables[name].run({ data, rawRequest: { headers } });
 
 it('lets a signed-out client call only the public endpoints', async () => {
   const results = await Promise.allSettled(
-    ENDPOINT_NAMES.map(name => callables[name].run({ data: { displayName: 'Ann' } })),
+    ENDPOINT_NAMES.map(name => callSignedOut(name, { displayName: 'Ann' })),
   );
 
   const publicNames = ENDPOINT_NAMES.filter(
@@ -32,7 +36,7 @@ it.each([
 ])('after a signed-out release of %s, the push token is %s', async (token, expectedToken) => {
   await createUser('ann');
 
-  await callables.releasePushToken.run({ data: { userId: 'ann', token } });
+  await callSignedOut('releasePushToken', { userId: 'ann', token });
 
   expect(await getDocument('users/ann')).toMatchObject({ pushToken: expectedToken });
 });
@@ -124,4 +128,15 @@ it('logs an unexpected error and hides its message', async () => {
     details: { code: 'unknown' },
   });
   expect(context.logError).toHaveBeenCalledWith('unexpected error', error);
+});
+
+it('limits signed-out name checks by the last forwarded address', async () => {
+  const checkName = forwardedFor =>
+    callSignedOut('checkDisplayName', { displayName: 'Ann' }, { 'x-forwarded-for': forwardedFor });
+  await setQuotaUsage(getHashedId('203.0.113.1'), 'nameChecks', 2000);
+
+  await expect(checkName('203.0.113.2, 203.0.113.1')).rejects.toMatchObject({
+    details: { code: 'name_check_limit_reached' },
+  });
+  expect(await checkName('203.0.113.2')).toEqual({ isAvailable: true });
 });

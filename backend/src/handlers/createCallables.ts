@@ -1,6 +1,6 @@
 import { AppError, type Endpoints } from '@poppet/core';
 import { secondsToMilliseconds } from 'date-fns/secondsToMilliseconds';
-import { onCall, type CallableRequest } from 'firebase-functions/https';
+import { onCall, type CallableRequest, type Request } from 'firebase-functions/https';
 import { z } from 'zod';
 import type { ServiceContext } from '../services/context';
 import { ACCOUNT_CALLABLES } from './callables/accounts';
@@ -31,17 +31,20 @@ function parseRequest(schema: z.ZodType, data: unknown): unknown {
   return result.data;
 }
 
+/** Google's front end appends the address that it sees. A client can forge the earlier entries. */
+function getIpAddress({ headers, ip = '' }: Request): string {
+  return String(headers['x-forwarded-for'] ?? ip).replace(/^.*,\s*/, '');
+}
+
 function runService(
   context: ServiceContext,
   definition: CallableDefinition,
-  { auth, data }: CallableRequest<unknown>,
+  { auth, data, rawRequest }: CallableRequest<unknown>,
 ): Promise<unknown> {
   if ('publicService' in definition) {
-    return definition.publicService(
-      context,
-      auth?.uid ?? null,
-      parseRequest(definition.schema, data),
-    );
+    const request = parseRequest(definition.schema, data);
+    const client = { ipAddress: getIpAddress(rawRequest) };
+    return definition.publicService(context, auth?.uid ?? null, request, client);
   }
   if (!auth) throw new AppError('unauthenticated', 'the request has no ID token');
   const session = { signedInAtMs: secondsToMilliseconds(auth.token.auth_time) };

@@ -10,6 +10,7 @@ export function createScriptContext(projectId = process.env.GCLOUD_PROJECT): Ser
   return createContext(initializeApp({ projectId }), {
     mailer: { sendEmail: refuseToSend },
     pushSender: { sendPush: refuseToSend },
+    functionsUrl: '',
     appDownloadUrl: '',
     supportEmail: '',
   });

@@ -8,7 +8,12 @@ export interface Email {
   subject: string;
   text: string;
   html?: string;
+  /** Accepts the one-click POST request of RFC 8058. */
+  unsubscribeUrl?: string;
 }
+
+/** The mail server works, and refuses the address for good. */
+export class RecipientRejectedError extends Error {}
 
 export interface Mailer {
   sendEmail(email: Email): Promise<void>;
@@ -25,6 +30,8 @@ export interface PushSender {
 export interface Environment {
   mailer: Mailer;
   pushSender: PushSender;
+  /** The address that precedes the name of a function. */
+  functionsUrl: string;
   appDownloadUrl: string;
   supportEmail: string;
 }

@@ -1,3 +1,4 @@
+import { DEFAULT_AVATAR } from '@poppet/core';
 import { createUser, JPEG_BYTES, setQuotaUsage } from '../testing/fixtures';
 import { getDocument } from '../testing/storedData';
 import { advanceTime, context } from '../testing/testContext';
@@ -5,7 +6,10 @@ import { findContacts } from './discovery/findContacts';
 import { searchUsers } from './discovery/searchUsers';
 import { sendFriendRequest } from './friendships/sendFriendRequest';
 import { sendInvite } from './invites/sendInvite';
+import { joinMatchQueue } from './matching/matchQueue';
 import { uploadMedia } from './media/uploadMedia';
+import { updateDisplayName } from './profiles/displayNames';
+import { saveAvatar } from './profiles/saveAvatar';
 import { reportUser } from './safety/reportUser';
 
 const QUOTAS = [
@@ -46,9 +50,29 @@ const QUOTAS = [
     code: 'contact_limit_reached',
     callService: name => findContacts(context, 'ann', { emails: [`${name}@example.com`] }),
   },
+  {
+    quotaName: 'nameChanges',
+    limit: 10,
+    code: 'name_change_limit_reached',
+    callService: name => updateDisplayName(context, 'ann', { displayName: `Not ${name}` }),
+  },
+  {
+    quotaName: 'avatarChanges',
+    limit: 100,
+    code: 'avatar_change_limit_reached',
+    callService: () => saveAvatar(context, 'ann', { avatar: DEFAULT_AVATAR }),
+  },
+  {
+    quotaName: 'matchSearches',
+    limit: 300,
+    code: 'match_limit_reached',
+    callService: requestId => joinMatchQueue(context, 'ann', { requestId }),
+  },
 ];
 
-beforeEach(() => Promise.all([createUser('ann'), createUser('bob'), createUser('cat')]));
+beforeEach(() =>
+  Promise.all([createUser('ann', { privateOnly: false }), createUser('bob'), createUser('cat')]),
+);
 
 describe.each(QUOTAS)('$quotaName', ({ quotaName, limit, code, callService }) => {
   it(`allows ${limit} a day`, async () => {

@@ -22,6 +22,10 @@ const LIMIT_ERROR_CODES: Record<QuotaName, ErrorCode> = {
   searches: 'search_limit_reached',
   errorReports: 'too_many_attempts',
   contactEmails: 'contact_limit_reached',
+  nameChecks: 'name_check_limit_reached',
+  nameChanges: 'name_change_limit_reached',
+  avatarChanges: 'avatar_change_limit_reached',
+  matchSearches: 'match_limit_reached',
 };
 
 function getQuotaRef(database: Database, { userId, quotaName }: QuotaUsage) {

@@ -20,6 +20,7 @@ export const context = {
   ...createContext(app, {
     mailer: { sendEmail: jest.fn() },
     pushSender: { sendPush: jest.fn() },
+    functionsUrl: 'https://functions.poppet.test',
     appDownloadUrl: 'https://poppet.test/download',
     supportEmail: 'support@poppet.test',
   }),

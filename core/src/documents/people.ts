@@ -9,6 +9,8 @@ export interface FriendshipDocument<Time = number> extends SyncedDocument<Time> 
   memberProfiles: Record<string, LimitedProfile>;
   status: 'pending' | 'accepted' | 'declined';
   requestedBy: string;
+  /** An invitee who has not accepted. Their entry in `memberProfiles` shows the invited address. */
+  hiddenMemberId?: string;
   createdAt: Time;
   respondedAt: Time | null;
 }
@@ -37,15 +39,8 @@ export interface InviteDocument<Time = number> {
   channel: InviteChannel;
   /** A normalized e-mail address. Empty for the `facebook` channel. */
   target: string;
+  /** The lower-case name in the invite, which still names the inviter after a rename. */
+  inviterName: string;
   joinedUserId: string | null;
   createdAt: Time;
 }
-
-export const REPORT_REASONS = [
-  'harassment',
-  'inappropriate_content',
-  'spam',
-  'underage',
-  'other',
-] as const;
-export type ReportReason = (typeof REPORT_REASONS)[number];

@@ -1,4 +1,5 @@
 import type { Avatar, Outfit } from './avatar';
+import type { ReportReason } from './report';
 
 export type PushPlatform = 'ios' | 'android';
 
@@ -49,6 +50,12 @@ export interface UserDocument<Time = number> {
   /** When Auth last revoked the user's sessions. A change makes each running app check its own. */
   sessionsRevokedAt?: Time;
   deletionStartedAt: Time | null;
+  /** The choice that the user made when the deletion started. */
+  erasesSentContent?: boolean;
+  /** Set by the operator. A suspended user can only read, and delete the account. */
+  suspension?: { reason: ReportReason; createdAt: Time };
+  /** On this document, so that the rules can refuse a mood event without a further read. */
+  moodQuota?: { usedCount: number; resetsAt: Time };
   createdAt: Time;
   lastActiveAt: Time;
 }

@@ -1,4 +1,4 @@
-import type { ReportReason } from '../documents/people';
+import type { ReportReason } from '../documents/report';
 import type { Endpoint, UserReference } from './endpoint';
 
 export interface SafetyEndpoints {

@@ -12,12 +12,18 @@ describe('normalizeDisplayName', () => {
 });
 
 describe('findDisplayNameError', () => {
-  it.each(['Ann', "D'Arcy O'Neil", 'さくら', 'محمد', 'प्रिया', 'Анна-Мария'])(
-    'accepts %s',
-    input => {
-      expect(findDisplayNameError(input)).toBeNull();
-    },
-  );
+  it.each([
+    'Ann',
+    "D'Arcy O'Neil",
+    'さくら',
+    'محمد',
+    'प्रिया',
+    'Анна-Мария',
+    'علی\u200Cرضا',
+    'ශ්\u200Dරියා',
+  ])('accepts %s', input => {
+    expect(findDisplayNameError(input)).toBeNull();
+  });
 
   it('rejects 2 characters surrounded by spaces', () => {
     expect(findDisplayNameError(' Al ')).toBe('display_name_too_short');
@@ -29,6 +35,9 @@ describe('findDisplayNameError', () => {
 
   it.each([
     ['a zero-width space', 'An\u200Bn'],
+    ['a non-joiner between Latin letters', 'An\u200Cn'],
+    ['two non-joiners', 'علی\u200C\u200Cرضا'],
+    ['a trailing non-joiner', 'علی\u200C'],
     ['a direction override', 'Ann\u202E'],
     ['Hangul fillers', '\u3164\u3164\u3164'],
     ['a path separator', 'Ann/Bob'],

@@ -12,6 +12,7 @@ import {
   MIN_PASSWORD_LENGTH,
   MIN_SEARCH_LENGTH,
   type ErrorCode,
+  MAX_MOOD_CHANGES_PER_DAY,
 } from '@poppet/core';
 
 const MAX_VOICE_MINUTES = MAX_VOICE_DURATION_MS / 60_000;
@@ -37,6 +38,11 @@ export const ERROR_TEXT: Record<ErrorCode, string> = {
   display_name_invalid_characters:
     "Start with a letter or number, then use letters, numbers, spaces and ' . _ -",
   display_name_taken: 'That name is taken. Try another.',
+  display_name_not_allowed: "That name isn't allowed. Try another.",
+  name_check_limit_reached: "We can't check more names today. You can still try to save one.",
+  name_change_limit_reached: `You can change your name ${DAILY_LIMITS.nameChanges} times a day. Try again tomorrow.`,
+  avatar_change_limit_reached: `You can save your avatar ${DAILY_LIMITS.avatarChanges} times a day. Try again tomorrow.`,
+  mood_change_limit_reached: `You can change your mood ${MAX_MOOD_CHANGES_PER_DAY} times a day. Try again tomorrow.`,
   inviter_not_found: "We can't find that name. Check it, or leave this empty.",
 
   user_not_found: "We can't find that person.",
@@ -53,6 +59,8 @@ export const ERROR_TEXT: Record<ErrorCode, string> = {
   invite_cooldown: 'You already invited this address in the last week',
   invite_limit_reached: `You can send ${DAILY_LIMITS.inviteEmails} invites a day. Try again tomorrow.`,
   invite_delivery_failed: "We couldn't send that invite. Check the address and try again.",
+  mail_unavailable: "We can't send e-mail right now. Try again in a few minutes.",
+  match_limit_reached: "You've looked for a lot of matches today. Try again tomorrow.",
   private_mode_enabled: 'Turn off Private Chats Only in Settings to meet someone new.',
 
   conversation_not_found: "This chat isn't available.",

@@ -22,6 +22,7 @@ interface PublicCallable<Request, Response> {
     context: ServiceContext,
     userId: string | null,
     request: Request,
+    client: { ipAddress: string },
   ): ServiceResult<Response>;
 }
 

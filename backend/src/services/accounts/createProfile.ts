@@ -6,7 +6,7 @@ import { addLedgerEntry } from '../coins/ledger';
 import type { ServiceContext } from '../context';
 import { findReferral, redeemReferral } from '../invites/referrals';
 import { notifyUser } from '../notifications/notifyUser';
-import { parseDisplayName, reserveName } from '../profiles/nameReservations';
+import { parseDisplayName, reserveName, assertNameAvailable } from '../profiles/nameReservations';
 import { findAuthUser } from '../users/authUsers';
 import { findActiveUser } from '../users/users';
 
@@ -57,7 +57,9 @@ export async function createProfile(
     const inviter =
       referral && findActiveUser(await transaction.get(database.users.doc(referral.inviterId)));
 
-    await reserveName(database, transaction, { userId, displayName });
+    await assertNameAvailable(database, transaction, { userId, displayName });
+
+    reserveName(database, transaction, { userId, displayName });
     transaction.create(userRef, storedUser);
     addLedgerEntry(context, transaction, {
       userId,

@@ -1,20 +1,41 @@
 import { AppError, DELETED_EVENT_CONTENT, type EndpointRequest, isMessageType } from '@poppet/core';
 import { FieldValue } from 'firebase-admin/firestore';
+import type { StoredEvent } from '../../database/documents';
 import { withUpdateTime } from '../../database/updateTime';
 import type { ServiceContext } from '../context';
+import { retainEventContent } from '../evidence/retainedEvents';
 import { deleteMediaFile } from '../media/mediaFiles';
 import { getEventMediaIds } from '../media/mediaIds';
 import { replaceEventPush } from '../notifications/sendEventPush';
 import { assertMissingEventIsExpected, requireMembership } from './membership';
 import { refreshSummary } from './summary';
 
-/** Clears the content of an event. The document stays, so that a late resend cannot restore it. */
+/** Deletes the files of `event` and clears what its sender wrote. Leaves the summary outdated. */
+export async function clearEventContent({ database, getTime }: ServiceContext, event: StoredEvent) {
+  // The bytes go first, because a retry can find them only while the event has their URLs.
+  await Promise.all(
+    getEventMediaIds(event).map(id => deleteMediaFile(database, event.senderId, id)),
+  );
+
+  // The document stays, so that a late resend cannot restore it. A gift loses only its note.
+  const eventRef = database.getEvents(event.conversationId).doc(event.clientId);
+  await eventRef.update(
+    withUpdateTime({
+      ...DELETED_EVENT_CONTENT,
+      replyToId: FieldValue.delete(),
+      reactions: FieldValue.delete(),
+      search: FieldValue.delete(),
+      ...(isMessageType(event.type) && { deletedAt: event.deletedAt ?? getTime() }),
+    }),
+  );
+}
+
 export async function deleteEvent(
   context: ServiceContext,
   userId: string,
   { conversationId, clientId }: EndpointRequest<'deleteEvent'>,
 ): Promise<void> {
-  const { database, getTime } = context;
+  const { database } = context;
   const membership = await requireMembership(database, userId, conversationId);
   const events = database.getEvents(conversationId);
   const event = (await events.doc(clientId).get()).data();
@@ -23,17 +44,8 @@ export async function deleteEvent(
     throw new AppError('event_not_deletable', `user ${userId} cannot delete event ${clientId}`);
   }
 
-  // The bytes go first, because a retry can find them only while the event has their URLs.
-  await Promise.all(getEventMediaIds(event).map(id => deleteMediaFile(database, userId, id)));
-  await events.doc(clientId).update(
-    withUpdateTime({
-      ...DELETED_EVENT_CONTENT,
-      replyToId: FieldValue.delete(),
-      reactions: FieldValue.delete(),
-      search: FieldValue.delete(),
-      deletedAt: event.deletedAt ?? getTime(),
-    }),
-  );
+  await retainEventContent(context, membership.conversation, event);
+  await clearEventContent(context, event);
   const conversation = await refreshSummary(context, conversationId);
   if (conversation) await replaceEventPush(context, { conversation, event });
 }

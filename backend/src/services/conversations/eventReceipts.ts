@@ -7,7 +7,8 @@ import {
 } from '@poppet/core';
 import type { Database } from '../../database/database';
 import type { ServiceContext } from '../context';
-import { setMood } from '../users/moods';
+import { setMood, assertMoodQuotaLeft } from '../users/moods';
+import { requireCaller } from '../users/users';
 import { acknowledgeBlockedEvent } from './blockedEvents';
 import { assertCanSend, requireMembership } from './membership';
 import { assertSendWindowNotFull } from './sendRate';
@@ -40,6 +41,7 @@ export async function resolveDeniedEvent(
     // The window can have ended between the denied write and this request.
     const earliestWriteTimeMs = context.getTime().toMillis() - 2 * REQUEST_TIMEOUT_MS;
     assertSendWindowNotFull(membership.conversation, userId, earliestWriteTimeMs);
+    if (moodItemId) assertMoodQuotaLeft(requireCaller(membership.caller), context.getTime());
     throw new AppError(
       'event_refused',
       `the rules refused the content of event ${eventKey.clientId}`,

@@ -1,12 +1,15 @@
 import { AppError, getPartnerId } from '@poppet/core';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { Database } from '../../database/database';
-import type { StoredConversation } from '../../database/documents';
+import type { StoredConversation, StoredUser } from '../../database/documents';
 import { getBlockStatus, type BlockStatus } from '../users/blockStatus';
+import { requireCaller } from '../users/users';
 
 export interface Membership {
   conversation: StoredConversation;
   partnerId: string;
   blockStatus: BlockStatus;
+  caller: DocumentSnapshot<StoredUser>;
 }
 
 export function assertIsMember(
@@ -30,15 +33,16 @@ export async function requireMembership(
   const conversation = (await database.conversations.doc(conversationId).get()).data();
   assertIsMember(conversation, userId, conversationId);
   const partnerId = getPartnerId(conversation.memberIds, userId);
-  return {
-    conversation,
-    partnerId,
-    blockStatus: await getBlockStatus(database, userId, partnerId),
-  };
+  const [blockStatus, caller] = await Promise.all([
+    getBlockStatus(database, userId, partnerId),
+    database.users.doc(userId).get(),
+  ]);
+  return { conversation, partnerId, blockStatus, caller };
 }
 
 /** Accepts a sender whom the partner blocked, because an error would reveal the block. */
-export function assertCanSend({ conversation, partnerId, blockStatus }: Membership): void {
+export function assertCanSend({ conversation, partnerId, blockStatus, caller }: Membership): void {
+  requireCaller(caller);
   if (conversation.status !== 'active') {
     throw new AppError('conversation_read_only', `closedReason is ${conversation.closedReason}`);
   }

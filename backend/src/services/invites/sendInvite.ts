@@ -57,7 +57,14 @@ export async function sendInvite(
   const { database } = context;
   const inviter = requireCaller(await database.users.doc(inviterId).get());
   const target = channel === 'facebook' ? '' : normalizeEmail(targetInput);
-  const invite = { inviterId, channel, target, joinedUserId: null, createdAt: context.getTime() };
+  const invite = {
+    inviterId,
+    inviterName: inviter.displayName.toLowerCase(),
+    channel,
+    target,
+    joinedUserId: null,
+    createdAt: context.getTime(),
+  };
   if (channel === 'facebook') {
     await getInviteRef(database, inviterId, target).set(invite);
     return;

@@ -4,6 +4,7 @@ import { writeInBatches } from '../../database/batches';
 import { retryOnConflict } from '../../database/writeConflicts';
 import type { ServiceContext } from '../context';
 import { notifyUser } from '../notifications/notifyUser';
+import { consumeQuota } from '../quotas';
 import { requireCaller, type User } from '../users/users';
 import { orderCandidates } from './orderCandidates';
 import { pairUsers } from './pairUsers';
@@ -47,6 +48,7 @@ export async function joinMatchQueue(
     throw new AppError('private_mode_enabled', `privateOnly is true for user ${userId}`);
   }
   if (entry.data()?.requestId !== requestId) {
+    await consumeQuota(context, { userId, quotaName: 'matchSearches' });
     await entryRef.set({ userId, requestId, status: 'waiting', enqueuedAt: context.getTime() });
   }
 

@@ -1,11 +1,12 @@
-import { createUser } from '../../testing/fixtures';
+import { createUser, setQuotaUsage } from '../../testing/fixtures';
 import { context } from '../../testing/testContext';
 import { checkDisplayName, updateDisplayName } from './displayNames';
 
 const renameUser = (userId, displayName) => updateDisplayName(context, userId, { displayName });
 
 async function isAvailable(displayName, userId = null) {
-  return (await checkDisplayName(context, userId, { displayName })).isAvailable;
+  return (await checkDisplayName(context, userId, { displayName }, { ipAddress: '203.0.113.1' }))
+    .isAvailable;
 }
 
 beforeEach(() => Promise.all([createUser('ann'), createUser('bob')]));
@@ -19,6 +20,9 @@ it.each([
   { difference: 'a Greek capital', taken: 'Noor', candidate: '\u039Door' },
   { difference: 'an accented homoglyph', taken: 'Zoë', candidate: 'Zo\u0451' },
   { difference: 'capital I for small l', taken: 'Bill', candidate: 'BiII' },
+  { difference: 'a leading small l for I', taken: 'Ian', candidate: 'lan' },
+  { difference: 'case and capital I', taken: 'Bill', candidate: 'biII' },
+  { difference: 'a half-space', taken: 'علی\u200Cرضا', candidate: 'علیرضا' },
   { difference: 'zero for O', taken: 'Otto', candidate: '0tto' },
   { difference: 'case and a Cyrillic capital', taken: 'MIKA', candidate: '\u041Cika' },
 ])('treats names that differ in $difference as the same', async ({ taken, candidate }) => {
@@ -29,6 +33,9 @@ it.each([
 
 it.each([
   { taken: 'Mia', candidate: 'Mila' },
+  { taken: 'Ian', candidate: 'Lan' },
+  { taken: 'Lan', candidate: 'Ian' },
+  { taken: 'Arnie', candidate: 'Amie' },
   { taken: 'Ali', candidate: 'All' },
   { taken: 'Zoe', candidate: 'Zoë' },
   { taken: 'ノリコ', candidate: 'ノリカ' },
@@ -45,6 +52,7 @@ it("reports the caller's own name as available", async () => {
 it.each([
   ['ab', 'display_name_too_short'],
   ['a'.repeat(21), 'display_name_too_long'],
+  ['Poppet Support', 'display_name_not_allowed'],
   ['ann/bob', 'display_name_invalid_characters'],
 ])('refuses to check %j with %s', async (displayName, code) => {
   await expect(isAvailable(displayName)).rejects.toMatchObject({ code });
@@ -74,4 +82,13 @@ it('gives concurrently requested look-alike names to one user', async () => {
 
   const errorCodes = results.map(result => result.reason?.code).sort();
   expect(errorCodes).toEqual(['display_name_taken', undefined]);
+});
+
+it('keeps the name when the daily limit is reached', async () => {
+  await setQuotaUsage('ann', 'nameChanges', 10);
+
+  await expect(renameUser('ann', 'Annie')).rejects.toMatchObject({
+    code: 'name_change_limit_reached',
+  });
+  expect(await isAvailable('Ann')).toBe(false);
 });

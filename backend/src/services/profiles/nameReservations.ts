@@ -7,24 +7,36 @@ import {
 import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import type { Database } from '../../database/database';
 import { getHashedId } from '../../database/hashedId';
+import { isNameAllowed } from './namePolicy';
+import { getSearchPrefixes } from './nameSearch';
 import { getNameSkeletons } from './nameSkeletons';
 
-interface NameChange {
+interface NameClaim {
   userId: string;
   displayName: string;
-  previousName?: string;
 }
 
 function getNameRef(database: Database, displayName: string) {
   return database.names.doc(displayName.toLowerCase());
 }
 
+function getSkeletonRefs(database: Database, displayName: string) {
+  return getNameSkeletons(displayName).map(key => database.nameSkeletons.doc(getHashedId(key)));
+}
+
 function getReservationRefs(database: Database, displayName: string) {
-  const skeletonIds = getNameSkeletons(displayName).map(getHashedId);
-  return [
-    getNameRef(database, displayName),
-    ...skeletonIds.map(id => database.nameSkeletons.doc(id)),
-  ];
+  return [getNameRef(database, displayName), ...getSkeletonRefs(database, displayName)];
+}
+
+export function reserveName(
+  database: Database,
+  transaction: Transaction,
+  { userId, displayName }: NameClaim,
+): void {
+  const reservation = { userId, searchName: normalizeSearchText(displayName) };
+  const searchPrefixes = getSearchPrefixes(displayName);
+  transaction.set(getNameRef(database, displayName), { ...reservation, searchPrefixes });
+  for (const ref of getSkeletonRefs(database, displayName)) transaction.set(ref, reservation);
 }
 
 function areAvailableToUser(reservations: DocumentSnapshot[], userId: string | null): boolean {
@@ -35,7 +47,11 @@ function areAvailableToUser(reservations: DocumentSnapshot[], userId: string | n
 export function parseDisplayName(input: string): string {
   const errorCode = findDisplayNameError(input);
   if (errorCode) throw new AppError(errorCode, `displayName is not valid: ${errorCode}`);
-  return normalizeDisplayName(input);
+  const displayName = normalizeDisplayName(input);
+  if (!isNameAllowed(displayName)) {
+    throw new AppError('display_name_not_allowed', 'displayName is reserved or obscene');
+  }
+  return displayName;
 }
 
 export async function findNameOwnerId(database: Database, input: string): Promise<string | null> {
@@ -53,19 +69,17 @@ export async function isNameAvailable(
   return areAvailableToUser(await database.firestore.getAll(...refs), userId);
 }
 
-/** Reads and then writes, so the call goes between the reads and the writes of `transaction`. */
-export async function reserveName(
+export async function assertNameAvailable(
   database: Database,
   transaction: Transaction,
-  { userId, displayName, previousName }: NameChange,
+  { userId, displayName }: NameClaim,
 ): Promise<void> {
   const refs = getReservationRefs(database, displayName);
   if (!areAvailableToUser(await transaction.getAll(...refs), userId)) {
     throw new AppError('display_name_taken', `displayName "${displayName}" is reserved`);
   }
-  const previousRefs = previousName ? getReservationRefs(database, previousName) : [];
-  for (const ref of previousRefs) transaction.delete(ref);
-  for (const ref of refs) {
-    transaction.set(ref, { userId, searchName: normalizeSearchText(displayName) });
-  }
+}
+
+export function releaseName(database: Database, transaction: Transaction, displayName: string) {
+  for (const ref of getReservationRefs(database, displayName)) transaction.delete(ref);
 }

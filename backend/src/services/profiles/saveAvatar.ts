@@ -2,6 +2,7 @@ import { AppError, listWornSlots, type Avatar, type EndpointRequest } from '@pop
 import type { Database } from '../../database/database';
 import { assertItemsOwned, requireItem } from '../catalog/ownership';
 import type { ServiceContext } from '../context';
+import { consumeQuota } from '../quotas';
 import { requireCaller } from '../users/users';
 
 /** Checks that each item of `avatar` is in its own slot, and that the user owns it. */
@@ -21,12 +22,14 @@ export async function assertAvatarWearable(
 }
 
 export async function saveAvatar(
-  { database, getTime }: ServiceContext,
+  context: ServiceContext,
   userId: string,
   { avatar }: EndpointRequest<'saveAvatar'>,
 ): Promise<void> {
+  const { database, getTime } = context;
   const userRef = database.users.doc(userId);
   requireCaller(await userRef.get());
   await assertAvatarWearable(database, userId, avatar);
+  await consumeQuota(context, { userId, quotaName: 'avatarChanges' });
   await userRef.update({ avatar: { ...avatar, updatedAt: getTime() } });
 }

@@ -12,7 +12,7 @@ export async function blockUser(
   blockerId: string,
   { userId: blockedId }: EndpointRequest<'blockUser'>,
 ): Promise<void> {
-  requireCaller(await database.users.doc(blockerId).get());
+  const blocker = requireCaller(await database.users.doc(blockerId).get());
   const blockedUser = requireTargetUser(await database.users.doc(blockedId).get(), blockerId);
 
   await commitUnlessDuplicate(
@@ -20,6 +20,8 @@ export async function blockUser(
       blockerId,
       blockedId,
       blockedProfile: getLimitedProfile(blockedUser),
+      blockerProfile: getLimitedProfile(blocker),
+      blockerLastActiveAt: blocker.lastActiveAt,
       createdAt: getTime(),
     }),
   );

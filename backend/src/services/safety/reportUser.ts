@@ -44,7 +44,9 @@ export async function reportUser(
     reportedProfile: getLimitedProfile(requireTargetUser(reportedSnapshot, reporterId)),
     reason,
     latestEvents: latestEvents.docs.map(event => event.data()),
+    removedEvents: [],
     createdAt: context.getTime(),
+    closedAt: null,
   };
   const day = getCalendarDay(report.createdAt, 'UTC');
   const reportRef = database.abuseReports.doc(`${reporterId}_${reportedId}_${day}_${reason}`);

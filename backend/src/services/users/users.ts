@@ -12,9 +12,16 @@ export function findActiveUser(snapshot: DocumentSnapshot<StoredUser>): User | u
   return user && !user.deletionStartedAt ? { ...user, id: snapshot.id } : undefined;
 }
 
+/** Returns a user whom strangers can find, match and get requests from. */
+export function findUnsuspendedUser(snapshot: DocumentSnapshot<StoredUser>): User | undefined {
+  const user = findActiveUser(snapshot);
+  return user?.suspension ? undefined : user;
+}
+
 export function requireCaller(snapshot: DocumentSnapshot<StoredUser>): User {
   const user = findActiveUser(snapshot);
   if (!user) throw new AppError('profile_missing', `caller ${snapshot.id} has no active profile`);
+  if (user.suspension) throw new AppError('account_disabled', `caller ${user.id} is suspended`);
   return user;
 }
 
