@@ -7,6 +7,7 @@ import type {
   EndpointRequest,
   EndpointResponse,
   EventDocument,
+  EventKey,
   FriendshipDocument,
   MatchQueueDocument,
   NewEvent,
@@ -113,14 +114,26 @@ export interface ListenerApi {
   ): Unsubscribe;
   /** Reports the newest page, without the writes that the server has not committed. */
   observeLatestEvents(conversationId: string, observer: Observer<Page<EventDocument>>): Unsubscribe;
-  /** Reports the most recently deleted events, which can be older than the newest page. */
-  observeDeletedEvents(conversationId: string, observer: Observer<EventDocument[]>): Unsubscribe;
+  /** Reports each event whose `updatedAt` is `since` or later, and then each further change. */
+  observeChangedEvents(
+    conversationId: string,
+    since: number,
+    observer: Observer<EventDocument[]>,
+  ): Unsubscribe;
   /** Reports each typing write that `userId` makes while this client is connected. */
   observeTyping(conversationId: string, userId: string, observer: Observer<void>): Unsubscribe;
 }
 
 export interface QueryApi {
   getOlderEvents(conversationId: string, cursor: PageCursor): Promise<Page<EventDocument>>;
+  /** Returns at most PAGE_SIZE events that follow `cursor`. */
+  getNewerEvents(conversationId: string, cursor: PageCursor): Promise<EventDocument[]>;
+  /** `older` starts with the events at `time`, and `newer` has the first ones after it. */
+  getEventsAround(
+    conversationId: string,
+    time: number,
+  ): Promise<{ older: Page<EventDocument>; newer: EventDocument[] }>;
+  getEvent(eventKey: EventKey): Promise<EventDocument | null>;
   getCoinLedgerPage(userId: string, cursor?: PageCursor): Promise<Page<WithId<CoinLedgerDocument>>>;
 }
 

@@ -1,5 +1,14 @@
 import { getDailyActivityId, type EventDocument } from '@poppet/core';
-import { collection, doc, limit, orderBy, query, where, type Firestore } from 'firebase/firestore';
+import {
+  collection,
+  doc,
+  limit,
+  orderBy,
+  query,
+  Timestamp,
+  where,
+  type Firestore,
+} from 'firebase/firestore';
 import type { ListenerApi } from './firebaseClient';
 import {
   observeChanges,
@@ -18,8 +27,6 @@ import {
 } from './references';
 
 const MAX_NOTIFICATION_COUNT = 50;
-// With one page of events and the typing indicator, opening a chat reads at most 39 documents.
-const MAX_DELETED_EVENT_COUNT = 8;
 
 export function createListenerApi(firestore: Firestore): ListenerApi {
   const queryByOwner = (path: string, ownerField: string, userId: string) =>
@@ -66,16 +73,17 @@ export function createListenerApi(firestore: Firestore): ListenerApi {
         observer,
       ),
 
-    observeDeletedEvents: (conversationId, observer) =>
-      observeQueryResult(
-        // `orderBy` leaves out the documents that lack the field.
+    observeChangedEvents: (conversationId, since, observer) =>
+      observeCollection<EventDocument>(
         query(
           getEventsReference(firestore, conversationId),
-          orderBy('deletedAt', 'desc'),
-          limit(MAX_DELETED_EVENT_COUNT),
+          where('updatedAt', '>=', Timestamp.fromMillis(since)),
         ),
-        snapshot => snapshot.docs.map(readDocument<EventDocument>),
-        observer,
+        {
+          ...observer,
+          onNext: ({ documents }) =>
+            observer.onNext(documents.map(({ id: _id, ...event }) => event)),
+        },
       ),
 
     observeTyping: (conversationId, userId, observer) =>

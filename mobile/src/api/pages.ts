@@ -23,6 +23,17 @@ export function createPageQuery(source: Query, cursor?: PageCursor): Query {
   return query(firstPage, startAfter(Timestamp.fromMillis(cursor.createdAt), cursor.id));
 }
 
+/** Returns the documents that follow `cursor`, oldest first. */
+export function createNewerPageQuery(source: Query, cursor: PageCursor): Query {
+  return query(
+    source,
+    orderBy('createdAt'),
+    orderBy(documentId()),
+    startAfter(Timestamp.fromMillis(cursor.createdAt), cursor.id),
+    limit(PAGE_SIZE),
+  );
+}
+
 export function readPage<Document>(
   snapshot: QuerySnapshot,
   read: (document: DocumentSnapshot) => Document,

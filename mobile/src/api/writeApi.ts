@@ -1,4 +1,4 @@
-import { buildSearchIndex, type EventDocument, type NewEvent } from '@poppet/core';
+import { buildSearchIndex, getCachedValue, type EventDocument, type NewEvent } from '@poppet/core';
 import { FirebaseError } from 'firebase/app';
 import {
   arrayRemove,
@@ -40,8 +40,15 @@ async function createEvent(firestore: Firestore, event: NewEvent): Promise<Event
 }
 
 export function createWriteApi(firestore: Firestore): WriteApi {
+  // The SDK keeps a write until the server answers, so a retry waits for it instead of adding one.
+  const pendingWrites = new Map<string, Promise<EventWriteResult>>();
+  const createEventOnce = (event: NewEvent) =>
+    getCachedValue(pendingWrites, event.clientId, () =>
+      createEvent(firestore, event).finally(() => pendingWrites.delete(event.clientId)),
+    );
+
   return {
-    createEvent: event => runRequest(() => createEvent(firestore, event)),
+    createEvent: event => runRequest(() => createEventOnce(event)),
 
     reportTyping: (conversationId, userId) =>
       runRequest(() =>

@@ -4,6 +4,7 @@ import { addTypingListeners } from './composer/typingListeners';
 import { addBannerListeners } from './notifications/bannerListeners';
 import { addDismissalListeners } from './notifications/dismissalListeners';
 import { addPushTokenListener } from './notifications/pushTokenListener';
+import { addChangeSender } from './outbox/changeSender';
 import { addOutboxSender } from './outbox/outboxSender';
 import { addPhotoCleanupListener } from './outbox/photoFiles';
 import { startPersistence } from './persistence/startPersistence';
@@ -20,14 +21,21 @@ import {
 import { startSubscriptions } from './startSubscriptions';
 import { createAppStore, type AppStore, type SessionServices } from './store';
 import { addArrivalListener } from './timeline/arrivalListeners';
+import { addQuoteLoader } from './timeline/quotes';
 import { addReadMarkListeners } from './timeline/readMarkListeners';
+import { addServerClockListener } from './timeline/serverClock';
+import { addMoodSender } from './user/moodSender';
 
 const LISTENER_GROUPS = [
   addAccountListeners,
   addOutboxSender,
+  addChangeSender,
+  addMoodSender,
   addPhotoCleanupListener,
   addArrivalListener,
   addReadMarkListeners,
+  addQuoteLoader,
+  addServerClockListener,
   addTypingListeners,
   addDailyRewardListener,
   addPushTokenListener,

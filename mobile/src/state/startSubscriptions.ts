@@ -1,4 +1,4 @@
-import { getPairId } from '@poppet/core';
+import { getPairId, type EventDocument } from '@poppet/core';
 import type { UnknownAction } from '@reduxjs/toolkit';
 import type {
   CollectionUpdate,
@@ -18,8 +18,9 @@ import type { AppStore, RootState } from './store';
 import { keepSubscribed } from './sync/keepSubscribed';
 import type { ListenerName } from './sync/listenerErrorsSlice';
 import { ownershipSlice } from './sync/ownershipSlice';
-import { deletedEventsReceived, latestEventsReceived } from './sync/timelineActions';
+import { changedEventsReceived, latestEventsReceived } from './sync/timelineActions';
 import { partnerTyped, selectOpenConversationId } from './timeline/openChatSlice';
+import { selectChangeSyncedConversationId, selectTimeline } from './timeline/timelineSelectors';
 import { userReceived } from './user/userSlice';
 
 /** Opens every Firestore listener of the app: those of the user and those of the open chat. */
@@ -90,10 +91,13 @@ export function startSubscriptions(store: AppStore, listeners: ListenerApi): Uns
       toAction: (page, conversationId) => latestEventsReceived({ conversationId, page }),
     }),
     keepSubscribed(store, {
-      name: 'deletedEvents',
-      selectKey: selectOpenConversationId,
-      observe: listeners.observeDeletedEvents,
-      toAction: (events, conversationId) => deletedEventsReceived({ conversationId, events }),
+      name: 'changedEvents',
+      selectKey: selectChangeSyncedConversationId,
+      observe: (conversationId, observer: Observer<EventDocument[]>) => {
+        const since = selectTimeline(store.getState(), conversationId)?.changesSyncedUntil ?? 0;
+        return listeners.observeChangedEvents(conversationId, since, observer);
+      },
+      toAction: (events, conversationId) => changedEventsReceived({ conversationId, events }),
     }),
     keepSubscribed(store, {
       name: 'typing',

@@ -10,6 +10,7 @@ import {
 } from '@reduxjs/toolkit';
 import type { AppServices } from '../services/appServices';
 import { conversationsSlice } from './chats/conversationsSlice';
+import { composerModesSlice } from './composer/composerModesSlice';
 import { draftsSlice } from './composer/draftsSlice';
 import { recentsSlice } from './composer/recentsSlice';
 import { contactLookupsSlice } from './friends/contactLookupsSlice';
@@ -17,6 +18,7 @@ import { blocksSlice, friendshipsSlice } from './friends/friendSlices';
 import { matchQueueSlice } from './matching/matchQueueSlice';
 import { notificationsSlice } from './notifications/notificationsSlice';
 import { attemptsSlice } from './outbox/attemptsSlice';
+import { eventChangesSlice } from './outbox/eventChangesSlice';
 import { outboxSlice } from './outbox/outboxSlice';
 import { purchaseRequestsSlice } from './ownership/purchaseRequestsSlice';
 import { requestApi } from './requests/requestApi';
@@ -27,7 +29,9 @@ import { ownershipSlice } from './sync/ownershipSlice';
 import { arrivalsSlice } from './timeline/arrivalsSlice';
 import { openChatSlice } from './timeline/openChatSlice';
 import { readMarksSlice } from './timeline/readMarksSlice';
+import { serverClockSlice } from './timeline/serverClock';
 import { timelinesSlice } from './timeline/timelinesSlice';
+import { viewportSlice } from './timeline/viewportSlice';
 import { pendingMoodSlice } from './user/pendingMoodSlice';
 import { userSlice } from './user/userSlice';
 
@@ -35,9 +39,11 @@ const rootReducer = combineSlices(
   arrivalsSlice,
   attemptsSlice,
   blocksSlice,
+  composerModesSlice,
   contactLookupsSlice,
   conversationsSlice,
   draftsSlice,
+  eventChangesSlice,
   friendshipsSlice,
   listenerErrorsSlice,
   matchQueueSlice,
@@ -51,9 +57,11 @@ const rootReducer = combineSlices(
   recentsSlice,
   requestApi,
   rewardsSlice,
+  serverClockSlice,
   sessionSlice,
   timelinesSlice,
   userSlice,
+  viewportSlice,
 );
 
 /** The services that the state layer uses. */

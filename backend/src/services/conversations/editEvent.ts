@@ -10,6 +10,7 @@ import {
 } from '@poppet/core';
 import type { StoredEvent } from '../../database/documents';
 import type { ServiceContext } from '../context';
+import { retainEventContent } from '../evidence/retainedEvents';
 import { replaceEventPush } from '../notifications/sendEventPush';
 import { requireMembership } from './membership';
 import { reviseEvent } from './reviseEvent';
@@ -37,6 +38,7 @@ export async function editEvent(
     if (!isEditWindowOpen(event.createdAt.toMillis(), editedAt.toMillis())) {
       throw new AppError('edit_window_expired', `event is over ${EDIT_WINDOW_MINUTES} minutes old`);
     }
+    await retainEventContent(context, membership.conversation, event);
     return { ...createTextContent(body), search: buildSearchIndex({ ...event, body }), editedAt };
   }
 

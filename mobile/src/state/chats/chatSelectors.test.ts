@@ -41,6 +41,30 @@ it('moves a chat with a queued event to the top and summarizes that event', asyn
   });
 });
 
+it('lists a chat with a queued event first, also if the device clock is slow', async () => {
+  jest.useFakeTimers({ now: 0 });
+  const session = await createTestSession({
+    conversations: [buildConversation(), MAYA_CONVERSATION],
+  });
+  session.environment.setOnline(false);
+
+  await sendText(session, 'later');
+
+  expect(getPartnerIds(session)).toEqual(['theo', 'maya']);
+});
+
+it('keeps the mark of a failed event when a newer event exists', async () => {
+  const session = await createTestSession({ conversations: [buildConversation()] });
+  session.services.firebaseClient.writes.createEvent.mockResolvedValueOnce({ status: 'denied' });
+  await sendText(session, 'refused');
+
+  await sendText(session, 'newer');
+
+  expect(session.select(selectInboxEntries)).toMatchObject([
+    { lastEvent: { body: 'newer' }, deliveryStatus: 'failed' },
+  ]);
+});
+
 it('hides the chat and the unread count of a blocked user', async () => {
   const session = await createTestSession({
     conversations: [buildConversation({ unread: { [USER_ID]: 4 } }), MAYA_CONVERSATION],

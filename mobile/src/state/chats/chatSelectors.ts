@@ -6,21 +6,34 @@ import { selectUserId } from '../session/sessionSlice';
 import type { RootState } from '../store';
 import { createListSelector } from '../sync/createListSelector';
 import { selectOpenConversationId } from '../timeline/openChatSlice';
-import { toSentEvent, toUnsentEvent, type TimelineEvent } from '../timeline/timelineEvent';
+import {
+  toSentEvent,
+  toUnsentEvent,
+  withChanges,
+  type TimelineEvent,
+} from '../timeline/timelineEvent';
 import { toChat, type Chat } from './chat';
 import { conversationsSlice } from './conversationsSlice';
 import { compareInboxEntries, toInboxEntry } from './inboxEntry';
 
 const selectNewestLocalEvents = createSelector(
-  [(state: RootState) => state.timelines, selectOutboxEntries],
-  (timelines, entries) => {
+  [
+    (state: RootState) => state.timelines,
+    selectOutboxEntries,
+    (state: RootState) => state.eventChanges,
+  ],
+  (timelines, entries, changes) => {
     const eventsByConversationId = new Map<string, TimelineEvent>();
     for (const { conversationId, events } of timelines) {
-      if (events[0]) eventsByConversationId.set(conversationId, toSentEvent(events[0]));
+      if (events[0])
+        eventsByConversationId.set(conversationId, withChanges(toSentEvent(events[0]), changes));
     }
     // A refused event can stay for days, and must not hide the events that arrive after it.
     for (const entry of entries.filter(each => !isRefused(each))) {
-      eventsByConversationId.set(entry.event.conversationId, toUnsentEvent(entry));
+      eventsByConversationId.set(
+        entry.event.conversationId,
+        withChanges(toUnsentEvent(entry), changes),
+      );
     }
     return eventsByConversationId;
   },

@@ -31,7 +31,10 @@ export const toInboxEntry = weakMapMemoize(
     const localStatus = localEvent?.delivery.status ?? 'sent';
     const isLocalEventNewer =
       localEvent !== undefined &&
-      (localStatus !== 'sent' || localEvent.createdAt > conversation.lastEventAt);
+      (localStatus !== 'sent' ||
+        localEvent.createdAt > conversation.lastEventAt ||
+        (localEvent.changes !== undefined &&
+          localEvent.clientId === conversation.lastEvent?.clientId));
     const isRead = readUntil >= conversation.lastEventAt;
 
     return {

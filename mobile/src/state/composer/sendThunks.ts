@@ -1,12 +1,13 @@
-import { AppError, createTextContent, type EventFields } from '@poppet/core';
+import { AppError, createTextContent, isMessageType, type EventFields } from '@poppet/core';
 import { v4 as createUuid } from 'uuid';
 import type { LocalPhoto } from '../../services/deviceServices';
 import { createEvent } from '../outbox/createEvent';
 import type { OutboxEntry } from '../outbox/outboxEntry';
 import { eventQueued } from '../outbox/outboxSlice';
 import { selectUserId } from '../session/sessionSlice';
-import type { AppThunk } from '../store';
+import type { AppThunk, RootState } from '../store';
 import { ignoreFailure } from '../sync/failures';
+import { selectComposerMode } from './composerModesSlice';
 import { draftChanged, selectDraft } from './draftsSlice';
 import { validateEvent } from './validateEvent';
 
@@ -14,17 +15,29 @@ const PHOTO_EXTENSIONS = { 'image/jpeg': 'jpg', 'image/png': 'png' };
 
 export type ItemContent = Extract<EventFields, { itemId: string }>;
 
+/** A message or an action answers the event that the composer quotes. */
+function selectReplyFields(state: RootState, conversationId: string, { type }: EventFields) {
+  const mode = selectComposerMode(state, conversationId);
+  const canReply = isMessageType(type) || type === 'action';
+  return mode?.type === 'reply' && canReply ? { replyToId: mode.clientId } : {};
+}
+
 function queueEvent(
   conversationId: string,
   content: EventFields,
   photoFile: OutboxEntry['photoFile'] = null,
 ): AppThunk<void> {
   return (dispatch, getState) => {
-    const event = createEvent(conversationId, selectUserId(getState()), content);
+    const event = {
+      ...createEvent(conversationId, selectUserId(getState()), content),
+      ...selectReplyFields(getState(), conversationId, content),
+    };
     validateEvent(getState(), event);
 
     const delivery = { status: 'queued', failureCount: 0 } as const;
-    dispatch(eventQueued({ event, photoFile, delivery, queuedAt: Date.now() }));
+    dispatch(
+      eventQueued({ event, photoFile, delivery, queuedAt: Date.now(), isUnattempted: true }),
+    );
   };
 }
 
@@ -39,6 +52,10 @@ export function sendDraft(conversationId: string): AppThunk {
     dispatch(queueEvent(conversationId, createTextContent(body)));
     dispatch(draftChanged({ conversationId, text: '' }));
   };
+}
+
+export function sendText(conversationId: string, body: string): AppThunk {
+  return async dispatch => dispatch(queueEvent(conversationId, createTextContent(body)));
 }
 
 export function sendItem(conversationId: string, content: ItemContent): AppThunk {

@@ -24,12 +24,16 @@ function validateItem(state: RootState, event: NewEvent) {
   }
 }
 
-/** Throws the error that the server would return, before the event is shown or played. */
-export function validateEvent(state: RootState, event: NewEvent): void {
-  const { conversationId, body } = event;
+export function assertConversationActive(state: RootState, conversationId: string): void {
   if (state.conversations.entities[conversationId]?.status === 'read_only') {
     throw new AppError('conversation_read_only', `conversation ${conversationId} is read-only`);
   }
+}
+
+/** Throws the error that the server would return, before the event is shown or played. */
+export function validateEvent(state: RootState, event: NewEvent): void {
+  const { conversationId, body } = event;
+  assertConversationActive(state, conversationId);
   if (body !== null) assertBodyLength(body);
   validateItem(state, event);
 }

@@ -4,6 +4,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 interface Attempt {
   conversationId: string;
   clientId: string;
+  /** Whether the server has asked this attempt to wait for the send rate. */
+  isThrottled?: true;
   uploadedFraction: number | null;
 }
 
@@ -21,15 +23,22 @@ export const attemptsSlice = createSlice({
       const attempt = attempts.find(({ clientId }) => clientId === payload.clientId);
       if (attempt) attempt.uploadedFraction = payload.fraction;
     },
+    attemptThrottled(attempts, { payload: clientId }: PayloadAction<string>) {
+      const attempt = attempts.find(candidate => candidate.clientId === clientId);
+      if (attempt) attempt.isThrottled = true;
+    },
     attemptEnded: (attempts, { payload: event }: PayloadAction<NewEvent>) =>
       attempts.filter(({ clientId }) => clientId !== event.clientId),
   },
   selectors: {
+    selectIsThrottled: (attempts, conversationId: string) =>
+      attempts.some(attempt => attempt.conversationId === conversationId && attempt.isThrottled),
     /** Returns a fraction from 0 to 1, or null while the photo is not uploading. */
     selectUploadProgress: (attempts, clientId: string) =>
       attempts.find(attempt => attempt.clientId === clientId)?.uploadedFraction ?? null,
   },
 });
 
-export const { attemptEnded, attemptStarted, uploadProgressed } = attemptsSlice.actions;
-export const { selectUploadProgress } = attemptsSlice.selectors;
+export const { attemptEnded, attemptStarted, attemptThrottled, uploadProgressed } =
+  attemptsSlice.actions;
+export const { selectIsThrottled, selectUploadProgress } = attemptsSlice.selectors;

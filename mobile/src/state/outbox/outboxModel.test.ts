@@ -6,7 +6,8 @@ import { createChatSession, sendText } from '../testing/createChatSession';
 import { buildConversation, buildOwnership, CONVERSATION_ID } from '../testing/documents';
 import { flushPromises } from '../testing/flushPromises';
 import { selectTimelineEvents } from '../timeline/timelineSelectors';
-import { retryAllEvents } from './retryThunks';
+import { selectUnsentCount } from './outboxSelectors';
+import { cancelEvent, retryAllEvents } from './retryThunks';
 
 // The first conversation is open. The second has no listener to confirm its events.
 const CONVERSATION_IDS = [CONVERSATION_ID, 'ann_maya'];
@@ -31,7 +32,15 @@ const commands = fc.oneof(
   { weight: 2, arbitrary: fc.record({ name: fc.constant('setOnline'), argument: fc.boolean() }) },
   {
     weight: 2,
-    arbitrary: fc.record({ name: fc.constantFrom('restart', 'deliverLateRequests', 'retryAll') }),
+    arbitrary: fc.record({
+      name: fc.constantFrom(
+        'restart',
+        'deliverLateRequests',
+        'retryAll',
+        'cancelOldest',
+        'cancelNewest',
+      ),
+    }),
   },
 );
 const faults = fc.constantFrom(
@@ -67,6 +76,7 @@ async function runScenario(scenarioCommands, scenarioFaults) {
   const lateRequests = [];
   const queuedIds = new Set();
   const failedIds = new Set();
+  const canceledIds = new Set();
   let isOnline = true;
 
   function recordOutbox() {
@@ -76,7 +86,17 @@ async function runScenario(scenarioCommands, scenarioFaults) {
     }
   }
 
+  async function cancelEntry(index) {
+    const getEntries = () => session.store.getState().outbox.entries;
+    const entryCount = getEntries().length;
+    const clientId = getEntries().at(index)?.event.clientId;
+    session.store.dispatch(cancelEvent(clientId));
+    if (getEntries().length < entryCount) canceledIds.add(clientId);
+  }
+
   const handlers = {
+    cancelOldest: () => cancelEntry(0),
+    cancelNewest: () => cancelEntry(-1),
     sendText: id => sendText(session, 'text', id),
     useGift: id => session.dispatch(sendItem(id, { type: 'gift_use', itemId: 'gift_kitten' })),
     advanceTime: milliseconds => jest.advanceTimersByTimeAsync(milliseconds),
@@ -95,6 +115,7 @@ async function runScenario(scenarioCommands, scenarioFaults) {
     session.writes.createEvent,
     endpoints.consumeGift,
     endpoints.resolveDeniedEvent,
+    endpoints.cancelEvent,
   ]) {
     injectFaults(mock, remainingFaults, lateRequests);
   }
@@ -103,49 +124,52 @@ async function runScenario(scenarioCommands, scenarioFaults) {
     await flushPromises();
   }
 
-  // The network recovers, and the user retries whatever has failed.
+  // The network recovers, and the user does nothing.
   handlers.setOnline(true);
   await jest.runAllTimersAsync();
   remainingFaults.length = 0;
-  await handlers.retryAll();
   await handlers.deliverLateRequests();
   await session.stop();
-  return { session, queuedIds: [...queuedIds], failedIds };
+  return { session, queuedIds: [...queuedIds], failedIds, canceledIds };
 }
 
 it(
-  'loses, duplicates and reorders nothing under disconnects, timeouts, lost replies and restarts',
+  'loses, duplicates and reorders nothing under disconnects, timeouts, lost replies, cancellations and restarts',
   async () => {
     jest.useFakeTimers();
     let failedEventCount = 0;
+    let deletedEventCount = 0;
 
     const property = fc.asyncProperty(
       fc.array(commands, { maxLength: 28, size: 'max' }),
       fc.array(faults, { maxLength: 30, size: 'max' }),
       async (scenarioCommands, scenarioFaults) => {
-        const { session, queuedIds, failedIds } = await runScenario(
+        const { session, queuedIds, failedIds, canceledIds } = await runScenario(
           scenarioCommands,
           scenarioFaults,
         );
-        const getIds = events => events.map(({ clientId }) => clientId);
+        const getLiveIds = events =>
+          events.filter(({ deletedAt }) => !deletedAt).map(({ clientId }) => clientId);
         const { events } = session.backend.data;
+        const expectedIds = queuedIds.filter(clientId => !canceledIds.has(clientId));
         failedEventCount += failedIds.size;
+        deletedEventCount += events.filter(({ deletedAt }) => deletedAt).length;
 
-        expect(getIds(events).sort()).toEqual([...queuedIds].sort());
-        expect(session.store.getState().outbox.entries).toEqual([]);
+        expect(getLiveIds(events).sort()).toEqual([...expectedIds].sort());
+        expect(session.select(selectUnsentCount)).toBe(0);
         for (const id of CONVERSATION_IDS) {
-          const serverIds = getIds(events.filter(({ conversationId }) => conversationId === id));
-          const neverFailedIds = serverIds.filter(clientId => !failedIds.has(clientId));
-          expect(neverFailedIds).toEqual(
-            queuedIds.filter(clientId => neverFailedIds.includes(clientId)),
+          const serverIds = getLiveIds(
+            events.filter(({ conversationId }) => conversationId === id),
           );
-          expect(getIds(session.select(selectTimelineEvents, id)).reverse()).toEqual(serverIds);
+          expect(serverIds).toEqual(expectedIds.filter(clientId => serverIds.includes(clientId)));
+          expect(getLiveIds(session.select(selectTimelineEvents, id)).reverse()).toEqual(serverIds);
         }
       },
     );
 
     await fc.assert(property, { seed: 20270109, numRuns: 150 });
     expect(failedEventCount).toBeGreaterThan(0);
+    expect(deletedEventCount).toBeGreaterThan(0);
   },
   MODEL_TIMEOUT_MS,
 );

@@ -1,6 +1,6 @@
 import type { RootState } from '../store';
 import { createListSelector } from '../sync/createListSelector';
-import { isGiftEvent, isRefused } from './outboxEntry';
+import { isCancelable, isGiftEvent, isRefused } from './outboxEntry';
 
 export function selectOutboxEntries(state: RootState) {
   return state.outbox.entries;
@@ -10,9 +10,14 @@ export function selectOutboxEntry(state: RootState, clientId: string) {
   return state.outbox.entries.find(({ event }) => event.clientId === clientId);
 }
 
-/** Counts the queued and failed events of every conversation, which a sign-out deletes. */
+/** Counts the unsent events and changes of every conversation, which a sign-out deletes. */
 export function selectUnsentCount(state: RootState): number {
-  return state.outbox.entries.length;
+  return state.outbox.entries.length + state.eventChanges.length;
+}
+
+export function selectCanCancelEvent(state: RootState, clientId: string): boolean {
+  const entry = selectOutboxEntry(state, clientId);
+  return entry !== undefined && isCancelable(entry);
 }
 
 export const selectQueuedEvents = createListSelector([selectOutboxEntries], entries =>

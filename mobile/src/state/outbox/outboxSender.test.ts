@@ -13,7 +13,8 @@ import { flushPromises } from '../testing/flushPromises';
 import { holdNextCall } from '../testing/holdNextCall';
 
 const TIMEOUT = new AppError('timeout', 'no response');
-const ALL_RETRY_DELAYS_MS = 3000;
+const OFFLINE = new AppError('offline', 'no route');
+const THREE_FAILURES_MS = 45_000;
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -77,18 +78,28 @@ describe('connectivity', () => {
 });
 
 describe('timeouts', () => {
-  it('fails an event after three failures and sends the next one', async () => {
+  it.each([
+    [THREE_FAILURES_MS - 1, 'queued'],
+    [THREE_FAILURES_MS, 'failed'],
+  ])('after %d ms without a route, has an event %s', async (elapsedMs, expectedStatus) => {
     const session = await createChatSession();
-    session.writes.createEvent
-      .mockRejectedValueOnce(TIMEOUT)
-      .mockRejectedValueOnce(TIMEOUT)
-      .mockRejectedValueOnce(TIMEOUT);
-    await sendText(session, 'stalled');
+    session.writes.createEvent.mockRejectedValue(OFFLINE);
+    await sendText(session, 'one');
+
+    await jest.advanceTimersByTimeAsync(elapsedMs);
+
+    expect(describeTimeline(session)).toEqual([`one: ${expectedStatus}`]);
+  });
+
+  it('sends the next event after three failures of a server that answers', async () => {
+    const session = await createChatSession({ ownership: [buildOwnership()] });
+    session.backend.endpoints.consumeGift.mockRejectedValue(new AppError('unknown', 'status 500'));
+    await session.dispatch(sendItem(CONVERSATION_ID, { type: 'gift_use', itemId: 'gift_kitten' }));
     await sendText(session, 'next');
 
-    await jest.advanceTimersByTimeAsync(ALL_RETRY_DELAYS_MS);
+    await jest.advanceTimersByTimeAsync(THREE_FAILURES_MS);
 
-    expect(describeTimeline(session)).toEqual(['next: sent', 'stalled: failed']);
+    expect(describeTimeline(session)).toEqual(['next: sent', 'gift_use: failed']);
   });
 
   it('reopens the Firestore streams after a timeout', async () => {
@@ -131,7 +142,7 @@ describe('timeouts', () => {
     });
     await sendText(session, 'one');
 
-    await jest.advanceTimersByTimeAsync(ALL_RETRY_DELAYS_MS);
+    await jest.advanceTimersByTimeAsync(THREE_FAILURES_MS);
 
     expect(describeTimeline(session)).toEqual(['one: sent']);
     expect(getServerBodies(session)).toEqual(['one']);
@@ -141,7 +152,7 @@ describe('timeouts', () => {
     const session = await createChatSession();
     session.writes.createEvent.mockRejectedValue(TIMEOUT);
     await sendText(session, 'one');
-    await jest.advanceTimersByTimeAsync(ALL_RETRY_DELAYS_MS);
+    await jest.advanceTimersByTimeAsync(THREE_FAILURES_MS);
 
     session.backend.addEvent(buildEvent(session.writes.createEvent.mock.calls[0][0]));
 
@@ -172,6 +183,26 @@ describe('denied writes', () => {
     const { resolveDeniedEvent, setMood } = session.backend.endpoints;
     expect(resolveDeniedEvent.mock.calls).toMatchObject([[{ moodItemId: 'mood_happy' }]]);
     expect(setMood).not.toHaveBeenCalled();
+  });
+
+  it('waits for the send rate without failing, and then delivers in order', async () => {
+    const session = await createChatSession();
+    const { resolveDeniedEvent } = session.backend.endpoints;
+    resolveDeniedEvent.mockRejectedValue(new AppError('send_rate_exceeded', 'window is full'));
+    await session.writes.createEvent.withImplementation(
+      async () => ({ status: 'denied' }),
+      async () => {
+        await sendText(session, 'one');
+        await sendText(session, 'two');
+        await jest.advanceTimersByTimeAsync(120_000);
+      },
+    );
+    const throttledTimeline = describeTimeline(session);
+
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(throttledTimeline).toEqual(['one: queued', 'two: queued']);
+    expect(getServerBodies(session)).toEqual(['one', 'two']);
   });
 
   it('fails a refused event at once, with the reason', async () => {

@@ -1,46 +1,77 @@
-import { getErrorCode } from '@poppet/core';
+import { getErrorCode, REQUEST_TIMEOUT_MS, type EventDocument } from '@poppet/core';
+import type { ForkedTaskAPI } from '@reduxjs/toolkit';
 import { selectCanSendRequests } from '../session/sessionSlice';
 import type { EffectApi, RootState, StartListening } from '../store';
-import { ignoreFailure } from '../sync/failures';
-import { attemptEnded, attemptStarted } from './attemptsSlice';
+import { isTransientError } from '../sync/failures';
+import { attemptEnded, attemptStarted, attemptThrottled } from './attemptsSlice';
 import { deliverEntry } from './deliverEntry';
-import type { OutboxEntry } from './outboxEntry';
+import { isUnanswered, type OutboxEntry } from './outboxEntry';
 import { selectOutboxEntries, selectOutboxEntry } from './outboxSelectors';
-import { attemptFailed, eventSent } from './outboxSlice';
+import { attemptFailed, eventSent, eventsRetried } from './outboxSlice';
 
-const RETRY_DELAY_STEP_MS = 1000;
+const FIRST_RETRY_DELAY_MS = 1000;
+const THROTTLE_DELAY_MS = 5000;
 
-/** Returns the first queued entry whose conversation has no running attempt. */
+/** Returns the first entry to deliver whose conversation has no running attempt. */
 function selectNextEntry(state: RootState) {
   if (!selectCanSendRequests(state)) return undefined;
   return selectOutboxEntries(state).find(
-    ({ event, delivery }) =>
-      delivery.status === 'queued' &&
-      !state.attempts.some(({ conversationId }) => conversationId === event.conversationId),
+    entry =>
+      (entry.delivery.status === 'queued' || isUnanswered(entry)) &&
+      !state.attempts.some(({ conversationId }) => conversationId === entry.event.conversationId),
   );
 }
 
-/** Makes one attempt and records its outcome. After a failure, also waits out the retry delay. */
-async function attemptDelivery(entry: OutboxEntry, api: EffectApi) {
+/**
+ * Repeats the delivery until it succeeds, is refused, or REQUEST_TIMEOUT_MS has passed. So a request
+ * that fails at once uses up the three failures no faster than one that gets no response.
+ */
+async function deliverWithRetries(
+  entry: OutboxEntry,
+  api: EffectApi,
+  task: ForkedTaskAPI,
+): Promise<EventDocument> {
   const { clientId } = entry.event;
-  // The connection is lost, which is not a failure, or the listener has confirmed the event.
-  const isInterrupted = (_action: unknown, state: RootState) =>
-    !selectCanSendRequests(state) || !selectOutboxEntry(state, clientId);
+  const deadline = performance.now() + REQUEST_TIMEOUT_MS;
 
-  const attempt = api.fork(task => task.pause(deliverEntry(entry, api, task)));
-  api.condition(isInterrupted).then(attempt.cancel, ignoreFailure);
-  const result = await api.pause(attempt.result);
+  for (let delayMs = FIRST_RETRY_DELAY_MS; ; delayMs *= 2) {
+    try {
+      // An earlier try can have stored the URL of an upload in the entry.
+      const currentEntry = selectOutboxEntry(api.getState(), clientId) ?? entry;
+      return await task.pause(deliverEntry(currentEntry, api, task));
+    } catch (error) {
+      const errorCode = getErrorCode(error);
+      if (task.signal.aborted || !isTransientError(errorCode)) throw error;
+      if (errorCode === 'timeout') reopenStreams(api);
 
-  if (result.status === 'ok') api.dispatch(eventSent(result.value));
-  if (result.status !== 'rejected') return;
+      const remainingMs = deadline - performance.now();
+      // A tap on the failed event ends the wait.
+      await task.pause(api.take(eventsRetried.match, Math.max(0, Math.min(delayMs, remainingMs))));
+      if (remainingMs <= delayMs) throw error;
+    }
+  }
+}
 
-  const errorCode = getErrorCode(result.error);
-  api.dispatch(attemptFailed({ clientId, errorCode }));
-  if (errorCode === 'timeout') api.extra.firebaseClient.reconnect().catch(ignoreFailure);
+function reopenStreams({ extra: { firebaseClient, errorReporter } }: EffectApi) {
+  firebaseClient.reconnect().catch(error => errorReporter.reportError('reconnect', error));
+}
 
-  const delivery = selectOutboxEntry(api.getState(), clientId)?.delivery;
-  if (delivery?.status === 'queued') {
-    await api.condition(isInterrupted, RETRY_DELAY_STEP_MS * delivery.failureCount);
+/** Records the outcome of one attempt. An attempt that is canceled is not a failure. */
+async function runAttempt(entry: OutboxEntry, api: EffectApi, task: ForkedTaskAPI) {
+  const { clientId } = entry.event;
+  try {
+    api.dispatch(eventSent(await deliverWithRetries(entry, api, task)));
+  } catch (error) {
+    if (task.signal.aborted) return;
+
+    const errorCode = getErrorCode(error);
+    if (errorCode === 'send_rate_exceeded') {
+      api.dispatch(attemptThrottled(clientId));
+      await task.delay(THROTTLE_DELAY_MS);
+    } else {
+      if (errorCode === 'unknown') api.extra.errorReporter.reportError('deliverEntry', error);
+      api.dispatch(attemptFailed({ clientId, errorCode }));
+    }
   }
 }
 
@@ -51,9 +82,14 @@ export function addOutboxSender(startListening: StartListening): void {
     effect: async (_action, api) => {
       const entry = selectNextEntry(api.getState());
       if (!entry) return;
+      // The connection is lost, or the event was confirmed by the listener or canceled.
+      const isInterrupted = (_nextAction: unknown, state: RootState) =>
+        !selectCanSendRequests(state) || !selectOutboxEntry(state, entry.event.clientId);
 
       api.dispatch(attemptStarted(entry.event));
-      await attemptDelivery(entry, api);
+      const attempt = api.fork(task => runAttempt(entry, api, task));
+      await Promise.race([api.pause(attempt.result), api.condition(isInterrupted)]);
+      attempt.cancel();
       api.dispatch(attemptEnded(entry.event));
     },
   });

@@ -4,7 +4,8 @@ import { connectivityChanged } from '../session/sessionSlice';
 import { isTransientError } from '../sync/failures';
 import { ownershipSlice } from '../sync/ownershipSlice';
 import { latestEventsReceived, olderEventsReceived } from '../sync/timelineActions';
-import { isGiftEvent, type OutboxEntry } from './outboxEntry';
+import { attemptStarted } from './attemptsSlice';
+import { isGiftEvent, isRefused, type OutboxEntry } from './outboxEntry';
 
 const MAX_FAILURE_COUNT = 3;
 
@@ -26,6 +27,12 @@ function findEntry(state: OutboxState, clientId: string) {
 function removeEntry(state: OutboxState, clientId: string) {
   const index = state.entries.findIndex(({ event }) => event.clientId === clientId);
   return index === -1 ? undefined : state.entries.splice(index, 1)[0];
+}
+
+function requeueFailedEntries(entries: OutboxEntry[]) {
+  for (const entry of entries) {
+    if (entry.delivery.status === 'failed') entry.delivery = { status: 'queued', failureCount: 0 };
+  }
 }
 
 /** An event that the server confirms is sent, also if its entry has failed. */
@@ -50,30 +57,33 @@ export const outboxSlice = createSlice({
     },
     attemptFailed(state, { payload }: PayloadAction<{ clientId: string; errorCode: ErrorCode }>) {
       const entry = findEntry(state, payload.clientId);
-      if (entry?.delivery.status !== 'queued') return;
+      if (!entry) return;
 
-      const isRefused = !isTransientError(payload.errorCode);
-      entry.delivery.failureCount += 1;
-      if (isRefused || entry.delivery.failureCount >= MAX_FAILURE_COUNT) {
-        entry.delivery = { status: 'failed', errorCode: payload.errorCode, isRefused };
-      }
+      const { errorCode } = payload;
+      const isTransient = isTransientError(errorCode);
+      const failureCount =
+        entry.delivery.status === 'queued' ? entry.delivery.failureCount + 1 : MAX_FAILURE_COUNT;
+      entry.delivery =
+        isTransient && failureCount < MAX_FAILURE_COUNT
+          ? { status: 'queued', failureCount }
+          : { status: 'failed', errorCode, isRefused: !isTransient };
     },
     eventsRetried(state, { payload: clientIds }: PayloadAction<string[]>) {
-      for (const entry of state.entries) {
-        if (entry.delivery.status === 'failed' && clientIds.includes(entry.event.clientId)) {
-          entry.delivery = { status: 'queued', failureCount: 0 };
-        }
-      }
+      requeueFailedEntries(state.entries.filter(({ event }) => clientIds.includes(event.clientId)));
     },
-    eventDiscarded(state, { payload: clientId }: PayloadAction<string>) {
+    eventCanceled(state, { payload: clientId }: PayloadAction<string>) {
       removeEntry(state, clientId);
     },
   },
   // An unchanged state is not saved, so the early returns keep a stored value of another version.
   extraReducers: builder =>
     builder
-      .addCase(connectivityChanged, state => {
+      .addCase(attemptStarted, (state, { payload: { clientId } }) => {
+        delete findEntry(state, clientId)?.isUnattempted;
+      })
+      .addCase(connectivityChanged, (state, { payload: isOnline }) => {
         if (state.entries.length === 0) return;
+        if (isOnline) requeueFailedEntries(state.entries.filter(entry => !isRefused(entry)));
         state.offlineClientIds = state.entries.map(({ event }) => event.clientId);
       })
       .addCase(ownershipSlice.updateReceived, (state, { payload: { kind, documents } }) => {
@@ -91,7 +101,7 @@ export const outboxSlice = createSlice({
 
 export const {
   attemptFailed,
-  eventDiscarded,
+  eventCanceled,
   eventQueued,
   eventSent,
   eventsRetried,

@@ -10,7 +10,7 @@ import { CONVERSATION_ID } from '../testing/documents';
 import { flushPromises } from '../testing/flushPromises';
 import { holdNextCall } from '../testing/holdNextCall';
 import { selectUploadProgress } from './attemptsSlice';
-import { discardEvent } from './retryThunks';
+import { cancelEvent } from './retryThunks';
 
 const PHOTO = { uri: 'file:///cache/picked.jpg', mime: 'image/jpeg', width: 1600, height: 800 };
 const PHOTO_URL = 'https://functions.example.com/media/photo';
@@ -81,6 +81,23 @@ it('retries a failed upload', async () => {
   expect(getServerBodies(session)).toEqual(['photo']);
 });
 
+it('resends a failed photo by itself, before the text that followed it', async () => {
+  await mediaStore.upload.withImplementation(
+    () => Promise.reject(new AppError('offline', 'no route')),
+    async () => {
+      await session.dispatch(sendPhoto(CONVERSATION_ID, PHOTO));
+      await sendText(session, 'caption');
+      await jest.advanceTimersByTimeAsync(60_000);
+    },
+  );
+  const { status } = getTimeline(session)[1].delivery;
+
+  await jest.advanceTimersByTimeAsync(8000);
+
+  expect(status).toBe('failed');
+  expect(getServerBodies(session)).toEqual(['photo', 'caption']);
+});
+
 it('does not upload again after a restart', async () => {
   holdNextCall(session.writes.createEvent);
   await session.dispatch(sendPhoto(CONVERSATION_ID, PHOTO));
@@ -95,7 +112,7 @@ it('removes the uploaded bytes of a discarded photo', async () => {
   session.writes.createEvent.mockResolvedValue({ status: 'denied' });
   await session.dispatch(sendPhoto(CONVERSATION_ID, PHOTO));
 
-  await session.dispatch(discardEvent(getTimeline(session)[0].clientId));
+  await session.dispatch(cancelEvent(getTimeline(session)[0].clientId));
 
   expect(mediaStore.remove).toHaveBeenCalledWith(PHOTO_URL);
 });

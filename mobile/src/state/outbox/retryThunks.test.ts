@@ -1,4 +1,5 @@
 import { AppError } from '@poppet/core';
+import { sendItem } from '../composer/sendThunks';
 import {
   createChatSession,
   describeTimeline,
@@ -6,12 +7,13 @@ import {
   getTimeline,
   sendText,
 } from '../testing/createChatSession';
-import { CONVERSATION_ID } from '../testing/documents';
-import { discardEvent, retryAllEvents, retryEvent } from './retryThunks';
+import { buildEvent, CONVERSATION_ID } from '../testing/documents';
+import { holdNextCall } from '../testing/holdNextCall';
+import { cancelEvent, retryAllEvents, retryEvent } from './retryThunks';
 
 beforeEach(() => jest.useFakeTimers());
 
-async function createSessionWithFailedTexts(texts, errorCode = 'timeout') {
+async function createSessionWithFailedTexts(texts, errorCode = 'unknown') {
   const session = await createChatSession();
   await session.writes.createEvent.withImplementation(
     () => Promise.reject(new AppError(errorCode, 'write failed')),
@@ -42,15 +44,57 @@ it('retries all failed events in their original order', async () => {
 it('discards a refused event', async () => {
   const session = await createSessionWithFailedTexts(['one'], 'event_refused');
 
-  await session.dispatch(discardEvent(getTimeline(session)[0].clientId));
+  await session.dispatch(cancelEvent(getTimeline(session)[0].clientId));
 
   expect(describeTimeline(session)).toEqual([]);
 });
 
-it('does not discard an event that can still arrive', async () => {
-  const session = await createSessionWithFailedTexts(['one']);
+describe('canceling', () => {
+  const sendPoke = session =>
+    session.dispatch(sendItem(CONVERSATION_ID, { type: 'action', itemId: 'action_poke' }));
+  const cancelNewest = session => session.dispatch(cancelEvent(getTimeline(session)[0].clientId));
 
-  await session.dispatch(discardEvent(getTimeline(session)[0].clientId));
+  it('drops an item before its first attempt, without a request', async () => {
+    const session = await createChatSession({ isOnline: false });
+    await sendPoke(session);
 
-  expect(describeTimeline(session)).toEqual(['one: failed']);
+    await cancelNewest(session);
+    await session.restart({ isOnline: true });
+
+    expect(getServerBodies(session)).toEqual([]);
+    expect(session.backend.endpoints.cancelEvent).not.toHaveBeenCalled();
+  });
+
+  it('keeps an item that can still arrive', async () => {
+    const session = await createChatSession();
+    holdNextCall(session.writes.createEvent);
+    await sendPoke(session);
+
+    await cancelNewest(session);
+
+    expect(describeTimeline(session)).toEqual(['action: queued']);
+  });
+
+  it('deletes a text whose write arrives after all', async () => {
+    const session = await createChatSession();
+    const write = holdNextCall(session.writes.createEvent);
+    await sendText(session, 'oops');
+
+    await cancelNewest(session);
+    await write.release();
+
+    expect(session.backend.data.events).toMatchObject([{ body: null }]);
+  });
+
+  it('hides a canceled text that arrives before the server learns of the cancellation', async () => {
+    const session = await createChatSession();
+    holdNextCall(session.writes.createEvent);
+    holdNextCall(session.backend.endpoints.cancelEvent);
+    await sendText(session, 'oops');
+    await cancelNewest(session);
+
+    session.backend.addEvent(buildEvent(session.writes.createEvent.mock.calls[0][0]));
+
+    expect(getTimeline(session)).toMatchObject([{ body: null }]);
+  });
 });

@@ -1,8 +1,9 @@
 import type { AppThunk } from '../store';
 import { ignoreFailure } from '../sync/failures';
-import { isRefused } from './outboxEntry';
+import { changeQueued } from './eventChangesSlice';
+import { canStillArrive, isCancelable } from './outboxEntry';
 import { selectFailedEventIds, selectOutboxEntry } from './outboxSelectors';
-import { eventDiscarded, eventsRetried } from './outboxSlice';
+import { eventCanceled, eventsRetried } from './outboxSlice';
 
 export function retryEvent(clientId: string) {
   return eventsRetried([clientId]);
@@ -15,13 +16,19 @@ export function retryAllEvents(conversationId: string): AppThunk<void> {
   };
 }
 
-/** Has no effect unless the server refused the event. */
-export function discardEvent(clientId: string): AppThunk<void> {
+/** Removes an unsent event. Has no effect on an item that may have reached the server. */
+export function cancelEvent(clientId: string): AppThunk<void> {
   return (dispatch, getState, { mediaStore }) => {
     const entry = selectOutboxEntry(getState(), clientId);
-    if (!entry || !isRefused(entry)) return;
+    if (!entry || !isCancelable(entry)) return;
 
-    dispatch(eventDiscarded(clientId));
+    dispatch(eventCanceled(clientId));
+    if (canStillArrive(entry)) {
+      const { conversationId, senderId: userId } = entry.event;
+      dispatch(
+        changeQueued({ type: 'cancel', conversationId, clientId, userId, queuedAt: Date.now() }),
+      );
+    }
     if (entry.event.photoUrl !== null) mediaStore.remove(entry.event.photoUrl).catch(ignoreFailure);
   };
 }

@@ -7,9 +7,15 @@ const SAVE_DELAY_MS = 1000;
 
 // A message moves from the drafts to the outbox and then to a timeline. Writing in the reverse
 // order keeps it in storage if the process ends between two writes.
-const MESSAGE_SLICE_NAMES = ['timelines', 'outbox', 'drafts'] as const;
+const MESSAGE_SLICE_NAMES = [
+  'timelines',
+  'eventChanges',
+  'outbox',
+  'drafts',
+  'pendingMood',
+] as const;
 
-/** Saves a queued event at once, and any other change within SAVE_DELAY_MS. Nothing rejects. */
+/** Saves a queued event or event change at once, and any other change within SAVE_DELAY_MS. Nothing rejects. */
 export function startPersistence(
   store: AppStore,
   userStorage: UserStorage,
@@ -24,9 +30,10 @@ export function startPersistence(
   const isChanged = (name: StoredSliceName) => store.getState()[name] !== savedState[name];
 
   function hasUnsavedEvent() {
+    if (isChanged('eventChanges') || isChanged('pendingMood')) return true;
     if (!isChanged('outbox')) return false;
-    const savedEvents = new Set(savedState.outbox.entries.map(({ event }) => event));
-    return store.getState().outbox.entries.some(({ event }) => !savedEvents.has(event));
+    const savedEntries = new Set(savedState.outbox.entries);
+    return store.getState().outbox.entries.some(entry => !savedEntries.has(entry));
   }
 
   async function writeSlice(name: StoredSliceName, state: RootState) {

@@ -1,5 +1,6 @@
 import type { ErrorCode, PhotoMimeType } from '@poppet/core';
 import * as v from 'valibot';
+import type { EventChange } from '../outbox/eventChange';
 import type { OutboxEntry } from '../outbox/outboxEntry';
 import type { RootState } from '../store';
 import { trimTimeline, type Timeline } from '../timeline/timeline';
@@ -53,10 +54,36 @@ const outboxFormat: SliceFormat<RootState['outbox']> = {
       : undefined,
 };
 
+const changeEntries = {
+  conversationId: v.string(),
+  clientId: v.string(),
+  userId: v.string(),
+  queuedAt: v.number(),
+  errorCode: v.optional(createOpenEnumSchema<ErrorCode>()),
+};
+
+const eventChangeSchema: v.GenericSchema<EventChange> = v.variant('type', [
+  v.object({ ...changeEntries, type: v.literal('edit'), body: v.string(), revision: v.number() }),
+  v.object({
+    ...changeEntries,
+    type: v.literal('reaction'),
+    emoji: v.nullable(v.string()),
+    revision: v.number(),
+  }),
+  v.object({ ...changeEntries, type: v.picklist(['unsend', 'cancel']) }),
+]);
+
+const composerModeSchema = v.variant('type', [
+  v.object({ type: v.literal('reply'), clientId: v.string() }),
+  v.object({ type: v.literal('edit'), clientId: v.string(), text: v.string() }),
+]);
+
 const timelineSchema: v.GenericSchema<Timeline> = v.object({
   conversationId: v.string(),
   events: v.array(eventSchema),
   syncedUntilId: v.nullable(v.string()),
+  changesSyncedUntil: v.optional(v.number()),
+  quotedEvents: v.optional(v.array(eventSchema)),
   hasOlder: v.boolean(),
 });
 
@@ -77,7 +104,12 @@ const timelinesFormat: SliceFormat<Timeline[]> = {
 /** docs/storage.md says how to add a slice or a field. */
 const FORMATS = {
   outbox: outboxFormat,
+  eventChanges: createListFormat(eventChangeSchema),
   drafts: createRecordFormat(v.string()),
+  composerModes: createRecordFormat(v.nullable(composerModeSchema)),
+  pendingMood: createValueFormat(
+    v.nullable(v.object({ itemId: v.nullable(v.string()), isSent: v.boolean() })),
+  ),
   purchaseRequests: createListFormat(v.object({ itemId: v.string(), requestId: v.string() })),
   readMarks: createRecordFormat(
     v.object({
@@ -106,4 +138,9 @@ export const SLICE_FORMATS: { [Name in StoredSliceName]: SliceFormat<RootState[N
 export const STORED_SLICE_NAMES = Object.keys(FORMATS) as StoredSliceName[];
 
 /** What the user entered and the server does not have yet. Every other slice is a cache. */
-export const UNSENT_SLICE_NAMES: StoredSliceName[] = ['outbox', 'drafts', 'purchaseRequests'];
+export const UNSENT_SLICE_NAMES: StoredSliceName[] = [
+  'outbox',
+  'eventChanges',
+  'drafts',
+  'purchaseRequests',
+];

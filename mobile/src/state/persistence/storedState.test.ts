@@ -40,10 +40,10 @@ it('shows every slice that version 1 stored', async () => {
   expect(select(selectUnreadNotificationIds)).toEqual(['notification-1']);
 });
 
-it('sends the queued event that version 1 stored', async () => {
+it('sends the queued and the timed-out event that version 1 stored', async () => {
   const session = await createTestSession({ storedValues });
 
-  expect(getServerBodies(session)).toEqual(['queued text']);
+  expect(getServerBodies(session)).toEqual(['queued text', 'photo']);
 });
 
 it('shows an event once if both the outbox and the timeline stored it', async () => {
@@ -89,7 +89,7 @@ describe.each([1, 2, 99])('with damaged values of version %i', version => {
       entries: [null, { event: {} }, ...entries],
     });
 
-    expect(getServerBodies(session)).toEqual(['queued text']);
+    expect(getServerBodies(session)).toEqual(['queued text', 'photo']);
   });
 });
 

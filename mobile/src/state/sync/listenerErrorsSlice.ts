@@ -12,7 +12,7 @@ export type ListenerName =
   | 'matchQueue'
   | 'dailyActivity'
   | 'latestEvents'
-  | 'deletedEvents'
+  | 'changedEvents'
   | 'typing';
 
 const initialState: Partial<Record<ListenerName, ErrorCode>> = {};

@@ -19,7 +19,17 @@ export const olderEventsReceived = createAction<ReceivedPage & { cursorId: strin
   'timeline/olderEventsReceived',
 );
 
-export const deletedEventsReceived = createAction<{
+interface ReceivedEvents {
   conversationId: string;
   events: EventDocument[];
-}>('timeline/deletedEventsReceived');
+}
+
+/** Events that were unsent, edited or reacted to. They can be older than any loaded page. */
+export const changedEventsReceived = createAction<ReceivedEvents>('timeline/changedEventsReceived');
+
+export const quotedEventsReceived = createAction<ReceivedEvents>('timeline/quotedEventsReceived');
+
+/** The pages around an old event have reached the timeline, and become its older part. */
+export const historyWindowJoined = createAction<ReceivedEvents & { hasOlder: boolean }>(
+  'timeline/historyWindowJoined',
+);

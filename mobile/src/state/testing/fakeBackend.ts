@@ -1,7 +1,8 @@
-import { AppError } from '@poppet/core';
+import { AppError, DELETED_EVENT_CONTENT } from '@poppet/core';
+import { applyChange } from '../outbox/eventChange';
 import { buildEvent, buildUser, USER_ID } from './documents';
 import { createObservableValue } from './fakeEnvironment';
-import { createFakeListeners, getEvents, getPage } from './fakeListeners';
+import { createFakeListeners, getEvents, getNewerEvents, getPage } from './fakeListeners';
 
 const FIRST_SERVER_TIME = 10_000;
 
@@ -84,9 +85,28 @@ export function createFakeBackend({
   const addEvent = event => update({ events: [...data.events, event] });
   const findEvent = clientId => data.events.find(event => event.clientId === clientId);
 
+  const canceledIds = new Set();
+
+  /** Changes a stored event as the server does, with an `updatedAt` after every other time. */
+  function changeEvent(clientId, fields) {
+    const times = data.events.map(event => event.updatedAt ?? event.createdAt);
+    const updatedAt = Math.max(...times) + 1;
+    const change = event =>
+      event.clientId === clientId ? { ...event, ...fields, updatedAt } : event;
+    update({ events: data.events.map(change) });
+    return null;
+  }
+  const deleteEvent = clientId => changeEvent(clientId, { ...DELETED_EVENT_CONTENT, deletedAt: 1 });
+  const reviseEvent = change =>
+    changeEvent(
+      change.clientId,
+      applyChange(findEvent(change.clientId), { ...change, userId, queuedAt: 1 }),
+    );
+
   function commitEvent(event) {
     const createdAt = Math.max(FIRST_SERVER_TIME, ...data.events.map(each => each.createdAt + 1));
     if (!findEvent(event.clientId)) addEvent(buildEvent({ senderId: userId, ...event, createdAt }));
+    if (canceledIds.has(event.clientId)) deleteEvent(event.clientId);
     return { createdAt: findEvent(event.clientId).createdAt };
   }
 
@@ -104,6 +124,13 @@ export function createFakeBackend({
     }),
     sendGift: jest.fn(async request => commitEvent({ ...request, type: 'gift' })),
     consumeGift: jest.fn(async request => commitEvent({ ...request, type: 'gift_use' })),
+    deleteEvent: jest.fn(async ({ clientId }) => deleteEvent(clientId)),
+    cancelEvent: jest.fn(async ({ clientId }) => {
+      canceledIds.add(clientId);
+      return deleteEvent(clientId);
+    }),
+    editEvent: jest.fn(async request => reviseEvent({ ...request, type: 'edit' })),
+    setReaction: jest.fn(async request => reviseEvent({ ...request, type: 'reaction' })),
     resolveDeniedEvent: jest.fn(async ({ clientId }) => {
       if (!findEvent(clientId)) throw new AppError('event_refused', `${clientId} is not stored`);
       return { createdAt: findEvent(clientId).createdAt };
@@ -122,6 +149,14 @@ export function createFakeBackend({
     listeners,
     queries: {
       getOlderEvents: jest.fn(async (id, cursor) => getPage(getEvents(data, id), cursor)),
+      getNewerEvents: jest.fn(async (id, cursor) =>
+        getNewerEvents(getEvents(data, id), cursor.createdAt),
+      ),
+      getEventsAround: jest.fn(async (id, time) => ({
+        older: getPage(getEvents(data, id), { createdAt: time + 1 }),
+        newer: getNewerEvents(getEvents(data, id), time),
+      })),
+      getEvent: jest.fn(async ({ clientId }) => findEvent(clientId) ?? null),
       getCoinLedgerPage: jest.fn(async (_userId, cursor) => getPage(data.coinLedger, cursor)),
     },
     writes: {
@@ -156,6 +191,7 @@ export function createFakeBackend({
     update,
     updateUser,
     addEvent,
+    changeEvent,
     setAuthUser,
     ...listenerControls,
   };

@@ -9,6 +9,13 @@ export function getPage(documents, cursor?) {
   return { documents: page, hasOlder: page.length === PAGE_SIZE };
 }
 
+export function getNewerEvents(events, time) {
+  return events
+    .filter(({ createdAt }) => createdAt > time)
+    .sort((first, second) => first.createdAt - second.createdAt)
+    .slice(0, PAGE_SIZE);
+}
+
 export function getEvents(data, conversationId) {
   return data.events.filter(event => event.conversationId === conversationId);
 }
@@ -80,8 +87,8 @@ export function createFakeListeners(data) {
       ...defineChangeListener('observeConversations', () => data.conversations),
       ...defineListener('observeNotifications', () => data.notifications, toCollectionUpdate),
       ...defineListener('observeLatestEvents', id => getPage(getEvents(data, id))),
-      ...defineListener('observeDeletedEvents', id =>
-        getEvents(data, id).filter(({ deletedAt }) => deletedAt),
+      ...defineListener('observeChangedEvents', (id, since) =>
+        getEvents(data, id).filter(({ updatedAt }) => updatedAt >= since),
       ),
       ...defineListener('observeTyping', () => undefined),
     },

@@ -3,9 +3,10 @@ import type { Unsubscribe } from '../../services/deviceServices';
 import { selectIsForeground } from '../session/sessionSlice';
 import type { AppStore, RootState, StartListening } from '../store';
 import { eventsArrived } from './arrivalsSlice';
-import { selectOpenConversationId } from './openChatSlice';
-import { selectUnreadEvents } from './readSelectors';
+import { selectIsTimelineSynced, selectOpenConversationId } from './openChatSlice';
+import { selectReadTime, selectUnreadEvents } from './readSelectors';
 import { toSentEvent, toUnsentEvent, type TimelineEvent } from './timelineEvent';
+import { MAX_UNSCROLLED_EVENT_COUNT } from './viewportSlice';
 
 const MAX_PLAYED_EVENT_COUNT = 5;
 
@@ -26,9 +27,20 @@ function selectArrival(state: RootState) {
 export function addArrivalListener(startListening: StartListening): void {
   startListening({
     predicate: (_action, state) => selectArrival(state) !== undefined,
-    effect: (_action, { getState, dispatch }) => {
+    effect: (_action, { getState, getOriginalState, dispatch }) => {
       const arrival = selectArrival(getState());
-      if (arrival) dispatch(eventsArrived(arrival));
+      if (!arrival) return;
+
+      const { conversationId, events } = arrival;
+      const previousState = getOriginalState();
+      const wasLive =
+        selectIsForeground(previousState) && selectIsTimelineSynced(previousState, conversationId);
+      // Many events at once are those that the partner sent during a lost connection.
+      const wasAway = !wasLive || events.length > MAX_UNSCROLLED_EVENT_COUNT;
+      const hasPartnerEvent = events[0]?.delivery.status === 'sent';
+      const unreadSince =
+        wasAway && hasPartnerEvent ? selectReadTime(getState(), conversationId) : null;
+      dispatch(eventsArrived({ ...arrival, unreadSince }));
     },
   });
 }

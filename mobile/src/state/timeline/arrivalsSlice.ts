@@ -8,6 +8,8 @@ interface Arrival {
   conversationId: string;
   /** Oldest first. */
   events: TimelineEvent[];
+  /** The user's read time, if the partner sent the events while the user was away. */
+  unreadSince: number | null;
 }
 
 interface ArrivalsState {
@@ -23,6 +25,10 @@ export const arrivalsSlice = createSlice({
   name: 'arrivals',
   initialState,
   reducers: {
+    /** A new screen shows the conversation, so what is still unread arrives again. */
+    timelineMounted(state, { payload: conversationId }: PayloadAction<string>) {
+      state.arrivedUntil[conversationId] = 0;
+    },
     /** Reports, once, the events that are new in the open chat. The scene plays them. */
     eventsArrived(state, { payload: { conversationId, events } }: PayloadAction<Arrival>) {
       state.ownEntry = null;
@@ -40,4 +46,4 @@ export const arrivalsSlice = createSlice({
       }),
 });
 
-export const { eventsArrived } = arrivalsSlice.actions;
+export const { eventsArrived, timelineMounted } = arrivalsSlice.actions;

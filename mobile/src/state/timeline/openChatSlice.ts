@@ -2,21 +2,25 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { chatClosed, chatOpened, latestEventsReceived } from '../sync/timelineActions';
 import { eventsArrived } from './arrivalsSlice';
 
-export type OlderPageStatus = 'idle' | 'loading' | 'error';
+export type PageStatus = 'idle' | 'loading' | 'error';
+export type PageDirection = 'older' | 'newer';
 
 interface OpenChatState {
   conversationId: string | null;
   /** True once the listener has reported the newest page. */
   isSynced: boolean;
   isPartnerTyping: boolean;
-  olderPageStatus: OlderPageStatus;
+  pageStatus: Record<PageDirection, PageStatus>;
+  /** The ids of quoted events that the server does not have. */
+  missingEventIds: string[];
 }
 
 const initialState: OpenChatState = {
   conversationId: null,
   isSynced: false,
   isPartnerTyping: false,
-  olderPageStatus: 'idle',
+  pageStatus: { older: 'idle', newer: 'idle' },
+  missingEventIds: [],
 };
 
 export const openChatSlice = createSlice({
@@ -29,11 +33,17 @@ export const openChatSlice = createSlice({
     partnerTypingExpired(state) {
       state.isPartnerTyping = false;
     },
-    olderPageStatusChanged(
+    pageStatusChanged(
       state,
-      { payload }: PayloadAction<{ conversationId: string; status: OlderPageStatus }>,
+      {
+        payload,
+      }: PayloadAction<{ conversationId: string; direction: PageDirection; status: PageStatus }>,
     ) {
-      if (state.conversationId === payload.conversationId) state.olderPageStatus = payload.status;
+      if (state.conversationId === payload.conversationId)
+        state.pageStatus[payload.direction] = payload.status;
+    },
+    quotedEventMissed(state, { payload: clientId }: PayloadAction<string>) {
+      state.missingEventIds.push(clientId);
     },
   },
   extraReducers: builder =>
@@ -60,7 +70,8 @@ export const openChatSlice = createSlice({
   },
 });
 
-export const { olderPageStatusChanged, partnerTyped, partnerTypingExpired } = openChatSlice.actions;
+export const { pageStatusChanged, partnerTyped, partnerTypingExpired, quotedEventMissed } =
+  openChatSlice.actions;
 
 export const { selectIsPartnerTyping, selectIsTimelineSynced, selectOpenConversationId } =
   openChatSlice.selectors;

@@ -11,7 +11,9 @@ import {
 } from '../testing/documents';
 import { flushPromises } from '../testing/flushPromises';
 import { holdNextCall } from '../testing/holdNextCall';
+import { timelineMounted } from './arrivalsSlice';
 import { selectSeenEventId } from './readSelectors';
+import { selectViewport, visibleRangeChanged } from './viewportSlice';
 
 let session, markConversationRead;
 
@@ -68,6 +70,44 @@ it('marks the open chat as read on the return to the foreground', async () => {
   session.environment.setForeground(true);
 
   expect(getReportedIds()).toEqual(['event-100']);
+});
+
+describe('on a screen', () => {
+  const showRange = (isAtNewest, newestPartnerEvent = null) =>
+    session.dispatch(visibleRangeChanged({ isAtNewest, newestPartnerEvent }));
+
+  beforeEach(() => session.dispatch(timelineMounted(CONVERSATION_ID)));
+
+  it('leaves an event unread while the user reads older ones', async () => {
+    await showRange(false);
+
+    await receiveEvent(100);
+
+    expect(session.select(selectTotalUnreadCount)).toBe(1);
+    expect(getReportedIds()).toEqual([]);
+  });
+
+  it('marks the events as read up to the newest one that is scrolled into view', async () => {
+    await showRange(false);
+    for (const createdAt of [100, 101, 102]) await receiveEvent(createdAt);
+
+    await showRange(false, buildEvent({ createdAt: 101 }));
+
+    expect(getReportedIds()).toEqual(['event-101']);
+  });
+
+  it('goes to the first of many unread events before it marks any as read', async () => {
+    session.environment.setForeground(false);
+    for (const createdAt of [100, 101, 102, 103]) await receiveEvent(createdAt);
+
+    session.environment.setForeground(true);
+
+    expect(session.select(selectViewport, CONVERSATION_ID)).toMatchObject({
+      unreadSince: 0,
+      target: { clientId: null, createdAt: 0 },
+    });
+    expect(getReportedIds()).toEqual([]);
+  });
 });
 
 it('reports a burst with two requests', async () => {

@@ -5,18 +5,22 @@ import type { EffectApi, RootState, StartListening } from '../store';
 import { isTransientError } from '../sync/failures';
 import { selectOpenConversationId } from './openChatSlice';
 import { readMarkAdvanced, readMarkReported } from './readMarksSlice';
-import { selectUnreadEvents } from './readSelectors';
+import { selectReadTime, selectUnreadEvents } from './readSelectors';
+import { selectViewport } from './viewportSlice';
 
 const RETRY_DELAY_MS = 5000;
 
-function selectNewestVisibleUnreadEvent(state: RootState) {
+/** Returns the partner's newest event that is on the screen, unless it is already read. */
+function selectNextMark(state: RootState) {
   const conversationId = selectOpenConversationId(state);
   if (conversationId === null || !selectIsForeground(state)) return undefined;
+
+  const { isAtNewest, newestPartnerEvent } = selectViewport(state, conversationId).visibleRange;
+  const event = isAtNewest ? selectUnreadEvents(state, conversationId)[0] : newestPartnerEvent;
+  if (!event || event.createdAt <= selectReadTime(state, conversationId)) return undefined;
   // An event that is read before its arrival is reported would never play.
-  const arrivedUntil = state.arrivals.arrivedUntil[conversationId] ?? 0;
-  return selectUnreadEvents(state, conversationId).find(
-    ({ createdAt }) => createdAt <= arrivedUntil,
-  );
+  if (event.createdAt > (state.arrivals.arrivedUntil[conversationId] ?? 0)) return undefined;
+  return { conversationId, clientId: event.clientId, createdAt: event.createdAt };
 }
 
 const selectMarkToReport = createSelector(
@@ -40,12 +44,10 @@ async function reportReadMarks({ getState, dispatch, pause, delay, extra }: Effe
 
 export function addReadMarkListeners(startListening: StartListening): void {
   startListening({
-    predicate: (_action, state) => selectNewestVisibleUnreadEvent(state) !== undefined,
+    predicate: (_action, state) => selectNextMark(state) !== undefined,
     effect: (_action, { getState, dispatch }) => {
-      const event = selectNewestVisibleUnreadEvent(getState());
-      if (!event) return;
-      const { conversationId, clientId, createdAt } = event;
-      dispatch(readMarkAdvanced({ conversationId, clientId, createdAt }));
+      const mark = selectNextMark(getState());
+      if (mark) dispatch(readMarkAdvanced(mark));
     },
   });
 

@@ -8,19 +8,19 @@ function selectConversation(state: RootState, conversationId: string) {
   return state.conversations.entities[conversationId];
 }
 
-/** Returns the partner's loaded events that the user has read on no device, newest first. */
+/** Returns the time up to which the user has read the conversation on any device. */
+export function selectReadTime(state: RootState, conversationId: string): number {
+  const conversation = selectConversation(state, conversationId);
+  if (!conversation) return Infinity;
+  const reportedTime = conversation.lastReadAt[selectUserId(state)] ?? 0;
+  return Math.max(reportedTime, state.readMarks[conversationId]?.createdAt ?? 0);
+}
+
+/** Returns the partner's loaded events that the user has not read, newest first. */
 export const selectUnreadEvents = createSelector(
-  [
-    selectSentEvents,
-    selectConversation,
-    (state: RootState, conversationId: string) => state.readMarks[conversationId],
-    (state: RootState) => selectUserId(state),
-  ],
-  (events, conversation, readMark, userId) => {
-    if (!conversation) return [];
-    const readUntil = Math.max(conversation.lastReadAt[userId] ?? 0, readMark?.createdAt ?? 0);
-    return events.filter(({ senderId, createdAt }) => senderId !== userId && createdAt > readUntil);
-  },
+  [selectSentEvents, selectReadTime, (state: RootState) => selectUserId(state)],
+  (events, readTime, userId) =>
+    events.filter(({ senderId, createdAt }) => senderId !== userId && createdAt > readTime),
 );
 
 /** Returns the `clientId` of the user's newest event that the partner has read. */

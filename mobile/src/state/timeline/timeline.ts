@@ -1,16 +1,25 @@
 import type { EventDocument } from '@poppet/core';
 import type { Page } from '../../api/firebaseClient';
+import { applyChange, type EventChange } from '../outbox/eventChange';
 import { shareStructure } from '../sync/shareStructure';
 
 const MAX_STORED_EVENT_COUNT = 50;
 
-export interface Timeline {
-  conversationId: string;
-  /** Sent events, newest first. No event is missing between the oldest one and `syncedUntilId`. */
+export interface EventRange {
+  /** Sent events, newest first. */
   events: EventDocument[];
+  hasOlder: boolean;
+}
+
+/** No event is missing between the oldest one and `syncedUntilId`. */
+export interface Timeline extends EventRange {
+  conversationId: string;
   /** The newest event of the last page from the listener. Newer events come from receipts. */
   syncedUntilId: string | null;
-  hasOlder: boolean;
+  /** The server time up to which `events` and `quotedEvents` include every change. */
+  changesSyncedUntil?: number;
+  /** The originals of replies, if they are older than `events`. */
+  quotedEvents?: EventDocument[];
 }
 
 export function createTimeline(conversationId: string): Timeline {
@@ -23,10 +32,23 @@ export function compareNewestFirst(first: EventDocument, second: EventDocument):
   return first.clientId < second.clientId ? 1 : -1;
 }
 
-function mergeEvents(events: EventDocument[], updates: EventDocument[]): EventDocument[] {
+function countRevisions({ revisions = {} }: EventDocument): number {
+  return Object.values(revisions).reduce((total, revision) => total + revision, 0);
+}
+
+/** The reply to a change can precede its snapshot, and a blocked user's change gets no snapshot. */
+function isOutdated(update: EventDocument, saved: EventDocument): boolean {
+  if (update.deletedAt || saved.deletedAt) return !update.deletedAt;
+  const isNewer = (update.updatedAt ?? 0) > (saved.updatedAt ?? 0);
+  return !isNewer && countRevisions(update) < countRevisions(saved);
+}
+
+export function mergeEvents(events: EventDocument[], updates: EventDocument[]): EventDocument[] {
   const eventsById = new Map(events.map(event => [event.clientId, event]));
   for (const update of updates) {
-    eventsById.set(update.clientId, shareStructure(eventsById.get(update.clientId), update));
+    const saved = eventsById.get(update.clientId);
+    if (saved && isOutdated(update, saved)) continue;
+    eventsById.set(update.clientId, shareStructure(saved, update));
   }
   return [...eventsById.values()].sort(compareNewestFirst);
 }
@@ -35,38 +57,63 @@ export function hasEvent(events: EventDocument[], clientId: string | null): bool
   return events.some(event => event.clientId === clientId);
 }
 
+function getNewestTime(events: EventDocument[]): number {
+  return Math.max(0, ...events.map(({ createdAt, updatedAt }) => updatedAt ?? createdAt));
+}
+
 export function applyLatestPage(timeline: Timeline, page: Page<EventDocument>): Timeline {
   // Uncommitted writes fill the whole page.
   if (page.hasOlder && page.documents.length === 0) return timeline;
 
   const events = mergeEvents(timeline.events, page.documents);
-  const merged = { ...timeline, events, syncedUntilId: page.documents[0]?.clientId ?? null };
+  const merged = {
+    ...timeline,
+    events,
+    syncedUntilId: page.documents[0]?.clientId ?? null,
+    changesSyncedUntil: timeline.changesSyncedUntil ?? getNewestTime(page.documents),
+  };
   if (!page.hasOlder) return { ...merged, hasOlder: false };
 
   const oldestId = page.documents.at(-1)?.clientId;
   const pageEndIndex = events.findIndex(({ clientId }) => clientId === oldestId) + 1;
   const canHaveGap = !hasEvent(page.documents, timeline.syncedUntilId);
-  // The listener does not report the `night` of a place event that has left its page.
-  const hasStaleEvent = events.slice(pageEndIndex).some(({ night }) => night === null);
-  if (!canHaveGap && !hasStaleEvent) return merged;
+  const canMissChanges = timeline.changesSyncedUntil === undefined;
+  if (!canHaveGap && !canMissChanges) return merged;
   return { ...merged, events: events.slice(0, pageEndIndex), hasOlder: true };
 }
 
 /** Ignores a page whose cursor is no longer the oldest event, because it would leave a gap. */
-export function applyOlderPage(
-  timeline: Timeline,
+export function applyOlderPage<Range extends EventRange>(
+  range: Range,
   page: Page<EventDocument>,
   cursorId: string,
-): Timeline {
-  if (timeline.events.at(-1)?.clientId !== cursorId) return timeline;
-  const events = mergeEvents(timeline.events, page.documents);
-  return { ...timeline, events, hasOlder: page.hasOlder };
+): Range {
+  if (range.events.at(-1)?.clientId !== cursorId) return range;
+  return { ...range, events: mergeEvents(range.events, page.documents), hasOlder: page.hasOlder };
 }
 
-export function applyDeletions(timeline: Timeline, deletedEvents: EventDocument[]): Timeline {
-  const updates = deletedEvents.filter(({ clientId }) => hasEvent(timeline.events, clientId));
-  if (updates.length === 0) return timeline;
-  return { ...timeline, events: mergeEvents(timeline.events, updates) };
+/** Replaces the events that are in `events` with their new versions, and ignores the others. */
+export function replaceEvents(events: EventDocument[], versions: EventDocument[]): EventDocument[] {
+  const updates = versions.filter(({ clientId }) => hasEvent(events, clientId));
+  return updates.length === 0 ? events : mergeEvents(events, updates);
+}
+
+export function applyChangedEvents(timeline: Timeline, changedEvents: EventDocument[]): Timeline {
+  return {
+    ...timeline,
+    events: replaceEvents(timeline.events, changedEvents),
+    quotedEvents: timeline.quotedEvents && replaceEvents(timeline.quotedEvents, changedEvents),
+    changesSyncedUntil: Math.max(timeline.changesSyncedUntil ?? 0, getNewestTime(changedEvents)),
+  };
+}
+
+export function applyConfirmedChange(
+  events: EventDocument[],
+  change: EventChange,
+): EventDocument[] {
+  return events.map(event =>
+    event.clientId === change.clientId ? applyChange(event, change) : event,
+  );
 }
 
 /** Adds an own event, unless the listener has reported it or it belongs to an unloaded page. */
@@ -77,7 +124,16 @@ export function applyReceipt(timeline: Timeline, event: EventDocument): Timeline
   return { ...timeline, events: mergeEvents(timeline.events, [event]) };
 }
 
+/** Keeps the newest events, and the originals that they quote. */
 export function trimTimeline(timeline: Timeline): Timeline {
-  if (timeline.events.length <= MAX_STORED_EVENT_COUNT) return timeline;
-  return { ...timeline, events: timeline.events.slice(0, MAX_STORED_EVENT_COUNT), hasOlder: true };
+  const { events: allEvents, quotedEvents: allQuotedEvents = [] } = timeline;
+  const isTooLong = allEvents.length > MAX_STORED_EVENT_COUNT;
+  if (!isTooLong && allQuotedEvents.length <= MAX_STORED_EVENT_COUNT) return timeline;
+
+  const events = allEvents.slice(0, MAX_STORED_EVENT_COUNT);
+  const quotedIds = new Set(events.map(({ replyToId }) => replyToId));
+  const quotedEvents = mergeEvents(allQuotedEvents, allEvents.slice(MAX_STORED_EVENT_COUNT)).filter(
+    ({ clientId }) => quotedIds.has(clientId),
+  );
+  return { ...timeline, events, quotedEvents, hasOlder: timeline.hasOlder || isTooLong };
 }

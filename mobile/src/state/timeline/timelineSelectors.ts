@@ -1,15 +1,23 @@
 import type { EventDocument } from '@poppet/core';
+import { createSelector } from '@reduxjs/toolkit';
+import type { EventChange } from '../outbox/eventChange';
 import { selectOutboxEntries } from '../outbox/outboxSelectors';
 import type { RootState } from '../store';
 import { createListSelector } from '../sync/createListSelector';
 import { selectLoadError, type LoadStatus } from '../sync/loadStatus';
-import { selectIsTimelineSynced, type OlderPageStatus } from './openChatSlice';
-import { hasEvent } from './timeline';
-import { toSentEvent, toUnsentEvent } from './timelineEvent';
+import {
+  selectIsTimelineSynced,
+  selectOpenConversationId,
+  type PageDirection,
+  type PageStatus,
+} from './openChatSlice';
+import { hasEvent, type EventRange } from './timeline';
+import { toSentEvent, toUnsentEvent, withChanges, type TimelineEvent } from './timelineEvent';
+import { selectViewport } from './viewportSlice';
 
 const NO_EVENTS: EventDocument[] = [];
 
-function selectTimeline(state: RootState, conversationId: string) {
+export function selectTimeline(state: RootState, conversationId: string) {
   return state.timelines.find(timeline => timeline.conversationId === conversationId);
 }
 
@@ -18,22 +26,70 @@ export function selectSentEvents(state: RootState, conversationId: string): Even
   return selectTimeline(state, conversationId)?.events ?? NO_EVENTS;
 }
 
+function selectChanges(state: RootState) {
+  return state.eventChanges;
+}
+
+function toTimelineEvents(events: EventDocument[], changes: EventChange[]): TimelineEvent[] {
+  return events.map(event => withChanges(toSentEvent(event), changes));
+}
+
 /** Newest first, starting with the outbox. An unchanged event keeps its object identity. */
 export const selectTimelineEvents = createListSelector(
   [
     selectSentEvents,
     selectOutboxEntries,
+    selectChanges,
     (_state: RootState, conversationId: string) => conversationId,
   ],
-  (sentEvents, entries, conversationId) => [
+  (sentEvents, entries, changes, conversationId) => [
     ...entries
       .filter(({ event }) => event.conversationId === conversationId)
       // Storage has an event in both slices if the process ended between the two writes.
       .filter(({ event }) => !hasEvent(sentEvents, event.clientId))
-      .map(entry => toUnsentEvent(entry))
+      .map(entry => withChanges(toUnsentEvent(entry), changes))
       .reverse(),
-    ...sentEvents.map(event => toSentEvent(event)),
+    ...toTimelineEvents(sentEvents, changes),
   ],
+);
+
+const selectWindowEvents = createSelector(
+  [
+    (state: RootState, conversationId: string) =>
+      selectViewport(state, conversationId).historyWindow?.events ?? NO_EVENTS,
+    selectChanges,
+  ],
+  toTimelineEvents,
+);
+
+/** Returns the events that the list shows: those around an old event, or else the timeline. */
+export function selectListedEvents(state: RootState, conversationId: string): TimelineEvent[] {
+  const windowEvents = selectWindowEvents(state, conversationId);
+  return windowEvents.length > 0 ? windowEvents : selectTimelineEvents(state, conversationId);
+}
+
+export function selectListedRange(
+  state: RootState,
+  conversationId: string,
+): EventRange | undefined {
+  return (
+    selectViewport(state, conversationId).historyWindow ?? selectTimeline(state, conversationId)
+  );
+}
+
+/** Returns every loaded event of the conversation by its `clientId`. */
+export const selectEventsById = createSelector(
+  [
+    (state: RootState, conversationId: string) =>
+      selectTimeline(state, conversationId)?.quotedEvents ?? NO_EVENTS,
+    selectWindowEvents,
+    selectTimelineEvents,
+    selectChanges,
+  ],
+  (quotedEvents, windowEvents, timelineEvents, changes): ReadonlyMap<string, TimelineEvent> => {
+    const events = [...toTimelineEvents(quotedEvents, changes), ...windowEvents, ...timelineEvents];
+    return new Map(events.map(event => [event.clientId, event]));
+  },
 );
 
 export function selectTimelineStatus(state: RootState, conversationId: string): LoadStatus {
@@ -43,11 +99,26 @@ export function selectTimelineStatus(state: RootState, conversationId: string): 
   return selectLoadError(state, 'latestEvents') ? 'error' : 'loading';
 }
 
-/** `complete` means that the timeline reaches the first event of the conversation. */
+/** `complete` means that the list has no further page in `direction`. */
 export function selectHistoryStatus(
   state: RootState,
   conversationId: string,
-): OlderPageStatus | 'complete' {
-  if (!selectTimeline(state, conversationId)?.hasOlder) return 'complete';
-  return state.openChat.conversationId === conversationId ? state.openChat.olderPageStatus : 'idle';
+  direction: PageDirection = 'older',
+): PageStatus | 'complete' {
+  const hasMore =
+    direction === 'older'
+      ? selectListedRange(state, conversationId)?.hasOlder
+      : selectViewport(state, conversationId).historyWindow !== null;
+  if (!hasMore) return 'complete';
+  return state.openChat.conversationId === conversationId
+    ? state.openChat.pageStatus[direction]
+    : 'idle';
+}
+
+/** Returns the open conversation's id once its timeline knows from when to ask for changes. */
+export function selectChangeSyncedConversationId(state: RootState): string | null {
+  const conversationId = selectOpenConversationId(state);
+  if (conversationId === null) return null;
+  const timeline = selectTimeline(state, conversationId);
+  return timeline?.changesSyncedUntil === undefined ? null : conversationId;
 }

@@ -1,44 +1,125 @@
-import { DELETED_EVENT_CONTENT, getErrorCode } from '@poppet/core';
+import { AppError, type EventDocument } from '@poppet/core';
 import { requireConnection } from '../session/requireConnection';
 import type { AppThunk } from '../store';
-import { deletedEventsReceived, olderEventsReceived } from '../sync/timelineActions';
-import { olderPageStatusChanged } from './openChatSlice';
-import { selectHistoryStatus, selectSentEvents } from './timelineSelectors';
+import { historyWindowJoined, olderEventsReceived } from '../sync/timelineActions';
+import { pageStatusChanged, type PageDirection } from './openChatSlice';
+import { mergeEvents, type EventRange } from './timeline';
+import {
+  selectHistoryStatus,
+  selectListedRange,
+  selectSentEvents,
+  selectTimeline,
+} from './timelineSelectors';
+import {
+  historyWindowReplaced,
+  newerEventsReceived,
+  selectViewport,
+  targetCleared,
+  targetSet,
+  type ScrollTarget,
+} from './viewportSlice';
+
+/** Returns the index of `target` in `range`, or -1 if it is not loaded. */
+export function findTargetIndex({ events, hasOlder }: EventRange, target: ScrollTarget): number {
+  if (target.clientId !== null)
+    return events.findIndex(({ clientId }) => clientId === target.clientId);
+  const index = events.findLastIndex(({ createdAt }) => createdAt > target.createdAt);
+  return hasOlder && index === events.length - 1 ? -1 : index;
+}
+
+function toCursor({ clientId, createdAt }: EventDocument) {
+  return { id: clientId, createdAt };
+}
 
 /** Never rejects: `selectHistoryStatus` reports a failure, and another call tries again. */
-export function loadOlderEvents(conversationId: string): AppThunk {
-  return async (dispatch, getState, { firebaseClient: { queries } }) => {
-    const status = selectHistoryStatus(getState(), conversationId);
-    const oldestEvent = selectSentEvents(getState(), conversationId).at(-1);
-    if (!oldestEvent || status === 'loading' || status === 'complete') return;
+function loadPage(conversationId: string, direction: PageDirection, load: AppThunk): AppThunk {
+  return async (dispatch, getState, { errorReporter }) => {
+    const status = selectHistoryStatus(getState(), conversationId, direction);
+    if (status === 'loading' || status === 'complete') return;
 
-    dispatch(olderPageStatusChanged({ conversationId, status: 'loading' }));
+    dispatch(pageStatusChanged({ conversationId, direction, status: 'loading' }));
     try {
       requireConnection(getState());
-      const cursor = { id: oldestEvent.clientId, createdAt: oldestEvent.createdAt };
-      const page = await queries.getOlderEvents(conversationId, cursor);
-      dispatch(olderEventsReceived({ conversationId, page, cursorId: cursor.id }));
-      dispatch(olderPageStatusChanged({ conversationId, status: 'idle' }));
-    } catch {
-      dispatch(olderPageStatusChanged({ conversationId, status: 'error' }));
+      await dispatch(load);
+      dispatch(pageStatusChanged({ conversationId, direction, status: 'idle' }));
+    } catch (error) {
+      errorReporter.reportError('loadPage', error);
+      dispatch(pageStatusChanged({ conversationId, direction, status: 'error' }));
     }
   };
 }
 
-/** Removes the content of a sent text or photo for both members. */
-export function unsendEvent(conversationId: string, clientId: string): AppThunk {
-  return async (dispatch, getState, { firebaseClient }) => {
-    requireConnection(getState());
-    try {
-      await firebaseClient.callEndpoint('deleteEvent', { conversationId, clientId });
-    } catch (error) {
-      // A blocked sender's event exists only on this device, and the block must not show.
-      if (getErrorCode(error) !== 'event_not_found') throw error;
-    }
+export function loadOlderEvents(conversationId: string): AppThunk {
+  return loadPage(conversationId, 'older', async (dispatch, getState, { firebaseClient }) => {
+    const oldestEvent = selectListedRange(getState(), conversationId)?.events.at(-1);
+    if (!oldestEvent) return;
+    const page = await firebaseClient.queries.getOlderEvents(conversationId, toCursor(oldestEvent));
+    dispatch(olderEventsReceived({ conversationId, page, cursorId: oldestEvent.clientId }));
+  });
+}
 
-    const events = selectSentEvents(getState(), conversationId)
-      .filter(event => event.clientId === clientId && !event.deletedAt)
-      .map(event => ({ ...event, ...DELETED_EVENT_CONTENT, deletedAt: Date.now() }));
-    dispatch(deletedEventsReceived({ conversationId, events }));
+/** Makes the history window part of the timeline, if no event can be missing between the two. */
+function joinHistoryWindow(conversationId: string): AppThunk<void> {
+  return (dispatch, getState) => {
+    const { historyWindow } = selectViewport(getState(), conversationId);
+    const newestWindowTime = historyWindow?.events[0]?.createdAt ?? 0;
+    const oldestTimelineTime = selectSentEvents(getState(), conversationId).at(-1)?.createdAt ?? 0;
+    if (historyWindow && newestWindowTime >= oldestTimelineTime) {
+      dispatch(historyWindowJoined({ conversationId, ...historyWindow }));
+    }
+  };
+}
+
+export function loadNewerEvents(conversationId: string): AppThunk {
+  return loadPage(conversationId, 'newer', async (dispatch, getState, { firebaseClient }) => {
+    const getNewestEvent = () =>
+      selectViewport(getState(), conversationId).historyWindow?.events[0];
+    const newestEvent = getNewestEvent();
+    if (!newestEvent) return;
+    const events = await firebaseClient.queries.getNewerEvents(
+      conversationId,
+      toCursor(newestEvent),
+    );
+    if (getNewestEvent()?.clientId !== newestEvent.clientId) return;
+    dispatch(newerEventsReceived(events));
+    dispatch(joinHistoryWindow(conversationId));
+  });
+}
+
+function loadHistoryWindow(conversationId: string, target: ScrollTarget): AppThunk {
+  return async (dispatch, getState, { firebaseClient: { queries } }) => {
+    requireConnection(getState());
+    const { older, newer } = await queries.getEventsAround(conversationId, target.createdAt);
+    if (selectViewport(getState(), conversationId).target !== target) return;
+
+    const range = { events: mergeEvents(older.documents, newer), hasOlder: older.hasOlder };
+    if (findTargetIndex(range, target) === -1) {
+      throw new AppError('event_not_found', `no event ${target.clientId} at ${target.createdAt}`);
+    }
+    dispatch(historyWindowReplaced(range));
+    dispatch(joinHistoryWindow(conversationId));
+  };
+}
+
+/** Puts the scroll target into the list, without reading the events between it and the timeline. */
+export function loadScrollTarget(conversationId: string, target: ScrollTarget): AppThunk {
+  return async (dispatch, getState) => {
+    const timeline = selectTimeline(getState(), conversationId);
+    if (timeline && findTargetIndex(timeline, target) !== -1) {
+      dispatch(historyWindowReplaced(null));
+      return;
+    }
+    try {
+      await dispatch(loadHistoryWindow(conversationId, target));
+    } catch (error) {
+      // The oldest saved event is the nearest to an unread divider that cannot be loaded.
+      const oldestEvent = target.clientId === null ? timeline?.events.at(-1) : undefined;
+      dispatch(
+        oldestEvent
+          ? targetSet({ clientId: null, createdAt: oldestEvent.createdAt })
+          : targetCleared(),
+      );
+      if (!oldestEvent) throw error;
+    }
   };
 }

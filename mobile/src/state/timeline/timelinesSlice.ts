@@ -1,17 +1,22 @@
 import { createSlice, current } from '@reduxjs/toolkit';
+import { changeConfirmed } from '../outbox/eventChangesSlice';
 import { eventSent } from '../outbox/outboxSlice';
 import {
-  deletedEventsReceived,
+  changedEventsReceived,
+  historyWindowJoined,
+  quotedEventsReceived,
   latestEventsReceived,
   olderEventsReceived,
   chatOpened,
 } from '../sync/timelineActions';
 import {
-  applyDeletions,
+  applyChangedEvents,
+  applyConfirmedChange,
   applyLatestPage,
   applyOlderPage,
   applyReceipt,
   createTimeline,
+  mergeEvents,
   trimTimeline,
   type Timeline,
 } from './timeline';
@@ -53,8 +58,29 @@ export const timelinesSlice = createSlice({
       .addCase(olderEventsReceived, (state, { payload: { conversationId, page, cursorId } }) =>
         updateTimeline(state, conversationId, timeline => applyOlderPage(timeline, page, cursorId)),
       )
-      .addCase(deletedEventsReceived, (state, { payload: { conversationId, events } }) =>
-        updateTimeline(state, conversationId, timeline => applyDeletions(timeline, events)),
+      .addCase(changedEventsReceived, (state, { payload: { conversationId, events } }) =>
+        updateTimeline(state, conversationId, timeline => applyChangedEvents(timeline, events)),
+      )
+      .addCase(quotedEventsReceived, (state, { payload: { conversationId, events } }) =>
+        updateTimeline(state, conversationId, timeline => ({
+          ...timeline,
+          quotedEvents: mergeEvents(timeline.quotedEvents ?? [], events),
+        })),
+      )
+      .addCase(historyWindowJoined, (state, { payload: { conversationId, events, hasOlder } }) =>
+        updateTimeline(state, conversationId, timeline => ({
+          ...timeline,
+          events: mergeEvents(timeline.events, events),
+          hasOlder,
+        })),
+      )
+      .addCase(changeConfirmed, (state, { payload: change }) =>
+        updateTimeline(state, change.conversationId, timeline => ({
+          ...timeline,
+          events: applyConfirmedChange(timeline.events, change),
+          quotedEvents:
+            timeline.quotedEvents && applyConfirmedChange(timeline.quotedEvents, change),
+        })),
       )
       .addCase(eventSent, (state, { payload: event }) =>
         updateTimeline(state, event.conversationId, timeline => applyReceipt(timeline, event)),

@@ -5,8 +5,8 @@ import { createTestSession } from '../testing/createTestSession';
 import { CONVERSATION_ID } from '../testing/documents';
 import { mockEndpoints } from '../testing/fakeBackend';
 import { holdNextCall } from '../testing/holdNextCall';
+import { setOwnMood } from './moodSender';
 import { selectOwnMood, selectUserStatus } from './userSelectors';
-import { setOwnMood } from './userThunks';
 
 mockEndpoints({ setMood: null });
 
@@ -50,6 +50,16 @@ describe('selectOwnMood', () => {
     session.dispatch(setOwnMood(null));
 
     expect(session.select(selectOwnMood)).toBeNull();
+  });
+
+  it('queues a mood offline, and sends it after a restart with a connection', async () => {
+    const session = await createTestSession();
+    session.environment.setOnline(false);
+    await session.dispatch(setOwnMood('mood_happy'));
+
+    await session.restart({ isOnline: true });
+
+    expect(session.backend.endpoints.setMood.mock.calls).toEqual([[{ itemId: 'mood_happy' }]]);
   });
 
   it('reverts a mood that the server refuses', async () => {

@@ -2,7 +2,7 @@ import { memo, useMemo, useState } from 'react';
 import { useServices } from '../../../hooks/useServices';
 import type { Chat } from '../../../state/chats/chat';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
-import { discardEvent, retryEvent } from '../../../state/outbox/retryThunks';
+import { cancelEvent, retryEvent } from '../../../state/outbox/retryThunks';
 import { selectSeenEventId } from '../../../state/timeline/readSelectors';
 import type { TimelineEvent } from '../../../state/timeline/timelineEvent';
 import {
@@ -40,7 +40,7 @@ export const ConversationTimeline = memo(function ConversationTimeline({
       onReplay,
       onSendItem,
       onRetry: ({ clientId }) => dispatch(retryEvent(clientId)),
-      onDiscard: ({ clientId }) => dispatch(discardEvent(clientId)),
+      onDiscard: ({ clientId }) => dispatch(cancelEvent(clientId)),
       onOpenMenu: event => {
         hapticsService.playHaptic('selection');
         setMenuEvent(event);

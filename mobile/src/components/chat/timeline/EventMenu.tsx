@@ -5,9 +5,9 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTask } from '../../../hooks/useTask';
 import { useToast } from '../../../hooks/useToast';
 import type { Chat } from '../../../state/chats/chat';
+import { unsendEvent } from '../../../state/composer/changeThunks';
 import { useAppDispatch } from '../../../state/hooks';
 import type { TimelineEvent } from '../../../state/timeline/timelineEvent';
-import { unsendEvent } from '../../../state/timeline/timelineThunks';
 import { colors, radii, spacing } from '../../../theme/tokens';
 import { Row } from '../../common/rows/Row';
 import { AppText } from '../../common/typography/AppText';
@@ -31,7 +31,7 @@ export function EventMenu({ event, chat, onClose }: EventMenuProps) {
     onClose();
   });
   const unsendTask = useTask(async () => {
-    await dispatch(unsendEvent(event.conversationId, event.clientId));
+    await dispatch(unsendEvent(event));
     onClose();
   });
 

@@ -1,11 +1,11 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import type { OlderPageStatus } from '../../../state/timeline/openChatSlice';
+import type { PageStatus } from '../../../state/timeline/openChatSlice';
 import { colors, sizes } from '../../../theme/tokens';
 import { Button } from '../../common/controls/Button';
 import { AppText } from '../../common/typography/AppText';
 
 interface HistoryStatusRowProps {
-  status: OlderPageStatus;
+  status: PageStatus;
   onRetry: () => void;
 }
 

@@ -4,7 +4,7 @@ import { useToast } from '../../../hooks/useToast';
 import { useAppNavigation } from '../../../routing/useAppNavigation';
 import { selectChat } from '../../../state/chats/chatSelectors';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
-import { setOwnMood } from '../../../state/user/userThunks';
+import { setOwnMood } from '../../../state/user/moodSender';
 import { selectHasNoActiveChat, type SendableItem } from '../useSendToChat';
 import type { StoreOrigin } from '../useStoreOrigin';
 
