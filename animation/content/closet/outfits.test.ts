@@ -72,3 +72,11 @@ describe('a shoe on a leg', () => {
     expect(listShinShapeNames('bottom_jeans', 'shoes_boots').at(-1)).toBe('sole');
   });
 });
+
+it.each([
+  ['white', '#31549B'],
+  ['cream', '#31549B'],
+  ['navy', '#FFFFFF'],
+])('prints on %s cloth in %s', (top, expectedColor) => {
+  expect(drawParts({ top: 'top_star_tee' }, { top }).top.torso.star.fill).toBe(expectedColor);
+});

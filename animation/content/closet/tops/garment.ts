@@ -1,3 +1,4 @@
+import { colord } from 'colord';
 import { PART_LENGTHS } from '../../../engine/rig/proportions';
 import {
   fillPath,
@@ -17,6 +18,8 @@ import { CLOTHING_RAMPS, INK, WHITE, type Ramp } from '../ramps';
 export const WHITE_CLOTH = createTorsoMaterial(CLOTHING_RAMPS.white);
 export const SILVER = '#D5D9E6';
 
+/** Perceived brightness, from 0 to 1. */
+const MAX_BRIGHTNESS_UNDER_WHITE = 0.88;
 const TORSO_PATH =
   'M-14 -86H14C30 -83 36 -74 36 -58L38 -8Q38 -3 33 -2Q0 5 -33 -2Q-38 -3 -38 -8L-36 -58C-36 -74 -30 -83 -14 -86Z';
 export const TUNIC_PATH =
@@ -116,7 +119,9 @@ export function drawShortSleeves(
 
 /** Returns a color for prints and trim that is visible on `cloth`. */
 export function getContrastColor(cloth: Ramp): string {
-  return cloth.base === CLOTHING_RAMPS.white.base ? CLOTHING_RAMPS.denim.shade : WHITE;
+  return colord(cloth.base).brightness() > MAX_BRIGHTNESS_UNDER_WHITE
+    ? CLOTHING_RAMPS.denim.shade
+    : WHITE;
 }
 
 export function drawButtons(rowYs: number[], color: string, x = 2): Primitive {
