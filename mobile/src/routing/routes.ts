@@ -18,7 +18,8 @@ export type StackRoutes = {
   AvatarSetup: { tryOnItemId: string } | undefined;
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Chat: { conversationId: string };
+  /** `jumpTo` opens the chat at that event, and highlights it. */
+  Chat: { conversationId: string; jumpTo?: { clientId: string; createdAt: number } };
   NewChat: undefined;
   /** `giftItemId` is a gift to use at once. */
   Practice: { giftItemId: string } | undefined;

@@ -213,10 +213,10 @@ export const LIBRARY_CREDITS: Credit[] = [
     packageNames: ['svgpath'],
   },
   {
-    name: 'unicode-emoji-json',
+    name: 'unicode-emoji-json and emojilib',
     license: 'MIT',
-    copyright: '2019 Mu-An Chiou',
-    packageNames: ['unicode-emoji-json'],
+    copyright: '2014, 2019 Mu-An Chiou',
+    packageNames: ['unicode-emoji-json', 'emojilib'],
   },
   {
     name: 'uuid',
