@@ -63,9 +63,17 @@ service cloud.firestore {
           && ids.join(',').matches('([A-Za-z0-9-]+_[A-Za-z0-9-]+(,|$))*');
       }
 
+      function hasValidPrivacySettings(user) {
+        let settings = user.get('privacySettings', {});
+        return settings.keys().hasOnly(['sharesSeenAndTyping', 'sharesLastActive'])
+          && settings.get('sharesSeenAndTyping', true) is bool
+          && settings.get('sharesLastActive', true) is bool;
+      }
+
       allow get: if isUser(userId);
       allow update: if isUser(userId)
-        && changesOnly(['notificationSettings', 'mutedConversationIds'])
+        && changesOnly(['notificationSettings', 'mutedConversationIds', 'privacySettings'])
+        && hasValidPrivacySettings(request.resource.data)
         && hasValidNotificationSettings(request.resource.data)
         && hasValidMutedConversationIds(request.resource.data);
 
@@ -241,10 +249,16 @@ service cloud.firestore {
       }
 
       match /typingIndicators/{userId} {
+        function sharesTyping() {
+          let user = get(/databases/$(database)/documents/users/$(userId)).data;
+          return user.get(['privacySettings', 'sharesSeenAndTyping'], true);
+        }
+
         allow read: if isMember(pairId);
         allow create, update: if isUser(userId)
           && request.resource.data == {'updatedAt': request.time}
-          && canSend(pairId);
+          && canSend(pairId)
+          && sharesTyping();
         allow delete: if isUser(userId) && isMember(pairId);
       }
     }

@@ -5,7 +5,9 @@ const PATH = 'conversations/owner_partner/typingIndicators/owner';
 const writeIndicator = overrides => client =>
   setDoc(doc(client, PATH), { updatedAt: serverTimestamp(), ...overrides });
 
-beforeEach(() => seedDocuments({ 'conversations/owner_partner': { status: 'active' } }));
+beforeEach(() =>
+  seedDocuments({ 'conversations/owner_partner': { status: 'active' }, 'users/owner': {} }),
+);
 
 it('lets only the owner create an indicator', async () => {
   expect(await getAllowedClients(writeIndicator())).toEqual(['owner']);
@@ -31,6 +33,10 @@ it.each([
 it.each([
   ['the partner blocked the owner', { 'userBlocks/partner_owner': {} }],
   ['the owner blocked the partner', { 'userBlocks/owner_partner': {} }],
+  [
+    'the owner does not share typing',
+    { 'users/owner': { privacySettings: { sharesSeenAndTyping: false } } },
+  ],
   ['the conversation is read-only', { 'conversations/owner_partner': { status: 'read_only' } }],
 ])('denies an indicator when %s', async (_description, documents) => {
   await seedDocuments(documents);

@@ -19,6 +19,8 @@ beforeEach(() =>
 describe('user updates', () => {
   it.each([
     { 'notificationSettings.matches': false },
+    { 'privacySettings.sharesSeenAndTyping': false },
+    { 'privacySettings.sharesLastActive': false },
     { mutedConversationIds: ['owner_partner', 'owner_stranger'] },
   ])('lets only the owner write %j', async changes => {
     expect(await getAllowedClients(updateUser(changes))).toEqual(['owner']);
@@ -26,6 +28,10 @@ describe('user updates', () => {
 
   it.each([
     { coins: 1000 },
+    { 'privacySettings.sharesLastActive': 'no' },
+    { 'privacySettings.extra': true },
+    { 'privateReadMarks.owner_partner': { readAt: 1, readCount: 1 } },
+    { 'chatSettings.owner_partner': { isPinned: true } },
     { displayName: 'Admin' },
     { avatar: { slots: { headwear: 'headwear_crown' } } },
     { outfits: [{ slots: { top: 'top_tuxedo' } }] },

@@ -5,6 +5,7 @@ export * from './catalog/catalog';
 export * from './catalog/catalogItem';
 export * from './catalog/defaults';
 export * from './catalog/itemLists';
+export * from './chatSettings';
 export * from './documents/avatar';
 export * from './documents/avatarColors';
 export * from './documents/conversation';

@@ -1,6 +1,6 @@
 import { createTriggerPattern, normalizeTokens } from './triggerPattern';
 
-const CLAUSE_END = /[.,!?\n…。，！？]|; | but /iu;
+const CLAUSE_END = /[.,!?…。，！？]|; | but /iu;
 
 // These patterns match the result of `normalizeTokens`, in which "don't" is "don t".
 const NEGATOR =

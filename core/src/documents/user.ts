@@ -16,6 +16,28 @@ export interface NotificationSettings {
   previews?: boolean;
 }
 
+/** Each value defaults to true. */
+export interface PrivacySettings {
+  sharesSeenAndTyping?: boolean;
+  sharesLastActive?: boolean;
+}
+
+/** How one user has filed a conversation. The partner cannot read it. */
+export interface ChatSettings {
+  isPinned?: boolean;
+  isArchived?: boolean;
+  /** "Delete for me" hides the events up to this time, in milliseconds since the epoch. */
+  clearedUntil?: number;
+}
+
+/** A read position that the partner is not told. The conversation still counts these as unread. */
+export interface PrivateReadMark {
+  /** In milliseconds since the epoch. */
+  readAt: number;
+  /** How many events of the conversation's `unread` count are at or before `readAt`. */
+  readCount: number;
+}
+
 /**
  * `users/{userId}`. In every document type, `Time` is a Firestore `Timestamp` in storage and
  * milliseconds since the epoch in the app.
@@ -42,6 +64,10 @@ export interface UserDocument<Time = number> {
   mutedConversationIds: string[];
   /** The end of each timed mute by conversation id, in milliseconds since the epoch. */
   mutedUntil?: Record<string, number>;
+  /** By conversation id, like `privateReadMarks`. */
+  chatSettings?: Record<string, ChatSettings>;
+  privateReadMarks?: Record<string, PrivateReadMark>;
+  privacySettings?: PrivacySettings;
   /** IANA time zone of the device. */
   timeZone: string;
   /** `yyyy-MM-dd` of the last daily reward, or of the sign-up. */

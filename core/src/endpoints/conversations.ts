@@ -1,3 +1,4 @@
+import type { ChatSettingsChange } from '../chatSettings';
 import type { EventKey } from '../documents/event';
 import type { Endpoint, EventReceipt } from './endpoint';
 
@@ -19,6 +20,7 @@ export interface ConversationEndpoints {
     { messages: FoundMessage[]; nextCursor: EventKey | null }
   >;
   markConversationRead: Endpoint<{ conversationId: string; lastReadEventId: string }>;
+  updateChatSettings: Endpoint<ChatSettingsChange>;
   /** `moodItemId` is the `itemId` of a mood event. */
   resolveDeniedEvent: Endpoint<EventKey & { moodItemId?: string | null }, EventReceipt>;
   deleteEvent: Endpoint<EventKey>;

@@ -6,10 +6,25 @@ export interface FoundUser extends LimitedProfile {
   userId: string;
 }
 
+/** The gifts that one friend gave to the other. */
+export interface GiftHistory {
+  totalCount: number;
+  /** The item id of each of the latest gifts, newest first. */
+  latestItemIds: string[];
+}
+
+interface FriendProfile {
+  /** Null if the friend does not share it. */
+  lastActiveAt: number | null;
+  friendsSince: number;
+  sentGifts: GiftHistory;
+  receivedGifts: GiftHistory;
+}
+
 export interface FriendEndpoints {
   searchUsers: Endpoint<{ searchText: string }, { users: FoundUser[] }>;
   findContacts: Endpoint<{ emails: string[] }, { users: (FoundUser & { email: string })[] }>;
-  getFriendProfile: Endpoint<UserReference, { lastActiveAt: number; friendsSince: number }>;
+  getFriendProfile: Endpoint<UserReference, FriendProfile>;
   sendFriendRequest: Endpoint<UserReference, { status: 'pending' | 'accepted' }>;
   cancelFriendRequest: Endpoint<UserReference>;
   acceptFriendRequest: Endpoint<UserReference>;

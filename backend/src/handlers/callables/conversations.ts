@@ -1,4 +1,9 @@
-import { isEmojiOnly, MAX_MESSAGE_QUERY_LENGTH, type ConversationEndpoints } from '@poppet/core';
+import {
+  isEmojiOnly,
+  MAX_MESSAGE_QUERY_LENGTH,
+  MUTE_OPTIONS,
+  type ConversationEndpoints,
+} from '@poppet/core';
 import { z } from 'zod';
 import { cancelEvent } from '../../services/conversations/cancelEvent';
 import { deleteEvent } from '../../services/conversations/deleteEvent';
@@ -6,9 +11,10 @@ import { editEvent } from '../../services/conversations/editEvent';
 import { resolveDeniedEvent } from '../../services/conversations/eventReceipts';
 import { markConversationRead } from '../../services/conversations/markConversationRead';
 import { setReaction } from '../../services/conversations/setReaction';
+import { updateChatSettings } from '../../services/conversations/updateChatSettings';
 import { searchMessages } from '../../services/search/searchMessages';
 import type { CallableDefinitions } from './callableDefinition';
-import { conversationId, eventReference, identifier } from './fieldSchemas';
+import { conversationId, eventReference, identifier, makeOptional } from './fieldSchemas';
 
 /** In UTF-16 units. The longest emoji, a kiss with two skin tones, has 15. */
 const MAX_EMOJI_LENGTH = 32;
@@ -23,6 +29,16 @@ export const CONVERSATION_CALLABLES: CallableDefinitions<ConversationEndpoints> 
   markConversationRead: {
     schema: z.object({ conversationId, lastReadEventId: identifier }),
     service: markConversationRead,
+  },
+  updateChatSettings: {
+    schema: z.object({
+      conversationId,
+      isPinned: makeOptional(z.boolean()),
+      isArchived: makeOptional(z.boolean()),
+      clearedUntil: makeOptional(z.number().nonnegative()),
+      mute: makeOptional(z.enum(MUTE_OPTIONS)),
+    }),
+    service: updateChatSettings,
   },
   resolveDeniedEvent: {
     schema: eventReference.extend({ moodItemId: identifier.nullish() }),

@@ -2,7 +2,8 @@ import { INVITE_CHANNELS, MAX_EMAIL_LENGTH, type FriendEndpoints } from '@poppet
 import { z } from 'zod';
 import { findContacts } from '../../services/discovery/findContacts';
 import { searchUsers } from '../../services/discovery/searchUsers';
-import { getFriendProfile, removeFriend } from '../../services/friendships/friends';
+import { removeFriend } from '../../services/friendships/friends';
+import { getFriendProfile } from '../../services/friendships/getFriendProfile';
 import {
   acceptFriendRequest,
   cancelFriendRequest,

@@ -1,4 +1,4 @@
-import { AppError, DELETED_EVENT_CONTENT, type EndpointRequest, isMessageType } from '@poppet/core';
+import { AppError, DELETED_EVENT_CONTENT, isMessageType, type EndpointRequest } from '@poppet/core';
 import { FieldValue } from 'firebase-admin/firestore';
 import type { StoredEvent } from '../../database/documents';
 import { withUpdateTime } from '../../database/updateTime';
@@ -8,6 +8,7 @@ import { deleteMediaFile } from '../media/mediaFiles';
 import { getEventMediaIds } from '../media/mediaIds';
 import { replaceEventPush } from '../notifications/sendEventPush';
 import { assertMissingEventIsExpected, requireMembership } from './membership';
+import { refreshPrivateReadMark } from './privateReadMarks';
 import { refreshSummary } from './summary';
 
 /** Deletes the files of `event` and clears what its sender wrote. Leaves the summary outdated. */
@@ -47,5 +48,6 @@ export async function deleteEvent(
   await retainEventContent(context, membership.conversation, event);
   await clearEventContent(context, event);
   const conversation = await refreshSummary(context, conversationId);
+  await refreshPrivateReadMark(database, membership.partnerId, conversationId);
   if (conversation) await replaceEventPush(context, { conversation, event });
 }

@@ -3,9 +3,10 @@ import type { StoredConversation } from '../../database/documents';
 import type { ServiceContext } from '../context';
 import { hasBlocked } from '../users/blockStatus';
 import { assertIsMember, assertMissingEventIsExpected, requireMembership } from './membership';
+import { advancePrivateReadMark, refreshPrivateReadMark } from './privateReadMarks';
 import { countUnreadEvents, updateSummary } from './summary';
 
-/** Reading the newest event costs two document reads: the conversation and one block. */
+/** Reading the newest event costs three document reads: the user, the conversation and one block. */
 export async function markConversationRead(
   { database }: ServiceContext,
   userId: string,
@@ -22,6 +23,14 @@ export async function markConversationRead(
     return lastEventAt;
   }
 
+  const user = (await database.users.doc(userId).get()).data();
+  if (user?.privacySettings?.sharesSeenAndTyping === false) {
+    const conversation = (await database.conversations.doc(conversationId).get()).data();
+    assertIsMember(conversation, userId, conversationId);
+    const readAt = await findReadTime(conversation);
+    return advancePrivateReadMark(database, userId, conversationId, readAt.toMillis());
+  }
+
   const updatedConversation = await updateSummary(database, conversationId, async conversation => {
     assertIsMember(conversation, userId, conversationId);
     // The blocked user can read the conversation, so the blocker's activity must not change it.
@@ -36,4 +45,6 @@ export async function markConversationRead(
     return { lastReadAt, unread: { ...conversation.unread, [userId]: unreadCount } };
   });
   assertIsMember(updatedConversation, userId, conversationId);
+  if (user?.privateReadMarks?.[conversationId])
+    await refreshPrivateReadMark(database, userId, conversationId);
 }

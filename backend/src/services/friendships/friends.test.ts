@@ -1,9 +1,10 @@
-import { createFriends } from '../../testing/fixtures';
+import { createFriends, storeEvent, updateUser } from '../../testing/fixtures';
 import { getDocument } from '../../testing/storedData';
 import { advanceTime, context, START_TIME_MS } from '../../testing/testContext';
 import { claimDailyReward } from '../coins/claimDailyReward';
 import { blockUser } from '../safety/blocks';
-import { getFriendProfile, removeFriend } from './friends';
+import { removeFriend } from './friends';
+import { getFriendProfile } from './getFriendProfile';
 import { acceptFriendRequest } from './pendingRequests';
 import { sendFriendRequest } from './sendFriendRequest';
 
@@ -49,6 +50,28 @@ describe('getFriendProfile', () => {
     expect(await getBobProfile()).toEqual({
       lastActiveAt: Date.parse('2025-03-11T12:00:00Z'),
       friendsSince: START_TIME_MS,
+      sentGifts: { totalCount: 0, latestItemIds: [] },
+      receivedGifts: { totalCount: 0, latestItemIds: [] },
+    });
+  });
+
+  it('withholds the last activity of a friend who does not share it', async () => {
+    await updateUser('bob', { privacySettings: { sharesLastActive: false } });
+
+    expect(await getBobProfile()).toMatchObject({ lastActiveAt: null });
+  });
+
+  it('lists the gifts of each direction, without those to oneself', async () => {
+    const storeGift = (senderId, giftTo, itemId) =>
+      storeEvent({ clientId: itemId, type: 'gift', body: null, senderId, giftTo, itemId });
+    await storeGift('ann', 'bob', 'gift_kitten');
+    await storeGift('ann', 'bob', 'gift_candy');
+    await storeGift('ann', 'ann', 'gift_guitar');
+    await storeGift('bob', 'ann', 'gift_flowers');
+
+    expect(await getBobProfile()).toMatchObject({
+      sentGifts: { totalCount: 2, latestItemIds: ['gift_candy', 'gift_kitten'] },
+      receivedGifts: { totalCount: 1, latestItemIds: ['gift_flowers'] },
     });
   });
 

@@ -37,6 +37,8 @@ async function findRecipient(database: Database, { conversation, event }: Conver
 
   const recipient = findActiveUser(await database.users.doc(recipientId).get());
   if (!recipient?.pushToken) return undefined;
+  const privateMark = recipient.privateReadMarks?.[event.conversationId];
+  if (privateMark && privateMark.readAt >= event.createdAt.toMillis()) return undefined;
   // The rules checked for a block when the event was written, but this runs later.
   return (await hasBlocked(database, recipientId, event.senderId)) ? undefined : recipient;
 }

@@ -5,13 +5,15 @@ import type { ServiceContext } from '../context';
 import type { User } from '../users/users';
 import { unregisterPushToken } from './pushTokens';
 
-async function countUnreadEvents(database: Database, userId: string): Promise<number> {
-  const fieldPath = `unread.${userId}`;
+async function countUnreadEvents(database: Database, user: User): Promise<number> {
+  const fieldPath = `unread.${user.id}`;
   const aggregate = await database.conversations
     .where(fieldPath, '>', 0)
     .aggregate({ unreadCount: AggregateField.sum(fieldPath) })
     .get();
-  return aggregate.data().unreadCount;
+  const marks = Object.values(user.privateReadMarks ?? {});
+  const readCount = marks.reduce((total, mark) => total + mark.readCount, 0);
+  return Math.max(0, aggregate.data().unreadCount - readCount);
 }
 
 /** Sends to every phone of `recipient`. Never rejects: the announced change is already stored. */
@@ -26,7 +28,7 @@ export async function sendPush(
   async function sendToDevice(device: PushDevice) {
     const badgeCount =
       device.platform === 'ios'
-        ? await (unreadCount ??= countUnreadEvents(context.database, recipientId))
+        ? await (unreadCount ??= countUnreadEvents(context.database, recipient))
         : null;
     const push = { ...content, recipientId, badgeCount };
     if ((await context.pushSender.sendPush(device, push)) === 'sent') return;

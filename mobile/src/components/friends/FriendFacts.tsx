@@ -39,7 +39,12 @@ export function FriendFacts({ userId }: { userId: string }) {
     <View style={styles.row}>
       <Fact
         label="Last active"
-        value={facts && formatElapsedTime(facts.lastActiveAt, currentTime, ' ago')}
+        value={
+          facts &&
+          (facts.lastActiveAt === null
+            ? 'Hidden'
+            : formatElapsedTime(facts.lastActiveAt, currentTime, ' ago'))
+        }
       />
       <Fact label="Friends since" value={facts && formatFullDate(facts.friendsSince)} />
     </View>

@@ -222,7 +222,7 @@ describe('the step after a purchase', () => {
   });
 
   it('waits until the ownership listener reports the item', async () => {
-    await renderItem('gift_kitten');
+    await renderItem('gift_kitten', { conversations: [buildConversation()] });
 
     await buyOpenItem();
 

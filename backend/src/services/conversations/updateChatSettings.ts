@@ -1,0 +1,30 @@
+import { applyChatSettingsChange, type EndpointRequest } from '@poppet/core';
+import type { ServiceContext } from '../context';
+import { requireCaller } from '../users/users';
+import { assertIsMember } from './membership';
+import { advancePrivateReadMark } from './privateReadMarks';
+
+/** Changes only the caller's own document, so the partner learns nothing. */
+export async function updateChatSettings(
+  { database, getTime }: ServiceContext,
+  userId: string,
+  request: EndpointRequest<'updateChatSettings'>,
+): Promise<void> {
+  const { conversationId } = request;
+  const conversation = (await database.conversations.doc(conversationId).get()).data();
+  assertIsMember(conversation, userId, conversationId);
+
+  const nowMs = getTime().toMillis();
+  // A later time would hide events that do not exist yet.
+  const latestTime = Math.max(nowMs, conversation.lastEventAt.toMillis());
+  const clearedUntil = Math.min(request.clearedUntil ?? 0, latestTime);
+
+  await database.firestore.runTransaction(async transaction => {
+    const userRef = database.users.doc(userId);
+    const user = requireCaller(await transaction.get(userRef));
+    transaction.update(userRef, applyChatSettingsChange(user, { ...request, clearedUntil }, nowMs));
+  });
+  // Deleted events are no longer unread, but they were not seen.
+  if (clearedUntil > 0)
+    await advancePrivateReadMark(database, userId, conversationId, clearedUntil);
+}
