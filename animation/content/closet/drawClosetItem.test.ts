@@ -19,6 +19,12 @@ describe('drawClosetItem', () => {
     expect(drawing).toEqual(drawClosetItem(createAvatar(), 'bottom', 'bottom_shorts'));
   });
 
+  it('shows a dress down to the feet', () => {
+    const { y, height } = measureShapes(drawClosetItem(createAvatar(), 'top', 'top_sari').shapes);
+
+    expect(y + height).toBeGreaterThan(340);
+  });
+
   it('omits the legs from a crop of the head', () => {
     const { y, height } = measureShapes(drawClosetItem(createAvatar(), 'hair', 'hair_bob').shapes);
 

@@ -3,6 +3,7 @@ import { FRONT_POSE } from '../../engine/rig/pose';
 import { poseLayers, UPPER_BODY_BONES } from '../../engine/rig/poseLayers';
 import type { BoneName } from '../../engine/rig/rig';
 import type { Bounds } from '../../engine/shapes/shape';
+import { createAvatarArt } from './avatarArt';
 import { createFigure } from './avatarLayers';
 import type { StillDrawing } from './stillDrawings';
 import { uncoverSlot } from './uncoverSlot';
@@ -68,13 +69,19 @@ export const CROPS_BY_SLOT: Record<AvatarSlot, Crop> = {
   },
 };
 
+/** A dress or robe needs the whole body, because its upper half looks like a shirt. */
+function getCrop(avatar: Avatar, slot: AvatarSlot, itemId: string | null): Crop {
+  const coversLegs = slot === 'top' && createAvatarArt(wearItem(avatar, slot, itemId)).top.legwear;
+  return CROPS_BY_SLOT[coversLegs ? 'bodyShape' : slot];
+}
+
 /** Draws `avatar` with `itemId` in `slot`, cropped to that slot. */
 export function drawClosetItem(
   avatar: Avatar,
   slot: AvatarSlot,
   itemId: string | null,
 ): StillDrawing {
-  const { bounds, bones = UPPER_BODY_BONES, hiddenSlot } = CROPS_BY_SLOT[slot];
+  const { bounds, bones = UPPER_BODY_BONES, hiddenSlot } = getCrop(avatar, slot, itemId);
   const dressedAvatar = uncoverSlot(avatar, slot);
   const uncoveredAvatar = hiddenSlot ? wearItem(dressedAvatar, hiddenSlot, null) : dressedAvatar;
   const figure = createFigure(wearItem(uncoveredAvatar, slot, itemId));

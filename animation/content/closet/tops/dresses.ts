@@ -24,6 +24,7 @@ import {
   FITTED_PATH,
   FITTED_WAIST,
   getContrastColor,
+  getEmbroideryColor,
   NECKLINES,
 } from './garment';
 
@@ -120,7 +121,7 @@ export const DRESSES: PartsById<TopArt> = {
             })),
           ),
         ),
-        GOLD_RAMP.light,
+        getEmbroideryColor(top),
       ),
     })),
   }),

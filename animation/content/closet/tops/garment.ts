@@ -13,7 +13,7 @@ import { BARE_FOREARM_PATH, BARE_UPPER_ARM_PATH, createLimbPath } from '../body/
 import { createDrapeGradient } from '../bottoms/drapedSkirts';
 import { createTorsoMaterial, type Material } from '../palette';
 import type { SleeveArt } from '../partFormats';
-import { CLOTHING_RAMPS, INK, WHITE, type Ramp } from '../ramps';
+import { CLOTHING_RAMPS, GOLD_RAMP, INK, WHITE, type Ramp } from '../ramps';
 
 export const WHITE_CLOTH = createTorsoMaterial(CLOTHING_RAMPS.white);
 export const SILVER = '#D5D9E6';
@@ -117,11 +117,18 @@ export function drawShortSleeves(
   });
 }
 
+function isPale(cloth: Ramp): boolean {
+  return colord(cloth.base).brightness() > MAX_BRIGHTNESS_UNDER_WHITE;
+}
+
+/** Returns a gold that is visible on `cloth`. */
+export function getEmbroideryColor(cloth: Ramp): string {
+  return isPale(cloth) ? GOLD_RAMP.shade : GOLD_RAMP.light;
+}
+
 /** Returns a color for prints and trim that is visible on `cloth`. */
 export function getContrastColor(cloth: Ramp): string {
-  return colord(cloth.base).brightness() > MAX_BRIGHTNESS_UNDER_WHITE
-    ? CLOTHING_RAMPS.denim.shade
-    : WHITE;
+  return isPale(cloth) ? CLOTHING_RAMPS.denim.shade : WHITE;
 }
 
 export function drawButtons(rowYs: number[], color: string, x = 2): Primitive {

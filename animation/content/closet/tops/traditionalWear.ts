@@ -26,6 +26,7 @@ import {
   drawShortSleeves,
   FITTED_PATH,
   getContrastColor,
+  getEmbroideryColor,
   NECKLINES,
   TUNIC_PATH,
 } from './garment';
@@ -58,7 +59,7 @@ export const TRADITIONAL_WEAR: PartsById<TopArt> = {
         2.8,
         0.8,
       ),
-      border: strokePath('M16 -84Q-4 -42 -35 -19', GOLD_RAMP.light, 6),
+      border: strokePath('M16 -84Q-4 -42 -35 -19', getEmbroideryColor(top), 6),
       borderMotifs: fillPath(drawEmbroidery('M15 -82Q-4 -42 -33 -21'), top.shade),
     },
     ...drawShortSleeves(GOLD_CLOTH, skin, top.base),
@@ -72,12 +73,12 @@ export const TRADITIONAL_WEAR: PartsById<TopArt> = {
       frontPanel: fillPath('M-12 -85H16Q10 -50 2 -30Q-6 -50 -12 -85Z', top.shade),
       embroidery: fillPath(
         drawEmbroidery('M-15 -78Q-9 -48 2 -25M19 -78Q13 -48 2 -25M2 -17Q2 -9 2 -1'),
-        GOLD_RAMP.light,
+        getEmbroideryColor(top),
       ),
     },
-    ...drawBellSleeves(top, GOLD_RAMP.light),
+    ...drawBellSleeves(top, getEmbroideryColor(top)),
     legwear: drawAnkleSkirt(top, orientPath => ({
-      embroidery: fillPath(orientPath(drawEmbroidery(ROBE_HEM_CURVE)), GOLD_RAMP.light),
+      embroidery: fillPath(orientPath(drawEmbroidery(ROBE_HEM_CURVE)), getEmbroideryColor(top)),
     })),
   }),
   top_thobe: ({ top }) => ({
@@ -123,7 +124,7 @@ export const TRADITIONAL_WEAR: PartsById<TopArt> = {
         GOLD_RAMP.base,
         2.2,
       ),
-      branch: strokeTapered('M-6 0Q18 -16 20 -50', GOLD_RAMP.light, 2),
+      branch: strokeTapered('M-6 0Q18 -16 20 -50', getEmbroideryColor(top), 2),
       blossoms: fillPath(
         repeatPath(transformPath(FLOWER_PATH, { scale: 0.6 }), [
           { x: 20, y: -50 },
@@ -131,7 +132,7 @@ export const TRADITIONAL_WEAR: PartsById<TopArt> = {
           { x: 19, y: -20, scale: 1.2 },
           { x: 0, y: -12, scale: 0.8 },
         ]),
-        GOLD_RAMP.light,
+        getEmbroideryColor(top),
       ),
     },
     ...drawShortSleeves(top, skin, GOLD_RAMP.base),
