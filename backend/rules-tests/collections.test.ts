@@ -30,6 +30,7 @@ const SHARED_BY_MEMBERS = {
 const COLLECTIONS = [
   { path: 'users', id: 'owner', readers: OWNER, listers: NOBODY },
   { path: 'users/owner/notifications', readers: OWNER },
+  { path: 'users/owner/removedFriendships', readers: OWNER },
   { path: 'catalog', readers: ['owner', 'partner', 'stranger'] },
   { path: 'ownership', id: 'owner_gift_kitten', ...OWNED_BY_USER },
   { path: 'coinLedger', ...OWNED_BY_USER },

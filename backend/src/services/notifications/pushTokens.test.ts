@@ -1,5 +1,6 @@
+import { getPushDevices } from '@poppet/core';
 import { createUser, updateUser } from '../../testing/fixtures';
-import { getDocuments } from '../../testing/storedData';
+import { getDocument, getDocuments } from '../../testing/storedData';
 import { context } from '../../testing/testContext';
 import { claimDailyReward } from '../coins/claimDailyReward';
 import { registerPushToken, unregisterPushToken } from './pushTokens';
@@ -10,6 +11,10 @@ function registerToken(userId, token, platform = 'ios') {
 
 async function getPushTokens() {
   return (await getDocuments('users')).map(user => user.pushToken);
+}
+
+async function getDeviceTokens(userId) {
+  return getPushDevices(await getDocument(`users/${userId}`)).map(({ token }) => token);
 }
 
 // The tokens of these users have no owner document.
@@ -63,12 +68,19 @@ describe('registerPushToken', () => {
     expect(await getDocuments('users')).toMatchObject([{ pushPlatform: 'android' }, {}]);
   });
 
-  it('deletes the owner document of the replaced token', async () => {
-    await registerToken('ann', 'first-token');
+  it("takes a token that is another account's second phone", async () => {
+    await registerToken('ann', 'new-token');
 
-    await registerToken('ann', 'second-token');
+    await registerToken('bob', 'ann-token');
 
-    expect(await getDocuments('pushTokenOwners')).toEqual([{ userId: 'ann' }]);
+    expect(await getDeviceTokens('ann')).toEqual(['new-token']);
+  });
+
+  it('keeps the 10 newest phones, and their owner documents', async () => {
+    for (let index = 1; index <= 11; index += 1) await registerToken('ann', `token-${index}`);
+
+    expect((await getDeviceTokens('ann')).at(-1)).toBe('token-2');
+    expect(await getDocuments('pushTokenOwners')).toHaveLength(10);
   });
 });
 
@@ -77,6 +89,17 @@ describe('unregisterPushToken', () => {
     await unregisterPushToken(context, 'ann', { token: 'ann-token' });
 
     expect(await getPushTokens()).toEqual([null, 'bob-token']);
+  });
+
+  it.each([
+    ['ann-token', 'new-token'],
+    ['new-token', 'ann-token'],
+  ])('removes %s and keeps the phone %s', async (token, remainingToken) => {
+    await registerToken('ann', 'new-token');
+
+    await unregisterPushToken(context, 'ann', { token });
+
+    expect(await getDeviceTokens('ann')).toEqual([remainingToken]);
   });
 
   it('ignores any other token', async () => {

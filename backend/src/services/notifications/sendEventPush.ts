@@ -86,11 +86,16 @@ export async function sendEventPush(
   const event = await findCurrentEvent(context.database, change);
   if (!event || event.deletedAt) return;
 
-  await sendPush(context, recipient, {
-    kind: 'show',
-    target: { screen: 'chat', conversationId },
-    ...describeEvent(recipient, event, change.conversation),
-  });
+  await sendPush(
+    context,
+    recipient,
+    {
+      kind: 'show',
+      target: { screen: 'chat', conversationId },
+      ...describeEvent(recipient, event, change.conversation),
+    },
+    change.conversation.unread[recipient.id],
+  );
 }
 
 /** Updates the recipient's notification, without a sound, after an edit or an unsend of `event`. */

@@ -1,26 +1,15 @@
 import { getPushDevices, type PushContent, type PushDevice } from '@poppet/core';
-import { AggregateField } from 'firebase-admin/firestore';
-import type { Database } from '../../database/database';
 import type { ServiceContext } from '../context';
 import type { User } from '../users/users';
+import { getBadgeCount } from './badgeCount';
 import { unregisterPushToken } from './pushTokens';
-
-async function countUnreadEvents(database: Database, user: User): Promise<number> {
-  const fieldPath = `unread.${user.id}`;
-  const aggregate = await database.conversations
-    .where(fieldPath, '>', 0)
-    .aggregate({ unreadCount: AggregateField.sum(fieldPath) })
-    .get();
-  const marks = Object.values(user.privateReadMarks ?? {});
-  const readCount = marks.reduce((total, mark) => total + mark.readCount, 0);
-  return Math.max(0, aggregate.data().unreadCount - readCount);
-}
 
 /** Sends to every phone of `recipient`. Never rejects: the announced change is already stored. */
 export async function sendPush(
   context: ServiceContext,
   recipient: User,
   content: PushContent,
+  announcedUnreadCount = 0,
 ): Promise<void> {
   const recipientId = recipient.id;
   let unreadCount: Promise<number> | undefined;
@@ -28,7 +17,7 @@ export async function sendPush(
   async function sendToDevice(device: PushDevice) {
     const badgeCount =
       device.platform === 'ios'
-        ? await (unreadCount ??= countUnreadEvents(context.database, recipient))
+        ? await (unreadCount ??= getBadgeCount(context.database, recipient, announcedUnreadCount))
         : null;
     const push = { ...content, recipientId, badgeCount };
     if ((await context.pushSender.sendPush(device, push)) === 'sent') return;

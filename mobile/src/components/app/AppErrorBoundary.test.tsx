@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { renderAsync, screen } from '@testing-library/react-native';
 import { Linking, Text } from 'react-native';
 import { createFakeBackend } from '../../state/testing/fakeBackend';
@@ -6,6 +7,7 @@ import { pressButton } from '../../testing/controls';
 import { AppProviders } from './AppProviders';
 
 const getText = jest.fn();
+let services;
 
 function Content() {
   return <Text>{getText()}</Text>;
@@ -17,8 +19,9 @@ beforeEach(async () => {
   getText.mockImplementation(() => {
     throw new Error('render failed');
   });
+  services = createFakeServices(createFakeBackend());
   await renderAsync(
-    <AppProviders services={createFakeServices(createFakeBackend())}>
+    <AppProviders services={services}>
       <Content />
     </AppProviders>,
   );
@@ -42,4 +45,21 @@ it('opens an e-mail to support', async () => {
   await pressButton('Contact support');
 
   expect(Linking.openURL).toHaveBeenCalledWith('mailto:support@example.com');
+});
+
+it('reports the error', () => {
+  expect(services.errorReporter.reportError).toHaveBeenCalledWith(
+    'render',
+    new Error('render failed'),
+  );
+});
+
+it('signs out and deletes the stored data after a confirmation', async () => {
+  await AsyncStorage.setItem('poppet/ann/user', '{}');
+  await pressButton('Sign out');
+
+  await pressButton('Sign out');
+
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  expect(services.firebaseClient.auth.signOut).toHaveBeenCalledTimes(1);
 });

@@ -1,5 +1,6 @@
 import { AppError } from '@poppet/core';
 import { act, screen } from '@testing-library/react-native';
+import { draftChanged } from '../../state/composer/draftsSlice';
 import { sendItem } from '../../state/composer/sendThunks';
 import { buildBlock, buildConversation } from '../../state/testing/documents';
 import { mockEndpoints } from '../../state/testing/fakeBackend';
@@ -117,6 +118,26 @@ describe('the account', () => {
     expect(auth.changePassword).toHaveBeenCalledWith('battery staple');
   });
 
+  it('refuses the current password as the new one', async () => {
+    const { auth } = await renderRoute('EditPassword');
+    await enterText('Current password', 'correct horse');
+    await enterText('New password', 'correct horse');
+
+    await pressButton('Change password');
+
+    expect(screen.getByText('Choose a different password')).toBeOnTheScreen();
+    expect(auth.changePassword).not.toHaveBeenCalled();
+  });
+
+  it('sends the reset link to an address that has just changed', async () => {
+    const { auth } = await renderRoute('EditPassword');
+    auth.refreshUser.mockResolvedValue({ userId: 'ann', email: 'new@example.com' });
+
+    await pressButton('Forgot your password?');
+
+    expect(auth.sendPasswordReset).toHaveBeenCalledWith('new@example.com');
+  });
+
   it('is not deleted with a wrong password', async () => {
     const { auth, endpoints } = await renderRoute('DeleteAccount');
     auth.reauthenticate.mockRejectedValue(new AppError('invalid_credentials', 'wrong password'));
@@ -162,6 +183,15 @@ describe('Sign out', () => {
 
     expect(screen.getByText("1 message hasn't been sent")).toBeOnTheScreen();
     expect(auth.signOut).not.toHaveBeenCalled();
+  });
+
+  it('asks for confirmation if there is a draft', async () => {
+    const { dispatch } = await renderSettings();
+    await act(() => dispatch(draftChanged({ conversationId: 'ann_theo', text: 'half a thought' })));
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText("1 draft hasn't been sent")).toBeOnTheScreen();
   });
 
   it('closes the confirmation when the last event is sent', async () => {

@@ -46,9 +46,41 @@ it("does not show a stranger's text", () => {
   expect(getBanners()).toMatchObject([{ body: 'sent you a message' }]);
 });
 
+it('leaves the text out if previews are turned off', async () => {
+  await session.dispatch(setNotificationSetting('previews', false));
+
+  receiveEvent({ body: 'secret' });
+
+  expect(getBanners()).toMatchObject([{ body: 'sent you a message' }]);
+});
+
+it('shows a banner after a timed mute has ended', () => {
+  session.backend.updateUser({ mutedUntil: { ann_theo: 60 } });
+
+  receiveEvent();
+
+  expect(getBanners()).toHaveLength(1);
+});
+
+it.each([
+  [{ body: 'fixed' }, 'fixed'],
+  [{ body: null, deletedAt: 200 }, 'unsent a message'],
+])('replaces the notification of an event that changes to %j', (changes, body) => {
+  receiveEvent();
+
+  receiveEvent(changes);
+
+  const { replaceNotification } = session.services.notificationPresenter;
+  expect(replaceNotification.mock.calls).toMatchObject([[{ body }]]);
+});
+
 it.each([
   ['the chat is open', () => session.dispatch(chatOpened(CONVERSATION_ID))],
   ['the chat is muted', () => session.dispatch(setChatMuted(CONVERSATION_ID, true))],
+  [
+    'the chat is muted for an hour',
+    () => session.backend.updateUser({ mutedUntil: { ann_theo: 3_600_000 } }),
+  ],
   ['messages are turned off', () => session.dispatch(setNotificationSetting('messages', false))],
   ['the sender is blocked', () => session.backend.update({ blocks: [buildBlock()] })],
   ['the app is in the background', () => session.environment.setForeground(false)],
