@@ -1,11 +1,12 @@
 import { AppError } from '@poppet/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { renderAsync, screen } from '@testing-library/react-native';
+import { act, renderAsync, screen } from '@testing-library/react-native';
 import { App } from './App';
 import { createFakeBackend, mockEndpoints } from './state/testing/fakeBackend';
 import { createFakeServices } from './state/testing/fakeServices';
 import { enterText, pressButton } from './testing/controls';
 import { advanceTime, installFakeTimers } from './testing/fakeTimers';
+import { ERROR_TEXT } from './text/errorText';
 
 mockEndpoints({ createProfile: null });
 
@@ -68,6 +69,18 @@ describe('sign-up', () => {
     expect(backend.firebaseClient.auth.signUp).not.toHaveBeenCalled();
   });
 
+  it('creates the profile although the verification e-mail fails', async () => {
+    const { firebaseClient, endpoints } = await openForm('Create account');
+    firebaseClient.auth.sendVerificationEmail.mockRejectedValue(
+      new AppError('too_many_attempts', 'limit'),
+    );
+
+    await submitSignUp();
+
+    expect(firebaseClient.auth.sendVerificationEmail).toHaveBeenCalledTimes(1);
+    expect(endpoints.createProfile).toHaveBeenCalledTimes(1);
+  });
+
   it('reports an unknown inviter', async () => {
     await openForm('Create account');
     await enterText('Who invited you? (optional)', 'Nobody');
@@ -88,7 +101,49 @@ describe('sign-up', () => {
   });
 });
 
+describe('Welcome after a session', () => {
+  async function endSession(status) {
+    const backend = createFakeBackend({ user: null });
+    backend.endpoints.getAccountStatus.mockResolvedValue({ status });
+    await renderAsync(<App services={createFakeServices(backend)} />);
+    await act(async () => backend.setAuthUser(null));
+  }
+
+  it.each([
+    ['active', /Your password or e-mail changed/],
+    ['deleted', 'This account was deleted'],
+  ])('says why Auth ended the session of an account that is %s', async (status, text) => {
+    await endSession(status);
+
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+
+  it('gives no reason after a sign-out', async () => {
+    await renderAsync(<App services={createFakeServices(createFakeBackend({ user: null }))} />);
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText('Create account')).toBeOnTheScreen();
+    expect(screen.queryByText('You were signed out')).toBeNull();
+  });
+});
+
 describe('sign-in', () => {
+  it('forgets the wrong password and its error after a reset', async () => {
+    const { firebaseClient } = await openForm('Sign in');
+    firebaseClient.auth.signIn.mockRejectedValue(
+      new AppError('invalid_credentials', 'wrong password'),
+    );
+    await submitCredentials('Sign in');
+
+    await pressButton('Forgot your password?');
+    await pressButton('Send link');
+    await pressButton('Back to sign in');
+
+    expect(screen.getByLabelText('Password')).toHaveDisplayValue('');
+    expect(screen.queryByText(ERROR_TEXT.invalid_credentials)).toBeNull();
+  });
+
   it('asks to try again after a timeout', async () => {
     const { firebaseClient } = await openForm('Sign in');
     firebaseClient.auth.signIn.mockRejectedValue(new AppError('timeout', 'no response'));

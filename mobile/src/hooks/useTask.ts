@@ -1,4 +1,6 @@
+import { getErrorCode } from '@poppet/core';
 import { useRef, useState } from 'react';
+import { useServices } from './useServices';
 import { useToast } from './useToast';
 
 interface Task<Arguments extends unknown[]> {
@@ -14,17 +16,24 @@ export function useTask<Arguments extends unknown[]>(
   operation: (...args: Arguments) => Promise<unknown>,
   onError?: (error: unknown) => void,
 ): Task<Arguments> {
+  const { errorReporter } = useServices();
   const { showError } = useToast();
   const [isRunning, setIsRunning] = useState(false);
   // A second tap can arrive before React renders `isRunning`.
   const isLocked = useRef(false);
+
+  function handleError(error: unknown) {
+    // The text for this code tells the user nothing that they could pass on.
+    if (getErrorCode(error) === 'unknown') errorReporter.reportError('runTask', error);
+    (onError ?? showError)(error);
+  }
 
   function run(...args: Arguments) {
     if (isLocked.current) return;
     isLocked.current = true;
     setIsRunning(true);
     operation(...args)
-      .catch(onError ?? showError)
+      .catch(handleError)
       .finally(() => {
         isLocked.current = false;
         setIsRunning(false);

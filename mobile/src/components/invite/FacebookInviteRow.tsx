@@ -1,7 +1,6 @@
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useTask } from '../../hooks/useTask';
 import { useSendInviteMutation } from '../../state/friends/friendRequests';
-import { ignoreFailure } from '../../state/sync/failures';
 import { MenuGroup } from '../common/rows/MenuGroup';
 import { Row } from '../common/rows/Row';
 import { useShareInviteLink } from './useShareInviteLink';
@@ -12,7 +11,9 @@ export function FacebookInviteRow() {
   const shareTask = useTask(async () => {
     await shareInviteLink();
     // The reward depends on the name that the invitee enters, and not on this record.
-    sendInvite({ channel: 'facebook', target: '' }).unwrap().catch(ignoreFailure);
+    sendInvite({ channel: 'facebook', target: '' })
+      .unwrap()
+      .catch((error: unknown) => errorReporter.reportError('recordFacebookInvite', error));
   });
 
   return (

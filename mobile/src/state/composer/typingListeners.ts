@@ -1,7 +1,6 @@
-import { selectCanSendRequests, selectUserId } from '../session/sessionSlice';
 import { eventQueued } from '../outbox/outboxSlice';
+import { selectCanSendRequests, selectUserId } from '../session/sessionSlice';
 import type { StartListening } from '../store';
-import { ignoreFailure } from '../sync/failures';
 import { partnerTyped, partnerTypingExpired } from '../timeline/openChatSlice';
 import { draftChanged } from './draftsSlice';
 
@@ -17,7 +16,9 @@ export function addTypingListeners(startListening: StartListening): void {
       if (text.trim() === '' || !selectCanSendRequests(state)) return;
 
       const { writes } = api.extra.firebaseClient;
-      writes.reportTyping(conversationId, selectUserId(state)).catch(ignoreFailure);
+      writes
+        .reportTyping(conversationId, selectUserId(state))
+        .catch((error: unknown) => api.extra.errorReporter.reportError('reportTyping', error));
       api.unsubscribe();
       // An event clears the partner's indicator, so the next keystroke must write again.
       await api.take(eventQueued.match, WRITE_INTERVAL_MS);

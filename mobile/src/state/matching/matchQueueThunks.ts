@@ -1,13 +1,12 @@
 import { requireConnection } from '../session/requireConnection';
 import type { AppThunk } from '../store';
-import { ignoreFailure } from '../sync/failures';
 
 let previousRequest: Promise<unknown> = Promise.resolve();
 
 /** A leave must not overtake its own join, nor delete the entry of the next search. */
 async function sendInOrder(sendRequest: () => Promise<unknown>): Promise<void> {
-  const request = previousRequest.then(sendRequest);
-  previousRequest = request.catch(ignoreFailure);
+  const request = previousRequest.then(sendRequest, sendRequest);
+  previousRequest = request;
   await request;
 }
 
@@ -20,6 +19,8 @@ export function joinMatchQueue(requestId: string): AppThunk {
 
 /** Never rejects: the server ignores an entry after MATCH_TIMEOUT_MS. */
 export function leaveMatchQueue(): AppThunk {
-  return (_dispatch, _getState, { firebaseClient }) =>
-    sendInOrder(() => firebaseClient.callEndpoint('leaveMatchQueue', {})).catch(ignoreFailure);
+  return (_dispatch, _getState, { errorReporter, firebaseClient }) =>
+    sendInOrder(() => firebaseClient.callEndpoint('leaveMatchQueue', {})).catch((error: unknown) =>
+      errorReporter.reportError('leaveMatchQueue', error),
+    );
 }
