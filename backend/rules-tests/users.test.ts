@@ -19,6 +19,7 @@ beforeEach(() =>
 describe('user updates', () => {
   it.each([
     { 'notificationSettings.matches': false },
+    { 'notificationSettings.previews': false },
     { 'privacySettings.sharesSeenAndTyping': false },
     { 'privacySettings.sharesLastActive': false },
     { mutedConversationIds: ['owner_partner', 'owner_stranger'] },
@@ -44,6 +45,9 @@ describe('user updates', () => {
     { coins: 1000, 'notificationSettings.matches': false },
     { 'notificationSettings.matches': 'no' },
     { 'notificationSettings.extra': true },
+    { 'notificationSettings.previews': 'no' },
+    { otherPushDevices: [] },
+    { sessionsRevokedAt: null },
     { notificationSettings: { messages: true } },
     { mutedConversationIds: 'owner_partner' },
     { mutedConversationIds: [42] },

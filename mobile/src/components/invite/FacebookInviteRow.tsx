@@ -1,4 +1,5 @@
 import Share2 from 'lucide-react-native/icons/share-2';
+import { useServices } from '../../hooks/useServices';
 import { useTask } from '../../hooks/useTask';
 import { useSendInviteMutation } from '../../state/friends/friendRequests';
 import { MenuGroup } from '../common/rows/MenuGroup';
@@ -6,6 +7,7 @@ import { Row } from '../common/rows/Row';
 import { useShareInviteLink } from './useShareInviteLink';
 
 export function FacebookInviteRow() {
+  const { errorReporter } = useServices();
   const [sendInvite] = useSendInviteMutation();
   const shareInviteLink = useShareInviteLink();
   const shareTask = useTask(async () => {
