@@ -38,10 +38,7 @@ const ART_BY_SLOT = {
 };
 
 describe('Closet art', () => {
-  it.each(AVATAR_SLOTS.filter(slot => slot in ART_BY_SLOT))(
-    'has exactly the ids of the catalog in slot %s',
-    slot => {
-      expect(Object.keys(ART_BY_SLOT[slot]).sort()).toEqual(listItemIds(slot).sort());
-    },
-  );
+  it.each(AVATAR_SLOTS)('has exactly the ids of the catalog in slot %s', slot => {
+    expect(Object.keys(ART_BY_SLOT[slot]).sort()).toEqual(listItemIds(slot).sort());
+  });
 });

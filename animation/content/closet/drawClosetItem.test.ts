@@ -25,6 +25,18 @@ describe('drawClosetItem', () => {
     expect(y + height).toBeGreaterThan(340);
   });
 
+  it('shows earwear without the hair that would hide it', () => {
+    const drawStuds = hair => drawClosetItem(createAvatar({ hair }), 'earwear', 'earwear_studs');
+
+    expect(drawStuds('hair_bob')).toEqual(drawStuds('hair_buzz'));
+  });
+
+  it('shows a bottom without the dress that would hide it', () => {
+    const drawing = drawClosetItem(createAvatar({ top: 'top_sari' }), 'bottom', 'bottom_kilt');
+
+    expect(drawing).toEqual(drawClosetItem(createAvatar(), 'bottom', 'bottom_kilt'));
+  });
+
   it('omits the legs from a crop of the head', () => {
     const { y, height } = measureShapes(drawClosetItem(createAvatar(), 'hair', 'hair_bob').shapes);
 

@@ -14,10 +14,13 @@ interface Crop {
   bones?: BoneName[];
   /** A slot whose item would obscure the one to show at the size of a tile. */
   hiddenSlot?: OptionalSlot;
+  /** Set where long hair or bangs would hide the item. */
+  hasShortHair?: boolean;
   /** Set for a close-up, which cuts through the head on every side. */
   isRound?: boolean;
 }
 
+const SHORT_HAIR_ID = 'hair_buzz';
 const HEAD_BOUNDS: Bounds = { x: 29, y: 2, width: 182, height: 182 };
 const LOWER_FACE_BOUNDS: Bounds = { x: 78, y: 69, width: 84, height: 84 };
 const FACE_CROP: Crop = {
@@ -38,16 +41,25 @@ const LEG_BONES: BoneName[] = ['hips', 'leadThigh', 'leadShin', 'rearThigh', 're
 
 export const CROPS_BY_SLOT: Record<AvatarSlot, Crop> = {
   skin: { bounds: HEAD_BOUNDS },
-  faceShape: { bounds: HEAD_BOUNDS, hiddenSlot: 'facialHair' },
+  faceShape: {
+    bounds: { x: 37, y: 12, width: 166, height: 166 },
+    hiddenSlot: 'facialHair',
+    hasShortHair: true,
+  },
   bodyShape: {
     bounds: { x: 0, y: 120, width: 240, height: 240 },
     bones: [...TORSO_BONES, ...LEG_BONES],
   },
   eyes: FACE_CROP,
-  eyebrows: FACE_CROP,
-  faceDetails: FACE_CROP,
+  eyebrows: { ...FACE_CROP, hasShortHair: true },
+  faceDetails: { ...FACE_CROP, hasShortHair: true },
   makeup: FACE_CROP,
-  earwear: { bounds: HEAD_BOUNDS },
+  earwear: {
+    bounds: { x: 128, y: 68, width: 88, height: 88 },
+    hiddenSlot: 'glasses',
+    hasShortHair: true,
+    isRound: true,
+  },
   shoes: { bounds: { x: 70, y: 280, width: 110, height: 80 }, bones: LEG_BONES },
   nose: { bounds: LOWER_FACE_BOUNDS, hiddenSlot: 'glasses', isRound: true },
   mouth: {
@@ -81,8 +93,16 @@ export function drawClosetItem(
   slot: AvatarSlot,
   itemId: string | null,
 ): StillDrawing {
-  const { bounds, bones = UPPER_BODY_BONES, hiddenSlot } = getCrop(avatar, slot, itemId);
-  const dressedAvatar = uncoverSlot(avatar, slot);
+  const {
+    bounds,
+    bones = UPPER_BODY_BONES,
+    hiddenSlot,
+    hasShortHair,
+  } = getCrop(avatar, slot, itemId);
+  const dressedAvatar = uncoverSlot(
+    hasShortHair ? wearItem(avatar, 'hair', SHORT_HAIR_ID) : avatar,
+    slot,
+  );
   const uncoveredAvatar = hiddenSlot ? wearItem(dressedAvatar, hiddenSlot, null) : dressedAvatar;
   const figure = createFigure(wearItem(uncoveredAvatar, slot, itemId));
   return { shapes: poseLayers(figure, FRONT_POSE, bones), bounds };

@@ -49,7 +49,14 @@ export const STARTER_AVATARS: StarterAvatar[] = [
         shoes: 'shoes_sneakers',
         glasses: 'glasses_round',
       },
-      colors: { hair: 'jet', eyes: 'espresso', top: 'mint', shoes: 'mint', bottom: 'black', glasses: 'black' },
+      colors: {
+        hair: 'jet',
+        eyes: 'espresso',
+        top: 'mint',
+        shoes: 'mint',
+        bottom: 'black',
+        glasses: 'black',
+      },
     }),
   },
   {

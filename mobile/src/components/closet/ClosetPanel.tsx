@@ -4,6 +4,7 @@ import { ClosetGrid } from './ClosetGrid';
 import { PANEL_LABELS, type PanelId } from './closetTabs';
 import { ColorRow } from './ColorRow';
 import type { EditorAction } from './editorState';
+import { PanelHint } from './PanelHint';
 import { SavedOutfits } from './SavedOutfits';
 import { listColorSwatches, SKIN_SWATCHES } from './swatches';
 import { SwatchGrid } from './SwatchGrid';
@@ -56,6 +57,8 @@ export function ClosetPanel({ avatar, panelId, onEdit }: ClosetPanelProps) {
         />
       );
     case 'facialHairColor':
+      if (!slots.facialHair)
+        return <PanelHint>Pick a style under Facial hair, then its color here.</PanelHint>;
       return (
         <SwatchGrid
           label={label}

@@ -1,7 +1,9 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes } from '../../theme/tokens';
+import { colors, sizes } from '../../theme/tokens';
 import { Touchable } from '../common/controls/Touchable';
+
+const RING_RADIUS = 15;
 
 interface ColorSwatchProps {
   name: string;
@@ -33,7 +35,7 @@ const styles = StyleSheet.create({
     width: sizes.touchTarget,
     height: sizes.touchTarget,
     padding: 2,
-    borderRadius: radii.full,
+    borderRadius: RING_RADIUS,
     borderWidth: 2,
     borderColor: colors.transparent,
   },
@@ -42,7 +44,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.full,
+    borderRadius: RING_RADIUS - 4,
     // Separates the darkest colors from the screen.
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: colors.raisedBackground,

@@ -28,6 +28,7 @@ import { DEFERRED_INITIAL_ROW_COUNT, TileGrid, useTileArtSize } from '../common/
 import { AppText } from '../common/typography/AppText';
 import { listUnownedItems } from './avatarEdits';
 import type { EditorAction } from './editorState';
+import { PanelHint } from './PanelHint';
 
 const FIGURE_HEIGHT_RATIO = 1.3;
 
@@ -78,9 +79,9 @@ export function SavedOutfits({ avatar, onEdit }: SavedOutfitsProps) {
         items={outfits.map(savedOutfit => ({ id: getOutfitId(savedOutfit), savedOutfit }))}
         paddingBottom={paddingBottom}
         ListEmptyComponent={
-          <AppText color="textSecondary" align="center" style={styles.emptyText}>
+          <PanelHint>
             Add the clothes, shoes and headwear that you have on, and wear them again with one tap.
-          </AppText>
+          </PanelHint>
         }
         renderTile={({ id, savedOutfit }) => {
           const dressedAvatar = changeAvatar(avatar, savedOutfit);
@@ -108,5 +109,4 @@ const styles = StyleSheet.create({
     paddingBottom: 6,
   },
   status: { flex: 1, paddingLeft: spacing.xs },
-  emptyText: { padding: spacing.xxl },
 });
