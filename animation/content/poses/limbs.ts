@@ -46,8 +46,8 @@ export const ARMS = {
     rearArm: { reach: targetSelf('rearHip', { y: -10 }), handShape: 'fist' },
   },
   crossed: {
-    leadArm: { shoulderDegrees: -16, elbowDegrees: 112, handShape: 'fist', layer: 'front' },
-    rearArm: { shoulderDegrees: 10, elbowDegrees: -112, handShape: 'fist', layer: 'front' },
+    leadArm: { shoulderDegrees: -20, elbowDegrees: 116, handShape: 'fist', layer: 'front' },
+    rearArm: { shoulderDegrees: 4, elbowDegrees: -102, handShape: 'flat', layer: 'front' },
   },
   clasped: {
     leadArm: { reach: targetSelf('chest', { x: 10 }), handShape: 'fist' },
@@ -126,8 +126,8 @@ export const LEGS = {
     rearLeg: { hipDegrees: -10, kneeDegrees: 112 },
   },
   sitting: {
-    leadLeg: { hipDegrees: -122, kneeDegrees: 70 },
-    rearLeg: { hipDegrees: -100, kneeDegrees: 24 },
+    leadLeg: { hipDegrees: -128, kneeDegrees: 88 },
+    rearLeg: { hipDegrees: -96, kneeDegrees: 12 },
   },
   seated: {
     leadLeg: { hipDegrees: -82, kneeDegrees: 78 },

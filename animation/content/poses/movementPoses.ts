@@ -70,11 +70,12 @@ export const MOVEMENT_POSES = {
     leadLeg: { hipDegrees: -18, kneeDegrees: 8 },
     rearLeg: { hipDegrees: 26, kneeDegrees: -36 },
   },
-  kneel: { torsoDegrees: 2, headDegrees: -8, ...LEGS.oneKnee },
+  kneel: { torsoDegrees: 2, headDegrees: -8, leadArm: { shoulderDegrees: -26, elbowDegrees: -22 }, ...LEGS.oneKnee },
   sit: {
-    torsoDegrees: -4,
-    leadArm: { shoulderDegrees: -30, elbowDegrees: -20 },
-    rearArm: { shoulderDegrees: 34, elbowDegrees: -6 },
+    torsoDegrees: -8,
+    headDegrees: 5,
+    leadArm: { shoulderDegrees: -34, elbowDegrees: -26 },
+    rearArm: { shoulderDegrees: 38, elbowDegrees: -8, wristDegrees: 40, handShape: 'flat' },
     ...LEGS.sitting,
   },
   lieOnBack: {

@@ -1,64 +1,94 @@
 import huggingImage from '@lobehub/fluent-emoji-3d/assets/1f917.webp';
 import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
-import { targetPartner, targetWorld } from '../../../engine/clips/format/targets';
+import { targetPartner, targetSelf, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
 import { LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
 
-/** The heads tilt apart, so that both faces show while the bodies touch. */
-const EMBRACE: PoseSpec = {
-  expression: 'content',
-  torsoDegrees: 2,
-  headDegrees: -19,
-  headTurn: 0,
-  leadArm: { reach: targetPartner('back', { x: -6, y: -16 }), handShape: 'open', layer: 'behind' },
-  rearArm: { reach: targetPartner('ribs', { x: -8, y: -10 }), handShape: 'open' },
+const EMBRACE_MS = 1080;
+const ROCKING = { fromMs: 1400, toMs: 2240, count: 2 };
+
+const ARMS_OPEN: PoseSpec = {
+  expression: 'happy',
+  torsoDegrees: -4,
+  headDegrees: -5,
+  leadArm: { shoulderDegrees: -100, elbowDegrees: -22, handShape: 'open' },
+  rearArm: { shoulderDegrees: 74, elbowDegrees: 26, handShape: 'open' },
 };
-const ROCKING = { fromMs: 1350, toMs: 2150, count: 2 };
+
+/** The near arm crosses the partner's side, and the far hand comes around the partner's back. */
+const SQUEEZING: PoseSpec = {
+  expression: 'content',
+  torsoDegrees: 9,
+  headDegrees: -30,
+  leadArm: { reach: targetPartner('back', { x: -4, y: -22 }), handShape: 'flat', wristDegrees: 120, layer: 'wrap' },
+  rearArm: { reach: targetPartner('belly', { x: -14, y: -6 }), handShape: 'flat', wristDegrees: -10 },
+  ...LEGS.heelUp,
+};
+
+/** The near arm goes over the sender's, onto the shoulder. */
+const SQUEEZED: PoseSpec = {
+  expression: 'laughing',
+  torsoDegrees: -4,
+  headDegrees: -10,
+  leadArm: { reach: targetPartner('back', { x: -4, y: 12 }), handShape: 'flat', wristDegrees: 120, layer: 'wrap' },
+  rearArm: { reach: targetPartner('chest', { x: -8, y: -6 }), handShape: 'flat' },
+};
 
 export const HUG: ActionArt = {
   icon: huggingImage,
-  durationMs: 3100,
-  keyMs: 1750,
+  durationMs: 3300,
+  keyMs: 1680,
   sender: [
-    { atMs: 320, ease: 'overshoot', holdMs: 80, pose: POSES.welcome },
-    { atMs: 860, advance: 76, expression: 'laughing' },
-    { atMs: 1080, pose: EMBRACE, advance: 100, travel: 'slide', squash: 0.05, ...LEGS.heelUp },
-    ...repeatKeyframes(
-      ROCKING,
-      { torsoDegrees: 7, squash: -0.02 },
-      { torsoDegrees: -2, squash: 0.02 },
-    ),
-    { atMs: 2550, holdMs: 120, pose: POSES.pleased, advance: 52 },
+    { atMs: 300, ease: 'overshoot', holdMs: 100, pose: ARMS_OPEN, advance: -8 },
+    { atMs: 880, advance: 84, expression: 'laughing', torsoDegrees: 4 },
+    { atMs: EMBRACE_MS, pose: SQUEEZING, advance: 124, travel: 'slide', squash: 0.05 },
+    ...repeatKeyframes(ROCKING, { torsoDegrees: 13, squash: -0.02 }, { torsoDegrees: 6, squash: 0.02 }),
+    {
+      atMs: 2680,
+      holdMs: 220,
+      pose: POSES.stand,
+      expression: 'happy',
+      advance: 66,
+      headDegrees: -6,
+      leadArm: { reach: targetPartner('shoulder'), handShape: 'flat' },
+    },
   ],
   receiver: [
     { atMs: 380, moveMs: 180, expression: 'surprised', squash: -0.04, headDegrees: -5 },
-    { atMs: 860, pose: POSES.welcome, advance: 48 },
+    { atMs: 880, pose: ARMS_OPEN, advance: 60 },
+    { atMs: EMBRACE_MS + 80, pose: SQUEEZED, advance: 54, squash: 0.05 },
+    ...repeatKeyframes(ROCKING, { torsoDegrees: -8, squash: -0.02 }, { torsoDegrees: -1, squash: 0.02 }),
     {
-      atMs: 1080,
-      pose: EMBRACE,
-      advance: 54,
-      squash: 0.05,
-      rearArm: { reach: targetPartner('ribs', { x: -6, y: 20 }), handShape: 'open' },
+      atMs: 2680,
+      holdMs: 220,
+      pose: POSES.stand,
+      expression: 'happy',
+      advance: 36,
+      headDegrees: 4,
+      rearArm: { reach: targetSelf('chest'), handShape: 'flat' },
     },
-    ...repeatKeyframes(
-      ROCKING,
-      { torsoDegrees: -3, squash: -0.02 },
-      { torsoDegrees: 6, squash: 0.02 },
-    ),
-    { atMs: 2550, holdMs: 200, pose: POSES.adore, advance: 10 },
   ],
   effects: [
     {
       ...EFFECTS.risingHearts,
-      atMs: 1050,
+      atMs: EMBRACE_MS,
       durationMs: 1100,
-      at: targetWorld(22, -345),
-      count: 4,
-      spread: 190,
+      at: targetWorld(34, -290),
+      count: 5,
+      spread: 300,
+      layer: 'behind',
     },
   ],
-  haptics: [{ atMs: 1080, type: 'light' }],
+  camera: [
+    { atMs: 1400, moveMs: 700, holdMs: 850, zoom: 1.26, at: targetWorld(34, -186) },
+    { atMs: 3000, zoom: 1 },
+  ],
+  haptics: [{ atMs: EMBRACE_MS, type: 'light' }],
+  sounds: [
+    { atMs: EMBRACE_MS, name: 'squeak' },
+    { atMs: 1400, name: 'chime' },
+  ],
 };

@@ -1,60 +1,116 @@
 import pointingImage from '@lobehub/fluent-emoji-3d/assets/1f449.webp';
-import { targetPartner, targetReceiver } from '../../../engine/clips/format/targets';
+import type { ArmSpec, PoseSpec } from '../../../engine/clips/format/actorKeyframe';
+import { targetPartner, targetReceiver, targetSelf, targetWorld } from '../../../engine/clips/format/targets';
 import { EFFECTS } from '../../effects/effects';
+import { ARMS, LEGS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
 
-const FINGER_DRAWN_BACK = { shoulderDegrees: -14, elbowDegrees: -92, handShape: 'point' } as const;
-const FINGER_ON_RIBS = { reach: targetPartner('ribs'), handShape: 'point' } as const;
+const TAP_MS = 760;
+const POKE_MS = 1600;
+const RELEASE_MS = 1840;
+
+const FINGER_DRAWN_BACK: ArmSpec = { shoulderDegrees: 8, elbowDegrees: -104, handShape: 'point', layer: 'front' };
+const FINGER_ON_RIBS: ArmSpec = { reach: targetPartner('ribs', { x: -4 }), handShape: 'point' };
+
+const DAYDREAMING: PoseSpec = { expression: 'content', headTurn: -1, headDegrees: -5 };
+
+/** The hips shoot back from the finger, and the shoulders stay. */
+const FOLDED: PoseSpec = {
+  expression: 'surprised',
+  lookAt: targetSelf('ribs', { x: 40 }),
+  lift: 10,
+  rootDegrees: -10,
+  torsoDegrees: 20,
+  headDegrees: -12,
+  leadArm: { shoulderDegrees: -128, elbowDegrees: -30, handShape: 'open' },
+  rearArm: { shoulderDegrees: 72, elbowDegrees: 40, handShape: 'open' },
+  leadLeg: { hipDegrees: -26, kneeDegrees: 40 },
+  rearLeg: { hipDegrees: 2, kneeDegrees: 22 },
+};
 
 export const POKE: ActionArt = {
   icon: pointingImage,
-  durationMs: 2500,
-  keyMs: 1200,
+  durationMs: 3000,
+  keyMs: POKE_MS + 150,
   sender: [
-    { atMs: 420, advance: 50, expression: 'smug', leadArm: FINGER_DRAWN_BACK },
-    { atMs: 560, torsoDegrees: -7, headDegrees: 3 },
+    { atMs: 420, advance: 56, expression: 'smug', torsoDegrees: 6, leadArm: FINGER_DRAWN_BACK },
+    { atMs: 600, holdMs: 40, lookAt: 'viewer', headTurn: 0, torsoDegrees: -5 },
     {
-      atMs: 680,
+      atMs: TAP_MS,
       ease: 'accelerate',
-      holdMs: 80,
-      pose: POSES.lunge,
-      advance: 62,
+      holdMs: 70,
+      lookAt: targetPartner('ribs'),
+      headTurn: 1,
+      advance: 68,
+      torsoDegrees: 6,
       leadArm: FINGER_ON_RIBS,
     },
+    { atMs: 990, ease: 'decelerate', holdMs: 230, pose: POSES.whistle, lookAt: 'natural' },
     {
-      atMs: 1020,
-      expression: 'teasing',
-      torsoDegrees: -11,
-      headDegrees: 2,
+      atMs: 1480,
+      pose: POSES.leanBack,
+      expression: 'determined',
       leadArm: FINGER_DRAWN_BACK,
+      rearArm: ARMS.swungBack.rearArm,
     },
     {
-      atMs: 1130,
+      atMs: POKE_MS,
       ease: 'accelerate',
-      holdMs: 130,
+      holdMs: RELEASE_MS - POKE_MS,
       pose: POSES.lunge,
-      expression: 'laughing',
-      advance: 70,
+      expression: 'happy',
+      advance: 72,
       leadArm: FINGER_ON_RIBS,
     },
-    { atMs: 1580, pose: POSES.giggle, advance: 34 },
-    ...createBouncing({ fromMs: 1680, toMs: 2040, count: 2 }),
+    { atMs: 2180, pose: POSES.giggle, advance: 30 },
+    ...createBouncing({ fromMs: 2280, toMs: 2680, count: 2 }),
   ],
   receiver: [
-    { atMs: 350, holdMs: 330, expression: 'content', headTurn: -0.4, headDegrees: -5 },
-    { atMs: 780, ease: 'decelerate', expression: 'confused', torsoDegrees: -5, squash: 0.05 },
-    { atMs: 1000, holdMs: 130, pose: POSES.stand, faceOffsetY: 4, headDegrees: -3 },
-    { atMs: 1290, ease: 'decelerate', pose: POSES.startled, lift: 26, advance: -8 },
-    { atMs: 1480, ease: 'accelerate', pose: POSES.land, advance: -28 },
-    { atMs: 1720, ease: 'overshoot', holdMs: 400, pose: POSES.angry },
+    { atMs: 320, holdMs: TAP_MS - 320, pose: DAYDREAMING },
+    {
+      atMs: 880,
+      ease: 'decelerate',
+      expression: 'surprised',
+      lookAt: targetSelf('ribs', { x: 40 }),
+      headTurn: 1,
+      headDegrees: 8,
+      squash: 0.05,
+    },
+    { atMs: 1100, holdMs: 120, pose: POSES.think, lookAt: 'partner' },
+    { atMs: 1440, holdMs: POKE_MS - 1440, pose: DAYDREAMING, lookAt: 'natural' },
+    { atMs: POKE_MS + 110, ease: 'decelerate', holdMs: 80, pose: FOLDED, advance: -8 },
+    { atMs: 1960, ease: 'decelerate', pose: POSES.startled, lookAt: 'natural', lift: 34, advance: -26 },
+    { atMs: 2120, ease: 'accelerate', pose: POSES.land, advance: -36 },
+    {
+      atMs: 2340,
+      ease: 'overshoot',
+      holdMs: 360,
+      pose: POSES.angry,
+      torsoDegrees: 6,
+      leadArm: { shoulderDegrees: -56, elbowDegrees: -84, handShape: 'point', layer: 'front' },
+      ...LEGS.apart,
+    },
   ],
   effects: [
-    { ...EFFECTS.exclamation, atMs: 1130, at: targetReceiver('headTop', { x: -84, y: -30 }) },
+    { ...EFFECTS.question, atMs: 900, lifetimeMs: 500, at: targetReceiver('temple', { x: 30, y: -50 }) },
+    { ...EFFECTS.impact, atMs: POKE_MS, size: 62, layer: 'behind', at: targetReceiver('ribs', { x: 10 }) },
+    { ...EFFECTS.exclamation, atMs: POKE_MS, at: targetReceiver('headTop', { x: -84, y: -6 }) },
   ],
+  camera: [
+    { atMs: 1480, moveMs: 900, zoom: 1.12, at: targetWorld(36, -190) },
+    { atMs: POKE_MS + 60, moveMs: 140, ease: 'decelerate', holdMs: 260, zoom: 1.3 },
+    { atMs: 2400, zoom: 1 },
+  ],
+  shakes: [{ atMs: POKE_MS, strength: 3 }],
   haptics: [
-    { atMs: 680, type: 'selection' },
-    { atMs: 1130, type: 'light' },
+    { atMs: TAP_MS, type: 'selection' },
+    { atMs: POKE_MS, type: 'light' },
+  ],
+  sounds: [
+    { atMs: TAP_MS, name: 'pop' },
+    { atMs: POKE_MS, name: 'squeak' },
+    { atMs: RELEASE_MS, name: 'boing' },
   ],
 };

@@ -1,3 +1,4 @@
+import { colord } from 'colord';
 import type { ArmName, HandShape } from '../../../engine/rig/pose';
 import { HAND_SCALE } from '../../../engine/rig/proportions';
 import { fillPath, strokePath, type NamedShapes } from '../../../engine/shapes/namedShapes';
@@ -10,6 +11,7 @@ interface HandPaths {
   creases: string;
 }
 
+const EDGE_DARKENING = 0.08;
 const WRIST = transformPath(createLimbPath(7, 8, 6), { y: -10 });
 const PALM = WRIST + createEllipsePath(0, 0, 11, 11.5);
 const FINGER = createLimbPath(3.6, 3.3, 13);
@@ -122,7 +124,7 @@ export function drawHand(skin: Material, handShape: HandShape, arm: ArmName): Na
   const outline = transformPath(HANDS[handShape].outline, transform);
   return {
     // Separates the hand from a face behind it.
-    edge: strokePath(outline, skin.crease, 2.4),
+    edge: strokePath(outline, colord(skin.crease).darken(EDGE_DARKENING).toHex(), 2.4),
     hand: fillPath(outline, skin.limb),
     creases: strokePath(transformPath(HANDS[handShape].creases, transform), skin.crease, 1.2),
   };

@@ -1,3 +1,6 @@
+import type { NamedShapes } from '../../../engine/shapes/namedShapes';
+import type { Gradient } from '../../../engine/shapes/shape';
+import { INK } from '../ramps';
 import { PART_LENGTHS } from '../../../engine/rig/proportions';
 
 /** Returns a limb whose round ends are centered on its joints, so that no angle opens a gap. */
@@ -10,3 +13,23 @@ export const BARE_UPPER_ARM_PATH = createLimbPath(10.5, 9.5, PART_LENGTHS.upperA
 export const BARE_FOREARM_PATH = createLimbPath(9.5, 8, 32);
 export const BARE_THIGH_PATH = createLimbPath(14, 11.5, PART_LENGTHS.thigh);
 export const BARE_SHIN_PATH = createLimbPath(11.5, 9.5, 34);
+
+/** Fades toward the joint, so that the joint shows no seam. */
+const CONTOUR_PAINT: Gradient = {
+  type: 'linear',
+  x1: 0,
+  y1: 0,
+  x2: 0,
+  y2: 1,
+  stops: [
+    { offset: 0.2, color: INK, opacity: 0 },
+    { offset: 0.55, color: INK, opacity: 0.22 },
+  ],
+};
+
+/** Outlines the first shape of `limb`, which sets an arm apart from a torso of the same cloth. */
+export function drawContour(limb: NamedShapes): NamedShapes {
+  const [shape] = Object.values(limb);
+  if (shape?.type !== 'path') return {};
+  return { contour: { type: 'path', d: shape.d, stroke: CONTOUR_PAINT, strokeWidth: 2.6 } };
+}
