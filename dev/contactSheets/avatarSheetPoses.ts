@@ -1,3 +1,4 @@
+import { LEGS } from '@poppet/animation/content/poses/limbs';
 import { IDLE_POSE, type Pose } from '@poppet/animation/engine/rig/pose';
 
 const WAVE_POSE: Pose = {
@@ -56,16 +57,15 @@ const CROUCH_POSE: Pose = {
 const SITTING_POSE: Pose = {
   ...IDLE_POSE,
   rootOffsetX: -30,
-  rootOffsetY: 92,
-  leadLeg: { hipDegrees: -122, kneeDegrees: 70 },
-  rearLeg: { hipDegrees: -100, kneeDegrees: 24 },
+  rootOffsetY: 86,
+  rearArm: { shoulderDegrees: 42, elbowDegrees: -8, handShape: 'flat' },
+  ...LEGS.sitting,
 };
 
 const KNEELING_POSE: Pose = {
   ...IDLE_POSE,
   rootOffsetY: 47,
-  leadLeg: { hipDegrees: -84, kneeDegrees: 84 },
-  rearLeg: { hipDegrees: 4, kneeDegrees: 98 },
+  ...LEGS.oneKnee,
 };
 
 export const SHEET_POSES = {

@@ -16,7 +16,7 @@ const createGiftUse = name => ({ type: 'gift_use', itemId: `gift_${name}` });
 const SAMPLES = {
   unfriendly: {
     place: { placeId: 'place_beach', night: false },
-    listEvents: () => ['poke', 'mallet', 'fish_slap', 'pie', 'tomato'].map(createAction),
+    listEvents: () => ['poke', 'punch', 'mallet', 'fish_slap', 'pie', 'tomato'].map(createAction),
   },
   friendly: {
     place: { placeId: 'place_paris', night: true },

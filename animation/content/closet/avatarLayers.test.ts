@@ -65,6 +65,7 @@ describe('createFigure', () => {
 
     expect(names.slice(names.indexOf('hairFront'))).toEqual([
       'hairFront',
+      'ears',
       'leadHand',
       'leadForearm',
       'rearHand',

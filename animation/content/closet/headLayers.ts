@@ -96,7 +96,8 @@ export function createHeadLayers(art: AvatarArt, faceShape: FaceShape) {
     createTurningLayer('head', 'head', drawHead),
     { kind: 'face', name: 'face', bone: 'face', draw: drawFeatures },
     createTurningLayer('hairFront', 'head', drawFrontHair),
+    { kind: 'static', name: 'ears', bone: 'ears', shapes: placeOnHead(warpFront(hair.ears, 'front')) },
   ];
-  const hairBack = createTurningLayer('hairBack', 'hair', drawBackHair);
+  const hairBack = createTurningLayer('hairBack', art.hair.hanging ? 'hair' : 'headBack', drawBackHair);
   return { hairBack, head };
 }

@@ -29,9 +29,9 @@ export interface HairArt {
 }
 
 export type HeadwearArt = { front: NamedShapes } &
-  /** Stretches around the hair. */
+  /** Stretches around the hair. Its `ears` sway as the head moves. */
   (
-    | { kind: 'band' }
+    | { kind: 'band'; ears?: NamedShapes }
     /** Rests on top of the hair, which raises it by at most `maxLift`. */
     | { kind: 'topper'; maxLift: number }
     /** Floats above the peak of the hair, which raises it by at most `maxLift`. */

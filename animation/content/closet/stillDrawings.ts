@@ -1,6 +1,6 @@
 import { DEFAULT_AVATAR, HAIR_COLOR_FAMILIES, type Avatar, type AvatarColors } from '@poppet/core';
 import { FRONT_POSE, type Expression, type Pose } from '../../engine/rig/pose';
-import { poseLayers, UPPER_BODY_BONES } from '../../engine/rig/poseLayers';
+import { HEAD_BONES, poseLayers, UPPER_BODY_BONES } from '../../engine/rig/poseLayers';
 import { GROUND_Y, ROOT_POSITION } from '../../engine/rig/rig';
 import { SHADOW_SHAPES } from '../../engine/rig/shadowShapes';
 import { createVerticalGradient } from '../../engine/shapes/gradients';
@@ -83,7 +83,7 @@ export function drawPortrait(avatar: Avatar | null, expression: Expression): Sti
   const fill = avatar ? getBackground(avatar.colors) : GRAY;
   const pose = { ...FRONT_POSE, expression };
   const figure = createFigure(avatar);
-  const bounds = getPortraitBounds(poseLayers(figure, pose, ['hair', 'head']));
+  const bounds = getPortraitBounds(poseLayers(figure, pose, HEAD_BONES.filter(bone => bone !== 'face')));
   return {
     shapes: [{ type: 'rect', ...bounds, fill }, ...poseLayers(figure, pose, UPPER_BODY_BONES)],
     bounds,

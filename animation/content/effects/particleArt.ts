@@ -1,3 +1,4 @@
+import { createPolylinePath, createRange, getEllipsePoint } from '../../engine/shapes/paths';
 import { createGlowGradient, createVerticalGradient } from '../../engine/shapes/gradients';
 import type { Shape } from '../../engine/shapes/shape';
 
@@ -77,4 +78,13 @@ const LETTER_Z_PATH = 'M-26 -30H26L-26 30H26';
 export const SNORE_ART: Shape[] = [
   { type: 'path', d: LETTER_Z_PATH, stroke: '#6C63FF', strokeWidth: 28 },
   { type: 'path', d: LETTER_Z_PATH, stroke: '#FFFFFF', strokeWidth: 14 },
+];
+
+const FLASH_PATH = `${createPolylinePath(
+  createRange(0, 340, 18).map((degrees, index) => getEllipsePoint(degrees, index % 2 === 0 ? 47 : 27)),
+)}Z`;
+
+export const FLASH_ART: Shape[] = [
+  { type: 'path', d: FLASH_PATH, fill: '#FFD23D', stroke: '#FF9A1F', strokeWidth: 2.5 },
+  { type: 'path', d: FLASH_PATH, fill: '#FFFBE0', transform: { scale: 0.62 } },
 ];

@@ -40,6 +40,7 @@ export function getLayerDepth(bone: BoneName, pose: Pose, isInFront: boolean): n
   'worklet';
   switch (bone) {
     case 'hair':
+    case 'headBack':
       // Long hair stays behind both avatars, so that it never hides the partner's face.
       return DEPTHS.hairBack;
     case 'leadUpperArm':

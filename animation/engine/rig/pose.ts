@@ -36,6 +36,7 @@ export const HAND_SHAPES = [
   'open',
   'flat',
   'grip',
+  'curled',
   'point',
   'thumbUp',
   'peace',
@@ -104,9 +105,10 @@ export interface Pose {
   /** Selects the nearest of HEAD_TURNS, and the remainder slides the face. */
   headTurn: number;
   faceOffsetY: number;
-  /** The secondary motion of hanging hair and of a skirt. */
+  /** The secondary motion of hanging hair, a skirt and costume ears. */
   hairDegrees: number;
   skirtDegrees: number;
+  earDegrees: number;
   leadArm: ArmPose;
   rearArm: ArmPose;
   leadLeg: LegPose;
@@ -126,6 +128,7 @@ export const IDLE_POSE: Pose = {
   faceOffsetY: 0,
   hairDegrees: 0,
   skirtDegrees: 0,
+  earDegrees: 0,
   leadArm: { shoulderDegrees: -12, elbowDegrees: 2, handShape: 'relaxed' },
   rearArm: { shoulderDegrees: 16, elbowDegrees: -14, handShape: 'relaxed' },
   leadLeg: { hipDegrees: -3, kneeDegrees: 2 },

@@ -6,7 +6,7 @@ import { getLayerDepth } from './layerDepths';
 import { getHeadView, HEAD_VIEWS, type HeadView, type Pose } from './pose';
 import { computeSkeleton, type BoneName } from './rig';
 
-export const HEAD_BONES: BoneName[] = ['hair', 'head', 'face'];
+export const HEAD_BONES: BoneName[] = ['hair', 'headBack', 'head', 'face', 'ears'];
 
 /** A crop that ends above the hips omits the other bones, which a decoder would parse in vain. */
 export const UPPER_BODY_BONES: BoneName[] = [

@@ -22,6 +22,9 @@ const ORIGIN: Point = { x: 0, y: 0 };
 const FACE_SLIDE_PER_TURN = 13;
 /** Hanging hair swings around this point of the head bone. */
 const HAIR_PIVOT_Y = -76;
+/** Costume ears swing around this point, and shift with the crown as the head turns. */
+const EAR_PIVOT_Y = -108;
+const EAR_SHIFT_PER_TURN = 3;
 const SEATED_SKIRT_LENGTH = 0.45;
 
 /** The measurements of one face shape and body shape. It is plain data for the UI thread. */
@@ -108,6 +111,8 @@ export function computeSkeleton(pose: Pose, rig: Rig) {
   const torso = attachBone(root, ORIGIN, pose.torsoDegrees);
   const head = attachBone(torso, { x: 0, y: -BONE_LENGTHS.torso }, pose.headDegrees);
   const hairPivot = attachBone(head, { x: 0, y: HAIR_PIVOT_Y }, pose.hairDegrees);
+  const earShift = HEAD_TURNS[getHeadView(pose)] * EAR_SHIFT_PER_TURN;
+  const earPivot = attachBone(head, { x: earShift, y: EAR_PIVOT_Y }, pose.earDegrees);
   const leadArm = attachArm(torso, joints.leadShoulder, pose.leadArm, -rig.armSpreadDegrees);
   const rearArm = attachArm(torso, joints.rearShoulder, pose.rearArm, rig.armSpreadDegrees);
   const leadLeg = attachLeg(root, joints.leadHip, pose.leadLeg);
@@ -117,7 +122,9 @@ export function computeSkeleton(pose: Pose, rig: Rig) {
     hips: attachHips(root, pose),
     torso,
     head,
+    headBack: head,
     hair: attachBone(hairPivot, { x: 0, y: -HAIR_PIVOT_Y }, 0),
+    ears: attachBone(earPivot, { x: 0, y: -EAR_PIVOT_Y }, 0),
     face: attachBone(head, getFaceOffset(pose), 0),
     leadUpperArm: leadArm.upper,
     leadForearm: leadArm.lower,

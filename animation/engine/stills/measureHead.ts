@@ -1,5 +1,7 @@
 import { getCachedValue } from '@poppet/core';
 import type { AvatarLayer } from '../rig/avatarLayer';
+import { IDLE_POSE } from '../rig/pose';
+import { drawLayer, HEAD_BONES } from '../rig/poseLayers';
 import { measureShapes } from '../shapes/measureShapes';
 import type { Bounds } from '../shapes/shape';
 
@@ -10,7 +12,7 @@ export function measureHead(layers: AvatarLayer[]): Bounds {
   return getCachedValue(boundsByLayers, layers, () =>
     measureShapes(
       layers.flatMap(layer =>
-        layer.kind === 'turning' && layer.turnsWith === 'head' ? layer.draw('threeQuarter') : [],
+        layer.bone !== 'face' && HEAD_BONES.includes(layer.bone) ? drawLayer(layer, IDLE_POSE) : [],
       ),
     ),
   );

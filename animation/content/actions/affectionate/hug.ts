@@ -23,8 +23,8 @@ const SQUEEZING: PoseSpec = {
   expression: 'content',
   torsoDegrees: 9,
   headDegrees: -30,
-  leadArm: { reach: targetPartner('back', { x: -4, y: -22 }), handShape: 'flat', wristDegrees: 120, layer: 'wrap' },
-  rearArm: { reach: targetPartner('belly', { x: -14, y: -6 }), handShape: 'flat', wristDegrees: -10 },
+  leadArm: { reach: targetPartner('back', { x: -2, y: 28 }), handShape: 'curled', layer: 'wrap' },
+  rearArm: { reach: targetPartner('belly', { x: -20, y: -20 }), handShape: 'flat', wristDegrees: -10 },
   ...LEGS.heelUp,
 };
 
@@ -32,9 +32,9 @@ const SQUEEZING: PoseSpec = {
 const SQUEEZED: PoseSpec = {
   expression: 'laughing',
   torsoDegrees: -4,
-  headDegrees: -10,
-  leadArm: { reach: targetPartner('back', { x: -4, y: 12 }), handShape: 'flat', wristDegrees: 120, layer: 'wrap' },
-  rearArm: { reach: targetPartner('chest', { x: -8, y: -6 }), handShape: 'flat' },
+  headDegrees: -17,
+  leadArm: { reach: targetPartner('back', { x: 12, y: -10 }), handShape: 'fist', layer: 'behind' },
+  rearArm: { reach: targetPartner('chest', { x: -28, y: -12 }), handShape: 'flat' },
 };
 
 export const HUG: ActionArt = {
@@ -83,7 +83,7 @@ export const HUG: ActionArt = {
     },
   ],
   camera: [
-    { atMs: 1400, moveMs: 700, holdMs: 850, zoom: 1.26, at: targetWorld(34, -186) },
+    { atMs: 1400, moveMs: 700, holdMs: 850, zoom: 1.26, at: targetWorld(34, -178) },
     { atMs: 3000, zoom: 1 },
   ],
   haptics: [{ atMs: EMBRACE_MS, type: 'light' }],

@@ -7,7 +7,6 @@ import { EFFECTS } from '../../effects/effects';
 import { ARMS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { createDimming } from '../../props/dimming';
 import type { ActionArt } from '../actionArt';
 import { FINALE_MS, FIRST_BURST_MS, SHELL_PROPS, SHELLS } from './fireworkShells';
 import { LONG_MATCH, SKYROCKET } from './props/pyrotechnics';
@@ -63,7 +62,6 @@ export const FIREWORKS: ActionArt = {
     ...createWatching(ARMS.clasped),
   ],
   props: [
-    createDimming(200, 3480, 0.8),
     ...SHELL_PROPS,
     {
       art: SKYROCKET,
@@ -103,6 +101,7 @@ export const FIREWORKS: ActionArt = {
       lifetimeMs: 180,
     },
   ],
+  timeOfDay: [{ atMs: 460, moveMs: 260, holdMs: 2740, value: 'night' }],
   haptics: [
     { atMs: LAUNCH_MS, type: 'light' },
     ...SHELLS.map(({ atMs }): HapticKeyframe => ({ atMs, type: 'heavy' })),

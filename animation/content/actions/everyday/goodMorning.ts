@@ -5,7 +5,6 @@ import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling, createWaving } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { createDimming } from '../../props/dimming';
 import { createRotatingRays } from '../../props/rays';
 import type { ActionArt } from '../actionArt';
 import { ON_RECEIVER_HEAD, WORN_NIGHTCAP } from './bedtime';
@@ -89,7 +88,6 @@ export const GOOD_MORNING: ActionArt = {
     },
   ],
   props: [
-    createDimming(20, WAKE_MS + 300, 0.78),
     createRotatingRays({
       color: '#FFD84D',
       size: 230,
@@ -133,6 +131,7 @@ export const GOOD_MORNING: ActionArt = {
   effects: [RING_MS, RING_MS + 260, RING_MS + 520].map(atMs =>
     createRingWaves(atMs, CLOCK_ON_PALM),
   ),
+  timeOfDay: [{ atMs: 280, value: 'night' }, { atMs: WAKE_MS + 300, moveMs: 260, holdMs: 2700 - WAKE_MS, value: 'day' }],
   haptics: [
     { atMs: RING_MS, type: 'heavy' },
     { atMs: WAKE_MS, type: 'light' },

@@ -11,7 +11,6 @@ import { EFFECTS } from '../../effects/effects';
 import { positionHand } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createDimming } from '../../props/dimming';
 import { drawString } from '../../props/handhelds';
 import type { ActionArt } from '../actionArt';
 import { createBed, IN_BED, ON_BED, ON_RECEIVER_HEAD, QUILT_SIZE, WORN_NIGHTCAP } from './bedtime';
@@ -85,7 +84,6 @@ export const GOOD_NIGHT: ActionArt = {
     ),
   ],
   props: [
-    createDimming(LIGHTS_OUT_MS - 60, 3480, 0.8),
     createBed(TOSS_MS - 160, END_MS),
     { art: drawString(4), size: 120, pivot: { x: 0, y: 0.5 }, keyframes: CORD_PULL },
     { art: moonImage, size: 130, pivot: { x: 0, y: 1.26 }, keyframes: CORD_PULL },
@@ -125,6 +123,7 @@ export const GOOD_NIGHT: ActionArt = {
       distance: 50,
     })),
   ],
+  timeOfDay: [{ atMs: LIGHTS_OUT_MS + 200, moveMs: 260, holdMs: 3000 - LIGHTS_OUT_MS, value: 'night' }],
   haptics: [
     { atMs: TUCK_MS, type: 'light' },
     { atMs: LIGHTS_OUT_MS, type: 'selection' },

@@ -11,7 +11,7 @@ const TAP_MS = 760;
 const POKE_MS = 1600;
 const RELEASE_MS = 1840;
 
-const FINGER_DRAWN_BACK: ArmSpec = { shoulderDegrees: 8, elbowDegrees: -104, handShape: 'point', layer: 'front' };
+const FINGER_DRAWN_BACK: ArmSpec = { shoulderDegrees: -22, elbowDegrees: -92, handShape: 'point', layer: 'front' };
 const FINGER_ON_RIBS: ArmSpec = { reach: targetPartner('ribs', { x: -4 }), handShape: 'point' };
 
 const DAYDREAMING: PoseSpec = { expression: 'content', headTurn: -1, headDegrees: -5 };
@@ -24,8 +24,8 @@ const FOLDED: PoseSpec = {
   rootDegrees: -10,
   torsoDegrees: 20,
   headDegrees: -12,
-  leadArm: { shoulderDegrees: -128, elbowDegrees: -30, handShape: 'open' },
-  rearArm: { shoulderDegrees: 72, elbowDegrees: 40, handShape: 'open' },
+  leadArm: { shoulderDegrees: 44, elbowDegrees: 10, handShape: 'open' },
+  rearArm: { shoulderDegrees: 84, elbowDegrees: 44, handShape: 'open' },
   leadLeg: { hipDegrees: -26, kneeDegrees: 40 },
   rearLeg: { hipDegrees: 2, kneeDegrees: 22 },
 };
@@ -95,12 +95,12 @@ export const POKE: ActionArt = {
   ],
   effects: [
     { ...EFFECTS.question, atMs: 900, lifetimeMs: 500, at: targetReceiver('temple', { x: 30, y: -50 }) },
-    { ...EFFECTS.impact, atMs: POKE_MS, size: 62, layer: 'behind', at: targetReceiver('ribs', { x: 10 }) },
+    { ...EFFECTS.flash, atMs: POKE_MS, size: 76, at: targetReceiver('ribs', { x: 8 }) },
     { ...EFFECTS.exclamation, atMs: POKE_MS, at: targetReceiver('headTop', { x: -84, y: -6 }) },
   ],
   camera: [
-    { atMs: 1480, moveMs: 900, zoom: 1.12, at: targetWorld(36, -190) },
-    { atMs: POKE_MS + 60, moveMs: 140, ease: 'decelerate', holdMs: 260, zoom: 1.3 },
+    { atMs: 1480, moveMs: 900, zoom: 1.12, at: targetWorld(36, -168) },
+    { atMs: POKE_MS + 60, moveMs: 140, ease: 'decelerate', holdMs: 260, zoom: 1.26 },
     { atMs: 2400, zoom: 1 },
   ],
   shakes: [{ atMs: POKE_MS, strength: 3 }],

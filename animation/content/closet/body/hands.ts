@@ -84,6 +84,16 @@ const HANDS: Record<HandShape, HandPaths> = {
       transformPath(createLimbPath(4.8, 4, 12), { x: -8, y: -8, rotate: 30 }),
     creases: 'M-5.7 3V13.5M0.1 3V14.5M5.9 2V12.5M-7 -3Q-8 3 -12.5 6',
   },
+  // Only the fingertips show, which reach back around whatever hides the arm.
+  curled: {
+    outline: repeatPath(createLimbPath(3.6, 3.2, 11), [
+      { x: -8.4, y: 1, rotate: 172 },
+      { x: -2.8, y: 1.5, rotate: 178 },
+      { x: 2.8, y: 1.5, rotate: 182 },
+      { x: 8.4, y: 2.5, rotate: 188 },
+    ]),
+    creases: 'M-5.8 -1L-6.4 -10M0 -1V-10M5.8 0L6.4 -9',
+  },
   point: {
     outline: FIST + transformPath(LONG_FINGER, { x: -6.5, y: 5 }) + FOLDED_THUMB,
     creases: 'M-2.6 5V12M1.6 7V12.5M6 6V10.5M-6 -3Q-5.5 3 -10 5.5',

@@ -1,4 +1,4 @@
-import { listShapes } from '../../../engine/shapes/namedShapes';
+import { listShapes, type NamedShapes } from '../../../engine/shapes/namedShapes';
 import type { Shape } from '../../../engine/shapes/shape';
 import { transformShapes } from '../../../engine/shapes/transforms';
 import type { AvatarArt } from '../avatarArt';
@@ -23,9 +23,10 @@ function selectVisibleHair(hair: HairArt, headwear?: HeadwearArt): HairLayers {
 
 function fitHeadwear(
   headwear: HeadwearArt,
+  part: NamedShapes,
   { extraHeight = 0, peakHeight = extraHeight }: HairArt,
 ): Shape[] {
-  const front = listShapes(headwear.front);
+  const front = listShapes(part);
   switch (headwear.kind) {
     case 'band': {
       const scale = Math.min(1 + extraHeight * BAND_SCALE_PER_UNIT_OF_HEIGHT, MAX_BAND_SCALE);
@@ -47,6 +48,7 @@ export function combineHairAndHeadwear({ hair, headwear }: AvatarArt) {
   return {
     ...selectVisibleHair(hair, headwear),
     headwearBack: headwear?.kind === 'hat' ? listShapes(headwear.back) : [],
-    headwearFront: headwear ? fitHeadwear(headwear, hair) : [],
+    headwearFront: headwear ? fitHeadwear(headwear, headwear.front, hair) : [],
+    ears: headwear?.kind === 'band' && headwear.ears ? fitHeadwear(headwear, headwear.ears, hair) : [],
   };
 }

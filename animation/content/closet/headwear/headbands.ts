@@ -62,7 +62,8 @@ export const HEADBANDS: PartsById<HeadwearArt> = {
   }),
   headwear_cat_ears: ({ headwear = CAT_FUR }) => ({
     kind: 'band',
-    front: {
+    front: drawBand(headwear),
+    ears: {
       ears: fillRoundedPath(
         mirrorPath('M22 -73Q40 -102 64 -108Q74 -80 64 -50Z'),
         createHatMaterial(headwear).surface,
@@ -70,12 +71,12 @@ export const HEADBANDS: PartsById<HeadwearArt> = {
       ),
       innerEars: fillRoundedPath(mirrorPath('M36 -72Q46 -90 59 -96Q64 -78 59 -61Z'), INNER_EAR),
       tufts: fillPath(mirrorPath('M36 -70L44 -79L46 -74L53 -79L52 -71L59 -71L57 -58Z'), WHITE),
-      ...drawBand(headwear),
     },
   }),
   headwear_bunny_ears: ({ headwear = white }) => ({
     kind: 'band',
-    front: {
+    front: drawBand(headwear),
+    ears: {
       ears: fillPath(
         'M-38 -66C-62 -96 -58 -138 -42 -142C-22 -140 -10 -102 -18 -72ZM18 -72C10 -100 20 -134 42 -134C56 -126 56 -92 38 -66Z',
         createHatMaterial(headwear).surface,
@@ -90,12 +91,12 @@ export const HEADBANDS: PartsById<HeadwearArt> = {
         headwear.shade,
         1,
       ),
-      ...drawBand(headwear),
     },
   }),
   headwear_star_boppers: ({ headwear = violet }) => ({
     kind: 'band',
-    front: {
+    front: drawBand(headwear),
+    ears: {
       springs: strokePath(
         mirrorPath('M26 -72L33 -78L26 -84L37 -88L31 -95L42 -99L40 -108'),
         '#7F86A3',
@@ -106,7 +107,6 @@ export const HEADBANDS: PartsById<HeadwearArt> = {
         createVerticalGradient(GOLD_RAMP.light, GOLD_RAMP.base, GOLD_RAMP.shade),
         2,
       ),
-      ...drawBand(headwear),
     },
   }),
   headwear_flower_crown: ({ headwear = pink }) => {

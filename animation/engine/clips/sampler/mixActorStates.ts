@@ -35,6 +35,7 @@ function mixPoses(from: Pose, to: Pose, weight: number): Pose {
     faceOffsetY: mixNumbers(from.faceOffsetY, to.faceOffsetY, weight),
     hairDegrees: mixNumbers(from.hairDegrees, to.hairDegrees, weight),
     skirtDegrees: mixNumbers(from.skirtDegrees, to.skirtDegrees, weight),
+    earDegrees: mixNumbers(from.earDegrees, to.earDegrees, weight),
     leadArm: mixArms(from.leadArm, to.leadArm, weight),
     rearArm: mixArms(from.rearArm, to.rearArm, weight),
     leadLeg: mixLegs(from.leadLeg, to.leadLeg, weight),

@@ -6,6 +6,8 @@ import { clampNumber, mixNumbers } from './interpolation';
 import type { Daylight, Motion } from './motion';
 import { seekTrack } from './seekTrack';
 
+export const STILL_CAMERA: CameraFrame = { x: 0, y: 0, zoom: 1, shake: { x: 0, y: 0 } };
+
 const SHAKE_MS = 320;
 const SHAKE_CYCLE_COUNT = 3;
 const VERTICAL_SHAKE_FRACTION = 0.5;

@@ -37,3 +37,21 @@ it('blinks the two avatars at different times', () => {
 
   expect(blinks).toEqual([true, false]);
 });
+
+it('turns an avatar without a role toward what it watches', () => {
+  const averted = createTestClip({ isLoop: true, sender: [{ atMs: 0, headTurn: -1 }] });
+  const source = { ...RESTING, loop: compileClip(averted).motion, direction: -1 };
+  const clipFrame = { ...CLIP_FRAME, focus: { x: -50, y: -420, weight: 1 } };
+
+  const { pose } = sampleLiveActor(source, clipFrame, 0).actor.state;
+
+  expect(pose).toMatchObject({ headTurn: 1, gaze: 'aheadUp', headDegrees: -14 });
+});
+
+it('opens the mouth wider for a louder voice', () => {
+  const expressions = [0, 0.4, 0.9].map(
+    loudness => sampleLiveActor(RESTING, null, 0, loudness).actor.state.pose.expression,
+  );
+
+  expect(expressions).toEqual(['neutral', 'talking', 'happy']);
+});

@@ -16,6 +16,7 @@ const SKIRT_DEGREES_PER_UNIT = 0.22;
 /** The fraction of the head's tilt that gravity takes out of hanging hair. */
 const HAIR_HANG_FRACTION = 0.3;
 const MAX_HAIR_DEGREES = 9;
+const MAX_EAR_DEGREES = 8;
 const MAX_SKIRT_DEGREES = 7;
 
 /**
@@ -37,7 +38,7 @@ function limitSoftly(value: number, limit: number): number {
   return limit * Math.tanh(value / limit);
 }
 
-/** Returns the swing of hanging hair and of a skirt. `turn` is negative while facing away. */
+/** Returns the swing of hanging hair, a skirt and costume ears. `turn` is negative while facing away. */
 export function sampleSway(track: ActorTrack, timeMs: number, turn: number) {
   'worklet';
   const { durationMs, isLoop } = track;
@@ -57,12 +58,14 @@ export function sampleSway(track: ActorTrack, timeMs: number, turn: number) {
   const travelLag = getSpringLag(getAdvance, timeMs);
   const tiltLag = getSpringLag(getTilt, timeMs);
   const strength = isLoop ? 1 : clampNumber((durationMs - timeMs) / SETTLE_MS, 0, 1);
-  if (strength === 0) return { hairDegrees: 0, skirtDegrees: 0 };
+  if (strength === 0) return { hairDegrees: 0, skirtDegrees: 0, earDegrees: 0 };
   // A positive angle swings a hem backward.
   const hairDegrees =
     -travelLag * HAIR_DEGREES_PER_UNIT - tiltLag / 2 - getTilt(timeMs) * HAIR_HANG_FRACTION;
   const skirtDegrees = -travelLag * SKIRT_DEGREES_PER_UNIT + tiltLag / 5;
+  const earDegrees = travelLag * HAIR_DEGREES_PER_UNIT + tiltLag / 2;
   return {
+    earDegrees: limitSoftly(earDegrees, MAX_EAR_DEGREES) * strength || 0,
     hairDegrees: limitSoftly(hairDegrees, MAX_HAIR_DEGREES) * strength || 0,
     skirtDegrees: limitSoftly(skirtDegrees, MAX_SKIRT_DEGREES) * strength || 0,
   };

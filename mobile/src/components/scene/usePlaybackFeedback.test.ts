@@ -40,3 +40,16 @@ it('does not announce an empty sentence', () => {
 
   expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
 });
+
+it('reports each sound at its time', () => {
+  const sounds = [
+    { atMs: 100, name: 'pop' },
+    { atMs: 900, name: 'thud' },
+  ];
+  const onSound = jest.fn();
+  renderHook(() => usePlaybackFeedback({ ...PLAYBACK, clip: { sounds } }, undefined, onSound));
+
+  jest.advanceTimersByTime(500);
+
+  expect(onSound.mock.calls).toEqual([['pop']]);
+});

@@ -20,14 +20,14 @@ interface SceneViewportProps {
 
 /** Follows the camera of the clip, and crops the scene to the faces as it collapses. */
 export function SceneViewport({
-  runtime: { clipFrame, isStill },
+  runtime: { clipFrame },
   layout,
   collapseProgress,
   overlay,
   children,
 }: SceneViewportProps) {
   const { width, height, collapseOffset } = layout;
-  const camera = useDerivedValue(() => (isStill ? undefined : clipFrame.get()?.camera));
+  const camera = useDerivedValue(() => clipFrame.get()?.camera);
   const heightStyle = useAnimatedStyle(() => ({
     height: mixNumbers(height, COLLAPSED_SCENE_HEIGHT, collapseProgress?.get() ?? 0),
   }));
@@ -45,7 +45,7 @@ export function SceneViewport({
 
   return (
     <Animated.View style={[styles.viewport, heightStyle]} aria-hidden>
-      <Animated.View style={[{ width, height }, cameraStyle]} testID="scene-camera">
+      <Animated.View style={[{ width, height }, cameraStyle]}>
         {children}
       </Animated.View>
       {overlay}

@@ -13,6 +13,7 @@ const CLIP = {
   ...compileClip({
     durationMs: 2000,
     keyMs: 1500,
+    camera: [{ atMs: 200, holdMs: 1400, zoom: 1.4 }],
     sender: [
       { atMs: 200, holdMs: 800, advance: 30 },
       { atMs: 1500, advance: 60 },
@@ -21,11 +22,15 @@ const CLIP = {
   direction: 1,
 };
 
-async function getAdvanceAfterHalfSecond({ isActive, isMotionReduced }) {
+async function sampleAfterHalfSecond({ isActive, isMotionReduced }) {
   useReducedMotion.mockReturnValue(isMotionReduced);
   const { result } = renderHook(() => useSceneRuntime(CLIP, 1, isActive));
   await act(() => jest.advanceTimersByTimeAsync(500));
-  return result.current.clipFrame.get().actors.sender.state.advance;
+  return result.current.clipFrame.get();
+}
+
+async function getAdvanceAfterHalfSecond(options) {
+  return (await sampleAfterHalfSecond(options)).actors.sender.state.advance;
 }
 
 it('plays the clip while it is active', async () => {
@@ -38,4 +43,13 @@ it('does not play the clip while it is inactive', async () => {
 
 it('shows the key moment with Reduce Motion on', async () => {
   expect(await getAdvanceAfterHalfSecond({ isActive: true, isMotionReduced: true })).toBe(60);
+});
+
+it.each([
+  [1.4, false],
+  [1, true],
+])('zooms by %d when Reduce Motion is %s', async (zoom, isMotionReduced) => {
+  const { camera } = await sampleAfterHalfSecond({ isActive: true, isMotionReduced });
+
+  expect(camera.zoom).toBe(zoom);
 });

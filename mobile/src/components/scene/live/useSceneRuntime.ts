@@ -2,6 +2,7 @@ import type { CompiledClip } from '@poppet/animation/engine/clips/compiler/compi
 import type { ClipFrame } from '@poppet/animation/engine/clips/sampler/frame';
 import type { Motion } from '@poppet/animation/engine/clips/sampler/motion';
 import { sampleClip } from '@poppet/animation/engine/clips/sampler/sampleClip';
+import { STILL_CAMERA } from '@poppet/animation/engine/clips/sampler/sampleCamera';
 import type { Direction } from '@poppet/animation/engine/clips/world';
 import { useEffect, useMemo } from 'react';
 import {
@@ -26,7 +27,7 @@ export interface SceneRuntime {
   clipFrame: DerivedValue<ClipFrame | null>;
   /** Points per rig unit. */
   scale: number;
-  /** Reduce Motion is on, so clips and loops show their key moments. */
+  /** Reduce Motion is on, so clips and loops show their key moments without the camera. */
   isStill: boolean;
   isRunning: boolean;
 }
@@ -52,7 +53,8 @@ export function useSceneRuntime(
     if (started === null) return null;
     const { motion, direction, startMs } = started;
     const elapsedMs = Math.min(clock.get() - startMs, motion.durationMs);
-    return sampleClip(motion, isStill ? motion.keyMs : elapsedMs, direction);
+    if (isStill) return { ...sampleClip(motion, motion.keyMs, direction), camera: STILL_CAMERA };
+    return sampleClip(motion, elapsedMs, direction);
   });
 
   useEffect(() => {

@@ -28,7 +28,7 @@ export function DaylightOverlay({
     <Animated.View
       style={[styles.overlay, fadeStyle]}
       renderToHardwareTextureAndroid
-      testID="daylight-overlay"
+      
     >
       {hasNightPalette && (
         <PlaceImage placeId={placeId} isNight={!isNight} style={StyleSheet.absoluteFill} />
