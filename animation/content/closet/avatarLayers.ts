@@ -10,7 +10,7 @@ import { warpShapes } from '../../engine/shapes/warpShapes';
 import { createAvatarArt } from './avatarArt';
 import { getBuild } from './body/builds';
 import { drawHand } from './body/hands';
-import { drawContour } from './body/limbs';
+import { addContour } from './body/limbs';
 import { createHeadLayers } from './headLayers';
 import type { Material } from './palette';
 
@@ -47,12 +47,12 @@ export function createFigure(avatar: Avatar | null): Figure {
     createTurningLayer('torso', 'torso', view =>
       warpShapes(listShapes(top.torso), createTrunkWarp(build.body, view)),
     ),
-    createLimb('rearUpperArm', 'upperArm', drawContour(top.upperArm), top.upperArm),
+    createLimb('rearUpperArm', 'upperArm', addContour(top.upperArm)),
     ...head,
     createHandLayer('leadHand', 'leadArm', palette.skin),
-    createLimb('leadForearm', 'forearm', drawContour(top.forearm), top.forearm),
+    createLimb('leadForearm', 'forearm', addContour(top.forearm)),
     createHandLayer('rearHand', 'rearArm', palette.skin),
-    createLimb('rearForearm', 'forearm', drawContour(top.forearm), top.forearm),
+    createLimb('rearForearm', 'forearm', addContour(top.forearm)),
   ];
   return { rig: getRig(build), layers };
 }

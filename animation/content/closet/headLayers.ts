@@ -58,7 +58,7 @@ export function createHeadLayers(art: AvatarArt, faceShape: FaceShape) {
     const farSides = NEAR_SIDES.front.filter(side => !nearSides.includes(side));
     const isFront = view === 'front';
     return placeOnHead([
-      ...placeOnEars([...ear, ...earwear], view, farSides),
+      ...placeOnEars(earwear, view, farSides),
       ...placeOnEars(isFront ? ear : [], view, nearSides),
       ...warpFront(skull, view),
       ...placeOnEars(isFront ? earwear : [...ear, ...earwear], view, nearSides),
@@ -96,8 +96,17 @@ export function createHeadLayers(art: AvatarArt, faceShape: FaceShape) {
     createTurningLayer('head', 'head', drawHead),
     { kind: 'face', name: 'face', bone: 'face', draw: drawFeatures },
     createTurningLayer('hairFront', 'head', drawFrontHair),
-    { kind: 'static', name: 'ears', bone: 'ears', shapes: placeOnHead(warpFront(hair.ears, 'front')) },
+    {
+      kind: 'static',
+      name: 'ears',
+      bone: 'ears',
+      shapes: placeOnHead(warpFront(hair.ears, 'front')),
+    },
   ];
-  const hairBack = createTurningLayer('hairBack', art.hair.hanging ? 'hair' : 'headBack', drawBackHair);
+  const hairBack = createTurningLayer(
+    'hairBack',
+    art.hair.hanging && art.headwear?.kind !== 'wrap' ? 'hair' : 'headBack',
+    drawBackHair,
+  );
   return { hairBack, head };
 }

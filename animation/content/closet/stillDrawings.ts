@@ -83,7 +83,13 @@ export function drawPortrait(avatar: Avatar | null, expression: Expression): Sti
   const fill = avatar ? getBackground(avatar.colors) : GRAY;
   const pose = { ...FRONT_POSE, expression };
   const figure = createFigure(avatar);
-  const bounds = getPortraitBounds(poseLayers(figure, pose, HEAD_BONES.filter(bone => bone !== 'face')));
+  const bounds = getPortraitBounds(
+    poseLayers(
+      figure,
+      pose,
+      HEAD_BONES.filter(bone => bone !== 'face'),
+    ),
+  );
   return {
     shapes: [{ type: 'rect', ...bounds, fill }, ...poseLayers(figure, pose, UPPER_BODY_BONES)],
     bounds,

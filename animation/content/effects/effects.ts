@@ -6,7 +6,15 @@ import exclamationImage from '@lobehub/fluent-emoji-3d/assets/2757.webp';
 import heartImage from '@lobehub/fluent-emoji-3d/assets/2764-fe0f.webp';
 import starImage from '@lobehub/fluent-emoji-3d/assets/2b50.webp';
 import type { Effect } from '../../engine/clips/format/clip';
-import { drawConfetti, drawDrop, drawNote, drawPuff, drawSparkle, FLASH_ART, SNORE_ART } from './particleArt';
+import {
+  drawConfetti,
+  drawDrop,
+  drawNote,
+  drawPuff,
+  drawSparkle,
+  FLASH_ART,
+  SNORE_ART,
+} from './particleArt';
 
 const SPARKLES = ['#FFC83D', '#FFF1B8'].map(drawSparkle);
 const CONFETTI = ['#FF5C7A', '#FFC83D', '#3DDC97', '#6C63FF', '#4DB8FF'].map(drawConfetti);
@@ -18,7 +26,14 @@ const HEARTS = [heartImage, sparklingHeartImage];
 export const EFFECTS = {
   impact: { type: 'pop', particles: [collisionImage], size: 84, distance: 0, lifetimeMs: 340 },
   /** Marks a contact from behind, so that it hides neither the hand nor the face. */
-  flash: { type: 'pop', particles: [FLASH_ART], size: 110, distance: 0, lifetimeMs: 400, layer: 'behind' },
+  flash: {
+    type: 'pop',
+    particles: [FLASH_ART],
+    size: 110,
+    distance: 0,
+    lifetimeMs: 400,
+    layer: 'behind',
+  },
   exclamation: { type: 'pop', particles: [exclamationImage], size: 58 },
   question: { type: 'pop', particles: [questionImage], size: 58, lifetimeMs: 900 },
   anger: { type: 'pop', particles: [angerImage], size: 50, distance: 0, lifetimeMs: 800 },

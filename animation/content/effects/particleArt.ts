@@ -1,5 +1,5 @@
-import { createPolylinePath, createRange, getEllipsePoint } from '../../engine/shapes/paths';
 import { createGlowGradient, createVerticalGradient } from '../../engine/shapes/gradients';
+import { createPolylinePath, createRange, getEllipsePoint } from '../../engine/shapes/paths';
 import type { Shape } from '../../engine/shapes/shape';
 
 export function drawDot(color: string): Shape[] {
@@ -81,7 +81,9 @@ export const SNORE_ART: Shape[] = [
 ];
 
 const FLASH_PATH = `${createPolylinePath(
-  createRange(0, 340, 18).map((degrees, index) => getEllipsePoint(degrees, index % 2 === 0 ? 47 : 27)),
+  createRange(0, 340, 18).map((degrees, index) =>
+    getEllipsePoint(degrees, index % 2 === 0 ? 47 : 27),
+  ),
 )}Z`;
 
 export const FLASH_ART: Shape[] = [

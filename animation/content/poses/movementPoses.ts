@@ -70,7 +70,12 @@ export const MOVEMENT_POSES = {
     leadLeg: { hipDegrees: -18, kneeDegrees: 8 },
     rearLeg: { hipDegrees: 26, kneeDegrees: -36 },
   },
-  kneel: { torsoDegrees: 2, headDegrees: -8, leadArm: { shoulderDegrees: -26, elbowDegrees: -22 }, ...LEGS.oneKnee },
+  kneel: {
+    torsoDegrees: 2,
+    headDegrees: -8,
+    leadArm: { shoulderDegrees: -26, elbowDegrees: -22 },
+    ...LEGS.oneKnee,
+  },
   sit: {
     torsoDegrees: -8,
     headDegrees: 5,

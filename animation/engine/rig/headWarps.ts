@@ -58,7 +58,7 @@ export function createHeadWarp(face: FaceShape, view: HeadView): Warp {
     mapPoint: ({ x, y }) => {
       const jawWeight = getJawWeight(y) * getOutlineWeight(Math.abs(x)) * getNearWeight(turn * x);
       const jawWidth = 1 + (face.jawWidth - 1) * jawWeight;
-      const shift = turn * getTurnShift(turn * x, y);
+      const shift = turn && turn * getTurnShift(turn * x, y);
       return {
         x: (x * jawWidth + shift) * getHeadWidth(face, y),
         y: y + face.chinLength * getChinWeight(y),

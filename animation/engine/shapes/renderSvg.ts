@@ -1,3 +1,4 @@
+import { getCachedValue } from '@poppet/core';
 import type { Bounds, Gradient, Paint, Shape, Transform } from './shape';
 
 type Attributes = Record<string, string | number | undefined>;
@@ -6,6 +7,8 @@ const SVG_ATTRIBUTE_NAMES: Record<string, string> = {
   strokeWidth: 'stroke-width',
   fillRule: 'fill-rule',
 };
+
+const keysByGradient = new WeakMap<Gradient, string>();
 
 function formatNumber(value: number): number {
   return Math.round(value * 1000) / 1000;
@@ -51,7 +54,7 @@ export function renderSvg(shapes: Shape[], bounds: Bounds, idPrefix = 'gradient'
 
   function formatPaint(paint: Paint | undefined): string | undefined {
     if (typeof paint !== 'object') return paint;
-    const gradientKey = JSON.stringify(paint);
+    const gradientKey = getCachedValue(keysByGradient, paint, () => JSON.stringify(paint));
     let id = gradientIds.get(gradientKey);
     if (id === undefined) {
       id = `${idPrefix}-${gradientIds.size}`;

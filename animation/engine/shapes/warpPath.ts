@@ -4,101 +4,141 @@ import type { Point } from './shape';
 
 export type PointMap = (point: Point) => Point;
 
-/** The start, the control points and the end of a line or a Bézier curve. */
-type Curve = Point[];
-
-const MAX_ERROR = 0.35;
+const MAX_ERROR = 0.45;
 const MAX_SPLIT_DEPTH = 4;
-/** A shorter curve bends too little to need a check. */
-const MIN_CHECKED_LENGTH = 12;
+/** A curve whose points span less than this bends too little to need a check. */
+const MIN_CHECKED_SPAN = 20;
 const CHECKED_FRACTIONS = [0.3, 0.7];
-const COMMANDS_BY_POINT_COUNT = ['', '', 'L', 'Q', 'C'];
-const ORIGIN = { x: 0, y: 0 };
+
+type Cubic = [start: Point, firstControl: Point, secondControl: Point, end: Point];
 
 function mixPoints(from: Point, to: Point, weight: number): Point {
   return { x: from.x + (to.x - from.x) * weight, y: from.y + (to.y - from.y) * weight };
 }
 
-/** De Casteljau's algorithm. */
-function splitCurve(curve: Curve, fraction: number): { head: Curve; tail: Curve; point: Point } {
-  const head: Curve = [];
-  const tail: Curve = [];
-  let row = curve;
-  while (row.length > 0) {
-    const points = row;
-    head.push(points[0] ?? ORIGIN);
-    tail.unshift(points.at(-1) ?? ORIGIN);
-    row = points.slice(1).map((to, index) => mixPoints(points[index] ?? to, to, fraction));
-  }
-  return { head, tail, point: tail[0] ?? ORIGIN };
+function getCurvePoint(curve: Cubic, fraction: number): Point {
+  const rest = 1 - fraction;
+  const startWeight = rest * rest * rest;
+  const firstWeight = 3 * rest * rest * fraction;
+  const secondWeight = 3 * rest * fraction * fraction;
+  const endWeight = fraction * fraction * fraction;
+  const { 0: start, 1: first, 2: second, 3: end } = curve;
+  return {
+    x: start.x * startWeight + first.x * firstWeight + second.x * secondWeight + end.x * endWeight,
+    y: start.y * startWeight + first.y * firstWeight + second.y * secondWeight + end.y * endWeight,
+  };
 }
 
-function isAccurate(curve: Curve, warped: Curve, mapPoint: PointMap): boolean {
-  const [start = ORIGIN] = curve;
-  if (curve.every(({ x, y }) => Math.hypot(x - start.x, y - start.y) < MIN_CHECKED_LENGTH)) {
-    return true;
-  }
+function splitCurve([start, first, second, end]: Cubic): Cubic[] {
+  const bridge = mixPoints(first, second, 0.5);
+  const headFirst = mixPoints(start, first, 0.5);
+  const tailSecond = mixPoints(second, end, 0.5);
+  const headSecond = mixPoints(headFirst, bridge, 0.5);
+  const tailFirst = mixPoints(bridge, tailSecond, 0.5);
+  const middle = mixPoints(headSecond, tailFirst, 0.5);
+  return [
+    [start, headFirst, headSecond, middle],
+    [middle, tailFirst, tailSecond, end],
+  ];
+}
+
+/** Returns the cubic curve that equals a quadratic one. */
+function elevateCurve(start: Point, control: Point, end: Point): Cubic {
+  return [start, mixPoints(start, control, 2 / 3), mixPoints(end, control, 2 / 3), end];
+}
+
+function isShort(start: Point, control: Point, end: Point): boolean {
+  const span = Math.hypot(
+    control.x - start.x,
+    control.y - start.y,
+    end.x - control.x,
+    end.y - control.y,
+  );
+  return span < MIN_CHECKED_SPAN;
+}
+
+function isAccurate(curve: Cubic, warped: Cubic, mapPoint: PointMap): boolean {
   return CHECKED_FRACTIONS.every(fraction => {
-    const expected = mapPoint(splitCurve(curve, fraction).point);
-    const actual = splitCurve(warped, fraction).point;
+    const expected = mapPoint(getCurvePoint(curve, fraction));
+    const actual = getCurvePoint(warped, fraction);
     return Math.hypot(expected.x - actual.x, expected.y - actual.y) < MAX_ERROR;
   });
 }
 
 /** Warps the control points, and splits the curve only where that would not follow the warp. */
-function warpCurve(curve: Curve, mapPoint: PointMap, depth = 0): string {
-  const warped = curve.map(mapPoint);
-  if (depth === MAX_SPLIT_DEPTH || isAccurate(curve, warped, mapPoint)) {
-    return COMMANDS_BY_POINT_COUNT[curve.length] + warped.slice(1).map(formatPoint).join(' ');
+function warpCubic(curve: Cubic, mapPoint: PointMap, depth = 0): string {
+  const { 0: start, 1: first, 2: second, 3: end } = curve;
+  const warpedFirst = mapPoint(first);
+  const warpedSecond = mapPoint(second);
+  const warpedEnd = mapPoint(end);
+  const isFinal =
+    depth === MAX_SPLIT_DEPTH ||
+    isShort(start, first, end) ||
+    isAccurate(curve, [mapPoint(start), warpedFirst, warpedSecond, warpedEnd], mapPoint);
+  if (isFinal)
+    return `C${formatPoint(warpedFirst)} ${formatPoint(warpedSecond)} ${formatPoint(warpedEnd)}`;
+  return splitCurve(curve)
+    .map(half => warpCubic(half, mapPoint, depth + 1))
+    .join('');
+}
+
+function warpQuadratic(start: Point, control: Point, end: Point, mapPoint: PointMap): string {
+  const warpedControl = mapPoint(control);
+  const warpedEnd = mapPoint(end);
+  if (!isShort(start, control, end)) {
+    const curve = elevateCurve(start, control, end);
+    const warped = elevateCurve(mapPoint(start), warpedControl, warpedEnd);
+    if (!isAccurate(curve, warped, mapPoint)) return warpCubic(curve, mapPoint);
   }
-  const [start = ORIGIN, end = ORIGIN] = curve;
-  if (curve.length === 2) {
-    const cubic = [start, mixPoints(start, end, 1 / 3), mixPoints(start, end, 2 / 3), end];
-    return warpCurve(cubic, mapPoint, depth);
-  }
-  const { head, tail } = splitCurve(curve, 0.5);
-  return warpCurve(head, mapPoint, depth + 1) + warpCurve(tail, mapPoint, depth + 1);
+  return `Q${formatPoint(warpedControl)} ${formatPoint(warpedEnd)}`;
+}
+
+function warpLine(start: Point, end: Point, mapPoint: PointMap): string {
+  if (isShort(start, end, end)) return `L${formatPoint(mapPoint(end))}`;
+  return warpQuadratic(start, mixPoints(start, end, 0.5), end, mapPoint);
 }
 
 export function warpPath(path: string, mapPoint: PointMap): string {
   let result = '';
-  let subpathStart = ORIGIN;
-  svgpath(path)
-    .abs()
-    .unshort()
-    .unarc()
-    .iterate((segment, _index, x, y) => {
-      const appendCurve = (...points: Point[]) => {
-        result += warpCurve([{ x, y }, ...points], mapPoint);
-      };
-      switch (segment[0]) {
-        case 'M':
-          subpathStart = { x: segment[1], y: segment[2] };
-          result += `M${formatPoint(mapPoint(subpathStart))}`;
-          break;
-        case 'L':
-          appendCurve({ x: segment[1], y: segment[2] });
-          break;
-        case 'H':
-          appendCurve({ x: segment[1], y });
-          break;
-        case 'V':
-          appendCurve({ x, y: segment[1] });
-          break;
-        case 'Q':
-          appendCurve({ x: segment[1], y: segment[2] }, { x: segment[3], y: segment[4] });
-          break;
-        case 'C':
-          appendCurve(
-            { x: segment[1], y: segment[2] },
-            { x: segment[3], y: segment[4] },
-            { x: segment[5], y: segment[6] },
-          );
-          break;
-        default:
-          if (Math.hypot(x - subpathStart.x, y - subpathStart.y) > 1) appendCurve(subpathStart);
-          result += 'Z';
+  let subpathStart = { x: 0, y: 0 };
+  const parsedPath = svgpath(path);
+  // Each conversion is a pass over all segments, and most paths need none.
+  if (/[a-yAST]/.test(path)) parsedPath.abs().unshort().unarc();
+  parsedPath.iterate((segment, _index, x, y) => {
+    const start = { x, y };
+    switch (segment[0]) {
+      case 'M':
+        subpathStart = { x: segment[1], y: segment[2] };
+        result += `M${formatPoint(mapPoint(subpathStart))}`;
+        break;
+      case 'L':
+        result += warpLine(start, { x: segment[1], y: segment[2] }, mapPoint);
+        break;
+      case 'H':
+        result += warpLine(start, { x: segment[1], y }, mapPoint);
+        break;
+      case 'V':
+        result += warpLine(start, { x, y: segment[1] }, mapPoint);
+        break;
+      case 'Q':
+        result += warpQuadratic(
+          start,
+          { x: segment[1], y: segment[2] },
+          { x: segment[3], y: segment[4] },
+          mapPoint,
+        );
+        break;
+      case 'C': {
+        const first = { x: segment[1], y: segment[2] };
+        const second = { x: segment[3], y: segment[4] };
+        result += warpCubic([start, first, second, { x: segment[5], y: segment[6] }], mapPoint);
+        break;
       }
-    });
+      default:
+        if (!isShort(start, subpathStart, subpathStart))
+          result += warpLine(start, subpathStart, mapPoint);
+        result += 'Z';
+    }
+  });
   return result;
 }

@@ -24,7 +24,11 @@ const SQUEEZING: PoseSpec = {
   torsoDegrees: 9,
   headDegrees: -30,
   leadArm: { reach: targetPartner('back', { x: -2, y: 28 }), handShape: 'curled', layer: 'wrap' },
-  rearArm: { reach: targetPartner('belly', { x: -20, y: -20 }), handShape: 'flat', wristDegrees: -10 },
+  rearArm: {
+    reach: targetPartner('belly', { x: -20, y: -20 }),
+    handShape: 'flat',
+    wristDegrees: -10,
+  },
   ...LEGS.heelUp,
 };
 
@@ -45,7 +49,11 @@ export const HUG: ActionArt = {
     { atMs: 300, ease: 'overshoot', holdMs: 100, pose: ARMS_OPEN, advance: -8 },
     { atMs: 880, advance: 84, expression: 'laughing', torsoDegrees: 4 },
     { atMs: EMBRACE_MS, pose: SQUEEZING, advance: 124, travel: 'slide', squash: 0.05 },
-    ...repeatKeyframes(ROCKING, { torsoDegrees: 13, squash: -0.02 }, { torsoDegrees: 6, squash: 0.02 }),
+    ...repeatKeyframes(
+      ROCKING,
+      { torsoDegrees: 13, squash: -0.02 },
+      { torsoDegrees: 6, squash: 0.02 },
+    ),
     {
       atMs: 2680,
       holdMs: 220,
@@ -60,7 +68,11 @@ export const HUG: ActionArt = {
     { atMs: 380, moveMs: 180, expression: 'surprised', squash: -0.04, headDegrees: -5 },
     { atMs: 880, pose: ARMS_OPEN, advance: 60 },
     { atMs: EMBRACE_MS + 80, pose: SQUEEZED, advance: 54, squash: 0.05 },
-    ...repeatKeyframes(ROCKING, { torsoDegrees: -8, squash: -0.02 }, { torsoDegrees: -1, squash: 0.02 }),
+    ...repeatKeyframes(
+      ROCKING,
+      { torsoDegrees: -8, squash: -0.02 },
+      { torsoDegrees: -1, squash: 0.02 },
+    ),
     {
       atMs: 2680,
       holdMs: 220,

@@ -131,7 +131,10 @@ export const GOOD_MORNING: ActionArt = {
   effects: [RING_MS, RING_MS + 260, RING_MS + 520].map(atMs =>
     createRingWaves(atMs, CLOCK_ON_PALM),
   ),
-  timeOfDay: [{ atMs: 280, value: 'night' }, { atMs: WAKE_MS + 300, moveMs: 260, holdMs: 2700 - WAKE_MS, value: 'day' }],
+  timeOfDay: [
+    { atMs: 280, value: 'night' },
+    { atMs: WAKE_MS + 300, moveMs: 260, holdMs: 2700 - WAKE_MS, value: 'day' },
+  ],
   haptics: [
     { atMs: RING_MS, type: 'heavy' },
     { atMs: WAKE_MS, type: 'light' },

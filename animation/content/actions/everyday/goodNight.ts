@@ -123,7 +123,9 @@ export const GOOD_NIGHT: ActionArt = {
       distance: 50,
     })),
   ],
-  timeOfDay: [{ atMs: LIGHTS_OUT_MS + 200, moveMs: 260, holdMs: 3000 - LIGHTS_OUT_MS, value: 'night' }],
+  timeOfDay: [
+    { atMs: LIGHTS_OUT_MS + 200, moveMs: 260, holdMs: 3000 - LIGHTS_OUT_MS, value: 'night' },
+  ],
   haptics: [
     { atMs: TUCK_MS, type: 'light' },
     { atMs: LIGHTS_OUT_MS, type: 'selection' },

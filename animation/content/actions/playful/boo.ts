@@ -58,7 +58,7 @@ export const BOO: ActionArt = {
       pose: POSES.cheer,
       expression: 'scared',
       lift: 70,
-      advance: -80,
+      advance: -74,
       torsoDegrees: -6,
     },
     ...repeatKeyframes({ fromMs: 1680, toMs: 1960, count: 2 }, LEGS.kneeUp, LEGS.heelUp),

@@ -1,6 +1,11 @@
 import pointingImage from '@lobehub/fluent-emoji-3d/assets/1f449.webp';
 import type { ArmSpec, PoseSpec } from '../../../engine/clips/format/actorKeyframe';
-import { targetPartner, targetReceiver, targetSelf, targetWorld } from '../../../engine/clips/format/targets';
+import {
+  targetPartner,
+  targetReceiver,
+  targetSelf,
+  targetWorld,
+} from '../../../engine/clips/format/targets';
 import { EFFECTS } from '../../effects/effects';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
@@ -11,7 +16,12 @@ const TAP_MS = 760;
 const POKE_MS = 1600;
 const RELEASE_MS = 1840;
 
-const FINGER_DRAWN_BACK: ArmSpec = { shoulderDegrees: -22, elbowDegrees: -92, handShape: 'point', layer: 'front' };
+const FINGER_DRAWN_BACK: ArmSpec = {
+  shoulderDegrees: -22,
+  elbowDegrees: -92,
+  handShape: 'point',
+  layer: 'front',
+};
 const FINGER_ON_RIBS: ArmSpec = { reach: targetPartner('ribs', { x: -4 }), handShape: 'point' };
 
 const DAYDREAMING: PoseSpec = { expression: 'content', headTurn: -1, headDegrees: -5 };
@@ -81,7 +91,14 @@ export const POKE: ActionArt = {
     { atMs: 1100, holdMs: 120, pose: POSES.think, lookAt: 'partner' },
     { atMs: 1440, holdMs: POKE_MS - 1440, pose: DAYDREAMING, lookAt: 'natural' },
     { atMs: POKE_MS + 110, ease: 'decelerate', holdMs: 80, pose: FOLDED, advance: -8 },
-    { atMs: 1960, ease: 'decelerate', pose: POSES.startled, lookAt: 'natural', lift: 34, advance: -26 },
+    {
+      atMs: 1960,
+      ease: 'decelerate',
+      pose: POSES.startled,
+      lookAt: 'natural',
+      lift: 34,
+      advance: -26,
+    },
     { atMs: 2120, ease: 'accelerate', pose: POSES.land, advance: -36 },
     {
       atMs: 2340,
@@ -94,7 +111,12 @@ export const POKE: ActionArt = {
     },
   ],
   effects: [
-    { ...EFFECTS.question, atMs: 900, lifetimeMs: 500, at: targetReceiver('temple', { x: 30, y: -50 }) },
+    {
+      ...EFFECTS.question,
+      atMs: 900,
+      lifetimeMs: 500,
+      at: targetReceiver('temple', { x: 30, y: -50 }),
+    },
     { ...EFFECTS.flash, atMs: POKE_MS, size: 76, at: targetReceiver('ribs', { x: 8 }) },
     { ...EFFECTS.exclamation, atMs: POKE_MS, at: targetReceiver('headTop', { x: -84, y: -6 }) },
   ],

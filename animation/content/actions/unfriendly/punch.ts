@@ -1,7 +1,13 @@
 import gloveImage from '@lobehub/fluent-emoji-3d/assets/1f94a.webp';
 import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
 import type { Prop, PropKeyframe } from '../../../engine/clips/format/clip';
-import { targetPartner, targetReceiver, targetSelf, targetSender, targetWorld } from '../../../engine/clips/format/targets';
+import {
+  targetPartner,
+  targetReceiver,
+  targetSelf,
+  targetSender,
+  targetWorld,
+} from '../../../engine/clips/format/targets';
 import { EFFECTS } from '../../effects/effects';
 import { createDizzyStars } from '../../effects/headEffects';
 import { ARMS, LEGS } from '../../poses/limbs';
@@ -77,7 +83,12 @@ export const PUNCH: ActionArt = {
       rearArm: { shoulderDegrees: 24, elbowDegrees: -124, handShape: 'fist', layer: 'front' },
       leadArm: { reach: targetPartner('cheek', { x: 18, y: 10 }), handShape: 'fist' },
     },
-    { atMs: 1600, holdMs: 120, torsoDegrees: 14, leadArm: { shoulderDegrees: -128, elbowDegrees: -6, layer: 'front' } },
+    {
+      atMs: 1600,
+      holdMs: 120,
+      torsoDegrees: 14,
+      leadArm: { shoulderDegrees: -128, elbowDegrees: -6, layer: 'front' },
+    },
     { atMs: 2050, pose: BOXING_STANCE, expression: 'smug', lookAt: 'partner', advance: 30 },
     {
       atMs: 2340,
@@ -89,7 +100,13 @@ export const PUNCH: ActionArt = {
     { atMs: GLOVES_OFF_MS, holdMs: 120, pose: ARMS.behindBack, expression: 'smug', advance: 0 },
   ],
   receiver: [
-    { atMs: 520, moveMs: 200, expression: 'surprised', lookAt: targetPartner('leadHand'), headDegrees: -5 },
+    {
+      atMs: 520,
+      moveMs: 200,
+      expression: 'surprised',
+      lookAt: targetPartner('leadHand'),
+      headDegrees: -5,
+    },
     {
       atMs: 1000,
       moveMs: 260,
@@ -100,7 +117,14 @@ export const PUNCH: ActionArt = {
     },
     { atMs: HIT_MS, holdMs: 40, pose: STRUCK, lookAt: 'natural' },
     { atMs: 1620, ease: 'decelerate', pose: POSES.knockedBack, lift: 46, advance: -34 },
-    { atMs: LANDING_MS, ease: 'accelerate', pose: POSES.sit, squash: 0.16, advance: -58, travel: 'slide' },
+    {
+      atMs: LANDING_MS,
+      ease: 'accelerate',
+      pose: POSES.sit,
+      squash: 0.16,
+      advance: -58,
+      travel: 'slide',
+    },
     ...createReeling({ fromMs: 2020, toMs: 2720, count: 2 }),
     { atMs: 3020, pose: POSES.crouch, advance: -40, travel: 'slide' },
   ],
@@ -110,9 +134,22 @@ export const PUNCH: ActionArt = {
   ],
   effects: [
     { ...EFFECTS.flash, atMs: HIT_MS - 60, at: targetWorld(74, -226), size: 150 },
-    { ...EFFECTS.dust, atMs: LANDING_MS, at: targetReceiver('ground', { y: -14 }), layer: 'behind', distance: 80 },
+    {
+      ...EFFECTS.dust,
+      atMs: LANDING_MS,
+      at: targetReceiver('ground', { y: -14 }),
+      layer: 'behind',
+      distance: 80,
+    },
     createDizzyStars(LANDING_MS, 1100),
-    { ...EFFECTS.steam, atMs: 2340, durationMs: 300, count: 2, lifetimeMs: 500, at: targetSender('leadHand', { x: 12, y: -34 }) },
+    {
+      ...EFFECTS.steam,
+      atMs: 2340,
+      durationMs: 300,
+      count: 2,
+      lifetimeMs: 500,
+      at: targetSender('leadHand', { x: 12, y: -34 }),
+    },
   ],
   camera: [
     { atMs: 1150, moveMs: 500, zoom: 1.1, at: targetWorld(44, -168) },

@@ -1,3 +1,4 @@
+import { getCachedValue } from '@poppet/core';
 import { colord } from 'colord';
 import type { ArmName, HandShape } from '../../../engine/rig/pose';
 import { HAND_SCALE } from '../../../engine/rig/proportions';
@@ -128,14 +129,21 @@ const THUMB_BEHIND_SHAPES: Record<ArmName, HandShape[]> = {
   rearArm: ['open', 'peace'],
 };
 
+const placedHands = new Map<string, HandPaths>();
+
 export function drawHand(skin: Material, handShape: HandShape, arm: ArmName): NamedShapes {
-  const isThumbBehind = THUMB_BEHIND_SHAPES[arm].includes(handShape);
-  const transform = { scale: HAND_SCALE, scaleX: isThumbBehind ? 1 : -1 };
-  const outline = transformPath(HANDS[handShape].outline, transform);
+  const { outline, creases } = getCachedValue(placedHands, `${arm} ${handShape}`, () => {
+    const scaleX = THUMB_BEHIND_SHAPES[arm].includes(handShape) ? 1 : -1;
+    const placePath = (path: string) => transformPath(path, { scale: HAND_SCALE, scaleX });
+    return {
+      outline: placePath(HANDS[handShape].outline),
+      creases: placePath(HANDS[handShape].creases),
+    };
+  });
   return {
     // Separates the hand from a face behind it.
     edge: strokePath(outline, colord(skin.crease).darken(EDGE_DARKENING).toHex(), 2.4),
     hand: fillPath(outline, skin.limb),
-    creases: strokePath(transformPath(HANDS[handShape].creases, transform), skin.crease, 1.2),
+    creases: strokePath(creases, skin.crease, 1.2),
   };
 }

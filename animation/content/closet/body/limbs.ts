@@ -1,7 +1,7 @@
+import { PART_LENGTHS } from '../../../engine/rig/proportions';
 import type { NamedShapes } from '../../../engine/shapes/namedShapes';
 import type { Gradient } from '../../../engine/shapes/shape';
 import { INK } from '../ramps';
-import { PART_LENGTHS } from '../../../engine/rig/proportions';
 
 /** Returns a limb whose round ends are centered on its joints, so that no angle opens a gap. */
 export function createLimbPath(startRadius: number, endRadius: number, length: number): string {
@@ -28,8 +28,8 @@ const CONTOUR_PAINT: Gradient = {
 };
 
 /** Outlines the first shape of `limb`, which sets an arm apart from a torso of the same cloth. */
-export function drawContour(limb: NamedShapes): NamedShapes {
-  const [shape] = Object.values(limb);
-  if (shape?.type !== 'path') return {};
-  return { contour: { type: 'path', d: shape.d, stroke: CONTOUR_PAINT, strokeWidth: 2.6 } };
+export function addContour(limb: NamedShapes): NamedShapes {
+  const [name, shape] = Object.entries(limb)[0] ?? [];
+  if (name === undefined || shape?.type !== 'path') return limb;
+  return { ...limb, [name]: { stroke: CONTOUR_PAINT, strokeWidth: 1.5, ...shape } };
 }

@@ -49,6 +49,7 @@ export function combineHairAndHeadwear({ hair, headwear }: AvatarArt) {
     ...selectVisibleHair(hair, headwear),
     headwearBack: headwear?.kind === 'hat' ? listShapes(headwear.back) : [],
     headwearFront: headwear ? fitHeadwear(headwear, headwear.front, hair) : [],
-    ears: headwear?.kind === 'band' && headwear.ears ? fitHeadwear(headwear, headwear.ears, hair) : [],
+    ears:
+      headwear?.kind === 'band' && headwear.ears ? fitHeadwear(headwear, headwear.ears, hair) : [],
   };
 }

@@ -1,4 +1,6 @@
+import { getCachedValue } from '@poppet/core';
 import type { ArmName, Pose } from '../../rig/pose';
+import type { ActorFrame } from '../sampler/frame';
 import type {
   ActorTrack,
   ActorValue,
@@ -8,7 +10,7 @@ import type {
   Segment,
 } from '../sampler/motion';
 import { sampleActors } from '../sampler/sampleActors';
-import type { Role } from '../world';
+import type { ByRole, Role } from '../world';
 
 type Tracks = Motion['actors'];
 
@@ -24,13 +26,16 @@ function getSolution(pose: Pose, name: ArmName | LegName): LimbSolution {
   return { upperDegrees: shoulderDegrees, lowerDegrees: elbowDegrees, lengthScale };
 }
 
-function freezeSegment(tracks: Tracks, role: Role, from: ActorValue, segment: Segment<ActorValue>) {
+function freezeSegment(
+  getPose: (timeMs: number) => Pose,
+  from: ActorValue,
+  segment: Segment<ActorValue>,
+) {
   function freezeLimb<Name extends ArmName | LegName>(name: Name): ActorValue[Name] {
     const limb = segment.value[name];
     if ((limb.goal === null) === (from[name].goal === null)) return limb;
     const goalMs = limb.goal === null ? segment.startMs : segment.endMs;
-    const { pose } = sampleActors(tracks, goalMs)[role].state;
-    return { ...limb, frozenGoal: getSolution(pose, name) };
+    return { ...limb, frozenGoal: getSolution(getPose(goalMs), name) };
   }
   const limbs = {
     leadArm: freezeLimb('leadArm'),
@@ -41,12 +46,12 @@ function freezeSegment(tracks: Tracks, role: Role, from: ActorValue, segment: Se
   return { ...segment, value: { ...segment.value, ...limbs } };
 }
 
-function freezeTrack(tracks: Tracks, role: Role): ActorTrack {
-  const { initialValue, segments } = tracks[role];
+function freezeTrack(track: ActorTrack, getPose: (timeMs: number) => Pose): ActorTrack {
+  const { initialValue, segments } = track;
   return {
-    ...tracks[role],
+    ...track,
     segments: segments.map((segment, index) =>
-      freezeSegment(tracks, role, segments[index - 1]?.value ?? initialValue, segment),
+      freezeSegment(getPose, segments[index - 1]?.value ?? initialValue, segment),
     ),
   };
 }
@@ -56,5 +61,11 @@ function freezeTrack(tracks: Tracks, role: Role): ActorTrack {
  * during such a move would jump when the target passed behind the avatar.
  */
 export function freezeGoals(tracks: Tracks): Tracks {
-  return { sender: freezeTrack(tracks, 'sender'), receiver: freezeTrack(tracks, 'receiver') };
+  const actorsByTime = new Map<number, ByRole<ActorFrame>>();
+  const freezeRole = (role: Role) =>
+    freezeTrack(tracks[role], timeMs => {
+      const actors = getCachedValue(actorsByTime, timeMs, () => sampleActors(tracks, timeMs));
+      return actors[role].state.pose;
+    });
+  return { sender: freezeRole('sender'), receiver: freezeRole('receiver') };
 }

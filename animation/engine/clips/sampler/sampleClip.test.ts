@@ -87,7 +87,7 @@ it('moves a contact with the shape of the body', () => {
     return Math.round(locateTarget(targetSender('leadHand'), sampleClip(motion, 500, 1).actors).x);
   });
 
-  expect(handXs).toEqual([100, 72]);
+  expect(handXs).toEqual([101, 72]);
 });
 
 it('rests a kneeling avatar on its knee', () => {
@@ -134,7 +134,9 @@ it('freezes the avatars during a hit stop, and then catches up', () => {
 it('fades to night and back to the current time of day', () => {
   const timeOfDay = [{ atMs: 400, holdMs: 1000, value: 'night' }];
 
-  const weights = [0, 800, 2000].map(timeMs => sampleTestClip({ timeOfDay }, timeMs).daylight.night);
+  const weights = [0, 800, 2000].map(
+    timeMs => sampleTestClip({ timeOfDay }, timeMs).daylight.night,
+  );
 
   expect(weights).toEqual([0, 1, 0]);
 });

@@ -41,7 +41,7 @@ it('blinks the two avatars at different times', () => {
 it('turns an avatar without a role toward what it watches', () => {
   const averted = createTestClip({ isLoop: true, sender: [{ atMs: 0, headTurn: -1 }] });
   const source = { ...RESTING, loop: compileClip(averted).motion, direction: -1 };
-  const clipFrame = { ...CLIP_FRAME, focus: { x: -50, y: -420, weight: 1 } };
+  const clipFrame = { ...CLIP_FRAME, focus: { x: -50, y: -460, weight: 1 } };
 
   const { pose } = sampleLiveActor(source, clipFrame, 0).actor.state;
 

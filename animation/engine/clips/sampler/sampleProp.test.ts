@@ -1,5 +1,5 @@
-import { targetSender, targetWorld } from '../format/targets';
 import { compileClip } from '../compiler/compileClip';
+import { targetSender, targetWorld } from '../format/targets';
 import { createTestClip, sampleTestClip } from '../testing/sampleTestClip';
 import { isSpriteVisible } from './isSpriteVisible';
 
@@ -72,7 +72,10 @@ describe('the parts of a prop', () => {
   });
 
   it('swing behind a prop that travels', () => {
-    const [, ear] = sampleTestClip(createPet([{ art: 2, swing: 1 }], THROWN_PROP.keyframes), 650).sprites;
+    const [, ear] = sampleTestClip(
+      createPet([{ art: 2, swing: 1 }], THROWN_PROP.keyframes),
+      650,
+    ).sprites;
 
     expect(ear.degrees).toBeGreaterThan(5);
   });

@@ -35,14 +35,20 @@ function countShapes(avatar) {
 }
 
 function createMostDetailedAvatar() {
-  return ITEMS_BY_KIND.closet.reduce((avatar, item) => {
-    const candidate = wearItem(avatar, item.slot, item.id);
-    return countShapes(candidate) > countShapes(avatar) ? candidate : avatar;
-  }, DEFAULT_AVATAR);
+  let best = { avatar: DEFAULT_AVATAR, shapeCount: 0 };
+  for (const item of ITEMS_BY_KIND.closet) {
+    const avatar = wearItem(best.avatar, item.slot, item.id);
+    const shapeCount = countShapes(avatar);
+    if (shapeCount > best.shapeCount) best = { avatar, shapeCount };
+  }
+  return best.avatar;
 }
 
 // Costume ears add an animated view.
-const member = { avatar: wearItem(createMostDetailedAvatar(), 'headwear', 'headwear_bunny_ears'), moodId: 'mood_unhappy' };
+const member = {
+  avatar: wearItem(createMostDetailedAvatar(), 'headwear', 'headwear_bunny_ears'),
+  moodId: 'mood_unhappy',
+};
 
 async function renderBusiestScene(onRender = () => {}) {
   const speech = { sequenceNumber: 1, text: 'hello', displayMs: 5000 };

@@ -45,9 +45,7 @@ export function SceneViewport({
 
   return (
     <Animated.View style={[styles.viewport, heightStyle]} aria-hidden>
-      <Animated.View style={[{ width, height }, cameraStyle]}>
-        {children}
-      </Animated.View>
+      <Animated.View style={[{ width, height }, cameraStyle]}>{children}</Animated.View>
       {overlay}
     </Animated.View>
   );

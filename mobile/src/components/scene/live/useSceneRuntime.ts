@@ -1,8 +1,8 @@
 import type { CompiledClip } from '@poppet/animation/engine/clips/compiler/compileClip';
 import type { ClipFrame } from '@poppet/animation/engine/clips/sampler/frame';
 import type { Motion } from '@poppet/animation/engine/clips/sampler/motion';
-import { sampleClip } from '@poppet/animation/engine/clips/sampler/sampleClip';
 import { STILL_CAMERA } from '@poppet/animation/engine/clips/sampler/sampleCamera';
+import { sampleClip } from '@poppet/animation/engine/clips/sampler/sampleClip';
 import type { Direction } from '@poppet/animation/engine/clips/world';
 import { useEffect, useMemo } from 'react';
 import {

@@ -25,11 +25,7 @@ export function DaylightOverlay({
   const weight = useDerivedValue(() => clipFrame.get()?.daylight[showsDay ? 'day' : 'night'] ?? 0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: weight.get() * maxOpacity }));
   return (
-    <Animated.View
-      style={[styles.overlay, fadeStyle]}
-      renderToHardwareTextureAndroid
-      
-    >
+    <Animated.View style={[styles.overlay, fadeStyle]} renderToHardwareTextureAndroid>
       {hasNightPalette && (
         <PlaceImage placeId={placeId} isNight={!isNight} style={StyleSheet.absoluteFill} />
       )}
