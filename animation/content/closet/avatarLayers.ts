@@ -43,10 +43,10 @@ export function createFigure(avatar: Avatar | null): Figure {
     createLimb('rearShin', 'shin', bottom.shin, bottom.rearHem ?? bottom.hem),
     createLimb('rearThigh', 'thigh', bottom.rearThigh ?? bottom.thigh),
     { kind: 'static', name: 'hips', bone: 'hips', shapes: hips },
-    createLimb('leadUpperArm', 'upperArm', top.upperArm),
     createTurningLayer('torso', 'torso', view =>
       warpShapes(listShapes(top.torso), createTrunkWarp(build.body, view)),
     ),
+    createLimb('leadUpperArm', 'upperArm', top.upperArm),
     createLimb('rearUpperArm', 'upperArm', addContour(top.upperArm)),
     ...head,
     createHandLayer('leadHand', 'leadArm', palette.skin),

@@ -51,8 +51,9 @@ export function createHeadLayers(art: AvatarArt, faceShape: FaceShape) {
   }
 
   function drawHead(view: HeadView): Shape[] {
-    const ear = listShapes(drawEar(skin));
-    const earwear = listShapes(art.earwear?.onEar);
+    const hasVisibleEars = !art.headwear?.coversEars;
+    const ear = hasVisibleEars ? listShapes(drawEar(skin)) : [];
+    const earwear = hasVisibleEars ? listShapes(art.earwear?.onEar) : [];
     const skull = listShapes(drawSkull(skin, hair.shadowPath), art.skinMarks, art.facialHair?.jaw);
     const nearSides = NEAR_SIDES[view];
     const farSides = NEAR_SIDES.front.filter(side => !nearSides.includes(side));

@@ -28,7 +28,7 @@ export interface HairArt {
   peakHeight?: number;
 }
 
-export type HeadwearArt = { front: NamedShapes } &
+export type HeadwearArt = { front: NamedShapes; coversEars?: boolean } &
   /** Stretches around the hair. Its `ears` sway as the head moves. */
   (
     | { kind: 'band'; ears?: NamedShapes }

@@ -24,8 +24,8 @@ const getEyeLevelShift = interpolateKnots(
   [76, 0],
 );
 /** The width of the skull as a fraction of its width at the eyes. */
-const getSkullWidth = interpolateKnots([-75, 0.62], [-12, 1], [24, 1], [46, 0.82], [68, 0.5]);
-const getCrownWeight = interpolateKnots([-90, 0.55], [-20, 1]);
+const getSkullWidth = interpolateKnots([-75, 0.72], [-12, 1], [24, 1], [46, 0.82], [68, 0.5]);
+const getCrownWeight = interpolateKnots([-115, 0.15], [-70, 0.5], [-20, 1]);
 const getChinShift = interpolateKnots([24, 0], [52, 2.5], [68, 4], [110, 0]);
 const getBelowEarWeight = interpolateKnots([-20, 0], [45, 1]);
 const getCheekWeight = interpolateKnots([-25, 0], [32, 1], [80, 0]);

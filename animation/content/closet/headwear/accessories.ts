@@ -30,6 +30,7 @@ export const ACCESSORIES: PartsById<HeadwearArt> = {
   }),
   headwear_headphones: ({ headwear = CLOTHING_RAMPS.violet }) => ({
     kind: 'band',
+    coversEars: true,
     front: {
       band: strokePath('M-80 4C-92 -108 92 -108 80 4', white.base, 8),
       padding: strokePath('M-44 -68Q0 -92 44 -68', charcoal.base, 13),

@@ -24,6 +24,7 @@ export const RELIGIOUS_HEADWEAR: PartsById<HeadwearArt> = {
     const cloth = createMaterial(headwear, HIJAB_LIGHTING);
     return {
       kind: 'wrap',
+      coversEars: true,
       front: {
         undercap: fillPath('M-58 -22Q-40 -56 0 -58Q40 -56 58 -22Q0 -46 -58 -22Z', '#FFF4E8'),
         faceShadow: strokePath(HIJAB_FACE_OPENING, INK, 6, 0.14),
