@@ -1,7 +1,8 @@
 import { createAccount, createFriends } from '../support/accounts';
-import { addEvent, openChat, pickPhoto } from '../support/chat';
-import { getButton } from '../support/controls';
+import { addEvent, openChat } from '../support/chat';
+import { getButton, getField } from '../support/controls';
 import { test } from '../support/fixtures';
+import { pickPhotos, swipeLeft } from '../support/media';
 import { createMatch } from '../support/people';
 import { saveScreenshot, saveScreenshotInAllSizes } from '../support/screenshots';
 
@@ -19,7 +20,7 @@ test('Chat with a photo', async ({ openApp }) => {
   await getButton(page, 'Not now').click();
   await page.getByText('Not now').waitFor({ state: 'detached' });
 
-  await pickPhoto(page);
+  await pickPhotos(page);
   await saveScreenshot(page, 'chat-photo-preview');
 
   await page.route(/upload/i, route => route.abort());
@@ -43,6 +44,33 @@ test('Chat with a photo', async ({ openApp }) => {
   await saveScreenshot(page, 'chat-photo-zoomed');
 });
 
+test('Chat with albums', async ({ openApp }) => {
+  const { ruby, theo } = await createFriends();
+  const theoPage = await openApp(theo, { permissions: PERMISSIONS });
+  await openChat(theoPage, ruby);
+  await pickPhotos(theoPage, 7);
+  await getField(theoPage, 'Caption').fill('Best week of the year. Where next?');
+  await saveScreenshotInAllSizes(theoPage, 'chat-album-preview');
+  await getButton(theoPage, 'Send 7 photos').click();
+  await getButton(theoPage, 'Back').click();
+
+  const page = await openApp(ruby, { permissions: { photos: 'denied' } });
+  await page.route(/\/media\//, route => route.abort(), { times: 1 });
+  await openChat(page, theo);
+  const retryButton = getButton(page, "Couldn't load this photo. Try again");
+  await retryButton.waitFor();
+  await saveScreenshot(page, 'chat-album-download-failed');
+  await retryButton.click();
+  await saveScreenshotInAllSizes(page, 'chat-album');
+
+  await getButton(page, `Photo 1 of 7 from ${theo.displayName}`).click();
+  await page.getByText('1 of 7').waitFor();
+  await swipeLeft(page);
+  await saveScreenshotInAllSizes(page, 'chat-album-viewer');
+  await getButton(page, 'Save photo').click();
+  await saveScreenshot(page, 'chat-album-save-permission');
+});
+
 test('Chat with a new match', async ({ openApp }) => {
   const [ruby, theo] = await Promise.all([createAccount('Ruby'), createAccount('Theo')]);
   const conversationId = await createMatch(ruby, theo);
@@ -50,7 +78,7 @@ test('Chat with a new match', async ({ openApp }) => {
   await openChat(theoPage, ruby);
   await saveScreenshotInAllSizes(theoPage, 'chat-match');
 
-  await pickPhoto(theoPage);
+  await pickPhotos(theoPage);
   await getButton(theoPage, 'Send photo').click();
   await getButton(theoPage, 'Add as friend').click();
   await getButton(theoPage, 'Request sent').waitFor();

@@ -120,6 +120,7 @@ export interface ListenerApi {
     since: number,
     observer: Observer<EventDocument[]>,
   ): Unsubscribe;
+  observeEvent(eventKey: EventKey, observer: Observer<EventDocument | null>): Unsubscribe;
   /** Reports each typing write that `userId` makes while this client is connected. */
   observeTyping(conversationId: string, userId: string, observer: Observer<void>): Unsubscribe;
 }

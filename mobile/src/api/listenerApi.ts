@@ -86,6 +86,9 @@ export function createListenerApi(firestore: Firestore): ListenerApi {
         },
       ),
 
+    observeEvent: ({ conversationId, clientId }, observer) =>
+      observeDocument(doc(getEventsReference(firestore, conversationId), clientId), observer),
+
     observeTyping: (conversationId, userId, observer) =>
       observeLiveWrites(getTypingReference(firestore, conversationId, userId), observer),
   };

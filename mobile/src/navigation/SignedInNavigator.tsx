@@ -2,6 +2,7 @@ import { ChooseNameScreen } from '../screens/auth/ChooseNameScreen';
 import { LaunchScreen } from '../screens/auth/LaunchScreen';
 import { ProfileErrorScreen } from '../screens/auth/ProfileErrorScreen';
 import { ChatScreen } from '../screens/chat/ChatScreen';
+import { ChatSearchScreen } from '../screens/chat/ChatSearchScreen';
 import { PhotoViewerScreen } from '../screens/chat/PhotoViewerScreen';
 import { PracticeScreen } from '../screens/chat/PracticeScreen';
 import { AvatarSetupScreen } from '../screens/closet/AvatarSetupScreen';
@@ -50,6 +51,7 @@ export function SignedInNavigator() {
         <>
           <Stack.Screen name="Tabs" component={MainTabs} />
           <Stack.Screen name="Chat" component={ChatScreen} />
+          <Stack.Screen name="ChatSearch" component={ChatSearchScreen} />
           <Stack.Screen name="NewChat" component={NewChatScreen} />
           <Stack.Screen name="Practice" component={PracticeScreen} />
           <Stack.Screen name="AddFriend" component={AddFriendScreen} />

@@ -1,4 +1,4 @@
-import type { Avatar, ItemKind } from '@poppet/core';
+import type { Avatar, EventDocument, ItemKind } from '@poppet/core';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -20,10 +20,12 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** `jumpTo` opens the chat at that event, and highlights it. */
   Chat: { conversationId: string; jumpTo?: { clientId: string; createdAt: number } };
+  ChatSearch: { conversationId: string };
   NewChat: undefined;
   /** `giftItemId` is a gift to use at once. */
   Practice: { giftItemId: string } | undefined;
-  PhotoViewer: { uri: string };
+  /** `fileNames` are those of an unsent event. */
+  PhotoViewer: { event: EventDocument & { fileNames?: string[] }; index: number };
 
   AddFriend: undefined;
   Invite: undefined;

@@ -5,8 +5,8 @@ import { addBannerListeners } from './notifications/bannerListeners';
 import { addDismissalListeners } from './notifications/dismissalListeners';
 import { addPushTokenListener } from './notifications/pushTokenListener';
 import { addChangeSender } from './outbox/changeSender';
+import { addFileCleanupListener } from './outbox/outboxFiles';
 import { addOutboxSender } from './outbox/outboxSender';
-import { addPhotoCleanupListener } from './outbox/photoFiles';
 import { startPersistence } from './persistence/startPersistence';
 import { deleteCachedState, loadStoredState } from './persistence/storedState';
 import { addDailyRewardListener } from './rewards/dailyRewardListener';
@@ -24,6 +24,7 @@ import { addArrivalListener } from './timeline/arrivalListeners';
 import { addQuoteLoader } from './timeline/quotes';
 import { addReadMarkListeners } from './timeline/readMarkListeners';
 import { addServerClockListener } from './timeline/serverClock';
+import { addVoiceDownloadListeners } from './timeline/voiceDownloads';
 import { addMoodSender } from './user/moodSender';
 
 const LISTENER_GROUPS = [
@@ -31,7 +32,8 @@ const LISTENER_GROUPS = [
   addOutboxSender,
   addChangeSender,
   addMoodSender,
-  addPhotoCleanupListener,
+  addFileCleanupListener,
+  addVoiceDownloadListeners,
   addArrivalListener,
   addReadMarkListeners,
   addQuoteLoader,

@@ -13,6 +13,7 @@ import { conversationsSlice } from './chats/conversationsSlice';
 import { composerModesSlice } from './composer/composerModesSlice';
 import { draftsSlice } from './composer/draftsSlice';
 import { recentsSlice } from './composer/recentsSlice';
+import { voiceDraftsSlice } from './composer/voiceDraftsSlice';
 import { contactLookupsSlice } from './friends/contactLookupsSlice';
 import { blocksSlice, friendshipsSlice } from './friends/friendSlices';
 import { matchQueueSlice } from './matching/matchQueueSlice';
@@ -61,6 +62,7 @@ const rootReducer = combineSlices(
   sessionSlice,
   timelinesSlice,
   userSlice,
+  voiceDraftsSlice,
   viewportSlice,
 );
 
@@ -73,6 +75,7 @@ export type SessionServices = Pick<
   | 'contactsService'
   | 'mediaStore'
   | 'fileStore'
+  | 'downloadCache'
   | 'pushService'
   | 'notificationPresenter'
 >;

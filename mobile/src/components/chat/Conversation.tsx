@@ -15,6 +15,8 @@ import { ConversationTimeline } from './timeline/ConversationTimeline';
 import { useInputPanel } from './useInputPanel';
 import { useOpenChat } from './useOpenChat';
 import { useSendItem } from './useSendItem';
+import { useChatVoice } from './voice/useChatVoice';
+import { VoicePlayerContext } from './voice/useVoicePlayer';
 
 export function Conversation({ chat }: { chat: Chat }) {
   const { id } = chat;
@@ -25,15 +27,17 @@ export function Conversation({ chat }: { chat: Chat }) {
   const { player, playEvent, replayEvent } = useEventPlayer(chat);
   useOpenChat(id, { onNewEvent: playEvent, onClose: player.clear });
 
+  const { voicePlayer, voice } = useChatVoice(chat);
   const sendItem = useSendItem(id);
   const sharedProps = { chat, inputPanel, placeId, moodId };
 
   return (
-    <>
+    <VoicePlayerContext value={voicePlayer}>
       <ConversationHeader chat={chat} isPartnerTyping={isPartnerTyping} />
       <ChatScene
         {...sharedProps}
         player={player}
+        voice={voice}
         isNight={isNight}
         isPartnerTyping={isPartnerTyping}
       />
@@ -48,6 +52,6 @@ export function Conversation({ chat }: { chat: Chat }) {
           </>
         )}
       </ChatBody>
-    </>
+    </VoicePlayerContext>
   );
 }

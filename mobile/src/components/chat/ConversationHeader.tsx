@@ -1,5 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Gift from 'lucide-react-native/icons/gift';
+import Search from 'lucide-react-native/icons/search';
 import Shield from 'lucide-react-native/icons/shield';
 import { memo, useState } from 'react';
 import { useAppNavigation } from '../../routing/useAppNavigation';
@@ -29,6 +30,11 @@ export const ConversationHeader = memo(function ConversationHeader({
       subtitle={isPartnerTyping ? 'Typing…' : getMoodText(chat.partner.mood)}
       onOpenProfile={openProfile}
     >
+      <IconButton
+        icon={Search}
+        accessibilityLabel="Search this chat"
+        onPress={() => navigation.navigate('ChatSearch', { conversationId: chat.id })}
+      />
       {chat.status === 'active' && (
         <IconButton
           icon={Gift}

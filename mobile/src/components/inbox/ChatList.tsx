@@ -4,6 +4,8 @@ import { useIsTabCovered } from '../../routing/useIsTabCovered';
 import { selectInboxEntries } from '../../state/chats/chatSelectors';
 import { useAppSelector } from '../../state/hooks';
 import { SearchableList } from '../common/lists/SearchableList';
+import { SectionTitle } from '../common/typography/SectionTitle';
+import { MessageResults } from '../search/MessageResults';
 import { ChatRow } from './ChatRow';
 import { MoodStrip } from './MoodStrip';
 import { NoChats } from './NoChats';
@@ -27,7 +29,12 @@ export function ChatList() {
       keyExtractor={({ chat }) => chat.id}
       renderItem={({ item }) => <ChatRow entry={item} currentTime={currentTime} />}
       header={<MoodStrip />}
-      noResultsMessage="No chats with that name."
+      renderOtherResults={searchText => (
+        <>
+          <SectionTitle title="Messages" />
+          <MessageResults searchText={searchText} conversationId={null} />
+        </>
+      )}
     />
   );
 }

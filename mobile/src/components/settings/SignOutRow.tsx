@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useSignOutTask } from '../../hooks/useSignOutTask';
 import { selectDraftCount } from '../../state/composer/draftsSlice';
+import { selectVoiceDraftCount } from '../../state/composer/voiceDraftsSlice';
 import { useAppSelector } from '../../state/hooks';
 import { selectUnsentCount } from '../../state/outbox/outboxSelectors';
 import { colors } from '../../theme/tokens';
@@ -16,7 +17,7 @@ function describeUnsent(messageCount: number, draftCount: number): string {
 
 export function SignOutRow() {
   const unsentCount = useAppSelector(selectUnsentCount);
-  const draftCount = useAppSelector(selectDraftCount);
+  const draftCount = useAppSelector(selectDraftCount) + useAppSelector(selectVoiceDraftCount);
   const hasUnsent = unsentCount + draftCount > 0;
   const [isConfirming, setIsConfirming] = useState(false);
   const signOutTask = useSignOutTask();

@@ -49,11 +49,12 @@ describe('ChatsScreen', () => {
   });
 
   it('reports a search without results', async () => {
-    await renderChatList();
+    const { backend } = await renderChatList();
+    backend.endpoints.searchMessages.mockResolvedValue({ messages: [], nextCursor: null });
 
     await fireEventAsync.changeText(screen.getByLabelText('Search chats'), 'Mika');
 
-    expect(screen.getByText('No chats with that name.')).toBeOnTheScreen();
+    expect(await screen.findByText('No messages with “Mika”.')).toBeOnTheScreen();
   });
 
   it('sets the mood from the picker', async () => {

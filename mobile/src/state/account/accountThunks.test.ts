@@ -1,7 +1,7 @@
 import { AppError } from '@poppet/core';
 import { selectChats } from '../chats/chatSelectors';
 import { draftChanged, selectDraft } from '../composer/draftsSlice';
-import { sendPhoto } from '../composer/sendThunks';
+import { sendPhotos } from '../composer/sendThunks';
 import { selectUnsentCount } from '../outbox/outboxSelectors';
 import { createChatSession, sendText } from '../testing/createChatSession';
 import { createTestSession } from '../testing/createTestSession';
@@ -44,7 +44,9 @@ describe('signOut', () => {
   it('deletes stored data and queued photos, also offline', async () => {
     session.environment.setOnline(false);
     await session.dispatch(
-      sendPhoto(CONVERSATION_ID, { uri: 'file:///a.jpg', mime: 'image/jpeg', width: 1, height: 1 }),
+      sendPhotos(CONVERSATION_ID, [
+        { uri: 'file:///a.jpg', mime: 'image/jpeg', width: 1, height: 1 },
+      ]),
     );
 
     await session.dispatch(signOut());

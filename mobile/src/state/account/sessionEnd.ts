@@ -1,5 +1,5 @@
 import type { AccountStatus } from '@poppet/core';
-import { deletePhotoFiles } from '../outbox/photoFiles';
+import { deleteLocalFiles } from '../outbox/outboxFiles';
 import { deleteCachedState, deleteStoredState, loadStoredState } from '../persistence/storedState';
 import { PUSH_EVENT_TIMES_KEY, SIGNED_IN_USER_ID_KEY } from '../session/deviceStorageKeys';
 import type { KeyValueStorage } from '../session/sessionEnvironment';
@@ -32,10 +32,17 @@ function clearNotifications({ deviceStorage, notificationPresenter }: SessionSer
 export async function deleteUserData({ userId, services, storage }: DeviceAccount): Promise<void> {
   const userStorage = { storage, errorReporter: services.errorReporter, userId };
   const deleteQueuedFiles = async () => {
-    const { outbox } = (await loadStoredState(userStorage, ['outbox'])).slices;
-    await deletePhotoFiles(services.fileStore, outbox?.entries ?? []);
+    const { slices } = await loadStoredState(userStorage, ['outbox', 'voiceDrafts']);
+    await deleteLocalFiles(services, [
+      ...(slices.outbox?.entries.flatMap(({ files }) => files) ?? []),
+      ...Object.values(slices.voiceDrafts ?? {}).map(({ fileName }) => ({ name: fileName })),
+    ]);
   };
-  await runCleanup(services, [deleteQueuedFiles(), clearNotifications(services)]);
+  await runCleanup(services, [
+    deleteQueuedFiles(),
+    services.downloadCache.clear(),
+    clearNotifications(services),
+  ]);
   await runCleanup(services, [deleteStoredState(userStorage)]);
 }
 
@@ -57,6 +64,7 @@ export async function resolveEndedSession(account: DeviceAccount): Promise<Sessi
   const { errorReporter, firebaseClient } = services;
   await runCleanup(services, [
     deleteCachedState({ storage, errorReporter, userId }),
+    services.downloadCache.clear(),
     clearNotifications(services),
   ]);
 

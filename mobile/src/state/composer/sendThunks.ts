@@ -2,11 +2,11 @@ import { AppError, createTextContent, isMessageType, type EventFields } from '@p
 import { v4 as createUuid } from 'uuid';
 import type { LocalPhoto } from '../../services/deviceServices';
 import { createEvent } from '../outbox/createEvent';
-import type { OutboxEntry } from '../outbox/outboxEntry';
+import type { OutboxFile } from '../outbox/outboxEntry';
+import { deleteLocalFiles } from '../outbox/outboxFiles';
 import { eventQueued } from '../outbox/outboxSlice';
 import { selectUserId } from '../session/sessionSlice';
 import type { AppThunk, RootState } from '../store';
-import { ignoreFailure } from '../sync/failures';
 import { selectComposerMode } from './composerModesSlice';
 import { draftChanged, selectDraft } from './draftsSlice';
 import { validateEvent } from './validateEvent';
@@ -22,10 +22,10 @@ function selectReplyFields(state: RootState, conversationId: string, { type }: E
   return mode?.type === 'reply' && canReply ? { replyToId: mode.clientId } : {};
 }
 
-function queueEvent(
+export function queueEvent(
   conversationId: string,
   content: EventFields,
-  photoFile: OutboxEntry['photoFile'] = null,
+  files: OutboxFile[] = [],
 ): AppThunk<void> {
   return (dispatch, getState) => {
     const event = {
@@ -35,9 +35,7 @@ function queueEvent(
     validateEvent(getState(), event);
 
     const delivery = { status: 'queued', failureCount: 0 } as const;
-    dispatch(
-      eventQueued({ event, photoFile, delivery, queuedAt: Date.now(), isUnattempted: true }),
-    );
+    dispatch(eventQueued({ event, files, delivery, queuedAt: Date.now(), isUnattempted: true }));
   };
 }
 
@@ -62,21 +60,31 @@ export function sendItem(conversationId: string, content: ItemContent): AppThunk
   return async dispatch => dispatch(queueEvent(conversationId, content));
 }
 
-export function sendPhoto(conversationId: string, photo: LocalPhoto): AppThunk {
-  return async (dispatch, _getState, { fileStore }) => {
-    const photoFile = { name: `${createUuid()}.${PHOTO_EXTENSIONS[photo.mime]}`, mime: photo.mime };
-    const photoAspectRatio = photo.width / photo.height;
+/** Sends the photos as one event, with the draft as their caption. */
+export function sendPhotos(conversationId: string, photos: LocalPhoto[]): AppThunk {
+  return async (dispatch, getState, services) => {
+    const [firstPhoto] = photos;
+    if (!firstPhoto) return;
+
+    const photoAspectRatio = firstPhoto.width / firstPhoto.height;
+    const files: OutboxFile[] = [];
     try {
-      await fileStore.saveFile(photo.uri, photoFile.name);
+      for (const { uri, mime } of photos) {
+        const name = `${createUuid()}.${PHOTO_EXTENSIONS[mime]}`;
+        files.push({ name, mime });
+        await services.fileStore.saveFile(uri, name);
+      }
+      const body = selectDraft(getState(), conversationId).trim() || null;
       dispatch(
         queueEvent(
           conversationId,
-          { type: 'photo', photoUrl: null, photoAspectRatio, body: null },
-          photoFile,
+          { type: 'photo', photoUrl: null, photoAspectRatio, body },
+          files,
         ),
       );
+      dispatch(draftChanged({ conversationId, text: '' }));
     } catch (error) {
-      await fileStore.deleteFile(photoFile.name).catch(ignoreFailure);
+      await deleteLocalFiles(services, files);
       throw error instanceof AppError ? error : new AppError('photo_unreadable', String(error));
     }
   };

@@ -33,7 +33,7 @@ export const attemptsSlice = createSlice({
   selectors: {
     selectIsThrottled: (attempts, conversationId: string) =>
       attempts.some(attempt => attempt.conversationId === conversationId && attempt.isThrottled),
-    /** Returns a fraction from 0 to 1, or null while the photo is not uploading. */
+    /** Returns a fraction from 0 to 1, or null while the event's files are not uploading. */
     selectUploadProgress: (attempts, clientId: string) =>
       attempts.find(attempt => attempt.clientId === clientId)?.uploadedFraction ?? null,
   },

@@ -1,27 +1,32 @@
-import type { NewEvent, EventDocument } from '@poppet/core';
+import { getMediaUrls, type EventDocument, type NewEvent } from '@poppet/core';
 import type { ForkedTaskAPI } from '@reduxjs/toolkit';
 import type { FirebaseClient } from '../../api/firebaseClient';
 import type { EffectApi } from '../store';
 import { uploadProgressed } from './attemptsSlice';
-import type { OutboxEntry } from './outboxEntry';
-import { photoUploaded } from './outboxSlice';
+import { addMediaUrl, type OutboxEntry } from './outboxEntry';
+import { fileUploaded } from './outboxSlice';
 
-/** Returns the entry's event, with the `photoUrl` of its photo if it has one. */
-async function uploadPhoto(
-  { event, photoFile }: OutboxEntry,
+/** Returns the entry's event with the URLs of all its files. */
+async function uploadFiles(
+  entry: OutboxEntry,
   { dispatch, extra }: EffectApi,
   { signal, pause }: ForkedTaskAPI,
 ): Promise<NewEvent> {
-  if (event.type !== 'photo' || photoFile === null || event.photoUrl !== null) return event;
-
+  const { files } = entry;
+  let { event } = entry;
   const { clientId } = event;
-  const onProgress = (fraction: number) => dispatch(uploadProgressed({ clientId, fraction }));
-  const localUri = extra.fileStore.getFileUri(photoFile.name);
-  onProgress(0);
-  const upload = extra.mediaStore.upload(localUri, photoFile.mime, { signal, onProgress });
-  const { url: photoUrl } = await pause(upload);
-  dispatch(photoUploaded({ clientId, photoUrl }));
-  return { ...event, photoUrl };
+
+  for (const [index, { name, mime }] of files.entries()) {
+    if (index < getMediaUrls(event).length) continue;
+    const onProgress = (fraction: number) =>
+      dispatch(uploadProgressed({ clientId, fraction: (index + fraction) / files.length }));
+    onProgress(0);
+    const localUri = extra.fileStore.getFileUri(name);
+    const { url } = await pause(extra.mediaStore.upload(localUri, mime, { signal, onProgress }));
+    event = addMediaUrl(event, url);
+    dispatch(fileUploaded(event));
+  }
+  return event;
 }
 
 async function sendEvent(
@@ -56,6 +61,6 @@ export async function deliverEntry(
   task: ForkedTaskAPI,
 ): Promise<EventDocument> {
   await task.pause(api.extra.saveOutbox());
-  const event = await task.pause(uploadPhoto(entry, api, task));
+  const event = await task.pause(uploadFiles(entry, api, task));
   return sendEvent(event, api.extra.firebaseClient, task);
 }

@@ -48,9 +48,9 @@ export const outboxSlice = createSlice({
     eventQueued(state, { payload: entry }: PayloadAction<OutboxEntry>) {
       state.entries.push(entry);
     },
-    photoUploaded(state, { payload }: PayloadAction<{ clientId: string; photoUrl: string }>) {
-      const entry = findEntry(state, payload.clientId);
-      if (entry?.event.type === 'photo') entry.event.photoUrl = payload.photoUrl;
+    fileUploaded(state, { payload: event }: PayloadAction<NewEvent>) {
+      const entry = findEntry(state, event.clientId);
+      if (entry) entry.event = event;
     },
     eventSent(state, { payload: event }: PayloadAction<EventDocument>) {
       confirmEntry(state, event.clientId);
@@ -99,11 +99,5 @@ export const outboxSlice = createSlice({
       }),
 });
 
-export const {
-  attemptFailed,
-  eventCanceled,
-  eventQueued,
-  eventSent,
-  eventsRetried,
-  photoUploaded,
-} = outboxSlice.actions;
+export const { attemptFailed, eventCanceled, eventQueued, eventSent, eventsRetried, fileUploaded } =
+  outboxSlice.actions;

@@ -1,5 +1,5 @@
+import { getMediaUrls } from '@poppet/core';
 import type { AppThunk } from '../store';
-import { ignoreFailure } from '../sync/failures';
 import { changeQueued } from './eventChangesSlice';
 import { canStillArrive, isCancelable } from './outboxEntry';
 import { selectFailedEventIds, selectOutboxEntry } from './outboxSelectors';
@@ -18,7 +18,7 @@ export function retryAllEvents(conversationId: string): AppThunk<void> {
 
 /** Removes an unsent event. Has no effect on an item that may have reached the server. */
 export function cancelEvent(clientId: string): AppThunk<void> {
-  return (dispatch, getState, { mediaStore }) => {
+  return (dispatch, getState, { mediaStore, errorReporter }) => {
     const entry = selectOutboxEntry(getState(), clientId);
     if (!entry || !isCancelable(entry)) return;
 
@@ -29,6 +29,8 @@ export function cancelEvent(clientId: string): AppThunk<void> {
         changeQueued({ type: 'cancel', conversationId, clientId, userId, queuedAt: Date.now() }),
       );
     }
-    if (entry.event.photoUrl !== null) mediaStore.remove(entry.event.photoUrl).catch(ignoreFailure);
+    for (const url of getMediaUrls(entry.event)) {
+      mediaStore.remove(url).catch(error => errorReporter.reportError('removeMedia', error));
+    }
   };
 }

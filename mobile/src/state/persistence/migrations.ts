@@ -8,6 +8,7 @@ type Migration = (sliceName: string, id: string, data: unknown) => SliceValues;
 
 const recordSchema = v.record(v.string(), v.unknown());
 const collectionSchema = v.object({ isLoaded: v.boolean(), entities: recordSchema });
+const outboxSchema = v.looseObject({ entries: v.fallback(v.array(v.unknown()), []) });
 const timelinesSchema = v.array(v.looseObject({ conversationId: v.string() }));
 
 function upgradeAvatars(data: unknown): unknown {
@@ -16,10 +17,21 @@ function upgradeAvatars(data: unknown): unknown {
   );
 }
 
+/** An outbox entry of version 1 had at most one file. */
+function upgradeOutboxEntry(entry: unknown): unknown {
+  if (!v.is(recordSchema, entry)) return entry;
+  const { photoFile, ...fields } = entry;
+  return { ...fields, files: photoFile ? [photoFile] : [] };
+}
+
 /** Version 1 had fewer avatar slots, and one value for each slice, which outgrew Android's row limit. */
 function migrateToVersion2(sliceName: string, _id: string, storedData: unknown): SliceValues {
   const data = upgradeAvatars(storedData);
   switch (sliceName) {
+    case 'outbox': {
+      const outbox = v.parse(outboxSchema, data);
+      return { [ROOT_ID]: { ...outbox, entries: outbox.entries.map(upgradeOutboxEntry) } };
+    }
     case 'drafts':
     case 'readMarks':
       return v.parse(recordSchema, data);

@@ -1,4 +1,4 @@
-import type { ErrorCode, PhotoMimeType } from '@poppet/core';
+import type { ErrorCode, MediaMimeType } from '@poppet/core';
 import * as v from 'valibot';
 import type { EventChange } from '../outbox/eventChange';
 import type { OutboxEntry } from '../outbox/outboxEntry';
@@ -28,9 +28,7 @@ import {
 
 const outboxEntrySchema: v.GenericSchema<OutboxEntry> = v.object({
   event: newEventSchema,
-  photoFile: v.nullable(
-    v.object({ name: v.string(), mime: createOpenEnumSchema<PhotoMimeType>() }),
-  ),
+  files: v.array(v.object({ name: v.string(), mime: createOpenEnumSchema<MediaMimeType>() })),
   queuedAt: v.number(),
   delivery: v.variant('status', [
     v.object({ status: v.literal('queued'), failureCount: v.number() }),
@@ -106,6 +104,9 @@ const FORMATS = {
   outbox: outboxFormat,
   eventChanges: createListFormat(eventChangeSchema),
   drafts: createRecordFormat(v.string()),
+  voiceDrafts: createRecordFormat(
+    v.object({ fileName: v.string(), durationMs: v.number(), loudness: v.string() }),
+  ),
   composerModes: createRecordFormat(v.nullable(composerModeSchema)),
   pendingMood: createValueFormat(
     v.nullable(v.object({ itemId: v.nullable(v.string()), isSent: v.boolean() })),
@@ -142,5 +143,6 @@ export const UNSENT_SLICE_NAMES: StoredSliceName[] = [
   'outbox',
   'eventChanges',
   'drafts',
+  'voiceDrafts',
   'purchaseRequests',
 ];

@@ -115,7 +115,9 @@ describe.each([1, 2, 99])('with damaged values of version %i', version => {
   });
 
   it('sends every readable outbox entry', async () => {
-    const { entries } = storedStateV1['poppet/ann/outbox'].data;
+    const entries = storedStateV1['poppet/ann/outbox'].data.entries.map(entry =>
+      version === 1 ? entry : { ...entry, files: entry.photoFile ? [entry.photoFile] : [] },
+    );
 
     const session = await startSessionWith('outbox', {
       entries: [null, { event: {} }, ...entries],

@@ -90,6 +90,10 @@ export function createFakeListeners(data) {
       ...defineListener('observeChangedEvents', (id, since) =>
         getEvents(data, id).filter(({ updatedAt }) => updatedAt >= since),
       ),
+      ...defineListener(
+        'observeEvent',
+        ({ clientId }) => data.events.find(event => event.clientId === clientId) ?? null,
+      ),
       ...defineListener('observeTyping', () => undefined),
     },
     notifyListeners,

@@ -8,22 +8,21 @@ export type TimelineEvent = EventDocument & {
   delivery: OutboxEntry['delivery'] | { status: 'sent' };
   /** The user's unconfirmed changes. The other fields include those that are not refused. */
   changes?: EventChange[];
-  /** The `FileStore` name of an unsent photo. */
-  photoFileName: string | null;
+  /** The `FileStore` names of the photos or the recording of an unsent event. */
+  fileNames?: string[];
 };
 
 export const toSentEvent = weakMapMemoize((event: EventDocument): TimelineEvent => ({
   ...event,
   delivery: { status: 'sent' },
-  photoFileName: null,
 }));
 
 export const toUnsentEvent = weakMapMemoize(
-  ({ event, queuedAt, delivery, photoFile }: OutboxEntry): TimelineEvent => ({
+  ({ event, queuedAt, delivery, files }: OutboxEntry): TimelineEvent => ({
     ...event,
     createdAt: queuedAt,
     delivery,
-    photoFileName: photoFile?.name ?? null,
+    fileNames: files.map(({ name }) => name),
   }),
 );
 

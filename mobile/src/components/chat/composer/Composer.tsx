@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ItemContent } from '../../../state/composer/sendThunks';
 import { spacing } from '../../../theme/tokens';
 import { IconButton } from '../../common/controls/IconButton';
+import { VoiceComposer } from '../voice/VoiceComposer';
 import { ActionSuggestion } from './ActionSuggestion';
 import { KeyboardArea } from './KeyboardArea';
 import { LengthNotice } from './LengthNotice';
@@ -11,25 +12,38 @@ import { useCursorEditing } from './useCursorEditing';
 
 interface ComposerProps extends Omit<MessageFieldProps, 'onChangeSelection'> {
   onSendItem: (content: ItemContent) => void;
+  /** Without it, the composer cannot record. */
+  voiceConversationId?: string;
 }
 
-export function Composer({ onSendItem, ...fieldProps }: ComposerProps) {
+export function Composer({ onSendItem, voiceConversationId, ...fieldProps }: ComposerProps) {
   const { text, inputPanel, onChangeText } = fieldProps;
   const { saveSelection, insertAtCursor, deleteAtCursor } = useCursorEditing(text, onChangeText);
+  const textControls = (
+    <>
+      <IconButton
+        icon={Sparkles}
+        variant="accent"
+        accessibilityLabel="Actions, gifts, moods and places"
+        onPress={() => inputPanel.show('drawer')}
+        style={styles.drawerButton}
+      />
+      <MessageField {...fieldProps} onChangeSelection={saveSelection} />
+    </>
+  );
 
   return (
     <>
       <ActionSuggestion text={text} onChangeText={onChangeText} onSendItem={onSendItem} />
       <LengthNotice length={text.trim().length} />
       <View style={styles.bar}>
-        <IconButton
-          icon={Sparkles}
-          variant="accent"
-          accessibilityLabel="Actions, gifts, moods and places"
-          onPress={() => inputPanel.show('drawer')}
-          style={styles.drawerButton}
-        />
-        <MessageField {...fieldProps} onChangeSelection={saveSelection} />
+        {voiceConversationId ? (
+          <VoiceComposer conversationId={voiceConversationId} hasRecordButton={text.trim() === ''}>
+            {textControls}
+          </VoiceComposer>
+        ) : (
+          textControls
+        )}
       </View>
       <KeyboardArea
         inputPanel={inputPanel}

@@ -30,11 +30,17 @@ export const DraftComposer = memo(function DraftComposer({
       <Composer
         {...composerProps}
         text={draft}
+        voiceConversationId={conversationId}
         onChangeText={text => dispatch(draftChanged({ conversationId, text }))}
         onSendText={() => sendEvent(sendDraft(conversationId))}
         onChoosePhoto={() => setIsChoosingPhoto(true)}
       />
-      <Sheet isOpen={isChoosingPhoto} onClose={closePhotoSheet} accessibilityLabel="Send a photo">
+      <Sheet
+        isOpen={isChoosingPhoto}
+        onClose={closePhotoSheet}
+        accessibilityLabel="Send photos"
+        isScrollable={false}
+      >
         <PhotoChooser conversationId={conversationId} onClose={closePhotoSheet} />
       </Sheet>
     </>

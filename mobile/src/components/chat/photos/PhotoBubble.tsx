@@ -1,65 +1,102 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { useServices } from '../../../hooks/useServices';
+import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../../routing/useAppNavigation';
-import type { TimelineEvent } from '../../../state/timeline/timelineEvent';
 import { colors } from '../../../theme/tokens';
 import { Touchable } from '../../common/controls/Touchable';
+import { AppText } from '../../common/typography/AppText';
 import type { EventViewProps } from '../timeline/eventViewProps';
 import { getCornerStyle } from '../timeline/getCornerStyle';
 import { PlaceholderBubble } from '../timeline/PlaceholderBubble';
-import { getPhotoSize } from './getPhotoSize';
+import { TextBubble } from '../timeline/TextBubble';
+import { getGridLayout } from './getGridLayout';
 import { PhotoImage } from './PhotoImage';
 import { PhotoMessage } from './PhotoMessage';
 import { UploadProgress } from './UploadProgress';
+import { usePhotoUris } from './usePhotoUris';
 
-/** Returns null for a `photoUrl` on another host, which would learn the reader's IP address. */
-function usePhotoUri({ photoFileName, photoUrl }: TimelineEvent): string | null {
-  const { fileStore, mediaStore } = useServices();
-  if (photoFileName !== null) return fileStore.getFileUri(photoFileName);
-  return photoUrl !== null && mediaStore.isOwnUrl(photoUrl) ? photoUrl : null;
-}
-
-export function PhotoBubble(props: EventViewProps) {
+function PhotoGrid(props: EventViewProps) {
   const { event, chat, handlers } = props;
   const navigation = useAppNavigation();
-  const uri = usePhotoUri(event);
+  const uris = usePhotoUris(event);
   const [isRevealed, setIsRevealed] = useState(false);
-  if (uri === null) return <PlaceholderBubble text="This photo isn't available" />;
+  if (uris.length === 0) return <PlaceholderBubble text="This photo isn't available" />;
 
   const isOwn = event.senderId === chat.userId;
+  const isAlbum = uris.length > 1;
   const { status } = event.delivery;
-  const frameStyle = [styles.frame, getCornerStyle(props), getPhotoSize(event.photoAspectRatio)];
+  const { cells, ...size } = getGridLayout(uris.length, event.photoAspectRatio);
+  const frameStyle = [styles.frame, getCornerStyle(props), size];
+  const openMenu = () => handlers.onOpenMenu?.(event);
 
   if (chat.isMatch && !isOwn && !isRevealed) {
+    const subject = isAlbum ? `${uris.length} photos` : 'Photo';
     return (
       <Touchable
-        accessibilityLabel="Show covered photo"
+        accessibilityLabel={isAlbum ? 'Show covered photos' : 'Show covered photo'}
         onPress={() => setIsRevealed(true)}
-        style={frameStyle}
+        onLongPress={openMenu}
+        style={[frameStyle, styles.cover]}
       >
-        <PhotoMessage icon={EyeOff} text={'Photo from a new match\nTap to show'} />
+        <PhotoMessage icon={EyeOff} text={`${subject} from a new match\nTap to show`} />
       </Touchable>
     );
   }
+
+  const senderName = isOwn ? 'you' : chat.partner.displayName;
+  const hiddenCount = uris.length - cells.length;
   return (
-    <Touchable
-      accessibilityLabel={`Photo from ${isOwn ? 'you' : chat.partner.displayName}`}
-      onPress={() =>
-        status === 'failed'
-          ? handlers.onRetry?.(event)
-          : navigation.navigate('PhotoViewer', { uri })
-      }
-      onLongPress={isOwn && status === 'sent' ? () => handlers.onOpenMenu?.(event) : undefined}
-      style={frameStyle}
-    >
-      <PhotoImage uri={uri} contentFit="cover" />
+    <View style={frameStyle}>
+      {uris.slice(0, cells.length).map((uri, index) => (
+        <View key={index} style={[styles.cell, cells[index]]}>
+          <PhotoImage
+            uri={uri}
+            contentFit="cover"
+            accessibilityLabel={`Photo${isAlbum ? ` ${index + 1} of ${uris.length}` : ''} from ${senderName}`}
+            onPress={() =>
+              status === 'failed'
+                ? handlers.onRetry?.(event)
+                : navigation.navigate('PhotoViewer', { event, index })
+            }
+            onLongPress={openMenu}
+          >
+            {hiddenCount > 0 && index === cells.length - 1 && (
+              <View style={styles.hiddenCount}>
+                <AppText variant="title">+{hiddenCount}</AppText>
+              </View>
+            )}
+          </PhotoImage>
+        </View>
+      ))}
       {status === 'queued' && <UploadProgress clientId={event.clientId} />}
-    </Touchable>
+    </View>
+  );
+}
+
+/** The photos of an event, and under them its caption. */
+export function PhotoBubble(props: EventViewProps) {
+  const { event, chat } = props;
+  if (event.body === null) return <PhotoGrid {...props} />;
+
+  return (
+    <View style={[styles.column, event.senderId === chat.userId && styles.ownColumn]}>
+      <PhotoGrid {...props} isRunEnd={false} />
+      <TextBubble {...props} isRunStart={false} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden', backgroundColor: colors.cardBackground },
+  frame: { overflow: 'hidden' },
+  cover: { backgroundColor: colors.cardBackground },
+  cell: { position: 'absolute', backgroundColor: colors.cardBackground },
+  hiddenCount: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.overlayBackground,
+  },
+  column: { flexShrink: 1, alignItems: 'flex-start', gap: 2 },
+  ownColumn: { alignItems: 'flex-end' },
 });

@@ -1,16 +1,18 @@
+import { MAX_PHOTOS_PER_EVENT } from '@poppet/core';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useServices } from '../../../hooks/useServices';
 import { useTask } from '../../../hooks/useTask';
-import type { LocalPhoto, PhotoPickResult, PhotoSource } from '../../../services/deviceServices';
-import { sendPhoto } from '../../../state/composer/sendThunks';
+import { useToast } from '../../../hooks/useToast';
+import type { LocalPhoto, PhotoSource, PickedPhotos } from '../../../services/deviceServices';
+import { sendPhotos } from '../../../state/composer/sendThunks';
 import { useAppDispatch } from '../../../state/hooks';
 import { colors } from '../../../theme/tokens';
 import { Header } from '../../common/layout/Header';
 import { Row } from '../../common/rows/Row';
-import { PhotoPermissionMessage } from './PhotoPermissionMessage';
+import { PermissionMessage } from '../PermissionMessage';
 import { PhotoPreview } from './PhotoPreview';
 
 interface PhotoChooserProps {
@@ -18,30 +20,56 @@ interface PhotoChooserProps {
   onClose: () => void;
 }
 
-/** The content of the sheet that picks or takes a photo, previews it and sends it. */
+function describeOmittedFiles({ unreadableCount, excessCount }: PickedPhotos): string | null {
+  if (unreadableCount > 0) return `We couldn't open ${unreadableCount} of those photos.`;
+  if (excessCount > 0) return `You can send ${MAX_PHOTOS_PER_EVENT} photos at once.`;
+  return null;
+}
+
+/** The content of the sheet that picks or takes photos, previews them and sends them. */
 export function PhotoChooser({ conversationId, onClose }: PhotoChooserProps) {
   const dispatch = useAppDispatch();
   const { photoPicker, hapticsService } = useServices();
-  const [result, setResult] = useState<(PhotoPickResult & { source: PhotoSource }) | null>(null);
+  const { showErrorText } = useToast();
+  const [photos, setPhotos] = useState<LocalPhoto[]>([]);
+  const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
+  const freeCount = MAX_PHOTOS_PER_EVENT - photos.length;
 
   const pickTask = useTask(async (source: PhotoSource) => {
-    setResult({ ...(await photoPicker.pickPhotos(source, 1)), source });
+    const result = await photoPicker.pickPhotos(source, freeCount);
+    if (result.status === 'denied') setDeniedSource(source);
+    if (result.status !== 'picked') return;
+
+    setPhotos(current => [...current, ...result.photos]);
+    const omittedText = describeOmittedFiles(result);
+    if (omittedText) showErrorText(omittedText);
   });
-  const sendTask = useTask(async (photo: LocalPhoto) => {
-    await dispatch(sendPhoto(conversationId, photo));
+  const sendTask = useTask(async () => {
+    await dispatch(sendPhotos(conversationId, photos));
     hapticsService.playHaptic('light');
     onClose();
   });
 
-  if (result?.status === 'denied')
-    return <PhotoPermissionMessage source={result.source} onClose={onClose} />;
-  const photo = result?.status === 'picked' ? result.photos[0] : undefined;
-  if (photo) {
-    return <PhotoPreview photo={photo} onSend={() => sendTask.run(photo)} onCancel={onClose} />;
+  if (deniedSource) {
+    const closeMessage = photos.length > 0 ? () => setDeniedSource(null) : onClose;
+    return <PermissionMessage purpose={deniedSource} onClose={closeMessage} />;
+  }
+  if (photos.length > 0) {
+    return (
+      <PhotoPreview
+        conversationId={conversationId}
+        photos={photos}
+        isBusy={pickTask.isRunning || sendTask.isRunning}
+        onAdd={freeCount > 0 ? () => pickTask.run('library') : undefined}
+        onRemove={removedPhoto => setPhotos(photos.filter(photo => photo !== removedPhoto))}
+        onSend={sendTask.run}
+        onCancel={onClose}
+      />
+    );
   }
   return (
     <>
-      <Header title="Send a photo" titleVariant="heading">
+      <Header title="Send photos" titleVariant="heading">
         {pickTask.isRunning && <ActivityIndicator color={colors.textSecondary} />}
       </Header>
       <Row icon={Images} title="Choose from library" onPress={() => pickTask.run('library')} />

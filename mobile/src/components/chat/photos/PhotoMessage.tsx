@@ -4,13 +4,15 @@ import { colors, spacing } from '../../../theme/tokens';
 import { AppText } from '../../common/typography/AppText';
 
 /** Fills the frame of a photo that is not shown. */
-export function PhotoMessage({ icon: Icon, text }: { icon: LucideIcon; text: string }) {
+export function PhotoMessage({ icon: Icon, text }: { icon: LucideIcon; text: string | null }) {
   return (
     <View style={styles.container}>
       <Icon size={26} color={colors.textSecondary} />
-      <AppText variant="captionStrong" color="textSecondary" align="center">
-        {text}
-      </AppText>
+      {text !== null && (
+        <AppText variant="captionStrong" color="textSecondary" align="center">
+          {text}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -21,6 +23,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    padding: spacing.md,
+    padding: spacing.xs,
   },
 });

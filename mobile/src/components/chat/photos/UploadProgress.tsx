@@ -38,6 +38,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     backgroundColor: colors.overlayBackground,
+    pointerEvents: 'none',
   },
   bar: { width: '60%' },
 });

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -13,8 +14,18 @@ const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
 const DISMISS_DISTANCE = 120;
 
+/** How far a finger moves before its direction decides between the pager and this view. */
+export const DIRECTION_THRESHOLD: [number, number] = [-12, 12];
+
+interface ZoomablePhotoProps {
+  uri: string;
+  isZoomed: boolean;
+  onZoomChange: (isZoomed: boolean) => void;
+  onDismiss: () => void;
+}
+
 /** Fills the window. A pinch or a double tap zooms, and a drag pans or, without zoom, dismisses. */
-export function ZoomablePhoto({ uri, onDismiss }: { uri: string; onDismiss: () => void }) {
+export function ZoomablePhoto({ uri, isZoomed, onZoomChange, onDismiss }: ZoomablePhotoProps) {
   const { width, height } = useWindowDimensions();
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
@@ -27,7 +38,15 @@ export function ZoomablePhoto({ uri, onDismiss }: { uri: string; onDismiss: () =
     scale.set(withTiming(nextScale));
     offsetX.set(withTiming(clamp(x, -maxX, maxX)));
     offsetY.set(withTiming(clamp(y, -maxY, maxY)));
+    scheduleOnRN(onZoomChange, nextScale > 1);
   };
+
+  useEffect(() => {
+    if (isZoomed) return;
+    scale.set(withTiming(1));
+    offsetX.set(withTiming(0));
+    offsetY.set(withTiming(0));
+  }, [isZoomed, offsetX, offsetY, scale]);
 
   const pinch = Gesture.Pinch()
     .onChange(({ scaleChange, focalX, focalY }) => {
@@ -50,9 +69,11 @@ export function ZoomablePhoto({ uri, onDismiss }: { uri: string; onDismiss: () =
       if (scale.get() === 1 && Math.abs(translationY) > DISMISS_DISTANCE) scheduleOnRN(onDismiss);
       else animateWithinBounds(scale.get(), offsetX.get(), offsetY.get());
     });
+  if (!isZoomed) pan.activeOffsetY(DIRECTION_THRESHOLD).failOffsetX(DIRECTION_THRESHOLD);
 
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
+    .maxDistance(DIRECTION_THRESHOLD[1] * 2)
     .onEnd(({ x, y }) => {
       const nextScale = scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE;
       const growth = nextScale - 1;
@@ -69,9 +90,9 @@ export function ZoomablePhoto({ uri, onDismiss }: { uri: string; onDismiss: () =
 
   return (
     <GestureDetector gesture={Gesture.Race(doubleTap, Gesture.Simultaneous(pinch, pan))}>
-      <View accessible role="img" aria-label="Photo" collapsable={false} style={styles.viewport}>
+      <View collapsable={false} style={styles.viewport}>
         <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
-          <PhotoImage uri={uri} contentFit="contain" />
+          <PhotoImage uri={uri} contentFit="contain" accessibilityLabel="Photo" />
         </Animated.View>
       </View>
     </GestureDetector>

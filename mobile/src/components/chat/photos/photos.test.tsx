@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { buildEvent } from '../../../state/testing/documents';
 import { holdNextCall } from '../../../state/testing/holdNextCall';
-import { pressButton } from '../../../testing/controls';
+import { enterText, getButton, pressButton, queryButton } from '../../../testing/controls';
 import { installFakeTimers } from '../../../testing/fakeTimers';
 import { renderChat } from '../testing/renderChat';
 
@@ -11,21 +11,38 @@ beforeEach(installFakeTimers);
 const PHOTO_URL = 'https://functions.example.com/media/photo';
 const PHOTO_EVENT = buildEvent({ type: 'photo', photoUrl: PHOTO_URL, photoAspectRatio: 1 });
 
-async function renderPhotoPreview() {
+const ALBUM_URLS = [1, 2, 3, 4, 5, 6].map(number => `${PHOTO_URL}${number}`);
+const ALBUM_EVENT = {
+  ...PHOTO_EVENT,
+  photoUrl: ALBUM_URLS[0],
+  extraPhotoUrls: ALBUM_URLS.slice(1),
+};
+
+async function renderPhotoPreview(photoCount = 1, pickResult = {}) {
   const session = await renderChat();
-  const photo = { uri: 'file:///cache/photo.jpg', mime: 'image/jpeg', width: 1600, height: 800 };
-  session.services.photoPicker.pickPhotos.mockResolvedValue({ status: 'picked', photos: [photo] });
+  const photos = Array.from({ length: photoCount }, (_, index) => ({
+    uri: `file:///cache/${index}.jpg`,
+    mime: 'image/jpeg',
+    width: 1600,
+    height: 800,
+  }));
+  session.services.photoPicker.pickPhotos.mockResolvedValue({
+    status: 'picked',
+    photos,
+    ...pickResult,
+  });
   await pressButton('Add a photo');
   await pressButton('Choose from library');
   return session;
 }
 
-function getLoadedUrls() {
+function getPhotoImages() {
   return screen
     .UNSAFE_getAllByType(Image)
-    .map(image => image.props.source?.uri)
-    .filter(uri => uri?.startsWith('https:'));
+    .filter(({ props }) => props.source?.uri?.startsWith('https:'));
 }
+
+const getLoadedUrls = () => getPhotoImages().map(({ props }) => props.source.uri);
 
 describe('sending', () => {
   it('sends the previewed photo', async () => {
@@ -34,6 +51,41 @@ describe('sending', () => {
     await pressButton('Send photo');
 
     expect(backend.data.events).toMatchObject([{ photoUrl: PHOTO_URL, photoAspectRatio: 2 }]);
+  });
+
+  it('sends the remaining photos and the caption as one event', async () => {
+    const { backend } = await renderPhotoPreview(3);
+    await pressButton('Remove this photo');
+    await enterText('Caption', ' our hike ');
+
+    await pressButton('Send 2 photos');
+
+    expect(backend.data.events).toMatchObject([{ body: 'our hike', extraPhotoUrls: [PHOTO_URL] }]);
+    expect(screen.getByLabelText('Message', { hidden: true })).toHaveDisplayValue('');
+  });
+
+  it('keeps the caption as the draft when the sheet closes', async () => {
+    await renderPhotoPreview();
+    await enterText('Caption', 'our hike');
+
+    await pressButton('Cancel');
+
+    expect(screen.getByLabelText('Message', { hidden: true })).toHaveDisplayValue('our hike');
+  });
+
+  it('asks only for as many more photos as fit', async () => {
+    const { services } = await renderPhotoPreview(4);
+
+    await pressButton('Add more photos');
+
+    expect(services.photoPicker.pickPhotos).toHaveBeenLastCalledWith('library', 6);
+  });
+
+  it('says that photos over the limit were left out', async () => {
+    await renderPhotoPreview(10, { excessCount: 2 });
+
+    expect(screen.getByText('You can send 10 photos at once.', { hidden: true })).toBeOnTheScreen();
+    expect(queryButton('Add more photos')).toBeNull();
   });
 
   it('shows the progress of the upload', async () => {
@@ -67,6 +119,61 @@ describe('receiving', () => {
     await pressButton('Share photo');
 
     expect(services.shareService.shareImage).toHaveBeenCalledWith(PHOTO_URL);
+  });
+
+  it('shows four photos of an album and counts the rest', async () => {
+    await renderChat({ events: [ALBUM_EVENT] });
+
+    expect(getLoadedUrls()).toEqual(ALBUM_URLS.slice(0, 4));
+    expect(screen.getByText('+2')).toBeOnTheScreen();
+  });
+
+  it('saves the photo that the viewer shows', async () => {
+    const { services } = await renderChat({ events: [ALBUM_EVENT] });
+    await pressButton('Photo 2 of 6 from Theo');
+    await pressButton('Show photo 6 of 6');
+
+    await pressButton('Save photo');
+
+    expect(services.photoLibrary.savePhoto).toHaveBeenCalledWith(ALBUM_URLS[5]);
+  });
+
+  it('offers Settings when saving is denied', async () => {
+    const { services } = await renderChat({ events: [PHOTO_EVENT] });
+    services.photoLibrary.savePhoto.mockResolvedValue('denied');
+    await pressButton('Photo from Theo');
+
+    await pressButton('Save photo');
+
+    expect(getButton('Open Settings')).toBeOnTheScreen();
+  });
+
+  it('closes the viewer when the photo is unsent', async () => {
+    const { backend } = await renderChat({ events: [PHOTO_EVENT] });
+    await pressButton('Photo from Theo');
+
+    const unsentEvent = { ...PHOTO_EVENT, photoUrl: null, deletedAt: 5000, updatedAt: 5000 };
+    await act(async () => backend.update({ events: [unsentEvent] }));
+
+    expect(queryButton('Close photo')).toBeNull();
+    expect(getLoadedUrls()).toEqual([]);
+  });
+
+  it('loads a failed photo again on a tap', async () => {
+    await renderChat({ events: [PHOTO_EVENT] });
+    await act(async () => getPhotoImages()[0].props.onError());
+
+    await pressButton("Couldn't load this photo. Try again");
+
+    expect(getLoadedUrls()).toEqual([PHOTO_URL]);
+  });
+
+  it('masks the caption of a match', async () => {
+    const event = { ...PHOTO_EVENT, body: 'holy shit' };
+
+    await renderChat({ conversation: { isMatch: true }, events: [event] });
+
+    expect(getButton('Theo: holy ****')).toBeOnTheScreen();
   });
 
   it('loads no photo from another host', async () => {

@@ -1,7 +1,7 @@
 import type { ScenePlayer } from '@poppet/animation/content/playback/scenePlayer';
 import { findItemOfKind, UNKNOWN_ITEM_TEXT } from '@poppet/core';
 import Share from 'lucide-react-native/icons/share';
-import { memo, useMemo } from 'react';
+import { memo, useMemo, type ComponentProps } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useServices } from '../../../hooks/useServices';
@@ -23,6 +23,7 @@ interface ChatSceneProps {
   isNight: boolean;
   moodId: string | null;
   isPartnerTyping?: boolean;
+  voice?: ComponentProps<typeof Scene>['voice'];
 }
 
 /** The scene with its controls. */

@@ -1,6 +1,7 @@
 import { findItem, UNKNOWN_ITEM_TEXT } from '@poppet/core';
 import { describeChatEvent } from '../eventText';
 import { PhotoBubble } from '../photos/PhotoBubble';
+import { VoiceBubble } from '../voice/VoiceBubble';
 import { Announcement } from './Announcement';
 import type { EventViewProps } from './eventViewProps';
 import { ItemCard } from './ItemCard';
@@ -27,7 +28,7 @@ export function EventContent(props: EventViewProps) {
     case 'photo':
       return <PhotoBubble {...props} />;
     case 'voice':
-      return <UnknownContent {...props} />;
+      return <VoiceBubble {...props} />;
     case 'mood':
     case 'place':
       return <Announcement {...props} />;

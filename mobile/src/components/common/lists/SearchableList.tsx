@@ -13,7 +13,9 @@ interface SearchableListProps<Item> extends Pick<
   /** Hidden during a search, like `footer`. */
   header?: ReactElement;
   footer?: ReactElement;
-  noResultsMessage: string;
+  /** Returns results of another kind, which follow the items and have their own empty state. */
+  renderOtherResults?: (searchText: string) => ReactElement;
+  noResultsMessage?: string;
   noResultsButton?: ReactNode;
 }
 
@@ -22,12 +24,13 @@ export function SearchableList<Item>({
   findItems,
   header,
   footer,
+  renderOtherResults,
   noResultsMessage,
   noResultsButton,
   ...listProps
 }: SearchableListProps<Item>) {
   const [searchText, setSearchText] = useState('');
-  const isSearching = searchText !== '';
+  const isSearching = searchText.trim() !== '';
 
   return (
     <>
@@ -39,8 +42,12 @@ export function SearchableList<Item>({
       <ScreenList
         data={findItems(searchText)}
         ListHeaderComponent={isSearching ? null : header}
-        ListFooterComponent={isSearching ? null : footer}
-        ListEmptyComponent={<NoResults message={noResultsMessage}>{noResultsButton}</NoResults>}
+        ListFooterComponent={isSearching ? renderOtherResults?.(searchText) : footer}
+        ListEmptyComponent={
+          noResultsMessage ? (
+            <NoResults message={noResultsMessage}>{noResultsButton}</NoResults>
+          ) : null
+        }
         {...listProps}
       />
     </>

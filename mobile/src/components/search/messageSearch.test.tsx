@@ -1,0 +1,104 @@
+import { AppError } from '@poppet/core';
+import { act, screen } from '@testing-library/react-native';
+import { buildEvent, CONVERSATION_ID } from '../../state/testing/documents';
+import { flushPromises } from '../../state/testing/flushPromises';
+import { enterText, getButton, pressButton } from '../../testing/controls';
+import { advanceTime, installFakeTimers } from '../../testing/fakeTimers';
+import { renderChat } from '../chat/testing/renderChat';
+
+beforeEach(installFakeTimers);
+
+const SAVED_EVENT = buildEvent({ clientId: 'saved', body: 'The Door is open' });
+const OLD_MESSAGE = { ...SAVED_EVENT, clientId: 'old', body: 'door code 4821', createdAt: 1 };
+
+async function renderSearch(messages, options?) {
+  const responses = { searchMessages: { messages, nextCursor: null } };
+  const session = await renderChat({ events: [SAVED_EVENT], responses, ...options });
+  await pressButton('Search this chat');
+  return session;
+}
+
+async function search(text, label = 'Search messages') {
+  await enterText(label, text);
+  await advanceTime(300);
+  await act(flushPromises);
+  await advanceTime(100);
+}
+
+function getResultLabels() {
+  const rows = screen.queryAllByRole('button', { name: /^Message, / });
+  return rows.map(({ props }) => props.accessibilityLabel.split(', ')[2]);
+}
+
+it('asks the server once the typing stops, and lists its results', async () => {
+  const { backend } = await renderSearch([OLD_MESSAGE]);
+  await enterText('Search messages', 'doo');
+
+  await search(' door ');
+
+  expect(backend.endpoints.searchMessages.mock.calls).toEqual([
+    [{ query: 'door', conversationId: CONVERSATION_ID, cursor: null }],
+  ]);
+  expect(getResultLabels()).toEqual(['door code 4821']);
+});
+
+it('continues from the cursor', async () => {
+  const { backend } = await renderSearch([OLD_MESSAGE]);
+  const nextCursor = { conversationId: CONVERSATION_ID, clientId: 'saved' };
+  backend.endpoints.searchMessages.mockResolvedValueOnce({ messages: [SAVED_EVENT], nextCursor });
+  await search('door');
+
+  await pressButton('Search older messages');
+  await advanceTime(100);
+
+  expect(backend.endpoints.searchMessages.mock.lastCall[0].cursor).toEqual(nextCursor);
+  expect(getResultLabels()).toEqual(['The Door is open', 'door code 4821']);
+});
+
+it('searches the saved events when offline, and says so', async () => {
+  const { environment } = await renderSearch([OLD_MESSAGE]);
+  await act(async () => environment.setOnline(false));
+
+  await search('DÓOR');
+
+  expect(getResultLabels()).toEqual(['The Door is open']);
+  expect(screen.getByText(/only the recent messages saved on this phone/)).toBeOnTheScreen();
+});
+
+it('searches the saved events and offers a retry when the server fails', async () => {
+  const { backend } = await renderSearch([]);
+  backend.endpoints.searchMessages.mockRejectedValue(new AppError('timeout', 'no response'));
+
+  await search('door');
+
+  expect(getResultLabels()).toEqual(['The Door is open']);
+  expect(getButton('Try again')).toBeOnTheScreen();
+});
+
+it('leaves out a result that is known to be unsent', async () => {
+  await renderSearch([SAVED_EVENT], { events: [{ ...SAVED_EVENT, body: null, deletedAt: 2000 }] });
+
+  await search('door');
+
+  expect(getResultLabels()).toEqual([]);
+});
+
+it('masks the text of a match', async () => {
+  await renderSearch([{ ...OLD_MESSAGE, body: 'shit door' }], { conversation: { isMatch: true } });
+
+  await search('door');
+
+  expect(getResultLabels()).toEqual(['**** door']);
+});
+
+it('searches from Chats, and leaves out a chat that is not listed', async () => {
+  const hiddenMessage = { ...OLD_MESSAGE, conversationId: 'ann_blocked', body: 'door of another' };
+  const { backend } = await renderSearch([hiddenMessage, OLD_MESSAGE]);
+  await pressButton('Back');
+  await pressButton('Back');
+
+  await search('door', 'Search chats');
+
+  expect(backend.endpoints.searchMessages.mock.lastCall[0].conversationId).toBeNull();
+  expect(getResultLabels()).toEqual(['door code 4821']);
+});

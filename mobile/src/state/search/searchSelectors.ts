@@ -1,0 +1,48 @@
+import { matchesMessageQuery, type EventDocument, type FoundMessage } from '@poppet/core';
+import { createSelector } from '@reduxjs/toolkit';
+import type { Chat } from '../chats/chat';
+import { selectChats } from '../chats/chatSelectors';
+import type { RootState } from '../store';
+import type { MessageSearch } from './searchRequests';
+
+export type SearchResult = FoundMessage & { chat: Chat };
+
+const selectSavedEvents = createSelector([(state: RootState) => state.timelines], timelines =>
+  timelines.flatMap(({ events }) => events),
+);
+
+/** The saved copy of a found event is newer if the user has since opened its chat. */
+function findDeletedCopy(savedEvents: EventDocument[], message: FoundMessage) {
+  return savedEvents.find(
+    ({ conversationId, clientId, deletedAt }) =>
+      deletedAt && clientId === message.clientId && conversationId === message.conversationId,
+  );
+}
+
+/**
+ * Returns the results to show, newest first: `foundMessages` from the server or, if that is null,
+ * the matching saved events. Messages of a chat that Chats does not list are left out.
+ */
+export const selectSearchResults = createSelector(
+  [
+    selectSavedEvents,
+    selectChats,
+    (_state: RootState, search: MessageSearch) => search,
+    (_state: RootState, _search: MessageSearch, foundMessages: FoundMessage[] | null) =>
+      foundMessages,
+  ],
+  (savedEvents, chats, { query, conversationId }, foundMessages): SearchResult[] => {
+    const messages =
+      foundMessages?.filter(message => !findDeletedCopy(savedEvents, message)) ??
+      savedEvents
+        .filter(event => conversationId === null || event.conversationId === conversationId)
+        .map(event => ({ ...event, body: event.body ?? '' }))
+        .filter(({ body }) => matchesMessageQuery(body, query))
+        .sort((first, second) => second.createdAt - first.createdAt);
+
+    return messages.flatMap(message => {
+      const chat = chats.find(({ id }) => id === message.conversationId);
+      return chat ? { ...message, chat } : [];
+    });
+  },
+);

@@ -1,0 +1,27 @@
+import type { EventDocument, EventKey } from '@poppet/core';
+import type { EffectApi, StartListening } from '../store';
+import { changedEventsReceived, latestEventsReceived } from '../sync/timelineActions';
+
+/** The name of a voice message in the `DownloadCache`. It outlasts the URL, which Unsend clears. */
+export function getVoiceFileName({ conversationId, clientId }: EventKey): string {
+  return `${conversationId}_${clientId}.m4a`;
+}
+
+async function deleteUnsentDownloads(events: EventDocument[], { extra }: EffectApi) {
+  const unsentEvents = events.filter(({ type, deletedAt }) => type === 'voice' && deletedAt);
+  await Promise.all(
+    unsentEvents.map(event => extra.downloadCache.deleteFile(getVoiceFileName(event))),
+  ).catch(error => extra.errorReporter.reportError('deleteUnsentDownloads', error));
+}
+
+/** Deletes the downloaded file of each voice message that its sender unsends. */
+export function addVoiceDownloadListeners(startListening: StartListening): void {
+  startListening({
+    actionCreator: latestEventsReceived,
+    effect: ({ payload }, api) => deleteUnsentDownloads(payload.page.documents, api),
+  });
+  startListening({
+    actionCreator: changedEventsReceived,
+    effect: ({ payload }, api) => deleteUnsentDownloads(payload.events, api),
+  });
+}
