@@ -61,6 +61,7 @@ export const LIBRARY_CREDITS: Credit[] = [
       'expo-localization',
       'expo-media-library',
       'expo-notifications',
+      'expo-sms',
       'expo-task-manager',
     ],
   },
@@ -211,6 +212,12 @@ export const LIBRARY_CREDITS: Credit[] = [
     license: 'MIT',
     copyright: '2013-2015 Vitaly Puzrin',
     packageNames: ['svgpath'],
+  },
+  {
+    name: 'toqr',
+    license: 'MIT',
+    copyright: 'Phil Pluckthun and 650 Industries, Inc.',
+    packageNames: ['toqr'],
   },
   {
     name: 'unicode-emoji-json and emojilib',
