@@ -4,6 +4,7 @@ import { createContext } from './createContext';
 import { createBackgroundFunctions } from './handlers/backgroundFunctions';
 import { createCallables } from './handlers/createCallables';
 import { createMediaFunctions } from './handlers/mediaFunctions';
+import { createOptOutFunction } from './handlers/optOutFunction';
 import type { Environment, ServiceContext } from './services/context';
 
 /**
@@ -20,6 +21,7 @@ export function createFunctions(createEnvironment: () => Environment) {
   return {
     ...createCallables(getContext),
     ...createMediaFunctions(getContext),
+    ...createOptOutFunction(getContext),
     ...createBackgroundFunctions(getContext),
   };
 }

@@ -50,12 +50,12 @@ export interface StoredBlock extends UserBlockDocument<Timestamp> {
   blockerLastActiveAt: Timestamp;
 }
 
-/** `pairHistories/{pairId}`: what must outlast the friendship document of two users. */
+/** `pairHistories/{pairId}`: what outlasts a request, until the two users become friends. */
 export interface PairHistoryDocument {
   memberIds: string[];
   wasRequestDeclined?: true;
-  /** The member who left their match chat first. */
-  matchLeaverId?: string;
+  /** The members who left their match chat. */
+  matchLeaverIds?: string[];
   /** By requester: when their friend request last notified the other member. */
   requestNotifiedAt?: Record<string, Timestamp>;
   /** A member whom the other knows only by the address that they invited. */

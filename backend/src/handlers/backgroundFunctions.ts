@@ -2,12 +2,13 @@ import { onDocumentCreated, onDocumentUpdated } from 'firebase-functions/firesto
 import { onSchedule } from 'firebase-functions/scheduler';
 import type { StoredEvent, StoredUser } from '../database/documents';
 import { resumeAccountDeletions } from '../services/accounts/deleteAccount';
+import { deleteExpiredData } from '../services/accounts/deleteExpiredData';
 import type { ServiceContext } from '../services/context';
 import { processEvent } from '../services/conversations/processEvent';
 import { expireMatchQueue } from '../services/matching/matchQueue';
 import { propagateProfileChange } from '../services/profiles/profileCopies';
 
-/** The schedule completes the deletions that exceed the default timeout of `deleteAccount`. */
+/** The long timeout lets a run complete a deletion that exceeded the timeout of `deleteAccount`. */
 const DELETION_SCHEDULE = { schedule: 'every 1 hours', timeoutSeconds: 540 };
 
 export function createBackgroundFunctions(getContext: () => ServiceContext) {
@@ -29,6 +30,7 @@ export function createBackgroundFunctions(getContext: () => ServiceContext) {
       },
     ),
     expireMatchQueue: onSchedule('every 1 minutes', () => expireMatchQueue(getContext())),
+    deleteExpiredData: onSchedule(DELETION_SCHEDULE, () => deleteExpiredData(getContext())),
     resumeAccountDeletions: onSchedule(DELETION_SCHEDULE, () =>
       resumeAccountDeletions(getContext()),
     ),

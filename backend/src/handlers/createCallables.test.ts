@@ -140,3 +140,9 @@ it('limits signed-out name checks by the last forwarded address', async () => {
   });
   expect(await checkName('203.0.113.2')).toEqual({ isAvailable: true });
 });
+
+it('tells a signed-out client that an inviter is unknown', async () => {
+  const result = callSignedOut('checkDisplayName', { displayName: 'Ann', inviterName: 'Nobody' });
+
+  await expect(result).rejects.toMatchObject({ details: { code: 'inviter_not_found' } });
+});

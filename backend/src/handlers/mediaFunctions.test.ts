@@ -4,7 +4,7 @@ import { randomBytes } from 'node:crypto';
 import { createServer } from 'node:http';
 import { consumeQuota } from '../services/quotas';
 import { createSilentAudio } from '../testing/createSilentAudio';
-import { createUser, JPEG_BYTES } from '../testing/fixtures';
+import { createUser, JPEG_BYTES, sendPhoto } from '../testing/fixtures';
 import { closeServer, listenOnLoopback } from '../testing/loopbackServer';
 import { getDocuments } from '../testing/storedData';
 import { context } from '../testing/testContext';
@@ -126,6 +126,15 @@ it.each([
   await sendRequest('DELETE', path, { userId });
 
   expect((await sendRequest('GET', path)).status).toBe(status);
+});
+
+it('does not let the sender delete the file of an event, which could be evidence', async () => {
+  const mediaId = await sendPhoto();
+
+  const response = await sendRequest('DELETE', `/media/${mediaId}`, { userId: 'ann' });
+
+  expect(await response.json()).toEqual({ code: 'event_not_deletable' });
+  expect((await sendRequest('GET', `/media/${mediaId}`)).status).toBe(200);
 });
 
 it('names the allowed method when it refuses another', async () => {

@@ -58,6 +58,10 @@ const handleDelete: MethodHandler = async (context, request, response) => {
   const userId = await authenticateRequest(context, request);
   const mediaId = findMediaId(request.path);
   if (!mediaId) throw new AppError('invalid_request', 'the path has no media id');
+  // Only `deleteEvent` removes a sent file, because it keeps the evidence of a match chat.
+  const file = (await context.database.mediaFiles.doc(mediaId).get()).data();
+  if (file?.isSent && file.ownerId === userId)
+    throw new AppError('event_not_deletable', 'an event uses the file');
   await deleteMediaFile(context.database, userId, mediaId);
   response.sendStatus(HTTP_STATUS.noContent);
 };

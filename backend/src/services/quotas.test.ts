@@ -24,7 +24,7 @@ const QUOTAS = [
     limit: 20,
     code: 'invite_limit_reached',
     callService: name =>
-      sendInvite(context, 'ann', { channel: 'email', target: `${name}@example.com` }),
+      sendInvite(context, 'ann', { channel: 'email', target: `${name}@example.org` }),
   },
   {
     quotaName: 'friendRequests',

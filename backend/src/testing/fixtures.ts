@@ -1,9 +1,14 @@
 import { EMPTY_EVENT_CONTENT, getPairId } from '@poppet/core';
 import { createProfile } from '../services/accounts/createProfile';
+import { deleteAccount } from '../services/accounts/deleteAccount';
 import { processEvent } from '../services/conversations/processEvent';
 import { acceptFriendRequest } from '../services/friendships/pendingRequests';
 import { sendFriendRequest } from '../services/friendships/sendFriendRequest';
 import { joinMatchQueue } from '../services/matching/matchQueue';
+import { uploadMedia } from '../services/media/uploadMedia';
+import { updateDisplayName } from '../services/profiles/displayNames';
+import { propagateProfileChange } from '../services/profiles/profileCopies';
+import { getDocument } from './storedData';
 import { advanceTime, context } from './testContext';
 
 /** One white pixel. */
@@ -78,4 +83,29 @@ export async function sendEvent(overrides = {}) {
 export function setQuotaUsage(userId, quotaName, usedCount) {
   const quotaRef = context.database.rateLimits.doc(`${userId}_${quotaName}`);
   return quotaRef.set({ userId, day: '2025-03-10', usedCount });
+}
+
+/** Uploads and sends a photo, and returns its media id. */
+export async function sendPhoto(overrides = {}) {
+  const { mediaId } = await uploadMedia(context, overrides.senderId ?? 'ann', JPEG_BYTES);
+  await sendEvent({
+    type: 'photo',
+    photoUrl: `https://poppet.test/media/${mediaId}`,
+    ...overrides,
+  });
+  return mediaId;
+}
+
+/** Renames the user and runs the trigger. */
+export async function renameUser(userId, displayName) {
+  const before = await getDocument(`users/${userId}`);
+  await updateDisplayName(context, userId, { displayName });
+  await propagateProfileChange(context, userId, {
+    before,
+    after: await getDocument(`users/${userId}`),
+  });
+}
+
+export function deleteUser(userId, request = {}) {
+  return deleteAccount(context, userId, { ...request, signedInAtMs: context.getTime().toMillis() });
 }

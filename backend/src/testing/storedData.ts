@@ -30,3 +30,20 @@ export async function getAllDocuments(parent = context.database.firestore) {
   }
   return documentsByPath;
 }
+
+/** Returns, as JSON, the documents that the security rules let `userId` read. */
+export async function getReadableText(userId) {
+  const isReadable = ([path, data]) => {
+    const [collection, id] = path.split('/');
+    if (collection === 'users') return id === userId;
+    if (['friendships', 'conversations'].includes(collection))
+      return id.split('_').includes(userId);
+    const ownerIds = {
+      userBlocks: data.blockerId,
+      invites: data.inviterId,
+      coinLedger: data.userId,
+    };
+    return ownerIds[collection] === userId;
+  };
+  return JSON.stringify(Object.entries(await getAllDocuments()).filter(isReadable));
+}

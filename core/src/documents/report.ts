@@ -6,3 +6,6 @@ export const REPORT_REASONS = [
   'other',
 ] as const;
 export type ReportReason = (typeof REPORT_REASONS)[number];
+
+/** A report copies this many of the latest events, and as many removed ones. */
+export const REPORTED_EVENT_COUNT = 50;

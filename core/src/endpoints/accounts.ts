@@ -20,5 +20,6 @@ export interface AccountEndpoints {
   getAccountStatus: Endpoint<UserReference, { status: AccountStatus }>;
   /** Works signed out. */
   reportError: Endpoint<ErrorReport>;
-  deleteAccount: Endpoint<Empty>;
+  /** Without `erasesSentContent`, partners keep the caller's messages. */
+  deleteAccount: Endpoint<{ erasesSentContent?: boolean }>;
 }

@@ -21,6 +21,12 @@ interface FriendProfile {
   receivedGifts: GiftHistory;
 }
 
+/**
+ * `pending` and `accepted` are the result of the friend request that a member gets instead of an
+ * e-mail. `not_sent` gives no reason, so that it reveals nothing about the address.
+ */
+export type InviteStatus = 'sent' | 'not_sent' | 'pending' | 'accepted';
+
 export interface FriendEndpoints {
   searchUsers: Endpoint<{ searchText: string }, { users: FoundUser[] }>;
   findContacts: Endpoint<{ emails: string[] }, { users: (FoundUser & { email: string })[] }>;
@@ -30,5 +36,5 @@ export interface FriendEndpoints {
   acceptFriendRequest: Endpoint<UserReference>;
   declineFriendRequest: Endpoint<UserReference>;
   removeFriend: Endpoint<UserReference>;
-  sendInvite: Endpoint<{ channel: InviteChannel; target: string }>;
+  sendInvite: Endpoint<{ channel: InviteChannel; target: string }, { status: InviteStatus }>;
 }

@@ -1,4 +1,9 @@
-import { type AccountEndpoints, ERROR_CODES, MAX_REPORTED_STACK_FRAME_COUNT } from '@poppet/core';
+import {
+  type AccountEndpoints,
+  ERROR_CODES,
+  MAX_REPORTED_STACK_FRAME_COUNT,
+  MAX_EMAIL_LENGTH,
+} from '@poppet/core';
 import { z } from 'zod';
 import { createProfile } from '../../services/accounts/createProfile';
 import { deleteAccount } from '../../services/accounts/deleteAccount';
@@ -9,7 +14,11 @@ import { makeOptional, timeZone, identifier, userReference } from './fieldSchema
 
 export const ACCOUNT_CALLABLES: CallableDefinitions<AccountEndpoints> = {
   createProfile: {
-    schema: z.object({ displayName: z.string(), timeZone, inviterName: makeOptional(z.string()) }),
+    schema: z.object({
+      displayName: z.string(),
+      timeZone,
+      inviterName: makeOptional(z.string().max(MAX_EMAIL_LENGTH)),
+    }),
     service: createProfile,
   },
   syncAccount: { schema: z.object({}), service: syncAccount },
@@ -26,7 +35,8 @@ export const ACCOUNT_CALLABLES: CallableDefinitions<AccountEndpoints> = {
     publicService: logErrorReport,
   },
   deleteAccount: {
-    schema: z.object({}),
-    service: (context, userId, _request, session) => deleteAccount(context, userId, session),
+    schema: z.object({ erasesSentContent: makeOptional(z.boolean()) }),
+    service: (context, userId, request, session) =>
+      deleteAccount(context, userId, { ...request, ...session }),
   },
 };

@@ -1,13 +1,27 @@
-import { createAuthUser, createUser, updateUser } from '../../testing/fixtures';
+import {
+  createAuthUser,
+  createUser,
+  updateUser,
+  deleteUser,
+  renameUser,
+} from '../../testing/fixtures';
 import {
   getAllDocuments,
   getCoinBalance,
   getDocument,
   getDocuments,
   getLedgerSum,
+  getReadableText,
 } from '../../testing/storedData';
-import { advanceTime, context } from '../../testing/testContext';
+import { advanceTime, context, getSentPushes } from '../../testing/testContext';
+import {
+  acceptFriendRequest,
+  cancelFriendRequest,
+  declineFriendRequest,
+} from '../friendships/pendingRequests';
+import { sendFriendRequest } from '../friendships/sendFriendRequest';
 import { sendInvite } from '../invites/sendInvite';
+import { blockUser } from '../safety/blocks';
 import { createProfile } from './createProfile';
 
 function signUpAnn(request = {}) {
@@ -122,5 +136,96 @@ describe('an inviter', () => {
     });
 
     expect(await getCoinBalance('bob')).toBe(150);
+  });
+
+  it('is rewarded once for an address that signs up again under an alias', async () => {
+    await signUpAnn({ inviterName: 'Bob' });
+    await deleteUser('ann');
+    await createAuthUser('ann', { email: 'ann+again@example.com' });
+
+    await signUpAnn({ inviterName: 'Bob' });
+
+    expect(await getCoinBalance('bob')).toBe(150);
+  });
+
+  it.each(['email', 'facebook'])(
+    'is found under the name in an invite by %s after a rename',
+    async channel => {
+      await sendInvite(context, 'bob', { channel, target: 'dan@example.com' });
+      await renameUser('bob', 'Robert');
+
+      await signUpAnn({ inviterName: 'Bob' });
+
+      expect(await getCoinBalance('bob')).toBe(150);
+    },
+  );
+
+  it('is preferred to the next owner of the name in the e-mail', async () => {
+    await inviteAnn('bob');
+    await renameUser('bob', 'Robert');
+    await createUser('cat');
+    await renameUser('cat', 'Bob');
+
+    await signUpAnn({ inviterName: 'Bob' });
+
+    expect(await getDocuments('friendships')).toMatchObject([{ memberIds: ['ann', 'bob'] }]);
+  });
+
+  it('gets neither coins nor a request for an invite that is 30 days old', async () => {
+    await inviteAnn('bob');
+    advanceTime({ days: 30 });
+
+    await signUpAnn();
+
+    expect([await getCoinBalance('bob'), await getDocuments('friendships')]).toEqual([100, []]);
+  });
+
+  describe('whom the new user does not name', () => {
+    beforeEach(async () => {
+      await inviteAnn('bob');
+      await signUpAnn({ displayName: 'Secret' });
+    });
+
+    it('sends the request, and the new user is notified', async () => {
+      expect(await getDocument('friendships/ann_bob')).toMatchObject({ requestedBy: 'bob' });
+      expect(await getDocuments('users/ann/notifications')).toMatchObject([
+        { type: 'friend_request' },
+      ]);
+    });
+
+    it('cannot accept it', async () => {
+      const result = acceptFriendRequest(context, 'bob', { userId: 'ann' });
+
+      await expect(result).rejects.toMatchObject({ code: 'friend_request_not_found' });
+    });
+
+    it.each([
+      ['sign-up', () => {}],
+      ['a rename', () => renameUser('ann', 'Secret Two')],
+      ['a decline', () => declineFriendRequest(context, 'ann', { userId: 'bob' })],
+      ['a block', () => blockUser(context, 'bob', { userId: 'ann' })],
+      [
+        'a second request',
+        async () => {
+          await cancelFriendRequest(context, 'bob', { userId: 'ann' });
+          await sendFriendRequest(context, 'bob', { userId: 'ann' });
+        },
+      ],
+    ])('learns no name from %s', async (_description, act) => {
+      await act();
+
+      expect(await getReadableText('bob')).not.toContain('Secret');
+      expect(getSentPushes()).toEqual([]);
+    });
+
+    it('sees the name, and later ones, once the new user accepts', async () => {
+      await acceptFriendRequest(context, 'ann', { userId: 'bob' });
+
+      await renameUser('ann', 'Annie');
+
+      expect(await getDocument('friendships/ann_bob')).toMatchObject({
+        memberProfiles: { ann: { displayName: 'Annie' } },
+      });
+    });
   });
 });

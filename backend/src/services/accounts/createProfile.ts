@@ -4,11 +4,12 @@ import type { StoredUser } from '../../database/documents';
 import { getCalendarDay } from '../calendarDays';
 import { addLedgerEntry } from '../coins/ledger';
 import type { ServiceContext } from '../context';
-import { findReferral, redeemReferral } from '../invites/referrals';
+import { findReferrals, rewardInviter, writeReferralRequest } from '../invites/referrals';
 import { notifyUser } from '../notifications/notifyUser';
 import { parseDisplayName, reserveName, assertNameAvailable } from '../profiles/nameReservations';
 import { findAuthUser } from '../users/authUsers';
-import { findActiveUser } from '../users/users';
+import { getEmailRecordRef } from '../users/emailRecords';
+import { findUnsuspendedUser } from '../users/users';
 
 type SignUpFields = Pick<StoredUser, 'email' | 'displayName' | 'timeZone'>;
 
@@ -47,16 +48,24 @@ export async function createProfile(
   }
 
   const email = normalizeEmail(authUser.email);
-  const referral = await findReferral(database, { inviterName, email });
+  const referrals = await findReferrals(context, { inviterName, email });
   const storedUser = buildUser({ email, displayName, timeZone }, context.getTime());
   const invitee = { ...storedUser, id: userId };
   const userRef = database.users.doc(userId);
 
-  const creditedInviter = await database.firestore.runTransaction(async transaction => {
-    if ((await transaction.get(userRef)).exists) return null;
-    const inviter =
-      referral && findActiveUser(await transaction.get(database.users.doc(referral.inviterId)));
-
+  const notifications = await database.firestore.runTransaction(async transaction => {
+    if ((await transaction.get(userRef)).exists) return [];
+    const emailRecord = (await transaction.get(getEmailRecordRef(database, email))).data();
+    if (emailRecord?.suspendedUserId) {
+      throw new AppError('account_disabled', `the address of user ${userId} is suspended`);
+    }
+    const validReferrals = [];
+    for (const referral of referrals) {
+      const inviter = findUnsuspendedUser(
+        await transaction.get(database.users.doc(referral.inviterId)),
+      );
+      if (inviter) validReferrals.push({ ...referral, inviter, invitee });
+    }
     await assertNameAvailable(database, transaction, { userId, displayName });
 
     reserveName(database, transaction, { userId, displayName });
@@ -67,15 +76,11 @@ export async function createProfile(
       reason: 'signup_bonus',
       refId: null,
     });
-    if (inviter) redeemReferral(context, transaction, { referral, inviter, invitee });
-    return inviter;
+    if (validReferrals[0] && !emailRecord?.hasRewardedInviter) {
+      rewardInviter(context, transaction, validReferrals[0]);
+    }
+    return validReferrals.map(referral => writeReferralRequest(context, transaction, referral));
   });
 
-  if (creditedInviter) {
-    await notifyUser(context, {
-      type: 'invite_joined',
-      recipient: creditedInviter,
-      actor: invitee,
-    });
-  }
+  await Promise.all(notifications.map(notification => notifyUser(context, notification)));
 }

@@ -25,6 +25,8 @@ const RETAINED_PATHS = [
   'conversations/ann_bob/events/photo-1',
   'conversations/ann_bob/processedEvents/photo-1',
   expect.stringMatching(/^mediaFiles\/\w+$/),
+  'users/bob/removedFriendships/ann_bob',
+  'users/cat/removedFriendships/ann_cat',
 ];
 
 function deleteAnn() {
@@ -34,9 +36,10 @@ function deleteAnn() {
 async function createAnnWithEveryKindOfData() {
   await Promise.all([createUser('bob'), createUser('cat')]);
   await sendInvite(context, 'bob', { channel: 'email', target: 'ann@example.com' });
-  await createUser('ann', { privateOnly: false });
-  await acceptFriendRequest(context, 'bob', { userId: 'ann' });
+  advanceTime({ seconds: 1 });
   await sendInvite(context, 'cat', { channel: 'email', target: 'ann@example.com' });
+  await createUser('ann', { privateOnly: false });
+  await acceptFriendRequest(context, 'ann', { userId: 'bob' });
   await sendInvite(context, 'ann', { channel: 'email', target: 'dan@example.com' });
   await purchaseItem(context, 'ann', { itemId: 'gift_candy', requestId: 'request-1' });
   await sendGift(context, 'ann', {

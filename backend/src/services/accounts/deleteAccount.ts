@@ -1,4 +1,4 @@
-import { AppError } from '@poppet/core';
+import { AppError, type EndpointRequest } from '@poppet/core';
 import { milliseconds } from 'date-fns/milliseconds';
 import { Timestamp } from 'firebase-admin/firestore';
 import type { ServiceContext } from '../context';
@@ -9,12 +9,17 @@ const MAX_SIGN_IN_AGE_MS = milliseconds({ minutes: 5 });
 const DELETION_TIMEOUT_MS = milliseconds({ minutes: 10 });
 
 /** Every step can be repeated. The user document goes last, because the schedule queries it. */
-async function completeDeletion({ database, auth }: ServiceContext, userId: string) {
+async function completeDeletion(context: ServiceContext, userId: string) {
+  const { database, auth } = context;
   const userRef = database.users.doc(userId);
   const [snapshot, authUser] = await Promise.all([userRef.get(), findAuthUser(auth, userId)]);
   const emails = [snapshot.data()?.email, authUser?.email].filter(email => email !== undefined);
 
-  await deleteUserData(database, userId, [...new Set(emails)]);
+  await deleteUserData(context, {
+    userId,
+    emails: [...new Set(emails)],
+    erasesSentContent: snapshot.data()?.erasesSentContent ?? false,
+  });
   if (authUser) await auth.deleteUser(userId);
   await userRef.delete();
 }
@@ -22,7 +27,10 @@ async function completeDeletion({ database, auth }: ServiceContext, userId: stri
 export async function deleteAccount(
   context: ServiceContext,
   userId: string,
-  { signedInAtMs }: { signedInAtMs: number },
+  {
+    signedInAtMs,
+    erasesSentContent = false,
+  }: EndpointRequest<'deleteAccount'> & { signedInAtMs: number },
 ): Promise<void> {
   const now = context.getTime();
   const userRef = context.database.users.doc(userId);
@@ -36,7 +44,7 @@ export async function deleteAccount(
         `sign-in age ${signInAgeMs} ms exceeds ${MAX_SIGN_IN_AGE_MS} ms`,
       );
     }
-    if (user) await userRef.update({ deletionStartedAt: now });
+    if (user) await userRef.update({ deletionStartedAt: now, erasesSentContent });
   }
   await completeDeletion(context, userId);
 }

@@ -1,8 +1,12 @@
+import { DELETED_USER_PROFILE, getPairId } from '@poppet/core';
 import { deleteQueryResults, writeInBatches } from '../../database/batches';
 import type { Database } from '../../database/database';
+import { retryOnConflict } from '../../database/writeConflicts';
+import type { ServiceContext } from '../context';
 import { anonymizeConversations } from '../conversations/anonymizeConversations';
 import { deleteFriendship } from '../friendships/friendshipDocuments';
 import { deleteUnsentMediaFiles } from '../media/mediaFiles';
+import { deleteConversationData } from './deleteConversationData';
 
 async function deleteFriendships(database: Database, userId: string): Promise<void> {
   const query = database.friendships.where('memberIds', 'array-contains', userId);
@@ -20,16 +24,35 @@ async function anonymizeInviteReward(database: Database, userId: string): Promis
   );
 }
 
-/** Removes all that names the user, except their profile, sent events and abuse reports. */
+/** A block outlasts the blocked account while it hides a conversation from the blocker. */
+async function anonymizeBlocks(database: Database, userId: string): Promise<void> {
+  const { docs } = await database.userBlocks.where('blockedId', '==', userId).get();
+  for (const block of docs) {
+    const conversationRef = database.conversations.doc(getPairId(userId, block.data().blockerId));
+    await retryOnConflict(async () => {
+      const [conversation, current] = await Promise.all([conversationRef.get(), block.ref.get()]);
+      if (conversation.exists && current.exists)
+        await block.ref.update({ blockedProfile: DELETED_USER_PROFILE });
+      else await block.ref.delete();
+    });
+  }
+}
+
+/** Removes all that names the user, except their profile, what partners keep, and evidence. */
 export async function deleteUserData(
-  database: Database,
-  userId: string,
-  emails: string[],
+  context: ServiceContext,
+  {
+    userId,
+    emails,
+    erasesSentContent,
+  }: { userId: string; emails: string[]; erasesSentContent: boolean },
 ): Promise<void> {
+  const { database } = context;
   // In this order, a concurrent pairing either fails or is among the conversations that get closed.
   await database.matchQueue.doc(userId).delete();
   await anonymizeConversations(database, userId);
   await deleteFriendships(database, userId);
+  await deleteConversationData(context, { userId, erasesSentContent });
 
   const queries = [
     database.names.where('userId', '==', userId),
@@ -41,7 +64,7 @@ export async function deleteUserData(
     database.rateLimits.where('userId', '==', userId),
     database.getRemovedFriendships(userId),
     database.userBlocks.where('blockerId', '==', userId),
-    database.userBlocks.where('blockedId', '==', userId),
+    database.pairHistories.where('memberIds', 'array-contains', userId),
     database.invites.where('inviterId', '==', userId),
     database.invites.where('joinedUserId', '==', userId),
     ...emails.map(email => database.invites.where('target', '==', email)),
@@ -51,6 +74,7 @@ export async function deleteUserData(
   await Promise.all([
     ...queries.map(deleteQueryResults),
     anonymizeInviteReward(database, userId),
+    anonymizeBlocks(database, userId),
     deleteUnsentMediaFiles(database, userId),
   ]);
 }

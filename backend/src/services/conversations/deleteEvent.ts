@@ -11,6 +11,11 @@ import { assertMissingEventIsExpected, requireMembership } from './membership';
 import { refreshPrivateReadMark } from './privateReadMarks';
 import { refreshSummary } from './summary';
 
+/** Returns true for a message that is not unsent, and for another event with text from its sender. */
+export function hasUserContent(event: StoredEvent): boolean {
+  return isMessageType(event.type) ? !event.deletedAt : event.body !== null;
+}
+
 /** Deletes the files of `event` and clears what its sender wrote. Leaves the summary outdated. */
 export async function clearEventContent({ database, getTime }: ServiceContext, event: StoredEvent) {
   // The bytes go first, because a retry can find them only while the event has their URLs.

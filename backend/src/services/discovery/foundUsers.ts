@@ -1,19 +1,22 @@
 import type { FoundUser } from '@poppet/core';
 import type { Database } from '../../database/database';
-import { hasBlocked } from '../users/blockStatus';
-import { findActiveUser, getLimitedProfile } from '../users/users';
+import { getBlockRef, hasBlocked } from '../users/blockStatus';
+import { getVisibleProfile } from '../users/pairHistories';
+import { findUnsuspendedUser } from '../users/users';
 
-/** Returns null for the caller, for a user whom the caller blocked, and for a missing profile. */
+/** Returns null for the caller, a user whom the caller blocked, and a missing or suspended one. */
 export async function findVisibleUser(
   database: Database,
   callerId: string,
   userId: string,
 ): Promise<FoundUser | null> {
   if (userId === callerId) return null;
-  const [snapshot, isBlocked] = await Promise.all([
+  const [snapshot, isBlockedByCaller, block] = await Promise.all([
     database.users.doc(userId).get(),
     hasBlocked(database, callerId, userId),
+    getBlockRef(database, userId, callerId).get(),
   ]);
-  const user = findActiveUser(snapshot);
-  return user && !isBlocked ? { userId, ...getLimitedProfile(user) } : null;
+  const user = findUnsuspendedUser(snapshot);
+  if (!user || isBlockedByCaller) return null;
+  return { userId, ...getVisibleProfile(user, { block: block.data() }) };
 }

@@ -13,6 +13,12 @@ beforeEach(() => Promise.all([createUser('ann'), createUser('bob')]));
 it.each([
   { displayName: 'Zoë Smith', searchText: ' ZOE  s' },
   { displayName: 'Zoe Smith', searchText: 'zoë' },
+  { displayName: 'Bob Marley', searchText: 'marley' },
+  { displayName: 'BobMarley', searchText: 'marl' },
+  { displayName: "Sinéad O'Connor", searchText: 'oconnor' },
+  { displayName: 'Søren', searchText: 'soren' },
+  { displayName: 'Łukasz Weiß', searchText: 'weiss' },
+  { displayName: 'علی\u200Cرضا', searchText: 'علي رضا' },
   { displayName: 'İpek', searchText: 'ipe' },
   { displayName: 'Наташа', searchText: 'нат' },
   { displayName: 'Κώστας', searchText: 'ΚΩΣ' },

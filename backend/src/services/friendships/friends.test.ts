@@ -76,6 +76,7 @@ describe('getFriendProfile', () => {
   });
 
   it('shows a blocked caller no activity after the block', async () => {
+    advanceTime({ hours: 1 });
     await blockUser(context, 'bob', { userId: 'ann' });
     await recordActivityOfBobOnNextDay();
 

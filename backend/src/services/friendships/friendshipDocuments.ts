@@ -1,16 +1,27 @@
 import { getPairId } from '@poppet/core';
-import type { Transaction } from 'firebase-admin/firestore';
+import { type Transaction, FieldValue } from 'firebase-admin/firestore';
 import type { AtomicWriter } from '../../database/batches';
 import type { Database } from '../../database/database';
 import type { StoredFriendship } from '../../database/documents';
 import { withUpdateTime } from '../../database/updateTime';
 import type { ServiceContext } from '../context';
 import { openConversation } from '../conversations/lifecycle';
+import { getNotificationRef } from '../notifications/notificationDocuments';
+import {
+  getPairHistoryRef,
+  getVisibleProfile,
+  type ProfileRelations,
+} from '../users/pairHistories';
 import { getMemberFields, type User } from '../users/users';
 
 interface RequestMembers {
   requester: User;
   recipient: User;
+}
+
+interface RequestIds {
+  requesterId: string;
+  recipientId: string;
 }
 
 export function getFriendshipRef(database: Database, firstUserId: string, secondUserId: string) {
@@ -24,9 +35,11 @@ export function isPendingFrom(friendship: StoredFriendship | undefined, userId: 
 export function writePendingRequest(
   { database, getTime }: ServiceContext,
   transaction: Transaction,
-  { requester, recipient }: RequestMembers,
+  { requester, recipient, ...relations }: RequestMembers & ProfileRelations,
 ): void {
   const memberFields = getMemberFields(requester, recipient);
+  memberFields.memberProfiles[recipient.id] = getVisibleProfile(recipient, relations);
+  const isRecipientHidden = relations.history?.hiddenInvitee?.userId === recipient.id;
   const [userA, userB] = memberFields.memberIds;
   transaction.set(
     getFriendshipRef(database, userA, userB),
@@ -36,21 +49,57 @@ export function writePendingRequest(
       userB,
       status: 'pending',
       requestedBy: requester.id,
+      ...(isRecipientHidden && { hiddenMemberId: recipient.id }),
       createdAt: getTime(),
       respondedAt: null,
     } as const),
   );
 }
 
+function getRequestNotificationRefs(database: Database, requesterId: string, recipientId: string) {
+  return (['friend_request', 'invite_joined'] as const).map(type =>
+    getNotificationRef(database, { type, recipientId, actorId: requesterId }),
+  );
+}
+
+/** Reads and then writes, so the call goes between the reads and the writes of `transaction`. */
+export async function markRequestAnswered(
+  { database, getTime }: ServiceContext,
+  transaction: Transaction,
+  { requesterId, recipientId }: RequestIds,
+): Promise<void> {
+  const refs = getRequestNotificationRefs(database, requesterId, recipientId);
+  for (const notification of await transaction.getAll(...refs)) {
+    if (notification.data()?.readAt === null)
+      transaction.update(notification.ref, { readAt: getTime() });
+  }
+}
+
+export function deletePendingRequest(
+  database: Database,
+  transaction: Transaction,
+  { requesterId, recipientId }: RequestIds,
+): void {
+  deleteFriendship(database, transaction, getPairId(requesterId, recipientId));
+  for (const ref of getRequestNotificationRefs(database, requesterId, recipientId))
+    transaction.delete(ref);
+}
+
 /** Reads and then writes, so the call goes between the reads and the writes of `transaction`. */
 export async function writeAcceptedRequest(
-  { database, getTime }: ServiceContext,
+  context: ServiceContext,
   transaction: Transaction,
   { requester, recipient }: RequestMembers,
 ): Promise<void> {
-  const now = getTime();
+  const { database } = context;
+  const now = context.getTime();
   const pairId = getPairId(requester.id, recipient.id);
   const conversation = await transaction.get(database.conversations.doc(pairId));
+  await markRequestAnswered(context, transaction, {
+    requesterId: requester.id,
+    recipientId: recipient.id,
+  });
+
   openConversation(transaction, conversation, {
     members: [requester, recipient],
     isMatch: false,
@@ -62,8 +111,10 @@ export async function writeAcceptedRequest(
       ...getMemberFields(requester, recipient),
       status: 'accepted',
       respondedAt: now,
+      hiddenMemberId: FieldValue.delete(),
     } as const),
   );
+  transaction.delete(getPairHistoryRef(database, requester.id, recipient.id));
 }
 
 /** Leaves a record for each member, because a query for changes cannot report a deleted document. */

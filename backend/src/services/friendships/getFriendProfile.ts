@@ -48,16 +48,13 @@ export async function getFriendProfile(
 
   const { lastActiveAt, privacySettings } = requireTargetUser(friendSnapshot, callerId);
   // A blocked caller sees no activity later than the block.
-  const blockedAtMs = blockSnapshot.data()?.createdAt.toMillis() ?? Infinity;
+  const visibleActiveAt = blockSnapshot.data()?.blockerLastActiveAt ?? lastActiveAt;
   const [sentGifts, receivedGifts] = await Promise.all([
     getGiftHistory(database, callerId, friendId),
     getGiftHistory(database, friendId, callerId),
   ]);
   return {
-    lastActiveAt:
-      privacySettings?.sharesLastActive === false
-        ? null
-        : Math.min(lastActiveAt.toMillis(), blockedAtMs),
+    lastActiveAt: privacySettings?.sharesLastActive === false ? null : visibleActiveAt.toMillis(),
     friendsSince: friendship.respondedAt.toMillis(),
     sentGifts,
     receivedGifts,

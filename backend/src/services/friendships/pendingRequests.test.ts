@@ -1,6 +1,7 @@
 import { createMatch, createUser, sendEvent } from '../../testing/fixtures';
 import { getDocument, getDocuments } from '../../testing/storedData';
 import { context, getSentPushes } from '../../testing/testContext';
+import { blockUser } from '../safety/blocks';
 import { acceptFriendRequest, cancelFriendRequest, declineFriendRequest } from './pendingRequests';
 import { sendFriendRequest } from './sendFriendRequest';
 
@@ -32,6 +33,24 @@ describe('a pending request', () => {
 
     const pushes = getSentPushes().filter(({ token }) => token === 'ann-token');
     expect(pushes).toMatchObject([{ title: 'Bob', body: 'accepted your friend request' }]);
+  });
+
+  it.each([acceptFriendRequest, declineFriendRequest])(
+    'has a read notification after %p',
+    async answerRequest => {
+      await answerRequest(context, 'bob', { userId: 'ann' });
+
+      expect(await getDocuments('users/bob/notifications')).toMatchObject([
+        { readAt: context.getTime() },
+      ]);
+    },
+  );
+
+  it('disappears with its notification when the requester blocks the recipient', async () => {
+    await blockUser(context, 'ann', { userId: 'bob' });
+
+    await expect(acceptAnn()).rejects.toMatchObject({ code: 'friend_request_not_found' });
+    expect(await getDocuments('users/bob/notifications')).toEqual([]);
   });
 
   it('cannot be accepted by the requester', async () => {

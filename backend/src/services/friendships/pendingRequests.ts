@@ -1,13 +1,14 @@
 import { AppError, type EndpointRequest } from '@poppet/core';
 import { withUpdateTime } from '../../database/updateTime';
 import type { ServiceContext } from '../context';
-import { getNotificationRef } from '../notifications/notificationDocuments';
 import { notifyUser } from '../notifications/notifyUser';
+import { updatePairHistory } from '../users/pairHistories';
 import {
-  deleteFriendship,
   getFriendshipRef,
   isPendingFrom,
   writeAcceptedRequest,
+  deletePendingRequest,
+  markRequestAnswered,
 } from './friendshipDocuments';
 import { readRelationship } from './relationship';
 
@@ -18,12 +19,16 @@ export async function acceptFriendRequest(
 ): Promise<void> {
   const { database } = context;
   const newFriends = await database.firestore.runTransaction(async transaction => {
-    const { caller, partner, friendship } = await readRelationship(database, transaction, {
-      callerId,
-      partnerId,
-    });
+    const { caller, partner, friendship, hasPartnerRequested } = await readRelationship(
+      database,
+      transaction,
+      {
+        callerId,
+        partnerId,
+      },
+    );
     if (friendship?.status === 'accepted') return null;
-    if (!isPendingFrom(friendship, partnerId)) {
+    if (!hasPartnerRequested) {
       throw new AppError('friend_request_not_found', `no pending request from user ${partnerId}`);
     }
     await writeAcceptedRequest(context, transaction, { requester: partner, recipient: caller });
@@ -33,13 +38,19 @@ export async function acceptFriendRequest(
 }
 
 export function declineFriendRequest(
-  { database, getTime }: ServiceContext,
+  context: ServiceContext,
   callerId: string,
   { userId: partnerId }: EndpointRequest<'declineFriendRequest'>,
 ): Promise<void> {
+  const { database, getTime } = context;
   const friendshipRef = getFriendshipRef(database, callerId, partnerId);
   return database.firestore.runTransaction(async transaction => {
     if (!isPendingFrom((await transaction.get(friendshipRef)).data(), partnerId)) return;
+    await markRequestAnswered(context, transaction, {
+      requesterId: partnerId,
+      recipientId: callerId,
+    });
+    updatePairHistory(database, transaction, [callerId, partnerId], { wasRequestDeclined: true });
     transaction.update(
       friendshipRef,
       withUpdateTime({ status: 'declined', respondedAt: getTime() } as const),
@@ -55,13 +66,6 @@ export function cancelFriendRequest(
   const friendshipRef = getFriendshipRef(database, callerId, partnerId);
   return database.firestore.runTransaction(async transaction => {
     if (!isPendingFrom((await transaction.get(friendshipRef)).data(), callerId)) return;
-    deleteFriendship(database, transaction, friendshipRef.id);
-    transaction.delete(
-      getNotificationRef(database, {
-        type: 'friend_request',
-        recipientId: partnerId,
-        actorId: callerId,
-      }),
-    );
+    deletePendingRequest(database, transaction, { requesterId: callerId, recipientId: partnerId });
   });
 }

@@ -1,6 +1,7 @@
-import { createUser, updateUser } from '../../testing/fixtures';
+import { createUser, updateUser, createMatch } from '../../testing/fixtures';
 import { getDocument, getDocuments } from '../../testing/storedData';
 import { advanceTime, context, getSentPushes } from '../../testing/testContext';
+import { leaveMatch } from '../matching/leaveMatch';
 import { removeFriend } from './friends';
 import { cancelFriendRequest, declineFriendRequest } from './pendingRequests';
 import { sendFriendRequest } from './sendFriendRequest';
@@ -60,6 +61,36 @@ it.each([
   ['nobody', 'user_not_found'],
 ])('refuses the target %s with %s', async (userId, code) => {
   await expect(sendFriendRequest(context, 'ann', { userId })).rejects.toMatchObject({ code });
+});
+
+it('notifies once a week of a request that is canceled and repeated', async () => {
+  for (const days of [0, 0, 6, 1]) {
+    advanceTime({ days });
+    await requestBob();
+    await cancelFriendRequest(context, 'ann', { userId: 'bob' });
+  }
+
+  expect(getSentPushes()).toHaveLength(2);
+});
+
+describe('after a match was left', () => {
+  beforeEach(async () => {
+    await createMatch('cat', 'dan');
+    await leaveMatch(context, 'cat', { conversationId: 'cat_dan' });
+  });
+
+  it('does not notify the user who left', async () => {
+    await sendFriendRequest(context, 'dan', { userId: 'cat' });
+
+    expect(await getDocument('users/cat/notifications/friend_request_dan')).toBeUndefined();
+    expect(getSentPushes()).toEqual([]);
+  });
+
+  it('notifies the other user', async () => {
+    await sendFriendRequest(context, 'cat', { userId: 'dan' });
+
+    expect(getSentPushes()).toMatchObject([{ token: 'dan-token' }]);
+  });
 });
 
 describe('after a decline', () => {

@@ -4,6 +4,7 @@ import escapeHtml from 'escape-html';
 export interface InviteContent {
   inviterName: string;
   downloadUrl: string;
+  optOutUrl: string;
   heading: string;
   description: string;
   instructions: string;
@@ -33,6 +34,7 @@ export function renderInviteHtml(content: InviteContent): string {
 <head>
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width,initial-scale=1">
+  <meta name="format-detection" content="telephone=no,address=no,date=no">
   <meta name="color-scheme" content="dark">
   <title>${escapeHtml(content.heading)}</title>
 </head>
@@ -52,7 +54,8 @@ export function renderInviteHtml(content: InviteContent): string {
         <a href="${escapeHtml(content.downloadUrl)}" style="display:block;padding:16px;border-radius:999px;background:#6258F5;font-size:17px;font-weight:700;color:#FFFFFF;text-decoration:none">Get Poppet</a>
         <p style="margin:24px 0 0;font-size:14px;line-height:21px;color:#9A9AA0">${escapeHtml(content.instructions)}</p>
       </td></tr>
-      <tr><td style="padding:24px;font-size:12px;line-height:18px;color:#9A9AA0">${escapeHtml(content.footer)}</td></tr>
+      <tr><td style="padding:24px;font-size:12px;line-height:18px;color:#9A9AA0">${escapeHtml(content.footer)}<br><br>
+        <a href="${escapeHtml(content.optOutUrl)}" style="color:#9A9AA0">Stop all Poppet invites</a></td></tr>
     </table>
   </td></tr></table>
 </body>

@@ -1,47 +1,119 @@
-import { AppError, INVITE_COINS, MAX_REWARDED_INVITE_COUNT } from '@poppet/core';
+import {
+  AppError,
+  INVITE_COINS,
+  INVITE_LIFETIME_DAYS,
+  MAX_REWARDED_INVITE_COUNT,
+  normalizeDisplayName,
+} from '@poppet/core';
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
-import type { Database } from '../../database/database';
+import { addDaysToTime } from '../calendarDays';
 import { addLedgerEntry } from '../coins/ledger';
 import type { ServiceContext } from '../context';
 import { writePendingRequest } from '../friendships/friendshipDocuments';
+import type { UserNotification } from '../notifications/notifyUser';
 import { findNameOwnerId } from '../profiles/nameReservations';
+import { getEmailRecordRef } from '../users/emailRecords';
+import { updatePairHistory } from '../users/pairHistories';
 import type { User } from '../users/users';
-import { getInviteRef } from './inviteRef';
 
 interface Referral {
   inviterId: string;
-  /** Null if the inviter shared a link and sent no e-mail to the invitee. */
-  inviteRef: DocumentReference | null;
+  /** Whether the new user named the inviter, which is their consent to be introduced. */
+  isNamed: boolean;
+  /** Absent if the inviter sent no e-mail to the new user's address. */
+  inviteRef?: DocumentReference;
 }
 
-/** Prefers the inviter whom the new user names over the first one who e-mailed their address. */
-export async function findReferral(
-  database: Database,
-  { inviterName, email }: { inviterName: string; email: string },
-): Promise<Referral | null> {
-  if (inviterName.trim() === '') {
-    const query = database.invites.where('target', '==', email).orderBy('createdAt').limit(1);
-    const [invite] = (await query.get()).docs;
-    return invite ? { inviterId: invite.data().inviterId, inviteRef: invite.ref } : null;
-  }
+type RedeemedReferral = Referral & { inviter: User; invitee: User };
 
-  const inviterId = await findNameOwnerId(database, inviterName);
+const MAX_INVITE_COUNT = 10;
+
+/** Returns the oldest invite first. */
+async function findUnexpiredInvites(
+  { database, getTime }: ServiceContext,
+  field: 'target' | 'inviterName',
+  value: string,
+) {
+  const { docs } = await database.invites
+    .where(field, '==', value)
+    .where('createdAt', '>', addDaysToTime(getTime(), -INVITE_LIFETIME_DAYS))
+    .orderBy('createdAt')
+    .limit(MAX_INVITE_COUNT)
+    .get();
+  return docs.map(snapshot => ({ ...snapshot.data(), ref: snapshot.ref }));
+}
+
+/** An invite keeps the name under which it was sent, so it still works after a rename. */
+export async function requireInviterId(
+  context: ServiceContext,
+  inviterName: string,
+): Promise<string> {
+  const name = normalizeDisplayName(inviterName).toLowerCase();
+  const inviterId =
+    (await findNameOwnerId(context.database, inviterName)) ??
+    (await findUnexpiredInvites(context, 'inviterName', name)).at(-1)?.inviterId;
   if (!inviterId) throw new AppError('inviter_not_found', 'inviterName matches no display name');
-  const invite = await getInviteRef(database, inviterId, email).get();
-  return { inviterId, inviteRef: invite.exists ? invite.ref : null };
+  return inviterId;
 }
 
-export function redeemReferral(
+/** Returns the inviter whom the new user names, if any, and then those who e-mailed `email`. */
+export async function findReferrals(
+  context: ServiceContext,
+  { inviterName, email }: { inviterName: string; email: string },
+): Promise<Referral[]> {
+  const invites = await findUnexpiredInvites(context, 'target', email);
+  const referrals = invites.map(({ inviterId, ref }) => ({
+    inviterId,
+    isNamed: false,
+    inviteRef: ref,
+  }));
+  const name = normalizeDisplayName(inviterName).toLowerCase();
+  if (name === '') return referrals;
+
+  const namedId =
+    invites.find(invite => invite.inviterName === name)?.inviterId ??
+    (await requireInviterId(context, inviterName));
+
+  const inviteRef = referrals.find(({ inviterId }) => inviterId === namedId)?.inviteRef;
+  const otherReferrals = referrals.filter(({ inviterId }) => inviterId !== namedId);
+  return [{ inviterId: namedId, isNamed: true, inviteRef }, ...otherReferrals];
+}
+
+/** Stores a friend request, and returns its notification. Whoever did not ask is the one to accept. */
+export function writeReferralRequest(
   context: ServiceContext,
   transaction: Transaction,
-  { referral, inviter, invitee }: { referral: Referral; inviter: User; invitee: User },
+  { isNamed, inviteRef, inviter, invitee }: RedeemedReferral,
+): UserNotification {
+  if (inviteRef) transaction.update(inviteRef, { joinedUserId: invitee.id });
+  if (isNamed) {
+    writePendingRequest(context, transaction, { requester: invitee, recipient: inviter });
+    return { type: 'invite_joined', recipient: inviter, actor: invitee };
+  }
+
+  const history = { hiddenInvitee: { userId: invitee.id, email: invitee.email } };
+  updatePairHistory(context.database, transaction, [inviter.id, invitee.id], {
+    ...history,
+    requestNotifiedAt: { [inviter.id]: context.getTime() },
+  });
+  writePendingRequest(context, transaction, { requester: inviter, recipient: invitee, history });
+  return { type: 'friend_request', recipient: invitee, actor: inviter };
+}
+
+export function rewardInviter(
+  context: ServiceContext,
+  transaction: Transaction,
+  { inviter, invitee }: RedeemedReferral,
 ): void {
-  if (referral.inviteRef) transaction.update(referral.inviteRef, { joinedUserId: invitee.id });
-  // Anyone can name an inviter, so the inviter is the one who accepts.
-  writePendingRequest(context, transaction, { requester: invitee, recipient: inviter });
+  const { database } = context;
   if (inviter.rewardedInviteCount >= MAX_REWARDED_INVITE_COUNT) return;
 
-  transaction.update(context.database.users.doc(inviter.id), {
+  transaction.set(
+    getEmailRecordRef(database, invitee.email),
+    { hasRewardedInviter: true },
+    { merge: true },
+  );
+  transaction.update(database.users.doc(inviter.id), {
     rewardedInviteCount: inviter.rewardedInviteCount + 1,
   });
   addLedgerEntry(context, transaction, {

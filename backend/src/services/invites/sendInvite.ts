@@ -1,83 +1,80 @@
 import {
   AppError,
-  INVITE_COOLDOWN_DAYS,
   isValidEmail,
   normalizeEmail,
   type EndpointRequest,
-  type InviteDocument,
+  type EndpointResponse,
 } from '@poppet/core';
-import type { Timestamp } from 'firebase-admin/firestore';
-import type { Database } from '../../database/database';
-import { isWithinDays } from '../calendarDays';
-import type { ServiceContext } from '../context';
-import { consumeQuotaInTransaction, refundQuota } from '../quotas';
-import { requireCaller } from '../users/users';
+import { RecipientRejectedError, type ServiceContext } from '../context';
+import { sendFriendRequest } from '../friendships/sendFriendRequest';
+import { consumeQuota } from '../quotas';
+import { getMailbox } from '../users/emailRecords';
+import { findUnsuspendedUser, requireCaller } from '../users/users';
 import { buildInviteEmail } from './inviteEmail';
-import { getInviteRef } from './inviteRef';
+import { getInviteRef, reserveInvite, rollBackInvite } from './inviteReservations';
+import { getOptOutUrl } from './optOut';
 
-type Invite = InviteDocument<Timestamp>;
+type Response = EndpointResponse<'sendInvite'>;
 
-/** Stores `invite` before the e-mail goes out, so that concurrent calls send one. */
-function reserveInvite(context: ServiceContext, invite: Invite) {
-  const inviteRef = getInviteRef(context.database, invite.inviterId, invite.target);
-  return context.database.firestore.runTransaction(async transaction => {
-    const previousInvite = (await transaction.get(inviteRef)).data();
-    if (
-      previousInvite &&
-      isWithinDays(previousInvite.createdAt, invite.createdAt, INVITE_COOLDOWN_DAYS)
-    ) {
-      throw new AppError(
-        'invite_cooldown',
-        `target was invited within ${INVITE_COOLDOWN_DAYS} days`,
-      );
-    }
-    await consumeQuotaInTransaction(context, transaction, {
-      userId: invite.inviterId,
-      quotaName: 'inviteEmails',
-    });
-    transaction.set(inviteRef, invite);
-    return { previousInvite };
-  });
-}
+/** Returns the member who gets the mail for `email`, and whether a search for it finds them. */
+async function findMember({ auth, database }: ServiceContext, email: string) {
+  const { users } = await auth.getUsers([{ email }, { email: getMailbox(email) }]);
+  const authUser = users.find(user => user.email === email) ?? users[0];
+  const profile = authUser && (await database.users.doc(authUser.uid).get());
+  if (!authUser || !profile?.exists) return undefined;
 
-async function rollBackInvite(database: Database, invite: Invite, previousInvite?: Invite) {
-  const inviteRef = getInviteRef(database, invite.inviterId, invite.target);
-  const batch = database.firestore.batch();
-  if (previousInvite) batch.set(inviteRef, previousInvite);
-  else batch.delete(inviteRef);
-  refundQuota(database, batch, { userId: invite.inviterId, quotaName: 'inviteEmails' });
-  await batch.commit();
+  const isVerified = authUser.email === email && authUser.emailVerified && !authUser.disabled;
+  return {
+    userId: authUser.uid,
+    isDiscoverable: isVerified && findUnsuspendedUser(profile) !== undefined,
+  };
 }
 
 export async function sendInvite(
   context: ServiceContext,
   inviterId: string,
   { channel, target: targetInput }: EndpointRequest<'sendInvite'>,
-): Promise<void> {
+): Promise<Response> {
   const { database } = context;
-  const inviter = requireCaller(await database.users.doc(inviterId).get());
+  const { displayName, email } = requireCaller(await database.users.doc(inviterId).get());
   const target = channel === 'facebook' ? '' : normalizeEmail(targetInput);
+  const inviterName = displayName.toLowerCase();
   const invite = {
     inviterId,
-    inviterName: inviter.displayName.toLowerCase(),
+    inviterName,
     channel,
     target,
     joinedUserId: null,
     createdAt: context.getTime(),
   };
   if (channel === 'facebook') {
-    await getInviteRef(database, inviterId, target).set(invite);
-    return;
+    await getInviteRef(database, invite).set(invite);
+    return { status: 'sent' };
   }
   if (!isValidEmail(target)) throw new AppError('invalid_email', 'target is not an e-mail address');
-  if (target === inviter.email) throw new AppError('self_target', "target is the caller's address");
+  if (target === email) throw new AppError('self_target', "target is the caller's address");
 
-  const { previousInvite } = await reserveInvite(context, invite);
+  const member = await findMember(context, target);
+  if (member?.isDiscoverable) return sendFriendRequest(context, inviterId, member);
+  if (member) {
+    await consumeQuota(context, { userId: inviterId, quotaName: 'inviteEmails' });
+    return { status: 'not_sent' };
+  }
+
+  const reservation = await reserveInvite(context, invite);
+  if (!reservation) return { status: 'not_sent' };
   try {
-    await context.mailer.sendEmail(buildInviteEmail(context, target, inviter.displayName));
+    const optOutUrl = getOptOutUrl(context, reservation.optOutToken);
+    await context.mailer.sendEmail(
+      buildInviteEmail(context, { to: target, displayName, optOutUrl }),
+    );
+    return { status: 'sent' };
   } catch (error) {
+    await rollBackInvite(database, invite, reservation.previousInvite);
+    if (error instanceof RecipientRejectedError) {
+      throw new AppError('invite_delivery_failed', 'the SMTP server refused the recipient');
+    }
     context.logError(`invite e-mail of user ${inviterId} failed`, error);
-    await rollBackInvite(database, invite, previousInvite);
-    throw new AppError('invite_delivery_failed', 'the SMTP server did not accept the e-mail');
+    throw new AppError('mail_unavailable', 'the SMTP server did not accept the e-mail');
   }
 }

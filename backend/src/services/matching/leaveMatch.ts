@@ -1,6 +1,8 @@
 import { AppError, type EndpointRequest } from '@poppet/core';
+import { FieldValue } from 'firebase-admin/firestore';
 import type { ServiceContext } from '../context';
 import { getClosedFields } from '../conversations/lifecycle';
+import { updatePairHistory } from '../users/pairHistories';
 
 export function leaveMatch(
   { database }: ServiceContext,
@@ -15,5 +17,8 @@ export function leaveMatch(
     }
     if (conversation.closedReason === 'account_deleted') return;
     transaction.update(conversationRef, { ...getClosedFields('match_left'), wasMatchLeft: true });
+    updatePairHistory(database, transaction, conversation.memberIds, {
+      matchLeaverIds: FieldValue.arrayUnion(userId),
+    });
   });
 }

@@ -1,6 +1,13 @@
 import { createUser, updateUser } from '../../testing/fixtures';
 import { getDocument, getDocuments } from '../../testing/storedData';
 import { advanceTime, context, getSentPushes } from '../../testing/testContext';
+import { removeFriend } from '../friendships/friends';
+import {
+  acceptFriendRequest,
+  cancelFriendRequest,
+  declineFriendRequest,
+} from '../friendships/pendingRequests';
+import { sendFriendRequest } from '../friendships/sendFriendRequest';
 import { blockUser } from '../safety/blocks';
 import { expireMatchQueue, joinMatchQueue, leaveMatchQueue } from './matchQueue';
 
@@ -16,6 +23,8 @@ async function joinInOrder(...userIds) {
 }
 
 /** Maps each queued user to their conversation id, or to `waiting`. */
+const requestBob = () => sendFriendRequest(context, 'ann', { userId: 'bob' });
+
 async function getQueue() {
   const entries = await getDocuments('matchQueue');
   return Object.fromEntries(
@@ -62,6 +71,23 @@ it.each([
   [
     'have an open chat',
     () => context.database.conversations.doc('ann_bob').set({ status: 'active' }),
+  ],
+  [
+    'were friends',
+    async () => {
+      await requestBob();
+      await acceptFriendRequest(context, 'bob', { userId: 'ann' });
+      await removeFriend(context, 'ann', { userId: 'bob' });
+    },
+  ],
+  [
+    'had a declined request, which a canceled one replaced',
+    async () => {
+      await requestBob();
+      await declineFriendRequest(context, 'bob', { userId: 'ann' });
+      await sendFriendRequest(context, 'bob', { userId: 'ann' });
+      await cancelFriendRequest(context, 'bob', { userId: 'ann' });
+    },
   ],
   ['have a block by the first', () => blockUser(context, 'ann', { userId: 'bob' })],
   ['have a block by the second', () => blockUser(context, 'bob', { userId: 'ann' })],

@@ -1,28 +1,39 @@
 import { getPairId } from '@poppet/core';
 import type { Database } from '../../database/database';
+import type { StoredConversation } from '../../database/documents';
 import { retryOnConflict } from '../../database/writeConflicts';
 import type { ServiceContext } from '../context';
 import { openConversation } from '../conversations/lifecycle';
 import { getBlockStatus } from '../users/blockStatus';
-import { findActiveUser, type User } from '../users/users';
+import { findUnsuspendedUser, type User } from '../users/users';
 
 type PairingResult =
   | { status: 'paired'; members: [User, User] }
   | { status: 'caller_unavailable' }
   | { status: 'candidate_unavailable' };
 
+/** Only a match that Private Chats Only closed, and that nobody left, can open again. */
+function canOpenAsMatch(conversation: StoredConversation | undefined): boolean {
+  return (
+    !conversation || (conversation.closedReason === 'private_mode' && !conversation.wasMatchLeft)
+  );
+}
+
 async function findEligiblePair(database: Database, callerId: string, candidateId: string) {
   const pairId = getPairId(callerId, candidateId);
-  const [caller, candidate, friendship, conversation, blockStatus] = await Promise.all([
-    database.users.doc(callerId).get().then(findActiveUser),
-    database.users.doc(candidateId).get().then(findActiveUser),
+  const [caller, candidate, friendship, conversation, history, blockStatus] = await Promise.all([
+    database.users.doc(callerId).get().then(findUnsuspendedUser),
+    database.users.doc(candidateId).get().then(findUnsuspendedUser),
     database.friendships.doc(pairId).get(),
     database.conversations.doc(pairId).get(),
+    database.pairHistories.doc(pairId).get(),
     getBlockStatus(database, callerId, candidateId),
   ]);
   if (!caller || !candidate || caller.privateOnly || candidate.privateOnly) return null;
-  if (blockStatus !== 'none' || friendship.data()?.status === 'accepted') return null;
-  if (conversation.data()?.status === 'active' || conversation.data()?.wasMatchLeft) return null;
+  if (blockStatus !== 'none' || (friendship.exists && friendship.get('status') !== 'pending'))
+    return null;
+  if (history.data()?.wasRequestDeclined || history.data()?.hiddenInvitee) return null;
+  if (!canOpenAsMatch(conversation.data())) return null;
 
   const members: [User, User] = [caller, candidate];
   return { members, conversation };

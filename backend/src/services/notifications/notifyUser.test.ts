@@ -15,7 +15,7 @@ it.each([
     const recipient = { ...(await getDocument('users/bob')), id: 'bob' };
     await updateUser(userId, { deletionStartedAt: context.getTime() });
 
-    await notifyUser(context, { type: 'friend_request', recipient, actor });
+    await notifyUser(context, { type: 'match', recipient, actor });
 
     expect(await getDocuments('users/bob/notifications')).toEqual([]);
     expect(getSentPushes()).toEqual([]);

@@ -1,4 +1,4 @@
-import { NOTIFICATION_TEMPLATES } from '@poppet/core';
+import { NOTIFICATION_TEMPLATES, getPairId } from '@poppet/core';
 import type { ServiceContext } from '../context';
 import { getBlockRef } from '../users/blockStatus';
 import { findActiveUser, type User } from '../users/users';
@@ -12,8 +12,8 @@ export interface UserNotification {
 }
 
 /**
- * Adds an entry to the recipient's list and sends a push. Does nothing if the recipient blocked the
- * actor, or if the deletion of either account has started.
+ * Adds an entry to the recipient's list and sends a push. Does nothing after a block, after the
+ * start of a deletion of either account, or for a request that is already answered or canceled.
  */
 export async function notifyUser(
   context: ServiceContext,
@@ -24,12 +24,15 @@ export async function notifyUser(
   const notification = buildNotification(context, { ...key, actor });
 
   const isStored = await database.firestore.runTransaction(async transaction => {
-    const [block, ...users] = await Promise.all([
+    const [friendship, block, reverseBlock, ...users] = await Promise.all([
+      transaction.get(database.friendships.doc(getPairId(recipient.id, actor.id))),
       transaction.get(getBlockRef(database, recipient.id, actor.id)),
+      transaction.get(getBlockRef(database, actor.id, recipient.id)),
       transaction.get(database.users.doc(recipient.id)),
       transaction.get(database.users.doc(actor.id)),
     ]);
-    if (block.exists || !users.every(findActiveUser)) return false;
+    if (block.exists || reverseBlock.exists || !users.every(findActiveUser)) return false;
+    if (type === 'friend_request' && friendship.data()?.status !== 'pending') return false;
     transaction.set(getNotificationRef(database, { ...key, actorId: actor.id }), notification);
     return true;
   });

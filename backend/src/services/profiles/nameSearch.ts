@@ -1,6 +1,6 @@
 import { MIN_SEARCH_LENGTH, normalizeSearchText } from '@poppet/core';
 
-const WORD_BOUNDARY = /[^\p{L}\p{M}\p{N}]+|(?<=\p{Ll})(?=\p{Lu})/u;
+const WORD_BOUNDARY = /[ '._·・-]|\u200C|\u200D|(?<=\p{Ll})(?=\p{Lu})/u;
 
 /** Splits at punctuation, spaces and joiners, and before the capital in "BobMarley". */
 export function splitIntoWords(text: string): string[] {

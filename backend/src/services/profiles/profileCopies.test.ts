@@ -3,6 +3,8 @@ import { createFriends, updateUser } from '../../testing/fixtures';
 import { getDocument, getDocuments } from '../../testing/storedData';
 import { context } from '../../testing/testContext';
 import { removeFriend } from '../friendships/friends';
+import { acceptFriendRequest } from '../friendships/pendingRequests';
+import { sendFriendRequest } from '../friendships/sendFriendRequest';
 import { blockUser, unblockUser } from '../safety/blocks';
 import { propagateProfileChange } from './profileCopies';
 
@@ -102,4 +104,25 @@ it('copies the hidden changes on unblocking', async () => {
   await unblockUser(context, 'ann', { userId: 'bob' });
 
   expect(await getProfileCopy('conversations/ann_bob')).toMatchObject({ displayName: 'Annie' });
+});
+
+it("renames the user in a friend's notifications only", async () => {
+  await createFriends('dan');
+  await sendFriendRequest(context, 'ann', { userId: 'dan' });
+  await blockUser(context, 'ann', { userId: 'cat' });
+  await acceptFriendRequest(context, 'dan', { userId: 'ann' });
+  await removeFriend(context, 'dan', { userId: 'ann' });
+
+  await changeAnnAndRunTrigger({ displayName: 'Annie' });
+
+  const notifications = await Promise.all(
+    ['bob', 'cat', 'dan'].map(userId =>
+      getDocument(`users/${userId}/notifications/friend_request_ann`),
+    ),
+  );
+  expect(notifications.map(({ actorProfile }) => actorProfile.displayName)).toEqual([
+    'Annie',
+    'Ann',
+    'Ann',
+  ]);
 });

@@ -1,9 +1,21 @@
-import { createFriends, createUser, sendEvent } from '../../testing/fixtures';
-import { getAllDocuments, getDocument, getDocuments } from '../../testing/storedData';
+import {
+  createFriends,
+  createUser,
+  sendEvent,
+  renameUser,
+  updateUser,
+} from '../../testing/fixtures';
+import {
+  getAllDocuments,
+  getDocument,
+  getDocuments,
+  getReadableText,
+} from '../../testing/storedData';
 import { context, getSentPushes } from '../../testing/testContext';
 import { purchaseItem } from '../coins/purchaseItem';
 import { deleteEvent } from '../conversations/deleteEvent';
 import { markConversationRead } from '../conversations/markConversationRead';
+import { findContacts } from '../discovery/findContacts';
 import { searchUsers } from '../discovery/searchUsers';
 import { sendFriendRequest } from '../friendships/sendFriendRequest';
 import { sendGift } from '../gifts/gifts';
@@ -46,6 +58,15 @@ describe('between friends', () => {
     expect(await getDocuments('ownership')).toMatchObject([{ userId: 'bob', quantity: 0 }]);
     expect(await getDocument('conversations/ann_bob/events/unstored')).toBeUndefined();
     expect(await getDocuments('users/ann/notifications')).toEqual([]);
+  });
+
+  it("applies the blocker's unsend", async () => {
+    await sendEvent({ clientId: 'event-2', body: 'secret' });
+    await blockBob();
+
+    await deleteEvent(context, 'ann', { conversationId: 'ann_bob', clientId: 'event-2' });
+
+    expect(await getReadableText('bob')).not.toContain('secret');
   });
 
   it('lets the blocked user unsend an event that was never stored', async () => {
@@ -102,6 +123,29 @@ describe('between strangers', () => {
   it("keeps the blocker in the blocked user's search", async () => {
     expect(await searchUsers(context, 'bob', { searchText: 'ann' })).toMatchObject({
       users: [{ userId: 'ann' }],
+    });
+  });
+
+  describe('after the blocker changes their name and mood', () => {
+    beforeEach(async () => {
+      await renameUser('ann', 'Secret');
+      await updateUser('ann', { mood: 'mood_happy' });
+    });
+
+    it('does not find the blocker by the new name', async () => {
+      expect(await searchUsers(context, 'bob', { searchText: 'secret' })).toEqual({ users: [] });
+    });
+
+    it.each([
+      ['a search by address', () => searchUsers(context, 'bob', { searchText: 'ann@example.com' })],
+      ['a contact look-up', () => findContacts(context, 'bob', { emails: ['ann@example.com'] })],
+      ['a friend request', () => sendFriendRequest(context, 'bob', { userId: 'ann' })],
+      ['a block', () => blockUser(context, 'bob', { userId: 'ann' })],
+    ])('shows the earlier profile in %s', async (_description, act) => {
+      const learnedText = JSON.stringify(await act()) + (await getReadableText('bob'));
+
+      expect(learnedText).toContain('"Ann"');
+      expect(learnedText).not.toMatch(/Secret|mood_happy/);
     });
   });
 });

@@ -1,30 +1,63 @@
-import type { EndpointRequest } from '@poppet/core';
+import { AppError, DELETED_USER_PROFILE, getPairId, type EndpointRequest } from '@poppet/core';
 import { deleteQueryResults } from '../../database/batches';
-import { commitUnlessDuplicate } from '../../database/writeConflicts';
 import type { ServiceContext } from '../context';
+import {
+  deletePendingRequest,
+  getFriendshipRef,
+  isPendingFrom,
+} from '../friendships/friendshipDocuments';
 import { copyProfileToPartner } from '../profiles/profileCopies';
 import { getBlockRef } from '../users/blockStatus';
-import { getLimitedProfile, requireCaller, requireTargetUser } from '../users/users';
+import { getPairHistoryRef, getVisibleProfile } from '../users/pairHistories';
+import { findActiveUser, getLimitedProfile, requireCaller } from '../users/users';
 
-/** Changes no document that the blocked user can read. */
+/**
+ * Cancels the blocker's pending request, and changes nothing else that the blocked user can read.
+ * A deleted user can be blocked through their conversation, which the block hides.
+ */
 export async function blockUser(
   { database, getTime }: ServiceContext,
   blockerId: string,
   { userId: blockedId }: EndpointRequest<'blockUser'>,
 ): Promise<void> {
-  const blocker = requireCaller(await database.users.doc(blockerId).get());
-  const blockedUser = requireTargetUser(await database.users.doc(blockedId).get(), blockerId);
+  if (blockedId === blockerId) throw new AppError('self_target', 'userId is the caller');
 
-  await commitUnlessDuplicate(
-    database.firestore.batch().create(getBlockRef(database, blockerId, blockedId), {
+  await database.firestore.runTransaction(async transaction => {
+    const [blockerSnapshot, blockedSnapshot, block, reverseBlock, friendship, history] =
+      await Promise.all([
+        transaction.get(database.users.doc(blockerId)),
+        transaction.get(database.users.doc(blockedId)),
+        transaction.get(getBlockRef(database, blockerId, blockedId)),
+        transaction.get(getBlockRef(database, blockedId, blockerId)),
+        transaction.get(getFriendshipRef(database, blockerId, blockedId)),
+        transaction.get(getPairHistoryRef(database, blockerId, blockedId)),
+      ]);
+    const blocker = requireCaller(blockerSnapshot);
+    if (block.exists) return;
+
+    const blockedUser = findActiveUser(blockedSnapshot);
+    const conversationRef = database.conversations.doc(getPairId(blockerId, blockedId));
+    if (!blockedUser && !(await conversationRef.get()).exists) {
+      throw new AppError('user_not_found', `user ${blockedId} has no profile and no conversation`);
+    }
+
+    transaction.create(block.ref, {
       blockerId,
       blockedId,
-      blockedProfile: getLimitedProfile(blockedUser),
+      blockedProfile: blockedUser
+        ? getVisibleProfile(blockedUser, { block: reverseBlock.data(), history: history.data() })
+        : DELETED_USER_PROFILE,
       blockerProfile: getLimitedProfile(blocker),
       blockerLastActiveAt: blocker.lastActiveAt,
       createdAt: getTime(),
-    }),
-  );
+    });
+    if (isPendingFrom(friendship.data(), blockerId)) {
+      deletePendingRequest(database, transaction, {
+        requesterId: blockerId,
+        recipientId: blockedId,
+      });
+    }
+  });
   await deleteQueryResults(database.getNotifications(blockerId).where('actorId', '==', blockedId));
 }
 

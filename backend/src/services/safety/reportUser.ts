@@ -1,20 +1,31 @@
-import { getPairId, type EndpointRequest } from '@poppet/core';
+import {
+  getPairId,
+  type EndpointRequest,
+  DELETED_USER_PROFILE,
+  REPORTED_EVENT_COUNT,
+} from '@poppet/core';
+import type { DocumentReference } from 'firebase-admin/firestore';
 import type { AbuseReportDocument } from '../../database/documents';
 import { getCalendarDay } from '../calendarDays';
 import type { ServiceContext } from '../context';
+import { holdEventMedia } from '../evidence/mediaHolds';
+import { preventAutoLink } from '../invites/inviteEmail';
 import { consumeQuotaInTransaction } from '../quotas';
-import { getLimitedProfile, requireTargetUser } from '../users/users';
+import { getLimitedProfile, findActiveUser } from '../users/users';
 import { blockUser } from './blocks';
 
-const REPORTED_EVENT_COUNT = 50;
-
 /** The report is already stored, so a delivery failure is logged and not thrown. */
-async function emailSupport(context: ServiceContext, path: string, report: AbuseReportDocument) {
+async function emailSupport(
+  context: ServiceContext,
+  { id, path }: DocumentReference,
+  report: AbuseReportDocument,
+) {
   const text = [
     `Reason: ${report.reason}`,
-    `Reported user: ${report.reportedProfile.displayName} (${report.reportedId})`,
+    `Reported user: ${preventAutoLink(report.reportedProfile.displayName)} (${report.reportedId})`,
     `Reporter: ${report.reporterId}`,
     `Firestore document: ${path}`,
+    `To read it: npm run moderate -- show ${id}`,
   ].join('\n');
   try {
     const subject = `Poppet abuse report: ${report.reason}`;
@@ -24,6 +35,31 @@ async function emailSupport(context: ServiceContext, path: string, report: Abuse
   }
 }
 
+async function collectEvidence(
+  { database, getTime }: ServiceContext,
+  conversationId: string,
+  reportedId: string,
+) {
+  // An event is retained before it changes, so in this order one query or the other has it.
+  const latest = await database
+    .getEvents(conversationId)
+    .orderBy('createdAt')
+    .limitToLast(REPORTED_EVENT_COUNT)
+    .get();
+  const retained = await database.retainedEvents
+    .where('conversationId', '==', conversationId)
+    .where('senderId', '==', reportedId)
+    .where('expiresAt', '>', getTime())
+    .orderBy('expiresAt')
+    .limit(REPORTED_EVENT_COUNT)
+    .get();
+  return {
+    latestEvents: latest.docs.map(snapshot => snapshot.data()),
+    removedEvents: retained.docs.map(snapshot => snapshot.data().event),
+  };
+}
+
+/** Also reports a user who is already blocked, or who has deleted their account. */
 export async function reportUser(
   context: ServiceContext,
   reporterId: string,
@@ -33,18 +69,16 @@ export async function reportUser(
   // The block comes first, so that it also protects a reporter who has reached the daily limit.
   await blockUser(context, reporterId, { userId: reportedId });
 
-  const events = database.getEvents(getPairId(reporterId, reportedId));
-  const [reportedSnapshot, latestEvents] = await Promise.all([
-    database.users.doc(reportedId).get(),
-    events.orderBy('createdAt').limitToLast(REPORTED_EVENT_COUNT).get(),
+  const [reportedUser, evidence] = await Promise.all([
+    database.users.doc(reportedId).get().then(findActiveUser),
+    collectEvidence(context, getPairId(reporterId, reportedId), reportedId),
   ]);
   const report: AbuseReportDocument = {
     reporterId,
     reportedId,
-    reportedProfile: getLimitedProfile(requireTargetUser(reportedSnapshot, reporterId)),
+    reportedProfile: reportedUser ? getLimitedProfile(reportedUser) : DELETED_USER_PROFILE,
     reason,
-    latestEvents: latestEvents.docs.map(event => event.data()),
-    removedEvents: [],
+    ...evidence,
     createdAt: context.getTime(),
     closedAt: null,
   };
@@ -60,5 +94,6 @@ export async function reportUser(
     transaction.create(reportRef, report);
     return true;
   });
-  if (isNewReport) await emailSupport(context, reportRef.path, report);
+  await holdEventMedia(database, reportRef, [...report.latestEvents, ...report.removedEvents]);
+  if (isNewReport) await emailSupport(context, reportRef, report);
 }
