@@ -10,6 +10,8 @@ export type PlaybackRequest = {
   from: SceneSide;
   /** Describes the request to screen readers. A decorative request has an empty sentence. */
   sentence: string;
+  /** The id by which the player's `cancel` finds the request. */
+  id?: string;
 } & (
   | { type: 'action'; itemId: string }
   | { type: 'gift'; itemId: string; to: SceneSide }

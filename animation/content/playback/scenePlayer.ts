@@ -28,6 +28,7 @@ export function createScenePlayer() {
   let state = IDLE_STATE;
   let queue: Playback[] = [];
   let requestCount = 0;
+  const speechRequestIds: Partial<Record<SceneSide, string>> = {};
 
   function setState(changes: Partial<PlayerState>): void {
     state = { ...state, ...changes };
@@ -48,6 +49,7 @@ export function createScenePlayer() {
     const setSpeech = (speech: Speech | null) =>
       setState({ speech: { ...state.speech, [request.from]: speech } });
     const speech = createSpeech(sequenceNumber, request.text);
+    speechRequestIds[request.from] = request.id;
     setSpeech(speech);
     replaceTimeout(request.from, () => setSpeech(null), speech.displayMs);
   }
@@ -92,6 +94,15 @@ export function createScenePlayer() {
     else startPlayback(playback);
   }
 
+  /** Removes the request with this `id` from the queue and the scene, with its speech bubble. */
+  function cancel(id: string): void {
+    queue = queue.filter(({ request }) => request.id !== id);
+    for (const side of ['partner', 'user'] as const) {
+      if (speechRequestIds[side] === id) setState({ speech: { ...state.speech, [side]: null } });
+    }
+    if (state.playback?.request.id === id) skip();
+  }
+
   function clear(): void {
     timeoutIds.forEach(timeoutId => clearTimeout(timeoutId));
     queue = [];
@@ -103,7 +114,7 @@ export function createScenePlayer() {
     return () => listeners.delete(listener);
   }
 
-  return { enqueue, playNow, skip, clear, subscribe, getState: () => state };
+  return { enqueue, playNow, skip, cancel, clear, subscribe, getState: () => state };
 }
 
 export type ScenePlayer = ReturnType<typeof createScenePlayer>;

@@ -27,7 +27,7 @@ export function ChatBody({ notices, children, ...drawerProps }: ChatBodyProps) {
         aria-hidden={hasDrawer && inputPanel.type === 'drawer'}
         style={styles.fill}
       >
-        {!inputPanel.isSceneCollapsed && notices}
+        {!inputPanel.isTyping && notices}
         <View style={styles.fill}>
           {children}
           <View style={styles.topFade}>

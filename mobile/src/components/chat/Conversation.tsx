@@ -2,13 +2,14 @@ import type { Chat } from '../../state/chats/chat';
 import { useAppSelector } from '../../state/hooks';
 import { selectIsPartnerTyping } from '../../state/timeline/openChatSlice';
 import { selectScenePlace } from '../../state/timeline/placeSelectors';
+import type { EventPosition } from '../../state/timeline/viewportSlice';
 import { selectOwnMood } from '../../state/user/userSelectors';
 import { ChatBody } from './ChatBody';
 import { DraftComposer } from './composer/DraftComposer';
 import { ConversationHeader } from './ConversationHeader';
 import { ChatNotices } from './notices/ChatNotices';
+import { OutboxNotices } from './notices/OutboxNotices';
 import { ReadOnlyNotice } from './notices/ReadOnlyNotice';
-import { RetryAllBar } from './notices/RetryAllBar';
 import { ChatScene } from './scene/ChatScene';
 import { useEventPlayer } from './scene/useEventPlayer';
 import { ConversationTimeline } from './timeline/ConversationTimeline';
@@ -18,14 +19,23 @@ import { useSendItem } from './useSendItem';
 import { useChatVoice } from './voice/useChatVoice';
 import { VoicePlayerContext } from './voice/useVoicePlayer';
 
-export function Conversation({ chat }: { chat: Chat }) {
+export function Conversation({ chat, jumpTo }: { chat: Chat; jumpTo?: EventPosition }) {
   const { id } = chat;
   const moodId = useAppSelector(selectOwnMood);
   const { placeId, isNight } = useAppSelector(state => selectScenePlace(state, id));
   const isPartnerTyping = useAppSelector(state => selectIsPartnerTyping(state, id));
   const inputPanel = useInputPanel();
-  const { player, playEvent, replayEvent } = useEventPlayer(chat);
-  useOpenChat(id, { onNewEvent: playEvent, onClose: player.clear });
+  const { player, playEvent, playReaction, replayEvent } = useEventPlayer(chat);
+  useOpenChat(id, {
+    jumpTo,
+    onNewEvent: playEvent,
+    onReaction: reaction => {
+      inputPanel.setSceneCollapsed(false);
+      playReaction(reaction);
+    },
+    onContentRemoved: player.cancel,
+    onClose: player.clear,
+  });
 
   const { voicePlayer, voice } = useChatVoice(chat);
   const sendItem = useSendItem(id);
@@ -42,12 +52,17 @@ export function Conversation({ chat }: { chat: Chat }) {
         isPartnerTyping={isPartnerTyping}
       />
       <ChatBody {...sharedProps} notices={<ChatNotices chat={chat} />} onSendItem={sendItem}>
-        <ConversationTimeline chat={chat} onReplay={replayEvent} onSendItem={sendItem} />
+        <ConversationTimeline
+          chat={chat}
+          onSetSceneCollapsed={inputPanel.setSceneCollapsed}
+          onReplay={replayEvent}
+          onSendItem={sendItem}
+        />
         {chat.status === 'read_only' ? (
           <ReadOnlyNotice closedReason={chat.closedReason} />
         ) : (
           <>
-            {!inputPanel.isSceneCollapsed && <RetryAllBar conversationId={id} />}
+            <OutboxNotices conversationId={id} inputPanel={inputPanel} />
             <DraftComposer conversationId={id} inputPanel={inputPanel} onSendItem={sendItem} />
           </>
         )}

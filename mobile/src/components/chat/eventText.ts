@@ -1,5 +1,6 @@
 import { describeEvent, type DescribableEvent } from '@poppet/core';
 import { getViewer, type Chat } from '../../state/chats/chat';
+import type { Quote } from '../../state/timeline/quotes';
 import { maskProfanity } from '../../text/maskProfanity';
 
 export function getDisplayedText(body: string, { isMatch }: Chat): string {
@@ -10,4 +11,14 @@ export function getDisplayedText(body: string, { isMatch }: Chat): string {
 export function describeChatEvent(event: DescribableEvent, chat: Chat): string {
   const body = event.body === null ? null : getDisplayedText(event.body, chat);
   return describeEvent({ ...event, body }, getViewer(chat));
+}
+
+/** Returns the one line that stands for an event in a reply. It is never empty. */
+export function getQuoteText(quote: Quote, chat: Chat): string {
+  if (quote === 'unloaded') return 'An earlier message';
+  if (quote === 'missing') return "This message isn't available";
+  if (quote.body === null) return describeChatEvent(quote, chat);
+
+  const text = getDisplayedText(quote.body, chat).replace(/\s+/g, ' ');
+  return quote.type === 'photo' ? `Photo: ${text}` : text;
 }

@@ -36,7 +36,7 @@ function useKeyboardHeight() {
   return height;
 }
 
-/** Tracks which input is open under the scene, and its height. */
+/** Tracks which input is open under the scene, its height, and whether the scene is collapsed. */
 export function useInputPanel() {
   const [type, setType] = useState<PanelType>('none');
   const bottomInset = useSafeAreaInsets().bottom;
@@ -46,7 +46,11 @@ export function useInputPanel() {
     MIN_PICKER_HEIGHT,
     MAX_PICKER_HEIGHT,
   );
-  const isSceneCollapsed = useKeyboardState(state => state.isVisible) || type === 'emoji';
+  const isTyping = useKeyboardState(state => state.isVisible) || type === 'emoji';
+  // The user has dragged the scene up or scrolled back.
+  const [isReading, setIsReading] = useState(false);
+  const readingProgress = useSharedValue(0);
+  const isSceneCollapsed = isTyping || isReading;
 
   const keyboardHeight = useKeyboardHeight();
   const visiblePickerHeight = useSharedValue(0);
@@ -54,7 +58,10 @@ export function useInputPanel() {
     Math.max(keyboardHeight.get(), visiblePickerHeight.get(), bottomInset),
   );
   const collapseProgress = useDerivedValue(() =>
-    interpolate(height.get(), [bottomInset, MIN_KEYBOARD_HEIGHT], [0, 1], Extrapolation.CLAMP),
+    Math.max(
+      readingProgress.get(),
+      interpolate(height.get(), [bottomInset, MIN_KEYBOARD_HEIGHT], [0, 1], Extrapolation.CLAMP),
+    ),
   );
 
   // The picker holds the keyboard's space while one replaces the other, so the composer stays still.
@@ -68,10 +75,22 @@ export function useInputPanel() {
     }
   }, [type, height, pickerHeight, visiblePickerHeight]);
 
-  const show = useCallback((nextType: PanelType) => {
-    setType(nextType);
-    if (nextType !== 'keyboard') Keyboard.dismiss();
-  }, []);
+  const setSceneCollapsed = useCallback(
+    (isCollapsed: boolean) => {
+      setIsReading(isCollapsed);
+      readingProgress.set(withTiming(Number(isCollapsed), TRANSITION));
+    },
+    [readingProgress],
+  );
+
+  const show = useCallback(
+    (nextType: PanelType) => {
+      setType(nextType);
+      if (nextType !== 'keyboard') Keyboard.dismiss();
+      if (nextType === 'drawer') setSceneCollapsed(false);
+    },
+    [setSceneCollapsed],
+  );
 
   // The previous screen can leave the keyboard open, and no event would report its height.
   useEffect(() => Keyboard.dismiss(), []);
@@ -80,8 +99,28 @@ export function useInputPanel() {
   useBackButton(useIsScreenActive() && isDismissible, () => show('none'));
 
   return useMemo(
-    () => ({ type, show, height, pickerHeight, collapseProgress, isSceneCollapsed }),
-    [type, show, height, pickerHeight, collapseProgress, isSceneCollapsed],
+    () => ({
+      type,
+      show,
+      height,
+      pickerHeight,
+      collapseProgress,
+      readingProgress,
+      isTyping,
+      isSceneCollapsed,
+      setSceneCollapsed,
+    }),
+    [
+      type,
+      show,
+      height,
+      pickerHeight,
+      collapseProgress,
+      readingProgress,
+      isTyping,
+      isSceneCollapsed,
+      setSceneCollapsed,
+    ],
   );
 }
 

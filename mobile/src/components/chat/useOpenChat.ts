@@ -3,26 +3,61 @@ import { useEffect, useEffectEvent } from 'react';
 import { useAppStore } from '../../state/hooks';
 import { chatClosed, chatOpened } from '../../state/sync/timelineActions';
 import { observeArrivals } from '../../state/timeline/arrivalListeners';
+import { timelineMounted } from '../../state/timeline/arrivalsSlice';
+import {
+  observeEventChanges,
+  type EventChangeListeners,
+} from '../../state/timeline/observeEventChanges';
 import type { TimelineEvent } from '../../state/timeline/timelineEvent';
+import {
+  targetSet,
+  timelineUnmounted,
+  type EventPosition,
+} from '../../state/timeline/viewportSlice';
 
-interface OpenChatListeners {
+interface OpenChatOptions extends EventChangeListeners {
+  /** The event to scroll to. */
+  jumpTo: EventPosition | undefined;
   onNewEvent: (event: TimelineEvent) => void;
   onClose: () => void;
 }
 
-/** While the screen has focus, keeps the conversation's events live and marks them as read. */
-export function useOpenChat(conversationId: string, listeners: OpenChatListeners): void {
+/** While the screen has focus, keeps the conversation's events live and marks the visible ones as read. */
+export function useOpenChat(
+  conversationId: string,
+  { jumpTo, ...listeners }: OpenChatOptions,
+): void {
   const store = useAppStore();
   const isFocused = useIsFocused();
   const reportEvent = useEffectEvent(listeners.onNewEvent);
+  const reportReaction = useEffectEvent(listeners.onReaction);
+  const reportRemoval = useEffectEvent(listeners.onContentRemoved);
   const reportClose = useEffectEvent(listeners.onClose);
+
+  // The viewport is set up before the chat opens, because it decides which events are read.
+  useEffect(() => {
+    const hasViewport = store.getState().viewport.conversationId === conversationId;
+    if (isFocused && !hasViewport) store.dispatch(timelineMounted(conversationId));
+  }, [conversationId, isFocused, store]);
+  useEffect(
+    () => () => void store.dispatch(timelineUnmounted(conversationId)),
+    [conversationId, store],
+  );
+  useEffect(() => {
+    if (jumpTo) store.dispatch(targetSet(jumpTo));
+  }, [jumpTo, store]);
 
   useEffect(() => {
     if (!isFocused) return;
-    const unsubscribe = observeArrivals(store, conversationId, event => reportEvent(event));
+    const stopArrivals = observeArrivals(store, conversationId, event => reportEvent(event));
+    const stopChanges = observeEventChanges(store, conversationId, {
+      onReaction: reaction => reportReaction(reaction),
+      onContentRemoved: clientId => reportRemoval(clientId),
+    });
     store.dispatch(chatOpened(conversationId));
     return () => {
-      unsubscribe();
+      stopArrivals();
+      stopChanges();
       store.dispatch(chatClosed(conversationId));
       reportClose();
     };

@@ -9,7 +9,7 @@ import { selectChat, selectIsChatBlocked } from '../../state/chats/chatSelectors
 import { useAppSelector } from '../../state/hooks';
 
 export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
-  const { conversationId } = route.params;
+  const { conversationId, jumpTo } = route.params;
   const chat = useAppSelector(state => selectChat(state, conversationId));
   const isBlocked = useAppSelector(state => selectIsChatBlocked(state, conversationId));
 
@@ -30,7 +30,7 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
   // `navigate` can replace `conversationId` while the screen stays mounted.
   return (
     <Screen>
-      <Conversation key={conversationId} chat={chat} />
+      <Conversation key={conversationId} chat={chat} jumpTo={jumpTo} />
     </Screen>
   );
 }

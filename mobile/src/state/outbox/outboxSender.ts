@@ -57,7 +57,7 @@ function reopenStreams({ extra: { firebaseClient, errorReporter } }: EffectApi) 
 }
 
 /** Records the outcome of one attempt. An attempt that is canceled is not a failure. */
-async function runAttempt(entry: OutboxEntry, api: EffectApi, task: ForkedTaskAPI) {
+async function runAttempt(entry: OutboxEntry, api: EffectApi, task: ForkedTaskAPI): Promise<void> {
   const { clientId } = entry.event;
   try {
     api.dispatch(eventSent(await deliverWithRetries(entry, api, task)));
@@ -68,10 +68,10 @@ async function runAttempt(entry: OutboxEntry, api: EffectApi, task: ForkedTaskAP
     if (errorCode === 'send_rate_exceeded') {
       api.dispatch(attemptThrottled(clientId));
       await task.delay(THROTTLE_DELAY_MS);
-    } else {
-      if (errorCode === 'unknown') api.extra.errorReporter.reportError('deliverEntry', error);
-      api.dispatch(attemptFailed({ clientId, errorCode }));
+      return runAttempt(entry, api, task);
     }
+    if (errorCode === 'unknown') api.extra.errorReporter.reportError('deliverEntry', error);
+    api.dispatch(attemptFailed({ clientId, errorCode }));
   }
 }
 

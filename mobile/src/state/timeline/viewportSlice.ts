@@ -64,6 +64,8 @@ function replaceWindow(state: ViewportState, historyWindow: EventRange | null) {
   if (state.historyWindow === null && historyWindow === null) return;
   state.historyWindow = historyWindow;
   state.listKey += 1;
+  // A new list starts at its newest event.
+  if (historyWindow === null && state.target === null) state.visibleRange = AT_NEWEST;
 }
 
 function updateWindowEvents(
@@ -99,8 +101,8 @@ export const viewportSlice = createSlice({
       state.visibleRange = { ...payload, isAtNewest: payload.isAtNewest && !state.historyWindow };
     },
     newestRequested(state) {
-      replaceWindow(state, null);
       state.target = null;
+      replaceWindow(state, null);
     },
   },
   extraReducers: builder =>
@@ -122,8 +124,8 @@ export const viewportSlice = createSlice({
       })
       .addCase(eventQueued, (state, { payload: { event } }) => {
         if (event.conversationId !== state.conversationId) return;
-        replaceWindow(state, null);
         state.target = null;
+        replaceWindow(state, null);
         state.unreadSince = null;
       })
       .addCase(olderEventsReceived, (state, { payload: { page, cursorId } }) => {

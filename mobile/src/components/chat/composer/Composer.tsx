@@ -34,7 +34,9 @@ export function Composer({ onSendItem, voiceConversationId, ...fieldProps }: Com
 
   return (
     <>
-      <ActionSuggestion text={text} onChangeText={onChangeText} onSendItem={onSendItem} />
+      {!fieldProps.isEditing && (
+        <ActionSuggestion text={text} onChangeText={onChangeText} onSendItem={onSendItem} />
+      )}
       <LengthNotice length={text.trim().length} />
       <View style={styles.bar}>
         {voiceConversationId ? (

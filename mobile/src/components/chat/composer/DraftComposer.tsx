@@ -1,4 +1,9 @@
 import { memo, useState } from 'react';
+import { saveEdit } from '../../../state/composer/changeThunks';
+import {
+  composerModeChanged,
+  selectComposerMode,
+} from '../../../state/composer/composerModesSlice';
 import { draftChanged, selectDraft } from '../../../state/composer/draftsSlice';
 import { sendDraft, type ItemContent } from '../../../state/composer/sendThunks';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
@@ -7,6 +12,7 @@ import { PhotoChooser } from '../photos/PhotoChooser';
 import type { InputPanel } from '../useInputPanel';
 import { useSendEvent } from '../useSendEvent';
 import { Composer } from './Composer';
+import { ComposerModeBar } from './ComposerModeBar';
 
 interface DraftComposerProps {
   conversationId: string;
@@ -22,18 +28,30 @@ export const DraftComposer = memo(function DraftComposer({
   const dispatch = useAppDispatch();
   const sendEvent = useSendEvent();
   const draft = useAppSelector(state => selectDraft(state, conversationId));
+  const mode = useAppSelector(state => selectComposerMode(state, conversationId));
   const [isChoosingPhoto, setIsChoosingPhoto] = useState(false);
   const closePhotoSheet = () => setIsChoosingPhoto(false);
 
+  const editProps = mode?.type === 'edit' && {
+    isEditing: true,
+    text: mode.text,
+    onChangeText: (text: string) =>
+      dispatch(composerModeChanged({ conversationId, mode: { ...mode, text } })),
+    onSendText: () => sendEvent(saveEdit(conversationId)),
+  };
+
   return (
     <>
+      {mode && <ComposerModeBar conversationId={conversationId} mode={mode} />}
       <Composer
         {...composerProps}
+        focusKey={mode && `${mode.type} ${mode.clientId}`}
         text={draft}
         voiceConversationId={conversationId}
         onChangeText={text => dispatch(draftChanged({ conversationId, text }))}
         onSendText={() => sendEvent(sendDraft(conversationId))}
         onChoosePhoto={() => setIsChoosingPhoto(true)}
+        {...editProps}
       />
       <Sheet
         isOpen={isChoosingPhoto}

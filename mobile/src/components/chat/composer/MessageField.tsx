@@ -1,9 +1,10 @@
 import { MAX_EVENT_BODY_LENGTH } from '@poppet/core';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Check from 'lucide-react-native/icons/check';
 import ImageIcon from 'lucide-react-native/icons/image';
 import KeyboardIcon from 'lucide-react-native/icons/keyboard';
 import Smile from 'lucide-react-native/icons/smile';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 import { colors, sizes, spacing } from '../../../theme/tokens';
 import { IconButton } from '../../common/controls/IconButton';
@@ -13,10 +14,16 @@ import type { TextSelection } from './textEditing';
 
 /** A fraction of the window's height. A taller field would hide the timeline on a small phone. */
 const MAX_HEIGHT_RATIO = 0.14;
+/** A menu that is closing dismisses the keyboard. */
+const FOCUS_DELAY_MS = 150;
 
 export interface MessageFieldProps {
   text: string;
   inputPanel: InputPanel;
+  /** The text replaces that of a sent message. */
+  isEditing?: boolean;
+  /** The field takes the focus whenever this changes to a string. */
+  focusKey?: string | null;
   onChangeText: (text: string) => void;
   onChangeSelection: (selection: TextSelection) => void;
   onSendText: () => void;
@@ -26,6 +33,8 @@ export interface MessageFieldProps {
 export function MessageField({
   text,
   inputPanel,
+  isEditing = false,
+  focusKey,
   onChangeText,
   onChangeSelection,
   onSendText,
@@ -34,6 +43,15 @@ export function MessageField({
   const input = useRef<TextInput>(null);
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   const { length } = text.trim();
+
+  const previousFocusKey = useRef(focusKey);
+  useEffect(() => {
+    const isNewKey = focusKey && focusKey !== previousFocusKey.current;
+    previousFocusKey.current = focusKey;
+    if (!isNewKey) return;
+    const timer = setTimeout(() => input.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [focusKey]);
 
   return (
     <View style={styles.pill}>
@@ -61,14 +79,14 @@ export function MessageField({
           onPress={() => inputPanel.show('emoji')}
         />
       )}
-      {length === 0 && onChoosePhoto && (
+      {length === 0 && !isEditing && onChoosePhoto && (
         <IconButton icon={ImageIcon} accessibilityLabel="Add a photo" onPress={onChoosePhoto} />
       )}
       {length > 0 && (
         <IconButton
-          icon={ArrowUp}
+          icon={isEditing ? Check : ArrowUp}
           variant="accent"
-          accessibilityLabel="Send"
+          accessibilityLabel={isEditing ? 'Save edit' : 'Send'}
           isDisabled={length > MAX_EVENT_BODY_LENGTH}
           onPress={onSendText}
           style={styles.sendButton}

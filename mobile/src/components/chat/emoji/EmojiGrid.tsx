@@ -42,6 +42,7 @@ export const EmojiGrid = memo(function EmojiGrid({
       numColumns={columnCount}
       initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={3}
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
   );

@@ -1,8 +1,8 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Delete from 'lucide-react-native/icons/delete';
-import { useCallback, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Search from 'lucide-react-native/icons/search';
+import { useCallback, useMemo, useState } from 'react';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useServices } from '../../../hooks/useServices';
 import { emojiUsed, selectRecentEmojis } from '../../../state/composer/recentsSlice';
 import { useAppSelector, useAppStore } from '../../../state/hooks';
@@ -11,13 +11,17 @@ import { IconButton } from '../../common/controls/IconButton';
 import { Touchable } from '../../common/controls/Touchable';
 import { EMOJI_CATEGORIES, type EmojiCategory } from './emojiCategories';
 import { EmojiGrid } from './EmojiGrid';
+import { searchEmojis } from './searchEmojis';
 import { SkinToneMenu, type SkinToneMenuTarget } from './SkinToneMenu';
 import { applySkinTone, DEFAULT_SKIN_TONE, getRecentSkinTone } from './skinTones';
 
 interface EmojiPickerProps {
-  height: number;
+  /** Replaces the selected category with the emojis that match. */
+  searchText?: string;
+  style: StyleProp<ViewStyle>;
   onSelectEmoji: (emoji: string) => void;
-  onDelete: () => void;
+  onOpenSearch?: () => void;
+  onDelete?: () => void;
 }
 
 function getCategories(recentEmojis: string[]): EmojiCategory[] {
@@ -26,14 +30,28 @@ function getCategories(recentEmojis: string[]): EmojiCategory[] {
   return [{ name: 'Recent', icon: Clock, emojis }, ...EMOJI_CATEGORIES];
 }
 
-export function EmojiPicker({ height, onSelectEmoji, onDelete }: EmojiPickerProps) {
+export function EmojiPicker({
+  searchText = '',
+  style,
+  onSelectEmoji,
+  onOpenSearch,
+  onDelete,
+}: EmojiPickerProps) {
   const store = useAppStore();
   const { hapticsService } = useServices();
-  const paddingBottom = useSafeAreaInsets().bottom;
   // The recent emojis are read once, so that none moves under the user's finger.
   const [categories] = useState(() => getCategories(selectRecentEmojis(store.getState())));
   const [selectedIndex, setSelectedIndex] = useState(0);
-  const category = categories[selectedIndex];
+  const searchResults = useMemo(() => {
+    if (searchText === '') return null;
+    const emojis = searchEmojis(searchText);
+    return {
+      name: emojis.length > 0 ? 'Results' : 'No emojis match that search',
+      icon: Search,
+      emojis,
+    };
+  }, [searchText]);
+  const category = searchResults ?? categories[selectedIndex];
   const skinTone = useAppSelector(state => getRecentSkinTone(selectRecentEmojis(state)));
   const [menuTarget, setMenuTarget] = useState<SkinToneMenuTarget | null>(null);
 
@@ -55,7 +73,7 @@ export function EmojiPicker({ height, onSelectEmoji, onDelete }: EmojiPickerProp
   );
 
   return (
-    <View style={[styles.picker, { height, paddingBottom }]}>
+    <View style={[styles.picker, style]}>
       {category && (
         <EmojiGrid
           category={category}
@@ -71,26 +89,31 @@ export function EmojiPicker({ height, onSelectEmoji, onDelete }: EmojiPickerProp
           onClose={() => setMenuTarget(null)}
         />
       )}
-      <View style={styles.toolbar}>
-        <ScrollView role="tablist" horizontal showsHorizontalScrollIndicator={false}>
-          {categories.map(({ name, icon: Icon }, index) => (
-            <Touchable
-              key={name}
-              role="tab"
-              accessibilityLabel={name}
-              aria-selected={index === selectedIndex}
-              onPress={() => setSelectedIndex(index)}
-              style={[styles.tab, index === selectedIndex && styles.selectedTab]}
-            >
-              <Icon
-                size={20}
-                color={index === selectedIndex ? colors.textPrimary : colors.textSecondary}
-              />
-            </Touchable>
-          ))}
-        </ScrollView>
-        <IconButton icon={Delete} accessibilityLabel="Delete" onPress={onDelete} />
-      </View>
+      {!searchResults && (
+        <View style={styles.toolbar}>
+          {onOpenSearch && (
+            <IconButton icon={Search} accessibilityLabel="Search emojis" onPress={onOpenSearch} />
+          )}
+          <ScrollView role="tablist" horizontal showsHorizontalScrollIndicator={false}>
+            {categories.map(({ name, icon: Icon }, index) => (
+              <Touchable
+                key={name}
+                role="tab"
+                accessibilityLabel={name}
+                aria-selected={index === selectedIndex}
+                onPress={() => setSelectedIndex(index)}
+                style={[styles.tab, index === selectedIndex && styles.selectedTab]}
+              >
+                <Icon
+                  size={20}
+                  color={index === selectedIndex ? colors.textPrimary : colors.textSecondary}
+                />
+              </Touchable>
+            ))}
+          </ScrollView>
+          {onDelete && <IconButton icon={Delete} accessibilityLabel="Delete" onPress={onDelete} />}
+        </View>
+      )}
     </View>
   );
 }

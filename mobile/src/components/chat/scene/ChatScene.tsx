@@ -1,7 +1,7 @@
 import type { ScenePlayer } from '@poppet/animation/content/playback/scenePlayer';
 import { findItemOfKind, UNKNOWN_ITEM_TEXT } from '@poppet/core';
 import Share from 'lucide-react-native/icons/share';
-import { memo, useMemo, type ComponentProps } from 'react';
+import { memo, useEffect, useMemo, type ComponentProps } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useServices } from '../../../hooks/useServices';
@@ -44,6 +44,20 @@ export const ChatScene = memo(function ChatScene({
     }),
     [userAvatar, moodId, partner],
   );
+  const { player } = sceneProps;
+  const { setSceneCollapsed } = inputPanel;
+
+  // Speech fits the collapsed scene. An action or a gift needs the whole of it.
+  useEffect(() => {
+    let previousPlayback = player.getState().playback;
+    return player.subscribe(() => {
+      const { playback } = player.getState();
+      const isNewClip = playback !== null && playback !== previousPlayback;
+      previousPlayback = playback;
+      if (isNewClip && playback.request.type !== 'speech') setSceneCollapsed(false);
+    });
+  }, [player, setSceneCollapsed]);
+
   const placeName = findItemOfKind('place', sceneProps.placeId)?.name ?? UNKNOWN_ITEM_TEXT;
   const placeText = sceneProps.isNight ? `${placeName} · night` : placeName;
 
@@ -65,11 +79,11 @@ export const ChatScene = memo(function ChatScene({
           </View>
         )}
       </View>
-      <SceneTapTarget player={sceneProps.player} inputPanel={inputPanel} />
+      <SceneTapTarget player={player} inputPanel={inputPanel} />
       {!inputPanel.isSceneCollapsed && !isSharing && (
         <>
           {!sceneProps.isPartnerTyping && (
-            <PlaceLabel name={placeName} isNight={sceneProps.isNight} player={sceneProps.player} />
+            <PlaceLabel name={placeName} isNight={sceneProps.isNight} player={player} />
           )}
           <IconButton
             icon={Share}

@@ -1,44 +1,89 @@
 import type { ScenePlayer } from '@poppet/animation/content/playback/scenePlayer';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
-import { Pressable, StyleSheet } from 'react-native';
+import { useMemo } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { clamp } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { colors, radii } from '../../../theme/tokens';
+import { COLLAPSED_SCENE_HEIGHT, getSceneHeight } from '../../scene/sceneLayout';
 import { useCurrentPlayback } from '../../scene/useScenePlayer';
 import type { InputPanel } from '../useInputPanel';
 import { SceneLabel } from './SceneLabel';
+
+const DRAG_START_DISTANCE = 10;
+/** A released drag counts as if it continued for this long. */
+const FLING_SECONDS = 0.2;
 
 interface SceneTapTargetProps {
   player: ScenePlayer;
   inputPanel: InputPanel;
 }
 
-/** A tap on the scene skips the current animation or, without one, closes the open input. */
+function useCollapseGesture({ readingProgress, setSceneCollapsed, isTyping }: InputPanel) {
+  const distance = getSceneHeight(useWindowDimensions().width) - COLLAPSED_SCENE_HEIGHT;
+
+  return useMemo(
+    () =>
+      Gesture.Pan()
+        .enabled(!isTyping)
+        .activeOffsetY([-DRAG_START_DISTANCE, DRAG_START_DISTANCE])
+        .onChange(({ changeY }) => {
+          readingProgress.set(clamp(readingProgress.get() - changeY / distance, 0, 1));
+        })
+        .onEnd(({ velocityY }) => {
+          const finalProgress = readingProgress.get() - (velocityY * FLING_SECONDS) / distance;
+          scheduleOnRN(setSceneCollapsed, finalProgress > 0.5);
+        }),
+    [distance, isTyping, readingProgress, setSceneCollapsed],
+  );
+}
+
+/** A drag collapses or expands the scene. A tap skips the animation or, without one, expands it. */
 export function SceneTapTarget({ player, inputPanel }: SceneTapTargetProps) {
+  const { isSceneCollapsed, isTyping } = inputPanel;
   const request = useCurrentPlayback(player);
+  const hasSkipHint = request?.from === 'partner' && request.type !== 'speech' && !isSceneCollapsed;
 
-  if (request === null) {
-    return (
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPress={() => inputPanel.show('none')}
-        style={StyleSheet.absoluteFill}
-      />
-    );
+  function expandScene() {
+    inputPanel.show('none');
+    inputPanel.setSceneCollapsed(false);
   }
+  const idleProps = isSceneCollapsed
+    ? ({ role: 'button', 'aria-label': 'Expand the scene' } as const)
+    : ({ accessible: false, tabIndex: -1 } as const);
 
-  const hasHint =
-    request.from === 'partner' && request.type !== 'speech' && !inputPanel.isSceneCollapsed;
   return (
-    <Pressable
-      role="button"
-      aria-label="Skip animation"
-      onPress={player.skip}
-      style={StyleSheet.absoluteFill}
-    >
-      {hasHint && <SceneLabel icon={SkipForward} text="Skip" style={styles.hint} />}
-    </Pressable>
+    <GestureDetector gesture={useCollapseGesture(inputPanel)}>
+      <View collapsable={false} style={StyleSheet.absoluteFill}>
+        {!isTyping && <View style={styles.handle} />}
+        {request === null ? (
+          <Pressable {...idleProps} onPress={expandScene} style={StyleSheet.absoluteFill} />
+        ) : (
+          <Pressable
+            role="button"
+            aria-label="Skip animation"
+            onPress={player.skip}
+            style={StyleSheet.absoluteFill}
+          >
+            {hasSkipHint && <SceneLabel icon={SkipForward} text="Skip" style={styles.hint} />}
+          </Pressable>
+        )}
+      </View>
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
   hint: { left: 10, bottom: 10 },
+  handle: {
+    position: 'absolute',
+    alignSelf: 'center',
+    bottom: 5,
+    width: 36,
+    height: 4,
+    borderRadius: radii.full,
+    backgroundColor: colors.overlayBackground,
+    opacity: 0.6,
+  },
 });

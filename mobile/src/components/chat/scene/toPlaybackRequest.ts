@@ -14,7 +14,11 @@ export function toPlaybackRequest(event: EventDocument, chat: Chat): PlaybackReq
   if (event.deletedAt) return null;
 
   const getSide = (userId: string): SceneSide => (userId === chat.userId ? 'user' : 'partner');
-  const base = { from: getSide(event.senderId), sentence: describeChatEvent(event, chat) };
+  const base = {
+    id: event.clientId,
+    from: getSide(event.senderId),
+    sentence: describeChatEvent(event, chat),
+  };
 
   switch (event.type) {
     case 'text':

@@ -1,10 +1,10 @@
 import { AppError } from '@poppet/core';
-import { fireEventAsync, screen, within } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import { FlatList, Linking } from 'react-native';
 import { getServerBodies } from '../../../state/testing/createChatSession';
 import { buildEvent, buildOwnership, USER_ID } from '../../../state/testing/documents';
-import { getButton, pressButton, pressControl } from '../../../testing/controls';
+import { enterText, getButton, pressButton, pressControl } from '../../../testing/controls';
 import { installFakeTimers } from '../../../testing/fakeTimers';
 import { READ_UNTIL, receiveEvent, renderChat, typeMessage } from '../testing/renderChat';
 
@@ -99,6 +99,27 @@ describe('events', () => {
     expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/tide');
   });
 
+  it('reacts with a heart on a double tap', async () => {
+    const { backend } = await renderChat({ events: [buildEvent()] });
+
+    await pressControl('Theo: Hello', 'button', 1000);
+    await pressControl('Theo: Hello', 'button', 1200);
+
+    expect(backend.data.events).toMatchObject([{ reactions: { ann: '❤️' } }]);
+  });
+
+  it('removes an unsent text from the speech bubble', async () => {
+    const session = await renderChat();
+    await receiveEvent(session, buildEvent({ body: 'secret', createdAt: READ_UNTIL + 1 }));
+    const countCopies = () =>
+      screen.queryAllByText('secret', { includeHiddenElements: true }).length;
+    const countBeforeUnsend = countCopies();
+
+    await act(async () => session.backend.changeEvent('event-1001', { body: null, deletedAt: 1 }));
+
+    expect([countBeforeUnsend, countCopies()]).toEqual([2, 0]);
+  });
+
   it('marks a message that the partner has read', async () => {
     await renderChat({
       conversation: { lastReadAt: { theo: 100 } },
@@ -114,6 +135,49 @@ describe('long press', () => {
     await renderChat({ events: [buildEvent({ senderId, body: 'oops' })] });
     await fireEventAsync(screen.getByText('oops'), 'longPress');
   }
+
+  it('reacts with a quick emoji, which the avatar acts out', async () => {
+    await openMenu('theo');
+
+    await pressButton('React with 😂');
+
+    expect(getButton('You reacted with 😂')).toBeOnTheScreen();
+    expect(getButton('Skip animation')).toBeOnTheScreen();
+  });
+
+  it('reacts with an emoji that a search finds', async () => {
+    await openMenu('theo');
+    await pressButton('More reactions');
+    await enterText('Search emojis', 'pizza');
+
+    await pressButton('🍕');
+
+    expect(getButton('You reacted with 🍕')).toBeOnTheScreen();
+  });
+
+  it('replies with a quote of the message', async () => {
+    await openMenu('theo');
+    await pressButton('Reply');
+
+    await sendMessage('no harm done');
+
+    expect(getButton('Reply to: Theo: oops')).toBeOnTheScreen();
+  });
+
+  it('edits an own message, and then shows the draft again', async () => {
+    await renderChat();
+    await sendMessage('helo');
+    await typeMessage('my draft');
+    await fireEventAsync(getButton('You: helo'), 'longPress');
+    await pressButton('Edit');
+
+    await typeMessage('hello');
+    await pressButton('Save edit');
+
+    expect(getButton('You: hello')).toBeOnTheScreen();
+    expect(screen.getByText(/^Edited/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('my draft');
+  });
 
   it('copies a message', async () => {
     jest.spyOn(Clipboard, 'setStringAsync').mockResolvedValue(true);
@@ -202,8 +266,24 @@ describe('history', () => {
     });
   });
 
-  it('offers a jump when an event arrives while the user reads older ones', async () => {
+  it('collapses the scene while the user reads back, until an action arrives', async () => {
     const session = await renderChat({ events });
+    await fireEventAsync.scroll(getList(), { nativeEvent: { contentOffset: { y: 500 } } });
+    const wasCollapsed = screen.queryByLabelText('Share a screenshot') === null;
+
+    await receiveEvent(
+      session,
+      buildEvent({ type: 'action', itemId: 'action_hug', createdAt: READ_UNTIL + 1 }),
+    );
+
+    expect(wasCollapsed).toBe(true);
+    expect(getButton('Share a screenshot')).toBeOnTheScreen();
+  });
+
+  it('offers a jump when an event arrives while the user reads older ones, also under a failed one', async () => {
+    const session = await renderChat({ events });
+    session.services.firebaseClient.writes.createEvent.mockResolvedValueOnce({ status: 'denied' });
+    await sendMessage('refused');
     await fireEventAsync.scroll(getList(), { nativeEvent: { contentOffset: { y: 500 } } });
 
     await receiveEvent(session, buildEvent({ createdAt: READ_UNTIL + 1 }));

@@ -1,79 +1,87 @@
-import { memo, useMemo, useState } from 'react';
-import { useServices } from '../../../hooks/useServices';
+import { memo, useState } from 'react';
 import type { Chat } from '../../../state/chats/chat';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
-import { cancelEvent, retryEvent } from '../../../state/outbox/retryThunks';
+import { selectQuotes } from '../../../state/timeline/quotes';
 import { selectSeenEventId } from '../../../state/timeline/readSelectors';
 import type { TimelineEvent } from '../../../state/timeline/timelineEvent';
-import {
-  selectHistoryStatus,
-  selectTimelineEvents,
-} from '../../../state/timeline/timelineSelectors';
-import { loadOlderEvents } from '../../../state/timeline/timelineThunks';
+import { selectHistoryStatus, selectListedEvents } from '../../../state/timeline/timelineSelectors';
+import { loadNewerEvents, loadOlderEvents } from '../../../state/timeline/timelineThunks';
+import { newestRequested } from '../../../state/timeline/viewportSlice';
 import { Deferred } from '../../common/layout/Deferred';
-import { Sheet } from '../../common/sheets/Sheet';
 import { EmptyTimeline } from './EmptyTimeline';
 import { EventMenu } from './EventMenu';
 import type { TimelineHandlers } from './eventViewProps';
 import { HistoryStatusRow } from './HistoryStatusRow';
 import { Timeline } from './Timeline';
+import { useTimelineHandlers } from './useTimelineHandlers';
+import { useViewport } from './useViewport';
 
 interface ConversationTimelineProps extends Pick<TimelineHandlers, 'onReplay' | 'onSendItem'> {
   chat: Chat;
+  onSetSceneCollapsed: (isCollapsed: boolean) => void;
 }
 
 export const ConversationTimeline = memo(function ConversationTimeline({
   chat,
   onReplay,
   onSendItem,
+  onSetSceneCollapsed,
 }: ConversationTimelineProps) {
-  const conversationId = chat.id;
+  const { id } = chat;
   const dispatch = useAppDispatch();
-  const { hapticsService } = useServices();
-  const events = useAppSelector(state => selectTimelineEvents(state, conversationId));
-  const seenEventId = useAppSelector(state => selectSeenEventId(state, conversationId));
-  const historyStatus = useAppSelector(state => selectHistoryStatus(state, conversationId));
-  const [menuEvent, setMenuEvent] = useState<TimelineEvent | null>(null);
+  const events = useAppSelector(state => selectListedEvents(state, id));
+  const quotes = useAppSelector(state => selectQuotes(state, id));
+  const seenEventId = useAppSelector(state => selectSeenEventId(state, id));
+  const olderStatus = useAppSelector(state => selectHistoryStatus(state, id, 'older'));
+  const newerStatus = useAppSelector(state => selectHistoryStatus(state, id, 'newer'));
+  const { listKey, listProps } = useViewport(chat);
+  const [pressedEvent, setPressedEvent] = useState<TimelineEvent | null>(null);
+  const handlers = useTimelineHandlers(chat, { onReplay, onSendItem, onOpenMenu: setPressedEvent });
 
-  const handlers = useMemo<TimelineHandlers>(
-    () => ({
-      onReplay,
-      onSendItem,
-      onRetry: ({ clientId }) => dispatch(retryEvent(clientId)),
-      onDiscard: ({ clientId }) => dispatch(cancelEvent(clientId)),
-      onOpenMenu: event => {
-        hapticsService.playHaptic('selection');
-        setMenuEvent(event);
-      },
-    }),
-    [dispatch, hapticsService, onReplay, onSendItem],
-  );
-  const loadOlder = () => dispatch(loadOlderEvents(conversationId));
-  const closeMenu = () => setMenuEvent(null);
+  if (events.length === 0)
+    return <EmptyTimeline conversationId={id} chat={chat} onSendItem={onSendItem} />;
 
-  if (events.length === 0) {
-    return <EmptyTimeline conversationId={conversationId} chat={chat} onSendItem={onSendItem} />;
+  const loadOlder = () => dispatch(loadOlderEvents(id));
+  const loadNewer = () => dispatch(loadNewerEvents(id));
+  // The menu follows an edit of its event, and closes when the event is unsent.
+  const menuEvent =
+    pressedEvent &&
+    events.find(({ clientId, deletedAt }) => clientId === pressedEvent.clientId && !deletedAt);
+
+  function jumpToNewest() {
+    dispatch(newestRequested());
+    onSetSceneCollapsed(false);
   }
+
   return (
     <>
       {/* The scene starts to act out a new event before its row renders. */}
       <Deferred>
         <Timeline
+          key={listKey}
+          {...listProps}
           events={events}
+          quotes={quotes}
           chat={chat}
           handlers={handlers}
           seenEventId={seenEventId}
-          historyStatusRow={
-            historyStatus === 'complete' ? null : (
-              <HistoryStatusRow status={historyStatus} onRetry={loadOlder} />
+          olderStatusRow={
+            olderStatus === 'complete' ? null : (
+              <HistoryStatusRow direction="older" status={olderStatus} onRetry={loadOlder} />
+            )
+          }
+          newerStatusRow={
+            newerStatus === 'complete' ? null : (
+              <HistoryStatusRow direction="newer" status={newerStatus} onRetry={loadNewer} />
             )
           }
           onLoadOlder={loadOlder}
+          onLoadNewer={newerStatus === 'complete' ? undefined : loadNewer}
+          onReadBack={() => onSetSceneCollapsed(true)}
+          onJumpToNewest={jumpToNewest}
         />
       </Deferred>
-      <Sheet isOpen={menuEvent !== null} onClose={closeMenu} accessibilityLabel="Message options">
-        {menuEvent && <EventMenu event={menuEvent} chat={chat} onClose={closeMenu} />}
-      </Sheet>
+      <EventMenu event={menuEvent ?? null} chat={chat} onClose={() => setPressedEvent(null)} />
     </>
   );
 });

@@ -1,72 +1,55 @@
-import { setStringAsync } from 'expo-clipboard';
-import Copy from 'lucide-react-native/icons/copy';
-import Undo2 from 'lucide-react-native/icons/undo-2';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useTask } from '../../../hooks/useTask';
-import { useToast } from '../../../hooks/useToast';
+import { useState } from 'react';
 import type { Chat } from '../../../state/chats/chat';
-import { unsendEvent } from '../../../state/composer/changeThunks';
-import { useAppDispatch } from '../../../state/hooks';
+import { setReaction } from '../../../state/composer/changeThunks';
 import type { TimelineEvent } from '../../../state/timeline/timelineEvent';
-import { colors, radii, spacing } from '../../../theme/tokens';
-import { Row } from '../../common/rows/Row';
-import { AppText } from '../../common/typography/AppText';
-import { getDisplayedText } from '../eventText';
-import { TimeLabel } from './TimeLabel';
+import { Sheet } from '../../common/sheets/Sheet';
+import { EmojiSearch } from '../emoji/EmojiSearch';
+import { useSendEvent } from '../useSendEvent';
+import { EventOptions } from './EventOptions';
+import { QuickReactions } from './QuickReactions';
 
 interface EventMenuProps {
-  event: TimelineEvent;
+  /** Null while the menu is closed. */
+  event: TimelineEvent | null;
   chat: Chat;
   onClose: () => void;
 }
 
 export function EventMenu({ event, chat, onClose }: EventMenuProps) {
-  const dispatch = useAppDispatch();
-  const { showSuccess } = useToast();
-  const text = event.body === null ? null : getDisplayedText(event.body, chat);
+  const sendEvent = useSendEvent();
+  // This is reset when the sheet opens, so that the picker stays during the exit animation.
+  const [isPicking, setIsPicking] = useState(false);
+  const [wasOpen, setWasOpen] = useState(false);
+  if (wasOpen !== (event !== null)) {
+    setWasOpen(event !== null);
+    if (event) setIsPicking(false);
+  }
 
-  const copyTask = useTask(async (copiedText: string) => {
-    await setStringAsync(copiedText);
-    showSuccess('Copied');
+  function react(emoji: string | null) {
+    if (event) sendEvent(setReaction(event, emoji));
     onClose();
-  });
-  const unsendTask = useTask(async () => {
-    await dispatch(unsendEvent(event));
-    onClose();
-  });
+  }
 
   return (
-    <>
-      <TimeLabel time={event.createdAt} />
-      {text !== null && (
+    <Sheet
+      isOpen={event !== null}
+      onClose={onClose}
+      accessibilityLabel="Message options"
+      isScrollable={!isPicking}
+    >
+      {isPicking && <EmojiSearch onSelectEmoji={react} />}
+      {!isPicking && event && (
         <>
-          <View style={styles.quote}>
-            <AppText numberOfLines={3}>{text}</AppText>
-          </View>
-          <Row icon={Copy} title="Copy" onPress={() => copyTask.run(text)} />
+          {chat.status === 'active' && event.delivery.status !== 'failed' && (
+            <QuickReactions
+              selectedEmoji={event.reactions?.[chat.userId]}
+              onSelect={react}
+              onOpenPicker={() => setIsPicking(true)}
+            />
+          )}
+          <EventOptions event={event} chat={chat} onClose={onClose} />
         </>
       )}
-      {event.senderId === chat.userId && event.delivery.status === 'sent' && (
-        <Row
-          icon={Undo2}
-          title="Unsend"
-          subtitle="Removes it for both of you"
-          isDestructive
-          trailing={unsendTask.isRunning && <ActivityIndicator color={colors.textSecondary} />}
-          onPress={unsendTask.run}
-        />
-      )}
-    </>
+    </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  quote: {
-    marginHorizontal: spacing.lg,
-    marginBottom: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderRadius: radii.bubble,
-    backgroundColor: colors.cardBackground,
-  },
-});

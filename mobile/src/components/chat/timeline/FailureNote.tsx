@@ -1,3 +1,4 @@
+import { isMessageType } from '@poppet/core';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet, View } from 'react-native';
 import { ERROR_TEXT } from '../../../text/errorText';
@@ -28,7 +29,7 @@ export function FailureNote({ event, chat, handlers }: EventViewProps) {
           {text}
         </AppText>
       </Touchable>
-      {delivery.isRefused && (
+      {(delivery.isRefused || isMessageType(event.type)) && (
         <Button
           label="Discard"
           variant="secondary"

@@ -4,7 +4,7 @@ import { useAppSelector } from '../../../state/hooks';
 import { selectHasGift } from '../../../state/ownership/ownershipSelectors';
 import { colors, spacing } from '../../../theme/tokens';
 import { Button } from '../../common/controls/Button';
-import { Touchable } from '../../common/controls/Touchable';
+import { getTouchTime, Touchable } from '../../common/controls/Touchable';
 import { AppText } from '../../common/typography/AppText';
 import { ItemThumbnail } from '../../scene/ItemThumbnail';
 import { describeChatEvent } from '../eventText';
@@ -29,10 +29,22 @@ export function ItemCard(props: EventViewProps & { itemId: string }) {
   const hintColor = isOwn ? 'accentText' : 'textSecondary';
 
   return (
-    <View style={[styles.card, isOwn && styles.ownCard, getCornerStyle(props)]}>
+    <View
+      style={[
+        styles.card,
+        isUsable && styles.wideCard,
+        isOwn && styles.ownCard,
+        getCornerStyle(props),
+      ]}
+    >
       <Touchable
         accessibilityLabel={`${sentence}. ${isFailed ? 'Retry' : 'Replay'}`}
-        onPress={() => (isFailed ? handlers.onRetry?.(event) : handlers.onReplay(event))}
+        onPress={touch => {
+          if (isFailed) return handlers.onRetry?.(event);
+          handlers.onReplay(event);
+          handlers.onTap?.(event, getTouchTime(touch));
+        }}
+        onLongPress={() => handlers.onOpenMenu?.(event)}
         style={styles.content}
       >
         <ItemThumbnail
@@ -69,7 +81,7 @@ export function ItemCard(props: EventViewProps & { itemId: string }) {
 
 const styles = StyleSheet.create({
   card: {
-    maxWidth: '91%',
+    maxWidth: '76%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
@@ -77,6 +89,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
     backgroundColor: colors.cardBackground,
   },
+  wideCard: { maxWidth: '100%' },
   ownCard: { backgroundColor: colors.accentBackground },
   content: {
     flexShrink: 1,

@@ -1,6 +1,6 @@
 import { StyleSheet, Text } from 'react-native';
 import { colors, MAX_FONT_SCALE, sizes, spacing, typography } from '../../../theme/tokens';
-import { Touchable } from '../../common/controls/Touchable';
+import { getTouchTime, Touchable } from '../../common/controls/Touchable';
 import { getDisplayedText } from '../eventText';
 import type { EventViewProps } from './eventViewProps';
 import { getCornerStyle } from './getCornerStyle';
@@ -29,7 +29,11 @@ export function TextBubble(props: EventViewProps) {
   return (
     <Touchable
       accessibilityLabel={`${isOwn ? 'You' : chat.partner.displayName}: ${text}`}
-      onPress={event.delivery.status === 'failed' ? () => handlers.onRetry?.(event) : undefined}
+      onPress={touch =>
+        event.delivery.status === 'failed'
+          ? handlers.onRetry?.(event)
+          : handlers.onTap?.(event, getTouchTime(touch))
+      }
       onLongPress={openMenu}
       hitSlop={HIT_SLOP}
       accessibilityActions={linkActions}

@@ -1,23 +1,36 @@
-import type { ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import type { Chat } from '../../../state/chats/chat';
+import type { Quote } from '../../../state/timeline/quotes';
 import type { TimelineEvent } from '../../../state/timeline/timelineEvent';
 import { spacing } from '../../../theme/tokens';
 import { isFirstOfDay, isSameRun } from './eventRuns';
 import type { TimelineHandlers } from './eventViewProps';
-import { JumpButton } from './JumpButton';
+import { foldActions } from './foldActions';
+import { JUMP_BAR_HEIGHT, JumpBar } from './JumpBar';
 import { TimelineRow } from './TimelineRow';
-import { useTimelineScroll } from './useTimelineScroll';
+import { useReplySwipe } from './useReplySwipe';
+import { useTimelineScroll, type ScrollListeners } from './useTimelineScroll';
 
-interface TimelineProps {
+interface TimelineProps extends ScrollListeners {
   /** Newest first. */
   events: readonly TimelineEvent[];
   chat: Chat;
   handlers: TimelineHandlers;
+  quotes?: ReadonlyMap<string, Quote>;
   seenEventId?: string | null;
+  firstUnreadId?: string;
+  /** The list scrolls this event to its middle, or to its top if it is the first unread one. */
+  targetId?: string;
+  highlightedId?: string | null;
+  hasUnread?: boolean;
   /** Shown above the oldest event. */
-  historyStatusRow?: ReactElement | null;
+  olderStatusRow?: ReactElement | null;
+  /** Shown below the newest event. */
+  newerStatusRow?: ReactElement | null;
   onLoadOlder?: () => void;
+  onJumpToNewest?: () => void;
 }
 
 function getEventKey({ clientId }: TimelineEvent): string {
@@ -25,53 +38,105 @@ function getEventKey({ clientId }: TimelineEvent): string {
 }
 
 /** Returns the partner's newest action, unless the user has sent anything since. */
-function findUnansweredAction({ events, chat }: TimelineProps): TimelineEvent | undefined {
+function findUnansweredAction({ events, chat, onLoadNewer }: TimelineProps) {
+  if (chat.status === 'read_only' || onLoadNewer) return undefined;
   const event = events.find(({ type, senderId }) => type === 'action' || senderId === chat.userId);
-  return chat.status === 'read_only' || event?.senderId === chat.userId ? undefined : event;
+  return event?.senderId === chat.userId ? undefined : event;
+}
+
+function useFoldedEvents({ events, firstUnreadId, highlightedId }: TimelineProps) {
+  const [unfoldedIds, setUnfoldedIds] = useState<ReadonlySet<string>>(new Set());
+  const unfold = useCallback(
+    ({ clientId }: Pick<TimelineEvent, 'clientId'>) =>
+      setUnfoldedIds(ids => new Set(ids).add(clientId)),
+    [],
+  );
+  if (highlightedId && !unfoldedIds.has(highlightedId)) unfold({ clientId: highlightedId });
+
+  const timeline = useMemo(
+    () => foldActions(events, { unfoldedIds, firstUnreadId }),
+    [events, firstUnreadId, unfoldedIds],
+  );
+  return { ...timeline, unfold };
 }
 
 export function Timeline(props: TimelineProps) {
-  const { events, chat, handlers, seenEventId, historyStatusRow, onLoadOlder } = props;
-  const scroll = useTimelineScroll(events[0]);
+  const { chat, handlers, quotes, firstUnreadId, targetId } = props;
+  const { rowEvents, foldedRuns, unfold } = useFoldedEvents(props);
   const unansweredAction = findUnansweredAction(props);
+  const swipe = useReplySwipe(handlers.onReply);
+
+  const hasEvent = (rowEvent: TimelineEvent, eventId: string | null | undefined) =>
+    (foldedRuns.get(rowEvent.clientId) ?? [rowEvent]).some(({ clientId }) => clientId === eventId);
+  const targetIndex = targetId ? rowEvents.findIndex(event => hasEvent(event, targetId)) : -1;
+  const targetPosition = targetId === firstUnreadId ? 1 : 0.5;
+  const scroll = useTimelineScroll({
+    ...props,
+    newestEvent: rowEvents[0],
+    targetIndex,
+    targetPosition,
+  });
+  const hasJumpBar = scroll.isReadingOlder || props.onLoadNewer !== undefined;
+
+  /** A folded run belongs to no run of bubbles. */
+  const getBubbleEvent = (index: number) =>
+    foldedRuns.has(rowEvents[index]?.clientId ?? '') ? undefined : rowEvents[index];
 
   const renderRow = ({ item: event, index }: ListRenderItemInfo<TimelineEvent>) => (
     <TimelineRow
       event={event}
       chat={chat}
       handlers={handlers}
-      isRunStart={!isSameRun(event, events[index + 1])}
-      isRunEnd={!isSameRun(events[index - 1], event)}
-      isFirstOfDay={isFirstOfDay(event, events[index + 1])}
-      isSeen={event.clientId === seenEventId}
+      quote={event.replyToId ? quotes?.get(event.replyToId) : undefined}
+      foldedEvents={foldedRuns.get(event.clientId)}
+      isRunStart={!isSameRun(getBubbleEvent(index), getBubbleEvent(index + 1))}
+      isRunEnd={!isSameRun(getBubbleEvent(index - 1), getBubbleEvent(index))}
+      isFirstOfDay={isFirstOfDay(event, rowEvents[index + 1])}
+      isFirstUnread={hasEvent(event, firstUnreadId)}
+      isSeen={event.clientId === props.seenEventId}
       isAnswerable={event === unansweredAction}
+      isHighlighted={event.clientId === props.highlightedId}
+      swipeStyle={event.clientId === swipe.swipedId ? swipe.style : undefined}
+      onTouchRow={swipe.onTouchRow}
+      onUnfold={unfold}
     />
   );
 
+  function jumpToNewest() {
+    props.onJumpToNewest?.();
+    scroll.scrollToNewest();
+  }
+
   return (
-    <View role="log" aria-label="Messages" style={styles.container}>
-      <FlatList
-        {...scroll.listProps}
-        inverted
-        data={events}
-        keyExtractor={getEventKey}
-        renderItem={renderRow}
-        ListFooterComponent={historyStatusRow}
-        onEndReached={onLoadOlder}
-        onEndReachedThreshold={1}
-        windowSize={7}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.content}
-      />
-      {scroll.isReadingOlder && (
-        <JumpButton hasNewEvent={scroll.hasNewEvent} onPress={scroll.scrollToNewest} />
-      )}
-    </View>
+    <>
+      <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
+        <View role="log" aria-label="Messages" collapsable={false} style={styles.container}>
+          <FlatList
+            {...scroll.listProps}
+            inverted
+            data={rowEvents}
+            keyExtractor={getEventKey}
+            renderItem={renderRow}
+            ListHeaderComponent={props.newerStatusRow}
+            ListFooterComponent={props.olderStatusRow}
+            onEndReached={props.onLoadOlder}
+            onEndReachedThreshold={1}
+            windowSize={7}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            style={hasJumpBar && styles.clippedList}
+            contentContainerStyle={styles.content}
+          />
+        </View>
+      </GestureDetector>
+      {hasJumpBar && <JumpBar hasUnread={props.hasUnread ?? false} onPress={jumpToNewest} />}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
+  container: { flex: 1, overflow: 'hidden' },
+  // The list keeps its size when the jump bar takes room from it, so that its rows do not move.
+  clippedList: { marginBottom: -JUMP_BAR_HEIGHT },
   content: { paddingTop: spacing.xs },
 });

@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatClockTime, formatShortDate, formatWeekday } from '../../../text/timeText';
 
-function formatDay(time: number, currentTime: number): string {
+export function formatDay(time: number, currentTime: number): string {
   const dayCount = differenceInCalendarDays(currentTime, time);
   if (dayCount <= 0) return 'Today';
   if (dayCount === 1) return 'Yesterday';

@@ -6,6 +6,10 @@ import type { TimelineEvent } from '../../../state/timeline/timelineEvent';
 export interface TimelineHandlers {
   onReplay: (event: TimelineEvent) => void;
   onSendItem: (content: ItemContent) => void;
+  /** `timestamp` is that of the touch. Two quick taps react with a heart. */
+  onTap?: (event: TimelineEvent, timestamp: number) => void;
+  onReply?: (event: TimelineEvent) => void;
+  onOpenQuote?: (original: TimelineEvent) => void;
   onOpenMenu?: (event: TimelineEvent) => void;
   onRetry?: (event: TimelineEvent) => void;
   onDiscard?: (event: TimelineEvent) => void;

@@ -1,38 +1,129 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import type { FlatList, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { FlatList, NativeScrollEvent, NativeSyntheticEvent, ViewToken } from 'react-native';
 import type { TimelineEvent } from '../../../state/timeline/timelineEvent';
 
 /** Within this distance from the newest event, the list follows new events. */
 const FOLLOW_DISTANCE = 80;
-const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: FOLLOW_DISTANCE };
+const NEWER_PAGE_DISTANCE = 600;
+const FIXED_ANCHOR = { minIndexForVisible: 0 };
+const FOLLOWING_ANCHOR = { ...FIXED_ANCHOR, autoscrollToTopThreshold: FOLLOW_DISTANCE };
+/** A row is visible if all of it is, or if it covers this much of the list. */
+const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 30 };
+
+const SCROLL_STEP_MS = 80;
+const MAX_SCROLL_STEP_COUNT = 40;
+
+export interface ScrollPosition {
+  isAtNewest: boolean;
+  /** Newest first. */
+  visibleEvents: TimelineEvent[];
+}
+
+export interface ScrollListeners {
+  onScrollPositionChange?: (position: ScrollPosition) => void;
+  /** The user has scrolled away from the newest event. */
+  onReadBack?: () => void;
+  onTargetReached?: () => void;
+  /** Set while the list ends before the newest event. */
+  onLoadNewer?: () => void;
+}
+
+interface ScrollOptions extends ScrollListeners {
+  newestEvent: TimelineEvent | undefined;
+  /** The row to scroll to, or -1. */
+  targetIndex: number;
+  /** Where the target ends up: 0 at the bottom of the list, and 1 at its top. */
+  targetPosition: number;
+}
 
 /** Keeps the scroll position while the user reads older events, until the user sends one. */
-export function useTimelineScroll(newestEvent: TimelineEvent | undefined) {
+export function useTimelineScroll(options: ScrollOptions) {
+  const { newestEvent, targetIndex, targetPosition, onLoadNewer, onScrollPositionChange } = options;
   const ref = useRef<FlatList<TimelineEvent>>(null);
-  const newestId = newestEvent?.clientId ?? null;
-  // The id that was the newest when the user scrolled away, or null while the list follows.
-  const [lastFollowedId, setLastFollowedId] = useState<string | null>(null);
-  const isReadingOlder = lastFollowedId !== null;
+  const visibleRows = useRef<ViewToken<TimelineEvent>[]>([]);
+  const isAtNewest = useRef(true);
+  const [isReadingOlder, setIsReadingOlder] = useState(false);
 
-  function scrollToNewest() {
-    if (isReadingOlder) ref.current?.scrollToOffset({ offset: 0 });
+  const reportPosition = useCallback(() => {
+    const rows = [...visibleRows.current].sort(
+      (first, second) => (first.index ?? 0) - (second.index ?? 0),
+    );
+    onScrollPositionChange?.({
+      isAtNewest: isAtNewest.current,
+      visibleEvents: rows.map(({ item }) => item),
+    });
+  }, [onScrollPositionChange]);
+
+  const onViewableItemsChanged = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<TimelineEvent>[] }) => {
+      visibleRows.current = viewableItems;
+      reportPosition();
+    },
+    [reportPosition],
+  );
+
+  function onScroll({ nativeEvent: { contentOffset } }: NativeSyntheticEvent<NativeScrollEvent>) {
+    if (contentOffset.y < NEWER_PAGE_DISTANCE && targetIndex === -1) onLoadNewer?.();
+
+    const isFollowing = contentOffset.y <= FOLLOW_DISTANCE;
+    if (isFollowing === isAtNewest.current) return;
+    isAtNewest.current = isFollowing;
+    setIsReadingOlder(!isFollowing);
+    reportPosition();
+    if (!isFollowing && targetIndex === -1) options.onReadBack?.();
   }
 
-  const queuedId = newestEvent?.delivery.status === 'queued' ? newestId : null;
+  function scrollToNewest() {
+    if (!isAtNewest.current) ref.current?.scrollToOffset({ offset: 0 });
+  }
+
+  const queuedId = newestEvent?.delivery.status === 'queued' ? newestEvent.clientId : null;
   const revealQueuedEvent = useEffectEvent(scrollToNewest);
   useEffect(() => {
     if (queuedId !== null) revealQueuedEvent();
   }, [queuedId]);
 
-  function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
-    const isFollowing = nativeEvent.contentOffset.y <= FOLLOW_DISTANCE;
-    setLastFollowedId(isFollowing ? null : (lastFollowedId ?? newestId));
+  const finishScroll = useEffectEvent(() => {
+    options.onTargetReached?.();
+    reportPosition();
+  });
+  // The height of a row is unknown until it renders, so the list approaches the target in steps.
+  useEffect(() => {
+    if (targetIndex === -1) return;
+    let stepCount = 0;
+    const timer = setInterval(() => {
+      const isVisible = visibleRows.current.some(({ index }) => index === targetIndex);
+      if ((isVisible && stepCount > 0) || stepCount++ === MAX_SCROLL_STEP_COUNT) {
+        clearInterval(timer);
+        finishScroll();
+      } else {
+        ref.current?.scrollToIndex({
+          index: targetIndex,
+          viewPosition: targetPosition,
+          animated: false,
+        });
+      }
+    }, SCROLL_STEP_MS);
+    return () => clearInterval(timer);
+  }, [targetIndex, targetPosition]);
+
+  function onScrollToIndexFailed(failure: { index: number; averageItemLength: number }) {
+    ref.current?.scrollToOffset({
+      offset: failure.index * failure.averageItemLength,
+      animated: false,
+    });
   }
 
   return {
-    listProps: { ref, onScroll, maintainVisibleContentPosition: SCROLL_ANCHOR },
+    listProps: {
+      ref,
+      onScroll,
+      onScrollToIndexFailed,
+      onViewableItemsChanged,
+      viewabilityConfig: VIEWABILITY_CONFIG,
+      maintainVisibleContentPosition: onLoadNewer ? FIXED_ANCHOR : FOLLOWING_ANCHOR,
+    },
     isReadingOlder,
-    hasNewEvent: isReadingOlder && lastFollowedId !== newestId,
     scrollToNewest,
   };
 }

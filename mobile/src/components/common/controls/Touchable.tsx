@@ -17,6 +17,11 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
   ignoresDoubleTap?: boolean;
 }
 
+/** Returns the touch's own time, because a busy phone handles it late. A screen reader has no touch. */
+export function getTouchTime(event: GestureResponderEvent): number {
+  return event.nativeEvent.timestamp ?? event.timeStamp;
+}
+
 /** The base of every control: it always has a role, a label and a pressed state. */
 export function Touchable({
   accessibilityLabel,
@@ -30,9 +35,7 @@ export function Touchable({
   const lastPressTime = useRef<number>(null);
 
   function pressUnlessDoubleTap(event: GestureResponderEvent) {
-    // The touch's own time, because a busy phone handles the second tap late. A press from a
-    // screen reader has no touch.
-    const time = event.nativeEvent.timestamp ?? event.timeStamp;
+    const time = getTouchTime(event);
     if (
       lastPressTime.current !== null &&
       Math.abs(time - lastPressTime.current) < DOUBLE_TAP_INTERVAL_MS

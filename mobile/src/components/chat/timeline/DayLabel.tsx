@@ -2,16 +2,16 @@ import { StyleSheet } from 'react-native';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { spacing } from '../../../theme/tokens';
 import { AppText } from '../../common/typography/AppText';
-import { formatEventTime } from './eventTimeText';
+import { formatDay } from './eventTimeText';
 
-export function TimeLabel({ time }: { time: number }) {
+export function DayLabel({ time }: { time: number }) {
   return (
     <AppText variant="captionStrong" color="textSecondary" align="center" style={styles.label}>
-      {formatEventTime(time, useCurrentTime())}
+      {formatDay(time, useCurrentTime())}
     </AppText>
   );
 }
 
 const styles = StyleSheet.create({
-  label: { width: '100%', paddingTop: spacing.sm, paddingBottom: spacing.md },
+  label: { paddingTop: spacing.lg, paddingBottom: spacing.xs },
 });

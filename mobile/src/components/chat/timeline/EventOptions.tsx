@@ -1,0 +1,114 @@
+import { isMessageType } from '@poppet/core';
+import { setStringAsync } from 'expo-clipboard';
+import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Reply from 'lucide-react-native/icons/reply';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet, View } from 'react-native';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useTask } from '../../../hooks/useTask';
+import { useToast } from '../../../hooks/useToast';
+import type { Chat } from '../../../state/chats/chat';
+import { selectCanEdit, unsendEvent } from '../../../state/composer/changeThunks';
+import { composerModeChanged, type ComposerMode } from '../../../state/composer/composerModesSlice';
+import { useAppDispatch, useAppSelector } from '../../../state/hooks';
+import { selectCanCancelEvent } from '../../../state/outbox/outboxSelectors';
+import { cancelEvent } from '../../../state/outbox/retryThunks';
+import type { TimelineEvent } from '../../../state/timeline/timelineEvent';
+import { colors, radii, spacing } from '../../../theme/tokens';
+import { Row } from '../../common/rows/Row';
+import { AppText } from '../../common/typography/AppText';
+import { describeChatEvent, getDisplayedText } from '../eventText';
+import { useSendEvent } from '../useSendEvent';
+import { formatEventTime } from './eventTimeText';
+
+interface EventOptionsProps {
+  event: TimelineEvent;
+  chat: Chat;
+  onClose: () => void;
+}
+
+/** The event, and a row for each thing that the user can do with it. */
+export function EventOptions({ event, chat, onClose }: EventOptionsProps) {
+  const { clientId, body } = event;
+  const dispatch = useAppDispatch();
+  const sendEvent = useSendEvent();
+  const { showSuccess } = useToast();
+  const currentTime = useCurrentTime();
+  const isActive = chat.status === 'active';
+  const canEdit = useAppSelector(state => isActive && selectCanEdit(state, event));
+  const canCancel = useAppSelector(state => selectCanCancelEvent(state, clientId));
+  const canUnsend =
+    event.senderId === chat.userId && event.delivery.status === 'sent' && isMessageType(event.type);
+  const text = body === null ? null : getDisplayedText(body, chat);
+
+  const copyTask = useTask(async (copiedText: string) => {
+    await setStringAsync(copiedText);
+    showSuccess('Copied');
+    onClose();
+  });
+
+  function setComposerMode(mode: ComposerMode) {
+    dispatch(composerModeChanged({ conversationId: chat.id, mode }));
+    onClose();
+  }
+
+  function cancel() {
+    dispatch(cancelEvent(clientId));
+    onClose();
+  }
+
+  function unsend() {
+    sendEvent(unsendEvent(event));
+    onClose();
+  }
+
+  return (
+    <>
+      <View style={styles.preview}>
+        <AppText numberOfLines={3}>{text ?? describeChatEvent(event, chat)}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {formatEventTime(event.createdAt, currentTime)}
+        </AppText>
+      </View>
+      {isActive && (
+        <Row
+          icon={Reply}
+          title="Reply"
+          onPress={() => setComposerMode({ type: 'reply', clientId })}
+        />
+      )}
+      {canEdit && body !== null && (
+        <Row
+          icon={Pencil}
+          title="Edit"
+          onPress={() => setComposerMode({ type: 'edit', clientId, text: body })}
+        />
+      )}
+      {text !== null && <Row icon={Copy} title="Copy" onPress={() => copyTask.run(text)} />}
+      {canCancel && <Row icon={X} title="Cancel sending" isDestructive onPress={cancel} />}
+      {canUnsend && (
+        <Row
+          icon={Undo2}
+          title="Unsend"
+          subtitle="Removes it for both of you"
+          isDestructive
+          onPress={unsend}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: {
+    gap: 2,
+    marginHorizontal: spacing.lg,
+    marginBottom: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.bubble,
+    backgroundColor: colors.cardBackground,
+  },
+});

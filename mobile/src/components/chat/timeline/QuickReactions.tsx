@@ -1,0 +1,65 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, sizes, spacing } from '../../../theme/tokens';
+import { IconButton } from '../../common/controls/IconButton';
+import { Touchable } from '../../common/controls/Touchable';
+import { EmojiGlyph } from '../emoji/EmojiGlyph';
+
+export const HEART = '❤️';
+
+/** Each one has a gesture of its own. */
+const QUICK_EMOJIS = [HEART, '😂', '😮', '😢', '🙏', '👍'];
+
+interface QuickReactionsProps {
+  selectedEmoji: string | undefined;
+  /** Reports null for the selected emoji, which removes it. */
+  onSelect: (emoji: string | null) => void;
+  onOpenPicker: () => void;
+}
+
+export function QuickReactions({ selectedEmoji, onSelect, onOpenPicker }: QuickReactionsProps) {
+  // A reaction from the picker takes the last position, so that a tap can remove it.
+  const isCustom = selectedEmoji !== undefined && !QUICK_EMOJIS.includes(selectedEmoji);
+  const emojis = isCustom ? [...QUICK_EMOJIS.slice(0, -1), selectedEmoji] : QUICK_EMOJIS;
+
+  return (
+    <View style={styles.bar}>
+      {emojis.map(emoji => {
+        const isSelected = emoji === selectedEmoji;
+        return (
+          <Touchable
+            key={emoji}
+            accessibilityLabel={isSelected ? `Remove ${emoji}` : `React with ${emoji}`}
+            onPress={() => onSelect(isSelected ? null : emoji)}
+            style={[styles.option, isSelected && styles.selectedOption]}
+          >
+            <EmojiGlyph emoji={emoji} />
+          </Touchable>
+        );
+      })}
+      <IconButton
+        icon={Plus}
+        variant="filled"
+        accessibilityLabel="More reactions"
+        onPress={onOpenPicker}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    justifyContent: 'space-evenly',
+    paddingHorizontal: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+  option: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+  },
+  selectedOption: { backgroundColor: colors.accentFill },
+});

@@ -1,0 +1,52 @@
+import { StyleSheet, Text, View } from 'react-native';
+import type { Quote } from '../../../state/timeline/quotes';
+import { colors, MAX_FONT_SCALE, spacing, typography } from '../../../theme/tokens';
+import { Touchable } from '../../common/controls/Touchable';
+import { getQuoteText } from '../eventText';
+import type { EventViewProps } from './eventViewProps';
+
+/** The original of a reply, above its bubble. */
+export function ReplyQuote({ event, chat, handlers, quote }: EventViewProps & { quote: Quote }) {
+  const isOwn = event.senderId === chat.userId;
+  const original = typeof quote === 'string' ? null : quote;
+  const text = getQuoteText(quote, chat);
+  // The sentence that describes an event without a body names its sender.
+  const name =
+    original?.body && (original.senderId === chat.userId ? 'You' : chat.partner.displayName);
+
+  return (
+    <View style={[styles.line, isOwn && styles.ownLine]}>
+      <Touchable
+        accessibilityLabel={`Reply to: ${name ? `${name}: ` : ''}${text}`}
+        disabled={!original}
+        onPress={() => original && handlers.onOpenQuote?.(original)}
+        style={styles.quote}
+      >
+        <Text numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.text}>
+          {name && <Text style={styles.name}>{name} </Text>}
+          {text}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+/** The part of the quote that lies under the reply's bubble. */
+const OVERLAP = 12;
+
+const styles = StyleSheet.create({
+  line: { width: '100%', alignItems: 'flex-start', marginTop: spacing.xs, marginBottom: -OVERLAP },
+  ownLine: { alignItems: 'flex-end' },
+  quote: {
+    maxWidth: '76%',
+    paddingHorizontal: spacing.md,
+    paddingTop: 7,
+    paddingBottom: OVERLAP + 5,
+    borderRadius: spacing.lg,
+    borderWidth: 1,
+    borderColor: colors.borderColor,
+    backgroundColor: colors.sheetBackground,
+  },
+  text: { ...typography.tileLabel, fontWeight: '400', color: colors.textSecondary },
+  name: { fontWeight: '600', color: colors.accentText },
+});
