@@ -1,4 +1,9 @@
-import { findDisplayNameError, normalizeDisplayName } from '@poppet/core';
+import {
+  findDisplayNameError,
+  normalizeDisplayName,
+  getErrorCode,
+  type ErrorCode,
+} from '@poppet/core';
 import { skipToken } from '@reduxjs/toolkit/query';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useWatch, type FieldValues } from 'react-hook-form';
@@ -8,6 +13,13 @@ import { useCheckDisplayNameQuery } from '../../state/account/accountRequests';
 import { ERROR_TEXT } from '../../text/errorText';
 import { colors, sizes } from '../../theme/tokens';
 import { FormField, type FormFieldProps } from '../common/forms/FormField';
+
+/** Any other failure of the check is shown when the form is submitted. */
+const SHOWN_ERROR_CODES: ErrorCode[] = [
+  'display_name_taken',
+  'display_name_not_allowed',
+  'name_check_limit_reached',
+];
 
 function validateDisplayName(displayName: string): string | undefined {
   const errorCode = findDisplayNameError(displayName);
@@ -22,12 +34,12 @@ export function DisplayNameField<Values extends FieldValues>(
   const validName =
     findDisplayNameError(typedName) === null ? normalizeDisplayName(typedName) : null;
   const displayName = useDebouncedText(validName);
-  const { currentData, isError } = useCheckDisplayNameQuery(
+  const { currentData, error, isError } = useCheckDisplayNameQuery(
     displayName === null ? skipToken : { displayName },
   );
   const isChecking = validName !== null && !currentData && !isError;
   const isAvailable = currentData?.isAvailable === true;
-  const isTaken = currentData?.isAvailable === false;
+  const errorCode = currentData?.isAvailable === false ? 'display_name_taken' : getErrorCode(error);
 
   return (
     <FormField
@@ -37,7 +49,7 @@ export function DisplayNameField<Values extends FieldValues>(
       autoCapitalize="words"
       validate={validateDisplayName}
       hint={isAvailable ? 'That name is available' : 'Friends find you by this name'}
-      errorText={isTaken ? ERROR_TEXT.display_name_taken : undefined}
+      errorText={SHOWN_ERROR_CODES.includes(errorCode) ? ERROR_TEXT[errorCode] : undefined}
       accessory={
         <View style={styles.accessory}>
           {isChecking && <ActivityIndicator color={colors.textSecondary} />}

@@ -2,7 +2,7 @@ import { useSignOutTask } from '../../hooks/useSignOutTask';
 import { Button } from '../common/controls/Button';
 import { Header } from '../common/layout/Header';
 
-/** The header of the screens that a user without a loaded profile sees. */
+/** The header of the screens from which Settings cannot be reached. */
 export function SignOutHeader() {
   const signOutTask = useSignOutTask();
 

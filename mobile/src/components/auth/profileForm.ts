@@ -4,5 +4,6 @@ export const EMPTY_PROFILE_VALUES: ProfileValues = { displayName: '', inviterNam
 
 export const PROFILE_FIELD_BY_ERROR_CODE = {
   display_name_taken: 'displayName',
+  display_name_not_allowed: 'displayName',
   inviter_not_found: 'inviterName',
 } as const;

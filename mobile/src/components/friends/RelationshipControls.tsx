@@ -64,6 +64,8 @@ export function RelationshipControls(user: NamedUser) {
           variant="secondary"
         />
       );
+    case 'cooldown':
+      return null;
     case 'none':
       return (
         <EndpointButton

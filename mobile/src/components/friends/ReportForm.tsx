@@ -2,7 +2,9 @@ import { REPORT_REASONS, type ReportReason } from '@poppet/core';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTask } from '../../hooks/useTask';
+import { selectBlockedUserIds } from '../../state/friends/blockSelectors';
 import { useReportUserMutation } from '../../state/friends/friendRequests';
+import { useAppSelector } from '../../state/hooks';
 import { colors, radii } from '../../theme/tokens';
 import { ConfirmButtons } from '../common/controls/ConfirmButtons';
 import { SheetMessage } from '../common/sheets/SheetMessage';
@@ -23,6 +25,8 @@ export function ReportForm({
   onCancel,
 }: ProfileStepProps) {
   const [reportUser] = useReportUserMutation();
+  // A report blocks, which must not change the text while the sheet closes.
+  const [wasBlocked] = useState(useAppSelector(selectBlockedUserIds).has(userId));
   const [selectedReason, setSelectedReason] = useState<ReportReason | null>(null);
   const reportTask = useTask(async (reason: ReportReason) => {
     await reportUser({ userId, reason }).unwrap();
@@ -32,7 +36,7 @@ export function ReportForm({
   return (
     <SheetMessage
       title={`Report ${profile.displayName}`}
-      message="Our team gets the latest messages of your chat. This also blocks them, and they won't be told."
+      message={`Our team gets the latest messages of your chat. ${wasBlocked ? 'They stay blocked, and' : 'This also blocks them, and they'} won't be told.`}
     >
       <View role="radiogroup" aria-label="Reason" style={styles.reasons}>
         {REPORT_REASONS.map(reason => (
@@ -45,7 +49,7 @@ export function ReportForm({
         ))}
       </View>
       <ConfirmButtons
-        confirmLabel="Report and block"
+        confirmLabel={wasBlocked ? 'Send report' : 'Report and block'}
         isDestructive
         isConfirmDisabled={selectedReason === null}
         isBusy={reportTask.isRunning}

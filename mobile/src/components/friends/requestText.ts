@@ -1,7 +1,8 @@
 import type { Relationship } from '../../state/friends/friendSelectors';
 
-/** The subtitle beside the buttons of a pending request. */
+/** The subtitle for a pending or recent request. */
 export const REQUEST_TEXT: Partial<Record<Relationship, string>> = {
   incoming_request: 'Wants to be friends',
   sent_request: 'Friend request sent',
+  cooldown: 'You asked recently',
 };

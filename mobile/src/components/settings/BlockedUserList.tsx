@@ -7,10 +7,9 @@ import { formatFullDate } from '../../text/timeText';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../common/controls/Button';
 import { ScreenList } from '../common/layout/ScreenList';
-import { PersonRow } from '../common/rows/PersonRow';
 import { EmptyState } from '../common/states/EmptyState';
 import { AppText } from '../common/typography/AppText';
-import { RelationshipControls } from '../friends/RelationshipControls';
+import { UserRow } from '../friends/UserRow';
 
 export function BlockedUserList() {
   const navigation = useAppNavigation();
@@ -36,17 +35,16 @@ export function BlockedUserList() {
     <ScreenList
       data={blocks}
       renderItem={({ item: { blockedId, blockedProfile, createdAt } }) => (
-        <PersonRow
+        <UserRow
+          userId={blockedId}
           profile={blockedProfile}
           subtitle={`Since ${formatFullDate(createdAt)}`}
-          controls={
-            <RelationshipControls userId={blockedId} displayName={blockedProfile.displayName} />
-          }
         />
       )}
       ListHeaderComponent={
         <AppText variant="secondary" color="textSecondary" style={styles.explanation}>
           You don't see their messages or requests. They aren't told when you block or unblock them.
+          Tap someone to report them.
         </AppText>
       }
     />

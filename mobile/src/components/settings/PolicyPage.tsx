@@ -1,4 +1,6 @@
 import { MASCOT_AVATAR } from '@poppet/animation/content/mascot';
+import type { Policy } from '@poppet/core';
+import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { AvatarIllustration } from '../common/graphics/AvatarIllustration';
@@ -8,18 +10,21 @@ import { MenuGroup } from '../common/rows/MenuGroup';
 import { AppText } from '../common/typography/AppText';
 import { ScrollPage } from './ScrollPage';
 import { SupportRow } from './SupportRow';
-import { TopicRow, type Topic } from './TopicRow';
+import { TopicRow } from './TopicRow';
 
-interface PolicyPageProps {
-  title: string;
+interface PolicyPageProps<TopicId extends string> {
+  policy: Policy<TopicId>;
+  icons: Record<NoInfer<TopicId>, LucideIcon>;
   /** The prop that the mascot holds. */
   heldImage: number;
-  summary: string;
-  topics: Topic[];
 }
 
 /** Sign-up also opens this page, so it uses no Redux store. */
-export function PolicyPage({ title, heldImage, summary, topics }: PolicyPageProps) {
+export function PolicyPage<TopicId extends string>({
+  policy: { title, summary, topics },
+  icons,
+  heldImage,
+}: PolicyPageProps<TopicId>) {
   return (
     <Screen>
       <BackHeader title={title} />
@@ -32,7 +37,7 @@ export function PolicyPage({ title, heldImage, summary, topics }: PolicyPageProp
         </View>
         <View style={styles.topics}>
           {topics.map(topic => (
-            <TopicRow key={topic.title} {...topic} />
+            <TopicRow key={topic.id} icon={icons[topic.id]} title={topic.title} text={topic.text} />
           ))}
         </View>
         <MenuGroup title="Questions?">

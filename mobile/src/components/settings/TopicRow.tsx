@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../../theme/tokens';
 import { AppText } from '../common/typography/AppText';
 
-export interface Topic {
+interface TopicRowProps {
   icon: LucideIcon;
   title: string;
   text: string;
 }
 
-export function TopicRow({ icon: Icon, title, text }: Topic) {
+export function TopicRow({ icon: Icon, title, text }: TopicRowProps) {
   return (
     <View style={styles.row}>
       <View style={styles.icon}>

@@ -27,14 +27,14 @@ export function EditDisplayNameScreen({ navigation }: ScreenProps<'EditDisplayNa
       showSuccess('Name saved');
       if (navigation.isFocused()) navigation.goBack();
     },
-    { display_name_taken: 'displayName' },
+    { display_name_taken: 'displayName', display_name_not_allowed: 'displayName' },
   );
 
   return (
     <FormScreen header={<BackHeader title="Display name" />}>
       <FormIntro
         title="What should we call you?"
-        message="Your name changes in all your chats."
+        message="Friends and current matches see the new name. Read-only chats keep the old one."
         expression="happy"
       />
       <DisplayNameField

@@ -1,4 +1,4 @@
-import { AppError, normalizeDisplayName } from '@poppet/core';
+import { AppError, normalizeDisplayName, getErrorCode } from '@poppet/core';
 import type { Credentials } from '../../api/firebaseClient';
 import { defineCallable, defineRequest, requestApi } from '../requests/requestApi';
 import { getDeviceTimeZone } from '../session/getDeviceTimeZone';
@@ -10,18 +10,19 @@ export interface ProfileValues {
 
 /** Rejects with the error that `createProfile` would return, before an Auth account exists. */
 const checkProfileNames = defineRequest(async (values: ProfileValues, { firebaseClient }) => {
-  const checkName = (displayName: string) =>
-    firebaseClient.callEndpoint('checkDisplayName', { displayName });
+  const { displayName } = values;
   const inviterName = normalizeDisplayName(values.inviterName);
-  const [ownCheck, inviterCheck] = await Promise.all([
-    checkName(values.displayName),
-    inviterName === '' ? null : checkName(inviterName),
-  ]);
-
-  if (!ownCheck.isAvailable)
-    throw new AppError('display_name_taken', `displayName "${values.displayName}" is reserved`);
-  if (inviterCheck?.isAvailable)
-    throw new AppError('inviter_not_found', `no user has inviterName "${inviterName}"`);
+  try {
+    const { isAvailable } = await firebaseClient.callEndpoint('checkDisplayName', {
+      displayName,
+      ...(inviterName !== '' && { inviterName }),
+    });
+    if (!isAvailable)
+      throw new AppError('display_name_taken', `displayName "${displayName}" is reserved`);
+  } catch (error) {
+    // Many people can share one network's limit, and `createProfile` checks the names again.
+    if (getErrorCode(error) !== 'name_check_limit_reached') throw error;
+  }
 });
 
 const createProfile = defineRequest((values: ProfileValues, { firebaseClient }) => {

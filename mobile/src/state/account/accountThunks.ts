@@ -1,3 +1,4 @@
+import type { EndpointRequest } from '@poppet/core';
 import { requireConnection } from '../session/requireConnection';
 import type { AppThunk } from '../store';
 
@@ -6,12 +7,15 @@ export function signOut(): AppThunk {
   return (_dispatch, _getState, { endSession }) => endSession('sign_out');
 }
 
-export function deleteAccount(password: string): AppThunk {
+export function deleteAccount(
+  password: string,
+  request: EndpointRequest<'deleteAccount'> = {},
+): AppThunk {
   return async (_dispatch, getState, { firebaseClient, endSession }) => {
     requireConnection(getState());
     await firebaseClient.auth.reauthenticate(password);
     try {
-      await firebaseClient.callEndpoint('deleteAccount', {});
+      await firebaseClient.callEndpoint('deleteAccount', request);
     } catch (error) {
       // The server completes a deletion that has started, also if the request times out.
       if (!getState().user.document?.deletionStartedAt) throw error;

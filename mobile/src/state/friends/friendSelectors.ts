@@ -4,8 +4,10 @@ import {
   getPartnerId,
   type FriendshipDocument,
   type LimitedProfile,
+  DECLINED_REQUEST_COOLDOWN_DAYS,
 } from '@poppet/core';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { milliseconds } from 'date-fns/milliseconds';
 import type { WithId } from '../../api/firebaseClient';
 import { selectUserId } from '../session/sessionSlice';
 import type { RootState } from '../store';
@@ -22,12 +24,18 @@ export interface Person {
   requestedAt: number;
 }
 
-export type Relationship = 'none' | 'friend' | 'incoming_request' | 'sent_request' | 'blocked';
+/** `cooldown` follows a declined request, which its sender cannot repeat yet. */
+export type Relationship =
+  'none' | 'cooldown' | 'friend' | 'incoming_request' | 'sent_request' | 'blocked';
 
 const nameCollator = new Intl.Collator();
 
 function getRelationship(friendship: FriendshipDocument | undefined, userId: string): Relationship {
   if (friendship?.status === 'accepted') return 'friend';
+  if (friendship?.status === 'declined' && friendship.requestedBy === userId) {
+    const cooldownMs = milliseconds({ days: DECLINED_REQUEST_COOLDOWN_DAYS });
+    return Date.now() < (friendship.respondedAt ?? 0) + cooldownMs ? 'cooldown' : 'none';
+  }
   if (friendship?.status !== 'pending') return 'none';
   return friendship.requestedBy === userId ? 'sent_request' : 'incoming_request';
 }

@@ -14,7 +14,7 @@ export function selectUserStatus(state: RootState): LoadStatus | 'missing' {
 
 /** True while the app is in the foreground and can call the endpoints that need a profile. */
 export function selectIsActiveWithProfile(state: RootState): boolean {
-  return selectIsActive(state) && selectHasProfile(state);
+  return selectIsActive(state) && selectHasProfile(state) && !selectUser(state).suspension;
 }
 
 export function selectOwnDisplayName(state: RootState): string {

@@ -10,9 +10,13 @@ import { AppText } from '../../common/typography/AppText';
 import { useRelationshipTask } from '../../friends/useRelationshipTask';
 
 const CONTENT_BY_RELATIONSHIP = {
-  none: { hint: 'Share with care', label: 'Add as friend', icon: UserPlus },
-  sent_request: { hint: 'Awaiting an answer', label: 'Request sent', icon: Check },
-  incoming_request: { hint: 'Sent you a request', label: 'Accept request', icon: UserPlus },
+  none: { hint: 'Share with care', button: { label: 'Add as friend', icon: UserPlus } },
+  cooldown: { hint: 'You asked recently. They can still add you.', button: null },
+  sent_request: { hint: 'Awaiting an answer', button: { label: 'Request sent', icon: Check } },
+  incoming_request: {
+    hint: 'Sent you a request',
+    button: { label: 'Accept request', icon: UserPlus },
+  },
 };
 
 export function MatchBanner({ chat }: { chat: Chat }) {
@@ -24,7 +28,7 @@ export function MatchBanner({ chat }: { chat: Chat }) {
   const task = useRelationshipTask(endpointName, { userId: partnerId, displayName: partnerName });
   if (relationship === 'friend' || relationship === 'blocked') return null;
 
-  const { hint, label, icon } = CONTENT_BY_RELATIONSHIP[relationship];
+  const { hint, button } = CONTENT_BY_RELATIONSHIP[relationship];
   return (
     <View style={styles.banner}>
       <View style={styles.text}>
@@ -33,14 +37,15 @@ export function MatchBanner({ chat }: { chat: Chat }) {
           {hint}
         </AppText>
       </View>
-      <Button
-        label={label}
-        icon={icon}
-        size="compact"
-        isBusy={task.isRunning}
-        isDisabled={relationship === 'sent_request'}
-        onPress={task.run}
-      />
+      {button && (
+        <Button
+          {...button}
+          size="compact"
+          isBusy={task.isRunning}
+          isDisabled={relationship === 'sent_request'}
+          onPress={task.run}
+        />
+      )}
     </View>
   );
 }
