@@ -7,6 +7,7 @@ import {
 } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { ClosetItemImage } from '../../components/avatar/ClosetItemImage';
+import { ClosetPreview } from '../../components/closet/ClosetPreview';
 import { SoloAvatar } from '../../components/scene/SoloAvatar';
 import { buildOwnership } from '../../state/testing/documents';
 import { mockEndpoints } from '../../state/testing/fakeBackend';
@@ -99,7 +100,10 @@ describe('editing', () => {
 
     await pressTab('Hair');
 
-    expect(screen.UNSAFE_getByType(SoloAvatar.type).props.avatar.slots.headwear).toBeNull();
+    expect(
+      screen.UNSAFE_getByType(ClosetPreview).findByType(SoloAvatar.type).props.avatar.slots
+        .headwear,
+    ).toBeNull();
   });
 
   it('undoes a shuffle', async () => {
