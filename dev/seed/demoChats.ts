@@ -4,6 +4,8 @@ export type DemoEvent = { senderId: string } & (
   | { type: 'text' | 'emoji'; body: string }
   | { type: 'action' | 'mood'; itemId: string }
   | { type: 'place'; itemId: string; night: boolean }
+  | { type: 'photo'; placeIds: string[]; body: string }
+  | { type: 'voice'; durationMs: number }
   | { type: 'gift'; itemId: string }
 );
 
@@ -61,6 +63,7 @@ export const DEMO_CHATS: DemoChat[] = [
       { senderId: 'noor', type: 'text', body: "I'm going to miss movie night 🤧" },
       { senderId: 'ruby', type: 'gift', itemId: 'gift_flowers' },
       { senderId: 'noor', type: 'emoji', body: '🥹' },
+      { senderId: 'noor', type: 'voice', durationMs: 9000 },
       { senderId: 'ruby', type: 'text', body: 'feel better soon' },
     ],
   },
@@ -73,6 +76,12 @@ export const DEMO_CHATS: DemoChat[] = [
       { senderId: 'ruby', type: 'action', itemId: 'action_high_five' },
       { senderId: 'ruby', type: 'gift', itemId: 'gift_candy' },
       { senderId: 'ruby', type: 'text', body: 'for the plane. where are you off to?' },
+      {
+        senderId: 'sam',
+        type: 'photo',
+        placeIds: ['place_paris', 'place_beach', 'place_park'],
+        body: 'three stops. guess the first',
+      },
       { senderId: 'sam', type: 'place', itemId: 'place_paris', night: true },
     ],
   },

@@ -7,6 +7,7 @@ import { sendGift } from '@poppet/backend/src/services/gifts/gifts';
 import { EMPTY_EVENT_CONTENT, getPairId, getPartnerId } from '@poppet/core';
 import { backdateContext } from './backdatedContext';
 import type { DemoChat, DemoEvent } from './demoChats';
+import { seedMedia } from './seedMedia';
 
 const FRIENDSHIP_AGE = { days: 9 };
 
@@ -47,7 +48,10 @@ async function seedEvent(
     conversationId,
     night: false,
     createdAt: context.getTime(),
-    ...(demoEvent.type === 'gift' ? { ...demoEvent, giftTo: partnerId } : demoEvent),
+    ...(demoEvent.type === 'gift'
+      ? { ...demoEvent, giftTo: partnerId }
+      : await seedMedia(context, demoEvent)),
+    clientId,
   };
   await context.database.getEvents(conversationId).doc(clientId).set(event);
   await processEvent(context, event);

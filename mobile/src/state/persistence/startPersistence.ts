@@ -12,6 +12,7 @@ const MESSAGE_SLICE_NAMES = [
   'eventChanges',
   'outbox',
   'drafts',
+  'voiceDrafts',
   'pendingMood',
 ] as const;
 
