@@ -12,7 +12,10 @@ import { renderPlacePhoto } from './renderPlacePhoto';
 const MEDIA_URL = `${getFunctionsUrl('localhost', DEFAULT_PORTS.functions)}/${MEDIA_FUNCTION_NAMES.resource}`;
 
 /** Uploads the files of a photo or voice event, and returns the event with their fields. */
-export async function seedMedia(context: ServiceContext, event: Exclude<DemoEvent, { type: 'gift' }>) {
+export async function seedMedia(
+  context: ServiceContext,
+  event: Exclude<DemoEvent, { type: 'gift' }>,
+) {
   async function uploadFile(bytes: Buffer, mimeType?: string): Promise<string> {
     const { mediaId } = await uploadMedia(context, event.senderId, bytes, mimeType);
     return `${MEDIA_URL}/${mediaId}`;

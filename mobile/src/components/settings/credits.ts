@@ -59,6 +59,7 @@ export const LIBRARY_CREDITS: Credit[] = [
       'expo-image',
       'expo-image-manipulator',
       'expo-localization',
+      'expo-keep-awake',
       'expo-media-library',
       'expo-notifications',
       'expo-sms',

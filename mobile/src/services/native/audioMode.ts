@@ -1,6 +1,9 @@
 import { setAudioModeAsync, setIsAudioActiveAsync, type AudioMode } from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 type AudioModeName = 'effects' | 'playback' | 'recording';
+
+const KEEP_AWAKE_TAG = 'voice';
 
 const AUDIO_MODES: Record<AudioModeName, Partial<AudioMode>> = {
   effects: { playsInSilentMode: false, interruptionMode: 'mixWithOthers', allowsRecording: false },
@@ -12,16 +15,24 @@ const AUDIO_MODES: Record<AudioModeName, Partial<AudioMode>> = {
 export function createAudioModeSwitch() {
   let requestedMode: AudioModeName = 'effects';
   let appliedMode: AudioModeName | null = null;
+  let isExclusive = false;
   let lastChange = Promise.resolve();
 
   async function applyRequestedMode(): Promise<void> {
     const mode = requestedMode;
     if (mode === appliedMode) return;
 
-    const wasExclusive = appliedMode === 'playback' || appliedMode === 'recording';
     appliedMode = null;
-    // Deactivating tells the app that was interrupted to resume its music.
-    if (wasExclusive && mode === 'effects') await setIsAudioActiveAsync(false);
+    if (mode !== 'effects') {
+      isExclusive = true;
+      // The screen's automatic lock would end a voice message.
+      await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
+    } else if (isExclusive) {
+      isExclusive = false;
+      await deactivateKeepAwake(KEEP_AWAKE_TAG);
+      // Deactivating tells the app that was interrupted to resume its music.
+      await setIsAudioActiveAsync(false);
+    }
     await setAudioModeAsync(AUDIO_MODES[mode]);
     await setIsAudioActiveAsync(true);
     appliedMode = mode;

@@ -4,6 +4,7 @@ import {
   setAudioModeAsync,
   setIsAudioActiveAsync,
 } from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { createNativeAudioService } from './nativeAudioService';
 
 jest.mock('@dr.pogodin/react-native-fs', () => jest.requireActual('./testing/fakeFileSystem'));
@@ -14,6 +15,10 @@ jest.mock('expo-audio', () => ({
   createAudioPlayer: jest.fn(),
   setAudioModeAsync: jest.fn(),
   setIsAudioActiveAsync: jest.fn(),
+}));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
 }));
 jest.useFakeTimers();
 
@@ -127,6 +132,16 @@ describe('recording', () => {
       numberOfChannels: 1,
       isMeteringEnabled: true,
     });
+  });
+
+  it('keeps the screen on until it stops', async () => {
+    const recording = await audioService.startRecording();
+    expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+
+    await recording.stop();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
   });
 
   it('releases the recorder when it stops', async () => {
