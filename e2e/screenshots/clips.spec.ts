@@ -23,10 +23,10 @@ const SAMPLES = {
     listEvents: () => ['hug', 'slow_dance', 'piggyback', 'fireworks', 'thanks'].map(createAction),
   },
   headwear: {
-    place: { placeId: 'place_cafe', night: false },
+    place: { placeId: 'place_paris', night: false },
     headwearIds: { user: 'headwear_wizard_hat', partner: 'headwear_turban' },
     listEvents: () => [
-      ...['birthday', 'anvil'].map(createAction),
+      ...['birthday', 'anvil', 'good_night'].map(createAction),
       ...['crown', 'top_hat'].map(createGiftUse),
     ],
   },

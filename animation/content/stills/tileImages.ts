@@ -8,7 +8,7 @@ import type { StillSprite } from '../../engine/stills/composeStill';
 import { composeTile } from '../../engine/stills/composeTile';
 import { prepareStill } from './prepareStill';
 
-/** A tile takes about 45 kB, and QuickLRU holds up to twice this count. */
+/** A tile takes about 60 kB, and QuickLRU holds up to twice this count. */
 const MAX_CACHED_TILES = 40;
 
 export interface TileRequest extends ByRole<Avatar | null> {

@@ -4,10 +4,10 @@ import type { Point } from './shape';
 
 export type PointMap = (point: Point) => Point;
 
-const MAX_ERROR = 0.35;
+const MAX_ERROR = 0.45;
 const MAX_SPLIT_DEPTH = 4;
 /** A curve whose points span less than this bends too little to need a check. */
-const MIN_CHECKED_SPAN = 20;
+const MIN_CHECKED_SPAN = 16;
 const CHECKED_FRACTIONS = [0.3, 0.7];
 
 type Cubic = [start: Point, firstControl: Point, secondControl: Point, end: Point];

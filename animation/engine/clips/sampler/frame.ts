@@ -10,7 +10,7 @@ export interface ActorState {
   rig: Rig;
   pose: Pose;
   advance: number;
-  /** 1 faces the partner and -1 faces away. The body narrows between them while it turns. */
+  /** 1 faces the partner and -1 faces away. The body narrows slightly while it turns. */
   turn: number;
   squash: number;
   scale: number;

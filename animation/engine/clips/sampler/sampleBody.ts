@@ -7,22 +7,23 @@ import { sampleSway } from './secondaryMotion';
 import type { TrackPosition } from './seekTrack';
 import { addSteps } from './stepping';
 
-const TURN_MS = 150;
-const MIN_TURN_WIDTH = 0.6;
+const TURN_MS = 180;
+const MIN_TURN_WIDTH = 0.94;
 const MIN_SCALE = 0.01;
 
-/** Maps a linear blend of -1 and 1 to a width that never collapses to a line. */
+/** Maps a linear blend of -1 and 1 to the direction and the width of a turning body. */
 export function getTurnWidth(linearTurn: number): number {
   'worklet';
   return (linearTurn < 0 ? -1 : 1) * mixNumbers(MIN_TURN_WIDTH, 1, Math.abs(linearTurn));
 }
 
+/** Returns 1 while facing the partner, -1 while facing away, and 0 while facing the viewer. */
 function sampleTurn({ from, to, elapsedMs, moveMs }: TrackPosition<ActorValue>): number {
   'worklet';
   const finalTurn = to.facing === 'partner' ? 1 : -1;
   if (from.facing === to.facing) return finalTurn;
   const progress = Math.min(1, elapsedMs / Math.min(TURN_MS, moveMs));
-  return getTurnWidth(mixNumbers(-finalTurn, finalTurn, progress));
+  return mixNumbers(-finalTurn, finalTurn, progress);
 }
 
 function sampleArm(position: TrackPosition<ActorValue>, name: ArmName): ArmPose {
@@ -59,13 +60,13 @@ export function sampleBody(
     ...sampleSway(track, timeMs, turn),
     expression: nearest.expression,
     gaze: 'natural',
-    view: nearest.view,
+    view: Math.abs(turn) < 0.5 ? 'front' : nearest.view,
     rootOffsetX: 0,
     rootOffsetY: 0,
     rootDegrees: mixNumbers(from.rootDegrees, to.rootDegrees, weight),
     torsoDegrees: mixNumbers(from.torsoDegrees, to.torsoDegrees, weight),
     headDegrees: mixNumbers(from.headDegrees, to.headDegrees, weight),
-    headTurn: mixNumbers(from.headTurn, to.headTurn, weight),
+    headTurn: mixNumbers(from.headTurn, to.headTurn, weight) * Math.abs(turn),
     faceOffsetY: mixNumbers(from.faceOffsetY, to.faceOffsetY, weight),
     leadArm: sampleArm(position, 'leadArm'),
     rearArm: sampleArm(position, 'rearArm'),
@@ -79,7 +80,7 @@ export function sampleBody(
     rig: track.rig,
     pose,
     advance: mixNumbers(from.advance, to.advance, weight),
-    turn,
+    turn: getTurnWidth(turn),
     squash: mixNumbers(from.squash, to.squash, weight),
     scale: Math.max(MIN_SCALE, mixNumbers(from.scale, to.scale, weight)),
     opacity: clampNumber(mixNumbers(from.opacity, to.opacity, weight), 0, 1),

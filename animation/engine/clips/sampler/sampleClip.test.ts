@@ -31,6 +31,12 @@ describe('a view', () => {
     expect(samplePose({}, 0)).toMatchObject({ view: 'threeQuarter', headTurn: 1 });
   });
 
+  it('is the front one midway through a turn, at nearly full width', () => {
+    const { state } = sampleTestClip({ sender: [{ atMs: 500, facing: 'away' }] }, 90).actors.sender;
+
+    expect(state).toMatchObject({ turn: 0.94, pose: { view: 'front', headTurn: 0 } });
+  });
+
   it('turns the head with the body', () => {
     const sender = [{ atMs: 500, view: 'front' }];
 

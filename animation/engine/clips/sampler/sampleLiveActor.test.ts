@@ -55,3 +55,9 @@ it('opens the mouth wider for a louder voice', () => {
 
   expect(expressions).toEqual(['neutral', 'talking', 'happy']);
 });
+
+it.each([1, -1])('puts the sender in front in direction %i', direction => {
+  const source = { ...RESTING, role: 'sender', direction };
+
+  expect(sampleLiveActor(source, CLIP_FRAME, 0).isInFront).toBe(true);
+});

@@ -70,8 +70,7 @@ export function sampleLiveActor(
 ): LiveActorFrame {
   'worklet';
   const clipActor = role && clipFrame ? clipFrame.actors[role] : null;
-  // The avatar on the right is listed last, so it is in front without a change of its depths.
-  const isInFront = direction === 1 && clipFrame?.frontRole === role;
+  const isInFront = clipFrame ? clipFrame.frontRole === role : direction === -1;
   const weight = blend ? applyEasing('smooth', (clockMs - blend.startMs) / BLEND_MS) : 1;
   if (clipActor && weight === 1) {
     return { actor: clipActor, isInFront, isBlinking: false, loopSprites: [], loopOpacity: 0 };

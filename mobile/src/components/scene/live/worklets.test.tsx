@@ -5,7 +5,9 @@ import {
   HUG_REQUEST,
 } from '@poppet/animation/content/testing/playbackRequests';
 import { compileClip } from '@poppet/animation/engine/clips/compiler/compileClip';
+import { targetWorld } from '@poppet/animation/engine/clips/format/targets';
 import { sampleClip } from '@poppet/animation/engine/clips/sampler/sampleClip';
+import { createTestClip } from '@poppet/animation/engine/clips/testing/sampleTestClip';
 import { render } from '@testing-library/react-native';
 import * as Reanimated from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
@@ -78,4 +80,14 @@ it('samples every clip identically on the UI thread', () => {
   );
 
   expect(frames).toEqual(motions.map(motion => sampleClip(motion, motion.keyMs, -1)));
+});
+
+it('samples the nested parts of a prop on the UI thread', () => {
+  const parts = [{ art: 2, parts: [{ art: 3, swing: 1 }] }];
+  const props = [{ art: 1, size: 100, parts, keyframes: [{ atMs: 200, at: targetWorld(0, 0) }] }];
+  const { motion } = compileClip(createTestClip({ props }));
+
+  const frame = copyToUiRuntime(sampleClip, 'sampleClip')(motion, 200, 1);
+
+  expect(frame.sprites).toHaveLength(3);
 });

@@ -7,14 +7,16 @@ function isPlainData(value) {
 /**
  * Copies `value` as the phone copies it to the UI thread. A worklet is rebuilt from the code and
  * the closure that the Babel plugin extracted, in a context without this runtime's variables.
- * Throws for a function that is not a worklet, unless `remoteNames` lists the name that captures it.
+ * Throws for a function that is not a worklet.
  */
-export function copyToUiRuntime(value, path, remoteNames = []) {
+export function copyToUiRuntime(value, path) {
   if (typeof value === 'function') {
-    if (remoteNames.some(name => path.endsWith(`.${name}`))) return value;
     if (!value.__workletHash) throw new Error(`${path} is not a worklet`);
-    const __closure = copyToUiRuntime(value.__closure, path, remoteNames);
-    return runInNewContext(`(${value.__initData.code})`).bind({ __closure });
+    const __closure = copyToUiRuntime(value.__closure, path);
+    const context = { __closure };
+    // A recursive worklet finds itself in `_recur`.
+    context._recur = runInNewContext(`(${value.__initData.code})`).bind(context);
+    return context._recur;
   }
   if (value === undefined) {
     throw new Error(`${path} is captured before its definition`);
@@ -24,7 +26,7 @@ export function copyToUiRuntime(value, path, remoteNames = []) {
 
   const entries = Object.entries(value).map(([key, child]) => [
     key,
-    copyToUiRuntime(child, `${path}.${key}`, remoteNames),
+    copyToUiRuntime(child, `${path}.${key}`),
   ]);
   return Array.isArray(value) ? entries.map(([, child]) => child) : Object.fromEntries(entries);
 }
