@@ -4,7 +4,7 @@ import type { Point } from './shape';
 
 export type PointMap = (point: Point) => Point;
 
-const MAX_ERROR = 0.45;
+const MAX_ERROR = 0.35;
 const MAX_SPLIT_DEPTH = 4;
 /** A curve whose points span less than this bends too little to need a check. */
 const MIN_CHECKED_SPAN = 16;

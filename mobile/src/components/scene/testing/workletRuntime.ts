@@ -1,4 +1,14 @@
+import { getCachedValue } from '@poppet/core';
 import { runInNewContext } from 'node:vm';
+
+const copiedWorklets = new WeakMap();
+
+function rebuildWorklet(worklet, path) {
+  const context = { __closure: copyToUiRuntime(worklet.__closure, path) };
+  // A recursive worklet finds itself in `_recur`.
+  context._recur = runInNewContext(`(${worklet.__initData.code})`).bind(context);
+  return context._recur;
+}
 
 function isPlainData(value) {
   return Array.isArray(value) || Object.getPrototypeOf(Object.getPrototypeOf(value)) === null;
@@ -12,11 +22,7 @@ function isPlainData(value) {
 export function copyToUiRuntime(value, path) {
   if (typeof value === 'function') {
     if (!value.__workletHash) throw new Error(`${path} is not a worklet`);
-    const __closure = copyToUiRuntime(value.__closure, path);
-    const context = { __closure };
-    // A recursive worklet finds itself in `_recur`.
-    context._recur = runInNewContext(`(${value.__initData.code})`).bind(context);
-    return context._recur;
+    return getCachedValue(copiedWorklets, value, () => rebuildWorklet(value, path));
   }
   if (value === undefined) {
     throw new Error(`${path} is captured before its definition`);
