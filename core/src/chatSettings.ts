@@ -62,6 +62,16 @@ export function applyChatSettingsChange(
   };
 }
 
+/** Returns when the mute ends: 0 for a chat without one, and Infinity for a permanent one. */
+export function getMutedUntil(
+  { mutedConversationIds, mutedUntil }: ChatSettingsFields,
+  conversationId: string,
+): number {
+  return mutedConversationIds.includes(conversationId)
+    ? Infinity
+    : (mutedUntil?.[conversationId] ?? 0);
+}
+
 /** Returns the time up to which the user has deleted the conversation's events, or 0. */
 export function getClearedUntil(
   { chatSettings }: ChatSettingsFields,

@@ -1,3 +1,4 @@
+import { getMutedUntil } from './chatSettings';
 import type { PushDevice, UserDocument } from './documents/user';
 
 /** Returns the phones that get the user's pushes, newest first. */
@@ -7,11 +8,9 @@ export function getPushDevices(user: UserDocument<unknown>): PushDevice[] {
 }
 
 export function isConversationMuted(
-  { mutedConversationIds, mutedUntil }: UserDocument<unknown>,
+  user: UserDocument<unknown>,
   conversationId: string,
   nowMs: number,
 ): boolean {
-  return (
-    mutedConversationIds.includes(conversationId) || (mutedUntil?.[conversationId] ?? 0) > nowMs
-  );
+  return getMutedUntil(user, conversationId) > nowMs;
 }

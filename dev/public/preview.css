@@ -26,10 +26,12 @@ textarea {
   outline: none;
 }
 
-/* A compositor layer for each animated bone and sprite avoids a repaint per frame. */
-[data-testid='scene-place'] + [data-testid='world'] > div,
-[data-testid='scene-place'] > div > div > div > div,
-[data-testid='solo-avatar'] > div > div {
+/*
+ * A compositor layer for each animated bone and sprite avoids a repaint per frame. In a scene, the
+ * camera's first child is the place and its second the world of the avatars.
+ */
+[role='img'] > [aria-hidden] > div:first-child > div:nth-child(2) > div,
+[role='img'] > [aria-hidden] > div:first-child > div:first-child > div > div > div > div {
   will-change: transform, opacity;
   contain: layout;
 }

@@ -2,6 +2,7 @@ import { createContext } from '@poppet/backend/src/createContext';
 import { runMigrations } from '@poppet/backend/src/migrations/runMigrations';
 import { publishCatalog } from '@poppet/backend/src/services/catalog/publishCatalog';
 import type { ServiceContext } from '@poppet/backend/src/services/context';
+import { updateChatSettings } from '@poppet/backend/src/services/conversations/updateChatSettings';
 import { sendFriendRequest } from '@poppet/backend/src/services/friendships/sendFriendRequest';
 import { initializeApp } from 'firebase-admin/app';
 import { devEnvironment } from '../backend/devEnvironment';
@@ -21,6 +22,8 @@ async function seedDemoDataOnce(context: ServiceContext): Promise<void> {
   await sendFriendRequest(backdateContext(context, { minutes: 25 }), requesterId, {
     userId: recipientId,
   });
+  await updateChatSettings(context, 'ruby', { conversationId: 'mika_ruby', isPinned: true });
+  await updateChatSettings(context, 'ruby', { conversationId: 'ruby_sam', mute: 'always' });
   await markerRef.set({ createdAt: context.getTime() });
 }
 

@@ -13,10 +13,8 @@ import {
   sendText,
 } from '../support/chat';
 import { getButton } from '../support/controls';
-import { adminFirestore } from '../support/emulators';
+import { adminFirestore, EMULATOR_URL } from '../support/emulators';
 import { expect, test } from '../support/fixtures';
-
-const EMULATOR_URL = /:(5001|8080|9099)\//;
 
 async function openChatOnBothPhones(openApp, { ruby, theo }) {
   const [rubyPage, theoPage] = await Promise.all([openApp(ruby), openApp(theo)]);

@@ -60,3 +60,17 @@ test('Chat with the drawer', async ({ openApp }) => {
   await closeDrawer(page);
   await saveScreenshot(page, 'chat-item-events');
 });
+
+test('The drawer with a gift to oneself, during a search', async ({ openApp }) => {
+  const { ruby, theo } = await createSampleChat();
+  const page = await openApp(ruby);
+  await openChat(page, theo);
+  await openDrawer(page, 'Gifts');
+  await page.getByRole('radio', { name: 'To: me' }).click();
+  await getButton(page, 'Flowers, 1 left').click();
+  await saveScreenshot(page, 'chat-drawer-own-gift');
+
+  await getButton(page, 'Search gifts').click();
+  await page.getByRole('searchbox').fill('kittens');
+  await saveScreenshot(page, 'chat-drawer-gift-search');
+});

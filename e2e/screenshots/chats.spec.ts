@@ -1,4 +1,6 @@
 import { createAccount, createFriendship } from '../support/accounts';
+import { addEvent } from '../support/chat';
+import { chooseFromChatMenu, openChatMenu } from '../support/chatMenu';
 import { closeSheet, getButton, getChatRow, openTab } from '../support/controls';
 import { DEMO_ACCOUNT } from '../support/demoAccount';
 import { adminFirestore, callEndpoint } from '../support/emulators';
@@ -56,4 +58,46 @@ test('Chats with a long name and a large unread count', async ({ openApp }) => {
 
   await openTab(page, 'Friends');
   await saveScreenshotInAllSizes(page, 'chats-full-badge');
+});
+
+test('Chats that are pinned, muted, archived and deleted', async ({ openApp }) => {
+  const [ruby, theo, mika, noor] = await Promise.all(
+    ['Ruby', 'Theo', 'Mika', 'Noor'].map(name => createAccount(name)),
+  );
+  for (const friend of [theo, mika, noor]) {
+    await addEvent(await createFriendship(ruby, friend), friend, { body: 'see you on Saturday' });
+  }
+  const page = await openApp(ruby);
+
+  await openChatMenu(page, theo);
+  await saveScreenshotInAllSizes(page, 'chats-menu');
+  await getButton(page, 'Delete for me').click();
+  await saveScreenshot(page, 'chats-delete');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Mute').click();
+  await saveScreenshot(page, 'chats-mute');
+  await getButton(page, 'For 8 hours').click();
+  await getButton(page, 'Close').waitFor({ state: 'detached' });
+
+  await chooseFromChatMenu(page, theo, 'Pin');
+  await chooseFromChatMenu(page, noor, 'Archive');
+  await saveScreenshotInAllSizes(page, 'chats-pinned');
+  await openChatMenu(page, theo);
+  await saveScreenshot(page, 'chats-menu-muted');
+  await closeSheet(page);
+
+  await getButton(page, /^Archived/).click();
+  await saveScreenshot(page, 'chats-archived');
+  await chooseFromChatMenu(page, noor, 'Unarchive');
+  await saveScreenshot(page, 'chats-archived-empty');
+  await getButton(page, 'Back').click();
+
+  for (const friend of [theo, mika, noor]) {
+    await chooseFromChatMenu(page, friend, 'Delete for me', 'Delete for me');
+  }
+  await saveScreenshot(page, 'chats-all-deleted');
+
+  await openTab(page, 'Settings');
+  await page.getByText('What you turn off').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'settings-privacy-switches');
 });

@@ -47,3 +47,5 @@ export async function getAuthEmails(email) {
   const { oobCodes } = await response.json();
   return oobCodes.filter(oobCode => oobCode.email === email);
 }
+
+export const EMULATOR_URL = /:(5001|8080|9099)\//;

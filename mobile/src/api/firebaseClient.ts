@@ -14,6 +14,7 @@ import type {
   NotificationDocument,
   NotificationSettings,
   OwnershipDocument,
+  PrivacySettings,
   SyncedDocument,
   UserBlockDocument,
   UserDocument,
@@ -135,6 +136,7 @@ export interface QueryApi {
     time: number,
   ): Promise<{ older: Page<EventDocument>; newer: EventDocument[] }>;
   getEvent(eventKey: EventKey): Promise<EventDocument | null>;
+  getPhotoEvents(conversationId: string, cursor?: PageCursor): Promise<Page<EventDocument>>;
   getCoinLedgerPage(userId: string, cursor?: PageCursor): Promise<Page<WithId<CoinLedgerDocument>>>;
 }
 
@@ -146,7 +148,7 @@ export interface WriteApi {
     name: keyof NotificationSettings,
     isEnabled: boolean,
   ): Promise<void>;
-  setConversationMuted(userId: string, conversationId: string, isMuted: boolean): Promise<void>;
+  setPrivacySetting(userId: string, name: keyof PrivacySettings, isShared: boolean): Promise<void>;
   markNotificationsRead(userId: string, notificationIds: string[]): Promise<void>;
 }
 

@@ -59,6 +59,12 @@ export function createQueryApi(firestore: Firestore): QueryApi {
         return snapshot.exists() ? readDocument<EventDocument>(snapshot) : null;
       }),
 
+    getPhotoEvents: (conversationId, cursor) =>
+      runRequest(async () => {
+        const events = getEventsReference(firestore, conversationId);
+        return getEventPage(createPageQuery(query(events, where('type', '==', 'photo')), cursor));
+      }),
+
     getCoinLedgerPage: (userId, cursor) =>
       runRequest(async () => {
         const entries = query(collection(firestore, 'coinLedger'), where('userId', '==', userId));

@@ -1,8 +1,6 @@
 import { buildSearchIndex, getCachedValue, type EventDocument, type NewEvent } from '@poppet/core';
 import { FirebaseError } from 'firebase/app';
 import {
-  arrayRemove,
-  arrayUnion,
   doc,
   getDocFromCache,
   getDocFromServer,
@@ -62,11 +60,9 @@ export function createWriteApi(firestore: Firestore): WriteApi {
         updateDoc(getUserReference(firestore, userId), `notificationSettings.${name}`, isEnabled),
       ),
 
-    setConversationMuted: (userId, conversationId, isMuted) =>
+    setPrivacySetting: (userId, name, isShared) =>
       runRequest(() =>
-        updateDoc(getUserReference(firestore, userId), {
-          mutedConversationIds: isMuted ? arrayUnion(conversationId) : arrayRemove(conversationId),
-        }),
+        updateDoc(getUserReference(firestore, userId), `privacySettings.${name}`, isShared),
       ),
 
     markNotificationsRead: (userId, notificationIds) =>

@@ -8,9 +8,11 @@ import { PracticeScreen } from '../screens/chat/PracticeScreen';
 import { AvatarSetupScreen } from '../screens/closet/AvatarSetupScreen';
 import { ClosetScreen } from '../screens/closet/ClosetScreen';
 import { AddFriendScreen } from '../screens/friends/AddFriendScreen';
+import { FriendProfileScreen } from '../screens/friends/FriendProfileScreen';
 import { InviteScreen } from '../screens/friends/InviteScreen';
 import { MatchingScreen } from '../screens/friends/MatchingScreen';
 import { NotificationsScreen } from '../screens/friends/NotificationsScreen';
+import { ArchivedChatsScreen } from '../screens/inbox/ArchivedChatsScreen';
 import { NewChatScreen } from '../screens/inbox/NewChatScreen';
 import { BlockedUsersScreen } from '../screens/settings/BlockedUsersScreen';
 import { CommunityRulesScreen } from '../screens/settings/CommunityRulesScreen';
@@ -52,9 +54,11 @@ export function SignedInNavigator() {
           <Stack.Screen name="Tabs" component={MainTabs} />
           <Stack.Screen name="Chat" component={ChatScreen} />
           <Stack.Screen name="ChatSearch" component={ChatSearchScreen} />
+          <Stack.Screen name="ArchivedChats" component={ArchivedChatsScreen} />
           <Stack.Screen name="NewChat" component={NewChatScreen} />
           <Stack.Screen name="Practice" component={PracticeScreen} />
           <Stack.Screen name="AddFriend" component={AddFriendScreen} />
+          <Stack.Screen name="FriendProfile" component={FriendProfileScreen} />
           <Stack.Screen name="Invite" component={InviteScreen} />
           <Stack.Screen name="Notifications" component={NotificationsScreen} />
           <Stack.Screen name="Inventory" component={InventoryScreen} />

@@ -22,12 +22,14 @@ export type StackRoutes = {
   Chat: { conversationId: string; jumpTo?: { clientId: string; createdAt: number } };
   ChatSearch: { conversationId: string };
   NewChat: undefined;
+  ArchivedChats: undefined;
   /** `giftItemId` is a gift to use at once. */
   Practice: { giftItemId: string } | undefined;
   /** `fileNames` are those of an unsent event. */
   PhotoViewer: { event: EventDocument & { fileNames?: string[] }; index: number };
 
   AddFriend: undefined;
+  FriendProfile: { userId: string };
   Invite: undefined;
   Matching: undefined;
   Notifications: undefined;

@@ -1,5 +1,6 @@
 import { addAccountListeners } from './account/accountListeners';
 import { deleteUserData, signOutDevice } from './account/sessionEnd';
+import { addChatSettingsSender } from './chatSettings/chatSettingsSender';
 import { addTypingListeners } from './composer/typingListeners';
 import { addBannerListeners } from './notifications/bannerListeners';
 import { addDismissalListeners } from './notifications/dismissalListeners';
@@ -34,6 +35,7 @@ const LISTENER_GROUPS = [
   addMoodSender,
   addFileCleanupListener,
   addVoiceDownloadListeners,
+  addChatSettingsSender,
   addArrivalListener,
   addReadMarkListeners,
   addQuoteLoader,

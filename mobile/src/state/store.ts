@@ -10,6 +10,7 @@ import {
 } from '@reduxjs/toolkit';
 import type { AppServices } from '../services/appServices';
 import { conversationsSlice } from './chats/conversationsSlice';
+import { chatSettingsChangesSlice } from './chatSettings/chatSettingsChangesSlice';
 import { composerModesSlice } from './composer/composerModesSlice';
 import { draftsSlice } from './composer/draftsSlice';
 import { recentsSlice } from './composer/recentsSlice';
@@ -40,6 +41,7 @@ const rootReducer = combineSlices(
   arrivalsSlice,
   attemptsSlice,
   blocksSlice,
+  chatSettingsChangesSlice,
   composerModesSlice,
   contactLookupsSlice,
   conversationsSlice,

@@ -1,6 +1,6 @@
 import { createFriends, sendEvent, storeEvent, updateUser } from '../../testing/fixtures';
 import { getDocument } from '../../testing/storedData';
-import { context, getPushPayloads, START_TIME_MS } from '../../testing/testContext';
+import { context, getPushPayloads } from '../../testing/testContext';
 import { deleteEvent } from './deleteEvent';
 import { markConversationRead } from './markConversationRead';
 import { processEvent } from './processEvent';
@@ -103,7 +103,7 @@ describe('updateChatSettings', () => {
 
     expect(await getDocument('users/bob')).toMatchObject({
       mutedConversationIds: [],
-      mutedUntil: { ann_bob: START_TIME_MS + 3_600_000 },
+      mutedUntil: { ann_bob: context.getTime().toMillis() + 3_600_000 },
     });
   });
 

@@ -5,6 +5,8 @@ import Shield from 'lucide-react-native/icons/shield';
 import { memo, useState } from 'react';
 import { useAppNavigation } from '../../routing/useAppNavigation';
 import type { Chat } from '../../state/chats/chat';
+import { selectRelationship } from '../../state/friends/friendSelectors';
+import { useAppSelector } from '../../state/hooks';
 import { getMoodText } from '../../text/moodText';
 import { IconButton } from '../common/controls/IconButton';
 import { ProfileSheet } from '../friends/ProfileSheet';
@@ -22,13 +24,15 @@ export const ConversationHeader = memo(function ConversationHeader({
   const navigation = useAppNavigation();
   const [isProfileOpen, setIsProfileOpen] = useState(false);
   const isPartnerDeleted = chat.closedReason === 'account_deleted';
-  const openProfile = isPartnerDeleted ? undefined : () => setIsProfileOpen(true);
+  const isFriend = useAppSelector(state => selectRelationship(state, chat.partnerId) === 'friend');
+  const openOptions = isPartnerDeleted ? undefined : () => setIsProfileOpen(true);
+  const openFriendProfile = () => navigation.navigate('FriendProfile', { userId: chat.partnerId });
 
   return (
     <ChatHeader
       partner={chat.partner}
       subtitle={isPartnerTyping ? 'Typing…' : getMoodText(chat.partner.mood)}
-      onOpenProfile={openProfile}
+      onOpenProfile={isFriend ? openFriendProfile : openOptions}
     >
       <IconButton
         icon={Search}
@@ -42,11 +46,11 @@ export const ConversationHeader = memo(function ConversationHeader({
           onPress={() => navigation.navigate('Inventory', { conversationId: chat.id })}
         />
       )}
-      {openProfile && (
+      {openOptions && (
         <IconButton
           icon={chat.isMatch ? Shield : Ellipsis}
           accessibilityLabel="Chat options"
-          onPress={openProfile}
+          onPress={openOptions}
         />
       )}
       <ProfileSheet
@@ -54,7 +58,7 @@ export const ConversationHeader = memo(function ConversationHeader({
         profile={chat.partner}
         isOpen={isProfileOpen}
         onClose={() => setIsProfileOpen(false)}
-        isInChat
+        onOpenProfile={openFriendProfile}
       />
     </ChatHeader>
   );

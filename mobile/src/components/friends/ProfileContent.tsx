@@ -1,8 +1,10 @@
 import { getPairId, type LimitedProfile } from '@poppet/core';
 import { useState } from 'react';
 import { useToast } from '../../hooks/useToast';
+import { selectChat } from '../../state/chats/chatSelectors';
 import { useAppSelector } from '../../state/hooks';
 import { selectUserId } from '../../state/session/sessionSlice';
+import { MuteDurations } from './MuteRows';
 import type { ProfileAction } from './profileActions';
 import { ProfileConfirmation } from './ProfileConfirmation';
 import { ProfileOverview } from './ProfileOverview';
@@ -12,18 +14,15 @@ export interface ProfileContentProps {
   userId: string;
   profile: LimitedProfile;
   onClose: () => void;
-  isInChat?: boolean;
+  /** Links a friend's menu to their profile screen. */
+  onOpenProfile?: () => void;
 }
 
 /** Shows the confirmation of the selected action, or the profile while none is selected. */
-export function ProfileContent({
-  userId,
-  profile,
-  onClose,
-  isInChat = false,
-}: ProfileContentProps) {
+export function ProfileContent({ userId, profile, onClose, onOpenProfile }: ProfileContentProps) {
   const { showSuccess } = useToast();
   const conversationId = getPairId(useAppSelector(selectUserId), userId);
+  const chat = useAppSelector(state => selectChat(state, conversationId));
   const [action, setAction] = useState<ProfileAction | null>(null);
   const person = { userId, profile, conversationId };
 
@@ -33,10 +32,19 @@ export function ProfileContent({
   }
 
   if (action === null) {
-    return <ProfileOverview person={person} isInChat={isInChat} onSelectAction={setAction} />;
+    return (
+      <ProfileOverview
+        person={person}
+        onOpenProfile={onOpenProfile}
+        onSelectAction={setAction}
+        onClose={onClose}
+      />
+    );
   }
 
   const stepProps = { person, onComplete: completeAction, onCancel: () => setAction(null) };
+  if (action === 'mute')
+    return chat && <MuteDurations chat={chat} onCancel={stepProps.onCancel} onClose={onClose} />;
   if (action === 'report') return <ReportForm {...stepProps} />;
   return <ProfileConfirmation action={action} {...stepProps} />;
 }

@@ -1,14 +1,11 @@
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { StyleSheet, View } from 'react-native';
-import { useAppNavigation } from '../../routing/useAppNavigation';
 import { selectChat } from '../../state/chats/chatSelectors';
 import { selectRelationship } from '../../state/friends/friendSelectors';
 import { useAppSelector } from '../../state/hooks';
 import { getMoodText } from '../../text/moodText';
 import { spacing } from '../../theme/tokens';
-import { Button } from '../common/controls/Button';
+import { PersonRow } from '../common/rows/PersonRow';
 import { AppText } from '../common/typography/AppText';
-import { FriendFacts } from './FriendFacts';
 import type { ProfileAction, ProfilePerson } from './profileActions';
 import { ProfileMenu } from './ProfileMenu';
 import { ProfileScene } from './ProfileScene';
@@ -17,20 +14,37 @@ import { REQUEST_TEXT } from './requestText';
 
 interface ProfileOverviewProps {
   person: ProfilePerson;
-  isInChat: boolean;
+  onOpenProfile: (() => void) | undefined;
   onSelectAction: (action: ProfileAction) => void;
+  onClose: () => void;
 }
 
-export function ProfileOverview({ person, isInChat, onSelectAction }: ProfileOverviewProps) {
+/** A friend has a profile screen, so their sheet holds only its menu. */
+export function ProfileOverview({ person, onOpenProfile, ...menuProps }: ProfileOverviewProps) {
   const { userId, profile, conversationId } = person;
-  const navigation = useAppNavigation();
   const chat = useAppSelector(state => selectChat(state, conversationId));
   const relationship = useAppSelector(state => selectRelationship(state, userId));
-  const isFriend = relationship === 'friend';
   const isDeleted = chat?.closedReason === 'account_deleted';
   const subtitle = isDeleted
     ? 'This account no longer exists.'
     : (REQUEST_TEXT[relationship] ?? getMoodText(profile.mood));
+  const menu = <ProfileMenu chat={chat} relationship={relationship} {...menuProps} />;
+
+  if (relationship === 'friend') {
+    return (
+      <View style={styles.container}>
+        <PersonRow
+          profile={profile}
+          {...(onOpenProfile && {
+            subtitle: 'See your friendship',
+            isLink: true,
+            onPress: onOpenProfile,
+          })}
+        />
+        {menu}
+      </View>
+    );
+  }
 
   return (
     <View style={styles.container}>
@@ -46,24 +60,13 @@ export function ProfileOverview({ person, isInChat, onSelectAction }: ProfileOve
             </AppText>
           )}
         </View>
-        {isFriend && !isInChat && (
-          <Button
-            label="Message"
-            icon={MessageCircle}
-            size="compact"
-            onPress={() => navigation.navigate('Chat', { conversationId }, { pop: true })}
-          />
-        )}
-        {!isFriend && !isDeleted && (
+        {!isDeleted && (
           <View style={styles.controls}>
             <RelationshipControls userId={userId} displayName={profile.displayName} />
           </View>
         )}
       </View>
-      {isFriend && <FriendFacts userId={userId} />}
-      {!isDeleted && (
-        <ProfileMenu chat={chat} relationship={relationship} onSelectAction={onSelectAction} />
-      )}
+      {!isDeleted && menu}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { AppError } from '@poppet/core';
-import { act, screen } from '@testing-library/react-native';
-import { buildConversation, buildFriendship } from '../../state/testing/documents';
+import { act, screen, within } from '@testing-library/react-native';
+import { buildConversation, buildEvent, buildFriendship } from '../../state/testing/documents';
 import { mockEndpoints } from '../../state/testing/fakeBackend';
 import {
   pressButton,
@@ -8,22 +8,35 @@ import {
   pressSheetBackdrop,
   pressControl,
   queryButton,
-  setToggle,
 } from '../../testing/controls';
-import { advanceTime, installFakeTimers } from '../../testing/fakeTimers';
+import { installFakeTimers } from '../../testing/fakeTimers';
 import { renderScreen } from '../../testing/renderScreen';
 
 mockEndpoints({ blockUser: null, leaveMatch: null, removeFriend: null, reportUser: null });
 
 const ACTION_LABELS = ['Message', 'Add Theo', 'Remove friend', 'Leave chat', 'Block', 'Report'];
 
-async function openFriendProfile() {
+const FRIEND_PROFILE = {
+  lastActiveAt: new Date(2027, 0, 9, 10).getTime(),
+  sentGifts: { totalCount: 0, latestItemIds: [] },
+  receivedGifts: { totalCount: 2, latestItemIds: ['gift_kitten', 'gift_candy'] },
+};
+
+async function openFriendProfile(options) {
   const session = await renderScreen({
     tab: 'Friends',
     conversations: [buildConversation()],
-    friendships: [buildFriendship()],
+    friendships: [buildFriendship({ respondedAt: new Date(2026, 2, 4).getTime() })],
+    responses: { getFriendProfile: FRIEND_PROFILE },
+    ...options,
   });
   await pressButton('Theo');
+  return session;
+}
+
+async function openFriendMenu() {
+  const session = await openFriendProfile();
+  await pressButton('More options');
   return session;
 }
 
@@ -67,30 +80,73 @@ it('offers no action after the account is deleted', async () => {
   expect(ACTION_LABELS.filter(queryButton)).toEqual([]);
 });
 
-it('shows when a friend was last active and when the friendship began', async () => {
-  jest.setSystemTime(new Date(2027, 0, 9, 12));
-  const { backend } = await openFriendProfile();
-  backend.endpoints.getFriendProfile.mockResolvedValue({
-    lastActiveAt: new Date(2027, 0, 9, 10).getTime(),
-    friendsSince: new Date(2026, 2, 4).getTime(),
+describe("a friend's profile", () => {
+  const buildPhoto = (clientId, fields) =>
+    buildEvent({
+      clientId,
+      type: 'photo',
+      body: null,
+      photoUrl: `https://functions.example.com/media/${clientId}`,
+      ...fields,
+    });
+  const countPhotos = () => screen.queryAllByRole('button', { name: 'Photo from Theo' }).length;
+
+  it('shows when the friend was last active and when the friendship began', async () => {
+    await openFriendProfile();
+
+    expect(screen.getByText('Last active 2h ago')).toBeOnTheScreen();
+    expect(screen.getByText('Friends since Mar 4, 2026')).toBeOnTheScreen();
   });
 
-  await advanceTime(300);
+  it('shows no activity that the friend withholds', async () => {
+    await openFriendProfile({
+      responses: { getFriendProfile: { ...FRIEND_PROFILE, lastActiveAt: null } },
+    });
 
-  expect(screen.getByText('2h ago')).toBeOnTheScreen();
-  expect(screen.getByText('Mar 4, 2026')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Last active/)).toBeNull();
+  });
+
+  it('lists the gifts by their giver', async () => {
+    await openFriendProfile();
+
+    expect(within(screen.getByLabelText('From Theo')).getByLabelText('Kitten')).toBeOnTheScreen();
+    expect(within(screen.getByLabelText('From you')).getByText('None yet')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['a sent photo', {}, 1],
+    ['an unsent photo', { photoUrl: null, deletedAt: 9 }, 0],
+    ['a photo on another host', { photoUrl: 'https://other.example/a.jpg' }, 0],
+    ['a photo of a deleted chat', { createdAt: 100 }, 0],
+  ])('shows for %s (%j) %i thumbnails', async (_description, fields, expected) => {
+    await openFriendProfile({
+      user: { chatSettings: { ann_theo: { clearedUntil: 100 } } },
+      events: [buildPhoto('photo-1', { createdAt: 101, ...fields })],
+    });
+
+    expect(countPhotos()).toBe(expected);
+  });
+
+  it('closes when the friendship ends', async () => {
+    const { backend } = await openFriendProfile();
+
+    await act(async () => backend.update({ friendships: [] }));
+
+    expect(screen.getByText('No friends here yet')).toBeOnTheScreen();
+  });
 });
 
 it('shows no activity of a match', async () => {
   await openProfileInChat({ isMatch: true });
 
-  expect(screen.queryByText('Last active')).toBeNull();
+  expect(screen.queryByText(/^Last active/)).toBeNull();
 });
 
 it('mutes the chat', async () => {
-  const { backend } = await openFriendProfile();
+  const { backend } = await openFriendMenu();
 
-  await setToggle('Mute', true);
+  await pressButton('Mute');
+  await pressConfirmButton('Always');
 
   expect(backend.data.user.mutedConversationIds).toEqual(['ann_theo']);
 });
@@ -99,7 +155,7 @@ it.each([
   ['Remove friend', 'removeFriend'],
   ['Block', 'blockUser'],
 ])('"%s" calls %s after the confirmation', async (label, endpointName) => {
-  const { backend } = await openFriendProfile();
+  const { backend } = await openFriendMenu();
   await pressButton(label);
 
   await pressConfirmButton(label);
@@ -108,7 +164,7 @@ it.each([
 });
 
 it('does not block on a double tap', async () => {
-  const { backend } = await openFriendProfile();
+  const { backend } = await openFriendMenu();
 
   await pressButton('Block');
   await pressButton('Block');
@@ -117,7 +173,7 @@ it('does not block on a double tap', async () => {
 });
 
 it('stays open when the second tap of a double tap hits the backdrop', async () => {
-  await openFriendProfile();
+  await openFriendMenu();
 
   await pressButton('Close');
 
@@ -125,11 +181,11 @@ it('stays open when the second tap of a double tap hits the backdrop', async () 
 });
 
 it('starts at the profile when it reopens during its exit animation', async () => {
-  await openFriendProfile();
+  await openFriendMenu();
   await pressButton('Block');
   await pressSheetBackdrop();
 
-  await pressButton('Theo');
+  await pressButton('More options');
 
   expect(screen.queryByText('Block Theo?')).toBeNull();
 });
@@ -144,7 +200,7 @@ it('leaves a match after the confirmation', async () => {
 });
 
 it('keeps the confirmation open if the request fails', async () => {
-  const { backend } = await openFriendProfile();
+  const { backend } = await openFriendMenu();
   backend.endpoints.blockUser.mockRejectedValue(new AppError('timeout', 'no response'));
   await pressButton('Block');
 
@@ -154,7 +210,7 @@ it('keeps the confirmation open if the request fails', async () => {
 });
 
 it('reports the selected reason', async () => {
-  const { backend } = await openFriendProfile();
+  const { backend } = await openFriendMenu();
   await pressButton('Report');
   await pressControl('Spam or a scam', 'radio');
 

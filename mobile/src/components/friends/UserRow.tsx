@@ -1,5 +1,6 @@
 import type { LimitedProfile } from '@poppet/core';
 import { memo, useState } from 'react';
+import { useAppNavigation } from '../../routing/useAppNavigation';
 import { selectRelationship } from '../../state/friends/friendSelectors';
 import { useAppSelector } from '../../state/hooks';
 import { PersonRow } from '../common/rows/PersonRow';
@@ -16,6 +17,7 @@ interface UserRowProps {
 
 /** A user with the buttons of the current relationship. A tap opens the profile. */
 export const UserRow = memo(function UserRow({ userId, profile, subtitle }: UserRowProps) {
+  const navigation = useAppNavigation();
   const relationship = useAppSelector(state => selectRelationship(state, userId));
   const [isProfileOpen, setIsProfileOpen] = useState(false);
 
@@ -25,7 +27,11 @@ export const UserRow = memo(function UserRow({ userId, profile, subtitle }: User
         profile={profile}
         subtitle={subtitle ?? REQUEST_TEXT[relationship]}
         controls={<RelationshipControls userId={userId} displayName={profile.displayName} />}
-        onPress={() => setIsProfileOpen(true)}
+        onPress={() =>
+          relationship === 'friend'
+            ? navigation.navigate('FriendProfile', { userId })
+            : setIsProfileOpen(true)
+        }
       />
       <ProfileSheet
         userId={userId}

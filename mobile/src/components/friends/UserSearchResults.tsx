@@ -1,5 +1,6 @@
 import { getErrorCode, MIN_SEARCH_LENGTH } from '@poppet/core';
 import { skipToken } from '@reduxjs/toolkit/query';
+import { useState } from 'react';
 import { useDebouncedText } from '../../hooks/useDebouncedText';
 import { useSearchUsersQuery } from '../../state/friends/friendRequests';
 import { useAppSelector } from '../../state/hooks';
@@ -8,7 +9,7 @@ import { ScreenList } from '../common/layout/ScreenList';
 import { NoResults } from '../common/states/NoResults';
 import { RetryRow } from '../common/states/RetryRow';
 import { RowsSkeleton } from '../common/states/RowsSkeleton';
-import { InviteOffer } from './InviteOffer';
+import { InviteButton } from './InviteButton';
 import { UserRow } from './UserRow';
 import { parseUserSearchInput } from './userSearchInput';
 import { UserSearchIntro } from './UserSearchIntro';
@@ -18,6 +19,21 @@ const HINTS = {
   incomplete_email: 'Type their whole e-mail address.',
   own_email: "That's your own e-mail address.",
 };
+
+function InviteOffer({ email }: { email: string }) {
+  const [isInvited, setIsInvited] = useState(false);
+
+  return (
+    <NoResults message={`We can't find ${email} on Poppet. Want to invite them?`}>
+      <InviteButton
+        channel="email"
+        email={email}
+        isInvited={isInvited}
+        onInvited={() => setIsInvited(true)}
+      />
+    </NoResults>
+  );
+}
 
 export function UserSearchResults({ typedText }: { typedText: string }) {
   const input = parseUserSearchInput(typedText, useAppSelector(selectOwnEmail));

@@ -3,7 +3,7 @@ import type { Person } from '../../state/friends/friendSelectors';
 export type ProfilePerson = Omit<Person, 'requestedAt'>;
 
 export type ConfirmedAction = 'remove' | 'leave' | 'block';
-export type ProfileAction = ConfirmedAction | 'report';
+export type ProfileAction = ConfirmedAction | 'mute' | 'report';
 
 export interface ProfileStepProps {
   person: ProfilePerson;

@@ -1,14 +1,15 @@
 import { matchesSearchText } from '@poppet/core';
-import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useIsTabCovered } from '../../routing/useIsTabCovered';
 import { selectInboxEntries } from '../../state/chats/chatSelectors';
 import { useAppSelector } from '../../state/hooks';
 import { SearchableList } from '../common/lists/SearchableList';
+import { NoResults } from '../common/states/NoResults';
 import { SectionTitle } from '../common/typography/SectionTitle';
 import { MessageResults } from '../search/MessageResults';
-import { ChatRow } from './ChatRow';
+import { ArchivedRow } from './ArchivedRow';
 import { MoodStrip } from './MoodStrip';
 import { NoChats } from './NoChats';
+import { useChatRows } from './useChatRows';
 
 export function ChatList() {
   const isCovered = useIsTabCovered();
@@ -17,24 +18,45 @@ export function ChatList() {
     selectInboxEntries,
     (previous, next) => isCovered || previous === next,
   );
-  const currentTime = useCurrentTime();
+  const { listProps, menu } = useChatRows(entries);
   if (entries.length === 0) return <NoChats />;
 
+  const keptEntries = entries.filter(({ isDeleted }) => !isDeleted);
+  const archivedEntries = keptEntries.filter(({ isArchived }) => isArchived);
+  const listedEntries = keptEntries.filter(({ isArchived }) => !isArchived);
+
+  function findEntries(searchText: string) {
+    if (searchText === '') return listedEntries;
+    return keptEntries.filter(({ chat }) =>
+      matchesSearchText(chat.partner.displayName, searchText),
+    );
+  }
+
   return (
-    <SearchableList
-      searchLabel="Search chats"
-      findItems={searchText =>
-        entries.filter(({ chat }) => matchesSearchText(chat.partner.displayName, searchText))
-      }
-      keyExtractor={({ chat }) => chat.id}
-      renderItem={({ item }) => <ChatRow entry={item} currentTime={currentTime} />}
-      header={<MoodStrip />}
-      renderOtherResults={searchText => (
-        <>
-          <SectionTitle title="Messages" />
-          <MessageResults searchText={searchText} conversationId={null} />
-        </>
-      )}
-    />
+    <>
+      <SearchableList
+        {...listProps}
+        searchLabel="Search chats"
+        findItems={findEntries}
+        header={
+          <>
+            <MoodStrip />
+            {archivedEntries.length > 0 && <ArchivedRow entries={archivedEntries} />}
+          </>
+        }
+        footer={
+          listedEntries.length === 0 ? (
+            <NoResults message="No chats here. Tap the pencil to start one." />
+          ) : undefined
+        }
+        renderOtherResults={searchText => (
+          <>
+            <SectionTitle title="Messages" />
+            <MessageResults searchText={searchText} conversationId={null} />
+          </>
+        )}
+      />
+      {menu}
+    </>
   );
 }

@@ -1,5 +1,5 @@
 import { getItemIcon } from '@poppet/animation/content/itemIcon';
-import type { NotificationDocument } from '@poppet/core';
+import { findItemOfKind, NOTIFICATION_TEMPLATES, type NotificationDocument } from '@poppet/core';
 import { Image } from 'expo-image';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,9 +7,14 @@ import { formatElapsedTime } from '../../text/timeText';
 import { colors, radii } from '../../theme/tokens';
 import { ListRow } from '../common/rows/ListRow';
 import { AppText } from '../common/typography/AppText';
-import { getNotificationBody } from './notificationBody';
 import { NotificationHead } from './NotificationHead';
 import { useOpenTarget } from './useOpenTarget';
+
+/** Returns the text that follows the actor's name. */
+function getNotificationBody({ type, itemId }: NotificationDocument): string {
+  if (type !== 'gift') return NOTIFICATION_TEMPLATES[type].body;
+  return `sent you ${findItemOfKind('gift', itemId)?.nounPhrase ?? 'a gift'}`;
+}
 
 interface NotificationRowProps {
   notification: NotificationDocument;

@@ -111,7 +111,7 @@ export const Scene = memo(function Scene({
         collapseProgress={collapseProgress}
         overlay={bubbles}
       >
-        <View style={[styles.place, layout.place]} testID="scene-place">
+        <View style={[styles.place, layout.place]}>
           <PlaceBackdrop
             placeId={placeId}
             isNight={isNight}

@@ -67,7 +67,7 @@ export const SoloAvatar = memo(function SoloAvatar({
   }, [clip]);
 
   return (
-    <View style={{ width, height }} aria-hidden testID="solo-avatar">
+    <View style={{ width, height }} aria-hidden>
       <WorldOrigin
         x={width / 2 + direction * REST_DISTANCE * scale}
         y={(GROUND_Y - FIGURE_BOUNDS.y) * scale}

@@ -4,8 +4,14 @@ import { READ_UNTIL, receiveEvent, renderChat } from '../../components/chat/test
 import { draftChanged } from '../../state/composer/draftsSlice';
 import { buildConversation, buildEvent } from '../../state/testing/documents';
 import { mockEndpoints } from '../../state/testing/fakeBackend';
-import { pressButton } from '../../testing/controls';
-import { installFakeTimers } from '../../testing/fakeTimers';
+import {
+  enterText,
+  getButton,
+  pressButton,
+  pressConfirmButton,
+  queryButton,
+} from '../../testing/controls';
+import { advanceTime, installFakeTimers } from '../../testing/fakeTimers';
 import { renderScreen } from '../../testing/renderScreen';
 
 mockEndpoints({ setMood: null });
@@ -94,5 +100,53 @@ describe('under an open chat', () => {
     await fireEventAsync(screen.UNSAFE_getAllByType(ScreenStackItem)[0], 'willAppear');
 
     expect(queryRow()).not.toBeNull();
+  });
+});
+
+describe("a chat's menu", () => {
+  async function chooseFromMenu(title) {
+    await fireEventAsync(getButton(/^Chat with Theo/), 'longPress');
+    await pressButton(title);
+  }
+
+  beforeEach(() => renderChatList({ lastEvent: buildEvent(), unread: { ann: 2 } }));
+
+  it('pins the chat', async () => {
+    await chooseFromMenu('Pin');
+
+    expect(getButton(/^Chat with Theo.*, pinned$/)).toBeOnTheScreen();
+  });
+
+  it('mutes the chat until the chosen time has passed', async () => {
+    await chooseFromMenu('Mute');
+    await pressConfirmButton('For 1 hour');
+    expect(getButton(/^Chat with Theo.*, muted$/)).toBeOnTheScreen();
+
+    await advanceTime(3_660_000);
+
+    expect(queryButton(/^Chat with Theo.*, muted$/)).toBeNull();
+  });
+
+  it('moves the chat and its unread count to Archived', async () => {
+    await chooseFromMenu('Archive');
+
+    expect(queryButton(/^Chat with Theo/)).toBeNull();
+    expect(getButton('Archived, 1 chat, 2 unread')).toBeOnTheScreen();
+  });
+
+  it('keeps an archived chat in the search', async () => {
+    await chooseFromMenu('Archive');
+
+    await enterText('Search chats', 'theo');
+
+    expect(screen.getByLabelText(/^Chat with Theo/, { includeHiddenElements: true })).toBeTruthy();
+  });
+
+  it('deletes the chat after a confirmation', async () => {
+    await chooseFromMenu('Delete for me');
+
+    await pressConfirmButton('Delete for me');
+
+    expect(screen.queryByLabelText(/^Chat with Theo/, { includeHiddenElements: true })).toBeNull();
   });
 });

@@ -8,6 +8,7 @@ import { AboutGroup } from '../../components/settings/AboutGroup';
 import { AccountGroup } from '../../components/settings/AccountGroup';
 import { AvatarCard } from '../../components/settings/AvatarCard';
 import { NotificationsGroup } from '../../components/settings/NotificationsGroup';
+import { PrivacyGroup } from '../../components/settings/PrivacyGroup';
 import { SafetyGroup } from '../../components/settings/SafetyGroup';
 import { ScrollPage } from '../../components/settings/ScrollPage';
 import { SignOutRow } from '../../components/settings/SignOutRow';
@@ -24,6 +25,7 @@ export function SettingsScreen() {
         <AvatarCard />
         <AccountGroup />
         <SafetyGroup />
+        <PrivacyGroup />
         <NotificationsGroup />
         <AboutGroup />
         <MenuGroup>

@@ -16,10 +16,9 @@ export interface Chat extends Pick<ConversationDocument, 'status' | 'closedReaso
   userAvatar: Avatar | null;
   partnerId: string;
   partner: LimitedProfile;
-  isMuted: boolean;
 }
 
-type UserFields = Pick<Chat, 'userId' | 'userAvatar' | 'isMuted'>;
+type UserFields = Pick<Chat, 'userId' | 'userAvatar'>;
 
 /** The parameters are separate because they are the cache key. */
 const createChat = weakMapMemoize(
@@ -32,7 +31,6 @@ const createChat = weakMapMemoize(
     userAvatar: Avatar | null,
     partnerId: string,
     partner: LimitedProfile,
-    isMuted: boolean,
   ): Chat => ({
     id,
     status,
@@ -42,28 +40,17 @@ const createChat = weakMapMemoize(
     userAvatar,
     partnerId,
     partner,
-    isMuted,
   }),
 );
 
 /** Returns the same object for as long as its fields are unchanged. */
 export function toChat(
   { id, status, closedReason, isMatch, memberIds, memberProfiles }: WithId<ConversationDocument>,
-  { userId, userAvatar, isMuted }: UserFields,
+  { userId, userAvatar }: UserFields,
 ): Chat {
   const partnerId = getPartnerId(memberIds, userId);
   const partner = memberProfiles[partnerId] ?? DELETED_USER_PROFILE;
-  return createChat(
-    id,
-    status,
-    closedReason,
-    isMatch,
-    userId,
-    userAvatar,
-    partnerId,
-    partner,
-    isMuted,
-  );
+  return createChat(id, status, closedReason, isMatch, userId, userAvatar, partnerId, partner);
 }
 
 export function getViewer({ userId, partner }: Chat): EventViewer {

@@ -1,4 +1,6 @@
+import { getMutedUntil } from '@poppet/core';
 import { createSelector } from '@reduxjs/toolkit';
+import { selectChatSettingsFields } from '../chatSettings/chatSettingsSelectors';
 import { selectBlockedUserIds } from '../friends/blockSelectors';
 import { isRefused } from '../outbox/outboxEntry';
 import { selectFailedEvents, selectOutboxEntries } from '../outbox/outboxSelectors';
@@ -39,7 +41,7 @@ const selectNewestLocalEvents = createSelector(
   },
 );
 
-/** Newest first, without blocked users. An unchanged entry keeps its object identity. */
+/** Pinned first, then newest first, without blocked users. An unchanged entry keeps its object identity. */
 export const selectInboxEntries = createListSelector(
   [
     (state: RootState) => conversationsSlice.selectAll(state),
@@ -47,7 +49,8 @@ export const selectInboxEntries = createListSelector(
     selectFailedEvents,
     selectBlockedUserIds,
     (state: RootState) => state.readMarks,
-    (state: RootState) => state.user.document?.mutedConversationIds,
+    (state: RootState) => state.user.document?.privateReadMarks,
+    selectChatSettingsFields,
     (state: RootState) => state.user.document?.avatar ?? null,
     selectUserId,
   ],
@@ -57,18 +60,27 @@ export const selectInboxEntries = createListSelector(
     failedEvents,
     blockedUserIds,
     readMarks,
-    mutedIds,
+    privateReadMarks,
+    settingsFields,
     userAvatar,
     userId,
   ) =>
     conversations
       .map(conversation => {
         const { id } = conversation;
-        const isMuted = mutedIds?.includes(id) ?? false;
-        const chat = toChat(conversation, { userId, userAvatar, isMuted });
+        const chat = toChat(conversation, { userId, userAvatar });
         const hasFailedEvent = failedEvents.some(({ conversationId }) => conversationId === id);
         const readUntil = readMarks[id]?.createdAt ?? 0;
-        return toInboxEntry(chat, conversation, localEvents.get(id), hasFailedEvent, readUntil);
+        return toInboxEntry(
+          chat,
+          conversation,
+          localEvents.get(id),
+          hasFailedEvent,
+          readUntil,
+          privateReadMarks?.[id],
+          settingsFields.chatSettings?.[id],
+          getMutedUntil(settingsFields, id),
+        );
       })
       .filter(({ chat }) => !blockedUserIds.has(chat.partnerId))
       .sort(compareInboxEntries),

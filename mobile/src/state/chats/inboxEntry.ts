@@ -1,4 +1,4 @@
-import type { ConversationDocument, LastEvent } from '@poppet/core';
+import type { ChatSettings, ConversationDocument, LastEvent, PrivateReadMark } from '@poppet/core';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { TimelineEvent } from '../timeline/timelineEvent';
 import type { Chat } from './chat';
@@ -14,6 +14,21 @@ export interface InboxEntry {
   /** Whether `lastEvent` waits for its attempt. Such a chat is first, whatever the device's time. */
   isSending: boolean;
   unreadCount: number;
+  isPinned: boolean;
+  isArchived: boolean;
+  /** True after "Delete for me", until the chat has a newer event. */
+  isDeleted: boolean;
+  /** 0 without a mute, and Infinity for a permanent one. */
+  mutedUntil: number;
+}
+
+function countUnreadEvents(
+  { unread, lastReadAt }: ConversationDocument,
+  userId: string,
+  privateMark: PrivateReadMark | undefined,
+): number {
+  const isMarkCurrent = privateMark && privateMark.readAt > (lastReadAt[userId] ?? 0);
+  return Math.max(0, (unread[userId] ?? 0) - (isMarkCurrent ? privateMark.readCount : 0));
 }
 
 /**
@@ -27,6 +42,9 @@ export const toInboxEntry = weakMapMemoize(
     localEvent: TimelineEvent | undefined,
     hasFailedEvent: boolean,
     readUntil: number,
+    privateMark: PrivateReadMark | undefined,
+    settings: ChatSettings | undefined,
+    mutedUntil: number,
   ): InboxEntry => {
     const localStatus = localEvent?.delivery.status ?? 'sent';
     const isLocalEventNewer =
@@ -35,21 +53,29 @@ export const toInboxEntry = weakMapMemoize(
         localEvent.createdAt > conversation.lastEventAt ||
         (localEvent.changes !== undefined &&
           localEvent.clientId === conversation.lastEvent?.clientId));
-    const isRead = readUntil >= conversation.lastEventAt;
+    const { isPinned = false, isArchived = false, clearedUntil = 0 } = settings ?? {};
+    const isRead = Math.max(readUntil, clearedUntil) >= conversation.lastEventAt;
+    const lastEventAt = Math.max(localEvent?.createdAt ?? 0, conversation.lastEventAt);
 
     return {
       chat,
       lastEvent: isLocalEventNewer ? localEvent : conversation.lastEvent,
-      lastEventAt: Math.max(localEvent?.createdAt ?? 0, conversation.lastEventAt),
+      lastEventAt,
       deliveryStatus: hasFailedEvent ? 'failed' : localStatus,
       isSending: localStatus === 'queued',
-      unreadCount: isRead ? 0 : (conversation.unread[chat.userId] ?? 0),
+      unreadCount: isRead ? 0 : countUnreadEvents(conversation, chat.userId, privateMark),
+      isPinned,
+      isArchived,
+      isDeleted: localStatus === 'sent' && !hasFailedEvent && lastEventAt <= clearedUntil,
+      mutedUntil,
     };
   },
 );
 
 export function compareInboxEntries(first: InboxEntry, second: InboxEntry): number {
   return (
-    Number(second.isSending) - Number(first.isSending) || second.lastEventAt - first.lastEventAt
+    Number(second.isPinned) - Number(first.isPinned) ||
+    Number(second.isSending) - Number(first.isSending) ||
+    second.lastEventAt - first.lastEventAt
   );
 }

@@ -14,6 +14,7 @@ export function addTypingListeners(startListening: StartListening): void {
     effect: async ({ payload: { conversationId, text } }, api) => {
       const state = api.getState();
       if (text.trim() === '' || !selectCanSendRequests(state)) return;
+      if (state.user.document?.privacySettings?.sharesSeenAndTyping === false) return;
 
       const { writes } = api.extra.firebaseClient;
       writes

@@ -1,3 +1,4 @@
+import { chatSettingsChanged } from '../chatSettings/chatSettingsChangesSlice';
 import { chatOpened } from '../sync/timelineActions';
 import { createTestSession } from '../testing/createTestSession';
 import {
@@ -8,7 +9,7 @@ import {
   CONVERSATION_ID,
   USER_ID,
 } from '../testing/documents';
-import { setChatMuted, setNotificationSetting } from '../user/userThunks';
+import { setNotificationSetting } from '../user/userThunks';
 
 let session;
 
@@ -76,10 +77,14 @@ it.each([
 
 it.each([
   ['the chat is open', () => session.dispatch(chatOpened(CONVERSATION_ID))],
-  ['the chat is muted', () => session.dispatch(setChatMuted(CONVERSATION_ID, true))],
   [
     'the chat is muted for an hour',
     () => session.backend.updateUser({ mutedUntil: { ann_theo: 3_600_000 } }),
+  ],
+  [
+    'the chat is muted',
+    () =>
+      session.dispatch(chatSettingsChanged({ conversationId: CONVERSATION_ID, mute: 'always' })),
   ],
   ['messages are turned off', () => session.dispatch(setNotificationSetting('messages', false))],
   ['the sender is blocked', () => session.backend.update({ blocks: [buildBlock()] })],

@@ -34,7 +34,10 @@ export const selectGiftCounts = createSelector(
   [(state: RootState) => ownershipSlice.selectAll(state), selectUnsettledGifts],
   (documents, giftEvents) => {
     const counts: Record<string, GiftCount> = {};
-    for (const { itemId, appliedClientIds, ...storedCount } of documents) {
+    for (const document of documents) {
+      const { itemId, appliedClientIds, quantity, readyQuantity, receivedGiftIds, readyGiftIds } =
+        document;
+      const storedCount = { quantity, readyQuantity, receivedGiftIds, readyGiftIds };
       if (!findItemOfKind('gift', itemId)) continue;
       counts[itemId] = giftEvents
         .filter(event => event.itemId === itemId && !appliedClientIds.includes(event.clientId))

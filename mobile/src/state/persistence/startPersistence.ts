@@ -14,6 +14,7 @@ const MESSAGE_SLICE_NAMES = [
   'drafts',
   'voiceDrafts',
   'pendingMood',
+  'chatSettingsChanges',
 ] as const;
 
 /** Saves a queued event or event change at once, and any other change within SAVE_DELAY_MS. Nothing rejects. */
@@ -31,7 +32,8 @@ export function startPersistence(
   const isChanged = (name: StoredSliceName) => store.getState()[name] !== savedState[name];
 
   function hasUnsavedEvent() {
-    if (isChanged('eventChanges') || isChanged('pendingMood')) return true;
+    if (isChanged('eventChanges') || isChanged('pendingMood') || isChanged('chatSettingsChanges'))
+      return true;
     if (!isChanged('outbox')) return false;
     const savedEntries = new Set(savedState.outbox.entries);
     return store.getState().outbox.entries.some(entry => !savedEntries.has(entry));

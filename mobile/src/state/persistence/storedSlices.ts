@@ -1,4 +1,4 @@
-import type { ErrorCode, MediaMimeType } from '@poppet/core';
+import { MUTE_OPTIONS, type ErrorCode, type MediaMimeType } from '@poppet/core';
 import * as v from 'valibot';
 import type { EventChange } from '../outbox/eventChange';
 import type { OutboxEntry } from '../outbox/outboxEntry';
@@ -111,6 +111,18 @@ const FORMATS = {
   pendingMood: createValueFormat(
     v.nullable(v.object({ itemId: v.nullable(v.string()), isSent: v.boolean() })),
   ),
+  chatSettingsChanges: createListFormat(
+    v.object({
+      change: v.object({
+        conversationId: v.string(),
+        isPinned: v.optional(v.boolean()),
+        isArchived: v.optional(v.boolean()),
+        clearedUntil: v.optional(v.number()),
+        mute: v.optional(v.picklist(MUTE_OPTIONS)),
+      }),
+      queuedAt: v.number(),
+    }),
+  ),
   purchaseRequests: createListFormat(v.object({ itemId: v.string(), requestId: v.string() })),
   readMarks: createRecordFormat(
     v.object({
@@ -142,6 +154,7 @@ export const STORED_SLICE_NAMES = Object.keys(FORMATS) as StoredSliceName[];
 export const UNSENT_SLICE_NAMES: StoredSliceName[] = [
   'outbox',
   'eventChanges',
+  'chatSettingsChanges',
   'drafts',
   'voiceDrafts',
   'purchaseRequests',

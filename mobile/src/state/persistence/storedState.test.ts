@@ -26,7 +26,7 @@ it('shows every slice that version 1 stored', async () => {
   const { select } = session;
   expect(select(selectUser).coins).toBe(410);
   expect(select(selectInboxEntries)).toMatchObject([
-    { chat: { partnerId: 'theo', isMuted: true }, unreadCount: 0 },
+    { chat: { partnerId: 'theo' }, mutedUntil: Infinity, unreadCount: 0 },
   ]);
   expect(describeTimeline(session)).toEqual([
     'gift: sent',

@@ -1,4 +1,4 @@
-import { AppError, DELETED_EVENT_CONTENT } from '@poppet/core';
+import { AppError, applyChatSettingsChange, DELETED_EVENT_CONTENT } from '@poppet/core';
 import { applyChange } from '../outbox/eventChange';
 import { buildEvent, buildUser, USER_ID } from './documents';
 import { createObservableValue } from './fakeEnvironment';
@@ -122,6 +122,9 @@ export function createFakeBackend({
       nextRewardAt: 1799539200000,
       remainingDayMs: 43_200_000,
     }),
+    updateChatSettings: jest.fn(async change =>
+      updateUser(applyChatSettingsChange(data.user, change, Date.now())),
+    ),
     sendGift: jest.fn(async request => commitEvent({ ...request, type: 'gift' })),
     consumeGift: jest.fn(async request => commitEvent({ ...request, type: 'gift_use' })),
     deleteEvent: jest.fn(async ({ clientId }) => deleteEvent(clientId)),
@@ -157,6 +160,12 @@ export function createFakeBackend({
         newer: getNewerEvents(getEvents(data, id), time),
       })),
       getEvent: jest.fn(async ({ clientId }) => findEvent(clientId) ?? null),
+      getPhotoEvents: jest.fn(async (id, cursor) =>
+        getPage(
+          getEvents(data, id).filter(({ type }) => type === 'photo'),
+          cursor,
+        ),
+      ),
       getCoinLedgerPage: jest.fn(async (_userId, cursor) => getPage(data.coinLedger, cursor)),
     },
     writes: {
@@ -171,10 +180,9 @@ export function createFakeBackend({
           notificationSettings: { ...data.user.notificationSettings, [name]: isEnabled },
         }),
       ),
-      setConversationMuted: jest.fn(async (_userId, id, isMuted) => {
-        const otherIds = data.user.mutedConversationIds.filter(mutedId => mutedId !== id);
-        updateUser({ mutedConversationIds: isMuted ? [...otherIds, id] : otherIds });
-      }),
+      setPrivacySetting: jest.fn(async (_userId, name, isShared) =>
+        updateUser({ privacySettings: { ...data.user.privacySettings, [name]: isShared } }),
+      ),
       markNotificationsRead: jest.fn(async (_userId, ids) => {
         const markRead = entry => (ids.includes(entry.id) ? { ...entry, readAt: 1 } : entry);
         update({ notifications: data.notifications.map(markRead) });

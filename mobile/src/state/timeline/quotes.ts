@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { selectClearedUntil } from '../chatSettings/chatSettingsSelectors';
 import { selectCanSendRequests } from '../session/sessionSlice';
 import type { EffectApi, RootState, StartListening } from '../store';
 import { quotedEventsReceived } from '../sync/timelineActions';
@@ -12,7 +13,7 @@ import { selectEventsById, selectListedEvents } from './timelineSelectors';
 
 const RETRY_DELAY_MS = 5000;
 
-/** The original of a reply. `missing` means that the server does not have it. */
+/** The original of a reply. `missing` means that the server does not have it, or that the user deleted it with the chat. */
 export type Quote = TimelineEvent | 'unloaded' | 'missing';
 
 /** Returns the quote of each listed reply, by its `replyToId`. */
@@ -40,7 +41,7 @@ async function loadQuotes({ getState, dispatch, extra }: EffectApi): Promise<boo
   const requests = selectUnloadedQuotes(getState()).map(async ({ conversationId, clientId }) => {
     const event = await extra.firebaseClient.queries.getEvent({ conversationId, clientId });
     dispatch(
-      event
+      event && event.createdAt > selectClearedUntil(getState(), conversationId)
         ? quotedEventsReceived({ conversationId, events: [event] })
         : quotedEventMissed(clientId),
     );

@@ -1,5 +1,6 @@
 import { getPartnerId } from '@poppet/core';
 import { createSelector } from '@reduxjs/toolkit';
+import { selectClearedUntil } from '../chatSettings/chatSettingsSelectors';
 import { selectUserId } from '../session/sessionSlice';
 import type { RootState } from '../store';
 import { selectSentEvents } from './timelineSelectors';
@@ -13,7 +14,12 @@ export function selectReadTime(state: RootState, conversationId: string): number
   const conversation = selectConversation(state, conversationId);
   if (!conversation) return Infinity;
   const reportedTime = conversation.lastReadAt[selectUserId(state)] ?? 0;
-  return Math.max(reportedTime, state.readMarks[conversationId]?.createdAt ?? 0);
+  return Math.max(
+    reportedTime,
+    state.user.document?.privateReadMarks?.[conversationId]?.readAt ?? 0,
+    state.readMarks[conversationId]?.createdAt ?? 0,
+    selectClearedUntil(state, conversationId),
+  );
 }
 
 /** Returns the partner's loaded events that the user has not read, newest first. */

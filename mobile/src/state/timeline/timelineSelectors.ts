@@ -1,5 +1,6 @@
 import type { EventDocument } from '@poppet/core';
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { selectClearedUntil } from '../chatSettings/chatSettingsSelectors';
 import type { EventChange } from '../outbox/eventChange';
 import { selectOutboxEntries } from '../outbox/outboxSelectors';
 import type { RootState } from '../store';
@@ -17,8 +18,34 @@ import { selectViewport } from './viewportSlice';
 
 const NO_EVENTS: EventDocument[] = [];
 
+/** Returns `range` without the events that "Delete for me" hides. */
+const hideClearedEvents = weakMapMemoize(
+  <Range extends EventRange & { quotedEvents?: EventDocument[] }>(
+    range: Range,
+    clearedUntil: number,
+  ): Range => {
+    if (clearedUntil === 0) return range;
+    const isVisible = ({ createdAt }: EventDocument) => createdAt > clearedUntil;
+    const events = range.events.filter(isVisible);
+    return {
+      ...range,
+      events,
+      hasOlder: range.hasOlder && events.length === range.events.length,
+      quotedEvents: range.quotedEvents?.filter(isVisible),
+    };
+  },
+);
+
 export function selectTimeline(state: RootState, conversationId: string) {
-  return state.timelines.find(timeline => timeline.conversationId === conversationId);
+  const timeline = state.timelines.find(each => each.conversationId === conversationId);
+  return timeline && hideClearedEvents(timeline, selectClearedUntil(state, conversationId));
+}
+
+function selectHistoryWindow(state: RootState, conversationId: string) {
+  const { historyWindow } = selectViewport(state, conversationId);
+  return (
+    historyWindow && hideClearedEvents(historyWindow, selectClearedUntil(state, conversationId))
+  );
 }
 
 /** Newest first. */
@@ -56,7 +83,7 @@ export const selectTimelineEvents = createListSelector(
 const selectWindowEvents = createSelector(
   [
     (state: RootState, conversationId: string) =>
-      selectViewport(state, conversationId).historyWindow?.events ?? NO_EVENTS,
+      selectHistoryWindow(state, conversationId)?.events ?? NO_EVENTS,
     selectChanges,
   ],
   toTimelineEvents,
@@ -72,9 +99,7 @@ export function selectListedRange(
   state: RootState,
   conversationId: string,
 ): EventRange | undefined {
-  return (
-    selectViewport(state, conversationId).historyWindow ?? selectTimeline(state, conversationId)
-  );
+  return selectHistoryWindow(state, conversationId) ?? selectTimeline(state, conversationId);
 }
 
 /** Returns every loaded event of the conversation by its `clientId`. */
@@ -93,7 +118,11 @@ export const selectEventsById = createSelector(
 );
 
 export function selectTimelineStatus(state: RootState, conversationId: string): LoadStatus {
-  const isKnownEmpty = state.conversations.entities[conversationId]?.lastEvent === null;
+  const conversation = state.conversations.entities[conversationId];
+  const isKnownEmpty =
+    conversation &&
+    (conversation.lastEvent === null ||
+      conversation.lastEventAt <= selectClearedUntil(state, conversationId));
   const hasEvents = selectTimelineEvents(state, conversationId).length > 0;
   if (isKnownEmpty || hasEvents || selectIsTimelineSynced(state, conversationId)) return 'ready';
   return selectLoadError(state, 'latestEvents') ? 'error' : 'loading';

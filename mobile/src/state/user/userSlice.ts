@@ -1,5 +1,6 @@
-import type { UserDocument } from '@poppet/core';
+import { applyChatSettingsChange, type UserDocument } from '@poppet/core';
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { chatSettingsSaved } from '../chatSettings/chatSettingsChangesSlice';
 import { shareStructure } from '../sync/shareStructure';
 
 interface UserState {
@@ -20,6 +21,12 @@ export const userSlice = createSlice({
       if (user) state.document = shareStructure(original(state)?.document, user);
     },
   },
+  // The reply can precede the listener's update, and the row must not jump back in between.
+  extraReducers: builder =>
+    builder.addCase(chatSettingsSaved, (state, { payload: { change, queuedAt } }) => {
+      const user = original(state)?.document;
+      if (user) state.document = { ...user, ...applyChatSettingsChange(user, change, queuedAt) };
+    }),
   selectors: {
     selectHasProfile: state => state.document !== null,
     /** For screens that are mounted only while `selectUserStatus` returns `ready`. */

@@ -1,4 +1,4 @@
-import type { NotificationSettings } from '@poppet/core';
+import type { NotificationSettings, PrivacySettings } from '@poppet/core';
 import { requireConnection } from '../session/requireConnection';
 import { selectUserId } from '../session/sessionSlice';
 import type { AppThunk } from '../store';
@@ -15,9 +15,9 @@ export function setNotificationSetting(
   };
 }
 
-export function setChatMuted(conversationId: string, isMuted: boolean): AppThunk {
+export function setPrivacySetting(name: keyof PrivacySettings, isShared: boolean): AppThunk {
   return async (_dispatch, getState, { firebaseClient: { writes } }) => {
     requireConnection(getState());
-    await writes.setConversationMuted(selectUserId(getState()), conversationId, isMuted);
+    await writes.setPrivacySetting(selectUserId(getState()), name, isShared);
   };
 }

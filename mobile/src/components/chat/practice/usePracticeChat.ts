@@ -12,7 +12,6 @@ const PRACTICE_CHAT: Omit<Chat, 'userAvatar'> = {
   status: 'active',
   closedReason: null,
   isMatch: false,
-  isMuted: false,
   userId: 'user',
   partnerId: 'mascot',
   partner: { displayName: MASCOT_NAME, avatar: MASCOT_AVATAR, mood: null },

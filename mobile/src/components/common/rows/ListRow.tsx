@@ -1,13 +1,9 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, spacing } from '../../../theme/tokens';
 import { Touchable } from '../controls/Touchable';
 
-interface ListRowProps {
-  accessibilityLabel: string;
-  onPress: () => void;
-  children: ReactNode;
-}
+type ListRowProps = Omit<ComponentProps<typeof Touchable>, 'style' | 'pressedStyle'>;
 
 /** A tappable row of a ScreenList, for content that does not fit the title and subtitle of a Row. */
 export function ListRow(props: ListRowProps) {

@@ -4,11 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 /** Puts the origin of the world at a point of the parent, and contains the children's `zIndex`. */
 export function WorldOrigin({ x, y, children }: Point & { children: ReactNode }) {
-  return (
-    <View style={[styles.origin, { left: x, top: y }]} testID="world">
-      {children}
-    </View>
-  );
+  return <View style={[styles.origin, { left: x, top: y }]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

@@ -1,0 +1,28 @@
+import type { ChatSettingsChange } from '@poppet/core';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+export interface QueuedChatSettingsChange {
+  change: ChatSettingsChange;
+  /** The device's time, from which the end of a timed mute is shown until the server has it. */
+  queuedAt: number;
+}
+
+/** The changes that the server does not have yet, oldest first. */
+const initialState: QueuedChatSettingsChange[] = [];
+
+export const chatSettingsChangesSlice = createSlice({
+  name: 'chatSettingsChanges',
+  initialState,
+  reducers: {
+    chatSettingsChanged: {
+      prepare: (change: ChatSettingsChange) => ({ payload: { change, queuedAt: Date.now() } }),
+      reducer: (state, { payload }: PayloadAction<QueuedChatSettingsChange>) => [...state, payload],
+    },
+    /** The payload is the oldest change. */
+    chatSettingsSaved: (state, _action: PayloadAction<QueuedChatSettingsChange>) => state.slice(1),
+    chatSettingsRefused: state => state.slice(1),
+  },
+});
+
+export const { chatSettingsChanged, chatSettingsRefused, chatSettingsSaved } =
+  chatSettingsChangesSlice.actions;

@@ -1,0 +1,18 @@
+import { chatSettingsChanged } from '../chatSettings/chatSettingsChangesSlice';
+import type { AppThunk } from '../store';
+import { selectSentEvents } from '../timeline/timelineSelectors';
+import { draftChanged } from './draftsSlice';
+
+/** Hides the events that this device knows of. One that is still on its way stays visible. */
+export function deleteChatForUser(conversationId: string): AppThunk<void> {
+  return (dispatch, getState) => {
+    const clearedUntil = Math.max(
+      getState().conversations.entities[conversationId]?.lastEventAt ?? 0,
+      selectSentEvents(getState(), conversationId)[0]?.createdAt ?? 0,
+    );
+    dispatch(
+      chatSettingsChanged({ conversationId, clearedUntil, isPinned: false, isArchived: false }),
+    );
+    dispatch(draftChanged({ conversationId, text: '' }));
+  };
+}
