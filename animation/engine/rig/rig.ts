@@ -38,7 +38,7 @@ export interface Rig {
 }
 
 /** The position and clockwise rotation of a bone on the rig canvas. */
-export interface BoneTransform extends Point {
+interface BoneTransform extends Point {
   degrees: number;
   lengthScale: number;
   /** Applies to the drawing on the bone, and not to its children. */

@@ -1,5 +1,5 @@
 /** An output value at one input value. */
-export type Knot = [input: number, output: number];
+type Knot = [input: number, output: number];
 
 /** Returns a Fritsch-Butland slope, which never overshoots the neighboring knots. */
 function getSlope(before: Knot | undefined, knot: Knot, after: Knot | undefined): number {

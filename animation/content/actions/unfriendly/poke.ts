@@ -22,7 +22,10 @@ const FINGER_DRAWN_BACK: ArmSpec = {
   handShape: 'point',
   layer: 'front',
 };
-const FINGER_ON_RIBS: ArmSpec = { reach: targetPartner('ribs', { x: -4 }), handShape: 'point' };
+const FINGER_ON_RIBS: ArmSpec = {
+  reach: targetPartner('ribs', { x: -3, y: 16 }),
+  handShape: 'point',
+};
 
 const DAYDREAMING: PoseSpec = { expression: 'content', headTurn: -1, headDegrees: -5 };
 
@@ -34,7 +37,7 @@ const FOLDED: PoseSpec = {
   rootDegrees: -10,
   torsoDegrees: 20,
   headDegrees: -12,
-  leadArm: { shoulderDegrees: 44, elbowDegrees: 10, handShape: 'open' },
+  leadArm: ARMS.behindBack.leadArm,
   rearArm: { shoulderDegrees: 84, elbowDegrees: 44, handShape: 'open' },
   leadLeg: { hipDegrees: -26, kneeDegrees: 40 },
   rearLeg: { hipDegrees: 2, kneeDegrees: 22 },
@@ -117,7 +120,7 @@ export const POKE: ActionArt = {
       lifetimeMs: 500,
       at: targetReceiver('temple', { x: 30, y: -50 }),
     },
-    { ...EFFECTS.flash, atMs: POKE_MS, size: 76, at: targetReceiver('ribs', { x: 8 }) },
+    { ...EFFECTS.flash, atMs: POKE_MS, size: 76, at: targetReceiver('ribs', { x: 8, y: 12 }) },
     { ...EFFECTS.exclamation, atMs: POKE_MS, at: targetReceiver('headTop', { x: -84, y: -6 }) },
   ],
   camera: [

@@ -32,7 +32,7 @@ export interface PropKeyframe extends Timing {
 }
 
 /** Values are relative to the parent, and inherited from the previous keyframe. */
-export interface PartKeyframe extends Timing {
+interface PartKeyframe extends Timing {
   degrees?: number;
   /** Moves the joint, in rig units. */
   x?: number;
