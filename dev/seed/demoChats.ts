@@ -1,6 +1,13 @@
 import type { Duration } from 'date-fns';
 
-export type DemoEvent = { senderId: string } & (
+interface DemoEventFields {
+  senderId: string;
+  /** The index of the quoted event in the chat. */
+  replyToIndex?: number;
+  reactions?: Record<string, string>;
+}
+
+export type DemoEvent = DemoEventFields & (
   | { type: 'text' | 'emoji'; body: string }
   | { type: 'action' | 'mood'; itemId: string }
   | { type: 'place'; itemId: string; night: boolean }
@@ -26,13 +33,18 @@ export const DEMO_CHATS: DemoChat[] = [
     unreadCount: 2,
     events: [
       { senderId: 'ruby', type: 'text', body: 'so?? did you get the job?' },
-      { senderId: 'mika', type: 'text', body: 'I GOT IT' },
+      { senderId: 'mika', type: 'text', body: 'I GOT IT', reactions: { ruby: '❤️' } },
       { senderId: 'mika', type: 'action', itemId: 'action_fireworks' },
       { senderId: 'ruby', type: 'emoji', body: '🎉🥳' },
       { senderId: 'ruby', type: 'action', itemId: 'action_hug' },
       { senderId: 'mika', type: 'place', itemId: 'place_park', night: false },
       { senderId: 'ruby', type: 'text', body: 'picnic on Saturday to celebrate, my treat' },
-      { senderId: 'mika', type: 'text', body: "you're the best. I got you something" },
+      {
+        senderId: 'mika',
+        type: 'text',
+        body: "you're the best. I got you something",
+        replyToIndex: 6,
+      },
       { senderId: 'mika', type: 'gift', itemId: 'gift_kitten' },
     ],
   },
@@ -48,7 +60,13 @@ export const DEMO_CHATS: DemoChat[] = [
       { senderId: 'theo', type: 'text', body: 'five more minutes' },
       { senderId: 'theo', type: 'gift', itemId: 'gift_kitten' },
       { senderId: 'ruby', type: 'action', itemId: 'action_poke' },
-      { senderId: 'ruby', type: 'text', body: 'wake up!!' },
+      {
+        senderId: 'ruby',
+        type: 'text',
+        body: 'wake up!!',
+        replyToIndex: 4,
+        reactions: { theo: '😂' },
+      },
       { senderId: 'theo', type: 'action', itemId: 'action_poke' },
     ],
   },

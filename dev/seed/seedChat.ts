@@ -31,9 +31,10 @@ async function seedFriendship(context: ServiceContext, { memberIds }: DemoChat):
 
 async function seedEvent(
   context: ServiceContext,
-  { memberIds }: DemoChat,
-  demoEvent: DemoEvent & { clientId: string },
+  chat: DemoChat,
+  { replyToIndex, ...demoEvent }: DemoEvent & { clientId: string },
 ): Promise<void> {
+  const { memberIds } = chat;
   const { senderId, clientId } = demoEvent;
   const conversationId = getPairId(...memberIds);
   const partnerId = getPartnerId(memberIds, senderId);
@@ -48,6 +49,7 @@ async function seedEvent(
     conversationId,
     night: false,
     createdAt: context.getTime(),
+    ...(replyToIndex !== undefined && { replyToId: getClientId(chat, replyToIndex) }),
     ...(demoEvent.type === 'gift'
       ? { ...demoEvent, giftTo: partnerId }
       : await seedMedia(context, demoEvent)),

@@ -7,6 +7,7 @@ import {
   getStoredEvents,
   getTimeline,
   openChat,
+  openChatOnBothPhones,
   openDrawer,
   recordSceneLabels,
   sendItem,
@@ -15,12 +16,6 @@ import {
 import { getButton } from '../support/controls';
 import { adminFirestore, EMULATOR_URL } from '../support/emulators';
 import { expect, test } from '../support/fixtures';
-
-async function openChatOnBothPhones(openApp, { ruby, theo }) {
-  const [rubyPage, theoPage] = await Promise.all([openApp(ruby), openApp(theo)]);
-  await Promise.all([openChat(rubyPage, theo), openChat(theoPage, ruby)]);
-  return { rubyPage, theoPage };
-}
 
 test.describe('with full motion', () => {
   test.use({ contextOptions: { reducedMotion: 'no-preference' } });

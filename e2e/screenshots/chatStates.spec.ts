@@ -4,6 +4,7 @@ import {
   closeDrawer,
   getQueuedIcon,
   getScene,
+  getStoredEvents,
   getTimeline,
   openChat,
   openDrawer,
@@ -109,6 +110,8 @@ test('Chat with long content', async ({ openApp }) => {
   await addEvent(conversationId, theo, {
     body: 'مرحبا! كيف حالك اليوم؟ هل نذهب إلى الشاطئ بعد الظهر معا؟',
   });
+  const lastReadEventId = (await getStoredEvents(conversationId)).at(-1).clientId;
+  await callEndpoint(ruby, 'markConversationRead', { conversationId, lastReadEventId });
   const page = await openApp(ruby);
   await openChat(page, theo);
   await getField(page, 'Message').fill('a long story '.repeat(80));

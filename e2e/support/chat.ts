@@ -10,6 +10,12 @@ export async function openChat(page, partner) {
   await getButton(page, 'Share a screenshot').waitFor();
 }
 
+export async function openChatOnBothPhones(openApp, { ruby, theo }) {
+  const [rubyPage, theoPage] = await Promise.all([openApp(ruby), openApp(theo)]);
+  await Promise.all([openChat(rubyPage, theo), openChat(theoPage, ruby)]);
+  return { rubyPage, theoPage };
+}
+
 /** The scene's label is "You and NAME: PLACE" at rest, and a request's sentence while the request plays. */
 export function getScene(page, label = /^You and /) {
   return page.getByRole('img', { name: label });
@@ -71,7 +77,7 @@ function getEventCollection(conversationId) {
   return adminFirestore.collection(`conversations/${conversationId}/events`);
 }
 
-/** Stores an event without the app. `fields` default to those of a text event. */
+/** Stores an event without the app, and returns its id. `fields` default to those of a text event. */
 export async function addEvent(conversationId, sender, fields) {
   const clientId = randomUUID();
   await getEventCollection(conversationId)
@@ -86,6 +92,38 @@ export async function addEvent(conversationId, sender, fields) {
       createdAt: FieldValue.serverTimestamp(),
       ...fields,
     });
+  return clientId;
+}
+
+/** Stores one text a minute up to now, oldest first, and returns their ids. */
+export function addHistory(conversationId, messages) {
+  const now = Date.now();
+  return Promise.all(
+    messages.map(([sender, body], index) => {
+      const createdAt = new Date(now - (messages.length - index) * 60_000);
+      return addEvent(conversationId, sender, { body, createdAt });
+    }),
+  );
+}
+
+export async function openEventMenu(page, label) {
+  await getButton(getTimeline(page), label).click({ delay: 800 });
+}
+
+export async function chooseEventOption(page, label, option) {
+  await openEventMenu(page, label);
+  await getButton(page.getByRole('dialog'), option).click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+}
+
+/** Presses the center of `locator` and moves by the given distance, without releasing. */
+export async function startDrag(locator, { x = 0, y = 0 }) {
+  const { mouse } = locator.page();
+  const box = await locator.boundingBox();
+  const start = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  await mouse.move(start.x, start.y);
+  await mouse.down();
+  await mouse.move(start.x + x, start.y + y, { steps: 12 });
 }
 
 /** Oldest first. */

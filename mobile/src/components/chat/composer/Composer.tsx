@@ -40,7 +40,10 @@ export function Composer({ onSendItem, voiceConversationId, ...fieldProps }: Com
       <LengthNotice length={text.trim().length} />
       <View style={styles.bar}>
         {voiceConversationId ? (
-          <VoiceComposer conversationId={voiceConversationId} hasRecordButton={text.trim() === ''}>
+          <VoiceComposer
+            conversationId={voiceConversationId}
+            hasRecordButton={text.trim() === '' && !fieldProps.isEditing}
+          >
             {textControls}
           </VoiceComposer>
         ) : (

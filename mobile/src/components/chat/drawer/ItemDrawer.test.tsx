@@ -46,6 +46,16 @@ it('plays a tapped action without waiting for the server', async () => {
   expect(getScene('You hugged Theo')).toBeOnTheScreen();
 });
 
+it('reports a failure that happens behind it', async () => {
+  const { services } = await renderChat();
+  services.firebaseClient.writes.createEvent.mockResolvedValueOnce({ status: 'denied' });
+  await openDrawer('Actions');
+
+  await pressButton('Hug');
+
+  expect(screen.getByText('Not sent. Close the drawer to try again.')).toBeOnTheScreen();
+});
+
 it.each([
   { recipient: 'To: Theo', giftTo: 'theo' },
   { recipient: 'To: me', giftTo: 'ann' },
