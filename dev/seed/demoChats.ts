@@ -7,14 +7,15 @@ interface DemoEventFields {
   reactions?: Record<string, string>;
 }
 
-export type DemoEvent = DemoEventFields & (
-  | { type: 'text' | 'emoji'; body: string }
-  | { type: 'action' | 'mood'; itemId: string }
-  | { type: 'place'; itemId: string; night: boolean }
-  | { type: 'photo'; placeIds: string[]; body: string }
-  | { type: 'voice'; durationMs: number }
-  | { type: 'gift'; itemId: string }
-);
+export type DemoEvent = DemoEventFields &
+  (
+    | { type: 'text' | 'emoji'; body: string }
+    | { type: 'action' | 'mood'; itemId: string }
+    | { type: 'place'; itemId: string; night: boolean }
+    | { type: 'photo'; placeIds: string[]; body: string }
+    | { type: 'voice'; durationMs: number }
+    | { type: 'gift'; itemId: string }
+  );
 
 export interface DemoChat {
   /** The first member has unread events. The second has read all of them. */

@@ -7,7 +7,6 @@ const HOST = '127.0.0.1';
 const AUTH_HOST = `${HOST}:${DEFAULT_PORTS.auth}`;
 const CALLABLES_URL = getCallablesUrl(HOST, DEFAULT_PORTS.functions);
 
-
 process.env.FIREBASE_AUTH_EMULATOR_HOST = AUTH_HOST;
 process.env.FIRESTORE_EMULATOR_HOST = `${HOST}:${DEFAULT_PORTS.firestore}`;
 process.env.METADATA_SERVER_DETECTION = 'none';

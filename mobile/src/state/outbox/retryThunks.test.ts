@@ -55,7 +55,8 @@ describe('canceling', () => {
   const cancelNewest = session => session.dispatch(cancelEvent(getTimeline(session)[0].clientId));
 
   it('drops an item before its first attempt, without a request', async () => {
-    const session = await createChatSession({ isOnline: false });
+    const session = await createChatSession();
+    session.environment.setOnline(false);
     await sendPoke(session);
 
     await cancelNewest(session);

@@ -18,11 +18,12 @@ export function retryAllEvents(conversationId: string): AppThunk<void> {
 
 /** Removes an unsent event. Has no effect on an item that may have reached the server. */
 export function cancelEvent(clientId: string): AppThunk<void> {
-  return (dispatch, getState, { mediaStore, errorReporter }) => {
+  return (dispatch, getState, { saveOutbox, mediaStore, errorReporter }) => {
     const entry = selectOutboxEntry(getState(), clientId);
     if (!entry || !isCancelable(entry)) return;
 
     dispatch(eventCanceled(clientId));
+    void saveOutbox();
     if (canStillArrive(entry)) {
       const { conversationId, senderId: userId } = entry.event;
       dispatch(

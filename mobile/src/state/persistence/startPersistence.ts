@@ -63,7 +63,7 @@ export function startPersistence(
   }
 
   async function saveOutbox() {
-    if (hasUnsavedEvent()) await saveSlices(MESSAGE_SLICE_NAMES);
+    if (isChanged('outbox') || hasUnsavedEvent()) await saveSlices(MESSAGE_SLICE_NAMES);
   }
 
   function saveAll() {
@@ -75,7 +75,7 @@ export function startPersistence(
   const unsubscribe = store.subscribe(() => {
     if (!STORED_SLICE_NAMES.some(isChanged)) return;
 
-    void saveOutbox();
+    if (hasUnsavedEvent()) void saveOutbox();
     // Timers do not run in the background, where the system can end the process.
     if (selectIsForeground(store.getState())) timer ??= setTimeout(saveAll, SAVE_DELAY_MS);
     else void saveAll();
