@@ -54,12 +54,7 @@ export const CROPS_BY_SLOT: Record<AvatarSlot, Crop> = {
   eyebrows: { ...FACE_CROP, hasShortHair: true },
   faceDetails: { ...FACE_CROP, hasShortHair: true },
   makeup: FACE_CROP,
-  earwear: {
-    bounds: { x: 128, y: 68, width: 88, height: 88 },
-    hiddenSlot: 'glasses',
-    hasShortHair: true,
-    isRound: true,
-  },
+  earwear: { bounds: { x: 40, y: 22, width: 160, height: 160 }, hasShortHair: true },
   shoes: { bounds: { x: 70, y: 280, width: 110, height: 80 }, bones: LEG_BONES },
   nose: { bounds: LOWER_FACE_BOUNDS, hiddenSlot: 'glasses', isRound: true },
   mouth: {
