@@ -1,7 +1,6 @@
 import LogOut from 'lucide-react-native/icons/log-out';
-import { createContext, use } from 'react';
+import { createContext } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { SessionEndReason } from '../../state/account/sessionEnd';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
@@ -17,18 +16,15 @@ const NOTICES: Record<SessionEndReason, { title: string; text: string }> = {
   unknown: { title: 'You were signed out', text: 'Your session ended. Sign in to carry on.' },
 };
 
+/** Why the last session ended. Undefined if the user signed out. */
 export const SessionEndContext = createContext<SessionEndReason | undefined>(undefined);
 
-/** Says why the last session ended, unless the user signed out. */
-export function SessionEndNotice() {
-  const reason = use(SessionEndContext);
-  const insets = useSafeAreaInsets();
-  const notice = reason && NOTICES[reason];
-  useAnnouncement(notice && `${notice.title}. ${notice.text}`);
-  if (!notice) return null;
+export function SessionEndNotice({ reason }: { reason: SessionEndReason }) {
+  const notice = NOTICES[reason];
+  useAnnouncement(`${notice.title}. ${notice.text}`);
 
   return (
-    <View role="alert" style={[styles.notice, { top: insets.top + spacing.sm }]}>
+    <View role="alert" style={styles.notice}>
       <LogOut size={sizes.icon} color={colors.coinColor} />
       <View style={styles.text}>
         <AppText variant="label">{notice.title}</AppText>
@@ -42,16 +38,14 @@ export function SessionEndNotice() {
 
 const styles = StyleSheet.create({
   notice: {
-    position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    padding: spacing.lg,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.lg,
     borderRadius: radii.tile,
-    backgroundColor: colors.raisedBackground,
-    boxShadow: `0 6px 20px ${colors.backdrop}`,
+    backgroundColor: colors.accentBackground,
   },
   text: { flex: 1, gap: 2 },
 });

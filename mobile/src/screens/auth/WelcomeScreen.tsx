@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
-import { SessionEndNotice } from '../../components/auth/SessionEndNotice';
+import { SessionEndContext, SessionEndNotice } from '../../components/auth/SessionEndNotice';
 import { WelcomeScene } from '../../components/auth/WelcomeScene';
 import { Button } from '../../components/common/controls/Button';
 import { Wordmark } from '../../components/common/graphics/Wordmark';
@@ -11,6 +11,7 @@ import { spacing } from '../../theme/tokens';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const paddingBottom = useBottomPadding();
+  const endReason = use(SessionEndContext);
   const [sceneLayout, setSceneLayout] = useState<LayoutRectangle | null>(null);
 
   return (
@@ -19,14 +20,17 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         {sceneLayout && sceneLayout.width > 0 && (
           <WelcomeScene width={sceneLayout.width} height={sceneLayout.height} />
         )}
-        <SessionEndNotice />
       </View>
       <View style={[styles.content, { paddingBottom }]}>
         <View style={styles.brand}>
           <Wordmark width={170} />
-          <AppText color="textSecondary" align="center">
-            {"Don't just say it. Act it out.\nFree, with no ads."}
-          </AppText>
+          {endReason ? (
+            <SessionEndNotice reason={endReason} />
+          ) : (
+            <AppText color="textSecondary" align="center">
+              {"Don't just say it. Act it out.\nFree, with no ads."}
+            </AppText>
+          )}
         </View>
         <Button label="Create account" onPress={() => navigation.navigate('SignUp')} />
         <Button label="Sign in" variant="secondary" onPress={() => navigation.navigate('SignIn')} />

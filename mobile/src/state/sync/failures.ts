@@ -12,8 +12,3 @@ const TRANSIENT_ERROR_CODES: ErrorCode[] = [
 export function isTransientError(errorCode: ErrorCode): boolean {
   return TRANSIENT_ERROR_CODES.includes(errorCode);
 }
-
-/** The rejection handler of background work that is optional or runs again later. */
-export function ignoreFailure(): undefined {
-  return undefined;
-}
