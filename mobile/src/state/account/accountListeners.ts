@@ -1,6 +1,11 @@
 import { AppError } from '@poppet/core';
 import { requestApi } from '../requests/requestApi';
-import { selectIsActive, selectIsForeground, selectIsOnline } from '../session/sessionSlice';
+import {
+  selectAuthUser,
+  selectIsActive,
+  selectIsForeground,
+  selectIsOnline,
+} from '../session/sessionSlice';
 import type { RootState, StartListening } from '../store';
 import { listenerFailed, loadingRetried } from '../sync/listenerErrorsSlice';
 import { matchChangeToTrue } from '../sync/predicates';
@@ -36,8 +41,11 @@ export function addAccountListeners(startListening: StartListening): void {
   // address has changed, Auth ends the session.
   startListening({
     predicate: (action, state, previousState) =>
-      matchChangeToTrue(selectIsActive)(action, state, previousState) ||
-      selectSessionsRevokedAt(state) !== selectSessionsRevokedAt(previousState),
+      // At the start Auth has just loaded the user, and a refresh would restart Firestore's listeners.
+      selectAuthUser(previousState) !== null &&
+      (matchChangeToTrue(selectIsActive)(action, state, previousState) ||
+        (selectHasProfile(previousState) &&
+          selectSessionsRevokedAt(state) !== selectSessionsRevokedAt(previousState))),
     effect: async (_action, { extra: { errorReporter, firebaseClient } }) => {
       await firebaseClient.auth
         .refreshUser()

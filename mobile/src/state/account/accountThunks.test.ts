@@ -147,6 +147,10 @@ describe('deleteAccount', () => {
 });
 
 describe('a change in Auth', () => {
+  it('is not checked for at the start, which would read every document twice', () => {
+    expect(auth.refreshUser).not.toHaveBeenCalled();
+  });
+
   it('is checked for on each return to the foreground', () => {
     auth.refreshUser.mockClear();
 
