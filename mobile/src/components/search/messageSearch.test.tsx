@@ -42,6 +42,16 @@ it('asks the server once the typing stops, and lists its results', async () => {
   expect(getResultLabels()).toEqual(['door code 4821']);
 });
 
+it('leaves out the messages that "Delete for me" hides', async () => {
+  const newMessage = { ...OLD_MESSAGE, clientId: 'new', body: 'new door', createdAt: 2 };
+  const user = { chatSettings: { [CONVERSATION_ID]: { clearedUntil: 1 } } };
+  await renderSearch([newMessage, OLD_MESSAGE], { user });
+
+  await search('door');
+
+  expect(getResultLabels()).toEqual(['new door']);
+});
+
 it('continues from the cursor', async () => {
   const { backend } = await renderSearch([OLD_MESSAGE]);
   const nextCursor = { conversationId: CONVERSATION_ID, clientId: 'saved' };

@@ -1,4 +1,5 @@
-import { matchesMessageQuery, type EventDocument, type FoundMessage } from '@poppet/core';
+import { selectChatSettingsFields } from '../chatSettings/chatSettingsSelectors';
+import { getClearedUntil, matchesMessageQuery, type EventDocument, type FoundMessage } from '@poppet/core';
 import { createSelector } from '@reduxjs/toolkit';
 import type { Chat } from '../chats/chat';
 import { selectChats } from '../chats/chatSelectors';
@@ -21,17 +22,18 @@ function findDeletedCopy(savedEvents: EventDocument[], message: FoundMessage) {
 
 /**
  * Returns the results to show, newest first: `foundMessages` from the server or, if that is null,
- * the matching saved events. Messages of a chat that Chats does not list are left out.
+ * the matching saved events. Messages of a blocked user or of a deleted chat are left out.
  */
 export const selectSearchResults = createSelector(
   [
     selectSavedEvents,
     selectChats,
+    selectChatSettingsFields,
     (_state: RootState, search: MessageSearch) => search,
     (_state: RootState, _search: MessageSearch, foundMessages: FoundMessage[] | null) =>
       foundMessages,
   ],
-  (savedEvents, chats, { query, conversationId }, foundMessages): SearchResult[] => {
+  (savedEvents, chats, settings, { query, conversationId }, foundMessages): SearchResult[] => {
     const messages =
       foundMessages?.filter(message => !findDeletedCopy(savedEvents, message)) ??
       savedEvents
@@ -42,7 +44,8 @@ export const selectSearchResults = createSelector(
 
     return messages.flatMap(message => {
       const chat = chats.find(({ id }) => id === message.conversationId);
-      return chat ? { ...message, chat } : [];
+      const isCleared = message.createdAt <= getClearedUntil(settings, message.conversationId);
+      return chat && !isCleared ? { ...message, chat } : [];
     });
   },
 );
