@@ -13,13 +13,13 @@ import {
   repeatPath,
   transformPath,
 } from '../../../engine/shapes/paths';
+import { drawAnkleSkirt, drawKneeSkirt, ROBE_HEM_CURVE } from '../clothing/drapedSkirts';
+import { getContrastColor, WHITE_CLOTH } from '../clothing/garment';
+import { drawBareShin, drawBareThigh, drawSeat, drawSock, SKIRT_WAIST } from '../clothing/legwear';
 import { FLOWER_PATH, SPARKLE_PATH } from '../motifs';
 import type { Material } from '../palette';
 import type { BottomArt, PartsById } from '../partFormats';
 import { INK, LEATHER_RAMP, WHITE } from '../ramps';
-import { getContrastColor, WHITE_CLOTH } from '../tops/garment';
-import { drawAnkleSkirt, drawKneeSkirt, ROBE_HEM_CURVE } from './drapedSkirts';
-import { drawBareShin, drawBareThigh, drawSeat, drawSock, SKIRT_WAIST } from './legwear';
 
 const RUFFLE_PATH = repeatPath(createEllipsePath(0, 0, 6, 5), sampleCurves(ROBE_HEM_CURVE, 9));
 const HEM_FLOWERS_PATH = repeatPath(

@@ -7,11 +7,11 @@ import {
 } from '../../../engine/shapes/namedShapes';
 import { createEllipsePath, transformPath } from '../../../engine/shapes/paths';
 import { BARE_SHIN_PATH, createLimbPath } from '../body/limbs';
+import { getContrastColor, WHITE_CLOTH } from '../clothing/garment';
+import { drawBareShin, drawSeat, drawTrouserShin, drawTrouserThigh } from '../clothing/legwear';
 import { FLOWER_PATH } from '../motifs';
 import type { BottomArt, PartsById } from '../partFormats';
 import { WHITE } from '../ramps';
-import { getContrastColor, WHITE_CLOTH } from '../tops/garment';
-import { drawBareShin, drawSeat, drawTrouserShin, drawTrouserThigh } from './legwear';
 
 const SLIM_THIGH_PATH = createLimbPath(17.5, 11.8, PART_LENGTHS.thigh);
 

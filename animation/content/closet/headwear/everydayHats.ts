@@ -12,11 +12,11 @@ import {
   repeatPath,
   transformPath,
 } from '../../../engine/shapes/paths';
+import { getContrastColor } from '../clothing/garment';
 import { DROP_PATH, FLOWER_PATH, STAR_PATH } from '../motifs';
 import { createHatMaterial } from '../palette';
 import type { HeadwearArt, PartsById } from '../partFormats';
 import { CLOTHING_RAMPS, RED_RAMP, WHITE, type Ramp } from '../ramps';
-import { getContrastColor } from '../tops/garment';
 import { drawHatBody } from './hatShading';
 
 const { coral, denim, olive } = CLOTHING_RAMPS;

@@ -6,10 +6,10 @@ import {
   strokeTapered,
 } from '../../../engine/shapes/namedShapes';
 import { repeatPath } from '../../../engine/shapes/paths';
+import { getContrastColor } from '../clothing/garment';
 import { createHatMaterial, createMaterial } from '../palette';
 import type { HeadwearArt, PartsById } from '../partFormats';
 import { CLOTHING_RAMPS, INK } from '../ramps';
-import { getContrastColor } from '../tops/garment';
 
 const { denim, sky } = CLOTHING_RAMPS;
 const HIJAB_LIGHTING = { cx: -30, cy: -56, r: 190 };

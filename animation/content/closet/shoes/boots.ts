@@ -4,9 +4,9 @@ import {
   strokePath,
   strokeTapered,
 } from '../../../engine/shapes/namedShapes';
+import { getContrastColor, WHITE_CLOTH } from '../clothing/garment';
 import type { PartsById, ShoeArt } from '../partFormats';
 import { CLOTHING_RAMPS, GOLD_RAMP, LEATHER_RAMP, RED_RAMP, WHITE } from '../ramps';
-import { getContrastColor, WHITE_CLOTH } from '../tops/garment';
 import { createShoeGradient, drawFlatSole, drawHeeledSole, drawPolishedUpper } from './shoeShading';
 
 const { charcoal, denim, yellow } = CLOTHING_RAMPS;

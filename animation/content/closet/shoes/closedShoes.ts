@@ -1,7 +1,7 @@
 import { fillPath, strokePath } from '../../../engine/shapes/namedShapes';
+import { getContrastColor } from '../clothing/garment';
 import type { PartsById, ShoeArt } from '../partFormats';
 import { CLOTHING_RAMPS, LEATHER_RAMP, WHITE } from '../ramps';
-import { getContrastColor } from '../tops/garment';
 import {
   createShoeGradient,
   drawFlatSole,

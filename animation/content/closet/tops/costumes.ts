@@ -5,9 +5,6 @@ import {
   strokePath,
 } from '../../../engine/shapes/namedShapes';
 import { createEllipsePath, repeatPath } from '../../../engine/shapes/paths';
-import { SPARKLE_PATH } from '../motifs';
-import type { PartsById, TopArt } from '../partFormats';
-import { CLOTHING_RAMPS, GOLD_RAMP, LEATHER_RAMP, RED_RAMP } from '../ramps';
 import {
   drawBellSleeves,
   drawBodice,
@@ -17,7 +14,10 @@ import {
   NECKLINES,
   TUNIC_PATH,
   WHITE_CLOTH,
-} from './garment';
+} from '../clothing/garment';
+import { SPARKLE_PATH } from '../motifs';
+import type { PartsById, TopArt } from '../partFormats';
+import { CLOTHING_RAMPS, GOLD_RAMP, LEATHER_RAMP, RED_RAMP } from '../ramps';
 
 const { charcoal } = CLOTHING_RAMPS;
 

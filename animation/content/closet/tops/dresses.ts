@@ -11,10 +11,7 @@ import {
   drawKneeSkirt,
   KNEE_HEM_CURVE,
   ROBE_HEM_CURVE,
-} from '../bottoms/drapedSkirts';
-import { FLOWER_PATH, SPARKLE_PATH } from '../motifs';
-import type { PartsById, TopArt } from '../partFormats';
-import { GOLD_RAMP, WHITE } from '../ramps';
+} from '../clothing/drapedSkirts';
 import {
   drawBareArms,
   drawBareShoulders,
@@ -26,7 +23,10 @@ import {
   getContrastColor,
   getEmbroideryColor,
   NECKLINES,
-} from './garment';
+} from '../clothing/garment';
+import { FLOWER_PATH, SPARKLE_PATH } from '../motifs';
+import type { PartsById, TopArt } from '../partFormats';
+import { GOLD_RAMP, WHITE } from '../ramps';
 
 const SMALL_FLOWER_PATH = transformPath(FLOWER_PATH, { scale: 0.45 });
 const SEQUIN_PATH = transformPath(SPARKLE_PATH, { scale: 0.36 });

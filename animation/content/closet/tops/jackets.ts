@@ -6,9 +6,6 @@ import {
   strokeTapered,
 } from '../../../engine/shapes/namedShapes';
 import { repeatPath } from '../../../engine/shapes/paths';
-import { createTorsoMaterial } from '../palette';
-import type { PartsById, TopArt } from '../partFormats';
-import { CLOTHING_RAMPS, GOLD_RAMP, RED_RAMP, WHITE } from '../ramps';
 import {
   BLAZER_PATH,
   drawBodice,
@@ -21,7 +18,10 @@ import {
   NECKLINES,
   SILVER,
   WHITE_CLOTH,
-} from './garment';
+} from '../clothing/garment';
+import { createTorsoMaterial } from '../palette';
+import type { PartsById, TopArt } from '../partFormats';
+import { CLOTHING_RAMPS, GOLD_RAMP, RED_RAMP, WHITE } from '../ramps';
 
 const BLACK_CLOTH = createTorsoMaterial({ light: '#565270', base: '#36334A', shade: '#232132' });
 const SHIRT_FRONT_PATH = 'M-16 -86H20L2 -32Z';

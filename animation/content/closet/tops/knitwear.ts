@@ -1,9 +1,6 @@
 import { sampleCurves } from '../../../engine/shapes/curves';
 import { fillPath, outlinePath, strokePath } from '../../../engine/shapes/namedShapes';
 import { createEllipsePath, repeatPath, transformPath } from '../../../engine/shapes/paths';
-import { HEART_PATH } from '../motifs';
-import type { PartsById, TopArt } from '../partFormats';
-import { CLOTHING_RAMPS, INK, WHITE } from '../ramps';
 import {
   drawBodice,
   drawButtons,
@@ -12,7 +9,10 @@ import {
   drawRibbedHem,
   getContrastColor,
   NECKLINES,
-} from './garment';
+} from '../clothing/garment';
+import { HEART_PATH } from '../motifs';
+import type { PartsById, TopArt } from '../partFormats';
+import { CLOTHING_RAMPS, INK, WHITE } from '../ramps';
 
 const CABLE_PATH =
   'M0 -60Q7 -54 0 -48Q-7 -42 0 -36Q7 -30 0 -24Q-7 -18 0 -12Q7 -18 0 -24Q-7 -30 0 -36Q7 -42 0 -48Q-7 -54 0 -60';

@@ -6,10 +6,6 @@ import {
   strokePath,
 } from '../../../engine/shapes/namedShapes';
 import { repeatPath } from '../../../engine/shapes/paths';
-import { FLOWER_PATH, LEAF_PATH } from '../motifs';
-import { createTorsoMaterial } from '../palette';
-import type { PartsById, TopArt } from '../partFormats';
-import { GOLD_RAMP, INK, RED_RAMP, WHITE } from '../ramps';
 import {
   drawBareArms,
   drawBodice,
@@ -21,7 +17,11 @@ import {
   NECKLINES,
   TUNIC_PATH,
   WHITE_CLOTH,
-} from './garment';
+} from '../clothing/garment';
+import { FLOWER_PATH, LEAF_PATH } from '../motifs';
+import { createTorsoMaterial } from '../palette';
+import type { PartsById, TopArt } from '../partFormats';
+import { GOLD_RAMP, INK, RED_RAMP, WHITE } from '../ramps';
 
 export const SHIRTS: PartsById<TopArt> = {
   top_blouse: ({ top, skin }) => ({

@@ -1,7 +1,5 @@
 import { fillPath, outlinePath, strokePath } from '../../../engine/shapes/namedShapes';
 import { repeatPath } from '../../../engine/shapes/paths';
-import type { PartsById, TopArt } from '../partFormats';
-import { GOLD_RAMP, LEATHER_RAMP, WHITE } from '../ramps';
 import {
   BLAZER_PATH,
   COAT_PATH,
@@ -14,7 +12,9 @@ import {
   LAPELS_PATH,
   NECKLINES,
   WHITE_CLOTH,
-} from './garment';
+} from '../clothing/garment';
+import type { PartsById, TopArt } from '../partFormats';
+import { GOLD_RAMP, LEATHER_RAMP, WHITE } from '../ramps';
 
 const ARGYLE_COLUMNS = [-18, 2, 22].map(x => ({ x, y: -31 }));
 

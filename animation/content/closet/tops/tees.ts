@@ -5,9 +5,6 @@ import {
   strokePath,
 } from '../../../engine/shapes/namedShapes';
 import { mirrorPath, transformPath } from '../../../engine/shapes/paths';
-import { STAR_PATH } from '../motifs';
-import type { PartsById, TopArt } from '../partFormats';
-import { INK } from '../ramps';
 import {
   drawBareArms,
   drawBareShoulders,
@@ -19,7 +16,10 @@ import {
   getContrastColor,
   NECKLINES,
   WHITE_CLOTH,
-} from './garment';
+} from '../clothing/garment';
+import { STAR_PATH } from '../motifs';
+import type { PartsById, TopArt } from '../partFormats';
+import { INK } from '../ramps';
 
 export const TEES: PartsById<TopArt> = {
   top_plain_tee: ({ top, skin }) => ({

@@ -11,11 +11,7 @@ import {
   drawKneeSkirt,
   KNEE_HEM_CURVE,
   ROBE_HEM_CURVE,
-} from '../bottoms/drapedSkirts';
-import { FLOWER_PATH } from '../motifs';
-import { createTorsoMaterial } from '../palette';
-import type { PartsById, TopArt } from '../partFormats';
-import { GOLD_RAMP, INK, RED_RAMP, WHITE } from '../ramps';
+} from '../clothing/drapedSkirts';
 import {
   drawBellSleeves,
   drawBodice,
@@ -29,7 +25,11 @@ import {
   getEmbroideryColor,
   NECKLINES,
   TUNIC_PATH,
-} from './garment';
+} from '../clothing/garment';
+import { FLOWER_PATH } from '../motifs';
+import { createTorsoMaterial } from '../palette';
+import type { PartsById, TopArt } from '../partFormats';
+import { GOLD_RAMP, INK, RED_RAMP, WHITE } from '../ramps';
 
 const GOLD_CLOTH = createTorsoMaterial(GOLD_RAMP);
 const ROBE_PATH =

@@ -5,10 +5,6 @@ import {
   strokePath,
 } from '../../../engine/shapes/namedShapes';
 import { createEllipsePath, mirrorPath } from '../../../engine/shapes/paths';
-import { drawSeat, drawTrouserShin, drawTrouserThigh } from '../bottoms/legwear';
-import { createTorsoMaterial } from '../palette';
-import type { PartsById, TopArt } from '../partFormats';
-import { CLOTHING_RAMPS, LEATHER_RAMP, RED_RAMP, WHITE } from '../ramps';
 import {
   COAT_PATH,
   drawBodice,
@@ -21,7 +17,11 @@ import {
   NECKLINES,
   SILVER,
   WHITE_CLOTH,
-} from './garment';
+} from '../clothing/garment';
+import { drawSeat, drawTrouserShin, drawTrouserThigh } from '../clothing/legwear';
+import { createTorsoMaterial } from '../palette';
+import type { PartsById, TopArt } from '../partFormats';
+import { CLOTHING_RAMPS, LEATHER_RAMP, RED_RAMP, WHITE } from '../ramps';
 
 const { charcoal } = CLOTHING_RAMPS;
 const FLUORESCENT_CLOTH = createTorsoMaterial({

@@ -1,8 +1,13 @@
-import { selectChatSettingsFields } from '../chatSettings/chatSettingsSelectors';
-import { getClearedUntil, matchesMessageQuery, type EventDocument, type FoundMessage } from '@poppet/core';
+import {
+  getClearedUntil,
+  matchesMessageQuery,
+  type EventDocument,
+  type FoundMessage,
+} from '@poppet/core';
 import { createSelector } from '@reduxjs/toolkit';
 import type { Chat } from '../chats/chat';
 import { selectChats } from '../chats/chatSelectors';
+import { selectChatSettingsFields } from '../chatSettings/chatSettingsSelectors';
 import type { RootState } from '../store';
 import type { MessageSearch } from './searchRequests';
 

@@ -10,10 +10,10 @@ import {
 import { createEllipsePath } from '../../../engine/shapes/paths';
 import type { Primitive } from '../../../engine/shapes/shape';
 import { BARE_FOREARM_PATH, BARE_UPPER_ARM_PATH, createLimbPath } from '../body/limbs';
-import { createDrapeGradient } from '../bottoms/drapedSkirts';
 import { createTorsoMaterial, type Material } from '../palette';
 import type { SleeveArt } from '../partFormats';
 import { CLOTHING_RAMPS, GOLD_RAMP, INK, WHITE, type Ramp } from '../ramps';
+import { createDrapeGradient } from './drapedSkirts';
 
 export const WHITE_CLOTH = createTorsoMaterial(CLOTHING_RAMPS.white);
 export const SILVER = '#D5D9E6';
