@@ -64,6 +64,13 @@ const COLLECTIONS = [
   { path: 'retainedEvents', data: { senderId: 'owner' }, readers: NOBODY },
   { path: 'pairHistories', id: 'owner_partner', data: { memberIds: MEMBERS }, readers: NOBODY },
   { path: 'emailRecords', readers: NOBODY },
+  {
+    path: 'inviteLinks',
+    data: { inviterId: 'owner' },
+    filters: [where('inviterId', '==', 'owner')],
+    readers: NOBODY,
+  },
+  { path: 'pictureChunks', data: { userIds: MEMBERS }, readers: NOBODY },
   { path: 'migrations', readers: NOBODY },
   { path: 'undeclaredCollection', readers: NOBODY },
 ];

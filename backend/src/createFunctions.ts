@@ -4,7 +4,7 @@ import { createContext } from './createContext';
 import { createBackgroundFunctions } from './handlers/backgroundFunctions';
 import { createCallables } from './handlers/createCallables';
 import { createMediaFunctions } from './handlers/mediaFunctions';
-import { createOptOutFunction } from './handlers/optOutFunction';
+import { createWebFunction } from './handlers/webFunction';
 import type { Environment, ServiceContext } from './services/context';
 
 /**
@@ -21,7 +21,7 @@ export function createFunctions(createEnvironment: () => Environment) {
   return {
     ...createCallables(getContext),
     ...createMediaFunctions(getContext),
-    ...createOptOutFunction(getContext),
+    ...createWebFunction(getContext),
     ...createBackgroundFunctions(getContext),
   };
 }

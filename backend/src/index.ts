@@ -7,7 +7,7 @@ import { parseConfig } from './config';
 import { createFunctions } from './createFunctions';
 
 // Deployment asks for each declared parameter, and provides it as an environment variable.
-defineString('APP_DOWNLOAD_URL', { description: 'HTTPS page that invite e-mails link to' });
+defineString('APP_DOWNLOAD_URL', { description: 'HTTPS page that invite pages link to' });
 defineString('MAIL_FROM', { description: 'Sender address of invite and report e-mails' });
 defineString('SUPPORT_EMAIL', { description: 'Address that receives abuse reports' });
 setGlobalOptions({
@@ -22,6 +22,7 @@ export = createFunctions(() => {
   return {
     mailer: new SmtpMailer({ smtpUrl: config.SMTP_URL, from: config.MAIL_FROM }),
     pushSender: new GatewayPushSender(config.PUSH_GATEWAY_URL),
+    loadRenderer: () => import('./rendererEntry.js'),
     functionsUrl: `https://${FUNCTIONS_REGION}-${projectID.value()}.cloudfunctions.net`,
     appDownloadUrl: config.APP_DOWNLOAD_URL,
     supportEmail: config.SUPPORT_EMAIL,

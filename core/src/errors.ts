@@ -39,6 +39,9 @@ export const ERROR_CODES = [
   'invite_cooldown',
   'invite_limit_reached',
   'invite_delivery_failed',
+  'invite_not_found',
+  'invite_link_limit_reached',
+  'invite_code_limit_reached',
   'mail_unavailable',
   'match_limit_reached',
   'private_mode_enabled',
@@ -62,6 +65,7 @@ export const ERROR_CODES = [
   'voice_limit_reached',
   'microphone_unavailable',
   'media_not_found',
+  'export_limit_reached',
   // Items and coins
   'item_not_found',
   'item_not_owned',

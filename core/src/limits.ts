@@ -17,6 +17,7 @@ export const MAX_PHOTOS_PER_EVENT = 10;
 export const MAX_VOICE_DURATION_MS = 120_000;
 export const MAX_VOICE_BYTES = 2 * 1024 * 1024;
 export const MAX_MESSAGE_QUERY_LENGTH = 100;
+export const MAX_GIF_BYTES = 2_000_000;
 export const MAX_EMAILS_PER_CONTACT_LOOKUP = 500;
 
 export const MAX_PUSH_DEVICE_COUNT = 10;
@@ -27,6 +28,9 @@ export const DAILY_LIMITS = {
   voiceUploads: 500,
   messageSearches: 3000,
   inviteEmails: 20,
+  inviteLinks: 100,
+  unknownInviteCodes: 50,
+  clipExports: 50,
   friendRequests: 100,
   reports: 20,
   searches: 1000,
@@ -43,6 +47,9 @@ export const MAX_MOOD_CHANGES_PER_DAY = 200;
 
 export const INVITE_COOLDOWN_DAYS = 7;
 export const INVITE_LIFETIME_DAYS = 30;
+/** How long a link can befriend its first user. After that it sends a friend request. */
+export const INVITE_LINK_INSTANT_DAYS = 7;
+export const INVITE_LINK_RETENTION_DAYS = 365;
 /** From all inviters together, within INVITE_LIFETIME_DAYS. */
 export const MAX_INVITES_PER_RECIPIENT = 3;
 /** A repeated friend request notifies its recipient again after this many days. */
@@ -53,6 +60,9 @@ export const DECLINED_REQUEST_COOLDOWN_DAYS = 30;
 export const MATCH_RETENTION_DAYS = 14;
 export const CLOSED_REPORT_RETENTION_DAYS = 90;
 export const NOTIFICATION_RETENTION_DAYS = 90;
+/** The time in which the operator deletes an account on request by e-mail. */
+export const DELETION_REQUEST_DAYS = 30;
+export const PICTURE_RETENTION_DAYS = 1;
 export const UNUSED_UPLOAD_RETENTION_DAYS = 30;
 
 export const MAX_OUTFIT_COUNT = 5;

@@ -17,6 +17,7 @@ export const NOTIFICATION_TEMPLATES: Record<
   friend_request: { setting: 'friendRequests', body: 'sent you a friend request' },
   friend_accepted: { setting: 'friendRequests', body: 'accepted your friend request' },
   invite_joined: { setting: 'friendRequests', body: 'joined Poppet from your invite' },
+  invite_accepted: { setting: 'friendRequests', body: 'accepted your invite. Say hi!' },
   match: { setting: 'matches', body: 'is your new match. Say hi!' },
 };
 

@@ -10,6 +10,7 @@ export const devEnvironment = {
     from: 'hello@poppet.test',
   }),
   pushSender: new FakePushSender(PUSH_DIRECTORY),
+  loadRenderer: () => import('./rendererEntry.js'),
   functionsUrl: getFunctionsUrl('localhost', DEFAULT_PORTS.functions),
   appDownloadUrl: 'http://localhost:8081',
   supportEmail: 'support@poppet.test',

@@ -11,6 +11,8 @@ import type { CollectionReference, Firestore, Query, Timestamp } from 'firebase-
 import type {
   AbuseReportDocument,
   CatalogDocument,
+  InviteLinkDocument,
+  PictureChunkDocument,
   MediaFileDocument,
   NameDocument,
   RateLimitDocument,
@@ -43,6 +45,8 @@ export function createDatabase(firestore: Firestore) {
     coinLedger: getCollection<CoinLedgerDocument<Timestamp>>('coinLedger'),
     dailyActivity: getCollection<DailyActivityDocument>('dailyActivity'),
     invites: getCollection<InviteDocument<Timestamp>>('invites'),
+    inviteLinks: getCollection<InviteLinkDocument>('inviteLinks'),
+    pictureChunks: getCollection<PictureChunkDocument>('pictureChunks'),
     matchQueue: getCollection<MatchQueueDocument<Timestamp>>('matchQueue'),
     friendships: getCollection<StoredFriendship>('friendships'),
     conversations: getCollection<StoredConversation>('conversations'),

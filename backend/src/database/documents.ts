@@ -54,6 +54,8 @@ export interface StoredBlock extends UserBlockDocument<Timestamp> {
 export interface PairHistoryDocument {
   memberIds: string[];
   wasRequestDeclined?: true;
+  /** The member who ended the friendship. */
+  friendRemoverId?: string;
   /** The members who left their match chat. */
   matchLeaverIds?: string[];
   /** By requester: when their friend request last notified the other member. */
@@ -69,6 +71,25 @@ export interface EmailRecordDocument {
   isOptedOut?: true;
   hasRewardedInviter?: true;
   suspendedUserId?: string;
+}
+
+/** `inviteLinks/{code}` */
+export interface InviteLinkDocument {
+  inviterId: string;
+  /** Whether the link has made its one friendship. */
+  isUsed: boolean;
+  createdAt: Timestamp;
+  expiresAt: Timestamp;
+}
+
+/** `pictureChunks/{pictureId}_{index}`: part of a rendered file. */
+export interface PictureChunkDocument {
+  pictureId: string;
+  userIds: string[];
+  mimeType: string;
+  chunkCount: number;
+  bytes: Buffer;
+  expiresAt: Timestamp;
 }
 
 export interface MediaFileDocument {

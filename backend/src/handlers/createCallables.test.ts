@@ -25,6 +25,7 @@ it('lets a signed-out client call only the public endpoints', async () => {
   expect(publicNames.sort()).toEqual([
     'checkDisplayName',
     'getAccountStatus',
+    'getInvitePreview',
     'releasePushToken',
     'reportError',
   ]);

@@ -1,6 +1,6 @@
 import { AppError, type Endpoints } from '@poppet/core';
 import { secondsToMilliseconds } from 'date-fns/secondsToMilliseconds';
-import { onCall, type CallableRequest, type Request } from 'firebase-functions/https';
+import { onCall, type CallableRequest } from 'firebase-functions/https';
 import { z } from 'zod';
 import type { ServiceContext } from '../services/context';
 import { ACCOUNT_CALLABLES } from './callables/accounts';
@@ -12,7 +12,9 @@ import { MATCHING_CALLABLES } from './callables/matching';
 import { NOTIFICATION_CALLABLES } from './callables/notifications';
 import { PROFILE_CALLABLES } from './callables/profiles';
 import { SAFETY_CALLABLES } from './callables/safety';
+import { SHARING_CALLABLES } from './callables/sharing';
 import { convertToHttpsError } from './httpsErrors';
+import { getIpAddress } from './ipAddress';
 
 export const CALLABLES: CallableDefinitions<Endpoints> = {
   ...ACCOUNT_CALLABLES,
@@ -23,17 +25,13 @@ export const CALLABLES: CallableDefinitions<Endpoints> = {
   ...NOTIFICATION_CALLABLES,
   ...PROFILE_CALLABLES,
   ...SAFETY_CALLABLES,
+  ...SHARING_CALLABLES,
 };
 
 function parseRequest(schema: z.ZodType, data: unknown): unknown {
   const result = schema.safeParse(data);
   if (!result.success) throw new AppError('invalid_request', z.prettifyError(result.error));
   return result.data;
-}
-
-/** Google's front end appends the address that it sees. A client can forge the earlier entries. */
-function getIpAddress({ headers, ip = '' }: Request): string {
-  return String(headers['x-forwarded-for'] ?? ip).replace(/^.*,\s*/, '');
 }
 
 function runService(
@@ -54,7 +52,7 @@ function runService(
 /** Returns the callable functions by name. */
 export function createCallables(getContext: () => ServiceContext) {
   const createCallable = (definition: CallableDefinition) =>
-    onCall<unknown>(async request => {
+    onCall<unknown>(definition.options ?? {}, async request => {
       try {
         return (await runService(getContext(), definition, request)) ?? null;
       } catch (error) {

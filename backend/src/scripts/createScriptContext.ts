@@ -10,6 +10,7 @@ export function createScriptContext(projectId = process.env.GCLOUD_PROJECT): Ser
   return createContext(initializeApp({ projectId }), {
     mailer: { sendEmail: refuseToSend },
     pushSender: { sendPush: refuseToSend },
+    loadRenderer: () => Promise.reject(new Error('a script has no renderer')),
     functionsUrl: '',
     appDownloadUrl: '',
     supportEmail: '',

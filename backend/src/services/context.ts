@@ -2,6 +2,7 @@ import type { Push, PushDevice } from '@poppet/core';
 import type { Auth } from 'firebase-admin/auth';
 import type { Timestamp } from 'firebase-admin/firestore';
 import type { Database } from '../database/database';
+import type { Renderer } from './picture';
 
 export interface Email {
   to: string;
@@ -30,6 +31,8 @@ export interface PushSender {
 export interface Environment {
   mailer: Mailer;
   pushSender: PushSender;
+  /** Loads the art and the graphics library, which would slow the start of every other function. */
+  loadRenderer: () => Promise<Renderer>;
   /** The address that precedes the name of a function. */
   functionsUrl: string;
   appDownloadUrl: string;

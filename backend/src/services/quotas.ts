@@ -1,6 +1,12 @@
 import { AppError, DAILY_LIMITS, type ErrorCode } from '@poppet/core';
-import { FieldValue, type Transaction, type WriteBatch } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  type Timestamp,
+  type Transaction,
+  type WriteBatch,
+} from 'firebase-admin/firestore';
 import type { Database } from '../database/database';
+import type { RateLimitDocument } from '../database/documents';
 import { getCalendarDay } from './calendarDays';
 import type { ServiceContext } from './context';
 
@@ -17,6 +23,9 @@ const LIMIT_ERROR_CODES: Record<QuotaName, ErrorCode> = {
   voiceUploads: 'voice_limit_reached',
   messageSearches: 'search_limit_reached',
   inviteEmails: 'invite_limit_reached',
+  inviteLinks: 'invite_link_limit_reached',
+  unknownInviteCodes: 'invite_code_limit_reached',
+  clipExports: 'export_limit_reached',
   friendRequests: 'friend_request_limit_reached',
   reports: 'report_limit_reached',
   searches: 'search_limit_reached',
@@ -32,16 +41,14 @@ function getQuotaRef(database: Database, { userId, quotaName }: QuotaUsage) {
   return database.rateLimits.doc(`${userId}_${quotaName}`);
 }
 
-/** Reads and then writes, so the call goes between the reads and the writes of `transaction`. */
-export async function consumeQuotaInTransaction(
-  { database, getTime }: ServiceContext,
-  transaction: Transaction,
+/** Returns the quota document after `usage`, and throws if that exceeds the limit. */
+function addUsage(
+  quota: RateLimitDocument | undefined,
   usage: QuotaUsage,
-): Promise<void> {
+  now: Timestamp,
+): RateLimitDocument {
   const { userId, quotaName, amount = 1 } = usage;
-  const quotaRef = getQuotaRef(database, usage);
-  const quota = (await transaction.get(quotaRef)).data();
-  const day = getCalendarDay(getTime(), 'UTC');
+  const day = getCalendarDay(now, 'UTC');
   const usedCount = (quota?.day === day ? quota.usedCount : 0) + amount;
   if (usedCount > DAILY_LIMITS[quotaName]) {
     throw new AppError(
@@ -49,7 +56,26 @@ export async function consumeQuotaInTransaction(
       `${quotaName} count ${usedCount} exceeds the daily limit ${DAILY_LIMITS[quotaName]}`,
     );
   }
-  transaction.set(quotaRef, { userId, day, usedCount });
+  return { userId, day, usedCount };
+}
+
+/** Throws what `consumeQuota` would throw, and consumes nothing. */
+export async function assertQuotaAvailable(
+  { database, getTime }: ServiceContext,
+  usage: QuotaUsage,
+): Promise<void> {
+  addUsage((await getQuotaRef(database, usage).get()).data(), usage, getTime());
+}
+
+/** Reads and then writes, so the call goes between the reads and the writes of `transaction`. */
+export async function consumeQuotaInTransaction(
+  { database, getTime }: ServiceContext,
+  transaction: Transaction,
+  usage: QuotaUsage,
+): Promise<void> {
+  const quotaRef = getQuotaRef(database, usage);
+  const quota = (await transaction.get(quotaRef)).data();
+  transaction.set(quotaRef, addUsage(quota, usage, getTime()));
 }
 
 export function consumeQuota(context: ServiceContext, usage: QuotaUsage): Promise<void> {

@@ -15,11 +15,14 @@ const projectId = `demo-services-${JEST_WORKER_ID}`;
 const app = initializeApp({ projectId });
 let timeMs = START_TIME_MS;
 
+export const renderer = { renderPicture: jest.fn() };
+
 /** Every test starts with empty emulators, fresh mocks and the clock stopped at START_TIME_MS. */
 export const context = {
   ...createContext(app, {
     mailer: { sendEmail: jest.fn() },
     pushSender: { sendPush: jest.fn() },
+    loadRenderer: async () => renderer,
     functionsUrl: 'https://functions.poppet.test',
     appDownloadUrl: 'https://poppet.test/download',
     supportEmail: 'support@poppet.test',

@@ -2,6 +2,9 @@ import type { Avatar } from '../documents/avatar';
 
 export const DEFAULT_PLACE_ID = 'place_beach';
 
+/** The greeting of an inviter. */
+export const WAVE_ACTION_ID = 'action_wave';
+
 /** Uses free items only. Its parts replace item ids that this release does not know. */
 export const DEFAULT_AVATAR: Avatar = {
   slots: {

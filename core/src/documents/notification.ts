@@ -1,7 +1,7 @@
 import type { LimitedProfile } from './user';
 
 export type NotificationType =
-  'friend_request' | 'friend_accepted' | 'gift' | 'match' | 'invite_joined';
+  'friend_request' | 'friend_accepted' | 'gift' | 'match' | 'invite_joined' | 'invite_accepted';
 
 /** The screen that a notification opens. Every value is a string, as push payloads require. */
 export type NotificationTarget = { screen: 'chat'; conversationId: string } | { screen: 'friends' };

@@ -6,6 +6,7 @@ import type { MatchingEndpoints } from './matching';
 import type { NotificationEndpoints } from './notifications';
 import type { ProfileEndpoints } from './profiles';
 import type { SafetyEndpoints } from './safety';
+import type { SharingEndpoints } from './sharing';
 
 /** Part of the address of every function, so installed apps depend on it. */
 export const FUNCTIONS_REGION = 'us-central1';
@@ -17,7 +18,8 @@ export type Endpoints = AccountEndpoints &
   MatchingEndpoints &
   NotificationEndpoints &
   ProfileEndpoints &
-  SafetyEndpoints;
+  SafetyEndpoints &
+  SharingEndpoints;
 
 export type EndpointName = keyof Endpoints;
 export type EndpointRequest<Name extends EndpointName> = Endpoints[Name]['request'];

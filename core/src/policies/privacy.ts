@@ -2,6 +2,7 @@ import { REPORTED_EVENT_COUNT } from '../documents/report';
 import {
   CLOSED_REPORT_RETENTION_DAYS,
   INVITE_LIFETIME_DAYS,
+  INVITE_LINK_RETENTION_DAYS,
   MATCH_RETENTION_DAYS,
   NOTIFICATION_RETENTION_DAYS,
   UNUSED_UPLOAD_RETENTION_DAYS,
@@ -49,9 +50,14 @@ export const PRIVACY_POLICY = {
       text: `If you allow it, your contacts' e-mail addresses are checked for accounts and not stored. Their names and numbers stay on your phone. We keep an address that you invite for ${INVITE_LIFETIME_DAYS} days. If its owner joins, you get coins and they get your friend request. It shows you their name once they accept.`,
     },
     {
+      id: 'sharing',
+      title: 'Invite links and GIFs',
+      text: `Anyone who has one of your invite links sees your name and avatar. A link lasts ${INVITE_LINK_RETENTION_DAYS} days, unless you turn it off. A friend can share an animation from your chat as a GIF, which shows your avatar, and no name or message. We keep it under a secret link for about a day.`,
+    },
+    {
       id: 'abusePrevention',
       title: 'Preventing abuse',
-      text: 'We keep a scrambled code in place of an address that was invited, earned someone coins or was suspended, so that limits and opt-outs still work after an account is deleted. Daily counts of what you do, and of name checks from your network, last two days.',
+      text: 'We keep a scrambled code in place of an address that was invited, earned someone coins or was suspended, so that limits and opt-outs still work after an account is deleted. Daily counts of what you do, and of name checks and wrong invite codes from your network, last two days.',
     },
     {
       id: 'providers',

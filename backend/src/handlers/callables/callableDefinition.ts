@@ -1,4 +1,5 @@
 import type { Endpoint } from '@poppet/core';
+import type { CallableOptions } from 'firebase-functions/https';
 import type { z } from 'zod';
 import type { ServiceContext } from '../../services/context';
 
@@ -26,8 +27,9 @@ interface PublicCallable<Request, Response> {
   ): ServiceResult<Response>;
 }
 
-export type CallableDefinition<Request = unknown, Response = unknown> =
-  AuthenticatedCallable<Request, Response> | PublicCallable<Request, Response>;
+export type CallableDefinition<Request = unknown, Response = unknown> = (
+  AuthenticatedCallable<Request, Response> | PublicCallable<Request, Response>
+) & { options?: CallableOptions };
 
 export type CallableDefinitions<Area> = {
   [Name in keyof Area]: Area[Name] extends Endpoint<infer Request, infer Response>

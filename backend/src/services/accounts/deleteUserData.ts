@@ -65,6 +65,8 @@ export async function deleteUserData(
     database.getRemovedFriendships(userId),
     database.userBlocks.where('blockerId', '==', userId),
     database.pairHistories.where('memberIds', 'array-contains', userId),
+    database.inviteLinks.where('inviterId', '==', userId),
+    database.pictureChunks.where('userIds', 'array-contains', userId),
     database.invites.where('inviterId', '==', userId),
     database.invites.where('joinedUserId', '==', userId),
     ...emails.map(email => database.invites.where('target', '==', email)),

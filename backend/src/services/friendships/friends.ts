@@ -1,6 +1,7 @@
 import { getPairId, type EndpointRequest } from '@poppet/core';
 import type { ServiceContext } from '../context';
 import { getClosedFields } from '../conversations/lifecycle';
+import { updatePairHistory } from '../users/pairHistories';
 import { deleteFriendship } from './friendshipDocuments';
 
 export function removeFriend(
@@ -13,6 +14,7 @@ export function removeFriend(
     const friendship = await transaction.get(database.friendships.doc(pairId));
     if (friendship.data()?.status !== 'accepted') return;
     deleteFriendship(database, transaction, pairId);
+    updatePairHistory(database, transaction, [callerId, friendId], { friendRemoverId: callerId });
     transaction.update(database.conversations.doc(pairId), getClosedFields('friend_removed'));
   });
 }

@@ -85,11 +85,14 @@ export function deletePendingRequest(
     transaction.delete(ref);
 }
 
-/** Reads and then writes, so the call goes between the reads and the writes of `transaction`. */
+/**
+ * Reads and then writes, so the call goes between the reads and the writes of `transaction`.
+ * `isImplicit` is for a request that has no document yet.
+ */
 export async function writeAcceptedRequest(
   context: ServiceContext,
   transaction: Transaction,
-  { requester, recipient }: RequestMembers,
+  { requester, recipient, isImplicit = false }: RequestMembers & { isImplicit?: boolean },
 ): Promise<void> {
   const { database } = context;
   const now = context.getTime();
@@ -100,6 +103,7 @@ export async function writeAcceptedRequest(
     recipientId: recipient.id,
   });
 
+  if (isImplicit) writePendingRequest(context, transaction, { requester, recipient });
   openConversation(transaction, conversation, {
     members: [requester, recipient],
     isMatch: false,

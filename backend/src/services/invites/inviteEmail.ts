@@ -1,10 +1,11 @@
-import { SIGN_UP_COINS, INVITE_LIFETIME_DAYS } from '@poppet/core';
+import { formatInviteCode, SIGN_UP_COINS, type InviteLink } from '@poppet/core';
 import type { Email, Environment } from '../context';
 import { renderInviteHtml, type InviteContent } from './inviteHtml';
 
 interface InviteEmailOptions {
   to: string;
   displayName: string;
+  link: InviteLink;
   optOutUrl: string;
 }
 
@@ -17,27 +18,26 @@ export function preventAutoLink(displayName: string): string {
 }
 
 export function buildInviteEmail(
-  { appDownloadUrl, supportEmail }: Pick<Environment, 'appDownloadUrl' | 'supportEmail'>,
-  { to, displayName, optOutUrl }: InviteEmailOptions,
+  { supportEmail }: Pick<Environment, 'supportEmail'>,
+  { to, displayName, link, optOutUrl }: InviteEmailOptions,
 ): Email {
-  const downloadUrl = new URL(appDownloadUrl);
-  downloadUrl.searchParams.set('inviter', displayName);
   const inviterName = preventAutoLink(displayName);
 
   const content: InviteContent = {
     inviterName,
-    downloadUrl: downloadUrl.href,
+    linkUrl: link.url,
+    pictureUrl: `${link.url}/wave.gif`,
     optOutUrl,
     heading: `${inviterName} invited you to Poppet`,
     description:
       'Poppet is the messenger where your avatars act out the chat. Hug, poke, hand over a kitten, or move the whole conversation to Paris. Free, with no ads.',
-    instructions: `Sign up with this address within ${INVITE_LIFETIME_DAYS} days, and ${inviterName}'s friend request will be waiting. With another address, enter “${inviterName}” under “Who invited you?”. You start with ${SIGN_UP_COINS} coins.`,
+    instructions: `Already have the app? Enter the invite code ${formatInviteCode(link.code)}. New members start with ${SIGN_UP_COINS} coins.`,
     footer: `You got this e-mail because ${inviterName} entered your address in Poppet. If you don't know them, you can ignore it. Questions? Write to ${supportEmail}.`,
   };
   const paragraphs = [
     content.heading,
     content.description,
-    `Get Poppet: ${content.downloadUrl}`,
+    `Accept the invite: ${content.linkUrl}`,
     content.instructions,
     content.footer,
     `Stop all Poppet invites: ${optOutUrl}`,

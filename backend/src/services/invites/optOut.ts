@@ -1,8 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import type { Database } from '../../database/database';
 import type { Environment } from '../context';
-
-export const OPT_OUT_FUNCTION_NAME = 'stopInvites';
+import { getWebUrl } from '../webUrls';
 
 const TOKEN_BYTE_COUNT = 16;
 const TOKEN_PATTERN = /^[0-9a-f]{32}$/;
@@ -11,8 +10,8 @@ export function createOptOutToken(): string {
   return randomBytes(TOKEN_BYTE_COUNT).toString('hex');
 }
 
-export function getOptOutUrl({ functionsUrl }: Environment, token: string): string {
-  return `${functionsUrl}/${OPT_OUT_FUNCTION_NAME}/${token}`;
+export function getOptOutUrl(environment: Environment, token: string): string {
+  return getWebUrl(environment, `stop-invites/${token}`);
 }
 
 export async function findEmailRecordByToken(database: Database, token: string) {

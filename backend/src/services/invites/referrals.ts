@@ -103,7 +103,7 @@ export function writeReferralRequest(
 export function rewardInviter(
   context: ServiceContext,
   transaction: Transaction,
-  { inviter, invitee }: RedeemedReferral,
+  { inviter, invitee }: { inviter: User; invitee: User },
 ): void {
   const { database } = context;
   if (inviter.rewardedInviteCount >= MAX_REWARDED_INVITE_COUNT) return;

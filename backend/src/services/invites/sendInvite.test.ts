@@ -1,6 +1,6 @@
 import express from 'express';
 import { createServer } from 'node:http';
-import { createOptOutFunction } from '../../handlers/optOutFunction';
+import { createWebFunction } from '../../handlers/webFunction';
 import { createUser, deleteUser } from '../../testing/fixtures';
 import { closeServer, listenOnLoopback } from '../../testing/loopbackServer';
 import { getDocument, getDocuments } from '../../testing/storedData';
@@ -117,9 +117,7 @@ describe("for a member's address", () => {
 });
 
 describe('the opt-out link', () => {
-  const server = createServer(
-    express().use('/stopInvites', createOptOutFunction(() => context).stopInvites),
-  );
+  const server = createServer(express().use('/web', createWebFunction(() => context).web));
   let host;
   let linkUrl;
 
@@ -149,7 +147,7 @@ describe('the opt-out link', () => {
   });
 
   it('responds with 404 for an unknown token', async () => {
-    const response = await fetch(`http://${host}/stopInvites/${'0'.repeat(32)}`, {
+    const response = await fetch(`http://${host}/web/stop-invites/${'0'.repeat(32)}`, {
       method: 'POST',
     });
 

@@ -11,6 +11,7 @@ import { consumeQuota } from '../quotas';
 import { getMailbox } from '../users/emailRecords';
 import { findUnsuspendedUser, requireCaller } from '../users/users';
 import { buildInviteEmail } from './inviteEmail';
+import { createInviteLink } from './inviteLinks';
 import { getInviteRef, reserveInvite, rollBackInvite } from './inviteReservations';
 import { getOptOutUrl } from './optOut';
 
@@ -64,9 +65,10 @@ export async function sendInvite(
   const reservation = await reserveInvite(context, invite);
   if (!reservation) return { status: 'not_sent' };
   try {
+    const link = await createInviteLink(context, inviterId);
     const optOutUrl = getOptOutUrl(context, reservation.optOutToken);
     await context.mailer.sendEmail(
-      buildInviteEmail(context, { to: target, displayName, optOutUrl }),
+      buildInviteEmail(context, { to: target, displayName, link, optOutUrl }),
     );
     return { status: 'sent' };
   } catch (error) {

@@ -1,13 +1,11 @@
 import { VOICE_MIME_TYPE } from '@poppet/core';
+import { splitIntoChunks } from '../../database/chunks';
 import type { ServiceContext } from '../context';
 import { consumeQuota } from '../quotas';
 import { requireCaller } from '../users/users';
 import { createMediaId } from './mediaIds';
 import { validatePhoto } from './photoValidation';
 import { validateVoice } from './voiceValidation';
-
-/** Below the Firestore document limit of 1 MiB. */
-const CHUNK_BYTES = 900_000;
 
 /** `declaredType` only selects the validation. The stored type is the one that `bytes` have. */
 export async function uploadMedia(
@@ -24,13 +22,16 @@ export async function uploadMedia(
   await consumeQuota(context, { userId: ownerId, quotaName });
 
   const mediaId = createMediaId();
-  const chunkCount = Math.ceil(bytes.length / CHUNK_BYTES);
+  const chunks = splitIntoChunks(bytes);
   // The metadata goes first, so that account deletion finds the chunks of an interrupted upload.
-  await database.mediaFiles
-    .doc(mediaId)
-    .create({ ownerId, mimeType, chunkCount, isSent: false, createdAt: context.getTime() });
-  for (let index = 0; index < chunkCount; index++) {
-    const chunk = bytes.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES);
+  await database.mediaFiles.doc(mediaId).create({
+    ownerId,
+    mimeType,
+    chunkCount: chunks.length,
+    isSent: false,
+    createdAt: context.getTime(),
+  });
+  for (const [index, chunk] of chunks.entries()) {
     await database.getMediaChunks(mediaId).doc(String(index)).create({ bytes: chunk });
   }
   return { mediaId };

@@ -10,7 +10,8 @@ import {
   sendPhoto,
 } from '../../testing/fixtures';
 import { getDocument, getReadableText } from '../../testing/storedData';
-import { context } from '../../testing/testContext';
+import { advanceTime, context } from '../../testing/testContext';
+import { resumeAccountDeletions } from '../accounts/deleteAccount';
 import { editEvent } from '../conversations/editEvent';
 import { resolveDeniedEvent } from '../conversations/eventReceipts';
 import { searchUsers } from '../discovery/searchUsers';
@@ -120,4 +121,13 @@ describe('a suspended user', () => {
       users: [{ userId: 'cat' }],
     });
   });
+});
+
+it('deletes the account of an address through the schedule', async () => {
+  await moderate('delete', 'Cat@Example.com');
+  advanceTime({ hours: 1 });
+
+  await resumeAccountDeletions(context);
+
+  await expect(context.auth.getUser('cat')).rejects.toMatchObject({ code: 'auth/user-not-found' });
 });

@@ -1,4 +1,4 @@
-import { REPORT_REASONS, type MediaMimeType } from '@poppet/core';
+import { normalizeEmail, REPORT_REASONS, type MediaMimeType } from '@poppet/core';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { ServiceContext } from '../context';
@@ -22,6 +22,7 @@ export const USAGE = `Usage: npm run moderate -- [--project PROJECT_ID] COMMAND
   remove REPORT_ID [EVENT_ID...]  Removes these or all reported messages, and closes the report
   suspend USER_ID REASON          Suspends a user, and closes the reports about them
   restore USER_ID                 Ends a suspension
+  delete EMAIL [erase]            Deletes an account at its owner's request, with or without what it sent
 
 REASON is one of ${REPORT_REASONS.join(', ')}.`;
 
@@ -43,6 +44,18 @@ async function saveFiles({ database }: ServiceContext, report: Report, directory
     lines.push(`Saved ${path}`);
   }
   return lines;
+}
+
+async function startDeletion(
+  { auth, database, getTime }: ServiceContext,
+  email: string,
+  erasesSentContent: boolean,
+) {
+  const { uid } = await auth.getUserByEmail(normalizeEmail(email));
+  const userRef = database.users.doc(uid);
+  if ((await userRef.get()).exists)
+    await userRef.update({ deletionStartedAt: getTime(), erasesSentContent });
+  else await auth.deleteUser(uid);
 }
 
 /** Returns the text to print. Throws USAGE for arguments that match no command. */
@@ -79,6 +92,12 @@ export async function runModerationCommand(
     case 'restore':
       await restoreUser(context, id);
       return `Restored user ${id}.`;
+    case 'delete': {
+      const [option] = otherArguments;
+      if (option !== undefined && option !== 'erase') throw new Error(USAGE);
+      await startDeletion(context, id, option === 'erase');
+      return `The hourly schedule will complete the deletion of ${id}.`;
+    }
     default:
       throw new Error(USAGE);
   }

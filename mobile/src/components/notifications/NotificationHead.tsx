@@ -12,6 +12,7 @@ import { IconBadge } from '../common/indicators/IconBadge';
 
 const APPEARANCES: Record<NotificationType, { icon: LucideIcon; expression: Expression }> = {
   friend_request: { icon: UserPlus, expression: 'happy' },
+  invite_accepted: { icon: Check, expression: 'happy' },
   friend_accepted: { icon: Check, expression: 'content' },
   gift: { icon: Gift, expression: 'winking' },
   match: { icon: Sparkles, expression: 'starstruck' },

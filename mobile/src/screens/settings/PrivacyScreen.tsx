@@ -5,6 +5,7 @@ import BookUser from 'lucide-react-native/icons/book-user';
 import Database from 'lucide-react-native/icons/database';
 import Eye from 'lucide-react-native/icons/eye';
 import Flag from 'lucide-react-native/icons/flag';
+import Link from 'lucide-react-native/icons/link';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Server from 'lucide-react-native/icons/server';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -21,6 +22,7 @@ const ICONS = {
   blocks: Ban,
   reports: Flag,
   invites: BookUser,
+  sharing: Link,
   abusePrevention: ShieldCheck,
   providers: Server,
   device: Smartphone,

@@ -1,0 +1,1 @@
+export * from '@poppet/backend/src/rendererEntry';
