@@ -61,7 +61,7 @@ function forbidImports(directory, patterns) {
 export const importBoundaries = [
   {
     files: ['{backend,mobile}/src/**/*.{ts,tsx}', 'animation/**/*.ts'],
-    ignores: [...TEST_FILES, 'mobile/src/components/chat/**'],
+    ignores: TEST_FILES,
     plugins: { poppet: { rules: { 'no-directory-cycles': noDirectoryCycles } } },
     rules: { 'poppet/no-directory-cycles': 'error' },
   },

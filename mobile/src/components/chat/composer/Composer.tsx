@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import type { ItemContent } from '../../../state/composer/sendThunks';
 import { spacing } from '../../../theme/tokens';
 import { IconButton } from '../../common/controls/IconButton';
+import { LengthNotice } from '../notices/LengthNotice';
 import { VoiceComposer } from '../voice/VoiceComposer';
 import { ActionSuggestion } from './ActionSuggestion';
 import { KeyboardArea } from './KeyboardArea';
-import { LengthNotice } from './LengthNotice';
 import { MessageField, type MessageFieldProps } from './MessageField';
 import { useCursorEditing } from './useCursorEditing';
 

@@ -11,7 +11,7 @@ import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { colors, radii, sizes, spacing } from '../../../theme/tokens';
 import { IconButton } from '../../common/controls/IconButton';
 import { AppTextInput } from '../../common/forms/AppTextInput';
-import { LengthNotice } from '../composer/LengthNotice';
+import { LengthNotice } from '../notices/LengthNotice';
 import { PhotoImage } from './PhotoImage';
 import { ThumbnailStrip } from './ThumbnailStrip';
 

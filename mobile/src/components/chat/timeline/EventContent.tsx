@@ -1,12 +1,12 @@
 import { findItem, UNKNOWN_ITEM_TEXT } from '@poppet/core';
 import { describeChatEvent } from '../eventText';
-import { PhotoBubble } from '../photos/PhotoBubble';
-import { VoiceBubble } from '../voice/VoiceBubble';
 import { Announcement } from './Announcement';
 import type { EventViewProps } from './eventViewProps';
 import { ItemCard } from './ItemCard';
+import { PhotoBubble } from './PhotoBubble';
 import { PlaceholderBubble } from './PlaceholderBubble';
 import { TextBubble } from './TextBubble';
+import { VoiceBubble } from './VoiceBubble';
 
 /** An event of a later release. Its `body`, if it has one, is readable by every release. */
 function UnknownContent(props: EventViewProps) {

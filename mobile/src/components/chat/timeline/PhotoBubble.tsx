@@ -5,15 +5,15 @@ import { useAppNavigation } from '../../../routing/useAppNavigation';
 import { colors } from '../../../theme/tokens';
 import { Touchable } from '../../common/controls/Touchable';
 import { AppText } from '../../common/typography/AppText';
-import type { EventViewProps } from '../timeline/eventViewProps';
-import { getCornerStyle } from '../timeline/getCornerStyle';
-import { PlaceholderBubble } from '../timeline/PlaceholderBubble';
-import { TextBubble } from '../timeline/TextBubble';
-import { getGridLayout } from './getGridLayout';
-import { PhotoImage } from './PhotoImage';
-import { PhotoMessage } from './PhotoMessage';
-import { UploadProgress } from './UploadProgress';
-import { usePhotoUris } from './usePhotoUris';
+import { getGridLayout } from '../photos/getGridLayout';
+import { PhotoImage } from '../photos/PhotoImage';
+import { PhotoMessage } from '../photos/PhotoMessage';
+import { UploadProgress } from '../photos/UploadProgress';
+import { usePhotoUris } from '../photos/usePhotoUris';
+import type { EventViewProps } from './eventViewProps';
+import { getCornerStyle } from './getCornerStyle';
+import { PlaceholderBubble } from './PlaceholderBubble';
+import { TextBubble } from './TextBubble';
 
 function PhotoGrid(props: EventViewProps) {
   const { event, chat, handlers } = props;

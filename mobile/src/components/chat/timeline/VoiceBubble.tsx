@@ -6,10 +6,10 @@ import { getVoiceFileName } from '../../../state/timeline/voiceDownloads';
 import { colors, spacing } from '../../../theme/tokens';
 import { Touchable } from '../../common/controls/Touchable';
 import { AppText } from '../../common/typography/AppText';
-import type { EventViewProps } from '../timeline/eventViewProps';
-import { getCornerStyle } from '../timeline/getCornerStyle';
-import { PlaceholderBubble } from '../timeline/PlaceholderBubble';
-import { VoiceControls } from './VoiceControls';
+import { VoiceControls } from '../voice/VoiceControls';
+import type { EventViewProps } from './eventViewProps';
+import { getCornerStyle } from './getCornerStyle';
+import { PlaceholderBubble } from './PlaceholderBubble';
 
 const WIDTH_RATIO = 0.62;
 const MAX_WIDTH = 244;
