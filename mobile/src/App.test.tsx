@@ -69,6 +69,15 @@ describe('sign-up', () => {
     expect(backend.firebaseClient.auth.signUp).not.toHaveBeenCalled();
   });
 
+  it('creates the profile although the limit of name checks is reached', async () => {
+    const { endpoints } = await openForm('Create account');
+    endpoints.checkDisplayName.mockRejectedValue(new AppError('name_check_limit_reached', 'limit'));
+
+    await submitSignUp();
+
+    expect(endpoints.createProfile).toHaveBeenCalledTimes(1);
+  });
+
   it('creates the profile although the verification e-mail fails', async () => {
     const { firebaseClient, endpoints } = await openForm('Create account');
     firebaseClient.auth.sendVerificationEmail.mockRejectedValue(

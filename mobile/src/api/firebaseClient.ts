@@ -18,6 +18,7 @@ import type {
   SyncedDocument,
   UserBlockDocument,
   UserDocument,
+  InviteDocument,
 } from '@poppet/core';
 
 export const PAGE_SIZE = 30;
@@ -137,6 +138,8 @@ export interface QueryApi {
   ): Promise<{ older: Page<EventDocument>; newer: EventDocument[] }>;
   getEvent(eventKey: EventKey): Promise<EventDocument | null>;
   getPhotoEvents(conversationId: string, cursor?: PageCursor): Promise<Page<EventDocument>>;
+  /** The server deletes an invite when it expires. */
+  getInvites(userId: string): Promise<InviteDocument[]>;
   getCoinLedgerPage(userId: string, cursor?: PageCursor): Promise<Page<WithId<CoinLedgerDocument>>>;
 }
 

@@ -1,4 +1,4 @@
-import type { CoinLedgerDocument, EventDocument } from '@poppet/core';
+import type { CoinLedgerDocument, EventDocument, InviteDocument } from '@poppet/core';
 import {
   collection,
   doc,
@@ -63,6 +63,12 @@ export function createQueryApi(firestore: Firestore): QueryApi {
       runRequest(async () => {
         const events = getEventsReference(firestore, conversationId);
         return getEventPage(createPageQuery(query(events, where('type', '==', 'photo')), cursor));
+      }),
+
+    getInvites: userId =>
+      runRequest(async () => {
+        const invites = query(collection(firestore, 'invites'), where('inviterId', '==', userId));
+        return (await getDocsFromServer(invites)).docs.map(readDocument<InviteDocument>);
       }),
 
     getCoinLedgerPage: (userId, cursor) =>

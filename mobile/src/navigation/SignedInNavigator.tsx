@@ -1,6 +1,7 @@
 import { ChooseNameScreen } from '../screens/auth/ChooseNameScreen';
 import { LaunchScreen } from '../screens/auth/LaunchScreen';
 import { ProfileErrorScreen } from '../screens/auth/ProfileErrorScreen';
+import { SuspendedScreen } from '../screens/auth/SuspendedScreen';
 import { ChatScreen } from '../screens/chat/ChatScreen';
 import { ChatSearchScreen } from '../screens/chat/ChatSearchScreen';
 import { PhotoViewerScreen } from '../screens/chat/PhotoViewerScreen';
@@ -34,7 +35,10 @@ import { Stack, STACK_OPTIONS } from './stack';
 
 function selectAccountStatus(state: RootState) {
   const status = selectUserStatus(state);
-  return status === 'ready' && selectUser(state).avatar === null ? 'avatar_missing' : status;
+  if (status !== 'ready') return status;
+  const { avatar, suspension } = selectUser(state);
+  if (suspension) return 'suspended';
+  return avatar === null ? 'avatar_missing' : status;
 }
 
 /** The account's documents decide which screens exist, so an interrupted sign-up resumes. */
@@ -46,6 +50,7 @@ export function SignedInNavigator() {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       {status === 'missing' && <Stack.Screen name="ChooseName" component={ChooseNameScreen} />}
+      {status === 'suspended' && <Stack.Screen name="Suspended" component={SuspendedScreen} />}
       {status === 'avatar_missing' && (
         <Stack.Screen name="AvatarSetup" component={AvatarSetupScreen} />
       )}
@@ -66,8 +71,6 @@ export function SignedInNavigator() {
           <Stack.Screen name="EditEmail" component={EditEmailScreen} />
           <Stack.Screen name="EditPassword" component={EditPasswordScreen} />
           <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
-          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-          <Stack.Screen name="CommunityRules" component={CommunityRulesScreen} />
           <Stack.Screen name="Privacy" component={PrivacyScreen} />
           <Stack.Screen name="Licenses" component={LicensesScreen} />
           <Stack.Screen
@@ -87,6 +90,8 @@ export function SignedInNavigator() {
         </>
       )}
       <Stack.Group navigationKey={status}>
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        <Stack.Screen name="CommunityRules" component={CommunityRulesScreen} />
         <Stack.Screen name="StoreOverlay" component={StoreOverlayScreen} />
         <Stack.Screen name="CoinHistory" component={CoinHistoryScreen} />
       </Stack.Group>

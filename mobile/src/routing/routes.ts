@@ -15,6 +15,7 @@ export type StackRoutes = {
   SignIn: undefined;
   ForgotPassword: { email: string };
   ChooseName: undefined;
+  Suspended: undefined;
   AvatarSetup: { tryOnItemId: string } | undefined;
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;

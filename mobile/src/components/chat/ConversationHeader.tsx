@@ -23,9 +23,8 @@ export const ConversationHeader = memo(function ConversationHeader({
 }: ConversationHeaderProps) {
   const navigation = useAppNavigation();
   const [isProfileOpen, setIsProfileOpen] = useState(false);
-  const isPartnerDeleted = chat.closedReason === 'account_deleted';
   const isFriend = useAppSelector(state => selectRelationship(state, chat.partnerId) === 'friend');
-  const openOptions = isPartnerDeleted ? undefined : () => setIsProfileOpen(true);
+  const openOptions = () => setIsProfileOpen(true);
   const openFriendProfile = () => navigation.navigate('FriendProfile', { userId: chat.partnerId });
 
   return (
@@ -46,13 +45,11 @@ export const ConversationHeader = memo(function ConversationHeader({
           onPress={() => navigation.navigate('Inventory', { conversationId: chat.id })}
         />
       )}
-      {openOptions && (
-        <IconButton
-          icon={chat.isMatch ? Shield : Ellipsis}
-          accessibilityLabel="Chat options"
-          onPress={openOptions}
-        />
-      )}
+      <IconButton
+        icon={chat.isMatch ? Shield : Ellipsis}
+        accessibilityLabel="Chat options"
+        onPress={openOptions}
+      />
       <ProfileSheet
         userId={chat.partnerId}
         profile={chat.partner}

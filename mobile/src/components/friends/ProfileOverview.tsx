@@ -24,7 +24,10 @@ export function ProfileOverview({ person, onOpenProfile, ...menuProps }: Profile
   const { userId, profile, conversationId } = person;
   const chat = useAppSelector(state => selectChat(state, conversationId));
   const relationship = useAppSelector(state => selectRelationship(state, userId));
-  const isDeleted = chat?.closedReason === 'account_deleted';
+  // `chat` is undefined for a blocked user.
+  const isDeleted = useAppSelector(
+    state => state.conversations.entities[conversationId]?.closedReason === 'account_deleted',
+  );
   const subtitle = isDeleted
     ? 'This account no longer exists.'
     : (REQUEST_TEXT[relationship] ?? getMoodText(profile.mood));
@@ -60,13 +63,13 @@ export function ProfileOverview({ person, onOpenProfile, ...menuProps }: Profile
             </AppText>
           )}
         </View>
-        {!isDeleted && (
+        {(!isDeleted || relationship === 'blocked') && (
           <View style={styles.controls}>
             <RelationshipControls userId={userId} displayName={profile.displayName} />
           </View>
         )}
       </View>
-      {!isDeleted && menu}
+      {menu}
     </View>
   );
 }

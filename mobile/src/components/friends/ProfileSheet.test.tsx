@@ -67,7 +67,7 @@ it.each([
   expect(ACTION_LABELS.filter(queryButton)).toEqual(expected);
 });
 
-it('offers no action after the account is deleted', async () => {
+it('offers only Block and Report after the account is deleted', async () => {
   const { backend } = await openProfileInChat({ isMatch: true });
   const closedConversation = buildConversation({
     status: 'read_only',
@@ -77,7 +77,7 @@ it('offers no action after the account is deleted', async () => {
   await act(async () => backend.update({ conversations: [closedConversation] }));
 
   expect(screen.getByText('This account no longer exists.')).toBeOnTheScreen();
-  expect(ACTION_LABELS.filter(queryButton)).toEqual([]);
+  expect(ACTION_LABELS.filter(queryButton)).toEqual(['Block', 'Report']);
 });
 
 describe("a friend's profile", () => {
@@ -217,4 +217,20 @@ it('reports the selected reason', async () => {
   await pressConfirmButton('Report and block');
 
   expect(backend.endpoints.reportUser).toHaveBeenCalledWith({ userId: 'theo', reason: 'spam' });
+});
+
+it.each([
+  [29, false],
+  [31, true],
+])('%i days after a decline, offering a request to a match is %s', async (days, isOffered) => {
+  const respondedAt = Date.now() - days * 86_400_000;
+
+  await openProfileInChat({ isMatch: true }, [
+    buildFriendship({ status: 'declined', requestedBy: 'ann', respondedAt }),
+  ]);
+
+  const buttons = screen.queryAllByLabelText(/^Add (as friend|Theo)$/, {
+    includeHiddenElements: true,
+  });
+  expect(buttons).toHaveLength(isOffered ? 2 : 0);
 });

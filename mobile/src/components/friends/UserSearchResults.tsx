@@ -1,6 +1,5 @@
 import { getErrorCode, MIN_SEARCH_LENGTH } from '@poppet/core';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useState } from 'react';
 import { useDebouncedText } from '../../hooks/useDebouncedText';
 import { useSearchUsersQuery } from '../../state/friends/friendRequests';
 import { useAppSelector } from '../../state/hooks';
@@ -21,16 +20,9 @@ const HINTS = {
 };
 
 function InviteOffer({ email }: { email: string }) {
-  const [isInvited, setIsInvited] = useState(false);
-
   return (
     <NoResults message={`We can't find ${email} on Poppet. Want to invite them?`}>
-      <InviteButton
-        channel="email"
-        email={email}
-        isInvited={isInvited}
-        onInvited={() => setIsInvited(true)}
-      />
+      <InviteButton channel="email" email={email} />
     </NoResults>
   );
 }

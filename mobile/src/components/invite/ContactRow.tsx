@@ -10,13 +10,7 @@ import { InviteButton } from '../friends/InviteButton';
 import { UserRow } from '../friends/UserRow';
 import { useShareInviteLink } from './useShareInviteLink';
 
-interface ContactRowProps {
-  entry: ContactEntry;
-  isInvited: boolean;
-  onInvited: (email: string) => void;
-}
-
-export const ContactRow = memo(function ContactRow({ entry, ...inviteProps }: ContactRowProps) {
+export const ContactRow = memo(function ContactRow({ entry }: { entry: ContactEntry }) {
   const shareTask = useTask(useShareInviteLink());
   const { name } = entry.contact;
 
@@ -37,7 +31,7 @@ export const ContactRow = memo(function ContactRow({ entry, ...inviteProps }: Co
       }
       controls={
         entry.type === 'email' ? (
-          <InviteButton channel="contacts" email={entry.email} {...inviteProps} />
+          <InviteButton channel="contacts" email={entry.email} />
         ) : (
           <Button
             label="Invite"

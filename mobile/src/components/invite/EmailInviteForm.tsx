@@ -7,6 +7,7 @@ import { useSendInviteMutation } from '../../state/friends/friendRequests';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../common/controls/Button';
 import { EmailField } from '../common/forms/EmailField';
+import { INVITE_STATUS_TEXT } from '../friends/inviteText';
 
 export function EmailInviteForm() {
   const [sendInvite] = useSendInviteMutation();
@@ -15,8 +16,10 @@ export function EmailInviteForm() {
   const form = useForm({ defaultValues: { email: '' }, reValidateMode: 'onSubmit' });
   const { submit, isSubmitting, errorText } = useFormSubmit(form, async ({ email }) => {
     const target = normalizeEmail(email);
-    await sendInvite({ channel: 'email', target }).unwrap();
-    showSuccess(`Invite sent to ${target}`);
+    const { status } = await sendInvite({ channel: 'email', target }).unwrap();
+    const message = INVITE_STATUS_TEXT[status](target);
+    if (status === 'not_sent') return form.setError('email', { message });
+    showSuccess(message);
     form.setValue('email', '');
   });
 

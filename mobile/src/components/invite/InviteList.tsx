@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { filterContactEntries, type ContactEntry } from '../../state/friends/contactEntries';
@@ -20,23 +20,10 @@ function renderScrollView(props: ScrollViewProps) {
 }
 
 export function InviteList({ entries, searchText, header }: InviteListProps) {
-  // A row cannot hold this state, because the list unmounts rows that are off screen.
-  const [invitedEmails, setInvitedEmails] = useState<string[]>([]);
-  const addInvitedEmail = useCallback(
-    (email: string) => setInvitedEmails(emails => [...emails, email]),
-    [],
-  );
-
   return (
     <ScreenList
       data={filterContactEntries(entries, searchText)}
-      renderItem={({ item }) => (
-        <ContactRow
-          entry={item}
-          isInvited={item.type === 'email' && invitedEmails.includes(item.email)}
-          onInvited={addInvitedEmail}
-        />
-      )}
+      renderItem={({ item }) => <ContactRow entry={item} />}
       renderScrollComponent={renderScrollView}
       ListHeaderComponent={header}
       ListEmptyComponent={

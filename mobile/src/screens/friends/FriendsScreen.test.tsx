@@ -16,7 +16,7 @@ mockEndpoints({
   cancelFriendRequest: null,
   declineFriendRequest: null,
   sendFriendRequest: { status: 'pending' },
-  sendInvite: null,
+  sendInvite: { status: 'sent' },
 });
 
 const renderFriends = options => renderScreen({ tab: 'Friends', ...options });

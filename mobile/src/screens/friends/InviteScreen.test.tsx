@@ -6,7 +6,7 @@ import { enterText, pressButton, queryButton } from '../../testing/controls';
 import { installFakeTimers } from '../../testing/fakeTimers';
 import { renderScreen } from '../../testing/renderScreen';
 
-mockEndpoints({ sendInvite: null });
+mockEndpoints({ sendInvite: { status: 'sent' } });
 
 const CONTACTS = [
   { id: '1', name: 'Theo Okafor', emails: ['Theo@Example.com'] },
@@ -117,4 +117,30 @@ it('shows the server error under the typed address', async () => {
 
   expect(screen.getByText('You already invited this address in the last week')).toBeOnTheScreen();
   expect(screen.getByLabelText('Invite by e-mail')).toHaveDisplayValue('sam@example.com');
+});
+
+it.each([
+  [6, 'Invited'],
+  [8, 'Invite'],
+])('labels a contact who was invited %i days ago "%s"', async (days, label) => {
+  services.firebaseClient.queries.getInvites.mockResolvedValue([
+    { target: 'priya@example.com', createdAt: Date.now() - days * 86_400_000 },
+  ]);
+
+  await openInvite();
+
+  expect(queryButton(`${label} priya@example.com`)).toBeOnTheScreen();
+});
+
+it.each([
+  ['not_sent', /can't e-mail this address/],
+  ['pending', /we sent a friend request/],
+])('does not claim an e-mail for the status %s', async (status, expectedText) => {
+  endpoints.sendInvite.mockResolvedValue({ status });
+  await openInvite();
+  await enterText('Invite by e-mail', 'sam@example.com');
+
+  await pressButton('Send invite');
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });

@@ -4,13 +4,21 @@ import { draftChanged } from '../../state/composer/draftsSlice';
 import { sendItem } from '../../state/composer/sendThunks';
 import { buildBlock, buildConversation } from '../../state/testing/documents';
 import { mockEndpoints } from '../../state/testing/fakeBackend';
-import { enterText, pressButton, queryButton, setToggle } from '../../testing/controls';
-import { installFakeTimers } from '../../testing/fakeTimers';
+import {
+  enterText,
+  pressButton,
+  queryButton,
+  setToggle,
+  pressConfirmButton,
+  pressControl,
+} from '../../testing/controls';
+import { installFakeTimers, advanceTime } from '../../testing/fakeTimers';
 import { renderScreen } from '../../testing/renderScreen';
 
 mockEndpoints({
   deleteAccount: null,
   setPrivateOnly: null,
+  reportUser: null,
   unblockUser: null,
   updateDisplayName: null,
 });
@@ -149,6 +157,39 @@ describe('the account', () => {
     expect(endpoints.deleteAccount).not.toHaveBeenCalled();
   });
 
+  it.each([true, false])('is deleted with erasesSentContent %s', async erasesSentContent => {
+    const { endpoints } = await renderRoute('DeleteAccount');
+    if (erasesSentContent) await setToggle('Also erase what I sent', true);
+    await enterText('Password', 'correct horse');
+
+    await pressButton('Delete my account');
+
+    expect(endpoints.deleteAccount).toHaveBeenCalledWith({ erasesSentContent });
+  });
+
+  it('reports a blocked user', async () => {
+    const { endpoints } = await renderRoute('BlockedUsers', { blocks: [buildBlock()] });
+    await pressButton(/^Theo/);
+    await pressButton('Report');
+    await pressControl('Spam or a scam', 'radio');
+
+    await pressConfirmButton('Send report');
+
+    expect(endpoints.reportUser).toHaveBeenCalledWith({ userId: 'theo', reason: 'spam' });
+  });
+
+  it('says that a typed name is not allowed', async () => {
+    const { endpoints } = await renderRoute('EditDisplayName');
+    endpoints.checkDisplayName.mockRejectedValue(
+      new AppError('display_name_not_allowed', 'reserved'),
+    );
+
+    await enterText('Display name', 'Poppet Support');
+    await advanceTime(1000);
+
+    expect(screen.getByText("That name isn't allowed. Try another.")).toBeOnTheScreen();
+  });
+
   it('unblocks a user', async () => {
     const { endpoints } = await renderRoute('BlockedUsers', { blocks: [buildBlock()] });
 
@@ -201,5 +242,39 @@ describe('Sign out', () => {
     await act(async () => environment.setOnline(true));
 
     expect(queryButton('Sign out anyway')).toBeNull();
+  });
+});
+
+describe('a suspension', () => {
+  async function renderSuspended() {
+    const { backend } = await renderRoute('EditDisplayName');
+    const { user } = backend.data;
+    await act(async () =>
+      backend.update({ user: { ...user, suspension: { reason: 'spam', createdAt: 1 } } }),
+    );
+    return () => act(async () => backend.update({ user }));
+  }
+
+  it('replaces the open screen with its reason', async () => {
+    await renderSuspended();
+
+    expect(screen.getByText(/suspended it for spam or a scam/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Display name')).toBeNull();
+  });
+
+  it('still lets the user delete the account', async () => {
+    await renderSuspended();
+
+    await pressButton('Delete account');
+
+    expect(queryButton('Delete my account')).toBeOnTheScreen();
+  });
+
+  it('returns to Chats when it ends', async () => {
+    const restoreUser = await renderSuspended();
+
+    await restoreUser();
+
+    expect(screen.getByRole('heading', { name: 'Chats' })).toBeOnTheScreen();
   });
 });

@@ -166,6 +166,7 @@ export function createFakeBackend({
           cursor,
         ),
       ),
+      getInvites: resolveWith([]),
       getCoinLedgerPage: jest.fn(async (_userId, cursor) => getPage(data.coinLedger, cursor)),
     },
     writes: {
