@@ -13,6 +13,7 @@ export interface EventViewer {
 
 /** Returns what the sender did, without a subject, or undefined for an unknown type or item. */
 function getPredicate(event: DescribableEvent, viewer: EventViewer): string | undefined {
+  if (event.isModerated) return 'sent a message that our team removed';
   if (event.deletedAt) return 'unsent a message';
 
   const isOwnEvent = event.senderId === viewer.userId;

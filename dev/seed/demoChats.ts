@@ -113,4 +113,13 @@ export const DEMO_CHATS: DemoChat[] = [
       { senderId: 'sam', type: 'action', itemId: 'action_high_five' },
     ],
   },
+  {
+    memberIds: ['noor', 'juno'],
+    lastEventAge: { hours: 3 },
+    unreadCount: 0,
+    events: [{ senderId: 'juno', type: 'text', body: 'FREE COINS for everyone who forwards this' }],
+  },
 ];
+
+/** Gives `npm run moderate` a report to show. */
+export const DEMO_REPORT = { reporterId: 'noor', userId: 'juno', reason: 'spam' } as const;

@@ -4,11 +4,12 @@ import { publishCatalog } from '@poppet/backend/src/services/catalog/publishCata
 import type { ServiceContext } from '@poppet/backend/src/services/context';
 import { updateChatSettings } from '@poppet/backend/src/services/conversations/updateChatSettings';
 import { sendFriendRequest } from '@poppet/backend/src/services/friendships/sendFriendRequest';
+import { reportUser } from '@poppet/backend/src/services/safety/reportUser';
 import { initializeApp } from 'firebase-admin/app';
 import { devEnvironment } from '../backend/devEnvironment';
 import { backdateContext } from './backdatedContext';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD, getDemoEmail } from './demoAccounts';
-import { DEMO_CHATS, DEMO_FRIEND_REQUEST } from './demoChats';
+import { DEMO_CHATS, DEMO_FRIEND_REQUEST, DEMO_REPORT } from './demoChats';
 import { seedAccount } from './seedAccount';
 import { seedChat } from './seedChat';
 
@@ -24,6 +25,9 @@ async function seedDemoDataOnce(context: ServiceContext): Promise<void> {
   });
   await updateChatSettings(context, 'ruby', { conversationId: 'mika_ruby', isPinned: true });
   await updateChatSettings(context, 'ruby', { conversationId: 'ruby_sam', mute: 'always' });
+  // The mail server may not be listening yet.
+  const mailer = { sendEmail: async () => {} };
+  await reportUser({ ...context, mailer }, DEMO_REPORT.reporterId, DEMO_REPORT);
   await markerRef.set({ createdAt: context.getTime() });
 }
 

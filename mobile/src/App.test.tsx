@@ -91,7 +91,11 @@ describe('sign-up', () => {
   });
 
   it('reports an unknown inviter', async () => {
-    await openForm('Create account');
+    const { endpoints } = await openForm('Create account');
+    endpoints.checkDisplayName.mockImplementation(async ({ inviterName }) => {
+      if (inviterName === 'Nobody') throw new AppError('inviter_not_found', 'unknown name');
+      return { isAvailable: true };
+    });
     await enterText('Who invited you? (optional)', 'Nobody');
 
     await submitSignUp();

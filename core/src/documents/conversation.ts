@@ -15,6 +15,7 @@ export type LastEvent<Time = number> = Pick<
   | 'extraPhotoUrls'
   | 'createdAt'
   | 'deletedAt'
+  | 'isModerated'
 >;
 
 /** A member's recent events. The rules deny another one while the window is full. */

@@ -116,6 +116,8 @@ interface ServerFields<Time> {
   createdAt: Time;
   /** Set when the sender unsends the event, which also clears its content. */
   deletedAt?: Time;
+  /** Set with `deletedAt` when the operator, not the sender, removed the content. */
+  isModerated?: true;
   editedAt?: Time;
   /** The emoji by user id. */
   reactions?: Record<string, string>;

@@ -45,6 +45,21 @@ it("erases the user's text and files on request, and keeps the partner's", async
   expect(await getReadableText('bob')).toContain('from Bob');
 });
 
+it('erases the text of an event that is not a message, and keeps the event', async () => {
+  await storeEvent({
+    clientId: 'gift',
+    type: 'gift',
+    itemId: 'gift_candy',
+    giftTo: 'bob',
+    body: 'secret',
+  });
+
+  await deleteUser('ann', ERASE);
+
+  const event = await getDocument('conversations/ann_bob/events/gift');
+  expect([event.itemId, event.body, event.deletedAt]).toEqual(['gift_candy', null, undefined]);
+});
+
 it('erases more events than one page holds', async () => {
   await Promise.all(
     Array.from({ length: 260 }, (_, index) =>

@@ -5,8 +5,11 @@ import type { Database } from '../../database/database';
 import type { StoredConversation, StoredEvent } from '../../database/documents';
 import { retryOnConflict } from '../../database/writeConflicts';
 import type { ServiceContext } from '../context';
-import { clearEventContent, hasUserContent } from '../conversations/deleteEvent';
-import { refreshSummary } from '../conversations/summary';
+import {
+  clearEventContent,
+  hasUserContent,
+  refreshAfterRemoval,
+} from '../conversations/deleteEvent';
 import { retainEventContent } from '../evidence/retainedEvents';
 import { deleteMediaFile } from '../media/mediaFiles';
 import { getEventMediaIds } from '../media/mediaIds';
@@ -51,7 +54,8 @@ async function eraseSentContent(
   });
   if (!newestEvent) return;
 
-  const conversation = await refreshSummary(context, snapshot.id);
+  const partnerId = getPartnerId(snapshot.data().memberIds, userId);
+  const conversation = await refreshAfterRemoval(context, snapshot.id, partnerId);
   if (conversation) await replaceEventPush(context, { conversation, event: newestEvent });
 }
 

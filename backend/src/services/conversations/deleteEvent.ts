@@ -16,8 +16,12 @@ export function hasUserContent(event: StoredEvent): boolean {
   return isMessageType(event.type) ? !event.deletedAt : event.body !== null;
 }
 
-/** Deletes the files of `event` and clears what its sender wrote. Leaves the summary outdated. */
-export async function clearEventContent({ database, getTime }: ServiceContext, event: StoredEvent) {
+/** Deletes the files of `event` and clears what its sender wrote. */
+export async function clearEventContent(
+  { database, getTime }: ServiceContext,
+  event: StoredEvent,
+  reasonFields: Pick<StoredEvent, 'isModerated'> = {},
+) {
   // The bytes go first, because a retry can find them only while the event has their URLs.
   await Promise.all(
     getEventMediaIds(event).map(id => deleteMediaFile(database, event.senderId, id)),
@@ -31,9 +35,23 @@ export async function clearEventContent({ database, getTime }: ServiceContext, e
       replyToId: FieldValue.delete(),
       reactions: FieldValue.delete(),
       search: FieldValue.delete(),
-      ...(isMessageType(event.type) && { deletedAt: event.deletedAt ?? getTime() }),
+      ...(isMessageType(event.type) && {
+        deletedAt: event.deletedAt ?? getTime(),
+        ...reasonFields,
+      }),
     }),
   );
+}
+
+/** Updates the summary and the recipient's unread count after `clearEventContent`. */
+export async function refreshAfterRemoval(
+  context: ServiceContext,
+  conversationId: string,
+  recipientId: string,
+) {
+  const conversation = await refreshSummary(context, conversationId);
+  await refreshPrivateReadMark(context.database, recipientId, conversationId);
+  return conversation;
 }
 
 export async function deleteEvent(
@@ -52,7 +70,6 @@ export async function deleteEvent(
 
   await retainEventContent(context, membership.conversation, event);
   await clearEventContent(context, event);
-  const conversation = await refreshSummary(context, conversationId);
-  await refreshPrivateReadMark(database, membership.partnerId, conversationId);
+  const conversation = await refreshAfterRemoval(context, conversationId, membership.partnerId);
   if (conversation) await replaceEventPush(context, { conversation, event });
 }

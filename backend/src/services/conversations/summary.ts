@@ -21,7 +21,8 @@ function buildLastEvent(event: StoredEvent): LastEvent<Timestamp> {
   const { clientId, senderId, type, body, itemId, giftTo, createdAt, deletedAt } = event;
   const album = event.extraPhotoUrls && { extraPhotoUrls: event.extraPhotoUrls };
   const lastEvent = { clientId, senderId, type, body, itemId, giftTo, createdAt, ...album };
-  return deletedAt ? { ...lastEvent, deletedAt } : lastEvent;
+  const moderation = event.isModerated && { isModerated: event.isModerated };
+  return deletedAt ? { ...lastEvent, deletedAt, ...moderation } : lastEvent;
 }
 
 /** Skips a place whose `night` is undecided: the trigger of that event applies both together. */

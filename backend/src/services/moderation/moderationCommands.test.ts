@@ -1,3 +1,4 @@
+import { summarizeEvent } from '@poppet/core';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -64,6 +65,15 @@ it('removes the reported content from the chat', async () => {
 
   expect(await getReadableText('bob')).not.toContain('buy now');
   expect(await findMediaFile(context.database, mediaId)).toBeNull();
+});
+
+it('does not present a removal as an unsend', async () => {
+  await moderate('remove', REPORT_ID);
+
+  const { lastEvent } = await getDocument('conversations/ann_bob');
+  expect(summarizeEvent(lastEvent, { userId: 'bob', partnerName: 'Ann' })).toBe(
+    'sent a message that our team removed',
+  );
 });
 
 it('removes only the named event', async () => {

@@ -2,8 +2,11 @@ import { getPairId } from '@poppet/core';
 import type { Database } from '../../database/database';
 import type { AbuseReportDocument } from '../../database/documents';
 import type { ServiceContext } from '../context';
-import { clearEventContent, hasUserContent } from '../conversations/deleteEvent';
-import { refreshSummary } from '../conversations/summary';
+import {
+  clearEventContent,
+  hasUserContent,
+  refreshAfterRemoval,
+} from '../conversations/deleteEvent';
 
 export type Report = AbuseReportDocument & { id: string };
 
@@ -49,10 +52,10 @@ export async function removeReportedContent(
   for (const clientId of clientIds.length > 0 ? clientIds : reportedIds) {
     const event = (await context.database.getEvents(conversationId).doc(clientId).get()).data();
     if (!event || !hasUserContent(event)) continue;
-    await clearEventContent(context, event);
+    await clearEventContent(context, event, { isModerated: true });
     removedCount++;
   }
-  await refreshSummary(context, conversationId);
+  if (removedCount > 0) await refreshAfterRemoval(context, conversationId, report.reporterId);
   await closeReport(context, report, 'content_removed');
   return removedCount;
 }
