@@ -107,6 +107,8 @@ describe('a tap before the tabs mount', () => {
 describe('the permission explainer', () => {
   async function renderWithRequestablePermission() {
     const session = await renderWithoutTabs();
+    // Unlike the fake, this storage outlasts a session.
+    session.services.deviceStorage = AsyncStorage;
     session.services.notificationPresenter.getPermission.mockResolvedValue('requestable');
     await session.mountTabs();
     return session;

@@ -9,6 +9,7 @@ import { CONVERSATION_ID } from '../testing/documents';
 import { mockEndpoints } from '../testing/fakeBackend';
 import { flushPromises } from '../testing/flushPromises';
 import { holdNextCall } from '../testing/holdNextCall';
+import { runSessionTimers } from '../testing/runSessionTimers';
 import { deleteAccount, signOut } from './accountThunks';
 import { resolveEndedSession } from './sessionEnd';
 
@@ -64,7 +65,7 @@ describe('signOut', () => {
     await write.release();
     await session.dispatch(draftChanged({ conversationId: CONVERSATION_ID, text: 'late' }));
     await session.stop();
-    await jest.runAllTimersAsync();
+    await runSessionTimers();
 
     expect(session.environment.getStoredValues()).toEqual({});
   });

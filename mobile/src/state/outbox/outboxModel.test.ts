@@ -5,6 +5,7 @@ import { chatOpened } from '../sync/timelineActions';
 import { createChatSession, sendText } from '../testing/createChatSession';
 import { buildConversation, buildOwnership, CONVERSATION_ID } from '../testing/documents';
 import { flushPromises } from '../testing/flushPromises';
+import { runSessionTimers } from '../testing/runSessionTimers';
 import { selectTimelineEvents } from '../timeline/timelineSelectors';
 import { selectUnsentCount } from './outboxSelectors';
 import { cancelEvent, retryAllEvents } from './retryThunks';
@@ -70,7 +71,7 @@ async function runScenario(scenarioCommands, scenarioFaults) {
     conversations: [buildConversation(), buildConversation({ partnerId: 'maya' })],
     ownership: [buildOwnership({ quantity: 100 })],
   });
-  await jest.runAllTimersAsync();
+  await runSessionTimers();
   const { endpoints } = session.backend;
   const remainingFaults = [...scenarioFaults];
   const lateRequests = [];
@@ -126,7 +127,7 @@ async function runScenario(scenarioCommands, scenarioFaults) {
 
   // The network recovers, and the user does nothing.
   handlers.setOnline(true);
-  await jest.runAllTimersAsync();
+  await runSessionTimers();
   remainingFaults.length = 0;
   await handlers.deliverLateRequests();
   await session.stop();

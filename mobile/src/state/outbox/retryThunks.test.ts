@@ -9,6 +9,7 @@ import {
 } from '../testing/createChatSession';
 import { buildEvent, CONVERSATION_ID } from '../testing/documents';
 import { holdNextCall } from '../testing/holdNextCall';
+import { runSessionTimers } from '../testing/runSessionTimers';
 import { cancelEvent, retryAllEvents, retryEvent } from './retryThunks';
 
 beforeEach(() => jest.useFakeTimers());
@@ -19,7 +20,7 @@ async function createSessionWithFailedTexts(texts, errorCode = 'unknown') {
     () => Promise.reject(new AppError(errorCode, 'write failed')),
     async () => {
       for (const text of texts) await sendText(session, text);
-      await jest.runAllTimersAsync();
+      await runSessionTimers();
     },
   );
   return session;

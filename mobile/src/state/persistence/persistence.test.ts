@@ -10,6 +10,7 @@ import {
 import { createTestSession } from '../testing/createTestSession';
 import { buildConversation, buildEvent, CONVERSATION_ID } from '../testing/documents';
 import { flushPromises } from '../testing/flushPromises';
+import { runSessionTimers } from '../testing/runSessionTimers';
 import { selectHistoryStatus } from '../timeline/timelineSelectors';
 import { loadOlderEvents } from '../timeline/timelineThunks';
 
@@ -19,7 +20,7 @@ beforeEach(() => jest.useFakeTimers());
 
 it('shows saved chats on a cold start without a network', async () => {
   const session = await createChatSession();
-  await jest.runAllTimersAsync();
+  await runSessionTimers();
 
   const restarted = await session.restart({ isOnline: false });
 
@@ -28,7 +29,7 @@ it('shows saved chats on a cold start without a network', async () => {
 
 it('queues a message after the saved ones on a cold start without a network', async () => {
   const session = await createChatSession({ events: [buildEvent({ body: 'saved' })] });
-  await jest.runAllTimersAsync();
+  await runSessionTimers();
 
   const restarted = await session.restart({ isOnline: false });
   await sendText(restarted, 'new');
@@ -39,7 +40,7 @@ it('queues a message after the saved ones on a cold start without a network', as
 it('restores a message as an event and not as a draft if the process ends right after Send', async () => {
   const session = await createChatSession({ isOnline: false });
   await session.dispatch(changeDraft('one'));
-  await jest.runAllTimersAsync();
+  await runSessionTimers();
   await sendText(session, 'one');
 
   const restarted = await session.restart();
@@ -61,12 +62,12 @@ it('saves at once when the app moves to the background', async () => {
 
 it('writes only the drafts, once, for a run of keystrokes', async () => {
   const session = await createChatSession();
-  await jest.runAllTimersAsync();
+  await runSessionTimers();
   const { setMany } = session.environment.storage;
   setMany.mockClear();
 
   for (const text of ['h', 'he', 'hey']) await session.dispatch(changeDraft(text));
-  await jest.runAllTimersAsync();
+  await runSessionTimers();
 
   expect(setMany.mock.calls).toEqual([
     [{ 'poppet/ann/drafts/ann_theo': '{"version":2,"data":"hey"}' }],
@@ -77,7 +78,7 @@ it('saves the newest 50 events of a conversation', async () => {
   const events = Array.from({ length: 55 }, (_, index) => buildEvent({ createdAt: index + 1 }));
   const session = await createChatSession({ events });
   await session.dispatch(loadOlderEvents(CONVERSATION_ID));
-  await jest.runAllTimersAsync();
+  await runSessionTimers();
 
   const restarted = await session.restart();
 
@@ -106,14 +107,14 @@ it('does not overwrite an outbox of another version at the start', async () => {
 it('rewrites only the changed conversation', async () => {
   const conversations = ['theo', 'bob'].map(partnerId => buildConversation({ partnerId }));
   const session = await createTestSession({ conversations });
-  await jest.runAllTimersAsync();
+  await runSessionTimers();
   const { setMany } = session.environment.storage;
   setMany.mockClear();
 
   session.backend.update({
     conversations: [conversations[0], { ...conversations[1], unread: { ann: 1 } }],
   });
-  await jest.runAllTimersAsync();
+  await runSessionTimers();
 
   expect(setMany.mock.calls.flatMap(([values]) => Object.keys(values))).toEqual([
     'poppet/ann/conversations/ann_bob',

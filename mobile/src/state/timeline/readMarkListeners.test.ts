@@ -11,6 +11,7 @@ import {
 } from '../testing/documents';
 import { flushPromises } from '../testing/flushPromises';
 import { holdNextCall } from '../testing/holdNextCall';
+import { runSessionTimers } from '../testing/runSessionTimers';
 import { timelineMounted } from './arrivalsSlice';
 import { selectSeenEventId } from './readSelectors';
 import { selectViewport, visibleRangeChanged } from './viewportSlice';
@@ -123,7 +124,7 @@ it('repeats a request that timed out', async () => {
   markConversationRead.mockRejectedValueOnce(new AppError('timeout', 'no response'));
   await receiveEvent(100);
 
-  await jest.runAllTimersAsync();
+  await runSessionTimers();
 
   expect(getReportedIds()).toEqual(['event-100', 'event-100']);
 });
@@ -133,7 +134,7 @@ it('repeats no request after the session stops', async () => {
   await receiveEvent(100);
 
   await session.stop();
-  await jest.runAllTimersAsync();
+  await runSessionTimers();
 
   expect(getReportedIds()).toEqual(['event-100']);
 });
