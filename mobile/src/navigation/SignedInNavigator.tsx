@@ -57,7 +57,12 @@ export function SignedInNavigator() {
       {status === 'ready' && (
         <>
           <Stack.Screen name="Tabs" component={MainTabs} />
-          <Stack.Screen name="Chat" component={ChatScreen} />
+          {/* iOS 26 would take a swipe to reply for a swipe to go back. */}
+          <Stack.Screen
+            name="Chat"
+            component={ChatScreen}
+            options={{ fullScreenGestureEnabled: false }}
+          />
           <Stack.Screen name="ChatSearch" component={ChatSearchScreen} />
           <Stack.Screen name="ArchivedChats" component={ArchivedChatsScreen} />
           <Stack.Screen name="NewChat" component={NewChatScreen} />

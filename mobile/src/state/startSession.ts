@@ -1,5 +1,6 @@
 import { addAccountListeners } from './account/accountListeners';
 import { deleteUserData, signOutDevice } from './account/sessionEnd';
+import { addUnsendListener } from './chats/unsendListener';
 import { addChatSettingsSender } from './chatSettings/chatSettingsSender';
 import { addTypingListeners } from './composer/typingListeners';
 import { addBannerListeners } from './notifications/bannerListeners';
@@ -39,6 +40,7 @@ const LISTENER_GROUPS = [
   addArrivalListener,
   addReadMarkListeners,
   addQuoteLoader,
+  addUnsendListener,
   addServerClockListener,
   addTypingListeners,
   addDailyRewardListener,

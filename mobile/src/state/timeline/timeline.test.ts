@@ -130,6 +130,17 @@ describe('changes since the last visit', () => {
     expect(bodies).toEqual([...Array(33).fill('Hello'), ...Array(12).fill(null)]);
   });
 
+  it("removes the saved text of a closed chat's last event when the summary has it unsent", async () => {
+    const session = await createChatSession({ events: [buildEvent()] });
+    await session.dispatch(chatClosed(CONVERSATION_ID));
+
+    session.backend.update({
+      conversations: [buildConversation({ lastEvent: buildEvent(UNSENT) })],
+    });
+
+    expect(getTimeline(session)).toMatchObject([UNSENT]);
+  });
+
   it('loads the older events again for a timeline that was saved without a change time', () => {
     const events = buildEvents(40).reverse();
     const saved = {

@@ -3,6 +3,7 @@ import { searchEmojis } from './searchEmojis';
 it.each([
   ['pizza', '🍕'],
   [' Red  HEART ', '❤️'],
+  ['heart', '❤️'],
   ['thumbs u', '👍'],
   ['ice-cream', '🍦'],
   ['🎉', '🎉'],

@@ -3,6 +3,8 @@ import keywordsByEmoji from 'emojilib';
 import { EMOJI_CATEGORIES } from './emojiCategories';
 
 const WORD_SEPARATOR = /[\s_-]+/;
+/** The rank of an emoji that matches by a keyword outside its name. */
+const MAX_RANK = 1000;
 
 let searchIndex: { emoji: string; nameWords: string[]; words: string[] }[] | undefined;
 
@@ -19,16 +21,17 @@ function buildSearchIndex() {
   });
 }
 
-/** Returns the emojis with a keyword that starts with each word, those that are named so first. */
+/** Returns the emojis with a keyword that starts with each word, by the length of a matching name. */
 export function searchEmojis(searchText: string): string[] {
   const prefixes = splitWords(searchText);
   const isMatch = (words: string[]) =>
     prefixes.every(prefix => words.some(word => word.startsWith(prefix)));
-  const isNamed = (nameWords: string[]) => prefixes.every(prefix => nameWords.includes(prefix));
+  const getRank = (nameWords: string[]) =>
+    isMatch(nameWords) ? nameWords.join('').length : MAX_RANK;
 
   searchIndex ??= buildSearchIndex();
   return searchIndex
     .filter(({ words }) => isMatch(words))
-    .sort((first, second) => Number(isNamed(second.nameWords)) - Number(isNamed(first.nameWords)))
+    .sort((first, second) => getRank(first.nameWords) - getRank(second.nameWords))
     .map(({ emoji }) => emoji);
 }

@@ -28,6 +28,13 @@ function getList() {
   return within(screen.getByLabelText('Messages')).UNSAFE_getByType(FlatList);
 }
 
+const scrollTo = y => fireEventAsync.scroll(getList(), { nativeEvent: { contentOffset: { y } } });
+
+async function scrollBack() {
+  await fireEventAsync(getList(), 'scrollBeginDrag');
+  await scrollTo(500);
+}
+
 describe('events', () => {
   it('answers a received action with one tap', async () => {
     const { backend } = await renderChat({
@@ -268,7 +275,7 @@ describe('history', () => {
 
   it('collapses the scene while the user reads back, until an action arrives', async () => {
     const session = await renderChat({ events });
-    await fireEventAsync.scroll(getList(), { nativeEvent: { contentOffset: { y: 500 } } });
+    await scrollBack();
     const wasCollapsed = screen.queryByLabelText('Share a screenshot') === null;
 
     await receiveEvent(
@@ -280,11 +287,21 @@ describe('history', () => {
     expect(getButton('Share a screenshot')).toBeOnTheScreen();
   });
 
+  it('keeps the scene while the list scrolls by itself to a tall new event', async () => {
+    const session = await renderChat({ events });
+    await receiveEvent(session, buildEvent({ createdAt: READ_UNTIL + 1 }));
+
+    await scrollTo(200);
+    await scrollTo(0);
+
+    expect(getButton('Share a screenshot')).toBeOnTheScreen();
+  });
+
   it('offers a jump when an event arrives while the user reads older ones, also under a failed one', async () => {
     const session = await renderChat({ events });
     session.services.firebaseClient.writes.createEvent.mockResolvedValueOnce({ status: 'denied' });
     await sendMessage('refused');
-    await fireEventAsync.scroll(getList(), { nativeEvent: { contentOffset: { y: 500 } } });
+    await scrollBack();
 
     await receiveEvent(session, buildEvent({ createdAt: READ_UNTIL + 1 }));
 

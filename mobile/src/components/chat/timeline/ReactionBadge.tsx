@@ -4,6 +4,9 @@ import { Touchable } from '../../common/controls/Touchable';
 import { isAnnouncement } from './eventRuns';
 import type { EventViewProps } from './eventViewProps';
 
+/** How far the badge reaches below its bubble. */
+export const BADGE_OVERHANG = 19;
+
 const HIT_SLOP = { top: 4, bottom: 14, left: 6, right: 6 };
 
 function getAlignment({ event, chat }: EventViewProps) {
@@ -16,7 +19,6 @@ export function ReactionBadge(props: EventViewProps) {
   const { event, chat, handlers } = props;
   const ownEmoji = event.reactions?.[chat.userId];
   const partnerEmoji = event.reactions?.[chat.partnerId];
-  if (!ownEmoji && !partnerEmoji) return null;
 
   const descriptions = [
     partnerEmoji && `${chat.partner.displayName} reacted with ${partnerEmoji}`,

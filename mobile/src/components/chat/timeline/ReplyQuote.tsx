@@ -5,6 +5,9 @@ import { Touchable } from '../../common/controls/Touchable';
 import { getQuoteText } from '../eventText';
 import type { EventViewProps } from './eventViewProps';
 
+/** Extends a quote of one line to the size of a touch target. */
+const HIT_SLOP = { top: 11, bottom: 2 };
+
 /** The original of a reply, above its bubble. */
 export function ReplyQuote({ event, chat, handlers, quote }: EventViewProps & { quote: Quote }) {
   const isOwn = event.senderId === chat.userId;
@@ -19,11 +22,12 @@ export function ReplyQuote({ event, chat, handlers, quote }: EventViewProps & { 
       <Touchable
         accessibilityLabel={`Reply to: ${name ? `${name}: ` : ''}${text}`}
         disabled={!original}
+        hitSlop={HIT_SLOP}
         onPress={() => original && handlers.onOpenQuote?.(original)}
         style={styles.quote}
       >
         <Text numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.text}>
-          {name && <Text style={styles.name}>{name} </Text>}
+          {name && <Text style={styles.name}>{name}: </Text>}
           {text}
         </Text>
       </Touchable>
@@ -31,17 +35,13 @@ export function ReplyQuote({ event, chat, handlers, quote }: EventViewProps & { 
   );
 }
 
-/** The part of the quote that lies under the reply's bubble. */
-const OVERLAP = 12;
-
 const styles = StyleSheet.create({
-  line: { width: '100%', alignItems: 'flex-start', marginTop: spacing.xs, marginBottom: -OVERLAP },
+  line: { width: '100%', alignItems: 'flex-start', marginTop: spacing.xs, marginBottom: 2 },
   ownLine: { alignItems: 'flex-end' },
   quote: {
     maxWidth: '76%',
     paddingHorizontal: spacing.md,
-    paddingTop: 7,
-    paddingBottom: OVERLAP + 5,
+    paddingVertical: 6,
     borderRadius: spacing.lg,
     borderWidth: 1,
     borderColor: colors.borderColor,

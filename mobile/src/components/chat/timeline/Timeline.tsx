@@ -23,6 +23,8 @@ interface TimelineProps extends ScrollListeners {
   firstUnreadId?: string;
   /** The list scrolls this event to its middle, or to its top if it is the first unread one. */
   targetId?: string;
+  /** Also true while the target is not among `events`. */
+  hasTarget?: boolean;
   highlightedId?: string | null;
   hasUnread?: boolean;
   /** Shown above the oldest event. */

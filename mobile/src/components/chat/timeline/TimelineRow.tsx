@@ -16,7 +16,7 @@ import { isAnnouncement } from './eventRuns';
 import type { EventViewProps } from './eventViewProps';
 import { FailureNote } from './FailureNote';
 import { FoldedActions } from './FoldedActions';
-import { ReactionBadge } from './ReactionBadge';
+import { BADGE_OVERHANG, ReactionBadge } from './ReactionBadge';
 import { RefusedChangeNote } from './RefusedChangeNote';
 import { ReplyQuote } from './ReplyQuote';
 import { UnreadDivider } from './UnreadDivider';
@@ -54,6 +54,7 @@ export const TimelineRow = memo(function TimelineRow(props: TimelineRowProps) {
   const { event, chat, quote, foldedEvents, swipeStyle } = props;
   const alignment = getAlignment(props);
   const { status } = event.delivery;
+  const hasReactions = event.reactions !== undefined && Object.keys(event.reactions).length > 0;
   const isWaiting = status === 'queued' || event.changes?.some(({ errorCode }) => !errorCode);
 
   function reportTouch() {
@@ -92,9 +93,13 @@ export const TimelineRow = memo(function TimelineRow(props: TimelineRowProps) {
           </Text>
         )}
         {alignment === 'partner' && props.isRunEnd && (
-          <AvatarHead avatar={chat.partner.avatar} size={HEAD_SIZE} style={styles.head} />
+          <AvatarHead
+            avatar={chat.partner.avatar}
+            size={HEAD_SIZE}
+            style={hasReactions ? styles.raisedHead : styles.head}
+          />
         )}
-        {event.reactions && <ReactionBadge {...props} />}
+        {hasReactions && <ReactionBadge {...props} />}
         {props.isAnswerable && (
           <View style={[styles.fullLine, foldedEvents && styles.centeredLine]}>
             <AnswerButton {...props} />
@@ -137,6 +142,7 @@ const styles = StyleSheet.create({
   fullLine: { width: '100%', alignItems: 'flex-start' },
   centeredLine: { alignItems: 'center' },
   head: { position: 'absolute', left: 0, bottom: spacing.xs },
+  raisedHead: { position: 'absolute', left: 0, bottom: spacing.xs + BADGE_OVERHANG },
   time: { ...TIME_STYLE, paddingLeft: 6 },
   ownTime: { ...TIME_STYLE, paddingRight: 6, textAlign: 'right' },
   clock: { padding: 5 },

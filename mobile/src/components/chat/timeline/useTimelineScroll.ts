@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import type { FlatList, NativeScrollEvent, NativeSyntheticEvent, ViewToken } from 'react-native';
 import type { TimelineEvent } from '../../../state/timeline/timelineEvent';
 
@@ -10,6 +10,8 @@ const FOLLOWING_ANCHOR = { ...FIXED_ANCHOR, autoscrollToTopThreshold: FOLLOW_DIS
 /** A row is visible if all of it is, or if it covers this much of the list. */
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 30 };
 
+/** A phone's list jumps past a tall new event, and scrolls back to it within this time. */
+const AUTOSCROLL_DURATION_MS = 500;
 const SCROLL_STEP_MS = 80;
 const MAX_SCROLL_STEP_COUNT = 40;
 
@@ -30,6 +32,8 @@ export interface ScrollListeners {
 
 interface ScrollOptions extends ScrollListeners {
   newestEvent: TimelineEvent | undefined;
+  /** Also true while the target is not loaded. */
+  hasTarget?: boolean;
   /** The row to scroll to, or -1. */
   targetIndex: number;
   /** Where the target ends up: 0 at the bottom of the list, and 1 at its top. */
@@ -38,10 +42,19 @@ interface ScrollOptions extends ScrollListeners {
 
 /** Keeps the scroll position while the user reads older events, until the user sends one. */
 export function useTimelineScroll(options: ScrollOptions) {
-  const { newestEvent, targetIndex, targetPosition, onLoadNewer, onScrollPositionChange } = options;
+  const {
+    newestEvent,
+    hasTarget,
+    targetIndex,
+    targetPosition,
+    onLoadNewer,
+    onScrollPositionChange,
+  } = options;
   const ref = useRef<FlatList<TimelineEvent>>(null);
   const visibleRows = useRef<ViewToken<TimelineEvent>[]>([]);
+  const offset = useRef(0);
   const isAtNewest = useRef(true);
+  const isAutoscrolling = useRef(false);
   const [isReadingOlder, setIsReadingOlder] = useState(false);
 
   const reportPosition = useCallback(() => {
@@ -62,16 +75,34 @@ export function useTimelineScroll(options: ScrollOptions) {
     [reportPosition],
   );
 
-  function onScroll({ nativeEvent: { contentOffset } }: NativeSyntheticEvent<NativeScrollEvent>) {
-    if (contentOffset.y < NEWER_PAGE_DISTANCE && targetIndex === -1) onLoadNewer?.();
-
-    const isFollowing = contentOffset.y <= FOLLOW_DISTANCE;
+  function applyOffset() {
+    const isFollowing = offset.current <= FOLLOW_DISTANCE;
     if (isFollowing === isAtNewest.current) return;
     isAtNewest.current = isFollowing;
     setIsReadingOlder(!isFollowing);
     reportPosition();
-    if (!isFollowing && targetIndex === -1) options.onReadBack?.();
+    if (!isFollowing && !hasTarget) options.onReadBack?.();
   }
+
+  function onScroll({ nativeEvent: { contentOffset } }: NativeSyntheticEvent<NativeScrollEvent>) {
+    offset.current = contentOffset.y;
+    if (offset.current < NEWER_PAGE_DISTANCE && !hasTarget) onLoadNewer?.();
+    if (hasTarget || !isAutoscrolling.current) applyOffset();
+  }
+
+  function onScrollBeginDrag() {
+    isAutoscrolling.current = false;
+  }
+
+  const endAutoscroll = useEffectEvent(() => {
+    isAutoscrolling.current = false;
+    applyOffset();
+  });
+  useLayoutEffect(() => {
+    isAutoscrolling.current = isAtNewest.current;
+    const timer = setTimeout(() => endAutoscroll(), AUTOSCROLL_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [newestEvent?.clientId]);
 
   function scrollToNewest() {
     if (!isAtNewest.current) ref.current?.scrollToOffset({ offset: 0 });
@@ -83,10 +114,11 @@ export function useTimelineScroll(options: ScrollOptions) {
     if (queuedId !== null) revealQueuedEvent();
   }, [queuedId]);
 
-  const finishScroll = useEffectEvent(() => {
-    options.onTargetReached?.();
-    reportPosition();
-  });
+  useEffect(() => {
+    if (!hasTarget) reportPosition();
+  }, [hasTarget, reportPosition]);
+
+  const finishScroll = useEffectEvent(() => options.onTargetReached?.());
   // The height of a row is unknown until it renders, so the list approaches the target in steps.
   useEffect(() => {
     if (targetIndex === -1) return;
@@ -118,6 +150,7 @@ export function useTimelineScroll(options: ScrollOptions) {
     listProps: {
       ref,
       onScroll,
+      onScrollBeginDrag,
       onScrollToIndexFailed,
       onViewableItemsChanged,
       viewabilityConfig: VIEWABILITY_CONFIG,

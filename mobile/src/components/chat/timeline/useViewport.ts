@@ -88,6 +88,7 @@ export function useViewport(chat: Chat) {
     listKey,
     listProps: {
       targetId,
+      hasTarget: target !== null,
       firstUnreadId,
       highlightedId,
       hasUnread,
