@@ -1,93 +1,124 @@
 import kissMarkImage from '@lobehub/fluent-emoji-3d/assets/1f48b.webp';
 import heartImage from '@lobehub/fluent-emoji-3d/assets/2764-fe0f.webp';
-import { targetPartner, targetReceiver, targetWorld } from '../../../engine/clips/format/targets';
+import {
+  targetPartner,
+  targetReceiver,
+  targetSelf,
+  targetWorld,
+} from '../../../engine/clips/format/targets';
 import { EFFECTS } from '../../effects/effects';
+import { createPushIn } from '../../effects/pushIn';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
 
 const KISS_MS = 1050;
-const RELEASE_MS = 1500;
+const RELEASE_MS = 1600;
 
 export const CHEEK_KISS: ActionArt = {
   icon: kissMarkImage,
   durationMs: 3200,
-  keyMs: KISS_MS + 320,
+  keyMs: KISS_MS + 300,
   sender: [
-    { atMs: 260, holdMs: 80, pose: POSES.shy, headTurn: -1 },
-    { atMs: 700, pose: ARMS.behindBack, expression: 'smug', advance: 50, headTurn: 1.2 },
-    { atMs: KISS_MS - 150, expression: 'kissing', torsoDegrees: -9, squash: 0.05 },
+    { atMs: 260, holdMs: 80, pose: POSES.shy, lookAt: targetPartner('cheek') },
+    { atMs: 700, pose: ARMS.behindBack, expression: 'smug', advance: 60, headTurn: 1.2 },
+    { atMs: KISS_MS - 170, expression: 'kissing', torsoDegrees: -7, squash: 0.05 },
     {
       atMs: KISS_MS,
       ease: 'accelerate',
       holdMs: RELEASE_MS - KISS_MS,
-      advance: 124,
+      advance: 142,
       travel: 'slide',
-      squash: -0.05,
-      torsoDegrees: 14,
-      headDegrees: -26,
-      leadArm: { reach: targetPartner('shoulder', { y: 12 }), handShape: 'open' },
-      rearArm: ARMS.out.rearArm,
+      squash: -0.04,
+      torsoDegrees: 16,
+      headDegrees: -36,
+      headTurn: 2,
+      leadArm: { reach: targetPartner('ribs', { y: 6 }), handShape: 'flat' },
+      rearArm: ARMS.swungBack.rearArm,
       ...LEGS.heelUp,
     },
-    { atMs: 1850, arc: 20, pose: POSES.giggle, advance: 14 },
-    ...createBouncing({ fromMs: 1980, toMs: 2340, count: 2 }),
-    { atMs: 2560, holdMs: 300, pose: POSES.shy },
+    { atMs: 1920, arc: 16, pose: POSES.giggle, lookAt: 'partner', advance: 14 },
+    ...createBouncing({ fromMs: 2040, toMs: 2340, count: 2 }),
+    { atMs: 2560, holdMs: 340, pose: POSES.shy, headDegrees: 3 },
   ],
   receiver: [
     {
-      atMs: 360,
-      holdMs: KISS_MS - 360,
+      atMs: 420,
+      holdMs: 240,
       pose: ARMS.behindBack,
-      expression: 'content',
-      headTurn: -1,
+      expression: 'confused',
+      lookAt: 'partner',
+      headDegrees: -4,
     },
+    { atMs: KISS_MS - 80, expression: 'shy', headTurn: -0.4, torsoDegrees: 3 },
     {
       atMs: KISS_MS + 120,
       ease: 'overshoot',
-      holdMs: 330,
+      holdMs: RELEASE_MS - KISS_MS - 120,
       expression: 'surprised',
-      squash: -0.04,
+      squash: -0.03,
       headDegrees: -8,
-      headTurn: -0.4,
-      rearArm: ARMS.wide.rearArm,
+      rearArm: ARMS.out.rearArm,
     },
     {
-      atMs: 1950,
-      pose: POSES.adore,
-      expression: 'content',
-      lift: 56,
-      rootDegrees: -5,
-      leadArm: ARMS.out.leadArm,
-      rearArm: ARMS.onCheeks.rearArm,
-      ...LEGS.jumping,
+      atMs: 2000,
+      holdMs: 120,
+      pose: POSES.stand,
+      expression: 'shy',
+      headTurn: 0.4,
+      lift: 14,
+      leadArm: { reach: targetSelf('cheek', { x: 22, y: 24 }), handShape: 'flat' },
     },
-    { atMs: 2350, expression: 'loving', lift: 66, rootDegrees: 5 },
-    { atMs: 2750, holdMs: 140, lift: 0, rootDegrees: 0, squash: 0.07, ...LEGS.knockKneed },
+    { atMs: 2480, expression: 'loving', lift: 40, rootDegrees: -6, ...ARMS.out, ...LEGS.jumping },
+    {
+      atMs: 2860,
+      holdMs: 100,
+      expression: 'content',
+      lift: 0,
+      rootDegrees: 0,
+      squash: 0.04,
+      ...LEGS.knockKneed,
+    },
   ],
   props: [
     {
       art: kissMarkImage,
-      size: 38,
+      size: 32,
       rotatesWithBone: true,
+      entrance: 'fade',
       exit: 'fade',
       keyframes: [
-        { atMs: RELEASE_MS + 180, holdMs: 1280, at: targetReceiver('cheek', { x: -8, y: 6 }) },
+        { atMs: RELEASE_MS + 300, holdMs: 1100, at: targetReceiver('cheek', { x: -12, y: 4 }) },
       ],
     },
   ],
   effects: [
-    { ...EFFECTS.heart, atMs: KISS_MS, at: targetWorld(62, -356), size: 76 },
+    {
+      ...EFFECTS.heart,
+      atMs: KISS_MS,
+      at: targetWorld(-60, -320),
+      size: 56,
+      distance: 16,
+      layer: 'behind',
+    },
     {
       type: 'orbit',
       particles: [heartImage],
-      atMs: 1750,
-      durationMs: 1100,
+      atMs: 1900,
+      durationMs: 1000,
       at: targetReceiver('headTop'),
       count: 4,
-      distance: 104,
+      distance: 96,
     },
   ],
+  camera: [
+    ...createPushIn({ fromMs: KISS_MS, toMs: 1900, zoom: 1.28, x: 56, y: -180 }),
+    { atMs: 2450, zoom: 1 },
+  ],
   haptics: [{ atMs: KISS_MS, type: 'light' }],
+  sounds: [
+    { atMs: KISS_MS, name: 'kiss' },
+    { atMs: 2100, name: 'slideUp' },
+  ],
 };

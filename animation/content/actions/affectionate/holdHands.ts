@@ -1,89 +1,125 @@
 import twoHeartsImage from '@lobehub/fluent-emoji-3d/assets/1f495.webp';
-import type { ActorKeyframe, PoseSpec } from '../../../engine/clips/format/actorKeyframe';
-import { targetPartner, targetWorld } from '../../../engine/clips/format/targets';
+import type { ActorKeyframe, ArmSpec, PoseSpec } from '../../../engine/clips/format/actorKeyframe';
+import { targetPartner, targetSelf, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
+import { createPushIn } from '../../effects/pushIn';
 import { ARMS, LEGS } from '../../poses/limbs';
+import { ARM_CLASPING, HAND_ON_HEART } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
 
-const BRUSH_MS = 800;
-const CLASP_MS = 1500;
-const SWINGING = { fromMs: 1950, toMs: 2790, count: 2 };
+const OFFER_MS = 620;
+const CLASP_MS = 1100;
+const SWINGING = { fromMs: 1450, toMs: 2200, count: 2 };
+const NESTLE_MS = 2560;
 
-const LOOKING_AWAY: PoseSpec = {
-  expression: 'shy',
-  headDegrees: -6,
-  headTurn: -1,
-  rearArm: ARMS.behindBack.rearArm,
-};
-const FLINCH: ActorKeyframe = {
-  atMs: BRUSH_MS + 220,
-  ease: 'decelerate',
-  holdMs: 140,
-  pose: ARMS.clasped,
-  expression: 'surprised',
-  squash: -0.05,
-  torsoDegrees: -6,
-  headTurn: 1.2,
-};
+function positionClasp(y: number): ArmSpec {
+  return { reach: targetWorld(-4, y), handShape: 'fist' };
+}
+
 const SWING_UP: PoseSpec = {
   expression: 'laughing',
-  lift: 10,
-  squash: -0.02,
-  headDegrees: -6,
+  squash: -0.03,
+  torsoDegrees: -4,
+  headDegrees: -5,
   rearArm: ARMS.out.rearArm,
-  ...LEGS.heelUp,
 };
-const SWING_DOWN: PoseSpec = { lift: 0, squash: 0.03, headDegrees: 3, ...LEGS.straight };
+const SWING_DOWN: PoseSpec = {
+  expression: 'happy',
+  lookAt: 'partner',
+  squash: 0.02,
+  torsoDegrees: 0,
+  headDegrees: 2,
+  rearArm: ARMS.relaxed.rearArm,
+};
+
+/** The foreheads touch above the clasped hands. */
+const NESTLING: ActorKeyframe = {
+  atMs: NESTLE_MS,
+  holdMs: 400,
+  expression: 'content',
+  advance: 46,
+  squash: 0,
+  torsoDegrees: 5,
+  headDegrees: 6,
+  rearArm: HAND_ON_HEART,
+};
 
 export const HOLD_HANDS: ActionArt = {
   icon: twoHeartsImage,
-  durationMs: 3200,
-  keyMs: 2200,
+  durationMs: 3300,
+  keyMs: 1700,
   sender: [
-    { atMs: 460, pose: POSES.whistle, advance: 30 },
-    { atMs: BRUSH_MS, holdMs: 80, leadArm: { reach: targetWorld(-18, -112), handShape: 'open' } },
-    FLINCH,
+    { atMs: 340, pose: POSES.shy, lookAt: targetPartner('leadHand'), advance: 16 },
     {
-      atMs: CLASP_MS,
-      holdMs: 200,
-      pose: LOOKING_AWAY,
-      headTurn: 1.2,
-      leadArm: { reach: targetWorld(-4, -112), handShape: 'open' },
+      atMs: OFFER_MS,
+      holdMs: CLASP_MS - OFFER_MS - 100,
+      lookAt: 'partner',
+      advance: 28,
+      headDegrees: -5,
+      faceOffsetY: 0,
+      leadArm: { reach: targetWorld(-12, -132), handShape: 'open' },
+      ...LEGS.straight,
+    },
+    {
+      atMs: CLASP_MS + 60,
+      holdMs: 120,
+      expression: 'happy',
+      lookAt: targetSelf('leadHand'),
+      headDegrees: 6,
+      leadArm: positionClasp(-126),
     },
     ...repeatKeyframes(
       SWINGING,
-      { ...SWING_UP, leadArm: { reach: targetWorld(-4, -164), handShape: 'fist' } },
-      { ...SWING_DOWN, leadArm: { reach: targetWorld(-4, -106) } },
+      { ...SWING_UP, leadArm: positionClasp(-160) },
+      { ...SWING_DOWN, leadArm: positionClasp(-116) },
     ),
+    { ...NESTLING, ...LEGS.heelUp },
   ],
   receiver: [
-    { atMs: 520, pose: LOOKING_AWAY, advance: 30 },
-    { atMs: BRUSH_MS, holdMs: 80, leadArm: { reach: targetWorld(22, -108), handShape: 'open' } },
-    FLINCH,
+    { atMs: 300, lookAt: 'partner', headDegrees: -4 },
     {
-      atMs: CLASP_MS + 80,
+      atMs: OFFER_MS + 40,
+      moveMs: 200,
       holdMs: 120,
-      pose: LOOKING_AWAY,
-      expression: 'content',
-      headTurn: 1,
-      leadArm: { reach: targetPartner('leadHand', { x: 10 }) },
+      expression: 'surprised',
+      lookAt: targetPartner('leadHand'),
+      headDegrees: 7,
+      faceOffsetY: 5,
+      rearArm: HAND_ON_HEART,
+    },
+    {
+      atMs: CLASP_MS,
+      holdMs: 180,
+      expression: 'shy',
+      advance: 28,
+      faceOffsetY: 0,
+      leadArm: ARM_CLASPING,
     },
     ...repeatKeyframes(SWINGING, SWING_UP, SWING_DOWN),
+    NESTLING,
   ],
   effects: [
-    { ...EFFECTS.sparkleBurst, atMs: BRUSH_MS, at: targetWorld(0, -104), count: 4, distance: 50 },
+    {
+      ...EFFECTS.sparkleBurst,
+      atMs: CLASP_MS,
+      at: targetWorld(0, -126),
+      count: 4,
+      distance: 56,
+      layer: 'behind',
+    },
     {
       ...EFFECTS.risingHearts,
-      atMs: CLASP_MS + 80,
-      at: targetWorld(0, -310),
-      size: 50,
-      spread: 60,
+      atMs: CLASP_MS + 200,
+      at: targetWorld(0, -300),
+      size: 40,
+      distance: 70,
+      spread: 50,
+      layer: 'behind',
     },
   ],
-  haptics: [
-    { atMs: BRUSH_MS, type: 'selection' },
-    { atMs: CLASP_MS + 80, type: 'light' },
-  ],
+  camera: createPushIn({ fromMs: CLASP_MS, toMs: 2900, zoom: 1.3, y: -176 }),
+  haptics: [{ atMs: CLASP_MS, type: 'light' }],
+  sounds: [{ atMs: CLASP_MS, name: 'chime' }],
 };

@@ -1,4 +1,3 @@
-import moonImage from '@lobehub/fluent-emoji-3d/assets/1f319.webp';
 import roseImage from '@lobehub/fluent-emoji-3d/assets/1f339.webp';
 import notesImage from '@lobehub/fluent-emoji-3d/assets/1f3b6.webp';
 import heartImage from '@lobehub/fluent-emoji-3d/assets/2764-fe0f.webp';
@@ -6,90 +5,91 @@ import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
 import { targetReceiver, targetSender, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
+import { createPushIn } from '../../effects/pushIn';
 import { positionHand } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
-import { createSwaying } from '../../poses/moves';
+import { REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createDimming } from '../../props/dimming';
+import { createReveal, createStowing } from '../../props/entrances';
 import type { ActionArt } from '../actionArt';
 import { ACOUSTIC_GUITAR, BALCONY } from './props/courtship';
 
-const BALCONY_MS = 420;
-const HIGH_NOTE_MS = 2150;
-const CATCH_MS = 2700;
-const END_MS = 3080;
-const BALCONY_HEIGHT = 68;
-const RETREAT = -36;
-
-const ON_BALCONY: PoseSpec = { lift: BALCONY_HEIGHT, faceOffsetY: 5 };
+const REVEAL_MS = 200;
+const BALCONY_MS = 520;
+const HIGH_NOTE_MS = 2050;
+const THROW_MS = 2280;
+const CATCH_MS = 2680;
+const END_MS = 3040;
+const ON_BALCONY: PoseSpec = { lift: 68, faceOffsetY: 5 };
+const ROSE = { prop: 'rose' };
 
 export const SERENADE: ActionArt = {
   icon: notesImage,
   durationMs: 3500,
   keyMs: 1560,
   sender: [
+    { atMs: REVEAL_MS, pose: ARMS.behindBack, expression: 'smug', lookAt: 'partner', advance: -24 },
     {
-      atMs: 420,
+      atMs: 480,
       pose: POSES.kneel,
-      expression: 'smug',
-      advance: RETREAT,
-      leadArm: positionHand(86, -6),
+      leadArm: positionHand(82, -4, 'grip'),
       rearArm: positionHand(-14, 16),
     },
     ...repeatKeyframes(
-      { fromMs: 600, toMs: 1920, count: 4 },
-      { expression: 'laughing', headDegrees: -13, squash: 0.03, rearArm: positionHand(-8, 46) },
-      { expression: 'kissing', headDegrees: -5, squash: 0, rearArm: positionHand(-14, 16) },
+      { fromMs: 640, toMs: 1860, count: 4 },
+      { expression: 'talking', headDegrees: -14, squash: 0.03, rearArm: positionHand(-8, 42) },
+      { expression: 'happy', headDegrees: -8, squash: 0, rearArm: positionHand(-14, 16) },
     ),
     {
       atMs: HIGH_NOTE_MS,
       ease: 'overshoot',
-      holdMs: 340,
+      holdMs: 200,
       expression: 'laughing',
       torsoDegrees: -9,
       headDegrees: -10,
       squash: -0.05,
       rearArm: ARMS.wide.rearArm,
     },
+    { atMs: CATCH_MS - 160, expression: 'surprised', lookAt: ROSE },
     {
       atMs: CATCH_MS,
-      holdMs: END_MS - CATCH_MS,
-      expression: 'winking',
+      holdMs: END_MS - CATCH_MS - 60,
+      expression: 'smug',
+      lookAt: 'partner',
       torsoDegrees: 2,
-      headDegrees: -4,
+      headDegrees: -8,
       squash: 0,
+      rearArm: positionHand(-14, 24),
     },
+    { atMs: END_MS + 220, pose: ARMS.behindBack },
   ],
   receiver: [
+    { atMs: BALCONY_MS - 340, expression: 'surprised', lookAt: 'partner' },
+    { atMs: BALCONY_MS, ease: 'decelerate', holdMs: 140, pose: ARMS.out, ...ON_BALCONY },
+    { atMs: 900, pose: ARMS.onCheeks, expression: 'shy', torsoDegrees: 8, ...ON_BALCONY },
+    ...repeatKeyframes(
+      { fromMs: 1150, toMs: 1650, count: 1 },
+      { expression: 'loving', torsoDegrees: 10, headDegrees: 6 },
+      { torsoDegrees: 3, headDegrees: -4 },
+    ),
+    { atMs: 1880, pose: { ...REACHING_BEHIND, ...ON_BALCONY }, expression: 'happy' },
+    { atMs: THROW_MS - 160, leadArm: positionHand(80, -14, 'grip') },
     {
-      atMs: BALCONY_MS,
-      moveMs: 300,
-      holdMs: 200,
-      pose: POSES.land,
-      expression: 'surprised',
-      ...ON_BALCONY,
+      atMs: THROW_MS,
+      holdMs: 260,
+      lookAt: ROSE,
+      torsoDegrees: 10,
+      leadArm: positionHand(104, -40, 'open'),
     },
-    { atMs: 860, pose: ARMS.onCheeks, expression: 'loving', ...ON_BALCONY },
-    ...createSwaying({ fromMs: 1100, toMs: 1900, count: 2 }),
-    { atMs: HIGH_NOTE_MS, expression: 'happy', leadArm: positionHand(84, -20) },
     {
-      atMs: HIGH_NOTE_MS + 180,
-      holdMs: END_MS - HIGH_NOTE_MS - 180,
-      expression: 'kissing',
-      torsoDegrees: 9,
-      leadArm: positionHand(108, -36, 'open'),
+      atMs: CATCH_MS + 100,
+      holdMs: END_MS - CATCH_MS - 100,
+      pose: { ...POSES.giggle, ...ON_BALCONY },
+      lookAt: 'partner',
     },
-    { atMs: END_MS + 200, ease: 'accelerate', pose: POSES.land, expression: 'happy' },
+    { atMs: END_MS + 300, ease: 'accelerate', pose: POSES.stand, expression: 'happy' },
   ],
   props: [
-    createDimming(60, 3450, 0.8),
-    {
-      art: moonImage,
-      size: 90,
-      keyframes: [
-        { atMs: 400, holdMs: END_MS - 400, layer: 'behind', at: targetWorld(-200, -386) },
-      ],
-    },
     {
       art: BALCONY,
       size: 230,
@@ -97,39 +97,40 @@ export const SERENADE: ActionArt = {
       entrance: 'cut',
       exit: 'cut',
       keyframes: [
-        { atMs: BALCONY_MS - 300, scaleY: 0, at: targetWorld(125, 8) },
-        { atMs: BALCONY_MS, holdMs: END_MS - BALCONY_MS, scaleY: 1 },
-        { atMs: END_MS + 200, ease: 'accelerate', scaleY: 0 },
+        { atMs: BALCONY_MS - 340, layer: 'embraced', scaleY: 0, at: targetWorld(125, 8) },
+        { atMs: BALCONY_MS, ease: 'decelerate', holdMs: END_MS - BALCONY_MS, scaleY: 1 },
+        { atMs: END_MS + 300, ease: 'accelerate', scaleY: 0 },
       ],
     },
     {
       art: ACOUSTIC_GUITAR,
-      size: 190,
+      size: 180,
       pivot: { x: -0.22, y: 0 },
       rotatesWithBone: true,
       keyframes: [
-        {
-          atMs: 340,
-          holdMs: END_MS - 340,
-          degrees: -22,
-          at: targetSender('belly', { x: -4, y: 2 }),
-        },
+        ...createReveal(REVEAL_MS + 40, targetSender('belly', { x: -4, y: 2 }), { degrees: -22 }),
+        createStowing(END_MS + 220),
       ],
     },
     {
+      name: ROSE.prop,
       art: roseImage,
-      size: 92,
+      size: 88,
       pivot: { x: 0, y: 0.24 },
+      exit: 'cut',
       keyframes: [
-        { atMs: HIGH_NOTE_MS - 60, holdMs: 180, at: targetReceiver('leadHand') },
+        ...createReveal(1880, targetReceiver('leadHand')),
+        { atMs: THROW_MS, degrees: -30 },
         {
           atMs: CATCH_MS,
-          arc: 70,
+          ease: 'linear',
+          arc: 60,
           holdMs: END_MS - CATCH_MS,
           degrees: -275,
           at: targetSender('mouth'),
           contact: targetSender('mouth'),
         },
+        { atMs: END_MS + 220, scale: 0.3, layer: 'behind', at: targetSender('chest') },
       ],
     },
   ],
@@ -137,26 +138,36 @@ export const SERENADE: ActionArt = {
     {
       ...EFFECTS.risingNotes,
       type: 'stream',
-      atMs: 600,
-      durationMs: 1500,
-      at: targetWorld(-60, -170),
-      to: targetWorld(20, -410),
+      atMs: 640,
+      durationMs: 1300,
+      at: targetWorld(-50, -190),
+      to: targetWorld(10, -390),
       count: 5,
-      size: 48,
+      size: 44,
       distance: 0,
-      spread: 110,
+      spread: 70,
       lifetimeMs: 900,
+      layer: 'behind',
     },
     {
       type: 'twinkle',
       particles: [heartImage],
       atMs: 1000,
+      durationMs: 1800,
       at: targetReceiver('head'),
-      distance: 122,
+      distance: 116,
+      layer: 'behind',
     },
   ],
+  timeOfDay: [{ atMs: 280, moveMs: 240, holdMs: 2940, value: 'night' }],
+  camera: createPushIn({ fromMs: 1200, toMs: 2900, zoom: 1.1, y: -214 }),
   haptics: [
-    { atMs: 600, type: 'selection' },
+    { atMs: 640, type: 'selection' },
     { atMs: CATCH_MS, type: 'success' },
+  ],
+  sounds: [
+    { atMs: 640, name: 'strum' },
+    { atMs: 1340, name: 'strum' },
+    { atMs: CATCH_MS, name: 'chime' },
   ],
 };

@@ -2,121 +2,158 @@ import umbrellaImage from '@lobehub/fluent-emoji-3d/assets/2614.webp';
 import type { Effect } from '../../../engine/clips/format/clip';
 import { targetPartner, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
-import { EFFECTS } from '../../effects/effects';
-import { positionHand } from '../../poses/hands';
+import { createPushIn } from '../../effects/pushIn';
+import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
+import { REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createDimming } from '../../props/dimming';
+import { createSlide, createStowing } from '../../props/entrances';
 import { RAIN_STREAKS, WIDE_UMBRELLA } from '../../props/weather';
 import type { ActionArt } from '../actionArt';
+import { CLOUD_BANK } from './props/cloudBank';
 
-const OPEN_MS = 1000;
+const REVEAL_MS = 560;
+const OPEN_MS = 1100;
 const HUDDLE_MS = 1750;
-const END_MS = 3000;
+const CLOSE_MS = 2900;
+const STOW_MS = 3260;
 const GRIP = targetWorld(0, -140);
 const RAIN = {
   type: 'fall',
   particles: [RAIN_STREAKS],
-  size: 84,
+  size: 76,
   lifetimeMs: 460,
 } satisfies Partial<Effect>;
-const NESTLING = { fromMs: 2100, toMs: END_MS, count: 2 };
+const NESTLING = { fromMs: 2100, toMs: 2700, count: 1 };
+const SKY = targetWorld(0, -460);
 
 export const SHARE_UMBRELLA: ActionArt = {
   icon: umbrellaImage,
-  durationMs: 3400,
-  keyMs: 2400,
+  durationMs: 3500,
+  keyMs: 2200,
   sender: [
-    { atMs: 300, holdMs: 120, pose: POSES.lookUp, ...ARMS.shrugging },
     {
-      atMs: OPEN_MS - 220,
-      pose: POSES.crouch,
+      atMs: 280,
+      holdMs: 80,
+      pose: POSES.lookUp,
+      lookAt: SKY,
+      leadArm: positionHand(70, 10, 'open'),
+    },
+    { atMs: REVEAL_MS, pose: REACHING_BEHIND, expression: 'smug', lookAt: 'partner' },
+    {
+      atMs: OPEN_MS - 240,
       expression: 'determined',
-      advance: 10,
-      leadArm: { reach: GRIP },
+      advance: 14,
+      squash: 0.05,
+      leadArm: { reach: GRIP, handShape: 'grip' },
     },
     {
       atMs: OPEN_MS,
       ease: 'overshoot',
       holdMs: 300,
-      pose: POSES.pleased,
-      expression: 'winking',
-      advance: 24,
-      leadArm: { reach: GRIP, handShape: 'fist' },
-    },
-    {
-      atMs: HUDDLE_MS,
       expression: 'happy',
-      advance: 42,
-      torsoDegrees: 0,
-      rearArm: ARMS.behindBack.rearArm,
+      advance: 24,
+      squash: 0,
+      headDegrees: -6,
     },
+    { atMs: HUDDLE_MS, advance: 40, rearArm: ARMS.behindBack.rearArm },
     ...repeatKeyframes(
       NESTLING,
-      { expression: 'content', headDegrees: 6, squash: 0.03 },
-      { headDegrees: 2, squash: 0 },
+      { headDegrees: 2, squash: 0.02 },
+      { expression: 'content', headDegrees: 5, squash: 0 },
     ),
+    {
+      atMs: CLOSE_MS,
+      holdMs: 100,
+      expression: 'happy',
+      lookAt: SKY,
+      advance: 24,
+      headDegrees: -10,
+    },
+    { atMs: STOW_MS, pose: REACHING_BEHIND, lookAt: 'partner', advance: 10 },
   ],
   receiver: [
-    { atMs: 300, pose: POSES.cower, expression: 'sad', advance: -50, ...ARMS.crossed },
+    { atMs: 300, pose: POSES.cower, expression: 'sad', lookAt: SKY, advance: -50, ...ARMS.crossed },
     ...createTrembling({ fromMs: 380, toMs: OPEN_MS, count: 5 }),
-    { atMs: 1200, holdMs: 120, pose: POSES.lookUp, expression: 'surprised' },
+    { atMs: 1280, holdMs: 80, pose: POSES.lookUp, expression: 'surprised' },
     {
       atMs: HUDDLE_MS,
       pose: POSES.stand,
       expression: 'shy',
+      lookAt: 'partner',
       advance: 40,
-      leadArm: { reach: targetPartner('leadHand', { y: -18 }) },
+      leadArm: { reach: targetPartner('leadHand', { y: -22 }), handShape: 'grip' },
     },
     ...repeatKeyframes(
       NESTLING,
-      {
-        expression: 'loving',
-        headDegrees: 5,
-        squash: 0.03,
-        rearArm: positionHand(0, 0, 'open'),
-        ...LEGS.heelUp,
-      },
-      { headDegrees: 1, squash: 0 },
+      { headDegrees: 2, squash: 0.02, ...LEGS.heelUp },
+      { expression: 'content', headDegrees: 5, squash: 0 },
     ),
+    {
+      atMs: CLOSE_MS + 60,
+      holdMs: 220,
+      pose: POSES.lookUp,
+      expression: 'happy',
+      lookAt: SKY,
+      advance: 6,
+      rearArm: { shoulderDegrees: 50, elbowDegrees: 44, handShape: 'open' },
+    },
   ],
   props: [
-    createDimming(20, 3350, 0.55),
+    {
+      art: CLOUD_BANK,
+      size: 720,
+      isLighting: true,
+      ...createSlide({
+        from: targetWorld(0, -580),
+        to: targetWorld(0, -420),
+        arrivalMs: 360,
+        departureMs: 2700,
+      }),
+    },
     {
       art: WIDE_UMBRELLA,
       size: 500,
       pivot: { x: 0, y: 0.22 },
       keyframes: [
-        { atMs: OPEN_MS - 240, scale: 0.7, scaleX: 0.14, at: GRIP },
-        { atMs: OPEN_MS - 100, scale: 1 },
-        { atMs: OPEN_MS + 100, ease: 'overshoot', scaleX: 1, degrees: 3 },
-        { atMs: HUDDLE_MS, holdMs: END_MS - HUDDLE_MS - 60, degrees: 0 },
-        { atMs: END_MS + 100, scaleX: 0.14 },
+        { atMs: REVEAL_MS, scale: 0.2, scaleX: 0.14, layer: 'behind', at: LEAD_HAND },
+        { atMs: OPEN_MS - 240, scale: 0.9, layer: 'held' },
+        { atMs: OPEN_MS, moveMs: 140, ease: 'overshoot', scale: 1, scaleX: 1, degrees: 5 },
+        { atMs: HUDDLE_MS, degrees: 0 },
+        { atMs: CLOSE_MS + 100, moveMs: 160, scale: 0.9, scaleX: 0.14 },
+        { ...createStowing(STOW_MS), scale: 0.2 },
       ],
     },
   ],
   effects: [
     {
       ...RAIN,
-      durationMs: OPEN_MS - 200,
-      at: targetWorld(150, -470),
+      atMs: 200,
+      durationMs: OPEN_MS - 400,
+      at: targetWorld(150, -350),
       count: 5,
-      distance: 380,
+      distance: 320,
       spread: 280,
     },
-    ...[-270, 270].map(x => ({
+    ...[-268, 268].map(x => ({
       ...RAIN,
-      atMs: OPEN_MS - 300,
-      at: targetWorld(x, -420),
+      atMs: 300,
+      durationMs: 2200,
+      at: targetWorld(x, -340),
       count: 5,
-      distance: 400,
-      spread: 50,
+      distance: 320,
+      spread: 40,
     })),
-    { ...EFFECTS.heart, atMs: NESTLING.fromMs, at: targetWorld(0, -296), size: 56, distance: 14 },
   ],
+  camera: createPushIn({ fromMs: HUDDLE_MS, toMs: 2700, zoom: 1.08, y: -226 }),
   haptics: [
     { atMs: OPEN_MS, type: 'light' },
     { atMs: HUDDLE_MS, type: 'selection' },
+  ],
+  sounds: [
+    { atMs: 300, name: 'splash' },
+    { atMs: OPEN_MS - 100, name: 'whoosh' },
+    { atMs: HUDDLE_MS, name: 'chime' },
   ],
 };

@@ -1,138 +1,173 @@
 import revolvingHeartsImage from '@lobehub/fluent-emoji-3d/assets/1f49e.webp';
 import discoBallImage from '@lobehub/fluent-emoji-3d/assets/1faa9.webp';
-import type { ArmSpec, PoseSpec } from '../../../engine/clips/format/actorKeyframe';
+import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
 import { targetPartner, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
+import { createPushIn } from '../../effects/pushIn';
 import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
+import { ARM_CLASPING, HAND_ON_HEART } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createDimming } from '../../props/dimming';
+import { createSlide } from '../../props/entrances';
+import { drawString } from '../../props/handhelds';
 import type { ActionArt } from '../actionArt';
 import { SPOTLIGHT } from './props/courtship';
 
+const INVITATION_MS = 560;
 const HOLD_MS = 1000;
-const TWIRL_MS = 2150;
-const DIP_MS = 2650;
-const END_MS = 3080;
-const STEPPING = { fromMs: 1380, toMs: 1820, count: 1 };
+const STEPPING = { fromMs: 1380, toMs: 1800, count: 1 };
+const TWIRL_MS = 2140;
+const DIP_MS = 2700;
+const END_MS = 3100;
 
-const HAND_IN_HAND: ArmSpec = { reach: targetPartner('leadHand', { x: 8 }), handShape: 'fist' };
-const DANCE_HOLD: PoseSpec = { expression: 'content', headDegrees: -4, rearArm: ARMS.wide.rearArm };
+const LEADING: PoseSpec = {
+  expression: 'happy',
+  headDegrees: -8,
+  leadArm: { reach: targetPartner('belly'), handShape: 'curled', layer: 'behind' },
+  rearArm: { reach: targetPartner('hip', { x: -4, y: -14 }), handShape: 'flat' },
+};
+const FOLLOWING: PoseSpec = {
+  expression: 'shy',
+  headDegrees: -8,
+  leadArm: {
+    reach: targetPartner('shoulder', { x: -10, y: 10 }),
+    handShape: 'flat',
+    layer: 'behind',
+  },
+  rearArm: { reach: targetPartner('chest', { x: 10, y: 0 }), handShape: 'flat' },
+};
 
 export const SLOW_DANCE: ActionArt = {
   icon: revolvingHeartsImage,
   durationMs: 3500,
-  keyMs: DIP_MS + 200,
+  keyMs: 1400,
   sender: [
     {
-      atMs: 380,
-      holdMs: 220,
+      atMs: 340,
+      holdMs: 320,
       pose: POSES.bow,
-      torsoDegrees: 16,
-      headDegrees: 0,
-      leadArm: { reach: targetWorld(-10, -140), handShape: 'open' },
+      expression: 'happy',
+      lookAt: 'partner',
+      torsoDegrees: 14,
+      headDegrees: -12,
+      faceOffsetY: 0,
+      leadArm: { reach: targetWorld(-4, -136), handShape: 'open' },
     },
-    { atMs: HOLD_MS, pose: DANCE_HOLD, advance: 46, leadArm: positionHand(72, -4) },
+    { atMs: HOLD_MS, pose: LEADING, advance: 62 },
     ...repeatKeyframes(
       STEPPING,
-      { advance: 86, torsoDegrees: 6 },
-      { advance: 6, torsoDegrees: -6 },
+      { advance: 96, torsoDegrees: 3 },
+      { expression: 'content', advance: 30, torsoDegrees: -4 },
     ),
     {
-      atMs: TWIRL_MS - 80,
-      holdMs: 260,
-      expression: 'laughing',
-      advance: 26,
-      headDegrees: -10,
-      leadArm: positionHand(96, -62, 'open'),
-      rearArm: ARMS.behindBack.rearArm,
+      atMs: TWIRL_MS,
+      holdMs: 200,
+      pose: POSES.stand,
+      expression: 'happy',
+      advance: 14,
+      torsoDegrees: -6,
+      leadArm: positionHand(92, -20),
+      rearArm: ARMS.wide.rearArm,
+      ...LEGS.apart,
     },
     {
       atMs: DIP_MS,
       holdMs: END_MS - DIP_MS,
-      expression: 'loving',
-      advance: 76,
-      torsoDegrees: 6,
-      headDegrees: -6,
-      leadArm: { reach: targetPartner('chest', { x: -14, y: 16 }), layer: 'behind' },
-      rearArm: ARMS.raised.rearArm,
+      advance: 66,
+      torsoDegrees: 8,
+      headDegrees: -4,
+      leadArm: {
+        reach: targetPartner('chest', { x: -6, y: 14 }),
+        handShape: 'curled',
+        layer: 'behind',
+      },
+      rearArm: { reach: targetPartner('hip', { y: -14 }), handShape: 'flat' },
       ...LEGS.lunging,
     },
   ],
   receiver: [
-    { atMs: 420, holdMs: 180, pose: POSES.gasp, expression: 'shy' },
-    { atMs: HOLD_MS, pose: DANCE_HOLD, advance: 46, leadArm: HAND_IN_HAND },
+    { atMs: 300, expression: 'shy', lookAt: targetPartner('leadHand'), rearArm: HAND_ON_HEART },
+    { atMs: INVITATION_MS, holdMs: 100, lookAt: 'partner', advance: 16, leadArm: ARM_CLASPING },
+    { atMs: HOLD_MS, pose: FOLLOWING, advance: 62 },
     ...repeatKeyframes(
       STEPPING,
-      { advance: 6, torsoDegrees: -6 },
-      { advance: 86, torsoDegrees: 6 },
+      { advance: 28, torsoDegrees: -4 },
+      { expression: 'content', advance: 94, torsoDegrees: 3 },
     ),
     {
-      atMs: TWIRL_MS - 80,
+      atMs: TWIRL_MS,
+      holdMs: 200,
       pose: POSES.welcome,
       expression: 'laughing',
-      advance: 36,
-      travel: 'slide',
-      facing: 'away',
-      lift: 8,
+      advance: 30,
+      torsoDegrees: -10,
+      leadArm: ARM_CLASPING,
       ...LEGS.heelUp,
     },
-    { atMs: TWIRL_MS + 180, facing: 'partner', advance: 44, travel: 'slide' },
     {
       atMs: DIP_MS,
       holdMs: END_MS - DIP_MS,
-      advance: 86,
+      expression: 'laughing',
+      advance: 112,
       travel: 'slide',
-      lift: 0,
-      rootDegrees: -28,
-      torsoDegrees: -12,
-      headDegrees: -6,
-      leadArm: { reach: targetPartner('chest', { x: 8 }) },
-      leadLeg: { hipDegrees: -52, kneeDegrees: 34 },
-      rearLeg: { hipDegrees: 6, kneeDegrees: 18 },
+      rootDegrees: -26,
+      torsoDegrees: -14,
+      headDegrees: -4,
+      leadArm: { reach: targetPartner('shoulder', { y: 12 }), handShape: 'flat', layer: 'behind' },
+      leadLeg: { hipDegrees: -40, kneeDegrees: 60 },
+      rearLeg: { hipDegrees: 10, kneeDegrees: 18 },
     },
   ],
-  inFront: [{ atMs: TWIRL_MS, role: 'receiver' }],
   props: [
-    createDimming(60, 3450, 0.7),
     {
       art: SPOTLIGHT,
       size: 540,
       isLighting: true,
       entrance: 'fade',
       exit: 'fade',
-      keyframes: [{ atMs: 420, holdMs: END_MS - 320, layer: 'behind', at: targetWorld(0, -240) }],
+      keyframes: [{ atMs: 560, holdMs: END_MS - 560, layer: 'behind', at: targetWorld(0, -240) }],
     },
     {
       art: discoBallImage,
-      size: 92,
-      keyframes: [
-        { atMs: 240, layer: 'behind', at: targetWorld(0, -520) },
-        { atMs: 700, ease: 'overshoot', holdMs: END_MS - 700, at: targetWorld(0, -416) },
+      size: 76,
+      parts: [
+        { art: drawString(4), isBehind: true, keyframes: [{ atMs: 0, y: -80, scaleY: 1.6 }] },
       ],
+      ...createSlide({
+        from: targetWorld(0, -520),
+        to: targetWorld(0, -376),
+        arrivalMs: 560,
+        departureMs: END_MS,
+      }),
     },
   ],
   effects: [
-    { ...EFFECTS.sparkles, atMs: 700, at: targetWorld(0, -410), size: 28, distance: 62 },
+    {
+      ...EFFECTS.sparkles,
+      atMs: 700,
+      durationMs: 2200,
+      at: targetWorld(0, -376),
+      size: 24,
+      distance: 56,
+    },
     ...[-200, 200].map(x => ({
       ...EFFECTS.risingNotes,
       atMs: HOLD_MS - 200,
-      durationMs: 1100,
-      at: targetWorld(x, -300),
+      durationMs: 1500,
+      at: targetWorld(x, -250),
       spread: 60,
+      layer: 'behind' as const,
     })),
-    {
-      ...EFFECTS.risingHearts,
-      atMs: DIP_MS - 260,
-      at: targetWorld(120, -300),
-      count: 4,
-      size: 44,
-      lifetimeMs: 700,
-    },
   ],
+  timeOfDay: [{ atMs: 280, moveMs: 240, holdMs: 2940, value: 'night' }],
+  camera: createPushIn({ fromMs: HOLD_MS, toMs: END_MS - 100, zoom: 1.14, y: -200 }),
   haptics: [
     { atMs: HOLD_MS, type: 'selection' },
     { atMs: DIP_MS, type: 'success' },
+  ],
+  sounds: [
+    { atMs: HOLD_MS, name: 'strum' },
+    { atMs: DIP_MS, name: 'chime' },
   ],
 };

@@ -1,95 +1,114 @@
 import roseImage from '@lobehub/fluent-emoji-3d/assets/1f339.webp';
 import clappingImage from '@lobehub/fluent-emoji-3d/assets/1f44f.webp';
-import type { Prop } from '../../../engine/clips/format/clip';
-import { targetReceiver, targetSender, targetWorld } from '../../../engine/clips/format/targets';
-import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import {
+  targetPartner,
+  targetReceiver,
+  targetSender,
+  targetWorld,
+} from '../../../engine/clips/format/targets';
 import { EFFECTS } from '../../effects/effects';
+import { createPushIn } from '../../effects/pushIn';
 import { positionHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
-import { createClapping } from '../../poses/moves';
+import { createApplauding, HAND_ON_HEART, REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
+import { createStowing } from '../../props/entrances';
 import type { ActionArt } from '../actionArt';
 
-const OVATION_MS = 1050;
-const BOW_MS = 1650;
-const CATCH_MS = 2350;
-const END_MS = 2850;
-const AUDIENCE_POSITIONS = [-218, -14, 226];
-
-function createAudienceHands(x: number, index: number): Prop {
-  const entranceMs = OVATION_MS + index * 70;
-  return {
-    art: clappingImage,
-    size: 96,
-    keyframes: [
-      { atMs: entranceMs, layer: 'front', scaleX: x > 0 ? 1 : -1, at: targetWorld(x, -32) },
-      ...repeatKeyframes(
-        { fromMs: entranceMs + 110, toMs: END_MS, count: 7 },
-        { scale: 0.86, degrees: 8 },
-        { scale: 1.05, degrees: -8 },
-      ),
-    ],
-  };
-}
+const OVATION_MS = 1000;
+const BOW_MS = 1500;
+const CATCH_MS = 2250;
+const STOW_MS = 3100;
+const CLAP_TIMES_MS = [480, 840, 1180, 1500, 1820];
+const HAND_TRAVEL_MS = 130;
+const ROSE = { prop: 'rose' };
 
 export const APPLAUSE: ActionArt = {
   icon: clappingImage,
-  durationMs: 3200,
-  keyMs: BOW_MS + 100,
+  durationMs: 3400,
+  keyMs: BOW_MS + 20,
   sender: [
-    { atMs: 160, expression: 'content', headDegrees: -6 },
-    ...createClapping({ fromMs: 300, toMs: 900, count: 2 }),
-    { atMs: OVATION_MS - 50, expression: 'laughing', torsoDegrees: -4, ...LEGS.heelUp },
-    ...createClapping({ fromMs: OVATION_MS + 30, toMs: END_MS, count: 9 }),
+    { atMs: 180, expression: 'happy', lookAt: 'partner', advance: -16, headDegrees: -6 },
+    ...CLAP_TIMES_MS.flatMap(atMs =>
+      createApplauding({ fromMs: atMs - HAND_TRAVEL_MS, toMs: atMs, count: 1 }),
+    ),
+    { atMs: 1940, expression: 'laughing', ...LEGS.heelUp },
+    ...createApplauding({ fromMs: 2040, toMs: 3000, count: 4 }),
   ],
   receiver: [
-    { atMs: 420, holdMs: 120, expression: 'confused', headTurn: -1 },
+    {
+      atMs: 480,
+      moveMs: 200,
+      holdMs: 80,
+      expression: 'surprised',
+      lookAt: targetPartner('leadHand'),
+    },
     {
       atMs: 800,
-      holdMs: 200,
-      expression: 'surprised',
-      headTurn: 1,
-      rearArm: positionHand(0, 0, 'open'),
+      holdMs: OVATION_MS - 800,
+      expression: 'shy',
+      lookAt: 'partner',
+      rearArm: HAND_ON_HEART,
     },
-    { atMs: 1340, ease: 'overshoot', pose: POSES.welcome, advance: -20 },
-    { atMs: BOW_MS, holdMs: 280, pose: POSES.bow, torsoDegrees: 20, headDegrees: 4 },
-    { atMs: CATCH_MS - 100, holdMs: 100, pose: POSES.present, leadArm: positionHand(100, -36) },
+    { atMs: 1200, pose: POSES.welcome, advance: -26 },
+    { atMs: BOW_MS, holdMs: 260, pose: POSES.bow, torsoDegrees: 22, headDegrees: 4 },
+    { atMs: 2020, pose: POSES.present, expression: 'surprised', lookAt: ROSE },
+    { atMs: CATCH_MS, holdMs: 80, expression: 'happy', leadArm: positionHand(96, -14, 'grip') },
     {
-      atMs: CATCH_MS + 200,
-      ease: 'overshoot',
-      holdMs: 300,
-      expression: 'winking',
-      leadArm: positionHand(88, 4),
-      ...LEGS.heelUp,
+      atMs: 2600,
+      holdMs: 280,
+      expression: 'content',
+      torsoDegrees: 3,
+      headDegrees: 3,
+      leadArm: positionHand(74, 10, 'grip'),
+      rearArm: HAND_ON_HEART,
     },
+    { atMs: STOW_MS, pose: REACHING_BEHIND, expression: 'shy', lookAt: 'partner' },
   ],
   props: [
-    ...AUDIENCE_POSITIONS.map(createAudienceHands),
     {
+      name: ROSE.prop,
       art: roseImage,
-      size: 100,
+      size: 116,
       pivot: { x: 0, y: 0.32 },
-      keyframes: [
-        { atMs: CATCH_MS - 480, degrees: -360, at: targetWorld(-22, -40) },
-        { atMs: CATCH_MS, arc: 280, holdMs: 500, degrees: 0, at: targetReceiver('leadHand') },
-      ],
       entrance: 'cut',
+      keyframes: [
+        { atMs: CATCH_MS - 560, degrees: -360, at: targetWorld(-400, -330) },
+        {
+          atMs: CATCH_MS,
+          ease: 'linear',
+          arc: 130,
+          degrees: -14,
+          at: targetReceiver('leadHand'),
+          contact: targetReceiver('leadHand'),
+        },
+        { atMs: 2600, degrees: -6 },
+        createStowing(STOW_MS),
+      ],
     },
   ],
   effects: [
+    ...CLAP_TIMES_MS.map(atMs => ({
+      ...EFFECTS.flash,
+      atMs: atMs - 60,
+      at: targetSender('chest', { x: 76, y: -16 }),
+      size: 76,
+      lifetimeMs: 240,
+    })),
     {
       ...EFFECTS.sparkles,
       atMs: OVATION_MS,
-      at: targetSender('chest'),
-      size: 26,
-      distance: 50,
-      lifetimeMs: 300,
+      at: targetReceiver('head'),
+      count: 4,
+      distance: 116,
+      layer: 'behind',
     },
-    { ...EFFECTS.sparkles, atMs: OVATION_MS, at: targetReceiver('head'), count: 4, distance: 124 },
   ],
+  camera: createPushIn({ fromMs: 700, toMs: 2900, zoom: 1.2, y: -186 }),
   haptics: [
-    { atMs: 500, type: 'light' },
-    { atMs: 900, type: 'light' },
+    { atMs: 480, type: 'light' },
+    { atMs: 840, type: 'light' },
     { atMs: CATCH_MS, type: 'success' },
   ],
+  sounds: CLAP_TIMES_MS.map(atMs => ({ atMs, name: 'clap' })),
 };

@@ -1,107 +1,147 @@
 import megaphoneImage from '@lobehub/fluent-emoji-3d/assets/1f4e3.webp';
 import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
 import type { Prop } from '../../../engine/clips/format/clip';
-import { targetReceiver, targetSender } from '../../../engine/clips/format/targets';
+import {
+  targetPartner,
+  targetReceiver,
+  targetWorld,
+  type Target,
+} from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
-import type { AnchorName } from '../../../engine/rig/anchors';
 import { EFFECTS } from '../../effects/effects';
-import { positionHand } from '../../poses/hands';
+import { createPushIn } from '../../effects/pushIn';
+import { LEAD_HAND, positionHand, REAR_HAND } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
-import { createJump, createNodding } from '../../poses/moves';
+import { createNodding } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
+import { createReveal } from '../../props/entrances';
 import type { ActionArt } from '../actionArt';
 import { drawPomPom } from './props/party';
 
-const STAR_JUMP_MS = 1850;
+const REVEAL_MS = 200;
+const STAR_JUMP_MS = 1800;
+const TOSS_MS = 2480;
 const POM_POM = drawPomPom('#FF3D8B', '#FFD84D');
 
 const CHANT_FORWARD: PoseSpec = {
   expression: 'happy',
   torsoDegrees: -6,
-  leadArm: positionHand(104, -58),
+  leadArm: positionHand(108, -44),
   rearArm: positionHand(-62, 40),
   ...LEGS.kneeUp,
 };
 const CHANT_BACKWARD: PoseSpec = {
-  expression: 'laughing',
+  expression: 'talking',
   torsoDegrees: 6,
-  leadArm: positionHand(58, 40),
-  rearArm: positionHand(-112, -58),
+  leadArm: positionHand(70, 40),
+  rearArm: positionHand(-112, -50),
   ...LEGS.heelUp,
 };
 const HIGH_V: PoseSpec = { leadArm: CHANT_FORWARD.leadArm, rearArm: CHANT_BACKWARD.rearArm };
 const STAR_JUMP: PoseSpec = {
   ...HIGH_V,
   expression: 'laughing',
-  lift: 100,
-  leadLeg: { hipDegrees: -66, kneeDegrees: 0 },
-  rearLeg: { hipDegrees: 66, kneeDegrees: 0 },
+  lift: 84,
+  leadLeg: { hipDegrees: -60, kneeDegrees: 0 },
+  rearLeg: { hipDegrees: 60, kneeDegrees: 0 },
 };
 
-function createPomPom(hand: AnchorName): Prop {
+/** The pom-pom is tossed out of the scene at `exitX`. */
+function createPomPom(hand: Target, exitX: number): Prop {
   return {
     art: POM_POM,
-    size: 88,
+    size: 80,
+    exit: 'cut',
     keyframes: [
-      { atMs: 200, layer: 'front', at: targetSender(hand) },
-      ...repeatKeyframes({ fromMs: 300, toMs: 2650, count: 10 }, { degrees: 22 }, { degrees: -22 }),
+      ...createReveal(REVEAL_MS, hand),
+      ...repeatKeyframes(
+        { fromMs: 500, toMs: TOSS_MS, count: 7 },
+        { degrees: 22, scaleY: 0.88 },
+        { degrees: -22, scaleY: 1.08 },
+      ),
+      { atMs: TOSS_MS + 520, ease: 'linear', arc: 40, degrees: 300, at: targetWorld(exitX, -520) },
     ],
   };
 }
 
 export const CHEER: ActionArt = {
   icon: megaphoneImage,
-  durationMs: 3000,
+  durationMs: 3200,
   keyMs: STAR_JUMP_MS + 60,
   sender: [
-    { atMs: 200, pose: POSES.crouch, expression: 'happy', advance: -14 },
+    { atMs: REVEAL_MS, pose: ARMS.behindBack, expression: 'smug', lookAt: 'partner', advance: -20 },
     ...repeatKeyframes(
-      { fromMs: 440, toMs: 1340, count: 2 },
-      { pose: CHANT_FORWARD, arc: 14, holdMs: 90 },
-      { pose: CHANT_BACKWARD, arc: 14, holdMs: 90 },
+      { fromMs: 460, toMs: 1300, count: 2 },
+      { pose: CHANT_FORWARD, arc: 14, holdMs: 100 },
+      { pose: CHANT_BACKWARD, arc: 14, holdMs: 100 },
     ),
     { atMs: STAR_JUMP_MS - 240, pose: POSES.crouch },
     { atMs: STAR_JUMP_MS, ease: 'decelerate', holdMs: 100, pose: STAR_JUMP },
-    { atMs: 2150, ease: 'accelerate', pose: POSES.land },
     {
-      atMs: 2380,
-      ease: 'overshoot',
-      holdMs: 300,
-      pose: HIGH_V,
-      expression: 'winking',
-      ...LEGS.apart,
+      atMs: 2120,
+      ease: 'accelerate',
+      holdMs: 180,
+      pose: POSES.kneel,
+      expression: 'happy',
+      ...ARMS.out,
     },
+    { atMs: TOSS_MS, ease: 'accelerate', holdMs: 400, expression: 'laughing', ...ARMS.raised },
   ],
   receiver: [
-    { atMs: 260, holdMs: 380, pose: POSES.sad },
-    { atMs: 820, ease: 'overshoot', pose: POSES.stand, expression: 'surprised' },
-    { atMs: 1040, expression: 'happy', ...ARMS.guard },
+    { atMs: 260, holdMs: 260, pose: POSES.sad, advance: -14 },
+    {
+      atMs: 720,
+      ease: 'overshoot',
+      pose: POSES.stand,
+      expression: 'surprised',
+      lookAt: targetPartner('leadHand'),
+    },
+    { atMs: 1040, expression: 'happy', lookAt: 'partner', ...ARMS.guard },
     ...createNodding({ fromMs: 1160, toMs: 1560, count: 2 }),
     {
       atMs: STAR_JUMP_MS,
       ease: 'overshoot',
-      holdMs: 200,
-      pose: POSES.flex,
-      expression: 'starstruck',
+      holdMs: 300,
+      pose: ARMS.flexed,
+      expression: 'happy',
+      headDegrees: -12,
+      ...LEGS.apart,
     },
-    ...createJump(2450),
+    { atMs: 2280, expression: 'determined', squash: 0.06, headDegrees: 0, ...ARMS.guard },
+    {
+      atMs: TOSS_MS + 40,
+      ease: 'overshoot',
+      holdMs: 380,
+      pose: POSES.proud,
+      expression: 'laughing',
+      squash: -0.05,
+      rearArm: positionHand(-112, -56),
+    },
   ],
-  props: [createPomPom('leadHand'), createPomPom('rearHand')],
+  props: [createPomPom(LEAD_HAND, 20), createPomPom(REAR_HAND, -300)],
   effects: [
     {
       ...EFFECTS.starBurst,
       atMs: STAR_JUMP_MS - 160,
       at: targetReceiver('head'),
       count: 7,
-      size: 44,
-      distance: 180,
+      size: 40,
+      distance: 160,
       lifetimeMs: 750,
       layer: 'behind',
     },
   ],
+  camera: [
+    ...createPushIn({ fromMs: 600, toMs: 1350, zoom: 1.16, x: -20, y: -190 }),
+    { atMs: STAR_JUMP_MS, zoom: 1 },
+  ],
   haptics: [
-    { atMs: 440, type: 'selection' },
-    { atMs: 1040, type: 'selection' },
+    { atMs: 460, type: 'selection' },
+    { atMs: 1020, type: 'selection' },
     { atMs: STAR_JUMP_MS, type: 'success' },
+  ],
+  sounds: [
+    { atMs: STAR_JUMP_MS - 200, name: 'fanfare' },
+    { atMs: TOSS_MS, name: 'whoosh' },
   ],
 };

@@ -1,76 +1,118 @@
 import fireworksImage from '@lobehub/fluent-emoji-3d/assets/1f386.webp';
-import type { ActorKeyframe, PoseSpec } from '../../../engine/clips/format/actorKeyframe';
+import type { ActorKeyframe, ArmSpec, PoseSpec } from '../../../engine/clips/format/actorKeyframe';
 import type { HapticKeyframe } from '../../../engine/clips/format/clip';
 import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
+import { createPushIn } from '../../effects/pushIn';
+import { positionHand, REAR_HAND } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
-import { createBouncing } from '../../poses/moves';
+import { ARM_CLASPING } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
+import { createReveal } from '../../props/entrances';
 import type { ActionArt } from '../actionArt';
 import { FINALE_MS, FIRST_BURST_MS, SHELL_PROPS, SHELLS } from './fireworkShells';
 import { LONG_MATCH, SKYROCKET } from './props/pyrotechnics';
 
-const IGNITION_MS = 480;
-const LAUNCH_MS = 900;
+const REVEAL_MS = 160;
+const PLANT_MS = 460;
+const IGNITION_MS = 620;
+const LAUNCH_MS = 940;
+const ROCKET = { prop: 'rocket' };
+const LAUNCH_PAD = targetWorld(0, 0);
 
-const GAZING_UP: PoseSpec = {
-  ...POSES.sit,
-  expression: 'starstruck',
-  headDegrees: -9,
-  faceOffsetY: -6,
-};
+const GAZING_UP: PoseSpec = { headDegrees: -16, faceOffsetY: -7, torsoDegrees: -5 };
 
-/** The first burst knocks the avatar onto the ground, where it watches until the finale. */
-function createWatching(reaction: PoseSpec): ActorKeyframe[] {
+/** The avatar covers its ears for the launch, follows the shells, and joins its partner for the finale. */
+function createWatching(reaction: PoseSpec, handHold: ArmSpec): ActorKeyframe[] {
   return [
-    { atMs: LAUNCH_MS, pose: POSES.gasp, expression: 'hurt', advance: -20, squash: 0.06 },
     {
-      atMs: FIRST_BURST_MS,
-      expression: 'surprised',
-      squash: -0.03,
-      headDegrees: -10,
-      faceOffsetY: -6,
+      atMs: LAUNCH_MS,
+      pose: POSES.gasp,
+      expression: 'scared',
+      lookAt: ROCKET,
+      advance: -24,
+      squash: 0.06,
     },
-    { atMs: 1480, arc: 26, pose: GAZING_UP, squash: 0.07 },
-    { atMs: 1750, holdMs: FINALE_MS - 1750, squash: 0, ...reaction },
-    { atMs: FINALE_MS + 180, ease: 'overshoot', ...ARMS.raised },
-    ...createBouncing({ fromMs: 2600, toMs: 3100, count: 2 }),
+    {
+      atMs: FIRST_BURST_MS + 60,
+      holdMs: 100,
+      pose: POSES.leanBack,
+      expression: 'surprised',
+      lookAt: targetWorld(0, -460),
+      ...GAZING_UP,
+    },
+    { atMs: 1650, holdMs: 280, pose: GAZING_UP, expression: 'happy', ...reaction },
+    {
+      atMs: FINALE_MS,
+      holdMs: 380,
+      pose: GAZING_UP,
+      expression: 'surprised',
+      advance: 30,
+      leadArm: handHold,
+    },
+    {
+      atMs: 2900,
+      holdMs: 300,
+      expression: 'happy',
+      lookAt: 'partner',
+      headDegrees: -3,
+      faceOffsetY: 0,
+      torsoDegrees: 0,
+    },
   ];
 }
 
 export const FIREWORKS: ActionArt = {
   icon: fireworksImage,
   durationMs: 3500,
-  keyMs: FINALE_MS + 480,
+  keyMs: FINALE_MS + 360,
   sender: [
-    { atMs: 220, pose: POSES.brandish },
+    { atMs: REVEAL_MS, pose: ARMS.behindBack, expression: 'smug', lookAt: ROCKET },
+    {
+      atMs: PLANT_MS,
+      pose: POSES.kneel,
+      advance: 20,
+      headDegrees: -4,
+      leadArm: { reach: targetWorld(0, -66), handShape: 'grip' },
+      rearArm: positionHand(0, 30, 'grip'),
+    },
     {
       atMs: IGNITION_MS,
-      holdMs: 140,
-      pose: POSES.lunge,
-      advance: -14,
-      leadArm: { reach: targetWorld(-58, -84) },
+      holdMs: 80,
+      leadArm: positionHand(50, 10, 'open'),
+      rearArm: { reach: targetWorld(-60, -66), handShape: 'grip' },
     },
-    ...createWatching({
-      expression: 'laughing',
-      leadArm: { aim: targetWorld(60, -260), handShape: 'point' },
-    }),
+    ...createWatching(
+      { leadArm: { aim: targetWorld(20, -300), handShape: 'point', layer: 'front' } },
+      { reach: targetWorld(-4, -122), handShape: 'fist' },
+    ),
   ],
   receiver: [
-    { atMs: 380, holdMs: 240, pose: POSES.leanIn, expression: 'surprised', faceOffsetY: 6 },
-    ...createWatching(ARMS.clasped),
+    {
+      atMs: 380,
+      holdMs: 300,
+      pose: POSES.leanIn,
+      expression: 'surprised',
+      lookAt: ROCKET,
+      advance: -16,
+      faceOffsetY: 6,
+    },
+    ...createWatching(ARMS.clasped, ARM_CLASPING),
   ],
   props: [
     ...SHELL_PROPS,
     {
+      name: ROCKET.prop,
       art: SKYROCKET,
       size: 150,
       pivot: { x: 0, y: 0.5 },
       exit: 'cut',
       keyframes: [
-        { atMs: 200, holdMs: 320, at: targetWorld(0, 0) },
-        ...repeatKeyframes({ fromMs: 580, toMs: 820, count: 2 }, { degrees: 5 }, { degrees: -5 }),
+        { atMs: REVEAL_MS, scale: 0.3, layer: 'behind', at: targetSender('leadHand', { y: 20 }) },
+        { atMs: PLANT_MS - 80, scale: 1, layer: 'held', at: targetSender('leadHand', { y: 66 }) },
+        { atMs: PLANT_MS, holdMs: 160, at: LAUNCH_PAD },
+        ...repeatKeyframes({ fromMs: 680, toMs: 880, count: 2 }, { degrees: 5 }, { degrees: -5 }),
         { atMs: LAUNCH_MS, degrees: 0, scaleY: 0.8 },
         {
           atMs: FIRST_BURST_MS,
@@ -83,11 +125,20 @@ export const FIREWORKS: ActionArt = {
     },
     {
       art: LONG_MATCH,
-      size: 96,
+      size: 90,
       pivot: { x: -0.36, y: 0 },
+      exit: 'cut',
       keyframes: [
-        { atMs: 220, degrees: -60, at: targetSender('leadHand') },
-        { atMs: IGNITION_MS, holdMs: 140, degrees: 32 },
+        ...createReveal(REVEAL_MS + 60, REAR_HAND, { degrees: -20 }),
+        { atMs: IGNITION_MS, holdMs: 80, degrees: 24 },
+        {
+          atMs: 1150,
+          ease: 'linear',
+          arc: 80,
+          degrees: -300,
+          layer: 'behind',
+          at: targetWorld(-420, -80),
+        },
       ],
     },
   ],
@@ -95,19 +146,29 @@ export const FIREWORKS: ActionArt = {
     {
       ...EFFECTS.sparkles,
       atMs: IGNITION_MS,
-      durationMs: 480,
+      durationMs: 360,
       at: targetWorld(0, -42),
       distance: 20,
       lifetimeMs: 180,
     },
   ],
-  timeOfDay: [{ atMs: 460, moveMs: 260, holdMs: 2740, value: 'night' }],
-  haptics: [
-    { atMs: LAUNCH_MS, type: 'light' },
-    ...SHELLS.map(({ atMs }): HapticKeyframe => ({ atMs, type: 'heavy' })),
+  timeOfDay: [{ atMs: 280, moveMs: 240, holdMs: 2960, value: 'night' }],
+  camera: [
+    ...createPushIn({ fromMs: IGNITION_MS, toMs: LAUNCH_MS - 60, zoom: 1.22, y: -172 }),
+    { atMs: FIRST_BURST_MS, zoom: 1 },
   ],
   shakes: [
     { atMs: FIRST_BURST_MS, strength: 6 },
     { atMs: FINALE_MS, strength: 9 },
+  ],
+  haptics: [
+    { atMs: LAUNCH_MS, type: 'light' },
+    ...SHELLS.map(({ atMs }): HapticKeyframe => ({ atMs, type: 'heavy' })),
+  ],
+  sounds: [
+    { atMs: LAUNCH_MS, name: 'slideUp' },
+    { atMs: FIRST_BURST_MS, name: 'thud' },
+    { atMs: 1800, name: 'pop' },
+    { atMs: FINALE_MS, name: 'sparkle' },
   ],
 };

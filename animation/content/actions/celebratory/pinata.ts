@@ -2,144 +2,233 @@ import candyImage from '@lobehub/fluent-emoji-3d/assets/1f36c.webp';
 import lollipopImage from '@lobehub/fluent-emoji-3d/assets/1f36d.webp';
 import pinataImage from '@lobehub/fluent-emoji-3d/assets/1fa85.webp';
 import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
-import type { Prop } from '../../../engine/clips/format/clip';
-import { targetReceiver, targetSender, targetWorld } from '../../../engine/clips/format/targets';
-import { ARM_HOLDING_OUT, positionHand } from '../../poses/hands';
-import { LEGS } from '../../poses/limbs';
-import { createBouncing, createJump } from '../../poses/moves';
+import type { PropPart } from '../../../engine/clips/format/clip';
+import { targetReceiver, targetWorld } from '../../../engine/clips/format/targets';
+import type { Shape } from '../../../engine/shapes/shape';
+import { EFFECTS } from '../../effects/effects';
+import { LEAD_HAND, positionHand } from '../../poses/hands';
+import { ARMS, LEGS } from '../../poses/limbs';
+import { createBouncing } from '../../poses/moves';
+import { REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
+import { createReveal, createStowing } from '../../props/entrances';
 import { drawString } from '../../props/handhelds';
 import type { ActionArt } from '../actionArt';
 import { PINATA_STICK } from './props/party';
+import { PINATA_FRONT, PINATA_REAR, PINATA_RING } from './props/pinataArt';
 
-const CATCH_MS = 650;
-const MISS_MS = 1100;
-const HIT_MS = 1950;
+const REVEAL_MS = 240;
+const MISS_MS = 1000;
+const HIT_MS = 1850;
+const CATCH_MS = 2500;
 const END_MS = 3100;
-const PINATA_CENTER = targetWorld(-10, -340);
-const PINATA_BELLY = targetWorld(-10, -310);
+const PINATA_PROP = { prop: 'pinata' };
+const ROPE_END = targetWorld(0, -338);
+const ROPE_OFFSTAGE = targetWorld(0, -580);
+const PINATA_BELLY = targetWorld(8, -300);
 const SWEETS = [candyImage, lollipopImage];
+const ROPE_JOINT = { x: 0, y: -0.12 };
 
 const WINDING_UP: PoseSpec = {
-  ...POSES.crouch,
+  ...LEGS.bent,
   expression: 'determined',
   torsoDegrees: -10,
+  headDegrees: -8,
   faceOffsetY: -6,
-  leadArm: positionHand(96, -10),
+  leadArm: positionHand(96, -6, 'grip'),
+  rearArm: ARMS.out.rearArm,
 };
-const SWINGING: PoseSpec = { ...POSES.swing, lift: 14, faceOffsetY: -5, ...LEGS.jumping };
+const SWINGING: PoseSpec = {
+  ...POSES.lunge,
+  torsoDegrees: 2,
+  headDegrees: -14,
+  faceOffsetY: -5,
+  leadArm: { reach: targetWorld(44, -196), handShape: 'grip' },
+};
 
-/** The rope and the piñata share these keyframes, so they stay attached. */
-const DANGLING: Prop['keyframes'] = [
-  { atMs: 200, layer: 'behind', at: targetWorld(-10, -540) },
-  { atMs: 560, ease: 'bounce', holdMs: 380, at: PINATA_CENTER },
-  { atMs: MISS_MS, ease: 'decelerate', holdMs: 160, degrees: 14, at: targetWorld(-40, -430) },
-  { atMs: 1650, ease: 'bounce', holdMs: HIT_MS - 1650, degrees: 0, at: PINATA_CENTER },
-  { atMs: HIT_MS + 260, ease: 'decelerate', degrees: 22, at: targetWorld(-40, -372) },
-  { atMs: END_MS, ease: 'elastic', degrees: 0, at: PINATA_CENTER },
-];
+/** Swings the half open at the hit. `direction` is 1 for the right half. */
+function createHalf(art: Shape[], direction: number): PropPart {
+  return {
+    art,
+    joint: ROPE_JOINT,
+    keyframes: [
+      { atMs: HIT_MS, moveMs: 30, degrees: -16 * direction, x: 3 * direction },
+      { atMs: HIT_MS + 240, ease: 'decelerate', degrees: -38 * direction, x: 16 * direction },
+      { atMs: HIT_MS + 900, ease: 'elastic', degrees: -62 * direction, x: 0 },
+    ],
+  };
+}
 
 export const PINATA: ActionArt = {
   icon: pinataImage,
-  durationMs: 3450,
-  keyMs: HIT_MS + 110,
+  durationMs: 3500,
+  keyMs: HIT_MS + 60,
   sender: [
-    { atMs: 280, pose: POSES.brandish, expression: 'happy', advance: -20 },
-    { atMs: 480, pose: POSES.present },
     {
-      atMs: 880,
-      holdMs: 220,
-      expression: 'happy',
+      atMs: 420,
+      holdMs: 420,
+      pose: POSES.present,
+      lookAt: PINATA_PROP,
       advance: -50,
       faceOffsetY: -6,
-      leadArm: { aim: targetWorld(40, -280), handShape: 'point' },
+      leadArm: { aim: targetWorld(0, -300), handShape: 'point' },
     },
-    { atMs: 1320, pose: POSES.giggle },
-    ...createBouncing({ fromMs: 1420, toMs: 1750, count: 2 }),
-    { atMs: HIT_MS + 100, moveMs: 140, holdMs: 140, pose: POSES.gasp, faceOffsetY: -6 },
-    ...createJump(2620),
-    { atMs: 3020, pose: POSES.pleased },
-  ],
-  receiver: [
-    { atMs: 380, pose: POSES.lookUp, expression: 'starstruck' },
-    { atMs: CATCH_MS, advance: -40, leadArm: ARM_HOLDING_OUT },
-    { atMs: MISS_MS - 160, pose: WINDING_UP },
-    { atMs: MISS_MS, ease: 'decelerate', pose: SWINGING },
+    { atMs: 1200, pose: POSES.giggle },
+    ...createBouncing({ fromMs: 1300, toMs: 1600, count: 2 }),
     {
-      atMs: 1320,
-      ease: 'accelerate',
-      holdMs: 160,
-      expression: 'confused',
-      lift: 0,
-      squash: 0.08,
-      ...LEGS.bent,
-    },
-    { atMs: HIT_MS - 140, pose: WINDING_UP, expression: 'angry', squash: 0.14 },
-    {
-      atMs: HIT_MS,
-      ease: 'decelerate',
-      holdMs: 160,
-      pose: SWINGING,
-      expression: 'laughing',
-      lift: 24,
-    },
-    { atMs: 2340, ease: 'accelerate', pose: POSES.land },
-    {
-      atMs: 2580,
-      ease: 'overshoot',
-      holdMs: 480,
-      pose: POSES.welcome,
-      expression: 'starstruck',
+      atMs: HIT_MS + 60,
+      moveMs: 160,
+      holdMs: 140,
+      pose: POSES.gasp,
+      headDegrees: -10,
       faceOffsetY: -6,
     },
+    {
+      atMs: CATCH_MS,
+      holdMs: 160,
+      pose: POSES.lookUp,
+      expression: 'happy',
+      advance: 10,
+      leadArm: positionHand(84, 4, 'grip'),
+    },
+    {
+      atMs: 2900,
+      holdMs: 200,
+      expression: 'laughing',
+      lookAt: 'partner',
+      headDegrees: 0,
+      faceOffsetY: 0,
+      leadArm: positionHand(56, 4, 'grip'),
+    },
+    { atMs: 3320, pose: REACHING_BEHIND, advance: 0 },
+  ],
+  receiver: [
+    {
+      atMs: REVEAL_MS,
+      pose: REACHING_BEHIND,
+      expression: 'surprised',
+      lookAt: PINATA_PROP,
+      headDegrees: -10,
+      faceOffsetY: -6,
+    },
+    { atMs: 620, holdMs: MISS_MS - 760, pose: WINDING_UP, advance: -40 },
+    { atMs: MISS_MS, ease: 'accelerate', pose: SWINGING, advance: -10 },
+    {
+      atMs: 1240,
+      holdMs: 140,
+      expression: 'confused',
+      torsoDegrees: 12,
+      leadArm: positionHand(80, 30, 'grip'),
+    },
+    { atMs: HIT_MS - 150, pose: WINDING_UP, expression: 'angry', advance: -40, squash: 0.08 },
+    {
+      atMs: HIT_MS,
+      ease: 'accelerate',
+      holdMs: 160,
+      pose: SWINGING,
+      expression: 'shouting',
+      advance: -14,
+    },
+    {
+      atMs: 2400,
+      holdMs: 620,
+      pose: POSES.proud,
+      expression: 'laughing',
+      advance: -30,
+      leadArm: positionHand(70, 34, 'grip'),
+    },
+    { atMs: 3300, pose: REACHING_BEHIND, expression: 'happy', lookAt: 'partner', advance: -8 },
   ],
   props: [
-    { art: drawString(3), size: 200, pivot: { x: 0, y: 0.5 }, keyframes: DANGLING },
-    { art: pinataImage, size: 160, keyframes: DANGLING },
+    {
+      name: PINATA_PROP.prop,
+      art: PINATA_RING,
+      size: 150,
+      pivot: ROPE_JOINT,
+      entrance: 'cut',
+      exit: 'cut',
+      parts: [
+        { art: drawString(3), isBehind: true, keyframes: [{ atMs: 0, y: -110, scaleY: 1.25 }] },
+        createHalf(PINATA_REAR, -1),
+        createHalf(PINATA_FRONT, 1),
+      ],
+      keyframes: [
+        { atMs: 100, layer: 'behind', at: ROPE_OFFSTAGE },
+        { atMs: 520, ease: 'bounce', holdMs: 340, at: ROPE_END },
+        { atMs: MISS_MS, ease: 'decelerate', holdMs: 160, degrees: 10, at: targetWorld(-14, -420) },
+        { atMs: 1600, ease: 'bounce', holdMs: HIT_MS - 1600, degrees: 0, at: ROPE_END },
+        { atMs: HIT_MS + 260, ease: 'decelerate', degrees: 14, at: targetWorld(-34, -356) },
+        { atMs: 2600, holdMs: END_MS - 2600, degrees: -4, at: targetWorld(6, -350) },
+        { atMs: END_MS + 320, ease: 'accelerate', degrees: 0, at: ROPE_OFFSTAGE },
+      ],
+    },
     {
       art: PINATA_STICK,
-      size: 160,
+      size: 150,
       pivot: { x: 0, y: 0.36 },
       contactArea: { x: 0, y: -0.42, radius: 0.06 },
       keyframes: [
-        { atMs: 240, holdMs: 100, degrees: 20, at: targetSender('leadHand') },
-        { atMs: CATCH_MS, arc: 40, degrees: -14, at: targetReceiver('leadHand') },
-        { atMs: MISS_MS - 160, degrees: 4 },
-        { atMs: 1320, holdMs: 160, degrees: -120 },
-        { atMs: HIT_MS - 140, degrees: 6 },
-        { atMs: HIT_MS, ease: 'accelerate', holdMs: 160, degrees: -30, contact: PINATA_BELLY },
-        { atMs: 2340, degrees: -100 },
+        ...createReveal(REVEAL_MS, targetReceiver('leadHand'), { degrees: -10 }),
+        { atMs: MISS_MS - 140, degrees: 0 },
+        { atMs: 1240, holdMs: 140, degrees: -120 },
+        { atMs: HIT_MS - 150, degrees: 2 },
+        { atMs: HIT_MS, ease: 'accelerate', holdMs: 160, degrees: -20, contact: PINATA_BELLY },
+        { atMs: 2400, degrees: -170 },
+        createStowing(3300),
+      ],
+    },
+    {
+      art: lollipopImage,
+      size: 64,
+      pivot: { x: 0.2, y: 0.28 },
+      keyframes: [
+        { atMs: HIT_MS + 220, degrees: -200, at: PINATA_BELLY },
+        { atMs: CATCH_MS, ease: 'accelerate', degrees: 20, at: LEAD_HAND, contact: LEAD_HAND },
+        createStowing(3320),
       ],
     },
   ],
   effects: [
+    { ...EFFECTS.flash, atMs: HIT_MS - 50, at: PINATA_BELLY, size: 90, lifetimeMs: 200 },
     {
       type: 'burst',
       particles: SWEETS,
-      atMs: HIT_MS,
-      at: PINATA_CENTER,
-      count: 7,
-      size: 48,
-      distance: 220,
+      atMs: HIT_MS + 70,
+      at: PINATA_BELLY,
+      count: 6,
+      size: 44,
+      distance: 200,
       layer: 'behind',
       spinDegrees: 300,
     },
     {
       type: 'fall',
       particles: SWEETS,
-      atMs: HIT_MS + 40,
-      at: targetWorld(-10, -310),
-      count: 8,
-      size: 46,
+      atMs: HIT_MS + 80,
+      durationMs: 900,
+      at: targetWorld(0, -310),
+      count: 5,
+      size: 40,
       distance: 300,
-      spread: 170,
-      lifetimeMs: 600,
+      spread: 80,
+      lifetimeMs: 560,
       spinDegrees: 260,
+      layer: 'behind',
     },
   ],
+  camera: [
+    { atMs: HIT_MS, moveMs: 300, holdMs: 300, zoom: 1.14, at: targetWorld(0, -214) },
+    { atMs: 2600, zoom: 1 },
+  ],
+  hitStops: [{ atMs: HIT_MS, durationMs: 90 }],
+  shakes: [{ atMs: HIT_MS, strength: 7 }],
   haptics: [
     { atMs: MISS_MS, type: 'selection' },
     { atMs: HIT_MS, type: 'heavy' },
   ],
-  shakes: [{ atMs: HIT_MS, strength: 7 }],
+  sounds: [
+    { atMs: MISS_MS - 100, name: 'whoosh' },
+    { atMs: HIT_MS, name: 'crunch' },
+    { atMs: HIT_MS + 200, name: 'sparkle' },
+  ],
 };

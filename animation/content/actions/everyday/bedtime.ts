@@ -3,10 +3,12 @@ import type { Prop } from '../../../engine/clips/format/clip';
 import { targetReceiver, targetWorld } from '../../../engine/clips/format/targets';
 import { ARMS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
+import { createSlide } from '../../props/entrances';
 import { BED, NIGHTCAP } from './props/bedding';
 
-const BED_X = 104;
+const BED_X = 112;
 const BED_SIZE = 260;
+const OFFSTAGE_X = 490;
 
 export const ON_RECEIVER_HEAD = targetReceiver('headTop', { y: 22 });
 export const WORN_NIGHTCAP: Omit<Prop, 'keyframes'> = {
@@ -17,19 +19,30 @@ export const WORN_NIGHTCAP: Omit<Prop, 'keyframes'> = {
   rotatesWithBone: true,
 };
 
-export const IN_BED: PoseSpec = { ...POSES.sit, lift: 14, ...ARMS.limp };
+export const IN_BED: PoseSpec = {
+  ...POSES.sit,
+  lift: 16,
+  torsoDegrees: -12,
+  ...ARMS.limp,
+  leadLeg: { hipDegrees: -88, kneeDegrees: 4 },
+  rearLeg: { hipDegrees: -86, kneeDegrees: 4 },
+};
 
 /** A quilt of `QUILT_SIZE` at `ON_BED` covers a receiver who is `IN_BED`. */
 export const QUILT_SIZE = 226;
-export const ON_BED = { at: targetWorld(BED_X, -62), scale: 1, degrees: 0 };
+export const ON_BED = targetWorld(BED_X, -72);
+export const QUILT_OFFSTAGE = targetWorld(OFFSTAGE_X, -72);
 
-export function createBed(fromMs: number, toMs: number): Prop {
+export function createBed(arrivalMs: number, departureMs: number): Prop {
   return {
     art: BED,
     size: BED_SIZE,
     pivot: { x: 0, y: 0.48 },
-    keyframes: [
-      { atMs: fromMs, holdMs: toMs - fromMs, layer: 'behind', at: targetWorld(BED_X, 0) },
-    ],
+    ...createSlide({
+      from: targetWorld(OFFSTAGE_X, 0),
+      to: targetWorld(BED_X, 0),
+      arrivalMs,
+      departureMs,
+    }),
   };
 }

@@ -5,121 +5,158 @@ import {
   targetReceiver,
   targetSender,
   targetWorld,
-  type Target,
 } from '../../../engine/clips/format/targets';
 import { EFFECTS } from '../../effects/effects';
 import { drawScent } from '../../effects/particleArt';
-import { positionHand } from '../../poses/hands';
-import { LEGS } from '../../poses/limbs';
+import { createPushIn } from '../../effects/pushIn';
+import { LEAD_HAND, positionHand, REAR_HAND } from '../../poses/hands';
+import { ARMS, LEGS } from '../../poses/limbs';
 import { createBouncing, createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
+import { createReveal, createSlide, createStowing } from '../../props/entrances';
 import { THERMOMETER } from '../../props/handhelds';
 import type { ActionArt } from '../actionArt';
-import { createBed, IN_BED, ON_BED, QUILT_SIZE } from './bedtime';
+import { createBed, IN_BED, ON_BED, QUILT_OFFSTAGE, QUILT_SIZE } from './bedtime';
 import { drawQuilt, ICE_PACK } from './props/bedding';
-import { SOUP_SPOON } from './props/cafe';
+import { SOUP_BOWL, SOUP_SPOON } from './props/cafe';
 
+const BED_MS = 380;
 const FEED_MS = 1400;
-const CURE_MS = 2250;
-const RECOVERY_MS = 2500;
+const CURE_MS = 2200;
+const RECOVERY_MS = 2480;
+const STOW_MS = 3150;
+const SPOON = { prop: 'spoon' };
 
-const POT_ON_PALM = targetSender('rearHand', { x: -6, y: -40 });
-const CARRYING_POT = positionHand(-98, 26, 'open');
+const SOUP_HAND = positionHand(14, 44, 'flat');
 
-/** Stays on the receiver until the cure throws it to `destination`. */
+/** Stays on the receiver until the cure throws it out of the scene at the height `exitY`. */
 function createDiscarding(
   worn: Omit<Prop['keyframes'][0], 'atMs'>,
-  destination: Target,
+  exitY: number,
 ): Prop['keyframes'] {
   return [
-    { ...worn, atMs: 380, holdMs: CURE_MS - 380 },
-    { atMs: CURE_MS + 420, arc: 60, degrees: 150, scale: 0.6, at: destination },
+    { ...worn, atMs: BED_MS, holdMs: CURE_MS - BED_MS },
+    { atMs: CURE_MS + 560, ease: 'linear', arc: 60, degrees: 150, at: targetWorld(430, exitY) },
   ];
 }
 
 export const GET_WELL: ActionArt = {
   icon: soupImage,
   durationMs: 3450,
-  keyMs: FEED_MS - 220,
+  keyMs: FEED_MS + 60,
   sender: [
-    { atMs: 320, expression: 'sad', headDegrees: -7, rearArm: CARRYING_POT },
+    { atMs: 300, pose: ARMS.behindBack, expression: 'sad', lookAt: 'partner', headDegrees: -7 },
     {
-      atMs: 720,
-      holdMs: 220,
+      atMs: 620,
+      expression: 'neutral',
+      lookAt: SPOON,
+      headDegrees: 6,
+      leadArm: positionHand(40, 6, 'grip'),
+      rearArm: SOUP_HAND,
+    },
+    {
+      atMs: 860,
+      holdMs: 160,
       expression: 'kissing',
-      advance: 20,
-      headTurn: 1.2,
-      leadArm: positionHand(52, -6),
+      advance: 16,
+      headTurn: 1.3,
+      leadArm: positionHand(62, -18, 'grip'),
     },
     {
       atMs: FEED_MS,
       holdMs: 240,
       expression: 'happy',
+      lookAt: 'partner',
       advance: 50,
-      headDegrees: -10,
-      leadArm: { reach: targetPartner('mouth', { x: 70, y: 2 }) },
       torsoDegrees: 6,
-      ...LEGS.heelUp,
+      headDegrees: -8,
+      headTurn: 1,
+      leadArm: { reach: targetPartner('mouth', { x: 70, y: 2 }) },
     },
     {
       atMs: 1950,
       holdMs: CURE_MS - 1950,
-      advance: 20,
-      leadArm: positionHand(66, 16),
-      ...LEGS.straight,
+      expression: 'neutral',
+      advance: 16,
+      torsoDegrees: 0,
+      leadArm: positionHand(66, 16, 'grip'),
     },
-    { atMs: RECOVERY_MS, expression: 'surprised', advance: 0, torsoDegrees: -7 },
-    { atMs: 2800, holdMs: 300, expression: 'laughing', torsoDegrees: 0, ...LEGS.heelUp },
+    { atMs: RECOVERY_MS, expression: 'surprised', advance: -6, torsoDegrees: -7, headDegrees: -12 },
+    { atMs: 2760, holdMs: 160, expression: 'laughing', torsoDegrees: 0, headDegrees: -4 },
+    { atMs: STOW_MS, pose: ARMS.behindBack, expression: 'happy' },
   ],
   receiver: [
-    { atMs: 320, pose: IN_BED, expression: 'sick' },
-    ...createTrembling({ fromMs: 420, toMs: 1200, count: 5 }),
-    { atMs: FEED_MS - 60, holdMs: 160, expression: 'surprised', rootDegrees: 0, torsoDegrees: 0 },
-    { atMs: 1640, expression: 'chewing' },
-    ...createBouncing({ fromMs: 1740, toMs: 2080, count: 2 }),
-    { atMs: CURE_MS, expression: 'starstruck', squash: 0.1 },
-    { atMs: RECOVERY_MS, ease: 'decelerate', pose: POSES.cheer, lift: 54 },
-    { atMs: 2720, ease: 'accelerate', pose: POSES.land },
-    { atMs: 2900, ease: 'overshoot', holdMs: 260, pose: POSES.flex, expression: 'happy' },
+    {
+      atMs: BED_MS,
+      arc: 24,
+      pose: IN_BED,
+      expression: 'sick',
+      lookAt: SPOON,
+      advance: -14,
+      torsoDegrees: -4,
+    },
+    ...createTrembling({ fromMs: 480, toMs: 1200, count: 5 }),
+    { atMs: FEED_MS - 60, holdMs: 160, expression: 'surprised', rootDegrees: 0, torsoDegrees: 2 },
+    { atMs: 1640, expression: 'chewing', lookAt: 'partner' },
+    ...createBouncing({ fromMs: 1740, toMs: 2060, count: 2 }),
+    { atMs: CURE_MS, expression: 'surprised', squash: 0.1 },
+    { atMs: RECOVERY_MS, ease: 'decelerate', pose: POSES.cheer, lift: 70 },
+    { atMs: 2760, ease: 'accelerate', pose: POSES.land, advance: 0 },
+    {
+      atMs: 2940,
+      ease: 'overshoot',
+      holdMs: 240,
+      pose: ARMS.onBelly,
+      expression: 'teasing',
+      torsoDegrees: -6,
+      ...LEGS.apart,
+    },
   ],
   props: [
-    createBed(260, RECOVERY_MS - 120),
+    createBed(BED_MS, RECOVERY_MS - 100),
     {
       art: drawQuilt('#6FE0B0', '#1FA57A'),
       size: QUILT_SIZE,
-      exit: 'fade',
-      keyframes: createDiscarding(ON_BED, targetWorld(310, -60)),
+      ...createSlide({
+        from: QUILT_OFFSTAGE,
+        to: ON_BED,
+        arrivalMs: BED_MS,
+        departureMs: RECOVERY_MS - 100,
+        layer: 'embraced',
+      }),
     },
     {
       art: ICE_PACK,
       worn: { by: 'receiver' },
       size: 110,
-      exit: 'fade',
-      keyframes: createDiscarding(
-        { at: targetReceiver('headTop', { y: -22 }) },
-        targetWorld(300, -380),
-      ),
+      exit: 'cut',
+      keyframes: createDiscarding({ at: targetReceiver('headTop', { y: -22 }) }, -400),
     },
     {
       art: THERMOMETER,
       size: 84,
       pivot: { x: -0.44, y: 0 },
-      exit: 'fade',
-      keyframes: createDiscarding(
-        { at: targetReceiver('mouth', { x: -8 }), degrees: -10 },
-        targetWorld(320, -220),
-      ),
+      exit: 'cut',
+      keyframes: createDiscarding({ at: targetReceiver('mouth', { x: -8 }), degrees: -10 }, -240),
     },
-    { art: soupImage, size: 92, keyframes: [{ atMs: 300, holdMs: 2800, at: POT_ON_PALM }] },
     {
+      art: SOUP_BOWL,
+      size: 84,
+      pivot: { x: -0.1, y: 0.24 },
+      keyframes: [...createReveal(300, REAR_HAND), createStowing(STOW_MS)],
+    },
+    {
+      name: SPOON.prop,
       art: SOUP_SPOON,
       size: 90,
       pivot: { x: -0.36, y: 0 },
       contactArea: { x: 0.32, y: 0, radius: 0.16 },
       keyframes: [
-        { atMs: 560, at: targetSender('leadHand') },
+        ...createReveal(300, LEAD_HAND, { degrees: 80 }),
+        { atMs: 860, moveMs: 240, degrees: 0 },
         { atMs: FEED_MS, holdMs: 240, contact: targetReceiver('mouth') },
-        { atMs: 1900, degrees: -30 },
+        { atMs: 1900, degrees: -50 },
+        createStowing(STOW_MS),
       ],
     },
   ],
@@ -127,9 +164,11 @@ export const GET_WELL: ActionArt = {
     {
       ...EFFECTS.steam,
       particles: [drawScent('#FFFFFF')],
-      atMs: 300,
-      durationMs: 1800,
-      at: targetSender('rearHand', { x: -14, y: -84 }),
+      atMs: 600,
+      durationMs: 1400,
+      at: targetSender('rearHand', { x: 20, y: -44 }),
+      count: 2,
+      distance: 30,
     },
     {
       ...EFFECTS.sparkleBurst,
@@ -141,8 +180,13 @@ export const GET_WELL: ActionArt = {
       layer: 'behind',
     },
   ],
+  camera: [...createPushIn({ fromMs: 1000, toMs: 2050, x: 36 }), { atMs: RECOVERY_MS, zoom: 1 }],
   haptics: [
     { atMs: FEED_MS, type: 'selection' },
     { atMs: RECOVERY_MS, type: 'success' },
+  ],
+  sounds: [
+    { atMs: 1700, name: 'gulp' },
+    { atMs: CURE_MS, name: 'sparkle' },
   ],
 };

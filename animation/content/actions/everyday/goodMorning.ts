@@ -1,63 +1,72 @@
 import sunImage from '@lobehub/fluent-emoji-3d/assets/1f31e.webp';
-import alarmClockImage from '@lobehub/fluent-emoji-3d/assets/23f0.webp';
-import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
-import { positionHand } from '../../poses/hands';
-import { ARMS, LEGS } from '../../poses/limbs';
-import { createTrembling, createWaving } from '../../poses/moves';
+import {
+  targetPartner,
+  targetReceiver,
+  targetSelf,
+  targetSender,
+  targetWorld,
+} from '../../../engine/clips/format/targets';
+import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { EFFECTS } from '../../effects/effects';
+import { createPushIn } from '../../effects/pushIn';
+import { LEAD_HAND } from '../../poses/hands';
+import { ARMS } from '../../poses/limbs';
+import { createWaving } from '../../poses/moves';
+import { REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createRotatingRays } from '../../props/rays';
+import { createReveal, createStowing } from '../../props/entrances';
 import type { ActionArt } from '../actionArt';
 import { ON_RECEIVER_HEAD, WORN_NIGHTCAP } from './bedtime';
+import { ALARM_BELLS, ALARM_CLOCK } from './props/alarmClock';
 import { createRinging, createRingWaves } from './ringing';
 
-const RING_MS = 950;
-const WAKE_MS = 1350;
-const STRETCH_MS = 2150;
-const END_MS = 2950;
-
-const ZENITH = targetWorld(4, -358);
-const CLOCK_ON_PALM = targetSender('leadHand', { x: 18, y: -52 });
+const REVEAL_MS = 340;
+const RINGING = { fromMs: 860, toMs: 1620, count: 8 };
+const WAKE_MS = 1250;
+const SILENCE_MS = 1750;
+const STRETCH_MS = 2350;
+const STOW_MS = 2300;
+const CLOCK = { prop: 'clock' };
+const CLOCK_FACE = targetSender('leadHand', { y: 62 });
 
 export const GOOD_MORNING: ActionArt = {
   icon: sunImage,
-  durationMs: 3300,
-  keyMs: STRETCH_MS,
+  durationMs: 3400,
+  keyMs: WAKE_MS + 200,
   sender: [
+    { atMs: REVEAL_MS, pose: REACHING_BEHIND, expression: 'smug', lookAt: 'partner' },
     {
-      atMs: 400,
-      holdMs: 300,
-      pose: POSES.offer,
-      expression: 'smug',
-      advance: -24,
-      leadArm: positionHand(88, 30, 'open'),
-    },
-    {
-      atMs: RING_MS,
-      ease: 'anticipate',
-      expression: 'laughing',
-      advance: -6,
+      atMs: 640,
+      holdMs: 160,
+      advance: 6,
       torsoDegrees: -4,
-      leadArm: positionHand(104, 20, 'open'),
+      leadArm: { reach: targetWorld(-12, -204), handShape: 'grip' },
     },
-    ...createTrembling({ fromMs: RING_MS + 60, toMs: 1650, count: 5 }),
     {
-      atMs: 1950,
-      ease: 'overshoot',
-      holdMs: 380,
-      rootDegrees: 0,
-      rearArm: ARMS.raised.rearArm,
-      ...LEGS.heelUp,
+      atMs: RINGING.fromMs + 80,
+      holdMs: 200,
+      expression: 'hurt',
+      headDegrees: -12,
+      rearArm: { reach: targetSelf('rearEar', { y: 6 }), handShape: 'flat' },
     },
-    { atMs: 2520, pose: POSES.wave },
-    ...createWaving({ fromMs: 2640, toMs: 3000, count: 2 }),
+    {
+      atMs: WAKE_MS + 100,
+      holdMs: 600,
+      expression: 'happy',
+      headDegrees: -6,
+      rearArm: ARMS.onHips.rearArm,
+    },
+    { atMs: STOW_MS, pose: REACHING_BEHIND, expression: 'laughing', advance: -14 },
+    { atMs: 2540, pose: POSES.wave },
+    ...createWaving({ fromMs: 2660, toMs: 3080, count: 2 }),
   ],
   receiver: [
     {
       atMs: 300,
       pose: POSES.sad,
       expression: 'asleep',
-      advance: -20,
-      headDegrees: -12,
+      advance: -6,
+      headDegrees: 8,
       torsoDegrees: 0,
     },
     { atMs: 720, squash: -0.03 },
@@ -65,78 +74,110 @@ export const GOOD_MORNING: ActionArt = {
     {
       atMs: WAKE_MS,
       ease: 'decelerate',
-      holdMs: 80,
-      pose: POSES.jump,
-      expression: 'surprised',
-      lift: 56,
+      holdMs: 140,
+      pose: POSES.startled,
+      lookAt: CLOCK,
+      lift: 40,
+      advance: -24,
     },
-    { atMs: 1640, ease: 'accelerate', holdMs: 100, pose: POSES.land, expression: 'sleepy' },
+    {
+      atMs: 1560,
+      ease: 'accelerate',
+      pose: POSES.stand,
+      expression: 'sleepy',
+      advance: 6,
+      squash: 0.06,
+      leadArm: POSES.wave.leadArm,
+    },
+    {
+      atMs: SILENCE_MS,
+      ease: 'accelerate',
+      holdMs: 160,
+      squash: 0,
+      leadArm: { reach: targetPartner('leadHand', { x: 34, y: 28 }), handShape: 'flat' },
+    },
     {
       atMs: STRETCH_MS,
-      holdMs: 200,
-      pose: ARMS.flexed,
-      squash: -0.07,
+      holdMs: 260,
+      pose: ARMS.raised,
+      advance: -14,
+      squash: -0.08,
       torsoDegrees: -6,
       headDegrees: -8,
     },
     {
-      atMs: 2600,
+      atMs: 2860,
       ease: 'overshoot',
-      holdMs: END_MS - 2600,
-      pose: POSES.wave,
-      expression: 'laughing',
+      holdMs: 240,
+      pose: POSES.proud,
+      expression: 'happy',
+      lookAt: 'partner',
     },
   ],
   props: [
-    createRotatingRays({
-      color: '#FFD84D',
-      size: 230,
-      at: ZENITH,
-      fromMs: 1950,
-      toMs: END_MS,
-    }),
     {
-      art: sunImage,
-      size: 134,
-      keyframes: [
-        { atMs: WAKE_MS + 60, layer: 'behind', scale: 0.5, degrees: -40, at: targetWorld(4, -230) },
+      name: CLOCK.prop,
+      art: ALARM_CLOCK,
+      size: 106,
+      pivot: { x: 0, y: -0.44 },
+      parts: [
         {
-          atMs: 1900,
-          ease: 'overshoot',
-          holdMs: END_MS - 1900,
-          scale: 1,
-          degrees: 0,
-          at: ZENITH,
+          art: ALARM_BELLS,
+          joint: { x: 0, y: 0.12 },
+          keyframes: [
+            ...repeatKeyframes(RINGING, { degrees: -9 }, { degrees: 9 }),
+            { atMs: SILENCE_MS, degrees: 0 },
+          ],
         },
       ],
-    },
-    {
-      art: alarmClockImage,
-      size: 100,
       keyframes: [
-        { atMs: 380, holdMs: RING_MS - 430, at: CLOCK_ON_PALM },
-        ...createRinging({ fromMs: RING_MS, toMs: 1650, count: 7 }),
-        { atMs: 1750, holdMs: 560, degrees: 0, scale: 1 },
+        ...createReveal(REVEAL_MS, LEAD_HAND, { degrees: 20 }),
+        { atMs: 760, degrees: -4 },
+        ...createRinging(RINGING),
+        { atMs: SILENCE_MS, degrees: 0, scale: 1, contact: targetReceiver('leadHand') },
+        { atMs: SILENCE_MS + 120, degrees: 18 },
+        { atMs: 2080, degrees: -6 },
+        createStowing(STOW_MS),
       ],
     },
     {
       ...WORN_NIGHTCAP,
-      exit: 'fade',
+      entrance: 'fade',
+      exit: 'cut',
       keyframes: [
         { atMs: 240, holdMs: WAKE_MS - 300, at: ON_RECEIVER_HEAD },
-        { atMs: 1800, arc: 80, degrees: 140, scale: 0.6, at: targetWorld(320, -330) },
+        { atMs: 1850, ease: 'linear', arc: 80, degrees: 140, at: targetWorld(440, -330) },
       ],
     },
   ],
-  effects: [RING_MS, RING_MS + 260, RING_MS + 520].map(atMs =>
-    createRingWaves(atMs, CLOCK_ON_PALM),
-  ),
-  timeOfDay: [
-    { atMs: 280, value: 'night' },
-    { atMs: WAKE_MS + 300, moveMs: 260, holdMs: 2700 - WAKE_MS, value: 'day' },
+  effects: [
+    {
+      ...EFFECTS.snore,
+      atMs: 200,
+      durationMs: 600,
+      at: targetReceiver('rearEar', { x: -40, y: -30 }),
+      size: 44,
+      distance: 60,
+      lifetimeMs: 600,
+    },
+    ...[860, 1100, 1340].map(atMs => createRingWaves(atMs, CLOCK_FACE)),
   ],
+  timeOfDay: [
+    { atMs: 240, value: 'night' },
+    { atMs: WAKE_MS + 160, moveMs: 300, holdMs: 2900 - WAKE_MS, value: 'day' },
+  ],
+  camera: [
+    ...createPushIn({ fromMs: 760, toMs: 1900, zoom: 1.14, x: 20, y: -204 }),
+    { atMs: STRETCH_MS, zoom: 1 },
+  ],
+  shakes: [{ atMs: RINGING.fromMs, strength: 3 }],
   haptics: [
-    { atMs: RING_MS, type: 'heavy' },
-    { atMs: WAKE_MS, type: 'light' },
+    { atMs: RINGING.fromMs, type: 'heavy' },
+    { atMs: SILENCE_MS, type: 'light' },
+  ],
+  sounds: [
+    { atMs: RINGING.fromMs, name: 'chime' },
+    { atMs: WAKE_MS, name: 'boing' },
+    { atMs: SILENCE_MS, name: 'click' },
   ],
 };

@@ -1,133 +1,149 @@
 import moonImage from '@lobehub/fluent-emoji-3d/assets/1f319.webp';
-import type { Prop } from '../../../engine/clips/format/clip';
-import {
-  targetReceiver,
-  targetSelf,
-  targetSender,
-  targetWorld,
-} from '../../../engine/clips/format/targets';
+import { targetReceiver, targetSelf, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
-import { positionHand } from '../../poses/hands';
+import { createPushIn } from '../../effects/pushIn';
 import { ARMS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { drawString } from '../../props/handhelds';
 import type { ActionArt } from '../actionArt';
-import { createBed, IN_BED, ON_BED, ON_RECEIVER_HEAD, QUILT_SIZE, WORN_NIGHTCAP } from './bedtime';
+import { createBed, IN_BED, ON_RECEIVER_HEAD, QUILT_SIZE, WORN_NIGHTCAP } from './bedtime';
 import { drawQuilt } from './props/bedding';
+import { LAMP_LIGHT, PENDANT_LAMP } from './props/lamp';
 
-const TOSS_MS = 900;
+const BED_MS = 720;
 const TUCK_MS = 1250;
 const LIGHTS_OUT_MS = 1950;
-const END_MS = 3080;
+const END_MS = 3120;
 
-const CORD_END = targetWorld(-18, -210);
-const CORD_END_PULLED = targetWorld(-18, -170);
-
-/** The moon and its cord share these keyframes, so they stay attached. */
-const CORD_PULL: Prop['keyframes'] = [
-  { atMs: 1450, holdMs: LIGHTS_OUT_MS - 1590, layer: 'behind', at: CORD_END },
-  { atMs: LIGHTS_OUT_MS, holdMs: 80, at: CORD_END_PULLED },
-  { atMs: 2500, ease: 'elastic', holdMs: END_MS - 2500, at: CORD_END },
-];
+const CORD_END = targetWorld(-14, -206);
+const CORD_END_PULLED = targetWorld(-14, -176);
+const LAMP_OFFSTAGE = targetWorld(-14, -480);
 
 export const GOOD_NIGHT: ActionArt = {
   icon: moonImage,
   durationMs: 3500,
-  keyMs: 2750,
+  keyMs: 2650,
   sender: [
-    { atMs: 420, pose: POSES.offer },
-    { atMs: TOSS_MS - 180, torsoDegrees: -8, squash: 0.05, leadArm: positionHand(60, 30) },
+    { atMs: 300, holdMs: 200, expression: 'happy', lookAt: 'partner', headDegrees: -6 },
     {
-      atMs: TOSS_MS,
-      ease: 'decelerate',
-      holdMs: 380,
-      pose: POSES.followThrough,
-      expression: 'content',
+      atMs: 900,
+      advance: 36,
+      torsoDegrees: 8,
+      leadArm: { reach: targetWorld(8, -104), handShape: 'grip' },
     },
     {
-      atMs: LIGHTS_OUT_MS - 280,
-      holdMs: 140,
+      atMs: TUCK_MS,
+      holdMs: 120,
+      advance: 56,
+      torsoDegrees: 10,
+      headDegrees: -8,
+      leadArm: { reach: targetWorld(50, -124), handShape: 'flat' },
+    },
+    {
+      atMs: LIGHTS_OUT_MS - 240,
+      holdMs: 100,
       pose: POSES.lookUp,
       expression: 'happy',
-      leadArm: { reach: CORD_END },
+      lookAt: targetWorld(0, -330),
+      advance: 0,
+      leadArm: { reach: CORD_END, handShape: 'grip' },
     },
-    { atMs: LIGHTS_OUT_MS, holdMs: 80, squash: 0.05, leadArm: { reach: CORD_END_PULLED } },
+    { atMs: LIGHTS_OUT_MS, holdMs: 80, squash: 0.04, leadArm: { reach: CORD_END_PULLED } },
     {
       atMs: 2350,
+      holdMs: 100,
       pose: POSES.stand,
       expression: 'kissing',
+      lookAt: 'partner',
+      torsoDegrees: 5,
       rearArm: {
-        aim: targetSelf('mouth', { x: 16, y: 6 }),
+        aim: targetSelf('mouth', { x: 8, y: 6 }),
         handShape: 'point',
         wristDegrees: -46,
         layer: 'front',
       },
     },
-    { atMs: END_MS, advance: -36, squash: 0.04 },
+    { atMs: END_MS, expression: 'content', advance: -36, squash: 0.03 },
   ],
   receiver: [
     {
-      atMs: 380,
-      holdMs: 180,
+      atMs: 300,
+      holdMs: 120,
       pose: ARMS.raised,
       expression: 'sleepy',
       squash: -0.06,
       headDegrees: -8,
     },
-    { atMs: TOSS_MS, holdMs: TUCK_MS - TOSS_MS, arc: 30, pose: IN_BED, squash: 0.04 },
-    { atMs: 1520, holdMs: LIGHTS_OUT_MS - 1520, expression: 'content', headDegrees: 5 },
+    { atMs: BED_MS + 60, arc: 30, holdMs: 200, pose: IN_BED, lookAt: 'partner', advance: -26 },
+    { atMs: TUCK_MS + 100, holdMs: 500, expression: 'content', squash: 0.04, headDegrees: -4 },
     ...repeatKeyframes(
       { fromMs: 2200, toMs: END_MS, count: 2 },
-      { expression: 'asleep', headDegrees: -15, squash: 0.05 },
-      { headDegrees: -11, squash: 0 },
+      { expression: 'asleep', torsoDegrees: -18, headDegrees: -12, squash: 0.05 },
+      { headDegrees: -9, squash: 0 },
     ),
   ],
   props: [
-    createBed(TOSS_MS - 160, END_MS),
-    { art: drawString(4), size: 120, pivot: { x: 0, y: 0.5 }, keyframes: CORD_PULL },
-    { art: moonImage, size: 130, pivot: { x: 0, y: 1.26 }, keyframes: CORD_PULL },
+    createBed(BED_MS, END_MS),
+    {
+      art: PENDANT_LAMP,
+      size: 320,
+      pivot: { x: -0.05, y: 0.47 },
+      entrance: 'cut',
+      exit: 'cut',
+      parts: [{ art: LAMP_LIGHT, keyframes: [{ atMs: LIGHTS_OUT_MS, moveMs: 40, opacity: 0 }] }],
+      keyframes: [
+        { atMs: TUCK_MS, layer: 'behind', at: LAMP_OFFSTAGE },
+        { atMs: 1620, ease: 'decelerate', holdMs: LIGHTS_OUT_MS - 1760, at: CORD_END },
+        { atMs: LIGHTS_OUT_MS, holdMs: 80, at: CORD_END_PULLED },
+        { atMs: 2560, ease: 'anticipate', at: LAMP_OFFSTAGE },
+      ],
+    },
     {
       art: drawQuilt('#9C8CFF', '#5A4FE0'),
       size: QUILT_SIZE,
+      pivot: { x: -0.48, y: 0 },
+      entrance: 'cut',
+      exit: 'cut',
       keyframes: [
-        {
-          atMs: 400,
-          holdMs: TOSS_MS - 460,
-          scale: 0.5,
-          degrees: -30,
-          at: targetSender('leadHand', { x: 10, y: 10 }),
-        },
-        { atMs: TUCK_MS, arc: 30, holdMs: END_MS - TUCK_MS, ...ON_BED },
+        { atMs: BED_MS - 340, layer: 'embraced', scaleX: 0.4, at: targetWorld(382, -72) },
+        { atMs: BED_MS, ease: 'decelerate', holdMs: 180, at: targetWorld(4, -72) },
+        { atMs: TUCK_MS, ease: 'overshoot', holdMs: END_MS - TUCK_MS, scaleX: 1 },
+        { atMs: END_MS + 340, ease: 'accelerate', at: targetWorld(382, -72) },
       ],
     },
     {
       ...WORN_NIGHTCAP,
-      keyframes: [{ atMs: TUCK_MS + 120, holdMs: END_MS - TUCK_MS - 120, at: ON_RECEIVER_HEAD }],
+      entrance: 'cut',
+      exit: 'cut',
+      keyframes: [
+        { atMs: BED_MS - 100, degrees: 90, at: targetWorld(430, -300) },
+        { atMs: 1050, arc: 70, holdMs: END_MS - 1050, degrees: 0, at: ON_RECEIVER_HEAD },
+        { atMs: END_MS + 340, arc: 40, degrees: 90, at: targetWorld(430, -240) },
+      ],
     },
   ],
   effects: [
     {
       ...EFFECTS.snore,
-      atMs: 2100,
-      at: targetReceiver('headTop', { x: -50, y: -50 }),
-      size: 58,
-      distance: 60,
-      lifetimeMs: 900,
+      atMs: 2150,
+      durationMs: 800,
+      at: targetReceiver('temple', { x: 40, y: -30 }),
+      size: 50,
+      distance: 70,
+      lifetimeMs: 800,
     },
-    ...[-200, 190].map(x => ({
-      ...EFFECTS.sparkles,
-      atMs: LIGHTS_OUT_MS,
-      at: targetWorld(x, -396),
-      size: 26,
-      distance: 50,
-    })),
   ],
   timeOfDay: [
-    { atMs: LIGHTS_OUT_MS + 200, moveMs: 260, holdMs: 3000 - LIGHTS_OUT_MS, value: 'night' },
+    { atMs: LIGHTS_OUT_MS + 160, moveMs: 160, holdMs: 3040 - LIGHTS_OUT_MS, value: 'night' },
   ],
+  camera: createPushIn({ fromMs: 2500, toMs: 3050, zoom: 1.12, x: 36, y: -206 }),
   haptics: [
     { atMs: TUCK_MS, type: 'light' },
     { atMs: LIGHTS_OUT_MS, type: 'selection' },
+  ],
+  sounds: [
+    { atMs: BED_MS, name: 'boing' },
+    { atMs: LIGHTS_OUT_MS, name: 'click' },
+    { atMs: 2300, name: 'chime' },
   ],
 };

@@ -1,113 +1,139 @@
-import brokenHeartImage from '@lobehub/fluent-emoji-3d/assets/1f494.webp';
 import mendedHeartImage from '@lobehub/fluent-emoji-3d/assets/2764-fe0f-200d-1fa79.webp';
 import type { ArmSpec } from '../../../engine/clips/format/actorKeyframe';
-import {
-  targetPartner,
-  targetReceiver,
-  targetSender,
-  targetWorld,
-} from '../../../engine/clips/format/targets';
-import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { targetReceiver, targetSender, targetWorld } from '../../../engine/clips/format/targets';
 import { EFFECTS } from '../../effects/effects';
 import { createHeartsAbove } from '../../effects/headEffects';
-import { positionHand } from '../../poses/hands';
+import { createPushIn } from '../../effects/pushIn';
+import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
+import { ARM_CLASPING, HAND_ON_HEART, REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
+import { createReveal, createStowing } from '../../props/entrances';
 import type { ActionArt } from '../actionArt';
+import { BANDAGE, HEART_LEFT_HALF, HEART_RIGHT_HALF } from './props/brokenHeart';
 
-const MEND_MS = 1250;
-const TURN_MS = 1900;
-const ACCEPT_MS = 2350;
+const REVEAL_MS = 220;
+const MEND_MS = 1100;
+const TURN_MS = 1620;
+const ACCEPT_MS = 1980;
+const HELP_MS = 2560;
+const HEART = { prop: 'heart' };
+const HEART_TIP = { x: 0, y: 0.44 };
 
-const HOLDING_OUT_HEART: ArmSpec = { reach: targetWorld(-24, -120), handShape: 'open' };
-const HEART_ON_PALM = targetSender('leadHand', { x: 18, y: -42 });
+const HOLDING_OUT_HEART: ArmSpec = { reach: targetWorld(-10, -108), handShape: 'grip' };
 
 export const SORRY: ActionArt = {
   icon: mendedHeartImage,
-  durationMs: 3400,
-  keyMs: 1560,
+  durationMs: 3500,
+  keyMs: 1400,
   sender: [
-    { atMs: 400, holdMs: 160, pose: POSES.sad, advance: 10, leadArm: HOLDING_OUT_HEART },
+    { atMs: REVEAL_MS, pose: POSES.sad, lookAt: 'partner', ...REACHING_BEHIND },
     {
-      atMs: 860,
-      holdMs: 140,
+      atMs: 560,
+      holdMs: 280,
+      pose: POSES.kneel,
       expression: 'crying',
-      torsoDegrees: 7,
-      squash: 0.06,
-      ...LEGS.kneeling,
+      advance: 8,
+      headDegrees: 2,
+      leadArm: HOLDING_OUT_HEART,
     },
     {
       atMs: MEND_MS,
       ease: 'overshoot',
       holdMs: ACCEPT_MS - MEND_MS,
-      pose: POSES.plead,
-      torsoDegrees: 0,
-      leadArm: HOLDING_OUT_HEART,
+      expression: 'pleading',
+      headDegrees: -12,
+      rearArm: HAND_ON_HEART,
     },
     {
-      atMs: 2650,
-      pose: POSES.pleased,
-      expression: 'content',
-      squash: 0.05,
-      rearArm: positionHand(0, 0, 'open'),
+      atMs: HELP_MS - 160,
+      holdMs: 240,
+      expression: 'happy',
+      leadArm: { reach: targetWorld(-8, -128), handShape: 'fist' },
     },
-    { atMs: 2900, arc: 22, holdMs: 160, pose: POSES.welcome, expression: 'laughing' },
+    {
+      atMs: 2900,
+      ease: 'overshoot',
+      holdMs: 260,
+      expression: 'laughing',
+      advance: 22,
+      headDegrees: -4,
+      leadArm: { reach: targetWorld(-6, -146) },
+      ...LEGS.straight,
+    },
   ],
   receiver: [
+    { atMs: 260, holdMs: 300, pose: POSES.sulk, expression: 'angry', facing: 'away', headTurn: 1 },
+    { atMs: 820, holdMs: 260, expression: 'bored', lookAt: HEART, headTurn: -1, headDegrees: -2 },
+    { atMs: 1260, holdMs: 160, expression: 'surprised', squash: -0.04 },
     {
-      atMs: 260,
-      holdMs: 440,
-      pose: POSES.sulk,
-      expression: 'angry',
-      facing: 'away',
-      headTurn: 1.2,
+      atMs: TURN_MS,
+      holdMs: 100,
+      pose: ARMS.clasped,
+      expression: 'pleading',
+      facing: 'partner',
+      headDegrees: 6,
     },
-    { atMs: 900, ease: 'overshoot', holdMs: 360, headDegrees: -12, squash: -0.04 },
-    { atMs: 1450, holdMs: 240, expression: 'bored', headDegrees: 2, squash: 0, headTurn: -1 },
-    { atMs: TURN_MS, holdMs: 160, pose: ARMS.clasped, expression: 'pleading', facing: 'partner' },
+    { atMs: ACCEPT_MS, expression: 'happy', advance: 24, leadArm: ARM_CLASPING },
     {
-      atMs: ACCEPT_MS,
-      pose: POSES.offer,
-      leadArm: { reach: targetPartner('leadHand', { x: 48 }) },
+      atMs: 2260,
+      expression: 'content',
+      leadArm: positionHand(22, 30, 'grip'),
+      rearArm: positionHand(-10, 26, 'flat'),
     },
-    { atMs: 2650, holdMs: 420, pose: POSES.adore, expression: 'content', ...ARMS.onBelly },
+    { atMs: HELP_MS, holdMs: 80, expression: 'happy', lookAt: 'partner', leadArm: ARM_CLASPING },
+    { atMs: 2900, holdMs: 260, torsoDegrees: -6, headDegrees: -3, advance: 18 },
   ],
   props: [
     {
-      art: brokenHeartImage,
+      name: HEART.prop,
+      art: HEART_LEFT_HALF,
       size: 92,
-      exit: 'cut',
-      keyframes: [
-        { atMs: 380, holdMs: 480, at: HEART_ON_PALM },
-        ...repeatKeyframes(
-          { fromMs: 920, toMs: MEND_MS - 90, count: 2 },
-          { degrees: 9 },
-          { degrees: -9 },
-        ),
-      ],
-    },
-    {
-      art: mendedHeartImage,
-      size: 98,
-      keyframes: [
-        { atMs: MEND_MS, holdMs: ACCEPT_MS - MEND_MS, at: HEART_ON_PALM },
+      pivot: { x: 0, y: 0.38 },
+      parts: [
         {
-          atMs: 2650,
-          arc: 8,
-          holdMs: 420,
-          at: targetReceiver('chest', { y: 10 }),
-          contact: targetReceiver('leadHand'),
+          art: HEART_RIGHT_HALF,
+          joint: HEART_TIP,
+          keyframes: [
+            { atMs: 640, moveMs: 220, ease: 'bounce', holdMs: 300, degrees: 40 },
+            { atMs: MEND_MS, degrees: 0 },
+          ],
         },
+        {
+          art: BANDAGE,
+          keyframes: [
+            { atMs: 0, scaleX: 0 },
+            { atMs: MEND_MS + 140, moveMs: 140, scaleX: 1 },
+          ],
+        },
+      ],
+      keyframes: [
+        ...createReveal(REVEAL_MS, LEAD_HAND, { degrees: -14 }),
+        { atMs: MEND_MS, moveMs: 160, holdMs: ACCEPT_MS - MEND_MS, degrees: 0 },
+        { atMs: ACCEPT_MS + 40, at: targetReceiver('leadHand'), contact: targetSender('leadHand') },
+        { atMs: 2260, scale: 0.8, at: targetReceiver('chest', { y: 32 }) },
+        createStowing(3260),
       ],
     },
   ],
   effects: [
-    { ...EFFECTS.anger, atMs: 260, at: targetReceiver('headTop', { x: 70, y: -20 }) },
-    { ...EFFECTS.sparkleBurst, atMs: MEND_MS - 100, at: HEART_ON_PALM },
-    createHeartsAbove(targetReceiver, ACCEPT_MS),
+    { ...EFFECTS.anger, atMs: 260, at: targetReceiver('headTop', { x: 70, y: -10 }) },
+    {
+      ...EFFECTS.sparkleBurst,
+      atMs: MEND_MS,
+      at: targetSender('leadHand', { y: -40 }),
+      layer: 'behind',
+    },
+    createHeartsAbove(targetReceiver, 2200),
   ],
+  camera: createPushIn({ fromMs: 800, toMs: 3000 }),
   haptics: [
     { atMs: MEND_MS, type: 'light' },
     { atMs: ACCEPT_MS, type: 'success' },
+  ],
+  sounds: [
+    { atMs: 500, name: 'slideDown' },
+    { atMs: MEND_MS, name: 'sparkle' },
+    { atMs: ACCEPT_MS, name: 'chime' },
   ],
 };

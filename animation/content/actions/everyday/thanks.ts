@@ -1,108 +1,159 @@
 import foldedHandsImage from '@lobehub/fluent-emoji-3d/assets/1f64f.webp';
 import type { ActorKeyframe } from '../../../engine/clips/format/actorKeyframe';
-import { targetReceiver, targetSender, targetWorld } from '../../../engine/clips/format/targets';
-import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import {
+  targetReceiver,
+  targetSelf,
+  targetSender,
+  targetWorld,
+} from '../../../engine/clips/format/targets';
 import { EFFECTS } from '../../effects/effects';
-import { positionHand } from '../../poses/hands';
+import { createPushIn } from '../../effects/pushIn';
+import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
-import { createBouncing } from '../../poses/moves';
+import { HAND_ON_HEART } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
+import { createStowing } from '../../props/entrances';
 import type { ActionArt } from '../actionArt';
 import { THANK_YOU_CARD } from './props/tokens';
 
-const REVEAL_MS = 520;
-const HAND_OVER_MS = 1300;
-const BONK_MS = 2150;
-
-const CARD_HELD_OUT = { x: 68, y: -38 };
+const REVEAL_MS = 220;
+const HAND_OVER_MS = 1200;
+const STOW_MS = 1820;
+const BONK_MS = 2180;
+const CARD = { prop: 'card' };
 
 /** Both avatars bow at once, so their heads collide. */
 const BOW_AND_BONK: ActorKeyframe[] = [
-  { atMs: BONK_MS - 200, pose: ARMS.onBelly, expression: 'content', advance: 0, torsoDegrees: -7 },
+  {
+    atMs: BONK_MS - 170,
+    pose: ARMS.behindBack,
+    expression: 'content',
+    lookAt: 'partner',
+    advance: 12,
+    torsoDegrees: -7,
+  },
   {
     atMs: BONK_MS,
     ease: 'accelerate',
-    holdMs: 80,
-    torsoDegrees: 16,
+    holdMs: 70,
+    torsoDegrees: 20,
     headDegrees: 6,
     faceOffsetY: 6,
   },
   {
     atMs: BONK_MS + 260,
     ease: 'decelerate',
-    holdMs: 120,
-    expression: 'surprised',
-    torsoDegrees: -9,
-    headDegrees: -8,
-    faceOffsetY: 0,
+    pose: POSES.leanBack,
+    expression: 'hurt',
+    advance: -4,
+    travel: 'slide',
   },
-  { atMs: 2680, pose: POSES.laugh },
-  ...createBouncing({ fromMs: 2780, toMs: 3080, count: 2 }),
+  {
+    atMs: 2740,
+    holdMs: 420,
+    pose: POSES.stand,
+    expression: 'laughing',
+    headDegrees: -4,
+    leadArm: {
+      reach: targetSelf('temple', { x: 10, y: 12 }),
+      bend: 'forward',
+      handShape: 'flat',
+      layer: 'wrap',
+    },
+  },
 ];
 
 export const THANKS: ActionArt = {
   icon: foldedHandsImage,
-  durationMs: 3350,
+  durationMs: 3450,
   keyMs: 900,
   sender: [
-    { atMs: 260, pose: POSES.shy, advance: -24, squash: 0.05 },
+    { atMs: REVEAL_MS, pose: POSES.shy, lookAt: 'partner', advance: -20, squash: 0.05 },
     {
-      atMs: REVEAL_MS,
+      atMs: 480,
       ease: 'overshoot',
-      holdMs: HAND_OVER_MS - REVEAL_MS,
+      holdMs: HAND_OVER_MS - 480,
       pose: POSES.present,
-      expression: 'laughing',
-      leadArm: { reach: targetWorld(-70, -112) },
-      rearArm: positionHand(0, 0, 'open'),
+      torsoDegrees: 2,
+      leadArm: { reach: targetWorld(-62, -126), handShape: 'grip' },
+      rearArm: HAND_ON_HEART,
       ...LEGS.heelUp,
     },
-    { atMs: 1600, holdMs: 100, pose: POSES.bow, torsoDegrees: 14, headDegrees: 4 },
+    { atMs: 1500, holdMs: 300, pose: ARMS.clasped, expression: 'happy', headDegrees: -7 },
     ...BOW_AND_BONK,
   ],
   receiver: [
-    { atMs: REVEAL_MS + 100, moveMs: 180, ease: 'overshoot', pose: POSES.gasp, advance: -14 },
-    { atMs: 860, holdMs: 180, expression: 'shy', headDegrees: -8, squash: 0, ...LEGS.knockKneed },
-    { atMs: HAND_OVER_MS, pose: POSES.offer, leadArm: { reach: targetWorld(70, -112) } },
-    { atMs: 1560, holdMs: 180, pose: POSES.adore, ...ARMS.onBelly },
+    {
+      atMs: 580,
+      moveMs: 200,
+      ease: 'overshoot',
+      expression: 'surprised',
+      lookAt: CARD,
+      advance: -20,
+      squash: -0.04,
+      headDegrees: 5,
+    },
+    { atMs: 860, holdMs: 100, expression: 'shy', squash: 0, rearArm: HAND_ON_HEART },
+    {
+      atMs: HAND_OVER_MS,
+      holdMs: 40,
+      expression: 'happy',
+      leadArm: { reach: targetWorld(74, -130), handShape: 'grip' },
+    },
+    {
+      atMs: 1460,
+      holdMs: 140,
+      expression: 'content',
+      headDegrees: 9,
+      leadArm: positionHand(42, 26, 'grip'),
+      rearArm: positionHand(-44, 30, 'grip'),
+    },
+    { atMs: STOW_MS, pose: ARMS.behindBack },
     ...BOW_AND_BONK,
   ],
   props: [
     {
+      name: CARD.prop,
       art: THANK_YOU_CARD,
-      size: 170,
+      size: 136,
       hasText: true,
       keyframes: [
-        { atMs: REVEAL_MS, degrees: -10, at: targetSender('leadHand', CARD_HELD_OUT) },
-        ...repeatKeyframes(
-          { fromMs: 720, toMs: HAND_OVER_MS, count: 2 },
-          { degrees: 5 },
-          { degrees: -5 },
-        ),
+        { atMs: REVEAL_MS, scale: 0.3, layer: 'behind', at: LEAD_HAND },
         {
-          atMs: 1560,
-          arc: 8,
-          holdMs: 1500,
-          scale: 0.66,
-          layer: 'front',
-          at: targetReceiver('chest', { y: 8 }),
-          contact: targetReceiver('leadHand'),
+          atMs: 480,
+          scale: 1,
+          layer: 'held',
+          degrees: -8,
+          at: targetSender('leadHand', { x: 62, y: -22 }),
         },
+        { atMs: 840, degrees: 4 },
+        { atMs: HAND_OVER_MS, degrees: 0, contact: targetReceiver('leadHand') },
+        { atMs: 1460, arc: 8, holdMs: 140, scale: 0.74, at: targetReceiver('chest', { y: 18 }) },
+        createStowing(STOW_MS),
       ],
     },
   ],
   effects: [
     {
       ...EFFECTS.risingHearts,
-      atMs: REVEAL_MS - 100,
+      atMs: 480,
       durationMs: 700,
-      at: targetWorld(-6, -200),
-      distance: 150,
+      at: targetWorld(0, -210),
+      distance: 120,
       spread: 60,
+      layer: 'behind',
     },
-    { ...EFFECTS.starBurst, atMs: BONK_MS, at: targetWorld(0, -280) },
+    { ...EFFECTS.flash, atMs: BONK_MS - 40, at: targetWorld(0, -280), size: 130, lifetimeMs: 280 },
   ],
+  camera: createPushIn({ fromMs: 700, toMs: 2950, zoom: 1.22 }),
+  hitStops: [{ atMs: BONK_MS, durationMs: 80 }],
+  shakes: [{ atMs: BONK_MS, strength: 3 }],
   haptics: [
-    { atMs: REVEAL_MS, type: 'success' },
+    { atMs: 480, type: 'success' },
     { atMs: BONK_MS, type: 'light' },
+  ],
+  sounds: [
+    { atMs: 480, name: 'chime' },
+    { atMs: BONK_MS, name: 'bonk' },
   ],
 };

@@ -10,21 +10,28 @@ import {
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import type { AnchorName } from '../../../engine/rig/anchors';
 import { EFFECTS } from '../../effects/effects';
-import { positionHand, positionHandAtMouth } from '../../poses/hands';
+import { createPushIn } from '../../effects/pushIn';
+import { LEAD_HAND, positionHand, positionHandAtMouth } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
+import { ARM_CLASPING, REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
+import { createReveal, createStowing } from '../../props/entrances';
 import type { ActionArt } from '../actionArt';
 import { HANDKERCHIEF } from './props/tokens';
 
-const PATTING = { fromMs: 850, toMs: 1500, count: 3 };
-const HAND_OVER_MS = 1950;
-const BLOW_MS = 2400;
+const PATTING = { fromMs: 760, toMs: 1360, count: 3 };
+const REVEAL_MS = 1580;
+const HAND_OVER_MS = 1900;
+const BLOW_MS = 2320;
+const RETURN_MS = 2760;
+const STOW_MS = 3240;
+const CLOTH = { prop: 'handkerchief' };
 
 function positionHandOverShoulder(height: number): ArmSpec {
   return {
-    reach: targetPartner('shoulder', { x: 12 + height / 2, y: 14 - height }),
-    handShape: 'open',
+    reach: targetPartner('shoulder', { x: 4 + height, y: 24 - height / 2 }),
+    handShape: 'flat',
     wristDegrees: -height * 2,
   };
 }
@@ -33,105 +40,143 @@ function createTears(eye: AnchorName, x: number): Effect {
   return {
     ...EFFECTS.waterStream,
     atMs: 200,
-    durationMs: 1400,
+    durationMs: 1200,
     at: targetReceiver(eye),
-    to: targetReceiver('chest', { x }),
+    to: targetReceiver('belly', { x }),
     count: 4,
-    distance: 46,
+    size: 18,
+    distance: 40,
   };
 }
 
 export const THERE_THERE: ActionArt = {
   icon: smilingHeartsImage,
-  durationMs: 3400,
+  durationMs: 3500,
   keyMs: 1240,
   sender: [
-    { atMs: 360, pose: ARMS.clasped, expression: 'sad', headDegrees: -8 },
+    { atMs: 300, pose: ARMS.clasped, expression: 'sad', lookAt: 'partner', headDegrees: -8 },
     ...repeatKeyframes(
       PATTING,
       {
-        expression: 'content',
+        expression: 'sad',
         advance: 84,
-        headDegrees: -7,
-        leadArm: positionHandOverShoulder(18),
+        headDegrees: -4,
+        leadArm: positionHandOverShoulder(12),
+        rearArm: ARMS.relaxed.rearArm,
       },
       { leadArm: positionHandOverShoulder(0) },
     ),
+    { atMs: REVEAL_MS, pose: REACHING_BEHIND, expression: 'neutral', advance: 60 },
     {
-      atMs: 1760,
+      atMs: 1800,
       holdMs: HAND_OVER_MS - 1760,
       pose: POSES.offer,
-      advance: 50,
-      leadArm: { reach: targetWorld(14, -140) },
+      advance: 40,
+      leadArm: { reach: targetWorld(14, -150), handShape: 'grip' },
     },
-    { atMs: 2200, holdMs: BLOW_MS - 2200, pose: POSES.pleased },
-    { atMs: BLOW_MS + 140, ease: 'decelerate', pose: POSES.startled, advance: 24 },
-    { atMs: 2800, holdMs: 280, pose: POSES.thumbUp },
+    { atMs: 2160, holdMs: BLOW_MS - 2160, pose: ARMS.clasped, headDegrees: -6 },
+    {
+      atMs: BLOW_MS + 140,
+      ease: 'decelerate',
+      pose: POSES.leanBack,
+      expression: 'surprised',
+      advance: 14,
+    },
+    {
+      atMs: RETURN_MS + 60,
+      holdMs: 300,
+      pose: POSES.stand,
+      expression: 'laughing',
+      lookAt: CLOTH,
+      advance: -10,
+      torsoDegrees: -9,
+      leadArm: { ...positionHand(66, -6, 'open'), wristDegrees: -40 },
+      rearArm: { ...positionHand(16, 0, 'open'), wristDegrees: -40 },
+    },
   ],
   receiver: [
     {
       atMs: 220,
       pose: POSES.sad,
       expression: 'crying',
-      headDegrees: 0,
-      torsoDegrees: 2,
-      rearArm: ARMS.onCheeks.rearArm,
+      headDegrees: -6,
+      torsoDegrees: 0,
+      leadArm: ARMS.behindBack.leadArm,
+      rearArm: { ...ARMS.onCheeks.rearArm, handShape: 'fist' },
     },
-    ...createBouncing({ fromMs: 340, toMs: 1560, count: 5 }),
+    ...createBouncing({ fromMs: 340, toMs: 1360, count: 4 }),
+    { atMs: 1600, pose: POSES.sad, expression: 'pleading', lookAt: CLOTH, headDegrees: 2 },
+    { atMs: HAND_OVER_MS, holdMs: 40, advance: 10, leadArm: ARM_CLASPING },
     {
-      atMs: HAND_OVER_MS,
-      pose: POSES.offer,
-      expression: 'pleading',
-      leadArm: { reach: targetPartner('leadHand', { x: 26 }) },
+      atMs: BLOW_MS - 140,
+      expression: 'content',
+      torsoDegrees: -7,
+      squash: -0.06,
+      leadArm: positionHandAtMouth(22, -2),
     },
-    { atMs: BLOW_MS - 120, torsoDegrees: -7, squash: -0.06, leadArm: positionHandAtMouth(24, 4) },
     {
       atMs: BLOW_MS,
       ease: 'accelerate',
-      holdMs: 180,
+      holdMs: 200,
       expression: 'hurt',
       torsoDegrees: 6,
-      squash: 0.09,
+      squash: 0.08,
     },
     {
-      atMs: 2820,
+      atMs: RETURN_MS,
       ease: 'overshoot',
       holdMs: 260,
-      pose: POSES.pleased,
-      leadArm: positionHand(70, 16),
+      pose: POSES.offer,
+      lookAt: 'partner',
+      leadArm: positionHand(88, -8, 'grip'),
     },
+    { atMs: STOW_MS, pose: POSES.shy },
   ],
   props: [
     {
+      name: CLOTH.prop,
       art: HANDKERCHIEF,
-      size: 84,
+      size: 80,
       pivot: { x: 0, y: -0.26 },
       keyframes: [
-        { atMs: 1740, holdMs: 130, at: targetSender('leadHand') },
+        ...createReveal(REVEAL_MS, LEAD_HAND, { degrees: 24 }),
         {
-          atMs: HAND_OVER_MS + 40,
+          atMs: HAND_OVER_MS,
+          degrees: 0,
           at: targetReceiver('leadHand'),
           contact: targetSender('leadHand'),
         },
-        { atMs: BLOW_MS - 120, at: targetReceiver('nose') },
+        { atMs: BLOW_MS - 140, moveMs: 200, at: targetReceiver('nose', { x: 10 }) },
         ...repeatKeyframes(
-          { fromMs: BLOW_MS, toMs: BLOW_MS + 180, count: 2 },
+          { fromMs: BLOW_MS, toMs: BLOW_MS + 200, count: 2 },
           { degrees: 70, scaleY: 1.3 },
           { degrees: 40 },
         ),
-        { atMs: 2760, holdMs: 300, degrees: 0, scaleY: 1, at: targetReceiver('leadHand') },
+        { atMs: RETURN_MS - 60, degrees: 0, scaleX: 0.7, at: targetReceiver('leadHand') },
+        createStowing(STOW_MS),
       ],
     },
   ],
   effects: [
-    createTears('eye', 76),
-    createTears('rearEye', -130),
-    { ...EFFECTS.heart, atMs: 2700, at: targetWorld(10, -340) },
+    createTears('eye', 60),
+    createTears('rearEye', -120),
+    {
+      ...EFFECTS.rain,
+      atMs: RETURN_MS - 60,
+      durationMs: 300,
+      at: targetReceiver('leadHand', { y: 64 }),
+      count: 2,
+      distance: 80,
+      spread: 10,
+      lifetimeMs: 320,
+    },
   ],
+  camera: createPushIn({ fromMs: 860, toMs: 2950, zoom: 1.26, x: 26 }),
+  shakes: [{ atMs: BLOW_MS, strength: 4 }],
   haptics: [
-    { atMs: PATTING.fromMs + 130, type: 'selection' },
+    { atMs: PATTING.fromMs + 120, type: 'selection' },
     { atMs: PATTING.toMs, type: 'selection' },
     { atMs: BLOW_MS, type: 'light' },
   ],
-  shakes: [{ atMs: BLOW_MS, strength: 4 }],
+  sounds: [{ atMs: BLOW_MS, name: 'honk' }],
 };

@@ -44,3 +44,15 @@ export const SOUP_SPOON: Shape[] = [
   { type: 'ellipse', cx: 29, cy: 2, rx: 20, ry: 13, fill: '#E4E0F2' },
   { type: 'ellipse', cx: 29, cy: -1, rx: 15, ry: 7, fill: '#FF8A3D' },
 ];
+
+/** The base is at y = 28. */
+export const SOUP_BOWL: Shape[] = [
+  {
+    type: 'path',
+    d: 'M-46 -14H46Q44 20 18 24V28H-18V24Q-44 20 -46 -14Z',
+    fill: createVerticalGradient('#FFFFFF', '#DDD6EE'),
+  },
+  { type: 'path', d: 'M-40 4Q0 16 40 4', stroke: '#4DA8FF', strokeWidth: 5 },
+  { type: 'ellipse', cy: -14, rx: 44, ry: 10, fill: '#FF8A3D', stroke: '#FFFFFF', strokeWidth: 4 },
+  { type: 'path', d: 'M-18 -15h5M6 -11h5M16 -17h4', stroke: '#35A862', strokeWidth: 4 },
+];
