@@ -28,12 +28,12 @@ export const CHEEK_KISS: ActionArt = {
       atMs: KISS_MS,
       ease: 'accelerate',
       holdMs: RELEASE_MS - KISS_MS,
-      advance: 142,
+      advance: 136,
       travel: 'slide',
       squash: -0.04,
       torsoDegrees: 16,
       headDegrees: -36,
-      headTurn: 2,
+      headTurn: 1.8,
       leadArm: { reach: targetPartner('ribs', { y: 6 }), handShape: 'flat' },
       rearArm: ARMS.swungBack.rearArm,
       ...LEGS.heelUp,
@@ -81,6 +81,7 @@ export const CHEEK_KISS: ActionArt = {
       ...LEGS.knockKneed,
     },
   ],
+  inFront: [{ atMs: KISS_MS - 170, role: 'receiver' }],
   props: [
     {
       art: kissMarkImage,

@@ -52,8 +52,8 @@ export const HEAD_PAT: ActionArt = {
     ]),
     ...repeatKeyframes(
       RUFFLING,
-      { expression: 'laughing', leadArm: positionHandOverHead(0, -8) },
-      { leadArm: positionHandOverHead(-6, 10) },
+      { expression: 'laughing', leadArm: positionHandOverHead(-4, 2) },
+      { leadArm: positionHandOverHead(-8, 12) },
     ),
     { atMs: 2820, holdMs: 200, pose: POSES.giggle, advance: 24 },
   ],
@@ -75,8 +75,8 @@ export const HEAD_PAT: ActionArt = {
     ]),
     ...repeatKeyframes(
       RUFFLING,
-      { expression: 'laughing', squash: 0.03, headDegrees: 1 },
-      { headDegrees: 11 },
+      { expression: 'laughing', squash: 0.06, headDegrees: 8 },
+      { headDegrees: 15 },
     ),
     {
       atMs: 2840,

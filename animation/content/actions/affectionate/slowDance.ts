@@ -25,7 +25,7 @@ const LEADING: PoseSpec = {
   expression: 'happy',
   headDegrees: -8,
   leadArm: { reach: targetPartner('belly'), handShape: 'curled', layer: 'behind' },
-  rearArm: { reach: targetPartner('hip', { x: -4, y: -14 }), handShape: 'flat' },
+  rearArm: { reach: targetPartner('hip', { x: 4, y: -20 }), handShape: 'flat' },
 };
 const FOLLOWING: PoseSpec = {
   expression: 'shy',
@@ -35,7 +35,7 @@ const FOLLOWING: PoseSpec = {
     handShape: 'flat',
     layer: 'behind',
   },
-  rearArm: { reach: targetPartner('chest', { x: 10, y: 0 }), handShape: 'flat' },
+  rearArm: { reach: targetPartner('chest', { x: 18 }), handShape: 'flat' },
 };
 
 export const SLOW_DANCE: ActionArt = {
@@ -54,11 +54,11 @@ export const SLOW_DANCE: ActionArt = {
       faceOffsetY: 0,
       leadArm: { reach: targetWorld(-4, -136), handShape: 'open' },
     },
-    { atMs: HOLD_MS, pose: LEADING, advance: 62 },
+    { atMs: HOLD_MS, pose: LEADING, advance: 64 },
     ...repeatKeyframes(
       STEPPING,
       { advance: 96, torsoDegrees: 3 },
-      { expression: 'content', advance: 30, torsoDegrees: -4 },
+      { expression: 'content', advance: 36, torsoDegrees: -4 },
     ),
     {
       atMs: TWIRL_MS,
@@ -89,7 +89,7 @@ export const SLOW_DANCE: ActionArt = {
   receiver: [
     { atMs: 300, expression: 'shy', lookAt: targetPartner('leadHand'), rearArm: HAND_ON_HEART },
     { atMs: INVITATION_MS, holdMs: 100, lookAt: 'partner', advance: 16, leadArm: ARM_CLASPING },
-    { atMs: HOLD_MS, pose: FOLLOWING, advance: 62 },
+    { atMs: HOLD_MS, pose: FOLLOWING, advance: 64 },
     ...repeatKeyframes(
       STEPPING,
       { advance: 28, torsoDegrees: -4 },

@@ -62,7 +62,7 @@ export const HANDSHAKE: ActionArt = {
       pose: POSES.offer,
       lookAt: 'partner',
       advance: 26,
-      leadArm: { reach: targetPartner('rearHand', { x: 12, y: 2 }), handShape: 'grip' },
+      leadArm: { reach: targetPartner('rearHand', { x: 5, y: 4 }), handShape: 'grip' },
       rearArm: ARMS.behindBack.rearArm,
     },
     ...repeatKeyframes(POLITE_SHAKING, { faceOffsetY: -2 }, { faceOffsetY: 4 }),

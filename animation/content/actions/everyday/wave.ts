@@ -23,7 +23,7 @@ function createHighWaving(repetition: Repetition): ActorKeyframe[] {
 export const WAVE: ActionArt = {
   icon: wavingImage,
   durationMs: 2500,
-  keyMs: 1300,
+  keyMs: 1480,
   sender: [
     { atMs: 160, expression: 'happy', lookAt: 'partner', squash: 0.06, ...LEGS.bent },
     { atMs: 440, ease: 'decelerate', arc: 16, pose: POSES.wave, advance: -30, ...LEGS.heelUp },
@@ -58,7 +58,7 @@ export const WAVE: ActionArt = {
       advance: -30,
       rearArm: ARMS.onHips.rearArm,
     },
-    ...createHighWaving({ fromMs: 1140, toMs: 2080, count: 3 }),
+    ...createHighWaving({ fromMs: 1300, toMs: 2200, count: 3 }),
   ],
   effects: [
     {
