@@ -1,6 +1,7 @@
 import { chatSettingsChanged } from '../chatSettings/chatSettingsChangesSlice';
 import type { AppThunk } from '../store';
 import { selectSentEvents } from '../timeline/timelineSelectors';
+import { composerModeChanged } from './composerModesSlice';
 import { draftChanged } from './draftsSlice';
 
 /** Hides the events that this device knows of. One that is still on its way stays visible. */
@@ -14,5 +15,6 @@ export function deleteChatForUser(conversationId: string): AppThunk<void> {
       chatSettingsChanged({ conversationId, clearedUntil, isPinned: false, isArchived: false }),
     );
     dispatch(draftChanged({ conversationId, text: '' }));
+    dispatch(composerModeChanged({ conversationId, mode: null }));
   };
 }

@@ -1,3 +1,4 @@
+import { deleteChatForUser } from '../composer/deleteChat';
 import { chatOpened } from '../sync/timelineActions';
 import { createTestSession } from '../testing/createTestSession';
 import {
@@ -30,6 +31,12 @@ it('keeps the notifications of what is unread', () => {
 
 it('dismisses the notification of a chat that opens', async () => {
   await session.dispatch(chatOpened(CONVERSATION_ID));
+
+  expect(getDismissedTargets()).toEqual([TARGET]);
+});
+
+it('dismisses the notification of a chat that the user deletes', async () => {
+  await session.dispatch(deleteChatForUser(CONVERSATION_ID));
 
   expect(getDismissedTargets()).toEqual([TARGET]);
 });

@@ -1,6 +1,7 @@
 import { getPairId, getPushDevices, type NotificationTarget } from '@poppet/core';
 import { selectInboxEntries, selectTotalUnreadCount } from '../chats/chatSelectors';
 import { conversationsSlice } from '../chats/conversationsSlice';
+import { chatSettingsChanged } from '../chatSettings/chatSettingsChangesSlice';
 import { blocksSlice } from '../friends/friendSlices';
 import { selectIsForeground, selectPushToken } from '../session/sessionSlice';
 import type { EffectApi, RootState, StartListening } from '../store';
@@ -56,6 +57,13 @@ export function addDismissalListeners(startListening: StartListening): void {
         api,
         finishedIds.filter(id => updatedIds.has(id)),
       );
+    },
+  });
+
+  startListening({
+    actionCreator: chatSettingsChanged,
+    effect: async ({ payload: { change } }, api) => {
+      if (change.clearedUntil) await dismissChats(api, [change.conversationId]);
     },
   });
 
