@@ -1,5 +1,5 @@
 import { createFriends, sendEvent } from '../../testing/fixtures';
-import { getDocument } from '../../testing/storedData';
+import { getDocument, getDocuments } from '../../testing/storedData';
 import { advanceTime, context, getSentPushes } from '../../testing/testContext';
 import { removeFriend } from '../friendships/friends';
 import { blockUser } from '../safety/blocks';
@@ -29,6 +29,14 @@ describe('editEvent', () => {
       unread: { bob: 1 },
     });
     expect(JSON.stringify(getSentPushes().at(-1))).toContain('hello');
+  });
+
+  it('keeps the former text of a match chat for a report', async () => {
+    await context.database.conversations.doc('ann_bob').update({ isMatch: true });
+
+    await edit('hello');
+
+    expect(await getDocuments('retainedEvents')).toMatchObject([{ event: { body: 'helo' } }]);
   });
 
   it('does not bring back an unsent text', async () => {
