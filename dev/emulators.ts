@@ -4,10 +4,7 @@ import { connectAuthEmulator, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { DEFAULT_PORTS, getCallablesUrl, getFunctionsUrl, PROJECT_ID } from './emulatorAddresses';
 
-export const DEV_LINKS = {
-  downloadUrl: 'https://poppet.test/download',
-  supportEmail: 'support@poppet.test',
-};
+export const DEV_LINKS = { supportEmail: 'support@poppet.test' };
 
 interface EmulatorClientOptions {
   host: string;

@@ -15,6 +15,11 @@ test('Invite with access to the contacts', async ({ openApp }) => {
   await openInvite(page);
   await saveScreenshotInAllSizes(page, 'invite-explainer');
 
+  await getButton(page, 'QR code').click();
+  await page.getByRole('dialog').waitFor();
+  await saveScreenshotInAllSizes(page, 'invite-qr-code');
+  await getButton(page, 'Done').click();
+
   await getButton(page, 'Find my contacts').click();
   await getButton(page, 'Allow').click();
   await getButton(page, 'Add Theo').waitFor();
@@ -27,6 +32,7 @@ test('Invite with access to the contacts', async ({ openApp }) => {
   await getButton(page, 'Done').click();
 
   await getButton(page, /^Share on Facebook/).click();
+  await page.getByText(/^Join me on Poppet/).waitFor();
   await saveScreenshot(page, 'invite-share');
 });
 

@@ -17,10 +17,14 @@ function waitForImages(page) {
   });
 }
 
-export async function saveScreenshot(page, name, { delayMs = TRANSITION_DELAY_MS } = {}) {
+export async function saveScreenshot(
+  page,
+  name,
+  { delayMs = TRANSITION_DELAY_MS, fullPage = false } = {},
+) {
   await page.waitForTimeout(delayMs);
   await waitForImages(page);
-  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`) });
+  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`), fullPage });
 }
 
 async function saveLargeTextScreenshot(page, name) {

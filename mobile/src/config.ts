@@ -13,7 +13,6 @@ export function readConfig(): AppConfig {
   const variables = {
     EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
     EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
-    EXPO_PUBLIC_APP_DOWNLOAD_URL: process.env.EXPO_PUBLIC_APP_DOWNLOAD_URL,
     EXPO_PUBLIC_SUPPORT_EMAIL: process.env.EXPO_PUBLIC_SUPPORT_EMAIL,
   };
 
@@ -28,9 +27,6 @@ export function readConfig(): AppConfig {
       apiKey: requireVariable('EXPO_PUBLIC_FIREBASE_API_KEY'),
       projectId: requireVariable('EXPO_PUBLIC_FIREBASE_PROJECT_ID'),
     },
-    links: {
-      downloadUrl: requireVariable('EXPO_PUBLIC_APP_DOWNLOAD_URL'),
-      supportEmail: requireVariable('EXPO_PUBLIC_SUPPORT_EMAIL'),
-    },
+    links: { supportEmail: requireVariable('EXPO_PUBLIC_SUPPORT_EMAIL') },
   };
 }

@@ -22,6 +22,8 @@ export interface ItemExport {
   itemId: string;
   placeId?: string;
   night?: boolean;
+  /** Shows a gift being handed to the mascot, instead of being used. */
+  isHandOver?: boolean;
 }
 
 export interface SharingEndpoints {

@@ -4,6 +4,7 @@ import { previewAudioService } from './previewAudioService';
 import { previewContactsService } from './previewContactsService';
 import { previewDownloadCache, previewPhotoLibrary } from './previewDownloads';
 import { loadPreviewFileStore } from './previewFileStore';
+import { previewLinkService } from './previewLinkService';
 import { previewNotificationPresenter } from './previewNotificationPresenter';
 import { previewPhotoPicker } from './previewPhotoPicker';
 import { createPreviewPushService } from './previewPushService';
@@ -25,6 +26,7 @@ export async function loadPreviewDeviceServices(): Promise<DeviceServices> {
     audioService: previewAudioService,
     contactsService: previewContactsService,
     shareService: previewShareService,
+    linkService: previewLinkService,
     fileStore: await loadPreviewFileStore(),
     downloadCache: previewDownloadCache,
     hapticsService: {

@@ -13,7 +13,7 @@ const SAMPLE_CONTACTS: DeviceContact[] = [
   { name: 'Priya Raman', emails: ['priya@mail.test'] },
   { name: 'Priya Raman', emails: ['Priya@Mail.test'] },
   { name: 'Émile Fournier', emails: ['emile@mail.test'] },
-  { name: 'Grandma Rose', emails: [] },
+  { name: 'Grandma Rose', emails: [], phoneNumber: '+1 202 555 0147' },
   {
     name: 'Alexandria Montgomery-Featherstone',
     emails: ['alexandria.featherstone@university.test'],

@@ -8,4 +8,6 @@ function showShareSheet(content: SharedContent): Promise<void> {
 export const previewShareService: ShareService = {
   shareImage: uri => showShareSheet({ type: 'image', uri }),
   shareLink: ({ message, url }) => showShareSheet({ type: 'text', text: `${message} ${url}` }),
+  composeTextMessage: (phoneNumber, message) =>
+    showShareSheet({ type: 'text', text: `Text message to ${phoneNumber}: ${message}` }),
 };

@@ -8,6 +8,7 @@ import { NotificationPermissionGate } from '../components/notifications/Notifica
 import { useNotificationTaps } from '../components/notifications/useNotificationTaps';
 import { StreakRewardNotice } from '../components/store/coins/StreakRewardNotice';
 import { DailyRewardSheet } from '../components/store/DailyRewardSheet';
+import { useOpenPendingInvite } from '../hooks/usePendingInvite';
 import type { TabRoutes } from '../routing/routes';
 import { FriendsScreen } from '../screens/friends/FriendsScreen';
 import { ChatsScreen } from '../screens/inbox/ChatsScreen';
@@ -29,6 +30,7 @@ const CROSS_FADE: BottomTabNavigationOptions = {
 export function MainTabs() {
   const isMotionReduced = useReducedMotion();
   useNotificationTaps();
+  useOpenPendingInvite();
 
   return (
     <>

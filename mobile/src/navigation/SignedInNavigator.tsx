@@ -10,6 +10,8 @@ import { AvatarSetupScreen } from '../screens/closet/AvatarSetupScreen';
 import { ClosetScreen } from '../screens/closet/ClosetScreen';
 import { AddFriendScreen } from '../screens/friends/AddFriendScreen';
 import { FriendProfileScreen } from '../screens/friends/FriendProfileScreen';
+import { InvitationScreen } from '../screens/friends/InvitationScreen';
+import { InviteCodeScreen } from '../screens/friends/InviteCodeScreen';
 import { InviteScreen } from '../screens/friends/InviteScreen';
 import { MatchingScreen } from '../screens/friends/MatchingScreen';
 import { NotificationsScreen } from '../screens/friends/NotificationsScreen';
@@ -70,6 +72,8 @@ export function SignedInNavigator() {
           <Stack.Screen name="AddFriend" component={AddFriendScreen} />
           <Stack.Screen name="FriendProfile" component={FriendProfileScreen} />
           <Stack.Screen name="Invite" component={InviteScreen} />
+          <Stack.Screen name="InviteCode" component={InviteCodeScreen} />
+          <Stack.Screen name="Invitation" component={InvitationScreen} />
           <Stack.Screen name="Notifications" component={NotificationsScreen} />
           <Stack.Screen name="Inventory" component={InventoryScreen} />
           <Stack.Screen name="EditDisplayName" component={EditDisplayNameScreen} />

@@ -32,6 +32,9 @@ export type StackRoutes = {
   AddFriend: undefined;
   FriendProfile: { userId: string };
   Invite: undefined;
+  InviteCode: undefined;
+  /** An invite that the user has received. */
+  Invitation: { code: string };
   Matching: undefined;
   Notifications: undefined;
 

@@ -3,7 +3,6 @@ import type { DeviceServices, MediaStore } from './deviceServices';
 import type { ErrorReporter } from './errorReporter';
 
 export interface AppLinks {
-  downloadUrl: string;
   supportEmail: string;
 }
 

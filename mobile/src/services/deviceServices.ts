@@ -127,17 +127,26 @@ export interface DeviceContact {
   name: string;
   /** As the address book stores them, without normalization. */
   emails: string[];
+  /** A mobile number if the contact has one, or else their first number. */
+  phoneNumber?: string;
 }
 
 export interface ContactsService extends PermissionOwner {
   getContacts(): Promise<DeviceContact[]>;
 }
 
-/** Both methods also resolve when the user dismisses the share sheet. */
+/** Each method also resolves when the user dismisses the system's sheet. */
 export interface ShareService {
-  /** `imageUri` is a view capture, a local photo or a `MediaStore` URL. */
+  /** `imageUri` is a view capture, a local photo or GIF, or a `MediaStore` URL. */
   shareImage(imageUri: string): Promise<void>;
   shareLink(link: { message: string; url: string }): Promise<void>;
+  /** Opens the phone's composer, in which the user sends the message. */
+  composeTextMessage(phoneNumber: string, message: string): Promise<void>;
+}
+
+export interface LinkService {
+  /** Reports each `poppet://` link that opens the app, including the one that launched it. */
+  onOpen(listener: (url: string) => void): Unsubscribe;
 }
 
 /** Files are addressed by name, because iOS moves the app's directories on each update. */
@@ -182,6 +191,7 @@ export interface DeviceServices {
   audioService: AudioService;
   contactsService: ContactsService;
   shareService: ShareService;
+  linkService: LinkService;
   fileStore: FileStore;
   downloadCache: DownloadCache;
   hapticsService: HapticsService;

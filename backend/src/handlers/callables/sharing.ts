@@ -25,6 +25,7 @@ export const SHARING_CALLABLES: CallableDefinitions<SharingEndpoints> = {
         itemId: identifier,
         placeId: makeOptional(identifier),
         night: makeOptional(z.boolean()),
+        isHandOver: makeOptional(z.boolean()),
       }),
     ]),
     service: exportClip,

@@ -123,6 +123,12 @@ describe('an item', () => {
     expect(getRenderedPictures()).toMatchObject([expected]);
   });
 
+  it('hands a gift to the mascot on request', async () => {
+    await exportClip(context, 'ann', { itemId: 'gift_kitten', isHandOver: true });
+
+    expect(getRenderedPictures()).toMatchObject([{ request: { type: 'gift', to: 'partner' } }]);
+  });
+
   it.each([{ itemId: 'hair_afro' }, { itemId: 'action_poke', placeId: 'place_atlantis' }])(
     'refuses %j',
     async request => {

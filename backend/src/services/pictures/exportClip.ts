@@ -26,7 +26,7 @@ const FROM_USER = { from: 'user', sentence: '' } as const;
 async function describeItem(
   { database }: ServiceContext,
   callerId: string,
-  { itemId, placeId = DEFAULT_PLACE_ID, night = false }: ItemExport,
+  { itemId, placeId = DEFAULT_PLACE_ID, night = false, isHandOver }: ItemExport,
 ): Promise<PictureEntry> {
   const { avatar } = getLimitedProfile(requireCaller(await database.users.doc(callerId).get()));
   if (!findItemOfKind('place', placeId))
@@ -45,8 +45,12 @@ async function describeItem(
       return { userIds, picture: { type: 'sticker', avatar, moodId: itemId } };
     case 'action':
       return { userIds, picture: { ...scene, request: { ...FROM_USER, type: 'action', itemId } } };
-    case 'gift':
-      return { userIds, picture: { ...scene, request: { ...FROM_USER, type: 'giftUse', itemId } } };
+    case 'gift': {
+      const staging = isHandOver
+        ? ({ type: 'gift', to: 'partner' } as const)
+        : ({ type: 'giftUse' } as const);
+      return { userIds, picture: { ...scene, request: { ...FROM_USER, ...staging, itemId } } };
+    }
     case 'place': {
       const request = { ...FROM_USER, type: 'action', itemId: WAVE_ACTION_ID } as const;
       return { userIds, picture: { ...scene, placeId: itemId, request } };

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { PendingInviteContext, usePendingInviteState } from '../../hooks/usePendingInvite';
 import { ServicesContext } from '../../hooks/useServices';
 import type { AppServices } from '../../services/appServices';
 import { colors } from '../../theme/tokens';
@@ -15,13 +16,17 @@ export function AppProviders({
   services: AppServices;
   children: ReactNode;
 }) {
+  const pendingInvite = usePendingInviteState(services);
+
   return (
     <GestureHandlerRootView style={styles.root}>
       <StatusBar barStyle="light-content" />
       <KeyboardProvider>
         <ServicesContext value={services}>
           <ToastProvider>
-            <AppErrorBoundary>{children}</AppErrorBoundary>
+            <PendingInviteContext value={pendingInvite}>
+              <AppErrorBoundary>{children}</AppErrorBoundary>
+            </PendingInviteContext>
           </ToastProvider>
         </ServicesContext>
       </KeyboardProvider>

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import type { Chat } from '../../state/chats/chat';
 import { useAppSelector } from '../../state/hooks';
 import { selectIsPartnerTyping } from '../../state/timeline/openChatSlice';
@@ -11,6 +12,7 @@ import { ChatNotices } from './notices/ChatNotices';
 import { OutboxNotices } from './notices/OutboxNotices';
 import { ReadOnlyNotice } from './notices/ReadOnlyNotice';
 import { ChatScene } from './scene/ChatScene';
+import { toExportedClip } from './scene/toExportedClip';
 import { useEventPlayer } from './scene/useEventPlayer';
 import { ConversationTimeline } from './timeline/ConversationTimeline';
 import { useInputPanel } from './useInputPanel';
@@ -25,7 +27,11 @@ export function Conversation({ chat, jumpTo }: { chat: Chat; jumpTo?: EventPosit
   const { placeId, isNight } = useAppSelector(state => selectScenePlace(state, id));
   const isPartnerTyping = useAppSelector(state => selectIsPartnerTyping(state, id));
   const inputPanel = useInputPanel();
-  const { player, playEvent, playReaction, replayEvent } = useEventPlayer(chat);
+  const { player, playEvent, playReaction, replayEvent, lastItemEvent } = useEventPlayer(chat);
+  const exportedClip = useMemo(
+    () => lastItemEvent && toExportedClip(lastItemEvent, chat),
+    [chat, lastItemEvent],
+  );
   useOpenChat(id, {
     jumpTo,
     onNewEvent: playEvent,
@@ -48,6 +54,7 @@ export function Conversation({ chat, jumpTo }: { chat: Chat; jumpTo?: EventPosit
         {...sharedProps}
         player={player}
         voice={voice}
+        exportedClip={exportedClip}
         isNight={isNight}
         isPartnerTyping={isPartnerTyping}
       />

@@ -1,4 +1,5 @@
 import { ITEMS_BY_KIND } from '@poppet/core';
+import Share from 'lucide-react-native/icons/share';
 import { useWindowDimensions, View } from 'react-native';
 import { useOwnAvatar } from '../../hooks/useOwnAvatar';
 import { useServices } from '../../hooks/useServices';
@@ -9,14 +10,21 @@ import { selectOwnedItemIds } from '../../state/ownership/ownershipSelectors';
 import { setOwnMood } from '../../state/user/moodSender';
 import { selectOwnMood } from '../../state/user/userSelectors';
 import { Button } from '../common/controls/Button';
+import { IconButton } from '../common/controls/IconButton';
 import { Header } from '../common/layout/Header';
 import { Tile } from '../common/tiles/Tile';
 import { TileGrid, useTileArtSize } from '../common/tiles/TileGrid';
 import { ItemThumbnail } from '../scene/ItemThumbnail';
+import type { ExportedClip } from '../share/useClipExport';
 
 const HEIGHT_RATIO = 0.62;
 
-export function MoodPicker({ onClose }: { onClose: () => void }) {
+interface MoodPickerProps {
+  onExport: (clip: ExportedClip) => void;
+  onClose: () => void;
+}
+
+export function MoodPicker({ onExport, onClose }: MoodPickerProps) {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { hapticsService } = useServices();
@@ -33,6 +41,11 @@ export function MoodPicker({ onClose }: { onClose: () => void }) {
     onClose();
   }
 
+  function shareSticker(itemId: string) {
+    onExport({ request: { itemId }, thumbnail: { itemId, avatar, partnerAvatar: null } });
+    onClose();
+  }
+
   return (
     <View style={{ height }}>
       <Header title="Your mood" titleVariant="heading">
@@ -43,6 +56,14 @@ export function MoodPicker({ onClose }: { onClose: () => void }) {
             variant="text"
             size="compact"
             onPress={() => selectMood(null)}
+          />
+        )}
+        {moodId !== null && (
+          <IconButton
+            icon={Share}
+            variant="filled"
+            accessibilityLabel="Share as a sticker"
+            onPress={() => shareSticker(moodId)}
           />
         )}
         <Button

@@ -6,6 +6,8 @@ import { useAppSelector } from '../../state/hooks';
 import { selectOwnMood } from '../../state/user/userSelectors';
 import { IconBadge } from '../common/indicators/IconBadge';
 import { Sheet } from '../common/sheets/Sheet';
+import { ClipExportSheet } from '../share/ClipExportSheet';
+import { useClipExport } from '../share/useClipExport';
 import { MoodPicker } from './MoodPicker';
 import { MoodStripItem } from './MoodStripItem';
 
@@ -13,6 +15,7 @@ export function OwnMoodItem() {
   const avatar = useOwnAvatar();
   const moodId = useAppSelector(selectOwnMood);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const clipExport = useClipExport();
   const closePicker = () => setIsPickerOpen(false);
 
   return (
@@ -31,8 +34,9 @@ export function OwnMoodItem() {
         accessibilityLabel="Your mood"
         isScrollable={false}
       >
-        <MoodPicker onClose={closePicker} />
+        <MoodPicker onExport={clipExport.start} onClose={closePicker} />
       </Sheet>
+      <ClipExportSheet {...clipExport} />
     </>
   );
 }

@@ -8,11 +8,12 @@ import { Row } from '../common/rows/Row';
 import { AppText } from '../common/typography/AppText';
 import { InviteButton } from '../friends/InviteButton';
 import { UserRow } from '../friends/UserRow';
-import { useShareInviteLink } from './useShareInviteLink';
+import { useInviteLink } from './useInviteLink';
 
 export const ContactRow = memo(function ContactRow({ entry }: { entry: ContactEntry }) {
-  const shareTask = useTask(useShareInviteLink());
-  const { name } = entry.contact;
+  const { name, phoneNumber } = entry.contact;
+  const { shareLink, textLink } = useInviteLink();
+  const shareTask = useTask(() => (phoneNumber ? textLink(phoneNumber) : shareLink()));
 
   if (entry.type === 'user') {
     return <UserRow userId={entry.user.userId} profile={entry.user} subtitle={name} />;
@@ -21,7 +22,7 @@ export const ContactRow = memo(function ContactRow({ entry }: { entry: ContactEn
   return (
     <Row
       title={name}
-      subtitle={entry.type === 'email' ? entry.email : 'Send a link'}
+      subtitle={entry.type === 'email' ? entry.email : (phoneNumber ?? 'Send a link')}
       leading={
         <View aria-hidden style={styles.initial}>
           <AppText variant="heading" color="accentText">
@@ -38,6 +39,7 @@ export const ContactRow = memo(function ContactRow({ entry }: { entry: ContactEn
             accessibilityLabel={`Invite ${name}`}
             variant="light"
             size="compact"
+            isBusy={shareTask.isRunning}
             onPress={shareTask.run}
           />
         )

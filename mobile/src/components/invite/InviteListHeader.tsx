@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { SectionTitle } from '../common/typography/SectionTitle';
 import { EmailInviteForm } from './EmailInviteForm';
-import { FacebookInviteRow } from './FacebookInviteRow';
+import { InviteLinkCard } from './InviteLinkCard';
+import { InviteOptions } from './InviteOptions';
 import { InviteRewardCard } from './InviteRewardCard';
 
 interface InviteListHeaderProps {
@@ -17,9 +18,10 @@ export function InviteListHeader({ isHidden, children }: InviteListHeaderProps) 
   return (
     <View style={[styles.header, isHidden && styles.hidden]}>
       <View style={styles.cards}>
+        <InviteLinkCard />
         <InviteRewardCard />
         <EmailInviteForm />
-        <FacebookInviteRow />
+        <InviteOptions />
       </View>
       <SectionTitle title="Your contacts" />
       <View style={styles.cards}>{children}</View>

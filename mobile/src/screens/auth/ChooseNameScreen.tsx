@@ -12,6 +12,7 @@ import { Button } from '../../components/common/controls/Button';
 import { FormError } from '../../components/common/forms/FormError';
 import { FormScreen } from '../../components/common/forms/FormScreen';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { usePendingInvite } from '../../hooks/usePendingInvite';
 import { useRequiredContext } from '../../hooks/useRequiredContext';
 import { useCreateProfileMutation } from '../../state/account/accountRequests';
 import { useAppSelector } from '../../state/hooks';
@@ -22,6 +23,8 @@ export function ChooseNameScreen() {
   const [createProfile] = useCreateProfileMutation();
   const userId = useAppSelector(selectUserId);
   const { draft } = useRequiredContext(SignUpContext);
+  // An invite link already names the inviter.
+  const asksForInviter = usePendingInvite().code === null;
   const form = useForm({
     defaultValues: draft?.userId === userId ? draft.values : EMPTY_PROFILE_VALUES,
   });
@@ -41,9 +44,13 @@ export function ChooseNameScreen() {
       <DisplayNameField
         control={form.control}
         name="displayName"
-        onNext={() => form.setFocus('inviterName')}
+        {...(asksForInviter
+          ? { onNext: () => form.setFocus('inviterName') }
+          : { enterKeyHint: 'go', onSubmitEditing: submit })}
       />
-      <InviterField control={form.control} name="inviterName" onSubmitEditing={submit} />
+      {asksForInviter && (
+        <InviterField control={form.control} name="inviterName" onSubmitEditing={submit} />
+      )}
       <FormError text={errorText} />
       <Button label="Continue" isBusy={isSubmitting} onPress={submit} />
     </FormScreen>

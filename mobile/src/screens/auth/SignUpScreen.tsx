@@ -15,10 +15,13 @@ import { FormScreen } from '../../components/common/forms/FormScreen';
 import { PasswordField } from '../../components/common/forms/PasswordField';
 import { BackHeader } from '../../components/common/layout/BackHeader';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { usePendingInvite } from '../../hooks/usePendingInvite';
 import { useRequiredContext } from '../../hooks/useRequiredContext';
 
 export function SignUpScreen() {
   const { signUp } = useRequiredContext(SignUpContext);
+  // An invite link already names the inviter.
+  const asksForInviter = usePendingInvite().code === null;
   const form = useForm<SignUpValues>({
     defaultValues: { ...EMPTY_PROFILE_VALUES, email: '', password: '' },
   });
@@ -52,9 +55,13 @@ export function SignUpScreen() {
         name="password"
         label="Password"
         purpose="new"
-        onNext={() => form.setFocus('inviterName')}
+        {...(asksForInviter
+          ? { onNext: () => form.setFocus('inviterName') }
+          : { enterKeyHint: 'go', onSubmitEditing: submit })}
       />
-      <InviterField control={form.control} name="inviterName" onSubmitEditing={submit} />
+      {asksForInviter && (
+        <InviterField control={form.control} name="inviterName" onSubmitEditing={submit} />
+      )}
       <FormError text={errorText} />
       <Button label="Create account" isBusy={isSubmitting} onPress={submit} />
       <SignUpTerms />

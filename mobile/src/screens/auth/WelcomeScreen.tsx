@@ -6,6 +6,7 @@ import { Button } from '../../components/common/controls/Button';
 import { Wordmark } from '../../components/common/graphics/Wordmark';
 import { AppText } from '../../components/common/typography/AppText';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
+import { useOpenPendingInvite } from '../../hooks/usePendingInvite';
 import type { ScreenProps } from '../../routing/routes';
 import { spacing } from '../../theme/tokens';
 
@@ -13,6 +14,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const paddingBottom = useBottomPadding();
   const endReason = use(SessionEndContext);
   const [sceneLayout, setSceneLayout] = useState<LayoutRectangle | null>(null);
+  useOpenPendingInvite();
 
   return (
     <>
@@ -34,6 +36,13 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         </View>
         <Button label="Create account" onPress={() => navigation.navigate('SignUp')} />
         <Button label="Sign in" variant="secondary" onPress={() => navigation.navigate('SignIn')} />
+        <Button
+          label="I have an invite code"
+          variant="text"
+          size="compact"
+          onPress={() => navigation.navigate('InviteCode')}
+          style={styles.codeButton}
+        />
       </View>
     </>
   );
@@ -42,5 +51,6 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
 const styles = StyleSheet.create({
   scene: { flex: 1, overflow: 'hidden' },
   content: { gap: spacing.md, paddingTop: spacing.lg, paddingHorizontal: spacing.xl },
+  codeButton: { marginVertical: -spacing.sm },
   brand: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.md },
 });

@@ -1,6 +1,9 @@
-import { getScene } from '../../components/chat/testing/renderChat';
-import { buildOwnership } from '../../state/testing/documents';
-import { getButton, pressButton, pressTab } from '../../testing/controls';
+import { AppError } from '@poppet/core';
+import { act, screen } from '@testing-library/react-native';
+import { getScene, receiveEvent, renderChat } from '../../components/chat/testing/renderChat';
+import { buildEvent, buildOwnership, CONVERSATION_ID } from '../../state/testing/documents';
+import { holdNextCall } from '../../state/testing/holdNextCall';
+import { getButton, pressButton, pressTab, queryButton } from '../../testing/controls';
 import { installFakeTimers } from '../../testing/fakeTimers';
 import { renderScreen } from '../../testing/renderScreen';
 
@@ -25,4 +28,78 @@ it('plays a gift without spending it', async () => {
 
   expect(getScene('You sent Pip a kitten')).toBeOnTheScreen();
   expect(getButton('Kitten, 1 left')).toBeEnabled();
+});
+
+describe('sharing an animation', () => {
+  const responses = { exportClip: { url: 'https://example.com/clips/1.gif' } };
+  const HUG = buildEvent({
+    clientId: 'hug',
+    type: 'action',
+    itemId: 'action_hug',
+    body: null,
+    createdAt: 5000,
+  });
+
+  async function pokeMascot() {
+    const { backend, services } = await renderScreen({ route, responses });
+    await pressButton('Poke Pip');
+    return {
+      exportClip: backend.endpoints.exportClip,
+      shareImage: services.shareService.shareImage,
+    };
+  }
+
+  it('opens the share sheet with the downloaded GIF of the latest item', async () => {
+    const { exportClip, shareImage } = await pokeMascot();
+
+    await pressButton('Share a GIF');
+
+    expect(exportClip.mock.lastCall[0]).toMatchObject({
+      itemId: 'action_poke',
+      placeId: 'place_beach',
+    });
+    expect(shareImage).toHaveBeenCalledWith(expect.stringMatching(/^file:.*\.gif$/));
+  });
+
+  it('shares nothing after Cancel', async () => {
+    const { exportClip, shareImage } = await pokeMascot();
+    const heldCall = holdNextCall(exportClip);
+    await pressButton('Share a GIF');
+
+    await pressButton('Cancel');
+    await act(heldCall.release);
+
+    expect(shareImage).not.toHaveBeenCalled();
+  });
+
+  it('shares after a failure and Try again', async () => {
+    const { exportClip, shareImage } = await pokeMascot();
+    exportClip.mockRejectedValueOnce(new AppError('timeout', 'no response'));
+    await pressButton('Share a GIF');
+    expect(screen.getByText("Couldn't make your GIF")).toBeOnTheScreen();
+
+    await pressButton('Try again');
+
+    expect(shareImage).toHaveBeenCalledTimes(1);
+  });
+
+  it('exports the event that played last in a chat', async () => {
+    const session = await renderChat({ responses });
+    await receiveEvent(session, HUG);
+
+    await pressButton('Share a GIF');
+
+    expect(session.backend.endpoints.exportClip.mock.lastCall[0]).toMatchObject({
+      conversationId: CONVERSATION_ID,
+      clientId: 'hug',
+    });
+  });
+
+  it('offers no GIF in a match chat', async () => {
+    const session = await renderChat({ conversation: { isMatch: true } });
+
+    await receiveEvent(session, HUG);
+
+    expect(queryButton('Share a GIF')).toBeNull();
+  });
 });

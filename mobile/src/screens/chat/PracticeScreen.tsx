@@ -14,7 +14,8 @@ import { Screen } from '../../components/common/layout/Screen';
 import type { ScreenProps } from '../../routing/routes';
 
 export function PracticeScreen({ navigation, route }: ScreenProps<'Practice'>) {
-  const { chat, player, events, handlers, addEvent, placeId, isNight, moodId } = usePracticeChat();
+  const { chat, player, events, handlers, addEvent, placeId, isNight, moodId, exportedClip } =
+    usePracticeChat();
   const inputPanel = useInputPanel();
   const sharedProps = { chat, inputPanel, placeId, moodId };
   const giftItemId = route.params?.giftItemId;
@@ -34,7 +35,7 @@ export function PracticeScreen({ navigation, route }: ScreenProps<'Practice'>) {
           onPress={() => navigation.navigate('Invite')}
         />
       </ChatHeader>
-      <ChatScene {...sharedProps} player={player} isNight={isNight} />
+      <ChatScene {...sharedProps} player={player} isNight={isNight} exportedClip={exportedClip} />
       <ChatBody {...sharedProps} onSendItem={addEvent}>
         {events.length > 0 ? (
           <Timeline events={events} chat={chat} handlers={handlers} />

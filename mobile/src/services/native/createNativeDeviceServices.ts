@@ -7,6 +7,7 @@ import { createNativeContactsService } from './nativeContactsService';
 import { nativeDownloadCache } from './nativeDownloadCache';
 import { nativeFileStore } from './nativeFileStore';
 import { createNativeHapticsService } from './nativeHapticsService';
+import { createNativeLinkService } from './nativeLinkService';
 import { createNativeNotificationPresenter } from './nativeNotificationPresenter';
 import { nativePhotoLibrary } from './nativePhotoLibrary';
 import { nativePhotoPicker } from './nativePhotoPicker';
@@ -24,6 +25,7 @@ export function createNativeDeviceServices(
     audioService: createNativeAudioService(),
     contactsService: createNativeContactsService(),
     shareService: nativeShareService,
+    linkService: createNativeLinkService(errorReporter),
     fileStore: nativeFileStore,
     downloadCache: nativeDownloadCache,
     hapticsService: createNativeHapticsService(errorReporter),

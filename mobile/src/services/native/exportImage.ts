@@ -12,7 +12,9 @@ import { downloadToPath } from './fileOperations';
 // On Android, react-native-share's file provider covers the cache directory.
 const EXPORT_DIRECTORY = `${CachesDirectoryPath}/share`;
 const FILE_RETENTION_MS = 24 * 60 * 60 * 1000;
-const PNG_SIGNATURE = { byteCount: 3, base64: 'iVBO' };
+const SIGNATURE_BYTE_COUNT = 3;
+/** By the Base64 of the first bytes. Every other image is a JPEG. */
+const FORMATS_BY_SIGNATURE: Record<string, string> = { iVBO: 'png', R0lG: 'gif' };
 
 /** The receiving app reads a file after the share sheet closes, so a later export deletes it. */
 async function deleteExpiredFiles(): Promise<void> {
@@ -30,8 +32,8 @@ export async function exportImage(imageUri: string): Promise<{ uri: string; mime
   else await copyFile(imageUri, path);
 
   // Other apps take the format from the extension, which a MediaStore URL does not have.
-  const signature = await read(path, PNG_SIGNATURE.byteCount, 0, 'base64');
-  const format = signature === PNG_SIGNATURE.base64 ? 'png' : 'jpeg';
+  const signature = await read(path, SIGNATURE_BYTE_COUNT, 0, 'base64');
+  const format = FORMATS_BY_SIGNATURE[signature] ?? 'jpeg';
   await moveFile(path, `${path}.${format}`);
   return { uri: `file://${path}.${format}`, mime: `image/${format}` };
 }

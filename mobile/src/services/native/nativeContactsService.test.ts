@@ -7,7 +7,7 @@ jest.mock('react-native-permissions', () => jest.requireActual('react-native-per
 
 function storeContact(fields) {
   Contacts.getAllWithoutPhotos.mockResolvedValue([
-    { recordID: '1', emailAddresses: [], ...fields },
+    { recordID: '1', emailAddresses: [], phoneNumbers: [], ...fields },
   ]);
 }
 
@@ -59,4 +59,16 @@ it('rejects when the address book cannot be read', async () => {
   Contacts.getAllWithoutPhotos.mockRejectedValue(new Error('provider failed'));
 
   await expect(createNativeContactsService().getContacts()).rejects.toThrow('provider failed');
+});
+
+it('prefers the mobile number', async () => {
+  const phoneNumbers = [
+    { label: 'home', number: '555 0100' },
+    { label: 'mobile', number: '555 0101' },
+  ];
+  storeContact({ displayName: 'Ann', phoneNumbers });
+
+  const [contact] = await createNativeContactsService().getContacts();
+
+  expect(contact.phoneNumber).toBe('555 0101');
 });

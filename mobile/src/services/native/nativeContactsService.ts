@@ -7,12 +7,17 @@ import { createPermissionMethods } from './permissionMethods';
 const CONTACTS_PERMISSION =
   Platform.OS === 'ios' ? PERMISSIONS.IOS.CONTACTS : PERMISSIONS.ANDROID.READ_CONTACTS;
 
+const MOBILE_LABELS = ['mobile', 'iPhone'];
+
 function toDeviceContact(contact: Contact): DeviceContact {
   const emails = contact.emailAddresses.map(({ email }) => email);
   const fullName = [contact.givenName, contact.familyName].filter(Boolean).join(' ');
   // Only Android has `displayName`.
   const name = contact.displayName || fullName || contact.company || emails[0] || '';
-  return { id: contact.recordID, name, emails };
+  const phone =
+    contact.phoneNumbers.find(({ label }) => MOBILE_LABELS.includes(label)) ??
+    contact.phoneNumbers[0];
+  return { id: contact.recordID, name, emails, phoneNumber: phone?.number };
 }
 
 export function createNativeContactsService(): ContactsService {

@@ -1,9 +1,11 @@
+import { isAvailableAsync, sendSMSAsync } from 'expo-sms';
 import Share from 'react-native-share';
 import { nativeShareService } from './nativeShareService';
 import { addFile, downloadFile, files, PNG_CONTENT, serveDownload } from './testing/fakeFileSystem';
 
 jest.mock('@dr.pogodin/react-native-fs', () => jest.requireActual('./testing/fakeFileSystem'));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
+jest.mock('expo-sms', () => ({ isAvailableAsync: jest.fn(), sendSMSAsync: jest.fn() }));
 jest.useFakeTimers({ now: 100_000_000 });
 
 const MEDIA_URL = 'https://example.com/media/1';
@@ -48,6 +50,7 @@ it('deletes only the copies that are older than a day', async () => {
 
 it.each([
   { content: 'photo', format: 'jpeg' },
+  { content: 'GIF89a', format: 'gif' },
   { content: PNG_CONTENT, format: 'png' },
 ])('shares a remote photo as a downloaded $format file', async ({ content, format }) => {
   serveDownload(content);
@@ -90,4 +93,20 @@ it('resolves when the user dismisses a link share', async () => {
   dismissShareSheet();
 
   await expect(nativeShareService.shareLink(LINK)).resolves.toBeUndefined();
+});
+
+it('opens the composer for a text message', async () => {
+  isAvailableAsync.mockResolvedValue(true);
+
+  await nativeShareService.composeTextMessage('555 0101', 'Join me');
+
+  expect(sendSMSAsync).toHaveBeenCalledWith('555 0101', 'Join me');
+});
+
+it('shares a text message on a device that cannot send one', async () => {
+  isAvailableAsync.mockResolvedValue(false);
+
+  await nativeShareService.composeTextMessage('555 0101', 'Join me');
+
+  expect(Share.open.mock.lastCall[0]).toMatchObject({ message: 'Join me' });
 });

@@ -1,3 +1,4 @@
+import { isAvailableAsync, sendSMSAsync } from 'expo-sms';
 import Share from 'react-native-share';
 import type { ShareService } from '../deviceServices';
 import { exportImage } from './exportImage';
@@ -10,5 +11,11 @@ export const nativeShareService: ShareService = {
 
   async shareLink({ message, url }) {
     await Share.open({ message, url, failOnCancel: false });
+  },
+
+  async composeTextMessage(phoneNumber, message) {
+    // A tablet can have no app for text messages.
+    if (await isAvailableAsync()) await sendSMSAsync(phoneNumber, message);
+    else await Share.open({ message, failOnCancel: false });
   },
 };

@@ -7,6 +7,7 @@ export interface Contact {
   /** The normalized name, for sorting and searching. */
   searchName: string;
   emails: string[];
+  phoneNumber?: string;
 }
 
 export type ContactEntry = { key: string; contact: Contact } & (
@@ -22,14 +23,19 @@ export function mergeContacts(deviceContacts: DeviceContact[], ownEmail: string)
   const contactsByName = new Map<string, Contact>();
   const knownEmails = new Set([ownEmail]);
 
-  for (const { name, emails } of deviceContacts) {
+  for (const { name, emails, phoneNumber } of deviceContacts) {
     const validEmails = new Set(emails.filter(isValidEmail).map(normalizeEmail));
     const newEmails = [...validEmails].filter(email => !knownEmails.has(email));
     if (validEmails.size > 0 && newEmails.length === 0) continue;
 
     const searchName = normalizeSearchText(name);
-    const contact = contactsByName.get(searchName) ?? { name: name.trim(), searchName, emails: [] };
+    const contact: Contact = contactsByName.get(searchName) ?? {
+      name: name.trim(),
+      searchName,
+      emails: [],
+    };
     contact.emails.push(...newEmails);
+    contact.phoneNumber ??= phoneNumber;
     contactsByName.set(searchName, contact);
     for (const email of newEmails) knownEmails.add(email);
   }

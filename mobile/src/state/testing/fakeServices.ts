@@ -63,7 +63,7 @@ export function createFakeServices(backend = createFakeBackend({ userId: null })
     firebaseClient: backend.firebaseClient,
     errorReporter: { reportError: jest.fn() },
     deviceStorage: createFakeDeviceStorage(),
-    links: { downloadUrl: 'https://example.com/download', supportEmail: 'support@example.com' },
+    links: { supportEmail: 'support@example.com' },
     mediaStore: {
       upload: resolveWith({ url: `${MEDIA_URL_PREFIX}photo` }),
       remove: resolveWith(),
@@ -89,7 +89,12 @@ export function createFakeServices(backend = createFakeBackend({ userId: null })
     photoLibrary: { savePhoto: resolveWith('saved') },
     audioService: createFakeAudioService(),
     contactsService: { ...createPermissionOwner(), getContacts: resolveWith([]) },
-    shareService: { shareImage: resolveWith(), shareLink: resolveWith() },
+    shareService: {
+      shareImage: resolveWith(),
+      shareLink: resolveWith(),
+      composeTextMessage: resolveWith(),
+    },
+    linkService: { onOpen: createEventSource() },
     fileStore: {
       saveFile: resolveWith(),
       deleteFile: resolveWith(),

@@ -5,6 +5,7 @@ import { useOwnAvatar } from '../../../hooks/useOwnAvatar';
 import type { Chat } from '../../../state/chats/chat';
 import { createEvent } from '../../../state/outbox/createEvent';
 import { toSentEvent, type TimelineEvent } from '../../../state/timeline/timelineEvent';
+import { getThumbnail } from '../scene/toExportedClip';
 import { useEventPlayer } from '../scene/useEventPlayer';
 
 const PRACTICE_CHAT: Omit<Chat, 'userAvatar'> = {
@@ -30,7 +31,7 @@ function createPracticeEvent(content: EventFields): TimelineEvent {
 export function usePracticeChat() {
   const userAvatar = useOwnAvatar();
   const chat = useMemo<Chat>(() => ({ ...PRACTICE_CHAT, userAvatar }), [userAvatar]);
-  const { player, playEvent, replayEvent } = useEventPlayer(chat);
+  const { player, playEvent, replayEvent, lastItemEvent } = useEventPlayer(chat);
   const [events, setEvents] = useState<TimelineEvent[]>([]);
 
   const addEvent = useCallback(
@@ -47,14 +48,26 @@ export function usePracticeChat() {
   );
 
   const placeEvent = events.find(({ type }) => type === 'place');
+  const placeId = placeEvent?.itemId ?? DEFAULT_PLACE_ID;
+  const isNight = placeEvent?.night ?? false;
+  const exportedClip = useMemo(() => {
+    if (!lastItemEvent?.itemId) return null;
+    const { itemId, type } = lastItemEvent;
+    return {
+      request: { itemId, placeId, night: isNight, isHandOver: type === 'gift' },
+      thumbnail: getThumbnail(lastItemEvent, itemId, chat),
+    };
+  }, [chat, isNight, lastItemEvent, placeId]);
+
   return {
+    exportedClip,
     chat,
     player,
     events,
     handlers,
     addEvent,
-    placeId: placeEvent?.itemId ?? DEFAULT_PLACE_ID,
-    isNight: placeEvent?.night ?? false,
+    placeId,
+    isNight,
     moodId: events.find(({ type }) => type === 'mood')?.itemId ?? null,
   };
 }

@@ -10,9 +10,11 @@ import { colors, radii, spacing } from '../../../theme/tokens';
 import { IconButton } from '../../common/controls/IconButton';
 import { Wordmark } from '../../common/graphics/Wordmark';
 import { Scene } from '../../scene/Scene';
+import type { ExportedClip } from '../../share/useClipExport';
 import type { InputPanel } from '../useInputPanel';
 import { PlaceLabel } from './PlaceLabel';
 import { SceneTapTarget } from './SceneTapTarget';
+import { ShareClipButton } from './ShareClipButton';
 import { useScreenshot } from './useScreenshot';
 
 interface ChatSceneProps {
@@ -22,6 +24,8 @@ interface ChatSceneProps {
   placeId: string;
   isNight: boolean;
   moodId: string | null;
+  /** The latest animation, if the user can share it. */
+  exportedClip: ExportedClip | null;
   isPartnerTyping?: boolean;
   voice?: ComponentProps<typeof Scene>['voice'];
 }
@@ -31,6 +35,7 @@ export const ChatScene = memo(function ChatScene({
   chat: { userAvatar, partner },
   inputPanel,
   moodId,
+  exportedClip,
   ...sceneProps
 }: ChatSceneProps) {
   const { width } = useWindowDimensions();
@@ -58,6 +63,7 @@ export const ChatScene = memo(function ChatScene({
     });
   }, [player, setSceneCollapsed]);
 
+  const showsControls = !inputPanel.isSceneCollapsed && !isSharing;
   const placeName = findItemOfKind('place', sceneProps.placeId)?.name ?? UNKNOWN_ITEM_TEXT;
   const placeText = sceneProps.isNight ? `${placeName} · night` : placeName;
 
@@ -80,7 +86,8 @@ export const ChatScene = memo(function ChatScene({
         )}
       </View>
       <SceneTapTarget player={player} inputPanel={inputPanel} />
-      {!inputPanel.isSceneCollapsed && !isSharing && (
+      <ShareClipButton clip={showsControls ? exportedClip : null} />
+      {showsControls && (
         <>
           {!sceneProps.isPartnerTyping && (
             <PlaceLabel name={placeName} isNight={sceneProps.isNight} player={player} />

@@ -1,5 +1,5 @@
 import type { EventDocument } from '@poppet/core';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import type { Chat } from '../../../state/chats/chat';
 import type { Reaction } from '../../../state/timeline/observeEventChanges';
 import { useScenePlayer } from '../../scene/useScenePlayer';
@@ -7,12 +7,14 @@ import { toPlaybackRequest } from './toPlaybackRequest';
 
 export function useEventPlayer(chat: Chat) {
   const player = useScenePlayer();
+  const [lastItemEvent, setLastItemEvent] = useState<EventDocument | null>(null);
 
-  return useMemo(
+  const controls = useMemo(
     () => ({
       player,
       /** The user's own event starts at once, and the partner's is queued. */
       playEvent(event: EventDocument) {
+        if (event.itemId !== null) setLastItemEvent(event);
         const request = toPlaybackRequest(event, chat);
         if (request?.from === 'user') player.playNow(request);
         if (request?.from === 'partner') player.enqueue(request);
@@ -26,10 +28,12 @@ export function useEventPlayer(chat: Chat) {
         else player.enqueue({ ...request, from: 'partner' });
       },
       replayEvent(event: EventDocument) {
+        if (event.itemId !== null) setLastItemEvent(event);
         const request = toPlaybackRequest(event, chat);
         if (request) player.playNow(request);
       },
     }),
     [chat, player],
   );
+  return { ...controls, lastItemEvent };
 }

@@ -3,6 +3,8 @@ import type { Chat } from '../../../state/chats/chat';
 import { setReaction } from '../../../state/composer/changeThunks';
 import type { TimelineEvent } from '../../../state/timeline/timelineEvent';
 import { Sheet } from '../../common/sheets/Sheet';
+import { ClipExportSheet } from '../../share/ClipExportSheet';
+import { useClipExport } from '../../share/useClipExport';
 import { EmojiSearch } from '../emoji/EmojiSearch';
 import { useSendEvent } from '../useSendEvent';
 import { EventOptions } from './EventOptions';
@@ -17,6 +19,7 @@ interface EventMenuProps {
 
 export function EventMenu({ event, chat, onClose }: EventMenuProps) {
   const sendEvent = useSendEvent();
+  const clipExport = useClipExport();
   // This is reset when the sheet opens, so that the picker stays during the exit animation.
   const [isPicking, setIsPicking] = useState(false);
   const [wasOpen, setWasOpen] = useState(false);
@@ -31,25 +34,28 @@ export function EventMenu({ event, chat, onClose }: EventMenuProps) {
   }
 
   return (
-    <Sheet
-      isOpen={event !== null}
-      onClose={onClose}
-      accessibilityLabel="Message options"
-      isScrollable={!isPicking}
-    >
-      {isPicking && <EmojiSearch onSelectEmoji={react} />}
-      {!isPicking && event && (
-        <>
-          {chat.status === 'active' && event.delivery.status !== 'failed' && (
-            <QuickReactions
-              selectedEmoji={event.reactions?.[chat.userId]}
-              onSelect={react}
-              onOpenPicker={() => setIsPicking(true)}
-            />
-          )}
-          <EventOptions event={event} chat={chat} onClose={onClose} />
-        </>
-      )}
-    </Sheet>
+    <>
+      <Sheet
+        isOpen={event !== null}
+        onClose={onClose}
+        accessibilityLabel="Message options"
+        isScrollable={!isPicking}
+      >
+        {isPicking && <EmojiSearch onSelectEmoji={react} />}
+        {!isPicking && event && (
+          <>
+            {chat.status === 'active' && event.delivery.status !== 'failed' && (
+              <QuickReactions
+                selectedEmoji={event.reactions?.[chat.userId]}
+                onSelect={react}
+                onOpenPicker={() => setIsPicking(true)}
+              />
+            )}
+            <EventOptions event={event} chat={chat} onExport={clipExport.start} onClose={onClose} />
+          </>
+        )}
+      </Sheet>
+      <ClipExportSheet {...clipExport} />
+    </>
   );
 }

@@ -3,6 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Reply from 'lucide-react-native/icons/reply';
+import Share from 'lucide-react-native/icons/share';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
@@ -19,18 +20,22 @@ import type { TimelineEvent } from '../../../state/timeline/timelineEvent';
 import { colors, radii, spacing } from '../../../theme/tokens';
 import { Row } from '../../common/rows/Row';
 import { AppText } from '../../common/typography/AppText';
+import { getExportNoun } from '../../share/ClipExportSheet';
+import type { ExportedClip } from '../../share/useClipExport';
 import { describeChatEvent, getDisplayedText } from '../eventText';
+import { toExportedClip } from '../scene/toExportedClip';
 import { useSendEvent } from '../useSendEvent';
 import { formatEventTime } from './eventTimeText';
 
 interface EventOptionsProps {
   event: TimelineEvent;
   chat: Chat;
+  onExport: (clip: ExportedClip) => void;
   onClose: () => void;
 }
 
 /** The event, and a row for each thing that the user can do with it. */
-export function EventOptions({ event, chat, onClose }: EventOptionsProps) {
+export function EventOptions({ event, chat, onExport, onClose }: EventOptionsProps) {
   const { clientId, body } = event;
   const dispatch = useAppDispatch();
   const sendEvent = useSendEvent();
@@ -42,6 +47,7 @@ export function EventOptions({ event, chat, onClose }: EventOptionsProps) {
   const canUnsend =
     event.senderId === chat.userId && event.delivery.status === 'sent' && isMessageType(event.type);
   const text = body === null ? null : getDisplayedText(body, chat);
+  const exportedClip = event.delivery.status === 'sent' && toExportedClip(event, chat);
 
   const copyTask = useTask(async (copiedText: string) => {
     await setStringAsync(copiedText);
@@ -51,6 +57,11 @@ export function EventOptions({ event, chat, onClose }: EventOptionsProps) {
 
   function setComposerMode(mode: ComposerMode) {
     dispatch(composerModeChanged({ conversationId: chat.id, mode }));
+    onClose();
+  }
+
+  function shareClip(clip: ExportedClip) {
+    onExport(clip);
     onClose();
   }
 
@@ -87,6 +98,13 @@ export function EventOptions({ event, chat, onClose }: EventOptionsProps) {
         />
       )}
       {text !== null && <Row icon={Copy} title="Copy" onPress={() => copyTask.run(text)} />}
+      {exportedClip && (
+        <Row
+          icon={Share}
+          title={`Share as a ${getExportNoun(event.itemId)}`}
+          onPress={() => shareClip(exportedClip)}
+        />
+      )}
       {canCancel && <Row icon={X} title="Cancel sending" isDestructive onPress={cancel} />}
       {canUnsend && (
         <Row

@@ -1,0 +1,18 @@
+import Svg, { Path } from 'react-native-svg';
+import { toQR } from 'toqr';
+import { colors } from '../../theme/tokens';
+
+/** The parent provides the light margin that a scanner needs. */
+export function QrCodeImage({ text, size }: { text: string; size: number }) {
+  const modules = toQR(text);
+  const sideLength = Math.sqrt(modules.length);
+  const squares = Array.from(modules, (isDark, index) =>
+    isDark ? `M${index % sideLength} ${Math.floor(index / sideLength)}h1v1h-1z` : '',
+  );
+
+  return (
+    <Svg width={size} height={size} viewBox={`0 0 ${sideLength} ${sideLength}`}>
+      <Path d={squares.join('')} fill={colors.accentBackground} />
+    </Svg>
+  );
+}

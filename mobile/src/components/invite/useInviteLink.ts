@@ -1,0 +1,23 @@
+import type { InviteLink } from '@poppet/core';
+import { useServices } from '../../hooks/useServices';
+import { useGetInviteLinkMutation } from '../../state/sharing/sharingRequests';
+
+const INVITE_MESSAGE = 'Join me on Poppet, where our avatars act out the chat!';
+
+/** Each function makes a new link, because a link befriends one person. */
+export function useInviteLink() {
+  const { shareService } = useServices();
+  const [getInviteLink] = useGetInviteLinkMutation();
+  const createLink = (): Promise<InviteLink> => getInviteLink({}).unwrap();
+
+  return {
+    createLink,
+    async shareLink() {
+      await shareService.shareLink({ message: INVITE_MESSAGE, url: (await createLink()).url });
+    },
+    async textLink(phoneNumber: string) {
+      const { url } = await createLink();
+      await shareService.composeTextMessage(phoneNumber, `${INVITE_MESSAGE} ${url}`);
+    },
+  };
+}
