@@ -8,7 +8,7 @@ const DEV_CODE = {
 const FIREBASE = { regex: '^@?firebase(/|$)', message: 'Only mobile/src/api imports firebase.' };
 const NATIVE_LIBRARIES = {
   regex:
-    '^(@notifee/|@dr.pogodin/|expo-(haptics|notifications|sms|task-manager|image-manipulator)$|react-native-(contacts|image-picker|permissions|share)$)',
+    '^(@notifee/|@dr.pogodin/|expo-(audio|keep-awake|media-library|haptics|notifications|sms|task-manager|image-manipulator)$|react-native-(contacts|image-picker|permissions|share)$)',
   message: 'Only mobile/src/services/native imports a native-only library.',
 };
 const NATIVE_ADAPTERS = {
