@@ -11,6 +11,7 @@ import type { ServiceContext } from '../context';
 import { holdEventMedia } from '../evidence/mediaHolds';
 import { preventAutoLink } from '../invites/inviteEmail';
 import { consumeQuotaInTransaction } from '../quotas';
+import { omitSearchIndex } from '../search/indexEvent';
 import { getLimitedProfile, findActiveUser } from '../users/users';
 import { blockUser } from './blocks';
 
@@ -54,8 +55,8 @@ async function collectEvidence(
     .limit(REPORTED_EVENT_COUNT)
     .get();
   return {
-    latestEvents: latest.docs.map(snapshot => snapshot.data()),
-    removedEvents: retained.docs.map(snapshot => snapshot.data().event),
+    latestEvents: latest.docs.map(snapshot => omitSearchIndex(snapshot.data())),
+    removedEvents: retained.docs.map(snapshot => omitSearchIndex(snapshot.data().event)),
   };
 }
 

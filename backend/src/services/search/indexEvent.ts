@@ -24,3 +24,8 @@ export async function indexEvent(database: Database, event: StoredEvent): Promis
     await snapshot.ref.update({ search }, { lastUpdateTime: snapshot.updateTime });
   });
 }
+
+/** For a copy of an event. With their indexes, a list of events can exceed a document's size limit. */
+export function omitSearchIndex({ search: _search, ...event }: StoredEvent): StoredEvent {
+  return event;
+}

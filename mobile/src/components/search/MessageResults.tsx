@@ -27,11 +27,7 @@ export function MessageResults({ searchText, conversationId }: MessageResultsPro
   return (
     <>
       {errorCode && (
-        <RetryRow
-          title="Couldn't search all messages"
-          errorCode={errorCode}
-          onRetry={search.retry}
-        />
+        <RetryRow title="Couldn't search" errorCode={errorCode} onRetry={search.retry} />
       )}
       {isSavedOnly && (
         <AppText role="status" variant="caption" color="textSecondary" style={styles.notice}>

@@ -1,5 +1,6 @@
 import { AppError } from '@poppet/core';
 import { act, screen } from '@testing-library/react-native';
+import { unsendEvent } from '../../state/composer/changeThunks';
 import { buildEvent, CONVERSATION_ID } from '../../state/testing/documents';
 import { flushPromises } from '../../state/testing/flushPromises';
 import { enterText, getButton, pressButton } from '../../testing/controls';
@@ -73,6 +74,17 @@ it('searches the saved events when offline, and says so', async () => {
 
   expect(getResultLabels()).toEqual(['The Door is open']);
   expect(screen.getByText(/only the recent messages saved on this phone/)).toBeOnTheScreen();
+});
+
+it('does not find a text whose unsend is waiting for a connection', async () => {
+  const ownEvent = { ...SAVED_EVENT, senderId: 'ann' };
+  const session = await renderSearch([], { events: [ownEvent] });
+  await act(async () => session.environment.setOnline(false));
+  await act(() => session.dispatch(unsendEvent(ownEvent)));
+
+  await search('door');
+
+  expect(getResultLabels()).toEqual([]);
 });
 
 it('searches the saved events and offers a retry when the server fails', async () => {

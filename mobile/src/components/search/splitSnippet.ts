@@ -41,7 +41,10 @@ export function splitSnippet(text: string, query: string): SnippetPart[] {
   const characters: string[] = text.replace(/\s+/g, ' ').match(CHARACTER_WITH_MARKS) ?? [];
   const matchedIndexes = findMatchedIndexes(characters, query);
   const firstMatchIndex = matchedIndexes.size > 0 ? Math.min(...matchedIndexes) : 0;
-  const startIndex = Math.max(0, firstMatchIndex - CONTEXT_LENGTH);
+  const contextIndex = Math.max(0, firstMatchIndex - CONTEXT_LENGTH);
+  // A shortened text starts with a whole word, if one starts before the match.
+  const spaceOffset = characters.slice(contextIndex, firstMatchIndex).indexOf(' ');
+  const startIndex = contextIndex === 0 ? 0 : contextIndex + spaceOffset + 1;
 
   const parts: SnippetPart[] = startIndex > 0 ? [{ text: '…', isMatch: false }] : [];
   characters.slice(startIndex).forEach((character, offset) => {

@@ -9,12 +9,15 @@ import type { Chat } from '../chats/chat';
 import { selectChats } from '../chats/chatSelectors';
 import { selectChatSettingsFields } from '../chatSettings/chatSettingsSelectors';
 import type { RootState } from '../store';
+import { createListSelector } from '../sync/createListSelector';
+import { selectTimelineEvents } from '../timeline/timelineSelectors';
 import type { MessageSearch } from './searchRequests';
 
 export type SearchResult = FoundMessage & { chat: Chat };
 
-const selectSavedEvents = createSelector([(state: RootState) => state.timelines], timelines =>
-  timelines.flatMap(({ events }) => events),
+/** Includes the user's queued events, edits and unsends. */
+const selectSavedEvents = createListSelector([(state: RootState) => state], state =>
+  state.timelines.flatMap(({ conversationId }) => selectTimelineEvents(state, conversationId)),
 );
 
 /** The saved copy of a found event is newer if the user has since opened its chat. */

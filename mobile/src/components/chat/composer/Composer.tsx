@@ -42,7 +42,8 @@ export function Composer({ onSendItem, voiceConversationId, ...fieldProps }: Com
         {voiceConversationId ? (
           <VoiceComposer
             conversationId={voiceConversationId}
-            hasRecordButton={text.trim() === '' && !fieldProps.isEditing}
+            hasText={text.trim() !== ''}
+            isEditing={fieldProps.isEditing}
           >
             {textControls}
           </VoiceComposer>

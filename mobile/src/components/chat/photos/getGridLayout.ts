@@ -3,7 +3,7 @@ const MIN_ASPECT_RATIO = 0.6;
 const MAX_ASPECT_RATIO = 1.9;
 const GAP = 2;
 const CELL_SIDE = 107;
-const GRID_SIDE = 2 * CELL_SIDE + GAP;
+export const GRID_SIDE = 2 * CELL_SIDE + GAP;
 const PAIR_HEIGHT = 144;
 
 interface Cell {

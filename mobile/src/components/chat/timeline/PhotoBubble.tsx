@@ -5,7 +5,7 @@ import { useAppNavigation } from '../../../routing/useAppNavigation';
 import { colors } from '../../../theme/tokens';
 import { Touchable } from '../../common/controls/Touchable';
 import { AppText } from '../../common/typography/AppText';
-import { getGridLayout } from '../photos/getGridLayout';
+import { getGridLayout, GRID_SIDE } from '../photos/getGridLayout';
 import { PhotoImage } from '../photos/PhotoImage';
 import { PhotoMessage } from '../photos/PhotoMessage';
 import { UploadProgress } from '../photos/UploadProgress';
@@ -97,6 +97,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: colors.overlayBackground,
   },
-  column: { flexShrink: 1, alignItems: 'flex-start', gap: 2 },
+  column: { maxWidth: GRID_SIDE, alignItems: 'flex-start', gap: 2 },
   ownColumn: { alignItems: 'flex-end' },
 });

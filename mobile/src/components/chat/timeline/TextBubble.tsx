@@ -41,7 +41,12 @@ export function TextBubble(props: EventViewProps) {
       style={
         isLargeEmoji
           ? styles.emojiBox
-          : [styles.bubble, isOwn && styles.ownBubble, getCornerStyle(props)]
+          : [
+              styles.bubble,
+              isOwn && styles.ownBubble,
+              event.type === 'photo' && styles.caption,
+              getCornerStyle(props),
+            ]
       }
     >
       <Text
@@ -67,6 +72,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     backgroundColor: colors.inputBackground,
   },
+  caption: { maxWidth: '100%' },
   ownBubble: { backgroundColor: colors.accentFill },
   text: {
     ...typography.body,

@@ -23,12 +23,19 @@ const BUTTON_WIDTH = sizes.touchTarget + spacing.sm;
 
 interface VoiceComposerProps {
   conversationId: string;
-  hasRecordButton: boolean;
+  hasText: boolean;
+  /** An edit needs the text field, so it hides the voice draft. */
+  isEditing?: boolean;
   /** The text controls, which a recording or a voice draft replaces. */
   children: ReactNode;
 }
 
-export function VoiceComposer({ conversationId, hasRecordButton, children }: VoiceComposerProps) {
+export function VoiceComposer({
+  conversationId,
+  hasText,
+  isEditing,
+  children,
+}: VoiceComposerProps) {
   const dispatch = useAppDispatch();
   const sendEvent = useSendEvent();
   const { fileStore } = useServices();
@@ -38,7 +45,8 @@ export function VoiceComposer({ conversationId, hasRecordButton, children }: Voi
   const recorder = useVoiceRecorder(conversationId, () => setIsPermissionSheetOpen(true));
   const draft = useAppSelector(state => selectVoiceDraft(state, conversationId));
 
-  const isActive = recorder.mode !== null || draft !== undefined;
+  const isActive = recorder.mode !== null || (draft !== undefined && !isEditing);
+  const hasRecordButton = isActive || (!hasText && !isEditing);
   const hasButtons = isActive && recorder.mode !== 'held';
   const pillWidth =
     useWindowDimensions().width - 2 * BAR_PADDING - (hasButtons ? 2 : 1) * BUTTON_WIDTH;
@@ -89,7 +97,7 @@ export function VoiceComposer({ conversationId, hasRecordButton, children }: Voi
           style={styles.sendButton}
         />
       ) : (
-        (hasRecordButton || isActive) && <RecordButton recorder={recorder} />
+        hasRecordButton && <RecordButton recorder={recorder} />
       )}
       <Sheet
         isOpen={isPermissionSheetOpen}

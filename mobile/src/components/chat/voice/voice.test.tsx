@@ -1,6 +1,7 @@
 import { AppError } from '@poppet/core';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { composerModeChanged } from '../../../state/composer/composerModesSlice';
 import { selectVoiceDraft } from '../../../state/composer/voiceDraftsSlice';
 import { buildEvent, CONVERSATION_ID } from '../../../state/testing/documents';
 import { flushPromises } from '../../../state/testing/flushPromises';
@@ -61,6 +62,18 @@ describe('recording', () => {
 
     const voice = { url: expect.any(String), durationMs: 1200, loudness: '999999999999' };
     expect(session.backend.data.events).toMatchObject([{ type: 'voice', voice }]);
+  });
+
+  it('sends the recording as the reply that the composer has open', async () => {
+    const mode = { type: 'reply', clientId: 'question' };
+    await act(() =>
+      session.dispatch(composerModeChanged({ conversationId: CONVERSATION_ID, mode })),
+    );
+    await holdRecordButton(1200);
+
+    await touchRecordButton('responderRelease');
+
+    expect(session.backend.data.events).toMatchObject([{ type: 'voice', replyToId: 'question' }]);
   });
 
   it('keeps nothing after a slide to the left', async () => {
@@ -169,7 +182,7 @@ describe('playback', () => {
     await pressButton(PLAY_LABEL);
 
     expect(getPlaybacks()).toMatchObject([{ uri: 'file:///caches/ann_theo_theo-voice.m4a' }]);
-    expect(screen.UNSAFE_getByType(Scene.type ?? Scene).props.voice.side).toBe('partner');
+    expect(screen.UNSAFE_getByType(Scene.type).props.voice.side).toBe('partner');
   });
 
   it('plays only the second of two messages', async () => {
