@@ -16,6 +16,7 @@ describe('maskProfanity', () => {
     'Emily Dickinson',
     'flame retardant',
     'Georgy',
+    'room 455',
     'summa cum laude',
   ])('keeps %j', text => {
     expect(maskProfanity(text)).toBe(text);

@@ -31,12 +31,13 @@ const censor = new obscenity.TextCensor().setStrategy(obscenity.asteriskCensorSt
 
 /** The matcher also finds a term inside "shiitake" and "Fukuoka". The rest of the word decides. */
 function isProfane(text: string, startIndex: number, endIndex: number): boolean {
+  const match = text.slice(startIndex, endIndex + 1);
+  // The matcher reads digits as letters, but a number alone is only a number.
+  if (/^\d+$/.test(match)) return false;
+
   const prefix = LETTERS_BEFORE.exec(text.slice(0, startIndex))?.[0] ?? '';
   const suffix = LETTERS_AFTER.exec(text.slice(endIndex + 1))?.[0] ?? '';
-  return (
-    UNAMBIGUOUS_MATCH.test(text.slice(startIndex, endIndex + 1)) ||
-    (PREFIX.test(prefix) && SUFFIX.test(suffix))
-  );
+  return UNAMBIGUOUS_MATCH.test(match) || (PREFIX.test(prefix) && SUFFIX.test(suffix));
 }
 
 /** Replaces English profanity in `text` with asterisks. */

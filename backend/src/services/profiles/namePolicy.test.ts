@@ -33,6 +33,7 @@ it.each([
 
 it.each([
   'Anusha',
+  'Ruby 455123',
   'Annalise',
   'Fukuda',
   'Harshit',

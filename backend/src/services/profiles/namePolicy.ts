@@ -20,6 +20,8 @@ const REAL_SURNAME = /\bvan dyke\b/i;
 const matcher = new RegExpMatcher({ ...englishDataset.build(), ...englishRecommendedTransformers });
 
 function isObsceneWord(word: string): boolean {
+  // The matcher reads digits as letters, but a number alone is only a number.
+  if (/^\d+$/.test(word)) return false;
   return matcher.getAllMatches(word).some(({ startIndex, endIndex }) => {
     if (!NAME_FRAGMENT.test(word.slice(startIndex, endIndex + 1))) return true;
     return (

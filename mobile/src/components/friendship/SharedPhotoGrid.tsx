@@ -1,3 +1,4 @@
+import cameraImage from '@lobehub/fluent-emoji-3d/assets/1f4f8.webp';
 import { getErrorCode, getMediaUrls } from '@poppet/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
@@ -62,7 +63,7 @@ export function SharedPhotoGrid({ friend, header }: { friend: Person; header: Re
       );
     }
     return photos.length === 0 ? (
-      <NoResults message="Photos that you send each other collect here." />
+      <NoResults image={cameraImage} message="Photos that you send each other collect here." />
     ) : null;
   }
 

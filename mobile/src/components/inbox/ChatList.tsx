@@ -1,3 +1,4 @@
+import speechBubbleImage from '@lobehub/fluent-emoji-3d/assets/1f4ac.webp';
 import { matchesSearchText } from '@poppet/core';
 import { useIsTabCovered } from '../../routing/useIsTabCovered';
 import { selectInboxEntries } from '../../state/chats/chatSelectors';
@@ -46,7 +47,10 @@ export function ChatList() {
         }
         footer={
           listedEntries.length === 0 ? (
-            <NoResults message="No chats here. Tap the pencil to start one." />
+            <NoResults
+              image={speechBubbleImage}
+              message="No chats here. Tap the pencil to start one."
+            />
           ) : undefined
         }
         renderOtherResults={searchText => (

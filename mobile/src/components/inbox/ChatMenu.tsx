@@ -49,7 +49,7 @@ export function ChatMenu({ entry, onClose }: { entry: InboxEntry; onClose: () =>
     const isPartnerDeleted = chat.closedReason === 'account_deleted';
     const partnerText = isPartnerDeleted
       ? ''
-      : ` ${chat.partner.displayName} keeps them, and won't be told.`;
+      : ` ${chat.partner.displayName} keeps them and isn't told.`;
     return (
       <SheetMessage
         illustration={<AvatarHead avatar={chat.partner.avatar} size={76} />}

@@ -5,11 +5,17 @@ import { spacing } from '../../../theme/tokens';
 import { Illustration } from '../graphics/Illustration';
 import { AppText } from '../typography/AppText';
 
-/** The empty state of a search. It is short enough to stay visible above the keyboard. */
-export function NoResults({ message, children }: { message: string; children?: ReactNode }) {
+interface NoResultsProps {
+  message: string;
+  image?: number;
+  children?: ReactNode;
+}
+
+/** The empty state of a search or a section. It is short enough to stay visible above the keyboard. */
+export function NoResults({ message, image = magnifierImage, children }: NoResultsProps) {
   return (
     <View style={styles.container}>
-      <Illustration image={magnifierImage} size={52} />
+      <Illustration image={image} size={52} />
       <AppText color="textSecondary" align="center">
         {message}
       </AppText>
