@@ -90,6 +90,14 @@ describe('upload', () => {
     await expect(result).rejects.toMatchObject({ code: 'photo_unreadable' });
   });
 
+  it('reports a stalled read of the file as a timeout, which the outbox retries', async () => {
+    const outcome = mediaStore.upload('file:///photo.jpg', 'image/jpeg').catch(error => error);
+
+    jest.advanceTimersByTime(15_000);
+
+    expect(await outcome).toMatchObject({ code: 'timeout' });
+  });
+
   it('times out after 15 s without progress', async () => {
     const { outcome } = await startUpload();
 

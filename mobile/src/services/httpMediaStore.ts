@@ -1,5 +1,6 @@
 import {
   AppError,
+  getErrorCode,
   MEDIA_FUNCTION_NAMES,
   MEDIA_ID_PATTERN,
   MAX_PHOTO_BYTES,
@@ -18,6 +19,8 @@ async function readFile(localUri: string, mime: MediaMimeType): Promise<Blob> {
     const { body } = await sendHttpRequest({ method: 'GET', url: localUri, responseType: 'blob' });
     return body as Blob;
   } catch (error) {
+    // A read can time out while the app is suspended, and must then be repeated.
+    if (getErrorCode(error) === 'timeout') throw error;
     const code = mime === VOICE_MIME_TYPE ? 'voice_unreadable' : 'photo_unreadable';
     throw new AppError(code, `cannot read localUri: ${String(error)}`);
   }
