@@ -80,7 +80,7 @@ function renderCell(variants: Variant[]): SheetCell {
   );
   return {
     label: removeSlotPrefix(variants.at(-1)?.name ?? 'default'),
-    svg: renderSvg(shapes, bounds),
+    image: renderSvg(shapes, bounds),
   };
 }
 

@@ -1,25 +1,26 @@
-import { drawPlace } from '@poppet/animation/content/places/drawPlace';
 import { POSES } from '@poppet/animation/content/poses/poses';
+import { createFrameComposer } from '@poppet/animation/content/stills/createFrameComposer';
 import { prepareStill } from '@poppet/animation/content/stills/prepareStill';
 import { ALL_CLIPS } from '@poppet/animation/content/testing/allClips';
 import { findProblemsOnEveryBuild } from '@poppet/animation/content/testing/extremeBuilds';
-import { compileClip } from '@poppet/animation/engine/clips/compiler/compileClip';
 import type { Clip } from '@poppet/animation/engine/clips/format/clip';
-import { getVisibleBounds } from '@poppet/animation/engine/clips/sampler/sampleCamera';
-import { sampleClip } from '@poppet/animation/engine/clips/sampler/sampleClip';
 import { WORLD_BOUNDS, type ByRole } from '@poppet/animation/engine/clips/world';
-import { PLACE_BOUNDS } from '@poppet/animation/engine/places/placeArt';
-import type { Shape } from '@poppet/animation/engine/shapes/shape';
-import { transformShapes } from '@poppet/animation/engine/shapes/transforms';
-import { composeStill } from '@poppet/animation/engine/stills/composeStill';
 import { composeTile } from '@poppet/animation/engine/stills/composeTile';
+import {
+  createBackdrop,
+  createView,
+  drawFrame,
+  drawLayers,
+} from '@poppet/backend/src/renderer/drawFrame';
 import type { Avatar } from '@poppet/core';
 import { parseArgs } from 'node:util';
 import { getAvatarPair } from './clipSheetPairs';
-import { renderClipFrame } from './renderClipFrame';
 import { saveContactSheet, type SheetCell } from './saveContactSheet';
 
 const MAX_PRINTED_PROBLEMS = 6;
+const FRAME_WIDTH = 624;
+const BACKDROP_WIDTH = 1080;
+const WIDE_CAMERA = { x: 0, y: 0, zoom: 1, shake: { x: 0, y: 0 } };
 const STRIP_LAYOUT = { columnCount: 5, cellWidth: 312, cellHeight: 224 };
 const CLOSE_UP_LAYOUT = { columnCount: 3, cellWidth: 520, cellHeight: 374 };
 const TILE_LAYOUT = { columnCount: 8, cellWidth: 190, cellHeight: 160 };
@@ -45,12 +46,7 @@ const { positionals: idFilters, values: options } = parseArgs({
 const direction = options.mirror ? -1 : 1;
 const pairs = options.pair.split(',').map(name => getAvatarPair(name, options.mirror));
 
-function drawBackdrop(isNight: boolean, opacity: number): Shape[] {
-  const scale = WORLD_BOUNDS.width / PLACE_BOUNDS.width;
-  const transform = { x: WORLD_BOUNDS.x, y: WORLD_BOUNDS.y, scale };
-  if (opacity === 0) return [];
-  return [{ ...transformShapes(transform, drawPlace(options.place, isNight)), opacity }];
-}
+const backdrop = createBackdrop(options.place, options.night, BACKDROP_WIDTH);
 
 /** The frames are evenly spaced, but the one nearest to the key moment moves onto it. */
 function getFrameTimes({ durationMs, keyMs }: Clip): number[] {
@@ -65,27 +61,15 @@ function getFrameTimes({ durationMs, keyMs }: Clip): number[] {
 }
 
 function renderStrip(id: string, clip: Clip, avatars: ByRole<Avatar>): Promise<SheetCell>[] {
-  const { fittedClip, figures } = prepareStill(clip, avatars);
-  const { sender, receiver } = figures;
-  const { motion, sprites } = compileClip(fittedClip, {
-    sender: sender.rig,
-    receiver: receiver.rig,
-  });
+  const composeFrame = createFrameComposer(clip, avatars, direction);
   return getFrameTimes(clip).map(async timeMs => {
-    const frame = sampleClip(motion, timeMs, direction);
-    const layers = composeStill(frame, sprites, {
-      sender: sender.layers,
-      receiver: receiver.layers,
-    });
-    const otherOpacity = options.night ? frame.daylight.day : frame.daylight.night;
-    const shapes = [
-      ...drawBackdrop(options.night, 1),
-      ...drawBackdrop(!options.night, otherOpacity),
-    ];
-    const bounds = options.wide ? WORLD_BOUNDS : getVisibleBounds(frame.camera, WORLD_BOUNDS);
+    const frame = composeFrame(timeMs);
+    const camera = options.wide ? WIDE_CAMERA : frame.camera;
+    const context = createView(WORLD_BOUNDS, FRAME_WIDTH);
+    await drawFrame(context, { ...frame, camera }, WORLD_BOUNDS, backdrop);
     return {
       label: options.blind ? `${timeMs}` : `${id} ${timeMs}${timeMs === clip.keyMs ? ' key' : ''}`,
-      svg: await renderClipFrame([{ type: 'shapes', shapes }, ...layers], bounds),
+      image: await context.canvas.encode('png'),
     };
   });
 }
@@ -93,7 +77,9 @@ function renderStrip(id: string, clip: Clip, avatars: ByRole<Avatar>): Promise<S
 async function renderTile(id: string, clip: Clip, avatars: ByRole<Avatar>): Promise<SheetCell> {
   const { fittedClip, figures } = prepareStill(clip, avatars);
   const { layers, bounds } = composeTile(fittedClip, figures, direction);
-  return { label: id, svg: await renderClipFrame(layers, bounds) };
+  const context = createView(bounds, 2 * TILE_LAYOUT.cellWidth);
+  await drawLayers(context, layers);
+  return { label: id, image: await context.canvas.encode('png') };
 }
 
 function listPoseClips(): [string, Clip][] {

@@ -40,7 +40,7 @@ function createCells(place: PlaceItem): SheetCell[] {
     : [];
   return (place.nightChance > 0 ? [false, true] : [false]).map(isNight => ({
     label: isNight ? `${place.name} at night` : place.name,
-    svg: renderSvg([...drawPlace(place.id, isNight), ...avatars], bounds),
+    image: renderSvg([...drawPlace(place.id, isNight), ...avatars], bounds),
   }));
 }
 

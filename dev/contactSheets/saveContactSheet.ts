@@ -1,6 +1,6 @@
+import escapeHtml from 'escape-html';
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
-import escapeHtml from 'escape-html';
 import sharp from 'sharp';
 
 const OUTPUT_DIRECTORY = 'output/sheets';
@@ -9,8 +9,8 @@ const LABEL_HEIGHT = 20;
 
 export interface SheetCell {
   label: string;
-  /** An SVG document, scaled to fit the cell. */
-  svg: string;
+  /** An SVG document or a PNG file, scaled to fit the cell. */
+  image: string | Buffer;
 }
 
 export interface SheetLayout {
@@ -39,7 +39,7 @@ export async function saveContactSheet(
     cells.map(async (cell, index) => {
       const left = CELL_GAP + (index % columnCount) * columnWidth;
       const top = CELL_GAP + Math.floor(index / columnCount) * rowHeight;
-      const image = await sharp(Buffer.from(cell.svg))
+      const image = await sharp(Buffer.from(cell.image))
         .resize(cellWidth, cellHeight, { fit: 'contain', background: 'transparent' })
         .png()
         .toBuffer();

@@ -6,7 +6,9 @@ import {
   type SKRSContext2D,
 } from '@napi-rs/canvas';
 import { drawPlace } from '@poppet/animation/content/places/drawPlace';
+import type { ComposedFrame } from '@poppet/animation/content/stills/createFrameComposer';
 import type { Daylight } from '@poppet/animation/engine/clips/sampler/motion';
+import { getVisibleBounds } from '@poppet/animation/engine/clips/sampler/sampleCamera';
 import { WORLD_BOUNDS } from '@poppet/animation/engine/clips/world';
 import { PLACE_BOUNDS } from '@poppet/animation/engine/places/placeArt';
 import type { Bounds } from '@poppet/animation/engine/shapes/shape';
@@ -29,7 +31,7 @@ export function createView(bounds: Bounds, width: number): SKRSContext2D {
   return context;
 }
 
-export function showBounds(context: SKRSContext2D, { x, y, width, height }: Bounds): void {
+function showBounds(context: SKRSContext2D, { x, y, width, height }: Bounds): void {
   const scaleX = context.canvas.width / width;
   const scaleY = context.canvas.height / height;
   context.setTransform(scaleX, 0, 0, scaleY, -x * scaleX, -y * scaleY);
@@ -80,6 +82,19 @@ export async function drawLayers(context: SKRSContext2D, layers: StillLayer[]): 
     if (layer.type === 'image') await drawSprite(context, layer);
     else drawShapes(context, layer.shapes);
   }
+}
+
+/** Replaces the content of the canvas. Over a `backdrop`, the camera chooses a part of `bounds`. */
+export async function drawFrame(
+  context: SKRSContext2D,
+  { camera, daylight, layers }: ComposedFrame,
+  bounds: Bounds,
+  backdrop?: Backdrop,
+): Promise<void> {
+  context.reset();
+  showBounds(context, backdrop ? getVisibleBounds(camera, bounds) : bounds);
+  backdrop?.(context, daylight);
+  await drawLayers(context, layers);
 }
 
 /** Returns RGBA bytes, row by row. */

@@ -106,7 +106,10 @@ function fillArea(context: SKRSContext2D, { path, paint, transform, fillRule }: 
   context.restore();
 }
 
-/** Draws what `renderSvg` describes, several times faster than a decoder can parse that markup. */
+/**
+ * Draws what `renderSvg` describes, several times faster than a decoder can parse that markup. The
+ * opacity of a group applies to each of its shapes, which avoids an offscreen layer.
+ */
 export function drawShapes(context: SKRSContext2D, shapes: Shape[]): void {
   for (const shape of shapes) {
     context.save();

@@ -16,6 +16,9 @@ const MAX_IGNORED_CHANGE = 12;
  */
 const DITHER_OFFSETS = [-3, 1, 3, -1];
 
+/** Typical values. The scattered pixels of a change compress less well than a whole figure. */
+const BYTES_PER_STORED_PIXEL = { changed: 1.05, whole: 0.7 };
+
 interface GifOptions {
   width: number;
   height: number;
@@ -32,6 +35,19 @@ function isSimilar(first: number, second: number): boolean {
     Math.abs(getGreen(first) - getGreen(second)) +
     Math.abs(getBlue(first) - getBlue(second));
   return change <= MAX_IGNORED_CHANGE;
+}
+
+/** Predicts the encoded size of a frame. A frame of a transparent GIF has no `previousBytes`. */
+export function estimateFrameBytes(
+  bytes: Uint8ClampedArray,
+  previousBytes?: Uint8ClampedArray,
+): number {
+  const previousPixels = previousBytes && packPixels(previousBytes);
+  const storedPixels = packPixels(bytes).filter(
+    (pixel, index) =>
+      isVisible(pixel) && !(previousPixels && isSimilar(pixel, previousPixels[index] ?? 0)),
+  );
+  return storedPixels.length * BYTES_PER_STORED_PIXEL[previousPixels ? 'changed' : 'whole'];
 }
 
 /** Encodes a looping GIF with one palette. A frame is RGBA bytes, row by row. */

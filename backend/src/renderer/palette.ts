@@ -2,7 +2,7 @@ import { quantize, type Color } from 'gifenc';
 import { isVisible, packPixels } from './pixels';
 
 /** Prime, so that the sampled pixels do not form columns. */
-const SAMPLE_STRIDE = 17;
+const SAMPLE_STRIDE = 7;
 const LEVEL_COUNT = 64;
 const LEVEL_SIZE = 256 / LEVEL_COUNT;
 

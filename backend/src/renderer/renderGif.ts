@@ -1,31 +1,34 @@
 import type { SKRSContext2D } from '@napi-rs/canvas';
 import type { ComposedFrame } from '@poppet/animation/content/stills/createFrameComposer';
 import type { Clip } from '@poppet/animation/engine/clips/format/clip';
-import { getVisibleBounds } from '@poppet/animation/engine/clips/sampler/sampleCamera';
 import type { Bounds } from '@poppet/animation/engine/shapes/shape';
 import { MAX_GIF_BYTES } from '@poppet/core';
-import { createView, drawLayers, getPixels, showBounds, type Backdrop } from './drawFrame';
-import { createGifWriter, MAX_COLOR_COUNT } from './gifWriter';
+import type { Color } from 'gifenc';
+import { createView, drawFrame, getPixels, type Backdrop } from './drawFrame';
+import { createGifWriter, estimateFrameBytes, MAX_COLOR_COUNT } from './gifWriter';
 import { selectColors } from './palette';
 import { drawWordmark } from './wordmark';
 
 const MIN_FRAME_DURATION_MS = 50;
-const MAX_FRAME_COUNT = 80;
+const MAX_FRAME_DURATION_MS = 80;
 const GIF_TIME_UNIT_MS = 10;
-const PALETTE_FRAME_INTERVAL = 8;
+const SAMPLE_COUNT = 14;
+const SAMPLE_SCALE = 0.5;
 /** The avatars and props get the other colors, so that a colorful place causes no banding on faces. */
-const BACKDROP_COLOR_COUNT = 95;
+const BACKDROP_COLOR_COUNT = 110;
 const WORDMARK_TO_WIDTH = 0.15;
-/** The size of a file falls a little more slowly than its pixel count. */
-const RETRY_WIDTH_MARGIN = 0.92;
+/** The size of a file grows with this power of its width. */
+const SIZE_EXPONENT = 1.5;
+/** Leaves room for the error of an estimate. */
+const TARGET_BYTES = 0.85 * MAX_GIF_BYTES;
 
-interface Film {
-  frames: ComposedFrame[];
-  frameDurationMs: number;
+interface Animation {
+  clip: Clip;
+  composeFrame: (timeMs: number) => ComposedFrame;
 }
 
 interface GifOptions {
-  width: number;
+  maxWidth: number;
   /** What a frame shows before the camera zooms in. */
   bounds: Bounds;
   /** Without one, the GIF is transparent and has no wordmark. */
@@ -33,68 +36,89 @@ interface GifOptions {
 }
 
 /** Starts at the key moment, because messengers show the first frame until the GIF plays. */
-export function composeFilm(
-  { durationMs, keyMs }: Clip,
-  composeFrame: (timeMs: number) => ComposedFrame,
-): Film {
-  const unitCount = Math.ceil(durationMs / MAX_FRAME_COUNT / GIF_TIME_UNIT_MS);
-  const frameDurationMs = Math.max(MIN_FRAME_DURATION_MS, unitCount * GIF_TIME_UNIT_MS);
-  const length = Math.round(durationMs / frameDurationMs);
-  const frames = Array.from({ length }, (_, index) =>
-    composeFrame((keyMs + (index * durationMs) / length) % durationMs),
-  );
-  return { frames, frameDurationMs };
+export function listFrameTimes({ durationMs, keyMs }: Clip, intervalMs: number): number[] {
+  const length = Math.round(durationMs / intervalMs);
+  return Array.from({ length }, (_, index) => (keyMs + (index * durationMs) / length) % durationMs);
 }
 
-function clearView(context: SKRSContext2D, bounds: Bounds): void {
-  context.reset();
-  showBounds(context, bounds);
+async function renderFrame(
+  context: SKRSContext2D,
+  frame: ComposedFrame,
+  { bounds, backdrop }: GifOptions,
+) {
+  await drawFrame(context, frame, bounds, backdrop);
+  if (backdrop) drawWordmark(context, context.canvas.width * WORDMARK_TO_WIDTH);
+  return getPixels(context);
 }
 
-async function createPalette(frames: ComposedFrame[], { width, bounds, backdrop }: GifOptions) {
-  const context = createView(bounds, width);
+/** Chooses the palette and predicts the size of a frame from a few small frames. */
+async function analyzeAnimation({ clip, composeFrame }: Animation, options: GifOptions) {
+  const { bounds, backdrop, maxWidth } = options;
+  const context = createView(bounds, Math.round(maxWidth * SAMPLE_SCALE));
+  const fullImages = [];
   const layerImages = [];
-  const backdropImages = [];
-  for (const frame of frames.filter((_, index) => index % PALETTE_FRAME_INTERVAL === 0)) {
-    clearView(context, bounds);
-    await drawLayers(context, frame.layers);
-    layerImages.push(getPixels(context));
-    if (!backdrop) continue;
-
-    // The layers are drawn again, because a translucent one changes the colors of the place.
-    backdrop(context, frame.daylight);
-    await drawLayers(context, frame.layers);
-    drawWordmark(context, width * WORDMARK_TO_WIDTH);
-    backdropImages.push(getPixels(context));
+  let sampleBytes = 0;
+  for (const timeMs of listFrameTimes(clip, clip.durationMs / SAMPLE_COUNT)) {
+    const frame = composeFrame(timeMs);
+    const layerImage = await renderFrame(context, frame, { ...options, backdrop: undefined });
+    layerImages.push(layerImage);
+    if (backdrop) {
+      const image = await renderFrame(context, frame, options);
+      fullImages.push(image);
+      const nextFrame = composeFrame((timeMs + MIN_FRAME_DURATION_MS) % clip.durationMs);
+      sampleBytes += estimateFrameBytes(image, await renderFrame(context, nextFrame, options));
+    } else {
+      sampleBytes += estimateFrameBytes(layerImage);
+    }
   }
-  const backdropColors = backdrop ? selectColors(backdropImages, BACKDROP_COLOR_COUNT) : [];
-  return [...backdropColors, ...selectColors(layerImages, MAX_COLOR_COUNT - backdropColors.length)];
+
+  const backdropColors = backdrop ? selectColors(fullImages, BACKDROP_COLOR_COUNT) : [];
+  return {
+    palette: [
+      ...backdropColors,
+      ...selectColors(layerImages, MAX_COLOR_COUNT - backdropColors.length),
+    ],
+    frameBytes: sampleBytes / SAMPLE_COUNT / SAMPLE_SCALE ** SIZE_EXPONENT,
+  };
 }
 
-/** Returns a GIF of at most MAX_GIF_BYTES, which is narrower than `options.width` if it has to be. */
-export async function renderGif(film: Film, options: GifOptions): Promise<Buffer> {
-  const { bounds, backdrop } = options;
-  const palette = await createPalette(film.frames, options);
+async function encodeFrames(
+  { clip, composeFrame }: Animation,
+  options: GifOptions & { width: number; frameDurationMs: number; palette: Color[] },
+) {
+  const { bounds, backdrop, width, frameDurationMs, palette } = options;
+  const context = createView(bounds, width);
+  const { height } = context.canvas;
+  const writer = createGifWriter({
+    width,
+    height,
+    palette,
+    frameDurationMs,
+    isOpaque: backdrop !== undefined,
+  });
+  for (const timeMs of listFrameTimes(clip, frameDurationMs)) {
+    writer.addFrame(await renderFrame(context, composeFrame(timeMs), options));
+  }
+  return writer.finish();
+}
 
-  for (let width = options.width; ;) {
-    const context = createView(bounds, width);
-    const { height } = context.canvas;
-    const writer = createGifWriter({
-      width,
-      height,
-      palette,
-      frameDurationMs: film.frameDurationMs,
-      isOpaque: backdrop !== undefined,
-    });
-    for (const { camera, daylight, layers } of film.frames) {
-      clearView(context, backdrop ? getVisibleBounds(camera, bounds) : bounds);
-      backdrop?.(context, daylight);
-      await drawLayers(context, layers);
-      if (backdrop) drawWordmark(context, width * WORDMARK_TO_WIDTH);
-      writer.addFrame(getPixels(context));
-    }
-    const bytes = writer.finish();
+function fitWidth(width: number, byteCount: number): number {
+  return Math.floor(width * Math.min(1, (TARGET_BYTES / byteCount) ** (1 / SIZE_EXPONENT)));
+}
+
+/** Returns a GIF of at most MAX_GIF_BYTES. A busy clip gives up some frame rate and some width. */
+export async function renderGif(animation: Animation, options: GifOptions): Promise<Buffer> {
+  const { palette, frameBytes } = await analyzeAnimation(animation, options);
+  const estimateBytes = (intervalMs: number) =>
+    (frameBytes * animation.clip.durationMs) / intervalMs;
+  const excess = Math.max(1, estimateBytes(MIN_FRAME_DURATION_MS) / TARGET_BYTES);
+  const unitCount = Math.ceil((MIN_FRAME_DURATION_MS * Math.sqrt(excess)) / GIF_TIME_UNIT_MS);
+  const frameDurationMs = Math.min(MAX_FRAME_DURATION_MS, unitCount * GIF_TIME_UNIT_MS);
+
+  let width = fitWidth(options.maxWidth, estimateBytes(frameDurationMs));
+  for (;;) {
+    const bytes = await encodeFrames(animation, { ...options, width, frameDurationMs, palette });
     if (bytes.length <= MAX_GIF_BYTES) return bytes;
-    width = Math.floor(width * Math.sqrt(MAX_GIF_BYTES / bytes.length) * RETRY_WIDTH_MARGIN);
+    width = fitWidth(width, bytes.length);
   }
 }

@@ -8,13 +8,14 @@ import type { Bounds } from '@poppet/animation/engine/shapes/shape';
 import { AppError, DEFAULT_PLACE_ID, type Avatar } from '@poppet/core';
 import type { Picture, PictureFile, ScenePicture } from '../services/picture';
 import { createBackdrop, createView, drawLayers, type Backdrop } from './drawFrame';
-import { composeFilm, renderGif } from './renderGif';
+import { listFrameTimes, renderGif } from './renderGif';
 import { drawWordmark } from './wordmark';
 
 const SCENE_WIDTH = 540;
 /** Keeps the place sharp when the camera zooms in. */
 const BACKDROP_WIDTH = 1080;
 const STICKER_SIDE = 400;
+const STICKER_MEASURE_INTERVAL_MS = 100;
 const MASCOT_HEIGHT = 480;
 /** The size that messengers expect of a link preview. */
 const PREVIEW = { width: 1200, height: 630, wordmarkWidth: 220, quality: 85 };
@@ -33,11 +34,14 @@ function renderScene({ request, user, partner, placeId, isNight }: ScenePicture)
       ? createFrameComposer(clip, { sender: user, receiver: partnerAvatar }, -1)
       : createFrameComposer(clip, { sender: partnerAvatar, receiver: user }, 1);
   const backdrop = createBackdrop(placeId, isNight, BACKDROP_WIDTH);
-  return renderGif(composeFilm(clip, composeFrame), {
-    width: SCENE_WIDTH,
-    bounds: WORLD_BOUNDS,
-    backdrop,
-  });
+  return renderGif(
+    { clip, composeFrame },
+    {
+      maxWidth: SCENE_WIDTH,
+      bounds: WORLD_BOUNDS,
+      backdrop,
+    },
+  );
 }
 
 function uniteBounds(allBounds: Bounds[]): Bounds {
@@ -50,10 +54,11 @@ function uniteBounds(allBounds: Bounds[]): Bounds {
 
 function renderSticker(avatar: Avatar | null, moodId: string): Promise<Buffer> {
   const loop = getMoodLoop(moodId);
-  const film = composeFilm(loop, createFrameComposer(loop, { sender: avatar }, 1));
-  const bounds = uniteBounds(film.frames.map(frame => frame.contentBounds));
+  const composeFrame = createFrameComposer(loop, { sender: avatar }, 1);
+  const times = listFrameTimes(loop, STICKER_MEASURE_INTERVAL_MS);
+  const bounds = uniteBounds(times.map(timeMs => composeFrame(timeMs).contentBounds));
   const width = Math.round(STICKER_SIDE * Math.min(1, bounds.width / bounds.height));
-  return renderGif(film, { width, bounds });
+  return renderGif({ clip: loop, composeFrame }, { maxWidth: width, bounds });
 }
 
 function createInviteBackdrop(): Backdrop {
@@ -66,15 +71,15 @@ function createInviteBackdrop(): Backdrop {
 }
 
 function renderInviteWave(avatar: Avatar | null): Promise<Buffer> {
-  const film = composeFilm(
-    REACTIONS.wave,
-    createFrameComposer(REACTIONS.wave, { sender: avatar }, 1),
+  const composeFrame = createFrameComposer(REACTIONS.wave, { sender: avatar }, 1);
+  return renderGif(
+    { clip: REACTIONS.wave, composeFrame },
+    {
+      maxWidth: INVITE_WIDTH,
+      bounds: INVITE_BOUNDS,
+      backdrop: createInviteBackdrop(),
+    },
   );
-  return renderGif(film, {
-    width: INVITE_WIDTH,
-    bounds: INVITE_BOUNDS,
-    backdrop: createInviteBackdrop(),
-  });
 }
 
 async function renderInvitePreview(avatar: Avatar | null): Promise<Buffer> {
