@@ -17,7 +17,7 @@ export const PRIVACY_POLICY = {
     {
       id: 'storedData',
       title: 'What we store',
-      text: `Your e-mail, display name, avatar, outfits, mood, settings, friends, requests, matches, blocks, invites, chats, coins and items. Also your time zone, when you were last active, whether you confirmed your age, and a token for each phone that gets your notifications. Your Notifications list keeps ${NOTIFICATION_RETENTION_DAYS} days.`,
+      text: `Your e-mail, display name, avatar, outfits, mood, settings, friends, requests, matches, blocks, invites, chats, coins and items. Also your time zone, when you were last active, a daily count of your messages for streaks, whether you confirmed your age, and a token for each phone that gets your notifications. Your Notifications list keeps ${NOTIFICATION_RETENTION_DAYS} days.`,
     },
     {
       id: 'visibility',
@@ -57,7 +57,7 @@ export const PRIVACY_POLICY = {
     {
       id: 'abusePrevention',
       title: 'Preventing abuse',
-      text: 'We keep a scrambled code in place of an address that was invited, earned someone coins or was suspended, so that limits and opt-outs still work after an account is deleted. Daily counts of what you do, and of name checks and wrong invite codes from your network, last two days.',
+      text: 'We keep a scrambled code in place of an address that was invited, earned someone coins or was suspended, so that limits and opt-outs still work after an account is deleted. The counts behind daily limits, including name checks and wrong invite codes from your network, last two days.',
     },
     {
       id: 'providers',

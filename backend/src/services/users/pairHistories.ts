@@ -18,7 +18,7 @@ export function updatePairHistory(
   transaction.set(historyRef, { ...changes, memberIds: memberIds.toSorted() }, { merge: true });
 }
 
-export function getHiddenProfile(invitedEmail: string): LimitedProfile {
+function getHiddenProfile(invitedEmail: string): LimitedProfile {
   return { displayName: invitedEmail, avatar: null, mood: null };
 }
 
