@@ -37,7 +37,7 @@ export function SuspendedScreen() {
         <Button label="Contact support" onPress={contactSupportTask.run} />
         <Button
           label="Community rules"
-          variant="secondary"
+          variant="text"
           onPress={() => navigation.navigate('CommunityRules')}
         />
         <Button

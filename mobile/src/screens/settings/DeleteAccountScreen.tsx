@@ -49,8 +49,6 @@ export function DeleteAccountScreen() {
   return (
     <FormScreen header={<BackHeader title="Delete account" />}>
       <FormIntro title="Leaving for good?" message="This can't be undone." expression="pleading" />
-      <TopicRow icon={Trash} title="What goes" text={text.removed} />
-      <TopicRow icon={MessageCircle} title="What stays" text={text.kept} />
       <View style={styles.choice}>
         <MenuGroup>
           <ToggleRow
@@ -61,6 +59,8 @@ export function DeleteAccountScreen() {
           />
         </MenuGroup>
       </View>
+      <TopicRow icon={Trash} title="What goes" text={text.removed} />
+      <TopicRow icon={MessageCircle} title="What stays" text={text.kept} />
       <PasswordField
         control={form.control}
         name="password"
