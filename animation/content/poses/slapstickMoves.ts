@@ -1,11 +1,17 @@
 import type { ActorKeyframe } from '../../engine/clips/format/actorKeyframe';
-import type { Prop } from '../../engine/clips/format/clip';
-import { targetSender } from '../../engine/clips/format/targets';
-import { repeatKeyframes, type Repetition } from '../../engine/clips/format/timing';
+import type { PropKeyframe, Prop } from '../../engine/clips/format/clip';
+import { type Target, targetSelf } from '../../engine/clips/format/targets';
+import { type Repetition, repeatKeyframes } from '../../engine/clips/format/timing';
+import { ARMS } from './limbs';
 import { POSES } from './poses';
 
 const LAUGH_CYCLE_MS = 240;
 const THROW_SWING_MS = 110;
+const WIND_UP_HOLD_MS = 90;
+const RETRIEVAL_MS = 200;
+
+/** The scale at which a body hides a handheld prop. */
+const STOWED_SCALE = 0.3;
 
 /** Points at the partner at `fromMs`, and shakes with laughter until `toMs`. */
 export function createGloating(fromMs: number, toMs: number): ActorKeyframe[] {
@@ -34,17 +40,51 @@ export function createShakingOff(repetition: Repetition): ActorKeyframe[] {
   );
 }
 
+/** Throws with the rear hand, which carries the prop until `releaseMs`. */
 export function createThrow(releaseMs: number): ActorKeyframe[] {
   return [
-    { atMs: releaseMs - THROW_SWING_MS, pose: POSES.windUp, expression: 'determined' },
-    { atMs: releaseMs, ease: 'accelerate', holdMs: 140, pose: POSES.followThrough },
+    {
+      atMs: releaseMs - THROW_SWING_MS - WIND_UP_HOLD_MS,
+      holdMs: WIND_UP_HOLD_MS,
+      pose: POSES.windUp,
+      expression: 'determined',
+      rearArm: { handShape: 'grip', layer: 'front' },
+    },
+    {
+      atMs: releaseMs,
+      ease: 'accelerate',
+      holdMs: 200,
+      pose: POSES.followThrough,
+      leadArm: { shoulderDegrees: 50, elbowDegrees: -20, layer: 'behind' },
+      rearArm: { reach: targetSelf('chest', { x: 78, y: -18 }), handShape: 'open', layer: 'front' },
+    },
   ];
 }
 
-/** Keeps a prop in the sender's hands during `createThrow`. */
-export function createThrowGrip(releaseMs: number): Prop['keyframes'] {
+/** Puts both hands behind the back, for `createRetrieval` or `createStowing` at the same time. */
+export function createReachBehind(atMs: number): ActorKeyframe {
+  return { atMs, pose: ARMS.behindBack };
+}
+
+/** Brings a prop out from behind the back of the avatar whose hand is `grip.at`. */
+export function createRetrieval(
+  atMs: number,
+  grip: Omit<PropKeyframe, 'atMs'> & { at: Target },
+): Prop['keyframes'] {
   return [
-    { atMs: releaseMs - THROW_SWING_MS, at: targetSender('rearHand', { x: -10, y: -20 }) },
-    { atMs: releaseMs, ease: 'accelerate', at: targetSender('leadHand', { x: 14, y: -14 }) },
+    {
+      atMs,
+      at: grip.at,
+      degrees: grip.degrees ?? 0,
+      scaleX: grip.scaleX ?? 1,
+      scale: STOWED_SCALE,
+      layer: 'behind',
+    },
+    { atMs: atMs + RETRIEVAL_MS, scale: 1, layer: 'held', ...grip },
   ];
+}
+
+/** Returns a prop behind the back of the avatar that holds it. */
+export function createStowing(atMs: number): PropKeyframe {
+  return { atMs, moveMs: RETRIEVAL_MS, scale: STOWED_SCALE, layer: 'behind' };
 }

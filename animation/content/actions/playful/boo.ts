@@ -1,48 +1,71 @@
 import ghostImage from '@lobehub/fluent-emoji-3d/assets/1f47b.webp';
-import { targetReceiver, targetSender, targetWorld } from '../../../engine/clips/format/targets';
+import type { PropPart } from '../../../engine/clips/format/clip';
+import { targetWorld, targetSender, targetReceiver } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { transformShapes } from '../../../engine/shapes/transforms';
 import { EFFECTS } from '../../effects/effects';
+import { createCues } from '../../effects/impactCues';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { createGloating } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
-import { GHOST_SHEET } from './props/ghostSheet';
+import { GHOST_SLEEVE, GHOST_SHEET } from './props/ghostSheet';
 
-const DISGUISE_MS = 460;
+const DISGUISE_MS = 560;
 const SCARE_MS = 1450;
 const UNMASK_MS = 2150;
+const HELP_UP_MS = 2940;
+
+/** `side` is 1 for the right sleeve and -1 for the left one. */
+function createSleeve(side: 1 | -1): PropPart {
+  return {
+    art: [transformShapes({ scaleX: side }, GHOST_SLEEVE)],
+    joint: { x: 0.24 * side, y: 0 },
+    isBehind: true,
+    keyframes: [
+      { atMs: 0, degrees: 80 * side },
+      { atMs: SCARE_MS, moveMs: 110, degrees: -14 * side },
+      ...repeatKeyframes(
+        { fromMs: 1560, toMs: UNMASK_MS, count: 3 },
+        { degrees: 16 * side },
+        { degrees: -14 * side },
+      ),
+    ],
+  };
+}
 
 export const BOO: ActionArt = {
   icon: ghostImage,
-  durationMs: 3400,
+  durationMs: 3500,
   keyMs: SCARE_MS + 230,
   sender: [
-    { atMs: 220, holdMs: 160, pose: POSES.giggle },
+    { atMs: 200, pose: ARMS.behindBack, expression: 'smug', lookAt: 'partner' },
+    { atMs: 380, pose: ARMS.raised },
     { atMs: DISGUISE_MS + 60, pose: ARMS.limp, squash: 0.06 },
-    { atMs: 780, arc: 16, advance: 10 },
-    { atMs: 1040, arc: 16, advance: 30 },
+    { atMs: 840, arc: 16, advance: -10 },
+    { atMs: 1100, arc: 16, advance: 10 },
     { atMs: SCARE_MS - 110, torsoDegrees: -8, ...LEGS.bent },
     {
       atMs: SCARE_MS,
       ease: 'decelerate',
-      advance: 52,
-      lift: 30,
+      advance: 36,
+      lift: 20,
       squash: 0,
       torsoDegrees: 6,
       ...LEGS.jumping,
     },
     ...createTrembling({ fromMs: SCARE_MS + 60, toMs: 1860, count: 3 }),
+    { atMs: 2040, ease: 'accelerate', pose: POSES.stand, expression: 'laughing', advance: 0 },
+    { atMs: UNMASK_MS + 160, holdMs: 160, pose: POSES.welcome, ...ARMS.raised },
+    { atMs: 2720, pose: POSES.giggle, advance: 70 },
     {
-      atMs: 2040,
-      ease: 'accelerate',
-      holdMs: 120,
-      pose: POSES.laugh,
-      advance: 10,
-      torsoDegrees: 0,
-      headDegrees: 0,
+      atMs: HELP_UP_MS,
+      holdMs: 180,
+      pose: POSES.offer,
+      advance: 96,
+      torsoDegrees: 12,
+      leadArm: { reach: targetWorld(66, -130), handShape: 'grip' },
     },
-    ...createGloating(2400, 3050),
   ],
   receiver: [
     { atMs: 300, pose: POSES.whistle, advance: -20 },
@@ -51,40 +74,43 @@ export const BOO: ActionArt = {
       { headDegrees: -2 },
       { headDegrees: -10 },
     ),
-    { atMs: SCARE_MS, pose: POSES.stand, expression: 'confused' },
+    { atMs: SCARE_MS, moveMs: 100, pose: POSES.startled, expression: 'scared', lookAt: 'partner' },
     {
       atMs: SCARE_MS + 150,
       ease: 'decelerate',
       pose: POSES.cheer,
       expression: 'scared',
-      lift: 70,
-      advance: -74,
+      lift: 60,
+      advance: -56,
       torsoDegrees: -6,
     },
     ...repeatKeyframes({ fromMs: 1680, toMs: 1960, count: 2 }, LEGS.kneeUp, LEGS.heelUp),
     { atMs: UNMASK_MS, ease: 'accelerate', pose: POSES.sit, squash: 0.12, ...ARMS.overEyes },
     ...createTrembling({ fromMs: 2200, toMs: 2500, count: 3 }),
-    { atMs: 2700, holdMs: 240, pose: POSES.sulk, ...LEGS.sitting },
-    { atMs: 3100, pose: POSES.crouch, advance: -66 },
+    { atMs: 2700, pose: POSES.sulk, headTurn: 1, ...LEGS.sitting },
+    { atMs: HELP_UP_MS, leadArm: { reach: targetWorld(80, -126), handShape: 'grip' } },
+    { atMs: HELP_UP_MS + 180, expression: 'shy', torsoDegrees: 6, advance: -40, ...LEGS.bent },
   ],
   props: [
     {
       art: GHOST_SHEET,
       size: 380,
       rotatesWithBone: true,
-      entrance: 'fade',
-      exit: 'fade',
+      parts: [createSleeve(1), createSleeve(-1)],
       keyframes: [
-        { atMs: 240, at: targetWorld(-125, -520) },
+        { atMs: 200, at: targetSender('chest'), scale: 0.2, layer: 'behind' },
+        { atMs: 400, at: targetSender('headTop', { y: -20 }), scale: 0.8, scaleY: 0.6 },
         {
           atMs: DISGUISE_MS,
           ease: 'decelerate',
           at: targetSender('chest', { x: -4, y: -52 }),
+          scale: 1,
+          scaleY: 1,
           layer: 'front',
         },
         { atMs: SCARE_MS, moveMs: 110, ease: 'overshoot', holdMs: 400, scaleX: 1.14 },
         { atMs: UNMASK_MS, scaleX: 1 },
-        { atMs: 2400, at: targetWorld(-250, -440), degrees: -50, scale: 0.5 },
+        { atMs: 2600, arc: 120, at: targetWorld(-520, -520), degrees: -70, scaleX: 0.6 },
       ],
     },
   ],
@@ -99,9 +125,17 @@ export const BOO: ActionArt = {
     },
     { ...EFFECTS.exclamation, atMs: SCARE_MS, at: targetWorld(86, -400), size: 80 },
   ],
-  haptics: [
-    { atMs: SCARE_MS, type: 'heavy' },
-    { atMs: UNMASK_MS, type: 'light' },
+  timeOfDay: [
+    { atMs: 800, moveMs: 400, holdMs: UNMASK_MS - 800, value: 'night' },
+    { atMs: 2560, value: 'current' },
   ],
-  shakes: [{ atMs: SCARE_MS, strength: 7 }],
+  camera: [
+    { atMs: SCARE_MS - 60, moveMs: 700, zoom: 1.14, at: targetWorld(20, -200) },
+    { atMs: SCARE_MS + 140, ease: 'decelerate', zoom: 1 },
+  ],
+  ...createCues([
+    { atMs: DISGUISE_MS, sound: 'whoosh' },
+    { atMs: SCARE_MS, sound: 'honk', impact: 'heavy' },
+    { atMs: UNMASK_MS, sound: 'thud', impact: 'light' },
+  ]),
 };

@@ -1,23 +1,35 @@
 import noseImage from '@lobehub/fluent-emoji-3d/assets/1f443.webp';
-import { targetPartner, targetReceiver } from '../../../engine/clips/format/targets';
+import type { ArmSpec } from '../../../engine/clips/format/actorKeyframe';
+import {
+  targetSender,
+  targetReceiver,
+  targetSelf,
+  targetPartner,
+} from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { createVerticalGradient } from '../../../engine/shapes/gradients';
 import type { Shape } from '../../../engine/shapes/shape';
 import { EFFECTS } from '../../effects/effects';
+import { createCues, createPushIn } from '../../effects/impactCues';
 import { ARMS, LEGS } from '../../poses/limbs';
-import { createBouncing, createNodding } from '../../poses/moves';
+import { createNodding } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
+import { createReachBehind, createStowing } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
 
-const BOOP_MS = 1100;
-const RELEASE_MS = 1400;
+const BOOP_MS = 1050;
+const RELEASE_MS = 1380;
+const SNEEZE_MS = 2320;
+const CATCH_MS = 2680;
+const STOW_MS = 3150;
 
-const FINGER_UP = {
-  shoulderDegrees: -56,
-  elbowDegrees: -84,
+const FINGER_UP: ArmSpec = {
+  shoulderDegrees: -66,
+  elbowDegrees: -70,
   handShape: 'point',
   layer: 'front',
-} as const;
+};
+
 const RED_NOSE: Shape[] = [
   { type: 'circle', r: 46, fill: createVerticalGradient('#FF7585', '#E01E45') },
   { type: 'ellipse', cx: -14, cy: -18, rx: 14, ry: 10, fill: '#FFFFFF', opacity: 0.7 },
@@ -25,63 +37,117 @@ const RED_NOSE: Shape[] = [
 
 export const BOOP: ActionArt = {
   icon: noseImage,
-  durationMs: 2700,
-  keyMs: RELEASE_MS - 20,
+  durationMs: 3400,
+  keyMs: BOOP_MS + 200,
   sender: [
-    { atMs: 360, expression: 'smug', advance: 44, headDegrees: -6, leadArm: FINGER_UP },
+    {
+      atMs: 340,
+      expression: 'smug',
+      lookAt: 'partner',
+      advance: 30,
+      headDegrees: -6,
+      leadArm: FINGER_UP,
+    },
     ...repeatKeyframes(
-      { fromMs: 480, toMs: 900, count: 2 },
-      { leadArm: { shoulderDegrees: -34, elbowDegrees: -50 } },
-      { leadArm: { shoulderDegrees: -78, elbowDegrees: -66 } },
+      { fromMs: 460, toMs: 850, count: 2 },
+      { leadArm: { shoulderDegrees: -40, elbowDegrees: -50 } },
+      { leadArm: FINGER_UP },
     ),
     {
       atMs: BOOP_MS,
       ease: 'anticipate',
       holdMs: RELEASE_MS - BOOP_MS,
       expression: 'happy',
-      advance: 76,
-      torsoDegrees: 2,
-      headDegrees: -24,
-      leadArm: { reach: targetPartner('nose', { x: 22 }) },
+      advance: 56,
+      torsoDegrees: 4,
+      headDegrees: -20,
+      leadArm: { reach: targetPartner('nose', { x: 12, y: 2 }) },
       rearArm: ARMS.out.rearArm,
       ...LEGS.heelUp,
     },
-    { atMs: 1620, ease: 'decelerate', pose: POSES.pleased, advance: 40, leadArm: FINGER_UP },
-    { atMs: 1850, pose: POSES.giggle, advance: 20 },
-    ...createBouncing({ fromMs: 1950, toMs: 2350, count: 2 }),
+    { atMs: 1700, holdMs: 480, pose: POSES.giggle, advance: 0 },
+    {
+      atMs: SNEEZE_MS + 100,
+      pose: POSES.leanBack,
+      expression: 'surprised',
+      lookAt: { prop: 'nose' },
+    },
+    {
+      atMs: CATCH_MS,
+      holdMs: 270,
+      pose: POSES.present,
+      leadArm: { shoulderDegrees: -60, elbowDegrees: -30, handShape: 'grip', layer: 'front' },
+    },
+    { ...createReachBehind(STOW_MS), lookAt: 'partner' },
   ],
   receiver: [
-    { atMs: 400, expression: 'confused', headTurn: 1.2 },
-    ...createNodding({ fromMs: 520, toMs: 940, count: 2 }),
-    { atMs: BOOP_MS, headDegrees: 0, faceOffsetY: 2 },
+    { atMs: 380, expression: 'confused', lookAt: targetPartner('leadHand') },
+    ...createNodding({ fromMs: 500, toMs: 890, count: 2 }),
+    {
+      atMs: BOOP_MS,
+      headDegrees: 0,
+      torsoDegrees: 3,
+      headTurn: 1.3,
+      faceOffsetY: 0,
+      ...ARMS.behindBack,
+    },
     {
       atMs: BOOP_MS + 70,
       ease: 'decelerate',
-      holdMs: 230,
+      holdMs: 260,
       expression: 'surprised',
-      squash: 0.07,
-      ...ARMS.out,
+      squash: 0.05,
+      rearArm: ARMS.out.rearArm,
     },
     {
       atMs: 1640,
-      arc: 26,
-      holdMs: 160,
-      pose: POSES.gasp,
-      headTurn: 0,
-      faceOffsetY: 5,
+      arc: 18,
+      holdMs: 220,
+      pose: ARMS.shrugging,
+      lookAt: targetSelf('chest', { x: 50 }),
       advance: -10,
     },
-    { atMs: 2020, holdMs: 340, pose: POSES.adore, expression: 'laughing' },
+    {
+      atMs: SNEEZE_MS - 100,
+      pose: POSES.leanBack,
+      expression: 'sleepy',
+      headDegrees: -16,
+      squash: -0.05,
+    },
+    {
+      atMs: SNEEZE_MS,
+      ease: 'accelerate',
+      holdMs: 120,
+      pose: POSES.leanIn,
+      expression: 'hurt',
+      squash: 0.06,
+    },
+    {
+      atMs: CATCH_MS,
+      holdMs: 360,
+      pose: POSES.stand,
+      expression: 'happy',
+      lookAt: { prop: 'nose' },
+      rearArm: { reach: targetSelf('nose', { x: -6, y: 6 }), handShape: 'point' },
+    },
   ],
-  inFront: [{ atMs: 0, role: 'receiver' }],
   props: [
     {
+      name: 'nose',
       art: RED_NOSE,
-      size: 32,
+      size: 34,
       entrance: 'cut',
       keyframes: [
-        { atMs: BOOP_MS, at: targetReceiver('nose', { y: -2 }), scale: 0.3 },
-        { atMs: 1700, ease: 'elastic', holdMs: 660, scale: 1 },
+        { atMs: BOOP_MS, at: targetReceiver('nose', { y: -2 }), scale: 0.2 },
+        { atMs: BOOP_MS + 120, holdMs: 200, scale: 0.6 },
+        { atMs: 1800, ease: 'elastic', holdMs: SNEEZE_MS - 1800, scale: 1 },
+        {
+          atMs: CATCH_MS,
+          arc: 110,
+          at: targetSender('leadHand', { x: 8, y: -16 }),
+          contact: targetSender('leadHand'),
+        },
+        createStowing(STOW_MS),
       ],
     },
   ],
@@ -90,10 +156,14 @@ export const BOOP: ActionArt = {
       ...EFFECTS.sparkleBurst,
       atMs: BOOP_MS,
       at: targetReceiver('forehead'),
-      size: 44,
-      distance: 170,
+      size: 40,
+      distance: 150,
       layer: 'behind',
     },
   ],
-  haptics: [{ atMs: BOOP_MS, type: 'light' }],
+  camera: createPushIn({ fromMs: BOOP_MS, toMs: 1400, x: 30, y: -215, zoom: 1.45 }),
+  ...createCues([
+    { atMs: BOOP_MS, sound: 'honk', impact: 'light' },
+    { atMs: SNEEZE_MS, sound: 'pop', impact: 'tap' },
+  ]),
 };

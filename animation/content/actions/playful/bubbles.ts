@@ -1,9 +1,17 @@
 import bubblesImage from '@lobehub/fluent-emoji-3d/assets/1fae7.webp';
 import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
-import { targetReceiver, targetSender, targetWorld } from '../../../engine/clips/format/targets';
+import {
+  targetWorld,
+  targetSender,
+  targetReceiver,
+  targetPartner,
+} from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { createCues, createPushIn } from '../../effects/impactCues';
+import { BUBBLE_ART } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
+import { createReachBehind, createRetrieval, createStowing } from '../../poses/slapstickMoves';
 import { BUBBLE_WAND } from '../../props/handhelds';
 import type { ActionArt } from '../actionArt';
 import { SOAP_BUBBLE } from './props/soapBubble';
@@ -11,6 +19,7 @@ import { SOAP_BUBBLE } from './props/soapBubble';
 const BLOW_MS = 420;
 const BIG_BLOW_MS = 1020;
 const CAPTURE_MS = 1550;
+const STOW_MS = 2200;
 const POP_MS = 2600;
 const LAND_MS = 2820;
 
@@ -22,6 +31,7 @@ const BLOW: PoseSpec = {
   torsoDegrees: 4,
   headDegrees: -4,
   headTurn: 1.2,
+  leadArm: { shoulderDegrees: -66, elbowDegrees: -36, handShape: 'grip', layer: 'front' },
 };
 
 export const BUBBLES: ActionArt = {
@@ -29,23 +39,13 @@ export const BUBBLES: ActionArt = {
   durationMs: 3500,
   keyMs: 1950,
   sender: [
+    { ...createReachBehind(160), lookAt: 'partner' },
     { atMs: BLOW_MS, holdMs: 220, pose: BLOW, advance: -70 },
     { atMs: 900, expression: 'content', torsoDegrees: -12, squash: -0.07 },
     { atMs: BIG_BLOW_MS, holdMs: 420, pose: BLOW, squash: 0.05, ...LEGS.lunging },
-    {
-      atMs: 1720,
-      holdMs: 380,
-      pose: POSES.brandish,
-      expression: 'laughing',
-      headDegrees: -8,
-    },
-    {
-      atMs: POP_MS - 120,
-      expression: 'smug',
-      advance: -66,
-      torsoDegrees: -10,
-      leadArm: { handShape: 'point' },
-    },
+    { atMs: 1720, holdMs: 280, pose: BLOW, expression: 'happy', torsoDegrees: -6, headDegrees: -8 },
+    createReachBehind(STOW_MS),
+    { atMs: POP_MS - 160, pose: POSES.brandish, advance: -66, leadArm: { handShape: 'point' } },
     {
       atMs: POP_MS,
       ease: 'accelerate',
@@ -54,30 +54,41 @@ export const BUBBLES: ActionArt = {
       advance: -52,
       leadArm: { reach: targetWorld(-46, -196), handShape: 'point' },
     },
-    { atMs: 2960, holdMs: 220, pose: POSES.giggle },
+    { atMs: 2960, holdMs: 260, pose: POSES.shy, headDegrees: -4 },
   ],
   receiver: [
-    { atMs: 700, moveMs: 280, holdMs: 300, pose: POSES.welcome, advance: -10 },
+    {
+      atMs: 700,
+      moveMs: 280,
+      holdMs: 300,
+      pose: POSES.pleased,
+      lookAt: targetPartner('leadHand'),
+      advance: -10,
+    },
     { atMs: 1300, holdMs: 250, pose: POSES.gasp },
     {
       atMs: 1950,
       pose: POSES.jump,
-      expression: 'starstruck',
-      lift: 72,
+      expression: 'happy',
+      lookAt: 'partner',
+      lift: 60,
       squash: 0,
       rootDegrees: -12,
     },
     { atMs: 2350, lift: 58, rootDegrees: 10, ...ARMS.raised, ...LEGS.kneeUp },
     { atMs: POP_MS, holdMs: 80, expression: 'scared', lift: 68, rootDegrees: 0 },
     { atMs: LAND_MS, ease: 'accelerate', pose: POSES.sit, squash: 0.16 },
-    { atMs: 2980, holdMs: 200, expression: 'laughing', squash: 0 },
+    { atMs: 2980, holdMs: 200, expression: 'surprised', lookAt: targetWorld(40, -380), squash: 0 },
   ],
   props: [
     {
       art: BUBBLE_WAND,
       size: 96,
       pivot: { x: 0, y: 0.34 },
-      keyframes: [{ atMs: 260, holdMs: 1900, at: targetSender('leadHand'), degrees: 16 }],
+      keyframes: [
+        ...createRetrieval(160, { at: targetSender('leadHand'), degrees: 16 }),
+        createStowing(STOW_MS),
+      ],
     },
     {
       art: SOAP_BUBBLE,
@@ -104,29 +115,42 @@ export const BUBBLES: ActionArt = {
   effects: [
     {
       type: 'stream',
-      particles: [bubblesImage, SOAP_BUBBLE],
+      particles: [BUBBLE_ART],
       atMs: BLOW_MS - 80,
       durationMs: 420,
       at: WAND_RING,
       to: targetWorld(170, -360),
-      count: 9,
-      size: 62,
+      count: 7,
+      size: 50,
       spread: 200,
       lifetimeMs: 800,
     },
     {
       type: 'burst',
-      particles: [bubblesImage, SOAP_BUBBLE],
+      particles: [BUBBLE_ART],
       atMs: POP_MS,
       at: AROUND_RECEIVER,
-      count: 7,
-      size: 56,
+      count: 6,
+      size: 50,
       distance: 220,
     },
+    {
+      type: 'rise',
+      particles: [BUBBLE_ART],
+      atMs: 2980,
+      durationMs: 160,
+      at: targetReceiver('mouth', { x: 40 }),
+      count: 3,
+      size: 40,
+      distance: 130,
+      lifetimeMs: 360,
+    },
   ],
-  haptics: [
-    { atMs: CAPTURE_MS, type: 'selection' },
-    { atMs: POP_MS, type: 'light' },
-    { atMs: LAND_MS, type: 'light' },
-  ],
+  camera: createPushIn({ fromMs: BIG_BLOW_MS, toMs: 1300, x: -20, zoom: 1.16 }),
+  ...createCues([
+    { atMs: BIG_BLOW_MS, sound: 'slideUp' },
+    { atMs: CAPTURE_MS, sound: 'boing', impact: 'tap' },
+    { atMs: POP_MS, sound: 'pop', impact: 'light' },
+    { atMs: LAND_MS, sound: 'thud', impact: 'light' },
+  ]),
 };

@@ -1,7 +1,9 @@
 import fistImage from '@lobehub/fluent-emoji-3d/assets/1f91c.webp';
 import type { ActorKeyframe } from '../../../engine/clips/format/actorKeyframe';
-import { targetWorld } from '../../../engine/clips/format/targets';
+import { targetWorld, targetSelf } from '../../../engine/clips/format/targets';
+import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
+import { createCues, createPushIn } from '../../effects/impactCues';
 import { drawSparkle } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
@@ -11,8 +13,9 @@ const TOP_TAP_MS = 620;
 const BOTTOM_TAP_MS = 980;
 const BUMP_MS = 1450;
 const RELEASE_MS = 1680;
-const FIST_Y = -146;
-const FIST_RADIUS = 14;
+const FINGER_WIGGLING = { fromMs: 2100, toMs: 2420, count: 2 };
+const FIST_Y = -160;
+const FIST_RADIUS = 17;
 
 /** `side` is -1 for the fist that comes from above and 1 for the one from below. */
 function createTap(atMs: number, side: 1 | -1): ActorKeyframe[] {
@@ -21,10 +24,11 @@ function createTap(atMs: number, side: 1 | -1): ActorKeyframe[] {
       atMs: atMs - 110,
       moveMs: 320,
       expression: 'happy',
+      lookAt: targetWorld(0, FIST_Y),
       advance: 16,
       headDegrees: -6,
       squash: 0,
-      leadArm: { aim: targetWorld(0, FIST_Y + side * 56), layer: 'front' },
+      leadArm: { aim: targetWorld(0, FIST_Y + side * 56), handShape: 'fist', layer: 'front' },
     },
     {
       atMs,
@@ -41,9 +45,10 @@ function createBump(fistX: number): ActorKeyframe[] {
     {
       atMs: BUMP_MS - 110,
       expression: 'determined',
+      lookAt: 'partner',
       squash: 0,
       torsoDegrees: -12,
-      leadArm: { shoulderDegrees: 10, elbowDegrees: -100 },
+      leadArm: { shoulderDegrees: 10, elbowDegrees: -100, handShape: 'fist' },
       ...LEGS.apart,
     },
     {
@@ -53,7 +58,7 @@ function createBump(fistX: number): ActorKeyframe[] {
       pose: POSES.lunge,
       expression: 'happy',
       advance: -12,
-      leadArm: { reach: targetWorld(fistX, FIST_Y) },
+      leadArm: { reach: targetWorld(fistX, FIST_Y), handShape: 'fist' },
     },
     {
       atMs: RELEASE_MS + 80,
@@ -67,26 +72,38 @@ function createBump(fistX: number): ActorKeyframe[] {
       pose: POSES.leanBack,
       expression: 'laughing',
       advance: -36,
-      ...ARMS.wide,
+      leadArm: { shoulderDegrees: -84, elbowDegrees: -40, handShape: 'open', layer: 'front' },
+    },
+    ...repeatKeyframes(
+      FINGER_WIGGLING,
+      { expression: 'happy', leadArm: { wristDegrees: 30 } },
+      { leadArm: { wristDegrees: -30 } },
+    ),
+    {
+      atMs: 2640,
+      holdMs: 200,
+      pose: POSES.proud,
+      expression: 'happy',
+      advance: -36,
+      leadArm: { shoulderDegrees: -70, elbowDegrees: -16, handShape: 'point' },
+      rearArm: { reach: targetSelf('chest'), handShape: 'fist' },
     },
   ];
 }
 
 export const FIST_BUMP: ActionArt = {
   icon: fistImage,
-  durationMs: 2850,
+  durationMs: 3100,
   keyMs: RELEASE_MS - 40,
   sender: [
     ...createTap(TOP_TAP_MS, -1),
     ...createTap(BOTTOM_TAP_MS, 1),
     ...createBump(-FIST_RADIUS),
-    { atMs: 2240, ease: 'overshoot', holdMs: 300, pose: POSES.point, expression: 'winking' },
   ],
   receiver: [
     ...createTap(TOP_TAP_MS, 1),
     ...createTap(BOTTOM_TAP_MS, -1),
     ...createBump(FIST_RADIUS),
-    { atMs: 2280, ease: 'overshoot', holdMs: 260, pose: POSES.proud, ...ARMS.crossed },
   ],
   effects: [
     {
@@ -100,10 +117,11 @@ export const FIST_BUMP: ActionArt = {
     },
     { ...EFFECTS.sparkleBurst, atMs: RELEASE_MS, at: targetWorld(0, FIST_Y), count: 8, size: 42 },
   ],
-  haptics: [
-    { atMs: TOP_TAP_MS, type: 'selection' },
-    { atMs: BOTTOM_TAP_MS, type: 'selection' },
-    { atMs: BUMP_MS, type: 'heavy' },
-  ],
-  shakes: [{ atMs: BUMP_MS, strength: 4 }],
+  camera: createPushIn({ fromMs: BUMP_MS, toMs: RELEASE_MS, x: 0, zoom: 1.26 }),
+  ...createCues([
+    { atMs: TOP_TAP_MS, sound: 'pop', impact: 'tap' },
+    { atMs: BOTTOM_TAP_MS, sound: 'pop', impact: 'tap' },
+    { atMs: BUMP_MS, sound: 'thud', impact: 'heavy' },
+    { atMs: RELEASE_MS, sound: 'sparkle' },
+  ]),
 };

@@ -1,152 +1,153 @@
 import ballImage from '@lobehub/fluent-emoji-3d/assets/26bd.webp';
-import type { ActorKeyframe, PoseSpec } from '../../../engine/clips/format/actorKeyframe';
-import type { HapticKeyframe } from '../../../engine/clips/format/clip';
-import { targetReceiver, targetSender, targetWorld } from '../../../engine/clips/format/targets';
+import type { PoseSpec, ActorKeyframe } from '../../../engine/clips/format/actorKeyframe';
+import { targetWorld, targetSender, targetReceiver } from '../../../engine/clips/format/targets';
 import { EFFECTS } from '../../effects/effects';
+import { createCues, createPushIn } from '../../effects/impactCues';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
 
-const FIRST_TOUCH_MS = 420;
-const SECOND_TOUCH_MS = 820;
-const JUGGLE_TIMES_MS = [FIRST_TOUCH_MS, SECOND_TOUCH_MS];
-const PASS_MS = 1250;
-const HEADER_MS = 1800;
-const TRAP_MS = 2450;
+const TRAP_MS = 520;
+const JUGGLE_MS = 940;
+const PASS_MS = 1400;
+const CHEST_MS = 1900;
+const VOLLEY_MS = 2400;
+const CRASH_MS = 2900;
 
-const ON_FOOT = targetSender('leadFoot', { x: 26, y: -34 });
-const FLICK: PoseSpec = {
+const FLICKING: PoseSpec = {
   expression: 'happy',
   rootDegrees: -6,
   faceOffsetY: 5,
-  ...ARMS.swungBack,
-  leadLeg: { hipDegrees: -56, kneeDegrees: 10 },
+  ...ARMS.out,
+  leadLeg: { hipDegrees: -50, kneeDegrees: 10 },
 };
+
+const BACKSWING: PoseSpec = {
+  expression: 'determined',
+  torsoDegrees: 4,
+  ...ARMS.out,
+  leadLeg: { hipDegrees: 22, kneeDegrees: 64 },
+};
+
+const STRIKING: PoseSpec = {
+  ...POSES.kick,
+  expression: 'determined',
+  lift: 0,
+  leadArm: ARMS.shrugging.leadArm,
+  rearArm: ARMS.wide.rearArm,
+  leadLeg: { hipDegrees: -52, kneeDegrees: 2 },
+};
+
+/** Both hear the ball break something outside the scene. */
+const WINCING: PoseSpec = { expression: 'hurt', squash: 0.06, ...ARMS.shrugging };
 
 export const FOOTBALL: ActionArt = {
   icon: ballImage,
-  durationMs: 3400,
-  keyMs: PASS_MS + 20,
+  durationMs: 3500,
+  keyMs: PASS_MS + 40,
   sender: [
-    { atMs: 260, advance: -44, faceOffsetY: 5 },
-    ...JUGGLE_TIMES_MS.flatMap((atMs): ActorKeyframe[] => [
-      { atMs, moveMs: 130, ease: 'accelerate', pose: FLICK },
-      {
-        atMs: atMs + 220,
-        rootDegrees: 0,
-        faceOffsetY: -3,
-        squash: 0.04,
-        leadLeg: { hipDegrees: 6, kneeDegrees: 40 },
-      },
+    { atMs: 300, expression: 'happy', lookAt: { prop: 'ball' }, advance: -50, ...ARMS.out },
+    ...[TRAP_MS, JUGGLE_MS].flatMap((atMs): ActorKeyframe[] => [
+      { atMs, moveMs: 130, ease: 'accelerate', pose: FLICKING },
+      { atMs: atMs + 240, pose: BACKSWING, expression: 'happy' },
     ]),
+    { atMs: PASS_MS, moveMs: 120, ease: 'accelerate', holdMs: 120, pose: STRIKING },
+    { atMs: 1800, holdMs: 560, pose: POSES.pleased, ...LEGS.apart },
     {
-      atMs: PASS_MS,
+      atMs: VOLLEY_MS + 170,
       moveMs: 120,
-      ease: 'accelerate',
-      holdMs: 140,
-      pose: POSES.kick,
-      expression: 'laughing',
-      ...ARMS.wide,
+      holdMs: 160,
+      pose: POSES.duck,
+      expression: 'scared',
+      ...ARMS.out,
     },
-    { atMs: 1680, holdMs: 400, pose: POSES.lookUp, expression: 'happy', ...ARMS.out },
-    { atMs: TRAP_MS, pose: FLICK, leadLeg: { hipDegrees: -96, kneeDegrees: 30 } },
-    {
-      atMs: TRAP_MS + 160,
-      holdMs: 440,
-      pose: POSES.thumbUp,
-      leadLeg: { reach: targetWorld(-92, -84) },
-    },
+    { atMs: CRASH_MS, pose: WINCING, headTurn: -1 },
+    { atMs: 3120, holdMs: 160, pose: POSES.point, expression: 'scared', lookAt: 'partner' },
   ],
   receiver: [
-    { atMs: 400, expression: 'happy', advance: -30, ...ARMS.out, ...LEGS.apart },
-    { atMs: 700, arc: 16, advance: -50, squash: 0.05 },
-    { atMs: 1000, arc: 16, holdMs: 280, advance: -24 },
     {
-      atMs: 1540,
-      pose: POSES.crouch,
-      expression: 'determined',
-      torsoDegrees: -10,
-      faceOffsetY: -6,
+      atMs: 400,
+      expression: 'happy',
+      lookAt: { prop: 'ball' },
+      advance: -40,
+      ...ARMS.out,
+      ...LEGS.apart,
     },
+    { atMs: 760, arc: 16, advance: -60, squash: 0.05 },
+    { atMs: 1100, arc: 16, holdMs: 440, advance: -44 },
     {
-      atMs: HEADER_MS,
-      ease: 'decelerate',
+      atMs: CHEST_MS,
       holdMs: 60,
-      pose: POSES.jump,
-      expression: 'laughing',
-      torsoDegrees: 8,
-      headDegrees: 8,
+      pose: POSES.leanBack,
+      torsoDegrees: -20,
+      headDegrees: 4,
+      ...ARMS.swungBack,
     },
-    { atMs: 2080, ease: 'accelerate', pose: POSES.land },
-    {
-      atMs: 2500,
-      ease: 'decelerate',
-      holdMs: 520,
-      pose: POSES.cheer,
-      lift: 0,
-      torsoDegrees: -8,
-      advance: 10,
-      travel: 'slide',
-      ...LEGS.kneeling,
-    },
+    { atMs: VOLLEY_MS - 130, pose: BACKSWING },
+    { atMs: VOLLEY_MS, ease: 'accelerate', holdMs: 160, pose: STRIKING },
+    { atMs: CRASH_MS, pose: WINCING },
+    { atMs: 3120, holdMs: 160, pose: POSES.whistle },
   ],
   props: [
     {
+      name: 'ball',
       art: ballImage,
-      size: 88,
+      size: 80,
       keyframes: [
-        { atMs: 200, at: targetWorld(-50, -170) },
+        { atMs: 180, at: targetWorld(-400, -260), layer: 'behind' },
         {
-          atMs: FIRST_TOUCH_MS,
-          ease: 'accelerate',
-          at: ON_FOOT,
+          atMs: TRAP_MS,
+          arc: 240,
+          at: targetWorld(-72, -84),
           contact: targetSender('leadFoot'),
+          degrees: 200,
+          layer: 'held',
         },
         {
-          atMs: SECOND_TOUCH_MS,
-          arc: 100,
-          at: targetWorld(-56, -80),
+          atMs: JUGGLE_MS,
+          arc: 110,
+          at: targetWorld(-70, -84),
           contact: targetSender('leadFoot'),
-          degrees: 120,
+          degrees: 320,
         },
         {
           atMs: PASS_MS,
-          arc: 120,
-          at: targetWorld(-26, -124),
+          arc: 130,
+          holdMs: 70,
+          at: targetWorld(-44, -92),
           contact: targetSender('leadFoot'),
-          degrees: 240,
+          degrees: 360,
+          scaleX: 0.88,
+          scaleY: 1.08,
         },
         {
-          atMs: HEADER_MS,
-          arc: 110,
+          atMs: CHEST_MS,
+          arc: 130,
           holdMs: 60,
-          at: targetReceiver('temple', { x: 20, y: -42 }),
-          contact: targetReceiver('temple'),
+          at: targetReceiver('ribs', { x: 30, y: -8 }),
+          contact: targetReceiver('ribs'),
+          degrees: 700,
+          scaleX: 1,
+          scaleY: 1,
+        },
+        {
+          atMs: VOLLEY_MS,
+          arc: 110,
+          holdMs: 50,
+          at: targetWorld(38, -92),
+          contact: targetReceiver('leadFoot'),
           degrees: 600,
         },
-        { atMs: TRAP_MS, arc: 130, holdMs: 600, at: targetWorld(-78, -40), degrees: 200 },
+        { atMs: CRASH_MS - 60, arc: 200, at: targetWorld(-440, -400), degrees: 0 },
       ],
     },
   ],
-  effects: [
-    {
-      ...EFFECTS.starBurst,
-      atMs: HEADER_MS,
-      at: targetReceiver('temple', { y: -30 }),
-      distance: 130,
-      layer: 'behind',
-    },
-    {
-      ...EFFECTS.confettiBurst,
-      atMs: TRAP_MS - 100,
-      at: targetReceiver('headTop'),
-      layer: 'behind',
-      distance: 180,
-    },
-  ],
-  haptics: [
-    ...JUGGLE_TIMES_MS.map((atMs): HapticKeyframe => ({ atMs, type: 'selection' })),
-    { atMs: PASS_MS, type: 'light' },
-    { atMs: HEADER_MS, type: 'light' },
-  ],
+  effects: [{ ...EFFECTS.flash, atMs: PASS_MS - 60, at: targetWorld(-60, -86), size: 130 }],
+  camera: createPushIn({ fromMs: PASS_MS, toMs: CHEST_MS, x: 0, zoom: 1.14 }),
+  ...createCues([
+    { atMs: JUGGLE_MS, sound: 'pop', impact: 'tap' },
+    { atMs: PASS_MS, sound: 'thud', impact: 'light' },
+    { atMs: VOLLEY_MS, sound: 'thud', impact: 'light' },
+    { atMs: CRASH_MS, sound: 'crunch', impact: 'light' },
+  ]),
 };

@@ -1,16 +1,29 @@
 import topHatImage from '@lobehub/fluent-emoji-3d/assets/1f3a9.webp';
-import rabbitImage from '@lobehub/fluent-emoji-3d/assets/1f407.webp';
 import wandImage from '@lobehub/fluent-emoji-3d/assets/1fa84.webp';
 import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
-import type { Effect } from '../../../engine/clips/format/clip';
-import { targetReceiver, targetSender, targetWorld } from '../../../engine/clips/format/targets';
+import type { PropPart, Effect } from '../../../engine/clips/format/clip';
+import {
+  targetWorld,
+  targetSender,
+  targetReceiver,
+  targetPartner,
+} from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
+import { createCues, createPushIn } from '../../effects/impactCues';
 import { drawPuff } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createClapping } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
+import { createReachBehind, createRetrieval, createStowing } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
+import {
+  RABBIT_BODY,
+  RABBIT_TAIL,
+  RABBIT_HIND_LEG,
+  RABBIT_HEAD,
+  drawRabbitEar,
+} from './props/rabbit';
 import { RABBIT_EARS } from './props/rabbitEars';
 
 const CAST_MS = 820;
@@ -19,14 +32,58 @@ const RECAST_MS = 2150;
 const RETURN_MS = 2400;
 const END_MS = 3150;
 
-const RABBIT_Y = -62;
+const RABBIT_Y = -76;
 const WAND_TIP = targetSender('leadHand', { x: 56, y: -56 });
 const CAST: PoseSpec = {
   ...POSES.swing,
   expression: 'determined',
-  leadArm: { shoulderDegrees: -84, elbowDegrees: -10, layer: 'front' },
+  leadArm: { shoulderDegrees: -84, elbowDegrees: -10, handShape: 'grip', layer: 'front' },
   rearArm: ARMS.raised.rearArm,
 };
+
+const HOPPING = { fromMs: 1600, toMs: 2380, count: 4 };
+
+function createEar(x: number, degrees: number): PropPart {
+  return {
+    art: drawRabbitEar(x),
+    joint: { x: x / 100, y: -0.12 },
+    isBehind: true,
+    swing: -1,
+    keyframes: repeatKeyframes(
+      { fromMs: 1200, toMs: 2300, count: 3 },
+      { degrees },
+      { degrees: degrees * 3 },
+    ),
+  };
+}
+
+const RABBIT_PARTS: PropPart[] = [
+  {
+    art: RABBIT_TAIL,
+    joint: { x: 0.3, y: 0.26 },
+    isBehind: true,
+    keyframes: repeatKeyframes(
+      { fromMs: 1200, toMs: 2300, count: 6 },
+      { degrees: -26 },
+      { degrees: 16 },
+    ),
+  },
+  {
+    art: RABBIT_HIND_LEG,
+    joint: { x: 0.18, y: 0.28 },
+    keyframes: repeatKeyframes(HOPPING, { degrees: -60 }, { degrees: 0 }),
+  },
+  {
+    art: RABBIT_HEAD,
+    joint: { x: -0.08, y: 0.14 },
+    parts: [createEar(-21, -8), createEar(-7, 12)],
+    keyframes: [
+      { atMs: 1300, degrees: -16 },
+      { atMs: 1500, degrees: 8 },
+      { atMs: 1940, degrees: 22 },
+    ],
+  },
+];
 
 function createSmoke(atMs: number): Effect {
   return {
@@ -34,8 +91,8 @@ function createSmoke(atMs: number): Effect {
     particles: ['#E4DEFF', '#C9A6FF'].map(drawPuff),
     atMs: atMs - 220,
     at: targetWorld(150, -170),
-    count: 5,
-    size: 210,
+    count: 3,
+    size: 240,
     distance: 90,
     lifetimeMs: 440,
   };
@@ -46,7 +103,8 @@ export const MAGIC_TRICK: ActionArt = {
   durationMs: 3500,
   keyMs: 1700,
   sender: [
-    { atMs: 260, pose: POSES.brandish, advance: -30 },
+    { ...createReachBehind(140), lookAt: 'partner' },
+    { atMs: 300, pose: POSES.brandish, advance: -50, leadArm: { handShape: 'grip' } },
     ...repeatKeyframes(
       { fromMs: 380, toMs: CAST_MS - 110, count: 2 },
       { torsoDegrees: -2, leadArm: { shoulderDegrees: -40 } },
@@ -57,9 +115,9 @@ export const MAGIC_TRICK: ActionArt = {
       atMs: 1420,
       ease: 'overshoot',
       holdMs: 280,
-      pose: POSES.welcome,
-      expression: 'laughing',
-      headTurn: 0,
+      pose: POSES.present,
+      lookAt: { prop: 'rabbit' },
+      leadArm: { handShape: 'grip', layer: 'front' },
     },
     {
       atMs: 1940,
@@ -71,10 +129,18 @@ export const MAGIC_TRICK: ActionArt = {
       ...LEGS.kneeUp,
     },
     { atMs: RECAST_MS, ease: 'accelerate', holdMs: 300, pose: CAST },
-    { atMs: 2760, holdMs: END_MS - 2760, pose: POSES.brandish, expression: 'teasing' },
+    {
+      atMs: 2760,
+      holdMs: 200,
+      pose: POSES.brandish,
+      expression: 'shy',
+      lookAt: 'partner',
+      rearArm: POSES.giggle.rearArm,
+    },
+    createReachBehind(END_MS + 80),
   ],
   receiver: [
-    { atMs: 260, expression: 'happy', advance: -26 },
+    { atMs: 260, expression: 'happy', lookAt: targetPartner('leadHand'), advance: -26 },
     ...createClapping({ fromMs: 380, toMs: 780, count: 2 }),
     { atMs: 980, ease: 'decelerate', pose: POSES.startled },
     { atMs: VANISH_MS, moveMs: 100, scale: 0.3, opacity: 0 },
@@ -95,25 +161,37 @@ export const MAGIC_TRICK: ActionArt = {
       size: 150,
       rotatesWithBone: true,
       keyframes: [
-        { atMs: 220, at: targetSender('headTop', { x: -6, y: -26 }), degrees: -6 },
-        { atMs: END_MS },
+        { atMs: 40, at: targetWorld(-200, -540), degrees: -40 },
+        {
+          atMs: 320,
+          ease: 'accelerate',
+          holdMs: END_MS - 420,
+          at: targetSender('headTop', { x: -6, y: -26 }),
+          degrees: -6,
+        },
+        { atMs: 3400, arc: 80, at: targetWorld(-420, -520), degrees: -120 },
       ],
     },
     {
       art: wandImage,
       size: 112,
       pivot: { x: -0.32, y: 0.34 },
-      keyframes: [{ atMs: 260, at: targetSender('leadHand') }, { atMs: END_MS }],
+      keyframes: [
+        ...createRetrieval(140, { at: targetSender('leadHand') }),
+        createStowing(END_MS + 80),
+      ],
     },
     {
-      art: rabbitImage,
-      size: 140,
+      name: 'rabbit',
+      art: RABBIT_BODY,
+      parts: RABBIT_PARTS,
+      size: 170,
       exit: 'cut',
       keyframes: [
         { atMs: VANISH_MS + 100, holdMs: 280, at: targetWorld(150, RABBIT_Y) },
         { atMs: 1720, arc: 50, at: targetWorld(70, RABBIT_Y) },
-        { atMs: 1940, arc: 50, holdMs: 160, at: targetWorld(-10, RABBIT_Y) },
-        { atMs: RETURN_MS, arc: 70, at: targetWorld(150, -150), degrees: 360 },
+        { atMs: 1940, arc: 50, holdMs: 160, at: targetWorld(10, RABBIT_Y) },
+        { atMs: RETURN_MS, arc: 70, at: targetWorld(150, -150) },
       ],
     },
     {
@@ -122,7 +200,10 @@ export const MAGIC_TRICK: ActionArt = {
       size: 130,
       pivot: { x: 0, y: 0.42 },
       rotatesWithBone: true,
-      keyframes: [{ atMs: RETURN_MS + 160, at: targetReceiver('headTop') }, { atMs: END_MS }],
+      keyframes: [
+        { atMs: RETURN_MS + 160, at: targetReceiver('headTop') },
+        { atMs: END_MS + 160, moveMs: 200, ease: 'anticipate', scaleY: 0 },
+      ],
     },
   ],
   effects: [
@@ -133,15 +214,18 @@ export const MAGIC_TRICK: ActionArt = {
       durationMs: 260,
       at: WAND_TIP,
       to: targetReceiver('chest'),
-      count: 4,
+      count: 3,
       size: 50,
       lifetimeMs: 260,
     },
     createSmoke(VANISH_MS),
     createSmoke(RETURN_MS),
   ],
-  haptics: [
-    { atMs: VANISH_MS, type: 'success' },
-    { atMs: RETURN_MS, type: 'light' },
-  ],
+  camera: createPushIn({ fromMs: 1500, toMs: 2000, x: -10, y: -204, zoom: 1.1 }),
+  ...createCues([
+    { atMs: CAST_MS, sound: 'sparkle', impact: 'tap' },
+    { atMs: VANISH_MS, sound: 'pop', impact: 'light' },
+    { atMs: 1720, sound: 'boing' },
+    { atMs: RETURN_MS, sound: 'pop', impact: 'light' },
+  ]),
 };

@@ -1,15 +1,17 @@
 import airplaneImage from '@lobehub/fluent-emoji-3d/assets/2708-fe0f.webp';
+import type { ArmSpec } from '../../../engine/clips/format/actorKeyframe';
 import type { PropKeyframe } from '../../../engine/clips/format/clip';
 import {
+  targetWorld,
+  targetSender,
   targetReceiver,
   targetSelf,
-  targetSender,
-  targetWorld,
 } from '../../../engine/clips/format/targets';
 import { EFFECTS } from '../../effects/effects';
+import { createCues, createPushIn } from '../../effects/impactCues';
 import { ARMS, LEGS } from '../../poses/limbs';
-import { createBouncing } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
+import { createReachBehind, createRetrieval, createStowing } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
 import { FOLDED_PLANE, SMILEY_NOTE } from './props/paper';
 
@@ -17,11 +19,19 @@ const LAUNCH_MS = 620;
 const LOOP_START_MS = 820;
 const LOOP_STEP_MS = 70;
 const LOOP_STEP_COUNT = 12;
-const LAND_MS = 1850;
-const UNFOLD_MS = 2480;
+const LAND_MS = 1900;
+const UNFOLD_MS = 2380;
+const STOW_MS = 3220;
 
 const LOOP = { x: -10, y: -336, radius: 78 };
 const IN_HAND = targetReceiver('leadHand', { x: 22, y: -40 });
+
+const READING: ArmSpec = {
+  shoulderDegrees: -56,
+  elbowDegrees: -34,
+  handShape: 'grip',
+  layer: 'front',
+};
 
 function createLoopKeyframe(stepIndex: number): PropKeyframe {
   const turns = stepIndex / LOOP_STEP_COUNT;
@@ -39,10 +49,17 @@ function createLoopKeyframe(stepIndex: number): PropKeyframe {
 
 export const PAPER_PLANE: ActionArt = {
   icon: airplaneImage,
-  durationMs: 3400,
-  keyMs: LOOP_START_MS + 40,
+  durationMs: 3500,
+  keyMs: LAND_MS + 100,
   sender: [
-    { atMs: 280, pose: POSES.brandish, expression: 'winking', advance: -50 },
+    { ...createReachBehind(140), lookAt: { prop: 'plane' } },
+    {
+      atMs: 340,
+      pose: POSES.brandish,
+      expression: 'happy',
+      advance: -50,
+      leadArm: { handShape: 'grip' },
+    },
     { atMs: LAUNCH_MS - 110, torsoDegrees: -15, ...LEGS.kneeUp },
     {
       atMs: LAUNCH_MS,
@@ -55,69 +72,92 @@ export const PAPER_PLANE: ActionArt = {
       atMs: 1250,
       holdMs: 560,
       pose: POSES.lookUp,
-      expression: 'starstruck',
+      expression: 'happy',
       ...ARMS.clasped,
     },
-    { atMs: LAND_MS + 160, holdMs: 360, pose: POSES.giggle },
-    { atMs: 2700, ease: 'overshoot', holdMs: 360, pose: POSES.peace },
+    { atMs: LAND_MS + 160, holdMs: 500, pose: POSES.shy, lookAt: 'partner', headDegrees: -4 },
+    { atMs: 2700, ease: 'overshoot', holdMs: 400, pose: POSES.wave },
   ],
   receiver: [
-    { atMs: LOOP_START_MS, moveMs: 240, pose: POSES.welcome, advance: -30, ...LEGS.apart },
-    { atMs: 1100, pose: POSES.lookUp, expression: 'surprised' },
-    { atMs: 1400, torsoDegrees: 6, headDegrees: 6, headTurn: 1.2 },
-    { atMs: LAND_MS, pose: POSES.stand, expression: 'dizzy' },
-    { atMs: LAND_MS + 70, holdMs: 100, pose: POSES.recoil },
     {
-      atMs: 2240,
-      pose: POSES.lookUp,
-      headDegrees: 4,
-      leadArm: { reach: targetSelf('chest', { x: 80, y: 8 }) },
+      atMs: 500,
+      moveMs: 240,
+      holdMs: 240,
+      expression: 'surprised',
+      lookAt: { prop: 'plane' },
+      advance: -30,
+    },
+    { atMs: 1100, pose: POSES.lookUp, expression: 'surprised', ...ARMS.out },
+    { atMs: 1460, expression: 'happy', headDegrees: -4, squash: 0.06, ...LEGS.bent },
+    {
+      atMs: LAND_MS,
+      moveMs: 240,
+      holdMs: 200,
+      pose: POSES.present,
+      leadArm: { ...READING, shoulderDegrees: -92, elbowDegrees: -20 },
+      ...LEGS.heelUp,
     },
     {
       atMs: UNFOLD_MS,
-      holdMs: 140,
-      pose: POSES.brandish,
+      holdMs: 220,
+      pose: POSES.stand,
       expression: 'surprised',
-      headTurn: 1.2,
+      lookAt: { prop: 'note' },
+      leadArm: READING,
     },
-    { atMs: 2760, expression: 'laughing', headDegrees: -8, ...LEGS.heelUp },
-    ...createBouncing({ fromMs: 2840, toMs: 3120, count: 2 }),
+    {
+      atMs: 2780,
+      holdMs: 220,
+      expression: 'happy',
+      lookAt: 'partner',
+      headDegrees: -8,
+      rearArm: { reach: targetSelf('chest'), handShape: 'flat' },
+    },
+    createReachBehind(STOW_MS),
   ],
   props: [
     {
+      name: 'plane',
       art: FOLDED_PLANE,
       size: 112,
-      contactArea: { x: 0.44, y: 0, radius: 0.05 },
       exit: 'cut',
       keyframes: [
-        {
-          atMs: 260,
-          holdMs: LAUNCH_MS - 260,
+        ...createRetrieval(140, {
           at: targetSender('leadHand', { x: 22, y: -20 }),
           degrees: -16,
-        },
+          holdMs: LAUNCH_MS - 340,
+        }),
         ...Array.from({ length: LOOP_STEP_COUNT + 1 }, (_, stepIndex) =>
           createLoopKeyframe(stepIndex),
         ),
         {
           atMs: LAND_MS,
           ease: 'linear',
-          holdMs: 390,
-          at: targetReceiver('chest', { x: 62, y: -6 }),
-          contact: targetReceiver('chest'),
+          holdMs: 260,
+          at: targetReceiver('leadHand', { x: 16, y: -18 }),
+          contact: targetReceiver('leadHand'),
+          degrees: -350,
         },
-        { atMs: UNFOLD_MS, at: IN_HAND, scaleX: 0.5 },
+        { atMs: UNFOLD_MS, at: IN_HAND, scaleX: 0.4, degrees: -450 },
       ],
     },
     {
+      name: 'note',
       art: SMILEY_NOTE,
       size: 100,
-      keyframes: [{ atMs: UNFOLD_MS + 120, holdMs: 520, at: IN_HAND, degrees: -8 }],
+      entrance: 'cut',
+      keyframes: [
+        { atMs: UNFOLD_MS, at: IN_HAND, scaleX: 0.4 },
+        { atMs: UNFOLD_MS + 180, ease: 'overshoot', scaleX: 1, degrees: -8 },
+        { ...createStowing(STOW_MS), at: targetReceiver('leadHand') },
+      ],
     },
   ],
   effects: [{ ...EFFECTS.sparkles, atMs: UNFOLD_MS, at: IN_HAND, distance: 70, lifetimeMs: 450 }],
-  haptics: [
-    { atMs: LAND_MS, type: 'light' },
-    { atMs: UNFOLD_MS, type: 'selection' },
-  ],
+  camera: createPushIn({ fromMs: LAND_MS + 100, toMs: 2900, x: 0, zoom: 1.18 }),
+  ...createCues([
+    { atMs: LAUNCH_MS, sound: 'whoosh' },
+    { atMs: LAND_MS, sound: 'pop', impact: 'tap' },
+    { atMs: UNFOLD_MS + 100, sound: 'chime' },
+  ]),
 };

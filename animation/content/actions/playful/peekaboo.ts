@@ -3,8 +3,8 @@ import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
 import { targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
+import { createCues } from '../../effects/impactCues';
 import { ARMS, LEGS } from '../../poses/limbs';
-import { createBouncing } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
 import { CARDBOARD_BOX } from './props/cardboardBox';
@@ -19,11 +19,19 @@ const HIDDEN: PoseSpec = { squash: 0.34, ...ARMS.clasped, ...LEGS.kneeling };
 
 export const PEEKABOO: ActionArt = {
   icon: peekingImage,
-  durationMs: 3400,
+  durationMs: 3500,
   keyMs: SURPRISE_MS + 160,
   sender: [
-    { atMs: 240, holdMs: 220, expression: 'laughing', ...ARMS.overEyes },
-    { atMs: HIDE_MS, ease: 'anticipate', pose: HIDDEN, scale: 0.76 },
+    { atMs: 160, pose: POSES.crouch, expression: 'smug', lookAt: 'partner' },
+    {
+      atMs: 400,
+      ease: 'decelerate',
+      pose: POSES.jump,
+      expression: 'laughing',
+      lift: 76,
+      ...LEGS.tucked,
+    },
+    { atMs: HIDE_MS, ease: 'accelerate', pose: HIDDEN, scale: 0.76 },
     {
       atMs: PEEK_MS,
       moveMs: 180,
@@ -31,7 +39,7 @@ export const PEEKABOO: ActionArt = {
       holdMs: 200,
       expression: 'smug',
       squash: -0.05,
-      lift: 14,
+      lift: 30,
       ...LEGS.straight,
     },
     { atMs: 1460, ease: 'accelerate', pose: HIDDEN },
@@ -41,28 +49,37 @@ export const PEEKABOO: ActionArt = {
       ease: 'decelerate',
       holdMs: 240,
       pose: POSES.cheer,
+      expression: 'happy',
       lift: 76,
       scale: 1,
     },
-    { atMs: 2640, ease: 'accelerate', pose: POSES.land },
-    { atMs: 2840, ease: 'overshoot', holdMs: 260, pose: POSES.taunt, expression: 'laughing' },
+    { atMs: 2640, ease: 'accelerate', holdMs: 260, pose: ARMS.overEyes, expression: 'content' },
+    { atMs: 3060, ease: 'overshoot', holdMs: 200, pose: POSES.taunt, expression: 'happy' },
   ],
   receiver: [
-    { atMs: HIDE_MS, moveMs: 200, expression: 'surprised', headDegrees: 5 },
+    { atMs: HIDE_MS, moveMs: 200, expression: 'surprised', lookAt: 'partner', headDegrees: 5 },
     {
       atMs: 1020,
       holdMs: 280,
       pose: POSES.shrug,
+      lookAt: 'natural',
       facing: 'away',
       headTurn: 1.2,
       torsoDegrees: 8,
       headDegrees: 4,
     },
-    { atMs: KNOCK_MS - 100, pose: POSES.think, facing: 'partner', advance: 34, faceOffsetY: 6 },
+    {
+      atMs: KNOCK_MS - 100,
+      pose: POSES.think,
+      facing: 'partner',
+      lookAt: 'partner',
+      advance: 34,
+      faceOffsetY: 6,
+    },
     ...repeatKeyframes(
       { fromMs: KNOCK_MS, toMs: SURPRISE_MS - 120, count: 2 },
-      { leadArm: { reach: targetWorld(-22, -174) } },
-      { leadArm: { reach: targetWorld(-14, -200) } },
+      { leadArm: { reach: targetWorld(-12, -160), handShape: 'fist' } },
+      { leadArm: { reach: targetWorld(2, -186) } },
     ),
     {
       atMs: SURPRISE_MS + 80,
@@ -73,8 +90,8 @@ export const PEEKABOO: ActionArt = {
       advance: -4,
     },
     { atMs: 2540, ease: 'accelerate', pose: POSES.land, advance: -20 },
-    { atMs: 2720, pose: POSES.laugh },
-    ...createBouncing({ fromMs: 2800, toMs: 3120, count: 2 }),
+    { atMs: 2720, holdMs: 180, pose: ARMS.overEyes, expression: 'content' },
+    { atMs: 3060, ease: 'overshoot', holdMs: 200, pose: POSES.taunt, expression: 'laughing' },
   ],
   props: [
     {
@@ -83,10 +100,12 @@ export const PEEKABOO: ActionArt = {
       hasText: true,
       pivot: { x: 0, y: 0.3 },
       keyframes: [
-        { atMs: 480, at: targetWorld(BOX_X, 10), layer: 'front' },
+        { atMs: 120, at: targetWorld(-500, 10), layer: 'front' },
+        { atMs: 460, ease: 'decelerate', at: targetWorld(BOX_X, 10) },
         { atMs: SURPRISE_MS - 130, moveMs: 160, scaleX: 1.06 },
         { atMs: SURPRISE_MS + 200, ease: 'elastic', scaleX: 1 },
-        { atMs: 2640, moveMs: 160, ease: 'accelerate', holdMs: 300, scaleY: 0.08 },
+        { atMs: 2640, moveMs: 160, ease: 'accelerate', holdMs: 260, scaleY: 0.08 },
+        { atMs: 3300, ease: 'accelerate', at: targetWorld(-520, 10) },
       ],
     },
   ],
@@ -100,8 +119,14 @@ export const PEEKABOO: ActionArt = {
       layer: 'behind',
     },
   ],
-  haptics: [
-    { atMs: KNOCK_MS, type: 'selection' },
-    { atMs: SURPRISE_MS, type: 'success' },
+  camera: [
+    { atMs: KNOCK_MS, moveMs: 700, holdMs: 240, zoom: 1.22, at: targetWorld(-20, -188) },
+    { atMs: SURPRISE_MS - 40, zoom: 1 },
   ],
+  ...createCues([
+    { atMs: HIDE_MS, sound: 'slideDown' },
+    { atMs: KNOCK_MS, sound: 'bonk', impact: 'tap' },
+    { atMs: SURPRISE_MS, sound: 'boing', impact: 'light' },
+    { atMs: 3060, sound: 'pop' },
+  ]),
 };

@@ -1,9 +1,11 @@
 import pigImage from '@lobehub/fluent-emoji-3d/assets/1f437.webp';
 import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
-import type { Effect, HapticKeyframe } from '../../../engine/clips/format/clip';
-import { targetPartner, targetSender } from '../../../engine/clips/format/targets';
+import type { Effect } from '../../../engine/clips/format/clip';
+import { targetWorld, targetSender, targetPartner } from '../../../engine/clips/format/targets';
+import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
-import { ARMS, LEGS } from '../../poses/limbs';
+import { type Cue, createCues } from '../../effects/impactCues';
+import { LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
 
@@ -33,8 +35,8 @@ const RIDE: PoseSpec = {
   lift: RIDER_LIFT,
   torsoDegrees: -2,
   headDegrees: -13,
-  leadArm: { reach: targetPartner('rearShoulder'), handShape: 'open', layer: 'behind' },
-  rearArm: { ...ARMS.raised.rearArm, handShape: 'fist' },
+  leadArm: { reach: targetPartner('rearShoulder'), handShape: 'fist', layer: 'behind' },
+  rearArm: { reach: targetPartner('rearShoulder', { x: 6, y: 10 }), handShape: 'flat' },
   leadLeg: { hipDegrees: -62, kneeDegrees: 50 },
   rearLeg: { hipDegrees: -56, kneeDegrees: 56 },
 };
@@ -44,19 +46,19 @@ export const PIGGYBACK: ActionArt = {
   durationMs: 3500,
   keyMs: 1930,
   sender: [
-    { atMs: 520, expression: 'happy', advance: 190 },
+    { atMs: 520, expression: 'happy', lookAt: 'partner', advance: 190 },
     {
       atMs: 760,
       holdMs: 200,
       pose: POSES.crouch,
-      expression: 'winking',
+      expression: 'happy',
       facing: 'away',
       advance: 220,
       torsoDegrees: 14,
       headTurn: -1,
     },
     { atMs: MOUNT_MS + 60, pose: CARRY, expression: 'hurt', squash: 0.14, ...LEGS.bent },
-    { atMs: 1280, pose: CARRY },
+    { atMs: 1280, pose: CARRY, lookAt: 'natural' },
     ...GALLOP_STRIDES.map((stride, index) => ({
       ...stride,
       arc: 22,
@@ -68,12 +70,13 @@ export const PIGGYBACK: ActionArt = {
       ease: 'accelerate',
       holdMs: 380,
       pose: POSES.sit,
-      expression: 'dizzy',
+      expression: 'sleepy',
+      lookAt: 'partner',
       facing: 'partner',
     },
   ],
   receiver: [
-    { atMs: 480, pose: POSES.adore, expression: 'starstruck', advance: -110 },
+    { atMs: 480, pose: POSES.adore, expression: 'happy', lookAt: 'partner', advance: -110 },
     { atMs: 780, pose: POSES.crouch, expression: 'happy', advance: -96 },
     { atMs: MOUNT_MS + 60, arc: 50, pose: RIDE, lift: 40, advance: MOUNTED_ADVANCE - 220 },
     { atMs: 1280, lift: RIDER_LIFT },
@@ -83,8 +86,18 @@ export const PIGGYBACK: ActionArt = {
       advance: MOUNTED_ADVANCE - advance,
     })),
     { atMs: DISMOUNT_MS + 120, arc: 40, pose: POSES.land, advance: 70 },
-    { atMs: 2920, ease: 'decelerate', pose: POSES.cheer, advance: 36 },
-    { atMs: 3140, ease: 'accelerate', pose: POSES.land, advance: 0 },
+    {
+      atMs: 2880,
+      pose: POSES.offer,
+      torsoDegrees: 12,
+      advance: 40,
+      leadArm: { shoulderDegrees: -76, layer: 'front' },
+    },
+    ...repeatKeyframes(
+      { fromMs: 2960, toMs: 3240, count: 2 },
+      { leadArm: { wristDegrees: 40, elbowDegrees: -4 } },
+      { leadArm: { wristDegrees: -40, elbowDegrees: -40 } },
+    ),
   ],
   inFront: [{ atMs: 780, role: 'receiver' }],
   effects: [
@@ -105,8 +118,14 @@ export const PIGGYBACK: ActionArt = {
       layer: 'behind',
     },
   ],
-  haptics: [
-    { atMs: MOUNT_MS, type: 'heavy' },
-    ...GALLOP_STRIDES.map(({ atMs }): HapticKeyframe => ({ atMs, type: 'selection' })),
+  camera: [
+    { atMs: 1540, moveMs: 500, zoom: 1.08, at: targetWorld(60, -216) },
+    { atMs: 2320, zoom: 1.08, at: targetWorld(-60, -216) },
+    { atMs: 2800, zoom: 1 },
   ],
+  ...createCues([
+    { atMs: MOUNT_MS + 60, sound: 'boing', impact: 'light' },
+    ...GALLOP_STRIDES.map(({ atMs }): Cue => ({ atMs, sound: 'click', impact: 'tap' })),
+    { atMs: 2760, sound: 'thud' },
+  ]),
 };

@@ -1,125 +1,162 @@
-import rockImage from '@lobehub/fluent-emoji-3d/assets/1faa8.webp';
 import scissorsImage from '@lobehub/fluent-emoji-3d/assets/2702-fe0f.webp';
 import type { ActorKeyframe } from '../../../engine/clips/format/actorKeyframe';
-import type { Effect, HapticKeyframe } from '../../../engine/clips/format/clip';
-import { targetReceiver, targetSender, targetWorld } from '../../../engine/clips/format/targets';
+import type { Prop, Effect } from '../../../engine/clips/format/clip';
+import {
+  targetWorld,
+  targetSender,
+  targetReceiver,
+  targetSelf,
+  targetPartner,
+} from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
+import { type Cue, createCues, createPushIn } from '../../effects/impactCues';
 import { ARMS, LEGS } from '../../poses/limbs';
-import { createBouncing, createJump } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
 import { PAPER_SHEET } from './props/paper';
+import { drawScissorBlade, BOULDER } from './props/rockAndScissors';
 
-const COUNTING = { fromMs: 380, toMs: 1130, count: 3 };
-const REVEAL_MS = 1400;
-const LEAP_MS = 1800;
-const SMASH_MS = 2100;
+const COUNTING = { fromMs: 340, toMs: 1040, count: 3 };
+const REVEAL_MS = 1280;
+const TRANSFORM_MS = 1780;
+const SMASH_MS = 2240;
+const DROP_MS = 2900;
 
 const CALLS = [
-  { atMs: 460, art: rockImage },
-  { atMs: 760, art: PAPER_SHEET },
-  { atMs: 1060, art: scissorsImage },
+  { atMs: 280, art: BOULDER },
+  { atMs: 560, art: PAPER_SHEET },
+  { atMs: 840, art: scissorsImage },
 ];
 
 function createCountAndReveal(handShape: 'fist' | 'peace'): ActorKeyframe[] {
   return [
     {
-      atMs: 240,
+      atMs: 220,
       expression: 'determined',
-      advance: -44,
+      lookAt: 'partner',
+      advance: -46,
       torsoDegrees: 6,
       rearArm: ARMS.onHips.rearArm,
       ...LEGS.apart,
     },
     ...repeatKeyframes(
       COUNTING,
-      { squash: -0.03, leadArm: { shoulderDegrees: -66, elbowDegrees: -76, layer: 'front' } },
+      {
+        squash: -0.03,
+        leadArm: { shoulderDegrees: -66, elbowDegrees: -66, handShape: 'fist', layer: 'front' },
+      },
       { ease: 'accelerate', squash: 0.06, leadArm: { shoulderDegrees: -36, elbowDegrees: -36 } },
     ),
     {
       atMs: REVEAL_MS - 100,
       squash: -0.04,
       torsoDegrees: -9,
-      leadArm: { shoulderDegrees: -76, elbowDegrees: -76 },
+      leadArm: { shoulderDegrees: -76, elbowDegrees: -66 },
     },
     {
       atMs: REVEAL_MS,
       ease: 'accelerate',
+      holdMs: 300,
+      lookAt: targetPartner('leadHand'),
       squash: 0,
       torsoDegrees: 4,
       headDegrees: -6,
-      leadArm: { shoulderDegrees: -60, elbowDegrees: -26, handShape },
+      leadArm: { shoulderDegrees: -70, elbowDegrees: -22, handShape },
     },
   ];
 }
 
+/** The blade snips until the rock knocks it to the ground, where it bounces away toward `side`. */
+function createBlade(side: 1 | -1): Prop {
+  return {
+    art: drawScissorBlade(side),
+    size: 132,
+    keyframes: [
+      { atMs: TRANSFORM_MS, at: targetReceiver('leadHand', { x: 40 }) },
+      ...repeatKeyframes(
+        { fromMs: TRANSFORM_MS + 100, toMs: SMASH_MS, count: 2 },
+        { degrees: 0 },
+        { degrees: 18 * side },
+      ),
+      {
+        atMs: 2620,
+        arc: 30,
+        at: targetWorld(side * 50, -14),
+        degrees: 180 * side,
+        layer: 'behind',
+      },
+      { atMs: 3200, arc: 50, at: targetWorld(side * 430, -14), degrees: 540 * side },
+    ],
+  };
+}
+
 export const ROCK_PAPER_SCISSORS: ActionArt = {
   icon: scissorsImage,
-  durationMs: 3400,
-  keyMs: LEAP_MS - 20,
+  durationMs: 3500,
+  keyMs: SMASH_MS + 50,
   sender: [
     ...createCountAndReveal('fist'),
-    { atMs: LEAP_MS, moveMs: 200, expression: 'laughing', torsoDegrees: -2 },
-    { atMs: SMASH_MS, arc: 50, holdMs: 100, pose: POSES.lunge, advance: 30 },
-    ...createJump(2640),
-    { atMs: 3000, holdMs: 120, pose: POSES.proud, advance: 10 },
+    { atMs: TRANSFORM_MS, expression: 'smug', leadArm: { handShape: 'grip' } },
+    {
+      atMs: SMASH_MS - 160,
+      holdMs: 60,
+      torsoDegrees: -12,
+      leadArm: { shoulderDegrees: -112, elbowDegrees: -14 },
+    },
+    {
+      atMs: SMASH_MS,
+      ease: 'accelerate',
+      holdMs: 40,
+      pose: POSES.lunge,
+      advance: -26,
+      leadArm: { reach: targetWorld(-34, -212), handShape: 'grip' },
+    },
+    {
+      atMs: 2620,
+      holdMs: DROP_MS - 2620,
+      pose: POSES.proud,
+      expression: 'laughing',
+      lookAt: 'partner',
+      advance: -50,
+      leadArm: { shoulderDegrees: -104, elbowDegrees: -16, handShape: 'grip', layer: 'front' },
+    },
+    { atMs: 3080, holdMs: 160, pose: POSES.flex, expression: 'smug', ...LEGS.apart },
   ],
   receiver: [
     ...createCountAndReveal('peace'),
     {
-      atMs: LEAP_MS,
-      moveMs: 200,
-      holdMs: SMASH_MS - LEAP_MS,
+      atMs: TRANSFORM_MS,
+      holdMs: SMASH_MS - TRANSFORM_MS - 40,
       expression: 'scared',
       torsoDegrees: -2,
-      faceOffsetY: 4,
+      leadArm: { reach: targetWorld(70, -160), handShape: 'grip' },
     },
-    { atMs: SMASH_MS + 70, holdMs: 120, pose: POSES.recoil },
     {
-      atMs: 2540,
-      ease: 'accelerate',
-      pose: POSES.sad,
-      expression: 'crying',
-      headDegrees: -10,
-      ...LEGS.kneeling,
+      atMs: SMASH_MS,
+      holdMs: 40,
+      expression: 'hurt',
+      headDegrees: -14,
+      rearArm: ARMS.wide.rearArm,
     },
-    ...createBouncing({ fromMs: 2640, toMs: 3040, count: 2 }),
+    {
+      atMs: 2620,
+      pose: POSES.sad,
+      lookAt: targetSelf('leadHand'),
+      leadArm: { shoulderDegrees: -50, elbowDegrees: -60, handShape: 'peace', layer: 'front' },
+    },
+    { atMs: 2980, holdMs: 260, leadArm: { elbowDegrees: -40, wristDegrees: 80 } },
   ],
   props: [
+    createBlade(1),
+    createBlade(-1),
     {
-      art: scissorsImage,
-      size: 92,
+      art: BOULDER,
+      size: 80,
       keyframes: [
-        {
-          atMs: REVEAL_MS + 120,
-          holdMs: SMASH_MS - REVEAL_MS - 120,
-          at: targetReceiver('leadHand', { x: 22, y: -62 }),
-          degrees: 140,
-        },
-        {
-          atMs: 2500,
-          ease: 'bounce',
-          holdMs: 500,
-          at: targetWorld(50, -20),
-          degrees: 90,
-          scaleX: 0.5,
-        },
-      ],
-    },
-    {
-      art: rockImage,
-      size: 88,
-      keyframes: [
-        { atMs: REVEAL_MS + 120, at: targetSender('leadHand', { x: 20, y: -58 }) },
-        {
-          atMs: SMASH_MS,
-          moveMs: SMASH_MS - LEAP_MS,
-          arc: 120,
-          holdMs: 160,
-          at: targetWorld(46, -210),
-          degrees: 40,
-        },
+        { atMs: TRANSFORM_MS, at: targetSender('leadHand', { x: 24, y: 10 }) },
+        { atMs: SMASH_MS, holdMs: DROP_MS - SMASH_MS, degrees: 10 },
+        { atMs: 3300, arc: 160, at: targetWorld(-420, -420), degrees: -200, layer: 'behind' },
       ],
     },
   ],
@@ -128,15 +165,25 @@ export const ROCK_PAPER_SCISSORS: ActionArt = {
       type: 'pop',
       particles: [art],
       atMs,
-      at: targetWorld(0, -330),
+      at: targetWorld(0, -320),
       size: 96,
       lifetimeMs: 340,
     })),
-    { ...EFFECTS.impact, atMs: SMASH_MS, at: targetWorld(50, -166) },
+    {
+      ...EFFECTS.dust,
+      atMs: TRANSFORM_MS - 170,
+      at: targetWorld(0, -170),
+      count: 6,
+      size: 70,
+      distance: 70,
+      lifetimeMs: 320,
+    },
+    { ...EFFECTS.flash, atMs: SMASH_MS - 60, at: targetWorld(-4, -180), size: 130 },
   ],
-  haptics: [
-    ...CALLS.map(({ atMs }): HapticKeyframe => ({ atMs, type: 'selection' })),
-    { atMs: SMASH_MS, type: 'heavy' },
-  ],
-  shakes: [{ atMs: SMASH_MS, strength: 5 }],
+  camera: createPushIn({ fromMs: REVEAL_MS + 60, toMs: 2400, x: 0, zoom: 1.26 }),
+  ...createCues([
+    ...CALLS.map(({ atMs }): Cue => ({ atMs, sound: 'click', impact: 'tap' })),
+    { atMs: TRANSFORM_MS, sound: 'pop' },
+    { atMs: SMASH_MS, sound: 'crunch', impact: 'heavy' },
+  ]),
 };

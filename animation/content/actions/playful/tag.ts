@@ -1,16 +1,21 @@
 import shoeImage from '@lobehub/fluent-emoji-3d/assets/1f45f.webp';
 import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
-import { targetPartner, targetSender, targetWorld } from '../../../engine/clips/format/targets';
+import {
+  targetSender,
+  targetReceiver,
+  targetSelf,
+  targetPartner,
+} from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
+import { createCues, createPushIn } from '../../effects/impactCues';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
 
 const TAG_MS = 820;
 const RELEASE_MS = 980;
-const DIVE_MS = 1950;
-const CRASH_MS = 2250;
+const TAG_BACK_MS = 2320;
 
 const SPRINT: PoseSpec = {
   torsoDegrees: 10,
@@ -26,38 +31,52 @@ const STRIDE: PoseSpec = {
 
 export const TAG: ActionArt = {
   icon: shoeImage,
-  durationMs: 3400,
+  durationMs: 3500,
   keyMs: RELEASE_MS - 20,
   sender: [
-    { atMs: 280, pose: POSES.crouch, expression: 'smug', advance: -16 },
+    { atMs: 280, pose: POSES.crouch, expression: 'smug', lookAt: 'partner', advance: -16 },
     { atMs: TAG_MS - 130, ease: 'accelerate', pose: SPRINT, advance: 110 },
     {
       atMs: TAG_MS,
       ease: 'decelerate',
       holdMs: RELEASE_MS - TAG_MS,
-      expression: 'laughing',
-      advance: 144,
+      expression: 'happy',
+      advance: 146,
       lift: 14,
       headDegrees: -14,
       leadArm: { reach: targetPartner('back', { y: -16 }), handShape: 'open' },
       ...STRIDE,
     },
     { atMs: 1100, pose: SPRINT, facing: 'away', advance: 126 },
-    { atMs: 1560, advance: -70 },
-    { atMs: 1740, holdMs: 160, pose: POSES.taunt, facing: 'partner' },
+    { atMs: 1320, arc: 16, expression: 'laughing', advance: 30, headTurn: -1, ...STRIDE },
+    { atMs: 1560, arc: 16, advance: -60, ...LEGS.kneeUp },
+    { atMs: 1740, holdMs: 300, pose: POSES.taunt, expression: 'laughing', facing: 'partner' },
     {
-      atMs: CRASH_MS - 60,
-      ease: 'decelerate',
-      pose: POSES.jump,
-      lift: 84,
-      advance: -88,
-      ...LEGS.squatting,
+      atMs: TAG_BACK_MS - 100,
+      holdMs: 100,
+      pose: POSES.leanBack,
+      expression: 'scared',
+      advance: -80,
+      leadArm: ARMS.behindBack.leadArm,
     },
-    { atMs: 2460, ease: 'accelerate', pose: POSES.land, advance: -84 },
-    { atMs: 2660, ease: 'overshoot', holdMs: 340, pose: POSES.taunt, torsoDegrees: -2 },
+    {
+      atMs: TAG_BACK_MS + 80,
+      holdMs: 160,
+      expression: 'surprised',
+      lookAt: targetSelf('ribs', { x: 40 }),
+      squash: 0.05,
+    },
+    {
+      atMs: 2860,
+      holdMs: 200,
+      pose: SPRINT,
+      expression: 'determined',
+      lookAt: 'partner',
+      ...LEGS.lunging,
+    },
   ],
   receiver: [
-    { atMs: 320, moveMs: 160, pose: POSES.startled },
+    { atMs: 320, moveMs: 160, pose: POSES.startled, lookAt: 'partner' },
     { atMs: TAG_MS - 130, pose: SPRINT, expression: 'laughing', facing: 'away', advance: -52 },
     {
       atMs: TAG_MS,
@@ -76,28 +95,20 @@ export const TAG: ActionArt = {
       { pose: SPRINT, expression: 'determined', ...LEGS.heelUp },
       { squash: 0.05, ...LEGS.lunging },
     ),
-    { atMs: DIVE_MS, ease: 'accelerate', pose: SPRINT, advance: -26, ...ARMS.forward },
+    { atMs: 2080, arc: 16, pose: SPRINT, advance: 70, ...STRIDE },
     {
-      atMs: CRASH_MS,
-      arc: 40,
-      pose: POSES.lieOnFront,
-      expression: 'hurt',
-      advance: -6,
-      squash: 0.08,
+      atMs: TAG_BACK_MS,
+      arc: 16,
+      holdMs: 180,
+      pose: POSES.lunge,
+      expression: 'happy',
+      advance: 166,
+      leadArm: { reach: targetPartner('ribs'), handShape: 'open' },
     },
-    {
-      atMs: 2500,
-      ease: 'decelerate',
-      holdMs: 260,
-      expression: 'bored',
-      advance: 16,
-      squash: 0,
-      travel: 'slide',
-    },
-    { atMs: 3060, pose: POSES.crouch, expression: 'laughing', advance: 30 },
+    { atMs: 2820, arc: 30, holdMs: 300, pose: POSES.pointAndLaugh, advance: 20 },
   ],
   effects: [
-    { ...EFFECTS.exclamation, atMs: TAG_MS - 60, at: targetWorld(130, -390) },
+    { ...EFFECTS.flash, atMs: TAG_MS, at: targetReceiver('back', { x: -10, y: -16 }) },
     {
       ...EFFECTS.dust,
       atMs: TAG_MS - 160,
@@ -105,18 +116,12 @@ export const TAG: ActionArt = {
       distance: 36,
       layer: 'behind',
     },
-    {
-      ...EFFECTS.dust,
-      atMs: CRASH_MS,
-      at: targetWorld(0, -14),
-      count: 5,
-      distance: 110,
-      layer: 'behind',
-    },
+    { ...EFFECTS.flash, atMs: TAG_BACK_MS, at: targetSender('ribs') },
   ],
-  haptics: [
-    { atMs: TAG_MS, type: 'light' },
-    { atMs: CRASH_MS, type: 'heavy' },
-  ],
-  shakes: [{ atMs: CRASH_MS, strength: 5 }],
+  camera: createPushIn({ fromMs: TAG_MS, toMs: RELEASE_MS, x: 90, zoom: 1.18 }),
+  ...createCues([
+    { atMs: TAG_MS - 260, sound: 'whoosh' },
+    { atMs: TAG_MS, sound: 'clap', impact: 'light' },
+    { atMs: TAG_BACK_MS, sound: 'clap', impact: 'light' },
+  ]),
 };

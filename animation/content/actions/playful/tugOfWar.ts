@@ -1,30 +1,54 @@
 import knotImage from '@lobehub/fluent-emoji-3d/assets/1faa2.webp';
-import type { ActorKeyframe } from '../../../engine/clips/format/actorKeyframe';
-import type { HapticKeyframe } from '../../../engine/clips/format/clip';
-import { targetReceiver, targetSender, targetWorld } from '../../../engine/clips/format/targets';
+import type { PoseSpec, ActorKeyframe } from '../../../engine/clips/format/actorKeyframe';
+import type { PropPart } from '../../../engine/clips/format/clip';
+import {
+  targetWorld,
+  targetSender,
+  targetReceiver,
+  targetSelf,
+} from '../../../engine/clips/format/targets';
 import { EFFECTS } from '../../effects/effects';
-import { createDizzyStars } from '../../effects/headEffects';
+import { type Cue, createCues } from '../../effects/impactCues';
+import { ARMS, LEGS } from '../../poses/limbs';
+import { createClapping } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { createGloating, createReeling } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
-import { TUG_ROPE } from './props/tugRope';
+import { drawRope, ROPE_FLAG } from './props/tugRope';
 
-const YANK_MS = 2000;
-const CRASH_MS = 2380;
+const YANK_MS = 2200;
+const CRASH_MS = 2560;
+const PICK_UP_MS = 420;
 const ROPE_Y = -122;
 
 /** `ropeX` is the position of the flag. A negative value favors the sender. */
 const HEAVES = [
-  { atMs: 380, ropeX: 0 },
-  { atMs: 800, ropeX: -36 },
-  { atMs: 1220, ropeX: 22 },
-  { atMs: 1640, ropeX: 48 },
+  { atMs: 700, ropeX: 0 },
+  { atMs: 1080, ropeX: -36 },
+  { atMs: 1480, ropeX: 22 },
+  { atMs: 1860, ropeX: 48 },
 ];
 const HEAVE_TIMING = { holdMs: 180 };
 
+const HOLDING_ROPE: PoseSpec = {
+  leadArm: { reach: targetSelf('belly', { x: 66, y: -4 }), handShape: 'grip' },
+  rearArm: { reach: targetSelf('belly', { x: 26 }), handShape: 'grip' },
+};
+
 /** `direction` is 1 for the sender and -1 for the receiver. */
 function createHeaving(direction: 1 | -1): ActorKeyframe[] {
-  return HEAVES.map(({ atMs, ropeX }) => {
+  const pickUp: ActorKeyframe = {
+    atMs: PICK_UP_MS,
+    moveMs: 260,
+    pose: ARMS.forward,
+    expression: 'determined',
+    lookAt: 'partner',
+    torsoDegrees: 30,
+    headDegrees: -26,
+    leadArm: { shoulderDegrees: -50 },
+    rearArm: { shoulderDegrees: -50 },
+    ...LEGS.squatting,
+  };
+  const heaves = HEAVES.map(({ atMs, ropeX }): ActorKeyframe => {
     const advance = ropeX * direction;
     const isLosing = advance > 0;
     return {
@@ -36,29 +60,55 @@ function createHeaving(direction: 1 | -1): ActorKeyframe[] {
       rootDegrees: isLosing ? -8 : -17,
       torsoDegrees: 6,
       headDegrees: -6,
-      leadArm: { reach: targetWorld(ropeX - 62 * direction, ROPE_Y) },
-      rearArm: { reach: targetWorld(ropeX - 112 * direction, ROPE_Y) },
+      leadArm: { reach: targetWorld(ropeX - 62 * direction, ROPE_Y), handShape: 'grip' },
+      rearArm: { reach: targetWorld(ropeX - 104 * direction, ROPE_Y), handShape: 'grip' },
       leadLeg: { hipDegrees: -22, kneeDegrees: 4 },
       rearLeg: { hipDegrees: 4, kneeDegrees: 44 },
     };
   });
+  return [pickUp, ...heaves];
+}
+
+/** Returns one half of the rope, as three links. Its loose end hangs while the rope is held. */
+function createRopeHalf(side: 1 | -1): PropPart {
+  const createLink = (
+    fromX: number,
+    toX: number,
+    { heldDegrees, slackDegrees }: { heldDegrees: number; slackDegrees: number },
+    parts: PropPart[] = [],
+  ): PropPart => ({
+    art: drawRope(fromX * side, toX * side),
+    joint: { x: (fromX * side) / 100, y: 0 },
+    isBehind: true,
+    parts,
+    keyframes: [
+      { atMs: PICK_UP_MS + 120, moveMs: 120, degrees: (heldDegrees - 12) * side },
+      { atMs: 700, holdMs: YANK_MS - 700, degrees: heldDegrees * side },
+      { atMs: CRASH_MS, ease: 'overshoot', holdMs: 260, degrees: slackDegrees * side },
+      { atMs: 3060, degrees: -heldDegrees },
+    ],
+  });
+  const tip = createLink(40, 49, { heldDegrees: 40, slackDegrees: -14 });
+  const looseEnd = createLink(32, 40, { heldDegrees: 36, slackDegrees: 8 }, [tip]);
+  return createLink(0, 32, { heldDegrees: 0, slackDegrees: side < 0 ? 22 : 0 }, [looseEnd]);
 }
 
 export const TUG_OF_WAR: ActionArt = {
   icon: knotImage,
-  durationMs: 3450,
-  keyMs: 900,
+  durationMs: 3500,
+  keyMs: 1180,
   sender: [
     ...createHeaving(1),
-    { atMs: YANK_MS - 40, expression: 'smug', headTurn: 0 },
+    { atMs: YANK_MS - 40, expression: 'smug' },
     {
       atMs: YANK_MS + 80,
       ease: 'decelerate',
       holdMs: 420,
       pose: POSES.shrug,
-      expression: 'teasing',
+      expression: 'smug',
     },
-    ...createGloating(2680, 3080),
+    { atMs: 2820, pose: POSES.proud },
+    ...createClapping({ fromMs: 2920, toMs: 3240, count: 2 }),
   ],
   receiver: [
     ...createHeaving(-1),
@@ -67,47 +117,66 @@ export const TUG_OF_WAR: ActionArt = {
       atMs: YANK_MS + 120,
       ease: 'decelerate',
       pose: POSES.knockedBack,
+      ...HOLDING_ROPE,
       expression: 'surprised',
       advance: -66,
     },
-    { atMs: CRASH_MS, arc: 30, pose: POSES.sit, expression: 'hurt', advance: -84, squash: 0.16 },
-    ...createReeling({ fromMs: 2560, toMs: 2860, count: 1 }),
-    { atMs: 3100, pose: POSES.crouch, expression: 'laughing' },
+    {
+      atMs: CRASH_MS,
+      arc: 30,
+      pose: POSES.sit,
+      ...HOLDING_ROPE,
+      expression: 'hurt',
+      advance: -84,
+      squash: 0.16,
+    },
+    {
+      atMs: 2760,
+      expression: 'confused',
+      lookAt: targetSelf('leadHand'),
+      squash: 0,
+    },
+    {
+      atMs: 2960,
+      holdMs: 160,
+      expression: 'angry',
+      lookAt: 'partner',
+      leadArm: ARMS.raised.leadArm,
+    },
   ],
   props: [
     {
-      art: TUG_ROPE,
+      art: ROPE_FLAG,
       size: 400,
-      exit: 'fade',
+      parts: [createRopeHalf(-1), createRopeHalf(1)],
       keyframes: [
-        { atMs: 200, at: targetWorld(0, ROPE_Y) },
+        { atMs: 40, at: targetWorld(-560, -120) },
+        { atMs: PICK_UP_MS - 100, arc: 40, holdMs: 100, at: targetWorld(0, -14) },
         ...HEAVES.map(({ atMs, ropeX }) => ({
           ...HEAVE_TIMING,
           atMs,
           at: targetWorld(ropeX, ROPE_Y),
         })),
         {
-          atMs: CRASH_MS,
-          moveMs: CRASH_MS - YANK_MS,
-          arc: 60,
-          holdMs: 500,
-          at: targetWorld(130, -6),
-          scaleX: 0.8,
-          scaleY: 0.6,
+          atMs: YANK_MS,
+          moveMs: 60,
+          holdMs: 2860 - YANK_MS,
+          at: targetReceiver('leadHand', { x: 62 }),
         },
+        { atMs: 3260, arc: 60, at: targetWorld(580, -160), degrees: -14, layer: 'behind' },
       ],
     },
   ],
   effects: [
     {
       ...EFFECTS.splash,
-      atMs: 700,
+      atMs: 1000,
       at: targetReceiver('headTop'),
-      count: 4,
+      count: 3,
       distance: 130,
       layer: 'behind',
     },
-    { ...EFFECTS.dust, atMs: 1100, at: targetSender('leadFoot'), layer: 'behind' },
+    { ...EFFECTS.dust, atMs: 1400, at: targetSender('leadFoot'), layer: 'behind' },
     {
       ...EFFECTS.dust,
       atMs: CRASH_MS,
@@ -115,11 +184,15 @@ export const TUG_OF_WAR: ActionArt = {
       distance: 100,
       layer: 'behind',
     },
-    createDizzyStars(CRASH_MS, 700),
   ],
-  haptics: [
-    ...HEAVES.map(({ atMs }): HapticKeyframe => ({ atMs, type: 'selection' })),
-    { atMs: CRASH_MS, type: 'heavy' },
+  camera: [
+    { atMs: 1080, moveMs: 600, zoom: 1.16, at: targetWorld(-36, -188) },
+    { atMs: 1860, zoom: 1.16, at: targetWorld(48, -188) },
+    { atMs: YANK_MS + 200, zoom: 1 },
   ],
-  shakes: [{ atMs: CRASH_MS, strength: 6 }],
+  ...createCues([
+    ...HEAVES.slice(1).map(({ atMs }): Cue => ({ atMs, sound: 'squeak', impact: 'tap' })),
+    { atMs: YANK_MS, sound: 'whoosh' },
+    { atMs: CRASH_MS, sound: 'thud', impact: 'heavy' },
+  ]),
 };

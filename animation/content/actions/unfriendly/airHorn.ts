@@ -1,23 +1,25 @@
 import loudspeakerImage from '@lobehub/fluent-emoji-3d/assets/1f4e2.webp';
 import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
 import {
+  targetWorld,
+  targetSender,
   targetReceiver,
   targetSelf,
-  targetSender,
-  targetWorld,
 } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
+import { createCues } from '../../effects/impactCues';
 import { drawRing } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { createGloating } from '../../poses/slapstickMoves';
+import { createReachBehind, createRetrieval } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
 import { HORN_CAN } from './props/hornCan';
 
 const BLAST_MS = 1200;
-const SILENCE_MS = 2000;
+const SILENCE_MS = 1900;
+const BACKFIRE_MS = 2760;
 
 const BELL = targetSender('leadHand', { x: 86, y: -48 });
 const DOZE: PoseSpec = {
@@ -29,7 +31,7 @@ const DOZE: PoseSpec = {
 };
 const BLOWN_AWAY: PoseSpec = {
   expression: 'scared',
-  lift: 56,
+  lift: 44,
   rootDegrees: -18,
   squash: -0.05,
   ...ARMS.raised,
@@ -38,56 +40,93 @@ const BLOWN_AWAY: PoseSpec = {
 
 export const AIR_HORN: ActionArt = {
   icon: loudspeakerImage,
-  durationMs: 3200,
+  durationMs: 3500,
   keyMs: BLAST_MS + 460,
   sender: [
+    { ...createReachBehind(180), lookAt: 'partner' },
     {
       atMs: 400,
       holdMs: 260,
       pose: POSES.brandish,
-      expression: 'kissing',
-      advance: -60,
-      headTurn: 0,
+      advance: -70,
+      leadArm: { handShape: 'grip' },
       rearArm: { reach: targetSelf('mouth'), handShape: 'point' },
     },
-    { atMs: 880, expression: 'smug', headTurn: 1.2, advance: -46, ...LEGS.kneeUp },
+    { atMs: 880, advance: -56, ...LEGS.kneeUp },
     {
       atMs: 1080,
-      advance: -30,
-      rearArm: { reach: targetSelf('rearEar', { y: 10 }), handShape: 'open' },
+      advance: -40,
+      rearArm: { reach: targetSelf('rearEar', { y: 10 }), handShape: 'flat' },
       ...LEGS.lunging,
     },
     { atMs: BLAST_MS, moveMs: 60, expression: 'laughing', torsoDegrees: -7, squash: 0.05 },
     ...createTrembling({ fromMs: BLAST_MS + 60, toMs: SILENCE_MS, count: 6 }),
-    ...createGloating(2300, 2850),
+    {
+      atMs: 2200,
+      pose: POSES.brandish,
+      expression: 'confused',
+      lookAt: { prop: 'horn' },
+      leadArm: { shoulderDegrees: -70, elbowDegrees: -20, handShape: 'grip' },
+    },
+    {
+      atMs: 2500,
+      holdMs: BACKFIRE_MS - 2500,
+      leadArm: { reach: targetSelf('chest', { x: 130, y: -14 }) },
+    },
+    {
+      atMs: BACKFIRE_MS + 110,
+      ease: 'decelerate',
+      holdMs: 80,
+      pose: POSES.knockedBack,
+      advance: -60,
+    },
+    { atMs: 3140, ease: 'accelerate', holdMs: 120, pose: POSES.dizzy },
   ],
   receiver: [
     { atMs: 420, pose: DOZE },
     { atMs: 820, squash: -0.03, headDegrees: -7 },
-    { atMs: BLAST_MS, squash: 0.04, headDegrees: -14 },
-    { atMs: BLAST_MS + 130, ease: 'decelerate', pose: BLOWN_AWAY, advance: -52 },
+    { atMs: BLAST_MS - 40, squash: 0.04, headDegrees: -14 },
+    { atMs: BLAST_MS, pose: POSES.startled },
+    {
+      atMs: BLAST_MS + 130,
+      ease: 'decelerate',
+      pose: BLOWN_AWAY,
+      lookAt: { prop: 'horn' },
+      advance: -52,
+    },
     ...repeatKeyframes(
-      { fromMs: 1420, toMs: SILENCE_MS, count: 4 },
+      { fromMs: 1420, toMs: SILENCE_MS, count: 3 },
       { rootDegrees: -22, ...ARMS.wide, ...LEGS.kneeUp },
       { rootDegrees: -17, ...ARMS.raised, ...LEGS.jumping },
     ),
-    { atMs: 2180, ease: 'accelerate', pose: POSES.land },
-    { atMs: 2340, pose: POSES.gasp, expression: 'dizzy', ...LEGS.knockKneed },
-    ...createTrembling({ fromMs: 2400, toMs: 2860, count: 5 }),
+    { atMs: 2080, ease: 'accelerate', pose: POSES.land },
+    {
+      atMs: 2260,
+      holdMs: 520,
+      pose: LEGS.knockKneed,
+      expression: 'angry',
+      leadArm: { reach: targetSelf('ear', { y: 10 }), bend: 'forward', handShape: 'flat' },
+      rearArm: { reach: targetSelf('rearEar', { y: 10 }), handShape: 'flat' },
+    },
+    { atMs: 3000, holdMs: 240, pose: POSES.pointAndLaugh, lookAt: 'partner' },
   ],
   props: [
     {
+      name: 'horn',
       art: HORN_CAN,
       size: 116,
       pivot: { x: -0.26, y: 0.22 },
       keyframes: [
-        { atMs: 380, at: targetSender('leadHand') },
+        ...createRetrieval(180, { at: targetSender('leadHand') }),
         { atMs: BLAST_MS, moveMs: 60, scale: 1.25 },
         ...repeatKeyframes(
           { fromMs: BLAST_MS + 70, toMs: SILENCE_MS, count: 6 },
           { scale: 1.1 },
           { scale: 1.2 },
         ),
+        { atMs: 2200, scale: 0.9 },
+        { atMs: 2440, moveMs: 120, holdMs: BACKFIRE_MS - 2440, scaleX: -1 },
+        { atMs: 3300, arc: 140, at: targetWorld(60, -560), degrees: 540 },
       ],
     },
   ],
@@ -114,14 +153,15 @@ export const AIR_HORN: ActionArt = {
       lifetimeMs: 460,
       layer: 'behind',
     },
-    { ...EFFECTS.exclamation, atMs: BLAST_MS, at: targetWorld(90, -390), size: 76 },
+    { ...EFFECTS.flash, atMs: BACKFIRE_MS, at: targetWorld(-100, -230), size: 150 },
   ],
-  haptics: [
-    { atMs: BLAST_MS, type: 'heavy' },
-    { atMs: BLAST_MS + 400, type: 'heavy' },
+  camera: [
+    { atMs: BLAST_MS - 60, moveMs: 600, zoom: 1.2, at: targetWorld(0, -188) },
+    { atMs: BLAST_MS + 100, ease: 'decelerate', zoom: 1 },
   ],
-  shakes: [
-    { atMs: BLAST_MS, strength: 9 },
-    { atMs: BLAST_MS + 400, strength: 6 },
-  ],
+  ...createCues([
+    { atMs: BLAST_MS, sound: 'honk', impact: 'heavy' },
+    { atMs: BLAST_MS + 400, sound: 'honk', impact: 'light' },
+    { atMs: BACKFIRE_MS, sound: 'honk', impact: 'light' },
+  ]),
 };

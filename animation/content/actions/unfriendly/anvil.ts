@@ -1,45 +1,48 @@
 import umbrellaImage from '@lobehub/fluent-emoji-3d/assets/2602-fe0f.webp';
 import warningImage from '@lobehub/fluent-emoji-3d/assets/26a0-fe0f.webp';
-import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
+import type { ArmSpec } from '../../../engine/clips/format/actorKeyframe';
 import type { Prop } from '../../../engine/clips/format/clip';
 import {
-  targetReceiver,
-  targetSender,
-  targetWorld,
   type Target,
+  targetWorld,
+  targetSender,
+  targetReceiver,
+  targetPartner,
 } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
+import { createDizzyStars } from '../../effects/headEffects';
+import { createCues, createPushIn } from '../../effects/impactCues';
 import { ARMS, LEGS } from '../../poses/limbs';
-import { createTrembling, createWaving } from '../../poses/moves';
+import { createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { createGloating } from '../../poses/slapstickMoves';
+import { createRetrieval } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
-import { createHeadShield, SHIELD_TOP } from './headShield';
-import { DROP_SHADOW, IRON_ANVIL, PULL_CORD } from './props/anvilTrap';
+import { SHIELD_TOP, createHeadShield } from './headShield';
+import { IRON_ANVIL, PULL_CORD, HOIST_ROPE, DROP_SHADOW } from './props/anvilTrap';
 
 const PULL_MS = 720;
-const CRASH_MS = 1700;
-const TOPPLE_MS = 2350;
-const SPRING_BACK_MS = 2700;
+const CRASH_MS = 1640;
+const HOIST_MS = 2440;
+const SPRING_BACK_MS = 2800;
 
-const HOLD_CORD: PoseSpec = {
-  expression: 'smug',
-  headDegrees: -8,
-  leadArm: { shoulderDegrees: -98, elbowDegrees: -20, layer: 'front' },
-  rearArm: ARMS.onHips.rearArm,
+const CORD_HIGH: ArmSpec = {
+  shoulderDegrees: -100,
+  elbowDegrees: -14,
+  handShape: 'grip',
+  layer: 'front',
 };
+const CORD_LOW: ArmSpec = { shoulderDegrees: -56, elbowDegrees: -34 };
 
 const TRAP_PROPS: Prop[] = [
   {
     art: PULL_CORD,
     size: 400,
-    pivot: { x: 0, y: 0.47 },
-    entrance: 'fade',
-    exit: 'fade',
+    pivot: { x: 0, y: 0.44 },
     keyframes: [
-      { atMs: 340, holdMs: 480, at: targetSender('leadHand') },
-      { atMs: 1100, ease: 'accelerate', at: targetWorld(-70, -470) },
+      { atMs: 180, at: targetWorld(-60, -480) },
+      { atMs: 400, ease: 'decelerate', holdMs: 2560, at: targetSender('leadHand') },
+      { atMs: 3160, arc: 10, at: targetWorld(-60, -500) },
     ],
   },
   {
@@ -57,30 +60,33 @@ const TINY_UMBRELLA: Prop = {
   art: umbrellaImage,
   size: 84,
   keyframes: [
-    { atMs: 1320, holdMs: CRASH_MS - 1320, at: targetReceiver('leadHand', { y: -32 }) },
-    { atMs: 2100, arc: 110, holdMs: 800, at: targetWorld(-44, -30), degrees: -410 },
+    ...createRetrieval(1080, {
+      at: targetReceiver('leadHand', { y: -30 }),
+      holdMs: CRASH_MS - 1280,
+    }),
+    { atMs: 2400, arc: 200, at: targetWorld(420, -200), degrees: 500, layer: 'behind' },
   ],
 };
 
 function createAnvil(contact: Target): Prop {
   return {
+    name: 'anvil',
     art: IRON_ANVIL,
-    size: 230,
+    size: 220,
     pivot: { x: 0.06, y: 0.27 },
-    entrance: 'fade',
-    exit: 'fade',
-    keyframes: [
-      { atMs: CRASH_MS - 220, at: targetWorld(125, -540) },
-      { atMs: CRASH_MS - 60, ease: 'linear', at: contact, contact },
-      { atMs: TOPPLE_MS, moveMs: 200, degrees: 8 },
+    parts: [
       {
-        atMs: SPRING_BACK_MS - 40,
-        arc: 70,
-        holdMs: 400,
-        at: targetWorld(246, -4),
-        degrees: 0,
-        layer: 'behind',
+        art: HOIST_ROPE,
+        isBehind: true,
+        joint: { x: 0, y: 0.5 },
+        keyframes: [{ atMs: 0, x: 14, y: -160, scaleY: 1.3 }],
       },
+    ],
+    keyframes: [
+      { atMs: CRASH_MS - 260, at: targetWorld(125, -490) },
+      { atMs: CRASH_MS - 60, ease: 'accelerate', at: contact, contact },
+      { atMs: HOIST_MS, moveMs: 400, degrees: 4 },
+      { atMs: SPRING_BACK_MS, ease: 'accelerate', at: targetWorld(125, -500), degrees: -4 },
     ],
   };
 }
@@ -88,68 +94,94 @@ function createAnvil(contact: Target): Prop {
 export const ANVIL: ActionArt = {
   icon: warningImage,
   durationMs: 3500,
-  keyMs: CRASH_MS + 560,
+  keyMs: CRASH_MS + 320,
   sender: [
-    { atMs: 340, holdMs: 220, pose: HOLD_CORD, advance: -50 },
+    {
+      atMs: 360,
+      holdMs: 200,
+      pose: POSES.brandish,
+      lookAt: 'partner',
+      advance: -50,
+      leadArm: CORD_HIGH,
+    },
     {
       atMs: PULL_MS,
       ease: 'accelerate',
       holdMs: 100,
-      expression: 'teasing',
-      squash: 0.06,
-      leadArm: { shoulderDegrees: -60, elbowDegrees: -30 },
+      squash: 0.05,
+      leadArm: CORD_LOW,
       ...LEGS.bent,
     },
-    { atMs: 1020, pose: POSES.wave, expression: 'smug' },
-    ...createWaving({ fromMs: 1120, toMs: 1480, count: 2 }),
-    { atMs: CRASH_MS, pose: POSES.cower, expression: 'hurt' },
-    { atMs: CRASH_MS + 240, arc: 44, pose: POSES.land, expression: 'surprised' },
-    ...createGloating(CRASH_MS + 400, 3050),
+    {
+      atMs: 1060,
+      holdMs: CRASH_MS - 1100,
+      lookAt: { prop: 'anvil' },
+      squash: 0,
+      headDegrees: -10,
+      leadArm: CORD_HIGH,
+      ...LEGS.straight,
+    },
+    { atMs: CRASH_MS, expression: 'hurt', squash: 0.06 },
+    {
+      atMs: 1980,
+      arc: 24,
+      holdMs: 240,
+      expression: 'surprised',
+      lookAt: 'partner',
+      squash: 0,
+      headDegrees: 6,
+      rearArm: POSES.giggle.rearArm,
+    },
+    { atMs: HOIST_MS, expression: 'determined', rearArm: ARMS.out.rearArm },
+    { atMs: SPRING_BACK_MS - 100, holdMs: 260, torsoDegrees: -12, leadArm: CORD_LOW, ...LEGS.bent },
+    { atMs: 3140, holdMs: 140, pose: POSES.shy },
   ],
   receiver: [
-    { atMs: 520, moveMs: 240, holdMs: 260, pose: POSES.think },
-    { atMs: 1020, holdMs: 100, pose: POSES.lookUp, expression: 'scared' },
+    { atMs: 520, moveMs: 240, holdMs: 200, pose: POSES.think, lookAt: targetPartner('leadHand') },
+    { atMs: 940, pose: POSES.lookUp, expression: 'scared', lookAt: { prop: 'anvil' } },
+    { atMs: 1080, ...ARMS.behindBack },
     {
-      atMs: 1300,
+      atMs: 1280,
       ease: 'overshoot',
       expression: 'pleading',
-      leadArm: HOLD_CORD.leadArm,
+      leadArm: { ...CORD_HIGH, shoulderDegrees: -70, elbowDegrees: -60 },
+      rearArm: ARMS.out.rearArm,
       ...LEGS.knockKneed,
     },
-    ...createTrembling({ fromMs: 1360, toMs: CRASH_MS - 60, count: 3 }),
-    { atMs: CRASH_MS, ease: 'linear', holdMs: 160, pose: POSES.flattened, squash: 0.62 },
-    { atMs: 2050, holdMs: 500, expression: 'dizzy', squash: 0.3, ...ARMS.out, ...LEGS.bent },
-    { atMs: SPRING_BACK_MS, ease: 'decelerate', pose: POSES.dizzy, squash: -0.14 },
-    ...repeatKeyframes({ fromMs: 2840, toMs: 3240, count: 2 }, { squash: 0.2 }, { squash: -0.06 }),
+    ...createTrembling({ fromMs: 1340, toMs: CRASH_MS - 60, count: 2 }),
+    {
+      atMs: CRASH_MS,
+      ease: 'linear',
+      holdMs: HOIST_MS + 100 - CRASH_MS,
+      pose: POSES.flattened,
+      squash: 0.46,
+    },
+    { atMs: SPRING_BACK_MS + 60, ease: 'overshoot', pose: POSES.dizzy, squash: -0.12 },
+    ...repeatKeyframes({ fromMs: 2980, toMs: 3300, count: 2 }, { squash: 0.16 }, { squash: -0.04 }),
   ],
-  props: [...TRAP_PROPS, TINY_UMBRELLA, createAnvil(targetReceiver('headTop', { y: -10 }))],
+  props: [...TRAP_PROPS, TINY_UMBRELLA, createAnvil(targetReceiver('headTop', { y: -4 }))],
   shieldedProps: [
     ...TRAP_PROPS,
-    ...createHeadShield(1320, TOPPLE_MS + 100),
+    ...createHeadShield(1280, HOIST_MS + 200),
     createAnvil(SHIELD_TOP),
   ],
   effects: [
     {
       ...EFFECTS.dust,
       atMs: CRASH_MS,
-      at: targetReceiver('ground', { y: -30 }),
-      count: 7,
-      size: 80,
-      distance: 190,
+      at: targetReceiver('ground', { y: -20 }),
+      count: 5,
+      size: 64,
+      distance: 150,
       layer: 'behind',
     },
-    {
-      ...EFFECTS.dizzyStars,
-      atMs: CRASH_MS + 100,
-      durationMs: 1500,
-      at: targetReceiver('headTop'),
-      count: 4,
-      distance: 120,
-    },
+    createDizzyStars(SPRING_BACK_MS, 500),
   ],
-  haptics: [
-    { atMs: PULL_MS, type: 'selection' },
-    { atMs: CRASH_MS, type: 'heavy' },
-  ],
-  shakes: [{ atMs: CRASH_MS, strength: 10 }],
+  camera: createPushIn({ fromMs: CRASH_MS + 300, toMs: 2300, x: 0, zoom: 1.16 }),
+  ...createCues([
+    { atMs: PULL_MS, sound: 'click', impact: 'tap' },
+    { atMs: 1200, sound: 'slideDown' },
+    { atMs: CRASH_MS, sound: 'bonk', impact: 'heavy' },
+    { atMs: SPRING_BACK_MS, sound: 'boing' },
+  ]),
 };

@@ -1,117 +1,194 @@
 import bananaImage from '@lobehub/fluent-emoji-3d/assets/1f34c.webp';
-import { targetReceiver, targetSender, targetWorld } from '../../../engine/clips/format/targets';
+import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
+import {
+  targetWorld,
+  targetSender,
+  targetReceiver,
+  targetSelf,
+} from '../../../engine/clips/format/targets';
 import { EFFECTS } from '../../effects/effects';
+import { createCues, createPushIn } from '../../effects/impactCues';
 import { ARMS } from '../../poses/limbs';
-import { createBouncing } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { createGloating } from '../../poses/slapstickMoves';
+import { createReachBehind, createRetrieval } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
-import { DROPPED_PEEL } from './props/droppedPeel';
+import { BANANA_FRUIT, DROPPED_PEEL } from './props/droppedPeel';
 
-const TOSS_MS = 800;
-const SLIP_MS = 1550;
-const PEAK_MS = 1780;
-const CRASH_MS = 2120;
+const RETRIEVE_MS = 140;
+const BITE_MS = 600;
+const TOSS_MS = 880;
+const SLIP_MS = 1620;
+const PEAK_MS = 1960;
+const CRASH_MS = 2200;
+const FLING_MS = 2960;
+
+const SLIPPING: PoseSpec = {
+  expression: 'scared',
+  rootDegrees: -22,
+  headDegrees: 6,
+  ...ARMS.wide,
+  leadLeg: { hipDegrees: -24, kneeDegrees: 0 },
+  rearLeg: { hipDegrees: 22, kneeDegrees: 50 },
+};
+
+const AIRBORNE: PoseSpec = {
+  lift: 90,
+  rootDegrees: -68,
+  headDegrees: 12,
+  ...ARMS.raised,
+  leadLeg: { hipDegrees: -60, kneeDegrees: 8 },
+  rearLeg: { hipDegrees: -10, kneeDegrees: 30 },
+};
 
 export const BANANA_PEEL: ActionArt = {
   icon: bananaImage,
   durationMs: 3500,
-  keyMs: SLIP_MS + 80,
+  keyMs: SLIP_MS + 120,
   sender: [
-    { atMs: 280, pose: POSES.handToMouth, expression: 'chewing' },
-    ...createBouncing({ fromMs: 360, toMs: 640, count: 2 }),
-    { atMs: TOSS_MS, holdMs: 80, pose: POSES.offer, expression: 'smug' },
-    { atMs: 1300, holdMs: 360, pose: POSES.whistle, advance: -84 },
-    { atMs: CRASH_MS + 60, moveMs: 120, holdMs: 120, pose: POSES.gasp, squash: 0.06 },
-    ...createGloating(2480, 3050),
+    { ...createReachBehind(RETRIEVE_MS), expression: 'happy', lookAt: { prop: 'peel' } },
+    {
+      atMs: 340,
+      holdMs: 80,
+      pose: POSES.brandish,
+      expression: 'happy',
+      advance: -40,
+      leadArm: { handShape: 'grip' },
+    },
+    {
+      atMs: BITE_MS,
+      holdMs: 100,
+      expression: 'chewing',
+      leadArm: { reach: targetSelf('mouth', { x: 34, y: 50 }), bend: 'forward' },
+    },
+    { atMs: TOSS_MS, holdMs: 80, pose: POSES.offer, expression: 'chewing' },
+    {
+      atMs: 1300,
+      holdMs: 500,
+      pose: POSES.wave,
+      expression: 'smug',
+      lookAt: 'partner',
+      advance: -88,
+    },
+    { atMs: CRASH_MS + 60, moveMs: 120, holdMs: 120, pose: POSES.cower, expression: 'hurt' },
+    { atMs: 2600, holdMs: 340, pose: POSES.giggle },
+    {
+      atMs: FLING_MS + 160,
+      moveMs: 120,
+      holdMs: 80,
+      pose: POSES.duck,
+      expression: 'surprised',
+      ...ARMS.out,
+    },
   ],
   receiver: [
-    { atMs: 600, holdMs: 320, facing: 'away', expression: 'content', advance: -60 },
+    {
+      atMs: 600,
+      holdMs: 340,
+      expression: 'happy',
+      lookAt: 'partner',
+      advance: -70,
+      ...ARMS.behindBack,
+    },
     {
       atMs: SLIP_MS,
       ease: 'linear',
-      facing: 'partner',
-      pose: POSES.pleased,
+      pose: POSES.wave,
       expression: 'content',
-      headDegrees: -9,
-      advance: 76,
+      advance: 44,
+      leadLeg: { hipDegrees: -20, kneeDegrees: 4 },
     },
-    { atMs: SLIP_MS + 20, expression: 'scared' },
     {
-      atMs: PEAK_MS,
+      atMs: SLIP_MS + 90,
       ease: 'decelerate',
-      expression: 'scared',
-      lift: 96,
-      rootDegrees: -62,
-      headDegrees: 12,
-      advance: 90,
-      ...ARMS.raised,
-      leadLeg: { hipDegrees: -70, kneeDegrees: 8 },
-      rearLeg: { hipDegrees: -10, kneeDegrees: 30 },
+      holdMs: 60,
+      pose: SLIPPING,
+      lookAt: { prop: 'peel' },
+      advance: 60,
+      travel: 'slide',
     },
-    {
-      atMs: 1980,
-      lift: 100,
-      rootDegrees: -72,
-      ...ARMS.wide,
-      leadLeg: { hipDegrees: -14, kneeDegrees: 40 },
-      rearLeg: { hipDegrees: -50, kneeDegrees: 6 },
-    },
+    { atMs: PEAK_MS, ease: 'decelerate', holdMs: 80, pose: AIRBORNE, advance: 76 },
     { atMs: CRASH_MS, ease: 'accelerate', pose: POSES.lieOnBack, expression: 'hurt', squash: 0.1 },
-    { atMs: 2360, arc: 18, holdMs: 480, expression: 'dizzy', squash: 0 },
-    { atMs: 3120, pose: POSES.crouch, expression: 'angry', advance: 50 },
+    { atMs: 2480, arc: 18, holdMs: 160, expression: 'dizzy', squash: 0 },
+    {
+      atMs: FLING_MS - 90,
+      pose: POSES.sit,
+      expression: 'angry',
+      lookAt: 'partner',
+      leadArm: { reach: targetSelf('belly', { x: 30 }), handShape: 'grip' },
+    },
+    { atMs: FLING_MS, holdMs: 140, leadArm: ARMS.raised.leadArm },
   ],
   props: [
     {
-      art: bananaImage,
-      size: 76,
-      exit: 'cut',
-      keyframes: [
-        { atMs: 220, at: targetSender('rearHand', { x: 2, y: 6 }), degrees: 16, layer: 'front' },
-        { atMs: 660 },
-      ],
-    },
-    {
+      name: 'peel',
       art: DROPPED_PEEL,
-      size: 120,
-      keyframes: [
-        { atMs: 680, at: targetSender('rearHand'), scale: 0.7 },
-        { atMs: TOSS_MS, at: targetSender('leadHand') },
+      size: 110,
+      parts: [
         {
-          atMs: 1120,
+          art: BANANA_FRUIT,
+          joint: { x: 0, y: 0.2 },
+          keyframes: [
+            { atMs: 0, y: -44 },
+            { atMs: BITE_MS + 100, moveMs: 140, scaleY: 0 },
+          ],
+        },
+      ],
+      keyframes: [
+        ...createRetrieval(RETRIEVE_MS, { at: targetSender('leadHand', { y: -4 }), scale: 0.8 }),
+        { atMs: BITE_MS, holdMs: 100, degrees: -34 },
+        { atMs: TOSS_MS, degrees: 0 },
+        {
+          atMs: 1180,
           arc: 70,
-          holdMs: SLIP_MS - 1120,
-          at: targetWorld(16, -22),
+          holdMs: SLIP_MS - 1180,
+          at: targetWorld(20, -14),
           degrees: 360,
           scale: 1,
+          layer: 'behind',
         },
-        { atMs: PEAK_MS + 160, ease: 'linear', at: targetWorld(-70, -300), degrees: 300 },
         {
-          atMs: 2500,
-          arc: 200,
-          holdMs: 650,
-          at: targetReceiver('belly', { x: 44 }),
+          atMs: SLIP_MS + 90,
+          ease: 'decelerate',
+          holdMs: 60,
+          at: targetReceiver('leadFoot', { x: 12, y: 16 }),
+          contact: targetReceiver('leadFoot'),
+          degrees: 372,
+          scaleY: 0.8,
+        },
+        {
+          atMs: PEAK_MS + 100,
+          ease: 'linear',
+          at: targetWorld(-70, -300),
+          degrees: 500,
+          scaleY: 1,
+          layer: 'held',
+        },
+        {
+          atMs: 2560,
+          arc: 160,
+          holdMs: FLING_MS - 2560,
+          at: targetReceiver('belly', { x: 40 }),
           contact: targetReceiver('belly'),
           degrees: 740,
         },
+        { atMs: 3300, arc: 110, at: targetWorld(-420, -330), degrees: 400 },
       ],
     },
   ],
   effects: [
     {
-      ...EFFECTS.risingNotes,
-      atMs: 1050,
-      durationMs: 500,
-      at: targetSender('ear', { x: 44 }),
-      count: 2,
-      spread: 30,
+      ...EFFECTS.dust,
+      atMs: CRASH_MS,
+      at: targetWorld(90, -14),
+      count: 5,
+      distance: 130,
+      layer: 'behind',
     },
-    { ...EFFECTS.dust, atMs: CRASH_MS, at: targetWorld(70, -10), count: 5, distance: 100 },
-    { ...EFFECTS.dizzyStars, atMs: CRASH_MS, durationMs: 800, at: targetWorld(180, -180) },
   ],
-  haptics: [
-    { atMs: SLIP_MS, type: 'light' },
-    { atMs: CRASH_MS, type: 'heavy' },
-  ],
-  shakes: [{ atMs: CRASH_MS, strength: 9 }],
+  camera: createPushIn({ fromMs: SLIP_MS + 60, toMs: SLIP_MS + 140, x: -10, zoom: 1.14 }),
+  ...createCues([
+    { atMs: BITE_MS, sound: 'gulp' },
+    { atMs: SLIP_MS, sound: 'slideUp', impact: 'tap' },
+    { atMs: CRASH_MS, sound: 'thud', impact: 'heavy' },
+  ]),
 };

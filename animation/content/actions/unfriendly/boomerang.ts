@@ -1,108 +1,152 @@
 import boomerangImage from '@lobehub/fluent-emoji-3d/assets/1fa83.webp';
-import { targetReceiver, targetSender, targetWorld } from '../../../engine/clips/format/targets';
+import {
+  targetWorld,
+  targetSender,
+  targetReceiver,
+  targetSelf,
+} from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
-import { createDizzyStars } from '../../effects/headEffects';
+import { createCues, createPushIn } from '../../effects/impactCues';
 import { ARMS, LEGS } from '../../poses/limbs';
+import { createSwaying } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { createReeling, createThrow, createThrowGrip } from '../../poses/slapstickMoves';
+import {
+  createThrow,
+  createReachBehind,
+  createRetrieval,
+  createStowing,
+} from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
 
-const THROW_MS = 680;
+const RETRIEVE_MS = 160;
+const THROW_MS = 660;
 const EXIT_MS = 1120;
 const HIT_MS = 1950;
-const RELEASE_MS = 2090;
-const CATCH_MS = 2560;
+const CATCH_MS = 2620;
+const STOW_MS = 3220;
+
+const IN_LEAD_HAND = targetSender('leadHand', { x: 22, y: -30 });
 
 export const BOOMERANG: ActionArt = {
   icon: boomerangImage,
-  durationMs: 3450,
-  keyMs: RELEASE_MS - 20,
+  durationMs: 3500,
+  keyMs: HIT_MS + 50,
   sender: [
-    { atMs: 280, holdMs: 80, pose: POSES.brandish, advance: -40 },
+    { ...createReachBehind(RETRIEVE_MS), lookAt: 'partner' },
     ...createThrow(THROW_MS),
-    { atMs: 1150, holdMs: 250, pose: POSES.sulk, expression: 'smug', advance: -60 },
-    { atMs: 1600, ease: 'overshoot', holdMs: 560, pose: POSES.point },
-    { atMs: CATCH_MS - 80, pose: POSES.wave, expression: 'content', headTurn: -0.4 },
+    { atMs: 1150, holdMs: 250, pose: POSES.sulk, expression: 'smug', headTurn: 1, advance: -56 },
     {
-      atMs: CATCH_MS + 140,
+      atMs: 1600,
       ease: 'overshoot',
-      holdMs: 380,
-      pose: POSES.brandish,
-      expression: 'winking',
+      holdMs: 560,
+      pose: POSES.point,
+      lookAt: { prop: 'boomerang' },
     },
+    { atMs: CATCH_MS - 80, pose: POSES.wave },
+    {
+      atMs: CATCH_MS + 100,
+      ease: 'overshoot',
+      holdMs: 300,
+      pose: POSES.brandish,
+      lookAt: 'partner',
+      leadArm: { handShape: 'grip' },
+    },
+    createReachBehind(STOW_MS),
   ],
   receiver: [
-    { atMs: 560, moveMs: 200, pose: POSES.gasp },
     {
-      atMs: THROW_MS + 90,
-      moveMs: 130,
-      holdMs: 280,
-      pose: POSES.duck,
+      atMs: 500,
+      moveMs: 200,
+      pose: ARMS.shrugging,
       expression: 'scared',
-      squash: 0.24,
-    },
-    { atMs: 1260, ease: 'overshoot', pose: POSES.taunt },
-    ...repeatKeyframes(
-      { fromMs: 1380, toMs: 1740, count: 2 },
-      { torsoDegrees: -5, headDegrees: -6 },
-      { torsoDegrees: 6, headDegrees: 6 },
-    ),
-    { atMs: HIT_MS, pose: POSES.stand, expression: 'confused', headTurn: -1 },
-    {
-      atMs: HIT_MS + 40,
-      holdMs: 100,
-      pose: POSES.flattened,
-      rootDegrees: 10,
-      headDegrees: 10,
-      lift: 14,
-      ...LEGS.jumping,
+      lookAt: { prop: 'boomerang' },
     },
     {
-      atMs: 2340,
+      atMs: THROW_MS + 110,
+      moveMs: 130,
+      holdMs: 260,
+      pose: POSES.duck,
+      squash: 0.22,
+      torsoDegrees: -6,
+      ...ARMS.out,
+    },
+    { atMs: 1260, ease: 'overshoot', pose: POSES.taunt, lookAt: 'partner' },
+    ...createSwaying({ fromMs: 1360, toMs: 1660, count: 2 }),
+    {
+      atMs: 1820,
+      holdMs: 90,
+      pose: ARMS.limp,
+      expression: 'confused',
+      headTurn: -1,
+      lookAt: { prop: 'boomerang' },
+    },
+    {
+      atMs: HIT_MS,
+      holdMs: 40,
+      pose: LEGS.jumping,
+      expression: 'hurt',
+      rootDegrees: 12,
+      torsoDegrees: -10,
+      lift: 12,
+      leadArm: ARMS.shrugging.leadArm,
+      rearArm: ARMS.guard.rearArm,
+    },
+    {
+      atMs: 2380,
       arc: 24,
       pose: LEGS.kneeling,
-      advance: 30,
-      torsoDegrees: 12,
-      squash: 0.12,
-      ...ARMS.limp,
+      advance: 10,
+      torsoDegrees: 14,
+      squash: 0.1,
+      ...ARMS.out,
     },
-    ...createReeling({ fromMs: 2520, toMs: 3100, count: 2 }),
+    {
+      atMs: 2620,
+      expression: 'angry',
+      lookAt: 'partner',
+      squash: 0,
+      torsoDegrees: 0,
+      rearArm: { reach: targetSelf('back'), handShape: 'flat' },
+      leadArm: ARMS.flexed.leadArm,
+    },
+    ...repeatKeyframes(
+      { fromMs: 2720, toMs: 3100, count: 2 },
+      { leadArm: { elbowDegrees: -44 } },
+      { leadArm: { elbowDegrees: -80 } },
+    ),
   ],
   props: [
     {
+      name: 'boomerang',
       art: boomerangImage,
       size: 104,
       keyframes: [
-        { atMs: 260, holdMs: 100, at: targetSender('leadHand', { x: 20, y: -34 }), degrees: 70 },
-        ...createThrowGrip(THROW_MS),
-        { atMs: EXIT_MS, arc: 90, at: targetWorld(430, -300), degrees: 800 },
+        ...createRetrieval(RETRIEVE_MS, {
+          at: targetSender('rearHand', { x: -14, y: -30 }),
+          holdMs: THROW_MS - 360,
+        }),
+        { atMs: EXIT_MS, arc: 110, at: targetWorld(430, -300), degrees: 800 },
         {
           atMs: HIT_MS,
-          moveMs: 300,
+          moveMs: 320,
           ease: 'linear',
-          holdMs: RELEASE_MS - HIT_MS,
-          at: targetReceiver('back', { x: -36 }),
+          holdMs: 40,
+          at: targetReceiver('back', { x: -30 }),
           contact: targetReceiver('back'),
           degrees: 1460,
         },
-        {
-          atMs: CATCH_MS,
-          arc: 170,
-          holdMs: 520,
-          at: targetSender('leadHand', { x: 20, y: -34 }),
-          degrees: 2230,
-        },
+        { atMs: 2260, ease: 'linear', arc: 20, at: targetWorld(230, -370), degrees: 1800 },
+        { atMs: CATCH_MS, arc: 100, at: IN_LEAD_HAND, degrees: 2230 },
+        createStowing(STOW_MS),
       ],
     },
   ],
-  effects: [
-    { ...EFFECTS.impact, atMs: HIT_MS, at: targetReceiver('back'), size: 70 },
-    createDizzyStars(2300, 900),
-  ],
-  haptics: [
-    { atMs: HIT_MS, type: 'heavy' },
-    { atMs: CATCH_MS, type: 'selection' },
-  ],
-  shakes: [{ atMs: HIT_MS, strength: 7 }],
+  effects: [{ ...EFFECTS.flash, atMs: HIT_MS - 60, at: targetWorld(140, -160), size: 140 }],
+  camera: createPushIn({ fromMs: HIT_MS, toMs: HIT_MS + 100, x: 10, zoom: 1.18 }),
+  ...createCues([
+    { atMs: THROW_MS, sound: 'whoosh' },
+    { atMs: HIT_MS, sound: 'bonk', impact: 'heavy' },
+    { atMs: CATCH_MS, sound: 'clap', impact: 'tap' },
+  ]),
 };

@@ -1,115 +1,169 @@
 import fishImage from '@lobehub/fluent-emoji-3d/assets/1f41f.webp';
-import type { ActorKeyframe } from '../../../engine/clips/format/actorKeyframe';
-import type { HapticKeyframe, PropKeyframe } from '../../../engine/clips/format/clip';
-import { targetReceiver, targetSender } from '../../../engine/clips/format/targets';
+import type { ArmSpec } from '../../../engine/clips/format/actorKeyframe';
+import {
+  targetWorld,
+  targetSender,
+  targetReceiver,
+  targetSelf,
+  targetPartner,
+} from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
-import { drawPuff } from '../../effects/particleArt';
+import { createCues, createPushIn } from '../../effects/impactCues';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
+import { createReachBehind, createRetrieval } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
-import { TROUT } from './props/trout';
+import { TROUT_TAIL, createTroutParts } from './props/trout';
 
-const TAP_TIMES_MS = [700, 1060];
-const WIND_UP_MS = 1500;
-const SLAP_MS = 1760;
-const RELEASE_MS = 1920;
-const CHEEK = targetReceiver('cheek');
+const RETRIEVE_MS = 160;
+const WIND_UP_MS = 1060;
+const SLAP_MS = 1340;
+const ESCAPE_MS = 2280;
+const FLOP_MS = 2620;
+
+const GRIPPING: ArmSpec = {
+  shoulderDegrees: -62,
+  elbowDegrees: -30,
+  handShape: 'grip',
+  layer: 'front',
+};
 
 export const FISH_SLAP: ActionArt = {
   icon: fishImage,
-  durationMs: 3300,
-  keyMs: RELEASE_MS - 20,
+  durationMs: 3500,
+  keyMs: SLAP_MS + 50,
   sender: [
-    { atMs: 320, holdMs: 140, pose: POSES.brandish, advance: -50 },
-    ...TAP_TIMES_MS.flatMap((atMs): ActorKeyframe[] => [
-      { atMs, arc: 18, pose: POSES.swing, expression: 'happy', advance: -34, ...LEGS.heelUp },
-      { atMs: atMs + 190, arc: 18, pose: POSES.brandish, expression: 'happy', advance: -54 },
-    ]),
+    { ...createReachBehind(RETRIEVE_MS), lookAt: 'partner' },
+    { atMs: 380, holdMs: 380, pose: POSES.brandish, advance: -50, leadArm: GRIPPING },
     {
       atMs: WIND_UP_MS,
-      holdMs: 150,
-      pose: POSES.swing,
+      holdMs: 160,
       expression: 'determined',
       torsoDegrees: -20,
       headDegrees: 2,
+      leadArm: { shoulderDegrees: -96, elbowDegrees: -10 },
       ...LEGS.kneeUp,
     },
     {
       atMs: SLAP_MS,
       ease: 'accelerate',
-      holdMs: RELEASE_MS - SLAP_MS,
+      holdMs: 40,
       pose: POSES.swing,
       expression: 'angry',
-      advance: -6,
+      advance: -16,
       travel: 'slide',
+      leadArm: { reach: targetPartner('cheek', { x: 112, y: 26 }), handShape: 'grip' },
     },
-    { atMs: 2060, ease: 'decelerate', torsoDegrees: 16, leadArm: { shoulderDegrees: -60 } },
     {
-      atMs: 2380,
-      ease: 'overshoot',
-      holdMs: 560,
-      pose: POSES.brandish,
-      expression: 'winking',
+      atMs: 1680,
+      ease: 'decelerate',
+      torsoDegrees: 16,
+      leadArm: { ...GRIPPING, elbowDegrees: -6 },
     },
+    {
+      atMs: 1960,
+      holdMs: ESCAPE_MS - 1960,
+      pose: POSES.brandish,
+      expression: 'laughing',
+      leadArm: GRIPPING,
+    },
+    {
+      atMs: ESCAPE_MS + 140,
+      ease: 'decelerate',
+      holdMs: 300,
+      pose: POSES.leanBack,
+      expression: 'surprised',
+      lookAt: { prop: 'fish' },
+    },
+    { atMs: 2980, holdMs: 260, pose: POSES.wave, expression: 'sad' },
   ],
   receiver: [
-    { atMs: 440, moveMs: 200, expression: 'confused', headDegrees: 4 },
-    ...TAP_TIMES_MS.flatMap((atMs): ActorKeyframe[] => [
-      { atMs: atMs + 50, moveMs: 60, expression: 'hurt', headDegrees: -10, headTurn: -0.4 },
-      { atMs: atMs + 280, expression: 'bored', headDegrees: 0, headTurn: 1, ...ARMS.crossed },
-    ]),
-    { atMs: 1640, moveMs: 140, pose: POSES.gasp },
-    { atMs: SLAP_MS + 50, moveMs: 50, holdMs: 110, pose: POSES.recoil },
-    { atMs: 2200, arc: 50, pose: POSES.land, facing: 'away', advance: -70 },
-    { atMs: 2480, holdMs: 440, pose: POSES.drenched, expression: 'sick', facing: 'partner' },
+    {
+      atMs: 480,
+      moveMs: 200,
+      holdMs: 400,
+      expression: 'sick',
+      lookAt: { prop: 'fish' },
+      torsoDegrees: -6,
+      rearArm: { reach: targetSelf('nose', { x: -4, y: 6 }), handShape: 'fist' },
+    },
+    { atMs: 1140, moveMs: 160, holdMs: 160, pose: ARMS.out, expression: 'scared' },
+    { atMs: SLAP_MS, holdMs: 40, pose: POSES.recoil, headTurn: 0, leadArm: ARMS.limp.leadArm },
+    { atMs: 1780, arc: 30, pose: POSES.dizzy, facing: 'away', advance: -50 },
+    {
+      atMs: 2080,
+      holdMs: 420,
+      pose: POSES.stand,
+      expression: 'angry',
+      facing: 'partner',
+      rearArm: { reach: targetSelf('rearCheek', { y: 10 }), handShape: 'flat' },
+    },
+    {
+      atMs: 2860,
+      ease: 'decelerate',
+      pose: POSES.jump,
+      expression: 'surprised',
+      lift: 60,
+      ...LEGS.tucked,
+    },
+    { atMs: 3120, ease: 'accelerate', holdMs: 140, pose: ARMS.out, headTurn: -1 },
   ],
   props: [
     {
-      art: TROUT,
-      size: 170,
+      name: 'fish',
+      art: TROUT_TAIL,
+      size: 180,
       pivot: { x: -0.32, y: 0 },
       contactArea: { x: 0.32, y: 0, radius: 0.17 },
+      parts: createTroutParts([
+        ...repeatKeyframes({ fromMs: 360, toMs: 860, count: 2 }, { degrees: 26 }, { degrees: -14 }),
+        { atMs: WIND_UP_MS, degrees: 12 },
+        { atMs: SLAP_MS - 50, degrees: -24 },
+        { atMs: SLAP_MS, holdMs: 40, degrees: -8 },
+        ...repeatKeyframes(
+          { fromMs: 1640, toMs: 3300, count: 7 },
+          { degrees: 28 },
+          { degrees: -24 },
+        ),
+      ]),
       keyframes: [
-        { atMs: 280, holdMs: 180, at: targetSender('leadHand'), degrees: -56 },
-        ...TAP_TIMES_MS.flatMap((atMs): PropKeyframe[] => [
-          { atMs, ease: 'accelerate', degrees: -20, contact: CHEEK },
-          { atMs: atMs + 190, degrees: -60 },
-        ]),
-        { atMs: WIND_UP_MS, holdMs: 150, degrees: -100 },
+        ...createRetrieval(RETRIEVE_MS, {
+          at: targetSender('leadHand'),
+          degrees: -56,
+          holdMs: 400,
+        }),
+        { atMs: WIND_UP_MS, holdMs: 160, degrees: -84 },
         {
           atMs: SLAP_MS,
           ease: 'accelerate',
-          holdMs: RELEASE_MS - SLAP_MS,
-          degrees: -20,
-          contact: CHEEK,
+          holdMs: 40,
+          degrees: 10,
+          contact: targetReceiver('cheek'),
         },
-        { atMs: 2060, ease: 'decelerate', degrees: 40 },
-        ...repeatKeyframes(
-          { fromMs: 2380, toMs: 2940, count: 3 },
-          { degrees: -62 },
-          { degrees: -38 },
-        ),
+        { atMs: 1680, ease: 'decelerate', degrees: 36 },
+        { atMs: 1960, holdMs: ESCAPE_MS - 1960, degrees: -56 },
+        { atMs: FLOP_MS, arc: 130, at: targetWorld(-30, -24), degrees: 0 },
+        { atMs: 2940, arc: 24, at: targetWorld(190, -24) },
+        { atMs: 3300, arc: 80, at: targetWorld(400, -24) },
       ],
     },
   ],
   effects: [
-    { ...EFFECTS.impact, atMs: SLAP_MS, at: CHEEK, size: 64 },
-    { ...EFFECTS.splash, atMs: SLAP_MS, at: targetReceiver('ear'), count: 8, distance: 170 },
+    { ...EFFECTS.flash, atMs: SLAP_MS - 60, at: targetWorld(70, -236), size: 160 },
     {
-      ...EFFECTS.steam,
-      particles: [drawPuff('#A5D65B')],
-      atMs: 2200,
-      at: targetReceiver('chest'),
-      count: 4,
-      size: 44,
-      spread: 190,
-      lifetimeMs: 600,
+      ...EFFECTS.splash,
+      atMs: SLAP_MS - 40,
+      at: targetReceiver('cheek'),
+      count: 8,
+      distance: 190,
+      layer: 'behind',
     },
   ],
-  haptics: [
-    ...TAP_TIMES_MS.map((atMs): HapticKeyframe => ({ atMs, type: 'selection' })),
-    { atMs: SLAP_MS, type: 'heavy' },
-  ],
-  shakes: [{ atMs: SLAP_MS, strength: 8 }],
+  camera: createPushIn({ fromMs: SLAP_MS, toMs: SLAP_MS + 160, x: 10 }),
+  ...createCues([
+    { atMs: SLAP_MS - 110, sound: 'whoosh' },
+    { atMs: SLAP_MS, sound: 'smack', impact: 'heavy' },
+    { atMs: FLOP_MS, sound: 'splat' },
+  ]),
 };

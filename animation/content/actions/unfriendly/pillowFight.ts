@@ -1,19 +1,34 @@
 import featherImage from '@lobehub/fluent-emoji-3d/assets/1fab6.webp';
-import type { ActorKeyframe } from '../../../engine/clips/format/actorKeyframe';
-import type { PropKeyframe } from '../../../engine/clips/format/clip';
-import { targetReceiver, targetSender, targetWorld } from '../../../engine/clips/format/targets';
-import { LEGS } from '../../poses/limbs';
-import { createBouncing } from '../../poses/moves';
+import type { ArmSpec, ActorKeyframe } from '../../../engine/clips/format/actorKeyframe';
+import type { PropKeyframe, Prop } from '../../../engine/clips/format/clip';
+import {
+  targetWorld,
+  targetSender,
+  targetReceiver,
+  targetPartner,
+} from '../../../engine/clips/format/targets';
+import { EFFECTS } from '../../effects/effects';
+import { createCues, createPushIn } from '../../effects/impactCues';
+import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
+import { createReachBehind, createRetrieval } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
-import { DOWN_FEATHER, drawPillow } from './props/pillow';
+import { drawPillow, DOWN_FEATHER } from './props/pillow';
 
 const FIRST_HIT_MS = 700;
-const RETURN_HIT_MS = 1350;
-const LAST_HIT_MS = 2050;
-const COLLAPSE_MS = 2500;
+const RETURN_HIT_MS = 1400;
+const LAST_HIT_MS = 2100;
+const COLLAPSE_MS = 2560;
+const TOSS_MS = 2950;
 const SWING_MS = 130;
-const HIT_STOP_MS = 130;
+const CONTACT_MS = 130;
+
+const HOLDING_LOW: ArmSpec = {
+  shoulderDegrees: -30,
+  elbowDegrees: -30,
+  handShape: 'grip',
+  layer: 'front',
+};
 
 function createSwing(hitMs: number): ActorKeyframe[] {
   return [
@@ -22,123 +37,152 @@ function createSwing(hitMs: number): ActorKeyframe[] {
       pose: POSES.brandish,
       expression: 'determined',
       torsoDegrees: -17,
-      leadArm: { shoulderDegrees: -96, elbowDegrees: -30 },
+      leadArm: { shoulderDegrees: -96, elbowDegrees: -20, handShape: 'grip' },
       ...LEGS.kneeUp,
     },
     {
       atMs: hitMs,
       ease: 'accelerate',
-      holdMs: HIT_STOP_MS,
+      holdMs: CONTACT_MS,
       pose: POSES.swing,
-      expression: 'laughing',
-      advance: 8,
+      expression: 'happy',
+      advance: 4,
       travel: 'slide',
+      leadArm: { reach: targetPartner('cheek', { x: 84, y: 20 }), handShape: 'grip' },
     },
+    { atMs: hitMs + 380, pose: POSES.brandish, expression: 'laughing', leadArm: HOLDING_LOW },
   ];
 }
 
 function createFlinch(hitMs: number): ActorKeyframe {
-  return { atMs: hitMs + 60, moveMs: 60, holdMs: HIT_STOP_MS, pose: POSES.recoil };
+  return {
+    atMs: hitMs,
+    moveMs: 50,
+    holdMs: CONTACT_MS,
+    pose: POSES.recoil,
+    torsoDegrees: -3,
+    headTurn: 0,
+    leadArm: HOLDING_LOW,
+  };
 }
+
+/** Both throw their pillows over their shoulders. */
+const COLLAPSE: ActorKeyframe[] = [
+  {
+    atMs: COLLAPSE_MS + 100,
+    arc: 24,
+    pose: POSES.sit,
+    expression: 'laughing',
+    advance: -40,
+    leadArm: HOLDING_LOW,
+  },
+  {
+    atMs: TOSS_MS,
+    moveMs: 160,
+    holdMs: 220,
+    expression: 'happy',
+    lookAt: targetWorld(0, -400),
+    headDegrees: -10,
+    ...ARMS.raised,
+  },
+];
 
 /** `direction` is 1 for the sender's pillow and -1 for the receiver's. */
-function createPillowSwing(hitMs: number, direction: 1 | -1): PropKeyframe[] {
-  const targetOpponent = direction === 1 ? targetReceiver : targetSender;
-  return [
-    { atMs: hitMs - SWING_MS, moveMs: 260, degrees: -84 * direction },
-    {
-      atMs: hitMs,
-      ease: 'accelerate',
-      holdMs: HIT_STOP_MS,
-      degrees: -36 * direction,
-      contact: targetOpponent('cheek'),
-    },
-    { atMs: hitMs + 420, degrees: 64 * direction },
-  ];
+function createPillow(
+  color: string,
+  direction: 1 | -1,
+  retrieveMs: number,
+  hitTimesMs: number[],
+): Prop {
+  const [targetOwner, targetOpponent] =
+    direction === 1 ? [targetSender, targetReceiver] : [targetReceiver, targetSender];
+  return {
+    art: drawPillow(color),
+    size: 124,
+    pivot: { x: -0.42, y: 0 },
+    keyframes: [
+      ...createRetrieval(retrieveMs, {
+        at: targetOwner('leadHand'),
+        scaleX: direction,
+        degrees: -40 * direction,
+      }),
+      ...hitTimesMs.flatMap((hitMs): PropKeyframe[] => [
+        { atMs: hitMs - SWING_MS, moveMs: 180, degrees: -70 * direction },
+        {
+          atMs: hitMs,
+          ease: 'accelerate',
+          degrees: -6 * direction,
+          contact: targetOpponent('cheek'),
+        },
+        { atMs: hitMs + CONTACT_MS, ease: 'decelerate', scaleX: 0.92 * direction, scaleY: 1.25 },
+        { atMs: hitMs + 380, degrees: 70 * direction, scaleX: direction, scaleY: 1 },
+      ]),
+      { atMs: TOSS_MS, moveMs: 400, degrees: -60 * direction },
+      {
+        atMs: 3320,
+        arc: 150,
+        at: targetWorld(-480 * direction, -380),
+        degrees: -300 * direction,
+        layer: 'behind',
+      },
+    ],
+  };
 }
-
-const PILLOW_GRIP = { size: 124, pivot: { x: -0.42, y: 0 } };
 
 export const PILLOW_FIGHT: ActionArt = {
   icon: featherImage,
-  durationMs: 3450,
-  keyMs: LAST_HIT_MS + HIT_STOP_MS,
+  durationMs: 3500,
+  keyMs: LAST_HIT_MS + 80,
   sender: [
-    { atMs: 280, pose: POSES.brandish },
+    { ...createReachBehind(160), lookAt: 'partner' },
     ...createSwing(FIRST_HIT_MS),
-    { atMs: 1100, pose: POSES.brandish, expression: 'laughing' },
     createFlinch(RETURN_HIT_MS),
     ...createSwing(LAST_HIT_MS),
-    { atMs: COLLAPSE_MS + 80, arc: 20, pose: POSES.sit, advance: -24 },
-    ...createBouncing({ fromMs: 2660, toMs: 3060, count: 2 }),
+    ...COLLAPSE,
   ],
   receiver: [
-    { atMs: 480, moveMs: 200, expression: 'surprised' },
+    { atMs: 440, moveMs: 200, expression: 'surprised', lookAt: targetPartner('leadHand') },
     createFlinch(FIRST_HIT_MS),
+    { ...createReachBehind(1000), lookAt: 'partner' },
     ...createSwing(RETURN_HIT_MS),
-    { atMs: 1750, pose: POSES.brandish, expression: 'teasing' },
     createFlinch(LAST_HIT_MS),
-    { atMs: COLLAPSE_MS, arc: 40, pose: POSES.sit, advance: -44, squash: 0.12 },
-    { atMs: 2620, expression: 'laughing', squash: 0, headDegrees: -8 },
-    ...createBouncing({ fromMs: 2720, toMs: 3080, count: 2 }),
+    ...COLLAPSE,
   ],
   props: [
-    {
-      ...PILLOW_GRIP,
-      art: drawPillow('#7CC4FF'),
-      keyframes: [
-        { atMs: 960, at: targetReceiver('leadHand'), scaleX: -1, degrees: -64 },
-        ...createPillowSwing(RETURN_HIT_MS, -1),
-        { atMs: COLLAPSE_MS, moveMs: 260, holdMs: 550, degrees: 10 },
-      ],
-    },
-    {
-      ...PILLOW_GRIP,
-      art: drawPillow('#FF9DBB'),
-      keyframes: [
-        { atMs: 260, at: targetSender('leadHand'), degrees: 40 },
-        ...createPillowSwing(FIRST_HIT_MS, 1),
-        ...createPillowSwing(LAST_HIT_MS, 1),
-        { atMs: COLLAPSE_MS + 80, holdMs: 470, degrees: -10 },
-      ],
-    },
+    createPillow('#7CC4FF', -1, 1000, [RETURN_HIT_MS]),
+    createPillow('#FF9DBB', 1, 160, [FIRST_HIT_MS, LAST_HIT_MS]),
   ],
   effects: [
     {
       type: 'burst',
       particles: [DOWN_FEATHER],
-      atMs: FIRST_HIT_MS,
-      at: targetReceiver('temple'),
-      count: 3,
-      size: 44,
-      spinDegrees: 160,
-    },
-    {
-      type: 'burst',
-      particles: [DOWN_FEATHER],
-      atMs: RETURN_HIT_MS,
-      at: targetSender('temple'),
-      count: 3,
-      size: 44,
-      spinDegrees: 160,
-    },
-    {
-      type: 'fall',
-      particles: [DOWN_FEATHER],
-      atMs: RETURN_HIT_MS,
-      at: targetWorld(0, -400),
-      count: 10,
-      size: 48,
-      distance: 340,
-      spread: 460,
-      lifetimeMs: 1100,
+      atMs: LAST_HIT_MS - 40,
+      at: targetWorld(50, -250),
+      count: 8,
+      size: 46,
+      distance: 200,
       spinDegrees: 200,
+      lifetimeMs: 700,
+      layer: 'behind',
+    },
+    {
+      ...EFFECTS.confettiFall,
+      particles: [DOWN_FEATHER],
+      atMs: LAST_HIT_MS + 100,
+      at: targetWorld(0, -420),
+      count: 8,
+      size: 42,
+      spinDegrees: 120,
+      spread: 400,
+      layer: 'behind',
     },
   ],
-  haptics: [
-    { atMs: FIRST_HIT_MS, type: 'light' },
-    { atMs: RETURN_HIT_MS, type: 'light' },
-    { atMs: LAST_HIT_MS, type: 'heavy' },
-  ],
-  shakes: [{ atMs: LAST_HIT_MS, strength: 5 }],
+  camera: createPushIn({ fromMs: LAST_HIT_MS, toMs: LAST_HIT_MS + 260, x: 10 }),
+  ...createCues(
+    [FIRST_HIT_MS, RETURN_HIT_MS, LAST_HIT_MS].map(atMs => ({
+      atMs,
+      sound: 'thud',
+      impact: 'light',
+    })),
+  ),
 };

@@ -1,10 +1,10 @@
 import pointingImage from '@lobehub/fluent-emoji-3d/assets/1f449.webp';
 import type { ArmSpec, PoseSpec } from '../../../engine/clips/format/actorKeyframe';
 import {
-  targetPartner,
+  targetWorld,
   targetReceiver,
   targetSelf,
-  targetWorld,
+  targetPartner,
 } from '../../../engine/clips/format/targets';
 import { EFFECTS } from '../../effects/effects';
 import { ARMS, LEGS } from '../../poses/limbs';
@@ -124,8 +124,9 @@ export const POKE: ActionArt = {
     { ...EFFECTS.exclamation, atMs: POKE_MS, at: targetReceiver('headTop', { x: -84, y: -6 }) },
   ],
   camera: [
-    { atMs: 1480, moveMs: 900, zoom: 1.12, at: targetWorld(36, -168) },
-    { atMs: POKE_MS + 60, moveMs: 140, ease: 'decelerate', holdMs: 260, zoom: 1.26 },
+    { atMs: 1480, moveMs: 900, zoom: 1.12, at: targetWorld(36, -190) },
+    { atMs: POKE_MS + 60, moveMs: 140, ease: 'decelerate', holdMs: 100, zoom: 1.22 },
+    { atMs: 1960, zoom: 1.06, at: targetWorld(36, -214) },
     { atMs: 2400, zoom: 1 },
   ],
   shakes: [{ atMs: POKE_MS, strength: 3 }],

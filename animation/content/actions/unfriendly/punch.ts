@@ -1,12 +1,12 @@
 import gloveImage from '@lobehub/fluent-emoji-3d/assets/1f94a.webp';
 import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
-import type { Prop, PropKeyframe } from '../../../engine/clips/format/clip';
+import type { PropKeyframe, Prop } from '../../../engine/clips/format/clip';
 import {
-  targetPartner,
+  targetWorld,
+  targetSender,
   targetReceiver,
   targetSelf,
-  targetSender,
-  targetWorld,
+  targetPartner,
 } from '../../../engine/clips/format/targets';
 import { EFFECTS } from '../../effects/effects';
 import { createDizzyStars } from '../../effects/headEffects';
@@ -153,8 +153,8 @@ export const PUNCH: ActionArt = {
   ],
   camera: [
     { atMs: 1150, moveMs: 500, zoom: 1.1, at: targetWorld(44, -168) },
-    { atMs: HIT_MS + 20, ease: 'decelerate', holdMs: 160, zoom: 1.3 },
-    { atMs: LANDING_MS, zoom: 1 },
+    { atMs: HIT_MS + 20, ease: 'decelerate', holdMs: 110, zoom: 1.3 },
+    { atMs: 1640, zoom: 1 },
   ],
   hitStops: [{ atMs: HIT_MS, durationMs: 110 }],
   shakes: [

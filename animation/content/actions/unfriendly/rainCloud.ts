@@ -1,26 +1,30 @@
 import rainCloudImage from '@lobehub/fluent-emoji-3d/assets/1f327-fe0f.webp';
-import umbrellaImage from '@lobehub/fluent-emoji-3d/assets/2602-fe0f.webp';
-import lightningImage from '@lobehub/fluent-emoji-3d/assets/26a1.webp';
-import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
+import { targetWorld, targetSender } from '../../../engine/clips/format/targets';
+import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
-import { createBouncing, createTrembling } from '../../poses/moves';
+import { createCues, createPushIn } from '../../effects/impactCues';
+import { ARMS, LEGS } from '../../poses/limbs';
+import { createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { PUDDLE, RAIN_STREAKS } from '../../props/weather';
+import { createReachBehind, createRetrieval } from '../../poses/slapstickMoves';
+import { RAIN_STREAKS, PUDDLE } from '../../props/weather';
 import type { ActionArt } from '../actionArt';
-import { STORM_CLOUD } from './props/stormCloud';
+import { STORM_CLOUD, LIGHTNING_BOLT } from './props/stormCloud';
 
-const BLOW_MS = 600;
-const RAIN_MS = 1050;
-const DODGE_MS = 1700;
-const CATCH_UP_MS = 2050;
-const LIGHTNING_MS = 2500;
+const RETRIEVE_MS = 160;
+const BLOW_MS = 640;
+const RAIN_MS = 1040;
+const LIGHTNING_MS = 2000;
+const BACKFIRE_MS = 2700;
+const CLOUD_Y = -400;
+const VICTIM_X = 150;
+const SENDER_X = -150;
 
-const CLOUD_Y = -408;
 const DOWNPOUR = {
   ...EFFECTS.rain,
   particles: [RAIN_STREAKS],
   count: 7,
-  size: 96,
+  size: 90,
   distance: 300,
   spread: 150,
   lifetimeMs: 420,
@@ -29,87 +33,103 @@ const DOWNPOUR = {
 export const RAIN_CLOUD: ActionArt = {
   icon: rainCloudImage,
   durationMs: 3500,
-  keyMs: LIGHTNING_MS - 40,
+  keyMs: 1650,
   sender: [
-    { atMs: 280, pose: POSES.present, expression: 'smug' },
-    { atMs: BLOW_MS - 120, torsoDegrees: -12, squash: -0.05 },
-    { atMs: BLOW_MS, holdMs: 260, expression: 'kissing', torsoDegrees: 6, squash: 0.03 },
+    { ...createReachBehind(RETRIEVE_MS), lookAt: { prop: 'cloud' } },
     {
-      atMs: 1350,
-      holdMs: 1150,
-      pose: POSES.proud,
-      advance: -70,
-      leadArm: { shoulderDegrees: -84, elbowDegrees: -34, layer: 'front' },
+      atMs: 360,
+      pose: POSES.present,
+      expression: 'smug',
+      advance: -25,
+      leadArm: { shoulderDegrees: -66, elbowDegrees: -26, handShape: 'flat', layer: 'front' },
     },
-    { atMs: LIGHTNING_MS + 140, expression: 'laughing', headDegrees: -10 },
-    ...createBouncing({ fromMs: 2720, toMs: 3060, count: 2 }),
+    { atMs: BLOW_MS - 110, torsoDegrees: -12, squash: -0.05 },
+    { atMs: BLOW_MS, holdMs: 260, expression: 'kissing', torsoDegrees: 6, squash: 0.03 },
+    { atMs: 1250, holdMs: 480, pose: POSES.proud, lookAt: 'partner', ...ARMS.crossed },
+    {
+      atMs: LIGHTNING_MS - 100,
+      pose: POSES.brandish,
+      leadArm: { shoulderDegrees: -110, elbowDegrees: -24, handShape: 'point' },
+    },
+    { atMs: LIGHTNING_MS, ease: 'accelerate', holdMs: 100, pose: POSES.point },
+    { atMs: 2320, holdMs: 140, pose: POSES.laugh },
+    { atMs: BACKFIRE_MS, pose: POSES.lookUp, expression: 'scared', lookAt: { prop: 'cloud' } },
+    { atMs: 2900, holdMs: 340, pose: POSES.drenched, headTurn: 1 },
   ],
   receiver: [
-    { atMs: 940, moveMs: 400, holdMs: 200, pose: POSES.lookUp, advance: -80 },
-    { atMs: 1260, holdMs: 140, pose: POSES.cower, expression: 'hurt' },
-    { atMs: DODGE_MS, arc: 20, pose: POSES.land, advance: 60 },
-    { atMs: 1880, holdMs: 240, pose: POSES.proud },
+    { atMs: 460, moveMs: 240, holdMs: 200, expression: 'confused', lookAt: { prop: 'cloud' } },
+    { atMs: RAIN_MS, holdMs: 120, pose: POSES.lookUp, advance: -25, leadArm: POSES.offer.leadArm },
+    { atMs: 1400, pose: POSES.sad, squash: 0.06, ...ARMS.crossed, ...LEGS.knockKneed },
+    ...createTrembling({ fromMs: 1480, toMs: LIGHTNING_MS - 40, count: 4 }),
     {
-      atMs: 2320,
-      holdMs: LIGHTNING_MS - 2320,
-      pose: POSES.drenched,
-      expression: 'sad',
-      squash: 0.08,
+      atMs: LIGHTNING_MS + 60,
+      holdMs: 140,
+      pose: POSES.startled,
+      expression: 'shouting',
+      lift: 8,
+      ...ARMS.wide,
     },
-    { atMs: LIGHTNING_MS + 60, pose: POSES.flattened, expression: 'shouting', lift: 16 },
-    ...createTrembling({ fromMs: 2600, toMs: 2800, count: 3 }),
-    { atMs: 2940, holdMs: 200, pose: POSES.dizzy, squash: 0.06 },
+    { atMs: 2420, ease: 'accelerate', holdMs: 260, pose: POSES.drenched, headTurn: 1 },
+    { atMs: 2960, holdMs: 300, pose: POSES.wave, expression: 'smug', lookAt: 'partner' },
   ],
   props: [
     {
-      art: umbrellaImage,
-      size: 290,
-      pivot: { x: 0, y: 0.42 },
+      art: LIGHTNING_BOLT,
+      size: 190,
+      pivot: { x: 0, y: -0.45 },
+      entrance: 'cut',
+      exit: 'fade',
       keyframes: [
-        { atMs: 1350, holdMs: 1700, at: targetSender('leadHand'), degrees: -18, layer: 'behind' },
+        {
+          atMs: LIGHTNING_MS - 50,
+          at: targetWorld(VICTIM_X - 96, CLOUD_Y + 20),
+          scaleY: 0.2,
+          degrees: -12,
+          layer: 'front',
+        },
+        { atMs: LIGHTNING_MS, holdMs: 220, scaleY: 1.3 },
       ],
     },
     {
-      art: lightningImage,
-      size: 130,
-      entrance: 'cut',
-      exit: 'fade',
-      keyframes: [{ atMs: LIGHTNING_MS, holdMs: 220, at: targetWorld(65, -330) }],
-    },
-    {
+      name: 'cloud',
       art: STORM_CLOUD,
-      size: 210,
+      size: 220,
       keyframes: [
-        {
-          atMs: 280,
-          holdMs: BLOW_MS - 280,
-          at: targetSender('leadHand', { x: 18, y: -34 }),
+        ...createRetrieval(RETRIEVE_MS, {
+          at: targetSender('leadHand', { x: 18, y: -30 }),
           scale: 0.4,
-        },
-        { atMs: RAIN_MS, arc: 70, ease: 'smooth', at: targetWorld(205, CLOUD_Y), scale: 1 },
-        {
-          atMs: CATCH_UP_MS,
-          moveMs: 240,
-          ease: 'overshoot',
-          holdMs: 1050,
-          at: targetWorld(65, CLOUD_Y),
-        },
+          holdMs: BLOW_MS - 360,
+          layer: 'front',
+        }),
+        { atMs: RAIN_MS, arc: 50, ease: 'smooth', at: targetWorld(VICTIM_X, CLOUD_Y), scale: 1 },
+        ...repeatKeyframes(
+          { fromMs: 1200, toMs: 2300, count: 3 },
+          { scaleX: 0.92, scaleY: 1.08 },
+          { scaleX: 1.04, scaleY: 0.96 },
+        ),
+        { atMs: BACKFIRE_MS, holdMs: 400, at: targetWorld(SENDER_X, CLOUD_Y) },
+        { atMs: 3380, ease: 'accelerate', at: targetWorld(-480, CLOUD_Y) },
       ],
     },
     {
       art: PUDDLE,
       size: 250,
       exit: 'fade',
-      keyframes: [{ atMs: 2350, holdMs: 800, at: targetWorld(65, 0), layer: 'behind' }],
+      keyframes: [
+        { atMs: 1300, at: targetWorld(VICTIM_X, 0), scale: 0.4, layer: 'behind' },
+        { atMs: 2200, holdMs: 1000, scale: 1 },
+      ],
     },
   ],
   effects: [
-    { ...DOWNPOUR, atMs: RAIN_MS, durationMs: 650, at: targetWorld(205, CLOUD_Y + 44) },
-    { ...DOWNPOUR, atMs: CATCH_UP_MS, durationMs: 900, at: targetWorld(65, CLOUD_Y + 44) },
+    { ...DOWNPOUR, atMs: RAIN_MS, durationMs: 1000, at: targetWorld(VICTIM_X, CLOUD_Y + 44) },
+    { ...DOWNPOUR, atMs: BACKFIRE_MS, durationMs: 420, at: targetWorld(SENDER_X, CLOUD_Y + 44) },
   ],
-  haptics: [
-    { atMs: RAIN_MS, type: 'light' },
-    { atMs: LIGHTNING_MS, type: 'heavy' },
-  ],
-  shakes: [{ atMs: LIGHTNING_MS, strength: 7 }],
+  camera: createPushIn({ fromMs: 1500, toMs: 2200, x: 30, y: -215, zoom: 1.04 }),
+  ...createCues([
+    { atMs: BLOW_MS, sound: 'whoosh' },
+    { atMs: RAIN_MS, sound: 'splash' },
+    { atMs: LIGHTNING_MS, sound: 'zap', impact: 'heavy' },
+    { atMs: BACKFIRE_MS, sound: 'splash', impact: 'tap' },
+  ]),
 };

@@ -1,15 +1,15 @@
 import bootImage from '@lobehub/fluent-emoji-3d/assets/1f97e.webp';
 import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
 import {
-  targetPartner,
+  targetWorld,
   targetReceiver,
   targetSelf,
-  targetSender,
-  targetWorld,
+  targetPartner,
 } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { createGlowGradient } from '../../../engine/shapes/gradients';
 import { EFFECTS } from '../../effects/effects';
+import { createCues, createPushIn } from '../../effects/impactCues';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
@@ -39,7 +39,14 @@ export const TOE_STOMP: ActionArt = {
   keyMs: RELEASE_MS - 20,
   sender: [
     { atMs: 300, ease: 'overshoot', holdMs: 220, pose: POINT_AT_SKY },
-    { atMs: 860, expression: 'smug', advance: 66, faceOffsetY: 6, ...ARMS.behindBack },
+    {
+      atMs: 860,
+      expression: 'smug',
+      lookAt: targetPartner('leadFoot'),
+      advance: 66,
+      faceOffsetY: 6,
+      ...ARMS.behindBack,
+    },
     {
       atMs: 1100,
       holdMs: 60,
@@ -70,7 +77,14 @@ export const TOE_STOMP: ActionArt = {
       expression: 'smug',
       advance: 90,
     },
-    { atMs: 1900, holdMs: 800, pose: POSES.whistle, advance: 0 },
+    { atMs: 1900, holdMs: 260, pose: POSES.giggle, lookAt: 'partner', advance: 10 },
+    {
+      atMs: 2420,
+      holdMs: 340,
+      pose: POSES.shrug,
+      expression: 'smug',
+      leadArm: POINT_AT_SKY.leadArm,
+    },
   ],
   receiver: [
     {
@@ -90,14 +104,16 @@ export const TOE_STOMP: ActionArt = {
       torsoDegrees: -9,
       headDegrees: -5,
       headTurn: 1,
-      ...ARMS.raised,
+      lookAt: targetSelf('leadFoot'),
+      leadArm: ARMS.behindBack.leadArm,
+      rearArm: ARMS.raised.rearArm,
     },
     {
       atMs: 1660,
       ease: 'decelerate',
       pose: CLUTCH_LEG,
       expression: 'shouting',
-      lift: 76,
+      lift: 50,
       advance: -24,
     },
     ...repeatKeyframes(
@@ -123,7 +139,7 @@ export const TOE_STOMP: ActionArt = {
       at: targetReceiver('headTop', { x: -96, y: -30 }),
       lifetimeMs: 700,
     },
-    { ...EFFECTS.impact, atMs: STOMP_MS, at: targetWorld(66, -26), size: 130, layer: 'behind' },
+    { ...EFFECTS.flash, atMs: STOMP_MS - 40, at: targetWorld(66, -26), size: 150 },
     {
       ...EFFECTS.dizzyStars,
       atMs: RELEASE_MS,
@@ -132,8 +148,11 @@ export const TOE_STOMP: ActionArt = {
       size: 24,
       distance: 42,
     },
-    { ...EFFECTS.risingNotes, atMs: 1800, at: targetSender('rearEar', { x: -24 }), spread: 30 },
   ],
-  haptics: [{ atMs: STOMP_MS, type: 'heavy' }],
-  shakes: [{ atMs: STOMP_MS, strength: 7 }],
+  camera: createPushIn({ fromMs: STOMP_MS, toMs: STOMP_MS + 100, x: 50, y: -184, zoom: 1.16 }),
+  ...createCues([
+    { atMs: STOMP_MS, sound: 'crunch', impact: 'heavy' },
+    { atMs: RELEASE_MS, sound: 'slideUp' },
+    { atMs: HOPPING.fromMs, sound: 'boing' },
+  ]),
 };

@@ -1,11 +1,18 @@
 import { createVerticalGradient } from '../../../../engine/shapes/gradients';
 import type { Shape } from '../../../../engine/shapes/shape';
 
+const SHEET_FILL = createVerticalGradient('#E3FFF4', '#B5F5DD', '#6FD6BE');
+
+/** Hangs from the right side of the sheet, at x = 24. */
+export const GHOST_SLEEVE: Shape[] = [
+  { type: 'path', d: 'M22 -12C32 -14 38 -24 43 -21C48 -16 38 4 22 10Z', fill: '#B5F5DD' },
+];
+
 export const GHOST_SHEET: Shape[] = [
   {
     type: 'path',
-    d: 'M0 -49C20 -49 29 -35 29 -16C33 -18 37 -24 41 -21C46 -16 38 0 30 6C30 18 32 28 33 36Q27 42 20 36Q13 43 7 36Q0 43 -7 36Q-13 43 -20 36Q-27 42 -33 36C-32 28 -30 18 -30 6C-38 0 -46 -16 -41 -21C-37 -24 -33 -18 -29 -16C-29 -35 -20 -49 0 -49Z',
-    fill: createVerticalGradient('#E3FFF4', '#B5F5DD', '#6FD6BE'),
+    d: 'M0 -49C20 -49 29 -35 29 -16C29 4 31 24 33 36Q27 42 20 36Q13 43 7 36Q0 43 -7 36Q-13 43 -20 36Q-27 42 -33 36C-31 24 -29 4 -29 -16C-29 -35 -20 -49 0 -49Z',
+    fill: SHEET_FILL,
   },
   {
     type: 'path',
@@ -15,7 +22,7 @@ export const GHOST_SHEET: Shape[] = [
   },
   {
     type: 'path',
-    d: 'M-24 8h0M-10 10h0M-13 28h0M-27 29h0M2 20h0M13 30h0M17 9h0M26 23h0M-36 -12h0M36 -12h0',
+    d: 'M-24 8h0M-10 10h0M-13 28h0M-27 29h0M2 20h0M13 30h0M17 9h0M26 23h0',
     stroke: '#FFFFFF',
     strokeWidth: 5,
   },

@@ -1,11 +1,20 @@
 import type { Shape } from '../../../../engine/shapes/shape';
 
-const ROPE_PATH = 'M-49 12Q-48 0 -40 0H40Q48 0 49 12';
-const TWIST_PATH = Array.from({ length: 21 }, (_, index) => `M${index * 4 - 41} 1l2 -2`).join('');
+/** Returns a straight length of rope along y = 0. */
+export function drawRope(fromX: number, toX: number): Shape[] {
+  const path = `M${fromX} 0H${toX}`;
+  const twistCount = Math.floor(Math.abs(toX - fromX) / 3);
+  const twists = Array.from(
+    { length: twistCount },
+    (_, index) => `M${Math.min(fromX, toX) + index * 3} 1l2 -2`,
+  );
+  return [
+    { type: 'path', d: path, stroke: '#8A5424', strokeWidth: 3 },
+    { type: 'path', d: path, stroke: '#E0A862', strokeWidth: 2 },
+    { type: 'path', d: twists.join(''), stroke: '#8A5424', strokeWidth: 0.5 },
+  ];
+}
 
-export const TUG_ROPE: Shape[] = [
-  { type: 'path', d: ROPE_PATH, stroke: '#8A5424', strokeWidth: 3 },
-  { type: 'path', d: ROPE_PATH, stroke: '#E0A862', strokeWidth: 2 },
-  { type: 'path', d: TWIST_PATH, stroke: '#8A5424', strokeWidth: 0.5 },
+export const ROPE_FLAG: Shape[] = [
   { type: 'path', d: 'M-4 -1.5H4L0 11Z', fill: '#F5394F', stroke: '#F5394F', strokeWidth: 1 },
 ];

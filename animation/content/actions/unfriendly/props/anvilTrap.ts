@@ -15,7 +15,12 @@ export const IRON_ANVIL: Shape[] = [
 /** The handle is at the bottom edge. */
 export const PULL_CORD: Shape[] = [
   { type: 'path', d: 'M0 -50V42', stroke: '#A86B32', strokeWidth: 2 },
-  { type: 'circle', cy: 44, r: 4.6, stroke: '#F5394F', strokeWidth: 2.2 },
+  { type: 'rect', x: -2.4, y: 36, width: 4.8, height: 13.5, rx: 2.4, fill: '#F5394F' },
+];
+
+/** Hangs through the full height of the sprite. */
+export const HOIST_ROPE: Shape[] = [
+  { type: 'path', d: 'M0 -50V50', stroke: '#A86B32', strokeWidth: 2 },
 ];
 
 export const DROP_SHADOW: Shape[] = [

@@ -4,6 +4,16 @@ import type { Shape } from '../../../../engine/shapes/shape';
 const SKIN = createVerticalGradient('#FFE766', '#F7B516');
 const EDGE = { stroke: '#B9780C', strokeWidth: 1.6 };
 
+export const BANANA_FRUIT: Shape[] = [
+  {
+    type: 'path',
+    d: 'M-9 20C-12 -4 -6 -30 8 -38C18 -38 10 -10 11 20Q1 25 -9 20Z',
+    fill: '#FFF6D1',
+    stroke: '#E3C77A',
+    strokeWidth: 1.6,
+  },
+];
+
 export const DROPPED_PEEL: Shape[] = [
   { type: 'path', d: 'M1 -24L4 -34', stroke: '#6B4423', strokeWidth: 7 },
   {

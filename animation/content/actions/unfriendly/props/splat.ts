@@ -14,15 +14,29 @@ export function drawSplat(lightColor: string, darkColor: string): Shape[] {
   ];
 }
 
-/** The stem and the seeds keep a red stain from looking like a wound. */
+const TOMATO_STEM: Shape = {
+  type: 'path',
+  d: 'M0 -26L-18 -30L-6 -34L-8 -44L2 -37L12 -43L10 -33L20 -27L7 -26L2 -18Z',
+  fill: '#4CB034',
+  stroke: '#4CB034',
+  strokeWidth: 3,
+};
+
+export const RIPE_TOMATO: Shape[] = [
+  { type: 'ellipse', cy: 4, rx: 45, ry: 39, fill: createVerticalGradient('#FF6A45', '#E02A1E') },
+  { type: 'path', d: 'M-32 -2Q-29 -14 -19 -19', stroke: '#FFFFFF', strokeWidth: 6, opacity: 0.6 },
+  TOMATO_STEM,
+];
+
+/** The seeds and the slice keep a red stain from looking like a wound. */
 export const TOMATO_SPLAT: Shape[] = [
-  ...drawSplat('#FF8A4F', '#F2482F'),
-  { type: 'path', d: 'M-14 8L-16 13M0 12V17M13 6L16 10', stroke: '#FFE9A3', strokeWidth: 5 },
+  ...drawSplat('#FF6A45', '#EE3A24'),
+  { type: 'circle', r: 19, fill: '#FF9A6B' },
+  { type: 'path', d: 'M0 -19V19M-16 -10L16 10M-16 10L16 -10', stroke: '#EE3A24', strokeWidth: 3 },
   {
     type: 'path',
-    d: 'M0 -18L-24 -26L-7 -28L-10 -44L2 -32L16 -42L12 -26L27 -19L9 -16L3 -2Z',
-    fill: '#5CC63C',
-    stroke: '#5CC63C',
+    d: 'M-12 0h1M11 0h1M-6 -10v1M6 -10v1M-6 10v1M6 10v1',
+    stroke: '#FFE9A3',
     strokeWidth: 4,
   },
 ];

@@ -11,3 +11,13 @@ export const STORM_CLOUD: Shape[] = [
   { type: 'circle', cx: -10, cy: 4, r: 2.4, fill: '#26283F' },
   { type: 'circle', cx: 10, cy: 4, r: 2.4, fill: '#26283F' },
 ];
+
+export const LIGHTNING_BOLT: Shape[] = [
+  {
+    type: 'path',
+    d: 'M-4 -48H14L3 -16H15L0 12H9L-10 48L-5 20H-14L-4 -8H-15Z',
+    fill: '#FFE14D',
+    stroke: '#F29D1F',
+    strokeWidth: 1.6,
+  },
+];

@@ -4,9 +4,12 @@ import type { Shape } from '../../../../engine/shapes/shape';
 const BELLOWS = createVerticalGradient('#FF8A8A', '#F5394F', '#C81E45');
 const CAP = createVerticalGradient('#FFE884', '#FFC83D', '#F29D1F');
 
-export const TOY_MALLET: Shape[] = [
+export const MALLET_HANDLE: Shape[] = [
   { type: 'rect', x: -3.5, y: -20, width: 7, height: 69, rx: 3.5, fill: CAP },
   { type: 'rect', x: -5, y: 28, width: 10, height: 22, rx: 5, fill: '#6C63FF' },
+];
+
+export const MALLET_BELLOWS: Shape[] = [
   ...[-24, -16, 8, 16].map((x): Shape => ({
     type: 'rect',
     x,
