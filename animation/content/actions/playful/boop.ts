@@ -58,10 +58,10 @@ export const BOOP: ActionArt = {
       ease: 'anticipate',
       holdMs: RELEASE_MS - BOOP_MS,
       expression: 'happy',
-      advance: 56,
+      advance: 46,
       torsoDegrees: 4,
       headDegrees: -20,
-      leadArm: { reach: targetPartner('nose', { x: 12, y: 2 }) },
+      leadArm: { reach: targetPartner('nose', { x: 4, y: -1 }), wristDegrees: 14 },
       rearArm: ARMS.out.rearArm,
       ...LEGS.heelUp,
     },
@@ -86,9 +86,10 @@ export const BOOP: ActionArt = {
     {
       atMs: BOOP_MS,
       headDegrees: 0,
-      torsoDegrees: 3,
+      torsoDegrees: 10,
       headTurn: 1.3,
       faceOffsetY: 0,
+      ...LEGS.bent,
       ...ARMS.behindBack,
     },
     {
@@ -139,7 +140,7 @@ export const BOOP: ActionArt = {
       entrance: 'cut',
       keyframes: [
         { atMs: BOOP_MS, at: targetReceiver('nose', { y: -2 }), scale: 0.2 },
-        { atMs: BOOP_MS + 120, holdMs: 200, scale: 0.6 },
+        { atMs: BOOP_MS + 120, holdMs: 200, scale: 0.5 },
         { atMs: 1800, ease: 'elastic', holdMs: SNEEZE_MS - 1800, scale: 1 },
         {
           atMs: CATCH_MS,
@@ -161,7 +162,7 @@ export const BOOP: ActionArt = {
       layer: 'behind',
     },
   ],
-  camera: createPushIn({ fromMs: BOOP_MS, toMs: 1400, x: 30, y: -215, zoom: 1.45 }),
+  camera: createPushIn({ fromMs: BOOP_MS, toMs: 1400, x: 16, y: -210, zoom: 1.45 }),
   ...createCues([
     { atMs: BOOP_MS, sound: 'honk', impact: 'light' },
     { atMs: SNEEZE_MS, sound: 'pop', impact: 'tap' },

@@ -132,7 +132,7 @@ export const DANCE_OFF: ActionArt = {
     },
   ],
   timeOfDay: [{ atMs: 300, holdMs: 2850, value: 'night' }],
-  camera: createPushIn({ fromMs: FINALE_MS - 100, toMs: 3100, x: 0, zoom: 1.14 }),
+  camera: createPushIn({ fromMs: FINALE_MS - 100, toMs: 3100, x: 0, y: -226, zoom: 1.05 }),
   ...createCues([
     { atMs: 240, sound: 'strum' },
     { atMs: RECEIVER_TURN_MS, sound: 'zap', impact: 'tap' },

@@ -63,7 +63,7 @@ export const TAG: ActionArt = {
       atMs: TAG_BACK_MS + 80,
       holdMs: 160,
       expression: 'surprised',
-      lookAt: targetSelf('ribs', { x: 40 }),
+      lookAt: targetSelf('shoulder', { x: 40 }),
       squash: 0.05,
     },
     {
@@ -103,7 +103,7 @@ export const TAG: ActionArt = {
       pose: POSES.lunge,
       expression: 'happy',
       advance: 166,
-      leadArm: { reach: targetPartner('ribs'), handShape: 'open' },
+      leadArm: { reach: targetPartner('shoulder', { x: 6, y: 8 }), handShape: 'open' },
     },
     { atMs: 2820, arc: 30, holdMs: 300, pose: POSES.pointAndLaugh, advance: 20 },
   ],
@@ -116,7 +116,7 @@ export const TAG: ActionArt = {
       distance: 36,
       layer: 'behind',
     },
-    { ...EFFECTS.flash, atMs: TAG_BACK_MS, at: targetSender('ribs') },
+    { ...EFFECTS.flash, atMs: TAG_BACK_MS, at: targetSender('shoulder') },
   ],
   camera: createPushIn({ fromMs: TAG_MS, toMs: RELEASE_MS, x: 90, zoom: 1.18 }),
   ...createCues([

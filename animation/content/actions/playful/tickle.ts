@@ -35,7 +35,7 @@ function wiggleFingers(wristDegrees: number): PoseSpec {
 function tickleRibs(offsetY: number): PoseSpec {
   return {
     leadArm: {
-      reach: targetPartner('ribs', { x: -14, y: offsetY - 10 }),
+      reach: targetPartner('ribs', { x: -22, y: offsetY + 14 }),
       handShape: 'open',
       wristDegrees: offsetY * 3,
     },

@@ -120,7 +120,7 @@ export const BOOMERANG: ActionArt = {
     {
       name: 'boomerang',
       art: boomerangImage,
-      size: 104,
+      size: 120,
       keyframes: [
         ...createRetrieval(RETRIEVE_MS, {
           at: targetSender('rearHand', { x: -14, y: -30 }),
@@ -132,7 +132,7 @@ export const BOOMERANG: ActionArt = {
           moveMs: 320,
           ease: 'linear',
           holdMs: 40,
-          at: targetReceiver('back', { x: -30 }),
+          at: targetReceiver('back', { x: -38 }),
           contact: targetReceiver('back'),
           degrees: 1460,
         },
@@ -142,7 +142,15 @@ export const BOOMERANG: ActionArt = {
       ],
     },
   ],
-  effects: [{ ...EFFECTS.flash, atMs: HIT_MS - 60, at: targetWorld(140, -160), size: 140 }],
+  effects: [
+    {
+      ...EFFECTS.starBurst,
+      atMs: HIT_MS - 80,
+      at: targetWorld(160, -160),
+      distance: 150,
+      layer: 'behind',
+    },
+  ],
   camera: createPushIn({ fromMs: HIT_MS, toMs: HIT_MS + 100, x: 10, zoom: 1.18 }),
   ...createCues([
     { atMs: THROW_MS, sound: 'whoosh' },
