@@ -5,15 +5,15 @@ import { GatewayPushSender } from './adapters/gatewayPushSender';
 import { SmtpMailer } from './adapters/smtpMailer';
 import { parseConfig } from './config';
 import { createFunctions } from './createFunctions';
+import { DEFAULT_FUNCTION_OPTIONS } from './handlers/functionOptions';
 
 // Deployment asks for each declared parameter, and provides it as an environment variable.
 defineString('APP_DOWNLOAD_URL', { description: 'HTTPS page that invite pages link to' });
 defineString('MAIL_FROM', { description: 'Sender address of invite and report e-mails' });
 defineString('SUPPORT_EMAIL', { description: 'Address that receives abuse reports' });
 setGlobalOptions({
+  ...DEFAULT_FUNCTION_OPTIONS,
   region: FUNCTIONS_REGION,
-  // Bounds the bill. Each instance of each function serves up to 80 requests at once.
-  maxInstances: 20,
   secrets: [defineSecret('SMTP_URL'), defineSecret('PUSH_GATEWAY_URL')],
 });
 

@@ -7,6 +7,7 @@ import type { ServiceContext } from '../services/context';
 import { processEvent } from '../services/conversations/processEvent';
 import { expireMatchQueue } from '../services/matching/matchQueue';
 import { propagateProfileChange } from '../services/profiles/profileCopies';
+import { FULL_CPU_OPTIONS } from './functionOptions';
 
 /** The long timeout lets a run complete a deletion that exceeded the timeout of `deleteAccount`. */
 const DELETION_SCHEDULE = { schedule: 'every 1 hours', timeoutSeconds: 540 };
@@ -14,7 +15,11 @@ const DELETION_SCHEDULE = { schedule: 'every 1 hours', timeoutSeconds: 540 };
 export function createBackgroundFunctions(getContext: () => ServiceContext) {
   return {
     onEventCreate: onDocumentCreated(
-      { document: 'conversations/{conversationId}/events/{clientId}', retry: true },
+      {
+        ...FULL_CPU_OPTIONS,
+        document: 'conversations/{conversationId}/events/{clientId}',
+        retry: true,
+      },
       async ({ data: snapshot }) => {
         if (snapshot) await processEvent(getContext(), snapshot.data() as StoredEvent);
       },

@@ -9,6 +9,7 @@ import type { ServiceContext } from '../services/context';
 import { deleteMediaFile, findMediaFile } from '../services/media/mediaFiles';
 import { findMediaId } from '../services/media/mediaIds';
 import { uploadMedia } from '../services/media/uploadMedia';
+import { FULL_CPU_OPTIONS } from './functionOptions';
 import { convertToHttpsError } from './httpsErrors';
 
 type Response = Parameters<HttpsFunction>[1];
@@ -19,6 +20,7 @@ type MethodHandler = (
 ) => Promise<void>;
 
 const FUNCTION_OPTIONS: HttpsOptions = {
+  ...FULL_CPU_OPTIONS,
   // Any origin is safe, because the credential is a header and never a cookie.
   cors: true,
   // A request holds several copies of its file. By default, 80 requests would share 256 MiB.

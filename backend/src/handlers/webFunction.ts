@@ -3,10 +3,16 @@ import { onRequest, type HttpsFunction, type HttpsOptions } from 'firebase-funct
 import { renderErrorPage, routeWebRequest, type WebResponse } from '../pages/routeWebRequest';
 import type { ServiceContext } from '../services/context';
 import { WEB_FUNCTION_NAME } from '../services/webUrls';
+import { FULL_CPU_OPTIONS } from './functionOptions';
 import { getIpAddress } from './ipAddress';
 
 /** The first request for a picture renders it. No response depends on a cookie, so any origin is safe. */
-const FUNCTION_OPTIONS: HttpsOptions = { memory: '1GiB', concurrency: 8, cors: true };
+const FUNCTION_OPTIONS: HttpsOptions = {
+  ...FULL_CPU_OPTIONS,
+  memory: '1GiB',
+  concurrency: 8,
+  cors: true,
+};
 
 const SECURITY_HEADERS = {
   'Content-Security-Policy':

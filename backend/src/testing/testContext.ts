@@ -2,6 +2,8 @@ import { milliseconds } from 'date-fns/milliseconds';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { Timestamp } from 'firebase-admin/firestore';
 import { createContext } from '../createContext';
+import { isQueryIndexed } from './indexCoverage';
+import { recordQueries } from './recordQueries';
 
 const { FIRESTORE_EMULATOR_HOST, FIREBASE_AUTH_EMULATOR_HOST, JEST_WORKER_ID } = process.env;
 if (!FIRESTORE_EMULATOR_HOST || !FIREBASE_AUTH_EMULATOR_HOST) {
@@ -14,6 +16,7 @@ export const START_TIME_MS = Date.parse('2025-03-10T12:00:00Z');
 const projectId = `demo-services-${JEST_WORKER_ID}`;
 const app = initializeApp({ projectId });
 let timeMs = START_TIME_MS;
+let listQueries;
 
 export const renderer = { renderPicture: jest.fn() };
 
@@ -65,11 +68,15 @@ beforeEach(async () => {
   timeMs = START_TIME_MS;
   jest.restoreAllMocks();
   jest.resetAllMocks();
+  listQueries = recordQueries();
   context.pushSender.sendPush.mockResolvedValue('sent');
   context.getRandomNumber.mockReturnValue(0.99);
   await clearEmulator(FIRESTORE_EMULATOR_HOST, 'databases/(default)/documents');
   await clearEmulator(FIREBASE_AUTH_EMULATOR_HOST, 'accounts');
 });
+
+// The emulator runs a query that has no index, which Firestore refuses.
+afterEach(() => expect(listQueries().filter(query => !isQueryIndexed(query))).toEqual([]));
 
 afterAll(async () => {
   await context.database.firestore.terminate();

@@ -9,6 +9,7 @@ import { createProfile } from '../../services/accounts/createProfile';
 import { deleteAccount } from '../../services/accounts/deleteAccount';
 import { getAccountStatus, syncAccount } from '../../services/accounts/sessions';
 import { logErrorReport } from '../../services/diagnostics/logErrorReport';
+import { FULL_CPU_OPTIONS } from '../functionOptions';
 import type { CallableDefinitions } from './callableDefinition';
 import { makeOptional, timeZone, identifier, userReference } from './fieldSchemas';
 
@@ -21,7 +22,7 @@ export const ACCOUNT_CALLABLES: CallableDefinitions<AccountEndpoints> = {
     }),
     service: createProfile,
   },
-  syncAccount: { schema: z.object({}), service: syncAccount },
+  syncAccount: { schema: z.object({}), service: syncAccount, options: FULL_CPU_OPTIONS },
   getAccountStatus: { schema: userReference, publicService: getAccountStatus },
   reportError: {
     schema: z.object({

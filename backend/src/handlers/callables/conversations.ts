@@ -13,6 +13,7 @@ import { markConversationRead } from '../../services/conversations/markConversat
 import { setReaction } from '../../services/conversations/setReaction';
 import { updateChatSettings } from '../../services/conversations/updateChatSettings';
 import { searchMessages } from '../../services/search/searchMessages';
+import { FULL_CPU_OPTIONS } from '../functionOptions';
 import type { CallableDefinitions } from './callableDefinition';
 import { conversationId, eventReference, identifier, makeOptional } from './fieldSchemas';
 
@@ -29,6 +30,7 @@ export const CONVERSATION_CALLABLES: CallableDefinitions<ConversationEndpoints> 
   markConversationRead: {
     schema: z.object({ conversationId, lastReadEventId: identifier }),
     service: markConversationRead,
+    options: FULL_CPU_OPTIONS,
   },
   updateChatSettings: {
     schema: z.object({
@@ -58,5 +60,6 @@ export const CONVERSATION_CALLABLES: CallableDefinitions<ConversationEndpoints> 
   setReaction: {
     schema: revisionRequest.extend({ emoji: emoji.nullable() }),
     service: setReaction,
+    options: FULL_CPU_OPTIONS,
   },
 };

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { claimDailyReward } from '../../services/coins/claimDailyReward';
 import { purchaseItem } from '../../services/coins/purchaseItem';
 import { consumeGift, sendGift } from '../../services/gifts/gifts';
+import { FULL_CPU_OPTIONS } from '../functionOptions';
 import type { CallableDefinitions } from './callableDefinition';
 import { eventReference, identifier, makeOptional, timeZone, userId } from './fieldSchemas';
 
@@ -14,10 +15,15 @@ export const ECONOMY_CALLABLES: CallableDefinitions<EconomyEndpoints> = {
   sendGift: {
     schema: eventReference.extend({ itemId: identifier, giftTo: userId }),
     service: sendGift,
+    options: FULL_CPU_OPTIONS,
   },
   consumeGift: {
     schema: eventReference.extend({ itemId: identifier, giftId: makeOptional(identifier) }),
     service: consumeGift,
   },
-  dailyLogin: { schema: z.object({ timeZone }), service: claimDailyReward },
+  dailyLogin: {
+    schema: z.object({ timeZone }),
+    service: claimDailyReward,
+    options: FULL_CPU_OPTIONS,
+  },
 };

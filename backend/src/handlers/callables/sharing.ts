@@ -7,6 +7,7 @@ import {
   revokeInviteLinks,
 } from '../../services/invites/inviteLinks';
 import { exportClip } from '../../services/pictures/exportClip';
+import { FULL_CPU_OPTIONS } from '../functionOptions';
 import type { CallableDefinitions } from './callableDefinition';
 import { eventReference, identifier, makeOptional } from './fieldSchemas';
 
@@ -30,6 +31,6 @@ export const SHARING_CALLABLES: CallableDefinitions<SharingEndpoints> = {
     ]),
     service: exportClip,
     // A rendering occupies the instance's one thread.
-    options: { memory: '1GiB', concurrency: 1 },
+    options: { ...FULL_CPU_OPTIONS, memory: '1GiB', concurrency: 1 },
   },
 };
