@@ -1,3 +1,4 @@
+import { buildInviteEmail } from '@poppet/backend/src/services/invites/inviteEmail';
 import { DEFAULT_PORTS, getFunctionsUrl } from '@poppet/dev/emulatorAddresses';
 import { createAccount, createFriends, getUserRef } from '../support/accounts';
 import { addEvent, openChat, openEventMenu } from '../support/chat';
@@ -32,6 +33,13 @@ test('web pages', async ({ page }) => {
       await saveScreenshot(page, `web-${name}@${device}`, { delayMs: 0, fullPage: true });
     }
   }
+});
+
+test('the invite e-mail', async ({ page }) => {
+  const link = await callEndpoint(await createAccount('Ruby'), 'getInviteLink');
+  const options = { to: 'ann@example.test', displayName: 'Ruby', link, optOutUrl: WEB_URL };
+  await page.setContent(buildInviteEmail({ supportEmail: 'support@poppet.test' }, options).html);
+  await saveScreenshot(page, 'invite-email', { fullPage: true });
 });
 
 test('a received invite', async ({ openApp }) => {

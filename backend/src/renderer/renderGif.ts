@@ -20,7 +20,7 @@ const WORDMARK_TO_WIDTH = 0.15;
 /** The size of a file grows with this power of its width. */
 const SIZE_EXPONENT = 1.5;
 /** Leaves room for the error of an estimate. */
-const TARGET_BYTES = 0.85 * MAX_GIF_BYTES;
+const TARGET_BYTES = 0.8 * MAX_GIF_BYTES;
 
 interface Animation {
   clip: Clip;
