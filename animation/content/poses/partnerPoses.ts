@@ -1,8 +1,8 @@
 import type { ActorKeyframe, ArmSpec, PoseSpec } from '../../engine/clips/format/actorKeyframe';
-import { targetPartner } from '../../engine/clips/format/targets';
-import { repeatKeyframes, type Repetition } from '../../engine/clips/format/timing';
-import { positionHand } from './hands';
 import { ARMS } from './limbs';
+import { positionHand } from './hands';
+import { repeatKeyframes, type Repetition } from '../../engine/clips/format/timing';
+import { targetPartner, targetSelf } from '../../engine/clips/format/targets';
 
 /** Closes a hand around the partner's lead hand. */
 export const ARM_CLASPING: ArmSpec = {
@@ -29,3 +29,6 @@ export function createApplauding(repetition: Repetition): ActorKeyframe[] {
     { squash: 0.03, leadArm: positionHand(62, -6, 'flat'), rearArm: positionHand(52, -2, 'flat') },
   );
 }
+
+/** Asks for silence with the rear hand. */
+export const FINGER_ON_LIPS: ArmSpec = { aim: targetSelf('mouth', { x: 8, y: 6 }), handShape: 'point', wristDegrees: -46, layer: 'front' };

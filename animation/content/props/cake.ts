@@ -7,10 +7,10 @@ import { drawDrop } from '../effects/particleArt';
 
 const CAKE_SIZE = 124;
 const WICK_HEIGHT = 42;
-const CANDLE_OFFSETS = [-22, 0, 22];
+export const CANDLE_OFFSETS = [-22, 0, 22];
 
 /** The flames of the image cannot go out, so the clip draws the cake with separate flames. */
-const UNLIT_CAKE_ART: Shape[] = [
+export const UNLIT_CAKE_ART: Shape[] = [
   ...CANDLE_OFFSETS.map((x): Shape => ({
     type: 'rect',
     x: x - 3,
@@ -48,7 +48,7 @@ const UNLIT_CAKE_ART: Shape[] = [
   },
 ];
 
-const FLAME_ART: Shape[] = [
+export const FLAME_ART: Shape[] = [
   ...drawDrop('#FF9A1F'),
   { type: 'ellipse', cy: 20, rx: 15, ry: 21, fill: '#FFF07A' },
 ];

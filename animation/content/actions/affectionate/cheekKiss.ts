@@ -1,17 +1,12 @@
 import kissMarkImage from '@lobehub/fluent-emoji-3d/assets/1f48b.webp';
 import heartImage from '@lobehub/fluent-emoji-3d/assets/2764-fe0f.webp';
-import {
-  targetPartner,
-  targetReceiver,
-  targetSelf,
-  targetWorld,
-} from '../../../engine/clips/format/targets';
-import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/pushIn';
+import type { ActionArt } from '../actionArt';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
+import { createPushIn } from '../../effects/pushIn';
+import { EFFECTS } from '../../effects/effects';
 import { POSES } from '../../poses/poses';
-import type { ActionArt } from '../actionArt';
+import { targetPartner, targetReceiver, targetSelf, targetWorld } from '../../../engine/clips/format/targets';
 
 const KISS_MS = 1050;
 const RELEASE_MS = 1600;
@@ -28,7 +23,7 @@ export const CHEEK_KISS: ActionArt = {
       atMs: KISS_MS,
       ease: 'accelerate',
       holdMs: RELEASE_MS - KISS_MS,
-      advance: 136,
+      advance: 142,
       travel: 'slide',
       squash: -0.04,
       torsoDegrees: 16,
@@ -51,7 +46,7 @@ export const CHEEK_KISS: ActionArt = {
       lookAt: 'partner',
       headDegrees: -4,
     },
-    { atMs: KISS_MS - 80, expression: 'shy', headTurn: -0.4, torsoDegrees: 3 },
+    { atMs: KISS_MS - 80, expression: 'shy', headTurn: 0.55, torsoDegrees: 3 },
     {
       atMs: KISS_MS + 120,
       ease: 'overshoot',
@@ -66,7 +61,7 @@ export const CHEEK_KISS: ActionArt = {
       holdMs: 120,
       pose: POSES.stand,
       expression: 'shy',
-      headTurn: 0.4,
+      headTurn: 0.6,
       lift: 14,
       leadArm: { reach: targetSelf('cheek', { x: 22, y: 24 }), handShape: 'flat' },
     },

@@ -1,103 +1,58 @@
 import pinkyImage from '@lobehub/fluent-emoji-3d/assets/1f919.webp';
-import type { ActorKeyframe, ArmSpec } from '../../../engine/clips/format/actorKeyframe';
-import { targetWorld } from '../../../engine/clips/format/targets';
-import { repeatKeyframes } from '../../../engine/clips/format/timing';
-import { EFFECTS } from '../../effects/effects';
-import { positionHand } from '../../poses/hands';
-import { LEGS } from '../../poses/limbs';
-import { POSES } from '../../poses/poses';
-import { createRotatingRays } from '../../props/rays';
 import type { ActionArt } from '../actionArt';
-import { RIBBON_BOW } from './props/courtship';
+import type { ActorKeyframe, ArmSpec } from '../../../engine/clips/format/actorKeyframe';
+import { ARMS, LEGS } from '../../poses/limbs';
+import { createPushIn } from '../../effects/pushIn';
+import { drawGlow } from '../../effects/particleArt';
+import { EFFECTS } from '../../effects/effects';
+import { FINGER_ON_LIPS, HAND_ON_HEART } from '../../poses/partnerPoses';
+import { POSES } from '../../poses/poses';
+import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { targetPartner, targetWorld } from '../../../engine/clips/format/targets';
 
 const LINK_MS = 1150;
 const SEAL_MS = 1950;
-const SHAKING = { fromMs: 1350, toMs: 1800, count: 2 };
+const RELEASE_MS = 2400;
+const SHAKING = { fromMs: 1380, toMs: 1800, count: 2 };
 
 /** `side` is -1 for the sender and 1 for the receiver. The fingertips cross the center line. */
 function createPledge(side: number): ActorKeyframe[] {
-  const positionFinger = (y: number): ArmSpec => ({
-    reach: targetWorld(-7 * side, y),
-    handShape: 'pinky',
-    wristDegrees: -20,
-  });
+  const positionFinger = (y: number): ArmSpec => ({ reach: targetWorld(-5 * side, y), handShape: 'pinky', wristDegrees: -12 });
   return [
+    { atMs: LINK_MS, holdMs: 90, pose: LEGS.apart, expression: 'happy', lookAt: targetWorld(0, -190), advance: 16, headDegrees: -2, leadArm: positionFinger(-190), rearArm: ARMS.behindBack.rearArm },
+    ...repeatKeyframes(SHAKING, { lookAt: 'partner', headDegrees: 0, squash: -0.02, leadArm: positionFinger(-204) }, { squash: 0.03, leadArm: positionFinger(-170) }),
+    { atMs: SEAL_MS, ease: 'overshoot', holdMs: RELEASE_MS - SEAL_MS, squash: 0, headDegrees: -4, leadArm: positionFinger(-198) },
     {
-      atMs: LINK_MS,
-      holdMs: 60,
-      pose: LEGS.apart,
-      expression: 'determined',
-      leadArm: positionFinger(-170),
-      rearArm: positionHand(0, 0, 'open'),
-    },
-    ...repeatKeyframes(
-      SHAKING,
-      { squash: -0.02, leadArm: positionFinger(-190) },
-      { squash: 0.04, leadArm: positionFinger(-140) },
-    ),
-    {
-      atMs: SEAL_MS,
-      ease: 'overshoot',
-      holdMs: 440,
-      expression: 'laughing',
-      squash: 0,
-      headDegrees: -6,
-      leadArm: positionFinger(-176),
+      atMs: 2700, holdMs: 300, pose: POSES.stand, expression: 'smug', torsoDegrees: 7, headDegrees: -3,
+      leadArm: ARMS.behindBack.leadArm,
+      rearArm: FINGER_ON_LIPS,
     },
   ];
 }
 
 export const PINKY_PROMISE: ActionArt = {
   icon: pinkyImage,
-  durationMs: 3100,
-  keyMs: SEAL_MS + 260,
+  durationMs: 3300,
+  keyMs: SEAL_MS + 200,
   sender: [
-    { atMs: 240, holdMs: 100, expression: 'content', rearArm: positionHand(0, 0, 'open') },
+    { atMs: 240, holdMs: 100, expression: 'content', rearArm: HAND_ON_HEART },
     {
-      atMs: 560,
-      ease: 'overshoot',
-      holdMs: 360,
-      expression: 'happy',
-      headDegrees: -7,
-      leadArm: {
-        shoulderDegrees: -84,
-        elbowDegrees: -40,
-        wristDegrees: -44,
-        handShape: 'pinky',
-        layer: 'front',
-      },
+      atMs: 560, ease: 'overshoot', holdMs: 360, expression: 'happy', lookAt: 'partner', headDegrees: -7,
+      leadArm: { shoulderDegrees: -76, elbowDegrees: -30, wristDegrees: -44, handShape: 'pinky', layer: 'front' },
     },
     ...createPledge(-1),
-    { atMs: 2620, holdMs: 200, pose: POSES.thumbUp },
   ],
   receiver: [
-    { atMs: 400, holdMs: 200, pose: POSES.think },
-    { atMs: 800, holdMs: 120, expression: 'smug', torsoDegrees: 6, headTurn: 1.2 },
+    { atMs: 440, holdMs: 200, pose: POSES.think, lookAt: targetPartner('leadHand') },
+    { atMs: 820, holdMs: 100, expression: 'smug', lookAt: 'partner', torsoDegrees: 6 },
     ...createPledge(1),
-    { atMs: 2620, holdMs: 200, pose: POSES.adore, expression: 'content' },
-  ],
-  props: [
-    {
-      art: RIBBON_BOW,
-      size: 70,
-      keyframes: [
-        { atMs: SEAL_MS, holdMs: 440, at: targetWorld(0, -200) },
-        { atMs: 2800, scale: 1.3, at: targetWorld(0, -370) },
-      ],
-    },
-    createRotatingRays({
-      color: '#FFD84D',
-      size: 190,
-      at: targetWorld(0, -180),
-      fromMs: SEAL_MS,
-      toMs: 2400,
-    }),
   ],
   effects: [
-    { ...EFFECTS.sparkleBurst, atMs: LINK_MS, at: targetWorld(0, -170), count: 4, distance: 54 },
+    { ...EFFECTS.sparkleBurst, atMs: LINK_MS, at: targetWorld(0, -190), count: 4, distance: 54, layer: 'behind' },
+    { type: 'pop', particles: [drawGlow('#FFF1B8')], atMs: SEAL_MS - 100, at: targetWorld(0, -196), size: 130, distance: 0, lifetimeMs: 600, layer: 'behind' },
+    { ...EFFECTS.heart, atMs: SEAL_MS, at: targetWorld(0, -250), size: 40, distance: 50 },
   ],
-  haptics: [
-    { atMs: LINK_MS, type: 'selection' },
-    { atMs: SEAL_MS, type: 'success' },
-  ],
+  camera: createPushIn({ fromMs: LINK_MS, toMs: 2800, zoom: 1.36, y: -178 }),
+  haptics: [{ atMs: LINK_MS, type: 'selection' }, { atMs: SEAL_MS, type: 'success' }],
+  sounds: [{ atMs: LINK_MS, name: 'click' }, { atMs: SEAL_MS, name: 'sparkle' }],
 };

@@ -1,126 +1,82 @@
 import scarfImage from '@lobehub/fluent-emoji-3d/assets/1f9e3.webp';
 import snowflakeImage from '@lobehub/fluent-emoji-3d/assets/2744-fe0f.webp';
-import {
-  targetPartner,
-  targetReceiver,
-  targetSender,
-  targetWorld,
-} from '../../../engine/clips/format/targets';
-import { createHeartsAbove } from '../../effects/headEffects';
-import { drawGlow, drawSparkle } from '../../effects/particleArt';
-import { positionHand } from '../../poses/hands';
-import { ARMS, LEGS } from '../../poses/limbs';
-import { createSwaying, createTrembling } from '../../poses/moves';
-import { POSES } from '../../poses/poses';
-import { WRAPPED_SCARF } from '../../props/clothing';
 import type { ActionArt } from '../actionArt';
+import { ARMS, LEGS } from '../../poses/limbs';
+import { createPushIn } from '../../effects/pushIn';
+import { createReveal, createStowing } from '../../props/entrances';
+import { createTrembling } from '../../poses/moves';
+import { drawGlow, drawSparkle } from '../../effects/particleArt';
+import { EFFECTS } from '../../effects/effects';
+import { LEAD_HAND, positionHand } from '../../poses/hands';
+import { LOOSE_SCARF } from './props/looseScarf';
+import { POSES } from '../../poses/poses';
+import { REACHING_BEHIND } from '../../poses/partnerPoses';
+import { targetPartner, targetReceiver, targetWorld } from '../../../engine/clips/format/targets';
+import { WRAPPED_SCARF } from '../../props/clothing';
 
+const REVEAL_MS = 560;
 const WRAP_MS = 1450;
 const TUG_MS = 1750;
+const SNEEZE_MS = 2780;
+const STOW_MS = 3300;
+const NECK = targetReceiver('chest', { x: -4, y: -20 });
 
 export const SCARF: ActionArt = {
   icon: scarfImage,
-  durationMs: 3300,
-  keyMs: TUG_MS + 180,
+  durationMs: 3500,
+  keyMs: TUG_MS + 140,
   sender: [
-    { atMs: 380, moveMs: 180, holdMs: 120, pose: POSES.gasp },
-    {
-      atMs: 760,
-      ease: 'overshoot',
-      holdMs: 160,
-      pose: POSES.present,
-      leadArm: positionHand(100, -30),
-    },
-    {
-      atMs: WRAP_MS - 80,
-      holdMs: 140,
-      pose: POSES.offer,
-      advance: 92,
-      headDegrees: -15,
-      leadArm: { reach: targetPartner('shoulder'), handShape: 'fist' },
-    },
-    {
-      atMs: TUG_MS,
-      ease: 'overshoot',
-      holdMs: 260,
-      expression: 'laughing',
-      torsoDegrees: 0,
-      leadArm: { reach: targetPartner('belly', { x: 36, y: 4 }) },
-      rearArm: ARMS.out.rearArm,
-      ...LEGS.heelUp,
-    },
-    { atMs: 2450, holdMs: 480, pose: POSES.proud, expression: 'happy', advance: 16 },
+    { atMs: 300, moveMs: 180, holdMs: 60, pose: ARMS.clasped, expression: 'surprised', lookAt: 'partner' },
+    { atMs: REVEAL_MS, pose: REACHING_BEHIND, expression: 'smug' },
+    { atMs: 840, ease: 'overshoot', holdMs: 160, pose: POSES.present, leadArm: positionHand(96, -40, 'grip') },
+    { atMs: WRAP_MS - 100, holdMs: 140, pose: POSES.offer, advance: 84, headDegrees: -10, leadArm: { reach: targetPartner('shoulder', { x: 8, y: 12 }), handShape: 'grip' } },
+    { atMs: TUG_MS, ease: 'overshoot', holdMs: 280, advance: 76, torsoDegrees: 0, leadArm: { reach: targetPartner('belly', { x: 26, y: 4 }) }, ...LEGS.heelUp },
+    { atMs: 2320, pose: POSES.proud, expression: 'happy', advance: 6 },
+    { atMs: SNEEZE_MS - 140, expression: 'sleepy', torsoDegrees: -10, headDegrees: -14, squash: -0.05 },
+    { atMs: SNEEZE_MS, ease: 'accelerate', holdMs: 140, pose: POSES.giggle, expression: 'hurt', torsoDegrees: 12, squash: 0.05 },
+    { atMs: 3120, holdMs: 140, pose: ARMS.crossed, expression: 'shy', ...LEGS.knockKneed },
   ],
   receiver: [
-    { atMs: 200, pose: ARMS.crossed, expression: 'hurt', squash: 0.07, ...LEGS.knockKneed },
-    ...createTrembling({ fromMs: 260, toMs: WRAP_MS - 60, count: 9 }),
-    {
-      atMs: WRAP_MS + 80,
-      ease: 'overshoot',
-      pose: ARMS.limp,
-      expression: 'surprised',
-      squash: -0.04,
-      headDegrees: -6,
-    },
-    {
-      atMs: TUG_MS + 100,
-      holdMs: 200,
-      expression: 'content',
-      squash: 0.03,
-      headDegrees: -9,
-      rearArm: ARMS.onCheeks.rearArm,
-    },
-    { atMs: 2300, pose: POSES.adore },
-    ...createSwaying({ fromMs: 2600, toMs: 2940, count: 1 }),
+    { atMs: 200, pose: ARMS.crossed, expression: 'sad', lookAt: targetPartner('leadHand'), squash: 0.07, ...LEGS.knockKneed },
+    ...createTrembling({ fromMs: 260, toMs: WRAP_MS - 160, count: 8 }),
+    { atMs: WRAP_MS + 60, ease: 'overshoot', pose: ARMS.behindBack, expression: 'surprised', squash: -0.04, headDegrees: -6 },
+    { atMs: TUG_MS + 100, holdMs: 200, expression: 'happy', lookAt: 'partner', squash: 0.02, headDegrees: -8 },
+    { atMs: 2320, holdMs: 380, pose: ARMS.clasped, expression: 'content', headDegrees: 8, squash: 0.04 },
+    { atMs: SNEEZE_MS + 140, holdMs: 160, expression: 'laughing', headDegrees: -8, squash: 0 },
+    { atMs: STOW_MS, pose: ARMS.behindBack },
   ],
   props: [
+    { art: drawGlow('#FFB347'), size: 300, entrance: 'fade', exit: 'fade', keyframes: [{ atMs: TUG_MS, holdMs: 1100, layer: 'behind', at: targetReceiver('chin') }] },
     {
-      art: drawGlow('#FFB347'),
-      size: 330,
-      exit: 'fade',
-      keyframes: [{ atMs: TUG_MS, holdMs: 1200, layer: 'behind', at: targetReceiver('chin') }],
-    },
-    {
-      art: scarfImage,
-      size: 104,
+      ...LOOSE_SCARF,
+      size: 140,
       exit: 'cut',
       keyframes: [
-        { atMs: 720, holdMs: 360, at: targetSender('leadHand', { x: 22, y: 10 }) },
-        {
-          atMs: WRAP_MS - 60,
-          degrees: 360,
-          scale: 0.8,
-          at: targetReceiver('chest'),
-          contact: targetReceiver('chest'),
-        },
+        ...createReveal(REVEAL_MS, LEAD_HAND, { degrees: 30 }),
+        { atMs: 1040, degrees: -8 },
+        { atMs: WRAP_MS - 140, degrees: 16 },
+        { atMs: WRAP_MS, degrees: -80, scale: 0.7, at: targetReceiver('shoulder'), contact: targetReceiver('chest') },
       ],
     },
     {
       art: WRAPPED_SCARF,
-      size: 136,
+      size: 116,
       pivot: { x: 0, y: -0.24 },
       rotatesWithBone: true,
-      keyframes: [{ atMs: WRAP_MS, holdMs: 1600, at: targetReceiver('chest', { x: -4, y: -24 }) }],
+      entrance: 'cut',
+      keyframes: [
+        { atMs: WRAP_MS, layer: 'embraced', scaleY: 0.6, at: NECK },
+        { atMs: TUG_MS, ease: 'overshoot', scaleY: 1.1 },
+        { atMs: 2200, scaleY: 1 },
+        createStowing(STOW_MS),
+      ],
     },
   ],
   effects: [
-    {
-      type: 'fall',
-      particles: [snowflakeImage, drawSparkle('#FFFFFF')],
-      durationMs: WRAP_MS + 200,
-      at: targetWorld(110, -420),
-      count: 11,
-      size: 40,
-      layer: 'behind',
-      spinDegrees: 90,
-      distance: 380,
-      spread: 380,
-      lifetimeMs: 1100,
-    },
-    createHeartsAbove(targetReceiver, 2150),
+    { type: 'fall', particles: [snowflakeImage, drawSparkle('#FFFFFF')], at: targetWorld(0, -420), count: 9, size: 36, layer: 'behind', spinDegrees: 90, distance: 380, spread: 560, lifetimeMs: 1200 },
+    { ...EFFECTS.heart, atMs: 2150, at: targetReceiver('temple', { x: 50, y: -40 }), size: 48 },
   ],
-  haptics: [
-    { atMs: WRAP_MS, type: 'light' },
-    { atMs: TUG_MS, type: 'selection' },
-  ],
+  camera: createPushIn({ fromMs: WRAP_MS - 100, toMs: 3000, x: 26 }),
+  haptics: [{ atMs: WRAP_MS, type: 'light' }, { atMs: TUG_MS, type: 'selection' }],
+  sounds: [{ atMs: WRAP_MS - 120, name: 'whoosh' }, { atMs: TUG_MS, name: 'chime' }, { atMs: SNEEZE_MS, name: 'squeak' }],
 };

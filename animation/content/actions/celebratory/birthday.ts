@@ -1,36 +1,48 @@
 import cakeImage from '@lobehub/fluent-emoji-3d/assets/1f382.webp';
+import type { ActionArt } from '../actionArt';
+import { ARMS, LEGS } from '../../poses/limbs';
+import { CANDLE_OFFSETS, FLAME_ART, UNLIT_CAKE_ART } from '../../props/cake';
+import { CONFETTI_CLOUD } from './props/party';
+import { createApplauding } from '../../poses/partnerPoses';
+import { createPushIn } from '../../effects/pushIn';
+import { createReveal, createStowing } from '../../props/entrances';
+import { EFFECTS } from '../../effects/effects';
+import { PARTY_HAT } from '../../props/clothing';
+import { POSES } from '../../poses/poses';
 import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
-import type { Prop } from '../../../engine/clips/format/clip';
-import {
-  targetReceiver,
-  targetSender,
-  targetWorld,
-  type Target,
-} from '../../../engine/clips/format/targets';
+import { positionHand } from '../../poses/hands';
+import type { Prop, PropPart } from '../../../engine/clips/format/clip';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import type { Role } from '../../../engine/clips/world';
-import { EFFECTS } from '../../effects/effects';
-import { positionHand } from '../../poses/hands';
-import { ARMS, LEGS } from '../../poses/limbs';
-import { createJump } from '../../poses/moves';
-import { POSES } from '../../poses/poses';
-import { createLitCake } from '../../props/cake';
-import { PARTY_HAT } from '../../props/clothing';
-import type { ActionArt } from '../actionArt';
-import { CONFETTI_CLOUD } from './props/party';
+import { targetReceiver, targetSender, targetWorld, type Target } from '../../../engine/clips/format/targets';
+import { transformShapes } from '../../../engine/shapes/transforms';
 
-const BLOW_MS = 1850;
-const CHEER_MS = 2600;
-const END_MS = 3100;
-const CAKE_ON_PALM = { x: 30, y: -62 };
+const REVEAL_MS = 200;
+const BLOW_MS = 1800;
+const CHEER_MS = 2550;
+const STOW_MS = 3200;
+const CAKE = { prop: 'cake' };
 
 const CARRYING_CAKE: PoseSpec = {
-  headDegrees: -8,
-  leadArm: { ...positionHand(82, 40, 'open'), wristDegrees: -30 },
-  rearArm: ARMS.wide.rearArm,
+  torsoDegrees: -3,
+  headDegrees: -6,
+  leadArm: positionHand(104, 38, 'flat'),
+  rearArm: positionHand(58, 44, 'flat'),
 };
 
-function createPartyHat(wearer: Role, atMs: number): Prop {
+/** The flames flicker, bend with the breath, and go out one after another. */
+const FLAMES = CANDLE_OFFSETS.map((x, index): PropPart => ({
+  art: [transformShapes({ x, y: -42, scale: 0.17 }, FLAME_ART)],
+  joint: { x: x / 100, y: -0.34 },
+  keyframes: [
+    ...repeatKeyframes({ fromMs: 400, toMs: BLOW_MS - 80, count: 5 }, { degrees: 8, scaleX: 1.3, scaleY: 1.3 }, { degrees: -8 }),
+    { atMs: BLOW_MS + 40, holdMs: 240 - index * 80, degrees: -70, scaleY: 1.8 },
+    { atMs: BLOW_MS + 360 - index * 80, scaleX: 0, scaleY: 0 },
+  ],
+}));
+
+/** The hat drops onto `wearer`, and flies to `exit` at `exitMs`. */
+function createPartyHat(wearer: Role, exitMs: number, exit: Target): Prop {
   const at: Target = { owner: wearer, anchor: 'headTop', x: 0, y: 0 };
   return {
     art: PARTY_HAT,
@@ -38,92 +50,69 @@ function createPartyHat(wearer: Role, atMs: number): Prop {
     size: 104,
     pivot: { x: 0, y: 0.4 },
     rotatesWithBone: true,
-    keyframes: [{ atMs, holdMs: END_MS - atMs, at }],
+    entrance: 'cut',
+    exit: 'cut',
+    keyframes: [
+      { atMs: 20, at: { ...at, y: -190 } },
+      { atMs: 420, ease: 'bounce', holdMs: exitMs - 420, at },
+      { atMs: exitMs + 520, ease: 'linear', arc: 40, degrees: -200, at: exit },
+    ],
   };
 }
 
 export const BIRTHDAY: ActionArt = {
   icon: cakeImage,
-  durationMs: 3400,
-  keyMs: 1000,
+  durationMs: 3450,
+  keyMs: 1200,
   sender: [
-    { atMs: 300, pose: CARRYING_CAKE, expression: 'laughing', advance: -30 },
-    { atMs: 760, advance: 4 },
-    ...repeatKeyframes(
-      { fromMs: 960, toMs: 1640, count: 2 },
-      { expression: 'laughing', headDegrees: -12 },
-      { expression: 'talking', headDegrees: 0 },
-    ),
-    {
-      atMs: BLOW_MS + 200,
-      moveMs: 200,
-      ease: 'decelerate',
-      holdMs: 180,
-      pose: POSES.recoil,
-      leadArm: CARRYING_CAKE.leadArm,
-      advance: -34,
-      travel: 'slide',
-    },
-    {
-      atMs: CHEER_MS,
-      ease: 'overshoot',
-      holdMs: END_MS - CHEER_MS,
-      pose: CARRYING_CAKE,
-      expression: 'laughing',
-      rearArm: ARMS.raised.rearArm,
-      ...LEGS.heelUp,
-    },
+    { atMs: REVEAL_MS, pose: ARMS.behindBack, expression: 'smug', lookAt: 'partner', advance: -20 },
+    { atMs: 500, pose: CARRYING_CAKE, expression: 'happy', squash: 0.04 },
+    { atMs: 800, advance: 6, squash: 0 },
+    ...repeatKeyframes({ fromMs: 960, toMs: 1640, count: 2 }, { expression: 'happy', headDegrees: -12 }, { expression: 'talking', headDegrees: -3 }),
+    { atMs: BLOW_MS + 160, moveMs: 160, ease: 'decelerate', holdMs: 240, expression: 'hurt', headDegrees: -20, advance: -18, travel: 'slide' },
+    { atMs: CHEER_MS, ease: 'overshoot', holdMs: 380, expression: 'laughing', headDegrees: -5, ...LEGS.heelUp },
+    { atMs: STOW_MS, pose: ARMS.behindBack, expression: 'happy' },
   ],
   receiver: [
-    { atMs: 520, moveMs: 200, ease: 'overshoot', holdMs: 160, pose: POSES.gasp },
-    { atMs: 900, holdMs: 200, pose: POSES.adore, expression: 'starstruck' },
-    { atMs: 1260, holdMs: 160, expression: 'content', ...LEGS.straight },
-    { atMs: BLOW_MS - 140, pose: POSES.leanBack, expression: 'chewing', squash: -0.08 },
-    {
-      atMs: BLOW_MS,
-      ease: 'accelerate',
-      holdMs: 320,
-      pose: POSES.leanIn,
-      expression: 'kissing',
-      headDegrees: -8,
-    },
-    ...createJump(CHEER_MS),
-    { atMs: 3000, holdMs: 100, pose: POSES.pleased },
+    { atMs: 560, moveMs: 200, ease: 'overshoot', holdMs: 160, pose: POSES.gasp, lookAt: CAKE, advance: -16 },
+    { atMs: 940, holdMs: 300, pose: ARMS.clasped, expression: 'happy', headDegrees: 6, faceOffsetY: 4 },
+    { atMs: 1380, holdMs: 80, expression: 'content' },
+    { atMs: BLOW_MS - 140, pose: POSES.leanBack, expression: 'chewing', squash: -0.08, ...ARMS.swungBack },
+    { atMs: BLOW_MS, ease: 'accelerate', holdMs: 320, pose: POSES.leanIn, expression: 'kissing', headTurn: 1.5, headDegrees: -6 },
+    { atMs: 2340, pose: POSES.stand, expression: 'happy', lookAt: 'partner', advance: -40 },
+    ...createApplauding({ fromMs: 2480, toMs: 3160, count: 3 }),
   ],
   props: [
-    ...createLitCake({
-      at: targetSender('leadHand', CAKE_ON_PALM),
-      blowMs: BLOW_MS,
-      blownDegrees: -70,
-      endMs: END_MS,
-    }),
-    createPartyHat('sender', 240),
-    createPartyHat('receiver', 620),
+    {
+      name: CAKE.prop,
+      art: UNLIT_CAKE_ART,
+      size: 116,
+      pivot: { x: 0, y: 0.5 },
+      parts: FLAMES,
+      keyframes: [
+        ...createReveal(REVEAL_MS + 60, targetSender('hands', { x: 20, y: -2 })),
+        { atMs: BLOW_MS + 160, moveMs: 160, degrees: -7 },
+        { atMs: CHEER_MS, ease: 'elastic', degrees: 0 },
+        createStowing(STOW_MS),
+      ],
+    },
+    createPartyHat('sender', BLOW_MS + 80, targetWorld(-440, -380)),
+    createPartyHat('receiver', 2880, targetWorld(260, -560)),
     {
       art: CONFETTI_CLOUD,
       size: 440,
+      entrance: 'cut',
       exit: 'fade',
       keyframes: [
-        { atMs: CHEER_MS - 60, layer: 'behind', at: targetWorld(0, -320) },
-        { atMs: END_MS, degrees: 20, scale: 1.3, at: targetWorld(0, -230) },
+        { atMs: CHEER_MS - 340, layer: 'behind', at: targetWorld(0, -690) },
+        { atMs: STOW_MS, ease: 'decelerate', degrees: 20, scale: 1.3, at: targetWorld(0, -250) },
       ],
     },
   ],
   effects: [
-    {
-      type: 'stream',
-      particles: EFFECTS.steam.particles,
-      atMs: BLOW_MS - 40,
-      durationMs: 320,
-      at: targetReceiver('mouth', { x: 16 }),
-      to: targetWorld(-90, -216),
-      size: 32,
-      distance: 0,
-      lifetimeMs: 260,
-    },
+    { type: 'stream', particles: EFFECTS.steam.particles, atMs: BLOW_MS - 40, durationMs: 320, at: targetReceiver('mouth', { x: 24 }), to: targetWorld(-50, -226), size: 24, distance: 0, lifetimeMs: 260 },
   ],
-  haptics: [
-    { atMs: BLOW_MS, type: 'light' },
-    { atMs: CHEER_MS, type: 'success' },
-  ],
+  camera: createPushIn({ fromMs: 1000, toMs: 2200, zoom: 1.12, y: -212 }),
+  haptics: [{ atMs: BLOW_MS, type: 'light' }, { atMs: CHEER_MS, type: 'success' }],
+  sounds: [{ atMs: 500, name: 'chime' }, { atMs: BLOW_MS, name: 'whoosh' }, { atMs: CHEER_MS - 200, name: 'fanfare' }],
 };

@@ -1,108 +1,89 @@
 import popperImage from '@lobehub/fluent-emoji-3d/assets/1f389.webp';
+import type { ActionArt } from '../actionArt';
+import { ARMS, LEGS } from '../../poses/limbs';
+import { CONFETTI_CLOUD, PARTY_POPPER } from './props/party';
+import { createApplauding, REACHING_BEHIND } from '../../poses/partnerPoses';
+import { createPushIn } from '../../effects/pushIn';
+import { createReveal, createStowing } from '../../props/entrances';
+import { EFFECTS } from '../../effects/effects';
+import { LEAD_HAND, positionHand } from '../../poses/hands';
+import { POSES } from '../../poses/poses';
 import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
 import type { Prop } from '../../../engine/clips/format/clip';
-import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
-import { EFFECTS } from '../../effects/effects';
-import { positionHand } from '../../poses/hands';
-import { ARMS, LEGS } from '../../poses/limbs';
-import { createBouncing } from '../../poses/moves';
-import { POSES } from '../../poses/poses';
-import type { ActionArt } from '../actionArt';
-import { CONFETTI_CLOUD, PARTY_POPPER } from './props/party';
+import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { targetPartner, targetReceiver, targetSelf, targetWorld } from '../../../engine/clips/format/targets';
 
-const MISFIRE_MS = 620;
-const POP_MS = 1250;
-const MUZZLE = targetWorld(10, -230);
+const REVEAL_MS = 180;
+const MISFIRE_MS = 680;
+const POP_MS = 1300;
+const STOW_MS = 2300;
+const MUZZLE = targetWorld(10, -220);
+const CLOUD = { prop: 'confetti0' };
 
-const AIMING: PoseSpec = {
-  headDegrees: -8,
-  leadArm: positionHand(74, 16),
-  rearArm: positionHand(44, 34),
-  ...LEGS.apart,
-};
+const AIMING: PoseSpec = { headDegrees: -8, leadArm: positionHand(74, 16, 'grip'), rearArm: positionHand(50, 38), ...LEGS.apart };
 const STRING_PULLED: PoseSpec = { torsoDegrees: -6, rearArm: positionHand(-40, 40) };
 
 function createConfettiCloud(x: number, index: number): Prop {
   return {
+    name: `confetti${index}`,
     art: CONFETTI_CLOUD,
     size: 270,
     entrance: 'cut',
     exit: 'fade',
     keyframes: [
-      {
-        atMs: POP_MS,
-        scale: 0.1,
-        degrees: index * 70,
-        layer: index === 0 ? 'front' : 'behind',
-        at: MUZZLE,
-      },
-      { atMs: POP_MS + 360 + index * 60, ease: 'decelerate', scale: 1, at: targetWorld(x, -360) },
-      {
-        atMs: 2650 + index * 90,
-        scale: 1.15,
-        degrees: index * 70 + 50,
-        at: targetWorld(x + 20, -120),
-      },
+      { atMs: POP_MS, scale: 0.1, degrees: index * 70, layer: 'behind', at: MUZZLE },
+      { atMs: POP_MS + 360 + index * 60, ease: 'decelerate', scale: 1, at: targetWorld(x, -350) },
+      { atMs: 2550 + index * 60, scale: 1.15, degrees: index * 70 + 50, at: targetWorld(x + 20, -130) },
     ],
   };
 }
 
 export const CONFETTI: ActionArt = {
   icon: popperImage,
-  durationMs: 3100,
-  keyMs: POP_MS + 330,
+  durationMs: 3300,
+  keyMs: POP_MS + 260,
   sender: [
-    { atMs: 320, ease: 'overshoot', holdMs: 180, pose: AIMING, expression: 'smug' },
+    { atMs: REVEAL_MS, pose: REACHING_BEHIND, expression: 'smug', lookAt: 'partner' },
+    { atMs: 420, ease: 'overshoot', holdMs: 140, pose: AIMING },
     { atMs: MISFIRE_MS, ease: 'accelerate', ...STRING_PULLED },
-    { atMs: 820, holdMs: 120, expression: 'confused', headDegrees: 4, headTurn: 1.2 },
+    { atMs: 880, holdMs: 120, expression: 'confused', lookAt: targetSelf('leadHand'), headDegrees: 6 },
     { atMs: POP_MS - 110, pose: AIMING, expression: 'determined', squash: 0.07, ...LEGS.bent },
     { atMs: POP_MS, ease: 'accelerate', ...STRING_PULLED },
-    {
-      atMs: POP_MS + 220,
-      ease: 'decelerate',
-      expression: 'laughing',
-      advance: -24,
-      travel: 'slide',
-      squash: -0.03,
-      rearArm: ARMS.raised.rearArm,
-      ...LEGS.kneeUp,
-    },
-    { atMs: 1800, ...LEGS.apart },
-    ...createBouncing({ fromMs: 1950, toMs: 2700, count: 3 }),
+    { atMs: POP_MS + 220, ease: 'decelerate', expression: 'happy', lookAt: CLOUD, advance: -24, travel: 'slide', squash: -0.03, rearArm: ARMS.wide.rearArm, ...LEGS.kneeUp },
+    { atMs: 1900, holdMs: 180, lookAt: 'partner', rearArm: ARMS.onHips.rearArm, ...LEGS.apart },
+    { atMs: STOW_MS, pose: REACHING_BEHIND },
+    ...createApplauding({ fromMs: 2500, toMs: 3020, count: 2 }),
   ],
   receiver: [
-    { atMs: 480, moveMs: 200, holdMs: 240, pose: POSES.cower, expression: 'hurt' },
-    { atMs: 1020, holdMs: POP_MS - 1020, pose: POSES.think },
-    { atMs: POP_MS + 160, ease: 'decelerate', holdMs: 80, pose: POSES.startled, lift: 30 },
-    { atMs: 1680, ease: 'accelerate', pose: POSES.land, expression: 'starstruck' },
-    {
-      atMs: 1950,
-      arc: 24,
-      pose: POSES.welcome,
-      expression: 'laughing',
-      facing: 'away',
-      ...LEGS.heelUp,
-    },
-    { atMs: 2220, arc: 24, facing: 'partner' },
-    { atMs: 2420, holdMs: 340, expression: 'starstruck', faceOffsetY: -6, ...ARMS.raised },
+    { atMs: 540, moveMs: 200, holdMs: 240, pose: POSES.cower, lookAt: targetPartner('leadHand'), advance: -44 },
+    { atMs: 1060, holdMs: POP_MS - 1060, pose: POSES.think, torsoDegrees: 8 },
+    { atMs: POP_MS + 160, ease: 'decelerate', holdMs: 80, pose: POSES.startled, lookAt: CLOUD, lift: 30, headDegrees: -12 },
+    { atMs: 1760, ease: 'accelerate', pose: ARMS.shrugging, expression: 'happy', headDegrees: -14, faceOffsetY: -6, squash: 0.05 },
+    { atMs: 2040, arc: 20, expression: 'laughing', facing: 'away', squash: 0, ...LEGS.heelUp },
+    { atMs: 2320, arc: 20, facing: 'partner' },
+    { atMs: 2460, pose: ARMS.out, lookAt: 'partner' },
+    ...repeatKeyframes({ fromMs: 2580, toMs: 3000, count: 2 }, { torsoDegrees: 8, headDegrees: 10 }, { torsoDegrees: -5, headDegrees: -9 }),
   ],
   props: [
     {
       art: PARTY_POPPER,
-      size: 135,
+      size: 120,
       pivot: { x: 0, y: 0.24 },
       keyframes: [
-        { atMs: 280, holdMs: 700, degrees: 36, at: targetSender('leadHand') },
-        { atMs: POP_MS, scaleX: 1.35, scaleY: 0.8 },
-        { atMs: POP_MS + 220, ease: 'elastic', holdMs: 1100, scaleX: 1, scaleY: 1 },
+        ...createReveal(REVEAL_MS, LEAD_HAND, { degrees: 42 }),
+        { atMs: POP_MS, moveMs: 300, scaleX: 1.35, scaleY: 0.8 },
+        { atMs: POP_MS + 220, ease: 'elastic', scaleX: 1, scaleY: 1 },
+        createStowing(STOW_MS),
       ],
     },
     ...[70, 200, -50].map(createConfettiCloud),
   ],
-  effects: [{ ...EFFECTS.confettiBurst, atMs: POP_MS, at: MUZZLE, size: 36, distance: 110 }],
-  haptics: [
-    { atMs: MISFIRE_MS, type: 'selection' },
-    { atMs: POP_MS, type: 'heavy' },
+  effects: [
+    { ...EFFECTS.confettiBurst, atMs: POP_MS, at: MUZZLE, count: 7, size: 32, distance: 100 },
+    { ...EFFECTS.confettiBurst, atMs: 2580, at: targetReceiver('headTop'), count: 7, size: 24, distance: 110, lifetimeMs: 600 },
   ],
+  camera: [...createPushIn({ fromMs: 800, toMs: POP_MS }), { atMs: POP_MS + 260, ease: 'decelerate', zoom: 1 }],
   shakes: [{ atMs: POP_MS, strength: 6 }],
+  haptics: [{ atMs: MISFIRE_MS, type: 'selection' }, { atMs: POP_MS, type: 'heavy' }],
+  sounds: [{ atMs: MISFIRE_MS, name: 'click' }, { atMs: POP_MS, name: 'pop' }, { atMs: POP_MS + 200, name: 'fanfare' }],
 };

@@ -1,125 +1,68 @@
 import crownImage from '@lobehub/fluent-emoji-3d/assets/1f451.webp';
-import type { ActorKeyframe, PoseSpec } from '../../../engine/clips/format/actorKeyframe';
-import type { HapticKeyframe, PropKeyframe } from '../../../engine/clips/format/clip';
-import {
-  targetPartner,
-  targetReceiver,
-  targetSender,
-  targetWorld,
-} from '../../../engine/clips/format/targets';
-import { EFFECTS } from '../../effects/effects';
-import { positionHand } from '../../poses/hands';
-import { ARMS, LEGS } from '../../poses/limbs';
-import { createWaving } from '../../poses/moves';
-import { POSES } from '../../poses/poses';
-import { createRotatingRays } from '../../props/rays';
 import type { ActionArt } from '../actionArt';
+import { ARMS, LEGS } from '../../poses/limbs';
+import { createPushIn } from '../../effects/pushIn';
+import { createReveal, createSlide, createStowing } from '../../props/entrances';
+import { createRotatingRays } from '../../props/rays';
+import { EFFECTS } from '../../effects/effects';
+import { HAND_ON_HEART, REACHING_BEHIND } from '../../poses/partnerPoses';
+import { LEAD_HAND, positionHand } from '../../poses/hands';
+import { POSES } from '../../poses/poses';
 import { SCEPTER, THRONE } from './props/honors';
+import { targetPartner, targetReceiver, targetSender, targetWorld } from '../../../engine/clips/format/targets';
 
-const TAP_TIMES_MS = [650, 1000];
-const CROWNING_MS = 1750;
-const ENTHRONED_MS = 2200;
-const END_MS = 3120;
-
-const SCEPTER_RAISED: PoseSpec = { ...POSES.present, leadArm: positionHand(96, -30) };
-const SCEPTER_ON_SHOULDER: PoseSpec = {
-  expression: 'content',
-  torsoDegrees: 4,
-  leadArm: { reach: targetPartner('shoulder', { x: 100, y: -6 }) },
-};
+const REVEAL_MS = 220;
+const CROWNING_MS = 1250;
+const ENTHRONED_MS = 2000;
+const SCEPTER_MS = 2100;
+const TAP_MS = 2680;
+const END_MS = 3060;
+const CROWN = { prop: 'crown' };
+const ON_HEAD = targetReceiver('headTop', { y: 14 });
 
 export const CORONATION: ActionArt = {
   icon: crownImage,
   durationMs: 3500,
-  keyMs: 2650,
+  keyMs: CROWNING_MS + 40,
   sender: [
-    ...TAP_TIMES_MS.flatMap((atMs): ActorKeyframe[] => [
-      { atMs: atMs - 150, pose: SCEPTER_RAISED, advance: 10 },
-      { atMs, ease: 'accelerate', holdMs: 60, ...SCEPTER_ON_SHOULDER },
-    ]),
-    {
-      atMs: 1320,
-      ease: 'overshoot',
-      holdMs: 560,
-      pose: SCEPTER_RAISED,
-      expression: 'laughing',
-      advance: 0,
-      faceOffsetY: -6,
-      rearArm: ARMS.raised.rearArm,
-    },
-    { atMs: ENTHRONED_MS, expression: 'starstruck', advance: -50 },
-    {
-      atMs: 2520,
-      holdMs: END_MS - 2520,
-      pose: POSES.bow,
-      torsoDegrees: 12,
-      headDegrees: 6,
-      leadArm: positionHand(84, 10),
-      ...LEGS.oneKnee,
-    },
+    { atMs: REVEAL_MS, pose: REACHING_BEHIND, expression: 'smug', lookAt: 'partner' },
+    { atMs: 540, ease: 'overshoot', holdMs: 240, pose: POSES.present, lookAt: CROWN, leadArm: positionHand(96, -36, 'grip') },
+    { atMs: 1020, advance: 56, squash: -0.04, leadArm: positionHand(96, -92, 'grip') },
+    { atMs: CROWNING_MS, holdMs: 160, advance: 72, torsoDegrees: 0, squash: 0, leadArm: { reach: targetPartner('temple', { x: -2, y: -34 }) } },
+    { atMs: 1750, holdMs: 160, pose: POSES.offer, lookAt: 'partner', advance: -20 },
+    { atMs: 2300, holdMs: END_MS - 2300, pose: POSES.kneel, expression: 'content', torsoDegrees: 5, headDegrees: 4, advance: 14, rearArm: HAND_ON_HEART },
   ],
   receiver: [
-    {
-      atMs: 440,
-      holdMs: 660,
-      pose: POSES.kneel,
-      expression: 'content',
-      rearArm: positionHand(0, 0, 'open'),
-    },
-    {
-      atMs: 1380,
-      holdMs: CROWNING_MS - 1380,
-      expression: 'starstruck',
-      headDegrees: -4,
-      faceOffsetY: -6,
-      ...ARMS.clasped,
-    },
-    {
-      atMs: CROWNING_MS + 120,
-      ease: 'decelerate',
-      expression: 'laughing',
-      squash: 0.1,
-      faceOffsetY: 2,
-    },
-    { atMs: ENTHRONED_MS, arc: 44, pose: POSES.proud, lift: 12, headTurn: 0, ...LEGS.seated },
-    { atMs: 2420, leadArm: POSES.wave.leadArm },
-    ...createWaving({ fromMs: 2580, toMs: END_MS, count: 2 }),
+    { atMs: 520, moveMs: 200, holdMs: 100, pose: POSES.gasp, lookAt: CROWN },
+    { atMs: 920, holdMs: CROWNING_MS - 920, pose: { ...ARMS.clasped, ...LEGS.kneeling }, expression: 'happy', advance: -10, torsoDegrees: 5, headDegrees: 5, faceOffsetY: -5 },
+    { atMs: CROWNING_MS + 120, ease: 'decelerate', holdMs: 140, expression: 'content', squash: 0.06, faceOffsetY: 2 },
+    { atMs: 1740, pose: POSES.proud, lookAt: 'partner' },
+    { atMs: ENTHRONED_MS, arc: 30, holdMs: SCEPTER_MS - ENTHRONED_MS, lift: 12, ...REACHING_BEHIND, ...LEGS.seated },
+    { atMs: TAP_MS - 300, holdMs: 120, expression: 'happy', leadArm: positionHand(90, -16, 'grip') },
+    { atMs: TAP_MS, ease: 'accelerate', holdMs: END_MS - TAP_MS - 80, torsoDegrees: 4, leadArm: { reach: targetPartner('shoulder', { x: 104, y: 6 }) } },
+    { atMs: END_MS + 200, pose: REACHING_BEHIND, expression: 'laughing' },
   ],
   props: [
-    createRotatingRays({
-      color: '#FFD84D',
-      size: 380,
-      at: targetReceiver('forehead'),
-      fromMs: 1350,
-      toMs: END_MS,
-    }),
+    createRotatingRays({ color: '#FFD84D', size: 340, at: targetReceiver('forehead'), fromMs: CROWNING_MS + 160, toMs: 1900 }),
     {
       art: THRONE,
       size: 380,
       pivot: { x: 0, y: 0.5 },
-      keyframes: [
-        {
-          atMs: ENTHRONED_MS - 120,
-          holdMs: END_MS - ENTHRONED_MS + 120,
-          layer: 'behind',
-          at: targetWorld(128, 6),
-        },
-      ],
+      ...createSlide({ from: targetWorld(490, 6), to: targetWorld(140, 6), arrivalMs: ENTHRONED_MS - 120, departureMs: END_MS + 60 }),
     },
     {
+      name: CROWN.prop,
       art: crownImage,
       worn: { by: 'receiver', suitsReligiousHeadwear: true },
-      size: 132,
+      size: 124,
       pivot: { x: 0, y: 0.4 },
-      rotatesWithBone: true,
+      exit: 'cut',
       keyframes: [
-        { atMs: 1280, at: targetWorld(125, -370) },
-        {
-          atMs: CROWNING_MS,
-          holdMs: END_MS - CROWNING_MS,
-          at: targetReceiver('headTop', { y: 14 }),
-          contact: targetReceiver('headTop'),
-        },
+        { atMs: REVEAL_MS, scale: 0.3, layer: 'behind', at: LEAD_HAND },
+        { atMs: 500, holdMs: 520, scale: 1, layer: 'held', at: targetSender('leadHand', { x: 36, y: 10 }) },
+        { atMs: CROWNING_MS, holdMs: 260, degrees: -10, at: ON_HEAD, contact: targetReceiver('headTop') },
+        { atMs: 1740, holdMs: END_MS - 1740, degrees: 8 },
+        { atMs: END_MS + 400, ease: 'accelerate', arc: 20, degrees: 120, at: targetWorld(300, -580) },
       ],
     },
     {
@@ -128,42 +71,14 @@ export const CORONATION: ActionArt = {
       pivot: { x: 0, y: 0.3 },
       contactArea: { x: 0, y: -0.34, radius: 0.12 },
       keyframes: [
-        { atMs: 260, degrees: 20, at: targetSender('leadHand') },
-        ...TAP_TIMES_MS.flatMap((atMs): PropKeyframe[] => [
-          { atMs: atMs - 150, degrees: 24 },
-          {
-            atMs,
-            ease: 'accelerate',
-            holdMs: 60,
-            degrees: 90,
-            contact: targetReceiver('shoulder'),
-          },
-        ]),
-        { atMs: 1320, ease: 'overshoot', holdMs: 880, degrees: 16 },
-        { atMs: 2520, holdMs: END_MS - 2520, degrees: 34 },
+        ...createReveal(SCEPTER_MS, targetReceiver('leadHand'), { degrees: -14 }),
+        { atMs: TAP_MS, moveMs: 180, ease: 'accelerate', holdMs: END_MS - TAP_MS - 80, degrees: -90, contact: targetSender('shoulder') },
+        createStowing(END_MS + 200),
       ],
     },
   ],
-  effects: [
-    {
-      ...EFFECTS.sparkles,
-      atMs: 650,
-      durationMs: 420,
-      at: targetReceiver('shoulder'),
-      distance: 34,
-      lifetimeMs: 300,
-    },
-    {
-      ...EFFECTS.sparkleBurst,
-      atMs: CROWNING_MS,
-      at: targetReceiver('headTop'),
-      count: 8,
-      size: 44,
-      distance: 160,
-    },
-  ],
-  haptics: [
-    ...TAP_TIMES_MS.map((atMs): HapticKeyframe => ({ atMs, type: 'selection' })),
-    { atMs: CROWNING_MS, type: 'success' },
-  ],
+  effects: [{ ...EFFECTS.sparkleBurst, atMs: CROWNING_MS, at: targetReceiver('headTop', { y: -40 }), count: 7, size: 40, distance: 130, layer: 'behind' }],
+  camera: [...createPushIn({ fromMs: 1100, toMs: 1480, zoom: 1.2, x: 30, y: -190 }), { atMs: 1800, zoom: 1 }],
+  haptics: [{ atMs: CROWNING_MS, type: 'success' }, { atMs: TAP_MS, type: 'selection' }],
+  sounds: [{ atMs: 500, name: 'sparkle' }, { atMs: CROWNING_MS, name: 'fanfare' }, { atMs: TAP_MS, name: 'chime' }],
 };

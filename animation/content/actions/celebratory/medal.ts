@@ -1,144 +1,82 @@
 import medalImage from '@lobehub/fluent-emoji-3d/assets/1f3c5.webp';
-import {
-  targetPartner,
-  targetReceiver,
-  targetSender,
-  targetWorld,
-} from '../../../engine/clips/format/targets';
-import { repeatKeyframes } from '../../../engine/clips/format/timing';
-import { EFFECTS } from '../../effects/effects';
-import { positionHand } from '../../poses/hands';
-import { ARMS, LEGS } from '../../poses/limbs';
-import { createBouncing, createClapping } from '../../poses/moves';
-import { POSES } from '../../poses/poses';
-import { createRotatingRays } from '../../props/rays';
 import type { ActionArt } from '../actionArt';
+import { ARMS } from '../../poses/limbs';
+import { createApplauding, REACHING_BEHIND } from '../../poses/partnerPoses';
+import { createPushIn } from '../../effects/pushIn';
+import { createReveal, createStowing } from '../../props/entrances';
+import { createRotatingRays } from '../../props/rays';
+import { EFFECTS } from '../../effects/effects';
+import { LEAD_HAND, positionHand, positionHandAtMouth } from '../../poses/hands';
 import { PODIUM } from './props/honors';
+import { POSES } from '../../poses/poses';
+import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { targetPartner, targetReceiver, targetWorld } from '../../../engine/clips/format/targets';
 
-const AWARD_MS = 1050;
-const PODIUM_MS = 1800;
-const END_MS = 2850;
+const REVEAL_MS = 200;
+const AWARD_MS = 1100;
+const PODIUM_MS = 1850;
+const BITE_MS = 2560;
+const END_MS = 3000;
 const PODIUM_HEIGHT = 58;
-const PODIUM_RISE_MS = 240;
+const PODIUM_RISE_MS = 260;
+const MEDAL_PROP = { prop: 'medal' };
+const NECK = targetReceiver('chest', { x: 0, y: -22 });
 
 export const MEDAL: ActionArt = {
   icon: medalImage,
-  durationMs: 3300,
-  keyMs: 2250,
+  durationMs: 3500,
+  keyMs: AWARD_MS + 200,
   sender: [
-    {
-      atMs: 340,
-      ease: 'overshoot',
-      holdMs: 200,
-      pose: POSES.present,
-      leadArm: positionHand(104, -40),
-    },
-    {
-      atMs: AWARD_MS,
-      holdMs: 200,
-      pose: POSES.offer,
-      expression: 'content',
-      advance: 100,
-      headDegrees: -16,
-      leadArm: { reach: targetPartner('chest', { x: 22, y: -14 }) },
-    },
-    { atMs: 1620, pose: POSES.pleased, advance: 6 },
-    {
-      atMs: PODIUM_MS + 140,
-      ease: 'overshoot',
-      holdMs: 400,
-      pose: POSES.present,
-      expression: 'laughing',
-      faceOffsetY: -5,
-      ...LEGS.lunging,
-    },
-    ...createClapping({ fromMs: 2480, toMs: 3000, count: 3 }),
+    { atMs: REVEAL_MS, pose: REACHING_BEHIND, expression: 'smug', lookAt: 'partner' },
+    { atMs: 460, ease: 'overshoot', holdMs: 220, pose: POSES.present, leadArm: positionHand(100, -44, 'grip') },
+    { atMs: AWARD_MS, holdMs: 260, pose: POSES.offer, lookAt: MEDAL_PROP, advance: 90, headDegrees: -10, leadArm: { reach: targetPartner('chest', { x: 30, y: -8 }), handShape: 'grip' } },
+    { atMs: 1700, pose: POSES.pleased, lookAt: 'partner', advance: -14, headDegrees: -12, faceOffsetY: -5 },
+    ...createApplauding({ fromMs: 1880, toMs: 2560, count: 3 }),
+    { atMs: 2800, holdMs: 340, pose: POSES.giggle, headDegrees: -6 },
   ],
   receiver: [
-    { atMs: 460, moveMs: 200, ease: 'overshoot', holdMs: 200, pose: POSES.gasp },
-    {
-      atMs: AWARD_MS - 80,
-      holdMs: 200,
-      pose: ARMS.behindBack,
-      expression: 'content',
-      headDegrees: -10,
-      squash: -0.03,
-    },
-    {
-      atMs: PODIUM_MS - PODIUM_RISE_MS,
-      expression: 'starstruck',
-      headDegrees: 6,
-      faceOffsetY: 7,
-      ...ARMS.out,
-    },
-    { atMs: PODIUM_MS, pose: POSES.land, expression: 'surprised', lift: PODIUM_HEIGHT },
-    {
-      atMs: 2050,
-      ease: 'overshoot',
-      pose: ARMS.raised,
-      expression: 'starstruck',
-      lift: PODIUM_HEIGHT,
-      headTurn: 0,
-      ...LEGS.apart,
-    },
-    ...createBouncing({ fromMs: 2200, toMs: END_MS, count: 3 }),
-    { atMs: 3080, arc: 30, pose: POSES.land, expression: 'laughing' },
+    { atMs: 540, moveMs: 200, ease: 'overshoot', holdMs: 140, pose: POSES.gasp, lookAt: MEDAL_PROP },
+    { atMs: AWARD_MS - 80, holdMs: 300, pose: ARMS.behindBack, expression: 'happy', headDegrees: -6, squash: -0.03 },
+    { atMs: PODIUM_MS - PODIUM_RISE_MS, headDegrees: 6, faceOffsetY: 7, ...ARMS.out },
+    { atMs: PODIUM_MS, pose: ARMS.out, expression: 'surprised', lookAt: 'partner', lift: PODIUM_HEIGHT },
+    { atMs: 2050, ease: 'overshoot', holdMs: 180, expression: 'laughing', ...ARMS.raised },
+    { atMs: BITE_MS - 120, expression: 'surprised', leadArm: positionHandAtMouth(44, 30), rearArm: ARMS.onHips.rearArm },
+    { atMs: BITE_MS, holdMs: END_MS - BITE_MS, expression: 'hurt', headDegrees: 4 },
+    { atMs: END_MS + PODIUM_RISE_MS, pose: REACHING_BEHIND, expression: 'laughing' },
   ],
   props: [
-    createRotatingRays({
-      color: '#FFD84D',
-      size: 320,
-      at: targetReceiver('chin'),
-      fromMs: PODIUM_MS + 150,
-      toMs: END_MS,
-    }),
+    createRotatingRays({ color: '#FFD84D', size: 320, at: targetReceiver('chin'), fromMs: PODIUM_MS + 150, toMs: 2400 }),
     {
       art: PODIUM,
       size: 180,
       hasText: true,
       pivot: { x: 0, y: 0.36 },
       entrance: 'cut',
+      exit: 'cut',
       keyframes: [
         { atMs: PODIUM_MS - PODIUM_RISE_MS, layer: 'behind', scaleY: 0, at: targetWorld(125, 6) },
         { atMs: PODIUM_MS, holdMs: END_MS - PODIUM_MS, scaleY: 1 },
+        { atMs: END_MS + PODIUM_RISE_MS, scaleY: 0 },
       ],
     },
     {
+      name: MEDAL_PROP.prop,
       art: medalImage,
-      size: 88,
-      pivot: { x: 0, y: -0.46 },
+      size: 84,
+      pivot: { x: 0, y: -0.44 },
       keyframes: [
-        { atMs: 280, degrees: -20, at: targetSender('leadHand') },
-        { atMs: 620, degrees: 14 },
-        { atMs: AWARD_MS, degrees: -8 },
-        {
-          atMs: AWARD_MS + 180,
-          degrees: 0,
-          at: targetReceiver('chest', { x: -2, y: -26 }),
-          contact: targetReceiver('chest'),
-        },
-        ...repeatKeyframes(
-          { fromMs: PODIUM_MS, toMs: 3050, count: 3 },
-          { degrees: 6 },
-          { degrees: -6 },
-        ),
+        ...createReveal(REVEAL_MS, LEAD_HAND, { degrees: 26 }),
+        { atMs: 680, degrees: -12 },
+        { atMs: AWARD_MS - 100, degrees: 10 },
+        { atMs: AWARD_MS + 100, degrees: 0, at: NECK, contact: targetReceiver('chest') },
+        ...repeatKeyframes({ fromMs: 1500, toMs: 2230, count: 2 }, { degrees: 7 }, { degrees: -7 }),
+        { atMs: BITE_MS - 120, holdMs: END_MS - BITE_MS + 120, degrees: 150, scale: 0.74, at: targetReceiver('chest', { x: -6, y: -4 }) },
+        createStowing(END_MS + PODIUM_RISE_MS),
       ],
     },
   ],
-  effects: [
-    { ...EFFECTS.sparkleBurst, atMs: AWARD_MS + 180, at: targetReceiver('belly') },
-    {
-      ...EFFECTS.sparkles,
-      atMs: PODIUM_MS,
-      at: targetReceiver('chin'),
-      count: 4,
-      size: 48,
-      distance: 140,
-      lifetimeMs: 360,
-    },
-  ],
-  haptics: [
-    { atMs: AWARD_MS, type: 'light' },
-    { atMs: PODIUM_MS, type: 'success' },
-  ],
+  effects: [{ ...EFFECTS.sparkleBurst, atMs: AWARD_MS + 100, at: targetReceiver('belly'), layer: 'behind' }],
+  camera: [...createPushIn({ fromMs: AWARD_MS, toMs: 1450, zoom: 1.3, x: 40, y: -176 }), { atMs: PODIUM_MS, zoom: 1 }],
+  haptics: [{ atMs: AWARD_MS, type: 'light' }, { atMs: PODIUM_MS, type: 'success' }],
+  sounds: [{ atMs: AWARD_MS, name: 'sparkle' }, { atMs: PODIUM_MS, name: 'fanfare' }, { atMs: BITE_MS, name: 'crunch' }],
 };

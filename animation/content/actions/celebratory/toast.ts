@@ -1,136 +1,83 @@
 import glassesImage from '@lobehub/fluent-emoji-3d/assets/1f942.webp';
-import type { ActorKeyframe, PoseSpec } from '../../../engine/clips/format/actorKeyframe';
-import type { Prop } from '../../../engine/clips/format/clip';
-import {
-  targetReceiver,
-  targetSender,
-  targetWorld,
-  type Target,
-} from '../../../engine/clips/format/targets';
-import { EFFECTS } from '../../effects/effects';
-import { BUBBLE_ART } from '../../effects/particleArt';
-import { ARM_HOLDING_OUT, positionHand, positionHandAtMouth } from '../../poses/hands';
-import { ARMS, LEGS } from '../../poses/limbs';
-import { createNodding } from '../../poses/moves';
-import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
-import { FIZZY_GLASS } from './props/party';
+import type { ActorKeyframe, PoseSpec } from '../../../engine/clips/format/actorKeyframe';
+import { BUBBLE_ART } from '../../effects/particleArt';
+import { createNodding } from '../../poses/moves';
+import { createPushIn } from '../../effects/pushIn';
+import { createReveal, createStowing } from '../../props/entrances';
+import { EFFECTS } from '../../effects/effects';
+import { FIZZY_DRINK, GLASS } from './props/party';
+import { HAND_ON_HEART, REACHING_BEHIND } from '../../poses/partnerPoses';
+import { LEAD_HAND, positionHand, positionHandAtMouth } from '../../poses/hands';
+import { POSES } from '../../poses/poses';
+import type { Prop } from '../../../engine/clips/format/clip';
+import { targetPartner, targetReceiver, targetWorld, type Target } from '../../../engine/clips/format/targets';
 
-const CLINK_MS = 1300;
-const SIP_MS = 1950;
-const HICCUP_MS = 2500;
-const CLINK_POINT = targetWorld(0, -248);
+const CLINK_MS = 1250;
+const SIP_MS = 1900;
+const HICCUP_MS = 2560;
+const STOW_MS = 3200;
+const CLINK_POINT = targetWorld(0, -238);
 
-const GLASS_RAISED: PoseSpec = {
-  torsoDegrees: -4,
-  headDegrees: -8,
-  leadArm: positionHand(104, -30),
-};
+const GLASS_RAISED: PoseSpec = { torsoDegrees: -4, headDegrees: -8, leadArm: positionHand(96, -24, 'grip') };
+const GLASS_LOWERED = positionHand(84, 14, 'grip');
 
 function createClinkAndSip(handX: number): ActorKeyframe[] {
   return [
+    { atMs: CLINK_MS - 160, pose: GLASS_RAISED, expression: 'happy', lookAt: CLINK_POINT, advance: -26, torsoDegrees: -8 },
+    { atMs: CLINK_MS, ease: 'accelerate', holdMs: 280, lookAt: 'partner', advance: -10, torsoDegrees: 0, leadArm: { reach: targetWorld(handX, -176) } },
     {
-      atMs: CLINK_MS - 160,
-      pose: GLASS_RAISED,
-      expression: 'happy',
-      advance: -26,
-      torsoDegrees: -8,
-    },
-    {
-      atMs: CLINK_MS,
-      ease: 'accelerate',
-      holdMs: 280,
-      expression: 'laughing',
-      advance: -12,
-      torsoDegrees: 0,
-      leadArm: { reach: targetWorld(handX, -184) },
-      rearArm: ARMS.wide.rearArm,
-      ...LEGS.heelUp,
-    },
-    {
-      atMs: SIP_MS,
-      holdMs: 320,
-      pose: POSES.stand,
-      expression: 'kissing',
-      torsoDegrees: -6,
-      headDegrees: -8,
-      leadArm: positionHandAtMouth(80, 22),
+      atMs: SIP_MS, holdMs: 360, pose: POSES.stand, expression: 'content', torsoDegrees: -6, headDegrees: -10,
+      leadArm: { ...positionHandAtMouth(70, 32), handShape: 'grip' },
     },
   ];
 }
 
 /** `direction` is 1 for the glass on the left, which tilts clockwise toward the other. */
-function createGlass(at: Target, direction: number, atMs: number): Prop {
+function createGlass(hand: Target, direction: number, revealMs: number): Prop {
   return {
-    art: FIZZY_GLASS,
-    size: 104,
+    art: GLASS,
+    size: 100,
     pivot: { x: 0, y: 0.26 },
     contactArea: { x: 0, y: -0.34, radius: 0.16 },
+    parts: [{ art: FIZZY_DRINK, joint: { x: 0, y: 0.09 }, keyframes: [{ atMs: SIP_MS + 360, moveMs: 360, scaleX: 0.6, scaleY: 0.15 }] }],
     keyframes: [
-      { atMs, at },
+      ...createReveal(revealMs, hand),
       { atMs: CLINK_MS, moveMs: 160, holdMs: 280, degrees: 14 * direction, contact: CLINK_POINT },
-      { atMs: SIP_MS, holdMs: 320, degrees: -96 * direction },
-      { atMs: HICCUP_MS, holdMs: 480, degrees: 6 * direction },
+      { atMs: SIP_MS, holdMs: 360, degrees: -92 * direction },
+      { atMs: HICCUP_MS - 60, degrees: 6 * direction },
+      createStowing(STOW_MS),
     ],
   };
 }
 
 export const TOAST: ActionArt = {
   icon: glassesImage,
-  durationMs: 3300,
-  keyMs: CLINK_MS + 200,
+  durationMs: 3450,
+  keyMs: CLINK_MS + 120,
   sender: [
-    {
-      atMs: 320,
-      ease: 'overshoot',
-      pose: GLASS_RAISED,
-      expression: 'talking',
-      advance: -20,
-      rearArm: positionHand(0, 0, 'open'),
-    },
-    ...createNodding({ fromMs: 480, toMs: 940, count: 2 }),
-    ...createClinkAndSip(-38),
-    { atMs: HICCUP_MS, expression: 'surprised', leadArm: ARM_HOLDING_OUT },
-    { atMs: 2750, holdMs: 250, pose: POSES.giggle, leadArm: ARM_HOLDING_OUT },
+    { atMs: 180, pose: REACHING_BEHIND, lookAt: 'partner', advance: -14 },
+    { atMs: 420, ease: 'overshoot', pose: GLASS_RAISED, expression: 'talking', rearArm: HAND_ON_HEART },
+    ...createNodding({ fromMs: 560, toMs: 940, count: 2 }),
+    ...createClinkAndSip(-34),
+    { atMs: HICCUP_MS, expression: 'surprised', leadArm: GLASS_LOWERED },
+    { atMs: 2780, holdMs: 200, pose: POSES.laugh, leadArm: GLASS_LOWERED },
+    { atMs: STOW_MS, pose: REACHING_BEHIND },
   ],
   receiver: [
-    { atMs: 400, expression: 'surprised', advance: -20, leadArm: ARM_HOLDING_OUT },
-    { atMs: 720, holdMs: 180, expression: 'shy', headDegrees: -8, rearArm: ARMS.onCheeks.rearArm },
-    ...createClinkAndSip(38),
-    {
-      atMs: HICCUP_MS,
-      ease: 'decelerate',
-      pose: POSES.startled,
-      lift: 34,
-      leadArm: ARM_HOLDING_OUT,
-    },
-    {
-      atMs: 2720,
-      ease: 'bounce',
-      holdMs: 280,
-      pose: POSES.giggle,
-      expression: 'shy',
-      leadArm: ARM_HOLDING_OUT,
-    },
+    { atMs: 460, pose: REACHING_BEHIND, expression: 'surprised', lookAt: targetPartner('leadHand'), advance: -14 },
+    { atMs: 740, holdMs: 160, expression: 'shy', lookAt: 'partner', headDegrees: -8, leadArm: GLASS_LOWERED },
+    ...createClinkAndSip(34),
+    { atMs: HICCUP_MS, ease: 'decelerate', pose: POSES.startled, lift: 30, leadArm: GLASS_LOWERED },
+    { atMs: 2780, ease: 'bounce', holdMs: 200, pose: POSES.giggle, expression: 'shy', leadArm: GLASS_LOWERED },
+    { atMs: STOW_MS, pose: POSES.shy },
   ],
-  props: [
-    createGlass(targetSender('leadHand'), 1, 240),
-    createGlass(targetReceiver('leadHand'), -1, 440),
-  ],
+  props: [createGlass(LEAD_HAND, 1, 180), createGlass(targetReceiver('leadHand'), -1, 460)],
   effects: [
-    { ...EFFECTS.sparkleBurst, atMs: CLINK_MS, at: targetWorld(0, -290), distance: 64 },
-    {
-      type: 'rise',
-      particles: [BUBBLE_ART],
-      atMs: HICCUP_MS - 100,
-      at: targetReceiver('mouth', { x: 50 }),
-      count: 5,
-      distance: 150,
-      lifetimeMs: 550,
-    },
+    { ...EFFECTS.sparkleBurst, atMs: CLINK_MS, at: targetWorld(0, -270), distance: 54, layer: 'behind' },
+    { type: 'rise', particles: [BUBBLE_ART], atMs: HICCUP_MS - 60, durationMs: 400, at: targetReceiver('mouth', { x: 64 }), count: 5, size: 28, distance: 140, spread: 30, lifetimeMs: 520 },
   ],
-  haptics: [
-    { atMs: CLINK_MS, type: 'light' },
-    { atMs: HICCUP_MS, type: 'selection' },
-  ],
+  camera: [...createPushIn({ fromMs: CLINK_MS, toMs: 2250, zoom: 1.26 }), { atMs: HICCUP_MS, holdMs: 400, zoom: 1.1, at: targetWorld(0, -210) }],
+  haptics: [{ atMs: CLINK_MS, type: 'light' }, { atMs: HICCUP_MS, type: 'selection' }],
+  sounds: [{ atMs: CLINK_MS, name: 'chime' }, { atMs: SIP_MS + 100, name: 'gulp' }, { atMs: HICCUP_MS, name: 'squeak' }],
 };

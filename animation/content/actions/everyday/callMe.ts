@@ -1,124 +1,64 @@
 import handsetImage from '@lobehub/fluent-emoji-3d/assets/1f4de.webp';
-import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
-import {
-  targetReceiver,
-  targetSelf,
-  targetSender,
-  targetWorld,
-} from '../../../engine/clips/format/targets';
-import { repeatKeyframes } from '../../../engine/clips/format/timing';
-import { positionHand } from '../../poses/hands';
-import { ARMS, LEGS } from '../../poses/limbs';
-import { createBouncing } from '../../poses/moves';
-import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
-import { COILED_CORD } from './props/tokens';
+import { ARMS, LEGS } from '../../poses/limbs';
+import { createPushIn } from '../../effects/pushIn';
+import { createReveal, createStowing } from '../../props/entrances';
 import { createRinging, createRingWaves } from './ringing';
+import { POSES } from '../../poses/poses';
+import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
+import { positionHand, REAR_HAND } from '../../poses/hands';
+import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { targetPartner, targetReceiver, targetSelf } from '../../../engine/clips/format/targets';
 
-const TOSS_MS = 480;
-const CATCH_MS = 850;
-const RING_MS = 1150;
-const ANSWER_MS = 1900;
-const CHATTING = { fromMs: 2100, toMs: 2950, count: 3 };
-const RETREAT = -44;
+const DIAL_MS = 220;
+const RING_MS = 1000;
+const PICK_UP_MS = 1320;
+const ANSWER_MS = 1950;
+const CHATTING = { fromMs: 2100, toMs: 2900, count: 3 };
+const STOW_MS = 3220;
 
-const ON_THE_PHONE: PoseSpec = {
-  leadArm: { reach: targetSelf('cheek', { x: 34, y: 4 }), bend: 'forward', handShape: 'fist' },
-  rearArm: ARMS.onHips.rearArm,
-};
-const HANDSET = { art: handsetImage, size: 96, pivot: { x: -0.16, y: 0.14 } };
+const ON_THE_PHONE: PoseSpec = { headDegrees: -6, rearArm: { reach: targetSelf('rearCheek', { x: -16, y: 6 }), handShape: 'grip' } };
+const HANDSET = { art: handsetImage, size: 84, pivot: { x: -0.14, y: 0.12 } };
+const RECEIVER_HAND = targetReceiver('rearHand');
 
 export const CALL_ME: ActionArt = {
   icon: handsetImage,
-  durationMs: 3350,
-  keyMs: 2440,
+  durationMs: 3450,
+  keyMs: 2420,
   sender: [
-    {
-      atMs: TOSS_MS - 160,
-      pose: POSES.crouch,
-      expression: 'happy',
-      advance: RETREAT,
-      leadArm: positionHand(66, 36),
-    },
-    { atMs: TOSS_MS, ease: 'decelerate', holdMs: 200, pose: POSES.present },
-    { atMs: RING_MS - 120, holdMs: ANSWER_MS - RING_MS, pose: ON_THE_PHONE, expression: 'winking' },
-    ...repeatKeyframes(
-      CHATTING,
-      { expression: 'talking', headDegrees: 3, rearArm: ARMS.shrugging.rearArm },
-      { expression: 'happy', headDegrees: -2, rearArm: ARMS.out.rearArm },
-    ),
+    { atMs: DIAL_MS, pose: ARMS.behindBack, expression: 'smug', lookAt: 'partner' },
+    { atMs: 560, holdMs: 80, pose: ON_THE_PHONE, expression: 'happy' },
+    ...repeatKeyframes({ fromMs: 780, toMs: 1300, count: 2 }, { torsoDegrees: 5, leadArm: { aim: targetPartner('chest'), handShape: 'point' } }, { torsoDegrees: 0, leadArm: positionHand(84, -8, 'point') }),
+    { atMs: 1560, holdMs: 340, expression: 'smug', leadArm: ARMS.onHips.leadArm, ...LEGS.toeUp },
+    ...repeatKeyframes(CHATTING, { expression: 'talking', leadArm: ARMS.shrugging.leadArm, ...LEGS.anklesCrossed }, { expression: 'happy', leadArm: ARMS.out.leadArm }),
+    { atMs: STOW_MS, pose: ARMS.behindBack, expression: 'laughing' },
   ],
   receiver: [
-    {
-      atMs: CATCH_MS - 160,
-      holdMs: 160,
-      pose: POSES.present,
-      expression: 'surprised',
-      advance: RETREAT,
-      leadArm: positionHand(100, -10),
-    },
-    {
-      atMs: CATCH_MS + 140,
-      holdMs: RING_MS - CATCH_MS - 140,
-      expression: 'confused',
-      squash: 0.04,
-      leadArm: positionHand(96, 20),
-    },
-    {
-      atMs: RING_MS + 120,
-      ease: 'decelerate',
-      pose: POSES.startled,
-      leadArm: positionHand(104, 6),
-    },
-    { atMs: 1560, lift: 0, rootDegrees: 0, ...LEGS.straight },
-    { atMs: ANSWER_MS, pose: ON_THE_PHONE, expression: 'laughing', ...LEGS.heelUp },
-    ...createBouncing(CHATTING),
+    { atMs: 560, holdMs: RING_MS - 560, expression: 'confused', lookAt: 'partner', headDegrees: -6 },
+    { atMs: RING_MS + 120, ease: 'decelerate', pose: POSES.startled, headTurn: -1, lookAt: targetSelf('rearHip'), lift: 18 },
+    { atMs: PICK_UP_MS, pose: ARMS.behindBack, headTurn: -1 },
+    { atMs: 1540, holdMs: 180, lookAt: targetSelf('rearHand'), rearArm: positionHand(-92, 0, 'grip') },
+    { atMs: ANSWER_MS, pose: ON_THE_PHONE, expression: 'happy', lookAt: 'partner', leadArm: POSES.wave.leadArm },
+    ...repeatKeyframes(CHATTING, { expression: 'happy', squash: 0.04, leadArm: positionHand(10, 30, 'flat'), ...LEGS.heelUp }, { expression: 'laughing', squash: -0.02 }),
+    { atMs: STOW_MS, pose: ARMS.behindBack },
   ],
   props: [
-    {
-      art: COILED_CORD,
-      size: 236,
-      entrance: 'fade',
-      exit: 'fade',
-      keyframes: [
-        { atMs: ANSWER_MS + 100, at: targetWorld(0, -164) },
-        ...repeatKeyframes(CHATTING, { scaleY: 1.15 }, { scaleY: 0.9 }),
-      ],
-    },
+    { ...HANDSET, keyframes: [...createReveal(DIAL_MS, REAR_HAND, { degrees: 14 }), createStowing(STOW_MS)] },
     {
       ...HANDSET,
       keyframes: [
-        {
-          atMs: 960,
-          holdMs: CHATTING.toMs - 960,
-          scaleX: -1,
-          degrees: -22,
-          at: targetSender('leadHand'),
-        },
-      ],
-    },
-    {
-      ...HANDSET,
-      keyframes: [
-        { atMs: 240, holdMs: TOSS_MS - 240, degrees: -360, at: targetSender('leadHand') },
-        {
-          atMs: CATCH_MS,
-          arc: 130,
-          holdMs: 240,
-          degrees: 0,
-          at: targetReceiver('leadHand'),
-          contact: targetReceiver('leadHand'),
-        },
-        ...createRinging({ fromMs: RING_MS, toMs: 1620, count: 5 }),
-        { atMs: ANSWER_MS, holdMs: CHATTING.toMs - ANSWER_MS, scale: 1, degrees: 22 },
+        ...createReveal(PICK_UP_MS, RECEIVER_HAND, { scaleX: -1 }),
+        ...createRinging({ fromMs: 1560, toMs: 1800, count: 3 }),
+        { atMs: ANSWER_MS, scale: 1, degrees: -14 },
+        createStowing(STOW_MS),
       ],
     },
   ],
-  effects: [RING_MS, RING_MS + 260].map(atMs =>
-    createRingWaves(atMs, targetReceiver('leadHand', { y: -14 })),
-  ),
-  haptics: [
-    { atMs: RING_MS, type: 'light' },
-    { atMs: RING_MS + 260, type: 'light' },
+  effects: [
+    createRingWaves(RING_MS, targetReceiver('belly')),
+    createRingWaves(1500, RECEIVER_HAND),
   ],
+  camera: createPushIn({ fromMs: 700, toMs: 2950, zoom: 1.18 }),
+  haptics: [{ atMs: RING_MS, type: 'light' }, { atMs: 1500, type: 'light' }],
+  sounds: [{ atMs: RING_MS, name: 'chime' }, { atMs: 1500, name: 'chime' }, { atMs: ANSWER_MS, name: 'click' }],
 };

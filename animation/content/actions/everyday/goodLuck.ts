@@ -1,137 +1,75 @@
 import cloverImage from '@lobehub/fluent-emoji-3d/assets/1f340.webp';
-import {
-  targetPartner,
-  targetReceiver,
-  targetSender,
-  targetWorld,
-} from '../../../engine/clips/format/targets';
-import { EFFECTS } from '../../effects/effects';
-import { ARM_HOLDING_OUT, positionHand } from '../../poses/hands';
+import type { ActionArt } from '../actionArt';
 import { ARMS, LEGS } from '../../poses/limbs';
-import { createBouncing } from '../../poses/moves';
+import { createPushIn } from '../../effects/pushIn';
+import { createStowing } from '../../props/entrances';
+import { EFFECTS } from '../../effects/effects';
+import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { POSES } from '../../poses/poses';
 import { RAINBOW } from '../../props/weather';
-import type { ActionArt } from '../actionArt';
+import { REACHING_BEHIND } from '../../poses/partnerPoses';
+import { targetPartner, targetReceiver, targetWorld } from '../../../engine/clips/format/targets';
 
 const GRIP_MS = 560;
 const PLUCK_MS = 1050;
 const HAND_OVER_MS = 1650;
-const RAINBOW_MS = 2050;
-const END_MS = 2900;
-
-const STEM = targetWorld(-34, -46);
+const RAINBOW_MS = 2100;
+const STOW_MS = 3150;
+const CLOVER = { prop: 'clover' };
+const STEM = targetWorld(-26, -40);
 
 export const GOOD_LUCK: ActionArt = {
   icon: cloverImage,
-  durationMs: 3250,
-  keyMs: 2400,
+  durationMs: 3400,
+  keyMs: HAND_OVER_MS + 60,
   sender: [
-    { atMs: 280, pose: POSES.gasp, expression: 'starstruck', faceOffsetY: 7 },
-    {
-      atMs: GRIP_MS,
-      pose: LEGS.squatting,
-      expression: 'determined',
-      torsoDegrees: 4,
-      headDegrees: -10,
-      leadArm: { reach: STEM },
-    },
-    { atMs: PLUCK_MS - 160, expression: 'hurt', torsoDegrees: -7, rearArm: ARMS.wide.rearArm },
-    {
-      atMs: PLUCK_MS,
-      ease: 'decelerate',
-      pose: POSES.cheer,
-      lift: 20,
-      advance: -16,
-      leadArm: positionHand(106, -30),
-    },
-    { atMs: 1260, ease: 'accelerate', pose: POSES.land, leadArm: ARM_HOLDING_OUT },
-    {
-      atMs: HAND_OVER_MS - 120,
-      holdMs: 160,
-      pose: POSES.offer,
-      advance: 6,
-      leadArm: { reach: targetWorld(-12, -130) },
-    },
-    {
-      atMs: RAINBOW_MS + 100,
-      ease: 'overshoot',
-      holdMs: END_MS - RAINBOW_MS - 100,
-      pose: POSES.thumbUp,
-      advance: -24,
-    },
+    { atMs: 280, pose: POSES.gasp, lookAt: CLOVER, headDegrees: 8, faceOffsetY: 7 },
+    { atMs: GRIP_MS, pose: POSES.kneel, expression: 'determined', advance: 14, torsoDegrees: 14, headDegrees: -8, leadArm: { reach: STEM, handShape: 'grip' } },
+    { atMs: PLUCK_MS - 160, expression: 'hurt', torsoDegrees: 2, rearArm: ARMS.wide.rearArm },
+    { atMs: PLUCK_MS, ease: 'decelerate', holdMs: 160, pose: POSES.leanBack, expression: 'happy', advance: -14, leadArm: positionHand(102, -20, 'grip') },
+    { atMs: HAND_OVER_MS - 120, holdMs: 260, pose: POSES.offer, lookAt: 'partner', advance: 8, leadArm: { reach: targetWorld(-6, -136), handShape: 'grip' } },
+    { atMs: RAINBOW_MS + 60, holdMs: 220, pose: POSES.lookUp, expression: 'surprised', lookAt: targetWorld(0, -440), advance: -20 },
+    { atMs: 2620, ease: 'overshoot', holdMs: 460, pose: ARMS.clasped, expression: 'laughing', lookAt: 'partner', headDegrees: -8, ...LEGS.heelUp },
   ],
   receiver: [
-    { atMs: 520, holdMs: 380, pose: POSES.think, faceOffsetY: 7, headDegrees: 5 },
+    { atMs: 420, holdMs: 480, pose: POSES.think, lookAt: CLOVER, faceOffsetY: 7, headDegrees: 7 },
     { atMs: PLUCK_MS + 80, ease: 'overshoot', holdMs: 220, pose: POSES.gasp },
-    {
-      atMs: HAND_OVER_MS,
-      holdMs: 40,
-      pose: POSES.offer,
-      leadArm: { reach: targetPartner('leadHand', { x: 26 }), handShape: 'fist' },
-    },
-    {
-      atMs: RAINBOW_MS,
-      ease: 'overshoot',
-      pose: POSES.proud,
-      expression: 'starstruck',
-      advance: -14,
-      leadArm: positionHand(112, -16),
-    },
-    ...createBouncing({ fromMs: 2250, toMs: END_MS, count: 2 }),
+    { atMs: HAND_OVER_MS, holdMs: 140, pose: POSES.offer, leadArm: { reach: targetPartner('leadHand', { x: 18, y: 10 }), handShape: 'grip' } },
+    { atMs: RAINBOW_MS, ease: 'overshoot', holdMs: 300, pose: POSES.proud, expression: 'happy', advance: -14, headDegrees: -12, leadArm: positionHand(110, -30, 'grip') },
+    { atMs: 2660, holdMs: 240, expression: 'kissing', headDegrees: 0, headTurn: 1.4, leadArm: positionHand(76, 14, 'grip') },
+    { atMs: STOW_MS, pose: REACHING_BEHIND, expression: 'happy', lookAt: 'partner' },
   ],
   props: [
     {
       art: RAINBOW,
       size: 620,
+      entrance: 'fade',
       exit: 'fade',
       keyframes: [
-        {
-          atMs: RAINBOW_MS,
-          holdMs: END_MS - RAINBOW_MS,
-          layer: 'behind',
-          at: targetWorld(0, -160),
-        },
+        { atMs: RAINBOW_MS - 200, layer: 'behind', scaleY: 0.5, at: targetWorld(0, -160) },
+        { atMs: RAINBOW_MS + 100, ease: 'overshoot', holdMs: 860, scaleY: 1 },
       ],
     },
     {
+      name: CLOVER.prop,
       art: cloverImage,
-      size: 110,
-      pivot: { x: 0.06, y: 0.34 },
+      size: 100,
+      pivot: { x: 0.06, y: 0.36 },
       keyframes: [
-        { atMs: 200, holdMs: GRIP_MS - 200, scale: 0.8, at: targetWorld(STEM.x + 10, -12) },
+        { atMs: 200, holdMs: GRIP_MS - 200, scale: 0.8, at: targetWorld(STEM.x + 10, -14) },
         { atMs: PLUCK_MS - 160, scaleY: 1.3, degrees: -10 },
-        {
-          atMs: PLUCK_MS,
-          ease: 'decelerate',
-          holdMs: HAND_OVER_MS - PLUCK_MS - 60,
-          scale: 1,
-          scaleY: 1,
-          degrees: 14,
-          at: targetSender('leadHand'),
-        },
-        {
-          atMs: HAND_OVER_MS + 40,
-          holdMs: END_MS - HAND_OVER_MS - 40,
-          degrees: -6,
-          at: targetReceiver('leadHand'),
-          contact: targetSender('leadHand'),
-        },
+        { atMs: PLUCK_MS, ease: 'decelerate', holdMs: 160, scale: 1, scaleY: 1, degrees: 18, at: LEAD_HAND },
+        { atMs: HAND_OVER_MS, degrees: 0, contact: targetReceiver('leadHand') },
+        { atMs: HAND_OVER_MS + 140, degrees: -6, at: targetReceiver('leadHand') },
+        createStowing(STOW_MS),
       ],
     },
   ],
   effects: [
-    { ...EFFECTS.dust, atMs: PLUCK_MS - 140, at: targetWorld(STEM.x, -8) },
-    {
-      ...EFFECTS.sparkles,
-      atMs: HAND_OVER_MS,
-      at: targetReceiver('leadHand', { y: -50 }),
-      count: 5,
-      distance: 66,
-      lifetimeMs: 500,
-    },
+    { ...EFFECTS.dust, atMs: PLUCK_MS - 140, at: targetWorld(STEM.x, -8), layer: 'behind' },
+    { ...EFFECTS.sparkles, atMs: HAND_OVER_MS, durationMs: 1100, at: targetReceiver('leadHand', { y: -50 }), count: 5, size: 26, distance: 60, lifetimeMs: 500, layer: 'behind' },
   ],
-  haptics: [
-    { atMs: PLUCK_MS - 140, type: 'light' },
-    { atMs: RAINBOW_MS, type: 'success' },
-  ],
+  camera: [...createPushIn({ fromMs: 700, toMs: HAND_OVER_MS + 120, y: -172 }), { atMs: RAINBOW_MS + 60, zoom: 1 }],
+  haptics: [{ atMs: PLUCK_MS - 140, type: 'light' }, { atMs: RAINBOW_MS, type: 'success' }],
+  sounds: [{ atMs: PLUCK_MS - 140, name: 'pop' }, { atMs: RAINBOW_MS - 200, name: 'sparkle' }, { atMs: 2660, name: 'kiss' }],
 };

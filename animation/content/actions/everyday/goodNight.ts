@@ -1,14 +1,15 @@
 import moonImage from '@lobehub/fluent-emoji-3d/assets/1f319.webp';
-import { targetReceiver, targetSelf, targetWorld } from '../../../engine/clips/format/targets';
-import { repeatKeyframes } from '../../../engine/clips/format/timing';
-import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/pushIn';
-import { ARMS } from '../../poses/limbs';
-import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
+import { ARMS } from '../../poses/limbs';
 import { createBed, IN_BED, ON_RECEIVER_HEAD, QUILT_SIZE, WORN_NIGHTCAP } from './bedtime';
+import { createPushIn } from '../../effects/pushIn';
 import { drawQuilt } from './props/bedding';
+import { EFFECTS } from '../../effects/effects';
+import { FINGER_ON_LIPS } from '../../poses/partnerPoses';
 import { LAMP_LIGHT, PENDANT_LAMP } from './props/lamp';
+import { POSES } from '../../poses/poses';
+import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { targetReceiver, targetWorld } from '../../../engine/clips/format/targets';
 
 const BED_MS = 720;
 const TUCK_MS = 1250;
@@ -56,12 +57,7 @@ export const GOOD_NIGHT: ActionArt = {
       expression: 'kissing',
       lookAt: 'partner',
       torsoDegrees: 5,
-      rearArm: {
-        aim: targetSelf('mouth', { x: 8, y: 6 }),
-        handShape: 'point',
-        wristDegrees: -46,
-        layer: 'front',
-      },
+      rearArm: FINGER_ON_LIPS,
     },
     { atMs: END_MS, expression: 'content', advance: -36, squash: 0.03 },
   ],

@@ -1,115 +1,80 @@
-import snailImage from '@lobehub/fluent-emoji-3d/assets/1f40c.webp';
 import stopwatchImage from '@lobehub/fluent-emoji-3d/assets/23f1-fe0f.webp';
-import {
-  targetPartner,
-  targetReceiver,
-  targetSender,
-  targetWorld,
-} from '../../../engine/clips/format/targets';
-import { repeatKeyframes } from '../../../engine/clips/format/timing';
-import { EFFECTS } from '../../effects/effects';
-import { positionHand } from '../../poses/hands';
-import { ARMS, LEGS } from '../../poses/limbs';
-import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
-import { createRinging } from './ringing';
+import { ARM_CLASPING, REACHING_BEHIND } from '../../poses/partnerPoses';
+import { ARMS, LEGS } from '../../poses/limbs';
+import { createCrawlingSnail } from './props/snail';
+import { createPushIn } from '../../effects/pushIn';
+import { createReveal, createStowing } from '../../props/entrances';
+import { EFFECTS } from '../../effects/effects';
+import { LEAD_HAND, positionHand } from '../../poses/hands';
+import { POSES } from '../../poses/poses';
+import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { targetReceiver, targetSelf, targetSender, targetWorld } from '../../../engine/clips/format/targets';
 
-const GRAB_MS = 1750;
-const YANK_MS = 2000;
-const STOP_MS = 2550;
+const REVEAL_MS = 160;
+const TAPPING = { fromMs: 760, toMs: 1300, count: 3 };
+const STOW_MS = 1520;
+const GRAB_MS = 1850;
+const YANK_MS = 2080;
+const STOP_MS = 2580;
+const SNAIL = { prop: 'snail' };
+const RUNNING = { fromMs: 2860, toMs: 3240, count: 2 };
+
+const JOGGING = repeatKeyframes(RUNNING, { lift: 8, ...ARMS.guard, ...LEGS.kneeUp }, { lift: 0, ...ARMS.swungBack, ...LEGS.heelUp });
 
 export const HURRY_UP: ActionArt = {
   icon: stopwatchImage,
-  durationMs: 3400,
-  keyMs: 1200,
+  durationMs: 3500,
+  keyMs: 1190,
   sender: [
-    {
-      atMs: 240,
-      pose: POSES.angry,
-      expression: 'bored',
-      advance: -10,
-      leadArm: positionHand(92, 10),
-    },
+    { atMs: REVEAL_MS, pose: REACHING_BEHIND, expression: 'bored' },
+    { atMs: 400, holdMs: 180, pose: POSES.angry, expression: 'surprised', lookAt: targetSelf('leadHand'), advance: -10, leadArm: positionHand(80, 22, 'grip') },
     ...repeatKeyframes(
-      { fromMs: 340, toMs: 880, count: 3 },
-      { leadLeg: { hipDegrees: -30, kneeDegrees: 6 } },
-      LEGS.apart,
+      TAPPING,
+      { expression: 'angry', lookAt: 'partner', torsoDegrees: 3, rearArm: positionHand(54, -2, 'point'), ...LEGS.toeUp },
+      { rearArm: positionHand(34, 8, 'point'), ...LEGS.toeDown },
     ),
-    ...repeatKeyframes(
-      { fromMs: 1000, toMs: 1300, count: 2 },
-      {
-        expression: 'shouting',
-        lift: 14,
-        leadArm: positionHand(104, -16),
-        rearArm: { ...ARMS.wide.rearArm, handShape: 'point' },
-        ...LEGS.kneeUp,
-      },
-      { lift: 0, ...LEGS.heelUp },
-    ),
-    {
-      atMs: GRAB_MS,
-      pose: POSES.leanIn,
-      expression: 'determined',
-      advance: 96,
-      facing: 'away',
-      rearArm: positionHand(-92, 24),
-    },
-    { atMs: YANK_MS, torsoDegrees: 16, squash: 0.06, leadArm: ARMS.guard.leadArm },
-    { atMs: STOP_MS, expression: 'laughing', advance: -66, torsoDegrees: 10, squash: 0 },
-    { atMs: 2800, holdMs: 120, pose: POSES.proud, facing: 'partner' },
+    { atMs: STOW_MS, pose: REACHING_BEHIND, expression: 'determined', advance: 10 },
+    { atMs: GRAB_MS, holdMs: 60, advance: 50, torsoDegrees: 4, leadArm: positionHand(92, 26) },
+    { atMs: YANK_MS, torsoDegrees: -14, squash: 0.05, rearArm: ARMS.swungBack.rearArm, ...LEGS.apart },
+    { atMs: STOP_MS, expression: 'happy', advance: -74, torsoDegrees: -8, squash: 0 },
+    { atMs: 2740, pose: POSES.stand, advance: -60 },
+    ...JOGGING,
   ],
   receiver: [
     { atMs: 300, pose: ARMS.behindBack, expression: 'content', advance: -56 },
-    { atMs: 800, advance: -46, travel: 'slide', headDegrees: -8, ...LEGS.kneeUp },
-    { atMs: 1400, expression: 'sleepy', advance: -30, travel: 'slide', ...LEGS.lunging },
-    {
-      atMs: GRAB_MS,
-      holdMs: YANK_MS - GRAB_MS,
-      pose: POSES.stand,
-      expression: 'surprised',
-      leadArm: { reach: targetPartner('rearHand', { x: -8 }) },
-    },
-    {
-      atMs: STOP_MS,
-      advance: 130,
-      lift: 44,
-      rootDegrees: 26,
-      torsoDegrees: -12,
-      headDegrees: -26,
-      rearArm: ARMS.raised.rearArm,
-      ...LEGS.jumping,
-    },
-    { atMs: 2740, ease: 'accelerate', holdMs: 140, pose: POSES.dizzy, advance: 110, squash: 0.09 },
+    { atMs: 800, expression: 'sleepy', lookAt: SNAIL, advance: -46, travel: 'slide', headDegrees: 8, ...LEGS.kneeUp },
+    { atMs: 1400, lookAt: 'partner', advance: -30, travel: 'slide', headDegrees: -4, ...LEGS.lunging },
+    { atMs: GRAB_MS, holdMs: YANK_MS - GRAB_MS - 60, pose: POSES.stand, expression: 'surprised', advance: 4, leadArm: ARM_CLASPING },
+    { atMs: STOP_MS, advance: 108, lift: 40, rootDegrees: 24, torsoDegrees: -10, headDegrees: -22, rearArm: ARMS.wide.rearArm, ...LEGS.jumping },
+    { atMs: 2740, ease: 'accelerate', pose: POSES.land, expression: 'determined', advance: 76 },
+    ...JOGGING,
   ],
   props: [
     {
       art: stopwatchImage,
-      size: 96,
-      pivot: { x: 0, y: 0.4 },
-      keyframes: [
-        { atMs: 240, holdMs: 700, at: targetSender('leadHand', { x: 18 }) },
-        ...createRinging({ fromMs: 1000, toMs: 1300, count: 3 }),
-      ],
+      size: 80,
+      pivot: { x: -0.16, y: 0.3 },
+      keyframes: [...createReveal(REVEAL_MS, LEAD_HAND), ...repeatKeyframes(TAPPING, { degrees: 7 }, { degrees: -2 }), createStowing(STOW_MS)],
     },
     {
-      art: snailImage,
-      size: 76,
+      ...createCrawlingSnail({ fromMs: 100, toMs: 3300, count: 8 }),
+      name: SNAIL.prop,
+      size: 78,
+      entrance: 'cut',
+      exit: 'cut',
       keyframes: [
-        { atMs: 300, at: targetWorld(240, -22) },
-        { atMs: 1500, ease: 'linear', at: targetWorld(10, -22) },
+        { atMs: 20, layer: 'front', at: targetWorld(390, 12) },
+        { atMs: 3460, ease: 'linear', at: targetWorld(-390, 12) },
       ],
     },
   ],
   effects: [
     { ...EFFECTS.anger, atMs: 800, at: targetSender('headTop', { x: -70, y: -10 }) },
-    ...[YANK_MS + 120, YANK_MS + 300].map(atMs => ({
-      ...EFFECTS.dust,
-      atMs,
-      at: targetReceiver('ground', { x: -40 }),
-    })),
+    ...[YANK_MS + 120, YANK_MS + 300].map(atMs => ({ ...EFFECTS.dust, atMs, at: targetReceiver('ground', { x: -40, y: -10 }), layer: 'behind' as const })),
   ],
-  haptics: [
-    { atMs: 1000, type: 'selection' },
-    { atMs: YANK_MS, type: 'heavy' },
-  ],
+  camera: [...createPushIn({ fromMs: 700, toMs: GRAB_MS, zoom: 1.18, x: 16, y: -182 }), { atMs: STOP_MS, zoom: 1 }],
+  shakes: [{ atMs: YANK_MS, strength: 3 }],
+  haptics: [{ atMs: TAPPING.fromMs, type: 'selection' }, { atMs: YANK_MS, type: 'heavy' }],
+  sounds: [{ atMs: TAPPING.fromMs, name: 'click' }, { atMs: 1190, name: 'click' }, { atMs: YANK_MS, name: 'whoosh' }],
 };

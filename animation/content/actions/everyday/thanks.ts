@@ -1,19 +1,14 @@
 import foldedHandsImage from '@lobehub/fluent-emoji-3d/assets/1f64f.webp';
-import type { ActorKeyframe } from '../../../engine/clips/format/actorKeyframe';
-import {
-  targetReceiver,
-  targetSelf,
-  targetSender,
-  targetWorld,
-} from '../../../engine/clips/format/targets';
-import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/pushIn';
-import { LEAD_HAND, positionHand } from '../../poses/hands';
-import { ARMS, LEGS } from '../../poses/limbs';
-import { HAND_ON_HEART } from '../../poses/partnerPoses';
-import { POSES } from '../../poses/poses';
-import { createStowing } from '../../props/entrances';
 import type { ActionArt } from '../actionArt';
+import type { ActorKeyframe } from '../../../engine/clips/format/actorKeyframe';
+import { ARMS, LEGS } from '../../poses/limbs';
+import { createPushIn } from '../../effects/pushIn';
+import { createStowing } from '../../props/entrances';
+import { EFFECTS } from '../../effects/effects';
+import { HAND_ON_HEART } from '../../poses/partnerPoses';
+import { LEAD_HAND, positionHand } from '../../poses/hands';
+import { POSES } from '../../poses/poses';
+import { targetReceiver, targetSelf, targetSender, targetWorld } from '../../../engine/clips/format/targets';
 import { THANK_YOU_CARD } from './props/tokens';
 
 const REVEAL_MS = 220;
@@ -116,7 +111,7 @@ export const THANKS: ActionArt = {
       name: CARD.prop,
       art: THANK_YOU_CARD,
       size: 136,
-      hasText: true,
+      hasText: true, contactArea: { x: 0.44, y: 0.1, radius: 0.08 },
       keyframes: [
         { atMs: REVEAL_MS, scale: 0.3, layer: 'behind', at: LEAD_HAND },
         {

@@ -1,6 +1,6 @@
 import { createVerticalGradient } from '../../../../engine/shapes/gradients';
 import type { Shape } from '../../../../engine/shapes/shape';
-import { addMirrorImage, transformShapes } from '../../../../engine/shapes/transforms';
+import { transformShapes } from '../../../../engine/shapes/transforms';
 
 const STONE = createVerticalGradient('#FFF6E6', '#E3C9AE');
 const CLIMBING_ROSE: Shape[] = [
@@ -45,18 +45,6 @@ export const ACOUSTIC_GUITAR: Shape[] = [
   { type: 'rect', x: 36, y: -5.5, width: 13, height: 11, rx: 3, fill: '#B56A28' },
   { type: 'path', d: 'M-35 -6V6', stroke: '#4A2612', strokeWidth: 3.5 },
   { type: 'path', d: 'M-35 -1.6H44M-35 1.6H44', stroke: '#FFF3D6', strokeWidth: 0.7 },
-];
-
-export const RIBBON_BOW: Shape[] = [
-  ...addMirrorImage([
-    {
-      type: 'path',
-      d: 'M0 0C10 -44 50 -40 43 -14C39 0 14 2 0 0Q22 16 20 44',
-      stroke: '#F5245C',
-      strokeWidth: 9,
-    },
-  ]),
-  { type: 'circle', r: 9, fill: '#FF6B8F' },
 ];
 
 export const SPOTLIGHT: Shape[] = [

@@ -46,18 +46,16 @@ export const PINATA_STICK: Shape[] = [
   })),
 ];
 
-export const FIZZY_GLASS: Shape[] = [
+export const GLASS: Shape[] = [
   { type: 'path', d: 'M0 10V44M-14 45H14', stroke: '#E4F5FF', strokeWidth: 6 },
   {
     type: 'path',
     d: 'M-19 -47H19C24 -10 16 12 0 14C-16 12 -24 -10 -19 -47Z',
     fill: '#E4F5FF',
     stroke: '#9CCBEA',
-    strokeWidth: 2,
-  },
-  {
-    type: 'path',
-    d: 'M-16 -34H16C18 -8 12 7 0 9C-12 7 -18 -8 -16 -34Z',
+    strokeWidth: 2 }];
+
+export const FIZZY_DRINK: Shape[] = [{ type: 'path', d: 'M-16 -34H16C18 -8 12 7 0 9C-12 7 -18 -8 -16 -34Z',
     fill: createVerticalGradient('#FFD84D', '#FF8A3D'),
   },
   { type: 'path', d: 'M-6 -24v1M6 -14v1M-2 -4v1', stroke: '#FFFFFF', strokeWidth: 5 },

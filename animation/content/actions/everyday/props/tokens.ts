@@ -44,13 +44,3 @@ export const RING_WAVES: Shape[] = [
     strokeWidth: 4,
   },
 ];
-
-/** The ends are at x = ±48 on y = 0. */
-export const COILED_CORD: Shape[] = [
-  {
-    type: 'path',
-    d: `M-48 0${[7, 6, 4.5, 3, 2, 0.5, -0.5, -2, -3, -4.5, -6, -7].map(dropY => `c13 ${dropY / 2 + 9} -5 ${dropY / 2 + 9} 8 ${dropY}`).join('')}`,
-    stroke: '#F02A6E',
-    strokeWidth: 2.2,
-  },
-];

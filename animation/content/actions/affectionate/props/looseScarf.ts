@@ -1,0 +1,31 @@
+import type { Prop } from '../../../../engine/clips/format/clip';
+import type { Shape } from '../../../../engine/shapes/shape';
+
+const WOOL = '#EE3A5A';
+
+function drawSegment(topY: number): Shape[] {
+  return [
+    { type: 'rect', x: -11, y: topY - 4, width: 22, height: 36, rx: 6, fill: WOOL },
+    { type: 'rect', x: -11, y: topY + 12, width: 22, height: 6, fill: '#FFF3E0' },
+  ];
+}
+
+/** A chain of three segments that hangs from y = -44, and trails the hand that holds it. */
+export const LOOSE_SCARF: Pick<Prop, 'art' | 'parts' | 'pivot'> = {
+  art: drawSegment(-44),
+  pivot: { x: 0, y: -0.4 },
+  parts: [
+    {
+      art: drawSegment(-17),
+      joint: { x: 0, y: -0.16 },
+      swing: 1,
+      parts: [
+        {
+          art: [...drawSegment(10), { type: 'path', d: 'M-8 41v7M0 41v7M8 41v7', stroke: WOOL, strokeWidth: 4 }],
+          joint: { x: 0, y: 0.11 },
+          swing: 1,
+        },
+      ],
+    },
+  ],
+};
