@@ -1,8 +1,8 @@
 import type { ActorKeyframe, ArmSpec, PoseSpec } from '../../engine/clips/format/actorKeyframe';
-import { ARMS } from './limbs';
-import { positionHand } from './hands';
-import { repeatKeyframes, type Repetition } from '../../engine/clips/format/timing';
 import { targetPartner, targetSelf } from '../../engine/clips/format/targets';
+import { repeatKeyframes, type Repetition } from '../../engine/clips/format/timing';
+import { positionHand } from './hands';
+import { ARMS } from './limbs';
 
 /** Closes a hand around the partner's lead hand. */
 export const ARM_CLASPING: ArmSpec = {
@@ -31,4 +31,9 @@ export function createApplauding(repetition: Repetition): ActorKeyframe[] {
 }
 
 /** Asks for silence with the rear hand. */
-export const FINGER_ON_LIPS: ArmSpec = { aim: targetSelf('mouth', { x: 8, y: 6 }), handShape: 'point', wristDegrees: -46, layer: 'front' };
+export const FINGER_ON_LIPS: ArmSpec = {
+  aim: targetSelf('mouth', { x: 8, y: 6 }),
+  handShape: 'point',
+  wristDegrees: -46,
+  layer: 'front',
+};

@@ -1,12 +1,17 @@
 import kissMarkImage from '@lobehub/fluent-emoji-3d/assets/1f48b.webp';
 import heartImage from '@lobehub/fluent-emoji-3d/assets/2764-fe0f.webp';
-import type { ActionArt } from '../actionArt';
+import {
+  targetPartner,
+  targetReceiver,
+  targetSelf,
+  targetWorld,
+} from '../../../engine/clips/format/targets';
+import { EFFECTS } from '../../effects/effects';
+import { createPushIn } from '../../effects/pushIn';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
-import { createPushIn } from '../../effects/pushIn';
-import { EFFECTS } from '../../effects/effects';
 import { POSES } from '../../poses/poses';
-import { targetPartner, targetReceiver, targetSelf, targetWorld } from '../../../engine/clips/format/targets';
+import type { ActionArt } from '../actionArt';
 
 const KISS_MS = 1050;
 const RELEASE_MS = 1600;

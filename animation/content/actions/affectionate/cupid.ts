@@ -1,17 +1,17 @@
 import piercedHeartImage from '@lobehub/fluent-emoji-3d/assets/1f498.webp';
-import type { ActionArt } from '../actionArt';
-import { ARMS, LEGS } from '../../poses/limbs';
-import { createHeartsAbove } from '../../effects/headEffects';
-import { createPushIn } from '../../effects/pushIn';
-import { createReveal, createStowing } from '../../props/entrances';
-import { CUPID_BOW, CUPID_WINGS, HEART_ARROW } from './props/hearts';
-import { drawGlow } from '../../effects/particleArt';
-import { EFFECTS } from '../../effects/effects';
-import { LEAD_HAND, positionHand, REAR_HAND } from '../../poses/hands';
-import { POSES } from '../../poses/poses';
 import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
-import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { targetReceiver, targetSender } from '../../../engine/clips/format/targets';
+import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { EFFECTS } from '../../effects/effects';
+import { createHeartsAbove } from '../../effects/headEffects';
+import { drawGlow } from '../../effects/particleArt';
+import { createPushIn } from '../../effects/pushIn';
+import { LEAD_HAND, positionHand, REAR_HAND } from '../../poses/hands';
+import { ARMS, LEGS } from '../../poses/limbs';
+import { POSES } from '../../poses/poses';
+import { createReveal, createStowing } from '../../props/entrances';
+import type { ActionArt } from '../actionArt';
+import { CUPID_BOW, CUPID_WINGS, HEART_ARROW } from './props/hearts';
 
 const REVEAL_MS = 240;
 const AIM_MS = 700;
@@ -21,27 +21,99 @@ const MELT_MS = 2200;
 const END_MS = 2960;
 const ARROW = { prop: 'arrow' };
 
-const HOVERING: PoseSpec = { lift: 60, rootDegrees: 8, headDegrees: -6, leadArm: positionHand(104, 2, 'grip'), ...LEGS.jumping };
+const HOVERING: PoseSpec = {
+  lift: 60,
+  rootDegrees: 8,
+  headDegrees: -6,
+  leadArm: positionHand(104, 2, 'grip'),
+  ...LEGS.jumping,
+};
 
 export const CUPID: ActionArt = {
   icon: piercedHeartImage,
   durationMs: 3500,
   keyMs: HIT_MS + 60,
   sender: [
-    { atMs: REVEAL_MS, pose: ARMS.behindBack, expression: 'smug', lookAt: 'partner', squash: 0.07, ...LEGS.bent },
-    { atMs: AIM_MS, ease: 'decelerate', pose: HOVERING, advance: -50, rearArm: positionHand(50, 2) },
-    { atMs: RELEASE_MS - 160, holdMs: 160, expression: 'determined', lift: 72, rearArm: positionHand(4, 2) },
-    { atMs: HIT_MS, ease: 'decelerate', expression: 'happy', advance: -60, rearArm: ARMS.wide.rearArm },
-    ...repeatKeyframes({ fromMs: 1900, toMs: END_MS, count: 2 }, { advance: -50, lift: 54, leadArm: positionHand(80, 30, 'grip'), rearArm: POSES.giggle.rearArm }, { expression: 'laughing', lift: 72 }),
+    {
+      atMs: REVEAL_MS,
+      pose: ARMS.behindBack,
+      expression: 'smug',
+      lookAt: 'partner',
+      squash: 0.07,
+      ...LEGS.bent,
+    },
+    {
+      atMs: AIM_MS,
+      ease: 'decelerate',
+      pose: HOVERING,
+      advance: -50,
+      rearArm: positionHand(50, 2),
+    },
+    {
+      atMs: RELEASE_MS - 160,
+      holdMs: 160,
+      expression: 'determined',
+      lift: 72,
+      rearArm: positionHand(4, 2),
+    },
+    {
+      atMs: HIT_MS,
+      ease: 'decelerate',
+      expression: 'happy',
+      advance: -60,
+      rearArm: ARMS.wide.rearArm,
+    },
+    ...repeatKeyframes(
+      { fromMs: 1900, toMs: END_MS, count: 2 },
+      {
+        advance: -50,
+        lift: 54,
+        leadArm: positionHand(80, 30, 'grip'),
+        rearArm: POSES.giggle.rearArm,
+      },
+      { expression: 'laughing', lift: 72 },
+    ),
     { atMs: END_MS + 300, pose: ARMS.behindBack, expression: 'smug', advance: -10 },
   ],
   receiver: [
     { atMs: 460, holdMs: 300, pose: POSES.think, lookAt: 'partner', advance: -30 },
-    { atMs: 1100, ease: 'overshoot', holdMs: HIT_MS - 1120, pose: POSES.leanBack, expression: 'scared', lookAt: ARROW, leadArm: ARMS.behindBack.leadArm },
-    { atMs: HIT_MS, holdMs: 60, expression: 'surprised', torsoDegrees: -4, rearArm: ARMS.wide.rearArm },
-    { atMs: HIT_MS + 300, ease: 'decelerate', holdMs: 200, advance: -40, torsoDegrees: -12, rearArm: ARMS.out.rearArm, headDegrees: 16, faceOffsetY: 6 },
+    {
+      atMs: 1100,
+      ease: 'overshoot',
+      holdMs: HIT_MS - 1120,
+      pose: POSES.leanBack,
+      expression: 'scared',
+      lookAt: ARROW,
+      leadArm: ARMS.behindBack.leadArm,
+    },
+    {
+      atMs: HIT_MS,
+      holdMs: 60,
+      expression: 'surprised',
+      torsoDegrees: -4,
+      rearArm: ARMS.wide.rearArm,
+    },
+    {
+      atMs: HIT_MS + 300,
+      ease: 'decelerate',
+      holdMs: 200,
+      advance: -40,
+      torsoDegrees: -12,
+      rearArm: ARMS.out.rearArm,
+      headDegrees: 16,
+      faceOffsetY: 6,
+    },
     { atMs: MELT_MS, pose: POSES.adore, lookAt: 'partner', lift: 10 },
-    { atMs: 2800, holdMs: 160, lift: 50, advance: 6, rootDegrees: 20, headDegrees: -20, rearArm: ARMS.wide.rearArm, ...LEGS.jumping },
+    {
+      atMs: 2800,
+      holdMs: 160,
+      lift: 50,
+      advance: 6,
+      rootDegrees: 20,
+      headDegrees: -20,
+      rearArm: ARMS.wide.rearArm,
+      ...LEGS.jumping,
+    },
     { atMs: END_MS + 300, pose: ARMS.clasped },
   ],
   props: [
@@ -50,8 +122,17 @@ export const CUPID: ActionArt = {
       size: 310,
       rotatesWithBone: true,
       keyframes: [
-        { atMs: REVEAL_MS, layer: 'behind', scale: 0.2, at: targetSender('chest', { x: -20, y: -14 }) },
-        ...repeatKeyframes({ fromMs: 460, toMs: END_MS, count: 8 }, { scale: 1, scaleX: 0.86, scaleY: 1.1 }, { scaleX: 1, scaleY: 0.95 }),
+        {
+          atMs: REVEAL_MS,
+          layer: 'behind',
+          scale: 0.2,
+          at: targetSender('chest', { x: -20, y: -14 }),
+        },
+        ...repeatKeyframes(
+          { fromMs: 460, toMs: END_MS, count: 8 },
+          { scale: 1, scaleX: 0.86, scaleY: 1.1 },
+          { scaleX: 1, scaleY: 0.95 },
+        ),
         { atMs: END_MS + 300, scale: 0.2 },
       ],
     },
@@ -74,20 +155,57 @@ export const CUPID: ActionArt = {
       contactArea: { x: 0.38, y: 0, radius: 0.1 },
       keyframes: [
         { atMs: REVEAL_MS + 60, scale: 0.3, layer: 'behind', at: REAR_HAND },
-        { atMs: AIM_MS, holdMs: RELEASE_MS - AIM_MS, scale: 1, layer: 'held', degrees: 8, at: targetSender('rearHand', { x: 134, y: 18 }) },
-        { atMs: HIT_MS, ease: 'linear', arc: 6, degrees: 12, at: targetReceiver('chest', { x: 6, y: 4 }), contact: targetReceiver('chest') },
-        ...repeatKeyframes({ fromMs: HIT_MS + 100, toMs: MELT_MS - 140, count: 4 }, { degrees: 2 }, { degrees: 18 }),
+        {
+          atMs: AIM_MS,
+          holdMs: RELEASE_MS - AIM_MS,
+          scale: 1,
+          layer: 'held',
+          degrees: 8,
+          at: targetSender('rearHand', { x: 134, y: 18 }),
+        },
+        {
+          atMs: HIT_MS,
+          ease: 'linear',
+          arc: 6,
+          degrees: 12,
+          at: targetReceiver('chest', { x: 6, y: 4 }),
+          contact: targetReceiver('chest'),
+        },
+        ...repeatKeyframes(
+          { fromMs: HIT_MS + 100, toMs: MELT_MS - 140, count: 4 },
+          { degrees: 2 },
+          { degrees: 18 },
+        ),
       ],
     },
   ],
   effects: [
-    { ...EFFECTS.heartBurst, atMs: MELT_MS - 100, at: targetReceiver('chest', { x: 40 }), count: 7, distance: 130 },
-    { ...EFFECTS.flash, particles: [drawGlow('#FF7AB8')], atMs: HIT_MS - 40, at: targetReceiver('chest'), size: 220 },
+    {
+      ...EFFECTS.heartBurst,
+      atMs: MELT_MS - 100,
+      at: targetReceiver('chest', { x: 40 }),
+      count: 7,
+      distance: 130,
+    },
+    {
+      ...EFFECTS.flash,
+      particles: [drawGlow('#FF7AB8')],
+      atMs: HIT_MS - 40,
+      at: targetReceiver('chest'),
+      size: 220,
+    },
     createHeartsAbove(targetReceiver, MELT_MS),
   ],
   camera: createPushIn({ fromMs: HIT_MS, toMs: 2000, zoom: 1.08, y: -218 }),
   hitStops: [{ atMs: HIT_MS, durationMs: 90 }],
   shakes: [{ atMs: HIT_MS, strength: 4 }],
-  haptics: [{ atMs: RELEASE_MS, type: 'selection' }, { atMs: HIT_MS, type: 'heavy' }],
-  sounds: [{ atMs: RELEASE_MS, name: 'whoosh' }, { atMs: HIT_MS, name: 'boing' }, { atMs: MELT_MS, name: 'sparkle' }],
+  haptics: [
+    { atMs: RELEASE_MS, type: 'selection' },
+    { atMs: HIT_MS, type: 'heavy' },
+  ],
+  sounds: [
+    { atMs: RELEASE_MS, name: 'whoosh' },
+    { atMs: HIT_MS, name: 'boing' },
+    { atMs: MELT_MS, name: 'sparkle' },
+  ],
 };

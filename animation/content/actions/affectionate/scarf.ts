@@ -1,18 +1,18 @@
 import scarfImage from '@lobehub/fluent-emoji-3d/assets/1f9e3.webp';
 import snowflakeImage from '@lobehub/fluent-emoji-3d/assets/2744-fe0f.webp';
-import type { ActionArt } from '../actionArt';
-import { ARMS, LEGS } from '../../poses/limbs';
-import { createPushIn } from '../../effects/pushIn';
-import { createReveal, createStowing } from '../../props/entrances';
-import { createTrembling } from '../../poses/moves';
-import { drawGlow, drawSparkle } from '../../effects/particleArt';
-import { EFFECTS } from '../../effects/effects';
-import { LEAD_HAND, positionHand } from '../../poses/hands';
-import { LOOSE_SCARF } from './props/looseScarf';
-import { POSES } from '../../poses/poses';
-import { REACHING_BEHIND } from '../../poses/partnerPoses';
 import { targetPartner, targetReceiver, targetWorld } from '../../../engine/clips/format/targets';
+import { EFFECTS } from '../../effects/effects';
+import { drawGlow, drawSparkle } from '../../effects/particleArt';
+import { createPushIn } from '../../effects/pushIn';
+import { LEAD_HAND, positionHand } from '../../poses/hands';
+import { ARMS, LEGS } from '../../poses/limbs';
+import { createTrembling } from '../../poses/moves';
+import { REACHING_BEHIND } from '../../poses/partnerPoses';
+import { POSES } from '../../poses/poses';
 import { WRAPPED_SCARF } from '../../props/clothing';
+import { createReveal, createStowing } from '../../props/entrances';
+import type { ActionArt } from '../actionArt';
+import { LOOSE_SCARF } from './props/looseScarf';
 
 const REVEAL_MS = 560;
 const WRAP_MS = 1450;
@@ -26,27 +26,103 @@ export const SCARF: ActionArt = {
   durationMs: 3500,
   keyMs: TUG_MS + 140,
   sender: [
-    { atMs: 300, moveMs: 180, holdMs: 60, pose: ARMS.clasped, expression: 'surprised', lookAt: 'partner' },
+    {
+      atMs: 300,
+      moveMs: 180,
+      holdMs: 60,
+      pose: ARMS.clasped,
+      expression: 'surprised',
+      lookAt: 'partner',
+    },
     { atMs: REVEAL_MS, pose: REACHING_BEHIND, expression: 'smug' },
-    { atMs: 840, ease: 'overshoot', holdMs: 160, pose: POSES.present, leadArm: positionHand(96, -40, 'grip') },
-    { atMs: WRAP_MS - 100, holdMs: 140, pose: POSES.offer, advance: 84, headDegrees: -10, leadArm: { reach: targetPartner('shoulder', { x: 8, y: 12 }), handShape: 'grip' } },
-    { atMs: TUG_MS, ease: 'overshoot', holdMs: 280, advance: 76, torsoDegrees: 0, leadArm: { reach: targetPartner('belly', { x: 26, y: 4 }) }, ...LEGS.heelUp },
+    {
+      atMs: 840,
+      ease: 'overshoot',
+      holdMs: 160,
+      pose: POSES.present,
+      leadArm: positionHand(96, -40, 'grip'),
+    },
+    {
+      atMs: WRAP_MS - 100,
+      holdMs: 140,
+      pose: POSES.offer,
+      advance: 84,
+      headDegrees: -10,
+      leadArm: { reach: targetPartner('shoulder', { x: 8, y: 12 }), handShape: 'grip' },
+    },
+    {
+      atMs: TUG_MS,
+      ease: 'overshoot',
+      holdMs: 280,
+      advance: 76,
+      torsoDegrees: 0,
+      leadArm: { reach: targetPartner('belly', { x: 26, y: 4 }) },
+      ...LEGS.heelUp,
+    },
     { atMs: 2320, pose: POSES.proud, expression: 'happy', advance: 6 },
-    { atMs: SNEEZE_MS - 140, expression: 'sleepy', torsoDegrees: -10, headDegrees: -14, squash: -0.05 },
-    { atMs: SNEEZE_MS, ease: 'accelerate', holdMs: 140, pose: POSES.giggle, expression: 'hurt', torsoDegrees: 12, squash: 0.05 },
+    {
+      atMs: SNEEZE_MS - 140,
+      expression: 'sleepy',
+      torsoDegrees: -10,
+      headDegrees: -14,
+      squash: -0.05,
+    },
+    {
+      atMs: SNEEZE_MS,
+      ease: 'accelerate',
+      holdMs: 140,
+      pose: POSES.giggle,
+      expression: 'hurt',
+      torsoDegrees: 12,
+      squash: 0.05,
+    },
     { atMs: 3120, holdMs: 140, pose: ARMS.crossed, expression: 'shy', ...LEGS.knockKneed },
   ],
   receiver: [
-    { atMs: 200, pose: ARMS.crossed, expression: 'sad', lookAt: targetPartner('leadHand'), squash: 0.07, ...LEGS.knockKneed },
+    {
+      atMs: 200,
+      pose: ARMS.crossed,
+      expression: 'sad',
+      lookAt: targetPartner('leadHand'),
+      squash: 0.07,
+      ...LEGS.knockKneed,
+    },
     ...createTrembling({ fromMs: 260, toMs: WRAP_MS - 160, count: 8 }),
-    { atMs: WRAP_MS + 60, ease: 'overshoot', pose: ARMS.behindBack, expression: 'surprised', squash: -0.04, headDegrees: -6 },
-    { atMs: TUG_MS + 100, holdMs: 200, expression: 'happy', lookAt: 'partner', squash: 0.02, headDegrees: -8 },
-    { atMs: 2320, holdMs: 380, pose: ARMS.clasped, expression: 'content', headDegrees: 8, squash: 0.04 },
+    {
+      atMs: WRAP_MS + 60,
+      ease: 'overshoot',
+      pose: ARMS.behindBack,
+      expression: 'surprised',
+      squash: -0.04,
+      headDegrees: -6,
+    },
+    {
+      atMs: TUG_MS + 100,
+      holdMs: 200,
+      expression: 'happy',
+      lookAt: 'partner',
+      squash: 0.02,
+      headDegrees: -8,
+    },
+    {
+      atMs: 2320,
+      holdMs: 380,
+      pose: ARMS.clasped,
+      expression: 'content',
+      headDegrees: 8,
+      squash: 0.04,
+    },
     { atMs: SNEEZE_MS + 140, holdMs: 160, expression: 'laughing', headDegrees: -8, squash: 0 },
     { atMs: STOW_MS, pose: ARMS.behindBack },
   ],
   props: [
-    { art: drawGlow('#FFB347'), size: 300, entrance: 'fade', exit: 'fade', keyframes: [{ atMs: TUG_MS, holdMs: 1100, layer: 'behind', at: targetReceiver('chin') }] },
+    {
+      art: drawGlow('#FFB347'),
+      size: 300,
+      entrance: 'fade',
+      exit: 'fade',
+      keyframes: [{ atMs: TUG_MS, holdMs: 1100, layer: 'behind', at: targetReceiver('chin') }],
+    },
     {
       ...LOOSE_SCARF,
       size: 140,
@@ -55,7 +131,13 @@ export const SCARF: ActionArt = {
         ...createReveal(REVEAL_MS, LEAD_HAND, { degrees: 30 }),
         { atMs: 1040, degrees: -8 },
         { atMs: WRAP_MS - 140, degrees: 16 },
-        { atMs: WRAP_MS, degrees: -80, scale: 0.7, at: targetReceiver('shoulder'), contact: targetReceiver('chest') },
+        {
+          atMs: WRAP_MS,
+          degrees: -80,
+          scale: 0.7,
+          at: targetReceiver('shoulder'),
+          contact: targetReceiver('chest'),
+        },
       ],
     },
     {
@@ -73,10 +155,28 @@ export const SCARF: ActionArt = {
     },
   ],
   effects: [
-    { type: 'fall', particles: [snowflakeImage, drawSparkle('#FFFFFF')], at: targetWorld(0, -420), count: 9, size: 36, layer: 'behind', spinDegrees: 90, distance: 380, spread: 560, lifetimeMs: 1200 },
+    {
+      type: 'fall',
+      particles: [snowflakeImage, drawSparkle('#FFFFFF')],
+      at: targetWorld(0, -420),
+      count: 9,
+      size: 36,
+      layer: 'behind',
+      spinDegrees: 90,
+      distance: 380,
+      spread: 560,
+      lifetimeMs: 1200,
+    },
     { ...EFFECTS.heart, atMs: 2150, at: targetReceiver('temple', { x: 50, y: -40 }), size: 48 },
   ],
   camera: createPushIn({ fromMs: WRAP_MS - 100, toMs: 3000, x: 26 }),
-  haptics: [{ atMs: WRAP_MS, type: 'light' }, { atMs: TUG_MS, type: 'selection' }],
-  sounds: [{ atMs: WRAP_MS - 120, name: 'whoosh' }, { atMs: TUG_MS, name: 'chime' }, { atMs: SNEEZE_MS, name: 'squeak' }],
+  haptics: [
+    { atMs: WRAP_MS, type: 'light' },
+    { atMs: TUG_MS, type: 'selection' },
+  ],
+  sounds: [
+    { atMs: WRAP_MS - 120, name: 'whoosh' },
+    { atMs: TUG_MS, name: 'chime' },
+    { atMs: SNEEZE_MS, name: 'squeak' },
+  ],
 };

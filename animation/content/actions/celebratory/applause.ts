@@ -60,8 +60,7 @@ export const APPLAUSE: ActionArt = {
       expression: 'content',
       torsoDegrees: 3,
       headDegrees: 3,
-      leadArm: positionHand(74, 10, 'grip'),
-      rearArm: HAND_ON_HEART,
+      leadArm: positionHand(66, 22, 'grip'),
     },
     { atMs: STOW_MS, pose: REACHING_BEHIND, expression: 'shy', lookAt: 'partner' },
   ],
@@ -69,15 +68,15 @@ export const APPLAUSE: ActionArt = {
     {
       name: ROSE.prop,
       art: roseImage,
-      size: 116,
-      pivot: { x: 0, y: 0.32 },
+      size: 100,
+      pivot: { x: 0.02, y: 0.2 },
       entrance: 'cut',
       keyframes: [
         { atMs: CATCH_MS - 560, degrees: -360, at: targetWorld(-400, -330) },
         {
           atMs: CATCH_MS,
           ease: 'linear',
-          arc: 130,
+          arc: 170,
           degrees: -14,
           at: targetReceiver('leadHand'),
           contact: targetReceiver('leadHand'),

@@ -1,21 +1,26 @@
 import cakeImage from '@lobehub/fluent-emoji-3d/assets/1f382.webp';
-import type { ActionArt } from '../actionArt';
-import { ARMS, LEGS } from '../../poses/limbs';
-import { CANDLE_OFFSETS, FLAME_ART, UNLIT_CAKE_ART } from '../../props/cake';
-import { CONFETTI_CLOUD } from './props/party';
-import { createApplauding } from '../../poses/partnerPoses';
-import { createPushIn } from '../../effects/pushIn';
-import { createReveal, createStowing } from '../../props/entrances';
-import { EFFECTS } from '../../effects/effects';
-import { PARTY_HAT } from '../../props/clothing';
-import { POSES } from '../../poses/poses';
 import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
-import { positionHand } from '../../poses/hands';
 import type { Prop, PropPart } from '../../../engine/clips/format/clip';
+import {
+  targetReceiver,
+  targetSender,
+  targetWorld,
+  type Target,
+} from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import type { Role } from '../../../engine/clips/world';
-import { targetReceiver, targetSender, targetWorld, type Target } from '../../../engine/clips/format/targets';
 import { transformShapes } from '../../../engine/shapes/transforms';
+import { EFFECTS } from '../../effects/effects';
+import { createPushIn } from '../../effects/pushIn';
+import { positionHand } from '../../poses/hands';
+import { ARMS, LEGS } from '../../poses/limbs';
+import { createApplauding } from '../../poses/partnerPoses';
+import { POSES } from '../../poses/poses';
+import { CANDLE_OFFSETS, FLAME_ART, UNLIT_CAKE_ART } from '../../props/cake';
+import { PARTY_HAT } from '../../props/clothing';
+import { createReveal, createStowing } from '../../props/entrances';
+import type { ActionArt } from '../actionArt';
+import { CONFETTI_CLOUD } from './props/party';
 
 const REVEAL_MS = 200;
 const BLOW_MS = 1800;
@@ -35,7 +40,11 @@ const FLAMES = CANDLE_OFFSETS.map((x, index): PropPart => ({
   art: [transformShapes({ x, y: -42, scale: 0.17 }, FLAME_ART)],
   joint: { x: x / 100, y: -0.34 },
   keyframes: [
-    ...repeatKeyframes({ fromMs: 400, toMs: BLOW_MS - 80, count: 5 }, { degrees: 8, scaleX: 1.3, scaleY: 1.3 }, { degrees: -8 }),
+    ...repeatKeyframes(
+      { fromMs: 400, toMs: BLOW_MS - 80, count: 5 },
+      { degrees: 8, scaleX: 1.3, scaleY: 1.3 },
+      { degrees: -8 },
+    ),
     { atMs: BLOW_MS + 40, holdMs: 240 - index * 80, degrees: -70, scaleY: 1.8 },
     { atMs: BLOW_MS + 360 - index * 80, scaleX: 0, scaleY: 0 },
   ],
@@ -68,17 +77,66 @@ export const BIRTHDAY: ActionArt = {
     { atMs: REVEAL_MS, pose: ARMS.behindBack, expression: 'smug', lookAt: 'partner', advance: -20 },
     { atMs: 500, pose: CARRYING_CAKE, expression: 'happy', squash: 0.04 },
     { atMs: 800, advance: 6, squash: 0 },
-    ...repeatKeyframes({ fromMs: 960, toMs: 1640, count: 2 }, { expression: 'happy', headDegrees: -12 }, { expression: 'talking', headDegrees: -3 }),
-    { atMs: BLOW_MS + 160, moveMs: 160, ease: 'decelerate', holdMs: 240, expression: 'hurt', headDegrees: -20, advance: -18, travel: 'slide' },
-    { atMs: CHEER_MS, ease: 'overshoot', holdMs: 380, expression: 'laughing', headDegrees: -5, ...LEGS.heelUp },
+    ...repeatKeyframes(
+      { fromMs: 960, toMs: 1640, count: 2 },
+      { expression: 'happy', headDegrees: -12 },
+      { expression: 'talking', headDegrees: -3 },
+    ),
+    {
+      atMs: BLOW_MS + 160,
+      moveMs: 160,
+      ease: 'decelerate',
+      holdMs: 240,
+      expression: 'hurt',
+      headDegrees: -20,
+      advance: -18,
+      travel: 'slide',
+    },
+    {
+      atMs: CHEER_MS,
+      ease: 'overshoot',
+      holdMs: 380,
+      expression: 'laughing',
+      headDegrees: -5,
+      ...LEGS.heelUp,
+    },
     { atMs: STOW_MS, pose: ARMS.behindBack, expression: 'happy' },
   ],
   receiver: [
-    { atMs: 560, moveMs: 200, ease: 'overshoot', holdMs: 160, pose: POSES.gasp, lookAt: CAKE, advance: -16 },
-    { atMs: 940, holdMs: 300, pose: ARMS.clasped, expression: 'happy', headDegrees: 6, faceOffsetY: 4 },
+    {
+      atMs: 560,
+      moveMs: 200,
+      ease: 'overshoot',
+      holdMs: 160,
+      pose: POSES.gasp,
+      lookAt: CAKE,
+      advance: -16,
+    },
+    {
+      atMs: 940,
+      holdMs: 300,
+      pose: ARMS.clasped,
+      expression: 'happy',
+      headDegrees: 6,
+      faceOffsetY: 4,
+    },
     { atMs: 1380, holdMs: 80, expression: 'content' },
-    { atMs: BLOW_MS - 140, pose: POSES.leanBack, expression: 'chewing', squash: -0.08, ...ARMS.swungBack },
-    { atMs: BLOW_MS, ease: 'accelerate', holdMs: 320, pose: POSES.leanIn, expression: 'kissing', headTurn: 1.5, headDegrees: -6 },
+    {
+      atMs: BLOW_MS - 140,
+      pose: POSES.leanBack,
+      expression: 'chewing',
+      squash: -0.08,
+      ...ARMS.swungBack,
+    },
+    {
+      atMs: BLOW_MS,
+      ease: 'accelerate',
+      holdMs: 320,
+      pose: POSES.leanIn,
+      expression: 'kissing',
+      headTurn: 1.5,
+      headDegrees: -6,
+    },
     { atMs: 2340, pose: POSES.stand, expression: 'happy', lookAt: 'partner', advance: -40 },
     ...createApplauding({ fromMs: 2480, toMs: 3160, count: 3 }),
   ],
@@ -110,9 +168,26 @@ export const BIRTHDAY: ActionArt = {
     },
   ],
   effects: [
-    { type: 'stream', particles: EFFECTS.steam.particles, atMs: BLOW_MS - 40, durationMs: 320, at: targetReceiver('mouth', { x: 24 }), to: targetWorld(-50, -226), size: 24, distance: 0, lifetimeMs: 260 },
+    {
+      type: 'stream',
+      particles: EFFECTS.steam.particles,
+      atMs: BLOW_MS - 40,
+      durationMs: 320,
+      at: targetReceiver('mouth', { x: 24 }),
+      to: targetWorld(-50, -226),
+      size: 24,
+      distance: 0,
+      lifetimeMs: 260,
+    },
   ],
   camera: createPushIn({ fromMs: 1000, toMs: 2200, zoom: 1.12, y: -212 }),
-  haptics: [{ atMs: BLOW_MS, type: 'light' }, { atMs: CHEER_MS, type: 'success' }],
-  sounds: [{ atMs: 500, name: 'chime' }, { atMs: BLOW_MS, name: 'whoosh' }, { atMs: CHEER_MS - 200, name: 'fanfare' }],
+  haptics: [
+    { atMs: BLOW_MS, type: 'light' },
+    { atMs: CHEER_MS, type: 'success' },
+  ],
+  sounds: [
+    { atMs: 500, name: 'chime' },
+    { atMs: BLOW_MS, name: 'whoosh' },
+    { atMs: CHEER_MS - 200, name: 'fanfare' },
+  ],
 };

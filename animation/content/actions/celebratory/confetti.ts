@@ -1,17 +1,22 @@
 import popperImage from '@lobehub/fluent-emoji-3d/assets/1f389.webp';
-import type { ActionArt } from '../actionArt';
-import { ARMS, LEGS } from '../../poses/limbs';
-import { CONFETTI_CLOUD, PARTY_POPPER } from './props/party';
-import { createApplauding, REACHING_BEHIND } from '../../poses/partnerPoses';
-import { createPushIn } from '../../effects/pushIn';
-import { createReveal, createStowing } from '../../props/entrances';
-import { EFFECTS } from '../../effects/effects';
-import { LEAD_HAND, positionHand } from '../../poses/hands';
-import { POSES } from '../../poses/poses';
 import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
 import type { Prop } from '../../../engine/clips/format/clip';
+import {
+  targetPartner,
+  targetReceiver,
+  targetSelf,
+  targetWorld,
+} from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
-import { targetPartner, targetReceiver, targetSelf, targetWorld } from '../../../engine/clips/format/targets';
+import { EFFECTS } from '../../effects/effects';
+import { createPushIn } from '../../effects/pushIn';
+import { LEAD_HAND, positionHand } from '../../poses/hands';
+import { ARMS, LEGS } from '../../poses/limbs';
+import { createApplauding, REACHING_BEHIND } from '../../poses/partnerPoses';
+import { POSES } from '../../poses/poses';
+import { createReveal, createStowing } from '../../props/entrances';
+import type { ActionArt } from '../actionArt';
+import { CONFETTI_CLOUD, PARTY_POPPER } from './props/party';
 
 const REVEAL_MS = 180;
 const MISFIRE_MS = 680;
@@ -20,7 +25,12 @@ const STOW_MS = 2300;
 const MUZZLE = targetWorld(10, -220);
 const CLOUD = { prop: 'confetti0' };
 
-const AIMING: PoseSpec = { headDegrees: -8, leadArm: positionHand(74, 16, 'grip'), rearArm: positionHand(50, 38), ...LEGS.apart };
+const AIMING: PoseSpec = {
+  headDegrees: -8,
+  leadArm: positionHand(74, 16, 'grip'),
+  rearArm: positionHand(50, 38),
+  ...LEGS.apart,
+};
 const STRING_PULLED: PoseSpec = { torsoDegrees: -6, rearArm: positionHand(-40, 40) };
 
 function createConfettiCloud(x: number, index: number): Prop {
@@ -33,7 +43,12 @@ function createConfettiCloud(x: number, index: number): Prop {
     keyframes: [
       { atMs: POP_MS, scale: 0.1, degrees: index * 70, layer: 'behind', at: MUZZLE },
       { atMs: POP_MS + 360 + index * 60, ease: 'decelerate', scale: 1, at: targetWorld(x, -350) },
-      { atMs: 2550 + index * 60, scale: 1.15, degrees: index * 70 + 50, at: targetWorld(x + 20, -130) },
+      {
+        atMs: 2550 + index * 60,
+        scale: 1.15,
+        degrees: index * 70 + 50,
+        at: targetWorld(x + 20, -130),
+      },
     ],
   };
 }
@@ -46,23 +61,66 @@ export const CONFETTI: ActionArt = {
     { atMs: REVEAL_MS, pose: REACHING_BEHIND, expression: 'smug', lookAt: 'partner' },
     { atMs: 420, ease: 'overshoot', holdMs: 140, pose: AIMING },
     { atMs: MISFIRE_MS, ease: 'accelerate', ...STRING_PULLED },
-    { atMs: 880, holdMs: 120, expression: 'confused', lookAt: targetSelf('leadHand'), headDegrees: 6 },
+    {
+      atMs: 880,
+      holdMs: 120,
+      expression: 'confused',
+      lookAt: targetSelf('leadHand'),
+      headDegrees: 6,
+    },
     { atMs: POP_MS - 110, pose: AIMING, expression: 'determined', squash: 0.07, ...LEGS.bent },
     { atMs: POP_MS, ease: 'accelerate', ...STRING_PULLED },
-    { atMs: POP_MS + 220, ease: 'decelerate', expression: 'happy', lookAt: CLOUD, advance: -24, travel: 'slide', squash: -0.03, rearArm: ARMS.wide.rearArm, ...LEGS.kneeUp },
+    {
+      atMs: POP_MS + 220,
+      ease: 'decelerate',
+      expression: 'happy',
+      lookAt: CLOUD,
+      advance: -24,
+      travel: 'slide',
+      squash: -0.03,
+      rearArm: ARMS.wide.rearArm,
+      ...LEGS.kneeUp,
+    },
     { atMs: 1900, holdMs: 180, lookAt: 'partner', rearArm: ARMS.onHips.rearArm, ...LEGS.apart },
     { atMs: STOW_MS, pose: REACHING_BEHIND },
     ...createApplauding({ fromMs: 2500, toMs: 3020, count: 2 }),
   ],
   receiver: [
-    { atMs: 540, moveMs: 200, holdMs: 240, pose: POSES.cower, lookAt: targetPartner('leadHand'), advance: -44 },
+    {
+      atMs: 540,
+      moveMs: 200,
+      holdMs: 240,
+      pose: POSES.cower,
+      lookAt: targetPartner('leadHand'),
+      advance: -44,
+    },
     { atMs: 1060, holdMs: POP_MS - 1060, pose: POSES.think, torsoDegrees: 8 },
-    { atMs: POP_MS + 160, ease: 'decelerate', holdMs: 80, pose: POSES.startled, lookAt: CLOUD, lift: 30, headDegrees: -12 },
-    { atMs: 1760, ease: 'accelerate', pose: ARMS.shrugging, expression: 'happy', headDegrees: -14, faceOffsetY: -6, squash: 0.05 },
+    {
+      atMs: POP_MS + 160,
+      ease: 'decelerate',
+      holdMs: 80,
+      pose: POSES.startled,
+      lookAt: CLOUD,
+      lift: 30,
+      headDegrees: -12,
+    },
+    {
+      atMs: 1760,
+      ease: 'accelerate',
+      pose: ARMS.shrugging,
+      expression: 'happy',
+      headDegrees: -14,
+      faceOffsetY: -6,
+      squash: 0.05,
+    },
     { atMs: 2040, arc: 20, expression: 'laughing', facing: 'away', squash: 0, ...LEGS.heelUp },
     { atMs: 2320, arc: 20, facing: 'partner' },
     { atMs: 2460, pose: ARMS.out, lookAt: 'partner' },
-    ...repeatKeyframes({ fromMs: 2580, toMs: 3000, count: 2 }, { torsoDegrees: 8, headDegrees: 10 }, { torsoDegrees: -5, headDegrees: -9 }),
+    ...repeatKeyframes(
+      { fromMs: 2580, toMs: 3000, count: 2 },
+      { torsoDegrees: 8, headDegrees: 10 },
+      { torsoDegrees: -5, headDegrees: -9 },
+    ),
   ],
   props: [
     {
@@ -80,10 +138,28 @@ export const CONFETTI: ActionArt = {
   ],
   effects: [
     { ...EFFECTS.confettiBurst, atMs: POP_MS, at: MUZZLE, count: 7, size: 32, distance: 100 },
-    { ...EFFECTS.confettiBurst, atMs: 2580, at: targetReceiver('headTop'), count: 7, size: 24, distance: 110, lifetimeMs: 600 },
+    {
+      ...EFFECTS.confettiBurst,
+      atMs: 2580,
+      at: targetReceiver('headTop'),
+      count: 7,
+      size: 24,
+      distance: 110,
+      lifetimeMs: 600,
+    },
   ],
-  camera: [...createPushIn({ fromMs: 800, toMs: POP_MS }), { atMs: POP_MS + 260, ease: 'decelerate', zoom: 1 }],
+  camera: [
+    ...createPushIn({ fromMs: 800, toMs: POP_MS }),
+    { atMs: POP_MS + 260, ease: 'decelerate', zoom: 1 },
+  ],
   shakes: [{ atMs: POP_MS, strength: 6 }],
-  haptics: [{ atMs: MISFIRE_MS, type: 'selection' }, { atMs: POP_MS, type: 'heavy' }],
-  sounds: [{ atMs: MISFIRE_MS, name: 'click' }, { atMs: POP_MS, name: 'pop' }, { atMs: POP_MS + 200, name: 'fanfare' }],
+  haptics: [
+    { atMs: MISFIRE_MS, type: 'selection' },
+    { atMs: POP_MS, type: 'heavy' },
+  ],
+  sounds: [
+    { atMs: MISFIRE_MS, name: 'click' },
+    { atMs: POP_MS, name: 'pop' },
+    { atMs: POP_MS + 200, name: 'fanfare' },
+  ],
 };

@@ -1,15 +1,20 @@
 import crownImage from '@lobehub/fluent-emoji-3d/assets/1f451.webp';
-import type { ActionArt } from '../actionArt';
-import { ARMS, LEGS } from '../../poses/limbs';
+import {
+  targetPartner,
+  targetReceiver,
+  targetSender,
+  targetWorld,
+} from '../../../engine/clips/format/targets';
+import { EFFECTS } from '../../effects/effects';
 import { createPushIn } from '../../effects/pushIn';
+import { LEAD_HAND, positionHand } from '../../poses/hands';
+import { ARMS, LEGS } from '../../poses/limbs';
+import { HAND_ON_HEART, REACHING_BEHIND } from '../../poses/partnerPoses';
+import { POSES } from '../../poses/poses';
 import { createReveal, createSlide, createStowing } from '../../props/entrances';
 import { createRotatingRays } from '../../props/rays';
-import { EFFECTS } from '../../effects/effects';
-import { HAND_ON_HEART, REACHING_BEHIND } from '../../poses/partnerPoses';
-import { LEAD_HAND, positionHand } from '../../poses/hands';
-import { POSES } from '../../poses/poses';
+import type { ActionArt } from '../actionArt';
 import { SCEPTER, THRONE } from './props/honors';
-import { targetPartner, targetReceiver, targetSender, targetWorld } from '../../../engine/clips/format/targets';
 
 const REVEAL_MS = 220;
 const CROWNING_MS = 1250;
@@ -26,29 +31,97 @@ export const CORONATION: ActionArt = {
   keyMs: CROWNING_MS + 40,
   sender: [
     { atMs: REVEAL_MS, pose: REACHING_BEHIND, expression: 'smug', lookAt: 'partner' },
-    { atMs: 540, ease: 'overshoot', holdMs: 240, pose: POSES.present, lookAt: CROWN, leadArm: positionHand(96, -36, 'grip') },
+    {
+      atMs: 540,
+      ease: 'overshoot',
+      holdMs: 240,
+      pose: POSES.present,
+      lookAt: CROWN,
+      leadArm: positionHand(96, -36, 'grip'),
+    },
     { atMs: 1020, advance: 56, squash: -0.04, leadArm: positionHand(96, -92, 'grip') },
-    { atMs: CROWNING_MS, holdMs: 160, advance: 72, torsoDegrees: 0, squash: 0, leadArm: { reach: targetPartner('temple', { x: -2, y: -34 }) } },
+    {
+      atMs: CROWNING_MS,
+      holdMs: 160,
+      advance: 72,
+      torsoDegrees: 0,
+      squash: 0,
+      leadArm: { reach: targetPartner('temple', { x: -2, y: -34 }) },
+    },
     { atMs: 1750, holdMs: 160, pose: POSES.offer, lookAt: 'partner', advance: -20 },
-    { atMs: 2300, holdMs: END_MS - 2300, pose: POSES.kneel, expression: 'content', torsoDegrees: 5, headDegrees: 4, advance: 14, rearArm: HAND_ON_HEART },
+    {
+      atMs: 2300,
+      holdMs: END_MS - 2300,
+      pose: POSES.kneel,
+      expression: 'content',
+      torsoDegrees: 5,
+      headDegrees: 4,
+      advance: 14,
+      rearArm: HAND_ON_HEART,
+    },
   ],
   receiver: [
     { atMs: 520, moveMs: 200, holdMs: 100, pose: POSES.gasp, lookAt: CROWN },
-    { atMs: 920, holdMs: CROWNING_MS - 920, pose: { ...ARMS.clasped, ...LEGS.kneeling }, expression: 'happy', advance: -10, torsoDegrees: 5, headDegrees: 5, faceOffsetY: -5 },
-    { atMs: CROWNING_MS + 120, ease: 'decelerate', holdMs: 140, expression: 'content', squash: 0.06, faceOffsetY: 2 },
+    {
+      atMs: 920,
+      holdMs: CROWNING_MS - 920,
+      pose: { ...ARMS.clasped, ...LEGS.kneeling },
+      expression: 'happy',
+      advance: -10,
+      torsoDegrees: 5,
+      headDegrees: 5,
+      faceOffsetY: -5,
+    },
+    {
+      atMs: CROWNING_MS + 120,
+      ease: 'decelerate',
+      holdMs: 140,
+      expression: 'content',
+      squash: 0.06,
+      faceOffsetY: 2,
+    },
     { atMs: 1740, pose: POSES.proud, lookAt: 'partner' },
-    { atMs: ENTHRONED_MS, arc: 30, holdMs: SCEPTER_MS - ENTHRONED_MS, lift: 12, ...REACHING_BEHIND, ...LEGS.seated },
-    { atMs: TAP_MS - 300, holdMs: 120, expression: 'happy', leadArm: positionHand(90, -16, 'grip') },
-    { atMs: TAP_MS, ease: 'accelerate', holdMs: END_MS - TAP_MS - 80, torsoDegrees: 4, leadArm: { reach: targetPartner('shoulder', { x: 104, y: 6 }) } },
+    {
+      atMs: ENTHRONED_MS,
+      arc: 30,
+      holdMs: SCEPTER_MS - ENTHRONED_MS,
+      lift: 12,
+      ...REACHING_BEHIND,
+      ...LEGS.seated,
+    },
+    {
+      atMs: TAP_MS - 300,
+      holdMs: 120,
+      expression: 'happy',
+      leadArm: positionHand(90, -16, 'grip'),
+    },
+    {
+      atMs: TAP_MS,
+      ease: 'accelerate',
+      holdMs: END_MS - TAP_MS - 80,
+      torsoDegrees: 4,
+      leadArm: { reach: targetPartner('shoulder', { x: 104, y: 6 }) },
+    },
     { atMs: END_MS + 200, pose: REACHING_BEHIND, expression: 'laughing' },
   ],
   props: [
-    createRotatingRays({ color: '#FFD84D', size: 340, at: targetReceiver('forehead'), fromMs: CROWNING_MS + 160, toMs: 1900 }),
+    createRotatingRays({
+      color: '#FFD84D',
+      size: 340,
+      at: targetReceiver('forehead'),
+      fromMs: CROWNING_MS + 160,
+      toMs: 1900,
+    }),
     {
       art: THRONE,
       size: 380,
       pivot: { x: 0, y: 0.5 },
-      ...createSlide({ from: targetWorld(490, 6), to: targetWorld(140, 6), arrivalMs: ENTHRONED_MS - 120, departureMs: END_MS + 60 }),
+      ...createSlide({
+        from: targetWorld(490, 6),
+        to: targetWorld(140, 6),
+        arrivalMs: ENTHRONED_MS - 120,
+        departureMs: END_MS + 60,
+      }),
     },
     {
       name: CROWN.prop,
@@ -59,10 +132,28 @@ export const CORONATION: ActionArt = {
       exit: 'cut',
       keyframes: [
         { atMs: REVEAL_MS, scale: 0.3, layer: 'behind', at: LEAD_HAND },
-        { atMs: 500, holdMs: 520, scale: 1, layer: 'held', at: targetSender('leadHand', { x: 36, y: 10 }) },
-        { atMs: CROWNING_MS, holdMs: 260, degrees: -10, at: ON_HEAD, contact: targetReceiver('headTop') },
+        {
+          atMs: 500,
+          holdMs: 520,
+          scale: 1,
+          layer: 'held',
+          at: targetSender('leadHand', { x: 36, y: 10 }),
+        },
+        {
+          atMs: CROWNING_MS,
+          holdMs: 260,
+          degrees: -10,
+          at: ON_HEAD,
+          contact: targetReceiver('headTop'),
+        },
         { atMs: 1740, holdMs: END_MS - 1740, degrees: 8 },
-        { atMs: END_MS + 400, ease: 'accelerate', arc: 20, degrees: 120, at: targetWorld(300, -580) },
+        {
+          atMs: END_MS + 400,
+          ease: 'accelerate',
+          arc: 20,
+          degrees: 120,
+          at: targetWorld(300, -580),
+        },
       ],
     },
     {
@@ -72,13 +163,40 @@ export const CORONATION: ActionArt = {
       contactArea: { x: 0, y: -0.34, radius: 0.12 },
       keyframes: [
         ...createReveal(SCEPTER_MS, targetReceiver('leadHand'), { degrees: -14 }),
-        { atMs: TAP_MS, moveMs: 180, ease: 'accelerate', holdMs: END_MS - TAP_MS - 80, degrees: -90, contact: targetSender('shoulder') },
+        {
+          atMs: TAP_MS,
+          moveMs: 180,
+          ease: 'accelerate',
+          holdMs: END_MS - TAP_MS - 80,
+          degrees: -90,
+          contact: targetSender('shoulder'),
+        },
         createStowing(END_MS + 200),
       ],
     },
   ],
-  effects: [{ ...EFFECTS.sparkleBurst, atMs: CROWNING_MS, at: targetReceiver('headTop', { y: -40 }), count: 7, size: 40, distance: 130, layer: 'behind' }],
-  camera: [...createPushIn({ fromMs: 1100, toMs: 1480, zoom: 1.2, x: 30, y: -190 }), { atMs: 1800, zoom: 1 }],
-  haptics: [{ atMs: CROWNING_MS, type: 'success' }, { atMs: TAP_MS, type: 'selection' }],
-  sounds: [{ atMs: 500, name: 'sparkle' }, { atMs: CROWNING_MS, name: 'fanfare' }, { atMs: TAP_MS, name: 'chime' }],
+  effects: [
+    {
+      ...EFFECTS.sparkleBurst,
+      atMs: CROWNING_MS,
+      at: targetReceiver('headTop', { y: -40 }),
+      count: 7,
+      size: 40,
+      distance: 130,
+      layer: 'behind',
+    },
+  ],
+  camera: [
+    ...createPushIn({ fromMs: 1100, toMs: 1480, zoom: 1.2, x: 30, y: -190 }),
+    { atMs: 1800, zoom: 1 },
+  ],
+  haptics: [
+    { atMs: CROWNING_MS, type: 'success' },
+    { atMs: TAP_MS, type: 'selection' },
+  ],
+  sounds: [
+    { atMs: 500, name: 'sparkle' },
+    { atMs: CROWNING_MS, name: 'fanfare' },
+    { atMs: TAP_MS, name: 'chime' },
+  ],
 };

@@ -1,16 +1,16 @@
 import medalImage from '@lobehub/fluent-emoji-3d/assets/1f3c5.webp';
-import type { ActionArt } from '../actionArt';
+import { targetPartner, targetReceiver, targetWorld } from '../../../engine/clips/format/targets';
+import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { EFFECTS } from '../../effects/effects';
+import { createPushIn } from '../../effects/pushIn';
+import { LEAD_HAND, positionHand, positionHandAtMouth } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import { createApplauding, REACHING_BEHIND } from '../../poses/partnerPoses';
-import { createPushIn } from '../../effects/pushIn';
+import { POSES } from '../../poses/poses';
 import { createReveal, createStowing } from '../../props/entrances';
 import { createRotatingRays } from '../../props/rays';
-import { EFFECTS } from '../../effects/effects';
-import { LEAD_HAND, positionHand, positionHandAtMouth } from '../../poses/hands';
+import type { ActionArt } from '../actionArt';
 import { PODIUM } from './props/honors';
-import { POSES } from '../../poses/poses';
-import { repeatKeyframes } from '../../../engine/clips/format/timing';
-import { targetPartner, targetReceiver, targetWorld } from '../../../engine/clips/format/targets';
 
 const REVEAL_MS = 200;
 const AWARD_MS = 1100;
@@ -28,24 +28,76 @@ export const MEDAL: ActionArt = {
   keyMs: AWARD_MS + 200,
   sender: [
     { atMs: REVEAL_MS, pose: REACHING_BEHIND, expression: 'smug', lookAt: 'partner' },
-    { atMs: 460, ease: 'overshoot', holdMs: 220, pose: POSES.present, leadArm: positionHand(100, -44, 'grip') },
-    { atMs: AWARD_MS, holdMs: 260, pose: POSES.offer, lookAt: MEDAL_PROP, advance: 90, headDegrees: -10, leadArm: { reach: targetPartner('chest', { x: 30, y: -8 }), handShape: 'grip' } },
-    { atMs: 1700, pose: POSES.pleased, lookAt: 'partner', advance: -14, headDegrees: -12, faceOffsetY: -5 },
+    {
+      atMs: 460,
+      ease: 'overshoot',
+      holdMs: 220,
+      pose: POSES.present,
+      leadArm: positionHand(100, -44, 'grip'),
+    },
+    {
+      atMs: AWARD_MS,
+      holdMs: 260,
+      pose: POSES.offer,
+      lookAt: MEDAL_PROP,
+      advance: 90,
+      headDegrees: -10,
+      leadArm: { reach: targetPartner('chest', { x: 30, y: -8 }), handShape: 'grip' },
+    },
+    {
+      atMs: 1700,
+      pose: POSES.pleased,
+      lookAt: 'partner',
+      advance: -14,
+      headDegrees: -12,
+      faceOffsetY: -5,
+    },
     ...createApplauding({ fromMs: 1880, toMs: 2560, count: 3 }),
     { atMs: 2800, holdMs: 340, pose: POSES.giggle, headDegrees: -6 },
   ],
   receiver: [
-    { atMs: 540, moveMs: 200, ease: 'overshoot', holdMs: 140, pose: POSES.gasp, lookAt: MEDAL_PROP },
-    { atMs: AWARD_MS - 80, holdMs: 300, pose: ARMS.behindBack, expression: 'happy', headDegrees: -6, squash: -0.03 },
+    {
+      atMs: 540,
+      moveMs: 200,
+      ease: 'overshoot',
+      holdMs: 140,
+      pose: POSES.gasp,
+      lookAt: MEDAL_PROP,
+    },
+    {
+      atMs: AWARD_MS - 80,
+      holdMs: 300,
+      pose: ARMS.behindBack,
+      expression: 'happy',
+      headDegrees: -6,
+      squash: -0.03,
+    },
     { atMs: PODIUM_MS - PODIUM_RISE_MS, headDegrees: 6, faceOffsetY: 7, ...ARMS.out },
-    { atMs: PODIUM_MS, pose: ARMS.out, expression: 'surprised', lookAt: 'partner', lift: PODIUM_HEIGHT },
+    {
+      atMs: PODIUM_MS,
+      pose: ARMS.out,
+      expression: 'surprised',
+      lookAt: 'partner',
+      lift: PODIUM_HEIGHT,
+    },
     { atMs: 2050, ease: 'overshoot', holdMs: 180, expression: 'laughing', ...ARMS.raised },
-    { atMs: BITE_MS - 120, expression: 'surprised', leadArm: positionHandAtMouth(44, 30), rearArm: ARMS.onHips.rearArm },
+    {
+      atMs: BITE_MS - 120,
+      expression: 'surprised',
+      leadArm: positionHandAtMouth(44, 30),
+      rearArm: ARMS.onHips.rearArm,
+    },
     { atMs: BITE_MS, holdMs: END_MS - BITE_MS, expression: 'hurt', headDegrees: 4 },
     { atMs: END_MS + PODIUM_RISE_MS, pose: REACHING_BEHIND, expression: 'laughing' },
   ],
   props: [
-    createRotatingRays({ color: '#FFD84D', size: 320, at: targetReceiver('chin'), fromMs: PODIUM_MS + 150, toMs: 2400 }),
+    createRotatingRays({
+      color: '#FFD84D',
+      size: 320,
+      at: targetReceiver('chin'),
+      fromMs: PODIUM_MS + 150,
+      toMs: 2400,
+    }),
     {
       art: PODIUM,
       size: 180,
@@ -70,13 +122,31 @@ export const MEDAL: ActionArt = {
         { atMs: AWARD_MS - 100, degrees: 10 },
         { atMs: AWARD_MS + 100, degrees: 0, at: NECK, contact: targetReceiver('chest') },
         ...repeatKeyframes({ fromMs: 1500, toMs: 2230, count: 2 }, { degrees: 7 }, { degrees: -7 }),
-        { atMs: BITE_MS - 120, holdMs: END_MS - BITE_MS + 120, degrees: 150, scale: 0.74, at: targetReceiver('chest', { x: -6, y: -4 }) },
+        {
+          atMs: BITE_MS - 120,
+          holdMs: END_MS - BITE_MS + 120,
+          degrees: 150,
+          scale: 0.74,
+          at: targetReceiver('chest', { x: -6, y: -4 }),
+        },
         createStowing(END_MS + PODIUM_RISE_MS),
       ],
     },
   ],
-  effects: [{ ...EFFECTS.sparkleBurst, atMs: AWARD_MS + 100, at: targetReceiver('belly'), layer: 'behind' }],
-  camera: [...createPushIn({ fromMs: AWARD_MS, toMs: 1450, zoom: 1.3, x: 40, y: -176 }), { atMs: PODIUM_MS, zoom: 1 }],
-  haptics: [{ atMs: AWARD_MS, type: 'light' }, { atMs: PODIUM_MS, type: 'success' }],
-  sounds: [{ atMs: AWARD_MS, name: 'sparkle' }, { atMs: PODIUM_MS, name: 'fanfare' }, { atMs: BITE_MS, name: 'crunch' }],
+  effects: [
+    { ...EFFECTS.sparkleBurst, atMs: AWARD_MS + 100, at: targetReceiver('belly'), layer: 'behind' },
+  ],
+  camera: [
+    ...createPushIn({ fromMs: AWARD_MS, toMs: 1450, zoom: 1.3, x: 40, y: -176 }),
+    { atMs: PODIUM_MS, zoom: 1 },
+  ],
+  haptics: [
+    { atMs: AWARD_MS, type: 'light' },
+    { atMs: PODIUM_MS, type: 'success' },
+  ],
+  sounds: [
+    { atMs: AWARD_MS, name: 'sparkle' },
+    { atMs: PODIUM_MS, name: 'fanfare' },
+    { atMs: BITE_MS, name: 'crunch' },
+  ],
 };

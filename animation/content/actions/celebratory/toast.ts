@@ -1,17 +1,22 @@
 import glassesImage from '@lobehub/fluent-emoji-3d/assets/1f942.webp';
-import type { ActionArt } from '../actionArt';
 import type { ActorKeyframe, PoseSpec } from '../../../engine/clips/format/actorKeyframe';
-import { BUBBLE_ART } from '../../effects/particleArt';
-import { createNodding } from '../../poses/moves';
-import { createPushIn } from '../../effects/pushIn';
-import { createReveal, createStowing } from '../../props/entrances';
-import { EFFECTS } from '../../effects/effects';
-import { FIZZY_DRINK, GLASS } from './props/party';
-import { HAND_ON_HEART, REACHING_BEHIND } from '../../poses/partnerPoses';
-import { LEAD_HAND, positionHand, positionHandAtMouth } from '../../poses/hands';
-import { POSES } from '../../poses/poses';
 import type { Prop } from '../../../engine/clips/format/clip';
-import { targetPartner, targetReceiver, targetWorld, type Target } from '../../../engine/clips/format/targets';
+import {
+  targetPartner,
+  targetReceiver,
+  targetWorld,
+  type Target,
+} from '../../../engine/clips/format/targets';
+import { EFFECTS } from '../../effects/effects';
+import { BUBBLE_ART } from '../../effects/particleArt';
+import { createPushIn } from '../../effects/pushIn';
+import { LEAD_HAND, positionHand, positionHandAtMouth } from '../../poses/hands';
+import { createNodding } from '../../poses/moves';
+import { HAND_ON_HEART, REACHING_BEHIND } from '../../poses/partnerPoses';
+import { POSES } from '../../poses/poses';
+import { createReveal, createStowing } from '../../props/entrances';
+import type { ActionArt } from '../actionArt';
+import { FIZZY_DRINK, GLASS } from './props/party';
 
 const CLINK_MS = 1250;
 const SIP_MS = 1900;
@@ -19,15 +24,39 @@ const HICCUP_MS = 2560;
 const STOW_MS = 3200;
 const CLINK_POINT = targetWorld(0, -238);
 
-const GLASS_RAISED: PoseSpec = { torsoDegrees: -4, headDegrees: -8, leadArm: positionHand(96, -24, 'grip') };
+const GLASS_RAISED: PoseSpec = {
+  torsoDegrees: -4,
+  headDegrees: -8,
+  leadArm: positionHand(96, -24, 'grip'),
+};
 const GLASS_LOWERED = positionHand(84, 14, 'grip');
 
 function createClinkAndSip(handX: number): ActorKeyframe[] {
   return [
-    { atMs: CLINK_MS - 160, pose: GLASS_RAISED, expression: 'happy', lookAt: CLINK_POINT, advance: -26, torsoDegrees: -8 },
-    { atMs: CLINK_MS, ease: 'accelerate', holdMs: 280, lookAt: 'partner', advance: -10, torsoDegrees: 0, leadArm: { reach: targetWorld(handX, -176) } },
     {
-      atMs: SIP_MS, holdMs: 360, pose: POSES.stand, expression: 'content', torsoDegrees: -6, headDegrees: -10,
+      atMs: CLINK_MS - 160,
+      pose: GLASS_RAISED,
+      expression: 'happy',
+      lookAt: CLINK_POINT,
+      advance: -26,
+      torsoDegrees: -8,
+    },
+    {
+      atMs: CLINK_MS,
+      ease: 'accelerate',
+      holdMs: 280,
+      lookAt: 'partner',
+      advance: -10,
+      torsoDegrees: 0,
+      leadArm: { reach: targetWorld(handX, -176) },
+    },
+    {
+      atMs: SIP_MS,
+      holdMs: 360,
+      pose: POSES.stand,
+      expression: 'content',
+      torsoDegrees: -6,
+      headDegrees: -10,
       leadArm: { ...positionHandAtMouth(70, 32), handShape: 'grip' },
     },
   ];
@@ -40,7 +69,13 @@ function createGlass(hand: Target, direction: number, revealMs: number): Prop {
     size: 100,
     pivot: { x: 0, y: 0.26 },
     contactArea: { x: 0, y: -0.34, radius: 0.16 },
-    parts: [{ art: FIZZY_DRINK, joint: { x: 0, y: 0.09 }, keyframes: [{ atMs: SIP_MS + 360, moveMs: 360, scaleX: 0.6, scaleY: 0.15 }] }],
+    parts: [
+      {
+        art: FIZZY_DRINK,
+        joint: { x: 0, y: 0.09 },
+        keyframes: [{ atMs: SIP_MS + 360, moveMs: 360, scaleX: 0.6, scaleY: 0.15 }],
+      },
+    ],
     keyframes: [
       ...createReveal(revealMs, hand),
       { atMs: CLINK_MS, moveMs: 160, holdMs: 280, degrees: 14 * direction, contact: CLINK_POINT },
@@ -57,7 +92,13 @@ export const TOAST: ActionArt = {
   keyMs: CLINK_MS + 120,
   sender: [
     { atMs: 180, pose: REACHING_BEHIND, lookAt: 'partner', advance: -14 },
-    { atMs: 420, ease: 'overshoot', pose: GLASS_RAISED, expression: 'talking', rearArm: HAND_ON_HEART },
+    {
+      atMs: 420,
+      ease: 'overshoot',
+      pose: GLASS_RAISED,
+      expression: 'talking',
+      rearArm: HAND_ON_HEART,
+    },
     ...createNodding({ fromMs: 560, toMs: 940, count: 2 }),
     ...createClinkAndSip(-34),
     { atMs: HICCUP_MS, expression: 'surprised', leadArm: GLASS_LOWERED },
@@ -65,19 +106,66 @@ export const TOAST: ActionArt = {
     { atMs: STOW_MS, pose: REACHING_BEHIND },
   ],
   receiver: [
-    { atMs: 460, pose: REACHING_BEHIND, expression: 'surprised', lookAt: targetPartner('leadHand'), advance: -14 },
-    { atMs: 740, holdMs: 160, expression: 'shy', lookAt: 'partner', headDegrees: -8, leadArm: GLASS_LOWERED },
+    {
+      atMs: 460,
+      pose: REACHING_BEHIND,
+      expression: 'surprised',
+      lookAt: targetPartner('leadHand'),
+      advance: -14,
+    },
+    {
+      atMs: 740,
+      holdMs: 160,
+      expression: 'shy',
+      lookAt: 'partner',
+      headDegrees: -8,
+      leadArm: GLASS_LOWERED,
+    },
     ...createClinkAndSip(34),
     { atMs: HICCUP_MS, ease: 'decelerate', pose: POSES.startled, lift: 30, leadArm: GLASS_LOWERED },
-    { atMs: 2780, ease: 'bounce', holdMs: 200, pose: POSES.giggle, expression: 'shy', leadArm: GLASS_LOWERED },
+    {
+      atMs: 2780,
+      ease: 'bounce',
+      holdMs: 200,
+      pose: POSES.giggle,
+      expression: 'shy',
+      leadArm: GLASS_LOWERED,
+    },
     { atMs: STOW_MS, pose: POSES.shy },
   ],
   props: [createGlass(LEAD_HAND, 1, 180), createGlass(targetReceiver('leadHand'), -1, 460)],
   effects: [
-    { ...EFFECTS.sparkleBurst, atMs: CLINK_MS, at: targetWorld(0, -270), distance: 54, layer: 'behind' },
-    { type: 'rise', particles: [BUBBLE_ART], atMs: HICCUP_MS - 60, durationMs: 400, at: targetReceiver('mouth', { x: 64 }), count: 5, size: 28, distance: 140, spread: 30, lifetimeMs: 520 },
+    {
+      ...EFFECTS.sparkleBurst,
+      atMs: CLINK_MS,
+      at: targetWorld(0, -270),
+      distance: 54,
+      layer: 'behind',
+    },
+    {
+      type: 'rise',
+      particles: [BUBBLE_ART],
+      atMs: HICCUP_MS - 60,
+      durationMs: 400,
+      at: targetReceiver('mouth', { x: 64 }),
+      count: 5,
+      size: 28,
+      distance: 140,
+      spread: 30,
+      lifetimeMs: 520,
+    },
   ],
-  camera: [...createPushIn({ fromMs: CLINK_MS, toMs: 2250, zoom: 1.26 }), { atMs: HICCUP_MS, holdMs: 400, zoom: 1.1, at: targetWorld(0, -210) }],
-  haptics: [{ atMs: CLINK_MS, type: 'light' }, { atMs: HICCUP_MS, type: 'selection' }],
-  sounds: [{ atMs: CLINK_MS, name: 'chime' }, { atMs: SIP_MS + 100, name: 'gulp' }, { atMs: HICCUP_MS, name: 'squeak' }],
+  camera: [
+    ...createPushIn({ fromMs: CLINK_MS, toMs: 2250, zoom: 1.26 }),
+    { atMs: HICCUP_MS, holdMs: 400, zoom: 1.1, at: targetWorld(0, -210) },
+  ],
+  haptics: [
+    { atMs: CLINK_MS, type: 'light' },
+    { atMs: HICCUP_MS, type: 'selection' },
+  ],
+  sounds: [
+    { atMs: CLINK_MS, name: 'chime' },
+    { atMs: SIP_MS + 100, name: 'gulp' },
+    { atMs: HICCUP_MS, name: 'squeak' },
+  ],
 };

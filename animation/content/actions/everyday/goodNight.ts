@@ -1,15 +1,15 @@
 import moonImage from '@lobehub/fluent-emoji-3d/assets/1f319.webp';
-import type { ActionArt } from '../actionArt';
-import { ARMS } from '../../poses/limbs';
-import { createBed, IN_BED, ON_RECEIVER_HEAD, QUILT_SIZE, WORN_NIGHTCAP } from './bedtime';
-import { createPushIn } from '../../effects/pushIn';
-import { drawQuilt } from './props/bedding';
-import { EFFECTS } from '../../effects/effects';
-import { FINGER_ON_LIPS } from '../../poses/partnerPoses';
-import { LAMP_LIGHT, PENDANT_LAMP } from './props/lamp';
-import { POSES } from '../../poses/poses';
-import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { targetReceiver, targetWorld } from '../../../engine/clips/format/targets';
+import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { EFFECTS } from '../../effects/effects';
+import { createPushIn } from '../../effects/pushIn';
+import { ARMS } from '../../poses/limbs';
+import { FINGER_ON_LIPS } from '../../poses/partnerPoses';
+import { POSES } from '../../poses/poses';
+import type { ActionArt } from '../actionArt';
+import { createBed, IN_BED, ON_RECEIVER_HEAD, QUILT_SIZE, WORN_NIGHTCAP } from './bedtime';
+import { drawQuilt } from './props/bedding';
+import { LAMP_LIGHT, PENDANT_LAMP } from './props/lamp';
 
 const BED_MS = 720;
 const TUCK_MS = 1250;

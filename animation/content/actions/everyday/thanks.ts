@@ -1,14 +1,19 @@
 import foldedHandsImage from '@lobehub/fluent-emoji-3d/assets/1f64f.webp';
-import type { ActionArt } from '../actionArt';
 import type { ActorKeyframe } from '../../../engine/clips/format/actorKeyframe';
-import { ARMS, LEGS } from '../../poses/limbs';
-import { createPushIn } from '../../effects/pushIn';
-import { createStowing } from '../../props/entrances';
+import {
+  targetReceiver,
+  targetSelf,
+  targetSender,
+  targetWorld,
+} from '../../../engine/clips/format/targets';
 import { EFFECTS } from '../../effects/effects';
-import { HAND_ON_HEART } from '../../poses/partnerPoses';
+import { createPushIn } from '../../effects/pushIn';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
+import { ARMS, LEGS } from '../../poses/limbs';
+import { HAND_ON_HEART } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { targetReceiver, targetSelf, targetSender, targetWorld } from '../../../engine/clips/format/targets';
+import { createStowing } from '../../props/entrances';
+import type { ActionArt } from '../actionArt';
 import { THANK_YOU_CARD } from './props/tokens';
 
 const REVEAL_MS = 220;
@@ -24,7 +29,7 @@ const BOW_AND_BONK: ActorKeyframe[] = [
     pose: ARMS.behindBack,
     expression: 'content',
     lookAt: 'partner',
-    advance: 12,
+    advance: 0,
     torsoDegrees: -7,
   },
   {
@@ -40,7 +45,7 @@ const BOW_AND_BONK: ActorKeyframe[] = [
     ease: 'decelerate',
     pose: POSES.leanBack,
     expression: 'hurt',
-    advance: -4,
+    advance: -22,
     travel: 'slide',
   },
   {
@@ -111,7 +116,8 @@ export const THANKS: ActionArt = {
       name: CARD.prop,
       art: THANK_YOU_CARD,
       size: 136,
-      hasText: true, contactArea: { x: 0.44, y: 0.1, radius: 0.08 },
+      hasText: true,
+      contactArea: { x: 0.44, y: 0.1, radius: 0.08 },
       keyframes: [
         { atMs: REVEAL_MS, scale: 0.3, layer: 'behind', at: LEAD_HAND },
         {
@@ -138,7 +144,7 @@ export const THANKS: ActionArt = {
       spread: 60,
       layer: 'behind',
     },
-    { ...EFFECTS.flash, atMs: BONK_MS - 40, at: targetWorld(0, -280), size: 130, lifetimeMs: 280 },
+    { ...EFFECTS.flash, atMs: BONK_MS - 40, at: targetWorld(0, -300), size: 130, lifetimeMs: 280 },
   ],
   camera: createPushIn({ fromMs: 700, toMs: 2950, zoom: 1.22 }),
   hitStops: [{ atMs: BONK_MS, durationMs: 80 }],

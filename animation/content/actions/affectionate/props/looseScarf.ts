@@ -21,7 +21,10 @@ export const LOOSE_SCARF: Pick<Prop, 'art' | 'parts' | 'pivot'> = {
       swing: 1,
       parts: [
         {
-          art: [...drawSegment(10), { type: 'path', d: 'M-8 41v7M0 41v7M8 41v7', stroke: WOOL, strokeWidth: 4 }],
+          art: [
+            ...drawSegment(10),
+            { type: 'path', d: 'M-8 41v7M0 41v7M8 41v7', stroke: WOOL, strokeWidth: 4 },
+          ],
           joint: { x: 0, y: 0.11 },
           swing: 1,
         },

@@ -53,9 +53,14 @@ export const GLASS: Shape[] = [
     d: 'M-19 -47H19C24 -10 16 12 0 14C-16 12 -24 -10 -19 -47Z',
     fill: '#E4F5FF',
     stroke: '#9CCBEA',
-    strokeWidth: 2 }];
+    strokeWidth: 2,
+  },
+];
 
-export const FIZZY_DRINK: Shape[] = [{ type: 'path', d: 'M-16 -34H16C18 -8 12 7 0 9C-12 7 -18 -8 -16 -34Z',
+export const FIZZY_DRINK: Shape[] = [
+  {
+    type: 'path',
+    d: 'M-16 -34H16C18 -8 12 7 0 9C-12 7 -18 -8 -16 -34Z',
     fill: createVerticalGradient('#FFD84D', '#FF8A3D'),
   },
   { type: 'path', d: 'M-6 -24v1M6 -14v1M-2 -4v1', stroke: '#FFFFFF', strokeWidth: 5 },
