@@ -8,7 +8,7 @@ import {
 } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/pushIn';
+import { createPushIn } from '../../effects/impactCues';
 import { positionHand, REAR_HAND } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { ARM_CLASPING } from '../../poses/partnerPoses';
@@ -130,10 +130,7 @@ export const BALLOON_RIDE: ActionArt = {
       layer: 'behind',
     },
   ],
-  camera: [
-    ...createPushIn({ fromMs: GRAB_MS, toMs: GRAB_MS + 140, zoom: 1.12, y: -214 }),
-    { atMs: AIRBORNE_MS, zoom: 1 },
-  ],
+  camera: createPushIn({ fromMs: GRAB_MS, toMs: GRAB_MS + 140, zoom: 1.12, y: -214, x: 0 }),
   haptics: [
     { atMs: GRAB_MS, type: 'light' },
     { atMs: LANDING_MS, type: 'light' },

@@ -3,7 +3,7 @@ import heartImage from '@lobehub/fluent-emoji-3d/assets/2764-fe0f.webp';
 import { targetReceiver, targetSender, targetWorld } from '../../../engine/clips/format/targets';
 import { EFFECTS } from '../../effects/effects';
 import { createHeartsAbove } from '../../effects/headEffects';
-import { createPushIn } from '../../effects/pushIn';
+import { createPushIn } from '../../effects/impactCues';
 import { positionHand, positionHandAtMouth } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createSwaying } from '../../poses/moves';
@@ -141,7 +141,7 @@ export const BLOW_KISS: ActionArt = {
     },
     createHeartsAbove(targetReceiver, KEEP_MS),
   ],
-  camera: createPushIn({ fromMs: BLOW_MS, toMs: 2700, zoom: 1.16, y: -196 }),
+  camera: createPushIn({ fromMs: BLOW_MS, toMs: 2700, zoom: 1.16, y: -196, x: 0 }),
   haptics: [
     { atMs: BLOW_MS, type: 'selection' },
     { atMs: CATCH_MS, type: 'light' },

@@ -7,7 +7,7 @@ import {
   targetWorld,
 } from '../../../engine/clips/format/targets';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/pushIn';
+import { createPushIn } from '../../effects/impactCues';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -113,10 +113,7 @@ export const CHEEK_KISS: ActionArt = {
       distance: 96,
     },
   ],
-  camera: [
-    ...createPushIn({ fromMs: KISS_MS, toMs: 1900, zoom: 1.28, x: 56, y: -180 }),
-    { atMs: 2450, zoom: 1 },
-  ],
+  camera: createPushIn({ fromMs: KISS_MS, toMs: 1900, zoom: 1.28, x: 56, y: -180 }),
   haptics: [{ atMs: KISS_MS, type: 'light' }],
   sounds: [
     { atMs: KISS_MS, name: 'kiss' },

@@ -4,12 +4,12 @@ import { targetReceiver, targetSender } from '../../../engine/clips/format/targe
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
 import { createHeartsAbove } from '../../effects/headEffects';
+import { createPushIn } from '../../effects/impactCues';
 import { drawGlow } from '../../effects/particleArt';
-import { createPushIn } from '../../effects/pushIn';
 import { LEAD_HAND, positionHand, REAR_HAND } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createReveal, createStowing } from '../../props/entrances';
+import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
 import { CUPID_BOW, CUPID_WINGS, HEART_ARROW } from './props/hearts';
 
@@ -141,7 +141,7 @@ export const CUPID: ActionArt = {
       size: 160,
       pivot: { x: 0.2, y: 0 },
       keyframes: [
-        ...createReveal(REVEAL_MS + 60, LEAD_HAND, { degrees: 10 }),
+        ...createRetrieval(REVEAL_MS + 60, { at: LEAD_HAND, degrees: 10 }),
         { atMs: RELEASE_MS - 160, moveMs: 480, holdMs: 160, scaleX: 1.5, scaleY: 0.85 },
         { atMs: RELEASE_MS + 360, ease: 'elastic', scaleX: 1, scaleY: 1 },
         createStowing(END_MS + 300),
@@ -196,7 +196,7 @@ export const CUPID: ActionArt = {
     },
     createHeartsAbove(targetReceiver, MELT_MS),
   ],
-  camera: createPushIn({ fromMs: HIT_MS, toMs: 2000, zoom: 1.08, y: -218 }),
+  camera: createPushIn({ fromMs: HIT_MS, toMs: 2000, zoom: 1.08, y: -218, x: 0 }),
   hitStops: [{ atMs: HIT_MS, durationMs: 90 }],
   shakes: [{ atMs: HIT_MS, strength: 4 }],
   haptics: [

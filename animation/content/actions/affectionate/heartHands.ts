@@ -9,7 +9,7 @@ import {
 } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/pushIn';
+import { createPushIn } from '../../effects/impactCues';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createNodding } from '../../poses/moves';
@@ -177,10 +177,7 @@ export const HEART_HANDS: ActionArt = {
       lifetimeMs: 520,
     },
   ],
-  camera: [
-    ...createPushIn({ fromMs: JOIN_MS, toMs: RELEASE_MS - 100, zoom: 1.28 }),
-    { atMs: BURST_MS - 100, zoom: 1 },
-  ],
+  camera: createPushIn({ fromMs: JOIN_MS, toMs: RELEASE_MS - 100, zoom: 1.28, x: 0, y: -180 }),
   haptics: [{ atMs: JOIN_MS, type: 'success' }],
   sounds: [
     { atMs: JOIN_MS, name: 'chime' },

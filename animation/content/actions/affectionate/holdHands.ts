@@ -3,7 +3,7 @@ import type { ActorKeyframe, ArmSpec, PoseSpec } from '../../../engine/clips/for
 import { targetPartner, targetSelf, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/pushIn';
+import { createPushIn } from '../../effects/impactCues';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { ARM_CLASPING, HAND_ON_HEART } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
@@ -119,7 +119,7 @@ export const HOLD_HANDS: ActionArt = {
       layer: 'behind',
     },
   ],
-  camera: createPushIn({ fromMs: CLASP_MS, toMs: 2900, zoom: 1.3, y: -176 }),
+  camera: createPushIn({ fromMs: CLASP_MS, toMs: 2900, zoom: 1.3, y: -176, x: 0 }),
   haptics: [{ atMs: CLASP_MS, type: 'light' }],
   sounds: [{ atMs: CLASP_MS, name: 'chime' }],
 };

@@ -3,8 +3,8 @@ import type { ActorKeyframe, ArmSpec } from '../../../engine/clips/format/actorK
 import { targetPartner, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
+import { createPushIn } from '../../effects/impactCues';
 import { drawGlow } from '../../effects/particleArt';
-import { createPushIn } from '../../effects/pushIn';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { FINGER_ON_LIPS, HAND_ON_HEART } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
@@ -109,7 +109,7 @@ export const PINKY_PROMISE: ActionArt = {
     },
     { ...EFFECTS.heart, atMs: SEAL_MS, at: targetWorld(0, -250), size: 40, distance: 50 },
   ],
-  camera: createPushIn({ fromMs: LINK_MS, toMs: 2800, zoom: 1.36, y: -178 }),
+  camera: createPushIn({ fromMs: LINK_MS, toMs: 2800, zoom: 1.36, y: -178, x: 0 }),
   haptics: [
     { atMs: LINK_MS, type: 'selection' },
     { atMs: SEAL_MS, type: 'success' },

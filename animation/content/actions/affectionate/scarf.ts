@@ -2,15 +2,15 @@ import scarfImage from '@lobehub/fluent-emoji-3d/assets/1f9e3.webp';
 import snowflakeImage from '@lobehub/fluent-emoji-3d/assets/2744-fe0f.webp';
 import { targetPartner, targetReceiver, targetWorld } from '../../../engine/clips/format/targets';
 import { EFFECTS } from '../../effects/effects';
+import { createPushIn } from '../../effects/impactCues';
 import { drawGlow, drawSparkle } from '../../effects/particleArt';
-import { createPushIn } from '../../effects/pushIn';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
 import { REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
+import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
 import { WRAPPED_SCARF } from '../../props/clothing';
-import { createReveal, createStowing } from '../../props/entrances';
 import type { ActionArt } from '../actionArt';
 import { LOOSE_SCARF } from './props/looseScarf';
 
@@ -128,7 +128,7 @@ export const SCARF: ActionArt = {
       size: 140,
       exit: 'cut',
       keyframes: [
-        ...createReveal(REVEAL_MS, LEAD_HAND, { degrees: 30 }),
+        ...createRetrieval(REVEAL_MS, { at: LEAD_HAND, degrees: 30 }),
         { atMs: 1040, degrees: -8 },
         { atMs: WRAP_MS - 140, degrees: 16 },
         {
@@ -169,7 +169,7 @@ export const SCARF: ActionArt = {
     },
     { ...EFFECTS.heart, atMs: 2150, at: targetReceiver('temple', { x: 50, y: -40 }), size: 48 },
   ],
-  camera: createPushIn({ fromMs: WRAP_MS - 100, toMs: 3000, x: 26 }),
+  camera: createPushIn({ fromMs: WRAP_MS - 100, toMs: 3000, x: 26, zoom: 1.24, y: -180 }),
   haptics: [
     { atMs: WRAP_MS, type: 'light' },
     { atMs: TUG_MS, type: 'selection' },

@@ -5,12 +5,12 @@ import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
 import { targetReceiver, targetSender, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/pushIn';
+import { createPushIn } from '../../effects/impactCues';
 import { positionHand } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import { REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createReveal, createStowing } from '../../props/entrances';
+import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
 import { ACOUSTIC_GUITAR, BALCONY } from './props/courtship';
 
@@ -108,7 +108,10 @@ export const SERENADE: ActionArt = {
       pivot: { x: -0.22, y: 0 },
       rotatesWithBone: true,
       keyframes: [
-        ...createReveal(REVEAL_MS + 40, targetSender('belly', { x: -4, y: 2 }), { degrees: -22 }),
+        ...createRetrieval(REVEAL_MS + 40, {
+          at: targetSender('belly', { x: -4, y: 2 }),
+          degrees: -22,
+        }),
         createStowing(END_MS + 220),
       ],
     },
@@ -119,7 +122,7 @@ export const SERENADE: ActionArt = {
       pivot: { x: 0, y: 0.24 },
       exit: 'cut',
       keyframes: [
-        ...createReveal(1880, targetReceiver('leadHand')),
+        ...createRetrieval(1880, { at: targetReceiver('leadHand') }),
         { atMs: THROW_MS, degrees: -30 },
         {
           atMs: CATCH_MS,
@@ -160,7 +163,7 @@ export const SERENADE: ActionArt = {
     },
   ],
   timeOfDay: [{ atMs: 280, moveMs: 240, holdMs: 2940, value: 'night' }],
-  camera: createPushIn({ fromMs: 1200, toMs: 2900, zoom: 1.1, y: -214 }),
+  camera: createPushIn({ fromMs: 1200, toMs: 2900, zoom: 1.1, y: -214, x: 0 }),
   haptics: [
     { atMs: 640, type: 'selection' },
     { atMs: CATCH_MS, type: 'success' },

@@ -2,13 +2,14 @@ import umbrellaImage from '@lobehub/fluent-emoji-3d/assets/2614.webp';
 import type { Effect } from '../../../engine/clips/format/clip';
 import { targetPartner, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
-import { createPushIn } from '../../effects/pushIn';
+import { createPushIn } from '../../effects/impactCues';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
 import { REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createSlide, createStowing } from '../../props/entrances';
+import { createStowing } from '../../poses/slapstickMoves';
+import { createSlide } from '../../props/slide';
 import { RAIN_STREAKS, WIDE_UMBRELLA } from '../../props/weather';
 import type { ActionArt } from '../actionArt';
 import { CLOUD_BANK } from './props/cloudBank';
@@ -146,7 +147,7 @@ export const SHARE_UMBRELLA: ActionArt = {
       spread: 40,
     })),
   ],
-  camera: createPushIn({ fromMs: HUDDLE_MS, toMs: 2700, zoom: 1.08, y: -226 }),
+  camera: createPushIn({ fromMs: HUDDLE_MS, toMs: 2700, zoom: 1.08, y: -226, x: 0 }),
   haptics: [
     { atMs: OPEN_MS, type: 'light' },
     { atMs: HUDDLE_MS, type: 'selection' },

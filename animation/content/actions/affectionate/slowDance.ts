@@ -4,13 +4,13 @@ import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
 import { targetPartner, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/pushIn';
+import { createPushIn } from '../../effects/impactCues';
 import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { ARM_CLASPING, HAND_ON_HEART } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createSlide } from '../../props/entrances';
 import { drawString } from '../../props/handhelds';
+import { createSlide } from '../../props/slide';
 import type { ActionArt } from '../actionArt';
 import { SPOTLIGHT } from './props/courtship';
 
@@ -161,7 +161,7 @@ export const SLOW_DANCE: ActionArt = {
     })),
   ],
   timeOfDay: [{ atMs: 280, moveMs: 240, holdMs: 2940, value: 'night' }],
-  camera: createPushIn({ fromMs: HOLD_MS, toMs: END_MS - 100, zoom: 1.14, y: -200 }),
+  camera: createPushIn({ fromMs: HOLD_MS, toMs: END_MS - 100, zoom: 1.14, y: -200, x: 0 }),
   haptics: [
     { atMs: HOLD_MS, type: 'selection' },
     { atMs: DIP_MS, type: 'success' },

@@ -7,12 +7,12 @@ import {
   targetWorld,
 } from '../../../engine/clips/format/targets';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/pushIn';
+import { createPushIn } from '../../effects/impactCues';
 import { positionHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { createApplauding, HAND_ON_HEART, REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createStowing } from '../../props/entrances';
+import { createStowing } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
 
 const OVATION_MS = 1000;
@@ -103,7 +103,7 @@ export const APPLAUSE: ActionArt = {
       layer: 'behind',
     },
   ],
-  camera: createPushIn({ fromMs: 700, toMs: 2900, zoom: 1.2, y: -186 }),
+  camera: createPushIn({ fromMs: 700, toMs: 2900, zoom: 1.2, y: -186, x: 0 }),
   haptics: [
     { atMs: 480, type: 'light' },
     { atMs: 840, type: 'light' },

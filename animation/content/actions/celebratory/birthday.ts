@@ -11,14 +11,14 @@ import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import type { Role } from '../../../engine/clips/world';
 import { transformShapes } from '../../../engine/shapes/transforms';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/pushIn';
+import { createPushIn } from '../../effects/impactCues';
 import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createApplauding } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
+import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
 import { CANDLE_OFFSETS, FLAME_ART, UNLIT_CAKE_ART } from '../../props/cake';
 import { PARTY_HAT } from '../../props/clothing';
-import { createReveal, createStowing } from '../../props/entrances';
 import type { ActionArt } from '../actionArt';
 import { CONFETTI_CLOUD } from './props/party';
 
@@ -148,7 +148,10 @@ export const BIRTHDAY: ActionArt = {
       pivot: { x: 0, y: 0.5 },
       parts: FLAMES,
       keyframes: [
-        ...createReveal(REVEAL_MS + 60, targetSender('hands', { x: 20, y: -2 })),
+        ...createRetrieval(REVEAL_MS + 60, {
+          at: targetSender('hands', { x: 20, y: -2 }),
+          layer: 'embraced',
+        }),
         { atMs: BLOW_MS + 160, moveMs: 160, degrees: -7 },
         { atMs: CHEER_MS, ease: 'elastic', degrees: 0 },
         createStowing(STOW_MS),
@@ -180,7 +183,7 @@ export const BIRTHDAY: ActionArt = {
       lifetimeMs: 260,
     },
   ],
-  camera: createPushIn({ fromMs: 1000, toMs: 2200, zoom: 1.12, y: -212 }),
+  camera: createPushIn({ fromMs: 1000, toMs: 2200, zoom: 1.12, y: -212, x: 0 }),
   haptics: [
     { atMs: BLOW_MS, type: 'light' },
     { atMs: CHEER_MS, type: 'success' },

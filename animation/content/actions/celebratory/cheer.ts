@@ -9,12 +9,12 @@ import {
 } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/pushIn';
+import { createPushIn } from '../../effects/impactCues';
 import { LEAD_HAND, positionHand, REAR_HAND } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createNodding } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { createReveal } from '../../props/entrances';
+import { createRetrieval } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
 import { drawPomPom } from './props/party';
 
@@ -53,7 +53,7 @@ function createPomPom(hand: Target, exitX: number): Prop {
     size: 80,
     exit: 'cut',
     keyframes: [
-      ...createReveal(REVEAL_MS, hand),
+      ...createRetrieval(REVEAL_MS, { at: hand }),
       ...repeatKeyframes(
         { fromMs: 500, toMs: TOSS_MS, count: 7 },
         { degrees: 22, scaleY: 0.88 },
@@ -131,10 +131,7 @@ export const CHEER: ActionArt = {
       layer: 'behind',
     },
   ],
-  camera: [
-    ...createPushIn({ fromMs: 600, toMs: 1350, zoom: 1.16, x: -20, y: -190 }),
-    { atMs: STAR_JUMP_MS, zoom: 1 },
-  ],
+  camera: createPushIn({ fromMs: 600, toMs: 1350, zoom: 1.16, x: -20, y: -190 }),
   haptics: [
     { atMs: 460, type: 'selection' },
     { atMs: 1020, type: 'selection' },

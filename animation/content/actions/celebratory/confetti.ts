@@ -9,12 +9,12 @@ import {
 } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/pushIn';
+import { createPushIn } from '../../effects/impactCues';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createApplauding, REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createReveal, createStowing } from '../../props/entrances';
+import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
 import { CONFETTI_CLOUD, PARTY_POPPER } from './props/party';
 
@@ -128,7 +128,7 @@ export const CONFETTI: ActionArt = {
       size: 120,
       pivot: { x: 0, y: 0.24 },
       keyframes: [
-        ...createReveal(REVEAL_MS, LEAD_HAND, { degrees: 42 }),
+        ...createRetrieval(REVEAL_MS, { at: LEAD_HAND, degrees: 42 }),
         { atMs: POP_MS, moveMs: 300, scaleX: 1.35, scaleY: 0.8 },
         { atMs: POP_MS + 220, ease: 'elastic', scaleX: 1, scaleY: 1 },
         createStowing(STOW_MS),
@@ -148,10 +148,7 @@ export const CONFETTI: ActionArt = {
       lifetimeMs: 600,
     },
   ],
-  camera: [
-    ...createPushIn({ fromMs: 800, toMs: POP_MS }),
-    { atMs: POP_MS + 260, ease: 'decelerate', zoom: 1 },
-  ],
+  camera: createPushIn({ fromMs: 800, toMs: POP_MS, zoom: 1.24, x: 0, y: -180 }),
   shakes: [{ atMs: POP_MS, strength: 6 }],
   haptics: [
     { atMs: MISFIRE_MS, type: 'selection' },

@@ -6,13 +6,14 @@ import {
   targetWorld,
 } from '../../../engine/clips/format/targets';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/pushIn';
+import { createPushIn } from '../../effects/impactCues';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { HAND_ON_HEART, REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createReveal, createSlide, createStowing } from '../../props/entrances';
+import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
 import { createRotatingRays } from '../../props/rays';
+import { createSlide } from '../../props/slide';
 import type { ActionArt } from '../actionArt';
 import { SCEPTER, THRONE } from './props/honors';
 
@@ -162,7 +163,7 @@ export const CORONATION: ActionArt = {
       pivot: { x: 0, y: 0.3 },
       contactArea: { x: 0, y: -0.34, radius: 0.12 },
       keyframes: [
-        ...createReveal(SCEPTER_MS, targetReceiver('leadHand'), { degrees: -14 }),
+        ...createRetrieval(SCEPTER_MS, { at: targetReceiver('leadHand'), degrees: -14 }),
         {
           atMs: TAP_MS,
           moveMs: 180,
@@ -186,10 +187,7 @@ export const CORONATION: ActionArt = {
       layer: 'behind',
     },
   ],
-  camera: [
-    ...createPushIn({ fromMs: 1100, toMs: 1480, zoom: 1.2, x: 30, y: -190 }),
-    { atMs: 1800, zoom: 1 },
-  ],
+  camera: createPushIn({ fromMs: 1100, toMs: 1480, zoom: 1.2, x: 30, y: -190 }),
   haptics: [
     { atMs: CROWNING_MS, type: 'success' },
     { atMs: TAP_MS, type: 'selection' },

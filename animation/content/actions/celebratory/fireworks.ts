@@ -4,12 +4,12 @@ import type { HapticKeyframe } from '../../../engine/clips/format/clip';
 import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/pushIn';
+import { createPushIn } from '../../effects/impactCues';
 import { positionHand, REAR_HAND } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import { ARM_CLASPING } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createReveal } from '../../props/entrances';
+import { createRetrieval } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
 import { FINALE_MS, FIRST_BURST_MS, SHELL_PROPS, SHELLS } from './fireworkShells';
 import { LONG_MATCH, SKYROCKET } from './props/pyrotechnics';
@@ -129,7 +129,7 @@ export const FIREWORKS: ActionArt = {
       pivot: { x: -0.36, y: 0 },
       exit: 'cut',
       keyframes: [
-        ...createReveal(REVEAL_MS + 60, REAR_HAND, { degrees: -20 }),
+        ...createRetrieval(REVEAL_MS + 60, { at: REAR_HAND, degrees: -20 }),
         { atMs: IGNITION_MS, holdMs: 80, degrees: 24 },
         {
           atMs: 1150,
@@ -153,10 +153,7 @@ export const FIREWORKS: ActionArt = {
     },
   ],
   timeOfDay: [{ atMs: 280, moveMs: 240, holdMs: 2960, value: 'night' }],
-  camera: [
-    ...createPushIn({ fromMs: IGNITION_MS, toMs: LAUNCH_MS - 60, zoom: 1.22, y: -172 }),
-    { atMs: FIRST_BURST_MS, zoom: 1 },
-  ],
+  camera: createPushIn({ fromMs: IGNITION_MS, toMs: LAUNCH_MS - 60, zoom: 1.22, y: -172, x: 0 }),
   shakes: [
     { atMs: FIRST_BURST_MS, strength: 6 },
     { atMs: FINALE_MS, strength: 9 },

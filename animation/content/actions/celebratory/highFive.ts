@@ -3,7 +3,7 @@ import type { ActorKeyframe } from '../../../engine/clips/format/actorKeyframe';
 import { targetPartner, targetReceiver, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/pushIn';
+import { createPushIn } from '../../effects/impactCues';
 import { positionHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
@@ -108,7 +108,7 @@ export const HIGH_FIVE: ActionArt = {
       lifetimeMs: 260,
     },
   ],
-  camera: createPushIn({ fromMs: SLAP_MS, toMs: 2200, zoom: 1.16, y: -206 }),
+  camera: createPushIn({ fromMs: SLAP_MS, toMs: 2200, zoom: 1.16, y: -206, x: 0 }),
   hitStops: [{ atMs: SLAP_MS, durationMs: 90 }],
   shakes: [{ atMs: SLAP_MS, strength: 5 }],
   haptics: [{ atMs: SLAP_MS, type: 'heavy' }],

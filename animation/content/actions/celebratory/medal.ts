@@ -2,12 +2,12 @@ import medalImage from '@lobehub/fluent-emoji-3d/assets/1f3c5.webp';
 import { targetPartner, targetReceiver, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/pushIn';
+import { createPushIn } from '../../effects/impactCues';
 import { LEAD_HAND, positionHand, positionHandAtMouth } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import { createApplauding, REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createReveal, createStowing } from '../../props/entrances';
+import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
 import { createRotatingRays } from '../../props/rays';
 import type { ActionArt } from '../actionArt';
 import { PODIUM } from './props/honors';
@@ -117,7 +117,7 @@ export const MEDAL: ActionArt = {
       size: 84,
       pivot: { x: 0, y: -0.44 },
       keyframes: [
-        ...createReveal(REVEAL_MS, LEAD_HAND, { degrees: 26 }),
+        ...createRetrieval(REVEAL_MS, { at: LEAD_HAND, degrees: 26 }),
         { atMs: 680, degrees: -12 },
         { atMs: AWARD_MS - 100, degrees: 10 },
         { atMs: AWARD_MS + 100, degrees: 0, at: NECK, contact: targetReceiver('chest') },
@@ -136,10 +136,7 @@ export const MEDAL: ActionArt = {
   effects: [
     { ...EFFECTS.sparkleBurst, atMs: AWARD_MS + 100, at: targetReceiver('belly'), layer: 'behind' },
   ],
-  camera: [
-    ...createPushIn({ fromMs: AWARD_MS, toMs: 1450, zoom: 1.3, x: 40, y: -176 }),
-    { atMs: PODIUM_MS, zoom: 1 },
-  ],
+  camera: createPushIn({ fromMs: AWARD_MS, toMs: 1450, zoom: 1.3, x: 40, y: -176 }),
   haptics: [
     { atMs: AWARD_MS, type: 'light' },
     { atMs: PODIUM_MS, type: 'success' },

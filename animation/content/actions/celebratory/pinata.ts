@@ -11,7 +11,7 @@ import { ARMS, LEGS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
 import { REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createReveal, createStowing } from '../../props/entrances';
+import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
 import { drawString } from '../../props/handhelds';
 import type { ActionArt } from '../actionArt';
 import { PINATA_STICK } from './props/party';
@@ -168,7 +168,7 @@ export const PINATA: ActionArt = {
       pivot: { x: 0, y: 0.36 },
       contactArea: { x: 0, y: -0.42, radius: 0.06 },
       keyframes: [
-        ...createReveal(REVEAL_MS, targetReceiver('leadHand'), { degrees: -10 }),
+        ...createRetrieval(REVEAL_MS, { at: targetReceiver('leadHand'), degrees: -10 }),
         { atMs: MISS_MS - 140, degrees: 0 },
         { atMs: 1240, holdMs: 140, degrees: -120 },
         { atMs: HIT_MS - 150, degrees: 2 },

@@ -9,12 +9,11 @@ import {
 } from '../../../engine/clips/format/targets';
 import { EFFECTS } from '../../effects/effects';
 import { BUBBLE_ART } from '../../effects/particleArt';
-import { createPushIn } from '../../effects/pushIn';
 import { LEAD_HAND, positionHand, positionHandAtMouth } from '../../poses/hands';
 import { createNodding } from '../../poses/moves';
 import { HAND_ON_HEART, REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createReveal, createStowing } from '../../props/entrances';
+import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
 import { FIZZY_DRINK, GLASS } from './props/party';
 
@@ -77,7 +76,7 @@ function createGlass(hand: Target, direction: number, revealMs: number): Prop {
       },
     ],
     keyframes: [
-      ...createReveal(revealMs, hand),
+      ...createRetrieval(revealMs, { at: hand }),
       { atMs: CLINK_MS, moveMs: 160, holdMs: 280, degrees: 14 * direction, contact: CLINK_POINT },
       { atMs: SIP_MS, holdMs: 360, degrees: -92 * direction },
       { atMs: HICCUP_MS - 60, degrees: 6 * direction },
@@ -156,7 +155,7 @@ export const TOAST: ActionArt = {
     },
   ],
   camera: [
-    ...createPushIn({ fromMs: CLINK_MS, toMs: 2250, zoom: 1.26 }),
+    { atMs: CLINK_MS, moveMs: 500, holdMs: 1000, zoom: 1.26, at: targetWorld(0, -180) },
     { atMs: HICCUP_MS, holdMs: 400, zoom: 1.1, at: targetWorld(0, -210) },
   ],
   haptics: [

@@ -3,7 +3,7 @@ import type { Prop } from '../../../engine/clips/format/clip';
 import { targetReceiver, targetWorld } from '../../../engine/clips/format/targets';
 import { ARMS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createSlide } from '../../props/entrances';
+import { createSlide } from '../../props/slide';
 import { BED, NIGHTCAP } from './props/bedding';
 
 const BED_X = 112;

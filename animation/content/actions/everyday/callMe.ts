@@ -2,11 +2,11 @@ import handsetImage from '@lobehub/fluent-emoji-3d/assets/1f4de.webp';
 import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
 import { targetPartner, targetReceiver, targetSelf } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
-import { createPushIn } from '../../effects/pushIn';
+import { createPushIn } from '../../effects/impactCues';
 import { positionHand, REAR_HAND } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createReveal, createStowing } from '../../props/entrances';
+import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
 import { createRinging, createRingWaves } from './ringing';
 
@@ -84,12 +84,15 @@ export const CALL_ME: ActionArt = {
   props: [
     {
       ...HANDSET,
-      keyframes: [...createReveal(DIAL_MS, REAR_HAND, { degrees: 14 }), createStowing(STOW_MS)],
+      keyframes: [
+        ...createRetrieval(DIAL_MS, { at: REAR_HAND, degrees: 14 }),
+        createStowing(STOW_MS),
+      ],
     },
     {
       ...HANDSET,
       keyframes: [
-        ...createReveal(PICK_UP_MS, RECEIVER_HAND, { scaleX: -1 }),
+        ...createRetrieval(PICK_UP_MS, { at: RECEIVER_HAND, scaleX: -1 }),
         ...createRinging({ fromMs: 1560, toMs: 1800, count: 3 }),
         { atMs: ANSWER_MS, scale: 1, degrees: -14 },
         createStowing(STOW_MS),
@@ -100,7 +103,7 @@ export const CALL_ME: ActionArt = {
     createRingWaves(RING_MS, targetReceiver('belly')),
     createRingWaves(1500, RECEIVER_HAND),
   ],
-  camera: createPushIn({ fromMs: 700, toMs: 2950, zoom: 1.18 }),
+  camera: createPushIn({ fromMs: 700, toMs: 2950, zoom: 1.18, x: 0, y: -180 }),
   haptics: [
     { atMs: RING_MS, type: 'light' },
     { atMs: 1500, type: 'light' },

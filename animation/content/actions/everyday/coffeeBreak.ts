@@ -4,11 +4,10 @@ import type { Prop } from '../../../engine/clips/format/clip';
 import { targetReceiver, targetWorld } from '../../../engine/clips/format/targets';
 import { EFFECTS } from '../../effects/effects';
 import { drawScent } from '../../effects/particleArt';
-import { createPushIn } from '../../effects/pushIn';
 import { LEAD_HAND, positionHand, positionHandAtMouth } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createSlide } from '../../props/entrances';
+import { createSlide } from '../../props/slide';
 import type { ActionArt } from '../actionArt';
 import { CAFE_STOOL, CAFE_TABLE, drawMug } from './props/cafe';
 
@@ -159,9 +158,9 @@ export const COFFEE_BREAK: ActionArt = {
     },
   ],
   camera: [
-    ...createPushIn({ fromMs: 900, toMs: 1950, y: -172 }),
+    { atMs: 900, moveMs: 500, holdMs: 1050, zoom: 1.24, at: targetWorld(0, -172) },
     { atMs: JOLT_MS, zoom: 1.1, at: targetWorld(0, -208) },
-    ...createPushIn({ fromMs: CLINK_MS + 20, toMs: 2950, y: -172 }),
+    { atMs: CLINK_MS, holdMs: 250, zoom: 1.24, at: targetWorld(0, -172) },
   ],
   haptics: [
     { atMs: JOLT_MS, type: 'success' },

@@ -7,14 +7,15 @@ import {
   targetWorld,
 } from '../../../engine/clips/format/targets';
 import { EFFECTS } from '../../effects/effects';
+import { createPushIn } from '../../effects/impactCues';
 import { drawScent } from '../../effects/particleArt';
-import { createPushIn } from '../../effects/pushIn';
 import { LEAD_HAND, positionHand, REAR_HAND } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createBouncing, createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { createReveal, createSlide, createStowing } from '../../props/entrances';
+import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
 import { THERMOMETER } from '../../props/handhelds';
+import { createSlide } from '../../props/slide';
 import type { ActionArt } from '../actionArt';
 import { createBed, IN_BED, ON_BED, QUILT_OFFSTAGE, QUILT_SIZE } from './bedtime';
 import { drawQuilt, ICE_PACK } from './props/bedding';
@@ -143,7 +144,7 @@ export const GET_WELL: ActionArt = {
       art: SOUP_BOWL,
       size: 84,
       pivot: { x: -0.1, y: 0.24 },
-      keyframes: [...createReveal(300, REAR_HAND), createStowing(STOW_MS)],
+      keyframes: [...createRetrieval(300, { at: REAR_HAND }), createStowing(STOW_MS)],
     },
     {
       name: SPOON.prop,
@@ -152,7 +153,7 @@ export const GET_WELL: ActionArt = {
       pivot: { x: -0.36, y: 0 },
       contactArea: { x: 0.32, y: 0, radius: 0.16 },
       keyframes: [
-        ...createReveal(300, LEAD_HAND, { degrees: 80 }),
+        ...createRetrieval(300, { at: LEAD_HAND, degrees: 80 }),
         { atMs: 860, moveMs: 240, degrees: 0 },
         { atMs: FEED_MS, holdMs: 240, contact: targetReceiver('mouth') },
         { atMs: 1900, degrees: -50 },
@@ -180,7 +181,7 @@ export const GET_WELL: ActionArt = {
       layer: 'behind',
     },
   ],
-  camera: [...createPushIn({ fromMs: 1000, toMs: 2050, x: 36 }), { atMs: RECOVERY_MS, zoom: 1 }],
+  camera: createPushIn({ fromMs: 1000, toMs: 2050, x: 36, zoom: 1.24, y: -180 }),
   haptics: [
     { atMs: FEED_MS, type: 'selection' },
     { atMs: RECOVERY_MS, type: 'success' },

@@ -1,12 +1,12 @@
 import cloverImage from '@lobehub/fluent-emoji-3d/assets/1f340.webp';
 import { targetPartner, targetReceiver, targetWorld } from '../../../engine/clips/format/targets';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/pushIn';
+import { createPushIn } from '../../effects/impactCues';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createStowing } from '../../props/entrances';
+import { createStowing } from '../../poses/slapstickMoves';
 import { RAINBOW } from '../../props/weather';
 import type { ActionArt } from '../actionArt';
 
@@ -147,10 +147,7 @@ export const GOOD_LUCK: ActionArt = {
       layer: 'behind',
     },
   ],
-  camera: [
-    ...createPushIn({ fromMs: 700, toMs: HAND_OVER_MS + 120, y: -172 }),
-    { atMs: RAINBOW_MS + 60, zoom: 1 },
-  ],
+  camera: createPushIn({ fromMs: 700, toMs: HAND_OVER_MS + 120, y: -172, zoom: 1.24, x: 0 }),
   haptics: [
     { atMs: PLUCK_MS - 140, type: 'light' },
     { atMs: RAINBOW_MS, type: 'success' },

@@ -8,13 +8,13 @@ import {
 } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/pushIn';
+import { createPushIn } from '../../effects/impactCues';
 import { LEAD_HAND } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import { createWaving } from '../../poses/moves';
 import { REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createReveal, createStowing } from '../../props/entrances';
+import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
 import { ON_RECEIVER_HEAD, WORN_NIGHTCAP } from './bedtime';
 import { ALARM_BELLS, ALARM_CLOCK } from './props/alarmClock';
@@ -131,7 +131,7 @@ export const GOOD_MORNING: ActionArt = {
         },
       ],
       keyframes: [
-        ...createReveal(REVEAL_MS, LEAD_HAND, { degrees: 20 }),
+        ...createRetrieval(REVEAL_MS, { at: LEAD_HAND, degrees: 20 }),
         { atMs: 760, degrees: -4 },
         ...createRinging(RINGING),
         { atMs: SILENCE_MS, degrees: 0, scale: 1, contact: targetReceiver('leadHand') },
@@ -166,10 +166,7 @@ export const GOOD_MORNING: ActionArt = {
     { atMs: 240, value: 'night' },
     { atMs: WAKE_MS + 160, moveMs: 300, holdMs: 2900 - WAKE_MS, value: 'day' },
   ],
-  camera: [
-    ...createPushIn({ fromMs: 760, toMs: 1900, zoom: 1.14, x: 20, y: -204 }),
-    { atMs: STRETCH_MS, zoom: 1 },
-  ],
+  camera: createPushIn({ fromMs: 760, toMs: 1900, zoom: 1.14, x: 20, y: -204 }),
   shakes: [{ atMs: RINGING.fromMs, strength: 3 }],
   haptics: [
     { atMs: RINGING.fromMs, type: 'heavy' },

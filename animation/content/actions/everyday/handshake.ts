@@ -3,7 +3,6 @@ import type { ArmSpec } from '../../../engine/clips/format/actorKeyframe';
 import { targetPartner, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/pushIn';
 import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
@@ -86,7 +85,7 @@ export const HANDSHAKE: ActionArt = {
   ],
   effects: [{ ...EFFECTS.flash, atMs: GRIP_MS, at: targetWorld(-6, -136), size: 84 }],
   camera: [
-    ...createPushIn({ fromMs: GRIP_MS, toMs: 1430, zoom: 1.3, y: -176 }),
+    { atMs: GRIP_MS, moveMs: 500, holdMs: 680, zoom: 1.3, at: targetWorld(0, -176) },
     { atMs: 1700, holdMs: 1100, zoom: 1.14, at: targetWorld(0, -200) },
   ],
   shakes: [{ atMs: WILD_SHAKING.toMs, strength: 4 }],

@@ -7,12 +7,12 @@ import {
 } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/pushIn';
+import { createPushIn } from '../../effects/impactCues';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { ARM_CLASPING, REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createReveal, createStowing } from '../../props/entrances';
+import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
 import { createCrawlingSnail } from './props/snail';
 
@@ -116,7 +116,7 @@ export const HURRY_UP: ActionArt = {
       size: 80,
       pivot: { x: -0.16, y: 0.3 },
       keyframes: [
-        ...createReveal(REVEAL_MS, LEAD_HAND),
+        ...createRetrieval(REVEAL_MS, { at: LEAD_HAND }),
         ...repeatKeyframes(TAPPING, { degrees: 7 }, { degrees: -2 }),
         createStowing(STOW_MS),
       ],
@@ -142,10 +142,7 @@ export const HURRY_UP: ActionArt = {
       layer: 'behind' as const,
     })),
   ],
-  camera: [
-    ...createPushIn({ fromMs: 700, toMs: GRAB_MS, zoom: 1.18, x: 16, y: -182 }),
-    { atMs: STOP_MS, zoom: 1 },
-  ],
+  camera: createPushIn({ fromMs: 700, toMs: GRAB_MS, zoom: 1.18, x: 16, y: -182 }),
   shakes: [{ atMs: YANK_MS, strength: 3 }],
   haptics: [
     { atMs: TAPPING.fromMs, type: 'selection' },

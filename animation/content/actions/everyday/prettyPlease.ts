@@ -3,7 +3,7 @@ import type { ArmSpec, PoseSpec } from '../../../engine/clips/format/actorKeyfra
 import { targetPartner, targetSender, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/pushIn';
+import { createPushIn } from '../../effects/impactCues';
 import { positionHand } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import { createBouncing, createNodding } from '../../poses/moves';

@@ -3,12 +3,12 @@ import type { ArmSpec } from '../../../engine/clips/format/actorKeyframe';
 import { targetReceiver, targetSender, targetWorld } from '../../../engine/clips/format/targets';
 import { EFFECTS } from '../../effects/effects';
 import { createHeartsAbove } from '../../effects/headEffects';
-import { createPushIn } from '../../effects/pushIn';
+import { createPushIn } from '../../effects/impactCues';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { ARM_CLASPING, HAND_ON_HEART, REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createReveal, createStowing } from '../../props/entrances';
+import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
 import { BANDAGE, HEART_LEFT_HALF, HEART_RIGHT_HALF } from './props/brokenHeart';
 
@@ -108,7 +108,7 @@ export const SORRY: ActionArt = {
         },
       ],
       keyframes: [
-        ...createReveal(REVEAL_MS, LEAD_HAND, { degrees: -14 }),
+        ...createRetrieval(REVEAL_MS, { at: LEAD_HAND, degrees: -14 }),
         { atMs: MEND_MS, moveMs: 160, holdMs: ACCEPT_MS - MEND_MS, degrees: 0 },
         { atMs: ACCEPT_MS + 40, at: targetReceiver('leadHand'), contact: targetSender('leadHand') },
         { atMs: 2260, scale: 0.8, at: targetReceiver('chest', { y: 32 }) },
@@ -126,7 +126,7 @@ export const SORRY: ActionArt = {
     },
     createHeartsAbove(targetReceiver, 2200),
   ],
-  camera: createPushIn({ fromMs: 800, toMs: 3000 }),
+  camera: createPushIn({ fromMs: 800, toMs: 3000, zoom: 1.24, x: 0, y: -180 }),
   haptics: [
     { atMs: MEND_MS, type: 'light' },
     { atMs: ACCEPT_MS, type: 'success' },

@@ -7,12 +7,12 @@ import {
   targetWorld,
 } from '../../../engine/clips/format/targets';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/pushIn';
+import { createPushIn } from '../../effects/impactCues';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { HAND_ON_HEART } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createStowing } from '../../props/entrances';
+import { createStowing } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
 import { THANK_YOU_CARD } from './props/tokens';
 
@@ -146,7 +146,7 @@ export const THANKS: ActionArt = {
     },
     { ...EFFECTS.flash, atMs: BONK_MS - 40, at: targetWorld(0, -300), size: 130, lifetimeMs: 280 },
   ],
-  camera: createPushIn({ fromMs: 700, toMs: 2950, zoom: 1.22 }),
+  camera: createPushIn({ fromMs: 700, toMs: 2950, zoom: 1.22, x: 0, y: -180 }),
   hitStops: [{ atMs: BONK_MS, durationMs: 80 }],
   shakes: [{ atMs: BONK_MS, strength: 3 }],
   haptics: [

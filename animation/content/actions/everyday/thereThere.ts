@@ -10,13 +10,13 @@ import {
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import type { AnchorName } from '../../../engine/rig/anchors';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/pushIn';
+import { createPushIn } from '../../effects/impactCues';
 import { LEAD_HAND, positionHand, positionHandAtMouth } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
 import { ARM_CLASPING, REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createReveal, createStowing } from '../../props/entrances';
+import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
 import { HANDKERCHIEF } from './props/tokens';
 
@@ -139,7 +139,7 @@ export const THERE_THERE: ActionArt = {
       size: 80,
       pivot: { x: 0, y: -0.26 },
       keyframes: [
-        ...createReveal(REVEAL_MS, LEAD_HAND, { degrees: 24 }),
+        ...createRetrieval(REVEAL_MS, { at: LEAD_HAND, degrees: 24 }),
         {
           atMs: HAND_OVER_MS,
           degrees: 0,
@@ -171,7 +171,7 @@ export const THERE_THERE: ActionArt = {
       lifetimeMs: 320,
     },
   ],
-  camera: createPushIn({ fromMs: 860, toMs: 2950, zoom: 1.26, x: 26 }),
+  camera: createPushIn({ fromMs: 860, toMs: 2950, zoom: 1.26, x: 26, y: -180 }),
   shakes: [{ atMs: BLOW_MS, strength: 4 }],
   haptics: [
     { atMs: PATTING.fromMs + 120, type: 'selection' },

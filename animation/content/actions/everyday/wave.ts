@@ -4,7 +4,7 @@ import type { Effect } from '../../../engine/clips/format/clip';
 import { targetPartner, targetReceiver, type Target } from '../../../engine/clips/format/targets';
 import { repeatKeyframes, type Repetition } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/pushIn';
+import { createPushIn } from '../../effects/impactCues';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
@@ -89,7 +89,7 @@ export const WAVE: ActionArt = {
       at: targetReceiver('headTop', { x: -80, y: -10 }),
     },
   ],
-  camera: createPushIn({ fromMs: 900, toMs: 2000, zoom: 1.14, y: -186 }),
+  camera: createPushIn({ fromMs: 900, toMs: 2000, zoom: 1.14, y: -186, x: 0 }),
   haptics: [{ atMs: 440, type: 'selection' }],
   sounds: [{ atMs: NOTICE_MS, name: 'pop' }],
 };

@@ -1,26 +1,7 @@
-import type { Prop, PropKeyframe, SpriteLayer } from '../../engine/clips/format/clip';
+import type { Prop, SpriteLayer } from '../../engine/clips/format/clip';
 import type { Target } from '../../engine/clips/format/targets';
 
-const REVEAL_MS = 200;
 const SLIDE_MS = 340;
-const HIDDEN: Omit<PropKeyframe, 'atMs'> = { scale: 0.3, layer: 'behind' };
-
-/** Brings a prop out in `hand`, which is behind its owner's back at `atMs`. */
-export function createReveal(
-  atMs: number,
-  hand: Target,
-  shown: Omit<PropKeyframe, 'atMs'> = {},
-): Prop['keyframes'] {
-  return [
-    { ...shown, ...HIDDEN, atMs, at: hand },
-    { scale: 1, layer: 'held', ...shown, atMs: atMs + REVEAL_MS },
-  ];
-}
-
-/** Hides a prop whose hand arrives behind its owner's back at `atMs`. */
-export function createStowing(atMs: number): PropKeyframe {
-  return { ...HIDDEN, atMs, moveMs: REVEAL_MS };
-}
 
 interface Slide {
   /** A position outside the scene. */
