@@ -25,9 +25,9 @@ function getHermesCompilerPath(): string {
   );
 }
 
-function getImageBytes(directory: string): number {
+function getAssetBytes(directory: string): number {
   return readdirSync(directory, { recursive: true, encoding: 'utf8' })
-    .filter(path => /\.(gif|jpe?g|png|svg|webp)$/.test(path))
+    .filter(path => /\.(gif|jpe?g|png|svg|wav|webp)$/.test(path))
     .reduce((totalBytes, path) => totalBytes + statSync(join(directory, path)).size, 0);
 }
 
@@ -62,6 +62,6 @@ export function buildReleaseBundle(platform: string): ReleaseBundle {
     code: stripComments(readFileSync(bundlePath, 'utf8')),
     sourcePaths: sourceMap.sources,
     bytecodeBytes: statSync(bytecodePath).size,
-    imageBytes: getImageBytes(directory),
+    assetBytes: getAssetBytes(directory),
   };
 }

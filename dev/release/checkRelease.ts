@@ -16,8 +16,8 @@ function checkAutolinking(): string[] {
 function checkBundle(platform: string): string[] {
   const bundle = buildReleaseBundle(platform);
   const bytecodeSize = formatMegabytes(bundle.bytecodeBytes);
-  const imageSize = formatMegabytes(bundle.imageBytes);
-  console.log(`${platform}: ${bytecodeSize} of bytecode, ${imageSize} of images`);
+  const assetSize = formatMegabytes(bundle.assetBytes);
+  console.log(`${platform}: ${bytecodeSize} of bytecode, ${assetSize} of images and sounds`);
   return findBundleViolations(bundle).map(violation => `The ${platform} bundle ${violation}`);
 }
 

@@ -1,6 +1,6 @@
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 export const MAX_BYTECODE_BYTES = 8 * BYTES_PER_MEGABYTE;
-export const MAX_IMAGE_BYTES = 2 * BYTES_PER_MEGABYTE;
+export const MAX_ASSET_BYTES = 2 * BYTES_PER_MEGABYTE;
 
 const DEV_SOURCE_PATTERN =
   /^\/?(dev|e2e|benchmarks)\/|^\/?(animation|core|mobile)\/(.*\/)?testing\//;
@@ -17,7 +17,7 @@ export interface ReleaseBundle {
   /** Relative to the repository root. */
   sourcePaths: string[];
   bytecodeBytes: number;
-  imageBytes: number;
+  assetBytes: number;
 }
 
 export function formatMegabytes(bytes: number): string {
@@ -43,6 +43,6 @@ export function findBundleViolations(bundle: ReleaseBundle): string[] {
     ...sourceViolations,
     ...contentViolations,
     ...findSizeViolations('bytecode', bundle.bytecodeBytes, MAX_BYTECODE_BYTES),
-    ...findSizeViolations('images', bundle.imageBytes, MAX_IMAGE_BYTES),
+    ...findSizeViolations('images and sounds', bundle.assetBytes, MAX_ASSET_BYTES),
   ];
 }

@@ -1,3 +1,4 @@
+import { preferencesSlice } from './user/preferencesSlice';
 import {
   combineSlices,
   configureStore,
@@ -55,6 +56,7 @@ const rootReducer = combineSlices(
   outboxSlice,
   ownershipSlice,
   pendingMoodSlice,
+  preferencesSlice,
   purchaseRequestsSlice,
   readMarksSlice,
   recentsSlice,

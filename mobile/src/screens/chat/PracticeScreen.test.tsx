@@ -1,3 +1,4 @@
+import { soundEffectsToggled } from '../../state/user/preferencesSlice';
 import { AppError } from '@poppet/core';
 import { act, screen } from '@testing-library/react-native';
 import { getScene, receiveEvent, renderChat } from '../../components/chat/testing/renderChat';
@@ -17,6 +18,25 @@ it('plays an action on the mascot', async () => {
   await pressButton('Poke Pip');
 
   expect(getScene('You poked Pip')).toBeOnTheScreen();
+});
+
+it('plays the sound effects of an action', async () => {
+  const { services } = await renderScreen({ route });
+  await pressButton('Poke Pip');
+
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+
+  expect(services.audioService.playEffect).toHaveBeenCalled();
+});
+
+it('plays no sound effect when they are turned off', async () => {
+  const { services, store } = await renderScreen({ route });
+  await act(async () => store.dispatch(soundEffectsToggled(false)));
+  await pressButton('Poke Pip');
+
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+
+  expect(services.audioService.playEffect).not.toHaveBeenCalled();
 });
 
 it('plays a gift without spending it', async () => {

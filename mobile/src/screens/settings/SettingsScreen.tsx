@@ -1,3 +1,4 @@
+import { SoundGroup } from '../../components/settings/SoundGroup';
 import Trash from 'lucide-react-native/icons/trash';
 import { Header } from '../../components/common/layout/Header';
 import { Screen } from '../../components/common/layout/Screen';
@@ -27,6 +28,7 @@ export function SettingsScreen() {
         <SafetyGroup />
         <PrivacyGroup />
         <NotificationsGroup />
+        <SoundGroup />
         <AboutGroup />
         <MenuGroup>
           <SignOutRow />

@@ -132,6 +132,7 @@ const FORMATS = {
       isReported: v.boolean(),
     }),
   ),
+  preferences: createValueFormat(v.object({ hasSoundEffects: v.boolean() })),
   recents: createValueFormat(
     v.object({ itemIds: v.array(v.string()), emojis: v.array(v.string()) }),
   ),

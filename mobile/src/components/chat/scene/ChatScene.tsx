@@ -1,3 +1,4 @@
+import { useSoundEffects } from './useSoundEffects';
 import type { ScenePlayer } from '@poppet/animation/content/playback/scenePlayer';
 import { findItemOfKind, UNKNOWN_ITEM_TEXT } from '@poppet/core';
 import Share from 'lucide-react-native/icons/share';
@@ -40,6 +41,7 @@ export const ChatScene = memo(function ChatScene({
 }: ChatSceneProps) {
   const { width } = useWindowDimensions();
   const { hapticsService } = useServices();
+  const playSound = useSoundEffects();
   const isActive = useIsScreenActive();
   const { viewRef, shareScreenshot, isSharing } = useScreenshot();
   const members = useMemo(
@@ -78,6 +80,7 @@ export const ChatScene = memo(function ChatScene({
           accessibilityLabel={`You and ${partner.displayName}: ${placeText}`}
           collapseProgress={inputPanel.collapseProgress}
           onHaptic={hapticsService.playHaptic}
+          onSound={playSound}
         />
         {isSharing && (
           <View style={styles.wordmark}>
