@@ -15,6 +15,13 @@ export const hermesRestrictions = {
       { object: 'Intl', property: 'RelativeTimeFormat', message },
       { object: 'Intl', property: 'ListFormat', message },
     ],
-    'no-restricted-syntax': ['error', { selector: 'Literal[regex.flags=/v/]', message }],
+    'no-restricted-syntax': [
+      'error',
+      { selector: 'Literal[regex.flags=/v/]', message },
+      {
+        selector: 'ImportSpecifier[imported.name="useEffectEvent"]',
+        message: 'React 19.2 never updates it in a memo component. Use use-latest-callback.',
+      },
+    ],
   },
 };

@@ -35,11 +35,21 @@ function repeatLayer(layer: Layer, startTimesMs: number[]): Layer[] {
 export const SOUND_DEFINITIONS: Record<SoundName, Layer[]> = {
   pop: [{ source: 'sine', durationMs: 110, fromHz: 380, toHz: 1200 }],
   boing: [
-    { source: 'bell', durationMs: 480, fromHz: 220, toHz: 460, vibrato: { rateHz: 17, depth: 0.22 } },
+    {
+      source: 'bell',
+      durationMs: 480,
+      fromHz: 220,
+      toHz: 460,
+      vibrato: { rateHz: 17, depth: 0.22 },
+    },
   ],
   whoosh: [{ source: 'noise', durationMs: 320, fromHz: 400, toHz: 1800, envelope: 'swell' }],
   chime: createArpeggio(['G5', 'C6'], { source: 'bell', durationMs: 560, intervalMs: 100 }),
-  sparkle: createArpeggio(['E6', 'G6', 'C7', 'E7'], { source: 'sine', durationMs: 260, intervalMs: 60 }),
+  sparkle: createArpeggio(['E6', 'G6', 'C7', 'E7'], {
+    source: 'sine',
+    durationMs: 260,
+    intervalMs: 60,
+  }),
   thud: [
     { source: 'bell', durationMs: 200, fromHz: 240, toHz: 80 },
     { source: 'noise', durationMs: 90, fromHz: 400 },
@@ -53,12 +63,21 @@ export const SOUND_DEFINITIONS: Record<SoundName, Layer[]> = {
     { source: 'sine', durationMs: 90, fromHz: 1450, toHz: 1200, gain: 0.4 },
   ],
   splat: [
-    { source: 'noise', durationMs: 280, fromHz: 1500, toHz: 300, vibrato: { rateHz: 35, depth: 0.4 } },
+    {
+      source: 'noise',
+      durationMs: 280,
+      fromHz: 1500,
+      toHz: 300,
+      vibrato: { rateHz: 35, depth: 0.4 },
+    },
     { source: 'sine', durationMs: 120, fromHz: 300, toHz: 110, gain: 0.4 },
   ],
   splash: [
     { source: 'noise', durationMs: 480, fromHz: 1200, toHz: 2800 },
-    ...repeatLayer({ source: 'sine', durationMs: 70, fromHz: 700, toHz: 1400, gain: 0.2 }, [120, 230, 310]),
+    ...repeatLayer(
+      { source: 'sine', durationMs: 70, fromHz: 700, toHz: 1400, gain: 0.2 },
+      [120, 230, 310],
+    ),
   ],
   squeak: [{ source: 'bell', durationMs: 170, fromHz: 1000, toHz: 1600, envelope: 'swell' }],
   kiss: [
@@ -67,7 +86,10 @@ export const SOUND_DEFINITIONS: Record<SoundName, Layer[]> = {
     { source: 'noise', startMs: 120, durationMs: 40, fromHz: 2400, gain: 0.5 },
   ],
   clap: repeatLayer({ source: 'noise', durationMs: 130, fromHz: 1400 }, [0, 12, 25]),
-  crunch: repeatLayer({ source: 'noise', durationMs: 80, fromHz: 2400, toHz: 1000 }, [0, 45, 110, 160]),
+  crunch: repeatLayer(
+    { source: 'noise', durationMs: 80, fromHz: 2400, toHz: 1000 },
+    [0, 45, 110, 160],
+  ),
   gulp: [
     { source: 'bell', durationMs: 100, fromHz: 420, toHz: 200, envelope: 'swell' },
     { source: 'bell', startMs: 110, durationMs: 130, fromHz: 220, toHz: 520 },
@@ -81,13 +103,35 @@ export const SOUND_DEFINITIONS: Record<SoundName, Layer[]> = {
     { source: 'brass', durationMs: 340, fromHz: 440, toHz: 422, envelope: 'sustain' },
   ],
   zap: [
-    { source: 'string', durationMs: 300, fromHz: 1600, toHz: 260, vibrato: { rateHz: 45, depth: 0.15 } },
+    {
+      source: 'string',
+      durationMs: 300,
+      fromHz: 1600,
+      toHz: 260,
+      vibrato: { rateHz: 45, depth: 0.15 },
+    },
   ],
   slideUp: [{ source: 'sine', durationMs: 400, fromHz: 420, toHz: 1300, envelope: 'sustain' }],
   slideDown: [{ source: 'sine', durationMs: 440, fromHz: 1300, toHz: 360, envelope: 'sustain' }],
-  strum: createArpeggio(['C4', 'E4', 'G4', 'C5', 'E5'], { source: 'string', durationMs: 620, intervalMs: 28 }),
+  strum: createArpeggio(['C4', 'E4', 'G4', 'C5', 'E5'], {
+    source: 'string',
+    durationMs: 620,
+    intervalMs: 28,
+  }),
   fanfare: [
-    ...createArpeggio(['G4', 'C5', 'E5'], { source: 'brass', durationMs: 100, intervalMs: 110, envelope: 'sustain' }),
-    { source: 'brass', startMs: 330, durationMs: 380, fromHz: NOTE_HZ.G5, envelope: 'sustain', vibrato: { rateHz: 6, depth: 0.008 } },
+    ...createArpeggio(['G4', 'C5', 'E5'], {
+      source: 'brass',
+      durationMs: 100,
+      intervalMs: 110,
+      envelope: 'sustain',
+    }),
+    {
+      source: 'brass',
+      startMs: 330,
+      durationMs: 380,
+      fromHz: NOTE_HZ.G5,
+      envelope: 'sustain',
+      vibrato: { rateHz: 6, depth: 0.008 },
+    },
   ],
 };

@@ -86,7 +86,8 @@ function mixLayer(samples: Float64Array, layer: Layer): void {
   const range = samples.subarray(countSamples(startMs), countSamples(startMs + durationMs));
   range.forEach((sample, index) => {
     const timeMs = (index * 1000) / SAMPLE_RATE;
-    range[index] = sample + getAmplitude(layer, timeMs) * getNextSample(getFrequency(layer, timeMs));
+    range[index] =
+      sample + getAmplitude(layer, timeMs) * getNextSample(getFrequency(layer, timeMs));
   });
 }
 

@@ -1,9 +1,10 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { BackHandler } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 /** Handles Android's Back button while `isEnabled`. Only the last enabled handler runs. */
 export function useBackButton(isEnabled: boolean, onBack: () => void): void {
-  const handleBack = useEffectEvent(onBack);
+  const handleBack = useLatestCallback(onBack);
 
   useEffect(() => {
     if (!isEnabled) return;
@@ -12,5 +13,5 @@ export function useBackButton(isEnabled: boolean, onBack: () => void): void {
       return true;
     });
     return () => subscription.remove();
-  }, [isEnabled]);
+  }, [handleBack, isEnabled]);
 }

@@ -1,4 +1,3 @@
-import { preferencesSlice } from './user/preferencesSlice';
 import {
   combineSlices,
   configureStore,
@@ -36,6 +35,7 @@ import { serverClockSlice } from './timeline/serverClock';
 import { timelinesSlice } from './timeline/timelinesSlice';
 import { viewportSlice } from './timeline/viewportSlice';
 import { pendingMoodSlice } from './user/pendingMoodSlice';
+import { preferencesSlice } from './user/preferencesSlice';
 import { userSlice } from './user/userSlice';
 
 const rootReducer = combineSlices(

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useAppStore } from '../../state/hooks';
 import { chatClosed, chatOpened } from '../../state/sync/timelineActions';
 import { observeArrivals } from '../../state/timeline/arrivalListeners';
@@ -29,10 +30,10 @@ export function useOpenChat(
 ): void {
   const store = useAppStore();
   const isFocused = useIsFocused();
-  const reportEvent = useEffectEvent(listeners.onNewEvent);
-  const reportReaction = useEffectEvent(listeners.onReaction);
-  const reportRemoval = useEffectEvent(listeners.onContentRemoved);
-  const reportClose = useEffectEvent(listeners.onClose);
+  const reportEvent = useLatestCallback(listeners.onNewEvent);
+  const reportReaction = useLatestCallback(listeners.onReaction);
+  const reportRemoval = useLatestCallback(listeners.onContentRemoved);
+  const reportClose = useLatestCallback(listeners.onClose);
 
   // The viewport is set up before the chat opens, because it decides which events are read.
   useEffect(() => {
@@ -61,5 +62,5 @@ export function useOpenChat(
       store.dispatch(chatClosed(conversationId));
       reportClose();
     };
-  }, [conversationId, isFocused, store]);
+  }, [conversationId, isFocused, reportClose, reportEvent, reportReaction, reportRemoval, store]);
 }

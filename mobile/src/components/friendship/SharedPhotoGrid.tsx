@@ -1,8 +1,9 @@
 import cameraImage from '@lobehub/fluent-emoji-3d/assets/1f4f8.webp';
 import { getErrorCode, getMediaUrls } from '@poppet/core';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useServices } from '../../hooks/useServices';
 import { useAppNavigation } from '../../routing/useAppNavigation';
 import type { Person } from '../../state/friends/friendSelectors';
@@ -30,10 +31,10 @@ export function SharedPhotoGrid({ friend, header }: { friend: Person; header: Re
 
   // A photo can be unsent while the viewer covers this list.
   const isFocused = useIsFocused();
-  const refreshPhotos = useEffectEvent(() => currentData && refetch());
+  const refreshPhotos = useLatestCallback(() => currentData && refetch());
   useEffect(() => {
     if (isFocused) void refreshPhotos();
-  }, [isFocused]);
+  }, [isFocused, refreshPhotos]);
 
   const events = currentData?.pages.flatMap(page => page.documents) ?? [];
   const photos = events.flatMap(event =>

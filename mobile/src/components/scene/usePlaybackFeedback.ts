@@ -1,8 +1,9 @@
 import type { Playback } from '@poppet/animation/content/playback/scenePlayer';
 import type { HapticType } from '@poppet/animation/engine/clips/format/clip';
 import type { SoundName } from '@poppet/animation/engine/clips/format/sounds';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 /** Announces `playback` to screen readers and reports each of its haptics and sounds on time. */
 export function usePlaybackFeedback(
@@ -10,8 +11,8 @@ export function usePlaybackFeedback(
   onHaptic?: (type: HapticType) => void,
   onSound?: (name: SoundName) => void,
 ) {
-  const reportHaptic = useEffectEvent((type: HapticType) => onHaptic?.(type));
-  const reportSound = useEffectEvent((name: SoundName) => onSound?.(name));
+  const reportHaptic = useLatestCallback((type: HapticType) => onHaptic?.(type));
+  const reportSound = useLatestCallback((name: SoundName) => onSound?.(name));
 
   useEffect(() => {
     if (playback === null) return;
@@ -23,5 +24,5 @@ export function usePlaybackFeedback(
       ...sounds.map(({ atMs, name }) => setTimeout(() => reportSound(name), atMs)),
     ];
     return () => timeoutIds.forEach(timeoutId => clearTimeout(timeoutId));
-  }, [playback]);
+  }, [playback, reportHaptic, reportSound]);
 }

@@ -1,7 +1,8 @@
 import { getErrorCode, MAX_MESSAGE_QUERY_LENGTH, splitSearchWords } from '@poppet/core';
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useDebouncedText } from '../../hooks/useDebouncedText';
 import { useAppSelector } from '../../state/hooks';
 import { useSearchMessagesInfiniteQuery } from '../../state/search/searchRequests';
@@ -20,10 +21,10 @@ export function useMessageSearch(text: string, conversationId: string | null) {
 
   // A message can be edited or unsent while its chat covers the results.
   const isFocused = useIsFocused();
-  const refreshResults = useEffectEvent(() => currentData && refetch());
+  const refreshResults = useLatestCallback(() => currentData && refetch());
   useEffect(() => {
     if (isFocused) void refreshResults();
-  }, [isFocused]);
+  }, [isFocused, refreshResults]);
 
   const errorCode = request.isError && !isFetching ? getErrorCode(request.error) : null;
   const isSavedOnly = !isOnline || (errorCode !== null && !currentData);

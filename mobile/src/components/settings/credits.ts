@@ -227,6 +227,12 @@ export const LIBRARY_CREDITS: Credit[] = [
     packageNames: ['unicode-emoji-json', 'emojilib'],
   },
   {
+    name: 'use-latest-callback',
+    license: 'MIT',
+    copyright: '2023 Satyajit Sahoo',
+    packageNames: ['use-latest-callback'],
+  },
+  {
     name: 'uuid',
     license: 'MIT',
     copyright: '2010-2020 Robert Kieffer and other contributors',

@@ -1,9 +1,9 @@
-import { soundEffectsToggled } from '../../state/user/preferencesSlice';
 import { AppError } from '@poppet/core';
 import { act, screen } from '@testing-library/react-native';
 import { getScene, receiveEvent, renderChat } from '../../components/chat/testing/renderChat';
 import { buildEvent, buildOwnership, CONVERSATION_ID } from '../../state/testing/documents';
 import { holdNextCall } from '../../state/testing/holdNextCall';
+import { soundEffectsToggled } from '../../state/user/preferencesSlice';
 import { getButton, pressButton, pressTab, queryButton } from '../../testing/controls';
 import { installFakeTimers } from '../../testing/fakeTimers';
 import { renderScreen } from '../../testing/renderScreen';

@@ -1,4 +1,3 @@
-import { SoundGroup } from '../../components/settings/SoundGroup';
 import Trash from 'lucide-react-native/icons/trash';
 import { Header } from '../../components/common/layout/Header';
 import { Screen } from '../../components/common/layout/Screen';
@@ -13,6 +12,7 @@ import { PrivacyGroup } from '../../components/settings/PrivacyGroup';
 import { SafetyGroup } from '../../components/settings/SafetyGroup';
 import { ScrollPage } from '../../components/settings/ScrollPage';
 import { SignOutRow } from '../../components/settings/SignOutRow';
+import { SoundGroup } from '../../components/settings/SoundGroup';
 import { useAppNavigation } from '../../routing/useAppNavigation';
 
 export function SettingsScreen() {

@@ -1,4 +1,3 @@
-import { useSoundEffects } from './useSoundEffects';
 import type { ScenePlayer } from '@poppet/animation/content/playback/scenePlayer';
 import { findItemOfKind, UNKNOWN_ITEM_TEXT } from '@poppet/core';
 import Share from 'lucide-react-native/icons/share';
@@ -17,6 +16,7 @@ import { PlaceLabel } from './PlaceLabel';
 import { SceneTapTarget } from './SceneTapTarget';
 import { ShareClipButton } from './ShareClipButton';
 import { useScreenshot } from './useScreenshot';
+import { useSoundEffects } from './useSoundEffects';
 
 interface ChatSceneProps {
   chat: Chat;

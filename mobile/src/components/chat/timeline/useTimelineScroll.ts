@@ -1,5 +1,6 @@
-import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import type { FlatList, NativeScrollEvent, NativeSyntheticEvent, ViewToken } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import type { TimelineEvent } from '../../../state/timeline/timelineEvent';
 
 /** Within this distance from the newest event, the list follows new events. */
@@ -94,7 +95,7 @@ export function useTimelineScroll(options: ScrollOptions) {
     isAutoscrolling.current = false;
   }
 
-  const endAutoscroll = useEffectEvent(() => {
+  const endAutoscroll = useLatestCallback(() => {
     isAutoscrolling.current = false;
     applyOffset();
   });
@@ -102,23 +103,23 @@ export function useTimelineScroll(options: ScrollOptions) {
     isAutoscrolling.current = isAtNewest.current;
     const timer = setTimeout(() => endAutoscroll(), AUTOSCROLL_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [newestEvent?.clientId]);
+  }, [endAutoscroll, newestEvent?.clientId]);
 
   function scrollToNewest() {
     if (!isAtNewest.current) ref.current?.scrollToOffset({ offset: 0 });
   }
 
   const queuedId = newestEvent?.delivery.status === 'queued' ? newestEvent.clientId : null;
-  const revealQueuedEvent = useEffectEvent(scrollToNewest);
+  const revealQueuedEvent = useLatestCallback(scrollToNewest);
   useEffect(() => {
     if (queuedId !== null) revealQueuedEvent();
-  }, [queuedId]);
+  }, [queuedId, revealQueuedEvent]);
 
   useEffect(() => {
     if (!hasTarget) reportPosition();
   }, [hasTarget, reportPosition]);
 
-  const finishScroll = useEffectEvent(() => options.onTargetReached?.());
+  const finishScroll = useLatestCallback(() => options.onTargetReached?.());
   // The height of a row is unknown until it renders, so the list approaches the target in steps.
   useEffect(() => {
     if (targetIndex === -1) return;
@@ -137,7 +138,7 @@ export function useTimelineScroll(options: ScrollOptions) {
       }
     }, SCROLL_STEP_MS);
     return () => clearInterval(timer);
-  }, [targetIndex, targetPosition]);
+  }, [finishScroll, targetIndex, targetPosition]);
 
   function onScrollToIndexFailed(failure: { index: number; averageItemLength: number }) {
     ref.current?.scrollToOffset({

@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useServices } from '../../../hooks/useServices';
 import { useToast } from '../../../hooks/useToast';
@@ -81,8 +82,11 @@ export function useVoiceRecorder(conversationId: string, onPermissionDenied: () 
   }
 
   const isScreenActive = useIsScreenActive();
-  const keepRecording = useEffectEvent(() => finish('keep'));
-  useEffect(() => (isScreenActive ? () => keepRecording() : undefined), [isScreenActive]);
+  const keepRecording = useLatestCallback(() => finish('keep'));
+  useEffect(
+    () => (isScreenActive ? () => keepRecording() : undefined),
+    [isScreenActive, keepRecording],
+  );
 
   return { mode, loudness, start, finish, lock: () => setMode(current => current && 'locked') };
 }

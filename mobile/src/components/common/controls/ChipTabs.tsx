@@ -1,5 +1,6 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, type LayoutRectangle } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { spacing } from '../../../theme/tokens';
 import { Chip } from './Chip';
 
@@ -33,8 +34,8 @@ export function ChipTabs<Id extends string>({
     if (id === selectedId) centerSelectedChip();
   }
 
-  const followSelection = useEffectEvent(centerSelectedChip);
-  useEffect(() => followSelection(), [selectedId, windowWidth]);
+  const followSelection = useLatestCallback(centerSelectedChip);
+  useEffect(() => followSelection(), [followSelection, selectedId, windowWidth]);
 
   return (
     <ScrollView
