@@ -1,7 +1,7 @@
 import topHatImage from '@lobehub/fluent-emoji-3d/assets/1f3a9.webp';
 import wandImage from '@lobehub/fluent-emoji-3d/assets/1fa84.webp';
 import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
-import type { PropPart, Effect } from '../../../engine/clips/format/clip';
+import type { Effect } from '../../../engine/clips/format/clip';
 import {
   targetWorld,
   targetSender,
@@ -12,18 +12,13 @@ import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
 import { createCues, createPushIn } from '../../effects/impactCues';
 import { drawPuff } from '../../effects/particleArt';
+import { BUNNY } from '../../pets/bunny';
+import { createPetProp, LOOK_AT_PET } from '../../pets/pet';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createClapping } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
 import { createReachBehind, createRetrieval, createStowing } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
-import {
-  RABBIT_BODY,
-  RABBIT_TAIL,
-  RABBIT_HIND_LEG,
-  RABBIT_HEAD,
-  drawRabbitEar,
-} from './props/rabbit';
 import { RABBIT_EARS } from './props/rabbitEars';
 
 const CAST_MS = 820;
@@ -32,7 +27,6 @@ const RECAST_MS = 2150;
 const RETURN_MS = 2400;
 const END_MS = 3150;
 
-const RABBIT_Y = -76;
 const WAND_TIP = targetSender('leadHand', { x: 56, y: -56 });
 const CAST: PoseSpec = {
   ...POSES.swing,
@@ -40,50 +34,6 @@ const CAST: PoseSpec = {
   leadArm: { shoulderDegrees: -84, elbowDegrees: -10, handShape: 'grip', layer: 'front' },
   rearArm: ARMS.raised.rearArm,
 };
-
-const HOPPING = { fromMs: 1600, toMs: 2380, count: 4 };
-
-function createEar(x: number, degrees: number): PropPart {
-  return {
-    art: drawRabbitEar(x),
-    joint: { x: x / 100, y: -0.12 },
-    isBehind: true,
-    swing: -1,
-    keyframes: repeatKeyframes(
-      { fromMs: 1200, toMs: 2300, count: 3 },
-      { degrees },
-      { degrees: degrees * 3 },
-    ),
-  };
-}
-
-const RABBIT_PARTS: PropPart[] = [
-  {
-    art: RABBIT_TAIL,
-    joint: { x: 0.3, y: 0.26 },
-    isBehind: true,
-    keyframes: repeatKeyframes(
-      { fromMs: 1200, toMs: 2300, count: 6 },
-      { degrees: -26 },
-      { degrees: 16 },
-    ),
-  },
-  {
-    art: RABBIT_HIND_LEG,
-    joint: { x: 0.18, y: 0.28 },
-    keyframes: repeatKeyframes(HOPPING, { degrees: -60 }, { degrees: 0 }),
-  },
-  {
-    art: RABBIT_HEAD,
-    joint: { x: -0.08, y: 0.14 },
-    parts: [createEar(-21, -8), createEar(-7, 12)],
-    keyframes: [
-      { atMs: 1300, degrees: -16 },
-      { atMs: 1500, degrees: 8 },
-      { atMs: 1940, degrees: 22 },
-    ],
-  },
-];
 
 function createSmoke(atMs: number): Effect {
   return {
@@ -116,7 +66,7 @@ export const MAGIC_TRICK: ActionArt = {
       ease: 'overshoot',
       holdMs: 280,
       pose: POSES.present,
-      lookAt: { prop: 'rabbit' },
+      lookAt: LOOK_AT_PET,
       leadArm: { handShape: 'grip', layer: 'front' },
     },
     {
@@ -181,19 +131,22 @@ export const MAGIC_TRICK: ActionArt = {
         createStowing(END_MS + 80),
       ],
     },
-    {
-      name: 'rabbit',
-      art: RABBIT_BODY,
-      parts: RABBIT_PARTS,
+    createPetProp(BUNNY, {
       size: 170,
-      exit: 'cut',
-      keyframes: [
-        { atMs: VANISH_MS + 100, holdMs: 280, at: targetWorld(150, RABBIT_Y) },
-        { atMs: 1720, arc: 50, at: targetWorld(70, RABBIT_Y) },
-        { atMs: 1940, arc: 50, holdMs: 160, at: targetWorld(10, RABBIT_Y) },
-        { atMs: RETURN_MS, arc: 70, at: targetWorld(150, -150) },
+      entrance: 'pop',
+      acts: [
+        { atMs: VANISH_MS, behavior: 'idle' },
+        { atMs: 1500, behavior: 'travel' },
+        { atMs: 1940, behavior: 'lookUp' },
+        { atMs: 2100, behavior: 'leap' },
       ],
-    },
+      keyframes: [
+        { atMs: VANISH_MS + 100, holdMs: 280, scaleX: -1, at: targetWorld(150, 0) },
+        { atMs: 1720, arc: 50, at: targetWorld(70, 0) },
+        { atMs: 1940, arc: 50, holdMs: 160, at: targetWorld(10, 0) },
+        { atMs: RETURN_MS, arc: 70, at: targetWorld(150, -74) },
+      ],
+    }),
     {
       art: RABBIT_EARS,
       worn: { by: 'receiver' },
