@@ -22,6 +22,7 @@ export interface AtomicWriter {
 }
 
 const ITEMS_PER_BATCH = 250;
+const DELETION_PAGE_SIZE = 10_000;
 
 export function splitIntoBatches<Item>(items: Item[], batchSize: number): Item[][] {
   return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
@@ -45,18 +46,19 @@ export async function writeInBatches<Item>(
 export async function forEachPage<Data>(
   query: Query<Data>,
   processPage: (documents: QueryDocumentSnapshot<Data>[]) => Promise<unknown>,
+  pageSize = ITEMS_PER_BATCH,
 ): Promise<void> {
-  let page = query.limit(ITEMS_PER_BATCH);
+  let page = query.limit(pageSize);
   for (;;) {
     const { docs } = await page.get();
     await processPage(docs);
-    if (docs.length < ITEMS_PER_BATCH) return;
+    if (docs.length < pageSize) return;
     page = page.startAfter(docs.at(-1));
   }
 }
 
 export function deleteQueryResults(query: Query): Promise<void> {
-  return forEachPage(query, documents =>
-    writeInBatches(query.firestore, documents, (batch, { ref }) => batch.delete(ref)),
-  );
+  const deleteBatch = (documents: QueryDocumentSnapshot[]) =>
+    writeInBatches(query.firestore, documents, (batch, { ref }) => batch.delete(ref));
+  return forEachPage(query, deleteBatch, DELETION_PAGE_SIZE);
 }

@@ -1,8 +1,8 @@
 import { getPartnerId } from '@poppet/core';
-import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import type { QueryDocumentSnapshot, DocumentSnapshot } from 'firebase-admin/firestore';
 import { forEachPage, splitIntoBatches } from '../../database/batches';
 import type { Database } from '../../database/database';
-import type { StoredConversation, StoredEvent } from '../../database/documents';
+import type { StoredConversation, StoredEvent, StoredUser } from '../../database/documents';
 import { retryOnConflict } from '../../database/writeConflicts';
 import type { ServiceContext } from '../context';
 import {
@@ -65,17 +65,22 @@ export async function deleteConversationData(
   { userId, erasesSentContent }: { userId: string; erasesSentContent: boolean },
 ): Promise<void> {
   const { database } = context;
-  const processConversation = async (snapshot: QueryDocumentSnapshot<StoredConversation>) => {
-    const partnerId = getPartnerId(snapshot.data().memberIds, userId);
-    const partner = findActiveUser(await database.users.doc(partnerId).get());
-    if (!partner) await deleteConversation(database, snapshot.id);
-    else if (erasesSentContent) await eraseSentContent(context, snapshot, userId);
-  };
-
   const { docs } = await database.conversations.where('memberIds', 'array-contains', userId).get();
   for (const snapshots of splitIntoBatches(docs, CONCURRENT_CONVERSATION_COUNT)) {
+    const partnerRefs = snapshots.map(snapshot =>
+      database.users.doc(getPartnerId(snapshot.data().memberIds, userId)),
+    );
+    const partners = (await database.firestore.getAll(
+      ...partnerRefs,
+    )) as DocumentSnapshot<StoredUser>[];
+    const hasPartner = partners.map(partner => findActiveUser(partner) !== undefined);
     await Promise.all(
-      snapshots.map(snapshot => retryOnConflict(() => processConversation(snapshot))),
+      snapshots.map((snapshot, index) =>
+        retryOnConflict(async () => {
+          if (!hasPartner[index]) await deleteConversation(database, snapshot.id);
+          else if (erasesSentContent) await eraseSentContent(context, snapshot, userId);
+        }),
+      ),
     );
   }
 }
