@@ -1,7 +1,7 @@
 import type { Clip } from '../../engine/clips/format/clip';
 import { findActionArt, findGiftArt } from '../clipLibrary';
 import { selectGesture } from '../gestures/selectGesture';
-import { createFriendHandOver, createSelfHandOver } from '../gifts/handOver';
+import { createHandOver } from '../gifts/handOvers/handOverRegistry';
 
 /** The partner stands on the left, and the user on the right. */
 export type SceneSide = 'partner' | 'user';
@@ -24,12 +24,8 @@ export function findRequestedClip(request: PlaybackRequest): Clip | undefined {
   switch (request.type) {
     case 'action':
       return findActionArt(request.itemId);
-    case 'gift': {
-      const gift = findGiftArt(request.itemId);
-      const createHandOver =
-        request.to === request.from ? createSelfHandOver : createFriendHandOver;
-      return gift && createHandOver(gift.image);
-    }
+    case 'gift':
+      return createHandOver(request.itemId, request.to === request.from ? 'self' : 'friend');
     case 'giftUse':
       return findGiftArt(request.itemId)?.use;
     case 'speech':

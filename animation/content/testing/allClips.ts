@@ -2,19 +2,38 @@ import type { Clip, Loop } from '../../engine/clips/format/clip';
 import { ACTION_ART } from '../actions/actionRegistry';
 import { GESTURES } from '../gestures/gestureRegistry';
 import { GIFT_ART } from '../gifts/giftRegistry';
-import { createFriendHandOver, createSelfHandOver } from '../gifts/handOver';
+import { createHandOver } from '../gifts/handOvers/handOverRegistry';
 import { REACTIONS } from '../idle/reactions';
 import { MOOD_ART } from '../moods/moodRegistry';
 
 const gifts = Object.entries(GIFT_ART);
 
+/** One gift for each hand-over, and each gift whose size changes the avatars' keyframes. */
+const HANDED_GIFT_NAMES = [
+  'puppy',
+  'parrot',
+  'flowers',
+  'basketball',
+  'diamond',
+  'trophy',
+  'cake',
+  'pony',
+  'scooter',
+  'skateboard',
+  'broom',
+];
+
+const handOvers = HANDED_GIFT_NAMES.flatMap(name =>
+  (['friend', 'self'] as const).flatMap((recipient): [string, Clip][] => {
+    const clip = createHandOver(`gift_${name}`, recipient);
+    return clip ? [[`handover_${recipient}_${name}`, clip]] : [];
+  }),
+);
+
 export const ALL_CLIPS: [string, Clip | Loop][] = [
   ...Object.entries(ACTION_ART),
   ...gifts.map(([id, gift]): [string, Clip] => [id, gift.use]),
-  ...gifts.slice(0, 1).flatMap(([, { image }]): [string, Clip][] => [
-    ['handover_friend', createFriendHandOver(image)],
-    ['handover_self', createSelfHandOver(image)],
-  ]),
+  ...handOvers,
   ...Object.entries(MOOD_ART),
   ...Object.entries(GESTURES),
   ...Object.entries(REACTIONS).map(([name, clip]): [string, Clip] => [`solo_${name}`, clip]),

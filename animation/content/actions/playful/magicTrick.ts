@@ -167,7 +167,7 @@ export const MAGIC_TRICK: ActionArt = {
       durationMs: 260,
       at: WAND_TIP,
       to: targetReceiver('chest'),
-      count: 3,
+      count: 2,
       size: 50,
       lifetimeMs: 260,
     },
