@@ -44,7 +44,7 @@ const TOSSING: ActorKeyframe[] = [
 
 const READYING: ActorKeyframe[] = [
   { atMs: 440, expression: 'surprised', lookAt: LOOK_AT_GIFT },
-  { atMs: RELEASE_MS, holdMs: 160, pose: INVITING, advance: -80, faceOffsetY: -2 },
+  { atMs: RELEASE_MS, holdMs: 160, pose: INVITING, advance: -70, faceOffsetY: -2 },
 ];
 
 const WATCHING_CATCH: ActorKeyframe[] = [
@@ -65,7 +65,7 @@ export const createToss: HandOver = ({ image }, stage) => {
     ...assignRoles({
       owner: [
         ...(isForFriend ? READYING : TOSSING),
-        { atMs: 1300, pose: POSES.lookUp, expression: 'surprised', advance: -80, ...ARMS.wide },
+        { atMs: 1300, pose: POSES.lookUp, expression: 'surprised', advance: -70, ...ARMS.wide },
         { atMs: FUMBLE_MS, leadArm: positionHand(100, -20, 'open') },
         { atMs: 1720, expression: 'scared', torsoDegrees: -10, ...LEGS.kneeUp },
         {
