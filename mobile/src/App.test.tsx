@@ -185,3 +185,32 @@ describe('sign-in', () => {
     expect(screen.getByText('Which is closest?')).toBeOnTheScreen();
   });
 });
+
+describe('an invite code', () => {
+  const PREVIEW = { displayName: 'Theo', avatar: null, relation: 'stranger' };
+
+  it('outlasts a sign-in', async () => {
+    const backend = createFakeBackend({ userId: null });
+    backend.endpoints.getInvitePreview.mockResolvedValue(PREVIEW);
+    await renderAsync(<App services={createFakeServices(backend)} />);
+    await pressButton('I have an invite code');
+    await enterText('Invite code', 'K7M10QRS9XYZ');
+    await pressButton('Continue');
+    await pressButton('Sign in');
+
+    await submitCredentials('Sign in');
+
+    expect(await screen.findByText('Theo wants to be friends')).toBeOnTheScreen();
+  });
+
+  it('outlasts a restart', async () => {
+    const backend = createFakeBackend();
+    backend.endpoints.getInvitePreview.mockResolvedValue(PREVIEW);
+    const services = createFakeServices(backend);
+    await services.deviceStorage.setItem('poppet/pendingInvite', 'K7M10QRS9XYZ');
+
+    await renderAsync(<App services={services} />);
+
+    expect(await screen.findByText('Theo wants to be friends')).toBeOnTheScreen();
+  });
+});

@@ -1,6 +1,7 @@
 import { findInviteCode } from '@poppet/core';
 import { createContext, useCallback, useEffect, useMemo, useState } from 'react';
 import { useAppNavigation } from '../routing/useAppNavigation';
+import { useIsNavigatorMounted } from '../routing/useIsNavigatorMounted';
 import type { AppServices } from '../services/appServices';
 import { PENDING_INVITE_KEY } from '../state/session/deviceStorageKeys';
 import { useRequiredContext } from './useRequiredContext';
@@ -56,8 +57,9 @@ export function usePendingInvite(): PendingInvite {
 export function useOpenPendingInvite(): void {
   const { code } = usePendingInvite();
   const navigation = useAppNavigation();
+  const isNavigatorMounted = useIsNavigatorMounted();
 
   useEffect(() => {
-    if (code) navigation.navigate('Invitation', { code }, { pop: true });
-  }, [code, navigation]);
+    if (code && isNavigatorMounted) navigation.navigate('Invitation', { code }, { pop: true });
+  }, [code, isNavigatorMounted, navigation]);
 }

@@ -2,7 +2,7 @@ import letterImage from '@lobehub/fluent-emoji-3d/assets/1f48c.webp';
 import { DEFAULT_PLACE_ID, getErrorCode, type InvitePreview } from '@poppet/core';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useArtHeight } from '../../hooks/useArtHeight';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { usePendingInvite } from '../../hooks/usePendingInvite';
@@ -21,6 +21,8 @@ import { AppText } from '../common/typography/AppText';
 import { WavingAvatar } from './WavingAvatar';
 
 const STAGE_HEIGHT_RATIO = 0.46;
+/** Keeps the text and both buttons in view on a small phone. */
+const MIN_REMAINING_HEIGHT = 364;
 const FIGURE_TO_STAGE_HEIGHT = 0.86;
 
 export interface InvitationContent {
@@ -36,7 +38,10 @@ interface InvitationProps {
 
 function InvitationBody({ code, getContent }: InvitationProps) {
   const navigation = useAppNavigation();
-  const stageHeight = useArtHeight(STAGE_HEIGHT_RATIO);
+  const stageHeight = Math.min(
+    useArtHeight(STAGE_HEIGHT_RATIO),
+    useWindowDimensions().height - MIN_REMAINING_HEIGHT,
+  );
   const paddingBottom = useBottomPadding();
   const { currentData: preview, error, isFetching, refetch } = useGetInvitePreviewQuery({ code });
 
