@@ -1,16 +1,14 @@
-import type { Prop } from '../../engine/clips/format/clip';
-import type { Target } from '../../engine/clips/format/targets';
+import type { Prop, PropPart } from '../../engine/clips/format/clip';
 import { repeatKeyframes } from '../../engine/clips/format/timing';
 import { createVerticalGradient } from '../../engine/shapes/gradients';
 import type { Shape } from '../../engine/shapes/shape';
+import { transformShapes } from '../../engine/shapes/transforms';
 import { drawDrop } from '../effects/particleArt';
 
-const CAKE_SIZE = 124;
-const WICK_HEIGHT = 42;
-export const CANDLE_OFFSETS = [-22, 0, 22];
+const CANDLE_OFFSETS = [-22, 0, 22];
 
 /** The flames of the image cannot go out, so the clip draws the cake with separate flames. */
-export const UNLIT_CAKE_ART: Shape[] = [
+const UNLIT_CAKE_ART: Shape[] = [
   ...CANDLE_OFFSETS.map((x): Shape => ({
     type: 'rect',
     x: x - 3,
@@ -48,40 +46,25 @@ export const UNLIT_CAKE_ART: Shape[] = [
   },
 ];
 
-export const FLAME_ART: Shape[] = [
+const FLAME_ART: Shape[] = [
   ...drawDrop('#FF9A1F'),
   { type: 'ellipse', cy: 20, rx: 15, ry: 21, fill: '#FFF07A' },
 ];
 
-interface CakeOptions {
-  at: Target;
-  blowMs: number;
-  /** The angle to which the breath bends the flames. */
-  blownDegrees: number;
-  endMs: number;
-}
-
-/** Returns a cake and its flames, which go out one after another from `blowMs`. */
-export function createLitCake({ at, blowMs, blownDegrees, endMs }: CakeOptions): Prop[] {
-  const flames = CANDLE_OFFSETS.map((offset, index): Prop => ({
-    art: FLAME_ART,
-    size: 30,
-    pivot: { x: 0, y: 0.45 },
+/** The flames flicker, bend to `blownDegrees` at `blowMs`, and go out one after another. */
+export function createLitCake(blowMs: number, blownDegrees: number): Pick<Prop, 'art' | 'parts'> {
+  const flames = CANDLE_OFFSETS.map((x, index): PropPart => ({
+    art: [transformShapes({ x, y: -42, scale: 0.17 }, FLAME_ART)],
+    joint: { x: x / 100, y: -0.34 },
     keyframes: [
-      {
-        atMs: 380 + index * 60,
-        at: { ...at, x: at.x + (offset * CAKE_SIZE) / 100, y: at.y - WICK_HEIGHT },
-      },
       ...repeatKeyframes(
-        { fromMs: 620, toMs: blowMs - 80, count: 4 },
-        { degrees: 8 },
+        { fromMs: 400, toMs: blowMs - 80, count: 5 },
+        { degrees: 8, scaleX: 1.3, scaleY: 1.3 },
         { degrees: -8 },
       ),
-      { atMs: blowMs + 40, holdMs: 60 + index * 90, degrees: blownDegrees, scaleY: 1.4 },
+      { atMs: blowMs + 40, holdMs: 240 - index * 80, degrees: blownDegrees, scaleY: 1.8 },
+      { atMs: blowMs + 360 - index * 80, scaleX: 0, scaleY: 0 },
     ],
   }));
-  return [
-    { art: UNLIT_CAKE_ART, size: CAKE_SIZE, keyframes: [{ atMs: 280, at }, { atMs: endMs }] },
-    ...flames,
-  ];
+  return { art: UNLIT_CAKE_ART, parts: flames };
 }

@@ -1,6 +1,6 @@
 import cakeImage from '@lobehub/fluent-emoji-3d/assets/1f382.webp';
 import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
-import type { Prop, PropPart } from '../../../engine/clips/format/clip';
+import type { Prop } from '../../../engine/clips/format/clip';
 import {
   targetReceiver,
   targetSender,
@@ -9,7 +9,6 @@ import {
 } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import type { Role } from '../../../engine/clips/world';
-import { transformShapes } from '../../../engine/shapes/transforms';
 import { EFFECTS } from '../../effects/effects';
 import { createPushIn } from '../../effects/impactCues';
 import { positionHand } from '../../poses/hands';
@@ -17,7 +16,7 @@ import { ARMS, LEGS } from '../../poses/limbs';
 import { createApplauding } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
 import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
-import { CANDLE_OFFSETS, FLAME_ART, UNLIT_CAKE_ART } from '../../props/cake';
+import { createLitCake } from '../../props/cake';
 import { PARTY_HAT } from '../../props/clothing';
 import type { ActionArt } from '../actionArt';
 import { CONFETTI_CLOUD } from './props/party';
@@ -34,21 +33,6 @@ const CARRYING_CAKE: PoseSpec = {
   leadArm: positionHand(104, 38, 'flat'),
   rearArm: positionHand(58, 44, 'flat'),
 };
-
-/** The flames flicker, bend with the breath, and go out one after another. */
-const FLAMES = CANDLE_OFFSETS.map((x, index): PropPart => ({
-  art: [transformShapes({ x, y: -42, scale: 0.17 }, FLAME_ART)],
-  joint: { x: x / 100, y: -0.34 },
-  keyframes: [
-    ...repeatKeyframes(
-      { fromMs: 400, toMs: BLOW_MS - 80, count: 5 },
-      { degrees: 8, scaleX: 1.3, scaleY: 1.3 },
-      { degrees: -8 },
-    ),
-    { atMs: BLOW_MS + 40, holdMs: 240 - index * 80, degrees: -70, scaleY: 1.8 },
-    { atMs: BLOW_MS + 360 - index * 80, scaleX: 0, scaleY: 0 },
-  ],
-}));
 
 /** The hat drops onto `wearer`, and flies to `exit` at `exitMs`. */
 function createPartyHat(wearer: Role, exitMs: number, exit: Target): Prop {
@@ -143,10 +127,9 @@ export const BIRTHDAY: ActionArt = {
   props: [
     {
       name: CAKE.prop,
-      art: UNLIT_CAKE_ART,
+      ...createLitCake(BLOW_MS, -70),
       size: 116,
       pivot: { x: 0, y: 0.5 },
-      parts: FLAMES,
       keyframes: [
         ...createRetrieval(REVEAL_MS + 60, {
           at: targetSender('hands', { x: 20, y: -2 }),

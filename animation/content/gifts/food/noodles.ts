@@ -1,102 +1,155 @@
 import noodlesImage from '@lobehub/fluent-emoji-3d/assets/1f35c.webp';
-import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
-import { targetSelf, targetSender } from '../../../engine/clips/format/targets';
+import { targetReceiver, targetSender } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
-import type { Shape } from '../../../engine/shapes/shape';
+import { createVerticalGradient } from '../../../engine/shapes/gradients';
+import {
+  fillPath,
+  fillRoundedPath,
+  listShapes,
+  strokePath,
+} from '../../../engine/shapes/namedShapes';
 import { EFFECTS } from '../../effects/effects';
+import { createCues, createPushIn } from '../../effects/impactCues';
 import { drawDrop, drawScent } from '../../effects/particleArt';
-import { LEGS } from '../../poses/limbs';
+import { LEAD_HAND, positionHand } from '../../poses/hands';
+import { ARMS } from '../../poses/limbs';
+import { POSES } from '../../poses/poses';
+import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
 import type { GiftArt } from '../giftArt';
+import { AUDIENCE } from '../uses/audience';
+import { CLOSE_UP, TAKE_MS, createLeadReachBehind, createTakingOut } from '../uses/handling';
 
-const SNAP_MS = 1800;
-const NOODLE_ART: Shape[] = [-7, 6].map(x => ({
-  type: 'path',
-  d: `M${x / 2} -47Q${x + 9} -32 ${x} -16T${x} 16T${x} 47`,
-  stroke: '#FFCB45',
-  strokeWidth: 7,
-}));
-const ARMS_WITH_BOWL = {
-  leadArm: { reach: targetSelf('ground', { x: 64, y: -146 }), bend: 'forward' },
-  rearArm: { reach: targetSelf('ground', { x: -24, y: -92 }) },
-} satisfies PoseSpec;
+const SLURP_MS = 860;
+const SNAP_MS = 1900;
+const SPLASH_MS = SNAP_MS + 220;
+const STOW_MS = 3200;
+const BROTH = [drawDrop('#F2A63B')];
+
+const NOODLE_STRANDS = [-6, 5].map(x =>
+  strokePath(`M${x / 2} -47Q${x + 9} -32 ${x} -16T${x} 16T${x} 47`, '#FFCB45', 7),
+);
+
+/** The image's chopsticks float above its bowl, so the clip draws them resting in it. */
+const BOWL = listShapes({
+  chopsticks: strokePath('M8 -6L40 -42M16 -4L47 -34', '#E9B077', 4),
+  noodles: fillPath('M-36 -2Q-30 -22 -12 -16Q0 -28 14 -16Q32 -20 36 -2Z', '#FFCB45'),
+  strands: strokePath('M-24 -6Q-18 -16 -8 -8M0 -10Q10 -20 20 -6', '#E9A52C', 2.5),
+  foot: fillRoundedPath('M-17 32H17V41H-17Z', '#C21848'),
+  bowl: fillPath('M-43 -4H43Q42 36 0 36T-43 -4Z', createVerticalGradient('#F03A66', '#C9184C')),
+});
 
 export const NOODLES: GiftArt = {
   image: noodlesImage,
   use: {
-    durationMs: 3100,
-    keyMs: 1250,
+    durationMs: 3450,
+    keyMs: 1300,
     sender: [
-      { atMs: 300, holdMs: 150, expression: 'starstruck', faceOffsetY: 6, ...ARMS_WITH_BOWL },
-      { atMs: 720, expression: 'laughing', headDegrees: 8, ...LEGS.bent },
+      ...createTakingOut({ leadArm: positionHand(76, 46, 'flat') }),
+      {
+        atMs: 720,
+        holdMs: SLURP_MS - 720,
+        expression: 'laughing',
+        torsoDegrees: 8,
+        headDegrees: 8,
+        leadArm: positionHand(60, 34, 'flat'),
+      },
       ...repeatKeyframes(
-        { fromMs: 900, toMs: 1640, count: 3 },
+        { fromMs: 1040, toMs: SNAP_MS - 100, count: 3 },
         {
           expression: 'kissing',
-          headDegrees: -6,
-          faceOffsetY: -4,
+          torsoDegrees: 0,
+          headDegrees: 0,
           squash: -0.05,
-          ...LEGS.straight,
+          leadArm: positionHand(68, 56, 'flat'),
+          rearArm: ARMS.out.rearArm,
         },
-        { headDegrees: 3, squash: -0.01 },
+        { squash: 0 },
       ),
       {
         atMs: SNAP_MS + 60,
         ease: 'overshoot',
-        holdMs: 140,
+        holdMs: 200,
         expression: 'surprised',
+        lookAt: 'partner',
         headDegrees: -14,
         squash: -0.07,
       },
-      { atMs: 2160, expression: 'chewing', headDegrees: 0, faceOffsetY: 0, squash: 0.05 },
+      { atMs: 2400, expression: 'chewing', headDegrees: 0, squash: 0.04 },
+      { atMs: 2700, holdMs: 260, expression: 'shy', squash: 0, rearArm: POSES.giggle.rearArm },
+      createLeadReachBehind(STOW_MS),
+    ],
+    receiver: [
+      { atMs: 560, moveMs: 280, holdMs: 400, pose: AUDIENCE.hungry },
       {
-        atMs: 2520,
-        holdMs: 260,
-        expression: 'content',
-        headDegrees: -8,
-        squash: 0,
-        ...LEGS.heelUp,
+        atMs: 1500,
+        holdMs: SPLASH_MS - 1560,
+        pose: AUDIENCE.curious,
+        expression: 'surprised',
+        lookAt: 'partner',
+        advance: 24,
       },
+      { atMs: SPLASH_MS + 40, holdMs: 160, pose: POSES.leanBack, expression: 'hurt', advance: 6 },
+      { atMs: 2600, pose: POSES.facepalm },
+      { atMs: 2960, holdMs: 220, pose: ARMS.crossed },
     ],
     props: [
       {
-        art: NOODLE_ART,
-        size: 92,
+        art: NOODLE_STRANDS,
+        size: 84,
         pivot: { x: 0, y: -0.48 },
         entrance: 'cut',
         exit: 'cut',
         keyframes: [
-          { atMs: 760, scaleY: 0.8, at: targetSender('mouth') },
+          { atMs: SLURP_MS, scaleY: 0.5, degrees: -28, at: targetSender('mouth') },
           ...repeatKeyframes(
-            { fromMs: 900, toMs: 1540, count: 4 },
-            { scaleX: -1, scaleY: 1.1 },
-            { scaleX: 1 },
+            { fromMs: 1040, toMs: 1700, count: 4 },
+            { degrees: -34, scaleY: 1.1 },
+            { degrees: -22 },
           ),
-          { atMs: 1700, degrees: -70, scaleY: 0.7 },
-          { atMs: SNAP_MS, degrees: -130, scaleY: 0.1 },
+          { atMs: SNAP_MS - 40, degrees: -100, scaleY: 0.9 },
+          { atMs: SNAP_MS + 60, degrees: -140, scaleY: 0.1 },
         ],
       },
       {
-        art: noodlesImage,
-        size: 112,
-        keyframes: [{ atMs: 280, holdMs: 2500, at: targetSender('ground', { x: 16, y: -112 }) }],
+        art: BOWL,
+        size: 100,
+        pivot: { x: 0, y: 0.4 },
+        keyframes: [...createRetrieval(TAKE_MS, { at: LEAD_HAND }), createStowing(STOW_MS)],
       },
     ],
     effects: [
       {
         ...EFFECTS.steam,
         particles: [drawScent('#FFFFFF')],
-        atMs: 250,
-        at: targetSender('chest', { x: -26, y: 20 }),
+        atMs: 420,
+        durationMs: 1200,
+        at: targetSender('leadHand', { x: 26, y: -70 }),
+      },
+      {
+        ...EFFECTS.waterStream,
+        particles: BROTH,
+        atMs: SNAP_MS - 40,
+        durationMs: 140,
+        lifetimeMs: 240,
+        at: targetSender('mouth', { x: 60 }),
+        to: targetReceiver('nose'),
+        count: 5,
+        distance: 24,
       },
       {
         ...EFFECTS.splash,
-        particles: [drawDrop('#F2A63B')],
-        atMs: SNAP_MS,
-        at: targetSender('mouth'),
+        particles: BROTH,
+        atMs: SPLASH_MS,
+        at: targetReceiver('nose'),
+        count: 5,
         size: 20,
-        distance: 110,
+        distance: 70,
       },
     ],
-    haptics: [{ atMs: SNAP_MS, type: 'light' }],
+    camera: createPushIn({ ...CLOSE_UP, fromMs: 640, toMs: 2900 }),
+    ...createCues([
+      { atMs: 1100, sound: 'slideUp' },
+      { atMs: SPLASH_MS, sound: 'splat', impact: 'light' },
+    ]),
   },
 };

@@ -1,66 +1,124 @@
 import discoBallImage from '@lobehub/fluent-emoji-3d/assets/1faa9.webp';
+import type { ActorKeyframe, PoseSpec } from '../../../engine/clips/format/actorKeyframe';
 import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { createCues } from '../../effects/impactCues';
 import { drawGlow, drawSparkle } from '../../effects/particleArt';
 import { positionHand } from '../../poses/hands';
-import { ARMS } from '../../poses/limbs';
+import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
+import { createRetrieval } from '../../poses/slapstickMoves';
+import { drawString } from '../../props/handhelds';
 import { createRotatingRays } from '../../props/rays';
 import type { GiftArt } from '../giftArt';
+import { AUDIENCE } from '../uses/audience';
+import { FLICKING_UP, TAKE_MS, createTakingOut } from '../uses/handling';
 
-const BALL = targetWorld(-20, -408);
+const HUNG_MS = 900;
+const DANCE = { fromMs: 1140, toMs: 2040, count: 2 };
+const BUMP_MS = 2560;
+const BALL = targetWorld(0, -392);
 const LIGHT_COLORS = ['#FF5CC8', '#FFE14D', '#3DDC97', '#8A7DFF'];
+
+const POINTING_UP: PoseSpec = {
+  ...POSES.danceBack,
+  expression: 'laughing',
+  leadArm: positionHand(96, -76, 'point'),
+  rearArm: ARMS.onHips.rearArm,
+};
+const POINTING_BACK: PoseSpec = {
+  ...POSES.danceForward,
+  expression: 'smug',
+  leadArm: ARMS.onHips.leadArm,
+};
+
+/** Both spin, and end in a pose with their hands joined under the ball. */
+const FINALE: ActorKeyframe[] = [
+  { atMs: 2200, pose: POSES.jump, expression: 'laughing', lift: 24, facing: 'away', advance: 12 },
+  { atMs: 2380, facing: 'partner', advance: 24 },
+  {
+    atMs: BUMP_MS,
+    ease: 'accelerate',
+    holdMs: 500,
+    pose: LEGS.lunging,
+    expression: 'happy',
+    advance: 30,
+    torsoDegrees: -6,
+    leadArm: { reach: targetWorld(0, -190), handShape: 'grip' },
+    rearArm: { ...ARMS.raised.rearArm, handShape: 'point' },
+  },
+];
 
 export const DISCO_BALL: GiftArt = {
   image: discoBallImage,
   use: {
-    durationMs: 3400,
-    keyMs: 1300,
+    durationMs: 3500,
+    keyMs: 1440,
     sender: [
-      { atMs: 320, holdMs: 160, expression: 'starstruck', headDegrees: -10, faceOffsetY: -6 },
-      ...repeatKeyframes(
-        { fromMs: 740, toMs: 1640, count: 2 },
-        {
-          pose: POSES.danceBack,
-          ease: 'overshoot',
-          expression: 'laughing',
-          leadArm: positionHand(112, -84, 'point'),
-          rearArm: ARMS.onHips.rearArm,
-        },
-        {
-          pose: POSES.danceForward,
-          ease: 'overshoot',
-          expression: 'smug',
-          leadArm: ARMS.onHips.leadArm,
-        },
-      ),
-      { atMs: 1800, pose: POSES.crouch },
-      { atMs: 2000, pose: POSES.jump, expression: 'laughing', facing: 'away' },
-      { atMs: 2200, lift: 56, facing: 'partner' },
+      ...createTakingOut({ leadArm: positionHand(84, 30, 'flat') }),
       {
-        atMs: 2440,
-        ease: 'accelerate',
-        holdMs: 520,
-        pose: POSES.welcome,
-        expression: 'winking',
-        ...ARMS.raised,
-        leadLeg: { hipDegrees: -86, kneeDegrees: 0 },
-        rearLeg: { hipDegrees: 86, kneeDegrees: 0 },
+        atMs: 640,
+        holdMs: 240,
+        lookAt: { prop: 'ball' },
+        headDegrees: -10,
+        faceOffsetY: -6,
+        leadArm: FLICKING_UP,
       },
+      ...repeatKeyframes(
+        DANCE,
+        { pose: POINTING_UP, lookAt: 'partner', ease: 'overshoot' },
+        { pose: POINTING_BACK, ease: 'overshoot' },
+      ),
+      ...FINALE,
+    ],
+    receiver: [
+      { atMs: 480, moveMs: 240, pose: AUDIENCE.curious },
+      {
+        atMs: HUNG_MS,
+        pose: POSES.gasp,
+        lookAt: { prop: 'ball' },
+        headDegrees: -10,
+        faceOffsetY: -6,
+      },
+      ...repeatKeyframes(
+        DANCE,
+        { pose: POINTING_BACK, lookAt: 'partner', ease: 'overshoot' },
+        { pose: POINTING_UP, ease: 'overshoot' },
+      ),
+      ...FINALE,
     ],
     props: [
-      createRotatingRays({ color: '#FF8AD8', size: 440, at: BALL, fromMs: 560, toMs: 3000 }),
+      createRotatingRays({
+        color: '#FF8AD8',
+        size: 520,
+        at: BALL,
+        fromMs: HUNG_MS + 100,
+        toMs: 3000,
+      }),
       {
+        name: 'ball',
         art: discoBallImage,
-        size: 124,
+        size: 108,
+        parts: [
+          {
+            art: drawString(3),
+            isBehind: true,
+            keyframes: [
+              { atMs: 0, y: -96, opacity: 0 },
+              { atMs: HUNG_MS, moveMs: 80, opacity: 1 },
+            ],
+          },
+        ],
         keyframes: [
-          { atMs: 180, at: targetWorld(BALL.x, -470) },
-          { atMs: 480, ease: 'overshoot', at: BALL },
+          ...createRetrieval(TAKE_MS, { at: targetSender('leadHand', { x: 14, y: -52 }) }),
+          { atMs: 560 },
+          { atMs: HUNG_MS, ease: 'decelerate', at: BALL },
           ...repeatKeyframes(
-            { fromMs: 740, toMs: 3040, count: 4 },
-            { degrees: 8, scale: 1.06 },
-            { degrees: -8, scale: 1 },
+            { fromMs: 1140, toMs: 3000, count: 3 },
+            { degrees: 7 },
+            { degrees: -7 },
           ),
+          { atMs: 3320, ease: 'anticipate', degrees: 0, at: targetWorld(0, -560) },
         ],
       },
     ],
@@ -68,26 +126,34 @@ export const DISCO_BALL: GiftArt = {
       {
         type: 'orbit',
         particles: LIGHT_COLORS.map(drawGlow),
-        atMs: 500,
-        durationMs: 2600,
-        at: targetWorld(-125, -24),
+        atMs: HUNG_MS,
+        durationMs: 2200,
+        at: targetWorld(0, -24),
         count: 8,
-        size: 84,
-        distance: 150,
+        size: 96,
+        distance: 250,
         lifetimeMs: 1800,
         layer: 'behind',
       },
       {
         type: 'twinkle',
         particles: LIGHT_COLORS.map(drawSparkle),
-        atMs: 500,
-        at: targetSender('chin'),
-        count: 6,
-        size: 46,
-        distance: 150,
+        atMs: HUNG_MS,
+        durationMs: 2000,
+        at: BALL,
+        count: 5,
+        size: 40,
+        distance: 100,
         lifetimeMs: 500,
       },
     ],
-    haptics: [{ atMs: 2440, type: 'success' }],
+    timeOfDay: [
+      { atMs: HUNG_MS, moveMs: 400, holdMs: 2150, value: 'night' },
+      { atMs: 3400, value: 'current' },
+    ],
+    ...createCues([
+      { atMs: HUNG_MS, sound: 'sparkle' },
+      { atMs: BUMP_MS, sound: 'clap', impact: 'light' },
+    ]),
   },
 };

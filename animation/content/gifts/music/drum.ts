@@ -1,109 +1,117 @@
 import drumImage from '@lobehub/fluent-emoji-3d/assets/1fa98.webp';
 import type { ArmSpec } from '../../../engine/clips/format/actorKeyframe';
-import { targetWorld } from '../../../engine/clips/format/targets';
+import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
+import { type Cue, createCues, createPushIn } from '../../effects/impactCues';
 import { positionHand } from '../../poses/hands';
-import { ARMS, LEGS } from '../../poses/limbs';
+import { LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
+import { createRetrieval } from '../../poses/slapstickMoves';
 import type { GiftArt } from '../giftArt';
+import { AUDIENCE, createDancing } from '../uses/audience';
+import { TAKE_MS, createTakingOut } from '../uses/handling';
 
-const FINAL_BEAT_MS = 2400;
-const DRUMHEAD = targetWorld(-121, -108);
-const LEAD_HIT: ArmSpec = { reach: targetWorld(-98, -112), bend: 'backward', handShape: 'open' };
-const REAR_HIT: ArmSpec = { reach: targetWorld(-144, -112), handShape: 'open' };
+const SET_DOWN_MS = 560;
+const FINAL_BEAT_MS = 2500;
+const DRUM_X = -34;
+
+const LEAD_HIT: ArmSpec = { reach: targetWorld(DRUM_X + 14, -124), handShape: 'flat' };
+const REAR_HIT: ArmSpec = { reach: targetWorld(DRUM_X - 26, -122), handShape: 'flat' };
+
 const LEAD_BEAT = {
   ease: 'accelerate',
-  headDegrees: 7,
+  headDegrees: 5,
   leadArm: LEAD_HIT,
-  rearArm: { ...positionHand(-74, -8, 'open'), bend: 'forward' },
+  rearArm: positionHand(20, -4, 'flat'),
 } as const;
 const REAR_BEAT = {
   ease: 'accelerate',
   headDegrees: -7,
-  leadArm: { ...positionHand(68, -8, 'open'), bend: 'backward' },
+  leadArm: positionHand(88, -30, 'flat'),
   rearArm: REAR_HIT,
 } as const;
 
 export const DRUM: GiftArt = {
   image: drumImage,
   use: {
-    durationMs: 3200,
-    keyMs: 1100,
+    durationMs: 3500,
+    keyMs: 1080,
     sender: [
-      { atMs: 280, expression: 'happy', ...ARMS.shrugging, ...LEGS.apart },
-      ...repeatKeyframes({ fromMs: 460, toMs: 1260, count: 3 }, LEAD_BEAT, REAR_BEAT),
+      ...createTakingOut({ leadArm: positionHand(70, -6, 'grip') }),
+      {
+        atMs: SET_DOWN_MS,
+        ease: 'accelerate',
+        lookAt: { prop: 'drum' },
+        advance: 10,
+        torsoDegrees: 6,
+        leadArm: LEAD_HIT,
+        ...LEGS.apart,
+      },
+      ...repeatKeyframes({ fromMs: 720, toMs: 1440, count: 3 }, REAR_BEAT, LEAD_BEAT),
       ...repeatKeyframes(
-        { fromMs: 1380, toMs: 1980, count: 4 },
-        { ...LEAD_BEAT, expression: 'laughing' },
-        REAR_BEAT,
+        { fromMs: 1540, toMs: 2100, count: 4 },
+        { ...REAR_BEAT, expression: 'laughing' },
+        LEAD_BEAT,
       ),
-      { atMs: 2240, ease: 'decelerate', pose: POSES.cheer, expression: 'determined' },
+      { atMs: 2340, ease: 'decelerate', pose: POSES.cheer, expression: 'determined' },
       {
         atMs: FINAL_BEAT_MS,
         ease: 'accelerate',
-        holdMs: 120,
-        pose: POSES.stand,
+        holdMs: 80,
+        pose: LEGS.bent,
         expression: 'shouting',
+        torsoDegrees: 6,
         leadArm: LEAD_HIT,
         rearArm: REAR_HIT,
-        ...LEGS.bent,
       },
-      { atMs: 2740, ease: 'overshoot', holdMs: 160, pose: POSES.welcome },
+      { atMs: 2820, holdMs: 400, pose: POSES.leanBack, expression: 'surprised', faceOffsetY: -6 },
+    ],
+    receiver: [
+      { atMs: 520, moveMs: 260, pose: AUDIENCE.curious, advance: -20 },
+      ...createDancing({ fromMs: 820, toMs: 2200, count: 3 }),
+      { atMs: FINAL_BEAT_MS + 100, moveMs: 140, pose: POSES.startled, lookAt: { prop: 'drum' } },
+      { atMs: 2860, holdMs: 300, pose: POSES.duck, expression: 'scared', faceOffsetY: -6 },
     ],
     props: [
       {
+        name: 'drum',
         art: drumImage,
-        size: 140,
+        size: 132,
         pivot: { x: 0, y: 0.44 },
         keyframes: [
-          { atMs: 240, holdMs: 180, at: targetWorld(-121, 4) },
+          ...createRetrieval(TAKE_MS, { at: targetSender('leadHand', { x: 30, y: 110 }) }),
+          { atMs: SET_DOWN_MS, moveMs: 140, ease: 'accelerate', at: targetWorld(DRUM_X, 4) },
           ...repeatKeyframes(
-            { fromMs: 480, toMs: 2000, count: 10 },
-            { scaleX: 1.05, scaleY: 0.96 },
+            { fromMs: 720, toMs: 2100, count: 8 },
+            { scaleX: 1.06, scaleY: 0.96 },
             { scaleX: 1, scaleY: 1 },
           ),
-          { atMs: FINAL_BEAT_MS + 40, moveMs: 60, scaleX: 1.2, scaleY: 0.9 },
-          { atMs: 2900, ease: 'elastic', scaleX: 1, scaleY: 1 },
+          { atMs: FINAL_BEAT_MS + 40, moveMs: 60, holdMs: 60, scaleX: 1.25, scaleY: 0.84 },
+          // The last beat bounces the drum over the partner.
+          { atMs: 3300, arc: 240, degrees: 300, scaleX: 1, scaleY: 1, at: targetWorld(470, -240) },
         ],
       },
     ],
     effects: [
       {
         ...EFFECTS.risingNotes,
-        atMs: 460,
-        durationMs: 1500,
-        at: targetWorld(-10, -120),
-        size: 44,
-        distance: 150,
+        atMs: 720,
+        durationMs: 1300,
+        at: targetWorld(10, -170),
+        count: 4,
+        size: 42,
+        distance: 160,
         spread: 40,
         lifetimeMs: 700,
-      },
-      {
-        ...EFFECTS.risingNotes,
-        atMs: 620,
-        durationMs: 1400,
-        at: targetWorld(-244, -120),
-        size: 44,
-        distance: 150,
-        spread: 40,
-        lifetimeMs: 700,
-      },
-      {
-        ...EFFECTS.starBurst,
-        atMs: FINAL_BEAT_MS,
-        at: DRUMHEAD,
-        count: 6,
-        distance: 150,
         layer: 'behind',
       },
+      { ...EFFECTS.flash, atMs: FINAL_BEAT_MS, at: targetWorld(DRUM_X, -120), size: 170 },
     ],
-    haptics: [
-      { atMs: 460, type: 'light' },
-      { atMs: 780, type: 'light' },
-      { atMs: 1100, type: 'light' },
-      { atMs: FINAL_BEAT_MS, type: 'heavy' },
-    ],
-    shakes: [{ atMs: FINAL_BEAT_MS, strength: 7 }],
+    camera: createPushIn({ x: 10, fromMs: 760, toMs: 2050 }),
+    ...createCues([
+      ...[720, 1150, 1540, 1860].map((atMs): Cue => ({ atMs, sound: 'bonk', impact: 'tap' })),
+      { atMs: FINAL_BEAT_MS, sound: 'thud', impact: 'heavy' },
+    ]),
   },
 };

@@ -2,23 +2,38 @@ import microphoneImage from '@lobehub/fluent-emoji-3d/assets/1f3a4.webp';
 import { targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
-import { LEAD_HAND, positionHand, positionHandAtMouth } from '../../poses/hands';
+import { createCues, createPushIn } from '../../effects/impactCues';
+import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
+import { HAND_ON_HEART } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
+import { createRetrieval } from '../../poses/slapstickMoves';
 import type { GiftArt } from '../giftArt';
+import { AUDIENCE } from '../uses/audience';
+import { type Handheld, TAKE_MS, createTakingOut, holdAtMouth } from '../uses/handling';
 
-const AT_MOUTH = positionHandAtMouth(64, 56);
+const HIGH_NOTE_MS = 1580;
+const RELEASE_MS = 2440;
+const DROP_MS = 2700;
+
+const MIC: Handheld = {
+  art: microphoneImage,
+  size: 92,
+  pivot: { x: -0.3, y: 0.32 },
+  tip: { x: 0.42, y: -0.48 },
+};
+const SINGING_DEGREES = -98;
 
 export const MICROPHONE: GiftArt = {
   image: microphoneImage,
   use: {
     durationMs: 3500,
-    keyMs: 1100,
+    keyMs: 1140,
     sender: [
-      { atMs: 300, expression: 'happy', leadArm: AT_MOUTH },
+      ...createTakingOut({ lookAt: 'partner', leadArm: holdAtMouth(MIC, SINGING_DEGREES) }),
       ...repeatKeyframes(
-        { fromMs: 520, toMs: 1380, count: 2 },
+        { fromMs: 620, toMs: 1380, count: 2 },
         {
           expression: 'laughing',
           torsoDegrees: -6,
@@ -29,13 +44,13 @@ export const MICROPHONE: GiftArt = {
         {
           expression: 'talking',
           torsoDegrees: 5,
-          headDegrees: 4,
-          rearArm: positionHand(-10, 8, 'open'),
+          headDegrees: 0,
+          rearArm: HAND_ON_HEART,
           ...LEGS.apart,
         },
       ),
       {
-        atMs: 1640,
+        atMs: HIGH_NOTE_MS,
         expression: 'shouting',
         torsoDegrees: -12,
         headDegrees: -8,
@@ -43,37 +58,55 @@ export const MICROPHONE: GiftArt = {
         rearArm: ARMS.raised.rearArm,
         ...LEGS.lunging,
       },
-      ...createTrembling({ fromMs: 1700, toMs: 2100, count: 3 }),
-      { atMs: 2360, holdMs: 140, pose: POSES.proud, leadArm: positionHand(108, -14) },
-      { atMs: 2580, holdMs: 600, headTurn: -0.4, leadArm: positionHand(108, -18, 'open') },
+      ...createTrembling({ fromMs: 1640, toMs: 2000, count: 3 }),
+      { atMs: 2240, holdMs: 160, pose: POSES.proud, leadArm: positionHand(108, -14, 'grip') },
+      { atMs: RELEASE_MS + 40, holdMs: 340, leadArm: positionHand(108, -18, 'open') },
+      { atMs: 3040, holdMs: 200, pose: ARMS.crossed, torsoDegrees: -6, headDegrees: -8 },
+    ],
+    receiver: [
+      ...repeatKeyframes(
+        { fromMs: 620, toMs: 1380, count: 2 },
+        { pose: POSES.danceBack, expression: 'content', advance: -14, ...ARMS.raised },
+        { pose: POSES.danceForward, torsoDegrees: 4, ...ARMS.raised },
+      ),
+      { atMs: HIGH_NOTE_MS + 120, holdMs: 500, pose: AUDIENCE.amazed },
+      { atMs: DROP_MS - 60, pose: POSES.leanIn, lookAt: { prop: 'microphone' }, faceOffsetY: 7 },
+      { atMs: 2940, ease: 'decelerate', pose: POSES.jump, lift: 46 },
+      { atMs: 3180, ease: 'accelerate', pose: POSES.land, expression: 'laughing' },
     ],
     props: [
       {
-        art: microphoneImage,
-        size: 84,
-        pivot: { x: -0.24, y: 0.26 },
+        name: 'microphone',
+        art: MIC.art,
+        size: MIC.size,
+        pivot: MIC.pivot,
         keyframes: [
-          { atMs: 280, holdMs: 1820, degrees: -94, at: LEAD_HAND },
-          { atMs: 2360, holdMs: 180, degrees: 20 },
-          { atMs: 2820, ease: 'accelerate', degrees: 44, at: targetWorld(-34, -16) },
-          { atMs: 3020, arc: 20, holdMs: 180, degrees: 36, at: targetWorld(-24, -12) },
+          ...createRetrieval(TAKE_MS, { at: LEAD_HAND, degrees: SINGING_DEGREES }),
+          { atMs: 2240, moveMs: 240, holdMs: RELEASE_MS - 2240, degrees: 30 },
+          { atMs: DROP_MS, ease: 'accelerate', degrees: 44, at: targetWorld(-34, -16) },
+          { atMs: 2920, arc: 26, degrees: 30, at: targetWorld(70, -14) },
+          { atMs: 3340, ease: 'linear', degrees: 44, at: targetWorld(400, -14) },
         ],
       },
     ],
     effects: [
       {
         ...EFFECTS.risingNotes,
-        atMs: 450,
-        durationMs: 1500,
-        at: targetWorld(-12, -230),
+        atMs: 560,
+        durationMs: 1300,
+        at: targetWorld(-12, -240),
         count: 5,
-        size: 48,
-        distance: 180,
-        spread: 70,
+        size: 46,
+        distance: 150,
+        spread: 60,
+        layer: 'behind',
       },
-      { ...EFFECTS.impact, atMs: 2820, at: targetWorld(10, -20), layer: 'behind' },
+      { ...EFFECTS.flash, atMs: DROP_MS, at: targetWorld(10, -20) },
     ],
-    haptics: [{ atMs: 2820, type: 'heavy' }],
-    shakes: [{ atMs: 2820, strength: 5 }],
+    camera: createPushIn({ x: 0, fromMs: 700, toMs: 2200 }),
+    ...createCues([
+      { atMs: HIGH_NOTE_MS, sound: 'slideUp' },
+      { atMs: DROP_MS, sound: 'thud', impact: 'heavy' },
+    ]),
   },
 };

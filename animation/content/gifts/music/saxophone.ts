@@ -1,43 +1,59 @@
 import saxophoneImage from '@lobehub/fluent-emoji-3d/assets/1f3b7.webp';
-import sunglassesImage from '@lobehub/fluent-emoji-3d/assets/1f576-fe0f.webp';
-import { targetSender } from '../../../engine/clips/format/targets';
+import { targetReceiver, targetSender } from '../../../engine/clips/format/targets';
 import { EFFECTS } from '../../effects/effects';
+import { createPushIn } from '../../effects/impactCues';
 import { LEGS } from '../../poses/limbs';
-import { createBlownGift } from '../uses/blow';
+import { createSwaying } from '../../poses/moves';
+import { POSES } from '../../poses/poses';
+import type { GiftArt } from '../giftArt';
+import { AUDIENCE } from '../uses/audience';
+import { createBlowing } from '../uses/blow';
 
-export const SAXOPHONE = createBlownGift({
-  horn: { art: saxophoneImage, size: 156, pivot: { x: 0.42, y: -0.39 } },
-  orientation: { scaleX: -1, degrees: 14 },
-  leadGrip: { x: 56, y: 56 },
-  rearGrip: { x: 18, y: 96 },
-  bell: { x: 112, y: 50 },
-  reaction: {
-    durationMs: 1750,
-    sender: [
-      { atMs: 400, holdMs: 200, torsoDegrees: -18, headDegrees: -8, ...LEGS.oneKnee },
-      { atMs: 900, torsoDegrees: -6 },
-      { atMs: 1200, holdMs: 230, torsoDegrees: -20 },
-    ],
-    props: [
-      {
-        art: sunglassesImage,
-        size: 140,
-        rotatesWithBone: true,
-        keyframes: [
-          { atMs: 0, at: targetSender('aboveHead') },
-          { atMs: 400, holdMs: 1030, at: targetSender('eyes') },
-        ],
-      },
-    ],
-    effects: [
-      {
-        ...EFFECTS.sparkles,
-        atMs: 350,
-        at: targetSender('chin'),
-        count: 5,
-        size: 44,
-        distance: 140,
-      },
-    ],
-  },
-});
+const SOLO_MS = 1800;
+
+export const SAXOPHONE: GiftArt = {
+  image: saxophoneImage,
+  use: createBlowing({
+    horn: { art: saxophoneImage, size: 156, pivot: { x: 0.42, y: -0.39 } },
+    orientation: { scaleX: -1, degrees: 4 },
+    leadGrip: { x: 56, y: 52 },
+    rearGrip: { x: 30, y: 92 },
+    bell: { x: 112, y: 40 },
+    ending: {
+      keyMs: 2300,
+      sender: [
+        {
+          atMs: SOLO_MS,
+          holdMs: 160,
+          advance: 0,
+          travel: 'slide',
+          torsoDegrees: -14,
+          headDegrees: -6,
+          ...LEGS.oneKnee,
+        },
+        { atMs: 2300, torsoDegrees: -2 },
+        { atMs: 2700, holdMs: 300, torsoDegrees: -18 },
+      ],
+      receiver: [
+        { atMs: SOLO_MS, pose: AUDIENCE.amazed },
+        { atMs: 2100, pose: POSES.adore },
+        ...createSwaying({ fromMs: 2340, toMs: 3180, count: 2 }),
+      ],
+      effects: [
+        {
+          ...EFFECTS.heartStream,
+          atMs: SOLO_MS,
+          durationMs: 800,
+          at: targetSender('mouth', { x: 112, y: 40 }),
+          to: targetReceiver('aboveHead', { x: 50 }),
+          count: 5,
+          size: 36,
+          lifetimeMs: 700,
+          layer: 'behind',
+        },
+      ],
+      camera: createPushIn({ x: -10, fromMs: 800, toMs: 2900 }),
+      cues: [{ atMs: SOLO_MS, sound: 'slideUp', impact: 'tap' }],
+    },
+  }),
+};

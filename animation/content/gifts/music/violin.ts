@@ -1,84 +1,133 @@
 import violinImage from '@lobehub/fluent-emoji-3d/assets/1f3bb.webp';
-import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
+import type { ActorKeyframe } from '../../../engine/clips/format/actorKeyframe';
+import { targetReceiver, targetSender, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
-import type { Shape } from '../../../engine/shapes/shape';
+import { listShapes, strokePath } from '../../../engine/shapes/namedShapes';
 import { EFFECTS } from '../../effects/effects';
-import { positionHand, REAR_HAND } from '../../poses/hands';
+import { createCues, createPushIn } from '../../effects/impactCues';
+import { REAR_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
+import { createBouncing } from '../../poses/moves';
+import { HAND_ON_HEART } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
+import { createReachBehind, createRetrieval, createStowing } from '../../poses/slapstickMoves';
 import type { GiftArt } from '../giftArt';
+import { AUDIENCE, createOvation } from '../uses/audience';
+import { CLOSE_UP, TAKE_MS } from '../uses/handling';
 
-const BOW_ART: Shape[] = [
-  { type: 'path', d: 'M3 46V-46', stroke: '#FFF3D6', strokeWidth: 2.5 },
-  { type: 'path', d: 'M-2 48V-42L3 -47', stroke: '#4A2A22', strokeWidth: 3 },
-];
-const DOWN_BOW = positionHand(0, 40);
-const UP_BOW = positionHand(28, 12);
+const BOW_MS = 2740;
+const STOW_MS = 3240;
+
+const VIOLIN_BOW = listShapes({
+  hair: strokePath('M3 46V-46', '#FFF3D6', 2.5),
+  stick: strokePath('M-2 48V-42L3 -47', '#4A2A22', 3),
+});
+
+const DOWN_BOW = positionHand(4, 46, 'grip');
+const UP_BOW = positionHand(30, 20, 'grip');
+const HAND_ON_NECK = positionHand(98, 8, 'grip');
 
 export const VIOLIN: GiftArt = {
   image: violinImage,
   use: {
-    durationMs: 3400,
-    keyMs: 1020,
+    durationMs: 3500,
+    keyMs: 1700,
     sender: [
+      createReachBehind(TAKE_MS),
       {
-        atMs: 320,
+        atMs: 420,
         expression: 'content',
+        advance: -16,
         headDegrees: 9,
-        leadArm: positionHand(98, 8),
+        leadArm: HAND_ON_NECK,
         rearArm: DOWN_BOW,
       },
       ...repeatKeyframes(
-        { fromMs: 680, toMs: 1700, count: 2 },
+        { fromMs: 720, toMs: 1700, count: 2 },
         { torsoDegrees: 4, rearArm: UP_BOW },
         { torsoDegrees: -8, rearArm: DOWN_BOW },
       ),
       ...repeatKeyframes(
         { fromMs: 1820, toMs: 2380, count: 4 },
-        { expression: 'crying', squash: -0.04, rearArm: UP_BOW, ...LEGS.heelUp },
-        { rearArm: positionHand(16, 24) },
+        { expression: 'sad', lookAt: 'partner', squash: -0.04, rearArm: UP_BOW, ...LEGS.heelUp },
+        { rearArm: positionHand(18, 32, 'grip') },
       ),
       {
-        atMs: 2740,
-        holdMs: 300,
+        atMs: BOW_MS,
+        holdMs: 260,
         pose: POSES.bow,
         torsoDegrees: 14,
-        leadArm: positionHand(98, 8),
-        rearArm: { ...ARMS.wide.rearArm, handShape: 'fist' },
+        leadArm: HAND_ON_NECK,
+        rearArm: { ...ARMS.wide.rearArm, handShape: 'grip' },
       },
+      createReachBehind(STOW_MS),
+    ],
+    receiver: [
+      { atMs: 520, moveMs: 260, holdMs: 200, pose: AUDIENCE.curious },
+      {
+        atMs: 1100,
+        holdMs: 200,
+        pose: POSES.sad,
+        expression: 'pleading',
+        lookAt: 'partner',
+        rearArm: HAND_ON_HEART,
+      },
+      { atMs: 1560, pose: POSES.sob },
+      ...createBouncing({ fromMs: 1700, toMs: 2400, count: 3 }),
+      ...createOvation(2620, 3240).map((keyframe): ActorKeyframe => ({
+        ...keyframe,
+        expression: 'crying',
+      })),
     ],
     props: [
       {
         art: violinImage,
-        size: 128,
+        size: 132,
         pivot: { x: -0.33, y: 0.35 },
         rotatesWithBone: true,
         keyframes: [
-          { atMs: 280, holdMs: 2760, degrees: 58, at: targetSender('chest', { x: 6, y: -18 }) },
+          ...createRetrieval(TAKE_MS, { degrees: 58, at: targetSender('chest', { x: 6, y: -16 }) }),
+          createStowing(STOW_MS),
         ],
       },
       {
-        art: BOW_ART,
+        art: VIOLIN_BOW,
         size: 124,
         pivot: { x: 0, y: 0.42 },
         keyframes: [
-          { atMs: 300, holdMs: 2080, degrees: 42, at: REAR_HAND },
-          { atMs: 2740, holdMs: 300, degrees: -30 },
+          ...createRetrieval(TAKE_MS, { degrees: 42, at: REAR_HAND }),
+          { atMs: BOW_MS, moveMs: 360, degrees: -30 },
+          createStowing(STOW_MS),
         ],
       },
     ],
     effects: [
       {
         ...EFFECTS.risingNotes,
-        atMs: 450,
-        durationMs: 1800,
-        at: targetWorld(-4, -220),
+        atMs: 560,
+        durationMs: 1600,
+        at: targetWorld(-14, -230),
         count: 4,
-        size: 44,
-        distance: 180,
-        spread: 60,
-        lifetimeMs: 1200,
+        size: 42,
+        distance: 150,
+        spread: 50,
+        lifetimeMs: 1100,
+        layer: 'behind',
+      },
+      {
+        ...EFFECTS.rain,
+        atMs: 1560,
+        durationMs: 900,
+        at: targetReceiver('eyes', { y: 16 }),
+        count: 4,
+        spread: 130,
+        distance: 110,
       },
     ],
+    camera: createPushIn({ ...CLOSE_UP, zoom: 1.32, fromMs: 900, toMs: 2400 }),
+    ...createCues([
+      { atMs: 720, sound: 'strum' },
+      { atMs: BOW_MS, sound: 'clap' },
+    ]),
   },
 };

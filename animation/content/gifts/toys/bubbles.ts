@@ -1,79 +1,125 @@
 import bubblesImage from '@lobehub/fluent-emoji-3d/assets/1fae7.webp';
 import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
 import { EFFECTS } from '../../effects/effects';
+import { createCues, createPushIn } from '../../effects/impactCues';
 import { BUBBLE_ART } from '../../effects/particleArt';
-import { ARM_HOLDING_OUT, LEAD_HAND, positionHandAtMouth } from '../../poses/hands';
-import { LEGS } from '../../poses/limbs';
+import { LEAD_HAND, positionHand, positionHandAtMouth } from '../../poses/hands';
+import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
+import { createRetrieval, createShakingOff, createStowing } from '../../poses/slapstickMoves';
 import { BUBBLE_WAND } from '../../props/handhelds';
 import type { GiftArt } from '../giftArt';
+import { AUDIENCE } from '../uses/audience';
+import { CLOSE_UP, TAKE_MS, createLeadReachBehind, createTakingOut } from '../uses/handling';
 
-const POP_MS = 2500;
-const RING = targetSender('leadHand', { y: -52 });
+const INFLATE_MS = 1460;
+const RELEASE_MS = 2000;
+const POP_MS = 2560;
+const STOW_MS = 3240;
+
+const RING = targetSender('leadHand', { y: -62 });
+const FLOATING = targetWorld(-6, -246);
 
 export const BUBBLES: GiftArt = {
   image: bubblesImage,
   use: {
-    durationMs: 3400,
-    keyMs: 1300,
+    durationMs: 3500,
+    keyMs: RELEASE_MS - 60,
     sender: [
-      { atMs: 280, expression: 'happy', advance: -24, headTurn: 1.2, leadArm: ARM_HOLDING_OUT },
-      { atMs: 560, expression: 'kissing', torsoDegrees: 4, leadArm: positionHandAtMouth(66, 50) },
-      { atMs: 1300, torsoDegrees: -4, ...LEGS.heelUp },
-      { atMs: 1560, expression: 'chewing', torsoDegrees: -8, squash: -0.06, ...LEGS.apart },
-      { atMs: 1760, expression: 'kissing', torsoDegrees: 0, squash: 0 },
-      { atMs: 2320, moveMs: 160, holdMs: 180, expression: 'surprised', squash: 0.03 },
+      ...createTakingOut({ advance: -40 }),
       {
-        atMs: 2620,
-        ease: 'decelerate',
-        pose: POSES.startled,
-        expression: 'hurt',
-        leadArm: ARM_HOLDING_OUT,
+        atMs: 640,
+        expression: 'kissing',
+        torsoDegrees: 4,
+        leadArm: { ...positionHandAtMouth(66, 58), handShape: 'grip' },
       },
-      { atMs: 2880, holdMs: 200, pose: POSES.laugh, leadArm: ARM_HOLDING_OUT },
+      { atMs: 1140, torsoDegrees: -2, ...LEGS.heelUp },
+      { atMs: 1340, expression: 'chewing', torsoDegrees: -8, squash: -0.06, ...LEGS.apart },
+      { atMs: INFLATE_MS + 40, holdMs: 480, expression: 'kissing', torsoDegrees: 0, squash: 0 },
+      {
+        atMs: 2240,
+        holdMs: POP_MS - 2240,
+        expression: 'happy',
+        lookAt: { prop: 'bubble' },
+        leadArm: positionHand(60, 44, 'grip'),
+      },
+      { atMs: POP_MS + 100, expression: 'hurt', torsoDegrees: -10 },
+      {
+        atMs: 2880,
+        holdMs: 120,
+        expression: 'laughing',
+        torsoDegrees: -4,
+        rearArm: ARMS.onBelly.rearArm,
+      },
+      createLeadReachBehind(STOW_MS),
+    ],
+    receiver: [
+      { atMs: 520, moveMs: 260, pose: AUDIENCE.curious },
+      {
+        atMs: 1100,
+        holdMs: 300,
+        pose: POSES.pleased,
+        lookAt: targetWorld(40, -400),
+        headDegrees: -12,
+        faceOffsetY: -6,
+      },
+      { atMs: 1800, holdMs: 300, pose: POSES.gasp, lookAt: { prop: 'bubble' }, advance: -20 },
+      { atMs: 2400, pose: POSES.stand, expression: 'smug', leadArm: positionHand(56, 0, 'point') },
+      {
+        atMs: POP_MS,
+        ease: 'accelerate',
+        advance: -10,
+        leadArm: { reach: targetWorld(50, -216), handShape: 'point' },
+      },
+      ...createShakingOff({ fromMs: 2680, toMs: 3000, count: 2 }),
+      { atMs: 3160, holdMs: 120, pose: POSES.laugh },
     ],
     props: [
       {
         art: BUBBLE_WAND,
-        size: 84,
-        pivot: { x: 0, y: 0.36 },
-        keyframes: [{ atMs: 240, holdMs: 2840, at: LEAD_HAND }],
+        size: 92,
+        pivot: { x: 0, y: 0.42 },
+        keyframes: [...createRetrieval(TAKE_MS, { at: LEAD_HAND }), createStowing(STOW_MS)],
       },
       {
+        name: 'bubble',
         art: BUBBLE_ART,
-        size: 150,
-        pivot: { x: -0.44, y: 0.08 },
+        size: 140,
+        entrance: 'cut',
         exit: 'cut',
         keyframes: [
-          { atMs: 1720, scale: 0.15, at: RING },
-          { atMs: 2150, scale: 0.8, scaleY: 0.85 },
-          { atMs: POP_MS, scale: 1, scaleY: 1.1 },
+          { atMs: INFLATE_MS, scale: 0.15, at: RING },
+          {
+            atMs: RELEASE_MS,
+            scale: 0.95,
+            scaleY: 0.85,
+            at: targetSender('leadHand', { x: 62, y: -66 }),
+          },
+          { atMs: 2300, scale: 1, scaleX: 0.9, scaleY: 1.08, at: FLOATING },
+          { atMs: POP_MS, scaleX: 1, scaleY: 1, contact: targetWorld(50, -216) },
         ],
       },
     ],
     effects: [
       {
         type: 'stream',
-        particles: [BUBBLE_ART, bubblesImage],
-        atMs: 560,
-        durationMs: 800,
-        at: RING,
-        to: targetWorld(80, -430),
-        count: 8,
-        size: 54,
-        distance: -50,
-        spread: 150,
-        lifetimeMs: 950,
-      },
-      {
-        ...EFFECTS.splash,
         particles: [BUBBLE_ART],
-        atMs: POP_MS,
-        at: targetSender('leadHand', { x: 66, y: -64 }),
-        count: 8,
-        distance: 120,
+        atMs: 640,
+        durationMs: 560,
+        at: RING,
+        to: targetWorld(60, -420),
+        count: 7,
+        size: 50,
+        distance: -50,
+        spread: 130,
+        lifetimeMs: 850,
       },
+      { ...EFFECTS.splash, atMs: POP_MS, at: FLOATING, count: 8, distance: 130 },
     ],
-    haptics: [{ atMs: POP_MS, type: 'light' }],
+    camera: createPushIn({ ...CLOSE_UP, x: -14, zoom: 1.3, fromMs: 1500, toMs: 2900 }),
+    ...createCues([
+      { atMs: INFLATE_MS, sound: 'slideUp' },
+      { atMs: POP_MS, sound: 'pop', impact: 'light' },
+    ]),
   },
 };

@@ -1,22 +1,42 @@
 import cameraImage from '@lobehub/fluent-emoji-3d/assets/1f4f7.webp';
-import type { Prop } from '../../../engine/clips/format/clip';
-import { targetSelf, targetSender, targetWorld } from '../../../engine/clips/format/targets';
+import { targetReceiver, targetSelf, targetSender } from '../../../engine/clips/format/targets';
 import { createVerticalGradient } from '../../../engine/shapes/gradients';
+import {
+  fillRoundedPath,
+  listShapes,
+  outlinePath,
+  strokePath,
+} from '../../../engine/shapes/namedShapes';
+import { createEllipsePath } from '../../../engine/shapes/paths';
 import type { Shape } from '../../../engine/shapes/shape';
-import { positionHand } from '../../poses/hands';
+import { createCues, createPushIn } from '../../effects/impactCues';
+import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
+import { HAND_ON_HEART } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
+import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
 import { drawRays } from '../../props/rays';
 import type { GiftArt } from '../giftArt';
+import { AUDIENCE } from '../uses/audience';
+import { TAKE_MS, createLeadReachBehind, createTakingOut } from '../uses/handling';
 
-const SELFIE_ARM = positionHand(112, -44);
-const AT_ARMS_LENGTH = targetSender('leadHand', { x: 16, y: -38 });
-const FLASHES = [
-  { atMs: 800, at: targetSender('eye', { y: 16 }) },
-  { atMs: 1700, at: AT_ARMS_LENGTH },
-  { atMs: 2400, at: AT_ARMS_LENGTH },
-];
-const PHOTO_ART: Shape[] = [
+const FLASH_TIMES = [1000, 1640];
+const PRINT_MS = 1900;
+const CATCH_MS = 2440;
+const STOW_MS = 3240;
+
+/** The image faces the viewer, so the clip draws a camera whose lens points at the partner. */
+const TURNED_CAMERA = listShapes({
+  flash: fillRoundedPath('M-20 -38H2V-24H-20Z', '#FFF3B8', 2),
+  body: fillRoundedPath('M-40 -22H16V26H-40Z', '#5E5A6B', 5),
+  topPlate: fillRoundedPath('M-40 -22H16V-13H-40Z', '#E4E0EE', 5),
+  shutter: strokePath('M-37 -30H-29', '#F0384F', 5),
+  barrel: fillRoundedPath('M4 -12H36V24H4Z', '#33303F', 3),
+  ring: strokePath('M20 -13V25', '#B5B1C2', 3),
+  lens: outlinePath(createEllipsePath(38, 6, 8, 20), '#5CC2FF', '#33303F', 4),
+});
+
+const PHOTO: Shape[] = [
   { type: 'rect', x: -40, y: -47, width: 80, height: 94, rx: 4, fill: '#FFFFFF' },
   {
     type: 'rect',
@@ -27,79 +47,100 @@ const PHOTO_ART: Shape[] = [
     fill: createVerticalGradient('#4DB8FF', '#FFB3D9'),
   },
   { type: 'circle', cy: -6, r: 21, fill: '#FFC83D' },
-  { type: 'path', d: 'M-7 -13v3M7 -13v3M-10 0Q0 10 10 0', stroke: '#5A2E2E', strokeWidth: 4 },
+  strokePath('M-7 -13v3M7 -13v3M-10 0Q0 10 10 0', '#5A2E2E', 4),
 ];
+
+const LENS = targetSender('leadHand', { x: 46, y: -38 });
 
 export const CAMERA: GiftArt = {
   image: cameraImage,
   use: {
-    durationMs: 3400,
-    keyMs: 1660,
+    durationMs: 3500,
+    keyMs: 1560,
     sender: [
-      { atMs: 260, pose: POSES.hold, expression: 'happy' },
+      ...createTakingOut({ advance: -40 }),
       {
-        atMs: 580,
-        holdMs: 440,
-        headDegrees: -5,
-        faceOffsetY: 0,
-        leadArm: { reach: targetSelf('eye', { x: 42, y: 30 }) },
-        rearArm: { reach: targetSelf('eye', { x: -40, y: 34 }) },
-        ...LEGS.bent,
-      },
-      {
-        atMs: 1400,
-        holdMs: 480,
-        pose: POSES.pleased,
+        atMs: 720,
+        holdMs: 380,
         expression: 'winking',
-        advance: -46,
-        leadArm: SELFIE_ARM,
-        rearArm: { reach: targetSelf('rearCheek', { x: -26, y: 4 }), handShape: 'peace' },
-      },
-      {
-        atMs: 2160,
-        holdMs: 400,
-        expression: 'kissing',
-        headDegrees: 8,
+        lookAt: 'partner',
+        torsoDegrees: 5,
+        headDegrees: -5,
+        leadArm: { reach: targetSelf('eye', { x: 48, y: 44 }), bend: 'forward', handShape: 'grip' },
         rearArm: ARMS.onHips.rearArm,
+        ...LEGS.apart,
+      },
+      { atMs: 1400, holdMs: 340, torsoDegrees: -4, headDegrees: -8, ...LEGS.oneKnee },
+      {
+        atMs: 2060,
+        holdMs: 400,
+        pose: POSES.stand,
+        expression: 'happy',
+        lookAt: { prop: 'photo' },
+        leadArm: positionHand(64, 34, 'grip'),
+      },
+      { atMs: 2760, holdMs: 240, expression: 'laughing', advance: 0, torsoDegrees: 6 },
+      createLeadReachBehind(STOW_MS),
+    ],
+    receiver: [
+      { atMs: 520, moveMs: 240, pose: AUDIENCE.amazed },
+      {
+        atMs: 860,
+        ease: 'overshoot',
+        holdMs: 240,
+        pose: POSES.peace,
+        expression: 'happy',
+        advance: -20,
+      },
+      { atMs: 1420, ease: 'overshoot', holdMs: 320, pose: POSES.flex, expression: 'smug' },
+      {
+        atMs: 2080,
+        pose: POSES.stand,
+        expression: 'surprised',
+        lookAt: { prop: 'photo' },
+        faceOffsetY: -5,
+      },
+      { atMs: CATCH_MS, faceOffsetY: 0, advance: 0, leadArm: positionHand(88, -10, 'grip') },
+      {
+        atMs: 2700,
+        holdMs: 300,
+        expression: 'loving',
+        headDegrees: -6,
+        rearArm: HAND_ON_HEART,
         ...LEGS.heelUp,
       },
-      { atMs: 2820, holdMs: 240, expression: 'laughing', headDegrees: -8, faceOffsetY: -5 },
+      createLeadReachBehind(STOW_MS),
     ],
     props: [
-      ...FLASHES.map(({ atMs, at }, index): Prop => ({
-        art: PHOTO_ART,
-        size: 80,
+      {
+        name: 'photo',
+        art: PHOTO,
+        size: 72,
+        pivot: { x: 0, y: 0.55 },
         entrance: 'cut',
         keyframes: [
-          { atMs: atMs + 100, scale: 0.4, at },
-          {
-            atMs: atMs + 500,
-            ease: 'decelerate',
-            scale: 1,
-            degrees: -16 + index * 16,
-            at: targetWorld(-220 + index * 88, -410),
-          },
-          { atMs: 3120 },
-        ],
-      })),
-      {
-        art: cameraImage,
-        size: 96,
-        keyframes: [
-          { atMs: 260, at: targetSender('chest', { x: 10, y: 14 }) },
-          { atMs: 580, holdMs: 440, degrees: -5, at: targetSender('eye', { y: 2 }) },
-          { atMs: 1400, holdMs: 1660, degrees: -16, at: AT_ARMS_LENGTH },
+          { atMs: PRINT_MS, scale: 0.4, at: targetSender('leadHand', { y: -30 }) },
+          { atMs: CATCH_MS, arc: 110, scale: 1, degrees: -8, at: targetReceiver('leadHand') },
+          createStowing(STOW_MS),
         ],
       },
+      {
+        art: TURNED_CAMERA,
+        size: 96,
+        pivot: { x: -0.1, y: 0.42 },
+        keyframes: [...createRetrieval(TAKE_MS, { at: LEAD_HAND }), createStowing(STOW_MS)],
+      },
     ],
-    effects: FLASHES.map(flash => ({
-      ...flash,
+    effects: FLASH_TIMES.map(atMs => ({
       type: 'pop',
       particles: [drawRays('#FFFFFF')],
-      size: 280,
+      atMs,
+      at: LENS,
+      size: 260,
       distance: 0,
-      lifetimeMs: 240,
+      lifetimeMs: 300,
     })),
-    haptics: FLASHES.map(({ atMs }) => ({ atMs, type: 'selection' })),
+    camera: createPushIn({ x: -10, fromMs: 760, toMs: 2900 }),
+    ...createCues(FLASH_TIMES.map(atMs => ({ atMs, sound: 'click', impact: 'tap' }))),
   },
 };

@@ -1,20 +1,35 @@
 import paletteImage from '@lobehub/fluent-emoji-3d/assets/1f3a8.webp';
 import brushImage from '@lobehub/fluent-emoji-3d/assets/1f58c-fe0f.webp';
 import type { ActorKeyframe, ArmSpec } from '../../../engine/clips/format/actorKeyframe';
-import type { Prop } from '../../../engine/clips/format/clip';
-import { targetWorld } from '../../../engine/clips/format/targets';
+import {
+  targetPartner,
+  targetReceiver,
+  targetSelf,
+  targetWorld,
+} from '../../../engine/clips/format/targets';
 import { createVerticalGradient } from '../../../engine/shapes/gradients';
+import { strokePath } from '../../../engine/shapes/namedShapes';
 import type { Shape } from '../../../engine/shapes/shape';
-import { EFFECTS } from '../../effects/effects';
-import { LEAD_HAND, positionHand, REAR_HAND } from '../../poses/hands';
-import { LEGS } from '../../poses/limbs';
+import { createCues, createPushIn } from '../../effects/impactCues';
+import { drawDot } from '../../effects/particleArt';
+import { LEAD_HAND, REAR_HAND, positionHand } from '../../poses/hands';
+import { POSES } from '../../poses/poses';
+import { createReachBehind, createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createSlide } from '../../props/slide';
 import type { GiftArt } from '../giftArt';
+import { AUDIENCE, createOvation } from '../uses/audience';
+import { TAKE_MS } from '../uses/handling';
 
-const CANVAS = targetWorld(-8, -176);
-const STROKE_MS = 520;
-const END_MS = 3080;
-const EASEL_ART: Shape[] = [
-  { type: 'path', d: 'M-4 -47L-20 48M4 -47L20 48M-15 26H15', stroke: '#B9773F', strokeWidth: 3.5 },
+const CANVAS = { x: -8, y: -176 };
+const EASEL_SIZE = 256;
+const FIRST_STROKE_MS = 620;
+const STROKE_INTERVAL_MS = 440;
+const STROKE_MS = 300;
+const DAB_MS = 2620;
+const STOW_MS = 3240;
+
+const EASEL: Shape[] = [
+  strokePath('M-4 -47L-20 48M4 -47L20 48M-15 26H15', '#B9773F', 3.5),
   {
     type: 'rect',
     x: -27,
@@ -27,107 +42,138 @@ const EASEL_ART: Shape[] = [
   { type: 'rect', x: -30, y: 1, width: 60, height: 4, rx: 2, fill: '#9A5C2C' },
 ];
 
+/** The radii are in the units of the easel's square. */
 const RAINBOW_BANDS = ['#FF4F6B', '#FFC83D', '#3D9BF5'].map((color, index) => ({
   color,
-  radius: 44 - index * 12,
-  startMs: 520 + index * STROKE_MS,
+  radius: 19 - index * 5,
+  startMs: FIRST_STROKE_MS + index * STROKE_INTERVAL_MS,
 }));
 
-/** Places the hand so that the tip of the brush is at an offset from the center of the rainbow. */
+/** Puts the tip of the brush at an offset from the center of the rainbow, in the units of a radius. */
 function positionBrush(x: number, y: number): ArmSpec {
-  return { reach: targetWorld(CANVAS.x + x - 58, CANVAS.y + y + 52) };
+  const scale = EASEL_SIZE / 100;
+  return {
+    reach: targetWorld(CANVAS.x + x * scale - 62, CANVAS.y + y * scale + 50),
+    handShape: 'grip',
+  };
 }
 
 export const PAINTS: GiftArt = {
   image: paletteImage,
   use: {
-    durationMs: 3400,
-    keyMs: 1900,
+    durationMs: 3500,
+    keyMs: 1800,
     sender: [
+      createReachBehind(TAKE_MS),
       {
-        atMs: 300,
+        atMs: 420,
         expression: 'determined',
-        advance: -40,
-        headTurn: 1.2,
-        leadArm: positionHand(60, 10),
-        rearArm: { ...positionHand(-78, 26), bend: 'backward' },
+        lookAt: targetWorld(CANVAS.x, CANVAS.y),
+        advance: -34,
+        leadArm: positionHand(60, 10, 'grip'),
+        rearArm: { ...positionHand(-78, 26, 'grip'), bend: 'backward' },
       },
       ...RAINBOW_BANDS.flatMap(({ radius, startMs }): ActorKeyframe[] => [
         { atMs: startMs, torsoDegrees: -4, leadArm: positionBrush(-radius, 0) },
         {
-          atMs: startMs + 170,
+          atMs: startMs + STROKE_MS / 2,
           ease: 'linear',
           torsoDegrees: 0,
           leadArm: positionBrush(0, -radius),
         },
-        { atMs: startMs + 340, ease: 'linear', torsoDegrees: 7, leadArm: positionBrush(radius, 0) },
+        {
+          atMs: startMs + STROKE_MS,
+          ease: 'linear',
+          torsoDegrees: 7,
+          leadArm: positionBrush(radius, 0),
+        },
       ]),
       {
-        atMs: 2220,
-        holdMs: 160,
-        expression: 'confused',
-        advance: -60,
+        atMs: 2060,
+        holdMs: 200,
+        expression: 'smug',
+        lookAt: 'partner',
         torsoDegrees: -6,
-        headDegrees: -8,
-        leadArm: positionHand(56, 40),
+        leadArm: positionHand(56, 30, 'grip'),
       },
       {
-        atMs: 2620,
-        holdMs: 440,
-        expression: 'starstruck',
-        torsoDegrees: 0,
-        headDegrees: 4,
-        ...LEGS.heelUp,
+        atMs: DAB_MS,
+        holdMs: 80,
+        expression: 'happy',
+        advance: 30,
+        torsoDegrees: 4,
+        leadArm: { reach: targetPartner('nose', { x: 66, y: 30 }), handShape: 'grip' },
       },
+      {
+        atMs: 2940,
+        holdMs: 80,
+        expression: 'laughing',
+        advance: 0,
+        torsoDegrees: -7,
+        leadArm: positionHand(56, 30, 'grip'),
+      },
+      createReachBehind(STOW_MS),
+    ],
+    receiver: [
+      { atMs: 560, moveMs: 280, holdMs: 300, pose: AUDIENCE.curious, advance: -20 },
+      { atMs: 1200, holdMs: 300, pose: POSES.think, lookAt: targetWorld(CANVAS.x, CANVAS.y) },
+      ...createOvation(1780, 2220),
+      { atMs: 2480, holdMs: DAB_MS - 2480, pose: AUDIENCE.curious, advance: 14 },
+      {
+        atMs: 2800,
+        holdMs: 160,
+        pose: POSES.leanBack,
+        expression: 'surprised',
+        lookAt: targetSelf('nose', { x: 20 }),
+      },
+      { atMs: 3160, holdMs: 120, pose: POSES.giggle },
     ],
     props: [
       {
-        art: EASEL_ART,
-        size: 256,
-        keyframes: [
-          { atMs: 240, layer: 'behind', at: targetWorld(CANVAS.x, -124) },
-          { atMs: END_MS },
-        ],
+        art: EASEL,
+        size: EASEL_SIZE,
+        parts: RAINBOW_BANDS.map(({ color, radius, startMs }) => ({
+          art: [strokePath(`M${-radius} -11A${radius} ${radius} 0 0 1 ${radius} -11`, color, 4.6)],
+          joint: { x: -radius / 100, y: 0 },
+          keyframes: [
+            { atMs: 0, scaleX: 0, opacity: 0 },
+            { atMs: startMs, moveMs: 1, opacity: 1 },
+            { atMs: startMs + STROKE_MS, ease: 'linear', scaleX: 1 },
+          ],
+        })),
+        ...createSlide({
+          from: targetWorld(-440, -124),
+          to: targetWorld(CANVAS.x, -124),
+          arrivalMs: 440,
+          departureMs: 3060,
+        }),
       },
-      ...RAINBOW_BANDS.map(({ color, radius, startMs }): Prop => ({
-        art: [
-          {
-            type: 'path',
-            d: `M${-radius} 22A${radius} ${radius} 0 0 1 ${radius} 22`,
-            stroke: color,
-            strokeWidth: 11,
-          },
-        ],
-        size: 100,
-        pivot: { x: -radius / 100, y: 0 },
-        entrance: 'cut',
-        keyframes: [
-          {
-            atMs: startMs,
-            scaleX: 0,
-            layer: 'behind',
-            at: targetWorld(CANVAS.x - radius, CANVAS.y),
-          },
-          { atMs: startMs + 340, ease: 'linear', scaleX: 1 },
-          { atMs: END_MS },
-        ],
-      })),
       {
         art: paletteImage,
         size: 92,
         pivot: { x: 0.2, y: 0.06 },
-        keyframes: [{ atMs: 260, at: REAR_HAND }, { atMs: END_MS }],
+        keyframes: [...createRetrieval(TAKE_MS, { at: REAR_HAND }), createStowing(STOW_MS)],
       },
       {
         art: brushImage,
-        size: 80,
+        size: 84,
         pivot: { x: 0.2, y: -0.28 },
-        keyframes: [{ atMs: 280, degrees: -154, at: LEAD_HAND }, { atMs: END_MS }],
+        keyframes: [
+          ...createRetrieval(TAKE_MS, { at: LEAD_HAND, degrees: -154 }),
+          createStowing(STOW_MS),
+        ],
+      },
+      {
+        art: drawDot('#3D9BF5'),
+        size: 26,
+        exit: 'fade',
+        keyframes: [{ atMs: DAB_MS + 80, holdMs: 460, at: targetReceiver('nose') }],
       },
     ],
-    effects: [
-      { ...EFFECTS.sparkles, atMs: 2350, at: CANVAS, count: 5, distance: 76, lifetimeMs: 500 },
-    ],
-    haptics: [{ atMs: 2500, type: 'success' }],
+    camera: createPushIn({ x: -14, fromMs: 800, toMs: 2900 }),
+    ...createCues([
+      { atMs: 1820, sound: 'chime' },
+      { atMs: DAB_MS, sound: 'squeak', impact: 'tap' },
+    ]),
   },
 };

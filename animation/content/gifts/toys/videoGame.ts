@@ -1,115 +1,157 @@
 import controllerImage from '@lobehub/fluent-emoji-3d/assets/1f3ae.webp';
+import type { ActorKeyframe } from '../../../engine/clips/format/actorKeyframe';
 import type { Prop } from '../../../engine/clips/format/clip';
 import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { fillPath, listShapes, outlinePath, strokePath } from '../../../engine/shapes/namedShapes';
 import type { Shape } from '../../../engine/shapes/shape';
 import { EFFECTS } from '../../effects/effects';
+import { type Cue, createCues, createPushIn } from '../../effects/impactCues';
 import { positionHand } from '../../poses/hands';
-import { ARMS, LEGS } from '../../poses/limbs';
+import { LEGS } from '../../poses/limbs';
+import { createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
+import { createReachBehind, createRetrieval } from '../../poses/slapstickMoves';
 import type { GiftArt } from '../giftArt';
+import { TAKE_MS, createDiscard } from '../uses/handling';
 
-const WIN_MS = 2150;
-const ALIEN_COLORS = ['#12B886', '#FF3D7F', '#6C63FF'];
+const WIN_MS = 2100;
+const HIGH_FIVE_MS = 2760;
+const SHOT_MS = 160;
+
+const ALIENS = ['#12B886', '#FF3D7F', '#6C63FF'].map((color, index) => ({
+  color,
+  x: -70 + index * 74,
+  hitMs: WIN_MS - (2 - index) * 480,
+}));
+const ALIEN_Y = -388;
+const ACTIVE_ALIENS = targetWorld(0, ALIEN_Y);
+
+const LEAD_THUMB_DOWN = {
+  leadArm: positionHand(62, 30, 'thumbUp'),
+  rearArm: positionHand(-22, 20, 'thumbUp'),
+};
+const REAR_THUMB_DOWN = {
+  leadArm: positionHand(62, 20, 'thumbUp'),
+  rearArm: positionHand(-22, 30, 'thumbUp'),
+};
+
+const HIGH_FIVE: ActorKeyframe = {
+  atMs: HIGH_FIVE_MS,
+  ease: 'accelerate',
+  holdMs: 140,
+  pose: LEGS.heelUp,
+  expression: 'laughing',
+  advance: 32,
+  headDegrees: -10,
+  leadArm: { reach: targetWorld(0, -236), handShape: 'flat' },
+};
 
 function drawAlien(color: string): Shape[] {
-  return [
-    {
-      type: 'path',
-      d: 'M-30 -40h12v12h36v-12h12v24h14v36h-14v20h-16v-16h-28v16h-16v-20h-14v-36h14Z',
-      fill: color,
-      stroke: '#FFFFFF',
-      strokeWidth: 4,
-    },
-    { type: 'path', d: 'M-22 -10h14v16h-14ZM8 -10h14v16h-14Z', fill: '#FFFFFF' },
-  ];
+  return listShapes({
+    body: outlinePath(
+      'M-30 -40h12v12h36v-12h12v24h14v36h-14v20h-16v-16h-28v16h-16v-20h-14v-36h14Z',
+      color,
+      '#FFFFFF',
+      4,
+    ),
+    eyes: fillPath('M-22 -10h14v16h-14ZM8 -10h14v16h-14Z', '#FFFFFF'),
+  });
 }
-
-const ALIENS = ALIEN_COLORS.map((color, index) => ({
-  color,
-  x: -205 + index * 80,
-  hitMs: 1050 + index * 500,
-}));
 
 export const VIDEO_GAME: GiftArt = {
   image: controllerImage,
   use: {
-    durationMs: 3300,
-    keyMs: 880,
+    durationMs: 3450,
+    keyMs: 1040,
     sender: [
+      createReachBehind(TAKE_MS),
       {
-        atMs: 280,
+        atMs: 400,
         expression: 'happy',
+        lookAt: ACTIVE_ALIENS,
         faceOffsetY: -6,
-        leadArm: positionHand(38, 22, 'thumbUp'),
-        rearArm: positionHand(-38, 22, 'thumbUp'),
+        headDegrees: -8,
+        ...LEAD_THUMB_DOWN,
         ...LEGS.apart,
       },
       ...repeatKeyframes(
-        { fromMs: 520, toMs: 1400, count: 2 },
-        {
-          expression: 'determined',
-          torsoDegrees: -11,
-          headTurn: -0.4,
-          leadArm: positionHand(38, 12),
-          rearArm: positionHand(-38, 26),
-        },
-        {
-          torsoDegrees: 10,
-          headTurn: 1.2,
-          leadArm: positionHand(38, 26),
-          rearArm: positionHand(-38, 12),
-        },
+        { fromMs: 620, toMs: 1400, count: 2 },
+        { expression: 'determined', torsoDegrees: -11, ...REAR_THUMB_DOWN },
+        { torsoDegrees: 8, ...LEAD_THUMB_DOWN },
       ),
       ...repeatKeyframes(
-        { fromMs: 1560, toMs: WIN_MS, count: 4 },
-        {
-          expression: 'angry',
-          torsoDegrees: 3,
-          squash: 0.07,
-          leadArm: positionHand(38, 12),
-          rearArm: positionHand(-38, 26),
-          ...LEGS.bent,
-        },
-        { squash: 0.04, leadArm: positionHand(38, 26), rearArm: positionHand(-38, 12) },
+        { fromMs: 1540, toMs: WIN_MS, count: 4 },
+        { expression: 'angry', torsoDegrees: 3, squash: 0.06, ...REAR_THUMB_DOWN, ...LEGS.bent },
+        { squash: 0.03, ...LEAD_THUMB_DOWN },
       ),
+      { atMs: 2340, ease: 'decelerate', pose: POSES.cheer, lookAt: 'partner' },
+      { atMs: 2560, ease: 'accelerate', lift: 0, advance: 10, torsoDegrees: -8, ...LEGS.apart },
+      HIGH_FIVE,
+      { atMs: 3140, holdMs: 100, pose: POSES.proud, advance: 10 },
+    ],
+    receiver: [
       {
-        atMs: 2400,
-        ease: 'decelerate',
-        pose: POSES.cheer,
-        advance: -36,
-        leadArm: positionHand(104, -56),
+        atMs: 560,
+        moveMs: 280,
+        pose: POSES.gasp,
+        lookAt: ACTIVE_ALIENS,
+        headDegrees: -10,
+        faceOffsetY: -6,
       },
-      { atMs: 2620, ease: 'accelerate', lift: 0, squash: 0.08, ...LEGS.bent },
-      { atMs: 2800, holdMs: 180, squash: 0, rearArm: ARMS.flexed.rearArm, ...LEGS.apart },
+      {
+        atMs: 940,
+        holdMs: 300,
+        pose: POSES.point,
+        expression: 'talking',
+        headDegrees: -12,
+        faceOffsetY: -6,
+        leadArm: positionHand(84, -64, 'point'),
+      },
+      { atMs: 1500, pose: POSES.cower, faceOffsetY: -6 },
+      ...createTrembling({ fromMs: 1600, toMs: WIN_MS, count: 4 }),
+      { atMs: 2340, ease: 'decelerate', pose: POSES.cheer, lookAt: 'partner' },
+      { atMs: 2560, ease: 'accelerate', lift: 0, advance: 10, torsoDegrees: -8, ...LEGS.apart },
+      HIGH_FIVE,
+      { atMs: 3140, holdMs: 100, pose: POSES.pleased, advance: 10 },
     ],
     props: [
       {
         art: controllerImage,
-        size: 100,
+        size: 104,
         rotatesWithBone: true,
         keyframes: [
-          { atMs: 260, holdMs: WIN_MS - 260, at: targetSender('chest', { y: 6 }) },
-          {
-            atMs: 2400,
-            ease: 'decelerate',
-            holdMs: 580,
-            degrees: -20,
-            at: targetSender('chest', { x: 124, y: -96 }),
-          },
+          ...createRetrieval(TAKE_MS, { at: targetSender('chest', { x: 20, y: 8 }) }),
+          ...createDiscard(WIN_MS + 100),
         ],
       },
       ...ALIENS.map(({ color, x, hitMs }): Prop => ({
         art: drawAlien(color),
-        size: 60,
+        size: 58,
+        entrance: 'cut',
         exit: 'cut',
         keyframes: [
-          { atMs: 300, at: targetWorld(x, -420) },
+          { atMs: 200, at: targetWorld(x, -520) },
           ...repeatKeyframes(
-            { fromMs: 500, toMs: hitMs, count: 2 },
-            { at: targetWorld(x - 26, -414) },
-            { at: targetWorld(x, -396) },
+            { fromMs: 540, toMs: hitMs, count: 2 },
+            { at: targetWorld(x - 24, ALIEN_Y - 18) },
+            { at: targetWorld(x, ALIEN_Y) },
           ),
+        ],
+      })),
+      ...ALIENS.map(({ x, hitMs }): Prop => ({
+        art: [strokePath('M0 -36V36', '#FF3D7F', 22), strokePath('M0 -34V34', '#FFFFFF', 9)],
+        size: 54,
+        entrance: 'cut',
+        exit: 'cut',
+        keyframes: [
+          {
+            atMs: hitMs - SHOT_MS,
+            degrees: (x + 50) / 4,
+            layer: 'behind',
+            at: targetWorld(-50, -180),
+          },
+          { atMs: hitMs, ease: 'linear', at: targetWorld(x, ALIEN_Y) },
         ],
       })),
     ],
@@ -117,19 +159,22 @@ export const VIDEO_GAME: GiftArt = {
       ...ALIENS.map(({ x, hitMs }) => ({
         ...EFFECTS.impact,
         atMs: hitMs,
-        at: targetWorld(x, -396),
+        at: targetWorld(x, ALIEN_Y),
       })),
       {
         ...EFFECTS.starBurst,
-        atMs: 2300,
-        at: targetSender('head'),
-        count: 8,
-        size: 48,
-        distance: 180,
-        lifetimeMs: 850,
+        atMs: WIN_MS + 100,
+        at: ACTIVE_ALIENS,
+        count: 6,
+        distance: 130,
         layer: 'behind',
       },
+      { ...EFFECTS.flash, atMs: HIGH_FIVE_MS, at: targetWorld(0, -244) },
     ],
-    haptics: ALIENS.map(({ hitMs }) => ({ atMs: hitMs, type: 'light' })),
+    camera: createPushIn({ x: 0, fromMs: HIGH_FIVE_MS, toMs: 3000 }),
+    ...createCues([
+      ...ALIENS.map(({ hitMs }): Cue => ({ atMs: hitMs, sound: 'zap', impact: 'tap' })),
+      { atMs: HIGH_FIVE_MS, sound: 'clap', impact: 'light' },
+    ]),
   },
 };

@@ -1,108 +1,152 @@
 import yoYoImage from '@lobehub/fluent-emoji-3d/assets/1fa80.webp';
-import type { PropKeyframe } from '../../../engine/clips/format/clip';
-import { targetSender, type Target } from '../../../engine/clips/format/targets';
+import type { PropPart } from '../../../engine/clips/format/clip';
+import { targetPartner, targetSelf } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { createVerticalGradient } from '../../../engine/shapes/gradients';
+import { listShapes, outlinePath, strokePath } from '../../../engine/shapes/namedShapes';
+import { createEllipsePath } from '../../../engine/shapes/paths';
+import { transformShapes } from '../../../engine/shapes/transforms';
 import { EFFECTS } from '../../effects/effects';
+import { createCues, createPushIn } from '../../effects/impactCues';
+import { drawDot } from '../../effects/particleArt';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
+import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
 import { drawString } from '../../props/handhelds';
 import type { GiftArt } from '../giftArt';
+import { AUDIENCE, createOvation } from '../uses/audience';
+import { TAKE_MS, createLeadReachBehind, createTakingOut } from '../uses/handling';
 
 const STRING_LENGTH = 124;
-const YO_YO_SIZE = 72;
-const DROPS = { fromMs: 560, toMs: 1440, count: 2 };
+const DROPS = { fromMs: 660, toMs: 1440, count: 2 };
 const LOOP_START_MS = 1680;
-const LOOP_END_MS = 2560;
-const CATCH_MS = 2740;
-const LOOP_STEP_COUNT = 16;
+const LOOP_END_MS = 2480;
+const CATCH_MS = 2660;
+const STOW_MS = 3240;
 
-function locateYoYo(degrees: number): Target {
-  const radians = (degrees * Math.PI) / 180;
-  return targetSender('leadHand', {
-    x: STRING_LENGTH * Math.sin(radians),
-    y: STRING_LENGTH * Math.cos(radians),
-  });
-}
-
-const LOOP = Array.from({ length: LOOP_STEP_COUNT }, (_, index): PropKeyframe => {
-  const fraction = (index + 1) / LOOP_STEP_COUNT;
-  return {
-    atMs: LOOP_START_MS + fraction * (LOOP_END_MS - LOOP_START_MS),
-    ease: 'linear',
-    degrees: 540 + fraction * 1440,
-    at: locateYoYo(fraction * 360),
-  };
+/** Drawn at the lower end of the string's square. The image has a string of its own. */
+const DISC = listShapes({
+  rim: outlinePath(
+    createEllipsePath(0, 0, 22),
+    createVerticalGradient('#A97BEA', '#7440C9'),
+    '#4B2A8C',
+    2,
+  ),
+  ring: strokePath(createEllipsePath(0, 0, 14), '#D9C2FF', 2.5),
+  spokes: strokePath('M-8 0H8M0 -8V8', '#FFE14D', 4),
 });
+
+/** The string and the disc are parts, so that the whole prop swings around the hand. */
+const PARTS: PropPart[] = [
+  {
+    art: drawString(3.2),
+    joint: { x: 0, y: -0.5 },
+    isBehind: true,
+    keyframes: [
+      { atMs: 0, y: STRING_LENGTH / 2, scaleY: 0 },
+      ...repeatKeyframes(DROPS, { scaleY: 1, moveMs: 240 }, { scaleY: 0 }),
+      { atMs: LOOP_START_MS, holdMs: LOOP_END_MS - LOOP_START_MS, scaleY: 1 },
+      { atMs: CATCH_MS, scaleY: 0 },
+    ],
+  },
+  {
+    art: DISC,
+    keyframes: [
+      { atMs: 0, y: 14 },
+      ...repeatKeyframes(
+        DROPS,
+        { y: STRING_LENGTH, degrees: 360, moveMs: 240 },
+        { y: 14, degrees: 0 },
+      ),
+      { atMs: LOOP_START_MS, y: STRING_LENGTH, degrees: 360 },
+      { atMs: LOOP_END_MS, ease: 'linear', degrees: 1440 },
+      { atMs: CATCH_MS, y: 14, degrees: 1620 },
+    ],
+  },
+];
 
 export const YO_YO: GiftArt = {
   image: yoYoImage,
   use: {
-    durationMs: 3400,
-    keyMs: 1150,
+    durationMs: 3500,
+    keyMs: 1900,
     sender: [
-      {
-        atMs: 300,
-        expression: 'happy',
-        advance: -40,
+      ...createTakingOut({
+        advance: -30,
         leadArm: positionHand(104, -36),
         rearArm: ARMS.onHips.rearArm,
-      },
+      }),
       ...repeatKeyframes(
         DROPS,
-        { headDegrees: 7, faceOffsetY: 6, leadArm: positionHand(104, -16) },
-        { headDegrees: 0, faceOffsetY: 0, leadArm: positionHand(104, -40) },
+        {
+          lookAt: targetSelf('leadHand', { y: STRING_LENGTH }),
+          headDegrees: 7,
+          faceOffsetY: 6,
+          leadArm: positionHand(104, -16),
+        },
+        { lookAt: LEAD_HAND, headDegrees: 0, faceOffsetY: 0, leadArm: positionHand(104, -40) },
       ),
       { atMs: LOOP_START_MS, expression: 'determined', leadArm: positionHand(112, -20) },
       {
-        atMs: 2150,
+        atMs: 2080,
         holdMs: 300,
-        expression: 'surprised',
-        torsoDegrees: -12,
-        headDegrees: -10,
+        lookAt: targetSelf('leadHand', { y: -STRING_LENGTH }),
+        torsoDegrees: -14,
+        headDegrees: -12,
         faceOffsetY: -5,
-        leadArm: positionHand(122, 0),
+        leadArm: positionHand(120, 10),
         ...LEGS.apart,
       },
       {
         atMs: CATCH_MS,
-        holdMs: 320,
+        holdMs: 340,
         pose: POSES.proud,
-        expression: 'winking',
-        leadArm: positionHand(104, -24),
+        lookAt: 'partner',
+        leadArm: positionHand(96, -24),
       },
+      createLeadReachBehind(STOW_MS),
+    ],
+    receiver: [
+      { atMs: 480, moveMs: 240, pose: AUDIENCE.curious },
+      ...repeatKeyframes(
+        DROPS,
+        {
+          lookAt: targetPartner('leadHand', { y: STRING_LENGTH }),
+          headDegrees: 10,
+          faceOffsetY: 7,
+        },
+        { lookAt: LEAD_HAND, headDegrees: -3, faceOffsetY: -2 },
+      ),
+      {
+        atMs: 1860,
+        moveMs: 180,
+        holdMs: 500,
+        pose: POSES.startled,
+        expression: 'scared',
+        lift: 0,
+        advance: -44,
+        torsoDegrees: -12,
+      },
+      ...createOvation(CATCH_MS + 60, 3240),
     ],
     props: [
       {
-        art: drawString(3.2),
+        art: drawDot('#FFFFFF').map(knot => transformShapes({ scale: 0.06 }, [knot])),
         size: STRING_LENGTH,
-        pivot: { x: 0, y: -0.5 },
+        parts: PARTS,
         keyframes: [
-          { atMs: 300, scaleY: 0, at: LEAD_HAND },
-          ...repeatKeyframes(DROPS, { scaleY: 1 }, { scaleY: 0 }),
-          { atMs: LOOP_START_MS, scaleY: 1 },
-          { atMs: LOOP_END_MS, ease: 'linear', degrees: -360 },
-          { atMs: CATCH_MS, scaleY: 0 },
-        ],
-      },
-      {
-        art: yoYoImage,
-        size: YO_YO_SIZE,
-        pivot: { x: 0, y: 0.14 },
-        keyframes: [
-          { atMs: 300, layer: 'front', at: LEAD_HAND },
-          ...repeatKeyframes(
-            DROPS,
-            { degrees: 360, at: locateYoYo(0) },
-            { degrees: 0, at: LEAD_HAND },
-          ),
-          { atMs: LOOP_START_MS, degrees: 540, at: locateYoYo(0) },
-          ...LOOP,
-          { atMs: CATCH_MS, holdMs: 320, degrees: 2160, at: LEAD_HAND },
+          ...createRetrieval(TAKE_MS, { at: LEAD_HAND }),
+          { atMs: LOOP_END_MS, moveMs: LOOP_END_MS - LOOP_START_MS, ease: 'linear', degrees: -360 },
+          createStowing(STOW_MS),
         ],
       },
     ],
-    effects: [{ ...EFFECTS.starBurst, atMs: CATCH_MS, at: LEAD_HAND, distance: 70 }],
-    haptics: [{ atMs: CATCH_MS, type: 'light' }],
+    effects: [{ ...EFFECTS.flash, atMs: CATCH_MS, at: LEAD_HAND, size: 90 }],
+    camera: createPushIn({ x: 10, fromMs: 700, toMs: 2900 }),
+    ...createCues([
+      { atMs: LOOP_START_MS, sound: 'whoosh' },
+      { atMs: CATCH_MS, sound: 'clap', impact: 'light' },
+    ]),
   },
 };

@@ -1,48 +1,129 @@
 import sunglassesImage from '@lobehub/fluent-emoji-3d/assets/1f576-fe0f.webp';
-import { targetSender } from '../../../engine/clips/format/targets';
+import type { ArmSpec } from '../../../engine/clips/format/actorKeyframe';
+import { targetSelf, targetSender } from '../../../engine/clips/format/targets';
+import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
+import { createCues, createPushIn } from '../../effects/impactCues';
 import { drawSparkle } from '../../effects/particleArt';
 import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
-import { createNodding } from '../../poses/moves';
+import { HAND_ON_HEART } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createWornGift } from '../uses/wear';
+import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import type { GiftArt } from '../giftArt';
+import { AUDIENCE } from '../uses/audience';
+import {
+  CLOSE_UP,
+  GRIPPING_OUT,
+  TAKE_MS,
+  createLeadReachBehind,
+  createTakingOut,
+} from '../uses/handling';
 
-export const SUNGLASSES = createWornGift({
-  accessory: { art: sunglassesImage, size: 146 },
-  wornAt: targetSender('eyes', { y: 2 }),
-  reaction: {
-    durationMs: 1900,
+const WORN_MS = 900;
+const GLINT_MS = 1300;
+const SHOT_MS = 1900;
+const REMOVAL_MS = 2800;
+const STOW_MS = 3260;
+
+const HAND_ON_FRAME: ArmSpec = {
+  reach: targetSelf('eyes', { x: 60, y: 14 }),
+  bend: 'forward',
+  handShape: 'grip',
+};
+const IN_HAND = targetSender('leadHand', { x: 10, y: -30 });
+
+export const SUNGLASSES: GiftArt = {
+  image: sunglassesImage,
+  use: {
+    durationMs: 3500,
+    keyMs: SHOT_MS + 160,
     sender: [
-      { atMs: 240, ease: 'overshoot', pose: POSES.proud, ...ARMS.crossed },
-      ...createNodding({ fromMs: 380, toMs: 900, count: 2 }),
+      ...createTakingOut({ expression: 'smug' }),
+      { atMs: WORN_MS, moveMs: 320, holdMs: 120, lookAt: 'partner', leadArm: HAND_ON_FRAME },
       {
-        atMs: 1160,
+        atMs: GLINT_MS,
         ease: 'overshoot',
-        holdMs: 420,
+        holdMs: 360,
+        pose: POSES.proud,
+        torsoDegrees: -8,
+        ...ARMS.crossed,
+      },
+      {
+        atMs: SHOT_MS,
+        ease: 'overshoot',
+        holdMs: 600,
         expression: 'happy',
-        torsoDegrees: -10,
-        leadArm: positionHand(112, 0, 'point'),
-        rearArm: positionHand(36, 16, 'point'),
+        torsoDegrees: -8,
+        leadArm: positionHand(104, 0, 'point'),
+        rearArm: positionHand(36, 18, 'point'),
         ...LEGS.lunging,
+      },
+      { atMs: REMOVAL_MS - 100, holdMs: 100, pose: POSES.proud, leadArm: HAND_ON_FRAME },
+      { atMs: 3000, holdMs: 60, leadArm: GRIPPING_OUT },
+      createLeadReachBehind(STOW_MS),
+    ],
+    receiver: [
+      { atMs: 560, moveMs: 280, holdMs: 500, pose: AUDIENCE.curious },
+      { atMs: GLINT_MS + 120, holdMs: SHOT_MS - GLINT_MS - 120, pose: AUDIENCE.amazed },
+      {
+        atMs: SHOT_MS + 160,
+        ease: 'decelerate',
+        holdMs: 200,
+        pose: POSES.leanBack,
+        expression: 'loving',
+        advance: -24,
+        torsoDegrees: -16,
+        rearArm: HAND_ON_HEART,
+        ...LEGS.kneeUp,
+      },
+      // The partner fans their face.
+      ...repeatKeyframes(
+        { fromMs: 2500, toMs: 3220, count: 3 },
+        {
+          pose: LEGS.knockKneed,
+          expression: 'content',
+          headDegrees: -10,
+          leadArm: positionHand(84, -40, 'open'),
+        },
+        { leadArm: positionHand(64, -22, 'open') },
+      ),
+    ],
+    props: [
+      {
+        art: sunglassesImage,
+        size: 128,
+        keyframes: [
+          ...createRetrieval(TAKE_MS, { at: IN_HAND, scale: 0.8 }),
+          { atMs: WORN_MS, moveMs: 320, holdMs: 120, scale: 1, at: targetSender('eyes', { y: 2 }) },
+          { atMs: GLINT_MS, degrees: -14 },
+          { atMs: REMOVAL_MS - 100, moveMs: 200, holdMs: 100, degrees: -10 },
+          { atMs: 3000, scale: 0.8, at: IN_HAND },
+          createStowing(STOW_MS),
+        ],
       },
     ],
     effects: [
       {
         type: 'pop',
         particles: [drawSparkle('#FFFFFF')],
-        atMs: 400,
-        at: targetSender('eye', { x: 24, y: -14 }),
+        atMs: GLINT_MS,
+        at: targetSender('eye', { x: 20, y: -14 }),
         distance: 0,
         spinDegrees: 140,
-        lifetimeMs: 700,
+        lifetimeMs: 600,
       },
       {
         ...EFFECTS.sparkleBurst,
-        atMs: 1060,
+        atMs: SHOT_MS,
         at: targetSender('leadHand', { x: 36 }),
         distance: 54,
       },
     ],
+    camera: createPushIn({ ...CLOSE_UP, x: 8, zoom: 1.32, fromMs: 800, toMs: 2900 }),
+    ...createCues([
+      { atMs: GLINT_MS, sound: 'sparkle' },
+      { atMs: SHOT_MS, sound: 'click', impact: 'tap' },
+    ]),
   },
-});
+};

@@ -1,78 +1,105 @@
 import trophyImage from '@lobehub/fluent-emoji-3d/assets/1f3c6.webp';
 import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
-import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
+import { targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
-import { LEAD_HAND, positionHand } from '../../poses/hands';
+import { createCues, createPushIn } from '../../effects/impactCues';
+import { LEAD_HAND, positionHand, positionHandAtMouth } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
+import { createTrembling } from '../../poses/moves';
+import { POSES } from '../../poses/poses';
+import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
 import type { GiftArt } from '../giftArt';
+import { AUDIENCE, createOvation } from '../uses/audience';
+import { TAKE_MS, createLeadReachBehind, createTakingOut } from '../uses/handling';
+
+const HOIST_MS = 1560;
+const STOW_MS = 3240;
 
 const HOISTING: PoseSpec = {
   expression: 'laughing',
   torsoDegrees: -5,
-  headDegrees: -8,
-  leadArm: positionHand(108, -66),
+  headDegrees: -10,
+  leadArm: positionHand(104, -72, 'grip'),
   rearArm: ARMS.flexed.rearArm,
 };
 
 export const TROPHY: GiftArt = {
   image: trophyImage,
   use: {
-    durationMs: 3200,
-    keyMs: 2120,
+    durationMs: 3500,
+    keyMs: 2080,
     sender: [
+      ...createTakingOut({ advance: -24 }),
+      // The weight pulls the arm down before the lift.
       {
-        atMs: 300,
-        holdMs: 200,
-        expression: 'starstruck',
-        headTurn: 1.2,
-        leadArm: positionHand(96, 10),
-        rearArm: ARMS.onCheeks.rearArm,
+        atMs: 660,
+        ease: 'accelerate',
+        expression: 'surprised',
+        torsoDegrees: 14,
+        squash: 0.05,
+        leadArm: positionHand(84, 56, 'grip'),
+        ...LEGS.bent,
       },
-      {
-        atMs: 760,
-        holdMs: 300,
-        expression: 'kissing',
-        headDegrees: 6,
-        leadArm: positionHand(66, 8),
-        rearArm: positionHand(36, 36),
-      },
-      { atMs: 1300, expression: 'determined', squash: 0.09, ...LEGS.bent },
+      { atMs: 860, expression: 'determined', rearArm: positionHand(52, 56, 'grip') },
+      ...createTrembling({ fromMs: 920, toMs: 1300, count: 3 }),
       ...repeatKeyframes(
-        { fromMs: 1580, toMs: 2390, count: 2 },
-        { pose: HOISTING, ease: 'decelerate', advance: -36, lift: 56, ...LEGS.jumping },
-        { pose: HOISTING, ease: 'accelerate', squash: 0.08, ...LEGS.bent },
+        { fromMs: HOIST_MS, toMs: 2340, count: 2 },
+        { pose: HOISTING, ease: 'decelerate', lift: 36, ...LEGS.jumping },
+        { pose: HOISTING, ease: 'accelerate', squash: 0.06, ...LEGS.apart },
       ),
-      { atMs: 2600, holdMs: 280, pose: HOISTING, expression: 'winking', ...LEGS.apart },
+      {
+        atMs: 2680,
+        holdMs: 320,
+        pose: POSES.stand,
+        expression: 'kissing',
+        leadArm: { ...positionHandAtMouth(44, 52), handShape: 'grip' },
+        ...LEGS.heelUp,
+      },
+      { ...createLeadReachBehind(STOW_MS), expression: 'content' },
+    ],
+    receiver: [
+      { atMs: 560, moveMs: 280, pose: AUDIENCE.amazed, lookAt: LEAD_HAND },
+      {
+        atMs: 1000,
+        holdMs: 300,
+        pose: ARMS.clasped,
+        expression: 'determined',
+        torsoDegrees: 8,
+        ...LEGS.bent,
+      },
+      { atMs: HOIST_MS + 80, ease: 'decelerate', pose: POSES.cheer, advance: -24 },
+      { atMs: 1860, ease: 'accelerate', pose: POSES.land },
+      ...createOvation(2040, 3200),
     ],
     props: [
       {
         art: trophyImage,
-        size: 124,
+        size: 132,
         pivot: { x: 0, y: 0.1 },
         keyframes: [
-          { atMs: 260, holdMs: 1040, degrees: 6, at: LEAD_HAND },
-          { atMs: 1580, holdMs: 1300, degrees: 22, scale: 1.15 },
+          ...createRetrieval(TAKE_MS, { at: LEAD_HAND }),
+          { atMs: 660, holdMs: 640, degrees: 30 },
+          { atMs: HOIST_MS, holdMs: 780, degrees: 14 },
+          { atMs: 2680, degrees: 8 },
+          createStowing(STOW_MS),
         ],
       },
     ],
     effects: [
       {
-        ...EFFECTS.heart,
-        atMs: 780,
-        at: targetSender('ear', { x: 30, y: -40 }),
-        size: 44,
-        lifetimeMs: 550,
-      },
-      {
         ...EFFECTS.confettiFall,
-        atMs: 1350,
-        at: targetWorld(-100, -460),
+        atMs: 1400,
+        durationMs: 1100,
+        at: targetWorld(0, -460),
         count: 14,
-        spread: 420,
         lifetimeMs: 950,
       },
     ],
-    haptics: [{ atMs: 1500, type: 'success' }],
+    camera: createPushIn({ x: 0, y: -204, zoom: 1.16, fromMs: 700, toMs: 2950 }),
+    ...createCues([
+      { atMs: HOIST_MS - 60, sound: 'fanfare', impact: 'light' },
+      { atMs: 2680, sound: 'kiss' },
+    ]),
   },
 };

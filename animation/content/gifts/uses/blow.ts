@@ -1,75 +1,88 @@
-import type { PropKeyframe } from '../../../engine/clips/format/clip';
+import type { Clip, Prop, PropKeyframe } from '../../../engine/clips/format/clip';
 import { targetSender } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import type { Point } from '../../../engine/shapes/shape';
 import { EFFECTS } from '../../effects/effects';
 import { positionHandAtMouth } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
-import type { GiftArt, GiftProp } from '../giftArt';
-import { appendReaction, getGiftKeyframes, type Reaction } from '../reaction';
+import { createNodding } from '../../poses/moves';
+import { createReachBehind, createStowing } from '../../poses/slapstickMoves';
+import { AUDIENCE } from './audience';
+import { type Ending, joinBeats } from './beats';
+import { TAKE_MS } from './handling';
 
-const USE_MS = 1600;
+const RAISED_MS = 440;
+const STOW_MS = 3240;
 
 interface BlowOptions {
   /** The pivot is the mouthpiece. */
-  horn: GiftProp;
+  horn: Pick<Prop, 'art' | 'size' | 'pivot'>;
   orientation: Pick<PropKeyframe, 'degrees' | 'scaleX'>;
   /** The grips and the bell are offsets from the mouth. */
   leadGrip: Point;
   rearGrip: Point;
   bell: Point;
-  reaction: Reaction;
+  hornKeyframes?: PropKeyframe[];
+  ending: Omit<Ending, 'durationMs'>;
 }
 
-export function createBlownGift(options: BlowOptions): GiftArt {
-  const { horn, orientation, leadGrip, rearGrip, bell, reaction } = options;
+/** Plays a phrase. `ending` has the time from 1400 to 3000 ms, and then the horn is put away. */
+export function createBlowing(options: BlowOptions): Clip {
+  const { horn, orientation, leadGrip, rearGrip, bell, hornKeyframes = [], ending } = options;
   const leadArm = positionHandAtMouth(leadGrip.x, leadGrip.y);
-  const use = appendReaction(reaction, {
-    durationMs: USE_MS,
-    keyMs: 1180,
-    sender: [
-      {
-        atMs: 320,
-        expression: 'happy',
-        advance: -30,
-        squash: -0.04,
-        leadArm,
-        rearArm: positionHandAtMouth(rearGrip.x, rearGrip.y),
-      },
-      ...repeatKeyframes(
-        { fromMs: 540, toMs: USE_MS, count: 3 },
+  const rearArm = positionHandAtMouth(rearGrip.x, rearGrip.y);
+  return joinBeats(
+    {
+      sender: [
+        createReachBehind(TAKE_MS),
+        { atMs: RAISED_MS, expression: 'happy', advance: -36, squash: -0.04, leadArm, rearArm },
+        ...repeatKeyframes(
+          { fromMs: 620, toMs: 1400, count: 2 },
+          {
+            expression: 'chewing',
+            torsoDegrees: 4,
+            squash: 0.04,
+            leadArm: positionHandAtMouth(leadGrip.x, leadGrip.y + 7),
+          },
+          { torsoDegrees: -6, squash: -0.02, leadArm, ...LEGS.apart },
+        ),
+      ],
+      receiver: [
+        { atMs: 520, moveMs: 260, pose: AUDIENCE.curious },
+        ...createNodding({ fromMs: 700, toMs: 1400, count: 2 }),
+      ],
+      props: [
         {
-          expression: 'chewing',
-          torsoDegrees: 4,
-          squash: 0.04,
-          leadArm: positionHandAtMouth(leadGrip.x, leadGrip.y + 7),
-          ...LEGS.bent,
+          ...horn,
+          rotatesWithBone: true,
+          keyframes: [
+            {
+              atMs: TAKE_MS,
+              ...orientation,
+              scale: 0.3,
+              layer: 'behind',
+              at: targetSender('chest'),
+            },
+            { atMs: RAISED_MS, scale: 1, layer: 'held', at: targetSender('mouth') },
+            ...hornKeyframes,
+            { ...createStowing(STOW_MS), at: targetSender('chest') },
+          ],
         },
-        { torsoDegrees: -6, squash: -0.02, leadArm, ...LEGS.apart },
-      ),
-    ],
-    props: [
-      {
-        ...horn,
-        rotatesWithBone: true,
-        keyframes: [
-          { atMs: 320, holdMs: USE_MS - 320, ...orientation, at: targetSender('mouth') },
-          ...getGiftKeyframes(reaction, USE_MS),
-        ],
-      },
-    ],
-    effects: [
-      {
-        ...EFFECTS.risingNotes,
-        atMs: 500,
-        durationMs: 1900,
-        at: targetSender('mouth', bell),
-        count: 4,
-        size: 46,
-        distance: 150,
-        spread: 50,
-      },
-    ],
-  });
-  return { image: horn.art, use };
+      ],
+      effects: [
+        {
+          ...EFFECTS.risingNotes,
+          atMs: 600,
+          durationMs: 900,
+          at: targetSender('mouth', bell),
+          count: 4,
+          size: 46,
+          distance: 140,
+          spread: 50,
+        },
+      ],
+      cues: [{ atMs: 620, sound: 'honk' }],
+    },
+    { ...ending, durationMs: 3500, sender: [...ending.sender, createReachBehind(STOW_MS)] },
+  );
 }

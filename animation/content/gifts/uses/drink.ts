@@ -1,67 +1,67 @@
 import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
-import { targetSender } from '../../../engine/clips/format/targets';
+import type { Clip, PropKeyframe } from '../../../engine/clips/format/clip';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
-import { EFFECTS } from '../../effects/effects';
-import { drawPuff } from '../../effects/particleArt';
-import { ARM_HOLDING_OUT, LEAD_HAND, positionHandAtMouth } from '../../poses/hands';
+import { LEAD_HAND } from '../../poses/hands';
 import { POSES } from '../../poses/poses';
-import type { GiftArt, GiftProp } from '../giftArt';
-import { appendReaction, type Reaction } from '../reaction';
+import { createRetrieval } from '../../poses/slapstickMoves';
+import { type Ending, joinBeats } from './beats';
+import { GRIPPING_OUT, type Handheld, TAKE_MS, createTakingOut, holdAtMouth } from './handling';
+
+const DRUNK_MS = 1300;
+const LIPS_MS = 760;
 
 interface DrinkOptions {
-  cup: GiftProp;
+  cup: Handheld;
   uprightDegrees: number;
-  /** The rotation that brings the rim to the mouth. */
   tiltedDegrees: number;
-  /** The pose before the first gulp. */
+  /** The sender's pose and the partner's before the first gulp. */
   openingPose: PoseSpec;
-  vaporColor: string;
-  reaction: Reaction;
+  watching: PoseSpec;
+  /** The keyframes of the cup after 1450 ms. */
+  cupKeyframes: PropKeyframe[];
+  ending: Ending;
 }
 
-export function createDrinkGift(options: DrinkOptions): GiftArt {
-  const { cup, uprightDegrees, tiltedDegrees, openingPose, vaporColor, reaction } = options;
-  const use = appendReaction(reaction, {
-    durationMs: 1650,
-    keyMs: 900,
-    sender: [
-      { atMs: 300, holdMs: 320, pose: openingPose, leadArm: ARM_HOLDING_OUT },
-      {
-        atMs: 880,
-        pose: POSES.stand,
-        expression: 'kissing',
-        headDegrees: -4,
-        leadArm: positionHandAtMouth(60, 40),
-      },
-      ...repeatKeyframes(
-        { fromMs: 1020, toMs: 1420, count: 2 },
-        { torsoDegrees: -6, headDegrees: -7, squash: -0.03 },
-        { squash: 0.02 },
-      ),
-      { atMs: 1650, pose: POSES.stand, expression: 'content', leadArm: ARM_HOLDING_OUT },
-    ],
-    props: [
-      {
-        ...cup,
-        keyframes: [
-          { atMs: 260, holdMs: 360, degrees: uprightDegrees, at: LEAD_HAND },
-          { atMs: 880, degrees: tiltedDegrees },
-          { atMs: 1420, degrees: tiltedDegrees - 16 },
-          { atMs: 1650, degrees: uprightDegrees },
-        ],
-      },
-    ],
-    effects: [
-      {
-        ...EFFECTS.steam,
-        particles: [drawPuff(vaporColor)],
-        atMs: 180,
-        durationMs: 350,
-        lifetimeMs: 450,
-        at: targetSender('leadHand', { x: -6, y: -62 }),
-      },
-    ],
-    haptics: [{ atMs: 1020, type: 'selection' }],
-  });
-  return { image: cup.art, use };
+/** Drinks from the rim, or from the tip of a straw. `ending` starts at 1450 ms, with the cup held out. */
+export function createDrinking(options: DrinkOptions): Clip {
+  const { cup, uprightDegrees, tiltedDegrees, openingPose, watching, cupKeyframes, ending } =
+    options;
+  const { art, size, pivot } = cup;
+  const loweredMs = DRUNK_MS + 150;
+  return joinBeats(
+    {
+      sender: [
+        ...createTakingOut(openingPose),
+        {
+          atMs: LIPS_MS,
+          moveMs: 180,
+          pose: POSES.stand,
+          expression: 'kissing',
+          leadArm: holdAtMouth(cup, tiltedDegrees),
+        },
+        ...repeatKeyframes(
+          { fromMs: 900, toMs: DRUNK_MS, count: 2 },
+          { squash: -0.04 },
+          { squash: 0.02 },
+        ),
+        { atMs: loweredMs, expression: 'chewing', leadArm: GRIPPING_OUT },
+      ],
+      receiver: [{ atMs: 560, moveMs: 280, holdMs: loweredMs - 560, pose: watching }],
+      props: [
+        {
+          art,
+          size,
+          pivot,
+          keyframes: [
+            ...createRetrieval(TAKE_MS, { at: LEAD_HAND, degrees: uprightDegrees }),
+            { atMs: LIPS_MS, moveMs: 180, holdMs: DRUNK_MS - LIPS_MS, degrees: tiltedDegrees },
+            { atMs: loweredMs, degrees: uprightDegrees },
+            ...cupKeyframes,
+          ],
+        },
+      ],
+      cues: [{ atMs: 900, sound: 'gulp', impact: 'tap' }],
+    },
+    ending,
+  );
 }

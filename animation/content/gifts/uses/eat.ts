@@ -1,94 +1,89 @@
+import type { ActorKeyframe, PoseSpec } from '../../../engine/clips/format/actorKeyframe';
+import type { Clip, PropKeyframe } from '../../../engine/clips/format/clip';
 import { targetSender } from '../../../engine/clips/format/targets';
+import type { Shape } from '../../../engine/shapes/shape';
 import { drawDot } from '../../effects/particleArt';
-import { ARM_HOLDING_OUT, LEAD_HAND, positionHand, positionHandAtMouth } from '../../poses/hands';
-import { POSES } from '../../poses/poses';
-import type { GiftArt, GiftProp } from '../giftArt';
-import { appendReaction, type Reaction } from '../reaction';
+import { LEAD_HAND } from '../../poses/hands';
+import { createRetrieval } from '../../poses/slapstickMoves';
+import { type Ending, joinBeats } from './beats';
+import { GRIPPING_OUT, type Handheld, TAKE_MS, createTakingOut, holdAtMouth } from './handling';
 
-const FIRST_BITE_MS = 640;
-const LAST_BITE_MS = 1200;
+export const BITE_MS = 820;
 
 interface EatOptions {
-  food: GiftProp;
-  /** The rotation that points the edible end of the image up. */
-  uprightDegrees: number;
+  food: Handheld;
+  heldDegrees: number;
+  biteDegrees: number;
   crumbColor: string;
-  reaction: Reaction;
+  /** What the bite leaves, drawn in the square of the image. Its keyframes start after BITE_MS. */
+  leftover: { art: Shape[]; keyframes: PropKeyframe[] };
+  /** The partner's pose until the bite. */
+  watching: PoseSpec;
+  ending: Ending;
 }
 
-export function createEatenGift({
-  food,
-  uprightDegrees,
-  crumbColor,
-  reaction,
-}: EatOptions): GiftArt {
-  const biteTimes = [FIRST_BITE_MS, LAST_BITE_MS];
-  const use = appendReaction(reaction, {
-    durationMs: 1650,
-    keyMs: FIRST_BITE_MS - 60,
-    sender: [
-      {
-        atMs: 280,
-        ease: 'overshoot',
-        holdMs: 140,
-        expression: 'happy',
-        headTurn: 1.2,
-        leadArm: ARM_HOLDING_OUT,
-      },
-      {
-        atMs: FIRST_BITE_MS,
-        holdMs: 60,
-        expression: 'laughing',
-        headDegrees: 4,
-        leadArm: positionHandAtMouth(64, 32),
-      },
-      {
-        atMs: 820,
-        ease: 'decelerate',
-        expression: 'chewing',
-        headDegrees: -5,
-        squash: 0.04,
-        leadArm: positionHand(78, -4),
-      },
-      { atMs: 1000, headDegrees: 0, squash: -0.02 },
-      {
-        atMs: LAST_BITE_MS,
-        holdMs: 60,
-        expression: 'laughing',
-        headDegrees: 4,
-        leadArm: positionHandAtMouth(46, 22),
-      },
-      { atMs: 1400, pose: POSES.stand, expression: 'chewing', squash: 0.04 },
-      { atMs: 1520, squash: -0.02, faceOffsetY: -3 },
-      { atMs: 1650, squash: 0.04, faceOffsetY: 3 },
-    ],
-    props: [
-      {
-        ...food,
-        exit: 'cut',
-        keyframes: [
-          { atMs: 240, holdMs: 180, degrees: uprightDegrees, at: LEAD_HAND },
-          { atMs: FIRST_BITE_MS, holdMs: 40, degrees: uprightDegrees - 68 },
-          { atMs: 740, scale: 0.7 },
-          { atMs: 960, degrees: uprightDegrees - 30 },
-          { atMs: LAST_BITE_MS, degrees: uprightDegrees - 68 },
-          { atMs: 1290, scale: 0.1, at: targetSender('mouth') },
-        ],
-      },
-    ],
-    effects: biteTimes.map(atMs => ({
-      type: 'fall',
-      particles: [drawDot(crumbColor)],
-      atMs,
-      durationMs: 280,
-      lifetimeMs: 380,
-      at: targetSender('mouth', { x: 8, y: 12 }),
-      count: 3,
-      size: 12,
-      spread: 60,
-      distance: 90,
-    })),
-    haptics: biteTimes.map(atMs => ({ atMs, type: 'selection' })),
-  });
-  return { image: food.art, use };
+/** Chews with the leftover held out, until 400 ms after the bite. */
+export const CHEWING: ActorKeyframe[] = [
+  { atMs: BITE_MS + 240, expression: 'chewing', squash: 0.04, leadArm: GRIPPING_OUT },
+  { atMs: BITE_MS + 400, squash: -0.02, torsoDegrees: 0 },
+];
+
+/** The sender takes one bite, and `ending` starts 60 ms after BITE_MS. */
+export function createEating(options: EatOptions): Clip {
+  const { food, heldDegrees, biteDegrees, crumbColor, leftover, watching, ending } = options;
+  const { art, size, pivot } = food;
+  return joinBeats(
+    {
+      sender: [
+        ...createTakingOut(),
+        { atMs: 600, expression: 'laughing', torsoDegrees: -6 },
+        {
+          atMs: BITE_MS - 80,
+          holdMs: 140,
+          torsoDegrees: 2,
+          leadArm: holdAtMouth(food, biteDegrees),
+        },
+      ],
+      receiver: [{ atMs: 520, moveMs: 260, holdMs: BITE_MS - 520, pose: watching }],
+      props: [
+        {
+          art,
+          size,
+          pivot,
+          exit: 'cut',
+          keyframes: [
+            ...createRetrieval(TAKE_MS, { at: LEAD_HAND, degrees: heldDegrees }),
+            { atMs: BITE_MS - 80, moveMs: 160, holdMs: 80, degrees: biteDegrees },
+          ],
+        },
+        {
+          art: leftover.art,
+          size,
+          pivot,
+          entrance: 'cut',
+          exit: 'cut',
+          keyframes: [
+            { atMs: BITE_MS, at: LEAD_HAND, degrees: biteDegrees },
+            ...leftover.keyframes,
+          ],
+        },
+      ],
+      effects: [
+        {
+          type: 'fall',
+          particles: [drawDot(crumbColor)],
+          atMs: BITE_MS,
+          durationMs: 240,
+          lifetimeMs: 380,
+          at: targetSender('mouth', { x: 12, y: 12 }),
+          count: 3,
+          size: 12,
+          spread: 50,
+          distance: 90,
+        },
+      ],
+      cues: [{ atMs: BITE_MS, sound: 'crunch', impact: 'tap' }],
+    },
+    ending,
+  );
 }

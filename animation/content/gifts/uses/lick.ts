@@ -1,54 +1,63 @@
+import type { Clip, PropKeyframe } from '../../../engine/clips/format/clip';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
-import { ARM_HOLDING_OUT, LEAD_HAND, positionHandAtMouth } from '../../poses/hands';
-import type { GiftArt, GiftProp } from '../giftArt';
-import { appendReaction, getGiftKeyframes, type Reaction } from '../reaction';
+import { LEAD_HAND } from '../../poses/hands';
+import { createRetrieval } from '../../poses/slapstickMoves';
+import { AUDIENCE } from './audience';
+import { type Ending, joinBeats } from './beats';
+import { type Handheld, TAKE_MS, createTakingOut, holdAtMouth } from './handling';
 
-const USE_MS = 1600;
-const LICKING = { fromMs: 560, toMs: 1460, count: 3 };
+export const LICKED_MS = 1300;
+const LICKING = { fromMs: 660, toMs: LICKED_MS, count: 2 };
 
 interface LickOptions {
-  treat: GiftProp;
+  treat: Handheld;
   /** The rotation that points the edible end of the image up. */
   uprightDegrees: number;
-  reaction: Reaction;
+  /** The keyframes of the treat after LICKED_MS. */
+  treatKeyframes: PropKeyframe[];
+  ending: Ending;
 }
 
-export function createLickedGift({ treat, uprightDegrees, reaction }: LickOptions): GiftArt {
-  const use = appendReaction(reaction, {
-    durationMs: USE_MS,
-    keyMs: 1020,
-    sender: [
-      {
-        atMs: 280,
-        ease: 'overshoot',
-        holdMs: 80,
-        expression: 'happy',
-        headTurn: 1.2,
-        leadArm: ARM_HOLDING_OUT,
-      },
-      ...repeatKeyframes(
-        LICKING,
+/** Draws the treat up along the tongue twice. `ending` starts at LICKED_MS. */
+export function createLicking({
+  treat,
+  uprightDegrees,
+  treatKeyframes,
+  ending,
+}: LickOptions): Clip {
+  const { art, size, pivot, tip } = treat;
+  const degrees = uprightDegrees - 30;
+  const belowTongue = { ...treat, tip: { x: tip.x + 0.04, y: tip.y - 0.2 } };
+  return joinBeats(
+    {
+      sender: [
+        ...createTakingOut(),
+        ...repeatKeyframes(
+          LICKING,
+          {
+            expression: 'teasing',
+            faceOffsetY: 4,
+            squash: 0.03,
+            leadArm: holdAtMouth(belowTongue, degrees),
+          },
+          { faceOffsetY: -3, squash: -0.02, leadArm: holdAtMouth(treat, degrees) },
+        ),
+      ],
+      receiver: [{ atMs: 560, moveMs: 280, holdMs: LICKED_MS - 560, pose: AUDIENCE.hungry }],
+      props: [
         {
-          expression: 'teasing',
-          headDegrees: 7,
-          faceOffsetY: 4,
-          leadArm: positionHandAtMouth(70, 44),
+          art,
+          size,
+          pivot,
+          keyframes: [
+            ...createRetrieval(TAKE_MS, { at: LEAD_HAND, degrees: uprightDegrees }),
+            { atMs: LICKING.fromMs, holdMs: LICKED_MS - LICKING.fromMs, degrees },
+            ...treatKeyframes,
+          ],
         },
-        { headDegrees: -5, faceOffsetY: -3, leadArm: positionHandAtMouth(52, 70) },
-      ),
-      { atMs: USE_MS, expression: 'content', leadArm: ARM_HOLDING_OUT },
-    ],
-    props: [
-      {
-        ...treat,
-        keyframes: [
-          { atMs: 240, holdMs: 120, degrees: uprightDegrees, at: LEAD_HAND },
-          { atMs: LICKING.fromMs, holdMs: 900, degrees: uprightDegrees - 28 },
-          { atMs: USE_MS, degrees: uprightDegrees + 10 },
-          ...getGiftKeyframes(reaction, USE_MS),
-        ],
-      },
-    ],
-  });
-  return { image: treat.art, use };
+      ],
+      cues: [{ atMs: LICKING.fromMs, sound: 'kiss' }],
+    },
+    ending,
+  );
 }
