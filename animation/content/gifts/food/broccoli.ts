@@ -9,7 +9,7 @@ import { POSES } from '../../poses/poses';
 import { createRotatingRays } from '../../props/rays';
 import type { GiftArt } from '../giftArt';
 import { AUDIENCE } from '../uses/audience';
-import { CHEWING, createEating } from '../uses/eat';
+import { BITE_MS, CHEWING, createEating } from '../uses/eat';
 import { CLOSE_UP, FLICKING_UP, createDiscard } from '../uses/handling';
 import { LEFTOVERS } from './leftovers';
 
@@ -34,7 +34,7 @@ export const BROCCOLI: GiftArt = {
     watching: { ...POSES.sulk, headTurn: 1, lookAt: LEAD_HAND },
     ending: {
       durationMs: 3500,
-      keyMs: LIFT_MS + 100,
+      keyMs: BITE_MS - 40,
       sender: [
         ...CHEWING,
         { atMs: 1340, expression: 'determined', lookAt: 'partner', leadArm: FLICKING_UP },

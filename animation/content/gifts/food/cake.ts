@@ -61,9 +61,10 @@ export const CAKE: GiftArt = {
       { ...createLeadReachBehind(STOW_MS), expression: 'smug' },
     ],
     receiver: [
-      ...createOvation(520, 1240),
-      { atMs: BLOW_MS + 100, holdMs: 240, pose: POSES.leanBack, expression: 'hurt', advance: -10 },
-      { atMs: 2160, pose: AUDIENCE.hungry, expression: 'smug', advance: 10 },
+      { atMs: 400, pose: POSES.pleased, advance: -30 },
+      ...createOvation(600, 1320),
+      { atMs: BLOW_MS + 100, holdMs: 240, pose: AUDIENCE.amazed },
+      { atMs: 2160, pose: AUDIENCE.hungry, expression: 'smug', advance: -4 },
       {
         atMs: TASTE_MS,
         holdMs: 80,
@@ -133,7 +134,7 @@ export const CAKE: GiftArt = {
         layer: 'behind',
       },
     ],
-    camera: createPushIn({ ...CLOSE_UP, fromMs: 700, toMs: 2900 }),
+    camera: createPushIn({ ...CLOSE_UP, x: 20, fromMs: 700, toMs: 2900 }),
     ...createCues([
       { atMs: BLOW_MS, sound: 'whoosh' },
       { atMs: 2020, sound: 'fanfare', impact: 'tap' },

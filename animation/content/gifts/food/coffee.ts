@@ -79,7 +79,7 @@ export const COFFEE: GiftArt = {
           squash: -0.12,
           ...LEGS.apart,
         },
-        { atMs: 1980, ease: 'accelerate', pose: POSES.land },
+        { atMs: 1980, ease: 'accelerate', pose: POSES.land, advance: -36 },
         ...repeatKeyframes(
           { fromMs: 2080, toMs: 3180, count: 5 },
           { pose: ARMS.guard, expression: 'happy', lift: 12, ...LEGS.kneeUp },

@@ -140,7 +140,7 @@ export const ICE_CREAM: GiftArt = {
           spinDegrees: 200,
         },
       ],
-      camera: createPushIn({ ...CLOSE_UP, zoom: 1.34, fromMs: 600, toMs: 2800 }),
+      camera: createPushIn({ ...CLOSE_UP, fromMs: 600, toMs: 2800 }),
       cues: [
         { atMs: FREEZE_MS, sound: 'sparkle' },
         { atMs: KNOCK_MS, sound: 'crunch', impact: 'heavy' },

@@ -16,8 +16,8 @@ const SET_DOWN_MS = 560;
 const FINAL_BEAT_MS = 2500;
 const DRUM_X = -34;
 
-const LEAD_HIT: ArmSpec = { reach: targetWorld(DRUM_X + 14, -124), handShape: 'flat' };
-const REAR_HIT: ArmSpec = { reach: targetWorld(DRUM_X - 26, -122), handShape: 'flat' };
+const LEAD_HIT: ArmSpec = { reach: targetWorld(DRUM_X + 14, -116), handShape: 'flat' };
+const REAR_HIT: ArmSpec = { reach: targetWorld(DRUM_X - 26, -114), handShape: 'flat' };
 
 const LEAD_BEAT = {
   ease: 'accelerate',
@@ -36,7 +36,7 @@ export const DRUM: GiftArt = {
   image: drumImage,
   use: {
     durationMs: 3500,
-    keyMs: 1080,
+    keyMs: 1152,
     sender: [
       ...createTakingOut({ leadArm: positionHand(70, -6, 'grip') }),
       {

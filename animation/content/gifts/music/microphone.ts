@@ -59,7 +59,13 @@ export const MICROPHONE: GiftArt = {
         ...LEGS.lunging,
       },
       ...createTrembling({ fromMs: 1640, toMs: 2000, count: 3 }),
-      { atMs: 2240, holdMs: 160, pose: POSES.proud, leadArm: positionHand(108, -14, 'grip') },
+      {
+        atMs: 2240,
+        holdMs: 160,
+        pose: POSES.proud,
+        advance: -24,
+        leadArm: positionHand(108, -14, 'grip'),
+      },
       { atMs: RELEASE_MS + 40, holdMs: 340, leadArm: positionHand(108, -18, 'open') },
       { atMs: 3040, holdMs: 200, pose: ARMS.crossed, torsoDegrees: -6, headDegrees: -8 },
     ],
@@ -83,7 +89,7 @@ export const MICROPHONE: GiftArt = {
         keyframes: [
           ...createRetrieval(TAKE_MS, { at: LEAD_HAND, degrees: SINGING_DEGREES }),
           { atMs: 2240, moveMs: 240, holdMs: RELEASE_MS - 2240, degrees: 30 },
-          { atMs: DROP_MS, ease: 'accelerate', degrees: 44, at: targetWorld(-34, -16) },
+          { atMs: DROP_MS, ease: 'accelerate', degrees: 44, at: targetWorld(-54, -16) },
           { atMs: 2920, arc: 26, degrees: 30, at: targetWorld(70, -14) },
           { atMs: 3340, ease: 'linear', degrees: 44, at: targetWorld(400, -14) },
         ],

@@ -124,7 +124,7 @@ export const VIOLIN: GiftArt = {
         distance: 110,
       },
     ],
-    camera: createPushIn({ ...CLOSE_UP, zoom: 1.32, fromMs: 900, toMs: 2400 }),
+    camera: createPushIn({ ...CLOSE_UP, fromMs: 900, toMs: 2400 }),
     ...createCues([
       { atMs: 720, sound: 'strum' },
       { atMs: BOW_MS, sound: 'clap' },

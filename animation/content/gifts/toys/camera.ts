@@ -77,9 +77,9 @@ export const CAMERA: GiftArt = {
         pose: POSES.stand,
         expression: 'happy',
         lookAt: { prop: 'photo' },
-        leadArm: positionHand(64, 34, 'grip'),
+        leadArm: positionHand(48, 50, 'grip'),
       },
-      { atMs: 2760, holdMs: 240, expression: 'laughing', advance: 0, torsoDegrees: 6 },
+      { atMs: 2760, holdMs: 240, expression: 'laughing', torsoDegrees: 6 },
       createLeadReachBehind(STOW_MS),
     ],
     receiver: [
@@ -100,7 +100,7 @@ export const CAMERA: GiftArt = {
         lookAt: { prop: 'photo' },
         faceOffsetY: -5,
       },
-      { atMs: CATCH_MS, faceOffsetY: 0, advance: 0, leadArm: positionHand(88, -10, 'grip') },
+      { atMs: CATCH_MS, faceOffsetY: 0, leadArm: positionHand(88, -10, 'grip') },
       {
         atMs: 2700,
         holdMs: 300,

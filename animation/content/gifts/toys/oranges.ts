@@ -51,7 +51,7 @@ export const ORANGES: GiftArt = {
   image: orangeImage,
   use: {
     durationMs: 3500,
-    keyMs: 1400,
+    keyMs: 1730,
     sender: [
       createReachBehind(TAKE_MS),
       ...repeatKeyframes(

@@ -17,7 +17,7 @@ import { POSES } from '../../poses/poses';
 import { createReachBehind, createRetrieval, createStowing } from '../../poses/slapstickMoves';
 import { createSlide } from '../../props/slide';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE, createOvation } from '../uses/audience';
+import { AUDIENCE } from '../uses/audience';
 import { TAKE_MS } from '../uses/handling';
 
 const CANVAS = { x: -8, y: -176 };
@@ -94,7 +94,7 @@ export const PAINTS: GiftArt = {
         expression: 'smug',
         lookAt: 'partner',
         torsoDegrees: -6,
-        leadArm: positionHand(56, 30, 'grip'),
+        leadArm: positionHand(44, 56, 'grip'),
       },
       {
         atMs: DAB_MS,
@@ -110,14 +110,14 @@ export const PAINTS: GiftArt = {
         expression: 'laughing',
         advance: 0,
         torsoDegrees: -7,
-        leadArm: positionHand(56, 30, 'grip'),
+        leadArm: positionHand(44, 56, 'grip'),
       },
       createReachBehind(STOW_MS),
     ],
     receiver: [
       { atMs: 560, moveMs: 280, holdMs: 300, pose: AUDIENCE.curious, advance: -20 },
       { atMs: 1200, holdMs: 300, pose: POSES.think, lookAt: targetWorld(CANVAS.x, CANVAS.y) },
-      ...createOvation(1780, 2220),
+      { atMs: 1800, holdMs: 400, pose: POSES.gasp, expression: 'happy' },
       { atMs: 2480, holdMs: DAB_MS - 2480, pose: AUDIENCE.curious, advance: 14 },
       {
         atMs: 2800,

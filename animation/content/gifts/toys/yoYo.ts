@@ -5,10 +5,8 @@ import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { createVerticalGradient } from '../../../engine/shapes/gradients';
 import { listShapes, outlinePath, strokePath } from '../../../engine/shapes/namedShapes';
 import { createEllipsePath } from '../../../engine/shapes/paths';
-import { transformShapes } from '../../../engine/shapes/transforms';
 import { EFFECTS } from '../../effects/effects';
 import { createCues, createPushIn } from '../../effects/impactCues';
-import { drawDot } from '../../effects/particleArt';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
@@ -20,12 +18,14 @@ import { TAKE_MS, createLeadReachBehind, createTakingOut } from '../uses/handlin
 
 const STRING_LENGTH = 124;
 const DROPS = { fromMs: 660, toMs: 1440, count: 2 };
-const LOOP_START_MS = 1680;
-const LOOP_END_MS = 2480;
+const SWING_START_MS = 1680;
+const SWING_END_MS = 2480;
 const CATCH_MS = 2660;
 const STOW_MS = 3240;
 
-/** Drawn at the lower end of the string's square. The image has a string of its own. */
+const FINGER_LOOP = [strokePath(createEllipsePath(0, 0, 4), '#FFFFFF', 2)];
+
+/** The image includes a slack string, so the clip draws the disc alone. */
 const DISC = listShapes({
   rim: outlinePath(
     createEllipsePath(0, 0, 22),
@@ -46,7 +46,7 @@ const PARTS: PropPart[] = [
     keyframes: [
       { atMs: 0, y: STRING_LENGTH / 2, scaleY: 0 },
       ...repeatKeyframes(DROPS, { scaleY: 1, moveMs: 240 }, { scaleY: 0 }),
-      { atMs: LOOP_START_MS, holdMs: LOOP_END_MS - LOOP_START_MS, scaleY: 1 },
+      { atMs: SWING_START_MS, holdMs: SWING_END_MS - SWING_START_MS, scaleY: 1 },
       { atMs: CATCH_MS, scaleY: 0 },
     ],
   },
@@ -59,8 +59,8 @@ const PARTS: PropPart[] = [
         { y: STRING_LENGTH, degrees: 360, moveMs: 240 },
         { y: 14, degrees: 0 },
       ),
-      { atMs: LOOP_START_MS, y: STRING_LENGTH, degrees: 360 },
-      { atMs: LOOP_END_MS, ease: 'linear', degrees: 1440 },
+      { atMs: SWING_START_MS, y: STRING_LENGTH, degrees: 360 },
+      { atMs: SWING_END_MS, ease: 'linear', degrees: 1440 },
       { atMs: CATCH_MS, y: 14, degrees: 1620 },
     ],
   },
@@ -70,7 +70,7 @@ export const YO_YO: GiftArt = {
   image: yoYoImage,
   use: {
     durationMs: 3500,
-    keyMs: 1900,
+    keyMs: 2000,
     sender: [
       ...createTakingOut({
         advance: -30,
@@ -87,15 +87,14 @@ export const YO_YO: GiftArt = {
         },
         { lookAt: LEAD_HAND, headDegrees: 0, faceOffsetY: 0, leadArm: positionHand(104, -40) },
       ),
-      { atMs: LOOP_START_MS, expression: 'determined', leadArm: positionHand(112, -20) },
+      { atMs: SWING_START_MS, expression: 'determined', leadArm: positionHand(112, -20) },
       {
         atMs: 2080,
         holdMs: 300,
-        lookAt: targetSelf('leadHand', { y: -STRING_LENGTH }),
-        torsoDegrees: -14,
-        headDegrees: -12,
-        faceOffsetY: -5,
-        leadArm: positionHand(120, 10),
+        lookAt: 'partner',
+        torsoDegrees: 0,
+        headDegrees: -6,
+        leadArm: positionHand(104, -14),
         ...LEGS.apart,
       },
       {
@@ -127,25 +126,33 @@ export const YO_YO: GiftArt = {
         lift: 0,
         advance: -44,
         torsoDegrees: -12,
+        ...ARMS.behindBack,
       },
       ...createOvation(CATCH_MS + 60, 3240),
     ],
     props: [
       {
-        art: drawDot('#FFFFFF').map(knot => transformShapes({ scale: 0.06 }, [knot])),
+        art: FINGER_LOOP,
         size: STRING_LENGTH,
         parts: PARTS,
         keyframes: [
           ...createRetrieval(TAKE_MS, { at: LEAD_HAND }),
-          { atMs: LOOP_END_MS, moveMs: LOOP_END_MS - LOOP_START_MS, ease: 'linear', degrees: -360 },
+          {
+            atMs: 1940,
+            moveMs: 1940 - SWING_START_MS,
+            ease: 'decelerate',
+            holdMs: 200,
+            degrees: -104,
+          },
+          { atMs: SWING_END_MS, degrees: 14 },
           createStowing(STOW_MS),
         ],
       },
     ],
     effects: [{ ...EFFECTS.flash, atMs: CATCH_MS, at: LEAD_HAND, size: 90 }],
-    camera: createPushIn({ x: 10, fromMs: 700, toMs: 2900 }),
+    camera: createPushIn({ x: 20, zoom: 1.16, fromMs: 700, toMs: 2900 }),
     ...createCues([
-      { atMs: LOOP_START_MS, sound: 'whoosh' },
+      { atMs: SWING_START_MS, sound: 'whoosh' },
       { atMs: CATCH_MS, sound: 'clap', impact: 'light' },
     ]),
   },

@@ -7,7 +7,7 @@ import { listShapes, outlinePath, strokePath } from '../../../engine/shapes/name
 import { addMirrorImage } from '../../../engine/shapes/transforms';
 import { type Cue, createCues, createPushIn } from '../../effects/impactCues';
 import { positionHand } from '../../poses/hands';
-import { ARMS, LEGS } from '../../poses/limbs';
+import { LEGS } from '../../poses/limbs';
 import { createNodding } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
 import { createReachBehind, createRetrieval, createStowing } from '../../poses/slapstickMoves';
@@ -60,7 +60,7 @@ export const BOOK: GiftArt = {
         squash: -0.05,
         headDegrees: -5,
         faceOffsetY: -4,
-        rearArm: { ...ARMS.raised.rearArm, handShape: 'point' },
+        rearArm: { ...positionHand(-84, -44, 'point'), bend: 'backward' },
       },
       ...repeatKeyframes(
         { fromMs: 2460, toMs: 3000, count: 2 },

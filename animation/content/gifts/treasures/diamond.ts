@@ -134,7 +134,7 @@ export const DIAMOND: GiftArt = {
         lifetimeMs: 450,
       },
     ],
-    camera: createPushIn({ ...CLOSE_UP, zoom: 1.34, fromMs: 700, toMs: 2700 }),
+    camera: createPushIn({ ...CLOSE_UP, fromMs: 700, toMs: 2700 }),
     ...createCues([
       { atMs: POLISHING.fromMs, sound: 'squeak' },
       { atMs: SHINE_MS, sound: 'sparkle', impact: 'light' },

@@ -120,7 +120,7 @@ export const SUNGLASSES: GiftArt = {
         distance: 54,
       },
     ],
-    camera: createPushIn({ ...CLOSE_UP, x: 8, zoom: 1.32, fromMs: 800, toMs: 2900 }),
+    camera: createPushIn({ ...CLOSE_UP, x: 20, zoom: 1.28, fromMs: 800, toMs: 2900 }),
     ...createCues([
       { atMs: GLINT_MS, sound: 'sparkle' },
       { atMs: SHOT_MS, sound: 'click', impact: 'tap' },

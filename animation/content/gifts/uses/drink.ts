@@ -7,8 +7,9 @@ import { createRetrieval } from '../../poses/slapstickMoves';
 import { type Ending, joinBeats } from './beats';
 import { GRIPPING_OUT, type Handheld, TAKE_MS, createTakingOut, holdAtMouth } from './handling';
 
-const DRUNK_MS = 1300;
 const LIPS_MS = 760;
+const DRUNK_MS = 1300;
+const LOWERED_MS = 1450;
 
 interface DrinkOptions {
   cup: Handheld;
@@ -17,17 +18,17 @@ interface DrinkOptions {
   /** The sender's pose and the partner's before the first gulp. */
   openingPose: PoseSpec;
   watching: PoseSpec;
-  /** The keyframes of the cup after 1450 ms. */
+  /** The keyframes of the cup after LOWERED_MS. */
   cupKeyframes: PropKeyframe[];
   ending: Ending;
 }
 
-/** Drinks from the rim, or from the tip of a straw. `ending` starts at 1450 ms, with the cup held out. */
+/** Drinks from the rim, or from the tip of a straw. `ending` starts at LOWERED_MS. */
 export function createDrinking(options: DrinkOptions): Clip {
   const { cup, uprightDegrees, tiltedDegrees, openingPose, watching, cupKeyframes, ending } =
     options;
   const { art, size, pivot } = cup;
-  const loweredMs = DRUNK_MS + 150;
+
   return joinBeats(
     {
       sender: [
@@ -44,9 +45,9 @@ export function createDrinking(options: DrinkOptions): Clip {
           { squash: -0.04 },
           { squash: 0.02 },
         ),
-        { atMs: loweredMs, expression: 'chewing', leadArm: GRIPPING_OUT },
+        { atMs: LOWERED_MS, expression: 'chewing', leadArm: GRIPPING_OUT },
       ],
-      receiver: [{ atMs: 560, moveMs: 280, holdMs: loweredMs - 560, pose: watching }],
+      receiver: [{ atMs: 560, moveMs: 280, holdMs: LOWERED_MS - 560, pose: watching }],
       props: [
         {
           art,
@@ -55,7 +56,7 @@ export function createDrinking(options: DrinkOptions): Clip {
           keyframes: [
             ...createRetrieval(TAKE_MS, { at: LEAD_HAND, degrees: uprightDegrees }),
             { atMs: LIPS_MS, moveMs: 180, holdMs: DRUNK_MS - LIPS_MS, degrees: tiltedDegrees },
-            { atMs: loweredMs, degrees: uprightDegrees },
+            { atMs: LOWERED_MS, degrees: uprightDegrees },
             ...cupKeyframes,
           ],
         },

@@ -22,7 +22,7 @@ interface EatOptions {
   ending: Ending;
 }
 
-/** Chews with the leftover held out, until 400 ms after the bite. */
+/** Chews with the leftover held out. */
 export const CHEWING: ActorKeyframe[] = [
   { atMs: BITE_MS + 240, expression: 'chewing', squash: 0.04, leadArm: GRIPPING_OUT },
   { atMs: BITE_MS + 400, squash: -0.02, torsoDegrees: 0 },

@@ -1,4 +1,4 @@
-import type { ActorKeyframe, ArmSpec, PoseSpec } from '../../../engine/clips/format/actorKeyframe';
+import type { ActorKeyframe, ArmSpec } from '../../../engine/clips/format/actorKeyframe';
 import type { PropKeyframe, SpriteArt } from '../../../engine/clips/format/clip';
 import { targetSelf, targetWorld } from '../../../engine/clips/format/targets';
 import type { Point } from '../../../engine/shapes/shape';
@@ -11,7 +11,7 @@ export const TAKE_MS = 180;
 const DISCARD_FLIGHT_MS = 620;
 
 /** Frames both faces and the hands between them, for `createPushIn`. */
-export const CLOSE_UP = { x: 0, y: -218, zoom: 1.4 };
+export const CLOSE_UP = { x: 6, y: -218, zoom: 1.34 };
 
 export const GRIPPING_OUT = positionHand(84, 10, 'grip');
 
@@ -42,7 +42,7 @@ export function createLeadReachBehind(atMs: number): ActorKeyframe {
 }
 
 /** Takes a prop from behind the back, and holds it out 240 ms after TAKE_MS. */
-export function createTakingOut(pose: PoseSpec = {}): ActorKeyframe[] {
+export function createTakingOut(pose: Omit<ActorKeyframe, 'atMs'> = {}): ActorKeyframe[] {
   return [
     createLeadReachBehind(TAKE_MS),
     {

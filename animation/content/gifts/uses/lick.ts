@@ -6,7 +6,7 @@ import { AUDIENCE } from './audience';
 import { type Ending, joinBeats } from './beats';
 import { type Handheld, TAKE_MS, createTakingOut, holdAtMouth } from './handling';
 
-export const LICKED_MS = 1300;
+const LICKED_MS = 1300;
 const LICKING = { fromMs: 660, toMs: LICKED_MS, count: 2 };
 
 interface LickOptions {

@@ -1,0 +1,28 @@
+import { joinBeats } from './beats';
+
+const OPENING = {
+  sender: [{ atMs: 200 }],
+  receiver: [{ atMs: 300 }],
+  cues: [{ atMs: 400, sound: 'crunch' }],
+};
+const ENDING = {
+  durationMs: 2000,
+  keyMs: 400,
+  sender: [{ atMs: 1200 }],
+  receiver: [{ atMs: 1300 }],
+  cues: [{ atMs: 1400, sound: 'pop' }],
+};
+
+it("appends the ending's keyframes to the opening's for both avatars", () => {
+  expect(joinBeats(OPENING, ENDING)).toMatchObject({
+    sender: [{ atMs: 200 }, { atMs: 1200 }],
+    receiver: [{ atMs: 300 }, { atMs: 1300 }],
+  });
+});
+
+it('plays the cues of both beats', () => {
+  expect(joinBeats(OPENING, ENDING).sounds).toEqual([
+    { atMs: 400, name: 'crunch' },
+    { atMs: 1400, name: 'pop' },
+  ]);
+});
