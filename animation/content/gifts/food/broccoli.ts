@@ -25,7 +25,7 @@ export const BROCCOLI: GiftArt = {
       art: broccoliImage,
       size: 92,
       pivot: { x: -0.38, y: 0.44 },
-      tip: { x: 0.24, y: -0.32 },
+      tip: { x: 0.3, y: -0.4 },
     },
     heldDegrees: -32,
     biteDegrees: -108,

@@ -69,7 +69,7 @@ export const CHILI: GiftArt = {
           holdMs: FIRE_END_MS - FIRE_MS,
           pose: POSES.duck,
           expression: 'scared',
-          advance: -20,
+          advance: -40,
         },
         ...repeatKeyframes(
           { fromMs: 2700, toMs: 3240, count: 3 },
@@ -95,7 +95,7 @@ export const CHILI: GiftArt = {
           size: 230,
           pivot: { x: -0.48, y: 0 },
           keyframes: [
-            { atMs: FIRE_MS, at: targetSender('mouth', { x: 6 }), degrees: -12, scale: 0.4 },
+            { atMs: FIRE_MS, at: targetSender('mouth', { x: 6 }), degrees: -21, scale: 0.4 },
             ...repeatKeyframes(
               { fromMs: FIRE_MS + 100, toMs: FIRE_END_MS, count: 4 },
               { scale: 1, scaleX: 1, scaleY: 1 },

@@ -69,7 +69,7 @@ export const POPCORN: GiftArt = {
   image: popcornImage,
   use: {
     durationMs: 3500,
-    keyMs: 1740,
+    keyMs: 1600,
     sender: [
       ...createTakingOut(),
       ...[...OWN_TOSS_TIMES, LONG_TOSS_MS].flatMap(createToss),
