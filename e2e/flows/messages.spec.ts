@@ -48,8 +48,10 @@ test('typing, Seen, a reply, a reaction, an edit and Unsend reach the partner', 
   });
 
   await test.step('a swipe replies', async () => {
+    const { x: restingX } = await question.boundingBox();
     await startDrag(question, { x: 110 });
     await theoPage.mouse.up();
+    await expect.poll(async () => (await question.boundingBox()).x).toBeCloseTo(restingX, 0);
     await expect(getButton(theoPage, 'Cancel reply')).toBeVisible();
     await sendText(theoPage, 'yes');
     await expect(getButton(rubyPage, 'Reply to: You: dinner at 7?')).toBeVisible();

@@ -34,7 +34,7 @@ interface TimelineRowProps extends EventViewProps {
   isSeen: boolean;
   isAnswerable: boolean;
   isHighlighted: boolean;
-  /** Set while the row is swiped. */
+  /** Set on the row that was swiped last. */
   swipeStyle: SwipeStyle | undefined;
   /** Reports the event that a swipe from this touch answers. */
   onTouchRow: (event: TimelineEvent | null) => void;

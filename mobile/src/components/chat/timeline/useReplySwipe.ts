@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -8,18 +8,25 @@ const START_DISTANCE = 16;
 const MAX_VERTICAL_DRIFT = 12;
 const REPLY_DISTANCE = 52;
 const MAX_DISTANCE = 72;
+const RETURN_TRANSITION = { duration: 180 };
 /** The system's back gesture starts here. */
 const EDGE_WIDTH = 24;
 
 /** One gesture serves the whole list, because one for each row would double the cost of a row. */
 export function useReplySwipe(onReply: ((event: TimelineEvent) => void) | undefined) {
   const offsetX = useSharedValue(0);
-  const [swipedId, setSwipedId] = useState<string | null>(null);
-  const style = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
+  // The row keeps `style` until the next swipe, because a detached style leaves its last value.
+  const [swipe, setSwipe] = useState<{ clientId: string | undefined }>();
+  // False from the start of a swipe until React has moved `style` to its row.
+  const isAttached = useSharedValue(false);
+  useEffect(() => isAttached.set(true), [isAttached, swipe]);
+  const style = useAnimatedStyle(() => ({
+    transform: [{ translateX: isAttached.get() ? offsetX.get() : 0 }],
+  }));
 
   const { gesture, onTouchRow } = useMemo(() => {
     const touch: { event: TimelineEvent | null } = { event: null };
-    const startSwipe = () => setSwipedId(touch.event?.clientId ?? null);
+    const startSwipe = () => setSwipe({ clientId: touch.event?.clientId });
     const endSwipe = (isComplete: boolean) => {
       if (isComplete && touch.event) onReply?.(touch.event);
       touch.event = null;
@@ -34,20 +41,19 @@ export function useReplySwipe(onReply: ((event: TimelineEvent) => void) | undefi
         .hitSlop({ left: -EDGE_WIDTH })
         .activeOffsetX(START_DISTANCE)
         .failOffsetY([-MAX_VERTICAL_DRIFT, MAX_VERTICAL_DRIFT])
-        .onStart(() => scheduleOnRN(startSwipe))
+        .onStart(() => {
+          isAttached.set(false);
+          scheduleOnRN(startSwipe);
+        })
         .onUpdate(({ translationX }) => offsetX.set(clamp(translationX, 0, MAX_DISTANCE)))
         .onFinalize((_event, isSuccess) => {
           scheduleOnRN(endSwipe, isSuccess && offsetX.get() >= REPLY_DISTANCE);
-          offsetX.set(
-            withTiming(0, { duration: 180 }, isFinished => {
-              if (isFinished) scheduleOnRN(setSwipedId, null);
-            }),
-          );
+          offsetX.set(withTiming(0, RETURN_TRANSITION));
         }),
     };
-  }, [offsetX, onReply]);
+  }, [isAttached, offsetX, onReply]);
 
-  return { gesture, onTouchRow, swipedId, style };
+  return { gesture, onTouchRow, swipedId: swipe?.clientId, style };
 }
 
 export type SwipeStyle = ReturnType<typeof useReplySwipe>['style'];
