@@ -10,7 +10,7 @@ import { INK, createCoat, drawClosedEyes, drawEyes, drawLegs, drawOpenMouth } fr
 import type { Pet } from './pet';
 
 const COAT = createCoat('#D9955C', '#A85F35');
-const MANE = createVerticalGradient('#FFF6DC', '#FFD27A');
+const MANE = createVerticalGradient('#7A4636', '#4A2A28');
 const HOOF = '#54352B';
 const EYES = { x: 27, y: -24, spacing: 7, radius: 3.3 };
 const LEGS = { topY: 20, near: COAT, far: '#8C4C2A', paw: HOOF };

@@ -1,37 +1,49 @@
 import broomImage from '@lobehub/fluent-emoji-3d/assets/1f9f9.webp';
-import { targetSelf, targetSender } from '../../../engine/clips/format/targets';
+import { targetSelf } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
-import { EFFECTS } from '../../effects/effects';
 import { drawSparkle } from '../../effects/particleArt';
-import { ARMS, LEGS } from '../../poses/limbs';
-import { createRiddenGift } from '../uses/ride';
+import { ARMS } from '../../poses/limbs';
+import { POSES } from '../../poses/poses';
+import type { GiftArt } from '../giftArt';
+import { TRICK_START_MS, createRide } from '../uses/ride';
+import { BROOM_VEHICLE } from '../uses/vehicles';
 
-export const BROOM = createRiddenGift({
-  vehicle: { art: broomImage, size: 240, pivot: { x: 0.07, y: -0.02 } },
-  orientations: { partner: { degrees: 50, scaleX: 1 }, away: { degrees: -50, scaleX: -1 } },
-  ridingPose: {
-    expression: 'starstruck',
-    lift: 50,
-    torsoDegrees: 12,
-    headDegrees: -10,
-    leadArm: { reach: targetSelf('seat', { x: 72, y: -16 }) },
-    rearArm: { reach: targetSelf('seat', { x: 40, y: -10 }) },
-    ...LEGS.tucked,
-  },
-  parkedHeight: 90,
-  riddenAt: targetSender('seat'),
-  stride: { first: { lift: 100, rootDegrees: -9 }, second: { lift: 72, rootDegrees: -2 } },
-  trail: { particle: drawSparkle('#FFC83D'), offsetY: 24 },
-  reaction: {
-    durationMs: 1250,
-    sender: [
-      ...repeatKeyframes(
-        { fromMs: 140, toMs: 640, count: 2 },
-        { expression: 'scared', lift: 96, rootDegrees: -28, rearArm: ARMS.raised.rearArm },
-        { advance: -20, lift: 56, rootDegrees: 14 },
+export const BROOM: GiftArt = {
+  image: broomImage,
+  use: createRide({
+    keyMs: 1080,
+    vehicle: BROOM_VEHICLE,
+    ridingPose: {
+      expression: 'laughing',
+      lift: 40,
+      torsoDegrees: 14,
+      headDegrees: -12,
+      leadArm: { reach: targetSelf('seat', { x: 84, y: -6 }), handShape: 'fist' },
+      rearArm: { reach: targetSelf('seat', { x: 52, y: -6 }), handShape: 'fist' },
+      leadLeg: { hipDegrees: -50, kneeDegrees: 90 },
+      rearLeg: { hipDegrees: -44, kneeDegrees: 96 },
+    },
+    seatOffsetY: -2,
+    stride: { first: { lift: 62, rootDegrees: -2 }, second: { lift: 80, rootDegrees: -9 } },
+    trick: {
+      rider: repeatKeyframes(
+        { fromMs: TRICK_START_MS + 180, toMs: 2020, count: 2 },
+        { expression: 'scared', lift: 80, rootDegrees: -28, rearArm: ARMS.raised.rearArm },
+        { lift: 50, rootDegrees: 12 },
       ),
-      { atMs: 920, expression: 'dizzy', lift: 30, rootDegrees: 0 },
-    ],
-    effects: [{ ...EFFECTS.dizzyStars, atMs: 600, at: targetSender('headTop') }],
-  },
-});
+      partner: [
+        {
+          atMs: 1500,
+          holdMs: 650,
+          pose: POSES.duck,
+          expression: 'scared',
+          faceOffsetY: -6,
+          headDegrees: -10,
+        },
+      ],
+      cue: { atMs: TRICK_START_MS + 180, sound: 'boing', impact: 'light' },
+    },
+    ending: { rider: POSES.dizzy, partner: POSES.giggle },
+    trail: drawSparkle('#FFC83D'),
+  }),
+};

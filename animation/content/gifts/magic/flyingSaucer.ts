@@ -3,12 +3,16 @@ import type { Prop } from '../../../engine/clips/format/clip';
 import { targetWorld } from '../../../engine/clips/format/targets';
 import { createVerticalGradient } from '../../../engine/shapes/gradients';
 import type { Shape } from '../../../engine/shapes/shape';
+import { createCues } from '../../effects/impactCues';
 import { drawSparkle } from '../../effects/particleArt';
+import { ARMS } from '../../poses/limbs';
 import { createWaving } from '../../poses/moves';
+import { HAND_ON_HEART } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
 
 const HOVERING = targetWorld(-125, -400);
+const LOOK_AT_SAUCER = { prop: 'saucer' };
 const BEAM_ART: Shape[] = [
   {
     type: 'path',
@@ -34,7 +38,7 @@ export const FLYING_SAUCER: GiftArt = {
     durationMs: 3500,
     keyMs: 1080,
     sender: [
-      { atMs: 280, pose: POSES.wave, faceOffsetY: -6 },
+      { atMs: 280, pose: POSES.wave, lookAt: LOOK_AT_SAUCER, faceOffsetY: -6 },
       ...createWaving({ fromMs: 400, toMs: 640, count: 1 }),
       {
         atMs: 1080,
@@ -55,20 +59,60 @@ export const FLYING_SAUCER: GiftArt = {
       { atMs: 1480, ease: 'linear', holdMs: 860, lift: 800, scale: 0.32, opacity: 0 },
       { atMs: 2500, ease: 'linear', expression: 'dizzy', lift: 340, scale: 0.5, opacity: 1 },
       { atMs: 2780, ease: 'linear', pose: POSES.land, scale: 1 },
-      { atMs: 3000, holdMs: 220, pose: POSES.peace, expression: 'starstruck' },
+      { atMs: 3000, holdMs: 220, pose: POSES.dizzy, lookAt: 'partner' },
+    ],
+    receiver: [
+      {
+        atMs: 300,
+        holdMs: 300,
+        pose: POSES.lookUp,
+        expression: 'surprised',
+        lookAt: LOOK_AT_SAUCER,
+      },
+      { atMs: 900, holdMs: 300, pose: POSES.gasp, lookAt: 'partner', advance: -20 },
+      {
+        atMs: 1500,
+        arc: 30,
+        pose: POSES.lunge,
+        expression: 'shouting',
+        lookAt: LOOK_AT_SAUCER,
+        advance: 30,
+        faceOffsetY: -6,
+        leadArm: { aim: HOVERING, handShape: 'open' },
+      },
+      {
+        atMs: 1900,
+        holdMs: 100,
+        pose: POSES.lookUp,
+        expression: 'scared',
+        headTurn: -1,
+        ...ARMS.onCheeks,
+      },
+      { atMs: 2400, holdMs: 300, pose: POSES.lookUp, expression: 'surprised' },
+      {
+        atMs: 3000,
+        holdMs: 220,
+        pose: POSES.offer,
+        lookAt: 'partner',
+        advance: 30,
+        rearArm: HAND_ON_HEART,
+      },
     ],
     props: [
       createBeam(720, 700),
       createBeam(2400, 360),
       {
+        name: LOOK_AT_SAUCER.prop,
         art: saucerImage,
-        size: 170,
+        size: 190,
+        entrance: 'cut',
+        exit: 'cut',
         keyframes: [
-          { atMs: 180, scale: 0.5, degrees: -34, at: targetWorld(300, -420) },
+          { atMs: 40, scale: 0.5, degrees: -34, at: targetWorld(410, -420) },
           { atMs: 580, ease: 'decelerate', holdMs: 960, scale: 1, degrees: -16, at: HOVERING },
           { atMs: 1870, scale: 0.6, degrees: 14, at: targetWorld(260, -410) },
           { atMs: 2240, holdMs: 620, scale: 1, degrees: -376, at: HOVERING },
-          { atMs: 3250, ease: 'accelerate', scale: 0.4, at: targetWorld(-340, -450) },
+          { atMs: 3250, ease: 'accelerate', scale: 0.4, at: targetWorld(-410, -470) },
         ],
       },
     ],
@@ -86,9 +130,11 @@ export const FLYING_SAUCER: GiftArt = {
         lifetimeMs: 600,
       },
     ],
-    haptics: [
-      { atMs: 700, type: 'light' },
-      { atMs: 2780, type: 'heavy' },
-    ],
+    ...createCues([
+      { atMs: 700, sound: 'slideUp', impact: 'tap' },
+      { atMs: 1560, sound: 'zap' },
+      { atMs: 2780, sound: 'thud', impact: 'light' },
+    ]),
+    timeOfDay: [{ atMs: 500, moveMs: 400, holdMs: 2500, value: 'night' }],
   },
 };

@@ -1,78 +1,108 @@
-import frogImage from '@lobehub/fluent-emoji-3d/assets/1f438.webp';
 import wandImage from '@lobehub/fluent-emoji-3d/assets/1fa84.webp';
-import type { Prop } from '../../../engine/clips/format/clip';
-import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
+import type { Effect } from '../../../engine/clips/format/clip';
+import {
+  targetPartner,
+  targetReceiver,
+  targetSender,
+  targetWorld,
+} from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
-import { createVerticalGradient } from '../../../engine/shapes/gradients';
-import type { Shape } from '../../../engine/shapes/shape';
 import { EFFECTS } from '../../effects/effects';
+import { createCues, createPushIn } from '../../effects/impactCues';
 import { drawPuff } from '../../effects/particleArt';
-import { ARM_HOLDING_OUT, LEAD_HAND, positionHand } from '../../poses/hands';
+import { FROG } from '../../pets/frog';
+import { LOOK_AT_PET, createPetProp } from '../../pets/pet';
+import { LEAD_HAND, positionHand, positionHandAtMouth } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
+import { createReachBehind, createRetrieval, createStowing } from '../../poses/slapstickMoves';
 import type { GiftArt } from '../giftArt';
 
-const SPELL_MS = 1400;
-const REVERSAL_MS = 2650;
-const FROG_ON_GROUND = targetWorld(-125, 0);
+const SPELL_MS = 1250;
+const KISS_MS = 2350;
+const REVERSAL_MS = 2700;
+const STOW_MS = 3300;
 
-/** The image of the frog is only a head. */
-const FROG_BODY_ART: Shape[] = [
-  { type: 'path', d: 'M-18 18L-38 2L-31 27M18 18L38 2L31 27', stroke: '#2FB872', strokeWidth: 14 },
-  { type: 'ellipse', cy: 2, rx: 28, ry: 29, fill: createVerticalGradient('#2FB872', '#55DB8F') },
-  { type: 'ellipse', cy: 7, rx: 16, ry: 21, fill: '#FFD566' },
-  {
-    type: 'path',
-    d: 'M-20 0L-14 30h-8M20 0L14 30h8M-32 30h-13M32 30h13',
-    stroke: '#27A565',
-    strokeWidth: 8,
-  },
-];
+function createSmoke(atMs: number): Effect {
+  return {
+    ...EFFECTS.dust,
+    particles: ['#C9A2FF', '#F3E6FF'].map(drawPuff),
+    atMs,
+    at: targetWorld(-125, -150),
+    count: 3,
+    size: 220,
+    distance: 90,
+    lifetimeMs: 420,
+  };
+}
 
-const FROG_HOPS: Prop['keyframes'] = [
-  { atMs: 1620, holdMs: 140, at: FROG_ON_GROUND },
-  { atMs: 1860, scaleY: 0.75 },
-  { atMs: 2180, arc: 90, scaleY: 1.05, degrees: -10 },
-  { atMs: 2300, scaleY: 0.75, degrees: 0 },
-  { atMs: REVERSAL_MS, ease: 'decelerate', scaleY: 1.1, at: targetWorld(-125, -130) },
-];
-
+/** The spell backfires, and a kiss that the partner blows reverses it. */
 export const WAND: GiftArt = {
   image: wandImage,
   use: {
     durationMs: 3500,
-    keyMs: 900,
+    keyMs: 880,
     sender: [
-      { atMs: 280, expression: 'smug', leadArm: ARM_HOLDING_OUT, rearArm: ARMS.onHips.rearArm },
+      createReachBehind(120),
+      { atMs: 340, pose: POSES.brandish, lookAt: LEAD_HAND, leadArm: positionHand(90, 6, 'grip') },
       ...repeatKeyframes(
-        { fromMs: 460, toMs: 1080, count: 2 },
+        { fromMs: 500, toMs: 1000, count: 2 },
         {
           expression: 'talking',
           torsoDegrees: -6,
-          leadArm: positionHand(100, -56),
+          leadArm: positionHand(100, -50, 'grip'),
           rearArm: ARMS.raised.rearArm,
           ...LEGS.apart,
         },
-        { torsoDegrees: 3, leadArm: positionHand(84, 14) },
+        { torsoDegrees: 3, leadArm: positionHand(88, 14, 'grip') },
       ),
       {
-        atMs: 1280,
-        holdMs: 120,
+        atMs: 1160,
+        holdMs: SPELL_MS - 1160,
         expression: 'surprised',
-        torsoDegrees: -4,
         squash: -0.06,
-        leadArm: positionHand(96, -56),
+        leadArm: positionHand(96, -50, 'grip'),
       },
-      { atMs: 1520, holdMs: REVERSAL_MS - 1520, scale: 0.3, opacity: 0 },
+      { atMs: SPELL_MS + 100, holdMs: REVERSAL_MS - SPELL_MS - 100, scale: 0.3, opacity: 0 },
       {
-        atMs: 2860,
+        atMs: REVERSAL_MS + 120,
         ease: 'overshoot',
-        pose: POSES.dizzy,
+        holdMs: 200,
+        pose: POSES.land,
+        expression: 'shy',
+        lookAt: 'partner',
         scale: 1,
         opacity: 1,
-        leadArm: ARM_HOLDING_OUT,
+        leadArm: positionHand(84, 40, 'grip'),
+        ...LEGS.squatting,
       },
-      { atMs: 3200, expression: 'shy', torsoDegrees: 2, headDegrees: 6 },
+      { atMs: STOW_MS, pose: POSES.shy },
+    ],
+    receiver: [
+      {
+        atMs: 500,
+        holdMs: 650,
+        pose: POSES.cower,
+        lookAt: targetPartner('leadHand'),
+        advance: -30,
+      },
+      {
+        atMs: 1550,
+        holdMs: 300,
+        pose: POSES.gasp,
+        lookAt: LOOK_AT_PET,
+        headDegrees: 6,
+        faceOffsetY: 5,
+      },
+      {
+        atMs: 2150,
+        pose: POSES.kneel,
+        expression: 'kissing',
+        advance: 10,
+        leadArm: positionHandAtMouth(18, 14),
+      },
+      { atMs: KISS_MS, holdMs: 340, leadArm: positionHand(96, -10, 'flat') },
+      { atMs: 3000, holdMs: 260, pose: POSES.laugh, lookAt: 'partner', advance: 0 },
     ],
     props: [
       {
@@ -80,49 +110,65 @@ export const WAND: GiftArt = {
         size: 116,
         pivot: { x: -0.33, y: 0.33 },
         keyframes: [
-          { atMs: 240, at: LEAD_HAND },
+          ...createRetrieval(120, { at: LEAD_HAND }),
           ...repeatKeyframes(
-            { fromMs: 460, toMs: 1080, count: 2 },
+            { fromMs: 500, toMs: 1000, count: 2 },
             { degrees: -44 },
             { degrees: 16 },
           ),
-          { atMs: 1280, holdMs: 120, degrees: -76 },
-          { atMs: 1850, arc: 90, holdMs: 800, degrees: 405, at: targetWorld(-50, -8) },
-          { atMs: 2860, ease: 'overshoot', holdMs: 340, degrees: 340, at: LEAD_HAND },
+          { atMs: 1160, holdMs: SPELL_MS - 1160, degrees: -76 },
+          {
+            atMs: 1700,
+            arc: 90,
+            holdMs: REVERSAL_MS - 1700,
+            degrees: 405,
+            at: targetWorld(-60, -4),
+          },
+          { atMs: REVERSAL_MS + 120, degrees: 360, at: LEAD_HAND },
+          createStowing(STOW_MS),
         ],
       },
-      {
-        art: FROG_BODY_ART,
-        size: 130,
-        pivot: { x: 0, y: 0.34 },
-        exit: 'cut',
-        keyframes: FROG_HOPS,
-      },
-      { art: frogImage, size: 116, pivot: { x: 0, y: 0.88 }, exit: 'cut', keyframes: FROG_HOPS },
+      createPetProp(FROG, {
+        entrance: 'pop',
+        acts: [
+          { atMs: SPELL_MS, behavior: 'lookUp' },
+          { atMs: 1750, behavior: 'leap' },
+          { atMs: 2050, behavior: 'lookUp' },
+          { atMs: 2500, behavior: 'rejoice' },
+        ],
+        keyframes: [
+          { atMs: SPELL_MS + 160, at: targetWorld(-140, 0) },
+          { atMs: 1750, moveMs: 120, scaleY: 0.82 },
+          { atMs: 2080, arc: 90, holdMs: REVERSAL_MS - 2040, scaleY: 1, at: targetWorld(-120, 0) },
+        ],
+      }),
     ],
     effects: [
       {
         ...EFFECTS.sparkles,
-        atMs: 350,
-        durationMs: 800,
+        atMs: 400,
+        durationMs: 600,
         at: targetSender('leadHand', { x: 30, y: -76 }),
         distance: 54,
         lifetimeMs: 400,
       },
-      ...[SPELL_MS, REVERSAL_MS - 60].map(atMs => ({
-        ...EFFECTS.dust,
-        particles: ['#C9A2FF', '#F3E6FF'].map(drawPuff),
-        atMs,
-        at: targetWorld(-125, -160),
-        count: 6,
-        size: 120,
-        distance: 120,
-        lifetimeMs: 450,
-      })),
+      createSmoke(SPELL_MS - 60),
+      {
+        ...EFFECTS.heartStream,
+        atMs: KISS_MS - 100,
+        durationMs: 100,
+        at: targetReceiver('leadHand'),
+        to: targetWorld(-100, -70),
+        count: 2,
+        lifetimeMs: 360,
+      },
+      createSmoke(REVERSAL_MS - 120),
     ],
-    haptics: [
-      { atMs: SPELL_MS, type: 'heavy' },
-      { atMs: REVERSAL_MS, type: 'light' },
-    ],
+    camera: createPushIn({ fromMs: 1800, toMs: REVERSAL_MS, x: 0 }),
+    ...createCues([
+      { atMs: SPELL_MS, sound: 'zap', impact: 'light' },
+      { atMs: KISS_MS, sound: 'kiss' },
+      { atMs: REVERSAL_MS, sound: 'pop', impact: 'tap' },
+    ]),
   },
 };

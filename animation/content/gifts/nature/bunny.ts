@@ -1,35 +1,55 @@
 import bunnyImage from '@lobehub/fluent-emoji-3d/assets/1f407.webp';
-import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
+import type { ActorKeyframe, PoseSpec } from '../../../engine/clips/format/actorKeyframe';
+import { targetWorld } from '../../../engine/clips/format/targets';
+import { type Cue, createCues, createPushIn } from '../../effects/impactCues';
+import { BUNNY } from '../../pets/bunny';
+import { createPetProp } from '../../pets/pet';
+import { positionHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createCuddledGift } from '../uses/cuddle';
+import type { GiftArt } from '../giftArt';
+import { CUDDLE, CUDDLE_END_MS } from '../uses/cuddle';
 
-export const BUNNY = createCuddledGift({
-  pet: { art: bunnyImage, size: 100 },
-  arrival: [
-    { atMs: 180, at: targetWorld(90, -44) },
-    { atMs: 420, arc: 44, at: targetWorld(44, -44) },
-    { atMs: 660, arc: 44, at: targetWorld(0, -44) },
-    { atMs: 780, scaleY: 0.8, at: targetWorld(0, -36) },
-  ],
-  reaction: {
-    durationMs: 1500,
-    sender: [
-      {
-        atMs: 240,
-        holdMs: 220,
-        pose: POSES.shrug,
-        expression: 'surprised',
-        headDegrees: 0,
-        faceOffsetY: -6,
-      },
-      { atMs: 560, squash: 0.1, ...LEGS.bent },
-      { atMs: 860, holdMs: 320, pose: POSES.welcome, expression: 'laughing' },
+const LANDING_MS = 2340;
+const HOP_TIMES = [2640, 2940];
+const PAWS_UP: PoseSpec = {
+  expression: 'laughing',
+  leadArm: { ...positionHand(58, -4, 'relaxed'), wristDegrees: 70 },
+  rearArm: { ...positionHand(22, 0, 'relaxed'), wristDegrees: 70 },
+  ...LEGS.bent,
+};
+
+/** Both avatars hop along with the bunny. */
+const HOPPING: ActorKeyframe[] = [
+  { atMs: LANDING_MS, pose: PAWS_UP },
+  ...HOP_TIMES.map(atMs => ({ atMs, moveMs: 270, arc: 44 })),
+  { atMs: 3180, holdMs: 100, pose: POSES.giggle, lookAt: 'partner' },
+];
+
+export const BUNNY_GIFT: GiftArt = {
+  image: bunnyImage,
+  use: {
+    durationMs: 3500,
+    keyMs: 1660,
+    sender: [...CUDDLE.sender, ...HOPPING],
+    receiver: [...CUDDLE.receiver, ...HOPPING],
+    props: [
+      createPetProp(BUNNY, {
+        acts: [...CUDDLE.acts, { atMs: CUDDLE_END_MS, behavior: 'travel' }],
+        keyframes: [
+          ...CUDDLE.petKeyframes,
+          { atMs: LANDING_MS, arc: 40, layer: 'front', at: targetWorld(4, 6) },
+          ...HOP_TIMES.map(atMs => ({ atMs, moveMs: 270, arc: 70 })),
+          { atMs: 3210, arc: 50, at: targetWorld(-210, 6) },
+          { atMs: 3480, arc: 50, at: targetWorld(-430, 6) },
+        ],
+      }),
     ],
-    gift: [
-      { atMs: 460, arc: 110, degrees: 0, at: targetSender('headTop', { y: -42 }) },
-      { atMs: 860, moveMs: 260, arc: 26, holdMs: 320, degrees: -8 },
-    ],
-    haptics: [{ atMs: 460, type: 'light' }],
+    effects: [CUDDLE.hearts],
+    camera: createPushIn({ fromMs: 1400, toMs: CUDDLE_END_MS, x: -10 }),
+    ...createCues([
+      CUDDLE.cue,
+      ...HOP_TIMES.map((atMs): Cue => ({ atMs: atMs - 270, sound: 'boing' })),
+    ]),
   },
-});
+};

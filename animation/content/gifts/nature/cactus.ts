@@ -1,47 +1,99 @@
 import cactusImage from '@lobehub/fluent-emoji-3d/assets/1f335.webp';
-import { targetWorld } from '../../../engine/clips/format/targets';
+import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
-import { positionHand } from '../../poses/hands';
-import { LEGS } from '../../poses/limbs';
+import { createCues, createPushIn } from '../../effects/impactCues';
+import { positionHand, positionHandAtMouth } from '../../poses/hands';
+import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createWateredGift } from '../uses/water';
+import type { GiftArt } from '../giftArt';
+import { LOOK_AT_PLANT, STEM_BASE, WATERING } from '../uses/water';
 
-const SPINE = targetWorld(-58, -112);
+const PRICK_MS = 2100;
+const SHAKING = { fromMs: 2520, toMs: 2940, count: 2 };
+const SPINE = targetWorld(-60, -116);
 
-export const CACTUS = createWateredGift({
-  plant: { art: cactusImage, size: 170 },
-  reaction: {
-    durationMs: 1650,
+/** The cactus sticks to the finger until it is shaken off. */
+export const CACTUS: GiftArt = {
+  image: cactusImage,
+  use: {
+    durationMs: 3500,
+    keyMs: PRICK_MS - 20,
     sender: [
+      ...WATERING.sender,
       {
-        atMs: 300,
-        holdMs: 80,
+        atMs: 2000,
+        holdMs: PRICK_MS - 2000,
         pose: POSES.leanIn,
         expression: 'happy',
         leadArm: { reach: SPINE, handShape: 'point' },
       },
+      { atMs: PRICK_MS + 1, expression: 'shouting' },
       {
-        atMs: 560,
+        atMs: 2330,
         ease: 'decelerate',
         pose: POSES.jump,
-        expression: 'shouting',
-        lift: 70,
-        advance: -72,
+        lift: 56,
+        leadArm: positionHand(92, 0, 'point'),
       },
-      { atMs: 760, ease: 'accelerate', pose: POSES.land, expression: 'hurt' },
       ...repeatKeyframes(
-        { fromMs: 840, toMs: 1260, count: 3 },
+        SHAKING,
         {
           expression: 'crying',
+          lift: 0,
           squash: 0,
-          leadArm: positionHand(84, -24, 'open'),
+          leadArm: positionHand(92, 24, 'point'),
           ...LEGS.knockKneed,
         },
-        { leadArm: positionHand(88, 12, 'open') },
+        { leadArm: positionHand(96, -34, 'point') },
       ),
+      {
+        atMs: 3160,
+        holdMs: 140,
+        pose: POSES.sad,
+        lookAt: 'partner',
+        leadArm: positionHandAtMouth(26, 22),
+      },
     ],
-    effects: [{ ...EFFECTS.impact, atMs: 340, at: SPINE, size: 60 }],
-    haptics: [{ atMs: 360, type: 'heavy' }],
+    receiver: [
+      ...WATERING.receiver,
+      {
+        atMs: 2000,
+        holdMs: 140,
+        pose: ARMS.guard,
+        expression: 'scared',
+        leadArm: positionHand(70, -30, 'open'),
+      },
+      { atMs: 2400, holdMs: 500, pose: POSES.gasp, expression: 'hurt' },
+      { atMs: 3080, holdMs: 200, pose: POSES.duck, expression: 'scared' },
+    ],
+    props: [
+      ...WATERING.props,
+      {
+        name: LOOK_AT_PLANT.prop,
+        art: cactusImage,
+        size: 170,
+        pivot: STEM_BASE,
+        entrance: 'cut',
+        exit: 'cut',
+        keyframes: [
+          ...WATERING.plantKeyframes,
+          {
+            atMs: PRICK_MS + 80,
+            moveMs: 80,
+            holdMs: SHAKING.toMs - PRICK_MS - 80,
+            at: targetSender('leadHand', { x: 76, y: 100 }),
+          },
+          { atMs: 3400, arc: 120, degrees: 200, layer: 'behind', at: targetWorld(400, -560) },
+        ],
+      },
+    ],
+    effects: [WATERING.water, { ...EFFECTS.flash, atMs: PRICK_MS, at: SPINE }],
+    camera: createPushIn({ fromMs: 1900, toMs: PRICK_MS + 60, x: -10, zoom: 1.18 }),
+    ...createCues([
+      ...WATERING.cues,
+      { atMs: PRICK_MS, sound: 'zap', impact: 'heavy' },
+      { atMs: SHAKING.toMs, sound: 'whoosh' },
+    ]),
   },
-});
+};

@@ -1,50 +1,91 @@
 import flowersImage from '@lobehub/fluent-emoji-3d/assets/1f490.webp';
 import { targetWorld } from '../../../engine/clips/format/targets';
+import { createCues, createPushIn } from '../../effects/impactCues';
 import { drawPetal } from '../../effects/particleArt';
-import { ARM_HOLDING_OUT, positionHand } from '../../poses/hands';
+import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
-import { createSmelledGift } from '../uses/smell';
+import { REACHING_BEHIND } from '../../poses/partnerPoses';
+import { POSES } from '../../poses/poses';
+import { createStowing } from '../../poses/slapstickMoves';
+import type { GiftArt } from '../giftArt';
+import { SNIFF, SNIFF_END_MS, createScent, createSniffedKeyframes } from '../uses/sniff';
 
-export const FLOWERS = createSmelledGift({
-  source: { art: flowersImage, size: 116, pivot: { x: 0.2, y: 0.22 } },
-  uprightDegrees: 45,
-  scentColor: '#FFD1E8',
-  reaction: {
-    durationMs: 1700,
+const SHARE_MS = 2400;
+const STOW_MS = 3250;
+const UPRIGHT_DEGREES = 48;
+
+export const FLOWERS: GiftArt = {
+  image: flowersImage,
+  use: {
+    durationMs: 3500,
+    keyMs: 1000,
     sender: [
+      ...SNIFF.sender,
       {
-        atMs: 420,
+        atMs: 1800,
         expression: 'loving',
-        lift: 44,
+        lift: 48,
         squash: 0,
-        rootDegrees: -5,
-        leadArm: ARM_HOLDING_OUT,
+        leadArm: positionHand(98, 10, 'grip'),
         rearArm: ARMS.wide.rearArm,
-        ...LEGS.jumping,
+        ...LEGS.heelUp,
       },
-      { atMs: 860, lift: 58, rootDegrees: 6, ...LEGS.heelUp },
       {
-        atMs: 1320,
+        atMs: SHARE_MS,
+        holdMs: 520,
+        pose: POSES.offer,
+        lookAt: 'partner',
+        advance: 24,
+        leadArm: positionHand(108, 30, 'grip'),
+      },
+      { atMs: STOW_MS, pose: REACHING_BEHIND, advance: 0 },
+    ],
+    receiver: [
+      ...SNIFF.receiver,
+      { atMs: 1850, pose: POSES.lookUp, expression: 'surprised' },
+      {
+        atMs: SHARE_MS + 100,
+        holdMs: 200,
+        pose: ARMS.behindBack,
         expression: 'content',
-        lift: 0,
-        rootDegrees: 0,
-        rearArm: positionHand(-4, 0, 'open'),
+        headDegrees: 10,
+        faceOffsetY: 5,
+      },
+      { atMs: 3050, holdMs: 120, pose: POSES.adore, lift: 40 },
+    ],
+    props: [
+      {
+        art: flowersImage,
+        size: 124,
+        pivot: { x: 0.25, y: 0.25 },
+        keyframes: [
+          ...createSniffedKeyframes(UPRIGHT_DEGREES),
+          { atMs: 1800, degrees: UPRIGHT_DEGREES + 6 },
+          { atMs: SHARE_MS, degrees: UPRIGHT_DEGREES + 20 },
+          createStowing(STOW_MS),
+        ],
       },
     ],
-    gift: [{ atMs: 420, holdMs: 940, degrees: 62 }],
     effects: [
+      createScent('#FFD1E8'),
       {
         type: 'fall',
         particles: ['#FF6FB5', '#FFC83D', '#FFD1E8'].map(drawPetal),
-        at: targetWorld(-125, -440),
+        atMs: SNIFF_END_MS,
+        at: targetWorld(0, -420),
         count: 10,
-        size: 28,
-        distance: 320,
-        spread: 330,
+        size: 26,
+        distance: 360,
+        spread: 520,
         lifetimeMs: 950,
         spinDegrees: 260,
+        layer: 'behind',
       },
     ],
-    haptics: [{ atMs: 200, type: 'light' }],
+    camera: createPushIn({ fromMs: 800, toMs: 1300, x: -10 }),
+    ...createCues([
+      { atMs: SNIFF_END_MS, sound: 'slideUp', impact: 'tap' },
+      { atMs: 2800, sound: 'chime' },
+    ]),
   },
-});
+};

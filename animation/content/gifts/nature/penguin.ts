@@ -1,77 +1,109 @@
 import penguinImage from '@lobehub/fluent-emoji-3d/assets/1f427.webp';
-import snowflakeImage from '@lobehub/fluent-emoji-3d/assets/2744-fe0f.webp';
 import type { ActorKeyframe, PoseSpec } from '../../../engine/clips/format/actorKeyframe';
+import type { PropKeyframe } from '../../../engine/clips/format/clip';
 import { targetWorld } from '../../../engine/clips/format/targets';
-import { createJump } from '../../poses/moves';
+import { EFFECTS } from '../../effects/effects';
+import { createCues, createPushIn } from '../../effects/impactCues';
+import { PENGUIN } from '../../pets/penguin';
+import { LOOK_AT_PET, createPetProp } from '../../pets/pet';
+import { LEGS } from '../../poses/limbs';
+import { createBouncing } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
 
-const STEP_MS = 230;
-const WADDLE_ADVANCES = [-14, -32, -50, -68, -68, -50, -32];
+const STEP_MS = 220;
+const DIVE_MS = 2500;
+const WADDLE_XS = [14, 28, 42, 42, 28, 14];
 const FLIPPERS: PoseSpec = {
   leadArm: { shoulderDegrees: -22, elbowDegrees: 0, wristDegrees: -65, handShape: 'open' },
   rearArm: { shoulderDegrees: 22, elbowDegrees: 0, wristDegrees: 65, handShape: 'open' },
 };
 
-const WADDLE_STEPS = WADDLE_ADVANCES.map((advance, index) => ({
-  atMs: 760 + index * STEP_MS,
-  advance,
-  degrees: index % 2 === 0 ? -11 : 11,
+const WADDLE_STEPS = WADDLE_XS.map((x, index) => ({
+  atMs: 1100 + index * STEP_MS,
+  x,
+  degrees: index % 2 === 0 ? -12 : 12,
 }));
 
-export const PENGUIN: GiftArt = {
+export const PENGUIN_GIFT: GiftArt = {
   image: penguinImage,
   use: {
-    durationMs: 3400,
-    keyMs: 1450,
+    durationMs: 3500,
+    keyMs: 1540,
     sender: [
-      { atMs: 260, expression: 'surprised', headDegrees: 8, faceOffsetY: 5 },
-      { atMs: 540, pose: FLIPPERS, expression: 'happy' },
-      ...WADDLE_STEPS.map(({ atMs, advance, degrees }): ActorKeyframe => ({
+      { atMs: 300, expression: 'surprised', lookAt: LOOK_AT_PET, headTurn: -1, faceOffsetY: 5 },
+      { atMs: 880, pose: FLIPPERS, expression: 'happy', advance: -40, faceOffsetY: 4 },
+      ...WADDLE_STEPS.map(({ atMs, x, degrees }): ActorKeyframe => ({
         atMs,
-        advance,
+        advance: x - 50,
         rootDegrees: degrees,
         travel: 'slide',
         ease: 'smooth',
         arc: 8,
       })),
-      ...createJump(2540),
-      { atMs: 2920, holdMs: 160, pose: POSES.laugh },
+      { atMs: 2650, holdMs: 100, pose: POSES.gasp },
+      { atMs: 3050, holdMs: 220, pose: POSES.pointAndLaugh, lookAt: 'partner' },
+    ],
+    receiver: [
+      {
+        atMs: 800,
+        holdMs: 300,
+        pose: POSES.think,
+        lookAt: LOOK_AT_PET,
+        advance: -40,
+        faceOffsetY: 5,
+      },
+      { atMs: 1450, pose: POSES.giggle },
+      ...createBouncing({ fromMs: 1600, toMs: 2300, count: 3 }),
+      { atMs: DIVE_MS, pose: POSES.crouch, expression: 'surprised' },
+      {
+        atMs: 2760,
+        ease: 'decelerate',
+        pose: POSES.jump,
+        expression: 'scared',
+        lift: 76,
+        ...LEGS.tucked,
+      },
+      {
+        atMs: 3060,
+        ease: 'accelerate',
+        holdMs: 160,
+        pose: POSES.land,
+        expression: 'surprised',
+        headTurn: -1,
+      },
     ],
     props: [
-      {
-        art: penguinImage,
-        size: 150,
-        pivot: { x: 0, y: 0.44 },
+      createPetProp(PENGUIN, {
+        acts: [
+          { atMs: 0, behavior: 'travel' },
+          { atMs: DIVE_MS - 200, behavior: 'rejoice' },
+        ],
         keyframes: [
-          { atMs: 220, at: targetWorld(0, 0) },
-          { atMs: 540, degrees: 10 },
-          ...WADDLE_STEPS.map(({ atMs, advance, degrees }) => ({
+          { atMs: 20, layer: 'front', at: targetWorld(-410, 6) },
+          ...[-310, -210, -110, -20].map((x, index): PropKeyframe => ({
+            atMs: (index + 1) * STEP_MS,
+            arc: 10,
+            degrees: index % 2 === 0 ? -12 : 12,
+            at: targetWorld(x, 6),
+          })),
+          ...WADDLE_STEPS.map(({ atMs, x, degrees }) => ({
             atMs,
             arc: 8,
             degrees: degrees * 1.5,
-            at: targetWorld(advance, 0),
+            at: targetWorld(x - 20, 6),
           })),
-          { atMs: 2320, degrees: 0, scaleY: 0.82 },
-          { atMs: 2740, arc: 70, holdMs: 340, scaleY: 1, at: targetWorld(-10, 0) },
+          { atMs: 2340, degrees: -10, scaleY: 0.86 },
+          { atMs: DIVE_MS + 60, arc: 30, degrees: 78, scaleY: 1, at: targetWorld(0, -28) },
+          { atMs: 3150, ease: 'linear', at: targetWorld(400, -28) },
         ],
-      },
+      }),
     ],
-    effects: [
-      {
-        type: 'fall',
-        particles: [snowflakeImage],
-        atMs: 200,
-        at: targetWorld(-120, -450),
-        count: 8,
-        size: 40,
-        distance: 380,
-        spread: 400,
-        lifetimeMs: 1500,
-        spinDegrees: 120,
-        layer: 'behind',
-      },
-    ],
-    haptics: [{ atMs: 2740, type: 'light' }],
+    effects: [{ ...EFFECTS.dust, atMs: DIVE_MS + 60, at: targetWorld(20, -10), distance: 70 }],
+    camera: createPushIn({ fromMs: 1300, toMs: 2200, x: 0, zoom: 1.18 }),
+    ...createCues([
+      { atMs: 1100, sound: 'squeak' },
+      { atMs: DIVE_MS, sound: 'slideDown', impact: 'tap' },
+    ]),
   },
 };

@@ -1,84 +1,117 @@
 import puppyImage from '@lobehub/fluent-emoji-3d/assets/1f415.webp';
 import { targetWorld } from '../../../engine/clips/format/targets';
-import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
+import { createCues, createPushIn } from '../../effects/impactCues';
+import { LOOK_AT_PET, createPetProp, createTurn } from '../../pets/pet';
+import { CALLING } from '../../pets/petPoses';
+import { PUPPY } from '../../pets/puppy';
 import { positionHand } from '../../poses/hands';
-import { ARMS, LEGS } from '../../poses/limbs';
-import { createClapping } from '../../poses/moves';
+import { LEGS } from '../../poses/limbs';
+import { createApplauding } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
 
-const ON_GROUND = targetWorld(4, -56);
+const FLIP_MS = 1150;
+const LANDING_MS = 1780;
+const HIGH_FIVE_MS = 2300;
+const LEAVE_MS = 2850;
 
-export const PUPPY: GiftArt = {
+/** The pivot is the center of the puppy, around which it flips. */
+const CENTER_Y = -64;
+const PAW = targetWorld(-52, -76);
+
+export const PUPPY_GIFT: GiftArt = {
   image: puppyImage,
   use: {
-    durationMs: 3400,
-    keyMs: 2500,
+    durationMs: 3500,
+    keyMs: HIGH_FIVE_MS + 120,
     sender: [
+      { atMs: 240, pose: CALLING, headTurn: -1 },
       {
-        atMs: 320,
-        expression: 'happy',
-        advance: -36,
-        headDegrees: 7,
+        atMs: 760,
+        pose: POSES.offer,
+        lookAt: LOOK_AT_PET,
+        advance: -50,
         faceOffsetY: 5,
-        rearArm: ARMS.onHips.rearArm,
-        leadArm: positionHand(100, 20, 'point'),
+        leadArm: positionHand(92, 10, 'point'),
       },
-      { atMs: 720, expression: 'determined', leadArm: positionHand(90, 46, 'point'), ...LEGS.bent },
       {
-        atMs: 1000,
-        holdMs: 250,
-        expression: 'surprised',
-        headDegrees: -8,
-        faceOffsetY: -5,
-        leadArm: positionHand(108, -70, 'point'),
-        ...LEGS.straight,
+        atMs: FLIP_MS - 80,
+        expression: 'determined',
+        leadArm: positionHand(84, 50, 'point'),
+        ...LEGS.bent,
       },
-      { atMs: 1500, pose: POSES.pleased, expression: 'starstruck' },
-      ...createClapping({ fromMs: 1600, toMs: 1900, count: 2 }),
       {
-        atMs: 2180,
+        atMs: FLIP_MS + 160,
+        holdMs: 300,
+        pose: POSES.lookUp,
+        expression: 'happy',
+        leadArm: positionHand(96, -64, 'point'),
+      },
+      { atMs: 1900, pose: POSES.pleased, expression: 'laughing' },
+      {
+        atMs: HIGH_FIVE_MS,
+        holdMs: 420,
         pose: POSES.kneel,
-        expression: 'laughing',
-        advance: -6,
-        leadArm: { reach: targetWorld(-26, -112), handShape: 'open' },
+        expression: 'happy',
+        advance: -24,
+        torsoDegrees: 8,
+        headDegrees: 0,
+        leadArm: { reach: PAW, handShape: 'open', wristDegrees: -50 },
       },
-      ...repeatKeyframes(
-        { fromMs: 2340, toMs: 3000, count: 3 },
-        { leadArm: { reach: targetWorld(-16, -96) } },
-        { leadArm: { reach: targetWorld(-26, -112) } },
-      ),
+      { atMs: 3100, holdMs: 180, pose: POSES.proud, lookAt: 'partner', advance: -8 },
+    ],
+    receiver: [
+      {
+        atMs: 700,
+        holdMs: 400,
+        pose: POSES.think,
+        lookAt: LOOK_AT_PET,
+        advance: -44,
+        faceOffsetY: 5,
+      },
+      { atMs: 1450, holdMs: 350, pose: POSES.gasp },
+      { atMs: 2000, pose: POSES.pleased, faceOffsetY: 4 },
+      ...createApplauding({ fromMs: 2150, toMs: 3100, count: 4 }),
     ],
     props: [
-      {
-        art: puppyImage,
-        size: 128,
-        keyframes: [
-          { atMs: 220, at: ON_GROUND },
-          { atMs: 480, arc: 22 },
-          { atMs: 800, scaleY: 0.8, at: targetWorld(4, -45) },
-          { atMs: 1440, arc: 210, degrees: 360, scaleY: 1, at: ON_GROUND },
-          { atMs: 1700, arc: 26 },
-          { atMs: 1960, arc: 26 },
-          ...repeatKeyframes(
-            { fromMs: 2200, toMs: 3040, count: 4 },
-            { degrees: 366 },
-            { degrees: 356 },
-          ),
+      createPetProp(PUPPY, {
+        pivot: { x: 0, y: 0 },
+        acts: [
+          { atMs: 0, behavior: 'travel' },
+          { atMs: 760, behavior: 'lookUp' },
+          { atMs: FLIP_MS, behavior: 'leap' },
+          { atMs: LANDING_MS, behavior: 'rejoice' },
+          { atMs: HIGH_FIVE_MS - 160, behavior: 'greet' },
+          { atMs: LEAVE_MS, behavior: 'travel' },
         ],
-      },
+        keyframes: [
+          { atMs: 60, layer: 'front', at: targetWorld(-430, CENTER_Y) },
+          { atMs: 720, arc: 20, at: targetWorld(24, CENTER_Y) },
+          createTurn(760, 'left'),
+          { atMs: FLIP_MS, moveMs: 160, scaleY: 0.86, at: targetWorld(24, CENTER_Y + 10) },
+          {
+            atMs: LANDING_MS,
+            arc: 220,
+            holdMs: 300,
+            degrees: 360,
+            scaleY: 1,
+            at: targetWorld(24, CENTER_Y),
+          },
+          { atMs: HIGH_FIVE_MS, holdMs: 400, degrees: 404, at: targetWorld(24, -76) },
+          { atMs: LEAVE_MS, degrees: 360, at: targetWorld(14, CENTER_Y) },
+          { atMs: 3480, arc: 20, at: targetWorld(-430, CENTER_Y) },
+        ],
+      }),
     ],
     effects: [
-      { ...EFFECTS.starBurst, atMs: 1440, at: ON_GROUND },
-      {
-        ...EFFECTS.risingHearts,
-        atMs: 2150,
-        at: targetWorld(14, -140),
-        spread: 40,
-        lifetimeMs: 700,
-      },
+      { ...EFFECTS.dust, atMs: LANDING_MS, at: targetWorld(24, -6), distance: 70, layer: 'behind' },
+      { ...EFFECTS.flash, atMs: HIGH_FIVE_MS, at: PAW, size: 90 },
     ],
-    haptics: [{ atMs: 1440, type: 'success' }],
+    camera: createPushIn({ fromMs: HIGH_FIVE_MS, toMs: 2750, x: 0 }),
+    ...createCues([
+      { atMs: FLIP_MS, sound: 'boing' },
+      { atMs: HIGH_FIVE_MS, sound: 'clap', impact: 'light' },
+    ]),
   },
 };

@@ -1,84 +1,98 @@
 import boomerangImage from '@lobehub/fluent-emoji-3d/assets/1fa83.webp';
 import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
 import { EFFECTS } from '../../effects/effects';
-import { ARM_HOLDING_OUT, positionHand } from '../../poses/hands';
-import { LEGS } from '../../poses/limbs';
+import { createCues, createPushIn } from '../../effects/impactCues';
+import { INVITING } from '../../pets/petPoses';
+import { positionHand } from '../../poses/hands';
+import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
+import { createReachBehind, createReeling, createRetrieval } from '../../poses/slapstickMoves';
 import type { GiftArt } from '../giftArt';
 
-const THROW_MS = 620;
-const HIT_MS = 2150;
+const THROW_MS = 700;
+const HIT_MS = 2200;
+const LOOK_AT_BOOMERANG = { prop: 'boomerang' };
 
 export const BOOMERANG: GiftArt = {
   image: boomerangImage,
   use: {
-    durationMs: 3400,
-    keyMs: HIT_MS + 60,
+    durationMs: 3450,
+    keyMs: HIT_MS + 40,
     sender: [
-      { atMs: 240, expression: 'smug', leadArm: ARM_HOLDING_OUT },
+      createReachBehind(120),
+      { atMs: 360, pose: POSES.brandish, leadArm: positionHand(96, 0, 'grip') },
       {
-        atMs: 480,
+        atMs: 580,
         expression: 'determined',
         torsoDegrees: -12,
-        leadArm: positionHand(56, -4),
+        leadArm: positionHand(78, -10, 'grip'),
         ...LEGS.kneeUp,
       },
       {
         atMs: THROW_MS,
         ease: 'accelerate',
         holdMs: 240,
-        pose: POSES.lunge,
+        pose: POSES.followThrough,
         expression: 'happy',
-        leadArm: positionHand(108, -56, 'open'),
+        lookAt: LOOK_AT_BOOMERANG,
       },
+      { atMs: 1250, holdMs: 200, pose: INVITING, lookAt: targetWorld(400, -400), faceOffsetY: -5 },
+      { atMs: 1750, holdMs: HIT_MS - 1790, pose: POSES.shrug, lookAt: 'partner' },
       {
-        atMs: 1140,
-        holdMs: 260,
-        pose: POSES.leanIn,
-        faceOffsetY: -5,
-        leadArm: positionHand(96, -40, 'open'),
-        ...LEGS.bent,
-      },
-      { atMs: 1700, holdMs: 450, pose: POSES.shrug },
-      {
-        atMs: 2260,
-        ease: 'decelerate',
-        holdMs: 140,
-        pose: POSES.land,
+        atMs: HIT_MS,
+        holdMs: 120,
+        pose: POSES.jump,
         expression: 'hurt',
-        torsoDegrees: 14,
-        headDegrees: 12,
+        lift: 14,
+        torsoDegrees: 10,
+        headDegrees: -10,
+        ...ARMS.forward,
       },
-      { atMs: 2700, pose: POSES.dizzy },
-      { atMs: 3060, torsoDegrees: 4, headDegrees: 8 },
+      { atMs: 2600, pose: POSES.kneel, expression: 'dizzy', advance: 34, travel: 'slide' },
+      ...createReeling({ fromMs: 2780, toMs: 3150, count: 1 }),
+    ],
+    receiver: [
+      { atMs: 450, holdMs: 200, expression: 'surprised', lookAt: LOOK_AT_BOOMERANG, advance: -50 },
+      { atMs: 840, holdMs: 200, pose: POSES.duck, expression: 'scared' },
+      { atMs: 1350, holdMs: 250, pose: POSES.lookUp, headTurn: -1 },
+      { atMs: 1900, holdMs: 300, pose: POSES.point, expression: 'scared', advance: -56 },
+      { atMs: 2360, holdMs: 300, pose: ARMS.overEyes, expression: 'hurt' },
+      { atMs: 2950, holdMs: 250, pose: POSES.leanIn, expression: 'sad', lookAt: 'partner' },
     ],
     props: [
       {
+        name: LOOK_AT_BOOMERANG.prop,
         art: boomerangImage,
         size: 108,
+        exit: 'cut',
         keyframes: [
-          { atMs: 220, holdMs: 400, at: targetSender('leadHand', { x: 24, y: -44 }), degrees: 75 },
-          { atMs: 1150, arc: 110, degrees: 1000, at: targetWorld(420, -380) },
-          { atMs: 1200, opacity: 0 },
-          { atMs: 1700, at: targetWorld(-420, -220) },
-          { atMs: 1750, opacity: 1 },
+          ...createRetrieval(120, { at: targetSender('leadHand', { x: 26, y: -34 }), degrees: 75 }),
+          { atMs: THROW_MS },
+          { atMs: 1250, arc: 90, degrees: 1000, at: targetWorld(420, -380) },
+          { atMs: 1300, opacity: 0 },
+          { atMs: 1650, at: targetWorld(-420, -260) },
+          { atMs: 1700, opacity: 1 },
           {
             atMs: HIT_MS,
             ease: 'linear',
+            holdMs: 80,
             degrees: 1800,
-            at: targetSender('back', { x: -38 }),
-            contact: targetSender('back'),
+            at: targetSender('rearHip', { x: -36, y: 10 }),
+            contact: targetSender('rearHip'),
           },
-          { atMs: 2600, arc: 90, holdMs: 460, degrees: 1400, at: targetWorld(-246, -18) },
+          { atMs: 2650, arc: 90, degrees: 1500, at: targetWorld(-270, -34) },
+          { atMs: 2950, arc: 40, degrees: 1300, at: targetWorld(-420, -34) },
         ],
       },
     ],
     effects: [
-      { ...EFFECTS.question, atMs: 1450, at: targetWorld(-20, -330), lifetimeMs: 650 },
-      { ...EFFECTS.impact, atMs: HIT_MS, at: targetSender('back') },
-      { ...EFFECTS.dizzyStars, atMs: 2300, durationMs: 900, at: targetSender('headTop') },
+      { ...EFFECTS.flash, atMs: HIT_MS, at: targetSender('rearHip', { x: -20 }), size: 150 },
+      { ...EFFECTS.dizzyStars, atMs: 2400, durationMs: 800, at: targetSender('headTop') },
     ],
-    haptics: [{ atMs: HIT_MS, type: 'heavy' }],
-    shakes: [{ atMs: HIT_MS, strength: 7 }],
+    camera: createPushIn({ fromMs: HIT_MS, toMs: 2800, x: -20, zoom: 1.18 }),
+    ...createCues([
+      { atMs: THROW_MS, sound: 'whoosh' },
+      { atMs: HIT_MS, sound: 'bonk', impact: 'heavy' },
+    ]),
   },
 };

@@ -3,7 +3,7 @@ import { BALLOON } from './balloon';
 import { BASKETBALL } from './basketball';
 import { BOOMERANG } from './boomerang';
 import { KITE } from './kite';
-import { PONY } from './pony';
+import { PONY_GIFT } from './pony';
 import { ROCKET } from './rocket';
 import { SCOOTER } from './scooter';
 import { SKATEBOARD } from './skateboard';
@@ -17,7 +17,7 @@ export const OUTDOOR_GIFTS: GiftArtByUse = {
   fly: { gift_kite: KITE },
   kick: { gift_soccer_ball: SOCCER_BALL },
   launch: { gift_rocket: ROCKET },
-  ride: { gift_pony: PONY, gift_scooter: SCOOTER, gift_skateboard: SKATEBOARD },
+  ride: { gift_pony: PONY_GIFT, gift_scooter: SCOOTER, gift_skateboard: SKATEBOARD },
   shelter: { gift_umbrella: UMBRELLA },
   stargaze: { gift_telescope: TELESCOPE },
   throw: { gift_boomerang: BOOMERANG },

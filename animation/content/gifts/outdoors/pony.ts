@@ -1,38 +1,47 @@
 import ponyImage from '@lobehub/fluent-emoji-3d/assets/1f40e.webp';
-import { targetSelf, targetSender } from '../../../engine/clips/format/targets';
+import { targetSelf } from '../../../engine/clips/format/targets';
 import { drawPuff } from '../../effects/particleArt';
 import { ARMS } from '../../poses/limbs';
-import { createRiddenGift } from '../uses/ride';
+import { POSES } from '../../poses/poses';
+import type { GiftArt } from '../giftArt';
+import { TRICK_START_MS, createRide } from '../uses/ride';
+import { PONY_VEHICLE } from '../uses/vehicles';
 
-export const PONY = createRiddenGift({
-  vehicle: { art: ponyImage, size: 250, pivot: { x: 0.19, y: -0.04 } },
-  orientations: { partner: { scaleX: -1 }, away: { scaleX: 1 } },
-  ridingPose: {
-    expression: 'laughing',
-    lift: 44,
-    torsoDegrees: -5,
-    leadArm: { reach: targetSelf('seat', { x: 88, y: -50 }) },
-    rearArm: ARMS.raised.rearArm,
-    leadLeg: { hipDegrees: -56, kneeDegrees: 66 },
-    rearLeg: { hipDegrees: -52, kneeDegrees: 60 },
-  },
-  parkedHeight: 118,
-  riddenAt: targetSender('seat', { y: -4 }),
-  stride: { first: { lift: 70, rootDegrees: -6 }, second: { lift: 44, rootDegrees: 5 } },
-  trail: { particle: drawPuff('#FFFFFF'), offsetY: 100 },
-  reaction: {
-    durationMs: 1100,
-    sender: [
-      {
-        atMs: 260,
-        ease: 'decelerate',
-        holdMs: 240,
-        expression: 'starstruck',
-        lift: 62,
-        rootDegrees: -22,
-      },
-      { atMs: 740, ease: 'accelerate', expression: 'happy', lift: 44, rootDegrees: 0 },
-    ],
-    haptics: [{ atMs: 740, type: 'heavy' }],
-  },
-});
+const LANDING_MS = 2060;
+
+export const PONY_GIFT: GiftArt = {
+  image: ponyImage,
+  use: createRide({
+    keyMs: 1650,
+    vehicle: PONY_VEHICLE,
+    ridingPose: {
+      expression: 'laughing',
+      lift: 26,
+      torsoDegrees: -6,
+      leadArm: { reach: targetSelf('seat', { x: 66, y: -44 }), handShape: 'fist' },
+      rearArm: { reach: targetSelf('seat', { x: 36, y: -30 }), handShape: 'fist' },
+      leadLeg: { hipDegrees: -50, kneeDegrees: 60 },
+      rearLeg: { hipDegrees: -54, kneeDegrees: 60 },
+    },
+    seatOffsetY: -4,
+    stride: { first: { lift: 28, rootDegrees: 3 }, second: { lift: 50, rootDegrees: -5 } },
+    trick: {
+      rider: [
+        {
+          atMs: TRICK_START_MS + 260,
+          ease: 'decelerate',
+          holdMs: 280,
+          lift: 30,
+          rootDegrees: -24,
+          torsoDegrees: 10,
+          rearArm: ARMS.raised.rearArm,
+        },
+        { atMs: LANDING_MS, ease: 'accelerate', expression: 'happy', lift: 26, rootDegrees: 0 },
+      ],
+      partner: [{ atMs: 1600, holdMs: 500, pose: POSES.gasp, faceOffsetY: -5 }],
+      cue: { atMs: LANDING_MS, sound: 'thud', impact: 'light' },
+    },
+    ending: { rider: POSES.bow, partner: { ...POSES.thumbUp, expression: 'happy' } },
+    trail: drawPuff('#F4EFE8'),
+  }),
+};

@@ -1,95 +1,107 @@
 import rocketImage from '@lobehub/fluent-emoji-3d/assets/1f680.webp';
-import { targetWorld } from '../../../engine/clips/format/targets';
+import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
+import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
-import { createVerticalGradient } from '../../../engine/shapes/gradients';
-import type { Shape } from '../../../engine/shapes/shape';
 import { EFFECTS } from '../../effects/effects';
-import { ARMS, LEGS } from '../../poses/limbs';
+import { createCues, createPushIn } from '../../effects/impactCues';
+import { positionHand } from '../../poses/hands';
+import { ARMS } from '../../poses/limbs';
 import { createTrembling, createWaving } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
+import { createReachBehind, createRetrieval } from '../../poses/slapstickMoves';
 import type { GiftArt } from '../giftArt';
 
-const IGNITION_MS = 700;
-const LIFTOFF_MS = 1450;
-const LAUNCH_PAD = targetWorld(-4, -10);
-const BUTTON_ART: Shape[] = [
-  {
-    type: 'rect',
-    x: -28,
-    y: -34,
-    width: 56,
-    height: 50,
-    rx: 20,
-    fill: createVerticalGradient('#FF6B7F', '#D81B45'),
-  },
-  {
-    type: 'rect',
-    x: -44,
-    y: 0,
-    width: 88,
-    height: 26,
-    rx: 8,
-    fill: createVerticalGradient('#8F8B9E', '#55506B'),
-  },
-];
+const PLACEMENT_MS = 620;
+const LIFTOFF_MS = 1550;
+const BURST_MS = 2400;
+const LAUNCH_PAD = targetWorld(-10, -10);
+const LOOK_AT_ROCKET = { prop: 'rocket' };
+const COVERING_EARS: PoseSpec = { ...POSES.cower, ...ARMS.onCheeks };
 
 export const ROCKET: GiftArt = {
   image: rocketImage,
   use: {
-    durationMs: 3400,
-    keyMs: 1850,
+    durationMs: 3450,
+    keyMs: 1900,
     sender: [
-      { atMs: 320, expression: 'smug', advance: -50, faceOffsetY: 5 },
-      { atMs: 560, ...ARMS.out, ...LEGS.kneeUp },
+      createReachBehind(140),
       {
-        atMs: IGNITION_MS,
-        ease: 'accelerate',
-        holdMs: 120,
-        leadLeg: { reach: targetWorld(-122, -34) },
+        atMs: 360,
+        pose: POSES.brandish,
+        lookAt: LOOK_AT_ROCKET,
+        leadArm: positionHand(84, 20, 'grip'),
       },
-      { atMs: 1060, pose: POSES.duck, expression: 'hurt', torsoDegrees: -6, headDegrees: -4 },
-      ...createTrembling({ fromMs: 1120, toMs: 1540, count: 4 }),
       {
-        atMs: 1820,
-        holdMs: 300,
+        atMs: PLACEMENT_MS,
+        holdMs: 100,
+        pose: POSES.kneel,
+        torsoDegrees: 12,
+        leadArm: { reach: targetWorld(-34, -76), handShape: 'grip' },
+      },
+      { atMs: 1100, pose: COVERING_EARS, advance: -50 },
+      ...createTrembling({ fromMs: 1160, toMs: 1600, count: 4 }),
+      {
+        atMs: 1860,
+        holdMs: 500,
         pose: POSES.sit,
         expression: 'surprised',
+        headDegrees: -12,
+        faceOffsetY: -6,
+      },
+      {
+        atMs: 2750,
+        holdMs: 400,
+        pose: ARMS.raised,
+        expression: 'laughing',
         headDegrees: -10,
         faceOffsetY: -6,
       },
-      { atMs: 2440, pose: POSES.wave, expression: 'starstruck', faceOffsetY: -6 },
-      ...createWaving({ fromMs: 2580, toMs: 3020, count: 2 }),
+    ],
+    receiver: [
+      {
+        atMs: 600,
+        holdMs: 160,
+        pose: POSES.leanIn,
+        expression: 'confused',
+        lookAt: LOOK_AT_ROCKET,
+        faceOffsetY: 5,
+      },
+      { atMs: 1150, holdMs: 450, pose: COVERING_EARS, advance: -50 },
+      {
+        atMs: 1860,
+        holdMs: 400,
+        pose: POSES.leanBack,
+        expression: 'surprised',
+        headDegrees: -12,
+        faceOffsetY: -6,
+      },
+      { atMs: 2600, pose: POSES.wave, faceOffsetY: -6 },
+      ...createWaving({ fromMs: 2740, toMs: 3160, count: 2 }),
     ],
     props: [
       {
-        art: BUTTON_ART,
-        size: 64,
-        pivot: { x: 0, y: 0.26 },
-        keyframes: [
-          { atMs: 320, layer: 'behind', at: targetWorld(-112, 0) },
-          { atMs: IGNITION_MS, moveMs: 50, holdMs: 250, scaleY: 0.7 },
-        ],
-      },
-      {
+        name: LOOK_AT_ROCKET.prop,
         art: rocketImage,
         size: 150,
         pivot: { x: -0.32, y: 0.32 },
+        exit: 'cut',
         keyframes: [
-          { atMs: 240, holdMs: 460, degrees: -45, at: LAUNCH_PAD },
+          ...createRetrieval(140, { at: targetSender('leadHand', { x: 24, y: 66 }), degrees: -45 }),
+          { atMs: PLACEMENT_MS + 60, moveMs: 60, at: LAUNCH_PAD },
           ...repeatKeyframes(
-            { fromMs: 760, toMs: 1380, count: 6 },
+            { fromMs: 860, toMs: 1440, count: 6 },
             { degrees: -48 },
             { degrees: -42 },
           ),
-          { atMs: LIFTOFF_MS, degrees: -45 },
-          { atMs: 2150, ease: 'accelerate', at: targetWorld(-4, -500) },
+          { atMs: LIFTOFF_MS, degrees: -45, scale: 0.92 },
+          { atMs: 2250, ease: 'accelerate', scale: 1, at: targetWorld(LAUNCH_PAD.x, -500) },
         ],
       },
     ],
     effects: [
       {
         ...EFFECTS.steam,
-        atMs: IGNITION_MS,
+        atMs: 800,
         durationMs: 1100,
         at: LAUNCH_PAD,
         count: 6,
@@ -100,7 +112,7 @@ export const ROCKET: GiftArt = {
       },
       {
         ...EFFECTS.steam,
-        atMs: 1800,
+        atMs: 1900,
         durationMs: 350,
         at: LAUNCH_PAD,
         count: 5,
@@ -111,20 +123,18 @@ export const ROCKET: GiftArt = {
       },
       {
         ...EFFECTS.starBurst,
-        atMs: 2300,
-        at: targetWorld(-4, -400),
+        atMs: BURST_MS,
+        at: targetWorld(LAUNCH_PAD.x, -410),
         size: 46,
         distance: 110,
         lifetimeMs: 850,
       },
     ],
-    haptics: [
-      { atMs: IGNITION_MS, type: 'light' },
-      { atMs: LIFTOFF_MS, type: 'heavy' },
-    ],
-    shakes: [
-      { atMs: 1000, strength: 4 },
-      { atMs: LIFTOFF_MS, strength: 9 },
-    ],
+    camera: createPushIn({ fromMs: 1000, toMs: LIFTOFF_MS, x: 0, zoom: 1.18 }),
+    ...createCues([
+      { atMs: PLACEMENT_MS, sound: 'click', impact: 'tap' },
+      { atMs: LIFTOFF_MS, sound: 'whoosh', impact: 'heavy' },
+      { atMs: BURST_MS, sound: 'sparkle' },
+    ]),
   },
 };

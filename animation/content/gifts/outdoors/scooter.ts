@@ -1,40 +1,47 @@
 import scooterImage from '@lobehub/fluent-emoji-3d/assets/1f6f4.webp';
-import { targetSelf, targetSender } from '../../../engine/clips/format/targets';
+import { targetSelf } from '../../../engine/clips/format/targets';
 import { drawPuff } from '../../effects/particleArt';
-import { createRiddenGift } from '../uses/ride';
+import { LEGS } from '../../poses/limbs';
+import { HAND_ON_HEART } from '../../poses/partnerPoses';
+import { POSES } from '../../poses/poses';
+import type { GiftArt } from '../giftArt';
+import { TRICK_START_MS, createRide } from '../uses/ride';
+import { SCOOTER_VEHICLE } from '../uses/vehicles';
 
-export const SCOOTER = createRiddenGift({
-  vehicle: { art: scooterImage, size: 200, pivot: { x: 0.12, y: 0.3 } },
-  orientations: { partner: { scaleX: -1 }, away: { scaleX: 1 } },
-  ridingPose: {
-    expression: 'laughing',
-    lift: 26,
-    torsoDegrees: 8,
-    headDegrees: -8,
-    leadArm: { reach: targetSelf('seat', { x: 64, y: -48 }) },
-    rearArm: { reach: targetSelf('seat', { x: 36, y: -46 }) },
-  },
-  parkedHeight: 26,
-  riddenAt: targetSender('seat', { y: 76 }),
-  stride: {
-    first: { rearLeg: { hipDegrees: 52, kneeDegrees: 30 } },
-    second: { rearLeg: { hipDegrees: 8, kneeDegrees: 6 } },
-  },
-  trail: { particle: drawPuff('#FFFFFF'), offsetY: 86 },
-  reaction: {
-    durationMs: 1050,
-    sender: [
-      {
-        atMs: 220,
-        ease: 'decelerate',
-        holdMs: 160,
-        expression: 'starstruck',
-        rootDegrees: -18,
-        lift: 44,
-      },
-      { atMs: 560, ease: 'accelerate', rootDegrees: 0, lift: 26, squash: 0.06 },
-      { atMs: 740, expression: 'winking', squash: 0 },
-    ],
-    haptics: [{ atMs: 560, type: 'light' }],
-  },
-});
+export const SCOOTER: GiftArt = {
+  image: scooterImage,
+  use: createRide({
+    keyMs: 1080,
+    vehicle: SCOOTER_VEHICLE,
+    ridingPose: {
+      expression: 'happy',
+      lift: 28,
+      torsoDegrees: 8,
+      headDegrees: -8,
+      leadArm: { reach: targetSelf('seat', { x: 80, y: -33 }), handShape: 'fist' },
+      rearArm: { reach: targetSelf('seat', { x: 54, y: -33 }), handShape: 'fist' },
+    },
+    seatOffsetY: 95,
+    stride: {
+      first: { rearLeg: { hipDegrees: 8, kneeDegrees: 6 } },
+      second: { rearLeg: { hipDegrees: 52, kneeDegrees: 30 } },
+    },
+    trick: {
+      rider: [
+        {
+          atMs: TRICK_START_MS + 240,
+          ease: 'decelerate',
+          holdMs: 280,
+          expression: 'laughing',
+          rootDegrees: -18,
+          lift: 42,
+        },
+        { atMs: 2020, ease: 'accelerate', rootDegrees: 0, lift: 28 },
+      ],
+      partner: [{ atMs: 1500, ease: 'decelerate', holdMs: 500, pose: POSES.cower, ...LEGS.kneeUp }],
+      cue: { atMs: TRICK_START_MS, sound: 'honk', impact: 'tap' },
+    },
+    ending: { rider: POSES.present, partner: { ...POSES.laugh, rearArm: HAND_ON_HEART } },
+    trail: drawPuff('#FFFFFF'),
+  }),
+};

@@ -1,34 +1,50 @@
 import skateboardImage from '@lobehub/fluent-emoji-3d/assets/1f6f9.webp';
-import { targetSender } from '../../../engine/clips/format/targets';
 import { drawPuff } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
+import { createJump } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { createRiddenGift } from '../uses/ride';
+import type { GiftArt } from '../giftArt';
+import { TRICK_START_MS, createRide } from '../uses/ride';
+import { SKATEBOARD_VEHICLE } from '../uses/vehicles';
 
-export const SKATEBOARD = createRiddenGift({
-  vehicle: { art: skateboardImage, size: 160, pivot: { x: -0.02, y: -0.02 } },
-  orientations: { partner: { degrees: 45 }, away: { degrees: 45 } },
-  ridingPose: { expression: 'determined', lift: 30, ...ARMS.wide, ...LEGS.bent },
-  parkedHeight: 32,
-  riddenAt: targetSender('seat', { y: 68 }),
-  stride: { first: { torsoDegrees: 8, ...ARMS.out }, second: { torsoDegrees: -6, ...ARMS.wide } },
-  trail: { particle: drawPuff('#FFFFFF'), offsetY: 90 },
-  reaction: {
-    durationMs: 1100,
-    sender: [
-      {
-        atMs: 260,
-        ease: 'decelerate',
-        expression: 'laughing',
+const TAKEOFF_MS = TRICK_START_MS + 120;
+const LANDING_MS = 2000;
 
-        lift: 96,
-        rootDegrees: -12,
-        ...ARMS.raised,
-      },
-      { atMs: 500, ease: 'accelerate', lift: 30, rootDegrees: 0, squash: 0.1 },
-      { atMs: 660, holdMs: 160, expression: 'winking', squash: 0, leadArm: POSES.peace.leadArm },
-    ],
-    gift: [{ atMs: 40 }, { atMs: 480, ease: 'linear', holdMs: 320, degrees: 405 }],
-    haptics: [{ atMs: 500, type: 'heavy' }],
-  },
-});
+export const SKATEBOARD: GiftArt = {
+  image: skateboardImage,
+  use: createRide({
+    keyMs: 1900,
+    vehicle: SKATEBOARD_VEHICLE,
+    ridingPose: { expression: 'determined', lift: 32, ...ARMS.wide, ...LEGS.apart },
+    seatOffsetY: 94,
+    stride: { first: { torsoDegrees: 8, ...ARMS.out }, second: { torsoDegrees: -6, ...ARMS.wide } },
+    trick: {
+      rider: [
+        { atMs: TAKEOFF_MS, torsoDegrees: 14, ...ARMS.swungBack },
+        {
+          atMs: 1700,
+          ease: 'decelerate',
+          expression: 'laughing',
+          lift: 76,
+          rootDegrees: -12,
+          torsoDegrees: 6,
+          ...ARMS.wide,
+          ...LEGS.tucked,
+        },
+        { atMs: LANDING_MS, ease: 'accelerate', lift: 32, rootDegrees: 0, ...LEGS.apart },
+      ],
+      partner: [{ atMs: 1650, pose: POSES.gasp, faceOffsetY: -5 }, ...createJump(2150)],
+      vehicle: [
+        { atMs: TAKEOFF_MS + 80 },
+        { atMs: LANDING_MS - 60, ease: 'linear', degrees: -360 },
+        { atMs: LANDING_MS - 59, degrees: 0 },
+      ],
+      cue: { atMs: LANDING_MS, sound: 'clap', impact: 'light' },
+    },
+    ending: {
+      rider: { ...ARMS.crossed, expression: 'smug', torsoDegrees: -6 },
+      partner: POSES.bow,
+    },
+    trail: drawPuff('#FFFFFF'),
+  }),
+};

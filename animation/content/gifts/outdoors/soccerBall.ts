@@ -1,8 +1,8 @@
 import soccerBallImage from '@lobehub/fluent-emoji-3d/assets/26bd.webp';
 import type { ActorKeyframe, PoseSpec } from '../../../engine/clips/format/actorKeyframe';
-import type { HapticKeyframe } from '../../../engine/clips/format/clip';
 import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
 import { EFFECTS } from '../../effects/effects';
+import { type Cue, createCues, createPushIn } from '../../effects/impactCues';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
@@ -10,27 +10,42 @@ import type { GiftArt } from '../giftArt';
 const TOUCH_TIMES = [520, 1000];
 const HEADER_MS = 1560;
 const VOLLEY_MS = 2200;
-const ON_FOOT = targetWorld(-36, -96);
+const ON_FOOT = targetWorld(-44, -84);
+const LOOK_AT_BALL = { prop: 'ball' };
 const FOOT_UP: PoseSpec = {
   torsoDegrees: -6,
   headDegrees: 10,
   faceOffsetY: 6,
-  ...ARMS.wide,
+  ...ARMS.out,
   leadLeg: { hipDegrees: -60, kneeDegrees: 14 },
 };
 
 export const SOCCER_BALL: GiftArt = {
   image: soccerBallImage,
   use: {
-    durationMs: 3400,
+    durationMs: 3450,
     keyMs: 1010,
     sender: [
       ...TOUCH_TIMES.flatMap((atMs): ActorKeyframe[] => [
-        { atMs: atMs - 180, pose: FOOT_UP, expression: 'determined', ...LEGS.straight },
+        {
+          atMs: atMs - 180,
+          pose: FOOT_UP,
+          expression: 'determined',
+          lookAt: LOOK_AT_BALL,
+          advance: -14,
+          ...LEGS.straight,
+        },
         { atMs, ease: 'accelerate', holdMs: 50, pose: FOOT_UP },
       ]),
-      { atMs: 1400, pose: POSES.land, expression: 'surprised', faceOffsetY: -6 },
-      { atMs: 1620, pose: POSES.jump, expression: 'content', lift: 16 },
+      { atMs: 1400, pose: POSES.land, expression: 'surprised', headDegrees: -12, faceOffsetY: -6 },
+      {
+        atMs: HEADER_MS,
+        holdMs: 60,
+        pose: POSES.jump,
+        expression: 'happy',
+        lift: 16,
+        headDegrees: -14,
+      },
       {
         atMs: 2040,
         pose: POSES.leanIn,
@@ -40,45 +55,87 @@ export const SOCCER_BALL: GiftArt = {
       {
         atMs: VOLLEY_MS,
         ease: 'accelerate',
-        holdMs: 160,
+        holdMs: 200,
         pose: POSES.kick,
         expression: 'shouting',
       },
       {
-        atMs: 2680,
+        atMs: 2760,
         holdMs: 380,
-        pose: POSES.flex,
+        pose: ARMS.raised,
         expression: 'laughing',
-        torsoDegrees: -8,
+        advance: 20,
+        travel: 'slide',
+        torsoDegrees: -10,
         ...LEGS.kneeling,
+      },
+    ],
+    receiver: [
+      {
+        atMs: 500,
+        holdMs: 600,
+        pose: ARMS.crossed,
+        expression: 'smug',
+        lookAt: LOOK_AT_BALL,
+        advance: -40,
+      },
+      { atMs: 1600, pose: POSES.lookUp, expression: 'surprised' },
+      { atMs: VOLLEY_MS, pose: POSES.land, expression: 'determined', advance: -60 },
+      { atMs: 2440, ease: 'decelerate', pose: POSES.cheer, expression: 'shouting' },
+      {
+        atMs: 2760,
+        ease: 'accelerate',
+        holdMs: 380,
+        pose: POSES.sit,
+        expression: 'sad',
+        lookAt: 'partner',
       },
     ],
     props: [
       {
+        name: LOOK_AT_BALL.prop,
         art: soccerBallImage,
         size: 80,
+        entrance: 'cut',
+        exit: 'cut',
         keyframes: [
-          { atMs: 220, at: targetWorld(-14, -250) },
-          { atMs: 520, ease: 'accelerate', at: ON_FOOT },
-          { atMs: 1000, arc: 100, degrees: -120 },
+          { atMs: 60, at: targetWorld(-10, -520) },
+          { atMs: 520, ease: 'accelerate', at: ON_FOOT, contact: targetSender('leadFoot') },
+          { atMs: 1000, arc: 100, degrees: -120, contact: targetSender('leadFoot') },
           {
             atMs: HEADER_MS,
             arc: 170,
             degrees: -300,
-            at: targetSender('headTop', { x: 16, y: -40 }),
+            at: targetSender('temple', { x: 14, y: -34 }),
+            contact: targetSender('temple'),
           },
-          { atMs: VOLLEY_MS, arc: 170, degrees: -60, at: targetWorld(-4, -110) },
-          { atMs: 2520, arc: 90, degrees: 400, at: targetWorld(130, -520) },
+          {
+            atMs: VOLLEY_MS,
+            arc: 150,
+            holdMs: 60,
+            degrees: -60,
+            at: targetWorld(-14, -132),
+            contact: targetSender('leadFoot'),
+          },
+          { atMs: 2640, arc: 130, degrees: 400, layer: 'behind', at: targetWorld(400, -480) },
         ],
       },
     ],
     effects: [
-      { ...EFFECTS.impact, atMs: VOLLEY_MS, at: targetWorld(-10, -106), size: 64 },
-      { ...EFFECTS.confettiBurst, atMs: 2520, at: targetSender('headTop'), distance: 180 },
+      { ...EFFECTS.flash, atMs: VOLLEY_MS, at: targetWorld(-30, -126), size: 140, lifetimeMs: 240 },
+      {
+        ...EFFECTS.confettiBurst,
+        atMs: 2640,
+        at: targetSender('headTop'),
+        distance: 180,
+        layer: 'behind',
+      },
     ],
-    haptics: [
-      ...TOUCH_TIMES.map((atMs): HapticKeyframe => ({ atMs, type: 'selection' })),
-      { atMs: VOLLEY_MS, type: 'heavy' },
-    ],
+    camera: createPushIn({ fromMs: 700, toMs: 1100, x: 0, zoom: 1.16 }),
+    ...createCues([
+      ...TOUCH_TIMES.map((atMs): Cue => ({ atMs, sound: 'pop', impact: 'tap' })),
+      { atMs: VOLLEY_MS, sound: 'thud', impact: 'light' },
+      { atMs: 2700, sound: 'fanfare' },
+    ]),
   },
 };

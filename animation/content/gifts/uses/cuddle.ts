@@ -1,70 +1,67 @@
-import type { Prop } from '../../../engine/clips/format/clip';
-import { targetSender } from '../../../engine/clips/format/targets';
+import type { ActorKeyframe } from '../../../engine/clips/format/actorKeyframe';
+import type { Effect, Prop } from '../../../engine/clips/format/clip';
+import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
-import { ARMS, LEGS } from '../../poses/limbs';
+import type { Cue } from '../../effects/impactCues';
+import { LOOK_AT_PET, type PetAct, createTurn } from '../../pets/pet';
+import { CRADLING, INVITING, IN_ARMS } from '../../pets/petPoses';
+import { ARMS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import type { GiftArt, GiftProp } from '../giftArt';
-import { appendReaction, getGiftKeyframes, type Reaction } from '../reaction';
 
-const USE_MS = 2000;
-const ROCKING = { fromMs: 1340, toMs: USE_MS, count: 2 };
+const CATCH_MS = 1250;
+export const CUDDLE_END_MS = 2050;
 
-interface CuddleOptions {
-  pet: GiftProp;
-  /** Brings the pet to the open arms within 780 ms. */
-  arrival: Prop['keyframes'];
-  reaction: Reaction;
-}
-
-export function createCuddledGift({ pet, arrival, reaction }: CuddleOptions): GiftArt {
-  const use = appendReaction(reaction, {
-    durationMs: USE_MS,
-    keyMs: 1780,
-    sender: [
-      { atMs: 260, expression: 'surprised', headDegrees: 8, faceOffsetY: 5 },
-      {
-        atMs: 600,
-        holdMs: 240,
-        expression: 'happy',
-        torsoDegrees: 10,
-        ...ARMS.forward,
-        ...LEGS.squatting,
-      },
-      { atMs: 1140, pose: POSES.hold, expression: 'laughing', torsoDegrees: -7 },
-      ...repeatKeyframes(
-        ROCKING,
-        { expression: 'content', torsoDegrees: 5, headDegrees: 12 },
-        { torsoDegrees: -4, headDegrees: 5 },
-      ),
-    ],
-    props: [
-      {
-        ...pet,
-        keyframes: [
-          ...arrival,
-          {
-            atMs: 1120,
-            arc: 40,
-            scaleY: 1,
-            degrees: 12,
-            at: targetSender('chest', { x: 22, y: 14 }),
-          },
-          ...repeatKeyframes(ROCKING, { degrees: 20 }, { degrees: 4 }),
-          ...getGiftKeyframes(reaction, USE_MS),
-        ],
-      },
-    ],
-    effects: [
-      {
-        ...EFFECTS.risingHearts,
-        atMs: 1200,
-        durationMs: 700,
-        at: targetSender('ear', { x: 44, y: -10 }),
-        spread: 50,
-      },
-    ],
-    haptics: [{ atMs: 1120, type: 'light' }],
-  });
-  return { image: pet.art, use };
-}
+/** The first part of a clip, in which a pet runs up and leaps into the sender's arms. */
+export const CUDDLE = {
+  sender: [
+    { atMs: 240, expression: 'happy', lookAt: LOOK_AT_PET, headTurn: -1, faceOffsetY: 5 },
+    { atMs: 760, holdMs: 260, pose: INVITING, advance: -14 },
+    { atMs: CATCH_MS, pose: CRADLING, expression: 'laughing', squash: 0.05 },
+    ...repeatKeyframes(
+      { fromMs: 1450, toMs: CUDDLE_END_MS, count: 2 },
+      { expression: 'content', squash: 0, headDegrees: 13 },
+      { headDegrees: 6 },
+    ),
+  ] satisfies ActorKeyframe[],
+  receiver: [
+    {
+      atMs: 600,
+      holdMs: 400,
+      expression: 'surprised',
+      lookAt: LOOK_AT_PET,
+      faceOffsetY: 5,
+      ...ARMS.out,
+    },
+    { atMs: 1500, holdMs: CUDDLE_END_MS - 1500, pose: POSES.adore, expression: 'happy' },
+  ] satisfies ActorKeyframe[],
+  acts: [
+    { atMs: 0, behavior: 'travel' },
+    { atMs: 780, behavior: 'lookUp' },
+    { atMs: 960, behavior: 'leap' },
+    { atMs: CATCH_MS, behavior: 'nuzzle' },
+  ] satisfies PetAct[],
+  petKeyframes: [
+    { atMs: 20, layer: 'front', at: targetWorld(-420, 6) },
+    { atMs: 400, arc: 30, at: targetWorld(-200, 6) },
+    { atMs: 760, arc: 30, at: targetWorld(20, 6) },
+    createTurn(800, 'left'),
+    { atMs: 960, scaleY: 0.86 },
+    {
+      atMs: CATCH_MS,
+      arc: 44,
+      holdMs: CUDDLE_END_MS - CATCH_MS,
+      scaleY: 1,
+      layer: 'held',
+      at: targetSender('chest', IN_ARMS),
+    },
+  ] satisfies Prop['keyframes'],
+  hearts: {
+    ...EFFECTS.risingHearts,
+    atMs: CATCH_MS,
+    durationMs: 600,
+    at: targetWorld(-16, -270),
+    spread: 50,
+  } satisfies Effect,
+  cue: { atMs: CATCH_MS, sound: 'squeak', impact: 'tap' } satisfies Cue,
+};

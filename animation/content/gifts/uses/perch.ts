@@ -1,68 +1,61 @@
-import type { PropKeyframe } from '../../../engine/clips/format/clip';
+import type { ActorKeyframe } from '../../../engine/clips/format/actorKeyframe';
+import type { Prop } from '../../../engine/clips/format/clip';
 import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
+import type { Cue } from '../../effects/impactCues';
+import { LOOK_AT_PET, type PetAct } from '../../pets/pet';
+import { OFFERING_PERCH, ON_PERCH } from '../../pets/petPoses';
 import { positionHand } from '../../poses/hands';
-import type { GiftArt, GiftProp } from '../giftArt';
-import { appendReaction, getGiftKeyframes, type Reaction } from '../reaction';
+import { POSES } from '../../poses/poses';
 
-const USE_MS = 1600;
-const LANDING_MS = 1200;
+const LANDING_MS = 1050;
+export const PERCH_END_MS = 1400;
 
-interface PerchOptions {
-  /** The pivot is the point that rests on the hand. */
-  flier: GiftProp;
-  /** The scale of the image in the middle of a wing beat. */
-  wingBeat: Pick<PropKeyframe, 'scaleX' | 'scaleY'>;
-  reaction: Reaction;
-}
-
-export function createPerchingGift({ flier, wingBeat, reaction }: PerchOptions): GiftArt {
-  const glide = { scaleX: 1, scaleY: 1 };
-  const use = appendReaction(reaction, {
-    durationMs: USE_MS,
-    keyMs: 1550,
-    sender: [
-      {
-        atMs: 320,
-        holdMs: 240,
-        expression: 'surprised',
-        headDegrees: -10,
-        headTurn: 1.2,
-        faceOffsetY: -6,
-      },
-      { atMs: 900, holdMs: 300, expression: 'happy', advance: -20, leadArm: positionHand(104, -8) },
-      {
-        atMs: 1320,
-        ease: 'decelerate',
-        headDegrees: 0,
-        faceOffsetY: 0,
-        squash: 0.04,
-        leadArm: positionHand(102, 10),
-      },
-      { atMs: USE_MS, expression: 'starstruck', squash: 0, leadArm: positionHand(104, -8) },
-    ],
-    props: [
-      {
-        ...flier,
-        keyframes: [
-          { atMs: 180, degrees: -24, at: targetWorld(270, -350) },
-          { atMs: 350, ease: 'linear', ...wingBeat, at: targetWorld(205, -378) },
-          { atMs: 520, ease: 'linear', ...glide, at: targetWorld(140, -348) },
-          { atMs: 690, ease: 'linear', ...wingBeat, at: targetWorld(75, -368) },
-          { atMs: 860, ease: 'linear', ...glide, at: targetWorld(15, -300) },
-          { atMs: 1030, ease: 'linear', ...wingBeat, degrees: 10, at: targetWorld(-14, -250) },
-          {
-            atMs: LANDING_MS,
-            ease: 'decelerate',
-            holdMs: USE_MS - LANDING_MS,
-            ...glide,
-            degrees: 0,
-            at: targetSender('leadHand', { x: 4, y: -12 }),
-          },
-          ...getGiftKeyframes(reaction, USE_MS),
-        ],
-      },
-    ],
-    haptics: [{ atMs: LANDING_MS, type: 'light' }],
-  });
-  return { image: flier.art, use };
-}
+/** The first part of a clip, in which a pet flies over the partner and lands on the sender's hand. */
+export const PERCH = {
+  sender: [
+    { atMs: 300, pose: POSES.lookUp, expression: 'surprised', lookAt: LOOK_AT_PET },
+    {
+      atMs: 800,
+      holdMs: LANDING_MS - 800,
+      pose: OFFERING_PERCH,
+      expression: 'happy',
+      advance: -20,
+      faceOffsetY: -4,
+    },
+    { atMs: LANDING_MS + 120, faceOffsetY: 0, leadArm: positionHand(100, 18, 'flat') },
+    { atMs: PERCH_END_MS, ease: 'overshoot', pose: OFFERING_PERCH },
+  ] satisfies ActorKeyframe[],
+  receiver: [
+    {
+      atMs: 420,
+      holdMs: 160,
+      pose: POSES.land,
+      expression: 'surprised',
+      lookAt: LOOK_AT_PET,
+      faceOffsetY: -6,
+    },
+    {
+      atMs: 1100,
+      holdMs: PERCH_END_MS - 1100,
+      pose: POSES.leanIn,
+      expression: 'happy',
+      advance: -24,
+    },
+  ] satisfies ActorKeyframe[],
+  acts: [
+    { atMs: 0, behavior: 'travel' },
+    { atMs: LANDING_MS, behavior: 'idle' },
+  ] satisfies PetAct[],
+  petKeyframes: [
+    { atMs: 20, scaleX: -1, degrees: -20, at: targetWorld(420, -300) },
+    { atMs: 560, arc: 30, at: targetWorld(100, -320) },
+    {
+      atMs: LANDING_MS,
+      ease: 'decelerate',
+      holdMs: PERCH_END_MS - LANDING_MS,
+      degrees: 0,
+      at: targetSender('leadHand', ON_PERCH),
+    },
+  ] satisfies Prop['keyframes'],
+  cue: { atMs: LANDING_MS, sound: 'pop', impact: 'tap' } satisfies Cue,
+};

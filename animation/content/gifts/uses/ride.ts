@@ -1,103 +1,157 @@
 import type { ActorKeyframe, PoseSpec } from '../../../engine/clips/format/actorKeyframe';
-import type { PropKeyframe, SpriteArt } from '../../../engine/clips/format/clip';
-import { targetSender, targetWorld, type Target } from '../../../engine/clips/format/targets';
-import { REST_DISTANCE } from '../../../engine/clips/world';
+import type { Clip, PropKeyframe, SpriteArt } from '../../../engine/clips/format/clip';
+import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
+import { type Cue, createCues, createPushIn } from '../../effects/impactCues';
+import { createTurn } from '../../pets/pet';
 import { POSES } from '../../poses/poses';
-import type { GiftArt, GiftProp } from '../giftArt';
-import { appendReaction, getGiftKeyframes, type Reaction } from '../reaction';
+import { LOOK_AT_RIDE, type Vehicle } from './vehicles';
 
-const MOUNT_MS = 540;
-const LAP_MS = 560;
-const PARKED_ADVANCE = -68;
+const MOUNT_MS = 620;
+const TURN_MS = 2200;
+const DISMOUNT_MS = 2850;
+const START_ADVANCE = -60;
+const TRICK_ADVANCE = 80;
 
-/** The vehicle flips at once, halfway through the rider's turn, so it never narrows to a line. */
-const FLIP_DELAY_MS = 75;
+/** The sender turns through its front view, and is mirrored after this time. */
+const HALF_TURN_MS = 90;
 
-/** The laps stay on the rider's half of the world, so the rider never hides the partner. */
-const LAPS = [
-  { startMs: MOUNT_MS, facing: 'partner', advance: 36 },
-  { startMs: MOUNT_MS + LAP_MS, facing: 'away', advance: PARKED_ADVANCE },
-  { startMs: MOUNT_MS + 2 * LAP_MS, facing: 'partner', advance: 16 },
-] as const;
-const MIDWAY_ADVANCE = -20;
-const USE_MS = MOUNT_MS + LAPS.length * LAP_MS;
+export const TRICK_START_MS = 1300;
+export const TRICK_END_MS = TURN_MS;
 
-interface RideOptions {
-  /** The pivot is the point that carries the rider. */
-  vehicle: GiftProp;
-  /** Makes the image level and points it in each direction that the rider faces. */
-  orientations: Record<'partner' | 'away', Pick<PropKeyframe, 'degrees' | 'scaleX'>>;
+interface RideOptions extends Pick<Clip, 'keyMs'> {
+  vehicle: Vehicle;
   ridingPose: PoseSpec;
-  /** The height of the pivot before the rider mounts. */
-  parkedHeight: number;
-  /** Where the pivot is during the ride. */
-  riddenAt: Target;
-  /** The poses in the middle and at the end of each lap. */
+  /** The offset from the rider's seat to the pivot of the vehicle. */
+  seatOffsetY: number;
+  /** The rider alternates between these poses. */
   stride: { first: PoseSpec; second: PoseSpec };
-  /** `offsetY` is the distance of the trail below the rider's seat. */
-  trail: { particle: SpriteArt; offsetY: number };
-  reaction: Reaction;
+  /** Its keyframes lie between TRICK_START_MS and TRICK_END_MS. */
+  trick: { rider: ActorKeyframe[]; partner: ActorKeyframe[]; vehicle?: PropKeyframe[]; cue: Cue };
+  /** The poses after the vehicle has left. */
+  ending: { rider: PoseSpec; partner: PoseSpec };
+  trail: SpriteArt;
 }
 
-export function createRiddenGift(options: RideOptions): GiftArt {
-  const { vehicle, orientations, ridingPose, parkedHeight, riddenAt, stride, trail, reaction } =
-    options;
-  const riderLaps = LAPS.flatMap(({ startMs, facing, advance }): ActorKeyframe[] => [
-    {
-      atMs: startMs + LAP_MS / 2,
-      ease: 'accelerate',
-      travel: 'slide',
+interface Run {
+  fromMs: number;
+  toMs: number;
+  fromAdvance: number;
+  toAdvance: number;
+  facing: 'partner' | 'away';
+}
+
+function createRun(
+  { fromMs, toMs, fromAdvance, toAdvance, facing }: Run,
+  { first, second }: RideOptions['stride'],
+): ActorKeyframe[] {
+  return [first, second, first].map((pose, index, poses) => {
+    const progress = (index + 1) / poses.length;
+    return {
+      ...pose,
+      atMs: Math.round(fromMs + (toMs - fromMs) * progress),
+      advance: fromAdvance + (toAdvance - fromAdvance) * progress,
       facing,
-      advance: MIDWAY_ADVANCE,
-      ...stride.first,
-    },
-    { atMs: startMs + LAP_MS, ease: 'decelerate', travel: 'slide', advance, ...stride.second },
-  ]);
-  const vehicleTurns = LAPS.map(({ startMs, facing }): PropKeyframe => ({
-    atMs: startMs + FLIP_DELAY_MS,
-    moveMs: 0,
-    ...orientations[facing],
-  }));
-  const use = appendReaction(reaction, {
-    durationMs: USE_MS,
-    keyMs: MOUNT_MS + LAP_MS / 2,
+      ease: 'linear',
+      travel: 'slide',
+    };
+  });
+}
+
+/** The sender jumps on, rides toward the partner, performs a trick, rides back and jumps off. */
+export function createRide({
+  keyMs,
+  vehicle,
+  ridingPose,
+  seatOffsetY,
+  stride,
+  trick,
+  ending,
+  trail,
+}: RideOptions): Clip {
+  const seat = targetSender('seat', { y: seatOffsetY });
+  return {
+    durationMs: 3500,
+    keyMs,
     sender: [
-      { atMs: 220, pose: POSES.crouch, expression: 'happy' },
-      { atMs: MOUNT_MS, arc: 36, pose: ridingPose, advance: PARKED_ADVANCE },
-      ...riderLaps,
+      { atMs: 220, pose: POSES.crouch, expression: 'happy', lookAt: LOOK_AT_RIDE, headTurn: -1 },
+      { atMs: 440, ease: 'decelerate', pose: POSES.jump, advance: -30, lift: 72 },
+      {
+        atMs: MOUNT_MS,
+        ease: 'accelerate',
+        pose: ridingPose,
+        lookAt: 'natural',
+        advance: START_ADVANCE,
+      },
+      ...createRun(
+        {
+          fromMs: MOUNT_MS,
+          toMs: TRICK_START_MS,
+          fromAdvance: START_ADVANCE,
+          toAdvance: TRICK_ADVANCE,
+          facing: 'partner',
+        },
+        stride,
+      ),
+      ...trick.rider,
+      { atMs: TURN_MS, pose: ridingPose },
+      ...createRun(
+        {
+          fromMs: TURN_MS,
+          toMs: DISMOUNT_MS,
+          fromAdvance: TRICK_ADVANCE,
+          toAdvance: START_ADVANCE,
+          facing: 'away',
+        },
+        stride,
+      ),
+      {
+        atMs: 3130,
+        arc: 30,
+        holdMs: 190,
+        pose: ending.rider,
+        facing: 'partner',
+        advance: -10,
+        lookAt: 'partner',
+      },
+    ],
+    receiver: [
+      { atMs: 500, holdMs: 200, expression: 'surprised', lookAt: 'partner' },
+      { atMs: TRICK_START_MS, pose: POSES.leanBack, advance: -84 },
+      ...trick.partner,
+      { atMs: 2600, pose: POSES.pleased, advance: -50 },
+      { atMs: 3050, holdMs: 250, pose: ending.partner, advance: -10 },
     ],
     props: [
-      {
-        ...vehicle,
-        rotatesWithBone: true,
-        keyframes: [
-          {
-            atMs: 200,
-            ...orientations.partner,
-            layer: 'behind',
-            at: targetWorld(PARKED_ADVANCE - REST_DISTANCE, -parkedHeight),
-          },
-          { atMs: MOUNT_MS, moveMs: 60, at: riddenAt },
-          ...vehicleTurns,
-          ...getGiftKeyframes(reaction, USE_MS),
+      vehicle.createProp(
+        [
+          { atMs: 60, layer: 'behind', at: targetWorld(-520, vehicle.parkedY) },
+          { atMs: MOUNT_MS - 80, ease: 'linear', at: targetWorld(-200, vehicle.parkedY) },
+          { atMs: MOUNT_MS, ease: 'linear', at: seat },
+          ...(trick.vehicle ?? []),
+          createTurn(TURN_MS + HALF_TURN_MS, 'left'),
+          { atMs: DISMOUNT_MS },
+          { atMs: DISMOUNT_MS + 60, ease: 'linear', at: targetWorld(-210, vehicle.parkedY) },
+          { atMs: 3400, ease: 'linear', at: targetWorld(-500, vehicle.parkedY) },
         ],
-      },
+        [
+          { atMs: 0, behavior: 'travel' },
+          { atMs: TRICK_START_MS, behavior: 'greet' },
+          { atMs: TRICK_END_MS - 200, behavior: 'travel' },
+        ],
+      ),
     ],
-    effects: [
-      {
-        type: 'stream',
-        particles: [trail.particle],
-        atMs: MOUNT_MS,
-        durationMs: 1460,
-        at: targetSender('seat', { x: -70, y: trail.offsetY }),
-        to: targetSender('seat', { x: -190, y: trail.offsetY - 20 }),
-        count: 5,
-        distance: 0,
-        lifetimeMs: 400,
-        layer: 'behind',
-      },
-    ],
-    haptics: [{ atMs: MOUNT_MS, type: 'light' }],
-  });
-  return { image: vehicle.art, use };
+    effects: [MOUNT_MS, TURN_MS].map(atMs => ({
+      type: 'rise',
+      particles: [trail],
+      atMs,
+      durationMs: 500,
+      at: targetSender('ground', { x: -120, y: vehicle.parkedY / 2 }),
+      distance: 30,
+      spread: 50,
+      lifetimeMs: 360,
+      layer: 'behind',
+    })),
+    camera: createPushIn({ fromMs: TRICK_START_MS + 200, toMs: 2000, x: 30, y: -210, zoom: 1.08 }),
+    ...createCues([{ atMs: MOUNT_MS, sound: 'whoosh', impact: 'tap' }, trick.cue]),
+  };
 }
