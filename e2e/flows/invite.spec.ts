@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { createAccount, createIdentity } from '../support/accounts';
-import { getDrawer, getTimeline, openChat, openDrawer } from '../support/chat';
+import { getTimeline, openChat, sendItem } from '../support/chat';
 import { getButton, getField, getHeading } from '../support/controls';
 import { adminFirestore, callEndpoint } from '../support/emulators';
 import { expect, test } from '../support/fixtures';
@@ -48,11 +48,7 @@ test("a link leads from no account to a poke in the inviter's chat, and to its G
   await getButton(page, 'Save').click();
   await getButton(page, 'Accept invite').click();
   await expect(getTimeline(page).getByText(`${ruby.displayName} waved at you`)).toBeVisible();
-  await openDrawer(page);
-  const pokeTile = getButton(getDrawer(page), 'Poke');
-  // A press that coincides with a scroll is canceled.
-  await pokeTile.hover();
-  await pokeTile.click();
+  await sendItem(page, 'Actions', 'Poke');
 
   const rubyPage = await openApp(ruby);
   await openChat(rubyPage, ann);
