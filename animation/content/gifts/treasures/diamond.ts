@@ -49,10 +49,10 @@ export const DIAMOND: GiftArt = {
         POLISHING,
         {
           expression: 'determined',
-          leadArm: positionHand(70, 46, 'grip'),
-          rearArm: positionHand(40, -4, 'flat'),
+          leadArm: positionHand(88, 40, 'grip'),
+          rearArm: positionHand(42, -8, 'flat'),
         },
-        { rearArm: positionHand(50, 18, 'flat') },
+        { rearArm: positionHand(52, 12, 'flat') },
       ),
       {
         atMs: SHINE_MS + 60,
@@ -75,7 +75,7 @@ export const DIAMOND: GiftArt = {
     ],
     receiver: [
       { atMs: 560, moveMs: 280, pose: AUDIENCE.curious },
-      { atMs: 1300, holdMs: SHINE_MS - 1300, advance: 24, torsoDegrees: 12 },
+      { atMs: 1300, holdMs: SHINE_MS - 1300, advance: 10, torsoDegrees: 12 },
       {
         atMs: SHINE_MS + 120,
         holdMs: 240,
