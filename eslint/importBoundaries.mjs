@@ -60,7 +60,7 @@ function forbidImports(directory, patterns) {
 // The last entry that matches a file replaces the earlier ones.
 export const importBoundaries = [
   {
-    files: ['{backend,mobile}/src/**/*.{ts,tsx}', 'animation/**/*.ts'],
+    files: ['{core,backend,mobile}/src/**/*.{ts,tsx}', 'animation/**/*.ts'],
     ignores: TEST_FILES,
     plugins: { poppet: { rules: { 'no-directory-cycles': noDirectoryCycles } } },
     rules: { 'poppet/no-directory-cycles': 'error' },

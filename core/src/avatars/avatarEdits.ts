@@ -1,5 +1,5 @@
 import { DEFAULT_AVATAR } from '../catalog/defaults';
-import type { Avatar, AvatarSlot, AvatarSlots } from '../documents/avatar';
+import { AVATAR_SLOTS, type Avatar, type AvatarSlot, type AvatarSlots } from '../documents/avatar';
 import type { AvatarColors } from '../documents/avatarColors';
 
 export interface AvatarChanges {
@@ -24,4 +24,11 @@ export function wearItem(avatar: Avatar, slot: AvatarSlot, itemId: string | null
 
 export function listSlotItemIds({ slots }: Avatar, slot: AvatarSlot): string[] {
   return [slots[slot] ?? []].flat();
+}
+
+/** Returns each item that `avatar` wears, with its slot. Its user must own every one. */
+export function listWornSlots(avatar: Avatar): { slot: AvatarSlot; itemId: string }[] {
+  return AVATAR_SLOTS.flatMap(slot =>
+    listSlotItemIds(avatar, slot).map(itemId => ({ slot, itemId })),
+  );
 }

@@ -1,5 +1,3 @@
-import { listSlotItemIds } from '../avatars/avatarEdits';
-import { AVATAR_SLOTS, type Avatar, type AvatarSlot } from '../documents/avatar';
 import { findItem } from './catalog';
 import type { CatalogItem } from './catalogItem';
 
@@ -12,13 +10,6 @@ export function listContainedItems(item: CatalogItem): CatalogItem[] {
 export function listGrantedItems(item: CatalogItem, ownedItemIds: ReadonlySet<string>) {
   return listContainedItems(item).filter(
     ({ id, kind, price }) => kind === 'gift' || (price > 0 && !ownedItemIds.has(id)),
-  );
-}
-
-/** Returns each item that `avatar` wears, with its slot. Its user must own every one. */
-export function listWornSlots(avatar: Avatar): { slot: AvatarSlot; itemId: string }[] {
-  return AVATAR_SLOTS.flatMap(slot =>
-    listSlotItemIds(avatar, slot).map(itemId => ({ slot, itemId })),
   );
 }
 

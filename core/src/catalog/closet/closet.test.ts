@@ -1,8 +1,8 @@
+import { listWornSlots } from '../../avatars/avatarEdits';
 import { AVATAR_SLOTS } from '../../documents/avatar';
 import { AVATAR_COLOR_IDS } from '../../documents/avatarColors';
 import { findItem, ITEMS_BY_KIND } from '../catalog';
 import { DEFAULT_AVATAR } from '../defaults';
-import { listWornSlots } from '../itemLists';
 
 const MIN_ITEM_COUNTS = {
   skin: 48,
