@@ -1,5 +1,6 @@
 import { setAudioModeAsync, setIsAudioActiveAsync, type AudioMode } from 'expo-audio';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import type { ErrorReporter } from '../errorReporter';
 
 type AudioModeName = 'effects' | 'playback' | 'recording';
 
@@ -12,7 +13,7 @@ const AUDIO_MODES: Record<AudioModeName, Partial<AudioMode>> = {
 };
 
 /** The audio mode is global, so this applies one change at a time, and only the newest request. */
-export function createAudioModeSwitch() {
+export function createAudioModeSwitch(errorReporter: ErrorReporter) {
   let requestedMode: AudioModeName = 'effects';
   let appliedMode: AudioModeName | null = null;
   let isExclusive = false;
@@ -49,8 +50,11 @@ export function createAudioModeSwitch() {
     getMode: () => requestedMode,
     /** Returns to `effects`, unless another mode has been requested since `mode`. */
     leaveMode(mode: AudioModeName): void {
-      // iOS refuses the change during a call. The next `setMode` repeats it, and reports a failure.
-      if (requestedMode === mode) void Promise.allSettled([setMode('effects')]);
+      if (requestedMode !== mode) return;
+      // iOS refuses the change during a call. The next `setMode` repeats it.
+      setMode('effects').catch((error: unknown) =>
+        errorReporter.reportError('leaveAudioMode', error),
+      );
     },
   };
 }

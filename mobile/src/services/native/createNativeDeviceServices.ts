@@ -9,9 +9,9 @@ import { nativeFileStore } from './nativeFileStore';
 import { createNativeHapticsService } from './nativeHapticsService';
 import { createNativeLinkService } from './nativeLinkService';
 import { createNativeNotificationPresenter } from './nativeNotificationPresenter';
-import { nativePhotoLibrary } from './nativePhotoLibrary';
+import { createNativePhotoLibrary } from './nativePhotoLibrary';
 import { nativePhotoPicker } from './nativePhotoPicker';
-import { nativeShareService } from './nativeShareService';
+import { createNativeShareService } from './nativeShareService';
 
 /** The adapters that need no server. Call this once, before the first render. */
 export function createNativeDeviceServices(
@@ -21,10 +21,10 @@ export function createNativeDeviceServices(
     deviceStorage: AsyncStorage,
     notificationPresenter: createNativeNotificationPresenter(errorReporter),
     photoPicker: nativePhotoPicker,
-    photoLibrary: nativePhotoLibrary,
-    audioService: createNativeAudioService(),
+    photoLibrary: createNativePhotoLibrary(errorReporter),
+    audioService: createNativeAudioService(errorReporter),
     contactsService: createNativeContactsService(),
-    shareService: nativeShareService,
+    shareService: createNativeShareService(errorReporter),
     linkService: createNativeLinkService(errorReporter),
     fileStore: nativeFileStore,
     downloadCache: nativeDownloadCache,

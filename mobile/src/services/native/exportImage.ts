@@ -7,6 +7,7 @@ import {
   readDir,
   unlink,
 } from '@dr.pogodin/react-native-fs';
+import type { ErrorReporter } from '../errorReporter';
 import { downloadToPath } from './fileOperations';
 
 // On Android, react-native-share's file provider covers the cache directory.
@@ -17,17 +18,24 @@ const SIGNATURE_BYTE_COUNT = 3;
 const FORMATS_BY_SIGNATURE: Record<string, string> = { iVBO: 'png', R0lG: 'gif' };
 
 /** The receiving app reads a file after the share sheet closes, so a later export deletes it. */
-async function deleteExpiredFiles(): Promise<void> {
+async function deleteExpiredFiles(errorReporter: ErrorReporter): Promise<void> {
   const files = await readDir(EXPORT_DIRECTORY);
   const expiredFiles = files.filter(({ mtime }) => Date.now() - Number(mtime) > FILE_RETENTION_MS);
-  await Promise.allSettled(expiredFiles.map(({ path }) => unlink(path)));
+  for (const { path } of expiredFiles) {
+    await unlink(path).catch((error: unknown) =>
+      errorReporter.reportError('deleteExpiredExport', error),
+    );
+  }
 }
 
 /** Copies or downloads an image to a file that other apps can read. */
-export async function exportImage(imageUri: string): Promise<{ uri: string; mime: string }> {
+export async function exportImage(
+  imageUri: string,
+  errorReporter: ErrorReporter,
+): Promise<{ uri: string; mime: string }> {
   const path = `${EXPORT_DIRECTORY}/Poppet-${Date.now()}`;
   await mkdir(EXPORT_DIRECTORY);
-  await deleteExpiredFiles();
+  await deleteExpiredFiles(errorReporter);
   if (/^https?:/.test(imageUri)) await downloadToPath(imageUri, path);
   else await copyFile(imageUri, path);
 

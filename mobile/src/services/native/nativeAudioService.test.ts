@@ -25,6 +25,7 @@ jest.useFakeTimers();
 const EFFECT_MODE = { playsInSilentMode: false, interruptionMode: 'mixWithOthers' };
 const createMethods = names => Object.fromEntries(names.map(name => [name, jest.fn()]));
 const getAppliedMode = () => setAudioModeAsync.mock.lastCall[0];
+const errorReporter = { reportError: jest.fn() };
 let audioService, player, recorder;
 
 async function emitStatus(status) {
@@ -48,7 +49,7 @@ beforeEach(() => {
   recorder = createMethods(['prepareToRecordAsync', 'record', 'stop', 'release']);
   createAudioPlayer.mockReturnValue(player);
   AudioModule.AudioRecorder.mockReturnValue(recorder);
-  audioService = createNativeAudioService();
+  audioService = createNativeAudioService(errorReporter);
 });
 
 describe('effects', () => {
@@ -159,4 +160,15 @@ describe('recording', () => {
     await jest.advanceTimersByTimeAsync(0);
     expect(getAppliedMode()).toMatchObject(EFFECT_MODE);
   });
+});
+
+it('reports a failure to leave the playback mode', async () => {
+  const { stop } = await startPlayback();
+  const error = new Error('the audio session is in use');
+  setIsAudioActiveAsync.mockRejectedValueOnce(error);
+
+  stop();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(errorReporter.reportError).toHaveBeenCalledWith('leaveAudioMode', error);
 });

@@ -9,6 +9,7 @@ import {
 import { Platform } from 'react-native';
 import { check, PERMISSIONS, request } from 'react-native-permissions';
 import type { AudioService, PlaybackOptions, Recorder } from '../deviceServices';
+import type { ErrorReporter } from '../errorReporter';
 import { createAudioModeSwitch } from './audioMode';
 import { deleteIfExists } from './fileOperations';
 import { createPermissionMethods } from './permissionMethods';
@@ -120,8 +121,8 @@ function playVoice(modeSwitch: AudioModeSwitch, options: PlaybackOptions): () =>
   return stopPlayback;
 }
 
-export function createNativeAudioService(): AudioService {
-  const modeSwitch = createAudioModeSwitch();
+export function createNativeAudioService(errorReporter: ErrorReporter): AudioService {
+  const modeSwitch = createAudioModeSwitch(errorReporter);
   const permission =
     Platform.OS === 'ios' ? PERMISSIONS.IOS.MICROPHONE : PERMISSIONS.ANDROID.RECORD_AUDIO;
 

@@ -1,6 +1,6 @@
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { Platform } from 'react-native';
-import { nativePhotoLibrary } from './nativePhotoLibrary';
+import { createNativePhotoLibrary } from './nativePhotoLibrary';
 import { files, serveDownload } from './testing/fakeFileSystem';
 
 jest.mock('@dr.pogodin/react-native-fs', () => jest.requireActual('./testing/fakeFileSystem'));
@@ -9,6 +9,8 @@ jest.mock('expo-media-library', () => ({
   requestPermissionsAsync: jest.fn(),
 }));
 
+const errorReporter = { reportError: jest.fn() };
+const nativePhotoLibrary = createNativePhotoLibrary(errorReporter);
 const MEDIA_URL = 'https://example.com/media/1';
 
 beforeEach(() => {

@@ -1,6 +1,7 @@
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { Platform } from 'react-native';
 import type { PhotoLibrary } from '../deviceServices';
+import type { ErrorReporter } from '../errorReporter';
 import { exportImage } from './exportImage';
 
 /** From Android 11, an app adds to the photo library without a permission. */
@@ -12,10 +13,12 @@ async function requestWritePermission(): Promise<boolean> {
   return (await requestPermissionsAsync(isWriteOnly)).granted;
 }
 
-export const nativePhotoLibrary: PhotoLibrary = {
-  async savePhoto(imageUri) {
-    if (!(await requestWritePermission())) return 'denied';
-    await Asset.create((await exportImage(imageUri)).uri);
-    return 'saved';
-  },
-};
+export function createNativePhotoLibrary(errorReporter: ErrorReporter): PhotoLibrary {
+  return {
+    async savePhoto(imageUri) {
+      if (!(await requestWritePermission())) return 'denied';
+      await Asset.create((await exportImage(imageUri, errorReporter)).uri);
+      return 'saved';
+    },
+  };
+}

@@ -1,13 +1,22 @@
 import { isAvailableAsync, sendSMSAsync } from 'expo-sms';
 import Share from 'react-native-share';
-import { nativeShareService } from './nativeShareService';
-import { addFile, downloadFile, files, PNG_CONTENT, serveDownload } from './testing/fakeFileSystem';
+import { createNativeShareService } from './nativeShareService';
+import {
+  addFile,
+  downloadFile,
+  files,
+  PNG_CONTENT,
+  serveDownload,
+  unlink,
+} from './testing/fakeFileSystem';
 
 jest.mock('@dr.pogodin/react-native-fs', () => jest.requireActual('./testing/fakeFileSystem'));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('expo-sms', () => ({ isAvailableAsync: jest.fn(), sendSMSAsync: jest.fn() }));
 jest.useFakeTimers({ now: 100_000_000 });
 
+const errorReporter = { reportError: jest.fn() };
+const nativeShareService = createNativeShareService(errorReporter);
 const MEDIA_URL = 'https://example.com/media/1';
 const LINK = { message: 'Join me', url: 'https://example.com/get' };
 
@@ -46,6 +55,17 @@ it('deletes only the copies that are older than a day', async () => {
 
   expect(files.has('/caches/share/expired.png')).toBe(false);
   expect(files.has('/caches/share/recent.png')).toBe(true);
+});
+
+it('shares the image and reports the failure when an expired copy cannot be deleted', async () => {
+  const error = new Error('EACCES');
+  addFile('/caches/share/expired.png', '', new Date(0));
+  unlink.mockRejectedValueOnce(error);
+
+  await nativeShareService.shareImage('/capture.png');
+
+  expect(Share.open).toHaveBeenCalledTimes(1);
+  expect(errorReporter.reportError).toHaveBeenCalledWith('deleteExpiredExport', error);
 });
 
 it.each([

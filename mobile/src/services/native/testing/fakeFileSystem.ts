@@ -15,9 +15,9 @@ export async function exists(path: string) {
   return files.has(path);
 }
 
-export async function unlink(path: string) {
+export const unlink = jest.fn(async (path: string) => {
   if (!files.delete(path)) throw new Error(`ENOENT: ${path}`);
-}
+});
 
 export async function copyFile(source: string, destination: string) {
   const file = files.get(source.replace('file://', ''));
