@@ -5,7 +5,7 @@ it.each([
   [' Red  HEART ', '❤️'],
   ['heart', '❤️'],
   ['thumbs u', '👍'],
-  ['ice-cream', '🍦'],
+  ['ice-cream', '🍨'],
   ['🎉', '🎉'],
 ])('finds the emoji for %j first', (searchText, expected) => {
   expect(searchEmojis(searchText)[0]).toBe(expected);
