@@ -30,5 +30,7 @@ module.exports = {
     '/node_modules/@react-native/babel-preset/',
     '/node_modules/react-native-worklets/plugin/',
   ],
+  // A global lookup is slow in Jest's sandbox, and React and the sampler make millions of them.
+  sandboxInjectedGlobals: ['Math', 'Object', 'Array', 'Number'],
   setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
 };

@@ -1,6 +1,6 @@
 export const SAMPLE_RATE = 22_050;
 /** Every effect has this RMS level in its loudest window. */
-export const LOUDNESS_DBFS = -25;
+const LOUDNESS_DBFS = -25;
 
 const LOUDNESS_WINDOW_MS = 100;
 const ATTACK_MS = 4;

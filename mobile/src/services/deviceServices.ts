@@ -73,7 +73,7 @@ export interface PickedPhotos {
   excessCount: number;
 }
 
-export type PhotoPickResult =
+type PhotoPickResult =
   ({ status: 'picked' } & PickedPhotos) | { status: 'canceled' } | { status: 'denied' };
 
 export interface PhotoPicker {
@@ -176,7 +176,7 @@ export interface SystemSettings {
 }
 
 /** Small values that belong to the installation, such as who is signed in. */
-export interface DeviceStorage {
+interface DeviceStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
