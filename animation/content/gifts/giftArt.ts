@@ -1,4 +1,4 @@
-import type { Clip, ImageAsset, Prop } from '../../engine/clips/format/clip';
+import type { Clip, ImageAsset } from '../../engine/clips/format/clip';
 
 export interface GiftArt {
   /** The tile, the icon in list rows and the prop of the hand-over. */
@@ -9,8 +9,3 @@ export interface GiftArt {
 
 /** Maps a kind of use, such as `eat`, to the art of its gifts by item id. */
 export type GiftArtByUse = Record<string, Record<string, GiftArt>>;
-
-/** The image of a gift as a prop. A hand holds it at `pivot`. */
-export interface GiftProp extends Pick<Prop, 'size' | 'pivot'> {
-  art: ImageAsset;
-}

@@ -85,7 +85,7 @@ export const createSmallBox: HandOver = ({ image }, stage) => {
   ];
   return {
     durationMs: 3500,
-    keyMs: 2520,
+    keyMs: 2860,
     ...assignRoles({
       owner: [
         ...(isForFriend ? TAKING : CATCHING),

@@ -1,6 +1,6 @@
 import type { ActorKeyframe, ArmSpec } from '../../../engine/clips/format/actorKeyframe';
-import type { Prop } from '../../../engine/clips/format/clip';
 import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
+import type { Point } from '../../../engine/shapes/shape';
 import { EFFECTS } from '../../effects/effects';
 import { createCues, createPushIn } from '../../effects/impactCues';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
@@ -16,7 +16,8 @@ const TAKE_MS = 1700;
 const STOW_MS = 3200;
 const MEETING_POINT = targetWorld(10, -128);
 
-interface Handle extends Pick<Prop, 'pivot'> {
+interface Handle {
+  pivot: Point;
   size: number;
   uprightDegrees: number;
 }
@@ -27,6 +28,8 @@ const HANDLES: Record<string, Handle> = {
   gift_balloon: { size: 170, pivot: { x: -0.24, y: 0.42 }, uprightDegrees: -14 },
   gift_flowers: { size: 130, pivot: { x: 0.26, y: 0.26 }, uprightDegrees: 50 },
   gift_lollipop: { size: 110, pivot: { x: 0.3, y: 0.3 }, uprightDegrees: 45 },
+  gift_microphone: { size: 104, pivot: { x: -0.22, y: 0.22 }, uprightDegrees: -45 },
+  gift_violin: { size: 140, pivot: { x: 0.26, y: -0.26 }, uprightDegrees: 135 },
   gift_umbrella: { size: 150, pivot: { x: 0, y: 0.34 }, uprightDegrees: 0 },
   gift_wand: { size: 116, pivot: { x: -0.33, y: 0.33 }, uprightDegrees: -45 },
 };
@@ -123,6 +126,7 @@ export const createSurprise: HandOver = ({ id, image }, stage) => {
         name: LOOK_AT_GIFT.prop,
         art: image,
         ...handle,
+        contactArea: { ...handle.pivot, radius: 0.15 },
         keyframes: [
           ...createRetrieval(REVEAL_MS, { at: LEAD_HAND, degrees: uprightDegrees + 26 }),
           { atMs: 1400, ease: 'elastic', holdMs: TAKE_MS - 1400, degrees: uprightDegrees },

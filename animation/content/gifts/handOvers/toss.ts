@@ -61,7 +61,7 @@ export const createToss: HandOver = ({ image }, stage) => {
   const contact = targetOwner('leadHand');
   return {
     durationMs: 3300,
-    keyMs: CATCH_MS + 40,
+    keyMs: 2600,
     ...assignRoles({
       owner: [
         ...(isForFriend ? READYING : TOSSING),
