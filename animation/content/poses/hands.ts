@@ -14,6 +14,3 @@ export function positionHand(x: number, y: number, handShape: HandShape = 'fist'
 export function positionHandAtMouth(x: number, y: number): ArmSpec {
   return { reach: targetSelf('mouth', { x, y }), bend: 'forward', handShape: 'fist' };
 }
-
-/** The lead arm holds a prop clear of the face. */
-export const ARM_HOLDING_OUT = positionHand(90, 6);

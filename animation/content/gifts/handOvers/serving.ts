@@ -72,7 +72,7 @@ export const createServing: HandOver = ({ image }, stage) => {
         advance: 4,
         leadArm: { reach: targetPartner('leadHand', { x: 44, y: -26 }) },
       }
-    : { atMs: TAKE_MS, pose: CARRYING, expression: 'teasing', headDegrees: 8 };
+    : { atMs: TAKE_MS, pose: CARRYING, expression: 'content', headDegrees: 8 };
   const bowing: ActorKeyframe[] = [
     { atMs: TAKE_MS + 100, pose: CARRYING },
     { atMs: 2560, pose: REACHING_BEHIND, advance: -66 },
@@ -96,7 +96,7 @@ export const createServing: HandOver = ({ image }, stage) => {
         ...repeatKeyframes(
           { fromMs: 2400, toMs: 2960, count: 2 },
           {
-            expression: 'teasing',
+            expression: 'content',
             advance: -10,
             headDegrees: 6,
             leadArm: positionHand(98, 16, 'flat'),

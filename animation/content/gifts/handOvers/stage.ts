@@ -2,13 +2,13 @@ import type { ActorKeyframe } from '../../../engine/clips/format/actorKeyframe';
 import type { Clip, ImageAsset } from '../../../engine/clips/format/clip';
 import { targetReceiver, targetSender, targetWorld } from '../../../engine/clips/format/targets';
 
-export interface HandedGift {
+interface HandedGift {
   id: string;
   image: ImageAsset;
 }
 
 /** The owner is the avatar that gets the gift. The other one gives it, or only watches. */
-export interface Stage {
+interface Stage {
   isForFriend: boolean;
   /** The side of the scene on which the owner stands. */
   side: 1 | -1;

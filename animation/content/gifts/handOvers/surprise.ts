@@ -25,7 +25,7 @@ interface Handle {
 const DEFAULT_HANDLE: Handle = { size: 116, pivot: { x: 0, y: 0.34 }, uprightDegrees: 0 };
 
 const HANDLES: Record<string, Handle> = {
-  gift_balloon: { size: 170, pivot: { x: -0.24, y: 0.42 }, uprightDegrees: -14 },
+  gift_balloon: { size: 170, pivot: { x: -0.24, y: 0.42 }, uprightDegrees: -24 },
   gift_flowers: { size: 130, pivot: { x: 0.26, y: 0.26 }, uprightDegrees: 50 },
   gift_lollipop: { size: 110, pivot: { x: 0.3, y: 0.3 }, uprightDegrees: 45 },
   gift_microphone: { size: 104, pivot: { x: -0.22, y: 0.22 }, uprightDegrees: -45 },

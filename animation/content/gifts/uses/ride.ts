@@ -16,7 +16,6 @@ const TRICK_ADVANCE = 80;
 const HALF_TURN_MS = 90;
 
 export const TRICK_START_MS = 1300;
-export const TRICK_END_MS = TURN_MS;
 
 interface RideOptions extends Pick<Clip, 'keyMs'> {
   vehicle: Vehicle;
@@ -25,7 +24,7 @@ interface RideOptions extends Pick<Clip, 'keyMs'> {
   seatOffsetY: number;
   /** The rider alternates between these poses. */
   stride: { first: PoseSpec; second: PoseSpec };
-  /** Its keyframes lie between TRICK_START_MS and TRICK_END_MS. */
+  /** Its keyframes lie between TRICK_START_MS and TURN_MS. */
   trick: { rider: ActorKeyframe[]; partner: ActorKeyframe[]; vehicle?: PropKeyframe[]; cue: Cue };
   /** The poses after the vehicle has left. */
   ending: { rider: PoseSpec; partner: PoseSpec };
@@ -136,7 +135,7 @@ export function createRide({
         [
           { atMs: 0, behavior: 'travel' },
           { atMs: TRICK_START_MS, behavior: 'greet' },
-          { atMs: TRICK_END_MS - 200, behavior: 'travel' },
+          { atMs: TURN_MS - 200, behavior: 'travel' },
         ],
       ),
     ],

@@ -15,8 +15,8 @@ import { createReachBehind, createRetrieval, createStowing } from '../../poses/s
 
 const BLOOM_MS = 1250;
 const STOW_MS = 1500;
-export const WATERING_END_MS = 1700;
-export const SOIL = targetWorld(-6, 0);
+const WATERING_END_MS = 1700;
+const SOIL = targetWorld(-6, 0);
 export const STEM_BASE = { x: 0, y: 0.44 };
 export const LOOK_AT_PLANT = { prop: 'plant' };
 
