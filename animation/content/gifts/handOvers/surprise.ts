@@ -93,7 +93,7 @@ const PRETENDING: ActorKeyframe[] = [
 
 const ONLOOKER: ActorKeyframe[] = [
   { atMs: 500, holdMs: 400, pose: POSES.think, lookAt: 'partner' },
-  { atMs: 1300, holdMs: 400, pose: POSES.offer, lookAt: LOOK_AT_GIFT, advance: -10 },
+  { atMs: 1300, holdMs: 400, pose: POSES.offer, lookAt: LOOK_AT_GIFT, advance: -56 },
   { atMs: 2100, holdMs: 300, pose: POSES.shrug },
   { atMs: 2700, holdMs: 460, pose: POSES.giggle },
 ];
