@@ -12,8 +12,8 @@ const FUMING: PoseSpec = {
   expression: 'angry',
   headDegrees: 3,
   faceOffsetY: 3,
-  leadArm: { shoulderDegrees: -50, elbowDegrees: 44 },
-  rearArm: { shoulderDegrees: 50, elbowDegrees: -44 },
+  leadArm: { shoulderDegrees: -50, elbowDegrees: 44, handShape: 'fist' },
+  rearArm: { shoulderDegrees: 50, elbowDegrees: -44, handShape: 'fist' },
   ...LEGS.apart,
 };
 const STOMP_MS = 2300;

@@ -3,7 +3,7 @@ import pageImage from '@lobehub/fluent-emoji-3d/assets/1f4c4.webp';
 import bellImage from '@lobehub/fluent-emoji-3d/assets/1f514.webp';
 import envelopeImage from '@lobehub/fluent-emoji-3d/assets/2709-fe0f.webp';
 import type { ActorKeyframe, PoseSpec } from '../../engine/clips/format/actorKeyframe';
-import { targetSender } from '../../engine/clips/format/targets';
+import { targetSender, targetSelf } from '../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../engine/clips/format/timing';
 import { positionHand } from '../poses/hands';
 import { attachProp } from './attachProp';
@@ -12,10 +12,11 @@ import { LAPTOP_ART } from './props/handhelds';
 
 const TYPING: PoseSpec = {
   expression: 'determined',
+  lookAt: targetSelf('chest', { x: 60, y: 10 }),
   headDegrees: 6,
   headTurn: 1.2,
   faceOffsetY: 5,
-  leadArm: positionHand(80, 36),
+  leadArm: positionHand(80, 40, 'curled'),
   rearArm: positionHand(-14, 28, 'point'),
 };
 
@@ -39,6 +40,7 @@ export const BUSY: MoodArt = {
       atMs: 2300,
       holdMs: 800,
       expression: 'confused',
+      lookAt: targetSelf('aboveHead'),
       headDegrees: -7,
       headTurn: 0,
       faceOffsetY: -5,

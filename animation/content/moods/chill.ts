@@ -9,15 +9,15 @@ import { attachProp } from './attachProp';
 import type { MoodArt } from './moodArt';
 import { BEANBAG_ART } from './props/seats';
 
-const DRINK_LOWERED = positionHand(80, 16);
+const DRINK_LOWERED = positionHand(80, 16, 'grip');
 const LOUNGING: PoseSpec = {
   expression: 'content',
   lift: 18,
   rootDegrees: -15,
   headDegrees: 3,
   leadArm: DRINK_LOWERED,
-  rearArm: { shoulderDegrees: 78, elbowDegrees: -34, handShape: 'open' },
-  leadLeg: { hipDegrees: -92, kneeDegrees: 34 },
+  rearArm: { shoulderDegrees: 78, elbowDegrees: -34, handShape: 'relaxed' },
+  leadLeg: { hipDegrees: -80, kneeDegrees: 34 },
   rearLeg: { hipDegrees: -58, kneeDegrees: 44 },
 };
 
@@ -38,7 +38,7 @@ export const CHILL: MoodArt = {
       holdMs: 1200,
       expression: 'kissing',
       headDegrees: 8,
-      leadArm: positionHand(28, 14),
+      leadArm: positionHand(44, 16, 'grip'),
     },
   ],
   props: [
@@ -46,7 +46,7 @@ export const CHILL: MoodArt = {
       art: BEANBAG_ART,
       size: 230,
       layer: 'behind',
-      at: targetSender('ground', { x: -22, y: -86 }),
+      at: targetSender('ground', { x: -12, y: -86 }),
     }),
     {
       art: juiceImage,

@@ -44,11 +44,18 @@ export const CONFUSED: MoodArt = {
       { rearArm: { reach: targetSelf('rearEar', { x: -12, y: -2 }), wristDegrees: 24 } },
       { pose: SCRATCHING_HEAD },
     ),
-    { atMs: 2900, holdMs: 500, pose: POSES.shrug, headDegrees: 9, headTurn: 1.2 },
-    { atMs: 4100, holdMs: 700, headDegrees: -5, headTurn: -1 },
+    {
+      atMs: 2900,
+      holdMs: 500,
+      pose: POSES.shrug,
+      lookAt: 'partner',
+      headDegrees: 9,
+      headTurn: 1.2,
+    },
+    { atMs: 4100, holdMs: 700, lookAt: 'natural', headDegrees: -5, headTurn: -1 },
   ],
   props: [
     createQuestionMark(70, targetSender('ground', { x: 66, y: -322 }), 18),
-    createQuestionMark(48, targetSender('ground', { x: -104, y: -326 }), -24),
+    createQuestionMark(48, targetSender('ground', { x: -84, y: -334 }), -24),
   ],
 };

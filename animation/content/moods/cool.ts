@@ -37,7 +37,7 @@ export const COOL: MoodArt = {
     ),
     { atMs: 3400, ease: 'overshoot', holdMs: 1100, ...FINGER_GUNS },
   ],
-  props: [attachProp({ art: sunglassesImage, size: 146, at: targetSender('eyes', { y: 2 }) })],
+  props: [attachProp({ art: sunglassesImage, size: 126, at: targetSender('eyes', { y: 2 }) })],
   effects: [
     {
       type: 'twinkle',

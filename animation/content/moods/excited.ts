@@ -8,13 +8,13 @@ import type { MoodArt } from './moodArt';
 
 const FISTS_UP: PoseSpec = {
   expression: 'happy',
-  leadArm: { shoulderDegrees: -40, elbowDegrees: -112, layer: 'front' },
-  rearArm: { shoulderDegrees: 40, elbowDegrees: 112, layer: 'front' },
+  leadArm: { shoulderDegrees: -40, elbowDegrees: -112, handShape: 'fist', layer: 'front' },
+  rearArm: { shoulderDegrees: 40, elbowDegrees: 112, handShape: 'fist', layer: 'front' },
 };
 const FISTS_PUMPED: PoseSpec = {
   squash: 0.04,
-  leadArm: { shoulderDegrees: -22, elbowDegrees: -112, layer: 'front' },
-  rearArm: { shoulderDegrees: 22, elbowDegrees: 112, layer: 'front' },
+  leadArm: { shoulderDegrees: -22, elbowDegrees: -112, handShape: 'fist', layer: 'front' },
+  rearArm: { shoulderDegrees: 22, elbowDegrees: 112, handShape: 'fist', layer: 'front' },
   ...LEGS.apart,
 };
 

@@ -16,7 +16,7 @@ const HAIR_FLIP: PoseSpec = {
   leadArm: ARMS.onHips.leadArm,
   rearArm: {
     shoulderDegrees: 80,
-    elbowDegrees: 66,
+    elbowDegrees: 44,
     wristDegrees: -40,
     handShape: 'open',
     layer: 'front',
@@ -90,6 +90,7 @@ export const FABULOUS: MoodArt = {
       count: 2,
       size: 48,
       distance: 118,
+      layer: 'behind',
       lifetimeMs: 1500,
     },
   ],

@@ -15,8 +15,8 @@ const HUDDLED: PoseSpec = {
   expression: 'hurt',
   squash: 0.05,
   faceOffsetY: 3,
-  leadArm: positionHand(-26, 26, 'open'),
-  rearArm: positionHand(26, 16, 'open'),
+  leadArm: positionHand(-26, 26, 'flat'),
+  rearArm: positionHand(26, 16, 'flat'),
   ...LEGS.knockKneed,
 };
 const SNOWFALL = {

@@ -13,8 +13,8 @@ const HAND_ON_HEART: PoseSpec = {
   expression: 'content',
   torsoDegrees: -3,
   headDegrees: -9,
-  leadArm: { shoulderDegrees: -10, elbowDegrees: -44, layer: 'front' },
-  rearArm: positionHand(-4, 8, 'open'),
+  leadArm: { shoulderDegrees: -10, elbowDegrees: -70, handShape: 'grip', layer: 'front' },
+  rearArm: positionHand(-4, 8, 'flat'),
 };
 
 export const GRATEFUL: MoodArt = {

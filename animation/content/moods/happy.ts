@@ -14,11 +14,30 @@ export const HAPPY: MoodArt = {
   durationMs: DURATION_MS,
   keyMs: 0,
   sender: createSwayCycle(DURATION_MS, {
-    back: { ...POSES.pleased, torsoDegrees: -4, headDegrees: -6 },
-    dip: { squash: 0.03, ...ARMS.relaxed, ...LEGS.apart },
-    forward: { ...POSES.pleased, torsoDegrees: 4, headDegrees: 6 },
+    back: {
+      ...POSES.pleased,
+      torsoDegrees: -5,
+      headDegrees: -7,
+      leadArm: ARMS.shrugging.leadArm,
+      ...LEGS.toeUp,
+    },
+    dip: { squash: 0.04, ...ARMS.relaxed, ...LEGS.apart },
+    forward: {
+      ...POSES.pleased,
+      expression: 'laughing',
+      torsoDegrees: 4,
+      headDegrees: 6,
+      rearArm: ARMS.shrugging.rearArm,
+      ...LEGS.heelUp,
+    },
   }),
   effects: [
-    { ...EFFECTS.sparkles, at: targetSender('head', { y: -16 }), distance: 116, lifetimeMs: 1400 },
+    {
+      ...EFFECTS.sparkles,
+      at: targetSender('head', { y: -16 }),
+      distance: 116,
+      layer: 'behind',
+      lifetimeMs: 1400,
+    },
   ],
 };

@@ -13,8 +13,8 @@ const GRIEVING: PoseSpec = {
   torsoDegrees: 2,
   headDegrees: 7,
   faceOffsetY: 4,
-  leadArm: { shoulderDegrees: -14, elbowDegrees: -44, layer: 'front' },
-  rearArm: positionHand(-4, 4, 'open'),
+  leadArm: { shoulderDegrees: -14, elbowDegrees: -64, handShape: 'grip', layer: 'front' },
+  rearArm: positionHand(-4, 4, 'flat'),
   ...LEGS.knockKneed,
 };
 

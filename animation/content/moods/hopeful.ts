@@ -1,7 +1,7 @@
 import rainbowImage from '@lobehub/fluent-emoji-3d/assets/1f308.webp';
 import seedlingImage from '@lobehub/fluent-emoji-3d/assets/1f331.webp';
 import type { PoseSpec } from '../../engine/clips/format/actorKeyframe';
-import { targetSender } from '../../engine/clips/format/targets';
+import { targetSender, targetSelf } from '../../engine/clips/format/targets';
 import { EFFECTS } from '../effects/effects';
 import { ARMS, LEGS } from '../poses/limbs';
 import { RAINBOW } from '../props/weather';
@@ -11,7 +11,7 @@ const HOLDING_SEEDLING: PoseSpec = {
   expression: 'neutral',
   headDegrees: -7,
   faceOffsetY: -6,
-  leadArm: { shoulderDegrees: -24, elbowDegrees: -62, handShape: 'open' },
+  leadArm: { shoulderDegrees: -24, elbowDegrees: -62, handShape: 'flat', layer: 'front' },
   rearArm: ARMS.clasped.rearArm,
 };
 
@@ -21,11 +21,12 @@ export const HOPEFUL: MoodArt = {
   durationMs: 6000,
   keyMs: 500,
   sender: [
-    { atMs: 0, holdMs: 1000, pose: HOLDING_SEEDLING },
+    { atMs: 0, holdMs: 1000, pose: HOLDING_SEEDLING, lookAt: targetSelf('aboveHead', { x: 40 }) },
     {
       atMs: 2000,
       holdMs: 900,
-      expression: 'content',
+      expression: 'neutral',
+      lookAt: { prop: 'seedling' },
       squash: 0.03,
       headDegrees: 5,
       faceOffsetY: 6,
@@ -50,11 +51,12 @@ export const HOPEFUL: MoodArt = {
       ],
     },
     {
+      name: 'seedling',
       art: seedlingImage,
       size: 68,
       pivot: { x: 0, y: 0.4 },
       keyframes: [
-        { atMs: 0, holdMs: 1000, at: targetSender('leadHand', { x: 4, y: -4 }) },
+        { atMs: 0, holdMs: 1000, at: targetSender('leadHand', { x: 8, y: -8 }) },
         { atMs: 2900, scale: 0.8 },
         { atMs: 3700, ease: 'overshoot', holdMs: 1200, scale: 1.15 },
       ],
@@ -66,6 +68,7 @@ export const HOPEFUL: MoodArt = {
       at: targetSender('ground', { x: -8, y: -270 }),
       count: 2,
       distance: 120,
+      layer: 'behind',
       lifetimeMs: 2000,
     },
   ],

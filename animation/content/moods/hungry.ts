@@ -10,14 +10,14 @@ import { FORK_ART, SPOON_ART } from './props/handhelds';
 const CUTLERY_UP: PoseSpec = {
   expression: 'pleading',
   headDegrees: 5,
-  leadArm: positionHand(74, 8),
-  rearArm: { ...positionHand(-82, 8), bend: 'backward' },
+  leadArm: positionHand(74, 8, 'grip'),
+  rearArm: { ...positionHand(-82, 8, 'grip'), bend: 'backward' },
 };
 const CUTLERY_DOWN: PoseSpec = {
   squash: 0.03,
   headDegrees: 3,
-  leadArm: positionHand(74, 30),
-  rearArm: { ...positionHand(-82, 30), bend: 'backward' },
+  leadArm: positionHand(74, 30, 'grip'),
+  rearArm: { ...positionHand(-82, 30, 'grip'), bend: 'backward' },
 };
 const THOUGHT_CENTER = targetSender('ground', { x: -100, y: -372 });
 
@@ -32,8 +32,15 @@ export const HUNGRY: MoodArt = {
       { pose: CUTLERY_UP },
       { ease: 'accelerate', pose: CUTLERY_DOWN },
     ),
-    { atMs: 1800, holdMs: 500, pose: CUTLERY_UP },
-    { atMs: 2900, expression: 'chewing', headDegrees: -4, headTurn: -0.4, faceOffsetY: -5 },
+    {
+      atMs: 1800,
+      holdMs: 600,
+      pose: CUTLERY_UP,
+      lookAt: { prop: 'burger' },
+      headTurn: -1,
+      faceOffsetY: -5,
+    },
+    { atMs: 2900, expression: 'chewing', lookAt: 'natural', headDegrees: -4, faceOffsetY: -5 },
     ...repeatKeyframes(
       { fromMs: 3150, toMs: 4400, count: 3 },
       { faceOffsetY: 0 },
@@ -48,6 +55,7 @@ export const HUNGRY: MoodArt = {
       keyframes: [{ atMs: 0, at: THOUGHT_CENTER, scaleX: -1 }],
     },
     {
+      name: 'burger',
       art: burgerImage,
       size: 60,
       keyframes: [

@@ -13,7 +13,7 @@ export const IN_LOVE: MoodArt = {
   keyMs: 200,
   sender: [
     { atMs: 0, holdMs: 400, pose: POSES.adore },
-    { atMs: 1800, holdMs: 400, torsoDegrees: 3, headDegrees: 7, ...LEGS.straight },
+    { atMs: 1800, holdMs: 400, torsoDegrees: 3, headDegrees: 7, squash: 0.03, ...LEGS.knockKneed },
   ],
   props: [
     {

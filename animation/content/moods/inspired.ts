@@ -34,10 +34,16 @@ export const INSPIRED: MoodArt = {
   sender: [
     { atMs: 0, pose: POSES.think, expression: 'neutral' },
     { atMs: 1200, holdMs: 450, headDegrees: 4, headTurn: 0 },
-    { atMs: IDEA_MS, ease: 'overshoot', holdMs: 700, pose: EUREKA },
+    { atMs: IDEA_MS, ease: 'overshoot', holdMs: 700, pose: EUREKA, lookAt: { prop: 'bulb' } },
     ...repeatKeyframes(
       { fromMs: 3100, toMs: 5100, count: 3 },
-      { expression: 'happy', headDegrees: -4, faceOffsetY: 2, leadArm: { wristDegrees: -8 } },
+      {
+        expression: 'happy',
+        lookAt: 'partner',
+        headDegrees: -4,
+        faceOffsetY: 2,
+        leadArm: { wristDegrees: -8 },
+      },
       { headDegrees: -8, faceOffsetY: -3, leadArm: { wristDegrees: -26 } },
     ),
   ],
@@ -53,6 +59,7 @@ export const INSPIRED: MoodArt = {
       ],
     },
     {
+      name: 'bulb',
       art: lightBulbImage,
       size: 84,
       keyframes: [

@@ -1,20 +1,22 @@
 import wiltedRoseImage from '@lobehub/fluent-emoji-3d/assets/1f940.webp';
 import type { PoseSpec } from '../../engine/clips/format/actorKeyframe';
-import { targetSender } from '../../engine/clips/format/targets';
+import { targetSender, targetSelf } from '../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../engine/clips/format/timing';
 import { drawPetal } from '../effects/particleArt';
-import { positionHand } from '../poses/hands';
-import { ARMS, LEGS } from '../poses/limbs';
 import { attachProp } from './attachProp';
 import type { MoodArt } from './moodArt';
 import { BARE_TREE_ART } from './props/backdrops';
+import { STUMP_ART } from './props/seats';
 
-const HOLDING_ELBOW: PoseSpec = {
+const SLUMPED: PoseSpec = {
   expression: 'sad',
-  headDegrees: 7,
+  torsoDegrees: 6,
+  headDegrees: 4,
   faceOffsetY: 6,
-  leadArm: ARMS.limp.leadArm,
-  rearArm: positionHand(32, 24),
+  leadArm: { reach: targetSelf('knee', { y: -14 }), handShape: 'flat' },
+  rearArm: { reach: targetSelf('rearHip', { x: -8, y: 4 }), handShape: 'flat' },
+  leadLeg: { hipDegrees: -78, kneeDegrees: 62 },
+  rearLeg: { hipDegrees: -62, kneeDegrees: 76 },
 };
 
 export const LONELY: MoodArt = {
@@ -23,24 +25,32 @@ export const LONELY: MoodArt = {
   durationMs: 7000,
   keyMs: 4900,
   sender: [
-    { atMs: 0, pose: HOLDING_ELBOW },
+    { atMs: 0, pose: SLUMPED },
     ...repeatKeyframes(
       { fromMs: 600, toMs: 2400, count: 2 },
-      { leadLeg: { hipDegrees: 4, kneeDegrees: 34 } },
-      { leadLeg: { hipDegrees: -20, kneeDegrees: 8 } },
+      { torsoDegrees: 2, squash: -0.02 },
+      { torsoDegrees: 6, squash: 0.02 },
     ),
     {
       atMs: 3300,
       holdMs: 600,
+
       expression: 'pleading',
+      torsoDegrees: 0,
       headDegrees: -6,
       headTurn: -1,
       faceOffsetY: 0,
-      ...LEGS.knockKneed,
     },
-    { atMs: 4800, holdMs: 900, headDegrees: 5, headTurn: 1.2 },
+    { atMs: 4800, holdMs: 900, lookAt: 'partner', headDegrees: -8, headTurn: 1.2, faceOffsetY: -3 },
   ],
   props: [
+    attachProp({
+      art: STUMP_ART,
+      size: 128,
+      pivot: { x: 0, y: 0.2 },
+      layer: 'behind',
+      at: targetSender('ground', { x: 4 }),
+    }),
     attachProp({
       art: BARE_TREE_ART,
       size: 250,
@@ -54,11 +64,12 @@ export const LONELY: MoodArt = {
       particles: ['#E8843C', '#C9552E', '#F2B544'].map(drawPetal),
       at: targetSender('ground', { x: -140, y: -180 }),
       to: targetSender('ground', { x: 104, y: -24 }),
-      count: 3,
+      count: 2,
       size: 30,
       distance: -36,
       spread: 40,
       lifetimeMs: 4200,
+      layer: 'behind',
       spinDegrees: 420,
     },
   ],

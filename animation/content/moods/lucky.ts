@@ -15,7 +15,7 @@ const READY_TO_TOSS: PoseSpec = {
   torsoDegrees: -3,
   headDegrees: -6,
   leadArm: positionHand(86, 18, 'thumbUp'),
-  rearArm: { ...positionHand(-84, 16), bend: 'backward' },
+  rearArm: { ...positionHand(-84, 16, 'grip'), bend: 'backward' },
   ...LEGS.toeUp,
 };
 
@@ -25,13 +25,13 @@ export const LUCKY: MoodArt = {
   durationMs: 4800,
   keyMs: 3400,
   sender: [
-    { atMs: 0, holdMs: 700, pose: READY_TO_TOSS },
+    { atMs: 0, holdMs: 700, pose: READY_TO_TOSS, lookAt: { prop: 'coin' } },
     { atMs: TOSS_MS - 150, squash: 0.03, leadArm: positionHand(88, 34) },
     { atMs: TOSS_MS, ease: 'decelerate', squash: -0.02, leadArm: positionHand(90, 0, 'thumbUp') },
     { atMs: 1850, headDegrees: -11, headTurn: 1.2, faceOffsetY: -6 },
     { atMs: CATCH_MS, headDegrees: -4, faceOffsetY: 3 },
     { atMs: CATCH_MS + 180, ease: 'decelerate', squash: 0.03, leadArm: positionHand(88, 32) },
-    { atMs: 3100, holdMs: 1000, pose: READY_TO_TOSS, expression: 'winking' },
+    { atMs: 3100, holdMs: 1000, pose: READY_TO_TOSS, expression: 'winking', lookAt: 'partner' },
   ],
   props: [
     {
@@ -44,6 +44,7 @@ export const LUCKY: MoodArt = {
       ],
     },
     {
+      name: 'coin',
       art: coinImage,
       size: 46,
       keyframes: [

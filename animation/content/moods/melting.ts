@@ -1,6 +1,6 @@
+import thermometerImage from '@lobehub/fluent-emoji-3d/assets/1f321-fe0f.webp';
 import fanImage from '@lobehub/fluent-emoji-3d/assets/1faad.webp';
 import meltingFaceImage from '@lobehub/fluent-emoji-3d/assets/1fae0.webp';
-import sunImage from '@lobehub/fluent-emoji-3d/assets/2600-fe0f.webp';
 import type { PoseSpec } from '../../engine/clips/format/actorKeyframe';
 import { targetSender } from '../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../engine/clips/format/timing';
@@ -15,7 +15,7 @@ const WILTING: PoseSpec = {
   squash: 0.03,
   torsoDegrees: -3,
   headDegrees: -8,
-  leadArm: positionHand(78, 4),
+  leadArm: positionHand(78, 4, 'grip'),
   rearArm: ARMS.limp.rearArm,
   ...LEGS.apart,
 };
@@ -47,23 +47,17 @@ export const MELTING: MoodArt = {
       ],
     },
     {
-      art: sunImage,
-      size: 100,
+      art: thermometerImage,
+      size: 84,
       keyframes: [
-        { atMs: 0, layer: 'behind', at: targetSender('ground', { x: 68, y: -350 }) },
-        {
-          atMs: 3600,
-          holdMs: 900,
-          at: targetSender('ground', { x: 62, y: -322 }),
-          scale: 1.15,
-          degrees: 45,
-        },
+        { atMs: 0, holdMs: 800, layer: 'behind', at: targetSender('ground', { x: 74, y: -330 }) },
+        { atMs: 3600, holdMs: 900, scale: 1.15, degrees: 12 },
       ],
     },
     {
       art: fanImage,
-      size: 88,
-      pivot: { x: 0.14, y: 0.1 },
+      size: 96,
+      pivot: { x: 0.2, y: 0.2 },
       keyframes: [
         { atMs: 0, at: LEAD_HAND, degrees: 50 },
         ...repeatKeyframes(

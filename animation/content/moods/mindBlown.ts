@@ -16,7 +16,7 @@ const FISTS_AT_HEAD: PoseSpec = {
 const BLOWN_AWAY: PoseSpec = {
   expression: 'surprised',
   torsoDegrees: -3,
-  headTurn: 0,
+  view: 'front',
   faceOffsetY: -3,
   leadArm: { shoulderDegrees: -78, elbowDegrees: -56, handShape: 'open', layer: 'front' },
   rearArm: { shoulderDegrees: 78, elbowDegrees: 56, handShape: 'open', layer: 'front' },

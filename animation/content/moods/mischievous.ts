@@ -13,6 +13,7 @@ import { HORNS_ART, TAIL_ART } from './props/costumes';
 
 const SCHEMING: PoseSpec = {
   expression: 'smug',
+  lookAt: 'partner',
   torsoDegrees: 4,
   headDegrees: 4,
   headTurn: 1.2,
@@ -29,7 +30,7 @@ export const MISCHIEVOUS: MoodArt = {
   sender: [
     { atMs: 0, pose: SCHEMING },
     ...createHandRubbing({ fromMs: 280, toMs: 2240, count: 4 }),
-    { atMs: 2700, holdMs: 600, torsoDegrees: -2, headDegrees: -5, headTurn: -1 },
+    { atMs: 2700, holdMs: 600, lookAt: 'natural', torsoDegrees: -2, headDegrees: -5, headTurn: -1 },
     { atMs: 3700, pose: POSES.giggle, leadArm: ARMS.onHips.leadArm, ...LEGS.apart },
     ...createBouncing({ fromMs: 3880, toMs: 4780, count: 3 }),
     { atMs: 5300, pose: SCHEMING },

@@ -14,10 +14,10 @@ export const PARTY: MoodArt = {
   icon: partyImage,
   isLoop: true,
   durationMs: DURATION_MS,
-  keyMs: 0,
+  keyMs: DURATION_MS / 2,
   sender: createSwayCycle(DURATION_MS, {
     back: {
-      expression: 'laughing',
+      expression: 'kissing',
       torsoDegrees: -6,
       headDegrees: -5,
       ...ARMS.raised,
@@ -25,6 +25,7 @@ export const PARTY: MoodArt = {
     },
     dip: { squash: 0.03, ...ARMS.shrugging, ...LEGS.bent },
     forward: {
+      expression: 'laughing',
       torsoDegrees: 4,
       headDegrees: 6,
       ...ARMS.flexed,

@@ -1,6 +1,6 @@
 import medalImage from '@lobehub/fluent-emoji-3d/assets/1f3c5.webp';
 import type { PoseSpec } from '../../engine/clips/format/actorKeyframe';
-import { targetSender } from '../../engine/clips/format/targets';
+import { targetSender, targetSelf } from '../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../engine/clips/format/timing';
 import { EFFECTS } from '../effects/effects';
 import { positionHand } from '../poses/hands';
@@ -22,6 +22,7 @@ export const PROUD: MoodArt = {
     {
       atMs: 3300,
       expression: 'happy',
+      lookAt: targetSelf('belly', { x: 20 }),
       squash: 0,
       headDegrees: 6,
       headTurn: 1,
@@ -33,7 +34,7 @@ export const PROUD: MoodArt = {
       { rearArm: positionHand(-8, 26) },
       { rearArm: positionHand(-16, 14) },
     ),
-    { atMs: 5000, ease: 'overshoot', pose: HEROIC },
+    { atMs: 5000, ease: 'overshoot', pose: HEROIC, lookAt: 'natural' },
   ],
   props: [
     {

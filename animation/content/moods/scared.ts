@@ -1,6 +1,6 @@
 import ghostImage from '@lobehub/fluent-emoji-3d/assets/1f47b.webp';
 import type { PoseSpec } from '../../engine/clips/format/actorKeyframe';
-import { targetSender } from '../../engine/clips/format/targets';
+import { targetSender, targetSelf } from '../../engine/clips/format/targets';
 import { positionHand } from '../poses/hands';
 import { LEGS } from '../poses/limbs';
 import { createTrembling } from '../poses/moves';
@@ -11,8 +11,8 @@ const QUAKING: PoseSpec = {
   expression: 'scared',
   squash: 0.05,
   headDegrees: 3,
-  leadArm: positionHand(22, -18),
-  rearArm: positionHand(-18, -18),
+  leadArm: { shoulderDegrees: -24, elbowDegrees: -132, handShape: 'fist', layer: 'front' },
+  rearArm: positionHand(-4, -4),
   ...LEGS.knockKneed,
 };
 const GHOST_HIDDEN = { at: targetSender('ground', { x: -10, y: -230 }), scale: 0.5, degrees: 0 };
@@ -25,7 +25,15 @@ export const SCARED: MoodArt = {
   sender: [
     { atMs: 0, holdMs: 700, pose: QUAKING, headTurn: 1.2 },
     ...createTrembling({ fromMs: 800, toMs: 2700, count: 9 }),
-    { atMs: 3200, holdMs: 900, rootDegrees: 0, squash: 0, headDegrees: -7, headTurn: -1 },
+    {
+      atMs: 3200,
+      holdMs: 900,
+      lookAt: targetSelf('rearEar', { x: -80 }),
+      rootDegrees: 0,
+      squash: 0,
+      headDegrees: -7,
+      headTurn: -1,
+    },
     ...createTrembling({ fromMs: 4200, toMs: 4750, count: 3 }),
   ],
   props: [

@@ -1,9 +1,9 @@
 import blossomImage from '@lobehub/fluent-emoji-3d/assets/1f338.webp';
 import type { PoseSpec } from '../../engine/clips/format/actorKeyframe';
-import { targetSender } from '../../engine/clips/format/targets';
+import { targetSender, targetSelf } from '../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../engine/clips/format/timing';
 import { positionHand } from '../poses/hands';
-import { LEGS } from '../poses/limbs';
+import { LEGS, ARMS } from '../poses/limbs';
 import { POSES } from '../poses/poses';
 import type { MoodArt } from './moodArt';
 
@@ -22,12 +22,14 @@ export const SHY: MoodArt = {
   durationMs: 6000,
   keyMs: 0,
   sender: [
-    { atMs: 0, pose: POSES.shy, headTurn: 0, ...FINGERS_TOGETHER },
+    { atMs: 0, pose: POSES.shy, lookAt: targetSelf('leadFoot'), ...FINGERS_TOGETHER },
     ...repeatKeyframes({ fromMs: 400, toMs: 2400, count: 3 }, FINGERS_APART, FINGERS_TOGETHER),
-    { atMs: 3000, holdMs: 500, headDegrees: -3, headTurn: 1.2, faceOffsetY: 0 },
+    { atMs: 3000, holdMs: 500, lookAt: 'partner', headDegrees: -3, headTurn: 1.2, faceOffsetY: 0 },
     {
       atMs: 3950,
       holdMs: 1100,
+      lookAt: 'natural',
+      ...ARMS.behindBack,
       squash: 0.04,
       torsoDegrees: -4,
       headDegrees: -8,

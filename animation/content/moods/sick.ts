@@ -1,7 +1,7 @@
 import thermometerImage from '@lobehub/fluent-emoji-3d/assets/1f321-fe0f.webp';
 import germImage from '@lobehub/fluent-emoji-3d/assets/1f9a0.webp';
 import type { PoseSpec } from '../../engine/clips/format/actorKeyframe';
-import { targetSender } from '../../engine/clips/format/targets';
+import { targetSender, targetSelf } from '../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../engine/clips/format/timing';
 import { ARMS, LEGS } from '../poses/limbs';
 import { THERMOMETER } from '../props/handhelds';
@@ -13,7 +13,8 @@ const QUEASY: PoseSpec = {
   torsoDegrees: 2,
   headDegrees: 5,
   faceOffsetY: 2,
-  ...ARMS.onBelly,
+  leadArm: ARMS.limp.leadArm,
+  rearArm: { reach: targetSelf('belly', { y: -6 }), handShape: 'flat' },
   ...LEGS.knockKneed,
 };
 
@@ -24,7 +25,12 @@ export const SICK: MoodArt = {
   keyMs: 0,
   sender: [
     { atMs: 0, pose: QUEASY },
-    { atMs: 1600, torsoDegrees: -4, headDegrees: -7 },
+    {
+      atMs: 1600,
+      torsoDegrees: -4,
+      headDegrees: -7,
+      rearArm: { reach: targetSelf('belly', { x: 12, y: 6 }) },
+    },
     { atMs: 3200, pose: QUEASY },
     { atMs: 3700, squash: -0.03, headDegrees: -5, faceOffsetY: -4 },
     ...repeatKeyframes(

@@ -4,11 +4,13 @@ import type { PoseSpec } from '../../engine/clips/format/actorKeyframe';
 import { targetSender } from '../../engine/clips/format/targets';
 import { EFFECTS } from '../effects/effects';
 import { positionHand } from '../poses/hands';
-import { ARMS } from '../poses/limbs';
 import { attachProp } from './attachProp';
 import type { MoodArt } from './moodArt';
 
-const HOLDING_TEDDY: PoseSpec = { ...ARMS.limp, leadArm: positionHand(22, 42) };
+const HOLDING_TEDDY: PoseSpec = {
+  leadArm: positionHand(58, 44, 'curled'),
+  rearArm: positionHand(16, 32, 'flat'),
+};
 const DOZING: PoseSpec = { ...HOLDING_TEDDY, expression: 'asleep', headDegrees: 5, faceOffsetY: 2 };
 const YAWNING: PoseSpec = {
   ...HOLDING_TEDDY,
@@ -17,7 +19,7 @@ const YAWNING: PoseSpec = {
   torsoDegrees: 2,
   headDegrees: 6,
   faceOffsetY: -4,
-  rearArm: { shoulderDegrees: 100, elbowDegrees: 40, layer: 'front' },
+  rearArm: { shoulderDegrees: 100, elbowDegrees: 40, handShape: 'fist', layer: 'front' },
 };
 
 export const SLEEPY: MoodArt = {
@@ -45,7 +47,8 @@ export const SLEEPY: MoodArt = {
       art: teddyBearImage,
       size: 84,
       degrees: 12,
-      at: targetSender('chest', { x: 30, y: 20 }),
+
+      at: targetSender('chest', { x: 40, y: 16 }),
     }),
   ],
   effects: [

@@ -16,8 +16,8 @@ const SWOONING: PoseSpec = {
   torsoDegrees: -3,
   headDegrees: -6,
   faceOffsetY: -3,
-  leadArm: { reach: targetSelf('cheek', { x: 2, y: 24 }) },
-  rearArm: { reach: targetSelf('rearCheek', { x: -2, y: 24 }) },
+  leadArm: { reach: targetSelf('cheek', { x: 2, y: 24 }), handShape: 'fist' },
+  rearArm: { reach: targetSelf('rearCheek', { x: -2, y: 24 }), handShape: 'fist' },
   ...LEGS.heelUp,
 };
 

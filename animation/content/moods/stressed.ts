@@ -14,8 +14,8 @@ const OVERLOADED: PoseSpec = {
   expression: 'shouting',
   squash: 0.03,
   torsoDegrees: -5,
-  leadArm: positionHand(66, 52),
-  rearArm: positionHand(-6, 54),
+  leadArm: positionHand(62, 56, 'curled'),
+  rearArm: positionHand(4, 56, 'flat'),
   ...LEGS.knockKneed,
 };
 const TANGLE_PATH =
@@ -37,15 +37,17 @@ export const STRESSED: MoodArt = {
       atMs: 2600,
       holdMs: 700,
       expression: 'scared',
+      lookAt: { prop: 'clock' },
       squash: -0.02,
       headDegrees: 4,
       headTurn: -1,
-      faceOffsetY: -5,
+      faceOffsetY: 5,
     },
     {
       atMs: 4100,
       holdMs: 500,
       expression: 'hurt',
+      lookAt: 'natural',
       squash: 0.06,
       torsoDegrees: 3,
       headTurn: 1,
@@ -64,6 +66,7 @@ export const STRESSED: MoodArt = {
       ],
     },
     {
+      name: 'clock',
       art: alarmClockImage,
       size: 84,
       hasText: true,

@@ -11,11 +11,29 @@ export const UNHAPPY: MoodArt = {
   keyMs: 0,
   sender: [
     { atMs: 0, holdMs: 900, pose: POSES.sad, torsoDegrees: 2 },
-    { atMs: 2000, holdMs: 200, squash: -0.03, torsoDegrees: -1, headDegrees: -2, faceOffsetY: -2 },
-    { atMs: 2900, squash: 0.04, torsoDegrees: 2, headDegrees: 11, faceOffsetY: 7 },
+    {
+      atMs: 1800,
+      holdMs: 500,
+      lookAt: { prop: 'cloud' },
+      squash: -0.03,
+      torsoDegrees: -3,
+      headDegrees: -9,
+      faceOffsetY: -5,
+      leadArm: { shoulderDegrees: -30, elbowDegrees: -64, handShape: 'flat' },
+    },
+    {
+      atMs: 3100,
+      pose: POSES.sad,
+      lookAt: 'natural',
+      squash: 0.04,
+      torsoDegrees: 2,
+      headDegrees: 11,
+      faceOffsetY: 7,
+    },
   ],
   props: [
     {
+      name: 'cloud',
       art: rainCloudImage,
       size: 104,
       keyframes: [

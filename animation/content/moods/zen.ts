@@ -9,9 +9,9 @@ import { LOTUS_SEAT_ART } from './props/seats';
 const MEDITATING: PoseSpec = {
   expression: 'content',
   lift: 25,
-  headTurn: 0,
-  leadArm: { shoulderDegrees: -26, elbowDegrees: -56, wristDegrees: -20, handShape: 'open' },
-  rearArm: { shoulderDegrees: 26, elbowDegrees: 56, wristDegrees: 20, handShape: 'open' },
+  view: 'front',
+  leadArm: { shoulderDegrees: -26, elbowDegrees: -56, wristDegrees: -20, handShape: 'flat' },
+  rearArm: { shoulderDegrees: 26, elbowDegrees: 56, wristDegrees: 20, handShape: 'flat' },
   leadLeg: { hipDegrees: -72, kneeDegrees: 148 },
   rearLeg: { hipDegrees: 72, kneeDegrees: -148 },
 };

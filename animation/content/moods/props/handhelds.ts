@@ -2,13 +2,14 @@ import { createVerticalGradient } from '../../../engine/shapes/gradients';
 import type { Shape } from '../../../engine/shapes/shape';
 
 const STEEL_FILL = createVerticalGradient('#FFFFFF', '#B4B9CC');
+const CUTLERY_FILL = createVerticalGradient('#AEB4CA', '#6F7590');
 const HANDLE: Shape = { type: 'rect', x: -6, y: 6, width: 12, height: 42, rx: 6, fill: '#F2545B' };
 
 export const FORK_ART: Shape[] = [
   {
     type: 'path',
     d: 'M-12 -44V-24Q-12 -12 0 -12T12 -24V-44M0 -44V10',
-    stroke: STEEL_FILL,
+    stroke: CUTLERY_FILL,
     strokeWidth: 7,
   },
   HANDLE,
@@ -18,7 +19,7 @@ export const SPOON_ART: Shape[] = [
   {
     type: 'path',
     d: 'M0 -48C20 -48 21 -18 4 -10V10H-4V-10C-21 -18 -20 -48 0 -48Z',
-    fill: STEEL_FILL,
+    fill: CUTLERY_FILL,
   },
   HANDLE,
 ];
@@ -51,7 +52,7 @@ export const LAPTOP_ART: Shape[] = [
   { type: 'circle', cx: 9, r: 7, fill: '#6C63FF' },
 ];
 
-const WEIGHT_FILL = createVerticalGradient('#5CE0D0', '#159C9C');
+const WEIGHT_FILL = createVerticalGradient('#F0304F', '#9E1238');
 
 export const DUMBBELL_ART: Shape[] = [
   { type: 'rect', x: -49, y: -6, width: 98, height: 12, rx: 6, fill: STEEL_FILL },

@@ -36,3 +36,19 @@ export const LOTUS_SEAT_ART: Shape[] = [
     children: [-78, 78, -52, 52, -26, 26, 0].map(drawLotusPetal),
   },
 ];
+
+/** The seat is at y = -26, and the roots are at y = 20. */
+export const STUMP_ART: Shape[] = [
+  {
+    type: 'path',
+    d: 'M-36 -26H36Q36 6 48 20H-48Q-36 6 -36 -26Z',
+    fill: createVerticalGradient('#A9744A', '#74482A'),
+  },
+  {
+    type: 'path',
+    d: 'M-22 -14Q-22 4 -28 16M0 -12V12M20 -14Q20 2 26 16',
+    stroke: '#5C371F',
+    strokeWidth: 2,
+  },
+  { type: 'ellipse', cy: -26, rx: 36, ry: 8, fill: '#E3BC8A' },
+];
