@@ -137,6 +137,19 @@ it.each(['events', 'notifications', 'chunks'])(
   },
 );
 
+it('lets no client put a companion in a scene', async () => {
+  const path = 'conversations/owner_partner';
+  await seedDocuments({ [path]: { memberIds: MEMBERS, status: 'active' } });
+
+  const allowedClients = await getAllowedClients(client =>
+    updateDoc(doc(client, path), {
+      'companions.owner': { itemId: 'gift_pony', usedAt: new Date() },
+    }),
+  );
+
+  expect(allowedClients).toEqual([]);
+});
+
 it('denies a query for the blocks against a user', async () => {
   const allowedClients = await getAllowedClients(client =>
     getDocs(query(collection(client, 'userBlocks'), where('blockedId', '==', 'partner'))),

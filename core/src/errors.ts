@@ -55,6 +55,7 @@ export const ERROR_CODES = [
   'send_rate_exceeded',
   'event_refused',
   'body_too_long',
+  'gift_note_too_long',
   'photo_too_large',
   'photo_unsupported_format',
   'photo_unreadable',

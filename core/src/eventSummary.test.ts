@@ -17,6 +17,11 @@ describe('summarizeEvent', () => {
     ['poked you', { type: 'action', itemId: 'action_poke' }],
     ['You poked Theo', { type: 'action', itemId: 'action_poke', senderId: 'ann' }],
     ['sent you a kitten', { type: 'gift', itemId: 'gift_kitten', giftTo: 'ann' }],
+    [
+      'sent you candy: “enjoy”',
+      { type: 'gift', itemId: 'gift_candy', giftTo: 'ann', body: 'enjoy' },
+    ],
+    ['enjoy', { type: 'gift', itemId: 'gift_from_the_future', giftTo: 'ann', body: 'enjoy' }],
     ['gave themselves candy', { type: 'gift', itemId: 'gift_candy', giftTo: 'theo' }],
     ['cuddled a kitten', { type: 'gift_use', itemId: 'gift_kitten' }],
     ['is feeling unhappy', { type: 'mood', itemId: 'mood_unhappy' }],

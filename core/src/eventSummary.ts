@@ -59,9 +59,17 @@ function getLabeledBody({ type, body }: DescribableEvent): string | null {
   return type === 'photo' && body !== null ? `📷 ${body}` : body;
 }
 
+/** Returns the predicate of a gift with a note, and undefined for any other event. */
+function getNotePredicate(event: DescribableEvent, viewer: EventViewer): string | undefined {
+  const predicate = event.type === 'gift' && event.body !== null && getPredicate(event, viewer);
+  return predicate ? `${predicate}: “${event.body}”` : undefined;
+}
+
 /** Returns a full sentence, such as "Theo poked you". */
 export function describeEvent(event: DescribableEvent, viewer: EventViewer): string {
   const subject = event.senderId === viewer.userId ? 'You' : viewer.partnerName;
+  const notePredicate = getNotePredicate(event, viewer);
+  if (notePredicate) return `${subject} ${notePredicate}`;
   if (event.body !== null) return `${subject}: ${getLabeledBody(event)}`;
 
   const predicate = getPredicate(event, viewer);
@@ -71,5 +79,10 @@ export function describeEvent(event: DescribableEvent, viewer: EventViewer): str
 /** Returns the text shown under the partner's name, such as "sent you a kitten". */
 export function summarizeEvent(event: DescribableEvent, viewer: EventViewer): string {
   if (event.senderId === viewer.userId) return describeEvent(event, viewer);
-  return getLabeledBody(event) ?? getPredicate(event, viewer) ?? UNKNOWN_ITEM_TEXT;
+  return (
+    getNotePredicate(event, viewer) ??
+    getLabeledBody(event) ??
+    getPredicate(event, viewer) ??
+    UNKNOWN_ITEM_TEXT
+  );
 }

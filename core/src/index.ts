@@ -3,6 +3,7 @@ export * from './avatars/outfits';
 export * from './avatars/upgradeAvatar';
 export * from './catalog/catalog';
 export * from './catalog/catalogItem';
+export * from './catalog/companions';
 export * from './catalog/defaults';
 export * from './catalog/itemLists';
 export * from './chatSettings';

@@ -8,6 +8,7 @@ export const MIN_MATCHING_AGE = 18;
 
 /** In UTF-16 code units, which both `String.length` and the security rules count. */
 export const MAX_EVENT_BODY_LENGTH = 1000;
+export const MAX_GIFT_NOTE_LENGTH = 120;
 export const EDIT_WINDOW_MINUTES = 15;
 /** For one sender in one conversation. The security rules repeat the value. */
 export const MAX_EVENTS_PER_MINUTE = 60;
@@ -64,6 +65,9 @@ export const NOTIFICATION_RETENTION_DAYS = 90;
 export const DELETION_REQUEST_DAYS = 30;
 export const PICTURE_RETENTION_DAYS = 1;
 export const UNUSED_UPLOAD_RETENTION_DAYS = 30;
+
+/** How long a used pet, plant or toy stays in the scene. */
+export const COMPANION_LIFETIME_HOURS = 24;
 
 export const MAX_OUTFIT_COUNT = 5;
 

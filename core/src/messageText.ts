@@ -1,5 +1,5 @@
 import { AppError } from './errors';
-import { EDIT_WINDOW_MINUTES, MAX_EVENT_BODY_LENGTH } from './limits';
+import { EDIT_WINDOW_MINUTES, MAX_EVENT_BODY_LENGTH, MAX_GIFT_NOTE_LENGTH } from './limits';
 
 // A keycap, or any part of a pictograph or flag: skin tone, presentation selector, joiner or tag.
 const EMOJI_PART =
@@ -17,6 +17,15 @@ export function createTextContent(body: string) {
 export function assertBodyLength(body: string): void {
   if (body.length > MAX_EVENT_BODY_LENGTH) {
     throw new AppError('body_too_long', `length ${body.length} exceeds ${MAX_EVENT_BODY_LENGTH}`);
+  }
+}
+
+export function assertGiftNoteLength(note: string): void {
+  if (note.length > MAX_GIFT_NOTE_LENGTH) {
+    throw new AppError(
+      'gift_note_too_long',
+      `length ${note.length} exceeds ${MAX_GIFT_NOTE_LENGTH}`,
+    );
   }
 }
 

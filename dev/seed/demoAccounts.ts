@@ -32,7 +32,7 @@ export const DEMO_ACCOUNTS: DemoAccount[] = [
     displayName: 'Mika',
     avatar: SAMPLE_AVATARS.mika,
     mood: 'mood_in_love',
-    purchasedItemIds: ['gift_kitten', 'action_fireworks'],
+    purchasedItemIds: ['gift_kitten', 'gift_puppy', 'action_fireworks'],
   },
   {
     userId: 'noor',

@@ -14,7 +14,8 @@ export type DemoEvent = DemoEventFields &
     | { type: 'place'; itemId: string; night: boolean }
     | { type: 'photo'; placeIds: string[]; body: string }
     | { type: 'voice'; durationMs: number }
-    | { type: 'gift'; itemId: string }
+    | { type: 'gift'; itemId: string; body?: string }
+    | { type: 'gift_use'; itemId: string }
   );
 
 export interface DemoChat {
@@ -39,12 +40,13 @@ export const DEMO_CHATS: DemoChat[] = [
       { senderId: 'ruby', type: 'emoji', body: '🎉🥳' },
       { senderId: 'ruby', type: 'action', itemId: 'action_hug' },
       { senderId: 'mika', type: 'place', itemId: 'place_park', night: false },
+      { senderId: 'mika', type: 'gift_use', itemId: 'gift_puppy' },
       { senderId: 'ruby', type: 'text', body: 'picnic on Saturday to celebrate, my treat' },
       {
         senderId: 'mika',
         type: 'text',
         body: "you're the best. I got you something",
-        replyToIndex: 6,
+        replyToIndex: 7,
       },
       { senderId: 'mika', type: 'gift', itemId: 'gift_kitten' },
     ],
@@ -80,7 +82,13 @@ export const DEMO_CHATS: DemoChat[] = [
       { senderId: 'ruby', type: 'text', body: 'oh no, what happened?' },
       { senderId: 'noor', type: 'text', body: 'caught a cold' },
       { senderId: 'noor', type: 'text', body: "I'm going to miss movie night 🤧" },
-      { senderId: 'ruby', type: 'gift', itemId: 'gift_flowers' },
+      {
+        senderId: 'ruby',
+        type: 'gift',
+        itemId: 'gift_flowers',
+        body: 'Get well, the film can wait',
+      },
+      { senderId: 'noor', type: 'gift_use', itemId: 'gift_flowers' },
       { senderId: 'noor', type: 'emoji', body: '🥹' },
       { senderId: 'noor', type: 'voice', durationMs: 9000 },
       { senderId: 'ruby', type: 'text', body: 'feel better soon' },

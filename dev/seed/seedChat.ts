@@ -3,7 +3,7 @@ import { markConversationRead } from '@poppet/backend/src/services/conversations
 import { processEvent } from '@poppet/backend/src/services/conversations/processEvent';
 import { acceptFriendRequest } from '@poppet/backend/src/services/friendships/pendingRequests';
 import { sendFriendRequest } from '@poppet/backend/src/services/friendships/sendFriendRequest';
-import { sendGift } from '@poppet/backend/src/services/gifts/gifts';
+import { consumeGift, sendGift } from '@poppet/backend/src/services/gifts/gifts';
 import { EMPTY_EVENT_CONTENT, getPairId, getPartnerId } from '@poppet/core';
 import { backdateContext } from './backdatedContext';
 import type { DemoChat, DemoEvent } from './demoChats';
@@ -41,9 +41,11 @@ async function seedEvent(
   if (demoEvent.type === 'gift') {
     const { itemId } = demoEvent;
     await sendGift(context, senderId, { conversationId, clientId, itemId, giftTo: partnerId });
+  } else if (demoEvent.type === 'gift_use') {
+    await consumeGift(context, senderId, { conversationId, clientId, itemId: demoEvent.itemId });
   }
 
-  // For a gift, this replaces the event that sendGift stored with the current server time.
+  // For a gift, this replaces the event that its service stored with the current server time.
   const event = {
     ...EMPTY_EVENT_CONTENT,
     conversationId,

@@ -2,10 +2,10 @@ import type { Clip } from '../../engine/clips/format/clip';
 import { targetSender } from '../../engine/clips/format/targets';
 import { EFFECTS } from '../effects/effects';
 import { LEGS } from '../poses/limbs';
-import { createJump, createWaving } from '../poses/moves';
+import { createBouncing, createJump, createWaving } from '../poses/moves';
 import { POSES } from '../poses/poses';
 
-/** The short clips that a `SoloAvatar` plays on demand. */
+/** The short clips of one avatar, such as its answer to a tap. */
 export const REACTIONS = {
   wave: {
     durationMs: 1600,
@@ -58,6 +58,32 @@ export const REACTIONS = {
       { atMs: 590, ease: 'accelerate', pose: POSES.land, facing: 'partner' },
       { atMs: 840, ease: 'overshoot', holdMs: 360, pose: POSES.peace },
     ],
+  },
+  giggle: {
+    durationMs: 1300,
+    keyMs: 420,
+    sender: [
+      { atMs: 110, ease: 'decelerate', expression: 'surprised', squash: 0.07 },
+      { atMs: 340, pose: POSES.giggle },
+      ...createBouncing({ fromMs: 440, toMs: 980, count: 3 }),
+    ],
+  },
+  startle: {
+    durationMs: 1400,
+    keyMs: 240,
+    sender: [
+      { atMs: 240, ease: 'decelerate', pose: POSES.startled, lift: 34 },
+      { atMs: 420, ease: 'accelerate', pose: POSES.land },
+      {
+        atMs: 700,
+        ease: 'overshoot',
+        holdMs: 380,
+        pose: POSES.pleased,
+        lookAt: 'viewer',
+        headTurn: 0,
+      },
+    ],
+    effects: [{ ...EFFECTS.exclamation, atMs: 60, at: targetSender('headTop', { x: 84, y: -6 }) }],
   },
   shrug: {
     durationMs: 1400,

@@ -1,4 +1,4 @@
-import { ITEMS_BY_KIND } from '@poppet/core';
+import { findCompanionName, ITEMS_BY_KIND } from '@poppet/core';
 import { compileClip } from '../../engine/clips/compiler/compileClip';
 import { findCompanion } from './companions';
 
@@ -6,6 +6,10 @@ const companionIds = ITEMS_BY_KIND.gift.map(({ id }) => id).filter(findCompanion
 
 it('has a companion for 23 pets, plants and toys', () => {
   expect(companionIds).toHaveLength(23);
+});
+
+it('has a companion for exactly the gifts that the server keeps in a scene', () => {
+  expect(companionIds).toEqual(ITEMS_BY_KIND.gift.map(({ id }) => id).filter(findCompanionName));
 });
 
 it('has no companion for food', () => {

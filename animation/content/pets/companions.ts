@@ -10,8 +10,21 @@ const TAP_MS = 1200;
 const MAX_SIZE = 170;
 const IMAGE_BASE = { x: 0, y: 0.44 };
 
-/** Behind the owner, who is the sender of both clips. */
-const POSITION = targetWorld(-262, 0);
+/** From the center of the world: behind the owner, who is the sender of both clips. */
+export const COMPANION_DISTANCE = 262;
+const POSITION = targetWorld(-COMPANION_DISTANCE, 0);
+
+const OWNER_LOOKING_BACK: Clip['sender'] = [
+  {
+    atMs: 260,
+    holdMs: 660,
+    expression: 'happy',
+    headTurn: -1,
+    headDegrees: -8,
+    torsoDegrees: -4,
+    lookAt: targetWorld(-COMPANION_DISTANCE, -60),
+  },
+];
 
 interface Figurine {
   size: number;
@@ -40,7 +53,7 @@ const FIGURINES: Record<string, Figurine> = {
   gift_yo_yo: BALL,
 };
 
-/** Each clip has one prop and no avatar keyframes, and both props have the same sprites. */
+/** Each clip has one prop, and both props have the same sprites. */
 export interface Companion {
   idle: Loop;
   tap: Clip;
@@ -60,7 +73,7 @@ function createCompanion(idleProp: Prop, tapProp: Prop): Companion {
     tap: {
       durationMs: TAP_MS,
       keyMs: 330,
-      sender: [],
+      sender: OWNER_LOOKING_BACK,
       props: [tapProp],
       haptics: [{ atMs: 0, type: 'selection' }],
       sounds: [{ atMs: 140, name: 'boing' }],

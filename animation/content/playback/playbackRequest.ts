@@ -2,6 +2,8 @@ import type { Clip } from '../../engine/clips/format/clip';
 import { findActionArt, findGiftArt } from '../clipLibrary';
 import { selectGesture } from '../gestures/selectGesture';
 import { createHandOver } from '../gifts/handOvers/handOverRegistry';
+import { REACTIONS, type ReactionName } from '../idle/reactions';
+import { findCompanion } from '../pets/companions';
 
 /** The partner stands on the left, and the user on the right. */
 export type SceneSide = 'partner' | 'user';
@@ -14,10 +16,17 @@ export type PlaybackRequest = {
   id?: string;
 } & (
   | { type: 'action'; itemId: string }
-  | { type: 'gift'; itemId: string; to: SceneSide }
+  | { type: 'gift'; itemId: string; to: SceneSide; note?: string }
   | { type: 'giftUse'; itemId: string }
   | { type: 'speech'; text: string }
+  | { type: 'avatarTap'; reactionName: ReactionName }
+  | { type: 'companionTap'; itemId: string }
 );
+
+/** The answer to a tap shows on one phone only, and never delays another request. */
+export function isTapRequest({ type }: PlaybackRequest): boolean {
+  return type === 'avatarTap' || type === 'companionTap';
+}
 
 /** Returns undefined for an item that this release does not know. */
 export function findRequestedClip(request: PlaybackRequest): Clip | undefined {
@@ -30,5 +39,9 @@ export function findRequestedClip(request: PlaybackRequest): Clip | undefined {
       return findGiftArt(request.itemId)?.use;
     case 'speech':
       return selectGesture(request.text);
+    case 'avatarTap':
+      return REACTIONS[request.reactionName];
+    case 'companionTap':
+      return findCompanion(request.itemId)?.tap;
   }
 }

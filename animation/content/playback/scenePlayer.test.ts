@@ -107,3 +107,27 @@ it('collapses the line breaks of a message in its bubble', () => {
 
   expect(player.getState().speech.partner.text).toBe('see you soon');
 });
+
+it('shows the note of a gift in a bubble until the request is canceled', () => {
+  player.playNow({
+    id: 'gift-1',
+    type: 'gift',
+    itemId: 'gift_candy',
+    from: 'user',
+    to: 'partner',
+    note: 'enjoy',
+  });
+  expect(player.getState().speech.user.text).toBe('enjoy');
+
+  player.cancel('gift-1');
+
+  expect(player.getState().speech.user).toBeNull();
+});
+
+it.each(['enqueue', 'playNow'])('ends the reaction to a tap when %s adds speech', method => {
+  player.playNow({ type: 'avatarTap', reactionName: 'wave', from: 'user', sentence: '' });
+
+  player[method](createSpeechRequest('hello'));
+
+  expect(player.getState().playback.request.type).toBe('speech');
+});

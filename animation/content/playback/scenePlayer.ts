@@ -1,5 +1,10 @@
 import type { Clip } from '../../engine/clips/format/clip';
-import { findRequestedClip, type PlaybackRequest, type SceneSide } from './playbackRequest';
+import {
+  findRequestedClip,
+  isTapRequest,
+  type PlaybackRequest,
+  type SceneSide,
+} from './playbackRequest';
 import { createSpeech, type Speech } from './speech';
 
 const MAX_QUEUED_REQUESTS = 5;
@@ -20,6 +25,11 @@ interface PlayerState {
 }
 
 const IDLE_STATE: PlayerState = { playback: null, speech: { partner: null, user: null } };
+
+function getSpokenText(request: PlaybackRequest): string | undefined {
+  if (request.type === 'gift') return request.note;
+  return request.type === 'speech' ? request.text : undefined;
+}
 
 /** Decides which request a `Scene` shows. A request with an unknown item id is ignored. */
 export function createScenePlayer() {
@@ -45,10 +55,11 @@ export function createScenePlayer() {
   }
 
   function showSpeech({ request, sequenceNumber }: Playback): void {
-    if (request.type !== 'speech') return;
+    const text = getSpokenText(request);
+    if (text === undefined) return;
     const setSpeech = (speech: Speech | null) =>
       setState({ speech: { ...state.speech, [request.from]: speech } });
-    const speech = createSpeech(sequenceNumber, request.text);
+    const speech = createSpeech(sequenceNumber, text);
     speechRequestIds[request.from] = request.id;
     setSpeech(speech);
     replaceTimeout(request.from, () => setSpeech(null), speech.displayMs);
@@ -81,7 +92,7 @@ export function createScenePlayer() {
       const speechIndex = queue.findIndex(waiting => waiting.request.type === 'speech');
       queue.splice(Math.max(0, speechIndex), 1);
     }
-    if (state.playback) queue.push(playback);
+    if (state.playback && !isTapRequest(state.playback.request)) queue.push(playback);
     else startPlayback(playback);
   }
 
@@ -89,7 +100,8 @@ export function createScenePlayer() {
   function playNow(request: PlaybackRequest): void {
     const playback = createPlayback(request);
     if (!playback) return;
-    const isPlayingItem = state.playback !== null && state.playback.request.type !== 'speech';
+    const current = state.playback?.request;
+    const isPlayingItem = current && current.type !== 'speech' && !isTapRequest(current);
     if (request.type === 'speech' && isPlayingItem) showSpeech(playback);
     else startPlayback(playback);
   }

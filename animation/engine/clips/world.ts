@@ -17,3 +17,6 @@ export type Direction = 1 | -1;
 
 /** The square in which a vector prop or particle is drawn. */
 export const VECTOR_SPRITE_BOUNDS: Bounds = { x: -50, y: -50, width: 100, height: 100 };
+
+/** The number of props, prop parts and particles that a scene can animate for one clip. */
+export const MAX_CLIP_SPRITES = 18;

@@ -24,6 +24,12 @@ export interface SendWindow<Time = number> {
   eventCount: number;
 }
 
+/** The last pet, plant or toy that a member used. It shows for COMPANION_LIFETIME_HOURS. */
+export interface CompanionRecord<Time = number> {
+  itemId: string;
+  usedAt: Time;
+}
+
 /** `conversations/{pairId}`. Every record is keyed by user id. */
 export interface ConversationDocument<Time = number> extends SyncedDocument<Time> {
   memberIds: [string, string];
@@ -38,6 +44,7 @@ export interface ConversationDocument<Time = number> extends SyncedDocument<Time
   lastEventAt: Time;
   unread: Record<string, number>;
   lastReadAt: Record<string, Time>;
+  companions?: Record<string, CompanionRecord<Time>>;
   sendWindows?: Record<string, SendWindow<Time>>;
 }
 

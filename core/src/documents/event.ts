@@ -67,6 +67,8 @@ interface GiftFields {
   itemId: string;
   /** User id of the recipient, which can be the sender. */
   giftTo: string;
+  /** The note. Its sender can remove it, and the gift remains. */
+  body: string | null;
 }
 
 /**

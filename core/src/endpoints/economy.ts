@@ -3,7 +3,7 @@ import type { Endpoint, EventReceipt } from './endpoint';
 
 export interface EconomyEndpoints {
   purchase: Endpoint<{ itemId: string; requestId: string }, { coins: number }>;
-  sendGift: Endpoint<EventKey & { itemId: string; giftTo: string }, EventReceipt>;
+  sendGift: Endpoint<EventKey & { itemId: string; giftTo: string; body?: string }, EventReceipt>;
   consumeGift: Endpoint<EventKey & { itemId: string; giftId?: string }, EventReceipt>;
   dailyLogin: Endpoint<
     { timeZone: string },

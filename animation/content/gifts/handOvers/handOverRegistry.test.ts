@@ -1,6 +1,6 @@
 import { ITEMS_BY_KIND } from '@poppet/core';
 import { compileClip } from '../../../engine/clips/compiler/compileClip';
-import { MAX_CLIP_SPRITES } from '../../../engine/clips/testing/findClipProblems';
+import { MAX_CLIP_SPRITES } from '../../../engine/clips/world';
 import { createHandOver, HAND_OVERS } from './handOverRegistry';
 
 const giftIds = ITEMS_BY_KIND.gift.map(({ id }) => id);

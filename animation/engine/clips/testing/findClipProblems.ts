@@ -5,11 +5,10 @@ import { MAX_ZOOM } from '../format/camera';
 import type { Clip, Loop } from '../format/clip';
 import type { Motion } from '../sampler/motion';
 import { sampleActors } from '../sampler/sampleActors';
-import { WORLD_BOUNDS, type ByRole } from '../world';
+import { MAX_CLIP_SPRITES, WORLD_BOUNDS, type ByRole } from '../world';
 import { findMissedContacts } from './findMissedContacts';
 import { findMissedPropContacts } from './findMissedPropContacts';
 
-export const MAX_CLIP_SPRITES = 18;
 const MAX_LOOP_SPRITES = 4;
 const MIN_RETURN_MS = 150;
 const SAMPLE_INTERVAL_MS = 40;

@@ -13,7 +13,11 @@ export const ECONOMY_CALLABLES: CallableDefinitions<EconomyEndpoints> = {
     service: purchaseItem,
   },
   sendGift: {
-    schema: eventReference.extend({ itemId: identifier, giftTo: userId }),
+    schema: eventReference.extend({
+      itemId: identifier,
+      giftTo: userId,
+      body: makeOptional(z.string()),
+    }),
     service: sendGift,
     options: FULL_CPU_OPTIONS,
   },

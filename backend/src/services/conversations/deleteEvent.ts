@@ -54,6 +54,7 @@ export async function refreshAfterRemoval(
   return conversation;
 }
 
+/** Unsends a message, or removes the note of a gift. */
 export async function deleteEvent(
   context: ServiceContext,
   userId: string,
@@ -64,7 +65,8 @@ export async function deleteEvent(
   const events = database.getEvents(conversationId);
   const event = (await events.doc(clientId).get()).data();
   if (!event) return assertMissingEventIsExpected(membership, clientId);
-  if (event.senderId !== userId || !isMessageType(event.type)) {
+  const isDeletable = isMessageType(event.type) || event.type === 'gift';
+  if (event.senderId !== userId || !isDeletable) {
     throw new AppError('event_not_deletable', `user ${userId} cannot delete event ${clientId}`);
   }
 

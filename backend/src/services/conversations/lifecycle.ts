@@ -1,5 +1,5 @@
 import { DEFAULT_PLACE_ID, type ClosedReason } from '@poppet/core';
-import { Timestamp, type DocumentSnapshot } from 'firebase-admin/firestore';
+import { FieldValue, Timestamp, type DocumentSnapshot } from 'firebase-admin/firestore';
 import type { AtomicWriter } from '../../database/batches';
 import type { StoredConversation } from '../../database/documents';
 import { withUpdateTime } from '../../database/updateTime';
@@ -42,5 +42,9 @@ export function openConversation(
 }
 
 export function getClosedFields(closedReason: ClosedReason) {
-  return withUpdateTime({ status: 'read_only', closedReason } as const);
+  return withUpdateTime({
+    status: 'read_only',
+    closedReason,
+    companions: FieldValue.delete(),
+  } as const);
 }

@@ -1,4 +1,4 @@
-import { getPartnerId, type LastEvent } from '@poppet/core';
+import { getPartnerId, isCompanionEvent, type LastEvent } from '@poppet/core';
 import { Timestamp, type Query } from 'firebase-admin/firestore';
 import { isDeepStrictEqual } from 'node:util';
 import type { Database } from '../../database/database';
@@ -31,6 +31,18 @@ function getPlaceChanges(event: StoredEvent | undefined): SummaryChanges {
   return { placeId: event.itemId, night: event.night };
 }
 
+/** Gives each sender the companion of their last such event in `events`, which are oldest first. */
+function getCompanionChanges(
+  { status, companions }: StoredConversation,
+  events: StoredEvent[],
+): SummaryChanges {
+  const entries = events
+    .filter(isCompanionEvent)
+    .map(({ senderId, itemId, createdAt }) => [senderId, { itemId, usedAt: createdAt }] as const);
+  if (status !== 'active' || entries.length === 0) return {};
+  return { companions: { ...companions, ...Object.fromEntries(entries) } };
+}
+
 /** Counts the partner's events that `readerId` has not read, without the deleted ones. */
 export async function countUnreadEvents(
   events: Query<StoredEvent>,
@@ -60,12 +72,13 @@ async function deriveSummary(
   const [newestEvent] = await findNewestEvents(events, 1);
   if (!newestEvent) return {};
 
-  const skippedEvents = await events
-    .where('type', 'in', TYPES_WITH_EFFECTS)
+  const { docs } = await events
+    .where('type', 'in', [...TYPES_WITH_EFFECTS, 'gift_use'])
     .where('createdAt', '>', conversation.lastEventAt)
     .orderBy('createdAt', 'desc')
     .get();
-  await Promise.all(skippedEvents.docs.map(event => applyEventEffect(context, event.data())));
+  const skippedEvents = docs.map(snapshot => snapshot.data());
+  await Promise.all(skippedEvents.map(event => applyEventEffect(context, event)));
 
   const lastEventAt = newestEvent.createdAt;
   const countUnread = async (userId: string) =>
@@ -76,6 +89,7 @@ async function deriveSummary(
   ]);
   return {
     ...getPlaceChanges(placeEvent),
+    ...getCompanionChanges(conversation, [...skippedEvents].reverse()),
     lastEvent: buildLastEvent(newestEvent),
     lastEventAt,
     unread: Object.fromEntries(unreadCounts),
@@ -90,6 +104,7 @@ function appendEvent(conversation: StoredConversation, event: StoredEvent): Summ
   const isUnread = !event.deletedAt && !(readAt && readAt >= event.createdAt);
   return {
     ...getPlaceChanges(event),
+    ...getCompanionChanges(conversation, [event]),
     lastEvent: buildLastEvent(event),
     lastEventAt: event.createdAt,
     unread: { ...unread, [readerId]: (unread[readerId] ?? 0) + Number(isUnread) },

@@ -3,7 +3,8 @@ import type { StoredOwnership } from '../../database/documents';
 import { addAppliedClientId } from '../catalog/ownership';
 
 export type GiftEvent = EventKey & { senderId: string; itemId: string } & (
-    { type: 'gift'; giftTo: string } | { type: 'gift_use'; giftTo: null; giftId?: string }
+    | { type: 'gift'; giftTo: string; body: string | null }
+    | { type: 'gift_use'; giftTo: null; giftId?: string }
   );
 
 /** Returns the sender's ownership after `event`. */

@@ -2,7 +2,10 @@ import { createFriends, updateUser } from '../../testing/fixtures';
 import { getDocument, getDocuments } from '../../testing/storedData';
 import { context } from '../../testing/testContext';
 import { purchaseItem } from '../coins/purchaseItem';
+import { deleteEvent } from '../conversations/deleteEvent';
+import { processEvent } from '../conversations/processEvent';
 import { removeFriend } from '../friendships/friends';
+import { reportUser } from '../safety/reportUser';
 import { consumeGift, sendGift } from './gifts';
 
 const KITTEN = { conversationId: 'ann_bob', clientId: 'gift-1', itemId: 'gift_kitten' };
@@ -111,6 +114,79 @@ describe('sendGift', () => {
       undefined,
     ]);
     expect(await getDocuments('ownership')).toMatchObject([{ quantity: 0 }, { quantity: 1 }]);
+  });
+});
+
+describe('the note of a gift', () => {
+  const getEvent = () => getDocument('conversations/ann_bob/events/gift-1');
+  const removeNote = (userId = 'ann') => deleteEvent(context, userId, KITTEN);
+  const reportSender = () => reportUser(context, 'bob', { userId: 'ann', reason: 'spam' });
+
+  it.each([
+    ['  for you\n', 'for you'],
+    ['   ', null],
+    [undefined, null],
+    ['a'.repeat(120), 'a'.repeat(120)],
+  ])('stores %j as the body %j', async (body, expectedBody) => {
+    await sendKitten({ body });
+
+    expect((await getEvent()).body).toBe(expectedBody);
+  });
+
+  it('keeps the gift when the note has 121 characters', async () => {
+    await expect(sendKitten({ body: 'a'.repeat(121) })).rejects.toMatchObject({
+      code: 'gift_note_too_long',
+    });
+    expect(await getKittens('ann')).toMatchObject({ quantity: 1 });
+  });
+
+  it('is part of a report', async () => {
+    await sendKitten({ body: 'for you' });
+
+    await reportSender();
+
+    expect(await getDocuments('abuseReports')).toMatchObject([
+      { latestEvents: [{ body: 'for you' }] },
+    ]);
+  });
+
+  it('leaves the event, the search index and the summary when it is removed', async () => {
+    await sendKitten({ body: 'for you' });
+    await processEvent(context, await getEvent());
+
+    await removeNote();
+
+    const documents = [await getEvent(), await getDocument('conversations/ann_bob')];
+    expect(documents).toMatchObject([{ body: null }, { lastEvent: { body: null } }]);
+    expect(documents[0].search).toBeUndefined();
+  });
+
+  it('leaves the gift with its recipient when it is removed twice', async () => {
+    await sendKitten({ body: 'for you' });
+
+    await removeNote();
+    await removeNote();
+
+    expect(await getKittens('bob')).toMatchObject({ quantity: 1 });
+    expect((await getEvent()).deletedAt).toBeUndefined();
+  });
+
+  it('reaches a report after its removal from a match chat', async () => {
+    await context.database.conversations.doc('ann_bob').update({ isMatch: true });
+    await sendKitten({ body: 'for you' });
+    await removeNote();
+
+    await reportSender();
+
+    expect(await getDocuments('abuseReports')).toMatchObject([
+      { removedEvents: [{ body: 'for you' }] },
+    ]);
+  });
+
+  it('cannot be removed by the recipient', async () => {
+    await sendKitten({ body: 'for you' });
+
+    await expect(removeNote('bob')).rejects.toMatchObject({ code: 'event_not_deletable' });
   });
 });
 

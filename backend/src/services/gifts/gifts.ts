@@ -1,4 +1,9 @@
-import { AppError, type EndpointRequest, type EventReceipt } from '@poppet/core';
+import {
+  AppError,
+  assertGiftNoteLength,
+  type EndpointRequest,
+  type EventReceipt,
+} from '@poppet/core';
 import { requireItemOfKind } from '../catalog/ownership';
 import type { ServiceContext } from '../context';
 import { acknowledgeBlockedEvent } from '../conversations/blockedEvents';
@@ -27,12 +32,14 @@ async function submitGiftEvent(context: ServiceContext, event: GiftEvent): Promi
   return receipt ?? acknowledgeBlockedEvent(context, senderId, event);
 }
 
-export function sendGift(
+export async function sendGift(
   context: ServiceContext,
   senderId: string,
   request: EndpointRequest<'sendGift'>,
 ): Promise<EventReceipt> {
-  return submitGiftEvent(context, { ...request, type: 'gift', senderId });
+  const body = request.body?.trim() || null;
+  if (body !== null) assertGiftNoteLength(body);
+  return submitGiftEvent(context, { ...request, type: 'gift', senderId, body });
 }
 
 export function consumeGift(

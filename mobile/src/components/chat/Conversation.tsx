@@ -13,6 +13,7 @@ import { OutboxNotices } from './notices/OutboxNotices';
 import { ReadOnlyNotice } from './notices/ReadOnlyNotice';
 import { ChatScene } from './scene/ChatScene';
 import { toExportedClip } from './scene/toExportedClip';
+import { useCompanionId } from './scene/useCompanionId';
 import { useEventPlayer } from './scene/useEventPlayer';
 import { ConversationTimeline } from './timeline/ConversationTimeline';
 import { useInputPanel } from './useInputPanel';
@@ -26,6 +27,8 @@ export function Conversation({ chat, jumpTo }: { chat: Chat; jumpTo?: EventPosit
   const moodId = useAppSelector(selectOwnMood);
   const { placeId, isNight } = useAppSelector(state => selectScenePlace(state, id));
   const isPartnerTyping = useAppSelector(state => selectIsPartnerTyping(state, id));
+  const userCompanionId = useCompanionId(id, chat.userId);
+  const partnerCompanionId = useCompanionId(id, chat.partnerId);
   const inputPanel = useInputPanel();
   const { player, playEvent, playReaction, replayEvent, lastItemEvent } = useEventPlayer(chat);
   const exportedClip = useMemo(
@@ -57,6 +60,9 @@ export function Conversation({ chat, jumpTo }: { chat: Chat; jumpTo?: EventPosit
         exportedClip={exportedClip}
         isNight={isNight}
         isPartnerTyping={isPartnerTyping}
+        userCompanionId={userCompanionId}
+        partnerCompanionId={partnerCompanionId}
+        onSendItem={sendItem}
       />
       <ChatBody {...sharedProps} notices={<ChatNotices chat={chat} />} onSendItem={sendItem}>
         <ConversationTimeline

@@ -17,7 +17,7 @@ export function describeChatEvent(event: DescribableEvent, chat: Chat): string {
 export function getQuoteText(quote: Quote, chat: Chat): string {
   if (quote === 'unloaded') return 'An earlier message';
   if (quote === 'missing') return "This message isn't available";
-  if (quote.body === null) return describeChatEvent(quote, chat);
+  if (quote.body === null || quote.type === 'gift') return describeChatEvent(quote, chat);
 
   const text = getDisplayedText(quote.body, chat).replace(/\s+/g, ' ');
   return quote.type === 'photo' ? `Photo: ${text}` : text;

@@ -13,9 +13,10 @@ import type { DerivedValue } from 'react-native-reanimated';
 import { colors } from '../../theme/tokens';
 import { ClipSprites } from './live/ClipSprites';
 import { LiveActor } from './live/LiveActor';
+import { SceneCompanions } from './live/SceneCompanions';
 import { SceneViewport } from './live/SceneViewport';
 import { SpeechBubble } from './live/SpeechBubble';
-import { DIRECTIONS, useOrientedClip } from './live/useOrientedClip';
+import { DIRECTIONS, SIDES, useOrientedClip } from './live/useOrientedClip';
 import { useSceneRuntime } from './live/useSceneRuntime';
 import { WorldOrigin } from './live/WorldOrigin';
 import { DaylightOverlay } from './places/DaylightOverlay';
@@ -23,15 +24,16 @@ import { PlaceBackdrop } from './places/PlaceBackdrop';
 import { computeSceneLayout, getSceneHeight } from './sceneLayout';
 import { usePlaybackFeedback } from './usePlaybackFeedback';
 
-const SIDES = ['partner', 'user'] as const;
 const IDLE_PLAYER = createScenePlayer();
 
-/** Keeps the scene within 400 native views, whatever the avatars wear. */
-const MAX_SVG_VIEWS_PER_AVATAR = 105;
+/** Keeps the scene within 400 native views, whatever the avatars wear and keep beside them. */
+const MAX_SVG_VIEWS_PER_AVATAR = 100;
 
 interface SceneMember {
   avatar: Avatar | null;
   moodId: string | null;
+  /** The gift that stands beside the avatar. */
+  companionId?: string | null;
 }
 
 interface SceneProps {
@@ -80,6 +82,8 @@ export const Scene = memo(function Scene({
   const layout = computeSceneLayout(width, height);
   const runtime = useSceneRuntime(clip, layout.scale, isActive);
   usePlaybackFeedback(isActive ? playback : null, onHaptic, onSound);
+  // A companion draws its own reaction, with the sprites that it has mounted.
+  const spriteClip = playback?.request.type === 'companionTap' ? null : clip;
 
   const members = {
     partner: { ...partner, isTyping: isPartnerTyping },
@@ -123,6 +127,12 @@ export const Scene = memo(function Scene({
           )}
         </View>
         <WorldOrigin x={width / 2} y={layout.groundY}>
+          <SceneCompanions
+            runtime={runtime}
+            itemIds={{ partner: partner.companionId, user: user.companionId }}
+            playback={playback}
+            clipSpriteCount={spriteClip?.sprites.length ?? 0}
+          />
           {SIDES.map(side => (
             <LiveActor
               key={side}
@@ -135,7 +145,9 @@ export const Scene = memo(function Scene({
               loudness={voice?.side === side ? voice.loudness : null}
             />
           ))}
-          {clip && <ClipSprites key={playback?.sequenceNumber} runtime={runtime} clip={clip} />}
+          {spriteClip && (
+            <ClipSprites key={playback?.sequenceNumber} runtime={runtime} clip={spriteClip} />
+          )}
         </WorldOrigin>
       </SceneViewport>
     </View>

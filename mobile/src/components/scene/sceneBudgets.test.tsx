@@ -2,7 +2,7 @@ import { createAvatarArt } from '@poppet/animation/content/closet/avatarArt';
 import { EFFECTS } from '@poppet/animation/content/effects/effects';
 import { POKE_REQUEST } from '@poppet/animation/content/testing/playbackRequests';
 import { targetWorld } from '@poppet/animation/engine/clips/format/targets';
-import { MAX_CLIP_SPRITES } from '@poppet/animation/engine/clips/testing/findClipProblems';
+import { MAX_CLIP_SPRITES } from '@poppet/animation/engine/clips/world';
 import { EXPRESSIONS } from '@poppet/animation/engine/rig/pose';
 import { DEFAULT_AVATAR, ITEMS_BY_KIND, wearItem } from '@poppet/core';
 import { act, render, screen } from '@testing-library/react-native';
@@ -48,12 +48,13 @@ function createMostDetailedAvatar() {
 const member = {
   avatar: wearItem(createMostDetailedAvatar(), 'headwear', 'headwear_bunny_ears'),
   moodId: 'mood_unhappy',
+  companionId: 'gift_puppy',
 };
 
-async function renderBusiestScene(onRender = () => {}) {
+async function renderBusiestScene(onRender = () => {}, clip = LARGEST_CLIP) {
   const speech = { sequenceNumber: 1, text: 'hello', displayMs: 5000 };
   const state = {
-    playback: { sequenceNumber: 1, request: POKE_REQUEST, clip: LARGEST_CLIP },
+    playback: { sequenceNumber: 1, request: POKE_REQUEST, clip },
     speech: { partner: speech, user: speech },
   };
   const player = { subscribe: () => () => {}, getState: () => state };
@@ -76,6 +77,13 @@ it('has at most 80 animated views', async () => {
 
   expect(animatedViews.length).toBeGreaterThan(2 * BONES_PER_AVATAR + MAX_CLIP_SPRITES);
   expect(animatedViews.length).toBeLessThanOrEqual(80);
+});
+
+it('has at most 80 animated views during a clip that leaves the companions in motion', async () => {
+  const effects = [{ ...LARGEST_CLIP.effects[0], count: 4 }];
+  const views = await renderBusiestScene(undefined, { ...LARGEST_CLIP, effects });
+
+  expect(views.filter(view => view.props.jestAnimatedStyle).length).toBeLessThanOrEqual(80);
 });
 
 it('animates poses, views, depths, the camera and particles without a React commit', async () => {

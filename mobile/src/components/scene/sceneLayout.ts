@@ -1,6 +1,8 @@
+import { COMPANION_DISTANCE } from '@poppet/animation/content/pets/companions';
+import type { SceneSide } from '@poppet/animation/content/playback/playbackRequest';
 import type { CameraFrame } from '@poppet/animation/engine/clips/sampler/frame';
 import { getVisibleBounds } from '@poppet/animation/engine/clips/sampler/sampleCamera';
-import { WORLD_BOUNDS } from '@poppet/animation/engine/clips/world';
+import { REST_DISTANCE, WORLD_BOUNDS } from '@poppet/animation/engine/clips/world';
 import { PLACE_BOUNDS } from '@poppet/animation/engine/places/placeArt';
 
 export const COLLAPSED_SCENE_HEIGHT = 104;
@@ -63,5 +65,27 @@ export function getCameraTransform(camera: CameraFrame | undefined, layout: Scen
     x: -(visible.x + visible.width / 2) * scale * zoom,
     y: (scene.y + height / 2 - visible.y - visible.height / 2) * scale * zoom,
     zoom,
+  };
+}
+
+/** In the world, with the avatar or the companion of the user on the right. */
+const TOUCH_AREAS = {
+  avatar: { centerX: REST_DISTANCE, width: 150, height: HAIR_HEIGHT },
+  companion: { centerX: COMPANION_DISTANCE + 8, width: 140, height: 170 },
+};
+
+/** Returns the box in points around the resting avatar or the companion on `side`. */
+export function getTouchBox(
+  subject: keyof typeof TOUCH_AREAS,
+  side: SceneSide,
+  layout: SceneLayout,
+) {
+  const { centerX, width, height } = TOUCH_AREAS[subject];
+  const x = (side === 'user' ? centerX : -centerX) - width / 2;
+  return {
+    left: layout.width / 2 + x * layout.scale,
+    top: layout.groundY - height * layout.scale,
+    width: width * layout.scale,
+    height: height * layout.scale,
   };
 }

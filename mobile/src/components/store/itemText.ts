@@ -1,4 +1,6 @@
 import {
+  COMPANION_LIFETIME_HOURS,
+  findCompanionName,
   getPurchasePrice,
   getSeparatePrice,
   listContainedItems,
@@ -29,6 +31,13 @@ export function describeGiftCount({ quantity, readyQuantity }: GiftCount): strin
   return quantity === 0 ? readyText : `${quantity} to send, ${readyText}`;
 }
 
+function describeGift(itemId: string): string {
+  const companionName = findCompanionName(itemId);
+  const text = 'Give it to a friend, or enjoy it yourself.';
+  if (companionName === undefined) return text;
+  return `${text} Once used, the ${companionName} stays in that chat for ${COMPANION_LIFETIME_HOURS} hours.`;
+}
+
 function describePack(pack: PackItem, ownedItemIds: ReadonlySet<string>): string {
   if (listGrantedItems(pack, ownedItemIds).length === 0) return 'You own everything in this pack.';
 
@@ -49,7 +58,7 @@ export function describeItem(item: CatalogItem, ownedItemIds: ReadonlySet<string
     case 'action':
       return 'Send it in any chat, as often as you like.';
     case 'gift':
-      return 'Give it to a friend, or enjoy it yourself.';
+      return describeGift(item.id);
     case 'mood':
       return `Show your friends that you're feeling ${item.feeling}.`;
     case 'place':

@@ -32,7 +32,8 @@ export function useSendToChat(conversationId: string | undefined) {
   const sendTask = useTask(async (chat: Chat, { type, itemId }: SendableItem) => {
     // A second tap during the screen transition would spend another gift.
     if (!navigation.isFocused()) return;
-    const content = type === 'gift' ? { type, itemId, giftTo: chat.partnerId } : { type, itemId };
+    const content =
+      type === 'gift' ? { type, itemId, giftTo: chat.partnerId, body: null } : { type, itemId };
     await dispatch(sendItem(chat.id, content));
     hapticsService.playHaptic('light');
     navigation.navigate('Chat', { conversationId: chat.id }, { pop: true });

@@ -50,6 +50,14 @@ it('plays a gift without spending it', async () => {
   expect(getButton('Kitten, 1 left')).toBeEnabled();
 });
 
+it('keeps a used pet in the scene', async () => {
+  await renderScreen({ route: { ...route, params: { giftItemId: 'gift_kitten' } } });
+
+  await pressButton('Skip animation');
+
+  expect(getButton('Your kitten')).toBeOnTheScreen();
+});
+
 describe('sharing an animation', () => {
   const responses = { exportClip: { url: 'https://example.com/clips/1.gif' } };
   const HUG = buildEvent({

@@ -14,8 +14,19 @@ import { Screen } from '../../components/common/layout/Screen';
 import type { ScreenProps } from '../../routing/routes';
 
 export function PracticeScreen({ navigation, route }: ScreenProps<'Practice'>) {
-  const { chat, player, events, handlers, addEvent, placeId, isNight, moodId, exportedClip } =
-    usePracticeChat();
+  const {
+    chat,
+    player,
+    events,
+    handlers,
+    addEvent,
+    placeId,
+    isNight,
+    moodId,
+    exportedClip,
+    userCompanionId,
+    partnerCompanionId,
+  } = usePracticeChat();
   const inputPanel = useInputPanel();
   const sharedProps = { chat, inputPanel, placeId, moodId };
   const giftItemId = route.params?.giftItemId;
@@ -35,7 +46,15 @@ export function PracticeScreen({ navigation, route }: ScreenProps<'Practice'>) {
           onPress={() => navigation.navigate('Invite')}
         />
       </ChatHeader>
-      <ChatScene {...sharedProps} player={player} isNight={isNight} exportedClip={exportedClip} />
+      <ChatScene
+        {...sharedProps}
+        player={player}
+        isNight={isNight}
+        exportedClip={exportedClip}
+        userCompanionId={userCompanionId}
+        partnerCompanionId={partnerCompanionId}
+        onSendItem={addEvent}
+      />
       <ChatBody {...sharedProps} onSendItem={addEvent}>
         {events.length > 0 ? (
           <Timeline events={events} chat={chat} handlers={handlers} />

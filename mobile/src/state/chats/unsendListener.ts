@@ -1,18 +1,24 @@
+import type { EventDocument, LastEvent } from '@poppet/core';
 import { changeConfirmed } from '../outbox/eventChangesSlice';
 import type { StartListening } from '../store';
 import { selectSentEvents } from '../timeline/timelineSelectors';
 import { conversationsSlice } from './conversationsSlice';
 
-/** A closed chat has no listener, but its summary tells when its last event is unsent. */
+function isContentRemoved(saved: EventDocument, lastEvent: LastEvent): boolean {
+  if (saved.type === 'gift') return saved.body !== null && lastEvent.body === null;
+  return lastEvent.deletedAt !== undefined && !saved.deletedAt;
+}
+
+/** A closed chat has no listener, but its summary tells when its last event is unsent or loses its note. */
 export function addUnsendListener(startListening: StartListening): void {
   startListening({
     actionCreator: conversationsSlice.updateReceived,
     effect: ({ payload: { documents } }, { getState, dispatch }) => {
       for (const { id: conversationId, lastEvent } of documents) {
-        if (!lastEvent?.deletedAt) continue;
-        const { clientId, senderId: userId, deletedAt: queuedAt } = lastEvent;
+        if (!lastEvent) continue;
+        const { clientId, senderId: userId, deletedAt: queuedAt = Date.now() } = lastEvent;
         const isSaved = selectSentEvents(getState(), conversationId).some(
-          event => event.clientId === clientId && !event.deletedAt,
+          event => event.clientId === clientId && isContentRemoved(event, lastEvent),
         );
         if (isSaved)
           dispatch(changeConfirmed({ type: 'unsend', conversationId, clientId, userId, queuedAt }));

@@ -39,7 +39,7 @@ export function selectCanEdit(state: RootState, event: TimelineEvent): boolean {
 
 // Each thunk below resolves when its change is queued, and rejects if the change is not valid.
 
-/** Removes the content of a sent message for both members. */
+/** Removes the content of a sent message, or the note of a gift, for both members. */
 export function unsendEvent(eventKey: EventKey): AppThunk {
   return async dispatch => dispatch(queueChange(eventKey, { type: 'unsend' }));
 }

@@ -3,6 +3,7 @@ import {
   AppError,
   findItemOfKind,
   assertBodyLength,
+  assertGiftNoteLength,
   subtractGift,
 } from '@poppet/core';
 import { selectGiftCount, selectOwnedItemIds } from '../ownership/ownershipSelectors';
@@ -34,6 +35,7 @@ export function assertConversationActive(state: RootState, conversationId: strin
 export function validateEvent(state: RootState, event: NewEvent): void {
   const { conversationId, body } = event;
   assertConversationActive(state, conversationId);
+  if (body !== null && event.type === 'gift') assertGiftNoteLength(body);
   if (body !== null) assertBodyLength(body);
   validateItem(state, event);
 }

@@ -38,7 +38,8 @@ async function sendEvent(
   const reference = { conversationId, clientId };
 
   if (type === 'gift') {
-    return { ...event, ...(await callEndpoint('sendGift', { ...reference, itemId, giftTo })) };
+    const request = { ...reference, itemId, giftTo, body: event.body ?? undefined };
+    return { ...event, ...(await callEndpoint('sendGift', request)) };
   }
   if (type === 'gift_use') {
     const request = { ...reference, itemId, giftId: event.giftId };

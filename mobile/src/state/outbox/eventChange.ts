@@ -33,6 +33,8 @@ export function applyChange<Event extends EventDocument>(event: Event, change: E
   if (event.deletedAt) return event;
   if (change.type !== 'edit' && change.type !== 'reaction') {
     const clearedFields = { ...DELETED_EVENT_CONTENT, replyToId: undefined, reactions: undefined };
+    // A gift loses only its note.
+    if (event.type === 'gift') return { ...event, ...clearedFields };
     return { ...event, ...clearedFields, deletedAt: change.queuedAt };
   }
 

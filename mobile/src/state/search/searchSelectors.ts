@@ -23,8 +23,8 @@ const selectSavedEvents = createListSelector([(state: RootState) => state], stat
 /** The saved copy of a found event is newer if the user has since opened its chat. */
 function findDeletedCopy(savedEvents: EventDocument[], message: FoundMessage) {
   return savedEvents.find(
-    ({ conversationId, clientId, deletedAt }) =>
-      deletedAt && clientId === message.clientId && conversationId === message.conversationId,
+    ({ conversationId, clientId, body }) =>
+      body === null && clientId === message.clientId && conversationId === message.conversationId,
   );
 }
 

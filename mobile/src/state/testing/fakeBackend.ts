@@ -96,7 +96,11 @@ export function createFakeBackend({
     update({ events: data.events.map(change) });
     return null;
   }
-  const deleteEvent = clientId => changeEvent(clientId, { ...DELETED_EVENT_CONTENT, deletedAt: 1 });
+  const deleteEvent = clientId =>
+    changeEvent(clientId, {
+      ...DELETED_EVENT_CONTENT,
+      ...(findEvent(clientId)?.type !== 'gift' && { deletedAt: 1 }),
+    });
   const reviseEvent = change =>
     changeEvent(
       change.clientId,
@@ -125,7 +129,9 @@ export function createFakeBackend({
     updateChatSettings: jest.fn(async change =>
       updateUser(applyChatSettingsChange(data.user, change, Date.now())),
     ),
-    sendGift: jest.fn(async request => commitEvent({ ...request, type: 'gift' })),
+    sendGift: jest.fn(async request =>
+      commitEvent({ ...request, type: 'gift', body: request.body ?? null }),
+    ),
     consumeGift: jest.fn(async request => commitEvent({ ...request, type: 'gift_use' })),
     deleteEvent: jest.fn(async ({ clientId }) => deleteEvent(clientId)),
     cancelEvent: jest.fn(async ({ clientId }) => {

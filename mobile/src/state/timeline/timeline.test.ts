@@ -141,6 +141,18 @@ describe('changes since the last visit', () => {
     expect(getTimeline(session)).toMatchObject([UNSENT]);
   });
 
+  it("removes the saved note of a closed chat's last gift when the summary has none", async () => {
+    const gift = { type: 'gift', itemId: 'gift_candy', giftTo: 'ann', body: 'enjoy' };
+    const session = await createChatSession({ events: [buildEvent(gift)] });
+    await session.dispatch(chatClosed(CONVERSATION_ID));
+
+    session.backend.update({
+      conversations: [buildConversation({ lastEvent: buildEvent({ ...gift, body: null }) })],
+    });
+
+    expect(getTimeline(session)).toMatchObject([{ type: 'gift', body: null }]);
+  });
+
   it('loads the older events again for a timeline that was saved without a change time', () => {
     const events = buildEvents(40).reverse();
     const saved = {

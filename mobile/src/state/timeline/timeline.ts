@@ -39,6 +39,7 @@ function countRevisions({ revisions = {} }: EventDocument): number {
 /** The reply to a change can precede its snapshot, and a blocked user's change gets no snapshot. */
 function isOutdated(update: EventDocument, saved: EventDocument): boolean {
   if (update.deletedAt || saved.deletedAt) return !update.deletedAt;
+  if (saved.type === 'gift' && update.body !== saved.body) return update.body !== null;
   const isNewer = (update.updatedAt ?? 0) > (saved.updatedAt ?? 0);
   return !isNewer && countRevisions(update) < countRevisions(saved);
 }

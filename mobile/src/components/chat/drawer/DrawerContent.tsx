@@ -5,6 +5,8 @@ import { DrawerGrid, type DrawerGridProps } from './DrawerGrid';
 import { DrawerHeader, type DrawerHeaderProps } from './DrawerHeader';
 import { createFilter, type DrawerFilter } from './drawerItems';
 import { DrawerToolbar } from './DrawerToolbar';
+import { GiftNote } from './GiftNote';
+import { useGiftNote } from './useGiftNote';
 
 type DrawerContentProps = Omit<DrawerGridProps, keyof DrawerFilter | 'giftTo'> &
   Pick<DrawerHeaderProps, 'dragGesture' | 'onClose'> & { isOpen: boolean };
@@ -18,6 +20,7 @@ export const DrawerContent = memo(function DrawerContent({
   const { chat } = gridProps;
   const [filter, setFilter] = useState(createFilter('action'));
   const [giftTo, setGiftTo] = useState(chat.partnerId);
+  const noteDraft = useGiftNote(gridProps.onSendItem);
   // A gift to oneself cannot be undone, so that choice ends with the drawer.
   if (!isOpen && giftTo !== chat.partnerId) setGiftTo(chat.partnerId);
 
@@ -35,10 +38,12 @@ export const DrawerContent = memo(function DrawerContent({
         giftTo={giftTo}
         onChangeFilter={setFilter}
         onChangeGiftTo={setGiftTo}
+        onAddNote={() => noteDraft.setIsEditing(true)}
       />
+      {filter.kind === 'gift' && <GiftNote draft={noteDraft} />}
       <Deferred>
         <TabPanels selectedId={filter.kind}>
-          <DrawerGrid {...gridProps} {...filter} giftTo={giftTo} />
+          <DrawerGrid {...gridProps} {...filter} giftTo={giftTo} onSendItem={noteDraft.sendItem} />
         </TabPanels>
       </Deferred>
     </>

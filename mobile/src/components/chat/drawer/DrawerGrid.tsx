@@ -47,7 +47,7 @@ export const DrawerGrid = memo(function DrawerGrid({
   const sendItem = useCallback(
     ({ kind: type, id: itemId }: DrawerItem) => {
       Keyboard.dismiss();
-      onSendItem(type === 'gift' ? { type, itemId, giftTo } : { type, itemId });
+      onSendItem(type === 'gift' ? { type, itemId, giftTo, body: null } : { type, itemId });
     },
     [giftTo, onSendItem],
   );

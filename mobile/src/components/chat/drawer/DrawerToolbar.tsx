@@ -9,6 +9,7 @@ import { SearchField } from '../../common/forms/SearchField';
 import { AppText } from '../../common/typography/AppText';
 import { createFilter, type DrawerFilter } from './drawerItems';
 import { FilterChips } from './FilterChips';
+import { AddNoteButton } from './GiftNote';
 
 const GROUP_LABELS: Record<DrawerFilter['group'], string> = {
   all: 'All',
@@ -33,6 +34,7 @@ interface DrawerToolbarProps {
   giftTo: string;
   onChangeFilter: (filter: DrawerFilter) => void;
   onChangeGiftTo: (userId: string) => void;
+  onAddNote: () => void;
 }
 
 export function DrawerToolbar({
@@ -41,6 +43,7 @@ export function DrawerToolbar({
   giftTo,
   onChangeFilter,
   onChangeGiftTo,
+  onAddNote,
 }: DrawerToolbarProps) {
   const { kind } = filter;
   const setSearchText = (searchText: string | null) =>
@@ -51,13 +54,15 @@ export function DrawerToolbar({
     { id: chat.userId, label: 'To: me' },
   ];
   const recipientChips = kind === 'gift' && (
-    <FilterChips options={recipients} selectedId={giftTo} onSelect={onChangeGiftTo} />
+    <>
+      <FilterChips options={recipients} selectedId={giftTo} onSelect={onChangeGiftTo} />
+      <AddNoteButton onPress={onAddNote} />
+    </>
   );
 
   if (filter.searchText !== null) {
     return (
       <>
-        {' '}
         <View style={styles.toolbar}>
           <SearchField
             autoFocus

@@ -2,7 +2,13 @@ import { act, screen, within } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
 import { buildOwnership } from '../../../state/testing/documents';
-import { enterText, pressButton, pressControl, pressTab } from '../../../testing/controls';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+  pressSheetBackdrop,
+  pressTab,
+} from '../../../testing/controls';
 import { advanceTime, installFakeTimers } from '../../../testing/fakeTimers';
 import { getScene, renderChat } from '../testing/renderChat';
 
@@ -175,4 +181,37 @@ it("closes on Android's Back button", async () => {
 
   expect(screen.queryByLabelText('Drawer')).toBeNull();
   expect(screen.getByLabelText('Message')).toBeOnTheScreen();
+});
+
+describe('a note for a gift', () => {
+  async function writeNote(text) {
+    const session = await renderChat({ ownership: [buildOwnership({ quantity: 2 })] });
+    await openDrawer('Gifts');
+    await pressButton('Add a note');
+    await enterText('Note for your next gift', text);
+    return session;
+  }
+
+  it('goes with the next gift only', async () => {
+    const { backend } = await writeNote(' for you ');
+    await pressButton('Choose a gift');
+    await advanceTime(1000);
+
+    await pressButton('Kitten, 2 left');
+    await advanceTime(1000);
+    await pressButton(/^Kitten, /);
+
+    expect(backend.data.events).toMatchObject([{ body: 'for you' }, { body: null }]);
+  });
+
+  it('keeps a text that is too long, and sends no gift with it', async () => {
+    const { backend } = await writeNote('a'.repeat(123));
+    await pressSheetBackdrop();
+    await advanceTime(1000);
+
+    await pressButton('Kitten, 2 left');
+
+    expect(screen.getByText('A note can have up to 120 characters. Remove 3.')).toBeOnTheScreen();
+    expect(backend.data.events).toEqual([]);
+  });
 });

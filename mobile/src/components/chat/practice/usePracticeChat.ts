@@ -1,5 +1,5 @@
 import { MASCOT_AVATAR, MASCOT_NAME } from '@poppet/animation/content/mascot';
-import { DEFAULT_PLACE_ID, findItemOfKind, type EventFields } from '@poppet/core';
+import { DEFAULT_PLACE_ID, findItemOfKind, isCompanionEvent, type EventFields } from '@poppet/core';
 import { useCallback, useMemo, useState } from 'react';
 import { useOwnAvatar } from '../../../hooks/useOwnAvatar';
 import type { Chat } from '../../../state/chats/chat';
@@ -25,6 +25,12 @@ function createPracticeEvent(content: EventFields): TimelineEvent {
   const event = createEvent(PRACTICE_CHAT.id, PRACTICE_CHAT.userId, fields);
   const nightChance = findItemOfKind('place', event.itemId)?.nightChance ?? 0;
   return toSentEvent({ ...event, night: Math.random() < nightChance, createdAt: Date.now() });
+}
+
+function findCompanionId(events: TimelineEvent[], userId: string): string | null {
+  return (
+    events.filter(isCompanionEvent).find(({ senderId }) => senderId === userId)?.itemId ?? null
+  );
 }
 
 /** A chat with the mascot that exists only in memory: it sends nothing and spends no gift. */
@@ -68,6 +74,8 @@ export function usePracticeChat() {
     addEvent,
     placeId,
     isNight,
+    userCompanionId: findCompanionId(events, chat.userId),
+    partnerCompanionId: findCompanionId(events, chat.partnerId),
     moodId: events.find(({ type }) => type === 'mood')?.itemId ?? null,
   };
 }

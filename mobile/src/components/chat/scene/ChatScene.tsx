@@ -1,18 +1,23 @@
+import type { PlaybackRequest } from '@poppet/animation/content/playback/playbackRequest';
 import type { ScenePlayer } from '@poppet/animation/content/playback/scenePlayer';
 import { findItemOfKind, UNKNOWN_ITEM_TEXT } from '@poppet/core';
 import Share from 'lucide-react-native/icons/share';
-import { memo, useEffect, useMemo, type ComponentProps } from 'react';
+import { memo, useEffect, useMemo, useState, type ComponentProps } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useServices } from '../../../hooks/useServices';
 import type { Chat } from '../../../state/chats/chat';
+import type { ItemContent } from '../../../state/composer/sendThunks';
 import { colors, radii, spacing } from '../../../theme/tokens';
 import { IconButton } from '../../common/controls/IconButton';
 import { Wordmark } from '../../common/graphics/Wordmark';
 import { Scene } from '../../scene/Scene';
+import { computeSceneLayout, getSceneHeight, getTouchBox } from '../../scene/sceneLayout';
 import type { ExportedClip } from '../../share/useClipExport';
 import type { InputPanel } from '../useInputPanel';
+import { FigureTapTargets } from './FigureTapTargets';
 import { PlaceLabel } from './PlaceLabel';
+import { QuickActions } from './QuickActions';
 import { SceneTapTarget } from './SceneTapTarget';
 import { ShareClipButton } from './ShareClipButton';
 import { useScreenshot } from './useScreenshot';
@@ -25,18 +30,24 @@ interface ChatSceneProps {
   placeId: string;
   isNight: boolean;
   moodId: string | null;
+  userCompanionId: string | null;
+  partnerCompanionId: string | null;
   /** The latest animation, if the user can share it. */
   exportedClip: ExportedClip | null;
   isPartnerTyping?: boolean;
   voice?: ComponentProps<typeof Scene>['voice'];
+  onSendItem: (content: ItemContent) => void;
 }
 
 /** The scene with its controls. */
 export const ChatScene = memo(function ChatScene({
-  chat: { userAvatar, partner },
+  chat: { userAvatar, partner, status },
   inputPanel,
   moodId,
+  userCompanionId,
+  partnerCompanionId,
   exportedClip,
+  onSendItem,
   ...sceneProps
 }: ChatSceneProps) {
   const { width } = useWindowDimensions();
@@ -46,10 +57,10 @@ export const ChatScene = memo(function ChatScene({
   const { viewRef, shareScreenshot, isSharing } = useScreenshot();
   const members = useMemo(
     () => ({
-      user: { avatar: userAvatar, moodId },
-      partner: { avatar: partner.avatar, moodId: partner.mood },
+      user: { avatar: userAvatar, moodId, companionId: userCompanionId },
+      partner: { avatar: partner.avatar, moodId: partner.mood, companionId: partnerCompanionId },
     }),
-    [userAvatar, moodId, partner],
+    [userAvatar, moodId, partner, userCompanionId, partnerCompanionId],
   );
   const { player } = sceneProps;
   const { setSceneCollapsed } = inputPanel;
@@ -66,6 +77,31 @@ export const ChatScene = memo(function ChatScene({
   }, [player, setSceneCollapsed]);
 
   const showsControls = !inputPanel.isSceneCollapsed && !isSharing;
+  const canSend = status === 'active';
+  const [hasQuickActions, setHasQuickActions] = useState(false);
+  if (hasQuickActions && !(showsControls && canSend)) setHasQuickActions(false);
+
+  function playTap(request: PlaybackRequest) {
+    inputPanel.show('none');
+    player.playNow(request);
+  }
+
+  function openQuickActions() {
+    hapticsService.playHaptic('selection');
+    setHasQuickActions(true);
+  }
+
+  function sendQuickAction(itemId: string) {
+    setHasQuickActions(false);
+    onSendItem({ type: 'action', itemId });
+  }
+
+  const layout = computeSceneLayout(width, getSceneHeight(width));
+  // In their corner, the share buttons would cover the user's companion.
+  const raisedStyle = userCompanionId !== null && {
+    flexDirection: 'column' as const,
+    bottom: layout.height - getTouchBox('companion', 'user', layout).top,
+  };
   const placeName = findItemOfKind('place', sceneProps.placeId)?.name ?? UNKNOWN_ITEM_TEXT;
   const placeText = sceneProps.isNight ? `${placeName} · night` : placeName;
 
@@ -88,21 +124,31 @@ export const ChatScene = memo(function ChatScene({
           </View>
         )}
       </View>
-      <SceneTapTarget player={player} inputPanel={inputPanel} />
-      <ShareClipButton clip={showsControls ? exportedClip : null} />
-      {showsControls && (
-        <>
-          {!sceneProps.isPartnerTyping && (
-            <PlaceLabel name={placeName} isNight={sceneProps.isNight} player={player} />
-          )}
+      <SceneTapTarget player={player} inputPanel={inputPanel}>
+        <FigureTapTargets
+          layout={layout}
+          partnerName={partner.displayName}
+          companionIds={{ user: userCompanionId, partner: partnerCompanionId }}
+          onTap={playTap}
+          onOpenQuickActions={canSend ? openQuickActions : undefined}
+        />
+      </SceneTapTarget>
+      {showsControls && !sceneProps.isPartnerTyping && !hasQuickActions && (
+        <PlaceLabel name={placeName} isNight={sceneProps.isNight} player={player} />
+      )}
+      <View style={[styles.shareButtons, raisedStyle]}>
+        <ShareClipButton clip={showsControls ? exportedClip : null} />
+        {showsControls && (
           <IconButton
             icon={Share}
             variant="overlay"
             accessibilityLabel="Share a screenshot"
             onPress={shareScreenshot}
-            style={styles.shareButton}
           />
-        </>
+        )}
+      </View>
+      {hasQuickActions && (
+        <QuickActions onSelect={sendQuickAction} onClose={() => setHasQuickActions(false)} />
       )}
     </View>
   );
@@ -121,5 +167,13 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: colors.accentFill,
   },
-  shareButton: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
+  shareButtons: {
+    position: 'absolute',
+    right: spacing.sm,
+    bottom: spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: 2,
+    pointerEvents: 'box-none',
+  },
 });

@@ -1,6 +1,7 @@
+import { isTapRequest } from '@poppet/animation/content/playback/playbackRequest';
 import type { ScenePlayer } from '@poppet/animation/content/playback/scenePlayer';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
-import { useMemo } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
@@ -18,6 +19,8 @@ const FLING_SECONDS = 0.2;
 interface SceneTapTargetProps {
   player: ScenePlayer;
   inputPanel: InputPanel;
+  /** The targets that take a tap while the scene is expanded and at rest. */
+  children: ReactNode;
 }
 
 function useCollapseGesture({ readingProgress, setSceneCollapsed, isTyping }: InputPanel) {
@@ -40,9 +43,10 @@ function useCollapseGesture({ readingProgress, setSceneCollapsed, isTyping }: In
 }
 
 /** A drag collapses or expands the scene. A tap skips the animation or, without one, expands it. */
-export function SceneTapTarget({ player, inputPanel }: SceneTapTargetProps) {
+export function SceneTapTarget({ player, inputPanel, children }: SceneTapTargetProps) {
   const { isSceneCollapsed, isTyping } = inputPanel;
-  const request = useCurrentPlayback(player);
+  const currentRequest = useCurrentPlayback(player);
+  const request = currentRequest && !isTapRequest(currentRequest) ? currentRequest : null;
   const hasSkipHint = request?.from === 'partner' && request.type !== 'speech' && !isSceneCollapsed;
 
   function expandScene() {
@@ -69,6 +73,7 @@ export function SceneTapTarget({ player, inputPanel }: SceneTapTargetProps) {
             {hasSkipHint && <SceneLabel icon={SkipForward} text="Skip" style={styles.hint} />}
           </Pressable>
         )}
+        {request === null && !isSceneCollapsed && children}
       </View>
     </GestureDetector>
   );

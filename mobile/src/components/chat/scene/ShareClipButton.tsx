@@ -32,9 +32,6 @@ export function ShareClipButton({ clip }: { clip: ExportedClip | null }) {
 
 const styles = StyleSheet.create({
   touchTarget: {
-    position: 'absolute',
-    right: spacing.sm + sizes.touchTarget + 2,
-    bottom: spacing.sm,
     height: sizes.touchTarget,
     justifyContent: 'center',
   },

@@ -32,8 +32,10 @@ export function toPlaybackRequest(event: EventDocument, chat: Chat): PlaybackReq
       return { ...base, type: 'speech', text: VOICE_SPEECH };
     case 'action':
       return { ...base, type: 'action', itemId: event.itemId };
-    case 'gift':
-      return { ...base, type: 'gift', itemId: event.itemId, to: getSide(event.giftTo) };
+    case 'gift': {
+      const note = event.body === null ? undefined : getDisplayedText(event.body, chat);
+      return { ...base, type: 'gift', itemId: event.itemId, to: getSide(event.giftTo), note };
+    }
     case 'gift_use':
       return { ...base, type: 'giftUse', itemId: event.itemId };
     case 'mood':

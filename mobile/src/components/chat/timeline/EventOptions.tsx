@@ -44,8 +44,9 @@ export function EventOptions({ event, chat, onExport, onClose }: EventOptionsPro
   const isActive = chat.status === 'active';
   const canEdit = useAppSelector(state => isActive && selectCanEdit(state, event));
   const canCancel = useAppSelector(state => selectCanCancelEvent(state, clientId));
-  const canUnsend =
-    event.senderId === chat.userId && event.delivery.status === 'sent' && isMessageType(event.type);
+  const isSentByUser = event.senderId === chat.userId && event.delivery.status === 'sent';
+  const hasNote = event.type === 'gift' && body !== null;
+  const canUnsend = isSentByUser && (isMessageType(event.type) || hasNote);
   const text = body === null ? null : getDisplayedText(body, chat);
   const exportedClip = event.delivery.status === 'sent' && toExportedClip(event, chat);
 
@@ -109,8 +110,8 @@ export function EventOptions({ event, chat, onExport, onClose }: EventOptionsPro
       {canUnsend && (
         <Row
           icon={Undo2}
-          title="Unsend"
-          subtitle="Removes it for both of you"
+          title={hasNote ? 'Remove note' : 'Unsend'}
+          subtitle={hasNote ? 'For both of you. The gift stays' : 'Removes it for both of you'}
           isDestructive
           onPress={unsend}
         />

@@ -7,7 +7,7 @@ import { Button } from '../../common/controls/Button';
 import { getTouchTime, Touchable } from '../../common/controls/Touchable';
 import { AppText } from '../../common/typography/AppText';
 import { ItemThumbnail } from '../../scene/ItemThumbnail';
-import { describeChatEvent } from '../eventText';
+import { describeChatEvent, getDisplayedText } from '../eventText';
 import type { EventViewProps } from './eventViewProps';
 import { getCornerStyle } from './getCornerStyle';
 
@@ -55,7 +55,10 @@ export function ItemCard(props: EventViewProps & { itemId: string }) {
           {...(event.type === 'action' ? ACTION_ART_SIZE : GIFT_ART_SIZE)}
         />
         <View style={styles.text}>
-          <AppText variant="label">{sentence}</AppText>
+          <AppText variant="label">{describeChatEvent({ ...event, body: null }, chat)}</AppText>
+          {event.body !== null && (
+            <AppText style={styles.note}>“{getDisplayedText(event.body, chat)}”</AppText>
+          )}
           {!isFailed && (
             <View style={styles.hint}>
               {!isUsable && <RotateCcw size={12} color={colors[hintColor]} />}
@@ -99,5 +102,6 @@ const styles = StyleSheet.create({
     paddingVertical: 5,
   },
   text: { flexShrink: 1 },
+  note: { marginVertical: 2 },
   hint: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: 1 },
 });

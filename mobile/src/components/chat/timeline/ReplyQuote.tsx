@@ -13,9 +13,11 @@ export function ReplyQuote({ event, chat, handlers, quote }: EventViewProps & { 
   const isOwn = event.senderId === chat.userId;
   const original = typeof quote === 'string' ? null : quote;
   const text = getQuoteText(quote, chat);
-  // The sentence that describes an event without a body names its sender.
+  // The sentence that describes a gift or an event without a body names its sender.
   const name =
-    original?.body && (original.senderId === chat.userId ? 'You' : chat.partner.displayName);
+    original?.body &&
+    original.type !== 'gift' &&
+    (original.senderId === chat.userId ? 'You' : chat.partner.displayName);
 
   return (
     <View style={[styles.line, isOwn && styles.ownLine]}>

@@ -18,17 +18,20 @@ interface SpriteViewProps {
   scale: number;
 }
 
+function useSpriteSource({ art }: Sprite) {
+  return useMemo(
+    () => (Array.isArray(art) ? renderSvgDataUri(art, VECTOR_SPRITE_BOUNDS) : art),
+    [art],
+  );
+}
+
 export const SpriteView = memo(function SpriteView({
   sprite,
   index,
   frames,
   scale,
 }: SpriteViewProps) {
-  const { art, size } = sprite;
-  const source = useMemo(
-    () => (Array.isArray(art) ? renderSvgDataUri(art, VECTOR_SPRITE_BOUNDS) : art),
-    [art],
-  );
+  const source = useSpriteSource(sprite);
   const frameStyle = useAnimatedStyle(() => {
     const frame = frames.get()?.[index];
     if (!frame || !isSpriteVisible(frame)) return { opacity: 0 };
@@ -36,8 +39,29 @@ export const SpriteView = memo(function SpriteView({
   });
 
   return (
-    <Animated.View style={[getSpriteLayoutStyle(size, scale), frameStyle]}>
+    <Animated.View style={[getSpriteLayoutStyle(sprite.size, scale), frameStyle]}>
       <DrawingImage key={source} source={source} style={StyleSheet.absoluteFill} />
     </Animated.View>
   );
 });
+
+/** A sprite that does not move takes one view, and no animated one. */
+export function StillSprite({
+  sprite,
+  frame,
+  scale,
+}: {
+  sprite: Sprite;
+  frame: SpriteFrame | undefined;
+  scale: number;
+}) {
+  const source = useSpriteSource(sprite);
+  if (!frame || !isSpriteVisible(frame)) return null;
+
+  const style = {
+    ...getSpriteLayoutStyle(sprite.size, scale),
+    ...getSpriteFrameStyle(frame, scale),
+    zIndex: SPRITE_DEPTHS[frame.layer],
+  };
+  return <DrawingImage source={source} style={style} />;
+}

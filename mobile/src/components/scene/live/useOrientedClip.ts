@@ -7,6 +7,7 @@ import type { Avatar } from '@poppet/core';
 import { useMemo } from 'react';
 import type { OrientedClip } from './useSceneRuntime';
 
+export const SIDES = ['partner', 'user'] as const;
 export const DIRECTIONS = { partner: 1, user: -1 } as const;
 
 /** Depends only on the headwear types and rigs, so a new snapshot of a profile does not restart the clip. */

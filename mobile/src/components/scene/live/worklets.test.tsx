@@ -36,7 +36,12 @@ function collectSceneWorklets() {
   player.playNow(HUG_REQUEST);
   player.playNow(createSpeechRequest('hello', 'user'));
   render(
-    <TestScene player={player} isPartnerTyping collapseProgress={Reanimated.makeMutable(0)} />,
+    <TestScene
+      player={player}
+      user={{ avatar: null, moodId: null, companionId: 'gift_puppy' }}
+      isPartnerTyping
+      collapseProgress={Reanimated.makeMutable(0)}
+    />,
   );
   const { useAnimatedReaction, useAnimatedStyle, useDerivedValue, useFrameCallback } = Reanimated;
   const callbacks = [

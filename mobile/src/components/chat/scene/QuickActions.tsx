@@ -1,0 +1,83 @@
+import { getItemIcon } from '@poppet/animation/content/itemIcon';
+import { Image } from 'expo-image';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useBackButton } from '../../../hooks/useBackButton';
+import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
+import { selectRecentItemIds } from '../../../state/composer/recentsSlice';
+import { useAppSelector } from '../../../state/hooks';
+import { selectOwnedItemIds } from '../../../state/ownership/ownershipSelectors';
+import { colors, radii, spacing } from '../../../theme/tokens';
+import { Touchable } from '../../common/controls/Touchable';
+import { AppText } from '../../common/typography/AppText';
+import { createFilter, getDrawerItems } from '../drawer/drawerItems';
+
+const ACTION_COUNT = 4;
+
+interface QuickActionsProps {
+  onSelect: (itemId: string) => void;
+  onClose: () => void;
+}
+
+/** The user's last actions, above the avatars. The first ones of the drawer fill the row. */
+export function QuickActions({ onSelect, onClose }: QuickActionsProps) {
+  const ownedItemIds = useAppSelector(selectOwnedItemIds);
+  const recentItemIds = useAppSelector(selectRecentItemIds);
+  const actions = getDrawerItems(createFilter('action'), ownedItemIds, recentItemIds).slice(
+    0,
+    ACTION_COUNT,
+  );
+  useBackButton(useIsScreenActive(), onClose);
+  useAnnouncement(`Quick actions: ${actions.map(({ name }) => name).join(', ')}`);
+
+  return (
+    <View aria-modal onAccessibilityEscape={onClose} style={styles.overlay}>
+      <Pressable
+        role="button"
+        aria-label="Close quick actions"
+        onPress={onClose}
+        style={StyleSheet.absoluteFill}
+      />
+      <Animated.View
+        role="menu"
+        aria-label="Quick actions"
+        entering={FadeIn.duration(120)}
+        style={styles.menu}
+      >
+        {actions.map(({ id, name }) => (
+          <Touchable
+            key={id}
+            role="menuitem"
+            accessibilityLabel={name}
+            onPress={() => onSelect(id)}
+            style={styles.action}
+          >
+            <Image source={getItemIcon(id)} style={styles.icon} />
+            <AppText variant="captionStrong" align="center" numberOfLines={2}>
+              {name}
+            </AppText>
+          </Touchable>
+        ))}
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', inset: 0, alignItems: 'flex-start', padding: spacing.sm },
+  menu: {
+    flexDirection: 'row',
+    padding: spacing.xs,
+    borderRadius: radii.bubble,
+    backgroundColor: colors.cardBackground,
+  },
+  action: {
+    width: 72,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: 2,
+  },
+  icon: { width: 32, height: 32 },
+});
