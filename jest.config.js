@@ -1,5 +1,7 @@
 module.exports = {
   testTimeout: 60_000,
+  // The heap of a process grows with each screen test file that it runs.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     { displayName: 'core', testMatch: ['<rootDir>/core/src/**/*.test.ts'] },
     { displayName: 'dev', testMatch: ['<rootDir>/dev/**/*.test.ts'] },

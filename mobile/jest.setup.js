@@ -26,3 +26,8 @@ jest.mock('expo-localization', () => ({
 // otherwise race that timer.
 const setRealTimeout = setTimeout;
 beforeAll(() => new Promise(resolve => setRealTimeout(resolve, 0)));
+
+// React's development build reads the clock for each component and captures a stack for each
+// element. The preset's clock is a mock that retains every call, and Jest captures 100 frames.
+performance.now = Date.now;
+Error.stackTraceLimit = 25;
