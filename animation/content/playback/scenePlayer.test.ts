@@ -1,3 +1,4 @@
+import { createHandOver } from '../gifts/handOvers/handOverRegistry';
 import { createSpeechRequest, HUG_REQUEST, POKE_REQUEST } from '../testing/playbackRequests';
 import { createScenePlayer } from './scenePlayer';
 
@@ -96,10 +97,10 @@ it.each(['action', 'gift', 'giftUse'])('ignores a %s request with an unknown ite
   expect(playUntilIdle()).toEqual(['Theo poked you']);
 });
 
-it('leaves the partner out of a gift to oneself', () => {
+it('plays the hand-over to oneself when the sender of a gift is its recipient', () => {
   player.playNow({ type: 'gift', itemId: 'gift_kitten', from: 'user', to: 'user', sentence: '' });
 
-  expect(player.getState().playback.clip.receiver).toBeUndefined();
+  expect(player.getState().playback.clip).toEqual(createHandOver('gift_kitten', 'self'));
 });
 
 it('collapses the line breaks of a message in its bubble', () => {
