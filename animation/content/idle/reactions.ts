@@ -1,3 +1,4 @@
+import type { PoseSpec } from '../../engine/clips/format/actorKeyframe';
 import type { Clip } from '../../engine/clips/format/clip';
 import { targetSender } from '../../engine/clips/format/targets';
 import { EFFECTS } from '../effects/effects';
@@ -5,13 +6,15 @@ import { LEGS } from '../poses/limbs';
 import { createBouncing, createJump, createWaving } from '../poses/moves';
 import { POSES } from '../poses/poses';
 
+const FACING_VIEWER: PoseSpec = { view: 'front', lookAt: 'viewer' };
+
 /** The short clips of one avatar, such as its answer to a tap. */
 export const REACTIONS = {
   wave: {
     durationMs: 1600,
     keyMs: 300,
     sender: [
-      { atMs: 300, ease: 'overshoot', pose: POSES.wave, ...LEGS.heelUp },
+      { atMs: 300, ease: 'overshoot', pose: POSES.wave, ...FACING_VIEWER, ...LEGS.heelUp },
       ...createWaving({ fromMs: 460, toMs: 1260, count: 3 }),
     ],
   },
@@ -20,7 +23,7 @@ export const REACTIONS = {
     keyMs: 440,
     sender: [
       ...createJump(400),
-      { atMs: 860, ease: 'overshoot', holdMs: 340, pose: POSES.pleased },
+      { atMs: 860, ease: 'overshoot', holdMs: 340, pose: POSES.pleased, ...FACING_VIEWER },
     ],
     effects: [
       {
@@ -36,8 +39,22 @@ export const REACTIONS = {
     durationMs: 1200,
     keyMs: 520,
     sender: [
-      { atMs: 120, expression: 'happy', squash: 0.06, ...LEGS.apart },
-      { atMs: 400, ease: 'overshoot', holdMs: 500, pose: POSES.proud, expression: 'happy' },
+      {
+        atMs: 120,
+        expression: 'happy',
+        lookAt: targetSender('leadFoot'),
+        faceOffsetY: 6,
+        squash: 0.06,
+        ...LEGS.apart,
+      },
+      {
+        atMs: 400,
+        ease: 'overshoot',
+        holdMs: 500,
+        pose: POSES.proud,
+        ...FACING_VIEWER,
+        expression: 'happy',
+      },
     ],
     effects: [
       {
@@ -56,7 +73,7 @@ export const REACTIONS = {
       { atMs: 150, pose: POSES.crouch, expression: 'content' },
       { atMs: 370, ease: 'decelerate', pose: POSES.jump, lift: 24, facing: 'away' },
       { atMs: 590, ease: 'accelerate', pose: POSES.land, facing: 'partner' },
-      { atMs: 840, ease: 'overshoot', holdMs: 360, pose: POSES.peace },
+      { atMs: 840, ease: 'overshoot', holdMs: 360, pose: POSES.peace, ...FACING_VIEWER },
     ],
   },
   giggle: {
@@ -88,7 +105,7 @@ export const REACTIONS = {
   shrug: {
     durationMs: 1400,
     keyMs: 600,
-    sender: [{ atMs: 320, ease: 'overshoot', holdMs: 720, pose: POSES.shrug }],
+    sender: [{ atMs: 320, ease: 'overshoot', holdMs: 720, pose: POSES.shrug, ...FACING_VIEWER }],
   },
 } satisfies Record<string, Clip>;
 
