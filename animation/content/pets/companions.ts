@@ -1,5 +1,6 @@
 import type { Clip, Loop, Prop } from '../../engine/clips/format/clip';
 import { targetWorld } from '../../engine/clips/format/targets';
+import type { Point } from '../../engine/shapes/shape';
 import { findGiftArt } from '../clipLibrary';
 import { findEntry } from '../resolveEntry';
 import { createPetProp, type Pet } from './pet';
@@ -29,6 +30,8 @@ const OWNER_LOOKING_BACK: Clip['sender'] = [
 interface Figurine {
   size: number;
   swayDegrees: number;
+  /** For an image that is drawn at an angle: its base, and the rotation that stands it up. */
+  stance?: { pivot: Point; degrees: number };
 }
 
 const PLANT: Figurine = { size: 130, swayDegrees: 4 };
@@ -37,7 +40,7 @@ const BALL: Figurine = { size: 76, swayDegrees: 10 };
 
 const FIGURINES: Record<string, Figurine> = {
   gift_cactus: PLANT,
-  gift_flowers: PLANT,
+  gift_flowers: { ...PLANT, stance: { pivot: { x: 0.34, y: 0.34 }, degrees: 48 } },
   gift_rose: PLANT,
   gift_sunflower: PLANT,
   gift_balloon: { size: 150, swayDegrees: 7 },
@@ -45,9 +48,9 @@ const FIGURINES: Record<string, Figurine> = {
   gift_boomerang: TOY,
   gift_flying_saucer: TOY,
   gift_kite: TOY,
-  gift_rocket: TOY,
+  gift_rocket: { ...TOY, stance: { pivot: { x: -0.34, y: 0.34 }, degrees: -45 } },
   gift_scooter: { size: 140, swayDegrees: 0.5 },
-  gift_skateboard: TOY,
+  gift_skateboard: { ...TOY, stance: { pivot: { x: 0.16, y: 0.16 }, degrees: 45 } },
   gift_soccer_ball: BALL,
   gift_teddy_bear: TOY,
   gift_yo_yo: BALL,
@@ -110,14 +113,22 @@ function createPetCompanion(pet: Pet): Companion {
   );
 }
 
-function createFigurineCompanion(art: Prop['art'], { size, swayDegrees }: Figurine): Companion {
-  const prop = { art, size, pivot: IMAGE_BASE, entrance: 'cut', exit: 'cut' } as const;
+function createFigurineCompanion(
+  art: Prop['art'],
+  { size, swayDegrees, stance }: Figurine,
+): Companion {
+  const { pivot, degrees } = stance ?? { pivot: IMAGE_BASE, degrees: 0 };
+  const prop = { art, size, pivot, entrance: 'cut', exit: 'cut' } as const;
   const sway: Prop['keyframes'] = [
-    { atMs: 0, layer: 'behind', at: POSITION },
-    { atMs: IDLE_MS / 4, degrees: swayDegrees },
-    { atMs: (IDLE_MS * 3) / 4, degrees: -swayDegrees },
+    { atMs: 0, degrees, layer: 'behind', at: POSITION },
+    { atMs: IDLE_MS / 4, degrees: degrees + swayDegrees },
+    { atMs: (IDLE_MS * 3) / 4, degrees: degrees - swayDegrees },
   ];
-  return createCompanion({ ...prop, keyframes: sway }, { ...prop, keyframes: HOP });
+  const [hopStart, ...hopRest] = HOP;
+  return createCompanion(
+    { ...prop, keyframes: sway },
+    { ...prop, keyframes: [{ ...hopStart, degrees }, ...hopRest] },
+  );
 }
 
 const COMPANIONS: Record<string, Companion> = Object.fromEntries([
