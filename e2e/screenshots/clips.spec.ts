@@ -1,3 +1,4 @@
+import { ITEMS_BY_KIND } from '@poppet/core';
 import { createFriends, getUserRef } from '../support/accounts';
 import { addEvent, getScene, getTimeline, openChat, sendText } from '../support/chat';
 import { getButton } from '../support/controls';
@@ -13,7 +14,19 @@ const FRAME_MS = 16;
 const createAction = name => ({ type: 'action', itemId: `action_${name}` });
 const createGiftUse = name => ({ type: 'gift_use', itemId: `gift_${name}` });
 
+const FREE_ACTIONS = ITEMS_BY_KIND.action
+  .filter(({ price }) => price === 0)
+  .map(({ id }) => ({ type: 'action', itemId: id }));
+
 const SAMPLES = {
+  'free-1': {
+    place: { placeId: 'place_beach', night: false },
+    listEvents: () => FREE_ACTIONS.slice(0, 10),
+  },
+  'free-2': {
+    place: { placeId: 'place_park', night: false },
+    listEvents: () => FREE_ACTIONS.slice(10),
+  },
   unfriendly: {
     place: { placeId: 'place_beach', night: false },
     listEvents: () => ['poke', 'punch', 'mallet', 'fish_slap', 'pie', 'tomato'].map(createAction),

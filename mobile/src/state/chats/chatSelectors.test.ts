@@ -7,6 +7,7 @@ import {
   CONVERSATION_ID,
   USER_ID,
 } from '../testing/documents';
+import { refuseNextEvent } from '../testing/refuseNextEvent';
 import {
   selectChat,
   selectChats,
@@ -55,7 +56,7 @@ it('lists a chat with a queued event first, also if the device clock is slow', a
 
 it('keeps the mark of a failed event when a newer event exists', async () => {
   const session = await createTestSession({ conversations: [buildConversation()] });
-  session.services.firebaseClient.writes.createEvent.mockResolvedValueOnce({ status: 'denied' });
+  refuseNextEvent(session);
   await sendText(session, 'refused');
 
   await sendText(session, 'newer');

@@ -1,4 +1,4 @@
-import { getMediaUrls, type EventDocument, type NewEvent } from '@poppet/core';
+import { getErrorCode, getMediaUrls, type EventDocument, type NewEvent } from '@poppet/core';
 import type { ForkedTaskAPI } from '@reduxjs/toolkit';
 import type { FirebaseClient } from '../../api/firebaseClient';
 import type { EffectApi } from '../store';
@@ -29,11 +29,31 @@ async function uploadFiles(
   return event;
 }
 
-async function sendEvent(
+async function writeEvent(
   event: NewEvent,
   { callEndpoint, writes }: FirebaseClient,
   { pause }: ForkedTaskAPI,
 ): Promise<EventDocument> {
+  const { conversationId, clientId, type, itemId } = event;
+  const result = await pause(writes.createEvent(event));
+  if (result.status === 'created') return { ...event, createdAt: result.createdAt };
+
+  const moodItemId = type === 'mood' ? itemId : null;
+  const receipt = await callEndpoint('resolveDeniedEvent', {
+    conversationId,
+    clientId,
+    moodItemId,
+  });
+  // No trigger decides `night` for a blocked sender's event.
+  return { ...event, ...receipt, night: false };
+}
+
+async function sendEvent(
+  event: NewEvent,
+  client: FirebaseClient,
+  task: ForkedTaskAPI,
+): Promise<EventDocument> {
+  const { callEndpoint } = client;
   const { conversationId, clientId, type, itemId, giftTo } = event;
   const reference = { conversationId, clientId };
 
@@ -46,13 +66,11 @@ async function sendEvent(
     return { ...event, ...(await callEndpoint('consumeGift', request)) };
   }
 
-  const result = await pause(writes.createEvent(event));
-  if (result.status === 'created') return { ...event, createdAt: result.createdAt };
-
-  const moodItemId = type === 'mood' ? itemId : null;
-  const receipt = await callEndpoint('resolveDeniedEvent', { ...reference, moodItemId });
-  // No trigger decides `night` for a blocked sender's event.
-  return { ...event, ...receipt, night: false };
+  return writeEvent(event, client, task).catch((error: unknown) => {
+    if (getErrorCode(error) !== 'event_refused') throw error;
+    // The cause of a denial, such as the send rate or a block, can end before the server looks for it.
+    return writeEvent(event, client, task);
+  });
 }
 
 /** Makes one attempt, and returns the event with the server's time. Rejects with an `AppError`. */

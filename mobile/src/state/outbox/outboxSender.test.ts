@@ -205,6 +205,15 @@ describe('denied writes', () => {
     expect(getServerBodies(session)).toEqual(['one', 'two']);
   });
 
+  it('sends an event whose denial ended before the server could explain it', async () => {
+    const session = await createChatSession();
+    session.writes.createEvent.mockResolvedValueOnce({ status: 'denied' });
+
+    await sendText(session, 'one');
+
+    expect(describeTimeline(session)).toEqual(['one: sent']);
+  });
+
   it('fails a refused event at once, with the reason', async () => {
     const session = await createChatSession();
     session.writes.createEvent.mockResolvedValue({ status: 'denied' });

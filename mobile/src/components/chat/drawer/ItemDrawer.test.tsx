@@ -2,6 +2,7 @@ import { act, screen, within } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
 import { buildOwnership } from '../../../state/testing/documents';
+import { refuseNextEvent } from '../../../state/testing/refuseNextEvent';
 import {
   enterText,
   pressButton,
@@ -53,8 +54,7 @@ it('plays a tapped action without waiting for the server', async () => {
 });
 
 it('reports a failure that happens behind it', async () => {
-  const { services } = await renderChat();
-  services.firebaseClient.writes.createEvent.mockResolvedValueOnce({ status: 'denied' });
+  refuseNextEvent(await renderChat());
   await openDrawer('Actions');
 
   await pressButton('Hug');

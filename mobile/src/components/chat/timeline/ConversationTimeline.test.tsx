@@ -4,6 +4,7 @@ import * as Clipboard from 'expo-clipboard';
 import { FlatList, Linking } from 'react-native';
 import { getServerBodies } from '../../../state/testing/createChatSession';
 import { buildEvent, buildOwnership, USER_ID } from '../../../state/testing/documents';
+import { refuseNextEvent } from '../../../state/testing/refuseNextEvent';
 import { enterText, getButton, pressButton, pressControl } from '../../../testing/controls';
 import { installFakeTimers } from '../../../testing/fakeTimers';
 import { READ_UNTIL, receiveEvent, renderChat, typeMessage } from '../testing/renderChat';
@@ -18,7 +19,7 @@ async function sendMessage(text) {
 async function renderFailedMessages(texts) {
   const session = await renderChat();
   for (const text of texts) {
-    session.services.firebaseClient.writes.createEvent.mockResolvedValueOnce({ status: 'denied' });
+    refuseNextEvent(session);
     await sendMessage(text);
   }
   return session;
@@ -299,7 +300,7 @@ describe('history', () => {
 
   it('offers a jump when an event arrives while the user reads older ones, also under a failed one', async () => {
     const session = await renderChat({ events });
-    session.services.firebaseClient.writes.createEvent.mockResolvedValueOnce({ status: 'denied' });
+    refuseNextEvent(session);
     await sendMessage('refused');
     await scrollBack();
 
