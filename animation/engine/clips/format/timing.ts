@@ -39,10 +39,3 @@ export function repeatKeyframes<const Steps extends object[]>(
     atMs: Math.round(fromMs + index * intervalMs),
   }));
 }
-
-export function delayKeyframes<Keyframe extends { atMs: number }>(
-  delayMs: number,
-  keyframes: Keyframe[],
-): Keyframe[] {
-  return keyframes.map(keyframe => ({ ...keyframe, atMs: keyframe.atMs + delayMs }));
-}
