@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 import { colors } from '../../theme/tokens';
+import { formatDegrees } from '../scene/live/formatDegrees';
 
 const PIECE_COUNT = 24;
 const PIECE_COLORS = [
@@ -22,7 +23,7 @@ function createPieceAnimation(index: number): CSSAnimationProperties {
   const createTransform = (translateX: number, translateY: number, degrees: number) => [
     { translateX },
     { translateY },
-    { rotate: `${degrees}deg` },
+    { rotate: formatDegrees(degrees) },
   ];
 
   return {

@@ -4,6 +4,7 @@ import { PLACE_BOUNDS } from '@poppet/animation/engine/places/placeArt';
 import type { Bounds, Point } from '@poppet/animation/engine/shapes/shape';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { formatDegrees } from '../live/formatDegrees';
 import { LayerImage } from './LayerImage';
 
 interface AmbientSpriteViewProps {
@@ -32,7 +33,11 @@ export function AmbientSpriteView({ sprite, scale, clock }: AmbientSpriteViewPro
     const { x, y, rotate, opacity } = sampleAmbientMotion(motion, bounds, clock.get());
     return {
       opacity,
-      transform: [{ translateX: x * scale }, { translateY: y * scale }, { rotate: `${rotate}deg` }],
+      transform: [
+        { translateX: x * scale },
+        { translateY: y * scale },
+        { rotate: formatDegrees(rotate) },
+      ],
     };
   });
 
