@@ -22,6 +22,14 @@ export const hermesRestrictions = {
         selector: 'ImportSpecifier[imported.name="useEffectEvent"]',
         message: 'React 19.2 never updates it in a memo component. Use use-latest-callback.',
       },
+      {
+        selector: 'JSXAttribute[name.name="aria-modal"]',
+        message: 'A native View ignores aria-modal. Use Sheet or accessibilityViewIsModal.',
+      },
+      {
+        selector: 'Property[key.name="rotate"] > TemplateLiteral',
+        message: "Reanimated's native parser throws on an exponent. Use formatDegrees.",
+      },
     ],
   },
 };

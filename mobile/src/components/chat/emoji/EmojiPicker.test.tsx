@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { getButton, pressButton, pressControl, pressTab } from '../../../testing/controls';
 import { installFakeTimers } from '../../../testing/fakeTimers';
@@ -59,6 +59,24 @@ it('offers the tones as screen reader actions', async () => {
   });
 
   expect(getField()).toHaveDisplayValue('👋🏽');
+});
+
+it('confines VoiceOver to the menu', async () => {
+  await renderPeopleEmojis();
+
+  await longPressEmoji('👋');
+
+  const modalView = screen.UNSAFE_getByProps({ accessibilityViewIsModal: true });
+  expect(within(modalView).getByLabelText('Skin tones')).toBeOnTheScreen();
+});
+
+it('hides the screens from TalkBack while the menu is open', async () => {
+  await renderPeopleEmojis();
+
+  await longPressEmoji('👋');
+
+  const screensView = screen.getByTestId('screens', { includeHiddenElements: true });
+  expect(screensView).toHaveProp('importantForAccessibility', 'no-hide-descendants');
 });
 
 it('inserts nothing when a tap outside closes the menu', async () => {

@@ -6,6 +6,7 @@ import { useBackButton } from '../../../hooks/useBackButton';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { colors, radii, sizes, spacing } from '../../../theme/tokens';
 import { Touchable } from '../../common/controls/Touchable';
+import { useSheetRegistration } from '../../common/sheets/SheetHost';
 import { EmojiGlyph } from './EmojiGlyph';
 import { applySkinTone, SKIN_TONES } from './skinTones';
 
@@ -34,13 +35,18 @@ export function SkinToneMenu({ target, onSelect, onClose }: SkinToneMenuProps) {
   const isScreenActive = useIsScreenActive();
 
   useBackButton(true, onClose);
+  useSheetRegistration(true);
   useEffect(() => {
     if (!isScreenActive) onClose();
   }, [isScreenActive, onClose]);
 
   return (
     <Portal>
-      <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+      <View
+        accessibilityViewIsModal
+        onAccessibilityEscape={onClose}
+        style={StyleSheet.absoluteFill}
+      >
         <Pressable
           role="button"
           aria-label="Close"

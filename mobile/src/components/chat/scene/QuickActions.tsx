@@ -32,7 +32,7 @@ export function QuickActions({ onSelect, onClose }: QuickActionsProps) {
   useAnnouncement(`Quick actions: ${actions.map(({ name }) => name).join(', ')}`);
 
   return (
-    <View aria-modal onAccessibilityEscape={onClose} style={styles.overlay}>
+    <View accessibilityViewIsModal onAccessibilityEscape={onClose} style={styles.overlay}>
       <Pressable
         role="button"
         aria-label="Close quick actions"
