@@ -52,7 +52,8 @@ export const UMBRELLA_CANOPY: Shape[] = [
 ];
 
 /** The grip is at y = 22. */
-export const WIDE_UMBRELLA: Shape[] = [
+export const UMBRELLA_SHAFT: Shape[] = [
   { type: 'path', d: 'M0 -41V26Q0 31 -3.5 31Q-7 31 -7 27', stroke: '#7A4A2E', strokeWidth: 1.8 },
-  ...UMBRELLA_CANOPY,
 ];
+
+export const WIDE_UMBRELLA: Shape[] = [...UMBRELLA_SHAFT, ...UMBRELLA_CANOPY];

@@ -9,7 +9,7 @@ import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
 import { REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createRetrieval } from '../../poses/slapstickMoves';
 import { WRAPPED_SCARF } from '../../props/clothing';
 import type { ActionArt } from '../actionArt';
 import { LOOSE_SCARF } from './props/looseScarf';
@@ -18,7 +18,7 @@ const REVEAL_MS = 560;
 const WRAP_MS = 1450;
 const TUG_MS = 1750;
 const SNEEZE_MS = 2780;
-const STOW_MS = 3300;
+const BLOWN_SCARF = { prop: 'blownScarf' };
 const NECK = targetReceiver('chest', { x: -4, y: -20 });
 
 export const SCARF: ActionArt = {
@@ -106,14 +106,28 @@ export const SCARF: ActionArt = {
     },
     {
       atMs: 2320,
-      holdMs: 380,
+      holdMs: SNEEZE_MS - 2340,
       pose: ARMS.clasped,
       expression: 'content',
       headDegrees: 8,
       squash: 0.04,
     },
-    { atMs: SNEEZE_MS + 140, holdMs: 160, expression: 'laughing', headDegrees: -8, squash: 0 },
-    { atMs: STOW_MS, pose: ARMS.behindBack },
+    {
+      atMs: SNEEZE_MS + 80,
+      holdMs: 120,
+      pose: POSES.leanBack,
+      expression: 'surprised',
+      lookAt: BLOWN_SCARF,
+      ...ARMS.out,
+    },
+    {
+      atMs: 3140,
+      holdMs: 120,
+      pose: POSES.stand,
+      expression: 'laughing',
+      headTurn: -1,
+      rearArm: ARMS.raised.rearArm,
+    },
   ],
   props: [
     {
@@ -130,14 +144,21 @@ export const SCARF: ActionArt = {
       keyframes: [
         ...createRetrieval(REVEAL_MS, { at: LEAD_HAND, degrees: 30 }),
         { atMs: 1040, degrees: -8 },
-        { atMs: WRAP_MS - 140, degrees: 16 },
+        { atMs: WRAP_MS - 140, degrees: -70 },
         {
           atMs: WRAP_MS,
-          degrees: -80,
-          scale: 0.7,
-          at: targetReceiver('shoulder'),
+          degrees: -100,
+          layer: 'behind',
+          at: NECK,
           contact: targetReceiver('chest'),
         },
+        {
+          atMs: WRAP_MS + 140,
+          degrees: -50,
+          layer: 'embraced',
+          at: targetReceiver('chest', { x: -34, y: -20 }),
+        },
+        { atMs: TUG_MS, degrees: 0, scale: 0.6, at: targetReceiver('chest', { x: 16, y: -16 }) },
       ],
     },
     {
@@ -146,11 +167,24 @@ export const SCARF: ActionArt = {
       pivot: { x: 0, y: -0.24 },
       rotatesWithBone: true,
       entrance: 'cut',
+      exit: 'cut',
       keyframes: [
-        { atMs: WRAP_MS, layer: 'embraced', scaleY: 0.6, at: NECK },
-        { atMs: TUG_MS, ease: 'overshoot', scaleY: 1.1 },
+        { atMs: WRAP_MS, layer: 'embraced', scaleX: 0.6, scaleY: 0.3, at: NECK },
+        { atMs: TUG_MS, ease: 'accelerate', scaleX: 1, scaleY: 1.1 },
         { atMs: 2200, scaleY: 1 },
-        createStowing(STOW_MS),
+        { atMs: SNEEZE_MS + 60, moveMs: 80, scaleY: 0.4 },
+      ],
+    },
+    {
+      ...LOOSE_SCARF,
+      name: BLOWN_SCARF.prop,
+      size: 140,
+      entrance: 'cut',
+      exit: 'cut',
+      keyframes: [
+        { atMs: SNEEZE_MS, degrees: -40, layer: 'embraced', at: NECK },
+        { atMs: SNEEZE_MS + 160, ease: 'linear', degrees: -110, at: targetWorld(160, -180) },
+        { atMs: 3460, ease: 'linear', arc: 30, degrees: -70, at: targetWorld(380, -320) },
       ],
     },
   ],
@@ -169,7 +203,7 @@ export const SCARF: ActionArt = {
     },
     { ...EFFECTS.heart, atMs: 2150, at: targetReceiver('temple', { x: 50, y: -40 }), size: 48 },
   ],
-  camera: createPushIn({ fromMs: WRAP_MS - 100, toMs: 3000, x: 26, zoom: 1.24, y: -180 }),
+  camera: createPushIn({ fromMs: WRAP_MS - 100, toMs: 2700, x: 26, zoom: 1.24, y: -180 }),
   haptics: [
     { atMs: WRAP_MS, type: 'light' },
     { atMs: TUG_MS, type: 'selection' },

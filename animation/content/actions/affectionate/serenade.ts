@@ -6,21 +6,23 @@ import { targetReceiver, targetSender, targetWorld } from '../../../engine/clips
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
 import { createPushIn } from '../../effects/impactCues';
-import { positionHand } from '../../poses/hands';
+import { LEAD_HAND, positionHand, positionHandAtMouth } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import { REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createRetrieval } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
 import { ACOUSTIC_GUITAR, BALCONY } from './props/courtship';
 
 const REVEAL_MS = 200;
 const BALCONY_MS = 520;
-const HIGH_NOTE_MS = 2050;
-const THROW_MS = 2280;
-const CATCH_MS = 2680;
+const HIGH_NOTE_MS = 1900;
+const THROW_MS = 2100;
+const CATCH_MS = 2480;
+const FLOURISH_MS = 3000;
 const END_MS = 3040;
 const ON_BALCONY: PoseSpec = { lift: 68, faceOffsetY: 5 };
+const GUITAR = { prop: 'guitar' };
 const ROSE = { prop: 'rose' };
 
 export const SERENADE: ActionArt = {
@@ -28,51 +30,65 @@ export const SERENADE: ActionArt = {
   durationMs: 3500,
   keyMs: 1560,
   sender: [
-    { atMs: REVEAL_MS, pose: ARMS.behindBack, expression: 'smug', lookAt: 'partner', advance: -24 },
+    {
+      atMs: REVEAL_MS,
+      pose: ARMS.wide,
+      expression: 'smug',
+      lookAt: GUITAR,
+      headTurn: -1,
+      advance: -24,
+    },
     {
       atMs: 480,
       pose: POSES.kneel,
+      lookAt: 'partner',
       leadArm: positionHand(82, -4, 'grip'),
       rearArm: positionHand(-14, 16),
     },
     ...repeatKeyframes(
-      { fromMs: 640, toMs: 1860, count: 4 },
+      { fromMs: 640, toMs: 1720, count: 4 },
       { expression: 'talking', headDegrees: -14, squash: 0.03, rearArm: positionHand(-8, 42) },
       { expression: 'happy', headDegrees: -8, squash: 0, rearArm: positionHand(-14, 16) },
     ),
     {
       atMs: HIGH_NOTE_MS,
-      ease: 'overshoot',
       holdMs: 200,
       expression: 'laughing',
       torsoDegrees: -9,
       headDegrees: -10,
       squash: -0.05,
-      rearArm: ARMS.wide.rearArm,
+      ...ARMS.raised,
     },
     { atMs: CATCH_MS - 160, expression: 'surprised', lookAt: ROSE },
     {
       atMs: CATCH_MS,
-      holdMs: END_MS - CATCH_MS - 60,
+      holdMs: 200,
       expression: 'smug',
       lookAt: 'partner',
       torsoDegrees: 2,
       headDegrees: -8,
       squash: 0,
-      rearArm: positionHand(-14, 24),
+      ...ARMS.out,
     },
-    { atMs: END_MS + 220, pose: ARMS.behindBack },
+    { atMs: FLOURISH_MS - 180, leadArm: positionHandAtMouth(24, 4) },
+    {
+      atMs: FLOURISH_MS,
+      holdMs: 160,
+      expression: 'laughing',
+      lookAt: ROSE,
+      leadArm: ARMS.raised.leadArm,
+    },
   ],
   receiver: [
     { atMs: BALCONY_MS - 340, expression: 'surprised', lookAt: 'partner' },
     { atMs: BALCONY_MS, ease: 'decelerate', holdMs: 140, pose: ARMS.out, ...ON_BALCONY },
     { atMs: 900, pose: ARMS.onCheeks, expression: 'shy', torsoDegrees: 8, ...ON_BALCONY },
     ...repeatKeyframes(
-      { fromMs: 1150, toMs: 1650, count: 1 },
+      { fromMs: 1150, toMs: 1500, count: 1 },
       { expression: 'loving', torsoDegrees: 10, headDegrees: 6 },
       { torsoDegrees: 3, headDegrees: -4 },
     ),
-    { atMs: 1880, pose: { ...REACHING_BEHIND, ...ON_BALCONY }, expression: 'happy' },
+    { atMs: 1700, pose: { ...REACHING_BEHIND, ...ON_BALCONY }, expression: 'happy' },
     { atMs: THROW_MS - 160, leadArm: positionHand(80, -14, 'grip') },
     {
       atMs: THROW_MS,
@@ -106,13 +122,22 @@ export const SERENADE: ActionArt = {
       art: ACOUSTIC_GUITAR,
       size: 180,
       pivot: { x: -0.22, y: 0 },
+      name: GUITAR.prop,
       rotatesWithBone: true,
+      entrance: 'cut',
+      exit: 'cut',
       keyframes: [
-        ...createRetrieval(REVEAL_MS + 40, {
-          at: targetSender('belly', { x: -4, y: 2 }),
-          degrees: -22,
-        }),
-        createStowing(END_MS + 220),
+        { atMs: 20, degrees: -160, at: targetWorld(-470, -130) },
+        { atMs: 500, ease: 'linear', degrees: -22, at: targetSender('belly', { x: -4, y: 2 }) },
+        { atMs: HIGH_NOTE_MS, moveMs: 160, degrees: -40, at: LEAD_HAND },
+        {
+          atMs: HIGH_NOTE_MS + 600,
+          ease: 'linear',
+          arc: 130,
+          degrees: -200,
+          layer: 'behind',
+          at: targetWorld(-460, -330),
+        },
       ],
     },
     {
@@ -122,18 +147,19 @@ export const SERENADE: ActionArt = {
       pivot: { x: 0, y: 0.24 },
       exit: 'cut',
       keyframes: [
-        ...createRetrieval(1880, { at: targetReceiver('leadHand') }),
+        ...createRetrieval(1700, { at: targetReceiver('leadHand') }),
         { atMs: THROW_MS, degrees: -30 },
         {
           atMs: CATCH_MS,
           ease: 'linear',
           arc: 60,
-          holdMs: END_MS - CATCH_MS,
+          holdMs: FLOURISH_MS - 180 - CATCH_MS,
           degrees: -275,
           at: targetSender('mouth'),
           contact: targetSender('mouth'),
         },
-        { atMs: END_MS + 220, scale: 0.3, layer: 'behind', at: targetSender('chest') },
+        { atMs: FLOURISH_MS, degrees: -340, at: LEAD_HAND },
+        { atMs: 3480, ease: 'linear', degrees: -520, at: targetWorld(-20, -540) },
       ],
     },
   ],

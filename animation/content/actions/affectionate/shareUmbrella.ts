@@ -8,17 +8,17 @@ import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
 import { REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createStowing } from '../../poses/slapstickMoves';
 import { createSlide } from '../../props/slide';
-import { RAIN_STREAKS, WIDE_UMBRELLA } from '../../props/weather';
+import { RAIN_STREAKS } from '../../props/weather';
 import type { ActionArt } from '../actionArt';
+import { createFoldingUmbrella } from '../foldingUmbrella';
 import { CLOUD_BANK } from './props/cloudBank';
 
 const REVEAL_MS = 560;
 const OPEN_MS = 1100;
 const HUDDLE_MS = 1750;
-const CLOSE_MS = 2900;
-const STOW_MS = 3260;
+const GUST_MS = 2760;
+const UMBRELLA = { prop: 'umbrella' };
 const GRIP = targetWorld(0, -140);
 const RAIN = {
   type: 'fall',
@@ -26,7 +26,7 @@ const RAIN = {
   size: 76,
   lifetimeMs: 460,
 } satisfies Partial<Effect>;
-const NESTLING = { fromMs: 2100, toMs: 2700, count: 1 };
+const NESTLING = { fromMs: 2100, toMs: 2560, count: 1 };
 const SKY = targetWorld(0, -460);
 
 export const SHARE_UMBRELLA: ActionArt = {
@@ -65,14 +65,15 @@ export const SHARE_UMBRELLA: ActionArt = {
       { expression: 'content', headDegrees: 5, squash: 0 },
     ),
     {
-      atMs: CLOSE_MS,
-      holdMs: 100,
-      expression: 'happy',
-      lookAt: SKY,
-      advance: 24,
+      atMs: GUST_MS,
+      expression: 'surprised',
+      lookAt: UMBRELLA,
+      squash: -0.05,
       headDegrees: -10,
+      leadArm: positionHand(84, -50, 'grip'),
     },
-    { atMs: STOW_MS, pose: REACHING_BEHIND, lookAt: 'partner', advance: 10 },
+    { atMs: GUST_MS + 160, holdMs: 120, advance: 24, leadArm: ARMS.raised.leadArm, ...LEGS.heelUp },
+    { atMs: 3240, pose: POSES.shrug, expression: 'laughing', lookAt: 'partner', advance: 10 },
   ],
   receiver: [
     { atMs: 300, pose: POSES.cower, expression: 'sad', lookAt: SKY, advance: -50, ...ARMS.crossed },
@@ -92,11 +93,11 @@ export const SHARE_UMBRELLA: ActionArt = {
       { expression: 'content', headDegrees: 5, squash: 0 },
     ),
     {
-      atMs: CLOSE_MS + 60,
-      holdMs: 220,
+      atMs: GUST_MS + 120,
+      holdMs: 320,
       pose: POSES.lookUp,
-      expression: 'happy',
-      lookAt: SKY,
+      expression: 'surprised',
+      lookAt: UMBRELLA,
       advance: 6,
       rearArm: { shoulderDegrees: 50, elbowDegrees: 44, handShape: 'open' },
     },
@@ -114,16 +115,17 @@ export const SHARE_UMBRELLA: ActionArt = {
       }),
     },
     {
-      art: WIDE_UMBRELLA,
+      name: UMBRELLA.prop,
+      ...createFoldingUmbrella(OPEN_MS),
       size: 500,
-      pivot: { x: 0, y: 0.22 },
+      exit: 'cut',
       keyframes: [
-        { atMs: REVEAL_MS, scale: 0.2, scaleX: 0.14, layer: 'behind', at: LEAD_HAND },
-        { atMs: OPEN_MS - 240, scale: 0.9, layer: 'held' },
-        { atMs: OPEN_MS, moveMs: 140, ease: 'overshoot', scale: 1, scaleX: 1, degrees: 5 },
+        { atMs: REVEAL_MS, scale: 0.4, degrees: 30, layer: 'behind', at: LEAD_HAND },
+        { atMs: OPEN_MS - 240, scale: 0.9, degrees: 8, layer: 'held' },
+        { atMs: OPEN_MS, scale: 1, degrees: 5 },
         { atMs: HUDDLE_MS, degrees: 0 },
-        { atMs: CLOSE_MS + 100, moveMs: 160, scale: 0.9, scaleX: 0.14 },
-        { ...createStowing(STOW_MS), scale: 0.2 },
+        { atMs: GUST_MS, moveMs: 200, degrees: 12 },
+        { atMs: 3480, ease: 'linear', degrees: 40, layer: 'behind', at: targetWorld(220, -530) },
       ],
     },
   ],
@@ -147,7 +149,7 @@ export const SHARE_UMBRELLA: ActionArt = {
       spread: 40,
     })),
   ],
-  camera: createPushIn({ fromMs: HUDDLE_MS, toMs: 2700, zoom: 1.08, y: -226, x: 0 }),
+  camera: createPushIn({ fromMs: HUDDLE_MS, toMs: 2600, zoom: 1.08, y: -226, x: 0 }),
   haptics: [
     { atMs: OPEN_MS, type: 'light' },
     { atMs: HUDDLE_MS, type: 'selection' },
@@ -156,5 +158,6 @@ export const SHARE_UMBRELLA: ActionArt = {
     { atMs: 300, name: 'splash' },
     { atMs: OPEN_MS - 100, name: 'whoosh' },
     { atMs: HUDDLE_MS, name: 'chime' },
+    { atMs: GUST_MS, name: 'whoosh' },
   ],
 };

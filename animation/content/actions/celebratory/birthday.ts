@@ -1,6 +1,6 @@
 import cakeImage from '@lobehub/fluent-emoji-3d/assets/1f382.webp';
 import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
-import type { Prop } from '../../../engine/clips/format/clip';
+import type { Prop, PropKeyframe } from '../../../engine/clips/format/clip';
 import {
   targetReceiver,
   targetSender,
@@ -15,16 +15,18 @@ import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createApplauding } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createRetrieval } from '../../poses/slapstickMoves';
 import { createLitCake } from '../../props/cake';
 import { PARTY_HAT } from '../../props/clothing';
 import type { ActionArt } from '../actionArt';
+import { createHatFlight, createHatThrow } from '../hatToss';
 import { CONFETTI_CLOUD } from './props/party';
 
 const REVEAL_MS = 200;
 const BLOW_MS = 1800;
 const CHEER_MS = 2550;
-const STOW_MS = 3200;
+const LAUNCH_MS = 2720;
+const TOSS_MS = 2940;
 const CAKE = { prop: 'cake' };
 
 const CARRYING_CAKE: PoseSpec = {
@@ -34,8 +36,8 @@ const CARRYING_CAKE: PoseSpec = {
   rearArm: positionHand(58, 44, 'flat'),
 };
 
-/** The hat drops onto `wearer`, and flies to `exit` at `exitMs`. */
-function createPartyHat(wearer: Role, exitMs: number, exit: Target): Prop {
+/** The hat drops onto `wearer`, and leaves by the keyframes of `departure`. */
+function createPartyHat(wearer: Role, departure: PropKeyframe[]): Prop {
   const at: Target = { owner: wearer, anchor: 'headTop', x: 0, y: 0 };
   return {
     art: PARTY_HAT,
@@ -47,8 +49,8 @@ function createPartyHat(wearer: Role, exitMs: number, exit: Target): Prop {
     exit: 'cut',
     keyframes: [
       { atMs: 20, at: { ...at, y: -190 } },
-      { atMs: 420, ease: 'bounce', holdMs: exitMs - 420, at },
-      { atMs: exitMs + 520, ease: 'linear', arc: 40, degrees: -200, at: exit },
+      { atMs: 420, ease: 'bounce', at },
+      ...departure,
     ],
   };
 }
@@ -79,12 +81,20 @@ export const BIRTHDAY: ActionArt = {
     {
       atMs: CHEER_MS,
       ease: 'overshoot',
-      holdMs: 380,
       expression: 'laughing',
+      squash: 0.06,
       headDegrees: -5,
       ...LEGS.heelUp,
     },
-    { atMs: STOW_MS, pose: ARMS.behindBack, expression: 'happy' },
+    {
+      atMs: LAUNCH_MS,
+      holdMs: 200,
+      squash: -0.05,
+      headDegrees: -12,
+      leadArm: positionHand(104, -40, 'open'),
+      rearArm: positionHand(70, -10, 'open'),
+    },
+    { atMs: 3100, holdMs: 120, pose: POSES.gasp, lookAt: CAKE, headDegrees: -14 },
   ],
   receiver: [
     {
@@ -122,13 +132,16 @@ export const BIRTHDAY: ActionArt = {
       headDegrees: -6,
     },
     { atMs: 2340, pose: POSES.stand, expression: 'happy', lookAt: 'partner', advance: -40 },
-    ...createApplauding({ fromMs: 2480, toMs: 3160, count: 3 }),
+    ...createApplauding({ fromMs: 2480, toMs: 2600, count: 1 }),
+    ...createHatThrow(TOSS_MS),
+    { atMs: 3180, pose: POSES.lookUp, expression: 'surprised', lookAt: CAKE },
   ],
   props: [
     {
       name: CAKE.prop,
       ...createLitCake(BLOW_MS, -70),
       size: 116,
+      exit: 'cut',
       pivot: { x: 0, y: 0.5 },
       keyframes: [
         ...createRetrieval(REVEAL_MS + 60, {
@@ -137,11 +150,21 @@ export const BIRTHDAY: ActionArt = {
         }),
         { atMs: BLOW_MS + 160, moveMs: 160, degrees: -7 },
         { atMs: CHEER_MS, ease: 'elastic', degrees: 0 },
-        createStowing(STOW_MS),
+        { atMs: LAUNCH_MS, degrees: 4 },
+        { atMs: 3400, ease: 'linear', degrees: 40, at: targetWorld(10, -520) },
       ],
     },
-    createPartyHat('sender', BLOW_MS + 80, targetWorld(-440, -380)),
-    createPartyHat('receiver', 2880, targetWorld(260, -560)),
+    createPartyHat('sender', [
+      {
+        atMs: BLOW_MS + 600,
+        moveMs: 520,
+        ease: 'linear',
+        arc: 40,
+        degrees: -200,
+        at: targetWorld(-440, -380),
+      },
+    ]),
+    createPartyHat('receiver', createHatFlight(TOSS_MS)),
     {
       art: CONFETTI_CLOUD,
       size: 440,
@@ -149,7 +172,7 @@ export const BIRTHDAY: ActionArt = {
       exit: 'fade',
       keyframes: [
         { atMs: CHEER_MS - 340, layer: 'behind', at: targetWorld(0, -690) },
-        { atMs: STOW_MS, ease: 'decelerate', degrees: 20, scale: 1.3, at: targetWorld(0, -250) },
+        { atMs: 3200, ease: 'decelerate', degrees: 20, scale: 1.3, at: targetWorld(0, -250) },
       ],
     },
   ],

@@ -16,25 +16,26 @@ import { createNodding } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
 import { createRetrieval } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
-import { drawPomPom } from './props/party';
+import { drawPomPomTuft, POM_POM_HANDLE } from './props/party';
 
 const REVEAL_MS = 200;
 const STAR_JUMP_MS = 1800;
 const TOSS_MS = 2480;
-const POM_POM = drawPomPom('#FF3D8B', '#FFD84D');
+const SHAKING = { fromMs: 400, toMs: TOSS_MS + 400, count: 9 };
+const TUFT = drawPomPomTuft('#FF3D8B', '#FFD84D');
 
 const CHANT_FORWARD: PoseSpec = {
   expression: 'happy',
   torsoDegrees: -6,
-  leadArm: positionHand(108, -44),
-  rearArm: positionHand(-62, 40),
+  leadArm: positionHand(108, -44, 'grip'),
+  rearArm: positionHand(-62, 40, 'grip'),
   ...LEGS.kneeUp,
 };
 const CHANT_BACKWARD: PoseSpec = {
   expression: 'talking',
   torsoDegrees: 6,
-  leadArm: positionHand(70, 40),
-  rearArm: positionHand(-112, -50),
+  leadArm: positionHand(70, 40, 'grip'),
+  rearArm: positionHand(-112, -50, 'grip'),
   ...LEGS.heelUp,
 };
 const HIGH_V: PoseSpec = { leadArm: CHANT_FORWARD.leadArm, rearArm: CHANT_BACKWARD.rearArm };
@@ -46,20 +47,25 @@ const STAR_JUMP: PoseSpec = {
   rearLeg: { hipDegrees: 60, kneeDegrees: 0 },
 };
 
-/** The pom-pom is tossed out of the scene at `exitX`. */
-function createPomPom(hand: Target, exitX: number): Prop {
+/** The pom-pom leans by `degrees`, and is tossed out of the scene at `exitX`. */
+function createPomPom(hand: Target, degrees: number, exitX: number): Prop {
   return {
-    art: POM_POM,
-    size: 80,
+    art: POM_POM_HANDLE,
+    size: 100,
+    pivot: { x: 0, y: 0.34 },
     exit: 'cut',
-    keyframes: [
-      ...createRetrieval(REVEAL_MS, { at: hand }),
-      ...repeatKeyframes(
-        { fromMs: 500, toMs: TOSS_MS, count: 7 },
-        { degrees: 22, scaleY: 0.88 },
-        { degrees: -22, scaleY: 1.08 },
+    parts: [-1, 0, 1].map(side => ({
+      art: TUFT,
+      joint: { x: 0, y: 0.22 },
+      keyframes: repeatKeyframes(
+        SHAKING,
+        { degrees: side * 40 + 18, scaleY: 1.05 },
+        { degrees: side * 76 - 18, scaleY: 0.85 },
       ),
-      { atMs: TOSS_MS + 520, ease: 'linear', arc: 40, degrees: 300, at: targetWorld(exitX, -520) },
+    })),
+    keyframes: [
+      ...createRetrieval(REVEAL_MS, { at: hand, degrees, holdMs: TOSS_MS - REVEAL_MS - 200 }),
+      { atMs: TOSS_MS + 520, ease: 'linear', arc: 40, degrees: 300, at: targetWorld(exitX, -560) },
     ],
   };
 }
@@ -83,7 +89,8 @@ export const CHEER: ActionArt = {
       holdMs: 180,
       pose: POSES.kneel,
       expression: 'happy',
-      ...ARMS.out,
+      leadArm: CHANT_BACKWARD.leadArm,
+      rearArm: CHANT_FORWARD.rearArm,
     },
     { atMs: TOSS_MS, ease: 'accelerate', holdMs: 400, expression: 'laughing', ...ARMS.raised },
   ],
@@ -118,7 +125,7 @@ export const CHEER: ActionArt = {
       rearArm: positionHand(-112, -56),
     },
   ],
-  props: [createPomPom(LEAD_HAND, 20), createPomPom(REAR_HAND, -300)],
+  props: [createPomPom(LEAD_HAND, 40, 20), createPomPom(REAR_HAND, -40, -300)],
   effects: [
     {
       ...EFFECTS.starBurst,

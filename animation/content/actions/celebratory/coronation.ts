@@ -13,16 +13,17 @@ import { HAND_ON_HEART, REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
 import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
 import { createRotatingRays } from '../../props/rays';
-import { createSlide } from '../../props/slide';
 import type { ActionArt } from '../actionArt';
+import { createHatFlight, createHatThrow } from '../hatToss';
 import { SCEPTER, THRONE } from './props/honors';
 
 const REVEAL_MS = 220;
 const CROWNING_MS = 1250;
 const ENTHRONED_MS = 2000;
-const SCEPTER_MS = 2100;
-const TAP_MS = 2680;
-const END_MS = 3060;
+const SCEPTER_MS = 2040;
+const TAP_MS = 2560;
+const END_MS = 2760;
+const TOSS_MS = 3000;
 const CROWN = { prop: 'crown' };
 const ON_HEAD = targetReceiver('headTop', { y: 14 });
 
@@ -52,7 +53,7 @@ export const CORONATION: ActionArt = {
     { atMs: 1750, holdMs: 160, pose: POSES.offer, lookAt: 'partner', advance: -20 },
     {
       atMs: 2300,
-      holdMs: END_MS - 2300,
+      holdMs: TOSS_MS - 2300,
       pose: POSES.kneel,
       expression: 'content',
       torsoDegrees: 5,
@@ -103,7 +104,12 @@ export const CORONATION: ActionArt = {
       torsoDegrees: 4,
       leadArm: { reach: targetPartner('shoulder', { x: 104, y: 6 }) },
     },
-    { atMs: END_MS + 200, pose: REACHING_BEHIND, expression: 'laughing' },
+    ...createHatThrow(TOSS_MS).map(keyframe => ({
+      ...keyframe,
+      ...REACHING_BEHIND,
+      expression: 'laughing' as const,
+    })),
+    { atMs: 3240, arc: 24, pose: POSES.proud },
   ],
   props: [
     createRotatingRays({
@@ -117,12 +123,18 @@ export const CORONATION: ActionArt = {
       art: THRONE,
       size: 380,
       pivot: { x: 0, y: 0.5 },
-      ...createSlide({
-        from: targetWorld(490, 6),
-        to: targetWorld(140, 6),
-        arrivalMs: ENTHRONED_MS - 120,
-        departureMs: END_MS + 60,
-      }),
+      entrance: 'cut',
+      exit: 'cut',
+      keyframes: [
+        { atMs: 1000, layer: 'behind', at: targetWorld(490, 6) },
+        {
+          atMs: ENTHRONED_MS - 60,
+          ease: 'linear',
+          holdMs: TOSS_MS + 100 - ENTHRONED_MS,
+          at: targetWorld(140, 6),
+        },
+        { atMs: 3480, ease: 'accelerate', at: targetWorld(490, 6) },
+      ],
     },
     {
       name: CROWN.prop,
@@ -147,14 +159,8 @@ export const CORONATION: ActionArt = {
           at: ON_HEAD,
           contact: targetReceiver('headTop'),
         },
-        { atMs: 1740, holdMs: END_MS - 1740, degrees: 8 },
-        {
-          atMs: END_MS + 400,
-          ease: 'accelerate',
-          arc: 20,
-          degrees: 120,
-          at: targetWorld(300, -580),
-        },
+        { atMs: 1740, degrees: 8 },
+        ...createHatFlight(TOSS_MS),
       ],
     },
     {

@@ -3,19 +3,21 @@ import { targetPartner, targetReceiver, targetWorld } from '../../../engine/clip
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { EFFECTS } from '../../effects/effects';
 import { createPushIn } from '../../effects/impactCues';
-import { LEAD_HAND, positionHand, positionHandAtMouth } from '../../poses/hands';
+import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import { createApplauding, REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createRetrieval } from '../../poses/slapstickMoves';
 import { createRotatingRays } from '../../props/rays';
 import type { ActionArt } from '../actionArt';
-import { PODIUM } from './props/honors';
+import { PODIUM, RIBBON_LOOP } from './props/honors';
 
 const REVEAL_MS = 200;
-const AWARD_MS = 1100;
+const LIFT_MS = 900;
+const AWARD_MS = 1200;
 const PODIUM_MS = 1850;
-const BITE_MS = 2560;
+const SHOW_MS = 2620;
+const TOSS_MS = 2960;
 const END_MS = 3000;
 const PODIUM_HEIGHT = 58;
 const PODIUM_RISE_MS = 260;
@@ -31,13 +33,14 @@ export const MEDAL: ActionArt = {
     {
       atMs: 460,
       ease: 'overshoot',
-      holdMs: 220,
+      holdMs: 120,
       pose: POSES.present,
       leadArm: positionHand(100, -44, 'grip'),
     },
+    { atMs: LIFT_MS, advance: 70, leadArm: positionHand(96, -84, 'grip') },
     {
       atMs: AWARD_MS,
-      holdMs: 260,
+      holdMs: 200,
       pose: POSES.offer,
       lookAt: MEDAL_PROP,
       advance: 90,
@@ -65,8 +68,16 @@ export const MEDAL: ActionArt = {
       lookAt: MEDAL_PROP,
     },
     {
-      atMs: AWARD_MS - 80,
-      holdMs: 300,
+      atMs: LIFT_MS,
+      pose: ARMS.behindBack,
+      expression: 'content',
+      torsoDegrees: 8,
+      headDegrees: 8,
+      squash: 0.08,
+    },
+    {
+      atMs: AWARD_MS + 80,
+      holdMs: 140,
       pose: ARMS.behindBack,
       expression: 'happy',
       headDegrees: -6,
@@ -82,13 +93,20 @@ export const MEDAL: ActionArt = {
     },
     { atMs: 2050, ease: 'overshoot', holdMs: 180, expression: 'laughing', ...ARMS.raised },
     {
-      atMs: BITE_MS - 120,
-      expression: 'surprised',
-      leadArm: positionHandAtMouth(44, 30),
-      rearArm: ARMS.onHips.rearArm,
+      atMs: SHOW_MS - 220,
+      expression: 'happy',
+      leadArm: ARMS.onHips.leadArm,
+      rearArm: positionHand(0, -14, 'grip'),
     },
-    { atMs: BITE_MS, holdMs: END_MS - BITE_MS, expression: 'hurt', headDegrees: 4 },
-    { atMs: END_MS + PODIUM_RISE_MS, pose: REACHING_BEHIND, expression: 'laughing' },
+    { atMs: SHOW_MS, holdMs: 100, lookAt: MEDAL_PROP, rearArm: positionHand(-104, -44, 'grip') },
+    { atMs: TOSS_MS - 120, rearArm: positionHand(-84, 10, 'grip') },
+    {
+      atMs: TOSS_MS,
+      holdMs: END_MS - TOSS_MS,
+      expression: 'laughing',
+      rearArm: ARMS.raised.rearArm,
+    },
+    { atMs: END_MS + PODIUM_RISE_MS, pose: POSES.proud },
   ],
   props: [
     createRotatingRays({
@@ -116,20 +134,28 @@ export const MEDAL: ActionArt = {
       art: medalImage,
       size: 84,
       pivot: { x: 0, y: -0.44 },
+      exit: 'cut',
+      parts: [
+        {
+          art: RIBBON_LOOP,
+          joint: { x: 0, y: 0.48 },
+          isBehind: true,
+          keyframes: [
+            { atMs: 0, y: -76, scaleY: 0 },
+            { atMs: LIFT_MS, moveMs: 240, holdMs: 160, scaleX: 2.4, scaleY: 1.7 },
+            { atMs: AWARD_MS + 140, scaleX: 1.2, scaleY: 0 },
+          ],
+        },
+      ],
       keyframes: [
         ...createRetrieval(REVEAL_MS, { at: LEAD_HAND, degrees: 26 }),
         { atMs: 680, degrees: -12 },
-        { atMs: AWARD_MS - 100, degrees: 10 },
+        { atMs: LIFT_MS, degrees: 40 },
         { atMs: AWARD_MS + 100, degrees: 0, at: NECK, contact: targetReceiver('chest') },
         ...repeatKeyframes({ fromMs: 1500, toMs: 2230, count: 2 }, { degrees: 7 }, { degrees: -7 }),
-        {
-          atMs: BITE_MS - 120,
-          holdMs: END_MS - BITE_MS + 120,
-          degrees: 150,
-          scale: 0.74,
-          at: targetReceiver('chest', { x: -6, y: -4 }),
-        },
-        createStowing(END_MS + PODIUM_RISE_MS),
+        { atMs: SHOW_MS - 160, moveMs: 60, degrees: 0, at: targetReceiver('rearHand') },
+        { atMs: TOSS_MS, degrees: -40 },
+        { atMs: 3460, ease: 'linear', arc: 70, degrees: -300, at: targetWorld(430, -400) },
       ],
     },
   ],
@@ -144,6 +170,6 @@ export const MEDAL: ActionArt = {
   sounds: [
     { atMs: AWARD_MS, name: 'sparkle' },
     { atMs: PODIUM_MS, name: 'fanfare' },
-    { atMs: BITE_MS, name: 'crunch' },
+    { atMs: TOSS_MS, name: 'whoosh' },
   ],
 };

@@ -1,7 +1,7 @@
 import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
 import type { Prop } from '../../../engine/clips/format/clip';
 import { targetReceiver, targetWorld } from '../../../engine/clips/format/targets';
-import { ARMS } from '../../poses/limbs';
+import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import { createSlide } from '../../props/slide';
 import { BED, NIGHTCAP } from './props/bedding';
@@ -27,6 +27,9 @@ export const IN_BED: PoseSpec = {
   leadLeg: { hipDegrees: -88, kneeDegrees: 4 },
   rearLeg: { hipDegrees: -86, kneeDegrees: 4 },
 };
+
+/** Clears the footboard while the bed slides. */
+export const ABOVE_BED: PoseSpec = { lift: 106, ...ARMS.wide, ...LEGS.tucked };
 
 /** A quilt of `QUILT_SIZE` at `ON_BED` covers a receiver who is `IN_BED`. */
 export const QUILT_SIZE = 226;

@@ -17,9 +17,9 @@ import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
 import { THERMOMETER } from '../../props/handhelds';
 import { createSlide } from '../../props/slide';
 import type { ActionArt } from '../actionArt';
-import { createBed, IN_BED, ON_BED, QUILT_OFFSTAGE, QUILT_SIZE } from './bedtime';
+import { ABOVE_BED, createBed, IN_BED, ON_BED, QUILT_OFFSTAGE, QUILT_SIZE } from './bedtime';
 import { drawQuilt, ICE_PACK } from './props/bedding';
-import { SOUP_BOWL, SOUP_SPOON } from './props/cafe';
+import { SOUP_BOWL, SOUP_SPOON, SPOONFUL } from './props/cafe';
 
 const BED_MS = 380;
 const FEED_MS = 1400;
@@ -28,7 +28,7 @@ const RECOVERY_MS = 2480;
 const STOW_MS = 3150;
 const SPOON = { prop: 'spoon' };
 
-const SOUP_HAND = positionHand(14, 44, 'flat');
+const SOUP_HAND = positionHand(14, 44, 'grip');
 
 /** Stays on the receiver until the cure throws it out of the scene at the height `exitY`. */
 function createDiscarding(
@@ -89,7 +89,7 @@ export const GET_WELL: ActionArt = {
   receiver: [
     {
       atMs: BED_MS,
-      arc: 24,
+      arc: 80,
       pose: IN_BED,
       expression: 'sick',
       lookAt: SPOON,
@@ -101,14 +101,14 @@ export const GET_WELL: ActionArt = {
     { atMs: 1640, expression: 'chewing', lookAt: 'partner' },
     ...createBouncing({ fromMs: 1740, toMs: 2060, count: 2 }),
     { atMs: CURE_MS, expression: 'surprised', squash: 0.1 },
-    { atMs: RECOVERY_MS, ease: 'decelerate', pose: POSES.cheer, lift: 70 },
-    { atMs: 2760, ease: 'accelerate', pose: POSES.land, advance: 0 },
+    { atMs: RECOVERY_MS, ease: 'decelerate', holdMs: 180, pose: ABOVE_BED, expression: 'laughing' },
+    { atMs: 2860, ease: 'accelerate', pose: POSES.land, advance: 0 },
     {
-      atMs: 2940,
+      atMs: 3040,
       ease: 'overshoot',
-      holdMs: 240,
-      pose: ARMS.onBelly,
-      expression: 'teasing',
+      holdMs: 160,
+      pose: ARMS.flexed,
+      expression: 'happy',
       torsoDegrees: -6,
       ...LEGS.apart,
     },
@@ -143,12 +143,13 @@ export const GET_WELL: ActionArt = {
     {
       art: SOUP_BOWL,
       size: 84,
-      pivot: { x: -0.1, y: 0.24 },
+      pivot: { x: -0.3, y: 0.06 },
       keyframes: [...createRetrieval(300, { at: REAR_HAND }), createStowing(STOW_MS)],
     },
     {
       name: SPOON.prop,
       art: SOUP_SPOON,
+      parts: [{ art: SPOONFUL, keyframes: [{ atMs: FEED_MS + 200, moveMs: 100, opacity: 0 }] }],
       size: 90,
       pivot: { x: -0.36, y: 0 },
       contactArea: { x: 0.32, y: 0, radius: 0.16 },

@@ -7,14 +7,23 @@ import { ARMS } from '../../poses/limbs';
 import { FINGER_ON_LIPS } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
-import { createBed, IN_BED, ON_RECEIVER_HEAD, QUILT_SIZE, WORN_NIGHTCAP } from './bedtime';
+import { createHatFlight, createHatThrow } from '../hatToss';
+import {
+  ABOVE_BED,
+  createBed,
+  IN_BED,
+  ON_RECEIVER_HEAD,
+  QUILT_SIZE,
+  WORN_NIGHTCAP,
+} from './bedtime';
 import { drawQuilt } from './props/bedding';
 import { LAMP_LIGHT, PENDANT_LAMP } from './props/lamp';
 
 const BED_MS = 720;
 const TUCK_MS = 1250;
 const LIGHTS_OUT_MS = 1950;
-const END_MS = 3120;
+const TOSS_MS = 2900;
+const END_MS = 2960;
 
 const CORD_END = targetWorld(-14, -206);
 const CORD_END_PULLED = targetWorld(-14, -176);
@@ -23,7 +32,7 @@ const LAMP_OFFSTAGE = targetWorld(-14, -480);
 export const GOOD_NIGHT: ActionArt = {
   icon: moonImage,
   durationMs: 3500,
-  keyMs: 2650,
+  keyMs: 2450,
   sender: [
     { atMs: 300, holdMs: 200, expression: 'happy', lookAt: 'partner', headDegrees: -6 },
     {
@@ -63,20 +72,30 @@ export const GOOD_NIGHT: ActionArt = {
   ],
   receiver: [
     {
-      atMs: 300,
-      holdMs: 120,
+      atMs: 260,
+      holdMs: 60,
       pose: ARMS.raised,
       expression: 'sleepy',
       squash: -0.06,
       headDegrees: -8,
     },
-    { atMs: BED_MS + 60, arc: 30, holdMs: 200, pose: IN_BED, lookAt: 'partner', advance: -26 },
+    { atMs: 480, ease: 'decelerate', holdMs: 120, pose: ABOVE_BED },
+    {
+      atMs: BED_MS + 100,
+      ease: 'accelerate',
+      holdMs: 160,
+      pose: IN_BED,
+      lookAt: 'partner',
+      advance: -26,
+    },
     { atMs: TUCK_MS + 100, holdMs: 500, expression: 'content', squash: 0.04, headDegrees: -4 },
     ...repeatKeyframes(
-      { fromMs: 2200, toMs: END_MS, count: 2 },
+      { fromMs: 2150, toMs: 2600, count: 1 },
       { expression: 'asleep', torsoDegrees: -18, headDegrees: -12, squash: 0.05 },
       { headDegrees: -9, squash: 0 },
     ),
+    ...createHatThrow(TOSS_MS).map(keyframe => ({ ...keyframe, expression: 'sleepy' as const })),
+    { atMs: 3120, ease: 'decelerate', holdMs: 120, pose: ABOVE_BED, expression: 'happy' },
   ],
   props: [
     createBed(BED_MS, END_MS),
@@ -113,8 +132,8 @@ export const GOOD_NIGHT: ActionArt = {
       exit: 'cut',
       keyframes: [
         { atMs: BED_MS - 100, degrees: 90, at: targetWorld(430, -300) },
-        { atMs: 1050, arc: 70, holdMs: END_MS - 1050, degrees: 0, at: ON_RECEIVER_HEAD },
-        { atMs: END_MS + 340, arc: 40, degrees: 90, at: targetWorld(430, -240) },
+        { atMs: 1050, arc: 70, degrees: 0, at: ON_RECEIVER_HEAD },
+        ...createHatFlight(TOSS_MS),
       ],
     },
   ],
@@ -122,7 +141,7 @@ export const GOOD_NIGHT: ActionArt = {
     {
       ...EFFECTS.snore,
       atMs: 2150,
-      durationMs: 800,
+      durationMs: 450,
       at: targetReceiver('temple', { x: 40, y: -30 }),
       size: 50,
       distance: 70,
@@ -130,9 +149,9 @@ export const GOOD_NIGHT: ActionArt = {
     },
   ],
   timeOfDay: [
-    { atMs: LIGHTS_OUT_MS + 160, moveMs: 160, holdMs: 3040 - LIGHTS_OUT_MS, value: 'night' },
+    { atMs: LIGHTS_OUT_MS + 160, moveMs: 160, holdMs: 2600 - LIGHTS_OUT_MS, value: 'night' },
   ],
-  camera: createPushIn({ fromMs: 2500, toMs: 3050, zoom: 1.12, x: 36, y: -206 }),
+  camera: createPushIn({ fromMs: 2300, toMs: 2650, zoom: 1.12, x: 36, y: -206 }),
   haptics: [
     { atMs: TUCK_MS, type: 'light' },
     { atMs: LIGHTS_OUT_MS, type: 'selection' },

@@ -23,6 +23,7 @@ const GRAB_MS = 1850;
 const YANK_MS = 2080;
 const STOP_MS = 2580;
 const SNAIL = { prop: 'snail' };
+const WATCHING_SNAIL = { lookAt: SNAIL, headDegrees: 16, faceOffsetY: 8 };
 const RUNNING = { fromMs: 2860, toMs: 3240, count: 2 };
 
 const JOGGING = repeatKeyframes(
@@ -57,8 +58,24 @@ export const HURRY_UP: ActionArt = {
       },
       { rearArm: positionHand(34, 8, 'point'), ...LEGS.toeDown },
     ),
-    { atMs: STOW_MS, pose: REACHING_BEHIND, expression: 'determined', advance: 10 },
-    { atMs: GRAB_MS, holdMs: 60, advance: 50, torsoDegrees: 4, leadArm: positionHand(92, 26) },
+    {
+      atMs: STOW_MS,
+      pose: REACHING_BEHIND,
+      expression: 'surprised',
+      advance: 10,
+      ...WATCHING_SNAIL,
+    },
+    {
+      atMs: GRAB_MS,
+      holdMs: 60,
+      advance: 50,
+      expression: 'determined',
+      lookAt: 'partner',
+      headDegrees: 0,
+      faceOffsetY: 0,
+      torsoDegrees: 4,
+      leadArm: positionHand(92, 26),
+    },
     {
       atMs: YANK_MS,
       torsoDegrees: -14,
@@ -74,19 +91,17 @@ export const HURRY_UP: ActionArt = {
     { atMs: 300, pose: ARMS.behindBack, expression: 'content', advance: -56 },
     {
       atMs: 800,
-      expression: 'sleepy',
-      lookAt: SNAIL,
+      expression: 'neutral',
+      ...WATCHING_SNAIL,
       advance: -46,
       travel: 'slide',
-      headDegrees: 8,
       ...LEGS.kneeUp,
     },
     {
       atMs: 1400,
-      lookAt: 'partner',
+      expression: 'surprised',
       advance: -30,
       travel: 'slide',
-      headDegrees: -4,
       ...LEGS.lunging,
     },
     {
@@ -94,6 +109,7 @@ export const HURRY_UP: ActionArt = {
       holdMs: YANK_MS - GRAB_MS - 60,
       pose: POSES.stand,
       expression: 'surprised',
+      lookAt: 'partner',
       advance: 4,
       leadArm: ARM_CLASPING,
     },
@@ -128,8 +144,8 @@ export const HURRY_UP: ActionArt = {
       entrance: 'cut',
       exit: 'cut',
       keyframes: [
-        { atMs: 20, layer: 'front', at: targetWorld(390, 12) },
-        { atMs: 3460, ease: 'linear', at: targetWorld(-390, 12) },
+        { atMs: 20, layer: 'behind', at: targetWorld(390, -16) },
+        { atMs: 3460, ease: 'linear', at: targetWorld(-390, -16) },
       ],
     },
   ],

@@ -1,22 +1,29 @@
 import mendedHeartImage from '@lobehub/fluent-emoji-3d/assets/2764-fe0f-200d-1fa79.webp';
 import type { ArmSpec } from '../../../engine/clips/format/actorKeyframe';
-import { targetReceiver, targetSender, targetWorld } from '../../../engine/clips/format/targets';
+import {
+  targetReceiver,
+  targetSelf,
+  targetSender,
+  targetWorld,
+} from '../../../engine/clips/format/targets';
 import { EFFECTS } from '../../effects/effects';
 import { createHeartsAbove } from '../../effects/headEffects';
 import { createPushIn } from '../../effects/impactCues';
-import { LEAD_HAND, positionHand } from '../../poses/hands';
+import { LEAD_HAND, positionHand, REAR_HAND } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { ARM_CLASPING, HAND_ON_HEART, REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createRetrieval } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
 import { BANDAGE, HEART_LEFT_HALF, HEART_RIGHT_HALF } from './props/brokenHeart';
 
 const REVEAL_MS = 220;
 const MEND_MS = 1100;
+const PATCH_MS = 1340;
 const TURN_MS = 1620;
 const ACCEPT_MS = 1980;
 const HELP_MS = 2560;
+const RELEASE_MS = 2900;
 const HEART = { prop: 'heart' };
 const HEART_TIP = { x: 0, y: 0.44 };
 
@@ -37,11 +44,20 @@ export const SORRY: ActionArt = {
       headDegrees: 2,
       leadArm: HOLDING_OUT_HEART,
     },
+    { atMs: 900, expression: 'sad', lookAt: HEART, rearArm: ARMS.behindBack.rearArm },
+    { atMs: MEND_MS, rearArm: positionHand(20, 20, 'grip') },
     {
-      atMs: MEND_MS,
-      ease: 'overshoot',
-      holdMs: ACCEPT_MS - MEND_MS,
+      atMs: PATCH_MS,
+      holdMs: 140,
+      torsoDegrees: -2,
+      rearArm: { reach: targetSelf('leadHand', { x: -30, y: -26 }), handShape: 'flat' },
+    },
+    {
+      atMs: 1680,
+      holdMs: ACCEPT_MS - 1680,
       expression: 'pleading',
+      lookAt: 'partner',
+      torsoDegrees: 0,
       headDegrees: -12,
       rearArm: HAND_ON_HEART,
     },
@@ -56,6 +72,7 @@ export const SORRY: ActionArt = {
       ease: 'overshoot',
       holdMs: 260,
       expression: 'laughing',
+      lookAt: HEART,
       advance: 22,
       headDegrees: -4,
       leadArm: { reach: targetWorld(-6, -146) },
@@ -82,7 +99,15 @@ export const SORRY: ActionArt = {
       rearArm: positionHand(-10, 26, 'flat'),
     },
     { atMs: HELP_MS, holdMs: 80, expression: 'happy', lookAt: 'partner', leadArm: ARM_CLASPING },
-    { atMs: 2900, holdMs: 260, torsoDegrees: -6, headDegrees: -3, advance: 18 },
+    {
+      atMs: RELEASE_MS,
+      holdMs: 260,
+      lookAt: HEART,
+      torsoDegrees: -6,
+      headDegrees: -10,
+      advance: 18,
+      rearArm: ARMS.raised.rearArm,
+    },
   ],
   props: [
     {
@@ -102,8 +127,8 @@ export const SORRY: ActionArt = {
         {
           art: BANDAGE,
           keyframes: [
-            { atMs: 0, scaleX: 0 },
-            { atMs: MEND_MS + 140, moveMs: 140, scaleX: 1 },
+            { atMs: 0, opacity: 0 },
+            { atMs: PATCH_MS, moveMs: 10, opacity: 1 },
           ],
         },
       ],
@@ -112,7 +137,18 @@ export const SORRY: ActionArt = {
         { atMs: MEND_MS, moveMs: 160, holdMs: ACCEPT_MS - MEND_MS, degrees: 0 },
         { atMs: ACCEPT_MS + 40, at: targetReceiver('leadHand'), contact: targetSender('leadHand') },
         { atMs: 2260, scale: 0.8, at: targetReceiver('chest', { y: 32 }) },
-        createStowing(3260),
+        { atMs: RELEASE_MS, moveMs: 260, at: targetReceiver('rearHand') },
+        { atMs: 3460, ease: 'linear', degrees: 24, at: targetWorld(250, -480) },
+      ],
+      exit: 'cut',
+    },
+    {
+      art: BANDAGE,
+      size: 92,
+      exit: 'cut',
+      keyframes: [
+        ...createRetrieval(900, { at: REAR_HAND, degrees: -40 }),
+        { atMs: PATCH_MS, degrees: 0, at: targetSender('leadHand', { y: -35 }) },
       ],
     },
   ],
@@ -126,7 +162,7 @@ export const SORRY: ActionArt = {
     },
     createHeartsAbove(targetReceiver, 2200),
   ],
-  camera: createPushIn({ fromMs: 800, toMs: 3000, zoom: 1.24, x: 0, y: -180 }),
+  camera: createPushIn({ fromMs: 800, toMs: 2600, zoom: 1.24, x: 0, y: -180 }),
   haptics: [
     { atMs: MEND_MS, type: 'light' },
     { atMs: ACCEPT_MS, type: 'success' },

@@ -8,12 +8,15 @@ import { createCues } from '../../effects/impactCues';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
+import { createRetrieval } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
-import { GHOST_SLEEVE, GHOST_SHEET } from './props/ghostSheet';
+import { BUNCHED_SHEET, GHOST_SLEEVE, GHOST_SHEET } from './props/ghostSheet';
 
 const DISGUISE_MS = 560;
 const SCARE_MS = 1450;
 const UNMASK_MS = 2150;
+const GATHER_MS = UNMASK_MS + 160;
+const ABOVE_HEAD = targetSender('headTop', { y: -10 });
 const HELP_UP_MS = 2940;
 
 /** `side` is 1 for the right sleeve and -1 for the left one. */
@@ -26,10 +29,11 @@ function createSleeve(side: 1 | -1): PropPart {
       { atMs: 0, degrees: 80 * side },
       { atMs: SCARE_MS, moveMs: 110, degrees: -14 * side },
       ...repeatKeyframes(
-        { fromMs: 1560, toMs: UNMASK_MS, count: 3 },
+        { fromMs: 1560, toMs: 1940, count: 2 },
         { degrees: 16 * side },
         { degrees: -14 * side },
       ),
+      { atMs: UNMASK_MS, degrees: 90 * side },
     ],
   };
 }
@@ -39,9 +43,9 @@ export const BOO: ActionArt = {
   durationMs: 3500,
   keyMs: SCARE_MS + 230,
   sender: [
-    { atMs: 200, pose: ARMS.behindBack, expression: 'smug', lookAt: 'partner' },
-    { atMs: 380, pose: ARMS.raised },
-    { atMs: DISGUISE_MS + 60, pose: ARMS.limp, squash: 0.06 },
+    { atMs: 140, pose: ARMS.behindBack, expression: 'smug', lookAt: 'partner' },
+    { atMs: 380, holdMs: 120, pose: ARMS.raised },
+    { atMs: DISGUISE_MS + 140, pose: ARMS.limp, squash: 0.06 },
     { atMs: 840, arc: 16, advance: -10 },
     { atMs: 1100, arc: 16, advance: 10 },
     { atMs: SCARE_MS - 110, torsoDegrees: -8, ...LEGS.bent },
@@ -56,7 +60,7 @@ export const BOO: ActionArt = {
     },
     ...createTrembling({ fromMs: SCARE_MS + 60, toMs: 1860, count: 3 }),
     { atMs: 2040, ease: 'accelerate', pose: POSES.stand, expression: 'laughing', advance: 0 },
-    { atMs: UNMASK_MS + 160, holdMs: 160, pose: POSES.welcome, ...ARMS.raised },
+    { atMs: GATHER_MS, holdMs: 160, pose: POSES.welcome, ...ARMS.raised },
     { atMs: 2720, pose: POSES.giggle, advance: 70 },
     {
       atMs: HELP_UP_MS,
@@ -97,12 +101,12 @@ export const BOO: ActionArt = {
       size: 380,
       rotatesWithBone: true,
       parts: [createSleeve(1), createSleeve(-1)],
+      entrance: 'cut',
+      exit: 'cut',
       keyframes: [
-        { atMs: 200, at: targetSender('chest'), scale: 0.2, layer: 'behind' },
-        { atMs: 400, at: targetSender('headTop', { y: -20 }), scale: 0.8, scaleY: 0.6 },
+        { atMs: DISGUISE_MS - 40, at: ABOVE_HEAD, scale: 0.8, scaleY: 0.3, layer: 'front' },
         {
-          atMs: DISGUISE_MS,
-          ease: 'decelerate',
+          atMs: DISGUISE_MS + 220,
           at: targetSender('chest', { x: -4, y: -52 }),
           scale: 1,
           scaleY: 1,
@@ -110,7 +114,33 @@ export const BOO: ActionArt = {
         },
         { atMs: SCARE_MS, moveMs: 110, ease: 'overshoot', holdMs: 400, scaleX: 1.14 },
         { atMs: UNMASK_MS, scaleX: 1 },
-        { atMs: 2600, arc: 120, at: targetWorld(-520, -520), degrees: -70, scaleX: 0.6 },
+        { atMs: GATHER_MS, at: ABOVE_HEAD, scale: 0.8, scaleY: 0.3 },
+      ],
+    },
+    {
+      art: BUNCHED_SHEET,
+      size: 150,
+      exit: 'cut',
+      keyframes: [
+        ...createRetrieval(140, { at: targetSender('leadHand'), holdMs: 60 }),
+        { atMs: DISGUISE_MS - 40, arc: 60, scaleX: 1.4, at: ABOVE_HEAD },
+      ],
+    },
+    {
+      art: BUNCHED_SHEET,
+      size: 150,
+      entrance: 'cut',
+      exit: 'cut',
+      keyframes: [
+        { atMs: GATHER_MS, scaleX: 1.4, at: ABOVE_HEAD },
+        {
+          atMs: GATHER_MS + 140,
+          scaleX: 1,
+          arc: 40,
+          degrees: -30,
+          at: targetSender('rearHand', { x: -30, y: -30 }),
+        },
+        { atMs: 2950, ease: 'linear', arc: 90, degrees: -160, at: targetWorld(-440, -240) },
       ],
     },
   ],

@@ -2,13 +2,14 @@ import ballImage from '@lobehub/fluent-emoji-3d/assets/26bd.webp';
 import type { PoseSpec, ActorKeyframe } from '../../../engine/clips/format/actorKeyframe';
 import { targetWorld, targetSender, targetReceiver } from '../../../engine/clips/format/targets';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
+import { type Cue, createCues, createPushIn } from '../../effects/impactCues';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
 
 const TRAP_MS = 520;
-const JUGGLE_MS = 940;
+const JUGGLE_TIMES_MS = [800, 1080];
+const TOUCH_MS = 60;
 const PASS_MS = 1400;
 const CHEST_MS = 1900;
 const VOLLEY_MS = 2400;
@@ -17,8 +18,10 @@ const CRASH_MS = 2900;
 const FLICKING: PoseSpec = {
   expression: 'happy',
   rootDegrees: -6,
-  faceOffsetY: 5,
-  ...ARMS.out,
+  faceOffsetY: 7,
+  headDegrees: 10,
+  leadArm: ARMS.behindBack.leadArm,
+  rearArm: ARMS.wide.rearArm,
   leadLeg: { hipDegrees: -50, kneeDegrees: 10 },
 };
 
@@ -47,10 +50,12 @@ export const FOOTBALL: ActionArt = {
   keyMs: PASS_MS + 40,
   sender: [
     { atMs: 300, expression: 'happy', lookAt: { prop: 'ball' }, advance: -50, ...ARMS.out },
-    ...[TRAP_MS, JUGGLE_MS].flatMap((atMs): ActorKeyframe[] => [
-      { atMs, moveMs: 130, ease: 'accelerate', pose: FLICKING },
-      { atMs: atMs + 240, pose: BACKSWING, expression: 'happy' },
+    { atMs: TRAP_MS, holdMs: TOUCH_MS, pose: FLICKING },
+    ...JUGGLE_TIMES_MS.flatMap((atMs): ActorKeyframe[] => [
+      { atMs: atMs - 110, leadLeg: { hipDegrees: -48, kneeDegrees: 30 } },
+      { atMs, holdMs: TOUCH_MS, pose: FLICKING },
     ]),
+    { atMs: PASS_MS - 120, leadLeg: BACKSWING.leadLeg },
     { atMs: PASS_MS, moveMs: 120, ease: 'accelerate', holdMs: 120, pose: STRIKING },
     { atMs: 1800, holdMs: 560, pose: POSES.pleased, ...LEGS.apart },
     {
@@ -94,25 +99,25 @@ export const FOOTBALL: ActionArt = {
       art: ballImage,
       size: 80,
       keyframes: [
-        { atMs: 180, at: targetWorld(-400, -260), layer: 'behind' },
+        { atMs: 40, at: targetWorld(-10, -520) },
         {
           atMs: TRAP_MS,
-          arc: 240,
+          ease: 'accelerate',
           at: targetWorld(-72, -84),
           contact: targetSender('leadFoot'),
           degrees: 200,
           layer: 'held',
         },
-        {
-          atMs: JUGGLE_MS,
-          arc: 110,
+        ...JUGGLE_TIMES_MS.map((atMs, index) => ({
+          atMs,
+          arc: 44,
           at: targetWorld(-70, -84),
           contact: targetSender('leadFoot'),
-          degrees: 320,
-        },
+          degrees: 250 + index * 50,
+        })),
         {
           atMs: PASS_MS,
-          arc: 130,
+          arc: 70,
           holdMs: 70,
           at: targetWorld(-44, -92),
           contact: targetSender('leadFoot'),
@@ -145,7 +150,7 @@ export const FOOTBALL: ActionArt = {
   effects: [{ ...EFFECTS.flash, atMs: PASS_MS - 60, at: targetWorld(-60, -86), size: 130 }],
   camera: createPushIn({ fromMs: PASS_MS, toMs: CHEST_MS, x: 0, zoom: 1.14 }),
   ...createCues([
-    { atMs: JUGGLE_MS, sound: 'pop', impact: 'tap' },
+    ...JUGGLE_TIMES_MS.map((atMs): Cue => ({ atMs, sound: 'pop', impact: 'tap' })),
     { atMs: PASS_MS, sound: 'thud', impact: 'light' },
     { atMs: VOLLEY_MS, sound: 'thud', impact: 'light' },
     { atMs: CRASH_MS, sound: 'crunch', impact: 'light' },

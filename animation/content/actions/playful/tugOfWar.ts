@@ -9,15 +9,18 @@ import {
 } from '../../../engine/clips/format/targets';
 import { EFFECTS } from '../../effects/effects';
 import { type Cue, createCues } from '../../effects/impactCues';
-import { ARMS, LEGS } from '../../poses/limbs';
+import { ARMS } from '../../poses/limbs';
 import { createClapping } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
+import { createReachBehind, createRetrieval } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
 import { drawRope, ROPE_FLAG } from './props/tugRope';
 
 const YANK_MS = 2200;
 const CRASH_MS = 2560;
-const PICK_UP_MS = 420;
+const RETRIEVE_MS = 120;
+const UNCOIL_MS = 540;
+const TOSS_MS = 2960;
 const ROPE_Y = -122;
 
 /** `ropeX` is the position of the flag. A negative value favors the sender. */
@@ -36,19 +39,7 @@ const HOLDING_ROPE: PoseSpec = {
 
 /** `direction` is 1 for the sender and -1 for the receiver. */
 function createHeaving(direction: 1 | -1): ActorKeyframe[] {
-  const pickUp: ActorKeyframe = {
-    atMs: PICK_UP_MS,
-    moveMs: 260,
-    pose: ARMS.forward,
-    expression: 'determined',
-    lookAt: 'partner',
-    torsoDegrees: 30,
-    headDegrees: -26,
-    leadArm: { shoulderDegrees: -50 },
-    rearArm: { shoulderDegrees: -50 },
-    ...LEGS.squatting,
-  };
-  const heaves = HEAVES.map(({ atMs, ropeX }): ActorKeyframe => {
+  return HEAVES.map(({ atMs, ropeX }): ActorKeyframe => {
     const advance = ropeX * direction;
     const isLosing = advance > 0;
     return {
@@ -66,31 +57,36 @@ function createHeaving(direction: 1 | -1): ActorKeyframe[] {
       rearLeg: { hipDegrees: 4, kneeDegrees: 44 },
     };
   });
-  return [pickUp, ...heaves];
 }
 
-/** Returns one half of the rope, as three links. Its loose end hangs while the rope is held. */
-function createRopeHalf(side: 1 | -1): PropPart {
-  const createLink = (
-    fromX: number,
-    toX: number,
-    { heldDegrees, slackDegrees }: { heldDegrees: number; slackDegrees: number },
-    parts: PropPart[] = [],
-  ): PropPart => ({
-    art: drawRope(fromX * side, toX * side),
-    joint: { x: (fromX * side) / 100, y: 0 },
-    isBehind: true,
-    parts,
-    keyframes: [
-      { atMs: PICK_UP_MS + 120, moveMs: 120, degrees: (heldDegrees - 12) * side },
-      { atMs: 700, holdMs: YANK_MS - 700, degrees: heldDegrees * side },
-      { atMs: CRASH_MS, ease: 'overshoot', holdMs: 260, degrees: slackDegrees * side },
-      { atMs: 3060, degrees: -heldDegrees },
+/** The links of one half of the rope, from the flag outward, with their angles in each state. */
+const LINKS = [
+  { fromX: 0, toX: 13, heldDegrees: 0, slackDegrees: -30, coiledDegrees: 34 },
+  { fromX: 13, toX: 27, heldDegrees: 0, slackDegrees: 56, coiledDegrees: 66 },
+  { fromX: 27, toX: 38, heldDegrees: 30, slackDegrees: 36, coiledDegrees: 76 },
+  { fromX: 38, toX: 49, heldDegrees: 44, slackDegrees: -50, coiledDegrees: 76 },
+];
+
+/** Returns one half of the rope as a chain of `LINKS`. `side` is 1 for the right half. */
+function createRopeHalf(side: 1 | -1): PropPart[] {
+  return LINKS.reduceRight<PropPart[]>(
+    (parts, { fromX, toX, heldDegrees, slackDegrees, coiledDegrees }) => [
+      {
+        art: drawRope(fromX * side, toX * side),
+        joint: { x: (fromX * side) / 100, y: 0 },
+        isBehind: true,
+        parts,
+        keyframes: [
+          { atMs: 0, degrees: coiledDegrees * side },
+          { atMs: UNCOIL_MS, moveMs: 200, degrees: slackDegrees * side },
+          { atMs: 700, holdMs: YANK_MS - 700, degrees: heldDegrees * side },
+          { atMs: YANK_MS + 180, holdMs: 160, degrees: slackDegrees * side },
+          { atMs: 2820, degrees: coiledDegrees * side },
+        ],
+      },
     ],
-  });
-  const tip = createLink(40, 49, { heldDegrees: 40, slackDegrees: -14 });
-  const looseEnd = createLink(32, 40, { heldDegrees: 36, slackDegrees: 8 }, [tip]);
-  return createLink(0, 32, { heldDegrees: 0, slackDegrees: side < 0 ? 22 : 0 }, [looseEnd]);
+    [],
+  );
 }
 
 export const TUG_OF_WAR: ActionArt = {
@@ -98,6 +94,8 @@ export const TUG_OF_WAR: ActionArt = {
   durationMs: 3500,
   keyMs: 1180,
   sender: [
+    { ...createReachBehind(RETRIEVE_MS), expression: 'smug', lookAt: 'partner' },
+    { atMs: 360, pose: POSES.offer, leadArm: { handShape: 'grip' } },
     ...createHeaving(1),
     { atMs: YANK_MS - 40, expression: 'smug' },
     {
@@ -111,6 +109,7 @@ export const TUG_OF_WAR: ActionArt = {
     ...createClapping({ fromMs: 2920, toMs: 3240, count: 2 }),
   ],
   receiver: [
+    { atMs: 420, pose: ARMS.forward, expression: 'determined', lookAt: 'partner' },
     ...createHeaving(-1),
     { atMs: YANK_MS, expression: 'shouting', rootDegrees: -22 },
     {
@@ -137,7 +136,7 @@ export const TUG_OF_WAR: ActionArt = {
       squash: 0,
     },
     {
-      atMs: 2960,
+      atMs: TOSS_MS,
       holdMs: 160,
       expression: 'angry',
       lookAt: 'partner',
@@ -148,10 +147,11 @@ export const TUG_OF_WAR: ActionArt = {
     {
       art: ROPE_FLAG,
       size: 400,
-      parts: [createRopeHalf(-1), createRopeHalf(1)],
+      parts: [...createRopeHalf(-1), ...createRopeHalf(1)],
+      exit: 'cut',
       keyframes: [
-        { atMs: 40, at: targetWorld(-560, -120) },
-        { atMs: PICK_UP_MS - 100, arc: 40, holdMs: 100, at: targetWorld(0, -14) },
+        ...createRetrieval(RETRIEVE_MS, { at: targetSender('leadHand') }),
+        { atMs: UNCOIL_MS, arc: 20, at: targetWorld(0, ROPE_Y + 10) },
         ...HEAVES.map(({ atMs, ropeX }) => ({
           ...HEAVE_TIMING,
           atMs,
@@ -160,22 +160,22 @@ export const TUG_OF_WAR: ActionArt = {
         {
           atMs: YANK_MS,
           moveMs: 60,
-          holdMs: 2860 - YANK_MS,
+          holdMs: CRASH_MS - YANK_MS,
           at: targetReceiver('leadHand', { x: 62 }),
         },
-        { atMs: 3260, arc: 60, at: targetWorld(580, -160), degrees: -14, layer: 'behind' },
+        { atMs: 2820, holdMs: TOSS_MS - 2820, at: targetReceiver('leadHand') },
+        {
+          atMs: 3460,
+          ease: 'linear',
+          arc: 160,
+          at: targetWorld(470, -260),
+          degrees: 200,
+          layer: 'behind',
+        },
       ],
     },
   ],
   effects: [
-    {
-      ...EFFECTS.splash,
-      atMs: 1000,
-      at: targetReceiver('headTop'),
-      count: 3,
-      distance: 130,
-      layer: 'behind',
-    },
     { ...EFFECTS.dust, atMs: 1400, at: targetSender('leadFoot'), layer: 'behind' },
     {
       ...EFFECTS.dust,

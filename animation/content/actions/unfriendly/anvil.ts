@@ -18,7 +18,7 @@ import { createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
 import { createRetrieval } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
-import { SHIELD_TOP, createHeadShield } from './headShield';
+import { GUARDING_ARM, SHIELD_TOP, createHeadShield } from './headShield';
 import { IRON_ANVIL, PULL_CORD, HOIST_ROPE, DROP_SHADOW } from './props/anvilTrap';
 
 const PULL_MS = 720;
@@ -144,7 +144,7 @@ export const ANVIL: ActionArt = {
       atMs: 1280,
       ease: 'overshoot',
       expression: 'pleading',
-      leadArm: { ...CORD_HIGH, shoulderDegrees: -70, elbowDegrees: -60 },
+      leadArm: GUARDING_ARM,
       rearArm: ARMS.out.rearArm,
       ...LEGS.knockKneed,
     },
@@ -155,16 +155,13 @@ export const ANVIL: ActionArt = {
       holdMs: HOIST_MS + 100 - CRASH_MS,
       pose: POSES.flattened,
       squash: 0.46,
+      leadArm: GUARDING_ARM,
     },
     { atMs: SPRING_BACK_MS + 60, ease: 'overshoot', pose: POSES.dizzy, squash: -0.12 },
     ...repeatKeyframes({ fromMs: 2980, toMs: 3300, count: 2 }, { squash: 0.16 }, { squash: -0.04 }),
   ],
   props: [...TRAP_PROPS, TINY_UMBRELLA, createAnvil(targetReceiver('headTop', { y: -4 }))],
-  shieldedProps: [
-    ...TRAP_PROPS,
-    ...createHeadShield(1280, HOIST_MS + 200),
-    createAnvil(SHIELD_TOP),
-  ],
+  shieldedProps: [...TRAP_PROPS, createHeadShield(1080, HOIST_MS + 100), createAnvil(SHIELD_TOP)],
   effects: [
     {
       ...EFFECTS.dust,

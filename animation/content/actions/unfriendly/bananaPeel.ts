@@ -1,18 +1,21 @@
 import bananaImage from '@lobehub/fluent-emoji-3d/assets/1f34c.webp';
 import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
+import type { PropPart } from '../../../engine/clips/format/clip';
 import {
   targetWorld,
   targetSender,
   targetReceiver,
   targetSelf,
 } from '../../../engine/clips/format/targets';
+import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { transformShapes } from '../../../engine/shapes/transforms';
 import { EFFECTS } from '../../effects/effects';
 import { createCues, createPushIn } from '../../effects/impactCues';
 import { ARMS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import { createReachBehind, createRetrieval } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
-import { BANANA_FRUIT, DROPPED_PEEL } from './props/droppedPeel';
+import { BANANA_FRUIT, DROPPED_PEEL, PEEL_FLAP } from './props/droppedPeel';
 
 const RETRIEVE_MS = 140;
 const BITE_MS = 600;
@@ -39,6 +42,26 @@ const AIRBORNE: PoseSpec = {
   leadLeg: { hipDegrees: -60, kneeDegrees: 8 },
   rearLeg: { hipDegrees: -10, kneeDegrees: 30 },
 };
+
+/** `side` is 1 for the right flap and -1 for the left one. */
+function createFlap(side: 1 | -1): PropPart {
+  return {
+    art: [transformShapes({ scaleX: side }, PEEL_FLAP)],
+    joint: { x: 0, y: -0.22 },
+    isBehind: true,
+    keyframes: [
+      { atMs: 0, degrees: 22 * side },
+      { atMs: 1240, moveMs: 160, ease: 'overshoot', holdMs: SLIP_MS - 1240, degrees: -8 * side },
+      ...repeatKeyframes(
+        { fromMs: 1860, toMs: 2440, count: 2 },
+        { degrees: -70 * side },
+        { degrees: 24 * side },
+      ),
+      { atMs: 2620, ease: 'overshoot', degrees: -6 * side },
+      { atMs: 3100, moveMs: 140, degrees: -70 * side },
+    ],
+  };
+}
 
 export const BANANA_PEEL: ActionArt = {
   icon: bananaImage,
@@ -124,6 +147,8 @@ export const BANANA_PEEL: ActionArt = {
       art: DROPPED_PEEL,
       size: 110,
       parts: [
+        createFlap(1),
+        createFlap(-1),
         {
           art: BANANA_FRUIT,
           joint: { x: 0, y: 0.2 },
@@ -144,6 +169,7 @@ export const BANANA_PEEL: ActionArt = {
           at: targetWorld(20, -14),
           degrees: 360,
           scale: 1,
+          scaleY: 0.7,
           layer: 'behind',
         },
         {
@@ -153,25 +179,27 @@ export const BANANA_PEEL: ActionArt = {
           at: targetReceiver('leadFoot', { x: 12, y: 16 }),
           contact: targetReceiver('leadFoot'),
           degrees: 372,
-          scaleY: 0.8,
+          scaleX: 1.25,
+          scaleY: 0.3,
         },
         {
           atMs: PEAK_MS + 100,
           ease: 'linear',
           at: targetWorld(-70, -300),
           degrees: 500,
+          scaleX: 1,
           scaleY: 1,
           layer: 'held',
         },
         {
           atMs: 2560,
           arc: 160,
-          holdMs: FLING_MS - 2560,
           at: targetReceiver('belly', { x: 40 }),
           contact: targetReceiver('belly'),
           degrees: 740,
         },
-        { atMs: 3300, arc: 110, at: targetWorld(-420, -330), degrees: 400 },
+        { atMs: 2660, ease: 'decelerate', holdMs: FLING_MS - 2660, scaleX: 1.2, scaleY: 0.5 },
+        { atMs: 3380, arc: 110, scaleX: 1, scaleY: 1, at: targetWorld(-420, -330), degrees: 400 },
       ],
     },
   ],

@@ -1,22 +1,45 @@
-import type { SpriteArt, SpriteLayer, Prop } from '../../../engine/clips/format/clip';
-import { targetWorld, targetReceiver } from '../../../engine/clips/format/targets';
-import { UMBRELLA_CANOPY, WIDE_UMBRELLA } from '../../props/weather';
+import type { ArmSpec } from '../../../engine/clips/format/actorKeyframe';
+import type { Prop } from '../../../engine/clips/format/clip';
+import { targetWorld, targetReceiver, targetSelf } from '../../../engine/clips/format/targets';
+import { createRetrieval } from '../../poses/slapstickMoves';
+import { createFoldingUmbrella } from '../foldingUmbrella';
 
-const FLIGHT_MS = 260;
+const OPENING_MS = 300;
+const RELEASE_MS = 120;
+const FLIGHT_MS = 700;
 
 export const SHIELD_TOP = targetReceiver('headTop', { y: -96 });
 
-/** An umbrella that flies in over the receiver, so that a blow lands on `SHIELD_TOP`. */
-export function createHeadShield(fromMs: number, toMs: number): Prop[] {
-  const createPart = (art: SpriteArt, layer: SpriteLayer): Prop => ({
-    art,
-    size: 270,
-    pivot: { x: 0, y: -0.36 },
+/** The receiver's lead arm guards the face, and holds the umbrella in `shieldedProps`. */
+export const GUARDING_ARM: ArmSpec = {
+  reach: targetSelf('cheek', { x: 40, y: 16 }),
+  bend: 'forward',
+  handShape: 'grip',
+};
+
+/** The receiver opens an umbrella from behind the back, so that a blow lands on `SHIELD_TOP`. */
+export function createHeadShield(retrieveMs: number, tossMs: number): Prop {
+  return {
+    ...createFoldingUmbrella(retrieveMs + OPENING_MS),
+    size: 300,
+    exit: 'cut',
     keyframes: [
-      { atMs: fromMs - FLIGHT_MS, at: targetWorld(440, -420), degrees: 50, layer },
-      { atMs: fromMs, ease: 'decelerate', holdMs: toMs - fromMs, at: SHIELD_TOP, degrees: 0 },
-      { atMs: toMs + FLIGHT_MS, ease: 'accelerate', at: targetWorld(500, -480), degrees: 50 },
+      ...createRetrieval(retrieveMs, { at: targetReceiver('leadHand') }),
+      { atMs: retrieveMs + OPENING_MS, holdMs: tossMs - retrieveMs - OPENING_MS, degrees: 22 },
+      {
+        atMs: tossMs + RELEASE_MS,
+        ease: 'decelerate',
+        degrees: 10,
+        layer: 'behind',
+        at: targetReceiver('temple', { x: 30, y: -30 }),
+      },
+      {
+        atMs: tossMs + FLIGHT_MS,
+        arc: 80,
+        at: targetWorld(460, -440),
+        degrees: 90,
+        layer: 'behind',
+      },
     ],
-  });
-  return [createPart(WIDE_UMBRELLA, 'behind'), createPart(UMBRELLA_CANOPY, 'held')];
+  };
 }

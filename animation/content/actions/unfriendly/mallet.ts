@@ -15,7 +15,7 @@ import { createClapping } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
 import { createReeling, createReachBehind, createRetrieval } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
-import { SHIELD_TOP, createHeadShield } from './headShield';
+import { GUARDING_ARM, SHIELD_TOP, createHeadShield } from './headShield';
 import { MALLET_HANDLE, MALLET_BELLOWS } from './props/toyMallet';
 
 const SPRING_BACK_MS = 2350;
@@ -116,16 +116,31 @@ export const MALLET: ActionArt = {
       pose: POSES.lookUp,
       expression: 'surprised',
       lookAt: { prop: 'mallet' },
+      leadArm: ARMS.behindBack.leadArm,
     },
-    { atMs: 700, pose: POSES.gasp, expression: 'scared', ...LEGS.knockKneed },
+    {
+      atMs: 700,
+      pose: POSES.gasp,
+      expression: 'scared',
+      leadArm: GUARDING_ARM,
+      ...LEGS.knockKneed,
+    },
     ...STRIKES.flatMap(({ atMs, squash }): ActorKeyframe[] => [
-      { atMs, moveMs: 30, holdMs: HIT_STOP_MS, pose: POSES.flattened, headTurn: 1, squash },
+      {
+        atMs,
+        moveMs: 30,
+        holdMs: HIT_STOP_MS,
+        pose: POSES.flattened,
+        headTurn: 1,
+        squash,
+        leadArm: GUARDING_ARM,
+      },
       {
         atMs: atMs + 260,
         ease: 'overshoot',
         expression: 'surprised',
         squash: squash - 0.08,
-        ...ARMS.out,
+        rearArm: ARMS.out.rearArm,
       },
     ]),
     {
@@ -140,7 +155,7 @@ export const MALLET: ActionArt = {
     ...createReeling({ fromMs: 2720, toMs: 3000, count: 1 }),
   ],
   props: [createMallet(HAIR_TOP, 0)],
-  shieldedProps: [...createHeadShield(620, SPRING_BACK_MS - 200), createMallet(SHIELD_TOP, -17)],
+  shieldedProps: [createHeadShield(440, SPRING_BACK_MS - 100), createMallet(SHIELD_TOP, -17)],
   effects: [
     ...STRIKES.map(({ atMs }) => ({
       ...EFFECTS.starBurst,

@@ -12,7 +12,7 @@ import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import { createReachBehind, createRetrieval } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
-import { CREAM_PIE, FACE_CREAM, EYES_IN_CREAM } from './props/creamPie';
+import { PIE_FILLING, PIE_TIN, FACE_CREAM, EYES_IN_CREAM } from './props/creamPie';
 
 const RETRIEVE_MS = 200;
 const SPLAT_MS = 1200;
@@ -141,7 +141,14 @@ export const PIE: ActionArt = {
     },
     {
       name: 'pie',
-      art: CREAM_PIE,
+      art: PIE_TIN,
+      parts: [
+        {
+          art: PIE_FILLING,
+          isBehind: true,
+          keyframes: [{ atMs: SPLAT_MS + 60, moveMs: 60, scaleY: 0 }],
+        },
+      ],
       size: 116,
       keyframes: [
         ...createRetrieval(RETRIEVE_MS, { at: targetSender('leadHand', { x: 18, y: -36 }) }),
@@ -160,7 +167,7 @@ export const PIE: ActionArt = {
           ease: 'accelerate',
           at: targetWorld(30, -16),
           degrees: 180,
-          scaleY: 0.55,
+          scaleY: 1,
           layer: 'behind',
         },
         { atMs: 2000, arc: 50, at: targetWorld(230, -20), degrees: 360 },

@@ -13,7 +13,7 @@ import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import { createReachBehind, createRetrieval } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
-import { drawPillow, DOWN_FEATHER } from './props/pillow';
+import { drawFoldedPillow, drawPillow, DOWN_FEATHER, PILLOW_NECK } from './props/pillow';
 
 const FIRST_HIT_MS = 700;
 const RETURN_HIT_MS = 1400;
@@ -96,8 +96,17 @@ function createPillow(
 ): Prop {
   const [targetOwner, targetOpponent] =
     direction === 1 ? [targetSender, targetReceiver] : [targetReceiver, targetSender];
+  const createSwaps = (opacityOnContact: 0 | 1) =>
+    hitTimesMs.flatMap(hitMs => [
+      { atMs: hitMs, moveMs: 10, opacity: opacityOnContact },
+      { atMs: hitMs + CONTACT_MS + 70, moveMs: 10, opacity: 1 - opacityOnContact },
+    ]);
   return {
-    art: drawPillow(color),
+    art: PILLOW_NECK,
+    parts: [
+      { art: drawPillow(color), joint: { x: -0.36, y: 0 }, swing: 1, keyframes: createSwaps(0) },
+      { art: drawFoldedPillow(color), keyframes: [{ atMs: 0, opacity: 0 }, ...createSwaps(1)] },
+    ],
     size: 124,
     pivot: { x: -0.42, y: 0 },
     keyframes: [
@@ -114,7 +123,7 @@ function createPillow(
           degrees: -6 * direction,
           contact: targetOpponent('cheek'),
         },
-        { atMs: hitMs + CONTACT_MS, ease: 'decelerate', scaleX: 0.92 * direction, scaleY: 1.25 },
+        { atMs: hitMs + CONTACT_MS, ease: 'decelerate', scaleX: 1.1 * direction, scaleY: 1.1 },
         { atMs: hitMs + 380, degrees: 70 * direction, scaleX: direction, scaleY: 1 },
       ]),
       { atMs: TOSS_MS, moveMs: 400, degrees: -60 * direction },
@@ -158,7 +167,7 @@ export const PILLOW_FIGHT: ActionArt = {
       particles: [DOWN_FEATHER],
       atMs: LAST_HIT_MS - 40,
       at: targetWorld(50, -250),
-      count: 8,
+      count: 6,
       size: 46,
       distance: 200,
       spinDegrees: 200,
@@ -170,7 +179,7 @@ export const PILLOW_FIGHT: ActionArt = {
       particles: [DOWN_FEATHER],
       atMs: LAST_HIT_MS + 100,
       at: targetWorld(0, -420),
-      count: 8,
+      count: 6,
       size: 42,
       spinDegrees: 120,
       spread: 400,

@@ -1,7 +1,9 @@
 import type { Prop } from '../../../../engine/clips/format/clip';
+import { repeatKeyframes } from '../../../../engine/clips/format/timing';
 import type { Shape } from '../../../../engine/shapes/shape';
 
 const WOOL = '#EE3A5A';
+const FLUTTERING = { fromMs: 600, toMs: 3400, count: 6 };
 
 function drawSegment(topY: number): Shape[] {
   return [
@@ -18,6 +20,7 @@ export const LOOSE_SCARF: Pick<Prop, 'art' | 'parts' | 'pivot'> = {
     {
       art: drawSegment(-17),
       joint: { x: 0, y: -0.16 },
+      keyframes: repeatKeyframes(FLUTTERING, { degrees: 22 }, { degrees: -22 }),
       swing: 1,
       parts: [
         {
@@ -26,6 +29,7 @@ export const LOOSE_SCARF: Pick<Prop, 'art' | 'parts' | 'pivot'> = {
             { type: 'path', d: 'M-8 41v7M0 41v7M8 41v7', stroke: WOOL, strokeWidth: 4 },
           ],
           joint: { x: 0, y: 0.11 },
+          keyframes: repeatKeyframes(FLUTTERING, { degrees: -36 }, { degrees: 36 }),
           swing: 1,
         },
       ],

@@ -37,3 +37,8 @@ export const SCEPTER: Shape[] = [
   { type: 'circle', cy: -35, r: 8, fill: VELVET },
   { type: 'rect', x: -9, y: -24, width: 18, height: 5, rx: 2.5, fill: GOLD },
 ];
+
+/** The loop of the medal's ribbon, with its ends at y = 48. */
+export const RIBBON_LOOP: Shape[] = [
+  { type: 'path', d: 'M-14 48C-76 -66 76 -66 14 48', stroke: '#4D8DF5', strokeWidth: 6 },
+];

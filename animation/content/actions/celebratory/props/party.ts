@@ -2,7 +2,7 @@ import { createVerticalGradient } from '../../../../engine/shapes/gradients';
 import type { Shape } from '../../../../engine/shapes/shape';
 import { transformShapes } from '../../../../engine/shapes/transforms';
 import { drawConfetti } from '../../../effects/particleArt';
-import { cycleColor, repeatRadially } from '../../../places/scenery/repetition';
+import { cycleColor } from '../../../places/scenery/repetition';
 import { STRIPED_CONE } from '../../../props/clothing';
 
 const PARTY_COLORS = ['#FF4D7A', '#FFC83D', '#22CF87', '#6C63FF', '#FFFFFF'];
@@ -28,13 +28,22 @@ export const PARTY_POPPER: Shape[] = [
   { type: 'ellipse', cy: -39, rx: 28, ry: 7, fill: '#35276B', stroke: '#FF5C9A', strokeWidth: 5 },
 ];
 
-export function drawPomPom(color: string, highlightColor: string): Shape[] {
-  return [
-    repeatRadially(17, [{ type: 'path', d: 'M0 0Q12 -22 0 -43', stroke: color, strokeWidth: 12 }]),
-    repeatRadially(11, [
-      { type: 'path', d: 'M0 -6Q-9 -20 0 -33', stroke: highlightColor, strokeWidth: 6 },
+export const POM_POM_HANDLE: Shape[] = [
+  { type: 'path', d: 'M0 20V46', stroke: '#FFF6E8', strokeWidth: 9 },
+];
+
+/** Returns a tuft of strands that fans out from the top of the handle, at y = 22. */
+export function drawPomPomTuft(color: string, highlightColor: string): Shape[] {
+  return [-30, -18, -6, 6, 18, 30].map((degrees, index) =>
+    transformShapes({ y: 22, rotate: degrees }, [
+      {
+        type: 'path',
+        d: index % 2 === 0 ? 'M0 0Q-8 -20 0 -34T-4 -60' : 'M0 0Q8 -16 0 -28T5 -50',
+        stroke: index % 3 === 1 ? highlightColor : color,
+        strokeWidth: 7,
+      },
     ]),
-  ];
+  );
 }
 
 export const PINATA_STICK: Shape[] = [

@@ -42,6 +42,10 @@ export function drawMug(color: string): Shape[] {
 export const SOUP_SPOON: Shape[] = [
   { type: 'path', d: 'M-45 0H16', stroke: '#E4E0F2', strokeWidth: 8 },
   { type: 'ellipse', cx: 29, cy: 2, rx: 20, ry: 13, fill: '#E4E0F2' },
+  { type: 'ellipse', cx: 29, cy: 0, rx: 14, ry: 6, fill: '#BDB6D6' },
+];
+
+export const SPOONFUL: Shape[] = [
   { type: 'ellipse', cx: 29, cy: -1, rx: 15, ry: 7, fill: '#FF8A3D' },
 ];
 

@@ -32,3 +32,17 @@ export const GHOST_SHEET: Shape[] = [
   { type: 'ellipse', cx: 4, cy: -5, rx: 6.4, ry: 7.4, fill: '#2E2A4D' },
   { type: 'ellipse', cx: 4, cy: -1, rx: 4.2, ry: 3, fill: '#FF5C7A' },
 ];
+
+export const BUNCHED_SHEET: Shape[] = [
+  {
+    type: 'path',
+    d: 'M-46 4Q-44 -20 -22 -18Q-10 -34 8 -22Q32 -30 40 -8Q52 8 42 34Q34 16 22 20Q12 34 0 20Q-14 28 -24 16Q-34 24 -44 38Q-40 18 -46 4Z',
+    fill: SHEET_FILL,
+  },
+  {
+    type: 'path',
+    d: 'M-24 -8Q-28 4 -24 14M2 -14Q-4 2 0 16M26 -10Q20 4 24 16',
+    stroke: '#4FBFA6',
+    strokeWidth: 2.5,
+  },
+];

@@ -4,13 +4,16 @@ import { addMirrorImage } from '../../../../engine/shapes/transforms';
 
 const CREAM = createVerticalGradient('#FFFFFF', '#FFD9E4', '#FF9DBB');
 
-export const CREAM_PIE: Shape[] = [
+export const PIE_FILLING: Shape[] = [
   {
     type: 'path',
     d: 'M-42 6C-48 -8 -34 -16 -26 -13C-26 -26 -10 -28 0 -26C10 -28 26 -26 26 -13C34 -16 48 -8 42 6Z',
     fill: CREAM,
   },
   { type: 'circle', cy: -30, r: 8, fill: createVerticalGradient('#FF5C7A', '#D11F45') },
+];
+
+export const PIE_TIN: Shape[] = [
   {
     type: 'path',
     d: 'M-43 8H43L35 25Q34 28 30 28H-30Q-34 28 -35 25Z',

@@ -16,12 +16,17 @@ export const BANANA_FRUIT: Shape[] = [
 
 export const DROPPED_PEEL: Shape[] = [
   { type: 'path', d: 'M1 -24L4 -34', stroke: '#6B4423', strokeWidth: 7 },
+  { type: 'path', d: 'M-3 -20C-16 2 -12 22 4 32C14 18 14 0 5 -20', fill: SKIN, ...EDGE },
+  { type: 'path', d: 'M-1 8V10M4 17V18', stroke: '#8A5A1E', strokeWidth: 2.6 },
+];
+
+/** The right flap of the peel, which hangs from y = -22. */
+export const PEEL_FLAP: Shape[] = [
   {
     type: 'path',
-    d: 'M-6 -24Q1 -29 8 -23C14 -2 26 14 48 10C40 28 14 24 1 6C-12 24 -40 28 -48 10C-26 14 -14 -2 -6 -24Z',
+    d: 'M-4 -24Q3 -29 8 -23C14 -2 26 14 48 10C40 28 14 24 1 6Z',
     fill: SKIN,
     ...EDGE,
   },
-  { type: 'path', d: 'M-3 -20C-16 2 -12 22 4 32C14 18 14 0 5 -20', fill: SKIN, ...EDGE },
-  { type: 'path', d: 'M-1 8V10M4 17V18M-26 16H-24M25 15H27', stroke: '#8A5A1E', strokeWidth: 2.6 },
+  { type: 'path', d: 'M25 15H27', stroke: '#8A5A1E', strokeWidth: 2.6 },
 ];

@@ -1,19 +1,38 @@
 import { createVerticalGradient } from '../../../../engine/shapes/gradients';
 import type { Shape } from '../../../../engine/shapes/shape';
 
+const LINEN = createVerticalGradient('#FFFFFF', '#F7F4FF', '#D5CDEE');
+
+/** The gathered end of the pillowcase, which the hand grips at x = -42. */
+export const PILLOW_NECK: Shape[] = [
+  { type: 'path', d: 'M-50 -12Q-42 -4 -30 -8V8Q-42 4 -50 12Q-47 0 -50 -12Z', fill: LINEN },
+];
+
 export function drawPillow(color: string): Shape[] {
   return [
     {
       type: 'path',
-      d: 'M-47 -34Q-40 -35 -34 -31Q0 -40 34 -31Q40 -35 47 -34Q47 -27 43 -22Q49 0 43 22Q47 27 47 34Q40 35 34 31Q0 40 -34 31Q-40 35 -47 34Q-47 27 -43 22Q-49 0 -43 -22Q-47 -27 -47 -34Z',
-      fill: createVerticalGradient('#FFFFFF', '#F7F4FF', '#D5CDEE'),
+      d: 'M-38 -5C-24 -14 -16 -40 34 -31Q40 -35 47 -34Q47 -27 43 -22Q52 0 43 22Q47 27 47 34Q40 35 34 31C-16 40 -24 14 -38 5Z',
+      fill: LINEN,
     },
     {
       type: 'path',
-      d: 'M-24 -29Q-30 0 -24 29M0 -31V31M24 -29Q30 0 24 29',
+      d: 'M-14 -17Q-8 0 -14 17M6 -27Q14 0 6 27M27 -27Q35 0 27 27',
       stroke: color,
-      strokeWidth: 9,
+      strokeWidth: 8,
     },
+  ];
+}
+
+/** Returns the pillow with its right end folded around a face. */
+export function drawFoldedPillow(color: string): Shape[] {
+  return [
+    {
+      type: 'path',
+      d: 'M-38 -5C-26 -16 -20 -52 24 -49Q40 -49 50 -38C16 -26 16 26 50 38Q40 49 24 49C-20 52 -26 16 -38 5Z',
+      fill: LINEN,
+    },
+    { type: 'path', d: 'M-4 -35Q-26 0 -4 35M26 -42Q-12 0 26 42', stroke: color, strokeWidth: 8 },
   ];
 }
 
