@@ -130,11 +130,20 @@ service cloud.firestore {
       allow list: if isAmong(resource.data.memberIds);
 
       match /events/{clientId} {
-        function ownsItem(itemId, kind) {
+        // A free day is a UTC day. 2 is FREE_ITEM_GRACE_DAYS in core.
+        function isWithinFreePeriod(item) {
+          let utcDay = int(request.time.toMillis() / 86400000);
+          return 'freeRotation' in item
+            && (utcDay - item.freeRotation.index) % item.freeRotation.length <= 2;
+        }
+
+        function canUseItem(itemId, kind) {
           let item = get(/databases/$(database)/documents/catalog/$(itemId)).data;
           let ownershipId = request.auth.uid + '_' + itemId;
           return item.kind == kind
-            && (item.price == 0 || exists(/databases/$(database)/documents/ownership/$(ownershipId)));
+            && (item.price == 0
+              || isWithinFreePeriod(item)
+              || exists(/databases/$(database)/documents/ownership/$(ownershipId)));
         }
 
         // Gift events move a quantity, so only the server writes them.
@@ -210,7 +219,7 @@ service cloud.firestore {
 
         function hasValidItem(event) {
           return event.type in ['action', 'mood', 'place']
-            ? event.itemId.matches('[a-z0-9_]{1,64}') && ownsItem(event.itemId, event.type)
+            ? event.itemId.matches('[a-z0-9_]{1,64}') && canUseItem(event.itemId, event.type)
             : event.itemId == null;
         }
 

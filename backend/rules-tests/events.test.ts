@@ -1,5 +1,7 @@
 import {
   buildSearchIndex,
+  FREE_ITEM_GRACE_DAYS,
+  getUtcDay,
   MAX_EVENT_BODY_LENGTH,
   MAX_EVENTS_PER_MINUTE,
   MAX_PHOTO_SIDE_PIXELS,
@@ -218,6 +220,47 @@ describe('with a mood quota', () => {
       await seedDocuments({ 'users/owner': { moodQuota: { usedCount, resetsAt } } });
 
       expect(await canOwnerCreate(event)).toBe(expected);
+    },
+  );
+});
+
+describe('a paid item with free days', () => {
+  const DAILY_ACTION = { ...ACTION, itemId: 'action_daily' };
+
+  function seedFreeDay(daysAgo) {
+    const freeRotation = { index: (getUtcDay(Date.now()) - daysAgo) % 29, length: 29 };
+    return seedDocuments({
+      'catalog/action_daily': { kind: 'action', price: 50, freeRotation },
+      'catalog/place_daily': { kind: 'place', price: 50, freeRotation },
+    });
+  }
+
+  it('can be sent on its day by the two members only', async () => {
+    await seedFreeDay(0);
+
+    const allowedClients = await getAllowedClients((client, name) =>
+      setDoc(doc(client, EVENTS_PATH, name), { ...DAILY_ACTION, senderId: name, clientId: name }),
+    );
+
+    expect(allowedClients).toEqual(['owner', 'partner']);
+  });
+
+  it('can be a place', async () => {
+    await seedFreeDay(0);
+
+    expect(await canOwnerCreate({ ...PLACE, itemId: 'place_daily' })).toBe(true);
+  });
+
+  it.each([
+    { daysAgo: -1, isAllowed: false },
+    { daysAgo: FREE_ITEM_GRACE_DAYS, isAllowed: true },
+    { daysAgo: FREE_ITEM_GRACE_DAYS + 1, isAllowed: false },
+  ])(
+    '$daysAgo days after its day is allowed: $isAllowed',
+    async ({ daysAgo, isAllowed: expected }) => {
+      await seedFreeDay(daysAgo);
+
+      expect(await canOwnerCreate(DAILY_ACTION)).toBe(expected);
     },
   );
 });

@@ -1,5 +1,5 @@
 import { createAccount, createFriendship, createIdentity } from '../support/accounts';
-import { getButton, getChatRow, getField, getHeading, openTab } from '../support/controls';
+import { getButton, getChatRow, getField, getHeading } from '../support/controls';
 import { getAuthEmails } from '../support/emulators';
 import { expect, test } from '../support/fixtures';
 import { getBalanceButton } from '../support/store';
@@ -23,7 +23,7 @@ test('a new user saves an avatar and starts with no chats and 100 coins', async 
   await getButton(page, 'Save').click();
 
   await expect(page.getByText(EMPTY_CHATS_TEXT)).toBeVisible();
-  await openTab(page, 'Store');
+  await getButton(page, /^You got 100 coins/).click();
   await expect(getBalanceButton(page, 100)).toBeVisible();
 });
 

@@ -1,5 +1,7 @@
-import { createAccount } from '../support/accounts';
+import { createAccount, createFriends } from '../support/accounts';
+import { openChat } from '../support/chat';
 import { getButton, getHeading, openTab } from '../support/controls';
+import { adminFirestore } from '../support/emulators';
 import { expect, test } from '../support/fixtures';
 import { getBalance, getBalanceButton, makeDailyRewardDue, setBalance } from '../support/store';
 
@@ -31,4 +33,16 @@ test('returning to the app on a new day pays the daily reward', async ({ openApp
   await expect(getHeading(page, '+10 coins')).toBeVisible();
   await getButton(page, 'Nice!').click();
   await expect(getBalanceButton(page, 110)).toHaveText('110');
+});
+
+test("the day's free action reaches a friend without a purchase", async ({ openApp }) => {
+  const { ruby, theo, conversationId } = await createFriends();
+  const page = await openApp(ruby);
+  await openChat(page, theo);
+
+  await getButton(page, 'Actions, gifts, moods and places').click();
+  await getButton(page, /^Free today/).click();
+
+  const conversationRef = adminFirestore.doc(`conversations/${conversationId}`);
+  await expect.poll(async () => (await conversationRef.get()).get('lastEvent.type')).toBe('action');
 });

@@ -11,16 +11,16 @@ test('The permission explainer, Notifications and a missing chat', async ({ open
     ['Mika', 'Theo', 'Sam'].map(name => createAccount(name)),
   );
   const page = await openApp(mika, { permissions: { notifications: 'requestable' } });
-  await getHeading(page, 'Never miss a poke').waitFor();
-  await saveScreenshotInAllSizes(page, 'notifications-explainer');
-  await getButton(page, 'Not now').click();
-
   await getButton(page, 'Notifications').click();
   await saveScreenshot(page, 'notifications-empty');
 
   const conversationId = await createFriendship(mika, theo);
   await getButton(page, /accepted your friend request/).waitFor();
   await getButton(page, 'Back').click();
+  await getHeading(page, 'Never miss a poke').waitFor();
+  await saveScreenshotInAllSizes(page, 'notifications-explainer');
+  await getButton(page, 'Not now').click();
+
   await sendKitten(conversationId, theo, mika);
   await callEndpoint(sam, 'sendFriendRequest', { userId: mika.userId });
   await getButton(page, 'Notifications, 2 new').click();

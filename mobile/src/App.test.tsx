@@ -1,6 +1,6 @@
 import { AppError } from '@poppet/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, renderAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 import { App } from './App';
 import { createFakeBackend, mockEndpoints } from './state/testing/fakeBackend';
 import { createFakeServices } from './state/testing/fakeServices';
@@ -31,6 +31,20 @@ async function submitSignUp(password?) {
 
 beforeEach(installFakeTimers);
 beforeEach(() => AsyncStorage.clear());
+
+it.each([
+  ['Poke', 'You poked your friend'],
+  ['Hug', 'You hugged your friend'],
+  ['Pie', 'You threw a pie at your friend'],
+])('plays %s on Welcome without an account', async (label, sentence) => {
+  await renderAsync(<App services={createFakeServices(createFakeBackend({ userId: null }))} />);
+  const layout = { width: 390, height: 500 };
+  await fireEventAsync(screen.getByTestId('welcome-scene'), 'layout', { nativeEvent: { layout } });
+
+  await pressButton(label);
+
+  expect(screen.getByLabelText(sentence, { includeHiddenElements: true })).toBeOnTheScreen();
+});
 
 describe('sign-up', () => {
   it('reports a reserved name while it is typed', async () => {

@@ -3,6 +3,7 @@ import { findActionArt, findGiftArt } from '../clipLibrary';
 import { selectGesture } from '../gestures/selectGesture';
 import { createHandOver } from '../gifts/handOvers/handOverRegistry';
 import { REACTIONS, type ReactionName } from '../idle/reactions';
+import { createMilestoneClip } from '../milestones/milestoneClip';
 import { findCompanion } from '../pets/companions';
 
 /** The partner stands on the left, and the user on the right. */
@@ -18,6 +19,7 @@ export type PlaybackRequest = {
   | { type: 'action'; itemId: string }
   | { type: 'gift'; itemId: string; to: SceneSide; note?: string }
   | { type: 'giftUse'; itemId: string }
+  | { type: 'milestone'; dayCount: number }
   | { type: 'speech'; text: string }
   | { type: 'avatarTap'; reactionName: ReactionName }
   | { type: 'companionTap'; itemId: string }
@@ -37,6 +39,8 @@ export function findRequestedClip(request: PlaybackRequest): Clip | undefined {
       return createHandOver(request.itemId, request.to === request.from ? 'self' : 'friend');
     case 'giftUse':
       return findGiftArt(request.itemId)?.use;
+    case 'milestone':
+      return createMilestoneClip(request.dayCount);
     case 'speech':
       return selectGesture(request.text);
     case 'avatarTap':

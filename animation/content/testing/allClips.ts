@@ -4,6 +4,7 @@ import { GESTURES } from '../gestures/gestureRegistry';
 import { GIFT_ART } from '../gifts/giftRegistry';
 import { createHandOver } from '../gifts/handOvers/handOverRegistry';
 import { REACTIONS } from '../idle/reactions';
+import { createMilestoneClip, MILESTONE_DAY_COUNTS } from '../milestones/milestoneClip';
 import { MOOD_ART } from '../moods/moodRegistry';
 
 const gifts = Object.entries(GIFT_ART);
@@ -36,5 +37,9 @@ export const ALL_CLIPS: [string, Clip | Loop][] = [
   ...handOvers,
   ...Object.entries(MOOD_ART),
   ...Object.entries(GESTURES),
+  ...MILESTONE_DAY_COUNTS.map((count): [string, Clip] => [
+    `milestone_${count}`,
+    createMilestoneClip(count),
+  ]),
   ...Object.entries(REACTIONS).map(([name, clip]): [string, Clip] => [`solo_${name}`, clip]),
 ];

@@ -4,6 +4,7 @@ import type {
   EventDocument,
   EventSearchIndex,
   FriendshipDocument,
+  FreeRotation,
   ItemKind,
   LimitedProfile,
   OwnershipDocument,
@@ -35,6 +36,8 @@ export interface CatalogDocument {
   thumbUrl: string;
   nightVariantUrl: string | null;
   nightChance: number;
+  /** Only on an action or a place that has free days. */
+  freeRotation?: FreeRotation;
 }
 
 export interface NameDocument {

@@ -37,6 +37,12 @@ it('turns around the pending request that was sent in the name of an invitee', a
 describe('the migrated data of release 1.0.0', () => {
   beforeEach(() => runMigrations(context));
 
+  it('counts the day on which two friends have both written', async () => {
+    expect(await getDocument('conversations/ruby_theo')).toMatchObject({
+      daysTogether: { count: 1 },
+    });
+  });
+
   it('keeps every field, except name indexes and the chat of two deleted users', async () => {
     const droppedPaths = new RegExp(
       `^name|gone1_gone2|${getMediaId('gone1_gone2/events/photo-3')}`,

@@ -1,3 +1,4 @@
+import { countDaysTogether } from './countDaysTogether';
 import { indexMessages } from './indexMessages';
 import {
   addInviterNames,
@@ -26,4 +27,5 @@ export const MIGRATIONS: Migration[] = [
   addInviterNames,
   reverseInviteRequests,
   recordRewardedAddresses,
+  countDaysTogether,
 ];

@@ -21,7 +21,7 @@ export const PLACES: PlaceEntry[] = [
   { id: 'place_taj_mahal', name: 'Taj Mahal', price: 80, nightChance: 0.3 },
   { id: 'place_funfair', name: 'Funfair', price: 90, nightChance: 0.5 },
   { id: 'place_coral_reef', name: 'Coral Reef', price: 100, nightChance: 0.25 },
-  { id: 'place_concert', name: 'Main SceneRuntime', price: 100, nightChance: 0 },
+  { id: 'place_concert', name: 'Main Stage', price: 100, nightChance: 0 },
   { id: 'place_candy_land', name: 'Candy Hills', price: 120, nightChance: 0 },
   { id: 'place_castle', name: 'Castle', price: 120, nightChance: 0.4 },
   { id: 'place_moon', name: 'The Moon', price: 150, nightChance: 0 },

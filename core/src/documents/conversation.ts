@@ -30,6 +30,13 @@ export interface CompanionRecord<Time = number> {
   usedAt: Time;
 }
 
+export interface DaysTogether {
+  /** The number of UTC days on which both friends sent an event. It never decreases. */
+  count: number;
+  /** The UTC day of each member's newest event, by user id. */
+  lastSentDays: Record<string, number>;
+}
+
 /** `conversations/{pairId}`. Every record is keyed by user id. */
 export interface ConversationDocument<Time = number> extends SyncedDocument<Time> {
   memberIds: [string, string];
@@ -46,6 +53,7 @@ export interface ConversationDocument<Time = number> extends SyncedDocument<Time
   lastReadAt: Record<string, Time>;
   companions?: Record<string, CompanionRecord<Time>>;
   sendWindows?: Record<string, SendWindow<Time>>;
+  daysTogether?: DaysTogether;
 }
 
 /** `conversations/{pairId}/typingIndicators/{userId}` */

@@ -17,7 +17,7 @@ export const PRIVACY_POLICY = {
     {
       id: 'storedData',
       title: 'What we store',
-      text: `Your e-mail, display name, avatar, outfits, mood, settings, friends, requests, matches, blocks, invites, chats, coins and items. Also your time zone, when you were last active, a daily count of your messages for streaks, whether you confirmed your age, and a token for each phone that gets your notifications. Your Notifications list keeps ${NOTIFICATION_RETENTION_DAYS} days.`,
+      text: `Your e-mail, display name, avatar, outfits, mood, settings, friends, requests, matches, blocks, invites, chats, coins and items. Also your time zone, when you were last active, a daily count of your messages for streaks, the number of days on which you and each friend both wrote, whether you confirmed your age, and a token for each phone that gets your notifications. Your Notifications list keeps ${NOTIFICATION_RETENTION_DAYS} days.`,
     },
     {
       id: 'visibility',

@@ -45,8 +45,8 @@ export function MainTabs() {
       </Tabs.Navigator>
       <NotificationPermissionGate>
         <DailyRewardSheet />
-        <StreakRewardNotice />
       </NotificationPermissionGate>
+      <StreakRewardNotice />
     </>
   );
 }

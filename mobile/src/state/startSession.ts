@@ -11,6 +11,7 @@ import { addFileCleanupListener } from './outbox/outboxFiles';
 import { addOutboxSender } from './outbox/outboxSender';
 import { startPersistence } from './persistence/startPersistence';
 import { deleteCachedState, loadStoredState } from './persistence/storedState';
+import { addFirstAvatarListener } from './rewards/announcementsSlice';
 import { addDailyRewardListener } from './rewards/dailyRewardListener';
 import type { SessionEnvironment } from './session/sessionEnvironment';
 import {
@@ -44,6 +45,7 @@ const LISTENER_GROUPS = [
   addServerClockListener,
   addTypingListeners,
   addDailyRewardListener,
+  addFirstAvatarListener,
   addPushTokenListener,
   addBannerListeners,
   addDismissalListeners,

@@ -24,6 +24,7 @@ import { eventChangesSlice } from './outbox/eventChangesSlice';
 import { outboxSlice } from './outbox/outboxSlice';
 import { purchaseRequestsSlice } from './ownership/purchaseRequestsSlice';
 import { requestApi } from './requests/requestApi';
+import { announcementsSlice } from './rewards/announcementsSlice';
 import { rewardsSlice } from './rewards/rewardsSlice';
 import { sessionSlice } from './session/sessionSlice';
 import { listenerErrorsSlice } from './sync/listenerErrorsSlice';
@@ -39,6 +40,7 @@ import { preferencesSlice } from './user/preferencesSlice';
 import { userSlice } from './user/userSlice';
 
 const rootReducer = combineSlices(
+  announcementsSlice,
   arrivalsSlice,
   attemptsSlice,
   blocksSlice,

@@ -25,3 +25,9 @@ it('gives an item every catalog field', async () => {
     nightChance: 0.3,
   });
 });
+
+it('gives the rules the free days of an item', async () => {
+  expect(await getDocument('catalog/place_farm')).toMatchObject({
+    freeRotation: { index: 1, length: 21 },
+  });
+});

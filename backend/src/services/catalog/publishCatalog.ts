@@ -1,4 +1,4 @@
-import { CATALOG_ITEMS, type CatalogItem } from '@poppet/core';
+import { CATALOG_ITEMS, findFreeRotation, type CatalogItem } from '@poppet/core';
 import { writeInBatches } from '../../database/batches';
 import type { Database } from '../../database/database';
 import type { CatalogDocument } from '../../database/documents';
@@ -7,6 +7,7 @@ function buildCatalogDocument(item: CatalogItem): CatalogDocument {
   // The art ships in the app, which finds it by item id, so these URLs name no network resource.
   const artUrl = `poppet://art/${item.id}`;
   const nightChance = item.kind === 'place' ? item.nightChance : 0;
+  const freeRotation = findFreeRotation(item.id);
   return {
     id: item.id,
     kind: item.kind,
@@ -18,6 +19,7 @@ function buildCatalogDocument(item: CatalogItem): CatalogDocument {
     thumbUrl: `${artUrl}/thumbnail`,
     nightVariantUrl: nightChance > 0 ? `${artUrl}/night` : null,
     nightChance,
+    ...(freeRotation && { freeRotation }),
   };
 }
 

@@ -46,6 +46,67 @@ describe('summary', () => {
   });
 });
 
+describe('days together', () => {
+  const getDayCount = async () => (await getConversation()).daysTogether?.count;
+
+  /** Stores one event of each friend on each of `dayCount` days, without running a trigger. */
+  async function storeDailyEvents(dayCount) {
+    const events = [];
+    for (let day = 0; day < dayCount; day += 1) {
+      for (const senderId of ['ann', 'bob'])
+        events.push(await storeEvent({ senderId, clientId: `${senderId}-${day}` }));
+      advanceTime({ days: 1 });
+    }
+    return events;
+  }
+
+  async function processInOrder(events) {
+    for (const event of events) await processEvent(context, event);
+  }
+
+  it('counts a day once, however much both friends write', async () => {
+    for (const [index, senderId] of ['ann', 'bob', 'ann', 'bob'].entries())
+      await sendEvent({ senderId, clientId: `event-${index}` });
+
+    expect(await getDayCount()).toBe(1);
+  });
+
+  it('counts no day when the answer comes on the next day', async () => {
+    await sendEvent();
+    advanceTime({ days: 1 });
+
+    await sendEvent({ senderId: 'bob', clientId: 'event-2' });
+
+    expect(await getDayCount()).toBe(0);
+  });
+
+  it('continues after a year without events', async () => {
+    await processInOrder(await storeDailyEvents(2));
+    advanceTime({ days: 365 });
+
+    await sendEvent();
+    await sendEvent({ senderId: 'bob', clientId: 'event-2' });
+
+    expect(await getDayCount()).toBe(3);
+  });
+
+  it('is exact when triggers run late, in reverse and twice', async () => {
+    const events = await storeDailyEvents(3);
+
+    await processInOrder([...events.toReversed(), ...events]);
+
+    expect(await getDayCount()).toBe(3);
+  });
+
+  it('counts no day in a match', async () => {
+    await context.database.conversations.doc('ann_bob').update({ isMatch: true });
+
+    await processInOrder(await storeDailyEvents(1));
+
+    expect(await getDayCount()).toBeUndefined();
+  });
+});
+
 describe('place', () => {
   it.each([
     { randomNumber: 0.29, night: true },

@@ -6,6 +6,7 @@ import type { StoredConversation, StoredEvent } from '../../database/documents';
 import { withUpdateTime } from '../../database/updateTime';
 import { retryOnConflict } from '../../database/writeConflicts';
 import type { ServiceContext } from '../context';
+import { addToDaysTogether, deriveDaysTogether } from './daysTogether';
 import { applyEventEffect, TYPES_WITH_EFFECTS } from './eventEffects';
 import { deriveSendWindow, incrementSendWindow } from './sendRate';
 
@@ -83,13 +84,15 @@ async function deriveSummary(
   const lastEventAt = newestEvent.createdAt;
   const countUnread = async (userId: string) =>
     [userId, await countUnreadEvents(events, { ...conversation, lastEventAt }, userId)] as const;
-  const [[placeEvent], unreadCounts] = await Promise.all([
+  const [[placeEvent], unreadCounts, dayChanges] = await Promise.all([
     findNewestEvents(events.where('type', '==', 'place'), 1),
     Promise.all(conversation.memberIds.map(countUnread)),
+    deriveDaysTogether(events, conversation, lastEventAt),
   ]);
   return {
     ...getPlaceChanges(placeEvent),
     ...getCompanionChanges(conversation, [...skippedEvents].reverse()),
+    ...dayChanges,
     lastEvent: buildLastEvent(newestEvent),
     lastEventAt,
     unread: Object.fromEntries(unreadCounts),
@@ -105,6 +108,7 @@ function appendEvent(conversation: StoredConversation, event: StoredEvent): Summ
   return {
     ...getPlaceChanges(event),
     ...getCompanionChanges(conversation, [event]),
+    ...addToDaysTogether(conversation, [event]),
     lastEvent: buildLastEvent(event),
     lastEventAt: event.createdAt,
     unread: { ...unread, [readerId]: (unread[readerId] ?? 0) + Number(isUnread) },

@@ -1,7 +1,8 @@
 import type { LimitedProfile } from '@poppet/core';
+import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../../theme/tokens';
+import { colors, sizes, spacing } from '../../theme/tokens';
 import { Touchable } from '../common/controls/Touchable';
 import { BackHeader } from '../common/layout/BackHeader';
 import { AppText } from '../common/typography/AppText';
@@ -10,17 +11,27 @@ import { MoodHead } from '../scene/MoodHead';
 interface ChatHeaderProps {
   partner: LimitedProfile;
   subtitle: string | undefined;
+  /** The number of days on which both friends wrote. */
+  dayCount?: number;
   onOpenProfile?: () => void;
   /** The trailing controls. */
   children: ReactNode;
 }
 
-export function ChatHeader({ partner, subtitle, onOpenProfile, children }: ChatHeaderProps) {
+export function ChatHeader({
+  partner,
+  subtitle,
+  dayCount = 0,
+  onOpenProfile,
+  children,
+}: ChatHeaderProps) {
   const { displayName } = partner;
+  const daysText =
+    dayCount > 0 ? `${dayCount} ${dayCount === 1 ? 'day' : 'days'} together` : undefined;
   const partnerTitle = (
     <Touchable
       role={onOpenProfile ? 'button' : 'heading'}
-      accessibilityLabel={subtitle === undefined ? displayName : `${displayName}, ${subtitle}`}
+      accessibilityLabel={[displayName, subtitle, daysText].filter(Boolean).join(', ')}
       disabled={!onOpenProfile}
       onPress={onOpenProfile}
       style={styles.partner}
@@ -30,11 +41,26 @@ export function ChatHeader({ partner, subtitle, onOpenProfile, children }: ChatH
         <AppText variant="heading" align="left" numberOfLines={1}>
           {displayName}
         </AppText>
-        {subtitle !== undefined && (
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-            {subtitle}
-          </AppText>
-        )}
+        <View style={styles.subtitleRow}>
+          {daysText && (
+            <View style={[styles.days, !subtitle && styles.shrinking]}>
+              <CalendarHeart size={13} color={colors.coinColor} />
+              <AppText variant="captionStrong" color="coinColor" numberOfLines={1}>
+                {subtitle ? dayCount : daysText}
+              </AppText>
+            </View>
+          )}
+          {subtitle !== undefined && (
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}
+              style={styles.shrinking}
+            >
+              {subtitle}
+            </AppText>
+          )}
+        </View>
       </View>
     </Touchable>
   );
@@ -54,6 +80,9 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
   },
   text: { flex: 1 },
+  subtitleRow: { flexDirection: 'row', gap: 6 },
+  days: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  shrinking: { flexShrink: 1 },
   // Plain icons need no gap, which leaves more width for the name.
   controls: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -6 },
 });

@@ -9,6 +9,7 @@ import { ChatBody } from './ChatBody';
 import { DraftComposer } from './composer/DraftComposer';
 import { ConversationHeader } from './ConversationHeader';
 import { ChatNotices } from './notices/ChatNotices';
+import { ChatPermissionGate } from './notices/ChatPermissionGate';
 import { OutboxNotices } from './notices/OutboxNotices';
 import { ReadOnlyNotice } from './notices/ReadOnlyNotice';
 import { ChatScene } from './scene/ChatScene';
@@ -17,6 +18,7 @@ import { useCompanionId } from './scene/useCompanionId';
 import { useEventPlayer } from './scene/useEventPlayer';
 import { ConversationTimeline } from './timeline/ConversationTimeline';
 import { useInputPanel } from './useInputPanel';
+import { useMilestoneCelebration } from './useMilestoneCelebration';
 import { useOpenChat } from './useOpenChat';
 import { useSendItem } from './useSendItem';
 import { useChatVoice } from './voice/useChatVoice';
@@ -45,6 +47,7 @@ export function Conversation({ chat, jumpTo }: { chat: Chat; jumpTo?: EventPosit
     onContentRemoved: player.cancel,
     onClose: player.clear,
   });
+  useMilestoneCelebration(chat, player, inputPanel.isTyping);
 
   const { voicePlayer, voice } = useChatVoice(chat);
   const sendItem = useSendItem(id);
@@ -80,6 +83,7 @@ export function Conversation({ chat, jumpTo }: { chat: Chat; jumpTo?: EventPosit
           </>
         )}
       </ChatBody>
+      <ChatPermissionGate chat={chat} player={player} />
     </VoicePlayerContext>
   );
 }

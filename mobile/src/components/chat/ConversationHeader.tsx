@@ -1,3 +1,4 @@
+import { MILESTONE_DAY_COUNTS } from '@poppet/animation/content/milestones/milestoneClip';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Gift from 'lucide-react-native/icons/gift';
 import Search from 'lucide-react-native/icons/search';
@@ -5,6 +6,7 @@ import Shield from 'lucide-react-native/icons/shield';
 import { memo, useState } from 'react';
 import { useAppNavigation } from '../../routing/useAppNavigation';
 import type { Chat } from '../../state/chats/chat';
+import { selectDaysTogether } from '../../state/chats/chatSelectors';
 import { selectRelationship } from '../../state/friends/friendSelectors';
 import { useAppSelector } from '../../state/hooks';
 import { getMoodText } from '../../text/moodText';
@@ -24,13 +26,19 @@ export const ConversationHeader = memo(function ConversationHeader({
   const navigation = useAppNavigation();
   const [isProfileOpen, setIsProfileOpen] = useState(false);
   const isFriend = useAppSelector(state => selectRelationship(state, chat.partnerId) === 'friend');
+  const dayCount = useAppSelector(state => (isFriend ? selectDaysTogether(state, chat.id) : 0));
+  // A milestone takes the whole line.
+  const moodText = MILESTONE_DAY_COUNTS.includes(dayCount)
+    ? undefined
+    : getMoodText(chat.partner.mood);
   const openOptions = () => setIsProfileOpen(true);
   const openFriendProfile = () => navigation.navigate('FriendProfile', { userId: chat.partnerId });
 
   return (
     <ChatHeader
       partner={chat.partner}
-      subtitle={isPartnerTyping ? 'Typing…' : getMoodText(chat.partner.mood)}
+      subtitle={isPartnerTyping ? 'Typing…' : moodText}
+      dayCount={dayCount}
       onOpenProfile={isFriend ? openFriendProfile : openOptions}
     >
       <IconButton

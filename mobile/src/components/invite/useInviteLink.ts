@@ -1,11 +1,14 @@
 import type { InviteLink } from '@poppet/core';
 import { useServices } from '../../hooks/useServices';
+import { useAppDispatch } from '../../state/hooks';
+import { partnerSought } from '../../state/rewards/announcementsSlice';
 import { useGetInviteLinkMutation } from '../../state/sharing/sharingRequests';
 
 const INVITE_MESSAGE = 'Join me on Poppet, where our avatars act out the chat!';
 
 /** Each function makes a new link, because a link befriends one person. */
 export function useInviteLink() {
+  const dispatch = useAppDispatch();
   const { shareService } = useServices();
   const [getInviteLink] = useGetInviteLinkMutation();
   const createLink = (): Promise<InviteLink> => getInviteLink({}).unwrap();
@@ -14,10 +17,12 @@ export function useInviteLink() {
     createLink,
     async shareLink() {
       await shareService.shareLink({ message: INVITE_MESSAGE, url: (await createLink()).url });
+      dispatch(partnerSought());
     },
     async textLink(phoneNumber: string) {
       const { url } = await createLink();
       await shareService.composeTextMessage(phoneNumber, `${INVITE_MESSAGE} ${url}`);
+      dispatch(partnerSought());
     },
   };
 }

@@ -6,6 +6,7 @@ import { selectChat } from '../../state/chats/chatSelectors';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectMatchedConversationId } from '../../state/matching/matchQueueSlice';
 import { joinMatchQueue, leaveMatchQueue } from '../../state/matching/matchQueueThunks';
+import { partnerSought } from '../../state/rewards/announcementsSlice';
 import type { RootState } from '../../state/store';
 import { selectLoadError } from '../../state/sync/loadStatus';
 
@@ -40,9 +41,12 @@ export function useMatchSearch(): { search: MatchSearch; restartSearch: () => vo
     if (requestId === null) return;
     let isCurrent = true;
     const timer = setTimeout(() => setSearch({ status: 'timed_out' }), MATCH_TIMEOUT_MS);
-    dispatch(joinMatchQueue(requestId)).catch((error: unknown) => {
-      if (isCurrent) setSearch({ status: 'failed', errorCode: getErrorCode(error) });
-    });
+    dispatch(joinMatchQueue(requestId)).then(
+      () => dispatch(partnerSought()),
+      (error: unknown) => {
+        if (isCurrent) setSearch({ status: 'failed', errorCode: getErrorCode(error) });
+      },
+    );
 
     return () => {
       isCurrent = false;

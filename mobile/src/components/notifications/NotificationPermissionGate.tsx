@@ -2,11 +2,25 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useServices } from '../../hooks/useServices';
 import type { DeviceServices } from '../../services/deviceServices';
+import { useAppSelector } from '../../state/hooks';
+import type { RootState } from '../../state/store';
 import { Sheet } from '../common/sheets/Sheet';
 import { NotificationExplainer } from './NotificationExplainer';
 
 /** The key has no user id, so its value lasts for the installation. */
 const EXPLAINED_STORAGE_KEY = 'notificationPermissionExplained';
+
+interface NotificationPermissionGateProps {
+  /** Keeps the explainer from opening. It does not close an open one. */
+  isDeferred?: boolean;
+  /** Unmounted while the explainer is due, so that two sheets never open together. */
+  children?: ReactNode;
+}
+
+/** True after the first invite, friend request, friend or search for a match. */
+function selectCanExpectNotifications({ announcements, conversations, friendships }: RootState) {
+  return announcements.hasSoughtPartner || friendships.ids.length + conversations.ids.length > 0;
+}
 
 async function isExplainerNeeded({
   deviceStorage,
@@ -16,13 +30,21 @@ async function isExplainerNeeded({
   return !wasExplained && (await notificationPresenter.getPermission()) === 'requestable';
 }
 
-/** Explains and requests the permission once per installation, and mounts `children` after that. */
-export function NotificationPermissionGate({ children }: { children: ReactNode }) {
+/** Explains and requests the permission once per installation, when someone could write to the user. */
+export function NotificationPermissionGate({
+  isDeferred = false,
+  children,
+}: NotificationPermissionGateProps) {
   const services = useServices();
   const isFocused = useIsFocused();
-  const [status, setStatus] = useState<'checking' | 'explaining' | 'complete'>('checking');
+  const canExpectNotifications = useAppSelector(selectCanExpectNotifications);
+  const [status, setStatus] = useState<'unchecked' | 'explaining' | 'complete'>('unchecked');
+  // The gate of another screen can show the explainer before this screen returns.
+  if (status === 'explaining' && !isFocused) setStatus('unchecked');
+  const isCheckDue = status === 'unchecked' && canExpectNotifications && isFocused && !isDeferred;
 
   useEffect(() => {
+    if (!isCheckDue) return;
     isExplainerNeeded(services).then(
       isNeeded => setStatus(isNeeded ? 'explaining' : 'complete'),
       (error: unknown) => {
@@ -30,7 +52,7 @@ export function NotificationPermissionGate({ children }: { children: ReactNode }
         setStatus('complete');
       },
     );
-  }, [services]);
+  }, [isCheckDue, services]);
 
   function closeExplainer() {
     setStatus('complete');
@@ -44,13 +66,13 @@ export function NotificationPermissionGate({ children }: { children: ReactNode }
   return (
     <>
       <Sheet
-        isOpen={status === 'explaining' && isFocused}
+        isOpen={status === 'explaining'}
         onClose={closeExplainer}
         accessibilityLabel="Notifications"
       >
         <NotificationExplainer onClose={closeExplainer} />
       </Sheet>
-      {status === 'complete' && children}
+      {(status === 'complete' || !canExpectNotifications) && children}
     </>
   );
 }

@@ -5,6 +5,7 @@ import { ChipTabs } from '../common/controls/ChipTabs';
 import { TabPanels } from '../common/layout/TabPanels';
 import { OwnershipBoundary } from '../common/states/OwnershipBoundary';
 import { EarnCoinsCard } from './coins/EarnCoinsCard';
+import { DailyFreeCards } from './DailyFreeCards';
 import { StoreGrid, type TileLayout } from './StoreGrid';
 import { CATEGORY_TABS, listItemsForSale } from './storeItems';
 
@@ -32,6 +33,16 @@ export function StoreCategories({
   // The tiles are slow to render, so the screen and its tabs render first.
   const gridKind = useDeferredValue<ItemKind | null>(kind, null);
   const card = useMemo(() => <EarnCoinsCard onPress={onEarnCoins} />, [onEarnCoins]);
+  const hasFreeCards = gridKind === 'action' || gridKind === 'place';
+  const header = useMemo(
+    () => (
+      <>
+        {!isCardFixed && card}
+        {hasFreeCards && <DailyFreeCards avatar={avatar} onSelect={onSelectItem} />}
+      </>
+    ),
+    [avatar, card, hasFreeCards, isCardFixed, onSelectItem],
+  );
 
   return (
     <>
@@ -46,7 +57,7 @@ export function StoreCategories({
               items={listItemsForSale(gridKind)}
               avatar={avatar}
               tileLayout={TILE_LAYOUTS[gridKind]}
-              header={isCardFixed ? undefined : card}
+              header={header}
               onSelect={onSelectItem}
             />
           </TabPanels>

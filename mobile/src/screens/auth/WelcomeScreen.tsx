@@ -18,7 +18,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
 
   return (
     <>
-      <View style={styles.scene} onLayout={event => setSceneLayout(event.nativeEvent.layout)}>
+      <View
+        testID="welcome-scene"
+        style={styles.scene}
+        onLayout={event => setSceneLayout(event.nativeEvent.layout)}
+      >
         {sceneLayout && sceneLayout.width > 0 && (
           <WelcomeScene width={sceneLayout.width} height={sceneLayout.height} />
         )}
@@ -50,7 +54,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
 
 const styles = StyleSheet.create({
   scene: { flex: 1, overflow: 'hidden' },
-  content: { gap: spacing.md, paddingTop: spacing.lg, paddingHorizontal: spacing.xl },
+  content: { gap: spacing.md, paddingTop: spacing.sm, paddingHorizontal: spacing.xl },
   codeButton: { marginVertical: -spacing.sm },
-  brand: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.md },
+  brand: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.xs },
 });

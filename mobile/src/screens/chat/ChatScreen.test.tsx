@@ -15,7 +15,7 @@ import {
   USER_ID,
 } from '../../state/testing/documents';
 import { mockEndpoints } from '../../state/testing/fakeBackend';
-import { pressButton } from '../../testing/controls';
+import { getButton, pressButton } from '../../testing/controls';
 import { advanceTime, installFakeTimers } from '../../testing/fakeTimers';
 
 mockEndpoints({ acceptFriendRequest: null, sendFriendRequest: { status: 'pending' } });
@@ -183,4 +183,42 @@ describe('availability', () => {
 
     expect(screen.getByText("This chat isn't available")).toBeOnTheScreen();
   });
+});
+
+describe('days together', () => {
+  const withDays = count => ({
+    conversation: { daysTogether: { count, lastSentDays: {} } },
+    friendships: [buildFriendship()],
+  });
+
+  it('shows the count in the header', async () => {
+    await renderChat(withDays(12));
+
+    expect(getButton(/^Theo.*, 12 days together$/)).toBeOnTheScreen();
+  });
+
+  it.each([7, 30, 100])('celebrates %i days', async count => {
+    await renderChat(withDays(count));
+
+    expect(getScene(`You've both written on ${count} days!`)).toBeOnTheScreen();
+  });
+
+  it('celebrates once', async () => {
+    await renderChat(withDays(7));
+    await pressButton('Back');
+
+    await pressButton(/^Chat with Theo/);
+
+    expect(getScene(/^You and Theo/)).toBeOnTheScreen();
+  });
+});
+
+it("sends the day's free action from the drawer without a purchase", async () => {
+  jest.setSystemTime(new Date('2027-01-09T12:00Z'));
+  await renderChat();
+  await pressButton('Actions, gifts, moods and places');
+
+  await pressButton('Free today: Bear hug');
+
+  expect(getScene(/bear hug/)).toBeOnTheScreen();
 });

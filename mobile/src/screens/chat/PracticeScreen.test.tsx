@@ -1,11 +1,12 @@
 import { AppError } from '@poppet/core';
 import { act, screen } from '@testing-library/react-native';
+import { getMascotReply } from '../../components/chat/practice/mascotReplies';
 import { getScene, receiveEvent, renderChat } from '../../components/chat/testing/renderChat';
 import { buildEvent, buildOwnership, CONVERSATION_ID } from '../../state/testing/documents';
 import { holdNextCall } from '../../state/testing/holdNextCall';
 import { soundEffectsToggled } from '../../state/user/preferencesSlice';
 import { getButton, pressButton, pressTab, queryButton } from '../../testing/controls';
-import { installFakeTimers } from '../../testing/fakeTimers';
+import { advanceTime, installFakeTimers } from '../../testing/fakeTimers';
 import { renderScreen } from '../../testing/renderScreen';
 
 beforeEach(installFakeTimers);
@@ -56,6 +57,49 @@ it('keeps a used pet in the scene', async () => {
   await pressButton('Skip animation');
 
   expect(getButton('Your kitten')).toBeOnTheScreen();
+});
+
+describe('the mascot', () => {
+  /** Each event of the mascot starts its timer in the render after the previous event. */
+  async function waitForMascot() {
+    for (let index = 0; index < 7; index += 1) await advanceTime(4000);
+  }
+
+  async function pressButtons(...labels) {
+    for (const label of labels) {
+      await advanceTime(1000);
+      await pressButton(label);
+    }
+  }
+
+  it('pokes back', async () => {
+    await renderScreen({ route });
+
+    await pressButton('Poke Pip');
+    await waitForMascot();
+
+    expect(screen.getByText('Pip poked you')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['HELLO', 'Hello hello! 👋'],
+    ['lol', 'Haha, you crack me up'],
+    ['my dog died', "I'm sorry. A real friend would want to hear that."],
+    ['bonjour', 'Nice! Now try “lol”'],
+  ])('answers "%s"', (body, expected) => {
+    expect(getMascotReply({ type: 'text', body }, 0)).toEqual({ type: 'text', body: expected });
+  });
+
+  it('leads through the drawer, moods and places without sending anything', async () => {
+    const { store } = await renderScreen({ route });
+
+    await pressButtons('Poke Pip', 'Say hi', 'Pick an action', 'Hug');
+    await pressButtons('Pick a mood', 'Happy', 'Pick a place', 'Park');
+    await waitForMascot();
+
+    expect(screen.getByText("That's it! Now try it on a real friend.")).toBeOnTheScreen();
+    expect(store.getState().outbox.entries).toEqual([]);
+  });
 });
 
 describe('sharing an animation', () => {

@@ -1,9 +1,13 @@
 import { MASCOT_NAME } from '@poppet/animation/content/mascot';
-import { useEffect } from 'react';
-import { ActionChip } from '../../components/chat/ActionChip';
+import type { EventFields } from '@poppet/core';
+import { useEffect, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { ChatBody } from '../../components/chat/ChatBody';
 import { ChatHeader } from '../../components/chat/ChatHeader';
+import { createFilter, type DrawerFilter } from '../../components/chat/drawer/drawerItems';
 import { PracticeComposer } from '../../components/chat/practice/PracticeComposer';
+import type { TourStep } from '../../components/chat/practice/practiceTour';
+import { TourBar } from '../../components/chat/practice/TourBar';
 import { usePracticeChat } from '../../components/chat/practice/usePracticeChat';
 import { ChatScene } from '../../components/chat/scene/ChatScene';
 import { Timeline } from '../../components/chat/timeline/Timeline';
@@ -26,14 +30,30 @@ export function PracticeScreen({ navigation, route }: ScreenProps<'Practice'>) {
     exportedClip,
     userCompanionId,
     partnerCompanionId,
+    isMascotTyping,
+    tourIndex,
   } = usePracticeChat();
   const inputPanel = useInputPanel();
+  const [drawerFilter, setDrawerFilter] = useState<DrawerFilter>();
   const sharedProps = { chat, inputPanel, placeId, moodId };
   const giftItemId = route.params?.giftItemId;
 
   useEffect(() => {
     if (giftItemId) addEvent({ type: 'gift_use', itemId: giftItemId });
   }, [addEvent, giftItemId]);
+
+  function runCommand(command: TourStep['command']) {
+    if (typeof command !== 'string') return addEvent(command);
+    setDrawerFilter(createFilter(command));
+    inputPanel.show('drawer');
+  }
+
+  /** A drawer that the tour opened closes again, because it covers the next step. */
+  const sendFromDrawer = useLatestCallback((content: EventFields) => {
+    if (drawerFilter) inputPanel.show('none');
+    setDrawerFilter(undefined);
+    addEvent(content);
+  });
 
   return (
     <Screen>
@@ -54,18 +74,18 @@ export function PracticeScreen({ navigation, route }: ScreenProps<'Practice'>) {
         userCompanionId={userCompanionId}
         partnerCompanionId={partnerCompanionId}
         onSendItem={addEvent}
+        isPartnerTyping={isMascotTyping}
       />
-      <ChatBody {...sharedProps} onSendItem={addEvent}>
+      <ChatBody {...sharedProps} requestedFilter={drawerFilter} onSendItem={sendFromDrawer}>
         {events.length > 0 ? (
           <Timeline events={events} chat={chat} handlers={handlers} />
         ) : (
           <TimelineMessage
             title={`Try it out on ${MASCOT_NAME}`}
-            message="Type “hello” or “lol”, or tap the sparkles for all your actions, moods and places."
-          >
-            <ActionChip itemId="action_poke" label={`Poke ${MASCOT_NAME}`} onSendItem={addEvent} />
-          </TimelineMessage>
+            message={`${MASCOT_NAME} is a practice bot, and shows you around in a minute.`}
+          />
         )}
+        {!inputPanel.isTyping && <TourBar tourIndex={tourIndex} onCommand={runCommand} />}
         <PracticeComposer inputPanel={inputPanel} onSend={addEvent} />
       </ChatBody>
     </Screen>

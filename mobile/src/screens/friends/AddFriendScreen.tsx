@@ -4,6 +4,7 @@ import { SearchField } from '../../components/common/forms/SearchField';
 import { BackHeader } from '../../components/common/layout/BackHeader';
 import { Screen } from '../../components/common/layout/Screen';
 import { UserSearchResults } from '../../components/friends/UserSearchResults';
+import { NotificationPermissionGate } from '../../components/notifications/NotificationPermissionGate';
 
 export function AddFriendScreen() {
   const [typedText, setTypedText] = useState('');
@@ -20,6 +21,7 @@ export function AddFriendScreen() {
         onChangeText={setTypedText}
       />
       <UserSearchResults typedText={typedText} />
+      <NotificationPermissionGate />
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { ContactsStatus } from '../../components/invite/ContactsStatus';
 import { InviteList } from '../../components/invite/InviteList';
 import { InviteListHeader } from '../../components/invite/InviteListHeader';
 import { useContacts } from '../../components/invite/useContacts';
+import { NotificationPermissionGate } from '../../components/notifications/NotificationPermissionGate';
 import { useBackButton } from '../../hooks/useBackButton';
 import { usePermission } from '../../hooks/usePermission';
 
@@ -54,6 +55,7 @@ export function InviteScreen() {
           </InviteListHeader>
         }
       />
+      <NotificationPermissionGate />
     </Screen>
   );
 }

@@ -2,7 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { createTapEmitter } from '../../services/native/notificationTaps';
 import { dailyLoginAnswered } from '../../state/rewards/rewardsSlice';
-import { buildConversation, buildNotification } from '../../state/testing/documents';
+import {
+  buildConversation,
+  buildFriendship,
+  buildNotification,
+} from '../../state/testing/documents';
 import { mockEndpoints } from '../../state/testing/fakeBackend';
 import { selectOpenConversationId } from '../../state/timeline/openChatSlice';
 import { pressButton, queryButton } from '../../testing/controls';
@@ -122,6 +126,52 @@ describe('the permission explainer', () => {
     await pressButton('Turn on notifications');
 
     expect(services.notificationPresenter.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  async function renderNewAccount(options) {
+    const session = await renderScreen(options);
+    session.services.notificationPresenter.getPermission.mockResolvedValue('requestable');
+    return session;
+  }
+
+  it('does not appear for a user who knows nobody', async () => {
+    const session = await renderScreen({ isOnline: false });
+    session.services.notificationPresenter.getPermission.mockResolvedValue('requestable');
+
+    await act(async () => session.environment.setOnline(true));
+
+    expect(queryButton('Turn on notifications')).toBeNull();
+  });
+
+  it('appears at the first friend request', async () => {
+    const { backend } = await renderNewAccount();
+
+    await act(async () =>
+      backend.update({ friendships: [buildFriendship({ status: 'pending' })] }),
+    );
+
+    expect(queryButton('Turn on notifications')).toBeOnTheScreen();
+  });
+
+  it('appears after the first invite', async () => {
+    const getInviteLink = { url: 'https://example.com/invite/CODE', code: 'CODE' };
+    await renderNewAccount({ route: { name: 'Invite' }, responses: { getInviteLink } });
+
+    await pressButton('Share link');
+
+    expect(queryButton('Turn on notifications')).toBeOnTheScreen();
+  });
+
+  it('appears at the first search for a match', async () => {
+    await renderNewAccount({
+      tab: 'Friends',
+      user: { privateOnly: false },
+      responses: { joinMatchQueue: null, leaveMatchQueue: null },
+    });
+
+    await pressButton('Find me a new friend');
+
+    expect(queryButton('Turn on notifications')).toBeOnTheScreen();
   });
 
   it('appears once per installation', async () => {

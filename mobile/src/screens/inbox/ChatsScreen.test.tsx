@@ -1,8 +1,9 @@
+import { DEFAULT_AVATAR } from '@poppet/core';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { ScreenStackItem } from 'react-native-screens';
 import { READ_UNTIL, receiveEvent, renderChat } from '../../components/chat/testing/renderChat';
 import { draftChanged } from '../../state/composer/draftsSlice';
-import { buildConversation, buildEvent } from '../../state/testing/documents';
+import { buildConversation, buildEvent, buildFriendship } from '../../state/testing/documents';
 import { mockEndpoints } from '../../state/testing/fakeBackend';
 import {
   enterText,
@@ -148,5 +149,51 @@ describe("a chat's menu", () => {
     await pressConfirmButton('Delete for me');
 
     expect(screen.queryByLabelText(/^Chat with Theo/, { includeHiddenElements: true })).toBeNull();
+  });
+});
+
+describe('without chats', () => {
+  it('opens the practice chat', async () => {
+    await renderScreen();
+
+    await pressButton('Practice with Pip');
+
+    expect(screen.getByText('Practice · nothing is sent')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['theo', 'Wants to be friends'],
+    ['ann', 'Friend request sent'],
+  ])('shows the pending request of %s', async (requestedBy, expectedText) => {
+    await renderScreen({ friendships: [buildFriendship({ status: 'pending', requestedBy })] });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+describe('the first 100 coins', () => {
+  async function saveFirstAvatar() {
+    const { backend } = await renderScreen({ user: { avatar: null } });
+    await act(async () => backend.updateUser({ avatar: DEFAULT_AVATAR }));
+  }
+
+  it('are announced after Avatar Setup', async () => {
+    await saveFirstAvatar();
+
+    expect(screen.getByText('You got 100 coins!')).toBeOnTheScreen();
+  });
+
+  it('are announced until Dismiss', async () => {
+    await saveFirstAvatar();
+
+    await pressButton('Dismiss');
+
+    expect(screen.queryByText('You got 100 coins!')).toBeNull();
+  });
+
+  it('are not announced to a returning user', async () => {
+    await renderScreen();
+
+    expect(screen.queryByText('You got 100 coins!')).toBeNull();
   });
 });

@@ -4,12 +4,14 @@ import { LoadBoundary } from '../../components/common/states/LoadBoundary';
 import { ChatList } from '../../components/inbox/ChatList';
 import { ChatsHeader } from '../../components/inbox/ChatsHeader';
 import { ChatsSkeleton } from '../../components/inbox/ChatsSkeleton';
+import { SignUpCoinsCard } from '../../components/inbox/SignUpCoinsCard';
 
 export function ChatsScreen() {
   return (
     <Screen>
       <ChatsHeader />
       <ConnectionPill offlineText="You're offline. Messages will send later." />
+      <SignUpCoinsCard />
       <LoadBoundary
         source="conversations"
         skeleton={<ChatsSkeleton />}

@@ -40,6 +40,16 @@ function reportOwnership(backend, itemId) {
 }
 
 describe('browsing', () => {
+  it("offers to send or to buy the day's free action", async () => {
+    jest.setSystemTime(new Date('2027-01-09T12:00Z'));
+    await renderScreen({ tab: 'Store' });
+
+    await pressButton('Free today: Bear hug');
+
+    expect(queryButton('Send it')).toBeOnTheScreen();
+    expect(queryButton('Buy for 40 coins')).toBeOnTheScreen();
+  });
+
   it('shows how many of a gift the user has', async () => {
     await renderScreen({
       tab: 'Store',

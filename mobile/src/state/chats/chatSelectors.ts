@@ -105,6 +105,11 @@ export function selectChat(state: RootState, conversationId: string): Chat | und
   return selectChatsById(state).get(conversationId);
 }
 
+/** The number of days on which both members wrote. */
+export function selectDaysTogether(state: RootState, conversationId: string): number {
+  return state.conversations.entities[conversationId]?.daysTogether?.count ?? 0;
+}
+
 export function selectIsChatBlocked(state: RootState, conversationId: string): boolean {
   const memberIds: string[] = state.conversations.entities[conversationId]?.memberIds ?? [];
   return memberIds.some(userId => selectBlockedUserIds(state).has(userId));

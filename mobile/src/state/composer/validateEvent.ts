@@ -4,10 +4,12 @@ import {
   findItemOfKind,
   assertBodyLength,
   assertGiftNoteLength,
+  isWithinFreePeriod,
   subtractGift,
 } from '@poppet/core';
 import { selectGiftCount, selectOwnedItemIds } from '../ownership/ownershipSelectors';
 import type { RootState } from '../store';
+import { getServerTime } from '../timeline/serverClock';
 
 function validateItem(state: RootState, event: NewEvent) {
   const { type, itemId } = event;
@@ -20,7 +22,10 @@ function validateItem(state: RootState, event: NewEvent) {
     if (!subtractGift(selectGiftCount(state, item.id), event)) {
       throw new AppError('gift_out_of_stock', `quantity of ${item.id} is 0`);
     }
-  } else if (!selectOwnedItemIds(state).has(item.id)) {
+  } else if (
+    !selectOwnedItemIds(state).has(item.id) &&
+    !isWithinFreePeriod(item.id, getServerTime(state))
+  ) {
     throw new AppError('item_not_owned', `the user does not own ${item.id}`);
   }
 }

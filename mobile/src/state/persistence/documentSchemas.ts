@@ -108,6 +108,9 @@ export const conversationSchema: v.GenericSchema<ConversationDocument> = v.objec
   lastEventAt: v.number(),
   unread: v.record(v.string(), v.number()),
   lastReadAt: v.record(v.string(), v.number()),
+  daysTogether: v.optional(
+    v.object({ count: v.number(), lastSentDays: v.record(v.string(), v.number()) }),
+  ),
 });
 
 export const friendshipSchema: v.GenericSchema<FriendshipDocument> = v.object({

@@ -133,6 +133,13 @@ const FORMATS = {
     }),
   ),
   preferences: createValueFormat(v.object({ hasSoundEffects: v.boolean() })),
+  announcements: createValueFormat(
+    v.object({
+      hasSignUpCoinsCard: v.boolean(),
+      hasSoughtPartner: v.boolean(),
+      celebratedDayCounts: v.record(v.string(), v.number()),
+    }),
+  ),
   recents: createValueFormat(
     v.object({ itemIds: v.array(v.string()), emojis: v.array(v.string()) }),
   ),

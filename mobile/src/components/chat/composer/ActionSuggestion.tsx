@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { ItemContent } from '../../../state/composer/sendThunks';
 import { useAppSelector } from '../../../state/hooks';
-import { selectOwnedItemIds } from '../../../state/ownership/ownershipSelectors';
+import { selectSendableItemIds } from '../../../state/ownership/dailyFreeSelectors';
 import { spacing } from '../../../theme/tokens';
 import { ActionChip } from '../ActionChip';
 import { findNamedAction } from './findNamedAction';
@@ -13,7 +13,7 @@ interface ActionSuggestionProps {
 }
 
 export function ActionSuggestion({ text, onChangeText, onSendItem }: ActionSuggestionProps) {
-  const match = findNamedAction(text, useAppSelector(selectOwnedItemIds));
+  const match = findNamedAction(text, useAppSelector(selectSendableItemIds));
   if (!match) return null;
 
   return (

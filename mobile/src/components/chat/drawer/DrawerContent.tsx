@@ -9,16 +9,26 @@ import { GiftNote } from './GiftNote';
 import { useGiftNote } from './useGiftNote';
 
 type DrawerContentProps = Omit<DrawerGridProps, keyof DrawerFilter | 'giftTo'> &
-  Pick<DrawerHeaderProps, 'dragGesture' | 'onClose'> & { isOpen: boolean };
+  Pick<DrawerHeaderProps, 'dragGesture' | 'onClose'> & {
+    isOpen: boolean;
+    /** Each new object replaces the filter that the user chose. */
+    requestedFilter?: DrawerFilter;
+  };
 
 export const DrawerContent = memo(function DrawerContent({
   dragGesture,
   isOpen,
   onClose,
+  requestedFilter,
   ...gridProps
 }: DrawerContentProps) {
   const { chat } = gridProps;
   const [filter, setFilter] = useState(createFilter('action'));
+  const [appliedFilter, setAppliedFilter] = useState<DrawerFilter>();
+  if (requestedFilter && requestedFilter !== appliedFilter) {
+    setAppliedFilter(requestedFilter);
+    setFilter(requestedFilter);
+  }
   const [giftTo, setGiftTo] = useState(chat.partnerId);
   const noteDraft = useGiftNote(gridProps.onSendItem);
   // A gift to oneself cannot be undone, so that choice ends with the drawer.

@@ -18,6 +18,7 @@ export interface DrawerGridProps extends DrawerFilter {
   placeId: string;
   moodId: string | null;
   recentItemIds: readonly string[];
+  freeItemIds: readonly string[];
   paddingBottom: number;
   isExpanded: boolean;
   onSendItem: (content: ItemContent) => void;
@@ -34,6 +35,7 @@ export const DrawerGrid = memo(function DrawerGrid({
   placeId,
   moodId,
   recentItemIds,
+  freeItemIds,
   paddingBottom,
   isExpanded,
   onSendItem,
@@ -41,8 +43,10 @@ export const DrawerGrid = memo(function DrawerGrid({
 }: DrawerGridProps) {
   const ownedItemIds = useAppSelector(selectOwnedItemIds);
   const giftCounts = useAppSelector(selectGiftCounts);
-  const listedItemIds = filter.kind === 'gift' ? new Set(Object.keys(giftCounts)) : ownedItemIds;
-  const items = getDrawerItems(filter, listedItemIds, recentItemIds);
+  const listedItemIds = new Set(
+    filter.kind === 'gift' ? Object.keys(giftCounts) : [...freeItemIds, ...ownedItemIds],
+  );
+  const items = getDrawerItems(filter, listedItemIds, [...freeItemIds, ...recentItemIds]);
 
   const sendItem = useCallback(
     ({ kind: type, id: itemId }: DrawerItem) => {
@@ -63,6 +67,7 @@ export const DrawerGrid = memo(function DrawerGrid({
           chat={chat}
           quantity={giftCounts[item.id]?.quantity}
           readyQuantity={giftCounts[item.id]?.readyQuantity}
+          isFreeToday={freeItemIds.includes(item.id)}
           isSelected={item.id === moodId || item.id === placeId}
           onSelect={sendItem}
         />

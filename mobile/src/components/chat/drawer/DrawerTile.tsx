@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Chat } from '../../../state/chats/chat';
 import { radii } from '../../../theme/tokens';
 import { QuantityMark } from '../../common/indicators/QuantityMark';
+import { Tag } from '../../common/indicators/Tag';
 import { Tile, TILE_INSET } from '../../common/tiles/Tile';
 import { useTileArtSize } from '../../common/tiles/TileGrid';
 import { AppText } from '../../common/typography/AppText';
@@ -16,6 +17,7 @@ interface DrawerTileProps {
   quantity: number | undefined;
   /** Gifts that the user gave to themselves, which cannot be sent. */
   readyQuantity?: number;
+  isFreeToday: boolean;
   isSelected: boolean;
   onSelect: (item: DrawerItem) => void;
 }
@@ -25,18 +27,26 @@ export const DrawerTile = memo(function DrawerTile({
   chat,
   quantity,
   readyQuantity = 0,
+  isFreeToday,
   isSelected,
   onSelect,
 }: DrawerTileProps) {
   const artSize = useTileArtSize();
+  const name = isFreeToday ? `Free today: ${item.name}` : item.name;
 
   return (
     <Tile
       label={item.name}
-      accessibilityLabel={quantity === undefined ? item.name : `${item.name}, ${quantity} left`}
+      accessibilityLabel={quantity === undefined ? name : `${name}, ${quantity} left`}
       isSelected={isSelected}
       isDisabled={quantity === 0}
-      badge={quantity !== undefined && <QuantityMark quantity={quantity} />}
+      badge={
+        isFreeToday ? (
+          <Tag label="Free today" />
+        ) : (
+          quantity !== undefined && <QuantityMark quantity={quantity} />
+        )
+      }
       footer={
         readyQuantity > 0 && (
           <AppText variant="caption" color="accentText" align="center">

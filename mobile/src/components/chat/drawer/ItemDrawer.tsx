@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
 import { selectRecentItemIds } from '../../../state/composer/recentsSlice';
 import { useAppSelector } from '../../../state/hooks';
+import { selectFreeTodayItemIds } from '../../../state/ownership/dailyFreeSelectors';
 import { colors, radii } from '../../../theme/tokens';
 import type { InputPanel } from '../useInputPanel';
 import { DrawerContent } from './DrawerContent';
 import type { DrawerGridProps } from './DrawerGrid';
+import type { DrawerFilter } from './drawerItems';
 import { useDrawerLayout } from './useDrawerLayout';
 import { useDrawerPosition } from './useDrawerPosition';
 
@@ -17,6 +19,14 @@ export interface ItemDrawerProps extends Pick<
   'chat' | 'placeId' | 'moodId' | 'onSendItem'
 > {
   inputPanel: InputPanel;
+  requestedFilter?: DrawerFilter;
+}
+
+/** Returns the last value that `value` had while `isFrozen` was false. */
+function useFrozenValue<Value>(value: Value, isFrozen: boolean): Value {
+  const [frozenValue, setFrozenValue] = useState(value);
+  if (!isFrozen && frozenValue !== value) setFrozenValue(value);
+  return frozenValue;
 }
 
 export const ItemDrawer = memo(function ItemDrawer({
@@ -31,9 +41,8 @@ export const ItemDrawer = memo(function ItemDrawer({
   // moves at all would be canceled. The React commit of this state updates that tree.
   const [isExpanded, setIsExpanded] = useState(false);
   // The order is constant while the drawer is open, so that no tile moves under the user's finger.
-  const latestRecentItemIds = useAppSelector(selectRecentItemIds);
-  const [recentItemIds, setRecentItemIds] = useState(latestRecentItemIds);
-  if (!isOpen && recentItemIds !== latestRecentItemIds) setRecentItemIds(latestRecentItemIds);
+  const recentItemIds = useFrozenValue(useAppSelector(selectRecentItemIds), isOpen);
+  const freeItemIds = useFrozenValue(useAppSelector(selectFreeTodayItemIds), isOpen);
 
   return (
     <View
@@ -61,6 +70,7 @@ export const ItemDrawer = memo(function ItemDrawer({
           <DrawerContent
             {...contentProps}
             recentItemIds={recentItemIds}
+            freeItemIds={freeItemIds}
             paddingBottom={paddingBottom}
             isOpen={isOpen}
             isExpanded={isExpanded}

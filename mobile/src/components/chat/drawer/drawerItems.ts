@@ -15,18 +15,18 @@ export function createFilter(kind: DrawerKind): DrawerFilter {
   return { kind, group: 'all', searchText: null };
 }
 
-/** Returns the items of `ownedItemIds` that pass the filter, recently used ones first. */
+/** Returns the items of `itemIds` that pass the filter, starting with those of `firstItemIds`. */
 export function getDrawerItems(
   { kind, group, searchText }: DrawerFilter,
-  ownedItemIds: ReadonlySet<string>,
-  recentItemIds: readonly string[],
+  itemIds: ReadonlySet<string>,
+  firstItemIds: readonly string[],
 ): DrawerItem[] {
   const getRank = ({ id }: DrawerItem) =>
-    recentItemIds.includes(id) ? recentItemIds.indexOf(id) : recentItemIds.length;
+    firstItemIds.includes(id) ? firstItemIds.indexOf(id) : firstItemIds.length;
   const items: DrawerItem[] = ITEMS_BY_KIND[kind];
 
   return items
-    .filter(item => ownedItemIds.has(item.id))
+    .filter(item => itemIds.has(item.id))
     .filter(item => group === 'all' || (item.kind === 'action' && item.group === group))
     .filter(item => searchText === null || matchesItemSearch(item.name, searchText))
     .sort((first, second) => getRank(first) - getRank(second));

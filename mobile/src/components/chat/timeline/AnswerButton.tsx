@@ -1,11 +1,11 @@
 import { useAppSelector } from '../../../state/hooks';
-import { selectOwnedItemIds } from '../../../state/ownership/ownershipSelectors';
+import { selectSendableItemIds } from '../../../state/ownership/dailyFreeSelectors';
 import { ActionChip } from '../ActionChip';
-import { findAnswer } from './findAnswer';
 import type { EventViewProps } from './eventViewProps';
+import { findAnswer } from './findAnswer';
 
 export function AnswerButton({ event, handlers }: EventViewProps) {
-  const answer = findAnswer(event.itemId, useAppSelector(selectOwnedItemIds));
+  const answer = findAnswer(event.itemId, useAppSelector(selectSendableItemIds));
   if (!answer) return null;
 
   return (

@@ -12,7 +12,7 @@ import { ProgressBar } from '../../common/indicators/ProgressBar';
 import { AppText } from '../../common/typography/AppText';
 import { getStreakText } from './coinText';
 
-const BACKGROUND: Gradient = {
+export const REWARD_GRADIENT: Gradient = {
   type: 'linear',
   x1: 0,
   y1: 0,
@@ -34,7 +34,7 @@ export function EarnCoinsCard({ onPress }: { onPress: () => void }) {
       onPress={() => onPress()}
       style={styles.card}
     >
-      <GradientFill gradient={BACKGROUND} />
+      <GradientFill gradient={REWARD_GRADIENT} />
       <View style={styles.text}>
         <AppText variant="heading" align="left">
           Earn coins

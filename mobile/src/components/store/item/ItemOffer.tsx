@@ -1,6 +1,7 @@
 import type { CatalogItem } from '@poppet/core';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../../state/hooks';
+import { selectFreeTodayItemIds } from '../../../state/ownership/dailyFreeSelectors';
 import {
   selectHasItem,
   selectIsFullyOwned,
@@ -26,18 +27,26 @@ export function ItemOffer({ item, errorText, nextStepLabel, onBuy, onNextStep }:
   const price = useAppSelector(state => selectPurchasePrice(state, item));
   const isOwned = useAppSelector(state => selectIsFullyOwned(state, item));
   const hasGiftToSend = useAppSelector(state => item.kind === 'gift' && selectHasItem(state, item));
+  const isFreeToday = useAppSelector(selectFreeTodayItemIds).includes(item.id);
 
   return (
     <View style={styles.container}>
       <AppText color="textSecondary" align="center" style={styles.description}>
-        {describeItem(item, ownedItemIds)}
+        {isFreeToday
+          ? 'Free for everyone today. Buy it to keep it.'
+          : describeItem(item, ownedItemIds)}
       </AppText>
       {hasGiftToSend && <Button label={nextStepLabel} variant="secondary" onPress={onNextStep} />}
+      {isFreeToday && <Button label={nextStepLabel} onPress={onNextStep} />}
       <FormError text={errorText} />
       {isOwned ? (
         <Button label={nextStepLabel} onPress={onNextStep} />
       ) : (
-        <Button label={`Buy for ${price} coins`} onPress={onBuy} />
+        <Button
+          label={`Buy for ${price} coins`}
+          variant={isFreeToday ? 'secondary' : 'primary'}
+          onPress={onBuy}
+        />
       )}
     </View>
   );
