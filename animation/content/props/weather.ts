@@ -55,5 +55,3 @@ export const UMBRELLA_CANOPY: Shape[] = [
 export const UMBRELLA_SHAFT: Shape[] = [
   { type: 'path', d: 'M0 -41V26Q0 31 -3.5 31Q-7 31 -7 27', stroke: '#7A4A2E', strokeWidth: 1.8 },
 ];
-
-export const WIDE_UMBRELLA: Shape[] = [...UMBRELLA_SHAFT, ...UMBRELLA_CANOPY];
