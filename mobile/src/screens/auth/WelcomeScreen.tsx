@@ -54,7 +54,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
 
 const styles = StyleSheet.create({
   scene: { flex: 1, overflow: 'hidden' },
-  content: { gap: spacing.md, paddingTop: spacing.sm, paddingHorizontal: spacing.xl },
+  content: { gap: spacing.md, paddingTop: spacing.lg, paddingHorizontal: spacing.xl },
   codeButton: { marginVertical: -spacing.sm },
   brand: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.xs },
 });
