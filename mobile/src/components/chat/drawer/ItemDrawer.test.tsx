@@ -11,6 +11,7 @@ import {
   pressTab,
 } from '../../../testing/controls';
 import { advanceTime, installFakeTimers } from '../../../testing/fakeTimers';
+import { TileGrid } from '../../common/tiles/TileGrid';
 import { getScene, renderChat } from '../testing/renderChat';
 
 beforeEach(installFakeTimers);
@@ -34,13 +35,13 @@ it('mounts its tiles hidden before the first tap', async () => {
   expect(screen.getByText('Hug', { includeHiddenElements: true })).not.toBeVisible();
 });
 
-it('commits its expanded state when the sheet reaches the open position', async () => {
+it('lets its grid mount rows ahead once the sheet reaches the open position', async () => {
   await renderChat();
   await openDrawer('Actions');
 
   await act(async () => screen.UNSAFE_getByType(ActionSheet).props.onChange(100));
 
-  expect(screen.getByLabelText('Drawer')).toBeExpanded();
+  expect(screen.UNSAFE_getByType(TileGrid).props.isOffScreen).toBe(false);
 });
 
 it('plays a tapped action without waiting for the server', async () => {

@@ -37,8 +37,6 @@ export const ItemDrawer = memo(function ItemDrawer({
   const isOpen = type === 'drawer';
   const closeDrawer = useCallback(() => show('none'), [show]);
   const { sheetProps, dragGesture } = useDrawerPosition(isOpen, sheetHeight, closeDrawer);
-  // Reanimated moves the sheet without updating the tree that Pressable measures, so a tap that
-  // moves at all would be canceled. The React commit of this state updates that tree.
   const [isExpanded, setIsExpanded] = useState(false);
   // The order is constant while the drawer is open, so that no tile moves under the user's finger.
   const recentItemIds = useFrozenValue(useAppSelector(selectRecentItemIds), isOpen);
@@ -49,7 +47,6 @@ export const ItemDrawer = memo(function ItemDrawer({
       role="region"
       aria-label="Drawer"
       aria-hidden={!isOpen}
-      aria-expanded={isExpanded}
       onAccessibilityEscape={closeDrawer}
       style={[styles.clip, !isOpen && styles.closed]}
     >
