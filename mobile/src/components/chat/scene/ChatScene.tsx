@@ -136,7 +136,7 @@ export const ChatScene = memo(function ChatScene({
       {showsControls && !sceneProps.isPartnerTyping && !hasQuickActions && (
         <PlaceLabel name={placeName} isNight={sceneProps.isNight} player={player} />
       )}
-      <View style={[styles.shareButtons, raisedStyle]}>
+      <View style={[styles.shareButtons, raisedStyle, hasQuickActions && styles.hidden]}>
         <ShareClipButton clip={showsControls ? exportedClip : null} />
         {showsControls && (
           <IconButton
@@ -167,6 +167,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: colors.accentFill,
   },
+  hidden: { display: 'none' },
   shareButtons: {
     position: 'absolute',
     right: spacing.sm,
