@@ -64,3 +64,5 @@ export const MAX_BAR_FONT_SCALE = 1.1;
 
 /** The longest time between the two taps of a double tap. */
 export const DOUBLE_TAP_INTERVAL_MS = 400;
+/** How long a single tap on a photo or a waveform waits for a second tap before it takes effect. */
+export const SECOND_TAP_TIMEOUT_MS = 250;

@@ -6,6 +6,7 @@ import PinOff from 'lucide-react-native/icons/pin-off';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTask } from '../../hooks/useTask';
 import { useToast } from '../../hooks/useToast';
 import type { InboxEntry } from '../../state/chats/inboxEntry';
 import { chatSettingsChanged } from '../../state/chatSettings/chatSettingsChangesSlice';
@@ -27,6 +28,7 @@ export function ChatMenu({ entry, onClose }: { entry: InboxEntry; onClose: () =>
   const [step, setStep] = useState<'menu' | 'mute' | 'delete'>('menu');
   const showMenu = () => setStep('menu');
   const { chat, isPinned, isArchived } = entry;
+  const deleteTask = useTask(() => dispatch(deleteChatForUser(chat.id)));
 
   function changeSettings(settings: ChatSettings) {
     dispatch(chatSettingsChanged({ conversationId: chat.id, ...settings }));
@@ -39,7 +41,7 @@ export function ChatMenu({ entry, onClose }: { entry: InboxEntry; onClose: () =>
   }
 
   function deleteChat() {
-    dispatch(deleteChatForUser(chat.id));
+    deleteTask.run();
     showSuccess('Chat deleted');
     onClose();
   }

@@ -1,7 +1,9 @@
+import { Image } from 'expo-image';
 import { nativeDownloadCache } from './nativeDownloadCache';
 import { downloadFile, files, serveDownload } from './testing/fakeFileSystem';
 
 jest.mock('@dr.pogodin/react-native-fs', () => jest.requireActual('./testing/fakeFileSystem'));
+jest.mock('expo-image', () => ({ Image: { clearDiskCache: jest.fn() } }));
 
 const loadFile = () => nativeDownloadCache.loadFile('https://example.com/media/1', 'voice.m4a');
 
@@ -29,4 +31,10 @@ it('keeps nothing of a failed download', async () => {
 
   await expect(loadFile()).rejects.toMatchObject({ code: 'media_not_found' });
   expect(files.size).toBe(0);
+});
+
+it('clears the cached photos too', async () => {
+  await nativeDownloadCache.clear();
+
+  expect(Image.clearDiskCache).toHaveBeenCalledTimes(1);
 });

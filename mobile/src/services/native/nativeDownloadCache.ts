@@ -1,4 +1,5 @@
 import { CachesDirectoryPath, exists, mkdir, moveFile } from '@dr.pogodin/react-native-fs';
+import { Image } from 'expo-image';
 import { v4 as createUuid } from 'uuid';
 import type { DownloadCache } from '../deviceServices';
 import { deleteIfExists, downloadToPath } from './fileOperations';
@@ -30,5 +31,9 @@ export const nativeDownloadCache: DownloadCache = {
   },
 
   deleteFile: fileName => deleteIfExists(getFilePath(fileName)),
-  clear: () => deleteIfExists(CACHE_DIRECTORY),
+
+  async clear() {
+    // expo-image keeps each displayed photo in its own directory.
+    await Promise.all([deleteIfExists(CACHE_DIRECTORY), Image.clearDiskCache()]);
+  },
 };

@@ -2,6 +2,7 @@ import { AppError } from '@poppet/core';
 import { selectInboxEntries, selectInboxEntry } from '../chats/chatSelectors';
 import { deleteChatForUser } from '../composer/deleteChat';
 import { draftChanged } from '../composer/draftsSlice';
+import { selectVoiceDraft, voiceDraftSaved } from '../composer/voiceDraftsSlice';
 import { chatOpened } from '../sync/timelineActions';
 import { createTestSession } from '../testing/createTestSession';
 import { buildConversation, buildEvent } from '../testing/documents';
@@ -105,6 +106,15 @@ describe('a deleted chat', () => {
       { clientId: 'new' },
     ]);
     expect(session.select(selectHistoryStatus, conversationId)).toBe('complete');
+  });
+
+  it('loses its voice draft', async () => {
+    const draft = { fileName: 'draft.m4a', durationMs: 1000, loudness: '9' };
+    await session.dispatch(voiceDraftSaved({ conversationId, draft }));
+
+    await session.dispatch(deleteChatForUser(conversationId));
+
+    expect(session.select(selectVoiceDraft, conversationId)).toBeUndefined();
   });
 
   it('does not show a deleted event as the quote of a reply', async () => {

@@ -3,10 +3,11 @@ import type { AppThunk } from '../store';
 import { selectSentEvents } from '../timeline/timelineSelectors';
 import { composerModeChanged } from './composerModesSlice';
 import { draftChanged } from './draftsSlice';
+import { discardVoiceDraft } from './voiceThunks';
 
 /** Hides the events that this device knows of. One that is still on its way stays visible. */
-export function deleteChatForUser(conversationId: string): AppThunk<void> {
-  return (dispatch, getState) => {
+export function deleteChatForUser(conversationId: string): AppThunk {
+  return async (dispatch, getState) => {
     const clearedUntil = Math.max(
       getState().conversations.entities[conversationId]?.lastEventAt ?? 0,
       selectSentEvents(getState(), conversationId)[0]?.createdAt ?? 0,
@@ -16,5 +17,6 @@ export function deleteChatForUser(conversationId: string): AppThunk<void> {
     );
     dispatch(draftChanged({ conversationId, text: '' }));
     dispatch(composerModeChanged({ conversationId, mode: null }));
+    await dispatch(discardVoiceDraft(conversationId));
   };
 }

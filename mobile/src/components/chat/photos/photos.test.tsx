@@ -3,7 +3,8 @@ import { Image } from 'expo-image';
 import { buildEvent } from '../../../state/testing/documents';
 import { holdNextCall } from '../../../state/testing/holdNextCall';
 import { enterText, getButton, pressButton, queryButton } from '../../../testing/controls';
-import { installFakeTimers } from '../../../testing/fakeTimers';
+import { advanceTime, installFakeTimers } from '../../../testing/fakeTimers';
+import { SECOND_TAP_TIMEOUT_MS } from '../../../theme/tokens';
 import { renderChat } from '../testing/renderChat';
 
 beforeEach(installFakeTimers);
@@ -34,6 +35,11 @@ async function renderPhotoPreview(photoCount = 1, pickResult = {}) {
   await pressButton('Add a photo');
   await pressButton('Choose from library');
   return session;
+}
+
+async function openPhoto(label) {
+  await pressButton(label);
+  await advanceTime(SECOND_TAP_TIMEOUT_MS);
 }
 
 function getPhotoImages() {
@@ -114,11 +120,22 @@ describe('sending', () => {
 describe('receiving', () => {
   it('shares a photo from the viewer', async () => {
     const { services } = await renderChat({ events: [PHOTO_EVENT] });
-    await pressButton('Photo from Theo');
+    await openPhoto('Photo from Theo');
 
     await pressButton('Share photo');
 
     expect(services.shareService.shareImage).toHaveBeenCalledWith(PHOTO_URL);
+  });
+
+  it('reacts with a heart on a double tap, and opens no viewer', async () => {
+    const { backend } = await renderChat({ events: [PHOTO_EVENT] });
+
+    await pressButton('Photo from Theo');
+    await pressButton('Photo from Theo');
+    await advanceTime(SECOND_TAP_TIMEOUT_MS);
+
+    expect(backend.data.events).toMatchObject([{ reactions: { ann: '❤️' } }]);
+    expect(queryButton('Close photo')).toBeNull();
   });
 
   it('shows four photos of an album and counts the rest', async () => {
@@ -130,7 +147,7 @@ describe('receiving', () => {
 
   it('saves the photo that the viewer shows', async () => {
     const { services } = await renderChat({ events: [ALBUM_EVENT] });
-    await pressButton('Photo 2 of 6 from Theo');
+    await openPhoto('Photo 2 of 6 from Theo');
     await pressButton('Show photo 6 of 6');
 
     await pressButton('Save photo');
@@ -141,7 +158,7 @@ describe('receiving', () => {
   it('offers Settings when saving is denied', async () => {
     const { services } = await renderChat({ events: [PHOTO_EVENT] });
     services.photoLibrary.savePhoto.mockResolvedValue('denied');
-    await pressButton('Photo from Theo');
+    await openPhoto('Photo from Theo');
 
     await pressButton('Save photo');
 
@@ -150,7 +167,7 @@ describe('receiving', () => {
 
   it('closes the viewer when the photo is unsent', async () => {
     const { backend } = await renderChat({ events: [PHOTO_EVENT] });
-    await pressButton('Photo from Theo');
+    await openPhoto('Photo from Theo');
 
     const unsentEvent = { ...PHOTO_EVENT, photoUrl: null, deletedAt: 5000, updatedAt: 5000 };
     await act(async () => backend.update({ events: [unsentEvent] }));
@@ -174,6 +191,15 @@ describe('receiving', () => {
     await renderChat({ conversation: { isMatch: true }, events: [event] });
 
     expect(getButton('Theo: holy ****')).toBeOnTheScreen();
+  });
+
+  it('masks the quoted caption of a match', async () => {
+    const original = { ...PHOTO_EVENT, body: 'holy shit' };
+    const reply = buildEvent({ createdAt: original.createdAt + 1, replyToId: original.clientId });
+
+    await renderChat({ conversation: { isMatch: true }, events: [original, reply] });
+
+    expect(getButton('Reply to: Theo: Photo: holy ****')).toBeOnTheScreen();
   });
 
   it('loads no photo from another host', async () => {

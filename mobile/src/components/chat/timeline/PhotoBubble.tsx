@@ -1,8 +1,8 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../../routing/useAppNavigation';
-import { colors } from '../../../theme/tokens';
+import { colors, SECOND_TAP_TIMEOUT_MS } from '../../../theme/tokens';
 import { Touchable } from '../../common/controls/Touchable';
 import { AppText } from '../../common/typography/AppText';
 import { getGridLayout, GRID_SIDE } from '../photos/getGridLayout';
@@ -15,11 +15,31 @@ import { getCornerStyle } from './getCornerStyle';
 import { PlaceholderBubble } from './PlaceholderBubble';
 import { TextBubble } from './TextBubble';
 
+/** Returns a function that delays `onSingleTap` until no second tap can follow. */
+function useTapRecognizer({ event, handlers: { onDoubleTap } }: EventViewProps) {
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(timer.current), []);
+
+  return (onSingleTap: () => void) => {
+    if (!onDoubleTap) return onSingleTap();
+    if (timer.current !== undefined) {
+      clearTimeout(timer.current);
+      timer.current = undefined;
+      return onDoubleTap(event);
+    }
+    timer.current = setTimeout(() => {
+      timer.current = undefined;
+      onSingleTap();
+    }, SECOND_TAP_TIMEOUT_MS);
+  };
+}
+
 function PhotoGrid(props: EventViewProps) {
   const { event, chat, handlers } = props;
   const navigation = useAppNavigation();
   const uris = usePhotoUris(event);
   const [isRevealed, setIsRevealed] = useState(false);
+  const recognizeTap = useTapRecognizer(props);
   if (uris.length === 0) return <PlaceholderBubble text="This photo isn't available" />;
 
   const isOwn = event.senderId === chat.userId;
@@ -56,7 +76,7 @@ function PhotoGrid(props: EventViewProps) {
             onPress={() =>
               status === 'failed'
                 ? handlers.onRetry?.(event)
-                : navigation.navigate('PhotoViewer', { event, index })
+                : recognizeTap(() => navigation.navigate('PhotoViewer', { event, index }))
             }
             onLongPress={openMenu}
           >

@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import { useServices } from '../../../hooks/useServices';
 import { getVoiceFileName } from '../../../state/timeline/voiceDownloads';
 import { colors, spacing } from '../../../theme/tokens';
-import { Touchable } from '../../common/controls/Touchable';
+import { getTouchTime, Touchable } from '../../common/controls/Touchable';
 import { AppText } from '../../common/typography/AppText';
 import { VoiceControls } from '../voice/VoiceControls';
 import type { EventViewProps } from './eventViewProps';
@@ -30,6 +30,7 @@ export function VoiceBubble(props: EventViewProps) {
 
   const isOwn = senderId === chat.userId;
   const bubbleStyle = [styles.bubble, isOwn && styles.ownBubble, getCornerStyle(props)];
+  const { onDoubleTap } = handlers;
   const openMenu = () => handlers.onOpenMenu?.(event);
   const loadUri = async () =>
     fileName
@@ -53,11 +54,17 @@ export function VoiceBubble(props: EventViewProps) {
   }
   return (
     // A screen reader focuses the controls, and the play button also opens the menu.
-    <Pressable accessible={false} onLongPress={openMenu} style={bubbleStyle}>
+    <Pressable
+      accessible={false}
+      onPress={touch => handlers.onTap?.(event, getTouchTime(touch))}
+      onLongPress={openMenu}
+      style={bubbleStyle}
+    >
       <VoiceControls
         track={{ ...voice, id: clientId, senderId, loadUri }}
         description={`voice message from ${isOwn ? 'you' : chat.partner.displayName}`}
         width={width}
+        onDoubleTap={onDoubleTap && (() => onDoubleTap(event))}
         onLongPress={openMenu}
       />
     </Pressable>

@@ -8,6 +8,8 @@ export interface TimelineHandlers {
   onSendItem: (content: ItemContent) => void;
   /** `timestamp` is that of the touch. Two quick taps react with a heart. */
   onTap?: (event: TimelineEvent, timestamp: number) => void;
+  /** For a view that recognizes a double tap itself. */
+  onDoubleTap?: (event: TimelineEvent) => void;
   onReply?: (event: TimelineEvent) => void;
   onOpenQuote?: (original: TimelineEvent) => void;
   onOpenMenu?: (event: TimelineEvent) => void;

@@ -24,14 +24,17 @@ export function useTimelineHandlers(
   const lastTap = useRef<{ clientId: string; timestamp: number }>(null);
 
   return useMemo(() => {
+    function onDoubleTap(event: TimelineEvent) {
+      sendEvent(setReaction(event, event.reactions?.[userId] === HEART ? null : HEART));
+    }
+
     function onTap(event: TimelineEvent, timestamp: number) {
       const { clientId } = event;
       const isDoubleTap =
         lastTap.current?.clientId === clientId &&
         Math.abs(timestamp - lastTap.current.timestamp) < DOUBLE_TAP_INTERVAL_MS;
       lastTap.current = isDoubleTap ? null : { clientId, timestamp };
-      if (isDoubleTap)
-        sendEvent(setReaction(event, event.reactions?.[userId] === HEART ? null : HEART));
+      if (isDoubleTap) onDoubleTap(event);
     }
 
     function onReply({ clientId }: TimelineEvent) {
@@ -40,7 +43,7 @@ export function useTimelineHandlers(
     }
 
     return {
-      ...(status === 'active' && { onTap, onReply }),
+      ...(status === 'active' && { onTap, onDoubleTap, onReply }),
       onReplay,
       onSendItem,
       onRetry: ({ clientId }) => dispatch(retryEvent(clientId)),

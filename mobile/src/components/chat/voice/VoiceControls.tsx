@@ -18,6 +18,7 @@ interface VoiceControlsProps {
   /** Completes the labels "Play …" and "Pause …". */
   description: string;
   width: number;
+  onDoubleTap?: () => void;
   onLongPress?: () => void;
 }
 
@@ -35,7 +36,13 @@ function usePositionSeconds(isCurrent: boolean): number {
 }
 
 /** The play button, the waveform, the time and the speed of a voice message or a draft. */
-export function VoiceControls({ track, description, width, onLongPress }: VoiceControlsProps) {
+export function VoiceControls({
+  track,
+  description,
+  width,
+  onDoubleTap,
+  onLongPress,
+}: VoiceControlsProps) {
   const { playback, rate, play, pause, toggleRate } = useVoicePlayerContext();
   const status = playback?.track.id === track.id ? playback.status : null;
   const isRunning = status === 'requested' || status === 'playing';
@@ -67,6 +74,7 @@ export function VoiceControls({ track, description, width, onLongPress }: VoiceC
         track={track}
         width={width - sizes.touchTarget - TRAILING_WIDTH}
         positionSeconds={positionSeconds}
+        onDoubleTap={onDoubleTap}
       />
       {status === null ? (
         <View style={styles.trailing}>{timeText}</View>

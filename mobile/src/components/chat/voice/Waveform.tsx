@@ -7,7 +7,7 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { colors, sizes } from '../../../theme/tokens';
+import { colors, SECOND_TAP_TIMEOUT_MS, sizes } from '../../../theme/tokens';
 import { formatDuration } from './formatDuration';
 import { useVoicePlayerContext, type VoiceTrack } from './useVoicePlayer';
 import { WaveformBars } from './WaveformBars';
@@ -21,10 +21,11 @@ interface WaveformProps {
   track: VoiceTrack;
   width: number;
   positionSeconds: number;
+  onDoubleTap?: () => void;
 }
 
 /** A tap plays from its position. The waveform of the current track can also be dragged. */
-export function Waveform({ track, width, positionSeconds }: WaveformProps) {
+export function Waveform({ track, width, positionSeconds, onDoubleTap }: WaveformProps) {
   const { playback, positionMs, play } = useVoicePlayerContext();
   const { durationMs, loudness } = track;
   const isCurrent = playback?.track.id === track.id;
@@ -36,6 +37,9 @@ export function Waveform({ track, width, positionSeconds }: WaveformProps) {
     dragX.set(null);
   };
   const tap = Gesture.Tap().onEnd(({ x }) => scheduleOnRN(seekToX, x));
+  const doubleTap =
+    onDoubleTap &&
+    Gesture.Tap().numberOfTaps(2).maxDelay(SECOND_TAP_TIMEOUT_MS).runOnJS(true).onEnd(onDoubleTap);
   const drag = Gesture.Pan()
     .enabled(isCurrent)
     .activeOffsetX([-DRAG_DISTANCE, DRAG_DISTANCE])
@@ -52,7 +56,9 @@ export function Waveform({ track, width, positionSeconds }: WaveformProps) {
   const barProps = { loudness, width, color: colors.textPrimary };
 
   return (
-    <GestureDetector gesture={Gesture.Race(drag, tap)}>
+    <GestureDetector
+      gesture={Gesture.Race(drag, doubleTap ? Gesture.Exclusive(doubleTap, tap) : tap)}
+    >
       <View
         accessible
         collapsable={false}

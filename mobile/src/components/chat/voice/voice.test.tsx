@@ -1,6 +1,8 @@
 import { AppError } from '@poppet/core';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { composerModeChanged } from '../../../state/composer/composerModesSlice';
 import { selectVoiceDraft } from '../../../state/composer/voiceDraftsSlice';
 import { buildEvent, CONVERSATION_ID } from '../../../state/testing/documents';
@@ -183,6 +185,20 @@ describe('playback', () => {
 
     expect(getPlaybacks()).toMatchObject([{ uri: 'file:///caches/ann_theo_theo-voice.m4a' }]);
     expect(screen.UNSAFE_getByType(Scene.type).props.voice.side).toBe('partner');
+  });
+
+  it('reacts with a heart on a double tap of the waveform', async () => {
+    const [theoDoubleTap] = screen
+      .UNSAFE_getAllByType(GestureDetector)
+      .flatMap(({ props }) => props.gesture.toGestureArray())
+      .filter(({ config }) => config.numberOfTaps === 2);
+
+    await act(async () => fireGestureHandler(theoDoubleTap));
+    await act(flushPromises);
+
+    expect(session.backend.data.events).toContainEqual(
+      expect.objectContaining({ clientId: 'theo-voice', reactions: { ann: '❤️' } }),
+    );
   });
 
   it('plays only the second of two messages', async () => {
