@@ -11,7 +11,7 @@ import {
   getDocuments,
   getReadableText,
 } from '../../testing/storedData';
-import { context, getSentPushes } from '../../testing/testContext';
+import { context, getPushPayloads, getSentPushes } from '../../testing/testContext';
 import { purchaseItem } from '../coins/purchaseItem';
 import { deleteEvent } from '../conversations/deleteEvent';
 import { markConversationRead } from '../conversations/markConversationRead';
@@ -29,6 +29,16 @@ describe('between friends', () => {
   beforeEach(async () => {
     await createFriends('ann', 'bob');
     await sendEvent({ senderId: 'bob' });
+  });
+
+  it("clears the chat's notification on the blocker's phones", async () => {
+    await blockBob();
+
+    expect(getPushPayloads().at(-1)).toMatchObject({
+      token: 'ann-token',
+      kind: 'clear',
+      target: { screen: 'chat', conversationId: 'ann_bob' },
+    });
   });
 
   it('changes only documents that the blocked user cannot read', async () => {

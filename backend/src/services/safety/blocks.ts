@@ -6,20 +6,35 @@ import {
   getFriendshipRef,
   isPendingFrom,
 } from '../friendships/friendshipDocuments';
+import { clearNotification } from '../notifications/sendEventPush';
 import { copyProfileToPartner } from '../profiles/profileCopies';
 import { getBlockRef } from '../users/blockStatus';
 import { getPairHistoryRef, getVisibleProfile } from '../users/pairHistories';
 import { findActiveUser, getLimitedProfile, requireCaller } from '../users/users';
+
+/** No later unsend or removal pushes to the blocker, so their notification has to go now. */
+async function clearBlockedChatNotification(
+  context: ServiceContext,
+  blockerId: string,
+  conversationId: string,
+): Promise<void> {
+  const conversation = (await context.database.conversations.doc(conversationId).get()).data();
+  if (!conversation?.unread[blockerId]) return;
+  const readUntil = context.getTime().toMillis();
+  await clearNotification(context, blockerId, { conversationId, readUntil });
+}
 
 /**
  * Cancels the blocker's pending request, and changes nothing else that the blocked user can read.
  * A deleted user can be blocked through their conversation, which the block hides.
  */
 export async function blockUser(
-  { database, getTime }: ServiceContext,
+  context: ServiceContext,
   blockerId: string,
   { userId: blockedId }: EndpointRequest<'blockUser'>,
 ): Promise<void> {
+  const { database, getTime } = context;
+  const conversationId = getPairId(blockerId, blockedId);
   if (blockedId === blockerId) throw new AppError('self_target', 'userId is the caller');
 
   await database.firestore.runTransaction(async transaction => {
@@ -36,7 +51,7 @@ export async function blockUser(
     if (block.exists) return;
 
     const blockedUser = findActiveUser(blockedSnapshot);
-    const conversationRef = database.conversations.doc(getPairId(blockerId, blockedId));
+    const conversationRef = database.conversations.doc(conversationId);
     if (!blockedUser && !(await conversationRef.get()).exists) {
       throw new AppError('user_not_found', `user ${blockedId} has no profile and no conversation`);
     }
@@ -59,6 +74,7 @@ export async function blockUser(
     }
   });
   await deleteQueryResults(database.getNotifications(blockerId).where('actorId', '==', blockedId));
+  await clearBlockedChatNotification(context, blockerId, conversationId);
 }
 
 export async function unblockUser(
