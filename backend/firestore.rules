@@ -28,6 +28,12 @@ service cloud.firestore {
       return value is string && value.size() > 0 && value.size() <= maxLength;
     }
 
+    // An ID token stays valid for up to an hour after a new password has revoked its session.
+    function isTokenCurrent(user) {
+      return !('sessionsRevokedAt' in user)
+        || request.auth.token.iat * 1000 >= user.sessionsRevokedAt.toMillis();
+    }
+
     function hasBlocked(blockerId, blockedId) {
       return exists(/databases/$(database)/documents/userBlocks/$(blockerId + '_' + blockedId));
     }
@@ -72,6 +78,7 @@ service cloud.firestore {
 
       allow get: if isUser(userId);
       allow update: if isUser(userId)
+        && isTokenCurrent(resource.data)
         && changesOnly(['notificationSettings', 'mutedConversationIds', 'privacySettings'])
         && hasValidPrivacySettings(request.resource.data)
         && hasValidNotificationSettings(request.resource.data)
@@ -240,6 +247,7 @@ service cloud.firestore {
           let sender = get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
           let moodQuota = sender.get('moodQuota', {'usedCount': 0});
           return !('suspension' in sender)
+            && isTokenCurrent(sender)
             && (event.type != 'mood' || moodQuota.usedCount < 200 || request.time >= moodQuota.resetsAt);
         }
 
@@ -258,16 +266,18 @@ service cloud.firestore {
       }
 
       match /typingIndicators/{userId} {
-        function sharesTyping() {
+        function canReportTyping() {
           let user = get(/databases/$(database)/documents/users/$(userId)).data;
-          return user.get(['privacySettings', 'sharesSeenAndTyping'], true);
+          return !('suspension' in user)
+            && isTokenCurrent(user)
+            && user.get(['privacySettings', 'sharesSeenAndTyping'], true);
         }
 
         allow read: if isMember(pairId);
         allow create, update: if isUser(userId)
           && request.resource.data == {'updatedAt': request.time}
           && canSend(pairId)
-          && sharesTyping();
+          && canReportTyping();
         allow delete: if isUser(userId) && isMember(pairId);
       }
     }

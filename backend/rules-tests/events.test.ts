@@ -204,6 +204,21 @@ it('denies an event of a suspended user', async () => {
   expect(await canOwnerCreate(TEXT)).toBe(false);
 });
 
+// A test client's token is issued at time 0.
+it.each([
+  { revokedAtMs: 0, expected: true },
+  { revokedAtMs: 1000, expected: false },
+])(
+  'allows an event only with a token from after a revocation: %j',
+  async ({ revokedAtMs, expected }) => {
+    await seedDocuments({
+      'users/owner': { sessionsRevokedAt: Timestamp.fromMillis(revokedAtMs) },
+    });
+
+    expect(await canOwnerCreate(TEXT)).toBe(expected);
+  },
+);
+
 describe('with a mood quota', () => {
   const MOOD = { ...ACTION, type: 'mood', itemId: 'mood_free' };
 

@@ -37,6 +37,8 @@ it.each([
     'the owner does not share typing',
     { 'users/owner': { privacySettings: { sharesSeenAndTyping: false } } },
   ],
+  ['the owner is suspended', { 'users/owner': { suspension: { reason: 'spam' } } }],
+  ["the owner's session is revoked", { 'users/owner': { sessionsRevokedAt: Timestamp.now() } }],
   ['the conversation is read-only', { 'conversations/owner_partner': { status: 'read_only' } }],
 ])('denies an indicator when %s', async (_description, documents) => {
   await seedDocuments(documents);

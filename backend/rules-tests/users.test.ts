@@ -17,6 +17,16 @@ beforeEach(() =>
 );
 
 describe('user updates', () => {
+  it('denies a token from before a revocation', async () => {
+    const notificationSettings = { messages: true, friendRequests: true, matches: true };
+    const user = { notificationSettings, mutedConversationIds: [] };
+    await seedDocuments({ 'users/owner': { ...user, sessionsRevokedAt: Timestamp.now() } });
+
+    expect(await isAllowed('owner', updateUser({ 'notificationSettings.matches': false }))).toBe(
+      false,
+    );
+  });
+
   it.each([
     { 'notificationSettings.matches': false },
     { 'notificationSettings.previews': false },
