@@ -7,8 +7,8 @@ import {
   targetWorld,
 } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/impactCues';
 import { positionHand, REAR_HAND } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { ARM_CLASPING } from '../../poses/partnerPoses';

@@ -1,9 +1,9 @@
 import kissingFaceImage from '@lobehub/fluent-emoji-3d/assets/1f618.webp';
 import heartImage from '@lobehub/fluent-emoji-3d/assets/2764-fe0f.webp';
 import { targetReceiver, targetSender, targetWorld } from '../../../engine/clips/format/targets';
+import { createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
 import { createHeartsAbove } from '../../effects/headEffects';
-import { createPushIn } from '../../effects/impactCues';
 import { positionHand, positionHandAtMouth } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createSwaying } from '../../poses/moves';

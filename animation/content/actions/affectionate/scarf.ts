@@ -1,8 +1,8 @@
 import scarfImage from '@lobehub/fluent-emoji-3d/assets/1f9e3.webp';
 import snowflakeImage from '@lobehub/fluent-emoji-3d/assets/2744-fe0f.webp';
 import { targetPartner, targetReceiver, targetWorld } from '../../../engine/clips/format/targets';
+import { createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/impactCues';
 import { drawGlow, drawSparkle } from '../../effects/particleArt';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';

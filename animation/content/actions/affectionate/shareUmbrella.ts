@@ -2,7 +2,7 @@ import umbrellaImage from '@lobehub/fluent-emoji-3d/assets/2614.webp';
 import type { Effect } from '../../../engine/clips/format/clip';
 import { targetPartner, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
-import { createPushIn } from '../../effects/impactCues';
+import { createPushIn } from '../../effects/accents';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';

@@ -6,8 +6,8 @@ import {
   targetSender,
   targetWorld,
 } from '../../../engine/clips/format/targets';
+import { createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/impactCues';
 import { positionHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { createApplauding, HAND_ON_HEART, REACHING_BEHIND } from '../../poses/partnerPoses';

@@ -9,8 +9,8 @@ import {
 } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import type { Role } from '../../../engine/clips/world';
+import { createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/impactCues';
 import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createApplauding } from '../../poses/partnerPoses';

@@ -3,8 +3,8 @@ import type { ActorKeyframe, ArmSpec, PoseSpec } from '../../../engine/clips/for
 import type { HapticKeyframe } from '../../../engine/clips/format/clip';
 import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/impactCues';
 import { positionHand, REAR_HAND } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import { ARM_CLASPING } from '../../poses/partnerPoses';

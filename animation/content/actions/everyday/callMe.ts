@@ -2,7 +2,7 @@ import handsetImage from '@lobehub/fluent-emoji-3d/assets/1f4de.webp';
 import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
 import { targetPartner, targetReceiver, targetSelf } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
-import { createPushIn } from '../../effects/impactCues';
+import { createPushIn } from '../../effects/accents';
 import { positionHand, REAR_HAND } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';

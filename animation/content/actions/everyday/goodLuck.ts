@@ -1,7 +1,7 @@
 import cloverImage from '@lobehub/fluent-emoji-3d/assets/1f340.webp';
 import { targetPartner, targetReceiver, targetWorld } from '../../../engine/clips/format/targets';
+import { createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/impactCues';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { REACHING_BEHIND } from '../../poses/partnerPoses';

@@ -7,8 +7,8 @@ import {
   targetWorld,
 } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/impactCues';
 import { LEAD_HAND } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import { createWaving } from '../../poses/moves';

@@ -1,8 +1,8 @@
 import moonImage from '@lobehub/fluent-emoji-3d/assets/1f319.webp';
 import { targetReceiver, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/impactCues';
 import { ARMS } from '../../poses/limbs';
 import { FINGER_ON_LIPS } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';

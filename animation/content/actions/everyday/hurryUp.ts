@@ -6,8 +6,8 @@ import {
   targetWorld,
 } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/impactCues';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { ARM_CLASPING, REACHING_BEHIND } from '../../poses/partnerPoses';

@@ -3,8 +3,8 @@ import type { PropPart } from '../../../engine/clips/format/clip';
 import { targetWorld, targetSender, targetReceiver } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { transformShapes } from '../../../engine/shapes/transforms';
+import { createAccentTracks } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues } from '../../effects/impactCues';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -163,7 +163,7 @@ export const BOO: ActionArt = {
     { atMs: SCARE_MS - 60, moveMs: 700, zoom: 1.14, at: targetWorld(20, -200) },
     { atMs: SCARE_MS + 140, ease: 'decelerate', zoom: 1 },
   ],
-  ...createCues([
+  ...createAccentTracks([
     { atMs: DISGUISE_MS, sound: 'whoosh' },
     { atMs: SCARE_MS, sound: 'honk', impact: 'heavy' },
     { atMs: UNMASK_MS, sound: 'thud', impact: 'light' },

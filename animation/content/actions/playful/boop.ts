@@ -9,8 +9,8 @@ import {
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { createVerticalGradient } from '../../../engine/shapes/gradients';
 import type { Shape } from '../../../engine/shapes/shape';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createNodding } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -163,7 +163,7 @@ export const BOOP: ActionArt = {
     },
   ],
   camera: createPushIn({ fromMs: BOOP_MS, toMs: 1400, x: 16, y: -210, zoom: 1.45 }),
-  ...createCues([
+  ...createAccentTracks([
     { atMs: BOOP_MS, sound: 'honk', impact: 'light' },
     { atMs: SNEEZE_MS, sound: 'pop', impact: 'tap' },
   ]),

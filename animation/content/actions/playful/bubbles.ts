@@ -7,7 +7,7 @@ import {
   targetPartner,
 } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
-import { createCues, createPushIn } from '../../effects/impactCues';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { BUBBLE_ART } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
@@ -147,7 +147,7 @@ export const BUBBLES: ActionArt = {
     },
   ],
   camera: createPushIn({ fromMs: BIG_BLOW_MS, toMs: 1300, x: -20, zoom: 1.16 }),
-  ...createCues([
+  ...createAccentTracks([
     { atMs: BIG_BLOW_MS, sound: 'slideUp' },
     { atMs: CAPTURE_MS, sound: 'boing', impact: 'tap' },
     { atMs: POP_MS, sound: 'pop', impact: 'light' },

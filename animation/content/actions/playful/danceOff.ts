@@ -3,8 +3,8 @@ import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
 import type { Prop } from '../../../engine/clips/format/clip';
 import { targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createClapping } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -133,7 +133,7 @@ export const DANCE_OFF: ActionArt = {
   ],
   timeOfDay: [{ atMs: 300, holdMs: 2850, value: 'night' }],
   camera: createPushIn({ fromMs: FINALE_MS - 100, toMs: 3100, x: 0, y: -226, zoom: 1.05 }),
-  ...createCues([
+  ...createAccentTracks([
     { atMs: 240, sound: 'strum' },
     { atMs: RECEIVER_TURN_MS, sound: 'zap', impact: 'tap' },
     { atMs: SPLIT_MS, sound: 'whoosh', impact: 'light' },

@@ -2,8 +2,8 @@ import fistImage from '@lobehub/fluent-emoji-3d/assets/1f91c.webp';
 import type { ActorKeyframe } from '../../../engine/clips/format/actorKeyframe';
 import { targetWorld, targetSelf } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { drawSparkle } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
@@ -118,7 +118,7 @@ export const FIST_BUMP: ActionArt = {
     { ...EFFECTS.sparkleBurst, atMs: RELEASE_MS, at: targetWorld(0, FIST_Y), count: 8, size: 42 },
   ],
   camera: createPushIn({ fromMs: BUMP_MS, toMs: RELEASE_MS, x: 0, zoom: 1.26 }),
-  ...createCues([
+  ...createAccentTracks([
     { atMs: TOP_TAP_MS, sound: 'pop', impact: 'tap' },
     { atMs: BOTTOM_TAP_MS, sound: 'pop', impact: 'tap' },
     { atMs: BUMP_MS, sound: 'thud', impact: 'heavy' },

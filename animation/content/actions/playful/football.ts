@@ -1,8 +1,8 @@
 import ballImage from '@lobehub/fluent-emoji-3d/assets/26bd.webp';
 import type { PoseSpec, ActorKeyframe } from '../../../engine/clips/format/actorKeyframe';
 import { targetWorld, targetSender, targetReceiver } from '../../../engine/clips/format/targets';
+import { type Accent, createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { type Cue, createCues, createPushIn } from '../../effects/impactCues';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
@@ -149,8 +149,8 @@ export const FOOTBALL: ActionArt = {
   ],
   effects: [{ ...EFFECTS.flash, atMs: PASS_MS - 60, at: targetWorld(-60, -86), size: 130 }],
   camera: createPushIn({ fromMs: PASS_MS, toMs: CHEST_MS, x: 0, zoom: 1.14 }),
-  ...createCues([
-    ...JUGGLE_TIMES_MS.map((atMs): Cue => ({ atMs, sound: 'pop', impact: 'tap' })),
+  ...createAccentTracks([
+    ...JUGGLE_TIMES_MS.map((atMs): Accent => ({ atMs, sound: 'pop', impact: 'tap' })),
     { atMs: PASS_MS, sound: 'thud', impact: 'light' },
     { atMs: VOLLEY_MS, sound: 'thud', impact: 'light' },
     { atMs: CRASH_MS, sound: 'crunch', impact: 'light' },

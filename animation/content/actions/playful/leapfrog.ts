@@ -7,8 +7,8 @@ import {
   targetSelf,
   targetPartner,
 } from '../../../engine/clips/format/targets';
+import { createAccentTracks } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues } from '../../effects/impactCues';
 import { LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
@@ -131,7 +131,7 @@ export const LEAPFROG: ActionArt = {
     { atMs: SENDER_VAULT_MS, moveMs: 700, holdMs: HANG_MS, zoom: 1.18, at: targetWorld(-60, -190) },
     { atMs: RECEIVER_VAULT_MS, holdMs: 900, zoom: 1.16, at: targetWorld(80, -196) },
   ],
-  ...createCues([
+  ...createAccentTracks([
     { atMs: SENDER_VAULT_MS, sound: 'boing', impact: 'tap' },
     { atMs: RECEIVER_VAULT_MS, sound: 'boing', impact: 'tap' },
     { atMs: HIGH_FIVE_MS, sound: 'clap', impact: 'light' },

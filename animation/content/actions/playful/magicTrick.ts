@@ -9,8 +9,8 @@ import {
   targetPartner,
 } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { drawPuff } from '../../effects/particleArt';
 import { BUNNY } from '../../pets/bunny';
 import { createPetProp, LOOK_AT_PET } from '../../pets/pet';
@@ -175,7 +175,7 @@ export const MAGIC_TRICK: ActionArt = {
     createSmoke(RETURN_MS),
   ],
   camera: createPushIn({ fromMs: 1500, toMs: 2000, x: -10, y: -204, zoom: 1.1 }),
-  ...createCues([
+  ...createAccentTracks([
     { atMs: CAST_MS, sound: 'sparkle', impact: 'tap' },
     { atMs: VANISH_MS, sound: 'pop', impact: 'light' },
     { atMs: 1720, sound: 'boing' },

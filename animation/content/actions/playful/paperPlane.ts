@@ -7,8 +7,8 @@ import {
   targetReceiver,
   targetSelf,
 } from '../../../engine/clips/format/targets';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import { createReachBehind, createRetrieval, createStowing } from '../../poses/slapstickMoves';
@@ -155,7 +155,7 @@ export const PAPER_PLANE: ActionArt = {
   ],
   effects: [{ ...EFFECTS.sparkles, atMs: UNFOLD_MS, at: IN_HAND, distance: 70, lifetimeMs: 450 }],
   camera: createPushIn({ fromMs: LAND_MS + 100, toMs: 2900, x: 0, zoom: 1.18 }),
-  ...createCues([
+  ...createAccentTracks([
     { atMs: LAUNCH_MS, sound: 'whoosh' },
     { atMs: LAND_MS, sound: 'pop', impact: 'tap' },
     { atMs: UNFOLD_MS + 100, sound: 'chime' },

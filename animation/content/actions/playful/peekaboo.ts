@@ -2,8 +2,8 @@ import peekingImage from '@lobehub/fluent-emoji-3d/assets/1fae3.webp';
 import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
 import { targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { createAccentTracks } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues } from '../../effects/impactCues';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
@@ -123,7 +123,7 @@ export const PEEKABOO: ActionArt = {
     { atMs: KNOCK_MS, moveMs: 700, holdMs: 240, zoom: 1.22, at: targetWorld(-20, -188) },
     { atMs: SURPRISE_MS - 40, zoom: 1 },
   ],
-  ...createCues([
+  ...createAccentTracks([
     { atMs: HIDE_MS, sound: 'slideDown' },
     { atMs: KNOCK_MS, sound: 'bonk', impact: 'tap' },
     { atMs: SURPRISE_MS, sound: 'boing', impact: 'light' },

@@ -3,8 +3,8 @@ import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
 import type { Effect } from '../../../engine/clips/format/clip';
 import { targetWorld, targetSender, targetPartner } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { type Accent, createAccentTracks } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { type Cue, createCues } from '../../effects/impactCues';
 import { LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
@@ -123,9 +123,9 @@ export const PIGGYBACK: ActionArt = {
     { atMs: 2320, zoom: 1.08, at: targetWorld(-60, -216) },
     { atMs: 2800, zoom: 1 },
   ],
-  ...createCues([
+  ...createAccentTracks([
     { atMs: MOUNT_MS + 60, sound: 'boing', impact: 'light' },
-    ...GALLOP_STRIDES.map(({ atMs }): Cue => ({ atMs, sound: 'click', impact: 'tap' })),
+    ...GALLOP_STRIDES.map(({ atMs }): Accent => ({ atMs, sound: 'click', impact: 'tap' })),
     { atMs: 2760, sound: 'thud' },
   ]),
 };

@@ -9,8 +9,8 @@ import {
   targetPartner,
 } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { type Accent, createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { type Cue, createCues, createPushIn } from '../../effects/impactCues';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
@@ -181,8 +181,8 @@ export const ROCK_PAPER_SCISSORS: ActionArt = {
     { ...EFFECTS.flash, atMs: SMASH_MS - 60, at: targetWorld(-4, -180), size: 130 },
   ],
   camera: createPushIn({ fromMs: REVEAL_MS + 60, toMs: 2400, x: 0, zoom: 1.26 }),
-  ...createCues([
-    ...CALLS.map(({ atMs }): Cue => ({ atMs, sound: 'click', impact: 'tap' })),
+  ...createAccentTracks([
+    ...CALLS.map(({ atMs }): Accent => ({ atMs, sound: 'click', impact: 'tap' })),
     { atMs: TRANSFORM_MS, sound: 'pop' },
     { atMs: SMASH_MS, sound: 'crunch', impact: 'heavy' },
   ]),

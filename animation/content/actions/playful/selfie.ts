@@ -1,8 +1,8 @@
 import cameraImage from '@lobehub/fluent-emoji-3d/assets/1f4f8.webp';
 import type { Effect } from '../../../engine/clips/format/clip';
 import { targetWorld, targetSender, targetPartner } from '../../../engine/clips/format/targets';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { drawSparkle } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
@@ -132,7 +132,7 @@ export const SELFIE: ActionArt = {
     { ...EFFECTS.sparkleBurst, atMs, at: PHONE, count: 5, distance: 130, layer: 'behind' },
   ]),
   camera: createPushIn({ fromMs: FIRST_FLASH_MS, toMs: RELEASE_MS, x: 10, y: -204, zoom: 1.14 }),
-  ...createCues([
+  ...createAccentTracks([
     { atMs: FIRST_FLASH_MS, sound: 'click', impact: 'tap' },
     { atMs: SECOND_FLASH_MS, sound: 'click', impact: 'tap' },
   ]),

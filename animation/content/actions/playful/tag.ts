@@ -7,8 +7,8 @@ import {
   targetPartner,
 } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
@@ -119,7 +119,7 @@ export const TAG: ActionArt = {
     { ...EFFECTS.flash, atMs: TAG_BACK_MS, at: targetSender('shoulder') },
   ],
   camera: createPushIn({ fromMs: TAG_MS, toMs: RELEASE_MS, x: 90, zoom: 1.18 }),
-  ...createCues([
+  ...createAccentTracks([
     { atMs: TAG_MS - 260, sound: 'whoosh' },
     { atMs: TAG_MS, sound: 'clap', impact: 'light' },
     { atMs: TAG_BACK_MS, sound: 'clap', impact: 'light' },

@@ -2,8 +2,8 @@ import laughingImage from '@lobehub/fluent-emoji-3d/assets/1f923.webp';
 import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
 import { targetReceiver, targetPartner } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
@@ -148,7 +148,7 @@ export const TICKLE: ActionArt = {
     layer: 'behind',
   })),
   camera: createPushIn({ fromMs: 1100, toMs: 1900, x: 60 }),
-  ...createCues([
+  ...createAccentTracks([
     { atMs: POUNCE_MS, sound: 'squeak', impact: 'tap' },
     { atMs: 1260, sound: 'squeak', impact: 'tap' },
     { atMs: 1650, sound: 'squeak', impact: 'tap' },

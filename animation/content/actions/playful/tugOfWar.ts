@@ -7,8 +7,8 @@ import {
   targetReceiver,
   targetSelf,
 } from '../../../engine/clips/format/targets';
+import { type Accent, createAccentTracks } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { type Cue, createCues } from '../../effects/impactCues';
 import { ARMS } from '../../poses/limbs';
 import { createClapping } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -190,8 +190,8 @@ export const TUG_OF_WAR: ActionArt = {
     { atMs: 1860, zoom: 1.16, at: targetWorld(48, -188) },
     { atMs: YANK_MS + 200, zoom: 1 },
   ],
-  ...createCues([
-    ...HEAVES.slice(1).map(({ atMs }): Cue => ({ atMs, sound: 'squeak', impact: 'tap' })),
+  ...createAccentTracks([
+    ...HEAVES.slice(1).map(({ atMs }): Accent => ({ atMs, sound: 'squeak', impact: 'tap' })),
     { atMs: YANK_MS, sound: 'whoosh' },
     { atMs: CRASH_MS, sound: 'thud', impact: 'heavy' },
   ]),

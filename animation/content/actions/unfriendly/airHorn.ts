@@ -7,8 +7,8 @@ import {
   targetSelf,
 } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { createAccentTracks } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues } from '../../effects/impactCues';
 import { drawRing } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
@@ -159,7 +159,7 @@ export const AIR_HORN: ActionArt = {
     { atMs: BLAST_MS - 60, moveMs: 600, zoom: 1.2, at: targetWorld(0, -188) },
     { atMs: BLAST_MS + 100, ease: 'decelerate', zoom: 1 },
   ],
-  ...createCues([
+  ...createAccentTracks([
     { atMs: BLAST_MS, sound: 'honk', impact: 'heavy' },
     { atMs: BLAST_MS + 400, sound: 'honk', impact: 'light' },
     { atMs: BACKFIRE_MS, sound: 'honk', impact: 'light' },

@@ -10,9 +10,9 @@ import {
   targetPartner,
 } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
 import { createDizzyStars } from '../../effects/headEffects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -175,7 +175,7 @@ export const ANVIL: ActionArt = {
     createDizzyStars(SPRING_BACK_MS, 500),
   ],
   camera: createPushIn({ fromMs: CRASH_MS + 300, toMs: 2300, x: 0, zoom: 1.16 }),
-  ...createCues([
+  ...createAccentTracks([
     { atMs: PULL_MS, sound: 'click', impact: 'tap' },
     { atMs: 1200, sound: 'slideDown' },
     { atMs: CRASH_MS, sound: 'bonk', impact: 'heavy' },

@@ -9,8 +9,8 @@ import {
 } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { transformShapes } from '../../../engine/shapes/transforms';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { ARMS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import { createReachBehind, createRetrieval } from '../../poses/slapstickMoves';
@@ -214,7 +214,7 @@ export const BANANA_PEEL: ActionArt = {
     },
   ],
   camera: createPushIn({ fromMs: SLIP_MS + 60, toMs: SLIP_MS + 140, x: -10, zoom: 1.14 }),
-  ...createCues([
+  ...createAccentTracks([
     { atMs: BITE_MS, sound: 'gulp' },
     { atMs: SLIP_MS, sound: 'slideUp', impact: 'tap' },
     { atMs: CRASH_MS, sound: 'thud', impact: 'heavy' },

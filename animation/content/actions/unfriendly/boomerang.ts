@@ -6,8 +6,8 @@ import {
   targetSelf,
 } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createSwaying } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -152,7 +152,7 @@ export const BOOMERANG: ActionArt = {
     },
   ],
   camera: createPushIn({ fromMs: HIT_MS, toMs: HIT_MS + 100, x: 10, zoom: 1.18 }),
-  ...createCues([
+  ...createAccentTracks([
     { atMs: THROW_MS, sound: 'whoosh' },
     { atMs: HIT_MS, sound: 'bonk', impact: 'heavy' },
     { atMs: CATCH_MS, sound: 'clap', impact: 'tap' },

@@ -8,8 +8,8 @@ import {
   targetPartner,
 } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import { createReachBehind, createRetrieval } from '../../poses/slapstickMoves';
@@ -161,7 +161,7 @@ export const FISH_SLAP: ActionArt = {
     },
   ],
   camera: createPushIn({ fromMs: SLAP_MS, toMs: SLAP_MS + 160, x: 10 }),
-  ...createCues([
+  ...createAccentTracks([
     { atMs: SLAP_MS - 110, sound: 'whoosh' },
     { atMs: SLAP_MS, sound: 'smack', impact: 'heavy' },
     { atMs: FLOP_MS, sound: 'splat' },

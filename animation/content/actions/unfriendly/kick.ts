@@ -2,8 +2,8 @@ import uniformImage from '@lobehub/fluent-emoji-3d/assets/1f94b.webp';
 import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
 import { targetWorld, targetReceiver, targetPartner } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
@@ -103,7 +103,7 @@ export const KICK: ActionArt = {
     },
   ],
   camera: createPushIn({ fromMs: HIT_MS, toMs: HIT_MS + 120, x: 50, y: -196, zoom: 1.18 }),
-  ...createCues([
+  ...createAccentTracks([
     { atMs: 900, sound: 'whoosh' },
     { atMs: HIT_MS, sound: 'smack', impact: 'heavy' },
     { atMs: FALL_MS, sound: 'thud', impact: 'light' },

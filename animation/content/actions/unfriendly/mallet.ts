@@ -7,9 +7,9 @@ import {
   targetSender,
   targetReceiver,
 } from '../../../engine/clips/format/targets';
+import { type Accent, createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
 import { createDizzyStars } from '../../effects/headEffects';
-import { type Cue, createCues, createPushIn } from '../../effects/impactCues';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createClapping } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -168,8 +168,8 @@ export const MALLET: ActionArt = {
     createDizzyStars(SPRING_BACK_MS, 800),
   ],
   camera: createPushIn({ fromMs: 1710, toMs: 1900, x: 0, y: -200, zoom: 1.12 }),
-  ...createCues([
-    ...STRIKES.map(({ atMs }): Cue => ({ atMs, sound: 'squeak', impact: 'light' })),
+  ...createAccentTracks([
+    ...STRIKES.map(({ atMs }): Accent => ({ atMs, sound: 'squeak', impact: 'light' })),
     { atMs: SPRING_BACK_MS, sound: 'boing' },
   ]),
 };

@@ -6,7 +6,7 @@ import {
   targetSelf,
   targetPartner,
 } from '../../../engine/clips/format/targets';
-import { createCues, createPushIn } from '../../effects/impactCues';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { drawPuff } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
@@ -197,7 +197,7 @@ export const PIE: ActionArt = {
     },
   ],
   camera: createPushIn({ fromMs: SPLAT_MS, toMs: TASTE_MS, x: 24 }),
-  ...createCues([
+  ...createAccentTracks([
     { atMs: SPLAT_MS, sound: 'splat', impact: 'heavy' },
     { atMs: DROP_MS, sound: 'bonk' },
     { atMs: EATEN_MS, sound: 'gulp' },

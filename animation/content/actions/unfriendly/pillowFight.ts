@@ -7,8 +7,8 @@ import {
   targetReceiver,
   targetPartner,
 } from '../../../engine/clips/format/targets';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import { createReachBehind, createRetrieval } from '../../poses/slapstickMoves';
@@ -187,7 +187,7 @@ export const PILLOW_FIGHT: ActionArt = {
     },
   ],
   camera: createPushIn({ fromMs: LAST_HIT_MS, toMs: LAST_HIT_MS + 260, x: 10 }),
-  ...createCues(
+  ...createAccentTracks(
     [FIRST_HIT_MS, RETURN_HIT_MS, LAST_HIT_MS].map(atMs => ({
       atMs,
       sound: 'thud',

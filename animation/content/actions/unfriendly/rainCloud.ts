@@ -1,8 +1,8 @@
 import rainCloudImage from '@lobehub/fluent-emoji-3d/assets/1f327-fe0f.webp';
 import { targetWorld, targetSender } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -126,7 +126,7 @@ export const RAIN_CLOUD: ActionArt = {
     { ...DOWNPOUR, atMs: BACKFIRE_MS, durationMs: 420, at: targetWorld(SENDER_X, CLOUD_Y + 44) },
   ],
   camera: createPushIn({ fromMs: 1500, toMs: 2200, x: 30, y: -215, zoom: 1.04 }),
-  ...createCues([
+  ...createAccentTracks([
     { atMs: BLOW_MS, sound: 'whoosh' },
     { atMs: RAIN_MS, sound: 'splash' },
     { atMs: LIGHTNING_MS, sound: 'zap', impact: 'heavy' },

@@ -7,8 +7,8 @@ import {
   targetSelf,
   targetPartner,
 } from '../../../engine/clips/format/targets';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { drawRing } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
@@ -145,7 +145,7 @@ export const SHRINK_RAY: ActionArt = {
     },
   ],
   camera: createPushIn({ fromMs: KICK_MS, toMs: KICK_MS + 100, x: -80, zoom: 1.22 }),
-  ...createCues([
+  ...createAccentTracks([
     { atMs: FIRE_MS, sound: 'zap', impact: 'light' },
     { atMs: 1000, sound: 'slideDown' },
     { atMs: KICK_MS, sound: 'bonk', impact: 'light' },

@@ -9,7 +9,7 @@ import {
   targetSelf,
   targetPartner,
 } from '../../../engine/clips/format/targets';
-import { createCues, createPushIn } from '../../effects/impactCues';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { drawPuff } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
@@ -200,7 +200,7 @@ export const SNOWBALL: ActionArt = {
     },
   ],
   camera: createPushIn({ fromMs: HIT_MS, toMs: 2700, x: 10, zoom: 1.16 }),
-  ...createCues([
+  ...createAccentTracks([
     { atMs: THROW_MS, sound: 'whoosh' },
     { atMs: HIT_MS, sound: 'crunch', impact: 'heavy' },
     { atMs: CARROT_MS, sound: 'pop', impact: 'tap' },

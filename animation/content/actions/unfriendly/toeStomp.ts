@@ -8,8 +8,8 @@ import {
 } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { createGlowGradient } from '../../../engine/shapes/gradients';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
@@ -150,7 +150,7 @@ export const TOE_STOMP: ActionArt = {
     },
   ],
   camera: createPushIn({ fromMs: STOMP_MS, toMs: STOMP_MS + 100, x: 50, y: -184, zoom: 1.16 }),
-  ...createCues([
+  ...createAccentTracks([
     { atMs: STOMP_MS, sound: 'crunch', impact: 'heavy' },
     { atMs: RELEASE_MS, sound: 'slideUp' },
     { atMs: HOPPING.fromMs, sound: 'boing' },

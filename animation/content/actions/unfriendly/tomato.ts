@@ -4,8 +4,8 @@ import type { ArmSpec, PoseSpec, ActorKeyframe } from '../../../engine/clips/for
 import type { Prop } from '../../../engine/clips/format/clip';
 import { targetSender, targetReceiver, targetSelf } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { type Accent, createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { type Cue, createCues, createPushIn } from '../../effects/impactCues';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createClapping } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -165,9 +165,9 @@ export const TOMATO: ActionArt = {
     },
   ],
   camera: createPushIn({ fromMs: 2020, toMs: 2400, x: 10, zoom: 1.18 }),
-  ...createCues([
+  ...createAccentTracks([
     { atMs: 360, sound: 'slideUp' },
-    ...THROWS.map(({ hitMs }): Cue => ({ atMs: hitMs, sound: 'splat', impact: 'light' })),
+    ...THROWS.map(({ hitMs }): Accent => ({ atMs: hitMs, sound: 'splat', impact: 'light' })),
     { atMs: 2900, sound: 'clap' },
   ]),
 };

@@ -1,7 +1,7 @@
 import dropletsImage from '@lobehub/fluent-emoji-3d/assets/1f4a6.webp';
 import { targetSender, targetReceiver } from '../../../engine/clips/format/targets';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { drawConfetti } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
@@ -161,7 +161,7 @@ export const WATER_BALLOON: ActionArt = {
     },
   ],
   camera: createPushIn({ fromMs: HIT_MS, toMs: 2700, x: 6, zoom: 1.2 }),
-  ...createCues([
+  ...createAccentTracks([
     { atMs: THROW_MS, sound: 'whoosh' },
     { atMs: HIT_MS, sound: 'splash', impact: 'heavy' },
     { atMs: SPIT_MS + 140, sound: 'splash', impact: 'tap' },

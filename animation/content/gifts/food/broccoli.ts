@@ -2,7 +2,7 @@ import broccoliImage from '@lobehub/fluent-emoji-3d/assets/1f966.webp';
 import type { ArmSpec } from '../../../engine/clips/format/actorKeyframe';
 import { targetPartner, targetSender } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
-import { createPushIn } from '../../effects/impactCues';
+import { createPushIn } from '../../effects/accents';
 import { LEAD_HAND } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
@@ -68,7 +68,7 @@ export const BROCCOLI: GiftArt = {
         }),
       ],
       camera: createPushIn({ ...CLOSE_UP, fromMs: 600, toMs: 1200 }),
-      cues: [
+      accents: [
         { atMs: GROWTH_MS - 60, sound: 'slideUp', impact: 'light' },
         { atMs: 2960, sound: 'thud' },
       ],

@@ -1,7 +1,7 @@
 import bubbleTeaImage from '@lobehub/fluent-emoji-3d/assets/1f9cb.webp';
 import { targetSender } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
-import { createPushIn } from '../../effects/impactCues';
+import { createPushIn } from '../../effects/accents';
 import { drawDot } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
@@ -116,7 +116,7 @@ export const BUBBLE_TEA: GiftArt = {
         },
       ],
       camera: createPushIn({ ...CLOSE_UP, fromMs: 600, toMs: 2200 }),
-      cues: [
+      accents: [
         { atMs: SUCKING_MS + 200, sound: 'squeak' },
         { atMs: POP_MS, sound: 'pop', impact: 'light' },
       ],

@@ -1,8 +1,8 @@
 import burgerImage from '@lobehub/fluent-emoji-3d/assets/1f354.webp';
 import { targetSender } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/impactCues';
 import { positionHand, positionHandAtMouth } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
@@ -73,7 +73,7 @@ export const BURGER: GiftArt = {
         },
       ],
       camera: createPushIn({ ...CLOSE_UP, fromMs: 600, toMs: 1640 }),
-      cues: [
+      accents: [
         { atMs: 1640, sound: 'gulp' },
         { atMs: LANDING_MS, sound: 'thud', impact: 'heavy' },
       ],

@@ -1,8 +1,8 @@
 import cakeImage from '@lobehub/fluent-emoji-3d/assets/1f382.webp';
 import type { ArmSpec } from '../../../engine/clips/format/actorKeyframe';
 import { targetReceiver, targetSender, targetWorld } from '../../../engine/clips/format/targets';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { drawPuff } from '../../effects/particleArt';
 import { positionHandAtMouth } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
@@ -135,7 +135,7 @@ export const CAKE: GiftArt = {
       },
     ],
     camera: createPushIn({ ...CLOSE_UP, x: 20, fromMs: 700, toMs: 2900 }),
-    ...createCues([
+    ...createAccentTracks([
       { atMs: BLOW_MS, sound: 'whoosh' },
       { atMs: 2020, sound: 'fanfare', impact: 'tap' },
     ]),

@@ -2,9 +2,9 @@ import candyImage from '@lobehub/fluent-emoji-3d/assets/1f36c.webp';
 import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
 import { targetSender } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
 import { createDizzyStars } from '../../effects/headEffects';
-import { createPushIn } from '../../effects/impactCues';
 import { drawSparkle } from '../../effects/particleArt';
 import { ARMS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
@@ -77,7 +77,7 @@ export const CANDY: GiftArt = {
         createDizzyStars(2620, 650),
       ],
       camera: createPushIn({ ...CLOSE_UP, fromMs: 600, toMs: 1260 }),
-      cues: [
+      accents: [
         { atMs: DASH_MS + 100, sound: 'whoosh' },
         { atMs: TURN_MS + 240, sound: 'whoosh' },
       ],

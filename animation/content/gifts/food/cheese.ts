@@ -2,8 +2,8 @@ import cheeseImage from '@lobehub/fluent-emoji-3d/assets/1f9c0.webp';
 import type { ArmSpec } from '../../../engine/clips/format/actorKeyframe';
 import { targetReceiver, targetSelf, targetSender } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { createDizzyStars } from '../../effects/headEffects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { drawPuff, drawScent } from '../../effects/particleArt';
 import { LEAD_HAND, positionHand, positionHandAtMouth } from '../../poses/hands';
 import { POSES } from '../../poses/poses';
@@ -115,7 +115,7 @@ export const CHEESE: GiftArt = {
       createDizzyStars(FALL_MS, 850),
     ],
     camera: createPushIn({ ...CLOSE_UP, fromMs: 640, toMs: 1950 }),
-    ...createCues([
+    ...createAccentTracks([
       { atMs: 1180, sound: 'honk' },
       { atMs: FALL_MS, sound: 'thud', impact: 'light' },
     ]),

@@ -3,8 +3,8 @@ import { targetSender } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { fillPath } from '../../../engine/shapes/namedShapes';
 import { transformPath } from '../../../engine/shapes/paths';
+import { createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/impactCues';
 import { drawGlow, drawPuff } from '../../effects/particleArt';
 import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
@@ -117,7 +117,7 @@ export const CHILI: GiftArt = {
         },
       ],
       camera: createPushIn({ x: 0, fromMs: 600, toMs: 2900 }),
-      cues: [{ atMs: FIRE_MS, sound: 'whoosh', impact: 'light' }],
+      accents: [{ atMs: FIRE_MS, sound: 'whoosh', impact: 'light' }],
     },
   }),
 };

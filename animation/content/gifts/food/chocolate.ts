@@ -6,8 +6,8 @@ import {
   targetSender,
   targetWorld,
 } from '../../../engine/clips/format/targets';
+import { createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/impactCues';
 import { LEAD_HAND, positionHandAtMouth } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
@@ -117,7 +117,7 @@ export const CHOCOLATE: GiftArt = {
         },
       ],
       camera: createPushIn({ x: 0, y: -178, zoom: 1.28, fromMs: 600, toMs: 3000 }),
-      cues: [
+      accents: [
         { atMs: 1440, sound: 'slideDown' },
         { atMs: GULP_MS, sound: 'crunch' },
       ],

@@ -10,8 +10,8 @@ import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { createVerticalGradient } from '../../../engine/shapes/gradients';
 import { fillPath, listShapes, outlinePath, strokePath } from '../../../engine/shapes/namedShapes';
 import { createEllipsePath } from '../../../engine/shapes/paths';
+import { createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/impactCues';
 import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
@@ -133,7 +133,7 @@ export const COFFEE: GiftArt = {
         },
       ],
       camera: createPushIn({ ...CLOSE_UP, fromMs: 600, toMs: 1400 }),
-      cues: [
+      accents: [
         { atMs: JOLT_MS - 60, sound: 'zap', impact: 'light' },
         { atMs: CATCH_MS, sound: 'click' },
       ],

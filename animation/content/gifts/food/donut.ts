@@ -3,8 +3,8 @@ import { targetPartner, targetReceiver, targetWorld } from '../../../engine/clip
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { strokePath } from '../../../engine/shapes/namedShapes';
 import type { Shape } from '../../../engine/shapes/shape';
+import { createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/impactCues';
 import { ARMS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
@@ -79,7 +79,7 @@ export const DONUT: GiftArt = {
         },
       ],
       camera: createPushIn({ ...CLOSE_UP, fromMs: 600, toMs: 2050 }),
-      cues: [
+      accents: [
         { atMs: SHARED_BITE_MS, sound: 'crunch', impact: 'tap' },
         { atMs: DANCE.fromMs, sound: 'sparkle' },
       ],

@@ -11,7 +11,7 @@ import {
 import { createVerticalGradient } from '../../../engine/shapes/gradients';
 import { fillPath, listShapes, outlinePath, strokePath } from '../../../engine/shapes/namedShapes';
 import { createEllipsePath, repeatPath } from '../../../engine/shapes/paths';
-import { createCues, createPushIn } from '../../effects/impactCues';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { drawDot } from '../../effects/particleArt';
 import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
@@ -164,7 +164,7 @@ export const FORTUNE_COOKIE: GiftArt = {
       },
     ],
     camera: createPushIn({ ...CLOSE_UP, fromMs: 640, toMs: 2900 }),
-    ...createCues([
+    ...createAccentTracks([
       { atMs: CRACK_MS, sound: 'crunch', impact: 'light' },
       { atMs: SHOW_MS - 80, sound: 'chime' },
     ]),

@@ -9,7 +9,7 @@ import {
   strokePath,
 } from '../../../engine/shapes/namedShapes';
 import type { Shape } from '../../../engine/shapes/shape';
-import { createPushIn } from '../../effects/impactCues';
+import { createPushIn } from '../../effects/accents';
 import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
@@ -141,7 +141,7 @@ export const ICE_CREAM: GiftArt = {
         },
       ],
       camera: createPushIn({ ...CLOSE_UP, fromMs: 600, toMs: 2800 }),
-      cues: [
+      accents: [
         { atMs: FREEZE_MS, sound: 'sparkle' },
         { atMs: KNOCK_MS, sound: 'crunch', impact: 'heavy' },
       ],

@@ -1,7 +1,7 @@
 import lemonImage from '@lobehub/fluent-emoji-3d/assets/1f34b.webp';
 import { targetReceiver, targetSender, targetWorld } from '../../../engine/clips/format/targets';
+import { createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/impactCues';
 import { drawDrop } from '../../effects/particleArt';
 import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
@@ -103,7 +103,7 @@ export const LEMON: GiftArt = {
         },
       ],
       camera: createPushIn({ ...CLOSE_UP, fromMs: 600, toMs: 2400 }),
-      cues: [
+      accents: [
         { atMs: 1240, sound: 'squeak' },
         { atMs: SPLASH_MS, sound: 'splat', impact: 'light' },
       ],

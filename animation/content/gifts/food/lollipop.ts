@@ -1,7 +1,7 @@
 import lollipopImage from '@lobehub/fluent-emoji-3d/assets/1f36d.webp';
 import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
+import { createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/impactCues';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
@@ -84,7 +84,7 @@ export const LOLLIPOP: GiftArt = {
       ],
       effects: [{ ...EFFECTS.flash, atMs: POP_MS, size: 80, at: STUCK_HANDLE }],
       camera: createPushIn({ ...CLOSE_UP, fromMs: 600, toMs: 2400 }),
-      cues: [
+      accents: [
         { atMs: POP_MS, sound: 'pop', impact: 'light' },
         { atMs: LANDING_MS, sound: 'thud' },
       ],

@@ -8,8 +8,8 @@ import {
   listShapes,
   strokePath,
 } from '../../../engine/shapes/namedShapes';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { drawDrop, drawScent } from '../../effects/particleArt';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
@@ -147,7 +147,7 @@ export const NOODLES: GiftArt = {
       },
     ],
     camera: createPushIn({ ...CLOSE_UP, fromMs: 640, toMs: 2900 }),
-    ...createCues([
+    ...createAccentTracks([
       { atMs: 1100, sound: 'slideUp' },
       { atMs: SPLASH_MS, sound: 'splat', impact: 'light' },
     ]),

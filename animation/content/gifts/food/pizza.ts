@@ -1,8 +1,8 @@
 import pizzaImage from '@lobehub/fluent-emoji-3d/assets/1f355.webp';
 import { targetSender } from '../../../engine/clips/format/targets';
 import { outlinePath } from '../../../engine/shapes/namedShapes';
+import { createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/impactCues';
 import { LEAD_HAND, positionHandAtMouth } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
@@ -102,7 +102,7 @@ export const PIZZA: GiftArt = {
       ],
       effects: [{ ...EFFECTS.sparkleBurst, atMs: KISS_MS - 40, at: LEAD_HAND, distance: 64 }],
       camera: createPushIn({ ...CLOSE_UP, fromMs: 600, toMs: 2900 }),
-      cues: [
+      accents: [
         { atMs: SNAP_MS, sound: 'boing', impact: 'light' },
         { atMs: KISS_MS - 100, sound: 'kiss' },
       ],

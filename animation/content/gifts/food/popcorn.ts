@@ -4,7 +4,7 @@ import type { Prop } from '../../../engine/clips/format/clip';
 import { type Target, targetReceiver, targetSender } from '../../../engine/clips/format/targets';
 import type { Shape } from '../../../engine/shapes/shape';
 import { transformShapes } from '../../../engine/shapes/transforms';
-import { createCues, createPushIn } from '../../effects/impactCues';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { drawPuff } from '../../effects/particleArt';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
@@ -146,7 +146,7 @@ export const POPCORN: GiftArt = {
       lifetimeMs: 360,
     })),
     camera: createPushIn({ x: 0, y: -220, zoom: 1.28, fromMs: 640, toMs: 2900 }),
-    ...createCues(
+    ...createAccentTracks(
       [...OWN_TOSS_TIMES.map(tossMs => tossMs + FLIGHT_MS), STEAL_MS].map(atMs => ({
         atMs,
         sound: 'crunch',

@@ -98,7 +98,7 @@ export const POTION: GiftArt = {
         { atMs: 2280, holdMs: 400, zoom: 1.42, at: targetWorld(-24, -152) },
         { atMs: REGROW_MS, zoom: 1 },
       ],
-      cues: [
+      accents: [
         { atMs: 1620, sound: 'slideDown', impact: 'tap' },
         { atMs: REGROW_MS - 200, sound: 'slideUp', impact: 'light' },
       ],

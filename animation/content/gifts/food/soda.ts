@@ -2,7 +2,7 @@ import sodaImage from '@lobehub/fluent-emoji-3d/assets/1f964.webp';
 import type { ActorKeyframe } from '../../../engine/clips/format/actorKeyframe';
 import type { Effect } from '../../../engine/clips/format/clip';
 import { type Target, targetReceiver, targetSender } from '../../../engine/clips/format/targets';
-import { createPushIn } from '../../effects/impactCues';
+import { createPushIn } from '../../effects/accents';
 import { BUBBLE_ART } from '../../effects/particleArt';
 import { ARMS } from '../../poses/limbs';
 import { HAND_ON_HEART } from '../../poses/partnerPoses';
@@ -102,7 +102,7 @@ export const SODA: GiftArt = {
         createHiccupBubbles(PARTNER_HICCUP_MS - 40, targetReceiver('mouth', { x: 56 })),
       ],
       camera: createPushIn({ ...CLOSE_UP, zoom: 1.26, y: -205, fromMs: 600, toMs: 3100 }),
-      cues: [...HICCUP_TIMES, PARTNER_HICCUP_MS].map(atMs => ({
+      accents: [...HICCUP_TIMES, PARTNER_HICCUP_MS].map(atMs => ({
         atMs,
         sound: 'squeak',
         impact: 'tap',

@@ -10,8 +10,8 @@ import {
   strokePath,
 } from '../../../engine/shapes/namedShapes';
 import { createEllipsePath } from '../../../engine/shapes/paths';
+import { createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/impactCues';
 import { drawGlow, drawPetal } from '../../effects/particleArt';
 import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
@@ -110,7 +110,7 @@ export const TEA: GiftArt = {
         },
       ],
       camera: createPushIn({ ...CLOSE_UP, fromMs: 600, toMs: 1450 }),
-      cues: [{ atMs: 1700, sound: 'chime' }],
+      accents: [{ atMs: 1700, sound: 'chime' }],
     },
   }),
 };

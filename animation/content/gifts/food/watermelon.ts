@@ -6,7 +6,7 @@ import {
   targetWorld,
 } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
-import { createPushIn } from '../../effects/impactCues';
+import { createPushIn } from '../../effects/accents';
 import { drawDrop } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
@@ -79,7 +79,7 @@ export const WATERMELON: GiftArt = {
         },
       ],
       camera: createPushIn({ ...CLOSE_UP, fromMs: 600, toMs: 1340 }),
-      cues: [1600, 1940, 2270].map(atMs => ({ atMs, sound: 'pop', impact: 'tap' })),
+      accents: [1600, 1940, 2270].map(atMs => ({ atMs, sound: 'pop', impact: 'tap' })),
     },
   }),
 };

@@ -2,8 +2,8 @@ import type { ActorKeyframe, PoseSpec } from '../../../engine/clips/format/actor
 import { targetSelf, targetSender, targetWorld } from '../../../engine/clips/format/targets';
 import { strokePath } from '../../../engine/shapes/namedShapes';
 import type { Shape } from '../../../engine/shapes/shape';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { CRADLING } from '../../pets/petPoses';
 import { REAR_HAND } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
@@ -179,7 +179,7 @@ export const createHeavyBox: HandOver = ({ image }, stage) => {
       { ...EFFECTS.dust, atMs: 2740, at: BOX_AT_CENTER, distance: 100 },
     ],
     camera: createPushIn({ fromMs: 2700, toMs: 3050, x: 0, zoom: 1.12 }),
-    ...createCues([
+    ...createAccentTracks([
       { atMs: 1200, sound: 'whoosh' },
       { atMs: STOP_MS, sound: 'thud', impact: 'light' },
       { atMs: OPEN_MS, sound: 'pop' },

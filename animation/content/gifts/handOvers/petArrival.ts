@@ -1,7 +1,7 @@
 import type { ActorKeyframe } from '../../../engine/clips/format/actorKeyframe';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { LOOK_AT_PET, createPetProp } from '../../pets/pet';
 import {
   CALLING,
@@ -107,7 +107,7 @@ export const createPetArrival: HandOver = ({ id }, stage) => {
       },
     ],
     camera: createPushIn({ fromMs: 1700, toMs: RELEASE_MS, x: 0 }),
-    ...createCues([
+    ...createAccentTracks([
       { atMs: 240, sound: 'slideUp' },
       { atMs: CATCH_MS, sound: 'squeak', impact: 'tap' },
     ]),

@@ -1,8 +1,8 @@
 import type { ActorKeyframe, ArmSpec } from '../../../engine/clips/format/actorKeyframe';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { transformShapes } from '../../../engine/shapes/transforms';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { CALLING, createFarewell } from '../../pets/petPoses';
 import { createApplauding } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
@@ -90,7 +90,7 @@ export const createRideArrival: HandOver = ({ id }, stage) => {
       { ...EFFECTS.heart, atMs: PAT_MS, at: targetOwner('headTop', { x: 90, y: -10 }) },
     ],
     camera: createPushIn({ fromMs: PAT_MS, toMs: LEAVE_MS, x: 0, zoom: 1.1 }),
-    ...createCues([
+    ...createAccentTracks([
       { atMs: 300, sound: 'honk' },
       { atMs: STOP_MS, sound: 'squeak', impact: 'light' },
       { atMs: PAT_MS, sound: 'chime' },

@@ -2,8 +2,8 @@ import type { ActorKeyframe, PoseSpec } from '../../../engine/clips/format/actor
 import type { PropKeyframe } from '../../../engine/clips/format/clip';
 import { targetPartner, targetSender } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { positionHand } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import { REACHING_BEHIND } from '../../poses/partnerPoses';
@@ -150,7 +150,7 @@ export const createServing: HandOver = ({ image }, stage) => {
       },
     ],
     camera: createPushIn({ fromMs: 1400, toMs: 2300, x: 0 }),
-    ...createCues([
+    ...createAccentTracks([
       { atMs: UNCOVER_MS, sound: 'chime', impact: 'tap' },
       { atMs: 2500, sound: 'gulp' },
     ]),

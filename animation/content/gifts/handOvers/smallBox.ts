@@ -7,8 +7,8 @@ import {
   targetWorld,
 } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { HAND_ON_HEART, REACHING_BEHIND } from '../../poses/partnerPoses';
@@ -192,7 +192,7 @@ export const createSmallBox: HandOver = ({ image }, stage) => {
       { ...EFFECTS.confettiBurst, atMs: OPEN_MS, at: palm, distance: 170, layer: 'behind' },
     ],
     camera: createPushIn({ fromMs: 2400, toMs: 2950, x: 0, zoom: 1.18 }),
-    ...createCues([
+    ...createAccentTracks([
       { atMs: OPEN_MS, sound: 'pop', impact: 'light' },
       { atMs: CATCH_MS, sound: 'sparkle', impact: 'tap' },
     ]),

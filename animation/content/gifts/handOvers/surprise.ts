@@ -1,8 +1,8 @@
 import type { ActorKeyframe, ArmSpec } from '../../../engine/clips/format/actorKeyframe';
 import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
 import type { Point } from '../../../engine/shapes/shape';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { createSwaying } from '../../poses/moves';
 import { HAND_ON_HEART, REACHING_BEHIND } from '../../poses/partnerPoses';
@@ -152,7 +152,7 @@ export const createSurprise: HandOver = ({ id, image }, stage) => {
       },
     ],
     camera: createPushIn({ fromMs: 1300, toMs: 2500, x: 0 }),
-    ...createCues([
+    ...createAccentTracks([
       { atMs: REVEAL_MS + 100, sound: 'whoosh' },
       { atMs: TAKE_MS, sound: 'chime', impact: 'tap' },
     ]),

@@ -1,7 +1,7 @@
 import type { ActorKeyframe } from '../../../engine/clips/format/actorKeyframe';
 import { targetSender } from '../../../engine/clips/format/targets';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { INVITING } from '../../pets/petPoses';
 import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
@@ -107,7 +107,7 @@ export const createToss: HandOver = ({ image }, stage) => {
     ],
     effects: [{ ...EFFECTS.flash, atMs: CATCH_MS, at: palm, size: 150 }],
     camera: createPushIn({ fromMs: CATCH_MS, toMs: 2700, x: 0, zoom: 1.18 }),
-    ...createCues([
+    ...createAccentTracks([
       { atMs: RELEASE_MS, sound: 'whoosh' },
       { atMs: FUMBLE_MS, sound: 'boing', impact: 'tap' },
       { atMs: CATCH_MS, sound: 'smack', impact: 'light' },

@@ -41,7 +41,7 @@ export const BROOM: GiftArt = {
           headDegrees: -10,
         },
       ],
-      cue: { atMs: TRICK_START_MS + 180, sound: 'boing', impact: 'light' },
+      accent: { atMs: TRICK_START_MS + 180, sound: 'boing', impact: 'light' },
     },
     ending: { rider: POSES.dizzy, partner: POSES.giggle },
     trail: drawSparkle('#FFC83D'),

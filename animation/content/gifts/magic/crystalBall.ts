@@ -4,8 +4,8 @@ import type { PropPart } from '../../../engine/clips/format/clip';
 import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { transformShapes } from '../../../engine/shapes/transforms';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { drawGlow, drawPuff, drawSparkle } from '../../effects/particleArt';
 import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
@@ -145,7 +145,7 @@ export const CRYSTAL_BALL: GiftArt = {
     ],
     timeOfDay: [{ atMs: 700, moveMs: 400, holdMs: GRAB_MS - 700, value: 'night' }],
     camera: createPushIn({ fromMs: 900, toMs: VISION_MS, x: 0 }),
-    ...createCues([
+    ...createAccentTracks([
       { atMs: VISION_MS, sound: 'sparkle', impact: 'tap' },
       { atMs: GRAB_MS, sound: 'pop', impact: 'tap' },
     ]),

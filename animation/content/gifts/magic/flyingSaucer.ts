@@ -3,7 +3,7 @@ import type { Prop } from '../../../engine/clips/format/clip';
 import { targetWorld } from '../../../engine/clips/format/targets';
 import { createVerticalGradient } from '../../../engine/shapes/gradients';
 import type { Shape } from '../../../engine/shapes/shape';
-import { createCues } from '../../effects/impactCues';
+import { createAccentTracks } from '../../effects/accents';
 import { drawSparkle } from '../../effects/particleArt';
 import { ARMS } from '../../poses/limbs';
 import { createWaving } from '../../poses/moves';
@@ -130,7 +130,7 @@ export const FLYING_SAUCER: GiftArt = {
         lifetimeMs: 600,
       },
     ],
-    ...createCues([
+    ...createAccentTracks([
       { atMs: 700, sound: 'slideUp', impact: 'tap' },
       { atMs: 1560, sound: 'zap' },
       { atMs: 2780, sound: 'thud', impact: 'light' },

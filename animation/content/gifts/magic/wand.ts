@@ -7,8 +7,8 @@ import {
   targetWorld,
 } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { drawPuff } from '../../effects/particleArt';
 import { FROG } from '../../pets/frog';
 import { LOOK_AT_PET, createPetProp } from '../../pets/pet';
@@ -165,7 +165,7 @@ export const WAND: GiftArt = {
       createSmoke(REVERSAL_MS - 120),
     ],
     camera: createPushIn({ fromMs: 1800, toMs: REVERSAL_MS, x: 0 }),
-    ...createCues([
+    ...createAccentTracks([
       { atMs: SPELL_MS, sound: 'zap', impact: 'light' },
       { atMs: KISS_MS, sound: 'kiss' },
       { atMs: REVERSAL_MS, sound: 'pop', impact: 'tap' },

@@ -2,7 +2,7 @@ import discoBallImage from '@lobehub/fluent-emoji-3d/assets/1faa9.webp';
 import type { ActorKeyframe, PoseSpec } from '../../../engine/clips/format/actorKeyframe';
 import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
-import { createCues } from '../../effects/impactCues';
+import { createAccentTracks } from '../../effects/accents';
 import { drawGlow, drawSparkle } from '../../effects/particleArt';
 import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
@@ -151,7 +151,7 @@ export const DISCO_BALL: GiftArt = {
       { atMs: HUNG_MS, moveMs: 400, holdMs: 2150, value: 'night' },
       { atMs: 3400, value: 'current' },
     ],
-    ...createCues([
+    ...createAccentTracks([
       { atMs: HUNG_MS, sound: 'sparkle' },
       { atMs: BUMP_MS, sound: 'clap', impact: 'light' },
     ]),

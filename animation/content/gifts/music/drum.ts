@@ -2,8 +2,8 @@ import drumImage from '@lobehub/fluent-emoji-3d/assets/1fa98.webp';
 import type { ArmSpec } from '../../../engine/clips/format/actorKeyframe';
 import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { type Accent, createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { type Cue, createCues, createPushIn } from '../../effects/impactCues';
 import { positionHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
@@ -109,8 +109,8 @@ export const DRUM: GiftArt = {
       { ...EFFECTS.flash, atMs: FINAL_BEAT_MS, at: targetWorld(DRUM_X, -120), size: 170 },
     ],
     camera: createPushIn({ x: 10, fromMs: 760, toMs: 2050 }),
-    ...createCues([
-      ...[720, 1150, 1540, 1860].map((atMs): Cue => ({ atMs, sound: 'bonk', impact: 'tap' })),
+    ...createAccentTracks([
+      ...[720, 1150, 1540, 1860].map((atMs): Accent => ({ atMs, sound: 'bonk', impact: 'tap' })),
       { atMs: FINAL_BEAT_MS, sound: 'thud', impact: 'heavy' },
     ]),
   },

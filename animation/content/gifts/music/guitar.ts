@@ -2,8 +2,8 @@ import guitarImage from '@lobehub/fluent-emoji-3d/assets/1f3b8.webp';
 import lightningImage from '@lobehub/fluent-emoji-3d/assets/26a1.webp';
 import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
@@ -150,7 +150,7 @@ export const GUITAR: GiftArt = {
       },
     ],
     camera: createPushIn({ x: 0, fromMs: 700, toMs: 1700 }),
-    ...createCues([
+    ...createAccentTracks([
       { atMs: 540, sound: 'strum' },
       { atMs: 1250, sound: 'strum' },
       { atMs: CHORD_MS, sound: 'strum', impact: 'heavy' },

@@ -6,8 +6,8 @@ import { createVerticalGradient } from '../../../engine/shapes/gradients';
 import { strokePath } from '../../../engine/shapes/namedShapes';
 import type { Shape } from '../../../engine/shapes/shape';
 import { addMirrorImage } from '../../../engine/shapes/transforms';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { ARMS } from '../../poses/limbs';
 import { createWaving } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -146,7 +146,7 @@ export const HEADPHONES: GiftArt = {
       },
     ],
     camera: createPushIn({ x: -10, y: -196, fromMs: 1000, toMs: 2350 }),
-    ...createCues([
+    ...createAccentTracks([
       { atMs: WORN_MS, sound: 'click', impact: 'tap' },
       { atMs: STARTLE_MS - 80, sound: 'boing', impact: 'light' },
     ]),

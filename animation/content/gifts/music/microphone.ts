@@ -1,8 +1,8 @@
 import microphoneImage from '@lobehub/fluent-emoji-3d/assets/1f3a4.webp';
 import { targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
@@ -110,7 +110,7 @@ export const MICROPHONE: GiftArt = {
       { ...EFFECTS.flash, atMs: DROP_MS, at: targetWorld(10, -20) },
     ],
     camera: createPushIn({ x: 0, fromMs: 700, toMs: 2200 }),
-    ...createCues([
+    ...createAccentTracks([
       { atMs: HIGH_NOTE_MS, sound: 'slideUp' },
       { atMs: DROP_MS, sound: 'thud', impact: 'heavy' },
     ]),

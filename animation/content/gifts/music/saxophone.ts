@@ -1,7 +1,7 @@
 import saxophoneImage from '@lobehub/fluent-emoji-3d/assets/1f3b7.webp';
 import { targetReceiver, targetSender } from '../../../engine/clips/format/targets';
+import { createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createPushIn } from '../../effects/impactCues';
 import { LEGS } from '../../poses/limbs';
 import { createSwaying } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -53,7 +53,7 @@ export const SAXOPHONE: GiftArt = {
         },
       ],
       camera: createPushIn({ x: -10, fromMs: 800, toMs: 2900 }),
-      cues: [{ atMs: SOLO_MS, sound: 'slideUp', impact: 'tap' }],
+      accents: [{ atMs: SOLO_MS, sound: 'slideUp', impact: 'tap' }],
     },
   }),
 };

@@ -1,8 +1,8 @@
 import trumpetImage from '@lobehub/fluent-emoji-3d/assets/1f3ba.webp';
 import { targetSender } from '../../../engine/clips/format/targets';
 import { strokePath } from '../../../engine/shapes/namedShapes';
+import { createPushIn } from '../../effects/accents';
 import { createDizzyStars } from '../../effects/headEffects';
-import { createPushIn } from '../../effects/impactCues';
 import { LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
@@ -74,7 +74,7 @@ export const TRUMPET: GiftArt = {
         createDizzyStars(BLAST_END_MS, 700),
       ],
       camera: createPushIn({ x: 0, zoom: 1.16, fromMs: 800, toMs: 2700 }),
-      cues: [{ atMs: BLAST_MS, sound: 'fanfare', impact: 'heavy' }],
+      accents: [{ atMs: BLAST_MS, sound: 'fanfare', impact: 'heavy' }],
     },
   }),
 };

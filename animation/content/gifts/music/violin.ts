@@ -3,8 +3,8 @@ import type { ActorKeyframe } from '../../../engine/clips/format/actorKeyframe';
 import { targetReceiver, targetSender, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { listShapes, strokePath } from '../../../engine/shapes/namedShapes';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { REAR_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
@@ -125,7 +125,7 @@ export const VIOLIN: GiftArt = {
       },
     ],
     camera: createPushIn({ ...CLOSE_UP, fromMs: 900, toMs: 2400 }),
-    ...createCues([
+    ...createAccentTracks([
       { atMs: 720, sound: 'strum' },
       { atMs: BOW_MS, sound: 'clap' },
     ]),

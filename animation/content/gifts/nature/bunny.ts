@@ -1,7 +1,7 @@
 import bunnyImage from '@lobehub/fluent-emoji-3d/assets/1f407.webp';
 import type { ActorKeyframe, PoseSpec } from '../../../engine/clips/format/actorKeyframe';
 import { targetWorld } from '../../../engine/clips/format/targets';
-import { type Cue, createCues, createPushIn } from '../../effects/impactCues';
+import { type Accent, createAccentTracks, createPushIn } from '../../effects/accents';
 import { BUNNY } from '../../pets/bunny';
 import { createPetProp } from '../../pets/pet';
 import { positionHand } from '../../poses/hands';
@@ -47,9 +47,9 @@ export const BUNNY_GIFT: GiftArt = {
     ],
     effects: [CUDDLE.hearts],
     camera: createPushIn({ fromMs: 1400, toMs: CUDDLE_END_MS, x: -10 }),
-    ...createCues([
-      CUDDLE.cue,
-      ...HOP_TIMES.map((atMs): Cue => ({ atMs: atMs - 270, sound: 'boing' })),
+    ...createAccentTracks([
+      CUDDLE.accent,
+      ...HOP_TIMES.map((atMs): Accent => ({ atMs: atMs - 270, sound: 'boing' })),
     ]),
   },
 };

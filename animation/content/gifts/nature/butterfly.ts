@@ -1,7 +1,7 @@
 import butterflyImage from '@lobehub/fluent-emoji-3d/assets/1f98b.webp';
 import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { BUTTERFLY } from '../../pets/butterfly';
 import { createPetProp, createTurn } from '../../pets/pet';
 import { createWaving } from '../../poses/moves';
@@ -55,6 +55,6 @@ export const BUTTERFLY_GIFT: GiftArt = {
     ],
     effects: [{ ...EFFECTS.heart, atMs: KISS_MS, at: targetWorld(-20, -330), size: 44 }],
     camera: createPushIn({ fromMs: 1300, toMs: LEAVE_MS, x: -10 }),
-    ...createCues([PERCH.cue, { atMs: KISS_MS, sound: 'kiss', impact: 'tap' }]),
+    ...createAccentTracks([PERCH.accent, { atMs: KISS_MS, sound: 'kiss', impact: 'tap' }]),
   },
 };

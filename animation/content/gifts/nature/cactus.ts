@@ -1,8 +1,8 @@
 import cactusImage from '@lobehub/fluent-emoji-3d/assets/1f335.webp';
 import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { positionHand, positionHandAtMouth } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
@@ -90,8 +90,8 @@ export const CACTUS: GiftArt = {
     ],
     effects: [WATERING.water, { ...EFFECTS.flash, atMs: PRICK_MS, at: SPINE }],
     camera: createPushIn({ fromMs: 1900, toMs: PRICK_MS + 60, x: -10, zoom: 1.18 }),
-    ...createCues([
-      ...WATERING.cues,
+    ...createAccentTracks([
+      ...WATERING.accents,
       { atMs: PRICK_MS, sound: 'zap', impact: 'heavy' },
       { atMs: SHAKING.toMs, sound: 'whoosh' },
     ]),

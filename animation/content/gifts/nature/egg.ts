@@ -3,8 +3,8 @@ import { targetPartner, targetSender, targetWorld } from '../../../engine/clips/
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { fillPath, outlinePath, strokePath } from '../../../engine/shapes/namedShapes';
 import type { Shape } from '../../../engine/shapes/shape';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { drawPetal } from '../../effects/particleArt';
 import { CHICK } from '../../pets/chick';
 import { createCoat } from '../../pets/features';
@@ -141,7 +141,7 @@ export const EGG: GiftArt = {
       { ...EFFECTS.heart, atMs: 2150, at: targetWorld(0, -300), size: 48 },
     ],
     camera: createPushIn({ fromMs: 900, toMs: 2500, x: 0 }),
-    ...createCues([
+    ...createAccentTracks([
       { atMs: HATCH_MS, sound: 'crunch', impact: 'light' },
       { atMs: DROP_MS, sound: 'squeak' },
     ]),

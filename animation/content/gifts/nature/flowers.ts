@@ -1,6 +1,6 @@
 import flowersImage from '@lobehub/fluent-emoji-3d/assets/1f490.webp';
 import { targetWorld } from '../../../engine/clips/format/targets';
-import { createCues, createPushIn } from '../../effects/impactCues';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { drawPetal } from '../../effects/particleArt';
 import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
@@ -83,7 +83,7 @@ export const FLOWERS: GiftArt = {
       },
     ],
     camera: createPushIn({ fromMs: 800, toMs: 1300, x: -10 }),
-    ...createCues([
+    ...createAccentTracks([
       { atMs: SNIFF_END_MS, sound: 'slideUp', impact: 'tap' },
       { atMs: 2800, sound: 'chime' },
     ]),

@@ -1,8 +1,8 @@
 import kittenImage from '@lobehub/fluent-emoji-3d/assets/1f408.webp';
 import { targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { KITTEN } from '../../pets/kitten';
 import { createPetProp, createTurn } from '../../pets/pet';
 import { INVITING } from '../../pets/petPoses';
@@ -68,6 +68,6 @@ export const KITTEN_GIFT: GiftArt = {
       { ...EFFECTS.heart, atMs: RUB_MS, at: targetWorld(20, -140), size: 44 },
     ],
     camera: createPushIn({ fromMs: 1400, toMs: 2700, x: -10 }),
-    ...createCues([CUDDLE.cue, { atMs: RUB_MS, sound: 'chime' }]),
+    ...createAccentTracks([CUDDLE.accent, { atMs: RUB_MS, sound: 'chime' }]),
   },
 };

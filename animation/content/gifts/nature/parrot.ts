@@ -1,8 +1,8 @@
 import parrotImage from '@lobehub/fluent-emoji-3d/assets/1f99c.webp';
 import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { drawPetal } from '../../effects/particleArt';
 import { PARROT } from '../../pets/parrot';
 import { createPetProp, createTurn } from '../../pets/pet';
@@ -94,8 +94,8 @@ export const PARROT_GIFT: GiftArt = {
       },
     ],
     camera: createPushIn({ fromMs: PERCH_END_MS, toMs: 2650, x: 0 }),
-    ...createCues([
-      PERCH.cue,
+    ...createAccentTracks([
+      PERCH.accent,
       { atMs: REPLY_MS, sound: 'honk', impact: 'light' },
       { atMs: SQUAWK_MS, sound: 'honk', impact: 'light' },
     ]),

@@ -2,8 +2,8 @@ import penguinImage from '@lobehub/fluent-emoji-3d/assets/1f427.webp';
 import type { ActorKeyframe, PoseSpec } from '../../../engine/clips/format/actorKeyframe';
 import type { PropKeyframe } from '../../../engine/clips/format/clip';
 import { targetWorld } from '../../../engine/clips/format/targets';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { PENGUIN } from '../../pets/penguin';
 import { LOOK_AT_PET, createPetProp } from '../../pets/pet';
 import { LEGS } from '../../poses/limbs';
@@ -101,7 +101,7 @@ export const PENGUIN_GIFT: GiftArt = {
     ],
     effects: [{ ...EFFECTS.dust, atMs: DIVE_MS + 60, at: targetWorld(20, -10), distance: 70 }],
     camera: createPushIn({ fromMs: 1300, toMs: 2200, x: 0, zoom: 1.18 }),
-    ...createCues([
+    ...createAccentTracks([
       { atMs: 1100, sound: 'squeak' },
       { atMs: DIVE_MS, sound: 'slideDown', impact: 'tap' },
     ]),

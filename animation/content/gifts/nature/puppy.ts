@@ -1,7 +1,7 @@
 import puppyImage from '@lobehub/fluent-emoji-3d/assets/1f415.webp';
 import { targetWorld } from '../../../engine/clips/format/targets';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { LOOK_AT_PET, createPetProp, createTurn } from '../../pets/pet';
 import { CALLING } from '../../pets/petPoses';
 import { PUPPY } from '../../pets/puppy';
@@ -109,7 +109,7 @@ export const PUPPY_GIFT: GiftArt = {
       { ...EFFECTS.flash, atMs: HIGH_FIVE_MS, at: PAW, size: 90 },
     ],
     camera: createPushIn({ fromMs: HIGH_FIVE_MS, toMs: 2750, x: 0 }),
-    ...createCues([
+    ...createAccentTracks([
       { atMs: FLIP_MS, sound: 'boing' },
       { atMs: HIGH_FIVE_MS, sound: 'clap', impact: 'light' },
     ]),

@@ -4,7 +4,7 @@ import { targetSender } from '../../../engine/clips/format/targets';
 import { createVerticalGradient } from '../../../engine/shapes/gradients';
 import { fillPath, strokePath } from '../../../engine/shapes/namedShapes';
 import type { Shape } from '../../../engine/shapes/shape';
-import { createCues, createPushIn } from '../../effects/impactCues';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { drawPetal } from '../../effects/particleArt';
 import { LEAD_HAND, positionHandAtMouth } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
@@ -107,7 +107,7 @@ export const ROSE: GiftArt = {
       },
     ],
     camera: createPushIn({ fromMs: 900, toMs: 2700, x: -10, zoom: 1.18 }),
-    ...createCues([
+    ...createAccentTracks([
       { atMs: 1900, sound: 'strum' },
       { atMs: KNEEL_MS, sound: 'clap', impact: 'light' },
     ]),

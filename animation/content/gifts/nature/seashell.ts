@@ -5,8 +5,8 @@ import {
   targetSelf,
   targetSender,
 } from '../../../engine/clips/format/targets';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { drawConfetti } from '../../effects/particleArt';
 import { createTurn } from '../../pets/pet';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
@@ -119,7 +119,7 @@ export const SEASHELL: GiftArt = {
       { ...EFFECTS.splash, atMs: 2640, at: targetReceiver('head'), distance: 150 },
     ],
     camera: createPushIn({ fromMs: 900, toMs: 2500, x: 0 }),
-    ...createCues([
+    ...createAccentTracks([
       { atMs: 800, sound: 'whoosh' },
       { atMs: SPLASH_MS, sound: 'splash', impact: 'light' },
     ]),

@@ -1,6 +1,6 @@
 import sunflowerImage from '@lobehub/fluent-emoji-3d/assets/1f33b.webp';
 import { targetWorld } from '../../../engine/clips/format/targets';
-import { createCues, createPushIn } from '../../effects/impactCues';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { drawPetal } from '../../effects/particleArt';
 import { ARMS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
@@ -84,6 +84,9 @@ export const SUNFLOWER: GiftArt = {
       },
     ],
     camera: createPushIn({ fromMs: 1900, toMs: SNEEZE_MS, x: 0, zoom: 1.16 }),
-    ...createCues([...WATERING.cues, { atMs: SNEEZE_MS, sound: 'whoosh', impact: 'light' }]),
+    ...createAccentTracks([
+      ...WATERING.accents,
+      { atMs: SNEEZE_MS, sound: 'whoosh', impact: 'light' },
+    ]),
   },
 };

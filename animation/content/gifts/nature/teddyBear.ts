@@ -1,8 +1,8 @@
 import teddyBearImage from '@lobehub/fluent-emoji-3d/assets/1f9f8.webp';
 import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
 import { targetPartner, targetSender } from '../../../engine/clips/format/targets';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { FINGER_ON_LIPS, REACHING_BEHIND } from '../../poses/partnerPoses';
@@ -93,7 +93,7 @@ export const TEDDY_BEAR: GiftArt = {
       },
     ],
     camera: createPushIn({ fromMs: 1100, toMs: 2700, x: -10 }),
-    ...createCues([
+    ...createAccentTracks([
       { atMs: HUG_MS, sound: 'squeak', impact: 'tap' },
       { atMs: WAKE_MS, sound: 'pop' },
     ]),

@@ -1,8 +1,8 @@
 import balloonImage from '@lobehub/fluent-emoji-3d/assets/1f388.webp';
 import { targetSender } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { drawPetal } from '../../effects/particleArt';
 import { INVITING } from '../../pets/petPoses';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
@@ -109,7 +109,7 @@ export const BALLOON: GiftArt = {
       },
     ],
     camera: createPushIn({ fromMs: 2700, toMs: 3050, x: 0, zoom: 1.16 }),
-    ...createCues([
+    ...createAccentTracks([
       { atMs: 820, sound: 'slideUp' },
       { atMs: POP_MS, sound: 'pop', impact: 'light' },
       { atMs: LANDING_MS, sound: 'thud', impact: 'heavy' },

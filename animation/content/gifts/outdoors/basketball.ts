@@ -1,7 +1,7 @@
 import basketballImage from '@lobehub/fluent-emoji-3d/assets/1f3c0.webp';
 import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
-import { createCues, createPushIn } from '../../effects/impactCues';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { drawSparkle } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createNodding } from '../../poses/moves';
@@ -116,7 +116,7 @@ export const BASKETBALL: GiftArt = {
       },
     ],
     camera: createPushIn({ fromMs: 2100, toMs: FLICK_MS, x: 0, zoom: 1.18 }),
-    ...createCues([
+    ...createAccentTracks([
       ...repeatKeyframes({ fromMs: 560, toMs: 1280, count: 3 }, { sound: 'thud', impact: 'tap' }),
       { atMs: SPIN_MS, sound: 'sparkle' },
     ]),

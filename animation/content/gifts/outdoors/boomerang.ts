@@ -1,7 +1,7 @@
 import boomerangImage from '@lobehub/fluent-emoji-3d/assets/1fa83.webp';
 import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { INVITING } from '../../pets/petPoses';
 import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
@@ -90,7 +90,7 @@ export const BOOMERANG: GiftArt = {
       { ...EFFECTS.dizzyStars, atMs: 2400, durationMs: 800, at: targetSender('headTop') },
     ],
     camera: createPushIn({ fromMs: HIT_MS, toMs: 2800, x: -20, zoom: 1.18 }),
-    ...createCues([
+    ...createAccentTracks([
       { atMs: THROW_MS, sound: 'whoosh' },
       { atMs: HIT_MS, sound: 'bonk', impact: 'heavy' },
     ]),

@@ -1,7 +1,7 @@
 import kiteImage from '@lobehub/fluent-emoji-3d/assets/1fa81.webp';
 import type { Prop } from '../../../engine/clips/format/clip';
 import { targetWorld } from '../../../engine/clips/format/targets';
-import { createCues } from '../../effects/impactCues';
+import { createAccentTracks } from '../../effects/accents';
 import { drawPetal } from '../../effects/particleArt';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
@@ -130,7 +130,7 @@ export const KITE: GiftArt = {
         layer: 'behind',
       },
     ],
-    ...createCues([
+    ...createAccentTracks([
       { atMs: GUST_MS - 250, sound: 'whoosh', impact: 'tap' },
       { atMs: 2860, sound: 'thud', impact: 'light' },
     ]),

@@ -39,7 +39,7 @@ export const PONY_GIFT: GiftArt = {
         { atMs: LANDING_MS, ease: 'accelerate', expression: 'happy', lift: 26, rootDegrees: 0 },
       ],
       partner: [{ atMs: 1600, holdMs: 500, pose: POSES.gasp, faceOffsetY: -5 }],
-      cue: { atMs: LANDING_MS, sound: 'thud', impact: 'light' },
+      accent: { atMs: LANDING_MS, sound: 'thud', impact: 'light' },
     },
     ending: { rider: POSES.bow, partner: { ...POSES.thumbUp, expression: 'happy' } },
     trail: drawPuff('#F4EFE8'),

@@ -2,8 +2,8 @@ import rocketImage from '@lobehub/fluent-emoji-3d/assets/1f680.webp';
 import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
 import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { positionHand } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import { createTrembling, createWaving } from '../../poses/moves';
@@ -131,7 +131,7 @@ export const ROCKET: GiftArt = {
       },
     ],
     camera: createPushIn({ fromMs: 1000, toMs: LIFTOFF_MS, x: 0, zoom: 1.18 }),
-    ...createCues([
+    ...createAccentTracks([
       { atMs: PLACEMENT_MS, sound: 'click', impact: 'tap' },
       { atMs: LIFTOFF_MS, sound: 'whoosh', impact: 'heavy' },
       { atMs: BURST_MS, sound: 'sparkle' },

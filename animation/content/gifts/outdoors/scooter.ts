@@ -39,7 +39,7 @@ export const SCOOTER: GiftArt = {
         { atMs: 2020, ease: 'accelerate', rootDegrees: 0, lift: 28 },
       ],
       partner: [{ atMs: 1500, ease: 'decelerate', holdMs: 500, pose: POSES.cower, ...LEGS.kneeUp }],
-      cue: { atMs: TRICK_START_MS, sound: 'honk', impact: 'tap' },
+      accent: { atMs: TRICK_START_MS, sound: 'honk', impact: 'tap' },
     },
     ending: { rider: POSES.present, partner: { ...POSES.laugh, rearArm: HAND_ON_HEART } },
     trail: drawPuff('#FFFFFF'),

@@ -39,7 +39,7 @@ export const SKATEBOARD: GiftArt = {
         { atMs: LANDING_MS - 60, ease: 'linear', degrees: -360 },
         { atMs: LANDING_MS - 59, degrees: 0 },
       ],
-      cue: { atMs: LANDING_MS, sound: 'clap', impact: 'light' },
+      accent: { atMs: LANDING_MS, sound: 'clap', impact: 'light' },
     },
     ending: {
       rider: { ...ARMS.crossed, expression: 'smug', torsoDegrees: -6 },

@@ -1,8 +1,8 @@
 import soccerBallImage from '@lobehub/fluent-emoji-3d/assets/26bd.webp';
 import type { ActorKeyframe, PoseSpec } from '../../../engine/clips/format/actorKeyframe';
 import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
+import { type Accent, createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { type Cue, createCues, createPushIn } from '../../effects/impactCues';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
@@ -132,8 +132,8 @@ export const SOCCER_BALL: GiftArt = {
       },
     ],
     camera: createPushIn({ fromMs: 700, toMs: 1100, x: 0, zoom: 1.16 }),
-    ...createCues([
-      ...TOUCH_TIMES.map((atMs): Cue => ({ atMs, sound: 'pop', impact: 'tap' })),
+    ...createAccentTracks([
+      ...TOUCH_TIMES.map((atMs): Accent => ({ atMs, sound: 'pop', impact: 'tap' })),
       { atMs: VOLLEY_MS, sound: 'thud', impact: 'light' },
       { atMs: 2700, sound: 'fanfare' },
     ]),

@@ -3,8 +3,8 @@ import planetImage from '@lobehub/fluent-emoji-3d/assets/1fa90.webp';
 import { targetSelf, targetWorld } from '../../../engine/clips/format/targets';
 import { createVerticalGradient } from '../../../engine/shapes/gradients';
 import type { Shape } from '../../../engine/shapes/shape';
+import { createAccentTracks } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues } from '../../effects/impactCues';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { REACHING_BEHIND } from '../../poses/partnerPoses';
@@ -132,7 +132,7 @@ export const TELESCOPE: GiftArt = {
       },
     ],
     timeOfDay: [{ atMs: RAISE_MS, moveMs: 400, holdMs: 2400, value: 'night' }],
-    ...createCues([
+    ...createAccentTracks([
       { atMs: RAISE_MS + 100, sound: 'click' },
       { atMs: SIGHTING_MS, sound: 'sparkle', impact: 'tap' },
     ]),

@@ -4,8 +4,8 @@ import { targetReceiver, targetWorld } from '../../../engine/clips/format/target
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import type { Shape } from '../../../engine/shapes/shape';
 import { transformShapes } from '../../../engine/shapes/transforms';
+import { createAccentTracks } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues } from '../../effects/impactCues';
 import { drawPuff } from '../../effects/particleArt';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
@@ -132,7 +132,7 @@ export const UMBRELLA: GiftArt = {
         lifetimeMs: 260,
       },
     ],
-    ...createCues([
+    ...createAccentTracks([
       { atMs: OPEN_MS, sound: 'pop', impact: 'tap' },
       { atMs: STOMP_MS, sound: 'splash', impact: 'light' },
     ]),

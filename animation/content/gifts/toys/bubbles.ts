@@ -1,7 +1,7 @@
 import bubblesImage from '@lobehub/fluent-emoji-3d/assets/1fae7.webp';
 import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { BUBBLE_ART } from '../../effects/particleArt';
 import { LEAD_HAND, positionHand, positionHandAtMouth } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
@@ -117,7 +117,7 @@ export const BUBBLES: GiftArt = {
       { ...EFFECTS.splash, atMs: POP_MS, at: FLOATING, count: 8, distance: 130 },
     ],
     camera: createPushIn({ ...CLOSE_UP, x: -14, zoom: 1.3, fromMs: 1500, toMs: 2900 }),
-    ...createCues([
+    ...createAccentTracks([
       { atMs: INFLATE_MS, sound: 'slideUp' },
       { atMs: POP_MS, sound: 'pop', impact: 'light' },
     ]),

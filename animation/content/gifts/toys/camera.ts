@@ -9,7 +9,7 @@ import {
 } from '../../../engine/shapes/namedShapes';
 import { createEllipsePath } from '../../../engine/shapes/paths';
 import type { Shape } from '../../../engine/shapes/shape';
-import { createCues, createPushIn } from '../../effects/impactCues';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { HAND_ON_HEART } from '../../poses/partnerPoses';
@@ -141,6 +141,6 @@ export const CAMERA: GiftArt = {
       lifetimeMs: 300,
     })),
     camera: createPushIn({ x: -10, fromMs: 760, toMs: 2900 }),
-    ...createCues(FLASH_TIMES.map(atMs => ({ atMs, sound: 'click', impact: 'tap' }))),
+    ...createAccentTracks(FLASH_TIMES.map(atMs => ({ atMs, sound: 'click', impact: 'tap' }))),
   },
 };

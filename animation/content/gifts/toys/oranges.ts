@@ -2,7 +2,7 @@ import orangeImage from '@lobehub/fluent-emoji-3d/assets/1f34a.webp';
 import type { Prop, PropKeyframe } from '../../../engine/clips/format/clip';
 import { targetReceiver, targetSelf, targetSender } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
-import { createCues } from '../../effects/impactCues';
+import { createAccentTracks } from '../../effects/accents';
 import { positionHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
@@ -106,7 +106,7 @@ export const ORANGES: GiftArt = {
       createLeadReachBehind(STOW_MS),
     ],
     props: FINAL_CATCHES.map(createOrange),
-    ...createCues([
+    ...createAccentTracks([
       { atMs: FIRST_THROW_MS, sound: 'whoosh' },
       { atMs: 2760, sound: 'pop', impact: 'tap' },
     ]),

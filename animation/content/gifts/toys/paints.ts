@@ -10,7 +10,7 @@ import {
 import { createVerticalGradient } from '../../../engine/shapes/gradients';
 import { strokePath } from '../../../engine/shapes/namedShapes';
 import type { Shape } from '../../../engine/shapes/shape';
-import { createCues, createPushIn } from '../../effects/impactCues';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { drawDot } from '../../effects/particleArt';
 import { LEAD_HAND, REAR_HAND, positionHand } from '../../poses/hands';
 import { POSES } from '../../poses/poses';
@@ -171,7 +171,7 @@ export const PAINTS: GiftArt = {
       },
     ],
     camera: createPushIn({ x: -14, fromMs: 800, toMs: 2900 }),
-    ...createCues([
+    ...createAccentTracks([
       { atMs: 1820, sound: 'chime' },
       { atMs: DAB_MS, sound: 'squeak', impact: 'tap' },
     ]),

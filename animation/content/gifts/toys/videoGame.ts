@@ -5,8 +5,8 @@ import { targetSender, targetWorld } from '../../../engine/clips/format/targets'
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { fillPath, listShapes, outlinePath, strokePath } from '../../../engine/shapes/namedShapes';
 import type { Shape } from '../../../engine/shapes/shape';
+import { type Accent, createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { type Cue, createCues, createPushIn } from '../../effects/impactCues';
 import { positionHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
@@ -172,8 +172,8 @@ export const VIDEO_GAME: GiftArt = {
       { ...EFFECTS.flash, atMs: HIGH_FIVE_MS, at: targetWorld(0, -244) },
     ],
     camera: createPushIn({ x: 0, fromMs: HIGH_FIVE_MS, toMs: 3000 }),
-    ...createCues([
-      ...ALIENS.map(({ hitMs }): Cue => ({ atMs: hitMs, sound: 'zap', impact: 'tap' })),
+    ...createAccentTracks([
+      ...ALIENS.map(({ hitMs }): Accent => ({ atMs: hitMs, sound: 'zap', impact: 'tap' })),
       { atMs: HIGH_FIVE_MS, sound: 'clap', impact: 'light' },
     ]),
   },

@@ -5,8 +5,8 @@ import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { createVerticalGradient } from '../../../engine/shapes/gradients';
 import { listShapes, outlinePath, strokePath } from '../../../engine/shapes/namedShapes';
 import { createEllipsePath } from '../../../engine/shapes/paths';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
@@ -151,7 +151,7 @@ export const YO_YO: GiftArt = {
     ],
     effects: [{ ...EFFECTS.flash, atMs: CATCH_MS, at: LEAD_HAND, size: 90 }],
     camera: createPushIn({ x: 20, zoom: 1.16, fromMs: 700, toMs: 2900 }),
-    ...createCues([
+    ...createAccentTracks([
       { atMs: SWING_START_MS, sound: 'whoosh' },
       { atMs: CATCH_MS, sound: 'clap', impact: 'light' },
     ]),

@@ -5,7 +5,7 @@ import { targetSender } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { listShapes, outlinePath, strokePath } from '../../../engine/shapes/namedShapes';
 import { addMirrorImage } from '../../../engine/shapes/transforms';
-import { type Cue, createCues, createPushIn } from '../../effects/impactCues';
+import { type Accent, createAccentTracks, createPushIn } from '../../effects/accents';
 import { positionHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { createNodding } from '../../poses/moves';
@@ -122,8 +122,8 @@ export const BOOK: GiftArt = {
       },
     ],
     camera: createPushIn({ ...CLOSE_UP, fromMs: 700, toMs: 1720 }),
-    ...createCues([
-      ...PAGE_TURN_TIMES.map((atMs): Cue => ({ atMs, sound: 'whoosh' })),
+    ...createAccentTracks([
+      ...PAGE_TURN_TIMES.map((atMs): Accent => ({ atMs, sound: 'whoosh' })),
       { atMs: IDEA_MS, sound: 'chime', impact: 'tap' },
     ]),
   },

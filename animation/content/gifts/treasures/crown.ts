@@ -3,8 +3,8 @@ import { targetSender } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { createVerticalGradient } from '../../../engine/shapes/gradients';
 import { fillPath, listShapes, strokePath } from '../../../engine/shapes/namedShapes';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createWaving } from '../../poses/moves';
@@ -141,7 +141,7 @@ export const CROWN: GiftArt = {
       },
     ],
     camera: createPushIn({ x: -10, y: -212, zoom: 1.1, fromMs: 1500, toMs: 2800 }),
-    ...createCues([
+    ...createAccentTracks([
       { atMs: LANDING_MS, sound: 'fanfare', impact: 'light' },
       { atMs: SLIP_MS, sound: 'slideDown' },
     ]),

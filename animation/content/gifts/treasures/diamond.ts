@@ -2,8 +2,8 @@ import diamondImage from '@lobehub/fluent-emoji-3d/assets/1f48e.webp';
 import { targetSender } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { outlinePath } from '../../../engine/shapes/namedShapes';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { drawGlow, drawSparkle } from '../../effects/particleArt';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
@@ -135,7 +135,7 @@ export const DIAMOND: GiftArt = {
       },
     ],
     camera: createPushIn({ ...CLOSE_UP, fromMs: 700, toMs: 2700 }),
-    ...createCues([
+    ...createAccentTracks([
       { atMs: POLISHING.fromMs, sound: 'squeak' },
       { atMs: SHINE_MS, sound: 'sparkle', impact: 'light' },
       { atMs: GRAB_MS - 120, sound: 'whoosh' },

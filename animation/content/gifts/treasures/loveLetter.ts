@@ -1,8 +1,8 @@
 import letterImage from '@lobehub/fluent-emoji-3d/assets/1f48c.webp';
 import { targetReceiver, targetSelf, targetSender } from '../../../engine/clips/format/targets';
 import { listShapes, outlinePath, strokePath } from '../../../engine/shapes/namedShapes';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createSwaying } from '../../poses/moves';
@@ -122,7 +122,7 @@ export const LOVE_LETTER: GiftArt = {
       },
     ],
     camera: createPushIn({ ...CLOSE_UP, fromMs: 700, toMs: 3000 }),
-    ...createCues([
+    ...createAccentTracks([
       { atMs: 1360, sound: 'chime' },
       { atMs: KISS_MS, sound: 'kiss', impact: 'tap' },
     ]),

@@ -2,8 +2,8 @@ import sunglassesImage from '@lobehub/fluent-emoji-3d/assets/1f576-fe0f.webp';
 import type { ArmSpec } from '../../../engine/clips/format/actorKeyframe';
 import { targetSelf, targetSender } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { drawSparkle } from '../../effects/particleArt';
 import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
@@ -121,7 +121,7 @@ export const SUNGLASSES: GiftArt = {
       },
     ],
     camera: createPushIn({ ...CLOSE_UP, x: 20, zoom: 1.28, fromMs: 800, toMs: 2900 }),
-    ...createCues([
+    ...createAccentTracks([
       { atMs: GLINT_MS, sound: 'sparkle' },
       { atMs: SHOT_MS, sound: 'click', impact: 'tap' },
     ]),

@@ -2,8 +2,8 @@ import topHatImage from '@lobehub/fluent-emoji-3d/assets/1f3a9.webp';
 import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
 import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { BUNNY } from '../../pets/bunny';
 import { LOOK_AT_PET, createPetProp } from '../../pets/pet';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
@@ -132,7 +132,7 @@ export const TOP_HAT: GiftArt = {
       { ...EFFECTS.sparkleBurst, atMs: REVEAL_MS - 60, at: targetWorld(0, -50), layer: 'behind' },
     ],
     camera: createPushIn({ x: 0, y: -176, fromMs: 860, toMs: 2350 }),
-    ...createCues([
+    ...createAccentTracks([
       { atMs: 860, sound: 'boing' },
       { atMs: REVEAL_MS - 60, sound: 'sparkle', impact: 'tap' },
     ]),

@@ -2,8 +2,8 @@ import trophyImage from '@lobehub/fluent-emoji-3d/assets/1f3c6.webp';
 import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
 import { targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { createCues, createPushIn } from '../../effects/impactCues';
 import { LEAD_HAND, positionHand, positionHandAtMouth } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
@@ -97,7 +97,7 @@ export const TROPHY: GiftArt = {
       },
     ],
     camera: createPushIn({ x: 0, y: -204, zoom: 1.16, fromMs: 700, toMs: 2950 }),
-    ...createCues([
+    ...createAccentTracks([
       { atMs: HOIST_MS - 60, sound: 'fanfare', impact: 'light' },
       { atMs: 2680, sound: 'kiss' },
     ]),

@@ -3,14 +3,14 @@ import { joinBeats } from './beats';
 const OPENING = {
   sender: [{ atMs: 200 }],
   receiver: [{ atMs: 300 }],
-  cues: [{ atMs: 400, sound: 'crunch' }],
+  accents: [{ atMs: 400, sound: 'crunch' }],
 };
 const ENDING = {
   durationMs: 2000,
   keyMs: 400,
   sender: [{ atMs: 1200 }],
   receiver: [{ atMs: 1300 }],
-  cues: [{ atMs: 1400, sound: 'pop' }],
+  accents: [{ atMs: 1400, sound: 'pop' }],
 };
 
 it("appends the ending's keyframes to the opening's for both avatars", () => {
@@ -20,7 +20,7 @@ it("appends the ending's keyframes to the opening's for both avatars", () => {
   });
 });
 
-it('plays the cues of both beats', () => {
+it('plays the accents of both beats', () => {
   expect(joinBeats(OPENING, ENDING).sounds).toEqual([
     { atMs: 400, name: 'crunch' },
     { atMs: 1400, name: 'pop' },

@@ -1,23 +1,23 @@
 import type { ActorKeyframe } from '../../../engine/clips/format/actorKeyframe';
 import type { Clip } from '../../../engine/clips/format/clip';
-import { type Cue, createCues } from '../../effects/impactCues';
+import { type Accent, createAccentTracks } from '../../effects/accents';
 
 /** A stretch of a use. Its times count from the start of the clip. */
 interface Beat extends Pick<Clip, 'sender' | 'props' | 'effects'> {
   receiver: ActorKeyframe[];
-  cues: Cue[];
+  accents: Accent[];
 }
 
 /** The beat that is particular to one gift, with the settings of the whole clip. */
 export type Ending = Beat & Pick<Clip, 'durationMs' | 'keyMs' | 'camera' | 'inFront'>;
 
-export function joinBeats(opening: Beat, { cues, ...ending }: Ending): Clip {
+export function joinBeats(opening: Beat, { accents, ...ending }: Ending): Clip {
   return {
     ...ending,
     sender: [...opening.sender, ...ending.sender],
     receiver: [...opening.receiver, ...ending.receiver],
     props: [...(opening.props ?? []), ...(ending.props ?? [])],
     effects: [...(opening.effects ?? []), ...(ending.effects ?? [])],
-    ...createCues([...opening.cues, ...cues]),
+    ...createAccentTracks([...opening.accents, ...accents]),
   };
 }

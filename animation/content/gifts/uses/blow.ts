@@ -81,7 +81,7 @@ export function createBlowing(options: BlowOptions): Clip {
           spread: 50,
         },
       ],
-      cues: [{ atMs: 620, sound: 'honk' }],
+      accents: [{ atMs: 620, sound: 'honk' }],
     },
     { ...ending, durationMs: 3500, sender: [...ending.sender, createReachBehind(STOW_MS)] },
   );

@@ -2,8 +2,8 @@ import type { ActorKeyframe } from '../../../engine/clips/format/actorKeyframe';
 import type { Effect, Prop } from '../../../engine/clips/format/clip';
 import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
+import type { Accent } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import type { Cue } from '../../effects/impactCues';
 import { LOOK_AT_PET, type PetAct, createTurn } from '../../pets/pet';
 import { CRADLING, INVITING, IN_ARMS } from '../../pets/petPoses';
 import { ARMS } from '../../poses/limbs';
@@ -63,5 +63,5 @@ export const CUDDLE = {
     at: targetWorld(-16, -270),
     spread: 50,
   } satisfies Effect,
-  cue: { atMs: CATCH_MS, sound: 'squeak', impact: 'tap' } satisfies Cue,
+  accent: { atMs: CATCH_MS, sound: 'squeak', impact: 'tap' } satisfies Accent,
 };

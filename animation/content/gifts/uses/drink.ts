@@ -61,7 +61,7 @@ export function createDrinking(options: DrinkOptions): Clip {
           ],
         },
       ],
-      cues: [{ atMs: 900, sound: 'gulp', impact: 'tap' }],
+      accents: [{ atMs: 900, sound: 'gulp', impact: 'tap' }],
     },
     ending,
   );

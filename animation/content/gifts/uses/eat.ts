@@ -82,7 +82,7 @@ export function createEating(options: EatOptions): Clip {
           distance: 90,
         },
       ],
-      cues: [{ atMs: BITE_MS, sound: 'crunch', impact: 'tap' }],
+      accents: [{ atMs: BITE_MS, sound: 'crunch', impact: 'tap' }],
     },
     ending,
   );

@@ -56,7 +56,7 @@ export function createLicking({
           ],
         },
       ],
-      cues: [{ atMs: LICKING.fromMs, sound: 'kiss' }],
+      accents: [{ atMs: LICKING.fromMs, sound: 'kiss' }],
     },
     ending,
   );

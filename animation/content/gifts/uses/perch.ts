@@ -1,7 +1,7 @@
 import type { ActorKeyframe } from '../../../engine/clips/format/actorKeyframe';
 import type { Prop } from '../../../engine/clips/format/clip';
 import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
-import type { Cue } from '../../effects/impactCues';
+import type { Accent } from '../../effects/accents';
 import { LOOK_AT_PET, type PetAct } from '../../pets/pet';
 import { OFFERING_PERCH, ON_PERCH } from '../../pets/petPoses';
 import { positionHand } from '../../poses/hands';
@@ -57,5 +57,5 @@ export const PERCH = {
       at: targetSender('leadHand', ON_PERCH),
     },
   ] satisfies Prop['keyframes'],
-  cue: { atMs: LANDING_MS, sound: 'pop', impact: 'tap' } satisfies Cue,
+  accent: { atMs: LANDING_MS, sound: 'pop', impact: 'tap' } satisfies Accent,
 };

@@ -1,7 +1,7 @@
 import type { ActorKeyframe, PoseSpec } from '../../../engine/clips/format/actorKeyframe';
 import type { Clip, PropKeyframe, SpriteArt } from '../../../engine/clips/format/clip';
 import { targetSender, targetWorld } from '../../../engine/clips/format/targets';
-import { type Cue, createCues, createPushIn } from '../../effects/impactCues';
+import { type Accent, createAccentTracks, createPushIn } from '../../effects/accents';
 import { createTurn } from '../../pets/pet';
 import { POSES } from '../../poses/poses';
 import { LOOK_AT_RIDE, type Vehicle } from './vehicles';
@@ -25,7 +25,12 @@ interface RideOptions extends Pick<Clip, 'keyMs'> {
   /** The rider alternates between these poses. */
   stride: { first: PoseSpec; second: PoseSpec };
   /** Its keyframes lie between TRICK_START_MS and TURN_MS. */
-  trick: { rider: ActorKeyframe[]; partner: ActorKeyframe[]; vehicle?: PropKeyframe[]; cue: Cue };
+  trick: {
+    rider: ActorKeyframe[];
+    partner: ActorKeyframe[];
+    vehicle?: PropKeyframe[];
+    accent: Accent;
+  };
   /** The poses after the vehicle has left. */
   ending: { rider: PoseSpec; partner: PoseSpec };
   trail: SpriteArt;
@@ -151,6 +156,6 @@ export function createRide({
       layer: 'behind',
     })),
     camera: createPushIn({ fromMs: TRICK_START_MS + 200, toMs: 2000, x: 30, y: -210, zoom: 1.08 }),
-    ...createCues([{ atMs: MOUNT_MS, sound: 'whoosh', impact: 'tap' }, trick.cue]),
+    ...createAccentTracks([{ atMs: MOUNT_MS, sound: 'whoosh', impact: 'tap' }, trick.accent]),
   };
 }

@@ -5,8 +5,8 @@ import { targetSender, targetWorld } from '../../../engine/clips/format/targets'
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { createVerticalGradient } from '../../../engine/shapes/gradients';
 import type { Shape } from '../../../engine/shapes/shape';
+import type { Accent } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import type { Cue } from '../../effects/impactCues';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { REACHING_BEHIND } from '../../poses/partnerPoses';
@@ -120,8 +120,8 @@ export const WATERING = {
     size: 24,
     distance: 16,
   } satisfies Effect,
-  cues: [
+  accents: [
     { atMs: 600, sound: 'splash' },
     { atMs: BLOOM_MS, sound: 'slideUp', impact: 'tap' },
-  ] satisfies Cue[],
+  ] satisfies Accent[],
 };

@@ -3,14 +3,14 @@ import { getDisplayedText } from '../../components/chat/eventText';
 import { PhotoViewer } from '../../components/chat/photos/PhotoViewer';
 import { usePhotoUris } from '../../components/chat/photos/usePhotoUris';
 import { Screen } from '../../components/common/layout/Screen';
-import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../routing/routes';
 import { selectChat } from '../../state/chats/chatSelectors';
-import { useAppSelector } from '../../state/hooks';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { observeEvent } from '../../state/timeline/timelineThunks';
 
 export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewer'>) {
-  const { firebaseClient, errorReporter } = useServices();
+  const dispatch = useAppDispatch();
   const { showErrorText } = useToast();
   const [event, setEvent] = useState(route.params.event);
   const { conversationId, clientId, body } = event;
@@ -19,15 +19,8 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
 
   // The chat's own listeners stop while this screen covers it.
   useEffect(
-    () =>
-      firebaseClient.listeners.observeEvent(
-        { conversationId, clientId },
-        {
-          onNext: storedEvent => storedEvent && setEvent(storedEvent),
-          onError: error => errorReporter.reportError('observeEvent', error),
-        },
-      ),
-    [clientId, conversationId, errorReporter, firebaseClient],
+    () => dispatch(observeEvent({ conversationId, clientId }, setEvent)),
+    [clientId, conversationId, dispatch],
   );
 
   const isUnsent = event.deletedAt !== undefined;

@@ -1,4 +1,4 @@
-import { AppError, type EventDocument } from '@poppet/core';
+import { AppError, type EventDocument, type EventKey } from '@poppet/core';
 import { requireConnection } from '../session/requireConnection';
 import type { AppThunk } from '../store';
 import { historyWindowJoined, olderEventsReceived } from '../sync/timelineActions';
@@ -122,4 +122,16 @@ export function loadScrollTarget(conversationId: string, target: ScrollTarget): 
       if (!oldestEvent) throw error;
     }
   };
+}
+
+/** Reports each stored version of one event, and returns the function that unsubscribes. */
+export function observeEvent(
+  key: EventKey,
+  onChange: (event: EventDocument) => void,
+): AppThunk<() => void> {
+  return (_dispatch, _getState, { firebaseClient, errorReporter }) =>
+    firebaseClient.listeners.observeEvent(key, {
+      onNext: event => event && onChange(event),
+      onError: error => errorReporter.reportError('observeEvent', error),
+    });
 }

@@ -11,7 +11,8 @@ const IMPACTS = {
   heavy: { haptic: 'heavy', shakeStrength: 8 },
 } as const;
 
-export interface Cue {
+/** A moment that a sound marks, and optionally an impact. */
+export interface Accent {
   atMs: number;
   sound: SoundName;
   /** Adds a haptic. `light` also shakes the camera, and `heavy` adds a hit stop to the shake. */
@@ -19,15 +20,19 @@ export interface Cue {
 }
 
 /** Returns the four tracks that mark the same moments of a clip. */
-export function createCues(cues: Cue[]): Pick<Clip, 'sounds' | 'haptics' | 'shakes' | 'hitStops'> {
-  const impacts = cues.flatMap(({ atMs, impact }) => (impact ? { atMs, ...IMPACTS[impact] } : []));
+export function createAccentTracks(
+  accents: Accent[],
+): Pick<Clip, 'sounds' | 'haptics' | 'shakes' | 'hitStops'> {
+  const impacts = accents.flatMap(({ atMs, impact }) =>
+    impact ? { atMs, ...IMPACTS[impact] } : [],
+  );
   return {
-    sounds: cues.map(({ atMs, sound }) => ({ atMs, name: sound })),
+    sounds: accents.map(({ atMs, sound }) => ({ atMs, name: sound })),
     haptics: impacts.map(({ atMs, haptic }) => ({ atMs, type: haptic })),
     shakes: impacts
       .filter(({ shakeStrength }) => shakeStrength > 0)
       .map(({ atMs, shakeStrength }) => ({ atMs, strength: shakeStrength })),
-    hitStops: cues
+    hitStops: accents
       .filter(({ impact }) => impact === 'heavy')
       .map(({ atMs }) => ({ atMs, durationMs: HIT_STOP_MS })),
   };

@@ -1,7 +1,7 @@
-import { createCues } from './impactCues';
+import { createAccentTracks } from './accents';
 
-it('plays only the sound of a cue without an impact', () => {
-  expect(createCues([{ atMs: 100, sound: 'whoosh' }])).toEqual({
+it('plays only the sound of an accent without an impact', () => {
+  expect(createAccentTracks([{ atMs: 100, sound: 'whoosh' }])).toEqual({
     sounds: [{ atMs: 100, name: 'whoosh' }],
     haptics: [],
     shakes: [],
@@ -10,14 +10,14 @@ it('plays only the sound of a cue without an impact', () => {
 });
 
 it('does not shake the camera for a tap', () => {
-  expect(createCues([{ atMs: 100, sound: 'pop', impact: 'tap' }])).toMatchObject({
+  expect(createAccentTracks([{ atMs: 100, sound: 'pop', impact: 'tap' }])).toMatchObject({
     haptics: [{ atMs: 100, type: 'selection' }],
     shakes: [],
   });
 });
 
 it('adds a hit stop to a heavy impact only', () => {
-  const { hitStops } = createCues([
+  const { hitStops } = createAccentTracks([
     { atMs: 100, sound: 'thud', impact: 'light' },
     { atMs: 900, sound: 'smack', impact: 'heavy' },
   ]);
