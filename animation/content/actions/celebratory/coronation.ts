@@ -1,28 +1,19 @@
 import crownImage from '@lobehub/fluent-emoji-3d/assets/1f451.webp';
-import {
-  targetPartner,
-  targetReceiver,
-  targetSender,
-  targetWorld,
-} from '../../../engine/clips/format/targets';
+import { targetPartner, targetReceiver, targetSender } from '../../../engine/clips/format/targets';
+import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { HAND_ON_HEART, REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
 import { createRotatingRays } from '../../props/rays';
 import type { ActionArt } from '../actionArt';
 import { createHatFlight, createHatThrow } from '../hatToss';
-import { SCEPTER, THRONE } from './props/honors';
 
 const REVEAL_MS = 220;
 const CROWNING_MS = 1250;
-const ENTHRONED_MS = 2000;
-const SCEPTER_MS = 2040;
-const TAP_MS = 2560;
-const END_MS = 2760;
+const WAVING = { fromMs: 2000, toMs: 2640, count: 2 };
 const TOSS_MS = 3000;
 const CROWN = { prop: 'crown' };
 const ON_HEAD = targetReceiver('headTop', { y: 14 });
@@ -83,33 +74,17 @@ export const CORONATION: ActionArt = {
       faceOffsetY: 2,
     },
     { atMs: 1740, pose: POSES.proud, lookAt: 'partner' },
-    {
-      atMs: ENTHRONED_MS,
-      arc: 30,
-      holdMs: SCEPTER_MS - ENTHRONED_MS,
-      lift: 12,
-      ...REACHING_BEHIND,
-      ...LEGS.seated,
-    },
-    {
-      atMs: TAP_MS - 300,
-      holdMs: 120,
-      expression: 'happy',
-      leadArm: positionHand(90, -16, 'grip'),
-    },
-    {
-      atMs: TAP_MS,
-      ease: 'accelerate',
-      holdMs: END_MS - TAP_MS - 80,
-      torsoDegrees: 4,
-      leadArm: { reach: targetPartner('shoulder', { x: 104, y: 6 }) },
-    },
+    ...repeatKeyframes(
+      WAVING,
+      { expression: 'happy', headDegrees: -8, leadArm: positionHand(72, -44, 'flat') },
+      { headDegrees: -4, leadArm: positionHand(96, -28, 'flat') },
+    ),
     ...createHatThrow(TOSS_MS).map(keyframe => ({
       ...keyframe,
-      ...REACHING_BEHIND,
+      leadArm: ARMS.onHips.leadArm,
       expression: 'laughing' as const,
     })),
-    { atMs: 3240, arc: 24, pose: POSES.proud },
+    { atMs: 3240, pose: POSES.proud },
   ],
   props: [
     createRotatingRays({
@@ -120,34 +95,18 @@ export const CORONATION: ActionArt = {
       toMs: 1900,
     }),
     {
-      art: THRONE,
-      size: 380,
-      pivot: { x: 0, y: 0.5 },
-      entrance: 'cut',
-      exit: 'cut',
-      keyframes: [
-        { atMs: 1000, layer: 'behind', at: targetWorld(490, 6) },
-        {
-          atMs: ENTHRONED_MS - 60,
-          ease: 'linear',
-          holdMs: TOSS_MS + 100 - ENTHRONED_MS,
-          at: targetWorld(140, 6),
-        },
-        { atMs: 3480, ease: 'accelerate', at: targetWorld(490, 6) },
-      ],
-    },
-    {
       name: CROWN.prop,
       art: crownImage,
       worn: { by: 'receiver', suitsReligiousHeadwear: true },
       size: 124,
       pivot: { x: 0, y: 0.4 },
+      entrance: 'cut',
       exit: 'cut',
       keyframes: [
-        { atMs: REVEAL_MS, scale: 0.3, layer: 'behind', at: LEAD_HAND },
+        { atMs: REVEAL_MS, scale: 0.5, layer: 'behind', at: LEAD_HAND },
         {
-          atMs: 500,
-          holdMs: 520,
+          atMs: 380,
+          holdMs: 640,
           scale: 1,
           layer: 'held',
           at: targetSender('leadHand', { x: 36, y: 10 }),
@@ -163,24 +122,6 @@ export const CORONATION: ActionArt = {
         ...createHatFlight(TOSS_MS),
       ],
     },
-    {
-      art: SCEPTER,
-      size: 136,
-      pivot: { x: 0, y: 0.3 },
-      contactArea: { x: 0, y: -0.34, radius: 0.12 },
-      keyframes: [
-        ...createRetrieval(SCEPTER_MS, { at: targetReceiver('leadHand'), degrees: -14 }),
-        {
-          atMs: TAP_MS,
-          moveMs: 180,
-          ease: 'accelerate',
-          holdMs: END_MS - TAP_MS - 80,
-          degrees: -90,
-          contact: targetSender('shoulder'),
-        },
-        createStowing(END_MS + 200),
-      ],
-    },
   ],
   effects: [
     {
@@ -194,13 +135,9 @@ export const CORONATION: ActionArt = {
     },
   ],
   camera: createPushIn({ fromMs: 1100, toMs: 1480, zoom: 1.2, x: 30, y: -190 }),
-  haptics: [
-    { atMs: CROWNING_MS, type: 'success' },
-    { atMs: TAP_MS, type: 'selection' },
-  ],
+  haptics: [{ atMs: CROWNING_MS, type: 'success' }],
   sounds: [
     { atMs: 500, name: 'sparkle' },
     { atMs: CROWNING_MS, name: 'fanfare' },
-    { atMs: TAP_MS, name: 'chime' },
   ],
 };

@@ -4,23 +4,20 @@ import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
-import { ARMS } from '../../poses/limbs';
+import { ARMS, LEGS } from '../../poses/limbs';
 import { createApplauding, REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
 import { createRetrieval } from '../../poses/slapstickMoves';
 import { createRotatingRays } from '../../props/rays';
 import type { ActionArt } from '../actionArt';
-import { PODIUM, RIBBON_LOOP } from './props/honors';
 
 const REVEAL_MS = 200;
-const LIFT_MS = 900;
+const APPROACH_MS = 900;
 const AWARD_MS = 1200;
-const PODIUM_MS = 1850;
+const JUMP_MS = 1850;
 const SHOW_MS = 2620;
 const TOSS_MS = 2960;
 const END_MS = 3000;
-const PODIUM_HEIGHT = 58;
-const PODIUM_RISE_MS = 260;
 const MEDAL_PROP = { prop: 'medal' };
 const NECK = targetReceiver('chest', { x: 0, y: -22 });
 
@@ -37,7 +34,7 @@ export const MEDAL: ActionArt = {
       pose: POSES.present,
       leadArm: positionHand(100, -44, 'grip'),
     },
-    { atMs: LIFT_MS, advance: 70, leadArm: positionHand(96, -84, 'grip') },
+    { atMs: APPROACH_MS, advance: 70, leadArm: positionHand(80, -4, 'grip') },
     {
       atMs: AWARD_MS,
       holdMs: 200,
@@ -68,12 +65,12 @@ export const MEDAL: ActionArt = {
       lookAt: MEDAL_PROP,
     },
     {
-      atMs: LIFT_MS,
+      atMs: APPROACH_MS,
       pose: ARMS.behindBack,
       expression: 'content',
-      torsoDegrees: 8,
-      headDegrees: 8,
-      squash: 0.08,
+      torsoDegrees: -4,
+      headDegrees: -6,
+      squash: -0.03,
     },
     {
       atMs: AWARD_MS + 80,
@@ -83,17 +80,19 @@ export const MEDAL: ActionArt = {
       headDegrees: -6,
       squash: -0.03,
     },
-    { atMs: PODIUM_MS - PODIUM_RISE_MS, headDegrees: 6, faceOffsetY: 7, ...ARMS.out },
+    { atMs: JUMP_MS - 220, pose: POSES.land, expression: 'happy', lookAt: 'partner' },
     {
-      atMs: PODIUM_MS,
-      pose: ARMS.out,
-      expression: 'surprised',
-      lookAt: 'partner',
-      lift: PODIUM_HEIGHT,
+      atMs: JUMP_MS,
+      ease: 'decelerate',
+      holdMs: 120,
+      pose: { ...ARMS.raised, ...LEGS.jumping },
+      expression: 'laughing',
+      lift: 58,
     },
-    { atMs: 2050, ease: 'overshoot', holdMs: 180, expression: 'laughing', ...ARMS.raised },
+    { atMs: 2180, ease: 'accelerate', pose: ARMS.raised, expression: 'laughing', squash: 0.06 },
     {
       atMs: SHOW_MS - 220,
+      squash: 0,
       expression: 'happy',
       leadArm: ARMS.onHips.leadArm,
       rearArm: positionHand(0, -14, 'grip'),
@@ -106,51 +105,27 @@ export const MEDAL: ActionArt = {
       expression: 'laughing',
       rearArm: ARMS.raised.rearArm,
     },
-    { atMs: END_MS + PODIUM_RISE_MS, pose: POSES.proud },
+    { atMs: 3260, pose: POSES.proud },
   ],
   props: [
     createRotatingRays({
       color: '#FFD84D',
       size: 320,
       at: targetReceiver('chin'),
-      fromMs: PODIUM_MS + 150,
+      fromMs: JUMP_MS + 150,
       toMs: 2400,
     }),
-    {
-      art: PODIUM,
-      size: 180,
-      hasText: true,
-      pivot: { x: 0, y: 0.36 },
-      entrance: 'cut',
-      exit: 'cut',
-      keyframes: [
-        { atMs: PODIUM_MS - PODIUM_RISE_MS, layer: 'behind', scaleY: 0, at: targetWorld(125, 6) },
-        { atMs: PODIUM_MS, holdMs: END_MS - PODIUM_MS, scaleY: 1 },
-        { atMs: END_MS + PODIUM_RISE_MS, scaleY: 0 },
-      ],
-    },
     {
       name: MEDAL_PROP.prop,
       art: medalImage,
       size: 84,
       pivot: { x: 0, y: -0.44 },
+      entrance: 'cut',
       exit: 'cut',
-      parts: [
-        {
-          art: RIBBON_LOOP,
-          joint: { x: 0, y: 0.48 },
-          isBehind: true,
-          keyframes: [
-            { atMs: 0, y: -76, scaleY: 0 },
-            { atMs: LIFT_MS, moveMs: 240, holdMs: 160, scaleX: 2.4, scaleY: 1.7 },
-            { atMs: AWARD_MS + 140, scaleX: 1.2, scaleY: 0 },
-          ],
-        },
-      ],
       keyframes: [
         ...createRetrieval(REVEAL_MS, { at: LEAD_HAND, degrees: 26 }),
         { atMs: 680, degrees: -12 },
-        { atMs: LIFT_MS, degrees: 40 },
+        { atMs: APPROACH_MS, degrees: 10 },
         { atMs: AWARD_MS + 100, degrees: 0, at: NECK, contact: targetReceiver('chest') },
         ...repeatKeyframes({ fromMs: 1500, toMs: 2230, count: 2 }, { degrees: 7 }, { degrees: -7 }),
         { atMs: SHOW_MS - 160, moveMs: 60, degrees: 0, at: targetReceiver('rearHand') },
@@ -165,11 +140,11 @@ export const MEDAL: ActionArt = {
   camera: createPushIn({ fromMs: AWARD_MS, toMs: 1450, zoom: 1.3, x: 40, y: -176 }),
   haptics: [
     { atMs: AWARD_MS, type: 'light' },
-    { atMs: PODIUM_MS, type: 'success' },
+    { atMs: JUMP_MS, type: 'success' },
   ],
   sounds: [
     { atMs: AWARD_MS, name: 'sparkle' },
-    { atMs: PODIUM_MS, name: 'fanfare' },
+    { atMs: JUMP_MS, name: 'fanfare' },
     { atMs: TOSS_MS, name: 'whoosh' },
   ],
 };

@@ -15,9 +15,10 @@ import { HAND_ON_HEART, REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
 import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
-import { FIZZY_DRINK, GLASS } from './props/party';
+import { FIZZY_DRINK, GLASS, POURING_DRINK } from './props/party';
 
 const CLINK_MS = 1250;
+const POUR_MS = 1820;
 const SIP_MS = 1900;
 const HICCUP_MS = 2560;
 const STOW_MS = 3200;
@@ -56,7 +57,7 @@ function createClinkAndSip(handX: number): ActorKeyframe[] {
       expression: 'content',
       torsoDegrees: -6,
       headDegrees: -10,
-      leadArm: { ...positionHandAtMouth(70, 32), handShape: 'grip' },
+      leadArm: { ...positionHandAtMouth(72, 22), handShape: 'grip' },
     },
   ];
 }
@@ -72,11 +73,21 @@ function createGlass(hand: Target, direction: number, revealMs: number): Prop {
       {
         art: FIZZY_DRINK,
         joint: { x: 0, y: 0.09 },
-        keyframes: [{ atMs: SIP_MS + 360, moveMs: 360, scaleX: 0.6, scaleY: 0.15 }],
+        keyframes: [{ atMs: POUR_MS, moveMs: 80, opacity: 0 }],
+      },
+      {
+        art: POURING_DRINK,
+        joint: { x: -0.18, y: -0.47 },
+        keyframes: [
+          { atMs: 0, opacity: 0 },
+          { atMs: POUR_MS - 40, moveMs: 80, holdMs: 200, opacity: 1 },
+          { atMs: SIP_MS + 300, ease: 'linear', scaleX: 0.7, scaleY: 0.7 },
+          { atMs: SIP_MS + 380, scaleX: 0, scaleY: 0 },
+        ],
       },
     ],
     keyframes: [
-      ...createRetrieval(revealMs, { at: hand }),
+      ...createRetrieval(revealMs, { at: hand, scaleX: direction }),
       { atMs: CLINK_MS, moveMs: 160, holdMs: 280, degrees: 14 * direction, contact: CLINK_POINT },
       { atMs: SIP_MS, holdMs: 360, degrees: -92 * direction },
       { atMs: HICCUP_MS - 60, degrees: 6 * direction },

@@ -2,7 +2,7 @@ import cloverImage from '@lobehub/fluent-emoji-3d/assets/1f340.webp';
 import { targetPartner, targetReceiver, targetWorld } from '../../../engine/clips/format/targets';
 import { createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { LEAD_HAND, positionHand } from '../../poses/hands';
+import { LEAD_HAND, positionHand, positionHandAtMouth } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
@@ -14,6 +14,7 @@ const GRIP_MS = 560;
 const PLUCK_MS = 1050;
 const HAND_OVER_MS = 1650;
 const RAINBOW_MS = 2100;
+const KISS_MS = 2560;
 const STOW_MS = 3150;
 const CLOVER = { prop: 'clover' };
 const STEM = targetWorld(-26, -40);
@@ -82,7 +83,7 @@ export const GOOD_LUCK: ActionArt = {
     {
       atMs: RAINBOW_MS,
       ease: 'overshoot',
-      holdMs: 300,
+      holdMs: 180,
       pose: POSES.proud,
       expression: 'happy',
       advance: -14,
@@ -90,12 +91,12 @@ export const GOOD_LUCK: ActionArt = {
       leadArm: positionHand(110, -30, 'grip'),
     },
     {
-      atMs: 2660,
-      holdMs: 240,
+      atMs: KISS_MS,
+      holdMs: 420,
       expression: 'kissing',
       headDegrees: 0,
       headTurn: 1.4,
-      leadArm: positionHand(76, 14, 'grip'),
+      leadArm: { ...positionHandAtMouth(30, 42), handShape: 'grip' },
     },
     { atMs: STOW_MS, pose: REACHING_BEHIND, expression: 'happy', lookAt: 'partner' },
   ],
@@ -113,22 +114,22 @@ export const GOOD_LUCK: ActionArt = {
     {
       name: CLOVER.prop,
       art: cloverImage,
-      size: 100,
+      size: 84,
       pivot: { x: 0.06, y: 0.36 },
       keyframes: [
-        { atMs: 200, holdMs: GRIP_MS - 200, scale: 0.8, at: targetWorld(STEM.x + 10, -14) },
+        { atMs: 200, holdMs: GRIP_MS - 200, at: targetWorld(STEM.x + 10, -14) },
         { atMs: PLUCK_MS - 160, scaleY: 1.3, degrees: -10 },
         {
           atMs: PLUCK_MS,
           ease: 'decelerate',
           holdMs: 160,
-          scale: 1,
           scaleY: 1,
           degrees: 18,
           at: LEAD_HAND,
         },
         { atMs: HAND_OVER_MS, degrees: 0, contact: targetReceiver('leadHand') },
         { atMs: HAND_OVER_MS + 140, degrees: -6, at: targetReceiver('leadHand') },
+        { atMs: KISS_MS, moveMs: 280, holdMs: 300, degrees: 8, contact: targetReceiver('mouth') },
         createStowing(STOW_MS),
       ],
     },
@@ -155,6 +156,6 @@ export const GOOD_LUCK: ActionArt = {
   sounds: [
     { atMs: PLUCK_MS - 140, name: 'pop' },
     { atMs: RAINBOW_MS - 200, name: 'sparkle' },
-    { atMs: 2660, name: 'kiss' },
+    { atMs: KISS_MS, name: 'kiss' },
   ],
 };

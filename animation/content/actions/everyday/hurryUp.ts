@@ -14,7 +14,6 @@ import { ARM_CLASPING, REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
 import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
-import { createCrawlingSnail } from './props/snail';
 
 const REVEAL_MS = 160;
 const TAPPING = { fromMs: 760, toMs: 1300, count: 3 };
@@ -22,8 +21,7 @@ const STOW_MS = 1520;
 const GRAB_MS = 1850;
 const YANK_MS = 2080;
 const STOP_MS = 2580;
-const SNAIL = { prop: 'snail' };
-const WATCHING_SNAIL = { lookAt: SNAIL, headDegrees: 16, faceOffsetY: 8 };
+const DAYDREAMING = { lookAt: targetWorld(60, -460), headDegrees: -12, faceOffsetY: -6 };
 const RUNNING = { fromMs: 2860, toMs: 3240, count: 2 };
 
 const JOGGING = repeatKeyframes(
@@ -61,9 +59,8 @@ export const HURRY_UP: ActionArt = {
     {
       atMs: STOW_MS,
       pose: REACHING_BEHIND,
-      expression: 'surprised',
+      expression: 'bored',
       advance: 10,
-      ...WATCHING_SNAIL,
     },
     {
       atMs: GRAB_MS,
@@ -92,14 +89,14 @@ export const HURRY_UP: ActionArt = {
     {
       atMs: 800,
       expression: 'neutral',
-      ...WATCHING_SNAIL,
+      ...DAYDREAMING,
       advance: -46,
       travel: 'slide',
       ...LEGS.kneeUp,
     },
     {
       atMs: 1400,
-      expression: 'surprised',
+      expression: 'sleepy',
       advance: -30,
       travel: 'slide',
       ...LEGS.lunging,
@@ -135,17 +132,6 @@ export const HURRY_UP: ActionArt = {
         ...createRetrieval(REVEAL_MS, { at: LEAD_HAND }),
         ...repeatKeyframes(TAPPING, { degrees: 7 }, { degrees: -2 }),
         createStowing(STOW_MS),
-      ],
-    },
-    {
-      ...createCrawlingSnail({ fromMs: 100, toMs: 3300, count: 8 }),
-      name: SNAIL.prop,
-      size: 78,
-      entrance: 'cut',
-      exit: 'cut',
-      keyframes: [
-        { atMs: 20, layer: 'behind', at: targetWorld(390, -16) },
-        { atMs: 3460, ease: 'linear', at: targetWorld(-390, -16) },
       ],
     },
   ],

@@ -19,7 +19,7 @@ import { THANK_YOU_CARD } from './props/tokens';
 const REVEAL_MS = 220;
 const HAND_OVER_MS = 1200;
 const STOW_MS = 1820;
-const BONK_MS = 2180;
+const BONK_MS = 2140;
 const CARD = { prop: 'card' };
 
 /** Both avatars bow at once, so their heads collide. */
@@ -35,7 +35,9 @@ const BOW_AND_BONK: ActorKeyframe[] = [
   {
     atMs: BONK_MS,
     ease: 'accelerate',
-    holdMs: 70,
+    holdMs: 90,
+    advance: 9,
+    travel: 'slide',
     torsoDegrees: 20,
     headDegrees: 6,
     faceOffsetY: 6,
@@ -98,14 +100,14 @@ export const THANKS: ActionArt = {
       atMs: HAND_OVER_MS,
       holdMs: 40,
       expression: 'happy',
-      leadArm: { reach: targetWorld(74, -130), handShape: 'grip' },
+      leadArm: { reach: targetWorld(62, -130), handShape: 'grip' },
     },
     {
       atMs: 1460,
       holdMs: 140,
       expression: 'content',
       headDegrees: 9,
-      leadArm: positionHand(42, 26, 'grip'),
+      leadArm: positionHand(46, 34, 'grip'),
       rearArm: positionHand(-44, 30, 'grip'),
     },
     { atMs: STOW_MS, pose: ARMS.behindBack },
@@ -115,7 +117,7 @@ export const THANKS: ActionArt = {
     {
       name: CARD.prop,
       art: THANK_YOU_CARD,
-      size: 136,
+      size: 120,
       hasText: true,
       contactArea: { x: 0.44, y: 0.1, radius: 0.08 },
       keyframes: [
@@ -125,11 +127,11 @@ export const THANKS: ActionArt = {
           scale: 1,
           layer: 'held',
           degrees: -8,
-          at: targetSender('leadHand', { x: 62, y: -22 }),
+          at: targetSender('leadHand', { x: 54, y: -20 }),
         },
         { atMs: 840, degrees: 4 },
         { atMs: HAND_OVER_MS, degrees: 0, contact: targetReceiver('leadHand') },
-        { atMs: 1460, arc: 8, holdMs: 140, scale: 0.74, at: targetReceiver('chest', { y: 18 }) },
+        { atMs: 1460, arc: 8, holdMs: 140, at: targetReceiver('chest', { y: 18 }) },
         createStowing(STOW_MS),
       ],
     },
@@ -144,7 +146,14 @@ export const THANKS: ActionArt = {
       spread: 60,
       layer: 'behind',
     },
-    { ...EFFECTS.flash, atMs: BONK_MS - 40, at: targetWorld(0, -300), size: 130, lifetimeMs: 280 },
+    {
+      ...EFFECTS.flash,
+      atMs: BONK_MS,
+      at: targetWorld(0, -310),
+      size: 130,
+      lifetimeMs: 280,
+      layer: 'behind',
+    },
   ],
   camera: createPushIn({ fromMs: 700, toMs: 2950, zoom: 1.22, x: 0, y: -180 }),
   hitStops: [{ atMs: BONK_MS, durationMs: 80 }],

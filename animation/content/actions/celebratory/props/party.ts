@@ -66,6 +66,11 @@ export const GLASS: Shape[] = [
   },
 ];
 
+/** The drink in a horizontal `GLASS`, along its left wall from the bottom to the rim. */
+export const POURING_DRINK: Shape[] = [
+  { type: 'path', d: 'M-18 -47H-2L3 11C-14 10 -22 -10 -18 -47Z', fill: '#FFB53D' },
+];
+
 export const FIZZY_DRINK: Shape[] = [
   {
     type: 'path',

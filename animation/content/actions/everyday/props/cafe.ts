@@ -1,20 +1,6 @@
 import { createVerticalGradient } from '../../../../engine/shapes/gradients';
 import type { Shape } from '../../../../engine/shapes/shape';
 
-export const WOOD = createVerticalGradient('#E8A866', '#B56A28');
-const IRON = '#7C7699';
-
-/** The top is at y = -20 and the base is at y = 48. */
-export const CAFE_TABLE: Shape[] = [
-  { type: 'path', d: 'M0 -14V34M-18 47Q0 26 18 47', stroke: IRON, strokeWidth: 5 },
-  { type: 'rect', x: -48, y: -20, width: 96, height: 9, rx: 4, fill: WOOD },
-];
-
-export const CAFE_STOOL: Shape[] = [
-  { type: 'path', d: 'M-24 10L-30 47M24 10L30 47', stroke: IRON, strokeWidth: 7 },
-  { type: 'rect', x: -44, y: 2, width: 88, height: 14, rx: 7, fill: WOOD },
-];
-
 /** The handle is on the left and the base is at y = 36. */
 export function drawMug(color: string): Shape[] {
   return [
