@@ -1,15 +1,15 @@
 import piercedHeartImage from '@lobehub/fluent-emoji-3d/assets/1f498.webp';
 import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
-import { targetReceiver, targetSender } from '../../../engine/clips/format/targets';
+import { targetReceiver, targetSender, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
 import { createHeartsAbove } from '../../effects/headEffects';
 import { drawGlow } from '../../effects/particleArt';
-import { LEAD_HAND, positionHand, REAR_HAND } from '../../poses/hands';
+import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createRetrieval } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
 import { CUPID_BOW, CUPID_WINGS, HEART_ARROW } from './props/hearts';
 
@@ -18,7 +18,8 @@ const AIM_MS = 700;
 const RELEASE_MS = 1350;
 const HIT_MS = 1490;
 const MELT_MS = 2200;
-const END_MS = 2960;
+const TOSS_MS = 2560;
+const LAND_MS = 3300;
 const ARROW = { prop: 'arrow' };
 
 const HOVERING: PoseSpec = {
@@ -63,17 +64,17 @@ export const CUPID: ActionArt = {
       advance: -60,
       rearArm: ARMS.wide.rearArm,
     },
-    ...repeatKeyframes(
-      { fromMs: 1900, toMs: END_MS, count: 2 },
-      {
-        advance: -50,
-        lift: 54,
-        leadArm: positionHand(80, 30, 'grip'),
-        rearArm: POSES.giggle.rearArm,
-      },
-      { expression: 'laughing', lift: 72 },
-    ),
-    { atMs: END_MS + 300, pose: ARMS.behindBack, expression: 'smug', advance: -10 },
+    {
+      atMs: 1900,
+      advance: -50,
+      lift: 54,
+      leadArm: positionHand(80, 30, 'grip'),
+      rearArm: POSES.giggle.rearArm,
+    },
+    { atMs: TOSS_MS - 200, expression: 'laughing', lift: 72 },
+    { atMs: TOSS_MS, holdMs: 120, lift: 60, ...ARMS.raised },
+    { atMs: 3000, lift: 66, ...ARMS.onCheeks },
+    { atMs: LAND_MS, pose: POSES.proud, advance: -10 },
   ],
   receiver: [
     { atMs: 460, holdMs: 300, pose: POSES.think, lookAt: 'partner', advance: -30 },
@@ -114,52 +115,70 @@ export const CUPID: ActionArt = {
       rearArm: ARMS.wide.rearArm,
       ...LEGS.jumping,
     },
-    { atMs: END_MS + 300, pose: ARMS.clasped },
+    { atMs: LAND_MS, pose: ARMS.clasped },
   ],
   props: [
     {
       art: CUPID_WINGS,
       size: 310,
+      entrance: 'cut',
+      exit: 'cut',
       rotatesWithBone: true,
       keyframes: [
         {
           atMs: REVEAL_MS,
           layer: 'behind',
-          scale: 0.2,
+          scaleX: 0.2,
           at: targetSender('chest', { x: -20, y: -14 }),
         },
         ...repeatKeyframes(
-          { fromMs: 460, toMs: END_MS, count: 8 },
-          { scale: 1, scaleX: 0.86, scaleY: 1.1 },
+          { fromMs: 460, toMs: LAND_MS, count: 9 },
+          { scaleX: 0.86, scaleY: 1.1 },
           { scaleX: 1, scaleY: 0.95 },
         ),
-        { atMs: END_MS + 300, scale: 0.2 },
+        { atMs: LAND_MS + 180, scaleX: 0.2 },
       ],
     },
     {
       art: CUPID_BOW,
       size: 160,
+      entrance: 'cut',
+      exit: 'cut',
       pivot: { x: 0.2, y: 0 },
       keyframes: [
-        ...createRetrieval(REVEAL_MS + 60, { at: LEAD_HAND, degrees: 10 }),
+        ...createRetrieval(REVEAL_MS, { at: LEAD_HAND, degrees: 10 }),
         { atMs: RELEASE_MS - 160, moveMs: 480, holdMs: 160, scaleX: 1.5, scaleY: 0.85 },
         { atMs: RELEASE_MS + 360, ease: 'elastic', scaleX: 1, scaleY: 1 },
-        createStowing(END_MS + 300),
+        { atMs: TOSS_MS, moveMs: 200, degrees: -30 },
+        {
+          atMs: 3200,
+          ease: 'linear',
+          arc: 120,
+          degrees: -300,
+          layer: 'behind',
+          at: targetWorld(-470, -300),
+        },
       ],
     },
     {
       name: ARROW.prop,
       art: HEART_ARROW,
       size: 164,
+      entrance: 'cut',
       pivot: { x: 0.38, y: 0 },
       contactArea: { x: 0.38, y: 0, radius: 0.1 },
       keyframes: [
-        { atMs: REVEAL_MS + 60, scale: 0.3, layer: 'behind', at: REAR_HAND },
+        { atMs: REVEAL_MS, scale: 0.3, layer: 'behind', at: LEAD_HAND },
+        {
+          atMs: REVEAL_MS + 200,
+          scale: 1,
+          layer: 'held',
+          degrees: 10,
+          at: targetSender('leadHand', { x: 70, y: 12 }),
+        },
         {
           atMs: AIM_MS,
           holdMs: RELEASE_MS - AIM_MS,
-          scale: 1,
-          layer: 'held',
           degrees: 8,
           at: targetSender('rearHand', { x: 134, y: 18 }),
         },

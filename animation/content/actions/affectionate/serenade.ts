@@ -1,7 +1,6 @@
 import roseImage from '@lobehub/fluent-emoji-3d/assets/1f339.webp';
 import notesImage from '@lobehub/fluent-emoji-3d/assets/1f3b6.webp';
 import heartImage from '@lobehub/fluent-emoji-3d/assets/2764-fe0f.webp';
-import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
 import { targetReceiver, targetSender, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { createPushIn } from '../../effects/accents';
@@ -12,17 +11,14 @@ import { REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
 import { createRetrieval } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
-import { ACOUSTIC_GUITAR, BALCONY } from './props/courtship';
+import { ACOUSTIC_GUITAR } from './props/courtship';
 
-const REVEAL_MS = 200;
-const BALCONY_MS = 520;
+const REVEAL_MS = 220;
 const HIGH_NOTE_MS = 1900;
 const THROW_MS = 2100;
 const CATCH_MS = 2480;
 const FLOURISH_MS = 3000;
 const END_MS = 3040;
-const ON_BALCONY: PoseSpec = { lift: 68, faceOffsetY: 5 };
-const GUITAR = { prop: 'guitar' };
 const ROSE = { prop: 'rose' };
 
 export const SERENADE: ActionArt = {
@@ -30,18 +26,11 @@ export const SERENADE: ActionArt = {
   durationMs: 3500,
   keyMs: 1560,
   sender: [
-    {
-      atMs: REVEAL_MS,
-      pose: ARMS.wide,
-      expression: 'smug',
-      lookAt: GUITAR,
-      headTurn: -1,
-      advance: -24,
-    },
+    { atMs: REVEAL_MS, pose: ARMS.behindBack, expression: 'smug', lookAt: 'partner' },
     {
       atMs: 480,
       pose: POSES.kneel,
-      lookAt: 'partner',
+      advance: -24,
       leadArm: positionHand(82, -4, 'grip'),
       rearArm: positionHand(-14, 16),
     },
@@ -80,15 +69,15 @@ export const SERENADE: ActionArt = {
     },
   ],
   receiver: [
-    { atMs: BALCONY_MS - 340, expression: 'surprised', lookAt: 'partner' },
-    { atMs: BALCONY_MS, ease: 'decelerate', holdMs: 140, pose: ARMS.out, ...ON_BALCONY },
-    { atMs: 900, pose: ARMS.onCheeks, expression: 'shy', torsoDegrees: 8, ...ON_BALCONY },
+    { atMs: 300, expression: 'surprised', lookAt: 'partner' },
+    { atMs: 520, ease: 'decelerate', holdMs: 140, pose: POSES.gasp },
+    { atMs: 900, pose: ARMS.onCheeks, expression: 'shy', torsoDegrees: 8 },
     ...repeatKeyframes(
       { fromMs: 1150, toMs: 1500, count: 1 },
       { expression: 'loving', torsoDegrees: 10, headDegrees: 6 },
       { torsoDegrees: 3, headDegrees: -4 },
     ),
-    { atMs: 1700, pose: { ...REACHING_BEHIND, ...ON_BALCONY }, expression: 'happy' },
+    { atMs: 1700, pose: REACHING_BEHIND, expression: 'happy' },
     { atMs: THROW_MS - 160, leadArm: positionHand(80, -14, 'grip') },
     {
       atMs: THROW_MS,
@@ -100,35 +89,23 @@ export const SERENADE: ActionArt = {
     {
       atMs: CATCH_MS + 100,
       holdMs: END_MS - CATCH_MS - 100,
-      pose: { ...POSES.giggle, ...ON_BALCONY },
+      pose: POSES.giggle,
       lookAt: 'partner',
     },
-    { atMs: END_MS + 300, ease: 'accelerate', pose: POSES.stand, expression: 'happy' },
+    { atMs: END_MS + 300, pose: ARMS.clasped, expression: 'happy' },
   ],
   props: [
-    {
-      art: BALCONY,
-      size: 230,
-      pivot: { x: 0, y: 0.5 },
-      entrance: 'cut',
-      exit: 'cut',
-      keyframes: [
-        { atMs: BALCONY_MS - 340, layer: 'embraced', scaleY: 0, at: targetWorld(125, 8) },
-        { atMs: BALCONY_MS, ease: 'decelerate', holdMs: END_MS - BALCONY_MS, scaleY: 1 },
-        { atMs: END_MS + 300, ease: 'accelerate', scaleY: 0 },
-      ],
-    },
     {
       art: ACOUSTIC_GUITAR,
       size: 180,
       pivot: { x: -0.22, y: 0 },
-      name: GUITAR.prop,
       rotatesWithBone: true,
       entrance: 'cut',
       exit: 'cut',
       keyframes: [
-        { atMs: 20, degrees: -160, at: targetWorld(-470, -130) },
-        { atMs: 500, ease: 'linear', degrees: -22, at: targetSender('belly', { x: -4, y: 2 }) },
+        { atMs: REVEAL_MS, scale: 0.7, degrees: -90, layer: 'behind', at: targetSender('belly') },
+        { atMs: 360, scale: 1, degrees: -40, at: targetSender('belly', { x: 70 }) },
+        { atMs: 480, degrees: -22, layer: 'held', at: targetSender('belly', { x: -4, y: 2 }) },
         { atMs: HIGH_NOTE_MS, moveMs: 160, degrees: -40, at: LEAD_HAND },
         {
           atMs: HIGH_NOTE_MS + 600,
@@ -145,6 +122,7 @@ export const SERENADE: ActionArt = {
       art: roseImage,
       size: 88,
       pivot: { x: 0, y: 0.24 },
+      entrance: 'cut',
       exit: 'cut',
       keyframes: [
         ...createRetrieval(1700, { at: targetReceiver('leadHand') }),

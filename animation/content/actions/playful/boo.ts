@@ -5,19 +5,54 @@ import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { transformShapes } from '../../../engine/shapes/transforms';
 import { createAccentTracks } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
+import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { createRetrieval } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
-import { BUNCHED_SHEET, GHOST_SLEEVE, GHOST_SHEET } from './props/ghostSheet';
+import { GHOST_FACE, GHOST_FOLDS, GHOST_HOOD, GHOST_SKIRT, GHOST_SLEEVE } from './props/ghostSheet';
 
-const DISGUISE_MS = 560;
+const RETRIEVE_MS = 200;
+const HOLD_UP_MS = 420;
+const DISGUISE_MS = 660;
+const SETTLE_MS = 860;
 const SCARE_MS = 1450;
 const UNMASK_MS = 2150;
-const GATHER_MS = UNMASK_MS + 160;
-const ABOVE_HEAD = targetSender('headTop', { y: -10 });
+const GATHER_MS = UNMASK_MS + 220;
+const TOSS_MS = 2560;
 const HELP_UP_MS = 2940;
+
+const HOLDING_SHEET = positionHand(104, -56, 'grip');
+const HANGING = { at: LEAD_HAND, scaleX: 0.3, scaleY: 0.6, layer: 'held' } as const;
+
+/** Returns the keyframes of a part that has `wornOpacity` while the sheet is worn, and its inverse otherwise. */
+function createWornFade(wornOpacity: 0 | 1) {
+  return [
+    { atMs: 0, opacity: 1 - wornOpacity },
+    { atMs: SETTLE_MS, moveMs: 180, holdMs: UNMASK_MS + 40 - SETTLE_MS, opacity: wornOpacity },
+    { atMs: GATHER_MS - 80, opacity: 1 - wornOpacity },
+  ];
+}
+
+const SKIRT: PropPart = {
+  art: GHOST_SKIRT,
+  joint: { x: 0, y: 0 },
+  isBehind: true,
+  keyframes: [
+    { atMs: HOLD_UP_MS, degrees: 22 },
+    { atMs: DISGUISE_MS, degrees: -20 },
+    ...repeatKeyframes(
+      { fromMs: SETTLE_MS, toMs: UNMASK_MS, count: 3 },
+      { degrees: 6 },
+      { degrees: -6 },
+    ),
+    ...repeatKeyframes(
+      { fromMs: GATHER_MS, toMs: 3100, count: 2 },
+      { degrees: 26 },
+      { degrees: -26 },
+    ),
+  ],
+};
 
 /** `side` is 1 for the right sleeve and -1 for the left one. */
 function createSleeve(side: 1 | -1): PropPart {
@@ -26,14 +61,15 @@ function createSleeve(side: 1 | -1): PropPart {
     joint: { x: 0.24 * side, y: 0 },
     isBehind: true,
     keyframes: [
-      { atMs: 0, degrees: 80 * side },
+      { atMs: 0, degrees: 110 * side },
+      { atMs: SETTLE_MS, moveMs: 180, degrees: 80 * side },
       { atMs: SCARE_MS, moveMs: 110, degrees: -14 * side },
       ...repeatKeyframes(
         { fromMs: 1560, toMs: 1940, count: 2 },
         { degrees: 16 * side },
         { degrees: -14 * side },
       ),
-      { atMs: UNMASK_MS, degrees: 90 * side },
+      { atMs: UNMASK_MS, degrees: 110 * side },
     ],
   };
 }
@@ -43,10 +79,10 @@ export const BOO: ActionArt = {
   durationMs: 3500,
   keyMs: SCARE_MS + 230,
   sender: [
-    { atMs: 140, pose: ARMS.behindBack, expression: 'smug', lookAt: 'partner' },
-    { atMs: 380, holdMs: 120, pose: ARMS.raised },
-    { atMs: DISGUISE_MS + 140, pose: ARMS.limp, squash: 0.06 },
-    { atMs: 840, arc: 16, advance: -10 },
+    { atMs: RETRIEVE_MS, pose: ARMS.behindBack, expression: 'smug', lookAt: 'partner' },
+    { atMs: HOLD_UP_MS, holdMs: 60, advance: -20, leadArm: HOLDING_SHEET },
+    { atMs: DISGUISE_MS - 60, pose: ARMS.raised },
+    { atMs: SETTLE_MS, pose: ARMS.limp, squash: 0.06 },
     { atMs: 1100, arc: 16, advance: 10 },
     { atMs: SCARE_MS - 110, torsoDegrees: -8, ...LEGS.bent },
     {
@@ -60,8 +96,9 @@ export const BOO: ActionArt = {
     },
     ...createTrembling({ fromMs: SCARE_MS + 60, toMs: 1860, count: 3 }),
     { atMs: 2040, ease: 'accelerate', pose: POSES.stand, expression: 'laughing', advance: 0 },
-    { atMs: GATHER_MS, holdMs: 160, pose: POSES.welcome, ...ARMS.raised },
-    { atMs: 2720, pose: POSES.giggle, advance: 70 },
+    { atMs: GATHER_MS, holdMs: 60, pose: POSES.welcome, leadArm: HOLDING_SHEET },
+    { atMs: TOSS_MS, holdMs: 60, ...ARMS.raised },
+    { atMs: 2800, pose: POSES.giggle, advance: 70 },
     {
       atMs: HELP_UP_MS,
       holdMs: 180,
@@ -97,50 +134,50 @@ export const BOO: ActionArt = {
   ],
   props: [
     {
-      art: GHOST_SHEET,
+      art: GHOST_HOOD,
       size: 380,
-      rotatesWithBone: true,
-      parts: [createSleeve(1), createSleeve(-1)],
+      pivot: { x: 0, y: -0.48 },
+      parts: [
+        SKIRT,
+        createSleeve(1),
+        createSleeve(-1),
+        { art: GHOST_FOLDS, keyframes: createWornFade(0) },
+        { art: GHOST_FACE, keyframes: createWornFade(1) },
+      ],
       entrance: 'cut',
       exit: 'cut',
       keyframes: [
-        { atMs: DISGUISE_MS - 40, at: ABOVE_HEAD, scale: 0.8, scaleY: 0.3, layer: 'front' },
+        { atMs: RETRIEVE_MS, ...HANGING, scaleX: 0.2, scaleY: 0.25, layer: 'behind' },
+        { atMs: HOLD_UP_MS, holdMs: 60, ...HANGING, degrees: -6 },
         {
-          atMs: DISGUISE_MS + 220,
-          at: targetSender('chest', { x: -4, y: -52 }),
-          scale: 1,
-          scaleY: 1,
+          atMs: DISGUISE_MS,
+          at: targetSender('headTop', { y: -66 }),
+          scaleX: 0.9,
+          scaleY: 0.6,
+          degrees: -16,
           layer: 'front',
         },
-        { atMs: SCARE_MS, moveMs: 110, ease: 'overshoot', holdMs: 400, scaleX: 1.14 },
-        { atMs: UNMASK_MS, scaleX: 1 },
-        { atMs: GATHER_MS, at: ABOVE_HEAD, scale: 0.8, scaleY: 0.3 },
-      ],
-    },
-    {
-      art: BUNCHED_SHEET,
-      size: 150,
-      exit: 'cut',
-      keyframes: [
-        ...createRetrieval(140, { at: targetSender('leadHand'), holdMs: 60 }),
-        { atMs: DISGUISE_MS - 40, arc: 60, scaleX: 1.4, at: ABOVE_HEAD },
-      ],
-    },
-    {
-      art: BUNCHED_SHEET,
-      size: 150,
-      entrance: 'cut',
-      exit: 'cut',
-      keyframes: [
-        { atMs: GATHER_MS, scaleX: 1.4, at: ABOVE_HEAD },
         {
-          atMs: GATHER_MS + 140,
+          atMs: SETTLE_MS,
+          at: targetSender('headTop', { x: -4, y: -66 }),
           scaleX: 1,
-          arc: 40,
-          degrees: -30,
-          at: targetSender('rearHand', { x: -30, y: -30 }),
+          scaleY: 1,
+          degrees: 0,
         },
-        { atMs: 2950, ease: 'linear', arc: 90, degrees: -160, at: targetWorld(-440, -240) },
+        { atMs: SCARE_MS - 110, moveMs: 240, degrees: -8 },
+        { atMs: SCARE_MS, ease: 'overshoot', holdMs: 400, scaleX: 1.14, degrees: 6 },
+        { atMs: UNMASK_MS, holdMs: 40, scaleX: 1, degrees: 0 },
+        { atMs: GATHER_MS, arc: 30, holdMs: 60, ...HANGING, degrees: 8 },
+        { atMs: TOSS_MS, degrees: -30 },
+        {
+          atMs: 3150,
+          ease: 'linear',
+          arc: 150,
+          at: targetWorld(-600, -300),
+          scaleX: 0.45,
+          degrees: -110,
+          layer: 'behind',
+        },
       ],
     },
   ],

@@ -24,7 +24,7 @@ const POP_MS = 2600;
 const LAND_MS = 2820;
 
 const WAND_RING = targetSender('leadHand', { x: 18, y: -54 });
-const AROUND_RECEIVER = targetReceiver('chest', { y: -38 });
+const AROUND_RECEIVER = targetReceiver('chest', { y: -14 });
 const BLOW: PoseSpec = {
   ...POSES.brandish,
   expression: 'kissing',
@@ -74,8 +74,9 @@ export const BUBBLES: ActionArt = {
       lift: 60,
       squash: 0,
       rootDegrees: -12,
+      ...LEGS.tucked,
     },
-    { atMs: 2350, lift: 58, rootDegrees: 10, ...ARMS.raised, ...LEGS.kneeUp },
+    { atMs: 2350, lift: 58, rootDegrees: 10, ...ARMS.raised },
     { atMs: POP_MS, holdMs: 80, expression: 'scared', lift: 68, rootDegrees: 0 },
     { atMs: LAND_MS, ease: 'accelerate', pose: POSES.sit, squash: 0.16 },
     { atMs: 2980, holdMs: 200, expression: 'surprised', lookAt: targetWorld(40, -380), squash: 0 },
@@ -84,6 +85,7 @@ export const BUBBLES: ActionArt = {
     {
       art: BUBBLE_WAND,
       size: 96,
+      entrance: 'cut',
       pivot: { x: 0, y: 0.34 },
       keyframes: [
         ...createRetrieval(160, { at: targetSender('leadHand'), degrees: 16 }),
@@ -92,22 +94,24 @@ export const BUBBLES: ActionArt = {
     },
     {
       art: SOAP_BUBBLE,
-      size: 400,
+      size: 420,
+      entrance: 'cut',
       exit: 'cut',
       keyframes: [
         { atMs: BIG_BLOW_MS, at: WAND_RING, scale: 0.1, layer: 'front' },
-        { atMs: 1330, at: targetSender('leadHand', { x: 112, y: -56 }), scale: 0.48, scaleY: 0.86 },
+        { atMs: 1330, at: targetSender('leadHand', { x: 112, y: -56 }), scale: 0.44, scaleY: 0.68 },
         {
           atMs: CAPTURE_MS,
           at: AROUND_RECEIVER,
           contact: targetReceiver('chest'),
           scale: 1,
-          scaleY: 1,
+          scaleX: 0.84,
+          scaleY: 1.06,
         },
         ...repeatKeyframes(
           { fromMs: 1750, toMs: POP_MS, count: 2 },
-          { scaleX: 1.04, scaleY: 0.98 },
-          { scaleX: 0.98, scaleY: 1.03 },
+          { scaleX: 1.1, scaleY: 0.94, degrees: -10 },
+          { scaleX: 0.88, scaleY: 1.05, degrees: 10 },
         ),
       ],
     },

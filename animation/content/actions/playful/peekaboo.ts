@@ -1,48 +1,37 @@
 import peekingImage from '@lobehub/fluent-emoji-3d/assets/1fae3.webp';
 import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
-import { targetWorld } from '../../../engine/clips/format/targets';
+import { targetPartner, targetSender, targetWorld } from '../../../engine/clips/format/targets';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { createAccentTracks } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { ActionArt } from '../actionArt';
-import { CARDBOARD_BOX } from './props/cardboardBox';
 
-const HIDE_MS = 680;
+const HIDE_MS = 520;
 const PEEK_MS = 1150;
 const KNOCK_MS = 1700;
 const SURPRISE_MS = 2150;
 
-const BOX_X = -125;
-const HIDDEN: PoseSpec = { squash: 0.34, ...ARMS.clasped, ...LEGS.kneeling };
+const HIDDEN: PoseSpec = { ...ARMS.overEyes, ...LEGS.bent, expression: 'content', squash: 0.06 };
 
 export const PEEKABOO: ActionArt = {
   icon: peekingImage,
   durationMs: 3500,
   keyMs: SURPRISE_MS + 160,
   sender: [
-    { atMs: 160, pose: POSES.crouch, expression: 'smug', lookAt: 'partner' },
-    {
-      atMs: 400,
-      ease: 'decelerate',
-      pose: POSES.jump,
-      expression: 'laughing',
-      lift: 76,
-      ...LEGS.tucked,
-    },
-    { atMs: HIDE_MS, ease: 'accelerate', pose: HIDDEN, scale: 0.76 },
+    { atMs: 220, pose: POSES.wave, expression: 'smug', lookAt: 'partner' },
+    { atMs: HIDE_MS, holdMs: 280, pose: HIDDEN },
     {
       atMs: PEEK_MS,
       moveMs: 180,
       ease: 'overshoot',
       holdMs: 200,
+      pose: ARMS.onCheeks,
       expression: 'smug',
-      squash: -0.05,
-      lift: 30,
-      ...LEGS.straight,
+      torsoDegrees: 10,
     },
-    { atMs: 1460, ease: 'accelerate', pose: HIDDEN },
+    { atMs: 1480, ease: 'accelerate', pose: HIDDEN },
     {
       atMs: SURPRISE_MS,
       moveMs: 150,
@@ -51,7 +40,6 @@ export const PEEKABOO: ActionArt = {
       pose: POSES.cheer,
       expression: 'happy',
       lift: 76,
-      scale: 1,
     },
     { atMs: 2640, ease: 'accelerate', holdMs: 260, pose: ARMS.overEyes, expression: 'content' },
     { atMs: 3060, ease: 'overshoot', holdMs: 200, pose: POSES.taunt, expression: 'happy' },
@@ -73,13 +61,13 @@ export const PEEKABOO: ActionArt = {
       pose: POSES.think,
       facing: 'partner',
       lookAt: 'partner',
-      advance: 34,
+      advance: 76,
       faceOffsetY: 6,
     },
     ...repeatKeyframes(
       { fromMs: KNOCK_MS, toMs: SURPRISE_MS - 120, count: 2 },
-      { leadArm: { reach: targetWorld(-12, -160), handShape: 'fist' } },
-      { leadArm: { reach: targetWorld(2, -186) } },
+      { leadArm: { reach: targetPartner('leadHand', { x: 24 }), handShape: 'fist' } },
+      { leadArm: { reach: targetPartner('leadHand', { x: 50, y: 10 }) } },
     ),
     {
       atMs: SURPRISE_MS + 80,
@@ -93,28 +81,12 @@ export const PEEKABOO: ActionArt = {
     { atMs: 2720, holdMs: 180, pose: ARMS.overEyes, expression: 'content' },
     { atMs: 3060, ease: 'overshoot', holdMs: 200, pose: POSES.taunt, expression: 'laughing' },
   ],
-  props: [
-    {
-      art: CARDBOARD_BOX,
-      size: 290,
-      hasText: true,
-      pivot: { x: 0, y: 0.3 },
-      keyframes: [
-        { atMs: 120, at: targetWorld(-500, 10), layer: 'front' },
-        { atMs: 460, ease: 'decelerate', at: targetWorld(BOX_X, 10) },
-        { atMs: SURPRISE_MS - 130, moveMs: 160, scaleX: 1.06 },
-        { atMs: SURPRISE_MS + 200, ease: 'elastic', scaleX: 1 },
-        { atMs: 2640, moveMs: 160, ease: 'accelerate', holdMs: 260, scaleY: 0.08 },
-        { atMs: 3300, ease: 'accelerate', at: targetWorld(-520, 10) },
-      ],
-    },
-  ],
   effects: [
     { ...EFFECTS.question, atMs: 820, at: targetWorld(220, -380) },
     {
       ...EFFECTS.confettiBurst,
       atMs: SURPRISE_MS - 80,
-      at: targetWorld(BOX_X, -260),
+      at: targetSender('chest'),
       distance: 210,
       layer: 'behind',
     },

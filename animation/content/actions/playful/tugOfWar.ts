@@ -14,12 +14,14 @@ import { createClapping } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
 import { createReachBehind, createRetrieval } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
-import { drawRope, ROPE_FLAG } from './props/tugRope';
+import { COILED_ROPE, ROPE_FLAG, SLACK_ROPE, TAUT_ROPE } from './props/tugRope';
 
 const YANK_MS = 2200;
 const CRASH_MS = 2560;
-const RETRIEVE_MS = 120;
+const RETRIEVE_MS = 200;
 const UNCOIL_MS = 540;
+const TIGHTEN_MS = 630;
+const COIL_MS = 2820;
 const TOSS_MS = 2960;
 const ROPE_Y = -122;
 
@@ -59,35 +61,41 @@ function createHeaving(direction: 1 | -1): ActorKeyframe[] {
   });
 }
 
-/** The links of one half of the rope, from the flag outward, with their angles in each state. */
-const LINKS = [
-  { fromX: 0, toX: 13, heldDegrees: 0, slackDegrees: -30, coiledDegrees: 34 },
-  { fromX: 13, toX: 27, heldDegrees: 0, slackDegrees: 56, coiledDegrees: 66 },
-  { fromX: 27, toX: 38, heldDegrees: 30, slackDegrees: 36, coiledDegrees: 76 },
-  { fromX: 38, toX: 49, heldDegrees: 44, slackDegrees: -50, coiledDegrees: 76 },
-];
-
-/** Returns one half of the rope as a chain of `LINKS`. `side` is 1 for the right half. */
-function createRopeHalf(side: 1 | -1): PropPart[] {
-  return LINKS.reduceRight<PropPart[]>(
-    (parts, { fromX, toX, heldDegrees, slackDegrees, coiledDegrees }) => [
-      {
-        art: drawRope(fromX * side, toX * side),
-        joint: { x: (fromX * side) / 100, y: 0 },
-        isBehind: true,
-        parts,
-        keyframes: [
-          { atMs: 0, degrees: coiledDegrees * side },
-          { atMs: UNCOIL_MS, moveMs: 200, degrees: slackDegrees * side },
-          { atMs: 700, holdMs: YANK_MS - 700, degrees: heldDegrees * side },
-          { atMs: YANK_MS + 180, holdMs: 160, degrees: slackDegrees * side },
-          { atMs: 2820, degrees: coiledDegrees * side },
-        ],
-      },
+/** The coil pays out, tightens, goes slack on the release, and is gathered again. */
+const ROPE_PARTS: PropPart[] = [
+  {
+    art: COILED_ROPE,
+    isBehind: true,
+    keyframes: [
+      { atMs: UNCOIL_MS - 60, moveMs: 20, opacity: 0 },
+      { atMs: COIL_MS, moveMs: 20, opacity: 1 },
     ],
-    [],
-  );
-}
+  },
+  {
+    art: SLACK_ROPE,
+    isBehind: true,
+    keyframes: [
+      { atMs: 0, opacity: 0, scaleX: 0.4 },
+      { atMs: UNCOIL_MS - 60, moveMs: 20, opacity: 1 },
+      { atMs: TIGHTEN_MS - 20, scaleX: 1 },
+      { atMs: TIGHTEN_MS, opacity: 0, scaleY: 0.6 },
+      { atMs: YANK_MS + 40, moveMs: 20, opacity: 1 },
+      { atMs: CRASH_MS - 120, scaleY: 1.4, degrees: -14 },
+      { atMs: CRASH_MS + 80, scaleY: 0.8, degrees: 0 },
+      { atMs: COIL_MS - 20, scaleX: 0.4, scaleY: 1.2 },
+      { atMs: COIL_MS, opacity: 0 },
+    ],
+  },
+  {
+    art: TAUT_ROPE,
+    isBehind: true,
+    keyframes: [
+      { atMs: 0, opacity: 0 },
+      { atMs: TIGHTEN_MS, moveMs: 20, opacity: 1 },
+      { atMs: YANK_MS + 40, moveMs: 20, opacity: 0 },
+    ],
+  },
+];
 
 export const TUG_OF_WAR: ActionArt = {
   icon: knotImage,
@@ -95,7 +103,7 @@ export const TUG_OF_WAR: ActionArt = {
   keyMs: 1180,
   sender: [
     { ...createReachBehind(RETRIEVE_MS), expression: 'smug', lookAt: 'partner' },
-    { atMs: 360, pose: POSES.offer, leadArm: { handShape: 'grip' } },
+    { atMs: 400, pose: POSES.offer, leadArm: { handShape: 'grip' } },
     ...createHeaving(1),
     { atMs: YANK_MS - 40, expression: 'smug' },
     {
@@ -147,7 +155,8 @@ export const TUG_OF_WAR: ActionArt = {
     {
       art: ROPE_FLAG,
       size: 400,
-      parts: [...createRopeHalf(-1), ...createRopeHalf(1)],
+      parts: ROPE_PARTS,
+      entrance: 'cut',
       exit: 'cut',
       keyframes: [
         ...createRetrieval(RETRIEVE_MS, { at: targetSender('leadHand') }),
@@ -163,7 +172,7 @@ export const TUG_OF_WAR: ActionArt = {
           holdMs: CRASH_MS - YANK_MS,
           at: targetReceiver('leadHand', { x: 62 }),
         },
-        { atMs: 2820, holdMs: TOSS_MS - 2820, at: targetReceiver('leadHand') },
+        { atMs: COIL_MS, holdMs: TOSS_MS - COIL_MS, at: targetReceiver('leadHand') },
         {
           atMs: 3460,
           ease: 'linear',

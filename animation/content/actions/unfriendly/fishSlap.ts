@@ -14,9 +14,9 @@ import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import { createReachBehind, createRetrieval } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
-import { TROUT_TAIL, createTroutParts } from './props/trout';
+import { TROUT_BODY, createTroutParts } from './props/trout';
 
-const RETRIEVE_MS = 160;
+const RETRIEVE_MS = 220;
 const WIND_UP_MS = 1060;
 const SLAP_MS = 1340;
 const ESCAPE_MS = 2280;
@@ -35,7 +35,7 @@ export const FISH_SLAP: ActionArt = {
   keyMs: SLAP_MS + 50,
   sender: [
     { ...createReachBehind(RETRIEVE_MS), lookAt: 'partner' },
-    { atMs: 380, holdMs: 380, pose: POSES.brandish, advance: -50, leadArm: GRIPPING },
+    { atMs: 420, holdMs: 340, pose: POSES.brandish, advance: -50, leadArm: GRIPPING },
     {
       atMs: WIND_UP_MS,
       holdMs: 160,
@@ -112,19 +112,20 @@ export const FISH_SLAP: ActionArt = {
   props: [
     {
       name: 'fish',
-      art: TROUT_TAIL,
+      art: TROUT_BODY,
       size: 180,
       pivot: { x: -0.32, y: 0 },
       contactArea: { x: 0.32, y: 0, radius: 0.17 },
+      entrance: 'cut',
       parts: createTroutParts([
-        ...repeatKeyframes({ fromMs: 360, toMs: 860, count: 2 }, { degrees: 26 }, { degrees: -14 }),
-        { atMs: WIND_UP_MS, degrees: 12 },
+        ...repeatKeyframes({ fromMs: 420, toMs: 860, count: 2 }, { degrees: 48 }, { degrees: -20 }),
+        { atMs: WIND_UP_MS, degrees: 40 },
         { atMs: SLAP_MS - 50, degrees: -24 },
-        { atMs: SLAP_MS, holdMs: 40, degrees: -8 },
+        { atMs: SLAP_MS, holdMs: 220, degrees: -62 },
         ...repeatKeyframes(
-          { fromMs: 1640, toMs: 3300, count: 7 },
-          { degrees: 28 },
-          { degrees: -24 },
+          { fromMs: 1720, toMs: 3260, count: 4 },
+          { moveMs: 110, degrees: 56 },
+          { moveMs: 110, degrees: -56 },
         ),
       ]),
       keyframes: [
@@ -138,13 +139,13 @@ export const FISH_SLAP: ActionArt = {
           atMs: SLAP_MS,
           ease: 'accelerate',
           holdMs: 40,
-          degrees: 10,
+          degrees: 18,
           contact: targetReceiver('cheek'),
         },
         { atMs: 1680, ease: 'decelerate', degrees: 36 },
         { atMs: 1960, holdMs: ESCAPE_MS - 1960, degrees: -56 },
-        { atMs: FLOP_MS, arc: 130, at: targetWorld(-30, -24), degrees: 0 },
-        { atMs: 2940, arc: 24, at: targetWorld(190, -24) },
+        { atMs: FLOP_MS, arc: 130, at: targetWorld(-30, -44), degrees: 0 },
+        { atMs: 2940, arc: 24, at: targetWorld(190, -44) },
         { atMs: 3300, arc: 80, at: targetWorld(400, -24) },
       ],
     },

@@ -15,6 +15,7 @@ import { createReachBehind, createRetrieval } from '../../poses/slapstickMoves';
 import type { ActionArt } from '../actionArt';
 import { drawFoldedPillow, drawPillow, DOWN_FEATHER, PILLOW_NECK } from './props/pillow';
 
+const RETRIEVE_MS = 200;
 const FIRST_HIT_MS = 700;
 const RETURN_HIT_MS = 1400;
 const LAST_HIT_MS = 2100;
@@ -88,12 +89,7 @@ const COLLAPSE: ActorKeyframe[] = [
 ];
 
 /** `direction` is 1 for the sender's pillow and -1 for the receiver's. */
-function createPillow(
-  color: string,
-  direction: 1 | -1,
-  retrieveMs: number,
-  hitTimesMs: number[],
-): Prop {
+function createPillow(color: string, direction: 1 | -1, hitTimesMs: number[]): Prop {
   const [targetOwner, targetOpponent] =
     direction === 1 ? [targetSender, targetReceiver] : [targetReceiver, targetSender];
   const createSwaps = (opacityOnContact: 0 | 1) =>
@@ -108,12 +104,13 @@ function createPillow(
       { art: drawFoldedPillow(color), keyframes: [{ atMs: 0, opacity: 0 }, ...createSwaps(1)] },
     ],
     size: 124,
+    entrance: 'cut',
     pivot: { x: -0.42, y: 0 },
     keyframes: [
-      ...createRetrieval(retrieveMs, {
+      ...createRetrieval(RETRIEVE_MS, {
         at: targetOwner('leadHand'),
         scaleX: direction,
-        degrees: -40 * direction,
+        degrees: direction === 1 ? -40 : -70,
       }),
       ...hitTimesMs.flatMap((hitMs): PropKeyframe[] => [
         { atMs: hitMs - SWING_MS, moveMs: 180, degrees: -70 * direction },
@@ -143,23 +140,29 @@ export const PILLOW_FIGHT: ActionArt = {
   durationMs: 3500,
   keyMs: LAST_HIT_MS + 80,
   sender: [
-    { ...createReachBehind(160), lookAt: 'partner' },
+    { ...createReachBehind(RETRIEVE_MS), lookAt: 'partner' },
     ...createSwing(FIRST_HIT_MS),
     createFlinch(RETURN_HIT_MS),
     ...createSwing(LAST_HIT_MS),
     ...COLLAPSE,
   ],
   receiver: [
-    { atMs: 440, moveMs: 200, expression: 'surprised', lookAt: targetPartner('leadHand') },
+    { ...createReachBehind(RETRIEVE_MS), lookAt: 'partner' },
+    {
+      atMs: 420,
+      pose: POSES.brandish,
+      expression: 'surprised',
+      lookAt: targetPartner('leadHand'),
+      leadArm: HOLDING_LOW,
+    },
     createFlinch(FIRST_HIT_MS),
-    { ...createReachBehind(1000), lookAt: 'partner' },
     ...createSwing(RETURN_HIT_MS),
     createFlinch(LAST_HIT_MS),
     ...COLLAPSE,
   ],
   props: [
-    createPillow('#7CC4FF', -1, 1000, [RETURN_HIT_MS]),
-    createPillow('#FF9DBB', 1, 160, [FIRST_HIT_MS, LAST_HIT_MS]),
+    createPillow('#7CC4FF', -1, [RETURN_HIT_MS]),
+    createPillow('#FF9DBB', 1, [FIRST_HIT_MS, LAST_HIT_MS]),
   ],
   effects: [
     {

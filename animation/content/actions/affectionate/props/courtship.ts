@@ -1,36 +1,5 @@
 import { createVerticalGradient } from '../../../../engine/shapes/gradients';
 import type { Shape } from '../../../../engine/shapes/shape';
-import { transformShapes } from '../../../../engine/shapes/transforms';
-
-const STONE = createVerticalGradient('#FFF6E6', '#E3C9AE');
-const CLIMBING_ROSE: Shape[] = [
-  { type: 'path', d: 'M-10 3Q-6 -5 0 0Q6 -5 10 3Q0 7 -10 3Z', fill: '#35A862' },
-  { type: 'circle', r: 4, fill: '#F5396B' },
-  { type: 'circle', r: 1.6, fill: '#FFB3C7' },
-];
-
-/** The rail is at y = -19, the floor at y = 18 and the base at y = 50. */
-export const BALCONY: Shape[] = [
-  {
-    type: 'path',
-    d: 'M-42 22H42Q38 36 24 38V50H-24V38Q-38 36 -42 22Z',
-    fill: createVerticalGradient('#C9A98C', '#EAD5BC'),
-  },
-  ...[-38, -19, 0, 19, 38].map((x): Shape => ({
-    type: 'path',
-    d: `M${x - 2} -14h4q-1 8 2.5 18q1 7 -2.5 14h-4q-3.5 -7 -2.5 -14q3.5 -10 2.5 -18Z`,
-    fill: STONE,
-  })),
-  { type: 'rect', x: -46, y: -19, width: 92, height: 7, rx: 3, fill: STONE },
-  { type: 'rect', x: -47, y: 16, width: 94, height: 8, rx: 2, fill: STONE },
-  ...[
-    { x: -38, y: -18 },
-    { x: 38, y: -18 },
-    { x: -26, y: 22 },
-    { x: 0, y: 26 },
-    { x: 26, y: 22 },
-  ].map(position => transformShapes(position, CLIMBING_ROSE)),
-];
 
 export const ACOUSTIC_GUITAR: Shape[] = [
   {

@@ -1,4 +1,5 @@
 import type { PropPart } from '../../../../engine/clips/format/clip';
+import type { Timing } from '../../../../engine/clips/format/timing';
 import { createVerticalGradient } from '../../../../engine/shapes/gradients';
 import type { Shape } from '../../../../engine/shapes/shape';
 
@@ -7,7 +8,7 @@ const SCALES = createVerticalGradient('#1F7A78', '#52C2A8', '#EDF7E6');
 const MARKING = { stroke: '#1B6765', strokeWidth: 1.5 };
 
 /** The tail is on the left. */
-export const TROUT_TAIL: Shape[] = [
+const TROUT_TAIL: Shape[] = [
   {
     type: 'path',
     d: 'M-26 0L-49 -17Q-42 0 -49 17Z',
@@ -17,7 +18,7 @@ export const TROUT_TAIL: Shape[] = [
   },
 ];
 
-const TROUT_BODY: Shape[] = [
+export const TROUT_BODY: Shape[] = [
   { type: 'path', d: 'M-12 -12Q-8 -28 10 -16ZM-12 12Q-10 24 2 15Z', fill: FIN_COLOR },
   {
     type: 'path',
@@ -39,14 +40,15 @@ const TROUT_HEAD: Shape[] = [
   { type: 'circle', cx: 34, cy: -6, r: 2.6, fill: '#22223A' },
 ];
 
-/** Returns the body and the head. Both of their joints bend by the `degrees` of each keyframe. */
-export function createTroutParts(keyframes: PropPart['keyframes']): PropPart[] {
+/** Returns the tail and the head. A keyframe with positive `degrees` bends both downward. */
+export function createTroutParts(bends: (Timing & { degrees: number })[]): PropPart[] {
   return [
     {
-      art: TROUT_BODY,
+      art: TROUT_TAIL,
       joint: { x: -0.3, y: 0 },
-      keyframes,
-      parts: [{ art: TROUT_HEAD, joint: { x: 0.1, y: 0 }, keyframes }],
+      isBehind: true,
+      keyframes: bends.map(bend => ({ ...bend, degrees: -bend.degrees })),
     },
+    { art: TROUT_HEAD, joint: { x: 0.1, y: 0 }, keyframes: bends },
   ];
 }
