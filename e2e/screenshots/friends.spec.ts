@@ -1,9 +1,10 @@
 import { createAccount, createFriendship } from '../support/accounts';
-import { getStoredEvents, openChat, pickPhoto } from '../support/chat';
+import { getStoredEvents, openChat } from '../support/chat';
 import { closeSheet, getButton, getHeading, openTab } from '../support/controls';
 import { DEMO_ACCOUNT } from '../support/demoAccount';
 import { callEndpoint } from '../support/emulators';
 import { expect, test } from '../support/fixtures';
+import { pickPhotos } from '../support/media';
 import { allowMatching, createMatch, getUserRow } from '../support/people';
 import { createSampleChat } from '../support/sampleChat';
 import {
@@ -56,7 +57,7 @@ test('The profile of a friend with photos and gifts', async ({ openApp }) => {
   });
   const page = await openApp(ruby, { permissions: { photos: 'granted' } });
   await openChat(page, theo);
-  await pickPhoto(page);
+  await pickPhotos(page);
   await Promise.all([page.waitForResponse(/upload/i), getButton(page, 'Send photo').click()]);
   await expect.poll(async () => (await getStoredEvents(conversationId)).at(-1).type).toBe('photo');
 
