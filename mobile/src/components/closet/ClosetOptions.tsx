@@ -1,5 +1,4 @@
 import type { Avatar } from '@poppet/core';
-import { useDeferredValue } from 'react';
 import { TabPanels } from '../common/layout/TabPanels';
 import { OwnershipBoundary } from '../common/states/OwnershipBoundary';
 import { ClosetPanel } from './ClosetPanel';
@@ -14,16 +13,11 @@ interface ClosetOptionsProps {
 }
 
 export function ClosetOptions({ avatar, panelId, onEdit }: ClosetOptionsProps) {
-  // The screen and its tabs respond first, and the tiles follow.
-  const visiblePanelId = useDeferredValue<PanelId | null>(panelId, null);
-
   return (
     <OwnershipBoundary>
-      {visiblePanelId && (
-        <TabPanels selectedId={visiblePanelId}>
-          <ClosetPanel avatar={avatar} panelId={visiblePanelId} onEdit={onEdit} />
-        </TabPanels>
-      )}
+      <TabPanels selectedId={panelId}>
+        <ClosetPanel avatar={avatar} panelId={panelId} onEdit={onEdit} />
+      </TabPanels>
       <LockedItemBar avatar={avatar} panelId={panelId} />
     </OwnershipBoundary>
   );

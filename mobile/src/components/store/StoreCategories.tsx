@@ -1,5 +1,5 @@
 import type { Avatar, CatalogItem, ItemKind } from '@poppet/core';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ChipTabs } from '../common/controls/ChipTabs';
 import { TabPanels } from '../common/layout/TabPanels';
@@ -30,10 +30,8 @@ export function StoreCategories({
   onEarnCoins,
 }: StoreCategoriesProps) {
   const isCardFixed = useWindowDimensions().height >= MIN_HEIGHT_FOR_FIXED_CARD;
-  // The tiles are slow to render, so the screen and its tabs render first.
-  const gridKind = useDeferredValue<ItemKind | null>(kind, null);
   const card = useMemo(() => <EarnCoinsCard onPress={onEarnCoins} />, [onEarnCoins]);
-  const hasFreeCards = gridKind === 'action' || gridKind === 'place';
+  const hasFreeCards = kind === 'action' || kind === 'place';
   const header = useMemo(
     () => (
       <>
@@ -51,17 +49,15 @@ export function StoreCategories({
         <ChipTabs tabs={CATEGORY_TABS} selectedId={kind} onSelect={onSelectKind} />
       </View>
       <OwnershipBoundary>
-        {gridKind && (
-          <TabPanels selectedId={gridKind}>
-            <StoreGrid
-              items={listItemsForSale(gridKind)}
-              avatar={avatar}
-              tileLayout={TILE_LAYOUTS[gridKind]}
-              header={header}
-              onSelect={onSelectItem}
-            />
-          </TabPanels>
-        )}
+        <TabPanels selectedId={kind}>
+          <StoreGrid
+            items={listItemsForSale(kind)}
+            avatar={avatar}
+            tileLayout={TILE_LAYOUTS[kind]}
+            header={header}
+            onSelect={onSelectItem}
+          />
+        </TabPanels>
       </OwnershipBoundary>
     </>
   );

@@ -51,11 +51,11 @@ export const DrawerContent = memo(function DrawerContent({
         onAddNote={() => noteDraft.setIsEditing(true)}
       />
       {filter.kind === 'gift' && <GiftNote draft={noteDraft} />}
-      <Deferred>
-        <TabPanels selectedId={filter.kind}>
+      <TabPanels selectedId={filter.kind}>
+        <Deferred>
           <DrawerGrid {...gridProps} {...filter} giftTo={giftTo} onSendItem={noteDraft.sendItem} />
-        </TabPanels>
-      </Deferred>
+        </Deferred>
+      </TabPanels>
     </>
   );
 });

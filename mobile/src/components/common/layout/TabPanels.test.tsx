@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
 import { Text } from 'react-native';
 import { TabPanels } from './TabPanels';
 
@@ -24,4 +25,22 @@ it('keeps the order of its panels, because a view that moves loses its scroll po
   const texts = screen.getAllByText(/./, { includeHiddenElements: true });
   const ids = texts.map(({ props }) => props.children);
   expect(ids).toEqual(['hair', 'eyes', 'nose', 'mouth', 'top']);
+});
+
+it('hides the previous panel before the new one mounts', () => {
+  const visibleIdsByCommit = [];
+  const recordVisibleIds = () =>
+    visibleIdsByCommit.push(screen.queryAllByText(/./).map(({ props }) => props.children));
+  const createPanel = (id, onRender = () => {}) => (
+    <Profiler id="panels" onRender={onRender}>
+      <TabPanels selectedId={id}>
+        <Text>{id}</Text>
+      </TabPanels>
+    </Profiler>
+  );
+  render(createPanel('hair'));
+
+  screen.rerender(createPanel('eyes', recordVisibleIds));
+
+  expect(visibleIdsByCommit).toEqual([[], ['eyes']]);
 });

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 /** Keeps the `children` of its last visible render while it is hidden. */
@@ -11,11 +11,15 @@ const PanelContent = memo(
 
 /**
  * Shows `children` as the panel `selectedId`. Visited panels stay mounted, so they return at
- * once and at their scroll position.
+ * once and at their scroll position. A new panel mounts in a deferred render, after its tab has
+ * responded; the previous panel is hidden meanwhile, so that it takes no tap under the wrong tab.
  */
 export function TabPanels({ selectedId, children }: { selectedId: string; children: ReactNode }) {
-  const [visitedIds, setVisitedIds] = useState([selectedId]);
-  if (!visitedIds.includes(selectedId)) setVisitedIds([...visitedIds, selectedId]);
+  const [visitedIds, setVisitedIds] = useState<string[]>([]);
+  const isDeferredRender = useDeferredValue<string | null>(selectedId, null) === selectedId;
+  if (isDeferredRender && !visitedIds.includes(selectedId)) {
+    setVisitedIds([...visitedIds, selectedId]);
+  }
 
   return (
     <View style={styles.container}>
