@@ -1,4 +1,4 @@
-import svgpath from 'svgpath';
+import { parsePath } from './parsePath';
 import { createRange, formatPoint } from './paths';
 import type { Point, Transform } from './shape';
 
@@ -11,18 +11,14 @@ interface QuadraticCurve {
 
 /** Returns the `Q` segments of `path`. */
 function parseCurves(path: string): QuadraticCurve[] {
-  const curves: QuadraticCurve[] = [];
-  svgpath(path).iterate((segment, _index, x, y) => {
-    if (segment[0] !== 'Q') return;
-    const [, controlX, controlY, endX, endY] = segment;
-    curves.push({
-      start: { x, y },
-      control: { x: controlX, y: controlY },
-      end: { x: endX, y: endY },
-      chordLength: Math.hypot(endX - x, endY - y),
-    });
-  });
-  return curves;
+  return parsePath(path)
+    .filter(segment => segment.command === 'Q')
+    .map(({ start, control, end }) => ({
+      start,
+      control,
+      end,
+      chordLength: Math.hypot(end.x - start.x, end.y - start.y),
+    }));
 }
 
 function interpolatePoints(from: Point, to: Point, fraction: number): Point {

@@ -1,33 +1,27 @@
-import svgpath from 'svgpath';
 import { convertToPath } from './measureShapes';
+import { parsePath, type Segment } from './parsePath';
 import type { Point, Shape } from './shape';
 import { transformPoint } from './transforms';
 
-/** Returns the end of each segment of `path`, and the midpoint of each Bézier curve. */
-function samplePath(path: string): Point[] {
-  const points: Point[] = [];
-  svgpath(path)
-    .abs()
-    .unshort()
-    .unarc()
-    .iterate((segment, _index, startX, startY) => {
-      if (segment[0] === 'M' || segment[0] === 'L') {
-        points.push({ x: segment[1], y: segment[2] });
-      } else if (segment[0] === 'H') {
-        points.push({ x: segment[1], y: startY });
-      } else if (segment[0] === 'V') {
-        points.push({ x: startX, y: segment[1] });
-      } else if (segment[0] === 'Q') {
-        const [, x1, y1, x, y] = segment;
-        points.push({ x: (startX + 2 * x1 + x) / 4, y: (startY + 2 * y1 + y) / 4 }, { x, y });
-      } else if (segment[0] === 'C') {
-        const [, x1, y1, x2, y2, x, y] = segment;
-        const midpointX = (startX + 3 * (x1 + x2) + x) / 8;
-        const midpointY = (startY + 3 * (y1 + y2) + y) / 8;
-        points.push({ x: midpointX, y: midpointY }, { x, y });
-      }
-    });
-  return points;
+/** Returns the end of `segment`, after its midpoint if it is a Bézier curve. */
+function sampleSegment(segment: Segment): Point[] {
+  const { start, end } = segment;
+  switch (segment.command) {
+    case 'Q': {
+      const { x, y } = segment.control;
+      return [{ x: (start.x + 2 * x + end.x) / 4, y: (start.y + 2 * y + end.y) / 4 }, end];
+    }
+    case 'C': {
+      const { firstControl, secondControl } = segment;
+      const x = (start.x + 3 * (firstControl.x + secondControl.x) + end.x) / 8;
+      const y = (start.y + 3 * (firstControl.y + secondControl.y) + end.y) / 8;
+      return [{ x, y }, end];
+    }
+    case 'Z':
+      return [];
+    default:
+      return [end];
+  }
 }
 
 /**
@@ -38,7 +32,9 @@ export function listOutlinePoints(shapes: Shape[]): Point[] {
   return shapes.flatMap(shape => {
     if (shape.opacity !== undefined) return [];
     const points =
-      shape.type === 'group' ? listOutlinePoints(shape.children) : samplePath(convertToPath(shape));
+      shape.type === 'group'
+        ? listOutlinePoints(shape.children)
+        : parsePath(convertToPath(shape)).flatMap(sampleSegment);
     const { transform } = shape;
     return transform ? points.map(point => transformPoint(point, transform)) : points;
   });

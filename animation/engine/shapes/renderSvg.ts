@@ -1,100 +1,107 @@
 import { getCachedValue } from '@poppet/core';
-import type { Bounds, Gradient, Paint, Shape, Transform } from './shape';
+import type { Bounds, Gradient, Paint, Primitive, Shape, Transform } from './shape';
 
-type Attributes = Record<string, string | number | undefined>;
+/** Every shape inherits these from the root element. */
+const DEFAULT_ATTRIBUTES = 'fill="none" stroke-linecap="round" stroke-linejoin="round"';
 
-const SVG_ATTRIBUTE_NAMES: Record<string, string> = {
-  strokeWidth: 'stroke-width',
-  fillRule: 'fill-rule',
-};
+const markupByGradient = new WeakMap<Gradient, string>();
 
-const keysByGradient = new WeakMap<Gradient, string>();
-
-function formatNumber(value: number): number {
+function roundNumber(value: number): number {
   return Math.round(value * 1000) / 1000;
 }
 
-function renderElement(tagName: string, attributes: Attributes, content = ''): string {
-  let markup = `<${tagName}`;
-  for (const name in attributes) {
-    const value = attributes[name];
-    if (value === undefined) continue;
-    markup += ` ${SVG_ATTRIBUTE_NAMES[name] ?? name}="${typeof value === 'number' ? formatNumber(value) : value}"`;
-  }
-  return content ? `${markup}>${content}</${tagName}>` : `${markup}/>`;
+/** Returns the attribute after a space, or an empty string if `value` is undefined. */
+function formatAttribute(name: string, value: string | number | undefined): string {
+  if (value === undefined) return '';
+  return ` ${name}="${typeof value === 'number' ? roundNumber(value) : value}"`;
 }
 
 function formatTransform(transform: Transform): string {
   const { x = 0, y = 0, rotate = 0, scale = 1, scaleX = 1, scaleY = 1 } = transform;
-  const translation = `translate(${formatNumber(x)} ${formatNumber(y)})`;
-  const scaling = `scale(${formatNumber(scale * scaleX)} ${formatNumber(scale * scaleY)})`;
-  return `${translation} rotate(${formatNumber(rotate)}) ${scaling}`;
+  let operations = `translate(${roundNumber(x)} ${roundNumber(y)})`;
+  if (rotate !== 0) operations += ` rotate(${roundNumber(rotate)})`;
+  if (scale !== 1 || scaleX !== 1 || scaleY !== 1) {
+    operations += ` scale(${roundNumber(scale * scaleX)} ${roundNumber(scale * scaleY)})`;
+  }
+  return ` transform="${operations}"`;
 }
 
-function renderGradient(gradient: Gradient, id: string): string {
+function formatGeometry(shape: Primitive): string {
+  switch (shape.type) {
+    case 'path':
+      return ` d="${shape.d}"${formatAttribute('fill-rule', shape.fillRule)}`;
+    case 'circle':
+      return formatAttributes({ cx: shape.cx, cy: shape.cy, r: shape.r });
+    case 'ellipse':
+      return formatAttributes({ cx: shape.cx, cy: shape.cy, rx: shape.rx, ry: shape.ry });
+    case 'rect': {
+      const { x, y, width, height, rx } = shape;
+      return formatAttributes({ x, y, width, height, rx });
+    }
+  }
+}
+
+function formatAttributes(attributes: Record<string, number | undefined>): string {
+  let markup = '';
+  for (const name in attributes) markup += formatAttribute(name, attributes[name]);
+  return markup;
+}
+
+/** Returns the element of `gradient` from its first attribute on. Equal gradients give equal text. */
+function renderGradientBody(gradient: Gradient): string {
   const { type, stops, isUserSpace, ...geometry } = gradient;
-  const gradientUnits = isUserSpace ? 'userSpaceOnUse' : undefined;
-  const stopElements = stops.map(({ offset, color, opacity }) =>
-    renderElement('stop', { offset, 'stop-color': color, 'stop-opacity': opacity }),
+  const units = isUserSpace ? ' gradientUnits="userSpaceOnUse"' : '';
+  const stopElements = stops.map(
+    ({ offset, color, opacity }) =>
+      `<stop stop-color="${color}"${formatAttributes({ offset, 'stop-opacity': opacity })}/>`,
   );
-  return renderElement(
-    `${type}Gradient`,
-    { id, gradientUnits, ...geometry },
-    stopElements.join(''),
-  );
+  return `${units}${formatAttributes(geometry)}>${stopElements.join('')}</${type}Gradient>`;
 }
 
 /**
  * Returns an SVG document that shows `shapes` inside `bounds`. Inline drawings share one id
  * namespace, so each of them passes its own `idPrefix`.
  */
-export function renderSvg(shapes: Shape[], bounds: Bounds, idPrefix = 'gradient'): string {
+export function renderSvg(shapes: Shape[], bounds: Bounds, idPrefix = 'g'): string {
   const gradientIds = new Map<string, string>();
   let definitions = '';
 
-  function formatPaint(paint: Paint | undefined): string | undefined {
-    if (typeof paint !== 'object') return paint;
-    const gradientKey = getCachedValue(keysByGradient, paint, () => JSON.stringify(paint));
-    let id = gradientIds.get(gradientKey);
+  function formatPaint(paint: Paint): string {
+    if (typeof paint === 'string') return paint;
+    const body = getCachedValue(markupByGradient, paint, () => renderGradientBody(paint));
+    let id = gradientIds.get(body);
     if (id === undefined) {
       id = `${idPrefix}-${gradientIds.size}`;
-      gradientIds.set(gradientKey, id);
-      definitions += renderGradient(paint, id);
+      gradientIds.set(body, id);
+      definitions += `<${paint.type}Gradient id="${id}"${body}`;
     }
     return `url(#${id})`;
   }
 
   function renderShape(shape: Shape): string {
-    const transform = shape.transform && formatTransform(shape.transform);
+    const transform = shape.transform ? formatTransform(shape.transform) : '';
+    const opacity = shape.opacity === 1 ? undefined : shape.opacity;
     if (shape.type === 'group') {
-      return renderElement(
-        'g',
-        { transform, opacity: shape.opacity },
-        shape.children.map(renderShape).join(''),
-      );
+      const children = shape.children.map(renderShape).join('');
+      return children && `<g${transform}${formatAttribute('opacity', opacity)}>${children}</g>`;
     }
-    const { type, opacity, ...attributes } = shape;
-    const strokeEnd = shape.stroke && 'round';
-    return renderElement(type, {
-      ...attributes,
-      transform,
-      fill: formatPaint(shape.fill) ?? 'none',
-      stroke: formatPaint(shape.stroke),
-      // Android allocates an offscreen layer for each element that has an `opacity` attribute.
-      'fill-opacity': shape.fill && opacity,
-      'stroke-opacity': shape.stroke && opacity,
-      'stroke-linecap': strokeEnd,
-      'stroke-linejoin': strokeEnd,
-    });
+    // Android allocates an offscreen layer for each element that has an `opacity` attribute.
+    const fill = shape.fill
+      ? ` fill="${formatPaint(shape.fill)}"${formatAttribute('fill-opacity', opacity)}`
+      : '';
+    const stroke = shape.stroke
+      ? ` stroke="${formatPaint(shape.stroke)}"` +
+        formatAttribute('stroke-width', shape.strokeWidth) +
+        formatAttribute('stroke-opacity', opacity)
+      : '';
+    return `<${shape.type}${formatGeometry(shape)}${transform}${fill}${stroke}/>`;
   }
 
   const content = shapes.map(renderShape).join('');
   const { x, y, width, height } = bounds;
-  return renderElement(
-    'svg',
-    { xmlns: 'http://www.w3.org/2000/svg', viewBox: `${x} ${y} ${width} ${height}`, width, height },
-    (definitions && renderElement('defs', {}, definitions)) + content,
-  );
+  const viewport = `viewBox="${x} ${y} ${width} ${height}"${formatAttributes({ width, height })}`;
+  const defs = definitions && `<defs>${definitions}</defs>`;
+  return `<svg xmlns="http://www.w3.org/2000/svg" ${viewport} ${DEFAULT_ATTRIBUTES}>${defs}${content}</svg>`;
 }
 
 /** Returns the drawing as a source for expo-image, which shows it in a single native view. */

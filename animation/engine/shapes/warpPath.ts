@@ -1,13 +1,13 @@
-import svgpath from 'svgpath';
+import { parsePath, type Segment } from './parsePath';
 import { formatPoint } from './paths';
 import type { Point } from './shape';
 
 export type PointMap = (point: Point) => Point;
 
-const MAX_ERROR = 0.35;
+const MAX_SQUARED_ERROR = 0.35 ** 2;
 const MAX_SPLIT_DEPTH = 4;
-/** A curve whose points span less than this bends too little to need a check. */
-const MIN_CHECKED_SPAN = 16;
+/** A curve whose points span less than this is not checked against MAX_SQUARED_ERROR. */
+const MIN_SQUARED_SPAN = 16 ** 2;
 const CHECKED_FRACTIONS = [0.3, 0.7];
 
 type Cubic = [start: Point, firstControl: Point, secondControl: Point, end: Point];
@@ -47,21 +47,24 @@ function elevateCurve(start: Point, control: Point, end: Point): Cubic {
   return [start, mixPoints(start, control, 2 / 3), mixPoints(end, control, 2 / 3), end];
 }
 
+function getSquaredDistance(from: Point, to: Point): number {
+  const x = to.x - from.x;
+  const y = to.y - from.y;
+  return x * x + y * y;
+}
+
 function isShort(start: Point, control: Point, end: Point): boolean {
-  const span = Math.hypot(
-    control.x - start.x,
-    control.y - start.y,
-    end.x - control.x,
-    end.y - control.y,
-  );
-  return span < MIN_CHECKED_SPAN;
+  return getSquaredDistance(start, control) + getSquaredDistance(control, end) < MIN_SQUARED_SPAN;
+}
+
+function isShortLine(start: Point, end: Point): boolean {
+  return getSquaredDistance(start, end) < MIN_SQUARED_SPAN;
 }
 
 function isAccurate(curve: Cubic, warped: Cubic, mapPoint: PointMap): boolean {
   return CHECKED_FRACTIONS.every(fraction => {
     const expected = mapPoint(getCurvePoint(curve, fraction));
-    const actual = getCurvePoint(warped, fraction);
-    return Math.hypot(expected.x - actual.x, expected.y - actual.y) < MAX_ERROR;
+    return getSquaredDistance(expected, getCurvePoint(warped, fraction)) < MAX_SQUARED_ERROR;
   });
 }
 
@@ -94,51 +97,28 @@ function warpQuadratic(start: Point, control: Point, end: Point, mapPoint: Point
 }
 
 function warpLine(start: Point, end: Point, mapPoint: PointMap): string {
-  if (isShort(start, end, end)) return `L${formatPoint(mapPoint(end))}`;
+  if (isShortLine(start, end)) return `L${formatPoint(mapPoint(end))}`;
   return warpQuadratic(start, mixPoints(start, end, 0.5), end, mapPoint);
 }
 
+function warpSegment(segment: Segment, mapPoint: PointMap): string {
+  const { start, end } = segment;
+  switch (segment.command) {
+    case 'L':
+      return warpLine(start, end, mapPoint);
+    case 'Q':
+      return warpQuadratic(start, segment.control, end, mapPoint);
+    case 'C':
+      return warpCubic([start, segment.firstControl, segment.secondControl, end], mapPoint);
+    case 'M':
+      return `M${formatPoint(mapPoint(end))}`;
+    case 'Z':
+      return isShortLine(start, end) ? 'Z' : `${warpLine(start, end, mapPoint)}Z`;
+  }
+}
+
 export function warpPath(path: string, mapPoint: PointMap): string {
-  let result = '';
-  let subpathStart = { x: 0, y: 0 };
-  const parsedPath = svgpath(path);
-  // Each conversion is a pass over all segments, and most paths need none.
-  if (/[a-yAST]/.test(path)) parsedPath.abs().unshort().unarc();
-  parsedPath.iterate((segment, _index, x, y) => {
-    const start = { x, y };
-    switch (segment[0]) {
-      case 'M':
-        subpathStart = { x: segment[1], y: segment[2] };
-        result += `M${formatPoint(mapPoint(subpathStart))}`;
-        break;
-      case 'L':
-        result += warpLine(start, { x: segment[1], y: segment[2] }, mapPoint);
-        break;
-      case 'H':
-        result += warpLine(start, { x: segment[1], y }, mapPoint);
-        break;
-      case 'V':
-        result += warpLine(start, { x, y: segment[1] }, mapPoint);
-        break;
-      case 'Q':
-        result += warpQuadratic(
-          start,
-          { x: segment[1], y: segment[2] },
-          { x: segment[3], y: segment[4] },
-          mapPoint,
-        );
-        break;
-      case 'C': {
-        const first = { x: segment[1], y: segment[2] };
-        const second = { x: segment[3], y: segment[4] };
-        result += warpCubic([start, first, second, { x: segment[5], y: segment[6] }], mapPoint);
-        break;
-      }
-      default:
-        if (!isShort(start, subpathStart, subpathStart))
-          result += warpLine(start, subpathStart, mapPoint);
-        result += 'Z';
-    }
-  });
-  return result;
+  return parsePath(path)
+    .map(segment => warpSegment(segment, mapPoint))
+    .join('');
 }
