@@ -1,5 +1,7 @@
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   // The heap of a process grows with each screen test file that it runs.
   workerIdleMemoryLimit: '1GB',
   projects: [
