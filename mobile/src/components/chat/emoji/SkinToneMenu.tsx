@@ -1,12 +1,8 @@
-import { Portal } from '@gorhom/portal';
-import { useEffect } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { clamp } from 'react-native-reanimated';
-import { useBackButton } from '../../../hooks/useBackButton';
-import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { colors, radii, sizes, spacing } from '../../../theme/tokens';
 import { Touchable } from '../../common/controls/Touchable';
-import { useSheetRegistration } from '../../common/sheets/SheetHost';
+import { MenuOverlay } from '../../common/sheets/MenuOverlay';
 import { EmojiGlyph } from './EmojiGlyph';
 import { applySkinTone, SKIN_TONES } from './skinTones';
 
@@ -27,52 +23,33 @@ interface SkinToneMenuProps {
   onClose: () => void;
 }
 
-/** Renders in a portal, because the picker would clip the menu of its first row. */
+/** Renders in an overlay, because the picker would clip the menu of its first row. */
 export function SkinToneMenu({ target, onSelect, onClose }: SkinToneMenuProps) {
   const maxLeft = useWindowDimensions().width - MENU_WIDTH - spacing.sm;
   const left = clamp(target.pageX - MENU_WIDTH / 2, spacing.sm, maxLeft);
   const top = target.pageY - OFFSET_ABOVE_TOUCH - MENU_HEIGHT;
-  const isScreenActive = useIsScreenActive();
-
-  useBackButton(true, onClose);
-  useSheetRegistration(true);
-  useEffect(() => {
-    if (!isScreenActive) onClose();
-  }, [isScreenActive, onClose]);
 
   return (
-    <Portal>
-      <View
-        accessibilityViewIsModal
-        onAccessibilityEscape={onClose}
-        style={StyleSheet.absoluteFill}
-      >
-        <Pressable
-          role="button"
-          aria-label="Close"
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-        <View role="radiogroup" aria-label="Skin tones" style={[styles.menu, { left, top }]}>
-          {SKIN_TONES.map(skinTone => {
-            const emoji = applySkinTone(target.emoji, skinTone);
-            const isSelected = emoji === target.emoji;
-            return (
-              <Touchable
-                key={skinTone.name}
-                role="radio"
-                accessibilityLabel={skinTone.name}
-                aria-checked={isSelected}
-                onPress={() => onSelect(emoji)}
-                style={[styles.option, isSelected && styles.selectedOption]}
-              >
-                <EmojiGlyph emoji={emoji} />
-              </Touchable>
-            );
-          })}
-        </View>
+    <MenuOverlay closeLabel="Close" onClose={onClose}>
+      <View role="radiogroup" aria-label="Skin tones" style={[styles.menu, { left, top }]}>
+        {SKIN_TONES.map(skinTone => {
+          const emoji = applySkinTone(target.emoji, skinTone);
+          const isSelected = emoji === target.emoji;
+          return (
+            <Touchable
+              key={skinTone.name}
+              role="radio"
+              accessibilityLabel={skinTone.name}
+              aria-checked={isSelected}
+              onPress={() => onSelect(emoji)}
+              style={[styles.option, isSelected && styles.selectedOption]}
+            >
+              <EmojiGlyph emoji={emoji} />
+            </Touchable>
+          );
+        })}
       </View>
-    </Portal>
+    </MenuOverlay>
   );
 }
 

@@ -104,6 +104,14 @@ describe('a long press on the partner', () => {
     expect(listMenuItems()).toHaveLength(4);
   });
 
+  it('hides the chat from screen readers', async () => {
+    await renderChat();
+
+    await pressLong();
+
+    expect(queryButton('Chat options')).toBeNull();
+  });
+
   it('offers nothing in a read-only chat', async () => {
     await renderChat({ conversation: { status: 'read_only', closedReason: 'friend_removed' } });
 

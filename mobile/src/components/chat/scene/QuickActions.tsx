@@ -1,15 +1,15 @@
 import { getItemIcon } from '@poppet/animation/content/itemIcon';
 import { Image } from 'expo-image';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { useBackButton } from '../../../hooks/useBackButton';
-import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { selectRecentItemIds } from '../../../state/composer/recentsSlice';
 import { useAppSelector } from '../../../state/hooks';
 import { selectOwnedItemIds } from '../../../state/ownership/ownershipSelectors';
-import { colors, radii, spacing } from '../../../theme/tokens';
+import { colors, radii, sizes, spacing } from '../../../theme/tokens';
 import { Touchable } from '../../common/controls/Touchable';
+import { MenuOverlay } from '../../common/sheets/MenuOverlay';
 import { AppText } from '../../common/typography/AppText';
 import { createFilter, getDrawerItems } from '../drawer/drawerItems';
 
@@ -28,22 +28,16 @@ export function QuickActions({ onSelect, onClose }: QuickActionsProps) {
     0,
     ACTION_COUNT,
   );
-  useBackButton(useIsScreenActive(), onClose);
+  const top = useSafeAreaInsets().top + sizes.header + spacing.sm;
   useAnnouncement(`Quick actions: ${actions.map(({ name }) => name).join(', ')}`);
 
   return (
-    <View accessibilityViewIsModal onAccessibilityEscape={onClose} style={styles.overlay}>
-      <Pressable
-        role="button"
-        aria-label="Close quick actions"
-        onPress={onClose}
-        style={StyleSheet.absoluteFill}
-      />
+    <MenuOverlay closeLabel="Close quick actions" onClose={onClose}>
       <Animated.View
         role="menu"
         aria-label="Quick actions"
         entering={FadeIn.duration(120)}
-        style={styles.menu}
+        style={[styles.menu, { top }]}
       >
         {actions.map(({ id, name }) => (
           <Touchable
@@ -60,13 +54,14 @@ export function QuickActions({ onSelect, onClose }: QuickActionsProps) {
           </Touchable>
         ))}
       </Animated.View>
-    </View>
+    </MenuOverlay>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', inset: 0, alignItems: 'flex-start', padding: spacing.sm },
   menu: {
+    position: 'absolute',
+    left: spacing.sm,
     flexDirection: 'row',
     padding: spacing.xs,
     borderRadius: radii.bubble,
