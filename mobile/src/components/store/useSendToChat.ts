@@ -10,7 +10,7 @@ import type { RootState } from '../../state/store';
 import { selectLoadStatus } from '../../state/sync/loadStatus';
 
 /** A gift goes to the partner of the chosen chat. */
-export type SendableItem = Pick<ItemContent, 'type' | 'itemId'>;
+export type SendableItem = Pick<ItemContent, 'type' | 'itemId'> & { note?: string };
 
 export function selectHasNoActiveChat(state: RootState): boolean {
   const isLoaded = selectLoadStatus(state, 'conversations') === 'ready';
@@ -22,19 +22,21 @@ export function selectHasNoActiveChat(state: RootState): boolean {
  * in a ChatPickerSheet, which the caller renders with `pickerProps`. A user without a chat uses a
  * gift in the practice chat.
  */
-export function useSendToChat(conversationId: string | undefined) {
+export function useSendToChat(conversationId: string | undefined, onSent?: () => void) {
   const store = useAppStore();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { hapticsService } = useServices();
   const [pendingItem, setPendingItem] = useState<SendableItem | null>(null);
 
-  const sendTask = useTask(async (chat: Chat, { type, itemId }: SendableItem) => {
+  const sendTask = useTask(async (chat: Chat, { type, itemId, note }: SendableItem) => {
     // A second tap during the screen transition would spend another gift.
     if (!navigation.isFocused()) return;
+    const body = note?.trim() || null;
     const content =
-      type === 'gift' ? { type, itemId, giftTo: chat.partnerId, body: null } : { type, itemId };
+      type === 'gift' ? { type, itemId, giftTo: chat.partnerId, body } : { type, itemId };
     await dispatch(sendItem(chat.id, content));
+    onSent?.();
     hapticsService.playHaptic('light');
     navigation.navigate('Chat', { conversationId: chat.id }, { pop: true });
   });

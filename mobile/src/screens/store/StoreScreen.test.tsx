@@ -4,6 +4,7 @@ import { buildConversation, buildOwnership } from '../../state/testing/documents
 import { mockEndpoints } from '../../state/testing/fakeBackend';
 import { holdNextCall } from '../../state/testing/holdNextCall';
 import {
+  enterText,
   pressButton,
   pressConfirmButton,
   pressSheetBackdrop,
@@ -211,6 +212,22 @@ describe('the step after a purchase', () => {
         itemId: 'gift_kitten',
         giftTo: 'mika',
       }),
+    );
+  });
+
+  it('sends a gift with a note', async () => {
+    const { backend } = await renderItem('gift_kitten', {
+      ownership: [buildOwnership()],
+      conversations: [buildConversation()],
+    });
+    await pressButton('Add a note');
+    await enterText('Note for your gift', ' for you ');
+
+    await pressButton('Send it');
+    await pressButton('Theo');
+
+    expect(backend.endpoints.sendGift).toHaveBeenCalledWith(
+      expect.objectContaining({ itemId: 'gift_kitten', giftTo: 'theo', body: 'for you' }),
     );
   });
 

@@ -1,53 +1,12 @@
-import { MAX_GIFT_NOTE_LENGTH } from '@poppet/core';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ERROR_TEXT } from '../../../text/errorText';
 import { colors, radii, sizes, spacing } from '../../../theme/tokens';
-import { Button } from '../../common/controls/Button';
 import { IconButton } from '../../common/controls/IconButton';
 import { Touchable } from '../../common/controls/Touchable';
-import { TextField } from '../../common/forms/TextField';
-import { Sheet } from '../../common/sheets/Sheet';
 import { AppText } from '../../common/typography/AppText';
+import { GiftNoteSheet } from '../GiftNoteSheet';
 import type { GiftNoteDraft } from './useGiftNote';
-
-function NoteForm({ draft }: { draft: GiftNoteDraft }) {
-  // A prop reaches the content of a Sheet one render late, which would move the cursor.
-  const [text, setText] = useState(draft.text);
-  const { length } = text.trim();
-  const excessLength = length - MAX_GIFT_NOTE_LENGTH;
-
-  function changeText(newText: string) {
-    setText(newText);
-    draft.setText(newText);
-  }
-
-  function finishEditing() {
-    if (excessLength <= 0) draft.setIsEditing(false);
-  }
-
-  return (
-    <View style={styles.form}>
-      <TextField
-        autoFocus
-        label="Note for your next gift"
-        placeholder="Saw this and thought of you"
-        value={text}
-        hint={`${length} / ${MAX_GIFT_NOTE_LENGTH}`}
-        errorText={
-          excessLength > 0 ? `${ERROR_TEXT.gift_note_too_long} Remove ${excessLength}.` : undefined
-        }
-        returnKeyType="done"
-        submitBehavior="submit"
-        onChangeText={changeText}
-        onSubmitEditing={finishEditing}
-      />
-      <Button label="Choose a gift" isDisabled={excessLength > 0} onPress={finishEditing} />
-    </View>
-  );
-}
 
 export function AddNoteButton({ onPress }: { onPress: () => void }) {
   return (
@@ -62,7 +21,7 @@ export function AddNoteButton({ onPress }: { onPress: () => void }) {
 
 /** The note that the next gift will carry, and the sheet that edits it. */
 export function GiftNote({ draft }: { draft: GiftNoteDraft }) {
-  const { body, isEditing, setIsEditing, setText } = draft;
+  const { text, body, isEditing, setIsEditing, setText } = draft;
 
   return (
     <>
@@ -83,15 +42,20 @@ export function GiftNote({ draft }: { draft: GiftNoteDraft }) {
           <IconButton icon={X} accessibilityLabel="Discard the note" onPress={() => setText('')} />
         </View>
       )}
-      <Sheet isOpen={isEditing} onClose={() => setIsEditing(false)} accessibilityLabel="Gift note">
-        <NoteForm draft={draft} />
-      </Sheet>
+      <GiftNoteSheet
+        isOpen={isEditing}
+        label="Note for your next gift"
+        submitLabel="Choose a gift"
+        initialText={text}
+        onChangeText={setText}
+        onSubmit={() => setIsEditing(false)}
+        onClose={() => setIsEditing(false)}
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  form: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
   addButton: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,7 +1,11 @@
 import { listContainedItems, type Avatar, type CatalogItem } from '@poppet/core';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../../state/hooks';
 import { selectHasItem } from '../../../state/ownership/ownershipSelectors';
+import { spacing } from '../../../theme/tokens';
+import { Button } from '../../common/controls/Button';
 import { ConfirmButtons } from '../../common/controls/ConfirmButtons';
 import { FormError } from '../../common/forms/FormError';
 import { SheetMessage } from '../../common/sheets/SheetMessage';
@@ -23,14 +27,16 @@ interface ItemDetailsProps {
   item: CatalogItem;
   avatar: Avatar;
   getNextStep: (item: CatalogItem) => NextStep;
+  onAddNote: () => void;
   onClose: () => void;
 }
 
-export function ItemDetails({ item, avatar, getNextStep, onClose }: ItemDetailsProps) {
+export function ItemDetails({ item, avatar, getNextStep, onAddNote, onClose }: ItemDetailsProps) {
   const { step, ...checkout } = useCheckout(item);
   const [previewedItem, setPreviewedItem] = useState(listContainedItems(item)[0] ?? item);
   const hasPreviewedItem = useAppSelector(state => selectHasItem(state, previewedItem));
   const nextStep = getNextStep(previewedItem);
+  const canAddNote = nextStep.acceptsNote && hasPreviewedItem && step.name !== 'confirmation';
 
   function runNextStep() {
     onClose();
@@ -44,12 +50,24 @@ export function ItemDetails({ item, avatar, getNextStep, onClose }: ItemDetailsP
   return (
     <>
       <ItemHeader item={item} />
-      <ItemPreview
-        item={previewedItem}
-        avatar={avatar}
-        isCelebrating={step.name === 'purchased'}
-        reservedHeight={item.kind === 'pack' ? PACK_CONTROLS_HEIGHT : ITEM_CONTROLS_HEIGHT}
-      />
+      <View>
+        <ItemPreview
+          item={previewedItem}
+          avatar={avatar}
+          isCelebrating={step.name === 'purchased'}
+          reservedHeight={item.kind === 'pack' ? PACK_CONTROLS_HEIGHT : ITEM_CONTROLS_HEIGHT}
+        />
+        {canAddNote && (
+          <Button
+            label="Add a note"
+            icon={PenLine}
+            variant="light"
+            size="compact"
+            onPress={onAddNote}
+            style={styles.noteButton}
+          />
+        )}
+      </View>
       {item.kind === 'pack' && step.name !== 'confirmation' && (
         <PackContents
           pack={item}
@@ -93,3 +111,7 @@ export function ItemDetails({ item, avatar, getNextStep, onClose }: ItemDetailsP
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  noteButton: { position: 'absolute', top: spacing.lg, right: spacing.xxl },
+});

@@ -12,6 +12,8 @@ import type { StoreOrigin } from '../useStoreOrigin';
 export interface NextStep {
   label: string;
   run: () => void;
+  /** True if the step sends a gift to a friend. */
+  acceptsNote?: boolean;
 }
 
 const MOOD_LABEL = 'Set as my mood';
@@ -46,6 +48,7 @@ export function useNextStep(origin: StoreOrigin, sendToChat: (item: SendableItem
     }
     const sendLabel = partnerName ? `Send to ${partnerName}` : 'Send it';
     const labels = { action: sendLabel, gift: sendLabel, mood: MOOD_LABEL, place: 'Go there' };
-    return { label: labels[kind], run: () => sendToChat({ type: kind, itemId }) };
+    const run = () => sendToChat({ type: kind, itemId });
+    return { label: labels[kind], run, acceptsNote: kind === 'gift' };
   };
 }
