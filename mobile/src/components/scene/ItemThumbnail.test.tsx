@@ -1,3 +1,4 @@
+import { findGiftArt } from '@poppet/animation/content/clipLibrary';
 import { MASCOT_AVATAR } from '@poppet/animation/content/mascot';
 import { DEFAULT_AVATAR } from '@poppet/core';
 import { render } from '@testing-library/react-native';
@@ -24,6 +25,14 @@ it.each(['action_high_five', 'gift_kitten', 'place_paris'])(
     expect(renderImageSources(itemId)).toHaveLength(1);
   },
 );
+
+it('draws a pet with the art of its clips', () => {
+  expect(renderImageSources('gift_puppy')).toEqual([expect.stringContaining('image/svg+xml')]);
+});
+
+it('shows the egg instead of the chick that hatches from it', () => {
+  expect(renderImageSources('gift_egg')).toEqual([findGiftArt('gift_egg').image]);
+});
 
 it('draws nothing for an unknown item', () => {
   expect(renderImageSources('action_from_the_future')).toEqual([]);

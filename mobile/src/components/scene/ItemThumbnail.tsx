@@ -1,4 +1,5 @@
-import { findActionArt, findGiftArt, findMoodArt } from '@poppet/animation/content/clipLibrary';
+import { findActionArt, findMoodArt } from '@poppet/animation/content/clipLibrary';
+import { findGiftImage } from '@poppet/animation/content/itemIcon';
 import { findItemOfKind, type Avatar } from '@poppet/core';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -28,7 +29,7 @@ export const ItemThumbnail = memo(function ItemThumbnail({
   isReceived = false,
 }: ItemThumbnailProps) {
   const clip = findActionArt(itemId) ?? findMoodArt(itemId);
-  const gift = findGiftArt(itemId);
+  const giftImage = findGiftImage(itemId);
   const giftSize = Math.min(width, height) * GIFT_FRACTION;
   return (
     <View style={[styles.thumbnail, { width, height }]} aria-hidden>
@@ -43,7 +44,9 @@ export const ItemThumbnail = memo(function ItemThumbnail({
           height={height}
         />
       )}
-      {gift && <DrawingImage source={gift.image} style={{ width: giftSize, height: giftSize }} />}
+      {giftImage !== undefined && (
+        <DrawingImage source={giftImage} style={{ width: giftSize, height: giftSize }} />
+      )}
       {findItemOfKind('place', itemId) && (
         <PlaceImage placeId={itemId} isNight={false} style={StyleSheet.absoluteFill} />
       )}
