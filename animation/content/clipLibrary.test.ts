@@ -7,7 +7,9 @@ import { GIFT_ART } from './gifts/giftRegistry';
 import { MOOD_ART } from './moods/moodRegistry';
 import { ALL_CLIPS } from './testing/allClips';
 import { findProblemsOnEveryBuild } from './testing/extremeBuilds';
+import { loadAllEntries } from './testing/loadAllEntries';
 
+const actionsById = loadAllEntries(ACTION_ART);
 const ONE_SHOT_CLIPS = ALL_CLIPS.filter(([, clip]) => !clip.isLoop);
 
 function findDuplicateIds(registry) {
@@ -44,18 +46,18 @@ it('finds no art for an id that names an inherited property', () => {
 });
 
 it('gives every action its own keyframes', () => {
-  expect(findDuplicateIds(ACTION_ART)).toEqual([]);
+  expect(findDuplicateIds(actionsById)).toEqual([]);
 });
 
 it('gives every mood its own keyframes', () => {
-  expect(findDuplicateIds(MOOD_ART)).toEqual([]);
+  expect(findDuplicateIds(loadAllEntries(MOOD_ART))).toEqual([]);
 });
 
 it('has a contact with the partner or a passed prop in at least 35 actions', () => {
-  expect(Object.values(ACTION_ART).filter(hasContact).length).toBeGreaterThanOrEqual(35);
+  expect(Object.values(actionsById).filter(hasContact).length).toBeGreaterThanOrEqual(35);
 });
 
-describe.each(Object.entries(ACTION_ART))('%s', (_id, action) => {
+describe.each(Object.entries(actionsById))('%s', (_id, action) => {
   it('lasts 1.5 to 3.5 seconds', () => {
     expect(action.durationMs).toBeGreaterThanOrEqual(1500);
     expect(action.durationMs).toBeLessThanOrEqual(3500);

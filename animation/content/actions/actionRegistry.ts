@@ -1,3 +1,4 @@
+import type { LazyRegistry } from '../lazyRegistry';
 import type { ActionArt } from './actionArt';
 import { AFFECTIONATE_ACTION_ART } from './affectionate/affectionateRegistry';
 import { CELEBRATORY_ACTION_ART } from './celebratory/celebratoryRegistry';
@@ -5,7 +6,7 @@ import { EVERYDAY_ACTION_ART } from './everyday/everydayRegistry';
 import { PLAYFUL_ACTION_ART } from './playful/playfulRegistry';
 import { UNFRIENDLY_ACTION_ART } from './unfriendly/unfriendlyRegistry';
 
-export const ACTION_ART: Record<string, ActionArt> = {
+export const ACTION_ART: LazyRegistry<ActionArt> = {
   ...AFFECTIONATE_ACTION_ART,
   ...PLAYFUL_ACTION_ART,
   ...EVERYDAY_ACTION_ART,

@@ -1,4 +1,5 @@
 import type { Clip, ImageAsset } from '../../engine/clips/format/clip';
+import type { LazyRegistry } from '../lazyRegistry';
 
 export interface GiftArt {
   /** The tile, the icon in list rows and the prop of the hand-over. */
@@ -8,4 +9,4 @@ export interface GiftArt {
 }
 
 /** Maps a kind of use, such as `eat`, to the art of its gifts by item id. */
-export type GiftArtByUse = Record<string, Record<string, GiftArt>>;
+export type GiftArtByUse = Record<string, LazyRegistry<GiftArt>>;

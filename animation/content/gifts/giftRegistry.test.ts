@@ -1,6 +1,7 @@
+import { loadAllEntries } from '../testing/loadAllEntries';
 import { GIFT_ART, GIFT_REGISTRIES } from './giftRegistry';
 
-const gifts = Object.values(GIFT_ART);
+const gifts = Object.values(loadAllEntries(GIFT_ART));
 
 it('has at least 20 kinds of use', () => {
   const useKinds = new Set(GIFT_REGISTRIES.flatMap(registry => Object.keys(registry)));
@@ -15,5 +16,5 @@ it('gives every gift its own keyframes', () => {
 });
 
 it('has the partner react to every use', () => {
-  expect(Object.keys(GIFT_ART).filter(id => !GIFT_ART[id].use.receiver?.length)).toEqual([]);
+  expect(Object.keys(GIFT_ART).filter(id => !GIFT_ART[id]().use.receiver?.length)).toEqual([]);
 });

@@ -1,3 +1,4 @@
+import type { LazyRegistry } from '../lazyRegistry';
 import { FOOD_GIFTS } from './food/foodRegistry';
 import type { GiftArt } from './giftArt';
 import { MAGIC_GIFTS } from './magic/magicRegistry';
@@ -17,7 +18,7 @@ export const GIFT_REGISTRIES = [
   TREASURE_GIFTS,
 ];
 
-export const GIFT_ART: Record<string, GiftArt> = Object.fromEntries(
+export const GIFT_ART: LazyRegistry<GiftArt> = Object.fromEntries(
   GIFT_REGISTRIES.flatMap(registry => Object.values(registry)).flatMap(artById =>
     Object.entries(artById),
   ),

@@ -1,6 +1,7 @@
 import { compileClip } from '../../engine/clips/compiler/compileClip';
 import { sampleClip } from '../../engine/clips/sampler/sampleClip';
 import { locateExtremities } from '../../engine/stills/measureStill';
+import { loadAllEntries } from '../testing/loadAllEntries';
 import { MOOD_ART } from './moodRegistry';
 
 const SAMPLE_INTERVAL_MS = 100;
@@ -16,12 +17,12 @@ function locateBodyAndProps(mood, timeMs) {
 }
 
 it('gives every mood its own badge', () => {
-  const icons = Object.values(MOOD_ART).map(({ icon }) => icon);
+  const icons = Object.values(loadAllEntries(MOOD_ART)).map(({ icon }) => icon);
 
   expect(new Set(icons).size).toBe(36);
 });
 
-describe.each(Object.entries(MOOD_ART))('%s', (_id, mood) => {
+describe.each(Object.entries(loadAllEntries(MOOD_ART)))('%s', (_id, mood) => {
   it('stays in its half of the scene', () => {
     const times = Array.from(
       { length: mood.durationMs / SAMPLE_INTERVAL_MS },

@@ -1,7 +1,9 @@
+import { getCachedValue } from '@poppet/core';
 import type { Clip, Loop, Prop } from '../../engine/clips/format/clip';
 import { targetWorld } from '../../engine/clips/format/targets';
 import type { Point } from '../../engine/shapes/shape';
 import { findGiftArt } from '../clipLibrary';
+import { loadEntry } from '../lazyRegistry';
 import { findEntry } from '../resolveEntry';
 import { createPetProp, type Pet } from './pet';
 import { PETS_BY_GIFT } from './petsByGift';
@@ -131,15 +133,17 @@ function createFigurineCompanion(
   );
 }
 
-const COMPANIONS: Record<string, Companion> = Object.fromEntries([
-  ...Object.entries(PETS_BY_GIFT).map(([id, pet]) => [id, createPetCompanion(pet)] as const),
-  ...Object.entries(FIGURINES).flatMap(([id, figurine]) => {
-    const gift = findGiftArt(id);
-    return gift ? [[id, createFigurineCompanion(gift.image, figurine)] as const] : [];
-  }),
-]);
+function buildCompanion(itemId: string): Companion | undefined {
+  const pet = loadEntry(PETS_BY_GIFT, itemId);
+  if (pet) return createPetCompanion(pet);
+  const figurine = findEntry(FIGURINES, itemId);
+  const gift = figurine && findGiftArt(itemId);
+  return gift && createFigurineCompanion(gift.image, figurine);
+}
+
+const companionsById = new Map<string, Companion | undefined>();
 
 /** Returns the clips of a pet, a plant or a toy on the ground, and undefined for any other id. */
 export function findCompanion(itemId: string): Companion | undefined {
-  return findEntry(COMPANIONS, itemId);
+  return getCachedValue(companionsById, itemId, () => buildCompanion(itemId));
 }

@@ -1,3 +1,4 @@
+import type { LazyRegistry } from '../lazyRegistry';
 import { BUNNY } from './bunny';
 import { BUTTERFLY } from './butterfly';
 import { CHICK } from './chick';
@@ -8,13 +9,13 @@ import type { Pet } from './pet';
 import { PONY } from './pony';
 import { PUPPY } from './puppy';
 
-export const PETS_BY_GIFT: Record<string, Pet> = {
-  gift_bunny: BUNNY,
-  gift_butterfly: BUTTERFLY,
-  gift_egg: CHICK,
-  gift_kitten: KITTEN,
-  gift_parrot: PARROT,
-  gift_penguin: PENGUIN,
-  gift_pony: PONY,
-  gift_puppy: PUPPY,
+export const PETS_BY_GIFT: LazyRegistry<Pet> = {
+  gift_bunny: () => BUNNY,
+  gift_butterfly: () => BUTTERFLY,
+  gift_egg: () => CHICK,
+  gift_kitten: () => KITTEN,
+  gift_parrot: () => PARROT,
+  gift_penguin: () => PENGUIN,
+  gift_pony: () => PONY,
+  gift_puppy: () => PUPPY,
 };

@@ -38,12 +38,12 @@ describe('PLACE_ART', () => {
   });
 
   it('has a night palette for exactly the places with a nightChance', () => {
-    expect(places.filter(place => PLACE_ART[place.id].hasNightPalette)).toEqual(nightPlaces);
+    expect(places.filter(place => getPlaceArt(place.id).hasNightPalette)).toEqual(nightPlaces);
   });
 });
 
 describe('getPlaceArt', () => {
   it.each(['place_atlantis', 'constructor', ''])('falls back to Beach for the id "%s"', placeId => {
-    expect(getPlaceArt(placeId)).toBe(PLACE_ART.place_beach);
+    expect(getPlaceArt(placeId)).toBe(PLACE_ART.place_beach());
   });
 });

@@ -6,8 +6,9 @@ import { createHandOver } from '../gifts/handOvers/handOverRegistry';
 import { REACTIONS } from '../idle/reactions';
 import { createMilestoneClip, MILESTONE_DAY_COUNTS } from '../milestones/milestoneClip';
 import { MOOD_ART } from '../moods/moodRegistry';
+import { loadAllEntries } from './loadAllEntries';
 
-const gifts = Object.entries(GIFT_ART);
+const gifts = Object.entries(loadAllEntries(GIFT_ART));
 
 /** One gift for each hand-over, and each gift whose size changes the avatars' keyframes. */
 const HANDED_GIFT_NAMES = [
@@ -32,10 +33,10 @@ const handOvers = HANDED_GIFT_NAMES.flatMap(name =>
 );
 
 export const ALL_CLIPS: [string, Clip | Loop][] = [
-  ...Object.entries(ACTION_ART),
+  ...Object.entries(loadAllEntries(ACTION_ART)),
   ...gifts.map(([id, gift]): [string, Clip] => [id, gift.use]),
   ...handOvers,
-  ...Object.entries(MOOD_ART),
+  ...Object.entries(loadAllEntries(MOOD_ART)),
   ...Object.entries(GESTURES),
   ...MILESTONE_DAY_COUNTS.map((count): [string, Clip] => [
     `milestone_${count}`,

@@ -32,7 +32,7 @@ it('omits a worn prop of a loop for an avatar with a hat', () => {
 });
 
 it.each(['action_mallet', 'action_anvil'])('shields religious headwear from %s', itemId => {
-  const action = ACTION_ART[itemId];
+  const action = ACTION_ART[itemId]();
 
   const { props } = fitClip(action, { sender: 'uncovered', receiver: 'religious' });
 
@@ -40,7 +40,7 @@ it.each(['action_mallet', 'action_anvil'])('shields religious headwear from %s',
 });
 
 it('returns the same clip if every prop suits, so that it compiles once', () => {
-  const action = ACTION_ART.action_pie;
+  const action = ACTION_ART.action_pie();
 
   expect(fitClip(action, { sender: 'hat', receiver: 'hat' })).toBe(action);
 });

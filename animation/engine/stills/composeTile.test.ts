@@ -18,7 +18,7 @@ it('leaves a lighting prop out of the tile', () => {
 });
 
 it('gives every mood the same scale and ground line', () => {
-  const tiles = Object.values(MOOD_ART).map(mood => composeTile(mood, FIGURES, 1));
+  const tiles = Object.values(MOOD_ART).map(loadMood => composeTile(loadMood(), FIGURES, 1));
 
   const sizes = new Set(tiles.map(({ bounds }) => `${bounds.y} ${bounds.width} ${bounds.height}`));
 

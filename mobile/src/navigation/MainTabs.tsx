@@ -38,10 +38,10 @@ export function MainTabs() {
         tabBar={props => <FloatingTabBar {...props} />}
         screenOptions={{ headerShown: false, ...(!isMotionReduced && CROSS_FADE) }}
       >
-        <Tabs.Screen name="Chats" component={ChatsScreen} />
-        <Tabs.Screen name="Friends" component={FriendsScreen} />
-        <Tabs.Screen name="Store" component={StoreScreen} />
-        <Tabs.Screen name="Settings" component={SettingsScreen} />
+        <Tabs.Screen name="Chats" getComponent={() => ChatsScreen} />
+        <Tabs.Screen name="Friends" getComponent={() => FriendsScreen} />
+        <Tabs.Screen name="Store" getComponent={() => StoreScreen} />
+        <Tabs.Screen name="Settings" getComponent={() => SettingsScreen} />
       </Tabs.Navigator>
       <NotificationPermissionGate>
         <DailyRewardSheet />

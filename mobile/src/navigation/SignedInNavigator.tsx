@@ -51,10 +51,14 @@ export function SignedInNavigator() {
 
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
-      {status === 'missing' && <Stack.Screen name="ChooseName" component={ChooseNameScreen} />}
-      {status === 'suspended' && <Stack.Screen name="Suspended" component={SuspendedScreen} />}
+      {status === 'missing' && (
+        <Stack.Screen name="ChooseName" getComponent={() => ChooseNameScreen} />
+      )}
+      {status === 'suspended' && (
+        <Stack.Screen name="Suspended" getComponent={() => SuspendedScreen} />
+      )}
       {status === 'avatar_missing' && (
-        <Stack.Screen name="AvatarSetup" component={AvatarSetupScreen} />
+        <Stack.Screen name="AvatarSetup" getComponent={() => AvatarSetupScreen} />
       )}
       {status === 'ready' && (
         <>
@@ -62,47 +66,47 @@ export function SignedInNavigator() {
           {/* iOS 26 would take a swipe to reply for a swipe to go back. */}
           <Stack.Screen
             name="Chat"
-            component={ChatScreen}
+            getComponent={() => ChatScreen}
             options={{ fullScreenGestureEnabled: false }}
           />
-          <Stack.Screen name="ChatSearch" component={ChatSearchScreen} />
-          <Stack.Screen name="ArchivedChats" component={ArchivedChatsScreen} />
-          <Stack.Screen name="NewChat" component={NewChatScreen} />
-          <Stack.Screen name="Practice" component={PracticeScreen} />
-          <Stack.Screen name="AddFriend" component={AddFriendScreen} />
-          <Stack.Screen name="FriendProfile" component={FriendProfileScreen} />
-          <Stack.Screen name="Invite" component={InviteScreen} />
-          <Stack.Screen name="InviteCode" component={InviteCodeScreen} />
-          <Stack.Screen name="Invitation" component={InvitationScreen} />
-          <Stack.Screen name="Notifications" component={NotificationsScreen} />
-          <Stack.Screen name="Inventory" component={InventoryScreen} />
-          <Stack.Screen name="EditDisplayName" component={EditDisplayNameScreen} />
-          <Stack.Screen name="EditEmail" component={EditEmailScreen} />
-          <Stack.Screen name="EditPassword" component={EditPasswordScreen} />
-          <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
-          <Stack.Screen name="Privacy" component={PrivacyScreen} />
-          <Stack.Screen name="Licenses" component={LicensesScreen} />
+          <Stack.Screen name="ChatSearch" getComponent={() => ChatSearchScreen} />
+          <Stack.Screen name="ArchivedChats" getComponent={() => ArchivedChatsScreen} />
+          <Stack.Screen name="NewChat" getComponent={() => NewChatScreen} />
+          <Stack.Screen name="Practice" getComponent={() => PracticeScreen} />
+          <Stack.Screen name="AddFriend" getComponent={() => AddFriendScreen} />
+          <Stack.Screen name="FriendProfile" getComponent={() => FriendProfileScreen} />
+          <Stack.Screen name="Invite" getComponent={() => InviteScreen} />
+          <Stack.Screen name="InviteCode" getComponent={() => InviteCodeScreen} />
+          <Stack.Screen name="Invitation" getComponent={() => InvitationScreen} />
+          <Stack.Screen name="Notifications" getComponent={() => NotificationsScreen} />
+          <Stack.Screen name="Inventory" getComponent={() => InventoryScreen} />
+          <Stack.Screen name="EditDisplayName" getComponent={() => EditDisplayNameScreen} />
+          <Stack.Screen name="EditEmail" getComponent={() => EditEmailScreen} />
+          <Stack.Screen name="EditPassword" getComponent={() => EditPasswordScreen} />
+          <Stack.Screen name="BlockedUsers" getComponent={() => BlockedUsersScreen} />
+          <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+          <Stack.Screen name="Licenses" getComponent={() => LicensesScreen} />
           <Stack.Screen
             name="Closet"
-            component={ClosetScreen}
+            getComponent={() => ClosetScreen}
             options={{ animation: 'slide_from_bottom' }}
           />
           <Stack.Group screenOptions={{ animation: 'fade' }}>
             <Stack.Screen
               name="PhotoViewer"
-              component={PhotoViewerScreen}
+              getComponent={() => PhotoViewerScreen}
               // From iOS 26, the back swipe starts anywhere and would compete with panning the photo.
               options={{ gestureEnabled: false }}
             />
-            <Stack.Screen name="Matching" component={MatchingScreen} />
+            <Stack.Screen name="Matching" getComponent={() => MatchingScreen} />
           </Stack.Group>
         </>
       )}
       <Stack.Group navigationKey={status}>
-        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-        <Stack.Screen name="CommunityRules" component={CommunityRulesScreen} />
-        <Stack.Screen name="StoreOverlay" component={StoreOverlayScreen} />
-        <Stack.Screen name="CoinHistory" component={CoinHistoryScreen} />
+        <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
+        <Stack.Screen name="CommunityRules" getComponent={() => CommunityRulesScreen} />
+        <Stack.Screen name="StoreOverlay" getComponent={() => StoreOverlayScreen} />
+        <Stack.Screen name="CoinHistory" getComponent={() => CoinHistoryScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

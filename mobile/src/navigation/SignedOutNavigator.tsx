@@ -11,14 +11,14 @@ import { Stack, STACK_OPTIONS } from './stack';
 export function SignedOutNavigator() {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
-      <Stack.Screen name="Welcome" component={WelcomeScreen} />
-      <Stack.Screen name="InviteCode" component={InviteCodeScreen} />
-      <Stack.Screen name="Invitation" component={GuestInvitationScreen} />
-      <Stack.Screen name="SignUp" component={SignUpScreen} />
-      <Stack.Screen name="SignIn" component={SignInScreen} />
-      <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
-      <Stack.Screen name="CommunityRules" component={CommunityRulesScreen} />
-      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
+      <Stack.Screen name="InviteCode" getComponent={() => InviteCodeScreen} />
+      <Stack.Screen name="Invitation" getComponent={() => GuestInvitationScreen} />
+      <Stack.Screen name="SignUp" getComponent={() => SignUpScreen} />
+      <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+      <Stack.Screen name="ForgotPassword" getComponent={() => ForgotPasswordScreen} />
+      <Stack.Screen name="CommunityRules" getComponent={() => CommunityRulesScreen} />
+      <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,3 +1,4 @@
+import type { LazyRegistry } from '../../lazyRegistry';
 import type { ActionArt } from '../actionArt';
 import { APPLAUSE } from './applause';
 import { BIRTHDAY } from './birthday';
@@ -11,16 +12,16 @@ import { MEDAL } from './medal';
 import { PINATA } from './pinata';
 import { TOAST } from './toast';
 
-export const CELEBRATORY_ACTION_ART: Record<string, ActionArt> = {
-  action_high_five: HIGH_FIVE,
-  action_cheer: CHEER,
-  action_applause: APPLAUSE,
-  action_fireworks: FIREWORKS,
-  action_chest_bump: CHEST_BUMP,
-  action_confetti: CONFETTI,
-  action_toast: TOAST,
-  action_birthday: BIRTHDAY,
-  action_medal: MEDAL,
-  action_pinata: PINATA,
-  action_coronation: CORONATION,
+export const CELEBRATORY_ACTION_ART: LazyRegistry<ActionArt> = {
+  action_high_five: () => HIGH_FIVE,
+  action_cheer: () => CHEER,
+  action_applause: () => APPLAUSE,
+  action_fireworks: () => FIREWORKS,
+  action_chest_bump: () => CHEST_BUMP,
+  action_confetti: () => CONFETTI,
+  action_toast: () => TOAST,
+  action_birthday: () => BIRTHDAY,
+  action_medal: () => MEDAL,
+  action_pinata: () => PINATA,
+  action_coronation: () => CORONATION,
 };

@@ -1,6 +1,6 @@
 import type { Clip } from '../../../engine/clips/format/clip';
+import { findGiftArt } from '../../clipLibrary';
 import { findEntry } from '../../resolveEntry';
-import { GIFT_ART } from '../giftRegistry';
 import { createHeavyBox } from './heavyBox';
 import { createPetArrival } from './petArrival';
 import { createRideArrival } from './rideArrival';
@@ -119,7 +119,7 @@ export const HAND_OVERS: Record<string, HandOver> = Object.fromEntries(
 
 /** Returns undefined if `itemId` is not a gift. */
 export function createHandOver(itemId: string, recipient: 'friend' | 'self'): Clip | undefined {
-  const image = findEntry(GIFT_ART, itemId)?.image;
+  const image = findGiftArt(itemId)?.image;
   const stage = recipient === 'friend' ? FRIEND_STAGE : SELF_STAGE;
   if (image === undefined) return undefined;
   return findEntry(HAND_OVERS, itemId)?.({ id: itemId, image }, stage);

@@ -47,7 +47,7 @@ const ONLOOKER: ActorKeyframe[] = [
 /** A pet is called, and runs or flies over to its new owner. */
 export const createPetArrival: HandOver = ({ id }, stage) => {
   const { isForFriend, side, targetOwner, targetStage, assignRoles } = stage;
-  const pet = resolveEntry(PETS_BY_GIFT, id, 'gift_puppy');
+  const pet = resolveEntry(PETS_BY_GIFT, id, 'gift_puppy')();
   const y = pet.canFly ? -FLIGHT_HEIGHT : 6;
   const holding = pet.canFly ? OFFERING_PERCH : CRADLING;
   const held = pet.canFly ? targetOwner('leadHand', ON_PERCH) : targetOwner('chest', IN_ARMS);

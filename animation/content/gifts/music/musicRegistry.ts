@@ -9,11 +9,11 @@ import { TRUMPET } from './trumpet';
 import { VIOLIN } from './violin';
 
 export const MUSIC_GIFTS: GiftArtByUse = {
-  blow: { gift_saxophone: SAXOPHONE, gift_trumpet: TRUMPET },
-  bow: { gift_violin: VIOLIN },
-  dance: { gift_disco_ball: DISCO_BALL },
-  drum: { gift_drum: DRUM },
-  listen: { gift_headphones: HEADPHONES },
-  sing: { gift_microphone: MICROPHONE },
-  strum: { gift_guitar: GUITAR },
+  blow: { gift_saxophone: () => SAXOPHONE, gift_trumpet: () => TRUMPET },
+  bow: { gift_violin: () => VIOLIN },
+  dance: { gift_disco_ball: () => DISCO_BALL },
+  drum: { gift_drum: () => DRUM },
+  listen: { gift_headphones: () => HEADPHONES },
+  sing: { gift_microphone: () => MICROPHONE },
+  strum: { gift_guitar: () => GUITAR },
 };

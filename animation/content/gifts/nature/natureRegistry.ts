@@ -14,12 +14,16 @@ import { SUNFLOWER } from './sunflower';
 import { TEDDY_BEAR } from './teddyBear';
 
 export const NATURE_GIFTS: GiftArtByUse = {
-  cuddle: { gift_bunny: BUNNY_GIFT, gift_kitten: KITTEN_GIFT, gift_teddy_bear: TEDDY_BEAR },
-  hatch: { gift_egg: EGG },
-  listen: { gift_seashell: SEASHELL },
-  perch: { gift_butterfly: BUTTERFLY_GIFT, gift_parrot: PARROT_GIFT },
-  smell: { gift_flowers: FLOWERS, gift_rose: ROSE },
-  train: { gift_puppy: PUPPY_GIFT },
-  waddle: { gift_penguin: PENGUIN_GIFT },
-  water: { gift_cactus: CACTUS, gift_sunflower: SUNFLOWER },
+  cuddle: {
+    gift_bunny: () => BUNNY_GIFT,
+    gift_kitten: () => KITTEN_GIFT,
+    gift_teddy_bear: () => TEDDY_BEAR,
+  },
+  hatch: { gift_egg: () => EGG },
+  listen: { gift_seashell: () => SEASHELL },
+  perch: { gift_butterfly: () => BUTTERFLY_GIFT, gift_parrot: () => PARROT_GIFT },
+  smell: { gift_flowers: () => FLOWERS, gift_rose: () => ROSE },
+  train: { gift_puppy: () => PUPPY_GIFT },
+  waddle: { gift_penguin: () => PENGUIN_GIFT },
+  water: { gift_cactus: () => CACTUS, gift_sunflower: () => SUNFLOWER },
 };

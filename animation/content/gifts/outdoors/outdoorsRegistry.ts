@@ -12,13 +12,17 @@ import { TELESCOPE } from './telescope';
 import { UMBRELLA } from './umbrella';
 
 export const OUTDOOR_GIFTS: GiftArtByUse = {
-  dribble: { gift_basketball: BASKETBALL },
-  float: { gift_balloon: BALLOON },
-  fly: { gift_kite: KITE },
-  kick: { gift_soccer_ball: SOCCER_BALL },
-  launch: { gift_rocket: ROCKET },
-  ride: { gift_pony: PONY_GIFT, gift_scooter: SCOOTER, gift_skateboard: SKATEBOARD },
-  shelter: { gift_umbrella: UMBRELLA },
-  stargaze: { gift_telescope: TELESCOPE },
-  throw: { gift_boomerang: BOOMERANG },
+  dribble: { gift_basketball: () => BASKETBALL },
+  float: { gift_balloon: () => BALLOON },
+  fly: { gift_kite: () => KITE },
+  kick: { gift_soccer_ball: () => SOCCER_BALL },
+  launch: { gift_rocket: () => ROCKET },
+  ride: {
+    gift_pony: () => PONY_GIFT,
+    gift_scooter: () => SCOOTER,
+    gift_skateboard: () => SKATEBOARD,
+  },
+  shelter: { gift_umbrella: () => UMBRELLA },
+  stargaze: { gift_telescope: () => TELESCOPE },
+  throw: { gift_boomerang: () => BOOMERANG },
 };

@@ -8,9 +8,9 @@ import { TOP_HAT } from './topHat';
 import { TROPHY } from './trophy';
 
 export const TREASURE_GIFTS: GiftArtByUse = {
-  conjure: { gift_top_hat: TOP_HAT },
-  lift: { gift_trophy: TROPHY },
-  polish: { gift_diamond: DIAMOND },
-  read: { gift_book: BOOK, gift_love_letter: LOVE_LETTER },
-  wear: { gift_crown: CROWN, gift_sunglasses: SUNGLASSES },
+  conjure: { gift_top_hat: () => TOP_HAT },
+  lift: { gift_trophy: () => TROPHY },
+  polish: { gift_diamond: () => DIAMOND },
+  read: { gift_book: () => BOOK, gift_love_letter: () => LOVE_LETTER },
+  wear: { gift_crown: () => CROWN, gift_sunglasses: () => SUNGLASSES },
 };
