@@ -4,12 +4,14 @@ import { createTapEmitter } from '../../services/native/notificationTaps';
 import { dailyLoginAnswered } from '../../state/rewards/rewardsSlice';
 import {
   buildConversation,
+  buildEvent,
   buildFriendship,
   buildNotification,
+  USER_ID,
 } from '../../state/testing/documents';
 import { mockEndpoints } from '../../state/testing/fakeBackend';
 import { selectOpenConversationId } from '../../state/timeline/openChatSlice';
-import { pressButton, queryButton } from '../../testing/controls';
+import { enterText, pressButton, queryButton } from '../../testing/controls';
 import { advanceTime, installFakeTimers } from '../../testing/fakeTimers';
 import { renderScreen } from '../../testing/renderScreen';
 
@@ -153,13 +155,56 @@ describe('the permission explainer', () => {
     expect(queryButton('Turn on notifications')).toBeOnTheScreen();
   });
 
-  it('appears after the first invite', async () => {
+  it('appears after the first shared invite link', async () => {
     const getInviteLink = { url: 'https://example.com/invite/CODE', code: 'CODE' };
     await renderNewAccount({ route: { name: 'Invite' }, responses: { getInviteLink } });
 
     await pressButton('Share link');
 
     expect(queryButton('Turn on notifications')).toBeOnTheScreen();
+  });
+
+  it('appears after the first e-mail invite', async () => {
+    const responses = { sendInvite: { status: 'sent' } };
+    await renderNewAccount({ route: { name: 'Invite' }, responses });
+    await enterText('Invite by e-mail', 'sam@example.com');
+
+    await pressButton('Send invite');
+
+    expect(queryButton('Turn on notifications')).toBeOnTheScreen();
+  });
+
+  describe('in a chat', () => {
+    const route = { name: 'Chat', params: { conversationId: 'ann_theo' } };
+
+    function setLastSender({ backend }, senderId) {
+      const conversation = buildConversation({ lastEvent: buildEvent({ senderId }) });
+      return act(async () => backend.update({ conversations: [conversation] }));
+    }
+
+    it.each([
+      ['appears', USER_ID, 1],
+      ['does not appear', 'theo', 0],
+    ])('%s when the last event is from %s', async (_outcome, senderId, expectedCount) => {
+      const session = await renderNewAccount({ route, conversations });
+
+      await setLastSender(session, senderId);
+
+      expect(screen.queryAllByText('Never miss a poke')).toHaveLength(expectedCount);
+    });
+
+    it('is deferred until the animation ends', async () => {
+      const session = await renderNewAccount({ route, conversations });
+      await enterText('Message', 'hello');
+      await pressButton('Send');
+      await setLastSender(session, USER_ID);
+      const earlyButton = queryButton('Turn on notifications');
+
+      await pressButton('Skip animation');
+
+      expect(earlyButton).toBeNull();
+      expect(queryButton('Turn on notifications')).toBeOnTheScreen();
+    });
   });
 
   it('appears at the first search for a match', async () => {
