@@ -27,10 +27,15 @@ export function MatchFound({ chat }: { chat: Chat }) {
     hapticsService.playHaptic('success');
     partnerHandle.current?.playReaction('wave');
     ownHandle.current?.playReaction('cheer');
+  }, [hapticsService]);
+
+  // `replace` acts on the top screen, so the timer runs only while that is this screen.
+  useEffect(() => {
+    if (!isActive) return;
     const openChat = () => navigation.replace('Chat', { conversationId: chat.id });
     const timer = setTimeout(openChat, CELEBRATION_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [chat.id, hapticsService, navigation]);
+  }, [chat.id, isActive, navigation]);
 
   return (
     <StateMessage

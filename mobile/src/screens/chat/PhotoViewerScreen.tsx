@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { getDisplayedText } from '../../components/chat/eventText';
 import { PhotoViewer } from '../../components/chat/photos/PhotoViewer';
@@ -24,11 +25,12 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
   );
 
   const isUnsent = event.deletedAt !== undefined;
+  const isFocused = useIsFocused();
   useEffect(() => {
-    if (!isUnsent) return;
+    if (!isUnsent || !isFocused) return;
     showErrorText('This photo was unsent.');
     navigation.goBack();
-  }, [isUnsent, navigation, showErrorText]);
+  }, [isFocused, isUnsent, navigation, showErrorText]);
 
   return (
     <Screen>

@@ -24,6 +24,8 @@ export function InviteCodeScreen({ navigation }: ScreenProps<'InviteCode'>) {
     async ({ input }) => {
       const code = findInviteCode(input) ?? '';
       await getInvitePreview({ code }).unwrap();
+      // `replace` acts on the top screen, which is another one if the user has left.
+      if (!navigation.isFocused()) return;
       navigation.replace('Invitation', { code });
       setCode(code);
     },

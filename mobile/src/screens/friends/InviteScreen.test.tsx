@@ -2,6 +2,7 @@ import { AppError } from '@poppet/core';
 import { act, screen } from '@testing-library/react-native';
 import { buildProfile } from '../../state/testing/documents';
 import { mockEndpoints } from '../../state/testing/fakeBackend';
+import { holdNextCall } from '../../state/testing/holdNextCall';
 import { enterText, pressButton, queryButton } from '../../testing/controls';
 import { advanceTime, installFakeTimers } from '../../testing/fakeTimers';
 import { renderScreen } from '../../testing/renderScreen';
@@ -234,6 +235,19 @@ describe('a received invite', () => {
     await pressButton('Continue');
 
     expect(screen.getByText('Theo wants to be friends')).toBeOnTheScreen();
+  });
+
+  it('keeps the previous screen if the user goes back during the lookup of a code', async () => {
+    await openInvite();
+    await pressButton('Enter an invite code');
+    await enterText('Invite code', 'K7M10QRS9XYZ');
+    const lookup = holdNextCall(endpoints.getInvitePreview);
+    await pressButton('Continue');
+    await pressButton('Back');
+
+    await act(lookup.release);
+
+    expect(queryButton('Enter an invite code')).toBeOnTheScreen();
   });
 
   it('shows an unknown code as an error of its field', async () => {

@@ -8,7 +8,7 @@ import { renderScreen } from '../../testing/renderScreen';
 
 mockEndpoints({ joinMatchQueue: null, leaveMatchQueue: null });
 
-let backend, environment;
+let backend, environment, services;
 
 const startSearch = () => pressButton('Find me a new friend');
 
@@ -23,7 +23,8 @@ function reportMatch(requestId) {
 
 beforeEach(async () => {
   installFakeTimers();
-  ({ backend, environment } = await renderScreen({ tab: 'Friends', user: { privateOnly: false } }));
+  const session = await renderScreen({ tab: 'Friends', user: { privateOnly: false } });
+  ({ backend, environment, services } = session);
 });
 
 it('opens the chat with the match', async () => {
@@ -34,6 +35,19 @@ it('opens the chat with the match', async () => {
   await advanceTime(2000);
 
   expect(queryButton('Add as friend')).toBeOnTheScreen();
+});
+
+it('does not replace a screen that opened over the match', async () => {
+  const preview = { displayName: 'Mika', avatar: null, relation: 'stranger' };
+  backend.endpoints.getInvitePreview.mockResolvedValue(preview);
+  await startSearch();
+  const [{ requestId }] = backend.endpoints.joinMatchQueue.mock.lastCall;
+  await act(async () => services.linkService.onOpen.emit('poppet://invite/K7M10QRS9XYZ'));
+
+  await reportMatch(requestId);
+  await advanceTime(2000);
+
+  expect(queryButton('Accept invite')).toBeOnTheScreen();
 });
 
 it('ignores the result of an earlier search', async () => {

@@ -1,9 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-import { buildEvent } from '../../../state/testing/documents';
+import { buildConversation, buildEvent } from '../../../state/testing/documents';
 import { holdNextCall } from '../../../state/testing/holdNextCall';
 import { enterText, getButton, pressButton, queryButton } from '../../../testing/controls';
 import { advanceTime, installFakeTimers } from '../../../testing/fakeTimers';
+import { renderScreen } from '../../../testing/renderScreen';
 import { SECOND_TAP_TIMEOUT_MS } from '../../../theme/tokens';
 import { renderChat } from '../testing/renderChat';
 
@@ -11,6 +12,7 @@ beforeEach(installFakeTimers);
 
 const PHOTO_URL = 'https://functions.example.com/media/photo';
 const PHOTO_EVENT = buildEvent({ type: 'photo', photoUrl: PHOTO_URL, photoAspectRatio: 1 });
+const UNSENT_EVENT = { ...PHOTO_EVENT, photoUrl: null, deletedAt: 5000, updatedAt: 5000 };
 
 const ALBUM_URLS = [1, 2, 3, 4, 5, 6].map(number => `${PHOTO_URL}${number}`);
 const ALBUM_EVENT = {
@@ -169,11 +171,24 @@ describe('receiving', () => {
     const { backend } = await renderChat({ events: [PHOTO_EVENT] });
     await openPhoto('Photo from Theo');
 
-    const unsentEvent = { ...PHOTO_EVENT, photoUrl: null, deletedAt: 5000, updatedAt: 5000 };
-    await act(async () => backend.update({ events: [unsentEvent] }));
+    await act(async () => backend.update({ events: [UNSENT_EVENT] }));
 
     expect(queryButton('Close photo')).toBeNull();
     expect(getLoadedUrls()).toEqual([]);
+  });
+
+  it('keeps a chat that covers the viewer when the photo is unsent', async () => {
+    const { backend, services } = await renderScreen({
+      route: { name: 'PhotoViewer', params: { event: PHOTO_EVENT, index: 0 } },
+      conversations: [buildConversation(), buildConversation({ partnerId: 'mika' })],
+      events: [PHOTO_EVENT],
+    });
+    const target = { screen: 'chat', conversationId: 'ann_mika' };
+    await act(async () => services.pushService.onOpen.emit(target));
+
+    await act(async () => backend.update({ events: [UNSENT_EVENT] }));
+
+    expect(queryButton('Search this chat')).toBeOnTheScreen();
   });
 
   it('loads a failed photo again on a tap', async () => {
