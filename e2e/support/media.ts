@@ -22,10 +22,12 @@ export async function pickPhotos(page, count = 1) {
 
 /** Presses the record button for `seconds`, and returns a function that slides from it. */
 export async function holdRecordButton(page, seconds) {
-  const { x, y, width, height } = await getButton(page, 'Record a voice message').boundingBox();
+  const recordButton = getButton(page, 'Record a voice message');
+  // `hover` waits until the button accepts pointer events.
+  await recordButton.hover();
+  const { x, y, width, height } = await recordButton.boundingBox();
   const slideBy = (offsetX, offsetY) =>
     page.mouse.move(x + width / 2 + offsetX, y + height / 2 + offsetY, { steps: 4 });
-  await slideBy(0, 0);
   await page.mouse.down();
   await page.waitForFunction(
     minSeconds => document.querySelector('[role="timer"]')?.ariaLabel.match(/\d+/)[0] >= minSeconds,

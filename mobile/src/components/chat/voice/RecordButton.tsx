@@ -4,6 +4,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import { useRef } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useHasDoubleTapIntervalElapsed } from '../../../hooks/useHasDoubleTapIntervalElapsed';
 import { useServices } from '../../../hooks/useServices';
 import { colors, radii, sizes, spacing } from '../../../theme/tokens';
 import type { VoiceRecorder } from './useVoiceRecorder';
@@ -17,6 +18,8 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 /** Holding records and releasing sends. A slide left cancels, and a slide up or a tap locks. */
 export function RecordButton({ recorder }: { recorder: VoiceRecorder }) {
   const { hapticsService } = useServices();
+  // This button appears at the position of Send, so a double tap on Send would start a recording.
+  const isTouchable = useHasDoubleTapIntervalElapsed();
   const isHeld = recorder.mode === 'held';
   const touchStart = useRef<GestureResponderEvent['nativeEvent']>(null);
   const offset = useSharedValue({ x: 0, y: 0 });
@@ -70,7 +73,7 @@ export function RecordButton({ recorder }: { recorder: VoiceRecorder }) {
       onResponderMove={handleMove}
       onResponderRelease={handleRelease}
       onResponderTerminate={() => endTouch(() => recorder.finish('keep'))}
-      style={styles.touchTarget}
+      style={[styles.touchTarget, { pointerEvents: isTouchable ? 'auto' : 'none' }]}
     >
       {isHeld && (
         <View style={styles.lockHint}>

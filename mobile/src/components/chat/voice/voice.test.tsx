@@ -10,8 +10,9 @@ import { flushPromises } from '../../../state/testing/flushPromises';
 import { holdNextCall } from '../../../state/testing/holdNextCall';
 import { getButton, pressButton, queryButton } from '../../../testing/controls';
 import { advanceTime, installFakeTimers } from '../../../testing/fakeTimers';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../../theme/tokens';
 import { Scene } from '../../scene/Scene';
-import { renderChat } from '../testing/renderChat';
+import { renderChat, typeMessage } from '../testing/renderChat';
 
 beforeEach(installFakeTimers);
 
@@ -76,6 +77,18 @@ describe('recording', () => {
     await touchRecordButton('responderRelease');
 
     expect(session.backend.data.events).toMatchObject([{ type: 'voice', replyToId: 'question' }]);
+  });
+
+  it.each([
+    [0, 'none'],
+    [DOUBLE_TAP_INTERVAL_MS, 'auto'],
+  ])('%i ms after it replaces Send, the button has pointerEvents %s', async (delayMs, expected) => {
+    await typeMessage('hello');
+    await pressButton('Send');
+
+    await advanceTime(delayMs);
+
+    expect(getButton('Record a voice message')).toHaveStyle({ pointerEvents: expected });
   });
 
   it('keeps nothing after a slide to the left', async () => {
