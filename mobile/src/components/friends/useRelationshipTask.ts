@@ -28,8 +28,10 @@ export function useRelationshipTask(
   const { showSuccess } = useToast();
 
   return useTask(async () => {
-    await sendRequest({ userId }).unwrap();
+    const response = await sendRequest({ userId }).unwrap();
+    // The server accepts a request at once if the other user has already sent one.
+    const outcome = response?.status === 'accepted' ? 'acceptFriendRequest' : endpoint;
     hapticsService.playHaptic('light');
-    showSuccess(SUCCESS_TEXTS[endpoint](displayName));
+    showSuccess(SUCCESS_TEXTS[outcome](displayName));
   });
 }

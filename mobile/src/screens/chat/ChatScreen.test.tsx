@@ -106,6 +106,15 @@ describe('match', () => {
     expect(backend.endpoints.sendFriendRequest).toHaveBeenCalledWith({ userId: 'theo' });
   });
 
+  it('reports a friendship when both users sent a request at the same time', async () => {
+    const { backend } = await renderChat({ conversation });
+    backend.endpoints.sendFriendRequest.mockResolvedValue({ status: 'accepted' });
+
+    await pressButton('Add as friend');
+
+    expect(screen.getByText('You and Theo are now friends')).toBeOnTheScreen();
+  });
+
   it("accepts the partner's friend request", async () => {
     const { backend } = await renderChat({
       conversation,
