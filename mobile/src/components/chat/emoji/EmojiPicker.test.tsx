@@ -61,6 +61,14 @@ it('offers the tones as screen reader actions', async () => {
   expect(getField()).toHaveDisplayValue('👋🏽');
 });
 
+it('passes a tap to a category while the keyboard is open', async () => {
+  await renderPeopleEmojis();
+
+  const categoryTabs = screen.UNSAFE_getByProps({ role: 'tablist', horizontal: true });
+
+  expect(categoryTabs.props.keyboardShouldPersistTaps).toBe('handled');
+});
+
 it('confines VoiceOver to the menu', async () => {
   await renderPeopleEmojis();
 

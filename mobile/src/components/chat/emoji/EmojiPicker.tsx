@@ -94,7 +94,12 @@ export function EmojiPicker({
           {onOpenSearch && (
             <IconButton icon={Search} accessibilityLabel="Search emojis" onPress={onOpenSearch} />
           )}
-          <ScrollView role="tablist" horizontal showsHorizontalScrollIndicator={false}>
+          <ScrollView
+            role="tablist"
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+          >
             {categories.map(({ name, icon: Icon }, index) => (
               <Touchable
                 key={name}
