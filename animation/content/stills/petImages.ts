@@ -6,9 +6,9 @@ import { measureShapes } from '../../engine/shapes/measureShapes';
 import { renderSvgDataUri } from '../../engine/shapes/renderSvg';
 import type { Bounds } from '../../engine/shapes/shape';
 import { composeStill } from '../../engine/stills/composeStill';
+import { loadEntry } from '../lazyRegistry';
 import { createPetProp, type Pet } from '../pets/pet';
 import { PETS_BY_GIFT } from '../pets/petsByGift';
-import { findEntry } from '../resolveEntry';
 
 /** This gift is an egg until it is used, so its picture does not show the chick. */
 const EGG_ID = 'gift_egg';
@@ -37,6 +37,6 @@ function renderPet(pet: Pet): string {
 
 /** Returns a square picture of the pet that the gift `itemId` is, and undefined for any other id. */
 export function findPetImage(itemId: string | null): string | undefined {
-  const pet = itemId === EGG_ID ? undefined : findEntry(PETS_BY_GIFT, itemId);
+  const pet = itemId === EGG_ID ? undefined : loadEntry(PETS_BY_GIFT, itemId);
   return pet && getCachedValue(urisByPet, pet, () => renderPet(pet));
 }
