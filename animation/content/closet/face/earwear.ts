@@ -14,6 +14,7 @@ const SILVER = '#D5DAE8';
 const SILVER_EDGE = '#7F869E';
 /** The case of a hearing device, which follows the back of the ear. */
 const CASE_PATH = 'M72 1C82 -4 91 6 89 19Q88 26 83 24C85 14 82 6 73 5Z';
+const IMPLANT_PROCESSOR = outlinePath(CASE_PATH, '#4B8DF0', '#27519E', 1.2);
 
 function drawBead(radius: number, color: string, edgeColor: string): NamedShapes {
   return { bead: outlinePath(createEllipsePath(LOBE.x, LOBE.y, radius), color, edgeColor, 1) };
@@ -48,10 +49,13 @@ export const EARWEAR: PartsById<EarwearArt> = {
     },
   }),
   earwear_cochlear_implant: () => ({
-    onEar: { processor: outlinePath(CASE_PATH, '#4B8DF0', '#27519E', 1.2) },
+    onEar: { processor: IMPLANT_PROCESSOR },
     overHair: {
-      cable: strokePath('M84 4Q88 -10 76 -17', SILVER, 2),
-      coil: outlinePath(createEllipsePath(72, -22, 6, 8), '#4B8DF0', SILVER, 2.6),
+      cable: strokePath('M84 4Q90 -10 76 -17', SILVER_EDGE, 2.4),
+      // Without the processor, the coil on hair that covers the ear looks like a hair clip.
+      processor: IMPLANT_PROCESSOR,
+      coil: outlinePath(createEllipsePath(72, -22, 6.5, 8.5), SILVER, '#27519E', 2.6),
+      magnet: fillPath(createEllipsePath(72, -22, 2.6, 3.4), '#4B8DF0'),
     },
   }),
   earwear_studs: () => ({ onEar: drawBead(3, GOLD_RAMP.base, GOLD_RAMP.shade) }),
