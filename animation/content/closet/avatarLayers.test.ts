@@ -79,6 +79,15 @@ describe('createFigure', () => {
     expect(names.slice(0, names.indexOf('head'))).toContain(name);
   });
 
+  it.each(['top_sundress', 'top_sari'])('draws %s on as many layers as trousers', top => {
+    const countDrawnLayers = slots =>
+      createFigure(createAvatar(slots)).layers.filter(
+        layer => drawLayer(layer, IDLE_POSE).length > 0,
+      ).length;
+
+    expect(countDrawnLayers({ top })).toBe(countDrawnLayers({ top: 'top_hoodie' }));
+  });
+
   it('has blink lids for open eyes', () => {
     expect(drawFace({ isBlinking: true })).not.toEqual(drawFace({}));
   });

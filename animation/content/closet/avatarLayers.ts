@@ -19,6 +19,10 @@ function createHandLayer(bone: BoneName, arm: ArmName, skin: Material): AvatarLa
   return { kind: 'hand', name: bone, bone, arm, draw };
 }
 
+function createGussetLayer(bone: BoneName, gusset?: NamedShapes): AvatarLayer {
+  return { kind: 'static', name: bone, bone, shapes: listShapes(gusset) };
+}
+
 /** Warps the parts of `avatar` to its shapes, for both the still and the live renderer. */
 export function createFigure(avatar: Avatar | null): Figure {
   const art = createAvatarArt(avatar);
@@ -38,6 +42,8 @@ export function createFigure(avatar: Avatar | null): Figure {
   const hips = warpShapes(listShapes(bottom.hips), createTrunkWarp(build.body, 'front'));
   const layers: AvatarLayer[] = [
     hairBack,
+    createGussetLayer('shinGusset', bottom.shinGusset),
+    createGussetLayer('thighGusset', bottom.thighGusset),
     createLimb('leadShin', 'shin', bottom.shin, bottom.hem),
     createLimb('leadThigh', 'thigh', bottom.thigh),
     createLimb('rearShin', 'shin', bottom.shin, bottom.rearHem ?? bottom.hem),

@@ -51,6 +51,15 @@ it.each(['top_sundress', 'top_sari', 'top_abaya', 'top_coveralls'])(
   },
 );
 
+it.each([
+  [{ top: 'top_sundress' }, 'thighGusset'],
+  [{ top: 'top_sari' }, 'shinGusset'],
+  [{ top: 'top_abaya' }, 'shinGusset'],
+  [{ bottom: 'bottom_pencil_skirt' }, 'thighGusset'],
+])('joins the legs of %o with a %s', (slots, gussetName) => {
+  expect(drawParts(slots).bottom).toHaveProperty(gussetName);
+});
+
 describe('a shoe on a leg', () => {
   function listShinShapeNames(bottom, shoes) {
     return Object.keys(drawParts({ bottom, shoes }).bottom.shin);

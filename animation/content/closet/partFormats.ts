@@ -71,7 +71,8 @@ export interface TopArt extends SleeveArt {
 }
 
 export interface BottomArt {
-  hips: NamedShapes;
+  /** A skirt with a gusset omits it, which keeps the number of animated views. */
+  hips?: NamedShapes;
   thigh: NamedShapes;
   /** Replaces `thigh` on the rear leg. */
   rearThigh?: NamedShapes;
@@ -85,6 +86,10 @@ export interface BottomArt {
   hem?: NamedShapes;
   /** Replaces `hem` on the rear leg. */
   rearHem?: NamedShapes;
+  /** Joins the thighs of a skirt when they part. It is drawn at `GUSSET_SIZE`. */
+  thighGusset?: NamedShapes;
+  /** The same between the ankles. */
+  shinGusset?: NamedShapes;
 }
 
 export interface ShoeArt {

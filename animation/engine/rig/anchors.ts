@@ -1,8 +1,8 @@
 import type { Point } from '../shapes/shape';
-import type { BoneName } from './rig';
+import type { Skeleton } from './rig';
 
 export interface BoneAnchor extends Point {
-  bone: BoneName;
+  bone: keyof Skeleton;
 }
 
 /**

@@ -2,6 +2,7 @@ import type { Shape } from '../shapes/shape';
 import { transformShapes } from '../shapes/transforms';
 import type { AvatarLayer, Figure } from './avatarLayer';
 import { getFaceVariant } from './faceCells';
+import { getBone } from './gussets';
 import { getLayerDepth } from './layerDepths';
 import { getHeadView, HEAD_VIEWS, type HeadView, type Pose } from './pose';
 import { computeSkeleton, type BoneName } from './rig';
@@ -48,7 +49,7 @@ export function poseLayers({ rig, layers }: Figure, pose: Pose, bones?: BoneName
     .filter(({ bone }) => bones?.includes(bone) ?? true)
     .sort((first, second) => getDepth(first) - getDepth(second))
     .flatMap(layer => {
-      const { x, y, degrees, lengthScale, widthScale } = skeleton[layer.bone];
+      const { x, y, degrees, lengthScale, widthScale } = getBone(skeleton, layer.bone);
       const shapes = drawLayer(layer, pose);
       const transform = { x, y, rotate: degrees, scaleX: widthScale, scaleY: lengthScale };
       return shapes.length > 0 ? [transformShapes(transform, shapes)] : [];

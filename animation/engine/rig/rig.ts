@@ -38,7 +38,7 @@ export interface Rig {
 }
 
 /** The position and clockwise rotation of a bone on the rig canvas. */
-interface BoneTransform extends Point {
+export interface BoneTransform extends Point {
   degrees: number;
   lengthScale: number;
   /** Applies to the drawing on the bone, and not to its children. */
@@ -140,4 +140,4 @@ export function computeSkeleton(pose: Pose, rig: Rig) {
 }
 
 export type Skeleton = ReturnType<typeof computeSkeleton>;
-export type BoneName = keyof Skeleton;
+export type BoneName = keyof Skeleton | 'thighGusset' | 'shinGusset';

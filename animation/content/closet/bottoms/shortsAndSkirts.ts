@@ -13,7 +13,12 @@ import {
   repeatPath,
   transformPath,
 } from '../../../engine/shapes/paths';
-import { drawAnkleSkirt, drawKneeSkirt, ROBE_HEM_CURVE } from '../clothing/drapedSkirts';
+import {
+  drawAnkleSkirt,
+  drawGusset,
+  drawKneeSkirt,
+  ROBE_HEM_CURVE,
+} from '../clothing/drapedSkirts';
 import { getContrastColor, WHITE_CLOTH } from '../clothing/garment';
 import { drawBareShin, drawBareThigh, drawSeat, drawSock, SKIRT_WAIST } from '../clothing/legwear';
 import { FLOWER_PATH, SPARKLE_PATH } from '../motifs';
@@ -131,9 +136,9 @@ export const SHORTS_AND_SKIRTS: PartsById<BottomArt> = {
       seam: strokeTapered(transformPath('M10 6Q13 24 8 43', { scaleX }), bottom.shade, 3, 0.7),
     });
     return {
-      hips: drawSeat(bottom),
       thigh: drawThigh(1),
       rearThigh: drawThigh(-1),
+      thighGusset: drawGusset(bottom),
       shin: drawBareShin(skin),
     };
   },

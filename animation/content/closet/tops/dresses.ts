@@ -89,8 +89,11 @@ export const DRESSES: PartsById<TopArt> = {
       },
       ...drawShortSleeves(top, skin, trimColor),
       legwear: drawKneeSkirt(top, skin, orientPath => ({
-        dots: strokePath(orientPath(drawDots('M-12 22Q2 22 15 18M-5 36Q8 35 20 31')), trimColor, 5),
-        petticoat: strokePath(orientPath(KNEE_HEM_CURVE), trimColor, 5),
+        dotsAndPetticoat: strokePath(
+          orientPath(drawDots('M-12 22Q2 22 15 18M-5 36Q8 35 20 31') + KNEE_HEM_CURVE),
+          trimColor,
+          5,
+        ),
       })),
     };
   },

@@ -1,3 +1,4 @@
+import { getBone } from '../../rig/gussets';
 import type { BoneName } from '../../rig/rig';
 import type { Point } from '../../shapes/shape';
 import type { ActorFrame } from './frame';
@@ -17,7 +18,7 @@ export interface BonePlacement extends Point {
  */
 export function positionBone(actor: ActorFrame, boneName: BoneName): BonePlacement {
   'worklet';
-  const bone = actor.skeleton[boneName];
+  const bone = getBone(actor.skeleton, boneName);
   const radians = bone.degrees * RADIANS_PER_DEGREE;
   const axisX = -Math.sin(radians) * actor.scaleX;
   const axisY = Math.cos(radians) * actor.scaleY;
