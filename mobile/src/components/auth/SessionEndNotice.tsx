@@ -1,10 +1,10 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { createContext } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { SessionEndReason } from '../../state/account/sessionEnd';
-import { colors, radii, sizes, spacing } from '../../theme/tokens';
-import { AppText } from '../common/typography/AppText';
+import { colors, sizes } from '../../theme/tokens';
+import { NoticeCard } from '../common/states/NoticeCard';
 
 const NOTICES: Record<SessionEndReason, { title: string; text: string }> = {
   active: {
@@ -24,28 +24,15 @@ export function SessionEndNotice({ reason }: { reason: SessionEndReason }) {
   useAnnouncement(`${notice.title}. ${notice.text}`);
 
   return (
-    <View role="alert" style={styles.notice}>
-      <LogOut size={sizes.icon} color={colors.coinColor} />
-      <View style={styles.text}>
-        <AppText variant="label">{notice.title}</AppText>
-        <AppText variant="caption" color="textSecondary">
-          {notice.text}
-        </AppText>
-      </View>
-    </View>
+    <NoticeCard
+      role="alert"
+      icon={<LogOut size={sizes.icon} color={colors.coinColor} />}
+      {...notice}
+      style={styles.notice}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  notice: {
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radii.tile,
-    backgroundColor: colors.accentBackground,
-  },
-  text: { flex: 1, gap: 2 },
+  notice: { alignSelf: 'stretch', backgroundColor: colors.accentBackground },
 });

@@ -1,9 +1,8 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { clamp } from 'react-native-reanimated';
 import { colors, radii, sizes, spacing } from '../../../theme/tokens';
-import { Touchable } from '../../common/controls/Touchable';
 import { MenuOverlay } from '../../common/sheets/MenuOverlay';
-import { EmojiGlyph } from './EmojiGlyph';
+import { EmojiOption } from './EmojiOption';
 import { applySkinTone, SKIN_TONES } from './skinTones';
 
 const MENU_WIDTH = SKIN_TONES.length * sizes.touchTarget + 2 * spacing.xs;
@@ -36,16 +35,15 @@ export function SkinToneMenu({ target, onSelect, onClose }: SkinToneMenuProps) {
           const emoji = applySkinTone(target.emoji, skinTone);
           const isSelected = emoji === target.emoji;
           return (
-            <Touchable
+            <EmojiOption
               key={skinTone.name}
               role="radio"
               accessibilityLabel={skinTone.name}
               aria-checked={isSelected}
               onPress={() => onSelect(emoji)}
-              style={[styles.option, isSelected && styles.selectedOption]}
-            >
-              <EmojiGlyph emoji={emoji} />
-            </Touchable>
+              emoji={emoji}
+              isSelected={isSelected}
+            />
           );
         })}
       </View>
@@ -62,12 +60,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.selectedBackground,
     boxShadow: `0 4px 16px ${colors.backdrop}`,
   },
-  option: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.full,
-  },
-  selectedOption: { backgroundColor: colors.accentFill },
 });

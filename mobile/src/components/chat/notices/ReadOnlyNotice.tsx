@@ -1,9 +1,9 @@
 import type { ClosedReason } from '@poppet/core';
 import Lock from 'lucide-react-native/icons/lock';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, spacing } from '../../../theme/tokens';
-import { AppText } from '../../common/typography/AppText';
+import { colors, spacing } from '../../../theme/tokens';
+import { NoticeCard } from '../../common/states/NoticeCard';
 
 const REASON_TEXT: Record<ClosedReason, string> = {
   friend_removed: "You're no longer friends. It reopens if you add each other again.",
@@ -16,31 +16,16 @@ export function ReadOnlyNotice({ closedReason }: { closedReason: ClosedReason | 
   const marginBottom = useSafeAreaInsets().bottom + spacing.sm;
 
   return (
-    <View accessible role="status" style={[styles.notice, { marginBottom }]}>
-      <Lock size={20} color={colors.textSecondary} />
-      <View style={styles.text}>
-        <AppText variant="label">This chat is read-only</AppText>
-        {closedReason !== null && (
-          <AppText variant="caption" color="textSecondary">
-            {REASON_TEXT[closedReason]}
-          </AppText>
-        )}
-      </View>
-    </View>
+    <NoticeCard
+      role="status"
+      icon={<Lock size={20} color={colors.textSecondary} />}
+      title="This chat is read-only"
+      text={closedReason && REASON_TEXT[closedReason]}
+      style={[styles.notice, { marginBottom }]}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  notice: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    marginTop: spacing.sm,
-    marginHorizontal: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderRadius: radii.tile,
-    backgroundColor: colors.cardBackground,
-  },
-  text: { flex: 1, gap: 2 },
+  notice: { marginTop: spacing.sm, marginHorizontal: spacing.md },
 });

@@ -1,9 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, spacing } from '../../../theme/tokens';
+import { spacing } from '../../../theme/tokens';
 import { IconButton } from '../../common/controls/IconButton';
-import { Touchable } from '../../common/controls/Touchable';
-import { EmojiGlyph } from '../emoji/EmojiGlyph';
+import { EmojiOption } from '../emoji/EmojiOption';
 
 export const HEART = '❤️';
 
@@ -27,14 +26,13 @@ export function QuickReactions({ selectedEmoji, onSelect, onOpenPicker }: QuickR
       {emojis.map(emoji => {
         const isSelected = emoji === selectedEmoji;
         return (
-          <Touchable
+          <EmojiOption
             key={emoji}
             accessibilityLabel={isSelected ? `Remove ${emoji}` : `React with ${emoji}`}
             onPress={() => onSelect(isSelected ? null : emoji)}
-            style={[styles.option, isSelected && styles.selectedOption]}
-          >
-            <EmojiGlyph emoji={emoji} />
-          </Touchable>
+            emoji={emoji}
+            isSelected={isSelected}
+          />
         );
       })}
       <IconButton
@@ -54,12 +52,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     paddingBottom: spacing.md,
   },
-  option: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.full,
-  },
-  selectedOption: { backgroundColor: colors.accentFill },
 });
