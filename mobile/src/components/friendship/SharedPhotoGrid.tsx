@@ -1,9 +1,8 @@
 import cameraImage from '@lobehub/fluent-emoji-3d/assets/1f4f8.webp';
 import { getErrorCode, getMediaUrls } from '@poppet/core';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
+import { useRefetchOnScreenFocus } from '../../hooks/useRefetchOnScreenFocus';
 import { useServices } from '../../hooks/useServices';
 import { useAppNavigation } from '../../routing/useAppNavigation';
 import type { Person } from '../../state/friends/friendSelectors';
@@ -30,11 +29,7 @@ export function SharedPhotoGrid({ friend, header }: { friend: Person; header: Re
     useGetPhotoEventsInfiniteQuery({ conversationId: friend.conversationId });
 
   // A photo can be unsent while the viewer covers this list.
-  const isFocused = useIsFocused();
-  const refreshPhotos = useLatestCallback(() => currentData && refetch());
-  useEffect(() => {
-    if (isFocused) void refreshPhotos();
-  }, [isFocused, refreshPhotos]);
+  useRefetchOnScreenFocus({ currentData, refetch });
 
   const events = currentData?.pages.flatMap(page => page.documents) ?? [];
   const photos = events.flatMap(event =>

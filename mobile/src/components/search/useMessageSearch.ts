@@ -1,9 +1,8 @@
 import { getErrorCode, MAX_MESSAGE_QUERY_LENGTH, splitSearchWords } from '@poppet/core';
-import { useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect, useMemo } from 'react';
-import useLatestCallback from 'use-latest-callback';
+import { useMemo } from 'react';
 import { useDebouncedText } from '../../hooks/useDebouncedText';
+import { useRefetchOnScreenFocus } from '../../hooks/useRefetchOnScreenFocus';
 import { useAppSelector } from '../../state/hooks';
 import { useSearchMessagesInfiniteQuery } from '../../state/search/searchRequests';
 import { selectSearchResults } from '../../state/search/searchSelectors';
@@ -20,11 +19,7 @@ export function useMessageSearch(text: string, conversationId: string | null) {
   const { currentData, isFetching, refetch } = request;
 
   // A message can be edited or unsent while its chat covers the results.
-  const isFocused = useIsFocused();
-  const refreshResults = useLatestCallback(() => currentData && refetch());
-  useEffect(() => {
-    if (isFocused) void refreshResults();
-  }, [isFocused, refreshResults]);
+  useRefetchOnScreenFocus({ currentData, refetch });
 
   const errorCode = request.isError && !isFetching ? getErrorCode(request.error) : null;
   const isSavedOnly = !isOnline || (errorCode !== null && !currentData);

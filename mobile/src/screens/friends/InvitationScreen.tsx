@@ -1,9 +1,8 @@
 import type { InvitePreview } from '@poppet/core';
-import { CommonActions } from '@react-navigation/native';
 import { Button } from '../../components/common/controls/Button';
 import { Invitation, type InvitationContent } from '../../components/invite/Invitation';
-import { getRoutesToChat } from '../../components/notifications/routesToChat';
 import { useTask } from '../../hooks/useTask';
+import { createOpenChatAction } from '../../routing/openChatAction';
 import type { ScreenProps } from '../../routing/routes';
 import { useAcceptInviteMutation } from '../../state/sharing/sharingRequests';
 
@@ -15,10 +14,10 @@ export function InvitationScreen({ navigation, route }: ScreenProps<'Invitation'
   const acceptTask = useTask(async () => {
     const response = await acceptInvite({ code }).unwrap();
     if (response.status !== 'accepted' || !navigation.isFocused()) return;
-    navigation.dispatch(state => {
-      const routes = getRoutesToChat(state.routes.slice(0, -1), response.conversationId);
-      return CommonActions.reset({ index: routes.length - 1, routes });
-    });
+    // The last route is this screen, which the chat replaces.
+    navigation.dispatch(({ routes }) =>
+      createOpenChatAction(routes.slice(0, -1), response.conversationId),
+    );
   });
 
   function getContent({ displayName, relation }: InvitePreview): InvitationContent {

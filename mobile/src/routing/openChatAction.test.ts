@@ -1,7 +1,10 @@
-import { getRoutesToChat } from './routesToChat';
+import { createOpenChatAction } from './openChatAction';
 
 const TABS = { name: 'Tabs' };
 const NEW_CHAT = { name: 'Chat', params: { conversationId: 'ann_theo' } };
+
+const getRoutesToChat = (routes, conversationId) =>
+  createOpenChatAction(routes, conversationId).payload.routes;
 
 it('replaces another chat and the screens above it', () => {
   const routes = [

@@ -1,3 +1,5 @@
+import { CommonActions } from '@react-navigation/native';
+
 interface StackRoute {
   name: string;
   params?: object;
@@ -10,13 +12,11 @@ function isChatRoute({ name, params = {} }: StackRoute, conversationId: string):
   return name === 'Chat' && 'conversationId' in params && params.conversationId === conversationId;
 }
 
-/** Returns `routes` with the chat on top. The screens under it keep their unsaved input. */
-export function getRoutesToChat(
-  routes: readonly StackRoute[],
-  conversationId: string,
-): StackRoute[] {
+/** Returns an action that resets the stack to `routes` with the chat on top. Kept routes stay mounted. */
+export function createOpenChatAction(routes: readonly StackRoute[], conversationId: string) {
   const replacedIndex = routes.findIndex(({ name }) => REPLACED_ROUTE_NAMES.includes(name));
   const keptRoutes = replacedIndex === -1 ? routes : routes.slice(0, replacedIndex);
   const openChatRoute = routes.find(route => isChatRoute(route, conversationId));
-  return [...keptRoutes, openChatRoute ?? { name: 'Chat', params: { conversationId } }];
+  const chatRoute = openChatRoute ?? { name: 'Chat', params: { conversationId } };
+  return CommonActions.reset({ index: keptRoutes.length, routes: [...keptRoutes, chatRoute] });
 }
