@@ -1,4 +1,5 @@
 import type { DeviceServices } from '@poppet/mobile/src/services/deviceServices';
+import { createFakePushService } from '../../fakes/fakePushService';
 import { updatePhoneState } from '../phoneState';
 import { previewAudioService } from './previewAudioService';
 import { previewContactsService } from './previewContactsService';
@@ -7,19 +8,26 @@ import { loadPreviewFileStore } from './previewFileStore';
 import { previewLinkService } from './previewLinkService';
 import { previewNotificationPresenter } from './previewNotificationPresenter';
 import { previewPhotoPicker } from './previewPhotoPicker';
-import { createPreviewPushService } from './previewPushService';
 import { previewShareService } from './previewShareService';
 import { previewSystemSettings } from './previewSystemSettings';
 
+const PUSH_TOKEN_STORAGE_KEY = 'preview.pushToken';
+
+function getOrCreatePushToken(): string {
+  const token = sessionStorage.getItem(PUSH_TOKEN_STORAGE_KEY) ?? crypto.randomUUID();
+  sessionStorage.setItem(PUSH_TOKEN_STORAGE_KEY, token);
+  return token;
+}
+
+/** Each browser tab simulates one device, so its state is in sessionStorage, which survives a reload. */
 export async function loadPreviewDeviceServices(): Promise<DeviceServices> {
   return {
-    // Each tab is a phone of its own.
     deviceStorage: {
       getItem: async key => sessionStorage.getItem(key),
       setItem: async (key, value) => sessionStorage.setItem(key, value),
       removeItem: async key => sessionStorage.removeItem(key),
     },
-    pushService: createPreviewPushService(),
+    pushService: createFakePushService({ host: location.hostname, token: getOrCreatePushToken() }),
     notificationPresenter: previewNotificationPresenter,
     photoPicker: previewPhotoPicker,
     photoLibrary: previewPhotoLibrary,

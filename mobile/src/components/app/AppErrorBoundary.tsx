@@ -11,7 +11,9 @@ import { Illustration } from '../common/graphics/Illustration';
 import { Screen } from '../common/layout/Screen';
 import { StateMessage } from '../common/states/StateMessage';
 
-/** Draws no avatar, because the error can come from the avatar renderer. */
+// This is not an avatar, because the error can come from the avatar renderer.
+const ILLUSTRATION = <Illustration image={bandagedFaceImage} size={112} />;
+
 function ErrorFallback({ resetErrorBoundary }: FallbackProps) {
   const services = useServices();
   const contactSupportTask = useContactSupportTask();
@@ -31,7 +33,7 @@ function ErrorFallback({ resetErrorBoundary }: FallbackProps) {
     return (
       <Screen>
         <StateMessage
-          illustration={<Illustration image={bandagedFaceImage} size={112} />}
+          illustration={ILLUSTRATION}
           title="Sign out and start fresh?"
           message="Your chats come back when you sign in. Unsent messages and drafts are deleted."
         >
@@ -55,7 +57,7 @@ function ErrorFallback({ resetErrorBoundary }: FallbackProps) {
   return (
     <Screen>
       <StateMessage
-        illustration={<Illustration image={bandagedFaceImage} size={112} />}
+        illustration={ILLUSTRATION}
         title="Poppet tripped over something"
         message="Your chats and coins are safe. If this keeps happening, let us know."
       >

@@ -1,5 +1,6 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import type { Chat } from '../../state/chats/chat';
+import { sendItem, type ItemContent } from '../../state/composer/sendThunks';
 import { useAppSelector } from '../../state/hooks';
 import { selectIsPartnerTyping } from '../../state/timeline/openChatSlice';
 import { selectScenePlace } from '../../state/timeline/placeSelectors';
@@ -20,7 +21,7 @@ import { ConversationTimeline } from './timeline/ConversationTimeline';
 import { useInputPanel } from './useInputPanel';
 import { useMilestoneCelebration } from './useMilestoneCelebration';
 import { useOpenChat } from './useOpenChat';
-import { useSendItem } from './useSendItem';
+import { useSendEvent } from './useSendEvent';
 import { useChatVoice } from './voice/useChatVoice';
 import { VoicePlayerContext } from './voice/useVoicePlayer';
 
@@ -50,7 +51,11 @@ export function Conversation({ chat, jumpTo }: { chat: Chat; jumpTo?: EventPosit
   useMilestoneCelebration(chat, player, inputPanel.isTyping);
 
   const { voicePlayer, voice } = useChatVoice(chat);
-  const sendItem = useSendItem(id);
+  const sendEvent = useSendEvent();
+  const handleSendItem = useCallback(
+    (content: ItemContent) => sendEvent(sendItem(id, content)),
+    [id, sendEvent],
+  );
   const sharedProps = { chat, inputPanel, placeId, moodId };
 
   return (
@@ -65,21 +70,25 @@ export function Conversation({ chat, jumpTo }: { chat: Chat; jumpTo?: EventPosit
         isPartnerTyping={isPartnerTyping}
         userCompanionId={userCompanionId}
         partnerCompanionId={partnerCompanionId}
-        onSendItem={sendItem}
+        onSendItem={handleSendItem}
       />
-      <ChatBody {...sharedProps} notices={<ChatNotices chat={chat} />} onSendItem={sendItem}>
+      <ChatBody {...sharedProps} notices={<ChatNotices chat={chat} />} onSendItem={handleSendItem}>
         <ConversationTimeline
           chat={chat}
           onSetSceneCollapsed={inputPanel.setSceneCollapsed}
           onReplay={replayEvent}
-          onSendItem={sendItem}
+          onSendItem={handleSendItem}
         />
         {chat.status === 'read_only' ? (
           <ReadOnlyNotice closedReason={chat.closedReason} />
         ) : (
           <>
             <OutboxNotices conversationId={id} inputPanel={inputPanel} />
-            <DraftComposer conversationId={id} inputPanel={inputPanel} onSendItem={sendItem} />
+            <DraftComposer
+              conversationId={id}
+              inputPanel={inputPanel}
+              onSendItem={handleSendItem}
+            />
           </>
         )}
       </ChatBody>

@@ -50,10 +50,10 @@ export function useOpenChat(
 
   useEffect(() => {
     if (!isFocused) return;
-    const stopArrivals = observeArrivals(store, conversationId, event => reportEvent(event));
+    const stopArrivals = observeArrivals(store, conversationId, reportEvent);
     const stopChanges = observeEventChanges(store, conversationId, {
-      onReaction: reaction => reportReaction(reaction),
-      onContentRemoved: clientId => reportRemoval(clientId),
+      onReaction: reportReaction,
+      onContentRemoved: reportRemoval,
     });
     store.dispatch(chatOpened(conversationId));
     return () => {

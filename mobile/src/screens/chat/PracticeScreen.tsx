@@ -18,21 +18,8 @@ import { Screen } from '../../components/common/layout/Screen';
 import type { ScreenProps } from '../../routing/routes';
 
 export function PracticeScreen({ navigation, route }: ScreenProps<'Practice'>) {
-  const {
-    chat,
-    player,
-    events,
-    handlers,
-    addEvent,
-    placeId,
-    isNight,
-    moodId,
-    exportedClip,
-    userCompanionId,
-    partnerCompanionId,
-    isMascotTyping,
-    tourIndex,
-  } = usePracticeChat();
+  const { chat, placeId, moodId, sceneProps, events, handlers, addEvent, tourIndex } =
+    usePracticeChat();
   const inputPanel = useInputPanel();
   const [drawerFilter, setDrawerFilter] = useState<DrawerFilter>();
   const sharedProps = { chat, inputPanel, placeId, moodId };
@@ -66,16 +53,7 @@ export function PracticeScreen({ navigation, route }: ScreenProps<'Practice'>) {
           onPress={() => navigation.navigate('Invite')}
         />
       </ChatHeader>
-      <ChatScene
-        {...sharedProps}
-        player={player}
-        isNight={isNight}
-        exportedClip={exportedClip}
-        userCompanionId={userCompanionId}
-        partnerCompanionId={partnerCompanionId}
-        onSendItem={addEvent}
-        isPartnerTyping={isMascotTyping}
-      />
+      <ChatScene {...sharedProps} {...sceneProps} onSendItem={addEvent} />
       <ChatBody {...sharedProps} requestedFilter={drawerFilter} onSendItem={sendFromDrawer}>
         {events.length > 0 ? (
           <Timeline events={events} chat={chat} handlers={handlers} />

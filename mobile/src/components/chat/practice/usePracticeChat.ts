@@ -84,19 +84,15 @@ export function usePracticeChat() {
     };
   }, [chat, isNight, lastItemEvent, placeId]);
 
-  return {
-    exportedClip,
-    chat,
+  const sceneProps = {
     player,
-    events,
-    handlers,
-    addEvent,
-    placeId,
     isNight,
+    exportedClip,
     userCompanionId: findCompanionId(events, chat.userId),
     partnerCompanionId: findCompanionId(events, chat.partnerId),
-    moodId: findMoodId(events, chat.userId),
-    isMascotTyping: isTyping,
-    tourIndex,
+    isPartnerTyping: isTyping,
   };
+  const moodId = findMoodId(events, chat.userId);
+
+  return { chat, placeId, moodId, sceneProps, events, handlers, addEvent, tourIndex };
 }

@@ -1,3 +1,4 @@
+import type { PlaybackRequest } from '@poppet/animation/content/playback/playbackRequest';
 import type { EventDocument } from '@poppet/core';
 import { useMemo, useState } from 'react';
 import type { Chat } from '../../../state/chats/chat';
@@ -9,31 +10,30 @@ export function useEventPlayer(chat: Chat) {
   const player = useScenePlayer();
   const [lastItemEvent, setLastItemEvent] = useState<EventDocument | null>(null);
 
-  const controls = useMemo(
-    () => ({
+  const controls = useMemo(() => {
+    /** The user's own request starts at once, and the partner's is queued. */
+    function playRequest(request: PlaybackRequest) {
+      if (request.from === 'user') player.playNow(request);
+      else player.enqueue(request);
+    }
+
+    function startEvent(event: EventDocument, onRequest: (request: PlaybackRequest) => void) {
+      if (event.itemId !== null) setLastItemEvent(event);
+      const request = toPlaybackRequest(event, chat);
+      if (request) onRequest(request);
+    }
+
+    return {
       player,
-      /** The user's own event starts at once, and the partner's is queued. */
-      playEvent(event: EventDocument) {
-        if (event.itemId !== null) setLastItemEvent(event);
-        const request = toPlaybackRequest(event, chat);
-        if (request?.from === 'user') player.playNow(request);
-        if (request?.from === 'partner') player.enqueue(request);
-      },
+      playEvent: (event: EventDocument) => startEvent(event, playRequest),
+      replayEvent: (event: EventDocument) => startEvent(event, player.playNow),
       /** The emoji selects the gesture, as it does in a message. */
       playReaction({ userId, emoji }: Reaction) {
         const isOwn = userId === chat.userId;
         const sentence = `${isOwn ? 'You' : chat.partner.displayName} reacted with ${emoji}`;
-        const request = { type: 'speech', text: emoji, sentence } as const;
-        if (isOwn) player.playNow({ ...request, from: 'user' });
-        else player.enqueue({ ...request, from: 'partner' });
+        playRequest({ type: 'speech', text: emoji, sentence, from: isOwn ? 'user' : 'partner' });
       },
-      replayEvent(event: EventDocument) {
-        if (event.itemId !== null) setLastItemEvent(event);
-        const request = toPlaybackRequest(event, chat);
-        if (request) player.playNow(request);
-      },
-    }),
-    [chat, player],
-  );
+    };
+  }, [chat, player]);
   return { ...controls, lastItemEvent };
 }

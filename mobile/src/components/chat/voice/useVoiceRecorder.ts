@@ -83,10 +83,7 @@ export function useVoiceRecorder(conversationId: string, onPermissionDenied: () 
 
   const isScreenActive = useIsScreenActive();
   const keepRecording = useLatestCallback(() => finish('keep'));
-  useEffect(
-    () => (isScreenActive ? () => keepRecording() : undefined),
-    [isScreenActive, keepRecording],
-  );
+  useEffect(() => (isScreenActive ? keepRecording : undefined), [isScreenActive, keepRecording]);
 
   return { mode, loudness, start, finish, lock: () => setMode(current => current && 'locked') };
 }

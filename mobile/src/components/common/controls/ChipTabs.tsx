@@ -23,19 +23,18 @@ export function ChipTabs<Id extends string>({
   const windowWidth = useWindowDimensions().width;
   const centerXById = useRef(new Map<Id, number>());
 
-  function centerSelectedChip() {
+  const centerSelectedChip = useLatestCallback(() => {
     const centerX = centerXById.current.get(selectedId);
     if (centerX === undefined) return;
     scrollView.current?.scrollTo({ x: Math.max(0, centerX - windowWidth / 2) });
-  }
+  });
 
   function saveCenterX(id: Id, { x, width }: LayoutRectangle) {
     centerXById.current.set(id, x + width / 2);
     if (id === selectedId) centerSelectedChip();
   }
 
-  const followSelection = useLatestCallback(centerSelectedChip);
-  useEffect(() => followSelection(), [followSelection, selectedId, windowWidth]);
+  useEffect(() => centerSelectedChip(), [centerSelectedChip, selectedId, windowWidth]);
 
   return (
     <ScrollView

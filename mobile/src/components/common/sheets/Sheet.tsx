@@ -1,16 +1,7 @@
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
 import { Fragment, useCallback, useEffect, useState, type ReactNode } from 'react';
-import { SheetPanel } from './SheetPanel';
-
-interface SheetProps {
-  isOpen: boolean;
-  onClose: () => void;
-  accessibilityLabel: string;
-  /** Set to false when the content is a list that scrolls by itself. */
-  isScrollable?: boolean;
-  children: ReactNode;
-}
+import { SheetPanel, type SheetProps } from './SheetPanel';
 
 /** Returns how many times `isOpen` has changed to true. */
 function useOpenCount(isOpen: boolean): number {

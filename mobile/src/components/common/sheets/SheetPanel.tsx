@@ -28,13 +28,18 @@ import { useSheetRegistration } from './SheetHost';
 const TRANSITION_MS = 240;
 const DISMISS_DISTANCE = 80;
 
-interface SheetPanelProps {
+export interface SheetProps {
   isOpen: boolean;
   onClose: () => void;
-  onExited: () => void;
   accessibilityLabel: string;
+  /** Set to false when the content is a list that scrolls by itself. */
   isScrollable?: boolean;
   children: ReactNode;
+}
+
+interface SheetPanelProps extends SheetProps {
+  /** Called when the exit animation has ended. */
+  onExited: () => void;
 }
 
 export function SheetPanel({
