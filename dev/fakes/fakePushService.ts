@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { PUSH_SERVER_PORT } from '../push/pushServerAddress';
 import { createEmitter } from './emitter';
 
-/** Hands the pushes of the dev push server to the app, as FCM hands over data messages. */
+/** Delivers the pushes of the dev push server to the app, as FCM delivers data messages. */
 export function createFakePushService({
   host,
   token,

@@ -5,7 +5,7 @@ const LOUDNESS_DBFS = -25;
 const LOUDNESS_WINDOW_MS = 100;
 const ATTACK_MS = 4;
 const RELEASE_MS = 25;
-/** A decaying layer falls by e to this power over its duration. */
+/** The amplitude of a decaying layer is exp(-DECAY_EXPONENT) at its end. */
 const DECAY_EXPONENT = 4;
 const NOISE_DAMPING = 0.7;
 
@@ -61,7 +61,10 @@ function createNoiseOscillator(): Oscillator {
   };
 }
 
-/** Starts and ends at 0, because a step would click. */
+/**
+ * Returns the envelope at `timeMs`. It starts and ends at 0, because a discontinuity is an audible
+ * click.
+ */
 function getAmplitude({ durationMs, envelope = 'decay', gain = 1 }: Layer, timeMs: number): number {
   const progress = timeMs / durationMs;
   const fade = Math.min(1, timeMs / ATTACK_MS, (durationMs - timeMs) / RELEASE_MS);

@@ -1,7 +1,7 @@
 import { getButton, getChatRow } from './controls';
 
 const LONG_PRESS_MS = 600;
-/** A control that has just appeared ignores the second tap of a double tap. */
+/** Exceeds the double tap interval, during which a newly mounted control ignores presses. */
 const SLOW_TAP_MS = 450;
 
 export async function openChatMenu(page, partner) {

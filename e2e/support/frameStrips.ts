@@ -5,7 +5,7 @@ import sharp from 'sharp';
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../output/screenshots/clips');
 const FRAME_COUNT = 8;
 
-/** Two animation frames, in which the views catch up with a jump of the clock. */
+/** Two animation frames, which the views need to render after the clock is advanced. */
 const RENDER_MS = 32;
 
 /** Advances the paused clock of `page` through `durationMs`, and captures the area `clip`. */

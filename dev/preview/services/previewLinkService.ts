@@ -1,12 +1,14 @@
 import { getInviteAppUrl } from '@poppet/core';
 import type { LinkService } from '@poppet/mobile/src/services/deviceServices';
 
-/** The preview is the dev download page, so its `?invite=CODE` stands in for a `poppet://` link. */
+/**
+ * The dev invite page links to the preview with `?invite=CODE`, which replaces a `poppet://` link.
+ */
 export const previewLinkService: LinkService = {
   onOpen(listener) {
     const code = new URLSearchParams(location.search).get('invite');
     if (code !== null) {
-      // A reload is a cold start from the home screen, which has no link.
+      // The parameter is removed, so that a reload does not open the link again.
       history.replaceState(null, '', location.pathname);
       listener(getInviteAppUrl(code));
     }

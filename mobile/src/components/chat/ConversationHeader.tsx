@@ -24,14 +24,14 @@ export const ConversationHeader = memo(function ConversationHeader({
   isPartnerTyping,
 }: ConversationHeaderProps) {
   const navigation = useAppNavigation();
-  const [isProfileOpen, setIsProfileOpen] = useState(false);
+  const [isOptionsSheetOpen, setIsOptionsSheetOpen] = useState(false);
   const isFriend = useAppSelector(state => selectRelationship(state, chat.partnerId) === 'friend');
   const dayCount = useAppSelector(state => (isFriend ? selectDaysTogether(state, chat.id) : 0));
-  // A milestone takes the whole line.
+  // The mood is omitted at a milestone, so that the subtitle has space for "N days together".
   const moodText = MILESTONE_DAY_COUNTS.includes(dayCount)
     ? undefined
     : getMoodText(chat.partner.mood);
-  const openOptions = () => setIsProfileOpen(true);
+  const openOptions = () => setIsOptionsSheetOpen(true);
   const openFriendProfile = () => navigation.navigate('FriendProfile', { userId: chat.partnerId });
 
   return (
@@ -61,8 +61,8 @@ export const ConversationHeader = memo(function ConversationHeader({
       <ProfileSheet
         userId={chat.partnerId}
         profile={chat.partner}
-        isOpen={isProfileOpen}
-        onClose={() => setIsProfileOpen(false)}
+        isOpen={isOptionsSheetOpen}
+        onClose={() => setIsOptionsSheetOpen(false)}
         onOpenProfile={openFriendProfile}
       />
     </ChatHeader>

@@ -13,7 +13,7 @@ export function describeChatEvent(event: DescribableEvent, chat: Chat): string {
   return describeEvent({ ...event, body }, getViewer(chat));
 }
 
-/** Returns the one line that stands for an event in a reply. It is never empty. */
+/** Returns a non-empty, single-line summary of the event that a reply quotes. */
 export function getQuoteText(quote: Quote, chat: Chat): string {
   if (quote === 'unloaded') return 'An earlier message';
   if (quote === 'missing') return "This message isn't available";

@@ -47,7 +47,7 @@ export function useInputPanel() {
     MAX_PICKER_HEIGHT,
   );
   const isTyping = useKeyboardState(state => state.isVisible) || type === 'emoji';
-  // The user has dragged the scene up or scrolled back.
+  // True after the user has dragged the scene up or scrolled to older events.
   const [isReading, setIsReading] = useState(false);
   const readingProgress = useSharedValue(0);
   const isSceneCollapsed = isTyping || isReading;
@@ -64,7 +64,8 @@ export function useInputPanel() {
     ),
   );
 
-  // The picker holds the keyboard's space while one replaces the other, so the composer stays still.
+  // The picker takes over the keyboard's height during a switch between the two, so that the
+  // composer does not move.
   useEffect(() => {
     if (type === 'emoji') {
       visiblePickerHeight.set(height.get());

@@ -14,7 +14,10 @@ function selectUncelebratedDayCount(state: RootState, conversationId: string): n
   return MILESTONE_DAY_COUNTS.includes(dayCount) && !isCelebrated ? dayCount : null;
 }
 
-/** Plays a milestone of days together once. It waits while `isTyping`, which collapses the scene. */
+/**
+ * Plays each milestone of days together once. It is deferred while `isTyping`, which collapses the
+ * scene.
+ */
 export function useMilestoneCelebration(chat: Chat, player: ScenePlayer, isTyping: boolean): void {
   const { id: conversationId, status } = chat;
   const dispatch = useAppDispatch();

@@ -14,7 +14,7 @@ export interface ProfileContentProps {
   userId: string;
   profile: LimitedProfile;
   onClose: () => void;
-  /** Links a friend's menu to their profile screen. */
+  /** Opens the profile screen of a friend. Without it, the sheet has no link to that screen. */
   onOpenProfile?: () => void;
 }
 

@@ -25,7 +25,8 @@ export function ReportForm({
   onCancel,
 }: ProfileStepProps) {
   const [reportUser] = useReportUserMutation();
-  // A report blocks, which must not change the text while the sheet closes.
+  // Read only on mount: a report also blocks the user, which would change the text of the closing
+  // sheet.
   const [wasBlocked] = useState(useAppSelector(selectBlockedUserIds).has(userId));
   const [selectedReason, setSelectedReason] = useState<ReportReason | null>(null);
   const reportTask = useTask(async (reason: ReportReason) => {

@@ -11,7 +11,7 @@ type UserSearchInput =
   | { type: 'empty' | 'short_name' | 'incomplete_email' | 'own_email' };
 
 export function parseUserSearchInput(typedText: string, ownEmail: string): UserSearchInput {
-  // People type a name as the handle `@name`.
+  // A leading `@` is removed, because users type names like handles.
   const text = normalizeDisplayName(typedText).replace(/^@ ?/, '');
   if (text === '') return { type: 'empty' };
 

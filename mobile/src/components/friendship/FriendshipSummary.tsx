@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.lg,
   },
-  // The height of three lines, so that the late arrival of the last one moves nothing.
+  // `minHeight` reserves three lines, so that the layout does not shift when "Last active" loads.
   text: { flexGrow: 1, flexShrink: 1, minHeight: 66, justifyContent: 'center' },
   section: { marginTop: spacing.xs },
 });

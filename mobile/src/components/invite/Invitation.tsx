@@ -101,7 +101,9 @@ function InvitationBody({ code, getContent }: InvitationProps) {
   );
 }
 
-/** Shows who sent an invite. Leaving the screen answers the invite, but signing in does not. */
+/**
+ * Shows who sent an invite. Closing the screen clears the pending code, and signing in keeps it.
+ */
 export function Invitation(props: InvitationProps) {
   const navigation = useAppNavigation();
   const { setCode } = usePendingInvite();

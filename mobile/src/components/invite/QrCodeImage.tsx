@@ -2,7 +2,7 @@ import Svg, { Path } from 'react-native-svg';
 import { toQR } from 'toqr';
 import { colors } from '../../theme/tokens';
 
-/** The parent provides the light margin that a scanner needs. */
+/** The parent view must provide the quiet zone, a light margin that scanners require. */
 export function QrCodeImage({ text, size }: { text: string; size: number }) {
   const modules = toQR(text);
   const sideLength = Math.sqrt(modules.length);

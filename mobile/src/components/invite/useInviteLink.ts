@@ -6,7 +6,10 @@ import { useGetInviteLinkMutation } from '../../state/sharing/sharingRequests';
 
 const INVITE_MESSAGE = 'Join me on Poppet, where our avatars act out the chat!';
 
-/** Each function makes a new link, because a link befriends one person. */
+/**
+ * Each function creates a new link, because only the first user to accept a link becomes a friend
+ * at once.
+ */
 export function useInviteLink() {
   const dispatch = useAppDispatch();
   const { shareService } = useServices();

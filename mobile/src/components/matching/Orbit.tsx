@@ -13,7 +13,7 @@ const ROTATION: CSSAnimationProperties = {
   animationIterationCount: 'infinite',
 };
 
-/** Keeps a satellite upright while the orbit turns. */
+/** Cancels the parent's rotation, so that each satellite stays upright. */
 const COUNTER_ROTATION: CSSAnimationProperties = { ...ROTATION, animationDirection: 'reverse' };
 
 /** Moves `satellites` around the center of the parent view. */

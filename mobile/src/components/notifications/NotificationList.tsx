@@ -14,7 +14,9 @@ import { ScreenList } from '../common/layout/ScreenList';
 import { EmptyState } from '../common/states/EmptyState';
 import { NotificationRow } from './NotificationRow';
 
-/** The unread marks stay visible for as long as the user looks at the list. */
+/**
+ * Marks the notifications as read on blur, so that the unread dots stay while the list has focus.
+ */
 function useMarkReadOnBlur(): void {
   const store = useAppStore();
 

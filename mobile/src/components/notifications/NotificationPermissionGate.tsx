@@ -30,7 +30,10 @@ async function isExplainerNeeded({
   return !wasExplained && (await notificationPresenter.getPermission()) === 'requestable';
 }
 
-/** Explains and requests the permission once per installation, when someone could write to the user. */
+/**
+ * Explains and requests the permission once per installation, as soon as the user can receive
+ * notifications.
+ */
 export function NotificationPermissionGate({
   isDeferred = false,
   children,
@@ -39,7 +42,8 @@ export function NotificationPermissionGate({
   const isFocused = useIsFocused();
   const canExpectNotifications = useAppSelector(selectCanExpectNotifications);
   const [status, setStatus] = useState<'unchecked' | 'explaining' | 'complete'>('unchecked');
-  // The gate of another screen can show the explainer before this screen returns.
+  // The check repeats on the next focus, because another screen's gate can show the explainer
+  // meanwhile.
   if (status === 'explaining' && !isFocused) setStatus('unchecked');
   const isCheckDue = status === 'unchecked' && canExpectNotifications && isFocused && !isDeferred;
 

@@ -3,7 +3,7 @@ import { useServices } from '../../hooks/useServices';
 import { useIsNavigatorMounted } from '../../routing/useIsNavigatorMounted';
 import { useOpenTarget } from './useOpenTarget';
 
-/** Opens the target of a tapped push or banner. The services hold a tap until this subscribes. */
+/** Opens the target of a tapped push or banner. The services buffer a tap until this subscribes. */
 export function useNotificationTaps(): void {
   const { pushService, notificationPresenter } = useServices();
   const openTarget = useOpenTarget();

@@ -14,7 +14,9 @@ export const RESULT_HEAD_SIZE = 44;
 interface MessageResultRowProps {
   result: SearchResult;
   query: string;
-  /** A result from one chat is titled with its sender, and any other with its chat. */
+  /**
+   * True if the search covers one chat. The title is then the sender instead of the chat's partner.
+   */
   isInChat: boolean;
   currentTime: number;
 }

@@ -12,12 +12,15 @@ interface SnippetPart {
 
 /** Returns the indexes of the `characters` that belong to a match of a word of `query`. */
 function findMatchedIndexes(characters: string[], query: string): Set<number> {
-  // Normalization changes lengths, so each normalized code unit records its source.
-  const pieces = characters.map(
+  // Normalization changes lengths, so `sourceIndexes` maps each code unit to its index in
+  // `characters`.
+  const normalizedCharacters = characters.map(
     character => normalizeMessageText(character) || character.replace(/\S/gu, ''),
   );
-  const sourceIndexes = pieces.flatMap((piece, index) => Array<number>(piece.length).fill(index));
-  const text = pieces.join('');
+  const sourceIndexes = normalizedCharacters.flatMap((character, index) =>
+    Array<number>(character.length).fill(index),
+  );
+  const text = normalizedCharacters.join('');
 
   const matchedIndexes = splitSearchWords(query).flatMap(queryWord => {
     const indexes: number[] = [];

@@ -21,7 +21,7 @@ export function SignOutRow() {
   const hasUnsent = unsentCount + draftCount > 0;
   const [isConfirming, setIsConfirming] = useState(false);
   const signOutTask = useSignOutTask();
-  // The outbox keeps sending while the sheet is open.
+  // The outbox can become empty while the sheet is open.
   if (isConfirming && !hasUnsent) setIsConfirming(false);
 
   return (

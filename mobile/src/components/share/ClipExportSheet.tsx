@@ -11,7 +11,7 @@ import type { ClipExport, ExportState } from './useClipExport';
 
 const THUMBNAIL_SIZE = { width: 208, height: 156 };
 
-/** The server reports no progress, so the bar approaches the end of each step in its usual time. */
+/** The server reports no progress, so the bar animates over the typical duration of each step. */
 const STEPS = {
   rendering: { message: 'Drawing every frame…', from: 0.03, to: 0.8, durationMs: 6000 },
   downloading: { message: 'Almost there…', from: 0.8, to: 0.98, durationMs: 1500 },

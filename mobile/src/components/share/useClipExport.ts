@@ -5,7 +5,7 @@ import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { useExportClipMutation } from '../../state/sharing/sharingRequests';
 
-/** What to export, and what the sheet shows meanwhile. */
+/** The export request, and the thumbnail that the progress sheet shows. */
 export interface ExportedClip {
   request: EndpointRequest<'exportClip'>;
   thumbnail: {

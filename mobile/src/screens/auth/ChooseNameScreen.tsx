@@ -23,7 +23,7 @@ export function ChooseNameScreen() {
   const [createProfile] = useCreateProfileMutation();
   const userId = useAppSelector(selectUserId);
   const { draft } = useRequiredContext(SignUpContext);
-  // An invite link already names the inviter.
+  // A pending invite code identifies the inviter.
   const asksForInviter = usePendingInvite().code === null;
   const form = useForm({
     defaultValues: draft?.userId === userId ? draft.values : EMPTY_PROFILE_VALUES,

@@ -20,7 +20,7 @@ import { useRequiredContext } from '../../hooks/useRequiredContext';
 
 export function SignUpScreen() {
   const { signUp } = useRequiredContext(SignUpContext);
-  // An invite link already names the inviter.
+  // A pending invite code identifies the inviter.
   const asksForInviter = usePendingInvite().code === null;
   const form = useForm<SignUpValues>({
     defaultValues: { ...EMPTY_PROFILE_VALUES, email: '', password: '' },

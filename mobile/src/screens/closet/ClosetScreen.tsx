@@ -24,7 +24,8 @@ export function ClosetScreen({ navigation, route }: ScreenProps<'Closet'>) {
   const isFocused = useIsFocused();
   const isSaved = editor.saveStatus === 'saved';
 
-  // An effect runs after the render that stops DiscardChangesSheet from preventing this navigation.
+  // This is an effect, because DiscardChangesSheet prevents the navigation until it renders
+  // `isSaved`.
   useEffect(() => {
     if (!isSaved || !isFocused) return;
     showSuccess('Look saved');

@@ -14,11 +14,13 @@ import { useAppSelector } from '../../state/hooks';
 
 export function FriendProfileScreen({ navigation, route }: ScreenProps<'FriendProfile'>) {
   const { userId } = route.params;
-  const friend = useAppSelector(state => selectFriends(state).find(each => each.userId === userId));
+  const friend = useAppSelector(state =>
+    selectFriends(state).find(person => person.userId === userId),
+  );
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const isFocused = useIsFocused();
 
-  // A removal, a block or a deleted account ends the friendship, on either phone.
+  // `friend` becomes undefined after a removal, a block or an account deletion by either user.
   useEffect(() => {
     if (!friend && isFocused) navigation.goBack();
   }, [friend, isFocused, navigation]);

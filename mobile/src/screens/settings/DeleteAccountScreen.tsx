@@ -21,11 +21,11 @@ import { deleteAccount } from '../../state/account/accountThunks';
 import { useAppDispatch } from '../../state/hooks';
 import { spacing } from '../../theme/tokens';
 
-const KEEPING_TEXT = {
+const KEEP_CONTENT_TEXT = {
   removed: 'Your profile, avatar, friendships, coins and everything you bought.',
   kept: 'The messages, photos and voice messages you sent, shown as from "Deleted user", and any reports.',
 };
-const ERASING_TEXT = {
+const ERASE_CONTENT_TEXT = {
   removed:
     'Your profile, avatar, friendships, coins and items, and every message, photo and voice message you sent.',
   kept: `Gifts and actions you sent, and any reports. We keep what you sent to a match for ${MATCH_RETENTION_DAYS} days, hidden.`,
@@ -44,7 +44,7 @@ export function DeleteAccountScreen() {
     },
     { invalid_credentials: 'password' },
   );
-  const text = erasesSentContent ? ERASING_TEXT : KEEPING_TEXT;
+  const text = erasesSentContent ? ERASE_CONTENT_TEXT : KEEP_CONTENT_TEXT;
 
   return (
     <FormScreen header={<BackHeader title="Delete account" />}>
@@ -76,6 +76,6 @@ export function DeleteAccountScreen() {
 }
 
 const styles = StyleSheet.create({
-  // The group has the side margins that the form already provides.
+  // Cancels MenuGroup's side margins, because FormScreen already has padding.
   choice: { marginHorizontal: -spacing.lg },
 });

@@ -12,7 +12,7 @@ import { useCursorEditing } from './useCursorEditing';
 
 interface ComposerProps extends Omit<MessageFieldProps, 'onChangeSelection'> {
   onSendItem: (content: ItemContent) => void;
-  /** Without it, the composer cannot record. */
+  /** The conversation that receives voice messages. Recording is unavailable without it. */
   voiceConversationId?: string;
 }
 

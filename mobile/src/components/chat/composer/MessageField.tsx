@@ -14,13 +14,13 @@ import type { TextSelection } from './textEditing';
 
 /** A fraction of the window's height. A taller field would hide the timeline on a small phone. */
 const MAX_HEIGHT_RATIO = 0.14;
-/** A menu that is closing dismisses the keyboard. */
+/** The focus is delayed, because a closing sheet calls `Keyboard.dismiss`. */
 const FOCUS_DELAY_MS = 150;
 
 export interface MessageFieldProps {
   text: string;
   inputPanel: InputPanel;
-  /** The text replaces that of a sent message. */
+  /** True while `text` is an edit of a sent message. */
   isEditing?: boolean;
   /** The field takes the focus whenever this changes to a string. */
   focusKey?: string | null;

@@ -39,7 +39,7 @@ export function EmojiPicker({
 }: EmojiPickerProps) {
   const store = useAppStore();
   const { hapticsService } = useServices();
-  // The recent emojis are read once, so that none moves under the user's finger.
+  // The recent emojis are read only on mount, so that a selection does not reorder the grid.
   const [categories] = useState(() => getCategories(selectRecentEmojis(store.getState())));
   const [selectedIndex, setSelectedIndex] = useState(0);
   const searchResults = useMemo(() => {

@@ -8,7 +8,8 @@ import Plane from 'lucide-react-native/icons/plane';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Smile from 'lucide-react-native/icons/smile';
 import Volleyball from 'lucide-react-native/icons/volleyball';
-// The package's files with groups and versions are 17 times larger. A test checks against them.
+// The group boundaries and emoji versions are declared here, because the files of this package
+// that contain them are 17 times larger. A test compares the two.
 import orderedEmojis from 'unicode-emoji-json/data-ordered-emoji.json';
 
 export interface EmojiCategory {

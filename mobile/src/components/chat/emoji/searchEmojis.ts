@@ -21,7 +21,10 @@ function buildSearchIndex() {
   });
 }
 
-/** Returns the emojis with a keyword that starts with each word, by the length of a matching name. */
+/**
+ * Returns the emojis that have, for each word of `searchText`, a keyword with that prefix. Matches
+ * in the name come first, shortest name first.
+ */
 export function searchEmojis(searchText: string): string[] {
   const prefixes = splitWords(searchText);
   const isMatch = (words: string[]) =>

@@ -17,7 +17,9 @@ export const SKIN_TONES: SkinTone[] = [
   { name: 'Dark skin tone', modifier: emojiComponents.dark_skin_tone },
 ];
 
-/** A person or body part with its tone or U+FE0F. The handshake that joins two people has no tone. */
+/**
+ * Matches a modifier base with its modifier or U+FE0F, except a handshake that joins two people.
+ */
 const MODIFIER_BASE = /(?!🤝\u200D)(\p{Emoji_Modifier_Base})(?:\p{Emoji_Modifier}|\uFE0F)?/gu;
 /** Families, wrestlers and people with bunny ears have no tones in Emoji 15.0. */
 const UNSUPPORTED_BASE = /[👪🤼👯]|\u200D[👦👧]/u;

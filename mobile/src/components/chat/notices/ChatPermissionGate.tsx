@@ -4,7 +4,10 @@ import { useAppSelector } from '../../../state/hooks';
 import { NotificationPermissionGate } from '../../notifications/NotificationPermissionGate';
 import { useCurrentPlayback } from '../../scene/useScenePlayer';
 
-/** An invitee starts in a chat, which asks once they await an answer and the scene is at rest. */
+/**
+ * An invited user starts in a chat and may not visit the tabs, so the chat also requests the
+ * notification permission: once the last event is the user's own and no clip is playing.
+ */
 export function ChatPermissionGate({ chat, player }: { chat: Chat; player: ScenePlayer }) {
   const isAwaitingAnswer = useAppSelector(
     state => state.conversations.entities[chat.id]?.lastEvent?.senderId === chat.userId,

@@ -97,6 +97,7 @@ export function PhotoImage(props: PhotoImageProps) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
-  // Shows through transparent pixels. It is slightly smaller, so that it leaves no light edge.
+  // The background of transparent pixels. It is scaled down, so that no edge shows around the
+  // photo.
   backdrop: { backgroundColor: colors.textPrimary, transform: [{ scale: 0.994 }] },
 });

@@ -11,9 +11,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { spacing } from '../../../theme/tokens';
 import { DIRECTION_THRESHOLD, ZoomablePhoto } from './ZoomablePhoto';
 
-/** A swipe counts as the distance that it would reach after this long at its final speed. */
+/** A swipe's distance is extrapolated by its final velocity over this duration. */
 const MOMENTUM_SECONDS = 0.2;
-/** The share of the page's width that such a distance must exceed. */
+/** The fraction of the page width that the extrapolated distance must exceed to change the page. */
 const SWIPE_RATIO = 0.3;
 
 interface PhotoPagerProps {
@@ -26,12 +26,12 @@ interface PhotoPagerProps {
 /** Fills the window. A sideways swipe changes the photo, unless that photo is zoomed. */
 export function PhotoPager({ uris, index, onIndexChange, onDismiss }: PhotoPagerProps) {
   const { width } = useWindowDimensions();
-  const pitch = width + spacing.lg;
+  const pageStride = width + spacing.lg;
   const lastIndex = uris.length - 1;
-  const offsetX = useSharedValue(-index * pitch);
+  const offsetX = useSharedValue(-index * pageStride);
   const [zoomedIndex, setZoomedIndex] = useState<number | null>(null);
   if (zoomedIndex !== null && zoomedIndex !== index) setZoomedIndex(null);
-  useEffect(() => offsetX.set(withTiming(-index * pitch)), [index, offsetX, pitch]);
+  useEffect(() => offsetX.set(withTiming(-index * pageStride)), [index, offsetX, pageStride]);
 
   const swipe = Gesture.Pan()
     .enabled(zoomedIndex === null && lastIndex > 0)
@@ -43,7 +43,7 @@ export function PhotoPager({ uris, index, onIndexChange, onDismiss }: PhotoPager
       const distance = translationX + velocityX * MOMENTUM_SECONDS;
       const step = Math.abs(distance) > width * SWIPE_RATIO ? -Math.sign(distance) : 0;
       const nextIndex = clamp(index + step, 0, lastIndex);
-      offsetX.set(withTiming(-nextIndex * pitch));
+      offsetX.set(withTiming(-nextIndex * pageStride));
       scheduleOnRN(onIndexChange, nextIndex);
     });
   const stripStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
@@ -51,7 +51,7 @@ export function PhotoPager({ uris, index, onIndexChange, onDismiss }: PhotoPager
   return (
     <GestureDetector gesture={swipe}>
       <View collapsable={false} style={styles.viewport}>
-        <Animated.View style={[styles.strip, { width: uris.length * pitch }, stripStyle]}>
+        <Animated.View style={[styles.strip, { width: uris.length * pageStride }, stripStyle]}>
           {uris.map((uri, pageIndex) => (
             <View key={pageIndex} aria-hidden={pageIndex !== index} style={{ width }}>
               {Math.abs(pageIndex - index) <= 1 && (

@@ -101,7 +101,7 @@ export function PhotoPreview(props: PhotoPreviewProps) {
 
 const styles = StyleSheet.create({
   container: { flexShrink: 1, gap: spacing.md },
-  // The photo gives up its height when the keyboard opens.
+  // The frame shrinks when the keyboard opens.
   frame: {
     flexShrink: 1,
     marginHorizontal: spacing.lg,

@@ -14,7 +14,9 @@ const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
 const DISMISS_DISTANCE = 120;
 
-/** How far a finger moves before its direction decides between the pager and this view. */
+/**
+ * The pan distance after which a horizontal pan goes to the pager and a vertical one to this view.
+ */
 export const DIRECTION_THRESHOLD: [number, number] = [-12, 12];
 
 interface ZoomablePhotoProps {
@@ -51,10 +53,10 @@ export function ZoomablePhoto({ uri, isZoomed, onZoomChange, onDismiss }: Zoomab
   const pinch = Gesture.Pinch()
     .onChange(({ scaleChange, focalX, focalY }) => {
       const nextScale = clamp(scale.get() * scaleChange, 1, MAX_SCALE);
-      const growth = nextScale / scale.get() - 1;
-      // The point between the fingers stays under them.
-      offsetX.set(offsetX.get() - (focalX - width / 2 - offsetX.get()) * growth);
-      offsetY.set(offsetY.get() - (focalY - height / 2 - offsetY.get()) * growth);
+      const scaleIncrease = nextScale / scale.get() - 1;
+      // The offsets keep the focal point of the pinch at the same screen position.
+      offsetX.set(offsetX.get() - (focalX - width / 2 - offsetX.get()) * scaleIncrease);
+      offsetY.set(offsetY.get() - (focalY - height / 2 - offsetY.get()) * scaleIncrease);
       scale.set(nextScale);
     })
     .onEnd(() => animateWithinBounds(scale.get(), offsetX.get(), offsetY.get()));
@@ -76,8 +78,12 @@ export function ZoomablePhoto({ uri, isZoomed, onZoomChange, onDismiss }: Zoomab
     .maxDistance(DIRECTION_THRESHOLD[1] * 2)
     .onEnd(({ x, y }) => {
       const nextScale = scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE;
-      const growth = nextScale - 1;
-      animateWithinBounds(nextScale, (width / 2 - x) * growth, (height / 2 - y) * growth);
+      const scaleIncrease = nextScale - 1;
+      animateWithinBounds(
+        nextScale,
+        (width / 2 - x) * scaleIncrease,
+        (height / 2 - y) * scaleIncrease,
+      );
     });
 
   const zoomStyle = useAnimatedStyle(() => ({

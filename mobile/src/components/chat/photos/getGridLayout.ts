@@ -14,8 +14,8 @@ interface Cell {
 }
 
 function getCell(column: number, row: number, height = CELL_SIDE): Cell {
-  const pitch = CELL_SIDE + GAP;
-  return { left: column * pitch, top: row * pitch, width: CELL_SIDE, height };
+  const stride = CELL_SIDE + GAP;
+  return { left: column * stride, top: row * stride, width: CELL_SIDE, height };
 }
 
 /** Returns the size of an event's photos in the timeline, and the cells of up to four of them. */

@@ -12,7 +12,7 @@ const ITEM_DELAY_MS = 400;
 
 interface MascotState {
   sentTypes: EventFields['type'][];
-  /** Only the user's newest event is answered, so that answers do not pile up. */
+  /** The reply to the user's newest event. It replaces a reply that has not been sent yet. */
   reply: EventFields | null;
   /** What remains to be sent of the current step's introduction. */
   introduction: EventFields[];
@@ -35,7 +35,9 @@ function removeNextEvent(state: MascotState): MascotState {
     : { ...state, introduction: state.introduction.slice(1) };
 }
 
-/** Answers the user and leads the tour. Each event goes to `onSend` once the scene is at rest. */
+/**
+ * Produces the mascot's replies and tour events, and passes each to `onSend` while no clip plays.
+ */
 export function useMascot(player: ScenePlayer, onSend: (event: EventFields) => void) {
   const [state, setState] = useState<MascotState>({ sentTypes: [], reply: null, introduction: [] });
   const sendEvent = useLatestCallback(onSend);

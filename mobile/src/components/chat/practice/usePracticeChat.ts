@@ -53,7 +53,7 @@ export function usePracticeChat() {
   );
   const { player, playEvent, replayEvent, lastItemEvent } = useEventPlayer(chat);
 
-  // This bypasses `playEvent`, so that the clip to share stays the user's own.
+  // The mascot's events bypass `playEvent`, so that `lastItemEvent` stays the user's own.
   const { answerEvent, isTyping, tourIndex } = useMascot(player, content => {
     const event = createPracticeEvent(chat.partnerId, content);
     const request = toPlaybackRequest(event, chat);

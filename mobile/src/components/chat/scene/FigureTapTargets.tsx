@@ -29,7 +29,10 @@ export interface FigureTapTargetsProps {
   onOpenQuickActions: (() => void) | undefined;
 }
 
-/** Invisible buttons over the avatars and their companions. The reaction is their pressed state. */
+/**
+ * Invisible buttons over the avatars and companions. They need no pressed style, because a tap
+ * plays a clip.
+ */
 export function FigureTapTargets({
   layout,
   partnerName,

@@ -20,7 +20,7 @@ interface QuickActionsProps {
   onClose: () => void;
 }
 
-/** The user's last actions, above the avatars. The first ones of the drawer fill the row. */
+/** A menu of the user's most recent actions, padded with the first actions of the drawer. */
 export function QuickActions({ onSelect, onClose }: QuickActionsProps) {
   const ownedItemIds = useAppSelector(selectOwnedItemIds);
   const recentItemIds = useAppSelector(selectRecentItemIds);

@@ -13,13 +13,13 @@ import type { InputPanel } from '../useInputPanel';
 import { SceneLabel } from './SceneLabel';
 
 const DRAG_START_DISTANCE = 10;
-/** A released drag counts as if it continued for this long. */
+/** The drag distance is extrapolated by its final velocity over this duration. */
 const FLING_SECONDS = 0.2;
 
 interface SceneTapTargetProps {
   player: ScenePlayer;
   inputPanel: InputPanel;
-  /** The targets that take a tap while the scene is expanded and at rest. */
+  /** Touch targets that are mounted only while the scene is expanded and no event plays. */
   children: ReactNode;
 }
 

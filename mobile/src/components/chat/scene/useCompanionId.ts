@@ -3,7 +3,7 @@ import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../../../state/hooks';
 import { selectCompanion } from '../../../state/timeline/companionSelectors';
 
-/** Returns the id of the gift that stands beside `userId`, and renders again when it expires. */
+/** Returns the item id of the companion of `userId`, and renders again when that expires. */
 export function useCompanionId(conversationId: string, userId: string): string | null {
   const [renderCount, forceRender] = useReducer((count: number) => count + 1, 0);
   const companion = useAppSelector(

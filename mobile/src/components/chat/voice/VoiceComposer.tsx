@@ -26,7 +26,7 @@ interface VoiceComposerProps {
   hasText: boolean;
   /** An edit needs the text field, so it hides the voice draft. */
   isEditing?: boolean;
-  /** The text controls, which a recording or a voice draft replaces. */
+  /** The text controls. They are hidden during a recording and while a voice draft exists. */
   children: ReactNode;
 }
 

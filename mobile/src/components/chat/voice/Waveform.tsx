@@ -14,7 +14,7 @@ import { WaveformBars } from './WaveformBars';
 
 const ACCESSIBILITY_STEP_MS = 5000;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-/** Shorter than the swipe that replies, so that a drag on the waveform seeks. */
+/** Below the activation distance of the reply swipe, so that a drag on the waveform seeks. */
 const DRAG_DISTANCE = 4;
 
 interface WaveformProps {

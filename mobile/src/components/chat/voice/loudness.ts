@@ -1,9 +1,9 @@
 import { LOUDNESS_INTERVAL_MS, MAX_VOICE_DURATION_MS } from '@poppet/core';
 
 const MAX_DIGIT = 9;
-/** A level this far below the loudest one is drawn and acted as silence. */
+/** A level that is this far below the peak is encoded as 0. */
 const RANGE_DECIBELS = 32;
-/** The loudest level is taken to be at least this, so that a silent room is not amplified. */
+/** The lower bound of the peak, so that a silent recording is not amplified. */
 const MIN_PEAK_DECIBELS = -25;
 
 /** Returns one digit for each level. It is relative to the peak, because microphones differ. */

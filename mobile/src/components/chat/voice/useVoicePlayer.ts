@@ -14,7 +14,10 @@ import { useToast } from '../../../hooks/useToast';
 const FAST_RATE = 1.5;
 /** Playback that stops this close to the end has finished. */
 const END_TOLERANCE_MS = 300;
-/** Longer than the time between two progress reports, so that the position never stands still. */
+/**
+ * The duration exceeds the interval of progress reports, so that the position animates
+ * continuously.
+ */
 const POSITION_TIMING = { duration: 400, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
 
 export interface VoiceTrack {
@@ -34,7 +37,7 @@ interface Playback {
 }
 
 export interface VoicePlayer {
-  /** A chat has one, so two voice messages never play at once. */
+  /** The only playback of the chat, so two voice messages never play at once. */
   playback: Playback | null;
   positionMs: SharedValue<number>;
   rate: number;
@@ -105,13 +108,16 @@ export function useVoicePlayer(): VoicePlayer {
     function play(track: VoiceTrack, startMs?: number, audioRate = rate) {
       if (!canPlay) return;
       const isCurrent = playback?.track.id === track.id;
-      const firstMs = Math.min(startMs ?? (isCurrent ? positionMs.get() : 0), track.durationMs);
+      const startPositionMs = Math.min(
+        startMs ?? (isCurrent ? positionMs.get() : 0),
+        track.durationMs,
+      );
       audio.current?.abort();
-      positionMs.set(firstMs);
+      positionMs.set(startPositionMs);
       setPlayback(
         isCurrent && playback.status === 'playing' ? playback : { track, status: 'requested' },
       );
-      void startAudio(track, firstMs, audioRate);
+      void startAudio(track, startPositionMs, audioRate);
     }
 
     function toggleRate() {

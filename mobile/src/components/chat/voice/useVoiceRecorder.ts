@@ -18,7 +18,10 @@ type Outcome = 'send' | 'keep' | 'discard';
 
 export type VoiceRecorder = ReturnType<typeof useVoiceRecorder>;
 
-/** A recording never outlasts its screen: whatever ends it, other than the user, leaves a draft. */
+/**
+ * Records voice messages. A recording that is interrupted, or whose screen becomes inactive, is
+ * saved as the draft.
+ */
 export function useVoiceRecorder(conversationId: string, onPermissionDenied: () => void) {
   const dispatch = useAppDispatch();
   const sendEvent = useSendEvent();
@@ -27,7 +30,7 @@ export function useVoiceRecorder(conversationId: string, onPermissionDenied: () 
   const { setIsSuspended } = useVoicePlayerContext();
   const [mode, setMode] = useState<RecordingMode | null>(null);
   const [loudness, setLoudness] = useState('');
-  // The finger can lift before the microphone has started, so this holds a promise.
+  // `recording` is a promise, because the touch can end before the microphone has started.
   const session = useRef<{ recording: Promise<VoiceRecording | null>; isEnding: boolean }>(null);
 
   async function openMicrophone(): Promise<VoiceRecording | null> {
@@ -37,7 +40,7 @@ export function useVoiceRecorder(conversationId: string, onPermissionDenied: () 
         onEnd: () => finish('keep'),
       });
     }
-    // The prompt ends the touch, so the user starts again after answering it.
+    // The system prompt cancels the touch, so no recording starts after the user answers it.
     setMode(null);
     if ((await audioService.requestPermission()) === 'granted') showSuccess(RECORDING_HINT);
     else onPermissionDenied();

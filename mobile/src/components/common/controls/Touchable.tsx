@@ -17,7 +17,10 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
   ignoresDoubleTap?: boolean;
 }
 
-/** Returns the touch's own time, because a busy phone handles it late. A screen reader has no touch. */
+/**
+ * Returns the native timestamp of the touch, because `event.timeStamp` is late while the JavaScript
+ * thread is busy. A press from a screen reader has no native timestamp.
+ */
 export function getTouchTime(event: GestureResponderEvent): number {
   return event.nativeEvent.timestamp ?? event.timeStamp;
 }

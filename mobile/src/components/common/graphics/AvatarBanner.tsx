@@ -9,7 +9,7 @@ import { PlaceCard } from './PlaceCard';
 const FIGURE_HEIGHT_TO_WINDOW_WIDTH = 0.5;
 const FIGURE_CROPPED_HEIGHT = 34;
 
-/** Keeps the contrast of the text on any place. */
+/** Darkens the place image behind the text, so that the text has enough contrast. */
 const SCRIM_GRADIENT: Gradient = {
   type: 'linear',
   x1: 0,

@@ -6,7 +6,7 @@ import { AppText } from '../typography/AppText';
 interface HeaderProps {
   title?: string;
   titleVariant?: 'title' | 'heading';
-  /** For a title that is more than text. */
+  /** Replaces `title` with a custom element. */
   titleContent?: ReactNode;
   leading?: ReactNode;
   /** The trailing controls. */

@@ -3,7 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../../theme/tokens';
 
-/** Clears the status bar. Scrolling content clears the bottom edge with `useBottomPadding`. */
+/**
+ * Applies the top safe area inset. Scrolling content applies the bottom one with
+ * `useBottomPadding`.
+ */
 export function Screen({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   return <View style={[styles.screen, { paddingTop: insets.top }]}>{children}</View>;

@@ -17,7 +17,7 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      // These two keep a single word from ending up alone on the last line.
+      // Both break strategies prevent a last line that has only one word.
       lineBreakStrategyIOS="standard"
       textBreakStrategy={align === 'center' ? 'balanced' : 'highQuality'}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
