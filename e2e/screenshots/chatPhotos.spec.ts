@@ -1,12 +1,16 @@
 import { createAccount, createFriends } from '../support/accounts';
 import { addEvent, openChat } from '../support/chat';
 import { getButton, getField } from '../support/controls';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { pickPhotos, swipeLeft } from '../support/media';
 import { createMatch } from '../support/people';
 import { saveScreenshot, saveScreenshotInAllSizes } from '../support/screenshots';
 
 const PERMISSIONS = { photos: 'granted', camera: 'denied' };
+
+async function waitForPhotos(page) {
+  await expect(page.getByRole('progressbar')).toHaveCount(0, { timeout: 60_000 });
+}
 
 test('Chat with a photo', async ({ openApp }) => {
   const { ruby, theo } = await createFriends();
@@ -38,6 +42,8 @@ test('Chat with a photo', async ({ openApp }) => {
   await saveScreenshot(page, 'chat-photo-sent');
 
   await getButton(page, 'Photo from you').click();
+  await getButton(page, 'Save photo').waitFor();
+  await waitForPhotos(page);
   await saveScreenshot(page, 'chat-photo-viewer');
 
   await page.getByRole('img', { name: 'Photo', exact: true }).dblclick();
@@ -61,11 +67,13 @@ test('Chat with albums', async ({ openApp }) => {
   await retryButton.waitFor();
   await saveScreenshot(page, 'chat-album-download-failed');
   await retryButton.click();
+  await waitForPhotos(page);
   await saveScreenshotInAllSizes(page, 'chat-album');
 
   await getButton(page, `Photo 1 of 7 from ${theo.displayName}`).click();
   await page.getByText('1 of 7').waitFor();
   await swipeLeft(page);
+  await waitForPhotos(page);
   await saveScreenshotInAllSizes(page, 'chat-album-viewer');
   await getButton(page, 'Save photo').click();
   await saveScreenshot(page, 'chat-album-save-permission');

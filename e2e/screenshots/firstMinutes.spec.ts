@@ -1,8 +1,8 @@
 import { createAccount, createFriends } from '../support/accounts';
-import { openChat } from '../support/chat';
+import { getDrawer, openChat } from '../support/chat';
 import { closeSheet, getButton, openTab } from '../support/controls';
 import { adminFirestore, callEndpoint } from '../support/emulators';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { saveScreenshot, saveScreenshotInAllSizes } from '../support/screenshots';
 
 test('An action on Welcome', async ({ openApp }) => {
@@ -40,7 +40,9 @@ test('The first coins, a pending request and the tour', async ({ openApp }) => {
   await getButton(page, /^Free today/).click();
   await waitForLine("What's yours?");
   await getButton(page, 'Pick a mood').click();
-  await getButton(page, 'Chill').click();
+  // A click on a tile that is still off screen would scroll the drawer's clipping parent.
+  await expect(getButton(getDrawer(page), 'Excited')).toBeInViewport({ ratio: 1 });
+  await getButton(page, 'Excited').click();
   await waitForLine('Where to next?');
   await getButton(page, 'Pick a place').click();
   await saveScreenshot(page, 'first-practice-places');

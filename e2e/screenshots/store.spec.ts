@@ -1,6 +1,6 @@
 import { ITEMS_BY_KIND, listContainedItems } from '@poppet/core';
 import { createAccount, createFriends } from '../support/accounts';
-import { closeSheet, getButton, getChatRow, openTab } from '../support/controls';
+import { closeSheet, getButton, getChatRow, getField, openTab } from '../support/controls';
 import { DEMO_ACCOUNT } from '../support/demoAccount';
 import { adminFirestore } from '../support/emulators';
 import { test } from '../support/fixtures';
@@ -96,6 +96,10 @@ test('purchase', async ({ openApp }) => {
   await getButton(page, 'Confirm').click();
   await page.getByText("It's yours!").waitFor();
   await saveScreenshot(page, 'store-purchased', { delayMs: 300 });
+
+  await getButton(page, 'Add a note').click();
+  await getField(page, 'Note for your gift').fill('Her name is Miso');
+  await saveScreenshotInAllSizes(page, 'store-gift-note');
 
   await getButton(page, 'Send it').click();
   await saveScreenshot(page, 'store-chat-picker');

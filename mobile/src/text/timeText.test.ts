@@ -23,6 +23,10 @@ describe('formatElapsedTime', () => {
   it('appends the suffix to a duration', () => {
     expect(formatElapsedTime(currentTime - 7_200_000, currentTime, ' ago')).toBe('2h ago');
   });
+
+  it('formats the first minute as "just now" if there is a suffix', () => {
+    expect(formatElapsedTime(currentTime, currentTime, ' ago')).toBe('just now');
+  });
 });
 
 describe("the phone's settings", () => {

@@ -51,11 +51,11 @@ export function formatShortDate(time: number, currentTime: number): string {
   return isSameYear(time, currentTime) ? format(time, 'monthAndDay') : formatFullDate(time);
 }
 
-/** Returns the label of a list row: `now`, `9m`, `2h`, `Tue`, `Mar 4`. Durations end in `suffix`. */
+/** Returns the label of a list row: `now`, `9m`, `2h`, `Tue`, `Mar 4`. With a `suffix`, returns a phrase: `just now`, `9m ago`. */
 export function formatElapsedTime(time: number, currentTime: number, suffix = ''): string {
   const minuteCount = differenceInMinutes(currentTime, time);
   const hourCount = differenceInHours(currentTime, time);
-  if (minuteCount < 1) return 'now';
+  if (minuteCount < 1) return suffix ? 'just now' : 'now';
   if (hourCount < 1) return `${minuteCount}m${suffix}`;
   if (hourCount < 24) return `${hourCount}h${suffix}`;
   if (differenceInCalendarDays(currentTime, time) < 7) return format(time, 'shortWeekday');

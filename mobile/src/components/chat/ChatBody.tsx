@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { spacing } from '../../theme/tokens';
+import { colors, spacing } from '../../theme/tokens';
 import { BottomFade } from '../common/layout/BottomFade';
 import { ItemDrawer, type ItemDrawerProps } from './drawer/ItemDrawer';
 
@@ -18,19 +18,16 @@ export function ChatBody({ notices, children, ...drawerProps }: ChatBodyProps) {
   const { chat, inputPanel } = drawerProps;
   const { width, height } = useWindowDimensions();
   const hasDrawer = chat.status === 'active';
+  const isDrawerOpen = hasDrawer && inputPanel.type === 'drawer';
 
   return (
     <View style={styles.fill}>
       {/* A collapsable view would reattach the native timeline whenever `aria-hidden` changes. */}
-      <View
-        collapsable={false}
-        aria-hidden={hasDrawer && inputPanel.type === 'drawer'}
-        style={styles.fill}
-      >
+      <View collapsable={false} aria-hidden={isDrawerOpen} style={styles.fill}>
         {!inputPanel.isTyping && notices}
         <View style={styles.fill}>
           {children}
-          <View style={styles.topFade}>
+          <View style={[styles.topFade, isDrawerOpen && styles.opaque]}>
             <BottomFade height={FADE_HEIGHT} />
           </View>
         </View>
@@ -51,4 +48,6 @@ const styles = StyleSheet.create({
     transform: [{ scaleY: -1 }],
     pointerEvents: 'none',
   },
+  // Hides the timeline in the gap between the scene and the drawer.
+  opaque: { backgroundColor: colors.screenBackground },
 });

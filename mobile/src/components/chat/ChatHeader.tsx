@@ -1,12 +1,15 @@
 import type { LimitedProfile } from '@poppet/core';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, sizes, spacing } from '../../theme/tokens';
 import { Touchable } from '../common/controls/Touchable';
 import { BackHeader } from '../common/layout/BackHeader';
 import { AppText } from '../common/typography/AppText';
 import { MoodHead } from '../scene/MoodHead';
+
+/** In a narrower window the head, which the scene also shows, would truncate most names. */
+const MIN_WIDTH_WITH_HEAD = 360;
 
 interface ChatHeaderProps {
   partner: LimitedProfile;
@@ -26,6 +29,7 @@ export function ChatHeader({
   children,
 }: ChatHeaderProps) {
   const { displayName } = partner;
+  const hasHead = useWindowDimensions().width >= MIN_WIDTH_WITH_HEAD;
   const daysText =
     dayCount > 0 ? `${dayCount} ${dayCount === 1 ? 'day' : 'days'} together` : undefined;
   const partnerTitle = (
@@ -36,7 +40,7 @@ export function ChatHeader({
       onPress={onOpenProfile}
       style={styles.partner}
     >
-      <MoodHead avatar={partner.avatar} moodId={partner.mood} size={38} />
+      {hasHead && <MoodHead avatar={partner.avatar} moodId={partner.mood} size={38} />}
       <View style={styles.text}>
         <AppText variant="heading" align="left" numberOfLines={1}>
           {displayName}

@@ -75,6 +75,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: spacing.xl,
+    marginBottom: spacing.xs,
     paddingHorizontal: spacing.lg + spacing.xs,
   },
   name: { flex: 1 },

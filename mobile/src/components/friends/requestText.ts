@@ -2,7 +2,7 @@ import type { Relationship } from '../../state/friends/friendSelectors';
 
 /** The subtitle for a pending or recent request. */
 export const REQUEST_TEXT: Partial<Record<Relationship, string>> = {
-  incoming_request: 'Wants to be friends',
+  incoming_request: 'Friend request',
   sent_request: 'Friend request sent',
   cooldown: 'You asked recently',
 };

@@ -1,8 +1,10 @@
 import speechBubbleImage from '@lobehub/fluent-emoji-3d/assets/1f4ac.webp';
 import { matchesSearchText } from '@poppet/core';
+import { useAppNavigation } from '../../routing/useAppNavigation';
 import { useIsTabCovered } from '../../routing/useIsTabCovered';
 import { selectInboxEntries } from '../../state/chats/chatSelectors';
 import { useAppSelector } from '../../state/hooks';
+import { Button } from '../common/controls/Button';
 import { SearchableList } from '../common/lists/SearchableList';
 import { NoResults } from '../common/states/NoResults';
 import { SectionTitle } from '../common/typography/SectionTitle';
@@ -13,6 +15,7 @@ import { NoChats } from './NoChats';
 import { useChatRows } from './useChatRows';
 
 export function ChatList() {
+  const navigation = useAppNavigation();
   const isCovered = useIsTabCovered();
   // Each event of an open chat changes its row several times, which would delay the scene.
   const entries = useAppSelector(
@@ -47,10 +50,9 @@ export function ChatList() {
         }
         footer={
           listedEntries.length === 0 ? (
-            <NoResults
-              image={speechBubbleImage}
-              message="No chats here. Tap the pencil to start one."
-            />
+            <NoResults image={speechBubbleImage} message="No chats here right now.">
+              <Button label="Start a chat" onPress={() => navigation.navigate('NewChat')} />
+            </NoResults>
           ) : undefined
         }
         renderOtherResults={searchText => (

@@ -2,6 +2,7 @@ import type { Avatar } from '@poppet/core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { getMoodText } from '../../text/moodText';
+import { MAX_BAR_FONT_SCALE } from '../../theme/tokens';
 import { Touchable } from '../common/controls/Touchable';
 import { AppText } from '../common/typography/AppText';
 import { MoodHead } from '../scene/MoodHead';
@@ -27,7 +28,13 @@ export function MoodStripItem({ label, avatar, moodId, onPress, children }: Mood
       style={styles.item}
     >
       <MoodHead avatar={avatar} moodId={moodId} size={STRIP_HEAD_SIZE} hasBadge />
-      <AppText variant="caption" align="center" numberOfLines={1} style={styles.label}>
+      <AppText
+        variant="caption"
+        align="center"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </AppText>
       {children}
@@ -37,5 +44,5 @@ export function MoodStripItem({ label, avatar, moodId, onPress, children }: Mood
 
 const styles = StyleSheet.create({
   item: { width: 82, alignItems: 'center', gap: 6 },
-  label: { alignSelf: 'stretch' },
+  label: { alignSelf: 'stretch', paddingHorizontal: 2 },
 });

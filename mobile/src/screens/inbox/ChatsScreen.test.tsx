@@ -162,7 +162,7 @@ describe('without chats', () => {
   });
 
   it.each([
-    ['theo', 'Wants to be friends'],
+    ['theo', 'Friend request'],
     ['ann', 'Friend request sent'],
   ])('shows the pending request of %s', async (requestedBy, expectedText) => {
     await renderScreen({ friendships: [buildFriendship({ status: 'pending', requestedBy })] });

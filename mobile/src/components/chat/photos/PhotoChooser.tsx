@@ -11,6 +11,7 @@ import { sendPhotos } from '../../../state/composer/sendThunks';
 import { useAppDispatch } from '../../../state/hooks';
 import { colors } from '../../../theme/tokens';
 import { Header } from '../../common/layout/Header';
+import { MenuGroup } from '../../common/rows/MenuGroup';
 import { Row } from '../../common/rows/Row';
 import { PermissionMessage } from '../PermissionMessage';
 import { PhotoPreview } from './PhotoPreview';
@@ -72,8 +73,10 @@ export function PhotoChooser({ conversationId, onClose }: PhotoChooserProps) {
       <Header title="Send photos" titleVariant="heading">
         {pickTask.isRunning && <ActivityIndicator color={colors.textSecondary} />}
       </Header>
-      <Row icon={Images} title="Choose from library" onPress={() => pickTask.run('library')} />
-      <Row icon={Camera} title="Take a photo" onPress={() => pickTask.run('camera')} />
+      <MenuGroup>
+        <Row icon={Images} title="Choose from library" onPress={() => pickTask.run('library')} />
+        <Row icon={Camera} title="Take a photo" onPress={() => pickTask.run('camera')} />
+      </MenuGroup>
     </>
   );
 }

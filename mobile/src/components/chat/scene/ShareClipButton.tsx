@@ -1,5 +1,6 @@
+import Sticker from 'lucide-react-native/icons/sticker';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, spacing } from '../../../theme/tokens';
+import { colors, MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '../../../theme/tokens';
 import { Touchable } from '../../common/controls/Touchable';
 import { AppText } from '../../common/typography/AppText';
 import { ClipExportSheet, getExportNoun } from '../../share/ClipExportSheet';
@@ -18,10 +19,14 @@ export function ShareClipButton({ clip }: { clip: ExportedClip | null }) {
           onPress={() => clipExport.start(clip)}
           style={styles.touchTarget}
         >
-          <View style={styles.pill}>
-            <AppText variant="label" style={styles.label}>
-              {noun}
-            </AppText>
+          <View style={styles.circle}>
+            {noun === 'sticker' ? (
+              <Sticker size={sizes.icon} color={colors.textPrimary} />
+            ) : (
+              <AppText variant="tileLabel" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+                {noun}
+              </AppText>
+            )}
           </View>
         </Touchable>
       )}
@@ -32,15 +37,17 @@ export function ShareClipButton({ clip }: { clip: ExportedClip | null }) {
 
 const styles = StyleSheet.create({
   touchTarget: {
+    width: sizes.touchTarget,
+    alignItems: 'center',
     height: sizes.touchTarget,
     justifyContent: 'center',
   },
-  pill: {
+  circle: {
+    width: sizes.touchTarget - spacing.xs,
     height: sizes.touchTarget - spacing.xs,
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
+    alignItems: 'center',
     borderRadius: radii.full,
     backgroundColor: colors.overlayBackground,
   },
-  label: { textTransform: 'uppercase' },
 });

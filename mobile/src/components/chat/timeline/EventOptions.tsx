@@ -18,6 +18,7 @@ import { selectCanCancelEvent } from '../../../state/outbox/outboxSelectors';
 import { cancelEvent } from '../../../state/outbox/retryThunks';
 import type { TimelineEvent } from '../../../state/timeline/timelineEvent';
 import { colors, radii, spacing } from '../../../theme/tokens';
+import { MenuGroup } from '../../common/rows/MenuGroup';
 import { Row } from '../../common/rows/Row';
 import { AppText } from '../../common/typography/AppText';
 import { getExportNoun } from '../../share/ClipExportSheet';
@@ -49,6 +50,7 @@ export function EventOptions({ event, chat, onExport, onClose }: EventOptionsPro
   const canUnsend = isSentByUser && (isMessageType(event.type) || hasNote);
   const text = body === null ? null : getDisplayedText(body, chat);
   const exportedClip = event.delivery.status === 'sent' && toExportedClip(event, chat);
+  const hasOptions = isActive || text !== null || Boolean(exportedClip) || canCancel || canUnsend;
 
   const copyTask = useTask(async (copiedText: string) => {
     await setStringAsync(copiedText);
@@ -84,37 +86,41 @@ export function EventOptions({ event, chat, onExport, onClose }: EventOptionsPro
           {formatEventTime(event.createdAt, currentTime)}
         </AppText>
       </View>
-      {isActive && (
-        <Row
-          icon={Reply}
-          title="Reply"
-          onPress={() => setComposerMode({ type: 'reply', clientId })}
-        />
-      )}
-      {canEdit && body !== null && (
-        <Row
-          icon={Pencil}
-          title="Edit"
-          onPress={() => setComposerMode({ type: 'edit', clientId, text: body })}
-        />
-      )}
-      {text !== null && <Row icon={Copy} title="Copy" onPress={() => copyTask.run(text)} />}
-      {exportedClip && (
-        <Row
-          icon={Share}
-          title={`Share as a ${getExportNoun(event.itemId)}`}
-          onPress={() => shareClip(exportedClip)}
-        />
-      )}
-      {canCancel && <Row icon={X} title="Cancel sending" isDestructive onPress={cancel} />}
-      {canUnsend && (
-        <Row
-          icon={Undo2}
-          title={hasNote ? 'Remove note' : 'Unsend'}
-          subtitle={hasNote ? 'For both of you. The gift stays' : 'Removes it for both of you'}
-          isDestructive
-          onPress={unsend}
-        />
+      {hasOptions && (
+        <MenuGroup>
+          {isActive && (
+            <Row
+              icon={Reply}
+              title="Reply"
+              onPress={() => setComposerMode({ type: 'reply', clientId })}
+            />
+          )}
+          {canEdit && body !== null && (
+            <Row
+              icon={Pencil}
+              title="Edit"
+              onPress={() => setComposerMode({ type: 'edit', clientId, text: body })}
+            />
+          )}
+          {text !== null && <Row icon={Copy} title="Copy" onPress={() => copyTask.run(text)} />}
+          {exportedClip && (
+            <Row
+              icon={Share}
+              title={`Share as a ${getExportNoun(event.itemId)}`}
+              onPress={() => shareClip(exportedClip)}
+            />
+          )}
+          {canCancel && <Row icon={X} title="Cancel sending" isDestructive onPress={cancel} />}
+          {canUnsend && (
+            <Row
+              icon={Undo2}
+              title={hasNote ? 'Remove note' : 'Unsend'}
+              subtitle={hasNote ? 'For both of you. The gift stays' : 'Removes it for both of you'}
+              isDestructive
+              onPress={unsend}
+            />
+          )}
+        </MenuGroup>
       )}
     </>
   );
@@ -128,6 +134,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.bubble,
-    backgroundColor: colors.cardBackground,
+    borderWidth: 1,
+    borderColor: colors.borderColor,
   },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, radii } from '../../../theme/tokens';
+import { colors, MAX_BAR_FONT_SCALE, radii } from '../../../theme/tokens';
 import { AppText } from '../typography/AppText';
 
 const MAX_DISPLAYED_COUNT = 99;
@@ -9,7 +9,7 @@ export function CountBadge({ count, style }: { count: number; style?: StyleProp<
 
   return (
     <View style={[styles.badge, style]}>
-      <AppText variant="captionStrong">
+      <AppText variant="captionStrong" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </AppText>
     </View>
