@@ -10,6 +10,10 @@ import { consoleErrorReporter } from './fakes/consoleErrorReporter';
 import { PreviewPhone } from './preview/PreviewPhone';
 import { loadPreviewDeviceServices } from './preview/services/loadPreviewDeviceServices';
 
+// React Native has these globals, but Safari does not.
+window.requestIdleCallback ??= callback => window.setTimeout(callback, 0);
+window.cancelIdleCallback ??= window.clearTimeout;
+
 async function startPreview(): Promise<void> {
   const firebaseClient = createEmulatorClient({
     host: location.hostname,

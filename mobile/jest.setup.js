@@ -22,6 +22,10 @@ jest.mock('expo-localization', () => ({
   getCalendars: jest.fn(() => [{ uses24hourClock: false }]),
 }));
 
+// React Native has these globals, but its Jest preset does not.
+global.requestIdleCallback = jest.fn();
+global.cancelIdleCallback = jest.fn();
+
 // Reanimated initializes in a real timer that its import starts. A test on fake timers would
 // otherwise race that timer.
 const setRealTimeout = setTimeout;

@@ -28,7 +28,8 @@ const NEAR_SIDES: Record<HeadView, Side[]> = {
   threeQuarter: [-1],
   overShoulder: [1],
 };
-const MAX_CACHED_FACES = 48;
+/** Holds the common faces of both avatars of a chat. */
+const MAX_CACHED_FACES = 160;
 
 const faceCache = new QuickLRU<string, Shape[]>({ maxSize: MAX_CACHED_FACES });
 
@@ -84,13 +85,18 @@ export function createHeadLayers(art: AvatarArt, faceShape: FaceShape) {
     return placeOnHead([...warpShapes(hair.headwearBack, warp), ...rimLight, ...back]);
   }
 
+  const glassesByView = new Map<HeadView, Shape[]>();
+
   function drawFeatures(variant: FaceVariant): Shape[] {
     const key = `${art.faceKey} ${Object.values(faceShape).join()} ${getFaceKey(variant)}`;
     const features = getCachedValue(faceCache, key, () => {
       const blink = variant.isBlinking ? drawBlink(art, variant.expression) : [];
       return warpFront([...drawFace(art, variant), ...blink], variant.view);
     });
-    return placeOnHead([...features, ...warpFront(listShapes(art.glasses), variant.view)]);
+    const glasses = getCachedValue(glassesByView, variant.view, () =>
+      warpFront(listShapes(art.glasses), variant.view),
+    );
+    return placeOnHead([...features, ...glasses]);
   }
 
   const head: AvatarLayer[] = [

@@ -1,6 +1,6 @@
 import { getCachedValue } from '@poppet/core';
 import { getFaceKey, getFaceVariant, getNeutralFace, type FaceVariant } from '../rig/faceCells';
-import { HEAD_VIEWS, type Gaze, type Pose } from '../rig/pose';
+import { EXPRESSIONS, HEAD_VIEWS, IDLE_POSE, type Gaze, type Pose } from '../rig/pose';
 import type { Motion } from './sampler/motion';
 import { sampleClip } from './sampler/sampleClip';
 import { VOICE_EXPRESSIONS } from './sampler/sampleLiveActor';
@@ -8,7 +8,10 @@ import type { ByRole, Role } from './world';
 
 const MAX_SAMPLE_COUNT = 80;
 const MIN_SAMPLE_INTERVAL_MS = 32;
-const WATCHING_GAZES: Gaze[] = ['natural', 'ahead', 'aheadUp', 'aheadDown'];
+const FORWARD_GAZES: Gaze[] = ['ahead', 'aheadDown', 'aheadUp'];
+const WATCHING_GAZES: Gaze[] = ['natural', ...FORWARD_GAZES];
+
+export const NEUTRAL_FACES = HEAD_VIEWS.map(getNeutralFace);
 
 const posesByMotion = new WeakMap<Motion, ByRole<Pose>[]>();
 
@@ -16,7 +19,9 @@ function samplePoses(motion: Motion): ByRole<Pose>[] {
   const intervalMs = Math.max(MIN_SAMPLE_INTERVAL_MS, motion.durationMs / MAX_SAMPLE_COUNT);
   const length = Math.ceil(motion.durationMs / intervalMs);
   const times = [motion.keyMs, ...Array.from({ length }, (_, index) => index * intervalMs)];
-  const actorMotion = { ...motion, emitters: [] };
+  // A gaze follows a prop, but never a part of it or a particle.
+  const props = motion.props.map(prop => ({ ...prop, parts: [] }));
+  const actorMotion = { ...motion, props, emitters: [] };
   return times.map(timeMs => {
     const { sender, receiver } = sampleClip(actorMotion, timeMs, 1).actors;
     return { sender: sender.state.pose, receiver: receiver.state.pose };
@@ -27,27 +32,47 @@ function listPoses(motion: Motion, role: Role): Pose[] {
   return getCachedValue(posesByMotion, motion, () => samplePoses(motion)).map(poses => poses[role]);
 }
 
-interface Activity {
-  loop: Motion;
-  /** Without a role, the avatar watches the clip. */
-  clip: { motion: Motion; role: Role | null } | null;
-  hasVoice: boolean;
+/** Returns the distinct faces of `poses` that are not in NEUTRAL_FACES. */
+function listDistinctFaces(poses: Pose[], isBlinking = false): FaceVariant[] {
+  const faces = poses.map(pose => getFaceVariant(pose, isBlinking));
+  const facesByKey = new Map(faces.map(face => [getFaceKey(face), face]));
+  for (const face of NEUTRAL_FACES) facesByKey.delete(getFaceKey(face));
+  return [...facesByKey.values()];
 }
 
-/** Returns each face that a live avatar can show. It blinks only at rest, which saves images. */
-export function listFaces({ loop, clip, hasVoice }: Activity): FaceVariant[] {
-  const resting = listPoses(loop, 'sender');
-  const watching = resting.flatMap(pose =>
-    clip?.role === null ? WATCHING_GAZES.map(gaze => ({ ...pose, gaze, headTurn: 1 })) : [],
+/** An avatar blinks only in its loop. */
+export function listLoopFaces(loop: Motion): FaceVariant[] {
+  const poses = listPoses(loop, 'sender');
+  const blinkingFaces = listDistinctFaces(poses, true).filter(({ isBlinking }) => isBlinking);
+  return [...listDistinctFaces(poses), ...blinkingFaces];
+}
+
+export function listClipFaces(motion: Motion, role: Role): FaceVariant[] {
+  return listDistinctFaces(listPoses(motion, role));
+}
+
+/** Returns the faces of an avatar that plays `loop` while it watches the partner's clip. */
+export function listWatchingFaces(loop: Motion): FaceVariant[] {
+  return listDistinctFaces(
+    listPoses(loop, 'sender').flatMap(pose =>
+      WATCHING_GAZES.map(gaze => ({ ...pose, gaze, headTurn: 1 })),
+    ),
   );
-  const speaking = resting.flatMap(pose =>
-    hasVoice ? VOICE_EXPRESSIONS.map(expression => ({ ...pose, expression })) : [],
+}
+
+export function listVoiceFaces(loop: Motion): FaceVariant[] {
+  return listDistinctFaces(
+    listPoses(loop, 'sender').flatMap(pose =>
+      VOICE_EXPRESSIONS.map(expression => ({ ...pose, expression })),
+    ),
   );
-  const acting = clip?.role ? listPoses(clip.motion, clip.role) : [];
-  const faces = [
-    ...HEAD_VIEWS.map(getNeutralFace),
-    ...resting.map(pose => getFaceVariant(pose, true)),
-    ...[...resting, ...watching, ...speaking, ...acting].map(pose => getFaceVariant(pose, false)),
-  ];
-  return [...new Map(faces.map(face => [getFaceKey(face), face])).values()];
+}
+
+/** Returns each expression with the gazes toward the partner, which most clips consist of. */
+export function listCommonFaces(): FaceVariant[] {
+  return listDistinctFaces(
+    FORWARD_GAZES.flatMap(gaze =>
+      EXPRESSIONS.map(expression => ({ ...IDLE_POSE, expression, gaze })),
+    ),
+  );
 }

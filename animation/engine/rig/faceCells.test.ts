@@ -1,11 +1,13 @@
-import { getFaceKey, selectLoadedFace } from './faceCells';
+import { findLoadedCell } from './faceCells';
 import { IDLE_POSE } from './pose';
 
 const POSE = { ...IDLE_POSE, expression: 'happy', gaze: 'up' };
 const [BLINK, GAZE, NATURAL] = ['blink', 'up', 'natural'].map(eyes => `happy threeQuarter ${eyes}`);
 
 function selectKey(loadedKeys, pose = POSE) {
-  return getFaceKey(selectLoadedFace(pose, true, loadedKeys));
+  const keys = ['neutral threeQuarter natural', 'neutral front natural', ...loadedKeys];
+  const cells = Object.fromEntries(keys.map((key, column) => [key, { column, row: 0 }]));
+  return keys[findLoadedCell(pose, true, cells).column];
 }
 
 it('selects the exact face once it has loaded', () => {

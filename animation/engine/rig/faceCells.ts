@@ -1,13 +1,4 @@
-import {
-  EXPRESSIONS,
-  GAZES,
-  getHeadView,
-  HEAD_VIEWS,
-  type Expression,
-  type Gaze,
-  type HeadView,
-  type Pose,
-} from './pose';
+import { getHeadView, type Expression, type Gaze, type HeadView, type Pose } from './pose';
 
 export interface FaceVariant {
   expression: Expression;
@@ -16,7 +7,7 @@ export interface FaceVariant {
   isBlinking: boolean;
 }
 
-/** The position of a drawing in a grid, of which only the needed cells are filled. */
+/** The position of a drawing in a grid. */
 export interface Cell {
   column: number;
   row: number;
@@ -49,15 +40,6 @@ export function getFaceVariant(pose: Pose, isBlinking: boolean): FaceVariant {
   };
 }
 
-export function getFaceCell({ expression, view, gaze, isBlinking }: FaceVariant): Cell {
-  'worklet';
-  const eyeIndex = isBlinking ? GAZES.length : GAZES.indexOf(gaze);
-  return {
-    column: EXPRESSIONS.indexOf(expression),
-    row: eyeIndex * HEAD_VIEWS.length + HEAD_VIEWS.indexOf(view),
-  };
-}
-
 export function getFaceKey({ expression, view, gaze, isBlinking }: FaceVariant): string {
   'worklet';
   return `${expression} ${view} ${isBlinking ? 'blink' : gaze}`;
@@ -68,21 +50,21 @@ export function getNeutralFace(view: HeadView): FaceVariant {
   return { expression: 'neutral', view, gaze: 'natural', isBlinking: false };
 }
 
-/** Images load asynchronously, so this falls back to the closest face in `loadedKeys`. */
-export function selectLoadedFace(
+/**
+ * Images load asynchronously, so this falls back to the closest face in `loadedCells`, which is
+ * indexed by face key.
+ */
+export function findLoadedCell(
   pose: Pose,
   isBlinking: boolean,
-  loadedKeys: string[],
-): FaceVariant {
+  loadedCells: Record<string, Cell>,
+): Cell | undefined {
   'worklet';
   const open = getFaceVariant(pose, false);
-  const candidates = [
-    getFaceVariant(pose, isBlinking),
-    open,
-    { ...open, gaze: 'natural' as const },
-  ];
   return (
-    candidates.find(variant => loadedKeys.includes(getFaceKey(variant))) ??
-    getNeutralFace(open.view)
+    loadedCells[getFaceKey(getFaceVariant(pose, isBlinking))] ??
+    loadedCells[getFaceKey(open)] ??
+    loadedCells[getFaceKey({ ...open, gaze: 'natural' })] ??
+    loadedCells[getFaceKey(getNeutralFace(open.view))]
   );
 }

@@ -4,7 +4,7 @@ import { getRig } from '../../rig/getRig';
 import { DEFAULT_BUILD } from '../../rig/proportions';
 import { compileClip } from '../compiler/compileClip';
 import { targetPartner, targetReceiver, targetSender, targetWorld } from '../format/targets';
-import { listFaces } from '../listFaces';
+import { listClipFaces } from '../listFaces';
 import { findClipProblems } from '../testing/findClipProblems';
 import { createTestClip, sampleTestClip } from '../testing/sampleTestClip';
 import { WORLD_BOUNDS } from '../world';
@@ -76,9 +76,8 @@ describe('the gaze', () => {
   it('has its faces listed before the clip plays', () => {
     const sender = [{ atMs: 100, holdMs: 1500, lookAt: { prop: 'ball' } }];
     const { motion } = compileClip(createTestClip({ sender, props: [BALL] }));
-    const loop = compileClip(createTestClip({ isLoop: true })).motion;
 
-    const faces = listFaces({ loop, clip: { motion, role: 'sender' }, hasVoice: false });
+    const faces = listClipFaces(motion, 'sender');
 
     expect(faces.map(face => face.gaze)).toEqual(expect.arrayContaining(['aheadDown', 'aheadUp']));
   });

@@ -7,7 +7,7 @@ import {
 import type { HapticType } from '@poppet/animation/engine/clips/format/clip';
 import type { SoundName } from '@poppet/animation/engine/clips/format/sounds';
 import type { Avatar } from '@poppet/core';
-import { memo, useSyncExternalStore, type Ref } from 'react';
+import { memo, useMemo, useSyncExternalStore, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DerivedValue } from 'react-native-reanimated';
 import { colors } from '../../theme/tokens';
@@ -79,7 +79,7 @@ export const Scene = memo(function Scene({
 }: SceneProps) {
   const { playback, speech } = useSyncExternalStore(player.subscribe, player.getState);
   const clip = useOrientedClip(playback, partner.avatar, user.avatar);
-  const layout = computeSceneLayout(width, height);
+  const layout = useMemo(() => computeSceneLayout(width, height), [width, height]);
   const runtime = useSceneRuntime(clip, layout.scale, isActive);
   usePlaybackFeedback(isActive ? playback : null, onHaptic, onSound);
   // A companion draws its own reaction, with the sprites that it has mounted.

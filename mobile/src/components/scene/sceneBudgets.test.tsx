@@ -1,5 +1,6 @@
 import { createAvatarArt } from '@poppet/animation/content/closet/avatarArt';
 import { EFFECTS } from '@poppet/animation/content/effects/effects';
+import { createScenePlayer } from '@poppet/animation/content/playback/scenePlayer';
 import { POKE_REQUEST } from '@poppet/animation/content/testing/playbackRequests';
 import { targetWorld } from '@poppet/animation/engine/clips/format/targets';
 import { MAX_CLIP_SPRITES } from '@poppet/animation/engine/clips/world';
@@ -7,6 +8,9 @@ import { EXPRESSIONS } from '@poppet/animation/engine/rig/pose';
 import { DEFAULT_AVATAR, ITEMS_BY_KIND, wearItem } from '@poppet/core';
 import { act, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
+import { DrawingImage } from '../avatar/DrawingImage';
+import { FaceSheet } from '../avatar/live/FaceSheet';
+import { LiveBone } from './live/LiveBone';
 import { TestScene } from './testing/sceneFixtures';
 
 jest.useFakeTimers();
@@ -63,6 +67,8 @@ async function renderBusiestScene(onRender = () => {}, clip = LARGEST_CLIP) {
       <TestScene player={player} partner={member} user={member} />
     </Profiler>,
   );
+  // An avatar moves only after its faces have loaded.
+  act(() => screen.UNSAFE_getAllByType(DrawingImage).forEach(image => image.props.onLoad?.()));
   await act(() => jest.advanceTimersByTimeAsync(0));
   return screen.root.findAll(node => typeof node.type === 'string');
 }
@@ -97,4 +103,25 @@ it('animates poses, views, depths, the camera and particles without a React comm
 
   expect(getAnimatedStyles()).not.toBe(earlierStyles);
   expect(onRender).not.toHaveBeenCalled();
+});
+
+function startPoke() {
+  const player = createScenePlayer();
+  render(<TestScene player={player} />);
+  const listProps = type => screen.UNSAFE_getAllByType(type).map(({ props }) => props);
+  const atRest = { bones: listProps(LiveBone), sheets: listProps(FaceSheet.type) };
+  act(() => player.playNow(POKE_REQUEST));
+  return { atRest, playing: { bones: listProps(LiveBone), sheets: listProps(FaceSheet.type) } };
+}
+
+it('renders no bone when a clip starts', () => {
+  const { atRest, playing } = startPoke();
+
+  expect(playing.bones.filter(props => !atRest.bones.includes(props))).toHaveLength(0);
+});
+
+it('draws one image of faces for each avatar when a clip starts', () => {
+  const { atRest, playing } = startPoke();
+
+  expect(playing.sheets.filter(props => !atRest.sheets.includes(props))).toHaveLength(2);
 });

@@ -1,12 +1,8 @@
 import { getBoundsStyle } from '@poppet/animation/engine/rig/layerLayout';
-import type { Bounds, Point } from '@poppet/animation/engine/shapes/shape';
+import type { Bounds } from '@poppet/animation/engine/shapes/shape';
 import type { ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useDerivedValue,
-  type DerivedValue,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 
 export type CellBox = ReturnType<typeof getBoundsStyle>;
 
@@ -24,18 +20,16 @@ interface CellStripProps {
   /** The position and the size of the visible cell in its parent. */
   box: CellBox;
   /** The point of the grid that is at the corner of `box`, in points. */
-  offset: DerivedValue<Point>;
+  offsetX: DerivedValue<number>;
+  offsetY?: DerivedValue<number> | null;
   /** The cells, side by side. */
   children: ReactNode;
 }
 
 /** Shows one cell of a grid, so that a drawing changes on the UI thread without a React commit. */
-export function CellStrip({ box, offset, children }: CellStripProps) {
-  // A number that stays equal updates no view, unlike a new object.
-  const x = useDerivedValue(() => offset.get().x);
-  const y = useDerivedValue(() => offset.get().y);
+export function CellStrip({ box, offsetX, offsetY = null, children }: CellStripProps) {
   const offsetStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: -x.get() }, { translateY: -y.get() }],
+    transform: [{ translateX: -offsetX.get() }, { translateY: -(offsetY?.get() ?? 0) }],
   }));
   return (
     <View style={[box, styles.viewport]}>

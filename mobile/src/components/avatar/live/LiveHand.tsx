@@ -20,10 +20,9 @@ interface LiveHandProps {
 
 export function LiveHand({ arm, draw, frame, box }: LiveHandProps) {
   const { width, height } = box;
-  const offset = useDerivedValue(() => ({
-    x: HAND_SHAPES.indexOf(frame.get().actor.state.pose[arm].handShape) * width,
-    y: 0,
-  }));
+  const offsetX = useDerivedValue(
+    () => HAND_SHAPES.indexOf(frame.get().actor.state.pose[arm].handShape) * width,
+  );
   const stripUri = useMemo(() => {
     const cells = HAND_SHAPES.map((handShape, index) =>
       transformShapes({ x: index * HAND_BOUNDS.width }, draw(handShape)),
@@ -32,7 +31,7 @@ export function LiveHand({ arm, draw, frame, box }: LiveHandProps) {
   }, [draw]);
 
   return (
-    <CellStrip box={box} offset={offset}>
+    <CellStrip box={box} offsetX={offsetX}>
       <DrawingImage source={stripUri} style={{ width: width * HAND_SHAPES.length, height }} />
     </CellStrip>
   );

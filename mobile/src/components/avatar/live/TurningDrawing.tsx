@@ -20,12 +20,11 @@ export function TurningDrawing({ layer, bounds, isImage, frame, box }: TurningDr
   const { turnsWith, draw } = layer;
   const { width, height } = box;
   const views = listLayerViews(turnsWith);
-  const offset = useDerivedValue(() => ({
-    x: views.indexOf(getLayerView(turnsWith, frame.get().actor.state.pose)) * width,
-    y: 0,
-  }));
+  const offsetX = useDerivedValue(
+    () => views.indexOf(getLayerView(turnsWith, frame.get().actor.state.pose)) * width,
+  );
   return (
-    <CellStrip box={box} offset={offset}>
+    <CellStrip box={box} offsetX={offsetX}>
       {views.map((view, index) => (
         <StaticDrawing
           key={view}

@@ -13,6 +13,7 @@ import { IconButton } from '../../common/controls/IconButton';
 import { Wordmark } from '../../common/graphics/Wordmark';
 import { Scene } from '../../scene/Scene';
 import { computeSceneLayout, getSceneHeight, getTouchBox } from '../../scene/sceneLayout';
+import { useFacePreloading } from '../../scene/useFacePreloading';
 import type { ExportedClip } from '../../share/useClipExport';
 import type { InputPanel } from '../useInputPanel';
 import { FigureTapTargets } from './FigureTapTargets';
@@ -62,6 +63,8 @@ export const ChatScene = memo(function ChatScene({
     }),
     [userAvatar, moodId, partner, userCompanionId, partnerCompanionId],
   );
+  useFacePreloading(userAvatar, isActive);
+  useFacePreloading(partner.avatar, isActive);
   const { player } = sceneProps;
   const { setSceneCollapsed } = inputPanel;
 

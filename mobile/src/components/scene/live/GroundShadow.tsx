@@ -5,8 +5,9 @@ import { getBoundsStyle } from '@poppet/animation/engine/rig/layerLayout';
 import { SHADOW_SHAPES } from '@poppet/animation/engine/rig/shadowShapes';
 import { measureShapes } from '@poppet/animation/engine/shapes/measureShapes';
 import { memo } from 'react';
-import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
+import Animated, { type DerivedValue } from 'react-native-reanimated';
 import { StaticDrawing } from '../../avatar/live/StaticDrawing';
+import { usePlacementStyle } from './usePlacementStyle';
 
 const SHADOW_BOUNDS = measureShapes(SHADOW_SHAPES);
 
@@ -16,14 +17,15 @@ interface GroundShadowProps {
 }
 
 export const GroundShadow = memo(function GroundShadow({ frame, scale }: GroundShadowProps) {
-  const shadowStyle = useAnimatedStyle(() => {
+  const placementStyle = usePlacementStyle(() => {
+    'worklet';
     const { actor } = frame.get();
-    return { transform: [{ translateX: actor.x * scale }, { scale: getShadowScale(actor) }] };
-  });
+    const size = getShadowScale(actor);
+    const depth = DEPTHS.shadow;
+    return { x: actor.x, y: 0, degrees: 0, scaleX: size, scaleY: size, opacity: 1, depth };
+  }, scale);
   return (
-    <Animated.View
-      style={[getBoundsStyle(SHADOW_BOUNDS, scale), { zIndex: DEPTHS.shadow }, shadowStyle]}
-    >
+    <Animated.View style={[getBoundsStyle(SHADOW_BOUNDS, scale), placementStyle]}>
       <StaticDrawing shapes={SHADOW_SHAPES} bounds={SHADOW_BOUNDS} isImage />
     </Animated.View>
   );

@@ -3,14 +3,15 @@ import { getHeadwearType, removeHat } from '@poppet/animation/content/closet/hea
 import { compileClip } from '@poppet/animation/engine/clips/compiler/compileClip';
 import { fitClip } from '@poppet/animation/engine/clips/fitClip';
 import type { Loop } from '@poppet/animation/engine/clips/format/clip';
-import { listFaces } from '@poppet/animation/engine/clips/listFaces';
 import type { Direction } from '@poppet/animation/engine/clips/world';
 import type { Avatar } from '@poppet/core';
 import { memo, useMemo } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
+import { FaceListsContext } from '../../avatar/live/LiveFace';
 import { GroundShadow } from './GroundShadow';
 import { LiveAvatar } from './LiveAvatar';
 import { SpriteView } from './SpriteView';
+import { useFaceLists } from './useFaceLists';
 import { getRole, useLiveActorFrame } from './useLiveActorFrame';
 import type { SceneRuntime, OrientedClip } from './useSceneRuntime';
 
@@ -57,22 +58,14 @@ export const LiveActor = memo(function LiveActor({
     return loopSprites.map(sprite => ({ ...sprite, opacity: sprite.opacity * loopOpacity }));
   });
 
-  const hasVoice = loudness !== null;
-  const faceVariants = useMemo(
-    () => listFaces({ loop: motion, clip: clip && { motion: clip.motion, role }, hasVoice }),
-    [clip, role, motion, hasVoice],
-  );
+  const faceLists = useFaceLists(motion, clip, role, loudness !== null);
 
   return (
     <>
       <GroundShadow frame={frame} scale={runtime.scale} />
-      <LiveAvatar
-        layers={layers}
-        faceVariants={faceVariants}
-        maxSvgViews={maxSvgViews}
-        frame={frame}
-        scale={runtime.scale}
-      />
+      <FaceListsContext value={faceLists}>
+        <LiveAvatar layers={layers} maxSvgViews={maxSvgViews} frame={frame} scale={runtime.scale} />
+      </FaceListsContext>
       {sprites.map((sprite, index) => (
         <SpriteView
           key={index}

@@ -27,7 +27,11 @@ export function SceneViewport({
   children,
 }: SceneViewportProps) {
   const { width, height, collapseOffset } = layout;
-  const camera = useDerivedValue(() => clipFrame.get()?.camera);
+  // A camera at rest is undefined, so that it sends the view no update.
+  const camera = useDerivedValue(() => {
+    const frame = clipFrame.get()?.camera;
+    return frame?.zoom === 1 && frame.shake.x === 0 && frame.shake.y === 0 ? undefined : frame;
+  });
   const heightStyle = useAnimatedStyle(() => ({
     height: mixNumbers(height, COLLAPSED_SCENE_HEIGHT, collapseProgress?.get() ?? 0),
   }));

@@ -7,7 +7,7 @@ export function getSpriteLayoutStyle(size: number, scale: number) {
   return getBoundsStyle({ x: -size / 2, y: -size / 2, width: size, height: size }, scale);
 }
 
-export function getSpriteFrameStyle(frame: SpriteFrame, scale: number) {
+export function getSpriteFrameStyle(frame: Omit<SpriteFrame, 'layer'>, scale: number) {
   'worklet';
   return {
     opacity: frame.opacity,
