@@ -11,7 +11,7 @@ import { createEllipsePath, repeatPath, transformPath } from '../../../engine/sh
 import { HEART_PATH, STAR_PATH } from '../motifs';
 import type { Material, Palette } from '../palette';
 import { GOLD_RAMP, WHITE } from '../ramps';
-import { createOpenEyePaths, drawOpenEyes } from './drawOpenEyes';
+import { getOpenEyePaths, drawOpenEyes } from './drawOpenEyes';
 import { EYE_CENTER } from './eyeGeometry';
 import { EYELINER, getHighlightOpacity } from './faceColors';
 import type { ClosedEye, EyeArt, EyeState, FaceSide, OpenEye } from './faceFormats';
@@ -122,7 +122,7 @@ export function drawBlinkingEyes(
   palette: Palette,
 ): NamedShapes {
   const coverPath = sides
-    .map(side => createOpenEyePaths(art, state, side))
+    .map(side => getOpenEyePaths(art, state, side))
     .map(({ openingPath, linerPath, lashesPath }) => openingPath + linerPath + lashesPath)
     .join('');
   return {

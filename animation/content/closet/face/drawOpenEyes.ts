@@ -1,3 +1,5 @@
+import { getCachedValue } from '@poppet/core';
+import QuickLRU from 'quick-lru';
 import { createVerticalGradient } from '../../../engine/shapes/gradients';
 import { fillPath, fillRoundedPath, type NamedShapes } from '../../../engine/shapes/namedShapes';
 import { transformPath } from '../../../engine/shapes/paths';
@@ -11,8 +13,13 @@ const FORWARD_GAZE = { x: 0.8, y: -1 };
 const CONVERGENCE = 0.8;
 const IRIS_ASPECT_RATIO = 1.15;
 const PUPIL_SCALE = 0.58;
+const MAX_CACHED_EYES = 64;
 
-export function createOpenEyePaths(art: EyeArt, state: OpenEye, side: FaceSide) {
+type OpenEyePaths = ReturnType<typeof createOpenEyePaths>;
+
+const pathsByEye = new QuickLRU<string, OpenEyePaths>({ maxSize: MAX_CACHED_EYES });
+
+function createOpenEyePaths(art: EyeArt, state: OpenEye, side: FaceSide) {
   const { gaze = FORWARD_GAZE, irisScale = 1, glintScale = 1, upperLid = 0 } = state;
   const { clipEllipse, lashRoot, ...outlines } = createEyeGeometry(art, state, side);
   const radius = art.irisRadius * irisScale;
@@ -37,14 +44,21 @@ export function createOpenEyePaths(art: EyeArt, state: OpenEye, side: FaceSide) 
   };
 }
 
+/** The result is memoized, because many expressions and all blinks of a face share their eyes. */
+export function getOpenEyePaths(art: EyeArt, state: OpenEye, side: FaceSide): OpenEyePaths {
+  return getCachedValue(pathsByEye, JSON.stringify([art, state, side]), () =>
+    createOpenEyePaths(art, state, side),
+  );
+}
+
 export function drawOpenEyes(
   art: EyeArt,
   state: OpenEye,
   sides: FaceSide[],
   iris: Ramp,
 ): NamedShapes {
-  const eyes = sides.map(side => createOpenEyePaths(art, state, side));
-  const joinPaths = (name: keyof (typeof eyes)[number]) => eyes.map(eye => eye[name]).join('');
+  const eyes = sides.map(side => getOpenEyePaths(art, state, side));
+  const joinPaths = (name: keyof OpenEyePaths) => eyes.map(eye => eye[name]).join('');
   return {
     whites: fillPath(joinPaths('openingPath'), WHITE),
     irises: fillPath(
