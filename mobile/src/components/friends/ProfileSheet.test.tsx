@@ -98,7 +98,7 @@ describe("a friend's profile", () => {
     expect(screen.getByText('Friends since Mar 4, 2026')).toBeOnTheScreen();
   });
 
-  it('shows no activity that the friend withholds', async () => {
+  it('omits the last activity if the friend does not share it', async () => {
     await openFriendProfile({
       responses: { getFriendProfile: { ...FRIEND_PROFILE, lastActiveAt: null } },
     });
@@ -106,7 +106,7 @@ describe("a friend's profile", () => {
     expect(screen.queryByText(/^Last active/)).toBeNull();
   });
 
-  it('lists the gifts by their giver', async () => {
+  it('lists the gifts by sender', async () => {
     await openFriendProfile();
 
     expect(within(screen.getByLabelText('From Theo')).getByLabelText('Kitten')).toBeOnTheScreen();
@@ -118,7 +118,7 @@ describe("a friend's profile", () => {
     ['an unsent photo', { photoUrl: null, deletedAt: 9 }, 0],
     ['a photo on another host', { photoUrl: 'https://other.example/a.jpg' }, 0],
     ['a photo of a deleted chat', { createdAt: 100 }, 0],
-  ])('shows for %s (%j) %i thumbnails', async (_description, fields, expected) => {
+  ])('counts the thumbnails of %s', async (_description, fields, expected) => {
     await openFriendProfile({
       user: { chatSettings: { ann_theo: { clearedUntil: 100 } } },
       events: [buildPhoto('photo-1', { createdAt: 101, ...fields })],
@@ -207,6 +207,19 @@ it('keeps the confirmation open if the request fails', async () => {
   await pressConfirmButton('Block');
 
   expect(screen.getByText('Block Theo?')).toBeOnTheScreen();
+});
+
+it.each([
+  ['with a chat', [buildConversation()], /^Our team gets the latest messages of your chat/],
+  ['without a chat', [], /^Our team gets your report/],
+])('says what a report contains for a user %s', async (_case, conversations, expectedText) => {
+  const friendships = [buildFriendship({ status: 'pending' })];
+  await renderScreen({ tab: 'Friends', friendships, conversations });
+  await pressButton(/^Theo/);
+
+  await pressButton('Report');
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 it('reports the selected reason', async () => {

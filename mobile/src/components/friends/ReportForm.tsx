@@ -20,7 +20,7 @@ const REASON_LABELS: Record<ReportReason, string> = {
 };
 
 export function ReportForm({
-  person: { userId, profile },
+  person: { userId, profile, conversationId },
   onComplete,
   onCancel,
 }: ProfileStepProps) {
@@ -28,17 +28,22 @@ export function ReportForm({
   // Read only on mount: a report also blocks the user, which would change the text of the closing
   // sheet.
   const [wasBlocked] = useState(useAppSelector(selectBlockedUserIds).has(userId));
+  const hasChat = useAppSelector(state => conversationId in state.conversations.entities);
   const [selectedReason, setSelectedReason] = useState<ReportReason | null>(null);
   const reportTask = useTask(async (reason: ReportReason) => {
     await reportUser({ userId, reason }).unwrap();
     onComplete(`Thanks for telling us. ${profile.displayName} is blocked.`);
   });
 
+  const evidenceText = hasChat
+    ? 'Our team gets the latest messages of your chat.'
+    : 'Our team gets your report.';
+  const blockText = wasBlocked
+    ? "They stay blocked, and won't be told."
+    : "This also blocks them, and they won't be told.";
+
   return (
-    <SheetMessage
-      title={`Report ${profile.displayName}`}
-      message={`Our team gets the latest messages of your chat. ${wasBlocked ? 'They stay blocked, and' : 'This also blocks them, and they'} won't be told.`}
-    >
+    <SheetMessage title={`Report ${profile.displayName}`} message={`${evidenceText} ${blockText}`}>
       <View role="radiogroup" aria-label="Reason" style={styles.reasons}>
         {REPORT_REASONS.map(reason => (
           <RadioRow
