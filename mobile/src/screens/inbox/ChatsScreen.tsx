@@ -10,7 +10,7 @@ export function ChatsScreen() {
   return (
     <Screen>
       <ChatsHeader />
-      <ConnectionPill offlineText="You're offline. Messages will send later." />
+      <ConnectionPill mentionsOutbox />
       <SignUpCoinsCard />
       <LoadBoundary
         source="conversations"

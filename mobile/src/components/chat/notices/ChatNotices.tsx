@@ -9,7 +9,7 @@ export const ChatNotices = memo(function ChatNotices({ chat }: { chat: Chat }) {
   return (
     <View style={styles.container}>
       {chat.isMatch && chat.status === 'active' && <MatchBanner chat={chat} />}
-      <ConnectionPill offlineText="You're offline. Messages will send later." />
+      <ConnectionPill mentionsOutbox />
     </View>
   );
 });

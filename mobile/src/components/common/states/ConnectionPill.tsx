@@ -12,7 +12,7 @@ import { AppText } from '../typography/AppText';
 const STALE_TEXT = "Couldn't refresh. Tap to try again.";
 
 /** Appears only while the screen shows saved data that receives no updates. */
-export function ConnectionPill({ offlineText = "You're offline." }: { offlineText?: string }) {
+export function ConnectionPill({ mentionsOutbox = false }: { mentionsOutbox?: boolean }) {
   const dispatch = useAppDispatch();
   const isOnline = useAppSelector(selectIsOnline);
   const hasFailedListener = useAppSelector(selectHasFailedListener);
@@ -22,7 +22,7 @@ export function ConnectionPill({ offlineText = "You're offline." }: { offlineTex
       <View role="status" aria-live="polite" style={styles.pill}>
         <WifiOff size={16} color={colors.textPrimary} />
         <AppText variant="caption" style={styles.text}>
-          {offlineText}
+          {mentionsOutbox ? "You're offline. Messages will send later." : "You're offline."}
         </AppText>
       </View>
     );
