@@ -2,7 +2,7 @@ import { createFakePushService } from './fakePushService';
 
 jest.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
 
-it("hands each push on the token's connection to the handler", () => {
+it("passes each push on the token's connection to the handler", () => {
   const socket = {};
   global.WebSocket = jest.fn(() => socket);
   const handlePush = jest.fn();

@@ -19,7 +19,7 @@ async function renderSearch(messages, options?) {
   return session;
 }
 
-async function search(text, label = 'Search messages') {
+async function runSearch(text, label = 'Search messages') {
   await enterText(label, text);
   await advanceTime(300);
   await act(flushPromises);
@@ -31,11 +31,11 @@ function getResultLabels() {
   return rows.map(({ props }) => props.accessibilityLabel.split(', ')[2]);
 }
 
-it('asks the server once the typing stops, and lists its results', async () => {
+it('sends one debounced request, and lists its results', async () => {
   const { backend } = await renderSearch([OLD_MESSAGE]);
   await enterText('Search messages', 'doo');
 
-  await search(' door ');
+  await runSearch(' door ');
 
   expect(backend.endpoints.searchMessages.mock.calls).toEqual([
     [{ query: 'door', conversationId: CONVERSATION_ID, cursor: null }],
@@ -43,12 +43,12 @@ it('asks the server once the typing stops, and lists its results', async () => {
   expect(getResultLabels()).toEqual(['door code 4821']);
 });
 
-it('leaves out the messages that "Delete for me" hides', async () => {
+it('excludes the messages that "Delete for me" hides', async () => {
   const newMessage = { ...OLD_MESSAGE, clientId: 'new', body: 'new door', createdAt: 2 };
   const user = { chatSettings: { [CONVERSATION_ID]: { clearedUntil: 1 } } };
   await renderSearch([newMessage, OLD_MESSAGE], { user });
 
-  await search('door');
+  await runSearch('door');
 
   expect(getResultLabels()).toEqual(['new door']);
 });
@@ -57,7 +57,7 @@ it('continues from the cursor', async () => {
   const { backend } = await renderSearch([OLD_MESSAGE]);
   const nextCursor = { conversationId: CONVERSATION_ID, clientId: 'saved' };
   backend.endpoints.searchMessages.mockResolvedValueOnce({ messages: [SAVED_EVENT], nextCursor });
-  await search('door');
+  await runSearch('door');
 
   await pressButton('Search older messages');
   await advanceTime(100);
@@ -70,7 +70,7 @@ it('searches the saved events when offline, and says so', async () => {
   const { environment } = await renderSearch([OLD_MESSAGE]);
   await act(async () => environment.setOnline(false));
 
-  await search('DÓOR');
+  await runSearch('DÓOR');
 
   expect(getResultLabels()).toEqual(['The Door is open']);
   expect(screen.getByText(/only the recent messages saved on this phone/)).toBeOnTheScreen();
@@ -82,7 +82,7 @@ it('does not find a text whose unsend is waiting for a connection', async () => 
   await act(async () => session.environment.setOnline(false));
   await act(() => session.dispatch(unsendEvent(ownEvent)));
 
-  await search('door');
+  await runSearch('door');
 
   expect(getResultLabels()).toEqual([]);
 });
@@ -91,16 +91,16 @@ it('searches the saved events and offers a retry when the server fails', async (
   const { backend } = await renderSearch([]);
   backend.endpoints.searchMessages.mockRejectedValue(new AppError('timeout', 'no response'));
 
-  await search('door');
+  await runSearch('door');
 
   expect(getResultLabels()).toEqual(['The Door is open']);
   expect(getButton('Try again')).toBeOnTheScreen();
 });
 
-it('leaves out a result that is known to be unsent', async () => {
+it('excludes a result that is known to be unsent', async () => {
   await renderSearch([SAVED_EVENT], { events: [{ ...SAVED_EVENT, body: null, deletedAt: 2000 }] });
 
-  await search('door');
+  await runSearch('door');
 
   expect(getResultLabels()).toEqual([]);
 });
@@ -108,18 +108,18 @@ it('leaves out a result that is known to be unsent', async () => {
 it('masks the text of a match', async () => {
   await renderSearch([{ ...OLD_MESSAGE, body: 'shit door' }], { conversation: { isMatch: true } });
 
-  await search('door');
+  await runSearch('door');
 
   expect(getResultLabels()).toEqual(['**** door']);
 });
 
-it('searches from Chats, and leaves out a chat that is not listed', async () => {
+it('searches from Chats, and excludes a chat that is not listed', async () => {
   const hiddenMessage = { ...OLD_MESSAGE, conversationId: 'ann_blocked', body: 'door of another' };
   const { backend } = await renderSearch([hiddenMessage, OLD_MESSAGE]);
   await pressButton('Back');
   await pressButton('Back');
 
-  await search('door', 'Search chats');
+  await runSearch('door', 'Search chats');
 
   expect(backend.endpoints.searchMessages.mock.lastCall[0].conversationId).toBeNull();
   expect(getResultLabels()).toEqual(['door code 4821']);

@@ -8,7 +8,7 @@ it.each([
   ['one\n\ntwo 🍕', '🍕', 'one two [🍕]'],
   ['past the market, and the little blue door', 'door', '…and the little blue [door]'],
   [`${'门'.repeat(40)}密码`, '密码', `…${'门'.repeat(24)}[密码]`],
-])('marks in %j the matches of %j', (text, query, expected) => {
+])('splits %j at the matches of %j', (text, query, expected) => {
   const parts = splitSnippet(text, query);
 
   expect(parts.map(part => (part.isMatch ? `[${part.text}]` : part.text)).join('')).toBe(expected);

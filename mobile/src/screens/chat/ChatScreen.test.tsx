@@ -195,25 +195,25 @@ describe('availability', () => {
 });
 
 describe('days together', () => {
-  const withDays = count => ({
+  const buildDaysOptions = count => ({
     conversation: { daysTogether: { count, lastSentDays: {} } },
     friendships: [buildFriendship()],
   });
 
   it('shows the count in the header', async () => {
-    await renderChat(withDays(12));
+    await renderChat(buildDaysOptions(12));
 
     expect(getButton(/^Theo.*, 12 days together$/)).toBeOnTheScreen();
   });
 
   it.each([7, 30, 100])('celebrates %i days', async count => {
-    await renderChat(withDays(count));
+    await renderChat(buildDaysOptions(count));
 
     expect(getScene(`You've both written on ${count} days!`)).toBeOnTheScreen();
   });
 
   it('celebrates once', async () => {
-    await renderChat(withDays(7));
+    await renderChat(buildDaysOptions(7));
     await pressButton('Back');
 
     await pressButton(/^Chat with Theo/);

@@ -133,7 +133,7 @@ describe('AddFriendScreen', () => {
     });
   });
 
-  it('repeats a failed search', async () => {
+  it('retries a failed search', async () => {
     const { backend } = await searchUsers('theo', [THEO]);
     backend.endpoints.searchUsers.mockRejectedValueOnce(new AppError('timeout', 'no response'));
     await runDebounce();

@@ -167,17 +167,6 @@ describe('the account', () => {
     expect(endpoints.deleteAccount).toHaveBeenCalledWith({ erasesSentContent });
   });
 
-  it('reports a blocked user', async () => {
-    const { endpoints } = await renderRoute('BlockedUsers', { blocks: [buildBlock()] });
-    await pressButton(/^Theo/);
-    await pressButton('Report');
-    await pressControl('Spam or a scam', 'radio');
-
-    await pressConfirmButton('Send report');
-
-    expect(endpoints.reportUser).toHaveBeenCalledWith({ userId: 'theo', reason: 'spam' });
-  });
-
   it('says that a typed name is not allowed', async () => {
     const { endpoints } = await renderRoute('EditDisplayName');
     endpoints.checkDisplayName.mockRejectedValue(
@@ -188,6 +177,19 @@ describe('the account', () => {
     await advanceTime(1000);
 
     expect(screen.getByText("That name isn't allowed. Try another.")).toBeOnTheScreen();
+  });
+});
+
+describe('blocked users', () => {
+  it('reports a blocked user', async () => {
+    const { endpoints } = await renderRoute('BlockedUsers', { blocks: [buildBlock()] });
+    await pressButton(/^Theo/);
+    await pressButton('Report');
+    await pressControl('Spam or a scam', 'radio');
+
+    await pressConfirmButton('Send report');
+
+    expect(endpoints.reportUser).toHaveBeenCalledWith({ userId: 'theo', reason: 'spam' });
   });
 
   it('unblocks a user', async () => {

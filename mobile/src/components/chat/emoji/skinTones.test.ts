@@ -41,6 +41,6 @@ it.each([
   [[], 'Default skin tone'],
   [['🍉', '👍🏽', '👋🏿'], 'Medium skin tone'],
   [['👍', '👋🏿'], 'Default skin tone'],
-])('derives from the recent emojis %j the %s', (recentEmojis, expectedName) => {
+])('maps the recent emojis %j to %s', (recentEmojis, expectedName) => {
   expect(getRecentSkinTone(recentEmojis).name).toBe(expectedName);
 });

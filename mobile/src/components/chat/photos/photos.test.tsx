@@ -81,7 +81,7 @@ describe('sending', () => {
     expect(screen.getByLabelText('Message', { hidden: true })).toHaveDisplayValue('our hike');
   });
 
-  it('asks only for as many more photos as fit', async () => {
+  it('limits the picker to the remaining photo count', async () => {
     const { services } = await renderPhotoPreview(4);
 
     await pressButton('Add more photos');

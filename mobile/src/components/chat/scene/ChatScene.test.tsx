@@ -27,7 +27,7 @@ describe('a companion', () => {
     expect(getScene("Theo's chick hops")).toBeOnTheScreen();
   });
 
-  it('leaves the open chat 24 hours after its use', async () => {
+  it('is removed from the open chat 24 hours after its use', async () => {
     await renderWithChick(Date.now() - DAY_MS + 1000);
     expect(queryCompanion()).not.toBeNull();
 
@@ -70,25 +70,25 @@ describe('a tap on an avatar', () => {
 });
 
 describe('a long press on the partner', () => {
-  const pressLong = () => fireEventAsync(getButton("Theo's avatar"), 'longPress');
+  const longPressPartner = () => fireEventAsync(getButton("Theo's avatar"), 'longPress');
 
   it('sends the chosen action', async () => {
     const { backend } = await renderChat();
-    await pressLong();
+    await longPressPartner();
 
     await pressControl('Hug', 'menuitem');
 
     expect(backend.data.events).toMatchObject([{ type: 'action', itemId: 'action_hug' }]);
   });
 
-  it('offers four actions, the last one first', async () => {
+  it('offers four actions, the most recent first', async () => {
     await renderChat();
-    await pressLong();
+    await longPressPartner();
     const fourthName = listMenuItems()[3];
     await pressControl(fourthName, 'menuitem');
     await pressButton('Skip animation');
 
-    await pressLong();
+    await longPressPartner();
 
     expect(listMenuItems()).toHaveLength(4);
     expect(listMenuItems()[0]).toBe(fourthName);
@@ -107,7 +107,7 @@ describe('a long press on the partner', () => {
   it('hides the chat from screen readers', async () => {
     await renderChat();
 
-    await pressLong();
+    await longPressPartner();
 
     expect(queryButton('Chat options')).toBeNull();
   });
@@ -115,7 +115,7 @@ describe('a long press on the partner', () => {
   it('offers nothing in a read-only chat', async () => {
     await renderChat({ conversation: { status: 'read_only', closedReason: 'friend_removed' } });
 
-    await pressLong();
+    await longPressPartner();
 
     expect(queryButton('Close quick actions')).toBeNull();
   });

@@ -7,7 +7,7 @@ it.each([[[-160, -37, -21, -5]], [[-160, -52, -36, -20]]])(
   },
 );
 
-it('keeps a silent room silent', () => {
+it('does not amplify a silent recording', () => {
   expect(encodeLoudness([-60, -58, -62])).toBe('000');
 });
 
@@ -19,13 +19,13 @@ it.each([
   [100, 1],
   [50, 0.5],
   [900, 0],
-])('has at %d ms the loudness %d', (positionMs, expected) => {
+])('interpolates the loudness at %d ms as %d', (positionMs, expected) => {
   expect(getLoudnessAt('090', positionMs)).toBe(expected);
 });
 
 it.each([
   ['009099', [0, 0.5, 1]],
   ['9', [1, 1, 1]],
-])('fits %s into three bars', (loudness, expected) => {
+])('resamples %s to three bars', (loudness, expected) => {
   expect(getBarLevels(loudness, 3)).toEqual(expected);
 });
