@@ -34,10 +34,10 @@ export function PhotoChooser({ conversationId, onClose }: PhotoChooserProps) {
   const { showErrorText } = useToast();
   const [photos, setPhotos] = useState<LocalPhoto[]>([]);
   const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
-  const freeCount = MAX_PHOTOS_PER_EVENT - photos.length;
+  const remainingCount = MAX_PHOTOS_PER_EVENT - photos.length;
 
   const pickTask = useTask(async (source: PhotoSource) => {
-    const result = await photoPicker.pickPhotos(source, freeCount);
+    const result = await photoPicker.pickPhotos(source, remainingCount);
     if (result.status === 'denied') setDeniedSource(source);
     if (result.status !== 'picked') return;
 
@@ -61,7 +61,7 @@ export function PhotoChooser({ conversationId, onClose }: PhotoChooserProps) {
         conversationId={conversationId}
         photos={photos}
         isBusy={pickTask.isRunning || sendTask.isRunning}
-        onAdd={freeCount > 0 ? () => pickTask.run('library') : undefined}
+        onAdd={remainingCount > 0 ? () => pickTask.run('library') : undefined}
         onRemove={removedPhoto => setPhotos(photos.filter(photo => photo !== removedPhoto))}
         onSend={sendTask.run}
         onCancel={onClose}

@@ -40,6 +40,19 @@ interface ChatSceneProps {
   onSendItem: (content: ItemContent) => void;
 }
 
+/** Expands the scene for each new clip, except speech, which fits the collapsed height. */
+function useExpandOnClip(player: ScenePlayer, { setSceneCollapsed }: InputPanel): void {
+  useEffect(() => {
+    let previousPlayback = player.getState().playback;
+    return player.subscribe(() => {
+      const { playback } = player.getState();
+      const isNewClip = playback !== null && playback !== previousPlayback;
+      previousPlayback = playback;
+      if (isNewClip && playback.request.type !== 'speech') setSceneCollapsed(false);
+    });
+  }, [player, setSceneCollapsed]);
+}
+
 /** The scene with its controls. */
 export const ChatScene = memo(function ChatScene({
   chat: { userAvatar, partner, status },
@@ -66,18 +79,7 @@ export const ChatScene = memo(function ChatScene({
   useFacePreloading(userAvatar, isActive);
   useFacePreloading(partner.avatar, isActive);
   const { player } = sceneProps;
-  const { setSceneCollapsed } = inputPanel;
-
-  // Speech fits the collapsed scene. An action or a gift needs the whole of it.
-  useEffect(() => {
-    let previousPlayback = player.getState().playback;
-    return player.subscribe(() => {
-      const { playback } = player.getState();
-      const isNewClip = playback !== null && playback !== previousPlayback;
-      previousPlayback = playback;
-      if (isNewClip && playback.request.type !== 'speech') setSceneCollapsed(false);
-    });
-  }, [player, setSceneCollapsed]);
+  useExpandOnClip(player, inputPanel);
 
   const showsControls = !inputPanel.isSceneCollapsed && !isSharing;
   const canSend = status === 'active';
@@ -100,7 +102,7 @@ export const ChatScene = memo(function ChatScene({
   }
 
   const layout = computeSceneLayout(width, getSceneHeight(width));
-  // In their corner, the share buttons would cover the user's companion.
+  // The share buttons move above the user's companion, which they would otherwise cover.
   const raisedStyle = userCompanionId !== null && {
     flexDirection: 'column' as const,
     bottom: layout.height - getTouchBox('companion', 'user', layout).top,

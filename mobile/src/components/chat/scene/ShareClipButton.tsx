@@ -6,7 +6,7 @@ import { AppText } from '../../common/typography/AppText';
 import { ClipExportSheet, getExportNoun } from '../../share/ClipExportSheet';
 import { useClipExport, type ExportedClip } from '../../share/useClipExport';
 
-/** Sits beside the screenshot button. It stays mounted without a `clip`, so that an export goes on. */
+/** Stays mounted while `clip` is null, so that a running export is not aborted. */
 export function ShareClipButton({ clip }: { clip: ExportedClip | null }) {
   const clipExport = useClipExport();
   const noun = getExportNoun(clip?.thumbnail.itemId ?? null);
