@@ -1,17 +1,11 @@
 import type { ActorKeyframe } from '../../engine/clips/format/actorKeyframe';
-import type { PropKeyframe, Prop } from '../../engine/clips/format/clip';
-import { type Target, targetSelf } from '../../engine/clips/format/targets';
+import { targetSelf } from '../../engine/clips/format/targets';
 import { type Repetition, repeatKeyframes } from '../../engine/clips/format/timing';
-import { ARMS } from './limbs';
 import { POSES } from './poses';
 
 const LAUGH_CYCLE_MS = 240;
 const THROW_SWING_MS = 110;
 const WIND_UP_HOLD_MS = 90;
-const RETRIEVAL_MS = 200;
-
-/** The scale at which a body hides a handheld prop. */
-const STOWED_SCALE = 0.3;
 
 /** Points at the partner at `fromMs`, and shakes with laughter until `toMs`. */
 export function createGloating(fromMs: number, toMs: number): ActorKeyframe[] {
@@ -59,32 +53,4 @@ export function createThrow(releaseMs: number): ActorKeyframe[] {
       rearArm: { reach: targetSelf('chest', { x: 78, y: -18 }), handShape: 'open', layer: 'front' },
     },
   ];
-}
-
-/** Puts both hands behind the back, for `createRetrieval` or `createStowing` at the same time. */
-export function createReachBehind(atMs: number): ActorKeyframe {
-  return { atMs, pose: ARMS.behindBack };
-}
-
-/** Brings a prop out from behind the back of the avatar whose hand is `grip.at`. */
-export function createRetrieval(
-  atMs: number,
-  grip: Omit<PropKeyframe, 'atMs'> & { at: Target },
-): Prop['keyframes'] {
-  return [
-    {
-      atMs,
-      at: grip.at,
-      degrees: grip.degrees ?? 0,
-      scaleX: grip.scaleX ?? 1,
-      scale: STOWED_SCALE,
-      layer: 'behind',
-    },
-    { atMs: atMs + RETRIEVAL_MS, scale: 1, layer: 'held', ...grip },
-  ];
-}
-
-/** Returns a prop behind the back of the avatar that holds it. */
-export function createStowing(atMs: number): PropKeyframe {
-  return { atMs, moveMs: RETRIEVAL_MS, scale: STOWED_SCALE, layer: 'behind' };
 }

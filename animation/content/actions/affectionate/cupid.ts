@@ -9,7 +9,7 @@ import { drawGlow } from '../../effects/particleArt';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createRetrieval } from '../../poses/slapstickMoves';
+import { createRetrieval } from '../../poses/stowing';
 import type { ActionArt } from '../actionArt';
 import { CUPID_BOW, CUPID_WINGS, HEART_ARROW } from './props/hearts';
 

@@ -9,7 +9,7 @@ import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
 import { REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createRetrieval } from '../../poses/slapstickMoves';
+import { createRetrieval } from '../../poses/stowing';
 import { WRAPPED_SCARF } from '../../props/clothing';
 import type { ActionArt } from '../actionArt';
 import { LOOSE_SCARF } from './props/looseScarf';

@@ -12,7 +12,7 @@ import { positionHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { createApplauding, HAND_ON_HEART, REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createStowing } from '../../poses/slapstickMoves';
+import { createStowing } from '../../poses/stowing';
 import type { ActionArt } from '../actionArt';
 
 const OVATION_MS = 1000;
@@ -82,7 +82,7 @@ export const APPLAUSE: ActionArt = {
           contact: targetReceiver('leadHand'),
         },
         { atMs: 2600, degrees: -6 },
-        createStowing(STOW_MS),
+        ...createStowing(STOW_MS),
       ],
     },
   ],

@@ -15,7 +15,7 @@ import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createApplauding } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createRetrieval } from '../../poses/slapstickMoves';
+import { createRetrieval } from '../../poses/stowing';
 import { createLitCake } from '../../props/cake';
 import { PARTY_HAT } from '../../props/clothing';
 import type { ActionArt } from '../actionArt';

@@ -14,7 +14,7 @@ import { LEAD_HAND, positionHand, REAR_HAND } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createNodding } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { createRetrieval } from '../../poses/slapstickMoves';
+import { createRetrieval } from '../../poses/stowing';
 import type { ActionArt } from '../actionArt';
 import { drawPomPomTuft, POM_POM_HANDLE } from './props/party';
 

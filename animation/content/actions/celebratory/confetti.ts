@@ -14,7 +14,7 @@ import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createApplauding, REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createRetrieval, createStowing } from '../../poses/stowing';
 import type { ActionArt } from '../actionArt';
 import { CONFETTI_CLOUD, PARTY_POPPER } from './props/party';
 
@@ -131,7 +131,7 @@ export const CONFETTI: ActionArt = {
         ...createRetrieval(REVEAL_MS, { at: LEAD_HAND, degrees: 42 }),
         { atMs: POP_MS, moveMs: 300, scaleX: 1.35, scaleY: 0.8 },
         { atMs: POP_MS + 220, ease: 'elastic', scaleX: 1, scaleY: 1 },
-        createStowing(STOW_MS),
+        ...createStowing(STOW_MS),
       ],
     },
     ...[70, 200, -50].map(createConfettiCloud),

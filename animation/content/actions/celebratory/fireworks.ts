@@ -9,7 +9,7 @@ import { positionHand, REAR_HAND } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import { ARM_CLASPING } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createRetrieval } from '../../poses/slapstickMoves';
+import { createRetrieval } from '../../poses/stowing';
 import type { ActionArt } from '../actionArt';
 import { FINALE_MS, FIRST_BURST_MS, SHELL_PROPS, SHELLS } from './fireworkShells';
 import { LONG_MATCH, SKYROCKET } from './props/pyrotechnics';

@@ -7,7 +7,7 @@ import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createApplauding, REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createRetrieval } from '../../poses/slapstickMoves';
+import { createRetrieval } from '../../poses/stowing';
 import { createRotatingRays } from '../../props/rays';
 import type { ActionArt } from '../actionArt';
 

@@ -11,7 +11,7 @@ import { ARMS, LEGS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
 import { REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createRetrieval, createStowing } from '../../poses/stowing';
 import { drawString } from '../../props/handhelds';
 import type { ActionArt } from '../actionArt';
 import { PINATA_STICK } from './props/party';
@@ -174,7 +174,7 @@ export const PINATA: ActionArt = {
         { atMs: HIT_MS - 150, degrees: 2 },
         { atMs: HIT_MS, ease: 'accelerate', holdMs: 160, degrees: -20, contact: PINATA_BELLY },
         { atMs: 2400, degrees: -170 },
-        createStowing(3300),
+        ...createStowing(3300),
       ],
     },
     {
@@ -184,7 +184,7 @@ export const PINATA: ActionArt = {
       keyframes: [
         { atMs: HIT_MS + 220, degrees: -200, at: PINATA_BELLY },
         { atMs: CATCH_MS, ease: 'accelerate', degrees: 20, at: LEAD_HAND, contact: LEAD_HAND },
-        createStowing(3320),
+        ...createStowing(3320),
       ],
     },
   ],

@@ -13,7 +13,7 @@ import { LEAD_HAND, positionHand, positionHandAtMouth } from '../../poses/hands'
 import { createNodding } from '../../poses/moves';
 import { HAND_ON_HEART, REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createRetrieval, createStowing } from '../../poses/stowing';
 import type { ActionArt } from '../actionArt';
 import { FIZZY_DRINK, GLASS, POURING_DRINK } from './props/party';
 
@@ -91,7 +91,7 @@ function createGlass(hand: Target, direction: number, revealMs: number): Prop {
       { atMs: CLINK_MS, moveMs: 160, holdMs: 280, degrees: 14 * direction, contact: CLINK_POINT },
       { atMs: SIP_MS, holdMs: 360, degrees: -92 * direction },
       { atMs: HICCUP_MS - 60, degrees: 6 * direction },
-      createStowing(STOW_MS),
+      ...createStowing(STOW_MS),
     ],
   };
 }

@@ -6,7 +6,7 @@ import { createPushIn } from '../../effects/accents';
 import { positionHand, REAR_HAND } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createRetrieval, createStowing } from '../../poses/stowing';
 import type { ActionArt } from '../actionArt';
 import { createRinging, createRingWaves } from './ringing';
 
@@ -86,7 +86,7 @@ export const CALL_ME: ActionArt = {
       ...HANDSET,
       keyframes: [
         ...createRetrieval(DIAL_MS, { at: REAR_HAND, degrees: 14 }),
-        createStowing(STOW_MS),
+        ...createStowing(STOW_MS),
       ],
     },
     {
@@ -95,7 +95,7 @@ export const CALL_ME: ActionArt = {
         ...createRetrieval(PICK_UP_MS, { at: RECEIVER_HAND, scaleX: -1 }),
         ...createRinging({ fromMs: 1560, toMs: 1800, count: 3 }),
         { atMs: ANSWER_MS, scale: 1, degrees: -14 },
-        createStowing(STOW_MS),
+        ...createStowing(STOW_MS),
       ],
     },
   ],

@@ -13,10 +13,9 @@ import { LEAD_HAND, positionHand, positionHandAtMouth } from '../../poses/hands'
 import { ARMS, LEGS } from '../../poses/limbs';
 import { REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createRetrieval } from '../../poses/slapstickMoves';
+import { createRetrieval, createStowing } from '../../poses/stowing';
 import type { ActionArt } from '../actionArt';
 import { drawMug } from './props/cafe';
-import { createFullSizeStowing } from './stowing';
 
 const SENDER_REVEAL_MS = 240;
 const RECEIVER_REVEAL_MS = 920;
@@ -59,7 +58,7 @@ function createMug(color: string, hand: Target, side: number, revealMs: number):
       ...createRetrieval(revealMs, { at: hand, scaleX: side }),
       { atMs: SIP_MS, moveMs: 200, holdMs: 340, degrees: 32 * side },
       { atMs: JOLT_MS, degrees: 0 },
-      ...createFullSizeStowing(STOW_MS),
+      ...createStowing(STOW_MS),
     ],
   };
 }

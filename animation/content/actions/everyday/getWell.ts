@@ -7,10 +7,9 @@ import { LEAD_HAND, positionHand, REAR_HAND } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createBouncing, createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { createRetrieval } from '../../poses/slapstickMoves';
+import { createRetrieval, createStowing } from '../../poses/stowing';
 import type { ActionArt } from '../actionArt';
 import { SOUP_BOWL, SOUP_SPOON, SPOONFUL } from './props/cafe';
-import { createFullSizeStowing } from './stowing';
 
 const REVEAL_MS = 230;
 const FEED_MS = 1400;
@@ -114,10 +113,7 @@ export const GET_WELL: ActionArt = {
       entrance: 'cut',
       exit: 'cut',
       pivot: { x: -0.3, y: 0.06 },
-      keyframes: [
-        ...createRetrieval(REVEAL_MS, { at: REAR_HAND }),
-        ...createFullSizeStowing(STOW_MS),
-      ],
+      keyframes: [...createRetrieval(REVEAL_MS, { at: REAR_HAND }), ...createStowing(STOW_MS)],
     },
     {
       name: SPOON.prop,
@@ -133,7 +129,7 @@ export const GET_WELL: ActionArt = {
         { atMs: 860, moveMs: 240, degrees: 0 },
         { atMs: FEED_MS, holdMs: 240, contact: targetReceiver('mouth') },
         { atMs: 1900, degrees: -50 },
-        ...createFullSizeStowing(STOW_MS),
+        ...createStowing(STOW_MS),
       ],
     },
   ],

@@ -6,7 +6,7 @@ import { LEAD_HAND, positionHand, positionHandAtMouth } from '../../poses/hands'
 import { ARMS, LEGS } from '../../poses/limbs';
 import { REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createStowing } from '../../poses/slapstickMoves';
+import { createStowing } from '../../poses/stowing';
 import { RAINBOW } from '../../props/weather';
 import type { ActionArt } from '../actionArt';
 
@@ -130,7 +130,7 @@ export const GOOD_LUCK: ActionArt = {
         { atMs: HAND_OVER_MS, degrees: 0, contact: targetReceiver('leadHand') },
         { atMs: HAND_OVER_MS + 140, degrees: -6, at: targetReceiver('leadHand') },
         { atMs: KISS_MS, moveMs: 280, holdMs: 300, degrees: 8, contact: targetReceiver('mouth') },
-        createStowing(STOW_MS),
+        ...createStowing(STOW_MS),
       ],
     },
   ],

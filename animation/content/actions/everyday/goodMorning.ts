@@ -14,7 +14,7 @@ import { ARMS } from '../../poses/limbs';
 import { createWaving } from '../../poses/moves';
 import { REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createRetrieval, createStowing } from '../../poses/stowing';
 import type { ActionArt } from '../actionArt';
 import { ON_RECEIVER_HEAD, WORN_NIGHTCAP } from './bedtime';
 import { ALARM_BELLS, ALARM_CLOCK } from './props/alarmClock';
@@ -137,7 +137,7 @@ export const GOOD_MORNING: ActionArt = {
         { atMs: SILENCE_MS, degrees: 0, scale: 1, contact: targetReceiver('leadHand') },
         { atMs: SILENCE_MS + 120, degrees: 18 },
         { atMs: 2080, degrees: -6 },
-        createStowing(STOW_MS),
+        ...createStowing(STOW_MS),
       ],
     },
     {

@@ -12,7 +12,7 @@ import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { ARM_CLASPING, REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createRetrieval, createStowing } from '../../poses/stowing';
 import type { ActionArt } from '../actionArt';
 
 const REVEAL_MS = 160;
@@ -131,7 +131,7 @@ export const HURRY_UP: ActionArt = {
       keyframes: [
         ...createRetrieval(REVEAL_MS, { at: LEAD_HAND }),
         ...repeatKeyframes(TAPPING, { degrees: 7 }, { degrees: -2 }),
-        createStowing(STOW_MS),
+        ...createStowing(STOW_MS),
       ],
     },
   ],

@@ -12,7 +12,7 @@ import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { HAND_ON_HEART } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createStowing } from '../../poses/slapstickMoves';
+import { createStowing } from '../../poses/stowing';
 import type { ActionArt } from '../actionArt';
 import { THANK_YOU_CARD } from './props/tokens';
 
@@ -132,7 +132,7 @@ export const THANKS: ActionArt = {
         { atMs: 840, degrees: 4 },
         { atMs: HAND_OVER_MS, degrees: 0, contact: targetReceiver('leadHand') },
         { atMs: 1460, arc: 8, holdMs: 140, at: targetReceiver('chest', { y: 18 }) },
-        createStowing(STOW_MS),
+        ...createStowing(STOW_MS),
       ],
     },
   ],

@@ -16,7 +16,7 @@ import { ARMS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
 import { ARM_CLASPING, REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createRetrieval, createStowing } from '../../poses/stowing';
 import type { ActionArt } from '../actionArt';
 import { HANDKERCHIEF } from './props/tokens';
 
@@ -153,7 +153,7 @@ export const THERE_THERE: ActionArt = {
           { degrees: 40 },
         ),
         { atMs: RETURN_MS - 60, degrees: 0, scaleX: 0.7, at: targetReceiver('leadHand') },
-        createStowing(STOW_MS),
+        ...createStowing(STOW_MS),
       ],
     },
   ],

@@ -14,7 +14,7 @@ import { EFFECTS } from '../../effects/effects';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createNodding } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createStowing } from '../../poses/slapstickMoves';
+import { createReachBehind, createStowing } from '../../poses/stowing';
 import type { ActionArt } from '../actionArt';
 
 const BOOP_MS = 1050;
@@ -148,7 +148,7 @@ export const BOOP: ActionArt = {
           at: targetSender('leadHand', { x: 8, y: -16 }),
           contact: targetSender('leadHand'),
         },
-        createStowing(STOW_MS),
+        ...createStowing(STOW_MS),
       ],
     },
   ],

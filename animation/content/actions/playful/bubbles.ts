@@ -11,7 +11,7 @@ import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { BUBBLE_ART } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
 import { BUBBLE_WAND } from '../../props/handhelds';
 import type { ActionArt } from '../actionArt';
 import { SOAP_BUBBLE } from './props/soapBubble';
@@ -89,7 +89,7 @@ export const BUBBLES: ActionArt = {
       pivot: { x: 0, y: 0.34 },
       keyframes: [
         ...createRetrieval(160, { at: targetSender('leadHand'), degrees: 16 }),
-        createStowing(STOW_MS),
+        ...createStowing(STOW_MS),
       ],
     },
     {

@@ -17,7 +17,7 @@ import { createPetProp, LOOK_AT_PET } from '../../pets/pet';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createClapping } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
 import type { ActionArt } from '../actionArt';
 import { RABBIT_EARS } from './props/rabbitEars';
 
@@ -128,7 +128,7 @@ export const MAGIC_TRICK: ActionArt = {
       pivot: { x: -0.32, y: 0.34 },
       keyframes: [
         ...createRetrieval(140, { at: targetSender('leadHand') }),
-        createStowing(END_MS + 80),
+        ...createStowing(END_MS + 80),
       ],
     },
     createPetProp(BUNNY, {

@@ -11,7 +11,7 @@ import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
 import type { ActionArt } from '../actionArt';
 import { FOLDED_PLANE, SMILEY_NOTE } from './props/paper';
 
@@ -149,7 +149,7 @@ export const PAPER_PLANE: ActionArt = {
       keyframes: [
         { atMs: UNFOLD_MS, at: IN_HAND, scaleX: 0.4 },
         { atMs: UNFOLD_MS + 180, ease: 'overshoot', scaleX: 1, degrees: -8 },
-        { ...createStowing(STOW_MS), at: targetReceiver('leadHand') },
+        ...createStowing(STOW_MS, targetReceiver('leadHand')),
       ],
     },
   ],

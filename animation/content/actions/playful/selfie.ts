@@ -6,7 +6,7 @@ import { EFFECTS } from '../../effects/effects';
 import { drawSparkle } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
 import type { ActionArt } from '../actionArt';
 import { SELFIE_STICK, PHOTO_FRAME } from './props/selfieStick';
 
@@ -104,7 +104,7 @@ export const SELFIE: ActionArt = {
       pivot: { x: 0, y: 0.4 },
       keyframes: [
         ...createRetrieval(160, { at: targetSender('rearHand'), degrees: -20 }),
-        createStowing(STOW_MS),
+        ...createStowing(STOW_MS),
       ],
     },
     {

@@ -12,7 +12,7 @@ import { EFFECTS } from '../../effects/effects';
 import { ARMS } from '../../poses/limbs';
 import { createClapping } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createRetrieval } from '../../poses/slapstickMoves';
+import { createReachBehind, createRetrieval } from '../../poses/stowing';
 import type { ActionArt } from '../actionArt';
 import { COILED_ROPE, ROPE_FLAG, SLACK_ROPE, TAUT_ROPE } from './props/tugRope';
 

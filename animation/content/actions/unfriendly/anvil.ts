@@ -16,7 +16,7 @@ import { createDizzyStars } from '../../effects/headEffects';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { createRetrieval } from '../../poses/slapstickMoves';
+import { createRetrieval } from '../../poses/stowing';
 import type { ActionArt } from '../actionArt';
 import { GUARDING_ARM, SHIELD_TOP, createHeadShield } from './headShield';
 import { IRON_ANVIL, PULL_CORD, HOIST_ROPE, DROP_SHADOW } from './props/anvilTrap';

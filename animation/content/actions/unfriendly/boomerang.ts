@@ -11,12 +11,8 @@ import { EFFECTS } from '../../effects/effects';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createSwaying } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import {
-  createThrow,
-  createReachBehind,
-  createRetrieval,
-  createStowing,
-} from '../../poses/slapstickMoves';
+import { createThrow } from '../../poses/slapstickMoves';
+import { createReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
 import type { ActionArt } from '../actionArt';
 
 const RETRIEVE_MS = 160;
@@ -138,7 +134,7 @@ export const BOOMERANG: ActionArt = {
         },
         { atMs: 2260, ease: 'linear', arc: 20, at: targetWorld(230, -370), degrees: 1800 },
         { atMs: CATCH_MS, arc: 100, at: IN_LEAD_HAND, degrees: 2230 },
-        createStowing(STOW_MS),
+        ...createStowing(STOW_MS),
       ],
     },
   ],

@@ -1,7 +1,7 @@
 import type { ArmSpec } from '../../../engine/clips/format/actorKeyframe';
 import type { Prop } from '../../../engine/clips/format/clip';
 import { targetWorld, targetReceiver, targetSelf } from '../../../engine/clips/format/targets';
-import { createRetrieval } from '../../poses/slapstickMoves';
+import { createRetrieval } from '../../poses/stowing';
 import { createFoldingUmbrella } from '../foldingUmbrella';
 
 const OPENING_MS = 300;

@@ -10,7 +10,7 @@ import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { drawPuff } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createRetrieval } from '../../poses/slapstickMoves';
+import { createReachBehind, createRetrieval } from '../../poses/stowing';
 import type { ActionArt } from '../actionArt';
 import { PIE_FILLING, PIE_TIN, FACE_CREAM, EYES_IN_CREAM } from './props/creamPie';
 

@@ -11,7 +11,7 @@ import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createRetrieval } from '../../poses/slapstickMoves';
+import { createReachBehind, createRetrieval } from '../../poses/stowing';
 import type { ActionArt } from '../actionArt';
 import { drawFoldedPillow, drawPillow, DOWN_FEATHER, PILLOW_NECK } from './props/pillow';
 

@@ -6,7 +6,7 @@ import { EFFECTS } from '../../effects/effects';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createRetrieval } from '../../poses/slapstickMoves';
+import { createReachBehind, createRetrieval } from '../../poses/stowing';
 import { RAIN_STREAKS, PUDDLE } from '../../props/weather';
 import type { ActionArt } from '../actionArt';
 import { STORM_CLOUD, LIGHTNING_BOLT } from './props/stormCloud';

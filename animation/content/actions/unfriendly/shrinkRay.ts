@@ -13,12 +13,8 @@ import { drawRing } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import {
-  createGloating,
-  createReachBehind,
-  createRetrieval,
-  createStowing,
-} from '../../poses/slapstickMoves';
+import { createGloating } from '../../poses/slapstickMoves';
+import { createReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
 import type { ActionArt } from '../actionArt';
 import { RAY_COLOR, RAY_GUN, RAY_BEAM } from './props/rayGun';
 
@@ -118,7 +114,7 @@ export const SHRINK_RAY: ActionArt = {
       keyframes: [
         ...createRetrieval(160, { at: targetSender('leadHand'), holdMs: FIRE_MS - 360 }),
         { atMs: SHRUNK_MS, degrees: 14 },
-        createStowing(STOW_MS),
+        ...createStowing(STOW_MS),
       ],
     },
   ],

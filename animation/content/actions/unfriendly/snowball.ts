@@ -14,7 +14,7 @@ import { drawPuff } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createRetrieval } from '../../poses/slapstickMoves';
+import { createReachBehind, createRetrieval } from '../../poses/stowing';
 import type { ActionArt } from '../actionArt';
 import { SNOW_SPHERE, SNOWMAN_BODY, CARROT_NOSE } from './props/snow';
 

@@ -9,12 +9,8 @@ import { EFFECTS } from '../../effects/effects';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createClapping } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import {
-  createThrow,
-  createReachBehind,
-  createRetrieval,
-  createStowing,
-} from '../../poses/slapstickMoves';
+import { createThrow } from '../../poses/slapstickMoves';
+import { createReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
 import type { ActionArt } from '../actionArt';
 import { RIPE_TOMATO, TOMATO_SPLAT } from './props/splat';
 
@@ -148,7 +144,7 @@ export const TOMATO: ActionArt = {
       size: 66,
       keyframes: [
         ...createRetrieval(160, { at: targetReceiver('leadHand', { x: -8, y: -14 }) }),
-        createStowing(STOW_MS),
+        ...createStowing(STOW_MS),
       ],
     },
     ...THROWS.flatMap(createTomato),

@@ -5,13 +5,8 @@ import { EFFECTS } from '../../effects/effects';
 import { drawConfetti } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import {
-  createGloating,
-  createShakingOff,
-  createThrow,
-  createReachBehind,
-  createRetrieval,
-} from '../../poses/slapstickMoves';
+import { createGloating, createShakingOff, createThrow } from '../../poses/slapstickMoves';
+import { createReachBehind, createRetrieval } from '../../poses/stowing';
 import { PUDDLE } from '../../props/weather';
 import type { ActionArt } from '../actionArt';
 import { drawSplat } from './props/splat';

@@ -5,7 +5,7 @@ import { createPushIn } from '../../effects/accents';
 import { drawDot } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createStowing } from '../../poses/slapstickMoves';
+import { createStowing } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
 import { AUDIENCE, createOvation } from '../uses/audience';
 import { createDrinking } from '../uses/drink';
@@ -42,7 +42,7 @@ export const BUBBLE_TEA: GiftArt = {
       { atMs: SUCKING_MS, moveMs: 140, degrees: TILTED_DEGREES },
       { atMs: POP_MS, scaleX: 0.6 },
       { atMs: POP_MS + 300, ease: 'elastic', scaleX: 1, degrees: 6 },
-      createStowing(STOW_MS),
+      ...createStowing(STOW_MS),
     ],
     ending: {
       durationMs: 3500,

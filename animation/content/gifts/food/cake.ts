@@ -8,7 +8,7 @@ import { positionHandAtMouth } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { HAND_ON_HEART } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createRetrieval, createStowing } from '../../poses/stowing';
 import { createLitCake } from '../../props/cake';
 import type { GiftArt } from '../giftArt';
 import { AUDIENCE, createOvation } from '../uses/audience';
@@ -86,7 +86,7 @@ export const CAKE: GiftArt = {
         ...createLitCake(BLOW_MS, 70),
         size: 118,
         pivot: { x: 0, y: 0.46 },
-        keyframes: [...createRetrieval(TAKE_MS, { at: CAKE_ON_PALM }), createStowing(STOW_MS)],
+        keyframes: [...createRetrieval(TAKE_MS, { at: CAKE_ON_PALM }), ...createStowing(STOW_MS)],
       },
       {
         art: drawPuff('#FFF3D6'),

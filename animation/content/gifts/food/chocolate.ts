@@ -11,7 +11,7 @@ import { EFFECTS } from '../../effects/effects';
 import { LEAD_HAND, positionHandAtMouth } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createStowing } from '../../poses/slapstickMoves';
+import { createStowing } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
 import { AUDIENCE } from '../uses/audience';
 import { CHEWING, createEating } from '../uses/eat';
@@ -40,7 +40,7 @@ export const CHOCOLATE: GiftArt = {
         { atMs: 1400, holdMs: THEFT_MS - 1400, degrees: 50 },
         { atMs: THEFT_MS + 80, at: targetReceiver('leadHand') },
         { atMs: GULP_MS, degrees: 110 },
-        createStowing(3000),
+        ...createStowing(3000),
       ],
     },
     watching: AUDIENCE.hungry,

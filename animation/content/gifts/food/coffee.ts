@@ -15,7 +15,7 @@ import { EFFECTS } from '../../effects/effects';
 import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createStowing } from '../../poses/slapstickMoves';
+import { createStowing } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
 import { AUDIENCE } from '../uses/audience';
 import { createDrinking } from '../uses/drink';
@@ -62,7 +62,7 @@ export const COFFEE: GiftArt = {
         degrees: 360,
         at: targetReceiver('leadHand', { x: -40, y: -34 }),
       },
-      createStowing(STOW_MS),
+      ...createStowing(STOW_MS),
     ],
     ending: {
       durationMs: 3450,

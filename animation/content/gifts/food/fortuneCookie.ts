@@ -17,7 +17,7 @@ import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { createRetrieval } from '../../poses/slapstickMoves';
+import { createRetrieval } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
 import { AUDIENCE } from '../uses/audience';
 import { CLOSE_UP, TAKE_MS, createDiscard, createTakingOut } from '../uses/handling';

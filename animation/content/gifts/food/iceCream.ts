@@ -14,7 +14,8 @@ import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { createShakingOff, createStowing } from '../../poses/slapstickMoves';
+import { createShakingOff } from '../../poses/slapstickMoves';
+import { createStowing } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
 import { AUDIENCE } from '../uses/audience';
 import { CLOSE_UP, createLeadReachBehind } from '../uses/handling';
@@ -67,7 +68,7 @@ export const ICE_CREAM: GiftArt = {
   use: createLicking({
     treat: { art: CONE, size: 112, pivot: { x: 0, y: 0.38 }, tip: { x: -0.27, y: -0.2 } },
     uprightDegrees: 0,
-    treatKeyframes: [{ atMs: FREEZE_MS, degrees: 24 }, createStowing(STOW_MS)],
+    treatKeyframes: [{ atMs: FREEZE_MS, degrees: 24 }, ...createStowing(STOW_MS)],
     ending: {
       durationMs: 3500,
       keyMs: 1860,

@@ -14,7 +14,7 @@ import { drawDrop, drawScent } from '../../effects/particleArt';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createRetrieval, createStowing } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
 import { AUDIENCE } from '../uses/audience';
 import { CLOSE_UP, TAKE_MS, createLeadReachBehind, createTakingOut } from '../uses/handling';
@@ -114,7 +114,7 @@ export const NOODLES: GiftArt = {
         art: BOWL,
         size: 100,
         pivot: { x: 0, y: 0.4 },
-        keyframes: [...createRetrieval(TAKE_MS, { at: LEAD_HAND }), createStowing(STOW_MS)],
+        keyframes: [...createRetrieval(TAKE_MS, { at: LEAD_HAND }), ...createStowing(STOW_MS)],
       },
     ],
     effects: [

@@ -9,7 +9,7 @@ import { drawPuff } from '../../effects/particleArt';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createRetrieval, createStowing } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
 import { AUDIENCE } from '../uses/audience';
 import { TAKE_MS, createLeadReachBehind, createTakingOut } from '../uses/handling';
@@ -128,7 +128,7 @@ export const POPCORN: GiftArt = {
         art: popcornImage,
         size: 96,
         pivot: { x: -0.14, y: 0.24 },
-        keyframes: [...createRetrieval(TAKE_MS, { at: LEAD_HAND }), createStowing(STOW_MS)],
+        keyframes: [...createRetrieval(TAKE_MS, { at: LEAD_HAND }), ...createStowing(STOW_MS)],
       },
       ...OWN_TOSS_TIMES.map(tossMs =>
         createKernel(tossMs, tossMs + FLIGHT_MS, targetSender('mouth')),

@@ -16,7 +16,7 @@ import { drawGlow, drawPetal } from '../../effects/particleArt';
 import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createStowing } from '../../poses/slapstickMoves';
+import { createStowing } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
 import { AUDIENCE } from '../uses/audience';
 import { createDrinking } from '../uses/drink';
@@ -55,7 +55,7 @@ export const TEA: GiftArt = {
     tiltedDegrees: -14,
     openingPose: { expression: 'angry', rearArm: ARMS.onHips.rearArm, ...LEGS.apart },
     watching: AUDIENCE.wary,
-    cupKeyframes: [createStowing(STOW_MS)],
+    cupKeyframes: createStowing(STOW_MS),
     ending: {
       durationMs: 3500,
       keyMs: 2400,

@@ -9,7 +9,7 @@ import { REAR_HAND } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createStowing } from '../../poses/slapstickMoves';
+import { createStowing } from '../../poses/stowing';
 import { drawBox, drawLid } from './packaging';
 import { GIFT_BASE, type HandOver, LOOK_AT_GIFT } from './stage';
 
@@ -144,7 +144,7 @@ export const createHeavyBox: HandOver = ({ image }, stage) => {
           { atMs: OPEN_MS, scale: 0.6, at: BOX_AT_CENTER },
           { atMs: CATCH_MS, arc: 220, scale: 1, at: targetOwner('chest', { x: 84, y: 48 }) },
           { atMs: 3040 },
-          { ...createStowing(STOW_MS), at: targetOwner('belly') },
+          ...createStowing(STOW_MS, targetOwner('belly')),
         ],
       },
       {

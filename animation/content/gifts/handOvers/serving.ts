@@ -8,7 +8,7 @@ import { positionHand } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import { REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
 import { TRAY, TRAY_COVER } from './packaging';
 import { GIFT_BASE, type HandOver, LOOK_AT_GIFT } from './stage';
 
@@ -119,7 +119,7 @@ export const createServing: HandOver = ({ image }, stage) => {
           { atMs: UNCOVER_MS, scale: 0.6, at: ON_TRAY },
           { atMs: 1400, arc: 30, ease: 'overshoot', scale: 1 },
           ...serving,
-          createStowing(STOW_MS),
+          ...createStowing(STOW_MS),
         ],
       },
       {
@@ -136,7 +136,7 @@ export const createServing: HandOver = ({ image }, stage) => {
             ],
           },
         ],
-        keyframes: [...createRetrieval(140, { at: UNDER_TRAY }), createStowing(trayStowMs)],
+        keyframes: [...createRetrieval(140, { at: UNDER_TRAY }), ...createStowing(trayStowMs)],
       },
     ],
     effects: [

@@ -13,7 +13,7 @@ import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { HAND_ON_HEART, REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
 import { createRotatingRays } from '../../props/rays';
 import { drawBox, drawLid } from './packaging';
 import { GIFT_BASE, type HandOver, LOOK_AT_GIFT } from './stage';
@@ -153,7 +153,7 @@ export const createSmallBox: HandOver = ({ image }, stage) => {
           ...flight,
           { atMs: 2380, scaleY: 0.88 },
           { atMs: 2600, ease: 'overshoot', scaleY: 1 },
-          createStowing(STOW_MS),
+          ...createStowing(STOW_MS),
         ],
       },
       {

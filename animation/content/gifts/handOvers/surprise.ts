@@ -7,7 +7,7 @@ import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { createSwaying } from '../../poses/moves';
 import { HAND_ON_HEART, REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createRetrieval, createStowing } from '../../poses/stowing';
 import { findEntry } from '../../resolveEntry';
 import { type HandOver, LOOK_AT_GIFT } from './stage';
 
@@ -132,7 +132,7 @@ export const createSurprise: HandOver = ({ id, image }, stage) => {
           { atMs: 1400, ease: 'elastic', holdMs: TAKE_MS - 1400, degrees: uprightDegrees },
           { atMs: TAKE_MS + 60, at: targetOwner('leadHand'), contact: LEAD_HAND },
           { atMs: 2260, degrees: uprightDegrees - side * 10 },
-          createStowing(STOW_MS),
+          ...createStowing(STOW_MS),
         ],
       },
     ],

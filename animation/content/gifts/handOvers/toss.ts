@@ -7,7 +7,7 @@ import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { REACHING_BEHIND, createApplauding } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
 import { type HandOver, LOOK_AT_GIFT } from './stage';
 
 const RELEASE_MS = 860;
@@ -101,7 +101,7 @@ export const createToss: HandOver = ({ image }, stage) => {
           { atMs: CATCH_MS, arc: 130, degrees: 360 - side * 360, at: palm, contact },
           { atMs: CATCH_MS + 70, scaleX: 1.12, scaleY: 0.88 },
           { atMs: 2400, ease: 'overshoot', scaleX: 1, scaleY: 1 },
-          createStowing(STOW_MS),
+          ...createStowing(STOW_MS),
         ],
       },
     ],

@@ -11,7 +11,7 @@ import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
 import { createRotatingRays } from '../../props/rays';
 import type { GiftArt } from '../giftArt';
 
@@ -110,7 +110,7 @@ export const CRYSTAL_BALL: GiftArt = {
         art: crystalBallImage,
         size: 108,
         parts: [INNER_LIGHT],
-        keyframes: [...createRetrieval(140, { at: BALL }), createStowing(STOW_MS)],
+        keyframes: [...createRetrieval(140, { at: BALL }), ...createStowing(STOW_MS)],
       },
       createRotatingRays({ color: '#E2B3FF', size: 240, at: VISION, fromMs: 2150, toMs: GRAB_MS }),
       {

@@ -15,7 +15,7 @@ import { LOOK_AT_PET, createPetProp } from '../../pets/pet';
 import { LEAD_HAND, positionHand, positionHandAtMouth } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
 
 const SPELL_MS = 1250;
@@ -125,7 +125,7 @@ export const WAND: GiftArt = {
             at: targetWorld(-60, -4),
           },
           { atMs: REVERSAL_MS + 120, degrees: 360, at: LEAD_HAND },
-          createStowing(STOW_MS),
+          ...createStowing(STOW_MS),
         ],
       },
       createPetProp(FROG, {

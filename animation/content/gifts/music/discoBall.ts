@@ -7,7 +7,7 @@ import { drawGlow, drawSparkle } from '../../effects/particleArt';
 import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createRetrieval } from '../../poses/slapstickMoves';
+import { createRetrieval } from '../../poses/stowing';
 import { drawString } from '../../props/handhelds';
 import { createRotatingRays } from '../../props/rays';
 import type { GiftArt } from '../giftArt';

@@ -7,7 +7,7 @@ import { EFFECTS } from '../../effects/effects';
 import { positionHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createRetrieval } from '../../poses/slapstickMoves';
+import { createRetrieval } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
 import { AUDIENCE, createDancing } from '../uses/audience';
 import { TAKE_MS, createTakingOut } from '../uses/handling';

@@ -7,7 +7,7 @@ import { EFFECTS } from '../../effects/effects';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
 import { AUDIENCE, createOvation } from '../uses/audience';
 import { TAKE_MS } from '../uses/handling';
@@ -122,7 +122,7 @@ export const GUITAR: GiftArt = {
         rotatesWithBone: true,
         keyframes: [
           ...createRetrieval(TAKE_MS, { degrees: 23, at: targetSender('belly', { x: -10, y: 4 }) }),
-          createStowing(STOW_MS),
+          ...createStowing(STOW_MS),
         ],
       },
     ],

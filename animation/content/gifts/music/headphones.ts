@@ -11,7 +11,7 @@ import { EFFECTS } from '../../effects/effects';
 import { ARMS } from '../../poses/limbs';
 import { createWaving } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { createRetrieval } from '../../poses/slapstickMoves';
+import { createRetrieval } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
 import { AUDIENCE } from '../uses/audience';
 import { TAKE_MS, createDiscard, createTakingOut } from '../uses/handling';

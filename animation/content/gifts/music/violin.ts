@@ -10,7 +10,7 @@ import { ARMS, LEGS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
 import { HAND_ON_HEART } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
 import { AUDIENCE, createOvation } from '../uses/audience';
 import { CLOSE_UP, TAKE_MS } from '../uses/handling';
@@ -87,7 +87,7 @@ export const VIOLIN: GiftArt = {
         rotatesWithBone: true,
         keyframes: [
           ...createRetrieval(TAKE_MS, { degrees: 58, at: targetSender('chest', { x: 6, y: -16 }) }),
-          createStowing(STOW_MS),
+          ...createStowing(STOW_MS),
         ],
       },
       {
@@ -97,7 +97,7 @@ export const VIOLIN: GiftArt = {
         keyframes: [
           ...createRetrieval(TAKE_MS, { degrees: 42, at: REAR_HAND }),
           { atMs: BOW_MS, moveMs: 360, degrees: -30 },
-          createStowing(STOW_MS),
+          ...createStowing(STOW_MS),
         ],
       },
     ],

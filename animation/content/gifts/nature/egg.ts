@@ -12,7 +12,7 @@ import { LOOK_AT_PET, PET_FEET, createPetProp } from '../../pets/pet';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createRetrieval } from '../../poses/slapstickMoves';
+import { createReachBehind, createRetrieval } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
 
 const HATCH_MS = 1400;

@@ -6,7 +6,7 @@ import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createStowing } from '../../poses/slapstickMoves';
+import { createStowing } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
 import { SNIFF, SNIFF_END_MS, createScent, createSniffedKeyframes } from '../uses/sniff';
 
@@ -62,7 +62,7 @@ export const FLOWERS: GiftArt = {
           ...createSniffedKeyframes(UPRIGHT_DEGREES),
           { atMs: 1800, degrees: UPRIGHT_DEGREES + 6 },
           { atMs: SHARE_MS, degrees: UPRIGHT_DEGREES + 20 },
-          createStowing(STOW_MS),
+          ...createStowing(STOW_MS),
         ],
       },
     ],

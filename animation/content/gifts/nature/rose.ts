@@ -10,7 +10,7 @@ import { LEAD_HAND, positionHandAtMouth } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { HAND_ON_HEART, REACHING_BEHIND, createApplauding } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createStowing } from '../../poses/slapstickMoves';
+import { createStowing } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
 import { SNIFF, createScent, createSniffedKeyframes } from '../uses/sniff';
 
@@ -87,7 +87,7 @@ export const ROSE: GiftArt = {
             at: targetSender('mouth', { x: -4, y: 2 }),
           },
           { atMs: TAKE_MS + 80, at: LEAD_HAND },
-          createStowing(STOW_MS),
+          ...createStowing(STOW_MS),
         ],
       },
     ],

@@ -13,12 +13,8 @@ import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import { HAND_ON_HEART } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import {
-  createReachBehind,
-  createRetrieval,
-  createShakingOff,
-  createStowing,
-} from '../../poses/slapstickMoves';
+import { createShakingOff } from '../../poses/slapstickMoves';
+import { createReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
 
 const SPLASH_MS = 2150;
@@ -90,7 +86,7 @@ export const SEASHELL: GiftArt = {
           { atMs: 1800, degrees: -24 },
           { atMs: SPLASH_MS, moveMs: 100, scaleX: 0.84 },
           { atMs: 2500, ease: 'elastic', scaleX: 1 },
-          createStowing(STOW_MS),
+          ...createStowing(STOW_MS),
         ],
       },
     ],

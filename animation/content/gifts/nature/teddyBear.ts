@@ -7,7 +7,7 @@ import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { FINGER_ON_LIPS, REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
 
 const HUG_MS = 950;
@@ -78,7 +78,7 @@ export const TEDDY_BEAR: GiftArt = {
             at: targetSender('chest', { x: 56, y: 14 }),
           },
           { atMs: 1400, holdMs: WAKE_MS - 1300, scaleX: 0.96, scaleY: 1 },
-          { ...createStowing(STOW_MS), at: LEAD_HAND },
+          ...createStowing(STOW_MS, LEAD_HAND),
         ],
       },
     ],

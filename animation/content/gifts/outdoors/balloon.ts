@@ -9,7 +9,7 @@ import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createWaving } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createRetrieval } from '../../poses/slapstickMoves';
+import { createReachBehind, createRetrieval } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
 
 const POP_MS = 2100;

@@ -6,7 +6,8 @@ import { INVITING } from '../../pets/petPoses';
 import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createReeling, createRetrieval } from '../../poses/slapstickMoves';
+import { createReeling } from '../../poses/slapstickMoves';
+import { createReachBehind, createRetrieval } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
 
 const THROW_MS = 700;

@@ -6,7 +6,7 @@ import { drawPetal } from '../../effects/particleArt';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createReachBehind } from '../../poses/slapstickMoves';
+import { createReachBehind } from '../../poses/stowing';
 import { drawString } from '../../props/handhelds';
 import type { GiftArt } from '../giftArt';
 

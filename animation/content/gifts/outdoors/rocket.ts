@@ -8,7 +8,7 @@ import { positionHand } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import { createTrembling, createWaving } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createRetrieval } from '../../poses/slapstickMoves';
+import { createReachBehind, createRetrieval } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
 
 const PLACEMENT_MS = 620;

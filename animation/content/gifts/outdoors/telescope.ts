@@ -9,7 +9,7 @@ import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
 
 const RAISE_MS = 640;
@@ -116,7 +116,7 @@ export const TELESCOPE: GiftArt = {
           { atMs: 1380, degrees: -8 },
           { atMs: SIGHTING_MS, holdMs: 460, degrees: -28 },
           { atMs: LOWER_MS, degrees: -10 },
-          createStowing(STOW_MS),
+          ...createStowing(STOW_MS),
         ],
       },
     ],

@@ -12,7 +12,7 @@ import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
 import { REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createStowing } from '../../poses/slapstickMoves';
+import { createReachBehind, createStowing } from '../../poses/stowing';
 import { createSlide } from '../../props/slide';
 import { PUDDLE, RAIN_STREAKS } from '../../props/weather';
 import type { GiftArt } from '../giftArt';
@@ -113,7 +113,7 @@ export const UMBRELLA: GiftArt = {
             { degrees: -18 },
           ),
           { atMs: 3000, scale: 0.8, scaleX: 0.2, degrees: 10 },
-          createStowing(STOW_MS),
+          ...createStowing(STOW_MS),
         ],
       },
     ],

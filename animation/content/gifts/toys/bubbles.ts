@@ -6,7 +6,8 @@ import { BUBBLE_ART } from '../../effects/particleArt';
 import { LEAD_HAND, positionHand, positionHandAtMouth } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createShakingOff, createStowing } from '../../poses/slapstickMoves';
+import { createShakingOff } from '../../poses/slapstickMoves';
+import { createRetrieval, createStowing } from '../../poses/stowing';
 import { BUBBLE_WAND } from '../../props/handhelds';
 import type { GiftArt } from '../giftArt';
 import { AUDIENCE } from '../uses/audience';
@@ -79,7 +80,7 @@ export const BUBBLES: GiftArt = {
         art: BUBBLE_WAND,
         size: 92,
         pivot: { x: 0, y: 0.42 },
-        keyframes: [...createRetrieval(TAKE_MS, { at: LEAD_HAND }), createStowing(STOW_MS)],
+        keyframes: [...createRetrieval(TAKE_MS, { at: LEAD_HAND }), ...createStowing(STOW_MS)],
       },
       {
         name: 'bubble',

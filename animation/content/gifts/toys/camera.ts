@@ -14,7 +14,7 @@ import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { HAND_ON_HEART } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createRetrieval, createStowing } from '../../poses/stowing';
 import { drawRays } from '../../props/rays';
 import type { GiftArt } from '../giftArt';
 import { AUDIENCE } from '../uses/audience';
@@ -121,14 +121,14 @@ export const CAMERA: GiftArt = {
         keyframes: [
           { atMs: PRINT_MS, scale: 0.4, at: targetSender('leadHand', { y: -30 }) },
           { atMs: CATCH_MS, arc: 110, scale: 1, degrees: -8, at: targetReceiver('leadHand') },
-          createStowing(STOW_MS),
+          ...createStowing(STOW_MS),
         ],
       },
       {
         art: TURNED_CAMERA,
         size: 96,
         pivot: { x: -0.1, y: 0.42 },
-        keyframes: [...createRetrieval(TAKE_MS, { at: LEAD_HAND }), createStowing(STOW_MS)],
+        keyframes: [...createRetrieval(TAKE_MS, { at: LEAD_HAND }), ...createStowing(STOW_MS)],
       },
     ],
     effects: FLASH_TIMES.map(atMs => ({

@@ -6,7 +6,7 @@ import { createAccentTracks } from '../../effects/accents';
 import { positionHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
 import { AUDIENCE } from '../uses/audience';
 import { TAKE_MS, createLeadReachBehind } from '../uses/handling';
@@ -42,7 +42,7 @@ function createOrange(finalCatch: PropKeyframe, index: number): Prop {
       { atMs: startMs },
       ...cycles,
       finalCatch,
-      createStowing(STOW_MS),
+      ...createStowing(STOW_MS),
     ],
   };
 }

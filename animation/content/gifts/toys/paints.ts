@@ -14,7 +14,7 @@ import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { drawDot } from '../../effects/particleArt';
 import { LEAD_HAND, REAR_HAND, positionHand } from '../../poses/hands';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
 import { createSlide } from '../../props/slide';
 import type { GiftArt } from '../giftArt';
 import { AUDIENCE } from '../uses/audience';
@@ -152,7 +152,7 @@ export const PAINTS: GiftArt = {
         art: paletteImage,
         size: 92,
         pivot: { x: 0.2, y: 0.06 },
-        keyframes: [...createRetrieval(TAKE_MS, { at: REAR_HAND }), createStowing(STOW_MS)],
+        keyframes: [...createRetrieval(TAKE_MS, { at: REAR_HAND }), ...createStowing(STOW_MS)],
       },
       {
         art: brushImage,
@@ -160,7 +160,7 @@ export const PAINTS: GiftArt = {
         pivot: { x: 0.2, y: -0.28 },
         keyframes: [
           ...createRetrieval(TAKE_MS, { at: LEAD_HAND, degrees: -154 }),
-          createStowing(STOW_MS),
+          ...createStowing(STOW_MS),
         ],
       },
       {

@@ -11,7 +11,7 @@ import { positionHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createRetrieval } from '../../poses/slapstickMoves';
+import { createReachBehind, createRetrieval } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
 import { TAKE_MS, createDiscard } from '../uses/handling';
 

@@ -10,7 +10,7 @@ import { EFFECTS } from '../../effects/effects';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createRetrieval, createStowing } from '../../poses/stowing';
 import { drawString } from '../../props/handhelds';
 import type { GiftArt } from '../giftArt';
 import { AUDIENCE, createOvation } from '../uses/audience';
@@ -145,7 +145,7 @@ export const YO_YO: GiftArt = {
             degrees: -104,
           },
           { atMs: SWING_END_MS, degrees: 14 },
-          createStowing(STOW_MS),
+          ...createStowing(STOW_MS),
         ],
       },
     ],

@@ -10,7 +10,7 @@ import { positionHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { createNodding } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
 import { createRotatingRays } from '../../props/rays';
 import type { GiftArt } from '../giftArt';
 import { AUDIENCE } from '../uses/audience';
@@ -101,7 +101,7 @@ export const BOOK: GiftArt = {
         parts: [{ art: addMirrorImage(PAGE) }, ...PAGE_TURN_TIMES.map(createTurningPage)],
         keyframes: [
           ...createRetrieval(TAKE_MS, { at: targetSender('chest', { x: 40, y: 14 }) }),
-          createStowing(STOW_MS),
+          ...createStowing(STOW_MS),
         ],
       },
       createRotatingRays({

@@ -9,7 +9,7 @@ import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createWaving } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createRetrieval, createStowing } from '../../poses/stowing';
 import { createRotatingRays } from '../../props/rays';
 import type { GiftArt } from '../giftArt';
 import { AUDIENCE } from '../uses/audience';
@@ -104,7 +104,7 @@ export const CROWN: GiftArt = {
             { scale: 1, degrees: 8 },
             { degrees: -2 },
           ),
-          createStowing(STOW_MS),
+          ...createStowing(STOW_MS),
         ],
       },
       {
@@ -126,7 +126,7 @@ export const CROWN: GiftArt = {
           { atMs: 1480, holdMs: 900, degrees: 351 },
           { atMs: SLIP_MS, degrees: 386 },
           { atMs: CATCH_MS, arc: 40, scale: 0.8, degrees: 360, at: ON_PALM },
-          createStowing(STOW_MS),
+          ...createStowing(STOW_MS),
         ],
       },
     ],

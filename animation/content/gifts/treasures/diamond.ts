@@ -9,7 +9,7 @@ import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import { createHeadShaking } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createRetrieval, createStowing } from '../../poses/stowing';
 import { createRotatingRays } from '../../props/rays';
 import type { GiftArt } from '../giftArt';
 import { AUDIENCE } from '../uses/audience';
@@ -101,7 +101,7 @@ export const DIAMOND: GiftArt = {
         size: 88,
         keyframes: [
           ...createRetrieval(TAKE_MS, { at: ON_PALM }),
-          { ...createStowing(GRAB_MS), at: LEAD_HAND },
+          ...createStowing(GRAB_MS, LEAD_HAND),
         ],
       },
       {
@@ -109,7 +109,7 @@ export const DIAMOND: GiftArt = {
         size: 58,
         keyframes: [
           ...createRetrieval(760, { at: targetSender('rearHand', { x: 12 }) }),
-          createStowing(SHINE_MS + 60),
+          ...createStowing(SHINE_MS + 60),
         ],
       },
     ],

@@ -7,7 +7,7 @@ import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createSwaying } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
 import { CLOSE_UP, TAKE_MS, createTakingOut } from '../uses/handling';
 
@@ -92,7 +92,7 @@ export const LOVE_LETTER: GiftArt = {
         keyframes: [
           ...createRetrieval(TAKE_MS, { at: LEAD_HAND }),
           { atMs: HUG_MS, moveMs: 300, degrees: -14, scale: 0.9 },
-          createStowing(STOW_MS),
+          ...createStowing(STOW_MS),
         ],
       },
     ],

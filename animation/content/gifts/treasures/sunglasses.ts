@@ -9,7 +9,7 @@ import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { HAND_ON_HEART } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createRetrieval, createStowing } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
 import { AUDIENCE } from '../uses/audience';
 import {
@@ -99,7 +99,7 @@ export const SUNGLASSES: GiftArt = {
           { atMs: GLINT_MS, degrees: -14 },
           { atMs: REMOVAL_MS - 100, moveMs: 200, holdMs: 100, degrees: -10 },
           { atMs: 3000, scale: 0.8, at: IN_HAND },
-          createStowing(STOW_MS),
+          ...createStowing(STOW_MS),
         ],
       },
     ],

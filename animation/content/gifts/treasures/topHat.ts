@@ -10,7 +10,7 @@ import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { HAND_ON_HEART } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createRetrieval, createStowing } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
 import { AUDIENCE } from '../uses/audience';
 import { GRIPPING_OUT, TAKE_MS, createLeadReachBehind, createTakingOut } from '../uses/handling';
@@ -124,7 +124,7 @@ export const TOP_HAT: GiftArt = {
           ),
           { atMs: GRAB_MS, degrees: 0 },
           { atMs: GRAB_MS + 40, at: HAT_IN_HAND },
-          { ...createStowing(STOW_MS), at: LEAD_HAND },
+          ...createStowing(STOW_MS, LEAD_HAND),
         ],
       },
     ],

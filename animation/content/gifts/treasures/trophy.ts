@@ -8,7 +8,7 @@ import { LEAD_HAND, positionHand, positionHandAtMouth } from '../../poses/hands'
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createRetrieval, createStowing } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
 import { AUDIENCE, createOvation } from '../uses/audience';
 import { TAKE_MS, createLeadReachBehind, createTakingOut } from '../uses/handling';
@@ -82,7 +82,7 @@ export const TROPHY: GiftArt = {
           { atMs: 660, holdMs: 640, degrees: 30 },
           { atMs: HOIST_MS, holdMs: 780, degrees: 14 },
           { atMs: 2680, degrees: 8 },
-          createStowing(STOW_MS),
+          ...createStowing(STOW_MS),
         ],
       },
     ],

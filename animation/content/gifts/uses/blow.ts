@@ -6,7 +6,7 @@ import { EFFECTS } from '../../effects/effects';
 import { positionHandAtMouth } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { createNodding } from '../../poses/moves';
-import { createReachBehind, createStowing } from '../../poses/slapstickMoves';
+import { createReachBehind, createStowing } from '../../poses/stowing';
 import { AUDIENCE } from './audience';
 import { type Ending, joinBeats } from './beats';
 import { TAKE_MS } from './handling';
@@ -65,7 +65,7 @@ export function createBlowing(options: BlowOptions): Clip {
             },
             { atMs: RAISED_MS, scale: 1, layer: 'held', at: targetSender('mouth') },
             ...hornKeyframes,
-            { ...createStowing(STOW_MS), at: targetSender('chest') },
+            ...createStowing(STOW_MS, targetSender('chest')),
           ],
         },
       ],

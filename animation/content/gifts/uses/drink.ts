@@ -3,7 +3,7 @@ import type { Clip, PropKeyframe } from '../../../engine/clips/format/clip';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { LEAD_HAND } from '../../poses/hands';
 import { POSES } from '../../poses/poses';
-import { createRetrieval } from '../../poses/slapstickMoves';
+import { createRetrieval } from '../../poses/stowing';
 import { type Ending, joinBeats } from './beats';
 import { GRIPPING_OUT, type Handheld, TAKE_MS, createTakingOut, holdAtMouth } from './handling';
 

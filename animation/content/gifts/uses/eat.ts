@@ -4,7 +4,7 @@ import { targetSender } from '../../../engine/clips/format/targets';
 import type { Shape } from '../../../engine/shapes/shape';
 import { drawDot } from '../../effects/particleArt';
 import { LEAD_HAND } from '../../poses/hands';
-import { createRetrieval } from '../../poses/slapstickMoves';
+import { createRetrieval } from '../../poses/stowing';
 import { type Ending, joinBeats } from './beats';
 import { GRIPPING_OUT, type Handheld, TAKE_MS, createTakingOut, holdAtMouth } from './handling';
 

@@ -1,7 +1,7 @@
 import type { Clip, PropKeyframe } from '../../../engine/clips/format/clip';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { LEAD_HAND } from '../../poses/hands';
-import { createRetrieval } from '../../poses/slapstickMoves';
+import { createRetrieval } from '../../poses/stowing';
 import { AUDIENCE } from './audience';
 import { type Ending, joinBeats } from './beats';
 import { type Handheld, TAKE_MS, createTakingOut, holdAtMouth } from './handling';

@@ -6,7 +6,7 @@ import { drawScent } from '../../effects/particleArt';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createRetrieval } from '../../poses/slapstickMoves';
+import { createReachBehind, createRetrieval } from '../../poses/stowing';
 
 export const SNIFF_END_MS = 1400;
 

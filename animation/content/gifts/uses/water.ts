@@ -11,7 +11,7 @@ import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createRetrieval, createStowing } from '../../poses/slapstickMoves';
+import { createReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
 
 const BLOOM_MS = 1250;
 const STOW_MS = 1500;
@@ -103,7 +103,7 @@ export const WATERING = {
       keyframes: [
         ...createRetrieval(140, { at: LEAD_HAND }),
         { atMs: 600, holdMs: 600, degrees: 38 },
-        createStowing(STOW_MS),
+        ...createStowing(STOW_MS),
       ],
     },
   ] satisfies Prop[],
