@@ -39,7 +39,8 @@ export function createFigure(avatar: Avatar | null): Figure {
     return { kind: 'static', name: bone, bone, shapes };
   }
 
-  const hips = warpShapes(listShapes(bottom.hips), createTrunkWarp(build.body, 'front'));
+  const hipsArt = (top.coversHips && bottom.coveredHips) || bottom.hips;
+  const hips = warpShapes(listShapes(hipsArt), createTrunkWarp(build.body, 'front'));
   const layers: AvatarLayer[] = [
     hairBack,
     createGussetLayer('shinGusset', bottom.shinGusset),

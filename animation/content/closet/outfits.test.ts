@@ -1,6 +1,7 @@
 import { measureShapes } from '../../engine/shapes/measureShapes';
 import { listShapes } from '../../engine/shapes/namedShapes';
 import { createAvatarArt } from './avatarArt';
+import { createFigure } from './avatarLayers';
 import { HEADWEAR } from './headwear/headwear';
 import { SHOES } from './shoes/shoes';
 import { createAvatar, listItemIds } from './testing/avatarFixtures';
@@ -58,6 +59,17 @@ it.each([
   [{ bottom: 'bottom_pencil_skirt' }, 'thighGusset'],
 ])('joins the legs of %o with a %s', (slots, gussetName) => {
   expect(drawParts(slots).bottom).toHaveProperty(gussetName);
+});
+
+it('flares a tutu below the hem of a long top', () => {
+  const measureTutu = top =>
+    measureShapes(
+      createFigure(createAvatar({ top, bottom: 'bottom_tutu' })).layers.find(
+        layer => layer.name === 'hips',
+      ).shapes,
+    );
+
+  expect(measureTutu('top_lab_coat').y).toBeGreaterThan(measureTutu('top_hoodie').y + 19);
 });
 
 describe('a shoe on a leg', () => {

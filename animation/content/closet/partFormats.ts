@@ -22,6 +22,8 @@ export interface HairArt {
   crown?: NamedShapes;
   /** Replaces `crown` under a hat, and shows below its edge. */
   hatFringe?: NamedShapes;
+  /** Set if the hair adds no width above the ears, so that a band must be narrower. */
+  hasClippedSides?: boolean;
   /** How far the top of this style is above that of flat hair, which is at y = -81. */
   extraHeight?: number;
   /** The same distance for a knot or crest on which nothing can rest. */
@@ -66,6 +68,8 @@ export interface SleeveArt {
 
 export interface TopArt extends SleeveArt {
   torso: NamedShapes;
+  /** Set if the hem is at about y = 20. */
+  coversHips?: boolean;
   /** The lower part of a dress, robe or one-piece suit, which replaces the avatar's bottom. */
   legwear?: BottomArt;
 }
@@ -73,6 +77,8 @@ export interface TopArt extends SleeveArt {
 export interface BottomArt {
   /** A skirt with a gusset omits it, which keeps the number of animated views. */
   hips?: NamedShapes;
+  /** Replaces `hips` under a top that `coversHips`, through which a wide skirt would show. */
+  coveredHips?: NamedShapes;
   thigh: NamedShapes;
   /** Replaces `thigh` on the rear leg. */
   rearThigh?: NamedShapes;

@@ -8,7 +8,7 @@ import { attachBone, type BoneName, type BoneTransform, type Skeleton } from './
 export const GUSSET_SIZE = { halfWidth: 36, length: 70 };
 
 /** The inner corner of a skirt's hem, in the coordinates of the leg bone that carries it. */
-const THIGH_HEM_CORNER: Point = { x: 22, y: 55 };
+const THIGH_HEM_CORNER: Point = { x: 24, y: 54 };
 const SHIN_HEM_CORNER: Point = { x: 20, y: 46 };
 
 /** When a shin bends further away from the other leg, the gusset's corner slides to its knee. */

@@ -13,6 +13,7 @@ import {
   repeatPath,
   transformPath,
 } from '../../../engine/shapes/paths';
+import type { Transform } from '../../../engine/shapes/shape';
 import {
   drawAnkleSkirt,
   drawGusset,
@@ -37,6 +38,38 @@ function drawSkirtedThigh(cloth: Material, skin: Material): NamedShapes {
   return {
     ...drawBareThigh(skin),
     lining: fillPath('M-16 0A16 16 0 0 1 16 0L16 24Q0 28 -16 24Z', cloth.base),
+  };
+}
+
+function drawTutu(cloth: Material, transform: Transform = {}): NamedShapes {
+  const fitPath = (path: string) => transformPath(path, transform);
+  return {
+    lowerTulle: fillPath(
+      fitPath(
+        `${SKIRT_WAIST}Q58 2 66 20Q60 32 48 28Q42 40 27 34Q16 44 0 37Q-16 44 -27 34Q-42 40 -48 28Q-60 32 -66 20Q-58 2 -34 -8Z`,
+      ),
+      cloth.sheen,
+    ),
+    upperTulle: fillPath(
+      fitPath(
+        `${SKIRT_WAIST}Q52 -2 59 11Q52 22 42 17Q36 29 23 23Q12 32 0 25Q-12 32 -23 23Q-36 29 -42 17Q-52 22 -59 11Q-52 -2 -34 -8Z`,
+      ),
+      cloth.surface,
+    ),
+    gathers: strokeTapered(
+      fitPath(`M0 2Q1 14 0 25${mirrorPath('M15 2Q21 12 23 23M29 -1Q38 7 42 17')}`),
+      cloth.shade,
+      2,
+    ),
+    sequins: fillPath(
+      fitPath(
+        repeatPath(
+          transformPath(SPARKLE_PATH, { scale: 0.35 }),
+          sampleCurves('M-48 9Q0 26 48 9', 20),
+        ),
+      ),
+      WHITE,
+    ),
   };
 }
 
@@ -100,28 +133,8 @@ export const SHORTS_AND_SKIRTS: PartsById<BottomArt> = {
     sock: drawSock('#F3E7CF', 13),
   }),
   bottom_tutu: ({ bottom, skin }) => ({
-    hips: {
-      lowerTulle: fillPath(
-        `${SKIRT_WAIST}Q58 2 66 20Q60 32 48 28Q42 40 27 34Q16 44 0 37Q-16 44 -27 34Q-42 40 -48 28Q-60 32 -66 20Q-58 2 -34 -8Z`,
-        bottom.sheen,
-      ),
-      upperTulle: fillPath(
-        `${SKIRT_WAIST}Q52 -2 59 11Q52 22 42 17Q36 29 23 23Q12 32 0 25Q-12 32 -23 23Q-36 29 -42 17Q-52 22 -59 11Q-52 -2 -34 -8Z`,
-        bottom.surface,
-      ),
-      gathers: strokeTapered(
-        `M0 2Q1 14 0 25${mirrorPath('M15 2Q21 12 23 23M29 -1Q38 7 42 17')}`,
-        bottom.shade,
-        2,
-      ),
-      sequins: fillPath(
-        repeatPath(
-          transformPath(SPARKLE_PATH, { scale: 0.35 }),
-          sampleCurves('M-48 9Q0 26 48 9', 20),
-        ),
-        WHITE,
-      ),
-    },
+    hips: drawTutu(bottom),
+    coveredHips: drawTutu(bottom, { y: 19, scaleY: 0.75 }),
     thigh: drawSkirtedThigh(bottom, skin),
     shin: drawBareShin(skin),
   }),
@@ -130,7 +143,7 @@ export const SHORTS_AND_SKIRTS: PartsById<BottomArt> = {
     const drawThigh = (scaleX: 1 | -1) => ({
       ...drawBareThigh(skin),
       panel: fillPath(
-        transformPath('M-19 0A18 18 0 0 1 17 0Q19 20 13 43Q-6 46 -26 44Z', { scaleX }),
+        transformPath('M-19 0A18 18 0 0 1 17 0Q19 20 13 44Q-6 48 -27 47Z', { scaleX }),
         bottom.base,
       ),
       seam: strokeTapered(transformPath('M10 6Q13 24 8 43', { scaleX }), bottom.shade, 3, 0.7),

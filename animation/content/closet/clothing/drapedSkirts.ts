@@ -57,7 +57,7 @@ function drawPanel(
 
 export function drawGusset(cloth: Material): NamedShapes {
   const { halfWidth, length } = GUSSET_SIZE;
-  const hem = `L${halfWidth} ${length}Q0 ${length + 10} ${-halfWidth} ${length}`;
+  const hem = `L${halfWidth} ${length}Q0 ${length + 7} ${-halfWidth} ${length}`;
   return {
     gusset: fillPath(`M-12 0H12${hem}Z`, cloth.base),
     folds: strokeTapered('M-3 24Q-9 48 -13 72M3 24Q9 48 13 72', cloth.shade, 3, 0.6),

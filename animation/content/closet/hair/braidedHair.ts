@@ -125,6 +125,7 @@ export const BRAIDED_HAIR: PartsById<HairArt> = {
       ),
       12,
     ),
+    hasClippedSides: true,
     extraHeight: 18,
   }),
   hair_bantu_knots: ({ hair, skin }) => ({
@@ -146,7 +147,7 @@ export const BRAIDED_HAIR: PartsById<HairArt> = {
     }),
   hair_loc_bun: ({ hair }) => ({
     volume: {
-      filler: fillPath(createEllipsePath(0, -94, 34, 24), hair.shade),
+      filler: fillPath(createEllipsePath(5, -94, 41, 24), hair.shade),
       ...drawRopes(
         hair,
         'M-30 -98Q-8 -132 26 -108M-36 -84Q-10 -118 34 -98M-26 -78Q4 -102 36 -84M30 -104Q54 -106 56 -84',

@@ -65,6 +65,7 @@ export const CLIPPED_HAIR: PartsById<HairArt> = {
       'M-54 -38C-68 -90 68 -90 54 -38Q0 -44 -54 -38Z',
     ),
     hatFringe: drawCurls(hair, sampleCurves('M-52 -24Q0 -36 52 -24', 16), 9.5),
+    hasClippedSides: true,
     extraHeight: 1,
   }),
   hair_flat_top: ({ hair, skin }) => ({
@@ -82,6 +83,7 @@ export const CLIPPED_HAIR: PartsById<HairArt> = {
       'M-65 -28L-62 -84L-54 -90Q0 -98 54 -90L62 -84L65 -28L51 -38Q0 -46 -51 -38Z',
     ),
     hatFringe: { edge: fillPath('M-66 -48H66L73 -12H54V-22Q0 -28 -54 -22V-12H-73Z', hair.base) },
+    hasClippedSides: true,
     extraHeight: 16,
   }),
   hair_mohawk: ({ hair }) => ({

@@ -12,6 +12,7 @@ interface HairLayers {
 
 const BAND_SCALE_PER_UNIT_OF_HEIGHT = 0.006;
 const MAX_BAND_SCALE = 1.05;
+const CLIPPED_BAND_SCALE = 0.92;
 
 function selectVisibleHair(hair: HairArt, headwear?: HeadwearArt): HairLayers {
   const { volume, hanging, belowHat, scalp, crown, hatFringe, shadowPath } = hair;
@@ -24,14 +25,15 @@ function selectVisibleHair(hair: HairArt, headwear?: HeadwearArt): HairLayers {
 function fitHeadwear(
   headwear: HeadwearArt,
   part: NamedShapes,
-  { extraHeight = 0, peakHeight = extraHeight }: HairArt,
+  { extraHeight = 0, peakHeight = extraHeight, hasClippedSides }: HairArt,
 ): Shape[] {
   const front = listShapes(part);
   switch (headwear.kind) {
     case 'band': {
       const scale = Math.min(1 + extraHeight * BAND_SCALE_PER_UNIT_OF_HEIGHT, MAX_BAND_SCALE);
       // Tall hair is no wider at the temples, where the ends of a band must touch it.
-      return [transformShapes({ scaleX: Math.min(scale, 1), scaleY: scale }, front)];
+      const scaleX = Math.min(scale, hasClippedSides ? CLIPPED_BAND_SCALE : 1);
+      return [transformShapes({ scaleX, scaleY: scale }, front)];
     }
     case 'topper':
       return [transformShapes({ y: -Math.min(extraHeight, headwear.maxLift) }, front)];

@@ -85,7 +85,7 @@ export const CURLY_HAIR: PartsById<HairArt> = {
       17,
     ),
     hanging: {
-      neckShadow: fillPath('M-70 0H70V100H-70Z', hair.shade),
+      neckShadow: fillPath('M-74 -20H74L88 30L72 100H-72L-88 30Z', hair.shade),
       ...drawCurls(
         hair,
         mirrorPoints(sampleCurves('M76 -12Q98 40 88 88M66 44Q70 76 66 106M44 76Q44 90 44 102', 23)),
@@ -165,7 +165,7 @@ export const CURLY_HAIR: PartsById<HairArt> = {
       hair,
       mirrorPoints(sampleCurves('M76 -18Q100 14 92 44M78 22Q80 44 74 58M56 52Q54 58 50 62', 19)),
       14,
-      'M-70 0H70V62H-70Z',
+      'M-72 -20H72L84 16L70 62H-70L-84 16Z',
     ),
     shadowPath: HAIRLINES.sidePart,
     scalp: drawCurls(

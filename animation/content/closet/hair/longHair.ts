@@ -95,6 +95,7 @@ export const LONG_HAIR: PartsById<HairArt> = {
       highlights: 'M-52 -44Q-50 -66 -36 -76M-25 -42Q-24 -62 -16 -74M-2 -42Q0 -60 2 -74',
     }),
     hatFringe: drawHairSection(hair, HAT_FRINGES.crop),
+    hasClippedSides: true,
     extraHeight: 8,
   }),
 };

@@ -37,7 +37,7 @@ export const MATURE_HAIR: PartsById<HairArt> = {
     },
     crown: drawHairSection(hair, {
       outline:
-        'M-58 -42C-54 -80 30 -88 62 -46Q10 -76 -50 -50Q8 -70 60 -36Q4 -60 -52 -43Q0 -54 40 -36Q-8 -47 -58 -38Z',
+        'M-58 -42C-54 -80 30 -88 62 -46L52 -47Q6 -70 -50 -50Q8 -68 60 -36Q4 -60 -52 -43Q0 -54 40 -36Q-8 -47 -58 -38Z',
       strands: 'M-48 -54Q-6 -80 44 -60',
       highlights: 'M-44 -60Q-18 -76 14 -72',
     }),
@@ -83,7 +83,12 @@ export const MATURE_HAIR: PartsById<HairArt> = {
       listArcPoints({ center: { x: 0, y: -20 }, rx: 71, ry: 60, spreadDegrees: 84, count: 11 }),
       14,
     ),
-    hanging: drawCurls(hair, mirrorPoints(sampleCurves('M77 -12Q88 16 66 42', 16)), 12),
+    hanging: drawCurls(
+      hair,
+      mirrorPoints(sampleCurves('M77 -12Q88 16 66 42', 16)),
+      12,
+      'M-74 -12H74L80 14L62 42H-62L-80 14Z',
+    ),
     shadowPath: HAIRLINES.rounded,
     scalp: drawCurls(
       hair,

@@ -84,11 +84,12 @@ export const SHORT_HAIR: PartsById<HairArt> = {
     scalp: drawFade(hair, 0.8),
     crown: drawHairSection(hair, {
       outline:
-        'M-44 -44C-62 -78 -20 -102 24 -92C74 -82 96 -34 84 14Q80 34 66 46Q72 26 66 6L62 16C60 -10 48 -20 28 -25C0 -30 -24 -32 -44 -44Z',
+        'M-60 -36C-72 -78 -24 -102 24 -92C74 -82 96 -34 84 14Q80 34 66 46Q72 26 66 6L62 16C60 -10 48 -20 28 -25C0 -30 -24 -32 -44 -42Z',
       strands: 'M-36 -48Q46 -52 66 6M-34 -64Q66 -82 77 14M-10 -38Q30 -36 50 -20',
       highlights: 'M-38 -72Q4 -100 52 -72M-24 -58Q30 -66 58 -32M70 -52Q86 -26 81 2',
     }),
     hatFringe: drawHairSection(hair, HAT_FRINGES.swoop),
+    hasClippedSides: true,
     extraHeight: 10,
   }),
   hair_spikes: ({ hair }) => ({

@@ -46,7 +46,7 @@ export const ACCESSORIES: PartsById<HeadwearArt> = {
   }),
   headwear_halo: ({ headwear = GOLD_RAMP }) => ({
     kind: 'floating',
-    maxLift: 24,
+    maxLift: 34,
     front: {
       glow: fillPath(createEllipsePath(0, -107, 78, 23), createGlowGradient(headwear.light, 0.7)),
       ring: strokePath(createEllipsePath(0, -108, 46, 11), createRampGradient(headwear), 8),

@@ -82,8 +82,8 @@ export const EVERYDAY_HATS: PartsById<HeadwearArt> = {
     front: {
       ...drawHatBody(headwear, {
         outline:
-          'M-70 -48L-58 -88Q0 -106 58 -88L70 -48Q88 -36 96 -14Q0 -50 -96 -14Q-88 -36 -70 -48Z',
-        folds: 'M-56 -84Q0 -94 56 -84M-82 -30Q0 -58 82 -30',
+          'M-70 -48L-58 -88Q0 -106 58 -88L70 -48Q97 -38 106 -12Q0 -52 -106 -12Q-97 -38 -70 -48Z',
+        folds: 'M-56 -84Q0 -94 56 -84M-88 -29Q0 -59 88 -29',
         highlights: 'M-58 -60Q-55 -72 -50 -81',
       }),
       band: strokePath('M-68 -50Q0 -68 68 -50', headwear.shade, 7),

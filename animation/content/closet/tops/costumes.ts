@@ -23,6 +23,7 @@ const { charcoal } = CLOTHING_RAMPS;
 
 export const COSTUMES: PartsById<TopArt> = {
   top_chef_jacket: ({ top }) => ({
+    coversHips: true,
     torso: {
       ...drawBodice(WHITE_CLOTH),
       frontFlap: strokePath('M-8 -70L22 -62V-14', WHITE_CLOTH.shade, 1.6),
@@ -42,6 +43,7 @@ export const COSTUMES: PartsById<TopArt> = {
     ...drawLongSleeves(WHITE_CLOTH),
   }),
   top_pirate_coat: ({ top, skin }) => ({
+    coversHips: true,
     torso: {
       ...drawBodice(
         top,
@@ -59,6 +61,7 @@ export const COSTUMES: PartsById<TopArt> = {
     ...drawLongSleeves(top, GOLD_RAMP.base),
   }),
   top_wizard_robe: ({ top, skin }) => ({
+    coversHips: true,
     torso: {
       ...drawBodice(top, TUNIC_PATH),
       ...drawNeckline(NECKLINES.vee, skin, GOLD_RAMP.base),
@@ -82,10 +85,7 @@ export const COSTUMES: PartsById<TopArt> = {
   }),
   top_superhero: ({ top, skin }) => ({
     torso: {
-      cape: fillRoundedPath(
-        'M-28 -80Q-56 -40 -64 26Q-50 18 -38 24L-34 -10H34L38 16Q46 12 54 16Q46 -20 34 -50Z',
-        RED_RAMP.shade,
-      ),
+      cape: fillRoundedPath('M-28 -80Q-56 -40 -64 26Q-50 18 -33 24L-30 -50Z', RED_RAMP.shade),
       ...drawBodice(top),
       ...drawRibbedHem(GOLD_RAMP.base),
       neck: fillPath(NECKLINES.crew, skin.shade),

@@ -50,6 +50,7 @@ export const SHIRTS: PartsById<TopArt> = {
     }),
   }),
   top_kurta: ({ top, skin }) => ({
+    coversHips: true,
     torso: {
       ...drawBodice(top, TUNIC_PATH),
       ...drawNeckline(NECKLINES.crew, skin, GOLD_RAMP.light),

@@ -80,6 +80,7 @@ export const SMART_WEAR: PartsById<TopArt> = {
     ...drawLongSleeves(top),
   }),
   top_trench_coat: ({ top }) => ({
+    coversHips: true,
     torso: {
       ...drawBodice(top, COAT_PATH),
       sweater: fillPath('M-16 -87H20L2 -40Z', WHITE_CLOTH.base),

@@ -96,6 +96,7 @@ export const TRADITIONAL_WEAR: PartsById<TopArt> = {
     legwear: drawAnkleSkirt(top),
   }),
   top_dashiki: ({ top, skin }) => ({
+    coversHips: true,
     torso: {
       ...drawBodice(top, TUNIC_PATH),
       yoke: outlinePath('M-24 -80H28Q32 -44 2 -20Q-28 -44 -24 -80Z', GOLD_RAMP.base, INK, 1.6),

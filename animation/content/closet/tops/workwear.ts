@@ -46,6 +46,7 @@ export const WORKWEAR: PartsById<TopArt> = {
     ...drawShortSleeves(top, skin),
   }),
   top_lab_coat: ({ top, skin }) => ({
+    coversHips: true,
     torso: {
       ...drawBodice(WHITE_CLOTH, COAT_PATH),
       shirt: fillPath('M-16 -86H20L2 -32Z', top.base),
@@ -85,6 +86,7 @@ export const WORKWEAR: PartsById<TopArt> = {
     ...drawLongSleeves(top),
   }),
   top_apron: ({ top, skin }) => ({
+    coversHips: true,
     torso: {
       ...drawBodice(WHITE_CLOTH),
       ...drawNeckline(NECKLINES.crew, skin, WHITE_CLOTH.shade),
