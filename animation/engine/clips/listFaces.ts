@@ -1,13 +1,14 @@
 import { getCachedValue } from '@poppet/core';
 import { getFaceKey, getFaceVariant, getNeutralFace, type FaceVariant } from '../rig/faceCells';
-import { EXPRESSIONS, HEAD_VIEWS, IDLE_POSE, type Gaze, type Pose } from '../rig/pose';
+import { EXPRESSIONS, getHeadView, HEAD_VIEWS, IDLE_POSE, type Gaze, type Pose } from '../rig/pose';
 import type { Motion } from './sampler/motion';
 import { sampleClip } from './sampler/sampleClip';
 import { VOICE_EXPRESSIONS } from './sampler/sampleLiveActor';
 import type { ByRole, Role } from './world';
 
-const MAX_SAMPLE_COUNT = 80;
-const MIN_SAMPLE_INTERVAL_MS = 32;
+/** A gaze that lasts less than this can be missed, and is then replaced by `findLoadedCell`. */
+const SAMPLE_INTERVAL_MS = 64;
+const SKIPPED_FRAME_OFFSETS_MS = [48, 32, 16];
 const FORWARD_GAZES: Gaze[] = ['ahead', 'aheadDown', 'aheadUp'];
 const WATCHING_GAZES: Gaze[] = ['natural', ...FORWARD_GAZES];
 
@@ -15,17 +16,34 @@ export const NEUTRAL_FACES = HEAD_VIEWS.map(getNeutralFace);
 
 const posesByMotion = new WeakMap<Motion, ByRole<Pose>[]>();
 
+function haveSameViews(first: ByRole<Pose>, second: ByRole<Pose>): boolean {
+  return (
+    getHeadView(first.sender) === getHeadView(second.sender) &&
+    getHeadView(first.receiver) === getHeadView(second.receiver)
+  );
+}
+
 function samplePoses(motion: Motion): ByRole<Pose>[] {
-  const intervalMs = Math.max(MIN_SAMPLE_INTERVAL_MS, motion.durationMs / MAX_SAMPLE_COUNT);
-  const length = Math.ceil(motion.durationMs / intervalMs);
-  const times = [motion.keyMs, ...Array.from({ length }, (_, index) => index * intervalMs)];
   // A gaze follows a prop, but never a part of it or a particle.
   const props = motion.props.map(prop => ({ ...prop, parts: [] }));
   const actorMotion = { ...motion, props, emitters: [] };
-  return times.map(timeMs => {
+  function sampleAt(timeMs: number): ByRole<Pose> {
     const { sender, receiver } = sampleClip(actorMotion, timeMs, 1).actors;
     return { sender: sender.state.pose, receiver: receiver.state.pose };
-  });
+  }
+
+  let previous = sampleAt(0);
+  const samples = [sampleAt(motion.keyMs), previous];
+  for (let timeMs = SAMPLE_INTERVAL_MS; timeMs < motion.durationMs; timeMs += SAMPLE_INTERVAL_MS) {
+    const current = sampleAt(timeMs);
+    // A head passes through a view in a few frames while it turns.
+    if (!haveSameViews(previous, current)) {
+      samples.push(...SKIPPED_FRAME_OFFSETS_MS.map(offsetMs => sampleAt(timeMs - offsetMs)));
+    }
+    samples.push(current);
+    previous = current;
+  }
+  return samples;
 }
 
 function listPoses(motion: Motion, role: Role): Pose[] {

@@ -22,6 +22,10 @@ it('keeps the natural gaze until the gaze has loaded', () => {
   expect(selectKey([NATURAL])).toBe(NATURAL);
 });
 
+it('shows another gaze of the expression when the natural gaze is missing', () => {
+  expect(selectKey(['happy threeQuarter'])).toBe('happy threeQuarter');
+});
+
 it('shows the neutral face of the same view until the expression has loaded', () => {
   expect(selectKey([NATURAL], { ...POSE, headTurn: 0 })).toBe('neutral front natural');
 });

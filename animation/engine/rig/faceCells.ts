@@ -50,9 +50,15 @@ export function getNeutralFace(view: HeadView): FaceVariant {
   return { expression: 'neutral', view, gaze: 'natural', isBlinking: false };
 }
 
+/** Returns the key that stands for any gaze of the expression. */
+export function getExpressionKey({ expression, view }: FaceVariant): string {
+  'worklet';
+  return `${expression} ${view}`;
+}
+
 /**
  * Images load asynchronously, so this falls back to the closest face in `loadedCells`, which is
- * indexed by face key.
+ * indexed by face key and by expression key.
  */
 export function findLoadedCell(
   pose: Pose,
@@ -65,6 +71,7 @@ export function findLoadedCell(
     loadedCells[getFaceKey(getFaceVariant(pose, isBlinking))] ??
     loadedCells[getFaceKey(open)] ??
     loadedCells[getFaceKey({ ...open, gaze: 'natural' })] ??
+    loadedCells[getExpressionKey(open)] ??
     loadedCells[getFaceKey(getNeutralFace(open.view))]
   );
 }

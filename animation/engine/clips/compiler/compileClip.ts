@@ -1,4 +1,5 @@
 import { getCachedValue } from '@poppet/core';
+import QuickLRU from 'quick-lru';
 import { DEFAULT_RIG } from '../../rig/getRig';
 import type { Rig } from '../../rig/rig';
 import { listPropWearers } from '../fitClip';
@@ -20,7 +21,9 @@ export interface CompiledClip {
 
 const DEFAULT_RIGS: ByRole<Rig> = { sender: DEFAULT_RIG, receiver: DEFAULT_RIG };
 
-const compiledClips = new WeakMap<Clip, Map<string, CompiledClip>>();
+const MAX_CACHED_CLIPS = 16;
+
+const compiledClips = new QuickLRU<Clip, Map<string, CompiledClip>>({ maxSize: MAX_CACHED_CLIPS });
 
 function buildCompiledClip(clip: Clip, rigs: ByRole<Rig>): CompiledClip {
   const { durationMs, keyMs, props = [], effects = [] } = clip;

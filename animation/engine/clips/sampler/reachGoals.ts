@@ -45,7 +45,8 @@ export function reachGoals(
     if (startsFree && endsFree) continue;
     const { frozenGoal } = to[name];
     const start = (endsFree && frozenGoal) || resolveLimb(actors, role, from, name);
-    const end = (startsFree && frozenGoal) || resolveLimb(actors, role, to, name);
+    const end =
+      from === to ? start : (startsFree && frozenGoal) || resolveLimb(actors, role, to, name);
     const upperDegrees = mixNumbers(start.upperDegrees, end.upperDegrees, weight);
     const lowerDegrees = mixNumbers(start.lowerDegrees, end.lowerDegrees, weight);
     const lengthScale = mixNumbers(start.lengthScale, end.lengthScale, weight);

@@ -4,7 +4,7 @@ import type { ActorFrame, SpriteFrame } from './frame';
 import { clampNumber, mixNumbers } from './interpolation';
 import { locateTarget } from './locateTarget';
 import type { PartMotion, PropMotion } from './motion';
-import { getSpringLag } from './secondaryMotion';
+import { getSpringLag, limitSoftly } from './secondaryMotion';
 import { seekTrack } from './seekTrack';
 
 const SWING_DEGREES_PER_UNIT = 0.6;
@@ -52,7 +52,7 @@ function getSwingDegrees(prop: PropMotion, actors: ByRole<ActorFrame>, timeMs: n
     return x * heading + y;
   };
   const degrees = -getSpringLag(getTravel, timeMs) * SWING_DEGREES_PER_UNIT;
-  return MAX_SWING_DEGREES * Math.tanh(degrees / MAX_SWING_DEGREES);
+  return limitSoftly(degrees, MAX_SWING_DEGREES);
 }
 
 function samplePart(

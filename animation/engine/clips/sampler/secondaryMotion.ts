@@ -33,35 +33,41 @@ export function getSpringLag(getValue: (timeMs: number) => number, timeMs: numbe
   return lag;
 }
 
-function limitSoftly(value: number, limit: number): number {
+export function limitSoftly(value: number, limit: number): number {
   'worklet';
   return limit * Math.tanh(value / limit);
+}
+
+/** Before time 0, a loop continues from its end. */
+function sampleTrunk(track: ActorTrack, timeMs: number) {
+  'worklet';
+  const trackMs = track.isLoop && timeMs < 0 ? timeMs + track.durationMs : timeMs;
+  const { from, to, weight } = seekTrack(track, trackMs);
+  const fromDegrees = from.torsoDegrees + from.headDegrees;
+  return {
+    advance: mixNumbers(from.advance, to.advance, weight),
+    tiltDegrees: mixNumbers(fromDegrees, to.torsoDegrees + to.headDegrees, weight),
+  };
 }
 
 /** Returns the swing of hanging hair, a skirt and costume ears. `turn` is negative while facing away. */
 export function sampleSway(track: ActorTrack, timeMs: number, turn: number) {
   'worklet';
   const { durationMs, isLoop } = track;
-  const seek = (atMs: number) => seekTrack(track, isLoop && atMs < 0 ? atMs + durationMs : atMs);
-  const getAdvance = (atMs: number) => {
-    const { from, to, weight } = seek(atMs);
-    return mixNumbers(from.advance, to.advance, weight) * Math.sign(turn);
-  };
-  const getTilt = (atMs: number) => {
-    const { from, to, weight } = seek(atMs);
-    return mixNumbers(
-      from.torsoDegrees + from.headDegrees,
-      to.torsoDegrees + to.headDegrees,
-      weight,
-    );
-  };
-  const travelLag = getSpringLag(getAdvance, timeMs);
-  const tiltLag = getSpringLag(getTilt, timeMs);
   const strength = isLoop ? 1 : clampNumber((durationMs - timeMs) / SETTLE_MS, 0, 1);
   if (strength === 0) return { hairDegrees: 0, skirtDegrees: 0, earDegrees: 0 };
+
+  const current = sampleTrunk(track, timeMs);
+  let travelLag = 0;
+  let tiltLag = 0;
+  for (const { delayMs, weight } of SPRING_TAPS) {
+    const earlier = sampleTrunk(track, timeMs - delayMs);
+    travelLag += weight * (earlier.advance - current.advance) * Math.sign(turn);
+    tiltLag += weight * (earlier.tiltDegrees - current.tiltDegrees);
+  }
   // A positive angle swings a hem backward.
   const hairDegrees =
-    -travelLag * HAIR_DEGREES_PER_UNIT - tiltLag / 2 - getTilt(timeMs) * HAIR_HANG_FRACTION;
+    -travelLag * HAIR_DEGREES_PER_UNIT - tiltLag / 2 - current.tiltDegrees * HAIR_HANG_FRACTION;
   const skirtDegrees = -travelLag * SKIRT_DEGREES_PER_UNIT + tiltLag / 5;
   const earDegrees = travelLag * HAIR_DEGREES_PER_UNIT + tiltLag / 2;
   return {

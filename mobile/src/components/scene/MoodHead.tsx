@@ -3,7 +3,7 @@ import { compileClip } from '@poppet/animation/engine/clips/compiler/compileClip
 import type { Loop } from '@poppet/animation/engine/clips/format/clip';
 import { seekTrack } from '@poppet/animation/engine/clips/sampler/seekTrack';
 import type { Expression } from '@poppet/animation/engine/rig/pose';
-import type { Avatar } from '@poppet/core';
+import { getCachedValue, type Avatar } from '@poppet/core';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../../theme/tokens';
@@ -13,6 +13,8 @@ import { DrawingImage } from '../avatar/DrawingImage';
 const BADGE_FRACTION = 0.46;
 const BADGE_OVERHANG_FRACTION = 0.08;
 
+const expressionsByMood = new WeakMap<Loop, Expression>();
+
 interface MoodHeadProps {
   avatar: Avatar | null;
   moodId: string | null;
@@ -21,7 +23,11 @@ interface MoodHeadProps {
 }
 
 function getKeyExpression(mood: Loop): Expression {
-  return seekTrack(compileClip(mood).motion.actors.sender, mood.keyMs).nearest.expression;
+  return getCachedValue(
+    expressionsByMood,
+    mood,
+    () => seekTrack(compileClip(mood).motion.actors.sender, mood.keyMs).nearest.expression,
+  );
 }
 
 export const MoodHead = memo(function MoodHead({

@@ -1,4 +1,9 @@
-import { getFaceKey, type Cell, type FaceVariant } from '@poppet/animation/engine/rig/faceCells';
+import {
+  getExpressionKey,
+  getFaceKey,
+  type Cell,
+  type FaceVariant,
+} from '@poppet/animation/engine/rig/faceCells';
 import { FACE_BOUNDS } from '@poppet/animation/engine/rig/layerBounds';
 import { renderSvgDataUri } from '@poppet/animation/engine/shapes/renderSvg';
 import type { Shape } from '@poppet/animation/engine/shapes/shape';
@@ -17,7 +22,7 @@ interface FaceSheetProps {
   /** The size of one cell in points. */
   width: number;
   height: number;
-  /** Receives the cells by face key once the image has loaded, and no cells when it unmounts. */
+  /** Receives the cells by key once the image has loaded, and no cells when it unmounts. */
   onCellsChange: (sheetIndex: number, cells: Record<string, Cell>) => void;
 }
 
@@ -51,8 +56,13 @@ export const FaceSheet = memo(function FaceSheet({
   useLayoutEffect(() => () => onCellsChange(sheetIndex, {}), [sheetIndex, onCellsChange]);
 
   function reportCells() {
-    const entries = faces.map((face, index) => [getFaceKey(face), getCell(index, firstColumn)]);
-    onCellsChange(sheetIndex, Object.fromEntries(entries));
+    const cells: Record<string, Cell> = {};
+    faces.forEach((face, index) => {
+      const cell = getCell(index, firstColumn);
+      cells[getFaceKey(face)] = cell;
+      if (!face.isBlinking) cells[getExpressionKey(face)] ??= cell;
+    });
+    onCellsChange(sheetIndex, cells);
   }
 
   return (

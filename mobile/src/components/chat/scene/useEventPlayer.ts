@@ -1,6 +1,6 @@
 import type { PlaybackRequest } from '@poppet/animation/content/playback/playbackRequest';
 import type { EventDocument } from '@poppet/core';
-import { useMemo, useState } from 'react';
+import { startTransition, useMemo, useState } from 'react';
 import type { Chat } from '../../../state/chats/chat';
 import type { Reaction } from '../../../state/timeline/observeEventChanges';
 import { useScenePlayer } from '../../scene/useScenePlayer';
@@ -18,7 +18,8 @@ export function useEventPlayer(chat: Chat) {
     }
 
     function startEvent(event: EventDocument, onRequest: (request: PlaybackRequest) => void) {
-      if (event.itemId !== null) setLastItemEvent(event);
+      // As a transition, the render of the whole chat does not delay the start of the clip.
+      if (event.itemId !== null) startTransition(() => setLastItemEvent(event));
       const request = toPlaybackRequest(event, chat);
       if (request) onRequest(request);
     }
