@@ -10,7 +10,7 @@ const TIMED_MUTE_DURATIONS_MS: Partial<Record<MuteOption, number>> = {
   eight_hours: 8 * HOUR_MS,
 };
 
-/** An absent field stays as it is. */
+/** A field that is undefined keeps its stored value. */
 export interface ChatSettingsChange extends ChatSettings {
   conversationId: string;
   mute?: MuteOption;

@@ -94,6 +94,11 @@ export function isErrorCode(value: unknown): value is ErrorCode {
   return ERROR_CODES.some(code => code === value);
 }
 
+/** Returns true if the request got no response. */
+export function isConnectionError(code: ErrorCode): boolean {
+  return code === 'offline' || code === 'timeout';
+}
+
 export function getErrorCode(error: unknown): ErrorCode {
   return error instanceof AppError ? error.code : 'unknown';
 }

@@ -1,7 +1,10 @@
 import type { OwnershipDocument } from './documents/economy';
 import type { EventDocument } from './documents/event';
 
-/** The card of an older gift offers no Use. The gift itself stays in the Inventory. */
+/**
+ * The length limit of each gift id list. A gift whose id is dropped is usable only from the
+ * Inventory.
+ */
 const MAX_GIFT_ID_COUNT = 100;
 
 export type GiftCount = Pick<
@@ -32,7 +35,7 @@ export function addReceivedGift(count: GiftCount, giftId: string): GiftCount {
   return { ...count, quantity: count.quantity + 1, receivedGiftIds };
 }
 
-/** Takes the gift `giftId`. Without one it takes a ready gift, then a received one. */
+/** Subtracts the gift `giftId`. Without `giftId`, it subtracts a ready gift if there is one. */
 function subtractUsedGift(count: GiftCount, giftId: string | undefined): GiftCount | null {
   const { quantity, readyQuantity, receivedGiftIds = [], readyGiftIds = [] } = count;
   if (giftId !== undefined && !hasGift(count, giftId)) return null;
@@ -53,7 +56,7 @@ function subtractUsedGift(count: GiftCount, giftId: string | undefined): GiftCou
   };
 }
 
-/** Takes a bought gift before a received one. */
+/** Subtracts a purchased gift if there is one, and otherwise the oldest received gift. */
 function subtractSentGift(count: GiftCount, event: GiftEvent): GiftCount | null {
   const { quantity, readyQuantity, receivedGiftIds = [], readyGiftIds } = count;
   if (quantity === 0) return null;

@@ -48,7 +48,7 @@ export const MAX_MOOD_CHANGES_PER_DAY = 200;
 
 export const INVITE_COOLDOWN_DAYS = 7;
 export const INVITE_LIFETIME_DAYS = 30;
-/** How long a link can befriend its first user. After that it sends a friend request. */
+/** For this many days, the first user of a link becomes a friend without a friend request. */
 export const INVITE_LINK_INSTANT_DAYS = 7;
 export const INVITE_LINK_RETENTION_DAYS = 365;
 /** From all inviters together, within INVITE_LIFETIME_DAYS. */

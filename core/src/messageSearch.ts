@@ -17,23 +17,9 @@ const UNSPACED_RUN =
 const IGNORED_CHARACTERS =
   /\p{Default_Ignorable_Code_Point}|[\u0591-\u05bd\u05bf\u05c1\u05c2\u064b-\u065f\u0670]|\u0640/gu;
 
-/** Letters that normalization does not split into a base letter and an accent. */
-const BASE_LETTERS: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ı: 'i',
-};
-
 /** A change to the result needs a migration that rebuilds the `search` field of every event. */
 export function normalizeMessageText(text: string): string {
-  return normalizeSearchText(text)
-    .replace(IGNORED_CHARACTERS, '')
-    .replace(/[ßæœøłđı]/g, letter => BASE_LETTERS[letter] ?? letter)
-    .normalize('NFC');
+  return normalizeSearchText(text).replace(IGNORED_CHARACTERS, '').normalize('NFC');
 }
 
 export function splitSearchWords(text: string): string[] {

@@ -9,7 +9,9 @@ interface NotificationTemplate {
   body: string;
 }
 
-/** For pushes and foreground banners. A gift has no template, because its event is announced. */
+/**
+ * For pushes and foreground banners. A gift has no template, because its chat event sends the push.
+ */
 export const NOTIFICATION_TEMPLATES: Record<
   Exclude<NotificationType, 'gift'>,
   NotificationTemplate
@@ -26,7 +28,7 @@ export function isKnownNotificationType(type: string): boolean {
   return type === 'gift' || type in NOTIFICATION_TEMPLATES;
 }
 
-/** Leaves out a match's text: the chat masks profanity, but a notification would show it. */
+/** Omits the text of a match chat, because profanity is masked only inside the app. */
 export function getEventNotificationBody(
   event: DescribableEvent,
   viewer: EventViewer & { isMatch: boolean; settings: NotificationSettings },

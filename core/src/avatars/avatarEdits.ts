@@ -26,7 +26,7 @@ export function listSlotItemIds({ slots }: Avatar, slot: AvatarSlot): string[] {
   return [slots[slot] ?? []].flat();
 }
 
-/** Returns each item that `avatar` wears, with its slot. Its user must own every one. */
+/** Returns each item id that `avatar` wears, with its slot. */
 export function listWornSlots(avatar: Avatar): { slot: AvatarSlot; itemId: string }[] {
   return AVATAR_SLOTS.flatMap(slot =>
     listSlotItemIds(avatar, slot).map(itemId => ({ slot, itemId })),

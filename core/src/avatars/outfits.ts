@@ -1,6 +1,4 @@
-import type { Avatar, Outfit } from '../documents/avatar';
-
-const OUTFIT_SLOTS = ['top', 'bottom', 'shoes', 'headwear'] as const;
+import { OUTFIT_SLOTS, type Avatar, type Outfit } from '../documents/avatar';
 
 export function getOutfit({ slots, colors }: Avatar): Outfit {
   return {

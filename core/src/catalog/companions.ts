@@ -1,6 +1,6 @@
 import type { EventContent } from '../documents/event';
 
-/** By gift id: what stays in a chat's scene after the use of a pet, a plant or a toy. */
+/** The display name of the companion that using a gift leaves in the scene, by gift id. */
 const COMPANION_NAMES = new Map(
   Object.entries({
     gift_balloon: 'balloon',

@@ -5,8 +5,9 @@ import type { ActionItem, PlaceItem } from './catalogItem';
 /** An event that was queued offline is accepted for this many days after its item's free day. */
 export const FREE_ITEM_GRACE_DAYS = 2;
 
-// The app and the security rules each derive the day's items from these lists. They are explicit, so
-// that a new catalog item does not make a released app offer an item that the rules deny.
+// The app and the security rules each derive the day's items from these lists. They are not
+// computed from the catalog, because a new item would shift the rotation of the rules against that
+// of installed apps.
 const ACTION_ROTATION = [
   'action_pillow_fight',
   'action_slow_dance',
@@ -82,7 +83,7 @@ export function listDailyFreeItems(utcDay: number): (ActionItem | PlaceItem)[] {
   ].filter(item => item !== undefined);
 }
 
-/** The check that the rules make for an item that the sender does not own. */
+/** Returns true on the item's free day and for FREE_ITEM_GRACE_DAYS after it, as the rules do. */
 export function isWithinFreePeriod(itemId: string, timeMs: number): boolean {
   const rotation = findFreeRotation(itemId);
   if (!rotation) return false;

@@ -2,7 +2,7 @@ import type { Avatar } from '../documents/avatar';
 
 export const DEFAULT_PLACE_ID = 'place_beach';
 
-/** The greeting of an inviter. */
+/** The first event of a chat that an invite link creates, with the inviter as its sender. */
 export const WAVE_ACTION_ID = 'action_wave';
 
 /** Uses free items only. Its parts replace item ids that this release does not know. */

@@ -1,6 +1,7 @@
 import type { PackEntry } from './catalogItem';
 
-// Gifts have packs of their own: in a mixed pack they would keep the owned items on sale.
+// A pack contains either only gifts or no gift. A gift can be bought repeatedly, so a mixed pack
+// would stay on sale after the user owns its other items.
 export const THEME_PACKS: PackEntry[] = [
   {
     id: 'pack_party_time',

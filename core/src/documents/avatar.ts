@@ -29,7 +29,9 @@ export interface Avatar {
   colors: AvatarColors;
 }
 
-type OutfitSlot = 'top' | 'bottom' | 'shoes' | 'headwear';
+export const OUTFIT_SLOTS = ['top', 'bottom', 'shoes', 'headwear'] as const;
+
+type OutfitSlot = (typeof OUTFIT_SLOTS)[number];
 
 export interface Outfit {
   slots: Pick<AvatarSlots, OutfitSlot>;

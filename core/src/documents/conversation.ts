@@ -18,7 +18,9 @@ export type LastEvent<Time = number> = Pick<
   | 'isModerated'
 >;
 
-/** A member's recent events. The rules deny another one while the window is full. */
+/**
+ * Counts a member's events for the rate limit. The rules deny an event while the window is full.
+ */
 export interface SendWindow<Time = number> {
   startedAt: Time;
   eventCount: number;

@@ -7,7 +7,7 @@ export const EMPTY_EVENT_CONTENT = {
   photoAspectRatio: null,
 };
 
-/** What deleting a message clears. */
+/** The content fields of a deleted message. */
 export const DELETED_EVENT_CONTENT = {
   body: null,
   photoUrl: null,
@@ -111,7 +111,9 @@ export interface EventSearchIndex {
   terms: string[];
 }
 
-/** No user id contains an underscore. */
+/**
+ * The key of the edit revision in `revisions`. It cannot equal a user id, which has no underscore.
+ */
 export const EDIT_REVISION_KEY = '_body';
 
 interface ServerFields<Time> {
@@ -128,7 +130,7 @@ interface ServerFields<Time> {
    * reaction, under the user id. A request with a lower number is outdated and has no effect.
    */
   revisions?: Record<string, number>;
-  /** The commit time of the last change, by which an app finds the changes since its last visit. */
+  /** The commit time of the last edit, reaction or deletion. The app queries changes by it. */
   updatedAt?: Time;
 }
 
@@ -137,7 +139,9 @@ export type EventDocument<Time = number> = NewEvent & ServerFields<Time>;
 
 const MESSAGE_TYPES: EventType[] = ['text', 'emoji', 'photo', 'voice'];
 
-/** A message can be unsent. Any other event has moved an item or changed the scene. */
+/**
+ * Returns true for the types that can be unsent. The others transfer an item or change the scene.
+ */
 export function isMessageType(type: EventType): boolean {
   return MESSAGE_TYPES.includes(type);
 }

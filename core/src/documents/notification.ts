@@ -24,7 +24,7 @@ export interface NotificationMessage {
   target: NotificationTarget;
 }
 
-/** What a push does to the phone's one notification for `target`. `replace` makes no sound. */
+/** An operation on the displayed notification of `target`. `replace` makes no sound. */
 export type PushContent = {
   /** The creation time of the announced event. It orders the pushes of one target. */
   eventTime: number;

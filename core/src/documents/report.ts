@@ -7,5 +7,5 @@ export const REPORT_REASONS = [
 ] as const;
 export type ReportReason = (typeof REPORT_REASONS)[number];
 
-/** A report copies this many of the latest events, and as many removed ones. */
+/** A report copies up to this many of the latest events, and up to this many removed events. */
 export const REPORTED_EVENT_COUNT = 50;

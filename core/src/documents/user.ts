@@ -22,7 +22,7 @@ export interface PrivacySettings {
   sharesLastActive?: boolean;
 }
 
-/** How one user has filed a conversation. The partner cannot read it. */
+/** One user's settings for one conversation. The partner cannot read them. */
 export interface ChatSettings {
   isPinned?: boolean;
   isArchived?: boolean;
@@ -30,7 +30,7 @@ export interface ChatSettings {
   clearedUntil?: number;
 }
 
-/** A read position that the partner is not told. The conversation still counts these as unread. */
+/** The read position of a user who hides Seen. The conversation's `unread` count ignores it. */
 export interface PrivateReadMark {
   /** In milliseconds since the epoch. */
   readAt: number;
@@ -73,10 +73,15 @@ export interface UserDocument<Time = number> {
   /** `yyyy-MM-dd` of the last daily reward, or of the sign-up. */
   lastDailyRewardDay: string;
   rewardedInviteCount: number;
-  /** When Auth last revoked the user's sessions. A change makes each running app check its own. */
+  /**
+   * When Auth last revoked the user's sessions. On a change, each running app reloads its Auth
+   * user.
+   */
   sessionsRevokedAt?: Time;
   deletionStartedAt: Time | null;
-  /** The choice that the user made when the deletion started. */
+  /**
+   * The `erasesSentContent` of the first `deleteAccount` request, which a resumed deletion reuses.
+   */
   erasesSentContent?: boolean;
   /** Set by the operator. A suspended user can only read, and delete the account. */
   suspension?: { reason: ReportReason; createdAt: Time };

@@ -16,7 +16,7 @@ export interface AccountEndpoints {
   createProfile: Endpoint<{ displayName: string; timeZone: string; inviterName?: string }>;
   /** Applies a change of address or password, which happens in Auth, to the user document. */
   syncAccount: Endpoint<Empty>;
-  /** Works signed out, so that a phone whose session has ended can tell why. */
+  /** Works signed out, so that the app can show why its session ended. */
   getAccountStatus: Endpoint<UserReference, { status: AccountStatus }>;
   /** Works signed out. */
   reportError: Endpoint<ErrorReport>;

@@ -14,7 +14,7 @@ export interface InvitePreview {
   relation: 'self' | 'friend' | 'stranger';
 }
 
-/** The app of a blocked sender shows events that were never stored, so it also names the item. */
+/** `itemId` identifies the clip if the event is not stored, as for a blocked sender. */
 export type EventExport = EventKey & { itemId?: string };
 
 /** A mood gives a sticker. An action, a gift or a place shows the caller with the mascot. */

@@ -11,7 +11,7 @@ const ARABIC_NON_JOINER = /([\u0620-\u06D3])\u200C(?=[\u0620-\u06D3])/g;
 const VIRAMA_JOINER =
   /(\u094D|\u09CD|\u0A4D|\u0ACD|\u0B4D|\u0BCD|\u0C4D|\u0CCD|\u0D4D|\u0DCA)(?:\u200C|\u200D)/g;
 
-/** Removes the joiners that a script needs. Any other invisible character stays. */
+/** Removes the zero-width joiners that Persian and Indic spelling uses, and no other character. */
 export function removeJoiners(displayName: string): string {
   return displayName.replace(ARABIC_NON_JOINER, '$1').replace(VIRAMA_JOINER, '$1');
 }

@@ -87,7 +87,9 @@ export interface PageCursor {
   createdAt: number;
 }
 
-/** The rules deny a duplicate like any other write. `resolveDeniedEvent` finds the cause. */
+/**
+ * `denied` includes a duplicate `clientId`. The endpoint `resolveDeniedEvent` returns the cause.
+ */
 export type EventWriteResult = { status: 'created'; createdAt: number } | { status: 'denied' };
 
 type ObserveUserData<Value> = (userId: string, observer: Observer<Value>) => Unsubscribe;

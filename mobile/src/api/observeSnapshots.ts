@@ -66,9 +66,12 @@ export function observeCollection<Document>(
   observer: Observer<CollectionUpdate<Document>>,
 ) {
   function reportUpdate(snapshot: QuerySnapshot, kind: UpdateKind) {
-    const read = readDocumentWithId<Document>;
     if (kind === 'initial') {
-      observer.onNext({ kind, documents: snapshot.docs.map(read), removedIds: [] });
+      observer.onNext({
+        kind,
+        documents: snapshot.docs.map(readDocumentWithId<Document>),
+        removedIds: [],
+      });
       return;
     }
 
@@ -76,7 +79,9 @@ export function observeCollection<Document>(
     if (changes.length === 0) return;
     observer.onNext({
       kind,
-      documents: changes.filter(({ type }) => type !== 'removed').map(({ doc }) => read(doc)),
+      documents: changes
+        .filter(({ type }) => type !== 'removed')
+        .map(({ doc }) => readDocumentWithId<Document>(doc)),
       removedIds: changes.filter(({ type }) => type === 'removed').map(({ doc }) => doc.id),
     });
   }
@@ -98,14 +103,14 @@ export function observeChanges<Document>(
 /** Reports the whole result, and only while it is current: a cached result can have gaps. */
 export function observeQueryResult<Value>(
   source: Query,
-  read: (snapshot: QuerySnapshot) => Value,
+  readResult: (snapshot: QuerySnapshot) => Value,
   observer: Observer<Value>,
 ) {
   return onSnapshot(
     source,
     LISTEN_OPTIONS,
     createSdkObserver<QuerySnapshot>(observer, snapshot => {
-      if (!snapshot.metadata.fromCache) observer.onNext(read(snapshot));
+      if (!snapshot.metadata.fromCache) observer.onNext(readResult(snapshot));
     }),
   );
 }

@@ -36,10 +36,10 @@ export function createNewerPageQuery(source: Query, cursor: PageCursor): Query {
 
 export function readPage<Document>(
   snapshot: QuerySnapshot,
-  read: (document: DocumentSnapshot) => Document,
+  readItem: (document: DocumentSnapshot) => Document,
 ): Page<Document> {
   return {
-    documents: snapshot.docs.filter(document => !document.metadata.hasPendingWrites).map(read),
+    documents: snapshot.docs.filter(document => !document.metadata.hasPendingWrites).map(readItem),
     hasOlder: snapshot.size === PAGE_SIZE,
   };
 }

@@ -18,7 +18,9 @@ import { readDocument, readDocumentWithId } from './readSnapshot';
 import { getEventsReference } from './references';
 import { runRequest } from './runRequest';
 
-/** About one screen. The list renders every row below an event before it can scroll there. */
+/**
+ * About one screen of rows. The list must render all newer rows before it can scroll to an event.
+ */
 const NEWER_EVENT_COUNT = 20;
 
 async function getEventPage(pageQuery: Query) {

@@ -4,12 +4,12 @@ const DEBOUNCE_MS = 300;
 
 /** Returns `text` once it has stopped changing, and null until then. */
 export function useDebouncedText(text: string | null): string | null {
-  const [settledText, setSettledText] = useState<string | null>(null);
+  const [debouncedText, setDebouncedText] = useState<string | null>(null);
 
   useEffect(() => {
-    const timer = setTimeout(() => setSettledText(text), DEBOUNCE_MS);
+    const timer = setTimeout(() => setDebouncedText(text), DEBOUNCE_MS);
     return () => clearTimeout(timer);
   }, [text]);
 
-  return settledText === text ? text : null;
+  return debouncedText === text ? text : null;
 }

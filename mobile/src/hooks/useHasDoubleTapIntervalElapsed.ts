@@ -6,12 +6,12 @@ import { DOUBLE_TAP_INTERVAL_MS } from '../theme/tokens';
  * opened it, where it would receive the second tap of a double tap.
  */
 export function useHasDoubleTapIntervalElapsed(): boolean {
-  const [isOver, setIsOver] = useState(false);
+  const [hasElapsed, setHasElapsed] = useState(false);
 
   useEffect(() => {
-    const timer = setTimeout(() => setIsOver(true), DOUBLE_TAP_INTERVAL_MS);
+    const timer = setTimeout(() => setHasElapsed(true), DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timer);
   }, []);
 
-  return isOver;
+  return hasElapsed;
 }

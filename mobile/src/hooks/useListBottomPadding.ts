@@ -1,7 +1,7 @@
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useBottomPadding } from './useBottomPadding';
 
-/** Returns the bottom padding of a list under a search field. The keyboard resizes no window. */
+/** Returns the bottom padding that keeps a list above the keyboard, which overlays the window. */
 export function useListBottomPadding(): number {
   const keyboardHeight = useKeyboardState(state => state.height);
   return Math.max(useBottomPadding(), keyboardHeight);

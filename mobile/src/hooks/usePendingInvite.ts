@@ -15,7 +15,9 @@ interface PendingInvite {
 export const PendingInviteContext = createContext<PendingInvite | null>(null);
 PendingInviteContext.displayName = 'PendingInviteContext';
 
-/** Takes the code from each opened link, and stores it, so that it outlasts sign-up and a restart. */
+/**
+ * Stores the code of each opened invite link, so that it persists through sign-up and a restart.
+ */
 export function usePendingInviteState({
   deviceStorage,
   errorReporter,

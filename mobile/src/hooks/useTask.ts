@@ -23,7 +23,7 @@ export function useTask<Arguments extends unknown[]>(
   const isLocked = useRef(false);
 
   function handleError(error: unknown) {
-    // The text for this code tells the user nothing that they could pass on.
+    // The message for `unknown` names no cause, so the error is also reported.
     if (getErrorCode(error) === 'unknown') errorReporter.reportError('runTask', error);
     (onError ?? showError)(error);
   }

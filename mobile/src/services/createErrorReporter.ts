@@ -1,14 +1,12 @@
 import {
   getErrorCode,
   MAX_REPORTED_STACK_FRAME_COUNT,
-  type ErrorCode,
+  isConnectionError,
   type ErrorReport,
 } from '@poppet/core';
 import type { FirebaseClient } from '../api/firebaseClient';
 import type { ErrorReporter } from './errorReporter';
 
-/** A phone without a connection is not a fault, and could not deliver the report. */
-const CONNECTION_ERROR_CODES: ErrorCode[] = ['offline', 'timeout'];
 const STACK_FRAME_PATTERN = /^\s*at (?:\S+\.)?([\w$]{0,64}).*:(\d+):(\d+)\)?$/;
 
 function readStackFrames({ stack = '', message }: Error): string[] {
@@ -38,12 +36,13 @@ export function createErrorReporter({ callEndpoint }: FirebaseClient): ErrorRepo
     reportError(operation, error) {
       const report = buildReport(operation, error);
       const key = JSON.stringify(report);
-      if (CONNECTION_ERROR_CODES.includes(report.errorCode) || postedKeys.has(key)) return;
+      // A connection error is not a fault of the app, and its report could not be delivered.
+      if (isConnectionError(report.errorCode) || postedKeys.has(key)) return;
 
       postedKeys.add(key);
       callEndpoint('reportError', report).catch((postError: unknown) => {
         // The next occurrence is posted, unless the server refused this one.
-        if (CONNECTION_ERROR_CODES.includes(getErrorCode(postError))) postedKeys.delete(key);
+        if (isConnectionError(getErrorCode(postError))) postedKeys.delete(key);
       });
     },
   };

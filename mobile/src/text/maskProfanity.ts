@@ -12,7 +12,9 @@ const ALLOWED_TERMS = [
   'blue tit',
   'great tit',
 ];
-/** No ordinary word contains these, nor a match of seven letters. */
+/**
+ * Matches that are profane inside any word: these five stems, and any of seven or more characters.
+ */
 const UNAMBIGUOUS_MATCH = /^(fuck|nigg|cunt|bitch|whore|.{7})/i;
 const PREFIX =
   /^(bull|horse|dog|bat|ape|dip|dumb|jack|smart|fat|big|little|holy|mother|my|your?|ur|eat|suck)?$/i;
@@ -29,7 +31,7 @@ const matcher = new obscenity.RegExpMatcher({
 });
 const censor = new obscenity.TextCensor().setStrategy(obscenity.asteriskCensorStrategy());
 
-/** The matcher also finds a term inside "shiitake" and "Fukuoka". The rest of the word decides. */
+/** Checks the letters around a match, because the matcher also matches "shiitake" and "Fukuoka". */
 function isProfane(text: string, startIndex: number, endIndex: number): boolean {
   const match = text.slice(startIndex, endIndex + 1);
   // The matcher reads digits as letters, but a number alone is only a number.

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { createTapEmitter } from '../../services/native/notificationTaps';
-import { dailyLoginAnswered } from '../../state/rewards/rewardsSlice';
+import { dailyLoginSucceeded } from '../../state/rewards/rewardsSlice';
 import {
   buildConversation,
   buildEvent,
@@ -231,7 +231,7 @@ describe('the permission explainer', () => {
 
   it('delays the daily reward until it closes', async () => {
     const { dispatch } = await renderWithRequestablePermission();
-    await act(() => dispatch(dailyLoginAnswered({ awardedCoins: 10, day: '2027-01-10' })));
+    await act(() => dispatch(dailyLoginSucceeded({ awardedCoins: 10, day: '2027-01-10' })));
     const earlyReward = screen.queryByText('+10 coins', { includeHiddenElements: true });
 
     await pressButton('Not now');

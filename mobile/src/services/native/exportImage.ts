@@ -14,7 +14,7 @@ import { downloadToPath } from './fileOperations';
 const EXPORT_DIRECTORY = `${CachesDirectoryPath}/share`;
 const FILE_RETENTION_MS = 24 * 60 * 60 * 1000;
 const SIGNATURE_BYTE_COUNT = 3;
-/** By the Base64 of the first bytes. Every other image is a JPEG. */
+/** Maps the Base64 of the first SIGNATURE_BYTE_COUNT bytes to a format. The default is JPEG. */
 const FORMATS_BY_SIGNATURE: Record<string, string> = { iVBO: 'png', R0lG: 'gif' };
 
 /** The receiving app reads a file after the share sheet closes, so a later export deletes it. */

@@ -41,7 +41,7 @@ async function displayNotification(
     id: tag,
     title: escapeAndroidHtml(title),
     body: escapeAndroidHtml(body),
-    // Notifications of one target share an id, so a tap needs another one.
+    // Notifications of one target share `id`, so `displayId` deduplicates their taps.
     data: { ...target, displayId: createUuid() },
     android: {
       // A push can start the app, so the channel is created here. That is safe to repeat.

@@ -39,7 +39,8 @@ export function createNativePushService(errorReporter: ErrorReporter): PushServi
       await runRequest(getDevicePushTokenAsync);
     },
 
-    // Android displays no data message by itself, and needs a connection to delete its token.
+    // Only iOS needs this. On Android the app displays each push itself, and drops it when signed
+    // out.
     async unregister() {
       if (Platform.OS === 'ios') await unregisterForNotificationsAsync();
     },

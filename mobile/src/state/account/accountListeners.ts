@@ -53,7 +53,7 @@ export function addAccountListeners(startListening: StartListening): void {
     },
   });
 
-  // A password reset or a new address takes effect in Auth, outside the app and the server.
+  // Auth does not notify the server of a password reset or a new address, so the app does.
   let syncedEmail: string | undefined;
   startListening({
     predicate: (_action, state, previousState) =>

@@ -8,31 +8,31 @@ export interface ProfileValues {
   inviterName: string;
 }
 
+function getNameFields(values: ProfileValues) {
+  const inviterName = normalizeDisplayName(values.inviterName);
+  return { displayName: values.displayName, ...(inviterName !== '' && { inviterName }) };
+}
+
 /** Rejects with the error that `createProfile` would return, before an Auth account exists. */
 const checkProfileNames = defineRequest(async (values: ProfileValues, { firebaseClient }) => {
-  const { displayName } = values;
-  const inviterName = normalizeDisplayName(values.inviterName);
   try {
-    const { isAvailable } = await firebaseClient.callEndpoint('checkDisplayName', {
-      displayName,
-      ...(inviterName !== '' && { inviterName }),
-    });
-    if (!isAvailable)
-      throw new AppError('display_name_taken', `displayName "${displayName}" is reserved`);
+    const request = getNameFields(values);
+    const { isAvailable } = await firebaseClient.callEndpoint('checkDisplayName', request);
+    if (!isAvailable) {
+      throw new AppError('display_name_taken', `displayName "${request.displayName}" is reserved`);
+    }
   } catch (error) {
     // Many people can share one network's limit, and `createProfile` checks the names again.
     if (getErrorCode(error) !== 'name_check_limit_reached') throw error;
   }
 });
 
-const createProfile = defineRequest((values: ProfileValues, { firebaseClient }) => {
-  const inviterName = normalizeDisplayName(values.inviterName);
-  return firebaseClient.callEndpoint('createProfile', {
-    displayName: values.displayName,
+const createProfile = defineRequest((values: ProfileValues, { firebaseClient }) =>
+  firebaseClient.callEndpoint('createProfile', {
+    ...getNameFields(values),
     timeZone: getDeviceTimeZone(),
-    ...(inviterName !== '' && { inviterName }),
-  });
-});
+  }),
+);
 
 const signUp = defineRequest(
   async (credentials: Credentials, { errorReporter, firebaseClient: { auth } }) => {

@@ -1,5 +1,6 @@
 import { AppError } from '@poppet/core';
 import { selectChats } from '../chats/chatSelectors';
+import { composerModeChanged } from '../composer/composerModesSlice';
 import { draftChanged, selectDraft } from '../composer/draftsSlice';
 import { sendPhotos } from '../composer/sendThunks';
 import { selectUnsentCount } from '../outbox/outboxSelectors';
@@ -10,6 +11,7 @@ import { mockEndpoints } from '../testing/fakeBackend';
 import { flushPromises } from '../testing/flushPromises';
 import { holdNextCall } from '../testing/holdNextCall';
 import { runSessionTimers } from '../testing/runSessionTimers';
+import { setOwnMood } from '../user/moodSender';
 import { deleteAccount, signOut } from './accountThunks';
 import { resolveEndedSession } from './sessionEnd';
 
@@ -191,6 +193,25 @@ describe('a session that Auth has ended', () => {
     await resolveSession();
 
     expect(getStoredKeys()).toEqual(['poppet/ann/drafts/ann_theo']);
+  });
+
+  it.each([
+    ['a mood', setOwnMood('mood_happy'), 'poppet/ann/pendingMood'],
+    [
+      'the text of an edit',
+      composerModeChanged({
+        conversationId: CONVERSATION_ID,
+        mode: { type: 'edit', clientId: 'event-1', text: 'hello' },
+      }),
+      'poppet/ann/composerModes/ann_theo',
+    ],
+  ])('keeps %s that the server does not have', async (_name, action, expectedKey) => {
+    session.environment.setOnline(false);
+    await session.dispatch(action);
+
+    await resolveSession();
+
+    expect(getStoredKeys()).toContain(expectedKey);
   });
 
   it('leaves nothing of a deleted account', async () => {

@@ -2,7 +2,7 @@ import type { EndpointRequest } from '@poppet/core';
 import { requireConnection } from '../session/requireConnection';
 import type { AppThunk } from '../store';
 
-/** Deletes the user's data from the device, unsent events included. Waits for no server. */
+/** Deletes the user's data from the device, including unsent events. Works offline. */
 export function signOut(): AppThunk {
   return (_dispatch, _getState, { endSession }) => endSession('sign_out');
 }

@@ -31,7 +31,8 @@ export function observeSignedInUserId(
   async function storeUserId(userId: string | null) {
     if (userId !== null) return deviceStorage.setItem(SIGNED_IN_USER_ID_KEY, userId);
 
-    // A sign-out removes the saved id first.
+    // A sign-out removes the saved id before Auth reports null, so a remaining id means another
+    // cause.
     const endedUserId = await deviceStorage.getItem(SIGNED_IN_USER_ID_KEY);
     if (endedUserId === null) return;
     await deviceStorage.removeItem(SIGNED_IN_USER_ID_KEY);

@@ -14,7 +14,7 @@ interface DeviceAccount {
   storage: KeyValueStorage;
 }
 
-/** Never rejects, because no failure may keep the user signed in. */
+/** Reports each failed step and never rejects, so that the sign-out always completes. */
 async function runCleanup({ errorReporter }: SessionServices, steps: Promise<unknown>[]) {
   for (const result of await Promise.allSettled(steps)) {
     if (result.status === 'rejected') errorReporter.reportError('deleteUserData', result.reason);
@@ -46,18 +46,18 @@ export async function deleteUserData({ userId, services, storage }: DeviceAccoun
   await runCleanup(services, [deleteStoredState(userStorage)]);
 }
 
-/** Waits for no server. The user's session must have stopped. */
+/** Sends no request. The user's session must have stopped. */
 export async function signOutDevice(account: DeviceAccount): Promise<void> {
   const { services } = account;
-  // From here on the push handler shows nothing.
+  // The push handler drops every push while this key is absent.
   await runCleanup(services, [services.deviceStorage.removeItem(SIGNED_IN_USER_ID_KEY)]);
   await deleteUserData(account);
   await services.firebaseClient.auth.signOut();
 }
 
 /**
- * Follows a session that ended without a sign-out. Unsent events and drafts wait for the user's
- * next sign-in, unless the account is deleted. Never rejects.
+ * Clears the cached data of a session that ended without a sign-out, and returns the cause. Unsent
+ * data is kept for the user's next sign-in, unless the account is deleted. Never rejects.
  */
 export async function resolveEndedSession(account: DeviceAccount): Promise<SessionEndReason> {
   const { userId, services, storage } = account;

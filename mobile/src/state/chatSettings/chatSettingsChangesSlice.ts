@@ -3,7 +3,9 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export interface QueuedChatSettingsChange {
   change: ChatSettingsChange;
-  /** The device's time, from which the end of a timed mute is shown until the server has it. */
+  /**
+   * The device time of the change. A timed mute's end is computed from it until the server replies.
+   */
   queuedAt: number;
 }
 

@@ -30,7 +30,7 @@ const selectNewestLocalEvents = createSelector(
       if (events[0])
         eventsByConversationId.set(conversationId, withChanges(toSentEvent(events[0]), changes));
     }
-    // A refused event can stay for days, and must not hide the events that arrive after it.
+    // Refused entries are skipped, because they remain in the outbox and would hide newer events.
     for (const entry of entries.filter(each => !isRefused(each))) {
       eventsByConversationId.set(
         entry.event.conversationId,

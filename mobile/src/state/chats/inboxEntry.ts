@@ -11,7 +11,10 @@ export interface InboxEntry {
   lastEventAt: number;
   /** `failed` while any event of the chat is failed, and otherwise the status of `lastEvent`. */
   deliveryStatus: TimelineEvent['delivery']['status'];
-  /** Whether `lastEvent` waits for its attempt. Such a chat is first, whatever the device's time. */
+  /**
+   * True while `lastEvent` is queued. Such a chat sorts first, because the device clock can be
+   * wrong.
+   */
   isSending: boolean;
   unreadCount: number;
   isPinned: boolean;

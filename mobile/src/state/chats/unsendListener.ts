@@ -9,7 +9,10 @@ function isContentRemoved(saved: EventDocument, lastEvent: LastEvent): boolean {
   return lastEvent.deletedAt !== undefined && !saved.deletedAt;
 }
 
-/** A closed chat has no listener, but its summary tells when its last event is unsent or loses its note. */
+/**
+ * Applies an unsend to a saved timeline from the conversation's `lastEvent`, because a closed chat
+ * has no event listener.
+ */
 export function addUnsendListener(startListening: StartListening): void {
   startListening({
     actionCreator: conversationsSlice.updateReceived,

@@ -3,6 +3,7 @@ import { selectInboxEntries } from '../chats/chatSelectors';
 import { chatClosed, chatOpened } from '../sync/timelineActions';
 import {
   createChatSession,
+  describeTimeline,
   getServerBodies,
   getTimeline,
   sendText,
@@ -135,6 +136,34 @@ it("offers Edit for 15 minutes, whatever the phone's clock says", async () => {
   jest.advanceTimersByTime(1);
 
   expect([couldEditAtLimit, canEdit()]).toEqual([true, false]);
+});
+
+it('offers no Edit for an event whose delivery is confirmed an hour after it was stored', async () => {
+  session.backend.pauseListeners();
+  holdNextCall(session.writes.createEvent);
+  await sendText(session, 'late');
+  const { delivery: _delivery, ...storedEvent } = getTimeline(session)[0];
+  session.backend.addEvent(storedEvent);
+  jest.setSystemTime(Date.now() + 3_600_000);
+
+  session.backend.resumeListeners();
+  await flushPromises();
+
+  expect(describeTimeline(session)).toContain('late: sent');
+  expect(session.select(selectCanEdit, getTimeline(session)[0])).toBe(false);
+});
+
+it('deletes the download of a voice message that is unsent while its chat is closed', async () => {
+  const voice = { url: 'https://example.com/voice', durationMs: 1000, loudness: '1' };
+  const event = buildEvent({ clientId: 'voice-1', type: 'voice', body: null, voice });
+  session.backend.addEvent(event);
+  await session.dispatch(chatClosed(CONVERSATION_ID));
+
+  const lastEvent = { ...event, deletedAt: 5000 };
+  session.backend.update({ conversations: [buildConversation({ lastEvent, updatedAt: 5000 })] });
+  await flushPromises();
+
+  expect(session.services.downloadCache.deleteFile).toHaveBeenCalledWith('ann_theo_voice-1.m4a');
 });
 
 it('attaches the quoted event to the next message only', async () => {

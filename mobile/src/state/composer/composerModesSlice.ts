@@ -1,10 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { isDeletion } from '../outbox/eventChange';
 import { changeQueued } from '../outbox/eventChangesSlice';
 import { eventQueued } from '../outbox/outboxSlice';
 
 export type ComposerMode =
   | { type: 'reply'; clientId: string }
-  /** The text is separate from the draft, which returns when the edit ends. */
+  /** `text` is separate from the draft, so that the draft is restored when the edit ends. */
   | { type: 'edit'; clientId: string; text: string };
 
 /** By conversation id. */
@@ -26,9 +27,9 @@ export const composerModesSlice = createSlice({
       .addCase(eventQueued, (state, { payload: { event } }) => {
         if (event.replyToId) state[event.conversationId] = null;
       })
-      .addCase(changeQueued, (state, { payload: { conversationId, clientId, type } }) => {
-        const isDeletion = type === 'unsend' || type === 'cancel';
-        if (isDeletion && state[conversationId]?.clientId === clientId)
+      .addCase(changeQueued, (state, { payload: change }) => {
+        const { conversationId, clientId } = change;
+        if (isDeletion(change) && state[conversationId]?.clientId === clientId)
           state[conversationId] = null;
       }),
   selectors: {

@@ -5,7 +5,9 @@ import { composerModeChanged } from './composerModesSlice';
 import { draftChanged } from './draftsSlice';
 import { discardVoiceDraft } from './voiceThunks';
 
-/** Hides the events that this device knows of. One that is still on its way stays visible. */
+/**
+ * Hides the events up to the newest one that this device has received. Later events stay visible.
+ */
 export function deleteChatForUser(conversationId: string): AppThunk {
   return async (dispatch, getState) => {
     const clearedUntil = Math.max(

@@ -15,7 +15,7 @@ const PHOTO_EXTENSIONS = { 'image/jpeg': 'jpg', 'image/png': 'png' };
 
 export type ItemContent = Extract<EventFields, { itemId: string }>;
 
-/** A message or an action answers the event that the composer quotes. */
+/** Returns `replyToId` if the composer is in reply mode and `type` is a message or an action. */
 function selectReplyFields(state: RootState, conversationId: string, { type }: EventFields) {
   const mode = selectComposerMode(state, conversationId);
   const canReply = isMessageType(type) || type === 'action';

@@ -2,10 +2,11 @@ import type { EventDocument } from '@poppet/core';
 import type { Page, PageCursor } from '../../api/firebaseClient';
 import { selectClearedUntil } from '../chatSettings/chatSettingsSelectors';
 import { defineRequest, requestApi } from '../requests/requestApi';
+import { toPageCursor } from '../timeline/timeline';
 
 function getNextCursor({ documents, hasOlder }: Page<EventDocument>): PageCursor | undefined {
   const oldest = documents.at(-1);
-  return hasOlder && oldest ? { id: oldest.clientId, createdAt: oldest.createdAt } : undefined;
+  return hasOlder && oldest ? toPageCursor(oldest) : undefined;
 }
 
 export const { useGetPhotoEventsInfiniteQuery } = requestApi.injectEndpoints({

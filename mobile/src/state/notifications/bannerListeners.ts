@@ -26,7 +26,7 @@ function showBanner(api: EffectApi, setting: SettingName, message: NotificationM
     .catch((error: unknown) => api.extra.errorReporter.reportError('showBanner', error));
 }
 
-/** Returns the announcement of the conversation's newest event, if that is the partner's. */
+/** Returns the notification for the conversation's newest event, if the partner sent it. */
 function selectEventMessage(
   state: RootState,
   conversationId: string,

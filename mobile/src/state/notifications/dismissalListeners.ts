@@ -32,7 +32,7 @@ function selectBadgeCount(state: RootState): number | null {
     : null;
 }
 
-/** Removes each notification that has nothing left to announce, and keeps the badge current. */
+/** Dismisses the notifications of read, deleted and blocked chats, and updates the badge count. */
 export function addDismissalListeners(startListening: StartListening): void {
   startListening({
     predicate: (_action, state, previousState) =>
@@ -43,19 +43,19 @@ export function addDismissalListeners(startListening: StartListening): void {
     },
   });
 
-  // Only an update from the server counts: a saved count can be older than the notification.
+  // This ignores a stored `unreadCount`, which can be older than the notification.
   startListening({
     actionCreator: conversationsSlice.updateReceived,
     effect: ({ payload: { documents } }, api) => {
       const updatedIds = new Set(documents.map(({ id }) => id));
-      const finishedIds = selectInboxEntries(api.getState())
+      const dismissibleIds = selectInboxEntries(api.getState())
         .filter(
           ({ chat, unreadCount }) => unreadCount === 0 || chat.closedReason === 'account_deleted',
         )
         .map(({ chat }) => chat.id);
       return dismissChats(
         api,
-        finishedIds.filter(id => updatedIds.has(id)),
+        dismissibleIds.filter(id => updatedIds.has(id)),
       );
     },
   });

@@ -40,7 +40,7 @@ export function startPushHandling(
     // After an offline sign-out, the server still has this phone's token.
     if (push.recipientId !== (await deviceStorage.getItem(SIGNED_IN_USER_ID_KEY))) return;
 
-    // Pushes arrive in any order, and a late one must not bring an unsent or read message back.
+    // Pushes arrive in any order. An outdated one would display an unsent or read message again.
     const previousTime = await recordEventTime(push);
     if (push.eventTime < previousTime) return;
 

@@ -2,19 +2,19 @@ import { getErrorCode } from '@poppet/core';
 import type { FirebaseClient } from '../../api/firebaseClient';
 import { selectCanSendRequests } from '../session/sessionSlice';
 import type { EffectApi, RootState, StartListening } from '../store';
-import { isTransientError } from '../sync/failures';
+import { addTaskRunner } from '../sync/addTaskRunner';
+import { isTransientError, RETRY_DELAY_MS } from '../sync/failures';
 import type { EventChange } from './eventChange';
 import { changeConfirmed, changeDiscarded, changeQueued, changeRefused } from './eventChangesSlice';
 import { selectOutboxEntry } from './outboxSelectors';
 
-const RETRY_DELAY_MS = 5000;
-
-/** A change waits until its event has left the outbox. */
-function selectSendableChanges(state: RootState): EventChange[] {
-  if (!selectCanSendRequests(state)) return [];
-  return state.eventChanges.filter(
+/** Returns the changes to send, without those of an event that is still in the outbox. */
+function selectSendableChanges(state: RootState): EventChange[] | undefined {
+  if (!selectCanSendRequests(state)) return undefined;
+  const changes = state.eventChanges.filter(
     ({ clientId, errorCode }) => !errorCode && !selectOutboxEntry(state, clientId),
   );
+  return changes.length > 0 ? changes : undefined;
 }
 
 function requestChange({ callEndpoint }: FirebaseClient, change: EventChange): Promise<null> {
@@ -39,12 +39,13 @@ function requestChange({ callEndpoint }: FirebaseClient, change: EventChange): P
   }
 }
 
-/** Returns false if the server gave no decision. */
+/** Returns false after a transient error. */
 async function sendChange(change: EventChange, { dispatch, pause, extra }: EffectApi) {
   const errorCode = await pause(requestChange(extra.firebaseClient, change).catch(getErrorCode));
   if (errorCode && isTransientError(errorCode)) return false;
 
-  // An event that was sent during a block exists only on this device, and the block must not show.
+  // An event sent during a block exists only on this device. `event_not_found` counts as success,
+  // so that the sender cannot detect the block.
   if (!errorCode || errorCode === 'event_not_found') dispatch(changeConfirmed(change));
   // A canceled event has no row on which to show the refusal.
   else if (change.type === 'cancel') dispatch(changeDiscarded(change));
@@ -52,18 +53,13 @@ async function sendChange(change: EventChange, { dispatch, pause, extra }: Effec
   return true;
 }
 
-/** The server orders changes by their revision, so they are sent together. */
+/** Sends the changes concurrently, because the server orders them by `revision`. */
 export function addChangeSender(startListening: StartListening): void {
-  startListening({
-    predicate: (_action, state) => selectSendableChanges(state).length > 0,
-    effect: async (_action, api) => {
-      api.unsubscribe();
-      while (selectSendableChanges(api.getState()).length > 0) {
-        const changes = selectSendableChanges(api.getState());
-        const outcomes = await Promise.all(changes.map(change => sendChange(change, api)));
-        if (outcomes.includes(false)) await api.take(changeQueued.match, RETRY_DELAY_MS);
-      }
-      api.subscribe();
+  addTaskRunner(startListening, {
+    selectTask: selectSendableChanges,
+    async runTask(changes, api) {
+      const outcomes = await Promise.all(changes.map(change => sendChange(change, api)));
+      if (outcomes.includes(false)) await api.take(changeQueued.match, RETRY_DELAY_MS);
     },
   });
 }

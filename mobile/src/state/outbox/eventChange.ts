@@ -18,11 +18,15 @@ export type ChangeContent =
 export type EventChange = ChangeContent &
   EventKey & {
     userId: string;
-    /** The device's time. It orders nothing. */
+    /** The device time, which is displayed but not used for ordering. */
     queuedAt: number;
     /** Set if the server refused the change. */
     errorCode?: ErrorCode;
   };
+
+export function isDeletion({ type }: EventChange): boolean {
+  return type === 'unsend' || type === 'cancel';
+}
 
 export function getRevisionKey({ type, userId }: Pick<EventChange, 'type' | 'userId'>): string {
   return type === 'edit' ? EDIT_REVISION_KEY : userId;

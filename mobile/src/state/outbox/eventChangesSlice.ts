@@ -1,6 +1,6 @@
 import type { ErrorCode } from '@poppet/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { EventChange } from './eventChange';
+import { isDeletion, type EventChange } from './eventChange';
 import { eventCanceled } from './outboxSlice';
 
 /** At most one change of each type for an event. */
@@ -28,9 +28,8 @@ export const eventChangesSlice = createSlice({
   reducers: {
     /** Replaces the event's earlier change of the same type. A deletion replaces all of them. */
     changeQueued(changes, { payload: newChange }: PayloadAction<EventChange>) {
-      const isDeletion = getRevision(newChange) === undefined;
       const isReplaced = ({ clientId, type }: EventChange) =>
-        clientId === newChange.clientId && (isDeletion || type === newChange.type);
+        clientId === newChange.clientId && (isDeletion(newChange) || type === newChange.type);
       return [...changes.filter(change => !isReplaced(change)), newChange];
     },
     changeConfirmed: removeChange,

@@ -1,8 +1,14 @@
-import { isMessageType, type NewEvent, type ErrorCode, type MediaMimeType } from '@poppet/core';
+import {
+  isConnectionError,
+  isMessageType,
+  type NewEvent,
+  type ErrorCode,
+  type MediaMimeType,
+} from '@poppet/core';
 
 type Delivery =
   | { status: 'queued'; failureCount: number }
-  /** Unless the server refused it, a failed event can still arrive. */
+  /** If `isRefused` is false, the server may have stored the event. */
   | { status: 'failed'; errorCode: ErrorCode; isRefused: boolean };
 
 export interface OutboxFile {
@@ -15,7 +21,7 @@ export interface OutboxEntry {
   event: NewEvent;
   /** Uploaded in order. `event` gains the URL of each, so no file is uploaded twice. */
   files: OutboxFile[];
-  /** The device's time. It orders nothing. */
+  /** The device time, which is displayed but not used for ordering. */
   queuedAt: number;
   delivery: Delivery;
   /** Set until the first attempt starts. Until then the event cannot have reached the server. */
@@ -38,16 +44,21 @@ export function isRefused({ delivery }: OutboxEntry): boolean {
   return delivery.status === 'failed' && delivery.isRefused;
 }
 
-/** Such an entry keeps its position in the queue, and is attempted until the server answers. */
-export function isUnanswered({ delivery }: OutboxEntry): boolean {
-  return delivery.status === 'failed' && ['offline', 'timeout'].includes(delivery.errorCode);
+/**
+ * An entry that failed this way keeps its queue position, and is retried until the server responds.
+ */
+export function hasConnectionError({ delivery }: OutboxEntry): boolean {
+  return delivery.status === 'failed' && isConnectionError(delivery.errorCode);
 }
 
 export function canStillArrive(entry: OutboxEntry): boolean {
   return !entry.isUnattempted && !isRefused(entry);
 }
 
-/** The server can delete a message that arrives after all, but cannot take an item back. */
+/**
+ * A message is always cancelable, because the server deletes a late one. An item event is
+ * cancelable only if the server cannot have stored it.
+ */
 export function isCancelable(entry: OutboxEntry): boolean {
   return isMessageType(entry.event.type) || !canStillArrive(entry);
 }

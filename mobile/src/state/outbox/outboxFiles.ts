@@ -1,6 +1,6 @@
 import type { SessionServices, StartListening } from '../store';
+import { addEntryRemovalListener } from './addEntryRemovalListener';
 import type { OutboxFile } from './outboxEntry';
-import { selectOutboxEntries, selectOutboxEntry, selectUnsentCount } from './outboxSelectors';
 
 /** Never rejects. */
 export async function deleteLocalFiles(
@@ -14,14 +14,10 @@ export async function deleteLocalFiles(
 
 /** Deletes the files of each event that leaves the outbox. */
 export function addFileCleanupListener(startListening: StartListening): void {
-  startListening({
-    predicate: (_action, state, previousState) =>
-      selectUnsentCount(state) < selectUnsentCount(previousState),
-    effect: async (_action, { getState, getOriginalState, extra }) => {
-      const removedFiles = selectOutboxEntries(getOriginalState())
-        .filter(({ event }) => !selectOutboxEntry(getState(), event.clientId))
-        .flatMap(({ files }) => files);
-      await deleteLocalFiles(extra, removedFiles);
-    },
-  });
+  addEntryRemovalListener(startListening, (entries, { extra }) =>
+    deleteLocalFiles(
+      extra,
+      entries.flatMap(({ files }) => files),
+    ),
+  );
 }

@@ -35,7 +35,7 @@ export function selectFailedEventIds(state: RootState, conversationId: string): 
 }
 
 /** Returns the gift events that may have to be subtracted from the ownership documents. */
-export const selectUnsettledGifts = createListSelector(
+export const selectPendingGiftEvents = createListSelector(
   [selectOutboxEntries, (state: RootState) => state.outbox.sentGifts],
   (entries, sentGifts) => [
     ...sentGifts,

@@ -5,7 +5,7 @@ import type { EffectApi, RootState, StartListening } from '../store';
 import { isTransientError } from '../sync/failures';
 import { attemptEnded, attemptStarted, attemptThrottled } from './attemptsSlice';
 import { deliverEntry } from './deliverEntry';
-import { isUnanswered, type OutboxEntry } from './outboxEntry';
+import { hasConnectionError, type OutboxEntry } from './outboxEntry';
 import { selectOutboxEntries, selectOutboxEntry } from './outboxSelectors';
 import { attemptFailed, eventSent, eventsRetried } from './outboxSlice';
 
@@ -17,14 +17,14 @@ function selectNextEntry(state: RootState) {
   if (!selectCanSendRequests(state)) return undefined;
   return selectOutboxEntries(state).find(
     entry =>
-      (entry.delivery.status === 'queued' || isUnanswered(entry)) &&
+      (entry.delivery.status === 'queued' || hasConnectionError(entry)) &&
       !state.attempts.some(({ conversationId }) => conversationId === entry.event.conversationId),
   );
 }
 
 /**
- * Repeats the delivery until it succeeds, is refused, or REQUEST_TIMEOUT_MS has passed. So a request
- * that fails at once uses up the three failures no faster than one that gets no response.
+ * Repeats the delivery until it succeeds, is refused, or REQUEST_TIMEOUT_MS has elapsed. A failed
+ * attempt therefore takes the same time whether its requests fail at once or time out.
  */
 async function deliverWithRetries(
   entry: OutboxEntry,

@@ -75,7 +75,8 @@ export const outboxSlice = createSlice({
       removeEntry(state, clientId);
     },
   },
-  // An unchanged state is not saved, so the early returns keep a stored value of another version.
+  // The early returns leave the state unchanged. It is then not saved, so a stored value of a later
+  // format version is not overwritten.
   extraReducers: builder =>
     builder
       .addCase(attemptStarted, (state, { payload: { clientId } }) => {

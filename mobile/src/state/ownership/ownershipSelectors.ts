@@ -11,7 +11,7 @@ import {
   type GiftItem,
 } from '@poppet/core';
 import { createSelector } from '@reduxjs/toolkit';
-import { selectUnsettledGifts } from '../outbox/outboxSelectors';
+import { selectPendingGiftEvents } from '../outbox/outboxSelectors';
 import type { RootState } from '../store';
 import { ownershipSlice } from '../sync/ownershipSlice';
 
@@ -31,7 +31,7 @@ export const selectOwnedItemIds = createSelector(
 
 /** Maps each gift's item id to the count that remains after the events in the outbox. */
 export const selectGiftCounts = createSelector(
-  [(state: RootState) => ownershipSlice.selectAll(state), selectUnsettledGifts],
+  [(state: RootState) => ownershipSlice.selectAll(state), selectPendingGiftEvents],
   (documents, giftEvents) => {
     const counts: Record<string, GiftCount> = {};
     for (const document of documents) {

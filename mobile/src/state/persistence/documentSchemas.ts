@@ -34,7 +34,7 @@ const optionalTime = v.optional(v.number());
 export const avatarSchema = createPartialSchema<Avatar>(
   v.object({ slots: v.object({}), colors: v.object({}) }),
 );
-const profile = v.object({
+const profileSchema = v.object({
   displayName: v.string(),
   avatar: v.nullable(avatarSchema),
   mood: nullableString,
@@ -42,7 +42,7 @@ const profile = v.object({
 
 const pairEntries = {
   memberIds: v.tuple([v.string(), v.string()]),
-  memberProfiles: v.record(v.string(), profile),
+  memberProfiles: v.record(v.string(), profileSchema),
   updatedAt: optionalTime,
 };
 
@@ -126,7 +126,7 @@ export const friendshipSchema: v.GenericSchema<FriendshipDocument> = v.object({
 export const blockSchema: v.GenericSchema<UserBlockDocument> = v.object({
   blockerId: v.string(),
   blockedId: v.string(),
-  blockedProfile: profile,
+  blockedProfile: profileSchema,
   createdAt: v.number(),
 });
 
@@ -143,7 +143,7 @@ export const ownershipSchema: v.GenericSchema<OwnershipDocument> = v.object({
 export const notificationSchema: v.GenericSchema<NotificationDocument> = v.object({
   type: createOpenEnumSchema<NotificationType>(),
   actorId: v.string(),
-  actorProfile: profile,
+  actorProfile: profileSchema,
   itemId: nullableString,
   target: createPartialSchema<NotificationDocument['target']>(v.object({ screen: v.string() })),
   readAt: nullableTime,

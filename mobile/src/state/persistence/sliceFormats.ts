@@ -1,7 +1,9 @@
 import * as v from 'valibot';
 import type { CollectionState } from '../sync/createCollectionSlice';
 
-/** The id of the value that has the slice's own key. It is written after the other values. */
+/**
+ * The id of the value that is stored under the slice's key without a suffix. It is written last.
+ */
 export const ROOT_ID = '';
 
 /** The stored values of one slice, by id. */

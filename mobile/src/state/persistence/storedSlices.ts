@@ -165,5 +165,7 @@ export const UNSENT_SLICE_NAMES: StoredSliceName[] = [
   'chatSettingsChanges',
   'drafts',
   'voiceDrafts',
+  'composerModes',
+  'pendingMood',
   'purchaseRequests',
 ];

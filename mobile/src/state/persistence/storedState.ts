@@ -44,7 +44,7 @@ async function getUserKeys({ storage, userId }: UserStorage): Promise<string[]> 
   return (await storage.getAllKeys()).filter(key => key.startsWith(`poppet/${userId}/`));
 }
 
-function splitIntoRequests(keys: string[]): string[][] {
+function splitIntoBatches(keys: string[]): string[][] {
   return Array.from({ length: Math.ceil(keys.length / MAX_KEYS_PER_REQUEST) }, (_, index) =>
     keys.slice(index * MAX_KEYS_PER_REQUEST, (index + 1) * MAX_KEYS_PER_REQUEST),
   );
@@ -53,10 +53,11 @@ function splitIntoRequests(keys: string[]): string[][] {
 async function readJson(userStorage: UserStorage, name: StoredSliceName, keys: string[]) {
   const { storage, errorReporter } = userStorage;
   try {
-    const results = await Promise.all(splitIntoRequests(keys).map(part => storage.getMany(part)));
+    const results = await Promise.all(splitIntoBatches(keys).map(batch => storage.getMany(batch)));
     return results.flatMap(result => Object.entries(result));
   } catch (error) {
-    // A session that started without the only copy would overwrite it.
+    // This data has no copy on the server, and a session that started without it would overwrite
+    // it.
     if (UNSENT_SLICE_NAMES.includes(name)) throw error;
     errorReporter.reportError(`readSlice_${name}`, error);
     return [];
@@ -114,7 +115,7 @@ export async function loadStoredState(
 }
 
 async function removeKeys(storage: KeyValueStorage, keys: string[]): Promise<void> {
-  for (const part of splitIntoRequests(keys)) await storage.removeMany(part);
+  for (const batch of splitIntoBatches(keys)) await storage.removeMany(batch);
 }
 
 /** Writes the values that differ from `storedValues`, and returns what storage then holds. */

@@ -9,7 +9,7 @@ export const requestApi = createApi({
   baseQuery: fakeBaseQuery<unknown>(),
   endpoints: () => ({}),
   refetchOnReconnect: true,
-  // A result that no screen shows is dropped, so that none outlives a rename or a block.
+  // Unused results are not cached, because a rename or a block would make them stale.
   keepUnusedDataFor: 0,
 });
 

@@ -16,7 +16,7 @@ const initialState: AnnouncementsState = {
   celebratedDayCounts: {},
 };
 
-/** The state of what this phone shows only once. */
+/** Tracks the cards and celebrations that this device shows only once. */
 export const announcementsSlice = createSlice({
   name: 'announcements',
   initialState,

@@ -2,7 +2,7 @@ import { getDeviceTimeZone } from '../session/getDeviceTimeZone';
 import type { EffectApi, StartListening } from '../store';
 import { matchChangeToTrue } from '../sync/predicates';
 import { selectIsActiveWithProfile } from '../user/userSelectors';
-import { dailyLoginAnswered } from './rewardsSlice';
+import { dailyLoginSucceeded } from './rewardsSlice';
 
 const FIRST_RETRY_DELAY_MS = 5000;
 const MAX_RETRY_DELAY_MS = 300_000;
@@ -13,7 +13,7 @@ async function claimReward({ dispatch, extra }: EffectApi): Promise<number | nul
     .callEndpoint('dailyLogin', { timeZone: getDeviceTimeZone() })
     .catch((error: unknown) => extra.errorReporter.reportError('dailyLogin', error));
   if (!response) return null;
-  dispatch(dailyLoginAnswered(response));
+  dispatch(dailyLoginSucceeded(response));
   return response.remainingDayMs;
 }
 
@@ -22,7 +22,8 @@ export function addDailyRewardListener(startListening: StartListening): void {
   startListening({
     predicate: matchChangeToTrue(selectIsActiveWithProfile),
     effect: async (_action, api) => {
-      // An earlier run ends here if it is waiting. A reply that it awaits is still applied.
+      // Cancels the delay of an earlier run. The response to its pending request is still
+      // dispatched.
       api.cancelActiveListeners();
       let retryDelayMs = FIRST_RETRY_DELAY_MS;
 

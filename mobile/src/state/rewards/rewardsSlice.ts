@@ -8,7 +8,10 @@ interface RewardsState {
   /** Coins of a daily reward that the app has not shown yet. */
   uncelebratedCoins: number;
   todayEventCount: number;
-  /** `unannounced` follows only `pending`, so a reward of an earlier session gets no notice. */
+  /**
+   * The status becomes `unannounced` only from `pending`, so a reward of an earlier session is not
+   * shown.
+   */
   streakStatus: 'unknown' | 'pending' | 'unannounced' | 'announced';
 }
 
@@ -24,7 +27,7 @@ export const rewardsSlice = createSlice({
   name: 'rewards',
   initialState,
   reducers: {
-    dailyLoginAnswered(state, { payload }: PayloadAction<EndpointResponse<'dailyLogin'>>) {
+    dailyLoginSucceeded(state, { payload }: PayloadAction<EndpointResponse<'dailyLogin'>>) {
       if (payload.day !== state.day) state.todayEventCount = 0;
       state.day = payload.day;
       state.nextRewardAt = payload.nextRewardAt;
@@ -53,7 +56,7 @@ export const rewardsSlice = createSlice({
 
 export const {
   dailyActivityReceived,
-  dailyLoginAnswered,
+  dailyLoginSucceeded,
   dailyRewardCelebrated,
   streakRewardAnnounced,
 } = rewardsSlice.actions;

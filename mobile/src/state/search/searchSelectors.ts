@@ -20,7 +20,7 @@ const selectSavedEvents = createListSelector([(state: RootState) => state], stat
   state.timelines.flatMap(({ conversationId }) => selectTimelineEvents(state, conversationId)),
 );
 
-/** The saved copy of a found event is newer if the user has since opened its chat. */
+/** Returns the saved copy of `message` if it was unsent after the search returned it. */
 function findDeletedCopy(savedEvents: EventDocument[], message: FoundMessage) {
   return savedEvents.find(
     ({ conversationId, clientId, body }) =>

@@ -5,8 +5,8 @@ import {
   type EntityState,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
 import type { CollectionUpdate, WithId } from '../../api/firebaseClient';
-import { shareStructure } from './shareStructure';
 
 export interface CollectionState<Document> extends EntityState<WithId<Document>, string> {
   isLoaded: boolean;
@@ -43,7 +43,7 @@ export function createCollectionSlice<Name extends string, Document>(name: Name)
 
   function applyUpdate(state: State, update: CollectionUpdate<Document>): State {
     const documents = update.documents.map(document =>
-      shareStructure(state.entities[document.id], document),
+      copyWithStructuralSharing(state.entities[document.id], document),
     );
     if (update.kind === 'initial' && !update.isPartial) {
       const syncedUntil = advanceSyncTime(null, documents);

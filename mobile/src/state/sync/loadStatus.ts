@@ -16,7 +16,7 @@ export function selectLoadStatus(state: RootState, source: LoadableSource): Load
   return selectLoadError(state, source) ? 'error' : 'loading';
 }
 
-/** True if saved data is going stale although the device is online. */
+/** True if a Firestore listener has stopped with an error, so its data is no longer updated. */
 export function selectHasFailedListener(state: RootState): boolean {
   return Object.keys(state.listenerErrors).length > 0;
 }

@@ -50,7 +50,7 @@ function hasItemClip({ type }: TimelineEvent): boolean {
 }
 
 /** Returns the newest actions and gifts, and then as many of the newest other events as fit. */
-function pickPlayedEvents(events: TimelineEvent[]): TimelineEvent[] {
+function listEventsToPlay(events: TimelineEvent[]): TimelineEvent[] {
   const itemEvents = events.filter(hasItemClip).slice(-MAX_PLAYED_EVENT_COUNT);
   const otherEvents = events.filter(event => !hasItemClip(event) && !event.deletedAt);
   const skippedCount = itemEvents.length + otherEvents.length - MAX_PLAYED_EVENT_COUNT;
@@ -68,7 +68,7 @@ export function observeArrivals(
       actionCreator: eventsArrived,
       effect: ({ payload }) => {
         if (payload.conversationId !== conversationId) return;
-        for (const event of pickPlayedEvents(payload.events)) listener(event);
+        for (const event of listEventsToPlay(payload.events)) listener(event);
       },
     }),
   );

@@ -15,7 +15,9 @@ interface Arrival {
 interface ArrivalsState {
   /** By conversation id: the time of the partner's newest event that has arrived. */
   arrivedUntil: Record<string, number>;
-  /** The user's newest event. One from the Inventory or the Store waits here for its chat to open. */
+  /**
+   * The user's newest event. One sent from the Inventory or the Store plays when its chat opens.
+   */
   ownEntry: OutboxEntry | null;
 }
 
@@ -25,7 +27,7 @@ export const arrivalsSlice = createSlice({
   name: 'arrivals',
   initialState,
   reducers: {
-    /** A new screen shows the conversation, so what is still unread arrives again. */
+    /** Resets `arrivedUntil`, so that the new screen plays the unread events again. */
     timelineMounted(state, { payload: conversationId }: PayloadAction<string>) {
       state.arrivedUntil[conversationId] = 0;
     },

@@ -4,8 +4,8 @@ import type { RootState } from '../store';
 import { selectTimelineEvents } from './timelineSelectors';
 
 /**
- * An event that the conversation does not cover yet takes precedence. A companion therefore shows
- * at once, also offline, and on the phone of a blocked sender, whose event is never stored.
+ * Prefers a local event that is newer than the conversation document. A companion therefore appears
+ * at once, also offline and for a blocked sender, whose event is never stored.
  */
 function selectCompanionRecord(
   state: RootState,

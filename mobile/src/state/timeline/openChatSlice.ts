@@ -42,7 +42,7 @@ export const openChatSlice = createSlice({
       if (state.conversationId === payload.conversationId)
         state.pageStatus[payload.direction] = payload.status;
     },
-    quotedEventMissed(state, { payload: clientId }: PayloadAction<string>) {
+    quotedEventNotFound(state, { payload: clientId }: PayloadAction<string>) {
       state.missingEventIds.push(clientId);
     },
   },
@@ -70,7 +70,7 @@ export const openChatSlice = createSlice({
   },
 });
 
-export const { pageStatusChanged, partnerTyped, partnerTypingExpired, quotedEventMissed } =
+export const { pageStatusChanged, partnerTyped, partnerTypingExpired, quotedEventNotFound } =
   openChatSlice.actions;
 
 export const { selectIsPartnerTyping, selectIsTimelineSynced, selectOpenConversationId } =

@@ -8,8 +8,8 @@ import { selectTimelineEvents } from './timelineSelectors';
 const toScenePlace = weakMapMemoize((placeId: string, isNight: boolean) => ({ placeId, isNight }));
 
 /**
- * Online, a new place appears when the server has decided `night`, so that day never flashes
- * before night. Offline it appears at once, by day, and stays through the reconnect.
+ * Online, a new place is shown once the server has set `night`, so the day variant never precedes
+ * the night variant. Offline, its day variant is shown at once and kept during the reconnect.
  */
 export function selectScenePlace(state: RootState, conversationId: string) {
   const conversation = state.conversations.entities[conversationId];

@@ -1,17 +1,18 @@
+import type { EventKey } from '@poppet/core';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectClearedUntil } from '../chatSettings/chatSettingsSelectors';
 import { selectCanSendRequests } from '../session/sessionSlice';
 import type { EffectApi, RootState, StartListening } from '../store';
+import { addTaskRunner } from '../sync/addTaskRunner';
+import { RETRY_DELAY_MS } from '../sync/failures';
 import { quotedEventsReceived } from '../sync/timelineActions';
 import {
-  quotedEventMissed,
+  quotedEventNotFound,
   selectIsTimelineSynced,
   selectOpenConversationId,
 } from './openChatSlice';
 import type { TimelineEvent } from './timelineEvent';
 import { selectEventsById, selectListedEvents } from './timelineSelectors';
-
-const RETRY_DELAY_MS = 5000;
 
 /** The original of a reply. `missing` means that the server does not have it, or that the user deleted it with the chat. */
 export type Quote = TimelineEvent | 'unloaded' | 'missing';
@@ -27,43 +28,36 @@ export const selectQuotes = createSelector(
     ),
 );
 
-function selectUnloadedQuotes(state: RootState) {
+function selectUnloadedQuoteKeys(state: RootState): EventKey[] | undefined {
   const conversationId = selectOpenConversationId(state);
-  if (conversationId === null || !selectCanSendRequests(state)) return [];
-  if (!selectIsTimelineSynced(state, conversationId)) return [];
-  return [...selectQuotes(state, conversationId)]
+  if (conversationId === null || !selectCanSendRequests(state)) return undefined;
+  if (!selectIsTimelineSynced(state, conversationId)) return undefined;
+  const eventKeys = [...selectQuotes(state, conversationId)]
     .filter(([, quote]) => quote === 'unloaded')
     .map(([clientId]) => ({ conversationId, clientId }));
+  return eventKeys.length > 0 ? eventKeys : undefined;
 }
 
-/** Returns false if a request failed. */
-async function loadQuotes({ getState, dispatch, extra }: EffectApi): Promise<boolean> {
-  const requests = selectUnloadedQuotes(getState()).map(async ({ conversationId, clientId }) => {
-    const event = await extra.firebaseClient.queries.getEvent({ conversationId, clientId });
-    dispatch(
-      event && event.createdAt > selectClearedUntil(getState(), conversationId)
-        ? quotedEventsReceived({ conversationId, events: [event] })
-        : quotedEventMissed(clientId),
-    );
-  });
-  try {
-    await Promise.all(requests);
-    return true;
-  } catch (error) {
-    extra.errorReporter.reportError('loadQuotes', error);
-    return false;
-  }
+async function loadQuote(eventKey: EventKey, { getState, dispatch, extra }: EffectApi) {
+  const { conversationId, clientId } = eventKey;
+  const event = await extra.firebaseClient.queries.getEvent(eventKey);
+  dispatch(
+    event && event.createdAt > selectClearedUntil(getState(), conversationId)
+      ? quotedEventsReceived({ conversationId, events: [event] })
+      : quotedEventNotFound(clientId),
+  );
 }
 
 export function addQuoteLoader(startListening: StartListening): void {
-  startListening({
-    predicate: (_action, state) => selectUnloadedQuotes(state).length > 0,
-    effect: async (_action, api) => {
-      api.unsubscribe();
-      while (selectUnloadedQuotes(api.getState()).length > 0) {
-        if (!(await api.pause(loadQuotes(api)))) await api.delay(RETRY_DELAY_MS);
-      }
-      api.subscribe();
+  addTaskRunner(startListening, {
+    selectTask: selectUnloadedQuoteKeys,
+    async runTask(eventKeys, api) {
+      const requests = eventKeys.map(eventKey => loadQuote(eventKey, api));
+      const results = await api.pause(Promise.allSettled(requests));
+      const failure = results.find(result => result.status === 'rejected');
+      if (!failure) return;
+      api.extra.errorReporter.reportError('loadQuotes', failure.reason);
+      await api.delay(RETRY_DELAY_MS);
     },
   });
 }

@@ -2,13 +2,12 @@ import { getErrorCode } from '@poppet/core';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectCanSendRequests, selectIsForeground } from '../session/sessionSlice';
 import type { EffectApi, RootState, StartListening } from '../store';
-import { isTransientError } from '../sync/failures';
+import { addTaskRunner } from '../sync/addTaskRunner';
+import { isTransientError, RETRY_DELAY_MS } from '../sync/failures';
 import { selectOpenConversationId } from './openChatSlice';
-import { readMarkAdvanced, readMarkReported } from './readMarksSlice';
+import { readMarkAdvanced, readMarkReported, type ReadMark } from './readMarksSlice';
 import { selectReadTime, selectUnreadEvents } from './readSelectors';
 import { selectViewport } from './viewportSlice';
-
-const RETRY_DELAY_MS = 5000;
 
 /** Returns the partner's newest event that is on the screen, unless it is already read. */
 function selectNextMark(state: RootState) {
@@ -18,7 +17,7 @@ function selectNextMark(state: RootState) {
   const { isAtNewest, newestPartnerEvent } = selectViewport(state, conversationId).visibleRange;
   const event = isAtNewest ? selectUnreadEvents(state, conversationId)[0] : newestPartnerEvent;
   if (!event || event.createdAt <= selectReadTime(state, conversationId)) return undefined;
-  // An event that is read before its arrival is reported would never play.
+  // The mark waits for `eventsArrived`, because the scene plays only unread events.
   if (event.createdAt > (state.arrivals.arrivedUntil[conversationId] ?? 0)) return undefined;
   return { conversationId, clientId: event.clientId, createdAt: event.createdAt };
 }
@@ -29,17 +28,14 @@ const selectMarkToReport = createSelector(
     canSendRequests ? Object.values(marks).find(({ isReported }) => !isReported) : undefined,
 );
 
-async function reportReadMarks({ getState, dispatch, pause, delay, extra }: EffectApi) {
-  for (let mark = selectMarkToReport(getState()); mark; mark = selectMarkToReport(getState())) {
-    const request = extra.firebaseClient.callEndpoint('markConversationRead', {
-      conversationId: mark.conversationId,
-      lastReadEventId: mark.clientId,
-    });
-    const errorCode = await pause(request.catch(getErrorCode));
-
-    if (errorCode && isTransientError(errorCode)) await delay(RETRY_DELAY_MS);
-    else dispatch(readMarkReported(mark));
-  }
+async function reportReadMark(mark: ReadMark, { dispatch, pause, delay, extra }: EffectApi) {
+  const request = extra.firebaseClient.callEndpoint('markConversationRead', {
+    conversationId: mark.conversationId,
+    lastReadEventId: mark.clientId,
+  });
+  const errorCode = await pause(request.catch(getErrorCode));
+  if (errorCode && isTransientError(errorCode)) await delay(RETRY_DELAY_MS);
+  else dispatch(readMarkReported(mark));
 }
 
 export function addReadMarkListeners(startListening: StartListening): void {
@@ -52,12 +48,5 @@ export function addReadMarkListeners(startListening: StartListening): void {
   });
 
   // One request runs at a time, so a burst of events is reported by two requests.
-  startListening({
-    predicate: (_action, state) => selectMarkToReport(state) !== undefined,
-    effect: async (_action, api) => {
-      api.unsubscribe();
-      await reportReadMarks(api);
-      api.subscribe();
-    },
-  });
+  addTaskRunner(startListening, { selectTask: selectMarkToReport, runTask: reportReadMark });
 }

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 /** The partner's newest event that the user has read on this device. */
-interface ReadMark {
+export interface ReadMark {
   conversationId: string;
   clientId: string;
   createdAt: number;

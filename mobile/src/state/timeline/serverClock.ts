@@ -1,5 +1,6 @@
+import { REQUEST_TIMEOUT_MS } from '@poppet/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { selectOutboxEntries } from '../outbox/outboxSelectors';
+import { addEntryRemovalListener } from '../outbox/addEntryRemovalListener';
 import type { RootState, StartListening } from '../store';
 import { selectSentEvents } from './timelineSelectors';
 
@@ -20,17 +21,16 @@ export function getServerTime(state: RootState): number {
 
 /** Compares the two clocks when an event leaves the outbox with the server's time. */
 export function addServerClockListener(startListening: StartListening): void {
-  startListening({
-    predicate: (_action, state, previousState) =>
-      selectOutboxEntries(state).length < selectOutboxEntries(previousState).length,
-    effect: (_action, { getState, getOriginalState, dispatch }) => {
-      const sentTimes = selectOutboxEntries(getOriginalState()).flatMap(
+  addEntryRemovalListener(startListening, (entries, { getState, dispatch }) => {
+    const sentTimes = entries
+      // The server can have stored an older entry long before this device learns of it.
+      .filter(({ queuedAt }) => Date.now() - queuedAt <= REQUEST_TIMEOUT_MS)
+      .flatMap(
         ({ event: { conversationId, clientId } }) =>
           selectSentEvents(getState(), conversationId).find(event => event.clientId === clientId)
             ?.createdAt ?? [],
       );
-      if (sentTimes.length === 0) return;
-      dispatch(serverClockSlice.actions.clockOffsetMeasured(Math.max(...sentTimes) - Date.now()));
-    },
+    if (sentTimes.length === 0) return;
+    dispatch(serverClockSlice.actions.clockOffsetMeasured(Math.max(...sentTimes) - Date.now()));
   });
 }

@@ -1,7 +1,7 @@
 import type { EventDocument } from '@poppet/core';
-import type { Page } from '../../api/firebaseClient';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
+import type { Page, PageCursor } from '../../api/firebaseClient';
 import { applyChange, type EventChange } from '../outbox/eventChange';
-import { shareStructure } from '../sync/shareStructure';
 
 const MAX_STORED_EVENT_COUNT = 50;
 
@@ -26,6 +26,10 @@ export function createTimeline(conversationId: string): Timeline {
   return { conversationId, events: [], syncedUntilId: null, hasOlder: false };
 }
 
+export function toPageCursor({ clientId, createdAt }: EventDocument): PageCursor {
+  return { id: clientId, createdAt };
+}
+
 /** The order of the server's query, so that both members see the same order. */
 export function compareNewestFirst(first: EventDocument, second: EventDocument): number {
   if (first.createdAt !== second.createdAt) return second.createdAt - first.createdAt;
@@ -36,7 +40,10 @@ function countRevisions({ revisions = {} }: EventDocument): number {
   return Object.values(revisions).reduce((total, revision) => total + revision, 0);
 }
 
-/** The reply to a change can precede its snapshot, and a blocked user's change gets no snapshot. */
+/**
+ * Returns true if `saved` has a confirmed change that `update` lacks. An endpoint's response can
+ * precede the snapshot, and a blocked user's change never reaches a snapshot.
+ */
 function isOutdated(update: EventDocument, saved: EventDocument): boolean {
   if (update.deletedAt || saved.deletedAt) return !update.deletedAt;
   if (saved.type === 'gift' && update.body !== saved.body) return update.body !== null;
@@ -49,7 +56,7 @@ export function mergeEvents(events: EventDocument[], updates: EventDocument[]): 
   for (const update of updates) {
     const saved = eventsById.get(update.clientId);
     if (saved && isOutdated(update, saved)) continue;
-    eventsById.set(update.clientId, shareStructure(saved, update));
+    eventsById.set(update.clientId, copyWithStructuralSharing(saved, update));
   }
   return [...eventsById.values()].sort(compareNewestFirst);
 }
@@ -63,7 +70,7 @@ function getNewestTime(events: EventDocument[]): number {
 }
 
 export function applyLatestPage(timeline: Timeline, page: Page<EventDocument>): Timeline {
-  // Uncommitted writes fill the whole page.
+  // Every document of the page is a pending write, so the page has no committed event to merge.
   if (page.hasOlder && page.documents.length === 0) return timeline;
 
   const events = mergeEvents(timeline.events, page.documents);

@@ -144,7 +144,10 @@ export function selectHistoryStatus(
     : 'idle';
 }
 
-/** Returns the open conversation's id once its timeline knows from when to ask for changes. */
+/**
+ * Returns the open conversation's id once its timeline has `changesSyncedUntil`, and otherwise
+ * null.
+ */
 export function selectChangeSyncedConversationId(state: RootState): string | null {
   const conversationId = selectOpenConversationId(state);
   if (conversationId === null) return null;

@@ -3,7 +3,7 @@ import { requireConnection } from '../session/requireConnection';
 import type { AppThunk } from '../store';
 import { historyWindowJoined, olderEventsReceived } from '../sync/timelineActions';
 import { pageStatusChanged, type PageDirection } from './openChatSlice';
-import { mergeEvents, type EventRange } from './timeline';
+import { mergeEvents, toPageCursor, type EventRange } from './timeline';
 import {
   selectHistoryStatus,
   selectListedRange,
@@ -25,10 +25,6 @@ export function findTargetIndex({ events, hasOlder }: EventRange, target: Scroll
     return events.findIndex(({ clientId }) => clientId === target.clientId);
   const index = events.findLastIndex(({ createdAt }) => createdAt > target.createdAt);
   return hasOlder && index === events.length - 1 ? -1 : index;
-}
-
-function toCursor({ clientId, createdAt }: EventDocument) {
-  return { id: clientId, createdAt };
 }
 
 /** Never rejects: `selectHistoryStatus` reports a failure, and another call tries again. */
@@ -53,7 +49,10 @@ export function loadOlderEvents(conversationId: string): AppThunk {
   return loadPage(conversationId, 'older', async (dispatch, getState, { firebaseClient }) => {
     const oldestEvent = selectListedRange(getState(), conversationId)?.events.at(-1);
     if (!oldestEvent) return;
-    const page = await firebaseClient.queries.getOlderEvents(conversationId, toCursor(oldestEvent));
+    const page = await firebaseClient.queries.getOlderEvents(
+      conversationId,
+      toPageCursor(oldestEvent),
+    );
     dispatch(olderEventsReceived({ conversationId, page, cursorId: oldestEvent.clientId }));
   });
 }
@@ -78,7 +77,7 @@ export function loadNewerEvents(conversationId: string): AppThunk {
     if (!newestEvent) return;
     const events = await firebaseClient.queries.getNewerEvents(
       conversationId,
-      toCursor(newestEvent),
+      toPageCursor(newestEvent),
     );
     if (getNewestEvent()?.clientId !== newestEvent.clientId) return;
     dispatch(newerEventsReceived(events));

@@ -34,10 +34,12 @@ export interface VisibleRange {
   newestPartnerEvent: EventPosition | null;
 }
 
-/** The part of a conversation that its screen shows. Unlike `openChat`, it outlasts a screen on top. */
+/**
+ * The visible part of a conversation. Unlike `openChat`, it is kept while another screen is on top.
+ */
 interface ViewportState {
   conversationId: string | null;
-  /** Pages around an old event. They are shown instead of the timeline until they reach it. */
+  /** The pages around an old event. The list shows them until they overlap the timeline. */
   historyWindow: EventRange | null;
   /** Changes when the list gets unrelated events, and must start from a new scroll position. */
   listKey: number;
@@ -142,7 +144,10 @@ export const viewportSlice = createSlice({
         updateWindowEvents(state, events => applyConfirmedChange(events, change)),
       ),
   selectors: {
-    /** A conversation without a screen follows its newest event. */
+    /**
+     * Returns the initial viewport, at the newest event, for a conversation that has no mounted
+     * screen.
+     */
     selectViewport: (state, conversationId: string) =>
       state.conversationId === conversationId ? state : initialState,
   },

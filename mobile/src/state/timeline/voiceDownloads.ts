@@ -1,8 +1,12 @@
 import type { EventDocument, EventKey } from '@poppet/core';
+import { changeConfirmed } from '../outbox/eventChangesSlice';
 import type { EffectApi, StartListening } from '../store';
 import { changedEventsReceived, latestEventsReceived } from '../sync/timelineActions';
+import { selectSentEvents } from './timelineSelectors';
 
-/** The name of a voice message in the `DownloadCache`. It outlasts the URL, which Unsend clears. */
+/**
+ * Returns the name in the `DownloadCache`. It is not derived from the URL, which an unsend clears.
+ */
 export function getVoiceFileName({ conversationId, clientId }: EventKey): string {
   return `${conversationId}_${clientId}.m4a`;
 }
@@ -23,5 +27,16 @@ export function addVoiceDownloadListeners(startListening: StartListening): void 
   startListening({
     actionCreator: changedEventsReceived,
     effect: ({ payload }, api) => deleteUnsentDownloads(payload.events, api),
+  });
+  // This action also reports an unsend in a closed chat, which has no event listener.
+  startListening({
+    actionCreator: changeConfirmed,
+    effect: ({ payload: { conversationId, clientId } }, api) => {
+      const events = selectSentEvents(api.getState(), conversationId);
+      return deleteUnsentDownloads(
+        events.filter(event => event.clientId === clientId),
+        api,
+      );
+    },
   });
 }

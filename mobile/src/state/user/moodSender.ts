@@ -3,10 +3,9 @@ import { addListener } from '@reduxjs/toolkit';
 import { selectQueuedEvents } from '../outbox/outboxSelectors';
 import { selectCanSendRequests } from '../session/sessionSlice';
 import type { AppThunk, RootState, StartListening } from '../store';
-import { isTransientError } from '../sync/failures';
+import { addTaskRunner } from '../sync/addTaskRunner';
+import { isTransientError, RETRY_DELAY_MS } from '../sync/failures';
 import { moodAttemptEnded, moodRequested } from './pendingMoodSlice';
-
-const RETRY_DELAY_MS = 5000;
 
 /** A mood event in the outbox was chosen earlier, so it must reach the server first. */
 function selectMoodToSend(state: RootState) {
@@ -16,20 +15,14 @@ function selectMoodToSend(state: RootState) {
 }
 
 export function addMoodSender(startListening: StartListening): void {
-  startListening({
-    predicate: (_action, state) => selectMoodToSend(state) !== undefined,
-    effect: async (_action, { getState, dispatch, pause, delay, extra, ...listener }) => {
-      listener.unsubscribe();
-      for (let mood = selectMoodToSend(getState()); mood; mood = selectMoodToSend(getState())) {
-        const { itemId } = mood;
-        const request = extra.firebaseClient.callEndpoint('setMood', { itemId });
-        const errorCode = await pause(request.catch(getErrorCode));
-
-        const isInUserDocument = getState().user.document?.mood === itemId;
-        dispatch(moodAttemptEnded({ itemId, errorCode, isInUserDocument }));
-        if (errorCode && isTransientError(errorCode)) await delay(RETRY_DELAY_MS);
-      }
-      listener.subscribe();
+  addTaskRunner(startListening, {
+    selectTask: selectMoodToSend,
+    async runTask({ itemId }, { getState, dispatch, pause, delay, extra }) {
+      const request = extra.firebaseClient.callEndpoint('setMood', { itemId });
+      const errorCode = await pause(request.catch(getErrorCode));
+      const isInUserDocument = getState().user.document?.mood === itemId;
+      dispatch(moodAttemptEnded({ itemId, errorCode, isInUserDocument }));
+      if (errorCode && isTransientError(errorCode)) await delay(RETRY_DELAY_MS);
     },
   });
 }

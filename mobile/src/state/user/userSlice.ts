@@ -1,7 +1,7 @@
 import { applyChatSettingsChange, type UserDocument } from '@poppet/core';
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
 import { chatSettingsSaved } from '../chatSettings/chatSettingsChangesSlice';
-import { shareStructure } from '../sync/shareStructure';
 
 interface UserState {
   isLoaded: boolean;
@@ -18,10 +18,11 @@ export const userSlice = createSlice({
     userReceived(state, { payload: user }: PayloadAction<UserDocument | null>) {
       state.isLoaded = true;
       // A deleted document stays, because mounted screens read it until the session has ended.
-      if (user) state.document = shareStructure(original(state)?.document, user);
+      if (user) state.document = copyWithStructuralSharing(original(state)?.document, user);
     },
   },
-  // The reply can precede the listener's update, and the row must not jump back in between.
+  // The response can precede the listener's update. Applying it here keeps the old settings from
+  // showing in between.
   extraReducers: builder =>
     builder.addCase(chatSettingsSaved, (state, { payload: { change, queuedAt } }) => {
       const user = original(state)?.document;
