@@ -41,7 +41,7 @@ test('Invite without access to the contacts', async ({ openApp }) => {
   await openInvite(page);
   await getField(page, 'Invite by e-mail').fill('priya@mail');
   await getButton(page, 'Send invite').click();
-  await saveScreenshot(page, 'invite-denied');
+  await saveScreenshotInAllSizes(page, 'invite-denied');
 });
 
 test('Invite with limited access and no connection', async ({ openApp }) => {

@@ -150,6 +150,16 @@ test('Inventory without gifts or chats', async ({ openApp }) => {
 
   await buyItem(noor, 'gift_candy');
   await getButton(page, 'Use Candy').click();
+  await saveScreenshot(page, 'store-gift-in-practice', DURING_CLIP);
+});
+
+test('A free action without chats', async ({ openApp }) => {
+  const page = await openApp(await createAccount('Noor'));
+  await openTab(page, 'Store');
+  await getButton(page, /^Free today/)
+    .first()
+    .click();
+  await getButton(page, 'Send it').click();
   await saveScreenshot(page, 'store-chat-picker-empty');
 });
 

@@ -31,14 +31,15 @@ export function buildInviteEmail(
     heading: `${inviterName} invited you to Poppet`,
     description:
       'Poppet is the messenger where your avatars act out the chat. Hug, poke, hand over a kitten, or move the whole conversation to Paris. Free, with no ads.',
-    instructions: `Already have the app? Enter the invite code ${formatInviteCode(link.code)}. New members start with ${SIGN_UP_COINS} coins.`,
+    instructions: `New members start with ${SIGN_UP_COINS} coins. Already have the app? Enter this invite code:`,
+    code: formatInviteCode(link.code),
     footer: `You got this e-mail because ${inviterName} entered your address in Poppet. If you don't know them, you can ignore it. Questions? Write to ${supportEmail}.`,
   };
   const paragraphs = [
     content.heading,
     content.description,
     `Accept the invite: ${content.linkUrl}`,
-    content.instructions,
+    `${content.instructions} ${content.code}`,
     content.footer,
     `Stop all Poppet invites: ${optOutUrl}`,
   ];

@@ -9,6 +9,7 @@ export interface InviteContent {
   heading: string;
   description: string;
   instructions: string;
+  code: string;
   footer: string;
 }
 
@@ -37,6 +38,7 @@ export function renderInviteHtml(content: InviteContent): string {
         <p style="margin:12px 0 24px;font-size:16px;line-height:24px;color:#E8E8E8">${escapeHtml(content.description)}</p>
         <a href="${escapeHtml(content.linkUrl)}" style="display:block;padding:16px;border-radius:999px;background:#6258F5;font-size:17px;font-weight:700;color:#FFFFFF;text-decoration:none">Accept the invite</a>
         <p style="margin:24px 0 0;font-size:14px;line-height:21px;color:#9A9AA0">${escapeHtml(content.instructions)}</p>
+        <p style="margin:4px 0 0;font:700 20px/28px monospace;color:#FFFFFF;white-space:nowrap">${escapeHtml(content.code)}</p>
       </td></tr>
       <tr><td style="padding:24px;font-size:12px;line-height:18px;color:#9A9AA0">${escapeHtml(content.footer)}<br><br>
         <a href="${escapeHtml(content.optOutUrl)}" style="color:#9A9AA0">Stop all Poppet invites</a></td></tr>

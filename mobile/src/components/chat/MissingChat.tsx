@@ -1,10 +1,11 @@
 import speechBubbleImage from '@lobehub/fluent-emoji-3d/assets/1f4ac.webp';
 import { useEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '../../routing/useAppNavigation';
 import { useAppSelector } from '../../state/hooks';
 import { selectLoadError } from '../../state/sync/loadStatus';
-import { radii } from '../../theme/tokens';
+import { radii, sizes, spacing } from '../../theme/tokens';
 import { Button } from '../common/controls/Button';
 import { EmptyState } from '../common/states/EmptyState';
 import { LoadError } from '../common/states/LoadError';
@@ -18,6 +19,7 @@ const LOAD_TIMEOUT_MS = 10_000;
 export function MissingChat() {
   const navigation = useAppNavigation();
   const { width } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
   const errorCode = useAppSelector(state => selectLoadError(state, 'conversations'));
   const [isTimedOut, setIsTimedOut] = useState(false);
 
@@ -45,6 +47,9 @@ export function MissingChat() {
         <SkeletonBlock width="100%" height={getSceneHeight(width)} borderRadius={radii.scene} />
       </Skeleton>
       <TimelineSkeleton />
+      <Skeleton style={{ paddingHorizontal: spacing.md, paddingBottom: bottom + spacing.sm }}>
+        <SkeletonBlock width="100%" height={sizes.touchTarget} />
+      </Skeleton>
     </>
   );
 }

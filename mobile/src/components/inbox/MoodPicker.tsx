@@ -12,12 +12,13 @@ import { selectOwnMood } from '../../state/user/userSelectors';
 import { Button } from '../common/controls/Button';
 import { IconButton } from '../common/controls/IconButton';
 import { Header } from '../common/layout/Header';
+import { useSheetBottomPadding } from '../common/sheets/SheetPanel';
 import { Tile } from '../common/tiles/Tile';
 import { TileGrid, useTileArtSize } from '../common/tiles/TileGrid';
 import { ItemThumbnail } from '../scene/ItemThumbnail';
 import type { ExportedClip } from '../share/useClipExport';
 
-const HEIGHT_RATIO = 0.62;
+const HEIGHT_RATIO = 0.67;
 
 interface MoodPickerProps {
   onExport: (clip: ExportedClip) => void;
@@ -34,6 +35,7 @@ export function MoodPicker({ onExport, onClose }: MoodPickerProps) {
   const ownedItemIds = useAppSelector(selectOwnedItemIds);
   const artSize = useTileArtSize();
   const height = useWindowDimensions().height * HEIGHT_RATIO;
+  const paddingBottom = useSheetBottomPadding();
 
   function selectMood(itemId: string | null) {
     hapticsService.playHaptic('selection');
@@ -47,7 +49,7 @@ export function MoodPicker({ onExport, onClose }: MoodPickerProps) {
   }
 
   return (
-    <View style={{ height }}>
+    <View style={{ height, marginBottom: -paddingBottom }}>
       <Header title="Your mood" titleVariant="heading">
         {moodId !== null && (
           <Button
@@ -75,6 +77,7 @@ export function MoodPicker({ onExport, onClose }: MoodPickerProps) {
         />
       </Header>
       <TileGrid
+        paddingBottom={paddingBottom}
         items={ITEMS_BY_KIND.mood.filter(({ id }) => ownedItemIds.has(id))}
         renderTile={({ id, name }) => (
           <Tile label={name} isSelected={id === moodId} onPress={() => selectMood(id)}>

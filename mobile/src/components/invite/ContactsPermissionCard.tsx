@@ -1,11 +1,11 @@
 import addressBookImage from '@lobehub/fluent-emoji-3d/assets/1f4d2.webp';
+import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import type { Permission } from '../../hooks/usePermission';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../common/controls/Button';
-import { Illustration } from '../common/graphics/Illustration';
 import { MenuGroup } from '../common/rows/MenuGroup';
-import { SheetMessage } from '../common/sheets/SheetMessage';
+import { AppText } from '../common/typography/AppText';
 
 const REQUEST_TEXT = {
   title: "See who's already here",
@@ -20,24 +20,40 @@ const DENIED_TEXT = {
 
 export function ContactsPermissionCard({ permission }: { permission: Permission }) {
   const isDenied = permission.status === 'denied';
+  const { title, message } = isDenied ? DENIED_TEXT : REQUEST_TEXT;
 
   return (
     <MenuGroup>
       <View style={styles.content}>
-        <SheetMessage
-          illustration={<Illustration image={addressBookImage} size={52} />}
-          {...(isDenied ? DENIED_TEXT : REQUEST_TEXT)}
-        >
+        <Image source={addressBookImage} style={styles.image} />
+        <View style={styles.text}>
+          <AppText role="heading" variant="bodyStrong">
+            {title}
+          </AppText>
+          <AppText variant="secondary" color="textSecondary">
+            {message}
+          </AppText>
           <Button
             label={isDenied ? 'Open Settings' : 'Find my contacts'}
+            size="compact"
             onPress={isDenied ? permission.openSettings : permission.request}
+            style={styles.button}
           />
-        </SheetMessage>
+        </View>
       </View>
     </MenuGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.lg },
+  content: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+  image: { width: 44, height: 44 },
+  text: { flex: 1, gap: spacing.xs },
+  button: { alignSelf: 'flex-start' },
 });

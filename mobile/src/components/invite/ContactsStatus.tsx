@@ -5,7 +5,6 @@ import { Row } from '../common/rows/Row';
 import { NoResults } from '../common/states/NoResults';
 import { RetryRow } from '../common/states/RetryRow';
 import { RowsSkeleton } from '../common/states/RowsSkeleton';
-import { ContactsPermissionCard } from './ContactsPermissionCard';
 import type { Contacts } from './useContacts';
 
 const ERROR_TITLES = {
@@ -13,7 +12,7 @@ const ERROR_TITLES = {
   lookup_error: "Couldn't check them",
 };
 
-/** The permission, loading, error and empty states of the contact list. */
+/** The limited-access, loading, error and empty states of the contact list. */
 export function ContactsStatus({
   permission,
   contacts,
@@ -21,10 +20,6 @@ export function ContactsStatus({
   permission: Permission;
   contacts: Contacts;
 }) {
-  if (permission.status === 'requestable' || permission.status === 'denied') {
-    return <ContactsPermissionCard permission={permission} />;
-  }
-
   return (
     <>
       {permission.status === 'limited' && (

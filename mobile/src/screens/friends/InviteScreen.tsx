@@ -7,7 +7,6 @@ import { SearchField } from '../../components/common/forms/SearchField';
 import { BackHeader } from '../../components/common/layout/BackHeader';
 import { Screen } from '../../components/common/layout/Screen';
 import { ConnectionPill } from '../../components/common/states/ConnectionPill';
-import { ContactsStatus } from '../../components/invite/ContactsStatus';
 import { InviteList } from '../../components/invite/InviteList';
 import { InviteListHeader } from '../../components/invite/InviteListHeader';
 import { useContacts } from '../../components/invite/useContacts';
@@ -50,9 +49,7 @@ export function InviteScreen() {
         entries={contacts.entries}
         searchText={searchText ?? ''}
         header={
-          <InviteListHeader isHidden={isSearching}>
-            <ContactsStatus permission={permission} contacts={contacts} />
-          </InviteListHeader>
+          <InviteListHeader isHidden={isSearching} permission={permission} contacts={contacts} />
         }
       />
       <NotificationPermissionGate />

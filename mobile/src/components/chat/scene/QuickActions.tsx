@@ -7,7 +7,7 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { selectRecentItemIds } from '../../../state/composer/recentsSlice';
 import { useAppSelector } from '../../../state/hooks';
 import { selectOwnedItemIds } from '../../../state/ownership/ownershipSelectors';
-import { colors, radii, sizes, spacing } from '../../../theme/tokens';
+import { colors, MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '../../../theme/tokens';
 import { Touchable } from '../../common/controls/Touchable';
 import { MenuOverlay } from '../../common/sheets/MenuOverlay';
 import { AppText } from '../../common/typography/AppText';
@@ -48,7 +48,12 @@ export function QuickActions({ onSelect, onClose }: QuickActionsProps) {
             style={styles.action}
           >
             <Image source={getItemIcon(id)} style={styles.icon} />
-            <AppText variant="captionStrong" align="center" numberOfLines={2}>
+            <AppText
+              variant="captionStrong"
+              align="center"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {name}
             </AppText>
           </Touchable>
@@ -62,13 +67,14 @@ const styles = StyleSheet.create({
   menu: {
     position: 'absolute',
     left: spacing.sm,
+    right: spacing.sm,
     flexDirection: 'row',
     padding: spacing.xs,
     borderRadius: radii.bubble,
     backgroundColor: colors.cardBackground,
   },
   action: {
-    width: 72,
+    flex: 1,
     alignItems: 'center',
     gap: 2,
     paddingVertical: spacing.xs,

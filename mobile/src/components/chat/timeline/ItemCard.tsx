@@ -32,7 +32,7 @@ export function ItemCard(props: EventViewProps & { itemId: string }) {
     <View
       style={[
         styles.card,
-        isUsable && styles.wideCard,
+        isUsable && (event.body === null ? styles.usableCard : styles.wideCard),
         isOwn && styles.ownCard,
         getCornerStyle(props),
       ]}
@@ -92,6 +92,8 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
     backgroundColor: colors.cardBackground,
   },
+  // Fits the Use button, and leaves room for the time in a window of 390 points or more.
+  usableCard: { minWidth: 250, maxWidth: '81%' },
   wideCard: { maxWidth: '100%' },
   ownCard: { backgroundColor: colors.accentBackground },
   content: {

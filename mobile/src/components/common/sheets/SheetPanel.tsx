@@ -42,6 +42,11 @@ interface SheetPanelProps extends SheetProps {
   onExited: () => void;
 }
 
+/** The space under the content of a sheet. A list extends into it with a negative margin. */
+export function useSheetBottomPadding(): number {
+  return useSafeAreaInsets().bottom + spacing.sm;
+}
+
 export function SheetPanel({
   isOpen,
   onClose,
@@ -51,6 +56,7 @@ export function SheetPanel({
   children,
 }: SheetPanelProps) {
   const insets = useSafeAreaInsets();
+  const paddingBottom = useSheetBottomPadding();
   const windowHeight = useWindowDimensions().height;
   const offsetY = useSharedValue(0);
   const isBackdropTouchable = useHasDoubleTapIntervalElapsed();
@@ -100,9 +106,7 @@ export function SheetPanel({
         </Animated.View>
       </Animated.View>
       <Animated.View entering={SlideInDown.duration(TRANSITION_MS)} style={styles.shrinkable}>
-        <Animated.View
-          style={[styles.panel, { paddingBottom: insets.bottom + spacing.sm }, panelStyle]}
-        >
+        <Animated.View style={[styles.panel, { paddingBottom }, panelStyle]}>
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false} style={styles.dragArea}>
               <SheetHandle />
