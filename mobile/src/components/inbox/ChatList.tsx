@@ -17,7 +17,7 @@ import { useChatRows } from './useChatRows';
 export function ChatList() {
   const navigation = useAppNavigation();
   const isCovered = useIsTabCovered();
-  // Each event of an open chat changes its row several times, which would delay the scene.
+  // Updates are skipped while another screen covers the list, because they would delay its scene.
   const entries = useAppSelector(
     selectInboxEntries,
     (previous, next) => isCovered || previous === next,

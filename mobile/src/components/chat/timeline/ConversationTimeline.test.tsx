@@ -274,6 +274,26 @@ describe('history', () => {
     });
   });
 
+  it('jumps from a quote to an original 5,000 events back without reading those between', async () => {
+    const history = Array.from({ length: 5000 }, (_, index) =>
+      buildEvent({ createdAt: index + 2 }),
+    );
+    const original = buildEvent({ createdAt: 1, body: 'original' });
+    const reply = buildEvent({ createdAt: 5002, senderId: USER_ID, replyToId: original.clientId });
+    const { services } = await renderChat({
+      conversation: { lastReadAt: { [USER_ID]: 5002 } },
+      events: [original, ...history, reply],
+    });
+
+    await pressButton('Reply to: Theo: original');
+
+    expect(getList().props.data).toHaveLength(31);
+    expect(getList().props.data.at(-1)).toMatchObject({ body: 'original' });
+    expect(services.firebaseClient.queries.getEventsAround).toHaveBeenCalledTimes(1);
+    expect(services.firebaseClient.queries.getOlderEvents).not.toHaveBeenCalled();
+    expect(services.firebaseClient.queries.getNewerEvents).not.toHaveBeenCalled();
+  });
+
   it('collapses the scene while the user reads back, until an action arrives', async () => {
     const session = await renderChat({ events });
     await scrollBack();

@@ -38,8 +38,7 @@ export const ConversationTimeline = memo(function ConversationTimeline({
   const [pressedEvent, setPressedEvent] = useState<TimelineEvent | null>(null);
   const handlers = useTimelineHandlers(chat, { onReplay, onSendItem, onOpenMenu: setPressedEvent });
 
-  if (events.length === 0)
-    return <EmptyTimeline conversationId={id} chat={chat} onSendItem={onSendItem} />;
+  if (events.length === 0) return <EmptyTimeline chat={chat} onSendItem={onSendItem} />;
 
   const loadOlder = () => dispatch(loadOlderEvents(id));
   const loadNewer = () => dispatch(loadNewerEvents(id));
@@ -55,7 +54,7 @@ export const ConversationTimeline = memo(function ConversationTimeline({
 
   return (
     <>
-      {/* The scene starts to act out a new event before its row renders. */}
+      {/* Deferred, so that a new event's clip starts before its row renders. */}
       <Deferred>
         <Timeline
           key={listKey}

@@ -11,14 +11,13 @@ import { TimelineMessage } from './TimelineMessage';
 import { TimelineSkeleton } from './TimelineSkeleton';
 
 interface EmptyTimelineProps {
-  conversationId: string;
   chat: Chat;
   onSendItem: (content: ItemContent) => void;
 }
 
-export function EmptyTimeline({ conversationId, chat, onSendItem }: EmptyTimelineProps) {
+export function EmptyTimeline({ chat, onSendItem }: EmptyTimelineProps) {
   const dispatch = useAppDispatch();
-  const status = useAppSelector(state => selectTimelineStatus(state, conversationId));
+  const status = useAppSelector(state => selectTimelineStatus(state, chat.id));
   const errorCode = useAppSelector(state => selectLoadError(state, 'latestEvents'));
 
   if (status === 'loading') return <TimelineSkeleton />;

@@ -28,7 +28,7 @@ export function EventMenu({ event, chat, onClose }: EventMenuProps) {
     if (event) setIsPicking(false);
   }
 
-  function react(emoji: string | null) {
+  function selectReaction(emoji: string | null) {
     if (event) sendEvent(setReaction(event, emoji));
     onClose();
   }
@@ -41,13 +41,13 @@ export function EventMenu({ event, chat, onClose }: EventMenuProps) {
         accessibilityLabel="Message options"
         isScrollable={!isPicking}
       >
-        {isPicking && <EmojiSearch onSelectEmoji={react} />}
+        {isPicking && <EmojiSearch onSelectEmoji={selectReaction} />}
         {!isPicking && event && (
           <>
             {chat.status === 'active' && event.delivery.status !== 'failed' && (
               <QuickReactions
                 selectedEmoji={event.reactions?.[chat.userId]}
-                onSelect={react}
+                onSelect={selectReaction}
                 onOpenPicker={() => setIsPicking(true)}
               />
             )}

@@ -6,7 +6,7 @@ import { EmojiOption } from '../emoji/EmojiOption';
 
 export const HEART = '❤️';
 
-/** Each one has a gesture of its own. */
+/** Each of these has its own avatar gesture in the scene. */
 const QUICK_EMOJIS = [HEART, '😂', '😮', '😢', '🙏', '👍'];
 
 interface QuickReactionsProps {

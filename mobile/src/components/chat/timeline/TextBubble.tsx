@@ -1,12 +1,11 @@
-import { StyleSheet, Text } from 'react-native';
+import { Linking, StyleSheet, Text } from 'react-native';
+import { useToast } from '../../../hooks/useToast';
 import { colors, MAX_FONT_SCALE, sizes, spacing, typography } from '../../../theme/tokens';
 import { getTouchTime, Touchable } from '../../common/controls/Touchable';
 import { getDisplayedText } from '../eventText';
 import type { EventViewProps } from './eventViewProps';
 import { getCornerStyle } from './getCornerStyle';
-import { MessageLink } from './MessageLink';
 import { splitLinks } from './splitLinks';
-import { useOpenLink } from './useOpenLink';
 
 /** In UTF-16 units. A longer row of emojis would fill the timeline at the large size. */
 const MAX_LARGE_EMOJI_LENGTH = 36;
@@ -20,7 +19,9 @@ export function TextBubble(props: EventViewProps) {
   const parts = chat.isMatch ? [{ text, url: null }] : splitLinks(text);
   const isLargeEmoji = event.type === 'emoji' && text.length <= MAX_LARGE_EMOJI_LENGTH;
   const openMenu = () => handlers.onOpenMenu?.(event);
-  const openLink = useOpenLink();
+  const { showErrorText } = useToast();
+  const openLink = (url: string) =>
+    Linking.openURL(url).catch(() => showErrorText("Couldn't open that link."));
   // A screen reader treats the bubble as one element, and cannot focus a link inside it.
   const linkActions = parts.flatMap(part =>
     part.url === null ? [] : { name: part.url, label: `Open ${part.text}` },
@@ -57,7 +58,15 @@ export function TextBubble(props: EventViewProps) {
           url === null ? (
             partText
           ) : (
-            <MessageLink key={index} text={partText} url={url} onLongPress={openMenu} />
+            <Text
+              key={index}
+              role="link"
+              onPress={() => openLink(url)}
+              onLongPress={openMenu}
+              style={styles.link}
+            >
+              {partText}
+            </Text>
           ),
         )}
       </Text>
@@ -81,6 +90,7 @@ const styles = StyleSheet.create({
     // Stacked combining marks would cover other rows. Clipping the rounded bubble would need a mask.
     overflow: 'hidden',
   },
+  link: { textDecorationLine: 'underline' },
   emojiBox: { maxWidth: '76%' },
   emoji: { fontSize: 42, lineHeight: 54, color: colors.textPrimary },
 });

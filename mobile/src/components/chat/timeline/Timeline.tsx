@@ -80,7 +80,7 @@ export function Timeline(props: TimelineProps) {
   });
   const hasJumpBar = scroll.isReadingOlder || props.onLoadNewer !== undefined;
 
-  /** A folded run belongs to no run of bubbles. */
+  /** Returns undefined for a row of folded actions, which ends the run of bubbles beside it. */
   const getBubbleEvent = (index: number) =>
     foldedRuns.has(rowEvents[index]?.clientId ?? '') ? undefined : rowEvents[index];
 
@@ -138,7 +138,7 @@ export function Timeline(props: TimelineProps) {
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
-  // The list keeps its size when the jump bar takes room from it, so that its rows do not move.
+  // The negative margin keeps the list's height when the jump bar mounts, so that no row moves.
   clippedList: { marginBottom: -JUMP_BAR_HEIGHT },
   content: { paddingTop: spacing.xs },
 });

@@ -10,7 +10,7 @@ interface TimelineMessageProps {
   children?: ReactNode;
 }
 
-/** The empty or error state of a timeline. The scene above it is its illustration. */
+/** The empty or error state of a timeline. It has no illustration, because the scene is above it. */
 export function TimelineMessage({ title, message, children }: TimelineMessageProps) {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

@@ -18,7 +18,7 @@ interface FoldOptions {
   firstUnreadId: string | undefined;
 }
 
-/** An action with anything else to show keeps its own row. */
+/** An action with a failure, a quote, a reaction or a pending change keeps its own row. */
 function isFoldable({ type, itemId, delivery, replyToId, reactions, changes }: TimelineEvent) {
   if (type !== 'action' || delivery.status === 'failed' || !findItem(itemId)) return false;
   return !replyToId && !changes && Object.keys(reactions ?? {}).length === 0;

@@ -11,7 +11,10 @@ const FOLLOWING_ANCHOR = { ...FIXED_ANCHOR, autoscrollToTopThreshold: FOLLOW_DIS
 /** A row is visible if all of it is, or if it covers this much of the list. */
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 30 };
 
-/** A phone's list jumps past a tall new event, and scrolls back to it within this time. */
+/**
+ * On a phone, `maintainVisibleContentPosition` raises the offset by the height of a new row, and
+ * then animates it back to 0 within this time. Offsets during that animation are ignored.
+ */
 const AUTOSCROLL_DURATION_MS = 500;
 const SCROLL_STEP_MS = 80;
 const MAX_SCROLL_STEP_COUNT = 40;
@@ -35,9 +38,9 @@ interface ScrollOptions extends ScrollListeners {
   newestEvent: TimelineEvent | undefined;
   /** Also true while the target is not loaded. */
   hasTarget?: boolean;
-  /** The row to scroll to, or -1. */
+  /** The index of the row to scroll to, or -1. */
   targetIndex: number;
-  /** Where the target ends up: 0 at the bottom of the list, and 1 at its top. */
+  /** The `viewPosition` of the target: 0 at the bottom of the list, and 1 at its top. */
   targetPosition: number;
 }
 

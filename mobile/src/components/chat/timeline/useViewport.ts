@@ -32,7 +32,7 @@ function selectFirstUnreadId(state: RootState, { id, partnerId }: Chat): string 
   )?.clientId;
 }
 
-/** Connects the list's scroll position to the store: where it must go, and what the user sees. */
+/** Reads the list's scroll target from the store, and writes its visible range to the store. */
 export function useViewport(chat: Chat) {
   const { id, partnerId } = chat;
   const store = useAppStore();
@@ -47,7 +47,7 @@ export function useViewport(chat: Chat) {
       !selectViewport(state, id).visibleRange.isAtNewest &&
       selectUnreadEvents(state, id).some(({ deletedAt }) => !deletedAt),
   );
-  // Until the newest page is known, the target can be part of it.
+  // The load waits for the newest page, which may contain the target.
   const needsLoad = useAppSelector(
     state =>
       target !== null &&
