@@ -7,8 +7,9 @@ import type { TimelineEvent } from '../../../state/timeline/timelineEvent';
 import { spacing } from '../../../theme/tokens';
 import { isFirstOfDay, isSameRun } from './eventRuns';
 import type { TimelineHandlers } from './eventViewProps';
-import { foldActions } from './foldActions';
+import { findRowIndex, foldActions } from './foldActions';
 import { JUMP_BAR_HEIGHT, JumpBar } from './JumpBar';
+import { TimelineCell } from './TimelineCell';
 import { TimelineRow } from './TimelineRow';
 import { useReplySwipe } from './useReplySwipe';
 import { useTimelineScroll, type ScrollListeners } from './useTimelineScroll';
@@ -59,18 +60,18 @@ function useFoldedEvents({ events, firstUnreadId, highlightedId }: TimelineProps
     () => foldActions(events, { unfoldedIds, firstUnreadId }),
     [events, firstUnreadId, unfoldedIds],
   );
-  return { ...timeline, unfold };
+  return { timeline, unfold };
 }
 
 export function Timeline(props: TimelineProps) {
   const { chat, handlers, quotes, firstUnreadId, targetId } = props;
-  const { rowEvents, foldedRuns, unfold } = useFoldedEvents(props);
+  const { timeline, unfold } = useFoldedEvents(props);
+  const { rowEvents, foldedRuns } = timeline;
   const unansweredAction = findUnansweredAction(props);
   const swipe = useReplySwipe(handlers.onReply);
 
-  const hasEvent = (rowEvent: TimelineEvent, eventId: string | null | undefined) =>
-    (foldedRuns.get(rowEvent.clientId) ?? [rowEvent]).some(({ clientId }) => clientId === eventId);
-  const targetIndex = targetId ? rowEvents.findIndex(event => hasEvent(event, targetId)) : -1;
+  const targetIndex = findRowIndex(timeline, targetId);
+  const firstUnreadIndex = findRowIndex(timeline, firstUnreadId);
   const targetPosition = targetId === firstUnreadId ? 1 : 0.5;
   const scroll = useTimelineScroll({
     ...props,
@@ -94,7 +95,7 @@ export function Timeline(props: TimelineProps) {
       isRunStart={!isSameRun(getBubbleEvent(index), getBubbleEvent(index + 1))}
       isRunEnd={!isSameRun(getBubbleEvent(index - 1), getBubbleEvent(index))}
       isFirstOfDay={isFirstOfDay(event, rowEvents[index + 1])}
-      isFirstUnread={hasEvent(event, firstUnreadId)}
+      isFirstUnread={index === firstUnreadIndex}
       isSeen={event.clientId === props.seenEventId}
       isAnswerable={event === unansweredAction}
       isHighlighted={event.clientId === props.highlightedId}
@@ -119,6 +120,7 @@ export function Timeline(props: TimelineProps) {
             data={rowEvents}
             keyExtractor={getEventKey}
             renderItem={renderRow}
+            CellRendererComponent={TimelineCell}
             ListHeaderComponent={props.newerStatusRow}
             ListFooterComponent={props.olderStatusRow}
             onEndReached={props.onLoadOlder}

@@ -19,8 +19,8 @@ interface FoldOptions {
 }
 
 /** An action with a failure, a quote, a reaction or a pending change keeps its own row. */
-function isFoldable({ type, itemId, delivery, replyToId, reactions, changes }: TimelineEvent) {
-  if (type !== 'action' || delivery.status === 'failed' || !findItem(itemId)) return false;
+function isFoldable({ itemId, delivery, replyToId, reactions, changes }: TimelineEvent) {
+  if (delivery.status === 'failed' || !findItem(itemId)) return false;
   return !replyToId && !changes && Object.keys(reactions ?? {}).length === 0;
 }
 
@@ -32,7 +32,7 @@ export function foldActions(
   let run: TimelineEvent[] = [];
 
   function endRun() {
-    const [newestEvent] = run;
+    const newestEvent = run[0];
     if (!newestEvent) return;
     if (run.length < MIN_FOLDED_COUNT || run.some(({ clientId }) => unfoldedIds.has(clientId))) {
       timeline.rowEvents.push(...run);
@@ -44,7 +44,7 @@ export function foldActions(
   }
 
   events.forEach((event, index) => {
-    if (!isFoldable(event)) {
+    if (event.type !== 'action' || !isFoldable(event)) {
       endRun();
       timeline.rowEvents.push(event);
       return;
@@ -54,4 +54,13 @@ export function foldActions(
   });
   endRun();
   return timeline;
+}
+
+/** Returns the index of the row that shows the event `eventId`, alone or in a folded run, or -1. */
+export function findRowIndex({ rowEvents, foldedRuns }: FoldedTimeline, eventId?: string): number {
+  if (eventId === undefined) return -1;
+  const isEvent = ({ clientId }: TimelineEvent) => clientId === eventId;
+  return rowEvents.findIndex(
+    event => isEvent(event) || foldedRuns.get(event.clientId)?.some(isEvent),
+  );
 }
