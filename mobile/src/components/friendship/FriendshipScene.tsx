@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import { useOwnAvatar } from '../../hooks/useOwnAvatar';
@@ -6,8 +6,9 @@ import type { Person } from '../../state/friends/friendSelectors';
 import { useAppSelector } from '../../state/hooks';
 import { selectScenePlace } from '../../state/timeline/placeSelectors';
 import { selectOwnMood } from '../../state/user/userSelectors';
-import { radii, spacing } from '../../theme/tokens';
+import { colors, radii, spacing } from '../../theme/tokens';
 import { Scene } from '../scene/Scene';
+import { getSceneHeight } from '../scene/sceneLayout';
 import { useScenePlayer } from '../scene/useScenePlayer';
 
 /** Both avatars in the place of their chat. They greet each other when the profile opens. */
@@ -18,26 +19,36 @@ export function FriendshipScene({ friend: { profile, conversationId } }: { frien
   const moodId = useAppSelector(selectOwnMood);
   const isActive = useIsScreenActive();
   const player = useScenePlayer();
+  // The scene mounts in a later render, so that the profile opens without waiting for it.
+  const hasScene = useDeferredValue(true, false);
 
   useEffect(() => {
+    if (!hasScene) return;
     player.playNow({ type: 'action', itemId: 'action_high_five', from: 'user', sentence: '' });
-  }, [player]);
+  }, [hasScene, player]);
 
   return (
-    <View style={styles.card}>
-      <Scene
-        {...place}
-        width={width}
-        partner={{ avatar: profile.avatar, moodId: profile.mood }}
-        user={{ avatar, moodId }}
-        player={player}
-        isActive={isActive}
-        accessibilityLabel={`You and ${profile.displayName}`}
-      />
+    <View style={[styles.card, { width, height: getSceneHeight(width) }]}>
+      {hasScene && (
+        <Scene
+          {...place}
+          width={width}
+          partner={{ avatar: profile.avatar, moodId: profile.mood }}
+          user={{ avatar, moodId }}
+          player={player}
+          isActive={isActive}
+          accessibilityLabel={`You and ${profile.displayName}`}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { alignSelf: 'center', borderRadius: radii.scene, overflow: 'hidden' },
+  card: {
+    alignSelf: 'center',
+    borderRadius: radii.scene,
+    overflow: 'hidden',
+    backgroundColor: colors.cardBackground,
+  },
 });

@@ -7,7 +7,15 @@ import type { ImageAsset } from '@poppet/animation/engine/clips/format/clip';
 import { REST_DISTANCE } from '@poppet/animation/engine/clips/world';
 import { GROUND_Y, RIG_HEIGHT, RIG_WIDTH } from '@poppet/animation/engine/rig/rig';
 import type { Avatar } from '@poppet/core';
-import { memo, useEffect, useImperativeHandle, useMemo, useState, type Ref } from 'react';
+import {
+  memo,
+  useDeferredValue,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useState,
+  type Ref,
+} from 'react';
 import { View } from 'react-native';
 import { ClipSprites } from './live/ClipSprites';
 import { LiveActor } from './live/LiveActor';
@@ -43,6 +51,8 @@ export const SoloAvatar = memo(function SoloAvatar({
   const direction = isMirrored ? -1 : 1;
   const width = (height * RIG_WIDTH) / RIG_HEIGHT;
   const scale = height / FIGURE_BOUNDS.height;
+  // The figure mounts in a later render, so that its screen opens without waiting for it.
+  const hasFigure = useDeferredValue(true, false);
   const [clip, setClip] = useState<OrientedClip | null>(null);
   const runtime = useSceneRuntime(clip, scale, isActive);
   const loop = useMemo(
@@ -68,20 +78,22 @@ export const SoloAvatar = memo(function SoloAvatar({
 
   return (
     <View style={{ width, height }} aria-hidden>
-      <WorldOrigin
-        x={width / 2 + direction * REST_DISTANCE * scale}
-        y={(GROUND_Y - FIGURE_BOUNDS.y) * scale}
-      >
-        <LiveActor
-          runtime={runtime}
-          clip={clip}
-          avatar={avatar}
-          loop={loop}
-          direction={direction}
-          maxSvgViews={Infinity}
-        />
-        {clip && <ClipSprites runtime={runtime} clip={clip} />}
-      </WorldOrigin>
+      {hasFigure && (
+        <WorldOrigin
+          x={width / 2 + direction * REST_DISTANCE * scale}
+          y={(GROUND_Y - FIGURE_BOUNDS.y) * scale}
+        >
+          <LiveActor
+            runtime={runtime}
+            clip={clip}
+            avatar={avatar}
+            loop={loop}
+            direction={direction}
+            maxSvgViews={Infinity}
+          />
+          {clip && <ClipSprites runtime={runtime} clip={clip} />}
+        </WorldOrigin>
+      )}
     </View>
   );
 });
