@@ -60,14 +60,15 @@ export const SoloAvatar = memo(function SoloAvatar({
     [heldImage, moodId],
   );
 
-  const { rig } = getFigure(avatar);
   useImperativeHandle(
     ref,
     () => ({
-      playReaction: name =>
-        setClip({ ...compileClip(REACTIONS[name], { sender: rig, receiver: rig }), direction }),
+      playReaction: name => {
+        const { rig } = getFigure(avatar);
+        setClip({ ...compileClip(REACTIONS[name], { sender: rig, receiver: rig }), direction });
+      },
     }),
-    [direction, rig],
+    [avatar, direction],
   );
 
   useEffect(() => {

@@ -35,7 +35,7 @@ interface EventOptionsProps {
   onClose: () => void;
 }
 
-/** The event, and a row for each thing that the user can do with it. */
+/** A preview of `event`, and one row for each command that applies to it. */
 export function EventOptions({ event, chat, onExport, onClose }: EventOptionsProps) {
   const { clientId, body } = event;
   const dispatch = useAppDispatch();
@@ -68,12 +68,12 @@ export function EventOptions({ event, chat, onExport, onClose }: EventOptionsPro
     onClose();
   }
 
-  function cancel() {
+  function cancelSending() {
     dispatch(cancelEvent(clientId));
     onClose();
   }
 
-  function unsend() {
+  function unsendMessage() {
     sendEvent(unsendEvent(event));
     onClose();
   }
@@ -110,14 +110,16 @@ export function EventOptions({ event, chat, onExport, onClose }: EventOptionsPro
               onPress={() => shareClip(exportedClip)}
             />
           )}
-          {canCancel && <Row icon={X} title="Cancel sending" isDestructive onPress={cancel} />}
+          {canCancel && (
+            <Row icon={X} title="Cancel sending" isDestructive onPress={cancelSending} />
+          )}
           {canUnsend && (
             <Row
               icon={Undo2}
               title={hasNote ? 'Remove note' : 'Unsend'}
               subtitle={hasNote ? 'For both of you. The gift stays' : 'Removes it for both of you'}
               isDestructive
-              onPress={unsend}
+              onPress={unsendMessage}
             />
           )}
         </MenuGroup>
