@@ -5,7 +5,10 @@ import { positionHand } from '../poses/hands';
 import { LEGS } from '../poses/limbs';
 import { createTrembling } from '../poses/moves';
 import type { MoodArt } from './moodArt';
+import { createGhost } from './props/ghost';
 import { SWEAT_DROPS } from './sweatDrops';
+
+const DURATION_MS = 5600;
 
 const QUAKING: PoseSpec = {
   expression: 'scared',
@@ -20,7 +23,7 @@ const GHOST_HIDDEN = { at: targetSender('ground', { x: -10, y: -230 }), scale: 0
 export const SCARED: MoodArt = {
   icon: ghostImage,
   isLoop: true,
-  durationMs: 5600,
+  durationMs: DURATION_MS,
   keyMs: 1700,
   sender: [
     { atMs: 0, holdMs: 700, pose: QUAKING, headTurn: 1.2 },
@@ -37,23 +40,19 @@ export const SCARED: MoodArt = {
     ...createTrembling({ fromMs: 4200, toMs: 4750, count: 3 }),
   ],
   props: [
-    {
-      art: ghostImage,
-      size: 104,
-      keyframes: [
-        { atMs: 0, layer: 'behind', ...GHOST_HIDDEN },
-        {
-          atMs: 800,
-          ease: 'overshoot',
-          at: targetSender('ground', { x: -116, y: -286 }),
-          scale: 1,
-          degrees: -20,
-        },
-        { atMs: 1700, at: targetSender('ground', { x: -114, y: -310 }), degrees: -10 },
-        { atMs: 2700, at: targetSender('ground', { x: -116, y: -286 }), degrees: -20 },
-        { atMs: 3050, ease: 'anticipate', ...GHOST_HIDDEN },
-      ],
-    },
+    createGhost(DURATION_MS, [
+      { atMs: 0, layer: 'behind', ...GHOST_HIDDEN },
+      {
+        atMs: 800,
+        ease: 'overshoot',
+        at: targetSender('ground', { x: -128, y: -276 }),
+        scale: 1,
+        degrees: -4,
+      },
+      { atMs: 1700, at: targetSender('ground', { x: -122, y: -304 }), degrees: 14 },
+      { atMs: 2700, at: targetSender('ground', { x: -128, y: -276 }), degrees: -4 },
+      { atMs: 3050, ease: 'anticipate', ...GHOST_HIDDEN },
+    ]),
   ],
-  effects: [SWEAT_DROPS],
+  effects: [{ ...SWEAT_DROPS, count: 1 }],
 };

@@ -25,7 +25,7 @@ const UNLIT_CAKE_ART: Shape[] = [
     width: 84,
     height: 52,
     rx: 7,
-    fill: createVerticalGradient('#E89A55', '#FFBE7D', '#EE9478'),
+    fill: createVerticalGradient('#8A4A2B', '#A85F38', '#7A3E24'),
   },
   { type: 'rect', x: -42, y: 19, width: 84, height: 7, fill: '#FFE9DC' },
   {

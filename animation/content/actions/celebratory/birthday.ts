@@ -24,16 +24,17 @@ import { CONFETTI_CLOUD } from './props/party';
 
 const REVEAL_MS = 200;
 const BLOW_MS = 1800;
-const CHEER_MS = 2550;
-const LAUNCH_MS = 2720;
-const TOSS_MS = 2940;
+const CHEER_MS = 2500;
+const LAUNCH_MS = 2660;
+const TOSS_MS = 2900;
+const SPLAT_MS = 3120;
 const CAKE = { prop: 'cake' };
 
 const CARRYING_CAKE: PoseSpec = {
   torsoDegrees: -3,
   headDegrees: -6,
-  leadArm: positionHand(104, 38, 'flat'),
-  rearArm: positionHand(58, 44, 'flat'),
+  leadArm: positionHand(118, 30, 'grip'),
+  rearArm: positionHand(50, 34, 'grip'),
 };
 
 /** The hat drops onto `wearer`, and leaves by the keyframes of `departure`. */
@@ -57,7 +58,7 @@ function createPartyHat(wearer: Role, departure: PropKeyframe[]): Prop {
 
 export const BIRTHDAY: ActionArt = {
   icon: cakeImage,
-  durationMs: 3450,
+  durationMs: 3500,
   keyMs: 1200,
   sender: [
     { atMs: REVEAL_MS, pose: ARMS.behindBack, expression: 'smug', lookAt: 'partner', advance: -20 },
@@ -94,7 +95,7 @@ export const BIRTHDAY: ActionArt = {
       leadArm: positionHand(104, -40, 'open'),
       rearArm: positionHand(70, -10, 'open'),
     },
-    { atMs: 3100, holdMs: 120, pose: POSES.gasp, lookAt: CAKE, headDegrees: -14 },
+    { atMs: SPLAT_MS, holdMs: 160, pose: POSES.gasp, lookAt: CAKE, faceOffsetY: 5 },
   ],
   receiver: [
     {
@@ -134,24 +135,31 @@ export const BIRTHDAY: ActionArt = {
     { atMs: 2340, pose: POSES.stand, expression: 'happy', lookAt: 'partner', advance: -40 },
     ...createApplauding({ fromMs: 2480, toMs: 2600, count: 1 }),
     ...createHatThrow(TOSS_MS),
-    { atMs: 3180, pose: POSES.lookUp, expression: 'surprised', lookAt: CAKE },
+    { atMs: SPLAT_MS + 60, holdMs: 100, pose: POSES.giggle, lookAt: CAKE },
   ],
   props: [
     {
       name: CAKE.prop,
       ...createLitCake(BLOW_MS, -70),
       size: 116,
-      exit: 'cut',
-      pivot: { x: 0, y: 0.5 },
+      exit: 'fade',
+      pivot: { x: 0, y: 0.46 },
       keyframes: [
         ...createRetrieval(REVEAL_MS + 60, {
-          at: targetSender('hands', { x: 20, y: -2 }),
-          layer: 'embraced',
+          at: targetSender('hands', { x: 10, y: 2 }),
         }),
         { atMs: BLOW_MS + 160, moveMs: 160, degrees: -7 },
         { atMs: CHEER_MS, ease: 'elastic', degrees: 0 },
         { atMs: LAUNCH_MS, degrees: 4 },
-        { atMs: 3400, ease: 'linear', degrees: 40, at: targetWorld(10, -520) },
+        { atMs: SPLAT_MS, arc: 170, degrees: -12, at: targetWorld(10, -4) },
+        {
+          atMs: SPLAT_MS + 70,
+          ease: 'decelerate',
+          holdMs: 130,
+          degrees: 0,
+          scaleX: 1.45,
+          scaleY: 0.4,
+        },
       ],
     },
     createPartyHat('sender', [
@@ -198,5 +206,6 @@ export const BIRTHDAY: ActionArt = {
     { atMs: 500, name: 'chime' },
     { atMs: BLOW_MS, name: 'whoosh' },
     { atMs: CHEER_MS - 200, name: 'fanfare' },
+    { atMs: SPLAT_MS, name: 'splat' },
   ],
 };

@@ -33,7 +33,9 @@ const AIMING: PoseSpec = {
 };
 const STRING_PULLED: PoseSpec = { torsoDegrees: -6, rearArm: positionHand(-40, 40) };
 
+/** The cloud rises from the muzzle, sinks, and flattens on the ground. */
 function createConfettiCloud(x: number, index: number): Prop {
+  const flatDegrees = index * 180;
   return {
     name: `confetti${index}`,
     art: CONFETTI_CLOUD,
@@ -41,13 +43,21 @@ function createConfettiCloud(x: number, index: number): Prop {
     entrance: 'cut',
     exit: 'fade',
     keyframes: [
-      { atMs: POP_MS, scale: 0.1, degrees: index * 70, layer: 'behind', at: MUZZLE },
+      { atMs: POP_MS, scale: 0.1, degrees: flatDegrees - 60, layer: 'behind', at: MUZZLE },
       { atMs: POP_MS + 360 + index * 60, ease: 'decelerate', scale: 1, at: targetWorld(x, -350) },
       {
-        atMs: 2550 + index * 60,
-        scale: 1.15,
-        degrees: index * 70 + 50,
-        at: targetWorld(x + 20, -130),
+        atMs: 2380 + index * 60,
+        ease: 'linear',
+        scale: 1.1,
+        degrees: flatDegrees,
+        at: targetWorld(x + 10, -150),
+      },
+      {
+        atMs: 2760 + index * 60,
+        ease: 'linear',
+        holdMs: 360 - index * 60,
+        scaleY: 0.2,
+        at: targetWorld(x + 20, -14),
       },
     ],
   };

@@ -2,7 +2,7 @@ import candyImage from '@lobehub/fluent-emoji-3d/assets/1f36c.webp';
 import lollipopImage from '@lobehub/fluent-emoji-3d/assets/1f36d.webp';
 import pinataImage from '@lobehub/fluent-emoji-3d/assets/1fa85.webp';
 import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
-import type { PropPart } from '../../../engine/clips/format/clip';
+import type { Prop, PropPart } from '../../../engine/clips/format/clip';
 import { targetReceiver, targetWorld } from '../../../engine/clips/format/targets';
 import type { Shape } from '../../../engine/shapes/shape';
 import { EFFECTS } from '../../effects/effects';
@@ -26,7 +26,7 @@ const PINATA_PROP = { prop: 'pinata' };
 const ROPE_END = targetWorld(0, -338);
 const ROPE_OFFSTAGE = targetWorld(0, -580);
 const PINATA_BELLY = targetWorld(8, -300);
-const SWEETS = [candyImage, lollipopImage];
+const SWEET_LANDING_XS = [-16, 230, -250, 40, -70, 190, 10, -210];
 const ROPE_JOINT = { x: 0, y: -0.12 };
 
 const WINDING_UP: PoseSpec = {
@@ -55,6 +55,30 @@ function createHalf(art: Shape[], direction: number): PropPart {
       { atMs: HIT_MS, moveMs: 30, degrees: -16 * direction, x: 3 * direction },
       { atMs: HIT_MS + 240, ease: 'decelerate', degrees: -38 * direction, x: 16 * direction },
       { atMs: HIT_MS + 900, ease: 'elastic', degrees: -62 * direction, x: 0 },
+    ],
+  };
+}
+
+/** The sweet flies out of the piñata, bounces once at `landingX`, and stays on the ground. */
+function createSweet(landingX: number, index: number): Prop {
+  const releaseMs = HIT_MS + 60 + index * 30;
+  const landingMs = releaseMs + 560;
+  const restingMs = landingMs + 180;
+  const groundY = -14 - (index % 3) * 5;
+  return {
+    art: index % 3 === 2 ? lollipopImage : candyImage,
+    size: 44,
+    entrance: 'cut',
+    exit: 'fade',
+    keyframes: [
+      { atMs: releaseMs, layer: 'behind', at: PINATA_BELLY },
+      { atMs: landingMs, arc: 90, degrees: 300 + index * 50, at: targetWorld(landingX, groundY) },
+      {
+        atMs: restingMs,
+        arc: 22,
+        holdMs: 3320 - restingMs,
+        at: targetWorld(1.1 * landingX, groundY),
+      },
     ],
   };
 }
@@ -187,35 +211,9 @@ export const PINATA: ActionArt = {
         ...createStowing(3320),
       ],
     },
+    ...SWEET_LANDING_XS.map(createSweet),
   ],
-  effects: [
-    { ...EFFECTS.flash, atMs: HIT_MS - 50, at: PINATA_BELLY, size: 90, lifetimeMs: 200 },
-    {
-      type: 'burst',
-      particles: SWEETS,
-      atMs: HIT_MS + 70,
-      at: PINATA_BELLY,
-      count: 6,
-      size: 44,
-      distance: 200,
-      layer: 'behind',
-      spinDegrees: 300,
-    },
-    {
-      type: 'fall',
-      particles: SWEETS,
-      atMs: HIT_MS + 80,
-      durationMs: 900,
-      at: targetWorld(0, -310),
-      count: 5,
-      size: 40,
-      distance: 300,
-      spread: 80,
-      lifetimeMs: 560,
-      spinDegrees: 260,
-      layer: 'behind',
-    },
-  ],
+  effects: [{ ...EFFECTS.flash, atMs: HIT_MS - 50, at: PINATA_BELLY, size: 90, lifetimeMs: 200 }],
   camera: [
     { atMs: HIT_MS, moveMs: 300, holdMs: 300, zoom: 1.14, at: targetWorld(0, -214) },
     { atMs: 2600, zoom: 1 },

@@ -24,29 +24,36 @@ const JOLT_MS = 2200;
 const CHEERS_MS = 2700;
 const STOW_MS = 3220;
 const RETREAT = -22;
+const CLINK = targetWorld(0, -170);
+/** The distance from a mug's handle to its far wall. */
+const MUG_REACH = 50;
 const MUG = { prop: 'mug' };
 
-const MUG_HELD = positionHand(92, 14, 'grip');
+const MUG_HELD = positionHand(58, 22, 'grip');
 const SIPPING: PoseSpec = {
   expression: 'content',
   headDegrees: -8,
-  leadArm: { ...positionHandAtMouth(60, -4), handShape: 'grip' },
+  leadArm: { ...positionHandAtMouth(26, 26), handShape: 'grip' },
 };
 
-const CHEERS_AND_STOW: ActorKeyframe[] = [
-  {
-    atMs: CHEERS_MS,
-    holdMs: 300,
-    pose: POSES.stand,
-    expression: 'laughing',
-    lookAt: 'partner',
-    headDegrees: -6,
-    leadArm: positionHand(96, -20, 'grip'),
-  },
-  { atMs: STOW_MS, pose: REACHING_BEHIND, expression: 'happy' },
-];
+/** `side` is -1 for the sender and 1 for the receiver. */
+function createCheersAndStow(side: number): ActorKeyframe[] {
+  return [
+    {
+      atMs: CHEERS_MS,
+      holdMs: 300,
+      pose: POSES.stand,
+      advance: 0,
+      expression: 'laughing',
+      lookAt: 'partner',
+      headDegrees: -6,
+      leadArm: { reach: targetWorld(side * MUG_REACH, CLINK.y), handShape: 'grip' },
+    },
+    { atMs: STOW_MS, pose: REACHING_BEHIND, expression: 'happy' },
+  ];
+}
 
-/** `side` is -1 for the sender and 1 for the receiver. The handle points at the partner. */
+/** `side` is -1 for the sender and 1 for the receiver. */
 function createMug(color: string, hand: Target, side: number, revealMs: number): Prop {
   return {
     art: drawMug(color),
@@ -55,9 +62,10 @@ function createMug(color: string, hand: Target, side: number, revealMs: number):
     entrance: 'cut',
     exit: 'cut',
     keyframes: [
-      ...createRetrieval(revealMs, { at: hand, scaleX: side }),
-      { atMs: SIP_MS, moveMs: 200, holdMs: 340, degrees: 32 * side },
+      ...createRetrieval(revealMs, { at: hand, scaleX: -side }),
+      { atMs: SIP_MS, moveMs: 200, holdMs: 340, degrees: 48 * side },
       { atMs: JOLT_MS, degrees: 0 },
+      { atMs: CHEERS_MS, contact: CLINK },
       ...createStowing(STOW_MS),
     ],
   };
@@ -86,7 +94,7 @@ export const COFFEE_BREAK: ActionArt = {
       headDegrees: -12,
       leadArm: MUG_HELD,
     },
-    ...CHEERS_AND_STOW,
+    ...createCheersAndStow(-1),
   ],
   receiver: [
     { atMs: 300, holdMs: 160, pose: POSES.sad, expression: 'asleep', headDegrees: 12 },
@@ -106,7 +114,7 @@ export const COFFEE_BREAK: ActionArt = {
       ...LEGS.jumping,
     },
     { atMs: 2480, ease: 'accelerate', pose: POSES.land, leadArm: MUG_HELD },
-    ...CHEERS_AND_STOW,
+    ...createCheersAndStow(1),
   ],
   props: [
     { ...createMug('#6C63FF', LEAD_HAND, -1, SENDER_REVEAL_MS), name: MUG.prop },
@@ -118,7 +126,7 @@ export const COFFEE_BREAK: ActionArt = {
       particles: [drawScent('#FFFFFF')],
       atMs: 500,
       durationMs: 700,
-      at: targetSender('leadHand', { x: -26, y: -36 }),
+      at: targetSender('leadHand', { x: 30, y: -36 }),
       count: 3,
       lifetimeMs: 500,
     },

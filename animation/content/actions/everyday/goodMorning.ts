@@ -16,8 +16,8 @@ import { REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
 import { createRetrieval, createStowing } from '../../poses/stowing';
 import type { ActionArt } from '../actionArt';
-import { ON_RECEIVER_HEAD, WORN_NIGHTCAP } from './bedtime';
 import { ALARM_BELLS, ALARM_CLOCK } from './props/alarmClock';
+import { NIGHTCAP } from './props/bedding';
 import { createRinging, createRingWaves } from './ringing';
 
 const REVEAL_MS = 340;
@@ -141,11 +141,15 @@ export const GOOD_MORNING: ActionArt = {
       ],
     },
     {
-      ...WORN_NIGHTCAP,
+      art: NIGHTCAP,
+      worn: { by: 'receiver' },
+      size: 200,
+      pivot: { x: 0, y: 0.24 },
+      rotatesWithBone: true,
       entrance: 'fade',
       exit: 'cut',
       keyframes: [
-        { atMs: 240, holdMs: WAKE_MS - 300, at: ON_RECEIVER_HEAD },
+        { atMs: 240, holdMs: WAKE_MS - 300, at: targetReceiver('headTop', { y: 22 }) },
         { atMs: 1850, ease: 'linear', arc: 80, degrees: 140, at: targetWorld(440, -330) },
       ],
     },

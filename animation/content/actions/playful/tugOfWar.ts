@@ -7,6 +7,7 @@ import {
   targetReceiver,
   targetSelf,
 } from '../../../engine/clips/format/targets';
+import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { type Accent, createAccentTracks } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
 import { ARMS } from '../../poses/limbs';
@@ -21,7 +22,7 @@ const CRASH_MS = 2560;
 const RETRIEVE_MS = 200;
 const UNCOIL_MS = 540;
 const TIGHTEN_MS = 630;
-const COIL_MS = 2820;
+const WIND_UP_MS = 2820;
 const TOSS_MS = 2960;
 const ROPE_Y = -122;
 
@@ -61,15 +62,12 @@ function createHeaving(direction: 1 | -1): ActorKeyframe[] {
   });
 }
 
-/** The coil pays out, tightens, goes slack on the release, and is gathered again. */
+/** The coil pays out, tightens, goes slack on the release, and ripples as it is thrown away. */
 const ROPE_PARTS: PropPart[] = [
   {
     art: COILED_ROPE,
     isBehind: true,
-    keyframes: [
-      { atMs: UNCOIL_MS - 60, moveMs: 20, opacity: 0 },
-      { atMs: COIL_MS, moveMs: 20, opacity: 1 },
-    ],
+    keyframes: [{ atMs: UNCOIL_MS - 60, moveMs: 20, opacity: 0 }],
   },
   {
     art: SLACK_ROPE,
@@ -79,11 +77,15 @@ const ROPE_PARTS: PropPart[] = [
       { atMs: UNCOIL_MS - 60, moveMs: 20, opacity: 1 },
       { atMs: TIGHTEN_MS - 20, scaleX: 1 },
       { atMs: TIGHTEN_MS, opacity: 0, scaleY: 0.6 },
-      { atMs: YANK_MS + 40, moveMs: 20, opacity: 1 },
+      { atMs: YANK_MS - 20, moveMs: 20, opacity: 1 },
       { atMs: CRASH_MS - 120, scaleY: 1.4, degrees: -14 },
       { atMs: CRASH_MS + 80, scaleY: 0.8, degrees: 0 },
-      { atMs: COIL_MS - 20, scaleX: 0.4, scaleY: 1.2 },
-      { atMs: COIL_MS, opacity: 0 },
+      { atMs: WIND_UP_MS, scaleX: 0.75, scaleY: 1 },
+      ...repeatKeyframes(
+        { fromMs: TOSS_MS, toMs: 3460, count: 2 },
+        { scaleX: 0.65, scaleY: 1.4 },
+        { scaleX: 0.85, scaleY: 0.7 },
+      ),
     ],
   },
   {
@@ -92,7 +94,7 @@ const ROPE_PARTS: PropPart[] = [
     keyframes: [
       { atMs: 0, opacity: 0 },
       { atMs: TIGHTEN_MS, moveMs: 20, opacity: 1 },
-      { atMs: YANK_MS + 40, moveMs: 20, opacity: 0 },
+      { atMs: YANK_MS - 20, moveMs: 20, opacity: 0 },
     ],
   },
 ];
@@ -172,14 +174,14 @@ export const TUG_OF_WAR: ActionArt = {
           holdMs: CRASH_MS - YANK_MS,
           at: targetReceiver('leadHand', { x: 62 }),
         },
-        { atMs: COIL_MS, holdMs: TOSS_MS - COIL_MS, at: targetReceiver('leadHand') },
+        { atMs: WIND_UP_MS, at: targetReceiver('leadHand') },
+        { atMs: TOSS_MS, layer: 'behind' },
         {
           atMs: 3460,
           ease: 'linear',
           arc: 160,
-          at: targetWorld(470, -260),
-          degrees: 200,
-          layer: 'behind',
+          at: targetWorld(500, -260),
+          degrees: 80,
         },
       ],
     },

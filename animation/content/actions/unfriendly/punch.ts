@@ -18,7 +18,7 @@ import type { ActionArt } from '../actionArt';
 const GLOVES_ON_MS = 240;
 const HIT_MS = 1250;
 const LANDING_MS = 1850;
-const GLOVES_OFF_MS = 3020;
+const GLOVES_OFF_MS = 2860;
 
 const BOXING_STANCE: PoseSpec = {
   expression: 'determined',
@@ -39,17 +39,25 @@ const STRUCK: PoseSpec = {
   leadLeg: { hipDegrees: -28, kneeDegrees: 24 },
 };
 
-/** The gloves come from behind the sender's back, and return there. */
+/** The gloves come from behind the sender's back, and fly off when the sender's arms swing up. */
 function createGlove(hand: 'leadHand' | 'rearHand', hits: PropKeyframe[] = []): Prop {
   return {
     art: gloveImage,
     size: 68,
     rotatesWithBone: true,
+    exit: 'cut',
     keyframes: [
       { atMs: GLOVES_ON_MS, at: targetSender(hand), degrees: 180, scale: 0.6, layer: 'behind' },
-      { atMs: GLOVES_ON_MS + 200, scale: 1, layer: 'front' },
+      { atMs: GLOVES_ON_MS + 80, scale: 1 },
+      { atMs: GLOVES_ON_MS + 200, layer: 'front' },
       ...hits,
-      { atMs: GLOVES_OFF_MS, moveMs: 220, scale: 0.6, layer: 'behind' },
+      { atMs: GLOVES_OFF_MS },
+      {
+        atMs: 3380,
+        arc: 120,
+        degrees: -200,
+        at: targetWorld(-400, hand === 'leadHand' ? -380 : -200),
+      },
     ],
   };
 }
@@ -92,12 +100,12 @@ export const PUNCH: ActionArt = {
     { atMs: 2050, pose: BOXING_STANCE, expression: 'smug', lookAt: 'partner', advance: 30 },
     {
       atMs: 2340,
-      holdMs: 380,
+      holdMs: 320,
       pose: POSES.proud,
       expression: 'kissing',
       leadArm: { reach: targetSelf('mouth', { x: 62, y: 10 }), bend: 'forward', handShape: 'fist' },
     },
-    { atMs: GLOVES_OFF_MS, holdMs: 120, pose: ARMS.behindBack, expression: 'smug', advance: 0 },
+    { atMs: GLOVES_OFF_MS, holdMs: 200, pose: ARMS.raised, expression: 'happy', advance: 0 },
   ],
   receiver: [
     {

@@ -7,8 +7,8 @@ const FLUTTERING = { fromMs: 600, toMs: 3400, count: 6 };
 
 function drawSegment(topY: number): Shape[] {
   return [
-    { type: 'rect', x: -11, y: topY - 4, width: 22, height: 36, rx: 6, fill: WOOL },
-    { type: 'rect', x: -11, y: topY + 12, width: 22, height: 6, fill: '#FFF3E0' },
+    { type: 'rect', x: -13, y: topY - 4, width: 26, height: 36, rx: 6, fill: WOOL },
+    { type: 'rect', x: -13, y: topY + 12, width: 26, height: 6, fill: '#FFF3E0' },
   ];
 }
 

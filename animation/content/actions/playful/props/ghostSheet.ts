@@ -48,10 +48,12 @@ export const GHOST_FOLDS: Shape[] = [
   },
 ];
 
+/** In the three-quarter view, with the eyes on the partner. */
 export const GHOST_FACE: Shape[] = [
-  { type: 'path', d: 'M-16 -12H-12M19 -12H22', stroke: '#FFB3CB', strokeWidth: 5 },
-  { type: 'ellipse', cx: -6, cy: -22, rx: 4.4, ry: 6.4, fill: '#2E2A4D' },
-  { type: 'ellipse', cx: 13, cy: -22, rx: 4.4, ry: 6.4, fill: '#2E2A4D' },
-  { type: 'ellipse', cx: 4, cy: -5, rx: 6.4, ry: 7.4, fill: '#2E2A4D' },
-  { type: 'ellipse', cx: 4, cy: -1, rx: 4.2, ry: 3, fill: '#FF5C7A' },
+  { type: 'path', d: 'M-5 -11H-1', stroke: '#FFB3CB', strokeWidth: 5 },
+  { type: 'ellipse', cx: 6, cy: -22, rx: 5.2, ry: 6.8, fill: '#2E2A4D' },
+  { type: 'ellipse', cx: 21.5, cy: -22, rx: 3.6, ry: 6.4, fill: '#2E2A4D' },
+  { type: 'path', d: 'M8.4 -22v0.6M23 -22v0.6', stroke: '#FFFFFF', strokeWidth: 3 },
+  { type: 'ellipse', cx: 17, cy: -5, rx: 5.8, ry: 7.4, fill: '#2E2A4D' },
+  { type: 'ellipse', cx: 16.6, cy: -1, rx: 3.8, ry: 3, fill: '#FF5C7A' },
 ];
