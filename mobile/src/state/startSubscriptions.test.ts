@@ -1,10 +1,11 @@
 import { selectChats } from './chats/chatSelectors';
 import { selectFriends } from './friends/friendSelectors';
+import { joinMatchQueue, leaveMatchQueue } from './matching/matchQueueThunks';
 import { createChatSession } from './testing/createChatSession';
 import { createTestSession } from './testing/createTestSession';
 import { buildConversation, buildEvent, buildFriendship, PARTNER_ID } from './testing/documents';
 
-it.each([1, 50, 500])('opens 12 listeners for %i friends and an open chat', async friendCount => {
+it.each([1, 50, 500])('opens 11 listeners for %i friends and an open chat', async friendCount => {
   const otherIds = Array.from({ length: friendCount - 1 }, (_, index) => `user${index}`);
   const partnerIds = [PARTNER_ID, ...otherIds];
 
@@ -13,7 +14,19 @@ it.each([1, 50, 500])('opens 12 listeners for %i friends and an open chat', asyn
     friendships: partnerIds.map(partnerId => buildFriendship({ partnerId })),
   });
 
-  expect(backend.getListenerCount()).toBe(12);
+  expect(backend.getListenerCount()).toBe(11);
+});
+
+it('listens to the match queue only during a search', async () => {
+  const { backend, dispatch } = await createChatSession();
+  backend.endpoints.joinMatchQueue.mockResolvedValue(null);
+  backend.endpoints.leaveMatchQueue.mockResolvedValue(null);
+
+  await dispatch(joinMatchQueue('request-1'));
+  const searchListenerCount = backend.getListenerCount();
+  await dispatch(leaveMatchQueue());
+
+  expect([searchListenerCount, backend.getListenerCount()]).toEqual([12, 11]);
 });
 
 it('requests no older page when a long chat opens', async () => {

@@ -77,7 +77,12 @@ export function startSubscriptions(store: AppStore, listeners: ListenerApi): Uns
       ownershipSlice.updateReceived,
       state => state.ownership.syncedUntil,
     ),
-    subscribe('matchQueue', listeners.observeMatchQueueEntry, matchQueueEntryReceived),
+    keepSubscribed(store, {
+      name: 'matchQueue',
+      selectKey: state => (state.matchQueue.isSearching ? userId : null),
+      observe: listeners.observeMatchQueueEntry,
+      toAction: matchQueueEntryReceived,
+    }),
     keepSubscribed(store, {
       name: 'dailyActivity',
       selectKey: selectRewardDay,

@@ -8,6 +8,7 @@ import { selectMatchedConversationId } from '../../state/matching/matchQueueSlic
 import { joinMatchQueue, leaveMatchQueue } from '../../state/matching/matchQueueThunks';
 import { partnerSought } from '../../state/rewards/announcementsSlice';
 import type { RootState } from '../../state/store';
+import { loadingRetried } from '../../state/sync/listenerErrorsSlice';
 import { selectLoadError } from '../../state/sync/loadStatus';
 
 type MatchSearch =
@@ -55,5 +56,10 @@ export function useMatchSearch(): { search: MatchSearch; restartSearch: () => vo
     };
   }, [dispatch, requestId]);
 
-  return { search, restartSearch: () => setSearch(createSearch()) };
+  function restartSearch() {
+    dispatch(loadingRetried());
+    setSearch(createSearch());
+  }
+
+  return { search, restartSearch };
 }

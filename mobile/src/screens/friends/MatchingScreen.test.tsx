@@ -92,6 +92,15 @@ it('joins again after a failure', async () => {
   expect(backend.endpoints.joinMatchQueue).toHaveBeenCalledTimes(2);
 });
 
+it('joins again after the listener of the queue entry failed', async () => {
+  await startSearch();
+  await act(async () => backend.failListener('observeMatchQueueEntry', 'unknown'));
+
+  await pressButton('Try again');
+
+  expect(backend.endpoints.joinMatchQueue).toHaveBeenCalledTimes(2);
+});
+
 it('needs a connection to start', async () => {
   await act(async () => environment.setOnline(false));
 

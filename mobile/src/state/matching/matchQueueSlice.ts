@@ -1,19 +1,33 @@
 import type { MatchQueueDocument } from '@poppet/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+interface MatchQueueState {
+  /** The queue entry has a listener only during a search. */
+  isSearching: boolean;
+  entry: MatchQueueDocument | null;
+}
+
+const initialState: MatchQueueState = { isSearching: false, entry: null };
+
 export const matchQueueSlice = createSlice({
   name: 'matchQueue',
-  initialState: null as MatchQueueDocument | null,
+  initialState,
   reducers: {
-    matchQueueEntryReceived: (_state, { payload }: PayloadAction<MatchQueueDocument | null>) =>
-      payload,
+    matchSearchStarted(state) {
+      state.isSearching = true;
+    },
+    matchSearchEnded: () => initialState,
+    matchQueueEntryReceived(state, { payload }: PayloadAction<MatchQueueDocument | null>) {
+      state.entry = payload;
+    },
   },
   selectors: {
     /** The entry of an earlier search stays in Firestore, so the caller names its `requestId`. */
-    selectMatchedConversationId: (entry, requestId: string) =>
+    selectMatchedConversationId: ({ entry }, requestId: string) =>
       entry?.status === 'matched' && entry.requestId === requestId ? entry.conversationId : null,
   },
 });
 
-export const { matchQueueEntryReceived } = matchQueueSlice.actions;
+export const { matchSearchStarted, matchSearchEnded, matchQueueEntryReceived } =
+  matchQueueSlice.actions;
 export const { selectMatchedConversationId } = matchQueueSlice.selectors;

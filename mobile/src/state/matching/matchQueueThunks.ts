@@ -1,5 +1,6 @@
 import { requireConnection } from '../session/requireConnection';
 import type { AppThunk } from '../store';
+import { matchSearchEnded, matchSearchStarted } from './matchQueueSlice';
 
 let previousRequest: Promise<unknown> = Promise.resolve();
 
@@ -11,16 +12,19 @@ async function sendInOrder(sendRequest: () => Promise<unknown>): Promise<void> {
 }
 
 export function joinMatchQueue(requestId: string): AppThunk {
-  return async (_dispatch, getState, { firebaseClient }) => {
+  return async (dispatch, getState, { firebaseClient }) => {
     requireConnection(getState());
+    dispatch(matchSearchStarted());
     await sendInOrder(() => firebaseClient.callEndpoint('joinMatchQueue', { requestId }));
   };
 }
 
 /** Never rejects: the server ignores an entry after MATCH_TIMEOUT_MS. */
 export function leaveMatchQueue(): AppThunk {
-  return (_dispatch, _getState, { errorReporter, firebaseClient }) =>
-    sendInOrder(() => firebaseClient.callEndpoint('leaveMatchQueue', {})).catch((error: unknown) =>
-      errorReporter.reportError('leaveMatchQueue', error),
+  return (dispatch, _getState, { errorReporter, firebaseClient }) => {
+    dispatch(matchSearchEnded());
+    return sendInOrder(() => firebaseClient.callEndpoint('leaveMatchQueue', {})).catch(
+      (error: unknown) => errorReporter.reportError('leaveMatchQueue', error),
     );
+  };
 }
