@@ -11,7 +11,7 @@ service cloud.firestore {
       return request.auth != null && request.auth.uid in userIds;
     }
 
-    // A pair id names both members, so this check costs no document read.
+    // A pair id contains both user ids, so this check costs no document read.
     function isMember(pairId) {
       return isAmong(pairId.split('_'));
     }
@@ -32,6 +32,14 @@ service cloud.firestore {
     function isTokenCurrent(user) {
       return !('sessionsRevokedAt' in user)
         || request.auth.token.iat * 1000 >= user.sessionsRevokedAt.toMillis();
+    }
+
+    function getUser(userId) {
+      return get(/databases/$(database)/documents/users/$(userId)).data;
+    }
+
+    function isAllowedToWrite(user) {
+      return !('suspension' in user) && isTokenCurrent(user);
     }
 
     function hasBlocked(blockerId, blockedId) {
@@ -153,7 +161,11 @@ service cloud.firestore {
               || exists(/databases/$(database)/documents/ownership/$(ownershipId)));
         }
 
-        // Gift events move a quantity, so only the server writes them.
+        function isClientId(value) {
+          return value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,63}');
+        }
+
+        // The types leave out `gift` and `gift_use`, which change a quantity and so need the server.
         function hasValidMetadata(event) {
           let requiredKeys = [
             'type', 'body', 'itemId', 'giftTo', 'photoUrl', 'photoAspectRatio',
@@ -167,7 +179,7 @@ service cloud.firestore {
             && event.conversationId == pairId
             && isUser(event.senderId)
             && event.clientId == clientId
-            && clientId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,63}')
+            && isClientId(clientId)
             && event.night == (event.type == 'place' ? null : false)
             && event.createdAt == request.time;
         }
@@ -193,7 +205,7 @@ service cloud.firestore {
               && isTextList(event.search.terms, 3000, 48000));
         }
 
-        // With the first photo, these are the 10 of MAX_PHOTOS_PER_EVENT in core.
+        // 9 is MAX_PHOTOS_PER_EVENT in core, minus the photo in `photoUrl`.
         function hasValidExtraPhotos(event) {
           return !('extraPhotoUrls' in event)
             || (event.type == 'photo'
@@ -201,7 +213,7 @@ service cloud.firestore {
               && event.extraPhotoUrls.size() > 0);
         }
 
-        // 120000 is MAX_VOICE_DURATION_MS in core, which takes 1200 digits of loudness.
+        // 120000 is MAX_VOICE_DURATION_MS in core, at which `loudness` has 1200 digits.
         function hasValidVoice(event) {
           return event.type == 'voice'
             ? hasExactKeys(event.voice, ['url', 'durationMs', 'loudness'])
@@ -231,7 +243,7 @@ service cloud.firestore {
         }
 
         function hasValidReply(event) {
-          return !('replyToId' in event) || event.replyToId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,63}');
+          return !('replyToId' in event) || isClientId(event.replyToId);
         }
 
         // 60 is MAX_EVENTS_PER_MINUTE in core. A full window lasts one second for each of its events.
@@ -244,10 +256,9 @@ service cloud.firestore {
 
         // 200 is MAX_MOOD_CHANGES_PER_DAY in core.
         function isSenderAllowed(event) {
-          let sender = get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
+          let sender = getUser(request.auth.uid);
           let moodQuota = sender.get('moodQuota', {'usedCount': 0});
-          return !('suspension' in sender)
-            && isTokenCurrent(sender)
+          return isAllowedToWrite(sender)
             && (event.type != 'mood' || moodQuota.usedCount < 200 || request.time >= moodQuota.resetsAt);
         }
 
@@ -267,10 +278,8 @@ service cloud.firestore {
 
       match /typingIndicators/{userId} {
         function canReportTyping() {
-          let user = get(/databases/$(database)/documents/users/$(userId)).data;
-          return !('suspension' in user)
-            && isTokenCurrent(user)
-            && user.get(['privacySettings', 'sharesSeenAndTyping'], true);
+          let user = getUser(userId);
+          return isAllowedToWrite(user) && user.get(['privacySettings', 'sharesSeenAndTyping'], true);
         }
 
         allow read: if isMember(pairId);

@@ -15,13 +15,22 @@ import type {
 } from '@poppet/core';
 import type { Timestamp } from 'firebase-admin/firestore';
 
-export type StoredUser = UserDocument<Timestamp>;
 export type StoredEvent = EventDocument<Timestamp> & { search?: EventSearchIndex | null };
 export type StoredFriendship = FriendshipDocument<Timestamp>;
 export type StoredOwnership = OwnershipDocument<Timestamp>;
 
+export interface StoredUser extends UserDocument<Timestamp> {
+  /**
+   * A copy of `blockedId` of the user's `userBlocks`, which saves reads for every message. It is
+   * absent until the migration `addBlockedUserIds` reaches a user of release 1.0.0.
+   */
+  blockedUserIds?: string[];
+  /** The day of the last `message_streak` reward, on which `dailyActivity` needs no further read. */
+  lastStreakRewardDay?: string;
+}
+
 export interface StoredConversation extends ConversationDocument<Timestamp> {
-  /** Unlike `closedReason`, this outlasts a reopening, so the pair is never matched again. */
+  /** Unlike `closedReason`, a reopening does not reset this, so the pair is never matched again. */
   wasMatchLeft?: true;
 }
 
@@ -53,7 +62,7 @@ export interface StoredBlock extends UserBlockDocument<Timestamp> {
   blockerLastActiveAt: Timestamp;
 }
 
-/** `pairHistories/{pairId}`: what outlasts a request, until the two users become friends. */
+/** `pairHistories/{pairId}`: a pair's earlier requests and matches. A new friendship deletes it. */
 export interface PairHistoryDocument {
   memberIds: string[];
   wasRequestDeclined?: true;
@@ -67,7 +76,7 @@ export interface PairHistoryDocument {
   hiddenInvitee?: { userId: string; email: string };
 }
 
-/** `emailRecords/{hash of the address}`: what must outlast the accounts that use an address. */
+/** `emailRecords/{hash of the address}`: the state of an address, which no account deletion removes. */
 export interface EmailRecordDocument {
   inviteTimes?: Timestamp[];
   optOutToken?: string;
@@ -79,7 +88,7 @@ export interface EmailRecordDocument {
 /** `inviteLinks/{code}` */
 export interface InviteLinkDocument {
   inviterId: string;
-  /** Whether the link has made its one friendship. */
+  /** Whether the link has created a friendship. Later uses only send a friend request. */
   isUsed: boolean;
   createdAt: Timestamp;
   expiresAt: Timestamp;

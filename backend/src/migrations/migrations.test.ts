@@ -37,6 +37,10 @@ it('turns around the pending request that was sent in the name of an invitee', a
 describe('the migrated data of release 1.0.0', () => {
   beforeEach(() => runMigrations(context));
 
+  it("copies each user's blocks to their document", async () => {
+    expect(await getDocument('users/ruby')).toMatchObject({ blockedUserIds: ['ian'] });
+  });
+
   it('counts the day on which two friends have both written', async () => {
     expect(await getDocument('conversations/ruby_theo')).toMatchObject({
       daysTogether: { count: 1 },

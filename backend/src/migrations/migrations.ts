@@ -8,6 +8,7 @@ import {
 import type { Migration } from './migration';
 import { reindexNames } from './reindexNames';
 import {
+  addBlockedUserIds,
   addBlockerProfiles,
   deleteAbandonedConversations,
   openReports,
@@ -28,4 +29,5 @@ export const MIGRATIONS: Migration[] = [
   reverseInviteRequests,
   recordRewardedAddresses,
   countDaysTogether,
+  addBlockedUserIds,
 ];

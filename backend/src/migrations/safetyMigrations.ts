@@ -4,6 +4,7 @@ import type {
   StoredBlock,
   StoredConversation,
   StoredFriendship,
+  StoredUser,
 } from '../database/documents';
 import { deleteConversation } from '../services/accounts/deleteConversationData';
 import { holdEventMedia } from '../services/evidence/mediaHolds';
@@ -11,7 +12,7 @@ import { updatePairHistory } from '../services/users/pairHistories';
 import { findActiveUser, getLimitedProfile } from '../services/users/users';
 import type { Migration } from './migration';
 
-/** The copy in a conversation or friendship stopped changing at the time of the block. */
+/** Takes the profile from `memberProfiles`, which has not been updated since the block. */
 export const addBlockerProfiles: Migration<StoredBlock> = {
   name: 'addBlockerProfiles',
   getDocuments: database => database.userBlocks,
@@ -33,6 +34,18 @@ export const addBlockerProfiles: Migration<StoredBlock> = {
         blockerProfile: copy ?? getLimitedProfile(blocker),
         blockerLastActiveAt: blocker.lastActiveAt < createdAt ? blocker.lastActiveAt : createdAt,
       });
+    }),
+};
+
+export const addBlockedUserIds: Migration<StoredUser> = {
+  name: 'addBlockedUserIds',
+  getDocuments: database => database.users,
+  migrateDocument: ({ database }, { ref }) =>
+    database.firestore.runTransaction(async transaction => {
+      const user = findActiveUser(await transaction.get(ref));
+      if (!user || user.blockedUserIds) return;
+      const { docs } = await transaction.get(database.userBlocks.where('blockerId', '==', user.id));
+      transaction.update(ref, { blockedUserIds: docs.map(block => block.data().blockedId) });
     }),
 };
 

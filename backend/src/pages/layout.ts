@@ -78,7 +78,7 @@ interface Notice {
   action?: Html;
 }
 
-/** A page that says one thing, and offers at most one action. */
+/** Renders a page with one message and an optional action. */
 export function renderNoticePage(site: Site, { mascot, heading, text, action }: Notice): string {
   return renderPage(site, {
     title: `${heading} · Poppet`,

@@ -27,11 +27,11 @@ export function createView(bounds: Bounds, width: number): SKRSContext2D {
     width,
     Math.round((width * bounds.height) / bounds.width),
   ).getContext('2d');
-  showBounds(context, bounds);
+  setViewBounds(context, bounds);
   return context;
 }
 
-function showBounds(context: SKRSContext2D, { x, y, width, height }: Bounds): void {
+function setViewBounds(context: SKRSContext2D, { x, y, width, height }: Bounds): void {
   const scaleX = context.canvas.width / width;
   const scaleY = context.canvas.height / height;
   context.setTransform(scaleX, 0, 0, scaleY, -x * scaleX, -y * scaleY);
@@ -92,7 +92,7 @@ export async function drawFrame(
   backdrop?: Backdrop,
 ): Promise<void> {
   context.reset();
-  showBounds(context, backdrop ? getVisibleBounds(camera, bounds) : bounds);
+  setViewBounds(context, backdrop ? getVisibleBounds(camera, bounds) : bounds);
   backdrop?.(context, daylight);
   await drawLayers(context, layers);
 }

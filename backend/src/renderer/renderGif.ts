@@ -19,7 +19,7 @@ const BACKDROP_COLOR_COUNT = 110;
 const WORDMARK_TO_WIDTH = 0.15;
 /** The size of a file grows with this power of its width. */
 const SIZE_EXPONENT = 1.5;
-/** Leaves room for the error of an estimate. */
+/** Below MAX_GIF_BYTES by a margin for the error of the size estimate. */
 const TARGET_BYTES = 0.8 * MAX_GIF_BYTES;
 
 interface Animation {
@@ -106,7 +106,7 @@ function fitWidth(width: number, byteCount: number): number {
   return Math.floor(width * Math.min(1, (TARGET_BYTES / byteCount) ** (1 / SIZE_EXPONENT)));
 }
 
-/** Returns a GIF of at most MAX_GIF_BYTES. A busy clip gives up some frame rate and some width. */
+/** Returns a GIF of at most MAX_GIF_BYTES. Lowers the frame rate and the width to fit. */
 export async function renderGif(animation: Animation, options: GifOptions): Promise<Buffer> {
   const { palette, frameBytes } = await analyzeAnimation(animation, options);
   const estimateBytes = (intervalMs: number) =>

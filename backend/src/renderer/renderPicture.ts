@@ -44,7 +44,7 @@ function renderScene({ request, user, partner, placeId, isNight }: ScenePicture)
   );
 }
 
-function uniteBounds(allBounds: Bounds[]): Bounds {
+function getBoundsUnion(allBounds: Bounds[]): Bounds {
   const x = Math.min(...allBounds.map(bounds => bounds.x));
   const y = Math.min(...allBounds.map(bounds => bounds.y));
   const right = Math.max(...allBounds.map(bounds => bounds.x + bounds.width));
@@ -56,7 +56,7 @@ function renderSticker(avatar: Avatar | null, moodId: string): Promise<Buffer> {
   const loop = getMoodLoop(moodId);
   const composeFrame = createFrameComposer(loop, { sender: avatar }, 1);
   const times = listFrameTimes(loop, STICKER_MEASURE_INTERVAL_MS);
-  const bounds = uniteBounds(times.map(timeMs => composeFrame(timeMs).contentBounds));
+  const bounds = getBoundsUnion(times.map(timeMs => composeFrame(timeMs).contentBounds));
   const width = Math.round(STICKER_SIDE * Math.min(1, bounds.width / bounds.height));
   return renderGif({ clip: loop, composeFrame }, { maxWidth: width, bounds });
 }

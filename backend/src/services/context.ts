@@ -13,7 +13,7 @@ export interface Email {
   unsubscribeUrl?: string;
 }
 
-/** The mail server works, and refuses the address for good. */
+/** The SMTP server rejected the recipient's address with a permanent error. */
 export class RecipientRejectedError extends Error {}
 
 export interface Mailer {
@@ -33,7 +33,7 @@ export interface Environment {
   pushSender: PushSender;
   /** Loads the art and the graphics library, which would slow the start of every other function. */
   loadRenderer: () => Promise<Renderer>;
-  /** The address that precedes the name of a function. */
+  /** Base URL of the HTTPS functions, without a trailing slash. */
   functionsUrl: string;
   appDownloadUrl: string;
   supportEmail: string;

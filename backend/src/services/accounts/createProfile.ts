@@ -26,6 +26,7 @@ function buildUser(fields: SignUpFields, now: Timestamp): StoredUser {
     pushPlatform: null,
     notificationSettings: { messages: true, friendRequests: true, matches: true },
     mutedConversationIds: [],
+    blockedUserIds: [],
     lastDailyRewardDay: getCalendarDay(now, fields.timeZone),
     rewardedInviteCount: 0,
     deletionStartedAt: null,

@@ -8,7 +8,7 @@ import { deleteUserData } from './deleteUserData';
 const MAX_SIGN_IN_AGE_MS = milliseconds({ minutes: 5 });
 const DELETION_TIMEOUT_MS = milliseconds({ minutes: 10 });
 
-/** Every step can be repeated. The user document goes last, because the schedule queries it. */
+/** Is idempotent. Deletes the user document last, because `resumeAccountDeletions` queries it. */
 async function completeDeletion(context: ServiceContext, userId: string) {
   const { database, auth } = context;
   const userRef = database.users.doc(userId);

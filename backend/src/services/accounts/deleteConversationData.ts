@@ -18,7 +18,7 @@ import { findActiveUser } from '../users/users';
 
 const CONCURRENT_CONVERSATION_COUNT = 25;
 
-/** The conversation document goes last, because a resumed deletion finds the rest through it. */
+/** Deletes the conversation document last, because a resumed deletion queries for it. */
 export async function deleteConversation(database: Database, conversationId: string) {
   await forEachPage(database.getEvents(conversationId), async documents => {
     const events = documents.map(snapshot => snapshot.data());
@@ -54,12 +54,11 @@ async function eraseSentContent(
   });
   if (!newestEvent) return;
 
-  const partnerId = getPartnerId(snapshot.data().memberIds, userId);
-  const conversation = await refreshAfterRemoval(context, snapshot.id, partnerId);
+  const conversation = await refreshAfterRemoval(context, newestEvent);
   if (conversation) await replaceEventPush(context, { conversation, event: newestEvent });
 }
 
-/** Deletes the conversations that have no member left, and erases from the others on request. */
+/** Deletes each conversation without an active partner. `erasesSentContent` applies to the others. */
 export async function deleteConversationData(
   context: ServiceContext,
   { userId, erasesSentContent }: { userId: string; erasesSentContent: boolean },

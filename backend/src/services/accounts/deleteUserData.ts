@@ -6,6 +6,7 @@ import type { ServiceContext } from '../context';
 import { anonymizeConversations } from '../conversations/anonymizeConversations';
 import { deleteFriendship } from '../friendships/friendshipDocuments';
 import { deleteUnsentMediaFiles } from '../media/mediaFiles';
+import { deleteBlock } from '../users/blockStatus';
 import { deleteConversationData } from './deleteConversationData';
 
 async function deleteFriendships(database: Database, userId: string): Promise<void> {
@@ -24,21 +25,22 @@ async function anonymizeInviteReward(database: Database, userId: string): Promis
   );
 }
 
-/** A block outlasts the blocked account while it hides a conversation from the blocker. */
+/** Keeps a block of the deleted user only if it hides a conversation from the blocker. */
 async function anonymizeBlocks(database: Database, userId: string): Promise<void> {
   const { docs } = await database.userBlocks.where('blockedId', '==', userId).get();
   for (const block of docs) {
-    const conversationRef = database.conversations.doc(getPairId(userId, block.data().blockerId));
+    const { blockerId } = block.data();
+    const conversationRef = database.conversations.doc(getPairId(userId, blockerId));
     await retryOnConflict(async () => {
       const [conversation, current] = await Promise.all([conversationRef.get(), block.ref.get()]);
       if (conversation.exists && current.exists)
         await block.ref.update({ blockedProfile: DELETED_USER_PROFILE });
-      else await block.ref.delete();
+      else await deleteBlock(database, blockerId, userId);
     });
   }
 }
 
-/** Removes all that names the user, except their profile, what partners keep, and evidence. */
+/** Deletes the user's data, except the user document, the chats that partners keep, and evidence. */
 export async function deleteUserData(
   context: ServiceContext,
   {

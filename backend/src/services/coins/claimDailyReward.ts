@@ -15,7 +15,7 @@ export function claimDailyReward(
 
   return context.database.firestore.runTransaction(async transaction => {
     const user = requireCaller(await transaction.get(userRef));
-    // Only a later day is due, so a change of time zone cannot repeat a day.
+    // The comparison is strict, so that a change of time zone cannot pay a day twice.
     const isDue = day > user.lastDailyRewardDay;
     const lastDailyRewardDay = isDue ? day : user.lastDailyRewardDay;
 

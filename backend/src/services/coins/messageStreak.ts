@@ -25,14 +25,9 @@ function isRewardDue(activity: DailyActivityDocument | undefined): boolean {
 }
 
 /** Returns the streak of the user's day at `time`, or null if its reward is paid. */
-export async function findUnrewardedStreak(
-  database: Database,
-  user: User,
-  time: Timestamp,
-): Promise<StreakKey | null> {
-  const key = { userId: user.id, day: getCalendarDay(time, user.timeZone) };
-  const activity = (await getActivityRef(database, key).get()).data();
-  return activity?.isRewarded ? null : key;
+export function findUnrewardedStreak(user: User, time: Timestamp): StreakKey | null {
+  const day = getCalendarDay(time, user.timeZone);
+  return day === user.lastStreakRewardDay ? null : { userId: user.id, day };
 }
 
 export function incrementStreak(database: Database, batch: WriteBatch, key: StreakKey): void {
@@ -53,5 +48,6 @@ export async function rewardStreakIfDue(context: ServiceContext, key: StreakKey)
     database.coinLedger.doc(`${key.userId}_streak_${key.day}`),
   );
   batch.update(activityRef, { isRewarded: true });
+  batch.update(database.users.doc(key.userId), { lastStreakRewardDay: key.day });
   await commitUnlessDuplicate(batch);
 }

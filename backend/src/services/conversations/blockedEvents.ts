@@ -15,7 +15,7 @@ export async function acknowledgeBlockedEvent(
 ): Promise<EventReceipt> {
   const now = context.getTime();
   const sender = requireCaller(await context.database.users.doc(senderId).get());
-  const streakKey = await findUnrewardedStreak(context.database, sender, now);
+  const streakKey = findUnrewardedStreak(sender, now);
   if (streakKey) {
     await markEventProcessed(context, eventKey, streakKey);
     await rewardStreakIfDue(context, streakKey);

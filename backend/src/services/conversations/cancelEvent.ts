@@ -6,7 +6,7 @@ import { findEventReceipt } from './eventReceipts';
 import { requireMembership } from './membership';
 import { markEventCanceled } from './processedEvents';
 
-/** Deletes an event whose write may be stored, lost or still on its way. */
+/** Deletes an event whose write can be committed, lost or still in flight. */
 export async function cancelEvent(
   context: ServiceContext,
   userId: string,

@@ -17,7 +17,7 @@ function addEvent(days: DaysTogether, { senderId, createdAt }: SentEvent): DaysT
   };
 }
 
-/** `events` are oldest first. Adding an event again changes nothing. A match counts no days. */
+/** `events` are oldest first. Is idempotent for each event, and skips a match chat. */
 export function addToDaysTogether(conversation: StoredConversation, events: SentEvent[]): Changes {
   if (conversation.isMatch || events.length === 0) return {};
   return { daysTogether: events.reduce(addEvent, conversation.daysTogether ?? NO_DAYS) };
@@ -28,7 +28,7 @@ export async function listSentEvents(events: Query<StoredEvent>): Promise<SentEv
   return docs.map(snapshot => snapshot.data());
 }
 
-/** Adds the events from `conversation.lastEventAt` to `until`. Reads none on a counted day. */
+/** Adds the events from `conversation.lastEventAt` to `until`. Reads nothing if that day is counted. */
 export async function deriveDaysTogether(
   events: Query<StoredEvent>,
   conversation: StoredConversation,

@@ -1,4 +1,10 @@
-import { AppError, DELETED_EVENT_CONTENT, isMessageType, type EndpointRequest } from '@poppet/core';
+import {
+  AppError,
+  getPartnerId,
+  DELETED_EVENT_CONTENT,
+  isMessageType,
+  type EndpointRequest,
+} from '@poppet/core';
 import { FieldValue } from 'firebase-admin/firestore';
 import type { StoredEvent } from '../../database/documents';
 import { withUpdateTime } from '../../database/updateTime';
@@ -11,7 +17,7 @@ import { assertMissingEventIsExpected, requireMembership } from './membership';
 import { refreshPrivateReadMark } from './privateReadMarks';
 import { refreshSummary } from './summary';
 
-/** Returns true for a message that is not unsent, and for another event with text from its sender. */
+/** Returns true for a message that is not unsent, and for a gift with a note. */
 export function hasUserContent(event: StoredEvent): boolean {
   return isMessageType(event.type) ? !event.deletedAt : event.body !== null;
 }
@@ -22,7 +28,7 @@ export async function clearEventContent(
   event: StoredEvent,
   reasonFields: Pick<StoredEvent, 'isModerated'> = {},
 ) {
-  // The bytes go first, because a retry can find them only while the event has their URLs.
+  // The files are deleted first, because a retry finds them through the event's URLs.
   await Promise.all(
     getEventMediaIds(event).map(id => deleteMediaFile(database, event.senderId, id)),
   );
@@ -43,14 +49,12 @@ export async function clearEventContent(
   );
 }
 
-/** Updates the summary and the recipient's unread count after `clearEventContent`. */
-export async function refreshAfterRemoval(
-  context: ServiceContext,
-  conversationId: string,
-  recipientId: string,
-) {
-  const conversation = await refreshSummary(context, conversationId);
-  await refreshPrivateReadMark(context.database, recipientId, conversationId);
+/** Updates the summary and the recipient's unread count. `event` is the newest one that was cleared. */
+export async function refreshAfterRemoval(context: ServiceContext, event: StoredEvent) {
+  const conversation = await refreshSummary(context, event, 'removal');
+  if (!conversation) return undefined;
+  const recipientId = getPartnerId(conversation.memberIds, event.senderId);
+  await refreshPrivateReadMark(context.database, recipientId, event.conversationId);
   return conversation;
 }
 
@@ -72,6 +76,6 @@ export async function deleteEvent(
 
   await retainEventContent(context, membership.conversation, event);
   await clearEventContent(context, event);
-  const conversation = await refreshAfterRemoval(context, conversationId, membership.partnerId);
+  const conversation = await refreshAfterRemoval(context, event);
   if (conversation) await replaceEventPush(context, { conversation, event });
 }

@@ -50,6 +50,6 @@ export async function editEvent(
   });
   if (!event) return;
 
-  const conversation = await refreshSummary(context, event.conversationId);
+  const conversation = await refreshSummary(context, event, 'edit');
   if (conversation && event.body !== body) await replaceEventPush(context, { conversation, event });
 }

@@ -1,10 +1,4 @@
-import {
-  AppError,
-  REQUEST_TIMEOUT_MS,
-  type EndpointRequest,
-  type EventKey,
-  type EventReceipt,
-} from '@poppet/core';
+import { AppError, type EndpointRequest, type EventKey, type EventReceipt } from '@poppet/core';
 import type { Database } from '../../database/database';
 import type { ServiceContext } from '../context';
 import { setMood, assertMoodQuotaLeft } from '../users/moods';
@@ -26,7 +20,10 @@ export async function findEventReceipt(
   return event && { createdAt: event.createdAt.toMillis() };
 }
 
-/** Explains a `permission-denied` write. A duplicate and a blocked event both count as sent. */
+/**
+ * Explains a `permission-denied` write. A duplicate and a blocked event both count as sent. A cause
+ * that has ended since the write gives `event_refused`, after which the app writes once more.
+ */
 export async function resolveDeniedEvent(
   context: ServiceContext,
   userId: string,
@@ -38,9 +35,7 @@ export async function resolveDeniedEvent(
 
   assertCanSend(membership);
   if (membership.blockStatus !== 'blocked_by_partner') {
-    // The window can have ended between the denied write and this request.
-    const earliestWriteTimeMs = context.getTime().toMillis() - 2 * REQUEST_TIMEOUT_MS;
-    assertSendWindowNotFull(membership.conversation, userId, earliestWriteTimeMs);
+    assertSendWindowNotFull(membership.conversation, userId, context.getTime().toMillis());
     if (moodItemId) assertMoodQuotaLeft(requireCaller(membership.caller), context.getTime());
     throw new AppError(
       'event_refused',

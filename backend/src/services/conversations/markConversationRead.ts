@@ -1,12 +1,13 @@
-import { getPartnerId, type EndpointRequest } from '@poppet/core';
+import { AppError, getPartnerId, type EndpointRequest } from '@poppet/core';
 import type { StoredConversation } from '../../database/documents';
 import type { ServiceContext } from '../context';
-import { hasBlocked } from '../users/blockStatus';
+import { listBlockedUserIds } from '../users/blockStatus';
+import { findActiveUser } from '../users/users';
 import { assertIsMember, assertMissingEventIsExpected, requireMembership } from './membership';
 import { advancePrivateReadMark, refreshPrivateReadMark } from './privateReadMarks';
 import { countUnreadEvents, updateSummary } from './summary';
 
-/** Reading the newest event costs three document reads: the user, the conversation and one block. */
+/** Reading the newest event costs two document reads: the user and the conversation. */
 export async function markConversationRead(
   { database }: ServiceContext,
   userId: string,
@@ -23,18 +24,20 @@ export async function markConversationRead(
     return lastEventAt;
   }
 
-  const user = (await database.users.doc(userId).get()).data();
-  if (user?.privacySettings?.sharesSeenAndTyping === false) {
+  const user = findActiveUser(await database.users.doc(userId).get());
+  if (!user) throw new AppError('conversation_not_found', `user ${userId} has no active profile`);
+  if (user.privacySettings?.sharesSeenAndTyping === false) {
     const conversation = (await database.conversations.doc(conversationId).get()).data();
     assertIsMember(conversation, userId, conversationId);
     const readAt = await findReadTime(conversation);
     return advancePrivateReadMark(database, userId, conversationId, readAt.toMillis());
   }
 
+  const blockedIds = await listBlockedUserIds(database, user);
   const updatedConversation = await updateSummary(database, conversationId, async conversation => {
     assertIsMember(conversation, userId, conversationId);
     // The blocked user can read the conversation, so the blocker's activity must not change it.
-    if (await hasBlocked(database, userId, getPartnerId(conversation.memberIds, userId))) return {};
+    if (blockedIds.includes(getPartnerId(conversation.memberIds, userId))) return {};
 
     const readAt = await findReadTime(conversation);
     const previousReadAt = conversation.lastReadAt[userId];
@@ -45,6 +48,6 @@ export async function markConversationRead(
     return { lastReadAt, unread: { ...conversation.unread, [userId]: unreadCount } };
   });
   assertIsMember(updatedConversation, userId, conversationId);
-  if (user?.privateReadMarks?.[conversationId])
+  if (user.privateReadMarks?.[conversationId])
     await refreshPrivateReadMark(database, userId, conversationId);
 }

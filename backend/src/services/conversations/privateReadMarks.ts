@@ -18,7 +18,7 @@ async function deriveMark(
   if (readAt <= (lastReadAt[userId]?.toMillis() ?? 0)) return undefined;
   if (readAt === lastEventAt.toMillis()) return { readAt, readCount: unread[userId] ?? 0 };
 
-  // Includes the fraction of a millisecond that `readAt` lacks.
+  // `readAt` is truncated to milliseconds, while `createdAt` has microseconds.
   const readUntil = Timestamp.fromMillis(readAt + 0.999);
   const readSummary = { ...conversation, lastEventAt: readUntil };
   return {
@@ -61,7 +61,7 @@ export function advancePrivateReadMark(
   });
 }
 
-/** Counts an existing mark again, or removes it once the conversation's `lastReadAt` covers it. */
+/** Recomputes an existing mark's `readCount`, or removes the mark once the conversation's `lastReadAt` covers it. */
 export function refreshPrivateReadMark(database: Database, userId: string, conversationId: string) {
   return advancePrivateReadMark(database, userId, conversationId, 0);
 }

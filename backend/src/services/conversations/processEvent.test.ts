@@ -185,6 +185,13 @@ describe('send rate', () => {
     await expect(resolveDenied()).rejects.toMatchObject({ code: 'send_rate_exceeded' });
   });
 
+  it('does not name the rate once the full window has ended', async () => {
+    await sendBurst(60);
+    advanceTime({ seconds: 120 });
+
+    await expect(resolveDenied()).rejects.toMatchObject({ code: 'event_refused' });
+  });
+
   it('starts a new window after a minute', async () => {
     await sendEvents(3);
     advanceTime({ minutes: 1 });
@@ -235,6 +242,15 @@ describe('streak', () => {
     await sendEvents(eventCount);
 
     expect([await getCoinBalance('ann'), await getLedgerSum('ann')]).toEqual([coins, coins]);
+  });
+
+  it('stops counting once the reward is paid', async () => {
+    await context.database.dailyActivity.doc('ann_2025-03-10').set({ eventCount: 19 });
+    await sendEvent();
+
+    await sendEvent({ clientId: 'event-2' });
+
+    expect(await getDocument('dailyActivity/ann_2025-03-10')).toMatchObject({ eventCount: 20 });
   });
 
   it('pushes an event whose reward fails', async () => {

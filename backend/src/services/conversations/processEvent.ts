@@ -21,12 +21,12 @@ export async function processEvent(context: ServiceContext, event: StoredEvent):
   const sender = findActiveUser(senderSnapshot);
   if (!conversation || !sender) return;
 
-  const streakKey = await findUnrewardedStreak(context.database, sender, event.createdAt);
+  const streakKey = findUnrewardedStreak(sender, event.createdAt);
   const isFirstDelivery = await markEventProcessed(context, event, streakKey);
   if (!isFirstDelivery && (await deleteIfCanceled(context, event))) return;
 
   const events = context.database.getEvents(event.conversationId);
-  // A redelivery repeats the reward but not the push, so the push goes first.
+  // The push precedes the reward, because a redelivery after a failure retries only the reward.
   if (isFirstDelivery && !(await isAboveSendRate(events, conversation, event))) {
     await sendEventPush(context, { event, conversation });
   }

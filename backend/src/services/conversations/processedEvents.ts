@@ -1,18 +1,18 @@
 import type { EventKey } from '@poppet/core';
-import { milliseconds } from 'date-fns/milliseconds';
-import { Timestamp } from 'firebase-admin/firestore';
+import type { Timestamp } from 'firebase-admin/firestore';
 import { commitUnlessDuplicate } from '../../database/writeConflicts';
+import { addDaysToTime } from '../calendarDays';
 import { incrementStreak, type StreakKey } from '../coins/messageStreak';
 import type { ServiceContext } from '../context';
 
 /** Longer than the 24 hours for which Cloud Functions retries a trigger. */
-const PROCESSED_MARKER_TTL_MS = milliseconds({ days: 2 });
+const MARKER_RETENTION_DAYS = 2;
 
 function getMarkerExpiry({ getTime }: ServiceContext): Timestamp {
-  return Timestamp.fromMillis(getTime().toMillis() + PROCESSED_MARKER_TTL_MS);
+  return addDaysToTime(getTime(), MARKER_RETENTION_DAYS);
 }
 
-/** Takes the marker of an event that can still arrive, so that its trigger finds it canceled. */
+/** Writes the marker of an event that is not stored yet, so that its trigger deletes the event. */
 export async function markEventCanceled(
   context: ServiceContext,
   { conversationId, clientId }: EventKey,

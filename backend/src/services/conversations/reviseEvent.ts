@@ -16,8 +16,8 @@ interface Revision extends EventKey {
 }
 
 /**
- * Applies an edit or a reaction with a compare-and-set, so that one which races an unsend cannot
- * follow it. Returns the event as it was read, or undefined if the request has no effect.
+ * Applies an edit or a reaction with a compare-and-set, so that it cannot overwrite a concurrent
+ * unsend. Returns the event as it was read, or undefined if the request has no effect.
  */
 export async function reviseEvent(
   database: Database,
@@ -38,7 +38,7 @@ export async function reviseEvent(
     if (event.deletedAt || newRevision < storedRevision) return undefined;
 
     const changes = await getChanges(event);
-    // A request that changes nothing still outdates the requests that are on their way.
+    // The revision is stored even without changes, so that older requests in flight are ignored.
     if (changes || (revision ?? 0) > storedRevision) {
       const revisions = { ...event.revisions, [revisionKey]: newRevision };
       await snapshot.ref.update(withUpdateTime({ ...changes, revisions }), {

@@ -6,7 +6,7 @@ type StoredSendWindow = SendWindow<Timestamp>;
 
 const WINDOW_MS = 60_000;
 
-/** Events that were stored before their triggers filled the window extend it in proportion. */
+/** A window with more than MAX_EVENTS_PER_MINUTE events, after a burst, is longer in proportion. */
 function getEndTimeMs({ startedAt, eventCount }: StoredSendWindow): number {
   return startedAt.toMillis() + WINDOW_MS * Math.max(1, eventCount / MAX_EVENTS_PER_MINUTE);
 }

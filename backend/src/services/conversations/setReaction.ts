@@ -3,7 +3,7 @@ import type { ServiceContext } from '../context';
 import { requireMembership } from './membership';
 import { reviseEvent } from './reviseEvent';
 
-/** Leaves the conversation document unchanged, so a reaction is neither unread nor newest. */
+/** Leaves the conversation document unchanged, so a reaction affects neither `unread` nor `lastEvent`. */
 export async function setReaction(
   { database }: ServiceContext,
   userId: string,

@@ -116,7 +116,7 @@ function appendEvent(conversation: StoredConversation, event: StoredEvent): Summ
   };
 }
 
-/** Costs two reads for an event whose trigger is the next in order, and derives it all otherwise. */
+/** Costs two reads if `event` is the only one after `lastEventAt`, and derives the summary otherwise. */
 export function addEventToSummary(context: ServiceContext, event: StoredEvent) {
   const events = context.database.getEvents(event.conversationId);
   return updateSummary(context.database, event.conversationId, async conversation => {
@@ -135,12 +135,31 @@ export function addEventToSummary(context: ServiceContext, event: StoredEvent) {
   });
 }
 
-/** Brings the summary up to date after an edit or a deletion. */
-export function refreshSummary(context: ServiceContext, conversationId: string) {
+/** Updates the summary after a change to `event`, or to several of its sender's that end with it. */
+export function refreshSummary(
+  context: ServiceContext,
+  { conversationId, senderId, createdAt }: StoredEvent,
+  change: 'edit' | 'removal',
+) {
   const events = context.database.getEvents(conversationId);
-  return updateSummary(context.database, conversationId, conversation =>
-    deriveSummary(context, events, conversation),
-  );
+  return updateSummary(context.database, conversationId, async conversation => {
+    const { lastEvent, lastEventAt, memberIds, unread } = conversation;
+    // The event's trigger can be about to write the former content, and this write makes it retry.
+    if (!lastEvent || createdAt > lastEventAt) return deriveSummary(context, events, conversation);
+
+    const readerId = getPartnerId(memberIds, senderId);
+    const [currentEvent, unreadCount] = await Promise.all([
+      events
+        .doc(lastEvent.clientId)
+        .get()
+        .then(snapshot => snapshot.data()),
+      change === 'removal' ? countUnreadEvents(events, conversation, readerId) : unread[readerId],
+    ]);
+    return {
+      lastEvent: currentEvent ? buildLastEvent(currentEvent) : lastEvent,
+      unread: { ...unread, [readerId]: unreadCount ?? 0 },
+    };
+  });
 }
 
 /**

@@ -24,7 +24,7 @@ export async function updateChatSettings(
     const user = requireCaller(await transaction.get(userRef));
     transaction.update(userRef, applyChatSettingsChange(user, { ...request, clearedUntil }, nowMs));
   });
-  // Deleted events are no longer unread, but they were not seen.
+  // A private mark clears the unread count without showing Seen to the partner.
   if (clearedUntil > 0)
     await advancePrivateReadMark(database, userId, conversationId, clearedUntil);
 }

@@ -38,7 +38,8 @@ async function searchByName(database: Database, callerId: string, searchText: st
   const userIds = new Set(results.flatMap(({ docs }) => docs.map(name => name.data().userId)));
   const users = await findVisibleUsers(database, callerId, [...userIds].slice(0, MAX_RESULT_COUNT));
 
-  // A user who blocked the caller has their earlier name here, so a later one must not find them.
+  // A user who blocked the caller is shown with their name at the time of the block, so a match
+  // with only their current name would reveal that name.
   return users.filter(({ displayName }) => getSearchKey(displayName).includes(searchKey));
 }
 

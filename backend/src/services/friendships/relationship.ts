@@ -6,11 +6,15 @@ import { getPairHistoryRef } from '../users/pairHistories';
 import { requireCaller, requireTargetUser } from '../users/users';
 import { getFriendshipRef, isPendingFrom } from './friendshipDocuments';
 
-/** Reads both users and what is between them. A block by the partner causes no error. */
-export async function readRelationship(
+interface PairIds {
+  callerId: string;
+  partnerId: string;
+}
+
+export async function readPairDocuments(
   database: Database,
   transaction: Transaction,
-  { callerId, partnerId }: { callerId: string; partnerId: string },
+  { callerId, partnerId }: PairIds,
 ) {
   const [caller, partner, friendship, callerBlock, partnerBlock, history] = await Promise.all([
     transaction.get(database.users.doc(callerId)),
@@ -20,6 +24,18 @@ export async function readRelationship(
     transaction.get(getBlockRef(database, partnerId, callerId)),
     transaction.get(getPairHistoryRef(database, callerId, partnerId)),
   ]);
+  return { caller, partner, friendship, callerBlock, partnerBlock, history };
+}
+
+/** Throws if either user is inactive or the caller blocked the partner, but not for the reverse block. */
+export async function readRelationship(
+  database: Database,
+  transaction: Transaction,
+  userIds: PairIds,
+) {
+  const { callerId, partnerId } = userIds;
+  const { caller, partner, friendship, callerBlock, partnerBlock, history } =
+    await readPairDocuments(database, transaction, userIds);
   if (callerBlock.exists)
     throw new AppError('user_blocked', `the caller blocked user ${partnerId}`);
   return {

@@ -29,7 +29,7 @@ function assertCooldownElapsed(declined: StoredFriendship, callerId: string, now
   }
 }
 
-/** A repeated request, and one to a user who left the caller's match chat, waits unannounced. */
+/** Returns false for a recently repeated request, and if the partner left the pair's match chat. */
 function shouldNotify(
   history: PairHistoryDocument | undefined,
   { callerId, partnerId, now }: { callerId: string; partnerId: string; now: Timestamp },

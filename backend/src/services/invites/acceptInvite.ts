@@ -38,8 +38,11 @@ function wasRejectedByInviter(
   return partnerBlock !== undefined || wasDeclined || wasRemoved || wasLeft;
 }
 
-/** An account rewards once, if it is newer than the link and its address has never rewarded. */
-async function earnsReward(
+/**
+ * Returns true if `invitee` signed up after the link was created, and neither their account nor
+ * their e-mail address has earned an inviter a reward before.
+ */
+async function isRewardDue(
   database: Database,
   transaction: Transaction,
   invitee: User,
@@ -72,7 +75,7 @@ function writeWave(
   });
 }
 
-/** Returns the inviter's notification if this call made the two friends. */
+/** Returns the inviter's notification if this call created the friendship, and null otherwise. */
 async function redeemLink(
   context: ServiceContext,
   transaction: Transaction,
@@ -92,14 +95,14 @@ async function redeemLink(
   if (friendship?.status === 'accepted') return null;
 
   const conversation = (await transaction.get(database.conversations.doc(conversationId))).data();
-  const isWelcome = !wasRejectedByInviter(relationship, conversation);
-  const isOpen =
+  const wasRejected = wasRejectedByInviter(relationship, conversation);
+  const isLinkActive =
     !link.isUsed && isWithinDays(link.createdAt, context.getTime(), INVITE_LINK_INSTANT_DAYS);
-  const isRewarded = isWelcome && (await earnsReward(database, transaction, invitee, link));
-  const makesFriends = hasPartnerRequested || (isOpen && isWelcome);
+  const isRewarded = !wasRejected && (await isRewardDue(database, transaction, invitee, link));
+  const createsFriendship = hasPartnerRequested || (isLinkActive && !wasRejected);
 
-  if (makesFriends) {
-    // The link stands for the inviter's request.
+  if (createsFriendship) {
+    // No friend request is stored: sharing the link counts as the inviter's request.
     await writeAcceptedRequest(context, transaction, {
       requester: inviter,
       recipient: invitee,
@@ -109,7 +112,7 @@ async function redeemLink(
     writeWave(database, transaction, inviterId, conversationId);
   }
   if (isRewarded) rewardInviter(context, transaction, { inviter, invitee });
-  return makesFriends ? { type: 'invite_accepted', recipient: inviter, actor: invitee } : null;
+  return createsFriendship ? { type: 'invite_accepted', recipient: inviter, actor: invitee } : null;
 }
 
 export async function acceptInvite(

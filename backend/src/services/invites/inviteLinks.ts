@@ -72,7 +72,7 @@ export async function requireInvite(context: ServiceContext, input: string, clie
   throw new AppError('invite_not_found', 'code matches no link of an active user');
 }
 
-/** Does not tell whether the link still befriends, because that would reveal a block. */
+/** Omits whether the link would create a friendship at once, because that would reveal a block. */
 export async function getInvitePreview(
   context: ServiceContext,
   callerId: string | null,

@@ -16,7 +16,7 @@ import { createOptOutToken } from './optOut';
 
 type Invite = InviteDocument<Timestamp>;
 
-/** An inviter has one invite for each address, and one for each name under which they shared. */
+/** The id is unique by inviter and `target`, or by inviter and `inviterName` if `target` is empty. */
 export function getInviteRef(database: Database, { inviterId, target, inviterName }: Invite) {
   return database.invites.doc(`${inviterId}_${getHashedId(target || inviterName)}`);
 }

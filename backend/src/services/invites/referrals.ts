@@ -18,7 +18,7 @@ import type { User } from '../users/users';
 
 interface Referral {
   inviterId: string;
-  /** Whether the new user named the inviter, which is their consent to be introduced. */
+  /** Whether the new user entered the inviter's name, which lets the inviter see their profile. */
   isNamed: boolean;
   /** Absent if the inviter sent no e-mail to the new user's address. */
   inviteRef?: DocumentReference;
@@ -79,7 +79,7 @@ export async function findReferrals(
   return [{ inviterId: namedId, isNamed: true, inviteRef }, ...otherReferrals];
 }
 
-/** Stores a friend request, and returns its notification. Whoever did not ask is the one to accept. */
+/** Stores a friend request from the invitee if `isNamed`, or else from the inviter. Returns its notification. */
 export function writeReferralRequest(
   context: ServiceContext,
   transaction: Transaction,

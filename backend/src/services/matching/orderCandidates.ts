@@ -1,4 +1,4 @@
-/** The join of a user who was enqueued this recently can still be looking for a partner. */
+/** Within this time of `enqueuedAt`, a user's `joinMatchQueue` call can still be running. */
 const SIMULTANEOUS_JOIN_MS = 1000;
 
 interface QueueEntry {

@@ -53,9 +53,9 @@ export async function removeReportedContent(
     const event = (await context.database.getEvents(conversationId).doc(clientId).get()).data();
     if (!event || !hasUserContent(event)) continue;
     await clearEventContent(context, event, { isModerated: true });
+    await refreshAfterRemoval(context, event);
     removedCount++;
   }
-  if (removedCount > 0) await refreshAfterRemoval(context, conversationId, report.reporterId);
   await closeReport(context, report, 'content_removed');
   return removedCount;
 }

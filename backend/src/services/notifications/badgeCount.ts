@@ -1,6 +1,7 @@
 import { getPairId } from '@poppet/core';
 import { AggregateField } from 'firebase-admin/firestore';
 import type { Database } from '../../database/database';
+import { listBlockedUserIds } from '../users/blockStatus';
 import type { User } from '../users/users';
 
 /** The events that the user has read with Seen turned off, which `unread` still counts. */
@@ -9,10 +10,10 @@ function getPrivateReadCount(user: User, conversationId: string): number {
 }
 
 async function countBlockedUnreadEvents(database: Database, user: User): Promise<number> {
-  const blocks = await database.userBlocks.where('blockerId', '==', user.id).get();
+  const blockedIds = await listBlockedUserIds(database, user);
   const counts = await Promise.all(
-    blocks.docs.map(async block => {
-      const conversationId = getPairId(user.id, block.data().blockedId);
+    blockedIds.map(async blockedId => {
+      const conversationId = getPairId(user.id, blockedId);
       const conversation = (await database.conversations.doc(conversationId).get()).data();
       return (conversation?.unread[user.id] ?? 0) - getPrivateReadCount(user, conversationId);
     }),
@@ -22,7 +23,7 @@ async function countBlockedUnreadEvents(database: Database, user: User): Promise
 
 /**
  * Returns the number on the app's Chats tab, which leaves out blocked users. `visibleCount` events
- * are known not to be blocked, which saves the reads of the blocks if no other event is unread.
+ * are known not to be blocked, so the blocked chats are read only if more events are unread.
  */
 export async function getBadgeCount(
   database: Database,

@@ -21,3 +21,13 @@ it.each([
     expect(getSentPushes()).toEqual([]);
   },
 );
+
+it('sends no push to a suspended recipient', async () => {
+  await updateUser('bob', { suspension: { reason: 'spam' } });
+  const actor = { ...(await getDocument('users/ann')), id: 'ann' };
+  const recipient = { ...(await getDocument('users/bob')), id: 'bob' };
+
+  await notifyUser(context, { type: 'friend_accepted', recipient, actor });
+
+  expect(context.pushSender.sendPush).not.toHaveBeenCalled();
+});

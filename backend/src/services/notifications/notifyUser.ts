@@ -38,7 +38,7 @@ export async function notifyUser(
   });
 
   const { setting, body } = NOTIFICATION_TEMPLATES[type];
-  if (!isStored || !recipient.notificationSettings[setting]) return;
+  if (!isStored || recipient.suspension || !recipient.notificationSettings[setting]) return;
   await sendPush(context, recipient, {
     kind: 'show',
     eventTime: notification.createdAt.toMillis(),

@@ -45,6 +45,7 @@ describe('between friends', () => {
     { mutedConversationIds: ['ann_bob'] },
     { mutedUntil: { ann_bob: START_TIME_MS + 60_000 } },
     { pushToken: null },
+    { suspension: { reason: 'spam' } },
   ])('sends no push to a recipient with %j', async changes => {
     await updateUser('bob', changes);
 

@@ -10,7 +10,7 @@ import type { Timestamp } from 'firebase-admin/firestore';
 import type { Database } from '../../database/database';
 import type { StoredConversation, StoredEvent } from '../../database/documents';
 import type { ServiceContext } from '../context';
-import { hasBlocked } from '../users/blockStatus';
+import { listBlockedUserIds } from '../users/blockStatus';
 import { findActiveUser, requireCaller, type User } from '../users/users';
 import { sendPush } from './sendPush';
 
@@ -40,11 +40,13 @@ async function findRecipient(database: Database, { conversation, event }: Conver
   const privateMark = recipient.privateReadMarks?.[event.conversationId];
   if (privateMark && privateMark.readAt >= event.createdAt.toMillis()) return undefined;
   // The rules checked for a block when the event was written, but this runs later.
-  return (await hasBlocked(database, recipientId, event.senderId)) ? undefined : recipient;
+  const blockedIds = await listBlockedUserIds(database, recipient);
+  return blockedIds.includes(event.senderId) ? undefined : recipient;
 }
 
 function isSilenced({ getTime }: ServiceContext, recipient: User, conversationId: string): boolean {
   return (
+    recipient.suspension !== undefined ||
     !recipient.notificationSettings.messages ||
     isConversationMuted(recipient, conversationId, getTime().toMillis())
   );
@@ -55,7 +57,7 @@ function describeEvent(
   event: LastEvent<Timestamp>,
   { isMatch, memberProfiles }: StoredConversation,
 ) {
-  // The conversation has the name that the recipient is allowed to know.
+  // `memberProfiles` has the name that the recipient's app shows.
   const partnerName = (memberProfiles[event.senderId] ?? DELETED_USER_PROFILE).displayName;
   const settings = recipient.notificationSettings;
   const viewer = { userId: recipient.id, partnerName, isMatch, settings };
@@ -98,21 +100,31 @@ export async function sendEventPush(
   );
 }
 
+async function findNewestSenderEvent(
+  database: Database,
+  { conversation, event }: ConversationEvent,
+) {
+  if (conversation.lastEvent?.senderId === event.senderId) return conversation.lastEvent;
+  const senderEvents = database
+    .getEvents(event.conversationId)
+    .where('senderId', '==', event.senderId);
+  return (await senderEvents.orderBy('createdAt', 'desc').limit(1).get()).docs[0]?.data();
+}
+
 /** Updates the recipient's notification, without a sound, after an edit or an unsend of `event`. */
 export async function replaceEventPush(
   context: ServiceContext,
   change: ConversationEvent,
 ): Promise<void> {
-  const { conversationId, senderId } = change.event;
+  const { conversationId } = change.event;
   const recipient = await findRecipient(context.database, change);
   if (!recipient) return;
 
-  const senderEvents = context.database.getEvents(conversationId).where('senderId', '==', senderId);
-  const [newest] = (await senderEvents.orderBy('createdAt', 'desc').limit(1).get()).docs;
-  if (!newest) return;
+  const newestEvent = await findNewestSenderEvent(context.database, change);
+  if (!newestEvent) return;
 
   const target = { screen: 'chat', conversationId } as const;
-  const description = describeEvent(recipient, newest.data(), change.conversation);
+  const description = describeEvent(recipient, newestEvent, change.conversation);
   // A notification from before the mute can still be displayed.
   await sendPush(
     context,

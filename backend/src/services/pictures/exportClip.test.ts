@@ -207,3 +207,14 @@ describe('the cache and the quota', () => {
     expect(await exportClip(context, 'ann', EVENT_KEY)).toHaveProperty('url');
   });
 });
+
+it('serves a file that replaced an expired, larger one', async () => {
+  const smallBytes = Buffer.from('frames');
+  await exportClip(context, 'ann', { itemId: 'mood_happy' });
+  advanceTime({ days: 365 });
+  renderer.renderPicture.mockResolvedValue({ mimeType: 'image/gif', bytes: smallBytes });
+
+  const { url } = await exportClip(context, 'ann', { itemId: 'mood_happy' });
+
+  expect(await findFile(url)).toEqual({ mimeType: 'image/gif', bytes: smallBytes });
+});

@@ -80,7 +80,7 @@ async function describeEvent(
     giftTo: partnerId,
   };
 
-  // The partner's copy is what the chat shows, and a block freezes it.
+  // Uses `memberProfiles`, as the chat does, because a block stops the updates to that copy.
   const getAvatar = (userId: string) => conversation.memberProfiles[userId]?.avatar ?? null;
   const getSide = (userId: string | null) => (userId === callerId ? 'user' : 'partner');
   const itemId = event.itemId ?? '';

@@ -11,7 +11,7 @@ export interface PictureEntry {
   userIds: string[];
 }
 
-/** A cached file must outlast the download that follows a request for it. */
+/** A file that expires sooner is rendered again, because its download could otherwise fail. */
 const MIN_REMAINING_DAYS = 0.01;
 
 export function getPictureId({ picture, userIds }: PictureEntry): string {
@@ -24,8 +24,9 @@ export async function findPictureFile(
   pictureId: string,
 ): Promise<PictureFile | null> {
   const { docs } = await database.pictureChunks.where('pictureId', '==', pictureId).get();
-  const chunks = docs.map(snapshot => snapshot.data());
-  const [first] = chunks;
+  const first = docs[0]?.data();
+  // An expired, larger version of the file can have left further chunks.
+  const chunks = docs.slice(0, first?.chunkCount).map(snapshot => snapshot.data());
   if (!first || chunks.length !== first.chunkCount || first.expiresAt <= getTime()) return null;
   return { mimeType: first.mimeType, bytes: Buffer.concat(chunks.map(chunk => chunk.bytes)) };
 }

@@ -1,8 +1,10 @@
+import { FieldValue } from 'firebase-admin/firestore';
 import {
   createFriends,
   createUser,
   sendEvent,
   renameUser,
+  storeEvent,
   updateUser,
 } from '../../testing/fixtures';
 import {
@@ -15,6 +17,7 @@ import { context, getPushPayloads, getSentPushes } from '../../testing/testConte
 import { purchaseItem } from '../coins/purchaseItem';
 import { deleteEvent } from '../conversations/deleteEvent';
 import { markConversationRead } from '../conversations/markConversationRead';
+import { processEvent } from '../conversations/processEvent';
 import { findContacts } from '../discovery/findContacts';
 import { searchUsers } from '../discovery/searchUsers';
 import { sendFriendRequest } from '../friendships/sendFriendRequest';
@@ -53,8 +56,28 @@ describe('between friends', () => {
 
     expect(await getAllDocuments()).toEqual({
       ...unchanged,
+      'users/ann': { ...unchanged['users/ann'], blockedUserIds: ['bob'] },
       'userBlocks/ann_bob': expect.objectContaining({ blockerId: 'ann', blockedId: 'bob' }),
     });
+  });
+
+  it("removes an unblocked user from the blocker's `blockedUserIds`", async () => {
+    await blockBob();
+
+    await unblockUser(context, 'ann', { userId: 'bob' });
+
+    expect(await getDocument('users/ann')).toMatchObject({ blockedUserIds: [] });
+  });
+
+  it('sends no late push to a blocker whose document has no `blockedUserIds` yet', async () => {
+    await updateUser('ann', { blockedUserIds: FieldValue.delete() });
+    const event = await storeEvent({ senderId: 'bob', clientId: 'event-2' });
+    await blockBob();
+    context.pushSender.sendPush.mockClear();
+
+    await processEvent(context, event);
+
+    expect(getSentPushes()).toEqual([]);
   });
 
   it("spends the blocked user's repeated gift once and delivers nothing", async () => {

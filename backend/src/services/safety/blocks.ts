@@ -1,18 +1,15 @@
 import { AppError, DELETED_USER_PROFILE, getPairId, type EndpointRequest } from '@poppet/core';
 import { deleteQueryResults } from '../../database/batches';
 import type { ServiceContext } from '../context';
-import {
-  deletePendingRequest,
-  getFriendshipRef,
-  isPendingFrom,
-} from '../friendships/friendshipDocuments';
+import { deletePendingRequest, isPendingFrom } from '../friendships/friendshipDocuments';
+import { readPairDocuments } from '../friendships/relationship';
 import { clearNotification } from '../notifications/sendEventPush';
 import { copyProfileToPartner } from '../profiles/profileCopies';
-import { getBlockRef } from '../users/blockStatus';
-import { getPairHistoryRef, getVisibleProfile } from '../users/pairHistories';
+import { createBlock, deleteBlock } from '../users/blockStatus';
+import { getVisibleProfile } from '../users/pairHistories';
 import { findActiveUser, getLimitedProfile, requireCaller } from '../users/users';
 
-/** No later unsend or removal pushes to the blocker, so their notification has to go now. */
+/** A later unsend sends no push to the blocker, so the displayed notification is removed now. */
 async function clearBlockedChatNotification(
   context: ServiceContext,
   blockerId: string,
@@ -38,29 +35,22 @@ export async function blockUser(
   if (blockedId === blockerId) throw new AppError('self_target', 'userId is the caller');
 
   await database.firestore.runTransaction(async transaction => {
-    const [blockerSnapshot, blockedSnapshot, block, reverseBlock, friendship, history] =
-      await Promise.all([
-        transaction.get(database.users.doc(blockerId)),
-        transaction.get(database.users.doc(blockedId)),
-        transaction.get(getBlockRef(database, blockerId, blockedId)),
-        transaction.get(getBlockRef(database, blockedId, blockerId)),
-        transaction.get(getFriendshipRef(database, blockerId, blockedId)),
-        transaction.get(getPairHistoryRef(database, blockerId, blockedId)),
-      ]);
-    const blocker = requireCaller(blockerSnapshot);
-    if (block.exists) return;
+    const { caller, partner, friendship, callerBlock, partnerBlock, history } =
+      await readPairDocuments(database, transaction, { callerId: blockerId, partnerId: blockedId });
+    const blocker = requireCaller(caller);
+    if (callerBlock.exists) return;
 
-    const blockedUser = findActiveUser(blockedSnapshot);
+    const blockedUser = findActiveUser(partner);
     const conversationRef = database.conversations.doc(conversationId);
     if (!blockedUser && !(await conversationRef.get()).exists) {
       throw new AppError('user_not_found', `user ${blockedId} has no profile and no conversation`);
     }
 
-    transaction.create(block.ref, {
+    createBlock(database, transaction, caller, {
       blockerId,
       blockedId,
       blockedProfile: blockedUser
-        ? getVisibleProfile(blockedUser, { block: reverseBlock.data(), history: history.data() })
+        ? getVisibleProfile(blockedUser, { block: partnerBlock.data(), history: history.data() })
         : DELETED_USER_PROFILE,
       blockerProfile: getLimitedProfile(blocker),
       blockerLastActiveAt: blocker.lastActiveAt,
@@ -82,6 +72,6 @@ export async function unblockUser(
   blockerId: string,
   { userId: blockedId }: EndpointRequest<'unblockUser'>,
 ): Promise<void> {
-  await getBlockRef(database, blockerId, blockedId).delete();
+  await deleteBlock(database, blockerId, blockedId);
   await copyProfileToPartner(database, blockerId, blockedId);
 }

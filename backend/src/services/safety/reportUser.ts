@@ -41,7 +41,7 @@ async function collectEvidence(
   conversationId: string,
   reportedId: string,
 ) {
-  // An event is retained before it changes, so in this order one query or the other has it.
+  // A copy is retained before its event changes, so in this order no version is missed.
   const latest = await database
     .getEvents(conversationId)
     .orderBy('createdAt')

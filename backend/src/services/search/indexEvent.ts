@@ -25,7 +25,7 @@ export async function indexEvent(database: Database, event: StoredEvent): Promis
   });
 }
 
-/** For a copy of an event. With their indexes, a list of events can exceed a document's size limit. */
+/** Removes `search` from a copy of an event, so that a list of copies fits in one document. */
 export function omitSearchIndex({ search: _search, ...event }: StoredEvent): StoredEvent {
   return event;
 }

@@ -15,21 +15,21 @@ import { consumeQuota } from '../quotas';
 // A call reads the quota, the cursor, MAX_COUNTED_TERMS counts and the batches: at most 97 reads.
 const MAX_COUNTED_TERMS = 5;
 const MAX_BATCH_COUNT = 3;
-const BATCH_SIZE = 30;
+export const BATCH_SIZE = 30;
 /** Firestore bills a count of up to this many documents as one read. */
 const MAX_COUNT = 1000;
 /** No further batch is read once a call has this many results. */
 const SUFFICIENT_RESULT_COUNT = 15;
 
-/** A conversation id names both members. */
-function getOwnEvents(database: Database, userId: string, conversationId: string) {
+/** A conversation id contains both user ids, so the membership check reads no document. */
+function queryOwnEvents(database: Database, userId: string, conversationId: string) {
   if (!conversationId.split('_').includes(userId)) {
     throw new AppError('conversation_not_found', `user ${userId} is not in ${conversationId}`);
   }
   return database.getEvents(conversationId);
 }
 
-function getAllOwnEvents(database: Database, userId: string) {
+export function queryAllOwnEvents(database: Database, userId: string) {
   return database.allEvents.where(
     Filter.or(
       Filter.where('senderId', '==', userId),
@@ -38,11 +38,13 @@ function getAllOwnEvents(database: Database, userId: string) {
   );
 }
 
+export function filterByTerm(events: Query<StoredEvent>, term: string) {
+  return events.where('search.terms', 'array-contains', term).orderBy('createdAt', 'desc');
+}
+
 /** A query can filter by only one term, so this returns the query for the rarest. */
 async function filterByRarestTerm(events: Query<StoredEvent>, terms: string[]) {
-  const queries = terms
-    .slice(0, MAX_COUNTED_TERMS)
-    .map(term => events.where('search.terms', 'array-contains', term).orderBy('createdAt', 'desc'));
+  const queries = terms.slice(0, MAX_COUNTED_TERMS).map(term => filterByTerm(events, term));
   if (queries.length <= 1) return queries[0];
 
   const counts = await Promise.all(
@@ -59,11 +61,11 @@ export async function searchMessages(
 ): Promise<EndpointResponse<'searchMessages'>> {
   const { database } = context;
   const events = conversationId
-    ? getOwnEvents(database, userId, conversationId)
-    : getAllOwnEvents(database, userId);
+    ? queryOwnEvents(database, userId, conversationId)
+    : queryAllOwnEvents(database, userId);
   const [candidates, cursorSnapshot] = await Promise.all([
     filterByRarestTerm(events, getQueryTerms(query)),
-    cursor && getOwnEvents(database, userId, cursor.conversationId).doc(cursor.clientId).get(),
+    cursor && queryOwnEvents(database, userId, cursor.conversationId).doc(cursor.clientId).get(),
     consumeQuota(context, { userId, quotaName: 'messageSearches' }),
   ]);
   const messages: FoundMessage[] = [];

@@ -12,7 +12,7 @@ export function findActiveUser(snapshot: DocumentSnapshot<StoredUser>): User | u
   return user && !user.deletionStartedAt ? { ...user, id: snapshot.id } : undefined;
 }
 
-/** Returns a user whom strangers can find, match and get requests from. */
+/** Like `findActiveUser`, but also returns undefined for a suspended user. */
 export function findUnsuspendedUser(snapshot: DocumentSnapshot<StoredUser>): User | undefined {
   const user = findActiveUser(snapshot);
   return user?.suspension ? undefined : user;
