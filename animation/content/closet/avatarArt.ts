@@ -44,7 +44,7 @@ const ANONYMOUS_PALETTE = createPalette({
   shoes: { light: '#A5A5B8', base: '#86869B', shade: '#68687D' },
 });
 
-/** The tiles of a grid differ in one part or in their pose, and share everything else. */
+/** The tiles of a grid differ in one part or in their pose, so their other parts are cached. */
 const partCache = new QuickLRU<string, unknown>({ maxSize: MAX_CACHED_PARTS });
 
 function createAvatarPalette({ slots, colors }: Avatar): Palette {

@@ -13,11 +13,14 @@ describe('drawClosetItem', () => {
     expect(drawing).toEqual(drawClosetItem(createAvatar(), 'hair', 'hair_bob'));
   });
 
-  it('shows a bottom without the dress that would hide it', () => {
-    const drawing = drawClosetItem(createAvatar({ top: 'top_sari' }), 'bottom', 'bottom_shorts');
+  it.each(['bottom_shorts', 'bottom_kilt'])(
+    'shows %s without the dress that would hide it',
+    itemId => {
+      const drawing = drawClosetItem(createAvatar({ top: 'top_sari' }), 'bottom', itemId);
 
-    expect(drawing).toEqual(drawClosetItem(createAvatar(), 'bottom', 'bottom_shorts'));
-  });
+      expect(drawing).toEqual(drawClosetItem(createAvatar(), 'bottom', itemId));
+    },
+  );
 
   it('shows a dress down to the feet', () => {
     const { y, height } = measureShapes(drawClosetItem(createAvatar(), 'top', 'top_sari').shapes);
@@ -29,12 +32,6 @@ describe('drawClosetItem', () => {
     const drawStuds = hair => drawClosetItem(createAvatar({ hair }), 'earwear', 'earwear_studs');
 
     expect(drawStuds('hair_bob')).toEqual(drawStuds('hair_buzz'));
-  });
-
-  it('shows a bottom without the dress that would hide it', () => {
-    const drawing = drawClosetItem(createAvatar({ top: 'top_sari' }), 'bottom', 'bottom_kilt');
-
-    expect(drawing).toEqual(drawClosetItem(createAvatar(), 'bottom', 'bottom_kilt'));
   });
 
   it('omits the legs from a crop of the head', () => {

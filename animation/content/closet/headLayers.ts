@@ -28,7 +28,7 @@ const NEAR_SIDES: Record<HeadView, Side[]> = {
   threeQuarter: [-1],
   overShoulder: [1],
 };
-/** Holds the common faces of both avatars of a chat. */
+/** Caches the common faces of both avatars of a chat. */
 const MAX_CACHED_FACES = 160;
 
 const faceCache = new QuickLRU<string, Shape[]>({ maxSize: MAX_CACHED_FACES });

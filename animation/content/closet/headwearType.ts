@@ -9,7 +9,7 @@ export function getHeadwearType(avatar: Avatar | null): HeadwearType {
   return createAvatarArt(avatar).headwear?.kind === 'band' ? 'uncovered' : 'hat';
 }
 
-/** Makes room for a worn prop. Religious headwear always stays on. */
+/** Removes a hat that a worn prop would overlap. Religious headwear is never removed. */
 export function removeHat(avatar: Avatar | null): Avatar | null {
   if (!avatar || getHeadwearType(avatar) !== 'hat') return avatar;
   return { ...avatar, slots: { ...avatar.slots, headwear: null } };

@@ -66,7 +66,7 @@ const RAMPS_BY_COLOR_SLOT: Record<ColorSlot, Record<string, Ramp>> = {
   makeup: MAKEUP_RAMPS,
 };
 
-function createStops({ light, base, shade }: Ramp, baseOffset = 0.55): GradientStop[] {
+function createGradientStops({ light, base, shade }: Ramp, baseOffset = 0.55): GradientStop[] {
   return [
     { offset: 0, color: light },
     { offset: baseOffset, color: base },
@@ -79,14 +79,19 @@ export function createMaterial(ramp: Ramp, { baseOffset, ...circle }: Lighting):
     ...ramp,
     sheen: colord(ramp.light).lighten(0.11).toHex(),
     crease: colord(ramp.shade).darken(0.06).desaturate(0.06).toHex(),
-    surface: { type: 'radial', ...circle, stops: createStops(ramp, baseOffset), isUserSpace: true },
+    surface: {
+      type: 'radial',
+      ...circle,
+      stops: createGradientStops(ramp, baseOffset),
+      isUserSpace: true,
+    },
     limb: {
       type: 'linear',
       x1: -20,
       y1: 0,
       x2: 20,
       y2: 0,
-      stops: createStops(ramp),
+      stops: createGradientStops(ramp),
       isUserSpace: true,
     },
   };

@@ -26,7 +26,7 @@ export interface HairArt {
   hasClippedSides?: boolean;
   /** How far the top of this style is above that of flat hair, which is at y = -81. */
   extraHeight?: number;
-  /** The same distance for a knot or crest on which nothing can rest. */
+  /** Replaces `extraHeight` for floating headwear, which must also clear a knot or crest. */
   peakHeight?: number;
 }
 
@@ -75,7 +75,7 @@ export interface TopArt extends SleeveArt {
 }
 
 export interface BottomArt {
-  /** A skirt with a gusset omits it, which keeps the number of animated views. */
+  /** A skirt with a gusset omits it, so that it has no more animated views than trousers. */
   hips?: NamedShapes;
   /** Replaces `hips` under a top that `coversHips`, through which a wide skirt would show. */
   coveredHips?: NamedShapes;
@@ -94,7 +94,7 @@ export interface BottomArt {
   rearHem?: NamedShapes;
   /** Joins the thighs of a skirt when they part. It is drawn at `GUSSET_SIZE`. */
   thighGusset?: NamedShapes;
-  /** The same between the ankles. */
+  /** Joins the shins of a long skirt, and is drawn at the same size. */
   shinGusset?: NamedShapes;
 }
 

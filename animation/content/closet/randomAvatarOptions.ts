@@ -26,7 +26,7 @@ export const SUIT_COLORS: AvatarColors['top'][] = ['denim', 'charcoal', 'olive',
 /** Sand is too close to several skin tones. */
 export const TOP_COLORS = AVATAR_COLOR_IDS.top.filter(colorId => colorId !== 'sand');
 
-/** Items that state a religion, a culture, a job, an age or a trait, which only the user can choose. */
+/** Items that indicate a religion, a culture, a job, an age or a trait, which only the user can choose. */
 const OPT_IN_ITEM_IDS = new Set([
   'headwear_hijab',
   'headwear_turban',

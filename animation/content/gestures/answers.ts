@@ -37,7 +37,7 @@ export const SHAKE_HEAD: Clip = {
   ],
 };
 
-/** Also plays for every question, so the partner considers an answer. */
+/** Also plays for every question, so the partner's response is a thinking pose. */
 export const SHRUG: Clip = {
   durationMs: 1700,
   keyMs: 700,

@@ -4,7 +4,7 @@ import type { Clip } from '../../engine/clips/format/clip';
 export interface Gesture extends Clip {
   /** Words, emoji and emoticons, separated by spaces. Hyphens join the words of a phrase. */
   triggers?: string;
-  /** The triggers are exclamations, which a negation does not deny: "I can't lol" laughs. */
+  /** The triggers also match after a negation, so "I can't lol" selects laughter. */
   isInterjection?: true;
   /** Selects the gesture by how the text is written, whatever its words are. */
   matchesTone?: (text: string) => boolean;

@@ -18,7 +18,7 @@ import {
 import { TALK } from './talk';
 import { isQuestion, isShouting } from './tone';
 
-/** The first gesture that matches a message wins, so "are you ok?" shrugs and does not nod. */
+/** The first matching gesture is selected, so "are you ok?" shrugs and does not nod. */
 export const GESTURES: Record<string, Gesture> = {
   gesture_laugh: {
     ...LAUGH,

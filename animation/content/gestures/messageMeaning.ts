@@ -9,16 +9,16 @@ const FILLER =
   /really|even|very|so|that|too|exactly|at all|think i|feel like|want to|wanna|gonna|be|ever|a/;
 const TRAILING_NEGATION = new RegExp(` (${NEGATOR.source})( (${FILLER.source}))*$`);
 const WORD = /\p{L}{2}/u;
-/** The negation of "can't thank you enough" does not deny what follows. */
+/** Idioms such as "can't thank you enough", whose negative word does not negate a trigger. */
 const EMPHATIC_NEGATION = / (can t|cant|cannot)(?= \w+ you enough )/g;
-/** Hyperbole, and things that die without being bad news. */
+/** Phrases with a bad-news word that are hyperbole or describe an object. */
 const FIGURATIVE_DEATH =
   / (i|phone|battery|laptop|wifi|car|chat)( (just|almost|nearly|literally))? (died|is dead)(?= )/g;
 const BAD_NEWS = createTriggerPattern(
   'died passed-away is-dead funeral has-cancer have-cancer in-hospital in-the-hospital car-crash had-an-accident in-an-accident miscarriage got-fired was-fired laid-off lost-my-job broke-up dumped-me getting-divorced',
 );
 
-/** Returns the normalized tokens of each clause. A negation does not reach past its clause. */
+/** Returns the normalized tokens of each clause. A negation applies only to its own clause. */
 export function splitClauses(text: string): string[] {
   return text
     .split(CLAUSE_END)

@@ -32,7 +32,7 @@ export function selectGesture(message: string): Clip {
   );
   if (!isBadNews(clauses)) return matchingRules[0]?.gesture ?? TALK;
 
-  // Bad news outranks a joke, but not tears.
+  // Bad news has priority over the triggers of a joke, but not over those of crying.
   const isCrying = matchingRules.some(({ gesture }) => gesture === GESTURES.gesture_cry);
   return (isCrying ? GESTURES.gesture_cry : GESTURES.gesture_sigh) ?? TALK;
 }

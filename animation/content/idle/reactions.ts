@@ -8,7 +8,7 @@ import { POSES } from '../poses/poses';
 
 const FACING_VIEWER: PoseSpec = { view: 'front', lookAt: 'viewer' };
 
-/** The short clips of one avatar, such as its answer to a tap. */
+/** The short clips of one avatar, such as its reaction to a tap. */
 export const REACTIONS = {
   wave: {
     durationMs: 1600,

@@ -58,7 +58,7 @@ const FIGURINES: Record<string, Figurine> = {
   gift_yo_yo: BALL,
 };
 
-/** Each clip has one prop, and both props have the same sprites. */
+/** Each of the two clips has one prop, and both props have the same sprites. */
 export interface Companion {
   idle: Loop;
   tap: Clip;
@@ -133,7 +133,7 @@ function createFigurineCompanion(
   );
 }
 
-function buildCompanion(itemId: string): Companion | undefined {
+function createCompanionForGift(itemId: string): Companion | undefined {
   const pet = loadEntry(PETS_BY_GIFT, itemId);
   if (pet) return createPetCompanion(pet);
   const figurine = findEntry(FIGURINES, itemId);
@@ -145,5 +145,5 @@ const companionsById = new Map<string, Companion | undefined>();
 
 /** Returns the clips of a pet, a plant or a toy on the ground, and undefined for any other id. */
 export function findCompanion(itemId: string): Companion | undefined {
-  return getCachedValue(companionsById, itemId, () => buildCompanion(itemId));
+  return getCachedValue(companionsById, itemId, () => createCompanionForGift(itemId));
 }

@@ -15,7 +15,7 @@ function findAttributeValues(markup, namePattern) {
   );
 }
 
-/** The decoder on iOS misreads arc flags that are not separated by spaces. */
+/** The decoder on iOS misparses arc flags that are not separated by spaces. */
 function isPortableCommand(command) {
   const values = command.slice(1).split(' ').filter(Boolean);
   return (

@@ -25,7 +25,7 @@ export type PlaybackRequest = {
   | { type: 'companionTap'; itemId: string }
 );
 
-/** The answer to a tap shows on one phone only, and never delays another request. */
+/** The reaction to a tap shows on one phone only, and never delays another request. */
 export function isTapRequest({ type }: PlaybackRequest): boolean {
   return type === 'avatarTap' || type === 'companionTap';
 }

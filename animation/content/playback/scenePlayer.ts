@@ -9,7 +9,7 @@ import { createSpeech, type Speech } from './speech';
 
 const MAX_QUEUED_REQUESTS = 5;
 
-/** Covers the render between the start of a request and its first frame. */
+/** The time allowed for rendering between the start of a request and its first frame. */
 const PLAYBACK_GAP_MS = 80;
 
 export interface Playback {

@@ -1,8 +1,7 @@
-import type { ActorKeyframe, ArmSpec, PoseSpec } from '../../engine/clips/format/actorKeyframe';
+import type { ActorKeyframe, ArmSpec } from '../../engine/clips/format/actorKeyframe';
 import { targetPartner, targetSelf } from '../../engine/clips/format/targets';
 import { repeatKeyframes, type Repetition } from '../../engine/clips/format/timing';
 import { positionHand } from './hands';
-import { ARMS } from './limbs';
 
 /** Closes a hand around the partner's lead hand. */
 export const ARM_CLASPING: ArmSpec = {
@@ -11,11 +10,6 @@ export const ARM_CLASPING: ArmSpec = {
 };
 
 export const HAND_ON_HEART: ArmSpec = positionHand(4, 2, 'flat');
-
-/** Takes a prop from behind the back with the lead hand, or puts it there. */
-export const REACHING_BEHIND: PoseSpec = {
-  leadArm: { ...ARMS.behindBack.leadArm, handShape: 'grip' },
-};
 
 /** Claps in front of the body, where both hands show against the background. */
 export function createApplauding(repetition: Repetition): ActorKeyframe[] {

@@ -1,4 +1,4 @@
-import type { ActorKeyframe } from '../../engine/clips/format/actorKeyframe';
+import type { ActorKeyframe, PoseSpec } from '../../engine/clips/format/actorKeyframe';
 import type { Prop, PropKeyframe } from '../../engine/clips/format/clip';
 import type { Target } from '../../engine/clips/format/targets';
 import { ARMS } from './limbs';
@@ -11,6 +11,16 @@ const SCALING_MS = 90;
 
 /** The scale at which a body hides a handheld prop. */
 const STOWED_SCALE = 0.3;
+
+/** Takes a prop from behind the back with the lead hand, or puts it there. */
+export const REACHING_BEHIND: PoseSpec = {
+  leadArm: { ...ARMS.behindBack.leadArm, handShape: 'grip' },
+};
+
+/** Puts the lead hand behind the back, for `createRetrieval` or `createStowing` at the same time. */
+export function createLeadReachBehind(atMs: number): ActorKeyframe {
+  return { atMs, pose: REACHING_BEHIND };
+}
 
 /** Puts both hands behind the back, for `createRetrieval` or `createStowing` at the same time. */
 export function createReachBehind(atMs: number): ActorKeyframe {

@@ -13,8 +13,8 @@ import { EFFECTS } from '../../effects/effects';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createNodding } from '../../poses/moves';
-import { REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
+import { REACHING_BEHIND } from '../../poses/stowing';
 import type { ActionArt } from '../actionArt';
 import { HALF_HEART } from './props/hearts';
 
@@ -37,7 +37,7 @@ function holdHalfHeart(side: number): PoseSpec {
   };
 }
 
-function createJoining(side: number): ActorKeyframe[] {
+function createHeartForming(side: number): ActorKeyframe[] {
   return [
     {
       atMs: JOIN_MS,
@@ -102,7 +102,7 @@ export const HEART_HANDS: ActionArt = {
       rearArm: ARMS.onHips.rearArm,
     },
     ...createNodding({ fromMs: 1240, toMs: 1600, count: 2 }),
-    ...createJoining(-1),
+    ...createHeartForming(-1),
   ],
   receiver: [
     { atMs: 500, pose: POSES.think, lookAt: HEART, advance: -34 },
@@ -123,7 +123,7 @@ export const HEART_HANDS: ActionArt = {
       squash: -0.04,
     },
     { atMs: ANSWER_MS + 200, expression: 'shy', leadArm: positionHand(76, 6, 'grip') },
-    ...createJoining(1),
+    ...createHeartForming(1),
   ],
   props: [
     {

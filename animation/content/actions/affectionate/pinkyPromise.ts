@@ -16,7 +16,7 @@ const RELEASE_MS = 2400;
 const SHAKING = { fromMs: 1380, toMs: 1800, count: 2 };
 
 /** `side` is -1 for the sender and 1 for the receiver. The fingertips cross the center line. */
-function createPledge(side: number): ActorKeyframe[] {
+function createPinkyLink(side: number): ActorKeyframe[] {
   const positionFinger = (y: number): ArmSpec => ({
     reach: targetWorld(-5 * side, y),
     handShape: 'pinky',
@@ -81,12 +81,12 @@ export const PINKY_PROMISE: ActionArt = {
         layer: 'front',
       },
     },
-    ...createPledge(-1),
+    ...createPinkyLink(-1),
   ],
   receiver: [
     { atMs: 440, holdMs: 200, pose: POSES.think, lookAt: targetPartner('leadHand') },
     { atMs: 820, holdMs: 100, expression: 'smug', lookAt: 'partner', torsoDegrees: 6 },
-    ...createPledge(1),
+    ...createPinkyLink(1),
   ],
   effects: [
     {

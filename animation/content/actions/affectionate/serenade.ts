@@ -7,9 +7,8 @@ import { createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
 import { LEAD_HAND, positionHand, positionHandAtMouth } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
-import { REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createRetrieval } from '../../poses/stowing';
+import { REACHING_BEHIND, createRetrieval } from '../../poses/stowing';
 import type { ActionArt } from '../actionArt';
 import { ACOUSTIC_GUITAR } from './props/courtship';
 

@@ -10,9 +10,9 @@ import { createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
 import { positionHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
-import { createApplauding, HAND_ON_HEART, REACHING_BEHIND } from '../../poses/partnerPoses';
+import { createApplauding, HAND_ON_HEART } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createStowing } from '../../poses/stowing';
+import { REACHING_BEHIND, createStowing } from '../../poses/stowing';
 import type { ActionArt } from '../actionArt';
 
 const OVATION_MS = 1000;

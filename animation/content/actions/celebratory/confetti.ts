@@ -12,9 +12,9 @@ import { createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
-import { createApplauding, REACHING_BEHIND } from '../../poses/partnerPoses';
+import { createApplauding } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/stowing';
+import { REACHING_BEHIND, createRetrieval, createStowing } from '../../poses/stowing';
 import type { ActionArt } from '../actionArt';
 import { CONFETTI_CLOUD, PARTY_POPPER } from './props/party';
 

@@ -5,9 +5,9 @@ import { createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
-import { createApplauding, REACHING_BEHIND } from '../../poses/partnerPoses';
+import { createApplauding } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createRetrieval } from '../../poses/stowing';
+import { REACHING_BEHIND, createRetrieval } from '../../poses/stowing';
 import { createRotatingRays } from '../../props/rays';
 import type { ActionArt } from '../actionArt';
 

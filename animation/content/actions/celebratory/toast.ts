@@ -11,9 +11,9 @@ import { EFFECTS } from '../../effects/effects';
 import { BUBBLE_ART } from '../../effects/particleArt';
 import { LEAD_HAND, positionHand, positionHandAtMouth } from '../../poses/hands';
 import { createNodding } from '../../poses/moves';
-import { HAND_ON_HEART, REACHING_BEHIND } from '../../poses/partnerPoses';
+import { HAND_ON_HEART } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/stowing';
+import { REACHING_BEHIND, createRetrieval, createStowing } from '../../poses/stowing';
 import type { ActionArt } from '../actionArt';
 import { FIZZY_DRINK, GLASS, POURING_DRINK } from './props/party';
 

@@ -4,9 +4,8 @@ import { createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
 import { LEAD_HAND, positionHand, positionHandAtMouth } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
-import { REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createStowing } from '../../poses/stowing';
+import { REACHING_BEHIND, createStowing } from '../../poses/stowing';
 import { RAINBOW } from '../../props/weather';
 import type { ActionArt } from '../actionArt';
 

@@ -12,7 +12,7 @@ const GRIP_MS = 750;
 const POLITE_SHAKING = { fromMs: 950, toMs: 1430, count: 2 };
 const WILD_SHAKING = { fromMs: 1620, toMs: 2170, count: 3 };
 
-/** The sender's near arm crosses its body, as a right hand does. */
+/** The sender's near arm crosses its body, so that both avatars shake with the right hand. */
 function positionGrip(y: number): ArmSpec {
   return { reach: targetWorld(-12, y), handShape: 'fist' };
 }

@@ -10,9 +10,9 @@ import { createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
-import { ARM_CLASPING, REACHING_BEHIND } from '../../poses/partnerPoses';
+import { ARM_CLASPING } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/stowing';
+import { REACHING_BEHIND, createRetrieval, createStowing } from '../../poses/stowing';
 import type { ActionArt } from '../actionArt';
 
 const REVEAL_MS = 160;

@@ -11,9 +11,9 @@ import { EFFECTS } from '../../effects/effects';
 import { createHeartsAbove } from '../../effects/headEffects';
 import { LEAD_HAND, positionHand, REAR_HAND } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
-import { ARM_CLASPING, HAND_ON_HEART, REACHING_BEHIND } from '../../poses/partnerPoses';
+import { ARM_CLASPING, HAND_ON_HEART } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createRetrieval } from '../../poses/stowing';
+import { REACHING_BEHIND, createRetrieval } from '../../poses/stowing';
 import type { ActionArt } from '../actionArt';
 import { BANDAGE, HEART_LEFT_HALF, HEART_RIGHT_HALF } from './props/brokenHeart';
 

@@ -14,9 +14,9 @@ import { EFFECTS } from '../../effects/effects';
 import { LEAD_HAND, positionHand, positionHandAtMouth } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
-import { ARM_CLASPING, REACHING_BEHIND } from '../../poses/partnerPoses';
+import { ARM_CLASPING } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/stowing';
+import { REACHING_BEHIND, createRetrieval, createStowing } from '../../poses/stowing';
 import type { ActionArt } from '../actionArt';
 import { HANDKERCHIEF } from './props/tokens';
 

@@ -41,7 +41,7 @@ const STRIKING: PoseSpec = {
   leadLeg: { hipDegrees: -52, kneeDegrees: 2 },
 };
 
-/** Both hear the ball break something outside the scene. */
+/** Both avatars react to the sound of the ball hitting something outside the scene. */
 const WINCING: PoseSpec = { expression: 'hurt', squash: 0.06, ...ARMS.shrugging };
 
 export const FOOTBALL: ActionArt = {

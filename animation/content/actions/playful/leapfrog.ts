@@ -62,7 +62,7 @@ function createVault(
   ];
 }
 
-function createSupport(vaultMs: number): ActorKeyframe[] {
+function createBendingOver(vaultMs: number): ActorKeyframe[] {
   return [
     { atMs: vaultMs - FLIGHT_MS, pose: BENT_OVER },
     { atMs: vaultMs, moveMs: 90, holdMs: HANG_MS + 120, expression: 'laughing', squash: 0.08 },
@@ -97,13 +97,13 @@ export const LEAPFROG: ActionArt = {
       scale: VAULT_SCALE,
     },
     ...createVault(SENDER_VAULT_MS, { above: 36, landing: 200 }),
-    ...createSupport(RECEIVER_VAULT_MS),
+    ...createBendingOver(RECEIVER_VAULT_MS),
     ...createHighFive(170, 126),
   ],
   receiver: [
     { atMs: 520, expression: 'happy', lookAt: 'partner', advance: 200, scale: VAULT_SCALE },
     { atMs: 680, pose: POSES.land, facing: 'away' },
-    ...createSupport(SENDER_VAULT_MS),
+    ...createBendingOver(SENDER_VAULT_MS),
     ...createVault(RECEIVER_VAULT_MS, { above: 64, landing: -110 }),
     ...createHighFive(-100, 144),
   ],

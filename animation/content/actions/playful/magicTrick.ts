@@ -1,7 +1,6 @@
 import topHatImage from '@lobehub/fluent-emoji-3d/assets/1f3a9.webp';
 import wandImage from '@lobehub/fluent-emoji-3d/assets/1fa84.webp';
 import type { PoseSpec } from '../../../engine/clips/format/actorKeyframe';
-import type { Effect } from '../../../engine/clips/format/clip';
 import {
   targetWorld,
   targetSender,
@@ -11,7 +10,7 @@ import {
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { drawPuff } from '../../effects/particleArt';
+import { createMagicSmoke } from '../../effects/magicSmoke';
 import { BUNNY } from '../../pets/bunny';
 import { createPetProp, LOOK_AT_PET } from '../../pets/pet';
 import { ARMS, LEGS } from '../../poses/limbs';
@@ -35,18 +34,8 @@ const CAST: PoseSpec = {
   rearArm: ARMS.raised.rearArm,
 };
 
-function createSmoke(atMs: number): Effect {
-  return {
-    type: 'burst',
-    particles: ['#E4DEFF', '#C9A6FF'].map(drawPuff),
-    atMs: atMs - 220,
-    at: targetWorld(150, -170),
-    count: 3,
-    size: 240,
-    distance: 90,
-    lifetimeMs: 440,
-  };
-}
+const SMOKE_LEAD_MS = 220;
+const SMOKE_X = 150;
 
 export const MAGIC_TRICK: ActionArt = {
   icon: topHatImage,
@@ -171,8 +160,8 @@ export const MAGIC_TRICK: ActionArt = {
       size: 50,
       lifetimeMs: 260,
     },
-    createSmoke(VANISH_MS),
-    createSmoke(RETURN_MS),
+    createMagicSmoke(VANISH_MS - SMOKE_LEAD_MS, SMOKE_X),
+    createMagicSmoke(RETURN_MS - SMOKE_LEAD_MS, SMOKE_X),
   ],
   camera: createPushIn({ fromMs: 1500, toMs: 2000, x: -10, y: -204, zoom: 1.1 }),
   ...createAccentTracks([

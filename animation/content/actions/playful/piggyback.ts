@@ -12,7 +12,7 @@ import type { ActionArt } from '../actionArt';
 const MOUNT_MS = 1050;
 const DISMOUNT_MS = 2550;
 
-/** The sum of both advances while the receiver rides. */
+/** The sum of both avatars' `advance` while the sender carries the receiver. */
 const MOUNTED_ADVANCE = 196;
 const RIDER_LIFT = 52;
 const GALLOP_STRIDES = [

@@ -62,7 +62,7 @@ function createHeaving(direction: 1 | -1): ActorKeyframe[] {
   });
 }
 
-/** The coil pays out, tightens, goes slack on the release, and ripples as it is thrown away. */
+/** The coil unwinds, tightens, goes slack on the release, and ripples as it is thrown away. */
 const ROPE_PARTS: PropPart[] = [
   {
     art: COILED_ROPE,

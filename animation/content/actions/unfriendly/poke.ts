@@ -29,7 +29,7 @@ const FINGER_ON_RIBS: ArmSpec = {
 
 const DAYDREAMING: PoseSpec = { expression: 'content', headTurn: -1, headDegrees: -5 };
 
-/** The hips shoot back from the finger, and the shoulders stay. */
+/** The hips move away from the finger, and the shoulders keep their position. */
 const FOLDED: PoseSpec = {
   expression: 'surprised',
   lookAt: targetSelf('ribs', { x: 40 }),

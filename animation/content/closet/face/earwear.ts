@@ -5,12 +5,12 @@ import {
   type NamedShapes,
 } from '../../../engine/shapes/namedShapes';
 import { createEllipsePath, repeatPath, transformPath } from '../../../engine/shapes/paths';
+import { SILVER } from '../clothing/garment';
 import { DROP_PATH, STAR_PATH } from '../motifs';
 import type { EarwearArt, PartsById } from '../partFormats';
 import { GOLD_RAMP, INK, RED_RAMP, WHITE } from '../ramps';
 
 const LOBE = { x: 74, y: 26 };
-const SILVER = '#D5DAE8';
 const SILVER_EDGE = '#7F869E';
 /** The case of a hearing device, which follows the back of the ear. */
 const CASE_PATH = 'M72 1C82 -4 91 6 89 19Q88 26 83 24C85 14 82 6 73 5Z';

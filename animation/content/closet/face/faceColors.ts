@@ -2,7 +2,7 @@ import { colord } from 'colord';
 import type { Palette } from '../palette';
 import type { Ramp } from '../ramps';
 
-// Each function derives its result from the skin, so that a feature reads on every skin tone.
+// Each function derives its result from the skin, so that a feature is visible on every skin tone.
 
 export const EYELINER = '#120812';
 export const MOUTH_INTERIOR = '#3F0D1E';

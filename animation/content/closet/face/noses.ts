@@ -9,7 +9,7 @@ import type { Material } from '../palette';
 import type { PartsById } from '../partFormats';
 import { getNoseShadowColor } from './faceColors';
 
-/** Shading alone models a nose, so that it never competes with the darker eyes and mouth. */
+/** A nose has shading and no outline, so that it has less contrast than the eyes and mouth. */
 function drawNose(skin: Material, shadowPath: string, highlightPath: string): NamedShapes {
   return {
     shadow: fillRoundedPath(shadowPath, getNoseShadowColor(skin), 0.6),

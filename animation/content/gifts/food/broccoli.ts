@@ -8,9 +8,9 @@ import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import { createRotatingRays } from '../../props/rays';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE } from '../uses/audience';
 import { BITE_MS, CHEWING, createEating } from '../uses/eat';
 import { CLOSE_UP, FLICKING_UP, createDiscard } from '../uses/handling';
+import { WATCHING_POSES } from '../uses/partnerResponses';
 import { LEFTOVERS } from './leftovers';
 
 const GROWTH_MS = 1560;
@@ -52,7 +52,7 @@ export const BROCCOLI: GiftArt = {
         { atMs: 3200, pose: POSES.proud, advance: 40, scale: 1 },
       ],
       receiver: [
-        { atMs: GROWTH_MS + 80, moveMs: 160, holdMs: 400, pose: AUDIENCE.amazed },
+        { atMs: GROWTH_MS + 80, moveMs: 160, holdMs: 400, pose: WATCHING_POSES.amazed },
         { atMs: LIFT_MS, pose: POSES.startled, expression: 'scared', lift: 84, rootDegrees: -14 },
         ...repeatKeyframes({ fromMs: 2400, toMs: 2740, count: 2 }, LEGS.kneeUp, LEGS.jumping),
         { atMs: 2960, pose: POSES.stand, squash: 0.06 },

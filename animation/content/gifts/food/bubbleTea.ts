@@ -5,17 +5,11 @@ import { createPushIn } from '../../effects/accents';
 import { drawDot } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createStowing } from '../../poses/stowing';
+import { createLeadReachBehind, createStowing } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE, createOvation } from '../uses/audience';
 import { createDrinking } from '../uses/drink';
-import {
-  CLOSE_UP,
-  GRIPPING_OUT,
-  type Handheld,
-  createLeadReachBehind,
-  holdAtMouth,
-} from '../uses/handling';
+import { CLOSE_UP, GRIPPING_OUT, type Handheld, holdAtMouth } from '../uses/handling';
+import { WATCHING_POSES, createSmilingApplause } from '../uses/partnerResponses';
 
 const SUCKING_MS = 1720;
 const POP_MS = 2260;
@@ -36,7 +30,7 @@ export const BUBBLE_TEA: GiftArt = {
     uprightDegrees: 0,
     tiltedDegrees: TILTED_DEGREES,
     openingPose: POSES.stand,
-    watching: AUDIENCE.curious,
+    watching: WATCHING_POSES.curious,
     // A pearl blocks the straw, so the suction crushes the cup.
     cupKeyframes: [
       { atMs: SUCKING_MS, moveMs: 140, degrees: TILTED_DEGREES },
@@ -79,7 +73,7 @@ export const BUBBLE_TEA: GiftArt = {
         { ...createLeadReachBehind(STOW_MS), expression: 'content' },
       ],
       receiver: [
-        { atMs: SUCKING_MS, pose: AUDIENCE.puzzled },
+        { atMs: SUCKING_MS, pose: WATCHING_POSES.puzzled },
         {
           atMs: POP_MS,
           pose: ARMS.guard,
@@ -89,7 +83,7 @@ export const BUBBLE_TEA: GiftArt = {
         },
         { atMs: POP_MS + 200, ease: 'decelerate', pose: POSES.cheer },
         { atMs: 2660, ease: 'accelerate', pose: POSES.land },
-        ...createOvation(2820, 3260),
+        ...createSmilingApplause(2820, 3260),
       ],
       effects: [
         {

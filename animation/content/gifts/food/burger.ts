@@ -8,9 +8,9 @@ import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import { createGloating } from '../../poses/slapstickMoves';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE } from '../uses/audience';
 import { BITE_MS, CHEWING, createEating } from '../uses/eat';
 import { CLOSE_UP } from '../uses/handling';
+import { WATCHING_POSES } from '../uses/partnerResponses';
 import { LEFTOVERS } from './leftovers';
 
 const LAST_BITE_MS = 1440;
@@ -30,7 +30,7 @@ export const BURGER: GiftArt = {
         { atMs: LAST_BITE_MS + 100, scale: 0.2, at: targetSender('mouth') },
       ],
     },
-    watching: AUDIENCE.hungry,
+    watching: WATCHING_POSES.hungry,
     ending: {
       durationMs: 3500,
       keyMs: BITE_MS - 40,

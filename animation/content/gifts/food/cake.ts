@@ -8,11 +8,11 @@ import { positionHandAtMouth } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { HAND_ON_HEART } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/stowing';
+import { createLeadReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
 import { createLitCake } from '../../props/cake';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE, createOvation } from '../uses/audience';
-import { CLOSE_UP, TAKE_MS, createLeadReachBehind, createTakingOut } from '../uses/handling';
+import { CLOSE_UP, TAKE_MS, createTakingOut } from '../uses/handling';
+import { WATCHING_POSES, createSmilingApplause } from '../uses/partnerResponses';
 
 const BLOW_MS = 1560;
 const TASTE_MS = 2460;
@@ -62,9 +62,9 @@ export const CAKE: GiftArt = {
     ],
     receiver: [
       { atMs: 400, pose: POSES.pleased, advance: -30 },
-      ...createOvation(600, 1320),
-      { atMs: BLOW_MS + 100, holdMs: 240, pose: AUDIENCE.amazed },
-      { atMs: 2160, pose: AUDIENCE.hungry, expression: 'smug', advance: -4 },
+      ...createSmilingApplause(600, 1320),
+      { atMs: BLOW_MS + 100, holdMs: 240, pose: WATCHING_POSES.amazed },
+      { atMs: 2160, pose: WATCHING_POSES.hungry, expression: 'smug', advance: -4 },
       {
         atMs: TASTE_MS,
         holdMs: 80,

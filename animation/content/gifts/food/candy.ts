@@ -10,9 +10,9 @@ import { ARMS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import { createReeling } from '../../poses/slapstickMoves';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE } from '../uses/audience';
 import { BITE_MS, CHEWING, createEating } from '../uses/eat';
 import { CLOSE_UP, FLICKING_UP, createDiscard } from '../uses/handling';
+import { WATCHING_POSES } from '../uses/partnerResponses';
 import { LEFTOVERS } from './leftovers';
 
 const DASH_MS = 1560;
@@ -34,7 +34,7 @@ export const CANDY: GiftArt = {
     biteDegrees: -20,
     crumbColor: '#FF4F7B',
     leftover: { art: LEFTOVERS.candy, keyframes: createDiscard(1340) },
-    watching: AUDIENCE.curious,
+    watching: WATCHING_POSES.curious,
     ending: {
       durationMs: 3500,
       keyMs: BITE_MS - 40,
@@ -56,7 +56,7 @@ export const CANDY: GiftArt = {
         ...repeatKeyframes({ fromMs: 2980, toMs: 3280, count: 2 }, { lift: 16 }, { lift: 0 }),
       ],
       receiver: [
-        { atMs: DASH_MS, moveMs: 200, holdMs: 140, pose: AUDIENCE.amazed },
+        { atMs: DASH_MS, moveMs: 200, holdMs: 140, pose: WATCHING_POSES.amazed },
         { atMs: TURN_MS, holdMs: 260, pose: POSES.leanBack, advance: 50, facing: 'away' },
         { atMs: 2620, pose: POSES.dizzy, advance: 0, facing: 'partner' },
         ...createReeling({ fromMs: 2760, toMs: 3260, count: 2 }),

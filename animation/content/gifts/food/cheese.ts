@@ -10,8 +10,8 @@ import { POSES } from '../../poses/poses';
 import { createReeling } from '../../poses/slapstickMoves';
 import { createRetrieval } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE } from '../uses/audience';
 import { CLOSE_UP, FLICKING_UP, TAKE_MS, createDiscard, createTakingOut } from '../uses/handling';
+import { WATCHING_POSES } from '../uses/partnerResponses';
 
 const SNIFF_MS = 900;
 const FALL_MS = 2300;
@@ -65,7 +65,7 @@ export const CHEESE: GiftArt = {
       ),
     ],
     receiver: [
-      { atMs: 560, moveMs: 280, holdMs: 640, pose: AUDIENCE.curious },
+      { atMs: 560, moveMs: 280, holdMs: 640, pose: WATCHING_POSES.curious },
       { atMs: 1560, holdMs: 160, pose: POSES.leanBack, expression: 'sick', rearArm: PINCHING_NOSE },
       { atMs: 2020, pose: POSES.dizzy, advance: -10 },
       {

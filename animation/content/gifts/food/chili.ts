@@ -10,9 +10,9 @@ import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE } from '../uses/audience';
 import { CHEWING, createEating } from '../uses/eat';
 import { FLICKING_UP, createDiscard } from '../uses/handling';
+import { WATCHING_POSES } from '../uses/partnerResponses';
 import { LEFTOVERS } from './leftovers';
 
 const FIRE_MS = 1640;
@@ -32,7 +32,7 @@ export const CHILI: GiftArt = {
     biteDegrees: 74,
     crumbColor: '#E8224F',
     leftover: { art: LEFTOVERS.chili, keyframes: createDiscard(1380) },
-    watching: AUDIENCE.wary,
+    watching: WATCHING_POSES.wary,
     ending: {
       durationMs: 3500,
       keyMs: 2040,
@@ -63,7 +63,7 @@ export const CHILI: GiftArt = {
         ),
       ],
       receiver: [
-        { atMs: 1440, moveMs: 200, holdMs: 60, pose: AUDIENCE.amazed },
+        { atMs: 1440, moveMs: 200, holdMs: 60, pose: WATCHING_POSES.amazed },
         {
           atMs: FIRE_MS + 60,
           holdMs: FIRE_END_MS - FIRE_MS,

@@ -13,8 +13,8 @@ import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import { createStowing } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE } from '../uses/audience';
 import { CHEWING, createEating } from '../uses/eat';
+import { WATCHING_POSES } from '../uses/partnerResponses';
 import { LEFTOVERS } from './leftovers';
 
 const THEFT_MS = 2160;
@@ -43,7 +43,7 @@ export const CHOCOLATE: GiftArt = {
         ...createStowing(3000),
       ],
     },
-    watching: AUDIENCE.hungry,
+    watching: WATCHING_POSES.hungry,
     ending: {
       durationMs: 3500,
       keyMs: 1760,

@@ -15,11 +15,11 @@ import { EFFECTS } from '../../effects/effects';
 import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createStowing } from '../../poses/stowing';
+import { createLeadReachBehind, createStowing } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE } from '../uses/audience';
 import { createDrinking } from '../uses/drink';
-import { CLOSE_UP, createLeadReachBehind } from '../uses/handling';
+import { CLOSE_UP } from '../uses/handling';
+import { WATCHING_POSES } from '../uses/partnerResponses';
 
 const JOLT_MS = 1660;
 const CATCH_MS = 2400;
@@ -53,7 +53,7 @@ export const COFFEE: GiftArt = {
       faceOffsetY: 5,
       ...LEGS.knockKneed,
     },
-    watching: AUDIENCE.curious,
+    watching: WATCHING_POSES.curious,
     cupKeyframes: [
       { atMs: JOLT_MS - 40 },
       {

@@ -8,9 +8,9 @@ import { EFFECTS } from '../../effects/effects';
 import { ARMS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE, createDancing } from '../uses/audience';
 import { BITE_MS, CHEWING, createEating } from '../uses/eat';
 import { CLOSE_UP } from '../uses/handling';
+import { WATCHING_POSES, createDancing } from '../uses/partnerResponses';
 import { LEFTOVERS } from './leftovers';
 
 const SHARED_BITE_MS = 1900;
@@ -34,7 +34,7 @@ export const DONUT: GiftArt = {
         { atMs: SHARED_BITE_MS + 100, scale: 0.2, at: targetReceiver('mouth') },
       ],
     },
-    watching: AUDIENCE.hungry,
+    watching: WATCHING_POSES.hungry,
     ending: {
       durationMs: 3450,
       keyMs: BITE_MS - 40,

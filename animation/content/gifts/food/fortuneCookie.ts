@@ -19,8 +19,8 @@ import { createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
 import { createRetrieval } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE } from '../uses/audience';
 import { CLOSE_UP, TAKE_MS, createDiscard, createTakingOut } from '../uses/handling';
+import { WATCHING_POSES } from '../uses/partnerResponses';
 
 const CRACK_MS = 1000;
 const SHOW_MS = 1900;
@@ -103,7 +103,7 @@ export const FORTUNE_COOKIE: GiftArt = {
       { atMs: 3020, holdMs: 220, pose: ARMS.onBelly, expression: 'chewing', squash: 0.04 },
     ],
     receiver: [
-      { atMs: 560, moveMs: 280, holdMs: 500, pose: AUDIENCE.curious },
+      { atMs: 560, moveMs: 280, holdMs: 500, pose: WATCHING_POSES.curious },
       {
         atMs: 1460,
         holdMs: 240,
@@ -113,7 +113,7 @@ export const FORTUNE_COOKIE: GiftArt = {
         torsoDegrees: 14,
         faceOffsetY: 5,
       },
-      { atMs: SHOW_MS + 60, holdMs: 400, pose: AUDIENCE.amazed, advance: 10 },
+      { atMs: SHOW_MS + 60, holdMs: 400, pose: WATCHING_POSES.amazed, advance: 10 },
       { atMs: CATCH_MS, pose: POSES.leanIn, expression: 'laughing', headDegrees: -18 },
       { atMs: 3020, holdMs: 220, pose: POSES.thumbUp, expression: 'chewing' },
     ],

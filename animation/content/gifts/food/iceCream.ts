@@ -15,37 +15,20 @@ import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
 import { createShakingOff } from '../../poses/slapstickMoves';
-import { createStowing } from '../../poses/stowing';
+import { createLeadReachBehind, createStowing } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE } from '../uses/audience';
-import { CLOSE_UP, createLeadReachBehind } from '../uses/handling';
+import { CLOSE_UP } from '../uses/handling';
 import { createLicking } from '../uses/lick';
+import { WATCHING_POSES } from '../uses/partnerResponses';
 
 const FREEZE_MS = 1560;
 const KNOCK_MS = 2460;
 const STOW_MS = 3240;
 
+const ICE_OUTLINE = { type: 'rect', x: -47, y: -45, width: 94, height: 90, rx: 14 } as const;
 const ICE_BLOCK: Shape[] = [
-  {
-    type: 'rect',
-    x: -47,
-    y: -45,
-    width: 94,
-    height: 90,
-    rx: 14,
-    fill: createVerticalGradient('#7FEBFF', '#19B5FF'),
-    opacity: 0.58,
-  },
-  {
-    type: 'rect',
-    x: -47,
-    y: -45,
-    width: 94,
-    height: 90,
-    rx: 14,
-    stroke: '#F0FCFF',
-    strokeWidth: 2,
-  },
+  { ...ICE_OUTLINE, fill: createVerticalGradient('#7FEBFF', '#19B5FF'), opacity: 0.58 },
+  { ...ICE_OUTLINE, stroke: '#F0FCFF', strokeWidth: 2 },
   strokePath('M-39 -20L-23 -37M-39 -8L-12 -37M28 38L39 26', '#FFFFFF', 3, 0.85),
 ];
 const ICE_SHARD = [outlinePath('M-30 -36L38 -14L10 40L-34 16Z', '#9FE4FF', '#FFFFFF', 6)];
@@ -91,7 +74,7 @@ export const ICE_CREAM: GiftArt = {
         { ...createLeadReachBehind(STOW_MS), expression: 'shy', lookAt: 'partner' },
       ],
       receiver: [
-        { atMs: FREEZE_MS + 100, moveMs: 160, holdMs: 200, pose: AUDIENCE.amazed },
+        { atMs: FREEZE_MS + 100, moveMs: 160, holdMs: 200, pose: WATCHING_POSES.amazed },
         { atMs: 2300, pose: ARMS.guard, expression: 'determined', advance: 44, torsoDegrees: -8 },
         {
           atMs: KNOCK_MS,

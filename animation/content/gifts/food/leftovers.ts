@@ -7,7 +7,7 @@ import {
 } from '../../../engine/shapes/namedShapes';
 import { createEllipsePath } from '../../../engine/shapes/paths';
 
-/** Each drawing is what one bite leaves of a food, in the square of that food's image. */
+/** Each drawing shows a food after one bite, in the square of that food's image. */
 export const LEFTOVERS = {
   broccoli: listShapes({
     stalk: strokePath('M-31 33L-16 2M-28 30L2 18', '#8CCB62', 14),

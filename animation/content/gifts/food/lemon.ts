@@ -9,9 +9,9 @@ import { createBouncing, createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
 import { createShakingOff } from '../../poses/slapstickMoves';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE } from '../uses/audience';
 import { createEating } from '../uses/eat';
 import { CLOSE_UP, GRIPPING_OUT } from '../uses/handling';
+import { WATCHING_POSES } from '../uses/partnerResponses';
 import { LEFTOVERS } from './leftovers';
 
 const SQUIRT_MS = 1900;
@@ -42,7 +42,7 @@ export const LEMON: GiftArt = {
         { atMs: 3350, arc: 40, degrees: -360, at: targetWorld(-420, -24) },
       ],
     },
-    watching: AUDIENCE.wary,
+    watching: WATCHING_POSES.wary,
     ending: {
       durationMs: 3450,
       keyMs: SPLASH_MS + 80,
@@ -64,7 +64,7 @@ export const LEMON: GiftArt = {
           squash: 0.06,
           leadArm: positionHand(88, -10),
         },
-        { atMs: 2620, holdMs: 160, pose: AUDIENCE.amazed },
+        { atMs: 2620, holdMs: 160, pose: WATCHING_POSES.amazed },
         { atMs: 2980, holdMs: 220, pose: POSES.shrug, expression: 'shy' },
       ],
       receiver: [

@@ -5,9 +5,9 @@ import { EFFECTS } from '../../effects/effects';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE } from '../uses/audience';
 import { CLOSE_UP } from '../uses/handling';
 import { createLicking } from '../uses/lick';
+import { WATCHING_POSES } from '../uses/partnerResponses';
 
 const GRAB_MS = 2000;
 const POP_MS = 2480;
@@ -56,7 +56,7 @@ export const LOLLIPOP: GiftArt = {
         { atMs: 2940, holdMs: 300, pose: POSES.giggle },
       ],
       receiver: [
-        { atMs: 1600, pose: AUDIENCE.puzzled },
+        { atMs: 1600, pose: WATCHING_POSES.puzzled },
         {
           atMs: GRAB_MS,
           pose: POSES.stand,

@@ -14,10 +14,10 @@ import { drawDrop, drawScent } from '../../effects/particleArt';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/stowing';
+import { createLeadReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE } from '../uses/audience';
-import { CLOSE_UP, TAKE_MS, createLeadReachBehind, createTakingOut } from '../uses/handling';
+import { CLOSE_UP, TAKE_MS, createTakingOut } from '../uses/handling';
+import { WATCHING_POSES } from '../uses/partnerResponses';
 
 const SLURP_MS = 860;
 const SNAP_MS = 1900;
@@ -79,11 +79,11 @@ export const NOODLES: GiftArt = {
       createLeadReachBehind(STOW_MS),
     ],
     receiver: [
-      { atMs: 560, moveMs: 280, holdMs: 400, pose: AUDIENCE.hungry },
+      { atMs: 560, moveMs: 280, holdMs: 400, pose: WATCHING_POSES.hungry },
       {
         atMs: 1500,
         holdMs: SPLASH_MS - 1560,
-        pose: AUDIENCE.curious,
+        pose: WATCHING_POSES.curious,
         expression: 'surprised',
         lookAt: 'partner',
         advance: 24,

@@ -8,9 +8,9 @@ import { ARMS, LEGS } from '../../poses/limbs';
 import { createBouncing } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE } from '../uses/audience';
 import { BITE_MS, createEating } from '../uses/eat';
 import { CLOSE_UP, FLICKING_UP, GRIPPING_OUT } from '../uses/handling';
+import { WATCHING_POSES } from '../uses/partnerResponses';
 import { LEFTOVERS } from './leftovers';
 
 const STRETCHED_MS = 1500;
@@ -34,7 +34,7 @@ export const PIZZA: GiftArt = {
         { atMs: 2440, scale: 0.2, at: targetSender('mouth') },
       ],
     },
-    watching: AUDIENCE.hungry,
+    watching: WATCHING_POSES.hungry,
     ending: {
       durationMs: 3450,
       keyMs: STRETCHED_MS + 100,

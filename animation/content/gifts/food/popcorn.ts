@@ -9,10 +9,10 @@ import { drawPuff } from '../../effects/particleArt';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/stowing';
+import { createLeadReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE } from '../uses/audience';
-import { TAKE_MS, createLeadReachBehind, createTakingOut } from '../uses/handling';
+import { TAKE_MS, createTakingOut } from '../uses/handling';
+import { WATCHING_POSES } from '../uses/partnerResponses';
 
 const OWN_TOSS_TIMES = [620, 1320];
 const LONG_TOSS_MS = 2020;
@@ -86,7 +86,7 @@ export const POPCORN: GiftArt = {
       createLeadReachBehind(STOW_MS),
     ],
     receiver: [
-      { atMs: 500, moveMs: 240, pose: AUDIENCE.curious },
+      { atMs: 500, moveMs: 240, pose: WATCHING_POSES.curious },
       ...OWN_TOSS_TIMES.flatMap((tossMs): ActorKeyframe[] => [
         {
           atMs: tossMs + 220,
@@ -95,7 +95,7 @@ export const POPCORN: GiftArt = {
           headDegrees: -12,
           faceOffsetY: -6,
         },
-        { atMs: tossMs + FLIGHT_MS + 80, pose: AUDIENCE.hungry, lookAt: 'partner' },
+        { atMs: tossMs + FLIGHT_MS + 80, pose: WATCHING_POSES.hungry, lookAt: 'partner' },
       ]),
       {
         atMs: 2320,

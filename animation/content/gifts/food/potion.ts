@@ -9,9 +9,9 @@ import { drawPuff } from '../../effects/particleArt';
 import { ARMS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE } from '../uses/audience';
 import { createDrinking } from '../uses/drink';
 import { FLICKING_UP, createDiscard } from '../uses/handling';
+import { WATCHING_POSES } from '../uses/partnerResponses';
 
 const SHRINK_MS = 1820;
 const REGROW_MS = 2960;
@@ -34,7 +34,7 @@ export const POTION: GiftArt = {
     uprightDegrees: 0,
     tiltedDegrees: -92,
     openingPose: { expression: 'confused', torsoDegrees: -5, headDegrees: -6 },
-    watching: AUDIENCE.wary,
+    watching: WATCHING_POSES.wary,
     cupKeyframes: createDiscard(1580),
     ending: {
       durationMs: 3500,
@@ -61,7 +61,7 @@ export const POTION: GiftArt = {
         },
       ],
       receiver: [
-        { atMs: SHRINK_MS, moveMs: 180, holdMs: 100, pose: AUDIENCE.amazed, faceOffsetY: 6 },
+        { atMs: SHRINK_MS, moveMs: 180, holdMs: 100, pose: WATCHING_POSES.amazed, faceOffsetY: 6 },
         {
           atMs: 2280,
           holdMs: 460,

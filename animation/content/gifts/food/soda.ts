@@ -8,9 +8,9 @@ import { ARMS } from '../../poses/limbs';
 import { HAND_ON_HEART } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE } from '../uses/audience';
 import { createDrinking } from '../uses/drink';
 import { CLOSE_UP, FLICKING_UP, GRIPPING_OUT, createDiscard } from '../uses/handling';
+import { WATCHING_POSES } from '../uses/partnerResponses';
 
 const HICCUP_TIMES = [1620, 2060];
 const SCARE_MS = 2480;
@@ -38,7 +38,7 @@ export const SODA: GiftArt = {
     uprightDegrees: 0,
     tiltedDegrees: -30,
     openingPose: POSES.stand,
-    watching: AUDIENCE.curious,
+    watching: WATCHING_POSES.curious,
     cupKeyframes: createDiscard(SCARE_MS + 40),
     ending: {
       durationMs: 3500,

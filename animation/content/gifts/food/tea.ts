@@ -16,11 +16,11 @@ import { drawGlow, drawPetal } from '../../effects/particleArt';
 import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createStowing } from '../../poses/stowing';
+import { createLeadReachBehind, createStowing } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE } from '../uses/audience';
 import { createDrinking } from '../uses/drink';
-import { CLOSE_UP, GRIPPING_OUT, createLeadReachBehind } from '../uses/handling';
+import { CLOSE_UP, GRIPPING_OUT } from '../uses/handling';
+import { WATCHING_POSES } from '../uses/partnerResponses';
 
 const STOW_MS = 3260;
 const AFLOAT_MS = 2100;
@@ -54,7 +54,7 @@ export const TEA: GiftArt = {
     uprightDegrees: 0,
     tiltedDegrees: -14,
     openingPose: { expression: 'angry', rearArm: ARMS.onHips.rearArm, ...LEGS.apart },
-    watching: AUDIENCE.wary,
+    watching: WATCHING_POSES.wary,
     cupKeyframes: createStowing(STOW_MS),
     ending: {
       durationMs: 3500,
@@ -66,8 +66,8 @@ export const TEA: GiftArt = {
         createLeadReachBehind(STOW_MS),
       ],
       receiver: [
-        { atMs: 1800, pose: AUDIENCE.amazed },
-        // The partner feels for a support under the sender.
+        { atMs: 1800, pose: WATCHING_POSES.amazed },
+        // The partner sweeps a hand under the floating sender.
         ...repeatKeyframes(
           { fromMs: 2200, toMs: 2760, count: 2 },
           {

@@ -11,9 +11,9 @@ import { drawDrop } from '../../effects/particleArt';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE } from '../uses/audience';
 import { BITE_MS, CHEWING, createEating } from '../uses/eat';
 import { CLOSE_UP, FLICKING_UP, createDiscard } from '../uses/handling';
+import { WATCHING_POSES } from '../uses/partnerResponses';
 import { LEFTOVERS } from './leftovers';
 
 const SPITTING = { fromMs: 1600, toMs: 2440, count: 3 };
@@ -34,7 +34,7 @@ export const WATERMELON: GiftArt = {
       art: LEFTOVERS.watermelon,
       keyframes: [{ atMs: 1200, degrees: -44 }, ...createDiscard(1380)],
     },
-    watching: AUDIENCE.curious,
+    watching: WATCHING_POSES.curious,
     ending: {
       durationMs: 3450,
       keyMs: BITE_MS - 40,
@@ -49,7 +49,7 @@ export const WATERMELON: GiftArt = {
         { atMs: 2700, holdMs: 480, pose: POSES.whistle, lookAt: 'natural' },
       ],
       receiver: [
-        { atMs: 1640, moveMs: 200, pose: AUDIENCE.amazed },
+        { atMs: 1640, moveMs: 200, pose: WATCHING_POSES.amazed },
         ...repeatKeyframes(
           { fromMs: 1840, toMs: 2560, count: 3 },
           {

@@ -1,12 +1,12 @@
 import type { Clip } from '../../../engine/clips/format/clip';
 import { findGiftArt } from '../../clipLibrary';
 import { findEntry } from '../../resolveEntry';
+import { FRIEND_ROLES, type HandOver, SELF_ROLES } from './handOver';
 import { createHeavyBox } from './heavyBox';
 import { createPetArrival } from './petArrival';
 import { createRideArrival } from './rideArrival';
 import { createServing } from './serving';
 import { createSmallBox } from './smallBox';
-import { FRIEND_STAGE, type HandOver, SELF_STAGE } from './stage';
 import { createSurprise } from './surprise';
 import { createToss } from './toss';
 
@@ -120,7 +120,7 @@ export const HAND_OVERS: Record<string, HandOver> = Object.fromEntries(
 /** Returns undefined if `itemId` is not a gift. */
 export function createHandOver(itemId: string, recipient: 'friend' | 'self'): Clip | undefined {
   const image = findGiftArt(itemId)?.image;
-  const stage = recipient === 'friend' ? FRIEND_STAGE : SELF_STAGE;
+  const roles = recipient === 'friend' ? FRIEND_ROLES : SELF_ROLES;
   if (image === undefined) return undefined;
-  return findEntry(HAND_OVERS, itemId)?.({ id: itemId, image }, stage);
+  return findEntry(HAND_OVERS, itemId)?.({ id: itemId, image }, roles);
 }

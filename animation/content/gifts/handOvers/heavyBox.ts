@@ -7,11 +7,10 @@ import { EFFECTS } from '../../effects/effects';
 import { CRADLING } from '../../pets/petPoses';
 import { REAR_HAND } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
-import { REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createStowing } from '../../poses/stowing';
+import { REACHING_BEHIND, createStowing } from '../../poses/stowing';
+import { GIFT_BASE, type HandOver, LOOK_AT_GIFT } from './handOver';
 import { drawBox, drawLid } from './packaging';
-import { GIFT_BASE, type HandOver, LOOK_AT_GIFT } from './stage';
 
 const GRIP_MS = 420;
 const SLIP_MS = 1380;
@@ -68,8 +67,8 @@ const ROPE: Shape[] = [
 ];
 
 /** The sender drags in a heavy box, which breaks free and slides to the center. */
-export const createHeavyBox: HandOver = ({ image }, stage) => {
-  const { isForFriend, side, targetOwner, assignRoles } = stage;
+export const createHeavyBox: HandOver = ({ image }, roles) => {
+  const { isForFriend, side, targetOwner, assignRoles } = roles;
   const opening: ActorKeyframe[] = [
     {
       atMs: OPEN_MS - 100,

@@ -15,7 +15,7 @@ import {
 import { PETS_BY_GIFT } from '../../pets/petsByGift';
 import { POSES } from '../../poses/poses';
 import { resolveEntry } from '../../resolveEntry';
-import type { HandOver } from './stage';
+import type { HandOver } from './handOver';
 
 const ARRIVAL_MS = 1000;
 const LEAP_MS = 1200;
@@ -45,8 +45,8 @@ const ONLOOKER: ActorKeyframe[] = [
 ];
 
 /** A pet is called, and runs or flies over to its new owner. */
-export const createPetArrival: HandOver = ({ id }, stage) => {
-  const { isForFriend, side, targetOwner, targetStage, assignRoles } = stage;
+export const createPetArrival: HandOver = ({ id }, roles) => {
+  const { isForFriend, side, targetOwner, targetOwnerSide, assignRoles } = roles;
   const pet = resolveEntry(PETS_BY_GIFT, id, 'gift_puppy')();
   const y = pet.canFly ? -FLIGHT_HEIGHT : 6;
   const holding = pet.canFly ? OFFERING_PERCH : CRADLING;
@@ -79,9 +79,9 @@ export const createPetArrival: HandOver = ({ id }, stage) => {
           { atMs: RELEASE_MS, behavior: 'travel' },
         ],
         keyframes: [
-          { atMs: 160, layer: 'front', scaleX: side, at: targetStage(-430, y) },
-          { atMs: 580, arc: 22, at: targetStage(-200, y) },
-          { atMs: ARRIVAL_MS, arc: 22, at: targetStage(-30, y) },
+          { atMs: 160, layer: 'front', scaleX: side, at: targetOwnerSide(-430, y) },
+          { atMs: 580, arc: 22, at: targetOwnerSide(-200, y) },
+          { atMs: ARRIVAL_MS, arc: 22, at: targetOwnerSide(-30, y) },
           { atMs: LEAP_MS, scaleY: 0.88 },
           {
             atMs: CATCH_MS,
@@ -91,8 +91,8 @@ export const createPetArrival: HandOver = ({ id }, stage) => {
             layer: 'held',
             at: held,
           },
-          { atMs: 2840, arc: 40, layer: 'front', at: targetStage(150, y) },
-          { atMs: 3440, ease: 'linear', at: targetStage(440, y) },
+          { atMs: 2840, arc: 40, layer: 'front', at: targetOwnerSide(150, y) },
+          { atMs: 3440, ease: 'linear', at: targetOwnerSide(440, y) },
         ],
       }),
     ],
@@ -101,7 +101,7 @@ export const createPetArrival: HandOver = ({ id }, stage) => {
         ...EFFECTS.risingHearts,
         atMs: CATCH_MS,
         durationMs: 700,
-        at: targetStage(10, -270),
+        at: targetOwnerSide(10, -270),
         spread: 50,
         layer: 'behind',
       },

@@ -8,8 +8,8 @@ import { createApplauding } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
 import { resolveEntry } from '../../resolveEntry';
 import { LOOK_AT_RIDE, VEHICLES } from '../uses/vehicles';
+import type { HandOver } from './handOver';
 import { BOW } from './packaging';
-import type { HandOver } from './stage';
 
 const STOP_MS = 1200;
 const PAT_MS = 1900;
@@ -29,17 +29,22 @@ const ONLOOKER: ActorKeyframe[] = [
 ];
 
 /** A ride with a bow rolls in, brakes in front of its owner, and parks on the owner's side. */
-export const createRideArrival: HandOver = ({ id }, stage) => {
-  const { isForFriend, side, targetOwner, targetStage, assignRoles } = stage;
+export const createRideArrival: HandOver = ({ id }, roles) => {
+  const { isForFriend, side, targetOwner, targetOwnerSide, assignRoles } = roles;
   const vehicle = resolveEntry(VEHICLES, id, 'gift_scooter');
   const { parkedY, pettingPoint, bowPoint } = vehicle;
   const parkedX = 70 - pettingPoint.x;
   const ride = vehicle.createProp(
     [
-      { atMs: 200, layer: 'behind', scaleX: side, at: targetStage(-500, parkedY) },
-      { atMs: STOP_MS, ease: 'decelerate', degrees: side * 5, at: targetStage(parkedX, parkedY) },
+      { atMs: 200, layer: 'behind', scaleX: side, at: targetOwnerSide(-500, parkedY) },
+      {
+        atMs: STOP_MS,
+        ease: 'decelerate',
+        degrees: side * 5,
+        at: targetOwnerSide(parkedX, parkedY),
+      },
       { atMs: 1500, ease: 'overshoot', holdMs: LEAVE_MS - 1500, degrees: 0 },
-      { atMs: 3450, ease: 'accelerate', at: targetStage(520, parkedY) },
+      { atMs: 3450, ease: 'accelerate', at: targetOwnerSide(520, parkedY) },
     ],
     [
       { atMs: 0, behavior: 'travel' },
@@ -50,7 +55,7 @@ export const createRideArrival: HandOver = ({ id }, stage) => {
   );
   const bow = transformShapes({ ...bowPoint, scale: 64 / ride.size }, BOW);
   const positionPat = (height: number): ArmSpec => ({
-    reach: targetStage(70, pettingPoint.y - height),
+    reach: targetOwnerSide(70, pettingPoint.y - height),
     handShape: 'flat',
   });
   return {
@@ -86,7 +91,7 @@ export const createRideArrival: HandOver = ({ id }, stage) => {
     }),
     props: [{ ...ride, parts: [...(ride.parts ?? []), { art: [bow] }] }],
     effects: [
-      { ...EFFECTS.dust, atMs: STOP_MS - 160, at: targetStage(30, -10), distance: 70 },
+      { ...EFFECTS.dust, atMs: STOP_MS - 160, at: targetOwnerSide(30, -10), distance: 70 },
       { ...EFFECTS.heart, atMs: PAT_MS, at: targetOwner('headTop', { x: 90, y: -10 }) },
     ],
     camera: createPushIn({ fromMs: PAT_MS, toMs: LEAVE_MS, x: 0, zoom: 1.1 }),

@@ -6,11 +6,15 @@ import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
 import { positionHand } from '../../poses/hands';
 import { ARMS } from '../../poses/limbs';
-import { REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
+import {
+  REACHING_BEHIND,
+  createReachBehind,
+  createRetrieval,
+  createStowing,
+} from '../../poses/stowing';
+import { GIFT_BASE, type HandOver, LOOK_AT_GIFT } from './handOver';
 import { TRAY, TRAY_COVER } from './packaging';
-import { GIFT_BASE, type HandOver, LOOK_AT_GIFT } from './stage';
 
 const UNCOVER_MS = 1100;
 const TAKE_MS = 2100;
@@ -62,8 +66,8 @@ const SNIFFING: ActorKeyframe[] = [
 ];
 
 /** The gift is served on a tray, whose cover is flipped off. */
-export const createServing: HandOver = ({ image }, stage) => {
-  const { isForFriend, targetOwner, assignRoles } = stage;
+export const createServing: HandOver = ({ image }, roles) => {
+  const { isForFriend, targetOwner, assignRoles } = roles;
   const palm = targetOwner('leadHand', { x: 12, y: -8 });
   const taking: ActorKeyframe = isForFriend
     ? {

@@ -11,12 +11,17 @@ import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
-import { HAND_ON_HEART, REACHING_BEHIND } from '../../poses/partnerPoses';
+import { HAND_ON_HEART } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
+import {
+  REACHING_BEHIND,
+  createReachBehind,
+  createRetrieval,
+  createStowing,
+} from '../../poses/stowing';
 import { createRotatingRays } from '../../props/rays';
+import { GIFT_BASE, type HandOver, LOOK_AT_GIFT } from './handOver';
 import { drawBox, drawLid } from './packaging';
-import { GIFT_BASE, type HandOver, LOOK_AT_GIFT } from './stage';
 
 const HOLD_MS = 1000;
 const SHAKING = { fromMs: 1160, toMs: 1500, count: 2 };
@@ -66,8 +71,8 @@ const CATCHING: ActorKeyframe[] = [
 ];
 
 /** The owner shakes a small box, whose lid pops off. */
-export const createSmallBox: HandOver = ({ image }, stage) => {
-  const { isForFriend, side, targetOwner, targetStage, assignRoles } = stage;
+export const createSmallBox: HandOver = ({ image }, roles) => {
+  const { isForFriend, side, targetOwner, targetOwnerSide, assignRoles } = roles;
   const palm = targetOwner('leadHand', ON_PALM);
   const delivery: Prop['keyframes'] = isForFriend
     ? [
@@ -80,7 +85,7 @@ export const createSmallBox: HandOver = ({ image }, stage) => {
       ];
   const flight: Prop['keyframes'] = [
     { atMs: OPEN_MS, scale: 0.4, layer: 'behind', at: palm },
-    { atMs: 2020, ease: 'decelerate', scale: 1.15, at: targetStage(0, -300) },
+    { atMs: 2020, ease: 'decelerate', scale: 1.15, at: targetOwnerSide(0, -300) },
     { atMs: CATCH_MS, ease: 'accelerate', scale: 1, at: palm },
   ];
   return {
@@ -177,13 +182,13 @@ export const createSmallBox: HandOver = ({ image }, stage) => {
           ...repeatKeyframes(SHAKING, { degrees: 12 }, { degrees: -12 }),
           { atMs: 1620, degrees: 0, scaleX: 1.2, scaleY: 0.8 },
           { atMs: OPEN_MS, holdMs: 180, scaleX: 1, scaleY: 1 },
-          { atMs: 2300, arc: 40, degrees: -side * 90, at: targetStage(0, -30) },
+          { atMs: 2300, arc: 40, degrees: -side * 90, at: targetOwnerSide(0, -30) },
           {
             atMs: 2800,
             ease: 'decelerate',
             layer: 'behind',
             degrees: -side * 500,
-            at: targetStage(-420, -30),
+            at: targetOwnerSide(-420, -30),
           },
         ],
       },

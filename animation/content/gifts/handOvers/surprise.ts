@@ -5,11 +5,11 @@ import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { createSwaying } from '../../poses/moves';
-import { HAND_ON_HEART, REACHING_BEHIND } from '../../poses/partnerPoses';
+import { HAND_ON_HEART } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/stowing';
+import { REACHING_BEHIND, createRetrieval, createStowing } from '../../poses/stowing';
 import { findEntry } from '../../resolveEntry';
-import { type HandOver, LOOK_AT_GIFT } from './stage';
+import { type HandOver, LOOK_AT_GIFT } from './handOver';
 
 const REVEAL_MS = 860;
 const TAKE_MS = 1700;
@@ -71,7 +71,7 @@ const TAKING: ActorKeyframe[] = [
   },
 ];
 
-/** The owner plays both parts, and pretends to be surprised. */
+/** In a gift to oneself, the owner presents the gift and then reacts to it. */
 const PRETENDING: ActorKeyframe[] = [
   { atMs: 300, holdMs: REVEAL_MS - 300, pose: POSES.whistle },
   {
@@ -99,8 +99,8 @@ const ONLOOKER: ActorKeyframe[] = [
 ];
 
 /** The gift comes from behind the back. */
-export const createSurprise: HandOver = ({ id, image }, stage) => {
-  const { isForFriend, side, targetOwner, targetStage, assignRoles } = stage;
+export const createSurprise: HandOver = ({ id, image }, roles) => {
+  const { isForFriend, side, targetOwner, targetOwnerSide, assignRoles } = roles;
   const { uprightDegrees, ...handle } = findEntry(HANDLES, id) ?? DEFAULT_HANDLE;
   return {
     durationMs: 3450,
@@ -147,7 +147,7 @@ export const createSurprise: HandOver = ({ id, image }, stage) => {
         ...EFFECTS.risingHearts,
         atMs: 2000,
         durationMs: 600,
-        at: targetStage(20, -290),
+        at: targetOwnerSide(20, -290),
         spread: 50,
       },
     ],

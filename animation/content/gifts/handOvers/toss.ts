@@ -5,10 +5,15 @@ import { EFFECTS } from '../../effects/effects';
 import { INVITING } from '../../pets/petPoses';
 import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
-import { REACHING_BEHIND, createApplauding } from '../../poses/partnerPoses';
+import { createApplauding } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
-import { type HandOver, LOOK_AT_GIFT } from './stage';
+import {
+  REACHING_BEHIND,
+  createReachBehind,
+  createRetrieval,
+  createStowing,
+} from '../../poses/stowing';
+import { type HandOver, LOOK_AT_GIFT } from './handOver';
 
 const RELEASE_MS = 860;
 const FUMBLE_MS = 1520;
@@ -55,8 +60,8 @@ const WATCHING_CATCH: ActorKeyframe[] = [
 ];
 
 /** The gift is tossed, fumbled and caught. */
-export const createToss: HandOver = ({ image }, stage) => {
-  const { isForFriend, side, targetOwner, assignRoles } = stage;
+export const createToss: HandOver = ({ image }, roles) => {
+  const { isForFriend, side, targetOwner, assignRoles } = roles;
   const palm = targetOwner('leadHand', ON_PALM);
   const contact = targetOwner('leadHand');
   return {

@@ -9,9 +9,13 @@ import { EFFECTS } from '../../effects/effects';
 import { drawGlow, drawPuff, drawSparkle } from '../../effects/particleArt';
 import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
-import { REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
+import {
+  REACHING_BEHIND,
+  createReachBehind,
+  createRetrieval,
+  createStowing,
+} from '../../poses/stowing';
 import { createRotatingRays } from '../../props/rays';
 import type { GiftArt } from '../giftArt';
 

@@ -1,5 +1,4 @@
 import wandImage from '@lobehub/fluent-emoji-3d/assets/1fa84.webp';
-import type { Effect } from '../../../engine/clips/format/clip';
 import {
   targetPartner,
   targetReceiver,
@@ -9,7 +8,7 @@ import {
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
-import { drawPuff } from '../../effects/particleArt';
+import { createMagicSmoke } from '../../effects/magicSmoke';
 import { FROG } from '../../pets/frog';
 import { LOOK_AT_PET, createPetProp } from '../../pets/pet';
 import { LEAD_HAND, positionHand, positionHandAtMouth } from '../../poses/hands';
@@ -23,18 +22,7 @@ const KISS_MS = 2350;
 const REVERSAL_MS = 2700;
 const STOW_MS = 3300;
 
-function createSmoke(atMs: number): Effect {
-  return {
-    ...EFFECTS.dust,
-    particles: ['#C9A2FF', '#F3E6FF'].map(drawPuff),
-    atMs,
-    at: targetWorld(-125, -150),
-    count: 3,
-    size: 220,
-    distance: 90,
-    lifetimeMs: 420,
-  };
-}
+const SMOKE_X = -125;
 
 /** The spell backfires, and a kiss that the partner blows reverses it. */
 export const WAND: GiftArt = {
@@ -152,7 +140,7 @@ export const WAND: GiftArt = {
         distance: 54,
         lifetimeMs: 400,
       },
-      createSmoke(SPELL_MS - 60),
+      createMagicSmoke(SPELL_MS - 60, SMOKE_X),
       {
         ...EFFECTS.heartStream,
         atMs: KISS_MS - 100,
@@ -162,7 +150,7 @@ export const WAND: GiftArt = {
         count: 2,
         lifetimeMs: 360,
       },
-      createSmoke(REVERSAL_MS - 120),
+      createMagicSmoke(REVERSAL_MS - 120, SMOKE_X),
     ],
     camera: createPushIn({ fromMs: 1800, toMs: REVERSAL_MS, x: 0 }),
     ...createAccentTracks([

@@ -11,8 +11,8 @@ import { createRetrieval } from '../../poses/stowing';
 import { drawString } from '../../props/handhelds';
 import { createRotatingRays } from '../../props/rays';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE } from '../uses/audience';
 import { FLICKING_UP, TAKE_MS, createTakingOut } from '../uses/handling';
+import { WATCHING_POSES } from '../uses/partnerResponses';
 
 const HUNG_MS = 900;
 const DANCE = { fromMs: 1140, toMs: 2040, count: 2 };
@@ -72,7 +72,7 @@ export const DISCO_BALL: GiftArt = {
       ...FINALE,
     ],
     receiver: [
-      { atMs: 480, moveMs: 240, pose: AUDIENCE.curious },
+      { atMs: 480, moveMs: 240, pose: WATCHING_POSES.curious },
       {
         atMs: HUNG_MS,
         pose: POSES.gasp,

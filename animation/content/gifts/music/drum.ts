@@ -9,8 +9,8 @@ import { LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import { createRetrieval } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE, createDancing } from '../uses/audience';
 import { TAKE_MS, createTakingOut } from '../uses/handling';
+import { WATCHING_POSES, createDancing } from '../uses/partnerResponses';
 
 const SET_DOWN_MS = 560;
 const FINAL_BEAT_MS = 2500;
@@ -68,7 +68,7 @@ export const DRUM: GiftArt = {
       { atMs: 2820, holdMs: 400, pose: POSES.leanBack, expression: 'surprised', faceOffsetY: -6 },
     ],
     receiver: [
-      { atMs: 520, moveMs: 260, pose: AUDIENCE.curious, advance: -20 },
+      { atMs: 520, moveMs: 260, pose: WATCHING_POSES.curious, advance: -20 },
       ...createDancing({ fromMs: 820, toMs: 2200, count: 3 }),
       { atMs: FINAL_BEAT_MS + 100, moveMs: 140, pose: POSES.startled, lookAt: { prop: 'drum' } },
       { atMs: 2860, holdMs: 300, pose: POSES.duck, expression: 'scared', faceOffsetY: -6 },

@@ -9,8 +9,8 @@ import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import { createReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE, createOvation } from '../uses/audience';
 import { TAKE_MS } from '../uses/handling';
+import { WATCHING_POSES, createSmilingApplause } from '../uses/partnerResponses';
 
 const CHORD_MS = 2300;
 const STOW_MS = 3240;
@@ -91,7 +91,7 @@ export const GUITAR: GiftArt = {
       createReachBehind(STOW_MS),
     ],
     receiver: [
-      { atMs: 520, moveMs: 260, pose: AUDIENCE.curious },
+      { atMs: 520, moveMs: 260, pose: WATCHING_POSES.curious },
       ...repeatKeyframes(
         { fromMs: 780, toMs: 1840, count: 3 },
         {
@@ -109,10 +109,10 @@ export const GUITAR: GiftArt = {
           rearArm: { ...ARMS.raised.rearArm, handShape: 'peace' },
         },
       ),
-      { atMs: 2100, holdMs: CHORD_MS - 2100, pose: AUDIENCE.amazed, faceOffsetY: -5 },
+      { atMs: 2100, holdMs: CHORD_MS - 2100, pose: WATCHING_POSES.amazed, faceOffsetY: -5 },
       { atMs: 2520, ease: 'decelerate', pose: POSES.startled, lift: 36, advance: -30 },
       { atMs: 2700, ease: 'accelerate', pose: POSES.land },
-      ...createOvation(2840, 3240),
+      ...createSmilingApplause(2840, 3240),
     ],
     props: [
       {

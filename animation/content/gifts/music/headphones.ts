@@ -13,8 +13,8 @@ import { createWaving } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
 import { createRetrieval } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE } from '../uses/audience';
 import { TAKE_MS, createDiscard, createTakingOut } from '../uses/handling';
+import { WATCHING_POSES } from '../uses/partnerResponses';
 
 const WORN_MS = 820;
 const TAP_MS = 2400;
@@ -89,7 +89,7 @@ export const HEADPHONES: GiftArt = {
       { atMs: 3020, holdMs: 220, pose: POSES.shy },
     ],
     receiver: [
-      { atMs: 560, moveMs: 280, holdMs: 300, pose: AUDIENCE.curious },
+      { atMs: 560, moveMs: 280, holdMs: 300, pose: WATCHING_POSES.curious },
       { atMs: 1100, pose: POSES.wave, expression: 'talking', lookAt: 'partner' },
       ...createWaving({ fromMs: 1240, toMs: 1660, count: 2 }),
       { atMs: 1880, holdMs: 140, pose: POSES.angry },

@@ -10,8 +10,8 @@ import { HAND_ON_HEART } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
 import { createRetrieval } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE } from '../uses/audience';
 import { type Handheld, TAKE_MS, createTakingOut, holdAtMouth } from '../uses/handling';
+import { WATCHING_POSES } from '../uses/partnerResponses';
 
 const HIGH_NOTE_MS = 1580;
 const RELEASE_MS = 2440;
@@ -75,7 +75,7 @@ export const MICROPHONE: GiftArt = {
         { pose: POSES.danceBack, expression: 'content', advance: -14, ...ARMS.raised },
         { pose: POSES.danceForward, torsoDegrees: 4, ...ARMS.raised },
       ),
-      { atMs: HIGH_NOTE_MS + 120, holdMs: 500, pose: AUDIENCE.amazed },
+      { atMs: HIGH_NOTE_MS + 120, holdMs: 500, pose: WATCHING_POSES.amazed },
       { atMs: DROP_MS - 60, pose: POSES.leanIn, lookAt: { prop: 'microphone' }, faceOffsetY: 7 },
       { atMs: 2940, ease: 'decelerate', pose: POSES.jump, lift: 46 },
       { atMs: 3180, ease: 'accelerate', pose: POSES.land, expression: 'laughing' },

@@ -6,8 +6,8 @@ import { LEGS } from '../../poses/limbs';
 import { createSwaying } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE } from '../uses/audience';
 import { createBlowing } from '../uses/blow';
+import { WATCHING_POSES } from '../uses/partnerResponses';
 
 const SOLO_MS = 1800;
 
@@ -35,7 +35,7 @@ export const SAXOPHONE: GiftArt = {
         { atMs: 2700, holdMs: 300, torsoDegrees: -18 },
       ],
       receiver: [
-        { atMs: SOLO_MS, pose: AUDIENCE.amazed },
+        { atMs: SOLO_MS, pose: WATCHING_POSES.amazed },
         { atMs: 2100, pose: POSES.adore },
         ...createSwaying({ fromMs: 2340, toMs: 3180, count: 2 }),
       ],

@@ -8,8 +8,8 @@ import { createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
 import { createReeling } from '../../poses/slapstickMoves';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE } from '../uses/audience';
 import { createBlowing } from '../uses/blow';
+import { WATCHING_POSES } from '../uses/partnerResponses';
 
 const BLAST_MS = 1780;
 const BLAST_END_MS = 2560;
@@ -52,8 +52,8 @@ export const TRUMPET: GiftArt = {
         },
       ],
       receiver: [
-        { atMs: 1660, holdMs: BLAST_MS - 1660, pose: AUDIENCE.wary },
-        { atMs: BLAST_MS + 120, pose: AUDIENCE.coveringEars, advance: -14, travel: 'slide' },
+        { atMs: 1660, holdMs: BLAST_MS - 1660, pose: WATCHING_POSES.wary },
+        { atMs: BLAST_MS + 120, pose: WATCHING_POSES.coveringEars, advance: -14, travel: 'slide' },
         { atMs: BLAST_END_MS, rootDegrees: -6, advance: -56, travel: 'slide' },
         { atMs: 2720, pose: POSES.dizzy },
         ...createReeling({ fromMs: 2840, toMs: 3200, count: 1 }),

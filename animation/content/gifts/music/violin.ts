@@ -12,8 +12,8 @@ import { HAND_ON_HEART } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
 import { createReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE, createOvation } from '../uses/audience';
 import { CLOSE_UP, TAKE_MS } from '../uses/handling';
+import { WATCHING_POSES, createSmilingApplause } from '../uses/partnerResponses';
 
 const BOW_MS = 2740;
 const STOW_MS = 3240;
@@ -63,7 +63,7 @@ export const VIOLIN: GiftArt = {
       createReachBehind(STOW_MS),
     ],
     receiver: [
-      { atMs: 520, moveMs: 260, holdMs: 200, pose: AUDIENCE.curious },
+      { atMs: 520, moveMs: 260, holdMs: 200, pose: WATCHING_POSES.curious },
       {
         atMs: 1100,
         holdMs: 200,
@@ -74,7 +74,7 @@ export const VIOLIN: GiftArt = {
       },
       { atMs: 1560, pose: POSES.sob },
       ...createBouncing({ fromMs: 1700, toMs: 2400, count: 3 }),
-      ...createOvation(2620, 3240).map((keyframe): ActorKeyframe => ({
+      ...createSmilingApplause(2620, 3240).map((keyframe): ActorKeyframe => ({
         ...keyframe,
         expression: 'crying',
       })),

@@ -4,9 +4,8 @@ import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { drawPetal } from '../../effects/particleArt';
 import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
-import { REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createStowing } from '../../poses/stowing';
+import { REACHING_BEHIND, createStowing } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
 import { SNIFF, SNIFF_END_MS, createScent, createSniffedKeyframes } from '../uses/sniff';
 

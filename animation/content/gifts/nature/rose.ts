@@ -8,9 +8,9 @@ import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { drawPetal } from '../../effects/particleArt';
 import { LEAD_HAND, positionHandAtMouth } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
-import { HAND_ON_HEART, REACHING_BEHIND, createApplauding } from '../../poses/partnerPoses';
+import { HAND_ON_HEART, createApplauding } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createStowing } from '../../poses/stowing';
+import { REACHING_BEHIND, createStowing } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
 import { SNIFF, createScent, createSniffedKeyframes } from '../uses/sniff';
 

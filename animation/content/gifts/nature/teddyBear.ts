@@ -5,9 +5,14 @@ import { createAccentTracks, createPushIn } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
-import { FINGER_ON_LIPS, REACHING_BEHIND } from '../../poses/partnerPoses';
+import { FINGER_ON_LIPS } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
+import {
+  REACHING_BEHIND,
+  createReachBehind,
+  createRetrieval,
+  createStowing,
+} from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
 
 const HUG_MS = 950;

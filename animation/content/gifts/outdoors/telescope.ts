@@ -7,9 +7,13 @@ import { createAccentTracks } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
-import { REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
+import {
+  REACHING_BEHIND,
+  createReachBehind,
+  createRetrieval,
+  createStowing,
+} from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
 
 const RAISE_MS = 640;

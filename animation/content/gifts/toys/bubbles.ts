@@ -7,11 +7,11 @@ import { LEAD_HAND, positionHand, positionHandAtMouth } from '../../poses/hands'
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
 import { createShakingOff } from '../../poses/slapstickMoves';
-import { createRetrieval, createStowing } from '../../poses/stowing';
+import { createLeadReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
 import { BUBBLE_WAND } from '../../props/handhelds';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE } from '../uses/audience';
-import { CLOSE_UP, TAKE_MS, createLeadReachBehind, createTakingOut } from '../uses/handling';
+import { CLOSE_UP, TAKE_MS, createTakingOut } from '../uses/handling';
+import { WATCHING_POSES } from '../uses/partnerResponses';
 
 const INFLATE_MS = 1460;
 const RELEASE_MS = 2000;
@@ -55,7 +55,7 @@ export const BUBBLES: GiftArt = {
       createLeadReachBehind(STOW_MS),
     ],
     receiver: [
-      { atMs: 520, moveMs: 260, pose: AUDIENCE.curious },
+      { atMs: 520, moveMs: 260, pose: WATCHING_POSES.curious },
       {
         atMs: 1100,
         holdMs: 300,

@@ -14,11 +14,11 @@ import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { HAND_ON_HEART } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/stowing';
+import { createLeadReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
 import { drawRays } from '../../props/rays';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE } from '../uses/audience';
-import { TAKE_MS, createLeadReachBehind, createTakingOut } from '../uses/handling';
+import { TAKE_MS, createTakingOut } from '../uses/handling';
+import { WATCHING_POSES } from '../uses/partnerResponses';
 
 const FLASH_TIMES = [1000, 1640];
 const PRINT_MS = 1900;
@@ -83,7 +83,7 @@ export const CAMERA: GiftArt = {
       createLeadReachBehind(STOW_MS),
     ],
     receiver: [
-      { atMs: 520, moveMs: 240, pose: AUDIENCE.amazed },
+      { atMs: 520, moveMs: 240, pose: WATCHING_POSES.amazed },
       {
         atMs: 860,
         ease: 'overshoot',

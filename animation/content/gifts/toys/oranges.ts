@@ -6,10 +6,15 @@ import { createAccentTracks } from '../../effects/accents';
 import { positionHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
+import {
+  createLeadReachBehind,
+  createReachBehind,
+  createRetrieval,
+  createStowing,
+} from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE } from '../uses/audience';
-import { TAKE_MS, createLeadReachBehind } from '../uses/handling';
+import { TAKE_MS } from '../uses/handling';
+import { WATCHING_POSES } from '../uses/partnerResponses';
 
 const FIRST_THROW_MS = 380;
 const THROW_INTERVAL_MS = 260;
@@ -83,7 +88,7 @@ export const ORANGES: GiftArt = {
       createReachBehind(STOW_MS),
     ],
     receiver: [
-      { atMs: 520, moveMs: 260, pose: AUDIENCE.curious, advance: -24 },
+      { atMs: 520, moveMs: 260, pose: WATCHING_POSES.curious, advance: -24 },
       ...repeatKeyframes(
         { fromMs: 760, toMs: 2200, count: 3 },
         { expression: 'surprised', lookAt: { prop: 'orange1' }, headDegrees: -12, faceOffsetY: -6 },

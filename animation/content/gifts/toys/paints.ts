@@ -17,8 +17,8 @@ import { POSES } from '../../poses/poses';
 import { createReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
 import { createSlide } from '../../props/slide';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE } from '../uses/audience';
 import { TAKE_MS } from '../uses/handling';
+import { WATCHING_POSES } from '../uses/partnerResponses';
 
 const CANVAS = { x: -8, y: -176 };
 const EASEL_SIZE = 256;
@@ -115,10 +115,10 @@ export const PAINTS: GiftArt = {
       createReachBehind(STOW_MS),
     ],
     receiver: [
-      { atMs: 560, moveMs: 280, holdMs: 300, pose: AUDIENCE.curious, advance: -20 },
+      { atMs: 560, moveMs: 280, holdMs: 300, pose: WATCHING_POSES.curious, advance: -20 },
       { atMs: 1200, holdMs: 300, pose: POSES.think, lookAt: targetWorld(CANVAS.x, CANVAS.y) },
       { atMs: 1800, holdMs: 400, pose: POSES.gasp, expression: 'happy' },
-      { atMs: 2480, holdMs: DAB_MS - 2480, pose: AUDIENCE.curious, advance: 14 },
+      { atMs: 2480, holdMs: DAB_MS - 2480, pose: WATCHING_POSES.curious, advance: 14 },
       {
         atMs: 2800,
         holdMs: 160,

@@ -10,11 +10,11 @@ import { EFFECTS } from '../../effects/effects';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/stowing';
+import { createLeadReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
 import { drawString } from '../../props/handhelds';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE, createOvation } from '../uses/audience';
-import { TAKE_MS, createLeadReachBehind, createTakingOut } from '../uses/handling';
+import { TAKE_MS, createTakingOut } from '../uses/handling';
+import { WATCHING_POSES, createSmilingApplause } from '../uses/partnerResponses';
 
 const STRING_LENGTH = 124;
 const DROPS = { fromMs: 660, toMs: 1440, count: 2 };
@@ -107,7 +107,7 @@ export const YO_YO: GiftArt = {
       createLeadReachBehind(STOW_MS),
     ],
     receiver: [
-      { atMs: 480, moveMs: 240, pose: AUDIENCE.curious },
+      { atMs: 480, moveMs: 240, pose: WATCHING_POSES.curious },
       ...repeatKeyframes(
         DROPS,
         {
@@ -128,7 +128,7 @@ export const YO_YO: GiftArt = {
         torsoDegrees: -12,
         ...ARMS.behindBack,
       },
-      ...createOvation(CATCH_MS + 60, 3240),
+      ...createSmilingApplause(CATCH_MS + 60, 3240),
     ],
     props: [
       {

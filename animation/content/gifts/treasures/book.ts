@@ -13,8 +13,8 @@ import { POSES } from '../../poses/poses';
 import { createReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
 import { createRotatingRays } from '../../props/rays';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE } from '../uses/audience';
 import { CLOSE_UP, TAKE_MS } from '../uses/handling';
+import { WATCHING_POSES } from '../uses/partnerResponses';
 
 const PAGE_TURN_TIMES = [900, 1400];
 const IDEA_MS = 2000;
@@ -70,7 +70,7 @@ export const BOOK: GiftArt = {
       createReachBehind(STOW_MS),
     ],
     receiver: [
-      { atMs: 560, moveMs: 280, pose: AUDIENCE.curious },
+      { atMs: 560, moveMs: 280, pose: WATCHING_POSES.curious },
       {
         atMs: 1200,
         holdMs: 600,

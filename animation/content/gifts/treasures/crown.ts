@@ -9,11 +9,11 @@ import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createWaving } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/stowing';
+import { createLeadReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
 import { createRotatingRays } from '../../props/rays';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE } from '../uses/audience';
-import { FLICKING_UP, TAKE_MS, createLeadReachBehind, createTakingOut } from '../uses/handling';
+import { FLICKING_UP, TAKE_MS, createTakingOut } from '../uses/handling';
+import { WATCHING_POSES } from '../uses/partnerResponses';
 
 const TOSS_MS = 620;
 const LANDING_MS = 1120;
@@ -74,7 +74,7 @@ export const CROWN: GiftArt = {
       { ...createLeadReachBehind(STOW_MS), expression: 'shy' },
     ],
     receiver: [
-      { atMs: 480, moveMs: 240, pose: AUDIENCE.curious, lookAt: { prop: 'crown' } },
+      { atMs: 480, moveMs: 240, pose: WATCHING_POSES.curious, lookAt: { prop: 'crown' } },
       { atMs: 900, holdMs: 400, pose: POSES.gasp, headDegrees: -10, faceOffsetY: -6 },
       { atMs: 1800, holdMs: 700, pose: POSES.bow, advance: -20, torsoDegrees: 18, ...LEGS.oneKnee },
       { atMs: 2780, expression: 'surprised', torsoDegrees: -6, headDegrees: -8, faceOffsetY: -4 },

@@ -12,8 +12,8 @@ import { POSES } from '../../poses/poses';
 import { createRetrieval, createStowing } from '../../poses/stowing';
 import { createRotatingRays } from '../../props/rays';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE } from '../uses/audience';
 import { CLOSE_UP, TAKE_MS, createTakingOut } from '../uses/handling';
+import { WATCHING_POSES } from '../uses/partnerResponses';
 
 const POLISHING = { fromMs: 960, toMs: 1440, count: 3 };
 const SHINE_MS = 1680;
@@ -74,7 +74,7 @@ export const DIAMOND: GiftArt = {
       ...createHeadShaking({ fromMs: 2960, toMs: 3240, count: 2 }),
     ],
     receiver: [
-      { atMs: 560, moveMs: 280, pose: AUDIENCE.curious },
+      { atMs: 560, moveMs: 280, pose: WATCHING_POSES.curious },
       { atMs: 1300, holdMs: SHINE_MS - 1300, advance: 10, torsoDegrees: 12 },
       {
         atMs: SHINE_MS + 120,

@@ -9,16 +9,10 @@ import { positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
 import { HAND_ON_HEART } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/stowing';
+import { createLeadReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE } from '../uses/audience';
-import {
-  CLOSE_UP,
-  GRIPPING_OUT,
-  TAKE_MS,
-  createLeadReachBehind,
-  createTakingOut,
-} from '../uses/handling';
+import { CLOSE_UP, GRIPPING_OUT, TAKE_MS, createTakingOut } from '../uses/handling';
+import { WATCHING_POSES } from '../uses/partnerResponses';
 
 const WORN_MS = 900;
 const GLINT_MS = 1300;
@@ -64,8 +58,8 @@ export const SUNGLASSES: GiftArt = {
       createLeadReachBehind(STOW_MS),
     ],
     receiver: [
-      { atMs: 560, moveMs: 280, holdMs: 500, pose: AUDIENCE.curious },
-      { atMs: GLINT_MS + 120, holdMs: SHOT_MS - GLINT_MS - 120, pose: AUDIENCE.amazed },
+      { atMs: 560, moveMs: 280, holdMs: 500, pose: WATCHING_POSES.curious },
+      { atMs: GLINT_MS + 120, holdMs: SHOT_MS - GLINT_MS - 120, pose: WATCHING_POSES.amazed },
       {
         atMs: SHOT_MS + 160,
         ease: 'decelerate',

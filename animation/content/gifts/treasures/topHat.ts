@@ -10,10 +10,10 @@ import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { HAND_ON_HEART } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/stowing';
+import { createLeadReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE } from '../uses/audience';
-import { GRIPPING_OUT, TAKE_MS, createLeadReachBehind, createTakingOut } from '../uses/handling';
+import { GRIPPING_OUT, TAKE_MS, createTakingOut } from '../uses/handling';
+import { WATCHING_POSES } from '../uses/partnerResponses';
 
 const SET_DOWN_MS = 660;
 const GRAB_MS = 1560;
@@ -72,7 +72,13 @@ export const TOP_HAT: GiftArt = {
       createLeadReachBehind(STOW_MS),
     ],
     receiver: [
-      { atMs: 560, moveMs: 280, pose: AUDIENCE.curious, lookAt: { prop: 'hat' }, faceOffsetY: 6 },
+      {
+        atMs: 560,
+        moveMs: 280,
+        pose: WATCHING_POSES.curious,
+        lookAt: { prop: 'hat' },
+        faceOffsetY: 6,
+      },
       { atMs: 1000, holdMs: 700, pose: POSES.cower, advance: -24, faceOffsetY: 7 },
       {
         atMs: 2000,

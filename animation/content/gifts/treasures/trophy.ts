@@ -8,10 +8,10 @@ import { LEAD_HAND, positionHand, positionHandAtMouth } from '../../poses/hands'
 import { ARMS, LEGS } from '../../poses/limbs';
 import { createTrembling } from '../../poses/moves';
 import { POSES } from '../../poses/poses';
-import { createRetrieval, createStowing } from '../../poses/stowing';
+import { createLeadReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
 import type { GiftArt } from '../giftArt';
-import { AUDIENCE, createOvation } from '../uses/audience';
-import { TAKE_MS, createLeadReachBehind, createTakingOut } from '../uses/handling';
+import { TAKE_MS, createTakingOut } from '../uses/handling';
+import { WATCHING_POSES, createSmilingApplause } from '../uses/partnerResponses';
 
 const HOIST_MS = 1560;
 const STOW_MS = 3240;
@@ -59,7 +59,7 @@ export const TROPHY: GiftArt = {
       { ...createLeadReachBehind(STOW_MS), expression: 'content' },
     ],
     receiver: [
-      { atMs: 560, moveMs: 280, pose: AUDIENCE.amazed, lookAt: LEAD_HAND },
+      { atMs: 560, moveMs: 280, pose: WATCHING_POSES.amazed, lookAt: LEAD_HAND },
       {
         atMs: 1000,
         holdMs: 300,
@@ -70,7 +70,7 @@ export const TROPHY: GiftArt = {
       },
       { atMs: HOIST_MS + 80, ease: 'decelerate', pose: POSES.cheer, advance: -24 },
       { atMs: 1860, ease: 'accelerate', pose: POSES.land },
-      ...createOvation(2040, 3200),
+      ...createSmilingApplause(2040, 3200),
     ],
     props: [
       {

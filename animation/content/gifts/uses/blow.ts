@@ -7,9 +7,9 @@ import { positionHandAtMouth } from '../../poses/hands';
 import { LEGS } from '../../poses/limbs';
 import { createNodding } from '../../poses/moves';
 import { createReachBehind, createStowing } from '../../poses/stowing';
-import { AUDIENCE } from './audience';
-import { type Ending, joinBeats } from './beats';
+import { type Ending, joinSections } from './clipSections';
 import { TAKE_MS } from './handling';
+import { WATCHING_POSES } from './partnerResponses';
 
 const RAISED_MS = 440;
 const STOW_MS = 3240;
@@ -26,12 +26,12 @@ interface BlowOptions {
   ending: Omit<Ending, 'durationMs'>;
 }
 
-/** Plays a phrase. `ending` has the time from 1400 to 3000 ms, and then the horn is put away. */
+/** The sender plays the horn. `ending` lasts from 1400 to 3000 ms, and then the horn is stowed. */
 export function createBlowing(options: BlowOptions): Clip {
   const { horn, orientation, leadGrip, rearGrip, bell, hornKeyframes = [], ending } = options;
   const leadArm = positionHandAtMouth(leadGrip.x, leadGrip.y);
   const rearArm = positionHandAtMouth(rearGrip.x, rearGrip.y);
-  return joinBeats(
+  return joinSections(
     {
       sender: [
         createReachBehind(TAKE_MS),
@@ -48,7 +48,7 @@ export function createBlowing(options: BlowOptions): Clip {
         ),
       ],
       receiver: [
-        { atMs: 520, moveMs: 260, pose: AUDIENCE.curious },
+        { atMs: 520, moveMs: 260, pose: WATCHING_POSES.curious },
         ...createNodding({ fromMs: 700, toMs: 1400, count: 2 }),
       ],
       props: [

@@ -4,7 +4,7 @@ import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { LEAD_HAND } from '../../poses/hands';
 import { POSES } from '../../poses/poses';
 import { createRetrieval } from '../../poses/stowing';
-import { type Ending, joinBeats } from './beats';
+import { type Ending, joinSections } from './clipSections';
 import { GRIPPING_OUT, type Handheld, TAKE_MS, createTakingOut, holdAtMouth } from './handling';
 
 const LIPS_MS = 760;
@@ -29,7 +29,7 @@ export function createDrinking(options: DrinkOptions): Clip {
     options;
   const { art, size, pivot } = cup;
 
-  return joinBeats(
+  return joinSections(
     {
       sender: [
         ...createTakingOut(openingPose),

@@ -5,7 +5,7 @@ import type { Shape } from '../../../engine/shapes/shape';
 import { drawDot } from '../../effects/particleArt';
 import { LEAD_HAND } from '../../poses/hands';
 import { createRetrieval } from '../../poses/stowing';
-import { type Ending, joinBeats } from './beats';
+import { type Ending, joinSections } from './clipSections';
 import { GRIPPING_OUT, type Handheld, TAKE_MS, createTakingOut, holdAtMouth } from './handling';
 
 export const BITE_MS = 820;
@@ -15,7 +15,7 @@ interface EatOptions {
   heldDegrees: number;
   biteDegrees: number;
   crumbColor: string;
-  /** What the bite leaves, drawn in the square of the image. Its keyframes start after BITE_MS. */
+  /** The food after the bite, drawn in the square of the image. Its keyframes start after BITE_MS. */
   leftover: { art: Shape[]; keyframes: PropKeyframe[] };
   /** The partner's pose until the bite. */
   watching: PoseSpec;
@@ -32,7 +32,7 @@ export const CHEWING: ActorKeyframe[] = [
 export function createEating(options: EatOptions): Clip {
   const { food, heldDegrees, biteDegrees, crumbColor, leftover, watching, ending } = options;
   const { art, size, pivot } = food;
-  return joinBeats(
+  return joinSections(
     {
       sender: [
         ...createTakingOut(),

@@ -4,7 +4,7 @@ import { targetSelf, targetWorld } from '../../../engine/clips/format/targets';
 import type { Point } from '../../../engine/shapes/shape';
 import { transformPoint } from '../../../engine/shapes/transforms';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
-import { REACHING_BEHIND } from '../../poses/partnerPoses';
+import { createLeadReachBehind } from '../../poses/stowing';
 
 /** When the lead hand is behind the back at the start of a use. */
 export const TAKE_MS = 180;
@@ -34,11 +34,6 @@ export function holdAtMouth({ size, pivot, tip }: Handheld, degrees: number): Ar
     { scale: size, rotate: degrees },
   );
   return { reach: targetSelf('mouth', offset), bend: 'forward', handShape: 'grip' };
-}
-
-/** Moves the lead hand behind the back, for `createRetrieval` or `createStowing` at `atMs`. */
-export function createLeadReachBehind(atMs: number): ActorKeyframe {
-  return { atMs, pose: REACHING_BEHIND };
 }
 
 /** Takes a prop from behind the back, and holds it out 240 ms after TAKE_MS. */

@@ -2,9 +2,9 @@ import type { Clip, PropKeyframe } from '../../../engine/clips/format/clip';
 import { repeatKeyframes } from '../../../engine/clips/format/timing';
 import { LEAD_HAND } from '../../poses/hands';
 import { createRetrieval } from '../../poses/stowing';
-import { AUDIENCE } from './audience';
-import { type Ending, joinBeats } from './beats';
+import { type Ending, joinSections } from './clipSections';
 import { type Handheld, TAKE_MS, createTakingOut, holdAtMouth } from './handling';
+import { WATCHING_POSES } from './partnerResponses';
 
 const LICKED_MS = 1300;
 const LICKING = { fromMs: 660, toMs: LICKED_MS, count: 2 };
@@ -18,7 +18,7 @@ interface LickOptions {
   ending: Ending;
 }
 
-/** Draws the treat up along the tongue twice. `ending` starts at LICKED_MS. */
+/** Slides the treat up along the tongue twice. `ending` starts at LICKED_MS. */
 export function createLicking({
   treat,
   uprightDegrees,
@@ -28,7 +28,7 @@ export function createLicking({
   const { art, size, pivot, tip } = treat;
   const degrees = uprightDegrees - 30;
   const belowTongue = { ...treat, tip: { x: tip.x + 0.04, y: tip.y - 0.2 } };
-  return joinBeats(
+  return joinSections(
     {
       sender: [
         ...createTakingOut(),
@@ -43,7 +43,7 @@ export function createLicking({
           { faceOffsetY: -3, squash: -0.02, leadArm: holdAtMouth(treat, degrees) },
         ),
       ],
-      receiver: [{ atMs: 560, moveMs: 280, holdMs: LICKED_MS - 560, pose: AUDIENCE.hungry }],
+      receiver: [{ atMs: 560, moveMs: 280, holdMs: LICKED_MS - 560, pose: WATCHING_POSES.hungry }],
       props: [
         {
           art,

@@ -9,9 +9,13 @@ import type { Accent } from '../../effects/accents';
 import { EFFECTS } from '../../effects/effects';
 import { LEAD_HAND, positionHand } from '../../poses/hands';
 import { ARMS, LEGS } from '../../poses/limbs';
-import { REACHING_BEHIND } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
-import { createReachBehind, createRetrieval, createStowing } from '../../poses/stowing';
+import {
+  REACHING_BEHIND,
+  createReachBehind,
+  createRetrieval,
+  createStowing,
+} from '../../poses/stowing';
 
 const BLOOM_MS = 1250;
 const STOW_MS = 1500;
@@ -36,7 +40,7 @@ const WATERING_CAN_ART: Shape[] = [
   { type: 'ellipse', rx: 12, ry: 6, fill: '#FFC83D', transform: { x: 39, y: -14, rotate: 45 } },
 ];
 
-/** The first part of a clip, in which the sender waters a seedling until it shoots up. */
+/** The first part of a clip, in which the sender waters a seedling until it grows. */
 export const WATERING = {
   sender: [
     { ...createReachBehind(140), lookAt: SOIL },

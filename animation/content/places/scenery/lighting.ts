@@ -4,7 +4,7 @@ import { WHITE } from './primitives';
 import { groupShapes } from './repetition';
 
 const MAX_CHANNEL_VALUE = 255;
-// Every surface reflects this share of the light, so that dim colors turn blue instead of gray.
+// Every surface reflects this fraction of the light, so that dim colors turn blue instead of gray.
 const MIN_REFLECTANCE = { r: 0.08, g: 0.1, b: 0.27 };
 
 function reflectLight(surfaceColor: string, lightColor: string): string {

@@ -45,21 +45,13 @@ export const HEART_ARROW: Shape[] = [
   transformShapes({ x: 35, rotate: -90, scale: 0.33 }, drawHeart(RED)),
 ];
 
+const BOW_PATH = 'M-6 -47C-14 -32 28 -30 20 0C28 30 -14 32 -6 47';
+
 /** The grip is at x = 20. */
 export const CUPID_BOW: Shape[] = [
   { type: 'path', d: 'M-8 -42V42', stroke: '#FFFFFF', strokeWidth: 1.8 },
-  {
-    type: 'path',
-    d: 'M-6 -47C-14 -32 28 -30 20 0C28 30 -14 32 -6 47',
-    stroke: '#C97A12',
-    strokeWidth: 6.5,
-  },
-  {
-    type: 'path',
-    d: 'M-6 -47C-14 -32 28 -30 20 0C28 30 -14 32 -6 47',
-    stroke: GOLD,
-    strokeWidth: 4,
-  },
+  { type: 'path', d: BOW_PATH, stroke: '#C97A12', strokeWidth: 6.5 },
+  { type: 'path', d: BOW_PATH, stroke: GOLD, strokeWidth: 4 },
 ];
 
 export const CUPID_WINGS: Shape[] = addMirrorImage([

@@ -28,7 +28,7 @@ export const RIPE_TOMATO: Shape[] = [
   TOMATO_STEM,
 ];
 
-/** The seeds and the slice keep a red stain from looking like a wound. */
+/** The seeds and the slice identify the red stain as a tomato, and not as blood. */
 export const TOMATO_SPLAT: Shape[] = [
   ...drawSplat('#FF6A45', '#EE3A24'),
   { type: 'circle', r: 19, fill: '#FF9A6B' },

@@ -8,34 +8,34 @@ interface HandedGift {
 }
 
 /** The owner is the avatar that gets the gift. The other one gives it, or only watches. */
-interface Stage {
+interface HandOverRoles {
   isForFriend: boolean;
   /** The side of the scene on which the owner stands. */
   side: 1 | -1;
   targetOwner: typeof targetSender;
   /** A point in the world, with a positive `x` on the owner's side. */
-  targetStage: typeof targetWorld;
+  targetOwnerSide: typeof targetWorld;
   assignRoles: (tracks: {
     owner: ActorKeyframe[];
     other: ActorKeyframe[];
   }) => Pick<Clip, 'sender' | 'receiver'>;
 }
 
-export type HandOver = (gift: HandedGift, stage: Stage) => Clip;
+export type HandOver = (gift: HandedGift, roles: HandOverRoles) => Clip;
 
-export const FRIEND_STAGE: Stage = {
+export const FRIEND_ROLES: HandOverRoles = {
   isForFriend: true,
   side: 1,
   targetOwner: targetReceiver,
-  targetStage: targetWorld,
+  targetOwnerSide: targetWorld,
   assignRoles: ({ owner, other }) => ({ sender: other, receiver: owner }),
 };
 
-export const SELF_STAGE: Stage = {
+export const SELF_ROLES: HandOverRoles = {
   isForFriend: false,
   side: -1,
   targetOwner: targetSender,
-  targetStage: (x, y) => targetWorld(-x, y),
+  targetOwnerSide: (x, y) => targetWorld(-x, y),
   assignRoles: ({ owner, other }) => ({ sender: owner, receiver: other }),
 };
 

@@ -7,7 +7,7 @@ import { HAND_ON_HEART, createApplauding } from '../../poses/partnerPoses';
 import { POSES } from '../../poses/poses';
 
 /** Poses of the partner who watches a use. */
-export const AUDIENCE = {
+export const WATCHING_POSES = {
   curious: {
     expression: 'happy',
     lookAt: LEAD_HAND,
@@ -36,7 +36,7 @@ export const AUDIENCE = {
 } satisfies Record<string, PoseSpec>;
 
 /** Applauds with a smile, from any pose. */
-export function createOvation(fromMs: number, toMs: number): ActorKeyframe[] {
+export function createSmilingApplause(fromMs: number, toMs: number): ActorKeyframe[] {
   return createApplauding({ fromMs, toMs, count: Math.round((toMs - fromMs) / 240) }).map(
     keyframe => ({ ...keyframe, pose: POSES.stand, expression: 'happy', lookAt: 'partner' }),
   );

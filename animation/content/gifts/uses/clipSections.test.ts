@@ -1,4 +1,4 @@
-import { joinBeats } from './beats';
+import { joinSections } from './clipSections';
 
 const OPENING = {
   sender: [{ atMs: 200 }],
@@ -14,14 +14,14 @@ const ENDING = {
 };
 
 it("appends the ending's keyframes to the opening's for both avatars", () => {
-  expect(joinBeats(OPENING, ENDING)).toMatchObject({
+  expect(joinSections(OPENING, ENDING)).toMatchObject({
     sender: [{ atMs: 200 }, { atMs: 1200 }],
     receiver: [{ atMs: 300 }, { atMs: 1300 }],
   });
 });
 
-it('plays the accents of both beats', () => {
-  expect(joinBeats(OPENING, ENDING).sounds).toEqual([
+it('plays the accents of both sections', () => {
+  expect(joinSections(OPENING, ENDING).sounds).toEqual([
     { atMs: 400, name: 'crunch' },
     { atMs: 1400, name: 'pop' },
   ]);
