@@ -1,10 +1,11 @@
+import barberPoleImage from '@lobehub/fluent-emoji-3d/assets/1f488.webp';
 import type { Avatar, AvatarSlot, ColorSlot } from '@poppet/core';
 import { Button } from '../common/controls/Button';
+import { NoResults } from '../common/states/NoResults';
 import { ClosetGrid } from './ClosetGrid';
 import { PANEL_LABELS, type PanelId } from './closetTabs';
 import { ColorRow } from './ColorRow';
 import type { EditorAction } from './editorState';
-import { PanelHint } from './PanelHint';
 import { SavedOutfits } from './SavedOutfits';
 import { listColorSwatches, SKIN_SWATCHES } from './swatches';
 import { SwatchGrid } from './SwatchGrid';
@@ -58,7 +59,12 @@ export function ClosetPanel({ avatar, panelId, onEdit }: ClosetPanelProps) {
       );
     case 'facialHairColor':
       if (!slots.facialHair)
-        return <PanelHint>Pick a style under Facial hair, then its color here.</PanelHint>;
+        return (
+          <NoResults
+            image={barberPoleImage}
+            message="Pick a style under Facial hair, then its color here."
+          />
+        );
       return (
         <SwatchGrid
           label={label}

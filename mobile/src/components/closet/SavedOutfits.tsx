@@ -1,3 +1,4 @@
+import shirtImage from '@lobehub/fluent-emoji-3d/assets/1f455.webp';
 import { IDLE_POSE } from '@poppet/animation/engine/rig/pose';
 import {
   changeAvatar,
@@ -23,12 +24,12 @@ import { selectUser } from '../../state/user/userSlice';
 import { spacing } from '../../theme/tokens';
 import { AvatarFigure } from '../avatar/AvatarFigure';
 import { Button } from '../common/controls/Button';
+import { NoResults } from '../common/states/NoResults';
 import { Tile } from '../common/tiles/Tile';
 import { DEFERRED_INITIAL_ROW_COUNT, TileGrid, useTileArtSize } from '../common/tiles/TileGrid';
 import { AppText } from '../common/typography/AppText';
 import { listUnownedItems } from './avatarEdits';
 import type { EditorAction } from './editorState';
-import { PanelHint } from './PanelHint';
 
 const FIGURE_HEIGHT_RATIO = 1.3;
 
@@ -79,9 +80,10 @@ export function SavedOutfits({ avatar, onEdit }: SavedOutfitsProps) {
         items={outfits.map(savedOutfit => ({ id: getOutfitId(savedOutfit), savedOutfit }))}
         paddingBottom={paddingBottom}
         ListEmptyComponent={
-          <PanelHint>
-            Add the clothes, shoes and headwear that you have on, and wear them again with one tap.
-          </PanelHint>
+          <NoResults
+            image={shirtImage}
+            message="Add the clothes, shoes and headwear that you have on, and wear them again with one tap."
+          />
         }
         renderTile={({ id, savedOutfit }) => {
           const dressedAvatar = changeAvatar(avatar, savedOutfit);

@@ -13,6 +13,7 @@ import { spacing } from '../../theme/tokens';
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const paddingBottom = useBottomPadding();
   const endReason = use(SessionEndContext);
+  const shouldSignIn = endReason === 'active' || endReason === 'unknown';
   const [sceneLayout, setSceneLayout] = useState<LayoutRectangle | null>(null);
   useOpenPendingInvite();
 
@@ -38,8 +39,16 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
             </AppText>
           )}
         </View>
-        <Button label="Create account" onPress={() => navigation.navigate('SignUp')} />
-        <Button label="Sign in" variant="secondary" onPress={() => navigation.navigate('SignIn')} />
+        <Button
+          label="Create account"
+          variant={shouldSignIn ? 'secondary' : 'primary'}
+          onPress={() => navigation.navigate('SignUp')}
+        />
+        <Button
+          label="Sign in"
+          variant={shouldSignIn ? 'primary' : 'secondary'}
+          onPress={() => navigation.navigate('SignIn')}
+        />
         <Button
           label="I have an invite code"
           variant="text"
