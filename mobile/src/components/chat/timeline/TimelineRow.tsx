@@ -1,6 +1,7 @@
+import type { Avatar } from '@poppet/core';
 import Clock from 'lucide-react-native/icons/clock';
 import Reply from 'lucide-react-native/icons/reply';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import type { Quote } from '../../../state/timeline/quotes';
@@ -50,6 +51,19 @@ function getTimeText({ createdAt, editedAt, deletedAt }: TimelineEvent): string 
   return `${editedAt && !deletedAt ? 'Edited\n' : ''}${formatClockTime(createdAt)}`;
 }
 
+/** An image is the most expensive view of a text row, so it mounts after the texts are shown. */
+function PartnerHead({ avatar, isRaised }: { avatar: Avatar | null; isRaised: boolean }) {
+  const hasImage = useDeferredValue(true, false);
+  if (!hasImage) return null;
+  return (
+    <AvatarHead
+      avatar={avatar}
+      size={HEAD_SIZE}
+      style={isRaised ? styles.raisedHead : styles.head}
+    />
+  );
+}
+
 export const TimelineRow = memo(function TimelineRow(props: TimelineRowProps) {
   const { event, chat, quote, foldedEvents, swipeStyle } = props;
   const alignment = getAlignment(props);
@@ -93,11 +107,7 @@ export const TimelineRow = memo(function TimelineRow(props: TimelineRowProps) {
           </Text>
         )}
         {alignment === 'partner' && props.isRunEnd && (
-          <AvatarHead
-            avatar={chat.partner.avatar}
-            size={HEAD_SIZE}
-            style={hasReactions ? styles.raisedHead : styles.head}
-          />
+          <PartnerHead avatar={chat.partner.avatar} isRaised={hasReactions} />
         )}
         {hasReactions && <ReactionBadge {...props} />}
         {props.isAnswerable && (
