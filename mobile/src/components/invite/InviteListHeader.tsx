@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Permission } from '../../hooks/usePermission';
 import { spacing } from '../../theme/tokens';
 import { SectionTitle } from '../common/typography/SectionTitle';
+import { DeferredMount } from '../deferred/Deferred';
 import { ContactsPermissionCard } from './ContactsPermissionCard';
 import { ContactsStatus } from './ContactsStatus';
 import { EmailInviteForm } from './EmailInviteForm';
@@ -24,18 +25,20 @@ export function InviteListHeader({ isHidden, permission, contacts }: InviteListH
     <View style={[styles.header, isHidden && styles.hidden]}>
       <View style={styles.cards}>
         <InviteLinkCard />
-        <InviteRewardCard />
-        <EmailInviteForm />
-        {needsPermission && <ContactsPermissionCard permission={permission} />}
-        <InviteOptions />
+        <DeferredMount>
+          <InviteRewardCard />
+          <EmailInviteForm />
+          {needsPermission && <ContactsPermissionCard permission={permission} />}
+          <InviteOptions />
+        </DeferredMount>
       </View>
       {!needsPermission && (
-        <>
+        <DeferredMount>
           <SectionTitle title="Your contacts" />
           <View style={styles.cards}>
             <ContactsStatus permission={permission} contacts={contacts} />
           </View>
-        </>
+        </DeferredMount>
       )}
     </View>
   );

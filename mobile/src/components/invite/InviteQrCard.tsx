@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   owner: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   qrCode: { padding: 20, borderRadius: radii.tile, backgroundColor: colors.textPrimary },
   code: { letterSpacing: 2 },
 });

@@ -1,9 +1,16 @@
+import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { toQR } from 'toqr';
 import { colors } from '../../theme/tokens';
 
 /** The parent view must provide the quiet zone, a light margin that scanners require. */
-export function QrCodeImage({ text, size }: { text: string; size: number }) {
+export const QrCodeImage = memo(function QrCodeImage({
+  text,
+  size,
+}: {
+  text: string;
+  size: number;
+}) {
   const modules = toQR(text);
   const sideLength = Math.sqrt(modules.length);
   const squares = Array.from(modules, (isDark, index) =>
@@ -15,4 +22,4 @@ export function QrCodeImage({ text, size }: { text: string; size: number }) {
       <Path d={squares.join('')} fill={colors.accentBackground} />
     </Svg>
   );
-}
+});

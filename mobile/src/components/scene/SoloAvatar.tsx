@@ -7,16 +7,9 @@ import type { ImageAsset } from '@poppet/animation/engine/clips/format/clip';
 import { REST_DISTANCE } from '@poppet/animation/engine/clips/world';
 import { GROUND_Y, RIG_HEIGHT, RIG_WIDTH } from '@poppet/animation/engine/rig/rig';
 import type { Avatar } from '@poppet/core';
-import {
-  memo,
-  useDeferredValue,
-  useEffect,
-  useImperativeHandle,
-  useMemo,
-  useState,
-  type Ref,
-} from 'react';
+import { memo, useEffect, useImperativeHandle, useMemo, useState, type Ref } from 'react';
 import { View } from 'react-native';
+import { DeferredMount } from '../deferred/Deferred';
 import { ClipSprites } from './live/ClipSprites';
 import { LiveActor } from './live/LiveActor';
 import { useSceneRuntime, type OrientedClip } from './live/useSceneRuntime';
@@ -51,8 +44,6 @@ export const SoloAvatar = memo(function SoloAvatar({
   const direction = isMirrored ? -1 : 1;
   const width = (height * RIG_WIDTH) / RIG_HEIGHT;
   const scale = height / FIGURE_BOUNDS.height;
-  // The figure mounts in a later render, so that its screen opens without waiting for it.
-  const hasFigure = useDeferredValue(true, false);
   const [clip, setClip] = useState<OrientedClip | null>(null);
   const runtime = useSceneRuntime(clip, scale, isActive);
   const loop = useMemo(
@@ -79,7 +70,7 @@ export const SoloAvatar = memo(function SoloAvatar({
 
   return (
     <View style={{ width, height }} aria-hidden>
-      {hasFigure && (
+      <DeferredMount>
         <WorldOrigin
           x={width / 2 + direction * REST_DISTANCE * scale}
           y={(GROUND_Y - FIGURE_BOUNDS.y) * scale}
@@ -94,7 +85,7 @@ export const SoloAvatar = memo(function SoloAvatar({
           />
           {clip && <ClipSprites runtime={runtime} clip={clip} />}
         </WorldOrigin>
-      )}
+      </DeferredMount>
     </View>
   );
 });

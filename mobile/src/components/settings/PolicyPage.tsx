@@ -8,6 +8,7 @@ import { BackHeader } from '../common/layout/BackHeader';
 import { Screen } from '../common/layout/Screen';
 import { MenuGroup } from '../common/rows/MenuGroup';
 import { AppText } from '../common/typography/AppText';
+import { DeferredMount } from '../deferred/Deferred';
 import { ScrollPage } from './ScrollPage';
 import { SupportRow } from './SupportRow';
 import { TopicRow } from './TopicRow';
@@ -35,14 +36,21 @@ export function PolicyPage<TopicId extends string>({
             {summary}
           </AppText>
         </View>
-        <View style={styles.topics}>
-          {topics.map(topic => (
-            <TopicRow key={topic.id} icon={icons[topic.id]} title={topic.title} text={topic.text} />
-          ))}
-        </View>
-        <MenuGroup title="Questions?">
-          <SupportRow />
-        </MenuGroup>
+        <DeferredMount>
+          <View style={styles.topics}>
+            {topics.map(topic => (
+              <TopicRow
+                key={topic.id}
+                icon={icons[topic.id]}
+                title={topic.title}
+                text={topic.text}
+              />
+            ))}
+          </View>
+          <MenuGroup title="Questions?">
+            <SupportRow />
+          </MenuGroup>
+        </DeferredMount>
       </ScrollPage>
     </Screen>
   );

@@ -4,6 +4,7 @@ import { Screen } from '../../components/common/layout/Screen';
 import { MenuGroup } from '../../components/common/rows/MenuGroup';
 import { Row } from '../../components/common/rows/Row';
 import { ConnectionPill } from '../../components/common/states/ConnectionPill';
+import { DeferredMount } from '../../components/deferred/Deferred';
 import { AboutGroup } from '../../components/settings/AboutGroup';
 import { AccountGroup } from '../../components/settings/AccountGroup';
 import { AvatarCard } from '../../components/settings/AvatarCard';
@@ -25,20 +26,22 @@ export function SettingsScreen() {
       <ScrollPage>
         <AvatarCard />
         <AccountGroup />
-        <SafetyGroup />
-        <PrivacyGroup />
-        <NotificationsGroup />
-        <SoundGroup />
-        <AboutGroup />
-        <MenuGroup>
-          <SignOutRow />
-          <Row
-            icon={Trash}
-            title="Delete account"
-            isDestructive
-            onPress={() => navigation.navigate('DeleteAccount')}
-          />
-        </MenuGroup>
+        <DeferredMount>
+          <SafetyGroup />
+          <PrivacyGroup />
+          <NotificationsGroup />
+          <SoundGroup />
+          <AboutGroup />
+          <MenuGroup>
+            <SignOutRow />
+            <Row
+              icon={Trash}
+              title="Delete account"
+              isDestructive
+              onPress={() => navigation.navigate('DeleteAccount')}
+            />
+          </MenuGroup>
+        </DeferredMount>
       </ScrollPage>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { memo, useState } from 'react';
-import { Deferred } from '../../common/layout/Deferred';
 import { TabPanels } from '../../common/layout/TabPanels';
+import { Deferred } from '../../deferred/Deferred';
 import { DrawerGrid, type DrawerGridProps } from './DrawerGrid';
 import { DrawerHeader, type DrawerHeaderProps } from './DrawerHeader';
 import { createFilter, type DrawerFilter } from './drawerItems';

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SearchField } from '../../common/forms/SearchField';
+import { Deferred, DeferredMount } from '../../deferred/Deferred';
 import { EmojiPicker } from './EmojiPicker';
 
 const HEIGHT_RATIO = 0.55;
@@ -21,11 +22,15 @@ export function EmojiSearch({ onSelectEmoji }: EmojiSearchProps) {
         value={searchText}
         onChangeText={setSearchText}
       />
-      <EmojiPicker
-        searchText={searchText.trim()}
-        onSelectEmoji={onSelectEmoji}
-        style={styles.picker}
-      />
+      <DeferredMount>
+        <Deferred>
+          <EmojiPicker
+            searchText={searchText.trim()}
+            onSelectEmoji={onSelectEmoji}
+            style={styles.picker}
+          />
+        </Deferred>
+      </DeferredMount>
     </View>
   );
 }

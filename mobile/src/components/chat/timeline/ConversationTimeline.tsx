@@ -7,7 +7,7 @@ import type { TimelineEvent } from '../../../state/timeline/timelineEvent';
 import { selectHistoryStatus, selectListedEvents } from '../../../state/timeline/timelineSelectors';
 import { loadNewerEvents, loadOlderEvents } from '../../../state/timeline/timelineThunks';
 import { newestRequested } from '../../../state/timeline/viewportSlice';
-import { Deferred } from '../../common/layout/Deferred';
+import { Deferred } from '../../deferred/Deferred';
 import { EmptyTimeline } from './EmptyTimeline';
 import { EventMenu } from './EventMenu';
 import type { TimelineHandlers } from './eventViewProps';

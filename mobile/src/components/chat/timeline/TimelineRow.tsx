@@ -1,7 +1,6 @@
-import type { Avatar } from '@poppet/core';
 import Clock from 'lucide-react-native/icons/clock';
 import Reply from 'lucide-react-native/icons/reply';
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import type { Quote } from '../../../state/timeline/quotes';
@@ -10,6 +9,7 @@ import { formatClockTime } from '../../../text/timeText';
 import { colors, MAX_BAR_FONT_SCALE, spacing } from '../../../theme/tokens';
 import { AvatarHead } from '../../avatar/AvatarHead';
 import { AppText } from '../../common/typography/AppText';
+import { DeferredMount } from '../../deferred/Deferred';
 import { AnswerButton } from './AnswerButton';
 import { DayLabel } from './DayLabel';
 import { EventContent } from './EventContent';
@@ -49,19 +49,6 @@ function getAlignment({ event, chat, foldedEvents }: TimelineRowProps) {
 
 function getTimeText({ createdAt, editedAt, deletedAt }: TimelineEvent): string {
   return `${editedAt && !deletedAt ? 'Edited\n' : ''}${formatClockTime(createdAt)}`;
-}
-
-/** An image is the most expensive view of a text row, so it mounts after the texts are shown. */
-function PartnerHead({ avatar, isRaised }: { avatar: Avatar | null; isRaised: boolean }) {
-  const hasImage = useDeferredValue(true, false);
-  if (!hasImage) return null;
-  return (
-    <AvatarHead
-      avatar={avatar}
-      size={HEAD_SIZE}
-      style={isRaised ? styles.raisedHead : styles.head}
-    />
-  );
 }
 
 export const TimelineRow = memo(function TimelineRow(props: TimelineRowProps) {
@@ -107,7 +94,14 @@ export const TimelineRow = memo(function TimelineRow(props: TimelineRowProps) {
           </Text>
         )}
         {alignment === 'partner' && props.isRunEnd && (
-          <PartnerHead avatar={chat.partner.avatar} isRaised={hasReactions} />
+          // An image is the most expensive view of a text row.
+          <DeferredMount>
+            <AvatarHead
+              avatar={chat.partner.avatar}
+              size={HEAD_SIZE}
+              style={hasReactions ? styles.raisedHead : styles.head}
+            />
+          </DeferredMount>
         )}
         {hasReactions && <ReactionBadge {...props} />}
         {props.isAnswerable && (

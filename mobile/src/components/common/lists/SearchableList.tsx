@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import type { FlatListProps } from 'react-native';
+import { Deferred } from '../../deferred/Deferred';
 import { SearchField } from '../forms/SearchField';
 import { ScreenList } from '../layout/ScreenList';
 import { NoResults } from '../states/NoResults';
@@ -39,17 +40,19 @@ export function SearchableList<Item>({
         value={searchText}
         onChangeText={setSearchText}
       />
-      <ScreenList
-        data={findItems(searchText)}
-        ListHeaderComponent={isSearching ? null : header}
-        ListFooterComponent={isSearching ? renderOtherResults?.(searchText) : footer}
-        ListEmptyComponent={
-          noResultsMessage ? (
-            <NoResults message={noResultsMessage}>{noResultsButton}</NoResults>
-          ) : null
-        }
-        {...listProps}
-      />
+      <Deferred>
+        <ScreenList
+          data={findItems(searchText)}
+          ListHeaderComponent={isSearching ? null : header}
+          ListFooterComponent={isSearching ? renderOtherResults?.(searchText) : footer}
+          ListEmptyComponent={
+            noResultsMessage ? (
+              <NoResults message={noResultsMessage}>{noResultsButton}</NoResults>
+            ) : null
+          }
+          {...listProps}
+        />
+      </Deferred>
     </>
   );
 }

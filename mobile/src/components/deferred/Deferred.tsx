@@ -4,3 +4,9 @@ import { useDeferredValue, type ReactNode } from 'react';
 export function Deferred({ children }: { children: ReactNode }) {
   return useDeferredValue(children);
 }
+
+/** Mounts `children` in an interruptible render, after the rest of the screen is shown. */
+export function DeferredMount({ children }: { children: ReactNode }) {
+  const isMounted = useDeferredValue(true, false);
+  return isMounted ? children : null;
+}
