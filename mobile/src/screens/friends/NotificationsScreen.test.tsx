@@ -136,7 +136,7 @@ describe('the permission explainer', () => {
     return session;
   }
 
-  it('does not appear for a user who knows nobody', async () => {
+  it('does not appear for a user without friendships or chats', async () => {
     const session = await renderScreen({ isOnline: false });
     session.services.notificationPresenter.getPermission.mockResolvedValue('requestable');
 
