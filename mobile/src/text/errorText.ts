@@ -80,7 +80,7 @@ export const ERROR_TEXT: Record<ErrorCode, string> = {
   body_too_long: `A message can have up to ${MAX_EVENT_BODY_LENGTH} characters.`,
   photo_too_large: `That photo is larger than ${MAX_PHOTO_MEGABYTES} MB.`,
   photo_unsupported_format: 'Only JPEG and PNG photos can be sent.',
-  photo_unreadable: "We couldn't open that photo. Try another.",
+  photo_unreadable: "We couldn't open that photo.",
   photo_limit_reached: `You can send ${DAILY_LIMITS.photoUploads} photos a day. Try again tomorrow.`,
   voice_too_long: `A voice message can be up to ${MAX_VOICE_MINUTES} minutes long.`,
   voice_unreadable: "We couldn't open that voice message.",

@@ -21,7 +21,7 @@ export const CHAT_HEAD_SIZE = 58;
 const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Chat options' }];
 
 function getChatSummary({ chat, lastEvent }: InboxEntry): string {
-  if (!lastEvent) return 'Say hello';
+  if (!lastEvent) return chat.status === 'active' ? 'Say hello' : 'No messages';
 
   const summary = summarizeEvent(lastEvent, getViewer(chat));
   return (chat.isMatch ? maskProfanity(summary) : summary).replace(/\s+/g, ' ');

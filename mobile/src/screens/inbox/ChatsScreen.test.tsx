@@ -49,6 +49,15 @@ describe('ChatsScreen', () => {
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
+  it.each([
+    ['active', 'Say hello'],
+    ['read_only', 'No messages'],
+  ])('summarizes a chat without events and with status %s as "%s"', async (status, expected) => {
+    await renderChatList({ status, lastEvent: null });
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
   it('caps the unread badge at 99+', async () => {
     await renderChatList({ unread: { ann: 100 } });
 
