@@ -25,7 +25,9 @@ export interface StoredUser extends UserDocument<Timestamp> {
    * absent until the migration `addBlockedUserIds` reaches a user of release 1.0.0.
    */
   blockedUserIds?: string[];
-  /** The day of the last `message_streak` reward, on which `dailyActivity` needs no further read. */
+  /**
+   * The day of the last `message_streak` reward, on which `dailyActivity` needs no further read.
+   */
   lastStreakRewardDay?: string;
 }
 
@@ -76,7 +78,9 @@ export interface PairHistoryDocument {
   hiddenInvitee?: { userId: string; email: string };
 }
 
-/** `emailRecords/{hash of the address}`: the state of an address, which no account deletion removes. */
+/**
+ * `emailRecords/{hash of the address}`: the state of an address, which no account deletion removes.
+ */
 export interface EmailRecordDocument {
   inviteTimes?: Timestamp[];
   optOutToken?: string;

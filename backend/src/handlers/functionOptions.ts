@@ -5,5 +5,8 @@
  */
 export const DEFAULT_FUNCTION_OPTIONS = { cpu: 'gcf_gen1', maxInstances: 20 } as const;
 
-/** For a function on the path of every message or start. An instance serves up to 80 requests at once. */
+/**
+ * For a function on the path of every message or start. An instance serves up to 80 requests at
+ * once.
+ */
 export const FULL_CPU_OPTIONS = { cpu: 1, maxInstances: 10 } as const;

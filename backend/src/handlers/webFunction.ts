@@ -6,7 +6,10 @@ import { WEB_FUNCTION_NAME } from '../services/webUrls';
 import { FULL_CPU_OPTIONS } from './functionOptions';
 import { getIpAddress } from './ipAddress';
 
-/** The first request for a picture renders it. No response depends on a cookie, so any origin is safe. */
+/**
+ * The first request for a picture renders it. No response depends on a cookie, so any origin is
+ * safe.
+ */
 const FUNCTION_OPTIONS: HttpsOptions = {
   ...FULL_CPU_OPTIONS,
   memory: '1GiB',

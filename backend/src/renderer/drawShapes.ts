@@ -36,7 +36,9 @@ function createPath(shape: Primitive): Path2D {
   return path;
 }
 
-/** A canvas has no gradient units, so the area moves into the unit square of the gradient instead. */
+/**
+ * A canvas has no gradient units, so the area moves into the unit square of the gradient instead.
+ */
 function createArea(
   shape: Primitive,
   path: Path2D,

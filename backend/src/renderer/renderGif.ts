@@ -14,7 +14,9 @@ const MAX_FRAME_DURATION_MS = 80;
 const GIF_TIME_UNIT_MS = 10;
 const SAMPLE_COUNT = 14;
 const SAMPLE_SCALE = 0.5;
-/** The avatars and props get the other colors, so that a colorful place causes no banding on faces. */
+/**
+ * The avatars and props get the other colors, so that a colorful place causes no banding on faces.
+ */
 const BACKDROP_COLOR_COUNT = 110;
 const WORDMARK_TO_WIDTH = 0.15;
 /** The size of a file grows with this power of its width. */

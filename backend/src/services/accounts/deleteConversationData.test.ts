@@ -1,5 +1,6 @@
 import {
   createFriends,
+  createUser,
   deleteUser,
   sendEvent,
   sendPhoto,
@@ -105,6 +106,15 @@ it("keeps the partner's block, without a name, so that the chat stays hidden", a
   expect(await getDocuments('userBlocks')).toMatchObject([
     { blockerId: 'bob', blockedProfile: { displayName: 'Deleted user', avatar: null } },
   ]);
+});
+
+it("removes the user's id from the document of a stranger who blocked them", async () => {
+  await createUser('cat');
+  await blockUser(context, 'cat', { userId: 'ann' });
+
+  await deleteUser('ann');
+
+  expect(await getDocument('users/cat')).toMatchObject({ blockedUserIds: [] });
 });
 
 it.each([0, 1, 2])(

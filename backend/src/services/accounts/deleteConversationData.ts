@@ -58,7 +58,9 @@ async function eraseSentContent(
   if (conversation) await replaceEventPush(context, { conversation, event: newestEvent });
 }
 
-/** Deletes each conversation without an active partner. `erasesSentContent` applies to the others. */
+/**
+ * Deletes each conversation without an active partner. `erasesSentContent` applies to the others.
+ */
 export async function deleteConversationData(
   context: ServiceContext,
   { userId, erasesSentContent }: { userId: string; erasesSentContent: boolean },

@@ -40,7 +40,9 @@ async function anonymizeBlocks(database: Database, userId: string): Promise<void
   }
 }
 
-/** Deletes the user's data, except the user document, the chats that partners keep, and evidence. */
+/**
+ * Deletes the user's data, except the user document, the chats that partners keep, and evidence.
+ */
 export async function deleteUserData(
   context: ServiceContext,
   {

@@ -28,7 +28,9 @@ export async function listSentEvents(events: Query<StoredEvent>): Promise<SentEv
   return docs.map(snapshot => snapshot.data());
 }
 
-/** Adds the events from `conversation.lastEventAt` to `until`. Reads nothing if that day is counted. */
+/**
+ * Adds the events from `conversation.lastEventAt` to `until`. Reads nothing if that day is counted.
+ */
 export async function deriveDaysTogether(
   events: Query<StoredEvent>,
   conversation: StoredConversation,

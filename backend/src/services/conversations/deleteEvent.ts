@@ -49,7 +49,9 @@ export async function clearEventContent(
   );
 }
 
-/** Updates the summary and the recipient's unread count. `event` is the newest one that was cleared. */
+/**
+ * Updates the summary and the recipient's unread count. `event` is the newest one that was cleared.
+ */
 export async function refreshAfterRemoval(context: ServiceContext, event: StoredEvent) {
   const conversation = await refreshSummary(context, event, 'removal');
   if (!conversation) return undefined;

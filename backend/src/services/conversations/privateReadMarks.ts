@@ -61,7 +61,10 @@ export function advancePrivateReadMark(
   });
 }
 
-/** Recomputes an existing mark's `readCount`, or removes the mark once the conversation's `lastReadAt` covers it. */
+/**
+ * Recomputes an existing mark's `readCount`, or removes the mark once the conversation's
+ * `lastReadAt` covers it.
+ */
 export function refreshPrivateReadMark(database: Database, userId: string, conversationId: string) {
   return advancePrivateReadMark(database, userId, conversationId, 0);
 }

@@ -3,7 +3,10 @@ import type { ServiceContext } from '../context';
 import { requireMembership } from './membership';
 import { reviseEvent } from './reviseEvent';
 
-/** Leaves the conversation document unchanged, so a reaction affects neither `unread` nor `lastEvent`. */
+/**
+ * Leaves the conversation document unchanged, so a reaction affects neither `unread` nor
+ * `lastEvent`.
+ */
 export async function setReaction(
   { database }: ServiceContext,
   userId: string,

@@ -116,7 +116,10 @@ function appendEvent(conversation: StoredConversation, event: StoredEvent): Summ
   };
 }
 
-/** Costs two reads if `event` is the only one after `lastEventAt`, and derives the summary otherwise. */
+/**
+ * Costs two reads if `event` is the only one after `lastEventAt`, and derives the summary
+ * otherwise.
+ */
 export function addEventToSummary(context: ServiceContext, event: StoredEvent) {
   const events = context.database.getEvents(event.conversationId);
   return updateSummary(context.database, event.conversationId, async conversation => {
@@ -135,7 +138,9 @@ export function addEventToSummary(context: ServiceContext, event: StoredEvent) {
   });
 }
 
-/** Updates the summary after a change to `event`, or to several of its sender's that end with it. */
+/**
+ * Updates the summary after a change to `event`, or to several of its sender's that end with it.
+ */
 export function refreshSummary(
   context: ServiceContext,
   { conversationId, senderId, createdAt }: StoredEvent,

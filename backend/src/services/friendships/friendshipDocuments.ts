@@ -121,7 +121,9 @@ export async function writeAcceptedRequest(
   transaction.delete(getPairHistoryRef(database, requester.id, recipient.id));
 }
 
-/** Leaves a record for each member, because a query for changes cannot report a deleted document. */
+/**
+ * Leaves a record for each member, because a query for changes cannot report a deleted document.
+ */
 export function deleteFriendship(database: Database, writer: AtomicWriter, pairId: string): void {
   writer.delete(database.friendships.doc(pairId));
   for (const userId of pairId.split('_')) {

@@ -27,7 +27,10 @@ export async function readPairDocuments(
   return { caller, partner, friendship, callerBlock, partnerBlock, history };
 }
 
-/** Throws if either user is inactive or the caller blocked the partner, but not for the reverse block. */
+/**
+ * Throws if either user is inactive or the caller blocked the partner, but not for the reverse
+ * block.
+ */
 export async function readRelationship(
   database: Database,
   transaction: Transaction,

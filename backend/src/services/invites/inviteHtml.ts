@@ -16,7 +16,10 @@ export interface InviteContent {
 const FONT_FAMILY = "-apple-system,BlinkMacSystemFont,'Segoe UI',Roboto,Helvetica,Arial,sans-serif";
 const TABLE_ATTRIBUTES = 'role="presentation" width="100%" cellpadding="0" cellspacing="0"';
 
-/** Uses tables and inline styles, because mail clients drop the rest. It reads well without the picture. */
+/**
+ * Uses tables and inline styles, because mail clients drop the rest. It reads well without the
+ * picture.
+ */
 export function renderInviteHtml(content: InviteContent): string {
   return `<!doctype html>
 <html lang="en">

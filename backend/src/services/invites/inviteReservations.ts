@@ -16,7 +16,9 @@ import { createOptOutToken } from './optOut';
 
 type Invite = InviteDocument<Timestamp>;
 
-/** The id is unique by inviter and `target`, or by inviter and `inviterName` if `target` is empty. */
+/**
+ * The id is unique by inviter and `target`, or by inviter and `inviterName` if `target` is empty.
+ */
 export function getInviteRef(database: Database, { inviterId, target, inviterName }: Invite) {
   return database.invites.doc(`${inviterId}_${getHashedId(target || inviterName)}`);
 }

@@ -79,7 +79,10 @@ export async function findReferrals(
   return [{ inviterId: namedId, isNamed: true, inviteRef }, ...otherReferrals];
 }
 
-/** Stores a friend request from the invitee if `isNamed`, or else from the inviter. Returns its notification. */
+/**
+ * Stores a friend request from the invitee if `isNamed`, or else from the inviter. Returns its
+ * notification.
+ */
 export function writeReferralRequest(
   context: ServiceContext,
   transaction: Transaction,

@@ -39,7 +39,10 @@ async function findEligiblePair(database: Database, callerId: string, candidateI
   return { members, conversation };
 }
 
-/** Marks both queue entries as matched and opens the conversation in one batch, if neither entry changed. */
+/**
+ * Marks both queue entries as matched and opens the conversation in one batch, if neither entry
+ * changed.
+ */
 export function pairUsers(
   { database, getTime }: ServiceContext,
   callerId: string,

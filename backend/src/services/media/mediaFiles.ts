@@ -35,7 +35,9 @@ export async function markMediaFileSent(database: Database, userId: string, medi
   if ((await fileRef.get()).data()?.ownerId === userId) await fileRef.update({ isSent: true });
 }
 
-/** Does nothing unless `userId` uploaded the file. A file that is held as evidence is only hidden. */
+/**
+ * Does nothing unless `userId` uploaded the file. A file that is held as evidence is only hidden.
+ */
 export function deleteMediaFile(database: Database, userId: string, mediaId: string) {
   return retryOnConflict(async () => {
     const snapshot = await database.mediaFiles.doc(mediaId).get();
