@@ -87,6 +87,16 @@ describe('render budget', () => {
     expect(await getRenderedRows(() => typeMessage('h'))).toEqual([]);
   });
 
+  it("does not render an unchanged row's cell for a new event", async () => {
+    const session = await renderChat({ events });
+    const findCell = element => (element.props.onFocusCapture ? element : findCell(element.parent));
+    const { props } = findCell(screen.getByText('one'));
+
+    await receiveEvent(session, buildEvent({ createdAt: READ_UNTIL + 1 }));
+
+    expect(findCell(screen.getByText('one')).props === props).toBe(true);
+  });
+
   it('renders only the row whose run a new event continues', async () => {
     const session = await renderChat({ events });
     const newEvent = buildEvent({ createdAt: READ_UNTIL + 1 });

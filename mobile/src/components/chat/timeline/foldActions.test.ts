@@ -1,6 +1,6 @@
 import { buildEvent } from '../../../state/testing/documents';
 import { toSentEvent } from '../../../state/timeline/timelineEvent';
-import { foldActions } from './foldActions';
+import { findRowIndex, foldActions } from './foldActions';
 
 const POKE = { type: 'action', itemId: 'action_poke' };
 
@@ -34,4 +34,13 @@ it('leaves a run unfolded when another action joins it', () => {
   expect(getRowSizes([POKE, POKE, POKE, POKE], { unfoldedIds: new Set(['1']) })).toEqual([
     1, 1, 1, 1,
   ]);
+});
+
+it('finds the row of an event inside a folded run', () => {
+  const events = [{}, POKE, POKE, POKE].map((fields, index) =>
+    toSentEvent(buildEvent({ ...fields, clientId: String(index), createdAt: 100 - index })),
+  );
+  const timeline = foldActions(events, { unfoldedIds: new Set() });
+
+  expect(findRowIndex(timeline, '3')).toBe(1);
 });
