@@ -1,4 +1,5 @@
-import { hasChangedVisibly } from './viewPlacement';
+import { sampleTestClip } from '../testing/sampleTestClip';
+import { getBoneViewPlacement, hasChangedVisibly } from './viewPlacement';
 
 const PLACEMENT = { x: 10, y: 20, degrees: 30, scaleX: 1, scaleY: 1, opacity: 1, depth: 5 };
 
@@ -18,4 +19,10 @@ it('ignores a change that is smaller than a pixel', () => {
   const change = { x: 10.05, y: 20.05, degrees: 30.05, scaleX: 1.0005, scaleY: 0.9995 };
 
   expect(hasChangedVisibly(PLACEMENT, { ...PLACEMENT, ...change })).toBe(false);
+});
+
+it('hides a bone without a width, which Android would draw at full size', () => {
+  const frame = { actor: sampleTestClip({}, 0).actors.sender, isInFront: true };
+
+  expect(getBoneViewPlacement(frame, 'thighGusset')).toBeNull();
 });

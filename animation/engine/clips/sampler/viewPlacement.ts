@@ -17,22 +17,17 @@ const MIN_DISTANCE = 0.1;
 const MIN_DEGREES = 0.06;
 const MIN_SCALE_CHANGE = 0.001;
 
+/** Returns null for a bone that is hidden, such as a closed gusset. */
 export function getBoneViewPlacement(
   { actor, isInFront }: LiveActorFrame,
   boneName: BoneName,
-): ViewPlacement {
+): ViewPlacement | null {
   'worklet';
   const { x, y, degrees, scaleX, scaleY } = positionBone(actor, boneName);
   const { opacity, pose } = actor.state;
-  return {
-    x,
-    y,
-    degrees,
-    scaleX,
-    scaleY,
-    opacity,
-    depth: getLayerDepth(boneName, pose, isInFront),
-  };
+  const depth = getLayerDepth(boneName, pose, isInFront);
+  const placement = { x, y, degrees, scaleX, scaleY, opacity, depth };
+  return isSpriteVisible(placement) ? placement : null;
 }
 
 /** Returns null for a sprite that is hidden. */
