@@ -9,6 +9,12 @@ import { useAppSelector } from '../../state/hooks';
 import { selectOpenConversationId } from '../../state/timeline/openChatSlice';
 import { colors } from '../../theme/tokens';
 import { AppText } from '../common/typography/AppText';
+import { DeferredMount } from '../deferred/Deferred';
+
+function ItemIcon({ itemId }: { itemId: string }) {
+  const icon = getItemIcon(itemId);
+  return icon === undefined ? null : <Image source={icon} style={styles.itemIcon} />;
+}
 
 export function ChatSummaryLine({ entry, summary }: { entry: InboxEntry; summary: string }) {
   const { chat, lastEvent, deliveryStatus, unreadCount } = entry;
@@ -18,7 +24,6 @@ export function ChatSummaryLine({ entry, summary }: { entry: InboxEntry; summary
   );
   const isUnread = unreadCount > 0;
   const itemId = lastEvent?.itemId;
-  const itemIcon = itemId ? getItemIcon(itemId) : undefined;
 
   if (draft !== '' && !isUnread && deliveryStatus !== 'failed' && chat.status === 'active') {
     return (
@@ -43,7 +48,11 @@ export function ChatSummaryLine({ entry, summary }: { entry: InboxEntry; summary
       >
         {summary}
       </AppText>
-      {itemIcon !== undefined && <Image source={itemIcon} style={styles.itemIcon} />}
+      {itemId && (
+        <DeferredMount>
+          <ItemIcon itemId={itemId} />
+        </DeferredMount>
+      )}
     </View>
   );
 }

@@ -6,10 +6,10 @@ import { useAppNavigation } from '../../routing/useAppNavigation';
 import { useAppSelector } from '../../state/hooks';
 import { selectUnreadNotificationIds } from '../../state/notifications/notificationSelectors';
 import { spacing } from '../../theme/tokens';
-import { AvatarHead } from '../avatar/AvatarHead';
 import { IconButton } from '../common/controls/IconButton';
 import { Touchable } from '../common/controls/Touchable';
 import { Header } from '../common/layout/Header';
+import { MoodHead } from '../scene/MoodHead';
 
 export function ChatsHeader() {
   const navigation = useAppNavigation();
@@ -21,7 +21,7 @@ export function ChatsHeader() {
       onPress={() => navigation.navigate('Closet')}
       style={styles.closetButton}
     >
-      <AvatarHead avatar={avatar} size={38} />
+      <MoodHead avatar={avatar} moodId={null} size={38} />
     </Touchable>
   );
 

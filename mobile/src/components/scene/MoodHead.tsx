@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../../theme/tokens';
 import { AvatarHead } from '../avatar/AvatarHead';
 import { DrawingImage } from '../avatar/DrawingImage';
+import { DeferredMount } from '../deferred/Deferred';
 
 const BADGE_FRACTION = 0.46;
 const BADGE_OVERHANG_FRACTION = 0.08;
@@ -30,17 +31,12 @@ function getKeyExpression(mood: Loop): Expression {
   );
 }
 
-export const MoodHead = memo(function MoodHead({
-  avatar,
-  moodId,
-  size,
-  hasBadge = false,
-}: MoodHeadProps) {
+function MoodHeadImages({ avatar, moodId, size, hasBadge = false }: MoodHeadProps) {
   const mood = findMoodArt(moodId);
   const badgeSize = size * BADGE_FRACTION;
   const inset = -size * BADGE_OVERHANG_FRACTION;
   return (
-    <View style={{ width: size, height: size }}>
+    <>
       <AvatarHead avatar={avatar} size={size} expression={mood && getKeyExpression(mood)} />
       {hasBadge && mood && (
         <View
@@ -52,11 +48,23 @@ export const MoodHead = memo(function MoodHead({
           <DrawingImage source={mood.icon} style={styles.icon} />
         </View>
       )}
+    </>
+  );
+}
+
+/** Drawing a head costs more than the rest of its row, so a list is shown before its heads. */
+export const MoodHead = memo(function MoodHead(props: MoodHeadProps) {
+  return (
+    <View style={[styles.placeholder, { width: props.size, height: props.size }]}>
+      <DeferredMount>
+        <MoodHeadImages {...props} />
+      </DeferredMount>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
+  placeholder: { borderRadius: radii.full, backgroundColor: colors.inputBackground },
   badge: {
     position: 'absolute',
     alignItems: 'center',

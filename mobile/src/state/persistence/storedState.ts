@@ -1,3 +1,4 @@
+import { getCachedValue } from '@poppet/core';
 import * as v from 'valibot';
 import type { ErrorReporter } from '../../services/errorReporter';
 import type { KeyValueStorage } from '../session/sessionEnvironment';
@@ -101,12 +102,14 @@ export async function loadStoredState(
   userStorage: UserStorage,
   names = STORED_SLICE_NAMES,
 ): Promise<StoredState> {
-  const userKeys = await getUserKeys(userStorage);
+  const keysBySlice = new Map<string | undefined, string[]>();
+  for (const key of await getUserKeys(userStorage)) {
+    getCachedValue(keysBySlice, splitKey(key).name, () => []).push(key);
+  }
   const storedState: StoredState = { slices: {}, values: {} };
   await Promise.all(
     names.map(async name => {
-      const keys = userKeys.filter(key => splitKey(key).name === name);
-      const { state, values } = await loadSlice(userStorage, name, keys);
+      const { state, values } = await loadSlice(userStorage, name, keysBySlice.get(name) ?? []);
       if (state) Object.assign(storedState.slices, { [name]: state });
       storedState.values[name] = values;
     }),
