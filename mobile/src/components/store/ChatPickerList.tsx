@@ -25,7 +25,7 @@ export function ChatPickerList({ onSelect }: { onSelect: (chat: Chat) => void })
       <StateMessage
         illustration={<Illustration image={letterImage} />}
         title="No chats yet"
-        message="It will keep until a friend joins you."
+        message="Bring a friend, and you'll have someone to send it to."
       >
         <Button label="Invite a friend" onPress={() => navigation.navigate('Invite')} />
       </StateMessage>
