@@ -1,5 +1,5 @@
 import type { Avatar, CatalogItem, ItemKind } from '@poppet/core';
-import { useMemo } from 'react';
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ChipTabs } from '../common/controls/ChipTabs';
 import { TabPanels } from '../common/layout/TabPanels';
@@ -22,41 +22,49 @@ interface StoreCategoriesProps {
   onEarnCoins: () => void;
 }
 
-export function StoreCategories({
+interface CategoryGridProps extends Omit<StoreCategoriesProps, 'onSelectKind'> {
+  hasEarnCoinsCard: boolean;
+}
+
+const CategoryGrid = memo(function CategoryGrid({
   kind,
   avatar,
-  onSelectKind,
+  hasEarnCoinsCard,
   onSelectItem,
   onEarnCoins,
-}: StoreCategoriesProps) {
-  const isCardFixed = useWindowDimensions().height >= MIN_HEIGHT_FOR_FIXED_CARD;
-  const card = useMemo(() => <EarnCoinsCard onPress={onEarnCoins} />, [onEarnCoins]);
+}: CategoryGridProps) {
   const hasFreeCards = kind === 'action' || kind === 'place';
-  const header = useMemo(
-    () => (
-      <>
-        {!isCardFixed && card}
-        {hasFreeCards && <DailyFreeCards avatar={avatar} onSelect={onSelectItem} />}
-      </>
-    ),
-    [avatar, card, hasFreeCards, isCardFixed, onSelectItem],
+  const header = (
+    <>
+      {hasEarnCoinsCard && <EarnCoinsCard onPress={onEarnCoins} />}
+      {hasFreeCards && <DailyFreeCards avatar={avatar} onSelect={onSelectItem} />}
+    </>
   );
 
   return (
+    <StoreGrid
+      items={listItemsForSale(kind)}
+      avatar={avatar}
+      tileLayout={TILE_LAYOUTS[kind]}
+      header={hasEarnCoinsCard || hasFreeCards ? header : undefined}
+      onSelect={onSelectItem}
+    />
+  );
+});
+
+export function StoreCategories({ onSelectKind, ...gridProps }: StoreCategoriesProps) {
+  const { kind, onEarnCoins } = gridProps;
+  const isCardFixed = useWindowDimensions().height >= MIN_HEIGHT_FOR_FIXED_CARD;
+
+  return (
     <>
-      {isCardFixed && card}
+      {isCardFixed && <EarnCoinsCard onPress={onEarnCoins} />}
       <View style={styles.tabs}>
         <ChipTabs tabs={CATEGORY_TABS} selectedId={kind} onSelect={onSelectKind} />
       </View>
       <OwnershipBoundary>
         <TabPanels selectedId={kind}>
-          <StoreGrid
-            items={listItemsForSale(kind)}
-            avatar={avatar}
-            tileLayout={TILE_LAYOUTS[kind]}
-            header={header}
-            onSelect={onSelectItem}
-          />
+          <CategoryGrid {...gridProps} hasEarnCoinsCard={!isCardFixed} />
         </TabPanels>
       </OwnershipBoundary>
     </>

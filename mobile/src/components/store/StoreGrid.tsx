@@ -1,7 +1,7 @@
 import type { Avatar, CatalogItem } from '@poppet/core';
 import { useScrollToTop } from '@react-navigation/native';
 import { memo, useRef, type ReactElement } from 'react';
-import type { FlatList } from 'react-native';
+import { useWindowDimensions, type FlatList } from 'react-native';
 import { useListBottomPadding } from '../../hooks/useListBottomPadding';
 import { NoResults } from '../common/states/NoResults';
 import { TileGrid, useTileArtSize } from '../common/tiles/TileGrid';
@@ -9,6 +9,10 @@ import { getSceneHeight } from '../scene/sceneLayout';
 import { StoreTile } from './StoreTile';
 
 const COLUMN_COUNTS = { small: 3, large: 2, landscape: 2 };
+// Approximate heights, from which the grid estimates how many rows are on screen.
+const CONTROLS_HEIGHT = 270;
+const HEADER_HEIGHT = 120;
+const ROW_HEIGHT_WITHOUT_ART = 64;
 
 export type TileLayout = keyof typeof COLUMN_COUNTS;
 
@@ -32,12 +36,14 @@ export const StoreGrid = memo(function StoreGrid({
   const { width, height } = useTileArtSize(columnCount);
   const artHeight = tileLayout === 'landscape' ? getSceneHeight(width) : height;
   const paddingBottom = useListBottomPadding();
+  const rowsHeight = useWindowDimensions().height - CONTROLS_HEIGHT - (header ? HEADER_HEIGHT : 0);
   useScrollToTop(list);
 
   return (
     <TileGrid
       ref={list}
       items={items}
+      initialNumToRender={Math.ceil(rowsHeight / (artHeight + ROW_HEIGHT_WITHOUT_ART))}
       columnCount={columnCount}
       paddingBottom={paddingBottom}
       ListHeaderComponent={header}

@@ -22,13 +22,6 @@ export interface ItemDrawerProps extends Pick<
   requestedFilter?: DrawerFilter;
 }
 
-/** Returns the last value that `value` had while `isFrozen` was false. */
-function useFrozenValue<Value>(value: Value, isFrozen: boolean): Value {
-  const [frozenValue, setFrozenValue] = useState(value);
-  if (!isFrozen && frozenValue !== value) setFrozenValue(value);
-  return frozenValue;
-}
-
 export const ItemDrawer = memo(function ItemDrawer({
   inputPanel: { type, show },
   ...contentProps
@@ -39,8 +32,9 @@ export const ItemDrawer = memo(function ItemDrawer({
   const { sheetProps, dragGesture } = useDrawerPosition(isOpen, sheetHeight, closeDrawer);
   const [isExpanded, setIsExpanded] = useState(false);
   // The order is constant while the drawer is open, so that no tile moves under the user's finger.
-  const recentItemIds = useFrozenValue(useAppSelector(selectRecentItemIds), isOpen);
-  const freeItemIds = useFrozenValue(useAppSelector(selectFreeTodayItemIds), isOpen);
+  const isOpenOrEqual = (previous: unknown, next: unknown) => isOpen || previous === next;
+  const recentItemIds = useAppSelector(selectRecentItemIds, isOpenOrEqual);
+  const freeItemIds = useAppSelector(selectFreeTodayItemIds, isOpenOrEqual);
 
   return (
     <View

@@ -2,6 +2,7 @@ import moneyBagImage from '@lobehub/fluent-emoji-3d/assets/1f4b0.webp';
 import type { Gradient } from '@poppet/animation/engine/shapes/shape';
 import { STREAK_EVENT_COUNT } from '@poppet/core';
 import { Image } from 'expo-image';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../../state/hooks';
 import { selectRemainingEventCount } from '../../../state/rewards/coinSelectors';
@@ -24,7 +25,7 @@ export const REWARD_GRADIENT: Gradient = {
   ],
 };
 
-export function EarnCoinsCard({ onPress }: { onPress: () => void }) {
+export const EarnCoinsCard = memo(function EarnCoinsCard({ onPress }: { onPress: () => void }) {
   const remainingEventCount = useAppSelector(selectRemainingEventCount);
   const streakText = getStreakText(remainingEventCount);
 
@@ -53,7 +54,7 @@ export function EarnCoinsCard({ onPress }: { onPress: () => void }) {
       <Image source={moneyBagImage} style={styles.image} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {
