@@ -9,14 +9,12 @@ import { computeSkeleton, type BoneName } from './rig';
 
 export const HEAD_BONES: BoneName[] = ['hair', 'headBack', 'head', 'face', 'ears'];
 
-/** A crop that ends above the hips omits the other bones, which a decoder would parse in vain. */
+/** A crop that ends above the elbows omits the other bones, which saves decoding time. */
 export const UPPER_BODY_BONES: BoneName[] = [
   ...HEAD_BONES,
   'torso',
   'leadUpperArm',
-  'leadForearm',
   'rearUpperArm',
-  'rearForearm',
 ];
 
 export function listLayerViews(turnsWith: 'head' | 'body'): HeadView[] {

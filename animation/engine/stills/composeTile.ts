@@ -7,6 +7,7 @@ import type { Figure } from '../rig/avatarLayer';
 import type { Bounds } from '../shapes/shape';
 import { composeStill, type StillLayer } from './composeStill';
 import { measureStill } from './measureStill';
+import { mergeDrawings } from './mergeDrawings';
 
 const MOOD_TILE = { y: -448, width: 344, height: 464 };
 
@@ -32,7 +33,7 @@ export function composeTile(
   };
   const bounds = measureStill(frame, sprites, visibleLayers);
   return {
-    layers: composeStill(frame, sprites, visibleLayers),
+    layers: mergeDrawings(composeStill(frame, sprites, visibleLayers)),
     bounds: 'isLoop' in clip ? getMoodTileBounds(bounds) : bounds,
   };
 }
