@@ -50,16 +50,19 @@ export const ClosetGrid = memo(function ClosetGrid({ avatar, slot, onEdit }: Clo
   const selectedIds = wornIds.length > 0 ? wornIds : [NO_ITEM.id];
   const wornIndex = options.findIndex(({ id }) => selectedIds.includes(id));
   const wornRowIndex = Math.floor(wornIndex / COLUMN_COUNT);
-  const initialRowProps = useInitialRow<typeof NO_ITEM>(wornRowIndex, paddingBottom);
+  const { gridProps, firstDrawnRowIndex } = useInitialRow<typeof NO_ITEM>(
+    wornRowIndex,
+    paddingBottom,
+  );
 
   return (
     <TileGrid
       initialNumToRender={DEFERRED_INITIAL_ROW_COUNT}
-      {...initialRowProps}
+      {...gridProps}
       items={options}
       columnCount={COLUMN_COUNT}
       paddingBottom={paddingBottom}
-      renderTile={({ id, name, price, isLocked }) => {
+      renderTile={({ id, name, price, isLocked }, index) => {
         const itemId = id === NO_ITEM.id ? null : id;
         return (
           <ClosetTile
@@ -68,6 +71,7 @@ export const ClosetGrid = memo(function ClosetGrid({ avatar, slot, onEdit }: Clo
             name={name}
             price={price}
             artSize={artSize}
+            hasArt={index >= firstDrawnRowIndex * COLUMN_COUNT}
             isLocked={isLocked}
             isSelected={selectedIds.includes(id)}
             onEdit={onEdit}

@@ -69,7 +69,7 @@ export function ClosetPreview({
 }: ClosetPreviewProps) {
   const soloAvatar = useRef<SoloAvatarHandle>(null);
   const uncoveredAvatar = useMemo(() => uncoverSlot(avatar, slot), [avatar, slot]);
-  // The screen opens before the figure is drawn.
+  // The screen opens before the figure and its controls mount.
   const hasFigure = useDeferredValue(true, false);
   useEffect(() => soloAvatar.current?.playReaction(reaction), [avatar, reaction, hasFigure]);
 
@@ -99,7 +99,7 @@ export function ClosetPreview({
           />
         )}
       </Animated.View>
-      {children}
+      {hasFigure && children}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { listSlotItemIds, type Avatar, type AvatarSlot } from '@poppet/core';
 import Lock from 'lucide-react-native/icons/lock';
 import { memo } from 'react';
+import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { colors } from '../../theme/tokens';
 import { ClosetItemImage } from '../avatar/ClosetItemImage';
@@ -16,6 +17,7 @@ interface ClosetTileProps {
   name: string;
   price: number;
   artSize: number;
+  hasArt: boolean;
   isLocked: boolean;
   isSelected: boolean;
   onEdit: (action: EditorAction) => void;
@@ -34,6 +36,7 @@ export const ClosetTile = memo(function ClosetTile({
   name,
   price,
   artSize,
+  hasArt,
   isLocked,
   isSelected,
   onEdit,
@@ -49,7 +52,11 @@ export const ClosetTile = memo(function ClosetTile({
       badge={isLocked && <Lock size={16} color={colors.textSecondary} />}
       footer={isLocked && <CoinAmount amount={price} />}
     >
-      <ClosetItemImage avatar={avatar} slot={slot} itemId={itemId} size={artSize} />
+      {hasArt ? (
+        <ClosetItemImage avatar={avatar} slot={slot} itemId={itemId} size={artSize} />
+      ) : (
+        <View style={{ height: artSize }} />
+      )}
     </Tile>
   );
 }, arePropsEqual);

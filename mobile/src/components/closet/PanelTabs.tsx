@@ -3,6 +3,7 @@ import { colors, MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '../../theme/t
 import { ChipTabs } from '../common/controls/ChipTabs';
 import { Touchable } from '../common/controls/Touchable';
 import { AppText } from '../common/typography/AppText';
+import { DeferredMount } from '../deferred/Deferred';
 import {
   getGroupName,
   GROUP_NAMES,
@@ -43,12 +44,16 @@ export function PanelTabs({ panelId, onSelect }: PanelTabsProps) {
           </Touchable>
         ))}
       </View>
-      <ChipTabs
-        key={groupName}
-        tabs={PANELS_BY_GROUP[groupName].map(id => ({ id, label: PANEL_LABELS[id] }))}
-        selectedId={panelId}
-        onSelect={onSelect}
-      />
+      <View style={styles.panels}>
+        <DeferredMount>
+          <ChipTabs
+            key={groupName}
+            tabs={PANELS_BY_GROUP[groupName].map(id => ({ id, label: PANEL_LABELS[id] }))}
+            selectedId={panelId}
+            onSelect={onSelect}
+          />
+        </DeferredMount>
+      </View>
     </>
   );
 }
@@ -62,6 +67,7 @@ const styles = StyleSheet.create({
     borderColor: colors.borderColor,
   },
   group: { flex: 1, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  panels: { minHeight: sizes.touchTarget },
   underline: {
     position: 'absolute',
     bottom: -1,

@@ -1,11 +1,11 @@
-import { AppError, DEFAULT_AVATAR, defineAvatar, getOutfit } from '@poppet/core';
+import { AppError, DEFAULT_AVATAR, defineAvatar, getOutfit, ITEMS_BY_KIND } from '@poppet/core';
 import {
   act,
   fireEventAsync,
   isHiddenFromAccessibility,
   screen,
 } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, FlatList } from 'react-native';
 import { ClosetItemImage } from '../../components/avatar/ClosetItemImage';
 import { ClosetPreview } from '../../components/closet/ClosetPreview';
 import { SoloAvatar } from '../../components/scene/SoloAvatar';
@@ -397,5 +397,31 @@ describe('AvatarSetupScreen', () => {
     await fireEventAsync.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
 
     expect(services.firebaseClient.auth.signOut).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('a grid that opens far down, at the worn item', () => {
+  const listDrawnItemIds = () =>
+    screen.UNSAFE_getAllByType(ClosetItemImage).map(image => image.props.itemId);
+  const hairIds = ITEMS_BY_KIND.closet
+    .filter(({ slot, price }) => slot === 'hair' && price === 0)
+    .map(({ id }) => id);
+  const wornId = hairIds[15];
+
+  it('draws the worn item, and not the first row', async () => {
+    await renderCloset({ tryOnItemId: wornId });
+
+    expect(listDrawnItemIds()).toContain(wornId);
+    expect(listDrawnItemIds()).not.toContain(hairIds[0]);
+  });
+
+  it('draws the first row when the user scrolls toward it', async () => {
+    await renderCloset({ tryOnItemId: wornId });
+    const grid = screen.UNSAFE_getByType(FlatList);
+    await fireEventAsync(grid, 'contentSizeChange', 390, 900);
+
+    await fireEventAsync(grid, 'scroll', { nativeEvent: { contentOffset: { y: 250 } } });
+
+    expect(listDrawnItemIds()).toContain(hairIds[0]);
   });
 });

@@ -4,7 +4,7 @@ import { spacing } from '../../../theme/tokens';
 import { TILE_INSET } from './Tile';
 
 const DEFAULT_COLUMN_COUNT = 3;
-/** A grid whose render is deferred delays no tap, so it mounts its visible rows together. */
+/** A grid that mounts after its screen has responded mounts its visible rows together. */
 export const DEFERRED_INITIAL_ROW_COUNT = 3;
 const TILE_GAP = 10;
 const ART_ASPECT_RATIO = 1.08;
@@ -24,6 +24,7 @@ interface TileGridProps<Item> extends Pick<
   FlatListProps<Item>,
   | 'initialNumToRender'
   | 'onContentSizeChange'
+  | 'onScroll'
   | 'ListHeaderComponent'
   | 'ListFooterComponent'
   | 'ListEmptyComponent'
@@ -31,14 +32,14 @@ interface TileGridProps<Item> extends Pick<
 > {
   ref?: Ref<FlatList<Item>>;
   items: readonly Item[];
-  renderTile: (item: Item) => ReactElement;
+  renderTile: (item: Item, index: number) => ReactElement;
   columnCount?: number;
   paddingBottom?: number;
   /** Mounts no rows ahead of the viewport, for a grid that the user cannot scroll yet. */
   isOffScreen?: boolean;
 }
 
-/** A full-width grid that mounts one row at a time, because drawing a tile's art is expensive. */
+/** A full-width grid. After its initial rows it mounts one row at a time, because art is slow to draw. */
 export function TileGrid<Item extends { id: string }>({
   items,
   renderTile,
@@ -55,7 +56,7 @@ export function TileGrid<Item extends { id: string }>({
       key={columnCount}
       role="list"
       data={items}
-      renderItem={({ item }) => <View style={{ width }}>{renderTile(item)}</View>}
+      renderItem={({ item, index }) => <View style={{ width }}>{renderTile(item, index)}</View>}
       numColumns={columnCount}
       initialNumToRender={1}
       maxToRenderPerBatch={1}
