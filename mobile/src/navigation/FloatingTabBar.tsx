@@ -4,6 +4,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Users from 'lucide-react-native/icons/users';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { BottomFade } from '../components/common/layout/BottomFade';
 import type { TabRoutes } from '../routing/routes';
 import { selectTotalUnreadCount } from '../state/chats/chatSelectors';
@@ -20,11 +21,12 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
   const badgeCounts = { Chats: unreadCount, Friends: requestCount, Store: 0, Settings: 0 };
   const bottom = Math.max(insets.bottom, spacing.md);
 
-  function selectTab(route: { key: string; name: string }) {
+  const selectTab = useLatestCallback((name: keyof TabRoutes) => {
+    const target = state.routes.find(route => route.name === name)?.key;
     // `useScrollToTop` listens for this event.
-    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    navigation.navigate(route.name);
-  }
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  });
 
   return (
     <>
@@ -35,11 +37,11 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
           return (
             <TabButton
               key={route.key}
-              label={name}
+              name={name}
               icon={TAB_ICONS[name]}
               badgeCount={badgeCounts[name]}
               isSelected={index === state.index}
-              onPress={() => selectTab(route)}
+              onSelect={selectTab}
             />
           );
         })}

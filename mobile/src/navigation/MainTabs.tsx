@@ -40,7 +40,7 @@ export function MainTabs() {
       >
         <Tabs.Screen name="Chats" getComponent={() => ChatsScreen} />
         <Tabs.Screen name="Friends" getComponent={() => FriendsScreen} />
-        <Tabs.Screen name="Store" getComponent={() => StoreScreen} />
+        <Tabs.Screen name="Store" getComponent={() => StoreScreen} options={{ lazy: false }} />
         <Tabs.Screen name="Settings" getComponent={() => SettingsScreen} />
       </Tabs.Navigator>
       <NotificationPermissionGate>

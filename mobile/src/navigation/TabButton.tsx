@@ -1,9 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useReducedMotion, type CSSTransitionProperties } from 'react-native-reanimated';
 import { Touchable } from '../components/common/controls/Touchable';
 import { CountBadge } from '../components/common/indicators/CountBadge';
 import { AppText } from '../components/common/typography/AppText';
+import type { TabRoutes } from '../routing/routes';
 import { colors, MAX_BAR_FONT_SCALE, radii, spacing } from '../theme/tokens';
 
 const SELECTION_TRANSITION: CSSTransitionProperties = {
@@ -12,14 +14,20 @@ const SELECTION_TRANSITION: CSSTransitionProperties = {
 };
 
 interface TabButtonProps {
-  label: string;
+  name: keyof TabRoutes;
   icon: LucideIcon;
   badgeCount: number;
   isSelected: boolean;
-  onPress: () => void;
+  onSelect: (name: keyof TabRoutes) => void;
 }
 
-export function TabButton({ label, icon: Icon, badgeCount, isSelected, onPress }: TabButtonProps) {
+export const TabButton = memo(function TabButton({
+  name,
+  icon: Icon,
+  badgeCount,
+  isSelected,
+  onSelect,
+}: TabButtonProps) {
   const isMotionReduced = useReducedMotion();
 
   return (
@@ -32,9 +40,9 @@ export function TabButton({ label, icon: Icon, badgeCount, isSelected, onPress }
     >
       <Touchable
         role="tab"
-        accessibilityLabel={badgeCount > 0 ? `${label}, ${badgeCount} new` : label}
+        accessibilityLabel={badgeCount > 0 ? `${name}, ${badgeCount} new` : name}
         aria-selected={isSelected}
-        onPress={onPress}
+        onPress={() => onSelect(name)}
         style={styles.content}
       >
         <Icon size={24} color={isSelected ? colors.textOnSelected : colors.textSecondary} />
@@ -46,13 +54,13 @@ export function TabButton({ label, icon: Icon, badgeCount, isSelected, onPress }
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
-            {label}
+            {name}
           </AppText>
         )}
       </Touchable>
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tab: { flexBasis: 0, flexGrow: 1, borderRadius: radii.full },

@@ -18,7 +18,7 @@ export function ChatBody({ notices, children, ...drawerProps }: ChatBodyProps) {
   const { chat, inputPanel } = drawerProps;
   const { width, height } = useWindowDimensions();
   const hasDrawer = chat.status === 'active';
-  const isDrawerOpen = hasDrawer && inputPanel.type === 'drawer';
+  const isDrawerOpen = hasDrawer && drawerProps.isDrawerOpen;
 
   return (
     <View style={styles.fill}>

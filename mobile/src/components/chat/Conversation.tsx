@@ -32,7 +32,7 @@ export function Conversation({ chat, jumpTo }: { chat: Chat; jumpTo?: EventPosit
   const isPartnerTyping = useAppSelector(state => selectIsPartnerTyping(state, id));
   const userCompanionId = useCompanionId(id, chat.userId);
   const partnerCompanionId = useCompanionId(id, chat.partnerId);
-  const inputPanel = useInputPanel();
+  const { inputPanel, isDrawerOpen } = useInputPanel();
   const { player, playEvent, playReaction, replayEvent, lastItemEvent } = useEventPlayer(chat);
   const exportedClip = useMemo(
     () => lastItemEvent && toExportedClip(lastItemEvent, chat),
@@ -72,7 +72,12 @@ export function Conversation({ chat, jumpTo }: { chat: Chat; jumpTo?: EventPosit
         partnerCompanionId={partnerCompanionId}
         onSendItem={handleSendItem}
       />
-      <ChatBody {...sharedProps} notices={<ChatNotices chat={chat} />} onSendItem={handleSendItem}>
+      <ChatBody
+        {...sharedProps}
+        isDrawerOpen={isDrawerOpen}
+        notices={<ChatNotices chat={chat} />}
+        onSendItem={handleSendItem}
+      >
         <ConversationTimeline
           chat={chat}
           onSetSceneCollapsed={inputPanel.setSceneCollapsed}
@@ -83,7 +88,11 @@ export function Conversation({ chat, jumpTo }: { chat: Chat; jumpTo?: EventPosit
           <ReadOnlyNotice closedReason={chat.closedReason} />
         ) : (
           <>
-            <OutboxNotices conversationId={id} inputPanel={inputPanel} />
+            <OutboxNotices
+              conversationId={id}
+              isDrawerOpen={isDrawerOpen}
+              isTyping={inputPanel.isTyping}
+            />
             <DraftComposer
               conversationId={id}
               inputPanel={inputPanel}

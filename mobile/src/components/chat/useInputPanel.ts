@@ -36,9 +36,14 @@ function useKeyboardHeight() {
   return height;
 }
 
-/** Tracks which input is open under the scene, its height, and whether the scene is collapsed. */
+/**
+ * Tracks which input is open under the scene, its height, and whether the scene is collapsed.
+ * `inputPanel` does not change when the drawer opens, so the scene and the composer do not render.
+ */
 export function useInputPanel() {
-  const [type, setType] = useState<PanelType>('none');
+  const [panelType, setPanelType] = useState<PanelType>('none');
+  const isDrawerOpen = panelType === 'drawer';
+  const type = isDrawerOpen ? 'none' : panelType;
   const bottomInset = useSafeAreaInsets().bottom;
   const windowHeight = useWindowDimensions().height;
   const pickerHeight = clamp(
@@ -86,7 +91,7 @@ export function useInputPanel() {
 
   const show = useCallback(
     (nextType: PanelType) => {
-      setType(nextType);
+      setPanelType(nextType);
       if (nextType !== 'keyboard') Keyboard.dismiss();
       if (nextType === 'drawer') setSceneCollapsed(false);
     },
@@ -96,10 +101,10 @@ export function useInputPanel() {
   // The previous screen can leave the keyboard open, and no event would report its height.
   useEffect(() => Keyboard.dismiss(), []);
 
-  const isDismissible = type === 'emoji' || type === 'drawer';
+  const isDismissible = type === 'emoji' || isDrawerOpen;
   useBackButton(useIsScreenActive() && isDismissible, () => show('none'));
 
-  return useMemo(
+  const inputPanel = useMemo(
     () => ({
       type,
       show,
@@ -123,6 +128,7 @@ export function useInputPanel() {
       setSceneCollapsed,
     ],
   );
+  return { inputPanel, isDrawerOpen };
 }
 
-export type InputPanel = ReturnType<typeof useInputPanel>;
+export type InputPanel = ReturnType<typeof useInputPanel>['inputPanel'];

@@ -1,5 +1,6 @@
 import type { Avatar, CatalogItem, ItemKind } from '@poppet/core';
-import { memo } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ChipTabs } from '../common/controls/ChipTabs';
 import { TabPanels } from '../common/layout/TabPanels';
@@ -52,6 +53,14 @@ const CategoryGrid = memo(function CategoryGrid({
   );
 });
 
+/** The Store tab mounts at the start of the app, and draws no tile until it is visited. */
+function AfterFirstFocus({ children }: { children: ReactNode }) {
+  const isFocused = useIsFocused();
+  const [wasFocused, setWasFocused] = useState(isFocused);
+  if (isFocused && !wasFocused) setWasFocused(true);
+  return wasFocused && children;
+}
+
 export function StoreCategories({ onSelectKind, ...gridProps }: StoreCategoriesProps) {
   const { kind, onEarnCoins } = gridProps;
   const isCardFixed = useWindowDimensions().height >= MIN_HEIGHT_FOR_FIXED_CARD;
@@ -62,11 +71,13 @@ export function StoreCategories({ onSelectKind, ...gridProps }: StoreCategoriesP
       <View style={styles.tabs}>
         <ChipTabs tabs={CATEGORY_TABS} selectedId={kind} onSelect={onSelectKind} />
       </View>
-      <OwnershipBoundary>
-        <TabPanels selectedId={kind}>
-          <CategoryGrid {...gridProps} hasEarnCoinsCard={!isCardFixed} />
-        </TabPanels>
-      </OwnershipBoundary>
+      <AfterFirstFocus>
+        <OwnershipBoundary>
+          <TabPanels selectedId={kind}>
+            <CategoryGrid {...gridProps} hasEarnCoinsCard={!isCardFixed} />
+          </TabPanels>
+        </OwnershipBoundary>
+      </AfterFirstFocus>
     </>
   );
 }

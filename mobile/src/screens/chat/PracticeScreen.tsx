@@ -20,7 +20,7 @@ import type { ScreenProps } from '../../routing/routes';
 export function PracticeScreen({ navigation, route }: ScreenProps<'Practice'>) {
   const { chat, placeId, moodId, sceneProps, events, handlers, addEvent, tourIndex } =
     usePracticeChat();
-  const inputPanel = useInputPanel();
+  const { inputPanel, isDrawerOpen } = useInputPanel();
   const [drawerFilter, setDrawerFilter] = useState<DrawerFilter>();
   const sharedProps = { chat, inputPanel, placeId, moodId };
   const giftItemId = route.params?.giftItemId;
@@ -54,7 +54,12 @@ export function PracticeScreen({ navigation, route }: ScreenProps<'Practice'>) {
         />
       </ChatHeader>
       <ChatScene {...sharedProps} {...sceneProps} onSendItem={addEvent} />
-      <ChatBody {...sharedProps} requestedFilter={drawerFilter} onSendItem={sendFromDrawer}>
+      <ChatBody
+        {...sharedProps}
+        isDrawerOpen={isDrawerOpen}
+        requestedFilter={drawerFilter}
+        onSendItem={sendFromDrawer}
+      >
         {events.length > 0 ? (
           <Timeline events={events} chat={chat} handlers={handlers} />
         ) : (

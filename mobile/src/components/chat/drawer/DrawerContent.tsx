@@ -8,31 +8,28 @@ import { DrawerToolbar } from './DrawerToolbar';
 import { GiftNote } from './GiftNote';
 import { useGiftNote } from './useGiftNote';
 
-type DrawerContentProps = Omit<DrawerGridProps, keyof DrawerFilter | 'giftTo'> &
+type DrawerContentProps = Omit<DrawerGridProps, keyof DrawerFilter> &
   Pick<DrawerHeaderProps, 'dragGesture' | 'onClose'> & {
-    isOpen: boolean;
+    onChangeGiftTo: (userId: string) => void;
     /** Each new object replaces the filter that the user chose. */
     requestedFilter?: DrawerFilter;
   };
 
 export const DrawerContent = memo(function DrawerContent({
   dragGesture,
-  isOpen,
+  onChangeGiftTo,
   onClose,
   requestedFilter,
   ...gridProps
 }: DrawerContentProps) {
-  const { chat } = gridProps;
+  const { chat, giftTo } = gridProps;
   const [filter, setFilter] = useState(createFilter('action'));
   const [appliedFilter, setAppliedFilter] = useState<DrawerFilter>();
   if (requestedFilter && requestedFilter !== appliedFilter) {
     setAppliedFilter(requestedFilter);
     setFilter(requestedFilter);
   }
-  const [giftTo, setGiftTo] = useState(chat.partnerId);
   const noteDraft = useGiftNote(gridProps.onSendItem);
-  // A gift to oneself cannot be undone, so that choice ends with the drawer.
-  if (!isOpen && giftTo !== chat.partnerId) setGiftTo(chat.partnerId);
 
   return (
     <>
@@ -47,13 +44,13 @@ export const DrawerContent = memo(function DrawerContent({
         filter={filter}
         giftTo={giftTo}
         onChangeFilter={setFilter}
-        onChangeGiftTo={setGiftTo}
+        onChangeGiftTo={onChangeGiftTo}
         onAddNote={() => noteDraft.setIsEditing(true)}
       />
       {filter.kind === 'gift' && <GiftNote draft={noteDraft} />}
       <TabPanels selectedId={filter.kind}>
         <Deferred>
-          <DrawerGrid {...gridProps} {...filter} giftTo={giftTo} onSendItem={noteDraft.sendItem} />
+          <DrawerGrid {...gridProps} {...filter} onSendItem={noteDraft.sendItem} />
         </Deferred>
       </TabPanels>
     </>

@@ -19,18 +19,23 @@ export interface ItemDrawerProps extends Pick<
   'chat' | 'placeId' | 'moodId' | 'onSendItem'
 > {
   inputPanel: InputPanel;
+  isDrawerOpen: boolean;
   requestedFilter?: DrawerFilter;
 }
 
 export const ItemDrawer = memo(function ItemDrawer({
-  inputPanel: { type, show },
+  inputPanel: { show },
+  isDrawerOpen: isOpen,
   ...contentProps
 }: ItemDrawerProps) {
   const { sheetHeight, parentStyle, paddingBottom } = useDrawerLayout();
-  const isOpen = type === 'drawer';
   const closeDrawer = useCallback(() => show('none'), [show]);
   const { sheetProps, dragGesture } = useDrawerPosition(isOpen, sheetHeight, closeDrawer);
   const [isExpanded, setIsExpanded] = useState(false);
+  const { partnerId } = contentProps.chat;
+  const [giftTo, setGiftTo] = useState(partnerId);
+  // A gift to oneself cannot be undone, so that choice ends with the drawer.
+  if (!isOpen && giftTo !== partnerId) setGiftTo(partnerId);
   // The order is constant while the drawer is open, so that no tile moves under the user's finger.
   const isOpenOrEqual = (previous: unknown, next: unknown) => isOpen || previous === next;
   const recentItemIds = useAppSelector(selectRecentItemIds, isOpenOrEqual);
@@ -63,9 +68,10 @@ export const ItemDrawer = memo(function ItemDrawer({
             recentItemIds={recentItemIds}
             freeItemIds={freeItemIds}
             paddingBottom={paddingBottom}
-            isOpen={isOpen}
+            giftTo={giftTo}
             isExpanded={isExpanded}
             dragGesture={dragGesture}
+            onChangeGiftTo={setGiftTo}
             onClose={closeDrawer}
           />
         </ActionSheet>

@@ -1,4 +1,10 @@
-import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
+import {
+  act,
+  fireEventAsync,
+  isHiddenFromAccessibility,
+  screen,
+  within,
+} from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { getButton, pressButton, pressControl, pressTab } from '../../../testing/controls';
 import { installFakeTimers } from '../../../testing/fakeTimers';
@@ -64,7 +70,9 @@ it('offers the tones as screen reader actions', async () => {
 it('passes a tap to a category while the keyboard is open', async () => {
   await renderPeopleEmojis();
 
-  const categoryTabs = screen.UNSAFE_getByProps({ role: 'tablist', horizontal: true });
+  const categoryTabs = screen
+    .UNSAFE_getAllByProps({ role: 'tablist', horizontal: true })
+    .find(tabList => !isHiddenFromAccessibility(tabList));
 
   expect(categoryTabs.props.keyboardShouldPersistTaps).toBe('handled');
 });

@@ -10,11 +10,11 @@ import { ERROR_TEXT } from '../../../text/errorText';
 import { colors, radii, spacing } from '../../../theme/tokens';
 import { Button } from '../../common/controls/Button';
 import { AppText } from '../../common/typography/AppText';
-import type { InputPanel } from '../useInputPanel';
 
 interface OutboxNoticesProps {
   conversationId: string;
-  inputPanel: InputPanel;
+  isDrawerOpen: boolean;
+  isTyping: boolean;
 }
 
 /** The drawer covers the timeline, so a failure that happens behind it gets a toast. */
@@ -30,11 +30,11 @@ function useFailureToast(failedCount: number, isDrawerOpen: boolean) {
   }, [failedCount, isDrawerOpen, showErrorText]);
 }
 
-export function OutboxNotices({ conversationId, inputPanel }: OutboxNoticesProps) {
+export function OutboxNotices({ conversationId, isDrawerOpen, isTyping }: OutboxNoticesProps) {
   const dispatch = useAppDispatch();
   const failedCount = useAppSelector(state => selectFailedEventIds(state, conversationId).length);
   const isThrottled = useAppSelector(state => selectIsThrottled(state, conversationId));
-  useFailureToast(failedCount, inputPanel.type === 'drawer');
+  useFailureToast(failedCount, isDrawerOpen);
 
   if (isThrottled) {
     return (
@@ -49,7 +49,7 @@ export function OutboxNotices({ conversationId, inputPanel }: OutboxNoticesProps
       </AppText>
     );
   }
-  if (failedCount < 2 || inputPanel.isTyping) return null;
+  if (failedCount < 2 || isTyping) return null;
 
   return (
     <View style={styles.bar}>

@@ -1,5 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
 import {
   StyleSheet,
   View,
@@ -18,7 +19,7 @@ interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-export function SearchField({ style, ...inputProps }: SearchFieldProps) {
+export const SearchField = memo(function SearchField({ style, ...inputProps }: SearchFieldProps) {
   return (
     <View style={[styles.pill, style]}>
       <Search size={20} color={colors.textSecondary} />
@@ -40,7 +41,7 @@ export function SearchField({ style, ...inputProps }: SearchFieldProps) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: {
