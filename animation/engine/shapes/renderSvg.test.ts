@@ -14,6 +14,15 @@ describe('renderSvg', () => {
     expect(markup).toContain('fill="none"');
   });
 
+  it('replaces a group by its only child, with both transforms', () => {
+    const circle = { type: 'circle', r: 1, transform: { y: 2 } };
+    const group = { type: 'group', transform: { x: 1, scale: 3 }, children: [circle] };
+
+    expect(renderSvg([group], bounds)).toContain(
+      '<circle r="1" transform="translate(1 0) scale(3 3) translate(0 2)"/></svg>',
+    );
+  });
+
   it('defines equal gradients once', () => {
     const circles = [1, 2].map(r => ({
       type: 'circle',

@@ -23,7 +23,7 @@ function formatTransform(transform: Transform): string {
   if (scale !== 1 || scaleX !== 1 || scaleY !== 1) {
     operations += ` scale(${roundNumber(scale * scaleX)} ${roundNumber(scale * scaleY)})`;
   }
-  return ` transform="${operations}"`;
+  return `${operations} `;
 }
 
 function formatGeometry(shape: Primitive): string {
@@ -78,11 +78,19 @@ export function renderSvg(shapes: Shape[], bounds: Bounds, idPrefix = 'g'): stri
     return `url(#${id})`;
   }
 
-  function renderShape(shape: Shape): string {
-    const transform = shape.transform ? formatTransform(shape.transform) : '';
+  function renderShapes(children: Shape[]): string {
+    return children.map(child => renderShape(child, '')).join('');
+  }
+
+  /** `outerOperations` is the transform list of the omitted groups around `shape`. */
+  function renderShape(shape: Shape, outerOperations: string): string {
+    const operations = outerOperations + (shape.transform ? formatTransform(shape.transform) : '');
+    const transform = operations && ` transform="${operations.trimEnd()}"`;
     const opacity = shape.opacity === 1 ? undefined : shape.opacity;
     if (shape.type === 'group') {
-      const children = shape.children.map(renderShape).join('');
+      const onlyChild = shape.children.length === 1 && shape.children[0];
+      if (onlyChild && opacity === undefined) return renderShape(onlyChild, operations);
+      const children = renderShapes(shape.children);
       return children && `<g${transform}${formatAttribute('opacity', opacity)}>${children}</g>`;
     }
     // Android allocates an offscreen layer for each element that has an `opacity` attribute.
@@ -97,7 +105,7 @@ export function renderSvg(shapes: Shape[], bounds: Bounds, idPrefix = 'g'): stri
     return `<${shape.type}${formatGeometry(shape)}${transform}${fill}${stroke}/>`;
   }
 
-  const content = shapes.map(renderShape).join('');
+  const content = renderShapes(shapes);
   const { x, y, width, height } = bounds;
   const viewport = `viewBox="${x} ${y} ${width} ${height}"${formatAttributes({ width, height })}`;
   const defs = definitions && `<defs>${definitions}</defs>`;
