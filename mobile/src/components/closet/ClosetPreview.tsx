@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { colors, radii } from '../../theme/tokens';
 import { GradientFill } from '../common/graphics/GradientFill';
+import { NextCommitMount } from '../deferred/Deferred';
 import { SoloAvatar, type SoloAvatarHandle } from '../scene/SoloAvatar';
 
 const BACKGROUND: Gradient = {
@@ -69,7 +70,7 @@ export function ClosetPreview({
 }: ClosetPreviewProps) {
   const soloAvatar = useRef<SoloAvatarHandle>(null);
   const uncoveredAvatar = useMemo(() => uncoverSlot(avatar, slot), [avatar, slot]);
-  // The screen opens before the figure and its controls mount.
+  // The screen opens before the figure is drawn.
   const hasFigure = useDeferredValue(true, false);
   useEffect(() => soloAvatar.current?.playReaction(reaction), [avatar, reaction, hasFigure]);
 
@@ -99,7 +100,7 @@ export function ClosetPreview({
           />
         )}
       </Animated.View>
-      {hasFigure && children}
+      <NextCommitMount>{children}</NextCommitMount>
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { colors, MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '../../theme/t
 import { ChipTabs } from '../common/controls/ChipTabs';
 import { Touchable } from '../common/controls/Touchable';
 import { AppText } from '../common/typography/AppText';
-import { DeferredMount } from '../deferred/Deferred';
+import { NextCommitMount } from '../deferred/Deferred';
 import {
   getGroupName,
   GROUP_NAMES,
@@ -45,14 +45,14 @@ export function PanelTabs({ panelId, onSelect }: PanelTabsProps) {
         ))}
       </View>
       <View style={styles.panels}>
-        <DeferredMount>
+        <NextCommitMount>
           <ChipTabs
             key={groupName}
             tabs={PANELS_BY_GROUP[groupName].map(id => ({ id, label: PANEL_LABELS[id] }))}
             selectedId={panelId}
             onSelect={onSelect}
           />
-        </DeferredMount>
+        </NextCommitMount>
       </View>
     </>
   );

@@ -1,4 +1,4 @@
-import { memo, startTransition, useEffect, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 /** Keeps the `children` of its last visible render while it is hidden. */
@@ -16,19 +16,14 @@ const PanelContent = memo(
  */
 export function TabPanels({ selectedId, children }: { selectedId: string; children: ReactNode }) {
   const [visitedIds, setVisitedIds] = useState<string[]>([]);
-  // Follows `selectedId` one commit later.
-  const [committedId, setCommittedId] = useState<string>();
-  if (committedId === selectedId && !visitedIds.includes(selectedId)) {
+  // The first panel mounts in an interruptible render, which yields to the screen that is opening.
+  const hasOpened = useDeferredValue(true, false);
+  // Any other panel mounts in the next commit, because the user is waiting for it.
+  const [committedId, setCommittedId] = useState(selectedId);
+  useEffect(() => setCommittedId(selectedId), [selectedId]);
+  if (hasOpened && committedId === selectedId && !visitedIds.includes(selectedId)) {
     setVisitedIds([...visitedIds, selectedId]);
   }
-
-  const isFirstPanel = visitedIds.length === 0;
-  useEffect(() => {
-    // The first panel yields to the screen that is opening. The user is waiting for any other one,
-    // which an interruptible render would delay.
-    if (isFirstPanel) startTransition(() => setCommittedId(selectedId));
-    else setCommittedId(selectedId);
-  }, [isFirstPanel, selectedId]);
 
   return (
     <View style={styles.container}>
