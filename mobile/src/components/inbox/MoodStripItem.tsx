@@ -44,5 +44,5 @@ export function MoodStripItem({ label, avatar, moodId, onPress, children }: Mood
 
 const styles = StyleSheet.create({
   item: { width: 82, alignItems: 'center', gap: 6 },
-  label: { alignSelf: 'stretch', paddingHorizontal: 2 },
+  label: { alignSelf: 'stretch' },
 });
