@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SearchField } from '../../common/forms/SearchField';
-import { Deferred, DeferredMount } from '../../deferred/Deferred';
+import { Deferred } from '../../deferred/Deferred';
 import { EmojiPicker } from './EmojiPicker';
 
 const HEIGHT_RATIO = 0.55;
@@ -22,15 +22,13 @@ export function EmojiSearch({ onSelectEmoji }: EmojiSearchProps) {
         value={searchText}
         onChangeText={setSearchText}
       />
-      <DeferredMount>
-        <Deferred>
-          <EmojiPicker
-            searchText={searchText.trim()}
-            onSelectEmoji={onSelectEmoji}
-            style={styles.picker}
-          />
-        </Deferred>
-      </DeferredMount>
+      <Deferred>
+        <EmojiPicker
+          searchText={searchText.trim()}
+          onSelectEmoji={onSelectEmoji}
+          style={styles.picker}
+        />
+      </Deferred>
     </View>
   );
 }
