@@ -25,10 +25,6 @@ export interface StoredUser extends UserDocument<Timestamp> {
    * absent until the migration `addBlockedUserIds` reaches a user of release 1.0.0.
    */
   blockedUserIds?: string[];
-  /**
-   * The day of the last `message_streak` reward, on which `dailyActivity` needs no further read.
-   */
-  lastStreakRewardDay?: string;
 }
 
 export interface StoredConversation extends ConversationDocument<Timestamp> {

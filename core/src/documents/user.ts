@@ -72,6 +72,8 @@ export interface UserDocument<Time = number> {
   timeZone: string;
   /** `yyyy-MM-dd` of the last daily reward, or of the sign-up. */
   lastDailyRewardDay: string;
+  /** `yyyy-MM-dd` of the last streak reward. On that day, `dailyActivity` needs no further read. */
+  lastStreakRewardDay?: string;
   rewardedInviteCount: number;
   /**
    * When Auth last revoked the user's sessions. On a change, each running app reloads its Auth

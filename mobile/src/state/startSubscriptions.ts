@@ -85,7 +85,8 @@ export function startSubscriptions(store: AppStore, listeners: ListenerApi): Uns
     }),
     keepSubscribed(store, {
       name: 'dailyActivity',
-      selectKey: selectRewardDay,
+      // A chat does not show the day's event count, and each change would cost a read.
+      selectKey: state => (selectOpenConversationId(state) ? null : selectRewardDay(state)),
       toAction: dailyActivityReceived,
       observe: (day, observer) => listeners.observeDailyActivity(userId, day, observer),
     }),

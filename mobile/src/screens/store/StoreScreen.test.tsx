@@ -283,7 +283,7 @@ describe('the step after a purchase', () => {
 it('announces the streak reward when it is paid', async () => {
   const { backend } = await renderScreen();
 
-  await act(async () => backend.update({ dailyActivity: { eventCount: 20, isRewarded: true } }));
+  await act(async () => backend.updateUser({ lastStreakRewardDay: '2027-01-09' }));
 
   expect(screen.getByText(/^\+5 coins for/)).toBeOnTheScreen();
 });

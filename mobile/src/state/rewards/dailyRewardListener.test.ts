@@ -1,5 +1,8 @@
 import { AppError } from '@poppet/core';
+import { chatClosed } from '../sync/timelineActions';
+import { createChatSession } from '../testing/createChatSession';
 import { createTestSession } from '../testing/createTestSession';
+import { buildUser, CONVERSATION_ID } from '../testing/documents';
 import { flushPromises } from '../testing/flushPromises';
 import {
   selectIsStreakUnannounced,
@@ -66,9 +69,27 @@ it('retries a failed claim', async () => {
 });
 
 it('does not announce the streak reward of an earlier session', async () => {
-  const { select } = await createTestSession({
-    dailyActivity: { eventCount: 20, isRewarded: true },
-  });
+  const user = buildUser({ lastStreakRewardDay: '2027-01-09' });
+
+  const { select } = await createTestSession({ user });
 
   expect(select(selectIsStreakUnannounced)).toBe(false);
+});
+
+it('announces a streak reward that is paid while a chat is open', async () => {
+  const { backend, select } = await createChatSession();
+
+  backend.updateUser({ lastStreakRewardDay: '2027-01-09' });
+
+  expect(select(selectIsStreakUnannounced)).toBe(true);
+});
+
+it("reads today's event count when the chat closes", async () => {
+  const { backend, dispatch, select } = await createChatSession();
+  backend.update({ dailyActivity: { eventCount: 3 } });
+  const countInChat = select(selectTodayEventCount);
+
+  await dispatch(chatClosed(CONVERSATION_ID));
+
+  expect([countInChat, select(selectTodayEventCount)]).toEqual([0, 3]);
 });

@@ -1,5 +1,6 @@
 import type { DailyActivityDocument, EndpointResponse } from '@poppet/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { userReceived } from '../user/userSlice';
 
 interface RewardsState {
   /** Today by the server's clock, or null until `dailyLogin` has answered. */
@@ -8,11 +9,8 @@ interface RewardsState {
   /** Coins of a daily reward that the app has not shown yet. */
   uncelebratedCoins: number;
   todayEventCount: number;
-  /**
-   * The status becomes `unannounced` only from `pending`, so a reward of an earlier session is not
-   * shown.
-   */
-  streakStatus: 'unknown' | 'pending' | 'unannounced' | 'announced';
+  /** Null until the first user document, whose streak reward is from an earlier session. */
+  streak: { rewardDay: string | undefined; isUnannounced: boolean } | null;
 }
 
 const initialState: RewardsState = {
@@ -20,7 +18,7 @@ const initialState: RewardsState = {
   nextRewardAt: null,
   uncelebratedCoins: 0,
   todayEventCount: 0,
-  streakStatus: 'unknown',
+  streak: null,
 };
 
 export const rewardsSlice = createSlice({
@@ -38,18 +36,23 @@ export const rewardsSlice = createSlice({
     },
     dailyActivityReceived(state, { payload }: PayloadAction<DailyActivityDocument | null>) {
       state.todayEventCount = payload?.eventCount ?? 0;
-      if (!payload?.isRewarded) state.streakStatus = 'pending';
-      else if (state.streakStatus === 'pending') state.streakStatus = 'unannounced';
     },
     streakRewardAnnounced(state) {
-      state.streakStatus = 'announced';
+      if (state.streak) state.streak.isUnannounced = false;
     },
   },
+  extraReducers: builder =>
+    builder.addCase(userReceived, (state, { payload: user }) => {
+      if (!user) return;
+      const rewardDay = user.lastStreakRewardDay;
+      if (state.streak && state.streak.rewardDay === rewardDay) return;
+      state.streak = { rewardDay, isUnannounced: state.streak !== null };
+    }),
   selectors: {
     selectRewardDay: state => state.day,
     selectNextRewardAt: state => state.nextRewardAt,
     selectUncelebratedCoins: state => state.uncelebratedCoins,
-    selectIsStreakUnannounced: state => state.streakStatus === 'unannounced',
+    selectIsStreakUnannounced: state => state.streak?.isUnannounced === true,
     selectTodayEventCount: state => state.todayEventCount,
   },
 });
