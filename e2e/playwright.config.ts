@@ -14,6 +14,8 @@ export default defineConfig({
   outputDir: '../output/playwright',
   reporter: 'list',
   fullyParallel: true,
+  // A flow often waits for the emulators, so two also fit on a two-core machine.
+  workers: 2,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   projects: [
