@@ -1,8 +1,6 @@
 module.exports = {
   // Screens load on first use, so without a cache a test also waits for their compilation.
   testTimeout: 240_000,
-  // The default leaves one core idle, which is half of a two-core machine.
-  maxWorkers: '100%',
   // The heap of a process grows with each screen test file that it runs.
   workerIdleMemoryLimit: '1GB',
   projects: [

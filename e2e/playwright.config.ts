@@ -4,6 +4,26 @@ import which from 'which';
 const PREVIEW_URL = 'http://localhost:8081';
 const NOON_HOUR = 12;
 
+const DISABLED_FEATURES = [
+  // Chromium would render its address bar's popup for each context, in about 2 s of CPU time.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // The flag replaces Playwright's own, which has these.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'ThirdPartyStoragePartitioning',
+];
+
 /** No test crosses midnight in this zone, where a daily reward would change its balance. */
 function getNoonTimeZone() {
   const hoursBehindUtc = new Date().getUTCHours() - NOON_HOUR;
@@ -34,7 +54,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-      args: ['--disable-gpu'],
+      args: ['--disable-gpu', `--disable-features=${DISABLED_FEATURES.join()}`],
     },
   },
   webServer: [
