@@ -106,8 +106,15 @@ export function addHistory(conversationId, messages) {
   );
 }
 
+/** Holds the press until the menu opens, and presses again if the row has moved meanwhile. */
 export async function openEventMenu(page, label) {
-  await getButton(getTimeline(page), label).click({ delay: 800 });
+  const menu = page.getByRole('dialog');
+  await expect(async () => {
+    if (await menu.isVisible()) return;
+    await getButton(getTimeline(page), label).hover();
+    await page.mouse.down();
+    await menu.waitFor({ timeout: 5000 }).finally(() => page.mouse.up());
+  }).toPass({ timeout: 30_000 });
 }
 
 export async function chooseEventOption(page, label, option) {

@@ -89,8 +89,10 @@ export function useTimelineScroll(options: ScrollOptions) {
   }
 
   function onScroll({ nativeEvent: { contentOffset } }: NativeSyntheticEvent<NativeScrollEvent>) {
+    // The last event of a jump can repeat its offset after the target is cleared.
+    const hasMoved = contentOffset.y !== offset.current;
     offset.current = contentOffset.y;
-    if (offset.current < NEWER_PAGE_DISTANCE && !hasTarget) onLoadNewer?.();
+    if (hasMoved && offset.current < NEWER_PAGE_DISTANCE && !hasTarget) onLoadNewer?.();
     if (hasTarget || !isAutoscrolling.current) applyOffset();
   }
 
