@@ -6,7 +6,7 @@ import { getServerBodies } from '../../../state/testing/createChatSession';
 import { buildEvent, buildOwnership, USER_ID } from '../../../state/testing/documents';
 import { refuseNextEvent } from '../../../state/testing/refuseNextEvent';
 import { enterText, getButton, pressButton, pressControl } from '../../../testing/controls';
-import { installFakeTimers } from '../../../testing/fakeTimers';
+import { advanceTime, installFakeTimers } from '../../../testing/fakeTimers';
 import { READ_UNTIL, receiveEvent, renderChat, typeMessage } from '../testing/renderChat';
 
 beforeEach(installFakeTimers);
@@ -291,6 +291,20 @@ describe('history', () => {
     expect(getList().props.data.at(-1)).toMatchObject({ body: 'original' });
     expect(services.firebaseClient.queries.getEventsAround).toHaveBeenCalledTimes(1);
     expect(services.firebaseClient.queries.getOlderEvents).not.toHaveBeenCalled();
+    expect(services.firebaseClient.queries.getNewerEvents).not.toHaveBeenCalled();
+  });
+
+  it('loads no newer page when a scroll event repeats the offset of a finished jump', async () => {
+    const history = Array.from({ length: 100 }, (_, index) => buildEvent({ createdAt: index + 2 }));
+    const original = buildEvent({ createdAt: 1, body: 'original' });
+    const reply = buildEvent({ createdAt: 102, senderId: USER_ID, replyToId: original.clientId });
+    const { services } = await renderChat({ events: [original, ...history, reply] });
+    await pressButton('Reply to: Theo: original');
+    await scrollTo(500);
+    await advanceTime(5000);
+
+    await scrollTo(500);
+
     expect(services.firebaseClient.queries.getNewerEvents).not.toHaveBeenCalled();
   });
 
