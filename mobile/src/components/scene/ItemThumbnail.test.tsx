@@ -1,6 +1,6 @@
 import { findGiftArt } from '@poppet/animation/content/clipLibrary';
 import { MASCOT_AVATAR } from '@poppet/animation/content/mascot';
-import { DEFAULT_AVATAR } from '@poppet/core';
+import { DEFAULT_AVATAR, ITEMS_BY_KIND } from '@poppet/core';
 import { render } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { ItemThumbnail } from './ItemThumbnail';
@@ -19,12 +19,13 @@ function renderImageSources(itemId, props = {}) {
   return thumbnail.UNSAFE_queryAllByType(Image).map(image => image.props.source);
 }
 
-it.each(['action_high_five', 'gift_kitten', 'place_paris'])(
-  'draws %s as a single image',
-  itemId => {
-    expect(renderImageSources(itemId)).toHaveLength(1);
-  },
-);
+it.each(['action_high_five', 'gift_kitten'])('draws %s as a single image', itemId => {
+  expect(renderImageSources(itemId)).toHaveLength(1);
+});
+
+it.each(ITEMS_BY_KIND.place)('shows $id as a bundled image', ({ id }) => {
+  expect(renderImageSources(id)).toEqual([expect.not.stringContaining('image/svg+xml')]);
+});
 
 it('draws a pet with the art of its clips', () => {
   expect(renderImageSources('gift_puppy')).toEqual([expect.stringContaining('image/svg+xml')]);

@@ -1,11 +1,11 @@
 import { findActionArt, findMoodArt } from '@poppet/animation/content/clipLibrary';
 import { findGiftImage } from '@poppet/animation/content/itemIcon';
-import { findItemOfKind, type Avatar } from '@poppet/core';
+import { findPlaceThumbnail } from '@poppet/animation/content/places/placeThumbnails';
+import type { Avatar } from '@poppet/core';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DrawingImage } from '../avatar/DrawingImage';
 import { ClipTile } from './ClipTile';
-import { PlaceImage } from './places/PlaceImage';
 
 const GIFT_FRACTION = 0.86;
 
@@ -30,6 +30,7 @@ export const ItemThumbnail = memo(function ItemThumbnail({
 }: ItemThumbnailProps) {
   const clip = findActionArt(itemId) ?? findMoodArt(itemId);
   const giftImage = findGiftImage(itemId);
+  const placeImage = findPlaceThumbnail(itemId);
   const giftSize = Math.min(width, height) * GIFT_FRACTION;
   return (
     <View style={[styles.thumbnail, { width, height }]} aria-hidden>
@@ -47,8 +48,8 @@ export const ItemThumbnail = memo(function ItemThumbnail({
       {giftImage !== undefined && (
         <DrawingImage source={giftImage} style={{ width: giftSize, height: giftSize }} />
       )}
-      {findItemOfKind('place', itemId) && (
-        <PlaceImage placeId={itemId} isNight={false} style={StyleSheet.absoluteFill} />
+      {placeImage !== undefined && (
+        <DrawingImage source={placeImage} style={StyleSheet.absoluteFill} contentFit="cover" />
       )}
     </View>
   );
