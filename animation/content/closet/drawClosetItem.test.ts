@@ -40,6 +40,13 @@ describe('drawClosetItem', () => {
     expect(y + height).toBeLessThan(300);
   });
 
+  it('omits the clothes from a close-up of the face', () => {
+    const drawEyes = top =>
+      drawClosetItem(createAvatar({ top }), 'eyes', createAvatar().slots.eyes);
+
+    expect(drawEyes('top_sari')).toEqual(drawEyes(createAvatar().slots.top));
+  });
+
   it('removes the equipped item for a null itemId', () => {
     const drawing = drawClosetItem(createAvatar({ glasses: 'glasses_round' }), 'glasses', null);
 

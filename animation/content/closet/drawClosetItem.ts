@@ -1,6 +1,6 @@
 import { wearItem, type Avatar, type AvatarSlot, type OptionalSlot } from '@poppet/core';
 import { FRONT_POSE } from '../../engine/rig/pose';
-import { poseLayers, UPPER_BODY_BONES } from '../../engine/rig/poseLayers';
+import { HEAD_BONES, poseLayers, UPPER_BODY_BONES } from '../../engine/rig/poseLayers';
 import type { BoneName } from '../../engine/rig/rig';
 import type { Bounds } from '../../engine/shapes/shape';
 import { createAvatarArt } from './avatarArt';
@@ -22,12 +22,13 @@ interface Crop {
 
 const SHORT_HAIR_ID = 'hair_buzz';
 const HEAD_BOUNDS: Bounds = { x: 29, y: 2, width: 182, height: 182 };
-const LOWER_FACE_BOUNDS: Bounds = { x: 78, y: 69, width: 84, height: 84 };
 const FACE_CROP: Crop = {
   bounds: { x: 68, y: 49, width: 104, height: 104 },
+  bones: HEAD_BONES,
   hiddenSlot: 'glasses',
   isRound: true,
 };
+const LOWER_FACE_CROP: Crop = { ...FACE_CROP, bounds: { x: 78, y: 69, width: 84, height: 84 } };
 const TORSO_BONES: BoneName[] = [
   'torso',
   'leadUpperArm',
@@ -56,12 +57,8 @@ export const CROPS_BY_SLOT: Record<AvatarSlot, Crop> = {
   makeup: FACE_CROP,
   earwear: { bounds: { x: 40, y: 22, width: 160, height: 160 }, hasShortHair: true },
   shoes: { bounds: { x: 70, y: 280, width: 110, height: 80 }, bones: LEG_BONES },
-  nose: { bounds: LOWER_FACE_BOUNDS, hiddenSlot: 'glasses', isRound: true },
-  mouth: {
-    bounds: LOWER_FACE_BOUNDS,
-    hiddenSlot: 'facialHair',
-    isRound: true,
-  },
+  nose: LOWER_FACE_CROP,
+  mouth: { ...LOWER_FACE_CROP, hiddenSlot: 'facialHair' },
   facialHair: { bounds: HEAD_BOUNDS },
   glasses: { bounds: HEAD_BOUNDS },
   hair: { bounds: { x: 15, y: -18, width: 210, height: 210 } },
