@@ -3,7 +3,7 @@ import { uncoverSlot } from '@poppet/animation/content/closet/uncoverSlot';
 import type { ReactionName } from '@poppet/animation/content/idle/reactions';
 import type { Gradient } from '@poppet/animation/engine/shapes/shape';
 import type { Avatar, AvatarSlot } from '@poppet/core';
-import { useDeferredValue, useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { colors, radii } from '../../theme/tokens';
@@ -70,9 +70,7 @@ export function ClosetPreview({
 }: ClosetPreviewProps) {
   const soloAvatar = useRef<SoloAvatarHandle>(null);
   const uncoveredAvatar = useMemo(() => uncoverSlot(avatar, slot), [avatar, slot]);
-  // The screen opens before the figure is drawn.
-  const hasFigure = useDeferredValue(true, false);
-  useEffect(() => soloAvatar.current?.playReaction(reaction), [avatar, reaction, hasFigure]);
+  useEffect(() => soloAvatar.current?.playReaction(reaction), [avatar, reaction]);
 
   // Android rasterizes an Svg at its layout size, so the layout is that of the closest framing and
   // the others scale it down.
@@ -91,14 +89,12 @@ export function ClosetPreview({
     <View style={[styles.preview, { height }]}>
       <GradientFill gradient={BACKGROUND} />
       <Animated.View style={[styles.figure, zoomStyle]}>
-        {hasFigure && (
-          <SoloAvatar
-            ref={soloAvatar}
-            avatar={uncoveredAvatar}
-            height={figureHeight}
-            isActive={isActive}
-          />
-        )}
+        <SoloAvatar
+          ref={soloAvatar}
+          avatar={uncoveredAvatar}
+          height={figureHeight}
+          isActive={isActive}
+        />
       </Animated.View>
       <NextCommitMount>{children}</NextCommitMount>
     </View>

@@ -53,7 +53,7 @@ export function LiveFace({ draw, hasFace, frame, box, scale }: LiveFaceProps) {
     (sheetIndex: number, cells: Record<string, Cell>) => {
       cellsBySheet.current[sheetIndex] = cells;
       loadedCells.set(Object.assign({}, ...cellsBySheet.current));
-      if (sheetIndex === 0) hasFace.set(true);
+      if (sheetIndex === 0 && Object.keys(cells).length > 0) hasFace.set(true);
     },
     [hasFace, loadedCells],
   );

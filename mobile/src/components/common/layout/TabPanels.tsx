@@ -1,5 +1,6 @@
-import { memo, useDeferredValue, useEffect, useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DeferredMount, NextCommitMount } from '../../deferred/Deferred';
 
 /** Keeps the `children` of its last visible render while it is hidden. */
 const PanelContent = memo(
@@ -15,20 +16,15 @@ const PanelContent = memo(
  * responded; the previous panel is hidden meanwhile, so that it takes no tap under the wrong tab.
  */
 export function TabPanels({ selectedId, children }: { selectedId: string; children: ReactNode }) {
-  const [visitedIds, setVisitedIds] = useState<string[]>([]);
-  // The first panel mounts in an interruptible render, which yields to the screen that is opening.
-  const hasOpened = useDeferredValue(true, false);
-  // Any other panel mounts in the next commit, because the user is waiting for it.
-  const [committedId, setCommittedId] = useState(selectedId);
-  useEffect(() => setCommittedId(selectedId), [selectedId]);
-  if (hasOpened && committedId === selectedId && !visitedIds.includes(selectedId)) {
-    setVisitedIds([...visitedIds, selectedId]);
-  }
+  const [visitedIds, setVisitedIds] = useState([selectedId]);
+  if (!visitedIds.includes(selectedId)) setVisitedIds([...visitedIds, selectedId]);
 
   return (
     <View style={styles.container}>
-      {visitedIds.map(id => {
+      {visitedIds.map((id, index) => {
         const isVisible = id === selectedId;
+        // The first panel yields to the screen that is opening. The user is waiting for any other.
+        const Mount = index === 0 ? DeferredMount : NextCommitMount;
         return (
           <View
             key={id}
@@ -36,7 +32,9 @@ export function TabPanels({ selectedId, children }: { selectedId: string; childr
             aria-hidden={!isVisible}
             style={[StyleSheet.absoluteFill, !isVisible && styles.hidden]}
           >
-            <PanelContent isVisible={isVisible}>{children}</PanelContent>
+            <PanelContent isVisible={isVisible}>
+              <Mount>{children}</Mount>
+            </PanelContent>
           </View>
         );
       })}
