@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { EMPTY_EVENT_CONTENT } from '@poppet/core';
 import { FieldValue } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
-import { getButton, getChatRow, getField } from './controls';
+import { getButton, getChatRow, getField, openLongPressMenu } from './controls';
 import { adminFirestore } from './emulators';
 
 export async function openChat(page, partner) {
@@ -111,9 +111,7 @@ export async function openEventMenu(page, label) {
   const menu = page.getByRole('dialog');
   await expect(async () => {
     if (await menu.isVisible()) return;
-    await getButton(getTimeline(page), label).hover();
-    await page.mouse.down();
-    await menu.waitFor({ timeout: 5000 }).finally(() => page.mouse.up());
+    await openLongPressMenu(getButton(getTimeline(page), label), 5000);
   }).toPass({ timeout: 30_000 });
 }
 

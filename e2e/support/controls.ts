@@ -27,6 +27,17 @@ export async function closeSheet(page: Page) {
   await getButton(page, 'Close').click({ position: { x: 4, y: 52 } });
 }
 
+/** Holds the press until a menu opens, because a busy page can run its long-press timer late. */
+export async function openLongPressMenu(control: Locator, timeoutMs?: number) {
+  const page = control.page();
+  await control.hover();
+  await page.mouse.down();
+  await page
+    .getByRole('dialog')
+    .waitFor({ timeout: timeoutMs })
+    .finally(() => page.mouse.up());
+}
+
 export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name }).click();
 }
