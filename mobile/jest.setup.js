@@ -22,6 +22,13 @@ jest.mock('expo-localization', () => ({
   getCalendars: jest.fn(() => [{ uses24hourClock: false }]),
 }));
 
+// The elements of the avatars' drawings are slow to render. A test that counts views unmocks this.
+jest.mock('react-native-svg', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-svg'),
+  SvgXml: 'SvgXml',
+}));
+
 // React Native has these globals, but its Jest preset does not.
 global.requestIdleCallback = jest.fn();
 global.cancelIdleCallback = jest.fn();
