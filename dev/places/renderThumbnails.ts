@@ -1,8 +1,7 @@
 import { ITEMS_BY_KIND } from '@poppet/core';
-import { createThumbnailImage, getThumbnailPath } from './thumbnailImages';
-
-const WEBP_OPTIONS = { quality: 85, smartSubsample: true };
+import { writeFile } from 'node:fs/promises';
+import { getThumbnailPath, renderThumbnail } from './thumbnailImages';
 
 for (const { id } of ITEMS_BY_KIND.place) {
-  void createThumbnailImage(id).webp(WEBP_OPTIONS).toFile(getThumbnailPath(id));
+  void renderThumbnail(id).then(bytes => writeFile(getThumbnailPath(id), bytes));
 }

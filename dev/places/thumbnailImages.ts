@@ -7,12 +7,17 @@ import sharp from 'sharp';
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../animation/content/places/thumbnails');
 /** The widest tile is a place in the Store, at about 180 points and 3 pixels per point. */
 const WIDTH_PX = 540;
+const WEBP_OPTIONS = { quality: 85, smartSubsample: true };
 
 export function getThumbnailPath(placeId: string): string {
   return path.join(OUTPUT_DIRECTORY, `${placeId}.webp`);
 }
 
-export function createThumbnailImage(placeId: string) {
+export function renderThumbnail(placeId: string): Promise<Buffer> {
   const svg = renderSvg(drawPlace(placeId, false), PLACE_BOUNDS);
-  return sharp(Buffer.from(svg)).resize({ width: WIDTH_PX }).removeAlpha();
+  return sharp(Buffer.from(svg))
+    .resize({ width: WIDTH_PX })
+    .removeAlpha()
+    .webp(WEBP_OPTIONS)
+    .toBuffer();
 }
