@@ -1,12 +1,12 @@
-const transform = { '\\.ts$': ['babel-jest', { rootMode: 'upward' }] };
+const nodeProject = require('../jest.nodeProject');
 
 module.exports = {
   // Contended transactions wait for the lock timeout of the emulator before they retry.
   testTimeout: 120_000,
-  // These tests mostly wait for the emulator, so the count does not follow the number of cores.
+  // A test waits for the emulator much of the time, so the count does not follow the number of cores.
   maxWorkers: 3,
   projects: [
-    { displayName: 'rules', transform, testMatch: ['<rootDir>/rules-tests/**/*.test.ts'] },
-    { displayName: 'backend', transform, testMatch: ['<rootDir>/src/**/*.test.ts'] },
+    { ...nodeProject, displayName: 'rules', testMatch: ['<rootDir>/rules-tests/**/*.test.ts'] },
+    { ...nodeProject, displayName: 'backend', testMatch: ['<rootDir>/src/**/*.test.ts'] },
   ],
 };

@@ -1,5 +1,5 @@
+/** Options for the projects that run in Node. Babel only strips the types and converts the modules. */
 module.exports = {
-  displayName: 'animation',
   transform: {
     '\\.[jt]s$': [
       'babel-jest',
@@ -9,9 +9,9 @@ module.exports = {
         plugins: ['@babel/plugin-transform-modules-commonjs'],
       },
     ],
-    '\\.webp$': '<rootDir>/engine/testing/imageTransformer.js',
+    '\\.webp$': require.resolve('./animation/engine/testing/imageTransformer.js'),
   },
   transformIgnorePatterns: ['/node_modules/(?!@lobehub|quick-lru)'],
-  // A global lookup is slow in Jest's sandbox, and the sampler reads these in its inner loops.
+  // A global lookup is slow in Jest's sandbox, and the sampler and gRPC read these in inner loops.
   sandboxInjectedGlobals: ['Math', 'Object', 'Array', 'Number'],
 };
