@@ -1,8 +1,8 @@
 import { getErrorCode } from '@poppet/core';
 import { selectCanSendRequests } from '../session/sessionSlice';
 import type { EffectApi, RootState, StartListening } from '../store';
-import { addTaskRunner } from '../sync/addTaskRunner';
-import { isTransientError, RETRY_DELAY_MS } from '../sync/failures';
+import { addTaskRunner, type TaskOutcome } from '../sync/addTaskRunner';
+import { isTransientError } from '../sync/failures';
 import {
   chatSettingsRefused,
   chatSettingsSaved,
@@ -13,7 +13,10 @@ function selectChangeToSend(state: RootState) {
   return selectCanSendRequests(state) ? state.chatSettingsChanges[0] : undefined;
 }
 
-async function sendChange(queuedChange: QueuedChatSettingsChange, api: EffectApi) {
+async function sendChange(
+  queuedChange: QueuedChatSettingsChange,
+  api: EffectApi,
+): Promise<TaskOutcome> {
   const { errorReporter, firebaseClient } = api.extra;
   const errorCode = await api.pause(
     firebaseClient
@@ -23,9 +26,9 @@ async function sendChange(queuedChange: QueuedChatSettingsChange, api: EffectApi
         return getErrorCode(error);
       }),
   );
-  if (!errorCode) api.dispatch(chatSettingsSaved(queuedChange));
-  else if (isTransientError(errorCode)) await api.delay(RETRY_DELAY_MS);
-  else api.dispatch(chatSettingsRefused());
+  if (errorCode && isTransientError(errorCode)) return 'retry';
+  api.dispatch(errorCode ? chatSettingsRefused() : chatSettingsSaved(queuedChange));
+  return 'done';
 }
 
 /** Sends the changes one at a time, so that the server applies them in order. */

@@ -2,8 +2,8 @@ import { getErrorCode } from '@poppet/core';
 import type { FirebaseClient } from '../../api/firebaseClient';
 import { selectCanSendRequests } from '../session/sessionSlice';
 import type { EffectApi, RootState, StartListening } from '../store';
-import { addTaskRunner } from '../sync/addTaskRunner';
-import { isTransientError, RETRY_DELAY_MS } from '../sync/failures';
+import { addTaskRunner, type TaskOutcome } from '../sync/addTaskRunner';
+import { isTransientError } from '../sync/failures';
 import type { EventChange } from './eventChange';
 import { changeConfirmed, changeDiscarded, changeQueued, changeRefused } from './eventChangesSlice';
 import { selectOutboxEntry } from './outboxSelectors';
@@ -39,10 +39,12 @@ function requestChange({ callEndpoint }: FirebaseClient, change: EventChange): P
   }
 }
 
-/** Returns false after a transient error. */
-async function sendChange(change: EventChange, { dispatch, pause, extra }: EffectApi) {
+async function sendChange(
+  change: EventChange,
+  { dispatch, pause, extra }: EffectApi,
+): Promise<TaskOutcome> {
   const errorCode = await pause(requestChange(extra.firebaseClient, change).catch(getErrorCode));
-  if (errorCode && isTransientError(errorCode)) return false;
+  if (errorCode && isTransientError(errorCode)) return 'retry';
 
   // An event sent during a block exists only on this device. `event_not_found` counts as success,
   // so that the sender cannot detect the block.
@@ -50,16 +52,17 @@ async function sendChange(change: EventChange, { dispatch, pause, extra }: Effec
   // A canceled event has no row on which to show the refusal.
   else if (change.type === 'cancel') dispatch(changeDiscarded(change));
   else dispatch(changeRefused({ ...change, errorCode }));
-  return true;
+  return 'done';
 }
 
 /** Sends the changes concurrently, because the server orders them by `revision`. */
 export function addChangeSender(startListening: StartListening): void {
   addTaskRunner(startListening, {
     selectTask: selectSendableChanges,
+    isNewInput: changeQueued.match,
     async runTask(changes, api) {
       const outcomes = await Promise.all(changes.map(change => sendChange(change, api)));
-      if (outcomes.includes(false)) await api.take(changeQueued.match, RETRY_DELAY_MS);
+      return outcomes.includes('retry') ? 'retry' : 'done';
     },
   });
 }

@@ -1,10 +1,10 @@
 import { getDeviceTimeZone } from '../session/getDeviceTimeZone';
 import type { EffectApi, StartListening } from '../store';
+import { getRetryDelayMs } from '../sync/failures';
 import { matchChangeToTrue } from '../sync/predicates';
 import { selectIsActiveWithProfile } from '../user/userSelectors';
 import { dailyLoginSucceeded } from './rewardsSlice';
 
-const FIRST_RETRY_DELAY_MS = 5000;
 const MAX_RETRY_DELAY_MS = 300_000;
 
 /** Returns the time until the day ends by the server's clock, or null after a failure. */
@@ -25,15 +25,12 @@ export function addDailyRewardListener(startListening: StartListening): void {
       // Cancels the delay of an earlier run. The response to its pending request is still
       // dispatched.
       api.cancelActiveListeners();
-      let retryDelayMs = FIRST_RETRY_DELAY_MS;
+      let failureCount = 0;
 
       while (selectIsActiveWithProfile(api.getState())) {
         const remainingDayMs = await claimReward(api);
-        await api.delay(remainingDayMs ?? retryDelayMs);
-        retryDelayMs =
-          remainingDayMs === null
-            ? Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS)
-            : FIRST_RETRY_DELAY_MS;
+        failureCount = remainingDayMs === null ? failureCount + 1 : 0;
+        await api.delay(remainingDayMs ?? getRetryDelayMs(failureCount, MAX_RETRY_DELAY_MS));
       }
     },
   });

@@ -4,7 +4,6 @@ import { selectClearedUntil } from '../chatSettings/chatSettingsSelectors';
 import { selectCanSendRequests } from '../session/sessionSlice';
 import type { EffectApi, RootState, StartListening } from '../store';
 import { addTaskRunner } from '../sync/addTaskRunner';
-import { RETRY_DELAY_MS } from '../sync/failures';
 import { quotedEventsReceived } from '../sync/timelineActions';
 import {
   quotedEventNotFound,
@@ -55,9 +54,9 @@ export function addQuoteLoader(startListening: StartListening): void {
       const requests = eventKeys.map(eventKey => loadQuote(eventKey, api));
       const results = await api.pause(Promise.allSettled(requests));
       const failure = results.find(result => result.status === 'rejected');
-      if (!failure) return;
+      if (!failure) return 'done';
       api.extra.errorReporter.reportError('loadQuotes', failure.reason);
-      await api.delay(RETRY_DELAY_MS);
+      return 'retry';
     },
   });
 }

@@ -2,8 +2,8 @@ import { getErrorCode } from '@poppet/core';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectCanSendRequests, selectIsForeground } from '../session/sessionSlice';
 import type { EffectApi, RootState, StartListening } from '../store';
-import { addTaskRunner } from '../sync/addTaskRunner';
-import { isTransientError, RETRY_DELAY_MS } from '../sync/failures';
+import { addTaskRunner, type TaskOutcome } from '../sync/addTaskRunner';
+import { isTransientError } from '../sync/failures';
 import { selectOpenConversationId } from './openChatSlice';
 import { readMarkAdvanced, readMarkReported, type ReadMark } from './readMarksSlice';
 import { selectReadTime, selectUnreadEvents } from './readSelectors';
@@ -28,14 +28,18 @@ const selectMarkToReport = createSelector(
     canSendRequests ? Object.values(marks).find(({ isReported }) => !isReported) : undefined,
 );
 
-async function reportReadMark(mark: ReadMark, { dispatch, pause, delay, extra }: EffectApi) {
+async function reportReadMark(
+  mark: ReadMark,
+  { dispatch, pause, extra }: EffectApi,
+): Promise<TaskOutcome> {
   const request = extra.firebaseClient.callEndpoint('markConversationRead', {
     conversationId: mark.conversationId,
     lastReadEventId: mark.clientId,
   });
   const errorCode = await pause(request.catch(getErrorCode));
-  if (errorCode && isTransientError(errorCode)) await delay(RETRY_DELAY_MS);
-  else dispatch(readMarkReported(mark));
+  if (errorCode && isTransientError(errorCode)) return 'retry';
+  dispatch(readMarkReported(mark));
+  return 'done';
 }
 
 export function addReadMarkListeners(startListening: StartListening): void {

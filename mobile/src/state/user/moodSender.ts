@@ -4,7 +4,7 @@ import { selectQueuedEvents } from '../outbox/outboxSelectors';
 import { selectCanSendRequests } from '../session/sessionSlice';
 import type { AppThunk, RootState, StartListening } from '../store';
 import { addTaskRunner } from '../sync/addTaskRunner';
-import { isTransientError, RETRY_DELAY_MS } from '../sync/failures';
+import { isTransientError } from '../sync/failures';
 import { moodAttemptEnded, moodRequested } from './pendingMoodSlice';
 
 /** A mood event in the outbox was chosen earlier, so it must reach the server first. */
@@ -17,12 +17,13 @@ function selectMoodToSend(state: RootState) {
 export function addMoodSender(startListening: StartListening): void {
   addTaskRunner(startListening, {
     selectTask: selectMoodToSend,
-    async runTask({ itemId }, { getState, dispatch, pause, delay, extra }) {
+    isNewInput: moodRequested.match,
+    async runTask({ itemId }, { getState, dispatch, pause, extra }) {
       const request = extra.firebaseClient.callEndpoint('setMood', { itemId });
       const errorCode = await pause(request.catch(getErrorCode));
       const isInUserDocument = getState().user.document?.mood === itemId;
       dispatch(moodAttemptEnded({ itemId, errorCode, isInUserDocument }));
-      if (errorCode && isTransientError(errorCode)) await delay(RETRY_DELAY_MS);
+      return errorCode && isTransientError(errorCode) ? 'retry' : 'done';
     },
   });
 }
