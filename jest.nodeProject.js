@@ -9,9 +9,9 @@ module.exports = {
         plugins: ['@babel/plugin-transform-modules-commonjs'],
       },
     ],
-    '\\.webp$': require.resolve('./animation/engine/testing/imageTransformer.js'),
+    '\\.webp$': require.resolve('./jest.imageTransformer.js'),
   },
   transformIgnorePatterns: ['/node_modules/(?!@lobehub|quick-lru)'],
-  // A global lookup is slow in Jest's sandbox, and the sampler and gRPC read these in inner loops.
+  // A global lookup is slow in Jest's sandbox, and the sampler reads these in inner loops.
   sandboxInjectedGlobals: ['Math', 'Object', 'Array', 'Number'],
 };

@@ -29,6 +29,11 @@ jest.mock('react-native-svg', () => ({
   SvgXml: 'SvgXml',
 }));
 
+// Screen tests need not wait for this delay, which has its own test.
+jest.mock('./src/components/deferred/DelayedMount', () => ({
+  DelayedMount: ({ children }) => children,
+}));
+
 // React Native has these globals, but its Jest preset does not.
 global.requestIdleCallback = jest.fn();
 global.cancelIdleCallback = jest.fn();

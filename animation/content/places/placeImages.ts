@@ -22,7 +22,7 @@ interface BackdropImages {
   foregroundUri: string | null;
 }
 
-const MAX_CACHED_STILLS = 32;
+const MAX_CACHED_STILLS = 6;
 const MAX_CACHED_BACKDROPS = 6;
 
 const stillUriCache = new QuickLRU<string, string>({ maxSize: MAX_CACHED_STILLS });

@@ -1,18 +1,16 @@
-import { createRandomAvatar } from '@poppet/animation/content/closet/createRandomAvatar';
-import Dices from 'lucide-react-native/icons/dices';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useCallback } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../theme/tokens';
-import { IconButton } from '../common/controls/IconButton';
 import { ConnectionPill } from '../common/states/ConnectionPill';
+import { useNextCommitValue } from '../deferred/useNextCommitValue';
 import { ClosetOptions } from './ClosetOptions';
 import { ClosetPreview } from './ClosetPreview';
-import { getPreviewSlot } from './closetTabs';
+import { getPreviewSlot, type PanelId } from './closetTabs';
 import type { EditorAction } from './editorState';
 import { PanelTabs } from './PanelTabs';
+import { PreviewButtons } from './PreviewButtons';
 import type { Editor } from './useAvatarEditor';
 
 /** The status bar, the header, the tabs and the colors. The preview and the grid share the rest. */
@@ -22,6 +20,7 @@ export function AvatarEditor({ editor }: { editor: Editor }) {
   const { avatar, panelId, reaction, undoStack, dispatch } = editor;
   const { hapticsService } = useServices();
   const isActive = useIsScreenActive();
+  const previewSlot = useNextCommitValue(getPreviewSlot(panelId));
   const previewHeight = Math.round((useWindowDimensions().height - CONTROLS_HEIGHT) / 2);
 
   const editAvatar = useCallback(
@@ -31,11 +30,10 @@ export function AvatarEditor({ editor }: { editor: Editor }) {
     },
     [dispatch, hapticsService],
   );
-
-  function shuffleAvatar() {
-    const randomAvatar = createRandomAvatar(Math.random, [...undoStack, avatar]);
-    editAvatar({ type: 'replaced', avatar: randomAvatar });
-  }
+  const selectPanel = useCallback(
+    (id: PanelId) => dispatch({ type: 'panelSelected', panelId: id }),
+    [dispatch],
+  );
 
   return (
     <>
@@ -43,32 +41,15 @@ export function AvatarEditor({ editor }: { editor: Editor }) {
       <View style={styles.preview}>
         <ClosetPreview
           avatar={avatar}
-          slot={getPreviewSlot(panelId)}
+          slot={previewSlot}
           reaction={reaction}
           height={previewHeight}
           isActive={isActive}
         >
-          <View style={styles.previewButtons}>
-            <IconButton
-              icon={Undo2}
-              accessibilityLabel="Undo"
-              variant="overlay"
-              isDisabled={undoStack.length === 0}
-              onPress={() => editAvatar({ type: 'undone' })}
-            />
-            <IconButton
-              icon={Dices}
-              accessibilityLabel="Shuffle"
-              variant="overlay"
-              onPress={shuffleAvatar}
-            />
-          </View>
+          <PreviewButtons avatar={avatar} undoStack={undoStack} onEdit={editAvatar} />
         </ClosetPreview>
       </View>
-      <PanelTabs
-        panelId={panelId}
-        onSelect={id => dispatch({ type: 'panelSelected', panelId: id })}
-      />
+      <PanelTabs panelId={panelId} onSelect={selectPanel} />
       <ClosetOptions avatar={avatar} panelId={panelId} onEdit={editAvatar} />
     </>
   );
@@ -76,5 +57,4 @@ export function AvatarEditor({ editor }: { editor: Editor }) {
 
 const styles = StyleSheet.create({
   preview: { paddingHorizontal: spacing.lg },
-  previewButtons: { position: 'absolute', right: spacing.sm, bottom: spacing.sm, gap: spacing.xs },
 });

@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { colors, radii } from '../../theme/tokens';
 import { GradientFill } from '../common/graphics/GradientFill';
-import { NextCommitMount } from '../deferred/Deferred';
+import { DelayedMount } from '../deferred/DelayedMount';
 import { SoloAvatar, type SoloAvatarHandle } from '../scene/SoloAvatar';
 
 const BACKGROUND: Gradient = {
@@ -96,7 +96,7 @@ export function ClosetPreview({
           isActive={isActive}
         />
       </Animated.View>
-      <NextCommitMount>{children}</NextCommitMount>
+      <DelayedMount>{children}</DelayedMount>
     </View>
   );
 }

@@ -1,14 +1,16 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '../../theme/tokens';
 import { ChipTabs } from '../common/controls/ChipTabs';
 import { Touchable } from '../common/controls/Touchable';
 import { AppText } from '../common/typography/AppText';
-import { NextCommitMount } from '../deferred/Deferred';
+import { DelayedMount } from '../deferred/DelayedMount';
 import {
   getGroupName,
   GROUP_NAMES,
   PANEL_LABELS,
   PANELS_BY_GROUP,
+  type GroupName,
   type PanelId,
 } from './closetTabs';
 
@@ -17,42 +19,52 @@ interface PanelTabsProps {
   onSelect: (panelId: PanelId) => void;
 }
 
+interface GroupTabsProps extends Pick<PanelTabsProps, 'onSelect'> {
+  groupName: GroupName;
+}
+
+const GroupTabs = memo(function GroupTabs({ groupName, onSelect }: GroupTabsProps) {
+  return (
+    <View role="tablist" style={styles.groups}>
+      {GROUP_NAMES.map(name => (
+        <Touchable
+          key={name}
+          role="tab"
+          accessibilityLabel={name}
+          aria-selected={name === groupName}
+          onPress={() => onSelect(PANELS_BY_GROUP[name][0])}
+          style={styles.group}
+        >
+          <AppText
+            variant="bodyStrong"
+            color={name === groupName ? 'textPrimary' : 'textSecondary'}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
+            {name}
+          </AppText>
+          {name === groupName && <View style={styles.underline} />}
+        </Touchable>
+      ))}
+    </View>
+  );
+});
+
 /** The four groups, above the panels of the selected one. */
 export function PanelTabs({ panelId, onSelect }: PanelTabsProps) {
   const groupName = getGroupName(panelId);
 
   return (
     <>
-      <View role="tablist" style={styles.groups}>
-        {GROUP_NAMES.map(name => (
-          <Touchable
-            key={name}
-            role="tab"
-            accessibilityLabel={name}
-            aria-selected={name === groupName}
-            onPress={() => onSelect(PANELS_BY_GROUP[name][0])}
-            style={styles.group}
-          >
-            <AppText
-              variant="bodyStrong"
-              color={name === groupName ? 'textPrimary' : 'textSecondary'}
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            >
-              {name}
-            </AppText>
-            {name === groupName && <View style={styles.underline} />}
-          </Touchable>
-        ))}
-      </View>
+      <GroupTabs groupName={groupName} onSelect={onSelect} />
       <View style={styles.panels}>
-        <NextCommitMount>
+        <DelayedMount>
           <ChipTabs
             key={groupName}
             tabs={PANELS_BY_GROUP[groupName].map(id => ({ id, label: PANEL_LABELS[id] }))}
             selectedId={panelId}
             onSelect={onSelect}
           />
-        </NextCommitMount>
+        </DelayedMount>
       </View>
     </>
   );

@@ -14,8 +14,17 @@ import { listUnownedItems, removeUnownedItems } from './avatarEdits';
 import { UnownedItemsSheet } from './UnownedItemsSheet';
 import type { Editor } from './useAvatarEditor';
 
-export function SaveAvatarButton({ editor }: { editor: Editor }) {
-  const { avatar, undoStack, saveStatus, dispatch } = editor;
+export type SaveAvatarButtonProps = Pick<
+  Editor,
+  'avatar' | 'undoStack' | 'saveStatus' | 'dispatch'
+>;
+
+export function SaveAvatarButton({
+  avatar,
+  undoStack,
+  saveStatus,
+  dispatch,
+}: SaveAvatarButtonProps) {
   const [saveAvatar] = useSaveAvatarMutation();
   const { hapticsService } = useServices();
   const { showError } = useToast();

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Permission } from '../../hooks/usePermission';
 import { spacing } from '../../theme/tokens';
 import { SectionTitle } from '../common/typography/SectionTitle';
-import { DeferredMount } from '../deferred/Deferred';
+import { DelayedMount } from '../deferred/DelayedMount';
 import { ContactsPermissionCard } from './ContactsPermissionCard';
 import { ContactsStatus } from './ContactsStatus';
 import { EmailInviteForm } from './EmailInviteForm';
@@ -25,20 +25,20 @@ export function InviteListHeader({ isHidden, permission, contacts }: InviteListH
     <View style={[styles.header, isHidden && styles.hidden]}>
       <View style={styles.cards}>
         <InviteLinkCard />
-        <DeferredMount>
+        <DelayedMount>
           <InviteRewardCard />
           <EmailInviteForm />
           {needsPermission && <ContactsPermissionCard permission={permission} />}
           <InviteOptions />
-        </DeferredMount>
+        </DelayedMount>
       </View>
       {!needsPermission && (
-        <DeferredMount>
+        <DelayedMount>
           <SectionTitle title="Your contacts" />
           <View style={styles.cards}>
             <ContactsStatus permission={permission} contacts={contacts} />
           </View>
-        </DeferredMount>
+        </DelayedMount>
       )}
     </View>
   );

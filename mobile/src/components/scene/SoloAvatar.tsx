@@ -9,7 +9,7 @@ import { GROUND_Y, RIG_HEIGHT, RIG_WIDTH } from '@poppet/animation/engine/rig/ri
 import type { Avatar } from '@poppet/core';
 import { memo, useEffect, useImperativeHandle, useMemo, useState, type Ref } from 'react';
 import { View } from 'react-native';
-import { DeferredMount } from '../deferred/Deferred';
+import { DelayedMount } from '../deferred/DelayedMount';
 import { ClipSprites } from './live/ClipSprites';
 import { LiveActor } from './live/LiveActor';
 import { useSceneRuntime, type OrientedClip } from './live/useSceneRuntime';
@@ -70,7 +70,7 @@ export const SoloAvatar = memo(function SoloAvatar({
 
   return (
     <View style={{ width, height }} aria-hidden>
-      <DeferredMount>
+      <DelayedMount>
         <WorldOrigin
           x={width / 2 + direction * REST_DISTANCE * scale}
           y={(GROUND_Y - FIGURE_BOUNDS.y) * scale}
@@ -85,7 +85,7 @@ export const SoloAvatar = memo(function SoloAvatar({
           />
           {clip && <ClipSprites runtime={runtime} clip={clip} />}
         </WorldOrigin>
-      </DeferredMount>
+      </DelayedMount>
     </View>
   );
 });

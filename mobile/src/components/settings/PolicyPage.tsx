@@ -8,7 +8,7 @@ import { BackHeader } from '../common/layout/BackHeader';
 import { Screen } from '../common/layout/Screen';
 import { MenuGroup } from '../common/rows/MenuGroup';
 import { AppText } from '../common/typography/AppText';
-import { DeferredMount } from '../deferred/Deferred';
+import { DelayedMount } from '../deferred/DelayedMount';
 import { ScrollPage } from './ScrollPage';
 import { SupportRow } from './SupportRow';
 import { TopicRow } from './TopicRow';
@@ -36,7 +36,7 @@ export function PolicyPage<TopicId extends string>({
             {summary}
           </AppText>
         </View>
-        <DeferredMount>
+        <DelayedMount>
           <View style={styles.topics}>
             {topics.map(topic => (
               <TopicRow
@@ -50,7 +50,7 @@ export function PolicyPage<TopicId extends string>({
           <MenuGroup title="Questions?">
             <SupportRow />
           </MenuGroup>
-        </DeferredMount>
+        </DelayedMount>
       </ScrollPage>
     </Screen>
   );

@@ -26,6 +26,7 @@ export function StoreBody({ origin, initialKind, initialItemId, unsavedAvatar }:
   const [selectedItem, setSelectedItem] = useState(findItem(initialItemId ?? null));
   const [isSearching, setIsSearching] = useState(false);
   const [isEarnSheetOpen, setIsEarnSheetOpen] = useState(false);
+  const startSearch = useCallback(() => setIsSearching(true), []);
   const openEarnSheet = useCallback(() => setIsEarnSheetOpen(true), []);
 
   return (
@@ -38,11 +39,7 @@ export function StoreBody({ origin, initialKind, initialItemId, unsavedAvatar }:
         />
       ) : (
         <>
-          <StoreHeader
-            origin={origin}
-            onEarnCoins={openEarnSheet}
-            onSearch={() => setIsSearching(true)}
-          />
+          <StoreHeader origin={origin} onEarnCoins={openEarnSheet} onSearch={startSearch} />
           <ConnectionPill />
           <StoreCategories
             kind={kind}

@@ -1,6 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import Gift from 'lucide-react-native/icons/gift';
 import Search from 'lucide-react-native/icons/search';
+import { memo } from 'react';
 import { useAppNavigation } from '../../routing/useAppNavigation';
 import { IconButton } from '../common/controls/IconButton';
 import { BackHeader } from '../common/layout/BackHeader';
@@ -14,7 +15,11 @@ interface StoreHeaderProps {
   onSearch: () => void;
 }
 
-export function StoreHeader({ origin, onEarnCoins, onSearch }: StoreHeaderProps) {
+export const StoreHeader = memo(function StoreHeader({
+  origin,
+  onEarnCoins,
+  onSearch,
+}: StoreHeaderProps) {
   const navigation = useAppNavigation();
   const ScreenHeader = useRoute().name === 'StoreOverlay' ? BackHeader : Header;
 
@@ -38,4 +43,4 @@ export function StoreHeader({ origin, onEarnCoins, onSearch }: StoreHeaderProps)
       )}
     </ScreenHeader>
   );
-}
+});

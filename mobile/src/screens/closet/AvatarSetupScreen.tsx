@@ -49,7 +49,7 @@ export function AvatarSetupScreen({ route }: ScreenProps<'AvatarSetup'>) {
   return (
     <Screen>
       <Header title="Make your avatar" titleVariant="heading" leading={backButton}>
-        <SaveAvatarButton editor={editor} />
+        <SaveAvatarButton {...editor} />
       </Header>
       <SaveLock isLocked={isLocked}>
         <AvatarEditor editor={editor} />

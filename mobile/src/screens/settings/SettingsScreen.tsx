@@ -4,7 +4,7 @@ import { Screen } from '../../components/common/layout/Screen';
 import { MenuGroup } from '../../components/common/rows/MenuGroup';
 import { Row } from '../../components/common/rows/Row';
 import { ConnectionPill } from '../../components/common/states/ConnectionPill';
-import { DeferredMount } from '../../components/deferred/Deferred';
+import { DelayedMount } from '../../components/deferred/DelayedMount';
 import { AboutGroup } from '../../components/settings/AboutGroup';
 import { AccountGroup } from '../../components/settings/AccountGroup';
 import { AvatarCard } from '../../components/settings/AvatarCard';
@@ -26,7 +26,7 @@ export function SettingsScreen() {
       <ScrollPage>
         <AvatarCard />
         <AccountGroup />
-        <DeferredMount>
+        <DelayedMount>
           <SafetyGroup />
           <PrivacyGroup />
           <NotificationsGroup />
@@ -41,7 +41,7 @@ export function SettingsScreen() {
               onPress={() => navigation.navigate('DeleteAccount')}
             />
           </MenuGroup>
-        </DeferredMount>
+        </DelayedMount>
       </ScrollPage>
     </Screen>
   );

@@ -30,15 +30,8 @@ export const DrawerContent = memo(function DrawerContent({
     setFilter(requestedFilter);
   }
   const noteDraft = useGiftNote(gridProps.onSendItem);
-
-  return (
+  const toolbar = (
     <>
-      <DrawerHeader
-        kind={filter.kind}
-        dragGesture={dragGesture}
-        onSelectKind={kind => setFilter(createFilter(kind))}
-        onClose={onClose}
-      />
       <DrawerToolbar
         chat={chat}
         filter={filter}
@@ -48,7 +41,18 @@ export const DrawerContent = memo(function DrawerContent({
         onAddNote={() => noteDraft.setIsEditing(true)}
       />
       {filter.kind === 'gift' && <GiftNote draft={noteDraft} />}
-      <TabPanels selectedId={filter.kind}>
+    </>
+  );
+
+  return (
+    <>
+      <DrawerHeader
+        kind={filter.kind}
+        dragGesture={dragGesture}
+        onSelectKind={kind => setFilter(createFilter(kind))}
+        onClose={onClose}
+      />
+      <TabPanels selectedId={filter.kind} toolbar={toolbar}>
         <Deferred>
           <DrawerGrid {...gridProps} {...filter} onSendItem={noteDraft.sendItem} />
         </Deferred>

@@ -59,7 +59,8 @@ export const DrawerGrid = memo(function DrawerGrid({
   return (
     <TileGrid
       key={`${filter.kind} ${filter.group}`}
-      initialNumToRender={DEFERRED_INITIAL_ROW_COUNT}
+      // The closed drawer mounts row by row, so that it does not block the composer.
+      initialNumToRender={isExpanded ? DEFERRED_INITIAL_ROW_COUNT : 1}
       items={items}
       renderTile={item => (
         <DrawerTile

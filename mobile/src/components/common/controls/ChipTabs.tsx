@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, type LayoutRectangle } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { spacing } from '../../../theme/tokens';
@@ -11,6 +11,25 @@ interface ChipTabsProps<Id extends string> {
   isDense?: boolean;
   onSelect: (id: Id) => void;
 }
+
+interface TabChipProps {
+  id: string;
+  label: string;
+  isSelected: boolean;
+  onSelect(id: string): void;
+  onLayout(id: string, layout: LayoutRectangle): void;
+}
+
+/** A selection renders only the two chips whose state changes. */
+const TabChip = memo(function TabChip({ id, onSelect, onLayout, ...chipProps }: TabChipProps) {
+  return (
+    <Chip
+      {...chipProps}
+      onPress={() => onSelect(id)}
+      onLayout={event => onLayout(id, event.nativeEvent.layout)}
+    />
+  );
+});
 
 /** A horizontal row of chips that keeps the selected chip centered. */
 export function ChipTabs<Id extends string>({
@@ -29,10 +48,11 @@ export function ChipTabs<Id extends string>({
     scrollView.current?.scrollTo({ x: Math.max(0, centerX - windowWidth / 2) });
   });
 
-  function saveCenterX(id: Id, { x, width }: LayoutRectangle) {
+  const selectTab = useLatestCallback(onSelect);
+  const saveCenterX = useLatestCallback((id: Id, { x, width }: LayoutRectangle) => {
     centerXById.current.set(id, x + width / 2);
     if (id === selectedId) centerSelectedChip();
-  }
+  });
 
   useEffect(() => centerSelectedChip(), [centerSelectedChip, selectedId, windowWidth]);
 
@@ -47,12 +67,13 @@ export function ChipTabs<Id extends string>({
       contentContainerStyle={isDense ? styles.denseContent : styles.content}
     >
       {tabs.map(({ id, label }) => (
-        <Chip
+        <TabChip
           key={id}
+          id={id}
           label={label}
           isSelected={id === selectedId}
-          onPress={() => onSelect(id)}
-          onLayout={event => saveCenterX(id, event.nativeEvent.layout)}
+          onSelect={selectTab}
+          onLayout={saveCenterX}
         />
       ))}
     </ScrollView>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radii, spacing } from '../../../theme/tokens';
-import { DeferredMount } from '../../deferred/Deferred';
+import { DelayedMount } from '../../deferred/DelayedMount';
 import { PlaceImage } from '../../scene/places/PlaceImage';
 
 interface PlaceCardProps {
@@ -15,9 +15,9 @@ interface PlaceCardProps {
 export function PlaceCard({ placeId, isNight, style, children }: PlaceCardProps) {
   return (
     <View style={[styles.card, style]}>
-      <DeferredMount>
+      <DelayedMount>
         <PlaceImage placeId={placeId} isNight={isNight} style={StyleSheet.absoluteFill} />
-      </DeferredMount>
+      </DelayedMount>
       {children}
     </View>
   );

@@ -27,10 +27,9 @@ it('keeps the order of its panels, because a view that moves loses its scroll po
   expect(ids).toEqual(['hair', 'eyes', 'nose', 'mouth', 'top']);
 });
 
-it('hides the previous panel before the new one mounts', () => {
-  const visibleIdsByCommit = [];
-  const recordVisibleIds = () =>
-    visibleIdsByCommit.push(screen.queryAllByText(/./).map(({ props }) => props.children));
+/** Returns the result of `readScreen` for each commit of a change of tab. */
+function recordTabChange(readScreen) {
+  const results = [];
   const createPanel = (id, onRender = () => {}) => (
     <Profiler id="panels" onRender={onRender}>
       <TabPanels selectedId={id}>
@@ -39,8 +38,18 @@ it('hides the previous panel before the new one mounts', () => {
     </Profiler>
   );
   render(createPanel('hair'));
+  screen.rerender(createPanel('eyes', () => results.push(readScreen())));
+  return results;
+}
 
-  screen.rerender(createPanel('eyes', recordVisibleIds));
+it('shows the new panel one commit after its tab', () => {
+  const visibleIds = recordTabChange(() => screen.getByText(/./).props.children);
 
-  expect(visibleIdsByCommit).toEqual([[], ['eyes']]);
+  expect(visibleIds).toEqual(['hair', 'eyes']);
+});
+
+it('blocks taps on the previous panel until the new one is shown', () => {
+  const isBlockedByCommit = recordTabChange(() => screen.queryByTestId('tapBlocker') !== null);
+
+  expect(isBlockedByCommit).toEqual([true, false]);
 });

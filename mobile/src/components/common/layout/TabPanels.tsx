@@ -1,40 +1,43 @@
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DeferredMount, NextCommitMount } from '../../deferred/Deferred';
+import { DelayedMount } from '../../deferred/DelayedMount';
+import { useNextCommitValue } from '../../deferred/useNextCommitValue';
 
-/** Keeps the `children` of its last visible render while it is hidden. */
-const PanelContent = memo(
-  function PanelContent({ children }: { isVisible: boolean; children: ReactNode }) {
+interface TabPanelsProps {
+  selectedId: string;
+  /** Shown above the panel, and replaced together with it. */
+  toolbar?: ReactNode;
+  children: ReactNode;
+}
+
+/** Keeps its previous `children` while `isFrozen`. */
+const Freeze = memo(
+  function Freeze({ children }: { isFrozen: boolean; children: ReactNode }) {
     return children;
   },
-  (_previousProps, { isVisible }) => !isVisible,
+  (_previousProps, { isFrozen }) => isFrozen,
 );
 
-/**
- * Shows `children` as the panel `selectedId`. Visited panels stay mounted, so they return at
- * once and at their scroll position. A new panel mounts in a later render, after its tab has
- * responded; the previous panel is hidden meanwhile, so that it takes no tap under the wrong tab.
- */
-export function TabPanels({ selectedId, children }: { selectedId: string; children: ReactNode }) {
+/** Visited panels stay mounted, so they return at once and at their scroll position. */
+function VisitedPanels({ selectedId, children }: TabPanelsProps) {
   const [visitedIds, setVisitedIds] = useState([selectedId]);
   if (!visitedIds.includes(selectedId)) setVisitedIds([...visitedIds, selectedId]);
 
   return (
-    <View style={styles.container}>
+    <View style={styles.panels}>
       {visitedIds.map((id, index) => {
-        const isVisible = id === selectedId;
-        // The first panel yields to the screen that is opening. The user is waiting for any other.
-        const Mount = index === 0 ? DeferredMount : NextCommitMount;
+        const isHidden = id !== selectedId;
         return (
           <View
             key={id}
             collapsable={false}
-            aria-hidden={!isVisible}
-            style={[StyleSheet.absoluteFill, !isVisible && styles.hidden]}
+            aria-hidden={isHidden}
+            style={[StyleSheet.absoluteFill, isHidden && styles.hidden]}
           >
-            <PanelContent isVisible={isVisible}>
-              <Mount>{children}</Mount>
-            </PanelContent>
+            <Freeze isFrozen={isHidden}>
+              {/* The first panel waits for the screen that is opening. */}
+              {index === 0 ? <DelayedMount>{children}</DelayedMount> : children}
+            </Freeze>
           </View>
         );
       })}
@@ -42,7 +45,28 @@ export function TabPanels({ selectedId, children }: { selectedId: string; childr
   );
 }
 
+/**
+ * Shows `children` as the panel `selectedId`, one commit after its tab has responded. Until then
+ * the previous panel takes no taps, because it is under the wrong tab.
+ */
+export function TabPanels({ selectedId, toolbar, children }: TabPanelsProps) {
+  const isSwitching = useNextCommitValue(selectedId) !== selectedId;
+
+  return (
+    <View style={styles.container}>
+      <Freeze isFrozen={isSwitching}>
+        {toolbar}
+        <VisitedPanels selectedId={selectedId}>{children}</VisitedPanels>
+      </Freeze>
+      {isSwitching && (
+        <View testID="tapBlocker" collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  container: { flex: 1, overflow: 'hidden' },
+  container: { flex: 1 },
+  panels: { flex: 1, overflow: 'hidden' },
   hidden: { transform: [{ translateX: '-100%' }] },
 });

@@ -1,0 +1,18 @@
+import { useEffect, useState, type ReactNode } from 'react';
+
+/** Three frames, in which the response to a tap is shown and its transition starts. */
+const MOUNT_DELAY_MS = 50;
+
+/**
+ * Mounts `children` shortly after the rest of the screen, for content that the user waits for. Its
+ * render is not interruptible, because such a render restarts after each urgent update, and holds
+ * back the updates from timers and layout events until it commits.
+ */
+export function DelayedMount({ children }: { children: ReactNode }) {
+  const [isMounted, setIsMounted] = useState(false);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsMounted(true), MOUNT_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+  return isMounted ? children : null;
+}
