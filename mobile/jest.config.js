@@ -17,7 +17,10 @@ const ES_MODULE_PACKAGES = [
 ];
 const babelTransform = [
   'babel-jest',
-  { rootMode: 'upward', caller: { name: 'metro', bundler: 'metro', platform: 'ios' } },
+  {
+    rootMode: 'upward',
+    caller: { name: 'metro', bundler: 'metro', platform: 'ios', engine: 'hermes' },
+  },
 ];
 
 module.exports = {

@@ -1,16 +1,35 @@
 import { DEFAULT_AVATAR } from '@poppet/core';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import X from 'lucide-react-native/icons/x';
+import { memo, useEffect } from 'react';
 import { AvatarEditor } from '../../components/closet/AvatarEditor';
 import { isSameAvatar } from '../../components/closet/avatarEdits';
-import { ClosetHeader } from '../../components/closet/ClosetHeader';
 import { DiscardChangesSheet } from '../../components/closet/DiscardChangesSheet';
+import {
+  SaveAvatarButton,
+  type SaveAvatarButtonProps,
+} from '../../components/closet/SaveAvatarButton';
 import { SaveLock } from '../../components/closet/SaveLock';
 import { useAvatarEditor } from '../../components/closet/useAvatarEditor';
+import { useOpenStore } from '../../components/closet/useOpenStore';
+import { BackHeader } from '../../components/common/layout/BackHeader';
 import { Screen } from '../../components/common/layout/Screen';
+import { BalanceButton } from '../../components/store/coins/BalanceButton';
 import { useOwnAvatar } from '../../hooks/useOwnAvatar';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../routing/routes';
+
+/** Its props omit the selected panel, so that a change of tab does not render it. */
+const ClosetHeader = memo(function ClosetHeader(props: SaveAvatarButtonProps) {
+  const openStore = useOpenStore(props.avatar);
+
+  return (
+    <BackHeader title="Closet" icon={X}>
+      <BalanceButton onPress={openStore} />
+      <SaveAvatarButton {...props} />
+    </BackHeader>
+  );
+});
 
 export function ClosetScreen({ navigation, route }: ScreenProps<'Closet'>) {
   const savedAvatar = useOwnAvatar() ?? DEFAULT_AVATAR;

@@ -30,7 +30,7 @@ it('doubles the delay after each failure, up to 30 seconds', async () => {
   expect(retrySeconds).toEqual([5, 15, 35, 65, 95]);
 });
 
-it('retries at once when the device comes back online', async () => {
+it('retries once, without a delay, when the device comes back online', async () => {
   const { session, setMood } = await createFailingSession();
   setMood.mockResolvedValue(null);
   session.environment.setOnline(false);

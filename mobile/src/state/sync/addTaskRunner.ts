@@ -26,10 +26,14 @@ export function addTaskRunner<Task>(
   const endsDelay = (action: Action, state: RootState) =>
     isNewInput(action) || selectTask(state) === undefined;
 
+  // `api.unsubscribe` would not prevent a second run: if an earlier listener dispatches an action,
+  // the middleware still calls this listener for the outer one.
+  let isRunning = false;
+
   startListening({
-    predicate: (_action, state) => selectTask(state) !== undefined,
+    predicate: (_action, state) => !isRunning && selectTask(state) !== undefined,
     effect: async (_action, api) => {
-      api.unsubscribe();
+      isRunning = true;
       let failureCount = 0;
       let task = selectTask(api.getState());
       while (task !== undefined) {
@@ -39,7 +43,7 @@ export function addTaskRunner<Task>(
         }
         task = selectTask(api.getState());
       }
-      api.subscribe();
+      isRunning = false;
     },
   });
 }

@@ -47,6 +47,8 @@ export const DrawerGrid = memo(function DrawerGrid({
     filter.kind === 'gift' ? Object.keys(giftCounts) : [...freeItemIds, ...ownedItemIds],
   );
   const items = getDrawerItems(filter, listedItemIds, [...freeItemIds, ...recentItemIds]);
+  // The actions mount in the closed drawer, row by row so that they do not block the composer.
+  const isPreloading = filter.kind === 'action' && !isExpanded;
 
   const sendItem = useCallback(
     ({ kind: type, id: itemId }: DrawerItem) => {
@@ -59,8 +61,7 @@ export const DrawerGrid = memo(function DrawerGrid({
   return (
     <TileGrid
       key={`${filter.kind} ${filter.group}`}
-      // The closed drawer mounts row by row, so that it does not block the composer.
-      initialNumToRender={isExpanded ? DEFERRED_INITIAL_ROW_COUNT : 1}
+      initialNumToRender={isPreloading ? 1 : DEFERRED_INITIAL_ROW_COUNT}
       items={items}
       renderTile={item => (
         <DrawerTile
