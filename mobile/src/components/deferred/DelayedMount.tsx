@@ -4,9 +4,9 @@ import { useEffect, useState, type ReactNode } from 'react';
 const MOUNT_DELAY_MS = 50;
 
 /**
- * Mounts `children` shortly after the rest of the screen, for content that the user waits for. Its
- * render is not interruptible, because such a render restarts after each urgent update, and holds
- * back the updates from timers and layout events until it commits.
+ * Mounts `children` shortly after the rest of the screen, for content that the user waits for. An
+ * interruptible render would restart after each urgent update, and would block the updates from
+ * timers and layout events until its commit.
  */
 export function DelayedMount({ children }: { children: ReactNode }) {
   const [isMounted, setIsMounted] = useState(false);
