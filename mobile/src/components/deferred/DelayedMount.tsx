@@ -1,7 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-
-/** Three frames, in which the response to a tap is shown and its transition starts. */
-const MOUNT_DELAY_MS = 50;
+import { MOUNT_DELAY_MS } from './mountDelay';
 
 /**
  * Mounts `children` shortly after the rest of the screen, for content that the user waits for. An

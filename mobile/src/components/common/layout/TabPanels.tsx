@@ -47,13 +47,13 @@ function VisitedPanels({ selectedId, children }: TabPanelsProps) {
 
 /**
  * Shows `children` as the panel `selectedId`, one commit after its tab has responded. Until then
- * the previous panel takes no taps, because it is under the wrong tab.
+ * the previous panel is under the wrong tab, so neither a tap nor a screen reader reaches it.
  */
 export function TabPanels({ selectedId, toolbar, children }: TabPanelsProps) {
   const isSwitching = useNextCommitValue(selectedId) !== selectedId;
 
   return (
-    <View style={styles.container}>
+    <View collapsable={false} aria-hidden={isSwitching} style={styles.container}>
       <Freeze isFrozen={isSwitching}>
         {toolbar}
         <VisitedPanels selectedId={selectedId}>{children}</VisitedPanels>
