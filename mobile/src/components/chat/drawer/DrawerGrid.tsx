@@ -1,8 +1,7 @@
-import { memo, useCallback } from 'react';
-import { Keyboard, type ScrollViewProps } from 'react-native';
+import { memo } from 'react';
+import type { ScrollViewProps } from 'react-native';
 import { ScrollView } from 'react-native-actions-sheet';
 import type { Chat } from '../../../state/chats/chat';
-import type { ItemContent } from '../../../state/composer/sendThunks';
 import { useAppSelector } from '../../../state/hooks';
 import { selectGiftCounts, selectOwnedItemIds } from '../../../state/ownership/ownershipSelectors';
 import { NoResults } from '../../common/states/NoResults';
@@ -14,14 +13,13 @@ import { StoreLink } from './StoreLink';
 
 export interface DrawerGridProps extends DrawerFilter {
   chat: Chat;
-  giftTo: string;
   placeId: string;
   moodId: string | null;
   recentItemIds: readonly string[];
   freeItemIds: readonly string[];
   paddingBottom: number;
   isExpanded: boolean;
-  onSendItem: (content: ItemContent) => void;
+  onSelectItem: (item: DrawerItem) => void;
 }
 
 /** On Android, ActionSheet's gesture handler cancels the scrolling of any other ScrollView. */
@@ -31,14 +29,13 @@ function renderSheetScrollView(props: ScrollViewProps) {
 
 export const DrawerGrid = memo(function DrawerGrid({
   chat,
-  giftTo,
   placeId,
   moodId,
   recentItemIds,
   freeItemIds,
   paddingBottom,
   isExpanded,
-  onSendItem,
+  onSelectItem,
   ...filter
 }: DrawerGridProps) {
   const ownedItemIds = useAppSelector(selectOwnedItemIds);
@@ -49,14 +46,6 @@ export const DrawerGrid = memo(function DrawerGrid({
   const items = getDrawerItems(filter, listedItemIds, [...freeItemIds, ...recentItemIds]);
   // The actions mount in the closed drawer, row by row so that they do not block the composer.
   const isPreloading = filter.kind === 'action' && !isExpanded;
-
-  const sendItem = useCallback(
-    ({ kind: type, id: itemId }: DrawerItem) => {
-      Keyboard.dismiss();
-      onSendItem(type === 'gift' ? { type, itemId, giftTo, body: null } : { type, itemId });
-    },
-    [giftTo, onSendItem],
-  );
 
   return (
     <TileGrid
@@ -71,7 +60,7 @@ export const DrawerGrid = memo(function DrawerGrid({
           readyQuantity={giftCounts[item.id]?.readyQuantity}
           isFreeToday={freeItemIds.includes(item.id)}
           isSelected={item.id === moodId || item.id === placeId}
-          onSelect={sendItem}
+          onSelect={onSelectItem}
         />
       )}
       renderScrollComponent={renderSheetScrollView}

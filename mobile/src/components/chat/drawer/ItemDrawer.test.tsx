@@ -76,6 +76,17 @@ it.each([
   expect(backend.data.events).toMatchObject([{ type: 'gift', itemId: 'gift_kitten', giftTo }]);
 });
 
+it('sends a gift to the new recipient before the deferred grid has rendered again', async () => {
+  const { backend } = await renderChat({ ownership: [buildOwnership()] });
+  await openDrawer('Gifts');
+  const staleTileProps = screen.UNSAFE_getByProps({ label: 'Kitten' }).props;
+  await pressControl('To: me', 'radio');
+
+  await act(async () => staleTileProps.onPress());
+
+  expect(backend.data.events).toMatchObject([{ type: 'gift', giftTo: 'ann' }]);
+});
+
 it.each([
   { intervalMs: 399, expectedCount: 1 },
   { intervalMs: 400, expectedCount: 2 },

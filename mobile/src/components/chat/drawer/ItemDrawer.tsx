@@ -6,21 +6,18 @@ import { useAppSelector } from '../../../state/hooks';
 import { selectFreeTodayItemIds } from '../../../state/ownership/dailyFreeSelectors';
 import { colors, radii } from '../../../theme/tokens';
 import type { InputPanel } from '../useInputPanel';
-import { DrawerContent } from './DrawerContent';
-import type { DrawerGridProps } from './DrawerGrid';
-import type { DrawerFilter } from './drawerItems';
+import { DrawerContent, type DrawerContentProps } from './DrawerContent';
 import { useDrawerLayout } from './useDrawerLayout';
 import { useDrawerPosition } from './useDrawerPosition';
 
 const SPRING = { mass: 1, stiffness: 600, damping: 46, overshootClamping: true };
 
 export interface ItemDrawerProps extends Pick<
-  DrawerGridProps,
-  'chat' | 'placeId' | 'moodId' | 'onSendItem'
+  DrawerContentProps,
+  'chat' | 'placeId' | 'moodId' | 'requestedFilter' | 'onSendItem'
 > {
   inputPanel: InputPanel;
   isDrawerOpen: boolean;
-  requestedFilter?: DrawerFilter;
 }
 
 export const ItemDrawer = memo(function ItemDrawer({
