@@ -263,6 +263,15 @@ describe('delivery', () => {
 describe('history', () => {
   const events = Array.from({ length: 40 }, (_, index) => buildEvent({ createdAt: index + 1 }));
 
+  async function startJumpToOriginal() {
+    const history = Array.from({ length: 100 }, (_, index) => buildEvent({ createdAt: index + 2 }));
+    const original = buildEvent({ createdAt: 1, body: 'original' });
+    const reply = buildEvent({ createdAt: 102, senderId: USER_ID, replyToId: original.clientId });
+    const session = await renderChat({ events: [original, ...history, reply] });
+    await pressButton('Reply to: Theo: original');
+    return session;
+  }
+
   it('loads the previous page at the oldest loaded event', async () => {
     const { services } = await renderChat({ events });
 
@@ -295,17 +304,23 @@ describe('history', () => {
   });
 
   it('loads no newer page when a scroll event repeats the offset of a finished jump', async () => {
-    const history = Array.from({ length: 100 }, (_, index) => buildEvent({ createdAt: index + 2 }));
-    const original = buildEvent({ createdAt: 1, body: 'original' });
-    const reply = buildEvent({ createdAt: 102, senderId: USER_ID, replyToId: original.clientId });
-    const { services } = await renderChat({ events: [original, ...history, reply] });
-    await pressButton('Reply to: Theo: original');
+    const { services } = await startJumpToOriginal();
     await scrollTo(500);
     await advanceTime(5000);
 
     await scrollTo(500);
 
     expect(services.firebaseClient.queries.getNewerEvents).not.toHaveBeenCalled();
+  });
+
+  it('loads a newer page when a jump finishes at the end of the list', async () => {
+    const { services } = await startJumpToOriginal();
+    await scrollTo(500);
+    await scrollTo(0);
+
+    await advanceTime(5000);
+
+    expect(services.firebaseClient.queries.getNewerEvents).toHaveBeenCalledTimes(1);
   });
 
   it('collapses the scene while the user reads back, until an action arrives', async () => {

@@ -124,6 +124,14 @@ export function useTimelineScroll(options: ScrollOptions) {
     if (!hasTarget) reportPosition();
   }, [hasTarget, reportPosition]);
 
+  // A list that reached its end during a jump sends no further scroll event.
+  const loadNewerAtEnd = useLatestCallback(() => {
+    if (offset.current <= FOLLOW_DISTANCE) onLoadNewer?.();
+  });
+  useEffect(() => {
+    if (!hasTarget) loadNewerAtEnd();
+  }, [hasTarget, loadNewerAtEnd]);
+
   const finishScroll = useLatestCallback(() => options.onTargetReached?.());
   // The height of a row is unknown until it renders, so the list approaches the target in steps.
   useEffect(() => {
