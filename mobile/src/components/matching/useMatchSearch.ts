@@ -1,10 +1,14 @@
-import { getErrorCode, MATCH_TIMEOUT_MS, type ErrorCode } from '@poppet/core';
+import { getErrorCode, MATCH_TIMEOUT_MS, REQUEST_TIMEOUT_MS, type ErrorCode } from '@poppet/core';
 import { useEffect, useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 import type { Chat } from '../../state/chats/chat';
 import { selectChat } from '../../state/chats/chatSelectors';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
-import { selectMatchedConversationId } from '../../state/matching/matchQueueSlice';
+import {
+  matchSearchStarted,
+  selectIsQueueEntryLoaded,
+  selectMatchedConversationId,
+} from '../../state/matching/matchQueueSlice';
 import { joinMatchQueue, leaveMatchQueue } from '../../state/matching/matchQueueThunks';
 import { partnerSought } from '../../state/rewards/announcementsSlice';
 import type { RootState } from '../../state/store';
@@ -32,6 +36,7 @@ export function useMatchSearch(): { search: MatchSearch; restartSearch: () => vo
   const [search, setSearch] = useState(createSearch);
   const requestId = search.status === 'searching' ? search.requestId : null;
   const chat = useAppSelector(state => selectMatchedChat(state, requestId));
+  const isEntryLoaded = useAppSelector(selectIsQueueEntryLoaded);
   const listenerErrorCode = useAppSelector(state => selectLoadError(state, 'matchQueue'));
 
   if (chat) setSearch({ status: 'matched', chat });
@@ -40,21 +45,36 @@ export function useMatchSearch(): { search: MatchSearch; restartSearch: () => vo
 
   useEffect(() => {
     if (requestId === null) return;
-    let isCurrent = true;
+    dispatch(matchSearchStarted());
     const timer = setTimeout(() => setSearch({ status: 'timed_out' }), MATCH_TIMEOUT_MS);
+    return () => {
+      clearTimeout(timer);
+      void dispatch(leaveMatchQueue());
+    };
+  }, [dispatch, requestId]);
+
+  useEffect(() => {
+    if (requestId === null) return;
+    // Without a working listener, the user would be matched and not be told.
+    if (!isEntryLoaded) {
+      const timer = setTimeout(
+        () => setSearch({ status: 'failed', errorCode: 'timeout' }),
+        REQUEST_TIMEOUT_MS,
+      );
+      return () => clearTimeout(timer);
+    }
+
+    let isCurrent = true;
     dispatch(joinMatchQueue(requestId)).then(
       () => dispatch(partnerSought()),
       (error: unknown) => {
         if (isCurrent) setSearch({ status: 'failed', errorCode: getErrorCode(error) });
       },
     );
-
     return () => {
       isCurrent = false;
-      clearTimeout(timer);
-      void dispatch(leaveMatchQueue());
     };
-  }, [dispatch, requestId]);
+  }, [dispatch, isEntryLoaded, requestId]);
 
   function restartSearch() {
     dispatch(loadingRetried());

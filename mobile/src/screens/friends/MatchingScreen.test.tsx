@@ -101,6 +101,26 @@ it('joins again after the listener of the queue entry failed', async () => {
   expect(backend.endpoints.joinMatchQueue).toHaveBeenCalledTimes(2);
 });
 
+it('joins only after the listener of the queue entry has answered', async () => {
+  backend.pauseListeners();
+  await startSearch();
+  const earlyJoinCount = backend.endpoints.joinMatchQueue.mock.calls.length;
+
+  await act(async () => backend.resumeListeners());
+
+  expect(earlyJoinCount).toBe(0);
+  expect(backend.endpoints.joinMatchQueue).toHaveBeenCalledTimes(1);
+});
+
+it('reports a timeout if the listener of the queue entry does not answer', async () => {
+  backend.pauseListeners();
+  await startSearch();
+
+  await advanceTime(15_000);
+
+  expect(screen.getByText('That took too long. Try again.')).toBeOnTheScreen();
+});
+
 it('needs a connection to start', async () => {
   await act(async () => environment.setOnline(false));
 

@@ -1,6 +1,6 @@
 import { requireConnection } from '../session/requireConnection';
 import type { AppThunk } from '../store';
-import { matchSearchEnded, matchSearchStarted } from './matchQueueSlice';
+import { matchSearchEnded } from './matchQueueSlice';
 
 let previousRequest: Promise<unknown> = Promise.resolve();
 
@@ -12,9 +12,8 @@ async function sendInOrder(sendRequest: () => Promise<unknown>): Promise<void> {
 }
 
 export function joinMatchQueue(requestId: string): AppThunk {
-  return async (dispatch, getState, { firebaseClient }) => {
+  return async (_dispatch, getState, { firebaseClient }) => {
     requireConnection(getState());
-    dispatch(matchSearchStarted());
     await sendInOrder(() => firebaseClient.callEndpoint('joinMatchQueue', { requestId }));
   };
 }
