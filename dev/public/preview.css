@@ -28,10 +28,11 @@ textarea {
 
 /*
  * A compositor layer for each animated bone and sprite avoids a repaint per frame. In a scene, the
- * camera's first child is the place and its second the world of the avatars.
+ * camera's first child is the place and its second the world of the avatars. With `[aria-hidden]` as
+ * an ancestor in any selector, Chromium would restyle each screen and panel that the app hides.
  */
-[role='img'] > [aria-hidden] > div:first-child > div:nth-child(2) > div,
-[role='img'] > [aria-hidden] > div:first-child > div:first-child > div > div > div > div {
+[role='img'] > div > div:first-child > div:nth-child(2) > div,
+[role='img'] > div > div:first-child > div:first-child > div > div > div > div {
   will-change: transform, opacity;
   contain: layout;
 }
@@ -88,7 +89,7 @@ textarea {
  * react-native-web draws a Material 1 switch with a teal thumb. These rules give it a phone's look.
  * An unscoped `div:has()` would make Chromium restyle a whole screen whenever a view mounts.
  */
-[role='switch'] > [aria-hidden] > div {
+[role='switch'] > :last-child > div {
   width: 51px !important;
   height: 31px !important;
 
