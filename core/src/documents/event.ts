@@ -126,8 +126,9 @@ interface ServerFields<Time> {
   /** The emoji by user id. */
   reactions?: Record<string, string>;
   /**
-   * The number of the last applied edit, under EDIT_REVISION_KEY, and of each user's last applied
-   * reaction, under the user id. A request with a lower number is outdated and has no effect.
+   * The revision of the last applied edit, under EDIT_REVISION_KEY, and of each user's last applied
+   * reaction, under the user id. A request with a lower one is outdated and has no effect. The app
+   * uses the time of the change in milliseconds.
    */
   revisions?: Record<string, number>;
   /** The commit time of the last edit, reaction or deletion. The app queries changes by it. */

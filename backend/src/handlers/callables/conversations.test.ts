@@ -13,3 +13,11 @@ it.each([
 
   expect(CONVERSATION_CALLABLES.setReaction.schema.safeParse(request).success).toBe(expected);
 });
+
+it('accepts a time in milliseconds as a revision', () => {
+  const request = { conversationId: 'ann_bob', clientId: 'event-1', revision: 1799539200000 };
+
+  const result = CONVERSATION_CALLABLES.editEvent.schema.safeParse({ ...request, body: 'hello' });
+
+  expect(result.success).toBe(true);
+});

@@ -20,7 +20,7 @@ import { conversationId, eventReference, identifier, makeOptional } from './fiel
 /** In UTF-16 units. The longest emoji, a kiss with two skin tones, has 15. */
 const MAX_EMOJI_LENGTH = 32;
 
-const revisionRequest = eventReference.extend({ revision: z.int32().positive().nullish() });
+const revisionRequest = eventReference.extend({ revision: z.int().positive().nullish() });
 const emoji = z
   .string()
   .max(MAX_EMOJI_LENGTH)

@@ -1,6 +1,6 @@
 import { AppError } from '@poppet/core';
 import { selectInboxEntries } from '../chats/chatSelectors';
-import { chatClosed, chatOpened } from '../sync/timelineActions';
+import { changedEventsReceived, chatClosed, chatOpened } from '../sync/timelineActions';
 import {
   createChatSession,
   describeTimeline,
@@ -102,6 +102,84 @@ it('does not bring the text back when an edit is confirmed after an unsend', asy
 
   expect(getTimeline(session)).toMatchObject([{ body: null }]);
   expect(session.backend.data.events).toMatchObject([{ body: null }]);
+});
+
+describe('a snapshot that lags behind the confirmed changes', () => {
+  /** Makes each change, and then delivers only the snapshot of the first. */
+  async function deliverFirstSnapshot(makeChange, [firstValue, ...otherValues]) {
+    session.backend.pauseListeners();
+    await makeChange(firstValue);
+    const { events } = session.backend.data;
+    for (const value of otherValues) await makeChange(value);
+    await session.dispatch(changedEventsReceived({ conversationId: CONVERSATION_ID, events }));
+  }
+
+  it('does not undo an edit', async () => {
+    await deliverFirstSnapshot(edit, ['one', 'two']);
+
+    expect(getTimeline(session)).toMatchObject([{ body: 'two' }]);
+  });
+
+  it('does not undo a reaction', async () => {
+    const react = emoji => session.dispatch(setReaction(OWN_EVENT, emoji));
+
+    await deliverFirstSnapshot(react, ['❤️', '😂']);
+
+    expect(getTimeline(session)).toMatchObject([{ reactions: { ann: '😂' } }]);
+  });
+
+  it('does not make the server ignore the next edit', async () => {
+    await deliverFirstSnapshot(edit, ['one', 'two', 'three']);
+
+    await edit('four');
+
+    expect(getServerBodies(session)).toEqual(['four']);
+  });
+});
+
+describe('a reaction made offline', () => {
+  /** `offsetMs` is the time of the other phone's reaction minus that of this phone's. */
+  async function reactOnBothPhones(offsetMs) {
+    session.environment.setOnline(false);
+    await session.dispatch(setReaction(OWN_EVENT, '❤️'));
+    const revisions = { ann: Date.now() + offsetMs };
+    session.backend.changeEvent(OWN_EVENT.clientId, { reactions: { ann: '😂' }, revisions });
+    session.environment.setOnline(true);
+    await flushPromises();
+  }
+
+  it("replaces an earlier one from the user's other phone", async () => {
+    await reactOnBothPhones(-60_000);
+
+    expect(session.backend.data.events).toMatchObject([{ reactions: { ann: '❤️' } }]);
+  });
+
+  it("does not replace a later one from the user's other phone", async () => {
+    await reactOnBothPhones(60_000);
+
+    expect(getTimeline(session)).toMatchObject([{ reactions: { ann: '😂' } }]);
+  });
+});
+
+it("sends an edit that is made after the phone's clock was set back", async () => {
+  await edit('one');
+  jest.setSystemTime(Date.now() - 3_600_000);
+
+  await edit('two');
+
+  expect(getServerBodies(session)).toEqual(['two']);
+});
+
+it("shows the partner's reaction beside a confirmed edit that the server does not have", async () => {
+  session.backend.endpoints.editEvent.mockResolvedValue(null);
+  await edit('hello');
+
+  session.backend.changeEvent(OWN_EVENT.clientId, {
+    reactions: { theo: '😂' },
+    revisions: { theo: 1 },
+  });
+
+  expect(getTimeline(session)).toMatchObject([{ body: 'hello', reactions: { theo: '😂' } }]);
 });
 
 it('sends the edit of a queued text after the text', async () => {

@@ -13,9 +13,14 @@ function selectEvent(state: RootState, { conversationId, clientId }: EventKey) {
   return selectEventsById(state, conversationId).get(clientId);
 }
 
-function selectNextRevision(state: RootState, eventKey: EventKey, type: 'edit' | 'reaction') {
+/**
+ * Returns the server's time, which also outranks earlier changes that this phone has not received.
+ * The known revision is the lower bound, because the estimate of that time can be too early.
+ */
+function getNextRevision(state: RootState, eventKey: EventKey, type: 'edit' | 'reaction') {
   const revisionKey = getRevisionKey({ type, userId: selectUserId(state) });
-  return (selectEvent(state, eventKey)?.revisions?.[revisionKey] ?? 0) + 1;
+  const knownRevision = selectEvent(state, eventKey)?.revisions?.[revisionKey] ?? 0;
+  return Math.max(Math.round(getServerTime(state)), knownRevision + 1);
 }
 
 function queueChange(
@@ -48,7 +53,7 @@ export function unsendEvent(eventKey: EventKey): AppThunk {
 export function setReaction(eventKey: EventKey, emoji: string | null): AppThunk {
   return async (dispatch, getState) => {
     assertConversationActive(getState(), eventKey.conversationId);
-    const revision = selectNextRevision(getState(), eventKey, 'reaction');
+    const revision = getNextRevision(getState(), eventKey, 'reaction');
     dispatch(queueChange(eventKey, { type: 'reaction', emoji, revision }));
   };
 }
@@ -68,7 +73,7 @@ export function saveEdit(conversationId: string): AppThunk {
       throw new AppError('event_not_found', `event ${mode.clientId} was deleted during the edit`);
     }
 
-    const revision = selectNextRevision(getState(), eventKey, 'edit');
+    const revision = getNextRevision(getState(), eventKey, 'edit');
     if (body !== event.body) dispatch(queueChange(eventKey, { type: 'edit', body, revision }));
     dispatch(composerModeChanged({ conversationId, mode: null }));
   };

@@ -1,5 +1,6 @@
 import { AppError } from '@poppet/core';
 import { sendItem } from '../composer/sendThunks';
+import { chatOpened } from '../sync/timelineActions';
 import {
   createChatSession,
   describeTimeline,
@@ -98,5 +99,33 @@ describe('canceling', () => {
     session.backend.addEvent(buildEvent(session.writes.createEvent.mock.calls[0][0]));
 
     expect(getTimeline(session)).toMatchObject([{ body: null }]);
+  });
+
+  describe('a text that arrives after the cancellation is confirmed, and before its trigger runs', () => {
+    async function cancelTextInFlight() {
+      const session = await createChatSession();
+      holdNextCall(session.writes.createEvent);
+      await sendText(session, 'oops');
+      await cancelNewest(session);
+      return { session, lateEvent: buildEvent(session.writes.createEvent.mock.calls[0][0]) };
+    }
+
+    it('stays hidden', async () => {
+      const { session, lateEvent } = await cancelTextInFlight();
+
+      session.backend.addEvent(lateEvent);
+
+      expect(getTimeline(session)).toMatchObject([{ body: null }]);
+    });
+
+    it('stays hidden after a restart', async () => {
+      const { session, lateEvent } = await cancelTextInFlight();
+      const restartedSession = await session.restart({ isOnline: true });
+      await restartedSession.dispatch(chatOpened(CONVERSATION_ID));
+
+      restartedSession.backend.addEvent(lateEvent);
+
+      expect(getTimeline(restartedSession)).toMatchObject([{ body: null }]);
+    });
   });
 });

@@ -82,6 +82,7 @@ const timelineSchema: v.GenericSchema<Timeline> = v.object({
   syncedUntilId: v.nullable(v.string()),
   changesSyncedUntil: v.optional(v.number()),
   quotedEvents: v.optional(v.array(eventSchema)),
+  cancellations: v.optional(v.array(eventChangeSchema)),
   hasOlder: v.boolean(),
 });
 

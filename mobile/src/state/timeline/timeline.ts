@@ -2,8 +2,10 @@ import type { EventDocument } from '@poppet/core';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
 import type { Page, PageCursor } from '../../api/firebaseClient';
 import { applyChange, type EventChange } from '../outbox/eventChange';
+import { mergeEventVersions } from './mergeEventVersions';
 
 const MAX_STORED_EVENT_COUNT = 50;
+const MAX_CANCELLATION_COUNT = 20;
 
 export interface EventRange {
   /** Sent events, newest first. */
@@ -20,6 +22,11 @@ export interface Timeline extends EventRange {
   changesSyncedUntil?: number;
   /** The originals of replies, if they are older than `events`. */
   quotedEvents?: EventDocument[];
+  /**
+   * The newest confirmed cancellations. A canceled event whose write arrives later keeps its content
+   * on the server until its trigger runs.
+   */
+  cancellations?: EventChange[];
 }
 
 export function createTimeline(conversationId: string): Timeline {
@@ -36,27 +43,12 @@ export function compareNewestFirst(first: EventDocument, second: EventDocument):
   return first.clientId < second.clientId ? 1 : -1;
 }
 
-function countRevisions({ revisions = {} }: EventDocument): number {
-  return Object.values(revisions).reduce((total, revision) => total + revision, 0);
-}
-
-/**
- * Returns true if `saved` has a confirmed change that `update` lacks. An endpoint's response can
- * precede the snapshot, and a blocked user's change never reaches a snapshot.
- */
-function isOutdated(update: EventDocument, saved: EventDocument): boolean {
-  if (update.deletedAt || saved.deletedAt) return !update.deletedAt;
-  if (saved.type === 'gift' && update.body !== saved.body) return update.body !== null;
-  const isNewer = (update.updatedAt ?? 0) > (saved.updatedAt ?? 0);
-  return !isNewer && countRevisions(update) < countRevisions(saved);
-}
-
 export function mergeEvents(events: EventDocument[], updates: EventDocument[]): EventDocument[] {
   const eventsById = new Map(events.map(event => [event.clientId, event]));
   for (const update of updates) {
     const saved = eventsById.get(update.clientId);
-    if (saved && isOutdated(update, saved)) continue;
-    eventsById.set(update.clientId, copyWithStructuralSharing(saved, update));
+    const event = saved ? mergeEventVersions(saved, update) : update;
+    eventsById.set(update.clientId, copyWithStructuralSharing(saved, event));
   }
   return [...eventsById.values()].sort(compareNewestFirst);
 }
@@ -73,7 +65,8 @@ export function applyLatestPage(timeline: Timeline, page: Page<EventDocument>): 
   // Every document of the page is a pending write, so the page has no committed event to merge.
   if (page.hasOlder && page.documents.length === 0) return timeline;
 
-  const events = mergeEvents(timeline.events, page.documents);
+  const documents = (timeline.cancellations ?? []).reduce(applyConfirmedChange, page.documents);
+  const events = mergeEvents(timeline.events, documents);
   const merged = {
     ...timeline,
     events,
@@ -122,6 +115,18 @@ export function applyConfirmedChange(
   return events.map(event =>
     event.clientId === change.clientId ? applyChange(event, change) : event,
   );
+}
+
+export function recordConfirmedChange(timeline: Timeline, change: EventChange): Timeline {
+  const { events, quotedEvents, cancellations = [] } = timeline;
+  return {
+    ...timeline,
+    events: applyConfirmedChange(events, change),
+    quotedEvents: quotedEvents && applyConfirmedChange(quotedEvents, change),
+    ...(change.type === 'cancel' && {
+      cancellations: [...cancellations, change].slice(-MAX_CANCELLATION_COUNT),
+    }),
+  };
 }
 
 /** Adds an own event, unless the listener has reported it or it belongs to an unloaded page. */

@@ -11,12 +11,12 @@ import {
 } from '../sync/timelineActions';
 import {
   applyChangedEvents,
-  applyConfirmedChange,
   applyLatestPage,
   applyOlderPage,
   applyReceipt,
   createTimeline,
   mergeEvents,
+  recordConfirmedChange,
   trimTimeline,
   type Timeline,
 } from './timeline';
@@ -75,12 +75,9 @@ export const timelinesSlice = createSlice({
         })),
       )
       .addCase(changeConfirmed, (state, { payload: change }) =>
-        updateTimeline(state, change.conversationId, timeline => ({
-          ...timeline,
-          events: applyConfirmedChange(timeline.events, change),
-          quotedEvents:
-            timeline.quotedEvents && applyConfirmedChange(timeline.quotedEvents, change),
-        })),
+        updateTimeline(state, change.conversationId, timeline =>
+          recordConfirmedChange(timeline, change),
+        ),
       )
       .addCase(eventSent, (state, { payload: event }) =>
         updateTimeline(state, event.conversationId, timeline => applyReceipt(timeline, event)),
