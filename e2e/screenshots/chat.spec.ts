@@ -1,5 +1,5 @@
 import { closeDrawer, getDrawer, getScene, openChat, openDrawer } from '../support/chat';
-import { getButton, getField } from '../support/controls';
+import { getButton, getField, openLongPressMenu } from '../support/controls';
 import { test } from '../support/fixtures';
 import { createSampleChat } from '../support/sampleChat';
 import { saveScreenshot, saveScreenshotInAllSizes } from '../support/screenshots';
@@ -14,7 +14,7 @@ test('Chat with a conversation', async ({ openApp }) => {
   await getButton(page, /^You poked/).click();
   await saveScreenshot(page, 'chat-replay', { delayMs: 900 });
 
-  await getButton(page, 'You: wake up!!').click({ delay: 800 });
+  await openLongPressMenu(getButton(page, 'You: wake up!!'));
   await saveScreenshot(page, 'chat-message-menu');
   await getButton(page, /^Unsend/).click();
   await page.getByRole('dialog').waitFor({ state: 'hidden' });

@@ -8,7 +8,7 @@ import {
   openChatOnBothPhones,
   openDrawer,
 } from '../support/chat';
-import { getButton, getField } from '../support/controls';
+import { getButton, getField, openLongPressMenu } from '../support/controls';
 import { test } from '../support/fixtures';
 import { saveScreenshot, saveScreenshotInAllSizes } from '../support/screenshots';
 import { buyItem } from '../support/store';
@@ -42,7 +42,7 @@ test('Chat with a gift note, companions and touch', async ({ openApp }) => {
   await saveScreenshot(rubyPage, 'companion-tap', { delayMs: 300 });
   await getButton(rubyPage, /'s avatar$/).click();
   await saveScreenshot(rubyPage, 'avatar-tap', { delayMs: 400 });
-  await getButton(rubyPage, /'s avatar$/).click({ delay: 800 });
+  await openLongPressMenu(getButton(rubyPage, /'s avatar$/));
   await saveScreenshotInAllSizes(rubyPage, 'quick-actions');
   await rubyPage.getByRole('menuitem', { name: 'Hug' }).click();
   await saveScreenshot(rubyPage, 'companions-during-action', { delayMs: 1200 });

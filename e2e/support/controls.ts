@@ -34,6 +34,8 @@ export async function openLongPressMenu(control: Locator, timeoutMs?: number) {
   await page.mouse.down();
   await page
     .getByRole('dialog')
+    .or(page.getByRole('menu'))
+    .first()
     .waitFor({ timeout: timeoutMs })
     .finally(() => page.mouse.up());
 }

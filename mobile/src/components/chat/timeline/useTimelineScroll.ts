@@ -2,6 +2,7 @@ import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react
 import type { FlatList, NativeScrollEvent, NativeSyntheticEvent, ViewToken } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import type { TimelineEvent } from '../../../state/timeline/timelineEvent';
+import { useScrollToTarget, type ScrollTarget } from './useScrollToTarget';
 
 /** Within this distance from the newest event, the list follows new events. */
 const FOLLOW_DISTANCE = 80;
@@ -16,8 +17,6 @@ const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 30 };
  * then animates it back to 0 within this time. Offsets during that animation are ignored.
  */
 const AUTOSCROLL_DURATION_MS = 500;
-const SCROLL_STEP_MS = 80;
-const MAX_SCROLL_STEP_COUNT = 40;
 
 export interface ScrollPosition {
   isAtNewest: boolean;
@@ -34,26 +33,15 @@ export interface ScrollListeners {
   onLoadNewer?: () => void;
 }
 
-interface ScrollOptions extends ScrollListeners {
+interface ScrollOptions extends ScrollListeners, ScrollTarget {
   newestEvent: TimelineEvent | undefined;
   /** Also true while the target is not loaded. */
   hasTarget?: boolean;
-  /** The index of the row to scroll to, or -1. */
-  targetIndex: number;
-  /** The `viewPosition` of the target: 0 at the bottom of the list, and 1 at its top. */
-  targetPosition: number;
 }
 
 /** Keeps the scroll position while the user reads older events, until the user sends one. */
 export function useTimelineScroll(options: ScrollOptions) {
-  const {
-    newestEvent,
-    hasTarget,
-    targetIndex,
-    targetPosition,
-    onLoadNewer,
-    onScrollPositionChange,
-  } = options;
+  const { newestEvent, hasTarget, onLoadNewer, onScrollPositionChange } = options;
   const ref = useRef<FlatList<TimelineEvent>>(null);
   const visibleRows = useRef<ViewToken<TimelineEvent>[]>([]);
   const offset = useRef(0);
@@ -120,45 +108,19 @@ export function useTimelineScroll(options: ScrollOptions) {
     if (queuedId !== null) revealQueuedEvent();
   }, [queuedId, revealQueuedEvent]);
 
-  useEffect(() => {
-    if (!hasTarget) reportPosition();
-  }, [hasTarget, reportPosition]);
-
-  // A list that reached its end during a jump sends no further scroll event.
-  const loadNewerAtEnd = useLatestCallback(() => {
+  // The list sends no further scroll event after a jump, also if the jump reached its end.
+  const applyJumpEnd = useLatestCallback(() => {
+    reportPosition();
     if (offset.current <= FOLLOW_DISTANCE) onLoadNewer?.();
   });
   useEffect(() => {
-    if (!hasTarget) loadNewerAtEnd();
-  }, [hasTarget, loadNewerAtEnd]);
+    if (!hasTarget) applyJumpEnd();
+  }, [applyJumpEnd, hasTarget]);
 
-  const finishScroll = useLatestCallback(() => options.onTargetReached?.());
-  // The height of a row is unknown until it renders, so the list approaches the target in steps.
-  useEffect(() => {
-    if (targetIndex === -1) return;
-    let stepCount = 0;
-    const timer = setInterval(() => {
-      const isVisible = visibleRows.current.some(({ index }) => index === targetIndex);
-      if ((isVisible && stepCount > 0) || stepCount++ === MAX_SCROLL_STEP_COUNT) {
-        clearInterval(timer);
-        finishScroll();
-      } else {
-        ref.current?.scrollToIndex({
-          index: targetIndex,
-          viewPosition: targetPosition,
-          animated: false,
-        });
-      }
-    }, SCROLL_STEP_MS);
-    return () => clearInterval(timer);
-  }, [finishScroll, targetIndex, targetPosition]);
-
-  function onScrollToIndexFailed(failure: { index: number; averageItemLength: number }) {
-    ref.current?.scrollToOffset({
-      offset: failure.index * failure.averageItemLength,
-      animated: false,
-    });
-  }
+  const { onScrollToIndexFailed } = useScrollToTarget(ref, {
+    ...options,
+    isRowVisible: rowIndex => visibleRows.current.some(({ index }) => index === rowIndex),
+  });
 
   return {
     listProps: {

@@ -1,6 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
-import { Text } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { TabPanels } from './TabPanels';
 
 const WITH_HIDDEN = { includeHiddenElements: true };
@@ -48,6 +48,15 @@ it('shows the new panel one commit after its tab', () => {
   const isMountedByCommit = recordTabChange(() => screen.queryByText('eyes', WITH_HIDDEN) !== null);
 
   expect(isMountedByCommit).toEqual([false, true]);
+});
+
+it('moves the previous panel off screen only when the new one is shown', () => {
+  const hasOffScreenPanel = () =>
+    screen
+      .UNSAFE_getAllByType(View)
+      .some(({ props }) => StyleSheet.flatten(props.style)?.transform);
+
+  expect(recordTabChange(hasOffScreenPanel)).toEqual([false, true]);
 });
 
 it('blocks taps on the previous panel until the new one is shown', () => {
