@@ -1,22 +1,22 @@
-import {
-  createTextContent,
-  EDIT_REVISION_KEY,
-  replaceReaction,
-  type EventDocument,
-} from '@poppet/core';
+import { EDIT_REVISION_KEY, type EventDocument } from '@poppet/core';
+import { applyChange, type EventChange } from '../outbox/eventChange';
 
-/** Returns true if the message was unsent, or the gift's note removed. Neither can be undone. */
+/** Returns true if the message was unsent, or the gift has no note. Neither can be undone. */
 function isContentRemoved({ type, body, deletedAt }: EventDocument): boolean {
   return type === 'gift' ? body === null : deletedAt !== undefined;
 }
 
-function copyEdit(event: EventDocument, { body, editedAt }: EventDocument): EventDocument {
-  return body === null ? event : { ...event, ...createTextContent(body), editedAt };
-}
-
-function copyReaction(event: EventDocument, source: EventDocument, userId: string): EventDocument {
-  const emoji = source.reactions?.[userId] ?? null;
-  return { ...event, reactions: replaceReaction(event.reactions, userId, emoji) };
+/** Returns the edit or the reaction that gave `event` its `revision` under `revisionKey`. */
+function getAppliedChange(
+  event: EventDocument,
+  revisionKey: string,
+  revision: number,
+): EventChange {
+  const { conversationId, clientId, senderId, body, editedAt, createdAt, reactions } = event;
+  const fields = { conversationId, clientId, revision, queuedAt: editedAt ?? createdAt };
+  return revisionKey === EDIT_REVISION_KEY
+    ? { ...fields, type: 'edit', userId: senderId, body: body ?? '' }
+    : { ...fields, type: 'reaction', userId: revisionKey, emoji: reactions?.[revisionKey] ?? null };
 }
 
 /**
@@ -25,13 +25,9 @@ function copyReaction(event: EventDocument, source: EventDocument, userId: strin
  */
 export function mergeEventVersions(saved: EventDocument, update: EventDocument): EventDocument {
   if (isContentRemoved(saved) && !isContentRemoved(update)) return saved;
-  if (update.deletedAt) return update;
 
-  let event = update;
-  for (const [key, revision] of Object.entries(saved.revisions ?? {})) {
-    if (revision <= (update.revisions?.[key] ?? 0)) continue;
-    event = key === EDIT_REVISION_KEY ? copyEdit(event, saved) : copyReaction(event, saved, key);
-    event = { ...event, revisions: { ...event.revisions, [key]: revision } };
-  }
-  return event;
+  return Object.entries(saved.revisions ?? {})
+    .filter(([key, revision]) => revision > (update.revisions?.[key] ?? 0))
+    .map(([key, revision]) => getAppliedChange(saved, key, revision))
+    .reduce(applyChange, update);
 }
