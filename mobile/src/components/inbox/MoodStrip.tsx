@@ -35,5 +35,6 @@ export const MoodStrip = memo(function MoodStrip() {
 });
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.xs, padding: spacing.sm, paddingBottom: spacing.md },
+  // No `gap`: FlatList mounts every item if its render window ends between two cells.
+  content: { padding: spacing.sm, paddingBottom: spacing.md },
 });

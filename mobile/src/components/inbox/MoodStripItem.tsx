@@ -2,7 +2,7 @@ import type { Avatar } from '@poppet/core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { getMoodText } from '../../text/moodText';
-import { MAX_BAR_FONT_SCALE } from '../../theme/tokens';
+import { MAX_BAR_FONT_SCALE, spacing } from '../../theme/tokens';
 import { Touchable } from '../common/controls/Touchable';
 import { AppText } from '../common/typography/AppText';
 import { MoodHead } from '../scene/MoodHead';
@@ -43,6 +43,6 @@ export function MoodStripItem({ label, avatar, moodId, onPress, children }: Mood
 }
 
 const styles = StyleSheet.create({
-  item: { width: 82, alignItems: 'center', gap: 6 },
+  item: { width: 82, marginEnd: spacing.xs, alignItems: 'center', gap: 6 },
   label: { alignSelf: 'stretch' },
 });

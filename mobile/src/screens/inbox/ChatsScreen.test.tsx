@@ -1,5 +1,6 @@
 import { DEFAULT_AVATAR } from '@poppet/core';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
 import { READ_UNTIL, receiveEvent, renderChat } from '../../components/chat/testing/renderChat';
 import { draftChanged } from '../../state/composer/draftsSlice';
@@ -30,6 +31,16 @@ describe('ChatsScreen', () => {
     });
 
     expect(screen.getByText('sent you a kitten')).toBeOnTheScreen();
+  });
+
+  it('has no gap between the cells of a list, which would make it mount every item', async () => {
+    await renderChatList();
+
+    const gaps = screen
+      .UNSAFE_getAllByType(FlatList)
+      .map(({ props }) => StyleSheet.flatten(props.contentContainerStyle).gap);
+
+    expect(gaps).toEqual([undefined, undefined]);
   });
 
   it('masks profanity in the summary of a match', async () => {
