@@ -1,4 +1,10 @@
-import { GrpcStatus, type WriteBatch } from 'firebase-admin/firestore';
+import {
+  GrpcStatus,
+  type DocumentSnapshot,
+  type Firestore,
+  type Transaction,
+  type WriteBatch,
+} from 'firebase-admin/firestore';
 
 /** A caller conflicts at most once with each concurrent write, so this many writers all succeed. */
 const MAX_ATTEMPT_COUNT = 100;
@@ -26,6 +32,37 @@ export async function retryOnConflict<Result>(operation: () => Promise<Result>):
     }
   }
   return operation();
+}
+
+/**
+ * Gives `operation` one consistent state of the database through `reader`, commits its writes to
+ * `batch`, and repeats both when a precondition of those writes fails.
+ */
+export function runOptimisticTransaction<Result>(
+  firestore: Firestore,
+  operation: (reader: Transaction, batch: WriteBatch) => Promise<Result>,
+): Promise<Result> {
+  return retryOnConflict(async () => {
+    const batch = firestore.batch();
+    const result = await firestore.runTransaction(reader => operation(reader, batch), {
+      readOnly: true,
+    });
+    await batch.commit();
+    return result;
+  });
+}
+
+/**
+ * Writes `fields` to the document of `snapshot`, or creates it. The commit of `batch` fails if the
+ * document has changed since `snapshot`.
+ */
+export function upsertIfUnchanged(
+  batch: WriteBatch,
+  { exists, ref, updateTime }: DocumentSnapshot,
+  fields: object,
+): void {
+  if (exists) batch.update(ref, fields, { lastUpdateTime: updateTime });
+  else batch.create(ref, fields);
 }
 
 /** Returns false, and writes nothing, if a document that `batch` creates already exists. */

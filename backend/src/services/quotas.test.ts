@@ -1,5 +1,6 @@
 import { DEFAULT_AVATAR } from '@poppet/core';
 import { createUser, JPEG_BYTES, setQuotaUsage } from '../testing/fixtures';
+import { runBeforeNextCommit } from '../testing/interleaving';
 import { getDocument } from '../testing/storedData';
 import { advanceTime, context } from '../testing/testContext';
 import { findContacts } from './discovery/findContacts';
@@ -10,6 +11,7 @@ import { joinMatchQueue } from './matching/matchQueue';
 import { uploadMedia } from './media/uploadMedia';
 import { updateDisplayName } from './profiles/displayNames';
 import { saveAvatar } from './profiles/saveAvatar';
+import { consumeQuota } from './quotas';
 import { reportUser } from './safety/reportUser';
 
 const QUOTAS = [
@@ -89,5 +91,15 @@ describe.each(QUOTAS)('$quotaName', ({ quotaName, limit, code, callService }) =>
     await callService('bob');
 
     expect(await getDocument(`rateLimits/ann_${quotaName}`)).toMatchObject({ usedCount: 1 });
+  });
+});
+
+it('refuses a usage whose last unit another request consumes before the commit', async () => {
+  const usage = { userId: 'ann', quotaName: 'reports' };
+  await setQuotaUsage('ann', 'reports', 19);
+  runBeforeNextCommit(() => consumeQuota(context, usage));
+
+  await expect(consumeQuota(context, usage)).rejects.toMatchObject({
+    code: 'report_limit_reached',
   });
 });

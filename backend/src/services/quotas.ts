@@ -7,6 +7,7 @@ import {
 } from 'firebase-admin/firestore';
 import type { Database } from '../database/database';
 import type { RateLimitDocument } from '../database/documents';
+import { retryOnConflict, upsertIfUnchanged } from '../database/writeConflicts';
 import { getCalendarDay } from './calendarDays';
 import type { ServiceContext } from './context';
 
@@ -78,10 +79,16 @@ export async function consumeQuotaInTransaction(
   transaction.set(quotaRef, addUsage(quota, usage, getTime()));
 }
 
-export function consumeQuota(context: ServiceContext, usage: QuotaUsage): Promise<void> {
-  return context.database.firestore.runTransaction(transaction =>
-    consumeQuotaInTransaction(context, transaction, usage),
-  );
+export function consumeQuota(
+  { database, getTime }: ServiceContext,
+  usage: QuotaUsage,
+): Promise<void> {
+  return retryOnConflict(async () => {
+    const snapshot = await getQuotaRef(database, usage).get();
+    const batch = database.firestore.batch();
+    upsertIfUnchanged(batch, snapshot, addUsage(snapshot.data(), usage, getTime()));
+    await batch.commit();
+  });
 }
 
 export function refundQuota(database: Database, batch: WriteBatch, usage: QuotaUsage): void {

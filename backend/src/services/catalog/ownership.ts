@@ -6,10 +6,11 @@ import {
   type ItemKind,
   type ItemOfKind,
 } from '@poppet/core';
-import type { Transaction } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, Transaction, WriteBatch } from 'firebase-admin/firestore';
 import type { Database } from '../../database/database';
 import type { StoredOwnership } from '../../database/documents';
 import { withUpdateTime } from '../../database/updateTime';
+import { upsertIfUnchanged } from '../../database/writeConflicts';
 import type { ServiceContext } from '../context';
 
 type OwnershipKey = Pick<StoredOwnership, 'userId' | 'itemId'>;
@@ -49,23 +50,24 @@ export async function assertItemsOwned(
   );
 }
 
-/** Returns a record with zero quantities if the user has never owned the item. */
+/** The record has zero quantities if the user has never owned the item. */
 export async function readOwnership(
   { database, getTime }: ServiceContext,
-  transaction: Transaction,
+  reader: Transaction,
   key: OwnershipKey,
-): Promise<StoredOwnership> {
-  const stored = (await transaction.get(getOwnershipRef(database, key))).data();
-  if (stored) return stored;
-  return { ...key, quantity: 0, readyQuantity: 0, appliedClientIds: [], acquiredAt: getTime() };
+): Promise<{ snapshot: DocumentSnapshot; ownership: StoredOwnership }> {
+  const snapshot = await reader.get(getOwnershipRef(database, key));
+  const emptyOwnership = { ...key, quantity: 0, readyQuantity: 0, appliedClientIds: [] };
+  return { snapshot, ownership: snapshot.data() ?? { ...emptyOwnership, acquiredAt: getTime() } };
 }
 
+/** The commit of `batch` fails if the document has changed since `snapshot`. */
 export function writeOwnership(
-  database: Database,
-  transaction: Transaction,
+  batch: WriteBatch,
+  snapshot: DocumentSnapshot,
   ownership: StoredOwnership,
 ): void {
-  transaction.set(getOwnershipRef(database, ownership), withUpdateTime(ownership));
+  upsertIfUnchanged(batch, snapshot, withUpdateTime(ownership));
 }
 
 export function addAppliedClientId(ownership: StoredOwnership, clientId: string): StoredOwnership {

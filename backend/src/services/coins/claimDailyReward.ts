@@ -1,4 +1,5 @@
 import { DAILY_LOGIN_COINS, type EndpointRequest, type EndpointResponse } from '@poppet/core';
+import { retryOnConflict } from '../../database/writeConflicts';
 import { getCalendarDay, getNextDayStartMs } from '../calendarDays';
 import type { ServiceContext } from '../context';
 import { requireCaller } from '../users/users';
@@ -13,21 +14,28 @@ export function claimDailyReward(
   const day = getCalendarDay(now, timeZone);
   const userRef = context.database.users.doc(userId);
 
-  return context.database.firestore.runTransaction(async transaction => {
-    const user = requireCaller(await transaction.get(userRef));
+  return retryOnConflict(async () => {
+    const snapshot = await userRef.get();
+    const user = requireCaller(snapshot);
     // The comparison is strict, so that a change of time zone cannot pay a day twice.
     const isDue = day > user.lastDailyRewardDay;
     const lastDailyRewardDay = isDue ? day : user.lastDailyRewardDay;
 
-    transaction.update(userRef, { timeZone, lastDailyRewardDay, lastActiveAt: now });
+    const batch = context.database.firestore.batch();
+    batch.update(
+      userRef,
+      { timeZone, lastDailyRewardDay, lastActiveAt: now },
+      { lastUpdateTime: snapshot.updateTime },
+    );
     if (isDue) {
-      addLedgerEntry(context, transaction, {
+      addLedgerEntry(context, batch, {
         userId,
         delta: DAILY_LOGIN_COINS,
         reason: 'daily_login',
         refId: day,
       });
     }
+    await batch.commit();
     return {
       awardedCoins: isDue ? DAILY_LOGIN_COINS : 0,
       day,

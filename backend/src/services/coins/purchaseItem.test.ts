@@ -1,5 +1,6 @@
 import { findItem } from '@poppet/core';
 import { createUser, updateUser } from '../../testing/fixtures';
+import { runBeforeNextCommit } from '../../testing/interleaving';
 import { getCoinBalance, getDocument, getDocuments, getLedgerSum } from '../../testing/storedData';
 import { context } from '../../testing/testContext';
 import { purchaseItem } from './purchaseItem';
@@ -96,6 +97,21 @@ it('charges concurrent calls with one requestId once', async () => {
 
   expect(responses).toEqual([{ coins: 70 }, { coins: 70 }]);
   expect(await getDocument('ownership/ann_gift_kitten')).toMatchObject({ quantity: 1 });
+});
+
+it('refuses a purchase whose coins another purchase spends between its reads and its commit', async () => {
+  await updateUser('ann', { coins: 50 });
+  runBeforeNextCommit(() => buyItem('action_fireworks', 'request-2'));
+
+  await expect(buyItem('gift_kitten')).rejects.toMatchObject({ code: 'insufficient_coins' });
+  expect(await getCoinBalance('ann')).toBe(0);
+});
+
+it('confirms a purchase whose repeat spends the last coins between its reads and its commit', async () => {
+  await updateUser('ann', { coins: 50 });
+  runBeforeNextCommit(() => buyItem('action_fireworks'));
+
+  expect(await buyItem('action_fireworks')).toEqual({ coins: 0 });
 });
 
 it('never overspends in 20 concurrent purchases', async () => {

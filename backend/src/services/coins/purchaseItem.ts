@@ -3,11 +3,10 @@ import {
   getPurchasePrice,
   listContainedItems,
   listGrantedItems,
-  type CatalogItem,
   type EndpointRequest,
   type EndpointResponse,
 } from '@poppet/core';
-import type { StoredOwnership } from '../../database/documents';
+import { runOptimisticTransaction } from '../../database/writeConflicts';
 import {
   addAppliedClientId,
   readOwnership,
@@ -15,20 +14,8 @@ import {
   writeOwnership,
 } from '../catalog/ownership';
 import type { ServiceContext } from '../context';
-import { requireCaller } from '../users/users';
+import { addUserPrecondition, requireCaller } from '../users/users';
 import { addLedgerEntry } from './ledger';
-
-/** Returns the documents that a purchase of `item` changes, with their new quantities. */
-function listGrants(
-  item: CatalogItem,
-  ownerships: StoredOwnership[],
-  ownedIds: Set<string>,
-): StoredOwnership[] {
-  const grantedIds = listGrantedItems(item, ownedIds).map(({ id }) => id);
-  return ownerships
-    .filter(({ itemId }) => grantedIds.includes(itemId))
-    .map(ownership => ({ ...ownership, quantity: ownership.quantity + 1 }));
-}
 
 export async function purchaseItem(
   context: ServiceContext,
@@ -39,12 +26,12 @@ export async function purchaseItem(
   const item = requireItem(itemId);
   const entryRef = database.coinLedger.doc(`${userId}_purchase_${requestId}`);
 
-  return database.firestore.runTransaction(async transaction => {
-    const [userSnapshot, entrySnapshot, ...ownerships] = await Promise.all([
-      transaction.get(database.users.doc(userId)),
-      transaction.get(entryRef),
+  return runOptimisticTransaction(database.firestore, async (reader, batch) => {
+    const [userSnapshot, entrySnapshot, ...ownershipReads] = await Promise.all([
+      reader.get(database.users.doc(userId)),
+      reader.get(entryRef),
       ...listContainedItems(item).map(({ id }) =>
-        readOwnership(context, transaction, { userId, itemId: id }),
+        readOwnership(context, reader, { userId, itemId: id }),
       ),
     ]);
     const { coins } = requireCaller(userSnapshot);
@@ -54,24 +41,28 @@ export async function purchaseItem(
       throw new AppError('invalid_request', `requestId ${requestId} belongs to another item`);
     }
 
+    const ownerships = ownershipReads.map(({ ownership }) => ownership);
     const ownedIds = new Set(
       ownerships.filter(({ quantity }) => quantity > 0).map(({ itemId }) => itemId),
     );
-    const grants = listGrants(item, ownerships, ownedIds);
+    const grantedIds = listGrantedItems(item, ownedIds).map(({ id }) => id);
     const price = getPurchasePrice(item, ownedIds);
-    if (grants.length === 0) {
+    if (grantedIds.length === 0) {
       throw new AppError('item_already_owned', `user ${userId} already owns ${itemId}`);
     }
     if (price > coins) {
       throw new AppError('insufficient_coins', `price ${price} exceeds balance ${coins}`);
     }
 
-    for (const ownership of grants) {
-      writeOwnership(database, transaction, addAppliedClientId(ownership, requestId));
+    addUserPrecondition(batch, userSnapshot);
+    for (const { snapshot, ownership } of ownershipReads) {
+      if (!grantedIds.includes(ownership.itemId)) continue;
+      const grant = { ...ownership, quantity: ownership.quantity + 1 };
+      writeOwnership(batch, snapshot, addAppliedClientId(grant, requestId));
     }
     addLedgerEntry(
       context,
-      transaction,
+      batch,
       { userId, delta: -price, reason: 'purchase', refId: itemId },
       entryRef,
     );

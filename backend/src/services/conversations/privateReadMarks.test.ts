@@ -1,4 +1,5 @@
 import { createFriends, sendEvent, storeEvent, updateUser } from '../../testing/fixtures';
+import { runBeforeNextCommit } from '../../testing/interleaving';
 import { getDocument } from '../../testing/storedData';
 import { context, getPushPayloads } from '../../testing/testContext';
 import { deleteEvent } from './deleteEvent';
@@ -89,6 +90,17 @@ describe('updateChatSettings', () => {
     await updateSettings({ isPinned: true });
 
     await updateSettings({ mute: 'always' });
+
+    expect(await getDocument('users/bob')).toMatchObject({
+      chatSettings: { ann_bob: { isPinned: true } },
+      mutedConversationIds: ['ann_bob'],
+    });
+  });
+
+  it('keeps a setting that another request changes before the commit', async () => {
+    runBeforeNextCommit(() => updateSettings({ mute: 'always' }));
+
+    await updateSettings({ isPinned: true });
 
     expect(await getDocument('users/bob')).toMatchObject({
       chatSettings: { ann_bob: { isPinned: true } },

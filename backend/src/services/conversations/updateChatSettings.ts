@@ -1,4 +1,5 @@
 import { applyChatSettingsChange, type EndpointRequest } from '@poppet/core';
+import { retryOnConflict } from '../../database/writeConflicts';
 import type { ServiceContext } from '../context';
 import { requireCaller } from '../users/users';
 import { assertIsMember } from './membership';
@@ -19,10 +20,11 @@ export async function updateChatSettings(
   const latestTime = Math.max(nowMs, conversation.lastEventAt.toMillis());
   const clearedUntil = Math.min(request.clearedUntil ?? 0, latestTime);
 
-  await database.firestore.runTransaction(async transaction => {
-    const userRef = database.users.doc(userId);
-    const user = requireCaller(await transaction.get(userRef));
-    transaction.update(userRef, applyChatSettingsChange(user, { ...request, clearedUntil }, nowMs));
+  await retryOnConflict(async () => {
+    const snapshot = await database.users.doc(userId).get();
+    const user = requireCaller(snapshot);
+    const settings = applyChatSettingsChange(user, { ...request, clearedUntil }, nowMs);
+    await snapshot.ref.update(settings, { lastUpdateTime: snapshot.updateTime });
   });
   // A private mark clears the unread count without showing Seen to the partner.
   if (clearedUntil > 0)

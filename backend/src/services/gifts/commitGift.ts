@@ -1,14 +1,15 @@
 import { addReceivedGift, AppError, EMPTY_EVENT_CONTENT } from '@poppet/core';
 import { FieldValue } from 'firebase-admin/firestore';
+import { runOptimisticTransaction } from '../../database/writeConflicts';
 import { readOwnership, writeOwnership } from '../catalog/ownership';
 import type { ServiceContext } from '../context';
 import type { Membership } from '../conversations/membership';
 import { buildNotification } from '../notifications/notificationDocuments';
-import { findActiveUser, requireCaller } from '../users/users';
+import { addUserPrecondition, findActiveUser, requireCaller } from '../users/users';
 import { spendGift, type GiftEvent } from './giftQuantities';
 
 /**
- * Moves the quantity and stores the event in one transaction, once for each `clientId`. The gift
+ * Moves the quantity and stores the event atomically, once for each `clientId`. The gift
  * of a blocked sender is spent but not delivered, because an unchanged count would reveal the block.
  */
 export async function commitGift(
@@ -20,39 +21,41 @@ export async function commitGift(
   const { senderId, itemId, clientId } = event;
   const isDelivered = blockStatus === 'none';
 
-  await database.firestore.runTransaction(async transaction => {
-    // Reading both users orders the gift before the start of an account deletion, or refuses it.
-    const [senderSnapshot, partnerSnapshot, senderOwnership] = await Promise.all([
-      transaction.get(database.users.doc(senderId)),
-      transaction.get(database.users.doc(partnerId)),
-      readOwnership(context, transaction, { userId: senderId, itemId }),
+  await runOptimisticTransaction(database.firestore, async (reader, batch) => {
+    const [senderSnapshot, partnerSnapshot, senderGifts] = await Promise.all([
+      reader.get(database.users.doc(senderId)),
+      reader.get(database.users.doc(partnerId)),
+      readOwnership(context, reader, { userId: senderId, itemId }),
     ]);
     const sender = requireCaller(senderSnapshot);
-    if (senderOwnership.appliedClientIds.includes(clientId)) return;
+    if (senderGifts.ownership.appliedClientIds.includes(clientId)) return;
     if (!findActiveUser(partnerSnapshot)) {
       throw new AppError('conversation_read_only', `user ${partnerId} has no active profile`);
     }
-    const remainingOwnership = spendGift(senderOwnership, event);
+
+    // These order the gift before the start of an account deletion, or refuse it.
+    addUserPrecondition(batch, senderSnapshot);
+    addUserPrecondition(batch, partnerSnapshot);
+    writeOwnership(batch, senderGifts.snapshot, spendGift(senderGifts.ownership, event));
 
     if (isDelivered && event.giftTo === partnerId) {
-      const ownership = await readOwnership(context, transaction, { userId: partnerId, itemId });
-      writeOwnership(database, transaction, {
-        ...ownership,
-        ...addReceivedGift(ownership, clientId),
+      const { snapshot, ownership } = await readOwnership(context, reader, {
+        userId: partnerId,
+        itemId,
       });
-      transaction.create(database.getNotifications(partnerId).doc(), {
+      writeOwnership(batch, snapshot, { ...ownership, ...addReceivedGift(ownership, clientId) });
+      batch.create(database.getNotifications(partnerId).doc(), {
         ...buildNotification(context, { type: 'gift', recipientId: partnerId, actor: sender }),
         itemId,
       });
     }
     if (isDelivered) {
-      transaction.create(database.getEvents(event.conversationId).doc(clientId), {
+      batch.create(database.getEvents(event.conversationId).doc(clientId), {
         ...EMPTY_EVENT_CONTENT,
         ...event,
         night: false,
         createdAt: FieldValue.serverTimestamp(),
       });
     }
-    writeOwnership(database, transaction, remainingOwnership);
   });
 }

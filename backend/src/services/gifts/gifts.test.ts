@@ -1,4 +1,5 @@
 import { createFriends, updateUser } from '../../testing/fixtures';
+import { runBeforeNextCommit } from '../../testing/interleaving';
 import { getDocument, getDocuments } from '../../testing/storedData';
 import { context } from '../../testing/testContext';
 import { purchaseItem } from '../coins/purchaseItem';
@@ -86,6 +87,35 @@ describe('sendGift', () => {
 
     await expect(sendKitten()).rejects.toMatchObject({ code: 'conversation_read_only' });
     expect(await getDocuments('ownership')).toMatchObject([{ userId: 'ann', quantity: 1 }]);
+  });
+
+  it.each([
+    ['ann', 'profile_missing'],
+    ['bob', 'conversation_read_only'],
+  ])('keeps the gift when the deletion of %s starts before the commit', async (userId, code) => {
+    runBeforeNextCommit(() => updateUser(userId, { deletionStartedAt: context.getTime() }));
+
+    await expect(sendKitten()).rejects.toMatchObject({ code });
+    expect(await getDocuments('ownership')).toMatchObject([{ userId: 'ann', quantity: 1 }]);
+  });
+
+  it('keeps a gift that the friend buys before the commit', async () => {
+    runBeforeNextCommit(() =>
+      purchaseItem(context, 'bob', { itemId: 'gift_kitten', requestId: 'request-2' }),
+    );
+
+    await sendKitten();
+
+    expect(await getKittens('bob')).toMatchObject({ quantity: 2 });
+  });
+
+  it("does not change the friend's user document", async () => {
+    const friendRef = context.database.users.doc('bob');
+    const { updateTime } = await friendRef.get();
+
+    await sendKitten();
+
+    expect((await friendRef.get()).updateTime).toEqual(updateTime);
   });
 
   it('confirms a delivered gift after the conversation became read-only', async () => {

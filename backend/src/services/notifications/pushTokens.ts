@@ -8,7 +8,7 @@ import type { DocumentSnapshot, WriteBatch } from 'firebase-admin/firestore';
 import type { Database } from '../../database/database';
 import type { StoredUser } from '../../database/documents';
 import { getHashedId } from '../../database/hashedId';
-import { retryOnConflict } from '../../database/writeConflicts';
+import { retryOnConflict, upsertIfUnchanged } from '../../database/writeConflicts';
 import type { ServiceContext } from '../context';
 import { requireCaller } from '../users/users';
 
@@ -81,8 +81,7 @@ export function registerPushToken(
     const holders = await findTokenHolders(database, device);
 
     const batch = database.firestore.batch();
-    if (owner.exists) batch.update(owner.ref, { userId }, { lastUpdateTime: owner.updateTime });
-    else batch.create(owner.ref, { userId });
+    upsertIfUnchanged(batch, owner, { userId });
     for (const holder of holders.filter(({ id }) => id !== userId)) {
       writeUserDevices(batch, holder, readOtherDevices(holder, device.token));
     }

@@ -7,6 +7,7 @@ import {
   type Outfit,
 } from '@poppet/core';
 import type { Database } from '../../database/database';
+import { retryOnConflict } from '../../database/writeConflicts';
 import type { ServiceContext } from '../context';
 import { requireCaller } from '../users/users';
 import { assertAvatarWearable } from './saveAvatar';
@@ -16,10 +17,13 @@ function updateOutfits(
   userId: string,
   update: (outfits: Outfit[]) => Outfit[],
 ) {
-  const userRef = database.users.doc(userId);
-  return database.firestore.runTransaction(async transaction => {
-    const { outfits = [] } = requireCaller(await transaction.get(userRef));
-    transaction.update(userRef, { outfits: update(outfits) });
+  return retryOnConflict(async () => {
+    const snapshot = await database.users.doc(userId).get();
+    const { outfits = [] } = requireCaller(snapshot);
+    await snapshot.ref.update(
+      { outfits: update(outfits) },
+      { lastUpdateTime: snapshot.updateTime },
+    );
   });
 }
 

@@ -1,5 +1,5 @@
 import { AppError, upgradeAvatar, type LimitedProfile } from '@poppet/core';
-import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, WriteBatch } from 'firebase-admin/firestore';
 import type { StoredUser } from '../../database/documents';
 
 export interface User extends StoredUser {
@@ -30,6 +30,14 @@ export function requireTargetUser(snapshot: DocumentSnapshot<StoredUser>, caller
   const user = findActiveUser(snapshot);
   if (!user) throw new AppError('user_not_found', `user ${snapshot.id} has no active profile`);
   return user;
+}
+
+/**
+ * Makes the commit of `batch` fail if the document of an active user has changed since `snapshot`.
+ * Only a write can have a precondition, so this writes the value that every active user has.
+ */
+export function addUserPrecondition(batch: WriteBatch, snapshot: DocumentSnapshot): void {
+  batch.update(snapshot.ref, { deletionStartedAt: null }, { lastUpdateTime: snapshot.updateTime });
 }
 
 export function getLimitedProfile({ displayName, avatar, mood }: StoredUser): LimitedProfile {
