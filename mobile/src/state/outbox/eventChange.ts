@@ -28,6 +28,15 @@ export function isDeletion({ type }: EventChange): boolean {
   return type === 'unsend' || type === 'cancel';
 }
 
+/** Returns true if the message was unsent, or the gift has no note. Neither can be undone. */
+export function isContentRemoved({
+  type,
+  body,
+  deletedAt,
+}: Pick<EventDocument, 'type' | 'body' | 'deletedAt'>): boolean {
+  return type === 'gift' ? body === null : deletedAt !== undefined;
+}
+
 export function getRevisionKey({ type, userId }: Pick<EventChange, 'type' | 'userId'>): string {
   return type === 'edit' ? EDIT_REVISION_KEY : userId;
 }

@@ -56,6 +56,13 @@ describe('canceling', () => {
     session.dispatch(sendItem(CONVERSATION_ID, { type: 'action', itemId: 'action_poke' }));
   const cancelNewest = session => session.dispatch(cancelEvent(getTimeline(session)[0].clientId));
 
+  async function cancelTextInFlight(session) {
+    const write = holdNextCall(session.writes.createEvent);
+    await sendText(session, 'oops');
+    await cancelNewest(session);
+    return { write, lateEvent: buildEvent(session.writes.createEvent.mock.calls[0][0]) };
+  }
+
   it('drops an item before its first attempt, without a request', async () => {
     const session = await createChatSession();
     session.environment.setOnline(false);
@@ -80,10 +87,8 @@ describe('canceling', () => {
 
   it('deletes a text whose write arrives after all', async () => {
     const session = await createChatSession();
-    const write = holdNextCall(session.writes.createEvent);
-    await sendText(session, 'oops');
+    const { write } = await cancelTextInFlight(session);
 
-    await cancelNewest(session);
     await write.release();
 
     expect(session.backend.data.events).toMatchObject([{ body: null }]);
@@ -91,27 +96,18 @@ describe('canceling', () => {
 
   it('hides a canceled text that arrives before the server learns of the cancellation', async () => {
     const session = await createChatSession();
-    holdNextCall(session.writes.createEvent);
     holdNextCall(session.backend.endpoints.cancelEvent);
-    await sendText(session, 'oops');
-    await cancelNewest(session);
+    const { lateEvent } = await cancelTextInFlight(session);
 
-    session.backend.addEvent(buildEvent(session.writes.createEvent.mock.calls[0][0]));
+    session.backend.addEvent(lateEvent);
 
     expect(getTimeline(session)).toMatchObject([{ body: null }]);
   });
 
   describe('a text that arrives after the cancellation is confirmed, and before its trigger runs', () => {
-    async function cancelTextInFlight() {
-      const session = await createChatSession();
-      holdNextCall(session.writes.createEvent);
-      await sendText(session, 'oops');
-      await cancelNewest(session);
-      return { session, lateEvent: buildEvent(session.writes.createEvent.mock.calls[0][0]) };
-    }
-
     it('stays hidden', async () => {
-      const { session, lateEvent } = await cancelTextInFlight();
+      const session = await createChatSession();
+      const { lateEvent } = await cancelTextInFlight(session);
 
       session.backend.addEvent(lateEvent);
 
@@ -119,7 +115,8 @@ describe('canceling', () => {
     });
 
     it('stays hidden after a restart', async () => {
-      const { session, lateEvent } = await cancelTextInFlight();
+      const session = await createChatSession();
+      const { lateEvent } = await cancelTextInFlight(session);
       const restartedSession = await session.restart({ isOnline: true });
       await restartedSession.dispatch(chatOpened(CONVERSATION_ID));
 

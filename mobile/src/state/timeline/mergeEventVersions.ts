@@ -1,10 +1,5 @@
 import { EDIT_REVISION_KEY, type EventDocument } from '@poppet/core';
-import { applyChange, type EventChange } from '../outbox/eventChange';
-
-/** Returns true if the message was unsent, or the gift has no note. Neither can be undone. */
-function isContentRemoved({ type, body, deletedAt }: EventDocument): boolean {
-  return type === 'gift' ? body === null : deletedAt !== undefined;
-}
+import { applyChange, isContentRemoved, type EventChange } from '../outbox/eventChange';
 
 /** Returns the edit or the reaction that gave `event` its `revision` under `revisionKey`. */
 function getAppliedChange(
