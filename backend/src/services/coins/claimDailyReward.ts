@@ -1,5 +1,5 @@
 import { DAILY_LOGIN_COINS, type EndpointRequest, type EndpointResponse } from '@poppet/core';
-import { retryOnConflict } from '../../database/writeConflicts';
+import { retryOnConflict, upsertIfUnchanged } from '../../database/writeConflicts';
 import { getCalendarDay, getNextDayStartMs } from '../calendarDays';
 import type { ServiceContext } from '../context';
 import { requireCaller } from '../users/users';
@@ -12,21 +12,16 @@ export function claimDailyReward(
 ): Promise<EndpointResponse<'dailyLogin'>> {
   const now = context.getTime();
   const day = getCalendarDay(now, timeZone);
-  const userRef = context.database.users.doc(userId);
 
   return retryOnConflict(async () => {
-    const snapshot = await userRef.get();
+    const snapshot = await context.database.users.doc(userId).get();
     const user = requireCaller(snapshot);
     // The comparison is strict, so that a change of time zone cannot pay a day twice.
     const isDue = day > user.lastDailyRewardDay;
     const lastDailyRewardDay = isDue ? day : user.lastDailyRewardDay;
 
     const batch = context.database.firestore.batch();
-    batch.update(
-      userRef,
-      { timeZone, lastDailyRewardDay, lastActiveAt: now },
-      { lastUpdateTime: snapshot.updateTime },
-    );
+    upsertIfUnchanged(batch, snapshot, { timeZone, lastDailyRewardDay, lastActiveAt: now });
     if (isDue) {
       addLedgerEntry(context, batch, {
         userId,

@@ -1,7 +1,6 @@
 import { applyChatSettingsChange, type EndpointRequest } from '@poppet/core';
-import { retryOnConflict } from '../../database/writeConflicts';
 import type { ServiceContext } from '../context';
-import { requireCaller } from '../users/users';
+import { updateCaller } from '../users/updateCaller';
 import { assertIsMember } from './membership';
 import { advancePrivateReadMark } from './privateReadMarks';
 
@@ -20,12 +19,9 @@ export async function updateChatSettings(
   const latestTime = Math.max(nowMs, conversation.lastEventAt.toMillis());
   const clearedUntil = Math.min(request.clearedUntil ?? 0, latestTime);
 
-  await retryOnConflict(async () => {
-    const snapshot = await database.users.doc(userId).get();
-    const user = requireCaller(snapshot);
-    const settings = applyChatSettingsChange(user, { ...request, clearedUntil }, nowMs);
-    await snapshot.ref.update(settings, { lastUpdateTime: snapshot.updateTime });
-  });
+  await updateCaller(database, userId, user =>
+    applyChatSettingsChange(user, { ...request, clearedUntil }, nowMs),
+  );
   // A private mark clears the unread count without showing Seen to the partner.
   if (clearedUntil > 0)
     await advancePrivateReadMark(database, userId, conversationId, clearedUntil);

@@ -4,28 +4,10 @@ import {
   getOutfitId,
   MAX_OUTFIT_COUNT,
   type EndpointRequest,
-  type Outfit,
 } from '@poppet/core';
-import type { Database } from '../../database/database';
-import { retryOnConflict } from '../../database/writeConflicts';
 import type { ServiceContext } from '../context';
-import { requireCaller } from '../users/users';
+import { updateCaller } from '../users/updateCaller';
 import { assertAvatarWearable } from './saveAvatar';
-
-function updateOutfits(
-  database: Database,
-  userId: string,
-  update: (outfits: Outfit[]) => Outfit[],
-) {
-  return retryOnConflict(async () => {
-    const snapshot = await database.users.doc(userId).get();
-    const { outfits = [] } = requireCaller(snapshot);
-    await snapshot.ref.update(
-      { outfits: update(outfits) },
-      { lastUpdateTime: snapshot.updateTime },
-    );
-  });
-}
 
 export async function saveOutfit(
   { database }: ServiceContext,
@@ -33,12 +15,12 @@ export async function saveOutfit(
   { outfit }: EndpointRequest<'saveOutfit'>,
 ): Promise<void> {
   await assertAvatarWearable(database, userId, defineAvatar(outfit));
-  await updateOutfits(database, userId, outfits => {
-    if (outfits.map(getOutfitId).includes(getOutfitId(outfit))) return outfits;
+  await updateCaller(database, userId, ({ outfits = [] }) => {
+    if (outfits.map(getOutfitId).includes(getOutfitId(outfit))) return { outfits };
     if (outfits.length >= MAX_OUTFIT_COUNT) {
       throw new AppError('outfit_limit_reached', `user ${userId} has ${outfits.length} outfits`);
     }
-    return [...outfits, outfit];
+    return { outfits: [...outfits, outfit] };
   });
 }
 
@@ -47,7 +29,7 @@ export function deleteOutfit(
   userId: string,
   { outfit }: EndpointRequest<'deleteOutfit'>,
 ): Promise<void> {
-  return updateOutfits(database, userId, outfits =>
-    outfits.filter(savedOutfit => getOutfitId(savedOutfit) !== getOutfitId(outfit)),
-  );
+  return updateCaller(database, userId, ({ outfits = [] }) => ({
+    outfits: outfits.filter(savedOutfit => getOutfitId(savedOutfit) !== getOutfitId(outfit)),
+  }));
 }

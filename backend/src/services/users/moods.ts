@@ -5,7 +5,8 @@ import { retryOnConflict } from '../../database/writeConflicts';
 import { getCalendarDay, getNextDayStartMs } from '../calendarDays';
 import { assertItemsOwned, requireItemOfKind } from '../catalog/ownership';
 import type { ServiceContext } from '../context';
-import { findActiveUser, requireCaller, type User } from './users';
+import { updateCaller } from './updateCaller';
+import { findActiveUser, type User } from './users';
 
 interface MoodChange {
   mood: string | null;
@@ -54,17 +55,12 @@ export async function setMood(
   userId: string,
   { itemId }: EndpointRequest<'setMood'>,
 ): Promise<void> {
-  await retryOnConflict(async () => {
-    const snapshot = await database.users.doc(userId).get();
-    const user = requireCaller(snapshot);
+  await updateCaller(database, userId, async user => {
     if (itemId !== null) {
       await assertItemsOwned(database, userId, [requireItemOfKind('mood', itemId)]);
     }
     const now = getTime();
     assertMoodQuotaLeft(user, now);
-    await snapshot.ref.update(
-      { mood: itemId, moodUpdatedAt: now, moodQuota: incrementMoodQuota(user, now) },
-      { lastUpdateTime: snapshot.updateTime },
-    );
+    return { mood: itemId, moodUpdatedAt: now, moodQuota: incrementMoodQuota(user, now) };
   });
 }
